@@ -1,0 +1,91 @@
+const importPlugin = require('eslint-plugin-import');
+const reactHooks = require('eslint-plugin-react-hooks');
+const typescriptEslint = require('typescript-eslint');
+
+// Top to bottom: a layer imports only from its own row and the rows below it.
+const LAYERS = [
+  ['App.tsx'],
+  ['routes'],
+  ['pages'],
+  ['components', 'hooks'],
+  ['redux'],
+  ['services'],
+  ['infrastructure'],
+  ['database', 'api'],
+  ['documents'],
+  ['ports'],
+  ['domain'],
+  ['theme', 'i18n'],
+].map((row) => row.map((name) => `./src/${name}`));
+
+const importZones = [
+  ...LAYERS.slice(1).map((target, index) => ({ target, from: LAYERS.slice(0, index + 1).flat() })),
+  {
+    target: LAYERS.flat().filter((path) => path !== './src/infrastructure'),
+    from: './src/infrastructure',
+    message: 'Only the entry points import adapters.',
+  },
+  { target: './server', from: './src', except: ['./domain'] },
+  { target: ['./index.ts', './src'], from: './server' },
+  { target: ['./index.ts', './src', './server'], from: ['./dev', './test', './bench'] },
+];
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+const GLOBALS_MISSING_IN_HERMES = ['window', 'document', 'localStorage', 'Buffer', 'crypto'];
+
+module.exports = typescriptEslint.config(
+  { ignores: ['**/dist', '**/.expo', '.data', 'test-results', 'android', 'ios'] },
+  typescriptEslint.configs.strict,
+  {
+    plugins: { import: importPlugin, 'react-hooks': reactHooks },
+    settings: { 'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js'] } } },
+    rules: {
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  { files: ['**/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: ['index.ts', '{src,server,dev,scripts}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    languageOptions: { parserOptions: { project: './tsconfig.json', tsconfigRootDir: __dirname } },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: importZones }],
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-floating-promises': 'error',
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-nodejs-modules': 'error',
+      'no-restricted-globals': ['error', ...GLOBALS_MISSING_IN_HERMES],
+      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }],
+    },
+  },
+  {
+    files: ['src/{pages,routes}/**/*.tsx'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Text', 'TextInput', 'Alert'],
+          message: 'Use src/components, which applies the display scale.',
+        },
+      ],
+    },
+  },
+  {
+    files: TEST_FILES,
+    rules: {
+      '@typescript-eslint/no-non-null-assertion': 'off',
+      // Playwright fixtures call a parameter named `use`.
+      'react-hooks/rules-of-hooks': 'off',
+    },
+  },
+);
