@@ -1,0 +1,29 @@
+import moment from 'moment';
+
+const DATE_FORMAT = 'YYYY-MM-DD';
+
+export type DateUnit = 'days' | 'weeks' | 'months' | 'years';
+
+/** The date of `instant` in the local time zone, as `YYYY-MM-DD`. */
+export function toLocalDate(instant: Date | string): string {
+  return moment(instant).format(DATE_FORMAT);
+}
+
+export function getToday(): string {
+  return toLocalDate(new Date());
+}
+
+/** Clamps to the month's end: 29 February plus 12 months is 28 February. */
+export function addToDate(date: string, amount: number, unit: DateUnit): string {
+  return moment.utc(new Date(date)).add(amount, unit).format(DATE_FORMAT);
+}
+
+/** The timestamp of `time` (`HH:mm`) on `date` in the local time zone. */
+export function toTimestamp(date: string, time = '00:00'): string {
+  return moment(`${date}T${time}`).toISOString();
+}
+
+/** The time of `instant` in the local time zone, as `HH:mm`. */
+export function toLocalTime(instant: Date | string): string {
+  return moment(instant).format('HH:mm');
+}

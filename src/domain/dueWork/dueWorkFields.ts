@@ -1,0 +1,25 @@
+import * as yup from 'yup';
+import { field, optional } from '../entities/fields';
+
+export const RECURRING_TASKS = ['sweep', 'inspection', 'measurement', 'survey'] as const;
+export type RecurringTask = (typeof RECURRING_TASKS)[number];
+
+const intervalOverrideSchema = yup.object({
+  task: yup.string().oneOf(RECURRING_TASKS).defined(),
+  /** Null if the task is never due. */
+  months: yup.number().integer().min(1).max(120).nullable().defined(),
+});
+export type IntervalOverride = yup.InferType<typeof intervalOverrideSchema>;
+
+/** The fields of an installation that record when work was done and when it is due. */
+export const dueWorkFields = {
+  intervalOverrides: field.list(intervalOverrideSchema, RECURRING_TASKS.length),
+  sweepDoneOn: optional(field.date()),
+  inspectionDoneOn: optional(field.date()),
+  measurementDoneOn: optional(field.date()),
+  surveyDoneOn: optional(field.date()),
+  sweepDueOn: optional(field.date()),
+  inspectionDueOn: optional(field.date()),
+  measurementDueOn: optional(field.date()),
+  surveyDueOn: optional(field.date()),
+};

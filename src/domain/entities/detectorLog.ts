@@ -1,0 +1,26 @@
+import { describeEntity } from './description';
+import { field, optional, withDefault } from './fields';
+
+export const DETECTOR_RESULTS = ['ok', 'replaced', 'defect'] as const;
+export const DETECTOR_CHECKS = [
+  'inletsFree',
+  'undamaged',
+  'alarmSounds',
+  'battery',
+  'clearance',
+] as const;
+
+export const detectorLog = describeEntity(
+  {
+    propertyId: field.propertyId(),
+    detectorId: field.reference('detector', 'cascade'),
+    userId: optional(field.userId()),
+    date: field.date(),
+    /** Orders the entries of one date. */
+    createdAt: optional(field.timestamp()),
+    result: field.choice(DETECTOR_RESULTS),
+    failedChecks: field.list(field.choice(DETECTOR_CHECKS).schema, DETECTOR_CHECKS.length),
+    notes: withDefault(field.longText(), ''),
+  },
+  { scope: 'property' },
+);

@@ -1,0 +1,43 @@
+import * as yup from 'yup';
+import { describeEntity } from './description';
+import { field, optional, withDefault } from './fields';
+import { FUELS } from './installation';
+
+export const DOCUMENT_LANGUAGES = ['de', 'en'] as const;
+export type DocumentLanguage = (typeof DOCUMENT_LANGUAGES)[number];
+
+const lossLimitSchema = yup.object({
+  fuel: yup.string().oneOf(FUELS).defined(),
+  limit_pct: yup.number().min(0).max(100).defined(),
+});
+
+/** The record's id is the district's id. */
+export const district = describeEntity(
+  {
+    name: field.requiredText(),
+    firmName: optional(field.text()),
+    ownerName: optional(field.text()),
+    street: optional(field.text()),
+    houseNo: optional(field.text()),
+    postcode: optional(field.text()),
+    city: optional(field.text()),
+    phone: optional(field.text()),
+    email: optional(field.text()),
+    website: optional(field.text()),
+    logoUri: optional(field.file()),
+    taxNumber: optional(field.text()),
+    vatId: optional(field.text()),
+    smallBusiness: field.flag(),
+    defaultTaxRate: withDefault(field.decimal(), '0.19'),
+    paymentTermDays: withDefault(field.integer(0, 365), 14),
+    bankName: optional(field.text()),
+    iban: optional(field.text()),
+    bic: optional(field.text()),
+    creditorId: optional(field.text()),
+    documentLanguage: withDefault(field.choice(DOCUMENT_LANGUAGES), 'de'),
+    coLimit_ppm: withDefault(field.integer(1, 10_000), 1000),
+    lossUncertainty_pct: withDefault(field.real(0, 5), 0),
+    lossLimits: field.list(lossLimitSchema, FUELS.length),
+  },
+  { scope: 'district', serverOnlyActions: ['create', 'delete'] },
+);

@@ -1,0 +1,30 @@
+import { describeEntity } from './description';
+import { field, optional } from './fields';
+
+export const DOCUMENT_KINDS = ['defectStats', 'report', 'other'] as const;
+export const REPORT_TYPES = [
+  'detectorReport',
+  'measurementCertificate',
+  'gasInspectionReport',
+  'defectNotice',
+  'visitReport',
+] as const;
+export type ReportType = (typeof REPORT_TYPES)[number];
+
+/** A stored PDF. Whether it is cached is known to each device's file store alone. */
+export const storedDocument = describeEntity(
+  {
+    /** Null for a district document, which everyone sees and which names no customer. */
+    propertyId: optional(field.propertyId()),
+    userId: optional(field.userId()),
+    title: field.requiredText(),
+    kind: field.choice(DOCUMENT_KINDS),
+    reportType: optional(field.choice(REPORT_TYPES)),
+    /** The measurement or visit that a report describes. */
+    sourceId: optional(field.uuid()),
+    signatureId: optional(field.reference('signature', 'keep')),
+    pdfUri: field.file(),
+    createdAt: optional(field.timestamp()),
+  },
+  { scope: 'property', finality: { isFinal: (values) => values.signatureId !== null } },
+);

@@ -1,0 +1,67 @@
+import { dueWorkFields } from '../dueWork/dueWorkFields';
+import { describeEntity } from './description';
+import { field, optional } from './fields';
+
+export const INSTALLATION_KINDS = ['fireplace', 'chimney', 'connector', 'combustionAir'] as const;
+export type InstallationKind = (typeof INSTALLATION_KINDS)[number];
+
+/** `wood` is logs. */
+export const FUELS = [
+  'naturalGas',
+  'lpg',
+  'oil',
+  'wood',
+  'woodChips',
+  'pellets',
+  'coal',
+  'other',
+] as const;
+export type Fuel = (typeof FUELS)[number];
+
+export const APPLIANCE_TYPES = ['boiler', 'waterHeater', 'singleRoom'] as const;
+export type ApplianceType = (typeof APPLIANCE_TYPES)[number];
+
+export const BURNER_TYPES = ['atomising', 'vaporising'] as const;
+export const USAGE_INTENSITIES = ['low', 'normal', 'high'] as const;
+export const USAGE_TYPES = ['primary', 'secondary', 'occasional'] as const;
+
+export const installation = describeEntity(
+  {
+    propertyId: field.propertyId(),
+    unitId: optional(field.reference('unit', 'clear')),
+    kind: field.choice(INSTALLATION_KINDS),
+    /** For a fireplace: the chimney that it discharges into. */
+    chimneyId: optional(field.reference('installation', 'clear')),
+    /** For a connecting piece or an air supply: the fireplace that it serves. */
+    fireplaceId: optional(field.reference('installation', 'clear')),
+    location: optional(field.text()),
+    maker: optional(field.text()),
+    model: optional(field.text()),
+    serialNo: optional(field.text()),
+    /** The date that the statutes' "built" limits and ages refer to. */
+    commissionedOn: optional(field.date()),
+    decommissionedOn: optional(field.date()),
+    notes: optional(field.longText()),
+
+    fuel: optional(field.choice(FUELS)),
+    nominalKw: optional(field.real(0, 100_000)),
+    /** Null if unknown. No exemption applies then. */
+    applianceType: optional(field.choice(APPLIANCE_TYPES)),
+    burnerType: optional(field.choice(BURNER_TYPES)),
+    condensing: field.flag(),
+    roomSealed: field.flag(),
+    pressureFlue: field.flag(),
+    selfCalibrating: field.flag(),
+    lowSulphurOil: field.flag(),
+    readyButUnused: field.flag(),
+    usageIntensity: optional(field.choice(USAGE_INTENSITIES)),
+    usageType: optional(field.choice(USAGE_TYPES)),
+
+    material: optional(field.text()),
+    crossSection: optional(field.text()),
+    length_m: optional(field.real(0, 500)),
+
+    ...dueWorkFields,
+  },
+  { scope: 'property', masterFields: ['intervalOverrides'] },
+);

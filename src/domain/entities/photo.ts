@@ -1,0 +1,25 @@
+import * as yup from 'yup';
+import { describeEntity } from './description';
+import { field, optional } from './fields';
+import { INSTALLATION_KINDS } from './installation';
+
+export const photo = describeEntity(
+  {
+    propertyId: field.propertyId(),
+    installationId: field.reference('installation', 'cascade'),
+    defectId: optional(field.reference('defect', 'clear')),
+    area: field.choice(INSTALLATION_KINDS),
+    originalUri: field.file(),
+    editedUri: optional(field.file()),
+    thumbnailUri: optional(field.file()),
+    edits: optional(field.json(yup.object().defined())),
+    takenAt: field.timestamp(),
+    /** Whether the server holds all of the photo's files. */
+    uploaded: field.flag(),
+  },
+  {
+    scope: 'property',
+    serverFields: ['uploaded'],
+    mergeGroups: [['edits', 'editedUri', 'thumbnailUri']],
+  },
+);

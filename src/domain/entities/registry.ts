@@ -1,0 +1,79 @@
+import { appointment } from './appointment';
+import { contact } from './contact';
+import { defect } from './defect';
+import { detector } from './detector';
+import { detectorLog } from './detectorLog';
+import { district } from './district';
+import { email } from './email';
+import { energyLawCheck } from './energyLawCheck';
+import { formDoc } from './formDoc';
+import { installation } from './installation';
+import { invoice } from './invoice';
+import { measurement } from './measurement';
+import { photo } from './photo';
+import { priceItem } from './priceItem';
+import { property } from './property';
+import { reviewFlag } from './reviewFlag';
+import { roofSketch } from './roofSketch';
+import { signature } from './signature';
+import { unit } from './unit';
+import { user } from './user';
+import { visit } from './visit';
+import { storedDocument } from './document';
+import type { EntityDescription, InputOf, ValuesOf } from './description';
+
+// In dependency order: an entity refers only to itself and to entities above it.
+const ENTITIES = {
+  district,
+  user,
+  priceItem,
+  property,
+  unit,
+  contact,
+  appointment,
+  installation,
+  measurement,
+  defect,
+  photo,
+  roofSketch,
+  detector,
+  detectorLog,
+  energyLawCheck,
+  signature,
+  visit,
+  invoice,
+  formDoc,
+  document: storedDocument,
+  email,
+  reviewFlag,
+};
+
+export type EntityName = keyof typeof ENTITIES;
+type FieldsOf<Name extends EntityName> = (typeof ENTITIES)[Name]['fields'];
+
+/** The columns that every synced record has besides its entity's fields. */
+export type RecordMetadata = {
+  id: string;
+  /** The server's version. 0 until the server has acknowledged the record. */
+  version: number;
+  updatedAt: string;
+};
+
+export type EntityValues<Name extends EntityName> = ValuesOf<FieldsOf<Name>>;
+export type EntityInput<Name extends EntityName> = InputOf<FieldsOf<Name>>;
+export type EntityRecord<Name extends EntityName> = RecordMetadata & EntityValues<Name>;
+export type EntityTables = { [Name in EntityName]: EntityRecord<Name> };
+
+/** New records with their ids, for bulk writes. */
+export type RecordBatch = { [Name in EntityName]?: (EntityInput<Name> & { id: string })[] };
+
+export const ENTITY_NAMES = Object.keys(ENTITIES) as EntityName[];
+
+export function isEntityName(name: string): name is EntityName {
+  return (ENTITY_NAMES as string[]).includes(name);
+}
+
+/** The description without its field types, for code that handles every entity alike. */
+export function getEntity(name: EntityName): EntityDescription {
+  return ENTITIES[name] as unknown as EntityDescription;
+}

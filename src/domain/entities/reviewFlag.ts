@@ -1,0 +1,22 @@
+import { describeEntity } from './description';
+import { field, optional } from './fields';
+
+export const REVIEW_REASONS = ['reassigned', 'deleted'] as const;
+
+/** Tells the master of a record created offline on a property since reassigned or deleted. */
+export const reviewFlag = describeEntity(
+  {
+    propertyId: field.propertyId(),
+    userId: field.userId(),
+    entity: field.requiredText(),
+    recordId: field.uuid(),
+    reason: field.choice(REVIEW_REASONS),
+    createdAt: field.timestamp(),
+    reviewedAt: optional(field.timestamp()),
+  },
+  {
+    scope: 'master',
+    serverOnlyActions: ['create', 'delete'],
+    serverFields: ['propertyId', 'userId', 'entity', 'recordId', 'reason', 'createdAt'],
+  },
+);

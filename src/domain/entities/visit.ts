@@ -1,0 +1,28 @@
+import { tasksField, unitIdsField } from './appointment';
+import { describeEntity } from './description';
+import { field, optional } from './fields';
+
+export const VISIT_OUTCOMES = ['done', 'partial', 'noAccess'] as const;
+export type VisitOutcome = (typeof VISIT_OUTCOMES)[number];
+
+export const NO_ACCESS_REASONS = ['nobodyHome', 'refused', 'unsafe', 'other'] as const;
+export type NoAccessReason = (typeof NO_ACCESS_REASONS)[number];
+
+/** What happened at the door. A record of its own, because the server wins for appointments. */
+export const visit = describeEntity(
+  {
+    propertyId: field.propertyId(),
+    appointmentId: optional(field.reference('appointment', 'keep')),
+    userId: field.userId(),
+    finishedAt: field.timestamp(),
+    outcome: field.choice(VISIT_OUTCOMES),
+    /** The tasks that were completed. */
+    tasks: tasksField,
+    /** The flats that were completed; empty for the whole property. */
+    unitIds: unitIdsField,
+    noAccessReason: optional(field.choice(NO_ACCESS_REASONS)),
+    notes: optional(field.longText()),
+    signatureId: optional(field.reference('signature', 'keep')),
+  },
+  { scope: 'property', finality: { isFinal: (values) => values.signatureId !== null } },
+);

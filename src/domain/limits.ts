@@ -1,0 +1,12 @@
+const MEBIBYTE = 1024 * 1024;
+
+/** Enforced on the device and on the server. */
+export const LIMITS = {
+  shortTextLength: 500,
+  longTextLength: 20_000,
+  nestingDepth: 12,
+  operationsPerPush: 500,
+  recordBytes: 2 * MEBIBYTE,
+  requestBodyBytes: 8 * MEBIBYTE,
+  fileBytes: 40 * MEBIBYTE,
+} as const;
