@@ -1,0 +1,27 @@
+import type { FieldKind } from '../../domain/entities/fields';
+import { ENTITY_NAMES, getEntity } from '../../domain/entities/registry';
+
+const COLUMN_TYPES: Partial<Record<FieldKind, string>> = {
+  integer: 'INTEGER',
+  boolean: 'INTEGER',
+  real: 'REAL',
+};
+
+const entityTables = ENTITY_NAMES.map((entity) => {
+  const { fields } = getEntity(entity);
+  const columns = Object.entries(fields).map(
+    ([name, { kind }]) => `"${name}" ${COLUMN_TYPES[kind] ?? 'TEXT'}`,
+  );
+  const index = fields.propertyId
+    ? `CREATE INDEX "${entity}_propertyId" ON "${entity}" ("propertyId");`
+    : '';
+  return `CREATE TABLE "${entity}" ("id" TEXT PRIMARY KEY NOT NULL, "version" INTEGER NOT NULL, "updatedAt" TEXT NOT NULL, ${columns.join(', ')}); ${index}`;
+});
+
+export const RECORD_TABLES_SQL = `
+${entityTables.join('\n')}
+CREATE INDEX "appointment_start" ON "appointment" ("start");
+CREATE INDEX "property_sortKey" ON "property" ("sortKey");
+CREATE INDEX "contact_sortKey" ON "contact" ("sortKey");
+CREATE TABLE "localValue" ("key" TEXT PRIMARY KEY NOT NULL, "json" TEXT NOT NULL);
+`;

@@ -1,0 +1,25 @@
+import { AppError } from '../../domain/errors/appError';
+import type { SqliteConnection } from '../../ports/sqlite';
+import { RECORD_TABLES_SQL } from './0001-records';
+import { SYNC_TABLES_SQL } from './0002-sync';
+
+// Append only: `user_version` counts the migrations that a database has run.
+const MIGRATIONS = [RECORD_TABLES_SQL, SYNC_TABLES_SQL];
+
+export async function migrateDatabase(connection: SqliteConnection): Promise<void> {
+  const [row] = await connection.executeQuery<{ user_version: number }>('PRAGMA user_version', []);
+  const schemaVersion = row?.user_version ?? 0;
+  if (schemaVersion > MIGRATIONS.length) {
+    throw new AppError(
+      'databaseTooNew',
+      `Schema version ${schemaVersion} is above this app's ${MIGRATIONS.length}`,
+    );
+  }
+  if (schemaVersion === MIGRATIONS.length) return;
+  await connection.executeScript(`
+    BEGIN IMMEDIATE;
+    ${MIGRATIONS.slice(schemaVersion).join('\n')}
+    PRAGMA user_version = ${MIGRATIONS.length};
+    COMMIT;
+  `);
+}

@@ -1,0 +1,45 @@
+import type { EntityName, EntityRecord, EntityTables } from '../../domain/entities/registry';
+import { AppError } from '../../domain/errors/appError';
+import type { Database } from '../schema';
+
+/** The entities whose records belong to a property. */
+export type PropertyChildName = {
+  [Name in EntityName]: 'propertyId' extends keyof EntityTables[Name] ? Name : never;
+}[EntityName];
+
+export async function findRecord<Name extends EntityName>(
+  db: Database,
+  entity: Name,
+  id: string | null | undefined,
+): Promise<EntityRecord<Name> | null> {
+  if (id == null) return null;
+  const record = await db
+    .selectFrom<EntityName>(entity)
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return (record ?? null) as EntityRecord<Name> | null;
+}
+
+export async function getRecord<Name extends EntityName>(
+  db: Database,
+  entity: Name,
+  id: string,
+): Promise<EntityRecord<Name>> {
+  const record = await findRecord(db, entity, id);
+  if (!record) throw new AppError('recordNotFound', `${entity} ${id} is not on this device`);
+  return record;
+}
+
+export async function listPropertyRecords<Name extends PropertyChildName>(
+  db: Database,
+  entity: Name,
+  propertyId: string,
+): Promise<EntityRecord<Name>[]> {
+  const records = await db
+    .selectFrom<PropertyChildName>(entity)
+    .selectAll()
+    .where('propertyId', '=', propertyId)
+    .execute();
+  return records as unknown as EntityRecord<Name>[];
+}

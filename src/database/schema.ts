@@ -1,0 +1,13 @@
+import type { Kysely } from 'kysely';
+import type { EntityTables } from '../domain/entities/registry';
+import type { SyncTables } from './sync/syncTables';
+
+export interface DeviceSchema extends EntityTables, SyncTables {
+  /** Values that stay on this device, such as form drafts, remembered filters and counters. */
+  localValue: { key: string; json: string };
+}
+
+export type TableName = keyof DeviceSchema;
+
+/** Decodes boolean and JSON columns by name, so a query must not give them another alias. */
+export type Database = Kysely<DeviceSchema>;

@@ -1,0 +1,36 @@
+import type {
+  EntityInput,
+  EntityName,
+  EntityRecord,
+  EntityValues,
+} from '../domain/entities/registry';
+import type { Unsubscribe } from '../ports/subscription';
+import type { Database, TableName } from './schema';
+
+/** Validates and writes records, each with its sync operation, inside one transaction. */
+export interface RecordWriter {
+  /** Reads inside the transaction. `Store.db` would wait for it to end and deadlock. */
+  db: Database;
+  createRecord<Name extends EntityName>(
+    entity: Name,
+    input: EntityInput<Name> & { id?: string },
+  ): Promise<EntityRecord<Name>>;
+  /** Queues only the fields whose values differ from the stored ones. */
+  updateRecord<Name extends EntityName>(
+    entity: Name,
+    id: string,
+    changes: Partial<EntityValues<Name>>,
+  ): Promise<EntityRecord<Name>>;
+  /** Follows each reference's `onDelete` rule. */
+  deleteRecord(entity: EntityName, id: string): Promise<void>;
+}
+
+/** One user's data on this device. */
+export interface Store {
+  db: Database;
+  /** Commits everything that `work` writes, or nothing if it throws. */
+  write<Result>(work: (writer: RecordWriter) => Promise<Result>): Promise<Result>;
+  /** Reports the tables that each commit changed. */
+  subscribe(listener: (tables: readonly TableName[]) => void): Unsubscribe;
+  close(): Promise<void>;
+}

@@ -1,0 +1,31 @@
+import { OperationNodeTransformer, type TableNode } from 'kysely';
+import type { Database } from './schema';
+
+export type LocalQuery<Args extends unknown[], Result> = (
+  db: Database,
+  ...args: Args
+) => Promise<Result>;
+
+class TableCollector extends OperationNodeTransformer {
+  readonly tables = new Set<string>();
+
+  protected override transformTable(node: TableNode): TableNode {
+    this.tables.add(node.table.identifier.name);
+    return node;
+  }
+}
+
+/** Runs `query` and reports the tables that it read. Raw SQL must name them with `sql.table`. */
+export async function runTrackedQuery<Args extends unknown[], Result>(
+  db: Database,
+  query: LocalQuery<Args, Result>,
+  args: Args,
+): Promise<{ result: Result; tables: string[] }> {
+  const collector = new TableCollector();
+  const trackedDb = db.withPlugin({
+    transformQuery: ({ node }) => collector.transformNode(node),
+    transformResult: ({ result }) => Promise.resolve(result),
+  });
+  const result = await query(trackedDb, ...args);
+  return { result, tables: [...collector.tables] };
+}

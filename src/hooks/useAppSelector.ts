@@ -1,0 +1,4 @@
+import { useSelector } from 'react-redux';
+import type { AppState } from '../redux/appStore';
+
+export const useAppSelector = useSelector.withTypes<AppState>();

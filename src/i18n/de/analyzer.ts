@@ -1,0 +1,3 @@
+import type { analyzer as english } from '../en/analyzer';
+
+export const analyzer: typeof english = {};

@@ -1,0 +1,3 @@
+import type { calendar as english } from '../en/calendar';
+
+export const calendar: typeof english = {};

@@ -1,0 +1,3 @@
+import type { defects as english } from '../en/defects';
+
+export const defects: typeof english = {};

@@ -1,0 +1,3 @@
+import type { district as english } from '../en/district';
+
+export const district: typeof english = {};

@@ -1,0 +1,3 @@
+import type { importer as english } from '../en/importer';
+
+export const importer: typeof english = {};

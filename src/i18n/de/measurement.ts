@@ -1,0 +1,3 @@
+import type { measurement as english } from '../en/measurement';
+
+export const measurement: typeof english = {};

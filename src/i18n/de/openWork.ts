@@ -1,0 +1,3 @@
+import type { openWork as english } from '../en/openWork';
+
+export const openWork: typeof english = {};

@@ -1,0 +1,3 @@
+import type { round as english } from '../en/round';
+
+export const round: typeof english = {};

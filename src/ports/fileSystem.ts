@@ -1,0 +1,17 @@
+/** Files of the app. A `path` is relative to its document directory, which iOS can move. */
+export interface FileSystem {
+  /** Creates missing directories, writes a temporary file and renames it to `path`. */
+  writeFile(path: string, bytes: Uint8Array): Promise<void>;
+  readFile(path: string): Promise<Uint8Array>;
+  hasFile(path: string): Promise<boolean>;
+  /** Does nothing if the file is missing. */
+  deleteFile(path: string): Promise<void>;
+  /** Returns the names of the files in a directory, or none if it is missing. */
+  listFiles(directoryPath: string): Promise<string[]>;
+  /** A URI for image views and native modules. It is valid until the app restarts. */
+  resolveUri(path: string): Promise<string>;
+  /** Reads a file that a native module produced, such as a photo or a picked document. */
+  readUri(uri: string): Promise<Uint8Array>;
+  /** Writes a file to the cache under the name that a recipient sees, and returns its URI. */
+  writeCacheFile(fileName: string, bytes: Uint8Array): Promise<string>;
+}

@@ -1,0 +1,4 @@
+export interface Haptics {
+  playTap(): void;
+  playSuccess(): void;
+}

@@ -1,0 +1,5 @@
+export type AccountParams = {
+  ChangePassword: undefined;
+};
+
+export const accountScreens = {};

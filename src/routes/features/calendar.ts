@@ -1,0 +1,10 @@
+export type CalendarParams = {
+  AppointmentEditor: {
+    appointmentId?: string;
+    propertyId?: string;
+    date?: string;
+    userId?: string;
+  };
+};
+
+export const calendarScreens = {};

@@ -1,0 +1,5 @@
+export type ImporterParams = {
+  Import: undefined;
+};
+
+export const importerScreens = {};

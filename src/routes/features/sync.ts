@@ -1,0 +1,5 @@
+export type SyncParams = {
+  Sync: undefined;
+};
+
+export const syncScreens = {};

@@ -1,0 +1,25 @@
+import type { Unsubscribe } from '../../ports/subscription';
+
+export interface SyncStatus {
+  isOnline: boolean;
+  isSyncing: boolean;
+  /** Null until the first sync has completed. */
+  lastSyncedAt: string | null;
+  /** Why the last round ended early, as an error code. */
+  errorCode: string | null;
+  /** The share of a full sync's records that have arrived, from 0 to 1. */
+  progress: number | null;
+}
+
+export interface SyncEngine {
+  /** Runs a round after any running one. A failure is reported in the status, not thrown. */
+  syncNow(): Promise<void>;
+  getStatus(): SyncStatus;
+  subscribe(listener: (status: SyncStatus) => void): Unsubscribe;
+  /** Syncs now, then after writes, on reconnecting, in the foreground and on a timer. */
+  start(): void;
+  /** Stops the triggers and waits for a running round to end. */
+  stop(): Promise<void>;
+  /** Deletes the records and files that the server holds, and keeps unsent work. */
+  eraseSyncedData(): Promise<void>;
+}
