@@ -1,0 +1,9 @@
+import type { ComponentType } from 'react';
+import type { MediaPorts } from '../../src/ports/mediaPorts';
+
+/** Shown in the preview's device panel. */
+export const mediaControls: ComponentType[] = [];
+
+export function createPreviewMediaPorts(): MediaPorts {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { AnalyzerPorts } from '../ports/analyzerPorts';
+
+export function createAnalyzerPorts(): AnalyzerPorts {
+  return {};
+}

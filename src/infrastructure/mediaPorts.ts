@@ -1,0 +1,5 @@
+import type { MediaPorts } from '../ports/mediaPorts';
+
+export function createMediaPorts(): MediaPorts {
+  return {};
+}

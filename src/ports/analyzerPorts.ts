@@ -1,0 +1,2 @@
+/** What reading a flue-gas analyzer needs from the device. */
+export type AnalyzerPorts = Record<never, never>;

@@ -1,0 +1,4 @@
+export interface SplashScreen {
+  /** The launch image stays until this is called. */
+  hideSplash(): void;
+}
