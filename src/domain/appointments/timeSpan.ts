@@ -1,0 +1,39 @@
+import moment from 'moment';
+import { addToDate, toLocalDate, toTimestamp } from '../dates/calendarDate';
+
+/** Two timestamps; `end` is exclusive. */
+export interface TimeSpan {
+  start: string;
+  end: string;
+}
+
+const LAST_MINUTE_OF_DAY = 24 * 60 - 1;
+
+/** From local midnight to local midnight, so a day can have 23 or 25 hours. */
+export function getDaySpan(firstDate: string, dayCount = 1): TimeSpan {
+  return {
+    start: toTimestamp(firstDate),
+    end: toTimestamp(addToDate(firstDate, dayCount, 'days')),
+  };
+}
+
+/** The dates from Monday to Sunday of the week that contains `date`. */
+export function listWeekDates(date: string): string[] {
+  const monday = getMonday(date);
+  return Array.from({ length: 7 }, (_, index) => addToDate(monday, index, 'days'));
+}
+
+export function getMonday(date: string): string {
+  return toLocalDate(moment(date).startOf('isoWeek').toDate());
+}
+
+/** Minutes since midnight of a time in the format `HH:mm`. */
+export function toMinuteOfDay(time: string): number {
+  return moment.duration(time).asMinutes();
+}
+
+/** Adds to a time in the format `HH:mm`, without leaving the day. */
+export function addMinutesToTime(time: string, minutes: number): string {
+  const minuteOfDay = Math.min(Math.max(toMinuteOfDay(time) + minutes, 0), LAST_MINUTE_OF_DAY);
+  return moment.utc(0).add(minuteOfDay, 'minutes').format('HH:mm');
+}

@@ -1,0 +1,52 @@
+import {
+  deleteLocalValue,
+  findLocalValue,
+  saveLocalValue,
+} from '../../database/queries/localValues';
+import type { Database } from '../../database/schema';
+
+/** Unsaved input of one form. It holds only the edited fields, so others' edits show through. */
+export interface FormDraft<Values> {
+  baseValues: Values;
+  /** `baseValues` with the stored edits applied. */
+  initialValues: Values;
+  isRestored: boolean;
+  /** The fields of `values` that differ from `baseValues`. */
+  getChanges(values: Values): Partial<Values>;
+  save(values: Values): Promise<void>;
+  discard(): Promise<void>;
+}
+
+export async function openFormDraft<Values extends object>(
+  db: Database,
+  key: string,
+  baseValues: Values,
+): Promise<FormDraft<Values>> {
+  const storageKey = `draft:${key}`;
+  const storedChanges = await findLocalValue<Partial<Values>>(db, storageKey);
+
+  function getChanges(values: Values): Partial<Values> {
+    const entries = Object.entries(values).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(baseValues[name as keyof Values]),
+    );
+    return Object.fromEntries(entries) as Partial<Values>;
+  }
+
+  function discard(): Promise<void> {
+    return deleteLocalValue(db, storageKey);
+  }
+
+  function save(values: Values): Promise<void> {
+    const changes = getChanges(values);
+    return Object.keys(changes).length > 0 ? saveLocalValue(db, storageKey, changes) : discard();
+  }
+
+  return {
+    baseValues,
+    initialValues: { ...baseValues, ...storedChanges },
+    isRestored: storedChanges !== null,
+    getChanges,
+    save,
+    discard,
+  };
+}
