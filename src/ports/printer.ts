@@ -1,9 +1,18 @@
+/** In millimetres. */
+export interface PageMargins {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
 export interface Printer {
   /**
-   * Lays out `html` on A4 pages, offline, and returns the PDF. Images must be inline SVG or
-   * base64, since iOS drops local files. Margins are set with the `@page` rule.
+   * Lays out `html` on A4 pages, offline, and returns the PDF. `html` must have no `@page` rule,
+   * which only Android applies, and its images must be inline SVG or base64, since iOS drops
+   * local files.
    */
-  renderPdf(html: string): Promise<Uint8Array>;
+  renderPdf(html: string, margins: PageMargins): Promise<Uint8Array>;
   /** Opens the print dialog for the PDF at `uri`. Cancelling the dialog is not an error. */
   printPdf(uri: string): Promise<void>;
 }
