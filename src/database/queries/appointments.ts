@@ -1,0 +1,72 @@
+import type { ExpressionBuilder, SelectQueryBuilder } from 'kysely';
+import type { CalendarEntry } from '../../domain/appointments/calendarEntry';
+import type { TimeSpan } from '../../domain/appointments/timeSpan';
+import type { Database, DeviceSchema } from '../schema';
+
+type EntryQuery = SelectQueryBuilder<DeviceSchema, 'appointment', CalendarEntry>;
+
+function selectEntries(db: Database, userId: string | null): EntryQuery {
+  const query = db
+    .selectFrom('appointment')
+    .leftJoin('property', 'property.id', 'appointment.propertyId')
+    .leftJoin('user', 'user.id', 'appointment.userId')
+    .select([
+      'appointment.id',
+      'appointment.propertyId',
+      'appointment.userId',
+      'appointment.start',
+      'appointment.end',
+      'appointment.tasks',
+      'appointment.status',
+      'property.street',
+      'property.houseNo',
+      'user.name as userName',
+    ])
+    .select((builder: ExpressionBuilder<DeviceSchema, 'appointment'>) => [
+      builder
+        .selectFrom('contact')
+        .select('contact.name')
+        .whereRef('contact.propertyId', '=', 'appointment.propertyId')
+        .orderBy((contact) => contact('contact.role', '=', 'operator'), 'desc')
+        .orderBy('contact.unitId')
+        .limit(1)
+        .as('contactName'),
+      builder
+        .selectFrom('visit')
+        .select('visit.outcome')
+        .whereRef('visit.propertyId', '=', 'appointment.propertyId')
+        .whereRef('visit.appointmentId', '=', 'appointment.id')
+        .orderBy('visit.finishedAt', 'desc')
+        .limit(1)
+        .as('visitOutcome'),
+    ])
+    .orderBy('appointment.start') as unknown as EntryQuery;
+  return userId ? query.where('appointment.userId', '=', userId) : query;
+}
+
+/** The appointments that start within `span`. A null `userId` selects everyone's. */
+export function listCalendarEntries(
+  db: Database,
+  userId: string | null,
+  span: TimeSpan,
+): Promise<CalendarEntry[]> {
+  return selectEntries(db, userId)
+    .where('appointment.start', '>=', span.start)
+    .where('appointment.start', '<', span.end)
+    .execute();
+}
+
+export function listCalendarEntriesFrom(
+  db: Database,
+  userId: string | null,
+  start: string,
+  limit: number,
+): Promise<CalendarEntry[]> {
+  return selectEntries(db, userId).where('appointment.start', '>=', start).limit(limit).execute();
+}
+
+export async function hasAppointments(db: Database, userId: string | null): Promise<boolean> {
+  const query = db.selectFrom('appointment').select('id').limit(1);
+  const row = await (userId ? query.where('userId', '=', userId) : query).executeTakeFirst();
+  return row !== undefined;
+}
