@@ -1,0 +1,85 @@
+import { Kysely, PostgresDialect } from 'kysely';
+import type { Pool } from 'pg';
+import PgBoss from 'pg-boss';
+import { AppError } from '../src/domain/errors/appError';
+import type { ServiceConfig } from './config';
+import { createPool, type ServerDatabase } from './database/database';
+import { migrateDatabase } from './database/migrate';
+import type { Logger } from './logging';
+import { createMailer, type Mailer } from './mail/mailer';
+
+export interface PasswordCost {
+  /** In KiB. */
+  memoryCost: number;
+  timeCost: number;
+  parallelism: number;
+}
+
+export interface ContextOptions extends ServiceConfig {
+  getNow?: () => Date;
+  passwordCost?: PasswordCost;
+}
+
+/** The resources that all server code shares. */
+export interface ServerContext {
+  db: ServerDatabase;
+  /** The connections behind `db`, for what Kysely cannot express. */
+  pool: Pool;
+  jobs: PgBoss;
+  mailer: Mailer;
+  log: Logger;
+  filesDirectory: string;
+  passwordCost: PasswordCost;
+  getNow(): Date;
+  close(): Promise<void>;
+}
+
+// The second recommended option of RFC 9106, section 4.
+const ARGON2_COST: PasswordCost = { memoryCost: 65_536, timeCost: 3, parallelism: 4 };
+const JOB_SHUTDOWN_TIMEOUT_MS = 10_000;
+
+/** Connects to PostgreSQL and migrates it. */
+export async function openContext(options: ContextOptions, log: Logger): Promise<ServerContext> {
+  const mailer = createMailer(options.mail);
+  const pool = createPool(options.databaseUrl, log);
+  const db: ServerDatabase = new Kysely({ dialect: new PostgresDialect({ pool }) });
+  const jobs = new PgBoss({
+    db: { executeSql: (text, values) => pool.query(text, values) },
+    schedule: false,
+  });
+  jobs.on('error', (error) => log.warn({ err: error }, 'Job queue failed'));
+  try {
+    await checkConnection(pool);
+    await migrateDatabase(db);
+    await jobs.start();
+  } catch (error) {
+    await pool.end();
+    throw error;
+  }
+  return {
+    db,
+    pool,
+    jobs,
+    mailer,
+    log,
+    filesDirectory: options.filesDirectory,
+    passwordCost: options.passwordCost ?? ARGON2_COST,
+    getNow: options.getNow ?? (() => new Date()),
+    async close() {
+      await jobs.stop({ timeout: JOB_SHUTDOWN_TIMEOUT_MS });
+      await pool.end();
+    },
+  };
+}
+
+async function checkConnection(pool: Pool): Promise<void> {
+  try {
+    await pool.query('select 1');
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new AppError(
+      'databaseUnavailable',
+      `Cannot connect to PostgreSQL at DATABASE_URL: ${message || code}`,
+    );
+  }
+}

@@ -1,0 +1,31 @@
+import { userInfo } from 'node:os';
+import type { Kysely } from 'kysely';
+import pg from 'pg';
+import type { AuthTables } from '../auth/tables';
+import type { Logger } from '../logging';
+
+/** Each feature adds its tables by declaration merging. */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type
+export interface ServerTables extends AuthTables {}
+
+export type ServerDatabase = Kysely<ServerTables>;
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+// pg reads only $USER, which containers often leave unset. psql asks the operating system.
+pg.defaults.user ??= userInfo().username;
+
+export function createPool(databaseUrl: string, log: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  // An `error` event without a listener ends the process. The pool replaces lost connections,
+  // and repeats the event of an idle client.
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) => {
+    client.on('error', (error) => log.warn({ err: error }, 'PostgreSQL connection lost'));
+  });
+  return pool;
+}

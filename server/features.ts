@@ -1,0 +1,14 @@
+import { authFeature } from './auth/feature';
+import type { ServerFeature } from './feature';
+import { filesFeature } from './files/feature';
+import { importFeature } from './import/feature';
+import { mailFeature } from './mail/feature';
+import { syncFeature } from './sync/feature';
+
+export const FEATURES: readonly ServerFeature[] = [
+  authFeature,
+  syncFeature,
+  filesFeature,
+  mailFeature,
+  importFeature,
+];
