@@ -1,5 +1,6 @@
+import { buildSearchText } from '../text/searchText';
 import { describeEntity } from './description';
-import { field, optional } from './fields';
+import { field, optional, withDefault } from './fields';
 
 export const DOCUMENT_KINDS = ['defectStats', 'report', 'other'] as const;
 export const REPORT_TYPES = [
@@ -23,8 +24,14 @@ export const storedDocument = describeEntity(
     /** The measurement or visit that a report describes. */
     sourceId: optional(field.uuid()),
     signatureId: optional(field.reference('signature', 'keep')),
-    pdfUri: field.file(),
+    /** Null until the device that made the report has rendered it. */
+    pdfUri: optional(field.file()),
     createdAt: optional(field.timestamp()),
+    searchText: withDefault(field.longText(), ''),
   },
-  { scope: 'property', finality: { isFinal: (values) => values.signatureId !== null } },
+  {
+    scope: 'property',
+    finality: { isFinal: (values) => values.signatureId !== null, writeOnceFields: ['pdfUri'] },
+    deriveFields: ({ title }) => ({ searchText: buildSearchText([title]) }),
+  },
 );

@@ -1,14 +1,37 @@
 import * as yup from 'yup';
+import { isEmailAddress } from '../mail/emailAddress';
 import { describeEntity } from './description';
 import { field, optional, withDefault } from './fields';
 import { uuidSchema } from './schemas';
 
 export const EMAIL_STATUSES = ['queued', 'sent', 'failed'] as const;
+export const EMAIL_CHANNELS = ['server', 'mailApp'] as const;
 export const ATTACHABLE_ENTITIES = ['invoice', 'formDoc', 'document'] as const;
 
-const attachmentSchema = yup.object({
+export const EMAIL_FAILURE_REASONS = [
+  'smtpNotConfigured',
+  'smtpUnavailable',
+  'recipientRejected',
+  'messageRejected',
+  'attachmentRefused',
+  'attachmentMissing',
+  'attachmentsTooLarge',
+] as const;
+export type EmailFailureReason = (typeof EMAIL_FAILURE_REASONS)[number];
+
+const documentReferenceSchema = yup.object({
   entity: yup.string().oneOf(ATTACHABLE_ENTITIES).defined(),
   recordId: uuidSchema,
+});
+/** Identifies a record that has a PDF. */
+export type DocumentReference = yup.InferType<typeof documentReferenceSchema>;
+
+// The name goes into a MIME header and, through the mail app, into a path.
+const attachmentSchema = documentReferenceSchema.shape({
+  fileName: yup
+    .string()
+    .matches(/^[\w-]{1,100}\.pdf$/)
+    .defined(),
 });
 export type EmailAttachment = yup.InferType<typeof attachmentSchema>;
 
@@ -22,13 +45,19 @@ export const email = describeEntity(
     body: field.longText(),
     attachments: field.list(attachmentSchema, 20),
     createdAt: field.timestamp(),
+    /** `mailApp` only records a message that was handed to the device's mail app. */
+    channel: withDefault(field.choice(EMAIL_CHANNELS), 'server'),
     status: withDefault(field.choice(EMAIL_STATUSES), 'queued'),
-    failureReason: optional(field.text()),
+    failureReason: optional(field.choice(EMAIL_FAILURE_REASONS)),
     sentAt: optional(field.timestamp()),
   },
   {
     scope: 'property',
     serverOnlyActions: ['update', 'delete'],
     serverFields: ['status', 'failureReason', 'sentAt'],
+    findViolation: ({ toAddress }) =>
+      isEmailAddress(toAddress)
+        ? null
+        : { field: 'toAddress', message: 'must be exactly one e-mail address' },
   },
 );

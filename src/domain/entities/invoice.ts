@@ -1,9 +1,15 @@
+import Decimal from 'decimal.js';
 import * as yup from 'yup';
+import { letterFields } from '../documents/letterFields';
+import { INVOICE_NUMBER_PATTERN } from '../invoices/invoiceNumber';
+import { calculateTotals } from '../invoices/invoiceTotals';
+import { buildSearchText } from '../text/searchText';
 import { describeEntity } from './description';
 import { field, optional, withDefault } from './fields';
 import { decimalSchema, textSchema } from './schemas';
 
 export const INVOICE_STATUSES = ['draft', 'issued', 'signed', 'sent'] as const;
+export const MAX_INVOICE_ITEMS = 500;
 
 const itemSchema = yup.object({ text: textSchema, qty: decimalSchema, unitPrice: decimalSchema });
 
@@ -13,17 +19,24 @@ export const invoice = describeEntity(
     propertyId: field.propertyId(),
     appointmentId: optional(field.reference('appointment', 'keep')),
     userId: optional(field.userId()),
-    number: optional(field.text(36)),
-    items: field.list(itemSchema, 500),
+    number: optional(field.text()),
+    ...letterFields,
+    serviceDate: optional(field.date()),
+    items: field.list(itemSchema, MAX_INVOICE_ITEMS),
+    /** A fraction, such as `0.19`. */
     taxRate: field.decimal(),
     total: field.decimal(),
+    notes: optional(field.longText()),
     paidCash: field.flag(),
+    dueOn: optional(field.date()),
     paidOn: optional(field.date()),
-    issuedAt: optional(field.timestamp()),
+    /** For an issued invoice, the time of issue. */
+    createdAt: optional(field.timestamp()),
     cancelsInvoiceId: optional(field.reference('invoice', 'keep')),
     signatureId: optional(field.reference('signature', 'keep')),
     pdfUri: optional(field.file()),
     status: withDefault(field.choice(INVOICE_STATUSES), 'draft'),
+    searchText: withDefault(field.longText(), ''),
   },
   {
     scope: 'property',
@@ -32,6 +45,22 @@ export const invoice = describeEntity(
       isFinal: (values) => values.status !== 'draft',
       mutableFields: ['status', 'paidOn'],
       writeOnceFields: ['pdfUri'],
+    },
+    deriveFields: ({ number, recipient }) => ({
+      searchText: buildSearchText([number, recipient?.name ?? null]),
+    }),
+    findViolation({ items, taxRate, total, status, number }) {
+      if (new Decimal(taxRate).lt(0) || new Decimal(taxRate).gt(1)) {
+        return { field: 'taxRate', message: `taxRate ${taxRate} must be a fraction from 0 to 1` };
+      }
+      const expectedTotal = calculateTotals(items, taxRate).total;
+      if (!new Decimal(total).eq(expectedTotal)) {
+        return { field: 'total', message: `total ${total} must be ${expectedTotal}` };
+      }
+      if (status !== 'draft' && !INVOICE_NUMBER_PATTERN.test(number ?? '')) {
+        return { field: 'number', message: 'must have 1 to 36 letters, digits or hyphens' };
+      }
+      return null;
     },
   },
 );

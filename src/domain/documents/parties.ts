@@ -1,0 +1,110 @@
+import * as yup from 'yup';
+import { formatCityLine, formatStreetLine } from '../addresses/addressFormat';
+import type { EntityValues } from '../entities/registry';
+import { textSchema } from '../entities/schemas';
+
+const lineSchema = textSchema.default('');
+
+/** The firm as a document names it. A detail that the firm lacks is empty. */
+export const issuerSchema = yup.object({
+  firmName: lineSchema,
+  ownerName: lineSchema,
+  street: lineSchema,
+  postcode: lineSchema,
+  city: lineSchema,
+  phone: lineSchema,
+  email: lineSchema,
+  website: lineSchema,
+  taxNumber: lineSchema,
+  vatId: lineSchema,
+  smallBusiness: yup.boolean().default(false),
+  bankName: lineSchema,
+  iban: lineSchema,
+  bic: lineSchema,
+  creditorId: lineSchema,
+});
+export type Issuer = yup.InferType<typeof issuerSchema>;
+
+/** The address in a letter's window. `street` includes the house number. */
+export const recipientSchema = yup.object({
+  name: lineSchema,
+  addition: lineSchema,
+  street: lineSchema,
+  postcode: lineSchema,
+  city: lineSchema,
+  country: lineSchema,
+});
+export type Recipient = yup.InferType<typeof recipientSchema>;
+
+type Contact = EntityValues<'contact'>;
+type ContactRole = Contact['role'];
+
+const BILLING_ROLES: readonly ContactRole[] = ['manager', 'owner', 'operator', 'tenant'];
+const DOMESTIC_COUNTRY_PATTERN = /^(d|de|deu|deutschland|germany)$/i;
+
+export function buildIssuer(district: EntityValues<'district'>): Issuer {
+  return {
+    firmName: district.firmName ?? '',
+    ownerName: district.ownerName ?? '',
+    street: formatStreetLine(district),
+    postcode: district.postcode ?? '',
+    city: district.city ?? '',
+    phone: district.phone ?? '',
+    email: district.email ?? '',
+    website: district.website ?? '',
+    taxNumber: district.taxNumber ?? '',
+    vatId: district.vatId ?? '',
+    smallBusiness: district.smallBusiness,
+    bankName: district.bankName ?? '',
+    iban: district.iban ?? '',
+    bic: district.bic ?? '',
+    creditorId: district.creditorId ?? '',
+  };
+}
+
+/** The contact with the earliest of `roles`, preferring one of the whole house to one of a flat. */
+export function findContactByRole<Item extends Contact>(
+  contacts: readonly Item[],
+  roles: readonly ContactRole[],
+): Item | undefined {
+  const candidates = roles.flatMap((role) => contacts.filter((contact) => contact.role === role));
+  return candidates.find((contact) => contact.unitId === null) ?? candidates[0];
+}
+
+export function findBillingContact<Item extends Contact>(
+  contacts: readonly Item[],
+): Item | undefined {
+  return (
+    contacts.find((contact) => contact.isInvoiceRecipient) ??
+    findContactByRole(contacts, BILLING_ROLES)
+  );
+}
+
+/** A contact without a street lives at the property. */
+export function buildRecipient(
+  contact: Contact | undefined,
+  property: EntityValues<'property'>,
+): Recipient {
+  const address = contact?.street ? contact : property;
+  const organisation = contact?.organisation === contact?.name ? null : contact?.organisation;
+  const careOf = contact?.careOf && `c/o ${contact.careOf.replace(/^c\/o\s*/i, '')}`;
+  const country = address.country ?? '';
+  return {
+    name: contact?.name ?? '',
+    addition: [organisation, careOf].filter(Boolean).join(', '),
+    street: formatStreetLine(address),
+    postcode: address.postcode ?? '',
+    city: address.city ?? '',
+    country: DOMESTIC_COUNTRY_PATTERN.test(country) ? '' : country,
+  };
+}
+
+export function listAddressLines(recipient: Recipient): string[] {
+  const { name, addition, street, country } = recipient;
+  return [name, addition, street, formatCityLine(recipient), country].filter(Boolean);
+}
+
+/** UStG § 14(4) no. 1 requires the recipient's full name and address. */
+export function isRecipientComplete(recipient: Recipient | null): recipient is Recipient {
+  return Boolean(recipient?.name && recipient.street && recipient.postcode && recipient.city);
+}

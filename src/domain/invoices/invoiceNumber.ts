@@ -1,0 +1,14 @@
+/** Accounting imports accept at most 36 letters, digits and hyphens. */
+export const INVOICE_NUMBER_PATTERN = /^[A-Za-z0-9-]{1,36}$/;
+
+const SEQUENCE_DIGITS = 5;
+
+/** Each device of each user has its own series, which UStG § 14(4) no. 4 allows. */
+export function buildSeriesPrefix(userId: string, deviceNumber: number): string {
+  return `${userId}-${deviceNumber}-`;
+}
+
+/** `U12-2-00017`. */
+export function buildInvoiceNumber(seriesPrefix: string, sequence: number): string {
+  return seriesPrefix + String(sequence).padStart(SEQUENCE_DIGITS, '0');
+}
