@@ -1,20 +1,25 @@
 import * as yup from 'yup';
+import { LIMITS } from '../limits';
+import { appliedLimitsSchema } from '../measurement/appliedLimits';
+import { assessRecord, getRepeatDate, VERDICTS } from '../measurement/assess';
+import { checkResultsSchema, MEASUREMENT_TYPES } from '../measurement/checkItems';
+import { valuesSchema } from '../measurement/quantities';
 import { describeEntity } from './description';
 import { field, optional, withDefault } from './fields';
-import { textSchema } from './schemas';
+import { textSchema, timestampSchema } from './schemas';
 
-export const MEASUREMENT_TYPES = ['routine', 'newInstallation', 'gasInspection'] as const;
+export { MEASUREMENT_TYPES, VERDICTS };
+
 export const MEASUREMENT_SOURCES = ['manual', 'device', 'qr'] as const;
-export const VERDICTS = ['pass', 'fail', 'incomplete'] as const;
+export type MeasurementSource = (typeof MEASUREMENT_SOURCES)[number];
 
-const valuesSchema = yup.object({
-  co_ppm: yup.number().min(0).max(10_000),
-  o2_pct: yup.number().min(0).max(21),
-  co2_pct: yup.number().min(0).max(21),
-  flueTemp_C: yup.number().min(-20).max(600),
-  ambientTemp_C: yup.number().min(-20).max(600),
-  draught_Pa: yup.number().min(-100).max(100),
-  loss_pct: yup.number(),
+const revisionSchema = yup.object({
+  replacedAt: timestampSchema,
+  values: valuesSchema,
+  checkResults: checkResultsSchema,
+  limits: appliedLimitsSchema.nullable().default(null),
+  meterNo: textSchema.nullable(),
+  notes: textSchema.max(LIMITS.longTextLength).nullable(),
 });
 
 export const measurement = describeEntity(
@@ -28,10 +33,43 @@ export const measurement = describeEntity(
     source: withDefault(field.choice(MEASUREMENT_SOURCES), 'manual'),
     analyzerId: optional(field.text()),
     values: field.json(valuesSchema),
+    checkResults: withDefault(field.json(checkResultsSchema), {}),
+    meterNo: optional(field.text()),
+    /** The server resolves them from the installation if a record arrives without. */
+    limits: optional(field.json(appliedLimitsSchema)),
     verdict: withDefault(field.choice(VERDICTS), 'incomplete'),
     passed: field.flag(),
+    repeatDueOn: optional(field.date()),
     defects: field.list(textSchema, 50),
     notes: optional(field.longText()),
+    /** What each correction replaced, oldest first. SchfHwG § 19 keeps the original readable. */
+    revisions: field.list(revisionSchema, 100),
   },
-  { scope: 'property', mergeGroups: [['values', 'verdict', 'passed', 'defects', 'source']] },
+  {
+    scope: 'property',
+    mergeGroups: [
+      [
+        'values',
+        'checkResults',
+        'limits',
+        'verdict',
+        'passed',
+        'repeatDueOn',
+        'defects',
+        'source',
+        'analyzerId',
+        'revisions',
+      ],
+    ],
+    deriveFields: (record) => {
+      const assessment = assessRecord(record);
+      const repeatDate = getRepeatDate(assessment, record.takenAt);
+      return {
+        verdict: assessment.verdict,
+        passed: assessment.passed,
+        // The device's date stands, because the server may be in another time zone.
+        repeatDueOn: repeatDate && (record.repeatDueOn ?? repeatDate),
+      };
+    },
+  },
 );

@@ -1,0 +1,175 @@
+import { addToDate, toLocalDate } from '../dates/calendarDate';
+import { LIMITED_QUANTITIES, type AppliedLimits } from './appliedLimits';
+import {
+  ALL_CHECK_ITEMS,
+  CHECK_ITEMS,
+  type CheckItem,
+  type CheckResults,
+  type MeasurementType,
+} from './checkItems';
+import { calculateValues, isOilOrGas, type ExactValues } from './combustion';
+import { compareWithLimit, roundQuantity, type LimitResult } from './compareLimits';
+import {
+  listMissingInputs,
+  listObstacles,
+  type MissingInput,
+  type Obstacle,
+} from './missingInputs';
+import {
+  listOutOfRange,
+  pickValues,
+  QUANTITY_NAMES,
+  type AssessedQuantityName,
+  type AssessedValues,
+  type QuantityName,
+} from './quantities';
+import { resolveLimits, type Appliance, type DistrictLimits } from './resolveLimits';
+import {
+  CO_REPEAT_WEEKS,
+  LEAK_REPAIR_WEEKS,
+  LEAK_SHUTDOWN_LH,
+  LEAK_THRESHOLD,
+  SERVICE_ADVICE_CO_PPM,
+  UNDILUTED_CO_THRESHOLD,
+} from './statutoryLimits';
+
+export const VERDICTS = ['pass', 'fail', 'incomplete'] as const;
+export type Verdict = (typeof VERDICTS)[number];
+
+export interface Readings {
+  values: Partial<Record<QuantityName, number | null>>;
+  /** Defaults to `routine`. */
+  type?: MeasurementType;
+  checkResults?: CheckResults;
+}
+
+export interface Assessment {
+  verdict: Verdict;
+  passed: boolean;
+  loss_pct: number | null;
+  coUndiluted_ppm: number | null;
+  /** The given values and all that follow from them. */
+  values: AssessedValues;
+  limits: AppliedLimits;
+  results: LimitResult[];
+  defectiveItems: CheckItem[];
+  missingInputs: MissingInput[];
+  outOfRange: QuantityName[];
+  obstacles: Obstacle[];
+  isServiceAdvised: boolean;
+  mustShutDown: boolean;
+  /** The time allowed until the repeat check, if a rule sets one. */
+  repeatWeeks: number | null;
+}
+
+/** Judges readings by the law and the district's limits, which have defaults. */
+export function assessMeasurement({
+  installation,
+  district,
+  ...readings
+}: Readings & { installation: Appliance; district?: Partial<DistrictLimits> | null }): Assessment {
+  return assessRecord({ ...readings, limits: resolveLimits(installation, district) });
+}
+
+/** Judges a measurement by the limits stored with it. Without any, its fuel counts as unknown. */
+export function assessRecord(record: Readings & { limits: AppliedLimits | null }): Assessment {
+  const { type = 'routine', checkResults = {} } = record;
+  const limits = record.limits ?? resolveLimits({});
+  const values = pickValues(record.values, QUANTITY_NAMES);
+  const exactValues = calculateValues(values, limits.fuel);
+
+  const { leakRate_lh, meterReading_m3, ...flueGasValues } = values;
+  const coversFlueGas = type !== 'gasInspection' || Object.keys(flueGasValues).length > 0;
+  const coversLeak = type === 'gasInspection' || leakRate_lh !== undefined;
+  const quantityLimits = {
+    ...(coversFlueGas && enforceCoCeiling(limits)),
+    ...(coversLeak && { leakRate_lh: LEAK_THRESHOLD }),
+  };
+  const results = LIMITED_QUANTITIES.flatMap((quantity) => {
+    const limit = quantityLimits[quantity];
+    const uncertainty = quantity === 'loss_pct' ? limits.lossUncertainty_pct : 0;
+    return limit ? compareWithLimit(quantity, limit, exactValues, uncertainty) : [];
+  });
+
+  const missingInputs = listMissingInputs(results, values, limits);
+  if (coversFlueGas && limits.fuel === null) missingInputs.unshift('fuel');
+  // A routine measurement may be taken without an inspection; the other types include one.
+  if (type !== 'routine' && CHECK_ITEMS[type].some((item) => !checkResults[item])) {
+    missingInputs.push('checkResults');
+  }
+
+  const findings = {
+    results,
+    missingInputs,
+    defectiveItems: ALL_CHECK_ITEMS.filter((item) => checkResults[item] === 'defective'),
+    outOfRange: listOutOfRange(values),
+    obstacles: coversFlueGas ? listObstacles(values, limits) : [],
+  };
+  const verdict = decideVerdict(findings);
+  const assessedValues = roundValues(exactValues, values, results);
+  const mustShutDown = (leakRate_lh ?? 0) >= LEAK_SHUTDOWN_LH;
+  return {
+    ...findings,
+    verdict,
+    passed: verdict === 'pass',
+    loss_pct: assessedValues.loss_pct ?? null,
+    coUndiluted_ppm: assessedValues.coUndiluted_ppm ?? null,
+    values: assessedValues,
+    limits: { ...limits, quantities: { ...limits.quantities, ...quantityLimits } },
+    isServiceAdvised:
+      isOilOrGas(limits.fuel) && (assessedValues.coUndiluted_ppm ?? 0) >= SERVICE_ADVICE_CO_PPM,
+    mustShutDown,
+    repeatWeeks: mustShutDown ? null : getRepeatWeeks(results),
+  };
+}
+
+export function getRepeatDate({ repeatWeeks }: Assessment, takenAt: string): string | null {
+  return repeatWeeks === null ? null : addToDate(toLocalDate(takenAt), repeatWeeks, 'weeks');
+}
+
+/** Stored limits come from a device. Whatever they say, the statutory CO limit holds. */
+function enforceCoCeiling({ fuel, quantities }: AppliedLimits): AppliedLimits['quantities'] {
+  const storedLimit = quantities.coUndiluted_ppm?.limit ?? Infinity;
+  return isOilOrGas(fuel) && storedLimit > UNDILUTED_CO_THRESHOLD.limit
+    ? { ...quantities, coUndiluted_ppm: UNDILUTED_CO_THRESHOLD }
+    : quantities;
+}
+
+function decideVerdict({
+  results,
+  defectiveItems,
+  ...openPoints
+}: Pick<
+  Assessment,
+  'results' | 'defectiveItems' | 'missingInputs' | 'outOfRange' | 'obstacles'
+>): Verdict {
+  if (defectiveItems.length > 0 || results.some(({ status }) => status === 'exceeded'))
+    return 'fail';
+  const hasOpenPoints = Object.values(openPoints).some((points) => points.length > 0);
+  return hasOpenPoints || results.some(({ status }) => status !== 'met') ? 'incomplete' : 'pass';
+}
+
+/** Given values keep their digits. Calculated ones are rounded as their limit result reports. */
+function roundValues(
+  exactValues: ExactValues,
+  givenValues: AssessedValues,
+  results: LimitResult[],
+): AssessedValues {
+  const values = { ...givenValues };
+  for (const name of Object.keys(exactValues) as AssessedQuantityName[]) {
+    const exactValue = exactValues[name];
+    if (!exactValue || exactValue.toNumber() === givenValues[name]) continue;
+    const result = results.find(({ quantity }) => quantity === name);
+    values[name] = result?.value ?? roundQuantity(name, exactValue);
+  }
+  return values;
+}
+
+function getRepeatWeeks(results: LimitResult[]): number | null {
+  const exceeded = results
+    .filter(({ status }) => status === 'exceeded')
+    .map(({ quantity }) => quantity);
+  if (exceeded.includes('leakRate_lh')) return LEAK_REPAIR_WEEKS;
+  if (exceeded.includes('co_ppm') || exceeded.includes('coUndiluted_ppm')) return CO_REPEAT_WEEKS;
+  return null;
+}

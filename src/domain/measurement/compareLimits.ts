@@ -1,0 +1,70 @@
+import Decimal from 'decimal.js';
+import type { ApplianceFact, LimitedQuantity, QuantityLimit, Threshold } from './appliedLimits';
+import { calculateLowerBounds, selectHigher, type ExactValues } from './combustion';
+import { ASSESSED_QUANTITIES, type AssessedQuantityName } from './quantities';
+
+/** One value held against its limit. */
+export interface LimitResult extends Threshold {
+  quantity: LimitedQuantity;
+  /** `undecided` if the value, or a fact in `missingFacts`, is missing. */
+  status: 'met' | 'exceeded' | 'undecided';
+  value: number | null;
+  /** The readings are incomplete, and `value` is the least that they allow. */
+  isLowerBound: boolean;
+  /** Subtracted from the value before the comparison. */
+  uncertainty: number;
+  missingFacts: ApplianceFact[];
+}
+
+export function roundQuantity(name: AssessedQuantityName, value: Decimal.Value): number {
+  const { decimals } = ASSESSED_QUANTITIES[name];
+  const rounded = new Decimal(value).toDecimalPlaces(decimals, Decimal.ROUND_HALF_UP);
+  return rounded.isZero() ? 0 : rounded.toNumber();
+}
+
+export function compareWithLimit(
+  quantity: LimitedQuantity,
+  { undetermined, ...strictest }: QuantityLimit,
+  values: ExactValues,
+  uncertainty: number,
+): LimitResult {
+  const exceeds = (value: Decimal.Value, { limit }: Threshold): boolean =>
+    quantity === 'leakRate_lh'
+      ? new Decimal(value).greaterThanOrEqualTo(limit)
+      : Decimal.sub(value, uncertainty).greaterThan(limit);
+
+  // The reported value keeps more digits where rounding would move it across the limit.
+  const reportValue = (value: Decimal, threshold: Threshold): number => {
+    const rounded = roundQuantity(quantity, value);
+    if (exceeds(rounded, threshold) === exceeds(value, threshold)) return rounded;
+    const direction = exceeds(value, threshold) ? Decimal.ROUND_UP : Decimal.ROUND_DOWN;
+    return value.toDecimalPlaces(ASSESSED_QUANTITIES[quantity].decimals + 1, direction).toNumber();
+  };
+
+  const value = values[quantity];
+  const result = { quantity, uncertainty, isLowerBound: false, missingFacts: [], ...strictest };
+
+  const loosest = undetermined ? undetermined.loosest : strictest;
+  const leastValue = selectHigher(value, calculateLowerBounds(values)[quantity]);
+  if (loosest && leastValue && exceeds(leastValue, loosest)) {
+    return {
+      ...result,
+      ...loosest,
+      status: 'exceeded',
+      value: reportValue(leastValue, loosest),
+      isLowerBound: !value?.equals(leastValue),
+    };
+  }
+
+  if (!value) {
+    // CO as measured is never above the undiluted value.
+    const upperBound = quantity === 'co_ppm' ? values.coUndiluted_ppm : undefined;
+    const isMet = upperBound !== undefined && !exceeds(upperBound, strictest);
+    return { ...result, status: isMet ? 'met' : 'undecided', value: null };
+  }
+
+  const reportedValue = reportValue(value, strictest);
+  return undetermined && exceeds(value, strictest)
+    ? { ...result, status: 'undecided', value: reportedValue, missingFacts: undetermined.facts }
+    : { ...result, status: 'met', value: reportedValue };
+}
