@@ -38,15 +38,16 @@ export const contact = describeEntity(
     scope: 'property',
     mergeGroups: [['name', 'title', 'givenName', 'familyName', 'organisation']],
     deriveFields: (values) => ({
+      // The search expects the house number first.
       searchText: buildSearchText([
-        values.name,
-        values.organisation,
-        values.street,
         values.houseNo,
+        values.street,
         values.postcode,
         values.city,
+        values.name,
+        values.organisation,
       ]),
-      sortKey: buildSearchText([values.familyName ?? values.name]),
+      sortKey: buildSearchText([values.familyName ?? values.name, values.givenName]),
     }),
   },
 );

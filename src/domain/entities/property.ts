@@ -44,11 +44,13 @@ export const property = describeEntity(
     serverFields: ['districtId'],
     masterFields: ['assignedUserId'],
     deriveFields: (values) => ({
+      // The search expects the house number first.
       searchText: buildSearchText([
-        values.street,
         values.houseNo,
+        values.street,
         values.postcode,
         values.city,
+        values.cityDistrict,
         values.customerNo,
       ]),
       sortKey: buildAddressSortKey(values),

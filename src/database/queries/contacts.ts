@@ -1,0 +1,18 @@
+import { sql } from 'kysely';
+import type { EntityRecord } from '../../domain/entities/registry';
+import type { Database } from '../schema';
+
+/** Orders a property's contacts so that the one to ring for at the door comes first. */
+export const DOOR_CONTACT_ORDER = sql`
+  "contact"."unitId" is not null,
+  case "contact"."role" when 'operator' then 0 when 'tenant' then 1 when 'manager' then 2 else 3 end,
+  "contact"."sortKey"`;
+
+export function listContacts(db: Database, propertyId: string): Promise<EntityRecord<'contact'>[]> {
+  return db
+    .selectFrom('contact')
+    .selectAll()
+    .where('propertyId', '=', propertyId)
+    .orderBy(DOOR_CONTACT_ORDER)
+    .execute();
+}

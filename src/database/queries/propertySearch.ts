@@ -1,0 +1,123 @@
+import type { Address } from '../../domain/addresses/addressFormat';
+import type { ContactChannels } from '../../domain/addresses/contactLinks';
+import type { ContactRole } from '../../domain/entities/contact';
+import { parseSearchQuery } from '../../domain/text/searchText';
+import type { Database } from '../schema';
+import { DOOR_CONTACT_ORDER } from './contacts';
+import {
+  filterCandidates,
+  matchAllTerms,
+  matchContactWithProperty,
+  rankMatch,
+} from './searchConditions';
+
+/** A property with one of its contacts. The address is the property's. */
+export interface SearchResult extends Address, ContactChannels {
+  propertyId: string;
+  customerNo: string;
+  assignedUserId: string;
+  lat: number | null;
+  lon: number | null;
+  contactId: string | null;
+  name: string | null;
+  role: ContactRole | null;
+  contactStreet: string | null;
+  contactHouseNo: string | null;
+  contactPostcode: string | null;
+  contactCity: string | null;
+}
+
+/** Keeps a statement within SQLite's limits. A search field must not accept more. */
+export const MAX_SEARCH_LENGTH = 120;
+
+const RESULT_COLUMNS = [
+  'property.id as propertyId',
+  'property.customerNo',
+  'property.assignedUserId',
+  'property.street',
+  'property.houseNo',
+  'property.postcode',
+  'property.city',
+  'property.lat',
+  'property.lon',
+  'contact.id as contactId',
+  'contact.name',
+  'contact.role',
+  'contact.phone',
+  'contact.mobile',
+  'contact.email',
+  'contact.street as contactStreet',
+  'contact.houseNo as contactHouseNo',
+  'contact.postcode as contactPostcode',
+  'contact.city as contactCity',
+] as const;
+
+/** The matching properties in address order, each with the contact to ring for. */
+export function searchProperties(
+  db: Database,
+  input: string,
+  limit: number,
+): Promise<SearchResult[]> {
+  const query = parseSearchQuery(input);
+  const matchingContacts = db.selectFrom('contact').select('contact.id');
+  // Selects only columns of the index on sortKey, so that the scan never reads the table.
+  const matches = db
+    .selectFrom('property')
+    .select('property.id')
+    .where(filterCandidates('property', query))
+    .where(({ or, exists, ref }) =>
+      or([
+        matchAllTerms('property', query),
+        exists(
+          matchingContacts
+            .where('contact.propertyId', '=', ref('property.id'))
+            .where(matchContactWithProperty(query)),
+        ),
+      ]),
+    )
+    .$if(query.numbers.length > 0, (rows) => rows.orderBy(rankMatch(['property'], query), 'desc'))
+    .orderBy('property.sortKey')
+    .limit(limit);
+
+  return db
+    .selectFrom('property')
+    .leftJoin('contact', (join) =>
+      join.on('contact.id', '=', ({ selectFrom }) =>
+        selectFrom('contact')
+          .select('contact.id')
+          .whereRef('contact.propertyId', '=', 'property.id')
+          .orderBy(DOOR_CONTACT_ORDER)
+          .limit(1),
+      ),
+    )
+    .select(RESULT_COLUMNS)
+    .where('property.id', 'in', matches)
+    .$if(query.numbers.length > 0, (rows) => rows.orderBy(rankMatch(['property'], query), 'desc'))
+    .orderBy('property.sortKey')
+    .execute();
+}
+
+/** The matching contacts of every role, by family name. */
+export function searchContacts(
+  db: Database,
+  input: string,
+  limit: number,
+): Promise<SearchResult[]> {
+  const query = parseSearchQuery(input);
+  return (
+    db
+      .selectFrom('contact')
+      // SQLite keeps the order of a cross join, and so scans the contacts by sortKey.
+      .crossJoin('property')
+      .select(RESULT_COLUMNS)
+      .whereRef('property.id', '=', 'contact.propertyId')
+      .where(filterCandidates('contact', query))
+      .where(matchContactWithProperty(query))
+      .$if(query.numbers.length > 0, (rows) =>
+        rows.orderBy(rankMatch(['property', 'contact'], query), 'desc'),
+      )
+      .orderBy('contact.sortKey')
+      .limit(limit)
+      .execute()
+  );
+}
