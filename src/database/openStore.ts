@@ -7,13 +7,19 @@ import { createSqliteDialect } from './sqliteDialect';
 import type { Store } from './store';
 import { createRecordWriter, type WriterDependencies } from './sync/recordWriter';
 
+// A commit must survive an empty battery, and the 32 MB cache holds the search indexes.
+const CONNECTION_SETTINGS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -32000;
+`;
+
 export async function openStore(
   connection: SqliteConnection,
   dependencies: WriterDependencies,
 ): Promise<Store> {
   try {
-    // FULL, because a commit must survive an empty battery.
-    await connection.executeScript('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;');
+    await connection.executeScript(CONNECTION_SETTINGS);
     await migrateDatabase(connection);
   } catch (error) {
     await connection.close();

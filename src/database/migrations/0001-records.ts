@@ -21,7 +21,7 @@ const entityTables = ENTITY_NAMES.map((entity) => {
 export const RECORD_TABLES_SQL = `
 ${entityTables.join('\n')}
 CREATE INDEX "appointment_start" ON "appointment" ("start");
-CREATE INDEX "property_sortKey" ON "property" ("sortKey");
-CREATE INDEX "contact_sortKey" ON "contact" ("sortKey");
+CREATE INDEX "property_search" ON "property" ("sortKey", "searchText", "id");
+CREATE INDEX "contact_search" ON "contact" ("sortKey", "searchText", "propertyId");
 CREATE TABLE "localValue" ("key" TEXT PRIMARY KEY NOT NULL, "json" TEXT NOT NULL);
 `;

@@ -2,6 +2,7 @@ import type { ExpressionBuilder, SelectQueryBuilder } from 'kysely';
 import type { CalendarEntry } from '../../domain/appointments/calendarEntry';
 import type { TimeSpan } from '../../domain/appointments/timeSpan';
 import type { Database, DeviceSchema } from '../schema';
+import { DOOR_CONTACT_ORDER } from './contacts';
 
 type EntryQuery = SelectQueryBuilder<DeviceSchema, 'appointment', CalendarEntry>;
 
@@ -27,8 +28,7 @@ function selectEntries(db: Database, userId: string | null): EntryQuery {
         .selectFrom('contact')
         .select('contact.name')
         .whereRef('contact.propertyId', '=', 'appointment.propertyId')
-        .orderBy((contact) => contact('contact.role', '=', 'operator'), 'desc')
-        .orderBy('contact.unitId')
+        .orderBy(DOOR_CONTACT_ORDER)
         .limit(1)
         .as('contactName'),
       builder
