@@ -8,6 +8,7 @@ import { requireAccessToken } from './auth/principal';
 import type { ServerConfig } from './config';
 import { openContext, type ContextOptions, type ServerContext } from './context';
 import { FEATURES } from './features';
+import { drainConnectionsOnClose } from './http/drainConnections';
 import { sendError } from './http/errorHandler';
 import { checkNestingDepth } from './http/validation';
 import { LOG_SERIALIZERS } from './logging';
@@ -32,6 +33,7 @@ export async function buildApp(options: ServerOptions): Promise<ServerApp> {
   const app = createFastify(options);
   const context = await openContext(options, app.log);
   app.addHook('onClose', () => context.close());
+  drainConnectionsOnClose(app);
   await registerMiddleware(app, options);
   await registerRoutes(app, context);
   return { app, context };

@@ -34,6 +34,9 @@ export interface ServerContext {
   close(): Promise<void>;
 }
 
+/** Enough to run queries. `db` may be a transaction. */
+export type DatabaseContext = Pick<ServerContext, 'db' | 'getNow'>;
+
 // The second recommended option of RFC 9106, section 4.
 const ARGON2_COST: PasswordCost = { memoryCost: 65_536, timeCost: 3, parallelism: 4 };
 const JOB_SHUTDOWN_TIMEOUT_MS = 10_000;

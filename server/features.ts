@@ -3,11 +3,13 @@ import type { ServerFeature } from './feature';
 import { filesFeature } from './files/feature';
 import { importFeature } from './import/feature';
 import { mailFeature } from './mail/feature';
+import { pushFeature } from './push/feature';
 import { syncFeature } from './sync/feature';
 
 export const FEATURES: readonly ServerFeature[] = [
   authFeature,
   syncFeature,
+  pushFeature,
   filesFeature,
   mailFeature,
   importFeature,

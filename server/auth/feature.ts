@@ -1,7 +1,23 @@
 import type { ServerFeature } from '../feature';
 import { accountsMigration } from './migration';
+import { startResetCodeDelivery } from './resetCodeDelivery';
+import { registerAuthRoutes, registerPublicAuthRoutes } from './routes';
 
 export const authFeature: ServerFeature = {
   migrations: { '0002-accounts': accountsMigration },
-  errorStatuses: { invalidToken: 401, accessRevoked: 401 },
+  errorStatuses: {
+    invalidCredentials: 401,
+    invalidCode: 401,
+    invalidToken: 401,
+    accessRevoked: 401,
+    accountDeactivated: 401,
+    // A 401 would end the session of a user who only mistyped their current password.
+    wrongPassword: 403,
+    emailTaken: 409,
+    lastMaster: 409,
+    invitationNotSent: 502,
+  },
+  registerRoutes: registerAuthRoutes,
+  registerPublicRoutes: registerPublicAuthRoutes,
+  startWorkers: startResetCodeDelivery,
 };

@@ -24,11 +24,13 @@ export const accountsMigration: Migration = {
       );
 
       create table "tokenPair" (
-        "refreshTokenHash" text primary key,
+        id bigint generated always as identity primary key,
+        "refreshTokenHash" text not null unique,
         "accessTokenHash" text not null unique,
         "deviceId" uuid not null references device,
-        "predecessorHash" text,
-        "issuedAt" timestamptz not null
+        "predecessorId" bigint,
+        "accessExpiresAt" timestamptz not null,
+        "refreshExpiresAt" timestamptz not null
       );
       create index on "tokenPair" ("deviceId");
 

@@ -22,12 +22,14 @@ export interface DeviceRow {
 
 /** An access token and the refresh token that was issued with it, as SHA-256 digests. */
 export interface TokenPairRow {
+  id: Generated<string>;
   refreshTokenHash: string;
   accessTokenHash: string;
   deviceId: string;
-  /** The refresh token that was exchanged for this pair. */
-  predecessorHash: string | null;
-  issuedAt: Date;
+  /** The pair whose refresh token was exchanged for this one. */
+  predecessorId: string | null;
+  accessExpiresAt: Date;
+  refreshExpiresAt: Date;
 }
 
 /** An invitation or password reset code. */

@@ -13,6 +13,7 @@ const COMMON_STATUSES = {
   forbidden: 403,
   notFound: 404,
   requestTooLarge: 413,
+  tooManyAttempts: 429,
   databaseUnavailable: 503,
   mailNotConfigured: 503,
 };
@@ -32,6 +33,7 @@ const OUTAGE_MESSAGE_PATTERN = /^Connection terminated|is not queryable$|trying 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { status, ...body } = describeFailure(error, request);
   if (status >= 500) request.log.error({ err: error }, 'Request failed');
+  if (body.params?.retryAfterSeconds) reply.header('retry-after', body.params.retryAfterSeconds);
   void reply.status(status).type('application/json').send(body);
 }
 

@@ -19,7 +19,7 @@ export function createMailer(config: MailConfig | null): Mailer {
   if (!config) {
     return {
       isConfigured: false,
-      sendMail: () => Promise.reject(new AppError('mailNotConfigured', 'SMTP_URL is not set')),
+      sendMail: () => Promise.reject(createNotConfiguredError()),
     };
   }
   const transport = createTransport({
@@ -39,4 +39,12 @@ export function createMailer(config: MailConfig | null): Mailer {
       });
     },
   };
+}
+
+export function requireMailer(mailer: Mailer): void {
+  if (!mailer.isConfigured) throw createNotConfiguredError();
+}
+
+function createNotConfiguredError(): AppError {
+  return new AppError('mailNotConfigured', 'SMTP_URL is not set');
 }

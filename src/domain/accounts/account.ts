@@ -23,3 +23,11 @@ export interface LoginResponse extends TokenPair {
   user: AccountUser & { assignedPropertyIds: string[] };
   device: AccountDevice;
 }
+
+export interface DeviceSummary extends AccountDevice {
+  userId: string;
+  name: string | null;
+  createdAt: string;
+  lastSyncedAt: string | null;
+  revokedAt: string | null;
+}

@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+import type { AccountDevice, DeviceSummary } from '../../src/domain/accounts/account';
+import type { DeviceClaim } from '../../src/domain/accounts/accountSchemas';
+import type { EntityTables } from '../../src/domain/entities/registry';
+import { AppError } from '../../src/domain/errors/appError';
+import type { DatabaseContext } from '../context';
+import { signalUser } from '../push/userSignals';
+import { allocateDeviceNumber } from './numbering';
+
+const LAST_SYNC_RESOLUTION_MS = 60_000;
+
+/** Reuses the claimed device if it is the user's and not revoked, and otherwise adds a new one. */
+export async function registerDevice(
+  { db, getNow }: DatabaseContext,
+  userId: string,
+  { deviceId, deviceName }: DeviceClaim,
+): Promise<AccountDevice> {
+  if (deviceId) {
+    const knownDevice = await db
+      .selectFrom('device')
+      .select(['id', 'number'])
+      .where('id', '=', deviceId)
+      .where('userId', '=', userId)
+      .where('revokedAt', 'is', null)
+      .forUpdate()
+      .executeTakeFirst();
+    if (knownDevice) return knownDevice;
+  }
+  const number = await allocateDeviceNumber(db, userId);
+  return db
+    .insertInto('device')
+    .values({ id: randomUUID(), userId, number, name: deviceName, createdAt: getNow() })
+    .returning(['id', 'number'])
+    .executeTakeFirstOrThrow();
+}
+
+/** Writes at most once a minute, so that a pull without changes stays a read. */
+export async function recordDeviceSync(
+  { db, getNow }: DatabaseContext,
+  deviceId: string,
+): Promise<void> {
+  const now = getNow();
+  const threshold = new Date(now.getTime() - LAST_SYNC_RESOLUTION_MS);
+  await db
+    .updateTable('device')
+    .set({ lastSyncedAt: now })
+    .where('id', '=', deviceId)
+    .where((builder) => builder('lastSyncedAt', 'is', null).or('lastSyncedAt', '<', threshold))
+    .execute();
+}
+
+export async function listDevices(
+  { db }: DatabaseContext,
+  districtId: string,
+): Promise<DeviceSummary[]> {
+  const devices = await db
+    .withTables<Pick<EntityTables, 'user'>>()
+    .selectFrom('device')
+    .innerJoin('user', 'user.id', 'device.userId')
+    .selectAll('device')
+    .where('user.districtId', '=', districtId)
+    .orderBy('device.userId')
+    .orderBy('device.number')
+    .execute();
+  return devices.map((device) => ({
+    ...device,
+    createdAt: device.createdAt.toISOString(),
+    lastSyncedAt: device.lastSyncedAt?.toISOString() ?? null,
+    revokedAt: device.revokedAt?.toISOString() ?? null,
+  }));
+}
+
+/** The device's next request fails, and so does its open long poll. */
+export async function revokeDevice(
+  { db, getNow }: DatabaseContext,
+  districtId: string,
+  deviceId: string,
+): Promise<void> {
+  const device = await db
+    .withTables<Pick<EntityTables, 'user'>>()
+    .updateTable('device')
+    .from('user')
+    .set(({ fn, val }) => ({ revokedAt: fn.coalesce('revokedAt', val(getNow())) }))
+    .whereRef('user.id', '=', 'device.userId')
+    .where('user.districtId', '=', districtId)
+    .where('device.id', '=', deviceId)
+    .returning('device.userId')
+    .executeTakeFirst();
+  if (!device) throw new AppError('notFound', `The district has no device ${deviceId}`);
+  await signalUser(db, device.userId);
+}

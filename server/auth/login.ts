@@ -1,0 +1,78 @@
+import type { LoginResponse } from '../../src/domain/accounts/account';
+import type { CodeRedemption, DeviceClaim, Login } from '../../src/domain/accounts/accountSchemas';
+import type { EntityTables } from '../../src/domain/entities/registry';
+import { AppError } from '../../src/domain/errors/appError';
+import type { DatabaseContext, ServerContext } from '../context';
+import { consumeAccountCode } from './accountCodes';
+import { findAccount } from './accounts';
+import { registerDevice } from './devices';
+import { storePassword } from './passwordChange';
+import { hashNewPassword, verifyPassword } from './passwords';
+import { limitFailedAttempts } from './rateLimit';
+import { issueTokens } from './tokens';
+
+export function logInWithPassword(
+  context: ServerContext,
+  { email, password, ...claim }: Login & DeviceClaim,
+  ipAddress: string,
+): Promise<LoginResponse> {
+  const attempt = { action: 'password', account: email, ipAddress } as const;
+  return limitFailedAttempts(context, attempt, async () => {
+    const account = await findAccount(context.db, 'email', email);
+    const isCorrect = await verifyPassword(password, account?.passwordHash, context.passwordCost);
+    if (!account || !isCorrect) throw createCredentialsError();
+    return context.db.transaction().execute(async (db) => {
+      // The password can have been changed while it was being verified.
+      await db
+        .selectFrom('credential')
+        .select('userId')
+        .where('userId', '=', account.user.id)
+        .where('passwordHash', '=', account.passwordHash)
+        .forUpdate()
+        .executeTakeFirstOrThrow(() => createCredentialsError());
+      return startSession({ ...context, db }, account.user.id, claim);
+    });
+  });
+}
+
+/** Redeems an invitation or reset code: sets the password and signs the device in. */
+export function logInWithCode(
+  context: ServerContext,
+  { email, code, password, ...claim }: CodeRedemption & DeviceClaim,
+  ipAddress: string,
+): Promise<LoginResponse> {
+  return limitFailedAttempts(context, { action: 'code', account: email, ipAddress }, async () => {
+    const passwordHash = await hashNewPassword(password, context.passwordCost);
+    return context.db.transaction().execute(async (db) => {
+      const userId = await consumeAccountCode({ ...context, db }, email, code);
+      await storePassword(db, userId, passwordHash);
+      return startSession({ ...context, db }, userId, claim);
+    });
+  });
+}
+
+async function startSession(
+  context: DatabaseContext,
+  userId: string,
+  claim: DeviceClaim,
+): Promise<LoginResponse> {
+  const { db } = context;
+  const account = await findAccount(db, 'userId', userId);
+  if (!account?.isActive) throw new AppError('accountDeactivated', 'The user is deactivated');
+  const device = await registerDevice(context, userId, claim);
+  await db.deleteFrom('tokenPair').where('deviceId', '=', device.id).execute();
+  const tokens = await issueTokens(context, device.id);
+  const properties = await db
+    .withTables<Pick<EntityTables, 'property'>>()
+    .selectFrom('property')
+    .select('id')
+    .where('districtId', '=', account.user.districtId)
+    .where('assignedUserId', '=', userId)
+    .execute();
+  const assignedPropertyIds = properties.map(({ id }) => id);
+  return { ...tokens, user: { ...account.user, assignedPropertyIds }, device };
+}
+
+function createCredentialsError(): AppError {
+  return new AppError('invalidCredentials', 'The e-mail address or the password is wrong');
+}

@@ -1,0 +1,42 @@
+import type { CodeRequest } from '../../src/domain/accounts/accountSchemas';
+import type { ServerContext } from '../context';
+import { requireMailer } from '../mail/mailer';
+import { issueAccountCode } from './accountCodes';
+import { RESET_TEMPLATES } from './accountMail';
+import { findAccount } from './accounts';
+import { countAttempt } from './rateLimit';
+
+const QUEUE_NAME = 'reset-code';
+const RETRY_OPTIONS = { retryLimit: 4, retryDelay: 15, retryBackoff: true };
+
+/** A job looks the account up, so neither the answer nor its timing tells whether there is one. */
+export async function queueResetCode(
+  context: ServerContext,
+  request: CodeRequest,
+  ipAddress: string,
+): Promise<void> {
+  requireMailer(context.mailer);
+  await countAttempt(context, { action: 'codeRequest', account: request.email, ipAddress });
+  await context.jobs.send(QUEUE_NAME, request, RETRY_OPTIONS);
+}
+
+export async function startResetCodeDelivery(context: ServerContext): Promise<void> {
+  await context.jobs.createQueue(QUEUE_NAME);
+  await context.jobs.work<CodeRequest>(QUEUE_NAME, { pollingIntervalSeconds: 1 }, async (jobs) => {
+    try {
+      for (const job of jobs) await sendResetCode(context, job.data);
+    } catch (error) {
+      context.log.warn({ err: error }, 'Sending a password reset code failed');
+      throw error;
+    }
+  });
+}
+
+async function sendResetCode(context: ServerContext, request: CodeRequest): Promise<void> {
+  const account = await findAccount(context.db, 'email', request.email);
+  if (!account?.isActive) return;
+  const { user } = account;
+  const code = await issueAccountCode(context, user.id, 'reset');
+  const content = RESET_TEMPLATES[request.language]({ ...user, code });
+  await context.mailer.sendMail({ to: user.email, ...content });
+}
