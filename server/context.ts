@@ -5,6 +5,8 @@ import { AppError } from '../src/domain/errors/appError';
 import type { ServiceConfig } from './config';
 import { createPool, type ServerDatabase } from './database/database';
 import { migrateDatabase } from './database/migrate';
+import type { ServerFeature } from './feature';
+import { FEATURES } from './features';
 import type { Logger } from './logging';
 import { createMailer, type Mailer } from './mail/mailer';
 
@@ -25,6 +27,7 @@ export interface ServerContext {
   db: ServerDatabase;
   /** The connections behind `db`, for what Kysely cannot express. */
   pool: Pool;
+  features: readonly ServerFeature[];
   jobs: PgBoss;
   mailer: Mailer;
   log: Logger;
@@ -62,6 +65,7 @@ export async function openContext(options: ContextOptions, log: Logger): Promise
   return {
     db,
     pool,
+    features: FEATURES,
     jobs,
     mailer,
     log,
