@@ -1,3 +1,6 @@
+// Tests of daylight-saving changes expect this zone.
+process.env.TZ = 'Europe/Berlin';
+
 const PHONE_TEST_PATTERN = '\\.phone\\.test\\.tsx?$';
 const roots = ['<rootDir>/src', '<rootDir>/server', '<rootDir>/dev', '<rootDir>/test'];
 
@@ -12,11 +15,30 @@ const nodeProject = {
   transformIgnorePatterns: ['/node_modules/(?!(.*/)?cookie/)'],
 };
 
+// Packages that ship JSX or ES modules, by the start of their name.
+const UNCOMPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify',
+  'iconsax',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
 const phoneProjects = ['ios', 'android'].map((platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots,
   testMatch: ['**/*.phone.test.ts?(x)'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+    '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],
 }));
 
 module.exports = { projects: [nodeProject, ...phoneProjects], testTimeout: 60_000 };

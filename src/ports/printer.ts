@@ -8,9 +8,8 @@ export interface PageMargins {
 
 export interface Printer {
   /**
-   * Lays out `html` on A4 pages, offline, and returns the PDF. `html` must have no `@page` rule,
-   * which only Android applies, and its images must be inline SVG or base64, since iOS drops
-   * local files.
+   * Lays out `html` on A4 pages, offline, and returns the PDF. `html` must not set the page's
+   * size or margins, and its images must be inline SVG or base64, since iOS drops local files.
    */
   renderPdf(html: string, margins: PageMargins): Promise<Uint8Array>;
   /** Opens the print dialog for the PDF at `uri`. Cancelling the dialog is not an error. */

@@ -1,0 +1,10 @@
+import { authenticateAsync, hasHardwareAsync, isEnrolledAsync } from 'expo-local-authentication';
+import type { Biometrics } from '../ports/biometrics';
+
+export const biometrics: Biometrics = {
+  isAvailable: async () => (await hasHardwareAsync()) && isEnrolledAsync(),
+  async authenticateUser({ message, cancelLabel }) {
+    const result = await authenticateAsync({ promptMessage: message, cancelLabel });
+    return result.success;
+  },
+};

@@ -1,0 +1,44 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import type { FileSystem } from '../ports/fileSystem';
+
+// Path separators, and characters that mail clients or Android's URI parser reject.
+const UNSAFE_NAME_CHARACTERS = /[^\p{L}\p{N} ._()+,-]/gu;
+
+function getDocumentFile(path: string): File {
+  return new File(Paths.document, path);
+}
+
+function createParentDirectory(file: File): void {
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+}
+
+export const fileSystem: FileSystem = {
+  async writeFile(path, bytes) {
+    const destination = getDocumentFile(path);
+    createParentDirectory(destination);
+    const temporaryFile = new File(Paths.cache, `${randomUUID()}.tmp`);
+    temporaryFile.write(bytes);
+    await temporaryFile.move(destination, { overwrite: true });
+  },
+  readFile: async (path) => getDocumentFile(path).bytes(),
+  hasFile: async (path) => getDocumentFile(path).exists,
+  async deleteFile(path) {
+    const file = getDocumentFile(path);
+    if (file.exists) file.delete();
+  },
+  async listFiles(directoryPath) {
+    const directory = new Directory(Paths.document, directoryPath);
+    const entries = directory.exists ? directory.list() : [];
+    return entries.filter((entry) => entry instanceof File).map((file) => file.name);
+  },
+  resolveUri: async (path) => getDocumentFile(path).uri,
+  readUri: async (uri) => new File(uri).bytes(),
+  async writeCacheFile(fileName, bytes) {
+    // One directory per file: another app may still be reading an earlier file of the same name.
+    const file = new File(Paths.cache, randomUUID(), fileName.replace(UNSAFE_NAME_CHARACTERS, '_'));
+    createParentDirectory(file);
+    file.write(bytes);
+    return file.uri;
+  },
+};

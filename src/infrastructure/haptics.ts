@@ -1,0 +1,19 @@
+import {
+  ImpactFeedbackStyle,
+  NotificationFeedbackType,
+  impactAsync,
+  notificationAsync,
+} from 'expo-haptics';
+import type { Haptics } from '../ports/haptics';
+
+// Many tablets have no vibration motor.
+function ignoreFailure(): void {}
+
+export const haptics: Haptics = {
+  playTap() {
+    impactAsync(ImpactFeedbackStyle.Light).catch(ignoreFailure);
+  },
+  playSuccess() {
+    notificationAsync(NotificationFeedbackType.Success).catch(ignoreFailure);
+  },
+};

@@ -1,0 +1,47 @@
+import { File } from 'expo-file-system';
+import { printAsync, printToFileAsync, type FilePrintOptions } from 'expo-print';
+import { Platform } from 'react-native';
+import type { PageMargins, Printer } from '../ports/printer';
+
+const A4_IN_POINTS = { width: 595, height: 842 };
+const POINTS_PER_MILLIMETRE = 72 / 25.4;
+const IOS_CANCELLATION_CODE = 'ERR_PRINT_INCOMPLETE';
+
+function buildIosOptions(html: string, margins: PageMargins): FilePrintOptions {
+  return {
+    html,
+    margins: {
+      top: margins.top * POINTS_PER_MILLIMETRE,
+      right: margins.right * POINTS_PER_MILLIMETRE,
+      bottom: margins.bottom * POINTS_PER_MILLIMETRE,
+      left: margins.left * POINTS_PER_MILLIMETRE,
+    },
+  };
+}
+
+function buildAndroidOptions(html: string, margins: PageMargins): FilePrintOptions {
+  const { top, right, bottom, left } = margins;
+  return {
+    html: `${html}<style>@page { margin: ${top}mm ${right}mm ${bottom}mm ${left}mm }</style>`,
+    // The WebView would otherwise apply the system's font size to the document.
+    textZoom: 100,
+  };
+}
+
+export const printer: Printer = {
+  async renderPdf(html, margins) {
+    const buildOptions = Platform.OS === 'ios' ? buildIosOptions : buildAndroidOptions;
+    const { uri } = await printToFileAsync({ ...A4_IN_POINTS, ...buildOptions(html, margins) });
+    const file = new File(uri);
+    const bytes = await file.bytes();
+    file.delete();
+    return bytes;
+  },
+  async printPdf(uri) {
+    try {
+      await printAsync({ uri });
+    } catch (error) {
+      if ((error as { code?: string }).code !== IOS_CANCELLATION_CODE) throw error;
+    }
+  },
+};

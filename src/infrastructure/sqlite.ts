@@ -1,0 +1,14 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import type { Sqlite } from '../ports/sqlite';
+
+export const sqlite: Sqlite = {
+  async openDatabase(name) {
+    // By default all callers share one native connection, and with it each other's transactions.
+    const database = await openDatabaseAsync(name, { useNewConnection: true });
+    return {
+      executeQuery: (sql, parameters) => database.getAllAsync(sql, [...parameters]),
+      executeScript: (sql) => database.execAsync(sql),
+      close: () => database.closeAsync(),
+    };
+  },
+};

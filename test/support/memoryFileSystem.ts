@@ -1,0 +1,31 @@
+import { posix } from 'node:path';
+import type { FileSystem } from '../../src/ports/fileSystem';
+
+const URI_PREFIX = 'memory:///';
+
+export function createMemoryFileSystem(): FileSystem {
+  const filesByPath = new Map<string, Uint8Array>();
+
+  async function readFile(path: string): Promise<Uint8Array> {
+    const bytes = filesByPath.get(path);
+    if (!bytes) throw new Error(`No file exists at path ${path}`);
+    return bytes;
+  }
+
+  return {
+    readFile,
+    writeFile: async (path, bytes) => void filesByPath.set(path, bytes),
+    hasFile: async (path) => filesByPath.has(path),
+    deleteFile: async (path) => void filesByPath.delete(path),
+    listFiles: async (directoryPath) =>
+      [...filesByPath.keys()]
+        .filter((path) => posix.dirname(path) === directoryPath)
+        .map((path) => posix.basename(path)),
+    resolveUri: async (path) => URI_PREFIX + path,
+    readUri: (uri) => readFile(uri.slice(URI_PREFIX.length)),
+    async writeCacheFile(fileName, bytes) {
+      filesByPath.set(`cache/${fileName}`, bytes);
+      return `${URI_PREFIX}cache/${fileName}`;
+    },
+  };
+}

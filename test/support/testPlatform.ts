@@ -1,0 +1,72 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { getAdapter } from 'axios';
+import { clock } from '../../src/infrastructure/clock';
+import type { Platform } from '../../src/ports/platform';
+import type { SecureStorage } from '../../src/ports/secureStorage';
+import { createMemoryFileSystem } from './memoryFileSystem';
+import { createNodeSqlite } from './nodeSqlite';
+
+const doNothing = async () => {};
+const renderNothing = () => null;
+const subscribe = () => () => {};
+
+function createMemoryStorage(): SecureStorage {
+  const values = new Map<string, string>();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    deleteItem: async (key) => void values.delete(key),
+  };
+}
+
+/**
+ * An online phone in the foreground, for Node and jest-expo tests. Storage, SQLite and HTTP work.
+ * The other ports do nothing: a test overrides those that it examines.
+ */
+export function createTestPlatform(overrides: Partial<Platform> = {}): Platform {
+  return {
+    analyzer: {} as Platform['analyzer'],
+    appLifecycle: { isInForeground: () => true, subscribe },
+    backgroundTask: { setHandler: doNothing, scheduleTask: doNothing, cancelTask: doNothing },
+    biometrics: { isAvailable: async () => false, authenticateUser: async () => false },
+    clock,
+    cryptography: {
+      createUuid: () => randomUUID(),
+      computeSha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
+    },
+    dateTimePicker: { presentation: 'inline', Picker: renderNothing },
+    deviceInfo: {
+      modelName: 'Test phone',
+      isTablet: false,
+      appVersion: '1.0.0',
+      getLanguageTags: () => ['en-GB'],
+    },
+    documentPicker: { pickDocument: async () => null },
+    fileSystem: createMemoryFileSystem(),
+    haptics: { playTap: doNothing, playSuccess: doNothing },
+    http: {
+      allowedProtocols: ['https:', 'http:'],
+      defaultServerUrl: '',
+      adapter: (config) => getAdapter('http')(config),
+    },
+    links: { openUrl: doNothing, openAppSettings: doNothing, subscribe },
+    mailComposer: { isAvailable: async () => false, composeMail: async () => 'cancelled' },
+    media: {} as Platform['media'],
+    network: { isOnline: async () => true, subscribe },
+    notifications: {
+      getPermission: async () => 'granted',
+      requestPermission: async () => 'granted',
+      showNotification: doNothing,
+      subscribe,
+    },
+    PdfViewer: renderNothing,
+    // The result holds the HTML, so that a test can read what was printed.
+    printer: { renderPdf: async (html) => Buffer.from(`%PDF-1.7\n${html}`), printPdf: doNothing },
+    screenOrientation: { lockPortrait: doNothing, allowRotation: doNothing },
+    secureStorage: createMemoryStorage(),
+    sharing: { shareFile: doNothing, shareText: doNothing },
+    splashScreen: { hideSplash: doNothing },
+    sqlite: createNodeSqlite(),
+    ...overrides,
+  };
+}
