@@ -11,8 +11,8 @@ const nodeProject = {
   testRegex: '\\.test\\.ts$',
   testPathIgnorePatterns: ['/node_modules/', PHONE_TEST_PATTERN],
   transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-  // `cookie` ships only as an ES module.
-  transformIgnorePatterns: ['/node_modules/(?!(.*/)?cookie/)'],
+  // `cookie` and `iconv-lite` ship only as ES modules.
+  transformIgnorePatterns: ['/node_modules/(?!(.*/)?cookie/|iconv-lite/dist/)'],
 };
 
 // Packages that ship JSX or ES modules, by the start of their name.
