@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+import { createRoot } from 'react-dom/client';
+import { analyzerControls } from '../standIns/analyzerPorts';
+import { BackgroundTaskControl } from '../standIns/backgroundTask';
+import { mediaControls } from '../standIns/mediaPorts';
+import { airplaneMode } from '../standIns/network';
+import { NotificationBanners, NotificationControl } from '../standIns/notifications';
+import { StateCheckbox } from './StateCheckbox';
+import { SystemDialog } from './SystemDialog';
+import './shell.css';
+
+const CONTROLS = [
+  NotificationControl,
+  BackgroundTaskControl,
+  ...analyzerControls,
+  ...mediaControls,
+];
+
+/** The parts of a phone that surround the app: status bar, notifications and system dialogs. */
+function PreviewShell(): ReactElement {
+  const [isPanelOpen, setIsPanelOpen] = useState(false);
+  return (
+    <>
+      <div className="status-bar">
+        <StateCheckbox label="Airplane mode" state={airplaneMode} />
+        <button aria-expanded={isPanelOpen} onClick={() => setIsPanelOpen(!isPanelOpen)}>
+          Simulator
+        </button>
+      </div>
+      {isPanelOpen && (
+        <section className="panel" aria-label="Simulator">
+          {CONTROLS.map((Control, index) => (
+            <Control key={index} />
+          ))}
+        </section>
+      )}
+      <NotificationBanners />
+      <SystemDialog />
+    </>
+  );
+}
+
+export function mountPreviewShell(): void {
+  const container = document.createElement('aside');
+  container.id = 'preview-shell';
+  document.body.append(container);
+  createRoot(container).render(<PreviewShell />);
+}

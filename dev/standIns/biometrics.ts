@@ -1,0 +1,8 @@
+import type { Biometrics } from '../../src/ports/biometrics';
+import { showSystemDialog } from '../shell/SystemDialog';
+
+export const biometrics: Biometrics = {
+  isAvailable: async () => true,
+  authenticateUser: ({ message }) =>
+    showSystemDialog({ title: 'Biometric prompt', content: message, confirmLabel: 'Match' }),
+};

@@ -1,0 +1,39 @@
+import { AppError } from '../../src/domain/errors/appError';
+import { sqlite as expoSqlite } from '../../src/infrastructure/sqlite';
+import type { Sqlite, SqliteConnection } from '../../src/ports/sqlite';
+
+declare global {
+  interface Window {
+    /** The last opened database, for the browser's console and for journeys. */
+    deviceDatabase?: SqliteConnection;
+  }
+}
+
+// After a reload, the previous page holds the lock for a moment.
+const LOCK_TIMEOUT_MS = 2000;
+
+let tabLock: Promise<void> | undefined;
+
+/** Holds the lock until the tab closes, as SQLite's worker does with its file handles. */
+function acquireTabLock(): Promise<void> {
+  return new Promise((resolve, reject) => {
+    navigator.locks
+      .request('sqlite', { signal: AbortSignal.timeout(LOCK_TIMEOUT_MS) }, () => {
+        resolve();
+        return new Promise(() => {});
+      })
+      .catch(() => {
+        tabLock = undefined;
+        reject(new AppError('databaseInUse', 'Another tab has the SQLite database open'));
+      });
+  });
+}
+
+export const sqlite: Sqlite = {
+  async openDatabase(name) {
+    tabLock ??= acquireTabLock();
+    await tabLock;
+    window.deviceDatabase = await expoSqlite.openDatabase(name);
+    return window.deviceDatabase;
+  },
+};

@@ -1,0 +1,24 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+
+interface ExpoOptions {
+  projectDirectory: string;
+  environment?: Record<string, string>;
+}
+
+/** Starts Expo's CLI without network access or prompts. */
+export function spawnExpo(args: string[], options: ExpoOptions): ChildProcess {
+  return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    cwd: options.projectDirectory,
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...options.environment },
+    stdio: ['ignore', 'inherit', 'inherit'],
+  });
+}
+
+export async function runExpo(args: string[], options: ExpoOptions): Promise<void> {
+  const [exitCode] = await once(spawnExpo(args, options), 'exit');
+  if (exitCode !== 0) throw new Error(`expo ${args[0]} exited with code ${exitCode}`);
+}
+
+/** The hermes-compiler package has no binary for Linux on Arm. */
+export const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
