@@ -1,0 +1,90 @@
+import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
+import { version } from './package.json';
+
+const APPLICATION_ID = 'de.kehrtag.kehrtag';
+
+const PERMISSION_TEXTS = {
+  en: {
+    NSBluetoothAlwaysUsageDescription: 'Kehrtag reads measurements from your flue-gas analyzer.',
+    NSCameraUsageDescription: 'Kehrtag photographs installations and scans analyzer codes.',
+    NSFaceIDUsageDescription: 'Kehrtag uses Face ID to unlock your customer data.',
+    NSLocalNetworkUsageDescription: 'Kehrtag syncs with a server in your office network.',
+    NSPhotoLibraryUsageDescription: 'Kehrtag adds the photos you choose to an installation.',
+  },
+  de: {
+    NSBluetoothAlwaysUsageDescription: 'Kehrtag übernimmt Messwerte aus Ihrem Abgasmessgerät.',
+    NSCameraUsageDescription: 'Kehrtag fotografiert Anlagen und scannt QR-Codes von Messgeräten.',
+    NSFaceIDUsageDescription: 'Kehrtag entsperrt Ihre Kundendaten mit Face ID.',
+    NSLocalNetworkUsageDescription: 'Kehrtag gleicht Daten mit einem Server in Ihrem Büronetz ab.',
+    NSPhotoLibraryUsageDescription: 'Kehrtag ordnet die gewählten Fotos einer Anlage zu.',
+  },
+};
+
+// Expo's template or a library declares these for features that the app does not use.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'ACCESS_WIFI_STATE',
+  'DOWNLOAD_WITHOUT_NOTIFICATION',
+  'READ_EXTERNAL_STORAGE',
+  'SYSTEM_ALERT_WINDOW',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
+function checkServerUrl(serverUrl: string | undefined): void {
+  if (serverUrl && !serverUrl.startsWith('https://')) {
+    throw new Error(`EXPO_PUBLIC_SERVER_URL must start with https://, but is ${serverUrl}`);
+  }
+}
+
+/** All notifications are local, but expo-notifications always adds Apple's push entitlement. */
+function removePushEntitlement(appConfig: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(appConfig, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+}
+
+const config: ExpoConfig = {
+  name: 'Kehrtag',
+  slug: 'kehrtag',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  // The analyzer apps answer to the application id, or to its last part.
+  scheme: ['kehrtag', `testoapp+${APPLICATION_ID}`, 'testoapp+kehrtag'],
+  locales: { en: { ios: PERMISSION_TEXTS.en }, de: { ios: PERMISSION_TEXTS.de } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      ...PERMISSION_TEXTS.en,
+      // A development build loads its bundle from Metro in the local network.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
+  },
+  plugins: [
+    '@react-native-community/datetimepicker',
+    'expo-background-task',
+    ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-image-picker', { microphonePermission: false }],
+    'expo-local-authentication',
+    ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
+    'expo-notifications',
+    'expo-screen-orientation',
+    'expo-secure-store',
+    'expo-splash-screen',
+    'expo-sqlite',
+    ['react-native-ble-plx', { neverForLocation: true }],
+  ],
+};
+
+checkServerUrl(process.env.EXPO_PUBLIC_SERVER_URL);
+
+export default removePushEntitlement(config);
