@@ -1,0 +1,69 @@
+import { useFonts } from 'expo-font';
+import { useLocales } from 'expo-localization';
+import { StatusBar } from 'expo-status-bar';
+import { useLayoutEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { useColorScheme, useWindowDimensions } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useSettings } from '../hooks/useSettings';
+import { i18n } from '../i18n/i18n';
+import { selectLanguage } from '../i18n/language';
+import { combineTextScales, darkPalette, lightPalette, ThemeContext, type Theme } from '../theme';
+import { fontAssets } from '../theme/fontAssets';
+import { ErrorBoundary } from './feedback/ErrorBoundary';
+import { OverlayProvider } from './overlays/overlayContext';
+import { OverlayHost } from './overlays/OverlayHost';
+
+function useDeviceTheme(): Theme {
+  const [settings] = useSettings();
+  const isDark = useColorScheme() === 'dark';
+  const scale = combineTextScales(settings.scale, useWindowDimensions().fontScale);
+  const isMotionReduced = useReducedMotion();
+  return useMemo(
+    () => ({ colors: isDark ? darkPalette : lightPalette, isDark, scale, isMotionReduced }),
+    [isDark, scale, isMotionReduced],
+  );
+}
+
+/** Returns false until the first language is applied. */
+function useAppliedLanguage(): boolean {
+  const [settings] = useSettings();
+  const systemLanguages = useLocales().map((locale) => locale.languageCode);
+  const language = selectLanguage([settings.language, ...systemLanguages]);
+  const [isApplied, setIsApplied] = useState(false);
+  useLayoutEffect(() => {
+    // Synchronous, because all resources are bundled.
+    void i18n.changeLanguage(language);
+    setIsApplied(true);
+  }, [language]);
+  return isApplied;
+}
+
+/** Mounted once, inside the Redux and platform providers. */
+export function UiProvider({ children }: PropsWithChildren): ReactElement | null {
+  const theme = useDeviceTheme();
+  const isLanguageApplied = useAppliedLanguage();
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  if (!isLanguageApplied || (!areFontsLoaded && !fontError)) return null;
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.page }}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <I18nextProvider i18n={i18n}>
+            <ThemeContext value={theme}>
+              <OverlayProvider>
+                <StatusBar style="auto" />
+                <ErrorBoundary>{children}</ErrorBoundary>
+                <OverlayHost isRoot />
+              </OverlayProvider>
+            </ThemeContext>
+          </I18nextProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

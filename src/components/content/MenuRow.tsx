@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing, type Tone } from '../../theme';
+import { OptionalTouchable } from '../controls/OptionalTouchable';
+import type { IconComponent } from '../icons/Icon';
+import { Row } from '../layout/Stack';
+import { useIsNarrow } from '../layout/useLayout';
+import { Chevron } from './Chevron';
+import { IconWell } from './IconWell';
+import { Text } from './Text';
+
+export interface RowLabelProps {
+  label: string;
+  detail?: string | null;
+  /** Beside the label, or below it where both do not fit. */
+  value?: string | null;
+  icon?: IconComponent;
+  tone?: Tone;
+}
+
+export function RowLabel({ label, detail, value, icon, tone }: RowLabelProps): ReactElement {
+  const isNarrow = useIsNarrow();
+  return (
+    <Row gap="md" style={styles.label}>
+      {icon && !isNarrow && <IconWell icon={icon} tone={tone} size={34} />}
+      <View style={styles.texts}>
+        <View style={styles.firstLine}>
+          <Text color={tone === 'bad' ? 'bad' : 'text'} style={styles.shrinking}>{label}</Text>
+          {value ? <Text color="secondaryText" style={styles.shrinking}>{value}</Text> : null}
+        </View>
+        {detail ? <Text variant="detail" color="secondaryText">{detail}</Text> : null}
+      </View>
+    </Row>
+  );
+}
+
+interface MenuRowProps extends RowLabelProps {
+  onPress?(): unknown;
+  trailing?: ReactNode;
+}
+
+export function MenuRow({ onPress, trailing, ...label }: MenuRowProps): ReactElement {
+  return (
+    <Row>
+      <OptionalTouchable onPress={onPress} style={styles.pressable}>
+        <RowLabel {...label} />
+        {onPress && !trailing && <Chevron />}
+      </OptionalTouchable>
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  pressable: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  label: { flex: 1, minHeight: sizes.field, paddingVertical: 9 },
+  texts: { flex: 1 },
+  firstLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
+  shrinking: { flexShrink: 1 },
+});

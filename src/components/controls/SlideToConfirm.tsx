@@ -1,0 +1,98 @@
+import ArrowRight from 'iconsax-react-nativejs/dist/cjs/ArrowRight';
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { usePlatform } from '../../hooks/usePlatform';
+import { createStyles, radii, spacing, useTheme } from '../../theme';
+import { Text } from '../content/Text';
+import { Icon } from '../icons/Icon';
+
+const THUMB_SIZE = 52;
+const TRACK_PADDING = 5;
+const CONFIRM_RATIO = 0.65;
+
+interface SlideToConfirmProps {
+  label: string;
+  onConfirm(): unknown;
+  isBusy?: boolean;
+  /** What screen readers announce. They activate the control like a plain button. */
+  accessibilityLabel?: string;
+}
+
+export function SlideToConfirm({ label, onConfirm, isBusy = false, accessibilityLabel = label }: SlideToConfirmProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { haptics } = usePlatform();
+  const [trackWidth, setTrackWidth] = useState(0);
+  const maxOffset = Math.max(THUMB_SIZE, trackWidth - THUMB_SIZE - 2 * TRACK_PADDING);
+  const offset = useSharedValue(0);
+
+  function confirmAction(): void {
+    if (isBusy) return;
+    haptics.playSuccess();
+    onConfirm();
+  }
+
+  const panGesture = Gesture.Pan()
+    .enabled(!isBusy)
+    .activeOffsetX(6)
+    .onUpdate(({ translationX }) => {
+      offset.set(Math.min(maxOffset, Math.max(0, translationX)));
+    })
+    .onEnd(({ translationX }, isCompleted) => {
+      if (isCompleted && translationX >= maxOffset * CONFIRM_RATIO) scheduleOnRN(confirmAction);
+    })
+    .onFinalize(() => {
+      offset.set(withTiming(0));
+    });
+
+  const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const labelStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / maxOffset }));
+
+  return (
+    <GestureDetector gesture={panGesture}>
+      <View
+        accessible
+        role="button"
+        aria-label={accessibilityLabel}
+        aria-busy={isBusy}
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={confirmAction}
+        onAccessibilityTap={confirmAction}
+        onLayout={(event) => setTrackWidth(event.nativeEvent.layout.width)}
+        style={styles.track}
+      >
+        <Animated.View style={labelStyle}>
+          <Text variant="bodyStrong" color="onPrimary" align="center">{label}</Text>
+        </Animated.View>
+        <Animated.View style={[styles.thumb, thumbStyle]}>
+          {isBusy ? <ActivityIndicator aria-hidden color={colors.onAccent} /> : <Icon icon={ArrowRight} size={24} color="onAccent" />}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  track: {
+    minHeight: THUMB_SIZE + 2 * TRACK_PADDING,
+    justifyContent: 'center',
+    paddingVertical: TRACK_PADDING,
+    paddingLeft: THUMB_SIZE + spacing.md,
+    paddingRight: spacing.xl,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
+  thumb: {
+    position: 'absolute',
+    left: TRACK_PADDING,
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
+}));

@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { createStyles, radii, sizes, spacing, TONE_COLORS, useTheme, type Tone } from '../../theme';
+import { Chevron } from '../content/Chevron';
+import { Text } from '../content/Text';
+import { Button } from '../controls/Button';
+import { OptionalTouchable } from '../controls/OptionalTouchable';
+import { Icon, type IconComponent } from '../icons/Icon';
+import { useControlColor } from '../layout/surface';
+import type { Action } from '../types';
+import { TONE_ICONS } from './toneIcons';
+
+interface BannerProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconComponent;
+  action?: Action;
+  onPress?(): unknown;
+  children?: ReactNode;
+}
+
+export function Banner({ message, title, tone = 'neutral', icon = TONE_ICONS[tone], action, onPress, children }: BannerProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const controlColor = useControlColor();
+  const { text, wash } = TONE_COLORS[tone];
+  const backgroundColor = tone === 'neutral' ? controlColor : colors[wash];
+
+  return (
+    <View role={tone === 'bad' ? 'alert' : undefined} aria-live="polite" style={[styles.banner, { backgroundColor }]}>
+      <OptionalTouchable onPress={onPress} style={styles.content}>
+        <Icon icon={icon} color={text} />
+        <View style={styles.texts}>
+          {title ? <Text variant="label" color={tone === 'neutral' ? 'text' : text}>{title}</Text> : null}
+          <Text variant={title ? 'detail' : 'caption'} color={text}>{message}</Text>
+          {children}
+        </View>
+        {onPress && !action && <Chevron />}
+      </OptionalTouchable>
+      {action && <View style={styles.action}><Button {...action} variant="plain" isCompact /></View>}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ scale }) => ({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    borderRadius: radii.card,
+  },
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 200 * scale,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1, gap: 2 },
+  action: { maxWidth: '100%' },
+}));

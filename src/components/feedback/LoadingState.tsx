@@ -1,0 +1,22 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { spacing, useTheme } from '../../theme';
+
+/** Most local queries finish sooner, and a spinner would only flicker. */
+const SPINNER_DELAY_MS = 200;
+
+export function LoadingState(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [isSpinning, setIsSpinning] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSpinning(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return <ActivityIndicator aria-label={t('loading')} animating={isSpinning} size="large" color={colors.accent} style={styles.spinner} />;
+}
+
+const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: spacing.xxl } });

@@ -1,0 +1,14 @@
+import Danger from 'iconsax-react-nativejs/dist/cjs/Danger';
+import InfoCircle from 'iconsax-react-nativejs/dist/cjs/InfoCircle';
+import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
+import Warning2 from 'iconsax-react-nativejs/dist/cjs/Warning2';
+import type { Tone } from '../../theme';
+import type { IconComponent } from '../icons/Icon';
+
+export const TONE_ICONS: Record<Tone, IconComponent> = {
+  neutral: InfoCircle,
+  accent: InfoCircle,
+  good: TickCircle,
+  warning: Warning2,
+  bad: Danger,
+};

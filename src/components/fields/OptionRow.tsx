@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { createStyles, radii, spacing } from '../../theme';
+import { RowLabel, type RowLabelProps } from '../content/MenuRow';
+import { Touchable } from '../controls/Touchable';
+import { useControlColor } from '../layout/surface';
+import { SelectionMark } from './SelectionMark';
+
+interface OptionRowProps extends Omit<RowLabelProps, 'value'> {
+  role: 'radio' | 'checkbox' | 'button';
+  isSelected?: boolean;
+  onPress(): unknown;
+}
+
+export function OptionRow({ role, isSelected, onPress, ...label }: OptionRowProps): ReactElement {
+  const styles = useStyles();
+  const backgroundColor = useControlColor();
+  return (
+    <Touchable role={role} aria-checked={isSelected} onPress={onPress} style={[styles.row, { backgroundColor }, isSelected && styles.selected]}>
+      <RowLabel {...label} />
+      {role !== 'button' && <SelectionMark shape={role} isSelected={isSelected} />}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: 14, borderRadius: radii.card },
+  selected: { backgroundColor: colors.accentWash },
+}));

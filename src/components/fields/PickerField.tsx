@@ -1,0 +1,64 @@
+import ArrowDown2 from 'iconsax-react-nativejs/dist/cjs/ArrowDown2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
+import { Text } from '../content/Text';
+import { IconButton } from '../controls/IconButton';
+import { Touchable } from '../controls/Touchable';
+import { CloseIcon } from '../icons/customIcons';
+import { Icon } from '../icons/Icon';
+import { useIsNarrow } from '../layout/useLayout';
+import { FIELD_INNER_HEIGHT, FieldBox } from './FieldBox';
+import { FieldFrame, type FieldProps } from './FieldFrame';
+
+export interface ClearableFieldProps extends FieldProps {
+  placeholder?: string;
+  /** Shows a clear button while the field has a value. */
+  onClear?(): void;
+}
+
+interface PickerFieldProps extends ClearableFieldProps {
+  valueLabel: string | null | undefined;
+  onPress(): unknown;
+}
+
+export function PickerField({ valueLabel, placeholder, onPress, onClear, icon, isDisabled, ...frame }: PickerFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
+  const text = valueLabel || (placeholder ?? t(isDisabled ? 'notSet' : 'choose'));
+  const canClear = onClear !== undefined && Boolean(valueLabel) && !isDisabled;
+  return (
+    <FieldFrame {...frame}>
+      <FieldBox isInvalid={Boolean(frame.error)}>
+        <Touchable
+          aria-label={`${frame.label}: ${text}`}
+          disabled={isDisabled}
+          onPress={() => {
+            Keyboard.dismiss();
+            onPress();
+          }}
+          style={styles.button}
+        >
+          {icon && !isNarrow && <Icon icon={icon} color="secondaryText" />}
+          <Text color={valueLabel && !isDisabled ? 'text' : 'secondaryText'} style={styles.value}>{text}</Text>
+          {!canClear && !isDisabled && <Icon icon={ArrowDown2} size={16} color="secondaryText" />}
+        </Touchable>
+        {canClear && <IconButton icon={CloseIcon} variant="plain" label={t('clearField', { label: frame.label })} onPress={onClear} />}
+      </FieldBox>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    minHeight: FIELD_INNER_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+  },
+  value: { flex: 1 },
+});

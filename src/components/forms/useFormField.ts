@@ -1,0 +1,34 @@
+import { useFormikContext } from 'formik';
+import { useEffect, useRef, type RefObject } from 'react';
+import type { View } from 'react-native';
+import { useScrollIntoView } from '../screen/useScrollIntoView';
+
+/** The props of a field that takes its value from the form's `name`. */
+export type BoundProps<Props> = Omit<Props, 'value' | 'onChange'> & { name: string };
+
+export interface FormField<Value> {
+  value: Value;
+  onChange(value: Value): void;
+  /** Set once a submit was tried, or the field was left with a changed value. */
+  error: string | undefined;
+  /** The view to scroll to when a submit fails on this field. */
+  frameRef: RefObject<View | null>;
+}
+
+export function useFormField<Value>(name: string): FormField<Value> {
+  const { getFieldMeta, setFieldValue, submitCount, isSubmitting } = useFormikContext();
+  const scrollIntoView = useScrollIntoView();
+  const frameRef = useRef<View>(null);
+  const { value, initialValue, touched, error: fieldError } = getFieldMeta<Value>(name);
+  const isErrorShown = submitCount > 0 || (touched && value !== initialValue);
+  const error = isErrorShown && typeof fieldError === 'string' ? fieldError : undefined;
+
+  const handledSubmitCount = useRef(submitCount);
+  useEffect(() => {
+    if (isSubmitting || handledSubmitCount.current === submitCount) return;
+    handledSubmitCount.current = submitCount;
+    if (error) scrollIntoView(frameRef.current);
+  }, [error, isSubmitting, submitCount, scrollIntoView]);
+
+  return { value, error, frameRef, onChange: (newValue) => void setFieldValue(name, newValue) };
+}

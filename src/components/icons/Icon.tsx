@@ -1,0 +1,28 @@
+import type { ComponentType, ReactElement } from 'react';
+import { View } from 'react-native';
+import { useTheme, type ColorName } from '../../theme';
+
+export interface GlyphProps {
+  size?: number;
+  color?: string;
+  variant?: 'Linear' | 'Bold';
+}
+
+export type IconComponent = ComponentType<GlyphProps>;
+
+interface IconProps {
+  icon: IconComponent;
+  size?: number;
+  color?: ColorName;
+  isBold?: boolean;
+}
+
+/** Decorative: the control or text beside it carries the label. */
+export function Icon({ icon: Glyph, size = 20, color = 'text', isBold }: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Glyph size={size} color={colors[color]} variant={isBold ? 'Bold' : 'Linear'} />
+    </View>
+  );
+}

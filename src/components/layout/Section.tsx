@@ -1,0 +1,90 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { createStyles, sizes, spacing } from '../../theme';
+import { Text } from '../content/Text';
+import { Touchable } from '../controls/Touchable';
+import { Icon } from '../icons/Icon';
+import type { Action } from '../types';
+import { Card } from './Card';
+import { flattenChildren } from './flattenChildren';
+import { FormGrid } from './Grid';
+import { Stack } from './Stack';
+
+interface SectionProps {
+  title?: string;
+  action?: Action;
+  hint?: string;
+  children?: ReactNode;
+}
+
+export function Section({ title, action, hint, children }: SectionProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Stack gap="sm">
+      {title ? (
+        <View style={styles.header}>
+          <Text role="heading" aria-level={2} variant="caption" color="secondaryText" style={styles.shrinking}>
+            {title}
+          </Text>
+          {action && (
+            <Touchable onPress={action.onPress} style={styles.action}>
+              {action.icon && <Icon icon={action.icon} size={18} color="accentText" />}
+              <Text variant="label" color="accentText" style={styles.shrinking}>{action.label}</Text>
+            </Touchable>
+          )}
+        </View>
+      ) : null}
+      {children ? <Stack>{children}</Stack> : null}
+      {hint ? <Text variant="detail" color="secondaryText" style={styles.hint}>{hint}</Text> : null}
+    </Stack>
+  );
+}
+
+export function MenuSection({ children, ...props }: SectionProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Section {...props}>
+      <Card isPadded={false} style={styles.menu}>
+        {flattenChildren(children).map(({ key, child }) => (
+          <View key={key} style={styles.menuItem}>{child}</View>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+export function FormSection({ children, ...props }: SectionProps): ReactElement {
+  return (
+    <Section {...props}>
+      <Card>
+        <FormGrid>{children}</FormGrid>
+      </Card>
+    </Section>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.xs,
+  },
+  shrinking: { flexShrink: 1 },
+  action: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
+    marginVertical: -spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+  },
+  hint: { paddingHorizontal: spacing.xs },
+  menu: { paddingHorizontal: spacing.lg },
+  // The margin moves the first border out of the card and collapses those of empty items.
+  menuItem: { marginTop: -1, borderTopWidth: 1, borderTopColor: colors.hairline },
+}));

@@ -1,0 +1,40 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import type { ReactElement, ReactNode } from 'react';
+import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SurfaceContext } from '../layout/surface';
+import { PaneContext } from '../layout/useLayout';
+
+export interface ModalWindowProps {
+  isVisible: boolean;
+  label: string;
+  onClose(): void;
+  /** iOS only: called when the modal has left the screen. */
+  onDismiss?(): void;
+  children?: ReactNode;
+}
+
+/** A window of its own, which inherits no layout from the screen that opens it. */
+export function ModalWindow({ isVisible, label, onClose, onDismiss, children }: ModalWindowProps): ReactElement {
+  return (
+    <Modal
+      visible={isVisible}
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="none"
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={() => onClose()}
+      onDismiss={onDismiss}
+    >
+      <GestureHandlerRootView>
+        <BottomTabBarHeightContext value={undefined}>
+          <PaneContext value={null}>
+            <SurfaceContext value="page">{children}</SurfaceContext>
+          </PaneContext>
+        </BottomTabBarHeightContext>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

@@ -1,0 +1,24 @@
+import { useContext, useEffect, useId, type ReactElement } from 'react';
+import { Dialog } from './Dialog';
+import { OverlayStateContext, useOverlayActions } from './overlayContext';
+import { ToastView } from './ToastView';
+
+/**
+ * The root and every modal mount a host, and the topmost shows the toast and the dialog: a modal
+ * covers the root, and iOS presents a second modal only from within the first.
+ */
+export function OverlayHost({ isRoot }: { isRoot?: boolean }): ReactElement | null {
+  const hostId = useId();
+  const { registerHost } = useOverlayActions();
+  const { dialog, toast, topHostId } = useContext(OverlayStateContext);
+  useEffect(() => (isRoot ? undefined : registerHost(hostId)), [isRoot, registerHost, hostId]);
+
+  const isTopmost = topHostId === undefined ? isRoot : topHostId === hostId;
+  if (!isTopmost) return null;
+  return (
+    <>
+      {dialog && <Dialog key={dialog.id} dialog={dialog} />}
+      {toast && <ToastView toast={toast} />}
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { createStyles, floatingShadow, radii, sizes, spacing, TONE_COLORS } from '../../theme';
+import { Text } from '../content/Text';
+import { TONE_ICONS } from '../feedback/toneIcons';
+import { Icon } from '../icons/Icon';
+import { useOverlayActions, type ToastMessage } from './overlayContext';
+
+const BASE_DURATION_MS = 2000;
+const FAILURE_DURATION_MS = 4000;
+const READING_MS_PER_CHARACTER = 45;
+
+const toastConfig: ToastConfig = { message: ({ props }) => <ToastCard {...props} /> };
+
+function ToastCard({ text, tone }: ToastMessage): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role={tone === 'bad' ? 'alert' : 'status'} style={styles.card}>
+      <Icon icon={TONE_ICONS[tone]} size={22} color={TONE_COLORS[tone].graphic} isBold />
+      <Text variant="label" style={styles.text}>{text}</Text>
+    </View>
+  );
+}
+
+export function ToastView({ toast }: { toast: ToastMessage }): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { setToast } = useOverlayActions();
+
+  useEffect(() => {
+    const duration = toast.tone === 'bad' ? FAILURE_DURATION_MS : BASE_DURATION_MS;
+    AccessibilityInfo.announceForAccessibility(toast.text);
+    Toast.show({
+      type: 'message',
+      props: toast,
+      visibilityTime: duration + toast.text.length * READING_MS_PER_CHARACTER,
+      onHide: () => setToast(undefined),
+    });
+  }, [toast, setToast]);
+
+  return (
+    <View style={styles.layer}>
+      <Toast config={toastConfig} topOffset={insets.top + spacing.md} swipeable={false} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  // The toast covers the header, whose buttons must still take taps.
+  layer: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  card: {
+    maxWidth: sizes.maxSheetWidth,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    marginHorizontal: spacing.gutter,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.focusedField,
+    boxShadow: floatingShadow,
+    pointerEvents: 'none',
+  },
+  text: { flexShrink: 1 },
+}));

@@ -1,0 +1,48 @@
+import { useCallback } from 'react';
+import type { Action } from '../types';
+import { useOverlayActions, type DialogChoice } from './overlayContext';
+import { useToast } from './useToast';
+
+export interface Confirmation {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+export function useConfirm(): (confirmation: Confirmation) => Promise<boolean> {
+  const { openDialog } = useOverlayActions();
+  return useCallback(
+    async ({ confirmLabel, isDestructive, ...texts }) => {
+      const choices = [{ label: confirmLabel, isDestructive }];
+      return (await openDialog({ ...texts, kind: 'confirmation', choices })) !== null;
+    },
+    [openDialog],
+  );
+}
+
+export type SheetAction = Action & DialogChoice;
+
+interface ActionMenu {
+  title: string;
+  message?: string;
+  actions: readonly SheetAction[];
+}
+
+/** The chosen action runs after the sheet has closed. Its failure is shown as a toast. */
+export function useActionSheet(): (menu: ActionMenu) => Promise<void> {
+  const { openDialog } = useOverlayActions();
+  const { showError } = useToast();
+  return useCallback(
+    async ({ actions, ...texts }) => {
+      const choiceIndex = await openDialog({ ...texts, kind: 'menu', choices: actions });
+      try {
+        if (choiceIndex !== null) await actions[choiceIndex]?.onPress();
+      } catch (error) {
+        showError(error);
+      }
+    },
+    [openDialog, showError],
+  );
+}

@@ -1,0 +1,65 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import { LoadingState } from '../feedback/LoadingState';
+import { contentColumn } from './contentColumn';
+import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+
+interface ListScreenProps<Item> extends ScreenFrameProps {
+  /** Undefined while loading. */
+  items: readonly Item[] | undefined;
+  renderItem(item: Item, index: number): ReactNode;
+  getKey(item: Item): string;
+  /** Rows are recycled within their type. */
+  getItemType?(item: Item): string;
+  onEndReached?(): void;
+  listHeader?: ReactNode;
+  listFooter?: ReactNode;
+  empty?: ReactNode;
+  /** The list returns to its top when this changes. */
+  scrollResetKey?: string;
+}
+
+export function ListScreen<Item>({ items, renderItem, getKey, getItemType, onEndReached, listHeader, listFooter, empty, scrollResetKey, ...frame }: ListScreenProps<Item>): ReactElement {
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
+  return (
+    <ScreenFrame
+      {...frame}
+      renderBody={({ padding, headerHeight, onScroll }) => (
+        <FlashList
+          ref={listRef}
+          data={items}
+          keyExtractor={getKey}
+          getItemType={getItemType}
+          renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
+          ListHeaderComponent={
+            <View style={{ paddingTop: padding.paddingTop }}>
+              {listHeader ? <View style={styles.block}>{listHeader}</View> : null}
+            </View>
+          }
+          ListEmptyComponent={<View style={styles.block}>{items ? empty : <LoadingState />}</View>}
+          ListFooterComponent={<View style={[styles.block, { paddingBottom: padding.paddingBottom }]}>{listFooter}</View>}
+          onEndReached={onEndReached}
+          onEndReachedThreshold={1.5}
+          onScroll={onScroll}
+          // Anchoring would scroll a row that is inserted at the top out of view.
+          maintainVisibleContentPosition={{ disabled: true }}
+          scrollIndicatorInsets={{ top: headerHeight }}
+          keyboardShouldPersistTaps="handled"
+          onScrollBeginDrag={Keyboard.dismiss}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { ...contentColumn, paddingBottom: spacing.md },
+  block: { ...contentColumn, gap: spacing.md, paddingBottom: spacing.md },
+});

@@ -1,0 +1,97 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles, spacing } from '../../theme';
+import { FLOATING_BUTTON_SIZE } from '../controls/FloatingButton';
+import { ErrorBoundary } from '../feedback/ErrorBoundary';
+import { LoadingState } from '../feedback/LoadingState';
+import { PaneContext } from '../layout/useLayout';
+import { FadeIn } from '../motion/FadeIn';
+import { Backdrop } from './Backdrop';
+import { contentColumn } from './contentColumn';
+import { ScreenHeader, type HeaderContent } from './ScreenHeader';
+
+export interface ScreenFrameProps extends HeaderContent {
+  /** The main action. It stays above the keyboard. */
+  footer?: ReactNode;
+  /** Spans the bottom edge, as a keypad does. */
+  dock?: ReactNode;
+  floatingButton?: ReactNode;
+  isLoading?: boolean;
+}
+
+export interface BodyLayout {
+  headerHeight: number;
+  footerHeight: number;
+  /** Keeps the content clear of the header, the tab bar and the floating button. */
+  padding: { paddingTop: number; paddingBottom: number };
+  onScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
+}
+
+export function ScreenFrame({ footer, dock, floatingButton, isLoading, onBack, renderBody, ...header }: ScreenFrameProps & { renderBody(layout: BodyLayout): ReactNode }): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const pane = useContext(PaneContext);
+  const navigation = useContext(NavigationContext);
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const [headerHeight, setHeaderHeight] = useState(insets.top);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
+
+  const canGoBack = tabBarHeight === undefined && pane?.kind !== 'detail' && navigation?.canGoBack();
+  const bottomInset = tabBarHeight ?? insets.bottom;
+  const bodyInset = footer || dock ? 0 : bottomInset;
+  const floatingButtonHeight = floatingButton ? FLOATING_BUTTON_SIZE + spacing.md : 0;
+
+  const bodyLayout: BodyLayout = {
+    headerHeight,
+    footerHeight: footer ? footerHeight : 0,
+    padding: {
+      paddingTop: headerHeight + spacing.sm,
+      paddingBottom: bodyInset + floatingButtonHeight + spacing.xl,
+    },
+    onScroll: (event) => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.sm),
+  };
+
+  return (
+    <View style={[styles.frame, !pane && { paddingLeft: insets.left, paddingRight: insets.right }]}>
+      {!pane && <Backdrop />}
+      <View style={styles.body}>
+        <ScreenHeader
+          {...header}
+          onBack={onBack ?? (canGoBack ? () => navigation?.goBack() : undefined)}
+          isFrosted={isScrolled}
+          onHeightChange={setHeaderHeight}
+        />
+        {isLoading ? (
+          <LoadingState />
+        ) : (
+          <FadeIn style={styles.body}>
+            <ErrorBoundary>{renderBody(bodyLayout)}</ErrorBoundary>
+          </FadeIn>
+        )}
+        {floatingButton ? <View style={[styles.floating, { bottom: bodyInset + spacing.md }]}>{floatingButton}</View> : null}
+      </View>
+      {footer && !isLoading ? (
+        <KeyboardStickyView offset={{ opened: bottomInset }} style={[styles.footer, !dock && { paddingBottom: bottomInset }]}>
+          <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)} style={styles.footerContent}>
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+      {dock ? <View style={[styles.dock, { paddingBottom: bottomInset }]}>{dock}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  frame: { flex: 1, overflow: 'hidden' },
+  body: { flex: 1 },
+  floating: { position: 'absolute', right: spacing.gutter, alignItems: 'flex-end', gap: spacing.md },
+  footer: { borderTopWidth: 1, borderTopColor: colors.hairline, backgroundColor: colors.page },
+  footerContent: { ...contentColumn, gap: spacing.sm, paddingVertical: spacing.md },
+  dock: { backgroundColor: colors.card },
+}));

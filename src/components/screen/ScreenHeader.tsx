@@ -1,0 +1,92 @@
+import { BlurView } from 'expo-blur';
+import ArrowLeft2 from 'iconsax-react-nativejs/dist/cjs/ArrowLeft2';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles, sizes, spacing, textVariants, useTheme, type TextVariant } from '../../theme';
+import { Text } from '../content/Text';
+import { estimateLongestWordWidth, estimateTextWidth } from '../content/textWidth';
+import { IconButton } from '../controls/IconButton';
+import { Row } from '../layout/Stack';
+import { useContentWidth } from '../layout/useLayout';
+import { contentColumn } from './contentColumn';
+
+export interface HeaderContent {
+  title?: string;
+  subtitle?: string;
+  actions?: ReactNode;
+  /** Defaults to going back in the navigator, where that is possible. */
+  onBack?(): unknown;
+  /** Pinned below the title. */
+  toolbar?: ReactNode;
+}
+
+interface ScreenHeaderProps extends HeaderContent {
+  isFrosted: boolean;
+  onHeightChange(height: number): void;
+}
+
+/** Steps down from one large line to two smaller ones, so that no word of `title` breaks. */
+function selectTitleVariant(title: string, unscaledWidth: number): TextVariant {
+  const singleLineVariant = (['title', 'value'] as const).find(
+    (variant) => estimateTextWidth(title, textVariants[variant].fontSize) <= unscaledWidth,
+  );
+  if (singleLineVariant) return singleLineVariant;
+  const wordWidth = estimateLongestWordWidth(title, textVariants.heading.fontSize);
+  return wordWidth <= unscaledWidth ? 'heading' : 'label';
+}
+
+export function ScreenHeader({ title, subtitle, actions, onBack, toolbar, isFrosted, onHeightChange }: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isDark, scale } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [titleWidth, setTitleWidth] = useState(useContentWidth());
+
+  return (
+    <View
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && onHeightChange(layout.height)}
+      style={[styles.header, { paddingTop: insets.top }]}
+    >
+      {isFrosted && (
+        <BlurView intensity={60} tint={isDark ? 'dark' : 'light'} style={StyleSheet.absoluteFill}>
+          <View style={styles.tint} />
+        </BlurView>
+      )}
+      {title !== undefined && (
+        <View style={styles.content}>
+          <View style={styles.titleRow}>
+            {onBack && <IconButton icon={ArrowLeft2} variant="neutral" label={t('back')} onPress={onBack} />}
+            <View
+              onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setTitleWidth(layout.width)}
+              style={styles.titles}
+            >
+              <Text role="heading" variant={selectTitleVariant(title, titleWidth / scale)} color="heading" numberOfLines={2}>
+                {title}
+              </Text>
+              {subtitle ? <Text variant="detail" color="secondaryText" numberOfLines={2}>{subtitle}</Text> : null}
+            </View>
+            {actions ? <Row>{actions}</Row> : null}
+          </View>
+          {toolbar}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  tint: {
+    flex: 1,
+    // Without a blur target, Android's BlurView is only translucent.
+    opacity: Platform.OS === 'android' ? 0.96 : 0.7,
+    backgroundColor: colors.page,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.track,
+  },
+  content: { ...contentColumn, gap: 10, paddingTop: spacing.md, paddingBottom: 10 },
+  titleRow: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1 },
+}));

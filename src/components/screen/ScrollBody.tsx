@@ -1,0 +1,64 @@
+import { useCallback, useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import { Platform, StyleSheet, View, type ScrollView } from 'react-native';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { spacing, useTheme } from '../../theme';
+import type { BodyLayout } from './ScreenFrame';
+import { ScrollIntoViewContext } from './useScrollIntoView';
+
+interface ScrollBodyProps {
+  ref?: Ref<ScrollView>;
+  layout: BodyLayout;
+  children: ReactNode;
+}
+
+export function ScrollBody({ ref, layout, children }: ScrollBodyProps): ReactElement {
+  const { headerHeight, footerHeight, onScroll } = layout;
+  const { isMotionReduced } = useTheme();
+  const viewportRef = useRef<View>(null);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollOffset = useRef(0);
+  const isScrollPending = useRef(false);
+  useImperativeHandle(ref, () => scrollRef.current as ScrollView);
+
+  const scrollIntoView = useCallback(
+    (view: View | null) => {
+      if (!view || isScrollPending.current) return;
+      isScrollPending.current = true;
+      requestAnimationFrame(() => {
+        isScrollPending.current = false;
+        viewportRef.current?.measureInWindow((_x, viewportTop, _width, viewportHeight) => {
+          view.measureInWindow((_viewX, top, _viewWidth, height) => {
+            const spaceAbove = top - viewportTop - headerHeight - spacing.lg;
+            const overflowBelow = top + height + spacing.lg - viewportTop - viewportHeight;
+            const distance = Math.min(spaceAbove, Math.max(0, overflowBelow));
+            const y = Math.max(0, scrollOffset.current + distance);
+            if (distance !== 0) scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
+          });
+        });
+      });
+    },
+    [headerHeight, isMotionReduced],
+  );
+
+  return (
+    <View ref={viewportRef} collapsable={false} style={styles.viewport}>
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        tabIndex={Platform.select({ web: 0 as const })}
+        bottomOffset={footerHeight + spacing.xxl}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        scrollIndicatorInsets={{ top: headerHeight }}
+        onScroll={(event) => {
+          scrollOffset.current = event.nativeEvent.contentOffset.y;
+          onScroll(event);
+        }}
+        contentContainerStyle={styles.content}
+      >
+        <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
+      </KeyboardAwareScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ viewport: { flex: 1 }, content: { flexGrow: 1 } });

@@ -1,0 +1,62 @@
+import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createStyles } from '../../theme';
+import { EmptyState } from '../feedback/EmptyState';
+import { ErrorBoundary } from '../feedback/ErrorBoundary';
+import { PaneContext, useLayout, type Pane } from '../layout/useLayout';
+import { Backdrop } from './Backdrop';
+
+const LIST_WIDTH = { min: 350, max: 440, ratio: 0.38 };
+
+interface SplitViewProps {
+  list: ReactNode;
+  /** Shown beside `list` in a wide layout only. */
+  detail: ReactNode;
+  emptyDetail?: ReactNode;
+}
+
+export function SplitView({ list, detail, emptyDetail }: SplitViewProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isWide, width } = useLayout();
+  const listWidth = isWide
+    ? Math.min(LIST_WIDTH.max, Math.max(LIST_WIDTH.min, Math.round(width * LIST_WIDTH.ratio)))
+    : width;
+  const listPane = useMemo<Pane>(() => ({ kind: 'list', width: listWidth }), [listWidth]);
+  const detailPane = useMemo<Pane>(() => ({ kind: 'detail', width: width - listWidth }), [width, listWidth]);
+
+  // A small tablet is wide in landscape only. Its detail pane stays mounted when it is turned.
+  const [hasBeenWide, setHasBeenWide] = useState(isWide);
+  if (isWide && !hasBeenWide) setHasBeenWide(true);
+
+  return (
+    <View style={styles.container}>
+      <Backdrop />
+      <View style={{ width: listWidth }}>
+        <PaneContext value={listPane}>{list}</PaneContext>
+      </View>
+      {hasBeenWide && (
+        <View style={isWide ? styles.detail : styles.hidden}>
+          <PaneContext value={detailPane}>
+            <ErrorBoundary>
+              {detail || (
+                <View style={styles.empty}>
+                  {emptyDetail ?? <EmptyState icon={DocumentText} title={t('nothingSelected.title')} message={t('nothingSelected.message')} />}
+                </View>
+              )}
+            </ErrorBoundary>
+          </PaneContext>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  container: { flex: 1, flexDirection: 'row' },
+  detail: { flex: 1, borderLeftWidth: 1, borderLeftColor: colors.track },
+  hidden: { display: 'none' },
+  empty: { flex: 1, justifyContent: 'center' },
+}));

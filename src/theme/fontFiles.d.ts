@@ -1,0 +1,4 @@
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,4 @@
+export * from './metrics';
+export * from './palettes';
+export * from './theme';
+export * from './typography';

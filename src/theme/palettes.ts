@@ -1,0 +1,81 @@
+export const lightPalette = {
+  page: '#F2F2F7',
+  glow: '#F3B07A',
+  card: '#FFFFFF',
+  field: '#F3F1EC',
+  focusedField: '#FFFFFF',
+  hairline: '#E7E5E4',
+  track: '#E2DFDC',
+  outline: '#8C847C',
+  scrim: 'rgba(20, 18, 16, 0.5)',
+
+  text: '#1C1917',
+  heading: '#4E3629',
+  secondaryText: '#696158',
+
+  accent: '#EA7600',
+  accentWash: '#FCEFE0',
+  accentText: '#A84F00',
+  onAccent: '#1C1917',
+
+  primary: '#524646',
+  onPrimary: '#FFFFFF',
+  onPrimaryMuted: '#DDD6D2',
+  primaryWell: 'rgba(255, 255, 255, 0.16)',
+  tabBar: '#524646',
+
+  good: '#047857',
+  goodWash: '#ECFDF5',
+  warning: '#B45309',
+  warningWash: '#FFFBEB',
+  bad: '#BE123C',
+  badWash: '#FFF1F2',
+};
+
+export type Palette = typeof lightPalette;
+export type ColorName = keyof Palette;
+
+export const darkPalette: Palette = {
+  page: '#141210',
+  glow: '#9A5000',
+  card: '#211E1B',
+  field: '#2E2A26',
+  focusedField: '#322E2B',
+  hairline: '#3F3A36',
+  track: '#3F3A36',
+  outline: '#8C847C',
+  scrim: 'rgba(0, 0, 0, 0.64)',
+
+  text: '#FAFAF9',
+  heading: '#F1E7DE',
+  secondaryText: '#B5AEA9',
+
+  accent: '#EA7600',
+  accentWash: '#432D17',
+  accentText: '#FFB066',
+  onAccent: '#1C1917',
+
+  primary: '#6B5A57',
+  onPrimary: '#FFFFFF',
+  onPrimaryMuted: '#DDD6D2',
+  primaryWell: 'rgba(255, 255, 255, 0.16)',
+  tabBar: '#3A3230',
+
+  good: '#34D399',
+  goodWash: '#193227',
+  warning: '#FBBF24',
+  warningWash: '#3D2C17',
+  bad: '#FDA4AF',
+  badWash: '#421C22',
+};
+
+export type Tone = 'neutral' | 'accent' | 'good' | 'warning' | 'bad';
+
+/** `text` is readable on `wash`; `graphic` fills icons, bars and rings. */
+export const TONE_COLORS: Record<Tone, Record<'text' | 'graphic' | 'wash', ColorName>> = {
+  neutral: { text: 'secondaryText', graphic: 'secondaryText', wash: 'field' },
+  accent: { text: 'accentText', graphic: 'accent', wash: 'accentWash' },
+  good: { text: 'good', graphic: 'good', wash: 'goodWash' },
+  warning: { text: 'warning', graphic: 'warning', wash: 'warningWash' },
+  bad: { text: 'bad', graphic: 'bad', wash: 'badWash' },
+};
