@@ -1,13 +1,19 @@
 import { useFonts } from 'expo-font';
-import { useLocales } from 'expo-localization';
 import { StatusBar } from 'expo-status-bar';
-import { useLayoutEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useLayoutEffect,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { usePlatform } from '../hooks/usePlatform';
 import { useSettings } from '../hooks/useSettings';
 import { i18n } from '../i18n/i18n';
 import { selectLanguage } from '../i18n/language';
@@ -31,8 +37,8 @@ function useDeviceTheme(): Theme {
 /** Returns false until the first language is applied. */
 function useAppliedLanguage(): boolean {
   const [settings] = useSettings();
-  const systemLanguages = useLocales().map((locale) => locale.languageCode);
-  const language = selectLanguage([settings.language, ...systemLanguages]);
+  const { deviceInfo } = usePlatform();
+  const language = selectLanguage([settings.language, ...deviceInfo.getLanguageTags()]);
   const [isApplied, setIsApplied] = useState(false);
   useLayoutEffect(() => {
     // Synchronous, because all resources are bundled.

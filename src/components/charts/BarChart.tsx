@@ -28,7 +28,9 @@ export function BarChart({ bars, maxValue = 0 }: BarChartProps): ReactElement {
       {bars.map(({ label, value, valueLabel, tone }, index) => (
         <Stack key={index} gap="xs" accessible>
           <Row align="flex-end">
-            <Text variant="detail" color="secondaryText" style={styles.label}>{label}</Text>
+            <Text variant="detail" color="secondaryText" style={styles.label}>
+              {label}
+            </Text>
             <Text variant="label">{valueLabel ?? formatNumber(value)}</Text>
           </Row>
           <View aria-hidden>

@@ -8,7 +8,9 @@ export function ProgressBar({ progress, label, tone = 'accent' }: ProgressProps)
   const backgroundColor = useTheme().colors[TONE_COLORS[tone].graphic];
   return (
     <View {...getProgressAccessibility(progress, label)} style={styles.track}>
-      <View style={[styles.fill, { width: `${clampProgress(progress) * 100}%`, backgroundColor }]} />
+      <View
+        style={[styles.fill, { width: `${clampProgress(progress) * 100}%`, backgroundColor }]}
+      />
     </View>
   );
 }

@@ -18,7 +18,13 @@ function isVisited({ state }: RailStop): boolean {
 }
 
 /** The stops shrink until the whole day fits the width. */
-export function ProgressRail({ stops, label }: { stops: readonly RailStop[]; label: string }): ReactElement {
+export function ProgressRail({
+  stops,
+  label,
+}: {
+  stops: readonly RailStop[];
+  label: string;
+}): ReactElement {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const stopSize = Math.min(MAX_STOP_SIZE, Math.floor((width * 0.75) / stops.length));
@@ -37,7 +43,12 @@ export function ProgressRail({ stops, label }: { stops: readonly RailStop[]; lab
             {index > 0 && <View style={[styles.line, stop.state !== 'upcoming' && styles.done]} />}
             <View style={[styles.stop, styles[stop.state], { width: size, height: size }]}>
               {isVisited(stop) && size >= MIN_SIZE_WITH_ICON && (
-                <Icon icon={stop.state === 'done' ? CheckIcon : CloseIcon} size={size * 0.7} color="card" isBold />
+                <Icon
+                  icon={stop.state === 'done' ? CheckIcon : CloseIcon}
+                  size={size * 0.7}
+                  color="card"
+                  isBold
+                />
               )}
             </View>
           </Fragment>

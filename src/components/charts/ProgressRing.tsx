@@ -9,13 +9,22 @@ interface ProgressRingProps extends ProgressProps {
   children?: ReactNode;
 }
 
-export function ProgressRing({ progress, label, tone = 'accent', size = 56, children }: ProgressRingProps): ReactElement {
+export function ProgressRing({
+  progress,
+  label,
+  tone = 'accent',
+  size = 56,
+  children,
+}: ProgressRingProps): ReactElement {
   const { colors } = useTheme();
   const strokeWidth = Math.max(5, size / 10);
   const circle = { cx: size / 2, cy: size / 2, r: (size - strokeWidth) / 2, strokeWidth };
   const circumference = 2 * Math.PI * circle.r;
   return (
-    <View {...getProgressAccessibility(progress, label)} style={[styles.ring, { width: size, height: size }]}>
+    <View
+      {...getProgressAccessibility(progress, label)}
+      style={[styles.ring, { width: size, height: size }]}
+    >
       <View style={styles.drawing}>
         <Svg width={size} height={size} fill="none">
           <Circle {...circle} stroke={colors.track} />

@@ -31,13 +31,35 @@ export interface ListCardProps {
   footer?: ReactNode;
 }
 
-export function ListCard({ title, detail, caption, icon, tone, leading, status, onPress, isSelected, accessibilityLabel, children, trailing, footer }: ListCardProps): ReactElement {
+export function ListCard({
+  title,
+  detail,
+  caption,
+  icon,
+  tone,
+  leading,
+  status,
+  onPress,
+  isSelected,
+  accessibilityLabel,
+  children,
+  trailing,
+  footer,
+}: ListCardProps): ReactElement {
   const styles = useStyles();
   const isNarrow = useIsNarrow();
   const innerSurface = useContext(SurfaceContext) === 'page' ? 'card' : 'page';
-  const cardStyle = [styles.card, { backgroundColor: useControlColor() }, isSelected && styles.selected];
+  const cardStyle = [
+    styles.card,
+    { backgroundColor: useControlColor() },
+    isSelected && styles.selected,
+  ];
   const hasControls = Boolean(trailing || footer);
-  const titleText = <Text variant="bodyStrong" style={styles.shrinking}>{title}</Text>;
+  const titleText = (
+    <Text variant="bodyStrong" style={styles.shrinking}>
+      {title}
+    </Text>
+  );
 
   const summary = (
     <OptionalTouchable
@@ -49,11 +71,21 @@ export function ListCard({ title, detail, caption, icon, tone, leading, status, 
       {leading ?? (icon && !isNarrow && <IconWell icon={icon} tone={tone} />)}
       <View style={styles.texts}>
         <View style={styles.firstLine}>
-          {caption ? <Text variant="caption" color="accentText" style={styles.shrinking}>{caption}</Text> : titleText}
+          {caption ? (
+            <Text variant="caption" color="accentText" style={styles.shrinking}>
+              {caption}
+            </Text>
+          ) : (
+            titleText
+          )}
           {status && <StatusPill {...status} />}
         </View>
         {caption ? titleText : null}
-        {detail ? <Text variant="detail" color="secondaryText">{detail}</Text> : null}
+        {detail ? (
+          <Text variant="detail" color="secondaryText">
+            {detail}
+          </Text>
+        ) : null}
         {children}
       </View>
       {onPress && !trailing && <Chevron />}
@@ -90,6 +122,11 @@ const useStyles = createStyles(({ colors }) => ({
     columnGap: spacing.sm,
     rowGap: 2,
   },
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingRight: spacing.md },
+  trailing: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingRight: spacing.md,
+  },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 }));

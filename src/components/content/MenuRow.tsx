@@ -25,10 +25,20 @@ export function RowLabel({ label, detail, value, icon, tone }: RowLabelProps): R
       {icon && !isNarrow && <IconWell icon={icon} tone={tone} size={34} />}
       <View style={styles.texts}>
         <View style={styles.firstLine}>
-          <Text color={tone === 'bad' ? 'bad' : 'text'} style={styles.shrinking}>{label}</Text>
-          {value ? <Text color="secondaryText" style={styles.shrinking}>{value}</Text> : null}
+          <Text color={tone === 'bad' ? 'bad' : 'text'} style={styles.shrinking}>
+            {label}
+          </Text>
+          {value ? (
+            <Text color="secondaryText" style={styles.shrinking}>
+              {value}
+            </Text>
+          ) : null}
         </View>
-        {detail ? <Text variant="detail" color="secondaryText">{detail}</Text> : null}
+        {detail ? (
+          <Text variant="detail" color="secondaryText">
+            {detail}
+          </Text>
+        ) : null}
       </View>
     </Row>
   );
@@ -55,6 +65,11 @@ const styles = StyleSheet.create({
   pressable: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flex: 1, minHeight: sizes.field, paddingVertical: 9 },
   texts: { flex: 1 },
-  firstLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
+  firstLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   shrinking: { flexShrink: 1 },
 });

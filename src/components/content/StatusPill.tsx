@@ -17,7 +17,9 @@ export function StatusPill({ label, tone = 'neutral', icon }: Status): ReactElem
     <View style={styles.container}>
       <View style={[styles.pill, { backgroundColor: colors[wash] }]}>
         {icon && <Icon icon={icon} size={13 * scale} color={text} isBold />}
-        <Text variant="small" color={text} style={styles.label}>{label}</Text>
+        <Text variant="small" color={text} style={styles.label}>
+          {label}
+        </Text>
       </View>
     </View>
   );

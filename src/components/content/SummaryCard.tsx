@@ -20,7 +20,15 @@ interface SummaryCardProps {
   isSelected?: boolean;
 }
 
-export function SummaryCard({ value, caption, icon, tone, progress, onPress, isSelected }: SummaryCardProps): ReactElement {
+export function SummaryCard({
+  value,
+  caption,
+  icon,
+  tone,
+  progress,
+  onPress,
+  isSelected,
+}: SummaryCardProps): ReactElement {
   const styles = useStyles();
   const backgroundColor = useControlColor();
   const isNarrow = useIsNarrow();
@@ -36,9 +44,13 @@ export function SummaryCard({ value, caption, icon, tone, progress, onPress, isS
         ) : (
           <ProgressRing progress={progress} label={caption} tone={tone} size={38} />
         )}
-        <Text variant={isNarrow ? 'button' : 'value'} color="heading" style={styles.value}>{value}</Text>
+        <Text variant={isNarrow ? 'button' : 'value'} color="heading" style={styles.value}>
+          {value}
+        </Text>
       </Row>
-      <Text variant={isNarrow ? 'small' : 'detail'} color="secondaryText">{caption}</Text>
+      <Text variant={isNarrow ? 'small' : 'detail'} color="secondaryText">
+        {caption}
+      </Text>
     </OptionalTouchable>
   );
 }

@@ -14,7 +14,13 @@ export interface TextProps extends NativeTextProps {
 }
 
 /** Applies the theme's scale, which includes the system's, also to sizes given in `style`. */
-export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...props
+}: TextProps): ReactElement {
   const { colors, scale } = useTheme();
   const unscaledStyle = { ...textVariants[variant], ...StyleSheet.flatten(style) };
   return (

@@ -26,7 +26,16 @@ const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
   plain: 'accentText',
 };
 
-export function Button({ label, onPress, icon, variant = 'main', isCompact, isBusy, isDisabled, accessibilityLabel = label }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  onPress,
+  icon,
+  variant = 'main',
+  isCompact,
+  isBusy,
+  isDisabled,
+  accessibilityLabel = label,
+}: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const backgroundColor = {
     main: colors.primary,
@@ -57,10 +66,17 @@ export function Button({ label, onPress, icon, variant = 'main', isCompact, isBu
       ]}
     >
       {!hasWell && glyph}
-      <Text variant={isCompact ? 'label' : 'button'} color={color} align={hasWell ? 'left' : 'center'} style={styles.label}>
+      <Text
+        variant={isCompact ? 'label' : 'button'}
+        color={color}
+        align={hasWell ? 'left' : 'center'}
+        style={styles.label}
+      >
         {label}
       </Text>
-      {hasWell && <View style={[styles.well, { backgroundColor: colors.primaryWell }]}>{glyph}</View>}
+      {hasWell && (
+        <View style={[styles.well, { backgroundColor: colors.primaryWell }]}>{glyph}</View>
+      )}
     </Touchable>
   );
 }
@@ -70,7 +86,9 @@ export function ButtonRow({ children }: PropsWithChildren): ReactElement {
   return (
     <View style={styles.row}>
       {flattenChildren(children).map(({ key, child }) => (
-        <View key={key} style={styles.cell}>{child}</View>
+        <View key={key} style={styles.cell}>
+          {child}
+        </View>
       ))}
     </View>
   );
@@ -88,10 +106,21 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: 14, borderRadius: 14 },
-  withWell: { justifyContent: 'space-between', gap: spacing.lg, paddingLeft: spacing.xl, paddingRight: 11 },
+  withWell: {
+    justifyContent: 'space-between',
+    gap: spacing.lg,
+    paddingLeft: spacing.xl,
+    paddingRight: 11,
+  },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
-  well: { width: 34, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: radii.well },
+  well: {
+    width: 34,
+    height: 34,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.well,
+  },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   cell: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -29,15 +29,28 @@ export function Chip({ label, onPress, icon, isSelected, count }: ChipProps): Re
       style={[styles.chip, { backgroundColor }, isSelected && styles.selected]}
     >
       {shownIcon && <Icon icon={shownIcon} size={17} color={color} isBold={isSelected} />}
-      <Text variant="label" color={color} style={styles.label}>{label}</Text>
-      {count !== undefined && <Text variant="label" color={isSelected ? color : 'secondaryText'}>{count}</Text>}
+      <Text variant="label" color={color} style={styles.label}>
+        {label}
+      </Text>
+      {count !== undefined && (
+        <Text variant="label" color={isSelected ? color : 'secondaryText'}>
+          {count}
+        </Text>
+      )}
     </Touchable>
   );
 }
 
-export function ChipRow({ isScrollable, children }: PropsWithChildren<{ isScrollable?: boolean }>): ReactElement {
+export function ChipRow({
+  isScrollable,
+  children,
+}: PropsWithChildren<{ isScrollable?: boolean }>): ReactElement {
   const styles = useStyles();
-  return isScrollable ? <HorizontalScroll>{children}</HorizontalScroll> : <View style={styles.row}>{children}</View>;
+  return isScrollable ? (
+    <HorizontalScroll>{children}</HorizontalScroll>
+  ) : (
+    <View style={styles.row}>{children}</View>
+  );
 }
 
 export interface ChipGroupProps<Value extends string> {
@@ -47,7 +60,12 @@ export interface ChipGroupProps<Value extends string> {
   onChange(values: Value[]): void;
 }
 
-export function ChipGroup<Value extends string>({ label, options, values, onChange }: ChipGroupProps<Value>): ReactElement {
+export function ChipGroup<Value extends string>({
+  label,
+  options,
+  values,
+  onChange,
+}: ChipGroupProps<Value>): ReactElement {
   const styles = useStyles();
   return (
     <View role="group" aria-label={label} style={styles.row}>

@@ -27,7 +27,15 @@ const ICON_COLORS: Record<IconButtonVariant, ColorName> = {
   plain: 'secondaryText',
 };
 
-export function IconButton({ icon, label, onPress, variant = 'accent', isSelected, isBusy, isDisabled }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'accent',
+  isSelected,
+  isBusy,
+  isDisabled,
+}: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   const shownVariant = isSelected ? 'filled' : variant;
   const color = ICON_COLORS[shownVariant];
@@ -50,7 +58,11 @@ export function IconButton({ icon, label, onPress, variant = 'accent', isSelecte
       onPress={onPress}
       style={[styles.button, { backgroundColor }, isDisabled && styles.disabled]}
     >
-      {isBusy ? <ActivityIndicator aria-hidden color={colors[color]} /> : <Icon icon={icon} size={21} color={color} />}
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      ) : (
+        <Icon icon={icon} size={21} color={color} />
+      )}
     </Touchable>
   );
 }

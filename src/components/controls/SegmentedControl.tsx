@@ -14,7 +14,12 @@ export interface SegmentedControlProps<Value extends string> {
   onChange(value: Value): void;
 }
 
-export function SegmentedControl<Value extends string>({ label, options, value, onChange }: SegmentedControlProps<Value>): ReactElement {
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const backgroundColor = useControlColor();
   return (
@@ -31,7 +36,9 @@ export function SegmentedControl<Value extends string>({ label, options, value, 
             style={[styles.segment, isSelected && styles.selected]}
           >
             {option.icon && <Icon icon={option.icon} size={18} color={color} isBold={isSelected} />}
-            <Text variant="label" color={color} align="center" style={styles.label}>{option.label}</Text>
+            <Text variant="label" color={color} align="center" style={styles.label}>
+              {option.label}
+            </Text>
           </Touchable>
         );
       })}
@@ -42,7 +49,12 @@ export function SegmentedControl<Value extends string>({ label, options, value, 
 const TRACK_PADDING = 3;
 
 const useStyles = createStyles(({ colors }) => ({
-  track: { flexDirection: 'row', flexWrap: 'wrap', padding: TRACK_PADDING, borderRadius: radii.card },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: TRACK_PADDING,
+    borderRadius: radii.card,
+  },
   segment: {
     flexGrow: 1,
     minHeight: sizes.touchTarget,

@@ -21,7 +21,12 @@ interface SlideToConfirmProps {
   accessibilityLabel?: string;
 }
 
-export function SlideToConfirm({ label, onConfirm, isBusy = false, accessibilityLabel = label }: SlideToConfirmProps): ReactElement {
+export function SlideToConfirm({
+  label,
+  onConfirm,
+  isBusy = false,
+  accessibilityLabel = label,
+}: SlideToConfirmProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { haptics } = usePlatform();
@@ -65,10 +70,16 @@ export function SlideToConfirm({ label, onConfirm, isBusy = false, accessibility
         style={styles.track}
       >
         <Animated.View style={labelStyle}>
-          <Text variant="bodyStrong" color="onPrimary" align="center">{label}</Text>
+          <Text variant="bodyStrong" color="onPrimary" align="center">
+            {label}
+          </Text>
         </Animated.View>
         <Animated.View style={[styles.thumb, thumbStyle]}>
-          {isBusy ? <ActivityIndicator aria-hidden color={colors.onAccent} /> : <Icon icon={ArrowRight} size={24} color="onAccent" />}
+          {isBusy ? (
+            <ActivityIndicator aria-hidden color={colors.onAccent} />
+          ) : (
+            <Icon icon={ArrowRight} size={24} color="onAccent" />
+          )}
         </Animated.View>
       </View>
     </GestureDetector>

@@ -20,7 +20,15 @@ interface StepperProps {
   formatValue?(value: number): string;
 }
 
-export function Stepper({ label, value, onChange, min, max, step = 1, formatValue }: StepperProps): ReactElement {
+export function Stepper({
+  label,
+  value,
+  onChange,
+  min,
+  max,
+  step = 1,
+  formatValue,
+}: StepperProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const styles = useStyles();
@@ -33,11 +41,23 @@ export function Stepper({ label, value, onChange, min, max, step = 1, formatValu
     <View role="group" aria-label={label} style={styles.stepper}>
       <Text style={styles.label}>{label}</Text>
       <Row gap="xs">
-        <IconButton icon={Minus} variant="neutral" label={t('decrease', { label })} isDisabled={value <= min} onPress={() => addToValue(-step)} />
+        <IconButton
+          icon={Minus}
+          variant="neutral"
+          label={t('decrease', { label })}
+          isDisabled={value <= min}
+          onPress={() => addToValue(-step)}
+        />
         <Text variant="bodyStrong" align="center" aria-live="polite" style={styles.value}>
           {(formatValue ?? formatNumber)(value)}
         </Text>
-        <IconButton icon={Add} variant="neutral" label={t('increase', { label })} isDisabled={value >= max} onPress={() => addToValue(step)} />
+        <IconButton
+          icon={Add}
+          variant="neutral"
+          label={t('increase', { label })}
+          isDisabled={value >= max}
+          onPress={() => addToValue(step)}
+        />
       </Row>
     </View>
   );

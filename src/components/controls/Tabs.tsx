@@ -11,7 +11,12 @@ import { Touchable } from './Touchable';
 /** How much of the preceding tabs stays visible beside the selected one. */
 const LEADING_SPACE = 72;
 
-export function Tabs<Value extends string>({ label, options, value, onChange }: SegmentedControlProps<Value>): ReactElement {
+export function Tabs<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const { isMotionReduced } = useTheme();
   const backgroundColor = useControlColor();
@@ -35,11 +40,15 @@ export function Tabs<Value extends string>({ label, options, value, onChange }: 
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            onLayout={({ nativeEvent: { layout } }) => setOffsets((previous) => ({ ...previous, [option.value]: layout.x }))}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setOffsets((previous) => ({ ...previous, [option.value]: layout.x }))
+            }
             style={[styles.tab, { backgroundColor }, isSelected && styles.selected]}
           >
             {option.icon && <Icon icon={option.icon} size={18} color={color} isBold={isSelected} />}
-            <Text variant="label" color={color}>{option.label}</Text>
+            <Text variant="label" color={color}>
+              {option.label}
+            </Text>
           </Touchable>
         );
       })}

@@ -1,5 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Animated,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useTheme } from '../../theme';
 import { HAS_NATIVE_DRIVER } from '../motion/nativeDriver';
@@ -7,8 +14,10 @@ import { HAS_NATIVE_DRIVER } from '../motion/nativeDriver';
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESSED_SCALE = 0.97;
 
-export interface TouchableProps
-  extends Omit<PressableProps, 'style' | 'children' | 'onPress' | 'onPressIn' | 'onPressOut'> {
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'children' | 'onPress' | 'onPressIn' | 'onPressOut'
+> {
   onPress(): unknown;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;

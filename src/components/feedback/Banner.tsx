@@ -20,7 +20,15 @@ interface BannerProps {
   children?: ReactNode;
 }
 
-export function Banner({ message, title, tone = 'neutral', icon = TONE_ICONS[tone], action, onPress, children }: BannerProps): ReactElement {
+export function Banner({
+  message,
+  title,
+  tone = 'neutral',
+  icon = TONE_ICONS[tone],
+  action,
+  onPress,
+  children,
+}: BannerProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const controlColor = useControlColor();
@@ -28,17 +36,31 @@ export function Banner({ message, title, tone = 'neutral', icon = TONE_ICONS[ton
   const backgroundColor = tone === 'neutral' ? controlColor : colors[wash];
 
   return (
-    <View role={tone === 'bad' ? 'alert' : undefined} aria-live="polite" style={[styles.banner, { backgroundColor }]}>
+    <View
+      role={tone === 'bad' ? 'alert' : undefined}
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor }]}
+    >
       <OptionalTouchable onPress={onPress} style={styles.content}>
         <Icon icon={icon} color={text} />
         <View style={styles.texts}>
-          {title ? <Text variant="label" color={tone === 'neutral' ? 'text' : text}>{title}</Text> : null}
-          <Text variant={title ? 'detail' : 'caption'} color={text}>{message}</Text>
+          {title ? (
+            <Text variant="label" color={tone === 'neutral' ? 'text' : text}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant={title ? 'detail' : 'caption'} color={text}>
+            {message}
+          </Text>
           {children}
         </View>
         {onPress && !action && <Chevron />}
       </OptionalTouchable>
-      {action && <View style={styles.action}><Button {...action} variant="plain" isCompact /></View>}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} variant="plain" isCompact />
+        </View>
+      )}
     </View>
   );
 }

@@ -20,10 +20,20 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
     <View style={styles.container}>
       <IconWell icon={icon} tone={tone} size={64} />
       <View style={styles.block}>
-        <Text role="heading" aria-level={2} variant="heading" color="heading" align="center">{title}</Text>
-        {message ? <Text color="secondaryText" align="center">{message}</Text> : null}
+        <Text role="heading" aria-level={2} variant="heading" color="heading" align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text color="secondaryText" align="center">
+            {message}
+          </Text>
+        ) : null}
       </View>
-      {action && <View style={styles.block}><Button {...action} /></View>}
+      {action && (
+        <View style={styles.block}>
+          <Button {...action} />
+        </View>
+      )}
     </View>
   );
 }

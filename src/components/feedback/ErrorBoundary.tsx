@@ -7,7 +7,13 @@ import { describeError } from '../../hooks/describeError';
 import { spacing } from '../../theme';
 import { EmptyState } from './EmptyState';
 
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): unknown }): ReactElement {
+export function ErrorState({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry(): unknown;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <View role="alert" style={styles.container}>

@@ -16,7 +16,15 @@ export function LoadingState(): ReactElement {
     return () => clearTimeout(timer);
   }, []);
 
-  return <ActivityIndicator aria-label={t('loading')} animating={isSpinning} size="large" color={colors.accent} style={styles.spinner} />;
+  return (
+    <ActivityIndicator
+      aria-label={t('loading')}
+      animating={isSpinning}
+      size="large"
+      color={colors.accent}
+      style={styles.spinner}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: spacing.xxl } });

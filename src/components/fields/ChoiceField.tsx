@@ -19,7 +19,13 @@ interface OptionPickerProps<Value extends string> extends OptionFieldProps<Value
   onSelect(value: Value): void;
 }
 
-function OptionPicker<Value extends string>({ options, selectedValues, isMultiple, onSelect, ...field }: OptionPickerProps<Value>): ReactElement {
+function OptionPicker<Value extends string>({
+  options,
+  selectedValues,
+  isMultiple,
+  onSelect,
+  ...field
+}: OptionPickerProps<Value>): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = (): void => setIsOpen(false);
@@ -31,7 +37,12 @@ function OptionPicker<Value extends string>({ options, selectedValues, isMultipl
   return (
     <>
       <PickerField {...field} valueLabel={valueLabel} onPress={() => setIsOpen(true)} />
-      <Sheet isVisible={isOpen} title={field.label} onClose={closeSheet} footer={isMultiple && <Button label={t('done')} onPress={closeSheet} />}>
+      <Sheet
+        isVisible={isOpen}
+        title={field.label}
+        onClose={closeSheet}
+        footer={isMultiple && <Button label={t('done')} onPress={closeSheet} />}
+      >
         {options.length === 0 && <Text color="secondaryText">{t('noOptions')}</Text>}
         <Stack gap="sm" role={isMultiple ? 'group' : 'radiogroup'}>
           {options.map(({ value, label, detail, icon }) => (
@@ -59,7 +70,11 @@ interface ChoiceFieldProps<Value extends string> extends OptionFieldProps<Value>
   onChange(value: Value): void;
 }
 
-export function ChoiceField<Value extends string>({ value, onChange, ...field }: ChoiceFieldProps<Value>): ReactElement {
+export function ChoiceField<Value extends string>({
+  value,
+  onChange,
+  ...field
+}: ChoiceFieldProps<Value>): ReactElement {
   return <OptionPicker {...field} selectedValues={[value]} onSelect={onChange} />;
 }
 
@@ -68,6 +83,17 @@ interface MultiChoiceFieldProps<Value extends string> extends OptionFieldProps<V
   onChange(values: Value[]): void;
 }
 
-export function MultiChoiceField<Value extends string>({ value, onChange, ...field }: MultiChoiceFieldProps<Value>): ReactElement {
-  return <OptionPicker {...field} isMultiple selectedValues={value} onSelect={(selected) => onChange(toggleValue(value, selected))} />;
+export function MultiChoiceField<Value extends string>({
+  value,
+  onChange,
+  ...field
+}: MultiChoiceFieldProps<Value>): ReactElement {
+  return (
+    <OptionPicker
+      {...field}
+      isMultiple
+      selectedValues={value}
+      onSelect={(selected) => onChange(toggleValue(value, selected))}
+    />
+  );
 }

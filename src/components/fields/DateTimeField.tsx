@@ -20,7 +20,12 @@ export function DateField({ value, onChange, ...field }: DateTimeFieldProps): Re
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <PickerField icon={Calendar} {...field} valueLabel={value && formatDate(value)} onPress={() => setIsOpen(true)} />
+      <PickerField
+        icon={Calendar}
+        {...field}
+        valueLabel={value && formatDate(value)}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <DateTimePrompt
           mode="date"

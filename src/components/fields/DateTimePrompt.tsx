@@ -14,7 +14,13 @@ interface DateTimePromptProps {
 }
 
 /** Shows the platform's picker for as long as it is mounted. */
-export function DateTimePrompt({ mode, label, initialValue, onPick, onClose }: DateTimePromptProps): ReactElement {
+export function DateTimePrompt({
+  mode,
+  label,
+  initialValue,
+  onPick,
+  onClose,
+}: DateTimePromptProps): ReactElement {
   const { t } = useTranslation();
   const { locale } = useFormat();
   const { presentation, Picker } = usePlatform().dateTimePicker;
@@ -28,7 +34,12 @@ export function DateTimePrompt({ mode, label, initialValue, onPick, onClose }: D
 
   if (presentation === 'dialog') return <Picker {...pickerProps} onChange={acceptValue} />;
   return (
-    <Sheet isVisible title={label} onClose={onClose} footer={<Button label={t('done')} onPress={() => acceptValue(value)} />}>
+    <Sheet
+      isVisible
+      title={label}
+      onClose={onClose}
+      footer={<Button label={t('done')} onPress={() => acceptValue(value)} />}
+    >
       <Picker {...pickerProps} onChange={setValue} />
     </Sheet>
   );

@@ -12,7 +12,8 @@ export interface DecimalFieldProps extends Omit<TextFieldProps, 'onChange' | 'ki
 }
 
 // The decimal pad of iOS has no minus key.
-const SIGNED_KEYBOARD: KeyboardTypeOptions = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+const SIGNED_KEYBOARD: KeyboardTypeOptions =
+  Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 function toValue(text: string): string | null {
   if (text.trim() === '') return null;
@@ -25,7 +26,13 @@ function isSameValue(left: string | null, right: string | null): boolean {
   return left && right ? left === right || Number(left) === Number(right) : !left && !right;
 }
 
-export function DecimalField({ value, onChange, isSigned, error, ...field }: DecimalFieldProps): ReactElement {
+export function DecimalField({
+  value,
+  onChange,
+  isSigned,
+  error,
+  ...field
+}: DecimalFieldProps): ReactElement {
   const { t } = useTranslation();
   const { decimalSeparator } = useFormat();
   const [typedText, setTypedText] = useState('');

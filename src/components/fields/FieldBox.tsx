@@ -16,7 +16,14 @@ export function FieldBox({ isFocused, isInvalid, children }: FieldBoxProps): Rea
   const styles = useStyles();
   const backgroundColor = useControlColor();
   return (
-    <View style={[styles.box, { backgroundColor }, isFocused && styles.focused, isInvalid && styles.invalid]}>
+    <View
+      style={[
+        styles.box,
+        { backgroundColor },
+        isFocused && styles.focused,
+        isInvalid && styles.invalid,
+      ]}
+    >
       {children}
     </View>
   );

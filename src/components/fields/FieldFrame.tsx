@@ -15,13 +15,31 @@ export interface FieldProps extends FieldFrameProps {
   isDisabled?: boolean;
 }
 
-export function FieldFrame({ label, error, hint, frameRef, children }: Partial<FieldFrameProps> & { children: ReactNode }): ReactElement {
+export function FieldFrame({
+  label,
+  error,
+  hint,
+  frameRef,
+  children,
+}: Partial<FieldFrameProps> & { children: ReactNode }): ReactElement {
   return (
     <View ref={frameRef} collapsable={false} style={styles.frame}>
-      {label ? <Text variant="caption" color="secondaryText">{label}</Text> : null}
+      {label ? (
+        <Text variant="caption" color="secondaryText">
+          {label}
+        </Text>
+      ) : null}
       {children}
-      {error ? <Text role="alert" aria-live="polite" variant="caption" color="bad">{error}</Text> : null}
-      {hint && !error ? <Text variant="detail" color="secondaryText">{hint}</Text> : null}
+      {error ? (
+        <Text role="alert" aria-live="polite" variant="caption" color="bad">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="detail" color="secondaryText">
+          {hint}
+        </Text>
+      ) : null}
     </View>
   );
 }

@@ -12,7 +12,14 @@ export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
 }
 
 /** The app's only `TextInput`. It applies the display scale. */
-export function InputBox({ icon, isInvalid, trailing, onFocus, onBlur, ...input }: InputBoxProps): ReactElement {
+export function InputBox({
+  icon,
+  isInvalid,
+  trailing,
+  onFocus,
+  onBlur,
+  ...input
+}: InputBoxProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -37,7 +44,12 @@ export function InputBox({ icon, isInvalid, trailing, onFocus, onBlur, ...input 
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, icon && styles.besideIcon, input.multiline && styles.multiline, input.readOnly && styles.readOnly]}
+        style={[
+          styles.input,
+          icon && styles.besideIcon,
+          input.multiline && styles.multiline,
+          input.readOnly && styles.readOnly,
+        ]}
       />
       {trailing}
     </FieldBox>

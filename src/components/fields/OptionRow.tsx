@@ -15,7 +15,12 @@ export function OptionRow({ role, isSelected, onPress, ...label }: OptionRowProp
   const styles = useStyles();
   const backgroundColor = useControlColor();
   return (
-    <Touchable role={role} aria-checked={isSelected} onPress={onPress} style={[styles.row, { backgroundColor }, isSelected && styles.selected]}>
+    <Touchable
+      role={role}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.row, { backgroundColor }, isSelected && styles.selected]}
+    >
       <RowLabel {...label} />
       {role !== 'button' && <SelectionMark shape={role} isSelected={isSelected} />}
     </Touchable>
@@ -23,6 +28,12 @@ export function OptionRow({ role, isSelected, onPress, ...label }: OptionRowProp
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: 14, borderRadius: radii.card },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    borderRadius: radii.card,
+  },
   selected: { backgroundColor: colors.accentWash },
 }));

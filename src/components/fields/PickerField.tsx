@@ -23,7 +23,15 @@ interface PickerFieldProps extends ClearableFieldProps {
   onPress(): unknown;
 }
 
-export function PickerField({ valueLabel, placeholder, onPress, onClear, icon, isDisabled, ...frame }: PickerFieldProps): ReactElement {
+export function PickerField({
+  valueLabel,
+  placeholder,
+  onPress,
+  onClear,
+  icon,
+  isDisabled,
+  ...frame
+}: PickerFieldProps): ReactElement {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
   const text = valueLabel || (placeholder ?? t(isDisabled ? 'notSet' : 'choose'));
@@ -41,10 +49,19 @@ export function PickerField({ valueLabel, placeholder, onPress, onClear, icon, i
           style={styles.button}
         >
           {icon && !isNarrow && <Icon icon={icon} color="secondaryText" />}
-          <Text color={valueLabel && !isDisabled ? 'text' : 'secondaryText'} style={styles.value}>{text}</Text>
+          <Text color={valueLabel && !isDisabled ? 'text' : 'secondaryText'} style={styles.value}>
+            {text}
+          </Text>
           {!canClear && !isDisabled && <Icon icon={ArrowDown2} size={16} color="secondaryText" />}
         </Touchable>
-        {canClear && <IconButton icon={CloseIcon} variant="plain" label={t('clearField', { label: frame.label })} onPress={onClear} />}
+        {canClear && (
+          <IconButton
+            icon={CloseIcon}
+            variant="plain"
+            label={t('clearField', { label: frame.label })}
+            onPress={onClear}
+          />
+        )}
       </FieldBox>
     </FieldFrame>
   );

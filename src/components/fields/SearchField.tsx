@@ -13,7 +13,13 @@ interface SearchFieldProps {
   autoFocus?: boolean;
 }
 
-export function SearchField({ label, value, onChange, placeholder = label, autoFocus }: SearchFieldProps): ReactElement {
+export function SearchField({
+  label,
+  value,
+  onChange,
+  placeholder = label,
+  autoFocus,
+}: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   return (
     <InputBox
@@ -27,7 +33,16 @@ export function SearchField({ label, value, onChange, placeholder = label, autoF
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
-      trailing={value !== '' && <IconButton icon={CloseIcon} variant="plain" label={t('clear')} onPress={() => onChange('')} />}
+      trailing={
+        value !== '' && (
+          <IconButton
+            icon={CloseIcon}
+            variant="plain"
+            label={t('clear')}
+            onPress={() => onChange('')}
+          />
+        )
+      }
     />
   );
 }

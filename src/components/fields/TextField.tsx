@@ -22,7 +22,8 @@ const INPUT_PROPS_BY_KIND = {
   code: { autoCapitalize: 'characters', autoCorrect: false },
 } satisfies Record<string, TextInputProps>;
 
-export interface TextFieldProps extends FieldProps, Omit<InputBoxProps, 'value' | 'onChange' | 'onChangeText'> {
+export interface TextFieldProps
+  extends FieldProps, Omit<InputBoxProps, 'value' | 'onChange' | 'onChangeText'> {
   value: string | null;
   onChange(text: string): void;
   kind?: keyof typeof INPUT_PROPS_BY_KIND;
@@ -30,7 +31,20 @@ export interface TextFieldProps extends FieldProps, Omit<InputBoxProps, 'value' 
   unit?: string;
 }
 
-export function TextField({ label, error, hint, frameRef, value, onChange, kind = 'text', isMultiline, isDisabled, unit, trailing, ...input }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  error,
+  hint,
+  frameRef,
+  value,
+  onChange,
+  kind = 'text',
+  isMultiline,
+  isDisabled,
+  unit,
+  trailing,
+  ...input
+}: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const [isRevealed, setIsRevealed] = useState(false);
   return (
@@ -48,7 +62,11 @@ export function TextField({ label, error, hint, frameRef, value, onChange, kind 
         isInvalid={Boolean(error)}
         trailing={
           <>
-            {unit ? <Text variant="label" color="secondaryText" style={styles.unit}>{unit}</Text> : null}
+            {unit ? (
+              <Text variant="label" color="secondaryText" style={styles.unit}>
+                {unit}
+              </Text>
+            ) : null}
             {kind === 'password' && (
               <IconButton
                 icon={isRevealed ? EyeSlash : Eye}

@@ -16,7 +16,13 @@ export function SwitchField({ value, onChange, isDisabled, ...label }: TogglePro
   const { colors } = useTheme();
   return (
     <Row gap="md">
-      <Pressable accessible={false} tabIndex={-1} disabled={isDisabled} onPress={() => onChange(!value)} style={styles.switchLabel}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={isDisabled}
+        onPress={() => onChange(!value)}
+        style={styles.switchLabel}
+      >
         <RowLabel {...label} />
       </Pressable>
       <Switch
@@ -34,7 +40,13 @@ export function SwitchField({ value, onChange, isDisabled, ...label }: TogglePro
 
 export function CheckRow({ value, onChange, isDisabled, ...label }: ToggleProps): ReactElement {
   return (
-    <Touchable role="checkbox" aria-checked={value} disabled={isDisabled} onPress={() => onChange(!value)} style={styles.checkRow}>
+    <Touchable
+      role="checkbox"
+      aria-checked={value}
+      disabled={isDisabled}
+      onPress={() => onChange(!value)}
+      style={styles.checkRow}
+    >
       <SelectionMark shape="checkbox" isSelected={value} />
       <RowLabel {...label} />
     </Touchable>

@@ -5,7 +5,13 @@ import { Keyboard } from 'react-native';
 import { Button, type ButtonProps } from '../controls/Button';
 import { CheckIcon } from '../icons/customIcons';
 
-export function Form<Values>({ form, children }: { form: FormikProps<Values>; children: ReactNode }): ReactElement {
+export function Form<Values>({
+  form,
+  children,
+}: {
+  form: FormikProps<Values>;
+  children: ReactNode;
+}): ReactElement {
   return <FormikProvider value={form}>{children}</FormikProvider>;
 }
 

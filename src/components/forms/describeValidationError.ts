@@ -14,10 +14,16 @@ function describeLimit(bound: 'min' | 'max', params: Record<string, unknown>): s
   return i18n.t(`validation.${bound}`, options);
 }
 
-export function describeValidationError({ type, path, message, params = {} }: ValidationError): string {
+export function describeValidationError({
+  type,
+  path,
+  message,
+  params = {},
+}: ValidationError): string {
   // Technical messages start with the field's path. Any other was written for users.
   if (!message.startsWith(`${path} `)) return message;
-  if (params.originalValue == null || params.originalValue === '') return i18n.t('validation.required');
+  if (params.originalValue == null || params.originalValue === '')
+    return i18n.t('validation.required');
 
   switch (type) {
     case 'min':

@@ -28,7 +28,9 @@ export function FormNumberField({ name, ...props }: BoundProps<DecimalFieldProps
       {...field}
       {...props}
       value={value == null ? null : String(value)}
-      onChange={(text) => onChange(text !== null && NUMBER_PATTERN.test(text) ? Number(text) : text)}
+      onChange={(text) =>
+        onChange(text !== null && NUMBER_PATTERN.test(text) ? Number(text) : text)
+      }
     />
   );
 }

@@ -10,35 +10,61 @@ import { useFormField, type BoundProps, type FormField } from './useFormField';
 type ClearableProps<Props> = BoundProps<Props> & { isClearable?: boolean };
 type InlineOptionProps = BoundProps<Pick<OptionFieldProps<string>, 'label' | 'hint' | 'options'>>;
 
-function useClearableField(name: string, isClearable = false): FormField<string | null> & { onClear?(): void } {
+function useClearableField(
+  name: string,
+  isClearable = false,
+): FormField<string | null> & { onClear?(): void } {
   const field = useFormField<string | null>(name);
   return { ...field, onClear: isClearable ? () => field.onChange(null) : undefined };
 }
 
-export function FormChoiceField({ name, isClearable, ...props }: ClearableProps<OptionFieldProps<string>>): ReactElement {
+export function FormChoiceField({
+  name,
+  isClearable,
+  ...props
+}: ClearableProps<OptionFieldProps<string>>): ReactElement {
   return <ChoiceField<string> {...useClearableField(name, isClearable)} {...props} />;
 }
 
-export function FormMultiChoiceField({ name, ...props }: BoundProps<OptionFieldProps<string>>): ReactElement {
+export function FormMultiChoiceField({
+  name,
+  ...props
+}: BoundProps<OptionFieldProps<string>>): ReactElement {
   return <MultiChoiceField {...useFormField<string[]>(name)} {...props} />;
 }
 
-export function FormDateField({ name, isClearable, ...props }: ClearableProps<DateTimeFieldProps>): ReactElement {
+export function FormDateField({
+  name,
+  isClearable,
+  ...props
+}: ClearableProps<DateTimeFieldProps>): ReactElement {
   return <DateField {...useClearableField(name, isClearable)} {...props} />;
 }
 
-export function FormTimeField({ name, isClearable, ...props }: ClearableProps<DateTimeFieldProps>): ReactElement {
+export function FormTimeField({
+  name,
+  isClearable,
+  ...props
+}: ClearableProps<DateTimeFieldProps>): ReactElement {
   return <TimeField {...useClearableField(name, isClearable)} {...props} />;
 }
 
 export function FormSwitchField({ name, ...props }: BoundProps<ToggleProps>): ReactElement {
   const { value, onChange, ...frame } = useFormField<boolean>(name);
-  return <FieldFrame {...frame}><SwitchField {...props} value={value} onChange={onChange} /></FieldFrame>;
+  return (
+    <FieldFrame {...frame}>
+      <SwitchField {...props} value={value} onChange={onChange} />
+    </FieldFrame>
+  );
 }
 
 export function FormCheckRow({ name, ...props }: BoundProps<ToggleProps>): ReactElement {
   const { value, onChange, ...frame } = useFormField<boolean>(name);
-  return <FieldFrame {...frame}><CheckRow {...props} value={value} onChange={onChange} /></FieldFrame>;
+  return (
+    <FieldFrame {...frame}>
+      <CheckRow {...props} value={value} onChange={onChange} />
+    </FieldFrame>
+  );
 }
 
 export function FormChipGroup({ name, label, hint, options }: InlineOptionProps): ReactElement {
@@ -50,7 +76,12 @@ export function FormChipGroup({ name, label, hint, options }: InlineOptionProps)
   );
 }
 
-export function FormSegmentedControl({ name, label, hint, options }: InlineOptionProps): ReactElement {
+export function FormSegmentedControl({
+  name,
+  label,
+  hint,
+  options,
+}: InlineOptionProps): ReactElement {
   const { value, onChange, ...frame } = useFormField<string | null>(name);
   return (
     <FieldFrame {...frame} label={label} hint={hint}>

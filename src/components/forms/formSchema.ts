@@ -8,7 +8,9 @@ export function pickSchema<F extends Fields, const Name extends keyof F & string
   fields: F,
   names: readonly Name[],
 ): yup.ObjectSchema<Pick<ValuesOf<F>, Name>> {
-  const shape = Object.fromEntries(names.map((name) => [name, (fields[name] as F[Name] & {}).schema]));
+  const shape = Object.fromEntries(
+    names.map((name) => [name, (fields[name] as F[Name] & {}).schema]),
+  );
   return yup.object(shape) as unknown as yup.ObjectSchema<Pick<ValuesOf<F>, Name>>;
 }
 
@@ -19,7 +21,10 @@ function normalizeInput(schema: unknown, value: unknown, name = ''): unknown {
   }
   if (schema instanceof yup.ObjectSchema && typeof value === 'object' && value !== null) {
     return Object.fromEntries(
-      Object.entries(value).map(([key, item]) => [key, normalizeInput(schema.fields[key], item, key)]),
+      Object.entries(value).map(([key, item]) => [
+        key,
+        normalizeInput(schema.fields[key], item, key),
+      ]),
     );
   }
   if (schema instanceof yup.Schema && typeof value === 'string' && !/password/i.test(name)) {
@@ -33,7 +38,10 @@ function normalizeInput(schema: unknown, value: unknown, name = ''): unknown {
 
 /** The values to submit. Throws a `ValidationError` if they are invalid. */
 export function castForm<Output>(schema: yup.Schema<Output>, values: unknown): Output {
-  return schema.validateSync(normalizeInput(schema, values), { abortEarly: false, disableStackTrace: true });
+  return schema.validateSync(normalizeInput(schema, values), {
+    abortEarly: false,
+    disableStackTrace: true,
+  });
 }
 
 /** The first error of each field, in the user's language. */

@@ -10,7 +10,11 @@ export interface FormOptions<Values, Output> {
 }
 
 /** Formik with translated yup errors. A failed submit is shown as a toast and keeps the values. */
-export function useForm<Values extends FormikValues, Output = Values>({ initialValues, schema, onSubmit }: FormOptions<Values, Output>): FormikProps<Values> {
+export function useForm<Values extends FormikValues, Output = Values>({
+  initialValues,
+  schema,
+  onSubmit,
+}: FormOptions<Values, Output>): FormikProps<Values> {
   const [submitValues] = useAction((values: Values, helpers: FormikHelpers<Values>) =>
     onSubmit(castForm(schema, values), helpers),
   );

@@ -3,7 +3,11 @@ import { View, type ViewProps } from 'react-native';
 import { createStyles, radii, spacing } from '../../theme';
 import { SurfaceContext } from './surface';
 
-export function Card({ isPadded = true, style, ...props }: ViewProps & { isPadded?: boolean }): ReactElement {
+export function Card({
+  isPadded = true,
+  style,
+  ...props
+}: ViewProps & { isPadded?: boolean }): ReactElement {
   const styles = useStyles();
   return (
     <SurfaceContext value="card">

@@ -18,7 +18,13 @@ function spansAllColumns(child: ReactElement): boolean {
 }
 
 /** Only the cells' widths depend on the column count, so a rotation remounts nothing. */
-function Grid({ gap, minColumnWidth, columnCounts, isStretching, children }: GridProps): ReactElement {
+function Grid({
+  gap,
+  minColumnWidth,
+  columnCounts,
+  isStretching,
+  children,
+}: GridProps): ReactElement {
   const [width, setWidth] = useState(useContentWidth());
   const columnCount = columnCounts.find((count) => count * minColumnWidth <= width) ?? 1;
   return (
@@ -49,13 +55,17 @@ export function FullRow({ children }: PropsWithChildren): ReactElement {
 export function FormGrid({ children }: PropsWithChildren): ReactElement {
   const { scale } = useTheme();
   return (
-    <Grid gap={spacing.lg} minColumnWidth={140 + 120 * scale} columnCounts={[2]}>{children}</Grid>
+    <Grid gap={spacing.lg} minColumnWidth={140 + 120 * scale} columnCounts={[2]}>
+      {children}
+    </Grid>
   );
 }
 
 export function SummaryGrid({ children }: PropsWithChildren): ReactElement {
   const { scale } = useTheme();
   return (
-    <Grid gap={spacing.md} minColumnWidth={110 + 30 * scale} columnCounts={[4, 2]} isStretching>{children}</Grid>
+    <Grid gap={spacing.md} minColumnWidth={110 + 30 * scale} columnCounts={[4, 2]} isStretching>
+      {children}
+    </Grid>
   );
 }

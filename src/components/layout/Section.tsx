@@ -23,19 +23,31 @@ export function Section({ title, action, hint, children }: SectionProps): ReactE
     <Stack gap="sm">
       {title ? (
         <View style={styles.header}>
-          <Text role="heading" aria-level={2} variant="caption" color="secondaryText" style={styles.shrinking}>
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="caption"
+            color="secondaryText"
+            style={styles.shrinking}
+          >
             {title}
           </Text>
           {action && (
             <Touchable onPress={action.onPress} style={styles.action}>
               {action.icon && <Icon icon={action.icon} size={18} color="accentText" />}
-              <Text variant="label" color="accentText" style={styles.shrinking}>{action.label}</Text>
+              <Text variant="label" color="accentText" style={styles.shrinking}>
+                {action.label}
+              </Text>
             </Touchable>
           )}
         </View>
       ) : null}
       {children ? <Stack>{children}</Stack> : null}
-      {hint ? <Text variant="detail" color="secondaryText" style={styles.hint}>{hint}</Text> : null}
+      {hint ? (
+        <Text variant="detail" color="secondaryText" style={styles.hint}>
+          {hint}
+        </Text>
+      ) : null}
     </Stack>
   );
 }
@@ -46,7 +58,9 @@ export function MenuSection({ children, ...props }: SectionProps): ReactElement 
     <Section {...props}>
       <Card isPadded={false} style={styles.menu}>
         {flattenChildren(children).map(({ key, child }) => (
-          <View key={key} style={styles.menuItem}>{child}</View>
+          <View key={key} style={styles.menuItem}>
+            {child}
+          </View>
         ))}
       </Card>
     </Section>

@@ -16,7 +16,14 @@ interface RowProps extends StackProps {
   justify?: ViewStyle['justifyContent'];
 }
 
-export function Row({ gap = 'sm', align = 'center', isWrapping, justify, style, ...props }: RowProps): ReactElement {
+export function Row({
+  gap = 'sm',
+  align = 'center',
+  isWrapping,
+  justify,
+  style,
+  ...props
+}: RowProps): ReactElement {
   const rowStyle: ViewStyle = {
     flexDirection: 'row',
     flexWrap: isWrapping ? 'wrap' : 'nowrap',

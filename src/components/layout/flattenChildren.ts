@@ -1,4 +1,11 @@
-import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+  Children,
+  Fragment,
+  isValidElement,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 
 interface KeyedChild {
   key: string;
@@ -11,6 +18,8 @@ export function flattenChildren(children: ReactNode, keyPrefix = ''): KeyedChild
     .filter(isValidElement<PropsWithChildren>)
     .flatMap((child) => {
       const key = `${keyPrefix}${child.key}`;
-      return child.type === Fragment ? flattenChildren(child.props.children, key) : [{ key, child }];
+      return child.type === Fragment
+        ? flattenChildren(child.props.children, key)
+        : [{ key, child }];
     });
 }

@@ -12,7 +12,9 @@ interface FadeInProps extends ViewProps {
 export function FadeIn({ offset = 10, style, ...props }: FadeInProps): ReactElement {
   const { isMotionReduced } = useTheme();
   const [progress] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
-  const [translateY] = useState(() => progress.interpolate({ inputRange: [0, 1], outputRange: [offset, 0] }));
+  const [translateY] = useState(() =>
+    progress.interpolate({ inputRange: [0, 1], outputRange: [offset, 0] }),
+  );
 
   useEffect(() => {
     if (isMotionReduced) return;
@@ -24,5 +26,7 @@ export function FadeIn({ offset = 10, style, ...props }: FadeInProps): ReactElem
     }).start();
   }, [isMotionReduced, progress]);
 
-  return <Animated.View {...props} style={[style, { opacity: progress, transform: [{ translateY }] }]} />;
+  return (
+    <Animated.View {...props} style={[style, { opacity: progress, transform: [{ translateY }] }]} />
+  );
 }

@@ -23,20 +23,38 @@ export function Dialog({ dialog }: { dialog: OpenDialog }): ReactElement {
   const buttons = (
     <>
       {choices.map(({ label, isDestructive }, index) => (
-        <Button key={index} label={label} variant={isDestructive ? 'danger' : 'main'} onPress={() => closeDialog(index)} />
+        <Button
+          key={index}
+          label={label}
+          variant={isDestructive ? 'danger' : 'main'}
+          onPress={() => closeDialog(index)}
+        />
       ))}
       <Button label={cancelLabel ?? t('cancel')} variant="secondary" onPress={closeDialog} />
     </>
   );
 
   return (
-    <ModalWindow isVisible={!result} label={title} onClose={closeDialog} onDismiss={() => result && resolveChoice(result.choiceIndex)}>
+    <ModalWindow
+      isVisible={!result}
+      label={title}
+      onClose={closeDialog}
+      onDismiss={() => result && resolveChoice(result.choiceIndex)}
+    >
       <SheetPanel title={title} onClose={closeDialog} footer={kind === 'confirmation' && buttons}>
         {message ? <Text color="secondaryText">{message}</Text> : null}
         {kind === 'menu' && (
           <Stack gap="sm">
             {choices.map(({ label, detail, icon, isDestructive }, index) => (
-              <OptionRow key={index} role="button" label={label} detail={detail} icon={icon} tone={isDestructive ? 'bad' : 'accent'} onPress={() => closeDialog(index)} />
+              <OptionRow
+                key={index}
+                role="button"
+                label={label}
+                detail={detail}
+                icon={icon}
+                tone={isDestructive ? 'bad' : 'accent'}
+                onPress={() => closeDialog(index)}
+              />
             ))}
           </Stack>
         )}

@@ -15,7 +15,13 @@ export interface ModalWindowProps {
 }
 
 /** A window of its own, which inherits no layout from the screen that opens it. */
-export function ModalWindow({ isVisible, label, onClose, onDismiss, children }: ModalWindowProps): ReactElement {
+export function ModalWindow({
+  isVisible,
+  label,
+  onClose,
+  onDismiss,
+  children,
+}: ModalWindowProps): ReactElement {
   return (
     <Modal
       visible={isVisible}

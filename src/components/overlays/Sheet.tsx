@@ -3,7 +3,10 @@ import { ModalWindow } from './ModalWindow';
 import { OverlayHost } from './OverlayHost';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
-export function Sheet({ isVisible, ...panel }: SheetPanelProps & { isVisible: boolean }): ReactElement {
+export function Sheet({
+  isVisible,
+  ...panel
+}: SheetPanelProps & { isVisible: boolean }): ReactElement {
   return (
     <ModalWindow isVisible={isVisible} label={panel.title} onClose={panel.onClose}>
       <SheetPanel {...panel} />

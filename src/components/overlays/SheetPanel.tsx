@@ -24,7 +24,13 @@ export interface SheetPanelProps {
   children?: ReactNode;
 }
 
-export function SheetPanel({ title, onClose, footer, isScrollable = true, children }: SheetPanelProps): ReactElement {
+export function SheetPanel({
+  title,
+  onClose,
+  footer,
+  isScrollable = true,
+  children,
+}: SheetPanelProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -49,9 +55,9 @@ export function SheetPanel({ title, onClose, footer, isScrollable = true, childr
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + spacing.xxl }]}
       >
-      <FadeIn offset={0} style={StyleSheet.absoluteFill}>
-        <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
-      </FadeIn>
+        <FadeIn offset={0} style={StyleSheet.absoluteFill}>
+          <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
+        </FadeIn>
         <FadeIn offset={48} style={[styles.column, heightStyle]}>
           <Animated.View
             onAccessibilityEscape={onClose}
@@ -61,13 +67,30 @@ export function SheetPanel({ title, onClose, footer, isScrollable = true, childr
               <View collapsable={false}>
                 <View style={styles.handle} />
                 <View style={styles.header}>
-                  <Text role="heading" aria-level={2} variant="heading" color="heading" style={styles.filling}>{title}</Text>
-                  <IconButton icon={CloseIcon} variant="neutral" label={t('close')} onPress={onClose} />
+                  <Text
+                    role="heading"
+                    aria-level={2}
+                    variant="heading"
+                    color="heading"
+                    style={styles.filling}
+                  >
+                    {title}
+                  </Text>
+                  <IconButton
+                    icon={CloseIcon}
+                    variant="neutral"
+                    label={t('close')}
+                    onPress={onClose}
+                  />
                 </View>
               </View>
             </GestureDetector>
             {isScrollable ? (
-              <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+                contentContainerStyle={styles.content}
+              >
                 {children}
               </ScrollView>
             ) : (
@@ -87,7 +110,11 @@ const useStyles = createStyles(({ colors }) => ({
   column: { width: '100%', maxWidth: sizes.maxSheetWidth, alignSelf: 'center' },
   fitting: { flexShrink: 1 },
   filling: { flex: 1 },
-  panel: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, backgroundColor: colors.card },
+  panel: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
   handle: {
     width: 40,
     height: 5,

@@ -19,7 +19,9 @@ function ToastCard({ text, tone }: ToastMessage): ReactElement {
   return (
     <View role={tone === 'bad' ? 'alert' : 'status'} style={styles.card}>
       <Icon icon={TONE_ICONS[tone]} size={22} color={TONE_COLORS[tone].graphic} isBold />
-      <Text variant="label" style={styles.text}>{text}</Text>
+      <Text variant="label" style={styles.text}>
+        {text}
+      </Text>
     </View>
   );
 }

@@ -1,4 +1,11 @@
-import { createContext, useContext, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  createContext,
+  useContext,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import type { Tone } from '../../theme';
 import type { IconComponent } from '../icons/Icon';
 
@@ -79,7 +86,10 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
       },
     };
   });
-  const state = useMemo(() => ({ dialog, toast, topHostId: hostIds.at(-1) }), [dialog, toast, hostIds]);
+  const state = useMemo(
+    () => ({ dialog, toast, topHostId: hostIds.at(-1) }),
+    [dialog, toast, hostIds],
+  );
 
   return (
     <OverlayActionsContext value={actions}>

@@ -16,7 +16,12 @@ export const Backdrop = memo(function Backdrop(): ReactElement {
       <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
         <Defs>
           {GLOWS.map(({ opacity, ...circle }, index) => (
-            <RadialGradient key={index} id={`${id}${index}`} gradientUnits="userSpaceOnUse" {...circle}>
+            <RadialGradient
+              key={index}
+              id={`${id}${index}`}
+              gradientUnits="userSpaceOnUse"
+              {...circle}
+            >
               <Stop offset={0} stopColor={colors.glow} stopOpacity={opacity} />
               <Stop offset={0.45} stopColor={colors.glow} stopOpacity={opacity * 0.4} />
               <Stop offset={1} stopColor={colors.glow} stopOpacity={0} />

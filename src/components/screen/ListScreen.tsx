@@ -21,7 +21,18 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
   scrollResetKey?: string;
 }
 
-export function ListScreen<Item>({ items, renderItem, getKey, getItemType, onEndReached, listHeader, listFooter, empty, scrollResetKey, ...frame }: ListScreenProps<Item>): ReactElement {
+export function ListScreen<Item>({
+  items,
+  renderItem,
+  getKey,
+  getItemType,
+  onEndReached,
+  listHeader,
+  listFooter,
+  empty,
+  scrollResetKey,
+  ...frame
+}: ListScreenProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
 
   useEffect(() => {
@@ -37,14 +48,20 @@ export function ListScreen<Item>({ items, renderItem, getKey, getItemType, onEnd
           data={items}
           keyExtractor={getKey}
           getItemType={getItemType}
-          renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
+          renderItem={({ item, index }) => (
+            <View style={styles.item}>{renderItem(item, index)}</View>
+          )}
           ListHeaderComponent={
             <View style={{ paddingTop: padding.paddingTop }}>
               {listHeader ? <View style={styles.block}>{listHeader}</View> : null}
             </View>
           }
           ListEmptyComponent={<View style={styles.block}>{items ? empty : <LoadingState />}</View>}
-          ListFooterComponent={<View style={[styles.block, { paddingBottom: padding.paddingBottom }]}>{listFooter}</View>}
+          ListFooterComponent={
+            <View style={[styles.block, { paddingBottom: padding.paddingBottom }]}>
+              {listFooter}
+            </View>
+          }
           onEndReached={onEndReached}
           onEndReachedThreshold={1.5}
           onScroll={onScroll}

@@ -11,7 +11,12 @@ export interface ScreenProps extends ScreenFrameProps {
   children?: ReactNode;
 }
 
-export function Screen({ isScrollable = true, scrollRef, children, ...frame }: ScreenProps): ReactElement {
+export function Screen({
+  isScrollable = true,
+  scrollRef,
+  children,
+  ...frame
+}: ScreenProps): ReactElement {
   return (
     <ScreenFrame
       {...frame}

@@ -31,7 +31,15 @@ export interface BodyLayout {
   onScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
 }
 
-export function ScreenFrame({ footer, dock, floatingButton, isLoading, onBack, renderBody, ...header }: ScreenFrameProps & { renderBody(layout: BodyLayout): ReactNode }): ReactElement {
+export function ScreenFrame({
+  footer,
+  dock,
+  floatingButton,
+  isLoading,
+  onBack,
+  renderBody,
+  ...header
+}: ScreenFrameProps & { renderBody(layout: BodyLayout): ReactNode }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const pane = useContext(PaneContext);
@@ -41,7 +49,8 @@ export function ScreenFrame({ footer, dock, floatingButton, isLoading, onBack, r
   const [footerHeight, setFooterHeight] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
 
-  const canGoBack = tabBarHeight === undefined && pane?.kind !== 'detail' && navigation?.canGoBack();
+  const canGoBack =
+    tabBarHeight === undefined && pane?.kind !== 'detail' && navigation?.canGoBack();
   const bottomInset = tabBarHeight ?? insets.bottom;
   const bodyInset = footer || dock ? 0 : bottomInset;
   const floatingButtonHeight = floatingButton ? FLOATING_BUTTON_SIZE + spacing.md : 0;
@@ -73,11 +82,21 @@ export function ScreenFrame({ footer, dock, floatingButton, isLoading, onBack, r
             <ErrorBoundary>{renderBody(bodyLayout)}</ErrorBoundary>
           </FadeIn>
         )}
-        {floatingButton ? <View style={[styles.floating, { bottom: bodyInset + spacing.md }]}>{floatingButton}</View> : null}
+        {floatingButton ? (
+          <View style={[styles.floating, { bottom: bodyInset + spacing.md }]}>
+            {floatingButton}
+          </View>
+        ) : null}
       </View>
       {footer && !isLoading ? (
-        <KeyboardStickyView offset={{ opened: bottomInset }} style={[styles.footer, !dock && { paddingBottom: bottomInset }]}>
-          <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)} style={styles.footerContent}>
+        <KeyboardStickyView
+          offset={{ opened: bottomInset }}
+          style={[styles.footer, !dock && { paddingBottom: bottomInset }]}
+        >
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={styles.footerContent}
+          >
             {footer}
           </View>
         </KeyboardStickyView>
@@ -90,7 +109,12 @@ export function ScreenFrame({ footer, dock, floatingButton, isLoading, onBack, r
 const useStyles = createStyles(({ colors }) => ({
   frame: { flex: 1, overflow: 'hidden' },
   body: { flex: 1 },
-  floating: { position: 'absolute', right: spacing.gutter, alignItems: 'flex-end', gap: spacing.md },
+  floating: {
+    position: 'absolute',
+    right: spacing.gutter,
+    alignItems: 'flex-end',
+    gap: spacing.md,
+  },
   footer: { borderTopWidth: 1, borderTopColor: colors.hairline, backgroundColor: colors.page },
   footerContent: { ...contentColumn, gap: spacing.sm, paddingVertical: spacing.md },
   dock: { backgroundColor: colors.card },

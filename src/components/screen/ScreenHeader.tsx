@@ -4,7 +4,14 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, sizes, spacing, textVariants, useTheme, type TextVariant } from '../../theme';
+import {
+  createStyles,
+  sizes,
+  spacing,
+  textVariants,
+  useTheme,
+  type TextVariant,
+} from '../../theme';
 import { Text } from '../content/Text';
 import { estimateLongestWordWidth, estimateTextWidth } from '../content/textWidth';
 import { IconButton } from '../controls/IconButton';
@@ -37,7 +44,15 @@ function selectTitleVariant(title: string, unscaledWidth: number): TextVariant {
   return wordWidth <= unscaledWidth ? 'heading' : 'label';
 }
 
-export function ScreenHeader({ title, subtitle, actions, onBack, toolbar, isFrosted, onHeightChange }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({
+  title,
+  subtitle,
+  actions,
+  onBack,
+  toolbar,
+  isFrosted,
+  onHeightChange,
+}: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isDark, scale } = useTheme();
@@ -57,15 +72,28 @@ export function ScreenHeader({ title, subtitle, actions, onBack, toolbar, isFros
       {title !== undefined && (
         <View style={styles.content}>
           <View style={styles.titleRow}>
-            {onBack && <IconButton icon={ArrowLeft2} variant="neutral" label={t('back')} onPress={onBack} />}
+            {onBack && (
+              <IconButton icon={ArrowLeft2} variant="neutral" label={t('back')} onPress={onBack} />
+            )}
             <View
-              onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setTitleWidth(layout.width)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                layout.width > 0 && setTitleWidth(layout.width)
+              }
               style={styles.titles}
             >
-              <Text role="heading" variant={selectTitleVariant(title, titleWidth / scale)} color="heading" numberOfLines={2}>
+              <Text
+                role="heading"
+                variant={selectTitleVariant(title, titleWidth / scale)}
+                color="heading"
+                numberOfLines={2}
+              >
                 {title}
               </Text>
-              {subtitle ? <Text variant="detail" color="secondaryText" numberOfLines={2}>{subtitle}</Text> : null}
+              {subtitle ? (
+                <Text variant="detail" color="secondaryText" numberOfLines={2}>
+                  {subtitle}
+                </Text>
+              ) : null}
             </View>
             {actions ? <Row>{actions}</Row> : null}
           </View>
@@ -87,6 +115,11 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomColor: colors.track,
   },
   content: { ...contentColumn, gap: 10, paddingTop: spacing.md, paddingBottom: 10 },
-  titleRow: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titleRow: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   titles: { flex: 1 },
 }));

@@ -25,7 +25,10 @@ export function SplitView({ list, detail, emptyDetail }: SplitViewProps): ReactE
     ? Math.min(LIST_WIDTH.max, Math.max(LIST_WIDTH.min, Math.round(width * LIST_WIDTH.ratio)))
     : width;
   const listPane = useMemo<Pane>(() => ({ kind: 'list', width: listWidth }), [listWidth]);
-  const detailPane = useMemo<Pane>(() => ({ kind: 'detail', width: width - listWidth }), [width, listWidth]);
+  const detailPane = useMemo<Pane>(
+    () => ({ kind: 'detail', width: width - listWidth }),
+    [width, listWidth],
+  );
 
   // A small tablet is wide in landscape only. Its detail pane stays mounted when it is turned.
   const [hasBeenWide, setHasBeenWide] = useState(isWide);
@@ -43,7 +46,13 @@ export function SplitView({ list, detail, emptyDetail }: SplitViewProps): ReactE
             <ErrorBoundary>
               {detail || (
                 <View style={styles.empty}>
-                  {emptyDetail ?? <EmptyState icon={DocumentText} title={t('nothingSelected.title')} message={t('nothingSelected.message')} />}
+                  {emptyDetail ?? (
+                    <EmptyState
+                      icon={DocumentText}
+                      title={t('nothingSelected.title')}
+                      message={t('nothingSelected.message')}
+                    />
+                  )}
                 </View>
               )}
             </ErrorBoundary>

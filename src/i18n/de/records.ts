@@ -1,3 +1,37 @@
+import { fields } from './records/fields';
+import { values } from './records/values';
 import type { records as english } from '../en/records';
 
-export const records: typeof english = {};
+export const records: typeof english = {
+  entities: {
+    district: 'Kehrbezirk',
+    user: 'Mitarbeiter',
+    priceItem: 'Preislistenposition',
+    property: 'Liegenschaft',
+    unit: 'Wohnung',
+    contact: 'Kontakt',
+    appointment: 'Termin',
+    installation: 'Anlage',
+    measurement: 'Messung',
+    defect: 'Mangel',
+    photo: 'Foto',
+    roofSketch: 'Dachskizze',
+    detector: 'Melder',
+    detectorLog: 'Wartungseintrag',
+    energyLawCheck: 'Energierecht-Prüfung',
+    signature: 'Unterschrift',
+    visit: 'Besuch',
+    invoice: 'Rechnung',
+    formDoc: 'Formular',
+    document: 'Dokument',
+    email: 'E-Mail',
+    reviewFlag: 'Prüfhinweis',
+  },
+  fields,
+  entityFields: {
+    district: { name: 'Name des Kehrbezirks' },
+    measurement: { takenAt: 'Gemessen' },
+  },
+  otherField: 'Weitere Angabe',
+  values,
+};

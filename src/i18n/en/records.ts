@@ -1,1 +1,34 @@
-export const records = {};
+import { fields } from './records/fields';
+import { values } from './records/values';
+
+export const records = {
+  entities: {
+    district: 'District',
+    user: 'Employee',
+    priceItem: 'Price list item',
+    property: 'Property',
+    unit: 'Flat',
+    contact: 'Contact',
+    appointment: 'Appointment',
+    installation: 'Installation',
+    measurement: 'Measurement',
+    defect: 'Defect',
+    photo: 'Photo',
+    roofSketch: 'Roof sketch',
+    detector: 'Detector',
+    detectorLog: 'Maintenance log entry',
+    energyLawCheck: 'Energy-law check',
+    signature: 'Signature',
+    visit: 'Visit',
+    invoice: 'Invoice',
+    formDoc: 'Form',
+    document: 'Document',
+    email: 'E-mail',
+    reviewFlag: 'Review notice',
+  },
+  fields,
+  /** Overrides `fields` for one entity. */
+  entityFields: { district: { name: 'District name' }, measurement: { takenAt: 'Measured' } },
+  otherField: 'Other entry',
+  values,
+};

@@ -1,4 +1,7 @@
-import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
 import Calendar from 'iconsax-react-nativejs/dist/cjs/Calendar';
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import Profile2User from 'iconsax-react-nativejs/dist/cjs/Profile2User';
@@ -28,7 +31,12 @@ const REGULAR_METRICS = { margin: 16, gap: 10, circleSize: BAR_HEIGHT };
 const COMPACT_METRICS = { margin: 8, gap: 6, circleSize: 54 };
 
 /** The last route gets the circle. Where the labels do not all fit, only the selected one shows. */
-export function FloatingTabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
+export function FloatingTabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const { scale } = useTheme();
   const { width } = useLayout();
@@ -44,18 +52,24 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
       badge: descriptors[route.key]?.options.tabBarBadge,
       isSelected,
       onPress: () => {
-        const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+        const event = navigation.emit({
+          type: 'tabPress',
+          target: route.key,
+          canPreventDefault: true,
+        });
         if (!isSelected && !event.defaultPrevented) navigation.navigate(name, route.params);
       },
     };
   });
 
   const pillTabs = tabs.slice(0, -1);
-  const { margin, gap, circleSize } = width < COMPACT_BELOW_WIDTH ? COMPACT_METRICS : REGULAR_METRICS;
+  const { margin, gap, circleSize } =
+    width < COMPACT_BELOW_WIDTH ? COMPACT_METRICS : REGULAR_METRICS;
   const availableWidth = width - insets.left - insets.right - 2 * margin - gap - circleSize;
   const pillWidth = Math.min(MAX_PILL_WIDTH * scale, availableWidth);
   const labeledWidth = pillTabs.reduce(
-    (sum, tab) => sum + estimateTextWidth(tab.label, textVariants.small.fontSize * scale) + spacing.sm,
+    (sum, tab) =>
+      sum + estimateTextWidth(tab.label, textVariants.small.fontSize * scale) + spacing.sm,
     2 * PILL_PADDING,
   );
 
@@ -65,8 +79,19 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && reportHeight?.(layout.height)}
       style={[styles.bar, { gap, paddingBottom: Math.max(insets.bottom + spacing.xs, spacing.lg) }]}
     >
-      <TabPill tabs={pillTabs} labels={labeledWidth <= pillWidth ? 'all' : 'selected'} style={{ width: pillWidth, height: BAR_HEIGHT + (scale - 1) * textVariants.small.lineHeight }} />
-      <TabPill tabs={tabs.slice(-1)} labels="none" style={{ width: circleSize, height: circleSize }} />
+      <TabPill
+        tabs={pillTabs}
+        labels={labeledWidth <= pillWidth ? 'all' : 'selected'}
+        style={{
+          width: pillWidth,
+          height: BAR_HEIGHT + (scale - 1) * textVariants.small.lineHeight,
+        }}
+      />
+      <TabPill
+        tabs={tabs.slice(-1)}
+        labels="none"
+        style={{ width: circleSize, height: circleSize }}
+      />
     </View>
   );
 }

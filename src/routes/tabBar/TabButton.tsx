@@ -44,15 +44,31 @@ export function TabButton({ tab, isLabelShown, onLayout }: TabButtonProps): Reac
           </View>
         ) : null}
       </View>
-      {isLabelShown && <Text variant="small" color={color} numberOfLines={1} style={styles.label}>{label}</Text>}
+      {isLabelShown && (
+        <Text variant="small" color={color} numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }
 
 const useStyles = createStyles(({ colors, scale }) => ({
-  tab: { flexGrow: 1, minWidth: sizes.touchTarget, alignItems: 'center', justifyContent: 'center', gap: 1, borderRadius: radii.pill },
+  tab: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+    borderRadius: radii.pill,
+  },
   label: { letterSpacing: -0.3 },
   // Wider than any badge, which would otherwise wrap at the icon's width.
   badgeAnchor: { position: 'absolute', left: -8, bottom: 12, width: 64, alignItems: 'center' },
-  badge: { minWidth: 16 * scale, paddingHorizontal: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.accent },
+  badge: {
+    minWidth: 16 * scale,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
 }));

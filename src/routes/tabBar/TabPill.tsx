@@ -38,7 +38,9 @@ export function TabPill({ tabs, labels, style }: TabPillProps): ReactElement {
           key={tab.name}
           tab={tab}
           isLabelShown={labels === 'all' || (labels === 'selected' && tab.isSelected)}
-          onLayout={({ nativeEvent: { layout } }) => setWidthsByName((previous) => ({ ...previous, [tab.name]: layout.width }))}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setWidthsByName((previous) => ({ ...previous, [tab.name]: layout.width }))
+          }
         />
       ))}
     </View>
