@@ -1,3 +1,22 @@
+import { sql, type Migration } from 'kysely';
 import type { ServerFeature } from '../feature';
+import { RECORD_TABLES_SQL } from './migrations/0001-records';
+import { SYNC_TABLES_SQL } from './migrations/0003-sync';
+import { registerSyncRoutes } from './routes';
 
-export const syncFeature: ServerFeature = {};
+function createMigration(statements: string): Migration {
+  return {
+    async up(db) {
+      await sql.raw(statements).execute(db);
+    },
+  };
+}
+
+export const syncFeature: ServerFeature = {
+  migrations: {
+    '0001-records': createMigration(RECORD_TABLES_SQL),
+    '0003-sync': createMigration(SYNC_TABLES_SQL),
+  },
+  errorStatuses: { notAssigned: 403, recordNotFound: 404, recordExists: 409, epochChanged: 409 },
+  registerRoutes: registerSyncRoutes,
+};

@@ -5,7 +5,11 @@ export const LIMITS = {
   shortTextLength: 500,
   longTextLength: 20_000,
   nestingDepth: 12,
+  /** A push request wraps a field's value in four levels. */
+  fieldNestingDepth: 8,
+  operationIdLength: 100,
   operationsPerPush: 500,
+  recordsPerComparison: 2000,
   recordBytes: 2 * MEBIBYTE,
   requestBodyBytes: 8 * MEBIBYTE,
   fileBytes: 40 * MEBIBYTE,

@@ -1,11 +1,20 @@
 import type { EntityName } from '../entities/registry';
 import type { UntypedValues } from '../entities/validation';
 
-export interface SyncOperation {
-  id: string;
+export interface RecordReference {
   entity: EntityName;
   recordId: string;
-  op: 'upsert' | 'delete';
+}
+
+/** A file key with the record that grants access to it. */
+export interface FileReference extends RecordReference {
+  fileKey: string;
+}
+
+export interface SyncOperation extends RecordReference {
+  id: string;
+  /** `recover` sends a whole record that a restored server has lost. */
+  op: 'upsert' | 'delete' | 'recover';
   /** The server version that the edit was made on; 0 for a new record. */
   baseVersion: number;
   /** The changed fields, with the other fields of their merge groups. */
@@ -28,10 +37,8 @@ export interface OperationResult {
   message?: string;
   /** For `merged`: the values that another writer had set and this operation overwrote. */
   overwritten?: UntypedValues;
-}
-
-export interface PushResponse {
-  results: OperationResult[];
+  /** The new document's id, if the operation signed a draft that another device signed first. */
+  recordId?: string;
 }
 
 export interface EntityChanges {
@@ -39,13 +46,44 @@ export interface EntityChanges {
   rows: unknown[][];
 }
 
-export interface PullResponse {
+export interface RecordChanges {
   changes: Partial<Record<EntityName, EntityChanges>>;
   /** Records that were deleted or that the user no longer sees. Applied before `changes`. */
   removed: Partial<Record<EntityName, string[]>>;
+}
+
+/** `changes` and `removed` hold the present state of each record that the request named. */
+export interface PushResponse extends RecordChanges {
+  results: OperationResult[];
+  epoch: string;
+}
+
+export interface PullResponse extends RecordChanges {
   since: string;
   more: boolean;
   epoch: string;
   /** On the first page of a full sync: the number of records in all pages. */
   total?: number;
+}
+
+/** The versions in which a device holds records of one entity. */
+export interface ComparisonRequest {
+  entity: EntityName;
+  records: [id: string, version: number][];
+}
+
+export interface ComparisonResponse {
+  /** Records of which the server lacks this version or a file. */
+  resend: string[];
+  /** Other records, which the user no longer receives. */
+  remove: string[];
+}
+
+export interface FileStatusResponse {
+  isStored: boolean;
+}
+
+/** The URL path under which a record's file is uploaded and downloaded. */
+export function buildFilePath({ entity, recordId, fileKey }: FileReference): string {
+  return `/files/${entity}/${recordId}/${fileKey}`;
 }

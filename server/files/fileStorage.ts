@@ -1,0 +1,104 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { mkdir, open, readFile, rename, rm, stat } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { AppError } from '../../src/domain/errors/appError';
+import { buildFileKey, getFileHash, type FileExtension } from '../../src/domain/files/fileKey';
+import { checkFileSize } from '../../src/domain/sync/recordLimits';
+import type { FileReference } from '../../src/domain/sync/protocol';
+import type { ServerContext } from '../context';
+import { hasRecordFile } from './recordFiles';
+
+type Storage = Pick<ServerContext, 'filesDirectory'>;
+type RecordStorage = Pick<ServerContext, 'filesDirectory' | 'db'>;
+
+export interface StoredFile {
+  path: string;
+  byteCount: number;
+}
+
+/** Stores `bytes` and returns their key. `writer.confirmFiles` then ties them to a record. */
+export async function saveFile(
+  storage: Storage,
+  bytes: Uint8Array,
+  extension: FileExtension,
+): Promise<string> {
+  const fileKey = buildFileKey(createHash('sha256').update(bytes).digest('hex'), extension);
+  await saveFileStream(storage, fileKey, [bytes]);
+  return fileKey;
+}
+
+/** Stores the chunks durably if their SHA-256 matches `fileKey`, and nothing otherwise. */
+export async function saveFileStream(
+  storage: Storage,
+  fileKey: string,
+  chunks: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
+): Promise<void> {
+  const path = buildStoragePath(storage, fileKey);
+  const temporaryPath = `${path}.${randomUUID()}.part`;
+  await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+  try {
+    await pipeline(
+      verifyChunks(fileKey, chunks),
+      createWriteStream(temporaryPath, { mode: 0o600, flush: true }),
+    );
+    await rename(temporaryPath, path);
+  } finally {
+    await rm(temporaryPath, { force: true });
+  }
+  // The rename must survive a power failure, because the device may now delete its copy.
+  const directory = await open(dirname(path));
+  await directory.sync().finally(() => directory.close());
+}
+
+/** Null until the bytes were delivered for this record. It checks no user's rights. */
+export async function findRecordFile(
+  storage: RecordStorage,
+  file: FileReference,
+): Promise<StoredFile | null> {
+  return (await hasRecordFile(storage.db, file)) ? findStoredFile(storage, file.fileKey) : null;
+}
+
+/** Like `findRecordFile`, but returns the bytes. */
+export async function readRecordFile(
+  storage: RecordStorage,
+  file: FileReference,
+): Promise<Buffer | null> {
+  const storedFile = await findRecordFile(storage, file);
+  return storedFile && readFile(storedFile.path);
+}
+
+export async function findStoredFile(
+  storage: Storage,
+  fileKey: string,
+): Promise<StoredFile | null> {
+  const path = buildStoragePath(storage, fileKey);
+  try {
+    return { path, byteCount: (await stat(path)).size };
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
+    throw error;
+  }
+}
+
+function buildStoragePath({ filesDirectory }: Storage, fileKey: string): string {
+  return join(filesDirectory, fileKey.slice(0, 2), fileKey);
+}
+
+async function* verifyChunks(
+  fileKey: string,
+  chunks: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
+): AsyncGenerator<Uint8Array> {
+  const hash = createHash('sha256');
+  let byteCount = 0;
+  for await (const chunk of chunks) {
+    byteCount += chunk.length;
+    checkFileSize(byteCount);
+    hash.update(chunk);
+    yield chunk;
+  }
+  if (hash.digest('hex') !== getFileHash(fileKey)) {
+    throw new AppError('fileCorrupt', `The SHA-256 of the body does not match ${fileKey}`);
+  }
+}

@@ -1,0 +1,86 @@
+import { getEntity, type EntityName } from '../../src/domain/entities/registry';
+import type { UntypedValues } from '../../src/domain/entities/validation';
+import { AppError } from '../../src/domain/errors/appError';
+import { listChangedFields } from '../../src/domain/sync/recordValues';
+import type { Principal } from '../auth/principal';
+import type { ServerDatabase } from '../database/database';
+import type { WriteAction } from './tables';
+
+export const EVERYONE = 'everyone';
+export const MASTERS = 'masters';
+
+export type Viewer = Pick<Principal, 'userId' | 'districtId' | 'role'>;
+
+export function canReadRecord(
+  viewer: Viewer,
+  record: { districtId: string; audience: string },
+): boolean {
+  if (record.districtId !== viewer.districtId) return false;
+  return viewer.role === 'master' || [viewer.userId, EVERYONE].includes(record.audience);
+}
+
+export function createNotAssignedError(): AppError {
+  return new AppError('notAssigned', 'Not assigned to you');
+}
+
+/** An employee writes only under a property. `values` may be incomplete. */
+export function isActionPermitted(
+  viewer: Viewer,
+  entity: EntityName,
+  action: WriteAction,
+  values: UntypedValues,
+): boolean {
+  const { scope, serverOnlyActions } = getEntity(entity);
+  if (serverOnlyActions?.includes(action)) return false;
+  if (viewer.role === 'master') return true;
+  return (scope === 'property' || scope === 'user') && values.propertyId !== null;
+}
+
+export function checkActionPermitted(
+  viewer: Viewer,
+  entity: EntityName,
+  action: WriteAction,
+  values: UntypedValues,
+): void {
+  if (!isActionPermitted(viewer, entity, action, values)) {
+    throw new AppError('forbidden', `The role ${viewer.role} may not ${action} this ${entity}`);
+  }
+}
+
+/** The values that the master's fields have in a record that an employee creates. */
+export function getInitialMasterValues(viewer: Viewer, entity: EntityName): UntypedValues {
+  const { fields, masterFields = [] } = getEntity(entity);
+  const entries = masterFields.map((name) => {
+    const field = fields[name];
+    return [name, field && 'defaultValue' in field ? field.defaultValue : viewer.userId];
+  });
+  return Object.fromEntries(entries);
+}
+
+/** Throws if an employee's `changes` differ from `values` in a field that only a master sets. */
+export function checkMasterFields(
+  viewer: Viewer,
+  entity: EntityName,
+  values: UntypedValues,
+  changes: UntypedValues,
+): void {
+  if (viewer.role === 'master') return;
+  const { masterFields = [] } = getEntity(entity);
+  const name = listChangedFields(values, changes).find((name) => masterFields.includes(name));
+  if (name) throw new AppError('forbidden', `Only a master may set ${entity}.${name}`);
+}
+
+export async function isFormerHolder(
+  db: ServerDatabase,
+  userId: string,
+  propertyId: string,
+): Promise<boolean> {
+  const eviction = await db
+    .selectFrom('eviction')
+    .select('stamp')
+    .where('entity', '=', 'property')
+    .where('recordId', '=', propertyId)
+    .where('audience', '=', userId)
+    .executeTakeFirst();
+  return eviction !== undefined;
+}

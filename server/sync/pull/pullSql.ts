@@ -1,0 +1,62 @@
+import { ENTITY_NAMES, type EntityName } from '../../../src/domain/entities/registry';
+import { listColumnNames } from '../../../src/domain/sync/recordValues';
+import { EVERYONE } from '../access';
+import { buildColumnSql } from '../recordQueries';
+
+// Every statement binds $1 to the district, $2 to the employee (null for a master) and $3 to the
+// cursor's stamp. Only names from the entity descriptions are interpolated.
+const IS_VISIBLE = `"districtId" = $1 and stamp > $3
+  and ($2::text is null or audience in ($2, '${EVERYONE}'))`;
+const IS_EVICTED = '"districtId" = $1 and stamp > $3 and audience = $2';
+
+export const REMOVALS = 'removed';
+export type PageSource = EntityName | typeof REMOVALS;
+
+const STAMP_QUERIES = [
+  ...ENTITY_NAMES.map(
+    (entity) =>
+      `select stamp, "jsonLength", '${entity}' as source from "${entity}" where ${IS_VISIBLE}`,
+  ),
+  `select stamp, 0, '${REMOVALS}' from tombstone where ${IS_VISIBLE}`,
+  `select stamp, 0, '${REMOVALS}' from eviction where ${IS_EVICTED}`,
+].map((query) => `(${query} order by stamp limit $4)`);
+
+/** Finds, from the indexes alone, where a page of at most $4 rows and about $5 characters ends. */
+export const PAGE_BOUNDS_SQL = `
+  select
+    max(stamp) filter (where "offset" < $5) as "lastStamp",
+    array_agg(distinct source) as sources,
+    count(*) = $4 or max("offset") >= $5 as "isFull"
+  from (
+    select stamp, source, sum("jsonLength") over (order by stamp) - "jsonLength" as "offset"
+    from (${STAMP_QUERIES.join(' union all ')} order by stamp limit $4) as candidate
+  ) as positioned`;
+
+export const RECORD_COUNT_SQL = `select ${ENTITY_NAMES.map(
+  (entity) => `(select count(*) from "${entity}" where ${IS_VISIBLE})`,
+).join(' + ')} as total`;
+
+/** Serialises each source's rows up to the stamp $4 into one JSON text. */
+export function buildPageSql(sources: PageSource[]): string {
+  return sources
+    .map((source) => (source === REMOVALS ? REMOVALS_SQL : buildRowsSql(source)))
+    .join(' union all ');
+}
+
+const REMOVALS_SQL = `
+  select '${REMOVALS}' as source, json_object_agg(entity, ids)::text as json
+  from (
+    select entity, json_agg("recordId") as ids
+    from (
+      select entity, "recordId" from tombstone where ${IS_VISIBLE} and stamp <= $4
+      union select entity, "recordId" from eviction where ${IS_EVICTED} and stamp <= $4
+    ) as removal
+    group by entity
+  ) as "removalsByEntity"`;
+
+function buildRowsSql(entity: EntityName): string {
+  const columns = listColumnNames(entity).map((name) => buildColumnSql(entity, name));
+  return `
+    select '${entity}' as source, json_agg(json_build_array(${columns.join(', ')}))::text as json
+    from "${entity}" where ${IS_VISIBLE} and stamp <= $4`;
+}

@@ -1,0 +1,68 @@
+import { getEntity } from '../../../src/domain/entities/registry';
+import { AppError } from '../../../src/domain/errors/appError';
+import { canReadRecord, checkActionPermitted, createNotAssignedError } from '../access';
+import { isOwnEntry } from '../history';
+import { applyRecovery } from '../restore/recovery';
+import { deleteWithDependants } from '../write/mutations';
+import { isDeleted, type RecordState } from '../write/recordState';
+import { applyCreate } from './applyCreate';
+import { applyEdit, applyEditToDeleted } from './applyEdit';
+import { isOwnLateRecord } from './lateWork';
+import { listLaterEntries, type Operation, type Outcome, type PushContext } from './pushContext';
+
+/** Throws an `AppError` to refuse the operation. */
+export async function applyOperation(push: PushContext, operation: Operation): Promise<Outcome> {
+  const { entity, recordId, op, baseVersion, payload } = operation;
+  const state = await push.unit.cache.findState(entity, recordId);
+  if (state && state.districtId !== push.principal.districtId) throw createNotAssignedError();
+  if (op === 'recover') return applyRecovery(push, operation, state);
+  if (op === 'delete') return applyDelete(push, operation, state);
+  if (state && !isDeleted(state)) return applyEdit(push, operation, state);
+  if (state && !isWholeNewRecord(operation)) return applyEditToDeleted(push, operation, state);
+  if (baseVersion > 0) throw new AppError('recordNotFound', `${entity} ${recordId} does not exist`);
+  const { version } = await applyCreate(push, { entity, recordId }, payload);
+  return { status: 'applied', version };
+}
+
+/** An edit that was queued before its record's creation was acknowledged has base version 0 too. */
+function isWholeNewRecord({ entity, baseVersion, payload }: Operation): boolean {
+  const hasRequiredFields = Object.entries(getEntity(entity).fields).every(
+    ([name, field]) => name in payload || name === 'propertyId' || 'defaultValue' in field,
+  );
+  return baseVersion === 0 && hasRequiredFields;
+}
+
+async function applyDelete(
+  push: PushContext,
+  operation: Operation,
+  state: RecordState | null,
+): Promise<Outcome> {
+  const { unit, principal } = push;
+  if (!state || isDeleted(state)) {
+    const version = state && canReadRecord(principal, state) ? state.version : 0;
+    return { status: 'applied', version };
+  }
+  const isReadable = canReadRecord(principal, state);
+  if (!isReadable) await checkOwnLateRecords(push, [state]);
+  checkActionPermitted(principal, state.entity, 'delete', state.values);
+  const isStale = listLaterEntries(push, operation).some(
+    (entry) => !isOwnEntry(entry, principal.deviceId),
+  );
+  if (isStale && getEntity(state.entity).serverWinsConflicts) {
+    return { status: 'superseded', version: state.version };
+  }
+
+  const transitionCount = unit.transitions.length;
+  const { version } = await deleteWithDependants(unit, state);
+  if (!isReadable) {
+    const affectedStates = unit.transitions.slice(transitionCount).map(({ after }) => after);
+    await checkOwnLateRecords(push, affectedStates);
+  }
+  return { status: isStale ? 'merged' : 'applied', version };
+}
+
+async function checkOwnLateRecords(push: PushContext, states: RecordState[]): Promise<void> {
+  for (const state of states) {
+    if (!(await isOwnLateRecord(push, state))) throw createNotAssignedError();
+  }
+}

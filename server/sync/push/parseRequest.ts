@@ -1,0 +1,75 @@
+import * as yup from 'yup';
+import { getEntity, isEntityName } from '../../../src/domain/entities/registry';
+import { textSchema } from '../../../src/domain/entities/schemas';
+import { validateFields, type UntypedValues } from '../../../src/domain/entities/validation';
+import { AppError } from '../../../src/domain/errors/appError';
+import { LIMITS } from '../../../src/domain/limits';
+import type { RecordReference } from '../../../src/domain/sync/protocol';
+import { checkRecordLimits } from '../../../src/domain/sync/recordLimits';
+import { omitFields } from '../../../src/domain/sync/recordValues';
+import { parseInput } from '../../http/validation';
+import { isRecordId, isVersion } from '../write/recordState';
+import type { Operation } from './pushContext';
+
+/** An operation of which only the id has been validated. */
+export type RawOperation = UntypedValues & { id: string };
+
+// A client may send a whole record as it holds it.
+const IGNORED_FIELDS = ['id', 'version', 'updatedAt', 'cached', 'uploaded'];
+
+const operationIdSchema = textSchema
+  .strict()
+  .max(LIMITS.operationIdLength)
+  .required()
+  .label('ops[].id');
+const epochSchema = yup.string().strict().label('epoch');
+
+/** Refuses only what no result can be given for. Any other fault refuses one operation. */
+export function parsePushRequest(body: unknown): { ops: RawOperation[]; epoch?: string } {
+  if (!isObject(body) || !Array.isArray(body.ops)) {
+    throw new AppError('invalidRequest', 'ops must be an array');
+  }
+  if (body.ops.length > LIMITS.operationsPerPush) {
+    throw new AppError(
+      'requestTooLarge',
+      `ops has more than ${LIMITS.operationsPerPush} operations`,
+    );
+  }
+  const ops = body.ops.map((operation: unknown) => {
+    if (!isObject(operation)) throw new AppError('invalidRequest', 'ops must contain objects');
+    return { ...operation, id: parseInput(operationIdSchema, operation.id) };
+  });
+  return { ops, epoch: parseInput(epochSchema, body.epoch) };
+}
+
+export function findRecordReference({ entity, recordId }: RawOperation): RecordReference | null {
+  const isValid = typeof entity === 'string' && isEntityName(entity);
+  return isValid && isRecordId(entity, recordId) ? { entity, recordId } : null;
+}
+
+export function parseOperation(raw: RawOperation): Operation {
+  const { id, op, baseVersion = 0, payload } = raw;
+  const reference = findRecordReference(raw);
+  if (!reference) throw createOperationError('entity must name an entity, and recordId be an id');
+  if (op !== 'upsert' && op !== 'delete' && op !== 'recover') {
+    throw createOperationError('op must be upsert, delete or recover');
+  }
+  if (!isVersion(baseVersion)) throw createOperationError('baseVersion must be a version or 0');
+  if (op === 'delete') return { id, ...reference, op, baseVersion, payload: {} };
+  if (!isObject(payload)) throw createOperationError('payload must be an object');
+
+  const { entity } = reference;
+  checkRecordLimits(entity, payload);
+  // A recovered e-mail keeps its status, so that it is not sent again.
+  const serverFields = op === 'recover' ? [] : (getEntity(entity).serverFields ?? []);
+  const values = validateFields(entity, omitFields(payload, [...IGNORED_FIELDS, ...serverFields]));
+  return { id, ...reference, op, baseVersion, payload: values };
+}
+
+function isObject(value: unknown): value is UntypedValues {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+function createOperationError(message: string): AppError {
+  return new AppError('invalidOperation', message);
+}

@@ -1,0 +1,102 @@
+import { AppError } from '../../../src/domain/errors/appError';
+import type { OperationResult, PushResponse } from '../../../src/domain/sync/protocol';
+import type { Principal } from '../../auth/principal';
+import type { ServerContext } from '../../context';
+import type { ServerDatabase } from '../../database/database';
+import type { Logger } from '../../logging';
+import { buildBulkInsert, matchAny } from '../recordQueries';
+import { runDistrictTransaction } from '../write/districtTransaction';
+import type { UnitOfWork } from '../write/unitOfWork';
+import { applyOperation } from './applyOperation';
+import { parseOperation, parsePushRequest, type RawOperation } from './parseRequest';
+import { createPushContext, type Operation } from './pushContext';
+import { describePushedRecords } from './pushedRecords';
+
+type ResultsById = Map<string, OperationResult>;
+
+const MAX_MESSAGE_LENGTH = 300;
+
+/** Applies a request's operations in order, in one transaction. A known id replays its result. */
+export async function pushOperations(
+  context: ServerContext,
+  principal: Principal,
+  body: unknown,
+): Promise<PushResponse> {
+  const { ops, epoch } = parsePushRequest(body);
+  const { districtId, userId, deviceId } = principal;
+  const author = { kind: 'device', userId, deviceId } as const;
+  return runDistrictTransaction(context, districtId, author, async (unit) => {
+    if (epoch !== undefined && epoch !== unit.lock.epoch) {
+      throw new AppError('epochChanged', 'The database was restored from a backup', {
+        epoch: unit.lock.epoch,
+      });
+    }
+    const storedResults = await loadResults(unit.db, userId, ops);
+    const newOps = ops.filter(({ id }) => !storedResults.has(id));
+    const newResults = await applyOperations(unit, principal, newOps, context.log);
+    const rows = [...newResults].map(([id, result]) => ({ userId, id, result }));
+    await buildBulkInsert('operationResult', rows).execute(unit.db);
+
+    const results = ops.flatMap(({ id }) => newResults.get(id) ?? storedResults.get(id) ?? []);
+    const records = await describePushedRecords(unit, principal, ops, results);
+    return { results, ...records, epoch: unit.lock.epoch };
+  });
+}
+
+async function loadResults(
+  db: ServerDatabase,
+  userId: string,
+  ops: RawOperation[],
+): Promise<ResultsById> {
+  const rows = await db
+    .selectFrom('operationResult')
+    .select(['id', 'result'])
+    .where('userId', '=', userId)
+    .where('id', '=', matchAny(ops.map(({ id }) => id)))
+    .execute();
+  return new Map(rows.map(({ id, result }) => [id, result]));
+}
+
+async function applyOperations(
+  unit: UnitOfWork,
+  principal: Principal,
+  rawOperations: RawOperation[],
+  log: Logger,
+): Promise<ResultsById> {
+  const results: ResultsById = new Map();
+  const operationsById = new Map<string, Operation>();
+  for (const raw of rawOperations) {
+    if (results.has(raw.id) || operationsById.has(raw.id)) continue;
+    try {
+      operationsById.set(raw.id, parseOperation(raw));
+    } catch (error) {
+      results.set(raw.id, buildRefusal(raw.id, error, log));
+    }
+  }
+  const push = await createPushContext(unit, principal, [...operationsById.values()]);
+  for (const [id, operation] of operationsById) {
+    try {
+      results.set(id, { id, ...(await unit.runAtomically(() => applyOperation(push, operation))) });
+    } catch (error) {
+      results.set(id, buildRefusal(id, error, log));
+    }
+  }
+  return results;
+}
+
+/** Rethrows a database error, which has aborted the transaction. */
+function buildRefusal(id: string, error: unknown, log: Logger): OperationResult {
+  if (error instanceof AppError) {
+    // The message may quote input, and cutting it may split a surrogate pair.
+    const message = error.message.slice(0, MAX_MESSAGE_LENGTH).replace(/[\0\p{Surrogate}]/gu, '');
+    return { id, status: 'refused', version: 0, code: error.code, message };
+  }
+  // A value that a schema or a rule cannot handle must not block the operations behind it.
+  if (!(error instanceof TypeError || error instanceof RangeError)) throw error;
+  log.warn({ err: error }, 'Operation could not be evaluated');
+  return buildRefusal(
+    id,
+    new AppError('invalidRecord', 'payload has a value of a wrong type'),
+    log,
+  );
+}

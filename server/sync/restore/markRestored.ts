@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { advanceNumbering } from '../../auth/numbering';
+import type { ServerContext } from '../../context';
+
+const VERSION_ORIGIN_MS = Date.UTC(2025, 0, 1);
+const MINIMUM_VERSION_GAP = 1_000_000;
+
+/**
+ * Starts a new epoch on a database that was restored from a backup, and returns it. Versions, user
+ * ids and device numbers jump above those that were handed out after the backup.
+ */
+export function markDatabaseRestored(
+  context: Pick<ServerContext, 'db' | 'getNow'>,
+): Promise<string> {
+  const epoch = randomUUID();
+  // The backup may be older than an earlier restore, whose versions only the time can exceed.
+  const elapsedSeconds = Math.floor((context.getNow().getTime() - VERSION_ORIGIN_MS) / 1000);
+  return context.db.transaction().execute(async (db) => {
+    await db
+      .updateTable('syncEpoch')
+      .set({
+        epoch,
+        minimumVersion: sql`greatest("minimumVersion" + ${MINIMUM_VERSION_GAP}, ${elapsedSeconds})`,
+      })
+      .execute();
+    await advanceNumbering(db);
+    return epoch;
+  });
+}

@@ -1,0 +1,99 @@
+import { getEntity, type EntityName } from '../../../src/domain/entities/registry';
+import { applyEntityRules, type UntypedValues } from '../../../src/domain/entities/validation';
+import { AppError } from '../../../src/domain/errors/appError';
+import { checkFinality } from '../../../src/domain/sync/finality';
+import {
+  expandMergeGroups,
+  listFieldNames,
+  pickFields,
+} from '../../../src/domain/sync/recordValues';
+import { getInitialMasterValues, isActionPermitted, type Viewer } from '../access';
+import { applyCreate } from '../push/applyCreate';
+import { checkEditAccess } from '../push/applyEdit';
+import {
+  listLaterEntries,
+  type Operation,
+  type Outcome,
+  type PushContext,
+} from '../push/pushContext';
+import { assignToHolder } from '../write/assignment';
+import { checkPropertyUnchanged, resolveDeletedReferences, saveValues } from '../write/mutations';
+import { isDeleted, type RecordState } from '../write/recordState';
+import type { HistoryEntry } from '../write/saveTransitions';
+
+/**
+ * The fields in which a device's copy of `version` is newer than what the server knows, and
+ * which the user may write. `entries` is the record's whole history.
+ */
+export function listRecoverableFields(
+  viewer: Viewer,
+  entity: EntityName,
+  entries: HistoryEntry[],
+  version: number,
+): string[] {
+  const action = (entries.at(-1)?.action ?? 'delete') === 'delete' ? 'create' : 'update';
+  if (!isActionPermitted(viewer, entity, action, {})) return [];
+  if (entries.some((entry) => !entry.recovery && entry.version === version)) return [];
+  const settledFields = new Set(entries.flatMap((entry) => listSettledFields(entry, version)));
+  const masterFields = viewer.role === 'master' ? [] : (getEntity(entity).masterFields ?? []);
+  return listFieldNames(entity).filter(
+    (name) => !settledFields.has(name) && !masterFields.includes(name),
+  );
+}
+
+/** The fields in which `entry` is at least as new as a copy of `version`. */
+function listSettledFields(entry: HistoryEntry, version: number): string[] {
+  if (entry.recovery) return entry.recovery.version >= version ? entry.recovery.fields : [];
+  if (entry.version < version) return [];
+  return entry.action === 'update'
+    ? expandMergeGroups(entry.entity, Object.keys(entry.earlierValues))
+    : listFieldNames(entry.entity);
+}
+
+/** Takes from a device's copy what the backup lacks and nobody has changed since the restore. */
+export async function applyRecovery(
+  push: PushContext,
+  operation: Operation,
+  state: RecordState | null,
+): Promise<Outcome> {
+  const { unit, principal } = push;
+  const { entity, recordId, baseVersion: version, payload } = operation;
+  if (version < 1 || version >= unit.lock.minimumVersion) {
+    throw new AppError('invalidOperation', `baseVersion ${version} is not from before a restore`);
+  }
+  const entries = listLaterEntries(push, { ...operation, baseVersion: 0 });
+  const fields = listRecoverableFields(principal, entity, entries, version);
+  const isDistrictDocument = payload.propertyId === null;
+  if (fields.length === 0 || (isDistrictDocument && principal.role !== 'master')) {
+    return { status: 'merged', version };
+  }
+
+  const values = pickFields(payload, fields);
+  unit.recovery = { recordId, supplied: { version, fields: Object.keys(values) } };
+  try {
+    const newValues = { ...getInitialMasterValues(principal, entity), ...values };
+    const recovered =
+      state && !isDeleted(state)
+        ? await recoverFields(push, { ...operation, payload: values }, state)
+        : await applyCreate(push, { entity, recordId }, newValues, version);
+    return { status: 'applied', version: recovered.version };
+  } finally {
+    unit.recovery = null;
+  }
+}
+
+async function recoverFields(
+  push: PushContext,
+  operation: Operation,
+  state: RecordState,
+): Promise<RecordState> {
+  const { unit } = push;
+  const { entity, payload, baseVersion } = operation;
+  await checkEditAccess(push, operation, state);
+  checkFinality(entity, state.values, payload);
+  checkPropertyUnchanged(state, payload);
+  const changes = await resolveDeletedReferences(unit, entity, payload);
+  const values: UntypedValues = applyEntityRules(entity, { ...state.values, ...changes });
+  // Saved even if nothing differs, so that an older copy cannot overwrite it afterwards.
+  return saveValues(unit, state, await assignToHolder(unit, entity, values), baseVersion);
+}

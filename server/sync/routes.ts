@@ -1,0 +1,24 @@
+import type { FastifyInstance } from 'fastify';
+import * as yup from 'yup';
+import { timestampSchema } from '../../src/domain/entities/schemas';
+import { recordDeviceSync } from '../auth/devices';
+import type { ServerContext } from '../context';
+import { parseInput } from '../http/validation';
+import { pullChanges } from './pull/pullChanges';
+import { pushOperations } from './push/pushOperations';
+import { compareRecords } from './restore/compareRecords';
+
+const pullQuerySchema = yup.object({ since: timestampSchema.optional() });
+
+export function registerSyncRoutes(app: FastifyInstance, context: ServerContext): void {
+  app.post('/sync/push', (request) => pushOperations(context, request.principal, request.body));
+
+  app.get('/sync/pull', async (request, reply) => {
+    const { since } = parseInput(pullQuerySchema, request.query);
+    const json = await pullChanges(context.db, request.principal, since);
+    await recordDeviceSync(context, request.principal.deviceId);
+    return reply.type('application/json').header('cache-control', 'no-store').send(json);
+  });
+
+  app.post('/sync/compare', (request) => compareRecords(context, request.principal, request.body));
+}

@@ -1,0 +1,77 @@
+import type { ColumnType, JSONColumnType } from 'kysely';
+import type { EntityName, EntityRecord } from '../../src/domain/entities/registry';
+import type { UntypedValues } from '../../src/domain/entities/validation';
+import type {
+  FileReference,
+  OperationResult,
+  RecordReference,
+} from '../../src/domain/sync/protocol';
+
+export type WriteAction = 'create' | 'update' | 'delete';
+
+/** Who makes a change. */
+export interface Author {
+  kind: 'device' | 'server' | 'import' | 'office';
+  userId?: string;
+  /** Only for `device`. A device never conflicts with the changes that carry its id. */
+  deviceId?: string;
+}
+
+/** The fields that a device's copy of `version` supplied after a restore. */
+export interface Recovery {
+  version: number;
+  fields: string[];
+}
+
+/** A position on the district's logical clock, in milliseconds. pg returns a bigint as text. */
+type Stamp = ColumnType<string, number, number>;
+
+interface DeliveryColumns {
+  districtId: string;
+  /** The employee who receives the row, `everyone` or `masters`. */
+  audience: string;
+  stamp: Stamp;
+}
+
+export interface HistoryRow extends RecordReference {
+  districtId: string;
+  version: number;
+  action: WriteAction;
+  /** The values before the change: of the changed fields, or of all for a deletion. */
+  earlierValues: JSONColumnType<UntypedValues>;
+  authorKind: Author['kind'];
+  userId: string | null;
+  deviceId: string | null;
+  changedAt: Date;
+  recovery: JSONColumnType<Recovery | null>;
+}
+
+export interface TombstoneRow extends RecordReference, DeliveryColumns {
+  version: number;
+  updatedAt: Date;
+  propertyId: string | null;
+  values: JSONColumnType<UntypedValues>;
+  /** The record whose deletion cascaded to this one, or its own id. */
+  deletedWithId: string;
+}
+
+/** Read these tables with `selectRecords`: a plain select returns dates and times as `Date`. */
+type RecordTables = {
+  [Name in EntityName]: Omit<EntityRecord<Name>, 'districtId'> &
+    DeliveryColumns & { jsonLength: number };
+};
+
+declare module '../database/database' {
+  interface ServerTables extends RecordTables {
+    districtClock: { districtId: string; stamp: Stamp };
+    /** One row. After a restore, every new version is at least `minimumVersion`. */
+    syncEpoch: { epoch: string; minimumVersion: number };
+    tombstone: TombstoneRow;
+    /** `audience` received the record until `stamp`. */
+    eviction: RecordReference & DeliveryColumns;
+    history: HistoryRow;
+    operationResult: { userId: string; id: string; result: JSONColumnType<OperationResult> };
+    /** The file's bytes were delivered for this record. */
+    recordFile: FileReference;
+  }
+}

@@ -1,0 +1,41 @@
+import type { ServerContext } from '../../context';
+import type { ServerDatabase } from '../../database/database';
+import { ChangeNotifier } from '../listeners';
+import type { Author } from '../tables';
+import { saveTransitions } from './saveTransitions';
+import { UnitOfWork, type DistrictLock } from './unitOfWork';
+
+/** Runs `work` under the district's lock, so that the order of stamps is the order of commits. */
+export function runDistrictTransaction<Result>(
+  context: ServerContext,
+  districtId: string,
+  author: Author,
+  work: (unit: UnitOfWork, notifier: ChangeNotifier) => Promise<Result>,
+): Promise<Result> {
+  return context.db.transaction().execute(async (db) => {
+    const lock = await lockDistrict(db, districtId);
+    const unit = new UnitOfWork(db, lock, author, context.getNow());
+    const notifier = new ChangeNotifier({ context, db, districtId, author });
+    const result = await work(unit, notifier);
+    notifier.addTransitions(await saveTransitions(unit));
+    await db
+      .updateTable('districtClock')
+      .set({ stamp: lock.stamp })
+      .where('districtId', '=', districtId)
+      .execute();
+    await notifier.notifyFeatures();
+    return result;
+  });
+}
+
+async function lockDistrict(db: ServerDatabase, districtId: string): Promise<DistrictLock> {
+  // The upsert locks the row whether or not the district is new.
+  const { stamp } = await db
+    .insertInto('districtClock')
+    .values({ districtId, stamp: 0 })
+    .onConflict((conflict) => conflict.column('districtId').doUpdateSet({ districtId }))
+    .returning('stamp')
+    .executeTakeFirstOrThrow();
+  const epochRow = await db.selectFrom('syncEpoch').selectAll().executeTakeFirstOrThrow();
+  return { districtId, stamp: Number(stamp), ...epochRow };
+}

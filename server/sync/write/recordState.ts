@@ -1,0 +1,60 @@
+import { field } from '../../../src/domain/entities/fields';
+import type { EntityName } from '../../../src/domain/entities/registry';
+import { uuidSchema } from '../../../src/domain/entities/schemas';
+import type { UntypedValues } from '../../../src/domain/entities/validation';
+import type { RecordReference } from '../../../src/domain/sync/protocol';
+import { getPropertyId } from '../../../src/domain/sync/recordValues';
+import type { Recovery, WriteAction } from '../tables';
+
+/** A record or its tombstone, as the write path sees it. */
+export interface RecordState extends RecordReference {
+  districtId: string;
+  audience: string;
+  version: number;
+  updatedAt: string;
+  values: UntypedValues;
+  /** Null unless the record is deleted. */
+  deletedWithId: string | null;
+}
+
+/** A step from one state of a record to the next. With an equal version it only restamps. */
+export interface Transition {
+  before: RecordState | null;
+  after: RecordState;
+  recovery: Recovery | null;
+}
+
+const MAX_VERSION = 2 ** 31 - 1;
+const userIdSchema = field.userId().schema;
+
+export function isRecordId(entity: EntityName, value: unknown): value is string {
+  const schema = entity === 'user' ? userIdSchema : uuidSchema;
+  return typeof value === 'string' && schema.isValidSync(value, { disableStackTrace: true });
+}
+
+export function isVersion(value: unknown): value is number {
+  return typeof value === 'number' && Number.isInteger(value) && value >= 0 && value <= MAX_VERSION;
+}
+
+export function buildRecordKey({ entity, recordId }: RecordReference): string {
+  return `${entity}/${recordId}`;
+}
+
+export function isDeleted(state: RecordState): boolean {
+  return state.deletedWithId !== null;
+}
+
+export function getStatePropertyId({ entity, recordId, values }: RecordState): string | null {
+  return getPropertyId(entity, recordId, values);
+}
+
+/** Null if the transition only restamps the record. */
+export function getWriteAction({ before, after }: Transition): WriteAction | null {
+  if (before?.version === after.version) return null;
+  if (isDeleted(after)) return 'delete';
+  return before && !isDeleted(before) ? 'update' : 'create';
+}
+
+export function toRecord({ recordId, version, updatedAt, values }: RecordState): UntypedValues {
+  return { id: recordId, version, updatedAt, ...values };
+}

@@ -1,0 +1,141 @@
+import { sql, type Selectable } from 'kysely';
+import type { EntityName } from '../../../src/domain/entities/registry';
+import type { UntypedValues } from '../../../src/domain/entities/validation';
+import {
+  listChangedFields,
+  listColumnNames,
+  pickFields,
+} from '../../../src/domain/sync/recordValues';
+import type { ServerTables } from '../../database/database';
+import { buildBulkInsert, matchAny } from '../recordQueries';
+import type { HistoryRow, WriteAction } from '../tables';
+import {
+  getStatePropertyId,
+  getWriteAction,
+  isDeleted,
+  toRecord,
+  type RecordState,
+  type Transition,
+} from './recordState';
+import type { UnitOfWork } from './unitOfWork';
+
+export type HistoryEntry = Selectable<HistoryRow>;
+
+/** Writes the unit's pending transitions, each record with a stamp of its own, and returns them. */
+export async function saveTransitions(unit: UnitOfWork): Promise<Transition[]> {
+  const transitions = unit.transitions.splice(0);
+  // Stamped first, so that a record which returns to a user arrives after its eviction.
+  await insertRows(unit, 'eviction', buildEvictions(unit, transitions));
+  for (const entity of new Set(transitions.map(({ after }) => after.entity))) {
+    const entityTransitions = transitions.filter(({ after }) => after.entity === entity);
+    await saveEntity(unit, entity, entityTransitions);
+  }
+  await insertRows(unit, 'history', buildHistoryEntries(unit, transitions));
+  return transitions;
+}
+
+export function buildHistoryEntries(unit: UnitOfWork, transitions: Transition[]): HistoryEntry[] {
+  return transitions.flatMap((transition) => {
+    const action = getWriteAction(transition);
+    if (!action) return [];
+    const { entity, recordId, districtId, version } = transition.after;
+    return {
+      entity,
+      recordId,
+      districtId,
+      version,
+      action,
+      earlierValues: getEarlierValues(transition, action),
+      authorKind: unit.author.kind,
+      userId: unit.author.userId ?? null,
+      deviceId: unit.author.deviceId ?? null,
+      changedAt: unit.now,
+      recovery: transition.recovery,
+    };
+  });
+}
+
+function getEarlierValues({ before, after }: Transition, action: WriteAction): UntypedValues {
+  if (!before) return {};
+  if (action === 'delete') return before.values;
+  return pickFields(before.values, listChangedFields(before.values, after.values));
+}
+
+function buildEvictions(unit: UnitOfWork, transitions: Transition[]): object[] {
+  return transitions.flatMap(({ before, after }) => {
+    if (!before || before.audience === after.audience) return [];
+    const { entity, recordId, districtId, audience } = before;
+    return { entity, recordId, districtId, audience, stamp: unit.reserveStamp() };
+  });
+}
+
+async function saveEntity(
+  unit: UnitOfWork,
+  entity: EntityName,
+  transitions: Transition[],
+): Promise<void> {
+  const restoredIds = transitions
+    .filter(({ before }) => before && isDeleted(before))
+    .map(({ after }) => after.recordId);
+  if (restoredIds.length > 0) {
+    await unit.db
+      .deleteFrom('tombstone')
+      .where('entity', '=', entity)
+      .where('recordId', '=', matchAny(restoredIds))
+      .execute();
+  }
+  const lastStates = [...new Map(transitions.map(({ after }) => [after.recordId, after])).values()];
+  const liveStates = lastStates.filter((state) => !isDeleted(state));
+  await upsertRecords(unit, entity, liveStates);
+  await replaceWithTombstones(unit, entity, lastStates.filter(isDeleted));
+}
+
+async function upsertRecords(
+  unit: UnitOfWork,
+  entity: EntityName,
+  states: RecordState[],
+): Promise<void> {
+  if (states.length === 0) return;
+  const rows = states.map((state) =>
+    Object.assign(toRecord(state), {
+      districtId: state.districtId,
+      audience: state.audience,
+      stamp: unit.reserveStamp(),
+      jsonLength: JSON.stringify(state.values).length,
+    }),
+  );
+  const assignments = [...listColumnNames(entity), 'audience', 'stamp', 'jsonLength'].map(
+    (name) => sql`${sql.ref(name)} = excluded.${sql.ref(name)}`,
+  );
+  const { numAffectedRows } = await sql`
+    ${buildBulkInsert(entity, rows)}
+    on conflict (id) do update set ${sql.join(assignments)}
+    where ${sql.table(entity)}."districtId" = excluded."districtId"`.execute(unit.db);
+  if (Number(numAffectedRows) !== rows.length) {
+    throw new Error(`Another district concurrently created a ${entity} with the same id`);
+  }
+}
+
+async function replaceWithTombstones(
+  unit: UnitOfWork,
+  entity: EntityName,
+  states: RecordState[],
+): Promise<void> {
+  if (states.length === 0) return;
+  const ids = states.map(({ recordId }) => recordId);
+  await unit.db.deleteFrom(entity).where('id', '=', matchAny(ids)).execute();
+  const tombstones = states.map((state) => ({
+    ...state,
+    propertyId: getStatePropertyId(state),
+    stamp: unit.reserveStamp(),
+  }));
+  await insertRows(unit, 'tombstone', tombstones);
+}
+
+async function insertRows(
+  unit: UnitOfWork,
+  table: keyof ServerTables,
+  rows: object[],
+): Promise<void> {
+  if (rows.length > 0) await buildBulkInsert(table, rows).execute(unit.db);
+}
