@@ -1,5 +1,9 @@
 import { AppError } from '../../../src/domain/errors/appError';
-import type { OperationResult, PushResponse } from '../../../src/domain/sync/protocol';
+import {
+  createEpochChangedError,
+  type OperationResult,
+  type PushResponse,
+} from '../../../src/domain/sync/protocol';
 import type { Principal } from '../../auth/principal';
 import type { ServerContext } from '../../context';
 import type { ServerDatabase } from '../../database/database';
@@ -27,9 +31,7 @@ export async function pushOperations(
   const author = { kind: 'device', userId, deviceId } as const;
   return runDistrictTransaction(context, districtId, author, async (unit) => {
     if (epoch !== undefined && epoch !== unit.lock.epoch) {
-      throw new AppError('epochChanged', 'The database was restored from a backup', {
-        epoch: unit.lock.epoch,
-      });
+      throw createEpochChangedError(unit.lock.epoch);
     }
     const storedResults = await loadResults(unit.db, userId, ops);
     const newOps = ops.filter(({ id }) => !storedResults.has(id));

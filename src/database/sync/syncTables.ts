@@ -1,9 +1,64 @@
-import type { Generated } from 'kysely';
-import type { SyncOperation } from '../../domain/sync/protocol';
+import type { Generated, Selectable } from 'kysely';
+import type { UntypedValues } from '../../domain/entities/validation';
+import type { FileReference, RecordReference, SyncOperation } from '../../domain/sync/protocol';
 
-export interface SyncTables {
-  syncOp: SyncOperation & { sequence: Generated<number>; attempts: Generated<number> };
+/** Names a change to the user, also after its property has left the device. */
+export interface ChangeSubject extends RecordReference {
+  propertyId: string | null;
+  /** `Lindenstraße 2`. */
+  address: string | null;
+  createdAt: string;
 }
 
-export const SYNC_JSON_COLUMNS: readonly string[] = ['payload'];
-export const SYNC_BOOLEAN_COLUMNS: readonly string[] = [];
+interface QueueColumns extends ChangeSubject {
+  /** Only `waiting` entries are sent. The others are parked until the user decides. */
+  state: Generated<'waiting' | 'refused' | 'superseded'>;
+  attempts: Generated<number>;
+  errorCode: string | null;
+  errorMessage: string | null;
+}
+
+export interface SyncState {
+  /** The `since` of the next pull; null before the first page of a full sync. */
+  cursor: string | null;
+  epoch: string | null;
+  /** The entities and fields that the app knew when it stored `cursor`. */
+  schemaSignature: string | null;
+  lastSyncedAt: string | null;
+  receivedCount: number;
+  /** Null unless a full sync is incomplete. */
+  totalCount: number | null;
+}
+
+export interface SyncTables {
+  syncOp: SyncOperation &
+    QueueColumns & {
+      sequence: Generated<number>;
+      isCreate: boolean;
+      /** What the payload replaced; for a deletion, the whole record. */
+      earlierValues: UntypedValues;
+    };
+  /** A field, or a merge group, in which this device overwrote another writer's change. */
+  syncConflict: ChangeSubject & {
+    id: Generated<number>;
+    myValues: UntypedValues;
+    theirValues: UntypedValues;
+  };
+  /** An upload starts once the operation that wrote its key has been acknowledged. */
+  fileUpload: FileReference & QueueColumns & { id: Generated<number>; operationSequence: number };
+  localFile: { fileKey: string };
+  /** One row. */
+  syncState: SyncState;
+}
+
+export type QueuedOperation = Selectable<SyncTables['syncOp']>;
+export type QueuedUpload = Selectable<SyncTables['fileUpload']>;
+export type SyncConflict = Selectable<SyncTables['syncConflict']>;
+
+export const SYNC_JSON_COLUMNS: readonly string[] = [
+  'payload',
+  'earlierValues',
+  'myValues',
+  'theirValues',
+];
+export const SYNC_BOOLEAN_COLUMNS: readonly string[] = ['isCreate'];

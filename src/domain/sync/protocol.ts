@@ -1,5 +1,6 @@
 import type { EntityName } from '../entities/registry';
 import type { UntypedValues } from '../entities/validation';
+import { AppError } from '../errors/appError';
 
 export interface RecordReference {
   entity: EntityName;
@@ -86,4 +87,8 @@ export interface FileStatusResponse {
 /** The URL path under which a record's file is uploaded and downloaded. */
 export function buildFilePath({ entity, recordId, fileKey }: FileReference): string {
   return `/files/${entity}/${recordId}/${fileKey}`;
+}
+
+export function createEpochChangedError(epoch: string): AppError {
+  return new AppError('epochChanged', 'The database was restored from a backup', { epoch });
 }

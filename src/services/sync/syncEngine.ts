@@ -14,11 +14,13 @@ export interface SyncStatus {
 export interface SyncEngine {
   /** Runs a round after any running one. A failure is reported in the status, not thrown. */
   syncNow(): Promise<void>;
+  /** Like `syncNow`, but resolves once the records are exchanged, before the files. */
+  syncRecords(): Promise<void>;
   getStatus(): SyncStatus;
   subscribe(listener: (status: SyncStatus) => void): Unsubscribe;
   /** Syncs now, then after writes, on reconnecting, in the foreground and on a timer. */
   start(): void;
-  /** Stops the triggers and waits for a running round to end. */
+  /** Stops the triggers, aborts a running round and waits for it to end. */
   stop(): Promise<void>;
   /** Deletes the records and files that the server holds, and keeps unsent work. */
   eraseSyncedData(): Promise<void>;

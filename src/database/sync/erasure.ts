@@ -1,0 +1,19 @@
+import { sql } from 'kysely';
+import { ENTITY_NAMES } from '../../domain/entities/registry';
+import type { Database } from '../schema';
+import { buildIsSyncedCondition } from './serverChanges';
+import { saveSyncState } from './syncState';
+
+/** Deletes every record without an unsent operation. The next sync is a full one. */
+export async function eraseSyncedRecords(db: Database): Promise<void> {
+  await db.transaction().execute(async (transaction) => {
+    for (const entity of ENTITY_NAMES) {
+      await transaction.deleteFrom(entity).where(buildIsSyncedCondition(entity)).execute();
+    }
+    await transaction.deleteFrom('syncConflict').execute();
+    await saveSyncState(transaction, { cursor: null, lastSyncedAt: null, totalCount: null });
+  });
+  // Deleted rows stay readable in free pages and in the write-ahead log until these have run.
+  await sql`VACUUM`.execute(db);
+  await sql`PRAGMA wal_checkpoint(TRUNCATE)`.execute(db);
+}

@@ -1,0 +1,103 @@
+import type { EntityName } from '../../domain/entities/registry';
+import type { OperationResult } from '../../domain/sync/protocol';
+import type { Cryptography } from '../../ports/cryptography';
+import { findRecord } from '../queries/records';
+import type { Database } from '../schema';
+import { dropOperations } from './operationQueue';
+import { getServerCopy, saveWithPendingEdits } from './pendingEdits';
+import { removeRecords } from './serverChanges';
+import type { QueuedOperation } from './syncTables';
+
+// An operation is refused with one of these because an earlier one was.
+const DEPENDANT_ERROR_CODES = [
+  'creationRefused',
+  'missingReference',
+  'recordNotFound',
+  'propertyNotAssignedToUser',
+];
+
+export async function parkOperation(
+  db: Database,
+  { sequence, entity, recordId, isCreate, baseVersion }: QueuedOperation,
+  { status, code, message }: OperationResult,
+): Promise<void> {
+  const followsRefusedCreation =
+    !isCreate && baseVersion === 0 && (await listRefusedCreation(db, entity, recordId)).length > 0;
+  await db
+    .updateTable('syncOp')
+    .set({
+      state: status === 'superseded' ? 'superseded' : 'refused',
+      errorCode: followsRefusedCreation ? 'creationRefused' : (code ?? null),
+      errorMessage: message ?? null,
+    })
+    .where('sequence', '=', sequence)
+    .execute();
+}
+
+/** If the record's creation was refused: the sequences of all its refused operations. */
+export async function listRefusedCreation(
+  db: Database,
+  entity: EntityName,
+  recordId: string,
+): Promise<number[]> {
+  const operations = await db
+    .selectFrom('syncOp')
+    .select(['sequence', 'isCreate'])
+    .where('entity', '=', entity)
+    .where('recordId', '=', recordId)
+    .where('state', '=', 'refused')
+    .execute();
+  const isCreationRefused = operations.some(({ isCreate }) => isCreate);
+  return isCreationRefused ? operations.map(({ sequence }) => sequence) : [];
+}
+
+export async function findOperation(db: Database, id: string): Promise<QueuedOperation | null> {
+  return (
+    (await db.selectFrom('syncOp').selectAll().where('id', '=', id).executeTakeFirst()) ?? null
+  );
+}
+
+/** Resets the attempts of a waiting operation, or queues a refused one again with its dependants. */
+export async function requeueOperation(
+  db: Database,
+  cryptography: Cryptography,
+  id: string,
+): Promise<void> {
+  const operation = await findOperation(db, id);
+  if (operation?.state === 'waiting') {
+    await db.updateTable('syncOp').set({ attempts: 0 }).where('id', '=', id).execute();
+  }
+  if (operation?.state !== 'refused') return;
+
+  const dependants = await db
+    .selectFrom('syncOp')
+    .select(['sequence', 'entity', 'recordId'])
+    .where('state', '=', 'refused')
+    .where('errorCode', 'in', DEPENDANT_ERROR_CODES)
+    .where('propertyId', 'is not distinct from', operation.propertyId)
+    .where('sequence', '!=', operation.sequence)
+    .execute();
+  for (const { sequence, entity, recordId } of [operation, ...dependants]) {
+    const row = await findRecord(db, entity, recordId);
+    const serverCopy = row && (await getServerCopy(db, entity, row));
+    await db
+      .updateTable('syncOp')
+      // The server would replay its refusal for the old id.
+      .set({ id: cryptography.createUuid(), state: 'waiting', attempts: 0 })
+      .set({ errorCode: null, errorMessage: null })
+      .where('sequence', '=', sequence)
+      .execute();
+    if (serverCopy) await saveWithPendingEdits(db, entity, serverCopy);
+  }
+}
+
+/** Does nothing to a waiting operation, which the server may have applied already. */
+export async function discardParkedOperation(db: Database, id: string): Promise<void> {
+  const operation = await findOperation(db, id);
+  if (!operation || operation.state === 'waiting') return;
+  const { sequence, entity, recordId, isCreate } = operation;
+  const laterSequences = isCreate ? await listRefusedCreation(db, entity, recordId) : [];
+  await dropOperations(db, [sequence, ...laterSequences]);
+  const row = await findRecord(db, entity, recordId);
+  if (row?.version === 0) await removeRecords(db, entity, [recordId]);
+}

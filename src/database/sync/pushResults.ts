@@ -1,0 +1,73 @@
+import type { UntypedValues } from '../../domain/entities/validation';
+import { AppError } from '../../domain/errors/appError';
+import type { OperationResult, PushResponse } from '../../domain/sync/protocol';
+import { expandMergeGroups, pickFields } from '../../domain/sync/recordValues';
+import { encodeRow } from '../columnCodec';
+import type { Database } from '../schema';
+import { parkOperation } from './parkedOperations';
+import { buildValueList } from './recordRows';
+import { saveServerChanges } from './serverChanges';
+import { saveSyncState } from './syncState';
+import type { QueuedOperation } from './syncTables';
+
+/** Removes the acknowledged operations, parks the others, and stores the server's copies. */
+export async function savePushResults(
+  db: Database,
+  operations: QueuedOperation[],
+  response: PushResponse,
+): Promise<void> {
+  const resultsById = new Map(response.results.map((result) => [result.id, result]));
+  const acknowledgedSequences: number[] = [];
+  for (const operation of operations) {
+    const result = resultsById.get(operation.id);
+    if (!result) throw new AppError('unexpectedResponse', `results lacks the id ${operation.id}`);
+    if (result.status === 'applied' || result.status === 'merged') {
+      acknowledgedSequences.push(operation.sequence);
+      await saveMergeDetails(db, operation, result);
+    } else {
+      await parkOperation(db, operation, result);
+    }
+  }
+  await db
+    .deleteFrom('syncOp')
+    .where('sequence', 'in', buildValueList(acknowledgedSequences))
+    .execute();
+  await saveServerChanges(db, response);
+  await saveSyncState(db, { epoch: response.epoch });
+}
+
+async function saveMergeDetails(
+  db: Database,
+  operation: QueuedOperation,
+  { overwritten, recordId }: OperationResult,
+): Promise<void> {
+  if (overwritten) await saveConflicts(db, operation, overwritten);
+  if (recordId) {
+    await db
+      .updateTable('fileUpload')
+      .set({ recordId })
+      .where('operationSequence', '=', operation.sequence)
+      .execute();
+  }
+}
+
+/** One conflict per field or merge group, so that the user decides each on its own. */
+async function saveConflicts(
+  db: Database,
+  { entity, recordId, propertyId, address, createdAt, payload }: QueuedOperation,
+  overwritten: UntypedValues,
+): Promise<void> {
+  const remainingFields = new Set(Object.keys(overwritten).filter((name) => name in payload));
+  for (const name of remainingFields) {
+    const group = expandMergeGroups(entity, [name]);
+    group.forEach((member) => remainingFields.delete(member));
+    const values = {
+      myValues: pickFields(payload, group),
+      theirValues: pickFields(overwritten, group),
+    };
+    await db
+      .insertInto('syncConflict')
+      .values({ entity, recordId, propertyId, address, createdAt, ...encodeRow(values) })
+      .execute();
+  }
+}

@@ -1,0 +1,97 @@
+import { sql, type RawBuilder } from 'kysely';
+import { ENTITY_NAMES, getEntity, type EntityName } from '../../domain/entities/registry';
+import type { EntityChanges, RecordChanges } from '../../domain/sync/protocol';
+import { listColumnNames } from '../../domain/sync/recordValues';
+import { encodeRow } from '../columnCodec';
+import type { Database } from '../schema';
+import { saveWithPendingEdits } from './pendingEdits';
+import { buildValueList } from './recordRows';
+
+/** Stores what the server sent. Entities and fields that this app does not know are skipped. */
+export async function saveServerChanges(
+  db: Database,
+  { changes, removed }: RecordChanges,
+): Promise<void> {
+  const queuedEntities = await db.selectFrom('syncOp').select('entity').distinct().execute();
+  for (const entity of ENTITY_NAMES) {
+    const removedIds = removed[entity];
+    if (removedIds) await removeRecords(db, entity, removedIds);
+    const entityChanges = changes[entity];
+    if (!entityChanges) continue;
+    await replaceRows(db, entity, entityChanges);
+    if (queuedEntities.some((queued) => queued.entity === entity)) {
+      await reapplyPendingEdits(db, entity, entityChanges);
+    }
+  }
+}
+
+/** False for a record with waiting operations, and for a new one that the server has refused. */
+export function buildIsSyncedCondition(entity: EntityName): RawBuilder<boolean> {
+  return sql`not exists (
+    select 1 from syncOp
+    where syncOp.entity = ${entity} and syncOp.recordId = ${sql.table(entity)}.id
+      and (syncOp.state = 'waiting' or (syncOp.isCreate and ${sql.table(entity)}.version = 0))
+  )`;
+}
+
+/** Spares unsent work. The response to its push names the record again if it must go. */
+export async function removeRecords(
+  db: Database,
+  entity: EntityName,
+  ids: string[],
+): Promise<void> {
+  const idList = buildValueList(ids);
+  await db
+    .deleteFrom(entity)
+    .where('id', 'in', idList)
+    .where(buildIsSyncedCondition(entity))
+    .execute();
+  await db
+    .deleteFrom('syncConflict')
+    .where('entity', '=', entity)
+    .where('recordId', 'in', idList)
+    .execute();
+}
+
+/** One statement for all rows, so that JavaScript touches none of them. */
+async function replaceRows(
+  db: Database,
+  entity: EntityName,
+  { fields, rows }: EntityChanges,
+): Promise<void> {
+  const columns = listColumnNames(entity);
+  const values = columns.map((name) => buildColumnValue(entity, name, fields.indexOf(name)));
+  await db
+    .replaceInto(entity)
+    .columns(columns as never[])
+    .expression(sql`select ${sql.join(values)} from json_each(${JSON.stringify(rows)})`)
+    .execute();
+}
+
+/** `index` is -1 for a field that an older server does not send. */
+function buildColumnValue(entity: EntityName, name: string, index: number): RawBuilder<unknown> {
+  if (index >= 0) return sql.raw(`value ->> '$[${index}]'`);
+  const field = getEntity(entity).fields[name];
+  const defaultValue = field && 'defaultValue' in field ? field.defaultValue : null;
+  return sql.val(encodeRow({ [name]: defaultValue })[name]);
+}
+
+async function reapplyPendingEdits(
+  db: Database,
+  entity: EntityName,
+  { fields, rows }: EntityChanges,
+): Promise<void> {
+  const idIndex = fields.indexOf('id');
+  const pendingIds = db
+    .selectFrom('syncOp')
+    .select('recordId')
+    .where('entity', '=', entity)
+    .where('state', '=', 'waiting')
+    .where('recordId', 'in', buildValueList(rows.map((row) => row[idIndex] as string)));
+  const serverCopies = await db
+    .selectFrom(entity)
+    .selectAll()
+    .where('id', 'in', pendingIds)
+    .execute();
+  for (const serverCopy of serverCopies) await saveWithPendingEdits(db, entity, serverCopy);
+}

@@ -1,0 +1,130 @@
+import { sql } from 'kysely';
+import type { EntityName } from '../../domain/entities/registry';
+import type { Database } from '../schema';
+import { filterLocalFiles } from './fileQueries';
+import type { QueuedOperation, QueuedUpload, SyncConflict } from './syncTables';
+
+/** After this many failed attempts a waiting change is shown as an error. It is still sent. */
+export const MAX_ATTEMPTS = 5;
+
+/** `failed` goes out by itself when the server is back. The last two wait for the user. */
+export type QueueStatus = 'waiting' | 'failed' | 'refused' | 'superseded';
+
+export type RecordSyncState = 'synced' | 'pending' | 'failed' | 'flagged';
+
+export interface SyncCounts {
+  /** Records, other than e-mails, with a change that the server has not accepted. */
+  unsentRecords: number;
+  unsentFiles: number;
+  unsentEmails: number;
+  /** Operations and uploads that are `failed` or `refused`. */
+  errors: number;
+  /** Overwritten fields and superseded appointment changes. */
+  conflicts: number;
+}
+
+export interface FileState {
+  isOnDevice: boolean;
+  /** False while this device has yet to upload the file. */
+  isUploaded: boolean;
+}
+
+const QUEUE_STATUS = sql<QueueStatus>`
+  case when state = 'waiting' and attempts >= ${MAX_ATTEMPTS} then 'failed' else state end`;
+
+export function getSyncCounts(db: Database): Promise<SyncCounts> {
+  const operations = sql.table('syncOp');
+  const uploads = sql.table('fileUpload');
+  const countUnsent = sql`
+    select count(distinct recordId) from ${operations} where state != 'superseded'`;
+  const isError = sql`${QUEUE_STATUS} in ('failed', 'refused')`;
+  return db
+    .selectNoFrom([
+      sql<number>`(${countUnsent} and entity != 'email')`.as('unsentRecords'),
+      sql<number>`(${countUnsent} and entity = 'email')`.as('unsentEmails'),
+      sql<number>`(select count(distinct fileKey) from ${uploads})`.as('unsentFiles'),
+      sql<number>`
+        (select count(*) from ${operations} where ${isError}) +
+        (select count(*) from ${uploads} where ${isError})`.as('errors'),
+      sql<number>`
+        (select count(*) from ${operations} where state = 'superseded') +
+        (select count(*) from ${sql.table('syncConflict')})`.as('conflicts'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+/** Oldest first. */
+export function listOperations(
+  db: Database,
+  statuses: readonly QueueStatus[],
+  limit: number,
+): Promise<(QueuedOperation & { status: QueueStatus })[]> {
+  return db
+    .selectFrom('syncOp')
+    .selectAll()
+    .select(QUEUE_STATUS.as('status'))
+    .where(QUEUE_STATUS, 'in', statuses)
+    .orderBy('sequence')
+    .limit(limit)
+    .execute();
+}
+
+/** Oldest first. */
+export function listUploads(
+  db: Database,
+  statuses: readonly QueueStatus[],
+  limit: number,
+): Promise<(QueuedUpload & { status: QueueStatus })[]> {
+  return db
+    .selectFrom('fileUpload')
+    .selectAll()
+    .select(QUEUE_STATUS.as('status'))
+    .where(QUEUE_STATUS, 'in', statuses)
+    .orderBy('id')
+    .limit(limit)
+    .execute();
+}
+
+/** Newest first. */
+export function listConflicts(db: Database, limit: number): Promise<SyncConflict[]> {
+  return db.selectFrom('syncConflict').selectAll().orderBy('id', 'desc').limit(limit).execute();
+}
+
+/** The state of each of the entity's records that is not `synced`. One query serves a whole list. */
+export async function listRecordSyncStates(
+  db: Database,
+  entity: EntityName,
+): Promise<Record<string, RecordSyncState>> {
+  const { rows } = await sql<{ recordId: string; syncState: RecordSyncState }>`
+    select recordId, case
+      when max(status in ('failed', 'refused')) then 'failed'
+      when max(status in ('superseded', 'conflict')) then 'flagged'
+      else 'pending'
+    end as syncState
+    from (
+      select entity, recordId, ${QUEUE_STATUS} as status from ${sql.table('syncOp')}
+      union all select entity, recordId, ${QUEUE_STATUS} from ${sql.table('fileUpload')}
+      union all select entity, recordId, 'conflict' from ${sql.table('syncConflict')}
+    )
+    where entity = ${entity}
+    group by recordId`.execute(db);
+  return Object.fromEntries(rows.map(({ recordId, syncState }) => [recordId, syncState]));
+}
+
+export async function getRecordSyncState(
+  db: Database,
+  entity: EntityName,
+  recordId: string,
+): Promise<RecordSyncState> {
+  return (await listRecordSyncStates(db, entity))[recordId] ?? 'synced';
+}
+
+export async function getFileState(db: Database, fileKey: string): Promise<FileState> {
+  const upload = await db
+    .selectFrom('fileUpload')
+    .select('id')
+    .where('fileKey', '=', fileKey)
+    .executeTakeFirst();
+  const localKeys = await filterLocalFiles(db, [fileKey]);
+  return { isOnDevice: localKeys.length > 0, isUploaded: upload === undefined };
+}

@@ -1,0 +1,54 @@
+import { requestPull } from '../../api/syncApi';
+import { saveServerChanges } from '../../database/sync/serverChanges';
+import { getSyncState, saveSyncState } from '../../database/sync/syncState';
+import type { SyncState } from '../../database/sync/syncTables';
+import { ENTITY_NAMES } from '../../domain/entities/registry';
+import { createEpochChangedError, type PullResponse } from '../../domain/sync/protocol';
+import { listFieldNames } from '../../domain/sync/recordValues';
+import type { SyncContext } from './syncContext';
+
+/** Unlike no cursor, this one also yields every removal, for a device that already has data. */
+export const INITIAL_CURSOR = new Date(0).toISOString();
+
+const SCHEMA_SIGNATURE = ENTITY_NAMES.map((name) => `${name}(${listFieldNames(name)})`).join();
+
+/** Pulls until no more changes remain. Each page commits with its cursor, so it can resume. */
+export async function pullPages(
+  { store, api, platform }: SyncContext,
+  onPageSaved: (state: SyncState, page: PullResponse) => void,
+): Promise<void> {
+  let state = await getSyncState(store.db);
+  // An updated app needs the fields that its earlier version skipped.
+  if (state.cursor !== null && state.schemaSignature !== SCHEMA_SIGNATURE) {
+    state.cursor = INITIAL_CURSOR;
+  }
+  let nextPage: Promise<PullResponse> | null = requestPull(api, state.cursor);
+  while (nextPage) {
+    const page: PullResponse = await nextPage;
+    if (state.epoch !== null && page.epoch !== state.epoch)
+      throw createEpochChangedError(page.epoch);
+    // The next page travels while this one is written. Its failure is handled when it is awaited.
+    nextPage = page.more ? requestPull(api, page.since) : null;
+    nextPage?.catch(() => undefined);
+
+    const newState = advanceState(state, page, platform.clock.getNow());
+    await store.write(async ({ db }) => {
+      await saveServerChanges(db, page);
+      await saveSyncState(db, newState);
+    });
+    state = newState;
+    onPageSaved(state, page);
+  }
+}
+
+function advanceState(state: SyncState, page: PullResponse, now: Date): SyncState {
+  const rowCount = Object.values(page.changes).reduce((sum, { rows }) => sum + rows.length, 0);
+  return {
+    cursor: page.since,
+    epoch: page.epoch,
+    schemaSignature: SCHEMA_SIGNATURE,
+    lastSyncedAt: page.more ? state.lastSyncedAt : now.toISOString(),
+    receivedCount: (state.cursor === null ? 0 : state.receivedCount) + rowCount,
+    totalCount: page.more ? (page.total ?? state.totalCount) : null,
+  };
+}

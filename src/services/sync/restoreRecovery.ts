@@ -1,0 +1,34 @@
+import { requestComparison } from '../../api/syncApi';
+import { enqueueRecoveries, listRecordVersions } from '../../database/sync/recoveryQueries';
+import { removeRecords } from '../../database/sync/serverChanges';
+import { saveSyncState } from '../../database/sync/syncState';
+import { ENTITY_NAMES, type EntityName } from '../../domain/entities/registry';
+import { LIMITS } from '../../domain/limits';
+import { INITIAL_CURSOR } from './pullPages';
+import type { SyncContext } from './syncContext';
+
+/**
+ * Queues what a server that was restored from a backup has lost, then adopts its epoch. The next
+ * push sends it, and only the pull after that replaces the device's data.
+ */
+export async function prepareRecovery(context: SyncContext, epoch: string): Promise<void> {
+  for (const entity of ENTITY_NAMES) await compareEntity(context, entity);
+  await saveSyncState(context.store.db, { epoch, cursor: INITIAL_CURSOR, receivedCount: 0 });
+}
+
+async function compareEntity(
+  { store, api, platform }: SyncContext,
+  entity: EntityName,
+): Promise<void> {
+  let lastId: string | undefined = '';
+  while (lastId !== undefined) {
+    const records = await listRecordVersions(store.db, entity, lastId, LIMITS.recordsPerComparison);
+    if (records.length === 0) return;
+    const { resend, remove } = await requestComparison(api, { entity, records });
+    await store.write(async ({ db }) => {
+      await enqueueRecoveries(db, platform, entity, resend);
+      await removeRecords(db, entity, remove);
+    });
+    lastId = records.at(-1)?.[0];
+  }
+}

@@ -1,0 +1,66 @@
+import { deleteConflict } from '../../database/sync/conflictQueries';
+import { deleteUpload, updateUpload } from '../../database/sync/fileQueries';
+import {
+  discardParkedOperation,
+  findOperation,
+  requeueOperation,
+} from '../../database/sync/parkedOperations';
+import type { Session } from '../session/session';
+
+// What the user can do about the changes that the sync screen lists.
+
+type StoreSession = Pick<Session, 'store'>;
+
+/** Sends a `failed` or `refused` operation again, with those that were refused because of it. */
+export async function retryOperation(
+  { store, platform, sync }: Pick<Session, 'store' | 'platform' | 'sync'>,
+  operationId: string,
+): Promise<void> {
+  await store.write(({ db }) => requeueOperation(db, platform.cryptography, operationId));
+  await sync.syncRecords();
+}
+
+/** Gives up a `refused` or `superseded` operation. A refused new record is deleted with it. */
+export function discardOperation({ store }: StoreSession, operationId: string): Promise<void> {
+  return store.write(({ db }) => discardParkedOperation(db, operationId));
+}
+
+/** Makes a `superseded` change again, on the server's copy. */
+export function applyOperationAgain({ store }: StoreSession, operationId: string): Promise<void> {
+  return store.write(async (writer) => {
+    const operation = await findOperation(writer.db, operationId);
+    if (operation?.state !== 'superseded') return;
+    await discardParkedOperation(writer.db, operationId);
+    if (operation.op === 'delete') await writer.deleteRecord(operation.entity, operation.recordId);
+    else await writer.updateRecord(operation.entity, operation.recordId, operation.payload);
+  });
+}
+
+export async function retryUpload(
+  { store, sync }: Pick<Session, 'store' | 'sync'>,
+  uploadId: number,
+): Promise<void> {
+  await updateUpload(store.db, uploadId, {
+    state: 'waiting',
+    attempts: 0,
+    errorCode: null,
+    errorMessage: null,
+  });
+  await sync.syncRecords();
+}
+
+export function discardUpload({ store }: StoreSession, uploadId: number): Promise<void> {
+  return deleteUpload(store.db, uploadId);
+}
+
+export async function keepMyValues({ store }: StoreSession, conflictId: number): Promise<void> {
+  await deleteConflict(store.db, conflictId);
+}
+
+export function takeTheirValues({ store }: StoreSession, conflictId: number): Promise<void> {
+  return store.write(async (writer) => {
+    const conflict = await deleteConflict(writer.db, conflictId);
+    if (conflict)
+      await writer.updateRecord(conflict.entity, conflict.recordId, conflict.theirValues);
+  });
+}
