@@ -41,6 +41,8 @@ module.exports = typescriptEslint.config(
     settings: { 'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js'] } } },
     rules: {
       eqeqeq: ['error', 'always', { null: 'ignore' }],
+      // The icons are typed by a wildcard, so tsc accepts any name.
+      'import/no-unresolved': ['error', { ignore: ['^(?!iconsax)'] }],
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],

@@ -1,3 +1,36 @@
 import type { settings as english } from '../en/settings';
 
-export const settings: typeof english = {};
+export const settings: typeof english = {
+  title: 'Einstellungen',
+  display: 'Anzeige',
+  displayScale: 'Anzeigegröße',
+  language: 'Sprache',
+  systemLanguage: 'Wie das Gerät',
+  sync: 'Abgleich',
+  syncNow: 'Jetzt abgleichen',
+  syncing: 'Abgleich läuft …',
+  lastSync: 'Letzter Abgleich: {{time}}',
+  syncDetails: 'Wartende Änderungen und Konflikte',
+  calendarFeed: 'Kalender-Abo',
+  district: 'Bezirk',
+  team: 'Team',
+  assignment: 'Liegen\u00adschaften zuweisen',
+  handOver: 'Tag übergeben',
+  defectStatistics: 'Mängelstatistik',
+  office: 'Betrieb und Büro',
+  firm: 'Betrieb',
+  priceList: 'Preisliste',
+  import: 'Kunden importieren',
+  exports: 'Exporte',
+  officeKeys: 'Bürosoftware',
+  version: 'Kehrtag {{version}} · Gerät {{deviceNumber}}',
+  draftRestored: 'Ihr Entwurf wurde wieder geladen.',
+  errors: {
+    databaseInUse:
+      'Kehrtag ist schon in einem anderen Fenster geöffnet. Schließen Sie es und versuchen Sie es erneut.',
+    databaseTooNew:
+      'Die Daten auf diesem Gerät stammen von einer neueren Kehrtag-Version. Bitte aktualisieren Sie die App.',
+    linkUnsupported: 'Keine App auf diesem Gerät kann das öffnen.',
+    recordNotFound: 'Dieser Eintrag wurde gelöscht oder ist Ihnen nicht mehr zugewiesen.',
+  },
+};

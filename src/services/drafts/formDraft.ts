@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import {
   deleteLocalValue,
   findLocalValue,
@@ -24,10 +25,11 @@ export async function openFormDraft<Values extends object>(
 ): Promise<FormDraft<Values>> {
   const storageKey = `draft:${key}`;
   const storedChanges = await findLocalValue<Partial<Values>>(db, storageKey);
+  let lastSavedChanges = storedChanges ?? {};
 
   function getChanges(values: Values): Partial<Values> {
     const entries = Object.entries(values).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(baseValues[name as keyof Values]),
+      ([name, value]) => !isEqual(value, baseValues[name as keyof Values]),
     );
     return Object.fromEntries(entries) as Partial<Values>;
   }
@@ -36,9 +38,11 @@ export async function openFormDraft<Values extends object>(
     return deleteLocalValue(db, storageKey);
   }
 
-  function save(values: Values): Promise<void> {
+  async function save(values: Values): Promise<void> {
     const changes = getChanges(values);
-    return Object.keys(changes).length > 0 ? saveLocalValue(db, storageKey, changes) : discard();
+    if (isEqual(changes, lastSavedChanges)) return;
+    lastSavedChanges = changes;
+    await (Object.keys(changes).length > 0 ? saveLocalValue(db, storageKey, changes) : discard());
   }
 
   return {

@@ -1,0 +1,26 @@
+import {
+  parsePreferredWindow,
+  WEEKDAYS,
+  type Weekday,
+} from '../../domain/appointments/preferredWindow';
+import { addToDate } from '../../domain/dates/calendarDate';
+import { useFormat } from '../../hooks/useFormat';
+
+const REFERENCE_MONDAY = '2024-01-01';
+
+export function useWeekdayLabel(): (weekday: Weekday) => string {
+  const { formatWeekday } = useFormat();
+  return (weekday) => formatWeekday(addToDate(REFERENCE_MONDAY, WEEKDAYS.indexOf(weekday), 'days'));
+}
+
+/** Formats a stored preferred window in the user's language. Free text is returned as it is. */
+export function usePreferredWindowText(): (text: string | null) => string {
+  const getWeekdayLabel = useWeekdayLabel();
+  return (text) => {
+    const preferred = parsePreferredWindow(text);
+    if (!preferred) return text ?? '';
+    const { weekdays, timeRange } = preferred;
+    const range = timeRange ? `${timeRange.from}–${timeRange.to}` : '';
+    return `${weekdays.map(getWeekdayLabel).join(', ')} ${range}`.trim();
+  };
+}
