@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Address } from '../../domain/addresses/addressFormat';
 import type { ContactChannels } from '../../domain/addresses/contactLinks';
 import type { ContactRole } from '../../domain/entities/contact';
@@ -13,6 +14,8 @@ import {
 
 /** A property with one of its contacts. The address is the property's. */
 export interface SearchResult extends Address, ContactChannels {
+  /** What was searched for. */
+  subject: 'property' | 'contact';
   propertyId: string;
   customerNo: string;
   assignedUserId: string;
@@ -90,7 +93,7 @@ export function searchProperties(
           .limit(1),
       ),
     )
-    .select(RESULT_COLUMNS)
+    .select([...RESULT_COLUMNS, sql.lit('property' as const).as('subject')])
     .where('property.id', 'in', matches)
     .$if(query.numbers.length > 0, (rows) => rows.orderBy(rankMatch(['property'], query), 'desc'))
     .orderBy('property.sortKey')
@@ -109,7 +112,7 @@ export function searchContacts(
       .selectFrom('contact')
       // SQLite keeps the order of a cross join, and so scans the contacts by sortKey.
       .crossJoin('property')
-      .select(RESULT_COLUMNS)
+      .select([...RESULT_COLUMNS, sql.lit('contact' as const).as('subject')])
       .whereRef('property.id', '=', 'contact.propertyId')
       .where(filterCandidates('contact', query))
       .where(matchContactWithProperty(query))

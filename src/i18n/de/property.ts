@@ -1,3 +1,48 @@
 import type { property as english } from '../en/property';
 
-export const property: typeof english = {};
+export const property: typeof english = {
+  title: 'Liegenschaft',
+  tabs: {
+    label: 'Bereiche der Liegenschaft',
+    houseFile: 'Hausakte',
+    installations: 'Anlagen',
+    measurement: 'Messung',
+    detectors: 'Melder',
+    energyLaw: 'Energierecht',
+  },
+  measure: 'Messen',
+  invoice: 'Rechnung',
+  editProperty: 'Liegenschaft bearbeiten',
+  editAddress: 'Adresse bearbeiten',
+  newAppointment: 'Neuer Termin',
+  history: 'Änderungsverlauf',
+  showAll: 'Alle {{total}} anzeigen',
+  notAssignedMessage: 'Wenden Sie sich an Ihren Meister, wenn Sie hier arbeiten sollen.',
+  deletedRecord: {
+    title: 'Diesen Eintrag gibt es nicht mehr',
+    message: 'Gehen Sie zurück und wählen Sie einen anderen.',
+  },
+  accessNotesPlaceholder: 'Schlüssel, Hund, Weg aufs Dach …',
+  administration: 'Büro',
+  assignmentHint: 'Geplante Termine wechseln mit der Liegenschaft.',
+  building: 'Gebäude',
+  buildingHint: 'Die Hinweise zum Energierecht nutzen diese Angaben.',
+  units: {
+    title: 'Wohnungen',
+    add: 'Neue Wohnung',
+    newTitle: 'Neue Wohnung',
+    firstLabel: 'Wohnung 1',
+    wholeHouse: 'Ganzes Haus',
+    count: 'Anzahl der Wohnungen',
+    countHint: 'Weitere Wohnungen werden fortlaufend nummeriert.',
+  },
+  deletion: {
+    title: '{{name}} löschen?',
+    property:
+      'Kontakte, Termine, Anlagen, Messungen, Fotos und Entwürfe werden für alle mit gelöscht.',
+    unit: 'Ihre Kontakte, Anlagen und Melder bleiben bei der Liegenschaft.',
+    contact: 'Ausgestellte Rechnungen und unterschriebene Formulare behalten den Namen.',
+    installation:
+      'Ihre Messungen und Fotos werden mit gelöscht. Um sie zu behalten, tragen Sie stattdessen die Stilllegung ein.',
+  },
+};

@@ -1,1 +1,47 @@
-export const contacts = {};
+export const contacts = {
+  title: 'Contacts',
+  searchLabel: 'Search contacts',
+  searchPlaceholder: 'Street, name or customer no.',
+  filter: {
+    label: 'Show',
+    property: 'Property',
+    operator: 'Operator',
+  },
+  customerNo: 'No.\u00a0{{customerNo}}',
+  actions: {
+    call: 'Call',
+    email: 'Write e-mail',
+    text: 'Text message',
+    map: 'Open map',
+  },
+  addressButton: 'Address: {{address}}',
+  noResult: {
+    title: 'No result',
+    employee: 'Try fewer words. You only find the properties assigned to you.',
+    master: 'Try fewer words, or add the property.',
+  },
+  noProperties: {
+    title: 'No contacts yet',
+    employee: 'Ask your district master to assign properties to you, or add one.',
+    master: 'Add a property, or import your customer list in Settings.',
+  },
+  newProperty: 'New property',
+  newContact: 'New contact',
+  addContact: 'Add contact',
+  addOperator: 'Add operator',
+  noContacts: 'Nobody is recorded yet.',
+  addressDetail: 'Address detail',
+  address: 'Address',
+  person: 'Name and role',
+  channels: 'How to reach them',
+  postalAddress: 'Postal address',
+  postalAddressHint: 'Only if it differs from {{address}}.',
+  defaultCountry: 'Germany',
+  duplicateAddress: 'There is already a property at this address.',
+  validation: {
+    postcode: 'Enter five digits, or name the country.',
+    phone: 'Enter a phone number.',
+    name: 'Enter a family name or an organisation.',
+    street: 'Enter the street of this address.',
+  },
+};

@@ -1,0 +1,38 @@
+import type { EntityRecord } from '../../domain/entities/registry';
+import { sortNaturally } from '../../domain/text/naturalOrder';
+import type { Database } from '../schema';
+import { listContacts } from './contacts';
+import { findRecord, listPropertyRecords } from './records';
+import { listUnits } from './units';
+
+export interface PropertyFile {
+  property: EntityRecord<'property'>;
+  /** The one to ring for comes first. */
+  contacts: EntityRecord<'contact'>[];
+  units: EntityRecord<'unit'>[];
+  /** By flat and location; the decommissioned ones last. */
+  installations: EntityRecord<'installation'>[];
+  appointments: EntityRecord<'appointment'>[];
+  visits: EntityRecord<'visit'>[];
+}
+
+/** One result, so that a property's screens appear in one piece and share one cache entry. */
+export async function findPropertyFile(
+  db: Database,
+  propertyId: string,
+): Promise<PropertyFile | null> {
+  const property = await findRecord(db, 'property', propertyId);
+  if (!property) return null;
+  const [contacts, units, installations, appointments, visits] = await Promise.all([
+    listContacts(db, propertyId),
+    listUnits(db, propertyId),
+    listPropertyRecords(db, 'installation', propertyId),
+    listPropertyRecords(db, 'appointment', propertyId),
+    listPropertyRecords(db, 'visit', propertyId),
+  ]);
+  const sortedInstallations = sortNaturally(installations, (installation) => {
+    const unitNumber = units.findIndex((unit) => unit.id === installation.unitId) + 1;
+    return `${installation.decommissionedOn ? 1 : 0} ${unitNumber} ${installation.location ?? ''}`;
+  });
+  return { property, contacts, units, installations: sortedInstallations, appointments, visits };
+}

@@ -1,0 +1,17 @@
+import { toLocalDate } from '../dates/calendarDate';
+import type { EntityValues } from '../entities/registry';
+
+type Appointment = Pick<EntityValues<'appointment'>, 'start' | 'status'>;
+
+/** Today's first planned appointment, else today's last finished one, else the next planned one. */
+export function findDoorAppointment<Item extends Appointment>(
+  appointments: readonly Item[],
+  today: string,
+): Item | undefined {
+  const fromToday = appointments
+    .filter(({ start, status }) => status !== 'cancelled' && toLocalDate(start) >= today)
+    .sort((first, second) => Date.parse(first.start) - Date.parse(second.start));
+  const ofToday = fromToday.filter(({ start }) => toLocalDate(start) === today);
+  const isPlanned = ({ status }: Item): boolean => status === 'planned';
+  return ofToday.find(isPlanned) ?? ofToday.at(-1) ?? fromToday.find(isPlanned);
+}

@@ -1,0 +1,64 @@
+import Call from 'iconsax-react-nativejs/dist/cjs/Call';
+import Mobile from 'iconsax-react-nativejs/dist/cjs/Mobile';
+import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  FormChoiceField,
+  FormSection,
+  FormSwitchField,
+  FormTextField,
+  FullRow,
+  Text,
+  useFormField,
+} from '../../components';
+import type { PropertyFile } from '../../database/queries/propertyFile';
+import { formatAddress } from '../../domain/addresses/addressFormat';
+import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { UnitField } from '../property/UnitField';
+import { useFieldProps } from '../property/useFieldProps';
+import { HOUSE_NUMBER_INPUT } from './PropertyAddressFields';
+
+export function ContactFields({ file }: { file: PropertyFile }): ReactElement {
+  const { t } = useTranslation('contacts');
+  const { getOptions } = useRecordLabels();
+  const getProps = useFieldProps('contact');
+  const country = useFormField<string | null>('country').value;
+
+  return (
+    <>
+      <FormSection title={t('person')}>
+        <FormTextField {...getProps('salutation')} kind="name" />
+        <FormTextField {...getProps('title')} kind="name" />
+        <FormTextField {...getProps('givenName')} kind="name" />
+        <FormTextField {...getProps('familyName')} kind="name" />
+        <FormTextField {...getProps('organisation')} kind="name" />
+        <FormChoiceField {...getProps('role')} options={getOptions('contactRole')} />
+        {file.units.length > 0 && <UnitField units={file.units} />}
+        <FullRow>
+          <FormSwitchField {...getProps('isInvoiceRecipient')} />
+        </FullRow>
+      </FormSection>
+      <FormSection title={t('channels')}>
+        <FormTextField {...getProps('phone')} kind="phone" icon={Call} />
+        <FormTextField {...getProps('mobile')} kind="phone" icon={Mobile} />
+        <FormTextField {...getProps('email')} kind="email" icon={Sms} />
+      </FormSection>
+      <FormSection title={t('postalAddress')}>
+        <FullRow>
+          <Text variant="detail" color="secondaryText">
+            {t('postalAddressHint', { address: formatAddress(file.property) })}
+          </Text>
+        </FullRow>
+        <FormTextField {...getProps('street')} kind="name" />
+        <FormTextField {...getProps('houseNo')} {...HOUSE_NUMBER_INPUT} />
+        <FormTextField {...getProps('postcode')} kind={country ? 'code' : 'digits'} />
+        <FormTextField {...getProps('city')} kind="name" />
+        <FormTextField {...getProps('cityDistrict')} kind="name" />
+        <FormTextField {...getProps('country')} kind="name" placeholder={t('defaultCountry')} />
+        <FormTextField {...getProps('careOf')} kind="name" />
+        <FormTextField {...getProps('floor')} />
+      </FormSection>
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PropertyFile } from '../../database/queries/propertyFile';
+import { formatStreetLine } from '../../domain/addresses/addressFormat';
+import { getNameParts } from '../../domain/addresses/contactName';
+import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
+import { useSession } from '../../hooks/useSession';
+import { createContact, updateContact } from '../../services/property/contacts';
+import { EditorScreen } from '../property/EditorScreen';
+import { buildFormValues } from '../property/formValues';
+import { RecordMenu } from '../property/RecordMenu';
+import { contactSchema } from './addressSchemas';
+import { ContactFields } from './ContactFields';
+
+interface ContactFormProps {
+  file: PropertyFile;
+  /** Undefined for a new contact. */
+  contact?: EntityRecord<'contact'>;
+  /** The flat of a new contact. */
+  unitId?: string;
+}
+
+function suggestValues(
+  { contacts }: PropertyFile,
+  unitId?: string,
+): Partial<EntityValues<'contact'>> {
+  if (unitId) return { role: 'tenant', unitId };
+  const hasOperator = contacts.some(({ role }) => role === 'operator');
+  return { role: hasOperator ? 'owner' : 'operator', isInvoiceRecipient: contacts.length === 0 };
+}
+
+export function ContactForm({ file, contact, unitId }: ContactFormProps): ReactElement {
+  const { t } = useTranslation('contacts');
+  const session = useSession();
+  const navigation = useNavigation();
+  const propertyId = file.property.id;
+  const source = contact ? { ...contact, ...getNameParts(contact) } : suggestValues(file, unitId);
+
+  return (
+    <EditorScreen
+      title={t(contact ? 'addressDetail' : 'newContact')}
+      subtitle={contact?.name ?? formatStreetLine(file.property)}
+      actions={
+        contact && (
+          <RecordMenu
+            entity="contact"
+            recordId={contact.id}
+            name={contact.name}
+            onDeleted={navigation.goBack}
+          />
+        )
+      }
+      draftKey={`contact:${contact?.id ?? `new:${unitId ?? propertyId}`}`}
+      schema={contactSchema}
+      baseValues={buildFormValues('contact', contactSchema, source)}
+      onSave={(values, changes) =>
+        contact
+          ? updateContact(session, contact.id, changes)
+          : createContact(session, { ...values, propertyId })
+      }
+    >
+      <ContactFields file={file} />
+    </EditorScreen>
+  );
+}

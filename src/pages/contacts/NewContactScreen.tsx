@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { useRouteParams } from '../../hooks/useRouteParams';
+import { PropertyFileGate } from '../property/PropertyFileGate';
+import { ContactForm } from './ContactForm';
+
+export function NewContactScreen(): ReactElement {
+  const { propertyId, unitId } = useRouteParams<'NewContact'>();
+  return (
+    <PropertyFileGate propertyId={propertyId}>
+      {(file) => <ContactForm file={file} unitId={unitId} />}
+    </PropertyFileGate>
+  );
+}

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import Home from 'iconsax-react-nativejs/dist/cjs/Home';
+import InfoCircle from 'iconsax-react-nativejs/dist/cjs/InfoCircle';
+import User from 'iconsax-react-nativejs/dist/cjs/User';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton, ListCard } from '../../components';
+import type { SearchResult } from '../../database/queries/propertySearch';
+import { formatStreetLine } from '../../domain/addresses/addressFormat';
+import type { MapLocation } from '../../domain/addresses/contactLinks';
+import { joinDetails } from '../../domain/text/joinDetails';
+import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { AddressFooter } from './AddressFooter';
+
+interface SearchResultCardProps extends SearchResult {
+  isSelected: boolean;
+  onOpen(propertyId: string): void;
+}
+
+function getLocation(result: SearchResult): MapLocation {
+  if (result.subject === 'property' || !result.contactStreet) return result;
+  return {
+    street: result.contactStreet,
+    houseNo: result.contactHouseNo,
+    postcode: result.contactPostcode,
+    city: result.contactCity,
+  };
+}
+
+/** Takes the result's columns as props, so that a row that a keystroke leaves alone is skipped. */
+export const SearchResultCard = memo(function SearchResultCard({
+  isSelected,
+  onOpen,
+  ...result
+}: SearchResultCardProps): ReactElement {
+  const { t } = useTranslation(['contacts', 'common']);
+  const navigation = useNavigation();
+  const { getValueLabel } = useRecordLabels();
+  const { propertyId, role } = result;
+  const isContact = result.subject === 'contact';
+  const location = getLocation(result);
+  const customerNo = result.customerNo && t('customerNo', { customerNo: result.customerNo });
+  const summary = isContact
+    ? {
+        icon: User,
+        title: result.name ?? '',
+        detail: joinDetails([
+          role && getValueLabel('contactRole', role),
+          result.contactStreet && formatStreetLine(result),
+          customerNo,
+        ]),
+      }
+    : {
+        icon: Home,
+        title: formatStreetLine(result),
+        detail: joinDetails([result.name, customerNo]),
+      };
+
+  function openAddress(): void {
+    const contactId = isContact ? (result.contactId ?? undefined) : undefined;
+    navigation.navigate('AddressDetail', { propertyId, contactId });
+  }
+
+  return (
+    <ListCard
+      {...summary}
+      isSelected={isSelected}
+      onPress={() => onOpen(propertyId)}
+      trailing={
+        <IconButton
+          icon={InfoCircle}
+          variant="neutral"
+          label={t('common:details')}
+          onPress={openAddress}
+        />
+      }
+      footer={
+        <AddressFooter
+          hasStreetLine={isContact}
+          channels={result}
+          location={location}
+          onPressAddress={openAddress}
+        />
+      }
+    />
+  );
+});

@@ -1,0 +1,31 @@
+import { useDeferredValue, useState } from 'react';
+import { usePaging } from '../../components';
+import {
+  MAX_SEARCH_LENGTH,
+  type searchProperties,
+  type SearchResult,
+} from '../../database/queries/propertySearch';
+import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
+
+const PAGE_SIZE = 30;
+
+interface PropertySearch {
+  text: string;
+  setText(text: string): void;
+  /** Undefined until the first result. Later searches keep the previous one while they run. */
+  results: SearchResult[] | undefined;
+  loadMore(): void;
+}
+
+export function usePropertySearch(query: typeof searchProperties): PropertySearch {
+  const [text, setText] = useState('');
+  const deferredText = useDeferredValue(text);
+  const { limit, loadMore } = usePaging(deferredText, PAGE_SIZE);
+  const results = useRetainedLocalQuery(query, deferredText, limit);
+  return {
+    text,
+    results,
+    setText: (newText) => setText(newText.slice(0, MAX_SEARCH_LENGTH)),
+    loadMore: () => loadMore(results?.length),
+  };
+}

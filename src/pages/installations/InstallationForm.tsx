@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatStreetLine } from '../../domain/addresses/addressFormat';
+import type { InstallationKind } from '../../domain/entities/installation';
+import type { EntityRecord } from '../../domain/entities/registry';
+import { useSession } from '../../hooks/useSession';
+import { createInstallation, updateInstallation } from '../../services/property/installations';
+import { EditorScreen } from '../property/EditorScreen';
+import { buildFormValues } from '../property/formValues';
+import { DeletedRecordScreen, PropertyFileGate } from '../property/PropertyFileGate';
+import type { PropertyFile } from '../../database/queries/propertyFile';
+import { InstallationFields } from './InstallationFields';
+import { fireplaceSchema, installationSchema } from './installationSchema';
+import { useInstallationText } from './useInstallationText';
+
+interface InstallationFormProps {
+  propertyId: string;
+  /** Undefined for a new installation of `kind`. */
+  installationId?: string;
+  kind?: InstallationKind;
+  /** Defaults to going back. */
+  onSaved?(installation: EntityRecord<'installation'>): void;
+  onBack?(): void;
+}
+
+export function InstallationForm(props: InstallationFormProps): ReactElement {
+  return (
+    <PropertyFileGate propertyId={props.propertyId}>
+      {(file) => <LoadedInstallationForm {...props} file={file} />}
+    </PropertyFileGate>
+  );
+}
+
+function LoadedInstallationForm({
+  file,
+  propertyId,
+  installationId,
+  kind: newKind = 'fireplace',
+  ...callbacks
+}: InstallationFormProps & { file: PropertyFile }): ReactElement {
+  const { t } = useTranslation('installations');
+  const session = useSession();
+  const { getName } = useInstallationText();
+  const installation = file.installations.find(({ id }) => id === installationId);
+  if (installationId && !installation) return <DeletedRecordScreen />;
+
+  const kind = installation?.kind ?? newKind;
+  return (
+    <EditorScreen
+      {...callbacks}
+      title={installation ? getName(installation) : t(`newTitle.${kind}`)}
+      subtitle={formatStreetLine(file.property)}
+      draftKey={`installation:${installationId ?? `new:${kind}:${propertyId}`}`}
+      schema={kind === 'fireplace' ? fireplaceSchema : installationSchema}
+      baseValues={buildFormValues('installation', installationSchema, installation)}
+      onSave={(values, changes) =>
+        installation
+          ? updateInstallation(session, installation, changes)
+          : createInstallation(session, { ...values, propertyId, kind })
+      }
+    >
+      <InstallationFields file={file} kind={kind} isNew={!installation} />
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components';
+import type { PropertyFile } from '../../database/queries/propertyFile';
+import { formatStreetLine } from '../../domain/addresses/addressFormat';
+import type { EntityRecord } from '../../domain/entities/registry';
+import { listConnected } from '../../domain/installations/connections';
+import { useRecord } from '../../hooks/useRecord';
+import { useRouteParams } from '../../hooks/useRouteParams';
+import { DeletedRecordScreen, PropertyFileGate } from '../property/PropertyFileGate';
+import { RecordMenu } from '../property/RecordMenu';
+import { InstallationData } from './InstallationData';
+import { InstallationSection } from './InstallationSection';
+import { UsageSection } from './UsageSection';
+import { useInstallationText } from './useInstallationText';
+
+export function InstallationScreen(): ReactElement {
+  const { installationId } = useRouteParams<'Installation'>();
+  const installation = useRecord('installation', installationId);
+  if (installation === undefined) return <Screen title="" isLoading />;
+  if (installation === null) return <DeletedRecordScreen />;
+  return (
+    <PropertyFileGate propertyId={installation.propertyId}>
+      {(file) => <InstallationDetail file={file} installation={installation} />}
+    </PropertyFileGate>
+  );
+}
+
+interface InstallationDetailProps {
+  file: PropertyFile;
+  installation: EntityRecord<'installation'>;
+}
+
+function InstallationDetail({ file, installation }: InstallationDetailProps): ReactElement {
+  const { t } = useTranslation('installations');
+  const navigation = useNavigation();
+  const name = useInstallationText().getName(installation);
+  const isFireplace = installation.kind === 'fireplace';
+
+  return (
+    <Screen
+      title={name}
+      subtitle={formatStreetLine(file.property)}
+      actions={
+        <RecordMenu
+          entity="installation"
+          recordId={installation.id}
+          name={name}
+          onDeleted={navigation.goBack}
+        />
+      }
+    >
+      <InstallationData
+        installation={installation}
+        unit={file.units.find(({ id }) => id === installation.unitId)}
+      />
+      {isFireplace && <UsageSection installation={installation} />}
+      <InstallationSection
+        title={t('connected')}
+        file={file}
+        installations={listConnected(installation, file.installations)}
+      />
+    </Screen>
+  );
+}

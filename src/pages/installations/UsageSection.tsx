@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FieldFrame, FormSection, SegmentedControl, useToast } from '../../components';
+import type { EntityRecord } from '../../domain/entities/registry';
+import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useSession } from '../../hooks/useSession';
+import { updateInstallation } from '../../services/property/installations';
+
+export const USAGE_FIELDS = ['usageIntensity', 'usageType'] as const;
+
+/** A fireplace's extra section. Each choice is saved at once. */
+export function UsageSection({
+  installation,
+}: {
+  installation: EntityRecord<'installation'>;
+}): ReactElement {
+  const { t } = useTranslation('installations');
+  const session = useSession();
+  const { showError } = useToast();
+  const { getFieldLabel, getOptions } = useRecordLabels();
+
+  return (
+    <FormSection title={t('extra')}>
+      {USAGE_FIELDS.map((field) => {
+        const label = getFieldLabel('installation', field);
+        return (
+          <FieldFrame key={field} label={label}>
+            <SegmentedControl<string>
+              label={label}
+              options={getOptions(field)}
+              value={installation[field]}
+              onChange={(value) =>
+                void updateInstallation(session, installation, { [field]: value }).catch(showError)
+              }
+            />
+          </FieldFrame>
+        );
+      })}
+    </FormSection>
+  );
+}

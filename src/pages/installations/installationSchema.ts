@@ -1,0 +1,41 @@
+import { pickSchema } from '../../components';
+import { installation } from '../../domain/entities/installation';
+import { APPLIANCE_FEATURES } from '../../domain/installations/applianceFeatures';
+import { textSchema } from '../../domain/entities/schemas';
+import { i18n } from '../../i18n/i18n';
+
+const { fields } = installation;
+
+export const installationSchema = pickSchema(fields, [
+  'unitId',
+  'fireplaceId',
+  'location',
+  'maker',
+  'model',
+  'serialNo',
+  'commissionedOn',
+  'notes',
+  'fuel',
+  'nominalKw',
+  'applianceType',
+  'burnerType',
+  ...APPLIANCE_FEATURES,
+  'usageIntensity',
+  'usageType',
+  'material',
+  'crossSection',
+  'length_m',
+]).shape({
+  // An id or `NEW_CHIMNEY`.
+  chimneyId: textSchema.nullable(),
+  decommissionedOn: fields.decommissionedOn.schema.test(
+    'afterCommissioning',
+    () => i18n.t('validation.decommissionedOn', { ns: 'installations' }),
+    (value, { parent }) => !value || value >= (parent.commissionedOn ?? value),
+  ),
+});
+
+/** Every limit and interval depends on the fuel. */
+export const fireplaceSchema = installationSchema.shape({
+  fuel: fields.fuel.schema.test('required', (value) => value !== null),
+});

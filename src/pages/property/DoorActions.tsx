@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import ReceiptText from 'iconsax-react-nativejs/dist/cjs/ReceiptText';
+import Speedometer from 'iconsax-react-nativejs/dist/cjs/Speedometer';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ButtonRow, useIsNarrow } from '../../components';
+import type { PropertyFile } from '../../database/queries/propertyFile';
+
+interface DoorActionsProps {
+  file: PropertyFile;
+  appointmentId?: string;
+}
+
+export function DoorActions({ file, appointmentId }: DoorActionsProps): ReactElement {
+  const { t } = useTranslation('property');
+  const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
+  const params = { propertyId: file.property.id, appointmentId };
+  return (
+    <ButtonRow>
+      <Button
+        isCompact
+        icon={isNarrow ? undefined : Speedometer}
+        label={t('measure')}
+        onPress={() => navigation.navigate('Measurement', params)}
+      />
+      <Button
+        isCompact
+        variant="secondary"
+        icon={isNarrow ? undefined : ReceiptText}
+        label={t('invoice')}
+        onPress={() => navigation.navigate('InvoiceEditor', params)}
+      />
+    </ButtonRow>
+  );
+}

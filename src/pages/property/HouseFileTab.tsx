@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MenuRow, MenuSection } from '../../components';
+import type { PropertyFile } from '../../database/queries/propertyFile';
+import { formatAddress } from '../../domain/addresses/addressFormat';
+import { useRecord } from '../../hooks/useRecord';
+import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useSession } from '../../hooks/useSession';
+import { usePreferredWindowText } from '../calendar/usePreferredWindowText';
+import { ContactsSection } from '../contacts/ContactsSection';
+import { UnitsSection } from './UnitsSection';
+
+interface HouseFileTabProps {
+  file: PropertyFile;
+  appointmentId?: string;
+}
+
+export function HouseFileTab({ file }: HouseFileTabProps): ReactElement {
+  return (
+    <>
+      <HouseSection file={file} />
+      <ContactsSection file={file} />
+      <UnitsSection file={file} />
+    </>
+  );
+}
+
+function HouseSection({ file: { property } }: { file: PropertyFile }): ReactElement {
+  const { t } = useTranslation(['property', 'common', 'contacts']);
+  const navigation = useNavigation();
+  const { role } = useSession().user;
+  const { getFieldLabel, getValueLabel } = useRecordLabels();
+  const describeWindow = usePreferredWindowText();
+  const assignedUser = useRecord('user', property.assignedUserId);
+  const { id: propertyId, mainHeatSource, preferredWindow, notes } = property;
+  const openEditor = (): void => navigation.navigate('PropertyEditor', { propertyId });
+
+  return (
+    <MenuSection
+      title={t('title')}
+      action={{ icon: Edit2, label: t('common:edit'), onPress: openEditor }}
+    >
+      <MenuRow
+        label={getFieldLabel('property', 'mainHeatSource')}
+        value={mainHeatSource ? getValueLabel('heatSource', mainHeatSource) : t('common:notSet')}
+        onPress={openEditor}
+      />
+      <MenuRow
+        label={getFieldLabel('property', 'notes')}
+        value={notes ? null : t('common:none')}
+        detail={notes}
+        onPress={openEditor}
+      />
+      {preferredWindow ? (
+        <MenuRow
+          label={getFieldLabel('property', 'preferredWindow')}
+          value={describeWindow(preferredWindow)}
+          onPress={openEditor}
+        />
+      ) : null}
+      {role === 'master' && (
+        <MenuRow
+          label={getFieldLabel('property', 'assignedUserId')}
+          value={assignedUser?.name}
+          onPress={openEditor}
+        />
+      )}
+      <MenuRow
+        label={t('contacts:address')}
+        detail={formatAddress(property)}
+        onPress={() => navigation.navigate('AddressDetail', { propertyId })}
+      />
+    </MenuSection>
+  );
+}

@@ -1,0 +1,49 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import Call from 'iconsax-react-nativejs/dist/cjs/Call';
+import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormSection, FormTextField } from '../../components';
+import { useSession } from '../../hooks/useSession';
+import { createProperty } from '../../services/property/properties';
+import { personSchema, propertyAddressSchema } from '../contacts/addressSchemas';
+import { PropertyAddressFields } from '../contacts/PropertyAddressFields';
+import { EditorScreen } from './EditorScreen';
+import { buildFormValues } from './formValues';
+import { HouseFields, houseSchema } from './HouseFields';
+import { useFieldProps } from './useFieldProps';
+
+const propertySchema = propertyAddressSchema.concat(houseSchema);
+const formSchema = propertySchema.shape({ operator: personSchema });
+
+export function NewPropertyForm(): ReactElement {
+  const { t } = useTranslation('contacts');
+  const session = useSession();
+  const navigation = useNavigation();
+  const getOperatorProps = useFieldProps('contact', 'operator.');
+
+  return (
+    <EditorScreen
+      title={t('newProperty')}
+      draftKey="property:new"
+      schema={formSchema}
+      baseValues={{
+        ...buildFormValues('property', propertySchema, { assignedUserId: session.user.id }),
+        operator: buildFormValues('contact', personSchema),
+      }}
+      onSave={({ operator, ...property }) => createProperty(session, property, operator)}
+      onSaved={({ id }) =>
+        navigation.dispatch(StackActions.replace('Property', { propertyId: id }))
+      }
+    >
+      <PropertyAddressFields />
+      <FormSection title={t('filter.operator')}>
+        <FormTextField {...getOperatorProps('givenName')} kind="name" />
+        <FormTextField {...getOperatorProps('familyName')} kind="name" />
+        <FormTextField {...getOperatorProps('phone')} kind="phone" icon={Call} />
+        <FormTextField {...getOperatorProps('email')} kind="email" icon={Sms} />
+      </FormSection>
+      <HouseFields />
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarAdd from 'iconsax-react-nativejs/dist/cjs/CalendarAdd';
+import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
+import Location from 'iconsax-react-nativejs/dist/cjs/Location';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components';
+import type { PropertyFile } from '../../database/queries/propertyFile';
+import { formatCityLine, formatStreetLine } from '../../domain/addresses/addressFormat';
+import { findDoorAppointment } from '../../domain/appointments/doorAppointment';
+import { toLocalDate } from '../../domain/dates/calendarDate';
+import { joinDetails } from '../../domain/text/joinDetails';
+import { useToday } from '../../hooks/useToday';
+import { DoorActions } from './DoorActions';
+import { DoorHeader } from './DoorHeader';
+import { PropertyFileGate } from './PropertyFileGate';
+import { PropertyTabs, type PropertyTab } from './PropertyTabs';
+import { RecordMenu } from './RecordMenu';
+
+interface PropertyDetailProps {
+  propertyId: string;
+  /** Defaults to today's appointment, or else the next one. */
+  appointmentId?: string;
+  initialTab?: PropertyTab;
+  onDeleted?(): void;
+}
+
+export function PropertyDetail(props: PropertyDetailProps): ReactElement {
+  return (
+    <PropertyFileGate propertyId={props.propertyId}>
+      {(file) => <LoadedPropertyDetail key={file.property.id} {...props} file={file} />}
+    </PropertyFileGate>
+  );
+}
+
+function LoadedPropertyDetail({
+  file,
+  propertyId,
+  appointmentId,
+  initialTab,
+  onDeleted,
+}: PropertyDetailProps & { file: PropertyFile }): ReactElement {
+  const { t } = useTranslation(['property', 'contacts']);
+  const navigation = useNavigation();
+  const today = useToday();
+  const { property, appointments } = file;
+  const { customerNo } = property;
+  const openedAppointment = appointments.find(({ id }) => id === appointmentId);
+  const shownAppointment = openedAppointment ?? findDoorAppointment(appointments, today);
+  // Work is not booked on a later appointment that is only shown for information.
+  const isToday = shownAppointment && toLocalDate(shownAppointment.start) === today;
+  const workAppointmentId = (isToday ? shownAppointment : openedAppointment)?.id;
+
+  const menuActions = [
+    {
+      icon: Edit2,
+      label: t('editProperty'),
+      onPress: () => navigation.navigate('PropertyEditor', { propertyId }),
+    },
+    {
+      icon: Location,
+      label: t('editAddress'),
+      onPress: () => navigation.navigate('AddressDetail', { propertyId }),
+    },
+    {
+      icon: CalendarAdd,
+      label: t('newAppointment'),
+      onPress: () => navigation.navigate('AppointmentEditor', { propertyId }),
+    },
+  ];
+
+  return (
+    <Screen
+      title={formatStreetLine(property)}
+      subtitle={joinDetails([
+        formatCityLine(property),
+        customerNo && t('contacts:customerNo', { customerNo }),
+      ])}
+      actions={
+        <RecordMenu
+          entity="property"
+          recordId={propertyId}
+          name={formatStreetLine(property)}
+          actions={menuActions}
+          onDeleted={() => onDeleted?.()}
+        />
+      }
+      footer={<DoorActions file={file} appointmentId={workAppointmentId} />}
+    >
+      <DoorHeader file={file} appointment={shownAppointment} />
+      <PropertyTabs file={file} appointmentId={workAppointmentId} initialTab={initialTab} />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatStreetLine } from '../../domain/addresses/addressFormat';
+import type { EntityRecord } from '../../domain/entities/registry';
+import { useRouteParams } from '../../hooks/useRouteParams';
+import { useSession } from '../../hooks/useSession';
+import { updateProperty } from '../../services/property/properties';
+import { EditorScreen } from './EditorScreen';
+import { buildFormValues } from './formValues';
+import { HouseFields, houseSchema } from './HouseFields';
+import { NewPropertyForm } from './NewPropertyForm';
+import { PropertyFileGate } from './PropertyFileGate';
+
+export function PropertyEditorScreen(): ReactElement {
+  const { propertyId } = useRouteParams<'PropertyEditor'>();
+  if (!propertyId) return <NewPropertyForm />;
+  return (
+    <PropertyFileGate propertyId={propertyId}>
+      {({ property }) => <PropertyForm property={property} />}
+    </PropertyFileGate>
+  );
+}
+
+function PropertyForm({ property }: { property: EntityRecord<'property'> }): ReactElement {
+  const { t } = useTranslation('property');
+  const session = useSession();
+  return (
+    <EditorScreen
+      title={t('editProperty')}
+      subtitle={formatStreetLine(property)}
+      draftKey={`property:${property.id}`}
+      schema={houseSchema}
+      baseValues={buildFormValues('property', houseSchema, property)}
+      onSave={(_values, changes) => updateProperty(session, property.id, changes)}
+    >
+      <HouseFields />
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import Lock from 'iconsax-react-nativejs/dist/cjs/Lock';
+import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, Screen } from '../../components';
+import { findPropertyFile, type PropertyFile } from '../../database/queries/propertyFile';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useSession } from '../../hooks/useSession';
+
+interface PropertyFileGateProps {
+  propertyId: string;
+  children(file: PropertyFile): ReactElement;
+}
+
+/** Renders `children` if the user may open the property, and otherwise the reason. */
+export function PropertyFileGate({ propertyId, children }: PropertyFileGateProps): ReactElement {
+  const { t } = useTranslation(['property', 'common']);
+  const { role } = useSession().user;
+  const file = useLocalQuery(findPropertyFile, propertyId);
+
+  if (file) return children(file);
+  if (file === undefined) return <Screen title="" isLoading />;
+  if (role === 'master') return <DeletedRecordScreen />;
+  return (
+    <Screen title={t('title')}>
+      <EmptyState
+        icon={Lock}
+        title={t('common:errors.notAssigned')}
+        message={t('notAssignedMessage')}
+      />
+    </Screen>
+  );
+}
+
+export function DeletedRecordScreen(): ReactElement {
+  const { t } = useTranslation(['property', 'common']);
+  return (
+    <Screen title={t('common:deleted')}>
+      <EmptyState
+        icon={Trash}
+        title={t('deletedRecord.title')}
+        message={t('deletedRecord.message')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import Clock from 'iconsax-react-nativejs/dist/cjs/Clock';
+import More from 'iconsax-react-nativejs/dist/cjs/More';
+import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  IconButton,
+  useAction,
+  useActionSheet,
+  useConfirm,
+  useToast,
+  type Action,
+} from '../../components';
+import { useSession } from '../../hooks/useSession';
+import {
+  checkPropertyDeletable,
+  deleteFromPropertyFile,
+  type PropertyFileEntity,
+} from '../../services/property/properties';
+
+interface RecordMenuProps {
+  entity: PropertyFileEntity;
+  recordId: string;
+  name: string;
+  /** Listed before the history and the deletion. */
+  actions?: Action[];
+  onDeleted(): void;
+}
+
+export function RecordMenu({
+  entity,
+  recordId,
+  name,
+  actions = [],
+  onDeleted,
+}: RecordMenuProps): ReactElement {
+  const { t } = useTranslation(['property', 'common']);
+  const session = useSession();
+  const navigation = useNavigation();
+  const chooseAction = useActionSheet();
+  const confirm = useConfirm();
+  const { showToast } = useToast();
+
+  const [deleteRecord] = useAction(async () => {
+    if (entity === 'property') await checkPropertyDeletable(session, recordId);
+    const isConfirmed = await confirm({
+      title: t('deletion.title', { name }),
+      message: t(`deletion.${entity}`),
+      confirmLabel: t('common:delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteFromPropertyFile(session, entity, recordId);
+    showToast(t('common:deleted'));
+    onDeleted();
+  });
+
+  function openMenu(): unknown {
+    const historyAction = {
+      icon: Clock,
+      label: t('history'),
+      onPress: () => navigation.navigate('RecordHistory', { entity, recordId }),
+    };
+    return chooseAction({
+      title: name,
+      actions: [
+        ...actions,
+        ...(session.user.role === 'master' ? [historyAction] : []),
+        { icon: Trash, label: t('common:delete'), isDestructive: true, onPress: deleteRecord },
+      ],
+    });
+  }
+
+  return <IconButton icon={More} label={t('common:more')} onPress={openMenu} />;
+}
