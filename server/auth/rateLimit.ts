@@ -16,6 +16,7 @@ export const ATTEMPT_LIMITS = {
   password: { perAccountAndAddress: 10, perAccount: 50, perAddress: 100 },
   code: { perAccountAndAddress: 10, perAccount: 50, perAddress: 100 },
   codeRequest: { perAccountAndAddress: 3, perAccount: 6, perAddress: 30 },
+  invitation: { perAccountAndAddress: 30, perAccount: 30, perAddress: 100 },
 } as const;
 
 /** Counts `attempt` in PostgreSQL, for all server processes, or throws `tooManyAttempts`. */

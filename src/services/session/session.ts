@@ -3,6 +3,7 @@ import type { Store } from '../../database/store';
 import type { AccountDevice, AccountUser } from '../../domain/accounts/account';
 import type { Platform } from '../../ports/platform';
 import type { FileStore } from '../files/fileStore';
+import type { PushService } from '../push/pushService';
 import type { SyncEngine } from '../sync/syncEngine';
 
 /** A signed-in user with their data and services. */
@@ -15,4 +16,5 @@ export interface Session {
   store: Store;
   files: FileStore;
   sync: SyncEngine;
+  push: PushService;
 }

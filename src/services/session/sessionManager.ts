@@ -3,14 +3,18 @@ import type { Session } from './session';
 
 export type SessionState =
   | { status: 'restoring' }
-  | { status: 'signedIn'; session: Session }
+  /** `isRestored` is false if the user has just entered their password. */
+  | { status: 'signedIn'; session: Session; isRestored: boolean }
   /** `errorCode` says why the session ended, unless the user signed out. */
   | { status: 'signedOut'; errorCode: string | null };
 
 export interface Credentials {
+  /** As the user typed it. */
   serverUrl: string;
   email: string;
   password: string;
+  /** An invitation or reset code. With it, `password` becomes the account's new password. */
+  code?: string;
 }
 
 export interface SessionManager {

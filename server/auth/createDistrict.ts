@@ -1,0 +1,25 @@
+import { randomUUID } from 'node:crypto';
+import type { AccountUser } from '../../src/domain/accounts/account';
+import type { ServerContext } from '../context';
+import { writeToDistrict } from '../sync/districtWriter';
+import { hashNewPassword } from './passwords';
+import { insertUser } from './users';
+
+export interface NewDistrict {
+  id?: string;
+  name: string;
+  master: { email: string; name: string; password: string };
+}
+
+/** Creates a district with its first master, or neither. */
+export async function createDistrict(
+  context: ServerContext,
+  { id: districtId = randomUUID(), name, master: { password, ...newMaster } }: NewDistrict,
+): Promise<{ districtId: string; master: AccountUser }> {
+  const passwordHash = await hashNewPassword(password, context.passwordCost);
+  const master = await writeToDistrict(context, districtId, { kind: 'server' }, async (writer) => {
+    await writer.createRecord('district', { id: districtId, name });
+    return insertUser(writer, districtId, { ...newMaster, role: 'master' }, passwordHash);
+  });
+  return { districtId, master };
+}

@@ -1,0 +1,65 @@
+import type { AccountUser } from '../../src/domain/accounts/account';
+import {
+  newUserSchema,
+  type MailLanguage,
+  type NewUser,
+} from '../../src/domain/accounts/accountSchemas';
+import { AppError } from '../../src/domain/errors/appError';
+import type { ServerContext } from '../context';
+import { parseInput } from '../http/validation';
+import { requireMailer } from '../mail/mailer';
+import type { DistrictWriter } from '../sync/districtWriter';
+import { issueAccountCode } from './accountCodes';
+import { INVITATION_TEMPLATES } from './accountMail';
+import { findAccount } from './accounts';
+import { requireMaster, type Principal } from './principal';
+import { countAttempt } from './rateLimit';
+import { insertUser, writeAsMaster } from './users';
+
+export interface Invitation extends NewUser {
+  language: MailLanguage;
+  /** The address that the invited user enters in the app. */
+  serverUrl: string;
+}
+
+/** Adds the user and e-mails them a code. Inviting them again before they redeem it sends another. */
+export async function inviteUser(
+  context: ServerContext,
+  master: Principal,
+  { language, serverUrl, ...input }: Invitation,
+  ipAddress: string,
+): Promise<AccountUser> {
+  requireMaster(master);
+  requireMailer(context.mailer);
+  const newUser = parseInput(newUserSchema, input);
+  await countAttempt(context, { action: 'invitation', account: master.userId, ipAddress });
+  const user = await writeAsMaster(context, master, (writer) =>
+    saveInvitedUser(writer, master.districtId, newUser),
+  );
+  const { districtName } = await context.db
+    .selectFrom('district')
+    .select('name as districtName')
+    .where('id', '=', master.districtId)
+    .executeTakeFirstOrThrow();
+  const code = await issueAccountCode(context, user.id, 'invitation');
+  const content = INVITATION_TEMPLATES[language]({ ...user, code, districtName, serverUrl });
+  try {
+    await context.mailer.sendMail({ to: user.email, ...content });
+  } catch (error) {
+    context.log.warn({ err: error }, 'Sending an invitation failed');
+    throw new AppError('invitationNotSent', 'The SMTP server did not accept the invitation');
+  }
+  return user;
+}
+
+async function saveInvitedUser(
+  writer: DistrictWriter,
+  districtId: string,
+  newUser: NewUser,
+): Promise<AccountUser> {
+  const account = await findAccount(writer.db, 'email', newUser.email);
+  const isAlreadyInvited = account?.user.districtId === districtId && account.passwordHash === null;
+  if (!isAlreadyInvited) return insertUser(writer, districtId, newUser, null);
+  await writer.updateRecord('user', account.user.id, { ...newUser, active: true });
+  return { ...account.user, ...newUser };
+}

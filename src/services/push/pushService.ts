@@ -1,0 +1,68 @@
+import { fetchEvents } from '../../api/pushApi';
+import type { PushChannel } from '../../ports/pushChannel';
+import type { Unsubscribe } from '../../ports/subscription';
+import { createSerialQueue } from '../concurrency/serialQueue';
+import type { Session } from '../session/session';
+import { buildNotification } from './appointmentNotification';
+import { loadNotifiedCursor, saveNotifiedCursor } from './notifiedCursor';
+
+export type PushDependencies = Pick<Session, 'platform' | 'store' | 'api' | 'sync'>;
+export type PushChannelFactory = (dependencies: PushDependencies) => PushChannel;
+
+/** Turns a channel's events into a sync and a notification. */
+export interface PushService {
+  start(): void;
+  stop(): Promise<void>;
+  /** Shows one notification for all that others have changed since the last. Never throws. */
+  notifyOfChanges(): Promise<void>;
+}
+
+export function createPushService(
+  dependencies: PushDependencies,
+  createChannel: PushChannelFactory,
+): PushService {
+  const { platform, store, api, sync } = dependencies;
+  const channel = createChannel(dependencies);
+  const runSerially = createSerialQueue();
+  let unsubscribeFromSync: Unsubscribe | undefined;
+  let isQueued = false;
+  let needsRetry = false;
+
+  // The server says what is new, because only it knows who made a change, and what became of an
+  // appointment that left this device.
+  async function showNewEvents(): Promise<void> {
+    const batch = await fetchEvents(api, await loadNotifiedCursor(store.db));
+    const notification = buildNotification(batch);
+    if (!notification) return;
+    await platform.notifications.showNotification(notification);
+    await saveNotifiedCursor(store.db, batch.cursor);
+  }
+
+  function notifyOfChanges(): Promise<void> {
+    isQueued = true;
+    needsRetry = false;
+    return runSerially(async () => {
+      isQueued = false;
+      await showNewEvents().catch(() => (needsRetry = true));
+    });
+  }
+
+  return {
+    notifyOfChanges,
+    start() {
+      channel.subscribe(() => {
+        if (isQueued) return;
+        void notifyOfChanges();
+        void sync.syncRecords();
+      });
+      unsubscribeFromSync = sync.subscribe(({ isSyncing, errorCode }) => {
+        if (needsRetry && !isSyncing && !errorCode) void notifyOfChanges();
+      });
+    },
+    stop() {
+      channel.unsubscribe();
+      unsubscribeFromSync?.();
+      return runSerially(() => Promise.resolve());
+    },
+  };
+}

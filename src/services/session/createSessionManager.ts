@@ -1,0 +1,147 @@
+import { requestLogin, requestLogout } from '../../api/accountApi';
+import type { SessionEndCode } from '../../api/createApiClient';
+import type { TokenPair } from '../../domain/accounts/account';
+import { parseServerAddress } from '../../domain/accounts/serverAddress';
+import type { Platform } from '../../ports/platform';
+import { createSerialQueue } from '../concurrency/serialQueue';
+import type { PushChannelFactory } from '../push/pushService';
+import { createServerPushChannel } from '../push/serverPushChannel';
+import { buildSession, type SessionHandle } from './buildSession';
+import type { Credentials, SessionManager, SessionState } from './sessionManager';
+import {
+  loadStoredSession,
+  saveIdentity,
+  saveStoredSession,
+  type SessionIdentity,
+} from './sessionStorage';
+import {
+  bindStoreToDevice,
+  findReusableDeviceId,
+  isStoreBoundToDevice,
+  openUserStore,
+} from './userStore';
+
+export function createSessionManager(
+  platform: Platform,
+  createPushChannel: PushChannelFactory = createServerPushChannel,
+): SessionManager {
+  const listeners = new Set<(state: SessionState) => void>();
+  const runTransition = createSerialQueue();
+  let state: SessionState = { status: 'restoring' };
+  let activeHandle: SessionHandle | null = null;
+
+  function setState(newState: SessionState): void {
+    state = newState;
+    listeners.forEach((listener) => listener(newState));
+  }
+
+  async function openSession(identity: SessionIdentity, tokens: TokenPair): Promise<SessionHandle> {
+    const handle = await buildSession({
+      platform,
+      identity,
+      tokens,
+      createPushChannel,
+      store: await openUserStore(platform, identity),
+      onSessionEnded: (code) =>
+        void runTransition(async () => {
+          if (handle === activeHandle) await endSession(handle, code);
+        }),
+    });
+    return handle;
+  }
+
+  function activateSession(handle: SessionHandle, isRestored: boolean): void {
+    activeHandle = handle;
+    handle.startServices();
+    setState({ status: 'signedIn', session: handle.session, isRestored });
+  }
+
+  async function endSession(handle: SessionHandle, errorCode: SessionEndCode | null): Promise<void> {
+    activeHandle = null;
+    setState({ status: 'signedOut', errorCode });
+    try {
+      await handle.stopServices();
+      if (errorCode === 'accessRevoked') await eraseSyncedData(handle);
+      await discardTokens(platform);
+    } finally {
+      await handle.session.store.close();
+    }
+  }
+
+  async function restoreSession(): Promise<void> {
+    if (state.status !== 'restoring') return;
+    const stored = await loadStoredSession(platform);
+    if (!stored?.tokens) return setState({ status: 'signedOut', errorCode: null });
+
+    const handle = await openSession(stored.identity, stored.tokens);
+    if (stored.isErasePending) return endSession(handle, 'accessRevoked');
+    if (!(await isStoreBoundToDevice(handle.session.store, stored.identity))) {
+      return endSession(handle, null);
+    }
+    activateSession(handle, true);
+  }
+
+  async function signIn(credentials: Credentials): Promise<void> {
+    await signOut();
+    const { identity, tokens } = await authenticate(platform, credentials);
+    const handle = await openSession(identity, tokens);
+    try {
+      await bindStoreToDevice(handle.session.store, identity);
+      await saveIdentity(platform, identity);
+      await saveStoredSession(platform, { identity, tokens });
+    } catch (error) {
+      await handle.session.store.close();
+      throw error;
+    }
+    activateSession(handle, false);
+  }
+
+  async function signOut(): Promise<void> {
+    if (activeHandle) await endSession(activeHandle, null);
+  }
+
+  return {
+    getState: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    restoreSession: () => runTransition(restoreSession),
+    signIn: (credentials) => runTransition(() => signIn(credentials)),
+    signOut: () => runTransition(signOut),
+  };
+}
+
+async function authenticate(
+  platform: Platform,
+  { serverUrl: serverAddress, ...login }: Credentials,
+): Promise<{ identity: SessionIdentity; tokens: TokenPair }> {
+  const serverUrl = parseServerAddress(serverAddress, platform.http.allowedProtocols);
+  const { accessToken, refreshToken, ...response } = await requestLogin(platform.http, serverUrl, {
+    ...login,
+    deviceId: await findReusableDeviceId(platform, serverUrl, login.email),
+    deviceName: platform.deviceInfo.modelName,
+  });
+  // The assignments come with the sync, and would not fit into the keychain.
+  const { assignedPropertyIds, ...user } = response.user;
+  return {
+    identity: { serverUrl, user, device: response.device },
+    tokens: { accessToken, refreshToken },
+  };
+}
+
+/** If the app is killed halfway, the next start resumes the erasure and stays locked. */
+async function eraseSyncedData({ session }: SessionHandle): Promise<void> {
+  const stored = await loadStoredSession(session.platform);
+  if (stored) await saveStoredSession(session.platform, { ...stored, isErasePending: true });
+  await session.sync.eraseSyncedData();
+}
+
+async function discardTokens(platform: Platform): Promise<void> {
+  const stored = await loadStoredSession(platform);
+  if (!stored?.tokens) return;
+  const { identity, tokens } = stored;
+  await saveStoredSession(platform, { identity, tokens: null });
+  // Signing out works offline too: the tokens, of which no copy is left, then just expire.
+  requestLogout(platform.http, identity.serverUrl, tokens.refreshToken).catch(() => undefined);
+}

@@ -1,0 +1,70 @@
+import { strToU8 } from 'fflate';
+import type { AccountDevice, AccountUser, TokenPair } from '../../domain/accounts/account';
+import type { Platform } from '../../ports/platform';
+
+type StoragePorts = Pick<Platform, 'cryptography' | 'secureStorage'>;
+
+export interface SessionIdentity {
+  serverUrl: string;
+  user: AccountUser;
+  device: AccountDevice;
+}
+
+/** The device's latest session. It stays after it has ended, to prefill the sign-in screen. */
+export interface StoredSession {
+  identity: SessionIdentity;
+  /** Null once the session has ended. */
+  tokens: TokenPair | null;
+  /** Access was revoked, and the data is not yet erased. */
+  isErasePending?: boolean;
+}
+
+const SESSION_KEY = 'session';
+
+export function loadStoredSession(ports: StoragePorts): Promise<StoredSession | null> {
+  return loadItem(ports, SESSION_KEY);
+}
+
+export function saveStoredSession(ports: StoragePorts, session: StoredSession): Promise<void> {
+  return ports.secureStorage.setItem(SESSION_KEY, JSON.stringify(session));
+}
+
+/** The identity of the last sign-in with `email` at `serverUrl`, whoever has signed in since. */
+export async function loadIdentity(
+  ports: StoragePorts,
+  serverUrl: string,
+  email: string,
+): Promise<SessionIdentity | null> {
+  return loadItem(ports, await buildIdentityKey(ports, serverUrl, email));
+}
+
+export async function saveIdentity(ports: StoragePorts, identity: SessionIdentity): Promise<void> {
+  const key = await buildIdentityKey(ports, identity.serverUrl, identity.user.email);
+  await ports.secureStorage.setItem(key, JSON.stringify(identity));
+}
+
+/** Names the user's database and file directory. User ids repeat if a server is set up anew. */
+export function buildStorageName(
+  ports: StoragePorts,
+  { serverUrl, user }: SessionIdentity,
+): Promise<string> {
+  return hashParts(ports, [serverUrl, user.districtId, user.id]);
+}
+
+async function buildIdentityKey(
+  ports: StoragePorts,
+  serverUrl: string,
+  email: string,
+): Promise<string> {
+  return `identity.${await hashParts(ports, [serverUrl, email.trim().toLowerCase()])}`;
+}
+
+async function hashParts({ cryptography }: StoragePorts, parts: string[]): Promise<string> {
+  const digest = await cryptography.computeSha256(strToU8(JSON.stringify(parts)));
+  return digest.slice(0, 32);
+}
+
+async function loadItem<Value>({ secureStorage }: StoragePorts, key: string): Promise<Value | null> {
+  const json = await secureStorage.getItem(key);
+  return json ? (JSON.parse(json) as Value) : null;
+}

@@ -1,0 +1,42 @@
+import { openStore } from '../../database/openStore';
+import { findLocalValue, saveLocalValue } from '../../database/queries/localValues';
+import type { Store } from '../../database/store';
+import type { Platform } from '../../ports/platform';
+import { buildStorageName, loadIdentity, type SessionIdentity } from './sessionStorage';
+
+const DEVICE_ID_KEY = 'deviceId';
+
+export async function openUserStore(platform: Platform, identity: SessionIdentity): Promise<Store> {
+  const storageName = await buildStorageName(platform, identity);
+  return openStore(await platform.sqlite.openDatabase(`${storageName}.db`), platform);
+}
+
+export function bindStoreToDevice(store: Store, { device }: SessionIdentity): Promise<void> {
+  return saveLocalValue(store.db, DEVICE_ID_KEY, device.id);
+}
+
+/**
+ * A device number is valid only with the database that holds its invoice counter. The iOS keychain
+ * outlives a reinstall, and a phone backup copies the database, so both must name the device.
+ */
+export async function isStoreBoundToDevice(
+  store: Store,
+  { device }: SessionIdentity,
+): Promise<boolean> {
+  return (await findLocalValue<string>(store.db, DEVICE_ID_KEY)) === device.id;
+}
+
+export async function findReusableDeviceId(
+  platform: Platform,
+  serverUrl: string,
+  email: string,
+): Promise<string | undefined> {
+  const identity = await loadIdentity(platform, serverUrl, email);
+  if (!identity) return undefined;
+  const store = await openUserStore(platform, identity);
+  try {
+    return (await isStoreBoundToDevice(store, identity)) ? identity.device.id : undefined;
+  } finally {
+    await store.close();
+  }
+}
