@@ -58,3 +58,8 @@ export async function createTestDistrict(server: ServerApp): Promise<TestDistric
     colleague: await addEmployee('Clara Conrad'),
   };
 }
+
+/** The code in the text of an invitation or password reset e-mail. */
+export function extractAccountCode({ text }: { text?: string }): string {
+  return /^Code: (\S+)$/m.exec(text!)![1];
+}

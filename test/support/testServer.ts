@@ -12,12 +12,12 @@ export interface TestServer extends RunningServer {
   restart(whileStopped?: () => Promise<void>): Promise<void>;
 }
 
-/** Starts the real server on a temporary database, which `stop` drops. */
+/** Starts the real server on `databaseUrl`, or on a temporary database that `stop` drops. */
 export async function startTestServer(overrides: Partial<ServerOptions> = {}): Promise<TestServer> {
-  const database = await createTestDatabase();
+  const database = overrides.databaseUrl ? undefined : await createTestDatabase();
   const filesDirectory = await mkdtemp(join(tmpdir(), 'kehrtag-files-'));
   const options: ServerOptions = {
-    databaseUrl: database.url,
+    databaseUrl: overrides.databaseUrl ?? database!.url,
     filesDirectory,
     mail: null,
     host: '127.0.0.1',
@@ -30,7 +30,7 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}): P
   };
 
   async function deleteData(): Promise<void> {
-    await database.drop();
+    await database?.drop();
     await rm(filesDirectory, { recursive: true, force: true });
   }
 
