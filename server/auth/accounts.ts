@@ -1,5 +1,4 @@
 import type { AccountUser } from '../../src/domain/accounts/account';
-import type { EntityTables } from '../../src/domain/entities/registry';
 import type { ServerDatabase } from '../database/database';
 
 export interface Account {
@@ -15,7 +14,6 @@ export async function findAccount(
   value: string,
 ): Promise<Account | null> {
   const row = await db
-    .withTables<Pick<EntityTables, 'user'>>()
     .selectFrom('credential')
     .innerJoin('user', 'user.id', 'credential.userId')
     .select(['user.id', 'user.email', 'user.name', 'user.role', 'user.districtId'])

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { AccountDevice, DeviceSummary } from '../../src/domain/accounts/account';
 import type { DeviceClaim } from '../../src/domain/accounts/accountSchemas';
-import type { EntityTables } from '../../src/domain/entities/registry';
 import { AppError } from '../../src/domain/errors/appError';
 import type { DatabaseContext } from '../context';
 import { signalUser } from '../push/userSignals';
@@ -54,7 +53,6 @@ export async function listDevices(
   districtId: string,
 ): Promise<DeviceSummary[]> {
   const devices = await db
-    .withTables<Pick<EntityTables, 'user'>>()
     .selectFrom('device')
     .innerJoin('user', 'user.id', 'device.userId')
     .selectAll('device')
@@ -77,7 +75,6 @@ export async function revokeDevice(
   deviceId: string,
 ): Promise<void> {
   const device = await db
-    .withTables<Pick<EntityTables, 'user'>>()
     .updateTable('device')
     .from('user')
     .set(({ fn, val }) => ({ revokedAt: fn.coalesce('revokedAt', val(getNow())) }))

@@ -1,6 +1,5 @@
 import type { LoginResponse } from '../../src/domain/accounts/account';
 import type { CodeRedemption, DeviceClaim, Login } from '../../src/domain/accounts/accountSchemas';
-import type { EntityTables } from '../../src/domain/entities/registry';
 import { AppError } from '../../src/domain/errors/appError';
 import type { DatabaseContext, ServerContext } from '../context';
 import { consumeAccountCode } from './accountCodes';
@@ -63,7 +62,6 @@ async function startSession(
   await db.deleteFrom('tokenPair').where('deviceId', '=', device.id).execute();
   const tokens = await issueTokens(context, device.id);
   const properties = await db
-    .withTables<Pick<EntityTables, 'property'>>()
     .selectFrom('property')
     .select('id')
     .where('districtId', '=', account.user.districtId)

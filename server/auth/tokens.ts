@@ -1,5 +1,4 @@
 import type { TokenPair } from '../../src/domain/accounts/account';
-import type { EntityTables } from '../../src/domain/entities/registry';
 import { AppError } from '../../src/domain/errors/appError';
 import type { DatabaseContext } from '../context';
 import type { ServerDatabase } from '../database/database';
@@ -19,7 +18,6 @@ export async function verifyToken(
   token: string,
 ): Promise<{ pairId: string; principal: Principal }> {
   const row = await db
-    .withTables<Pick<EntityTables, 'user'>>()
     .selectFrom('tokenPair')
     .innerJoin('device', 'device.id', 'tokenPair.deviceId')
     .innerJoin('user', 'user.id', 'device.userId')

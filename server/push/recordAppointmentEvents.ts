@@ -1,38 +1,29 @@
 import { sql } from 'kysely';
 import { formatStreetLine } from '../../src/domain/addresses/addressFormat';
-import type { EntityTables, EntityValues } from '../../src/domain/entities/registry';
 import {
   listAppointmentEffects,
   type AppointmentEvent,
 } from '../../src/domain/push/appointmentEvent';
 import { REFRESH_TOKEN_LIFETIME_MS } from '../auth/tokens';
 import type { ServerDatabase } from '../database/database';
+import type { RecordChange, WriteEvent } from '../sync/listeners';
+import { matchAny } from '../sync/recordQueries';
 import { signalUser } from './userSignals';
-
-export interface AppointmentWrite {
-  id: string;
-  before: EntityValues<'appointment'> | null;
-  after: EntityValues<'appointment'> | null;
-}
 
 // As long as a device can stay offline without being signed out.
 const RETENTION_MS = REFRESH_TOKEN_LIFETIME_MS;
 
 /**
- * Stores what `writes` mean to each user but their author. `db` is the writing transaction: its
- * district lock makes each user's cursors rise in commit order.
+ * Stores what `changes` mean to each user but their author. The write's district lock makes each
+ * user's cursors rise in commit order.
  */
 export async function recordAppointmentEvents(
-  db: ServerDatabase,
-  now: Date,
-  authorUserId: string | null,
-  writes: AppointmentWrite[],
+  { context, db, author }: WriteEvent,
+  changes: RecordChange<'appointment'>[],
 ): Promise<void> {
-  const effects = writes
-    .flatMap(({ id, before, after }) =>
-      listAppointmentEffects(before, after).map((effect) => ({ ...effect, appointmentId: id })),
-    )
-    .filter(({ appointment }) => appointment.userId !== authorUserId);
+  const effects = changes
+    .flatMap(({ before, after }) => listAppointmentEffects(before, after))
+    .filter(({ appointment }) => appointment.userId !== author.userId);
   if (effects.length === 0) return;
 
   const propertyIds = effects.map(({ appointment }) => appointment.propertyId);
@@ -40,10 +31,10 @@ export async function recordAppointmentEvents(
   for (const userId of new Set(effects.map(({ appointment }) => appointment.userId))) {
     const events = effects
       .filter(({ appointment }) => appointment.userId === userId)
-      .map(({ kind, appointmentId, appointment: { propertyId, start, end } }) => {
+      .map(({ kind, appointment: { id: appointmentId, propertyId, start, end } }) => {
         return { kind, appointmentId, streetLine: streetLines.get(propertyId) ?? '', start, end };
       });
-    await appendEvents(db, now, userId, events);
+    await appendEvents(db, context.getNow(), userId, events);
   }
 }
 
@@ -51,11 +42,20 @@ async function findStreetLines(
   db: ServerDatabase,
   propertyIds: string[],
 ): Promise<Map<string, string>> {
+  const deletedProperties = db
+    .selectFrom('tombstone')
+    .select([
+      sql<string>`"recordId"::uuid`.as('id'),
+      sql<string>`"values" ->> 'street'`.as('street'),
+      sql<string>`"values" ->> 'houseNo'`.as('houseNo'),
+    ])
+    .where('entity', '=', 'property')
+    .where('recordId', '=', matchAny(propertyIds));
   const properties = await db
-    .withTables<Pick<EntityTables, 'property'>>()
     .selectFrom('property')
     .select(['id', 'street', 'houseNo'])
-    .where('id', '=', sql<string>`any(${propertyIds})`)
+    .where('id', '=', matchAny(propertyIds))
+    .unionAll(deletedProperties)
     .execute();
   return new Map(properties.map((property) => [property.id, formatStreetLine(property)]));
 }

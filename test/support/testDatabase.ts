@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { getLocalDatabaseUrl } from '../../dev/services/localDatabase';
 import { createPool } from '../../server/database/database';
 
 export interface TestDatabase {
@@ -6,7 +7,7 @@ export interface TestDatabase {
   drop(): Promise<void>;
 }
 
-const SERVER_URL = process.env.DATABASE_URL || 'postgres://localhost';
+const SERVER_URL = process.env.DATABASE_URL || getLocalDatabaseUrl('postgres');
 
 /** Creates an empty database on the server of `DATABASE_URL`, whose own database stays untouched. */
 export async function createTestDatabase(): Promise<TestDatabase> {

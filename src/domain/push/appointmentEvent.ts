@@ -1,6 +1,6 @@
-import type { EntityValues } from '../entities/registry';
+import type { EntityRecord } from '../entities/registry';
 
-type Appointment = EntityValues<'appointment'>;
+type Appointment = EntityRecord<'appointment'>;
 
 export type AppointmentEventKind =
   'added' | 'changed' | 'done' | 'cancelled' | 'deleted' | 'handedOver';

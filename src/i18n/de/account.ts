@@ -7,7 +7,6 @@ export const account: typeof english = {
   password: 'Passwort',
   serverAddress: 'Serveradresse',
   serverAddressHint: 'Sie steht in Ihrer Einladung.',
-  changeServer: 'Server ändern',
   signIn: 'Anmelden',
   forgotPassword: 'Passwort vergessen?',
   redeemInvitation: 'Einladung einlösen',
@@ -32,7 +31,6 @@ export const account: typeof english = {
     intro: 'Ihr Kehrbezirk wird geladen. Danach arbeitet Kehrtag auch ohne Verbindung.',
     progressLabel: 'Kehrbezirk wird geladen',
     offline: 'Sie sind offline. Sobald eine Verbindung besteht, geht es weiter.',
-    retry: 'Erneut versuchen',
   },
 
   sectionTitle: 'Konto',
@@ -43,6 +41,7 @@ export const account: typeof english = {
   notificationsOffDetail: 'Erlauben Sie sie, um von geänderten Terminen zu erfahren',
   changePassword: 'Passwort ändern',
   changePasswordHint: 'Ihre anderen Geräte werden abgemeldet.',
+  changePasswordOffline: 'Zum Ändern des Passworts brauchen Sie eine Verbindung.',
   currentPassword: 'Aktuelles Passwort',
   passwordChanged: 'Passwort geändert',
 

@@ -5,7 +5,6 @@ export const account = {
   password: 'Password',
   serverAddress: 'Server address',
   serverAddressHint: 'You find it in your invitation.',
-  changeServer: 'Change server',
   signIn: 'Sign in',
   forgotPassword: 'Forgot password?',
   redeemInvitation: 'Redeem invitation',
@@ -29,7 +28,6 @@ export const account = {
     intro: 'Your district is being loaded. After that, Kehrtag also works without a connection.',
     progressLabel: 'Loading your district',
     offline: 'You are offline. Loading continues as soon as you are connected.',
-    retry: 'Retry',
   },
 
   sectionTitle: 'Account',
@@ -40,6 +38,7 @@ export const account = {
   notificationsOffDetail: 'Allow them to hear of changed appointments',
   changePassword: 'Change password',
   changePasswordHint: 'Your other devices will be signed out.',
+  changePasswordOffline: 'You need a connection to change your password.',
   currentPassword: 'Current password',
   passwordChanged: 'Password changed',
 

@@ -1,5 +1,7 @@
+import { ChangePasswordScreen } from '../../pages/account/ChangePasswordScreen';
+
 export type AccountParams = {
   ChangePassword: undefined;
 };
 
-export const accountScreens = {};
+export const accountScreens = { ChangePassword: ChangePasswordScreen };

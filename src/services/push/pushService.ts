@@ -3,7 +3,7 @@ import type { PushChannel } from '../../ports/pushChannel';
 import type { Unsubscribe } from '../../ports/subscription';
 import { createSerialQueue } from '../concurrency/serialQueue';
 import type { Session } from '../session/session';
-import { buildNotification } from './appointmentNotification';
+import { buildNotification, loadLanguage } from './appointmentNotification';
 import { loadNotifiedCursor, saveNotifiedCursor } from './notifiedCursor';
 
 export type PushDependencies = Pick<Session, 'platform' | 'store' | 'api' | 'sync'>;
@@ -32,7 +32,7 @@ export function createPushService(
   // appointment that left this device.
   async function showNewEvents(): Promise<void> {
     const batch = await fetchEvents(api, await loadNotifiedCursor(store.db));
-    const notification = buildNotification(batch);
+    const notification = buildNotification(batch, await loadLanguage(platform));
     if (!notification) return;
     await platform.notifications.showNotification(notification);
     await saveNotifiedCursor(store.db, batch.cursor);

@@ -1,3 +1,4 @@
+import type { SessionEndCode } from '../../api/createApiClient';
 import type { Unsubscribe } from '../../ports/subscription';
 import type { Session } from './session';
 
@@ -6,7 +7,7 @@ export type SessionState =
   /** `isRestored` is false if the user has just entered their password. */
   | { status: 'signedIn'; session: Session; isRestored: boolean }
   /** `errorCode` says why the session ended, unless the user signed out. */
-  | { status: 'signedOut'; errorCode: string | null };
+  | { status: 'signedOut'; errorCode: SessionEndCode | null };
 
 export interface Credentials {
   /** As the user typed it. */

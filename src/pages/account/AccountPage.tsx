@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, Card, Logo, Row, Screen, Stack, Text } from '../../components';
+import { spacing } from '../../theme';
+
+interface AccountPageProps {
+  title: string;
+  intro: string;
+  /** Secondary actions below the card. */
+  links: { label: string; onPress(): unknown }[];
+  children: ReactNode;
+}
+
+/** The frame of the screens that stand before the app: sign-in, first sync and lock. */
+export function AccountPage({ title, intro, links, children }: AccountPageProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <View style={styles.column}>
+        <Row gap="md">
+          <Logo size={52} />
+          <Text variant="display">{t('appName')}</Text>
+        </Row>
+        <Stack gap="xs">
+          <Text variant="greeting" role="heading">
+            {title}
+          </Text>
+          <Text color="secondaryText">{intro}</Text>
+        </Stack>
+        <Card>
+          <Stack gap="lg">{children}</Stack>
+        </Card>
+        <Row gap="xs" isWrapping justify="center">
+          {links.map((link) => (
+            <Button key={link.label} {...link} variant="plain" isCompact />
+          ))}
+        </Row>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 420,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    paddingTop: spacing.md,
+  },
+});

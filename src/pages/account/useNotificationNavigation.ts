@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../components';
+import { useSession } from '../../hooks/useSession';
+import type { NotificationData } from '../../ports/notifications';
+import { pullAppointment } from '../../services/push/pullAppointment';
+
+/** Asks to show notifications, and opens the appointment of one that the user taps. */
+export function useNotificationNavigation(): void {
+  const { t } = useTranslation('account');
+  const navigation = useNavigation();
+  const session = useSession();
+  const { notifications } = session.platform;
+  const channelName = t('notification.channelName');
+
+  const [openNotification] = useAction(async ({ appointmentId, date }: NotificationData) => {
+    const appointment = await pullAppointment(session, appointmentId);
+    if (appointment) {
+      navigation.navigate('Property', { propertyId: appointment.propertyId, appointmentId });
+    } else {
+      navigation.navigate('Tabs', { screen: 'Calendar', params: { date } }, { pop: true });
+    }
+  });
+
+  useEffect(() => notifications.subscribe(openNotification), [notifications, openNotification]);
+  useEffect(() => {
+    // Also when it is granted already, because this creates Android's channel.
+    void notifications.requestPermission(channelName);
+  }, [notifications, channelName]);
+}
