@@ -77,7 +77,7 @@ async function registerMiddleware(app: FastifyInstance, options: ServerOptions):
 
 /** Each feature gets its own Fastify scopes, so its hooks and body parsers affect no other. */
 async function registerRoutes(app: FastifyInstance, context: ServerContext): Promise<void> {
-  app.get('/health', { logLevel: 'warn' }, async () => {
+  app.get('/health', async () => {
     await context.pool.query('select 1');
     return { status: 'ok' };
   });

@@ -1,7 +1,8 @@
 import { access, constants, mkdir } from 'node:fs/promises';
+import { sql } from 'kysely';
 import { AppError } from '../src/domain/errors/appError';
 import { buildApp, type ServerApp, type ServerOptions } from './app';
-import { FEATURES } from './features';
+import type { ServerContext } from './context';
 
 export interface RunningServer extends ServerApp {
   url: string;
@@ -14,7 +15,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   await prepareFilesDirectory(options.filesDirectory);
   const { app, context } = await buildApp(options);
   try {
-    for (const feature of FEATURES) await feature.startWorkers?.(context);
+    await startWorkers(context);
     const url = await app.listen({ host: options.host, port: options.port });
     return { app, context, url, stop: () => app.close() };
   } catch (error) {
@@ -22,6 +23,14 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
     throw new AppError('invalidConfig', `PORT ${options.port} is already in use`);
   }
+}
+
+/** Under a lock, because pg-boss deadlocks if two processes create a queue at the same time. */
+async function startWorkers(context: ServerContext): Promise<void> {
+  await context.db.transaction().execute(async (transaction) => {
+    await sql`select pg_advisory_xact_lock(hashtext('startWorkers'))`.execute(transaction);
+    for (const feature of context.features) await feature.startWorkers?.(context);
+  });
 }
 
 async function prepareFilesDirectory(filesDirectory: string): Promise<void> {

@@ -70,7 +70,11 @@ describe('signing out', () => {
 
 describe('changing the password', () => {
   function changePassword(currentPassword: string, newPassword = 'a new long password') {
-    return post('/auth/change-password', { currentPassword, newPassword }, fixture.employee.headers);
+    return post(
+      '/auth/change-password',
+      { currentPassword, newPassword },
+      fixture.employee.headers,
+    );
   }
 
   test('replaces the old one', async () => {

@@ -33,7 +33,9 @@ test('user ids and device numbers jump ahead after a restore', async () => {
   const { master } = await createTestDistrict(server);
   const { device } = await logInTestAccount(server, colleague.user.email);
 
-  expect(Number(master.user.id.slice(1))).toBeGreaterThan(Number(colleague.user.id.slice(1)) + 1000);
+  expect(Number(master.user.id.slice(1))).toBeGreaterThan(
+    Number(colleague.user.id.slice(1)) + 1000,
+  );
   expect(device.number).toBe(102);
 });
 

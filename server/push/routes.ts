@@ -21,7 +21,7 @@ export function registerPushRoutes(app: FastifyInstance, context: ServerContext)
   const signals = listenForUserSignals(context);
   app.addHook('preClose', () => signals.close());
 
-  app.get('/push/events', { logLevel: 'warn' }, async (request, reply) => {
+  app.get('/push/events', async (request, reply) => {
     const { principal } = request;
     const { after, waitSeconds } = parseInput(querySchema, request.query);
     // The wait starts before the query, so that an event between the two is not missed.

@@ -27,7 +27,10 @@ export function createTestEmail(): string {
 }
 
 /** Signs the user in on a new device. */
-export async function logInTestAccount({ context }: ServerApp, email: string): Promise<TestAccount> {
+export async function logInTestAccount(
+  { context }: ServerApp,
+  email: string,
+): Promise<TestAccount> {
   const login = await logInWithPassword(context, { email, password: TEST_PASSWORD }, '127.0.0.1');
   const { id: userId, districtId, role } = login.user;
   return {

@@ -88,7 +88,8 @@ export const account: typeof english = {
     serverUnreachable: 'Der Server ist nicht erreichbar. Prüfen Sie Ihre Verbindung.',
     unexpectedResponse: 'Unter dieser Adresse antwortet kein Kehrtag-Server.',
     serverError: 'Der Server hat ein Problem. Bitte versuchen Sie es später erneut.',
-    databaseUnavailable: 'Der Server ist kurz nicht verfügbar. Bitte versuchen Sie es gleich erneut.',
+    databaseUnavailable:
+      'Der Server ist kurz nicht verfügbar. Bitte versuchen Sie es gleich erneut.',
     invalidRequest: 'Der Server konnte diese Eingabe nicht verarbeiten.',
     requestTooLarge: 'Das ist zu groß zum Senden.',
     forbidden: 'Das darf nur der Meister.',

@@ -2,7 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestPasswordChange } from '../../api/accountApi';
-import { Banner, Form, FormSection, Screen, SubmitButton, useForm, useToast } from '../../components';
+import {
+  Banner,
+  Form,
+  FormSection,
+  Screen,
+  SubmitButton,
+  useForm,
+  useToast,
+} from '../../components';
 import { passwordChangeSchema } from '../../domain/accounts/accountSchemas';
 import { hasErrorCode } from '../../domain/errors/appError';
 import { useAppSelector } from '../../hooks/useAppSelector';

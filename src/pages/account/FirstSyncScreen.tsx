@@ -32,7 +32,10 @@ export function FirstSyncScreen(): ReactElement {
       {!isOnline && <Banner tone="warning" message={t('firstSync.offline')} />}
       {isOnline && !isSyncing && errorCode && (
         <>
-          <Banner tone="bad" message={describeError(new AppError(errorCode, 'First sync failed'))} />
+          <Banner
+            tone="bad"
+            message={describeError(new AppError(errorCode, 'First sync failed'))}
+          />
           <Button label={t('common:retry')} icon={Refresh} onPress={sync.syncRecords} />
         </>
       )}

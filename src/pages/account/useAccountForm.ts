@@ -46,7 +46,7 @@ export function useAccountForm<Values extends AccountAddress>({
 
   const form = useForm<Values>({
     initialValues,
-    schema: schema.shape({ serverUrl: serverUrlSchema }) as yup.AnySchema,
+    schema: schema.shape({ serverUrl: serverUrlSchema }) as yup.Schema,
     async onSubmit(values) {
       setErrorMessage(null);
       await onSubmit(values).catch((error: unknown) => setErrorMessage(describeError(error)));

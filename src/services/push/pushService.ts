@@ -1,8 +1,8 @@
 import { fetchEvents } from '../../api/pushApi';
 import type { PushChannel } from '../../ports/pushChannel';
 import type { Unsubscribe } from '../../ports/subscription';
-import { createSerialQueue } from '../concurrency/serialQueue';
 import type { Session } from '../session/session';
+import { createSerialTask } from '../sync/serialTask';
 import { buildNotification, loadLanguage } from './appointmentNotification';
 import { loadNotifiedCursor, saveNotifiedCursor } from './notifiedCursor';
 
@@ -23,9 +23,8 @@ export function createPushService(
 ): PushService {
   const { platform, store, api, sync } = dependencies;
   const channel = createChannel(dependencies);
-  const runSerially = createSerialQueue();
   let unsubscribeFromSync: Unsubscribe | undefined;
-  let isQueued = false;
+  let latestRun = Promise.resolve();
   let needsRetry = false;
 
   // The server says what is new, because only it knows who made a change, and what became of an
@@ -38,20 +37,21 @@ export function createPushService(
     await saveNotifiedCursor(store.db, batch.cursor);
   }
 
-  function notifyOfChanges(): Promise<void> {
-    isQueued = true;
+  const runNotificationTask = createSerialTask(async () => {
     needsRetry = false;
-    return runSerially(async () => {
-      isQueued = false;
-      await showNewEvents().catch(() => (needsRetry = true));
-    });
+    await showNewEvents().catch(() => (needsRetry = true));
+  });
+
+  function notifyOfChanges(): Promise<void> {
+    latestRun = runNotificationTask();
+    return latestRun;
   }
 
   return {
     notifyOfChanges,
     start() {
+      // The events of one batch share one run of each task.
       channel.subscribe(() => {
-        if (isQueued) return;
         void notifyOfChanges();
         void sync.syncRecords();
       });
@@ -62,7 +62,7 @@ export function createPushService(
     stop() {
       channel.unsubscribe();
       unsubscribeFromSync?.();
-      return runSerially(() => Promise.resolve());
+      return latestRun;
     },
   };
 }

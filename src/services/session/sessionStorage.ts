@@ -64,7 +64,10 @@ async function hashParts({ cryptography }: StoragePorts, parts: string[]): Promi
   return digest.slice(0, 32);
 }
 
-async function loadItem<Value>({ secureStorage }: StoragePorts, key: string): Promise<Value | null> {
+async function loadItem<Value>(
+  { secureStorage }: StoragePorts,
+  key: string,
+): Promise<Value | null> {
   const json = await secureStorage.getItem(key);
   return json ? (JSON.parse(json) as Value) : null;
 }
