@@ -49,6 +49,7 @@ const config: ExpoConfig = {
   slug: 'kehrtag',
   version,
   platforms: ['ios', 'android'],
+  icon: './assets/icon.png',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   // The analyzer apps answer to the application id, or to its last part.
@@ -66,6 +67,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#4E3629' },
     allowBackup: false,
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
@@ -76,10 +78,18 @@ const config: ExpoConfig = {
     ['expo-image-picker', { microphonePermission: false }],
     'expo-local-authentication',
     ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
-    'expo-notifications',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#EA7600' }],
     'expo-screen-orientation',
     'expo-secure-store',
-    'expo-splash-screen',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: '#F2F2F7',
+        dark: { backgroundColor: '#141210' },
+      },
+    ],
     'expo-sqlite',
     ['react-native-ble-plx', { neverForLocation: true }],
   ],

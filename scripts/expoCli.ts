@@ -1,6 +1,9 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 
+export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
+export const OFFLINE_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
 interface ExpoOptions {
   projectDirectory: string;
   environment?: Record<string, string>;
@@ -8,9 +11,9 @@ interface ExpoOptions {
 
 /** Starts Expo's CLI without network access or prompts. */
 export function spawnExpo(args: string[], options: ExpoOptions): ChildProcess {
-  return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+  return spawn(process.execPath, [EXPO_CLI_PATH, ...args], {
     cwd: options.projectDirectory,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...options.environment },
+    env: { ...process.env, ...OFFLINE_ENVIRONMENT, ...options.environment },
     stdio: ['ignore', 'inherit', 'inherit'],
   });
 }

@@ -5,8 +5,6 @@ import Pdf from 'react-native-pdf';
 import { dateTimePicker } from './dateTimePicker';
 import { PdfViewer } from './PdfViewer';
 
-jest.mock('@react-native-community/datetimepicker', () => 'NativePicker');
-
 const DATE = new Date('2027-03-28T08:00:00Z');
 
 function buildPicker(onChange: (value: Date) => void) {

@@ -2,18 +2,6 @@ import * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { createNotifications } from './notifications';
 
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
-  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
-  clearLastNotificationResponse: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  scheduleNotificationAsync: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  setNotificationHandler: jest.fn(),
-}));
-
 const library = jest.mocked(ExpoNotifications);
 const DATA = { appointmentId: 'a1' };
 const RESPONSE = { notification: { request: { content: { data: DATA } } } } as never;

@@ -37,7 +37,11 @@ export function createPhonePlatform(defaultServerUrl: string): Platform {
     documentPicker,
     fileSystem,
     haptics,
-    http: { allowedProtocols: ['https:'], defaultServerUrl, adapter: getAdapter('xhr') },
+    http: {
+      allowedProtocols: ['https:'],
+      defaultServerUrl,
+      adapter: (config) => getAdapter('xhr')(config),
+    },
     links,
     mailComposer,
     media: createMediaPorts(),
