@@ -2,6 +2,7 @@ import * as yup from 'yup';
 import { formatCityLine, formatStreetLine } from '../addresses/addressFormat';
 import type { EntityValues } from '../entities/registry';
 import { textSchema } from '../entities/schemas';
+import { AppError } from '../errors/appError';
 
 const lineSchema = textSchema.default('');
 
@@ -80,6 +81,13 @@ export function findBillingContact<Item extends Contact>(
   );
 }
 
+/** SchfHwG § 5 has defects told to the owner. */
+export function findOwningContact<Item extends Contact>(
+  contacts: readonly Item[],
+): Item | undefined {
+  return findContactByRole(contacts, ['owner', 'manager']) ?? findBillingContact(contacts);
+}
+
 /** A contact without a street lives at the property. */
 export function buildRecipient(
   contact: Contact | undefined,
@@ -105,6 +113,12 @@ export function listAddressLines(recipient: Recipient): string[] {
 }
 
 /** UStG § 14(4) no. 1 requires the recipient's full name and address. */
-export function isRecipientComplete(recipient: Recipient | null): recipient is Recipient {
+export function isRecipientComplete(recipient: Recipient | null): boolean {
   return Boolean(recipient?.name && recipient.street && recipient.postcode && recipient.city);
+}
+
+export function assertRecipientComplete(recipient: Recipient | null): void {
+  if (!isRecipientComplete(recipient)) {
+    throw new AppError('recipientIncomplete', 'recipient needs name, street, postcode and city');
+  }
 }

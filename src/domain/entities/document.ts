@@ -26,6 +26,8 @@ export const storedDocument = describeEntity(
     signatureId: optional(field.reference('signature', 'keep')),
     /** Null until the device that made the report has rendered it. */
     pdfUri: optional(field.file()),
+    /** SHA-256 of a report's HTML, by which an unchanged report is recognised. */
+    contentHash: optional(field.text(64)),
     createdAt: optional(field.timestamp()),
     searchText: withDefault(field.longText(), ''),
   },

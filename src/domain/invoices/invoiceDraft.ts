@@ -1,6 +1,6 @@
 import Decimal from 'decimal.js';
 import { assertFirmDetails, listInvoiceFirmDetails } from '../documents/firmDetails';
-import { isRecipientComplete, type Issuer } from '../documents/parties';
+import { assertRecipientComplete, type Issuer } from '../documents/parties';
 import type { EntityValues } from '../entities/registry';
 import { AppError } from '../errors/appError';
 import type { InvoiceItem } from './invoiceTotals';
@@ -39,9 +39,7 @@ export function getEffectiveTaxRate(
 /** Throws unless the draft has all that UStG § 14(4) requires. */
 export function assertIssuable(draft: InvoiceDraft, issuer: Issuer): void {
   assertFirmDetails(issuer, listInvoiceFirmDetails(draft.paidCash));
-  if (!isRecipientComplete(draft.recipient)) {
-    throw new AppError('recipientIncomplete', 'recipient needs name, street, postcode and city');
-  }
+  assertRecipientComplete(draft.recipient);
   if (draft.items.length === 0 || draft.items.some((item) => item.text.trim() === '')) {
     throw new AppError('invoiceItemsMissing', 'items must not be empty and each needs a text');
   }

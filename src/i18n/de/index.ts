@@ -10,6 +10,7 @@ export { documents } from './documents';
 export { energyLaw } from './energyLaw';
 export { importer } from './importer';
 export { installations } from './installations';
+export { letters } from './letters';
 export { measurement } from './measurement';
 export { media } from './media';
 export { office } from './office';

@@ -27,6 +27,7 @@ export const fields: typeof english = {
   coLimit_ppm: 'CO-Grenzwert',
   commissionedOn: 'Inbetriebnahme',
   condensing: 'Brennwert',
+  contentHash: 'Prüfsumme',
   country: 'Land',
   createdAt: 'Erstellt',
   creditorId: 'Gläubiger-ID',

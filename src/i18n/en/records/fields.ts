@@ -26,6 +26,7 @@ export const fields = {
   coLimit_ppm: 'CO limit',
   commissionedOn: 'Commissioned on',
   condensing: 'Condensing',
+  contentHash: 'Checksum',
   country: 'Country',
   createdAt: 'Created',
   creditorId: 'Creditor ID',

@@ -1,0 +1,58 @@
+import { readFile } from 'node:fs/promises';
+import type { EmailFailureReason } from '../../src/domain/entities/email';
+import { MEDIA_TYPES } from '../../src/domain/files/fileKey';
+import type { ServerContext } from '../context';
+import { findRecordFile, type StoredFile } from '../files/fileStorage';
+import { selectRecords, type StoredRecord } from '../sync/recordQueries';
+import type { MailMessage } from './mailer';
+
+// In base64 this stays under the 25 MB that most mail providers accept.
+const ATTACHMENT_BYTES = 17 * 1024 * 1024;
+
+export interface AttachmentFile extends StoredFile {
+  fileName: string;
+}
+
+export type AttachmentLookup =
+  | { outcome: 'found'; files: AttachmentFile[] }
+  | { outcome: 'waiting' }
+  | { outcome: 'failed'; reason: EmailFailureReason };
+
+/** Only documents of the e-mail's own district and property qualify. */
+export async function findAttachmentFiles(
+  context: ServerContext,
+  email: StoredRecord<'email'>,
+): Promise<AttachmentLookup> {
+  const files: AttachmentFile[] = [];
+  for (const { entity, recordId, fileName } of email.attachments) {
+    const record = await selectRecords(context.db, entity)
+      .where('id', '=', recordId)
+      .where('districtId', '=', email.districtId)
+      .where('propertyId', '=', email.propertyId)
+      .executeTakeFirst();
+    if (!record || ('status' in record && record.status === 'draft')) {
+      return { outcome: 'failed', reason: 'attachmentRefused' };
+    }
+    const file =
+      record.pdfUri &&
+      (await findRecordFile(context, { entity, recordId, fileKey: record.pdfUri }));
+    if (file) files.push({ ...file, fileName });
+  }
+
+  if (files.reduce((sum, { byteCount }) => sum + byteCount, 0) > ATTACHMENT_BYTES) {
+    return { outcome: 'failed', reason: 'attachmentsTooLarge' };
+  }
+  return files.length < email.attachments.length
+    ? { outcome: 'waiting' }
+    : { outcome: 'found', files };
+}
+
+export function readAttachments(files: AttachmentFile[]): Promise<MailMessage['attachments']> {
+  return Promise.all(
+    files.map(async ({ fileName, path }) => ({
+      filename: fileName,
+      contentType: MEDIA_TYPES.pdf,
+      content: await readFile(path),
+    })),
+  );
+}

@@ -1,0 +1,75 @@
+import type { EmailFailureReason } from '../../src/domain/entities/email';
+import { isEmailAddress } from '../../src/domain/mail/emailAddress';
+import type { ServerContext } from '../context';
+import { writeToDistrict } from '../sync/districtWriter';
+import { selectRecords, type StoredRecord } from '../sync/recordQueries';
+import { findAttachmentFiles, readAttachments } from './attachments';
+import { sendOnce, type SendResult } from './sendOnce';
+
+type Email = StoredRecord<'email'>;
+
+export type DeliveryResult = SendResult | { outcome: 'waiting' | 'notQueued' };
+
+/** Tries to send a queued e-mail and records a final outcome on it. It is safe to repeat. */
+export async function deliverEmail(
+  context: ServerContext,
+  emailId: string,
+): Promise<DeliveryResult> {
+  const email = await findQueuedEmail(context, emailId);
+  if (!email) return { outcome: 'notQueued' };
+  const result = await sendEmail(context, email);
+  if (result.outcome === 'sent') await saveSuccess(context, email, result.acceptedAt);
+  if (result.outcome === 'failed') await saveFailure(context, emailId, result.reason);
+  return result;
+}
+
+export async function saveFailure(
+  context: ServerContext,
+  emailId: string,
+  failureReason: EmailFailureReason,
+): Promise<void> {
+  const email = await findQueuedEmail(context, emailId);
+  if (!email) return;
+  await writeToDistrict(context, email.districtId, { kind: 'server' }, (writer) =>
+    writer.updateRecord('email', emailId, { status: 'failed', failureReason }),
+  );
+}
+
+function findQueuedEmail({ db }: ServerContext, emailId: string): Promise<Email | undefined> {
+  return selectRecords(db, 'email')
+    .where('id', '=', emailId)
+    .where('status', '=', 'queued')
+    .executeTakeFirst();
+}
+
+async function sendEmail(context: ServerContext, email: Email): Promise<DeliveryResult> {
+  if (!context.mailer.isConfigured) return { outcome: 'failed', reason: 'smtpNotConfigured' };
+  const lookup = await findAttachmentFiles(context, email);
+  if (lookup.outcome !== 'found') return lookup;
+
+  const district = await selectRecords(context.db, 'district')
+    .where('id', '=', email.districtId)
+    .executeTakeFirstOrThrow();
+  return sendOnce(context, email, {
+    senderName: district.firmName ?? district.name,
+    replyTo: district.email && isEmailAddress(district.email) ? district.email : undefined,
+    to: { name: '', address: email.toAddress },
+    // If a crash repeats the last step, mail programs recognise the copy by this id.
+    messageId: `<${email.id}@kehrtag>`,
+    subject: email.subject,
+    text: email.body,
+    attachments: await readAttachments(lookup.files),
+  });
+}
+
+function saveSuccess(context: ServerContext, email: Email, acceptedAt: Date): Promise<void> {
+  return writeToDistrict(context, email.districtId, { kind: 'server' }, async (writer) => {
+    await writer.updateRecord('email', email.id, {
+      status: 'sent',
+      sentAt: acceptedAt.toISOString(),
+    });
+    for (const { entity, recordId } of email.attachments) {
+      if (entity !== 'document') await writer.updateRecord(entity, recordId, { status: 'sent' });
+    }
+  });
+}

@@ -1,0 +1,94 @@
+import { CompiledQuery } from 'kysely';
+import type PgBoss from 'pg-boss';
+import type { FileReference } from '../../src/domain/sync/protocol';
+import type { ServerContext } from '../context';
+import type { RecordChange, WriteEvent } from '../sync/listeners';
+import { deliverEmail, saveFailure } from './deliverEmail';
+
+interface MailJob {
+  emailId: string;
+  /** Set on the job that ends the wait for the PDFs. */
+  isDeadline?: boolean;
+}
+
+const QUEUE_NAME = 'send-email';
+const ATTACHMENT_TIMEOUT_SECONDS = 14 * 24 * 60 * 60;
+// The delay doubles with each retry, so the last one runs after about a day.
+const RETRY_OPTIONS = { retryLimit: 16, retryDelay: 1, retryBackoff: true };
+
+export async function startMailWorker(context: ServerContext): Promise<void> {
+  const { jobs } = context;
+  await jobs.createQueue(QUEUE_NAME, { name: QUEUE_NAME, ...RETRY_OPTIONS });
+  const workerId: string = await jobs.work<MailJob>(
+    QUEUE_NAME,
+    { includeMetadata: true, pollingIntervalSeconds: 1 },
+    async (batch) => {
+      // Without this, the worker waits a polling interval after every job.
+      jobs.notifyWorker(workerId);
+      for (const job of batch) await runMailJob(context, job);
+    },
+  );
+}
+
+export function queueNewEmails(event: WriteEvent, changes: RecordChange<'email'>[]): Promise<void> {
+  const emailIds = changes.flatMap(({ before, after }) =>
+    !before && after?.channel === 'server' && after.status === 'queued' ? after.id : [],
+  );
+  return insertJobs(event, emailIds);
+}
+
+/** Queues the e-mails that were waiting for one of `files`. */
+export async function queueWaitingEmails(event: WriteEvent, files: FileReference[]): Promise<void> {
+  const recordIds = new Set(files.map(({ recordId }) => recordId));
+  const queuedEmails = await event.db
+    .selectFrom('email')
+    .select(['id', 'attachments'])
+    .where('districtId', '=', event.districtId)
+    .where('status', '=', 'queued')
+    .where('channel', '=', 'server')
+    .execute();
+  const waitingEmails = queuedEmails.filter(({ attachments }) =>
+    attachments.some(({ recordId }) => recordIds.has(recordId)),
+  );
+  await insertJobs(
+    event,
+    waitingEmails.map(({ id }) => id),
+  );
+}
+
+/** The jobs commit or roll back with the write that caused them. */
+async function insertJobs({ context, db }: WriteEvent, emailIds: string[]): Promise<void> {
+  if (emailIds.length === 0) return;
+  await context.jobs.insert(
+    emailIds.map((emailId) => ({ name: QUEUE_NAME, data: { emailId } satisfies MailJob })),
+    { db: { executeSql: (text, values) => db.executeQuery(CompiledQuery.raw(text, values)) } },
+  );
+}
+
+async function runMailJob(
+  context: ServerContext,
+  job: PgBoss.JobWithMetadata<MailJob>,
+): Promise<void> {
+  const { emailId, isDeadline } = job.data;
+  try {
+    const result = await deliverEmail(context, emailId);
+    if (result.outcome === 'rateLimited') {
+      await context.jobs.send(QUEUE_NAME, { emailId }, { startAfter: result.delaySeconds });
+    } else if (result.outcome === 'waiting' && isDeadline) {
+      await saveFailure(context, emailId, 'attachmentMissing');
+    } else if (result.outcome === 'waiting') {
+      await context.jobs.send(
+        QUEUE_NAME,
+        { emailId, isDeadline: true },
+        { startAfter: ATTACHMENT_TIMEOUT_SECONDS },
+      );
+    }
+  } catch (error) {
+    context.log.warn(
+      { err: error },
+      `Attempt ${job.retryCount + 1} to send email ${emailId} failed`,
+    );
+    if (job.retryCount < job.retryLimit) throw error;
+    await saveFailure(context, emailId, 'smtpUnavailable');
+  }
+}

@@ -1,0 +1,17 @@
+import type { EntityRecord } from '../../domain/entities/registry';
+import type { Database } from '../schema';
+
+/** The latest log entry of each detector of a property, by detector id. */
+export async function mapLatestDetectorLogs(
+  db: Database,
+  propertyId: string,
+): Promise<Map<string, EntityRecord<'detectorLog'>>> {
+  const logs = await db
+    .selectFrom('detectorLog')
+    .selectAll()
+    .where('propertyId', '=', propertyId)
+    .orderBy('date')
+    .orderBy('createdAt')
+    .execute();
+  return new Map(logs.map((log) => [log.detectorId, log]));
+}

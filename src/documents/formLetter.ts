@@ -1,0 +1,111 @@
+import { formatCityLine } from '../domain/addresses/addressFormat';
+import { formatIban } from '../domain/banking/bankIdentifiers';
+import { listAddressLines } from '../domain/documents/parties';
+import type { EntityValues } from '../domain/entities/registry';
+import { FORM_TEMPLATES, type FormField } from '../domain/forms/formTemplates';
+import { renderFacts, renderParagraph, renderSection, renderSignature } from './frame/blocks';
+import { html } from './frame/html';
+import { getLocale, type Locale } from './frame/locale';
+import type { Letter, Letterhead } from './frame/page';
+
+type FormDoc = EntityValues<'formDoc'>;
+
+/** The wording of a form. The customer reads it on screen, and the PDF prints the same. */
+export interface FormText {
+  title: string;
+  facts: [label: string, value: string][];
+  clauses: { heading: string; text: string }[];
+}
+
+export function buildFormText(
+  { issuer, language }: Pick<Letterhead, 'issuer' | 'language'>,
+  form: Pick<FormDoc, 'template' | 'fields' | 'recipient'>,
+): FormText {
+  const locale = getLocale(language);
+  const { t } = locale;
+  const template = FORM_TEMPLATES[form.template];
+  const firmAddress = `${issuer.street}, ${formatCityLine(issuer)}`;
+  const params = {
+    firm: issuer.firmName,
+    contact: [firmAddress, issuer.phone, issuer.email].filter(Boolean).join(', '),
+  };
+
+  const facts: FormText['facts'] = [];
+  const clauses: FormText['clauses'] = [];
+  if (template.firmDetails.includes('creditorId')) {
+    facts.push([t('forms.creditor'), `${issuer.firmName}\n${firmAddress}`]);
+    facts.push([t('forms.creditorId'), issuer.creditorId]);
+  }
+  if (form.recipient) {
+    const address = listAddressLines(form.recipient).join(', ');
+    facts.push([t(`forms.signers.${template.signer}`), address]);
+  }
+  for (const field of template.fields) {
+    const value = form.fields[field.name];
+    // The place is printed under the signature.
+    if (!value || field.name === 'place') continue;
+    const label = t(`forms.fields.${field.name}`);
+    if (field.type === 'longText') clauses.push({ heading: label, text: value });
+    else facts.push([label, formatFieldValue(locale, field, value)]);
+  }
+  for (const clause of template.clauses) {
+    clauses.push({
+      heading: t(`forms.clauses.${clause}.heading`),
+      text: t(`forms.clauses.${clause}.text`, params),
+    });
+  }
+  return { title: t(`forms.titles.${form.template}`), facts, clauses };
+}
+
+export function buildFormLetter(
+  letterhead: Letterhead,
+  form: FormDoc,
+  signature: EntityValues<'signature'> | null,
+): Letter {
+  const { t, formatDate } = getLocale(letterhead.language);
+  const { title, facts, clauses } = buildFormText(letterhead, form);
+  const date = form.issuedOn && formatDate(form.issuedOn);
+  const signerRole = t(`forms.signers.${FORM_TEMPLATES[form.template].signer}`);
+  const sections = clauses.map(({ heading, text }) =>
+    renderSection(heading, renderParagraph(text)),
+  );
+  return {
+    title,
+    recipient: form.recipient,
+    isDraft: form.status === 'draft',
+    references: [
+      [t('frame.date'), date],
+      [t('frame.customerNo'), form.customerNo],
+      [t('frame.property'), form.propertyAddress],
+    ],
+    body: [
+      renderFacts(facts),
+      sections.slice(0, -1),
+      // A signature never stands alone on a page.
+      html`<div class="together">
+        ${sections.at(-1)}
+        ${renderSignature(signature?.svgPath ?? null, [
+          [form.fields.place, date].filter(Boolean).join(', '),
+          signature ? `${signature.signerName} (${signerRole})` : signerRole,
+        ])}
+      </div>`,
+    ],
+  };
+}
+
+function formatFieldValue(locale: Locale, field: FormField, value: string): string {
+  switch (field.type) {
+    case 'iban':
+      return formatIban(value);
+    case 'date':
+      return locale.formatDate(value);
+    case 'amount':
+      return locale.formatMoney(value);
+    case 'choice': {
+      const option = field.options?.find((candidate) => candidate === value);
+      return option ? locale.t(`forms.options.${option}`) : value;
+    }
+    default:
+      return value;
+  }
+}

@@ -1,0 +1,109 @@
+import { formatCityLine } from '../../domain/addresses/addressFormat';
+import { formatIban } from '../../domain/banking/bankIdentifiers';
+import { listAddressLines, type Issuer, type Recipient } from '../../domain/documents/parties';
+import type { DocumentLanguage } from '../../domain/entities/district';
+import { renderFacts, renderLines, type Fact } from './blocks';
+import { BLOCK_STYLES } from './blockStyles';
+import { html, type Content, type Html } from './html';
+import { getLocale } from './locale';
+import { PAGE_STYLES } from './pageStyles';
+
+/** What every document of a firm has in common. */
+export interface Letterhead {
+  issuer: Issuer;
+  language: DocumentLanguage;
+  logoDataUri: string | null;
+}
+
+export interface Letter {
+  title: string;
+  /** Null for a document that is not posted. It then has no address window. */
+  recipient: Recipient | null;
+  /** The information block beside the address. */
+  references: readonly Fact[];
+  body: Content;
+  isDraft?: boolean;
+}
+
+/** The HTML of a document after DIN 5008, to be printed with `PAGE_MARGINS`. */
+export function renderLetter(letterhead: Letterhead, letter: Letter): string {
+  const { t } = getLocale(letterhead.language);
+  // Only Chromium prints page margin boxes, so a PDF made on iOS has no page numbers.
+  const pageNumbers = html`<style>
+    @page {
+      @bottom-right {
+        content: '${t('frame.page')} ' counter(page) ' / ' counter(pages);
+        font:
+          7pt Helvetica,
+          Roboto,
+          Arial,
+          sans-serif;
+        color: #696158;
+      }
+    }
+  </style>`;
+  return renderPage(letterhead.language, letter.title, [
+    pageNumbers,
+    letter.isDraft && html`<div class="watermark">${t('frame.draft')}</div>`,
+    html`<main>
+      ${renderLetterhead(letterhead)} ${renderHead(letterhead.issuer, letter)}
+      <h1>${letter.title}</h1>
+      ${letter.body}
+    </main>`,
+    renderFooter(letterhead),
+  ]);
+}
+
+/** A page with the shared styles and nothing but `content`. */
+export function renderPage(language: DocumentLanguage, title: string, content: Content): string {
+  return html`<!doctype html>
+    <html lang="${language}">
+      <head>
+        <meta charset="utf-8" />
+        <meta
+          http-equiv="Content-Security-Policy"
+          content="default-src 'none'; img-src data:; style-src 'unsafe-inline'"
+        />
+        <title>${title}</title>
+        ${PAGE_STYLES} ${BLOCK_STYLES}
+      </head>
+      <body>
+        ${content}
+      </body>
+    </html>`.toString();
+}
+
+function renderLetterhead({ issuer, language, logoDataUri }: Letterhead): Html {
+  const { t } = getLocale(language);
+  return html`<header class="letterhead">
+    <div>
+      <strong>${issuer.firmName}</strong>
+      <span class="muted">${issuer.ownerName || t('frame.trade')}</span>
+    </div>
+    ${logoDataUri && html`<img src="${logoDataUri}" alt="" />`}
+  </header>`;
+}
+
+function renderHead(issuer: Issuer, { recipient, references }: Letter): Html {
+  if (!recipient) return renderFacts(references);
+  const senderParts = [issuer.firmName, issuer.street, formatCityLine(issuer)];
+  return html`<div class="head">
+    <div class="window">
+      <div class="sender">${senderParts.filter(Boolean).join(' · ')}</div>
+      ${renderLines(listAddressLines(recipient))}
+    </div>
+    <div class="references">${renderFacts(references)}</div>
+  </div>`;
+}
+
+function renderFooter({ issuer, language }: Letterhead): Html {
+  const { t } = getLocale(language);
+  const addLabel = (label: string, value: string): string => value && `${label} ${value}`;
+  const columns = [
+    [issuer.firmName, issuer.street, formatCityLine(issuer)],
+    [addLabel(t('frame.phone'), issuer.phone), issuer.email, issuer.website],
+    [issuer.bankName, addLabel('IBAN', formatIban(issuer.iban)), addLabel('BIC', issuer.bic)],
+    [addLabel(t('frame.taxNumber'), issuer.taxNumber), addLabel(t('frame.vatId'), issuer.vatId)],
+  ];
+  return html`<footer>${columns.map((lines) => html`<div>${renderLines(lines)}</div>`)}</footer>`;
+}

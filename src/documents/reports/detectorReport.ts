@@ -1,0 +1,114 @@
+import { DETECTOR_CHECKS } from '../../domain/entities/detectorLog';
+import type { EntityValues } from '../../domain/entities/registry';
+import { renderCallout, renderParagraph, renderStatus, renderTable } from '../frame/blocks';
+import { html, type Content } from '../frame/html';
+import type { Locale } from '../frame/locale';
+import type { Letter } from '../frame/page';
+import { buildReportHead, type ReportSubject } from './reportHead';
+
+export interface InspectedDetector {
+  detector: EntityValues<'detector'>;
+  latestLog: EntityValues<'detectorLog'> | null;
+}
+
+type DetectorState = 'fine' | 'defect' | 'notInspected' | 'overdue';
+
+function getState({ detector, latestLog }: InspectedDetector, date: string): DetectorState {
+  if (!latestLog) return 'notInspected';
+  if (latestLog.result === 'defect') return 'defect';
+  return detector.nextDue < date ? 'overdue' : 'fine';
+}
+
+export function buildDetectorReport(
+  locale: Locale,
+  subject: ReportSubject,
+  detectors: readonly InspectedDetector[],
+): Letter {
+  const { t, getValueLabel } = locale;
+  const checks = DETECTOR_CHECKS.map((check) => getValueLabel('detectorCheck', check)).join('; ');
+  return {
+    ...buildReportHead(locale, 'detectorReport', subject),
+    body: [
+      renderSummary(
+        locale,
+        detectors.map((entry) => getState(entry, subject.date)),
+      ),
+      renderParagraph(`${t('detectors.intro')} ${t('detectors.scope', { checks })}`),
+      html`<div class="dense">${renderDetectors(locale, subject, detectors)}</div>`,
+    ],
+  };
+}
+
+function renderSummary({ t }: Locale, states: readonly DetectorState[]): Content {
+  const fineCount = states.filter((state) => state === 'fine').length;
+  const defectCount = states.filter((state) => state === 'defect').length;
+  const openCount = states.length - fineCount - defectCount;
+  const details = [
+    defectCount > 0 && t('detectors.defectCount', { amount: defectCount }),
+    openCount > 0 && t('detectors.openCount', { amount: openCount }),
+  ];
+  return renderCallout(
+    fineCount === states.length ? 'good' : 'warning',
+    t('detectors.summary', { fine: fineCount, total: states.length }),
+    details.filter(Boolean).join(' · '),
+  );
+}
+
+function renderDetectors(
+  locale: Locale,
+  { units, date }: ReportSubject,
+  detectors: readonly InspectedDetector[],
+): Content {
+  const { t, formatDate } = locale;
+  const columns = [
+    { heading: t('detectors.flat'), width: 25 },
+    { heading: t('detectors.room'), width: 29 },
+    { heading: t('detectors.type'), width: 14 },
+    { heading: t('detectors.installedOn'), width: 20 },
+    { heading: t('detectors.inspectedOn'), width: 20 },
+    { heading: t('detectors.result') },
+    { heading: t('detectors.nextDue'), width: 20 },
+  ];
+  const rows = detectors.map((entry) => {
+    const { detector, latestLog } = entry;
+    return [
+      units.find(({ id }) => id === detector.unitId)?.label ?? t('detectors.commonArea'),
+      detector.room,
+      t(`detectors.types.${detector.type}`),
+      formatDate(detector.installedOn),
+      latestLog ? formatDate(latestLog.date) : '–',
+      renderResult(locale, entry, getState(entry, date)),
+      formatDate(detector.nextDue),
+    ];
+  });
+  const hasFlats = detectors.some(({ detector }) => detector.unitId !== null);
+  return hasFlats
+    ? renderTable(columns, rows)
+    : renderTable(
+        columns.slice(1),
+        rows.map((row) => row.slice(1)),
+      );
+}
+
+function renderResult(
+  { t, getValueLabel }: Locale,
+  { latestLog }: InspectedDetector,
+  state: DetectorState,
+): Content {
+  if (!latestLog) return renderStatus(t('detectors.notInspected'), 'warning');
+  if (state === 'overdue') return renderStatus(t('detectors.overdue'), 'warning');
+  const failedChecks = latestLog.failedChecks
+    .map((check) => getValueLabel('detectorCheck', check))
+    .join('; ');
+  const remarks = [
+    failedChecks && t('detectors.failedChecks', { checks: failedChecks }),
+    latestLog.notes,
+  ];
+  return [
+    renderStatus(
+      getValueLabel('detectorResult', latestLog.result),
+      state === 'defect' ? 'bad' : 'good',
+    ),
+    html`<div class="text small">${remarks.filter(Boolean).join('\n')}</div>`,
+  ];
+}

@@ -1,0 +1,133 @@
+import { findContactByRole } from '../../domain/documents/parties';
+import type { ReportType } from '../../domain/entities/document';
+import type { EntityRecord } from '../../domain/entities/registry';
+import { describeMeasurement } from '../../domain/measurement/describeMeasurement';
+import {
+  renderCallout,
+  renderColumns,
+  renderFacts,
+  renderParagraph,
+  renderSection,
+  renderSignature,
+  renderStatus,
+  renderTable,
+} from '../frame/blocks';
+import { html, type Content } from '../frame/html';
+import type { Locale } from '../frame/locale';
+import type { Letter } from '../frame/page';
+import { buildReportHead, type ReportSubject } from './reportHead';
+
+export interface CertificateData {
+  measurement: EntityRecord<'measurement'>;
+  installation: EntityRecord<'installation'>;
+  /** Null leaves the line blank, to be signed on paper. */
+  sweepSignaturePath: string | null;
+}
+
+type Description = ReturnType<typeof describeMeasurement>;
+
+export const VERDICT_TONES = { pass: 'good', fail: 'bad', incomplete: 'warning' } as const;
+
+export function getCertificateType({ type }: EntityRecord<'measurement'>): ReportType {
+  return type === 'gasInspection' ? 'gasInspectionReport' : 'measurementCertificate';
+}
+
+/** The certificate of a measurement (after KÜO Anlage 2) or the report of a gas inspection. */
+export function buildCertificate(
+  locale: Locale,
+  subject: ReportSubject,
+  data: CertificateData,
+): Letter {
+  const { t, getValueLabel, language, formatDate, formatDateTime } = locale;
+  const { measurement, installation, sweepSignaturePath } = data;
+  const description = describeMeasurement(measurement, language);
+  const correctedAt = measurement.revisions.at(-1)?.replacedAt;
+
+  // The neighbours in a block of flats are no party to this appliance.
+  const flatContacts = subject.contacts.filter(({ unitId }) => unitId === installation.unitId);
+  const houseContacts = subject.contacts.filter(({ unitId }) => unitId === null);
+  const owner =
+    findContactByRole(flatContacts, ['owner']) ?? findContactByRole(houseContacts, ['owner']);
+  const operator =
+    findContactByRole(flatContacts, ['operator', 'tenant']) ??
+    findContactByRole(houseContacts, ['operator']);
+  const head = buildReportHead(locale, getCertificateType(measurement), {
+    ...subject,
+    contacts: [...houseContacts, ...flatContacts],
+  });
+
+  return {
+    ...head,
+    references: [
+      ...head.references,
+      [t('certificate.reason'), getValueLabel('measurementType', measurement.type)],
+      [t('certificate.owner'), owner?.name],
+      [t('certificate.operator'), operator?.name],
+    ],
+    body: [
+      html`<div class="dense">
+        ${renderColumns(renderAppliance(locale, subject, data), renderChecks(locale, description))}
+        ${renderValues(locale, description)}
+      </div>`,
+      renderParagraph(measurement.notes),
+      html`<div class="together">
+        ${renderCallout(VERDICT_TONES[description.verdict], description.outcome, description.statements.join('\n'))}
+        ${correctedAt && renderParagraph(t('certificate.corrected', { date: formatDateTime(correctedAt) }), 'small muted')}
+        ${renderSignature(sweepSignaturePath, [[subject.sweepName, formatDate(subject.date)].filter(Boolean).join(', ')])}
+      </div>`,
+    ],
+  };
+}
+
+function renderAppliance(
+  { t, getValueLabel, formatNumber }: Locale,
+  { units }: ReportSubject,
+  { installation, measurement }: CertificateData,
+): Content {
+  const { maker, model, location, unitId, nominalKw } = installation;
+  const fuel = measurement.limits?.fuel ?? installation.fuel;
+  const unit = units.find(({ id }) => id === unitId);
+  return renderSection(
+    t('certificate.appliance'),
+    renderFacts([
+      [t('certificate.makerAndModel'), [maker, model].filter(Boolean).join(' ')],
+      [t('certificate.serialNo'), installation.serialNo],
+      [t('certificate.year'), installation.commissionedOn?.slice(0, 4)],
+      [t('certificate.output'), nominalKw !== null && `${formatNumber(nominalKw)} kW`],
+      [t('certificate.fuel'), fuel && getValueLabel('fuel', fuel)],
+      [t('certificate.location'), [unit?.label, location].filter(Boolean).join(', ')],
+      [t('certificate.analyzer'), measurement.analyzerId],
+    ]),
+  );
+}
+
+function renderChecks({ t }: Locale, { checkRows }: Description): Content {
+  if (checkRows.length === 0) return null;
+  const facts = renderFacts(
+    checkRows.map(({ label, result, isDefective }) => [
+      label,
+      isDefective ? renderStatus(result, 'bad') : result,
+    ]),
+  );
+  return renderSection(t('certificate.checks'), html`<div class="checklist">${facts}</div>`);
+}
+
+function renderValues({ t }: Locale, { valueRows }: Description): Content {
+  if (valueRows.length === 0) return null;
+  return renderTable(
+    [
+      { heading: t('certificate.quantity') },
+      { heading: t('certificate.value'), width: 28, align: 'right' },
+      { heading: t('certificate.limit'), width: 28, align: 'right' },
+      { heading: t('certificate.uncertainty'), width: 23, align: 'right' },
+      { heading: t('certificate.basis'), width: 34 },
+    ],
+    valueRows.map(({ label, value, limit, uncertainty, paragraph, isExceeded }) => [
+      label,
+      isExceeded ? renderStatus(value, 'bad') : value,
+      limit,
+      uncertainty,
+      paragraph,
+    ]),
+  );
+}

@@ -1,0 +1,117 @@
+import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
+import {
+  renderFacts,
+  renderParagraph,
+  renderSection,
+  renderSignature,
+  renderStatus,
+  renderTable,
+} from '../frame/blocks';
+import { html, type Content } from '../frame/html';
+import type { Locale } from '../frame/locale';
+import type { Letter } from '../frame/page';
+import { VERDICT_TONES } from './measurementCertificate';
+import { buildReportHead, describeInstallation, type ReportSubject } from './reportHead';
+
+/** A flat of a block, and the date on which its work was done, if it was. */
+export interface FlatProgress {
+  unit: EntityValues<'unit'>;
+  doneOn: string | null;
+}
+
+export interface VisitReportData {
+  visit: EntityValues<'visit'>;
+  signature: EntityValues<'signature'> | null;
+  /** Empty unless the work is listed by flat. */
+  flats: readonly FlatProgress[];
+  measurements: readonly EntityRecord<'measurement'>[];
+  openDefects: readonly EntityValues<'defect'>[];
+}
+
+export function buildVisitReport(
+  locale: Locale,
+  subject: ReportSubject,
+  data: VisitReportData,
+): Letter {
+  const { t, getValueLabel, formatDateTime } = locale;
+  const { visit, signature } = data;
+  const outcomeParts = [
+    getValueLabel('visitOutcome', visit.outcome),
+    visit.noAccessReason && getValueLabel('noAccessReason', visit.noAccessReason),
+  ];
+  return {
+    ...buildReportHead(locale, 'visitReport', subject),
+    body: [
+      renderParagraph(t('frame.greeting')),
+      renderParagraph(t('visit.intro')),
+      renderFacts([
+        [t('visit.finishedAt'), formatDateTime(visit.finishedAt)],
+        [t('visit.outcome'), outcomeParts.filter(Boolean).join(': ')],
+        [t('visit.tasks'), visit.tasks.map(locale.getTaskLabel).join('\n')],
+        [t('visit.notes'), visit.notes],
+      ]),
+      renderMeasurements(locale, subject, data),
+      renderDefects(locale, data),
+      renderFlats(locale, data),
+      signature &&
+        renderSignature(signature.svgPath, [
+          t('visit.signature'),
+          `${signature.signerName}, ${formatDateTime(signature.signedAt)}`,
+        ]),
+    ],
+  };
+}
+
+function renderMeasurements(
+  locale: Locale,
+  { installations }: ReportSubject,
+  { measurements }: VisitReportData,
+): Content {
+  if (measurements.length === 0) return null;
+  const { t, getValueLabel } = locale;
+  const rows = measurements.map(({ installationId, type, verdict }) => {
+    const installation = installations.find(({ id }) => id === installationId);
+    return [
+      installation && describeInstallation(locale, installation),
+      getValueLabel('measurementType', type),
+      renderStatus(getValueLabel('verdict', verdict), VERDICT_TONES[verdict]),
+    ];
+  });
+  const columns = [
+    { heading: t('defects.installation') },
+    { heading: t('certificate.reason'), width: 48 },
+    { heading: t('visit.outcome'), width: 33 },
+  ];
+  return renderSection(t('visit.measurements'), renderTable(columns, rows));
+}
+
+function renderDefects({ t, formatDate }: Locale, { openDefects }: VisitReportData): Content {
+  if (openDefects.length === 0) return null;
+  const columns = [
+    { heading: t('defects.description') },
+    { heading: t('defects.deadline'), width: 33 },
+  ];
+  const rows = openDefects.map(({ text, deadline }) => [text, formatDate(deadline)]);
+  return renderSection(t('visit.openDefects'), renderTable(columns, rows));
+}
+
+function renderFlats({ t, formatDate }: Locale, { flats }: VisitReportData): Content {
+  if (flats.length === 0) return null;
+  const columns = [
+    { heading: t('visit.flat') },
+    { heading: t('visit.floor') },
+    { heading: t('visit.state') },
+  ];
+  const rows = flats.map(({ unit, doneOn }) => [
+    unit.label,
+    unit.floor,
+    doneOn
+      ? t('visit.doneOn', { date: formatDate(doneOn) })
+      : renderStatus(t('visit.open'), 'warning'),
+  ]);
+  const done = flats.filter(({ doneOn }) => doneOn !== null).length;
+  return renderSection(
+    t('visit.flats', { done, total: flats.length }),
+    html`<div class="dense">${renderTable(columns, rows)}</div>`,
+  );
+}

@@ -1,0 +1,86 @@
+import { savePendingHtml } from '../../database/queries/pendingPdfs';
+import { findRecord, getRecord } from '../../database/queries/records';
+import type { Database } from '../../database/schema';
+import type { RecordWriter } from '../../database/store';
+import { buildFormLetter } from '../../documents/formLetter';
+import { renderLetter, type Letterhead } from '../../documents/frame/page';
+import { buildInvoiceLetter } from '../../documents/invoiceLetter';
+import { formatAddress } from '../../domain/addresses/addressFormat';
+import type { LetterValues } from '../../domain/documents/letterFields';
+import type { EntityInput, EntityRecord, EntityValues } from '../../domain/entities/registry';
+import type { DocumentTransaction } from './documentTransaction';
+
+/** The entities whose records hold all that their PDF shows. */
+type LetterEntity = 'invoice' | 'formDoc';
+
+/** The current firm and property, as an invoice or form keeps them. */
+export async function captureLetterValues(
+  db: Database,
+  { letterhead, today }: Pick<DocumentTransaction, 'letterhead' | 'today'>,
+  propertyId: string,
+): Promise<Omit<LetterValues, 'recipient'>> {
+  const property = await getRecord(db, 'property', propertyId);
+  return {
+    language: letterhead.language,
+    issuer: letterhead.issuer,
+    propertyAddress: formatAddress(property),
+    customerNo: property.customerNo,
+    issuedOn: today,
+  };
+}
+
+/** Renders an invoice or form with the issuer and language that it keeps. */
+export async function renderRecordHtml(
+  db: Database,
+  currentLetterhead: Letterhead,
+  record: EntityValues<'invoice'> | EntityValues<'formDoc'>,
+): Promise<string> {
+  const { issuer, language } = record;
+  const letterhead = issuer ? { ...currentLetterhead, issuer, language } : currentLetterhead;
+  const signature = record.signatureId
+    ? await getRecord(db, 'signature', record.signatureId)
+    : null;
+  if ('template' in record)
+    return renderLetter(letterhead, buildFormLetter(letterhead, record, signature));
+
+  const original = record.cancelsInvoiceId
+    ? await getRecord(db, 'invoice', record.cancelsInvoiceId)
+    : null;
+  return renderLetter(
+    letterhead,
+    buildInvoiceLetter(letterhead, { invoice: record, signature, original }),
+  );
+}
+
+/** Keeps the HTML of a newly issued record, from which its PDF is rendered after the commit. */
+export async function queueRecordPdf(
+  { writer, letterhead }: DocumentTransaction,
+  entity: LetterEntity,
+  record: { id: string } & (EntityValues<'invoice'> | EntityValues<'formDoc'>),
+): Promise<void> {
+  const html = await renderRecordHtml(writer.db, letterhead, record);
+  await savePendingHtml(writer.db, { entity, recordId: record.id }, html);
+}
+
+/** Creates a new record if the draft was never stored, or was deleted on another device. */
+export async function saveDraftRecord<Name extends LetterEntity>(
+  { writer, user, timestamp }: DocumentTransaction,
+  entity: Name,
+  draftId: string | undefined,
+  input: EntityInput<Name> & Partial<EntityValues<Name>>,
+): Promise<EntityRecord<Name>> {
+  const storedDraft = await findRecord(writer.db, entity, draftId);
+  return storedDraft
+    ? writer.updateRecord(entity, storedDraft.id, input)
+    : writer.createRecord(entity, { ...input, userId: user.id, createdAt: timestamp });
+}
+
+/** Another device may have issued or deleted the draft meanwhile. */
+export async function deleteDraftIfStored(
+  writer: RecordWriter,
+  entity: LetterEntity,
+  draftId: string | undefined,
+): Promise<void> {
+  const draft = await findRecord(writer.db, entity, draftId);
+  if (draft) await writer.deleteRecord(entity, draft.id);
+}

@@ -1,0 +1,70 @@
+import { getRecord } from '../../database/queries/records';
+import type { Database } from '../../database/schema';
+import { buildPdfFileName, getInvoiceTitle } from '../../documents/documentTitle';
+import { getLocale } from '../../documents/frame/locale';
+import type { DocumentReference } from '../../domain/entities/email';
+import { MEDIA_TYPES } from '../../domain/files/fileKey';
+import type { Platform } from '../../ports/platform';
+import type { DocumentSession } from './documentTransaction';
+import { ensurePdf, renderPdf } from './pdfRendering';
+
+/** The title that the customer sees, in the document's language. */
+export async function getDocumentTitle(
+  db: Database,
+  { entity, recordId }: DocumentReference,
+): Promise<string> {
+  if (entity === 'document') return (await getRecord(db, entity, recordId)).title;
+  if (entity === 'invoice') {
+    const invoice = await getRecord(db, entity, recordId);
+    return getInvoiceTitle(getLocale(invoice.language).t, invoice);
+  }
+  const form = await getRecord(db, entity, recordId);
+  return getLocale(form.language).t(`forms.titles.${form.template}`);
+}
+
+/** A URI for the viewer and the print dialog. */
+export async function resolvePdfUri(
+  session: DocumentSession,
+  reference: DocumentReference,
+): Promise<string> {
+  return session.files.resolveUri({ ...reference, fileKey: await ensurePdf(session, reference) });
+}
+
+/** Copies the PDF to the cache under a readable name, and returns the copy's URI. */
+export async function exportPdf(
+  session: DocumentSession,
+  reference: DocumentReference,
+  fileName: string,
+): Promise<string> {
+  const bytes = await session.files.readFile({
+    ...reference,
+    fileKey: await ensurePdf(session, reference),
+  });
+  return session.platform.fileSystem.writeCacheFile(fileName, bytes);
+}
+
+export async function printDocument(
+  session: DocumentSession,
+  reference: DocumentReference,
+): Promise<void> {
+  await session.platform.printer.printPdf(await resolvePdfUri(session, reference));
+}
+
+export async function shareDocument(
+  session: DocumentSession,
+  reference: DocumentReference,
+): Promise<void> {
+  const title = await getDocumentTitle(session.store.db, reference);
+  const uri = await exportPdf(session, reference, buildPdfFileName(title));
+  await session.platform.sharing.shareFile({ uri, mediaType: MEDIA_TYPES.pdf, title });
+}
+
+/** Prints a page that is not stored, such as a draft. */
+export async function printHtml(
+  { printer, fileSystem }: Pick<Platform, 'printer' | 'fileSystem'>,
+  title: string,
+  html: string,
+): Promise<void> {
+  const bytes = await renderPdf(printer, html);
+  await printer.printPdf(await fileSystem.writeCacheFile(buildPdfFileName(title), bytes));
+}

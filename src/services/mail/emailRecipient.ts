@@ -1,0 +1,38 @@
+import { getRecord, listPropertyRecords } from '../../database/queries/records';
+import type { Database } from '../../database/schema';
+import { findBillingContact, findOwningContact } from '../../domain/documents/parties';
+import type { DocumentReference } from '../../domain/entities/email';
+import type { EntityRecord } from '../../domain/entities/registry';
+import type { Session } from '../session/session';
+
+/**
+ * The contact to whom `documents` are addressed. Null if an invoice or form names somebody else,
+ * because a tenant's mandate must not be proposed for the landlord's address.
+ */
+export async function findAddressee(
+  db: Database,
+  propertyId: string,
+  documents: readonly DocumentReference[],
+): Promise<EntityRecord<'contact'> | null> {
+  const contacts = await listPropertyRecords(db, 'contact', propertyId);
+  let addressee = findBillingContact(contacts);
+  for (const { entity, recordId } of documents) {
+    if (entity === 'document') {
+      const { reportType } = await getRecord(db, entity, recordId);
+      if (reportType === 'defectNotice') addressee = findOwningContact(contacts);
+      continue;
+    }
+    const { recipient } = await getRecord(db, entity, recordId);
+    if (recipient)
+      return [addressee, ...contacts].find((contact) => contact?.name === recipient.name) ?? null;
+  }
+  return addressee ?? null;
+}
+
+export async function saveContactEmail(
+  { store }: Pick<Session, 'store'>,
+  contactId: string,
+  email: string,
+): Promise<void> {
+  await store.write((writer) => writer.updateRecord('contact', contactId, { email }));
+}

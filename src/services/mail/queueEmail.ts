@@ -1,0 +1,64 @@
+import { getRecord } from '../../database/queries/records';
+import type { Database } from '../../database/schema';
+import { buildCoverMessage } from '../../documents/coverMessage';
+import { buildPdfFileName } from '../../documents/documentTitle';
+import type { Letterhead } from '../../documents/frame/page';
+import { formatAddress } from '../../domain/addresses/addressFormat';
+import type { DocumentReference } from '../../domain/entities/email';
+import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
+import type { DocumentTransaction } from '../documents/documentTransaction';
+import { getDocumentTitle } from '../documents/pdfFiles';
+
+export type EmailMessage = Pick<
+  EntityValues<'email'>,
+  'propertyId' | 'toAddress' | 'subject' | 'body' | 'attachments'
+>;
+
+export interface DocumentDispatch {
+  propertyId: string;
+  toAddress: string;
+  documents: readonly DocumentReference[];
+}
+
+/** Queues a message for the server, which sends it once its PDFs have arrived. */
+export function queueEmail(
+  { writer, user, timestamp }: DocumentTransaction,
+  message: EmailMessage,
+): Promise<EntityRecord<'email'>> {
+  return writer.createRecord('email', { ...message, userId: user.id, createdAt: timestamp });
+}
+
+export async function queueDocumentEmail(
+  transaction: DocumentTransaction,
+  dispatch: DocumentDispatch,
+): Promise<EntityRecord<'email'>> {
+  const message = await buildDocumentMessage(
+    transaction.writer.db,
+    transaction.letterhead,
+    dispatch,
+  );
+  return queueEmail(transaction, message);
+}
+
+export async function buildDocumentMessage(
+  db: Database,
+  letterhead: Letterhead,
+  { propertyId, toAddress, documents }: DocumentDispatch,
+): Promise<EmailMessage> {
+  const titles: string[] = [];
+  const attachments: EmailMessage['attachments'] = [];
+  for (const { entity, recordId } of documents) {
+    const title = await getDocumentTitle(db, { entity, recordId });
+    const repeatCount = titles.filter((other) => other === title).length;
+    const fileName = buildPdfFileName(repeatCount > 0 ? `${repeatCount + 1} ${title}` : title);
+    titles.push(title);
+    attachments.push({ entity, recordId, fileName });
+  }
+  const address = formatAddress(await getRecord(db, 'property', propertyId));
+  return {
+    propertyId,
+    toAddress: toAddress.trim(),
+    attachments,
+    ...buildCoverMessage(letterhead, address, titles),
+  };
+}

@@ -1,0 +1,114 @@
+import { savePendingHtml } from '../../database/queries/pendingPdfs';
+import { listPropertyRecords } from '../../database/queries/records';
+import { getLocale } from '../../documents/frame/locale';
+import { renderLetter, type Letter } from '../../documents/frame/page';
+import type { FlatProgress } from '../../documents/reports/visitReport';
+import { toLocalDate } from '../../domain/dates/calendarDate';
+import type { EntityInput, EntityRecord } from '../../domain/entities/registry';
+import {
+  writeDocuments,
+  type DocumentSession,
+  type DocumentTransaction,
+} from '../documents/documentTransaction';
+import { loadLetterhead } from '../documents/letterhead';
+import {
+  loadCertificate,
+  loadDefectNotice,
+  loadDetectorReport,
+  loadVisitReport,
+  type Report,
+  type ReportContext,
+} from './reportContent';
+
+/** Reports made from records alone. A gas inspection's `certificate` is the gas inspection report. */
+export type RecordReportRequest =
+  | { type: 'detectorReport'; propertyId: string; unitId?: string }
+  | { type: 'certificate'; measurementId: string }
+  | { type: 'visitReport'; visitId: string; flats?: readonly FlatProgress[] };
+
+export type ReportRequest =
+  RecordReportRequest | { type: 'defectNotice'; propertyId: string; defectIds?: readonly string[] };
+
+type StoredDocument = EntityRecord<'document'>;
+type DocumentInput = Pick<
+  EntityInput<'document'>,
+  'kind' | 'propertyId' | 'reportType' | 'sourceId' | 'signatureId'
+>;
+
+/** Stores `letter` as a document. A house file keeps one copy of a signed or unchanged report. */
+export async function storeLetter(
+  transaction: DocumentTransaction,
+  letter: Letter,
+  input: DocumentInput,
+): Promise<StoredDocument> {
+  const { writer, user, letterhead, cryptography, timestamp } = transaction;
+  const html = renderLetter(letterhead, letter);
+  const contentHash = await cryptography.computeSha256(new TextEncoder().encode(html));
+
+  const siblings = input.propertyId
+    ? await listPropertyRecords(writer.db, 'document', input.propertyId)
+    : [];
+  const duplicate = siblings.find((sibling) =>
+    sibling.signatureId
+      ? sibling.signatureId === input.signatureId && sibling.sourceId === input.sourceId
+      : sibling.contentHash === contentHash,
+  );
+  if (duplicate) return duplicate;
+
+  const record = await writer.createRecord('document', {
+    ...input,
+    userId: user.id,
+    title: letter.title,
+    contentHash,
+    createdAt: timestamp,
+  });
+  await savePendingHtml(writer.db, { entity: 'document', recordId: record.id }, html);
+  return record;
+}
+
+/** Stores a report as part of a larger transaction, whose own writes it sees. */
+export async function storeReport(
+  transaction: DocumentTransaction,
+  request: RecordReportRequest,
+): Promise<StoredDocument> {
+  const { writer, letterhead, user, today } = transaction;
+  const context = { db: writer.db, locale: getLocale(letterhead.language), user, today };
+  return storeLoadedReport(transaction, await loadReport(context, request));
+}
+
+export async function createReport(
+  session: DocumentSession,
+  request: ReportRequest,
+): Promise<StoredDocument> {
+  if (request.type !== 'defectNotice') {
+    return writeDocuments(session, (transaction) => storeReport(transaction, request));
+  }
+  const { platform, store, files, user } = session;
+  const { language } = await loadLetterhead(session);
+  const context = {
+    db: store.db,
+    locale: getLocale(language),
+    user,
+    today: toLocalDate(platform.clock.getNow()),
+  };
+  const report = await loadDefectNotice(context, files, request.propertyId, request.defectIds);
+  return writeDocuments(session, (transaction) => storeLoadedReport(transaction, report));
+}
+
+function storeLoadedReport(
+  transaction: DocumentTransaction,
+  { letter, ...input }: Report,
+): Promise<StoredDocument> {
+  return storeLetter(transaction, letter, { ...input, kind: 'report' });
+}
+
+function loadReport(context: ReportContext, request: RecordReportRequest): Promise<Report> {
+  switch (request.type) {
+    case 'detectorReport':
+      return loadDetectorReport(context, request.propertyId, request.unitId);
+    case 'certificate':
+      return loadCertificate(context, request.measurementId);
+    case 'visitReport':
+      return loadVisitReport(context, request.visitId, request.flats);
+  }
+}
