@@ -1,9 +1,30 @@
 import type { ComponentType } from 'react';
+import { cropPicture } from '../../src/infrastructure/cropPicture';
 import type { AnalyzerPorts } from '../../src/ports/analyzerPorts';
+import {
+  AnalyzerControls,
+  analyzerFault,
+  analyzerSample,
+  isScannerAllowed,
+} from './analyzer/AnalyzerControls';
+import { buildTestoJson, SAMPLE_CHANNELS } from './analyzer/sampleReadings';
+import { registerSimulatedApps } from './analyzer/simulatedApps';
+import { createSimulatedRadio } from './analyzer/simulatedRadio';
+import { SimulatedViewfinder } from './analyzer/SimulatedViewfinder';
 
-/** Shown in the preview's device panel. */
-export const analyzerControls: ComponentType[] = [];
+/** Shown in the preview's simulator panel. */
+export const analyzerControls: ComponentType[] = [AnalyzerControls];
 
 export function createPreviewAnalyzerPorts(): AnalyzerPorts {
-  return {};
+  const getFault = analyzerFault.getValue;
+  const getJson = (): string => buildTestoJson('Abgas', SAMPLE_CHANNELS[analyzerSample.getValue()]);
+  registerSimulatedApps(getFault, getJson);
+  return {
+    bluetooth: createSimulatedRadio({ getFault, getJson, latencyMs: 120 }),
+    qrScanner: {
+      requestPermission: async () => isScannerAllowed.getValue(),
+      Viewfinder: SimulatedViewfinder,
+      cropPicture,
+    },
+  };
 }

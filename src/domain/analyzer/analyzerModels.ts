@@ -1,0 +1,14 @@
+import type { AnalyzerModel } from '../settings/settings';
+
+export type SupportedAnalyzer = Exclude<AnalyzerModel, 'none'>;
+
+export type AnalyzerDescription = { name: string } & (
+  { channel: 'bluetooth' } | { channel: 'app'; urlScheme: string }
+);
+
+export const ANALYZERS: Record<SupportedAnalyzer, AnalyzerDescription> = {
+  a: { name: 'testo 300', channel: 'bluetooth' },
+  b: { name: 'testo 320 / 330 (Combustion app)', channel: 'app', urlScheme: 'testot330' },
+  c: { name: 'testo 330i app', channel: 'app', urlScheme: 'testot330i' },
+  d: { name: 'testo Smart app', channel: 'app', urlScheme: 'testosmartprobes' },
+};
