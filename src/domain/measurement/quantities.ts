@@ -51,6 +51,10 @@ export const ASSESSED_QUANTITIES = {
 export type AssessedQuantityName = keyof typeof ASSESSED_QUANTITIES;
 export type AssessedValues = Partial<Record<AssessedQuantityName, number>>;
 
+export function isQuantityName(name: string): name is QuantityName {
+  return Object.hasOwn(QUANTITIES, name);
+}
+
 export function listOutOfRange(values: MeasurementValues): QuantityName[] {
   return QUANTITY_NAMES.filter((name) => {
     const value = values[name];

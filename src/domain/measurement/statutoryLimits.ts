@@ -46,6 +46,10 @@ export const EXTREME_FACTS = {
   commissionedOn: ['1980-01-01', '2020-01-01'],
 } as const;
 
+export function isSolidFuel(fuel: Fuel | null): boolean {
+  return fuel !== null && fuel in SOLID_FUEL_STAGE_1;
+}
+
 export function getStatutoryThresholds(appliance: KnownAppliance): Thresholds {
   if (!isOilOrGas(appliance.fuel)) return getSolidFuelThresholds(appliance);
   return {

@@ -1,0 +1,101 @@
+import { findRecord, getRecord } from '../../database/queries/records';
+import { toLocalDate } from '../../domain/dates/calendarDate';
+import type { EntityRecord } from '../../domain/entities/registry';
+import { AppError } from '../../domain/errors/appError';
+import { assessRecord, getRepeatDate } from '../../domain/measurement/assess';
+import type { MeasurementType } from '../../domain/measurement/checkItems';
+import { listFailures } from '../../domain/measurement/describeMeasurement';
+import { evaluateEntry } from '../../domain/measurement/evaluateEntry';
+import type { MeasurementEntry } from '../../domain/measurement/measurementEntry';
+import { proposeDefect } from '../../domain/measurement/proposeDefect';
+import { getRecordedValues } from '../../domain/measurement/recordedValues';
+import { resolveLimits } from '../../domain/measurement/resolveLimits';
+import type { Platform } from '../../ports/platform';
+import type { Session } from '../session/session';
+
+type MeasurementSession = Pick<Session, 'store' | 'user'> & { platform: Pick<Platform, 'clock'> };
+
+export interface MeasurementRequest {
+  entry: MeasurementEntry & { installationId: string };
+  type: MeasurementType;
+  appointmentId?: string;
+  /** The measurement that `entry` corrects. */
+  measurementId?: string;
+}
+
+/** Saves a measurement of any verdict, with the limits that apply to its appliance now. */
+export function saveMeasurement(
+  { store, user, platform }: MeasurementSession,
+  { entry, type, appointmentId, measurementId }: MeasurementRequest,
+): Promise<EntityRecord<'measurement'>> {
+  return store.write(async (writer) => {
+    const now = platform.clock.getNow().toISOString();
+    const installation = await getRecord(writer.db, 'installation', entry.installationId);
+    const district = await getRecord(writer.db, 'district', user.districtId);
+    const original = await findRecord(writer.db, 'measurement', measurementId);
+
+    const { assessment, problems, isBlocked } = evaluateEntry(
+      entry,
+      type,
+      resolveLimits(installation, district),
+    );
+    if (isBlocked) {
+      throw new AppError('invalidRecord', `measurement.values: ${JSON.stringify(problems)}`);
+    }
+
+    const fields = {
+      values: getRecordedValues(assessment),
+      limits: assessment.limits,
+      checkResults: entry.checkResults,
+      defects: listFailures(assessment, district.documentLanguage),
+      repeatDueOn: getRepeatDate(assessment, original?.takenAt ?? now),
+      source: entry.source,
+      analyzerId: entry.reading?.analyzerId ?? null,
+      meterNo: entry.meterNo.trim() || null,
+      notes: entry.notes.trim() || null,
+    };
+
+    if (original) {
+      const { values, checkResults, limits, meterNo, notes } = original;
+      const revision = { replacedAt: now, values, checkResults, limits, meterNo, notes };
+      const revisions = [...original.revisions, revision];
+      return writer.updateRecord('measurement', original.id, { ...fields, revisions });
+    }
+    return writer.createRecord('measurement', {
+      ...fields,
+      propertyId: installation.propertyId,
+      installationId: installation.id,
+      appointmentId,
+      userId: user.id,
+      type,
+      takenAt: now,
+    });
+  });
+}
+
+/** Records the defect that a failed measurement proposes, in the district's document language. */
+export function recordProposedDefect(
+  { store, user }: MeasurementSession,
+  measurementId: string,
+): Promise<EntityRecord<'defect'>> {
+  return store.write(async (writer) => {
+    const measurement = await getRecord(writer.db, 'measurement', measurementId);
+    const { documentLanguage } = await getRecord(writer.db, 'district', user.districtId);
+    const assessment = assessRecord(measurement);
+    const proposal = proposeDefect(assessment, measurement.type, toLocalDate(measurement.takenAt));
+    if (!proposal) throw new Error(`measurement ${measurementId} has not failed`);
+
+    return writer.createRecord('defect', {
+      ...proposal,
+      propertyId: measurement.propertyId,
+      installationId: measurement.installationId,
+      measurementId,
+      userId: user.id,
+      text: listFailures(assessment, documentLanguage).join('\n'),
+    });
+  });
+}
+
+export function deleteMeasurement({ store }: MeasurementSession, id: string): Promise<void> {
+  return store.write((writer) => writer.deleteRecord('measurement', id));
+}
