@@ -35,3 +35,19 @@ export function findOverlappingEntry(
       id !== ignoredId && status !== 'cancelled' && start < span.end && end > span.start,
   );
 }
+
+interface StreetGroup extends Pick<CalendarEntry, 'street' | 'userId' | 'userName'> {
+  entries: CalendarEntry[];
+}
+
+/** Splits each user's entries, which are ordered by time, wherever the street changes. */
+export function groupConsecutiveByStreet(entries: readonly CalendarEntry[]): StreetGroup[] {
+  const groups: StreetGroup[] = [];
+  for (const entry of entries) {
+    const { street, userId, userName } = entry;
+    const lastGroup = groups.findLast((group) => group.userId === userId);
+    if (lastGroup?.street === street) lastGroup.entries.push(entry);
+    else groups.push({ street, userId, userName, entries: [entry] });
+  }
+  return groups;
+}

@@ -1,3 +1,5 @@
+import { AppointmentEditorScreen } from '../../pages/calendar/AppointmentEditorScreen';
+
 export type CalendarParams = {
   AppointmentEditor: {
     appointmentId?: string;
@@ -7,4 +9,4 @@ export type CalendarParams = {
   };
 };
 
-export const calendarScreens = {};
+export const calendarScreens = { AppointmentEditor: AppointmentEditorScreen };

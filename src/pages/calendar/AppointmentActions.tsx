@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarRemove from 'iconsax-react-nativejs/dist/cjs/CalendarRemove';
+import CalendarTick from 'iconsax-react-nativejs/dist/cjs/CalendarTick';
+import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
+import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MenuRow, MenuSection, useAction, useConfirm, useToast } from '../../components';
+import type { AppointmentStatus } from '../../domain/entities/appointment';
+import type { EntityRecord } from '../../domain/entities/registry';
+import { useSession } from '../../hooks/useSession';
+import { updateAppointment } from '../../services/appointments/appointments';
+
+export function AppointmentActions({
+  appointment,
+}: {
+  appointment: EntityRecord<'appointment'>;
+}): ReactElement {
+  const { t } = useTranslation(['calendar', 'common']);
+  const navigation = useNavigation();
+  const { store } = useSession();
+  const confirm = useConfirm();
+  const { showToast } = useToast();
+  const isPlanned = appointment.status === 'planned';
+
+  const [changeStatus] = useAction(async (status: AppointmentStatus) => {
+    await store.write((writer) => updateAppointment(writer, appointment.id, { status }));
+    showToast(t('saved'));
+    navigation.goBack();
+  });
+
+  const [deleteAppointment] = useAction(async () => {
+    const isConfirmed = await confirm({
+      title: t('deleteTitle'),
+      message: t('deleteMessage'),
+      confirmLabel: t('common:delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await store.write((writer) => writer.deleteRecord('appointment', appointment.id));
+    showToast(t('common:deleted'));
+    navigation.goBack();
+  });
+
+  return (
+    <MenuSection>
+      {isPlanned && (
+        <MenuRow
+          label={t('markDone')}
+          icon={TickCircle}
+          tone="good"
+          onPress={() => changeStatus('done')}
+        />
+      )}
+      {isPlanned ? (
+        <MenuRow
+          label={t('cancelAppointment')}
+          icon={CalendarRemove}
+          onPress={() => changeStatus('cancelled')}
+        />
+      ) : (
+        <MenuRow
+          label={t('planAgain')}
+          icon={CalendarTick}
+          onPress={() => changeStatus('planned')}
+        />
+      )}
+      <MenuRow label={t('deleteAppointment')} icon={Trash} tone="bad" onPress={deleteAppointment} />
+    </MenuSection>
+  );
+}

@@ -1,0 +1,31 @@
+import Add from 'iconsax-react-nativejs/dist/cjs/Add';
+import Calendar from 'iconsax-react-nativejs/dist/cjs/Calendar';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components';
+import { hasAppointments } from '../../database/queries/appointments';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+
+interface CalendarEmptyStateProps {
+  userId: string | null;
+  onCreate(): void;
+}
+
+export function CalendarEmptyState({
+  userId,
+  onCreate,
+}: CalendarEmptyStateProps): ReactElement | null {
+  const { t } = useTranslation('calendar');
+  const hasOtherAppointments = useLocalQuery(hasAppointments, userId);
+  if (hasOtherAppointments === undefined) return null;
+
+  const textKey = hasOtherAppointments ? 'nothingPlanned' : 'noAppointmentsYet';
+  return (
+    <EmptyState
+      icon={Calendar}
+      title={t(textKey)}
+      message={t(`${textKey}Message`)}
+      action={{ label: t('createAppointment'), icon: Add, onPress: onCreate }}
+    />
+  );
+}

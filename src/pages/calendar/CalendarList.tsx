@@ -1,0 +1,160 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft2 from 'iconsax-react-nativejs/dist/cjs/ArrowLeft2';
+import ArrowRight2 from 'iconsax-react-nativejs/dist/cjs/ArrowRight2';
+import Calendar1 from 'iconsax-react-nativejs/dist/cjs/Calendar1';
+import moment from 'moment';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  FloatingButton,
+  IconButton,
+  ListScreen,
+  Row,
+  SegmentedControl,
+  Text,
+} from '../../components';
+import type { CalendarEntry } from '../../domain/appointments/calendarEntry';
+import { addToDate } from '../../domain/dates/calendarDate';
+import { useFormat } from '../../hooks/useFormat';
+import { useSession } from '../../hooks/useSession';
+import { AppointmentCard } from './AppointmentCard';
+import { CalendarEmptyState } from './CalendarEmptyState';
+import {
+  buildCalendarRows,
+  CALENDAR_VIEWS,
+  type CalendarRow,
+  type CalendarView,
+} from './calendarRows';
+import { EmployeeSelector } from './EmployeeSelector';
+import { useCalendarEntries } from './useCalendarEntries';
+import { WeekdayCard } from './WeekdayCard';
+import { WeekStrip } from './WeekStrip';
+
+interface CalendarListProps {
+  date: string;
+  today: string;
+  selectedEntryId: string | undefined;
+  onChangeDate(date: string): void;
+  onOpenEntry(entry: CalendarEntry): void;
+}
+
+export function CalendarList({
+  date,
+  today,
+  selectedEntryId,
+  onChangeDate,
+  onOpenEntry,
+}: CalendarListProps): ReactElement {
+  const { t } = useTranslation(['calendar', 'common']);
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const { formatLongDate, formatMonth } = useFormat();
+  const [view, setView] = useState<CalendarView>('day');
+  const [userId, setUserId] = useState<string | null>(user.id);
+  const { entriesByDate, loadMore } = useCalendarEntries(view, date, userId);
+  const rows = useMemo(
+    () => entriesByDate && buildCalendarRows(view, date, entriesByDate),
+    [view, date, entriesByDate],
+  );
+
+  function createAppointment(): void {
+    navigation.navigate('AppointmentEditor', { date, userId: userId ?? undefined });
+  }
+
+  function openDay(newDate: string): void {
+    onChangeDate(newDate);
+    setView('day');
+  }
+
+  function renderRow(row: CalendarRow): ReactElement {
+    switch (row.type) {
+      case 'entry':
+        return (
+          <AppointmentCard
+            entry={row.entry}
+            isSelected={row.key === selectedEntryId}
+            isUserShown={userId === null}
+            onOpen={onOpenEntry}
+          />
+        );
+      case 'heading':
+        return (
+          <Text role="heading" variant="caption" color="secondaryText">
+            {formatLongDate(row.date)}
+          </Text>
+        );
+      case 'weekday':
+        return (
+          <WeekdayCard
+            date={row.date}
+            isToday={row.date === today}
+            entries={row.entries}
+            isUserShown={userId === null}
+            onOpenDay={openDay}
+            onOpenEntry={onOpenEntry}
+          />
+        );
+    }
+  }
+
+  return (
+    <ListScreen
+      title={t('title')}
+      subtitle={t('weekSubtitle', { month: formatMonth(date), week: moment(date).isoWeek() })}
+      actions={
+        <>
+          <IconButton
+            icon={ArrowLeft2}
+            label={t('previousWeek')}
+            onPress={() => onChangeDate(addToDate(date, -1, 'weeks'))}
+          />
+          <IconButton
+            icon={ArrowRight2}
+            label={t('nextWeek')}
+            onPress={() => onChangeDate(addToDate(date, 1, 'weeks'))}
+          />
+        </>
+      }
+      toolbar={
+        <Row>
+          <View style={{ flex: 1 }}>
+            <SegmentedControl<CalendarView>
+              label={t('view')}
+              options={CALENDAR_VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
+              value={view}
+              onChange={setView}
+            />
+          </View>
+          <IconButton
+            icon={Calendar1}
+            label={t('common:today')}
+            variant={date === today ? 'neutral' : 'filled'}
+            onPress={() => onChangeDate(today)}
+          />
+        </Row>
+      }
+      listHeader={
+        <>
+          {user.role === 'master' && <EmployeeSelector userId={userId} onChange={setUserId} />}
+          {view === 'day' && (
+            <WeekStrip
+              selectedDate={date}
+              today={today}
+              entriesByDate={entriesByDate}
+              onSelect={onChangeDate}
+            />
+          )}
+        </>
+      }
+      items={rows}
+      renderItem={renderRow}
+      getKey={(row) => row.key}
+      getItemType={(row) => row.type}
+      onEndReached={loadMore}
+      scrollResetKey={`${view}:${date}`}
+      empty={<CalendarEmptyState userId={userId} onCreate={createAppointment} />}
+      floatingButton={<FloatingButton label={t('newAppointment')} onPress={createAppointment} />}
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import * as yup from 'yup';
+import { pickSchema } from '../../components';
+import { listCalendarEntries } from '../../database/queries/appointments';
+import { findRecord } from '../../database/queries/records';
+import type { Database } from '../../database/schema';
+import { addMinutesToTime, getDaySpan, type TimeSpan } from '../../domain/appointments/timeSpan';
+import { toLocalDate, toLocalTime, toTimestamp } from '../../domain/dates/calendarDate';
+import { appointment } from '../../domain/entities/appointment';
+import type { EntityRecord } from '../../domain/entities/registry';
+import { i18n } from '../../i18n/i18n';
+
+const FIRST_START_TIME = '08:00';
+const DEFAULT_DURATION_MINUTES = 30;
+
+export const appointmentFormSchema = pickSchema(appointment.fields, [
+  'propertyId',
+  'userId',
+  'tasks',
+  'preferredWindow',
+  'notes',
+]).shape({
+  date: yup.string().required(),
+  startTime: yup.string().required(),
+  endTime: yup
+    .string()
+    .required()
+    .test(
+      'afterStart',
+      () => i18n.t('calendar:endBeforeStart'),
+      (_endTime, { parent }) => {
+        const { start, end } = toTimeSpan(parent as LocalTimes);
+        return end > start;
+      },
+    ),
+});
+
+export type ValidAppointmentForm = yup.InferType<typeof appointmentFormSchema>;
+export type AppointmentFormValues = Omit<ValidAppointmentForm, 'propertyId'> & {
+  propertyId: string | null;
+};
+
+interface LocalTimes {
+  date: string;
+  startTime: string;
+  endTime: string;
+}
+
+export function toTimeSpan({ date, startTime, endTime }: LocalTimes): TimeSpan {
+  return { start: toTimestamp(date, startTime), end: toTimestamp(date, endTime) };
+}
+
+export function toFormValues(record: EntityRecord<'appointment'>): AppointmentFormValues {
+  const { propertyId, userId, tasks, preferredWindow, notes, start, end } = record;
+  return {
+    propertyId,
+    userId,
+    tasks,
+    preferredWindow,
+    notes,
+    date: toLocalDate(start),
+    startTime: toLocalTime(start),
+    endTime: toLocalTime(end),
+  };
+}
+
+interface NewAppointmentOptions {
+  date: string;
+  propertyId: string | undefined;
+  /** Without one, the appointment goes to whoever has the property. */
+  userId: string | undefined;
+  signedInUserId: string;
+}
+
+/** Proposes the time after the user's last appointment of the day. */
+export async function proposeFormValues(
+  db: Database,
+  options: NewAppointmentOptions,
+): Promise<AppointmentFormValues> {
+  const property = await findRecord(db, 'property', options.propertyId);
+  const userId = options.userId ?? property?.assignedUserId ?? options.signedInUserId;
+  const entries = await listCalendarEntries(db, userId, getDaySpan(options.date));
+  const lastEntry = entries.findLast(({ status }) => status !== 'cancelled');
+  const startTime = lastEntry ? toLocalTime(lastEntry.end) : FIRST_START_TIME;
+  return {
+    propertyId: property?.id ?? null,
+    userId,
+    tasks: [],
+    preferredWindow: property?.preferredWindow ?? null,
+    notes: null,
+    date: options.date,
+    startTime,
+    endTime: addMinutesToTime(startTime, DEFAULT_DURATION_MINUTES),
+  };
+}

@@ -1,0 +1,49 @@
+import { useMemo } from 'react';
+import { usePaging } from '../../components';
+import { listCalendarEntries, listCalendarEntriesFrom } from '../../database/queries/appointments';
+import type { Database } from '../../database/schema';
+import type { CalendarEntry } from '../../domain/appointments/calendarEntry';
+import { getDaySpan, getMonday } from '../../domain/appointments/timeSpan';
+import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
+import { groupEntriesByDate, type CalendarView, type EntriesByDate } from './calendarRows';
+
+interface CalendarPage {
+  firstDate: string;
+  entries: CalendarEntry[];
+}
+
+interface CalendarEntries {
+  /** Undefined while the period loads. */
+  entriesByDate: EntriesByDate | undefined;
+  loadMore(): void;
+}
+
+/** `limit` entries from `firstDate` on or, without a limit, seven days. */
+async function loadCalendarPage(
+  db: Database,
+  userId: string | null,
+  firstDate: string,
+  limit: number | null,
+): Promise<CalendarPage> {
+  const week = getDaySpan(firstDate, 7);
+  const entries = await (limit === null
+    ? listCalendarEntries(db, userId, week)
+    : listCalendarEntriesFrom(db, userId, week.start, limit));
+  return { firstDate, entries };
+}
+
+export function useCalendarEntries(
+  view: CalendarView,
+  date: string,
+  userId: string | null,
+): CalendarEntries {
+  const { limit, loadMore } = usePaging(`${date}:${userId}`);
+  const isList = view === 'list';
+  const firstDate = isList ? date : getMonday(date);
+  const page = useRetainedLocalQuery(loadCalendarPage, userId, firstDate, isList ? limit : null);
+  const entries = page?.firstDate === firstDate ? page.entries : undefined;
+  return {
+    entriesByDate: useMemo(() => entries && groupEntriesByDate(entries), [entries]),
+    loadMore: () => isList && loadMore(entries?.length),
+  };
+}
