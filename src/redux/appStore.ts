@@ -1,7 +1,9 @@
 import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
-import type { Settings } from '../domain/settings/settings';
+import { DEFAULT_SETTINGS, type Settings } from '../domain/settings/settings';
+import type { SecureStorage } from '../ports/secureStorage';
 import type { Unsubscribe } from '../ports/subscription';
 import type { SessionManager, SessionState } from '../services/session/sessionManager';
+import { loadSettings, saveSettings } from '../services/settings/settingsStorage';
 import { localQueryApi, toTableTags } from './localQueryApi';
 import { settingsSlice } from './settingsSlice';
 import { setSyncStatus, syncSlice } from './syncSlice';
@@ -10,6 +12,23 @@ const rootReducer = combineSlices(settingsSlice, syncSlice, localQueryApi);
 
 export type AppState = ReturnType<typeof rootReducer>;
 export type AppStore = Store<AppState>;
+
+/** Creates the store with the stored settings, and stores each later change of them. */
+export async function loadAppStore(
+  sessionManager: SessionManager,
+  storage: SecureStorage,
+): Promise<AppStore> {
+  // If the keychain is unreadable, restoring the session fails too and reports it.
+  let savedSettings = await loadSettings(storage).catch(() => DEFAULT_SETTINGS);
+  const store = createAppStore(sessionManager, savedSettings);
+  store.subscribe(() => {
+    const { settings } = store.getState();
+    if (settings === savedSettings) return;
+    savedSettings = settings;
+    void saveSettings(storage, settings);
+  });
+  return store;
+}
 
 export function createAppStore(sessionManager: SessionManager, settings: Settings): AppStore {
   const store = configureStore({

@@ -13,7 +13,7 @@ import type { RoundParams } from './features/round';
 import type { SyncParams } from './features/sync';
 
 export type TabParams = {
-  Calendar: { appointmentId?: string; date?: string } | undefined;
+  Calendar: { date?: string } | undefined;
   Contacts: undefined;
   OpenWork: undefined;
   Documents: undefined;

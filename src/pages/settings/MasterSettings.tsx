@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowSwapHorizontal from 'iconsax-react-nativejs/dist/cjs/ArrowSwapHorizontal';
+import Buildings from 'iconsax-react-nativejs/dist/cjs/Buildings';
+import Chart2 from 'iconsax-react-nativejs/dist/cjs/Chart2';
+import DocumentDownload from 'iconsax-react-nativejs/dist/cjs/DocumentDownload';
+import DocumentUpload from 'iconsax-react-nativejs/dist/cjs/DocumentUpload';
+import Key from 'iconsax-react-nativejs/dist/cjs/Key';
+import People from 'iconsax-react-nativejs/dist/cjs/People';
+import Shop from 'iconsax-react-nativejs/dist/cjs/Shop';
+import Tag from 'iconsax-react-nativejs/dist/cjs/Tag';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MenuRow, MenuSection } from '../../components';
+
+export function MasterSettings(): ReactElement {
+  const { t } = useTranslation('settings');
+  const { navigate } = useNavigation();
+
+  return (
+    <>
+      <MenuSection title={t('district')}>
+        <MenuRow icon={People} label={t('team')} onPress={() => navigate('Team')} />
+        <MenuRow icon={Buildings} label={t('assignment')} onPress={() => navigate('Assignment')} />
+        <MenuRow
+          icon={ArrowSwapHorizontal}
+          label={t('handOver')}
+          onPress={() => navigate('HandOver', {})}
+        />
+        <MenuRow
+          icon={Chart2}
+          label={t('defectStatistics')}
+          onPress={() => navigate('DefectStatistics')}
+        />
+      </MenuSection>
+      <MenuSection title={t('office')}>
+        <MenuRow icon={Shop} label={t('firm')} onPress={() => navigate('FirmSettings')} />
+        <MenuRow icon={Tag} label={t('priceList')} onPress={() => navigate('PriceList')} />
+        <MenuRow icon={DocumentDownload} label={t('import')} onPress={() => navigate('Import')} />
+        <MenuRow icon={DocumentUpload} label={t('exports')} onPress={() => navigate('Exports')} />
+        <MenuRow icon={Key} label={t('officeKeys')} onPress={() => navigate('OfficeKeys')} />
+      </MenuSection>
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListCard, Logo, Screen, Text } from '../../components';
+import { joinDetails } from '../../domain/text/joinDetails';
+import { useRecord } from '../../hooks/useRecord';
+import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useSession } from '../../hooks/useSession';
+import { AccountSettings } from '../account/AccountSettings';
+import { DisplaySettings } from './DisplaySettings';
+import { MasterSettings } from './MasterSettings';
+import { SyncSettings } from './SyncSettings';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation('settings');
+  const { user, device, platform } = useSession();
+  const { getValueLabel } = useRecordLabels();
+  const district = useRecord('district', user.districtId);
+
+  return (
+    <Screen title={t('title')}>
+      <ListCard
+        leading={<Logo size={48} />}
+        caption={joinDetails([getValueLabel('userRole', user.role), district?.name])}
+        title={user.name}
+        detail={user.email}
+      />
+      <SyncSettings />
+      <DisplaySettings />
+      {user.role === 'master' && <MasterSettings />}
+      <AccountSettings />
+      <Text variant="small" color="secondaryText" align="center">
+        {t('version', { version: platform.deviceInfo.appVersion, deviceNumber: device.number })}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { ErrorBoundary } from '../components';
+import { useNotificationNavigation } from '../pages/account/useNotificationNavigation';
+import { CalendarScreen } from '../pages/calendar/CalendarScreen';
+import { ContactsScreen } from '../pages/contacts/ContactsScreen';
+import { SettingsScreen } from '../pages/settings/SettingsScreen';
+import type { TabParams } from './params';
+import { FloatingTabBar } from './tabBar/FloatingTabBar';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function TabNavigator(): ReactElement {
+  useNotificationNavigation();
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <FloatingTabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+    >
+      <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen name="Contacts" component={ContactsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
