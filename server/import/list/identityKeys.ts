@@ -1,0 +1,31 @@
+import type { ListedProperty } from '../../../src/domain/import/customerList';
+import { buildSearchText } from '../../../src/domain/text/searchText';
+
+type Address = Pick<ListedProperty, 'street' | 'houseNo' | 'postcode' | 'city'>;
+
+/** Equal for the spellings of one value. Empty if there is no value. */
+export function buildValueKey(value: unknown): string {
+  return value == null ? '' : buildSearchText([String(value).normalize('NFKC')]);
+}
+
+/** True if both values are given and differ in more than spelling. */
+export function areConflicting(first: unknown, second: unknown): boolean {
+  if (first === second || first == null || second == null) return false;
+  return first !== '' && second !== '' && buildValueKey(first) !== buildValueKey(second);
+}
+
+export function buildStreetLineKey({ street, houseNo }: Address): string {
+  return `${buildValueKey(street).replaceAll(' ', '')}|${buildValueKey(houseNo)}`;
+}
+
+/** Compares the cities only without two postcodes, since a city has more spellings. */
+export function isSameLocality(first: Address, second: Address): boolean {
+  return first.postcode && second.postcode
+    ? first.postcode === second.postcode
+    : !areConflicting(first.city, second.city);
+}
+
+/** Ignores the order of given and family name. */
+export function buildNameKey(name: string): string {
+  return buildValueKey(name).split(' ').sort().join(' ');
+}

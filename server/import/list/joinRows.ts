@@ -1,0 +1,118 @@
+import type { ListedProperty } from '../../../src/domain/import/customerList';
+import { isImportField, type FieldGroup } from '../../../src/domain/import/importFields';
+import { IMPORT_LIMITS } from '../../../src/domain/import/importLimits';
+import { areConflicting, buildNameKey, buildStreetLineKey, buildValueKey } from './identityKeys';
+import { readRow } from './readRow';
+import { truncateText, type RowReader } from './rowReader';
+
+interface JoinedProperty {
+  property: ListedProperty;
+  rowCount: number;
+  lastRowNumber: number;
+}
+
+/** Reads the rows and joins those of one property. */
+export function joinRows(readers: readonly RowReader[], today: string): ListedProperty[] {
+  const joinedByKey = new Map<string, JoinedProperty>();
+  const latestByCustomerNo = new Map<string, JoinedProperty>();
+  let previous: JoinedProperty | undefined;
+
+  function findOrAddProperty(row: ListedProperty, rowNumber: number): JoinedProperty | undefined {
+    if (row.street) {
+      const key = buildPropertyKey(row);
+      const joined = joinedByKey.get(key) ?? {
+        property: { ...row, contacts: [], installations: [] },
+        rowCount: 0,
+        lastRowNumber: rowNumber,
+      };
+      joinedByKey.set(key, joined);
+      return joined;
+    }
+    if (row.customerNo) return latestByCustomerNo.get(row.customerNo);
+    const isAdjacent = previous?.lastRowNumber === rowNumber - 1;
+    return isAdjacent && isContinuationRow(row) ? previous : undefined;
+  }
+
+  for (const reader of readers) {
+    const row = readRow(reader, today);
+    const joined = findOrAddProperty(row, reader.row.rowNumber);
+    if (!joined) {
+      reader.reportProblem('property.street', 'missingStreet');
+      continue;
+    }
+    addRow(joined, row, reader);
+    latestByCustomerNo.set(joined.property.customerNo, joined);
+    previous = joined;
+  }
+  return [...joinedByKey.values()].map(({ property }) => property);
+}
+
+/** One customer may have several properties, and one address several customers. */
+function buildPropertyKey(row: ListedProperty): string {
+  const scope = row.customerNo ? [row.customerNo] : [row.postcode, row.city, row.cityDistrict];
+  return [...scope.map(buildValueKey), buildStreetLineKey(row)].join('|');
+}
+
+/** A further appliance or flat below merged cells. An output alone may be the column's sum. */
+function isContinuationRow({ contacts, installations, houseNo }: ListedProperty): boolean {
+  if (houseNo) return false;
+  if (contacts.length > 0) return contacts.some(({ unit }) => unit);
+  return installations.some(({ fuel, applianceType, maker }) => fuel ?? applianceType ?? maker);
+}
+
+function addRow(joined: JoinedProperty, row: ListedProperty, reader: RowReader): void {
+  joined.rowCount++;
+  joined.lastRowNumber = reader.row.rowNumber;
+  const limit = IMPORT_LIMITS.rowsPerProperty;
+  if (joined.rowCount === limit + 1) reader.reportProblem(null, 'tooManyPropertyRows', { limit });
+  if (joined.rowCount > limit) return;
+
+  const { property } = joined;
+  const { contacts, installations, notes, accessNotes, street, ...values } = row;
+  mergeValues(property, values, 'property', reader);
+  property.notes = appendLine(property.notes, notes);
+  property.accessNotes = appendLine(property.accessNotes, accessNotes);
+
+  for (const contact of contacts) {
+    const sameContact = property.contacts.find(
+      ({ name, unit }) => unit === contact.unit && buildNameKey(name) === buildNameKey(contact.name),
+    );
+    const { role, name, givenName, familyName, ...details } = contact;
+    if (sameContact) mergeValues(sameContact, details, role, reader);
+    else property.contacts.push(contact);
+  }
+  // Rows without a serial number each count: a house can have two boilers of one model.
+  for (const installation of installations) {
+    const sameInstallation = property.installations.find(
+      ({ serialNo }) => serialNo !== undefined && serialNo === installation.serialNo,
+    );
+    if (sameInstallation) mergeValues(sameInstallation, installation, 'appliance', reader);
+    else property.installations.push(installation);
+  }
+}
+
+/** Fills the gaps of `target` from `source`, and reports each value that contradicts it. */
+function mergeValues<Values extends object>(
+  target: Values,
+  source: Partial<Values>,
+  group: FieldGroup,
+  reader: RowReader,
+): void {
+  for (const name of Object.keys(source) as (keyof Values & string)[]) {
+    const value = source[name];
+    if (areConflicting(target[name], value)) {
+      const field = `${group}.${name}`;
+      reader.reportProblem(isImportField(field) ? field : null, 'conflictingValue', {
+        value: truncateText(String(value)),
+        earlierValue: truncateText(String(target[name])),
+      });
+    } else if (value && !target[name]) {
+      target[name] = value;
+    }
+  }
+}
+
+function appendLine(text: string | undefined, line: string | undefined): string | undefined {
+  if (!text || !line) return text ?? line;
+  return text.split('\n').includes(line) ? text : `${text}\n${line}`;
+}

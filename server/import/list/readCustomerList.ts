@@ -1,0 +1,120 @@
+import { getToday } from '../../../src/domain/dates/calendarDate';
+import { AppError } from '../../../src/domain/errors/appError';
+import type {
+  CustomerList,
+  ImportProblem,
+  ListColumn,
+} from '../../../src/domain/import/customerList';
+import type { ColumnMapping, ImportField } from '../../../src/domain/import/importFields';
+import { formatColumnLetter } from '../table/columnLetter';
+import { findTableStart } from '../table/findHeader';
+import { readTable } from '../table/readTable';
+import { recognizeColumns } from '../table/recognizeColumns';
+import type { Cell } from '../table/table';
+import { findEvidentOrder } from '../values/parseDate';
+import { findEvidentSeparator } from '../values/parseOutput';
+import { joinRows } from './joinRows';
+import { RowReader, truncateText, type DataRow, type MappedColumn } from './rowReader';
+
+const SAMPLE_VALUE_COUNT = 3;
+const FOOTER_PATTERN = /^((Gesamt|Zwischen)?summe|Gesamt|Anzahl|(Sub|Grand )?total|(Seite|Page) \d+)([: ]|$)/i;
+
+export interface ReadOptions {
+  /** Replaces the recognised columns. */
+  mapping?: ColumnMapping;
+  today?: string;
+}
+
+/** Reads a CSV or xlsx file. Throws an `AppError` if the file as a whole is unusable. */
+export async function readCustomerList(
+  bytes: Buffer,
+  { mapping, today = getToday() }: ReadOptions = {},
+): Promise<CustomerList> {
+  const table = await readTable(bytes);
+  const start = findTableStart(table);
+  const headings = start.isHeader ? (table[start.rowIndex] ?? []).map(String) : [];
+  const rows = table
+    .map((cells, index) => ({ rowNumber: index + 1, cells }))
+    .slice(start.rowIndex)
+    .filter(({ cells }) => hasData(cells, headings));
+  if (rows.length === 0) throw new AppError('importEmptyList', 'The file has no data rows.');
+
+  const columnCount = Math.max(headings.length, findMedianCellCount(rows));
+  const fields = mapping ?? recognizeColumns(headings);
+  const columns = Array.from({ length: columnCount }, (_, index) => ({
+    heading: truncateText(headings[index] || formatColumnLetter(index)),
+    field: fields[index] ?? null,
+    sampleValues: collectSampleValues(rows, index),
+  }));
+  const mappedColumns = buildMappedColumns(columns, rows);
+  const streetColumn = mappedColumns.get('property.street');
+  const problems: ImportProblem[] = [];
+  if (!streetColumn) {
+    const row = start.rowIndex + 1;
+    problems.push({ row, column: null, code: 'missingStreetColumn', params: {} });
+    return { columns, properties: [], problems };
+  }
+
+  const readers: RowReader[] = [];
+  for (const row of rows) {
+    const reader = new RowReader(row, mappedColumns, problems);
+    if (hasExtraCells(row.cells, headings, columnCount)) reader.reportProblem(null, 'extraCells');
+    else if (!isFooter(row.cells, streetColumn.index)) readers.push(reader);
+  }
+  const properties = joinRows(readers, today);
+  problems.sort((first, second) => first.row - second.row);
+  return { columns, properties, problems };
+}
+
+/** False for an empty row and for the header, which paged exports repeat. */
+function hasData(cells: Cell[], headings: string[]): boolean {
+  return cells.some((cell, index) => cell !== '' && cell !== headings[index]);
+}
+
+/** An unquoted separator in a value shifts the cells after it. */
+function hasExtraCells(cells: Cell[], headings: string[], columnCount: number): boolean {
+  const cellsPastHeader = headings.length > 0 ? cells.slice(headings.length) : [];
+  return cells.length > columnCount || cellsPastHeader.some((cell) => cell !== '');
+}
+
+function isFooter(cells: Cell[], streetIndex: number): boolean {
+  const firstIndex = cells.findIndex((cell) => cell !== '');
+  const hasStreet = firstIndex !== streetIndex && Boolean(cells[streetIndex]);
+  return !hasStreet && FOOTER_PATTERN.test(String(cells[firstIndex]));
+}
+
+function findMedianCellCount(rows: DataRow[]): number {
+  const cellCounts = rows.map(({ cells }) => cells.length).sort((first, second) => first - second);
+  return cellCounts[Math.floor((cellCounts.length - 1) / 2)] ?? 0;
+}
+
+function collectSampleValues(rows: DataRow[], columnIndex: number): string[] {
+  const values = new Set<string>();
+  for (const { cells } of rows) {
+    const text = String(cells[columnIndex] ?? '');
+    if (text) values.add(truncateText(text));
+    if (values.size === SAMPLE_VALUE_COUNT) break;
+  }
+  return [...values];
+}
+
+function buildMappedColumns(columns: ListColumn[], rows: DataRow[]): Map<ImportField, MappedColumn> {
+  const mappedColumns = new Map<ImportField, MappedColumn>();
+  columns.forEach(({ field, heading }, index) => {
+    if (!field) return;
+    const cells = field.startsWith('appliance.') ? rows.map((row) => row.cells[index]) : [];
+    const texts = cells.filter((cell) => typeof cell === 'string');
+    mappedColumns.set(field, {
+      index,
+      heading,
+      dateOrder: findUnanimousValue(texts.map(findEvidentOrder)),
+      decimalSeparator: findUnanimousValue(texts.map(findEvidentSeparator)),
+    });
+  });
+  return mappedColumns;
+}
+
+function findUnanimousValue<Value>(values: (Value | undefined)[]): Value | undefined {
+  const distinctValues = [...new Set(values)].filter((value) => value !== undefined);
+  return distinctValues.length === 1 ? distinctValues[0] : undefined;
+}

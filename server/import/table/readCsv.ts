@@ -1,0 +1,35 @@
+import { analyse } from 'chardet';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+import { AppError } from '../../../src/domain/errors/appError';
+import { IMPORT_LIMITS } from '../../../src/domain/import/importLimits';
+import { findTableStart, HEADER_SEARCH_ROW_COUNT } from './findHeader';
+import { checkDimensions, createUnreadableFileError, normalizeCellText, type Table } from './table';
+
+const ENCODINGS = ['ASCII', 'UTF-8', 'UTF-16LE', 'UTF-16BE', 'ISO-8859-1', 'windows-1252'];
+const DELIMITER_PATTERN = /[;,\t|]/;
+
+export function readCsv(bytes: Buffer): Table {
+  const encoding = analyse(bytes).find((match) => ENCODINGS.includes(match.name));
+  if (!encoding) throw createUnreadableFileError();
+  const text = iconv.decode(bytes, encoding.name).replace(/\r\n?/g, '\n');
+
+  const { data, errors } = Papa.parse<string[]>(text, {
+    // Title rows and decimal commas would mislead a guess from the whole text.
+    delimiter: Papa.parse(findHeaderLine(text)).meta.delimiter,
+    preview: IMPORT_LIMITS.rowCount + 1,
+  });
+  for (const cells of data) checkDimensions(data.length, cells.length);
+  const [quoteError] = errors;
+  if (quoteError) {
+    const row = (quoteError.row ?? 0) + 1;
+    throw new AppError('importUnbalancedQuote', `Row ${row} has an unbalanced quote.`, { row });
+  }
+  return data.map((cells) => cells.map(normalizeCellText));
+}
+
+function findHeaderLine(text: string): string {
+  const lines = text.split('\n', HEADER_SEARCH_ROW_COUNT);
+  const rows = lines.map((line) => line.split(DELIMITER_PATTERN, IMPORT_LIMITS.columnCount));
+  return lines[findTableStart(rows).rowIndex] ?? '';
+}

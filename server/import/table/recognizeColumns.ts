@@ -1,0 +1,73 @@
+import { CONTACT_ROLES, type ContactRole } from '../../../src/domain/entities/contact';
+import {
+  ADDRESS_FIELDS,
+  isImportField,
+  NAME_FIELDS,
+  type ColumnMapping,
+  type FieldGroup,
+  type FieldName,
+} from '../../../src/domain/import/importFields';
+import { parseHeading, type ParsedHeading } from './headings';
+
+type Headings = (ParsedHeading | undefined)[];
+
+const NUMBER_HEADING_PATTERN = /^(nr|no|nummer|number)\.?$/i;
+const SUFFIX_HEADING_PATTERN = /^(zusatz|suffix)$/i;
+
+/** Proposes a field for each heading. No field is proposed twice. */
+export function recognizeColumns(headingTexts: readonly string[]): ColumnMapping {
+  const headings = assignOnlyAddressToProperty(parseHeadings(headingTexts));
+  const mapping: ColumnMapping = headings.map(() => null);
+
+  function mapToFirstFreeField(columnIndex: number, name: FieldName, groups: FieldGroup[]): void {
+    const fields = groups.map((group) => `${group}.${name}`).filter(isImportField);
+    mapping[columnIndex] = fields.find((field) => !mapping.includes(field)) ?? null;
+  }
+
+  headings.forEach((heading, columnIndex) => {
+    if (heading?.group) mapToFirstFreeField(columnIndex, heading.name, [heading.group]);
+  });
+  // A second street, postcode or city is thus the contact's.
+  const defaultGroups: FieldGroup[] = ['property', findMainRole(headings), 'appliance'];
+  headings.forEach((heading, columnIndex) => {
+    if (heading && !heading.group) mapToFirstFreeField(columnIndex, heading.name, defaultGroups);
+  });
+  return mapping;
+}
+
+/** `Nr.` and `Zusatz` belong to the address only if they follow its street or house number. */
+function parseHeadings(headingTexts: readonly string[]): Headings {
+  const headings: Headings = [];
+  for (const text of headingTexts) {
+    const previousHeading = headings.at(-1);
+    if (previousHeading?.name === 'street' && NUMBER_HEADING_PATTERN.test(text)) {
+      headings.push({ ...previousHeading, name: 'houseNo' });
+    } else if (previousHeading?.name === 'houseNo' && SUFFIX_HEADING_PATTERN.test(text)) {
+      headings.push({ ...previousHeading, name: 'houseNoSuffix' });
+    } else {
+      headings.push(parseHeading(text));
+    }
+  }
+  return headings;
+}
+
+/** A list's only address is the property's, even under the heading `Kundenadresse`. */
+function assignOnlyAddressToProperty(headings: Headings): Headings {
+  const streetHeadings = headings.filter((heading) => heading?.name === 'street');
+  const group = streetHeadings[0]?.group;
+  if (streetHeadings.length !== 1 || !group) return headings;
+  return headings.map((heading) =>
+    heading?.group === group && ADDRESS_FIELDS.some((name) => name === heading.name)
+      ? { ...heading, group: 'property' }
+      : heading,
+  );
+}
+
+/** The role of the contact to whom a plain `Telefon` belongs. */
+function findMainRole(headings: Headings): ContactRole {
+  const namedGroups = headings
+    .filter((heading) => NAME_FIELDS.some((name) => name !== 'givenName' && name === heading?.name))
+    .map((heading) => heading?.group ?? 'operator');
+  if (namedGroups.includes('operator')) return 'operator';
+  return CONTACT_ROLES.find((role) => role === namedGroups[0]) ?? 'operator';
+}

@@ -1,0 +1,40 @@
+import { installation } from '../../../src/domain/entities/installation';
+import { parseDecimal } from '../../../src/domain/text/parseDecimal';
+import type { Cell } from '../table/table';
+import type { ParsedValue } from './parsedValue';
+
+export type DecimalSeparator = ',' | '.';
+
+/** Reads a nominal heat output in kW. `separator` settles `1.050`, if the column shows one. */
+export function parseOutput(
+  cell: Cell,
+  separator: DecimalSeparator | undefined,
+): ParsedValue<number> {
+  if (typeof cell === 'number') return checkRange(cell);
+  const text = extractNumberText(cell);
+  const parsed = parseDecimal(text);
+  if ('value' in parsed) return checkRange(Number(parsed.value));
+  if (parsed.problem === 'notANumber') return { problem: 'invalidOutput' };
+  if (!separator) return { problem: 'ambiguousNumber' };
+  return checkRange(Number(text.replace(/[.,]/, (mark) => (mark === separator ? '.' : ''))));
+}
+
+/** The decimal separator that a number such as `24,5` proves. */
+export function findEvidentSeparator(input: string): DecimalSeparator | undefined {
+  const text = extractNumberText(input);
+  if (/,\d\d?$/.test(text)) return ',';
+  return /\.\d\d?$/.test(text) ? '.' : undefined;
+}
+
+function extractNumberText(input: string): string {
+  return input
+    .normalize('NFKC')
+    .replace(/^\+| ?kW$/gi, '')
+    .replace(/(?<=\d)[ '](?=\d{3}\b)/g, '');
+}
+
+function checkRange(kilowatts: number): ParsedValue<number> {
+  return installation.fields.nominalKw.schema.isValidSync(kilowatts)
+    ? { value: kilowatts }
+    : { problem: 'invalidOutput' };
+}

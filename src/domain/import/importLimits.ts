@@ -1,0 +1,18 @@
+import { AppError } from '../errors/appError';
+
+export const IMPORT_LIMITS = {
+  fileMegabytes: 10,
+  unpackedWorkbookMegabytes: 80,
+  rowCount: 50_000,
+  columnCount: 200,
+  rowsPerProperty: 500,
+} as const;
+
+export const BYTES_PER_MEGABYTE = 1_000_000;
+export const MAX_IMPORT_FILE_BYTES = IMPORT_LIMITS.fileMegabytes * BYTES_PER_MEGABYTE;
+
+export function checkImportFileSize(sizeInBytes: number): void {
+  if (sizeInBytes <= MAX_IMPORT_FILE_BYTES) return;
+  const limit = IMPORT_LIMITS.fileMegabytes;
+  throw new AppError('importFileTooLarge', `The file is larger than ${limit} MB.`, { limit });
+}
