@@ -18,7 +18,8 @@ const CAUSES: Record<ProblemCode, (params: ErrorParams) => string> = {
   unknownRole: ({ value }) => `"${value}" is not a role. Write owner, operator, tenant or manager.`,
   unknownFuel: ({ value }) =>
     `"${value}" is not a known fuel. Write natural gas, LPG, oil, wood, wood chips, pellets, coal or other.`,
-  invalidOutput: ({ value }) => `"${value}" is not an output in kW. Write one number, such as 24.5.`,
+  invalidOutput: ({ value }) =>
+    `"${value}" is not an output in kW. Write one number, such as 24.5.`,
   ambiguousNumber: ({ value }) =>
     `"${value}" is ambiguous. Write it without a thousands separator and with at most two decimals.`,
   invalidDate: ({ value }) => `"${value}" is not a date. Write DD.MM.YYYY.`,

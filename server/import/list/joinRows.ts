@@ -75,7 +75,8 @@ function addRow(joined: JoinedProperty, row: ListedProperty, reader: RowReader):
 
   for (const contact of contacts) {
     const sameContact = property.contacts.find(
-      ({ name, unit }) => unit === contact.unit && buildNameKey(name) === buildNameKey(contact.name),
+      ({ name, unit }) =>
+        unit === contact.unit && buildNameKey(name) === buildNameKey(contact.name),
     );
     const { role, name, givenName, familyName, ...details } = contact;
     if (sameContact) mergeValues(sameContact, details, role, reader);

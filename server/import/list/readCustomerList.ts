@@ -17,7 +17,8 @@ import { joinRows } from './joinRows';
 import { RowReader, truncateText, type DataRow, type MappedColumn } from './rowReader';
 
 const SAMPLE_VALUE_COUNT = 3;
-const FOOTER_PATTERN = /^((Gesamt|Zwischen)?summe|Gesamt|Anzahl|(Sub|Grand )?total|(Seite|Page) \d+)([: ]|$)/i;
+const FOOTER_PATTERN =
+  /^((Gesamt|Zwischen)?summe|Gesamt|Anzahl|(Sub|Grand )?total|(Seite|Page) \d+)([: ]|$)/i;
 
 export interface ReadOptions {
   /** Replaces the recognised columns. */
@@ -98,7 +99,10 @@ function collectSampleValues(rows: DataRow[], columnIndex: number): string[] {
   return [...values];
 }
 
-function buildMappedColumns(columns: ListColumn[], rows: DataRow[]): Map<ImportField, MappedColumn> {
+function buildMappedColumns(
+  columns: ListColumn[],
+  rows: DataRow[],
+): Map<ImportField, MappedColumn> {
   const mappedColumns = new Map<ImportField, MappedColumn>();
   columns.forEach(({ field, heading }, index) => {
     if (!field) return;

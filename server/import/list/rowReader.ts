@@ -7,7 +7,8 @@ import type { DateOrder } from '../values/parseDate';
 import type { ParsedValue } from '../values/parsedValue';
 import type { DecimalSeparator } from '../values/parseOutput';
 
-const NO_VALUE_PATTERN = /^([-–—?./]*|#?n\/[av]|#NV|k\. ?A\.?|null|none|keine?|unbekannt|unknown)$/i;
+const NO_VALUE_PATTERN =
+  /^([-–—?./]*|#?n\/[av]|#NV|k\. ?A\.?|null|none|keine?|unbekannt|unknown)$/i;
 // Exports write ="00417" or '00417 to make a spreadsheet keep the zeros.
 const TEXT_GUARD_PATTERN = /^="(.*)"$|^'([\d+].*)$/;
 // A replacement character, a lone surrogate, or a UTF-8 umlaut that was read as Windows-1252.

@@ -13,7 +13,8 @@ const SALUTATION_PATTERN =
   /^(Herrn? und Frau|Herrn?|Frau|Familie|Fam\.|Eheleute|Mrs?\.?|Ms\.?|Miss)(?= )/i;
 const TITLE_PATTERN = /\b(?:Prof\.|Dr\.(?:-Ing\.| med\.)?|Dipl\.-\p{L}+\.)/giu;
 const COUPLE_PATTERN = / (und|u\.|and|[&+/]) /i;
-const FAMILY_NAME_PATTERN = /(?:^| )((?:(?:von|vom|van|zu|zum|zur|de|di|da|ter|ten|el|al) .*)|\S+)$/i;
+const FAMILY_NAME_PATTERN =
+  /(?:^| )((?:(?:von|vom|van|zu|zum|zur|de|di|da|ter|ten|el|al) .*)|\S+)$/i;
 
 /** Completes the name columns of a row. Returns undefined if they name nobody. */
 export function buildName(columns: NameParts): Name | undefined {

@@ -7,15 +7,20 @@ type ListedValues<Values, Name extends keyof Values> = {
   [Key in Name]?: NonNullable<Values[Key]>;
 };
 
-export interface ListedContact extends ListedValues<EntityValues<'contact'>, ContactField> {
+export interface ListedContact extends ListedValues<
+  EntityValues<'contact'>,
+  Exclude<ContactField, 'houseNoSuffix'>
+> {
   role: EntityValues<'contact'>['role'];
   name: string;
   /** The label of a flat. */
   unit?: string;
 }
 
-export interface ListedInstallation
-  extends ListedValues<EntityValues<'installation'>, ApplianceField | 'condensing' | 'notes'> {
+export interface ListedInstallation extends ListedValues<
+  EntityValues<'installation'>,
+  ApplianceField | 'condensing' | 'notes'
+> {
   kind: 'fireplace';
   unit?: string;
 }

@@ -53,9 +53,7 @@ export type FieldGroup = (typeof FIELD_GROUPS)[number];
 
 /** What a column holds. A row can name one contact of each role. */
 export type ImportField =
-  | `property.${PropertyField}`
-  | `${ContactRole}.${ContactField}`
-  | `appliance.${ApplianceField}`;
+  `property.${PropertyField}` | `${ContactRole}.${ContactField}` | `appliance.${ApplianceField}`;
 
 /** The field of each column, by index. A column with null is not imported. */
 export type ColumnMapping = (ImportField | null)[];

@@ -1,0 +1,62 @@
+import { createReadStream } from 'node:fs';
+import { resolve } from 'node:path';
+import { buffer } from 'node:stream/consumers';
+import { AppError } from '../../src/domain/errors/appError';
+import type { CustomerList } from '../../src/domain/import/customerList';
+import { MAX_IMPORT_FILE_BYTES } from '../../src/domain/import/importLimits';
+import { describeProblem } from '../import/describeProblem';
+import { readCustomerList } from '../import/list/readCustomerList';
+
+const PRINTED_PROBLEM_COUNT = 20;
+
+/** Names the columns that it leaves out on standard error. */
+export async function readListFile(filePath: string): Promise<CustomerList> {
+  const list = await readCustomerList(await readBytes(filePath));
+  const ignoredHeadings = list.columns
+    .filter(({ field, sampleValues }) => field === null && sampleValues.length > 0)
+    .map(({ heading }) => heading);
+  if (ignoredHeadings.length > 0) console.error(`Ignored columns: ${ignoredHeadings.join(', ')}`);
+  return list;
+}
+
+export function checkForProblems({ problems }: CustomerList): void {
+  if (problems.length === 0) return;
+  const lines = problems.slice(0, PRINTED_PROBLEM_COUNT).map(describeProblem);
+  throw new AppError(
+    'importHasProblems',
+    [`The list cannot be imported. Problems: ${problems.length}`, ...lines].join('\n'),
+  );
+}
+
+/** Always prints the JSON, also for a file that is refused as a whole. */
+export async function printDryRun(filePath: string): Promise<void> {
+  const list = await readListFile(filePath).catch((error: unknown) => {
+    if (error instanceof AppError) {
+      const { code, params, message } = error;
+      printJson({ properties: [], problems: [{ row: null, column: null, code, params, message }] });
+    }
+    throw error;
+  });
+  printJson({
+    properties: list.properties.map(
+      ({ cityDistrict, accessNotes, notes, ...property }) => property,
+    ),
+    problems: list.problems.map((problem) => ({ ...problem, message: describeProblem(problem) })),
+  });
+  checkForProblems(list);
+}
+
+/** Reads at most one byte past the limit. */
+async function readBytes(filePath: string): Promise<Buffer> {
+  // npm runs a script in the project's root and keeps the caller's directory in INIT_CWD.
+  const absolutePath = resolve(process.env.INIT_CWD ?? '', filePath);
+  try {
+    return await buffer(createReadStream(absolutePath, { end: MAX_IMPORT_FILE_BYTES }));
+  } catch (error) {
+    throw new AppError('fileNotReadable', `Cannot read ${filePath}: ${(error as Error).message}`);
+  }
+}
+
+function printJson(value: unknown): void {
+  console.log(JSON.stringify(value, null, 2));
+}
