@@ -1,7 +1,7 @@
 import type { ListedProperty } from '../../../src/domain/import/customerList';
 import { buildSearchText } from '../../../src/domain/text/searchText';
 
-type Address = Pick<ListedProperty, 'street' | 'houseNo' | 'postcode' | 'city'>;
+type Address = Pick<ListedProperty, 'street' | 'houseNo' | 'postcode' | 'city' | 'cityDistrict'>;
 
 /** Equal for the spellings of one value. Empty if there is no value. */
 export function buildValueKey(value: unknown): string {
@@ -14,12 +14,18 @@ export function areConflicting(first: unknown, second: unknown): boolean {
   return first !== '' && second !== '' && buildValueKey(first) !== buildValueKey(second);
 }
 
+/** True if both values are given and differ at most in spelling. */
+export function areEquivalent(first: unknown, second: unknown): boolean {
+  return Boolean(first) && Boolean(second) && !areConflicting(first, second);
+}
+
 export function buildStreetLineKey({ street, houseNo }: Address): string {
   return `${buildValueKey(street).replaceAll(' ', '')}|${buildValueKey(houseNo)}`;
 }
 
 /** Compares the cities only without two postcodes, since a city has more spellings. */
 export function isSameLocality(first: Address, second: Address): boolean {
+  if (areConflicting(first.cityDistrict, second.cityDistrict)) return false;
   return first.postcode && second.postcode
     ? first.postcode === second.postcode
     : !areConflicting(first.city, second.city);

@@ -1,6 +1,7 @@
 import type { ListedProperty } from '../../../src/domain/import/customerList';
 import { isImportField, type FieldGroup } from '../../../src/domain/import/importFields';
 import { IMPORT_LIMITS } from '../../../src/domain/import/importLimits';
+import { appendLine } from '../values/appendLine';
 import { areConflicting, buildNameKey, buildStreetLineKey, buildValueKey } from './identityKeys';
 import { readRow } from './readRow';
 import { truncateText, type RowReader } from './rowReader';
@@ -70,8 +71,8 @@ function addRow(joined: JoinedProperty, row: ListedProperty, reader: RowReader):
   const { property } = joined;
   const { contacts, installations, notes, accessNotes, street, ...values } = row;
   mergeValues(property, values, 'property', reader);
-  property.notes = appendLine(property.notes, notes);
-  property.accessNotes = appendLine(property.accessNotes, accessNotes);
+  if (notes) property.notes = appendLine(property.notes, notes);
+  if (accessNotes) property.accessNotes = appendLine(property.accessNotes, accessNotes);
 
   for (const contact of contacts) {
     const sameContact = property.contacts.find(
@@ -111,9 +112,4 @@ function mergeValues<Values extends object>(
       target[name] = value;
     }
   }
-}
-
-function appendLine(text: string | undefined, line: string | undefined): string | undefined {
-  if (!text || !line) return text ?? line;
-  return text.split('\n').includes(line) ? text : `${text}\n${line}`;
 }

@@ -59,8 +59,9 @@ export async function readCustomerList(
   const readers: RowReader[] = [];
   for (const row of rows) {
     const reader = new RowReader(row, mappedColumns, problems);
+    if (reader.isBlank() || isFooter(row.cells, streetColumn.index)) continue;
     if (hasExtraCells(row.cells, headings, columnCount)) reader.reportProblem(null, 'extraCells');
-    else if (!isFooter(row.cells, streetColumn.index)) readers.push(reader);
+    else readers.push(reader);
   }
   const properties = joinRows(readers, today);
   problems.sort((first, second) => first.row - second.row);

@@ -7,8 +7,9 @@ import type { DateOrder } from '../values/parseDate';
 import type { ParsedValue } from '../values/parsedValue';
 import type { DecimalSeparator } from '../values/parseOutput';
 
+// Also a ruled line, and the unit below a heading.
 const NO_VALUE_PATTERN =
-  /^([-–—?./]*|#?n\/[av]|#NV|k\. ?A\.?|null|none|keine?|unbekannt|unknown)$/i;
+  /^([-–—?./=_`]*|[[(]?(in )?kW[\])]?|#?n\/[av]|#NV|k\. ?A\.?|null|none|keine?|unbekannt|unknown)$/i;
 // Exports write ="00417" or '00417 to make a spreadsheet keep the zeros.
 const TEXT_GUARD_PATTERN = /^="(.*)"$|^'([\d+].*)$/;
 // A replacement character, a lone surrogate, or a UTF-8 umlaut that was read as Windows-1252.
@@ -37,6 +38,13 @@ export class RowReader {
     private readonly columns: ReadonlyMap<ImportField, MappedColumn>,
     private readonly problems: ImportProblem[],
   ) {}
+
+  /** True if no imported column has a value. */
+  isBlank(): boolean {
+    return [...this.columns.values()].every(({ index }) =>
+      NO_VALUE_PATTERN.test(String(this.row.cells[index] ?? '')),
+    );
+  }
 
   readText(field: ImportField): string | undefined {
     return this.readValue(field, (value) => ({ value }));

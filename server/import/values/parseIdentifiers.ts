@@ -2,13 +2,19 @@ import * as yup from 'yup';
 import type { ParsedValue } from './parsedValue';
 
 const emailSchema = yup.string().email();
+const EXPONENT_PATTERN = /^(\d)(?:[.,](\d+))?E\+(\d+)$/i;
 
-/** A customer, serial or phone number. It stays text, so it keeps its leading zeros. */
+/** A serial or phone number. It stays text, so it keeps its leading zeros. */
 export function parseIdentifier(text: string): ParsedValue<string> {
-  const hasLostDigits = /^\d([.,]\d+)?E\+\d+$/i.test(text);
-  return hasLostDigits
-    ? { problem: 'convertedBySpreadsheet' }
-    : { value: text.replace(/^(\d+)[.,]0$/, '$1') };
+  const [, firstDigit, decimals = '', exponent] = EXPONENT_PATTERN.exec(text) ?? [];
+  if (!exponent) return { value: text.replace(/^(\d+)[.,]0$/, '$1') };
+  const hasAllDigits = decimals.length === Number(exponent);
+  return hasAllDigits ? { value: firstDigit + decimals } : { problem: 'convertedBySpreadsheet' };
+}
+
+/** Also undoes a spreadsheet's number format: `20.001,00`. */
+export function parseCustomerNo(text: string): ParsedValue<string> {
+  return parseIdentifier(text.replace(/^([1-9]\d{0,2})[., ']?(\d{3})([.,]00)?$/, '$1$2'));
 }
 
 export function parseEmail(text: string): ParsedValue<string> {

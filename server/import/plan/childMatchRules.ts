@@ -1,0 +1,105 @@
+import type { EntityInput } from '../../../src/domain/entities/registry';
+import { areConflicting, areEquivalent, buildNameKey } from '../list/identityKeys';
+import type { MatchRule } from './matchRecords';
+import type { StoredRecord } from './storedRecords';
+
+type Contact = EntityInput<'contact'>;
+type Installation = EntityInput<'installation'>;
+
+const PERSONAL_FIELDS = ['givenName', 'familyName', 'phone', 'mobile', 'email'] as const;
+const DESCRIPTIVE_FIELDS = [
+  'fuel',
+  'nominalKw',
+  'commissionedOn',
+  'applianceType',
+  'maker',
+  'model',
+  'location',
+] as const;
+
+/** Pairs the contacts of one property. */
+export const CONTACT_RULES: MatchRule<Contact, StoredRecord<'contact'>>[] = [
+  { isMatch: (listed, { imported }) => imported !== undefined && hasSameName(listed, imported) },
+  { isMatch: (listed, { current }) => hasSameName(listed, current) },
+  { isMatch: (listed, { current }) => hasSameFamilyName(listed, current) },
+  { isMatch: (listed, { imported }) => imported !== undefined && isRenamed(listed, imported) },
+];
+
+/** Pairs the fireplaces of one property. */
+export const INSTALLATION_RULES: MatchRule<Installation, StoredRecord<'installation'>>[] = [
+  {
+    isMatch: (listed, { current, imported }) =>
+      areEquivalent(listed.serialNo, imported?.serialNo) ||
+      areEquivalent(listed.serialNo, current.serialNo),
+  },
+  { isMatch: (listed, { imported }) => imported !== undefined && isIdentical(listed, imported) },
+  { isMatch: (listed, { imported }) => imported !== undefined && isSimilar(listed, imported, 0) },
+  { isMatch: (listed, { current }) => isSimilar(listed, current, 0) },
+  // One differing value is a correction. More describe a replacement, which gets its own record.
+  {
+    isMatch: (listed, { current, imported }) =>
+      imported !== undefined && !current.decommissionedOn && isSimilar(listed, imported, 1),
+  },
+  // A sweep and the office word the maker or the room differently.
+  {
+    isMatch: (listed, { current, imported }) =>
+      imported === undefined && hasSameRating(listed, current),
+  },
+];
+
+function isInSameUnit(first: Pick<Contact, 'unitId'>, second: Pick<Contact, 'unitId'>): boolean {
+  return !first.unitId || !second.unitId || first.unitId === second.unitId;
+}
+
+function hasSameName(listed: Contact, stored: Partial<Contact>): boolean {
+  return (
+    isInSameUnit(listed, stored) && buildNameKey(listed.name) === buildNameKey(stored.name ?? '')
+  );
+}
+
+function hasSameFamilyName(listed: Contact, stored: Contact): boolean {
+  return (
+    isInSameUnit(listed, stored) &&
+    areEquivalent(listed.familyName, stored.familyName ?? stored.name) &&
+    !areConflicting(listed.givenName, stored.givenName)
+  );
+}
+
+/** A name with nothing else in common is another person, who must not inherit the details. */
+function isRenamed(listed: Contact, imported: Partial<Contact>): boolean {
+  return (
+    isInSameUnit(listed, imported) &&
+    listed.role === imported.role &&
+    PERSONAL_FIELDS.some((name) => areEquivalent(listed[name], imported[name]))
+  );
+}
+
+function isIdentical(listed: Installation, imported: Partial<Installation>): boolean {
+  return (
+    DESCRIPTIVE_FIELDS.every((name) => listed[name] === imported[name]) &&
+    canBeSameAppliance(listed, imported)
+  );
+}
+
+function isSimilar(
+  listed: Installation,
+  stored: Partial<Installation>,
+  maxConflictCount: number,
+): boolean {
+  if (!canBeSameAppliance(listed, stored)) return false;
+  const conflicts = DESCRIPTIVE_FIELDS.filter((name) => areConflicting(listed[name], stored[name]));
+  return conflicts.length <= maxConflictCount;
+}
+
+function hasSameRating(listed: Installation, stored: Installation): boolean {
+  return (
+    canBeSameAppliance(listed, stored) &&
+    areEquivalent(listed.fuel, stored.fuel) &&
+    areEquivalent(listed.nominalKw, stored.nominalKw) &&
+    !areConflicting(listed.commissionedOn?.slice(0, 4), stored.commissionedOn?.slice(0, 4))
+  );
+}
+
+function canBeSameAppliance(listed: Installation, stored: Partial<Installation>): boolean {
+  return isInSameUnit(listed, stored) && !areConflicting(listed.serialNo, stored.serialNo);
+}
