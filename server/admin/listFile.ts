@@ -4,10 +4,8 @@ import { buffer } from 'node:stream/consumers';
 import { AppError } from '../../src/domain/errors/appError';
 import type { CustomerList } from '../../src/domain/import/customerList';
 import { MAX_IMPORT_FILE_BYTES } from '../../src/domain/import/importLimits';
-import { describeProblem } from '../import/describeProblem';
+import { checkForProblems, describeProblem } from '../import/describeProblem';
 import { readCustomerList } from '../import/list/readCustomerList';
-
-const PRINTED_PROBLEM_COUNT = 20;
 
 /** Names the columns that it leaves out on standard error. */
 export async function readListFile(filePath: string): Promise<CustomerList> {
@@ -17,15 +15,6 @@ export async function readListFile(filePath: string): Promise<CustomerList> {
     .map(({ heading }) => heading);
   if (ignoredHeadings.length > 0) console.error(`Ignored columns: ${ignoredHeadings.join(', ')}`);
   return list;
-}
-
-export function checkForProblems({ problems }: CustomerList): void {
-  if (problems.length === 0) return;
-  const lines = problems.slice(0, PRINTED_PROBLEM_COUNT).map(describeProblem);
-  throw new AppError(
-    'importHasProblems',
-    [`The list cannot be imported. Problems: ${problems.length}`, ...lines].join('\n'),
-  );
 }
 
 /** Always prints the JSON, also for a file that is refused as a whole. */
@@ -43,7 +32,7 @@ export async function printDryRun(filePath: string): Promise<void> {
     ),
     problems: list.problems.map((problem) => ({ ...problem, message: describeProblem(problem) })),
   });
-  checkForProblems(list);
+  checkForProblems(list.problems);
 }
 
 /** Reads at most one byte past the limit. */

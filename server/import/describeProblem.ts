@@ -1,5 +1,7 @@
-import type { ErrorParams } from '../../src/domain/errors/appError';
+import { AppError, type ErrorParams } from '../../src/domain/errors/appError';
 import type { ImportProblem, ProblemCode } from '../../src/domain/import/customerList';
+
+const LISTED_PROBLEM_COUNT = 20;
 
 const CAUSES: Record<ProblemCode, (params: ErrorParams) => string> = {
   missingStreetColumn: () => 'no street column was found. Name its heading "Straße" or "Street".',
@@ -32,3 +34,13 @@ export function describeProblem({ row, column, code, params }: ImportProblem): s
   const position = column === null ? `Row ${row}` : `Row ${row}, column "${column}"`;
   return `${position}: ${CAUSES[code](params)}`;
 }
+
+export function checkForProblems(problems: ImportProblem[]): void {
+  if (problems.length === 0) return;
+  const lines = problems.slice(0, LISTED_PROBLEM_COUNT).map(describeProblem);
+  throw new AppError(
+    'importHasProblems',
+    [`The list cannot be imported. Problems: ${problems.length}`, ...lines].join('\n'),
+  );
+}
+

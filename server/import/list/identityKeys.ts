@@ -1,7 +1,7 @@
-import type { ListedProperty } from '../../../src/domain/import/customerList';
+import type { Address } from '../../../src/domain/addresses/addressFormat';
 import { buildSearchText } from '../../../src/domain/text/searchText';
 
-type Address = Pick<ListedProperty, 'street' | 'houseNo' | 'postcode' | 'city' | 'cityDistrict'>;
+type Locality = Address & { cityDistrict?: string | null };
 
 /** Equal for the spellings of one value. Empty if there is no value. */
 export function buildValueKey(value: unknown): string {
@@ -24,7 +24,7 @@ export function buildStreetLineKey({ street, houseNo }: Address): string {
 }
 
 /** Compares the cities only without two postcodes, since a city has more spellings. */
-export function isSameLocality(first: Address, second: Address): boolean {
+export function isSameLocality(first: Locality, second: Locality): boolean {
   if (areConflicting(first.cityDistrict, second.cityDistrict)) return false;
   return first.postcode && second.postcode
     ? first.postcode === second.postcode

@@ -15,7 +15,7 @@ import {
 } from '../values/parseAddress';
 import { classifyAppliance, parseFuel, parseRole } from '../values/parseChoices';
 import { parseDate } from '../values/parseDate';
-import { parseEmail, parseIdentifier } from '../values/parseIdentifiers';
+import { parseCustomerNo, parseEmail, parseIdentifier } from '../values/parseIdentifiers';
 import { buildName } from '../values/parseName';
 import { parseOutput } from '../values/parseOutput';
 import type { RowReader } from './rowReader';
@@ -28,7 +28,7 @@ export function readRow(reader: RowReader, today: string): ListedProperty {
   const unit = reader.readText('property.unit');
   const installation = readInstallation(reader, today);
   return {
-    customerNo: reader.readValue('property.customerNo', parseIdentifier) ?? '',
+    customerNo: reader.readValue('property.customerNo', parseCustomerNo) ?? '',
     street,
     houseNo,
     postcode,

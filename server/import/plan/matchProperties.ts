@@ -2,8 +2,9 @@ import type { ListedProperty } from '../../../src/domain/import/customerList';
 import { buildStreetLineKey, buildValueKey, isSameLocality } from '../list/identityKeys';
 import { groupBy } from './groupBy';
 import { matchRecords } from './matchRecords';
-import type { StoredProperty } from './storedRecords';
+import type { StoredRecord } from './storedRecords';
 
+type StoredProperty = StoredRecord<'property'>;
 type Identity = Pick<ListedProperty, 'customerNo' | 'street' | 'houseNo' | 'postcode' | 'city'>;
 
 export function matchProperties(

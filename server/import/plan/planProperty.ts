@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { findBillingContact } from '../../../src/domain/documents/parties';
 import type { EntityInput } from '../../../src/domain/entities/registry';
 import type { UntypedValues } from '../../../src/domain/entities/validation';
 import type { ListedProperty } from '../../../src/domain/import/customerList';
@@ -61,34 +62,32 @@ function planInstallations(
   return installations.map((listed) => planRecord('installation', listed, matches.get(listed)));
 }
 
-/**
- * The first new contact receives the invoices of a property without contacts. A new contact also
- * takes them over from an imported one whose role and flat it has in this list.
- */
+/** A new contact takes over the invoices if it has the role of a billed one that left the list. */
 function planContacts(
   contacts: EntityInput<'contact'>[],
   storedContacts: StoredRecord<'contact'>[],
 ): PlannedRecord[] {
   const matches = matchRecords(contacts, storedContacts, CONTACT_RULES);
   const matchedContacts = new Set(matches.values());
-  const formerRecipient = storedContacts.find(
-    (stored) =>
-      stored.current.isInvoiceRecipient && stored.imported && !matchedContacts.has(stored),
+  const billedContact = findBillingContact(storedContacts.map(({ current }) => current));
+  const predecessor = storedContacts.find(
+    (stored) => stored.current === billedContact && stored.imported && !matchedContacts.has(stored),
   )?.current;
-  const recipient = contacts.find((listed) => {
-    if (storedContacts.length === 0) return !listed.unitId || contacts.length === 1;
-    const hasSameUnit = (listed.unitId ?? null) === formerRecipient?.unitId;
-    return !matches.has(listed) && hasSameUnit && listed.role === formerRecipient?.role;
-  });
+  const successor = contacts.find(
+    (listed) =>
+      !matches.has(listed) &&
+      listed.role === predecessor?.role &&
+      (listed.unitId ?? null) === predecessor.unitId,
+  );
 
   const plannedContacts = contacts.map((listed) => {
     const planned = planRecord('contact', listed, matches.get(listed));
-    if (listed === recipient) planned.values.isInvoiceRecipient = true;
+    if (listed === successor) planned.values.isInvoiceRecipient = true;
     return planned;
   });
-  if (recipient && formerRecipient) {
+  if (successor && predecessor?.isInvoiceRecipient) {
     const values = { isInvoiceRecipient: false };
-    plannedContacts.push({ entity: 'contact', id: formerRecipient.id, outcome: 'updated', values });
+    plannedContacts.push({ entity: 'contact', id: predecessor.id, outcome: 'updated', values });
   }
   return plannedContacts;
 }

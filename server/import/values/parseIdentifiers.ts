@@ -1,7 +1,7 @@
-import * as yup from 'yup';
+import { domainToASCII } from 'node:url';
+import { isEmailAddress } from '../../../src/domain/mail/emailAddress';
 import type { ParsedValue } from './parsedValue';
 
-const emailSchema = yup.string().email();
 const EXPONENT_PATTERN = /^(\d)(?:[.,](\d+))?E\+(\d+)$/i;
 
 /** A serial or phone number. It stays text, so it keeps its leading zeros. */
@@ -17,10 +17,11 @@ export function parseCustomerNo(text: string): ParsedValue<string> {
   return parseIdentifier(text.replace(/^([1-9]\d{0,2})[., ']?(\d{3})([.,]00)?$/, '$1$2'));
 }
 
+/** A domain with umlauts is stored in the ASCII form that mail servers take. */
 export function parseEmail(text: string): ParsedValue<string> {
-  const value = (/<(.+)>$/.exec(text)?.[1] ?? text).replace(/^mailto:/i, '').toLowerCase();
-  // The schema accepts only ASCII, but a domain may contain umlauts.
-  return emailSchema.isValidSync(value.replace(/[äöüß](?=[^@]*$)/g, 'x'))
-    ? { value }
-    : { problem: 'invalidEmail' };
+  const value = (/<(.+)>$/.exec(text)?.[1] ?? text)
+    .toLowerCase()
+    .replace(/^mailto:/, '')
+    .replace(/(?<=@).*[äöüß].*/, (domain) => domainToASCII(domain));
+  return isEmailAddress(value) ? { value } : { problem: 'invalidEmail' };
 }

@@ -1,4 +1,3 @@
-import type { ErrorParams } from '../errors/appError';
 import type { CustomerList } from './customerList';
 
 export const IMPORTED_ENTITIES = ['property', 'contact', 'installation'] as const;
@@ -15,8 +14,9 @@ export interface ImportPreview extends CustomerList {
   counts: ImportCounts;
 }
 
-/** The answer to `PUT` and `GET /imports/:runId`. */
+/** The answer to `POST /imports` and `GET /imports/latest`. */
 export type ImportRun =
   | { status: 'running'; writtenCount: number; propertyCount: number }
   | { status: 'finished'; counts: ImportCounts }
-  | { status: 'failed'; code: string; params: ErrorParams };
+  | { status: 'failed' }
+  | { status: 'none' };

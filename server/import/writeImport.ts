@@ -1,0 +1,55 @@
+import { sql } from 'kysely';
+import { ENTITY_NAMES } from '../../src/domain/entities/registry';
+import type { ListedProperty } from '../../src/domain/import/customerList';
+import type { ImportCounts } from '../../src/domain/import/importProtocol';
+import type { ServerContext } from '../context';
+import type { ServerDatabase } from '../database/database';
+import { writeToDistrict, type DistrictWriter } from '../sync/districtWriter';
+import { buildBulkInsert } from '../sync/recordQueries';
+import { groupBy } from './plan/groupBy';
+import type { PlannedRecord } from './plan/planProperty';
+import { planImport, type ImportTarget } from './planImport';
+
+export interface ImportListener {
+  onProgress?(writtenPropertyCount: number): Promise<void>;
+  /** What it writes to `transaction` commits with the import. */
+  onFinish?(transaction: ServerDatabase, counts: ImportCounts): Promise<void>;
+}
+
+/** Writes all of `properties` in one transaction. */
+export function writeImport(
+  context: ServerContext,
+  target: ImportTarget,
+  properties: ListedProperty[],
+  listener: ImportListener = {},
+): Promise<ImportCounts> {
+  const author = { kind: 'import', userId: target.masterId } as const;
+  return writeToDistrict(context, target.districtId, author, async (writer) => {
+    const counts = await planImport(writer.db, target, properties, async (records, count) => {
+      await writeRecords(writer, records);
+      await saveImportedValues(writer.db, records);
+      await listener.onProgress?.(count);
+    });
+    await listener.onFinish?.(writer.db, counts);
+    return counts;
+  });
+}
+
+async function writeRecords(writer: DistrictWriter, records: PlannedRecord[]): Promise<void> {
+  const groups = groupBy(records, ({ outcome, entity }) => `${outcome} ${entity}`);
+  const listInputs = (key: string): { id: string }[] =>
+    (groups.get(key) ?? []).map(({ id, values }) => ({ ...values, id }));
+  for (const entity of ENTITY_NAMES) {
+    await writer.insertRecords({ [entity]: listInputs(`created ${entity}`) });
+    await writer.updateRecords(entity, listInputs(`updated ${entity}`));
+  }
+}
+
+async function saveImportedValues(db: ServerDatabase, records: PlannedRecord[]): Promise<void> {
+  const rows = records
+    .filter(({ importedValues }) => importedValues)
+    .map(({ id, importedValues }) => ({ recordId: id, values: importedValues }));
+  await sql`
+    ${buildBulkInsert('importedRecord', rows)}
+    on conflict ("recordId") do update set "values" = excluded."values"`.execute(db);
+}
