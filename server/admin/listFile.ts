@@ -2,7 +2,7 @@ import { createReadStream } from 'node:fs';
 import { resolve } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { AppError } from '../../src/domain/errors/appError';
-import type { CustomerList } from '../../src/domain/import/customerList';
+import { listIgnoredHeadings, type CustomerList } from '../../src/domain/import/customerList';
 import { MAX_IMPORT_FILE_BYTES } from '../../src/domain/import/importLimits';
 import { checkForProblems, describeProblem } from '../import/describeProblem';
 import { readCustomerList } from '../import/list/readCustomerList';
@@ -10,9 +10,7 @@ import { readCustomerList } from '../import/list/readCustomerList';
 /** Names the columns that it leaves out on standard error. */
 export async function readListFile(filePath: string): Promise<CustomerList> {
   const list = await readCustomerList(await readBytes(filePath));
-  const ignoredHeadings = list.columns
-    .filter(({ field, sampleValues }) => field === null && sampleValues.length > 0)
-    .map(({ heading }) => heading);
+  const ignoredHeadings = listIgnoredHeadings(list.columns);
   if (ignoredHeadings.length > 0) console.error(`Ignored columns: ${ignoredHeadings.join(', ')}`);
   return list;
 }

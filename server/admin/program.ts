@@ -1,15 +1,47 @@
 import { Command } from 'commander';
+import { PASSWORD_LENGTH } from '../../src/domain/accounts/accountSchemas';
+import { runCreateDistrict, runImport, runMarkRestored, runResetPassword } from './databaseCommands';
 import { printDryRun } from './listFile';
+
+const PASSWORD_HELP = `
+The password (at least ${PASSWORD_LENGTH.min} characters) is asked for, or read from piped standard input.`;
 
 export function buildProgram(): Command {
   const program = new Command('npm run admin --')
-    .description('Administers the Kehrtag database at DATABASE_URL.')
+    .description('Administers the Kehrtag database that DATABASE_URL names.')
     .showHelpAfterError('Add --help for the usage.');
+
+  program
+    .command('create-district')
+    .description('create a district and its first master')
+    .requiredOption('--name <name>', "the district's name")
+    .requiredOption('--master-name <name>', "the master's full name")
+    .requiredOption('--email <address>', 'the address with which the master signs in')
+    .addHelpText('after', PASSWORD_HELP)
+    .action(runCreateDistrict);
+
+  program
+    .command('reset-password')
+    .description("set a user's password and sign their devices out")
+    .requiredOption('--email <address>', 'the address with which the user signs in')
+    .addHelpText('after', PASSWORD_HELP)
+    .action(runResetPassword);
+
+  program
+    .command('mark-restored')
+    .description('mark the database as restored from a backup, so that devices sync afresh')
+    .addHelpText('after', '\nRun it after every restore, before the server starts again.')
+    .action(runMarkRestored);
+
   program
     .command('import')
     .description('import customers and appliances, all or nothing')
     .argument('<file>', 'a CSV or xlsx file')
-    .requiredOption('--dry-run', 'print the result as JSON; needs no database')
-    .action(printDryRun);
+    .option('--dry-run', 'print the list as JSON and write nothing; needs no database')
+    .option('--email <address>', "the importing master's address, if the server has several masters")
+    .action((filePath: string, options: { dryRun?: true; email?: string }) =>
+      options.dryRun ? printDryRun(filePath) : runImport(filePath, options.email),
+    );
+
   return program;
 }

@@ -43,4 +43,3 @@ export function checkForProblems(problems: ImportProblem[]): void {
     [`The list cannot be imported. Problems: ${problems.length}`, ...lines].join('\n'),
   );
 }
-

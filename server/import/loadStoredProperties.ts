@@ -22,7 +22,10 @@ export async function loadChildren(
   const units = await selectRecords(db, 'unit').where('propertyId', '=', propertyIds).execute();
   const contacts = await addImportedValues<'contact'>(
     db,
-    await selectRecords(db, 'contact').where('propertyId', '=', propertyIds).orderBy('id').execute(),
+    await selectRecords(db, 'contact')
+      .where('propertyId', '=', propertyIds)
+      .orderBy('id')
+      .execute(),
   );
   const installations = await addImportedValues<'installation'>(
     db,

@@ -79,3 +79,10 @@ export interface CustomerList {
   properties: ListedProperty[];
   problems: ImportProblem[];
 }
+
+/** The headings of the columns whose values an import leaves out. */
+export function listIgnoredHeadings(columns: ListColumn[]): string[] {
+  return columns
+    .filter(({ field, sampleValues }) => field === null && sampleValues.length > 0)
+    .map(({ heading }) => heading);
+}

@@ -1,4 +1,4 @@
-import { CONTACT_ROLES, type ContactRole } from '../entities/contact';
+import type { ContactRole } from '../entities/contact';
 
 export const ADDRESS_FIELDS = ['street', 'houseNo', 'houseNoSuffix', 'postcode', 'city'] as const;
 export const NAME_FIELDS = ['name', 'givenName', 'familyName', 'organisation'] as const;
@@ -48,7 +48,7 @@ export type ContactField = (typeof CONTACT_FIELDS)[number];
 export type ApplianceField = (typeof APPLIANCE_FIELDS)[number];
 export type FieldName = PropertyField | ContactField | ApplianceField;
 
-export const FIELD_GROUPS = ['property', ...CONTACT_ROLES, 'appliance'] as const;
+export const FIELD_GROUPS = ['property', 'appliance', 'operator', 'owner', 'tenant', 'manager'] as const;
 export type FieldGroup = (typeof FIELD_GROUPS)[number];
 
 /** What a column holds. A row can name one contact of each role. */

@@ -1,5 +1,7 @@
+import { ImportScreen } from '../../pages/import/ImportScreen';
+
 export type ImporterParams = {
   Import: undefined;
 };
 
-export const importerScreens = {};
+export const importerScreens = { Import: ImportScreen };

@@ -1,0 +1,83 @@
+import { AppError } from '../../src/domain/errors/appError';
+import { createDistrict } from '../auth/createDistrict';
+import { resetPassword } from '../auth/passwordChange';
+import { readServiceConfig } from '../config';
+import { openContext, type ServerContext } from '../context';
+import { checkForProblems } from '../import/describeProblem';
+import type { ImportTarget } from '../import/planImport';
+import { writeImport } from '../import/writeImport';
+import { markDatabaseRestored } from '../sync/restore/markRestored';
+import { readListFile } from './listFile';
+import { readPassword } from './readPassword';
+
+interface DistrictOptions {
+  name: string;
+  masterName: string;
+  email: string;
+}
+
+export function runCreateDistrict({ name, masterName, email }: DistrictOptions): Promise<void> {
+  return runWithContext(async (context) => {
+    const { master } = await createDistrict(context, {
+      name: name.trim(),
+      master: { name: masterName, email, password: await readPassword() },
+    });
+    console.log(`Created the district "${name}". ${master.name} signs in as ${master.email}.`);
+  });
+}
+
+export function runResetPassword({ email }: { email: string }): Promise<void> {
+  return runWithContext(async (context) => {
+    await resetPassword(context, email, await readPassword());
+    console.log(`Set the password of ${email} and signed their devices out.`);
+  });
+}
+
+export function runMarkRestored(): Promise<void> {
+  return runWithContext(async (context) => {
+    await markDatabaseRestored(context);
+    console.log('Marked the database as restored. Devices resend what it lacks at their next sync.');
+  });
+}
+
+export async function runImport(filePath: string, masterEmail: string | undefined): Promise<void> {
+  const { properties, problems } = await readListFile(filePath);
+  checkForProblems(problems);
+  await runWithContext(async (context) => {
+    const target = await findImportTarget(context, masterEmail);
+    console.table(await writeImport(context, target, properties));
+  });
+}
+
+async function findImportTarget(
+  { db }: ServerContext,
+  masterEmail: string | undefined,
+): Promise<ImportTarget> {
+  let query = db
+    .selectFrom('user')
+    .select(['districtId', 'id as masterId'])
+    .where('role', '=', 'master')
+    .where('active', '=', true);
+  if (masterEmail) query = query.where('email', '=', masterEmail.trim().toLowerCase());
+  const [target, otherTarget] = await query.limit(2).execute();
+  if (otherTarget) {
+    throw new AppError('masterAmbiguous', 'The server has several masters. Name one with --email.');
+  }
+  if (target) return target;
+  throw new AppError(
+    'notFound',
+    masterEmail
+      ? `No active master has the e-mail address ${masterEmail}`
+      : 'The server has no master. Run create-district first.',
+  );
+}
+
+async function runWithContext(work: (context: ServerContext) => Promise<void>): Promise<void> {
+  const config = readServiceConfig({ DATABASE_URL: process.env.DATABASE_URL });
+  const context = await openContext(config, console);
+  try {
+    await work(context);
+  } finally {
+    await context.close();
+  }
+}

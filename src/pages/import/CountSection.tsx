@@ -1,0 +1,39 @@
+import Home from 'iconsax-react-nativejs/dist/cjs/Home';
+import Profile2User from 'iconsax-react-nativejs/dist/cjs/Profile2User';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlameIcon, MenuRow, MenuSection } from '../../components';
+import {
+  IMPORT_OUTCOMES,
+  IMPORTED_ENTITIES,
+  type ImportCounts,
+  type ImportedEntity,
+} from '../../domain/import/importProtocol';
+import { useFormat } from '../../hooks/useFormat';
+
+const ICONS = { property: Home, contact: Profile2User, installation: FlameIcon };
+
+export function CountSection({ title, counts }: { title: string; counts: ImportCounts }): ReactElement {
+  const { t } = useTranslation('importer');
+  const { formatNumber } = useFormat();
+
+  function describeCounts(entity: ImportedEntity): string {
+    const parts = IMPORT_OUTCOMES.filter((outcome) => counts[entity][outcome] > 0).map((outcome) =>
+      t(`outcomes.${outcome}`, { number: formatNumber(counts[entity][outcome]) }),
+    );
+    return parts.join(' · ') || t('outcomes.none');
+  }
+
+  return (
+    <MenuSection title={title}>
+      {IMPORTED_ENTITIES.map((entity) => (
+        <MenuRow
+          key={entity}
+          icon={ICONS[entity]}
+          label={t(`entities.${entity}`)}
+          value={describeCounts(entity)}
+        />
+      ))}
+    </MenuSection>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, MenuRow, MenuSection } from '../../components';
+import type { ImportPreview } from '../../domain/import/importProtocol';
+
+export function ProblemSection({
+  problems,
+  problemCount,
+}: Pick<ImportPreview, 'problems' | 'problemCount'>): ReactElement {
+  const { t } = useTranslation('importer');
+  const hiddenCount = problemCount - problems.length;
+  return (
+    <>
+      <Banner tone="bad" message={t('problemAdvice')} />
+      <MenuSection
+        title={t('problemsTitle')}
+        hint={hiddenCount > 0 ? t('moreProblems', { count: hiddenCount }) : undefined}
+      >
+        {problems.map(({ row, column, code, params }, index) => (
+          <MenuRow
+            key={index}
+            label={[t('row', { row }), column].filter(Boolean).join(' · ')}
+            detail={t(`problems.${code}`, { replace: params })}
+          />
+        ))}
+      </MenuSection>
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import Home from 'iconsax-react-nativejs/dist/cjs/Home';
+import User from 'iconsax-react-nativejs/dist/cjs/User';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlameIcon, MenuRow, MenuSection, Section } from '../../components';
+import {
+  formatAddress,
+  formatCityLine,
+  formatStreetLine,
+} from '../../domain/addresses/addressFormat';
+import type {
+  ListedContact,
+  ListedInstallation,
+  ListedProperty,
+} from '../../domain/import/customerList';
+import { LAST_WORK_FIELDS } from '../../domain/import/importFields';
+import { useFormat } from '../../hooks/useFormat';
+import { useRecordLabels } from '../../hooks/useRecordLabels';
+
+const DATE_FIELDS = ['commissionedOn', ...LAST_WORK_FIELDS] as const;
+
+export function PropertyPreviewSection({ properties }: { properties: ListedProperty[] }): ReactElement {
+  const { t } = useTranslation('importer');
+  return (
+    <Section title={t('firstProperties')}>
+      {properties.map((property, propertyIndex) => (
+        <MenuSection key={propertyIndex}>
+          <MenuRow
+            icon={Home}
+            label={formatStreetLine(property)}
+            value={property.customerNo}
+            detail={formatCityLine(property)}
+          />
+          {property.contacts.map((contact, index) => (
+            <ContactRow key={`contact${index}`} contact={contact} />
+          ))}
+          {property.installations.map((installation, index) => (
+            <InstallationRow key={`installation${index}`} installation={installation} />
+          ))}
+        </MenuSection>
+      ))}
+    </Section>
+  );
+}
+
+function ContactRow({ contact }: { contact: ListedContact }): ReactElement {
+  const { getValueLabel } = useRecordLabels();
+  const { name, role, unit, phone, mobile, email } = contact;
+  const { street = null, houseNo = null, postcode = null, city = null } = contact;
+  const address = formatAddress({ street, houseNo, postcode, city });
+  const details = [getValueLabel('contactRole', role), unit, phone, mobile, email, address];
+  return <MenuRow icon={User} tone="neutral" label={name} detail={joinParts(details)} />;
+}
+
+function InstallationRow({ installation }: { installation: ListedInstallation }): ReactElement {
+  const { getFieldLabel, getValueLabel } = useRecordLabels();
+  const { formatDate, formatNumber } = useFormat();
+  const { kind, fuel, nominalKw, applianceType, maker, model, unit, location } = installation;
+  const title = joinParts([
+    fuel ? getValueLabel('fuel', fuel) : getValueLabel('installationKind', kind),
+    nominalKw === undefined ? undefined : `${formatNumber(nominalKw)} kW`,
+  ]);
+  const typeLabel = applianceType && getValueLabel('applianceType', applianceType);
+  const dates = DATE_FIELDS.map((name) => {
+    const date = installation[name];
+    return date && `${getFieldLabel('installation', name)} ${formatDate(date)}`;
+  });
+  const details = [typeLabel, maker, model, unit, location, ...dates];
+  return <MenuRow icon={FlameIcon} tone="neutral" label={title} detail={joinParts(details)} />;
+}
+
+function joinParts(parts: (string | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
