@@ -36,7 +36,9 @@ export function runResetPassword({ email }: { email: string }): Promise<void> {
 export function runMarkRestored(): Promise<void> {
   return runWithContext(async (context) => {
     await markDatabaseRestored(context);
-    console.log('Marked the database as restored. Devices resend what it lacks at their next sync.');
+    console.log(
+      'Marked the database as restored. Devices resend what it lacks at their next sync.',
+    );
   });
 }
 

@@ -1,6 +1,11 @@
 import { Command } from 'commander';
 import { PASSWORD_LENGTH } from '../../src/domain/accounts/accountSchemas';
-import { runCreateDistrict, runImport, runMarkRestored, runResetPassword } from './databaseCommands';
+import {
+  runCreateDistrict,
+  runImport,
+  runMarkRestored,
+  runResetPassword,
+} from './databaseCommands';
 import { printDryRun } from './listFile';
 
 const PASSWORD_HELP = `
@@ -38,7 +43,10 @@ export function buildProgram(): Command {
     .description('import customers and appliances, all or nothing')
     .argument('<file>', 'a CSV or xlsx file')
     .option('--dry-run', 'print the list as JSON and write nothing; needs no database')
-    .option('--email <address>', "the importing master's address, if the server has several masters")
+    .option(
+      '--email <address>',
+      "the importing master's address, if the server has several masters",
+    )
     .action((filePath: string, options: { dryRun?: true; email?: string }) =>
       options.dryRun ? printDryRun(filePath) : runImport(filePath, options.email),
     );

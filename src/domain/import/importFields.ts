@@ -48,7 +48,14 @@ export type ContactField = (typeof CONTACT_FIELDS)[number];
 export type ApplianceField = (typeof APPLIANCE_FIELDS)[number];
 export type FieldName = PropertyField | ContactField | ApplianceField;
 
-export const FIELD_GROUPS = ['property', 'appliance', 'operator', 'owner', 'tenant', 'manager'] as const;
+export const FIELD_GROUPS = [
+  'property',
+  'appliance',
+  'operator',
+  'owner',
+  'tenant',
+  'manager',
+] as const;
 export type FieldGroup = (typeof FIELD_GROUPS)[number];
 
 /** What a column holds. A row can name one contact of each role. */

@@ -85,7 +85,8 @@ export const importer: typeof english = {
     convertedBySpreadsheet:
       'Das Tabellenprogramm hat daraus „{{value}}“ gemacht. Formatieren Sie die Spalte als Text und tippen Sie den Wert neu.',
     invalidPostcode: '„{{value}}“ ist keine Postleitzahl. Schreiben Sie fünf Ziffern.',
-    invalidEmail: '„{{value}}“ ist keine einzelne E-Mail-Adresse. Korrigieren oder löschen Sie sie.',
+    invalidEmail:
+      '„{{value}}“ ist keine einzelne E-Mail-Adresse. Korrigieren oder löschen Sie sie.',
     unknownRole:
       '„{{value}}“ ist keine Rolle. Schreiben Sie Eigentümer, Betreiber, Mieter oder Hausverwaltung.',
     unknownFuel:
@@ -94,7 +95,8 @@ export const importer: typeof english = {
     ambiguousNumber:
       '„{{value}}“ ist mehrdeutig. Schreiben Sie die Zahl ohne Tausenderpunkt und mit höchstens zwei Nachkommastellen.',
     invalidDate: '„{{value}}“ ist kein Datum. Schreiben Sie es wie 31.12.2020.',
-    ambiguousDate: 'In „{{value}}“ sind Tag und Monat nicht eindeutig. Schreiben Sie es wie 31.12.2020.',
+    ambiguousDate:
+      'In „{{value}}“ sind Tag und Monat nicht eindeutig. Schreiben Sie es wie 31.12.2020.',
     futureDate: '„{{value}}“ liegt in der Zukunft. Tragen Sie den Tag der letzten Ausführung ein.',
   },
   errors: {

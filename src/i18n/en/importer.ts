@@ -73,7 +73,8 @@ export const importer = {
     missingName: '“{{value}}” belongs to a contact without a name. Add the name.',
     extraCells: 'This row has more cells than headings. A value may contain the separator.',
     tooManyPropertyRows: 'One property has more than {{limit}} rows. Split it.',
-    conflictingValue: '“{{value}}” contradicts “{{earlierValue}}” in an earlier row of this property.',
+    conflictingValue:
+      '“{{value}}” contradicts “{{earlierValue}}” in an earlier row of this property.',
     textTooLong: '“{{value}}” is too long. Shorten it.',
     damagedText: '“{{value}}” has damaged characters. Export the list again as xlsx or UTF-8 CSV.',
     convertedBySpreadsheet:

@@ -77,9 +77,11 @@ function ColumnField({ column, columns, isDisabled, onChange }: ColumnFieldProps
         isVisible={isOpen}
         title={column.heading}
         onClose={() => setIsOpen(false)}
-        footer={<Button variant="secondary" label={t('columns.skip')} onPress={() => chooseField(null)} />}
+        footer={
+          <Button variant="secondary" label={t('columns.skip')} onPress={() => chooseField(null)} />
+        }
       >
-        <Tabs
+        <Tabs<FieldGroup>
           label={t('columns.group')}
           options={FIELD_GROUPS.map((value) => ({ value, label: getGroupLabel(value) }))}
           value={group}

@@ -13,7 +13,13 @@ import { useFormat } from '../../hooks/useFormat';
 
 const ICONS = { property: Home, contact: Profile2User, installation: FlameIcon };
 
-export function CountSection({ title, counts }: { title: string; counts: ImportCounts }): ReactElement {
+export function CountSection({
+  title,
+  counts,
+}: {
+  title: string;
+  counts: ImportCounts;
+}): ReactElement {
   const { t } = useTranslation('importer');
   const { formatNumber } = useFormat();
 

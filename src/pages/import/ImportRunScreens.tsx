@@ -1,7 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Card, CheckIcon, ProgressBar, Screen, Stack, Text } from '../../components';
+import {
+  Banner,
+  Button,
+  Card,
+  CheckIcon,
+  ProgressBar,
+  Screen,
+  Stack,
+  Text,
+} from '../../components';
 import type { ImportCounts } from '../../domain/import/importProtocol';
 import { useFormat } from '../../hooks/useFormat';
 import { CountSection } from './CountSection';
@@ -22,11 +31,16 @@ export function ImportProgressScreen({
   const figures = { written: formatNumber(writtenCount), total: formatNumber(propertyCount) };
   return (
     <Screen title={t('title')} subtitle={t('subtitle')}>
-      {!isOnline && <Banner tone="warning" title={t('offline.title')} message={t('progress.offline')} />}
+      {!isOnline && (
+        <Banner tone="warning" title={t('offline.title')} message={t('progress.offline')} />
+      )}
       <Card>
         <Stack>
           <Text variant="heading">{t('progress.title')}</Text>
-          <ProgressBar progress={writtenCount / Math.max(1, propertyCount)} label={t('progress.title')} />
+          <ProgressBar
+            progress={writtenCount / Math.max(1, propertyCount)}
+            label={t('progress.title')}
+          />
           <Text variant="bodyStrong">{t('progress.count', figures)}</Text>
           <Text variant="detail" color="secondaryText">
             {t('progress.hint')}
@@ -44,7 +58,9 @@ export function ImportResultScreen({ counts }: { counts: ImportCounts }): ReactE
     <Screen
       title={t('title')}
       subtitle={t('subtitle')}
-      footer={<Button label={t('common:done')} icon={CheckIcon} onPress={() => navigation.goBack()} />}
+      footer={
+        <Button label={t('common:done')} icon={CheckIcon} onPress={() => navigation.goBack()} />
+      }
     >
       <Banner
         tone="good"

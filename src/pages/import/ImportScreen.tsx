@@ -22,7 +22,11 @@ export function ImportScreen(): ReactElement {
   const mainAction =
     list?.preview.problemCount === 0
       ? { label: t('startImport'), icon: Import, onPress: startImport }
-      : { label: t(list ? 'chooseCorrectedFile' : 'chooseFile'), icon: DocumentUpload, onPress: chooseFile };
+      : {
+          label: t(list ? 'chooseCorrectedFile' : 'chooseFile'),
+          icon: DocumentUpload,
+          onPress: chooseFile,
+        };
 
   return (
     <Screen
@@ -30,7 +34,9 @@ export function ImportScreen(): ReactElement {
       subtitle={t('subtitle')}
       footer={<Button {...mainAction} isBusy={isBusy} isDisabled={!isOnline} />}
     >
-      {!isOnline && <Banner tone="warning" title={t('offline.title')} message={t('offline.message')} />}
+      {!isOnline && (
+        <Banner tone="warning" title={t('offline.title')} message={t('offline.message')} />
+      )}
       {fileError && <Banner tone="bad" title={t('fileFailed')} message={fileError} />}
       {run.status === 'failed' && (
         <Banner tone="bad" title={t('runFailed.title')} message={t('runFailed.message')} />

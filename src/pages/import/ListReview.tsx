@@ -12,6 +12,7 @@ import { PropertyPreviewSection } from './PropertyPreviewSection';
 import type { PreviewedList } from './useListReview';
 
 const VIEWS = ['preview', 'columns'] as const;
+type ReviewView = (typeof VIEWS)[number];
 
 interface ListReviewProps {
   list: PreviewedList;
@@ -29,7 +30,7 @@ export function ListReview({
   const { t } = useTranslation('importer');
   const { columns, counts, problems, problemCount, properties } = preview;
   const hasStreetColumn = columns.some(({ field }) => field === 'property.street');
-  const [view, setView] = useState<(typeof VIEWS)[number]>(hasStreetColumn ? 'preview' : 'columns');
+  const [view, setView] = useState<ReviewView>(hasStreetColumn ? 'preview' : 'columns');
   const ignoredHeadings = listIgnoredHeadings(columns);
 
   return (
@@ -48,7 +49,7 @@ export function ListReview({
           />
         }
       />
-      <SegmentedControl
+      <SegmentedControl<ReviewView>
         label={t('views.label')}
         options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
         value={view}

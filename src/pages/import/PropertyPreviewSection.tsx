@@ -19,7 +19,11 @@ import { useRecordLabels } from '../../hooks/useRecordLabels';
 
 const DATE_FIELDS = ['commissionedOn', ...LAST_WORK_FIELDS] as const;
 
-export function PropertyPreviewSection({ properties }: { properties: ListedProperty[] }): ReactElement {
+export function PropertyPreviewSection({
+  properties,
+}: {
+  properties: ListedProperty[];
+}): ReactElement {
   const { t } = useTranslation('importer');
   return (
     <Section title={t('firstProperties')}>

@@ -1,0 +1,176 @@
+import { IMPORT_LIMITS } from '../../../src/domain/import/importLimits';
+import { readCustomerList } from './readCustomerList';
+
+function readLines(...lines: string[]) {
+  return readCustomerList(Buffer.from(lines.join('\n')), { today: '2026-06-01' });
+}
+
+async function readInstallations(...lines: string[]) {
+  const { properties } = await readLines(...lines);
+  return properties.flatMap(({ installations }) => installations);
+}
+
+describe('joining rows', () => {
+  const HEADER = 'Kundennummer;Straße;Name;Brennstoff';
+  const JOINED = [{ contacts: [{ name: 'Roth' }], installations: [{ fuel: 'oil' }, { fuel: 'wood' }] }];
+
+  test.each([
+    ['repeats the customer', '7;Ringstraße 1 a;ROTH;Holz'],
+    ['repeats only the number', '7;;;Holz'],
+    ['lies below merged cells', ';;;Holz'],
+  ])('joins a row that %s', async (_description, line) => {
+    const { properties } = await readLines(HEADER, '7;Ringstr. 1a;Roth;Öl', line);
+    expect(properties).toMatchObject(JOINED);
+  });
+
+  test('joins by address without customer numbers', async () => {
+    const { properties } = await readLines(HEADER, ';Ring 1;Roth;Öl', ';Ring 1;Roth;Holz');
+    expect(properties).toMatchObject(JOINED);
+  });
+
+  test('keeps two addresses of one customer apart', async () => {
+    const { properties } = await readLines(HEADER, '7;Ring 1;Roth;Öl', '7;Ring 2;Roth;Öl');
+    expect(properties.map(({ houseNo }) => houseNo)).toEqual(['1', '2']);
+  });
+
+  test('keeps two equal appliances', async () => {
+    expect(await readInstallations(HEADER, '7;Ring 1;;Gas', '7;Ring 1;;Gas')).toHaveLength(2);
+  });
+
+  test('joins appliances with one serial number', async () => {
+    expect(await readInstallations('Straße;Seriennr', 'Ring 1;X9', 'Ring 1;X9')).toHaveLength(1);
+  });
+
+  test("puts a resident into their flat and the owner into none", async () => {
+    const { properties } = await readLines('Straße;Wohnung;Mieter;Eigentümer', 'Ring 1;EG;Roth;Lang');
+    expect(properties[0].contacts.map(({ name, unit }) => [name, unit])).toEqual([
+      ['Lang', undefined],
+      ['Roth', 'EG'],
+    ]);
+  });
+});
+
+describe('values', () => {
+  test('splits a whole address in one cell', async () => {
+    const { properties } = await readLines('Adresse;Name', 'Ring 1, 04105 Leipzig;Roth');
+    expect(properties).toMatchObject([
+      { street: 'Ring', houseNo: '1', postcode: '04105', city: 'Leipzig' },
+    ]);
+  });
+
+  test('appends a house number suffix', async () => {
+    const { properties } = await readLines('Straße;Nr.;Zusatz', 'Ring;1;b');
+    expect(properties[0].houseNo).toBe('1b');
+  });
+
+  test("reads the operator's own address", async () => {
+    const { properties } = await readLines(
+      'Liegenschaft;Betreiber;Betreiber Straße;Betreiber PLZ;Betreiber Ort',
+      'Ring 1;Roth;Ufer 9;6108;Halle',
+    );
+    expect(properties[0].contacts).toMatchObject([
+      { street: 'Ufer', houseNo: '9', postcode: '06108', city: 'Halle' },
+    ]);
+  });
+
+  test('adds no zero to a foreign postcode', async () => {
+    const { properties } = await readLines(
+      'Objekt;Name;Rechnungsadresse;Land',
+      'Ring 1;Roth;Graben 2, 1010 Wien;Österreich',
+    );
+    expect(properties[0].contacts[0].postcode).toBe('1010');
+  });
+
+  test('reads the dates of the last work', async () => {
+    const installations = await readInstallations(
+      'Street;Last sweep;Last inspection;Last measurement;Last survey',
+      'Ring 1;1.2.2026;2.2.2026;3.2.2025;4.2.2023',
+    );
+    expect(installations).toMatchObject([
+      {
+        sweepDoneOn: '2026-02-01',
+        inspectionDoneOn: '2026-02-02',
+        measurementDoneOn: '2025-02-03',
+        surveyDoneOn: '2023-02-04',
+      },
+    ]);
+  });
+
+  test.each([
+    ['25/12/2010', '2010-04-03'],
+    ['12/25/2010', '2010-03-04'],
+  ])('lets %s settle the order of its column', async (otherDate, expected) => {
+    const [first] = await readInstallations('Street;Installed', 'A 1;03/04/2010', `A 2;${otherDate}`);
+    expect(first.commissionedOn).toBe(expected);
+  });
+
+  test.each([
+    ['24,5', 1250],
+    ['24.5', 1.25],
+  ])('lets %s settle the decimal separator of its column', async (otherOutput, expected) => {
+    const [first] = await readInstallations('Straße;kW', 'Ring 1;1.250', `Ring 2;${otherOutput}`);
+    expect(first.nominalKw).toBe(expected);
+  });
+
+  test('reads a placeholder as an empty cell', async () => {
+    const list = await readLines('Straße;E-Mail;Brennstoff;kW', 'Ring 1;keine;-;k. A.');
+    expect(list).toMatchObject({ problems: [], properties: [{ installations: [] }] });
+  });
+
+  test('reads the first row as data if a mapped list has no header', async () => {
+    const { properties } = await readCustomerList(Buffer.from('7;Ring 1\n8;Ring 2'), {
+      mapping: ['property.customerNo', 'property.street'],
+    });
+    expect(properties.map(({ customerNo }) => customerNo)).toEqual(['7', '8']);
+  });
+});
+
+describe('problems', () => {
+  test.each([
+    ['ambiguousDate', 'Baujahr', '03/04/2010'],
+    ['invalidDate', 'Baujahr', '30.02.2010'],
+    ['futureDate', 'Letzte Kehrung', '02.06.2026'],
+    ['ambiguousNumber', 'kW', '1.250'],
+    ['unknownFuel', 'Brennstoff', 'Strom'],
+    ['invalidPostcode', 'PLZ', '123'],
+    ['invalidEmail', 'E-Mail', 'roth@example'],
+    ['unknownRole', 'Rolle', 'Nachbar'],
+    ['damagedText', 'Ort', 'KÃ¶ln'],
+  ])('reports %s with row, column and value', async (code, column, value) => {
+    const { problems } = await readLines('Liste', `Straße;Name;${column}`, '', `Ring 1;Roth;${value}`);
+    expect(problems).toEqual([{ row: 4, column, code, params: { value } }]);
+  });
+
+  test.each([
+    ['missingStreet', '8;;Lang;'],
+    ['missingName', '8;Ring 2;;0341 2'],
+    ['extraCells', '8;Ring 2;Lang; Söhne;0341 2'],
+    ['extraCells', '8;Ring 2;Lang; Söhne;'],
+    ['conflictingValue', '7;Ring 1;Roth;0341 2'],
+    ['textTooLong', `8;Ring 2;${'x'.repeat(501)};`],
+  ])('reports %s', async (code, line) => {
+    const { problems } = await readLines('Kd-Nr;Straße;Name;Telefon', '7;Ring 1;Roth;0341 1', line);
+    expect(problems).toMatchObject([{ row: 3, code }]);
+  });
+
+  test('leaves a date ambiguous if its column has both orders', async () => {
+    const { problems } = await readLines(
+      'Street;Installed',
+      'Ring 1;03/04/2010',
+      'Ring 2;25/12/2010',
+      'Ring 3;12/25/2010',
+    );
+    expect(problems).toMatchObject([{ row: 2, code: 'ambiguousDate' }]);
+  });
+
+  test('reports a list without a street column once', async () => {
+    const { problems } = await readLines('Name;Ort', 'Roth;Halle', 'Lang;Halle');
+    expect(problems).toMatchObject([{ row: 1, code: 'missingStreetColumn' }]);
+  });
+
+  test('reports a property with too many rows once', async () => {
+    const lines = Array(IMPORT_LIMITS.rowsPerProperty + 5).fill('Ring 1;Gas');
+    const { problems } = await readLines('Straße;Brennstoff', ...lines);
+    expect(problems).toMatchObject([{ code: 'tooManyPropertyRows' }]);
+  });
+});
