@@ -52,7 +52,10 @@ test('a preview counts the changes and writes nothing', async () => {
 });
 
 test('the columns parameter replaces the recognised columns', async () => {
-  const response = await postList('/imports/preview?columns=,property.street,,appliance.fuel', LIST);
+  const response = await postList(
+    '/imports/preview?columns=,property.street,,appliance.fuel',
+    LIST,
+  );
 
   expect(response.json().properties[0]).toMatchObject({
     customerNo: '',

@@ -10,9 +10,12 @@ const DAY_MS = 86_400_000;
 /** Builds an xlsx file from the rows of each sheet. A hole in an array is a missing row or cell. */
 export function buildWorkbook(sheets: Record<string, WorkbookCell[][]>): Buffer {
   const names = Object.keys(sheets);
-  const sheetTags = names.map((name, id) => `<sheet name="${name}" sheetId="${id}" r:id="s${id}"/>`);
+  const sheetTags = names.map(
+    (name, id) => `<sheet name="${name}" sheetId="${id}" r:id="s${id}"/>`,
+  );
   const relationshipTags = names.map(
-    (_name, id) => `<Relationship Id="s${id}" Type="${RELATIONSHIPS}/worksheet" Target="${id}.xml"/>`,
+    (_name, id) =>
+      `<Relationship Id="s${id}" Type="${RELATIONSHIPS}/worksheet" Target="${id}.xml"/>`,
   );
   const entries = {
     'xl/workbook.xml': `<workbook xmlns:r="${RELATIONSHIPS}"><sheets>${sheetTags.join('')}</sheets></workbook>`,
@@ -36,7 +39,8 @@ function buildSheet(rows: WorkbookCell[][]): string {
 }
 
 function buildCell(cell: WorkbookCell, address: string): string {
-  if (typeof cell === 'string') return `<c r="${address}" t="inlineStr"><is><t>${cell}</t></is></c>`;
+  if (typeof cell === 'string')
+    return `<c r="${address}" t="inlineStr"><is><t>${cell}</t></is></c>`;
   if (typeof cell === 'number') return `<c r="${address}"><v>${cell}</v></c>`;
   return `<c r="${address}" s="1"><v>${cell.getTime() / DAY_MS + UNIX_EPOCH_SERIAL}</v></c>`;
 }

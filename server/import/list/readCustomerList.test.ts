@@ -12,7 +12,9 @@ async function readInstallations(...lines: string[]) {
 
 describe('joining rows', () => {
   const HEADER = 'Kundennummer;Straße;Name;Brennstoff';
-  const JOINED = [{ contacts: [{ name: 'Roth' }], installations: [{ fuel: 'oil' }, { fuel: 'wood' }] }];
+  const JOINED = [
+    { contacts: [{ name: 'Roth' }], installations: [{ fuel: 'oil' }, { fuel: 'wood' }] },
+  ];
 
   test.each([
     ['repeats the customer', '7;Ringstraße 1 a;ROTH;Holz'],
@@ -41,8 +43,11 @@ describe('joining rows', () => {
     expect(await readInstallations('Straße;Seriennr', 'Ring 1;X9', 'Ring 1;X9')).toHaveLength(1);
   });
 
-  test("puts a resident into their flat and the owner into none", async () => {
-    const { properties } = await readLines('Straße;Wohnung;Mieter;Eigentümer', 'Ring 1;EG;Roth;Lang');
+  test('puts a resident into their flat and the owner into none', async () => {
+    const { properties } = await readLines(
+      'Straße;Wohnung;Mieter;Eigentümer',
+      'Ring 1;EG;Roth;Lang',
+    );
     expect(properties[0].contacts.map(({ name, unit }) => [name, unit])).toEqual([
       ['Lang', undefined],
       ['Roth', 'EG'],
@@ -100,7 +105,11 @@ describe('values', () => {
     ['25/12/2010', '2010-04-03'],
     ['12/25/2010', '2010-03-04'],
   ])('lets %s settle the order of its column', async (otherDate, expected) => {
-    const [first] = await readInstallations('Street;Installed', 'A 1;03/04/2010', `A 2;${otherDate}`);
+    const [first] = await readInstallations(
+      'Street;Installed',
+      'A 1;03/04/2010',
+      `A 2;${otherDate}`,
+    );
     expect(first.commissionedOn).toBe(expected);
   });
 
@@ -137,7 +146,12 @@ describe('problems', () => {
     ['unknownRole', 'Rolle', 'Nachbar'],
     ['damagedText', 'Ort', 'KÃ¶ln'],
   ])('reports %s with row, column and value', async (code, column, value) => {
-    const { problems } = await readLines('Liste', `Straße;Name;${column}`, '', `Ring 1;Roth;${value}`);
+    const { problems } = await readLines(
+      'Liste',
+      `Straße;Name;${column}`,
+      '',
+      `Ring 1;Roth;${value}`,
+    );
     expect(problems).toEqual([{ row: 4, column, code, params: { value } }]);
   });
 

@@ -1,3 +1,4 @@
+import { zipSync } from 'fflate';
 import Papa from 'papaparse';
 import { IMPORT_LIMITS, MAX_IMPORT_FILE_BYTES } from '../../../src/domain/import/importLimits';
 import { buildWorkbook } from '../../../test/support/workbook';
@@ -78,6 +79,11 @@ test.each(
   expect(await readResult(content)).toEqual(await readResult(CLEAN_TEXT));
 });
 
+test('reads UTF-8 in which a single letter is not ASCII', async () => {
+  const { properties } = await readResult(`Straße;Ort${'\nRing 1;Bingen'.repeat(100)}`);
+  expect(properties).toMatchObject([{ street: 'Ring' }]);
+});
+
 function buildSparseWorkbook(rowIndex: number, columnIndex: number): Buffer {
   const rows = [...TABLE];
   rows[rowIndex] = [];
@@ -87,7 +93,7 @@ function buildSparseWorkbook(rowIndex: number, columnIndex: number): Buffer {
 
 /** Sets the unpacked size in the first entry of the archive's directory. */
 function buildWorkbookOfSize(unpackedBytes: number): Buffer {
-  const bytes = buildWorkbook({ Kunden: TABLE });
+  const bytes = Buffer.from(zipSync({ 'sheet.xml': new Uint8Array(100) }, { level: 0 }));
   bytes.writeUInt32LE(unpackedBytes, bytes.indexOf('PK\x01\x02') + 24);
   return bytes;
 }

@@ -6,13 +6,15 @@ import { IMPORT_LIMITS } from '../../../src/domain/import/importLimits';
 import { findTableStart, HEADER_SEARCH_ROW_COUNT } from './findHeader';
 import { checkDimensions, createUnreadableFileError, normalizeCellText, type Table } from './table';
 
-const ENCODINGS = ['ASCII', 'UTF-8', 'UTF-16LE', 'UTF-16BE', 'ISO-8859-1', 'windows-1252'];
+// In order of preference. chardet's own ranking is made for prose and misreads lists of names.
+const ENCODINGS = ['UTF-16LE', 'UTF-16BE', 'UTF-8', 'windows-1252', 'ISO-8859-1'] as const;
 const DELIMITER_PATTERN = /[;,\t|]/;
 
 export function readCsv(bytes: Buffer): Table {
-  const encoding = analyse(bytes).find((match) => ENCODINGS.includes(match.name));
+  const possibleEncodings = analyse(bytes).map(({ name }) => name);
+  const encoding = ENCODINGS.find((name) => possibleEncodings.includes(name));
   if (!encoding) throw createUnreadableFileError();
-  const text = iconv.decode(bytes, encoding.name).replace(/\r\n?/g, '\n');
+  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
 
   const { data, errors } = Papa.parse<string[]>(text, {
     // Title rows and decimal commas would mislead a guess from the whole text.

@@ -103,9 +103,12 @@ describe('dates', () => {
 });
 
 describe('outputs', () => {
-  test.each(['1200,5', '1200.5', '1.200,5', '1,200.5', '1 200,5', '1200,5 kW'])('reads %s', (text) => {
-    expect(parseOutput(text, undefined)).toEqual({ value: 1200.5 });
-  });
+  test.each(['1200,5', '1200.5', '1.200,5', '1,200.5', '1 200,5', '1200,5 kW'])(
+    'reads %s',
+    (text) => {
+      expect(parseOutput(text, undefined)).toEqual({ value: 1200.5 });
+    },
+  );
 
   test.each(['-3', '8-24', '999999', 'groß'])('rejects %s', (text) => {
     expect(parseOutput(text, undefined)).toEqual({ problem: 'invalidOutput' });
