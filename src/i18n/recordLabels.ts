@@ -32,6 +32,7 @@ const ENUM_NAMES_BY_FIELD: Partial<Record<string, EnumName>> = {
   result: 'detectorResult',
   failedChecks: 'detectorCheck',
   item: 'energyLawItem',
+  language: 'documentLanguage',
   template: 'formTemplate',
   energyLawCheckStatus: 'energyLawStatus',
   formDocStatus: 'formStatus',

@@ -15,6 +15,7 @@ export const lightPalette = {
 
   accent: '#EA7600',
   accentWash: '#FCEFE0',
+  accentOverlay: 'rgba(234, 118, 0, 0.14)',
   accentText: '#A84F00',
   onAccent: '#1C1917',
 
@@ -26,7 +27,7 @@ export const lightPalette = {
 
   good: '#047857',
   goodWash: '#ECFDF5',
-  warning: '#B45309',
+  warning: '#B05109',
   warningWash: '#FFFBEB',
   bad: '#BE123C',
   badWash: '#FFF1F2',
@@ -52,14 +53,15 @@ export const darkPalette: Palette = {
 
   accent: '#EA7600',
   accentWash: '#432D17',
+  accentOverlay: 'rgba(234, 118, 0, 0.22)',
   accentText: '#FFB066',
   onAccent: '#1C1917',
 
-  primary: '#6B5A57',
+  primary: '#6B584B',
   onPrimary: '#FFFFFF',
   onPrimaryMuted: '#DDD6D2',
   primaryWell: 'rgba(255, 255, 255, 0.16)',
-  tabBar: '#3A3230',
+  tabBar: '#3D342E',
 
   good: '#34D399',
   goodWash: '#193227',

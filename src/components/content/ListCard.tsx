@@ -1,14 +1,15 @@
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStyles, radii, spacing, type Tone } from '../../theme';
+import { createStyles, radii, spacing, textVariants, useTheme, type Tone } from '../../theme';
 import { OptionalTouchable } from '../controls/OptionalTouchable';
 import type { IconComponent } from '../icons/Icon';
 import { SurfaceContext, useControlColor } from '../layout/surface';
-import { useIsNarrow } from '../layout/useLayout';
+import { useContentWidth, useIsNarrow } from '../layout/useLayout';
 import { Chevron } from './Chevron';
 import { IconWell } from './IconWell';
 import { StatusPill, type Status } from './StatusPill';
 import { Text } from './Text';
+import { estimateTextWidth } from './textWidth';
 
 export interface ListCardProps {
   title: string;
@@ -29,6 +30,16 @@ export interface ListCardProps {
   trailing?: ReactNode;
   /** Controls below the pressable area. */
   footer?: ReactNode;
+}
+
+/** The card's and the pill's padding, and the chevron. */
+const FIXED_WIDTH = 76;
+const ACCESSORY_WIDTH = 50;
+
+function estimateFirstLineWidth({ title, caption, status }: ListCardProps): number {
+  const { fontSize } = caption ? textVariants.caption : textVariants.bodyStrong;
+  const statusWidth = estimateTextWidth(status?.label ?? '', textVariants.small.fontSize);
+  return estimateTextWidth(caption || title, fontSize) + statusWidth;
 }
 
 export function ListCard({
@@ -55,6 +66,12 @@ export function ListCard({
     isSelected && styles.selected,
   ];
   const hasControls = Boolean(trailing || footer);
+  const { scale } = useTheme();
+  const leadingView = leading ?? (icon && !isNarrow && <IconWell icon={icon} tone={tone} />);
+  const accessoryCount = [leadingView, trailing].filter(Boolean).length;
+  const textWidth = useContentWidth() - FIXED_WIDTH - accessoryCount * ACCESSORY_WIDTH;
+  const statusPill = status && <StatusPill {...status} />;
+  const isStatusInline = estimateFirstLineWidth({ title, caption, status }) * scale <= textWidth;
   const titleText = (
     <Text variant="bodyStrong" style={styles.shrinking}>
       {title}
@@ -68,7 +85,7 @@ export function ListCard({
       onPress={onPress}
       style={[styles.summary, hasControls ? styles.filling : cardStyle]}
     >
-      {leading ?? (icon && !isNarrow && <IconWell icon={icon} tone={tone} />)}
+      {leadingView}
       <View style={styles.texts}>
         <View style={styles.firstLine}>
           {caption ? (
@@ -78,7 +95,7 @@ export function ListCard({
           ) : (
             titleText
           )}
-          {status && <StatusPill {...status} />}
+          {isStatusInline && statusPill}
         </View>
         {caption ? titleText : null}
         {detail ? (
@@ -87,6 +104,7 @@ export function ListCard({
           </Text>
         ) : null}
         {children}
+        {statusPill && !isStatusInline && <View style={styles.lastLine}>{statusPill}</View>}
       </View>
       {onPress && !trailing && <Chevron />}
     </OptionalTouchable>
@@ -122,6 +140,7 @@ const useStyles = createStyles(({ colors }) => ({
     columnGap: spacing.sm,
     rowGap: 2,
   },
+  lastLine: { marginTop: spacing.xs },
   trailing: {
     flexDirection: 'row',
     alignItems: 'center',

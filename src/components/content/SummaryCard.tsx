@@ -9,6 +9,8 @@ import { useIsNarrow } from '../layout/useLayout';
 import { IconWell } from './IconWell';
 import { Text } from './Text';
 
+const MAX_SHORT_VALUE_LENGTH = 7;
+
 interface SummaryCardProps {
   value: string | number;
   caption: string;
@@ -32,6 +34,7 @@ export function SummaryCard({
   const styles = useStyles();
   const backgroundColor = useControlColor();
   const isNarrow = useIsNarrow();
+  const narrowVariant = String(value).length > MAX_SHORT_VALUE_LENGTH ? 'small' : 'heading';
   return (
     <OptionalTouchable
       accessibilityState={{ selected: isSelected }}
@@ -44,7 +47,7 @@ export function SummaryCard({
         ) : (
           <ProgressRing progress={progress} label={caption} tone={tone} size={38} />
         )}
-        <Text variant={isNarrow ? 'button' : 'value'} color="heading" style={styles.value}>
+        <Text variant={isNarrow ? narrowVariant : 'value'} color="heading" style={styles.value}>
           {value}
         </Text>
       </Row>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import {
   Text as NativeText,
   StyleSheet,
@@ -11,6 +11,11 @@ export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: TextStyle['textAlign'];
+}
+
+/** Inter's tabular figures also widen the hyphen, which would pull compound words apart. */
+function hasHyphenatedWord(children: ReactNode): boolean {
+  return [children].flat().some((child) => typeof child === 'string' && /\S-/.test(child));
 }
 
 /** Applies the theme's scale, which includes the system's, also to sizes given in `style`. */
@@ -31,7 +36,7 @@ export function Text({
       style={{
         color: colors[color],
         textAlign: align,
-        fontVariant: ['tabular-nums'],
+        fontVariant: [hasHyphenatedWord(props.children) ? 'proportional-nums' : 'tabular-nums'],
         ...unscaledStyle,
         fontSize: unscaledStyle.fontSize * scale,
         lineHeight: unscaledStyle.lineHeight * scale,

@@ -40,7 +40,7 @@ export function IconButton({
   const shownVariant = isSelected ? 'filled' : variant;
   const color = ICON_COLORS[shownVariant];
   const backgroundColor = {
-    accent: colors.accentWash,
+    accent: colors.accentOverlay,
     neutral: useControlColor(),
     filled: colors.accent,
     danger: colors.badWash,

@@ -9,6 +9,6 @@ export const TONE_ICONS: Record<Tone, IconComponent> = {
   neutral: InfoCircle,
   accent: InfoCircle,
   good: TickCircle,
-  warning: Warning2,
-  bad: Danger,
+  warning: Danger,
+  bad: Warning2,
 };

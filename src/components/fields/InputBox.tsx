@@ -68,7 +68,6 @@ const useStyles = createStyles(({ colors, scale }) => ({
     paddingVertical: spacing.sm,
     fontFamily: textVariants.body.fontFamily,
     fontSize: textVariants.body.fontSize * scale,
-    fontVariant: ['tabular-nums'],
     color: colors.text,
     // The box's border shows the focus.
     outlineStyle: 'solid',

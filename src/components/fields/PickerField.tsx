@@ -41,6 +41,7 @@ export function PickerField({
       <FieldBox isInvalid={Boolean(frame.error)}>
         <Touchable
           aria-label={`${frame.label}: ${text}`}
+          accessibilityHint={frame.error ?? undefined}
           disabled={isDisabled}
           onPress={() => {
             Keyboard.dismiss();

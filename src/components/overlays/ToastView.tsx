@@ -2,10 +2,10 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { createStyles, floatingShadow, radii, sizes, spacing, TONE_COLORS } from '../../theme';
+import { createStyles, floatingShadow, radii, sizes, spacing } from '../../theme';
+import { IconWell } from '../content/IconWell';
 import { Text } from '../content/Text';
 import { TONE_ICONS } from '../feedback/toneIcons';
-import { Icon } from '../icons/Icon';
 import { useOverlayActions, type ToastMessage } from './overlayContext';
 
 const BASE_DURATION_MS = 2000;
@@ -18,8 +18,8 @@ function ToastCard({ text, tone }: ToastMessage): ReactElement {
   const styles = useStyles();
   return (
     <View role={tone === 'bad' ? 'alert' : 'status'} style={styles.card}>
-      <Icon icon={TONE_ICONS[tone]} size={22} color={TONE_COLORS[tone].graphic} isBold />
-      <Text variant="label" style={styles.text}>
+      <IconWell icon={TONE_ICONS[tone]} tone={tone} size={34} />
+      <Text variant="label" color="onPrimary" style={styles.text}>
         {text}
       </Text>
     </View>
@@ -44,7 +44,7 @@ export function ToastView({ toast }: { toast: ToastMessage }): ReactElement {
 
   return (
     <View style={styles.layer}>
-      <Toast config={toastConfig} topOffset={insets.top + spacing.md} swipeable={false} />
+      <Toast config={toastConfig} topOffset={insets.top + spacing.sm} swipeable={false} />
     </View>
   );
 }
@@ -53,15 +53,16 @@ const useStyles = createStyles(({ colors }) => ({
   // The toast covers the header, whose buttons must still take taps.
   layer: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   card: {
+    minWidth: 216,
     maxWidth: sizes.maxSheetWidth,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     marginHorizontal: spacing.gutter,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderRadius: radii.sheet,
-    backgroundColor: colors.focusedField,
+    padding: spacing.sm,
+    paddingRight: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.primary,
     boxShadow: floatingShadow,
     pointerEvents: 'none',
   },

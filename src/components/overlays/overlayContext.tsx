@@ -70,11 +70,12 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
         new Promise((resolve) => {
           // A double tap opens two dialogs. Cancelling the first runs the action once.
           latestDialog?.resolveChoice(null);
+          const id = (latestDialog?.id ?? 0) + 1;
           latestDialog = {
             ...request,
-            id: (latestDialog?.id ?? 0) + 1,
+            id,
             resolveChoice: (choiceIndex) => {
-              setDialog(undefined);
+              setDialog((shown) => (shown?.id === id ? undefined : shown));
               resolve(choiceIndex);
             },
           };

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { NavigationContext } from '@react-navigation/native';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -44,13 +44,15 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const pane = useContext(PaneContext);
   const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const [headerHeight, setHeaderHeight] = useState(insets.top);
   const [footerHeight, setFooterHeight] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
 
-  const canGoBack =
-    tabBarHeight === undefined && pane?.kind !== 'detail' && navigation?.canGoBack();
+  // `navigation.canGoBack()` is also true for a first screen while another one covers it.
+  const isFirstRoute = navigation?.getState().routes[0]?.key === route?.key;
+  const canGoBack = tabBarHeight === undefined && pane?.kind !== 'detail' && !isFirstRoute;
   const bottomInset = tabBarHeight ?? insets.bottom;
   const bodyInset = footer || dock ? 0 : bottomInset;
   const floatingButtonHeight = floatingButton ? FLOATING_BUTTON_SIZE + spacing.md : 0;

@@ -16,7 +16,7 @@ import { Text } from '../content/Text';
 import { estimateLongestWordWidth, estimateTextWidth } from '../content/textWidth';
 import { IconButton } from '../controls/IconButton';
 import { Row } from '../layout/Stack';
-import { useContentWidth } from '../layout/useLayout';
+import { useContentWidth, useIsNarrow } from '../layout/useLayout';
 import { contentColumn } from './contentColumn';
 
 export interface HeaderContent {
@@ -58,6 +58,12 @@ export function ScreenHeader({
   const { isDark, scale } = useTheme();
   const insets = useSafeAreaInsets();
   const [titleWidth, setTitleWidth] = useState(useContentWidth());
+  const isSubtitleBelow = useIsNarrow() && Boolean(subtitle);
+  const subtitleText = subtitle ? (
+    <Text variant="detail" color="secondaryText" numberOfLines={2}>
+      {subtitle}
+    </Text>
+  ) : null;
 
   return (
     <View
@@ -89,14 +95,11 @@ export function ScreenHeader({
               >
                 {title}
               </Text>
-              {subtitle ? (
-                <Text variant="detail" color="secondaryText" numberOfLines={2}>
-                  {subtitle}
-                </Text>
-              ) : null}
+              {!isSubtitleBelow && subtitleText}
             </View>
             {actions ? <Row>{actions}</Row> : null}
           </View>
+          {isSubtitleBelow && <View style={styles.subtitleBelow}>{subtitleText}</View>}
           {toolbar}
         </View>
       )}
@@ -122,4 +125,5 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.md,
   },
   titles: { flex: 1 },
+  subtitleBelow: { marginTop: -spacing.sm },
 }));

@@ -13,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { estimateTextWidth, useLayout, type IconComponent } from '../../components';
 import { spacing, textVariants, useTheme } from '../../theme';
 import type { TabParams } from '../params';
+import { BottomFade } from './BottomFade';
 import type { Tab } from './TabButton';
 import { PILL_PADDING, TabPill } from './TabPill';
 
@@ -79,6 +80,7 @@ export function FloatingTabBar({
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && reportHeight?.(layout.height)}
       style={[styles.bar, { gap, paddingBottom: Math.max(insets.bottom + spacing.xs, spacing.lg) }]}
     >
+      <BottomFade />
       <TabPill
         tabs={pillTabs}
         labels={labeledWidth <= pillWidth ? 'all' : 'selected'}

@@ -64,7 +64,7 @@ const useStyles = createStyles(({ colors, scale }) => ({
   },
   label: { letterSpacing: -0.3 },
   // Wider than any badge, which would otherwise wrap at the icon's width.
-  badgeAnchor: { position: 'absolute', left: -8, bottom: 12, width: 64, alignItems: 'center' },
+  badgeAnchor: { position: 'absolute', left: 15, bottom: 13, width: 64, alignItems: 'flex-start' },
   badge: {
     minWidth: 16 * scale,
     paddingHorizontal: spacing.xs,

@@ -85,6 +85,12 @@ export const values: typeof english = {
     other: 'Sonstige',
   },
   installationKind,
+  invoiceStatus: {
+    draft: 'Entwurf',
+    issued: 'Ausgestellt',
+    signed: 'Unterschrieben',
+    sent: 'Versendet',
+  },
   measurementSource: { manual: 'Handeingabe', device: 'Messgerät', qr: 'QR-Code' },
   measurementType: {
     routine: 'Wiederkehrend',

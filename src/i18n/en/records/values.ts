@@ -78,6 +78,7 @@ export const values = {
     other: 'Other',
   },
   installationKind,
+  invoiceStatus: { draft: 'Draft', issued: 'Issued', signed: 'Signed', sent: 'Sent' },
   measurementSource: { manual: 'Manual', device: 'Analyzer', qr: 'QR code' },
   measurementType: {
     routine: 'Routine',
