@@ -1,0 +1,30 @@
+import { defineConfig } from '@playwright/test';
+import { getChromiumOptions } from './dev/services/chromium';
+
+// The test process computes dates too, and must agree with the browser on what today is.
+process.env.TZ = 'Europe/Berlin';
+
+const chromiumOptions = getChromiumOptions();
+
+export default defineConfig({
+  globalSetup: './test/journeys/support/globalSetup.ts',
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    timezoneId: process.env.TZ,
+    launchOptions: {
+      ...chromiumOptions,
+      args: [...(chromiumOptions.args ?? []), '--use-fake-device-for-media-stream'],
+    },
+  },
+  projects: [
+    { name: 'journeys', testDir: 'test/journeys' },
+    { name: 'screenshots', testDir: 'test/screenshots' },
+  ],
+});

@@ -1,0 +1,64 @@
+import type { Browser, BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
+import type { PreviewAddresses } from '../../../dev/addresses';
+import { ADDRESSES_KEY, SECURE_STORAGE_PREFIX } from '../../../dev/storageKeys';
+import type { Settings } from '../../../src/domain/settings/settings';
+import type { Login } from './district';
+
+export const VIEWPORTS = {
+  phone: { width: 360, height: 740 },
+  phoneLandscape: { width: 740, height: 360 },
+  tablet: { width: 820, height: 1180 },
+  tabletLandscape: { width: 1180, height: 820 },
+};
+
+export interface DeviceOptions extends BrowserContextOptions {
+  /** The device's language. */
+  language?: 'en' | 'de';
+  /** The app's settings at launch, such as `{ scale: 1.5 }`. */
+  settings?: Partial<Settings>;
+}
+
+const LAUNCH_TIMEOUT_MS = 60_000;
+// Chromium logs every refused or failed request, although the app handles it.
+const HANDLED_REQUEST_FAILURE = /^Failed to load resource: (net::|.* status of (4\d\d|503))/;
+
+/** A browser context is a new phone: it has its own database, files and settings. */
+export function createDevice(
+  browser: Browser,
+  appUrl: string,
+  addresses: PreviewAddresses,
+  { language = 'en', settings = {}, ...contextOptions }: DeviceOptions,
+): Promise<BrowserContext> {
+  const localStorage = [
+    { name: ADDRESSES_KEY, value: JSON.stringify(addresses) },
+    { name: `${SECURE_STORAGE_PREFIX}settings`, value: JSON.stringify(settings) },
+  ];
+  return browser.newContext({
+    baseURL: appUrl,
+    viewport: VIEWPORTS.phone,
+    locale: language === 'de' ? 'de-DE' : 'en-GB',
+    permissions: ['camera'],
+    reducedMotion: 'reduce',
+    storageState: { cookies: [], origins: [{ origin: appUrl, localStorage }] },
+    ...contextOptions,
+  });
+}
+
+export function collectErrors(device: BrowserContext, serverUrl: string, errors: string[]): void {
+  device.on('weberror', (event) => errors.push(event.error().stack ?? event.error().message));
+  device.on('console', (message) => {
+    const isHandled =
+      message.location().url.startsWith(serverUrl) && HANDLED_REQUEST_FAILURE.test(message.text());
+    if (message.type() === 'error' && !isHandled) errors.push(message.text());
+  });
+}
+
+/** Fills in the sign-in screen and waits for the first sync to lead to the calendar. */
+export async function submitSignIn(page: Page, { email, password }: Login): Promise<void> {
+  await page.getByRole('textbox', { name: /e-mail/i }).fill(email, { timeout: LAUNCH_TIMEOUT_MS });
+  await page.getByLabel(/^passwor[dt]$/i).fill(password);
+  await page.getByRole('button', { name: /^(sign in|anmelden)$/i }).click();
+  await page
+    .getByRole('tab', { name: /Calendar|Kalender/ })
+    .waitFor({ timeout: LAUNCH_TIMEOUT_MS });
+}

@@ -1,0 +1,6 @@
+export { expect } from '@playwright/test';
+export { submitSignIn, VIEWPORTS, type DeviceOptions } from './device';
+export type { JourneyDistrict } from './district';
+export { test } from './fixtures';
+export { downloadFile, readPdf, readShownPdf } from './pdf';
+export { goOffline, goOnline, queryDevice, setForeground, syncNow, waitForSync } from './sync';
