@@ -5,6 +5,7 @@ import { useNotificationNavigation } from '../pages/account/useNotificationNavig
 import { CalendarScreen } from '../pages/calendar/CalendarScreen';
 import { ContactsScreen } from '../pages/contacts/ContactsScreen';
 import { SettingsScreen } from '../pages/settings/SettingsScreen';
+import { useAttentionCount } from '../pages/sync/useAttentionCount';
 import type { TabParams } from './params';
 import { FloatingTabBar } from './tabBar/FloatingTabBar';
 
@@ -12,6 +13,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactElement {
   useNotificationNavigation();
+  const attentionCount = useAttentionCount();
   return (
     <Tab.Navigator
       tabBar={(props) => <FloatingTabBar {...props} />}
@@ -20,7 +22,11 @@ export function TabNavigator(): ReactElement {
     >
       <Tab.Screen name="Calendar" component={CalendarScreen} />
       <Tab.Screen name="Contacts" component={ContactsScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={{ tabBarBadge: attentionCount || undefined }}
+      />
     </Tab.Navigator>
   );
 }

@@ -1,3 +1,86 @@
 import type { sync as english } from '../en/sync';
 
-export const sync: typeof english = {};
+export const sync: typeof english = {
+  title: 'Abgleich',
+  status: {
+    synced: 'Alles abgeglichen',
+    syncing: 'Abgleich läuft …',
+    offline: 'Offline',
+    failed: 'Abgleich gescheitert',
+    waiting: 'Wartet auf Versand',
+    errors_one: '{{count}} Änderung gescheitert',
+    errors_other: '{{count}} Änderungen gescheitert',
+    conflicts_one: '{{count}} Konflikt zu prüfen',
+    conflicts_other: '{{count}} Konflikte zu prüfen',
+    reviews_one: '{{count}} Eintrag zu prüfen',
+    reviews_other: '{{count}} Einträge zu prüfen',
+  },
+  unsent: {
+    summary: 'Nicht gesendet: {{items}}',
+    unsentRecords_one: '{{count}} Änderung',
+    unsentRecords_other: '{{count}} Änderungen',
+    unsentFiles_one: '{{count}} Datei',
+    unsentFiles_other: '{{count}} Dateien',
+    unsentEmails_one: '{{count}} E-Mail',
+    unsentEmails_other: '{{count}} E-Mails',
+  },
+  syncNow: 'Jetzt abgleichen',
+  lastSync: 'Zuletzt {{time}}',
+  sections: {
+    failed: 'Gescheitert',
+    conflicts: 'Konflikte',
+    reviews: 'Zu prüfen',
+    waiting: 'Wartet',
+  },
+  emptyTitle: 'Nichts wartet',
+  emptyMessage: 'Alles, was Sie auf diesem Gerät gespeichert haben, ist auf dem Server.',
+  created: 'Neu',
+  changed: 'Geändert',
+  deleted: 'Gelöscht',
+  recovered: 'Nach Rücksicherung des Servers erneut gesendet',
+  file: 'Datei',
+  entryCount_one: '{{count}} Eintrag',
+  entryCount_other: '{{count}} Einträge',
+  retry: 'Erneut senden',
+  willRetry: 'Kehrtag versucht es von selbst weiter.',
+  discardTitle: 'Diese Änderung verwerfen?',
+  discardMessage: 'Sie liegt nur auf diesem Gerät und lässt sich nicht zurückholen.',
+  mine: 'Meine Angabe',
+  theirs: 'Andere Angabe',
+  mergedMessage: 'Jemand hat das ebenfalls geändert. Ihre Angabe gilt.',
+  supersededMessage: 'Jemand hat diesen Termin vor Ihnen geändert. Die andere Angabe gilt.',
+  keepMine: 'Meine behalten',
+  takeTheirs: 'Andere nehmen',
+  applyAgain: 'Meine erneut anwenden',
+  keepTheirs: 'Andere behalten',
+  reviewReasons: {
+    reassigned: '{{name}} hat das erfasst, als die Liegenschaft schon neu zugewiesen war.',
+    deleted:
+      '{{name}} hat das erfasst, als die Liegenschaft schon gelöscht war. Sie ist jetzt wieder da.',
+  },
+  markReviewed: 'Geprüft',
+  marks: { pending: 'Noch nicht gesendet', failed: 'Senden gescheitert', flagged: 'Konflikt' },
+  errors: {
+    invalidOperation: 'Der Server konnte diese Änderung nicht lesen.',
+    invalidReference: 'Das verweist auf einen Eintrag einer anderen Liegenschaft.',
+    missingReference: 'Der zugehörige Eintrag fehlt auf dem Server.',
+    creationRefused: 'Der Server hat den Eintrag abgelehnt, zu dem diese Änderung gehört.',
+    recordDeleted: 'Jemand hat diesen Eintrag gelöscht.',
+    recordExists: 'Diesen Eintrag gibt es schon.',
+    recordFinal:
+      'Ein unterschriebenes oder ausgestelltes Dokument lässt sich nicht ändern oder löschen.',
+    recordTooLarge: 'Dieser Eintrag ist zu groß zum Speichern.',
+    propertyHasSignedDocuments:
+      'Zu dieser Liegenschaft gibt es unterschriebene oder ausgestellte Dokumente, die aufbewahrt werden müssen. Sie lässt sich nicht löschen.',
+    propertyNotAssignedToUser:
+      'Die Liegenschaft ist jemand anderem zugewiesen. Weisen Sie sie zuerst diesem Mitarbeiter zu.',
+    fileUnavailable:
+      'Diese Datei ist noch nicht auf dem Gerät. Sie lässt sich öffnen, sobald sie geladen ist.',
+    fileMissing: 'Die Datei ist nicht mehr auf diesem Gerät.',
+    fileCorrupt: 'Die Datei wurde unterwegs beschädigt. Bitte versuchen Sie es erneut.',
+    fileTooLarge: 'Die Datei ist größer als {{maxMegabytes}} MB.',
+    epochChanged:
+      'Der Server wurde aus einer Sicherung wiederhergestellt. Ihre Daten werden erneut gesendet.',
+    syncFailed: 'Der Abgleich wurde nicht fertig. Ihre Arbeit ist auf diesem Gerät sicher.',
+  },
+};

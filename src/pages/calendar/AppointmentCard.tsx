@@ -7,6 +7,7 @@ import { getEntryState, type CalendarEntry } from '../../domain/appointments/cal
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { RecordSyncMark } from '../sync/RecordSyncMark';
 import { ENTRY_STYLES, useEntryLabels } from './useEntryLabels';
 
 interface AppointmentCardProps {
@@ -51,6 +52,8 @@ export const AppointmentCard = memo(function AppointmentCard({
           onPress={() => navigation.navigate('AppointmentEditor', { appointmentId: entry.id })}
         />
       }
-    />
+    >
+      <RecordSyncMark entity="appointment" recordId={entry.id} />
+    </ListCard>
   );
 });

@@ -18,6 +18,7 @@ import type { CalendarEntry } from '../../domain/appointments/calendarEntry';
 import { addToDate } from '../../domain/dates/calendarDate';
 import { useFormat } from '../../hooks/useFormat';
 import { useSession } from '../../hooks/useSession';
+import { SyncBanner } from '../sync/SyncBanner';
 import { AppointmentCard } from './AppointmentCard';
 import { CalendarEmptyState } from './CalendarEmptyState';
 import {
@@ -136,6 +137,7 @@ export function CalendarList({
       }
       listHeader={
         <>
+          <SyncBanner onPress={() => navigation.navigate('Sync')} />
           {user.role === 'master' && <EmployeeSelector userId={userId} onChange={setUserId} />}
           {view === 'day' && (
             <WeekStrip

@@ -4,47 +4,35 @@ import CloudChange from 'iconsax-react-nativejs/dist/cjs/CloudChange';
 import Refresh from 'iconsax-react-nativejs/dist/cjs/Refresh';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MenuRow, MenuSection, useAction } from '../../components';
-import { AppError } from '../../domain/errors/appError';
+import { MenuRow, MenuSection } from '../../components';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { useFormat } from '../../hooks/useFormat';
-import { useSession } from '../../hooks/useSession';
+import { useAttentionCount } from '../sync/useAttentionCount';
+import { useLastSyncText } from '../sync/useLastSyncText';
+import { useSyncNow } from '../sync/useSyncNow';
 
 export function SyncSettings(): ReactElement {
-  const { t } = useTranslation('settings');
-  const navigation = useNavigation();
-  const { sync } = useSession();
-  const { formatDateTime } = useFormat();
-  const { isSyncing, lastSyncedAt } = useAppSelector((state) => state.sync);
-  const lastSyncText = lastSyncedAt
-    ? t('lastSync', { time: formatDateTime(lastSyncedAt) })
-    : undefined;
-
-  const [syncNow] = useAction(async () => {
-    await sync.syncNow();
-    const { isOnline, errorCode } = sync.getStatus();
-    const failureCode = isOnline ? errorCode : 'serverUnreachable';
-    if (failureCode) throw new AppError(failureCode, `The sync round ended with ${failureCode}`);
-  });
+  const { t } = useTranslation(['settings', 'sync']);
+  const { navigate } = useNavigation();
+  const isSyncing = useAppSelector(({ sync }) => sync.isSyncing);
+  const lastSyncText = useLastSyncText();
+  const attentionCount = useAttentionCount();
+  const syncNow = useSyncNow();
 
   return (
-    <MenuSection title={t('sync')}>
+    <MenuSection title={t('sync:title')}>
       <MenuRow
         icon={Refresh}
-        label={t('syncNow')}
-        detail={isSyncing ? t('syncing') : lastSyncText}
+        label={t('sync:syncNow')}
+        detail={isSyncing ? t('sync:status.syncing') : lastSyncText}
         onPress={syncNow}
       />
       <MenuRow
         icon={CloudChange}
         label={t('syncDetails')}
-        onPress={() => navigation.navigate('Sync')}
+        value={attentionCount > 0 ? String(attentionCount) : null}
+        onPress={() => navigate('Sync')}
       />
-      <MenuRow
-        icon={Calendar}
-        label={t('calendarFeed')}
-        onPress={() => navigation.navigate('CalendarFeed')}
-      />
+      <MenuRow icon={Calendar} label={t('calendarFeed')} onPress={() => navigate('CalendarFeed')} />
     </MenuSection>
   );
 }

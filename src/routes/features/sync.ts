@@ -1,5 +1,7 @@
+import { SyncScreen } from '../../pages/sync/SyncScreen';
+
 export type SyncParams = {
   Sync: undefined;
 };
 
-export const syncScreens = {};
+export const syncScreens = { Sync: SyncScreen };

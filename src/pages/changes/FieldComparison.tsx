@@ -1,0 +1,72 @@
+import isEqual from 'fast-deep-equal';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Row, Stack, Text } from '../../components';
+import type { EntityName } from '../../domain/entities/registry';
+import type { UntypedValues } from '../../domain/entities/validation';
+import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { createStyles, radii, spacing } from '../../theme';
+import { useFieldText } from './useFieldText';
+
+interface ComparedSide {
+  label: string;
+  values: UntypedValues;
+}
+
+interface FieldComparisonProps {
+  entity: EntityName;
+  left: ComparedSide;
+  /** Without it, every filled field of `left` is listed. */
+  right?: ComparedSide;
+}
+
+export function listDifferingFields(left: UntypedValues, right: UntypedValues = {}): string[] {
+  return Object.keys(left).filter((field) => !isEqual(left[field] ?? null, right[field] ?? null));
+}
+
+/** Two versions of a record side by side, in the fields of `left` that differ. */
+export function FieldComparison({ entity, left, right }: FieldComparisonProps): ReactElement {
+  const { t } = useTranslation('sync');
+  const styles = useStyles();
+  const { getFieldLabel } = useRecordLabels();
+  const { hasFieldLabel, formatFieldValue } = useFieldText(entity);
+  const sides = right ? [left, right] : [left];
+
+  return (
+    <Stack>
+      {listDifferingFields(left.values, right?.values)
+        .filter(hasFieldLabel)
+        .map((field) => (
+          <Stack key={field} gap="xs">
+            <Text variant="caption">{getFieldLabel(entity, field)}</Text>
+            <Row align="stretch" isWrapping>
+              {sides.map(({ label, values }) => (
+                <View key={label} style={styles.side}>
+                  {right && (
+                    <Text variant="small" color="secondaryText">
+                      {label}
+                    </Text>
+                  )}
+                  <Text variant="label" selectable>
+                    {formatFieldValue(field, values[field]) || t('changed')}
+                  </Text>
+                </View>
+              ))}
+            </Row>
+          </Stack>
+        ))}
+    </Stack>
+  );
+}
+
+const useStyles = createStyles(({ colors, scale }) => ({
+  side: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 110 * scale,
+    padding: spacing.sm,
+    borderRadius: radii.well,
+    backgroundColor: colors.field,
+  },
+}));

@@ -1,0 +1,78 @@
+import Warning2 from 'iconsax-react-nativejs/dist/cjs/Warning2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ButtonRow, useAction } from '../../components';
+import type { QueuedOperation, SyncConflict } from '../../database/sync/syncTables';
+import { useRecord } from '../../hooks/useRecord';
+import { useSession } from '../../hooks/useSession';
+import {
+  applyOperationAgain,
+  discardOperation,
+  keepMyValues,
+  takeTheirValues,
+} from '../../services/sync/syncActions';
+import { FieldComparison, listDifferingFields } from '../changes/FieldComparison';
+import { ChangeCard } from './ChangeCard';
+import { getOperationAction } from './QueueCards';
+
+/** A field that both sides changed. This device's value was kept. */
+export function MergeConflictCard({ conflict }: { conflict: SyncConflict }): ReactElement {
+  const { t } = useTranslation('sync');
+  const session = useSession();
+  const { id, entity, myValues, theirValues } = conflict;
+  const [keepMine] = useAction(() => keepMyValues(session, id));
+  const [takeTheirs] = useAction(() => takeTheirValues(session, id));
+
+  return (
+    <ChangeCard
+      subject={conflict}
+      fields={listDifferingFields(myValues, theirValues)}
+      message={t('mergedMessage')}
+      icon={Warning2}
+      tone="warning"
+    >
+      <FieldComparison
+        entity={entity}
+        left={{ label: t('mine'), values: myValues }}
+        right={{ label: t('theirs'), values: theirValues }}
+      />
+      <ButtonRow>
+        <Button isCompact label={t('keepMine')} onPress={keepMine} />
+        <Button isCompact variant="secondary" label={t('takeTheirs')} onPress={takeTheirs} />
+      </ButtonRow>
+    </ChangeCard>
+  );
+}
+
+/** An appointment change over which the server's copy won. */
+export function SupersededCard({ operation }: { operation: QueuedOperation }): ReactElement {
+  const { t } = useTranslation('sync');
+  const session = useSession();
+  const { id, entity, recordId, payload } = operation;
+  const record = useRecord(entity, recordId) ?? undefined;
+  const [applyAgain] = useAction(() => applyOperationAgain(session, id));
+  const [keepTheirs] = useAction(() => discardOperation(session, id));
+
+  return (
+    <ChangeCard
+      subject={operation}
+      fields={listDifferingFields(payload, record)}
+      action={t(getOperationAction(operation))}
+      message={t('supersededMessage')}
+      icon={Warning2}
+      tone="warning"
+    >
+      <FieldComparison
+        entity={entity}
+        left={{ label: t('mine'), values: payload }}
+        right={record && { label: t('theirs'), values: record }}
+      />
+      <ButtonRow>
+        {record && (
+          <Button isCompact variant="secondary" label={t('applyAgain')} onPress={applyAgain} />
+        )}
+        <Button isCompact label={t('keepTheirs')} onPress={keepTheirs} />
+      </ButtonRow>
+    </ChangeCard>
+  );
+}

@@ -1,0 +1,69 @@
+import Refresh from 'iconsax-react-nativejs/dist/cjs/Refresh';
+import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Button, ButtonRow, useAction, useConfirm } from '../../components';
+import type { QueueStatus } from '../../database/sync/statusQueries';
+import { AppError } from '../../domain/errors/appError';
+import { LIMITS } from '../../domain/limits';
+import { describeError } from '../../hooks/describeError';
+
+// The queue stores an error's code without its params.
+const ERROR_PARAMS = { maxMegabytes: LIMITS.fileBytes / 2 ** 20 };
+
+interface FailureActionsProps {
+  status: QueueStatus;
+  errorCode: string | null;
+  onRetry(): Promise<void>;
+  onDiscard(): Promise<void>;
+}
+
+/** Why a queued change failed, with Retry. Only what the server refused can be discarded. */
+export function FailureActions({
+  status,
+  errorCode,
+  onRetry,
+  onDiscard,
+}: FailureActionsProps): ReactElement {
+  const { t } = useTranslation(['sync', 'common']);
+  const confirm = useConfirm();
+  const isRefused = status === 'refused';
+  const reason = describeError(
+    new AppError(errorCode ?? 'syncFailed', `The change is ${status}`, ERROR_PARAMS),
+  );
+
+  const [retryChange, isRetrying] = useAction(onRetry);
+  const [discardChange] = useAction(async () => {
+    const isConfirmed = await confirm({
+      title: t('discardTitle'),
+      message: t('discardMessage'),
+      confirmLabel: t('common:discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await onDiscard();
+  });
+
+  return (
+    <>
+      <Banner tone="bad" message={isRefused ? reason : `${reason} ${t('willRetry')}`} />
+      <ButtonRow>
+        <Button
+          isCompact
+          label={t('retry')}
+          icon={Refresh}
+          isBusy={isRetrying}
+          onPress={retryChange}
+        />
+        {isRefused && (
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('common:discard')}
+            icon={Trash}
+            onPress={discardChange}
+          />
+        )}
+      </ButtonRow>
+    </>
+  );
+}

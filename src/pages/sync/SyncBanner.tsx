@@ -1,0 +1,51 @@
+import CloudChange from 'iconsax-react-nativejs/dist/cjs/CloudChange';
+import CloudCross from 'iconsax-react-nativejs/dist/cjs/CloudCross';
+import Danger from 'iconsax-react-nativejs/dist/cjs/Danger';
+import InfoCircle from 'iconsax-react-nativejs/dist/cjs/InfoCircle';
+import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
+import Timer1 from 'iconsax-react-nativejs/dist/cjs/Timer1';
+import Warning2 from 'iconsax-react-nativejs/dist/cjs/Warning2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, type IconComponent } from '../../components';
+import { listOpenReviewFlags } from '../../database/queries/reviewFlags';
+import { getSyncCounts } from '../../database/sync/statusQueries';
+import { joinDetails } from '../../domain/text/joinDetails';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import type { Tone } from '../../theme';
+import { summarizeSync, type SyncSummary } from './syncSummary';
+import { useLastSyncText } from './useLastSyncText';
+
+const QUEUES = ['unsentRecords', 'unsentFiles', 'unsentEmails'] as const;
+
+const STATE_STYLES: Record<SyncSummary['state'], { icon: IconComponent; tone: Tone }> = {
+  errors: { icon: Danger, tone: 'bad' },
+  conflicts: { icon: Warning2, tone: 'warning' },
+  reviews: { icon: InfoCircle, tone: 'warning' },
+  offline: { icon: CloudCross, tone: 'warning' },
+  failed: { icon: CloudCross, tone: 'warning' },
+  syncing: { icon: CloudChange, tone: 'neutral' },
+  waiting: { icon: Timer1, tone: 'neutral' },
+  synced: { icon: TickCircle, tone: 'good' },
+};
+
+export function SyncBanner({ onPress }: { onPress?(): void }): ReactElement | null {
+  const { t } = useTranslation('sync');
+  const status = useAppSelector(({ sync }) => sync);
+  const counts = useLocalQuery(getSyncCounts);
+  const reviewFlags = useLocalQuery(listOpenReviewFlags);
+  const lastSyncText = useLastSyncText();
+  if (!counts) return null;
+
+  const { state, count } = summarizeSync(status, counts, reviewFlags?.length ?? 0);
+  const items = QUEUES.filter((queue) => counts[queue] > 0)
+    .map((queue) => t(`unsent.${queue}`, { count: counts[queue] }))
+    .join(', ');
+  const message = joinDetails([
+    t(`status.${state}`, { count }),
+    items && t('unsent.summary', { items }),
+    lastSyncText,
+  ]);
+  return <Banner {...STATE_STYLES[state]} message={message} onPress={onPress} />;
+}

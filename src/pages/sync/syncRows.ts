@@ -1,0 +1,49 @@
+import { listOpenReviewFlags } from '../../database/queries/reviewFlags';
+import type { Database } from '../../database/schema';
+import {
+  listConflicts,
+  listOperations,
+  listUploads,
+  type QueueStatus,
+} from '../../database/sync/statusQueries';
+import type { QueuedOperation, QueuedUpload, SyncConflict } from '../../database/sync/syncTables';
+import type { EntityRecord } from '../../domain/entities/registry';
+
+type SectionName = 'failed' | 'conflicts' | 'reviews' | 'waiting';
+
+export type SyncRow =
+  | { type: 'heading'; id: SectionName }
+  | ({ type: 'operation'; status: QueueStatus } & QueuedOperation)
+  | ({ type: 'upload'; status: QueueStatus } & QueuedUpload)
+  | ({ type: 'conflict' } & SyncConflict)
+  | ({ type: 'reviewFlag' } & EntityRecord<'reviewFlag'>);
+
+/** The sync screen's sections, most urgent first, with at most `limit` rows of each queue. */
+export async function listSyncRows(db: Database, limit: number): Promise<SyncRow[]> {
+  async function listQueueRows(statuses: QueueStatus[]): Promise<SyncRow[]> {
+    const operations = await listOperations(db, statuses, limit);
+    const uploads = await listUploads(db, statuses, limit);
+    return [...addRowType('operation', operations), ...addRowType('upload', uploads)];
+  }
+
+  return [
+    ...buildSection('failed', await listQueueRows(['failed', 'refused'])),
+    ...buildSection('conflicts', [
+      ...(await listQueueRows(['superseded'])),
+      ...addRowType('conflict', await listConflicts(db, limit)),
+    ]),
+    ...buildSection('reviews', addRowType('reviewFlag', await listOpenReviewFlags(db))),
+    ...buildSection('waiting', await listQueueRows(['waiting'])),
+  ];
+}
+
+function addRowType<Type extends SyncRow['type'], Item>(
+  type: Type,
+  items: Item[],
+): ({ type: Type } & Item)[] {
+  return items.map((item) => ({ ...item, type }));
+}
+
+function buildSection(id: SectionName, rows: SyncRow[]): SyncRow[] {
+  return rows.length > 0 ? [{ type: 'heading', id }, ...rows] : [];
+}

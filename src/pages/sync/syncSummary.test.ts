@@ -1,0 +1,31 @@
+import { summarizeSync } from './syncSummary';
+
+const IDLE = {
+  isOnline: true,
+  isSyncing: false,
+  lastSyncedAt: '2027-01-08T08:00:00.000Z',
+  errorCode: null,
+  progress: null,
+};
+const EMPTY = { unsentRecords: 0, unsentFiles: 0, unsentEmails: 0, errors: 0, conflicts: 0 };
+
+it('is synced after a successful round with empty queues', () => {
+  expect(summarizeSync(IDLE, EMPTY, 0)).toEqual({ state: 'synced' });
+});
+
+it.each(['unsentRecords', 'unsentFiles', 'unsentEmails'])('is waiting with one of %s', (queue) => {
+  expect(summarizeSync(IDLE, { ...EMPTY, [queue]: 1 }, 0)).toEqual({ state: 'waiting' });
+});
+
+it('is failed after a failed round, even with empty queues', () => {
+  expect(summarizeSync({ ...IDLE, errorCode: 'serverUnreachable' }, EMPTY, 0)).toEqual({
+    state: 'failed',
+  });
+});
+
+it('reports errors while offline', () => {
+  expect(summarizeSync({ ...IDLE, isOnline: false }, { ...EMPTY, errors: 2 }, 0)).toEqual({
+    state: 'errors',
+    count: 2,
+  });
+});
