@@ -1,9 +1,13 @@
 import * as yup from 'yup';
 import { LIMITS } from '../limits';
-import { appliedLimitsSchema } from '../measurement/appliedLimits';
+import { appliedLimitsSchema, type AppliedLimits } from '../measurement/appliedLimits';
 import { assessRecord, getRepeatDate, VERDICTS } from '../measurement/assess';
-import { checkResultsSchema, MEASUREMENT_TYPES } from '../measurement/checkItems';
-import { valuesSchema } from '../measurement/quantities';
+import {
+  checkResultsSchema,
+  MEASUREMENT_TYPES,
+  type CheckResults,
+} from '../measurement/checkItems';
+import { valuesSchema, type MeasurementValues } from '../measurement/quantities';
 import { describeEntity } from './description';
 import { field, optional, withDefault } from './fields';
 import { textSchema, timestampSchema } from './schemas';
@@ -13,6 +17,15 @@ export { MEASUREMENT_TYPES, VERDICTS };
 export const MEASUREMENT_SOURCES = ['manual', 'device', 'qr'] as const;
 export type MeasurementSource = (typeof MEASUREMENT_SOURCES)[number];
 
+export interface Revision {
+  replacedAt: string;
+  values: MeasurementValues;
+  checkResults: CheckResults;
+  limits: AppliedLimits | null;
+  meterNo: string | null;
+  notes: string | null;
+}
+
 const revisionSchema = yup.object({
   replacedAt: timestampSchema,
   values: valuesSchema,
@@ -20,7 +33,7 @@ const revisionSchema = yup.object({
   limits: appliedLimitsSchema.nullable().default(null),
   meterNo: textSchema.nullable(),
   notes: textSchema.max(LIMITS.longTextLength).nullable(),
-});
+}) as yup.Schema<Revision>;
 
 export const measurement = describeEntity(
   {

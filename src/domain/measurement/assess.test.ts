@@ -1,14 +1,10 @@
 import { assessMeasurement, assessRecord, getRepeatDate } from './assess';
-import { CHECK_ITEMS } from './checkItems';
+import { markRemainingOk } from './checkItems';
 
 const gasBoiler = { fuel: 'naturalGas', nominalKw: 20, condensing: false } as const;
 const condensingBoiler = { ...gasBoiler, condensing: true };
 const oilBoiler = { fuel: 'oil', nominalKw: 20, condensing: false } as const;
 const gasReading = { o2_pct: 4, co_ppm: 12, ambientTemp_C: 20, flueTemp_C: 190 };
-
-function createPassingChecks(type) {
-  return Object.fromEntries(CHECK_ITEMS[type].map((item) => [item, 'ok']));
-}
 
 describe('published readings', () => {
   test('the cover reading of Bacharach manual 24-9351 passes with a loss of 8.1 %', () => {
@@ -71,13 +67,16 @@ describe('calculated values', () => {
 });
 
 describe('incomplete measurements', () => {
-  test.each(['o2_pct', 'co_ppm', 'flueTemp_C', 'ambientTemp_C'])('a missing %s is named', (name) => {
-    const values = { ...gasReading, [name]: null };
-    expect(assessMeasurement({ installation: gasBoiler, values })).toMatchObject({
-      verdict: 'incomplete',
-      missingInputs: [name],
-    });
-  });
+  test.each(['o2_pct', 'co_ppm', 'flueTemp_C', 'ambientTemp_C'])(
+    'a missing %s is named',
+    (name) => {
+      const values = { ...gasReading, [name]: null };
+      expect(assessMeasurement({ installation: gasBoiler, values })).toMatchObject({
+        verdict: 'incomplete',
+        missingInputs: [name],
+      });
+    },
+  );
 
   test('a condensing boiler needs no temperatures', () => {
     const values = { o2_pct: 4, co_ppm: 12 };
@@ -138,14 +137,16 @@ describe('check items', () => {
   });
 
   test('a new installation is incomplete while an item is unchecked', () => {
-    const checkResults = { ...createPassingChecks('newInstallation'), flue: undefined };
+    const checkResults = { ...markRemainingOk('newInstallation'), flue: undefined };
     const assessment = assessMeasurement({ ...input, type: 'newInstallation', checkResults });
     expect(assessment.missingInputs).toEqual(['checkResults']);
   });
 
   test('a new installation passes with every item checked', () => {
-    const checkResults = createPassingChecks('newInstallation');
-    expect(assessMeasurement({ ...input, type: 'newInstallation', checkResults }).passed).toBe(true);
+    const checkResults = markRemainingOk('newInstallation');
+    expect(assessMeasurement({ ...input, type: 'newInstallation', checkResults }).passed).toBe(
+      true,
+    );
   });
 });
 
@@ -153,7 +154,7 @@ describe('gas inspection', () => {
   const input = {
     installation: gasBoiler,
     type: 'gasInspection',
-    checkResults: createPassingChecks('gasInspection'),
+    checkResults: markRemainingOk('gasInspection'),
   } as const;
 
   test.each([

@@ -41,6 +41,11 @@ export type CheckResult = (typeof CHECK_RESULTS)[number];
 /** An item that was not checked is absent. */
 export type CheckResults = Partial<Record<CheckItem, CheckResult>>;
 
+/** Sets every item that has no result yet to `ok`. */
+export function markRemainingOk(type: MeasurementType, results: CheckResults = {}): CheckResults {
+  return Object.fromEntries(CHECK_ITEMS[type].map((item) => [item, results[item] ?? 'ok']));
+}
+
 export const checkResultsSchema = yup
   .object(
     Object.fromEntries(ALL_CHECK_ITEMS.map((item) => [item, yup.string().oneOf(CHECK_RESULTS)])),

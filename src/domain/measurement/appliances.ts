@@ -1,0 +1,35 @@
+import type { EntityRecord } from '../entities/registry';
+import type { MeasurementType } from './checkItems';
+import { isGasFuel } from './combustion';
+import { isSolidFuel } from './statutoryLimits';
+
+type Installation = EntityRecord<'installation'>;
+
+/** The appliances in use to which a measurement of `type` can belong. */
+export function listAppliances(
+  installations: readonly Installation[],
+  type: MeasurementType,
+): Installation[] {
+  return installations.filter(
+    ({ kind, decommissionedOn, fuel }) =>
+      kind === 'fireplace' &&
+      decommissionedOn === null &&
+      (type !== 'gasInspection' || isGasFuel(fuel)),
+  );
+}
+
+/** The appliance that the user must mean, or null if they have to choose. */
+export function findObviousAppliance(
+  installations: readonly Installation[],
+  type: MeasurementType,
+): Installation | null {
+  // A new installation is often not on record yet.
+  if (type === 'newInstallation') return null;
+  const appliances = listAppliances(installations, type);
+  // Solid-fuel stoves are swept, not measured.
+  const measured = appliances.filter(
+    ({ fuel, applianceType }) => !isSolidFuel(fuel) || applianceType !== 'singleRoom',
+  );
+  const [first = null, second] = measured.length > 0 ? measured : appliances;
+  return second ? null : first;
+}

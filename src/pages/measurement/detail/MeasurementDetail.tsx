@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
+import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton, Screen, useAction, useConfirm, useToast } from '../../../components';
+import type { PropertyFile } from '../../../database/queries/propertyFile';
+import type { EntityRecord } from '../../../domain/entities/registry';
+import { describeMeasurement } from '../../../domain/measurement/describeMeasurement';
+import { joinDetails } from '../../../domain/text/joinDetails';
+import { useFormat } from '../../../hooks/useFormat';
+import { useRecord } from '../../../hooks/useRecord';
+import { useRecordLabels } from '../../../hooks/useRecordLabels';
+import { useSession } from '../../../hooks/useSession';
+import { deleteMeasurement } from '../../../services/measurement/measurements';
+import { useApplianceText } from '../useApplianceText';
+import { VerdictBanner } from '../VerdictBanner';
+import { DefectProposalCard } from './DefectProposalCard';
+import { RevisionSections } from './RevisionSections';
+import { ValueRows } from './ValueRows';
+
+interface MeasurementDetailProps {
+  measurement: EntityRecord<'measurement'>;
+  file: PropertyFile;
+}
+
+export function MeasurementDetail({ measurement, file }: MeasurementDetailProps): ReactElement {
+  const { t } = useTranslation(['measurement', 'common', 'records']);
+  const { language, formatDateTime } = useFormat();
+  const { getValueLabel } = useRecordLabels();
+  const { showToast } = useToast();
+  const confirm = useConfirm();
+  const session = useSession();
+  const navigation = useNavigation();
+  const describeAppliance = useApplianceText(file.units);
+
+  const { id: measurementId, propertyId, type } = measurement;
+  const sweep = useRecord('user', measurement.userId);
+  const installation = file.installations.find(({ id }) => id === measurement.installationId);
+  const appliance = installation && describeAppliance(installation);
+  const { valueRows, checkRows, ...verdict } = describeMeasurement(measurement, language);
+  const recordRows = [
+    { label: t('form.appliance'), value: joinDetails([appliance?.label, appliance?.detail]) },
+    { label: t('detail.source'), value: getValueLabel('measurementSource', measurement.source) },
+    { label: t('detail.analyzerId'), value: measurement.analyzerId ?? '' },
+    { label: t('detail.measuredBy'), value: sweep?.name ?? '' },
+    { label: t('records:fields.notes'), value: measurement.notes ?? '' },
+  ].filter(({ value }) => value !== '');
+
+  const [confirmDeletion] = useAction(async () => {
+    const isConfirmed = await confirm({
+      title: t('detail.deleteTitle'),
+      message: t('detail.deleteMessage'),
+      confirmLabel: t('common:delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteMeasurement(session, measurementId);
+    showToast(t('common:deleted'));
+    navigation.goBack();
+  });
+
+  return (
+    <Screen
+      title={t(`titles.${type}`)}
+      subtitle={formatDateTime(measurement.takenAt)}
+      actions={
+        <>
+          <IconButton
+            icon={Trash}
+            variant="neutral"
+            label={t('common:delete')}
+            onPress={confirmDeletion}
+          />
+          <IconButton
+            icon={Edit2}
+            label={t('detail.correct')}
+            onPress={() => navigation.navigate('Measurement', { propertyId, measurementId })}
+          />
+        </>
+      }
+    >
+      <VerdictBanner {...verdict} />
+      <DefectProposalCard measurement={measurement} />
+      <ValueRows title={t('detail.values')} rows={valueRows} />
+      {Object.keys(measurement.checkResults).length > 0 && (
+        <ValueRows
+          title={t('facts.checkResults')}
+          rows={checkRows.map(({ label, result, isDefective }) => ({
+            label,
+            value: result,
+            isExceeded: isDefective,
+          }))}
+        />
+      )}
+      <ValueRows title={t('detail.record')} rows={recordRows} />
+      <RevisionSections measurement={measurement} />
+    </Screen>
+  );
+}

@@ -1,0 +1,202 @@
+import DocumentDownload from 'iconsax-react-nativejs/dist/cjs/DocumentDownload';
+import ScanBarcode from 'iconsax-react-nativejs/dist/cjs/ScanBarcode';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, IconButton, Screen, TextField, useLayout } from '../../../components';
+import { RestoredDraftBanner } from '../../../components/DraftForm';
+import type { PropertyFile } from '../../../database/queries/propertyFile';
+import { formatStreetLine } from '../../../domain/addresses/addressFormat';
+import type { EntityRecord } from '../../../domain/entities/registry';
+import { listAppliances } from '../../../domain/measurement/appliances';
+import type { MeasurementType } from '../../../domain/measurement/checkItems';
+import { evaluateEntry } from '../../../domain/measurement/evaluateEntry';
+import { getLastValues } from '../../../domain/measurement/history';
+import {
+  applyReading,
+  enterText,
+  type MeasurementEntry,
+} from '../../../domain/measurement/measurementEntry';
+import { resolveLimits } from '../../../domain/measurement/resolveLimits';
+import { joinDetails } from '../../../domain/text/joinDetails';
+import { useRouteParams } from '../../../hooks/useRouteParams';
+import { useSettings } from '../../../hooks/useSettings';
+import type { FormDraft } from '../../../services/drafts/formDraft';
+import { AnalyzerButton } from '../analyzer/AnalyzerButton';
+import { ImportSheet } from '../analyzer/ImportSheet';
+import { useAnalyzerImport } from '../analyzer/useAnalyzerImport';
+import { useApplianceText } from '../useApplianceText';
+import { ApplianceSection } from './ApplianceSection';
+import { ChecklistSection } from './ChecklistSection';
+import { FormKeypad } from './FormKeypad';
+import { ImportNotice } from './ImportNotice';
+import { isLowWindow } from './keypadLayout';
+import { LiveVerdict } from './LiveVerdict';
+import { QuantitySection } from './QuantitySection';
+import { SaveBar } from './SaveBar';
+import { useFieldFocus } from './useFieldFocus';
+import { useMeasurementEntry } from './useMeasurementEntry';
+import { useSaveMeasurement } from './useSaveMeasurement';
+
+interface MeasurementFormProps {
+  type: MeasurementType;
+  file: PropertyFile;
+  district: EntityRecord<'district'> | null;
+  /** The property's measurements, newest first. */
+  measurements: EntityRecord<'measurement'>[];
+  /** The measurement that is being corrected. */
+  original: EntityRecord<'measurement'> | undefined;
+  draft: FormDraft<MeasurementEntry>;
+}
+
+export function MeasurementForm({
+  type,
+  file,
+  district,
+  measurements,
+  original,
+  draft,
+}: MeasurementFormProps): ReactElement {
+  const { t } = useTranslation(['measurement', 'analyzer', 'records']);
+  const params = useRouteParams<'Measurement'>();
+  const [{ qrInterface }] = useSettings();
+  const { width, height } = useLayout();
+  const describeAppliance = useApplianceText(file.units);
+  const focus = useFieldFocus();
+  const [entry, setEntry] = useMeasurementEntry(draft);
+  const [isRestored, setIsRestored] = useState(draft.isRestored);
+  const changeEntry = (changes: Partial<MeasurementEntry>): void =>
+    setEntry((current) => ({ ...current, ...changes }));
+
+  const installation = file.installations.find(({ id }) => id === entry.installationId);
+  const appliance = installation && describeAppliance(installation);
+  const appliances = listAppliances(file.installations, type);
+  const isApplianceFixed =
+    Boolean(original ?? params.installationId) ||
+    (appliances.length === 1 && type !== 'newInstallation');
+  const evaluation = evaluateEntry(entry, type, resolveLimits(installation ?? {}, district));
+  const lastValues = getLastValues(measurements, entry.installationId, original?.takenAt);
+  const [save, isSaving] = useSaveMeasurement({
+    type,
+    entry,
+    evaluation,
+    draft,
+    focus,
+    appointmentId: params.appointmentId,
+    measurementId: original?.id,
+  });
+
+  const analyzerImport = useAnalyzerImport((reading, source) => {
+    focus.closeKeypad();
+    setEntry((current) => applyReading(current, reading, source));
+  });
+  const startImport = useEffectEvent(() => void analyzerImport.importFromAnalyzer());
+  useEffect(() => {
+    if (params.startsImport) startImport();
+  }, [params.startsImport]);
+  const fileAction = {
+    label: t('analyzer:import.fromFile'),
+    icon: DocumentDownload,
+    onPress: analyzerImport.importFile,
+  };
+
+  function discardDraft(): void {
+    setEntry(draft.baseValues);
+    setIsRestored(false);
+  }
+
+  const { activeName } = focus;
+  return (
+    <Screen
+      title={original ? t('form.correctionTitle') : t(`titles.${type}`)}
+      subtitle={
+        appliance
+          ? joinDetails([appliance.label, appliance.detail])
+          : formatStreetLine(file.property)
+      }
+      actions={
+        type !== 'gasInspection' && (
+          <>
+            {qrInterface && (
+              <IconButton
+                icon={ScanBarcode}
+                label={t('analyzer:qr.scan')}
+                onPress={analyzerImport.openScanner}
+              />
+            )}
+            <AnalyzerButton onPress={analyzerImport.importFromAnalyzer} />
+          </>
+        )
+      }
+      footer={
+        activeName && isLowWindow(width, height) ? null : (
+          <SaveBar evaluation={evaluation} isSaving={isSaving} onSave={save} />
+        )
+      }
+      dock={
+        activeName && (
+          <FormKeypad
+            groups={evaluation.groups}
+            activeName={activeName}
+            focus={focus}
+            onUpdate={setEntry}
+          />
+        )
+      }
+    >
+      {isRestored && <RestoredDraftBanner onDiscard={discardDraft} />}
+      {(!isApplianceFixed || !installation) && (
+        <ApplianceSection
+          file={file}
+          appliances={appliances}
+          selectedId={entry.installationId}
+          onSelect={(installationId) => changeEntry({ installationId })}
+        />
+      )}
+      <ImportNotice entry={entry} />
+      {evaluation.groups.map((group) => (
+        <QuantitySection
+          key={group.name}
+          group={group}
+          texts={entry.texts}
+          lastValues={lastValues}
+          evaluation={evaluation}
+          focus={focus}
+          action={group.name === 'flueGas' ? fileAction : undefined}
+          onChange={(name, text) => setEntry((current) => enterText(current, name, text))}
+        >
+          {group.name === 'gas' && (
+            <TextField
+              kind="code"
+              label={t('meterNo')}
+              value={entry.meterNo}
+              onFocus={focus.closeKeypad}
+              onChange={(meterNo) => changeEntry({ meterNo })}
+            />
+          )}
+        </QuantitySection>
+      ))}
+      <ChecklistSection
+        type={type}
+        results={entry.checkResults}
+        onChange={(checkResults) => changeEntry({ checkResults })}
+      />
+      <LiveVerdict
+        type={type}
+        evaluation={evaluation}
+        propertyId={file.property.id}
+        installationId={installation?.id}
+        takenAt={original?.takenAt}
+      />
+      <Card>
+        <TextField
+          isMultiline
+          label={t('records:fields.notes')}
+          value={entry.notes}
+          onFocus={focus.closeKeypad}
+          onChange={(notes) => changeEntry({ notes })}
+        />
+      </Card>
+      <ImportSheet analyzerImport={analyzerImport} />
+    </Screen>
+  );
+}

@@ -1,0 +1,99 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
+import { TextField, useLayout, useScrollIntoView } from '../../../components';
+import type { EntryEvaluation } from '../../../domain/measurement/evaluateEntry';
+import {
+  formatDigits,
+  formatLimit,
+  formatQuantity,
+} from '../../../domain/measurement/formatQuantity';
+import { QUANTITIES, type QuantityName } from '../../../domain/measurement/quantities';
+import { useFormat } from '../../../hooks/useFormat';
+import { MAX_NUMBER_LENGTH } from './applyKey';
+import type { FieldFocus } from './useFieldFocus';
+
+const PLAIN_DECIMAL_PATTERN = /^(-?\d*)[.,](\d*)$/;
+
+interface QuantityFieldProps {
+  name: QuantityName;
+  text: string;
+  lastValue: number | undefined;
+  evaluation: EntryEvaluation;
+  focus: FieldFocus;
+  onChange(text: string): void;
+}
+
+/** Without text of its own it shows the calculated value, which typing replaces. */
+export function QuantityField({
+  name,
+  text,
+  lastValue,
+  evaluation,
+  focus,
+  onChange,
+}: QuantityFieldProps): ReactElement {
+  const { t } = useTranslation(['measurement', 'common']);
+  const { language, decimalSeparator } = useFormat();
+  const { unit, min, max, decimals } = QUANTITIES[name];
+  const { assessment, problems } = evaluation;
+  const isActive = focus.activeName === name;
+  const value = assessment.values[name];
+  const localizedText = text.replace(PLAIN_DECIMAL_PATTERN, `$1${decimalSeparator}$2`);
+  const calculatedText = value === undefined ? '' : formatDigits(value, decimals, language);
+
+  function getError(): string | null {
+    const problem = problems[name];
+    if (isActive && text === '-') return null;
+    if (problem === 'outOfRange')
+      return t('form.range', { min, max: formatLimit(name, max, language) });
+    if (problem) return t(`common:validation.${problem}`);
+
+    const result = assessment.results.find(({ quantity }) => quantity === name);
+    if (result?.status !== 'exceeded') return null;
+    return (
+      getOverruledText() ??
+      t('form.aboveLimit', { limit: formatLimit(name, result.limit, language) })
+    );
+  }
+
+  function getOverruledText(): string | null {
+    const enteredValue = evaluation.enteredValues[name];
+    return value === undefined || enteredValue === undefined || value === enteredValue
+      ? null
+      : t('form.calculatedCounts', { value: formatQuantity(name, value, language) });
+  }
+
+  const error = getError();
+  const lastReading =
+    lastValue === undefined
+      ? null
+      : t('form.lastReading', { value: formatQuantity(name, lastValue, language) });
+
+  const frame = useRef<View>(null);
+  const scrollIntoView = useScrollIntoView();
+  const { height } = useLayout();
+  // Typing can add an error line, and a rotation moves the field.
+  useEffect(() => {
+    if (isActive) scrollIntoView(frame.current);
+  }, [isActive, scrollIntoView, text, height]);
+
+  return (
+    <TextField
+      ref={(input) => focus.registerInput(name, input)}
+      frameRef={frame}
+      label={t(`quantities.${name}`)}
+      unit={unit}
+      value={text || isActive ? localizedText : calculatedText}
+      placeholder={calculatedText}
+      error={error}
+      hint={getOverruledText() ?? lastReading}
+      maxLength={MAX_NUMBER_LENGTH}
+      inputMode="none"
+      autoComplete="off"
+      autoCorrect={false}
+      onFocus={() => focus.focusField(name)}
+      onChange={onChange}
+    />
+  );
+}
