@@ -5,6 +5,7 @@ import type { EntityRecord } from '../../domain/entities/registry';
 import type { FormTemplateName } from '../../domain/forms/formTemplates';
 import { buildSearchText, parseSearchQuery } from '../../domain/text/searchText';
 import type { Database } from '../schema';
+import { filterLocalFiles } from '../sync/fileQueries';
 import { buildCancelledCondition, buildUnpaidCondition } from './invoices';
 import { matchAllTerms } from './searchConditions';
 
@@ -36,6 +37,8 @@ export type DocumentEntry =
 export type DocumentRow = DocumentEntry & {
   address: Address | null;
   latestEmail: EntityRecord<'email'> | null;
+  /** Null for a draft, and for an invoice or form whose PDF this device can render itself. */
+  isOnDevice: boolean | null;
 };
 
 type DocumentTable = DocumentReference['entity'];
@@ -189,8 +192,21 @@ async function addDetails(db: Database, entries: DocumentEntry[]): Promise<Docum
   const latestEmailsById = new Map(
     emails.flatMap((email) => email.attachments.map(({ recordId }) => [recordId, email] as const)),
   );
+  const localFileKeys = new Set(
+    await filterLocalFiles(
+      db,
+      entries.flatMap(({ record }) => record.pdfUri ?? []),
+    ),
+  );
+
+  function isOnDevice({ entity, record: { pdfUri } }: DocumentEntry): boolean | null {
+    if (pdfUri) return localFileKeys.has(pdfUri);
+    return entity === 'document' ? false : null;
+  }
+
   return entries.map((entry) => ({
     ...entry,
+    isOnDevice: isOnDevice(entry),
     address: addressesById.get(entry.record.propertyId) ?? null,
     latestEmail: latestEmailsById.get(entry.record.id) ?? null,
   }));

@@ -1,4 +1,5 @@
 import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
+import type { AccountUser } from '../../domain/accounts/account';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { sumAmounts } from '../../domain/invoices/invoiceTotals';
 import type { Database, DeviceSchema } from '../schema';
@@ -8,10 +9,10 @@ export interface AmountSummary {
   total: string;
 }
 
-export interface CashTaking extends AmountSummary {
+export interface CashDay {
   date: string;
-  userId: string | null;
-  userName: string | null;
+  total: string;
+  takings: (AmountSummary & { userId: string | null; userName: string | null })[];
 }
 
 // These match the expressions of the index `invoice_cash`.
@@ -91,13 +92,28 @@ export async function summarizeUnpaid(db: Database): Promise<AmountSummary> {
   return summarizeTotals(totals);
 }
 
-/** Cash by day and employee, newest first. A cancellation counts negatively on its own day. */
-export async function listCashTakings(
+/**
+ * Cash by day and employee, newest first. A cancellation counts negatively on its own day. An
+ * employee gets only their own takings, because their device lacks most of their colleagues'.
+ */
+export async function listCashDays(
   db: Database,
-  { userId, date, limit }: { userId?: string; date?: string; limit?: number },
-): Promise<CashTaking[]> {
-  let query = db
+  viewer: Pick<AccountUser, 'id' | 'role'>,
+  range: { date: string } | { dayCount: number },
+): Promise<CashDay[]> {
+  const cashInvoices = db
     .selectFrom('invoice')
+    .where(IS_CASH)
+    .$if(viewer.role !== 'master', (query) => query.where('invoice.userId', '=', viewer.id));
+  const dates =
+    'date' in range
+      ? [range.date]
+      : cashInvoices
+          .select(CASH_DATE.as('date'))
+          .distinct()
+          .orderBy(CASH_DATE, 'desc')
+          .limit(range.dayCount);
+  const rows = await cashInvoices
     .leftJoin('user', 'user.id', 'invoice.userId')
     .select([
       CASH_DATE.as('date'),
@@ -105,13 +121,17 @@ export async function listCashTakings(
       'user.name as userName',
       JOINED_TOTALS.as('totals'),
     ])
-    .where(IS_CASH)
+    .where(CASH_DATE, 'in', dates)
+    .where('invoice.status', '!=', 'draft')
     .groupBy([CASH_DATE, 'invoice.userId'])
     .orderBy(CASH_DATE, 'desc')
-    .orderBy('invoice.userId', 'desc');
-  if (userId) query = query.where('invoice.userId', '=', userId);
-  if (date) query = query.where(CASH_DATE, '=', date);
-  if (limit) query = query.limit(limit);
-  const rows = await query.execute();
-  return rows.map(({ totals, ...row }) => ({ ...row, ...summarizeTotals(totals) }));
+    .orderBy('user.name')
+    .execute();
+
+  return [...new Set(rows.map(({ date }) => date))].map((date) => {
+    const takings = rows
+      .filter((row) => row.date === date)
+      .map(({ userId, userName, totals }) => ({ userId, userName, ...summarizeTotals(totals) }));
+    return { date, takings, total: sumAmounts(takings.map(({ total }) => total)) };
+  });
 }

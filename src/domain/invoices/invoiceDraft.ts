@@ -2,6 +2,7 @@ import Decimal from 'decimal.js';
 import { assertFirmDetails, listInvoiceFirmDetails } from '../documents/firmDetails';
 import { assertRecipientComplete, type Issuer } from '../documents/parties';
 import type { EntityValues } from '../entities/registry';
+import { decimalSchema } from '../entities/schemas';
 import { AppError } from '../errors/appError';
 import type { InvoiceItem } from './invoiceTotals';
 
@@ -26,6 +27,21 @@ export function buildItemsForTasks(
   return tasks
     .flatMap((task) => priceList.filter((priceItem) => priceItem.task === task))
     .map(({ text, unitPrice }) => ({ text, qty: '1', unitPrice }));
+}
+
+/** Adds one of `priceItem`, to the quantity of an equal item if there is one. */
+export function addPriceItem(
+  items: readonly InvoiceItem[],
+  { text, unitPrice }: EntityValues<'priceItem'>,
+): InvoiceItem[] {
+  const equalItem = items.find(
+    (item) =>
+      item.text === text && item.unitPrice === unitPrice && decimalSchema.isValidSync(item.qty),
+  );
+  if (!equalItem) return [...items, { text, qty: '1', unitPrice }];
+  return items.map((item) =>
+    item === equalItem ? { ...item, qty: Decimal.add(item.qty, 1).toFixed() } : item,
+  );
 }
 
 /** A small business (UStG § 19) shows no VAT, whatever rate its draft had. */

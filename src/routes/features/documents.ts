@@ -1,9 +1,33 @@
+import type { DocumentReference } from '../../domain/entities/email';
+import type { FormTemplateName } from '../../domain/forms/formTemplates';
+import { CashTakingsScreen } from '../../pages/documents/CashTakingsScreen';
+import { DocumentViewerScreen } from '../../pages/documents/DocumentViewer';
+import { FirmSettingsScreen } from '../../pages/firm/FirmSettingsScreen';
+import { MeasurementLimitsScreen } from '../../pages/firm/MeasurementLimitsScreen';
+import { PriceItemEditorScreen } from '../../pages/firm/PriceItemEditorScreen';
+import { PriceListScreen } from '../../pages/firm/PriceListScreen';
+
 export type DocumentsParams = {
   InvoiceEditor: { propertyId: string; invoiceId?: string; appointmentId?: string };
-  FormEditor: { propertyId: string; formDocId?: string };
-  DocumentViewer: { entity: 'invoice' | 'formDoc' | 'document'; recordId: string };
+  FormEditor: {
+    propertyId: string;
+    template: FormTemplateName;
+    formDocId?: string;
+    appointmentId?: string;
+  };
+  DocumentViewer: DocumentReference & { opensEmail?: boolean };
+  CashTakings: undefined;
   FirmSettings: undefined;
+  MeasurementLimits: undefined;
   PriceList: undefined;
+  PriceItemEditor: { priceItemId?: string };
 };
 
-export const documentsScreens = {};
+export const documentsScreens = {
+  DocumentViewer: DocumentViewerScreen,
+  CashTakings: CashTakingsScreen,
+  FirmSettings: FirmSettingsScreen,
+  MeasurementLimits: MeasurementLimitsScreen,
+  PriceList: PriceListScreen,
+  PriceItemEditor: PriceItemEditorScreen,
+};

@@ -11,7 +11,7 @@ import type { EntityInput, EntityRecord, EntityValues } from '../../domain/entit
 import type { DocumentTransaction } from './documentTransaction';
 
 /** The entities whose records hold all that their PDF shows. */
-type LetterEntity = 'invoice' | 'formDoc';
+export type LetterEntity = 'invoice' | 'formDoc';
 
 /** The current firm and property, as an invoice or form keeps them. */
 export async function captureLetterValues(

@@ -2,6 +2,7 @@ import type { EntityRecord } from '../../domain/entities/registry';
 import { AppError } from '../../domain/errors/appError';
 import { MEDIA_TYPES } from '../../domain/files/fileKey';
 import { LIMITS } from '../../domain/limits';
+import { updateFirm } from '../firm/firmSettings';
 import type { DocumentSession } from './documentTransaction';
 
 const MEBIBYTE = 1024 * 1024;
@@ -76,12 +77,5 @@ export async function pickLogo(session: DocumentSession): Promise<void> {
     maxBytes: LOGO_BYTES,
     typeErrorCode: 'notALogo',
   });
-  if (file) await saveLogo(session, file.fileKey);
-}
-
-export async function saveLogo(
-  { store, user }: DocumentSession,
-  logoUri: string | null,
-): Promise<void> {
-  await store.write((writer) => writer.updateRecord('district', user.districtId, { logoUri }));
+  if (file) await updateFirm(session, { logoUri: file.fileKey });
 }

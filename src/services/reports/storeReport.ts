@@ -17,7 +17,6 @@ import {
   loadDetectorReport,
   loadVisitReport,
   type Report,
-  type ReportContext,
 } from './reportContent';
 
 /** Reports made from records alone. A gas inspection's `certificate` is the gas inspection report. */
@@ -41,9 +40,8 @@ export async function storeLetter(
   letter: Letter,
   input: DocumentInput,
 ): Promise<StoredDocument> {
-  const { writer, user, letterhead, cryptography, timestamp } = transaction;
-  const html = renderLetter(letterhead, letter);
-  const contentHash = await cryptography.computeSha256(new TextEncoder().encode(html));
+  const { writer, user, timestamp } = transaction;
+  const { html, contentHash } = await renderHashedLetter(transaction, letter);
 
   const siblings = input.propertyId
     ? await listPropertyRecords(writer.db, 'document', input.propertyId)
@@ -71,9 +69,22 @@ export async function storeReport(
   transaction: DocumentTransaction,
   request: RecordReportRequest,
 ): Promise<StoredDocument> {
-  const { writer, letterhead, user, today } = transaction;
-  const context = { db: writer.db, locale: getLocale(letterhead.language), user, today };
-  return storeLoadedReport(transaction, await loadReport(context, request));
+  return storeLoadedReport(transaction, await loadReport(transaction, request));
+}
+
+/** Replaces a stored certificate's content, as after the sweep has stored a signature. */
+export function refreshCertificate(
+  session: DocumentSession,
+  documentId: string,
+  measurementId: string,
+): Promise<void> {
+  return writeDocuments(session, async (transaction) => {
+    const { writer } = transaction;
+    const { letter } = await loadReport(transaction, { type: 'certificate', measurementId });
+    const { html, contentHash } = await renderHashedLetter(transaction, letter);
+    await writer.updateRecord('document', documentId, { contentHash, pdfUri: null });
+    await savePendingHtml(writer.db, { entity: 'document', recordId: documentId }, html);
+  });
 }
 
 export async function createReport(
@@ -102,7 +113,19 @@ function storeLoadedReport(
   return storeLetter(transaction, letter, { ...input, kind: 'report' });
 }
 
-function loadReport(context: ReportContext, request: RecordReportRequest): Promise<Report> {
+async function renderHashedLetter(
+  { letterhead, cryptography }: DocumentTransaction,
+  letter: Letter,
+): Promise<{ html: string; contentHash: string }> {
+  const html = renderLetter(letterhead, letter);
+  return { html, contentHash: await cryptography.computeSha256(new TextEncoder().encode(html)) };
+}
+
+function loadReport(
+  { writer, letterhead, user, today }: DocumentTransaction,
+  request: RecordReportRequest,
+): Promise<Report> {
+  const context = { db: writer.db, locale: getLocale(letterhead.language), user, today };
   switch (request.type) {
     case 'detectorReport':
       return loadDetectorReport(context, request.propertyId, request.unitId);

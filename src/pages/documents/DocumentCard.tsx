@@ -1,0 +1,94 @@
+import Cloud from 'iconsax-react-nativejs/dist/cjs/Cloud';
+import Mobile from 'iconsax-react-nativejs/dist/cjs/Mobile';
+import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Icon, ListCard, Row, Text, type IconComponent } from '../../components';
+import { getListedAt, type DocumentRow } from '../../database/queries/documentList';
+import { formatStreetLine } from '../../domain/addresses/addressFormat';
+import { getDeliveryStatus } from '../../domain/mail/delivery';
+import { useFormat } from '../../hooks/useFormat';
+import type { ColorName } from '../../theme';
+import { RecordSyncMark } from '../sync/RecordSyncMark';
+import { useDocumentSummary } from './useDocumentSummary';
+
+interface DocumentCardProps {
+  row: DocumentRow;
+  /** In a house file the address is known, and every PDF says whether it is on the device. */
+  isInHouseFile?: boolean;
+  isSelected?: boolean;
+  onPress(): void;
+}
+
+const DELIVERY_COLORS = {
+  queued: 'warning',
+  sent: 'secondaryText',
+  handedOver: 'secondaryText',
+  failed: 'bad',
+} as const;
+
+export function DocumentCard({
+  row,
+  isInHouseFile,
+  isSelected,
+  onPress,
+}: DocumentCardProps): ReactElement {
+  const { t } = useTranslation('documents');
+  const { formatDate, formatMoney } = useFormat();
+  const { title, number, recipientName, icon, status } = useDocumentSummary(row);
+  const street =
+    !isInHouseFile && (row.address ? formatStreetLine(row.address) : t('list.filters.district'));
+  const deliveryStatus = row.latestEmail && getDeliveryStatus(row.latestEmail);
+
+  return (
+    <ListCard
+      icon={icon}
+      title={row.entity === 'invoice' ? formatMoney(row.record.total) : title}
+      detail={[recipientName, street].filter(Boolean).join(' · ')}
+      status={status}
+      isSelected={isSelected}
+      onPress={onPress}
+    >
+      <Text variant="detail" color="secondaryText">
+        {row.entity === 'invoice' && `${[title, number].filter(Boolean).join(' ')} · `}
+        {formatDate(getListedAt(row))}
+      </Text>
+      {deliveryStatus && (
+        <StateLine
+          icon={Sms}
+          label={t(`delivery.${deliveryStatus}`)}
+          color={DELIVERY_COLORS[deliveryStatus]}
+        />
+      )}
+      {row.isOnDevice === false && (
+        <StateLine icon={Cloud} label={t('file.notOnDevice')} color="warning" />
+      )}
+      {row.isOnDevice && isInHouseFile && (
+        <StateLine icon={Mobile} label={t('file.onDevice')} color="secondaryText" />
+      )}
+      <RecordSyncMark entity={row.entity} recordId={row.record.id} />
+    </ListCard>
+  );
+}
+
+function StateLine({
+  icon,
+  label,
+  color,
+}: {
+  icon: IconComponent;
+  label: string;
+  color: ColorName;
+}): ReactElement {
+  return (
+    <Row gap="xs">
+      <Icon icon={icon} size={14} color={color} />
+      <Text variant="small" color={color} style={styles.label}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ label: { flexShrink: 1 } });

@@ -1,0 +1,139 @@
+import { useNavigation } from '@react-navigation/native';
+import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
+import More from 'iconsax-react-nativejs/dist/cjs/More';
+import Printer from 'iconsax-react-nativejs/dist/cjs/Printer';
+import Share from 'iconsax-react-nativejs/dist/cjs/Share';
+import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  ButtonRow,
+  EmptyState,
+  IconButton,
+  Screen,
+  useAction,
+  useActionSheet,
+} from '../../components';
+import { findDocumentRow, type DocumentRow } from '../../database/queries/documentList';
+import { formatStreetLine } from '../../domain/addresses/addressFormat';
+import type { DocumentReference } from '../../domain/entities/email';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useRouteParams } from '../../hooks/useRouteParams';
+import { useSession } from '../../hooks/useSession';
+import { printDocument, shareDocument } from '../../services/documents/pdfFiles';
+import { DocumentStatus } from './DocumentStatus';
+import { EmailSheet } from './EmailSheet';
+import { PdfPages } from './PdfPages';
+import { useDocumentActions } from './useDocumentActions';
+import { RenameSheet } from './RenameSheet';
+import { useDocumentSummary } from './useDocumentSummary';
+
+interface DocumentViewerProps {
+  reference: DocumentReference;
+  opensEmail?: boolean;
+  onDeleted(): void;
+}
+
+export function DocumentViewerScreen(): ReactElement {
+  const { entity, recordId, opensEmail } = useRouteParams<'DocumentViewer'>();
+  const navigation = useNavigation();
+  return (
+    <DocumentViewer
+      key={recordId}
+      reference={{ entity, recordId }}
+      opensEmail={opensEmail}
+      onDeleted={() => navigation.goBack()}
+    />
+  );
+}
+
+export function DocumentViewer(props: DocumentViewerProps): ReactElement {
+  const { t } = useTranslation('documents');
+  const row = useLocalQuery(findDocumentRow, props.reference);
+  if (row) return <LoadedViewer {...props} row={row} />;
+  return (
+    <Screen title={t('title')} isLoading={row === undefined}>
+      <EmptyState
+        icon={DocumentText}
+        title={t('viewer.missingTitle')}
+        message={t('viewer.missingMessage')}
+      />
+    </Screen>
+  );
+}
+
+function LoadedViewer({
+  row,
+  reference,
+  opensEmail,
+  onDeleted,
+}: DocumentViewerProps & { row: DocumentRow }): ReactElement {
+  const { t } = useTranslation(['documents', 'common']);
+  const session = useSession();
+  const chooseAction = useActionSheet();
+  const { title, number } = useDocumentSummary(row);
+  const [openSheet, setOpenSheet] = useState<'email' | 'rename' | null>(
+    opensEmail ? 'email' : null,
+  );
+  const [printPdf, isPrinting] = useAction(() => printDocument(session, reference));
+  const [sharePdf, isSharing] = useAction(() => shareDocument(session, reference));
+  const recordActions = useDocumentActions(row, {
+    onRename: () => setOpenSheet('rename'),
+    onDeleted,
+  });
+  const shareAction = { label: t('common:share'), icon: Share, onPress: sharePdf };
+  const closeSheet = (): void => setOpenSheet(null);
+  const { propertyId } = row.record;
+
+  return (
+    <Screen
+      isScrollable={false}
+      title={title}
+      subtitle={[number, row.address && formatStreetLine(row.address)].filter(Boolean).join(' · ')}
+      actions={
+        <IconButton
+          icon={More}
+          label={t('common:more')}
+          onPress={() => chooseAction({ title, actions: [shareAction, ...recordActions] })}
+        />
+      }
+      footer={
+        <ButtonRow>
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('actions.print')}
+            icon={Printer}
+            isBusy={isPrinting}
+            onPress={printPdf}
+          />
+          {propertyId ? (
+            <Button
+              isCompact
+              label={t('actions.email')}
+              icon={Sms}
+              onPress={() => setOpenSheet('email')}
+            />
+          ) : (
+            <Button isCompact {...shareAction} isBusy={isSharing} />
+          )}
+        </ButtonRow>
+      }
+    >
+      <DocumentStatus row={row} />
+      <PdfPages reference={reference} fileKey={row.record.pdfUri} title={title} />
+      {propertyId && (
+        <EmailSheet
+          isVisible={openSheet === 'email'}
+          propertyId={propertyId}
+          documents={[reference]}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'rename' && (
+        <RenameSheet documentId={row.record.id} title={title} onClose={closeSheet} />
+      )}
+    </Screen>
+  );
+}

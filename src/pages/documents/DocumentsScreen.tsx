@@ -1,0 +1,153 @@
+import { useNavigation } from '@react-navigation/native';
+import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
+import Paperclip2 from 'iconsax-react-nativejs/dist/cjs/Paperclip2';
+import SearchNormal1 from 'iconsax-react-nativejs/dist/cjs/SearchNormal1';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Chip,
+  ChipRow,
+  EmptyState,
+  IconButton,
+  ListScreen,
+  SearchField,
+  SplitView,
+  Stack,
+  useLayout,
+  usePaging,
+} from '../../components';
+import {
+  DOCUMENT_FILTERS,
+  searchDocuments,
+  type DocumentFilter,
+  type DocumentRow,
+} from '../../database/queries/documentList';
+import { MAX_SEARCH_LENGTH } from '../../database/queries/propertySearch';
+import type { DocumentReference } from '../../domain/entities/email';
+import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
+import { useSession } from '../../hooks/useSession';
+import { DocumentCard } from './DocumentCard';
+import { DocumentViewer } from './DocumentViewer';
+import { InvoiceSummaryCards } from './InvoiceSummaryCards';
+import { useAttachPdf } from './useAttachPdf';
+import { isDraft, useOpenDocument } from './useOpenDocument';
+
+export function DocumentsScreen(): ReactElement {
+  const { t } = useTranslation(['documents', 'records']);
+  const { user } = useSession();
+  const navigation = useNavigation();
+  const { isWide } = useLayout();
+  const openDocument = useOpenDocument();
+  const [pickPdf, isAttaching] = useAttachPdf(null);
+  const [text, setText] = useState('');
+  const [filter, setFilter] = useState<DocumentFilter>('all');
+  const [selection, setSelection] = useState<DocumentReference | null>(null);
+
+  const searchKey = `${filter}:${text}`;
+  const { limit, loadMore } = usePaging(searchKey);
+  const kindLabels = {
+    ...t('kinds', { returnObjects: true }),
+    ...t('records:values.formTemplate', { returnObjects: true }),
+  };
+  const rows = useRetainedLocalQuery(searchDocuments, { filter, text, kindLabels, limit });
+
+  function selectRow(row: DocumentRow): void {
+    if (isWide && !isDraft(row)) setSelection({ entity: row.entity, recordId: row.record.id });
+    else openDocument(row);
+  }
+
+  function clearSearch(): void {
+    setText('');
+    setFilter('all');
+  }
+
+  const emptyState =
+    text || filter !== 'all' ? (
+      <EmptyState
+        icon={SearchNormal1}
+        title={t('list.noMatchTitle')}
+        message={t('list.noMatchMessage')}
+        action={{ label: t('list.showAll'), onPress: clearSearch }}
+      />
+    ) : (
+      <EmptyState
+        icon={DocumentText}
+        title={t('list.emptyTitle')}
+        message={t('list.emptyMessage')}
+        action={{
+          label: t('list.emptyAction'),
+          onPress: () => navigation.navigate('Tabs', { screen: 'Contacts' }),
+        }}
+      />
+    );
+
+  return (
+    <SplitView
+      list={
+        <ListScreen
+          title={t('title')}
+          actions={
+            user.role === 'master' && (
+              <IconButton
+                icon={Paperclip2}
+                label={t('actions.attachDistrictPdf')}
+                isBusy={isAttaching}
+                onPress={pickPdf}
+              />
+            )
+          }
+          toolbar={
+            <Stack gap="sm">
+              <SearchField
+                label={t('list.search')}
+                placeholder={t('list.searchHint')}
+                value={text}
+                onChange={(input) => setText(input.slice(0, MAX_SEARCH_LENGTH))}
+              />
+              <ChipRow isScrollable>
+                {DOCUMENT_FILTERS.map((option) => (
+                  <Chip
+                    key={option}
+                    label={t(`list.filters.${option}`)}
+                    isSelected={option === filter}
+                    onPress={() => setFilter(option)}
+                  />
+                ))}
+              </ChipRow>
+            </Stack>
+          }
+          listHeader={
+            !text && (
+              <InvoiceSummaryCards
+                isUnpaidSelected={filter === 'unpaid'}
+                onPressUnpaid={() => setFilter(filter === 'unpaid' ? 'all' : 'unpaid')}
+              />
+            )
+          }
+          items={rows}
+          getKey={(row) => row.record.id}
+          getItemType={(row) => row.entity}
+          renderItem={(row) => (
+            <DocumentCard
+              row={row}
+              isSelected={isWide && row.record.id === selection?.recordId}
+              onPress={() => selectRow(row)}
+            />
+          )}
+          onEndReached={() => loadMore(rows?.length)}
+          scrollResetKey={searchKey}
+          empty={emptyState}
+        />
+      }
+      detail={
+        selection && (
+          <DocumentViewer
+            key={selection.recordId}
+            reference={selection}
+            onDeleted={() => setSelection(null)}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,119 @@
+import Send2 from 'iconsax-react-nativejs/dist/cjs/Send2';
+import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Banner,
+  Button,
+  CheckRow,
+  Sheet,
+  Stack,
+  TextField,
+  useAction,
+  useToast,
+} from '../../components';
+import type { DocumentReference } from '../../domain/entities/email';
+import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
+import { isEmailAddress } from '../../domain/mail/emailAddress';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useSession } from '../../hooks/useSession';
+import { findAddressee, saveContactEmail } from '../../services/mail/emailRecipient';
+import { canServerSendMail } from '../../services/mail/mailServerStatus';
+import { sendThroughMailApp, sendThroughServer } from '../../services/mail/sendDocuments';
+
+interface EmailSheetProps {
+  isVisible: boolean;
+  propertyId: string;
+  documents: readonly DocumentReference[];
+  onClose(): void;
+}
+
+export function EmailSheet({ isVisible, ...props }: EmailSheetProps): ReactElement | null {
+  const addressee = useLocalQuery(findAddressee, props.propertyId, props.documents);
+  const hasSmtp = useLocalQuery(canServerSendMail);
+  if (!isVisible || addressee === undefined || hasSmtp === undefined) return null;
+  return <OpenEmailSheet {...props} addressee={addressee} hasSmtp={hasSmtp} />;
+}
+
+function OpenEmailSheet({
+  propertyId,
+  documents,
+  addressee,
+  hasSmtp,
+  onClose,
+}: Omit<EmailSheetProps, 'isVisible'> & {
+  addressee: EntityRecord<'contact'> | null;
+  hasSmtp: boolean;
+}): ReactElement {
+  const { t } = useTranslation(['documents', 'common']);
+  const session = useSession();
+  const { showToast } = useToast();
+  const [knownAddress] = useState(addressee?.email ?? '');
+  const [typedAddress, setTypedAddress] = useState(knownAddress);
+  const [keepsAddress, setKeepsAddress] = useState(knownAddress === '');
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const toAddress = typedAddress.trim();
+  const isAddressValid = isEmailAddress(toAddress);
+  const canKeepAddress = addressee !== null && (knownAddress === '' || toAddress !== knownAddress);
+
+  const [sendDocuments, isSending] = useAction(
+    async (channel: EntityValues<'email'>['channel']) => {
+      setIsSubmitted(true);
+      if (!isAddressValid) return;
+      if (canKeepAddress && keepsAddress) await saveContactEmail(session, addressee.id, toAddress);
+
+      const dispatch = { propertyId, toAddress, documents };
+      if (channel === 'server') await sendThroughServer(session, dispatch);
+      else if ((await sendThroughMailApp(session, dispatch)) === 'cancelled') return;
+      onClose();
+      showToast(t(channel === 'server' ? 'delivery.queued' : 'delivery.handedOver'));
+    },
+  );
+
+  return (
+    <Sheet
+      isVisible
+      title={t('email.title')}
+      onClose={onClose}
+      footer={
+        <Stack gap="xs">
+          {hasSmtp && (
+            <Button
+              label={t('email.send')}
+              icon={Send2}
+              isBusy={isSending}
+              onPress={() => sendDocuments('server')}
+            />
+          )}
+          <Button
+            variant={hasSmtp ? 'plain' : 'main'}
+            isCompact={hasSmtp}
+            label={t('email.useMailApp')}
+            icon={Sms}
+            isDisabled={isSending}
+            onPress={() => sendDocuments('mailApp')}
+          />
+        </Stack>
+      }
+    >
+      {!hasSmtp && <Banner message={t('email.noSmtp')} />}
+      <TextField
+        kind="email"
+        icon={Sms}
+        label={t('email.address')}
+        hint={knownAddress ? undefined : t('email.noAddress')}
+        error={isSubmitted && !isAddressValid ? t('common:validation.email') : undefined}
+        autoFocus={!knownAddress}
+        value={typedAddress}
+        onChange={setTypedAddress}
+      />
+      {canKeepAddress && (
+        <CheckRow
+          label={t('email.keep', { name: addressee.name })}
+          value={keepsAddress}
+          onChange={setKeepsAddress}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import MoneyTime from 'iconsax-react-nativejs/dist/cjs/MoneyTime';
+import WalletMoney from 'iconsax-react-nativejs/dist/cjs/WalletMoney';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SummaryCard, SummaryGrid } from '../../components';
+import { listCashDays, summarizeUnpaid } from '../../database/queries/invoices';
+import { useFormat } from '../../hooks/useFormat';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useSession } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
+
+interface InvoiceSummaryCardsProps {
+  isUnpaidSelected: boolean;
+  onPressUnpaid(): void;
+}
+
+export function InvoiceSummaryCards({
+  isUnpaidSelected,
+  onPressUnpaid,
+}: InvoiceSummaryCardsProps): ReactElement | null {
+  const { t } = useTranslation('documents');
+  const { formatMoney } = useFormat();
+  const { user } = useSession();
+  const navigation = useNavigation();
+  const today = useToday();
+  const unpaid = useLocalQuery(summarizeUnpaid);
+  const cashDays = useLocalQuery(listCashDays, user, { date: today });
+  if (!unpaid || !cashDays) return null;
+
+  return (
+    <SummaryGrid>
+      <SummaryCard
+        icon={MoneyTime}
+        tone="warning"
+        value={formatMoney(unpaid.total)}
+        caption={t('list.unpaid', { count: unpaid.invoiceCount })}
+        isSelected={isUnpaidSelected}
+        onPress={onPressUnpaid}
+      />
+      <SummaryCard
+        icon={WalletMoney}
+        tone="good"
+        value={formatMoney(cashDays[0]?.total ?? 0)}
+        caption={t('list.cashToday')}
+        onPress={() => navigation.navigate('CashTakings')}
+      />
+    </SummaryGrid>
+  );
+}

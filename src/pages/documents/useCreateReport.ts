@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import { useAction } from '../../components';
+import { useSession } from '../../hooks/useSession';
+import { createReport, type ReportRequest } from '../../services/reports/storeReport';
+
+/** Makes a report, stores it in the house file and opens it. A failure is shown as a toast. */
+export function useCreateReport(): [
+  createAndOpen: (request: ReportRequest) => Promise<void>,
+  isCreating: boolean,
+] {
+  const session = useSession();
+  const navigation = useNavigation();
+  return useAction(async (request: ReportRequest) => {
+    const { id } = await createReport(session, request);
+    navigation.navigate('DocumentViewer', { entity: 'document', recordId: id });
+  });
+}

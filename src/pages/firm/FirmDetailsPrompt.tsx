@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import Shop from 'iconsax-react-nativejs/dist/cjs/Shop';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components';
+import {
+  listInvoiceFirmDetails,
+  listMissingFirmDetails,
+  type FirmDetail,
+} from '../../domain/documents/firmDetails';
+import { useSession } from '../../hooks/useSession';
+import { useFirm } from './useFirm';
+
+/** Asks a master for the details without which no invoice can be issued. */
+export function FirmDetailsPrompt(): ReactElement | null {
+  const { role } = useSession().user;
+  return role === 'master' ? (
+    <MissingFirmDetails requiredDetails={listInvoiceFirmDetails(true)} />
+  ) : null;
+}
+
+export function MissingFirmDetails({
+  requiredDetails,
+}: {
+  requiredDetails: readonly FirmDetail[];
+}): ReactElement | null {
+  const { t } = useTranslation('documents');
+  const navigation = useNavigation();
+  const isMaster = useSession().user.role === 'master';
+  const firm = useFirm();
+  const missingDetails = firm ? listMissingFirmDetails(firm.issuer, requiredDetails) : [];
+  if (missingDetails.length === 0) return null;
+
+  const message = t('firm.promptMessage', {
+    details: missingDetails.map((detail) => t(`firm.details.${detail}`)).join(', '),
+  });
+  return (
+    <Banner
+      tone="warning"
+      icon={Shop}
+      title={t('firm.promptTitle')}
+      message={isMaster ? message : `${message} ${t('firm.promptEmployee')}`}
+      action={
+        isMaster
+          ? { label: t('firm.promptAction'), onPress: () => navigation.navigate('FirmSettings') }
+          : undefined
+      }
+    />
+  );
+}

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  FormNumberField,
+  FormSection,
+  FormSegmentedControl,
+  FormSwitchField,
+  FormTextField,
+  Screen,
+  useFormField,
+} from '../../components';
+import { formatIban } from '../../domain/banking/bankIdentifiers';
+import { useRecord } from '../../hooks/useRecord';
+import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useSession } from '../../hooks/useSession';
+import { updateFirm } from '../../services/firm/firmSettings';
+import { TaxRateField } from '../invoices/TaxRateField';
+import { EditorScreen } from '../property/EditorScreen';
+import { buildFormValues } from '../property/formValues';
+import { useFieldProps } from '../property/useFieldProps';
+import { firmSchema } from './firmSchema';
+import { LogoSection } from './LogoSection';
+
+export function FirmSettingsScreen(): ReactElement {
+  const { t } = useTranslation('documents');
+  const { getOptions } = useRecordLabels();
+  const getFieldProps = useFieldProps('district');
+  const session = useSession();
+  const district = useRecord('district', session.user.districtId);
+  if (!district) return <Screen title={t('firm.title')} isLoading />;
+
+  return (
+    <EditorScreen
+      title={t('firm.title')}
+      draftKey="firm"
+      schema={firmSchema}
+      baseValues={buildFormValues('district', firmSchema, {
+        ...district,
+        iban: district.iban && formatIban(district.iban),
+      })}
+      onSave={(_values, changes) => updateFirm(session, changes)}
+    >
+      <FormSection title={t('firm.address')}>
+        <FormTextField {...getFieldProps('firmName')} kind="name" />
+        <FormTextField {...getFieldProps('ownerName')} kind="name" />
+        <FormTextField {...getFieldProps('street')} kind="name" />
+        <FormTextField {...getFieldProps('houseNo')} />
+        <FormTextField {...getFieldProps('postcode')} kind="digits" />
+        <FormTextField {...getFieldProps('city')} kind="name" />
+        <FormTextField {...getFieldProps('name')} kind="name" />
+      </FormSection>
+      <FormSection title={t('firm.tax')} hint={t('firm.taxHint')}>
+        <FormTextField {...getFieldProps('taxNumber')} kind="code" />
+        <FormTextField {...getFieldProps('vatId')} kind="code" />
+        <FormSwitchField {...getFieldProps('smallBusiness')} />
+        <DefaultTaxRateField />
+      </FormSection>
+      <FormSection title={t('firm.bank')} hint={t('firm.bankHint')}>
+        <FormTextField {...getFieldProps('iban')} kind="code" />
+        <FormTextField {...getFieldProps('bic')} kind="code" />
+        <FormTextField {...getFieldProps('bankName')} kind="name" />
+        <FormTextField {...getFieldProps('creditorId')} kind="code" />
+      </FormSection>
+      <FormSection title={t('firm.contact')}>
+        <FormTextField {...getFieldProps('phone')} kind="phone" />
+        <FormTextField {...getFieldProps('email')} kind="email" />
+        <FormTextField {...getFieldProps('website')} kind="url" />
+      </FormSection>
+      <FormSection title={t('title')}>
+        <FormSegmentedControl
+          {...getFieldProps('documentLanguage')}
+          options={getOptions('documentLanguage')}
+        />
+        <FormNumberField {...getFieldProps('paymentTermDays')} />
+      </FormSection>
+      <LogoSection district={district} />
+    </EditorScreen>
+  );
+}
+
+function DefaultTaxRateField(): ReactElement | null {
+  const getFieldProps = useFieldProps('district');
+  const isSmallBusiness = useFormField<boolean>('smallBusiness').value;
+  return isSmallBusiness ? null : <TaxRateField {...getFieldProps('defaultTaxRate')} />;
+}

@@ -1,0 +1,89 @@
+import GalleryAdd from 'iconsax-react-nativejs/dist/cjs/GalleryAdd';
+import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet } from 'react-native';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  Section,
+  Stack,
+  useAction,
+  useConfirm,
+  useToast,
+} from '../../components';
+import type { EntityRecord } from '../../domain/entities/registry';
+import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useSession } from '../../hooks/useSession';
+import { loadLetterhead } from '../../services/documents/letterhead';
+import { pickLogo } from '../../services/documents/pickedFiles';
+import { updateFirm } from '../../services/firm/firmSettings';
+import { radii } from '../../theme';
+
+export function LogoSection({
+  district: { logoUri },
+}: {
+  district: EntityRecord<'district'>;
+}): ReactElement {
+  const { t } = useTranslation(['documents', 'common']);
+  const label = useRecordLabels().getFieldLabel('district', 'logoUri');
+  const session = useSession();
+  const confirm = useConfirm();
+  const { showError } = useToast();
+  const [dataUri, setDataUri] = useState<string | null>(null);
+  const [chooseLogo, isChoosing] = useAction(() => pickLogo(session));
+  const [removeLogo] = useAction(async () => {
+    const isConfirmed = await confirm({
+      title: t('firm.removeLogoTitle'),
+      confirmLabel: t('common:remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await updateFirm(session, { logoUri: null });
+  });
+
+  useEffect(() => {
+    loadLetterhead(session).then(({ logoDataUri }) => setDataUri(logoDataUri), showError);
+  }, [session, logoUri, showError]);
+
+  return (
+    <Section title={label} hint={t('firm.logoHint')}>
+      <Card>
+        <Stack>
+          {dataUri && (
+            <Image
+              accessibilityLabel={label}
+              source={{ uri: dataUri }}
+              resizeMode="contain"
+              style={styles.logo}
+            />
+          )}
+          <ButtonRow>
+            <Button
+              isCompact
+              variant="secondary"
+              icon={GalleryAdd}
+              label={t('firm.chooseLogo')}
+              isBusy={isChoosing}
+              onPress={chooseLogo}
+            />
+            {logoUri && (
+              <Button
+                isCompact
+                variant="danger"
+                icon={Trash}
+                label={t('firm.removeLogo')}
+                onPress={removeLogo}
+              />
+            )}
+          </ButtonRow>
+        </Stack>
+      </Card>
+    </Section>
+  );
+}
+
+// White in both themes, like the paper that the logo is printed on.
+const styles = StyleSheet.create({
+  logo: { height: 96, borderRadius: radii.well, backgroundColor: 'white' },
+});

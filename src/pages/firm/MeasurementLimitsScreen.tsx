@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as yup from 'yup';
+import { FormNumberField, FormSection, pickSchema, Screen } from '../../components';
+import { district as districtEntity } from '../../domain/entities/district';
+import { FUELS } from '../../domain/entities/installation';
+import { useRecord } from '../../hooks/useRecord';
+import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useSession } from '../../hooks/useSession';
+import { updateFirm } from '../../services/firm/firmSettings';
+import { EditorScreen } from '../property/EditorScreen';
+import { useFieldProps } from '../property/useFieldProps';
+
+const lossSchema = yup.number().min(0).max(100).nullable().defined();
+const schema = pickSchema(districtEntity.fields, ['coLimit_ppm', 'lossUncertainty_pct']).shape({
+  lossByFuel: yup.object(Object.fromEntries(FUELS.map((fuel) => [fuel, lossSchema]))),
+});
+
+export function MeasurementLimitsScreen(): ReactElement {
+  const { t } = useTranslation('documents');
+  const { getValueLabel } = useRecordLabels();
+  const getFieldProps = useFieldProps('district');
+  const session = useSession();
+  const district = useRecord('district', session.user.districtId);
+  if (!district) return <Screen title={t('limits.title')} isLoading />;
+
+  const { coLimit_ppm, lossUncertainty_pct } = district;
+  const lossEntries = FUELS.map(
+    (fuel) =>
+      [fuel, district.lossLimits.find((limit) => limit.fuel === fuel)?.limit_pct ?? null] as const,
+  );
+
+  function saveLimits({
+    lossByFuel,
+    ...changes
+  }: Partial<yup.InferType<typeof schema>>): Promise<void> {
+    const lossLimits =
+      lossByFuel &&
+      FUELS.flatMap((fuel) => {
+        const limit_pct = lossByFuel[fuel];
+        return limit_pct == null ? [] : { fuel, limit_pct };
+      });
+    return updateFirm(session, { ...changes, lossLimits });
+  }
+
+  return (
+    <EditorScreen
+      title={t('limits.title')}
+      draftKey="measurementLimits"
+      schema={schema}
+      baseValues={{ coLimit_ppm, lossUncertainty_pct, lossByFuel: Object.fromEntries(lossEntries) }}
+      onSave={(_values, changes) => saveLimits(changes)}
+    >
+      <FormSection title={t('limits.general')} hint={t('limits.generalHint')}>
+        <FormNumberField {...getFieldProps('coLimit_ppm')} unit="ppm" />
+        <FormNumberField name="lossUncertainty_pct" label={t('limits.uncertainty')} unit="%" />
+      </FormSection>
+      <FormSection title={t('limits.loss')} hint={t('limits.lossHint')}>
+        {FUELS.map((fuel) => (
+          <FormNumberField
+            key={fuel}
+            name={`lossByFuel.${fuel}`}
+            label={getValueLabel('fuel', fuel)}
+            unit="%"
+          />
+        ))}
+      </FormSection>
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  FormChoiceField,
+  FormDecimalField,
+  FormSection,
+  FormTextField,
+  FullRow,
+  IconButton,
+  pickSchema,
+  Screen,
+  useAction,
+  useConfirm,
+} from '../../components';
+import { priceItem as priceItemEntity } from '../../domain/entities/priceItem';
+import { useRecord } from '../../hooks/useRecord';
+import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useRouteParams } from '../../hooks/useRouteParams';
+import { useSession } from '../../hooks/useSession';
+import {
+  createPriceItem,
+  deletePriceItem,
+  updatePriceItem,
+} from '../../services/firm/firmSettings';
+import { priceSchema } from '../invoices/invoiceSchema';
+import { EditorScreen } from '../property/EditorScreen';
+import { buildFormValues } from '../property/formValues';
+import { useFieldProps } from '../property/useFieldProps';
+
+const schema = pickSchema(priceItemEntity.fields, ['text', 'task']).shape({
+  unitPrice: priceSchema,
+});
+
+export function PriceItemEditorScreen(): ReactElement {
+  const { t } = useTranslation(['documents', 'common']);
+  const { getOptions } = useRecordLabels();
+  const getFieldProps = useFieldProps('priceItem');
+  const { priceItemId } = useRouteParams<'PriceItemEditor'>();
+  const session = useSession();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const priceItem = useRecord('priceItem', priceItemId);
+  const title = t(priceItemId ? 'prices.edit' : 'prices.add');
+
+  const [confirmDeletion] = useAction(async (id: string) => {
+    const isConfirmed = await confirm({
+      title: t('prices.deleteTitle'),
+      message: t('prices.deleteMessage'),
+      confirmLabel: t('common:delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deletePriceItem(session, id);
+    navigation.goBack();
+  });
+
+  if (priceItem === undefined) return <Screen title={title} isLoading />;
+  return (
+    <EditorScreen
+      title={title}
+      actions={
+        priceItem && (
+          <IconButton
+            variant="danger"
+            icon={Trash}
+            label={t('common:delete')}
+            onPress={() => confirmDeletion(priceItem.id)}
+          />
+        )
+      }
+      draftKey={`priceItem:${priceItemId ?? 'new'}`}
+      schema={schema}
+      baseValues={buildFormValues('priceItem', schema, priceItem ?? {})}
+      onSave={(values, changes) =>
+        priceItem
+          ? updatePriceItem(session, priceItem.id, changes)
+          : createPriceItem(session, values)
+      }
+    >
+      <FormSection>
+        <FullRow>
+          <FormTextField {...getFieldProps('text')} />
+        </FullRow>
+        <FormDecimalField name="unitPrice" label={t('invoice.unitPrice')} unit="€" isSigned />
+        <FormChoiceField
+          {...getFieldProps('task')}
+          options={getOptions('task')}
+          hint={t('prices.taskHint')}
+          isClearable
+        />
+      </FormSection>
+    </EditorScreen>
+  );
+}

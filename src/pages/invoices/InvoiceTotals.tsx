@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Stack } from '../../components';
+import { calculateTotals, type InvoiceItem } from '../../domain/invoices/invoiceTotals';
+import { useFormat } from '../../hooks/useFormat';
+import { AmountRow } from './AmountRow';
+
+interface InvoiceTotalsProps {
+  items: readonly InvoiceItem[];
+  taxRate: string;
+}
+
+export function InvoiceTotals({ items, taxRate }: InvoiceTotalsProps): ReactElement {
+  const { t } = useTranslation('documents');
+  const { formatPercent } = useFormat();
+  const { net, tax, total } = calculateTotals(items, taxRate);
+  return (
+    <Stack gap="xs">
+      <AmountRow variant="detail" label={t('invoice.net')} amount={net} />
+      <AmountRow
+        variant="detail"
+        label={t('invoice.tax', { rate: formatPercent(taxRate) })}
+        amount={tax}
+      />
+      <AmountRow variant="heading" label={t('invoice.total')} amount={total} />
+    </Stack>
+  );
+}

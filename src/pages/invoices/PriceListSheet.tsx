@@ -1,0 +1,48 @@
+import Tag from 'iconsax-react-nativejs/dist/cjs/Tag';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, MenuRow, Sheet, Stack } from '../../components';
+import { listPriceItems } from '../../database/queries/invoices';
+import type { EntityRecord } from '../../domain/entities/registry';
+import { useFormat } from '../../hooks/useFormat';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+
+interface PriceListSheetProps {
+  isVisible: boolean;
+  onChoose(priceItem: EntityRecord<'priceItem'>): void;
+  onClose(): void;
+}
+
+export function PriceListSheet({
+  isVisible,
+  onChoose,
+  onClose,
+}: PriceListSheetProps): ReactElement {
+  const { t } = useTranslation('documents');
+  const { formatMoney } = useFormat();
+  const priceItems = useLocalQuery(listPriceItems);
+  return (
+    <Sheet isVisible={isVisible} title={t('prices.title')} onClose={onClose}>
+      {priceItems?.length === 0 && (
+        <EmptyState
+          icon={Tag}
+          title={t('prices.emptyTitle')}
+          message={t('invoice.emptyPriceList')}
+        />
+      )}
+      <Stack gap="xs">
+        {priceItems?.map((priceItem) => (
+          <MenuRow
+            key={priceItem.id}
+            label={priceItem.text}
+            value={formatMoney(priceItem.unitPrice)}
+            onPress={() => {
+              onChoose(priceItem);
+              onClose();
+            }}
+          />
+        ))}
+      </Stack>
+    </Sheet>
+  );
+}

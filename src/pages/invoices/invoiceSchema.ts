@@ -1,0 +1,35 @@
+import * as yup from 'yup';
+import { invoice, MAX_INVOICE_ITEMS } from '../../domain/entities/invoice';
+import { dateSchema, decimalSchema, textSchema } from '../../domain/entities/schemas';
+import type { InvoiceItem } from '../../domain/invoices/invoiceTotals';
+import { i18n } from '../../i18n/i18n';
+import { completeRecipientSchema } from '../documents/RecipientSection';
+
+/** Euros and whole cents, as the PDF prints them. */
+export const priceSchema = decimalSchema.test(
+  'cents',
+  () => i18n.t('documents:invoice.twoDecimals'),
+  (value) => !/\.\d{2}0*[1-9]/.test(value),
+);
+
+const itemSchema = yup.object({
+  text: textSchema.required(),
+  qty: decimalSchema,
+  unitPrice: priceSchema,
+});
+
+export const invoiceSchema = yup.object({
+  recipient: completeRecipientSchema,
+  items: yup.array(itemSchema).max(MAX_INVOICE_ITEMS).defined(),
+  taxRate: decimalSchema,
+  paidCash: yup.boolean().defined(),
+  serviceDate: dateSchema,
+  notes: invoice.fields.notes.schema,
+});
+
+export type InvoiceValues = yup.InferType<typeof invoiceSchema>;
+
+/** False while the quantity or price is empty or unreadable. */
+export function hasAmount({ qty, unitPrice }: InvoiceItem): boolean {
+  return decimalSchema.isValidSync(qty) && decimalSchema.isValidSync(unitPrice);
+}
