@@ -2,6 +2,7 @@ import { getEntity, type EntityName } from '../../../src/domain/entities/registr
 import { applyEntityRules, type UntypedValues } from '../../../src/domain/entities/validation';
 import { AppError } from '../../../src/domain/errors/appError';
 import { checkFinality } from '../../../src/domain/sync/finality';
+import { applyFieldMergers } from '../../../src/domain/sync/merge';
 import {
   expandMergeGroups,
   listFieldNames,
@@ -35,6 +36,10 @@ export function listRecoverableFields(
   if (!isActionPermitted(viewer, entity, action, {})) return [];
   if (entries.some((entry) => !entry.recovery && entry.version === version)) return [];
   const settledFields = new Set(entries.flatMap((entry) => listSettledFields(entry, version)));
+  // A field with a merger takes in an older copy without losing anything newer.
+  if (action === 'update') {
+    Object.keys(getEntity(entity).fieldMergers ?? {}).forEach((name) => settledFields.delete(name));
+  }
   const masterFields = viewer.role === 'master' ? [] : (getEntity(entity).masterFields ?? []);
   return listFieldNames(entity).filter(
     (name) => !settledFields.has(name) && !masterFields.includes(name),
@@ -92,7 +97,11 @@ async function recoverFields(
   await checkEditAccess(push, operation, state);
   checkFinality(entity, state.values, payload);
   checkPropertyUnchanged(state, payload);
-  const changes = await resolveDeletedReferences(unit, entity, payload);
+  const changes = await resolveDeletedReferences(
+    unit,
+    entity,
+    applyFieldMergers(entity, state.values, payload),
+  );
   const values: UntypedValues = applyEntityRules(entity, { ...state.values, ...changes });
   // Saved even if nothing differs, so that an older copy cannot overwrite it afterwards.
   return saveValues(unit, state, await assignToHolder(unit, entity, values), baseVersion);

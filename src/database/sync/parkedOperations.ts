@@ -77,18 +77,32 @@ export async function requeueOperation(
     .where('propertyId', 'is not distinct from', operation.propertyId)
     .where('sequence', '!=', operation.sequence)
     .execute();
-  for (const { sequence, entity, recordId } of [operation, ...dependants]) {
-    const row = await findRecord(db, entity, recordId);
-    const serverCopy = row && (await getServerCopy(db, entity, row));
-    await db
-      .updateTable('syncOp')
+  for (const refusedOperation of [operation, ...dependants]) {
+    await changeQueueState(db, refusedOperation, {
       // The server would replay its refusal for the old id.
-      .set({ id: cryptography.createUuid(), state: 'waiting', attempts: 0 })
-      .set({ errorCode: null, errorMessage: null })
-      .where('sequence', '=', sequence)
-      .execute();
-    if (serverCopy) await saveWithPendingEdits(db, entity, serverCopy);
+      id: cryptography.createUuid(),
+      state: 'waiting',
+      attempts: 0,
+      errorCode: null,
+      errorMessage: null,
+    });
   }
+}
+
+export function parkOversizedOperation(db: Database, operation: QueuedOperation): Promise<void> {
+  return changeQueueState(db, operation, { state: 'refused', errorCode: 'recordTooLarge' });
+}
+
+/** Changes whether an operation waits, and with that whether its record shows it. */
+async function changeQueueState(
+  db: Database,
+  { sequence, entity, recordId }: Pick<QueuedOperation, 'sequence' | 'entity' | 'recordId'>,
+  changes: Partial<QueuedOperation>,
+): Promise<void> {
+  const row = await findRecord(db, entity, recordId);
+  const serverCopy = row && (await getServerCopy(db, entity, row));
+  await db.updateTable('syncOp').set(changes).where('sequence', '=', sequence).execute();
+  if (serverCopy) await saveWithPendingEdits(db, entity, serverCopy);
 }
 
 /** Does nothing to a waiting operation, which the server may have applied already. */

@@ -1,0 +1,154 @@
+import { randomUUID } from 'node:crypto';
+import { setUpSyncFixture, type Role } from '../../../test/support/syncFixture';
+import { buildCreate, buildDelete, buildUpdate } from '../../../test/support/syncRequests';
+import type { HouseEntity } from '../../../test/support/testRecords';
+import { selectRecords } from '../recordQueries';
+
+const { fixture, pushAs, findOnServer } = setUpSyncFixture();
+
+function reassignProperty() {
+  const payload = { assignedUserId: fixture.colleague.user.id };
+  return pushAs('master', buildUpdate('property', fixture.house.property.id, payload));
+}
+
+async function createCopy(entity: HouseEntity, changes = {}, role: Role = 'employee') {
+  const record = { ...fixture.house[entity], id: randomUUID(), ...changes };
+  return { ...(await pushAs(role, buildCreate(entity, record))), recordId: record.id };
+}
+
+function listFlags() {
+  return selectRecords(fixture.server.context.db, 'reviewFlag')
+    .where('districtId', '=', fixture.districtId)
+    .execute();
+}
+
+describe('on a reassigned property, the former holder', () => {
+  beforeEach(reassignProperty);
+
+  test.each(['measurement', 'signature', 'email'] as const)(
+    'can create a %s, which is flagged for the master',
+    async (entity) => {
+      const { status, recordId } = await createCopy(entity);
+      expect(status).toBe('applied');
+      expect(await listFlags()).toMatchObject([
+        { entity, recordId, reason: 'reassigned', userId: fixture.employee.user.id },
+      ]);
+    },
+  );
+
+  test('cannot edit an existing record', async () => {
+    const operation = buildUpdate('contact', fixture.house.contact.id, { phone: '111' });
+    const expected = { status: 'refused', message: 'Not assigned to you' };
+    expect(await pushAs('employee', operation)).toMatchObject(expected);
+  });
+
+  test('can correct a record that they created offline', async () => {
+    const { recordId } = await createCopy('contact');
+    await pushAs('employee', buildUpdate('contact', recordId, { phone: '111' }, 0));
+    expect(await findOnServer('contact', recordId)).toMatchObject({ phone: '111' });
+  });
+
+  test('cannot overwrite what the new holder wrote into that record', async () => {
+    const { recordId } = await createCopy('contact');
+    await pushAs('colleague', buildUpdate('contact', recordId, { phone: '222' }));
+    const result = await pushAs('employee', buildUpdate('contact', recordId, { phone: '111' }, 0));
+    expect(result.code).toBe('notAssigned');
+  });
+
+  test("cannot delete the new holder's work along with their own", async () => {
+    const { recordId: installationId } = await createCopy('installation');
+    await createCopy('measurement', { installationId }, 'colleague');
+    const result = await pushAs('employee', buildDelete('installation', installationId, 0));
+    expect(result.code).toBe('notAssigned');
+  });
+
+  test('plans a follow-up for the new holder', async () => {
+    const { recordId } = await createCopy('appointment');
+    const expected = { userId: fixture.colleague.user.id };
+    expect(await findOnServer('appointment', recordId)).toMatchObject(expected);
+  });
+});
+
+test('a former holder can add the PDF to an invoice that they issued before', async () => {
+  const { recordId } = await createCopy('invoice', { status: 'issued', number: 'U2-1-00001' });
+  await reassignProperty();
+  const pdfUri = `${'a'.repeat(64)}.pdf`;
+  await pushAs('employee', buildUpdate('invoice', recordId, { pdfUri }));
+  expect(await findOnServer('invoice', recordId)).toMatchObject({ pdfUri });
+});
+
+describe('on a deleted property', () => {
+  beforeEach(() => pushAs('master', buildDelete('property', fixture.house.property.id)));
+
+  test('a new record brings back the property with its records, and is flagged', async () => {
+    const { recordId } = await createCopy('measurement');
+    expect(await findOnServer('property', fixture.house.property.id)).not.toBeNull();
+    expect(await findOnServer('contact', fixture.house.contact.id)).not.toBeNull();
+    expect(await listFlags()).toMatchObject([{ recordId, reason: 'deleted' }]);
+  });
+
+  test('an edit is refused', async () => {
+    const operation = buildUpdate('contact', fixture.house.contact.id, { phone: '111' });
+    expect((await pushAs('employee', operation)).message).toBe('Not assigned to you');
+  });
+
+  test('someone who never held it brings nothing back', async () => {
+    expect((await createCopy('measurement', {}, 'colleague')).code).toBe('notAssigned');
+    expect(await findOnServer('property', fixture.house.property.id)).toBeNull();
+  });
+
+  test('a refused record brings nothing back', async () => {
+    const result = await createCopy('measurement', { appointmentId: randomUUID() });
+    expect(result.code).toBe('missingReference');
+    expect(await findOnServer('property', fixture.house.property.id)).toBeNull();
+  });
+});
+
+test('a record that was deleted before its property stays deleted', async () => {
+  await pushAs('master', buildDelete('contact', fixture.house.contact.id));
+  await pushAs('master', buildDelete('property', fixture.house.property.id));
+  await createCopy('measurement');
+  expect(await findOnServer('contact', fixture.house.contact.id)).toBeNull();
+});
+
+test('a measurement brings back its deleted installation', async () => {
+  await pushAs('master', buildDelete('installation', fixture.house.installation.id));
+  await createCopy('measurement');
+  expect(await findOnServer('installation', fixture.house.installation.id)).not.toBeNull();
+});
+
+test('a new record loses its optional reference to a deleted one', async () => {
+  const unitId = fixture.house.unit.id;
+  await pushAs('master', buildDelete('unit', unitId));
+  const { recordId } = await createCopy('contact', { unitId });
+  expect(await findOnServer('contact', recordId)).toMatchObject({ unitId: null });
+});
+
+test('work for an appointment that has moved to another property is accepted', async () => {
+  const appointmentId = fixture.house.appointment.id;
+  const { recordId: propertyId } = await createCopy('property');
+  await pushAs('master', buildUpdate('appointment', appointmentId, { propertyId }));
+  expect((await createCopy('visit', { appointmentId })).status).toBe('applied');
+});
+
+describe('appointments and assignment', () => {
+  test('reassigning a property moves its planned appointments', async () => {
+    await reassignProperty();
+    const appointment = await findOnServer('appointment', fixture.house.appointment.id);
+    expect(appointment!.userId).toBe(fixture.colleague.user.id);
+  });
+
+  test("it leaves finished appointments and the master's own alone", async () => {
+    const { master, employee } = fixture;
+    const done = await createCopy('appointment', { status: 'done' });
+    const survey = await createCopy('appointment', { userId: master.user.id }, 'master');
+    await reassignProperty();
+    expect((await findOnServer('appointment', done.recordId))!.userId).toBe(employee.user.id);
+    expect((await findOnServer('appointment', survey.recordId))!.userId).toBe(master.user.id);
+  });
+
+  test("an appointment on another employee's property is refused", async () => {
+    const result = await createCopy('appointment', { userId: fixture.colleague.user.id }, 'master');
+    expect(result.code).toBe('propertyNotAssignedToUser');
+  });
+});

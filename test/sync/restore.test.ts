@@ -1,0 +1,121 @@
+import { markDatabaseRestored } from '../../server/sync/restore/markRestored';
+import { writeToDistrict } from '../../server/sync/districtWriter';
+import { listConflicts, listOperations } from '../../src/database/sync/statusQueries';
+import { createBackup, restoreBackup, type ServerBackup } from '../support/serverBackup';
+import { setUpSyncFixture } from '../support/syncFixture';
+import { buildUpdate, sendPush } from '../support/syncRequests';
+import { logInTestAccount } from '../support/testAccounts';
+import type { TestDevice } from '../support/testDevice';
+
+const { fixture, openDevice, findOnServer, pushAs, pullAs } = setUpSyncFixture();
+
+let master: TestDevice;
+let employee: TestDevice;
+let backup: ServerBackup;
+
+beforeEach(async () => {
+  [master, employee] = await Promise.all([openDevice('master'), openDevice('employee')]);
+  backup = await createBackup(fixture.server.context);
+});
+
+async function restoreServer(): Promise<void> {
+  await restoreBackup(fixture.server.context, backup);
+  await markDatabaseRestored(fixture.server.context);
+}
+
+async function syncContactEdit(device: TestDevice, changes: object): Promise<void> {
+  await device.updateRecord('contact', fixture.house.contact.id, changes);
+  await device.sync.syncNow();
+}
+
+const findContact = () => findOnServer('contact', fixture.house.contact.id);
+
+test('a push from before the restore is answered with 409', async () => {
+  const { epoch } = await pullAs('employee');
+  await restoreServer();
+  const response = await sendPush(fixture.server, fixture.employee, { ops: [], epoch });
+  expect([response.statusCode, response.json().code]).toEqual([409, 'epochChanged']);
+});
+
+test('a device sends again the record and the file that the server lost', async () => {
+  const bytes = Uint8Array.of(1, 2, 3);
+  const fileKey = await employee.files.saveFile(bytes, 'jpg');
+  const input = { ...fixture.house.photo, id: undefined, originalUri: fileKey };
+  const { id: recordId } = await employee.createRecord('photo', input);
+  await employee.sync.syncNow();
+  await restoreServer();
+  await employee.sync.syncNow();
+  expect(await master.files.readFile({ entity: 'photo', recordId, fileKey })).toEqual(bytes);
+});
+
+test.each(['first', 'last'])('the newest copy wins when it arrives %s', async (order) => {
+  await syncContactEdit(master, { phone: '111' });
+  await employee.sync.syncNow();
+  await syncContactEdit(employee, { phone: null });
+  await restoreServer();
+  for (const device of order === 'first' ? [employee, master] : [master, employee]) {
+    await device.sync.syncNow();
+  }
+  expect(await findContact()).toMatchObject({ phone: null });
+});
+
+test('a recovered copy does not overwrite an edit made since the restore', async () => {
+  await syncContactEdit(employee, { phone: 'old', mobile: 'old' });
+  await restoreServer();
+  await syncContactEdit(master, { phone: 'new' });
+  await employee.sync.syncNow();
+  expect(await findContact()).toMatchObject({ phone: 'new', mobile: 'old' });
+});
+
+test('an edit that was pending during the restore still reports its conflict', async () => {
+  await syncContactEdit(employee, { mobile: '1' });
+  await employee.updateRecord('contact', fixture.house.contact.id, { phone: 'mine' });
+  await restoreServer();
+  await syncContactEdit(master, { phone: 'theirs' });
+  await employee.sync.syncNow();
+  expect(await listConflicts(employee.store.db, 10)).toMatchObject([
+    { theirValues: { phone: 'theirs' } },
+  ]);
+});
+
+test('a recovered e-mail keeps its status', async () => {
+  const { id } = await writeToDistrict(
+    fixture.server.context,
+    fixture.districtId,
+    { kind: 'server' },
+    (writer) =>
+      writer.createRecord('email', { ...fixture.house.email, id: undefined, status: 'sent' }),
+  );
+  await employee.sync.syncNow();
+  await restoreServer();
+  await employee.sync.syncNow();
+  expect(await findOnServer('email', id)).toMatchObject({ status: 'sent' });
+});
+
+test('work on a property whose assignment was lost is parked with its values', async () => {
+  const assignedUserId = fixture.colleague.user.id;
+  await pushAs('master', buildUpdate('property', fixture.house.property.id, { assignedUserId }));
+  const colleague = await openDevice('colleague');
+  await syncContactEdit(colleague, { phone: '111' });
+  await restoreServer();
+  await colleague.sync.syncNow();
+  const operations = await listOperations(colleague.store.db, ['refused'], 10);
+  expect(operations.find(({ entity }) => entity === 'contact')!.payload).toMatchObject({
+    phone: '111',
+  });
+  expect(await findContact()).toMatchObject({ phone: null });
+});
+
+test('a recovery cannot claim a version of the present epoch', async () => {
+  await restoreServer();
+  const operation = buildUpdate('contact', fixture.house.contact.id, { phone: '1' }, 2 ** 31 - 1);
+  expect((await pushAs('employee', { ...operation, op: 'recover' })).code).toBe('invalidOperation');
+});
+
+test('no device number is handed out twice', async () => {
+  const { email } = fixture.employee.user;
+  const { device: lostDevice } = await logInTestAccount(fixture.server, email);
+  await restoreServer();
+  const { device: newDevice } = await logInTestAccount(fixture.server, email);
+  expect(newDevice.number).toBeGreaterThan(lostDevice.number);
+});
