@@ -12,6 +12,7 @@ import { Icon } from '../icons/Icon';
 const THUMB_SIZE = 52;
 const TRACK_PADDING = 5;
 const CONFIRM_RATIO = 0.65;
+const MAX_CONFIRM_DISTANCE = 240;
 
 interface SlideToConfirmProps {
   label: string;
@@ -32,6 +33,7 @@ export function SlideToConfirm({
   const { haptics } = usePlatform();
   const [trackWidth, setTrackWidth] = useState(0);
   const maxOffset = Math.max(THUMB_SIZE, trackWidth - THUMB_SIZE - 2 * TRACK_PADDING);
+  const confirmDistance = Math.min(MAX_CONFIRM_DISTANCE, maxOffset * CONFIRM_RATIO);
   const offset = useSharedValue(0);
 
   function confirmAction(): void {
@@ -47,7 +49,7 @@ export function SlideToConfirm({
       offset.set(Math.min(maxOffset, Math.max(0, translationX)));
     })
     .onEnd(({ translationX }, isCompleted) => {
-      if (isCompleted && translationX >= maxOffset * CONFIRM_RATIO) scheduleOnRN(confirmAction);
+      if (isCompleted && translationX >= confirmDistance) scheduleOnRN(confirmAction);
     })
     .onFinalize(() => {
       offset.set(withTiming(0));

@@ -37,3 +37,6 @@ export const PipeIcon = createIcon(
 export const DetectorIcon = createIcon(
   'M2 4h20M4 4v2.5A2.5 2.5 0 0 0 6.5 9h11A2.5 2.5 0 0 0 20 6.5V4M7.5 9l.6 1.9A2.3 2.3 0 0 0 10.3 12.5h3.4a2.3 2.3 0 0 0 2.2-1.6l.6-1.9M9 16c1.8 1.1 4.2 1.1 6 0M6.5 19.2c3.3 2.3 7.7 2.3 11 0',
 );
+
+/** Iconsax's `InfoCircle` shows an exclamation mark, which reads as a warning. */
+export const InfoIcon = createIcon('M12 22a10 10 0 1 0 0-20 10 10 0 0 0 0 20ZM12 11v5.5M12 7.5v.4');

@@ -8,11 +8,14 @@ import { createStyles, spacing } from '../../theme';
 import { FLOATING_BUTTON_SIZE } from '../controls/FloatingButton';
 import { ErrorBoundary } from '../feedback/ErrorBoundary';
 import { LoadingState } from '../feedback/LoadingState';
-import { PaneContext } from '../layout/useLayout';
+import { PaneContext, useContentWidth } from '../layout/useLayout';
 import { FadeIn } from '../motion/FadeIn';
 import { Backdrop } from './Backdrop';
 import { contentColumn } from './contentColumn';
 import { ScreenHeader, type HeaderContent } from './ScreenHeader';
+
+/** On a wider screen, the footer takes the right half. */
+const MAX_FULL_FOOTER_WIDTH = 700;
 
 export interface ScreenFrameProps extends HeaderContent {
   /** The main action. It stays above the keyboard. */
@@ -53,6 +56,8 @@ export function ScreenFrame({
   // `navigation.canGoBack()` is also true for a first screen while another one covers it.
   const isFirstRoute = navigation?.getState().routes[0]?.key === route?.key;
   const canGoBack = tabBarHeight === undefined && pane?.kind !== 'detail' && !isFirstRoute;
+  const contentWidth = useContentWidth();
+  const footerIndent = contentWidth > MAX_FULL_FOOTER_WIDTH ? (contentWidth + spacing.lg) / 2 : 0;
   const bottomInset = tabBarHeight ?? insets.bottom;
   const bodyInset = footer || dock ? 0 : bottomInset;
   const floatingButtonHeight = floatingButton ? FLOATING_BUTTON_SIZE + spacing.md : 0;
@@ -97,7 +102,7 @@ export function ScreenFrame({
         >
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={styles.footerContent}
+            style={[styles.footerContent, { paddingLeft: spacing.gutter + footerIndent }]}
           >
             {footer}
           </View>
