@@ -23,7 +23,7 @@ const OIL_CHANNELS: SampleChannel[] = [
   ['AT', '°C', 171.4],
   ['VT', '°C', 17.8],
   ['Zug', 'Pa', -14.2],
-  ['CO₂', '%', 8.65],
+  ['CO₂', '%', 8.66],
 ];
 
 const SOOT_CHANNELS: SampleChannel[] = [

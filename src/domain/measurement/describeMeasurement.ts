@@ -121,11 +121,7 @@ export function listStatements(
   language: Language,
 ): string[] {
   const t = i18n.getFixedT(language, 'measurement');
-  const { results, obstacles, missingInputs, outOfRange, isServiceAdvised } = assessment;
-  const joinNames = (names: MissingInput[]): string =>
-    names
-      .map((name) => (isQuantityName(name) ? t(`quantities.${name}`) : t(`facts.${name}`)))
-      .join(', ');
+  const { results, obstacles, missingInputs, isServiceAdvised } = assessment;
 
   const statements = listFailures(assessment, language);
   if (repeatDueOn) {
@@ -141,13 +137,16 @@ export function listStatements(
   for (const obstacle of obstacles) {
     statements.push(t(`statements.${obstacle}`, { output: SOLID_FUEL_TABLE_MAX_KW }));
   }
-  if (outOfRange.length > 0) {
-    statements.push(t('statements.outOfRange', { names: joinNames(outOfRange) }));
-  }
-  if (missingInputs.length > 0) {
-    statements.push(t('statements.missing', { names: joinNames(missingInputs) }));
-  }
-  return statements;
+  const missing = describeMissingInputs(missingInputs, language);
+  return missing ? [...statements, missing] : statements;
+}
+
+export function describeMissingInputs(inputs: MissingInput[], language: Language): string | null {
+  const t = i18n.getFixedT(language, 'measurement');
+  const labels = inputs.map((name) =>
+    isQuantityName(name) ? t(`quantities.${name}`) : t(`facts.${name}`),
+  );
+  return labels.length > 0 ? t('statements.missing', { names: labels.join(', ') }) : null;
 }
 
 function describeExceededLimit(result: LimitResult, language: Language): string {

@@ -80,7 +80,6 @@ export const measurement: typeof english = {
     repeatCheck: 'Die Prüfung ist bis zum {{date}} zu wiederholen.',
     repairLeak: 'Das Leck ist bis zum {{date}} zu beheben.',
     missing: 'Es fehlt: {{names}}.',
-    outOfRange: 'Außerhalb des Bereichs: {{names}}.',
     o2OfAir: 'Bei 21 % O₂ misst die Sonde Luft, daher lässt sich nichts berechnen.',
     flueColderThanAir: 'Das Abgas ist kälter als die Verbrennungsluft. Prüfen Sie beide Werte.',
     aboveLimitTable: 'Für Festbrennstoffkessel über {{output}} kW kennt Kehrtag keine Grenzwerte.',

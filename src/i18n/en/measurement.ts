@@ -78,7 +78,6 @@ export const measurement = {
     repeatCheck: 'The repeat check is due by {{date}}.',
     repairLeak: 'The leak must be repaired by {{date}}.',
     missing: 'Missing: {{names}}.',
-    outOfRange: 'Out of range: {{names}}.',
     o2OfAir: 'At 21 % O₂ the probe measures air, so nothing can be calculated.',
     flueColderThanAir: 'The flue gas is colder than the combustion air. Check both temperatures.',
     aboveLimitTable: 'Kehrtag holds no limits for solid-fuel boilers above {{output}} kW.',

@@ -9,6 +9,7 @@ import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useExpandableList } from '../property/useExpandableList';
+import { RecordSyncMark } from '../sync/RecordSyncMark';
 import { VERDICT_TONES } from './verdictTone';
 
 type Measurement = EntityRecord<'measurement'>;
@@ -67,6 +68,7 @@ function MeasurementCard({
           {summary}
         </Text>
       )}
+      <RecordSyncMark entity="measurement" recordId={id} />
     </ListCard>
   );
 }

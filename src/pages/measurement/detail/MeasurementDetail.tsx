@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Screen, useAction, useConfirm, useToast } from '../../../components';
+import { Button, IconButton, Screen, useAction, useConfirm, useToast } from '../../../components';
 import type { PropertyFile } from '../../../database/queries/propertyFile';
+import { getCertificateType } from '../../../documents/reports/measurementCertificate';
 import type { EntityRecord } from '../../../domain/entities/registry';
 import { describeMeasurement } from '../../../domain/measurement/describeMeasurement';
 import { joinDetails } from '../../../domain/text/joinDetails';
@@ -13,6 +15,7 @@ import { useRecord } from '../../../hooks/useRecord';
 import { useRecordLabels } from '../../../hooks/useRecordLabels';
 import { useSession } from '../../../hooks/useSession';
 import { deleteMeasurement } from '../../../services/measurement/measurements';
+import { useCreateReport } from '../../documents/useCreateReport';
 import { useApplianceText } from '../useApplianceText';
 import { VerdictBanner } from '../VerdictBanner';
 import { DefectProposalCard } from './DefectProposalCard';
@@ -32,6 +35,7 @@ export function MeasurementDetail({ measurement, file }: MeasurementDetailProps)
   const confirm = useConfirm();
   const session = useSession();
   const navigation = useNavigation();
+  const [createReport, isCreatingReport] = useCreateReport();
   const describeAppliance = useApplianceText(file.units);
 
   const { id: measurementId, propertyId, type } = measurement;
@@ -64,6 +68,14 @@ export function MeasurementDetail({ measurement, file }: MeasurementDetailProps)
     <Screen
       title={t(`titles.${type}`)}
       subtitle={formatDateTime(measurement.takenAt)}
+      footer={
+        <Button
+          icon={DocumentText}
+          label={getValueLabel('reportType', getCertificateType(measurement))}
+          isBusy={isCreatingReport}
+          onPress={() => createReport({ type: 'certificate', measurementId })}
+        />
+      }
       actions={
         <>
           <IconButton

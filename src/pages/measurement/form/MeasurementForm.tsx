@@ -1,7 +1,8 @@
 import DocumentDownload from 'iconsax-react-nativejs/dist/cjs/DocumentDownload';
 import ScanBarcode from 'iconsax-react-nativejs/dist/cjs/ScanBarcode';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { Card, IconButton, Screen, TextField, useLayout } from '../../../components';
 import { RestoredDraftBanner } from '../../../components/DraftForm';
 import type { PropertyFile } from '../../../database/queries/propertyFile';
@@ -62,6 +63,7 @@ export function MeasurementForm({
   const { width, height } = useLayout();
   const describeAppliance = useApplianceText(file.units);
   const focus = useFieldFocus();
+  const scrollView = useRef<ScrollView>(null);
   const [entry, setEntry] = useMeasurementEntry(draft);
   const [isRestored, setIsRestored] = useState(draft.isRestored);
   const changeEntry = (changes: Partial<MeasurementEntry>): void =>
@@ -88,6 +90,8 @@ export function MeasurementForm({
   const analyzerImport = useAnalyzerImport((reading, source) => {
     focus.closeKeypad();
     setEntry((current) => applyReading(current, reading, source));
+    // Warnings about the reading stand at the top.
+    scrollView.current?.scrollTo({ y: 0, animated: false });
   });
   const startImport = useEffectEvent(() => void analyzerImport.importFromAnalyzer());
   useEffect(() => {
@@ -104,9 +108,15 @@ export function MeasurementForm({
     setIsRestored(false);
   }
 
+  function showVerdict(): void {
+    focus.closeKeypad();
+    scrollView.current?.scrollToEnd({ animated: false });
+  }
+
   const { activeName } = focus;
   return (
     <Screen
+      scrollRef={scrollView}
       title={original ? t('form.correctionTitle') : t(`titles.${type}`)}
       subtitle={
         appliance
@@ -129,7 +139,12 @@ export function MeasurementForm({
       }
       footer={
         activeName && isLowWindow(width, height) ? null : (
-          <SaveBar evaluation={evaluation} isSaving={isSaving} onSave={save} />
+          <SaveBar
+            evaluation={evaluation}
+            isSaving={isSaving}
+            onShowVerdict={showVerdict}
+            onSave={save}
+          />
         )
       }
       dock={
@@ -180,13 +195,6 @@ export function MeasurementForm({
         results={entry.checkResults}
         onChange={(checkResults) => changeEntry({ checkResults })}
       />
-      <LiveVerdict
-        type={type}
-        evaluation={evaluation}
-        propertyId={file.property.id}
-        installationId={installation?.id}
-        takenAt={original?.takenAt}
-      />
       <Card>
         <TextField
           isMultiline
@@ -196,6 +204,13 @@ export function MeasurementForm({
           onChange={(notes) => changeEntry({ notes })}
         />
       </Card>
+      <LiveVerdict
+        type={type}
+        evaluation={evaluation}
+        propertyId={file.property.id}
+        installationId={installation?.id}
+        takenAt={original?.takenAt}
+      />
       <ImportSheet analyzerImport={analyzerImport} />
     </Screen>
   );

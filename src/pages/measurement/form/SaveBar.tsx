@@ -1,46 +1,84 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button, Row, Stack, StatusPill, Text, useIsNarrow } from '../../../components';
+import { StyleSheet, View } from 'react-native';
+import { Button, Row, Text, Touchable, useIsNarrow } from '../../../components';
+import { describeMissingInputs } from '../../../domain/measurement/describeMeasurement';
 import type { EntryEvaluation } from '../../../domain/measurement/evaluateEntry';
 import { summarizeValues } from '../../../domain/measurement/formatQuantity';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRecordLabels } from '../../../hooks/useRecordLabels';
+import { radii, sizes, spacing, TONE_COLORS, useTheme } from '../../../theme';
 import { VERDICT_TONES } from '../verdictTone';
 
 interface SaveBarProps {
   evaluation: EntryEvaluation;
   isSaving: boolean;
+  onShowVerdict(): void;
   onSave(): unknown;
 }
 
-/** Keeps the verdict and the value that decides it in view while the keypad is open. */
+/** Keeps the verdict, and the value that decides it, in view while the keypad is open. */
 export function SaveBar({
-  evaluation: { assessment, isBlocked },
+  evaluation,
   isSaving,
+  onShowVerdict,
   onSave,
 }: SaveBarProps): ReactElement {
   const { t } = useTranslation(['measurement', 'common']);
+  const { colors } = useTheme();
   const { language } = useFormat();
   const { getValueLabel } = useRecordLabels();
   const isNarrow = useIsNarrow();
-  const { verdict, results, values } = assessment;
-  const exceeded = results.find(({ status }) => status === 'exceeded');
-  const summary = summarizeValues(values, [exceeded?.quantity ?? 'loss_pct'], language);
+  const { assessment, isBlocked } = evaluation;
+  const { verdict, results, values, missingInputs } = assessment;
+  const tone = TONE_COLORS[isBlocked ? 'warning' : VERDICT_TONES[verdict]];
 
+  function getSummary(): string {
+    if (isBlocked || isNarrow) return '';
+    if (verdict === 'incomplete') return describeMissingInputs(missingInputs, language) ?? '';
+    const keyResult =
+      results.find(({ status }) => status === 'exceeded') ??
+      results.find(({ quantity }) => quantity === 'loss_pct') ??
+      results.at(-1);
+    return keyResult ? summarizeValues(values, [keyResult.quantity], language) : '';
+  }
+
+  const summary = getSummary();
   return (
-    <Row justify="space-between">
-      <Stack gap="xs" role="status" aria-live="polite" style={styles.verdict}>
-        {isBlocked ? (
-          <StatusPill tone="warning" label={t('form.invalid')} />
-        ) : (
-          <StatusPill tone={VERDICT_TONES[verdict]} label={getValueLabel('verdict', verdict)} />
+    <Row>
+      <Touchable
+        aria-live="polite"
+        onPress={onShowVerdict}
+        style={[
+          styles.verdict,
+          { backgroundColor: colors[tone.wash], borderColor: colors[tone.text] },
+        ]}
+      >
+        <Text variant={isNarrow ? 'small' : 'bodyStrong'} color={tone.text}>
+          {isBlocked ? t('form.invalid') : getValueLabel('verdict', verdict)}
+        </Text>
+        {summary !== '' && (
+          <Text variant="detail" numberOfLines={1}>
+            {summary}
+          </Text>
         )}
-        {summary !== '' && !isBlocked && !isNarrow && <Text variant="caption">{summary}</Text>}
-      </Stack>
-      <Button label={t('common:save')} isCompact={isNarrow} isBusy={isSaving} onPress={onSave} />
+      </Touchable>
+      <View style={styles.save}>
+        <Button label={t('common:save')} isCompact={isNarrow} isBusy={isSaving} onPress={onSave} />
+      </View>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ verdict: { flex: 1 } });
+const styles = StyleSheet.create({
+  verdict: {
+    flex: 1,
+    minHeight: sizes.button,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: 2,
+    borderRadius: radii.card,
+    borderWidth: 1,
+  },
+  save: { minWidth: '32%' },
+});
