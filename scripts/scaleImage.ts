@@ -1,5 +1,7 @@
 import type { PixelImage } from '../src/domain/analyzer/qrPicture';
 
+const { floor, max, min, round } = Math;
+
 const CHANNEL_COUNT = 4;
 const WHITE = 255;
 
@@ -8,9 +10,9 @@ const WHITE = 255;
  * under each new pixel. On a phone the system scales the picture instead.
  */
 export function scaleImage(image: PixelImage, side: number): PixelImage {
-  const step = Math.min(image.width, image.height) / side;
-  const width = Math.floor(image.width / step);
-  const height = Math.floor(image.height / step);
+  const step = min(image.width, image.height) / side;
+  const width = floor(image.width / step);
+  const height = floor(image.height / step);
   const data = new Uint8Array(width * height * CHANNEL_COUNT).fill(WHITE);
   for (let y = 0; y < height; y += 1) {
     for (let x = 0; x < width; x += 1) {
@@ -23,14 +25,14 @@ export function scaleImage(image: PixelImage, side: number): PixelImage {
 
 function averageArea(image: PixelImage, left: number, top: number, size: number): number {
   let sum = 0;
-  for (let y = Math.floor(top); y < top + size; y += 1) {
-    const rowWeight = Math.min(y + 1, top + size) - Math.max(y, top);
-    for (let x = Math.floor(left); x < left + size; x += 1) {
-      const columnWeight = Math.min(x + 1, left + size) - Math.max(x, left);
+  for (let y = floor(top); y < top + size; y += 1) {
+    const rowWeight = min(y + 1, top + size) - max(y, top);
+    for (let x = floor(left); x < left + size; x += 1) {
+      const columnWeight = min(x + 1, left + size) - max(x, left);
       sum += getBrightness(image, x, y) * rowWeight * columnWeight;
     }
   }
-  return Math.round(sum / size ** 2);
+  return round(sum / size ** 2);
 }
 
 /** The green channel, laid over white where the picture is transparent. */

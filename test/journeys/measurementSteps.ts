@@ -1,0 +1,38 @@
+import type { Locator, Page } from '@playwright/test';
+
+/** The operators of the first two stops of every user's day in the demo district. */
+export const GAS_CUSTOMER = /Müller/;
+export const OIL_CUSTOMER = /Petersen/;
+
+const KEY_LABELS = { '.': 'Decimal point', '-': 'Minus', ' ': 'Next' };
+
+export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export function getField(page: Page, name: string): Locator {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+export function getKeypad(page: Page): Locator {
+  return page.getByRole('group', { name: 'Keypad' });
+}
+
+export function getVisibleText(page: Page, text: string | RegExp): Locator {
+  return page.getByText(text).filter({ visible: true });
+}
+
+export async function openMeasurementTab(page: Page, customer: RegExp): Promise<void> {
+  await getButton(page, customer).first().click();
+  await page.getByRole('tab', { name: 'Measurement' }).click();
+}
+
+export async function openRoutineForm(page: Page, customer: RegExp): Promise<void> {
+  await getButton(page, customer).first().click();
+  await getButton(page, 'Measure').click();
+}
+
+/** Types on the keypad. A space moves to the next field. */
+export async function pressKeys(page: Page, keys: string): Promise<void> {
+  for (const key of keys) await getButton(getKeypad(page), KEY_LABELS[key] ?? key).click();
+}
