@@ -1,0 +1,104 @@
+import type { Page } from '@playwright/test';
+import { expect, goOffline, goOnline, test, VIEWPORTS, waitForSync } from './support';
+import { pickDateOrTime, pickProperty } from './support/appointmentEditor';
+
+const FIRST_APPOINTMENT = /^08:00–\d\d:\d\d Lindenstraße 1 /;
+
+async function openFirstAppointmentEditor(page: Page) {
+  await page.getByRole('button', { name: 'Edit appointment' }).first().click();
+}
+
+test("check 1: signing in syncs and shows the user's appointments", async ({ signIn }) => {
+  const page = await signIn('employee');
+
+  await expect(page.getByRole('button', { name: /^All synced · Last sync/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: FIRST_APPOINTMENT })).toBeVisible();
+  await expect(page.getByText('Amselweg')).toHaveCount(0);
+});
+
+test('a user without appointments sees the empty state with its button', async ({
+  signIn,
+  district,
+}) => {
+  await district.write(async (writer) => {
+    for (const { id } of district.batch.appointment!) await writer.deleteRecord('appointment', id);
+  });
+  const page = await signIn('employee');
+
+  await expect(page.getByText('No appointments yet')).toBeVisible();
+  await page.getByRole('button', { name: 'Create appointment' }).click();
+  await expect(page.getByRole('heading', { name: 'New appointment' })).toBeVisible();
+});
+
+test("the master opens an employee's appointment from the week view, beside the list", async ({
+  signIn,
+  district,
+}) => {
+  const page = await signIn('master', { viewport: VIEWPORTS.tabletLandscape });
+
+  await page.getByRole('checkbox', { name: district.employee.name }).click();
+  await page.getByRole('radio', { name: 'Week', exact: true }).click();
+  await page.getByRole('button', { name: '08:00, Lindenstraße 1, Planned' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Lindenstraße 1' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Calendar' })).toBeVisible();
+});
+
+test('the editor warns of an overlap and of a time outside the preferred window', async ({
+  signIn,
+  district,
+}) => {
+  const [property] = await district.readRows<{ id: string }>('property', { customerNo: '10001' });
+  await district.write((writer) =>
+    writer.updateRecord('property', property.id, { preferredWindow: '12:00-17:00' }),
+  );
+  const page = await signIn('employee');
+
+  await page.getByRole('button', { name: 'New appointment' }).click();
+  await pickProperty(page, '10001');
+  await pickDateOrTime(page, 'Start', '08:10');
+
+  await expect(page.getByText(/^Overlaps with Lindenstraße 1, 08:00/)).toBeVisible();
+  await expect(page.getByText('Outside the customer’s preferred time: 12:00–17:00.')).toBeVisible();
+});
+
+test('an appointment keeps its local time when it moves into daylight-saving time', async ({
+  signIn,
+  district,
+}) => {
+  const page = await signIn('employee');
+
+  await openFirstAppointmentEditor(page);
+  await pickDateOrTime(page, 'Date', '2021-03-28');
+  await page.getByRole('textbox', { name: 'Notes' }).fill('Moved');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Appointment saved')).toBeVisible();
+  await waitForSync(page);
+
+  const [appointment] = await district.readRows('appointment', { notes: 'Moved' });
+  expect(new Date(appointment.start as string).toISOString()).toBe('2021-03-28T06:00:00.000Z');
+});
+
+test('an appointment cancelled offline is marked until it is sent', async ({ signIn }) => {
+  const page = await signIn('employee');
+  await goOffline(page);
+
+  await openFirstAppointmentEditor(page);
+  await page.getByRole('button', { name: 'Cancel appointment' }).click();
+  const card = page.getByRole('button', { name: /Cancelled Lindenstraße 1 / });
+  await expect(card).toContainText('Not sent yet');
+
+  await goOnline(page);
+  await expect(card).not.toContainText('Not sent yet');
+});
+
+test('an appointment is deleted after a confirmation', async ({ signIn }) => {
+  const page = await signIn('employee');
+
+  await openFirstAppointmentEditor(page);
+  await page.getByRole('button', { name: 'Delete appointment' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+
+  await expect(page.getByRole('heading', { name: 'Calendar' })).toBeVisible();
+  await expect(page.getByRole('button', { name: FIRST_APPOINTMENT })).toHaveCount(0);
+});
