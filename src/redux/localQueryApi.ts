@@ -37,13 +37,13 @@ const runLocalQuery: BaseQueryFn<LocalQueryCall, TrackedResult> = async (call, {
 export const localQueryApi = createApi({
   reducerPath: 'localQueries',
   baseQuery: runLocalQuery,
-  tagTypes: ['table'],
+  tagTypes: ['table', 'failed'],
   keepUnusedDataFor: 30,
   endpoints: (builder) => ({
     run: builder.query<TrackedResult, LocalQueryCall>({
       query: (call) => call,
       serializeQueryArgs: ({ queryArgs }) => buildCacheKey(queryArgs),
-      providesTags: (data) => toTableTags(data?.tables ?? []),
+      providesTags: (data) => (data ? toTableTags(data.tables) : ['failed']),
     }),
   }),
 });

@@ -1,17 +1,22 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ErrorBoundary } from '../components';
+import { useSession } from '../hooks/useSession';
 import { useNotificationNavigation } from '../pages/account/useNotificationNavigation';
 import { CalendarScreen } from '../pages/calendar/CalendarScreen';
 import { ContactsScreen } from '../pages/contacts/ContactsScreen';
+import { DocumentsScreen } from '../pages/documents/DocumentsScreen';
 import { SettingsScreen } from '../pages/settings/SettingsScreen';
 import { useAttentionCount } from '../pages/sync/useAttentionCount';
+import { startDocumentTasks } from '../services/documents/documentTasks';
 import type { TabParams } from './params';
 import { FloatingTabBar } from './tabBar/FloatingTabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactElement {
+  const session = useSession();
+  useEffect(() => startDocumentTasks(session), [session]);
   useNotificationNavigation();
   const attentionCount = useAttentionCount();
   return (
@@ -22,6 +27,7 @@ export function TabNavigator(): ReactElement {
     >
       <Tab.Screen name="Calendar" component={CalendarScreen} />
       <Tab.Screen name="Contacts" component={ContactsScreen} />
+      <Tab.Screen name="Documents" component={DocumentsScreen} />
       <Tab.Screen
         name="Settings"
         component={SettingsScreen}

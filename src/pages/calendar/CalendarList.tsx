@@ -18,6 +18,7 @@ import type { CalendarEntry } from '../../domain/appointments/calendarEntry';
 import { addToDate } from '../../domain/dates/calendarDate';
 import { useFormat } from '../../hooks/useFormat';
 import { useSession } from '../../hooks/useSession';
+import { FirmDetailsPrompt } from '../firm/FirmDetailsPrompt';
 import { SyncBanner } from '../sync/SyncBanner';
 import { AppointmentCard } from './AppointmentCard';
 import { CalendarEmptyState } from './CalendarEmptyState';
@@ -138,6 +139,7 @@ export function CalendarList({
       listHeader={
         <>
           <SyncBanner onPress={() => navigation.navigate('Sync')} />
+          <FirmDetailsPrompt />
           {user.role === 'master' && <EmployeeSelector userId={userId} onChange={setUserId} />}
           {view === 'day' && (
             <WeekStrip

@@ -60,7 +60,7 @@ export function WeekdayCard({
   }
 
   return (
-    <Card isPadded={false}>
+    <Card isPadded={false} style={styles.card}>
       <MenuRow
         label={joinDetails([formatShortDate(date), isToday ? t('common:today') : null])}
         detail={
@@ -88,7 +88,8 @@ export function WeekdayCard({
 }
 
 const useStyles = createStyles(({ scale }) => ({
-  street: { paddingHorizontal: 14, paddingBottom: 14 },
+  card: { paddingHorizontal: 14 },
+  street: { paddingBottom: 14 },
   tile: {
     minWidth: 52 * scale,
     minHeight: sizes.touchTarget,

@@ -6,6 +6,9 @@ import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { usePreferredWindowText } from '../calendar/usePreferredWindowText';
 
+// Derived for search and sorting. They change with the fields that users see.
+const INDEX_FIELDS = ['searchText', 'sortKey'];
+
 interface FieldText {
   /** False for a technical field, which users never see. */
   hasFieldLabel(field: string): boolean;
@@ -14,7 +17,7 @@ interface FieldText {
 
 /** Puts the value of any field of `entity` into the user's words. */
 export function useFieldText(entity: EntityName): FieldText {
-  const { t } = useTranslation(['sync', 'common', 'records']);
+  const { t } = useTranslation(['sync', 'common', 'records', 'measurement']);
   const format = useFormat();
   const { getEntityLabel, getFieldLabel, getFieldValueLabel } = useRecordLabels();
   const getWindowText = usePreferredWindowText();
@@ -29,7 +32,9 @@ export function useFieldText(entity: EntityName): FieldText {
   };
 
   function hasFieldLabel(field: string): boolean {
-    return getFieldLabel(entity, field) !== t('records:otherField');
+    return (
+      !INDEX_FIELDS.includes(field) && getFieldLabel(entity, field) !== t('records:otherField')
+    );
   }
 
   function formatText(field: string, text: string): string {
@@ -51,9 +56,14 @@ export function useFieldText(entity: EntityName): FieldText {
   }
 
   function formatObject(object: object): string {
+    const quantityLabels: Partial<Record<string, string>> = t('measurement:quantities', {
+      returnObjects: true,
+    });
     return Object.entries(object)
-      .filter(([field, value]) => value != null && hasFieldLabel(field))
-      .map(([field, value]) => `${getFieldLabel(entity, field)}: ${formatFieldValue(field, value)}`)
+      .flatMap(([field, value]) => {
+        const label = hasFieldLabel(field) ? getFieldLabel(entity, field) : quantityLabels[field];
+        return label && value != null ? [`${label}: ${formatFieldValue(field, value)}`] : [];
+      })
       .join('\n');
   }
 

@@ -1,7 +1,7 @@
 import LanguageSquare from 'iconsax-react-nativejs/dist/cjs/LanguageSquare';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceField, FieldFrame, FormSection, Stepper } from '../../components';
+import { ChoiceField, FormSection, Stepper } from '../../components';
 import { DISPLAY_SCALE } from '../../domain/settings/settings';
 import { useFormat } from '../../hooks/useFormat';
 import { useSettings } from '../../hooks/useSettings';
@@ -13,15 +13,14 @@ export function DisplaySettings(): ReactElement {
 
   return (
     <FormSection title={t('display')}>
-      <FieldFrame label={t('displayScale')}>
-        <Stepper
-          {...DISPLAY_SCALE}
-          label={t('displayScale')}
-          value={settings.scale}
-          formatValue={formatPercent}
-          onChange={(scale) => changeSettings({ scale })}
-        />
-      </FieldFrame>
+      <Stepper
+        {...DISPLAY_SCALE}
+        label={t('displayScale')}
+        value={settings.scale}
+        formatValue={formatPercent}
+        onChange={(scale) => changeSettings({ scale })}
+      />
+
       <ChoiceField
         label={t('language')}
         icon={LanguageSquare}

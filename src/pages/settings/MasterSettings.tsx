@@ -6,8 +6,6 @@ import DocumentDownload from 'iconsax-react-nativejs/dist/cjs/DocumentDownload';
 import DocumentUpload from 'iconsax-react-nativejs/dist/cjs/DocumentUpload';
 import Key from 'iconsax-react-nativejs/dist/cjs/Key';
 import People from 'iconsax-react-nativejs/dist/cjs/People';
-import Shop from 'iconsax-react-nativejs/dist/cjs/Shop';
-import Tag from 'iconsax-react-nativejs/dist/cjs/Tag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection } from '../../components';
@@ -33,8 +31,6 @@ export function MasterSettings(): ReactElement {
         />
       </MenuSection>
       <MenuSection title={t('office')}>
-        <MenuRow icon={Shop} label={t('firm')} onPress={() => navigate('FirmSettings')} />
-        <MenuRow icon={Tag} label={t('priceList')} onPress={() => navigate('PriceList')} />
         <MenuRow icon={DocumentDownload} label={t('import')} onPress={() => navigate('Import')} />
         <MenuRow icon={DocumentUpload} label={t('exports')} onPress={() => navigate('Exports')} />
         <MenuRow icon={Key} label={t('officeKeys')} onPress={() => navigate('OfficeKeys')} />

@@ -6,6 +6,8 @@ import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 import { AccountSettings } from '../account/AccountSettings';
+import { FirmSettingsMenu } from '../firm/FirmSettingsMenu';
+import { AnalyzerSettings } from '../measurement/AnalyzerSettings';
 import { DisplaySettings } from './DisplaySettings';
 import { MasterSettings } from './MasterSettings';
 import { SyncSettings } from './SyncSettings';
@@ -25,7 +27,9 @@ export function SettingsScreen(): ReactElement {
         detail={user.email}
       />
       <SyncSettings />
+      <AnalyzerSettings />
       <DisplaySettings />
+      <FirmSettingsMenu />
       {user.role === 'master' && <MasterSettings />}
       <AccountSettings />
       <Text variant="small" color="secondaryText" align="center">
