@@ -1,0 +1,56 @@
+import { expect, test, VIEWPORTS, waitForSync } from './support';
+import { fillFields, getField, getRow, pressButton, searchContacts } from './support/propertySteps';
+
+test('check 11: an employee finds no unassigned property by its customer number', async ({ signIn, district }) => {
+  const findProperty = (userId: string) => district.batch.property!.find(({ assignedUserId }) => assignedUserId === userId)!;
+  const page = await signIn('employee');
+
+  await searchContacts(page, findProperty(district.colleague.id).customerNo!);
+  await expect(page.getByText('No result')).toBeVisible();
+
+  await searchContacts(page, findProperty(district.employee.id).customerNo!);
+  await expect(getRow(page, 'Lindenstraße 1')).toBeVisible();
+});
+
+test('the search accepts the spellings that people type', async ({ signIn }) => {
+  const page = await signIn('employee');
+  const rows = page.getByRole('button', { name: /^Lindenstraße/ });
+
+  for (const spelling of ['muller', 'Mueller', 'MÜLLER']) {
+    await searchContacts(page, spelling);
+    await expect(rows).toHaveText([/Müller/]);
+    await searchContacts(page, '%');
+    await expect(rows).toHaveCount(0);
+  }
+  await searchContacts(page, 'lindenstr 2');
+  await expect(rows).toHaveText([/^Lindenstraße 2[A-Z]/, /^Lindenstraße 2a/]);
+});
+
+test('a row action calls the operator', async ({ signIn, district }) => {
+  const page = await signIn('employee');
+  await searchContacts(page, 'lindenstr 1');
+  await expect(getRow(page, 'Lindenstraße 2')).toBeHidden();
+
+  await pressButton(page, 'Call');
+
+  const digits = district.batch.contact![0].phone!.replace(' ', '');
+  await expect(page.getByRole('dialog', { name: 'Opened link' })).toContainText(`tel:${digits}`);
+});
+
+test("an operator's address is edited from the list on a tablet", async ({ signIn, district }) => {
+  const page = await signIn('employee', { viewport: VIEWPORTS.tablet });
+  await searchContacts(page, 'müller');
+  await page.getByRole('radio', { name: 'Operator' }).click();
+  await getRow(page, district.batch.contact![0].name).waitFor();
+  await pressButton(page, 'Address: Lindenstraße 1, 22359 Hamburg');
+
+  await fillFields(page, { Street: 'Hafenweg', Postcode: '1067', City: 'Dresden' });
+  await pressButton(page, 'Save');
+  await expect(page.getByText('Enter five digits')).toBeVisible();
+  await getField(page, 'Postcode').fill('01067');
+  await pressButton(page, 'Save');
+
+  await expect(page.getByRole('button', { name: 'Address: Hafenweg, 01067 Dresden' })).toBeVisible();
+  await waitForSync(page);
+  expect(await district.readRows('contact', { postcode: '01067' })).toMatchObject([{ familyName: 'Müller' }]);
+});
