@@ -1,7 +1,17 @@
 import { expect, goOffline, goOnline, syncNow, test, waitForSync } from './support';
-import { buildProperty, getField, getRow, openProperty, pressButton, searchContacts } from './support/propertySteps';
+import {
+  buildProperty,
+  getField,
+  getRow,
+  openProperty,
+  pressButton,
+  searchContacts,
+} from './support/propertySteps';
 
-test('a property built from nothing while offline reaches the master', async ({ signIn, district }) => {
+test('a property built from nothing while offline reaches the master', async ({
+  signIn,
+  district,
+}) => {
   const page = await signIn('employee');
   await goOffline(page);
   await buildProperty(page);
@@ -35,23 +45,38 @@ test('a draft survives going back and a reload', async ({ signIn }) => {
   await expect(getField(page, 'Street')).toHaveValue('Köhlerweg');
 });
 
-test('an open property shows "Not assigned to you" once it is reassigned', async ({ signIn, district }) => {
+test('an open property shows "Not assigned to you" once it is reassigned', async ({
+  signIn,
+  district,
+}) => {
   const page = await signIn('employee');
   await openProperty(page, 'Lindenstraße 1');
 
   const [{ id }] = district.batch.property!;
-  await district.write((writer) => writer.updateRecord('property', id, { assignedUserId: district.colleague.id }));
+  await district.write((writer) =>
+    writer.updateRecord('property', id, { assignedUserId: district.colleague.id }),
+  );
   await syncNow(page);
 
   await expect(page.getByText('Not assigned to you')).toBeVisible();
 });
 
 test('a property is deleted only if it has no signed document', async ({ signIn, district }) => {
-  const address = { assignedUserId: district.employee.id, street: 'Köhlerweg', postcode: '01067', city: 'Dresden' };
+  const address = {
+    assignedUserId: district.employee.id,
+    street: 'Köhlerweg',
+    postcode: '01067',
+    city: 'Dresden',
+  };
   await district.write(async (writer) => {
     await writer.createRecord('property', { ...address, houseNo: '1' });
     const { id: propertyId } = await writer.createRecord('property', { ...address, houseNo: '2' });
-    await writer.createRecord('signature', { propertyId, signerName: 'Müller', svgPath: 'M0 0L9 9', signedAt: new Date().toISOString() });
+    await writer.createRecord('signature', {
+      propertyId,
+      signerName: 'Müller',
+      svgPath: 'M0 0L9 9',
+      signedAt: new Date().toISOString(),
+    });
   });
   const page = await signIn('employee');
   async function requestDeletion(streetLine: string): Promise<void> {

@@ -17,6 +17,7 @@ import { formatAddress } from '../../domain/addresses/addressFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { UnitField } from '../property/UnitField';
 import { useFieldProps } from '../property/useFieldProps';
+import { FieldPair } from '../calendar/FieldPair';
 import { HOUSE_NUMBER_INPUT } from './PropertyAddressFields';
 
 export function ContactFields({ file }: { file: PropertyFile }): ReactElement {
@@ -28,8 +29,10 @@ export function ContactFields({ file }: { file: PropertyFile }): ReactElement {
   return (
     <>
       <FormSection title={t('person')}>
-        <FormTextField {...getProps('salutation')} kind="name" />
-        <FormTextField {...getProps('title')} kind="name" />
+        <FieldPair>
+          <FormTextField {...getProps('salutation')} kind="name" />
+          <FormTextField {...getProps('title')} kind="name" />
+        </FieldPair>
         <FormTextField {...getProps('givenName')} kind="name" />
         <FormTextField {...getProps('familyName')} kind="name" />
         <FormTextField {...getProps('organisation')} kind="name" />
@@ -52,12 +55,18 @@ export function ContactFields({ file }: { file: PropertyFile }): ReactElement {
         </FullRow>
         <FormTextField {...getProps('street')} kind="name" />
         <FormTextField {...getProps('houseNo')} {...HOUSE_NUMBER_INPUT} />
-        <FormTextField {...getProps('postcode')} kind={country ? 'code' : 'digits'} />
-        <FormTextField {...getProps('city')} kind="name" />
-        <FormTextField {...getProps('cityDistrict')} kind="name" />
-        <FormTextField {...getProps('country')} kind="name" placeholder={t('defaultCountry')} />
-        <FormTextField {...getProps('careOf')} kind="name" />
-        <FormTextField {...getProps('floor')} />
+        <FieldPair>
+          <FormTextField {...getProps('postcode')} kind={country ? 'code' : 'digits'} />
+          <FormTextField {...getProps('city')} kind="name" />
+        </FieldPair>
+        <FieldPair>
+          <FormTextField {...getProps('cityDistrict')} kind="name" />
+          <FormTextField {...getProps('country')} kind="name" placeholder={t('defaultCountry')} />
+        </FieldPair>
+        <FieldPair>
+          <FormTextField {...getProps('careOf')} kind="name" />
+          <FormTextField {...getProps('floor')} />
+        </FieldPair>
       </FormSection>
     </>
   );

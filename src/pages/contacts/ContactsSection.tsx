@@ -8,6 +8,7 @@ import type { PropertyFile } from '../../database/queries/propertyFile';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useExpandableList } from '../property/useExpandableList';
+import { RecordSyncMark } from '../sync/RecordSyncMark';
 import { AddressFooter } from './AddressFooter';
 
 interface ContactsSectionProps {
@@ -57,7 +58,9 @@ export function ContactsSection({ file, unitId }: ContactsSectionProps): ReactEl
               onPressAddress={() => openContact(contact.id)}
             />
           }
-        />
+        >
+          <RecordSyncMark entity="contact" recordId={contact.id} />
+        </ListCard>
       ))}
       {showAllButton}
     </Section>

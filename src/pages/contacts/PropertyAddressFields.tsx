@@ -16,6 +16,7 @@ import { listPropertiesAt, suggestStreets } from '../../database/queries/address
 import { formatAddress } from '../../domain/addresses/addressFormat';
 import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { useFieldProps } from '../property/useFieldProps';
+import { FieldPair } from '../calendar/FieldPair';
 import type { PropertyAddressValues } from './addressSchemas';
 
 /** Offers the known streets, so that a street keeps one spelling, and points out a duplicate. */
@@ -62,10 +63,14 @@ export function PropertyAddressFields({ propertyId }: { propertyId?: string }): 
           />
         </FullRow>
       )}
-      <FormTextField {...getProps('postcode')} kind={values.country ? 'code' : 'digits'} />
-      <FormTextField {...getProps('city')} kind="name" />
-      <FormTextField {...getProps('cityDistrict')} kind="name" />
-      <FormTextField {...getProps('country')} kind="name" placeholder={t('defaultCountry')} />
+      <FieldPair>
+        <FormTextField {...getProps('postcode')} kind={values.country ? 'code' : 'digits'} />
+        <FormTextField {...getProps('city')} kind="name" />
+      </FieldPair>
+      <FieldPair>
+        <FormTextField {...getProps('cityDistrict')} kind="name" />
+        <FormTextField {...getProps('country')} kind="name" placeholder={t('defaultCountry')} />
+      </FieldPair>
     </FormSection>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Home from 'iconsax-react-nativejs/dist/cjs/Home';
-import InfoCircle from 'iconsax-react-nativejs/dist/cjs/InfoCircle';
+import Personalcard from 'iconsax-react-nativejs/dist/cjs/Personalcard';
 import User from 'iconsax-react-nativejs/dist/cjs/User';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +10,7 @@ import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import type { MapLocation } from '../../domain/addresses/contactLinks';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { RecordSyncMark } from '../sync/RecordSyncMark';
 import { AddressFooter } from './AddressFooter';
 
 interface SearchResultCardProps extends SearchResult {
@@ -38,6 +39,7 @@ export const SearchResultCard = memo(function SearchResultCard({
   const { getValueLabel } = useRecordLabels();
   const { propertyId, role } = result;
   const isContact = result.subject === 'contact';
+  const contactId = isContact ? (result.contactId ?? undefined) : undefined;
   const location = getLocation(result);
   const customerNo = result.customerNo && t('customerNo', { customerNo: result.customerNo });
   const summary = isContact
@@ -57,7 +59,6 @@ export const SearchResultCard = memo(function SearchResultCard({
       };
 
   function openAddress(): void {
-    const contactId = isContact ? (result.contactId ?? undefined) : undefined;
     navigation.navigate('AddressDetail', { propertyId, contactId });
   }
 
@@ -68,7 +69,7 @@ export const SearchResultCard = memo(function SearchResultCard({
       onPress={() => onOpen(propertyId)}
       trailing={
         <IconButton
-          icon={InfoCircle}
+          icon={Personalcard}
           variant="neutral"
           label={t('common:details')}
           onPress={openAddress}
@@ -82,6 +83,8 @@ export const SearchResultCard = memo(function SearchResultCard({
           onPressAddress={openAddress}
         />
       }
-    />
+    >
+      <RecordSyncMark entity={result.subject} recordId={contactId ?? propertyId} />
+    </ListCard>
   );
 });

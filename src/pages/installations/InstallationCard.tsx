@@ -5,6 +5,7 @@ import { ListCard, Text } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { listConnected } from '../../domain/installations/connections';
+import { RecordSyncMark } from '../sync/RecordSyncMark';
 import { INSTALLATION_ICONS } from './installationIcons';
 import { useInstallationText } from './useInstallationText';
 
@@ -51,6 +52,7 @@ export function InstallationCard({ file, installation }: InstallationCardProps):
           {connection}
         </Text>
       ) : null}
+      <RecordSyncMark entity="installation" recordId={installationId} />
     </ListCard>
   );
 }

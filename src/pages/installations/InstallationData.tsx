@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MenuRow, MenuSection } from '../../components';
+import { View } from 'react-native';
+import { Card, Section, SummaryGrid, Text } from '../../components';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
 import { APPLIANCE_FEATURES } from '../../domain/installations/applianceFeatures';
 import { joinDetails } from '../../domain/text/joinDetails';
@@ -53,7 +54,7 @@ export function InstallationData({ installation, unit }: InstallationDataProps):
   const features = APPLIANCE_FEATURES.filter((feature) => installation[feature]).map(getLabel);
 
   return (
-    <MenuSection
+    <Section
       title={t('data')}
       action={{
         icon: Edit2,
@@ -61,11 +62,26 @@ export function InstallationData({ installation, unit }: InstallationDataProps):
         onPress: () => navigation.navigate('InstallationEditor', { propertyId, installationId }),
       }}
     >
-      {Object.entries(texts).map(([field, text]) =>
-        text ? <MenuRow key={field} label={getLabel(field)} value={text} /> : null,
-      )}
-      {features.length > 0 && <MenuRow label={t('features')} detail={joinDetails(features)} />}
-      {notes ? <MenuRow label={getLabel('notes')} detail={notes} /> : null}
-    </MenuSection>
+      <Card>
+        <SummaryGrid>
+          {Object.entries(texts).map(([field, text]) =>
+            text ? <Fact key={field} label={getLabel(field)} text={text} /> : null,
+          )}
+        </SummaryGrid>
+        {features.length > 0 && <Fact label={t('features')} text={joinDetails(features)} />}
+        {notes ? <Fact label={getLabel('notes')} text={notes} /> : null}
+      </Card>
+    </Section>
+  );
+}
+
+function Fact({ label, text }: { label: string; text: string }): ReactElement {
+  return (
+    <View accessible>
+      <Text variant="detail" color="secondaryText">
+        {label}
+      </Text>
+      <Text>{text}</Text>
+    </View>
   );
 }

@@ -6,7 +6,7 @@ import { useRecordLabels } from '../../hooks/useRecordLabels';
 type Installation = EntityValues<'installation'>;
 
 interface InstallationText {
-  /** `Vaillant ecoTEC plus`, or `Chimney, north gable`. */
+  /** `Vaillant ecoTEC plus`, or `Chimney (north gable)`. */
   getName(installation: Installation): string;
   /** `Natural gas · 20 kW · Cellar`. */
   getSummary(installation: Installation, unit?: EntityValues<'unit'> | null): string;
@@ -25,7 +25,7 @@ export function useInstallationText(): InstallationText {
     formatQuantity,
     getName({ kind, applianceType, maker, model, location }) {
       const kindLabel = getValueLabel('installationKind', kind);
-      if (kind !== 'fireplace') return location ? `${kindLabel}, ${location}` : kindLabel;
+      if (kind !== 'fireplace') return location ? `${kindLabel} (${location})` : kindLabel;
       const product = [maker, model].filter(Boolean).join(' ');
       return product || (applianceType ? getValueLabel('applianceType', applianceType) : kindLabel);
     },

@@ -10,6 +10,7 @@ import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 import { usePreferredWindowText } from '../calendar/usePreferredWindowText';
 import { ContactsSection } from '../contacts/ContactsSection';
+import { PropertyDocuments } from '../documents/PropertyDocuments';
 import { UnitsSection } from './UnitsSection';
 
 interface HouseFileTabProps {
@@ -17,10 +18,11 @@ interface HouseFileTabProps {
   appointmentId?: string;
 }
 
-export function HouseFileTab({ file }: HouseFileTabProps): ReactElement {
+export function HouseFileTab({ file, appointmentId }: HouseFileTabProps): ReactElement {
   return (
     <>
       <HouseSection file={file} />
+      <PropertyDocuments propertyId={file.property.id} appointmentId={appointmentId} />
       <ContactsSection file={file} />
       <UnitsSection file={file} />
     </>

@@ -5,6 +5,7 @@ import { ErrorBoundary, Tabs, useLayout, useScrollIntoView } from '../../compone
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { spacing } from '../../theme';
 import { InstallationsTab } from '../installations/InstallationsTab';
+import { MeasurementTab } from '../measurement/MeasurementTab';
 import { HouseFileTab } from './HouseFileTab';
 
 const PROPERTY_TABS = [
@@ -35,10 +36,12 @@ export function PropertyTabs({
   const scrollIntoView = useScrollIntoView();
   const containerRef = useRef<View>(null);
   const [selectedTab, setSelectedTab] = useState(initialTab);
+  const propertyId = file.property.id;
 
   const contents: Partial<Record<PropertyTab, ReactElement>> = {
     houseFile: <HouseFileTab file={file} appointmentId={appointmentId} />,
     installations: <InstallationsTab file={file} />,
+    measurement: <MeasurementTab propertyId={propertyId} appointmentId={appointmentId} />,
   };
 
   function selectTab(tab: PropertyTab): void {
