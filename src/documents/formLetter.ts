@@ -3,7 +3,13 @@ import { formatIban } from '../domain/banking/bankIdentifiers';
 import { listAddressLines } from '../domain/documents/parties';
 import type { EntityValues } from '../domain/entities/registry';
 import { FORM_TEMPLATES, type FormField } from '../domain/forms/formTemplates';
-import { renderFacts, renderParagraph, renderSection, renderSignature } from './frame/blocks';
+import {
+  renderFacts,
+  renderParagraph,
+  renderSection,
+  renderSignature,
+  splitAddress,
+} from './frame/blocks';
 import { html } from './frame/html';
 import { getLocale, type Locale } from './frame/locale';
 import type { Letter, Letterhead } from './frame/page';
@@ -66,8 +72,9 @@ export function buildFormLetter(
   const { title, facts, clauses } = buildFormText(letterhead, form);
   const date = form.issuedOn && formatDate(form.issuedOn);
   const signerRole = t(`forms.signers.${FORM_TEMPLATES[form.template].signer}`);
-  const sections = clauses.map(({ heading, text }) =>
-    renderSection(heading, renderParagraph(text)),
+  const sections = clauses.map(
+    ({ heading, text }) =>
+      html`<div class="clauses">${renderSection(heading, renderParagraph(text))}</div>`,
   );
   return {
     title,
@@ -76,7 +83,7 @@ export function buildFormLetter(
     references: [
       [t('frame.date'), date],
       [t('frame.customerNo'), form.customerNo],
-      [t('frame.property'), form.propertyAddress],
+      [t('frame.property'), splitAddress(form.propertyAddress)],
     ],
     body: [
       renderFacts(facts),

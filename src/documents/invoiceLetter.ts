@@ -9,6 +9,7 @@ import {
   renderParagraph,
   renderSignature,
   renderTable,
+  splitAddress,
 } from './frame/blocks';
 import { html, type Content, type Html } from './frame/html';
 import { getLocale, type Locale } from './frame/locale';
@@ -38,7 +39,7 @@ export function buildInvoiceLetter(letterhead: Letterhead, data: InvoiceData): L
       [t('invoice.issuedOn'), invoice.issuedOn && formatDate(invoice.issuedOn)],
       [t('invoice.serviceDate'), invoice.serviceDate && formatDate(invoice.serviceDate)],
       [t('frame.customerNo'), invoice.customerNo],
-      [t('frame.property'), invoice.propertyAddress],
+      [t('frame.property'), splitAddress(invoice.propertyAddress)],
     ],
     body: [
       renderParagraph(t('frame.greeting')),

@@ -1,9 +1,17 @@
-import type { EntityInput } from '../../../src/domain/entities/registry';
-import type { DemoContext } from '../demoContext';
+import { formatAddress } from '../../../src/domain/addresses/addressFormat';
+import { buildIssuer } from '../../../src/domain/documents/parties';
+import type { EntityValues } from '../../../src/domain/entities/registry';
+import { buildValues } from '../../../src/domain/entities/validation';
+import type { DemoContext, DemoHouse } from '../demoContext';
+import { createTextPdf } from '../textPdf';
+import { addLetters } from './letters';
 
 export const DISTRICT_NAME = 'Kehrbezirk Walddörfer';
 
-const PRICE_ITEMS: EntityInput<'priceItem'>[] = [
+// Each PDF is a file to store and to download.
+const MAX_HOUSE_DOCUMENTS = 12;
+
+const PRICE_ITEMS: EntityValues<'priceItem'>[] = [
   { text: 'Schornstein kehren', unitPrice: '28.50', task: 'sweep' },
   { text: 'Abgaswegeüberprüfung', unitPrice: '32.00', task: 'inspection' },
   { text: 'Immissionsschutzmessung', unitPrice: '36.50', task: 'measurement' },
@@ -13,13 +21,13 @@ const PRICE_ITEMS: EntityInput<'priceItem'>[] = [
   { text: 'Wartung Rauchwarnmelder', unitPrice: '4.50', task: 'detectors' },
   { text: 'Nachschau nach Mängelbeseitigung', unitPrice: '24.00', task: 'defectCheck' },
   { text: 'Prüfung nach Gebäudeenergierecht', unitPrice: '18.00', task: 'energyLaw' },
-  { text: 'Anfahrt', unitPrice: '10.50' },
-  { text: 'Rauchwarnmelder mit Montage', unitPrice: '29.90' },
+  { text: 'Anfahrt', unitPrice: '10.50', task: null },
+  { text: 'Rauchwarnmelder mit Montage', unitPrice: '29.90', task: null },
 ];
 
-export function addDocuments({ districtId, users, addRecord }: DemoContext): void {
-  addRecord('district', {
-    id: districtId,
+export function addDocuments(context: DemoContext): void {
+  const { districtId, users, houses, addRecord } = context;
+  const district = buildValues('district', {
     name: DISTRICT_NAME,
     firmName: 'Schornsteinfegerbetrieb Rußmann',
     ownerName: users.find((user) => user.role === 'master')?.name ?? null,
@@ -37,5 +45,45 @@ export function addDocuments({ districtId, users, addRecord }: DemoContext): voi
     bic: 'COBADEFFXXX',
     creditorId: 'DE98ZZZ09999999999',
   });
+  addRecord('district', { ...district, id: districtId });
   for (const priceItem of PRICE_ITEMS) addRecord('priceItem', priceItem);
+  addLetters(context, buildIssuer(district), PRICE_ITEMS);
+
+  const priceLines = PRICE_ITEMS.map(
+    ({ text, unitPrice }) => `${text}: ${unitPrice.replace('.', ',')} EUR netto`,
+  );
+  addPdf(context, null, 'Preisaushang', priceLines);
+  for (const house of houses.slice(0, MAX_HOUSE_DOCUMENTS)) {
+    addPdf(context, house.property.id, 'Anlagenverzeichnis', listInstallationLines(house));
+  }
+}
+
+function addPdf(
+  { addRecord, addFile, getDate }: DemoContext,
+  propertyId: string | null,
+  title: string,
+  lines: string[],
+): void {
+  addRecord('document', {
+    propertyId,
+    title,
+    kind: 'other',
+    pdfUri: addFile(createTextPdf(title, lines), 'pdf'),
+    createdAt: `${getDate(-400)}T11:00:00.000Z`,
+  });
+}
+
+function listInstallationLines({ property, installations }: DemoHouse): string[] {
+  const appliances = installations
+    .filter(({ kind }) => kind === 'fireplace')
+    .map(({ maker, model, location, nominalKw }) =>
+      [maker, model, `(${location}, ${nominalKw} kW)`].filter(Boolean).join(' '),
+    );
+  return [
+    formatAddress(property),
+    `Kundennummer ${property.customerNo}`,
+    '',
+    'Feuerstätten:',
+    ...appliances,
+  ];
 }

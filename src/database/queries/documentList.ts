@@ -154,7 +154,7 @@ function matchSearchTerms(
   { text = '', kindLabels }: Criteria,
   kind: Expression<string>,
 ): RawBuilder<SqlBool>[] {
-  const hasInvoiceNumber = /u\d/i.test(text);
+  const hasInvoiceNumber = /\bu\d/i.test(text);
   return parseSearchQuery(text).terms.map((term) => {
     const matchesProperty = sql<SqlBool>`${sql.ref(`${table}.propertyId`)} in (
       select "id" from ${sql.table('property')}

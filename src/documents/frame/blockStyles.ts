@@ -27,7 +27,7 @@ export const BLOCK_STYLES = html`<style>
     margin-bottom: 3mm;
   }
   .checklist dt {
-    width: 66%;
+    width: 72%;
   }
   .checklist dd {
     text-align: right;
@@ -39,6 +39,16 @@ export const BLOCK_STYLES = html`<style>
   }
   .columns > div {
     width: 79mm;
+  }
+
+  .outcome {
+    display: flex;
+    align-items: flex-end;
+  }
+  .outcome .callout {
+    flex: 1;
+    margin: 0 6mm 0 0;
+    font-size: 8.5pt;
   }
 
   table {
@@ -70,8 +80,16 @@ export const BLOCK_STYLES = html`<style>
     line-height: 1.3;
   }
   .dense td {
-    padding-top: 0.8mm;
-    padding-bottom: 0.8mm;
+    padding-top: 0.7mm;
+    padding-bottom: 0.7mm;
+  }
+  .dense .fact {
+    padding: 0.5mm 0;
+  }
+  .dense h2,
+  .clauses h2 {
+    margin: 2mm 0 0.4mm;
+    font-size: 9.5pt;
   }
   .right {
     text-align: right;
@@ -145,8 +163,8 @@ export const BLOCK_STYLES = html`<style>
     margin-left: 5mm;
   }
   .signature {
-    width: 80mm;
-    margin-top: 4mm;
+    width: 62mm;
+    margin-top: 2mm;
     break-inside: avoid;
   }
   .signature svg {

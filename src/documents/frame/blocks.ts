@@ -17,6 +17,11 @@ export function renderParagraph(text: string | null, className = ''): Content {
   return text && html`<p class="text ${className}">${text}</p>`;
 }
 
+/** Puts the postcode and city of a one-line address on a line of their own. */
+export function splitAddress(address: string | null): string | null {
+  return address && address.replace(/, (?=[^,]*$)/, '\n');
+}
+
 export function renderLines(lines: readonly Content[]): Content {
   return lines.filter(Boolean).map((line) => html`<div>${line}</div>`);
 }

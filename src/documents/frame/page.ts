@@ -28,22 +28,8 @@ export interface Letter {
 /** The HTML of a document after DIN 5008, to be printed with `PAGE_MARGINS`. */
 export function renderLetter(letterhead: Letterhead, letter: Letter): string {
   const { t } = getLocale(letterhead.language);
-  // Only Chromium prints page margin boxes, so a PDF made on iOS has no page numbers.
-  const pageNumbers = html`<style>
-    @page {
-      @bottom-right {
-        content: '${t('frame.page')} ' counter(page) ' / ' counter(pages);
-        font:
-          7pt Helvetica,
-          Roboto,
-          Arial,
-          sans-serif;
-        color: #696158;
-      }
-    }
-  </style>`;
   return renderPage(letterhead.language, letter.title, [
-    pageNumbers,
+    renderPageNumbers(`${letter.title} · ${t('frame.page')} `),
     letter.isDraft && html`<div class="watermark">${t('frame.draft')}</div>`,
     html`<main>
       ${renderLetterhead(letterhead)} ${renderHead(letterhead.issuer, letter)}
@@ -71,6 +57,24 @@ export function renderPage(language: DocumentLanguage, title: string, content: C
         ${content}
       </body>
     </html>`.toString();
+}
+
+/** Only Chromium prints page margin boxes, so a PDF made on iOS has no page numbers. */
+function renderPageNumbers(prefix: string): Html {
+  const cssText = prefix.replace(
+    /\W/gu,
+    (character) => `\\${character.codePointAt(0)?.toString(16)} `,
+  );
+  return html`<style>
+    @page {
+      @bottom-right {
+        content: '${cssText}' counter(page) ' / ' counter(pages);
+        font-size: 7pt;
+        font-family: Helvetica, Roboto, Arial, sans-serif;
+        color: #696158;
+      }
+    }
+  </style>`;
 }
 
 function renderLetterhead({ issuer, language, logoDataUri }: Letterhead): Html {

@@ -33,7 +33,7 @@ export const PAGE_STYLES = html`<style>
   }
   main {
     display: flow-root;
-    min-height: 238mm;
+    min-height: 244mm;
   }
   h1,
   h2,
@@ -126,6 +126,7 @@ export const PAGE_STYLES = html`<style>
     border-top: 0.2mm solid #c9c2b8;
     font-size: 7pt;
     color: #696158;
+    break-before: avoid;
     break-inside: avoid;
   }
   footer > div {

@@ -41,6 +41,7 @@ export function buildCertificate(
   const { t, getValueLabel, language, formatDate, formatDateTime } = locale;
   const { measurement, installation, sweepSignaturePath } = data;
   const description = describeMeasurement(measurement, language);
+  const { verdict, outcome, statements } = description;
   const correctedAt = measurement.revisions.at(-1)?.replacedAt;
 
   // The neighbours in a block of flats are no party to this appliance.
@@ -70,10 +71,14 @@ export function buildCertificate(
         ${renderValues(locale, description)}
       </div>`,
       renderParagraph(measurement.notes),
-      html`<div class="together">
-        ${renderCallout(VERDICT_TONES[description.verdict], description.outcome, description.statements.join('\n'))}
-        ${correctedAt && renderParagraph(t('certificate.corrected', { date: formatDateTime(correctedAt) }), 'small muted')}
-        ${renderSignature(sweepSignaturePath, [[subject.sweepName, formatDate(subject.date)].filter(Boolean).join(', ')])}
+      correctedAt &&
+        renderParagraph(
+          t('certificate.corrected', { date: formatDateTime(correctedAt) }),
+          'small muted',
+        ),
+      html`<div class="outcome together">
+        ${renderCallout(VERDICT_TONES[verdict], outcome, statements.join('\n'))}
+        ${renderSignature(sweepSignaturePath, [subject.sweepName, formatDate(subject.date)])}
       </div>`,
     ],
   };
@@ -112,7 +117,23 @@ function renderChecks({ t }: Locale, { checkRows }: Description): Content {
   return renderSection(t('certificate.checks'), html`<div class="checklist">${facts}</div>`);
 }
 
-function renderValues({ t }: Locale, { valueRows }: Description): Content {
+function renderValues(locale: Locale, { valueRows }: Description): Content {
+  const facts = valueRows
+    .filter(({ limit }) => !limit)
+    .map(({ label, value }) => [label, value] as const);
+  const leftCount = Math.ceil(facts.length / 2);
+  return [
+    renderLimitedValues(
+      locale,
+      valueRows.filter(({ limit }) => limit),
+    ),
+    html`<div class="checklist">
+      ${renderColumns(renderFacts(facts.slice(0, leftCount)), renderFacts(facts.slice(leftCount)))}
+    </div>`,
+  ];
+}
+
+function renderLimitedValues({ t }: Locale, valueRows: Description['valueRows']): Content {
   if (valueRows.length === 0) return null;
   return renderTable(
     [

@@ -2,6 +2,7 @@ import { formatAddress } from '../../domain/addresses/addressFormat';
 import { buildRecipient, findBillingContact } from '../../domain/documents/parties';
 import type { ReportType } from '../../domain/entities/document';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
+import { splitAddress } from '../frame/blocks';
 import type { Locale } from '../frame/locale';
 import type { Letter } from '../frame/page';
 
@@ -28,7 +29,7 @@ export function buildReportHead(
     references: [
       [t('frame.date'), formatDate(date)],
       [t('frame.customerNo'), property.customerNo],
-      [t('frame.property'), formatAddress(property)],
+      [t('frame.property'), splitAddress(formatAddress(property))],
       [t('frame.sweep'), sweepName],
     ],
   };

@@ -26,7 +26,9 @@ export async function findAddressee(
     if (recipient)
       return [addressee, ...contacts].find((contact) => contact?.name === recipient.name) ?? null;
   }
-  return addressee ?? null;
+  // One resident of a block must not be proposed for a report about the neighbours.
+  const isMereResident = addressee?.unitId && !addressee.isInvoiceRecipient && contacts.length > 1;
+  return isMereResident ? null : (addressee ?? null);
 }
 
 export async function saveContactEmail(

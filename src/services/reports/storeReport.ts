@@ -11,6 +11,7 @@ import {
   type DocumentTransaction,
 } from '../documents/documentTransaction';
 import { loadLetterhead } from '../documents/letterhead';
+import { renderPendingPdfs } from '../documents/pdfRendering';
 import {
   loadCertificate,
   loadDefectNotice,
@@ -73,12 +74,14 @@ export async function storeReport(
 }
 
 /** Replaces a stored certificate's content, as after the sweep has stored a signature. */
-export function refreshCertificate(
+export async function refreshCertificate(
   session: DocumentSession,
   documentId: string,
   measurementId: string,
 ): Promise<void> {
-  return writeDocuments(session, async (transaction) => {
+  // A rendering of the old content that is still running would overwrite the new one.
+  await renderPendingPdfs(session);
+  await writeDocuments(session, async (transaction) => {
     const { writer } = transaction;
     const { letter } = await loadReport(transaction, { type: 'certificate', measurementId });
     const { html, contentHash } = await renderHashedLetter(transaction, letter);

@@ -1,0 +1,113 @@
+import {
+  addCustomer,
+  createDocumentFixture,
+  type DocumentFixture,
+} from '../../../test/support/documentFixture';
+import { writeDocuments } from '../../services/documents/documentTransaction';
+import { saveInvoiceDraft } from '../../services/invoicing/invoiceDrafts';
+import { cancelInvoice, savePaymentDate } from '../../services/invoicing/issueInvoice';
+import { searchDocuments, type DocumentSearch } from './documentList';
+import { listCashDays, summarizeUnpaid } from './invoices';
+
+const KIND_LABELS = {
+  invoice: 'Rechnung',
+  cancellation: 'Storno',
+  sepaMandate: 'Mandat',
+  workOrder: 'Auftrag',
+  standardForm: 'Formular',
+  privacyReceipt: 'Datenschutz',
+};
+
+let fixture: DocumentFixture;
+
+// Lindenstraße 2 has 1 (cash), 2 (unpaid), 3 (paid), 4 (cancelled by 5), a draft and a form.
+// Lindenstraße 14 has 6 (cash).
+beforeAll(async () => {
+  let nowMs = new Date(2027, 0, 8, 9).getTime();
+  fixture = await createDocumentFixture({ clock: { getNow: () => new Date((nowMs += 1000)) } });
+  const { session } = fixture;
+  await fixture.issueSignedInvoice();
+  await fixture.issueSignedInvoice({ paidCash: false });
+  await savePaymentDate(
+    session,
+    (await fixture.issueSignedInvoice({ paidCash: false })).id,
+    '2027-01-08',
+  );
+  const cancelled = await fixture.issueSignedInvoice({ paidCash: false });
+  await writeDocuments(session, (transaction) => cancelInvoice(transaction, cancelled.id));
+  const draft = await fixture.buildDraft();
+  await writeDocuments(session, (transaction) => saveInvoiceDraft(transaction, draft));
+  await fixture.createSignedForm('privacyReceipt');
+  const neighbour = await addCustomer(session);
+  await session.store.write(async (writer) => {
+    await writer.updateRecord('property', neighbour.propertyId, { houseNo: '14' });
+    await writer.updateRecord('contact', neighbour.contactId, { name: 'Uwe Jäger' });
+  });
+  await neighbour.issueSignedInvoice();
+});
+
+/** Names an issued invoice by the last digit of its number. */
+async function listNames(search: Partial<DocumentSearch>) {
+  const rows = await searchDocuments(fixture.session.store.db, {
+    filter: 'all',
+    limit: 50,
+    kindLabels: KIND_LABELS,
+    ...search,
+  });
+  return rows.map((row) =>
+    row.entity === 'invoice' ? (row.record.number?.slice(-1) ?? 'draft') : row.entity,
+  );
+}
+
+test('lists the newest documents of all kinds up to the limit', async () => {
+  expect(await listNames({ limit: 4 })).toEqual(['6', 'formDoc', 'draft', '5']);
+});
+
+test.each([
+  ['unpaid', ['2']],
+  ['drafts', ['draft']],
+  ['forms', ['formDoc']],
+] as const)('the filter %s yields %j', async (filter, expected) => {
+  expect(await listNames({ filter })).toEqual(expected);
+});
+
+test.each([
+  ['u12-2-00003', ['3']],
+  ['Rechnung U12-2-00003', ['3']],
+  ['JAEGER', ['6']],
+  ['14 lindenstr', ['6']],
+  ['jäger lindenstr 2', []],
+  ['datenschutz müller', ['formDoc']],
+  ['storno', ['5']],
+  ["% ' _", []],
+])('the search %j yields %j', async (text, expected) => {
+  expect(await listNames({ text })).toEqual(expected);
+});
+
+test('sums the unpaid invoices', async () => {
+  expect(await summarizeUnpaid(fixture.session.store.db)).toEqual({
+    invoiceCount: 1,
+    total: '28.56',
+  });
+});
+
+test("sums a day's cash by employee, without drafts", async () => {
+  const { store, user } = fixture.session;
+  expect(await listCashDays(store.db, user, { dayCount: 10 })).toEqual([
+    {
+      date: '2027-01-08',
+      total: '57.12',
+      takings: [{ userId: 'U12', userName: 'Jonas Albers', invoiceCount: 2, total: '57.12' }],
+    },
+  ]);
+});
+
+test("shows an employee no colleague's cash", async () => {
+  expect(
+    await listCashDays(
+      fixture.session.store.db,
+      { id: 'U13', role: 'employee' },
+      { date: '2027-01-08' },
+    ),
+  ).toEqual([]);
+});

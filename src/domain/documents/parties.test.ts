@@ -1,0 +1,43 @@
+import { PROPERTY_INPUT } from '../../../test/support/propertyFixture';
+import { buildValues } from '../entities/validation';
+import { buildRecipient, findBillingContact, listAddressLines } from './parties';
+
+const property = buildValues('property', PROPERTY_INPUT);
+const buildContact = (values: object) =>
+  buildValues('contact', {
+    propertyId: crypto.randomUUID(),
+    role: 'operator',
+    name: 'Erika Müller',
+    ...values,
+  });
+
+test('the marked invoice recipient precedes every role', () => {
+  const tenant = buildContact({ role: 'tenant', isInvoiceRecipient: true });
+  expect(findBillingContact([buildContact({ role: 'owner' }), tenant])).toBe(tenant);
+});
+
+test('a contact without a street is addressed at the property', () => {
+  expect(listAddressLines(buildRecipient(buildContact({}), property))).toEqual([
+    'Erika Müller',
+    'Lindenstraße 2',
+    '22359 Hamburg',
+  ]);
+});
+
+test('an address abroad has its c/o line and its country', () => {
+  const contact = buildContact({
+    careOf: 'Huber',
+    street: 'Ring',
+    houseNo: '1',
+    postcode: '1010',
+    city: 'Wien',
+    country: 'Österreich',
+  });
+  expect(listAddressLines(buildRecipient(contact, property))).toEqual([
+    'Erika Müller',
+    'c/o Huber',
+    'Ring 1',
+    '1010 Wien',
+    'Österreich',
+  ]);
+});
