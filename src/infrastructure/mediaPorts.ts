@@ -1,5 +1,6 @@
 import type { MediaPorts } from '../ports/mediaPorts';
+import { SignaturePad } from './SignaturePad';
 
 export function createMediaPorts(): MediaPorts {
-  return {};
+  return { SignaturePad };
 }

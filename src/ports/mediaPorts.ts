@@ -1,2 +1,6 @@
+import type { SignaturePad } from './signaturePad';
+
 /** What photos, sketches and signatures need from the device. */
-export type MediaPorts = Record<never, never>;
+export interface MediaPorts {
+  SignaturePad: SignaturePad;
+}

@@ -1,0 +1,80 @@
+import { useState, type Dispatch, type ReactElement, type SetStateAction } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { Text } from '../../components';
+import type { Point } from '../../domain/drawing/geometry';
+import { fitStrokes } from '../../domain/drawing/signaturePath';
+import { buildStrokePath } from '../../domain/drawing/strokePath';
+import { usePlatform } from '../../hooks/usePlatform';
+import { createStyles, radii, spacing, useTheme } from '../../theme';
+
+const STROKE_WIDTH = 3;
+
+interface SigningAreaProps {
+  strokes: Point[][];
+  onChange: Dispatch<SetStateAction<Point[][]>>;
+}
+
+/** Draws the finished strokes itself, so that they survive turning the device. */
+export function SigningArea({ strokes, onChange }: SigningAreaProps): ReactElement {
+  const { t } = useTranslation('media');
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { SignaturePad } = usePlatform().media;
+  const [size, setSize] = useState({ width: 0, height: 0 });
+
+  function resizeArea({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.width === 0 || (layout.width === size.width && layout.height === size.height))
+      return;
+    setSize({ width: layout.width, height: layout.height });
+    onChange((current) => fitStrokes(current, layout, 1));
+  }
+
+  return (
+    <View role="img" aria-label={t('signature.pad')} style={styles.area} onLayout={resizeArea}>
+      <View style={styles.baseline}>
+        <Text variant="detail" color="secondaryText">
+          {t('signature.signHere')}
+        </Text>
+      </View>
+      <Svg {...size} style={StyleSheet.absoluteFill}>
+        <Path
+          d={strokes.map(buildStrokePath).join('')}
+          fill="none"
+          stroke={colors.text}
+          strokeWidth={STROKE_WIDTH}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+      {size.width > 0 && (
+        <SignaturePad
+          key={`${size.width}x${size.height}`}
+          inkColor={colors.text}
+          strokeWidth={STROKE_WIDTH}
+          onStroke={(points) => onChange((current) => [...current, points])}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  area: {
+    flex: 1,
+    minHeight: 140,
+    borderRadius: radii.summary,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+  baseline: {
+    position: 'absolute',
+    top: '68%',
+    left: spacing.xl,
+    right: spacing.xl,
+    paddingTop: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.secondaryText,
+  },
+}));
