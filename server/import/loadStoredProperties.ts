@@ -1,5 +1,5 @@
-import type { EntityRecord, EntityValues } from '../../src/domain/entities/registry';
-import type { ImportedEntity } from '../../src/domain/import/importProtocol';
+import { sql } from 'kysely';
+import type { EntityName, EntityRecord, EntityValues } from '../../src/domain/entities/registry';
 import type { ServerDatabase } from '../database/database';
 import { matchAny, selectRecords } from '../sync/recordQueries';
 import { groupBy } from './plan/groupBy';
@@ -18,26 +18,10 @@ export async function loadChildren(
   db: ServerDatabase,
   properties: StoredRecord<'property'>[],
 ): Promise<Map<string, StoredProperty>> {
-  const propertyIds = matchAny(properties.map(({ current }) => current.id));
-  const units = await selectRecords(db, 'unit').where('propertyId', '=', propertyIds).execute();
-  const contacts = await addImportedValues<'contact'>(
-    db,
-    await selectRecords(db, 'contact')
-      .where('propertyId', '=', propertyIds)
-      .orderBy('id')
-      .execute(),
-  );
-  const installations = await addImportedValues<'installation'>(
-    db,
-    await selectRecords(db, 'installation')
-      .where('propertyId', '=', propertyIds)
-      .orderBy('id')
-      .execute(),
-  );
-
-  const unitGroups = groupBy(units, (unit) => unit.propertyId);
-  const contactGroups = groupBy(contacts, ({ current }) => current.propertyId);
-  const installationGroups = groupBy(installations, ({ current }) => current.propertyId);
+  const propertyIds = properties.map(({ current }) => current.id);
+  const unitGroups = await loadByProperty(db, 'unit', propertyIds);
+  const contactGroups = await loadByProperty(db, 'contact', propertyIds);
+  const installationGroups = await loadByProperty(db, 'installation', propertyIds);
   return new Map(
     properties.map((property) => {
       const { id } = property.current;
@@ -51,7 +35,20 @@ export async function loadChildren(
   );
 }
 
-async function addImportedValues<Name extends ImportedEntity>(
+async function loadByProperty<Name extends 'unit' | 'contact' | 'installation'>(
+  db: ServerDatabase,
+  entity: Name,
+  propertyIds: string[],
+): Promise<Map<string, StoredRecord<Name>[]>> {
+  const records = await selectRecords(db, entity)
+    .where(sql<boolean>`"propertyId" = ${matchAny(propertyIds)}`)
+    .orderBy(sql`id`)
+    .execute();
+  const storedRecords = await addImportedValues<Name>(db, records as EntityRecord<Name>[]);
+  return groupBy(storedRecords, ({ current }) => String(current.propertyId));
+}
+
+async function addImportedValues<Name extends EntityName>(
   db: ServerDatabase,
   records: EntityRecord<Name>[],
 ): Promise<StoredRecord<Name>[]> {

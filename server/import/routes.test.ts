@@ -110,7 +110,8 @@ test('a run whose write is refused counts as failed', async () => {
   const { properties } = await readCustomerList(Buffer.from(LIST));
   await createRun(server.context, districtId, properties.length);
 
-  await executeRun(server.context, { districtId, masterId: 'U999999' }, properties);
+  const log = { ...console, error: () => undefined };
+  await executeRun({ ...server.context, log }, { districtId, masterId: 'U999999' }, properties);
 
   expect(await getLatestRun()).toEqual({ status: 'failed' });
 });

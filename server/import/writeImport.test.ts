@@ -100,6 +100,7 @@ describe('a first import', () => {
 describe('importing again', () => {
   test.each([
     ['equal appliances', [ROW, ROW]],
+    ['equal appliances swept on different days', [ROW, { ...ROW, 'Letzte Kehrung': '2.3.2020' }]],
     ['no customer numbers', [{ ...ROW, Kundennummer: '' }]],
     ['two properties of one customer', [ROW, { ...ROW, Straße: 'Ring 2' }]],
     ['two customers at one address', [ROW, { ...ROW, Kundennummer: '71' }]],
@@ -169,6 +170,13 @@ describe('importing again', () => {
     await editInApp('installation', corrections);
     await importRows([ROW]);
     expect(await listRecords('installation')).toMatchObject([corrections]);
+  });
+
+  test('recognises a flat that was renamed in the app', async () => {
+    await importRows([{ ...ROW, Wohnung: 'W1' }]);
+    await editInApp('unit', { label: 'EG links' });
+    await importRows([{ ...ROW, Wohnung: 'W1' }]);
+    expect(await listRecords('unit')).toMatchObject([{ label: 'EG links' }]);
   });
 
   test('keeps a later date of work that the app recorded', async () => {

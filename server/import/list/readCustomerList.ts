@@ -63,7 +63,7 @@ export async function readCustomerList(
     if (hasExtraCells(row.cells, headings, columnCount)) reader.reportProblem(null, 'extraCells');
     else readers.push(reader);
   }
-  const properties = joinRows(readers, today);
+  const properties = await joinRows(readers, today);
   problems.sort((first, second) => first.row - second.row);
   return { columns, properties, problems };
 }

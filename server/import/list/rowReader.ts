@@ -10,8 +10,9 @@ import type { DecimalSeparator } from '../values/parseOutput';
 // Also a ruled line, and the unit below a heading.
 const NO_VALUE_PATTERN =
   /^([-–—?./=_`]*|[[(]?(in )?kW[\])]?|#?n\/[av]|#NV|k\. ?A\.?|null|none|keine?|unbekannt|unknown)$/i;
-// Exports write ="00417" or '00417 to make a spreadsheet keep the zeros.
-const TEXT_GUARD_PATTERN = /^="(.*)"$|^'([\d+].*)$/;
+// Exports write ="00417" or '00417 to make a spreadsheet keep the zeros. Plain quotes remain
+// around a CSV cell that starts with a space.
+const TEXT_GUARD_PATTERN = /^=?"([^"]*)"$|^'([\d+].*)$/;
 // A replacement character, a lone surrogate, or a UTF-8 umlaut that was read as Windows-1252.
 const DAMAGED_TEXT_PATTERN = /[\ufffd\p{Cs}]|Ã[¤¶¼„–œŸ©]/u;
 const LONG_TEXT_FIELDS: ImportField[] = ['property.notes', 'property.accessNotes'];

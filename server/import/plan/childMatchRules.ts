@@ -1,4 +1,5 @@
 import type { EntityInput } from '../../../src/domain/entities/registry';
+import type { UntypedValues } from '../../../src/domain/entities/validation';
 import { areConflicting, areEquivalent, buildNameKey } from '../list/identityKeys';
 import type { MatchRule } from './matchRecords';
 import type { StoredRecord } from './storedRecords';
@@ -19,6 +20,7 @@ const DESCRIPTIVE_FIELDS = [
 
 /** Pairs the contacts of one property. */
 export const CONTACT_RULES: MatchRule<Contact, StoredRecord<'contact'>>[] = [
+  { isMatch: (listed, { imported }) => isIdentical(listed, imported) },
   { isMatch: (listed, { imported }) => imported !== undefined && hasSameName(listed, imported) },
   { isMatch: (listed, { current }) => hasSameName(listed, current) },
   { isMatch: (listed, { current }) => hasSameFamilyName(listed, current) },
@@ -32,7 +34,7 @@ export const INSTALLATION_RULES: MatchRule<Installation, StoredRecord<'installat
       areEquivalent(listed.serialNo, imported?.serialNo) ||
       areEquivalent(listed.serialNo, current.serialNo),
   },
-  { isMatch: (listed, { imported }) => imported !== undefined && isIdentical(listed, imported) },
+  { isMatch: (listed, { imported }) => isIdentical(listed, imported) },
   { isMatch: (listed, { imported }) => imported !== undefined && isSimilar(listed, imported, 0) },
   { isMatch: (listed, { current }) => isSimilar(listed, current, 0) },
   // One differing value is a correction. More describe a replacement, which gets its own record.
@@ -46,6 +48,10 @@ export const INSTALLATION_RULES: MatchRule<Installation, StoredRecord<'installat
       imported === undefined && hasSameRating(listed, current),
   },
 ];
+
+function isIdentical(listed: UntypedValues, imported: UntypedValues = {}): boolean {
+  return Object.keys({ ...listed, ...imported }).every((name) => listed[name] === imported[name]);
+}
 
 function isInSameUnit(first: Pick<Contact, 'unitId'>, second: Pick<Contact, 'unitId'>): boolean {
   return !first.unitId || !second.unitId || first.unitId === second.unitId;
@@ -71,13 +77,6 @@ function isRenamed(listed: Contact, imported: Partial<Contact>): boolean {
     isInSameUnit(listed, imported) &&
     listed.role === imported.role &&
     PERSONAL_FIELDS.some((name) => areEquivalent(listed[name], imported[name]))
-  );
-}
-
-function isIdentical(listed: Installation, imported: Partial<Installation>): boolean {
-  return (
-    DESCRIPTIVE_FIELDS.every((name) => listed[name] === imported[name]) &&
-    canBeSameAppliance(listed, imported)
   );
 }
 

@@ -30,7 +30,11 @@ export function planProperty(
   if (!stored) property.values.assignedUserId = masterId;
   const propertyId = property.id;
   const units: PlannedRecord[] = [];
-  const unitIds = new Map(stored?.units.map(({ label, id }) => [buildValueKey(label), id]));
+  const unitIds = new Map<string, string>();
+  for (const { current, imported } of stored?.units ?? []) {
+    unitIds.set(buildValueKey(current.label), current.id);
+    if (imported) unitIds.set(buildValueKey(imported.label), current.id);
+  }
 
   function attachToProperty<Listed extends { unit?: string }>({
     unit: label,
@@ -39,9 +43,10 @@ export function planProperty(
     if (!label) return { ...listedValues, propertyId };
     let unitId = unitIds.get(buildValueKey(label));
     if (!unitId) {
-      unitId = randomUUID();
+      const unit = planRecord('unit', { propertyId, label }, undefined);
+      units.push(unit);
+      unitId = unit.id;
       unitIds.set(buildValueKey(label), unitId);
-      units.push({ entity: 'unit', id: unitId, outcome: 'created', values: { propertyId, label } });
     }
     return { ...listedValues, propertyId, unitId };
   }
@@ -92,7 +97,7 @@ function planContacts(
   return plannedContacts;
 }
 
-function planRecord<Name extends ImportedEntity>(
+function planRecord<Name extends PlannedRecord['entity']>(
   entity: Name,
   input: object,
   stored: StoredRecord<Name> | undefined,

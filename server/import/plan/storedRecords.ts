@@ -1,14 +1,13 @@
-import type { EntityRecord, EntityValues } from '../../../src/domain/entities/registry';
-import type { ImportedEntity } from '../../../src/domain/import/importProtocol';
+import type { EntityName, EntityRecord, EntityValues } from '../../../src/domain/entities/registry';
 
-export interface StoredRecord<Name extends ImportedEntity> {
+export interface StoredRecord<Name extends EntityName> {
   current: EntityRecord<Name>;
   /** What earlier lists said about the record. Undefined if none named it. */
   imported?: Partial<EntityValues<Name>>;
 }
 
 export interface StoredProperty extends StoredRecord<'property'> {
-  units: EntityRecord<'unit'>[];
+  units: StoredRecord<'unit'>[];
   contacts: StoredRecord<'contact'>[];
   installations: StoredRecord<'installation'>[];
 }

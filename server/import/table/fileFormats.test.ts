@@ -64,6 +64,7 @@ test.each(
     'capital headings': formatCsv([HEADER.map((heading) => heading.toUpperCase()), ...ROWS]),
     'reversed columns': formatCsv(TABLE.map((cells) => [...cells].reverse())),
     'trailing separators': formatCsv(TABLE.map((cells) => [...cells, ''])),
+    'a space before a quoted cell': CLEAN_TEXT.replace('Krüger, Hélène', ' "$&"'),
     'guarded zeros': CLEAN_TEXT.replace('0071', '="0071"'),
     'text cells in a workbook': buildWorkbook({ Kunden: TABLE }),
     'a cover sheet': buildWorkbook({ Deckblatt: [['Kehrbezirk', 4]], Kunden: TABLE }),

@@ -2,7 +2,7 @@ import type { FieldGroup, FieldName } from '../../../src/domain/import/importFie
 import { createKeywordLookup } from '../values/keywords';
 import { ROLE_SPELLINGS } from '../values/parseChoices';
 
-const MAX_HEADING_LENGTH = 80;
+const MAX_HEADING_LENGTH = 50;
 
 const findFieldName = createKeywordLookup<FieldName>({
   customerNo: `Kundennummer, Kunden-Nr, Kd-Nr, Kd-Nummer, KNr, Kunden-ID, Debitor, Debitorennummer,

@@ -51,3 +51,11 @@ test("takes the customer's address as the property's if the list has no other", 
 test('gives a plain phone column to the only named contact', () => {
   expect(recognizeColumns(['Eigentümer', 'Telefon'])).toEqual(['owner.name', 'owner.phone']);
 });
+
+test('gives a plain postcode to the street before it', () => {
+  expect(recognizeColumns(['Straße', 'PLZ', 'Objektadresse'])).toEqual([
+    'operator.street',
+    'operator.postcode',
+    'property.street',
+  ]);
+});

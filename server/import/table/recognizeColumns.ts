@@ -3,6 +3,7 @@ import {
   ADDRESS_FIELDS,
   isImportField,
   NAME_FIELDS,
+  splitImportField,
   type ColumnMapping,
   type FieldGroup,
   type FieldName,
@@ -30,7 +31,13 @@ export function recognizeColumns(headingTexts: readonly string[]): ColumnMapping
   // A second street, postcode or city is thus the contact's.
   const defaultGroups: FieldGroup[] = ['property', findMainRole(headings), 'appliance'];
   headings.forEach((heading, columnIndex) => {
-    if (heading && !heading.group) mapToFirstFreeField(columnIndex, heading.name, defaultGroups);
+    if (!heading || heading.group) return;
+    const streetField = mapping
+      .slice(0, columnIndex)
+      .findLast((field) => field?.endsWith('.street'));
+    const continuesAddress = streetField && isAddressField(heading.name);
+    const addressGroups = continuesAddress ? [splitImportField(streetField)[0]] : [];
+    mapToFirstFreeField(columnIndex, heading.name, [...addressGroups, ...defaultGroups]);
   });
   return mapping;
 }
@@ -57,10 +64,14 @@ function assignOnlyAddressToProperty(headings: Headings): Headings {
   const group = streetHeadings[0]?.group;
   if (streetHeadings.length !== 1 || !group) return headings;
   return headings.map((heading) =>
-    heading?.group === group && ADDRESS_FIELDS.some((name) => name === heading.name)
+    heading?.group === group && isAddressField(heading.name)
       ? { ...heading, group: 'property' }
       : heading,
   );
+}
+
+function isAddressField(name: FieldName): boolean {
+  return ADDRESS_FIELDS.some((addressField) => addressField === name);
 }
 
 /** The role of the contact to whom a plain `Telefon` belongs. */

@@ -4,7 +4,7 @@ import type { ParsedValue } from './parsedValue';
 const HOUSE_NO = String.raw`\d{1,4}(?: \d/\d)?(?: ?[a-z])?(?: ?[-–/+] ?(?:\d{1,4}(?: ?[a-z])?|[a-z]))*`;
 const ANNEX = String.raw`(?:,? (?:Hinterhaus|Vorderhaus|Seitenflügel|Rückgebäude|HH|VH|EG|DG|\d\. ?OG)\b.*)?`;
 const TRAILING_HOUSE_NO_PATTERN = new RegExp(
-  String.raw`^(.*?\p{L}.*?)(?:,? |(?<=\p{L}{2}\.?))(?:Nr\.? ?)?(${HOUSE_NO}${ANNEX})$`,
+  String.raw`^(\P{L}*\p{L}.*?)(?:,? |(?<=\p{L}{2}\.?))(?:Nr\.? ?)?(${HOUSE_NO}${ANNEX})$`,
   'iu',
 );
 const LEADING_HOUSE_NO_PATTERN = /^(\d{1,4}[a-z]?(?:-\d{1,4})?),? (\p{L}.*)$/iu;

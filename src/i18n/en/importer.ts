@@ -9,6 +9,7 @@ export const importer = {
   fileFailed: 'The file was not read',
   plannedCounts: 'In this list',
   firstProperties: 'The first properties',
+  customerNo: 'No. {{customerNo}}',
   offline: { title: 'You are offline', message: 'Importing needs a connection to the server.' },
   runFailed: {
     title: 'The import did not finish',

@@ -1,7 +1,8 @@
 import DocumentUpload from 'iconsax-react-nativejs/dist/cjs/DocumentUpload';
 import Import from 'iconsax-react-nativejs/dist/cjs/ImportCurve';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { Banner, Button, Screen } from '../../components';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { ImportIntroduction } from './ImportIntroduction';
@@ -15,6 +16,12 @@ export function ImportScreen(): ReactElement {
   const isOnline = useAppSelector((state) => state.sync.isOnline);
   const [run, setRun] = useImportRun();
   const { list, fileError, isBusy, chooseFile, changeColumn, startImport } = useListReview(setRun);
+  const scrollRef = useRef<ScrollView>(null);
+  const file = list?.file;
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [file, fileError]);
 
   if (run.status === 'running') return <ImportProgressScreen {...run} isOnline={isOnline} />;
   if (run.status === 'finished') return <ImportResultScreen counts={run.counts} />;
@@ -32,6 +39,7 @@ export function ImportScreen(): ReactElement {
     <Screen
       title={t('title')}
       subtitle={t('subtitle')}
+      scrollRef={scrollRef}
       footer={<Button {...mainAction} isBusy={isBusy} isDisabled={!isOnline} />}
     >
       {!isOnline && (

@@ -61,6 +61,11 @@ export function ListReview({
       )}
       {view === 'preview' && hasStreetColumn && (
         <>
+          {problemCount > 0 ? (
+            <ProblemSection problems={problems} problemCount={problemCount} />
+          ) : (
+            <CountSection title={t('plannedCounts')} counts={counts} />
+          )}
           {ignoredHeadings.length > 0 && (
             <Banner
               tone="warning"
@@ -68,11 +73,6 @@ export function ListReview({
               message={ignoredHeadings.join(', ')}
               onPress={() => setView('columns')}
             />
-          )}
-          {problemCount > 0 ? (
-            <ProblemSection problems={problems} problemCount={problemCount} />
-          ) : (
-            <CountSection title={t('plannedCounts')} counts={counts} />
           )}
           {properties.length > 0 && <PropertyPreviewSection properties={properties} />}
         </>

@@ -32,8 +32,10 @@ export function PropertyPreviewSection({
           <MenuRow
             icon={Home}
             label={formatStreetLine(property)}
-            value={property.customerNo}
-            detail={formatCityLine(property)}
+            detail={joinParts([
+              formatCityLine(property),
+              property.customerNo && t('customerNo', { customerNo: property.customerNo }),
+            ])}
           />
           {property.contacts.map((contact, index) => (
             <ContactRow key={`contact${index}`} contact={contact} />

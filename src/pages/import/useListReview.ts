@@ -68,7 +68,8 @@ export function useListReview(onRunChange: (run: ImportRun) => void): ListReview
   }
 
   return {
-    list,
+    // An earlier list must not be imported in place of the file that failed.
+    list: fileError ? null : list,
     fileError,
     isBusy,
     chooseFile: () => runExclusively(chooseFile),

@@ -1,0 +1,59 @@
+import type { Page } from '@playwright/test';
+import { expect, goOffline, goOnline, test } from './support';
+import { chooseListFile } from './support/customerList';
+
+const HEADER = 'Kd-Nr;Anschrift;PLZ;Ort;Betreiber;Medium;kW';
+const BOILER_ROW = '0071;Färberstraße 8;4105;Leipzig;Krüger, Hélène;Heizöl;19,5';
+const STOVE_ROW = '0071;Färberstraße 8;4105;Leipzig;Krüger, Hélène;Holz;6';
+
+async function openImportScreen(page: Page) {
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: /^Import/ }).click();
+}
+
+test('a master maps a column, corrects the list and imports it', async ({ signIn }) => {
+  const page = await signIn('master');
+  await openImportScreen(page);
+
+  await chooseListFile(page, 'Choose file', [
+    HEADER,
+    BOILER_ROW,
+    STOVE_ROW.replace(';6', ';sechs'),
+  ]);
+  await expect(page.getByText('Row 3 · kW')).toBeVisible();
+  await expect(page.getByText('“sechs” is not an output in kW.')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Import now' })).toBeHidden();
+
+  await page.getByRole('radio', { name: 'Columns' }).click();
+  await page.getByRole('button', { name: 'Medium: Do not import' }).click();
+  await page.getByRole('tab', { name: 'Fireplace' }).click();
+  await page.getByRole('radio', { name: 'Fuel' }).click();
+  await expect(page.getByRole('button', { name: 'Medium: Fuel' })).toBeVisible();
+
+  await chooseListFile(page, 'Choose corrected file', [HEADER, BOILER_ROW, STOVE_ROW]);
+  await page.getByRole('radio', { name: 'Preview' }).click();
+  await expect(page.getByText(/oil · 19\.5 kW/i)).toBeVisible();
+  await page.getByRole('button', { name: 'Import now' }).click();
+  await expect(page.getByText('Import complete')).toBeVisible();
+  await expect(page.getByText('2 new')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('tab', { name: 'Contacts' }).click();
+  await page.getByRole('searchbox').fill('Färber');
+  await expect(page.getByText('Färberstraße 8')).toBeVisible();
+});
+
+test('an import waits for a connection and keeps the chosen list', async ({ signIn }) => {
+  const page = await signIn('master');
+  await openImportScreen(page);
+  await chooseListFile(page, 'Choose file', [HEADER, BOILER_ROW]);
+  await expect(page.getByText('Ready to import')).toBeVisible();
+
+  await goOffline(page);
+  await expect(page.getByText('Importing needs a connection to the server.')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Import now' })).toBeDisabled();
+
+  await goOnline(page);
+  await page.getByRole('button', { name: 'Import now' }).click();
+  await expect(page.getByText('Import complete')).toBeVisible();
+});
