@@ -1,3 +1,4 @@
+import { buildDisplayName } from '../../../src/domain/addresses/contactName';
 import type { UntypedValues } from '../../../src/domain/entities/validation';
 import { LAST_WORK_FIELDS } from '../../../src/domain/import/importFields';
 import { areEquivalent } from '../list/identityKeys';
@@ -42,9 +43,6 @@ function completeName(
   listed: UntypedValues,
   current: UntypedValues,
 ): UntypedValues {
-  const { title, givenName, familyName } = { ...current, ...changes } as UntypedValues;
-  const name = listed.familyName
-    ? [title, givenName, familyName].filter(Boolean).join(' ')
-    : listedName;
+  const name = listed.familyName ? buildDisplayName({ ...current, ...changes }) : listedName;
   return name === current.name ? changes : { ...changes, name };
 }

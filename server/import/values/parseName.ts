@@ -1,3 +1,4 @@
+import { buildDisplayName } from '../../../src/domain/addresses/contactName';
 import type { ListedContact } from '../../../src/domain/import/customerList';
 
 type Name = Pick<
@@ -26,10 +27,7 @@ export function buildName(columns: NameParts): Name | undefined {
   const organisation = explicitParts.organisation ?? splitParts.organisation;
   const salutation = explicitParts.salutation ?? splitParts.salutation;
 
-  const hasPerson = givenName !== undefined || familyName !== undefined;
-  const name = hasPerson
-    ? [title, givenName, familyName].filter(Boolean).join(' ')
-    : (fullName ?? organisation);
+  const name = buildDisplayName({ title, givenName, familyName }) || fullName || organisation;
   return name ? { name, salutation, title, givenName, familyName, organisation } : undefined;
 }
 

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, FormSection, PickerField, Sheet, Stack, Tabs } from '../../components';
-import { OptionRow } from '../../components/fields/OptionRow';
+import { Button, FormSection, OptionRow, PickerField, Sheet, Stack, Tabs } from '../../components';
 import type { ListColumn } from '../../domain/import/customerList';
 import {
   FIELD_GROUPS,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, MenuRow, MenuSection } from '../../components';
 import type { ImportPreview } from '../../domain/import/importProtocol';
+import { joinDetails } from '../../domain/text/joinDetails';
 
 export function ProblemSection({
   problems,
@@ -19,7 +20,7 @@ export function ProblemSection({
         {problems.map(({ row, column, code, params }, index) => (
           <MenuRow
             key={index}
-            label={[t('row', { row }), column].filter(Boolean).join(' · ')}
+            label={joinDetails([t('row', { row }), column])}
             detail={t(`problems.${code}`, { replace: params })}
           />
         ))}

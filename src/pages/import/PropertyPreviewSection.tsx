@@ -14,6 +14,7 @@ import type {
   ListedProperty,
 } from '../../domain/import/customerList';
 import { LAST_WORK_FIELDS } from '../../domain/import/importFields';
+import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 
@@ -32,7 +33,7 @@ export function PropertyPreviewSection({
           <MenuRow
             icon={Home}
             label={formatStreetLine(property)}
-            detail={joinParts([
+            detail={joinDetails([
               formatCityLine(property),
               property.customerNo && t('customerNo', { customerNo: property.customerNo }),
             ])}
@@ -55,14 +56,14 @@ function ContactRow({ contact }: { contact: ListedContact }): ReactElement {
   const { street = null, houseNo = null, postcode = null, city = null } = contact;
   const address = formatAddress({ street, houseNo, postcode, city });
   const details = [getValueLabel('contactRole', role), unit, phone, mobile, email, address];
-  return <MenuRow icon={User} tone="neutral" label={name} detail={joinParts(details)} />;
+  return <MenuRow icon={User} tone="neutral" label={name} detail={joinDetails(details)} />;
 }
 
 function InstallationRow({ installation }: { installation: ListedInstallation }): ReactElement {
   const { getFieldLabel, getValueLabel } = useRecordLabels();
   const { formatDate, formatNumber } = useFormat();
   const { kind, fuel, nominalKw, applianceType, maker, model, unit, location } = installation;
-  const title = joinParts([
+  const title = joinDetails([
     fuel ? getValueLabel('fuel', fuel) : getValueLabel('installationKind', kind),
     nominalKw === undefined ? undefined : `${formatNumber(nominalKw)} kW`,
   ]);
@@ -72,9 +73,5 @@ function InstallationRow({ installation }: { installation: ListedInstallation })
     return date && `${getFieldLabel('installation', name)} ${formatDate(date)}`;
   });
   const details = [typeLabel, maker, model, unit, location, ...dates];
-  return <MenuRow icon={FlameIcon} tone="neutral" label={title} detail={joinParts(details)} />;
-}
-
-function joinParts(parts: (string | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return <MenuRow icon={FlameIcon} tone="neutral" label={title} detail={joinDetails(details)} />;
 }
