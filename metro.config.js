@@ -4,4 +4,10 @@ const config = getDefaultConfig(__dirname);
 // The address is inlined into index.ts, and Metro's cache would otherwise keep an earlier one.
 config.cacheVersion = `server-url:${process.env.EXPO_PUBLIC_SERVER_URL ?? ''}`;
 
+// Selects Kysely's CommonJS build: its ES module has an `import()` that Hermes cannot compile.
+config.resolver.resolveRequest = (context, moduleName, platform) => {
+  const isESMImport = context.isESMImport && moduleName !== 'kysely';
+  return context.resolveRequest({ ...context, isESMImport }, moduleName, platform);
+};
+
 module.exports = config;

@@ -1,5 +1,6 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 
 export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
 export const OFFLINE_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
@@ -18,9 +19,11 @@ export function spawnExpo(args: string[], options: ExpoOptions): ChildProcess {
   });
 }
 
-export async function runExpo(args: string[], options: ExpoOptions): Promise<void> {
-  const [exitCode] = await once(spawnExpo(args, options), 'exit');
-  if (exitCode !== 0) throw new Error(`expo ${args[0]} exited with code ${exitCode}`);
+export async function exportBundles(args: string[], options: ExpoOptions): Promise<void> {
+  // By default Metro leaves half of the cores idle.
+  const exportArgs = ['export', '--max-workers', String(availableParallelism()), ...args];
+  const [exitCode] = await once(spawnExpo(exportArgs, options), 'exit');
+  if (exitCode !== 0) throw new Error(`expo export exited with code ${exitCode}`);
 }
 
 /** The hermes-compiler package has no binary for Linux on Arm. */

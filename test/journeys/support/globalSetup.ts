@@ -4,14 +4,14 @@ import path from 'node:path';
 import staticFiles from '@fastify/static';
 import Fastify from 'fastify';
 import { LOOPBACK_HOST } from '../../../dev/services/ports';
-import { runExpo } from '../../../scripts/expoCli';
+import { exportBundles } from '../../../scripts/expoCli';
 
 /** Exports and serves the preview once, unless `JOURNEY_APP_URL` names a running one. */
 export default async function serveApp(): Promise<(() => Promise<void>) | undefined> {
   if (process.env.JOURNEY_APP_URL) return undefined;
 
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'kehrtag-preview-'));
-  await runExpo(['export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory], {
+  await exportBundles(['--platform', 'web', '--no-minify', '--output-dir', outputDirectory], {
     projectDirectory: path.resolve(__dirname, '../../../dev'),
   });
   const app = Fastify({ forceCloseConnections: true });

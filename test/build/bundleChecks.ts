@@ -1,0 +1,40 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { it } from 'node:test';
+import logins from '../../dev/logins.json';
+import { HAS_HERMES_COMPILER } from '../../scripts/expoCli';
+import { listDevelopmentSources } from './developmentSources';
+
+const MAXIMUM_BYTECODE_BYTES = 7_000_000;
+const HERMES_MAGIC_NUMBER = 'c61fbc03c103191f';
+
+export function checkBundle(platform: 'ios' | 'android', serverUrl: string): void {
+  const { fileMetadata } = JSON.parse(readFileSync('dist/app/metadata.json', 'utf8'));
+  const bundlePath = `dist/app/${fileMetadata[platform].bundle}`;
+  const bundle = readFileSync(bundlePath);
+  const sources: string[] = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')).sources;
+
+  it('is built from the production entry', () => {
+    assert.ok(sources.includes('/src/infrastructure/phonePlatform.ts'));
+  });
+
+  it('holds no development code', () => {
+    assert.deepEqual(listDevelopmentSources(sources), []);
+  });
+
+  it('holds no test login', () => {
+    assert.deepEqual(
+      logins.filter(({ password }) => bundle.includes(password)),
+      [],
+    );
+  });
+
+  it('holds the preset server address', () => {
+    assert.ok(bundle.includes(serverUrl));
+  });
+
+  it('is Hermes bytecode of at most 7 MB', { skip: !HAS_HERMES_COMPILER }, () => {
+    assert.equal(bundle.toString('hex', 0, 8), HERMES_MAGIC_NUMBER);
+    assert.ok(bundle.length <= MAXIMUM_BYTECODE_BYTES, `The bytecode has ${bundle.length} bytes`);
+  });
+}
