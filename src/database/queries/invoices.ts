@@ -63,12 +63,11 @@ export async function findHighestSequence(db: Database, seriesPrefix: string): P
 export function buildCancelledCondition(
   builder: ExpressionBuilder<DeviceSchema, 'invoice'>,
 ): Expression<SqlBool> {
-  return builder.exists(
-    builder
-      .selectFrom('invoice as cancellation')
-      .select('cancellation.cancelsInvoiceId')
-      .whereRef('cancellation.cancelsInvoiceId', '=', 'invoice.id'),
-  );
+  const cancelledIds = builder
+    .selectFrom('invoice as cancellation')
+    .select('cancellation.cancelsInvoiceId')
+    .where('cancellation.cancelsInvoiceId', 'is not', null);
+  return builder('invoice.id', 'in', cancelledIds);
 }
 
 export function buildUnpaidCondition(

@@ -8,6 +8,7 @@ import { getDeliveryStatus } from '../../domain/mail/delivery';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { CertificateSignaturePrompt } from './CertificateSignaturePrompt';
 import { useDocumentSummary } from './useDocumentSummary';
 
 const DELIVERY_TONES = {
@@ -36,6 +37,9 @@ export function DocumentStatus({ row }: { row: DocumentRow }): ReactElement {
           )}
           {row.latestEmail && <DeliveryBanner email={row.latestEmail} />}
         </Stack>
+      )}
+      {row.entity === 'document' && !row.latestEmail && (
+        <CertificateSignaturePrompt report={row.record} />
       )}
     </>
   );

@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import Shop from 'iconsax-react-nativejs/dist/cjs/Shop';
 import Speedometer from 'iconsax-react-nativejs/dist/cjs/Speedometer';
 import Tag from 'iconsax-react-nativejs/dist/cjs/Tag';
-import { type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection } from '../../components';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
+import { findSweepSignature } from '../../services/reports/sweepSignature';
+import { SweepSignatureModal } from './SweepSignatureModal';
 
 const MASTER_ROWS = [
   { topic: 'firm', route: 'FirmSettings', icon: Shop },
@@ -29,6 +33,24 @@ export function FirmSettingsMenu(): ReactElement {
             onPress={() => navigation.navigate(route)}
           />
         ))}
+      <SweepSignatureRow />
     </MenuSection>
+  );
+}
+
+function SweepSignatureRow(): ReactElement {
+  const { t } = useTranslation('documents');
+  const signaturePath = useLocalQuery(findSweepSignature);
+  const [isSigning, setIsSigning] = useState(false);
+  return (
+    <>
+      <MenuRow
+        icon={Edit2}
+        label={t('sweepSignature.title')}
+        detail={t(signaturePath ? 'sweepSignature.stored' : 'sweepSignature.detail')}
+        onPress={() => setIsSigning(true)}
+      />
+      <SweepSignatureModal isVisible={isSigning} onClose={() => setIsSigning(false)} />
+    </>
   );
 }

@@ -6,6 +6,8 @@ import { FirmSettingsScreen } from '../../pages/firm/FirmSettingsScreen';
 import { MeasurementLimitsScreen } from '../../pages/firm/MeasurementLimitsScreen';
 import { PriceItemEditorScreen } from '../../pages/firm/PriceItemEditorScreen';
 import { PriceListScreen } from '../../pages/firm/PriceListScreen';
+import { FormEditorScreen } from '../../pages/forms/FormEditorScreen';
+import { InvoiceEditorScreen } from '../../pages/invoices/InvoiceEditorScreen';
 
 export type DocumentsParams = {
   InvoiceEditor: { propertyId: string; invoiceId?: string; appointmentId?: string };
@@ -24,6 +26,8 @@ export type DocumentsParams = {
 };
 
 export const documentsScreens = {
+  InvoiceEditor: InvoiceEditorScreen,
+  FormEditor: FormEditorScreen,
   DocumentViewer: DocumentViewerScreen,
   CashTakings: CashTakingsScreen,
   FirmSettings: FirmSettingsScreen,

@@ -1,0 +1,177 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
+import Printer from 'iconsax-react-nativejs/dist/cjs/Printer';
+import ReceiptText from 'iconsax-react-nativejs/dist/cjs/ReceiptText';
+import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Form,
+  MenuRow,
+  MenuSection,
+  Screen,
+  useAction,
+  useConfirm,
+  useToast,
+} from '../../components';
+import { listInvoiceFirmDetails } from '../../domain/documents/firmDetails';
+import type { Issuer } from '../../domain/documents/parties';
+import {
+  assertIssuable,
+  getEffectiveTaxRate,
+  type InvoiceDraft,
+} from '../../domain/invoices/invoiceDraft';
+import { calculateTotals } from '../../domain/invoices/invoiceTotals';
+import { useFormat } from '../../hooks/useFormat';
+import { useSession } from '../../hooks/useSession';
+import {
+  createSignature,
+  writeDocuments,
+  type SignatureInput,
+} from '../../services/documents/documentTransaction';
+import type { FormDraft } from '../../services/drafts/formDraft';
+import { printInvoiceDraft, saveInvoiceDraft } from '../../services/invoicing/invoiceDrafts';
+import { issueInvoice } from '../../services/invoicing/issueInvoice';
+import { DraftMenu } from '../documents/DraftMenu';
+import { RecipientSection } from '../documents/RecipientSection';
+import { useDocumentForm } from '../documents/useDocumentForm';
+import { MissingFirmDetails } from '../firm/FirmDetailsPrompt';
+import { SignatureModal } from '../signature/SignatureModal';
+import { InvoiceItemsSection } from './InvoiceItemsSection';
+import { hasAmount, invoiceSchema, type InvoiceValues } from './invoiceSchema';
+import { InvoiceTermsSection } from './InvoiceTermsSection';
+
+interface InvoiceEditorProps {
+  identity: Pick<InvoiceDraft, 'id' | 'propertyId' | 'appointmentId'>;
+  issuer: Issuer;
+  formDraft: FormDraft<InvoiceValues>;
+}
+
+export function InvoiceEditor({ identity, issuer, formDraft }: InvoiceEditorProps): ReactElement {
+  const { t } = useTranslation('documents');
+  const { formatMoney, formatNumber } = useFormat();
+  const session = useSession();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const { showToast } = useToast();
+  const { form, restoredBanner, readValues, discardInput } = useDocumentForm(
+    formDraft,
+    invoiceSchema,
+  );
+  const [draftToSign, setDraftToSign] = useState<InvoiceDraft | null>(null);
+
+  const { items, paidCash } = form.values;
+  const taxRate = getEffectiveTaxRate(issuer, form.values.taxRate);
+  const total = formatMoney(calculateTotals(items.filter(hasAmount), taxRate).total);
+  const paymentMethod = t(paidCash ? 'invoice.cash' : 'invoice.transfer');
+
+  async function readDraft(): Promise<InvoiceDraft | null> {
+    const values = await readValues();
+    return values && { ...values, ...identity };
+  }
+
+  async function issueAndOpen(
+    draft: InvoiceDraft,
+    signatureInput: SignatureInput | null,
+    opensEmail = false,
+  ): Promise<void> {
+    const invoice = await writeDocuments(session, async (transaction) => {
+      const signature =
+        signatureInput && (await createSignature(transaction, draft.propertyId, signatureInput));
+      return issueInvoice(transaction, draft, signature?.id ?? null);
+    });
+    await discardInput();
+    setDraftToSign(null);
+    showToast(t('invoice.issued', { number: invoice.number }));
+    navigation.dispatch(
+      StackActions.replace('DocumentViewer', {
+        entity: 'invoice',
+        recordId: invoice.id,
+        opensEmail,
+      }),
+    );
+  }
+
+  const [startSigning] = useAction(async () => {
+    const draft = await readDraft();
+    if (draft) assertIssuable(draft, issuer);
+    setDraftToSign(draft);
+  });
+  const [acceptSignature] = useAction(
+    (input: SignatureInput) => draftToSign && issueAndOpen(draftToSign, input),
+  );
+  const [issueUnsigned] = useAction(async ({ opensEmail }: { opensEmail: boolean }) => {
+    const draft = await readDraft();
+    if (!draft) return;
+    assertIssuable(draft, issuer);
+    const isConfirmed = await confirm({
+      title: t('invoice.issueTitle'),
+      message: t('invoice.issueMessage', { total }),
+      confirmLabel: t('invoice.issueConfirm'),
+    });
+    if (isConfirmed) await issueAndOpen(draft, null, opensEmail);
+  });
+  const [printDraft] = useAction(async () => {
+    const draft = await readDraft();
+    if (draft) await printInvoiceDraft(session, draft);
+  });
+
+  async function saveDraft(): Promise<boolean> {
+    const draft = await readDraft();
+    if (draft) await writeDocuments(session, (transaction) => saveInvoiceDraft(transaction, draft));
+    return draft !== null;
+  }
+
+  return (
+    <Form form={form}>
+      <Screen
+        title={t('invoice.title')}
+        subtitle={[t('payment.draft'), total, paymentMethod].join(' · ')}
+        footer={<Button label={t('actions.sign')} icon={Edit2} onPress={startSigning} />}
+      >
+        {restoredBanner}
+        <MissingFirmDetails requiredDetails={listInvoiceFirmDetails(paidCash)} />
+        <InvoiceItemsSection taxRate={taxRate} />
+        <InvoiceTermsSection isSmallBusiness={issuer.smallBusiness} />
+        <RecipientSection title={t('recipient.title')} propertyId={identity.propertyId} />
+        <MenuSection>
+          <MenuRow
+            icon={Printer}
+            label={t('actions.print')}
+            detail={t('invoice.printDetail')}
+            onPress={printDraft}
+          />
+          <MenuRow
+            icon={Sms}
+            label={t('actions.email')}
+            detail={t('invoice.emailDetail')}
+            onPress={() => issueUnsigned({ opensEmail: true })}
+          />
+          <MenuRow
+            icon={ReceiptText}
+            label={t('invoice.issue')}
+            detail={t('invoice.issueDetail')}
+            onPress={() => issueUnsigned({ opensEmail: false })}
+          />
+        </MenuSection>
+        <DraftMenu
+          entity="invoice"
+          draftId={identity.id}
+          saveDraft={saveDraft}
+          discardInput={discardInput}
+        />
+      </Screen>
+      <SignatureModal
+        visible={draftToSign !== null}
+        signerName={form.values.recipient.name}
+        subject={[
+          `${t('invoice.subject', { total })} · ${paymentMethod}`,
+          ...(draftToSign?.items ?? []).map(({ qty, text }) => `${formatNumber(qty)} × ${text}`),
+        ]}
+        onAccept={acceptSignature}
+        onClose={() => setDraftToSign(null)}
+      />
+    </Form>
+  );
+}
