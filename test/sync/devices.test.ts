@@ -143,6 +143,19 @@ test('a refused deletion brings back the property with its records', async () =>
   expect(await master.findRecord('measurement', fixture.house.measurement.id)).not.toBeNull();
 });
 
+test('a deletion does not take a measurement that its user has not seen', async () => {
+  const { id } = await employee.createRecord('measurement', {
+    ...fixture.house.measurement,
+    id: undefined,
+  });
+  await master.deleteRecord('installation', fixture.house.installation.id);
+  await syncInOrder(employee, master);
+  expect(await master.findRecord('measurement', id)).not.toBeNull();
+  expect(await listOperations(master.store.db, ['refused'], 10)).toMatchObject([
+    { errorCode: 'recordHasNewerWork' },
+  ]);
+});
+
 describe('files', () => {
   test('of a coming appointment are downloaded ahead', async () => {
     const file = await takePhoto(master);

@@ -78,6 +78,25 @@ test('an edit that was pending during the restore still reports its conflict', a
   ]);
 });
 
+describe('a deletion that the backup lacks', () => {
+  beforeEach(async () => {
+    await master.deleteRecord('property', fixture.house.property.id);
+    await master.sync.syncNow();
+    await restoreServer();
+  });
+
+  test('is repeated', async () => {
+    await master.sync.syncNow();
+    expect(await findContact()).toBeNull();
+  });
+
+  test('spares work that was done since the restore', async () => {
+    await syncContactEdit(employee, { phone: '111' });
+    await master.sync.syncNow();
+    expect(await findContact()).toMatchObject({ phone: '111' });
+  });
+});
+
 test('a recovered e-mail keeps its status', async () => {
   const { id } = await writeToDistrict(
     fixture.server.context,

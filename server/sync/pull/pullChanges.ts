@@ -61,7 +61,7 @@ async function readPage(
     position.since = formatStamp(bounds.lastStamp);
     position.more = true;
   }
-  if (sinceStamp === null) {
+  if (sinceStamp === null || sinceStamp === 0) {
     const [count] = await runQuery<{ total: string }>(RECORD_COUNT_SQL);
     position.total = Number(count?.total);
   }

@@ -54,11 +54,26 @@ async function applyDelete(
 
   const transitionCount = unit.transitions.length;
   const { version } = await deleteWithDependants(unit, state);
-  if (!isReadable) {
-    const affectedStates = unit.transitions.slice(transitionCount).map(({ after }) => after);
-    await checkOwnLateRecords(push, affectedStates);
-  }
+  const affectedStates = unit.transitions.slice(transitionCount).map(({ after }) => after);
+  if (!isReadable) await checkOwnLateRecords(push, affectedStates);
+  checkDeletionWasSeen(push, operation, affectedStates.filter(isDeleted));
   return { status: isStale ? 'merged' : 'applied', version };
+}
+
+/** A deletion must not take work with it that had not reached its user. */
+function checkDeletionWasSeen(
+  { principal }: PushContext,
+  { entity, recordId, deletedIds }: Operation,
+  tombstones: RecordState[],
+): void {
+  if (!deletedIds) return;
+  const seenIds = new Set([recordId, ...deletedIds]);
+  if (tombstones.some((state) => canReadRecord(principal, state) && !seenIds.has(state.recordId))) {
+    throw new AppError(
+      'recordHasNewerWork',
+      `${entity} ${recordId} has records that deletedIds lacks`,
+    );
+  }
 }
 
 async function checkOwnLateRecords(push: PushContext, states: RecordState[]): Promise<void> {

@@ -55,7 +55,13 @@ export function parseOperation(raw: RawOperation): Operation {
     throw createOperationError('op must be upsert, delete or recover');
   }
   if (!isVersion(baseVersion)) throw createOperationError('baseVersion must be a version or 0');
-  if (op === 'delete') return { id, ...reference, op, baseVersion, payload: {} };
+  if (op === 'delete') {
+    const deletedIds = isObject(payload) ? payload.deletedIds : undefined;
+    if (deletedIds !== undefined && !Array.isArray(deletedIds)) {
+      throw createOperationError('payload.deletedIds must be an array');
+    }
+    return { id, ...reference, op, baseVersion, payload: {}, deletedIds };
+  }
   if (!isObject(payload)) throw createOperationError('payload must be an object');
 
   const { entity } = reference;

@@ -8,7 +8,8 @@ import {
   listFieldNames,
   pickFields,
 } from '../../../src/domain/sync/recordValues';
-import { getInitialMasterValues, isActionPermitted, type Viewer } from '../access';
+import { canReadRecord, getInitialMasterValues, isActionPermitted, type Viewer } from '../access';
+import { loadHistory } from '../history';
 import { applyCreate } from '../push/applyCreate';
 import { checkEditAccess } from '../push/applyEdit';
 import {
@@ -18,7 +19,12 @@ import {
   type PushContext,
 } from '../push/pushContext';
 import { assignToHolder } from '../write/assignment';
-import { checkPropertyUnchanged, resolveDeletedReferences, saveValues } from '../write/mutations';
+import {
+  checkPropertyUnchanged,
+  deleteWithDependants,
+  resolveDeletedReferences,
+  saveValues,
+} from '../write/mutations';
 import { isDeleted, type RecordState } from '../write/recordState';
 import type { HistoryEntry } from '../write/saveTransitions';
 
@@ -67,6 +73,10 @@ export async function applyRecovery(
     throw new AppError('invalidOperation', `baseVersion ${version} is not from before a restore`);
   }
   const entries = listLaterEntries(push, { ...operation, baseVersion: 0 });
+  if (Object.keys(payload).length === 0) {
+    if (state) await recoverDeletion(push, state, entries, version);
+    return { status: 'merged', version };
+  }
   const fields = listRecoverableFields(principal, entity, entries, version);
   const isDistrictDocument = payload.propertyId === null;
   if (fields.length === 0 || (isDistrictDocument && principal.role !== 'master')) {
@@ -105,4 +115,42 @@ async function recoverFields(
   const values: UntypedValues = applyEntityRules(entity, { ...state.values, ...changes });
   // Saved even if nothing differs, so that an older copy cannot overwrite it afterwards.
   return saveValues(unit, state, await assignToHolder(unit, entity, values), baseVersion);
+}
+
+/** Repeats a deletion that the backup lacks, unless it would now take newer work with it. */
+async function recoverDeletion(
+  { unit, principal }: PushContext,
+  state: RecordState,
+  entries: HistoryEntry[],
+  version: number,
+): Promise<void> {
+  const { entity, recordId, values } = state;
+  if (isDeleted(state) || !canReadRecord(principal, state)) return;
+  if (!isActionPermitted(principal, entity, 'delete', values)) return;
+  if (entries.some((entry) => (entry.recovery ?? entry).version >= version)) return;
+
+  const transitionCount = unit.transitions.length;
+  unit.recovery = { recordId, supplied: { version, fields: listFieldNames(entity) } };
+  try {
+    await unit.runAtomically(async () => {
+      await deleteWithDependants(unit, state);
+      const dependants = unit.transitions
+        .slice(transitionCount + 1)
+        .map(({ after }) => ({ ...after, baseVersion: 0 }));
+      const history = await loadHistory(unit.db, dependants);
+      const isNewer = (entry: HistoryEntry): boolean =>
+        entry.recovery !== null || entry.version >= unit.lock.minimumVersion;
+      if ([...history.values()].flat().some(isNewer)) {
+        throw new AppError(
+          'recordHasNewerWork',
+          `A record under ${entity} ${recordId} is newer than the backup`,
+        );
+      }
+    });
+  } catch (error) {
+    // The record then stays, and the response gives it back to the device.
+    if (!(error instanceof AppError)) throw error;
+  } finally {
+    unit.recovery = null;
+  }
 }

@@ -31,6 +31,13 @@ CREATE TABLE "syncConflict" (
 );
 CREATE INDEX "syncConflict_record" ON "syncConflict" ("entity", "recordId");
 
+CREATE TABLE "syncDeletion" (
+  "entity" TEXT NOT NULL,
+  "recordId" TEXT NOT NULL,
+  "version" INTEGER NOT NULL,
+  PRIMARY KEY ("entity", "recordId")
+);
+
 CREATE TABLE "fileUpload" (
   "id" INTEGER PRIMARY KEY AUTOINCREMENT,
   "entity" TEXT NOT NULL,

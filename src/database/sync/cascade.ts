@@ -4,16 +4,17 @@ import { listDependentFields } from '../../domain/sync/references';
 import type { Database } from '../schema';
 import { buildValueList, saveRow, type UntypedRecord } from './recordRows';
 
-/** Deletes the rows and follows each reference's `onDelete` rule, without queueing anything. */
+/** Deletes the rows and follows each reference's `onDelete` rule. Returns every deleted id. */
 export async function deleteWithDependants(
   db: Database,
   entity: EntityName,
   records: UntypedRecord[],
   rootEntity = entity,
-): Promise<void> {
-  if (records.length === 0) return;
+): Promise<string[]> {
+  if (records.length === 0) return [];
   for (const record of records) checkDeletable(rootEntity, entity, record);
-  const ids = buildValueList(records.map(({ id }) => id));
+  let deletedIds = records.map(({ id }) => id);
+  const ids = buildValueList(deletedIds);
   await db.deleteFrom(entity).where('id', 'in', ids).execute();
 
   for (const field of listDependentFields(entity)) {
@@ -23,11 +24,13 @@ export async function deleteWithDependants(
       .where(db.dynamic.ref(field.name), 'in', ids)
       .execute();
     if (field.onDelete === 'cascade') {
-      await deleteWithDependants(db, field.entity, dependants, rootEntity);
+      const dependantIds = await deleteWithDependants(db, field.entity, dependants, rootEntity);
+      deletedIds = deletedIds.concat(dependantIds);
       continue;
     }
     for (const dependant of dependants.filter((record) => !isFinalRecord(field.entity, record))) {
       await saveRow(db, field.entity, { ...dependant, [field.name]: null });
     }
   }
+  return deletedIds;
 }

@@ -1,5 +1,5 @@
 import { sql, type Updateable } from 'kysely';
-import { ENTITY_NAMES, type EntityName } from '../../domain/entities/registry';
+import { ENTITY_NAMES } from '../../domain/entities/registry';
 import type { FileReference } from '../../domain/sync/protocol';
 import { listFileFields } from '../../domain/sync/recordValues';
 import { PROPERTY_CHILD_ENTITIES } from '../../domain/sync/references';
@@ -48,22 +48,22 @@ export async function listFilesToDownload(
   start: string,
   end: string,
 ): Promise<FileReference[]> {
-  const isNeededSoon = sql<boolean>`(propertyId is null or propertyId in (
-    select propertyId from appointment
-    where start >= ${start} and start < ${end} and status = 'planned'
-  ))`;
-  const files: FileReference[] = [];
-  for (const { entity, column } of FILE_COLUMNS) {
-    const rows = await db
-      .selectFrom<EntityName>(entity)
-      .select(['id', column.as('fileKey')])
-      .where(column, 'is not', null)
-      .where(column, 'not in', db.selectFrom('localFile').select('fileKey'))
-      .$if(PROPERTY_CHILD_ENTITIES.includes(entity), (query) => query.where(isNeededSoon))
-      .execute();
-    for (const { id, fileKey } of rows) files.push({ entity, recordId: id, fileKey });
-  }
-  return files;
+  const fileQueries = FILE_COLUMNS.map(({ entity, column }) => {
+    const isNeededSoon = PROPERTY_CHILD_ENTITIES.includes(entity)
+      ? sql`propertyId is null or propertyId in visitedProperty`
+      : sql`true`;
+    return sql`
+      select ${entity} as entity, id as recordId, ${column} as fileKey
+      from ${sql.table(entity)} where ${isNeededSoon}`;
+  });
+  const { rows } = await sql<FileReference>`
+    with visitedProperty as (
+      select propertyId from appointment
+      where start >= ${start} and start < ${end} and status = 'planned'
+    )
+    select * from (${sql.join(fileQueries, sql` union all `)})
+    where fileKey is not null and fileKey not in localFile`.execute(db);
+  return rows;
 }
 
 /** The uploads whose records the server has. Those that failed come last, and so block no other. */

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
+import type { EntityName } from '../../domain/entities/registry';
 import type { UntypedValues } from '../../domain/entities/validation';
 import type { SyncOperation } from '../../domain/sync/protocol';
 import { getPropertyId } from '../../domain/sync/recordValues';
@@ -9,23 +10,31 @@ import type { Database } from '../schema';
 import { buildValueList } from './recordRows';
 import type { ChangeSubject, QueuedOperation } from './syncTables';
 
-type NewOperation = SyncOperation & Pick<QueuedOperation, 'isCreate' | 'earlierValues'>;
+type Location = Pick<ChangeSubject, 'propertyId' | 'address'>;
+type NewOperation = SyncOperation & Location & Pick<QueuedOperation, 'isCreate' | 'earlierValues'>;
 
-/** Queues an operation on the record with `values`, and the uploads of `fileKeys` behind it. */
+export async function findLocation(
+  db: Database,
+  entity: EntityName,
+  recordId: string,
+  values: UntypedValues,
+): Promise<Location> {
+  const propertyId = getPropertyId(entity, recordId, values);
+  const property = await findRecord(db, 'property', propertyId);
+  return { propertyId, address: property && formatStreetLine(property) };
+}
+
+/** Queues the operation, and the uploads of `fileKeys` behind it. */
 export async function enqueueOperation(
   db: Database,
   operation: NewOperation,
-  values: UntypedValues,
   fileKeys: string[],
 ): Promise<void> {
-  const { entity, recordId, createdAt } = operation;
-  const propertyId = getPropertyId(entity, recordId, values);
-  const property = await findRecord(db, 'property', propertyId);
-  const address = property && formatStreetLine(property);
+  const { entity, recordId, propertyId, address, createdAt } = operation;
   const subject: ChangeSubject = { entity, recordId, propertyId, address, createdAt };
   const { sequence } = await db
     .insertInto('syncOp')
-    .values(encodeRow({ ...operation, ...subject }))
+    .values(encodeRow({ ...operation }))
     .returning('sequence')
     .executeTakeFirstOrThrow();
   if (fileKeys.length === 0) return;

@@ -7,7 +7,7 @@ import type { Database } from '../schema';
 import { parkOperation } from './parkedOperations';
 import { buildValueList } from './recordRows';
 import { saveServerChanges } from './serverChanges';
-import { saveSyncState } from './syncState';
+import { getSyncState, INITIAL_CURSOR, saveSyncState } from './syncState';
 import type { QueuedOperation } from './syncTables';
 
 /** Removes the acknowledged operations, parks the others, and stores the server's copies. */
@@ -23,7 +23,7 @@ export async function savePushResults(
     if (!result) throw new AppError('unexpectedResponse', `results lacks the id ${operation.id}`);
     if (result.status === 'applied' || result.status === 'merged') {
       acknowledgedSequences.push(operation.sequence);
-      await saveMergeDetails(db, operation, result);
+      await saveResultDetails(db, operation, result);
     } else {
       await parkOperation(db, operation, result);
     }
@@ -33,15 +33,20 @@ export async function savePushResults(
     .where('sequence', 'in', buildValueList(acknowledgedSequences))
     .execute();
   await saveServerChanges(db, response);
-  await saveSyncState(db, { epoch: response.epoch });
+  const { cursor } = await getSyncState(db);
+  await saveSyncState(db, { epoch: response.epoch, cursor: cursor ?? INITIAL_CURSOR });
 }
 
-async function saveMergeDetails(
+async function saveResultDetails(
   db: Database,
   operation: QueuedOperation,
-  { overwritten, recordId }: OperationResult,
+  { overwritten, recordId, version }: OperationResult,
 ): Promise<void> {
   if (overwritten) await saveConflicts(db, operation, overwritten);
+  if (operation.op === 'delete' && version > 0) {
+    const deletion = { entity: operation.entity, recordId: operation.recordId, version };
+    await db.replaceInto('syncDeletion').values(deletion).execute();
+  }
   if (recordId) {
     await db
       .updateTable('fileUpload')

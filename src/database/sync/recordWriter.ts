@@ -22,7 +22,7 @@ import type { Database } from '../schema';
 import type { RecordWriter } from '../store';
 import { deleteWithDependants } from './cascade';
 import { addLocalFiles } from './fileQueries';
-import { dropOperations, enqueueOperation } from './operationQueue';
+import { dropOperations, enqueueOperation, findLocation } from './operationQueue';
 import { listRefusedCreation } from './parkedOperations';
 import { getValues, saveRow, type UntypedRecord } from './recordRows';
 
@@ -116,8 +116,8 @@ async function saveUpsert(
       payload,
       earlierValues: pickFields(storedValues ?? {}, Object.keys(payload)),
       createdAt: record.updatedAt,
+      ...(await findLocation(db, entity, id, values)),
     },
-    values,
     newFileKeys,
   );
   return record;
@@ -148,6 +148,8 @@ async function deleteRecord(
 ): Promise<void> {
   const stored = await findRecord(db, entity, id);
   if (!stored) return;
+  const location = await findLocation(db, entity, id, stored);
+  const deletedIds = await deleteWithDependants(db, entity, [stored]);
   await enqueueOperation(
     db,
     {
@@ -157,12 +159,11 @@ async function deleteRecord(
       op: 'delete',
       isCreate: false,
       baseVersion: stored.version,
-      payload: {},
+      payload: { deletedIds },
       earlierValues: getValues(stored),
       createdAt: clock.getNow().toISOString(),
+      ...location,
     },
-    stored,
     [],
   );
-  await deleteWithDependants(db, entity, [stored]);
 }

@@ -1,9 +1,11 @@
+import type { Expression } from 'kysely';
 import type { EntityName } from '../../domain/entities/registry';
-import type { ComparisonRequest } from '../../domain/sync/protocol';
+import type { UntypedValues } from '../../domain/entities/validation';
+import type { ComparisonRequest, RecordReference } from '../../domain/sync/protocol';
 import { listFileKeys } from '../../domain/sync/recordValues';
 import type { Database } from '../schema';
 import { filterLocalFiles } from './fileQueries';
-import { enqueueOperation } from './operationQueue';
+import { enqueueOperation, findLocation } from './operationQueue';
 import { getServerCopy } from './pendingEdits';
 import { buildValueList, getValues } from './recordRows';
 import type { WriterDependencies } from './recordWriter';
@@ -29,39 +31,74 @@ export async function listRecordVersions(
 /** Queues the records as the server last sent them, with those of their files that are here. */
 export async function enqueueRecoveries(
   db: Database,
-  { clock, cryptography }: WriterDependencies,
+  dependencies: WriterDependencies,
   entity: EntityName,
   ids: string[],
 ): Promise<void> {
-  const queuedIds = db
-    .selectFrom('syncOp')
-    .select('recordId')
-    .where('entity', '=', entity)
-    .where('op', '=', 'recover')
-    .where('state', '=', 'waiting');
   const rows = await db
     .selectFrom(entity)
     .selectAll()
     .where('id', 'in', buildValueList(ids))
-    .where('id', 'not in', queuedIds)
+    .where('id', 'not in', selectQueuedRecoveries(db, entity))
     .execute();
   for (const row of rows) {
     const payload = getValues(await getServerCopy(db, entity, row));
-    await enqueueOperation(
+    await enqueueRecovery(
       db,
-      {
-        id: cryptography.createUuid(),
-        entity,
-        recordId: row.id,
-        op: 'recover',
-        isCreate: false,
-        baseVersion: row.version,
-        payload,
-        earlierValues: {},
-        createdAt: clock.getNow().toISOString(),
-      },
+      dependencies,
+      { entity, recordId: row.id, version: row.version },
       payload,
-      await filterLocalFiles(db, listFileKeys(entity, payload)),
     );
   }
+}
+
+/** Queues this device's deletions again, unless the record has come back since. */
+export async function enqueueDeletionRecoveries(
+  db: Database,
+  dependencies: WriterDependencies,
+  entity: EntityName,
+): Promise<void> {
+  const deletions = await db
+    .selectFrom('syncDeletion')
+    .selectAll()
+    .where('entity', '=', entity)
+    .where('recordId', 'not in', db.selectFrom(entity).select('id'))
+    .where('recordId', 'not in', selectQueuedRecoveries(db, entity))
+    .execute();
+  for (const deletion of deletions) await enqueueRecovery(db, dependencies, deletion, {});
+}
+
+/** A comparison that was interrupted starts again from the first entity. */
+function selectQueuedRecoveries(db: Database, entity: EntityName): Expression<string> {
+  return db
+    .selectFrom('syncOp')
+    .select('recordId')
+    .where('entity', '=', entity)
+    .where('op', '=', 'recover')
+    .where('state', '=', 'waiting')
+    .$asScalar();
+}
+
+async function enqueueRecovery(
+  db: Database,
+  { clock, cryptography }: WriterDependencies,
+  { entity, recordId, version }: RecordReference & { version: number },
+  payload: UntypedValues,
+): Promise<void> {
+  await enqueueOperation(
+    db,
+    {
+      id: cryptography.createUuid(),
+      entity,
+      recordId,
+      op: 'recover',
+      isCreate: false,
+      baseVersion: version,
+      payload,
+      earlierValues: {},
+      createdAt: clock.getNow().toISOString(),
+      ...(await findLocation(db, entity, recordId, payload)),
+    },
+    await filterLocalFiles(db, listFileKeys(entity, payload)),
+  );
 }

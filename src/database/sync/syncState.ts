@@ -1,6 +1,9 @@
 import type { Database } from '../schema';
 import type { SyncState } from './syncTables';
 
+/** Unlike no cursor, this one also yields every removal, for a device that already has data. */
+export const INITIAL_CURSOR = new Date(0).toISOString();
+
 export function getSyncState(db: Database): Promise<SyncState> {
   return db.selectFrom('syncState').selectAll().executeTakeFirstOrThrow();
 }

@@ -44,6 +44,8 @@ export interface SyncTables {
     myValues: UntypedValues;
     theirValues: UntypedValues;
   };
+  /** This device's acknowledged deletions, which it repeats if a restore undoes them. */
+  syncDeletion: RecordReference & { version: number };
   /** An upload starts once the operation that wrote its key has been acknowledged. */
   fileUpload: FileReference & QueueColumns & { id: Generated<number>; operationSequence: number };
   localFile: { fileKey: string };

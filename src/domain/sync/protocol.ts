@@ -14,11 +14,14 @@ export interface FileReference extends RecordReference {
 
 export interface SyncOperation extends RecordReference {
   id: string;
-  /** `recover` sends a whole record that a restored server has lost. */
+  /** `recover` sends a restored server the record at `baseVersion`, with no fields if deleted. */
   op: 'upsert' | 'delete' | 'recover';
   /** The server version that the edit was made on; 0 for a new record. */
   baseVersion: number;
-  /** The changed fields, with the other fields of their merge groups. */
+  /**
+   * The changed fields, with the other fields of their merge groups. A deletion may give
+   * `deletedIds`, the records that it removed on the device.
+   */
   payload: UntypedValues;
   createdAt: string;
 }

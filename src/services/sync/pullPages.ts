@@ -1,14 +1,11 @@
 import { requestPull } from '../../api/syncApi';
 import { saveServerChanges } from '../../database/sync/serverChanges';
-import { getSyncState, saveSyncState } from '../../database/sync/syncState';
+import { getSyncState, INITIAL_CURSOR, saveSyncState } from '../../database/sync/syncState';
 import type { SyncState } from '../../database/sync/syncTables';
 import { ENTITY_NAMES } from '../../domain/entities/registry';
 import { createEpochChangedError, type PullResponse } from '../../domain/sync/protocol';
 import { listFieldNames } from '../../domain/sync/recordValues';
 import type { SyncContext } from './syncContext';
-
-/** Unlike no cursor, this one also yields every removal, for a device that already has data. */
-export const INITIAL_CURSOR = new Date(0).toISOString();
 
 const SCHEMA_SIGNATURE = ENTITY_NAMES.map((name) => `${name}(${listFieldNames(name)})`).join();
 
@@ -48,7 +45,7 @@ function advanceState(state: SyncState, page: PullResponse, now: Date): SyncStat
     epoch: page.epoch,
     schemaSignature: SCHEMA_SIGNATURE,
     lastSyncedAt: page.more ? state.lastSyncedAt : now.toISOString(),
-    receivedCount: (state.cursor === null ? 0 : state.receivedCount) + rowCount,
+    receivedCount: (page.total === undefined ? state.receivedCount : 0) + rowCount,
     totalCount: page.more ? (page.total ?? state.totalCount) : null,
   };
 }

@@ -1,10 +1,13 @@
 import { requestComparison } from '../../api/syncApi';
-import { enqueueRecoveries, listRecordVersions } from '../../database/sync/recoveryQueries';
+import {
+  enqueueDeletionRecoveries,
+  enqueueRecoveries,
+  listRecordVersions,
+} from '../../database/sync/recoveryQueries';
 import { removeRecords } from '../../database/sync/serverChanges';
-import { saveSyncState } from '../../database/sync/syncState';
+import { INITIAL_CURSOR, saveSyncState } from '../../database/sync/syncState';
 import { ENTITY_NAMES, type EntityName } from '../../domain/entities/registry';
 import { LIMITS } from '../../domain/limits';
-import { INITIAL_CURSOR } from './pullPages';
 import type { SyncContext } from './syncContext';
 
 /**
@@ -13,7 +16,11 @@ import type { SyncContext } from './syncContext';
  */
 export async function prepareRecovery(context: SyncContext, epoch: string): Promise<void> {
   for (const entity of ENTITY_NAMES) await compareEntity(context, entity);
-  await saveSyncState(context.store.db, { epoch, cursor: INITIAL_CURSOR, receivedCount: 0 });
+  await context.store.write(async ({ db }) => {
+    for (const entity of ENTITY_NAMES)
+      await enqueueDeletionRecoveries(db, context.platform, entity);
+    await saveSyncState(db, { epoch, cursor: INITIAL_CURSOR });
+  });
 }
 
 async function compareEntity(

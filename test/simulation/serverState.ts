@@ -1,0 +1,87 @@
+import type { ServerContext } from '../../server/context';
+import { buildColumnSql } from '../../server/sync/recordQueries';
+import { ENTITY_NAMES, type EntityName } from '../../src/domain/entities/registry';
+import type { AccountUser } from '../../src/domain/accounts/account';
+import type { UntypedValues } from '../../src/domain/entities/validation';
+import { listColumnNames } from '../../src/domain/sync/recordValues';
+
+export interface ServerRecord {
+  entity: EntityName;
+  districtId: string;
+  row: UntypedValues & { id: string };
+}
+
+export interface ServerHistoryEntry {
+  recordId: string;
+  action: string;
+  earlierValues: UntypedValues;
+  deviceId: string | null;
+  recovery: object | null;
+}
+
+export interface ServerState {
+  recordsById: Map<string, ServerRecord>;
+  /** Oldest first. */
+  history: ServerHistoryEntry[];
+}
+
+/** A value that a field had, with the change that set it. */
+export interface FieldVersion {
+  value: unknown;
+  entry: ServerHistoryEntry;
+}
+
+const RECORDS_SQL = ENTITY_NAMES.map((entity) => {
+  const members = listColumnNames(entity).map(
+    (name) => `${buildColumnSql(entity, name)} as "${name}"`,
+  );
+  return `select '${entity}' as entity, "districtId",
+    (select to_json(tuple) from (select ${members.join()}) as tuple) as row from "${entity}"`;
+}).join(' union all ');
+
+export async function readServerRecords({
+  pool,
+}: ServerContext): Promise<ServerState['recordsById']> {
+  const { rows } = await pool.query<ServerRecord>({ name: 'allRecords', text: RECORDS_SQL });
+  return new Map(rows.map((record) => [record.row.id, record]));
+}
+
+export async function readServerState(context: ServerContext): Promise<ServerState> {
+  const { rows: history } = await context.pool.query('select * from history order by version');
+  return { recordsById: await readServerRecords(context), history };
+}
+
+/** The access rule, stated apart from the server's code and without its `audience` column. */
+export function isVisibleTo(
+  user: AccountUser,
+  { entity, districtId, row }: ServerRecord,
+  recordsById: ServerState['recordsById'],
+): boolean {
+  if (districtId !== user.districtId) return false;
+  if (user.role === 'master') return true;
+  if (entity === 'reviewFlag') return false;
+  if (entity === 'appointment') return row.userId === user.id;
+  const propertyId = entity === 'property' ? row.id : row.propertyId;
+  return !propertyId || recordsById.get(propertyId as string)?.row.assignedUserId === user.id;
+}
+
+export function listEntries({ history }: ServerState, recordId: string): ServerHistoryEntry[] {
+  return history.filter((entry) => entry.recordId === recordId);
+}
+
+/** Every value that the field has had, oldest first, reconstructed from the history. */
+export function listFieldVersions(
+  state: ServerState,
+  recordId: string,
+  field: string,
+): FieldVersion[] {
+  const entries = listEntries(state, recordId);
+  const versions: FieldVersion[] = [];
+  let value = state.recordsById.get(recordId)?.row[field];
+  for (const [index, entry] of [...entries.entries()].reverse()) {
+    const isSetHere = entry.action !== 'delete' && (index === 0 || field in entry.earlierValues);
+    if (isSetHere) versions.unshift({ value, entry });
+    if (field in entry.earlierValues) value = entry.earlierValues[field];
+  }
+  return versions;
+}

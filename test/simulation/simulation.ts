@@ -1,0 +1,47 @@
+import { createBackup, restoreBackup } from '../support/serverBackup';
+import { createTestDistrict, logInTestAccount } from '../support/testAccounts';
+import { startTestServer } from '../support/testServer';
+import { SimulationRun, type SimulationEnvironment } from './simulationRun';
+
+export interface SimulationFailure {
+  error: unknown;
+  /** The events up to the failure. */
+  trace: string[];
+}
+
+export interface Simulation {
+  eventCounts: Record<string, number>;
+  runSeed(seed: number): Promise<SimulationFailure | null>;
+  stop(): Promise<void>;
+}
+
+/** Starts the real server on a temporary database, with five devices in two districts. */
+export async function startSimulation(): Promise<Simulation> {
+  const serverClock = { offsetMs: 0 };
+  const server = await startTestServer({
+    getNow: () => new Date(Date.now() + serverClock.offsetMs),
+  });
+  const { master, employee, colleague } = await createTestDistrict(server);
+  const employeeTablet = await logInTestAccount(server, employee.user.email);
+  const { master: foreignMaster } = await createTestDistrict(server);
+  const initialState = await createBackup(server.context);
+  const environment: SimulationEnvironment = {
+    server,
+    serverClock,
+    accountsByDeviceName: { master, employee, employeeTablet, colleague, foreignMaster },
+    eventCounts: {},
+  };
+  return {
+    eventCounts: environment.eventCounts,
+    async runSeed(seed) {
+      serverClock.offsetMs = 0;
+      await restoreBackup(server.context, initialState);
+      const run = new SimulationRun(environment, seed);
+      return run.execute().then(
+        () => null,
+        (error: unknown) => ({ error, trace: run.trace }),
+      );
+    },
+    stop: server.stop,
+  };
+}
