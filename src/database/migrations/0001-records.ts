@@ -23,5 +23,11 @@ ${entityTables.join('\n')}
 CREATE INDEX "appointment_start" ON "appointment" ("start");
 CREATE INDEX "property_search" ON "property" ("sortKey", "searchText", "id");
 CREATE INDEX "contact_search" ON "contact" ("sortKey", "searchText", "propertyId");
+CREATE INDEX "invoice_listedAt" ON "invoice" (coalesce("createdAt", "updatedAt"));
+CREATE INDEX "formDoc_listedAt" ON "formDoc" (coalesce("createdAt", "updatedAt"));
+CREATE INDEX "document_listedAt" ON "document" (coalesce("createdAt", "updatedAt"));
+CREATE INDEX "invoice_cancelsInvoiceId" ON "invoice" ("cancelsInvoiceId") WHERE "cancelsInvoiceId" IS NOT NULL;
+CREATE INDEX "invoice_unpaid" ON "invoice" (coalesce("createdAt", "updatedAt")) WHERE "paidOn" IS NULL;
+CREATE INDEX "invoice_cash" ON "invoice" (coalesce("issuedOn", date("updatedAt")), "userId") WHERE "paidCash" = 1;
 CREATE TABLE "localValue" ("key" TEXT PRIMARY KEY NOT NULL, "json" TEXT NOT NULL);
 `;
