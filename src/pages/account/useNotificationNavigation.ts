@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../components';
@@ -17,7 +17,9 @@ export function useNotificationNavigation(): void {
   const [openNotification] = useAction(async ({ appointmentId, date }: NotificationData) => {
     const appointment = await pullAppointment(session, appointmentId);
     if (appointment) {
-      navigation.navigate('Property', { propertyId: appointment.propertyId, appointmentId });
+      // `navigate` would replace a property that the user is working on.
+      const params = { propertyId: appointment.propertyId, appointmentId };
+      navigation.dispatch(StackActions.push('Property', params));
     } else {
       navigation.navigate('Tabs', { screen: 'Calendar', params: { date } }, { pop: true });
     }

@@ -1,0 +1,117 @@
+import type { Page } from '@playwright/test';
+import { listDevices, revokeDevice } from '../../server/auth/devices';
+import { inviteUser } from '../../server/auth/inviteUser';
+import { createTestEmail, extractAccountCode } from '../support/testAccounts';
+import { expect, goOffline, goOnline, setForeground, submitSignIn, test, waitForSync } from './support';
+
+const NEW_PASSWORD = 'a new long password';
+
+function fillField(page: Page, label: string, text: string) {
+  return page.getByRole('textbox', { name: label, exact: true }).fill(text);
+}
+
+function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+test('sign-in shows each error inline and keeps the input', async ({ district, openApp, server }) => {
+  const page = await openApp();
+
+  await fillField(page, 'E-mail', 'jonas');
+  await fillField(page, 'Server address', 'ftp://example.com');
+  await pressButton(page, 'Sign in');
+  await expect(page.getByText('Enter an e-mail address')).toBeVisible();
+  await expect(page.getByText('The address must start with https://')).toBeVisible();
+
+  await fillField(page, 'E-mail', district.employee.email);
+  await fillField(page, 'Password', 'wrong password');
+  await fillField(page, 'Server address', server.url);
+  await pressButton(page, 'Sign in');
+  await expect(page.getByRole('alert')).toHaveText('The e-mail address or the password is wrong.');
+
+  await goOffline(page);
+  await pressButton(page, 'Sign in');
+  await expect(page.getByRole('alert')).toContainText('The server cannot be reached');
+  await expect(page.getByRole('textbox', { name: 'E-mail' })).toHaveValue(district.employee.email);
+});
+
+test('an invited employee redeems the e-mailed code', async ({ district, openApp, server, smtp }) => {
+  const email = createTestEmail();
+  await inviteUser(
+    server.context,
+    { userId: district.master.id, districtId: district.id, role: 'master', deviceId: '' },
+    { email, name: 'Nele Neumann', role: 'employee', language: 'en', serverUrl: server.url },
+    '127.0.0.1',
+  );
+  const page = await openApp();
+
+  await pressButton(page, 'Redeem invitation');
+  await fillField(page, 'E-mail', email);
+  await fillField(page, 'Code', extractAccountCode(await smtp.takeMessage(email)));
+  await fillField(page, 'New password', NEW_PASSWORD);
+  await pressButton(page, 'Set password and sign in');
+
+  await expect(page.getByText('No appointments yet')).toBeVisible();
+});
+
+test('a forgotten password is replaced with an e-mailed code', async ({ district, openApp, smtp }) => {
+  const { email } = district.employee;
+  const page = await openApp();
+
+  await fillField(page, 'E-mail', email);
+  await pressButton(page, 'Forgot password?');
+  await pressButton(page, 'Send code');
+  await fillField(page, 'Code', extractAccountCode(await smtp.takeMessage(email)));
+  await fillField(page, 'New password', NEW_PASSWORD);
+  await pressButton(page, 'Set password and sign in');
+
+  await expect(page.getByRole('tab', { name: 'Calendar' })).toBeVisible();
+});
+
+test('a revoked device locks at once and stays locked offline', async ({ district, server, signIn }) => {
+  const page = await signIn('employee');
+  const [device] = await listDevices(server.context, district.id);
+
+  await revokeDevice(server.context, district.id, device.id);
+  await expect(page.getByText('access has been withdrawn')).toBeVisible();
+
+  await goOffline(page);
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+});
+
+test('signing out warns about unsent work and keeps it', async ({ district, signIn }) => {
+  const page = await signIn('employee');
+  await goOffline(page);
+  await page.getByRole('button', { name: 'Edit appointment' }).first().click();
+  await fillField(page, 'Notes', 'Ring twice');
+  await pressButton(page, 'Save');
+
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await pressButton(page, 'Sign out');
+  const warning = page.getByRole('dialog', { name: '1 change has not been sent' });
+  await warning.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Sign in' }).waitFor();
+
+  await goOnline(page);
+  await submitSignIn(page, district.employee);
+  await waitForSync(page);
+  expect(await district.readRows('appointment', { notes: 'Ring twice' })).toHaveLength(1);
+});
+
+test('the biometric lock hides a form without losing its input', async ({ signIn }) => {
+  const page = await signIn('employee', { settings: { biometricLock: true } });
+  const passwordField = page.getByRole('textbox', { name: 'New password' });
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await pressButton(page, 'Change password');
+  await passwordField.fill(NEW_PASSWORD);
+
+  await setForeground(page, false);
+  await page.clock.setSystemTime(Date.now() + 120_000);
+  await setForeground(page, true);
+  await expect(page.getByRole('heading', { name: 'Kehrtag is locked' })).toBeVisible();
+  await expect(passwordField).toBeHidden();
+
+  await pressButton(page, 'Match');
+  await expect(passwordField).toHaveValue(NEW_PASSWORD);
+});
