@@ -2,7 +2,15 @@ import type { Page } from '@playwright/test';
 import { listDevices, revokeDevice } from '../../server/auth/devices';
 import { inviteUser } from '../../server/auth/inviteUser';
 import { createTestEmail, extractAccountCode } from '../support/testAccounts';
-import { expect, goOffline, goOnline, setForeground, submitSignIn, test, waitForSync } from './support';
+import {
+  expect,
+  goOffline,
+  goOnline,
+  setForeground,
+  submitSignIn,
+  test,
+  waitForSync,
+} from './support';
 
 const NEW_PASSWORD = 'a new long password';
 
@@ -14,7 +22,11 @@ function pressButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true }).last().click();
 }
 
-test('sign-in shows each error inline and keeps the input', async ({ district, openApp, server }) => {
+test('sign-in shows each error inline and keeps the input', async ({
+  district,
+  openApp,
+  server,
+}) => {
   const page = await openApp();
 
   await fillField(page, 'E-mail', 'jonas');
@@ -35,7 +47,12 @@ test('sign-in shows each error inline and keeps the input', async ({ district, o
   await expect(page.getByRole('textbox', { name: 'E-mail' })).toHaveValue(district.employee.email);
 });
 
-test('an invited employee redeems the e-mailed code', async ({ district, openApp, server, smtp }) => {
+test('an invited employee redeems the e-mailed code', async ({
+  district,
+  openApp,
+  server,
+  smtp,
+}) => {
   const email = createTestEmail();
   await inviteUser(
     server.context,
@@ -54,7 +71,11 @@ test('an invited employee redeems the e-mailed code', async ({ district, openApp
   await expect(page.getByText('No appointments yet')).toBeVisible();
 });
 
-test('a forgotten password is replaced with an e-mailed code', async ({ district, openApp, smtp }) => {
+test('a forgotten password is replaced with an e-mailed code', async ({
+  district,
+  openApp,
+  smtp,
+}) => {
   const { email } = district.employee;
   const page = await openApp();
 
@@ -68,7 +89,11 @@ test('a forgotten password is replaced with an e-mailed code', async ({ district
   await expect(page.getByRole('tab', { name: 'Calendar' })).toBeVisible();
 });
 
-test('a revoked device locks at once and stays locked offline', async ({ district, server, signIn }) => {
+test('a revoked device locks at once and stays locked offline', async ({
+  district,
+  server,
+  signIn,
+}) => {
   const page = await signIn('employee');
   const [device] = await listDevices(server.context, district.id);
 

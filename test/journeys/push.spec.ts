@@ -22,7 +22,9 @@ function findFirstAppointment({ batch, employee }: JourneyDistrict) {
 }
 
 function getNotification(page: Page, title: string) {
-  return page.getByRole('region', { name: 'Notification banners' }).getByRole('button', { name: title });
+  return page
+    .getByRole('region', { name: 'Notification banners' })
+    .getByRole('button', { name: title });
 }
 
 test('check 2: a change made on another server process arrives as a push message', async ({
@@ -49,6 +51,7 @@ test('check 2: a change made on another server process arrives as a push message
   await notification.click();
   await expect(employeePage.getByRole('heading', { name: streetLine })).toBeVisible();
   await expect(employeePage.getByText('Today, 16:15').first()).toBeVisible();
+  await masterPage.close();
 });
 
 test('a cancellation made while the device was offline is shown on reconnecting', async ({

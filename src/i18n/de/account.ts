@@ -10,7 +10,6 @@ export const account: typeof english = {
   signIn: 'Anmelden',
   forgotPassword: 'Passwort vergessen?',
   redeemInvitation: 'Einladung einlösen',
-  backToSignIn: 'Zurück zur Anmeldung',
 
   resetTitle: 'Neues Passwort',
   resetIntro: 'Sie erhalten per E-Mail einen Code, mit dem Sie ein neues Passwort festlegen.',

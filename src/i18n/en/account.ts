@@ -4,11 +4,10 @@ export const account = {
   email: 'E-mail',
   password: 'Password',
   serverAddress: 'Server address',
-  serverAddressHint: 'You find it in your invitation.',
+  serverAddressHint: 'It is in your invitation.',
   signIn: 'Sign in',
   forgotPassword: 'Forgot password?',
   redeemInvitation: 'Redeem invitation',
-  backToSignIn: 'Back to sign-in',
 
   resetTitle: 'Reset password',
   resetIntro: 'We will e-mail you a code with which you set a new password.',

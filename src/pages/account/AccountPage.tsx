@@ -1,7 +1,8 @@
+import ArrowLeft2 from 'iconsax-react-nativejs/dist/cjs/ArrowLeft2';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, Logo, Row, Screen, Stack, Text } from '../../components';
+import { Button, Card, IconButton, Logo, Row, Screen, Stack, Text } from '../../components';
 import { spacing } from '../../theme';
 
 interface AccountPageProps {
@@ -9,17 +10,28 @@ interface AccountPageProps {
   intro: string;
   /** Secondary actions below the card. */
   links: { label: string; onPress(): unknown }[];
+  onBack?(): void;
   children: ReactNode;
 }
 
 /** The frame of the screens that stand before the app: sign-in, first sync and lock. */
-export function AccountPage({ title, intro, links, children }: AccountPageProps): ReactElement {
+export function AccountPage({
+  title,
+  intro,
+  links,
+  onBack,
+  children,
+}: AccountPageProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen>
       <View style={styles.column}>
         <Row gap="md">
-          <Logo size={52} />
+          {onBack ? (
+            <IconButton icon={ArrowLeft2} variant="neutral" label={t('back')} onPress={onBack} />
+          ) : (
+            <Logo size={52} />
+          )}
           <Text variant="display">{t('appName')}</Text>
         </Row>
         <Stack gap="xs">

@@ -2,12 +2,13 @@ import Send2 from 'iconsax-react-nativejs/dist/cjs/Send2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestResetCode } from '../../api/accountApi';
-import { Banner, Form, SubmitButton } from '../../components';
+import { Form, SubmitButton } from '../../components';
 import { codeRequestSchema } from '../../domain/accounts/accountSchemas';
 import { useFormat } from '../../hooks/useFormat';
 import { usePlatform } from '../../hooks/usePlatform';
 import { EmailField, ServerAddressField } from './accountFields';
 import { AccountPage } from './AccountPage';
+import { SubmitError } from './SubmitError';
 import { useAccountForm, type SignedOutScreenProps } from './useAccountForm';
 
 export function ForgotPasswordScreen({ address, onNavigate }: SignedOutScreenProps): ReactElement {
@@ -28,14 +29,12 @@ export function ForgotPasswordScreen({ address, onNavigate }: SignedOutScreenPro
       <AccountPage
         title={t('resetTitle')}
         intro={t('resetIntro')}
-        links={[
-          { label: t('haveCode'), onPress: () => onNavigate('resetCode', form.values) },
-          { label: t('backToSignIn'), onPress: () => onNavigate('signIn', form.values) },
-        ]}
+        links={[{ label: t('haveCode'), onPress: () => onNavigate('resetCode', form.values) }]}
+        onBack={() => onNavigate('signIn', form.values)}
       >
         <EmailField enterKeyHint="send" onSubmitEditing={form.submitForm} />
         <ServerAddressField onSubmitEditing={form.submitForm} />
-        {errorMessage && <Banner tone="bad" message={errorMessage} />}
+        {errorMessage && <SubmitError message={errorMessage} />}
         <SubmitButton label={t('sendCode')} icon={Send2} />
       </AccountPage>
     </Form>

@@ -2,7 +2,7 @@ import ArrowRight from 'iconsax-react-nativejs/dist/cjs/ArrowRight';
 import Key from 'iconsax-react-nativejs/dist/cjs/Key';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Form, FormTextField, SubmitButton } from '../../components';
+import { Form, FormTextField, SubmitButton } from '../../components';
 import { codeRedemptionSchema } from '../../domain/accounts/accountSchemas';
 import { useSessionManager } from '../../hooks/useSession';
 import {
@@ -13,6 +13,7 @@ import {
   type FieldHandle,
 } from './accountFields';
 import { AccountPage } from './AccountPage';
+import { SubmitError } from './SubmitError';
 import { useAccountForm, type SignedOutScreenProps } from './useAccountForm';
 
 /** Sets a password with the code of an invitation or a password reset, and signs in. */
@@ -38,8 +39,8 @@ export function RedeemCodeScreen({
         intro={t(isInvitation ? 'invitationIntro' : 'resetCodeIntro')}
         links={[
           { label: t('requestNewCode'), onPress: () => onNavigate('forgotPassword', form.values) },
-          { label: t('backToSignIn'), onPress: () => onNavigate('signIn', form.values) },
         ]}
+        onBack={() => onNavigate('signIn', form.values)}
       >
         <EmailField {...buildNextKeyProps(codeField)} />
         <FormTextField
@@ -53,7 +54,7 @@ export function RedeemCodeScreen({
         />
         <NewPasswordField ref={passwordField} onSubmitEditing={form.submitForm} />
         <ServerAddressField onSubmitEditing={form.submitForm} />
-        {errorMessage && <Banner tone="bad" message={errorMessage} />}
+        {errorMessage && <SubmitError message={errorMessage} />}
         <SubmitButton label={t('setPassword')} icon={ArrowRight} />
       </AccountPage>
     </Form>

@@ -12,6 +12,7 @@ import {
   type FieldHandle,
 } from './accountFields';
 import { AccountPage } from './AccountPage';
+import { SubmitError } from './SubmitError';
 import { useAccountForm, type SignedOutScreenProps } from './useAccountForm';
 
 export function SignInScreen({ address, onNavigate }: SignedOutScreenProps): ReactElement {
@@ -40,7 +41,7 @@ export function SignInScreen({ address, onNavigate }: SignedOutScreenProps): Rea
         <EmailField {...buildNextKeyProps(passwordField)} />
         <PasswordField ref={passwordField} onSubmitEditing={form.submitForm} />
         <ServerAddressField onSubmitEditing={form.submitForm} />
-        {errorMessage && <Banner tone="bad" message={errorMessage} />}
+        {errorMessage && <SubmitError message={errorMessage} />}
         <SubmitButton label={t('signIn')} icon={ArrowRight} />
       </AccountPage>
     </Form>

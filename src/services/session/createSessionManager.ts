@@ -60,14 +60,20 @@ export function createSessionManager(
     handle: SessionHandle,
     errorCode: SessionEndCode | null,
   ): Promise<void> {
+    const { sync, store } = handle.session;
+    const isRevoked = errorCode === 'accessRevoked';
     activeHandle = null;
-    setState({ status: 'signedOut', errorCode });
+    const servicesStopped = handle.stopServices();
     try {
-      await handle.stopServices();
-      if (errorCode === 'accessRevoked') await eraseSyncedData(handle);
+      // Stored before it is shown, so that killing the app cannot bring the session back.
+      const storing = isRevoked ? markErasePending(platform) : discardTokens(platform);
+      await storing.finally(() => setState({ status: 'signedOut', errorCode }));
+      await servicesStopped;
+      if (!isRevoked) return;
+      await sync.eraseSyncedData();
       await discardTokens(platform);
     } finally {
-      await handle.session.store.close();
+      await store.close();
     }
   }
 
@@ -133,11 +139,9 @@ async function authenticate(
   };
 }
 
-/** If the app is killed halfway, the next start resumes the erasure and stays locked. */
-async function eraseSyncedData({ session }: SessionHandle): Promise<void> {
-  const stored = await loadStoredSession(session.platform);
-  if (stored) await saveStoredSession(session.platform, { ...stored, isErasePending: true });
-  await session.sync.eraseSyncedData();
+async function markErasePending(platform: Platform): Promise<void> {
+  const stored = await loadStoredSession(platform);
+  if (stored) await saveStoredSession(platform, { ...stored, isErasePending: true });
 }
 
 async function discardTokens(platform: Platform): Promise<void> {
