@@ -27,12 +27,14 @@ const STATUS_BY_CODE = new Map<string, number>([
 const DATA_EXCEPTION_PATTERN = /^22...$/;
 // SQLSTATE classes 08, 53 and 57P, and socket errors. pg gives its own errors no code.
 const OUTAGE_CODE_PATTERN = /^(08...|53...|57P..|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/;
-const OUTAGE_MESSAGE_PATTERN = /^Connection terminated|is not queryable$|trying to connect$/;
+const OUTAGE_MESSAGE_PATTERN =
+  /^Connection terminated|^Cannot use a pool|is not queryable$|trying to connect$/;
 
 /** Answers any error with `{code, message}` and a fitting status. */
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { status, ...body } = describeFailure(error, request);
-  if (status >= 500) request.log.error({ err: error }, 'Request failed');
+  if (status >= 500)
+    request.log[status === 500 ? 'error' : 'warn']({ err: error }, 'Request failed');
   if (body.params?.retryAfterSeconds) reply.header('retry-after', body.params.retryAfterSeconds);
   void reply.status(status).type('application/json').send(body);
 }
