@@ -2,7 +2,7 @@ import { domainToASCII } from 'node:url';
 import { isEmailAddress } from '../../../src/domain/mail/emailAddress';
 import type { ParsedValue } from './parsedValue';
 
-const EXPONENT_PATTERN = /^(\d)(?:[.,](\d+))?E\+(\d+)$/i;
+export const EXPONENT_PATTERN = /^(\d)(?:[.,](\d+))?E\+(\d+)$/i;
 
 /** A serial or phone number. It stays text, so it keeps its leading zeros. */
 export function parseIdentifier(text: string): ParsedValue<string> {

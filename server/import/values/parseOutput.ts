@@ -2,6 +2,7 @@ import { installation } from '../../../src/domain/entities/installation';
 import { parseDecimal } from '../../../src/domain/text/parseDecimal';
 import type { Cell } from '../table/table';
 import type { ParsedValue } from './parsedValue';
+import { EXPONENT_PATTERN } from './parseIdentifiers';
 
 export type DecimalSeparator = ',' | '.';
 
@@ -12,6 +13,7 @@ export function parseOutput(
 ): ParsedValue<number> {
   if (typeof cell === 'number') return checkRange(cell);
   const text = extractNumberText(cell);
+  if (EXPONENT_PATTERN.test(text)) return checkRange(Number(text.replace(',', '.')));
   const parsed = parseDecimal(text);
   if ('value' in parsed) return checkRange(Number(parsed.value));
   if (parsed.problem === 'notANumber') return { problem: 'invalidOutput' };

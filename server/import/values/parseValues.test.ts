@@ -103,7 +103,7 @@ describe('dates', () => {
 });
 
 describe('outputs', () => {
-  test.each(['1200,5', '1200.5', '1.200,5', '1,200.5', '1 200,5', '1200,5 kW'])(
+  test.each(['1200,5', '1200.5', '1.200,5', '1,200.5', '1 200,5', '1200,5 kW', '1,2005E+03'])(
     'reads %s',
     (text) => {
       expect(parseOutput(text, undefined)).toEqual({ value: 1200.5 });
