@@ -1,0 +1,86 @@
+import { addProperty, openEmptyStore, PROPERTY_INPUT } from '../../test/support/propertyFixture';
+import { createTestPlatform } from '../../test/support/testPlatform';
+import { openStore } from './openStore';
+import { findLocalValue, saveLocalValue } from './queries/localValues';
+import { getRecord } from './queries/records';
+import type { Store } from './store';
+import { runTrackedQuery } from './trackedQuery';
+
+let store: Store;
+beforeEach(async () => {
+  store = await openEmptyStore();
+});
+afterEach(() => store.close());
+
+function writeAndFail(): Promise<void> {
+  return store.write(async (writer) => {
+    await writer.createRecord('property', PROPERTY_INPUT);
+    throw new Error('failure');
+  });
+}
+
+it('rolls back a record together with its sync operation', async () => {
+  await expect(writeAndFail()).rejects.toThrow('failure');
+
+  expect(await store.db.selectFrom('property').select('id').execute()).toEqual([]);
+  expect(await store.db.selectFrom('syncOp').select('id').execute()).toEqual([]);
+});
+
+it('keeps a concurrent write out of a transaction that rolls back', async () => {
+  await Promise.allSettled([writeAndFail(), saveLocalValue(store.db, 'key', 'kept')]);
+
+  expect(await findLocalValue(store.db, 'key')).toBe('kept');
+});
+
+it('reports the changed tables once per commit', async () => {
+  const listener = jest.fn();
+  store.subscribe(listener);
+
+  await addProperty(store, {}, [{}]);
+
+  expect(listener.mock.calls).toEqual([
+    [expect.arrayContaining(['property', 'contact', 'syncOp'])],
+  ]);
+});
+
+it('reports no tables after a rollback', async () => {
+  const listener = jest.fn();
+  store.subscribe(listener);
+
+  await Promise.allSettled([writeAndFail()]);
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
+it('decodes boolean and JSON columns', async () => {
+  const { propertyId } = await addProperty(store);
+  const values = { condensing: true, intervalOverrides: [{ task: 'sweep' as const, months: 6 }] };
+  const { id } = await store.write((writer) =>
+    writer.createRecord('installation', { propertyId, kind: 'fireplace', ...values }),
+  );
+
+  expect(await getRecord(store.db, 'installation', id)).toMatchObject(values);
+});
+
+it('tracks the tables of a subquery', async () => {
+  const { tables } = await runTrackedQuery(
+    store.db,
+    (db) =>
+      db
+        .selectFrom('property')
+        .select('id')
+        .where('id', 'in', (builder) => builder.selectFrom('contact').select('propertyId'))
+        .execute(),
+    [],
+  );
+
+  expect(tables).toEqual(['property', 'contact']);
+});
+
+it('refuses a database that a newer app has migrated', async () => {
+  const platform = createTestPlatform();
+  const connection = await platform.sqlite.openDatabase('newer');
+  await connection.executeScript('PRAGMA user_version = 999');
+
+  await expect(openStore(connection, platform)).rejects.toMatchObject({ code: 'databaseTooNew' });
+});

@@ -1,0 +1,36 @@
+import { openEmptyStore } from '../../../test/support/propertyFixture';
+import type { Store } from '../../database/store';
+import { openFormDraft } from './formDraft';
+
+const BASE_VALUES = { name: 'Müller', phone: '040 1' };
+
+let store: Store;
+beforeEach(async () => {
+  store = await openEmptyStore();
+  const draft = await openFormDraft(store.db, 'contact', BASE_VALUES);
+  await draft.save({ ...BASE_VALUES, name: 'Möller' });
+});
+afterEach(() => store.close());
+
+it("restores an edit over a colleague's change of another field", async () => {
+  const draft = await openFormDraft(store.db, 'contact', { ...BASE_VALUES, phone: '040 2' });
+
+  expect(draft).toMatchObject({
+    isRestored: true,
+    initialValues: { name: 'Möller', phone: '040 2' },
+  });
+});
+
+it('deletes the draft when the edit is undone', async () => {
+  await (await openFormDraft(store.db, 'contact', BASE_VALUES)).save(BASE_VALUES);
+
+  expect(await openFormDraft(store.db, 'contact', BASE_VALUES)).toMatchObject({
+    isRestored: false,
+  });
+});
+
+it('restores nothing under another key', async () => {
+  expect(await openFormDraft(store.db, 'other', BASE_VALUES)).toMatchObject({
+    initialValues: BASE_VALUES,
+  });
+});
