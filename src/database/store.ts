@@ -15,6 +15,11 @@ export interface RecordWriter {
     entity: Name,
     input: EntityInput<Name> & { id?: string },
   ): Promise<EntityRecord<Name>>;
+  /** Like `createRecord` for each input, in a few statements for all. */
+  createRecords<Name extends EntityName>(
+    entity: Name,
+    inputs: (EntityInput<Name> & { id?: string })[],
+  ): Promise<EntityRecord<Name>[]>;
   /** Queues only the fields whose values differ from the stored ones. */
   updateRecord<Name extends EntityName>(
     entity: Name,

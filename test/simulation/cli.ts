@@ -1,6 +1,8 @@
 import { Command, InvalidArgumentError } from 'commander';
 import { startSimulation } from './simulation';
 
+const PROGRESS_INTERVAL = 25;
+
 function createIntegerParser(minimum: number): (text: string) => number {
   return (text) => {
     if (/^\d{1,15}$/.test(text) && Number(text) >= minimum) return Number(text);
@@ -9,22 +11,28 @@ function createIntegerParser(minimum: number): (text: string) => number {
 }
 
 async function runSimulation({ seed, runs }: { seed: number; runs: number }): Promise<void> {
+  let isInterrupted = false;
+  // The running seed finishes, so that the temporary database is dropped.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (isInterrupted = true));
   const simulation = await startSimulation();
-  const failedSeeds: number[] = [];
+  let runCount = 0;
+  let passCount = 0;
+  const printProgress = () =>
+    console.log(`${passCount} of ${runCount} runs passed, from seed ${seed}`);
   try {
-    for (let runSeed = seed; runSeed < seed + runs; runSeed++) {
-      const failure = await simulation.runSeed(runSeed);
-      if (!failure) continue;
-      failedSeeds.push(runSeed);
-      if (runs === 1) console.error(failure.trace.join('\n'));
-      console.error(`Seed ${runSeed} failed: ${failure.error}`);
+    for (; runCount < runs && !isInterrupted; runCount++) {
+      if (runCount > 0 && runCount % PROGRESS_INTERVAL === 0) printProgress();
+      const failure = await simulation.runSeed(seed + runCount);
+      if (failure && runs === 1) console.error(failure.trace.join('\n'));
+      if (failure) console.error(`Seed ${seed + runCount} failed: ${failure.error}`);
+      else passCount++;
     }
   } finally {
     await simulation.stop();
   }
   console.table(Object.fromEntries(Object.entries(simulation.eventCounts).sort()));
-  console.log(`${runs - failedSeeds.length} of ${runs} runs passed, from seed ${seed}`);
-  if (failedSeeds.length > 0) process.exitCode = 1;
+  printProgress();
+  if (passCount < runs) process.exitCode = 1;
 }
 
 new Command('simulate')

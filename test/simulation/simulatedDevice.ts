@@ -3,7 +3,6 @@ import type { Random } from '../../dev/demo/random';
 import { requestLogin } from '../../src/api/accountApi';
 import type { LoginResponse } from '../../src/domain/accounts/account';
 import { AppError } from '../../src/domain/errors/appError';
-import type { Platform } from '../../src/ports/platform';
 import type { SqliteConnection } from '../../src/ports/sqlite';
 import { loadStoredSession } from '../../src/services/session/sessionStorage';
 import { TEST_PASSWORD } from '../support/testAccounts';

@@ -4,7 +4,7 @@ import type { FileReference } from '../../domain/sync/protocol';
 import { listFileFields } from '../../domain/sync/recordValues';
 import { PROPERTY_CHILD_ENTITIES } from '../../domain/sync/references';
 import type { Database } from '../schema';
-import { buildValueList } from './recordRows';
+import { buildValueList, splitIntoStatements } from './recordRows';
 import type { QueuedUpload, SyncTables } from './syncTables';
 
 const FILE_COLUMNS = ENTITY_NAMES.flatMap((entity) =>
@@ -12,11 +12,9 @@ const FILE_COLUMNS = ENTITY_NAMES.flatMap((entity) =>
 );
 
 export async function addLocalFiles(db: Database, fileKeys: string[]): Promise<void> {
-  if (fileKeys.length === 0) return;
-  await db
-    .replaceInto('localFile')
-    .values(fileKeys.map((fileKey) => ({ fileKey })))
-    .execute();
+  for (const rows of splitIntoStatements(fileKeys.map((fileKey) => ({ fileKey })))) {
+    await db.replaceInto('localFile').values(rows).execute();
+  }
 }
 
 export async function removeLocalFiles(db: Database, fileKeys: string[]): Promise<void> {

@@ -1,47 +1,84 @@
 import { sql } from 'kysely';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
-import type { EntityName } from '../../domain/entities/registry';
+import type { EntityValues } from '../../domain/entities/registry';
 import type { UntypedValues } from '../../domain/entities/validation';
 import type { SyncOperation } from '../../domain/sync/protocol';
 import { getPropertyId } from '../../domain/sync/recordValues';
 import { encodeRow } from '../columnCodec';
-import { findRecord } from '../queries/records';
 import type { Database } from '../schema';
-import { buildValueList } from './recordRows';
-import type { ChangeSubject, QueuedOperation } from './syncTables';
+import { buildValueList, splitIntoStatements } from './recordRows';
+import type { WriteContext } from './recordWriter';
+import type { QueuedOperation } from './syncTables';
 
-type Location = Pick<ChangeSubject, 'propertyId' | 'address'>;
-type NewOperation = SyncOperation & Location & Pick<QueuedOperation, 'isCreate' | 'earlierValues'>;
-
-export async function findLocation(
-  db: Database,
-  entity: EntityName,
-  recordId: string,
-  values: UntypedValues,
-): Promise<Location> {
-  const propertyId = getPropertyId(entity, recordId, values);
-  const property = await findRecord(db, 'property', propertyId);
-  return { propertyId, address: property && formatStreetLine(property) };
+export interface NewOperation
+  extends
+    Omit<SyncOperation, 'id' | 'createdAt'>,
+    Pick<QueuedOperation, 'isCreate' | 'earlierValues'> {
+  /** All values of the record, which say where it belongs. */
+  values: UntypedValues;
+  /** The files to upload once the operation is acknowledged. */
+  fileKeys: string[];
 }
 
-/** Queues the operation, and the uploads of `fileKeys` behind it. */
-export async function enqueueOperation(
-  db: Database,
-  operation: NewOperation,
-  fileKeys: string[],
+export async function enqueueOperations(
+  { db, clock, cryptography }: WriteContext,
+  operations: NewOperation[],
 ): Promise<void> {
-  const { entity, recordId, propertyId, address, createdAt } = operation;
-  const subject: ChangeSubject = { entity, recordId, propertyId, address, createdAt };
-  const { sequence } = await db
-    .insertInto('syncOp')
-    .values(encodeRow({ ...operation }))
-    .returning('sequence')
-    .executeTakeFirstOrThrow();
-  if (fileKeys.length === 0) return;
-  await db
-    .insertInto('fileUpload')
-    .values(fileKeys.map((fileKey) => ({ ...subject, fileKey, operationSequence: sequence })))
+  if (operations.length === 0) return;
+  const createdAt = clock.getNow().toISOString();
+  const addressesById = await findAddresses(db, operations);
+  const fileKeysById = new Map<string, string[]>();
+  const rows = operations.map(({ values, fileKeys, ...operation }) => {
+    const id = cryptography.createUuid();
+    fileKeysById.set(id, fileKeys);
+    const propertyId = getPropertyId(operation.entity, operation.recordId, values);
+    const address = addressesById.get(propertyId) ?? null;
+    return encodeRow({ ...operation, id, propertyId, address, createdAt });
+  });
+  for (const chunk of splitIntoStatements(rows)) {
+    const queued = await db
+      .insertInto('syncOp')
+      .values(chunk)
+      .returning([
+        'id',
+        'sequence as operationSequence',
+        'entity',
+        'recordId',
+        'propertyId',
+        'address',
+      ])
+      .execute();
+    const uploads = queued.flatMap(({ id, ...subject }) =>
+      (fileKeysById.get(id) ?? []).map((fileKey) => ({ ...subject, fileKey, createdAt })),
+    );
+    for (const uploadChunk of splitIntoStatements(uploads)) {
+      await db.insertInto('fileUpload').values(uploadChunk).execute();
+    }
+  }
+}
+
+async function findAddresses(
+  db: Database,
+  operations: NewOperation[],
+): Promise<Map<string | null, string>> {
+  const propertyIds = operations
+    .map(({ values }) => values.propertyId)
+    .filter((id) => typeof id === 'string');
+  const storedProperties = await db
+    .selectFrom('property')
+    .select(['id', 'street', 'houseNo'])
+    .where('id', 'in', buildValueList(propertyIds))
     .execute();
+  // A deleted property is no longer stored.
+  const writtenProperties = operations
+    .filter(({ entity, values }) => entity === 'property' && 'street' in values)
+    .map(({ recordId, values }) => ({ ...(values as EntityValues<'property'>), id: recordId }));
+  return new Map(
+    [...storedProperties, ...writtenProperties].map((property) => [
+      property.id,
+      formatStreetLine(property),
+    ]),
+  );
 }
 
 /** The next operations to push: at least one, and otherwise within both limits. */

@@ -1,8 +1,11 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { EntityName, RecordMetadata } from '../../domain/entities/registry';
 import type { UntypedValues } from '../../domain/entities/validation';
+import { splitIntoChunks } from '../../domain/sync/chunks';
 import { encodeRow } from '../columnCodec';
 import type { Database } from '../schema';
+
+const MAX_PARAMETER_COUNT = 32_766;
 
 export type UntypedRecord = RecordMetadata & UntypedValues;
 
@@ -11,16 +14,31 @@ export function buildValueList<Value extends string | number>(values: Value[]): 
   return sql`(select value from json_each(${JSON.stringify(values)}))`;
 }
 
+/** Splits rows of equal shape so that no statement binds more parameters than SQLite allows. */
+export function splitIntoStatements<Row extends object>(rows: Row[]): Row[][] {
+  const columnCount = Math.max(1, Object.keys(rows[0] ?? {}).length);
+  return splitIntoChunks(rows, Math.floor(MAX_PARAMETER_COUNT / columnCount));
+}
+
 export function getValues({ id, version, updatedAt, ...values }: UntypedRecord): UntypedValues {
   return values;
 }
 
-export async function saveRow(
+export async function saveRows(
   db: Database,
   entity: EntityName,
-  record: UntypedRecord,
+  records: UntypedRecord[],
 ): Promise<void> {
-  await db.replaceInto(entity).values(encodeRow<RecordMetadata>(record)).execute();
+  for (const chunk of splitIntoStatements(records)) {
+    await db
+      .replaceInto(entity)
+      .values(chunk.map(encodeRow<RecordMetadata>))
+      .execute();
+  }
+}
+
+export function saveRow(db: Database, entity: EntityName, record: UntypedRecord): Promise<void> {
+  return saveRows(db, entity, [record]);
 }
 
 export async function deleteRow(db: Database, entity: EntityName, id: string): Promise<void> {

@@ -45,6 +45,13 @@ test('a record is not stored if its operation cannot be', async () => {
   expect(await findRecord(store.db, 'contact', house.contact.id)).toBeNull();
 });
 
+test('more records than one statement can bind are queued in order', async () => {
+  const inputs = Array.from({ length: 3100 }, () => ({ ...house.unit, id: undefined }));
+  const units = await store.write((writer) => writer.createRecords('unit', inputs));
+  const [, ...operations] = await listOperations(store.db, ['waiting'], 4000);
+  expect(operations.map(({ recordId }) => recordId)).toEqual(units.map(({ id }) => id));
+});
+
 test('an edit queues only the changed fields', async () => {
   await updateRecord('property', house.property.id, { city: 'Dresden', houseNo: '4' });
   expect((await listQueue())[1].payload).toEqual({ houseNo: '4' });

@@ -5,7 +5,7 @@ import type { ComparisonRequest, RecordReference } from '../../domain/sync/proto
 import { listFileKeys } from '../../domain/sync/recordValues';
 import type { Database } from '../schema';
 import { filterLocalFiles } from './fileQueries';
-import { enqueueOperation, findLocation } from './operationQueue';
+import { enqueueOperations, type NewOperation } from './operationQueue';
 import { getServerCopy } from './pendingEdits';
 import { buildValueList, getValues } from './recordRows';
 import type { WriterDependencies } from './recordWriter';
@@ -41,15 +41,15 @@ export async function enqueueRecoveries(
     .where('id', 'in', buildValueList(ids))
     .where('id', 'not in', selectQueuedRecoveries(db, entity))
     .execute();
+  const operations: NewOperation[] = [];
   for (const row of rows) {
-    const payload = getValues(await getServerCopy(db, entity, row));
-    await enqueueRecovery(
-      db,
-      dependencies,
-      { entity, recordId: row.id, version: row.version },
-      payload,
+    const values = getValues(await getServerCopy(db, entity, row));
+    const fileKeys = await filterLocalFiles(db, listFileKeys(entity, values));
+    operations.push(
+      buildRecovery({ entity, recordId: row.id, version: row.version }, values, fileKeys),
     );
   }
+  await enqueueOperations({ ...dependencies, db }, operations);
 }
 
 /** Queues this device's deletions again, unless the record has come back since. */
@@ -65,7 +65,8 @@ export async function enqueueDeletionRecoveries(
     .where('recordId', 'not in', db.selectFrom(entity).select('id'))
     .where('recordId', 'not in', selectQueuedRecoveries(db, entity))
     .execute();
-  for (const deletion of deletions) await enqueueRecovery(db, dependencies, deletion, {});
+  const operations = deletions.map((deletion) => buildRecovery(deletion, {}, []));
+  await enqueueOperations({ ...dependencies, db }, operations);
 }
 
 /** A comparison that was interrupted starts again from the first entity. */
@@ -79,26 +80,20 @@ function selectQueuedRecoveries(db: Database, entity: EntityName): Expression<st
     .$asScalar();
 }
 
-async function enqueueRecovery(
-  db: Database,
-  { clock, cryptography }: WriterDependencies,
+function buildRecovery(
   { entity, recordId, version }: RecordReference & { version: number },
-  payload: UntypedValues,
-): Promise<void> {
-  await enqueueOperation(
-    db,
-    {
-      id: cryptography.createUuid(),
-      entity,
-      recordId,
-      op: 'recover',
-      isCreate: false,
-      baseVersion: version,
-      payload,
-      earlierValues: {},
-      createdAt: clock.getNow().toISOString(),
-      ...(await findLocation(db, entity, recordId, payload)),
-    },
-    await filterLocalFiles(db, listFileKeys(entity, payload)),
-  );
+  values: UntypedValues,
+  fileKeys: string[],
+): NewOperation {
+  return {
+    entity,
+    recordId,
+    op: 'recover',
+    isCreate: false,
+    baseVersion: version,
+    payload: values,
+    earlierValues: {},
+    values,
+    fileKeys,
+  };
 }

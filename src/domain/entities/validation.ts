@@ -48,6 +48,8 @@ function validateField(entity: EntityName, name: string, field: Field, value: un
   try {
     return field.schema.validateSync(value, { disableStackTrace: true });
   } catch (error) {
+    // yup throws this when it casts an object whose `toString` is not a function.
+    if (error instanceof TypeError) throw createFieldError(entity, name, 'has a wrong type');
     if (!ValidationError.isError(error)) throw error;
     throw createFieldError(entity, name, error.message);
   }
