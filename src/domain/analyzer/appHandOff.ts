@@ -3,7 +3,7 @@ import { AppError } from '../errors/appError';
 import type { AnalyzerReading } from './analyzerReading';
 import { assertAnalyzerDataSize, readAnalyzerBytes } from './readAnalyzerData';
 
-export const APPLICATION_ID = 'de.kehrtag.kehrtag';
+const APPLICATION_ID = 'de.kehrtag.kehrtag';
 
 /** testo's apps answer to the whole id on iOS, and to its last part on Android. */
 export const ANSWER_SCHEMES = [APPLICATION_ID, APPLICATION_ID.split('.').at(-1)].map(

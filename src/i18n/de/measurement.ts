@@ -4,7 +4,7 @@ export const measurement: typeof english = {
   titles: {
     routine: 'Messung',
     newInstallation: 'Neuanlage',
-    gasInspection: 'Gasprüfung',
+    gasInspection: 'Gashausschau',
   },
   quantities: {
     o2_pct: 'O₂',
@@ -58,6 +58,7 @@ export const measurement: typeof english = {
     notApplicable: 'Entfällt',
     unchecked: 'Nicht geprüft',
   },
+  shortCheckResults: { ok: 'OK', defective: 'Mangel', notApplicable: 'Entfällt' },
   facts: {
     fuel: 'Brennstoff',
     nominalKw: 'Nennleistung',

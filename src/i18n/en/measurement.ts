@@ -56,6 +56,7 @@ export const measurement = {
     notApplicable: 'Not applicable',
     unchecked: 'Not checked',
   },
+  shortCheckResults: { ok: 'OK', defective: 'Defect', notApplicable: 'N/A' },
   facts: {
     fuel: 'Fuel',
     nominalKw: 'Nominal output',

@@ -29,7 +29,7 @@ export function ChecklistSection({ type, results, onChange }: ChecklistSectionPr
     type !== 'routine' || Object.values(results).includes('defective'),
   );
   const checkedCount = items.filter((item) => results[item]).length;
-  const options = CHECK_RESULTS.map((value) => ({ value, label: t(`checkResults.${value}`) }));
+  const options = CHECK_RESULTS.map((value) => ({ value, label: t(`shortCheckResults.${value}`) }));
 
   const header = {
     title: t('facts.checkResults'),

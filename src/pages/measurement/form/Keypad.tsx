@@ -69,8 +69,13 @@ export function Keypad({ onKey }: { onKey(key: KeypadKey): void }): ReactElement
   );
 }
 
-const useStyles = createStyles(() => ({
-  keypad: { padding: KEYPAD_PADDING },
+const useStyles = createStyles(({ colors }) => ({
+  keypad: {
+    padding: KEYPAD_PADDING,
+    paddingTop: KEYPAD_PADDING - 1,
+    borderTopWidth: 1,
+    borderTopColor: colors.track,
+  },
   row: { flexDirection: 'row', justifyContent: 'center' },
   // The gap between the keys is part of their touch area.
   key: { flex: 1, maxWidth: MAX_KEY_WIDTH, padding: 3 },

@@ -114,10 +114,13 @@ export function MeasurementForm({
   }
 
   const { activeName } = focus;
+  // A phone in landscape has room for the keypad and one row of fields, and nothing else.
+  const showsFieldsOnly = activeName !== null && isLowWindow(width, height);
+  const title = original ? t('form.correctionTitle') : t(`titles.${type}`);
   return (
     <Screen
       scrollRef={scrollView}
-      title={original ? t('form.correctionTitle') : t(`titles.${type}`)}
+      title={showsFieldsOnly ? undefined : title}
       subtitle={
         appliance
           ? joinDetails([appliance.label, appliance.detail])
@@ -138,7 +141,7 @@ export function MeasurementForm({
         )
       }
       footer={
-        activeName && isLowWindow(width, height) ? null : (
+        showsFieldsOnly ? null : (
           <SaveBar
             evaluation={evaluation}
             isSaving={isSaving}

@@ -46,7 +46,10 @@ export function QuantityField({
     const problem = problems[name];
     if (isActive && text === '-') return null;
     if (problem === 'outOfRange')
-      return t('form.range', { min, max: formatLimit(name, max, language) });
+      return t('form.range', {
+        min: String(min).replace('-', '−'),
+        max: formatLimit(name, max, language),
+      });
     if (problem) return t(`common:validation.${problem}`);
 
     const result = assessment.results.find(({ quantity }) => quantity === name);
