@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, ListScreen, SearchField, SegmentedControl } from '../../components';
+import { IconButton, ListScreen, SegmentedControl } from '../../components';
 import { searchContacts, searchProperties } from '../../database/queries/propertySearch';
+import { ContactSearchField } from './ContactSearchField';
 import { SearchEmptyState } from './SearchEmptyState';
 import { SearchResultCard } from './SearchResultCard';
 import { usePropertySearch } from './usePropertySearch';
@@ -31,14 +32,7 @@ export function ContactList({ selectedId, onOpen }: ContactListProps): ReactElem
     <ListScreen
       title={t('title')}
       actions={<IconButton {...createAction} />}
-      toolbar={
-        <SearchField
-          label={t('searchLabel')}
-          placeholder={t('searchPlaceholder')}
-          value={text}
-          onChange={setText}
-        />
-      }
+      toolbar={<ContactSearchField value={text} onChange={setText} />}
       listHeader={
         <SegmentedControl
           label={t('filter.label')}

@@ -1,14 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import Home from 'iconsax-react-nativejs/dist/cjs/Home';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { OptionRow, PickerField, SearchField, Sheet, type FieldProps } from '../../components';
+import { OptionRow, PickerField, Sheet, type FieldProps } from '../../components';
 import { searchProperties } from '../../database/queries/propertySearch';
 import { formatAddress, formatStreetLine } from '../../domain/addresses/addressFormat';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useRecord } from '../../hooks/useRecord';
 import { spacing } from '../../theme';
+import { ContactSearchField } from './ContactSearchField';
 import { SearchEmptyState } from './SearchEmptyState';
 import { usePropertySearch } from './usePropertySearch';
 
@@ -51,14 +51,12 @@ export function PropertyPicker({
 }
 
 function PropertyOptions({ value, onChange }: Selection): ReactElement {
-  const { t } = useTranslation('contacts');
   const { text, setText, results, loadMore } = usePropertySearch(searchProperties);
   return (
     <>
-      <SearchField
+      <ContactSearchField
         autoFocus
-        label={t('searchLabel')}
-        placeholder={t('searchPlaceholder')}
+
         value={text}
         onChange={setText}
       />

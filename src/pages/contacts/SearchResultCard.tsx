@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Home from 'iconsax-react-nativejs/dist/cjs/Home';
-import Personalcard from 'iconsax-react-nativejs/dist/cjs/Personalcard';
 import User from 'iconsax-react-nativejs/dist/cjs/User';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, ListCard } from '../../components';
+import { IconButton, InfoIcon, ListCard } from '../../components';
 import type { SearchResult } from '../../database/queries/propertySearch';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import type { MapLocation } from '../../domain/addresses/contactLinks';
@@ -69,7 +68,7 @@ export const SearchResultCard = memo(function SearchResultCard({
       onPress={() => onOpen(propertyId)}
       trailing={
         <IconButton
-          icon={Personalcard}
+          icon={InfoIcon}
           variant="neutral"
           label={t('common:details')}
           onPress={openAddress}

@@ -1,10 +1,6 @@
 import { useDeferredValue, useState } from 'react';
 import { usePaging } from '../../components';
-import {
-  MAX_SEARCH_LENGTH,
-  type searchProperties,
-  type SearchResult,
-} from '../../database/queries/propertySearch';
+import type { searchProperties, SearchResult } from '../../database/queries/propertySearch';
 import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 
 const PAGE_SIZE = 30;
@@ -25,7 +21,7 @@ export function usePropertySearch(query: typeof searchProperties): PropertySearc
   return {
     text,
     results,
-    setText: (newText) => setText(newText.slice(0, MAX_SEARCH_LENGTH)),
+    setText,
     loadMore: () => loadMore(results?.length),
   };
 }
