@@ -14,6 +14,7 @@ test.each([
   [{ PORT: 'eighty' }, 'PORT must be an integer'],
   [{ PORT: '65536' }, 'PORT must be an integer'],
   [{ SMTP_URL: 'mail.example.com' }, 'SMTP_URL must start with smtp://'],
+  [{ SMTP_URL: 'smtp://user:pass#word@mail.example.com' }, 'SMTP_URL is not a valid URL'],
   [{ SMTP_URL: 'smtp://mail.example.com' }, 'SMTP_URL requires MAIL_FROM'],
 ])('refuses %j with "%s"', (changes, message) => {
   expect(() => readServerConfig({ ...VALID_ENVIRONMENT, ...changes })).toThrow(message);

@@ -79,6 +79,9 @@ function readPort(environment: Environment): number {
 function readMailConfig(environment: Environment): MailConfig | null {
   const smtpUrl = readUrl(environment, 'SMTP_URL', ['smtp', 'smtps']);
   if (!smtpUrl) return null;
+  if (!URL.canParse(smtpUrl)) {
+    throw createConfigError('SMTP_URL is not a valid URL; percent-encode its user and password');
+  }
   const senderAddress = environment.MAIL_FROM?.trim() ?? '';
   if (!/^[^\s@<>]+@[^\s@<>]+$/.test(senderAddress)) {
     throw createConfigError('SMTP_URL requires MAIL_FROM, an address such as kehrtag@example.com');

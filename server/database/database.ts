@@ -12,10 +12,9 @@ export type ServerDatabase = Kysely<ServerTables>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-// pg reads only $USER, which containers often leave unset. psql asks the operating system.
-pg.defaults.user ??= userInfo().username;
-
 export function createPool(databaseUrl: string, log: Logger): pg.Pool {
+  // For a URL without a user, pg reads only $USER, which containers often leave unset.
+  if (!databaseUrl.includes('@')) pg.defaults.user ||= userInfo().username;
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,

@@ -14,6 +14,7 @@ export interface Mailer {
 }
 
 const SMTP_TIMEOUT_MS = 20_000;
+const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 
 export function createMailer(config: MailConfig | null): Mailer {
   if (!config) {
@@ -24,6 +25,8 @@ export function createMailer(config: MailConfig | null): Mailer {
   }
   const transport = createTransport({
     url: config.smtpUrl,
+    // Codes and invoices must not leave the host unencrypted.
+    requireTLS: !LOOPBACK_HOSTS.includes(new URL(config.smtpUrl).hostname),
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: 3 * SMTP_TIMEOUT_MS,
