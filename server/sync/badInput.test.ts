@@ -45,6 +45,15 @@ describe('limits', () => {
     expect(result.message).toMatch(/^unit\.notes: .* at most 20000 characters$/);
   });
 
+  test('too long a list is refused before its items are read', async () => {
+    const tasks = Array(51).fill({ toString: 1 });
+    const result = await pushAs(
+      'employee',
+      buildUpdate('visit', fixture.house.visit.id, { tasks }),
+    );
+    expect(result.message).toBe('visit.tasks: has more than 50 items');
+  });
+
   test.each([
     [LIMITS.fieldNestingDepth, 200],
     [LIMITS.fieldNestingDepth + 1, 400],

@@ -96,6 +96,8 @@ export async function insertTestHouse(
   { user }: TestAccount,
 ): Promise<TestHouse> {
   const house = buildTestHouse(user.id);
+  // The mail worker would change a queued e-mail at an arbitrary moment.
+  house.email.status = 'sent';
   const { signature, ...unsignedRecords } = house;
   await insertServerRecords(server, user.districtId, toRecordBatch(unsignedRecords));
   return house;

@@ -4,10 +4,12 @@ import {
   getSyncCounts,
   listConflicts,
   listOperations,
+  listUploads,
 } from '../../src/database/sync/statusQueries';
 import {
   applyOperationAgain,
   keepMyValues,
+  retryUpload,
   takeTheirValues,
 } from '../../src/services/sync/syncActions';
 import { setUpSyncFixture } from '../support/syncFixture';
@@ -200,6 +202,25 @@ describe('files', () => {
     }
     await employee.sync.syncNow();
     expect(await getSyncCounts(employee.store.db)).toEqual(NOTHING_UNSENT);
+  });
+
+  test('that the server refused are parked until the user retries', async () => {
+    const { http } = createTestPlatform();
+    let isTruncating = true;
+    const adapter: typeof http.adapter = (config) =>
+      http.adapter(
+        isTruncating && config.method === 'put'
+          ? { ...config, data: config.data.slice(1) }
+          : config,
+      );
+    const device = await openDevice('employee', { http: { ...http, adapter } });
+    const file = await takePhoto(device);
+    await device.sync.syncNow();
+    const [upload] = await listUploads(device.store.db, ['refused'], 10);
+    isTruncating = false;
+    await retryUpload(device, upload.id);
+    await device.sync.syncNow();
+    expect(await master.files.readFile(file)).toEqual(PHOTO_BYTES);
   });
 
   test('that arrive corrupted are not stored', async () => {

@@ -8,8 +8,7 @@ import {
   listFieldNames,
   pickFields,
 } from '../../../src/domain/sync/recordValues';
-import { canReadRecord, getInitialMasterValues, isActionPermitted, type Viewer } from '../access';
-import { loadHistory } from '../history';
+import { getInitialMasterValues, isActionPermitted, type Viewer } from '../access';
 import { applyCreate } from '../push/applyCreate';
 import { checkEditAccess } from '../push/applyEdit';
 import {
@@ -19,14 +18,10 @@ import {
   type PushContext,
 } from '../push/pushContext';
 import { assignToHolder } from '../write/assignment';
-import {
-  checkPropertyUnchanged,
-  deleteWithDependants,
-  resolveDeletedReferences,
-  saveValues,
-} from '../write/mutations';
+import { checkPropertyUnchanged, resolveDeletedReferences, saveValues } from '../write/mutations';
 import { isDeleted, type RecordState } from '../write/recordState';
 import type { HistoryEntry } from '../write/saveTransitions';
+import { recoverDeletion } from './deletionRecovery';
 
 /**
  * The fields in which a device's copy of `version` is newer than what the server knows, and
@@ -115,42 +110,4 @@ async function recoverFields(
   const values: UntypedValues = applyEntityRules(entity, { ...state.values, ...changes });
   // Saved even if nothing differs, so that an older copy cannot overwrite it afterwards.
   return saveValues(unit, state, await assignToHolder(unit, entity, values), baseVersion);
-}
-
-/** Repeats a deletion that the backup lacks, unless it would now take newer work with it. */
-async function recoverDeletion(
-  { unit, principal }: PushContext,
-  state: RecordState,
-  entries: HistoryEntry[],
-  version: number,
-): Promise<void> {
-  const { entity, recordId, values } = state;
-  if (isDeleted(state) || !canReadRecord(principal, state)) return;
-  if (!isActionPermitted(principal, entity, 'delete', values)) return;
-  if (entries.some((entry) => (entry.recovery ?? entry).version >= version)) return;
-
-  const transitionCount = unit.transitions.length;
-  unit.recovery = { recordId, supplied: { version, fields: listFieldNames(entity) } };
-  try {
-    await unit.runAtomically(async () => {
-      await deleteWithDependants(unit, state);
-      const dependants = unit.transitions
-        .slice(transitionCount + 1)
-        .map(({ after }) => ({ ...after, baseVersion: 0 }));
-      const history = await loadHistory(unit.db, dependants);
-      const isNewer = (entry: HistoryEntry): boolean =>
-        entry.recovery !== null || entry.version >= unit.lock.minimumVersion;
-      if ([...history.values()].flat().some(isNewer)) {
-        throw new AppError(
-          'recordHasNewerWork',
-          `A record under ${entity} ${recordId} is newer than the backup`,
-        );
-      }
-    });
-  } catch (error) {
-    // The record then stays, and the response gives it back to the device.
-    if (!(error instanceof AppError)) throw error;
-  } finally {
-    unit.recovery = null;
-  }
 }

@@ -64,7 +64,14 @@ async function replaceRows(
   await db
     .replaceInto(entity)
     .columns(columns as never[])
-    .expression(sql`select ${sql.join(values)} from json_each(${JSON.stringify(rows)})`)
+    // Without `materialized`, SQLite would convert a row again for each of its columns.
+    .expression(
+      sql`
+        with pulled as materialized (
+          select jsonb(value) as value from json_each(${JSON.stringify(rows)})
+        )
+        select ${sql.join(values)} from pulled`,
+    )
     .execute();
 }
 

@@ -16,6 +16,7 @@ export interface Field<Value = unknown> {
   kind: FieldKind;
   schema: yup.Schema<Value>;
   reference?: Reference;
+  maxItemCount?: number;
 }
 
 /** A field that may be omitted when a record is created. */
@@ -76,6 +77,7 @@ export const field = {
     kind: 'json',
     schema: yup.array(itemSchema).max(maxLength).defined() as yup.Schema<Item[]>,
     defaultValue: [],
+    maxItemCount: maxLength,
   }),
   reference: (entity: string, onDelete: Reference['onDelete']): Field<string> => ({
     ...field.uuid(),

@@ -45,6 +45,10 @@ export function applyEntityRules<Name extends EntityName>(
 }
 
 function validateField(entity: EntityName, name: string, field: Field, value: unknown): unknown {
+  // yup would cast every item before it counts them.
+  if (Array.isArray(value) && value.length > (field.maxItemCount ?? Infinity)) {
+    throw createFieldError(entity, name, `has more than ${field.maxItemCount} items`);
+  }
   try {
     return field.schema.validateSync(value, { disableStackTrace: true });
   } catch (error) {
