@@ -36,8 +36,9 @@ interface ScreenHeaderProps extends HeaderContent {
 
 /** Steps down from one large line to two smaller ones, so that no word of `title` breaks. */
 function selectTitleVariant(title: string, unscaledWidth: number): TextVariant {
+  // One glyph of reserve covers short words of wide letters, such as "Messung".
   const singleLineVariant = (['title', 'value'] as const).find(
-    (variant) => estimateTextWidth(title, textVariants[variant].fontSize) <= unscaledWidth,
+    (variant) => estimateTextWidth(`${title} `, textVariants[variant].fontSize) <= unscaledWidth,
   );
   if (singleLineVariant) return singleLineVariant;
   const wordWidth = estimateLongestWordWidth(title, textVariants.heading.fontSize);
