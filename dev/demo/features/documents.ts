@@ -9,7 +9,7 @@ import { addLetters } from './letters';
 export const DISTRICT_NAME = 'Kehrbezirk Walddörfer';
 
 // Each PDF is a file to store and to download.
-const MAX_HOUSE_DOCUMENTS = 12;
+const HOUSE_DOCUMENTS_PER_USER = 3;
 
 const PRICE_ITEMS: EntityValues<'priceItem'>[] = [
   { text: 'Schornstein kehren', unitPrice: '28.50', task: 'sweep' },
@@ -53,7 +53,12 @@ export function addDocuments(context: DemoContext): void {
     ({ text, unitPrice }) => `${text}: ${unitPrice.replace('.', ',')} EUR netto`,
   );
   addPdf(context, null, 'Preisaushang', priceLines);
-  for (const house of houses.slice(0, MAX_HOUSE_DOCUMENTS)) {
+  const firstHouses = users.flatMap((user) =>
+    houses
+      .filter(({ property }) => property.assignedUserId === user.id)
+      .slice(0, HOUSE_DOCUMENTS_PER_USER),
+  );
+  for (const house of firstHouses) {
     addPdf(context, house.property.id, 'Anlagenverzeichnis', listInstallationLines(house));
   }
 }

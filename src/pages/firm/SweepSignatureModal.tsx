@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction, useToast } from '../../components';
+import { useToast } from '../../components';
 import { useSession } from '../../hooks/useSession';
 import type { SignatureInput } from '../../services/documents/documentTransaction';
 import { saveSweepSignature } from '../../services/reports/sweepSignature';
@@ -21,12 +21,14 @@ export function SweepSignatureModal({
   const { t } = useTranslation(['documents', 'common']);
   const session = useSession();
   const { showToast } = useToast();
-  const [acceptSignature] = useAction(async ({ svgPath }: SignatureInput) => {
+
+  async function acceptSignature({ svgPath }: SignatureInput): Promise<void> {
     await saveSweepSignature(session, svgPath);
     await onSaved?.();
     onClose();
     showToast(t('common:saved'));
-  });
+  }
+
   return (
     <SignatureModal
       visible={isVisible}

@@ -2,7 +2,7 @@ import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, Screen, Stack, Text, useAction } from '../../components';
+import { Button, Card, Screen, Stack, Text } from '../../components';
 import type { FormText } from '../../documents/formLetter';
 import type { SignatureInput } from '../../services/documents/documentTransaction';
 import { SignatureModal } from '../signature/SignatureModal';
@@ -18,10 +18,11 @@ interface FormReadingProps {
 export function FormReading({ text, signerName, onSign, onBack }: FormReadingProps): ReactElement {
   const { t } = useTranslation('documents');
   const [isSigning, setIsSigning] = useState(false);
-  const [acceptSignature] = useAction(async (input: SignatureInput) => {
+
+  async function acceptSignature(input: SignatureInput): Promise<void> {
     await onSign(input);
     setIsSigning(false);
-  });
+  }
 
   return (
     <Screen

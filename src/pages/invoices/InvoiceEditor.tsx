@@ -98,9 +98,6 @@ export function InvoiceEditor({ identity, issuer, formDraft }: InvoiceEditorProp
     if (draft) assertIssuable(draft, issuer);
     setDraftToSign(draft);
   });
-  const [acceptSignature] = useAction(
-    (input: SignatureInput) => draftToSign && issueAndOpen(draftToSign, input),
-  );
   const [issueUnsigned] = useAction(async ({ opensEmail }: { opensEmail: boolean }) => {
     const draft = await readDraft();
     if (!draft) return;
@@ -169,7 +166,7 @@ export function InvoiceEditor({ identity, issuer, formDraft }: InvoiceEditorProp
           `${t('invoice.subject', { total })} · ${paymentMethod}`,
           ...(draftToSign?.items ?? []).map(({ qty, text }) => `${formatNumber(qty)} × ${text}`),
         ]}
-        onAccept={acceptSignature}
+        onAccept={(input) => draftToSign && issueAndOpen(draftToSign, input)}
         onClose={() => setDraftToSign(null)}
       />
     </Form>

@@ -1,3 +1,5 @@
+import Add from 'iconsax-react-nativejs/dist/cjs/Add';
+import Minus from 'iconsax-react-nativejs/dist/cjs/Minus';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import Decimal from 'decimal.js';
 import type { ReactElement } from 'react';
@@ -7,15 +9,15 @@ import {
   FormDecimalField,
   FormTextField,
   IconButton,
-  ListCard,
   Row,
   Stack,
-  Stepper,
   Text,
+  Touchable,
   useFormField,
 } from '../../components';
 import { calculateLineAmount, type InvoiceItem } from '../../domain/invoices/invoiceTotals';
 import { useFormat } from '../../hooks/useFormat';
+import { createStyles, radii, sizes, spacing } from '../../theme';
 import { FieldPair } from '../calendar/FieldPair';
 import { hasAmount } from './invoiceSchema';
 
@@ -26,49 +28,51 @@ interface InvoiceItemCardProps {
   onRemove(): void;
 }
 
-const MAX_STEPPED_QUANTITY = 9999;
-
 export function InvoiceItemCard({
   index,
   isExpanded,
   onExpand,
   onRemove,
 }: InvoiceItemCardProps): ReactElement {
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation(['documents', 'common']);
   const { formatMoney, formatNumber } = useFormat();
   const path = `items.${index}`;
   const position = index + 1;
   const { value: item, onChange } = useFormField<InvoiceItem>(path);
-  const amount = (
-    <Text variant="bodyStrong">
-      {hasAmount(item) ? formatMoney(calculateLineAmount(item)) : '–'}
-    </Text>
-  );
+  const amount = hasAmount(item) ? formatMoney(calculateLineAmount(item)) : '–';
+
+  function stepQuantity(step: number): void {
+    const quantity = Decimal.add(item.qty, step);
+    if (quantity.gt(0)) onChange({ ...item, qty: quantity.toFixed() });
+    else onRemove();
+  }
 
   if (!isExpanded) {
+    const label = t('invoice.itemQuantity', { position });
     return (
-      <ListCard
-        title={item.text}
-        detail={`${formatNumber(item.qty)} × ${formatMoney(item.unitPrice)}`}
-        onPress={onExpand}
-        footer={
-          <Row isWrapping justify="space-between">
-            <Stepper
-              label={t('invoice.itemQuantity', { position })}
-              value={Number(item.qty)}
-              min={0}
-              max={MAX_STEPPED_QUANTITY}
-              formatValue={formatNumber}
-              onChange={(quantity) =>
-                quantity === 0
-                  ? onRemove()
-                  : onChange({ ...item, qty: new Decimal(quantity).toDecimalPlaces(6).toFixed() })
-              }
-            />
-            {amount}
-          </Row>
-        }
-      />
+      <Card style={styles.collapsed}>
+        <Touchable onPress={onExpand} style={styles.summary}>
+          <Text variant="bodyStrong">{item.text}</Text>
+          <Text
+            variant="detail"
+            color="secondaryText"
+          >{`${formatNumber(item.qty)} × ${formatMoney(item.unitPrice)} = ${amount}`}</Text>
+        </Touchable>
+        <Row gap="xs">
+          <IconButton
+            variant="neutral"
+            icon={Minus}
+            label={t('common:decrease', { label })}
+            onPress={() => stepQuantity(-1)}
+          />
+          <IconButton
+            variant="neutral"
+            icon={Add}
+            label={t('common:increase', { label })}
+            onPress={() => stepQuantity(1)}
+          />
+        </Row>
+      </Card>
     );
   }
 
@@ -103,9 +107,28 @@ export function InvoiceItemCard({
             label={t('invoice.removeItem', { position })}
             onPress={onRemove}
           />
-          {amount}
+          <Text variant="bodyStrong">{amount}</Text>
         </Row>
       </Stack>
     </Card>
   );
 }
+
+const useStyles = createStyles(({ scale }) => ({
+  collapsed: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radii.card,
+  },
+  summary: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 190 * scale,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+  },
+}));

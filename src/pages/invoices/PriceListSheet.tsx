@@ -1,7 +1,7 @@
 import Tag from 'iconsax-react-nativejs/dist/cjs/Tag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, MenuRow, Sheet, Stack } from '../../components';
+import { EmptyState, ListCard, Sheet, Stack } from '../../components';
 import { listPriceItems } from '../../database/queries/invoices';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useFormat } from '../../hooks/useFormat';
@@ -30,12 +30,12 @@ export function PriceListSheet({
           message={t('invoice.emptyPriceList')}
         />
       )}
-      <Stack gap="xs">
+      <Stack gap="sm">
         {priceItems?.map((priceItem) => (
-          <MenuRow
+          <ListCard
             key={priceItem.id}
-            label={priceItem.text}
-            value={formatMoney(priceItem.unitPrice)}
+            title={priceItem.text}
+            detail={formatMoney(priceItem.unitPrice)}
             onPress={() => {
               onChoose(priceItem);
               onClose();

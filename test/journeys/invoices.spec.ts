@@ -1,0 +1,109 @@
+import { addItem, hasSignature, openNewInvoice, signAsCustomer } from './documentSteps';
+import { getButton, getField, getVisibleText } from './measurementSteps';
+import { expect, goOffline, readPdf, readShownPdf, test, VIEWPORTS, waitForSync } from './support';
+
+test('check 8: 2 × 10.50 and 1 × 3.00 at 19 % total 28.56', async ({ signIn, district }) => {
+  await district.write(async (writer) => {
+    for (const { id } of district.batch.priceItem!) await writer.deleteRecord('priceItem', id);
+  });
+  const page = await signIn('employee');
+  await openNewInvoice(page);
+
+  await addItem(page, 'Travel', '2', '10,50');
+  await addItem(page, 'Gasket', '1', '3.00');
+
+  await expect(page.getByRole('radio', { name: '19%' })).toBeChecked();
+  await expect(page.getByRole('group', { name: 'Total: €28.56' })).toBeVisible();
+});
+
+test('check 9: Print PDF shows the signed invoice with its signature', async ({
+  signIn,
+  district,
+}) => {
+  const page = await signIn('employee');
+  await goOffline(page);
+  await openNewInvoice(page);
+  await signAsCustomer(page);
+
+  await getButton(page, 'Print PDF').click();
+
+  const pdf = await readShownPdf(page.getByRole('dialog', { name: 'Print dialog' }));
+  expect(pdf.text).toContain(`Rechnung ${district.employee.id}-1-00001`);
+  expect(hasSignature(pdf)).toBe(true);
+});
+
+test('a draft survives a reload and prints without a number or signature', async ({ signIn }) => {
+  const page = await signIn('employee');
+  await openNewInvoice(page);
+  await addItem(page, 'Soot door <b>', '1', '19');
+  await getButton(page, 'Back').click();
+  await page.reload();
+  await openNewInvoice(page);
+
+  await getButton(page, /^Print PDF/).click();
+
+  const pdf = await readShownPdf(page.getByRole('dialog', { name: 'Print dialog' }));
+  expect(pdf.text).toMatch(/Rechnungsentwurf.*Soot door <b>/);
+  expect(pdf.text).not.toContain('00001');
+  expect(hasSignature(pdf)).toBe(false);
+});
+
+test('an invoice that nobody signs is e-mailed with its payment details', async ({
+  signIn,
+  smtp,
+  district,
+}) => {
+  const address = `absent.${district.id}@example.com`;
+  const page = await signIn('employee');
+  await openNewInvoice(page);
+  await page.getByRole('radio', { name: 'Bank transfer' }).click();
+
+  await getButton(page, /^E-mail.*Issues the invoice/).click();
+  await getButton(page, 'Issue invoice').click();
+  await getField(page, 'E-mail address').fill(address);
+  await getButton(page, 'Send').click();
+
+  const { text } = await readPdf((await smtp.takeMessage(address)).attachments[0].content);
+  expect(text).toContain(`Verwendungszweck: ${district.employee.id}-1-00001`);
+});
+
+test('correcting an invoice from the Documents tab cancels it and opens a draft', async ({
+  signIn,
+  district,
+}) => {
+  const [original] = district.batch.invoice!;
+  const page = await signIn('master', { viewport: VIEWPORTS.tabletLandscape });
+  await page.getByRole('tab', { name: 'Documents' }).click();
+  await page.getByLabel('Search documents', { exact: true }).fill(original.number!);
+  await getButton(page, new RegExp(original.number!)).click();
+
+  await getButton(page, 'More').click();
+  await getButton(page, 'Correct invoice').click();
+  await expect(page.getByText('Correct this invoice?')).toBeVisible();
+  await getButton(page, 'Correct invoice').click();
+
+  await expect(page.getByRole('group', { name: `Total: €${original.total}` })).toBeVisible();
+  await waitForSync(page);
+  expect(await district.readRows('invoice', { cancelsInvoiceId: original.id })).toMatchObject([
+    { total: `-${original.total}` },
+  ]);
+});
+
+test("the master is asked for the firm's details until they are entered", async ({
+  signIn,
+  district,
+}) => {
+  await district.write((writer) =>
+    writer.updateRecord('district', district.id, { taxNumber: null, vatId: null }),
+  );
+  const page = await signIn('master');
+
+  await getButton(page, 'Enter firm details').click();
+  await getField(page, 'VAT ID').fill('de 123 456 788');
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('heading', { name: 'Calendar' })).toBeVisible();
+  await expect(getVisibleText(page, 'details are missing')).toHaveCount(0);
+  await waitForSync(page);
+  expect(await district.readRows('district')).toMatchObject([{ vatId: 'DE123456788' }]);
+});
