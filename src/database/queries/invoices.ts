@@ -82,6 +82,25 @@ export function buildUnpaidCondition(
   ]);
 }
 
+/** The issued invoice of an appointment, unless it was cancelled. */
+export async function findAppointmentInvoice(
+  db: Database,
+  propertyId: string,
+  appointmentId: string | null,
+): Promise<EntityRecord<'invoice'> | null> {
+  if (!appointmentId) return null;
+  const invoice = await db
+    .selectFrom('invoice')
+    .selectAll()
+    .where('propertyId', '=', propertyId)
+    .where('appointmentId', '=', appointmentId)
+    .where('status', '!=', 'draft')
+    .where('cancelsInvoiceId', 'is', null)
+    .where((builder) => builder.not(buildCancelledCondition(builder)))
+    .executeTakeFirst();
+  return invoice ?? null;
+}
+
 export async function summarizeUnpaid(db: Database): Promise<AmountSummary> {
   const { totals } = await db
     .selectFrom('invoice')

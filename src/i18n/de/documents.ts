@@ -115,6 +115,7 @@ export const documents: typeof english = {
   },
   invoice: {
     title: 'Rechnung',
+    alreadyInvoiced: 'Zu diesem Termin gibt es bereits die Rechnung {{number}}.',
     items: 'Positionen',
     itemQuantity: 'Menge von Position {{position}}',
     item: 'Position {{position}}',

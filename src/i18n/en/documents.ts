@@ -110,6 +110,7 @@ export const documents = {
   },
   invoice: {
     title: 'Invoice',
+    alreadyInvoiced: 'This appointment already has invoice {{number}}.',
     items: 'Items',
     itemQuantity: 'Quantity of item {{position}}',
     item: 'Item {{position}}',

@@ -6,6 +6,7 @@ import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Banner,
   Button,
   Form,
   MenuRow,
@@ -15,6 +16,7 @@ import {
   useConfirm,
   useToast,
 } from '../../components';
+import { findAppointmentInvoice } from '../../database/queries/invoices';
 import { listInvoiceFirmDetails } from '../../domain/documents/firmDetails';
 import type { Issuer } from '../../domain/documents/parties';
 import {
@@ -24,6 +26,7 @@ import {
 } from '../../domain/invoices/invoiceDraft';
 import { calculateTotals } from '../../domain/invoices/invoiceTotals';
 import { useFormat } from '../../hooks/useFormat';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
 import {
   createSignature,
@@ -58,6 +61,11 @@ export function InvoiceEditor({ identity, issuer, formDraft }: InvoiceEditorProp
   const { form, restoredBanner, readValues, discardInput } = useDocumentForm(
     formDraft,
     invoiceSchema,
+  );
+  const earlierInvoice = useLocalQuery(
+    findAppointmentInvoice,
+    identity.propertyId,
+    identity.appointmentId,
   );
   const [draftToSign, setDraftToSign] = useState<InvoiceDraft | null>(null);
 
@@ -129,6 +137,12 @@ export function InvoiceEditor({ identity, issuer, formDraft }: InvoiceEditorProp
       >
         {restoredBanner}
         <MissingFirmDetails requiredDetails={listInvoiceFirmDetails(paidCash)} />
+        {earlierInvoice && (
+          <Banner
+            tone="warning"
+            message={t('invoice.alreadyInvoiced', { number: earlierInvoice.number })}
+          />
+        )}
         <InvoiceItemsSection taxRate={taxRate} />
         <InvoiceTermsSection isSmallBusiness={issuer.smallBusiness} />
         <RecipientSection title={t('recipient.title')} propertyId={identity.propertyId} />

@@ -36,6 +36,7 @@ export function InvoiceItemCard({
 }: InvoiceItemCardProps): ReactElement {
   const { t } = useTranslation(['documents', 'common']);
   const { formatMoney, formatNumber } = useFormat();
+  const styles = useStyles();
   const path = `items.${index}`;
   const position = index + 1;
   const { value: item, onChange } = useFormField<InvoiceItem>(path);
