@@ -42,9 +42,11 @@ export function findBaseValues(
   deviceId: string,
 ): UntypedValues {
   let baseValues: UntypedValues = {};
-  for (const entry of entries) {
-    // A creation sets every field, and none has an earlier value.
-    const earlierValues = entry.action === 'create' ? state.values : entry.earlierValues;
+  for (const [index, entry] of entries.entries()) {
+    if (entry.action === 'delete') continue;
+    // The first creation sets every field. A later one brings back the values of a tombstone.
+    const isFirstCreation = entry.action === 'create' && index === 0;
+    const earlierValues = isFirstCreation ? state.values : entry.earlierValues;
     baseValues = isOwnEntry(entry, deviceId)
       ? omitFields(baseValues, expandMergeGroups(state.entity, Object.keys(earlierValues)))
       : { ...earlierValues, ...baseValues };

@@ -111,6 +111,15 @@ test('a record that was deleted before its property stays deleted', async () => 
   expect(await findOnServer('contact', fixture.house.contact.id)).toBeNull();
 });
 
+test('bringing a record back hides no conflict from before its deletion', async () => {
+  const { contact, property } = fixture.house;
+  await pushAs('master', buildUpdate('contact', contact.id, { phone: '111' }));
+  await pushAs('master', buildDelete('property', property.id));
+  await createCopy('measurement');
+  const result = await pushAs('employee', buildUpdate('contact', contact.id, { phone: '222' }));
+  expect(result.overwritten).toEqual({ phone: '111' });
+});
+
 test('a measurement brings back its deleted installation', async () => {
   await pushAs('master', buildDelete('installation', fixture.house.installation.id));
   await createCopy('measurement');
