@@ -9,7 +9,8 @@ import {
   filterCandidates,
   matchAllTerms,
   matchContactWithProperty,
-  rankMatch,
+  rankContact,
+  rankProperty,
 } from './searchConditions';
 
 /** A property with one of its contacts. The address is the property's. */
@@ -78,7 +79,7 @@ export function searchProperties(
         ),
       ]),
     )
-    .$if(query.numbers.length > 0, (rows) => rows.orderBy(rankMatch(['property'], query), 'desc'))
+    .$if(query.numbers.length > 0, (rows) => rows.orderBy(rankProperty(query), 'desc'))
     .orderBy('property.sortKey')
     .limit(limit);
 
@@ -95,7 +96,7 @@ export function searchProperties(
     )
     .select([...RESULT_COLUMNS, sql.lit('property' as const).as('subject')])
     .where('property.id', 'in', matches)
-    .$if(query.numbers.length > 0, (rows) => rows.orderBy(rankMatch(['property'], query), 'desc'))
+    .$if(query.numbers.length > 0, (rows) => rows.orderBy(rankProperty(query), 'desc'))
     .orderBy('property.sortKey')
     .execute();
 }
@@ -107,20 +108,32 @@ export function searchContacts(
   limit: number,
 ): Promise<SearchResult[]> {
   const query = parseSearchQuery(input);
-  return (
-    db
-      .selectFrom('contact')
-      // SQLite keeps the order of a cross join, and so scans the contacts by sortKey.
-      .crossJoin('property')
-      .select([...RESULT_COLUMNS, sql.lit('contact' as const).as('subject')])
-      .whereRef('property.id', '=', 'contact.propertyId')
-      .where(filterCandidates('contact', query))
-      .where(matchContactWithProperty(query))
-      .$if(query.numbers.length > 0, (rows) =>
-        rows.orderBy(rankMatch(['property', 'contact'], query), 'desc'),
-      )
-      .orderBy('contact.sortKey')
-      .limit(limit)
-      .execute()
-  );
+  // The index on sortKey holds the rowid, but not the id.
+  const rowId = sql<number>`"contact".rowid`;
+  const matchingProperties = db.selectFrom('property').select('property.id');
+  const matches = db
+    .selectFrom('contact')
+    .select(rowId.as('contactRowId'))
+    .where(filterCandidates('contact', query))
+    .$if(query.terms.length > 1, (rows) =>
+      rows.where(({ exists, ref }) =>
+        exists(
+          matchingProperties
+            .where('property.id', '=', ref('contact.propertyId'))
+            .where(matchContactWithProperty(query)),
+        ),
+      ),
+    )
+    .$if(query.numbers.length > 0, (rows) => rows.orderBy(rankContact(query), 'desc'))
+    .orderBy('contact.sortKey')
+    .limit(limit);
+
+  return db
+    .selectFrom('contact')
+    .innerJoin('property', 'property.id', 'contact.propertyId')
+    .select([...RESULT_COLUMNS, sql.lit('contact' as const).as('subject')])
+    .where(rowId, 'in', matches)
+    .$if(query.numbers.length > 0, (rows) => rows.orderBy(rankContact(query), 'desc'))
+    .orderBy('contact.sortKey')
+    .execute();
 }

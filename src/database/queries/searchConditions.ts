@@ -18,7 +18,9 @@ function matchTerm(table: SearchTable, { text, isHouseNumber }: SearchTerm): Con
 }
 
 function matchWholeWord(table: SearchTable, word: string): Condition {
-  return sql`instr(' ' || ${sql.ref(`${table}.searchText`)} || ' ', ${` ${word} `}) > 0`;
+  const column = sql.ref(`${table}.searchText`);
+  // The first test spares most rows the concatenation.
+  return sql`(instr(${column}, ${word}) > 0 and instr(' ' || ${column} || ' ', ${` ${word} `}) > 0)`;
 }
 
 export function matchAllTerms(table: SearchTable, { terms }: SearchQuery): Condition {
@@ -36,35 +38,49 @@ export function matchContactWithProperty(query: SearchQuery): Condition {
 }
 
 /**
- * Excludes the rows of `table` that cannot match. It scans the other table once per term, which
- * is several times faster than a join for each row.
+ * Whether a row of `table`, or a row of the other table for the same property, meets a condition.
+ * It scans the other table once, which is several times faster than a join for each row.
  */
-export function filterCandidates(table: SearchTable, { terms }: SearchQuery): Condition {
+function matchEitherTable(
+  table: SearchTable,
+  buildCondition: (table: SearchTable) => Condition,
+): Condition {
   const otherTable = table === 'property' ? 'contact' : 'property';
+  const propertyIds = selectFrom(otherTable)
+    .select(PROPERTY_ID_COLUMNS[otherTable])
+    .where(buildCondition(otherTable));
+  return or([
+    buildCondition(table),
+    sql<SqlBool>`${sql.ref(PROPERTY_ID_COLUMNS[table])} in ${propertyIds}`,
+  ]);
+}
+
+/** Quickly excludes most rows of `table` that cannot match. It is exact for a single term. */
+export function filterCandidates(table: SearchTable, { terms }: SearchQuery): Condition {
   const longestTerms = terms
     .filter((term) => !term.isHouseNumber)
     .sort((first, second) => second.text.length - first.text.length)
     .slice(0, 2);
-  return and(
-    longestTerms.map((term) => {
-      const propertyIds = selectFrom(otherTable)
-        .select(PROPERTY_ID_COLUMNS[otherTable])
-        .where(matchTerm(otherTable, term));
-      return or([
-        matchTerm(table, term),
-        sql<SqlBool>`${sql.ref(PROPERTY_ID_COLUMNS[table])} in ${propertyIds}`,
-      ]);
-    }),
-  );
+  return and(longestTerms.map((term) => matchEitherTable(table, (side) => matchTerm(side, term))));
 }
 
 /** Highest for an exact house or customer number, then for a street that starts with a term. */
-export function rankMatch(tables: SearchTable[], query: SearchQuery): Expression<number> {
-  const exactNumbers = query.numbers.map(
-    (number) => sql`2 * (${or(tables.map((table) => matchWholeWord(table, number)))})`,
+export function rankProperty({ terms, numbers }: SearchQuery): Expression<number> {
+  const exactCount = countMet(numbers.map((number) => matchWholeWord('property', number)));
+  const isStreetStart = or(
+    terms.map(({ text }) => sql<SqlBool>`instr(${sql.ref('property.sortKey')}, ${text}) = 1`),
   );
-  const streetStart = or(
-    query.terms.map(({ text }) => sql<SqlBool>`instr(${sql.ref('property.sortKey')}, ${text}) = 1`),
+  return sql`2 * ${exactCount} + (${isStreetStart})`;
+}
+
+/** Highest for an exact house or customer number, of the contact or of its property. */
+export function rankContact({ numbers }: SearchQuery): Expression<number> {
+  return countMet(
+    numbers.map((number) => matchEitherTable('contact', (side) => matchWholeWord(side, number))),
   );
-  return sql`${sql.join([...exactNumbers, sql`(${streetStart})`], sql` + `)}`;
+}
+
+function countMet(conditions: Condition[]): Expression<number> {
+  const operands = conditions.map((condition) => sql`(${condition})`);
+  return sql`(${sql.join(operands, sql` + `)})`;
 }

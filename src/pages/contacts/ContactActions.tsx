@@ -2,10 +2,10 @@ import Call from 'iconsax-react-nativejs/dist/cjs/Call';
 import Location from 'iconsax-react-nativejs/dist/cjs/Location';
 import Message from 'iconsax-react-nativejs/dist/cjs/Message';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
-import { IconButton, useToast } from '../../components';
+import { IconButton, useAction } from '../../components';
 import {
   buildContactLinks,
   type ContactAction,
@@ -32,28 +32,53 @@ export function ContactActions({
   actions = ALL_ACTIONS,
   isCompact,
 }: ContactActionsProps): ReactElement {
-  const { t } = useTranslation('contacts');
   const { links } = usePlatform();
-  const { showError } = useToast();
   const urls = buildContactLinks(channels, location, Platform.OS);
+  const [openLink] = useAction((action: ContactAction) => {
+    const url = urls[action];
+    return url && links.openUrl(url);
+  });
   return (
     <View style={[styles.row, !isCompact && styles.spaced]}>
-      {actions.map((action) => {
-        const url = urls[action];
-        if (!url && !isCompact) return null;
-        return (
-          <IconButton
+      {actions
+        .filter((action) => isCompact || urls[action])
+        .map((action) => (
+          <ActionButton
             key={action}
-            icon={ACTION_ICONS[action]}
-            label={t(`actions.${action}`)}
-            variant={isCompact ? 'plain' : 'accent'}
-            isDisabled={!url}
-            onPress={() => url && links.openUrl(url).catch(showError)}
+            action={action}
+            isCompact={isCompact}
+            isDisabled={!urls[action]}
+            onPress={openLink}
           />
-        );
-      })}
+        ))}
     </View>
   );
 }
+
+interface ActionButtonProps {
+  action: ContactAction;
+  isCompact?: boolean;
+  isDisabled: boolean;
+  onPress(action: ContactAction): unknown;
+}
+
+/** Its props hold no contact data, so a recycled list row does not render it again. */
+const ActionButton = memo(function ActionButton({
+  action,
+  isCompact,
+  isDisabled,
+  onPress,
+}: ActionButtonProps): ReactElement {
+  const { t } = useTranslation('contacts');
+  return (
+    <IconButton
+      icon={ACTION_ICONS[action]}
+      label={t(`actions.${action}`)}
+      variant={isCompact ? 'plain' : 'accent'}
+      isDisabled={isDisabled}
+      onPress={() => onPress(action)}
+    />
+  );
+});
 
 const styles = StyleSheet.create({ row: { flexDirection: 'row' }, spaced: { gap: spacing.sm } });

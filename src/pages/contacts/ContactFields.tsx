@@ -29,6 +29,7 @@ export function ContactFields({ file }: { file: PropertyFile }): ReactElement {
   return (
     <>
       <FormSection title={t('person')}>
+        <FormChoiceField {...getProps('role')} options={getOptions('contactRole')} />
         <FieldPair>
           <FormTextField {...getProps('salutation')} kind="name" />
           <FormTextField {...getProps('title')} kind="name" />
@@ -36,7 +37,6 @@ export function ContactFields({ file }: { file: PropertyFile }): ReactElement {
         <FormTextField {...getProps('givenName')} kind="name" />
         <FormTextField {...getProps('familyName')} kind="name" />
         <FormTextField {...getProps('organisation')} kind="name" />
-        <FormChoiceField {...getProps('role')} options={getOptions('contactRole')} />
         {file.units.length > 0 && <UnitField units={file.units} />}
         <FullRow>
           <FormSwitchField {...getProps('isInvoiceRecipient')} />

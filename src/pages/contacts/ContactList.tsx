@@ -32,7 +32,7 @@ export function ContactList({ selectedId, onOpen }: ContactListProps): ReactElem
     <ListScreen
       title={t('title')}
       actions={<IconButton {...createAction} />}
-      toolbar={<ContactSearchField value={text} onChange={setText} />}
+      toolbar={<ContactSearchField onSearch={setText} />}
       listHeader={
         <SegmentedControl
           label={t('filter.label')}

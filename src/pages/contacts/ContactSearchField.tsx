@@ -1,25 +1,34 @@
-import type { ReactElement } from 'react';
+import { startTransition, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchField } from '../../components';
 import { MAX_SEARCH_LENGTH } from '../../database/queries/propertySearch';
 import { useTheme } from '../../theme';
 
 interface ContactSearchFieldProps {
-  value: string;
-  onChange(text: string): void;
+  onSearch(text: string): void;
   autoFocus?: boolean;
 }
 
-export function ContactSearchField({ onChange, ...props }: ContactSearchFieldProps): ReactElement {
+/** Holds its own text, so that a typed character shows before the results render. */
+export function ContactSearchField({ onSearch, autoFocus }: ContactSearchFieldProps): ReactElement {
   const { t } = useTranslation(['contacts', 'common']);
   const { scale } = useTheme();
+  const [text, setText] = useState('');
+
+  function changeText(input: string): void {
+    const newText = input.slice(0, MAX_SEARCH_LENGTH);
+    setText(newText);
+    startTransition(() => onSearch(newText));
+  }
+
   return (
     <SearchField
-      {...props}
+      autoFocus={autoFocus}
+      value={text}
       label={t('searchLabel')}
       // A placeholder cannot wrap.
       placeholder={t(scale > 1 ? 'common:search' : 'searchPlaceholder')}
-      onChange={(text) => onChange(text.slice(0, MAX_SEARCH_LENGTH))}
+      onChange={changeText}
     />
   );
 }

@@ -57,8 +57,7 @@ function PropertyOptions({ value, onChange }: Selection): ReactElement {
       <ContactSearchField
         autoFocus
 
-        value={text}
-        onChange={setText}
+        onSearch={setText}
       />
       <FlashList
         // Returns to the top when the first result changes.

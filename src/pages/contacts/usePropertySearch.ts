@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { usePaging } from '../../components';
 import type { searchProperties, SearchResult } from '../../database/queries/propertySearch';
 import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
@@ -15,9 +15,8 @@ interface PropertySearch {
 
 export function usePropertySearch(query: typeof searchProperties): PropertySearch {
   const [text, setText] = useState('');
-  const deferredText = useDeferredValue(text);
-  const { limit, loadMore } = usePaging(deferredText, PAGE_SIZE);
-  const results = useRetainedLocalQuery(query, deferredText, limit);
+  const { limit, loadMore } = usePaging(text, PAGE_SIZE);
+  const results = useRetainedLocalQuery(query, text, limit);
   return {
     text,
     results,
