@@ -11,6 +11,9 @@ import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useInstallationText } from './useInstallationText';
 
+/** A word that would break in one column of the grid. */
+const LONG_WORD_PATTERN = /\S{13}/;
+
 interface InstallationDataProps {
   installation: EntityRecord<'installation'>;
   unit: EntityRecord<'unit'> | undefined;
@@ -51,6 +54,11 @@ export function InstallationData({ installation, unit }: InstallationDataProps):
     commissionedOn: installation.commissionedOn && formatDate(installation.commissionedOn),
     decommissionedOn: installation.decommissionedOn && formatDate(installation.decommissionedOn),
   };
+  const facts = Object.entries(texts).flatMap(([field, text]) =>
+    text ? [{ label: getLabel(field), text }] : [],
+  );
+  const shortFacts = facts.filter(({ text }) => !LONG_WORD_PATTERN.test(text));
+  const longFacts = facts.filter(({ text }) => LONG_WORD_PATTERN.test(text));
   const features = APPLIANCE_FEATURES.filter((feature) => installation[feature]).map(getLabel);
 
   return (
@@ -64,10 +72,13 @@ export function InstallationData({ installation, unit }: InstallationDataProps):
     >
       <Card>
         <SummaryGrid>
-          {Object.entries(texts).map(([field, text]) =>
-            text ? <Fact key={field} label={getLabel(field)} text={text} /> : null,
-          )}
+          {shortFacts.map((fact) => (
+            <Fact key={fact.label} {...fact} />
+          ))}
         </SummaryGrid>
+        {longFacts.map((fact) => (
+          <Fact key={fact.label} {...fact} />
+        ))}
         {features.length > 0 && <Fact label={t('features')} text={joinDetails(features)} />}
         {notes ? <Fact label={getLabel('notes')} text={notes} /> : null}
       </Card>
