@@ -6,6 +6,7 @@ import { useNotificationNavigation } from '../pages/account/useNotificationNavig
 import { CalendarScreen } from '../pages/calendar/CalendarScreen';
 import { ContactsScreen } from '../pages/contacts/ContactsScreen';
 import { DocumentsScreen } from '../pages/documents/DocumentsScreen';
+import { OpenWorkScreen } from '../pages/openWork/OpenWorkScreen';
 import { SettingsScreen } from '../pages/settings/SettingsScreen';
 import { useAttentionCount } from '../pages/sync/useAttentionCount';
 import { startDocumentTasks } from '../services/documents/documentTasks';
@@ -27,6 +28,7 @@ export function TabNavigator(): ReactElement {
     >
       <Tab.Screen name="Calendar" component={CalendarScreen} />
       <Tab.Screen name="Contacts" component={ContactsScreen} />
+      <Tab.Screen name="OpenWork" component={OpenWorkScreen} />
       <Tab.Screen name="Documents" component={DocumentsScreen} />
       <Tab.Screen
         name="Settings"

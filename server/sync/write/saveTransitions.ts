@@ -17,6 +17,7 @@ import {
   type RecordState,
   type Transition,
 } from './recordState';
+import { updateRollups } from './rollups';
 import type { UnitOfWork } from './unitOfWork';
 
 export type HistoryEntry = Selectable<HistoryRow>;
@@ -31,6 +32,8 @@ export async function saveTransitions(unit: UnitOfWork): Promise<Transition[]> {
     await saveEntity(unit, entity, entityTransitions);
   }
   await insertRows(unit, 'history', buildHistoryEntries(unit, transitions));
+  await updateRollups(unit, transitions);
+  if (unit.transitions.length > 0) await saveTransitions(unit);
   return transitions;
 }
 

@@ -46,9 +46,9 @@ export class UnitOfWork {
     });
   }
 
-  /** Delivers the record to another audience and leaves its version alone. */
-  restampRecord(before: RecordState, audience: string): void {
-    this.addTransition(before, { ...before, audience });
+  /** Delivers the record again, to another audience or with a new rollup, at the same version. */
+  restampRecord(before: RecordState, audience: string, values = before.values): void {
+    this.addTransition(before, { ...before, audience, values });
   }
 
   /** Undoes the changes that `work` made if it throws. */

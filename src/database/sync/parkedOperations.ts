@@ -5,6 +5,7 @@ import { findRecord } from '../queries/records';
 import type { Database } from '../schema';
 import { dropOperations } from './operationQueue';
 import { getServerCopy, saveWithPendingEdits } from './pendingEdits';
+import { refreshRollups } from './rollups';
 import { removeRecords } from './serverChanges';
 import type { QueuedOperation } from './syncTables';
 
@@ -114,4 +115,5 @@ export async function discardParkedOperation(db: Database, id: string): Promise<
   await dropOperations(db, [sequence, ...laterSequences]);
   const row = await findRecord(db, entity, recordId);
   if (row?.version === 0) await removeRecords(db, entity, [recordId]);
+  await refreshRollups(db, [operation]);
 }

@@ -6,6 +6,7 @@ import { encodeRow } from '../columnCodec';
 import type { Database } from '../schema';
 import { parkOperation } from './parkedOperations';
 import { buildValueList } from './recordRows';
+import { refreshRollups } from './rollups';
 import { saveServerChanges } from './serverChanges';
 import { getSyncState, INITIAL_CURSOR, saveSyncState } from './syncState';
 import type { QueuedOperation } from './syncTables';
@@ -33,6 +34,7 @@ export async function savePushResults(
     .where('sequence', 'in', buildValueList(acknowledgedSequences))
     .execute();
   await saveServerChanges(db, response);
+  await refreshRollups(db, operations);
   const { cursor } = await getSyncState(db);
   await saveSyncState(db, { epoch: response.epoch, cursor: cursor ?? INITIAL_CURSOR });
 }

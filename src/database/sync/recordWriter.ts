@@ -18,6 +18,7 @@ import { dropOperations, enqueueOperations } from './operationQueue';
 import { listRefusedCreation } from './parkedOperations';
 import { buildValueList, getValues, type UntypedRecord } from './recordRows';
 import { describeCreation, saveUpserts } from './upserts';
+import { refreshParentRollups } from './rollups';
 
 export type WriterDependencies = Pick<Platform, 'clock' | 'cryptography'>;
 
@@ -130,4 +131,5 @@ async function deleteRecord(context: WriteContext, entity: EntityName, id: strin
       fileKeys: [],
     },
   ]);
+  await refreshParentRollups(context.db, entity, [stored]);
 }

@@ -6,6 +6,7 @@ import { encodeRow } from '../columnCodec';
 import type { Database } from '../schema';
 import { saveWithPendingEdits } from './pendingEdits';
 import { buildValueList } from './recordRows';
+import { refreshUnsentRollups } from './rollups';
 
 /** Stores what the server sent. Entities and fields that this app does not know are skipped. */
 export async function saveServerChanges(
@@ -22,6 +23,7 @@ export async function saveServerChanges(
     if (queuedEntities.some((queued) => queued.entity === entity)) {
       await reapplyPendingEdits(db, entity, entityChanges);
     }
+    if (queuedEntities.length > 0) await refreshUnsentRollups(db, entity);
   }
 }
 

@@ -6,6 +6,7 @@ import { addLocalFiles } from './fileQueries';
 import { enqueueOperations, type NewOperation } from './operationQueue';
 import { getValues, saveRows, type UntypedRecord } from './recordRows';
 import type { WriteContext } from './recordWriter';
+import { refreshParentRollups } from './rollups';
 
 interface Upsert {
   record: UntypedRecord;
@@ -31,6 +32,7 @@ export async function saveUpserts(
   await saveRows(context.db, entity, records);
   await addLocalFiles(context.db, fileKeys);
   await enqueueOperations(context, operations);
+  await refreshParentRollups(context.db, entity, records);
 }
 
 function buildOperation(

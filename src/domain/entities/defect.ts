@@ -1,3 +1,4 @@
+import { isDueAtOnce } from '../defects/deadline';
 import { LIMITS } from '../limits';
 import { describeEntity } from './description';
 import { field, optional } from './fields';
@@ -6,7 +7,6 @@ import { INSTALLATION_KINDS } from './installation';
 export const DEFECT_AREAS = [...INSTALLATION_KINDS, 'gasInstallation', 'other'] as const;
 export type DefectArea = (typeof DEFECT_AREAS)[number];
 
-/** `danger` is an immediate danger, which SchfHwG § 5 has reported at once. */
 export const DEFECT_SEVERITIES = ['minor', 'major', 'danger'] as const;
 export type DefectSeverity = (typeof DEFECT_SEVERITIES)[number];
 
@@ -26,5 +26,9 @@ export const defect = describeEntity(
     closedOn: optional(field.date()),
     closingNote: optional(field.longText()),
   },
-  { scope: 'property', mergeGroups: [['catalogueCode', 'text']] },
+  {
+    scope: 'property',
+    mergeGroups: [['catalogueCode', 'text']],
+    deriveFields: ({ severity, foundOn }) => (isDueAtOnce(severity) ? { deadline: foundOn } : {}),
+  },
 );

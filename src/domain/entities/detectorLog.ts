@@ -2,6 +2,8 @@ import { describeEntity } from './description';
 import { field, optional, withDefault } from './fields';
 
 export const DETECTOR_RESULTS = ['ok', 'replaced', 'defect'] as const;
+export type DetectorResult = (typeof DETECTOR_RESULTS)[number];
+
 export const DETECTOR_CHECKS = [
   'inletsFree',
   'undamaged',
@@ -9,6 +11,7 @@ export const DETECTOR_CHECKS = [
   'battery',
   'clearance',
 ] as const;
+export type DetectorCheck = (typeof DETECTOR_CHECKS)[number];
 
 export const detectorLog = describeEntity(
   {
@@ -22,5 +25,9 @@ export const detectorLog = describeEntity(
     failedChecks: field.list(field.choice(DETECTOR_CHECKS).schema, DETECTOR_CHECKS.length),
     notes: withDefault(field.longText(), ''),
   },
-  { scope: 'property' },
+  {
+    scope: 'property',
+    mergeGroups: [['result', 'failedChecks']],
+    deriveFields: ({ result }) => (result === 'ok' ? { failedChecks: [] } : {}),
+  },
 );

@@ -8,7 +8,10 @@ export const ENERGY_LAW_ITEMS = [
   'noWorsening',
   'solidBiomass',
 ] as const;
+export type EnergyLawItem = (typeof ENERGY_LAW_ITEMS)[number];
+
 export const ENERGY_LAW_STATUSES = ['met', 'notMet', 'exempt', 'notApplicable'] as const;
+export type EnergyLawStatus = (typeof ENERGY_LAW_STATUSES)[number];
 
 /** A property has one record per item, with the id `deriveRecordId(propertyId, item)`. */
 export const energyLawCheck = describeEntity(
@@ -20,5 +23,12 @@ export const energyLawCheck = describeEntity(
     reason: optional(field.longText()),
     checkedOn: field.date(),
   },
-  { scope: 'property', mergeGroups: [['status', 'deadline', 'reason', 'checkedOn']] },
+  {
+    scope: 'property',
+    mergeGroups: [['status', 'deadline', 'reason', 'checkedOn']],
+    deriveFields: ({ status, deadline, reason }) => ({
+      deadline: status === 'notMet' ? deadline : null,
+      reason: status === 'exempt' ? reason : null,
+    }),
+  },
 );

@@ -1,3 +1,50 @@
 import type { defects as english } from '../en/defects';
 
-export const defects: typeof english = {};
+export const defects: typeof english = {
+  title: 'Mängel',
+  add: 'Mangel erfassen',
+  newTitle: 'Neuer Mangel',
+  empty: 'Keine Mängel erfasst.',
+  notice: 'Mängelmeldung',
+  openCount_one: '{{count}} offener Mangel',
+  openCount_other: '{{count}} offene Mängel',
+  dueBy: 'bis {{date}}',
+  dueAtOnce: 'sofort beheben',
+  fixedOn: 'behoben am {{date}}',
+  dangerHint:
+    'Bei Gefahr im Verzug ist der Mangel sofort zu beheben und unverzüglich zu melden (§ 5 SchfHwG).',
+  states: {
+    open: 'Offen',
+    danger: 'Gefahr',
+    fixed: 'Behoben',
+  },
+  close: {
+    action: 'Als behoben markieren',
+    title: 'Ist der Mangel behoben?',
+    confirm: 'Ja, behoben',
+    done: 'Mangel abgeschlossen',
+    section: 'Nachschau',
+    stillOpen: 'Noch offen',
+  },
+  validation: {
+    futureDate: 'Dieses Datum liegt in der Zukunft.',
+    beforeFinding: 'Dieses Datum liegt vor der Feststellung.',
+  },
+  catalogue: {
+    flueGasEscape: 'Abgas tritt in den Aufstellraum aus.',
+    clearance: 'Abstand zu brennbaren Bauteilen zu gering.',
+    floorProtection: 'Bodenschutz vor der Feuerraumtür fehlt.',
+    doorSeal: 'Feuerraumtür schließt nicht dicht.',
+    flueBlocked: 'Abgasweg ist verstopft.',
+    tarDeposits: 'Glanzruß im Schornstein.',
+    chimneyHead: 'Schornsteinkopf verwittert, Fugen offen.',
+    cleaningDoor: 'Reinigungsverschluss schließt nicht dicht.',
+    connectorLeak: 'Verbindungsstück korrodiert oder undicht.',
+    connectorOpening: 'Reinigungsöffnung im Verbindungsstück fehlt.',
+    airOpening: 'Zuluftöffnung verschlossen oder zu klein.',
+    extractorFan: 'Abluftanlage ohne Sicherheitsschaltung.',
+    gasSmell: 'Gasgeruch festgestellt.',
+    gasPipe: 'Gasleitung korrodiert oder nicht befestigt.',
+    roofAccess: 'Dachtritte oder Laufsteg nicht trittsicher.',
+  },
+};

@@ -42,6 +42,11 @@ export const property: typeof english = {
       'Kontakte, Termine, Anlagen, Messungen, Fotos und Entwürfe werden für alle mit gelöscht.',
     unit: 'Ihre Kontakte, Anlagen und Melder bleiben bei der Liegenschaft.',
     contact: 'Ausgestellte Rechnungen und unterschriebene Formulare behalten den Namen.',
+    defect: 'Löschen Sie nur irrtümlich erfasste Mängel. Behobene Mängel schließen Sie ab.',
+    detector:
+      'Sein Wartungsprotokoll wird mit gelöscht. Um es zu behalten, tragen Sie einen Austausch ein.',
+    detectorLog: 'Die Fälligkeit ergibt sich dann aus den übrigen Einträgen.',
+    energyLawCheck: 'Der Punkt gilt dann als nicht geprüft.',
     installation:
       'Ihre Messungen und Fotos werden mit gelöscht. Um sie zu behalten, tragen Sie stattdessen die Stilllegung ein.',
   },

@@ -1,1 +1,52 @@
-export const openWork = {};
+export const openWork = {
+  title: 'Open work',
+  kinds: {
+    appointment: 'Appointments',
+    dueWork: 'Due work',
+    detector: 'Detectors',
+    defect: 'Defects',
+    energyLawCheck: 'Energy law',
+  },
+  statuses: {
+    open: 'Open',
+    planned: 'Planned',
+    due: 'Due',
+    done: 'Done',
+    cancelled: 'Cancelled',
+  },
+  statusDetails: {
+    open: 'Everything planned or due',
+    planned: 'Appointments without a visit',
+    due: 'Detectors, defects, deadlines, and unplanned work due within {{days}} days',
+    done: 'Finished appointments and fixed defects',
+    cancelled: 'Cancelled appointments',
+  },
+  filter: {
+    title: 'Filters',
+    none: 'No filter',
+    active_one: '{{count}} filter',
+    active_other: '{{count}} filters',
+    employee: 'Employee',
+    status: 'Status',
+    taskType: 'Task type',
+    street: 'Street',
+    searchStreet: 'Search streets',
+    from: 'From',
+    to: 'To',
+    fromValue: 'From {{date}}',
+    toValue: 'To {{date}}',
+    anyDate: 'Any date',
+    overdueOnly: 'Overdue only',
+    reset: 'Reset filters',
+    show_one: 'Show {{count}} entry',
+    show_other: 'Show {{count}} entries',
+  },
+  empty: {
+    title: 'No open work',
+    message: 'Appointments, due work, detectors, defects and deadlines appear here.',
+  },
+  noMatch: {
+    title: 'Nothing matches',
+    message: 'No work matches all of these filters.',
+  },
+};

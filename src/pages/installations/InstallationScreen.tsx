@@ -10,6 +10,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { DeletedRecordScreen, PropertyFileGate } from '../property/PropertyFileGate';
 import { RecordMenu } from '../property/RecordMenu';
+import { DefectList } from '../defects/DefectList';
 import { MeasurementHistory } from '../measurement/MeasurementHistory';
 import { InstallationData } from './InstallationData';
 import { InstallationSection } from './InstallationSection';
@@ -57,6 +58,7 @@ function InstallationDetail({ file, installation }: InstallationDetailProps): Re
         unit={file.units.find(({ id }) => id === installation.unitId)}
       />
       {isFireplace && <UsageSection installation={installation} />}
+      <DefectList propertyId={file.property.id} installationId={installation.id} />
       <MeasurementHistory installationId={installation.id} />
       <InstallationSection
         title={t('connected')}

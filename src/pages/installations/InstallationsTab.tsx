@@ -6,6 +6,7 @@ import { Button, EmptyState, FlameIcon, useActionSheet } from '../../components'
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { INSTALLATION_KINDS } from '../../domain/entities/installation';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { DefectList } from '../defects/DefectList';
 import { INSTALLATION_ICONS } from './installationIcons';
 import { InstallationSection } from './InstallationSection';
 
@@ -50,6 +51,7 @@ export function InstallationsTab({ file }: { file: PropertyFile }): ReactElement
           action={addAction}
         />
       )}
+      <DefectList propertyId={propertyId} />
     </>
   );
 }

@@ -9,6 +9,7 @@ import type { EntityRecord } from '../../domain/entities/registry';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { ContactActions } from '../contacts/ContactActions';
+import { OpenDefects } from '../defects/OpenDefects';
 import { AppointmentRow } from './AppointmentRow';
 
 interface DoorHeaderProps {
@@ -53,6 +54,7 @@ export function DoorHeader({ file, appointment }: DoorHeaderProps): ReactElement
         {property.accessNotes ? <MenuRow icon={Key} label={property.accessNotes} /> : null}
         {appointment && <AppointmentRow appointment={appointment} visits={visits} />}
       </MenuSection>
+      <OpenDefects propertyId={propertyId} />
     </Stack>
   );
 }

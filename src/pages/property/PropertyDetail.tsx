@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarAdd from 'iconsax-react-nativejs/dist/cjs/CalendarAdd';
+import Danger from 'iconsax-react-nativejs/dist/cjs/Danger';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import Location from 'iconsax-react-nativejs/dist/cjs/Location';
 import type { ReactElement } from 'react';
@@ -40,7 +41,7 @@ function LoadedPropertyDetail({
   initialTab,
   onDeleted,
 }: PropertyDetailProps & { file: PropertyFile }): ReactElement {
-  const { t } = useTranslation(['property', 'contacts']);
+  const { t } = useTranslation(['property', 'contacts', 'defects']);
   const navigation = useNavigation();
   const today = useToday();
   const { property, appointments } = file;
@@ -66,6 +67,11 @@ function LoadedPropertyDetail({
       icon: CalendarAdd,
       label: t('newAppointment'),
       onPress: () => navigation.navigate('AppointmentEditor', { propertyId }),
+    },
+    {
+      icon: Danger,
+      label: t('defects:add'),
+      onPress: () => navigation.navigate('DefectEditor', { propertyId }),
     },
   ];
 

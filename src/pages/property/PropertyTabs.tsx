@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { ErrorBoundary, Tabs, useLayout, useScrollIntoView } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { spacing } from '../../theme';
+import { DetectorsTab } from '../detectors/DetectorsTab';
+import { EnergyLawTab } from '../energyLaw/EnergyLawTab';
 import { InstallationsTab } from '../installations/InstallationsTab';
 import { MeasurementTab } from '../measurement/MeasurementTab';
 import { HouseFileTab } from './HouseFileTab';
@@ -38,10 +40,12 @@ export function PropertyTabs({
   const [selectedTab, setSelectedTab] = useState(initialTab);
   const propertyId = file.property.id;
 
-  const contents: Partial<Record<PropertyTab, ReactElement>> = {
+  const contents: Record<PropertyTab, ReactElement> = {
     houseFile: <HouseFileTab file={file} appointmentId={appointmentId} />,
     installations: <InstallationsTab file={file} />,
     measurement: <MeasurementTab propertyId={propertyId} appointmentId={appointmentId} />,
+    detectors: <DetectorsTab propertyId={propertyId} />,
+    energyLaw: <EnergyLawTab propertyId={propertyId} />,
   };
 
   function selectTab(tab: PropertyTab): void {
@@ -57,7 +61,7 @@ export function PropertyTabs({
     >
       <Tabs
         label={t('tabs.label')}
-        options={PROPERTY_TABS.filter((tab) => tab in contents).map((value) => ({
+        options={PROPERTY_TABS.map((value) => ({
           value,
           label: t(`tabs.${value}`),
         }))}

@@ -48,7 +48,15 @@ export async function checkPropertyDeletable(
   }
 }
 
-export type PropertyFileEntity = 'property' | 'unit' | 'contact' | 'installation';
+export type PropertyFileEntity =
+  | 'property'
+  | 'unit'
+  | 'contact'
+  | 'installation'
+  | 'defect'
+  | 'detector'
+  | 'detectorLog'
+  | 'energyLawCheck';
 
 export function deleteFromPropertyFile(
   { store }: Dependencies,

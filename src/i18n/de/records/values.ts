@@ -25,10 +25,10 @@ export const values: typeof english = {
   defectSeverity: { minor: 'Gering', major: 'Erheblich', danger: 'Gefahr im Verzug' },
   detectorCheck: {
     inletsFree: 'Öffnungen frei',
-    undamaged: 'Unbeschädigt',
+    undamaged: 'Sauber und unbeschädigt',
     alarmSounds: 'Probealarm ertönt',
     battery: 'Batterie in Ordnung',
-    clearance: 'Umgebung frei',
+    clearance: 'Umgebung 0,5 m frei',
   },
   detectorResult: { ok: 'In Ordnung', replaced: 'Ausgetauscht', defect: 'Defekt' },
   detectorType: { smoke: 'Rauchwarnmelder', co: 'CO-Melder' },
@@ -53,6 +53,7 @@ export const values: typeof english = {
     solidBiomass: 'Feste Biomasse',
   },
   energyLawStatus: {
+    incomplete: 'Teilweise geprüft',
     met: 'Erfüllt',
     notMet: 'Nicht erfüllt',
     exempt: 'Befreit',

@@ -18,10 +18,10 @@ export const values = {
   defectSeverity: { minor: 'Minor', major: 'Major', danger: 'Immediate danger' },
   detectorCheck: {
     inletsFree: 'Inlets are free',
-    undamaged: 'Undamaged',
+    undamaged: 'Clean and undamaged',
     alarmSounds: 'Test alarm sounds',
     battery: 'Battery is good',
-    clearance: 'Surroundings are clear',
+    clearance: '0.5 m clear all round',
   },
   detectorResult: { ok: 'OK', replaced: 'Replaced', defect: 'Defect' },
   detectorType: { smoke: 'Smoke detector', co: 'CO detector' },
@@ -46,6 +46,7 @@ export const values = {
     solidBiomass: 'Solid biomass',
   },
   energyLawStatus: {
+    incomplete: 'Partly checked',
     met: 'Met',
     notMet: 'Not met',
     exempt: 'Exempt',

@@ -1,0 +1,139 @@
+import { sql, type RawBuilder } from 'kysely';
+import { RECURRING_TASKS } from '../../domain/dueWork/dueWorkFields';
+import type { EntityName, EntityRecord } from '../../domain/entities/registry';
+import {
+  isClosedStatus,
+  WORK_KINDS,
+  type WorkCount,
+  type WorkFilter,
+  type WorkItem,
+  type WorkKind,
+  type WorkSubject,
+} from '../../domain/openWork/openWork';
+import type { Database } from '../schema';
+import { buildValueList } from '../sync/recordRows';
+import { selectWork } from './openWorkSources';
+
+export interface WorkPage {
+  /** The filter that the page answers. */
+  filter: WorkFilter;
+  items: WorkItem[];
+  /** They ignore `filter.kinds` and `filter.isOverdueOnly`, so that those choices show counts. */
+  counts: WorkCount[];
+}
+
+interface WorkRow extends Pick<
+  WorkItem,
+  'kind' | 'propertyId' | 'dueAt' | 'street' | 'houseNo' | 'userName'
+> {
+  id: string;
+  isOverdue: 0 | 1;
+  /** Comma-separated, with repetitions. */
+  dueTasks: string | null;
+}
+
+/** The first `limit` items by date and address: open work oldest first, closed work newest first. */
+export async function findWorkPage(
+  db: Database,
+  filter: WorkFilter,
+  today: string,
+  limit: number,
+): Promise<WorkPage> {
+  const work = selectWork(filter, today);
+  if (!work) return { filter, items: [], counts: [] };
+  // One statement, so that the counts and the page share one pass over the indexes.
+  const { rows } = await sql<{ json: string }>`
+    with work as materialized (${work})
+    ${selectCountsAsJson()} union all ${selectRowsAsJson(filter, limit)}`.execute(db);
+  const [counts, workRows] = rows.map(({ json }) => JSON.parse(json)) as [WorkCount[], WorkRow[]];
+  return { filter, counts, items: await loadItems(db, workRows, today) };
+}
+
+function selectCountsAsJson(): RawBuilder<unknown> {
+  const counts = WORK_KINDS.map(
+    (kind) => sql`json_object(
+      'kind', ${kind},
+      'totalCount', count(*) filter (where kind = ${kind}),
+      'overdueCount', count(*) filter (where isOverdue and kind = ${kind}))`,
+  );
+  return sql`select json_array(${sql.join(counts)}) as json from work`;
+}
+
+function selectRowsAsJson(filter: WorkFilter, limit: number): RawBuilder<unknown> {
+  const { status, kinds, isOverdueOnly } = filter;
+  const direction = sql.raw(isClosedStatus(status) ? 'desc' : 'asc');
+  const hasKind = kinds.length > 0 ? sql`kind in (${sql.join(kinds)})` : sql`true`;
+  const isListed = isOverdueOnly ? sql`isOverdue and ${hasKind}` : hasKind;
+  // Only the rows with one of the page's dates are joined to their properties.
+  return sql`
+    select json_group_array(json_object(
+      'kind', kind, 'id', id, 'propertyId', propertyId, 'dueAt', dueAt, 'isOverdue', isOverdue,
+      'dueTasks', dueTasks, 'street', street, 'houseNo', houseNo,
+      'userName', (select name from ${sql.table('user')} where user.id = responsibleUserId)
+    ) order by dueAt ${direction}, sortKey, kind, id)
+    from (
+      select work.*, street, houseNo, sortKey, ifnull(userId, assignedUserId) as responsibleUserId
+      from work left join ${sql.table('property')} on property.id = work.propertyId
+      where ${isListed} and dueAt in (
+        select dueAt from work where ${isListed} order by dueAt ${direction} limit ${limit})
+      order by dueAt ${direction}, sortKey, kind, work.id limit ${limit})`;
+}
+
+async function loadRecords<Name extends WorkKind & EntityName>(
+  db: Database,
+  entity: Name,
+  rows: WorkRow[],
+): Promise<EntityRecord<Name>[]> {
+  const ids = rows.filter(({ kind }) => kind === entity).map(({ id }) => id);
+  if (ids.length === 0) return [];
+  const records = await db
+    .selectFrom<WorkKind & EntityName>(entity)
+    .selectAll()
+    .where(entity === 'detector' ? 'propertyId' : 'id', 'in', buildValueList(ids))
+    .execute();
+  return records as unknown as EntityRecord<Name>[];
+}
+
+async function loadItems(db: Database, rows: WorkRow[], today: string): Promise<WorkItem[]> {
+  const [appointments, detectors, defects, checks] = await Promise.all([
+    loadRecords(db, 'appointment', rows),
+    loadRecords(db, 'detector', rows),
+    loadRecords(db, 'defect', rows),
+    loadRecords(db, 'energyLawCheck', rows),
+  ]);
+
+  /** Undefined if a sync has deleted the record since `rows` were read. */
+  function findSubject({ kind, id, dueTasks }: WorkRow): WorkSubject | undefined {
+    const hasId = (record: { id: string }): boolean => record.id === id;
+    switch (kind) {
+      case 'dueWork':
+        return { kind, tasks: RECURRING_TASKS.filter((task) => dueTasks?.includes(task)) };
+      case 'detector':
+        return {
+          kind,
+          detectors: detectors.filter(
+            ({ propertyId, dueOn }) => propertyId === id && dueOn <= today,
+          ),
+        };
+      case 'appointment': {
+        const appointment = appointments.find(hasId);
+        return appointment && { kind, appointment };
+      }
+      case 'defect': {
+        const defect = defects.find(hasId);
+        return defect && { kind, defect };
+      }
+      case 'energyLawCheck': {
+        const check = checks.find(hasId);
+        return check && { kind, check };
+      }
+    }
+  }
+
+  return rows.flatMap((row) => {
+    const { id, dueTasks, isOverdue, ...columns } = row;
+    const subject = findSubject(row);
+    if (!subject) return [];
+    return { ...columns, ...subject, key: `${row.kind}/${id}`, isOverdue: isOverdue === 1 };
+  });
+}

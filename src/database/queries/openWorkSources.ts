@@ -1,0 +1,139 @@
+import { sql, type RawBuilder } from 'kysely';
+import { addToDate, toTimestamp } from '../../domain/dates/calendarDate';
+import { RECURRING_TASKS, type RecurringTask } from '../../domain/dueWork/dueWorkFields';
+import type { TaskType } from '../../domain/entities/appointment';
+import {
+  DUE_SOON_DAYS,
+  isClosedStatus,
+  type WorkFilter,
+  type WorkKind,
+} from '../../domain/openWork/openWork';
+import { matchStreet } from './streets';
+
+type Sql = RawBuilder<unknown>;
+
+interface Source {
+  kind: WorkKind;
+  /** Selects `id, propertyId, dueAt, userId, dueTasks` from one covering index. */
+  query: Sql;
+}
+
+/** Must equal the expression of the index `installation_due`. '9' sorts after every date. */
+const EARLIEST_DUE_DATE = sql.raw(
+  `min(${RECURRING_TASKS.map((task) => `ifnull(${task}DueOn, '9')`).join(', ')})`,
+);
+
+// A visit outranks the appointment's status: see `getEntryState`.
+const VISITS = sql`
+  select 1 from ${sql.table('visit')}
+  where visit.propertyId = appointment.propertyId and visit.appointmentId = appointment.id`;
+const APPOINTMENT_CONDITIONS = {
+  planned: sql`status = 'planned' and not exists (${VISITS})`,
+  cancelled: sql`status = 'cancelled' and not exists (${VISITS})`,
+  done: sql`(status = 'done' or exists (${VISITS} and outcome != 'noAccess'))`,
+};
+
+function matchTasks(tasks: readonly TaskType[]): Sql {
+  if (tasks.length === 0) return sql`true`;
+  // A quote inside free text is escaped, so only a whole element of the JSON array matches.
+  const conditions = tasks.map((task) => sql`instr(tasks, ${JSON.stringify(task)})`);
+  return sql`(${sql.join(conditions, sql` or `)})`;
+}
+
+function selectAppointments({ status, tasks }: WorkFilter): Sql {
+  const condition = APPOINTMENT_CONDITIONS[isClosedStatus(status) ? status : 'planned'];
+  return sql`
+    select id, propertyId, start as dueAt, userId, null as dueTasks
+    from ${sql.table('appointment')} where ${condition} and ${matchTasks(tasks)}`;
+}
+
+function selectDueWork(tasks: RecurringTask[], today: string): Sql {
+  const lastDate = addToDate(today, DUE_SOON_DAYS, 'days');
+  const taskQueries = tasks.map((task) => {
+    const dueOn = sql.ref(`${task}DueOn`);
+    return sql`
+      select propertyId, ${dueOn} as dueOn, ${sql.lit(task)} as task
+      from ${sql.table('installation')}
+      where decommissionedOn is null and ${EARLIEST_DUE_DATE} <= ${lastDate}
+        and ${dueOn} <= ${lastDate}
+        and propertyId not in (
+          select propertyId from ${sql.table('appointment')}
+          where ${APPOINTMENT_CONDITIONS.planned} and ${matchTasks([task])})`;
+  });
+  return sql`
+    select propertyId as id, propertyId, min(dueOn) as dueAt, null as userId,
+      group_concat(task) as dueTasks
+    from (${sql.join(taskQueries, sql` union all `)}) group by propertyId`;
+}
+
+function selectDetectors(today: string): Sql {
+  // The unary plus keeps SQLite from scanning the index on `propertyId` to avoid a sort.
+  return sql`
+    select propertyId as id, propertyId, min(dueOn) as dueAt, null as userId, null as dueTasks
+    from ${sql.table('detector')} where dueOn <= ${today} group by +propertyId`;
+}
+
+const OPEN_DEFECTS = sql`
+  select id, propertyId, deadline as dueAt, null as userId, null as dueTasks
+  from ${sql.table('defect')} where closedOn is null`;
+
+const CLOSED_DEFECTS = sql`
+  select id, propertyId, closedOn as dueAt, null as userId, null as dueTasks
+  from ${sql.table('defect')} where closedOn is not null`;
+
+const UNMET_CHECKS = sql`
+  select id, propertyId, ifnull(deadline, checkedOn) as dueAt, null as userId, null as dueTasks
+  from ${sql.table('energyLawCheck')} where status = 'notMet'`;
+
+function listSources(filter: WorkFilter, today: string): Source[] {
+  const { status, tasks } = filter;
+  const hasTask = (task: TaskType): boolean => tasks.length === 0 || tasks.includes(task);
+  const sources: Source[] = [];
+  if (status !== 'due') sources.push({ kind: 'appointment', query: selectAppointments(filter) });
+  if (status === 'done' && hasTask('defectCheck')) {
+    sources.push({ kind: 'defect', query: CLOSED_DEFECTS });
+  }
+  if (status !== 'open' && status !== 'due') return sources;
+
+  const dueTasks = RECURRING_TASKS.filter(hasTask);
+  if (dueTasks.length > 0) sources.push({ kind: 'dueWork', query: selectDueWork(dueTasks, today) });
+  if (hasTask('detectors')) sources.push({ kind: 'detector', query: selectDetectors(today) });
+  if (hasTask('defectCheck')) sources.push({ kind: 'defect', query: OPEN_DEFECTS });
+  if (hasTask('energyLaw')) sources.push({ kind: 'energyLawCheck', query: UNMET_CHECKS });
+  return sources;
+}
+
+function matchProperties(condition: Sql): Sql {
+  // The unary plus keeps SQLite on the source's covering index.
+  return sql`+propertyId in (select id from ${sql.table('property')} where ${condition})`;
+}
+
+function filterSource({ kind, query }: Source, filter: WorkFilter, today: string): Sql {
+  const { status, street, fromDate, toDate } = filter;
+  const getDayStart = (date: string): string => (kind === 'appointment' ? toTimestamp(date) : date);
+  const conditions = [sql`true`];
+  if (street) conditions.push(matchProperties(matchStreet(street)));
+  if (fromDate) conditions.push(sql`dueAt >= ${getDayStart(fromDate)}`);
+  if (toDate) conditions.push(sql`dueAt < ${getDayStart(addToDate(toDate, 1, 'days'))}`);
+  const isOverdue = isClosedStatus(status) ? sql`false` : sql`dueAt < ${getDayStart(today)}`;
+  return sql`
+    select ${sql.lit(kind)} as kind, ${isOverdue} as isOverdue, * from (${query})
+    where ${sql.join(conditions, sql` and `)}`;
+}
+
+/**
+ * Selects `kind, isOverdue` and the columns of a source, for the work that matches `filter` apart
+ * from its `kinds` and `isOverdueOnly`. Null if no kind of work can match.
+ */
+export function selectWork(filter: WorkFilter, today: string): Sql | null {
+  const queries = listSources(filter, today).map((source) => filterSource(source, filter, today));
+  if (queries.length === 0) return null;
+  const union = sql.join(queries, sql` union all `);
+  const { userId } = filter;
+  if (userId === null) return union;
+  const isAssigned = matchProperties(sql`assignedUserId = ${userId}`);
+  // Materialised, so that the employee's properties are collected once and not once per source.
+  return sql`
+    with districtWork as materialized (${union})
+    select * from districtWork where iif(userId is null, ${isAssigned}, userId = ${userId})`;
+}

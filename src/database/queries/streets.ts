@@ -1,0 +1,28 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { Street } from '../../domain/openWork/openWork';
+import type { Database } from '../schema';
+
+/** Sorts after the house number at the end of any `property.sortKey`. */
+const LAST_CHARACTER = '\u{10ffff}';
+
+/** A condition on `property`, answered by a range of its index on `sortKey`. */
+export function matchStreet({ key }: Pick<Street, 'key'>): RawBuilder<boolean> {
+  return sql`property.sortKey between ${key} and ${key + LAST_CHARACTER}`;
+}
+
+/** In alphabetical order. It seeks from street to street, so it reads one property of each. */
+export async function listStreets(db: Database): Promise<Street[]> {
+  // Trims everything after the last tab, which is the house number.
+  const streetKey = sql`rtrim(sortKey, replace(sortKey, char(9), ''))`;
+  const { rows } = await sql<Street>`
+    with recursive districtStreet(key, name, city) as (
+      select ${streetKey}, street, city from ${sql.table('property')}
+      where id = (select id from property order by sortKey limit 1)
+      union
+      select ${streetKey}, street, property.city from districtStreet, property
+      where id = (
+        select id from property where sortKey > key || ${LAST_CHARACTER} order by sortKey limit 1)
+    )
+    select * from districtStreet`.execute(db);
+  return rows;
+}

@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PropertyFile } from '../../database/queries/propertyFile';
+import { formatStreetLine } from '../../domain/addresses/addressFormat';
+import { proposeDeadline } from '../../domain/defects/deadline';
+import type { DefectSeverity } from '../../domain/entities/defect';
+import type { EntityRecord } from '../../domain/entities/registry';
+import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useRouteParams } from '../../hooks/useRouteParams';
+import { useSession } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
+import { createDefect, updateDefect } from '../../services/findings/defects';
+import { useCreateReport } from '../documents/useCreateReport';
+import { EditorScreen } from '../property/EditorScreen';
+import { buildFormValues } from '../property/formValues';
+import { RecordGate } from '../property/RecordGate';
+import { RecordMenu } from '../property/RecordMenu';
+import { ClosingFields, DefectFields } from './DefectFields';
+import { defectSchema } from './defectSchema';
+
+const INITIAL_SEVERITY: DefectSeverity = 'major';
+
+export function DefectEditorScreen(): ReactElement {
+  const { propertyId, defectId, installationId } = useRouteParams<'DefectEditor'>();
+  return (
+    <RecordGate propertyId={propertyId} entity="defect" recordId={defectId}>
+      {(file, defect) =>
+        defect ? (
+          <DefectForm file={file} defect={defect} />
+        ) : (
+          <NewDefectForm file={file} installationId={installationId} />
+        )
+      }
+    </RecordGate>
+  );
+}
+
+function NewDefectForm({
+  file,
+  installationId,
+}: {
+  file: PropertyFile;
+  installationId?: string;
+}): ReactElement {
+  const { t } = useTranslation('defects');
+  const session = useSession();
+  const today = useToday();
+  const propertyId = file.property.id;
+  return (
+    <EditorScreen
+      title={t('newTitle')}
+      subtitle={formatStreetLine(file.property)}
+      draftKey={`defect:new:${installationId ?? propertyId}`}
+      schema={defectSchema}
+      baseValues={buildFormValues('defect', defectSchema, {
+        installationId,
+        area: file.installations.find(({ id }) => id === installationId)?.kind,
+        severity: INITIAL_SEVERITY,
+        foundOn: today,
+        deadline: proposeDeadline(INITIAL_SEVERITY, today),
+      })}
+      onSave={(values) => createDefect(session, { ...values, propertyId })}
+    >
+      <DefectFields file={file} />
+    </EditorScreen>
+  );
+}
+
+function DefectForm({
+  file,
+  defect,
+}: {
+  file: PropertyFile;
+  defect: EntityRecord<'defect'>;
+}): ReactElement {
+  const { t } = useTranslation('defects');
+  const session = useSession();
+  const navigation = useNavigation();
+  const [createReport] = useCreateReport();
+  const title = useRecordLabels().getEntityLabel('defect');
+  const { id, propertyId } = defect;
+  const noticeAction = {
+    icon: DocumentText,
+    label: t('notice'),
+    onPress: () => createReport({ type: 'defectNotice', propertyId, defectIds: [id] }),
+  };
+  return (
+    <EditorScreen
+      title={title}
+      subtitle={formatStreetLine(file.property)}
+      actions={
+        <RecordMenu
+          entity="defect"
+          recordId={id}
+          name={title}
+          actions={[noticeAction]}
+          onDeleted={navigation.goBack}
+        />
+      }
+      draftKey={`defect:${id}`}
+      schema={defectSchema}
+      baseValues={buildFormValues('defect', defectSchema, defect)}
+      onSave={(_values, changes) => updateDefect(session, id, changes)}
+    >
+      <DefectFields file={file} />
+      <ClosingFields />
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, CheckIcon, ChipGroup, Section, Sheet, Text } from '../../components';
+import { groupByUnit, type ListedDetector } from '../../domain/detectors/inspection';
+import type { EntityRecord } from '../../domain/entities/registry';
+import { useLogAllFine } from './useLogAllFine';
+
+interface AllFineSheetProps {
+  isVisible: boolean;
+  targets: readonly ListedDetector[];
+  units: readonly EntityRecord<'unit'>[];
+  onClose(): void;
+}
+
+/** Logs a whole block as fine, except the flats that the sweep could not enter. */
+export function AllFineSheet({
+  isVisible,
+  targets,
+  units,
+  onClose,
+}: AllFineSheetProps): ReactElement {
+  const { t } = useTranslation(['detectors', 'common']);
+  const [skippedKeys, setSkippedKeys] = useState<string[]>([]);
+  const [logAllFine, isLogging] = useLogAllFine(() => {
+    onClose();
+    setSkippedKeys([]);
+  });
+  const groups = groupByUnit(targets, units);
+  const groupKeys = groups.map(({ key }) => key);
+  const selectedGroups = groups.filter(({ key }) => !skippedKeys.includes(key));
+  const selectedDetectors = selectedGroups.flatMap(({ detectors }) => detectors);
+  const isEverySelected = selectedGroups.length === groups.length;
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={t('allFine.action')}
+      onClose={onClose}
+      footer={
+        <Button
+          icon={CheckIcon}
+          label={t('allFine.confirm', { count: selectedDetectors.length })}
+          isBusy={isLogging}
+          isDisabled={selectedDetectors.length === 0}
+          onPress={() => logAllFine(selectedDetectors)}
+        />
+      }
+    >
+      <Text color="secondaryText">{t('allFine.hint')}</Text>
+      <Section
+        title={t('flatCount', { count: selectedGroups.length })}
+        action={{
+          label: t(isEverySelected ? 'allFine.selectNone' : 'allFine.selectAll'),
+          onPress: () => setSkippedKeys(isEverySelected ? groupKeys : []),
+        }}
+      >
+        <ChipGroup
+          label={t('flats')}
+          options={groups.map(({ key, unit }) => ({
+            value: key,
+            label: unit?.label ?? t('commonArea'),
+          }))}
+          values={selectedGroups.map(({ key }) => key)}
+          onChange={(keys) => setSkippedKeys(groupKeys.filter((key) => !keys.includes(key)))}
+        />
+      </Section>
+    </Sheet>
+  );
+}

@@ -1,0 +1,136 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as yup from 'yup';
+import { FormSection, FormSwitchField, pickSchema, useFormField } from '../../components';
+import type { PropertyFile } from '../../database/queries/propertyFile';
+import { formatStreetLine } from '../../domain/addresses/addressFormat';
+import { detector as detectorEntity } from '../../domain/entities/detector';
+import type { EntityRecord } from '../../domain/entities/registry';
+import { joinDetails } from '../../domain/text/joinDetails';
+import { useRouteParams } from '../../hooks/useRouteParams';
+import { useSession } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
+import { createDetectors, updateDetector } from '../../services/findings/detectors';
+import { EditorScreen } from '../property/EditorScreen';
+import { buildFormValues } from '../property/formValues';
+import { pastDateSchema } from '../property/pastDateSchema';
+import { RecordGate } from '../property/RecordGate';
+import { RecordMenu } from '../property/RecordMenu';
+import { UnitField } from '../property/UnitField';
+import { DeviceSection, PlacementSection } from './DetectorFields';
+import { DetectorStatusSection, LogSection } from './DetectorSections';
+
+const detectorSchema = pickSchema(detectorEntity.fields, [
+  'type',
+  'room',
+  'unitId',
+  'maker',
+  'serialNo',
+  'expiresOn',
+]).shape({ installedOn: pastDateSchema.required() });
+const newDetectorSchema = detectorSchema.shape({ isInEveryUnit: yup.boolean().defined() });
+
+export function DetectorEditorScreen(): ReactElement {
+  const { propertyId, detectorId, unitId } = useRouteParams<'DetectorEditor'>();
+  return (
+    <RecordGate propertyId={propertyId} entity="detector" recordId={detectorId}>
+      {(file, detector) =>
+        detector ? (
+          <DetectorForm file={file} detector={detector} />
+        ) : (
+          <NewDetectorForm file={file} unitId={unitId} />
+        )
+      }
+    </RecordGate>
+  );
+}
+
+function NewDetectorForm({ file, unitId }: { file: PropertyFile; unitId?: string }): ReactElement {
+  const { t } = useTranslation('detectors');
+  const session = useSession();
+  const { property, units } = file;
+  const defaults = { type: 'smoke', unitId, installedOn: useToday() } as const;
+
+  function saveDetectors({
+    isInEveryUnit,
+    ...values
+  }: yup.InferType<typeof newDetectorSchema>): Promise<unknown> {
+    const unitIds = isInEveryUnit && units.length > 0 ? units.map(({ id }) => id) : [values.unitId];
+    return createDetectors(
+      session,
+      unitIds.map((id) => ({ ...values, unitId: id, propertyId: property.id })),
+    );
+  }
+
+  return (
+    <EditorScreen
+      title={t('newTitle')}
+      subtitle={formatStreetLine(property)}
+      draftKey={`detector:new:${unitId ?? property.id}`}
+      schema={newDetectorSchema}
+      baseValues={{
+        ...buildFormValues('detector', detectorSchema, defaults),
+        isInEveryUnit: false,
+      }}
+      onSave={saveDetectors}
+    >
+      <PlacementSection />
+      {units.length > 0 && <UnitsChoice units={units} />}
+      <DeviceSection title={t('device')} />
+    </EditorScreen>
+  );
+}
+
+function UnitsChoice({ units }: Pick<PropertyFile, 'units'>): ReactElement {
+  const { t } = useTranslation('detectors');
+  const { value: isInEveryUnit } = useFormField<boolean>('isInEveryUnit');
+  return (
+    <FormSection>
+      <FormSwitchField
+        name="isInEveryUnit"
+        label={t('inEveryFlat')}
+        detail={t('flatCount', { count: units.length })}
+      />
+      {!isInEveryUnit && <UnitField units={units} />}
+    </FormSection>
+  );
+}
+
+function DetectorForm({
+  file: { property, units },
+  detector,
+}: {
+  file: PropertyFile;
+  detector: EntityRecord<'detector'>;
+}): ReactElement {
+  const { t } = useTranslation('detectors');
+  const session = useSession();
+  const navigation = useNavigation();
+  const unit = units.find(({ id }) => id === detector.unitId);
+  return (
+    <EditorScreen
+      title={detector.room}
+      subtitle={joinDetails([formatStreetLine(property), unit?.label])}
+      actions={
+        <RecordMenu
+          entity="detector"
+          recordId={detector.id}
+          name={t('name', { room: detector.room })}
+          onDeleted={navigation.goBack}
+        />
+      }
+      draftKey={`detector:${detector.id}`}
+      schema={detectorSchema}
+      baseValues={buildFormValues('detector', detectorSchema, detector)}
+      onSave={(_values, changes) => updateDetector(session, detector.id, changes)}
+    >
+      <DetectorStatusSection detector={detector} />
+      <LogSection detector={detector} />
+      <PlacementSection title={t('placement')}>
+        {units.length > 0 && <UnitField units={units} />}
+      </PlacementSection>
+      <DeviceSection title={t('device')} />
+    </EditorScreen>
+  );
+}

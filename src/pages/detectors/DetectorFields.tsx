@@ -1,0 +1,56 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Chip,
+  ChipRow,
+  FormDateField,
+  FormSection,
+  FormSegmentedControl,
+  FormTextField,
+  FullRow,
+  useFormField,
+} from '../../components';
+import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useFirm } from '../firm/useFirm';
+import { useFieldProps } from '../property/useFieldProps';
+
+const USUAL_ROOMS = ['hall', 'bedroom', 'childRoom', 'livingRoom'] as const;
+
+export function PlacementSection({
+  title,
+  children,
+}: PropsWithChildren<{ title?: string }>): ReactElement {
+  const { t } = useTranslation('detectors');
+  const { getOptions } = useRecordLabels();
+  const getProps = useFieldProps('detector');
+  const roomField = useFormField<string>('room');
+  // The room is printed in reports, so it is suggested in their language.
+  const language = useFirm()?.language;
+  const rooms = USUAL_ROOMS.map((room) => t(`rooms.${room}`, { lng: language }));
+  return (
+    <FormSection title={title}>
+      <FullRow>
+        <FormTextField {...getProps('room')} />
+        <ChipRow>
+          {rooms.map((room) => (
+            <Chip key={room} label={room} onPress={() => roomField.onChange(room)} />
+          ))}
+        </ChipRow>
+      </FullRow>
+      <FormSegmentedControl {...getProps('type')} options={getOptions('detectorType')} />
+      <FormDateField {...getProps('installedOn')} />
+      {children}
+    </FormSection>
+  );
+}
+
+export function DeviceSection({ title, hint }: { title: string; hint?: string }): ReactElement {
+  const getProps = useFieldProps('detector');
+  return (
+    <FormSection title={title} hint={hint}>
+      <FormTextField {...getProps('maker')} />
+      <FormTextField {...getProps('serialNo')} kind="code" />
+      <FormDateField {...getProps('expiresOn')} isClearable />
+    </FormSection>
+  );
+}

@@ -1,0 +1,164 @@
+import { useNavigation } from '@react-navigation/native';
+import { useFormikContext } from 'formik';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { InferType } from 'yup';
+import {
+  CheckRow,
+  FormDateField,
+  FormSection,
+  FormTextField,
+  MenuSection,
+  pickSchema,
+  SegmentedControl,
+  toggleValue,
+} from '../../components';
+import { detector as detectorEntity } from '../../domain/entities/detector';
+import {
+  DETECTOR_CHECKS,
+  detectorLog,
+  type DetectorCheck,
+  type DetectorResult,
+} from '../../domain/entities/detectorLog';
+import type { EntityRecord } from '../../domain/entities/registry';
+import { useFormat } from '../../hooks/useFormat';
+import { useRecord } from '../../hooks/useRecord';
+import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useRouteParams } from '../../hooks/useRouteParams';
+import { useSession } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
+import { logDetectors, replaceDetector, updateLog } from '../../services/findings/detectors';
+import { EditorScreen } from '../property/EditorScreen';
+import { buildFormValues } from '../property/formValues';
+import { pastDateSchema } from '../property/pastDateSchema';
+import { RecordGate } from '../property/RecordGate';
+import { RecordMenu } from '../property/RecordMenu';
+import { useFieldProps } from '../property/useFieldProps';
+import { DeviceSection } from './DetectorFields';
+
+const logSchema = pickSchema(detectorLog.fields, ['result', 'failedChecks', 'notes']).shape({
+  date: pastDateSchema.required(),
+});
+const deviceSchema = pickSchema(detectorEntity.fields, ['maker', 'serialNo', 'expiresOn']);
+const newLogSchema = logSchema.concat(deviceSchema);
+
+export function DetectorLogEditorScreen(): ReactElement {
+  const { propertyId, detectorId, logId, result = 'ok' } = useRouteParams<'DetectorLogEditor'>();
+  return logId ? (
+    <RecordGate propertyId={propertyId} entity="detectorLog" recordId={logId}>
+      {(_file, log) => log && <LogForm log={log} />}
+    </RecordGate>
+  ) : (
+    <RecordGate propertyId={propertyId} entity="detector" recordId={detectorId}>
+      {(_file, detector) => detector && <NewLogForm detector={detector} result={result} />}
+    </RecordGate>
+  );
+}
+
+function NewLogForm({
+  detector,
+  result,
+}: {
+  detector: EntityRecord<'detector'>;
+  result: DetectorResult;
+}): ReactElement {
+  const { t } = useTranslation('detectors');
+  const session = useSession();
+  const date = useToday();
+  return (
+    <EditorScreen
+      title={t('log.entry')}
+      subtitle={detector.room}
+      draftKey={`detectorLog:new:${detector.id}:${result}`}
+      schema={newLogSchema}
+      baseValues={{
+        ...buildFormValues('detectorLog', logSchema, { result, date }),
+        ...buildFormValues('detector', deviceSchema, { maker: detector.maker }),
+      }}
+      onSave={async ({ maker, serialNo, expiresOn, ...log }) =>
+        log.result === 'replaced'
+          ? replaceDetector(session, detector, log, { maker, serialNo, expiresOn })
+          : logDetectors(session, [detector], log)
+      }
+    >
+      <LogFields isNew />
+    </EditorScreen>
+  );
+}
+
+function LogForm({ log }: { log: EntityRecord<'detectorLog'> }): ReactElement {
+  const { t } = useTranslation('detectors');
+  const session = useSession();
+  const navigation = useNavigation();
+  const { formatDate } = useFormat();
+  const detector = useRecord('detector', log.detectorId);
+  return (
+    <EditorScreen
+      title={t('log.entry')}
+      subtitle={detector?.room}
+      actions={
+        <RecordMenu
+          entity="detectorLog"
+          recordId={log.id}
+          name={t('log.name', { date: formatDate(log.date) })}
+          onDeleted={navigation.goBack}
+        />
+      }
+      draftKey={`detectorLog:${log.id}`}
+      schema={logSchema}
+      baseValues={buildFormValues('detectorLog', logSchema, log)}
+      onSave={(_values, changes) => updateLog(session, log.id, changes)}
+    >
+      <LogFields />
+    </EditorScreen>
+  );
+}
+
+function LogFields({ isNew }: { isNew?: boolean }): ReactElement {
+  const { t } = useTranslation('detectors');
+  const { getOptions, getValueLabel } = useRecordLabels();
+  const getProps = useFieldProps('detectorLog');
+  const { values, setValues } = useFormikContext<InferType<typeof logSchema>>();
+
+  function selectResult(result: DetectorResult): void {
+    void setValues({
+      ...values,
+      result,
+      failedChecks: result === 'defect' ? values.failedChecks : [],
+    });
+  }
+
+  function toggleCheck(check: DetectorCheck): void {
+    const failedChecks = toggleValue(values.failedChecks, check);
+    void setValues({ ...values, failedChecks, result: failedChecks.length > 0 ? 'defect' : 'ok' });
+  }
+
+  return (
+    <>
+      <SegmentedControl
+        label={getProps('result').label}
+        options={getOptions('detectorResult')}
+        value={values.result}
+        onChange={selectResult}
+      />
+      {values.result === 'replaced' ? (
+        isNew && <DeviceSection title={t('newDevice')} hint={t('newDeviceHint')} />
+      ) : (
+        <MenuSection title={t('log.checks')} hint={t('log.checksHint')}>
+          {DETECTOR_CHECKS.map((check) => (
+            <CheckRow
+              key={check}
+              label={getValueLabel('detectorCheck', check)}
+              value={!values.failedChecks.includes(check)}
+              onChange={() => toggleCheck(check)}
+            />
+          ))}
+        </MenuSection>
+      )}
+      <FormSection>
+        <FormDateField {...getProps('date')} />
+        <FormTextField {...getProps('notes')} isMultiline />
+      </FormSection>
+    </>
+  );
+}

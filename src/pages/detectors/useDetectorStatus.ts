@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import type { Status } from '../../components';
+import type { DetectorState } from '../../domain/detectors/dueDates';
+import type { Tone } from '../../theme';
+
+const STATE_TONES: Record<DetectorState, Tone> = {
+  defective: 'bad',
+  overdue: 'bad',
+  endOfLife: 'warning',
+  dueToday: 'warning',
+  fine: 'good',
+};
+
+export function useDetectorStatus(): (state: DetectorState) => Status {
+  const { t } = useTranslation('detectors');
+  return (state) => ({ label: t(`states.${state}`), tone: STATE_TONES[state] });
+}

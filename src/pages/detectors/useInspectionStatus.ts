@@ -1,0 +1,14 @@
+import type { Status } from '../../components';
+import { findMostUrgentState } from '../../domain/detectors/dueDates';
+import { listUnchecked, type ListedDetector } from '../../domain/detectors/inspection';
+import { useDetectorStatus } from './useDetectorStatus';
+
+/** Null while `detectors` have no problem but still await the current inspection. */
+export function useInspectionStatus(
+  detectors: readonly ListedDetector[],
+  today: string,
+): Status | null {
+  const getStatus = useDetectorStatus();
+  const state = findMostUrgentState(detectors, today);
+  return state === 'fine' && listUnchecked(detectors, today).length > 0 ? null : getStatus(state);
+}

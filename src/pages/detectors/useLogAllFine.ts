@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { useAction, useToast } from '../../components';
+import type { ListedDetector } from '../../domain/detectors/inspection';
+import { useSession } from '../../hooks/useSession';
+import { logDetectors } from '../../services/findings/detectors';
+
+export function useLogAllFine(
+  onLogged?: () => void,
+): [logAllFine: (detectors: readonly ListedDetector[]) => unknown, isLogging: boolean] {
+  const { t } = useTranslation('detectors');
+  const session = useSession();
+  const { showToast } = useToast();
+  return useAction(async (detectors: readonly ListedDetector[]) => {
+    await logDetectors(session, detectors, { result: 'ok' });
+    onLogged?.();
+    showToast(t('allFine.logged', { count: detectors.length }));
+  });
+}

@@ -1,0 +1,130 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Banner,
+  FormDateField,
+  FormSection,
+  FormTextField,
+  OptionRow,
+  pickSchema,
+  Screen,
+  Stack,
+  Text,
+  useFormField,
+} from '../../components';
+import { getEnergyLawHints } from '../../domain/energyLaw/hints';
+import {
+  ENERGY_LAW_STATUSES,
+  energyLawCheck,
+  type EnergyLawStatus,
+} from '../../domain/entities/energyLawCheck';
+import { usePropertyRecords } from '../../hooks/useRecord';
+import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useRouteParams } from '../../hooks/useRouteParams';
+import { useSession } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
+import { saveEnergyLawCheck } from '../../services/findings/energyLawChecks';
+import { EditorScreen } from '../property/EditorScreen';
+import { pastDateSchema } from '../property/pastDateSchema';
+import { PropertyFileGate } from '../property/PropertyFileGate';
+import { RecordMenu } from '../property/RecordMenu';
+import { useFieldProps } from '../property/useFieldProps';
+import type { CheckProps } from './CheckCard';
+import { useHintText } from './useHintText';
+
+const { fields } = energyLawCheck;
+const checkSchema = pickSchema(fields, ['status']).shape({
+  deadline: fields.deadline.schema.when('status', {
+    is: 'notMet',
+    then: (schema) => schema.required(),
+  }),
+  reason: fields.reason.schema.when('status', {
+    is: 'exempt',
+    then: (schema) => schema.required(),
+  }),
+  checkedOn: pastDateSchema.required(),
+});
+
+export function EnergyLawEditorScreen(): ReactElement {
+  const { propertyId, item } = useRouteParams<'EnergyLawEditor'>();
+  const today = useToday();
+  const checks = usePropertyRecords('energyLawCheck', propertyId);
+  if (!checks) return <Screen title="" isLoading />;
+  return (
+    <PropertyFileGate propertyId={propertyId}>
+      {(file) => (
+        <CheckForm
+          propertyId={propertyId}
+          item={item}
+          check={checks.find((check) => check.item === item)}
+          hint={getEnergyLawHints(file, today)[item]}
+          today={today}
+        />
+      )}
+    </PropertyFileGate>
+  );
+}
+
+function CheckForm({ propertyId, item, check, hint, today }: CheckProps): ReactElement {
+  const { t } = useTranslation('energyLaw');
+  const session = useSession();
+  const navigation = useNavigation();
+  const getHintText = useHintText();
+  const title = useRecordLabels().getValueLabel('energyLawItem', item);
+  return (
+    <EditorScreen
+      title={title}
+      subtitle={t(`items.${item}.paragraph`)}
+      actions={
+        check && (
+          <RecordMenu
+            entity="energyLawCheck"
+            recordId={check.id}
+            name={t('name', { item: title })}
+            onDeleted={navigation.goBack}
+          />
+        )
+      }
+      draftKey={`energyLawCheck:${propertyId}:${item}`}
+      schema={checkSchema}
+      baseValues={{
+        status: check?.status ?? hint?.suggestedStatus ?? 'met',
+        deadline: check?.deadline ?? hint?.deadline ?? null,
+        reason: check?.reason ?? (hint?.suggestedStatus === 'exempt' ? getHintText(hint) : null),
+        checkedOn: today,
+      }}
+      onSave={(values) => saveEnergyLawCheck(session, { ...values, propertyId, item })}
+    >
+      <Text color="secondaryText">{t(`items.${item}.rule`)}</Text>
+      {hint && <Banner tone="accent" message={getHintText(hint)} />}
+      <CheckFields />
+    </EditorScreen>
+  );
+}
+
+function CheckFields(): ReactElement {
+  const { getOptions } = useRecordLabels();
+  const getProps = useFieldProps('energyLawCheck');
+  const { value: status, onChange: setStatus } = useFormField<EnergyLawStatus>('status');
+  return (
+    <>
+      <Stack gap="sm" role="radiogroup" aria-label={getProps('status').label}>
+        {getOptions('energyLawStatus', ENERGY_LAW_STATUSES).map(({ value, label }) => (
+          <OptionRow
+            key={value}
+            role="radio"
+            label={label}
+            isSelected={value === status}
+            onPress={() => setStatus(value)}
+          />
+        ))}
+      </Stack>
+      <FormSection>
+        {status === 'notMet' && <FormDateField {...getProps('deadline')} />}
+        {status === 'exempt' && <FormTextField {...getProps('reason')} isMultiline />}
+        <FormDateField {...getProps('checkedOn')} />
+      </FormSection>
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip, ChipRow, CloseIcon, toggleValue } from '../../components';
+import { DEFAULT_WORK_FILTER, type WorkFilter } from '../../domain/openWork/openWork';
+import { useFormat } from '../../hooks/useFormat';
+import { useRecord } from '../../hooks/useRecord';
+import { useRecordLabels } from '../../hooks/useRecordLabels';
+import type { WorkFilterProps } from './useWorkFilter';
+
+/** The choices made in the filter sheet. Tapping one removes it. */
+export function ActiveFilters({ filter, onChange }: WorkFilterProps): ReactElement | null {
+  const { t } = useTranslation('openWork');
+  const { formatDate } = useFormat();
+  const { getTaskLabel } = useRecordLabels();
+  const { status, userId, tasks, street, fromDate, toDate } = filter;
+  const user = useRecord('user', userId);
+  const defaultStatus = DEFAULT_WORK_FILTER.status;
+
+  function renderChip(label: string, changes: Partial<WorkFilter>): ReactElement {
+    return <Chip key={label} icon={CloseIcon} label={label} onPress={() => onChange(changes)} />;
+  }
+
+  const chips = [
+    user && renderChip(user.name, { userId: null }),
+    status !== defaultStatus && renderChip(t(`statuses.${status}`), { status: defaultStatus }),
+    street && renderChip(street.name, { street: null }),
+    ...tasks.map((task) => renderChip(getTaskLabel(task), { tasks: toggleValue(tasks, task) })),
+    fromDate &&
+      renderChip(t('filter.fromValue', { date: formatDate(fromDate) }), { fromDate: null }),
+    toDate && renderChip(t('filter.toValue', { date: formatDate(toDate) }), { toDate: null }),
+  ].filter(Boolean);
+  return chips.length > 0 ? <ChipRow isScrollable>{chips}</ChipRow> : null;
+}

@@ -1,0 +1,66 @@
+import Broom from 'iconsax-react-nativejs/dist/cjs/Broom';
+import Calendar from 'iconsax-react-nativejs/dist/cjs/Calendar';
+import Danger from 'iconsax-react-nativejs/dist/cjs/Danger';
+import Judge from 'iconsax-react-nativejs/dist/cjs/Judge';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DetectorIcon, ListCard, Text, type IconComponent } from '../../components';
+import { formatStreetLine } from '../../domain/addresses/addressFormat';
+import type { WorkItem, WorkKind, WorkStatus } from '../../domain/openWork/openWork';
+import { RecordSyncMark } from '../sync/RecordSyncMark';
+import { useWorkText } from './useWorkText';
+
+const KIND_ICONS: Record<WorkKind, IconComponent> = {
+  appointment: Calendar,
+  dueWork: Broom,
+  detector: DetectorIcon,
+  defect: Danger,
+  energyLawCheck: Judge,
+};
+
+export interface WorkCardProps {
+  item: WorkItem;
+  /** The status that the list is filtered by. */
+  status: WorkStatus;
+  today: string;
+  isUserShown: boolean;
+  isSelected: boolean;
+  onOpen(item: WorkItem): void;
+}
+
+export const WorkCard = memo(function WorkCard({
+  item,
+  status,
+  today,
+  isUserShown,
+  isSelected,
+  onOpen,
+}: WorkCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { getDateText, getDescription, getStatus } = useWorkText(today);
+  const itemStatus = getStatus(item, status);
+  return (
+    <ListCard
+      icon={KIND_ICONS[item.kind]}
+      tone={itemStatus.tone}
+      caption={getDateText(item)}
+      title={formatStreetLine(item) || t('errors.notAssigned')}
+      status={itemStatus}
+      isSelected={isSelected}
+      onPress={() => onOpen(item)}
+    >
+      <Text variant="detail" color="secondaryText" numberOfLines={4}>
+        {getDescription(item)}
+      </Text>
+      {isUserShown && (
+        <Text variant="small" color="secondaryText">
+          {item.userName}
+        </Text>
+      )}
+      {item.kind === 'appointment' && (
+        <RecordSyncMark entity="appointment" recordId={item.appointment.id} />
+      )}
+      {item.kind === 'defect' && <RecordSyncMark entity="defect" recordId={item.defect.id} />}
+    </ListCard>
+  );
+});

@@ -1,0 +1,87 @@
+import Filter from 'iconsax-react-nativejs/dist/cjs/Filter';
+import FilterRemove from 'iconsax-react-nativejs/dist/cjs/FilterRemove';
+import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, IconButton, ListScreen } from '../../components';
+import { countActiveFilters, DEFAULT_WORK_FILTER, sumCounts } from '../../domain/openWork/openWork';
+import { useSession } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
+import { ActiveFilters } from './ActiveFilters';
+import { FilterSheet } from './FilterSheet';
+import type { WorkFilterProps } from './useWorkFilter';
+import { useWorkPage } from './useWorkPage';
+import { WorkCard, type WorkCardProps } from './WorkCard';
+import { WorkSummary } from './WorkSummary';
+
+interface WorkListProps extends WorkFilterProps, Pick<WorkCardProps, 'onOpen'> {
+  selectedKey?: string;
+}
+
+export function WorkList({ filter, onChange, selectedKey, onOpen }: WorkListProps): ReactElement {
+  const { t } = useTranslation('openWork');
+  const { role } = useSession().user;
+  const today = useToday();
+  const { page, loadMore } = useWorkPage(filter, today);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const activeCount = countActiveFilters(filter);
+  const isPageFiltered = page !== undefined && countActiveFilters(page.filter) > 0;
+
+  return (
+    <>
+      <ListScreen
+        title={t('title')}
+        subtitle={activeCount > 0 ? t('filter.active', { count: activeCount }) : t('filter.none')}
+        actions={
+          <IconButton
+            icon={Filter}
+            label={t('filter.title')}
+            variant={activeCount > 0 ? 'filled' : 'accent'}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        }
+        listHeader={
+          page && (
+            <>
+              <ActiveFilters filter={filter} onChange={onChange} />
+              <WorkSummary filter={filter} counts={page.counts} onChange={onChange} />
+            </>
+          )
+        }
+        items={page?.items}
+        getKey={(item) => item.key}
+        renderItem={(item) => (
+          <WorkCard
+            item={item}
+            status={page?.filter.status ?? filter.status}
+            today={today}
+            isUserShown={role === 'master'}
+            isSelected={item.key === selectedKey}
+            onOpen={onOpen}
+          />
+        )}
+        onEndReached={loadMore}
+        scrollResetKey={JSON.stringify(filter)}
+        empty={
+          isPageFiltered ? (
+            <EmptyState
+              icon={FilterRemove}
+              title={t('noMatch.title')}
+              message={t('noMatch.message')}
+              action={{ label: t('filter.reset'), onPress: () => onChange(DEFAULT_WORK_FILTER) }}
+            />
+          ) : (
+            <EmptyState icon={TickCircle} title={t('empty.title')} message={t('empty.message')} />
+          )
+        }
+      />
+      <FilterSheet
+        isVisible={isSheetOpen}
+        filter={filter}
+        resultCount={sumCounts(page?.counts ?? [], filter)}
+        onChange={onChange}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
+  );
+}
