@@ -42,7 +42,7 @@ export const documents: typeof english = {
   file: { onDevice: 'Auf dem Gerät', notOnDevice: 'Noch nicht geladen' },
   list: {
     search: 'Dokumente suchen',
-    searchHint: 'Nummer, Name oder Straße',
+    searchHint: 'Nr., Name, Straße',
     filters: {
       all: 'Alle',
       invoices: 'Rechnungen',
@@ -71,8 +71,8 @@ export const documents: typeof english = {
   cash: {
     title: 'Bareinnahmen',
     subtitle: 'Nach Tag und Mitarbeiter',
-    invoices_one: '{{count}} Rechnung',
-    invoices_other: '{{count}} Rechnungen',
+    invoices_one: '{{count}}\u00a0Rechnung',
+    invoices_other: '{{count}}\u00a0Rechnungen',
     unknownUser: 'Unbekannter Mitarbeiter',
     emptyTitle: 'Noch keine Bareinnahmen',
     emptyMessage: 'Bar bezahlte Rechnungen werden hier zusammengezählt.',

@@ -68,8 +68,8 @@ export const documents = {
   cash: {
     title: 'Cash taken',
     subtitle: 'By day and employee',
-    invoices_one: '{{count}} invoice',
-    invoices_other: '{{count}} invoices',
+    invoices_one: '{{count}}\u00a0invoice',
+    invoices_other: '{{count}}\u00a0invoices',
     unknownUser: 'Unknown employee',
     emptyTitle: 'No cash taken yet',
     emptyMessage: 'Invoices paid in cash are added up here.',

@@ -18,7 +18,6 @@ import {
 } from '../../components';
 import { findAppointmentInvoice } from '../../database/queries/invoices';
 import { listInvoiceFirmDetails } from '../../domain/documents/firmDetails';
-import type { Issuer } from '../../domain/documents/parties';
 import {
   assertIssuable,
   getEffectiveTaxRate,
@@ -33,7 +32,6 @@ import {
   writeDocuments,
   type SignatureInput,
 } from '../../services/documents/documentTransaction';
-import type { FormDraft } from '../../services/drafts/formDraft';
 import { printInvoiceDraft, saveInvoiceDraft } from '../../services/invoicing/invoiceDrafts';
 import { issueInvoice } from '../../services/invoicing/issueInvoice';
 import { DraftMenu } from '../documents/DraftMenu';
@@ -42,18 +40,15 @@ import { useDocumentForm } from '../documents/useDocumentForm';
 import { MissingFirmDetails } from '../firm/FirmDetailsPrompt';
 import { SignatureModal } from '../signature/SignatureModal';
 import { InvoiceItemsSection } from './InvoiceItemsSection';
-import { hasAmount, invoiceSchema, type InvoiceValues } from './invoiceSchema';
+import { hasAmount, invoiceSchema } from './invoiceSchema';
 import { InvoiceTermsSection } from './InvoiceTermsSection';
+import type { LoadedInvoiceDraft } from './useInvoiceDraft';
+import { useInvoiceSubject } from './useInvoiceSubject';
 
-interface InvoiceEditorProps {
-  identity: Pick<InvoiceDraft, 'id' | 'propertyId' | 'appointmentId'>;
-  issuer: Issuer;
-  formDraft: FormDraft<InvoiceValues>;
-}
-
-export function InvoiceEditor({ identity, issuer, formDraft }: InvoiceEditorProps): ReactElement {
+export function InvoiceEditor({ identity, issuer, formDraft }: LoadedInvoiceDraft): ReactElement {
   const { t } = useTranslation('documents');
-  const { formatMoney, formatNumber } = useFormat();
+  const { formatMoney } = useFormat();
+  const describeDraft = useInvoiceSubject();
   const session = useSession();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -176,10 +171,7 @@ export function InvoiceEditor({ identity, issuer, formDraft }: InvoiceEditorProp
       <SignatureModal
         visible={draftToSign !== null}
         signerName={form.values.recipient.name}
-        subject={[
-          `${t('invoice.subject', { total })} · ${paymentMethod}`,
-          ...(draftToSign?.items ?? []).map(({ qty, text }) => `${formatNumber(qty)} × ${text}`),
-        ]}
+        subject={draftToSign ? describeDraft(draftToSign, issuer) : []}
         onAccept={(input) => draftToSign && issueAndOpen(draftToSign, input)}
         onClose={() => setDraftToSign(null)}
       />

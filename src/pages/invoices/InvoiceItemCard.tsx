@@ -53,7 +53,7 @@ export function InvoiceItemCard({
     return (
       <Card style={styles.collapsed}>
         <Touchable onPress={onExpand} style={styles.summary}>
-          <Text variant="bodyStrong">{item.text}</Text>
+          <Text variant="label">{item.text}</Text>
           <Text
             variant="detail"
             color="secondaryText"
