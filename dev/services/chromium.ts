@@ -10,6 +10,27 @@ const EXECUTABLE_NAMES = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
 
+const DISABLED_FEATURES = [
+  // Each new window would load the address bar's popups, for about a second of CPU time.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+  // This list replaces Playwright's own. These of its entries use the network or affect tests.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export function getChromiumOptions(): LaunchOptions {
   const names = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : EXECUTABLE_NAMES;
   const executablePath = names.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
@@ -19,5 +40,8 @@ export function getChromiumOptions(): LaunchOptions {
       `Chromium was not found as ${names[0]}. Install it, or set CHROMIUM_PATH.`,
     );
   }
-  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+  return {
+    executablePath,
+    args: ['--disable-gpu', '--disable-quic', `--disable-features=${DISABLED_FEATURES.join(',')}`],
+  };
 }
