@@ -5,10 +5,11 @@ import type { Unsubscribe } from '../ports/subscription';
 import type { SessionManager, SessionState } from '../services/session/sessionManager';
 import { loadSettings, saveSettings } from '../services/settings/settingsStorage';
 import { localQueryApi, toTableTags } from './localQueryApi';
+import { serverQueryApi } from './serverQueryApi';
 import { settingsSlice } from './settingsSlice';
 import { setSyncStatus, syncSlice } from './syncSlice';
 
-const rootReducer = combineSlices(settingsSlice, syncSlice, localQueryApi);
+const rootReducer = combineSlices(settingsSlice, syncSlice, localQueryApi, serverQueryApi);
 
 export type AppState = ReturnType<typeof rootReducer>;
 export type AppStore = Store<AppState>;
@@ -40,7 +41,7 @@ export function createAppStore(sessionManager: SessionManager, settings: Setting
         // The cache holds each query's function.
         serializableCheck: false,
         immutableCheck: false,
-      }).concat(localQueryApi.middleware),
+      }).concat(localQueryApi.middleware, serverQueryApi.middleware),
     // The default waits for an animation frame, which delays every query result by one.
     enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
@@ -56,6 +57,7 @@ function mirrorSessions({ dispatch }: AppStore, sessionManager: SessionManager):
     subscriptions = [];
     // One user's cached rows must never reach the next.
     dispatch(localQueryApi.util.resetApiState());
+    dispatch(serverQueryApi.util.resetApiState());
     if (state.status !== 'signedIn') return;
 
     const { store, sync } = state.session;

@@ -1,7 +1,7 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { runTrackedQuery, type LocalQuery } from '../database/trackedQuery';
-import { AppError } from '../domain/errors/appError';
 import type { SessionManager } from '../services/session/sessionManager';
+import { buildCacheKey, runInSession } from './queryCall';
 
 export interface LocalQueryCall {
   query: LocalQuery<never, unknown>;
@@ -13,25 +13,10 @@ interface TrackedResult {
   tables: string[];
 }
 
-// Function names do not survive minification, so the cache key numbers the functions.
-const queryIds = new Map<LocalQueryCall['query'], number>();
-
-function buildCacheKey({ query, args }: LocalQueryCall): string {
-  if (!queryIds.has(query)) queryIds.set(query, queryIds.size);
-  return `${queryIds.get(query)}${JSON.stringify(args)}`;
-}
-
-const runLocalQuery: BaseQueryFn<LocalQueryCall, TrackedResult> = async (call, { extra }) => {
-  const state = (extra as SessionManager).getState();
-  if (state.status !== 'signedIn') {
-    return { error: new AppError('sessionExpired', 'A local query needs a session') };
-  }
-  try {
-    return { data: await runTrackedQuery(state.session.store.db, call.query, call.args as never) };
-  } catch (error) {
-    return { error };
-  }
-};
+const runLocalQuery: BaseQueryFn<LocalQueryCall, TrackedResult> = ({ query, args }, { extra }) =>
+  runInSession(extra as SessionManager, ({ store }) =>
+    runTrackedQuery(store.db, query, args as never),
+  );
 
 /** Caches SQLite queries, tagged with the tables that they read. */
 export const localQueryApi = createApi({

@@ -23,6 +23,8 @@ export const common: typeof english = {
   justNow: 'gerade eben',
   loading: 'Wird geladen',
   more: 'Mehr',
+  needsConnection:
+    'Diese Seite braucht eine Verbindung. Sie wird aktualisiert, sobald Sie online sind.',
   no: 'Nein',
   none: 'Keine',
   noOptions: 'Hier gibt es noch nichts zur Auswahl.',

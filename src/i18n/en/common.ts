@@ -21,6 +21,7 @@ export const common = {
   justNow: 'just now',
   loading: 'Loading',
   more: 'More',
+  needsConnection: 'This page needs a connection. It updates as soon as you are online.',
   no: 'No',
   none: 'None',
   noOptions: 'There is nothing to choose from yet.',
