@@ -1,7 +1,14 @@
 import { createTextPdf } from '../../dev/demo/textPdf';
-import { hasSignature, openHouseFile, signAsCustomer } from './documentSteps';
-import { getButton, getField, getVisibleText } from './measurementSteps';
+import { hasSignature, openHouseFile, signAsCustomer } from './support/documentSteps';
 import {
+  getButton,
+  getField,
+  getVisibleText,
+  GAS_CUSTOMER,
+  openMeasurementTab,
+} from './support/measurementSteps';
+import {
+  downloadFile,
   expect,
   goOffline,
   goOnline,
@@ -79,4 +86,34 @@ test('a PDF attached by an employee opens on the master’s device', async ({ si
   await getButton(masterPage, /^Bescheid/).click();
 
   expect((await readShownPdf(masterPage)).text).toContain('Zweimal im Jahr kehren');
+});
+
+test('a certificate gets the sweep’s signature and goes to the mail app', async ({
+  signIn,
+  district,
+}) => {
+  const measurements = district.batch.measurement!.map(({ id }) => ({
+    id,
+    userId: district.employee.id,
+  }));
+  await district.write((writer) => writer.updateRecords('measurement', measurements));
+  const page = await signIn('employee');
+  await openMeasurementTab(page, GAS_CUSTOMER);
+  await getButton(page, /Passed|Failed/)
+    .first()
+    .click();
+  await getButton(page, 'Measurement certificate').click();
+  await signAsCustomer(page);
+
+  await getButton(page, 'E-mail').click();
+  await getField(page, 'E-mail address').fill('operator@example.com');
+  await getButton(page, 'Use mail app').click();
+
+  const mailApp = page.getByRole('dialog', { name: 'Mail app' });
+  const pdf = await readPdf(
+    await downloadFile(mailApp.getByRole('link', { name: 'Messbescheinigung.pdf' })),
+  );
+  expect(hasSignature(pdf)).toBe(true);
+  await getButton(mailApp, 'Send').click();
+  await expect(getVisibleText(page, 'To operator@example.com')).toBeVisible();
 });

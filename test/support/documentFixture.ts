@@ -128,8 +128,7 @@ export async function addDetectorBlock({ addRecord, origin }: DocumentFixture, f
         unitId: unit.id,
         type: 'smoke',
         room,
-        installedOn: '2022-03-01',
-        nextDue: '2999-01-01',
+        installedOn: origin.today,
       });
       const hasDefect = flatNumber === 1 && room === 'Kinderzimmer';
       await addRecord('detectorLog', {

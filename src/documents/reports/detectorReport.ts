@@ -1,3 +1,4 @@
+import { getServiceStart, isAtEndOfLife } from '../../domain/detectors/dueDates';
 import { DETECTOR_CHECKS } from '../../domain/entities/detectorLog';
 import type { EntityValues } from '../../domain/entities/registry';
 import { renderCallout, renderParagraph, renderStatus, renderTable } from '../frame/blocks';
@@ -11,11 +12,12 @@ export interface InspectedDetector {
   latestLog: EntityValues<'detectorLog'> | null;
 }
 
-type DetectorState = 'fine' | 'defect' | 'notInspected' | 'overdue';
+type ReportedState = 'fine' | 'defect' | 'notInspected' | 'overdue' | 'endOfLife';
 
-function getState({ detector, latestLog }: InspectedDetector, date: string): DetectorState {
+function getState({ detector, latestLog }: InspectedDetector, date: string): ReportedState {
+  if (latestLog?.result === 'defect') return 'defect';
+  if (isAtEndOfLife(detector, date)) return 'endOfLife';
   if (!latestLog) return 'notInspected';
-  if (latestLog.result === 'defect') return 'defect';
   return detector.nextDue < date ? 'overdue' : 'fine';
 }
 
@@ -39,7 +41,7 @@ export function buildDetectorReport(
   };
 }
 
-function renderSummary({ t }: Locale, states: readonly DetectorState[]): Content {
+function renderSummary({ t }: Locale, states: readonly ReportedState[]): Content {
   const fineCount = states.filter((state) => state === 'fine').length;
   const defectCount = states.filter((state) => state === 'defect').length;
   const openCount = states.length - fineCount - defectCount;
@@ -75,7 +77,7 @@ function renderDetectors(
       units.find(({ id }) => id === detector.unitId)?.label ?? t('detectors.commonArea'),
       detector.room,
       t(`detectors.types.${detector.type}`),
-      formatDate(detector.installedOn),
+      formatDate(getServiceStart(detector)),
       latestLog ? formatDate(latestLog.date) : '–',
       renderResult(locale, entry, getState(entry, date)),
       formatDate(detector.nextDue),
@@ -93,10 +95,12 @@ function renderDetectors(
 function renderResult(
   { t, getValueLabel }: Locale,
   { latestLog }: InspectedDetector,
-  state: DetectorState,
+  state: ReportedState,
 ): Content {
+  if (state === 'overdue' || state === 'endOfLife') {
+    return renderStatus(t(`detectors.${state}`), 'warning');
+  }
   if (!latestLog) return renderStatus(t('detectors.notInspected'), 'warning');
-  if (state === 'overdue') return renderStatus(t('detectors.overdue'), 'warning');
   const failedChecks = latestLog.failedChecks
     .map((check) => getValueLabel('detectorCheck', check))
     .join('; ');

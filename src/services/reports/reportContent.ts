@@ -1,5 +1,6 @@
 import { mapLatestDetectorLogs } from '../../database/queries/reports';
 import { findRecord, getRecord, listPropertyRecords } from '../../database/queries/records';
+import { listUnits } from '../../database/queries/units';
 import type { Database } from '../../database/schema';
 import type { Locale } from '../../documents/frame/locale';
 import type { Letter } from '../../documents/frame/page';
@@ -15,6 +16,7 @@ import type { AccountUser } from '../../domain/accounts/account';
 import { toLocalDate } from '../../domain/dates/calendarDate';
 import type { ReportType } from '../../domain/entities/document';
 import { AppError } from '../../domain/errors/appError';
+import { sortNaturally } from '../../domain/text/naturalOrder';
 import { readDataUri } from '../documents/letterhead';
 import type { FileStore } from '../files/fileStore';
 import { findSweepSignature } from './sweepSignature';
@@ -35,19 +37,16 @@ export interface Report {
   signatureId?: string | null;
 }
 
-const compareLabels = new Intl.Collator('de', { numeric: true }).compare;
-
 async function loadSubject(
   db: Database,
   propertyId: string,
   userId: string | null,
   date: string,
 ): Promise<ReportSubject> {
-  const units = await listPropertyRecords(db, 'unit', propertyId);
   return {
     property: await getRecord(db, 'property', propertyId),
     contacts: await listPropertyRecords(db, 'contact', propertyId),
-    units: units.sort((first, second) => compareLabels(first.label, second.label)),
+    units: await listUnits(db, propertyId),
     installations: await listPropertyRecords(db, 'installation', propertyId),
     sweepName: (await findRecord(db, 'user', userId))?.name ?? null,
     date,
@@ -65,13 +64,9 @@ export async function loadDetectorReport(
   const latestLogs = await mapLatestDetectorLogs(db, propertyId);
   const getUnitIndex = (id: string | null): number =>
     subject.units.findIndex((unit) => unit.id === id);
-  const entries = detectors
+  const entries = sortNaturally(detectors, (detector) => detector.room)
     .filter((detector) => !unitId || detector.unitId === unitId)
-    .sort(
-      (first, second) =>
-        getUnitIndex(first.unitId) - getUnitIndex(second.unitId) ||
-        compareLabels(first.room, second.room),
-    )
+    .sort((first, second) => getUnitIndex(first.unitId) - getUnitIndex(second.unitId))
     .map((detector) => ({ detector, latestLog: latestLogs.get(detector.id) ?? null }));
   if (entries.length === 0)
     throw new AppError('reportEmpty', `property ${propertyId} has no such detectors`);

@@ -103,6 +103,19 @@ describe('a detector report', () => {
     expect(new Set(page.match(/WE \d+/g))).toEqual(new Set(['WE 2']));
   });
 
+  test('does not count a detector at the end of its life as in order', async () => {
+    const { addRecord, propertyId, origin } = fixture;
+    const { id } = await addRecord('detector', {
+      type: 'smoke',
+      room: 'Flur',
+      installedOn: '2001-01-01',
+    });
+    await addRecord('detectorLog', { detectorId: id, date: origin.today, result: 'ok' });
+    expect(await renderReport({ type: 'detectorReport', propertyId })).toMatch(
+      /0 von 1.*Auszutauschen/s,
+    );
+  });
+
   test('needs a detector', async () => {
     await expect(
       renderReport({ type: 'detectorReport', propertyId: fixture.propertyId }),

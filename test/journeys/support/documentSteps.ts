@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { GAS_CUSTOMER, getButton, getField } from './measurementSteps';
-import type { PdfContent } from './support/pdf';
-import { drawSignature } from './support/signature';
+import type { PdfContent } from './pdf';
+import { drawSignature } from './signature';
 
 // Longer than any rule or box that the page frame draws.
 const MIN_SIGNATURE_PATH_LENGTH = 20;
