@@ -26,6 +26,12 @@ export interface RecordWriter {
     id: string,
     changes: Partial<EntityValues<Name>>,
   ): Promise<EntityRecord<Name>>;
+  /** Like `updateRecord` for each id, in a few statements for all. */
+  updateRecords<Name extends EntityName>(
+    entity: Name,
+    ids: string[],
+    changes: Partial<EntityValues<Name>>,
+  ): Promise<void>;
   /** Follows each reference's `onDelete` rule. */
   deleteRecord(entity: EntityName, id: string): Promise<void>;
 }

@@ -10,7 +10,8 @@ import { openUserStore } from '../../src/services/session/userStore';
 import { createTestPlatform } from './testPlatform';
 
 /** A session whose record methods each run in a transaction of their own. */
-export interface TestDevice extends Session, Omit<RecordWriter, 'db' | 'createRecords'> {
+export interface TestDevice
+  extends Session, Pick<RecordWriter, 'createRecord' | 'updateRecord' | 'deleteRecord'> {
   findRecord<Name extends EntityName>(entity: Name, id: string): Promise<EntityRecord<Name> | null>;
   setOnline(isOnline: boolean): void;
   close(): Promise<void>;

@@ -62,6 +62,17 @@ test('an edit that changes nothing queues nothing', async () => {
   expect(await listQueue()).toHaveLength(1);
 });
 
+test('a bulk edit queues an operation for each record that it changes', async () => {
+  const ids = await store.write(async (writer) => {
+    const inputs = ['1', '2', '3'].map((floor) => ({ ...house.unit, id: undefined, floor }));
+    const unitIds = (await writer.createRecords('unit', inputs)).map(({ id }) => id);
+    await writer.updateRecords('unit', unitIds, { floor: '1' });
+    return unitIds;
+  });
+  const edits = (await listQueue()).filter(({ isCreate }) => !isCreate);
+  expect(new Set(edits.map(({ recordId }) => recordId))).toEqual(new Set(ids.slice(1)));
+});
+
 test('an edit sends the whole merge group', async () => {
   await createRecords('appointment');
   const end = '2026-03-02T10:00:00.000Z';

@@ -8,7 +8,7 @@ import { getValues, saveRows, type UntypedRecord } from './recordRows';
 import type { WriteContext } from './recordWriter';
 import { refreshParentRollups } from './rollups';
 
-interface Upsert {
+export interface Upsert {
   record: UntypedRecord;
   /** Null for a new record. */
   storedValues: UntypedValues | null;

@@ -1,0 +1,95 @@
+import type { EntityName } from '../../domain/entities/registry';
+import {
+  applyEntityRules,
+  validateFields,
+  type UntypedValues,
+} from '../../domain/entities/validation';
+import { AppError } from '../../domain/errors/appError';
+import { checkFinality, isFinalRecord } from '../../domain/sync/finality';
+import { applyFieldMergers } from '../../domain/sync/merge';
+import { expandMergeGroups, listChangedFields } from '../../domain/sync/recordValues';
+import { dropOperations } from './operationQueue';
+import { listRefusedCreation } from './parkedOperations';
+import { buildValueList, getValues, type UntypedRecord } from './recordRows';
+import type { WriteContext } from './recordWriter';
+import { describeCreation, saveUpserts, type Upsert } from './upserts';
+
+/** Applies the same changes to each record, and returns the records in no particular order. */
+export async function updateRecords(
+  context: WriteContext,
+  entity: EntityName,
+  ids: string[],
+  input: UntypedValues,
+): Promise<UntypedRecord[]> {
+  const changes = validateFields(entity, input);
+  const storedRecords = await context.db
+    .selectFrom(entity)
+    .selectAll()
+    .where('id', 'in', buildValueList(ids))
+    .execute();
+  const storedIds = new Set(storedRecords.map(({ id }) => id));
+  const missingId = ids.find((id) => !storedIds.has(id));
+  if (missingId !== undefined) {
+    throw new AppError('recordNotFound', `${entity} ${missingId} is not on this device`);
+  }
+
+  const upserts: Upsert[] = [];
+  const records: UntypedRecord[] = [];
+  for (const stored of storedRecords) {
+    const upsert = await prepareUpdate(context, entity, stored, changes);
+    if (upsert) upserts.push(upsert);
+    records.push(upsert?.record ?? stored);
+  }
+  if (upserts.length === 0) return records;
+  await saveUpserts(context, entity, upserts);
+  if (entity === 'property' && 'assignedUserId' in changes) {
+    await movePlannedAppointments(context, ids, changes.assignedUserId as string);
+  }
+  return records;
+}
+
+/** Null if `validatedChanges` change nothing. */
+async function prepareUpdate(
+  { db, clock }: WriteContext,
+  entity: EntityName,
+  stored: UntypedRecord,
+  validatedChanges: UntypedValues,
+): Promise<Upsert | null> {
+  const storedValues = getValues(stored);
+  const changes = applyFieldMergers(entity, storedValues, validatedChanges);
+  const changedFields = listChangedFields(storedValues, changes);
+  if (changedFields.length === 0) return null;
+  checkFinality(entity, storedValues, changes);
+  const values: UntypedValues = applyEntityRules(entity, { ...storedValues, ...changes });
+  const record = { ...stored, ...values, updatedAt: clock.getNow().toISOString() };
+
+  // The server does not know a record whose creation it refused, so a correction creates it anew.
+  const refusedSequences =
+    stored.version === 0 ? await listRefusedCreation(db, entity, stored.id) : [];
+  if (refusedSequences.length > 0) {
+    await dropOperations(db, refusedSequences);
+    return describeCreation(record);
+  }
+
+  const isSigning = !isFinalRecord(entity, storedValues) && isFinalRecord(entity, values);
+  const payloadFields = isSigning ? Object.keys(values) : expandMergeGroups(entity, changedFields);
+  return { record, storedValues, payloadFields };
+}
+
+/** The server does the same, but the calendar must be right while the master is offline. */
+async function movePlannedAppointments(
+  context: WriteContext,
+  propertyIds: string[],
+  userId: string,
+): Promise<void> {
+  const appointments = await context.db
+    .selectFrom('appointment')
+    .innerJoin('user', 'user.id', 'appointment.userId')
+    .select('appointment.id')
+    .where('propertyId', 'in', buildValueList(propertyIds))
+    .where('status', '=', 'planned')
+    .where('user.role', '=', 'employee')
+    .execute();
+  const ids = appointments.map(({ id }) => id);
+  await updateRecords(context, 'appointment', ids, { userId });
+}
