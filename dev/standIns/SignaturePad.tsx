@@ -3,7 +3,8 @@ import type { Point } from '../../src/domain/drawing/geometry';
 import { buildStrokePath } from '../../src/domain/drawing/strokePath';
 import type { SignaturePadProps } from '../../src/ports/signaturePad';
 
-export function SignaturePad({ inkColor, strokeWidth, onStroke }: SignaturePadProps): ReactElement {
+export function SignaturePad({ inkColor, strokeWidth, onChange }: SignaturePadProps): ReactElement {
+  const strokes = useRef<Point[][]>([]);
   const points = useRef<Point[]>([]);
   const [path, setPath] = useState('');
 
@@ -19,7 +20,8 @@ export function SignaturePad({ inkColor, strokeWidth, onStroke }: SignaturePadPr
   }
 
   function finishStroke(): void {
-    onStroke(points.current.splice(0));
+    strokes.current = [...strokes.current, points.current.splice(0)];
+    onChange(strokes.current);
     setPath('');
   }
 

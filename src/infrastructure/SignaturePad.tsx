@@ -10,16 +10,18 @@ const WEB_STYLE = `
   .m-signature-pad--footer { display: none; }
 `;
 
-export function SignaturePad({ inkColor, strokeWidth, onStroke }: SignaturePadProps): ReactElement {
+export function SignaturePad({ inkColor, strokeWidth, onChange }: SignaturePadProps): ReactElement {
   const viewRef = useRef<SignatureViewRef>(null);
-  const reportedCount = useRef(0);
+  const strokes = useRef<Point[][]>([]);
+  // iOS can end the WebView's process, and the library then reloads it without its data.
+  const strokesBeforeReload = useRef<Point[][]>([]);
 
-  // By the time the data arrives, its last group can be the next, unfinished stroke.
-  function reportNextStroke(json: string): void {
-    const stroke = (JSON.parse(json) as { points: Point[] }[])[reportedCount.current];
-    if (!stroke) return;
-    reportedCount.current += 1;
-    onStroke(stroke.points.map(({ x, y }) => ({ x, y })));
+  // `onEnd` fires for each finger and not for a cancelled touch, so it cannot count the strokes.
+  function reportStrokes(json: string): void {
+    const pointGroups = JSON.parse(json) as { points: Point[] }[];
+    const newStrokes = pointGroups.map(({ points }) => points.map(({ x, y }) => ({ x, y })));
+    strokes.current = [...strokesBeforeReload.current, ...newStrokes];
+    onChange(strokes.current);
   }
 
   return (
@@ -32,9 +34,9 @@ export function SignaturePad({ inkColor, strokeWidth, onStroke }: SignaturePadPr
       minWidth={strokeWidth / 2}
       maxWidth={strokeWidth / 2}
       minDistance={2}
-      onLoadEnd={() => (reportedCount.current = 0)}
+      onLoadEnd={() => (strokesBeforeReload.current = strokes.current)}
       onEnd={() => viewRef.current?.getData()}
-      onGetData={reportNextStroke}
+      onGetData={reportStrokes}
     />
   );
 }

@@ -4,8 +4,8 @@ import type { Point } from '../domain/drawing/geometry';
 export interface SignaturePadProps {
   inkColor: string;
   strokeWidth: number;
-  /** Reports a finished stroke in the pad's own coordinates, whatever its parents' rotation. */
-  onStroke(points: Point[]): void;
+  /** Reports all strokes since mounting, in the pad's own coordinates however it is turned. */
+  onChange(strokes: Point[][]): void;
 }
 
 /** A transparent surface that fills its parent. Mounting it again clears its ink. */

@@ -1,4 +1,4 @@
-import { useState, type Dispatch, type ReactElement, type SetStateAction } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -13,7 +13,7 @@ const STROKE_WIDTH = 3;
 
 interface SigningAreaProps {
   strokes: Point[][];
-  onChange: Dispatch<SetStateAction<Point[][]>>;
+  onChange(strokes: Point[][]): void;
 }
 
 /** Draws the finished strokes itself, so that they survive turning the device. */
@@ -23,12 +23,15 @@ export function SigningArea({ strokes, onChange }: SigningAreaProps): ReactEleme
   const { colors } = useTheme();
   const { SignaturePad } = usePlatform().media;
   const [size, setSize] = useState({ width: 0, height: 0 });
+  const [strokesBeforeResize, setStrokesBeforeResize] = useState<Point[][]>([]);
 
   function resizeArea({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (layout.width === 0 || (layout.width === size.width && layout.height === size.height))
       return;
     setSize({ width: layout.width, height: layout.height });
-    onChange((current) => fitStrokes(current, layout, 1));
+    const fittedStrokes = fitStrokes(strokes, layout, 1);
+    setStrokesBeforeResize(fittedStrokes);
+    onChange(fittedStrokes);
   }
 
   return (
@@ -53,7 +56,7 @@ export function SigningArea({ strokes, onChange }: SigningAreaProps): ReactEleme
           key={`${size.width}x${size.height}`}
           inkColor={colors.text}
           strokeWidth={STROKE_WIDTH}
-          onStroke={(points) => onChange((current) => [...current, points])}
+          onChange={(newStrokes) => onChange([...strokesBeforeResize, ...newStrokes])}
         />
       )}
     </View>
