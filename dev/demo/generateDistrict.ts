@@ -4,6 +4,7 @@ import { addAppointments } from './features/appointments';
 import { addDocuments } from './features/documents';
 import { addFindings } from './features/findings';
 import { addMeasurements } from './features/measurement';
+import { addMedia } from './features/media';
 import { addProperties } from './features/property';
 import { createRandom } from './random';
 
@@ -14,6 +15,7 @@ const FEATURES = {
   measurement: addMeasurements,
   findings: addFindings,
   documents: addDocuments,
+  media: addMedia,
 };
 
 /**

@@ -1,4 +1,8 @@
 import type { ComponentType } from 'react';
+import { camera } from '../../src/infrastructure/camera';
+import { imageProcessor } from '../../src/infrastructure/imageProcessor';
+import { photoLibrary } from '../../src/infrastructure/photoLibrary';
+import { ViewCapture } from '../../src/infrastructure/ViewCapture';
 import type { MediaPorts } from '../../src/ports/mediaPorts';
 import { SignaturePad } from './SignaturePad';
 
@@ -6,5 +10,5 @@ import { SignaturePad } from './SignaturePad';
 export const mediaControls: ComponentType[] = [];
 
 export function createPreviewMediaPorts(): MediaPorts {
-  return { SignaturePad };
+  return { camera, imageProcessor, photoLibrary, SignaturePad, ViewCapture };
 }

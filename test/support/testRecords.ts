@@ -89,7 +89,7 @@ export function buildTestHouse(userId: string, createId: () => string = randomUU
 
 /** A stroke of a roof sketch. */
 export function buildTestPath(id: string): NonNullable<TestHouse['roofSketch']['paths']>[number] {
-  return { id };
+  return { id, kind: 'line', color: 'black', size: 7, coordinates: [0, 0, 100, 100] };
 }
 
 export function toRecordBatch(records: Partial<TestHouse>): RecordBatch {

@@ -1,4 +1,4 @@
-import * as yup from 'yup';
+import { photoEditsSchema } from '../photos/photoEdits';
 import { describeEntity } from './description';
 import { field, optional } from './fields';
 import { INSTALLATION_KINDS } from './installation';
@@ -9,10 +9,12 @@ export const photo = describeEntity(
     installationId: field.reference('installation', 'cascade'),
     defectId: optional(field.reference('defect', 'clear')),
     area: field.choice(INSTALLATION_KINDS),
+    /** Byte for byte what the camera or the library delivered. */
     originalUri: field.file(),
+    /** An upright JPEG of limited size with `edits`, if any. Null until it has been rendered. */
     editedUri: optional(field.file()),
     thumbnailUri: optional(field.file()),
-    edits: optional(field.json(yup.object().defined())),
+    edits: optional(field.json(photoEditsSchema)),
     takenAt: field.timestamp(),
     /** Whether the server holds all of the photo's files. */
     uploaded: field.flag(),

@@ -1,13 +1,15 @@
-import * as yup from 'yup';
+import { MAX_MARK_COUNT } from '../drawing/marks';
+import { sketchPathSchema } from '../drawing/markSchema';
+import type { SketchPath } from '../drawing/sketch';
 import { mergeById } from '../sync/mergeById';
 import { describeEntity } from './description';
 import { field } from './fields';
-import { textSchema } from './schemas';
-
-const pathSchema = yup.object({ id: textSchema.required(), deleted: yup.boolean() });
 
 /** A property has one sketch, with the id `deriveRecordId(propertyId, 'roofSketch')`. */
 export const roofSketch = describeEntity(
-  { propertyId: field.propertyId(), paths: field.list(pathSchema, 10_000) },
+  {
+    propertyId: field.propertyId(),
+    paths: field.list<SketchPath>(sketchPathSchema, MAX_MARK_COUNT),
+  },
   { scope: 'property', fieldMergers: { paths: mergeById } },
 );

@@ -12,6 +12,7 @@ import { DeletedRecordScreen, PropertyFileGate } from '../property/PropertyFileG
 import { RecordMenu } from '../property/RecordMenu';
 import { DefectList } from '../defects/DefectList';
 import { MeasurementHistory } from '../measurement/MeasurementHistory';
+import { InstallationPhotos } from '../photos/InstallationPhotos';
 import { InstallationData } from './InstallationData';
 import { InstallationSection } from './InstallationSection';
 import { UsageSection } from './UsageSection';
@@ -59,6 +60,7 @@ function InstallationDetail({ file, installation }: InstallationDetailProps): Re
       />
       {isFireplace && <UsageSection installation={installation} />}
       <DefectList propertyId={file.property.id} installationId={installation.id} />
+      <InstallationPhotos installation={installation} />
       <MeasurementHistory installationId={installation.id} />
       <InstallationSection
         title={t('connected')}

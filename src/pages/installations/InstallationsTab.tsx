@@ -7,6 +7,7 @@ import type { PropertyFile } from '../../database/queries/propertyFile';
 import { INSTALLATION_KINDS } from '../../domain/entities/installation';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { DefectList } from '../defects/DefectList';
+import { RoofSketchCard } from '../sketch/RoofSketchCard';
 import { INSTALLATION_ICONS } from './installationIcons';
 import { InstallationSection } from './InstallationSection';
 
@@ -52,6 +53,7 @@ export function InstallationsTab({ file }: { file: PropertyFile }): ReactElement
         />
       )}
       <DefectList propertyId={propertyId} />
+      <RoofSketchCard propertyId={propertyId} />
     </>
   );
 }

@@ -1,0 +1,100 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, Row, type IconComponent } from '../../components';
+import { STAMPS, type InkColor } from '../../domain/drawing/marks';
+import { WEIGHTS, type Tool, type ToolSettings } from '../../domain/drawing/tools';
+import { createStyles, radii } from '../../theme';
+import { INK_VALUES } from './ink';
+import { OptionGroup } from './OptionGroup';
+import { STAMP_ICONS, TOOL_ICONS, WEIGHT_ICONS } from './toolIcons';
+
+export interface Toolset {
+  tools: readonly Tool[];
+  /** The first one is preselected. */
+  colors: readonly [InkColor, ...InkColor[]];
+}
+
+interface DrawingToolbarProps {
+  toolset: Toolset;
+  settings: ToolSettings;
+  onChange(settings: ToolSettings): void;
+  /** Buttons after the tools. */
+  commands?: ReactNode;
+  /** The last row. */
+  children: ReactNode;
+}
+
+function renderIcon(icon: IconComponent, isSelected: boolean): ReactElement {
+  return <Icon icon={icon} size={22} color={isSelected ? 'accentText' : 'text'} />;
+}
+
+/** Three rows on a phone, which share a line where the screen is wide enough. */
+export function DrawingToolbar({
+  toolset,
+  settings,
+  onChange,
+  commands,
+  children,
+}: DrawingToolbarProps): ReactElement {
+  const { t } = useTranslation('media');
+  const styles = useStyles();
+  return (
+    <Row isWrapping>
+      <Row style={styles.row}>
+        {settings.tool === 'stamp' ? (
+          <OptionGroup
+            label={t('drawing.tools.stamp')}
+            values={STAMPS}
+            selectedValue={settings.stamp}
+            getLabel={(stamp) => t(`drawing.stamps.${stamp}`)}
+            renderSymbol={(stamp, isSelected) => renderIcon(STAMP_ICONS[stamp], isSelected)}
+            onSelect={(stamp) => onChange({ ...settings, stamp })}
+          />
+        ) : (
+          <OptionGroup
+            label={t('drawing.color')}
+            values={toolset.colors}
+            selectedValue={settings.color}
+            getLabel={(color) => t(`drawing.colors.${color}`)}
+            renderSymbol={(color) => (
+              <View style={[styles.swatch, { backgroundColor: INK_VALUES[color] }]} />
+            )}
+            onSelect={(color) => onChange({ ...settings, color })}
+          />
+        )}
+        <OptionGroup
+          label={t('drawing.weight')}
+          values={WEIGHTS}
+          selectedValue={settings.weight}
+          getLabel={(weight) => t(`drawing.weights.${weight}`)}
+          renderSymbol={(weight, isSelected) => renderIcon(WEIGHT_ICONS[weight], isSelected)}
+          onSelect={(weight) => onChange({ ...settings, weight })}
+        />
+      </Row>
+      <Row gap="xs" style={styles.row}>
+        <OptionGroup
+          label={t('drawing.tool')}
+          values={toolset.tools}
+          selectedValue={settings.tool}
+          getLabel={(tool) => t(`drawing.tools.${tool}`)}
+          renderSymbol={(tool, isSelected) => renderIcon(TOOL_ICONS[tool], isSelected)}
+          onSelect={(tool) => onChange({ ...settings, tool })}
+        />
+        {commands}
+      </Row>
+      <Row style={styles.row}>{children}</Row>
+    </Row>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { flexGrow: 1, flexBasis: 320 },
+  swatch: {
+    width: 24,
+    height: 24,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
+}));

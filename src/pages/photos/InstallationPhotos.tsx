@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormGrid, Section } from '../../components';
+import { listPhotos } from '../../database/queries/photos';
+import { INSTALLATION_KINDS } from '../../domain/entities/installation';
+import type { EntityRecord } from '../../domain/entities/registry';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { PhotoGroup } from './PhotoGroup';
+
+export function InstallationPhotos({
+  installation: { id: installationId, propertyId },
+}: {
+  installation: EntityRecord<'installation'>;
+}): ReactElement | null {
+  const { t } = useTranslation('media');
+  const photos = useLocalQuery(listPhotos, propertyId);
+  if (!photos) return null;
+  return (
+    <Section title={t('photos.title')}>
+      <FormGrid>
+        {INSTALLATION_KINDS.map((area) => (
+          <PhotoGroup
+            key={area}
+            target={{ propertyId, installationId, area, defectId: null }}
+            photos={photos.filter(
+              (photo) => photo.installationId === installationId && photo.area === area,
+            )}
+          />
+        ))}
+      </FormGrid>
+    </Section>
+  );
+}

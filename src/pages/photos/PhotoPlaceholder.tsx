@@ -1,0 +1,23 @@
+import GallerySlash from 'iconsax-react-nativejs/dist/cjs/GallerySlash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { EmptyState, LoadingState } from '../../components';
+import { describeError } from '../../hooks/describeError';
+import type { PhotoImage } from './usePhotoImage';
+
+/** Stands in the place of a photo that is loading or cannot be shown. */
+export function PhotoPlaceholder({ error, retryLoading }: PhotoImage): ReactElement {
+  const { t } = useTranslation(['media', 'common']);
+  if (!error) return <LoadingState />;
+  return (
+    <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+      <EmptyState
+        icon={GallerySlash}
+        title={t('photos.unavailable')}
+        message={describeError(error)}
+        action={{ label: t('common:retry'), onPress: retryLoading }}
+      />
+    </ScrollView>
+  );
+}

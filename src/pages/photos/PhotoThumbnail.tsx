@@ -1,0 +1,59 @@
+import Gallery from 'iconsax-react-nativejs/dist/cjs/Gallery';
+import GallerySlash from 'iconsax-react-nativejs/dist/cjs/GallerySlash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+import { Icon, IconWell, Touchable } from '../../components';
+import type { ListedPhoto } from '../../database/queries/photos';
+import type { EntityRecord } from '../../domain/entities/registry';
+import { useFormat } from '../../hooks/useFormat';
+import { createStyles, radii, spacing } from '../../theme';
+import { UPLOAD_STATE_STYLES } from './uploadStateStyles';
+import { usePhotoImage } from './usePhotoImage';
+
+/** Fills its parent. */
+export function ThumbnailImage({ photo }: { photo: EntityRecord<'photo'> }): ReactElement {
+  const styles = useStyles();
+  const { image, error } = usePhotoImage(photo, 'thumbnail');
+  if (image) return <Image source={{ uri: image.uri }} style={StyleSheet.absoluteFill} />;
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
+      <Icon icon={error ? GallerySlash : Gallery} size={28} color="secondaryText" />
+    </View>
+  );
+}
+
+interface PhotoThumbnailProps {
+  photo: ListedPhoto;
+  onPress(): void;
+}
+
+export function PhotoThumbnail({ photo, onPress }: PhotoThumbnailProps): ReactElement {
+  const { t } = useTranslation('media');
+  const styles = useStyles();
+  const { formatDateTime } = useFormat();
+  const label = t('photos.thumbnail', {
+    time: formatDateTime(photo.takenAt),
+    state: t(`photos.uploadStates.${photo.uploadState}`),
+  });
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.thumbnail}>
+      <ThumbnailImage photo={photo} />
+      <View style={styles.badge}>
+        <IconWell {...UPLOAD_STATE_STYLES[photo.uploadState]} size={28} />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  thumbnail: {
+    width: 104,
+    height: 88,
+    overflow: 'hidden',
+    borderRadius: radii.well,
+    backgroundColor: colors.field,
+  },
+  placeholder: { alignItems: 'center', justifyContent: 'center' },
+  badge: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+}));

@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet } from 'react-native';
+import { Button, Row, Screen, SegmentedControl, Stack, StatusPill } from '../../components';
+import { findPhoto, type ListedPhoto } from '../../database/queries/photos';
+import { getCanvasSize } from '../../domain/photos/photoEdits';
+import { useFormat } from '../../hooks/useFormat';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useRouteParams } from '../../hooks/useRouteParams';
+import { sizes } from '../../theme';
+import { DrawingSurface } from '../drawing/DrawingSurface';
+import { DarkTheme, MediaScreen } from '../drawing/MediaScreen';
+import { useHasUnsavedEdits } from '../drawing/useEditHistory';
+import { DeletedRecordScreen } from '../property/PropertyFileGate';
+import { PhotoDefectField } from './PhotoDefectField';
+import { getPhotoDraftKey } from './photoDraft';
+import { PhotoMenu } from './PhotoMenu';
+import { PhotoPlaceholder } from './PhotoPlaceholder';
+import { UPLOAD_STATE_STYLES } from './uploadStateStyles';
+import { usePhotoImage } from './usePhotoImage';
+
+const VARIANTS = ['edited', 'original'] as const;
+type Variant = (typeof VARIANTS)[number];
+
+export function PhotoViewerScreen(): ReactElement {
+  const photo = useLocalQuery(findPhoto, useRouteParams<'PhotoViewer'>().photoId);
+  if (photo === null) return <DeletedRecordScreen />;
+  return (
+    <DarkTheme>{photo ? <PhotoViewer photo={photo} /> : <Screen title="" isLoading />}</DarkTheme>
+  );
+}
+
+function PhotoViewer({ photo }: { photo: ListedPhoto }): ReactElement {
+  const { t } = useTranslation('media');
+  const navigation = useNavigation();
+  const { formatDateTime } = useFormat();
+  const { getEntityLabel, getValueLabel } = useRecordLabels();
+  const [variant, setVariant] = useState<Variant>('edited');
+  const photoImage = usePhotoImage(photo, variant);
+  const hasUnsavedEdits = useHasUnsavedEdits(getPhotoDraftKey(photo.id));
+  const { image } = photoImage;
+
+  function openEditor(): void {
+    setVariant('edited');
+    navigation.navigate('PhotoEditor', { photoId: photo.id });
+  }
+
+  return (
+    <MediaScreen
+      title={getValueLabel('installationKind', photo.area)}
+      subtitle={formatDateTime(photo.takenAt)}
+      actions={<PhotoMenu photo={photo} />}
+      controls={
+        <Stack style={styles.controls}>
+          <Row isWrapping>
+            <StatusPill
+              {...UPLOAD_STATE_STYLES[photo.uploadState]}
+              label={t(`photos.uploadStates.${photo.uploadState}`)}
+            />
+            {hasUnsavedEdits && <StatusPill tone="warning" label={t('drawing.unsaved')} />}
+          </Row>
+          <PhotoDefectField photo={photo} />
+          {photo.edits && (
+            <SegmentedControl<Variant>
+              label={t('viewer.variant')}
+              options={VARIANTS.map((value) => ({ value, label: t(`viewer.${value}`) }))}
+              value={variant}
+              onChange={setVariant}
+            />
+          )}
+          <Button icon={Edit2} label={t('editor.open')} onPress={openEditor} />
+        </Stack>
+      }
+    >
+      {image ? (
+        <DrawingSurface
+          label={getEntityLabel('photo')}
+          canvasSize={getCanvasSize(image, 0)}
+          marks={[]}
+          background={<Image source={{ uri: image.uri }} style={StyleSheet.absoluteFill} />}
+        />
+      ) : (
+        <PhotoPlaceholder {...photoImage} />
+      )}
+    </MediaScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { width: '100%', maxWidth: sizes.maxSheetWidth, alignSelf: 'center' },
+});

@@ -1,0 +1,3 @@
+export function getPhotoDraftKey(photoId: string): string {
+  return `photo:${photoId}`;
+}

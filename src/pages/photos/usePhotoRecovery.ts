@@ -1,0 +1,17 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction, useToast } from '../../components';
+import { useSession } from '../../hooks/useSession';
+import { recoverPhotos } from '../../services/photos/libraryImport';
+
+/** At launch, finishes adding the photos that the end of the app interrupted. */
+export function usePhotoRecovery(): void {
+  const { t } = useTranslation('media');
+  const session = useSession();
+  const { showToast } = useToast();
+  const [runRecovery] = useAction(async () => {
+    const count = await recoverPhotos(session);
+    if (count > 0) showToast(t('photos.savedCount', { count }));
+  });
+  useEffect(() => void runRecovery(), [runRecovery, session]);
+}

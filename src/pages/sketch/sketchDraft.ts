@@ -1,0 +1,3 @@
+export function getSketchDraftKey(propertyId: string): string {
+  return `roofSketch:${propertyId}`;
+}

@@ -1,0 +1,73 @@
+import { fromUint8Array } from 'js-base64';
+import type { EntityRecord } from '../../domain/entities/registry';
+import { MEDIA_TYPES } from '../../domain/files/fileKey';
+import { IMAGE_SIDES } from '../../domain/photos/imageFormat';
+import type { Orientation } from '../../domain/photos/photoEdits';
+import type { SizedImage } from '../../ports/imageProcessor';
+import { createSerialQueue } from '../session/serialQueue';
+import type { Session } from '../session/session';
+
+export type PhotoSession = Pick<Session, 'platform' | 'store' | 'files'>;
+export type PhotoOriginal = Pick<EntityRecord<'photo'>, 'id' | 'originalUri'>;
+
+// Keeps one full-size bitmap in memory at a time.
+const decodeSerially = createSerialQueue();
+
+export function resolvePhotoUri(
+  { files }: PhotoSession,
+  photoId: string,
+  fileKey: string,
+): Promise<string> {
+  return files.resolveUri({ entity: 'photo', recordId: photoId, fileKey });
+}
+
+/** A temporary, upright copy of the original. */
+export async function renderOriginal(
+  session: PhotoSession,
+  { id, originalUri }: PhotoOriginal,
+  maxSide: number,
+  orientation?: Orientation,
+): Promise<SizedImage> {
+  const uri = await resolvePhotoUri(session, id, originalUri);
+  const { imageProcessor } = session.platform.media;
+  return decodeSerially(() => imageProcessor.renderJpeg(uri, maxSide, orientation));
+}
+
+export async function renderUneditedJpeg(
+  session: PhotoSession,
+  photo: PhotoOriginal,
+): Promise<Uint8Array> {
+  const { uri } = await renderOriginal(session, photo, IMAGE_SIDES.edited);
+  return session.platform.fileSystem.readUri(uri);
+}
+
+/** Stores `editedJpeg` and its thumbnail, and returns the photo's fields for them. */
+export async function saveDerivedFiles(
+  session: PhotoSession,
+  photoId: string,
+  editedJpeg: Uint8Array,
+): Promise<{ editedUri: string; thumbnailUri: string }> {
+  const { files, platform } = session;
+  const editedUri = await files.saveFile(editedJpeg, 'jpg');
+  const thumbnail = await platform.media.imageProcessor.renderJpeg(
+    await resolvePhotoUri(session, photoId, editedUri),
+    IMAGE_SIDES.thumbnail,
+  );
+  const thumbnailJpeg = await platform.fileSystem.readUri(thumbnail.uri);
+  return { editedUri, thumbnailUri: await files.saveFile(thumbnailJpeg, 'jpg') };
+}
+
+/** The photo for a document: an upright JPEG of limited size, whatever the original is. */
+export async function readPhotoDataUri(
+  session: PhotoSession,
+  photo: EntityRecord<'photo'>,
+): Promise<string> {
+  const jpeg = photo.editedUri
+    ? await session.files.readFile({
+        entity: 'photo',
+        recordId: photo.id,
+        fileKey: photo.editedUri,
+      })
+    : await renderUneditedJpeg(session, photo);
+  return `data:${MEDIA_TYPES.jpg};base64,${fromUint8Array(jpeg)}`;
+}
