@@ -13,6 +13,7 @@ import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import { createDefect, updateDefect } from '../../services/findings/defects';
 import { useCreateReport } from '../documents/useCreateReport';
+import { DefectPhotos } from '../photos/DefectPhotos';
 import { EditorScreen } from '../property/EditorScreen';
 import { buildFormValues } from '../property/formValues';
 import { RecordGate } from '../property/RecordGate';
@@ -105,6 +106,7 @@ function DefectForm({
       onSave={(_values, changes) => updateDefect(session, id, changes)}
     >
       <DefectFields file={file} />
+      <DefectPhotos defectId={id} />
       <ClosingFields />
     </EditorScreen>
   );

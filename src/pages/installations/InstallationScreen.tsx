@@ -59,8 +59,8 @@ function InstallationDetail({ file, installation }: InstallationDetailProps): Re
         unit={file.units.find(({ id }) => id === installation.unitId)}
       />
       {isFireplace && <UsageSection installation={installation} />}
-      <DefectList propertyId={file.property.id} installationId={installation.id} />
       <InstallationPhotos installation={installation} />
+      <DefectList propertyId={file.property.id} installationId={installation.id} />
       <MeasurementHistory installationId={installation.id} />
       <InstallationSection
         title={t('connected')}
