@@ -5,9 +5,11 @@ import { importFeature } from './import/feature';
 import { mailFeature } from './mail/feature';
 import { pushFeature } from './push/feature';
 import { syncFeature } from './sync/feature';
+import { teamFeature } from './team/feature';
 
 export const FEATURES: readonly ServerFeature[] = [
   authFeature,
+  teamFeature,
   syncFeature,
   pushFeature,
   filesFeature,

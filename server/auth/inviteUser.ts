@@ -9,7 +9,7 @@ import type { ServerContext } from '../context';
 import { parseInput } from '../http/validation';
 import { requireMailer } from '../mail/mailer';
 import type { DistrictWriter } from '../sync/districtWriter';
-import { issueAccountCode } from './accountCodes';
+import { consumeAccountCode, issueAccountCode } from './accountCodes';
 import { INVITATION_TEMPLATES } from './accountMail';
 import { findAccount } from './accounts';
 import { requireMaster, type Principal } from './principal';
@@ -47,6 +47,8 @@ export async function inviteUser(
     await context.mailer.sendMail({ to: user.email, ...content });
   } catch (error) {
     context.log.warn({ err: error }, 'Sending an invitation failed');
+    // A valid code would list the user as invited.
+    await consumeAccountCode(context, user.email, code);
     throw new AppError('invitationNotSent', 'The SMTP server did not accept the invitation');
   }
   return user;

@@ -1,0 +1,4 @@
+import type { ServerFeature } from '../feature';
+import { registerTeamRoutes } from './routes';
+
+export const teamFeature: ServerFeature = { registerRoutes: registerTeamRoutes };
