@@ -1,4 +1,5 @@
 import { expect, goOffline, goOnline, syncNow, test, waitForSync } from './support';
+import { addDetector, recordExemption } from './support/findingSteps';
 import {
   buildProperty,
   getField,
@@ -15,6 +16,8 @@ test('a property built from nothing while offline reaches the master', async ({
   const page = await signIn('employee');
   await goOffline(page);
   await buildProperty(page);
+  await addDetector(page, 'Hall');
+  await recordExemption(page, 'Pipe insulation', 'No unheated rooms');
   expect(await district.readRows('property', { street: 'Köhlerweg' })).toEqual([]);
   await goOnline(page);
   await waitForSync(page);
@@ -25,6 +28,13 @@ test('a property built from nothing while offline reaches the master', async ({
   await masterPage.getByRole('tab', { name: 'Installations' }).click();
   await expect(getRow(masterPage, 'Wolf')).toContainText('Natural gas · 19.5 kW');
   await expect(getRow(masterPage, 'Chimney')).toContainText('For Wolf');
+  await masterPage.getByRole('tab', { name: 'Detectors' }).click();
+  await expect(getRow(masterPage, 'Hall')).toContainText('Smoke detector');
+  await masterPage.getByRole('tab', { name: /Energy.law/ }).click();
+  await expect(getRow(masterPage, 'Pipe insulation')).toContainText('No unheated rooms');
+  expect(await district.readRows('property', { street: 'Köhlerweg' })).toMatchObject([
+    { energyLawStatus: 'incomplete' },
+  ]);
 });
 
 test('a draft survives going back and a reload', async ({ signIn }) => {

@@ -26,6 +26,7 @@ interface WorkRow extends Pick<
   WorkItem,
   'kind' | 'propertyId' | 'dueAt' | 'street' | 'houseNo' | 'userName'
 > {
+  /** The property's id for the kinds that are grouped by property. */
   id: string;
   isOverdue: 0 | 1;
   /** Comma-separated, with repetitions. */
@@ -67,8 +68,8 @@ function selectRowsAsJson(filter: WorkFilter, limit: number): RawBuilder<unknown
   // Only the rows with one of the page's dates are joined to their properties.
   return sql`
     select json_group_array(json_object(
-      'kind', kind, 'id', id, 'propertyId', propertyId, 'dueAt', dueAt, 'isOverdue', isOverdue,
-      'dueTasks', dueTasks, 'street', street, 'houseNo', houseNo,
+      'kind', kind, 'id', ifnull(id, propertyId), 'propertyId', propertyId, 'dueAt', dueAt,
+      'isOverdue', isOverdue, 'dueTasks', dueTasks, 'street', street, 'houseNo', houseNo,
       'userName', (select name from ${sql.table('user')} where user.id = responsibleUserId)
     ) order by dueAt ${direction}, sortKey, kind, id)
     from (

@@ -40,14 +40,20 @@ function matchTasks(tasks: readonly TaskType[]): Sql {
   return sql`(${sql.join(conditions, sql` or `)})`;
 }
 
-function selectAppointments({ status, tasks }: WorkFilter): Sql {
-  const condition = APPOINTMENT_CONDITIONS[isClosedStatus(status) ? status : 'planned'];
-  return sql`
-    select id, propertyId, start as dueAt, userId, null as dueTasks
-    from ${sql.table('appointment')} where ${condition} and ${matchTasks(tasks)}`;
+function matchStreetProperties({ street }: WorkFilter): Sql {
+  if (!street) return sql`true`;
+  return sql`propertyId in (select id from ${sql.table('property')} where ${matchStreet(street)})`;
 }
 
-function selectDueWork(tasks: RecurringTask[], today: string): Sql {
+function selectAppointments(filter: WorkFilter): Sql {
+  const { status } = filter;
+  const hasStatus = APPOINTMENT_CONDITIONS[isClosedStatus(status) ? status : 'planned'];
+  return sql`
+    select id, propertyId, start, userId, tasks from ${sql.table('appointment')}
+    where ${hasStatus} and ${matchTasks(filter.tasks)} and ${matchStreetProperties(filter)}`;
+}
+
+function selectDueWork(filter: WorkFilter, tasks: RecurringTask[], today: string): Sql {
   const lastDate = addToDate(today, DUE_SOON_DAYS, 'days');
   const taskQueries = tasks.map((task) => {
     const dueOn = sql.ref(`${task}DueOn`);
@@ -55,64 +61,64 @@ function selectDueWork(tasks: RecurringTask[], today: string): Sql {
       select propertyId, ${dueOn} as dueOn, ${sql.lit(task)} as task
       from ${sql.table('installation')}
       where decommissionedOn is null and ${EARLIEST_DUE_DATE} <= ${lastDate}
-        and ${dueOn} <= ${lastDate}
+        and ${dueOn} <= ${lastDate} and ${matchStreetProperties(filter)}
         and propertyId not in (
-          select propertyId from ${sql.table('appointment')}
-          where ${APPOINTMENT_CONDITIONS.planned} and ${matchTasks([task])})`;
+          select propertyId from matchingAppointment where ${matchTasks([task])})`;
   });
   return sql`
-    select propertyId as id, propertyId, min(dueOn) as dueAt, null as userId,
+    select null as id, propertyId, min(dueOn) as dueAt, null as userId,
       group_concat(task) as dueTasks
     from (${sql.join(taskQueries, sql` union all `)}) group by propertyId`;
 }
 
-function selectDetectors(today: string): Sql {
+function selectDetectors(filter: WorkFilter, today: string): Sql {
   // The unary plus keeps SQLite from scanning the index on `propertyId` to avoid a sort.
   return sql`
-    select propertyId as id, propertyId, min(dueOn) as dueAt, null as userId, null as dueTasks
-    from ${sql.table('detector')} where dueOn <= ${today} group by +propertyId`;
+    select null as id, propertyId, min(dueOn) as dueAt, null as userId, null as dueTasks
+    from ${sql.table('detector')}
+    where dueOn <= ${today} and ${matchStreetProperties(filter)} group by +propertyId`;
 }
-
-const OPEN_DEFECTS = sql`
-  select id, propertyId, deadline as dueAt, null as userId, null as dueTasks
-  from ${sql.table('defect')} where closedOn is null`;
-
-const CLOSED_DEFECTS = sql`
-  select id, propertyId, closedOn as dueAt, null as userId, null as dueTasks
-  from ${sql.table('defect')} where closedOn is not null`;
-
-const UNMET_CHECKS = sql`
-  select id, propertyId, ifnull(deadline, checkedOn) as dueAt, null as userId, null as dueTasks
-  from ${sql.table('energyLawCheck')} where status = 'notMet'`;
 
 function listSources(filter: WorkFilter, today: string): Source[] {
   const { status, tasks } = filter;
   const hasTask = (task: TaskType): boolean => tasks.length === 0 || tasks.includes(task);
   const sources: Source[] = [];
-  if (status !== 'due') sources.push({ kind: 'appointment', query: selectAppointments(filter) });
+
+  function addRecords(kind: 'defect' | 'energyLawCheck', dueAt: Sql, condition: Sql): void {
+    const query = sql`
+      select id, propertyId, ${dueAt} as dueAt, null as userId, null as dueTasks
+      from ${sql.table(kind)} where ${condition} and ${matchStreetProperties(filter)}`;
+    sources.push({ kind, query });
+  }
+
+  if (status !== 'due') {
+    const query = sql`
+      select id, propertyId, start as dueAt, userId, null as dueTasks from matchingAppointment`;
+    sources.push({ kind: 'appointment', query });
+  }
   if (status === 'done' && hasTask('defectCheck')) {
-    sources.push({ kind: 'defect', query: CLOSED_DEFECTS });
+    addRecords('defect', sql`closedOn`, sql`closedOn is not null`);
   }
   if (status !== 'open' && status !== 'due') return sources;
 
   const dueTasks = RECURRING_TASKS.filter(hasTask);
-  if (dueTasks.length > 0) sources.push({ kind: 'dueWork', query: selectDueWork(dueTasks, today) });
-  if (hasTask('detectors')) sources.push({ kind: 'detector', query: selectDetectors(today) });
-  if (hasTask('defectCheck')) sources.push({ kind: 'defect', query: OPEN_DEFECTS });
-  if (hasTask('energyLaw')) sources.push({ kind: 'energyLawCheck', query: UNMET_CHECKS });
+  if (dueTasks.length > 0) {
+    sources.push({ kind: 'dueWork', query: selectDueWork(filter, dueTasks, today) });
+  }
+  if (hasTask('detectors')) {
+    sources.push({ kind: 'detector', query: selectDetectors(filter, today) });
+  }
+  if (hasTask('defectCheck')) addRecords('defect', sql`deadline`, sql`closedOn is null`);
+  if (hasTask('energyLaw')) {
+    addRecords('energyLawCheck', sql`ifnull(deadline, checkedOn)`, sql`status = 'notMet'`);
+  }
   return sources;
 }
 
-function matchProperties(condition: Sql): Sql {
-  // The unary plus keeps SQLite on the source's covering index.
-  return sql`+propertyId in (select id from ${sql.table('property')} where ${condition})`;
-}
-
 function filterSource({ kind, query }: Source, filter: WorkFilter, today: string): Sql {
-  const { status, street, fromDate, toDate } = filter;
+  const { status, fromDate, toDate } = filter;
   const getDayStart = (date: string): string => (kind === 'appointment' ? toTimestamp(date) : date);
   const conditions = [sql`true`];
-  if (street) conditions.push(matchProperties(matchStreet(street)));
   if (fromDate) conditions.push(sql`dueAt >= ${getDayStart(fromDate)}`);
   if (toDate) conditions.push(sql`dueAt < ${getDayStart(addToDate(toDate, 1, 'days'))}`);
   const isOverdue = isClosedStatus(status) ? sql`false` : sql`dueAt < ${getDayStart(today)}`;
@@ -128,10 +134,12 @@ function filterSource({ kind, query }: Source, filter: WorkFilter, today: string
 export function selectWork(filter: WorkFilter, today: string): Sql | null {
   const queries = listSources(filter, today).map((source) => filterSource(source, filter, today));
   if (queries.length === 0) return null;
-  const union = sql.join(queries, sql` union all `);
+  const union = sql`
+    with matchingAppointment as (${selectAppointments(filter)})
+    ${sql.join(queries, sql` union all `)}`;
   const { userId } = filter;
   if (userId === null) return union;
-  const isAssigned = matchProperties(sql`assignedUserId = ${userId}`);
+  const isAssigned = sql`propertyId in (select id from property where assignedUserId = ${userId})`;
   // Materialised, so that the employee's properties are collected once and not once per source.
   return sql`
     with districtWork as materialized (${union})

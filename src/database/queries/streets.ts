@@ -6,8 +6,8 @@ import type { Database } from '../schema';
 const LAST_CHARACTER = '\u{10ffff}';
 
 /** A condition on `property`, answered by a range of its index on `sortKey`. */
-export function matchStreet({ key }: Pick<Street, 'key'>): RawBuilder<boolean> {
-  return sql`property.sortKey between ${key} and ${key + LAST_CHARACTER}`;
+export function matchStreet({ key }: { key: string | RawBuilder<string> }): RawBuilder<boolean> {
+  return sql`property.sortKey between ${key} and ${key} || ${LAST_CHARACTER}`;
 }
 
 /** In alphabetical order. It seeks from street to street, so it reads one property of each. */

@@ -57,7 +57,14 @@ export function DefectCard({ defect }: { defect: EntityRecord<'defect'> }): Reac
       status={status}
       onPress={() => navigation.navigate('DefectEditor', { propertyId, defectId })}
       trailing={
-        !closedOn && <IconButton icon={CheckIcon} label={t('close.action')} onPress={markFixed} />
+        !closedOn && (
+          <IconButton
+            icon={CheckIcon}
+            variant="neutral"
+            label={t('close.action')}
+            onPress={markFixed}
+          />
+        )
       }
     >
       <Text variant="detail" numberOfLines={4}>

@@ -40,6 +40,7 @@ export function FlatCard(props: FlatCardProps): ReactElement {
         targets.length > 0 && (
           <IconButton
             icon={CheckIcon}
+            variant="neutral"
             label={t('allFine.inFlat', { name })}
             isBusy={isLogging}
             onPress={() => logAllFine(targets)}

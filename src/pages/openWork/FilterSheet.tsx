@@ -6,6 +6,7 @@ import {
   ChoiceField,
   DateField,
   FormGrid,
+  FullRow,
   MultiChoiceField,
   Sheet,
   SwitchField,
@@ -64,6 +65,14 @@ function FilterFields({ filter, onChange }: WorkFilterProps): ReactElement {
 
   return (
     <FormGrid>
+      <FullRow>
+        {' '}
+        <SwitchField
+          label={t('filter.overdueOnly')}
+          value={filter.isOverdueOnly}
+          onChange={(isOverdueOnly) => onChange({ isOverdueOnly })}
+        />
+      </FullRow>
       {role === 'master' && (
         <ChoiceField
           icon={User}
@@ -117,11 +126,6 @@ function FilterFields({ filter, onChange }: WorkFilterProps): ReactElement {
           onChange({ toDate: date, fromDate: fromDate && fromDate > date ? date : fromDate })
         }
         onClear={() => onChange({ toDate: null })}
-      />
-      <SwitchField
-        label={t('filter.overdueOnly')}
-        value={filter.isOverdueOnly}
-        onChange={(isOverdueOnly) => onChange({ isOverdueOnly })}
       />
     </FormGrid>
   );

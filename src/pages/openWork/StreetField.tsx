@@ -11,8 +11,8 @@ import {
   type ClearableFieldProps,
 } from '../../components';
 import { listStreets } from '../../database/queries/streets';
+import { filterStreets } from '../../domain/addresses/streetSearch';
 import type { Street } from '../../domain/openWork/openWork';
-import { parseSearchQuery } from '../../domain/text/searchText';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { spacing } from '../../theme';
 import { SearchEmptyState } from '../contacts/SearchEmptyState';
@@ -53,10 +53,8 @@ export function StreetField({
 function StreetOptions({ value, onChange }: StreetSelection): ReactElement {
   const { t } = useTranslation('openWork');
   const [searchText, setSearchText] = useState('');
-  const { terms } = parseSearchQuery(searchText);
-  const streets = useLocalQuery(listStreets)?.filter(({ key }) =>
-    terms.every(({ text }) => key.includes(text)),
-  );
+  const allStreets = useLocalQuery(listStreets);
+  const streets = allStreets && filterStreets(allStreets, searchText);
   return (
     <>
       <SearchField label={t('filter.searchStreet')} value={searchText} onChange={setSearchText} />
