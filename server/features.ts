@@ -3,6 +3,7 @@ import type { ServerFeature } from './feature';
 import { filesFeature } from './files/feature';
 import { importFeature } from './import/feature';
 import { mailFeature } from './mail/feature';
+import { officeFeature } from './office/feature';
 import { pushFeature } from './push/feature';
 import { syncFeature } from './sync/feature';
 import { teamFeature } from './team/feature';
@@ -15,4 +16,5 @@ export const FEATURES: readonly ServerFeature[] = [
   filesFeature,
   mailFeature,
   importFeature,
+  officeFeature,
 ];

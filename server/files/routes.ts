@@ -1,11 +1,8 @@
-import { createReadStream } from 'node:fs';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as yup from 'yup';
 import { field } from '../../src/domain/entities/fields';
 import { ENTITY_NAMES } from '../../src/domain/entities/registry';
 import { uuidSchema } from '../../src/domain/entities/schemas';
-import { AppError } from '../../src/domain/errors/appError';
-import { getMediaType } from '../../src/domain/files/fileKey';
 import type { FileStatusResponse } from '../../src/domain/sync/protocol';
 import { checkFileSize } from '../../src/domain/sync/recordLimits';
 import type { ServerContext } from '../context';
@@ -13,6 +10,7 @@ import { parseInput } from '../http/validation';
 import { writeToDistrict } from '../sync/districtWriter';
 import { checkDownloadAccess, checkUploadAccess } from './fileAccess';
 import { findRecordFile, saveFileStream } from './fileStorage';
+import { sendRecordFile } from './sendRecordFile';
 
 const FILE_ROUTE = '/files/:entity/:recordId/:fileKey';
 
@@ -39,14 +37,7 @@ export function registerFileRoutes(app: FastifyInstance, context: ServerContext)
   app.get(FILE_ROUTE, { compress: false }, async (request, reply) => {
     const file = parseInput(fileSchema, request.params);
     await checkDownloadAccess(context.db, request.principal, file);
-    const storedFile = await findRecordFile(context, file);
-    if (!storedFile) {
-      throw new AppError('fileUnavailable', `${file.fileKey} was not uploaded for this record`);
-    }
-    return reply
-      .type(getMediaType(file.fileKey))
-      .headers({ 'content-length': storedFile.byteCount, 'cache-control': 'no-store' })
-      .send(createReadStream(storedFile.path));
+    return sendRecordFile(context, file, reply);
   });
 }
 

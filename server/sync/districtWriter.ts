@@ -109,8 +109,20 @@ export class DistrictWriter {
   /** Makes files that `saveFile` has stored readable through their records. */
   async confirmFiles(files: FileReference[]): Promise<void> {
     for (const chunk of splitIntoChunks(files, CHUNK_SIZE)) {
-      this.notifier.addFiles(await insertRecordFiles(this.db, chunk));
-      await this.saveWork(() => this.markUploaded(chunk));
+      const newFiles = await insertRecordFiles(this.db, chunk);
+      this.notifier.addFiles(newFiles);
+      await this.saveWork(async () => {
+        await this.markUploaded(chunk);
+        await this.restampFileRecords(newFiles);
+      });
+    }
+  }
+
+  /** The office's change feed delivers a record again when one of its files arrives. */
+  private async restampFileRecords(files: FileReference[]): Promise<void> {
+    for (const { entity, recordId } of files) {
+      const state = await this.findLiveState(entity, recordId);
+      if (state) this.unit.restampRecord(state, state.audience);
     }
   }
 
