@@ -23,6 +23,9 @@ ${entityTables.join('\n')}
 CREATE INDEX "appointment_start" ON "appointment" ("start");
 CREATE INDEX "property_search" ON "property" ("sortKey", "searchText", "id");
 CREATE INDEX "contact_search" ON "contact" ("sortKey", "searchText", "propertyId");
+CREATE INDEX "property_holder" ON "property" ("assignedUserId", "sortKey");
+CREATE INDEX "appointment_planned" ON "appointment" ("userId") WHERE "status" = 'planned';
+CREATE INDEX "defect_foundOn" ON "defect" ("foundOn");
 CREATE INDEX "invoice_listedAt" ON "invoice" (coalesce("createdAt", "updatedAt"));
 CREATE INDEX "formDoc_listedAt" ON "formDoc" (coalesce("createdAt", "updatedAt"));
 CREATE INDEX "document_listedAt" ON "document" (coalesce("createdAt", "updatedAt"));
