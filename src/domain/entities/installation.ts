@@ -1,3 +1,4 @@
+import { deriveDueDates } from '../dueWork/dueDates';
 import { dueWorkFields } from '../dueWork/dueWorkFields';
 import { describeEntity } from './description';
 import { field, optional } from './fields';
@@ -63,5 +64,5 @@ export const installation = describeEntity(
 
     ...dueWorkFields,
   },
-  { scope: 'property', masterFields: ['intervalOverrides'] },
+  { scope: 'property', masterFields: ['intervalOverrides'], deriveFields: deriveDueDates },
 );

@@ -26,7 +26,8 @@ export const LEAK_REPAIR_WEEKS = 4;
 export const LEAK_SHUTDOWN_LH = 5;
 
 /** 1. BImSchV §§ 5 and 10 apply from this output. */
-const REGULATED_FROM_KW = 4;
+export const REGULATED_FROM_KW = 4;
+export const SINGLE_ROOM_EXEMPT_MAX_KW = 11;
 export const SOLID_FUEL_TABLE_MAX_KW = 500;
 
 // 1. BImSchV § 5, in g/m³: stage 1 up to and including `stage1Until`, stage 2 afterwards.
@@ -63,7 +64,7 @@ function getLossThreshold(appliance: KnownAppliance): Threshold | undefined {
   const { nominalKw, condensing, applianceType } = appliance;
   // Condensing appliances are exempt under §§ 14 (3) and 15 (4).
   if (condensing || nominalKw < REGULATED_FROM_KW) return undefined;
-  if (applianceType === 'singleRoom' && nominalKw <= 11) return undefined;
+  if (applianceType === 'singleRoom' && nominalKw <= SINGLE_ROOM_EXEMPT_MAX_KW) return undefined;
   if (applianceType === 'waterHeater' && nominalKw <= 28) return undefined;
 
   const paragraph = '1. BImSchV § 10';

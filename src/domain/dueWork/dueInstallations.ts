@@ -1,0 +1,58 @@
+import { addToDate } from '../dates/calendarDate';
+import type { EntityRecord } from '../entities/registry';
+import { hasRecurringTask } from './dueDates';
+import type { RecurringTask } from './dueWorkFields';
+import { getIntervalMonths } from './intervals';
+
+type Installation = EntityRecord<'installation'>;
+
+/** A sweep who is in the street also does the work that falls due within this many days. */
+export const EARLY_WORK_DAYS = 60;
+
+/** Those for which `task` is due, or soon due, on `date`. Work with no known date counts as due. */
+export function listDueInstallations(
+  installations: readonly Installation[],
+  task: RecurringTask,
+  date: string,
+): Installation[] {
+  const lastDueDate = addToDate(date, EARLY_WORK_DAYS, 'days');
+  return installations.filter(
+    (installation) =>
+      hasRecurringTask(installation, task) && (installation[`${task}DueOn`] ?? date) <= lastDueDate,
+  );
+}
+
+/** What a visit with `task` covers: the due fireplaces and all on their flues, or else all. */
+export function listCoveredInstallations(
+  installations: readonly Installation[],
+  task: RecurringTask,
+  date: string,
+): Installation[] {
+  const candidates = installations.filter((installation) => hasRecurringTask(installation, task));
+  const dueInstallations = listDueInstallations(candidates, task, date);
+  if (dueInstallations.length === 0 || task === 'survey') return candidates;
+  if (task === 'measurement') return dueInstallations;
+  return candidates.filter((candidate) =>
+    dueInstallations.some((due) => isOnSameFlue(due, candidate)),
+  );
+}
+
+/** On a shared flue the fireplace with the most frequent work decides: KÜO § 1(4). */
+export function findLeadingFireplace(
+  installation: Installation,
+  installations: readonly Installation[],
+  task: RecurringTask,
+): Installation | undefined {
+  const isFlueTask = task === 'sweep' || task === 'inspection';
+  const flueMates = isFlueTask
+    ? installations.filter((other) => isOnSameFlue(installation, other))
+    : [];
+  const getMonths = (fireplace: Installation): number => getIntervalMonths(fireplace, task) ?? 0;
+  return [installation, ...flueMates]
+    .filter((candidate) => hasRecurringTask(candidate, task))
+    .sort((first, second) => getMonths(first) - getMonths(second))[0];
+}
+
+function isOnSameFlue(first: Installation, second: Installation): boolean {
+  return (first.chimneyId ?? first.id) === (second.chimneyId ?? second.id);
+}
