@@ -6,6 +6,7 @@ import { addFindings } from './features/findings';
 import { addMeasurements } from './features/measurement';
 import { addMedia } from './features/media';
 import { addProperties } from './features/property';
+import { addVisits } from './features/round';
 import { createRandom } from './random';
 
 // In order: a feature may read the records of those above it.
@@ -14,6 +15,7 @@ const FEATURES = {
   appointments: addAppointments,
   measurement: addMeasurements,
   findings: addFindings,
+  round: addVisits,
   documents: addDocuments,
   media: addMedia,
 };

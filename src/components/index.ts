@@ -25,6 +25,7 @@ export * from './feedback/EmptyState';
 export * from './feedback/ErrorBoundary';
 export * from './feedback/LoadingState';
 export * from './feedback/useAction';
+export * from './fields/ChipChoice';
 export * from './fields/ChoiceField';
 export * from './fields/DateTimeField';
 export * from './fields/DateTimePrompt';

@@ -7,6 +7,7 @@ import { CalendarScreen } from '../pages/calendar/CalendarScreen';
 import { ContactsScreen } from '../pages/contacts/ContactsScreen';
 import { DocumentsScreen } from '../pages/documents/DocumentsScreen';
 import { OpenWorkScreen } from '../pages/openWork/OpenWorkScreen';
+import { usePhotoRecovery } from '../pages/photos/usePhotoRecovery';
 import { SettingsScreen } from '../pages/settings/SettingsScreen';
 import { useAttentionCount } from '../pages/sync/useAttentionCount';
 import { startDocumentTasks } from '../services/documents/documentTasks';
@@ -19,6 +20,7 @@ export function TabNavigator(): ReactElement {
   const session = useSession();
   useEffect(() => startDocumentTasks(session), [session]);
   useNotificationNavigation();
+  usePhotoRecovery();
   const attentionCount = useAttentionCount();
   return (
     <Tab.Navigator

@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { CalendarTabParams } from '../pages/calendar/CalendarScreen';
 import type { AccountParams } from './features/account';
 import type { CalendarParams } from './features/calendar';
 import type { DistrictParams } from './features/district';
@@ -13,7 +14,7 @@ import type { RoundParams } from './features/round';
 import type { SyncParams } from './features/sync';
 
 export type TabParams = {
-  Calendar: { date?: string } | undefined;
+  Calendar: CalendarTabParams | undefined;
   Contacts: undefined;
   OpenWork: undefined;
   Documents: undefined;

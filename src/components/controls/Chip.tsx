@@ -11,19 +11,27 @@ import { toggleValue } from './toggleValue';
 import { Touchable } from './Touchable';
 
 interface ChipProps extends Action {
-  /** Makes the chip a toggle, with the role `checkbox`. */
+  /** Makes the chip a toggle, by default with the role `checkbox`. */
   isSelected?: boolean;
+  role?: 'checkbox' | 'radio';
   count?: number;
 }
 
-export function Chip({ label, onPress, icon, isSelected, count }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  icon,
+  isSelected,
+  role = 'checkbox',
+  count,
+}: ChipProps): ReactElement {
   const styles = useStyles();
   const backgroundColor = useControlColor();
   const color = isSelected ? 'accentText' : 'text';
   const shownIcon = icon ?? (isSelected ? CheckIcon : undefined);
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'checkbox'}
+      role={isSelected === undefined ? 'button' : role}
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.chip, { backgroundColor }, isSelected && styles.selected]}

@@ -51,3 +51,12 @@ export function groupConsecutiveByStreet(entries: readonly CalendarEntry[]): Str
   }
   return groups;
 }
+
+/** The first open entry from `earliestStart` on, or else the first one that was skipped. */
+export function findNextStop(
+  entries: readonly CalendarEntry[],
+  earliestStart = '',
+): CalendarEntry | undefined {
+  const openEntries = entries.filter((entry) => getEntryState(entry) === 'planned');
+  return openEntries.find(({ start }) => start >= earliestStart) ?? openEntries[0];
+}

@@ -1,12 +1,21 @@
+import * as yup from 'yup';
+import { RECURRING_TASKS } from '../dueWork/dueWorkFields';
 import { tasksField, unitIdsField } from './appointment';
 import { describeEntity } from './description';
 import { field, optional } from './fields';
+import { dateSchema, uuidSchema } from './schemas';
 
 export const VISIT_OUTCOMES = ['done', 'partial', 'noAccess'] as const;
 export type VisitOutcome = (typeof VISIT_OUTCOMES)[number];
 
 export const NO_ACCESS_REASONS = ['nobodyHome', 'refused', 'unsafe', 'other'] as const;
 export type NoAccessReason = (typeof NO_ACCESS_REASONS)[number];
+
+const replacedDateSchema = yup.object({
+  installationId: uuidSchema,
+  task: yup.string().oneOf(RECURRING_TASKS).defined(),
+  doneOn: dateSchema.nullable(),
+});
 
 /** What happened at the door. A record of its own, because the server wins for appointments. */
 export const visit = describeEntity(
@@ -22,6 +31,8 @@ export const visit = describeEntity(
     unitIds: unitIdsField,
     noAccessReason: optional(field.choice(NO_ACCESS_REASONS)),
     notes: optional(field.longText()),
+    /** The dates of earlier work that this visit moved on, so that it can be reverted. */
+    replacedDates: field.list(replacedDateSchema, 4000),
     signatureId: optional(field.reference('signature', 'keep')),
   },
   { scope: 'property', finality: { isFinal: (values) => values.signatureId !== null } },

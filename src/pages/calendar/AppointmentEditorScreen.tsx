@@ -10,7 +10,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
-import { createAppointment, updateAppointment } from '../../services/appointments/appointments';
+import { createAppointments, updateAppointment } from '../../services/appointments/appointments';
 import { AppointmentActions } from './AppointmentActions';
 import { AppointmentFields } from './AppointmentFields';
 import {
@@ -46,7 +46,7 @@ export function AppointmentEditorScreen(): ReactElement {
       const { date, startTime, endTime, ...fields } = appointmentId ? changes : values;
       const span = toTimeSpan(values);
       if (!appointmentId)
-        await createAppointment(writer, { ...fields, ...span, propertyId, userId });
+        await createAppointments(writer, [{ ...fields, ...span, propertyId, userId }]);
       else
         await updateAppointment(
           writer,

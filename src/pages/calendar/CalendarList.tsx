@@ -19,6 +19,7 @@ import { addToDate } from '../../domain/dates/calendarDate';
 import { useFormat } from '../../hooks/useFormat';
 import { useSession } from '../../hooks/useSession';
 import { FirmDetailsPrompt } from '../firm/FirmDetailsPrompt';
+import { DayProgress } from '../round/DayProgress';
 import { SyncBanner } from '../sync/SyncBanner';
 import { AppointmentCard } from './AppointmentCard';
 import { CalendarEmptyState } from './CalendarEmptyState';
@@ -28,6 +29,7 @@ import {
   type CalendarRow,
   type CalendarView,
 } from './calendarRows';
+import { DayActions } from './DayActions';
 import { EmployeeSelector } from './EmployeeSelector';
 import { useCalendarEntries } from './useCalendarEntries';
 import { WeekdayCard } from './WeekdayCard';
@@ -59,6 +61,7 @@ export function CalendarList({
     () => entriesByDate && buildCalendarRows(view, date, entriesByDate),
     [view, date, entriesByDate],
   );
+  const dayEntries = (view === 'day' && entriesByDate?.get(date)) || [];
 
   function createAppointment(): void {
     navigation.navigate('AppointmentEditor', { date, userId: userId ?? undefined });
@@ -149,8 +152,10 @@ export function CalendarList({
               onSelect={onChangeDate}
             />
           )}
+          {date === today && <DayProgress entries={dayEntries} onOpenEntry={onOpenEntry} />}
         </>
       }
+      listFooter={<DayActions date={date} userId={userId} entries={dayEntries} />}
       items={rows}
       renderItem={renderRow}
       getKey={(row) => row.key}

@@ -6,27 +6,38 @@ import { useToday } from '../../hooks/useToday';
 import { PropertyDetail } from '../property/PropertyDetail';
 import { CalendarList } from './CalendarList';
 
-interface CalendarScreenProps {
-  route: { params?: { date?: string } };
+interface Stop {
+  propertyId: string;
+  appointmentId: string;
 }
 
-export function CalendarScreen({ route: { params } }: CalendarScreenProps): ReactElement {
+export interface CalendarTabParams {
+  date?: string;
+  /** Shown beside the list on a tablet. */
+  stop?: Stop;
+}
+
+export function CalendarScreen({
+  route: { params },
+}: {
+  route: { params?: CalendarTabParams };
+}): ReactElement {
   const navigation = useNavigation();
   const { isWide } = useLayout();
   const today = useToday();
   const [date, setDate] = useState(today);
-  const [selectedEntry, setSelectedEntry] = useState<CalendarEntry>();
+  const [selectedStop, setSelectedStop] = useState<Stop>();
 
   useEffect(() => setDate(today), [today]);
   useEffect(() => {
     if (params?.date) setDate(params.date);
+    if (params?.stop) setSelectedStop(params.stop);
   }, [params]);
 
   const openEntry = useCallback(
-    (entry: CalendarEntry) => {
-      if (isWide) setSelectedEntry(entry);
-      else
-        navigation.navigate('Property', { propertyId: entry.propertyId, appointmentId: entry.id });
+    ({ id: appointmentId, propertyId }: CalendarEntry) => {
+      if (isWide) setSelectedStop({ propertyId, appointmentId });
+      else navigation.navigate('Property', { propertyId, appointmentId });
     },
     [isWide, navigation],
   );
@@ -37,20 +48,12 @@ export function CalendarScreen({ route: { params } }: CalendarScreenProps): Reac
         <CalendarList
           date={date}
           today={today}
-          selectedEntryId={isWide ? selectedEntry?.id : undefined}
+          selectedEntryId={isWide ? selectedStop?.appointmentId : undefined}
           onChangeDate={setDate}
           onOpenEntry={openEntry}
         />
       }
-      detail={
-        selectedEntry && (
-          <PropertyDetail
-            key={selectedEntry.id}
-            propertyId={selectedEntry.propertyId}
-            appointmentId={selectedEntry.id}
-          />
-        )
-      }
+      detail={selectedStop && <PropertyDetail key={selectedStop.appointmentId} {...selectedStop} />}
     />
   );
 }

@@ -13,6 +13,7 @@ import { RecordMenu } from '../property/RecordMenu';
 import { DefectList } from '../defects/DefectList';
 import { MeasurementHistory } from '../measurement/MeasurementHistory';
 import { InstallationPhotos } from '../photos/InstallationPhotos';
+import { DueWorkSection } from '../round/DueWorkSection';
 import { InstallationData } from './InstallationData';
 import { InstallationSection } from './InstallationSection';
 import { UsageSection } from './UsageSection';
@@ -61,6 +62,9 @@ function InstallationDetail({ file, installation }: InstallationDetailProps): Re
       {isFireplace && <UsageSection installation={installation} />}
       <InstallationPhotos installation={installation} />
       <DefectList propertyId={file.property.id} installationId={installation.id} />
+      {isFireplace && (
+        <DueWorkSection fireplace={installation} installations={file.installations} />
+      )}
       <MeasurementHistory installationId={installation.id} />
       <InstallationSection
         title={t('connected')}

@@ -11,6 +11,7 @@ import { useSession } from '../../hooks/useSession';
 import { usePreferredWindowText } from '../calendar/usePreferredWindowText';
 import { ContactsSection } from '../contacts/ContactsSection';
 import { PropertyDocuments } from '../documents/PropertyDocuments';
+import { VisitHistory } from '../round/VisitHistory';
 import { UnitsSection } from './UnitsSection';
 
 interface HouseFileTabProps {
@@ -23,6 +24,7 @@ export function HouseFileTab({ file, appointmentId }: HouseFileTabProps): ReactE
     <>
       <HouseSection file={file} />
       <PropertyDocuments propertyId={file.property.id} appointmentId={appointmentId} />
+      <VisitHistory visits={file.visits} />
       <ContactsSection file={file} />
       <UnitsSection file={file} />
     </>

@@ -12,6 +12,8 @@ import { findDoorAppointment } from '../../domain/appointments/doorAppointment';
 import { toLocalDate } from '../../domain/dates/calendarDate';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useToday } from '../../hooks/useToday';
+import { FinishSlider } from '../round/FinishSlider';
+import { VisitPanel } from '../round/VisitPanel';
 import { DoorActions } from './DoorActions';
 import { DoorHeader } from './DoorHeader';
 import { PropertyFileGate } from './PropertyFileGate';
@@ -50,7 +52,11 @@ function LoadedPropertyDetail({
   const shownAppointment = openedAppointment ?? findDoorAppointment(appointments, today);
   // Work is not booked on a later appointment that is only shown for information.
   const isToday = shownAppointment && toLocalDate(shownAppointment.start) === today;
-  const workAppointmentId = (isToday ? shownAppointment : openedAppointment)?.id;
+  const workAppointment = isToday ? shownAppointment : openedAppointment;
+  const workAppointmentId = workAppointment?.id;
+  const canFinish =
+    workAppointment?.status === 'planned' &&
+    !file.visits.some((visit) => visit.appointmentId === workAppointmentId);
 
   const menuActions = [
     {
@@ -91,9 +97,15 @@ function LoadedPropertyDetail({
           onDeleted={() => onDeleted?.()}
         />
       }
-      footer={<DoorActions file={file} appointmentId={workAppointmentId} />}
+      footer={
+        <>
+          <DoorActions file={file} appointmentId={workAppointmentId} />
+          {canFinish && <FinishSlider appointment={workAppointment} />}
+        </>
+      }
     >
       <DoorHeader file={file} appointment={shownAppointment} />
+      {canFinish && <VisitPanel appointment={workAppointment} visits={file.visits} />}
       <PropertyTabs file={file} appointmentId={workAppointmentId} initialTab={initialTab} />
     </Screen>
   );

@@ -2,7 +2,7 @@ import { addProperty } from '../../../test/support/propertyFixture';
 import { createTestDistrict } from '../../../test/support/testAccounts';
 import { createTestDevice } from '../../../test/support/testDevice';
 import { startTestServer, type TestServer } from '../../../test/support/testServer';
-import { createAppointment } from './appointments';
+import { createAppointments } from './appointments';
 
 const SPAN = { start: '2027-01-11T07:00:00.000Z', end: '2027-01-11T07:30:00.000Z' };
 
@@ -26,7 +26,7 @@ it.each([
     });
 
     await master.store.write((writer) =>
-      createAppointment(writer, { propertyId, userId: district[visitor].user.id, ...SPAN }),
+      createAppointments(writer, [{ propertyId, userId: district[visitor].user.id, ...SPAN }]),
     );
     await master.sync.syncNow();
 

@@ -4,12 +4,12 @@ import type { EntityInput, EntityRecord, EntityValues } from '../../domain/entit
 
 type Assignment = Pick<EntityValues<'appointment'>, 'propertyId' | 'userId'>;
 
-export async function createAppointment(
+export async function createAppointments(
   writer: RecordWriter,
-  input: EntityInput<'appointment'>,
-): Promise<EntityRecord<'appointment'>> {
-  await assignPropertyIfRequired(writer, input);
-  return writer.createRecord('appointment', input);
+  inputs: EntityInput<'appointment'>[],
+): Promise<EntityRecord<'appointment'>[]> {
+  for (const input of inputs) await assignPropertyIfRequired(writer, input);
+  return writer.createRecords('appointment', inputs);
 }
 
 export async function updateAppointment(

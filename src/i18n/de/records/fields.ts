@@ -127,6 +127,7 @@ export const fields: typeof english = {
   recordId: 'Eintrag',
   repeatDueOn: 'Wiederholung bis',
   replacedOn: 'Ausgetauscht am',
+  replacedDates: 'Frühere Daten',
   reportType: 'Berichtsart',
   result: 'Ergebnis',
   reviewedAt: 'Geprüft',

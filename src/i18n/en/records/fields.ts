@@ -126,6 +126,7 @@ export const fields = {
   recordId: 'Entry',
   repeatDueOn: 'Repeat by',
   replacedOn: 'Replaced on',
+  replacedDates: 'Earlier dates',
   reportType: 'Report type',
   result: 'Result',
   reviewedAt: 'Reviewed',

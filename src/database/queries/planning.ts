@@ -1,0 +1,41 @@
+import type { Street } from '../../domain/openWork/openWork';
+import type { StreetHouse } from '../../domain/planning/streetPlan';
+import type { Database } from '../schema';
+import { matchStreet } from './streets';
+
+export async function listStreetHouses(
+  db: Database,
+  street: Street | null,
+): Promise<StreetHouse[]> {
+  if (!street) return [];
+  const properties = db.selectFrom('property').where(matchStreet(street));
+  const installations = await db
+    .selectFrom('installation')
+    .selectAll()
+    .where('propertyId', 'in', properties.select('property.id'))
+    .where('kind', '=', 'fireplace')
+    .execute();
+  const houses = await properties
+    .selectAll()
+    .select(({ selectFrom }) => [
+      selectFrom('detector')
+        .select(({ fn }) => fn.min('dueOn').as('dueOn'))
+        .whereRef('propertyId', '=', 'property.id')
+        .as('detectorsDueOn'),
+      selectFrom('appointment')
+        .leftJoin('visit', (join) =>
+          join
+            .onRef('visit.propertyId', '=', 'appointment.propertyId')
+            .onRef('visit.appointmentId', '=', 'appointment.id'),
+        )
+        .select(({ fn }) => fn.min('start').filterWhere('status', '=', 'planned').as('start'))
+        .whereRef('appointment.propertyId', '=', 'property.id')
+        .where('visit.id', 'is', null)
+        .as('plannedStart'),
+    ])
+    .execute();
+  return houses.map((house) => ({
+    ...house,
+    installations: installations.filter(({ propertyId }) => propertyId === house.id),
+  }));
+}

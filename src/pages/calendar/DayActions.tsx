@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowSwapHorizontal from 'iconsax-react-nativejs/dist/cjs/ArrowSwapHorizontal';
+import Printer from 'iconsax-react-nativejs/dist/cjs/Printer';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MenuRow, MenuSection } from '../../components';
+import { getEntryState, type CalendarEntry } from '../../domain/appointments/calendarEntry';
+import { useSession } from '../../hooks/useSession';
+
+interface DayActionsProps {
+  date: string;
+  userId: string | null;
+  entries: readonly CalendarEntry[];
+}
+
+/** What can be done with all of a day's open appointments. */
+export function DayActions({ date, userId, entries }: DayActionsProps): ReactElement | null {
+  const { t } = useTranslation('round');
+  const { navigate } = useNavigation();
+  const { role } = useSession().user;
+  const appointmentIds = entries
+    .filter((entry) => getEntryState(entry) === 'planned')
+    .map(({ id }) => id);
+  if (appointmentIds.length === 0) return null;
+
+  return (
+    <MenuSection>
+      <MenuRow
+        icon={Printer}
+        label={t('notices.forDay')}
+        onPress={() => navigate('Notices', { appointmentIds })}
+      />
+      {role === 'master' && (
+        <MenuRow
+          icon={ArrowSwapHorizontal}
+          label={t('handOverDay')}
+          onPress={() => navigate('HandOver', { date, userId: userId ?? undefined })}
+        />
+      )}
+    </MenuSection>
+  );
+}
