@@ -15,3 +15,11 @@ export async function mapLatestDetectorLogs(
     .execute();
   return new Map(logs.map((log) => [log.detectorId, log]));
 }
+
+/** The stored documents of a property, or those of the district if `propertyId` is null. */
+export function listDocumentsOf(
+  db: Database,
+  propertyId: string | null,
+): Promise<EntityRecord<'document'>[]> {
+  return db.selectFrom('document').selectAll().where('propertyId', 'is', propertyId).execute();
+}

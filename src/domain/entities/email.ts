@@ -7,6 +7,7 @@ import { uuidSchema } from './schemas';
 export const EMAIL_STATUSES = ['queued', 'sent', 'failed'] as const;
 export const EMAIL_CHANNELS = ['server', 'mailApp'] as const;
 export const ATTACHABLE_ENTITIES = ['invoice', 'formDoc', 'document'] as const;
+export const MAX_ATTACHMENTS = 20;
 
 export const EMAIL_FAILURE_REASONS = [
   'smtpNotConfigured',
@@ -43,7 +44,7 @@ export const email = describeEntity(
     toAddress: field.requiredText(),
     subject: field.requiredText(),
     body: field.longText(),
-    attachments: field.list(attachmentSchema, 20),
+    attachments: field.list(attachmentSchema, MAX_ATTACHMENTS),
     createdAt: field.timestamp(),
     /** `mailApp` only records a message that was handed to the device's mail app. */
     channel: withDefault(field.choice(EMAIL_CHANNELS), 'server'),

@@ -1,5 +1,5 @@
 import { savePendingHtml } from '../../database/queries/pendingPdfs';
-import { listPropertyRecords } from '../../database/queries/records';
+import { listDocumentsOf } from '../../database/queries/reports';
 import { getLocale } from '../../documents/frame/locale';
 import { renderLetter, type Letter } from '../../documents/frame/page';
 import type { FlatProgress } from '../../documents/reports/visitReport';
@@ -35,7 +35,7 @@ type DocumentInput = Pick<
   'kind' | 'propertyId' | 'reportType' | 'sourceId' | 'signatureId'
 >;
 
-/** Stores `letter` as a document. A house file keeps one copy of a signed or unchanged report. */
+/** Stores `letter` as a document. A signed or unchanged report is stored only once. */
 export async function storeLetter(
   transaction: DocumentTransaction,
   letter: Letter,
@@ -44,9 +44,7 @@ export async function storeLetter(
   const { writer, user, timestamp } = transaction;
   const { html, contentHash } = await renderHashedLetter(transaction, letter);
 
-  const siblings = input.propertyId
-    ? await listPropertyRecords(writer.db, 'document', input.propertyId)
-    : [];
+  const siblings = await listDocumentsOf(writer.db, input.propertyId ?? null);
   const duplicate = siblings.find((sibling) =>
     sibling.signatureId
       ? sibling.signatureId === input.signatureId && sibling.sourceId === input.sourceId
