@@ -16,8 +16,17 @@ async function issueAndSync(device: Awaited<ReturnType<typeof openDevice>>) {
 }
 
 test('the server refuses a wrong total', async () => {
-  const invoice = { id: randomUUID(), propertyId: fixture.house.property.id, items: ITEMS, taxRate: '0.19', total: '28.55' };
-  expect(await pushAs('employee', buildCreate('invoice', invoice))).toMatchObject({ status: 'refused', message: expect.stringContaining('28.56') });
+  const invoice = {
+    id: randomUUID(),
+    propertyId: fixture.house.property.id,
+    items: ITEMS,
+    taxRate: '0.19',
+    total: '28.55',
+  };
+  expect(await pushAs('employee', buildCreate('invoice', invoice))).toMatchObject({
+    status: 'refused',
+    message: expect.stringContaining('28.56'),
+  });
 });
 
 test("the server refuses a change to an issued invoice's recipient", async () => {
@@ -35,7 +44,10 @@ test("a user's second device has its own series", async () => {
 test('the series continues after the invoice was evicted and the device erased', async () => {
   const device = await openDevice('employee');
   const { propertyId } = await issueAndSync(device);
-  await pushAs('master', buildUpdate('property', propertyId, { assignedUserId: fixture.colleague.user.id }));
+  await pushAs(
+    'master',
+    buildUpdate('property', propertyId, { assignedUserId: fixture.colleague.user.id }),
+  );
   await device.sync.eraseSyncedData();
   await device.sync.syncNow();
   expect((await issueAndSync(device)).number).toBe(`${device.user.id}-1-00002`);

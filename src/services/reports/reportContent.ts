@@ -17,8 +17,7 @@ import { toLocalDate } from '../../domain/dates/calendarDate';
 import type { ReportType } from '../../domain/entities/document';
 import { AppError } from '../../domain/errors/appError';
 import { sortNaturally } from '../../domain/text/naturalOrder';
-import { readDataUri } from '../documents/letterhead';
-import type { FileStore } from '../files/fileStore';
+import { readPhotoDataUri, type PhotoSession } from '../photos/photoFiles';
 import { findSweepSignature } from './sweepSignature';
 
 export interface ReportContext {
@@ -104,7 +103,7 @@ export async function loadCertificate(
 /** Covers `defectIds`, or all open defects. It reads photos, so it cannot run inside `store.write`. */
 export async function loadDefectNotice(
   { db, locale, user, today }: ReportContext,
-  files: FileStore,
+  session: PhotoSession,
   propertyId: string,
   defectIds?: readonly string[],
 ): Promise<Report> {
@@ -119,9 +118,7 @@ export async function loadDefectNotice(
     Promise.all(
       photos
         .filter((photo) => photo.defectId === defectId)
-        .map(({ id, editedUri, originalUri }) =>
-          readDataUri(files, { entity: 'photo', recordId: id, fileKey: editedUri ?? originalUri }),
-        ),
+        .map((photo) => readPhotoDataUri(session, photo)),
     );
   const entries = await Promise.all(
     defects.map(async (defect) => ({ defect, photoDataUris: await readPhotos(defect.id) })),

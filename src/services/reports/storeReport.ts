@@ -95,7 +95,7 @@ export async function createReport(
   if (request.type !== 'defectNotice') {
     return writeDocuments(session, (transaction) => storeReport(transaction, request));
   }
-  const { platform, store, files, user } = session;
+  const { platform, store, user } = session;
   const { language } = await loadLetterhead(session);
   const context = {
     db: store.db,
@@ -103,7 +103,7 @@ export async function createReport(
     user,
     today: toLocalDate(platform.clock.getNow()),
   };
-  const report = await loadDefectNotice(context, files, request.propertyId, request.defectIds);
+  const report = await loadDefectNotice(context, session, request.propertyId, request.defectIds);
   return writeDocuments(session, (transaction) => storeLoadedReport(transaction, report));
 }
 
