@@ -4,6 +4,7 @@ export const defects: typeof english = {
   title: 'Mängel',
   add: 'Mangel erfassen',
   newTitle: 'Neuer Mangel',
+  saveAndAddPhotos: 'Speichern und fotografieren',
   empty: 'Keine Mängel erfasst.',
   notice: 'Mängelmeldung',
   openCount_one: '{{count}} offener Mangel',

@@ -2,6 +2,7 @@ export const defects = {
   title: 'Defects',
   add: 'Record defect',
   newTitle: 'New defect',
+  saveAndAddPhotos: 'Save and add photos',
   empty: 'No defects recorded.',
   notice: 'Defect notice',
   openCount_one: '{{count}} open defect',

@@ -1,7 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useFormikContext } from 'formik';
+import Camera from 'iconsax-react-nativejs/dist/cjs/Camera';
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import { proposeDeadline } from '../../domain/defects/deadline';
@@ -47,7 +50,9 @@ function NewDefectForm({
 }): ReactElement {
   const { t } = useTranslation('defects');
   const session = useSession();
+  const navigation = useNavigation<NavigationProp<ReactNavigation.RootParamList, 'DefectEditor'>>();
   const today = useToday();
+  const isAddingPhotosRef = useRef(false);
   const propertyId = file.property.id;
   return (
     <EditorScreen
@@ -63,9 +68,38 @@ function NewDefectForm({
         deadline: proposeDeadline(INITIAL_SEVERITY, today),
       })}
       onSave={(values) => createDefect(session, { ...values, propertyId })}
+      onSaved={({ id }) =>
+        isAddingPhotosRef.current ? navigation.setParams({ defectId: id }) : navigation.goBack()
+      }
     >
       <DefectFields file={file} />
+      <SaveAndAddPhotosButton isSubmittingRef={isAddingPhotosRef} />
     </EditorScreen>
+  );
+}
+
+/** A photo needs a saved defect. `isSubmittingRef` is true while this button submits the form. */
+function SaveAndAddPhotosButton({
+  isSubmittingRef,
+}: {
+  isSubmittingRef: RefObject<boolean>;
+}): ReactElement {
+  const { t } = useTranslation('defects');
+  const { submitForm } = useFormikContext();
+
+  async function submitForPhotos(): Promise<void> {
+    isSubmittingRef.current = true;
+    await submitForm();
+    isSubmittingRef.current = false;
+  }
+
+  return (
+    <Button
+      variant="secondary"
+      icon={Camera}
+      label={t('saveAndAddPhotos')}
+      onPress={submitForPhotos}
+    />
   );
 }
 

@@ -25,9 +25,10 @@ interface StreetSelection {
 export function StreetField({
   value,
   onChange,
+  isInitiallyOpen = false,
   ...field
-}: ClearableFieldProps & StreetSelection): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+}: ClearableFieldProps & StreetSelection & { isInitiallyOpen?: boolean }): ReactElement {
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
   const closeSheet = (): void => setIsOpen(false);
   return (
     <>

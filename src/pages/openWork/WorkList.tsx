@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarAdd from 'iconsax-react-nativejs/dist/cjs/CalendarAdd';
 import Filter from 'iconsax-react-nativejs/dist/cjs/Filter';
 import FilterRemove from 'iconsax-react-nativejs/dist/cjs/FilterRemove';
 import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, IconButton, ListScreen } from '../../components';
+import { EmptyState, FloatingButton, IconButton, ListScreen } from '../../components';
 import { countActiveFilters, DEFAULT_WORK_FILTER, sumCounts } from '../../domain/openWork/openWork';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
@@ -19,7 +21,8 @@ interface WorkListProps extends WorkFilterProps, Pick<WorkCardProps, 'onOpen'> {
 }
 
 export function WorkList({ filter, onChange, selectedKey, onOpen }: WorkListProps): ReactElement {
-  const { t } = useTranslation('openWork');
+  const { t } = useTranslation(['openWork', 'round']);
+  const navigation = useNavigation();
   const { role } = useSession().user;
   const today = useToday();
   const { page, loadMore } = useWorkPage(filter, today);
@@ -60,6 +63,15 @@ export function WorkList({ filter, onChange, selectedKey, onOpen }: WorkListProp
             onOpen={onOpen}
           />
         )}
+        floatingButton={
+          <FloatingButton
+            icon={CalendarAdd}
+            label={t('round:plan.title')}
+            onPress={() =>
+              navigation.navigate('PlanStreet', { street: filter.street, userId: filter.userId })
+            }
+          />
+        }
         onEndReached={loadMore}
         scrollResetKey={JSON.stringify(filter)}
         empty={
