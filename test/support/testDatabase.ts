@@ -22,13 +22,13 @@ export async function createTestDatabase(): Promise<TestDatabase> {
   };
 }
 
-function buildDatabaseUrl(name: string): string {
+export function buildDatabaseUrl(name: string): string {
   const url = new URL(SERVER_URL);
   url.pathname = `/${name}`;
   return url.href;
 }
 
-async function executeStatements(statements: string[]): Promise<void> {
+export async function executeStatements(statements: string[]): Promise<void> {
   const pool = createPool(buildDatabaseUrl('postgres'), console);
   try {
     for (const statement of statements) await pool.query(statement);
