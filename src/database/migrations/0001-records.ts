@@ -23,8 +23,12 @@ ${entityTables.join('\n')}
 CREATE INDEX "appointment_start" ON "appointment" ("start");
 CREATE INDEX "property_search" ON "property" ("sortKey", "searchText", "id");
 CREATE INDEX "contact_search" ON "contact" ("sortKey", "searchText", "propertyId");
-CREATE INDEX "property_holder" ON "property" ("assignedUserId", "sortKey");
-CREATE INDEX "appointment_planned" ON "appointment" ("userId") WHERE "status" = 'planned';
+CREATE INDEX "property_assignedUserId" ON "property" ("assignedUserId", "sortKey", "id");
+CREATE INDEX "appointment_status" ON "appointment" ("status", "start", "userId", "propertyId", "id", "tasks");
+CREATE INDEX "detector_dueOn" ON "detector" ("dueOn", "propertyId");
+CREATE INDEX "energyLawCheck_notMet" ON "energyLawCheck" ("deadline", "checkedOn", "propertyId", "id") WHERE "status" = 'notMet';
+CREATE INDEX "installation_due" ON "installation" (min(ifnull("sweepDueOn", '9'), ifnull("inspectionDueOn", '9'), ifnull("measurementDueOn", '9'), ifnull("surveyDueOn", '9')), "propertyId", "sweepDueOn", "inspectionDueOn", "measurementDueOn", "surveyDueOn", "decommissionedOn") WHERE "decommissionedOn" IS NULL;
+CREATE INDEX "defect_closedOn" ON "defect" ("closedOn", "deadline", "propertyId", "id");
 CREATE INDEX "defect_foundOn" ON "defect" ("foundOn");
 CREATE INDEX "invoice_listedAt" ON "invoice" (coalesce("createdAt", "updatedAt"));
 CREATE INDEX "formDoc_listedAt" ON "formDoc" (coalesce("createdAt", "updatedAt"));
