@@ -79,7 +79,6 @@ const config: ExpoConfig = {
     'expo-local-authentication',
     ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#EA7600' }],
-    'expo-screen-orientation',
     'expo-secure-store',
     [
       'expo-splash-screen',

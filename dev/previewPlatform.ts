@@ -42,7 +42,6 @@ export function createPreviewPlatform(): Platform {
     notifications,
     PdfViewer,
     printer,
-    screenOrientation: { async lockPortrait() {}, async allowRotation() {} },
     secureStorage,
     sharing,
     splashScreen: { hideSplash() {} },

@@ -1,12 +1,11 @@
 import { nativeApplicationVersion } from 'expo-application';
-import { DeviceType, deviceType, modelName } from 'expo-device';
+import { modelName } from 'expo-device';
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import type { DeviceInfo } from '../ports/deviceInfo';
 
 export const deviceInfo: DeviceInfo = {
   modelName: modelName ?? Platform.OS,
-  isTablet: deviceType === DeviceType.TABLET,
   appVersion: nativeApplicationVersion ?? '',
   getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
 };

@@ -18,7 +18,6 @@ import { network } from './network';
 import { createNotifications } from './notifications';
 import { PdfViewer } from './PdfViewer';
 import { printer } from './printer';
-import { screenOrientation } from './screenOrientation';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 import { createSplashScreen } from './splashScreen';
@@ -49,7 +48,6 @@ export function createPhonePlatform(defaultServerUrl: string): Platform {
     notifications: createNotifications(),
     PdfViewer,
     printer,
-    screenOrientation,
     secureStorage,
     sharing,
     splashScreen: createSplashScreen(),

@@ -1,7 +1,6 @@
 export interface DeviceInfo {
   /** Such as `iPhone 15`, for the list of a user's devices. */
   modelName: string;
-  isTablet: boolean;
   appVersion: string;
   /** The user's languages as BCP 47 tags, most preferred first. */
   getLanguageTags(): string[];

@@ -16,7 +16,6 @@ import type { HttpTransport, Network } from './network';
 import type { Notifications } from './notifications';
 import type { PdfViewer } from './pdfViewer';
 import type { Printer } from './printer';
-import type { ScreenOrientation } from './screenOrientation';
 import type { SecureStorage } from './secureStorage';
 import type { Sharing } from './sharing';
 import type { SplashScreen } from './splashScreen';
@@ -43,7 +42,6 @@ export interface Platform {
   notifications: Notifications;
   PdfViewer: PdfViewer;
   printer: Printer;
-  screenOrientation: ScreenOrientation;
   secureStorage: SecureStorage;
   sharing: Sharing;
   splashScreen: SplashScreen;

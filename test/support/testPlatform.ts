@@ -37,7 +37,6 @@ export function createTestPlatform(overrides: Partial<Platform> = {}): Platform 
     dateTimePicker: { presentation: 'inline', Picker: renderNothing },
     deviceInfo: {
       modelName: 'Test phone',
-      isTablet: false,
       appVersion: '1.0.0',
       getLanguageTags: () => ['en-GB'],
     },
@@ -62,7 +61,6 @@ export function createTestPlatform(overrides: Partial<Platform> = {}): Platform 
     PdfViewer: renderNothing,
     // The result holds the HTML, so that a test can read what was printed.
     printer: { renderPdf: async (html) => Buffer.from(`%PDF-1.7\n${html}`), printPdf: doNothing },
-    screenOrientation: { lockPortrait: doNothing, allowRotation: doNothing },
     secureStorage: createMemoryStorage(),
     sharing: { shareFile: doNothing, shareText: doNothing },
     splashScreen: { hideSplash: doNothing },
