@@ -23,6 +23,11 @@ test('answers the health check', async () => {
   expect(response.json()).toEqual({ status: 'ok' });
 });
 
+test('forbids caching of its responses', async () => {
+  const response = await server.app.inject('/health');
+  expect(response.headers['cache-control']).toBe('no-store');
+});
+
 test('allows no browser origin unless one is handed in', async () => {
   const headers = { origin: 'https://example.com' };
   const response = await server.app.inject({ url: '/health', headers });

@@ -61,6 +61,10 @@ async function registerMiddleware(app: FastifyInstance, options: ServerOptions):
   app.addHook('preValidation', async (request) => {
     if (request.mediaType === 'application/json') checkNestingDepth(request.body);
   });
+  // The HTTP clients of iOS and Android would keep responses in a cache on disk.
+  app.addHook('onRequest', async (_request, reply) => {
+    void reply.header('cache-control', 'no-store');
+  });
   await app.register(helmet);
   await app.register(compress, {
     encodings: ['gzip'],
