@@ -25,9 +25,32 @@ const PERMISSION_TEXTS = {
 const UNUSED_ANDROID_PERMISSIONS = [
   'ACCESS_WIFI_STATE',
   'DOWNLOAD_WITHOUT_NOTIFICATION',
+  'READ_APP_BADGE',
   'READ_EXTERNAL_STORAGE',
   'SYSTEM_ALERT_WINDOW',
   'WRITE_EXTERNAL_STORAGE',
+].map((name) => `android.permission.${name}`);
+
+// The Gradle dependencies of expo-notifications and expo-application declare these for remote
+// push, install tracking and the badges of various launchers.
+const UNUSED_VENDOR_PERMISSIONS = [
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
 function checkServerUrl(serverUrl: string | undefined): void {
@@ -69,7 +92,7 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#4E3629' },
     allowBackup: false,
-    blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
+    blockedPermissions: [...UNUSED_ANDROID_PERMISSIONS, ...UNUSED_VENDOR_PERMISSIONS],
   },
   plugins: [
     '@react-native-community/datetimepicker',
