@@ -31,7 +31,38 @@ const importZones = [
 ];
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
-const GLOBALS_MISSING_IN_HERMES = ['window', 'document', 'localStorage', 'Buffer', 'crypto'];
+
+// The browser preview or Node has these, but Hermes with Expo's polyfills does not.
+const GLOBALS_MISSING_IN_HERMES = [
+  'Buffer',
+  'CompressionStream',
+  'DecompressionStream',
+  'DOMParser',
+  'crypto',
+  'document',
+  'indexedDB',
+  'localStorage',
+  'location',
+  'navigator',
+  'sessionStorage',
+  'window',
+];
+const PROPERTIES_MISSING_IN_HERMES = [
+  { property: 'toSorted' },
+  { property: 'throwIfAborted' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((restriction) => ({ ...restriction, message: 'It is missing on the phone.' }));
+const RENDERED_ZERO = {
+  selector:
+    ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > LogicalExpression[operator="&&"]' +
+    ':matches([left.property.name=/^(length|size|count)$|Count$/], [left.name=/^count$|Count$/])',
+  message: 'This renders 0 outside <Text>, which React Native refuses. Compare the number.',
+};
+const RANDOM_UUIDS = {
+  name: 'uuid',
+  allowImportNames: ['v5'],
+  message: 'Random UUIDs need the global `crypto`. Use `cryptography.createUuid`.',
+};
 
 module.exports = typescriptEslint.config(
   { ignores: ['**/dist', '**/.expo', '.data', 'test-results', 'android', 'ios'] },
@@ -71,7 +102,9 @@ module.exports = typescriptEslint.config(
     rules: {
       'import/no-nodejs-modules': 'error',
       'no-restricted-globals': ['error', ...GLOBALS_MISSING_IN_HERMES],
-      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }],
+      'no-restricted-properties': ['error', ...PROPERTIES_MISSING_IN_HERMES],
+      'no-restricted-syntax': ['error', RENDERED_ZERO],
+      '@typescript-eslint/no-restricted-imports': ['error', RANDOM_UUIDS],
     },
   },
   {
@@ -84,6 +117,11 @@ module.exports = typescriptEslint.config(
           name: 'react-native',
           importNames: ['Text', 'TextInput', 'Alert'],
           message: 'Use src/components, which applies the display scale.',
+        },
+        {
+          name: 'react-native',
+          importNames: ['Modal'],
+          message: 'Use Sheet or FullScreenModal, which wait until iOS can present them.',
         },
       ],
     },
