@@ -51,4 +51,8 @@ export const fileSystem: FileSystem = {
     cacheFileNamesByUri.set(uri, fileName);
     return uri;
   },
+  async clearCache() {
+    for (const uri of cacheFileNamesByUri.keys()) URL.revokeObjectURL(uri);
+    cacheFileNamesByUri.clear();
+  },
 };

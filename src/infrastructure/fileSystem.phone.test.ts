@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import { fileSystem } from './fileSystem';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
@@ -45,5 +46,18 @@ test('writeCacheFile keeps two files of the same name apart', async () => {
 
 test('writeCacheFile replaces path separators in the file name', async () => {
   const uri = await fileSystem.writeCacheFile('../Mängel 3/4.pdf', BYTES);
-  expect(decodeURIComponent(uri)).toMatch(/\/cache\/[0-9a-f-]{36}\/\.\._Mängel 3_4\.pdf$/);
+  expect(decodeURIComponent(uri)).toMatch(/\/Exports\/[0-9a-f-]{36}\/\.\._Mängel 3_4\.pdf$/);
+});
+
+test('clearCache deletes exported files', async () => {
+  const uri = await fileSystem.writeCacheFile('Rechnung.pdf', BYTES);
+  await fileSystem.clearCache();
+  expect(new File(uri).exists).toBe(false);
+});
+
+test("clearCache deletes the camera's copies", async () => {
+  const photo = new File(Paths.cache, 'Camera', 'photo.jpg');
+  photo.create({ intermediates: true });
+  await fileSystem.clearCache();
+  expect(photo.exists).toBe(false);
 });

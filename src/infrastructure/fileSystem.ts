@@ -4,6 +4,15 @@ import type { FileSystem } from '../ports/fileSystem';
 
 // Path separators, and characters that mail clients or Android's URI parser reject.
 const UNSAFE_NAME_CHARACTERS = /[^\p{L}\p{N} ._()+,-]/gu;
+const EXPORT_DIRECTORY_NAME = 'Exports';
+// Where Expo's modules write their results, on both platforms.
+const MODULE_DIRECTORY_NAMES = [
+  'Camera',
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+  'Print',
+];
 
 function getDocumentFile(path: string): File {
   return new File(Paths.document, path);
@@ -36,9 +45,16 @@ export const fileSystem: FileSystem = {
   readUri: async (uri) => new File(uri).bytes(),
   async writeCacheFile(fileName, bytes) {
     // One directory per file: another app may still be reading an earlier file of the same name.
-    const file = new File(Paths.cache, randomUUID(), fileName.replace(UNSAFE_NAME_CHARACTERS, '_'));
+    const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME, randomUUID());
+    const file = new File(directory, fileName.replace(UNSAFE_NAME_CHARACTERS, '_'));
     createParentDirectory(file);
     file.write(bytes);
     return file.uri;
+  },
+  async clearCache() {
+    for (const name of [EXPORT_DIRECTORY_NAME, ...MODULE_DIRECTORY_NAMES]) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
   },
 };

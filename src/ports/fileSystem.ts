@@ -14,4 +14,6 @@ export interface FileSystem {
   readUri(uri: string): Promise<Uint8Array>;
   /** Writes a file to the cache under the name that a recipient sees, and returns its URI. */
   writeCacheFile(fileName: string, bytes: Uint8Array): Promise<string>;
+  /** Deletes those files, and the copies that the camera, the pickers and the printer leave. */
+  clearCache(): Promise<void>;
 }

@@ -27,5 +27,10 @@ export function createMemoryFileSystem(): FileSystem {
       filesByPath.set(`cache/${fileName}`, bytes);
       return `${URI_PREFIX}cache/${fileName}`;
     },
+    async clearCache() {
+      for (const path of filesByPath.keys()) {
+        if (path.startsWith('cache/')) filesByPath.delete(path);
+      }
+    },
   };
 }
