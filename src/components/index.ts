@@ -57,6 +57,7 @@ export * from './layout/surface';
 export * from './layout/useLayout';
 export * from './motion/FadeIn';
 export * from './overlays/FullScreenModal';
+export { useReportScreenTransition } from './overlays/modalTiming';
 export * from './overlays/Sheet';
 export * from './overlays/useDialogs';
 export * from './overlays/useToast';

@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing, useTheme } from '../../theme';
 
 const MIN_UNSCALED_WIDTH = 250;
@@ -17,10 +18,16 @@ export function useLayout(): { isWide: boolean; width: number; height: number } 
   return { isWide: width >= sizes.wideLayout, width, height };
 }
 
+/** The window's width without the notch and the system's buttons of a phone in landscape. */
+export function useSafeWidth(): number {
+  const { left, right } = useSafeAreaInsets();
+  return useWindowDimensions().width - left - right;
+}
+
 /** The width between the gutters of the enclosing screen. */
 export function useContentWidth(): number {
-  const { width } = useWindowDimensions();
-  const paneWidth = useContext(PaneContext)?.width ?? width;
+  const safeWidth = useSafeWidth();
+  const paneWidth = useContext(PaneContext)?.width ?? safeWidth;
   return Math.min(paneWidth, sizes.maxContentWidth) - 2 * spacing.gutter;
 }
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Backdrop } from '../screen/Backdrop';
 import { ModalWindow, type ModalWindowProps } from './ModalWindow';
 import { OverlayHost } from './OverlayHost';
@@ -7,7 +8,8 @@ export function FullScreenModal({ children, ...props }: ModalWindowProps): React
   return (
     <ModalWindow {...props}>
       <Backdrop />
-      {children}
+      {/* On iOS a `SafeAreaView` follows the insets only of a provider in its own window. */}
+      <SafeAreaProvider>{children}</SafeAreaProvider>
       <OverlayHost />
     </ModalWindow>
   );

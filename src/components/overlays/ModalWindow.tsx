@@ -4,6 +4,7 @@ import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SurfaceContext } from '../layout/surface';
 import { PaneContext } from '../layout/useLayout';
+import { useIsPresented } from './modalTiming';
 
 export interface ModalWindowProps {
   isVisible: boolean;
@@ -22,9 +23,10 @@ export function ModalWindow({
   onDismiss,
   children,
 }: ModalWindowProps): ReactElement {
+  const isPresented = useIsPresented(isVisible);
   return (
     <Modal
-      visible={isVisible}
+      visible={isPresented}
       aria-label={label}
       transparent
       statusBarTranslucent

@@ -1,4 +1,6 @@
 import { useContext, useEffect, useId, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { Dialog } from './Dialog';
 import { OverlayStateContext, useOverlayActions } from './overlayContext';
 import { ToastView } from './ToastView';
@@ -11,7 +13,12 @@ export function OverlayHost({ isRoot }: { isRoot?: boolean }): ReactElement | nu
   const hostId = useId();
   const { registerHost } = useOverlayActions();
   const { dialog, toast, topHostId } = useContext(OverlayStateContext);
-  useEffect(() => (isRoot ? undefined : registerHost(hostId)), [isRoot, registerHost, hostId]);
+  // Android hides a mounted modal while another screen, opened by a notification, covers its own.
+  const isHidden = !useIsScreenFocused() && Platform.OS === 'android';
+  useEffect(
+    () => (isRoot || isHidden ? undefined : registerHost(hostId)),
+    [isRoot, isHidden, registerHost, hostId],
+  );
 
   const isTopmost = topHostId === undefined ? isRoot : topHostId === hostId;
   if (!isTopmost) return null;

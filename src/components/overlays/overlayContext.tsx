@@ -8,6 +8,7 @@ import {
 } from 'react';
 import type { Tone } from '../../theme';
 import type { IconComponent } from '../icons/Icon';
+import { ModalTimingProvider } from './modalTiming';
 
 export interface DialogChoice {
   label: string;
@@ -94,7 +95,9 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
 
   return (
     <OverlayActionsContext value={actions}>
-      <OverlayStateContext value={state}>{children}</OverlayStateContext>
+      <OverlayStateContext value={state}>
+        <ModalTimingProvider>{children}</ModalTimingProvider>
+      </OverlayStateContext>
     </OverlayActionsContext>
   );
 }

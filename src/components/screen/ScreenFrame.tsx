@@ -4,6 +4,7 @@ import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { createStyles, spacing } from '../../theme';
 import { FLOATING_BUTTON_SIZE } from '../controls/FloatingButton';
 import { ErrorBoundary } from '../feedback/ErrorBoundary';
@@ -52,6 +53,7 @@ export function ScreenFrame({
   const [headerHeight, setHeaderHeight] = useState(insets.top);
   const [footerHeight, setFooterHeight] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
+  useHardwareBack(onBack);
 
   // `navigation.canGoBack()` is also true for a first screen while another one covers it.
   const isFirstRoute = navigation?.getState().routes[0]?.key === route?.key;

@@ -2,10 +2,11 @@ import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../theme';
 import { EmptyState } from '../feedback/EmptyState';
 import { ErrorBoundary } from '../feedback/ErrorBoundary';
-import { PaneContext, useLayout, type Pane } from '../layout/useLayout';
+import { PaneContext, useLayout, useSafeWidth, type Pane } from '../layout/useLayout';
 import { Backdrop } from './Backdrop';
 
 const LIST_WIDTH = { min: 350, max: 440, ratio: 0.38 };
@@ -20,7 +21,9 @@ interface SplitViewProps {
 export function SplitView({ list, detail, emptyDetail }: SplitViewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isWide, width } = useLayout();
+  const { isWide } = useLayout();
+  const insets = useSafeAreaInsets();
+  const width = useSafeWidth();
   const listWidth = isWide
     ? Math.min(LIST_WIDTH.max, Math.max(LIST_WIDTH.min, Math.round(width * LIST_WIDTH.ratio)))
     : width;
@@ -35,7 +38,7 @@ export function SplitView({ list, detail, emptyDetail }: SplitViewProps): ReactE
   if (isWide && !hasBeenWide) setHasBeenWide(true);
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       <Backdrop />
       <View style={{ width: listWidth }}>
         <PaneContext value={listPane}>{list}</PaneContext>

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, IconButton, Logo, Row, Screen, Stack, Text } from '../../components';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { spacing } from '../../theme';
 
 interface AccountPageProps {
@@ -23,6 +24,7 @@ export function AccountPage({
   children,
 }: AccountPageProps): ReactElement {
   const { t } = useTranslation();
+  useHardwareBack(onBack);
   return (
     <Screen>
       <View style={styles.column}>

@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import { usePlatform } from '../../hooks/usePlatform';
 import { loadStoredSession } from '../../services/session/sessionStorage';
 import { ForgotPasswordScreen } from './ForgotPasswordScreen';
@@ -22,15 +21,6 @@ export function SignedOutFlow(): ReactElement | null {
         }),
       );
   }, [platform]);
-
-  useEffect(() => {
-    if (Platform.OS !== 'android' || step === 'signIn') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStep('signIn');
-      return true;
-    });
-    return () => subscription.remove();
-  }, [step]);
 
   if (!address) return null;
   const screenProps: SignedOutScreenProps = {

@@ -1,6 +1,8 @@
 import { useRef, useState } from 'react';
-import type { TextInput } from 'react-native';
+import { Platform, type TextInput } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import type { QuantityName } from '../../../domain/measurement/quantities';
+import { useHardwareBack } from '../../../hooks/useHardwareBack';
 
 export interface FieldFocus {
   /** The field that the keypad edits; null while the keypad is closed. */
@@ -13,6 +15,13 @@ export interface FieldFocus {
 export function useFieldFocus(): FieldFocus {
   const inputs = useRef<Partial<Record<QuantityName, TextInput | null>>>({});
   const [activeName, setActiveName] = useState<QuantityName | null>(null);
+
+  function closeKeypad(): void {
+    if (activeName) inputs.current[activeName]?.blur();
+    setActiveName(null);
+  }
+  useHardwareBack(activeName ? closeKeypad : undefined);
+
   return {
     activeName,
     registerInput(name, input) {
@@ -21,10 +30,9 @@ export function useFieldFocus(): FieldFocus {
     focusField(name) {
       setActiveName(name);
       inputs.current[name]?.focus();
+      // Android leaves the keyboard of the previous field open, where it would cover the keypad.
+      if (Platform.OS === 'android') void KeyboardController.dismiss({ keepFocus: true });
     },
-    closeKeypad() {
-      if (activeName) inputs.current[activeName]?.blur();
-      setActiveName(null);
-    },
+    closeKeypad,
   };
 }

@@ -1,0 +1,69 @@
+import { NavigationContext } from '@react-navigation/native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import type { ReactNode } from 'react';
+import { BackHandler, Dimensions, Platform } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { Button, Screen, Sheet, SplitView, Text, useContentWidth, useToast } from '..';
+import { renderWithUi } from '../../../test/support/renderWithUi';
+import { spacing } from '../../theme';
+
+const IS_ANDROID = Platform.OS === 'android';
+
+function renderInRoute(children: ReactNode, isFocused: boolean) {
+  const navigation = {
+    isFocused: () => isFocused,
+    addListener: () => () => {},
+    getState: () => ({ routes: [] }),
+  };
+  return renderWithUi(
+    <NavigationContext value={navigation as never}>{children}</NavigationContext>,
+  );
+}
+
+afterEach(() => jest.clearAllMocks());
+
+describe("Android's back button", () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const pressBack = () => addListener.mock.calls.some(([, handleBack]) => handleBack());
+
+  test('calls onBack of the focused screen', async () => {
+    const onBack = jest.fn();
+    await renderInRoute(<Screen title="Read" onBack={onBack} />, true);
+    pressBack();
+    expect(onBack).toHaveBeenCalledTimes(IS_ANDROID ? 1 : 0);
+  });
+
+  test('is left to the navigator by a covered screen', async () => {
+    await renderInRoute(<Screen title="Read" onBack={jest.fn()} />, false);
+    expect(pressBack()).toBe(false);
+  });
+});
+
+test("a toast does not go to a covered screen's sheet on Android", async () => {
+  function SaveButton() {
+    const { showToast } = useToast();
+    return <Button label="Save" onPress={() => showToast('Saved')} />;
+  }
+  await renderInRoute(
+    <>
+      <SaveButton />
+      <Sheet isVisible title="Filter" onClose={jest.fn()} />
+    </>,
+    false,
+  );
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await screen.findByText('Saved');
+  const sheet = within(screen.getByLabelText('Filter'));
+  expect(sheet.queryAllByText('Saved')).toHaveLength(IS_ANDROID ? 0 : 1);
+});
+
+test('a split view keeps its panes clear of a notch at the side', async () => {
+  const ContentWidth = () => <Text>{useContentWidth()}</Text>;
+  await renderWithUi(
+    <SafeAreaInsetsContext value={{ top: 0, bottom: 21, left: 59, right: 59 }}>
+      <SplitView list={<ContentWidth />} detail={null} />
+    </SafeAreaInsetsContext>,
+  );
+  const expectedWidth = Dimensions.get('window').width - 2 * 59 - 2 * spacing.gutter;
+  expect(screen.getByText(String(expectedWidth))).toBeOnTheScreen();
+});
