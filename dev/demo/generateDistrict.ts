@@ -1,6 +1,7 @@
 import type { RecordBatch } from '../../src/domain/entities/registry';
 import { createDemoContext, type DistrictOptions } from './demoContext';
 import { addAppointments } from './features/appointments';
+import { addDefectStatistics } from './features/district';
 import { addDocuments } from './features/documents';
 import { addFindings } from './features/findings';
 import { addMeasurements } from './features/measurement';
@@ -18,6 +19,7 @@ const FEATURES = {
   round: addVisits,
   documents: addDocuments,
   media: addMedia,
+  district: addDefectStatistics,
 };
 
 /**

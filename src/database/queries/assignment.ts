@@ -1,0 +1,95 @@
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Workload } from '../../domain/district/transfer';
+import type { EntityRecord } from '../../domain/entities/registry';
+import type { Street } from '../../domain/openWork/openWork';
+import { parseSearchQuery } from '../../domain/text/searchText';
+import type { Database, DeviceSchema } from '../schema';
+import { matchAllTerms } from './searchConditions';
+import { listStreets, matchStreet } from './streets';
+
+export type UserWorkload = Pick<EntityRecord<'user'>, 'id' | 'name' | 'role' | 'active'> & Workload;
+
+export interface StreetHolder {
+  userId: string;
+  name: string;
+  propertyCount: number;
+}
+
+export interface AssignedStreet extends Street {
+  /** In descending order of `propertyCount`. */
+  holders: StreetHolder[];
+}
+
+export type AssignedProperty = Pick<
+  EntityRecord<'property'>,
+  'id' | 'street' | 'houseNo' | 'city' | 'customerNo' | 'assignedUserId'
+>;
+
+type StreetPropertyQuery = SelectQueryBuilder<
+  DeviceSchema & { streetKey: { value: string } },
+  'streetKey' | 'user' | 'property',
+  object
+>;
+
+/** A literal, because SQLite does not match a bound value with a partial index. */
+export const IS_PLANNED = sql<boolean>`appointment.status = 'planned'`;
+
+/** By name, deactivated users included. */
+export function listWorkloads(db: Database): Promise<UserWorkload[]> {
+  return db
+    .selectFrom('user')
+    .select(['id', 'name', 'role', 'active'])
+    .select(({ selectFrom, fn }) => [
+      selectFrom('property')
+        .select(fn.countAll<number>().as('count'))
+        .whereRef('property.assignedUserId', '=', 'user.id')
+        .as('propertyCount'),
+      selectFrom('appointment')
+        .select(fn.countAll<number>().as('count'))
+        .whereRef('appointment.userId', '=', 'user.id')
+        .where(IS_PLANNED)
+        .as('appointmentCount'),
+    ])
+    .orderBy('name')
+    .$narrowType<Workload>()
+    .execute();
+}
+
+/** The cross joins fix the loop order: one index range for each street and user. */
+export function selectStreetProperties(db: Database, streetKeys: string[]): StreetPropertyQuery {
+  return db
+    .selectFrom(sql<{ value: string }>`json_each(${JSON.stringify(streetKeys)})`.as('streetKey'))
+    .crossJoin('user')
+    .crossJoin('property')
+    .whereRef('property.assignedUserId', '=', 'user.id')
+    .where(matchStreet({ key: sql.ref<string>('streetKey.value') }));
+}
+
+export async function listAssignedStreets(db: Database): Promise<AssignedStreet[]> {
+  const streets = new Map<string, AssignedStreet>();
+  for (const street of await listStreets(db)) streets.set(street.key, { ...street, holders: [] });
+  const holders = await selectStreetProperties(db, [...streets.keys()])
+    .select(['streetKey.value as streetKey', 'user.id as userId', 'user.name'])
+    .select(({ fn }) => fn.countAll<number>().as('propertyCount'))
+    .groupBy(['streetKey.value', 'user.id'])
+    .orderBy('propertyCount', 'desc')
+    .execute();
+  for (const { streetKey, ...holder } of holders) streets.get(streetKey)?.holders.push(holder);
+  return [...streets.values()];
+}
+
+/** In address order. A null `holderId` selects everyone's. */
+export function listAssignedProperties(
+  db: Database,
+  searchText: string,
+  holderId: string | null,
+  limit: number,
+): Promise<AssignedProperty[]> {
+  const query = db
+    .selectFrom('property')
+    .select(['id', 'street', 'houseNo', 'city', 'customerNo', 'assignedUserId'])
+    .where(matchAllTerms('property', parseSearchQuery(searchText)))
+    .orderBy('sortKey')
+    .limit(limit);
+  return (holderId ? query.where('assignedUserId', '=', holderId) : query).execute();
+}

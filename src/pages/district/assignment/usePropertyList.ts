@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { usePaging } from '../../../components';
+import {
+  listAssignedProperties,
+  type AssignedProperty,
+} from '../../../database/queries/assignment';
+import { getUserNames } from '../../../database/queries/users';
+import { formatStreetLine } from '../../../domain/addresses/addressFormat';
+import { joinDetails } from '../../../domain/text/joinDetails';
+import { useLocalQuery, useRetainedLocalQuery } from '../../../hooks/useLocalQuery';
+import type { AssignmentList, AssignmentRow } from './assignmentList';
+
+export function usePropertyList(searchText: string, holderId: string | null): AssignmentList {
+  const [selectedKeys, setSelectedKeys] = useState<string[]>([]);
+  const { limit, loadMore } = usePaging([searchText, holderId]);
+  const properties = useRetainedLocalQuery(listAssignedProperties, searchText, holderId, limit);
+  const userNames = useLocalQuery(getUserNames);
+
+  function buildRow(property: AssignedProperty): AssignmentRow {
+    const facts = joinDetails([property.city, property.customerNo]);
+    const holderName = userNames?.[property.assignedUserId] ?? '';
+    return {
+      key: property.id,
+      label: formatStreetLine(property),
+      detail: `${facts}\n${holderName}`,
+    };
+  }
+
+  return {
+    rows: properties?.map(buildRow),
+    selectedKeys,
+    selectedPropertyCount: selectedKeys.length,
+    scope: { kind: 'properties', propertyIds: selectedKeys },
+    setSelectedKeys,
+    loadMore: () => loadMore(properties?.length),
+  };
+}

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import Chart2 from 'iconsax-react-nativejs/dist/cjs/Chart2';
+import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyState, LoadingState, Screen, Section, useAction } from '../../../components';
+import { listDefectGroups } from '../../../database/queries/defectStatistics';
+import { formatPeriod, getPresetPeriod } from '../../../domain/dates/period';
+import { useFormat } from '../../../hooks/useFormat';
+import { useLocalQuery } from '../../../hooks/useLocalQuery';
+import { useSession } from '../../../hooks/useSession';
+import { useToday } from '../../../hooks/useToday';
+import { storeDefectStatistics } from '../../../services/district/defectStatistics';
+import { DefectCharts } from './DefectCharts';
+import { INITIAL_PRESET, PeriodPicker } from './PeriodPicker';
+
+export function DefectStatisticsScreen(): ReactElement {
+  const { t } = useTranslation(['district', 'settings']);
+  const navigation = useNavigation();
+  const session = useSession();
+  const today = useToday();
+  const { formatDate } = useFormat();
+  const [period, setPeriod] = useState(() => getPresetPeriod(INITIAL_PRESET, today));
+  const groups = useLocalQuery(listDefectGroups, period, today);
+
+  const [createPdf, isCreatingPdf] = useAction(async () => {
+    const { id } = await storeDefectStatistics(session, period);
+    navigation.navigate('DocumentViewer', { entity: 'document', recordId: id });
+  });
+
+  function renderStatistics(): ReactElement {
+    if (!groups) return <LoadingState />;
+    if (groups.length > 0) return <DefectCharts groups={groups} period={period} />;
+    return (
+      <EmptyState
+        icon={Chart2}
+        title={t('statistics.emptyTitle')}
+        message={t('statistics.emptyMessage')}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('settings:defectStatistics')}
+      subtitle={formatPeriod(period, formatDate)}
+      footer={
+        <Button
+          label={t('statistics.createPdf')}
+          icon={DocumentText}
+          isBusy={isCreatingPdf}
+          onPress={createPdf}
+        />
+      }
+    >
+      <PeriodPicker period={period} onChange={setPeriod} />
+      {renderStatistics()}
+      <Section hint={`${t('statistics.method')} ${t('statistics.pdfHint')}`} />
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import Send2 from 'iconsax-react-nativejs/dist/cjs/Send2';
+import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
+import UserRemove from 'iconsax-react-nativejs/dist/cjs/UserRemove';
+import UserTick from 'iconsax-react-nativejs/dist/cjs/UserTick';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MenuRow, MenuSection, useAction, useConfirm, useToast } from '../../../components';
+import type { TeamMember } from '../../../domain/district/team';
+import { useFormat } from '../../../hooks/useFormat';
+import { useSession } from '../../../hooks/useSession';
+import { deactivateMember, inviteMember, reactivateMember } from '../../../services/district/team';
+import { useWorkload } from './useWorkload';
+
+interface AccessSectionProps {
+  member: TeamMember;
+  onChanged(): Promise<unknown>;
+  /** Called after the deactivation of a member who still has work. */
+  onHandOver(): void;
+}
+
+export function AccessSection({ member, onChanged, onHandOver }: AccessSectionProps): ReactElement {
+  const { t } = useTranslation('district');
+  const session = useSession();
+  const confirm = useConfirm();
+  const { showToast } = useToast();
+  const { formatDateTime, language } = useFormat();
+  const workload = useWorkload(member.id);
+  const { id, name, email, status, invitationExpiresAt } = member;
+
+  const [inviteAgain] = useAction(async () => {
+    await inviteMember(session, member, language);
+    await onChanged();
+    showToast(t('invitation.sent', { email }));
+  });
+
+  const [deactivate] = useAction(async () => {
+    const isConfirmed = await confirm({
+      title: t('member.deactivateTitle', { name }),
+      message: t('member.deactivateMessage'),
+      confirmLabel: t('member.deactivate'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deactivateMember(session, id);
+    await onChanged();
+    showToast(t('member.deactivated', { name }));
+    if (workload) onHandOver();
+  });
+
+  const [reactivate] = useAction(async () => {
+    await reactivateMember(session, id);
+    await onChanged();
+    showToast(t('member.reactivated', { name }));
+  });
+
+  const invitationDetail = invitationExpiresAt
+    ? t('invitation.validUntil', { time: formatDateTime(invitationExpiresAt) })
+    : t('invitation.required');
+
+  return (
+    <MenuSection title={t('member.access')}>
+      <MenuRow icon={Sms} label={t('invitation.email')} detail={email} />
+      {(status === 'invited' || status === 'invitationRequired') && (
+        <MenuRow
+          icon={Send2}
+          label={t('invitation.sendAgain')}
+          detail={invitationDetail}
+          onPress={inviteAgain}
+        />
+      )}
+      {status === 'deactivated' && (
+        <MenuRow icon={UserTick} label={t('member.reactivate')} onPress={reactivate} />
+      )}
+      {status !== 'deactivated' && id !== session.user.id && (
+        <MenuRow icon={UserRemove} tone="bad" label={t('member.deactivate')} onPress={deactivate} />
+      )}
+    </MenuSection>
+  );
+}

@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { requestMembers } from '../../../api/teamApi';
+import { Screen } from '../../../components';
+import { ServerData } from '../../../components/ServerData';
+import { useRecordLabels } from '../../../hooks/useRecordLabels';
+import { useRouteParams } from '../../../hooks/useRouteParams';
+import { useServerQuery } from '../../../hooks/useServerQuery';
+import { TransferSheet } from '../TransferSheet';
+import { AccessSection } from './AccessSection';
+import { DeviceSection } from './DeviceSection';
+import { WorkSection } from './WorkSection';
+
+export function TeamMemberScreen(): ReactElement {
+  return <MemberDetail userId={useRouteParams<'TeamMember'>().userId} />;
+}
+
+export function MemberDetail({ userId }: { userId: string }): ReactElement {
+  const { t } = useTranslation('settings');
+  const { getValueLabel } = useRecordLabels();
+  const membersQuery = useServerQuery(requestMembers);
+  const [isHandingOver, setIsHandingOver] = useState(false);
+  const member = membersQuery.data?.find(({ id }) => id === userId);
+  const startHandOver = (): void => setIsHandingOver(true);
+
+  return (
+    <Screen
+      title={member?.name ?? t('team')}
+      subtitle={member && getValueLabel('userRole', member.role)}
+    >
+      <ServerData query={membersQuery}>
+        {() =>
+          member && (
+            <>
+              <WorkSection member={member} onHandOver={startHandOver} />
+              <DeviceSection member={member} onChanged={membersQuery.refetch} />
+              <AccessSection
+                member={member}
+                onChanged={membersQuery.refetch}
+                onHandOver={startHandOver}
+              />
+            </>
+          )
+        }
+      </ServerData>
+      {isHandingOver && (
+        <TransferSheet
+          scope={{ kind: 'workload', userId }}
+          senderId={userId}
+          onClose={() => setIsHandingOver(false)}
+        />
+      )}
+    </Screen>
+  );
+}

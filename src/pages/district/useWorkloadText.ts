@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import type { Workload } from '../../domain/district/transfer';
+import { useFormat } from '../../hooks/useFormat';
+
+interface WorkloadText {
+  formatPropertyCount(count: number): string;
+  formatAppointmentCount(count: number): string;
+  /** `3 properties and 1 planned appointment`. */
+  formatWorkload(workload: Workload): string;
+}
+
+export function useWorkloadText(): WorkloadText {
+  const { t } = useTranslation('district');
+  const { formatNumber } = useFormat();
+  const formatPropertyCount = (count: number): string =>
+    t('propertyCount', { count, number: formatNumber(count) });
+  const formatAppointmentCount = (count: number): string =>
+    t('appointmentCount', { count, number: formatNumber(count) });
+
+  function formatWorkload({ propertyCount, appointmentCount }: Workload): string {
+    const properties = formatPropertyCount(propertyCount);
+    const appointments = formatAppointmentCount(appointmentCount);
+    if (appointmentCount === 0) return properties;
+    return propertyCount === 0 ? appointments : t('workload', { properties, appointments });
+  }
+
+  return { formatPropertyCount, formatAppointmentCount, formatWorkload };
+}
