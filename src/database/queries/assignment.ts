@@ -7,7 +7,10 @@ import type { Database, DeviceSchema } from '../schema';
 import { matchAllTerms } from './searchConditions';
 import { listStreets, matchStreet } from './streets';
 
-export type UserWorkload = Pick<EntityRecord<'user'>, 'id' | 'name' | 'role' | 'active'> & Workload;
+export type Holder = Pick<EntityRecord<'user'>, 'id' | 'name' | 'role' | 'active'> &
+  Pick<Workload, 'propertyCount'>;
+
+export type UserWorkload = Holder & Workload;
 
 export interface StreetHolder {
   userId: string;
@@ -31,28 +34,36 @@ type StreetPropertyQuery = SelectQueryBuilder<
   object
 >;
 
-/** A literal, because SQLite does not match a bound value with a partial index. */
-export const IS_PLANNED = sql<boolean>`appointment.status = 'planned'`;
-
 /** By name, deactivated users included. */
 export function listWorkloads(db: Database): Promise<UserWorkload[]> {
+  const plannedCounts = db
+    .selectFrom('appointment')
+    .select(({ fn }) => ['userId', fn.countAll<number>().as('count')])
+    .where('status', '=', 'planned')
+    .groupBy('userId');
+  return selectHolders(db)
+    .leftJoin(plannedCounts.as('planned'), 'planned.userId', 'user.id')
+    .select(({ fn, lit }) => fn.coalesce('planned.count', lit(0)).as('appointmentCount'))
+    .execute();
+}
+
+/** Like `listWorkloads`, without reading the appointments. */
+export function listHolders(db: Database): Promise<Holder[]> {
+  return selectHolders(db).execute();
+}
+
+function selectHolders(db: Database): SelectQueryBuilder<DeviceSchema, 'user', Holder> {
   return db
     .selectFrom('user')
     .select(['id', 'name', 'role', 'active'])
-    .select(({ selectFrom, fn }) => [
+    .select(({ selectFrom, fn }) =>
       selectFrom('property')
         .select(fn.countAll<number>().as('count'))
         .whereRef('property.assignedUserId', '=', 'user.id')
         .as('propertyCount'),
-      selectFrom('appointment')
-        .select(fn.countAll<number>().as('count'))
-        .whereRef('appointment.userId', '=', 'user.id')
-        .where(IS_PLANNED)
-        .as('appointmentCount'),
-    ])
+    )
     .orderBy('name')
-    .$narrowType<Workload>()
-    .execute();
+    .$narrowType<{ propertyCount: number }>();
 }
 
 /** The cross joins fix the loop order: one index range for each street and user. */

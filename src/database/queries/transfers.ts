@@ -3,7 +3,7 @@ import type { TransferEffects, TransferScope } from '../../domain/district/trans
 import type { UserRole } from '../../domain/entities/user';
 import type { Database, DeviceSchema } from '../schema';
 import { buildValueList } from '../sync/recordRows';
-import { IS_PLANNED, selectStreetProperties } from './assignment';
+import { selectStreetProperties } from './assignment';
 import { getRecord } from './records';
 
 /** The records that a transfer gives to its recipient. */
@@ -25,7 +25,7 @@ export async function planTransfer(
     .selectFrom('appointment')
     .select(['id', 'propertyId'])
     .where(matchAppointments(scope))
-    .where(IS_PLANNED)
+    .where('appointment.status', '=', 'planned')
     .where('userId', '!=', recipientId)
     .execute();
   // An employee can only open their own properties.
@@ -60,7 +60,7 @@ export async function previewTransfer(
     .where('appointment.propertyId', 'in', buildValueList(propertyIds))
     .where('appointment.id', 'not in', buildValueList(appointmentIds))
     .where('appointment.userId', '!=', recipientId)
-    .where(IS_PLANNED)
+    .where('appointment.status', '=', 'planned')
     .groupBy('user.role')
     .execute();
   const getCount = (role: UserRole): number =>

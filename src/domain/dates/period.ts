@@ -1,4 +1,5 @@
-import { addToDate } from './calendarDate';
+import moment from 'moment';
+import { toLocalDate } from './calendarDate';
 
 /** Two dates, both inclusive. */
 export interface Period {
@@ -6,24 +7,24 @@ export interface Period {
   lastDate: string;
 }
 
-export const PERIOD_PRESETS = ['twelveMonths', 'thisYear', 'lastYear'] as const;
-export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
+/** Each offset is the number of units before the current one. */
+const PRESETS = {
+  thisMonth: { unit: 'month', firstOffset: 0, lastOffset: 0 },
+  lastMonth: { unit: 'month', firstOffset: 1, lastOffset: 1 },
+  lastQuarter: { unit: 'quarter', firstOffset: 1, lastOffset: 1 },
+  twelveMonths: { unit: 'month', firstOffset: 11, lastOffset: 0 },
+  thisYear: { unit: 'year', firstOffset: 0, lastOffset: 0 },
+  lastYear: { unit: 'year', firstOffset: 1, lastOffset: 1 },
+} as const;
 
-/** `twelveMonths` is the current month and the eleven before it. */
+export type PeriodPreset = keyof typeof PRESETS;
+
+/** The period ends on `today` at the latest. */
 export function getPresetPeriod(preset: PeriodPreset, today: string): Period {
-  const monthStart = `${today.slice(0, 'YYYY-MM'.length)}-01`;
-  const yearStart = `${today.slice(0, 'YYYY'.length)}-01-01`;
-  switch (preset) {
-    case 'twelveMonths':
-      return { firstDate: addToDate(monthStart, -11, 'months'), lastDate: today };
-    case 'thisYear':
-      return { firstDate: yearStart, lastDate: today };
-    case 'lastYear':
-      return {
-        firstDate: addToDate(yearStart, -1, 'years'),
-        lastDate: addToDate(yearStart, -1, 'days'),
-      };
-  }
+  const { unit, firstOffset, lastOffset } = PRESETS[preset];
+  const start = moment(today).subtract(firstOffset, unit).startOf(unit);
+  const end = moment.min(moment(today), moment(today).subtract(lastOffset, unit).endOf(unit));
+  return { firstDate: toLocalDate(start.toDate()), lastDate: toLocalDate(end.toDate()) };
 }
 
 export function formatPeriod(period: Period, formatDate: (date: string) => string): string {

@@ -49,6 +49,20 @@ export const common: typeof english = {
     title: 'Nichts ausgewählt',
     message: 'Tippen Sie auf einen Eintrag, um ihn hier zu sehen.',
   },
+  period: {
+    label: 'Zeitraum',
+    firstDate: 'Von',
+    lastDate: 'Bis',
+    choices: {
+      thisMonth: 'Dieser Monat',
+      lastMonth: 'Letzter Monat',
+      lastQuarter: 'Letztes Quartal',
+      twelveMonths: 'Letzte 12 Monate',
+      thisYear: 'Dieses Jahr',
+      lastYear: 'Letztes Jahr',
+      custom: 'Anderer Zeitraum',
+    },
+  },
   tabs: {
     Calendar: 'Kalender',
     Contacts: 'Kontakte',

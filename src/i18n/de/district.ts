@@ -1,10 +1,10 @@
 import type { district as english } from '../en/district';
 
 export const district: typeof english = {
-  propertyCount_one: '{{number}} Liegen\u00adschaft',
-  propertyCount_other: '{{number}} Liegen\u00adschaften',
-  appointmentCount_one: '{{number}} Termin',
-  appointmentCount_other: '{{number}} geplante Termine',
+  propertyCount_one: '{{number}}\u00a0Liegenschaft',
+  propertyCount_other: '{{number}}\u00a0Liegenschaften',
+  appointmentCount_one: '{{number}}\u00a0geplanter Termin',
+  appointmentCount_other: '{{number}}\u00a0geplante Termine',
   workload: '{{properties}} und {{appointments}}',
   selectAll: 'Alle wählen',
   selectNone: 'Keine wählen',
@@ -99,7 +99,7 @@ export const district: typeof english = {
     nothingChanges: 'Das alles hat {{name}} bereits.',
     receives: 'Neu bei {{name}}: {{workload}}.',
     propertiesFollow:
-      'Mitarbeiter können nur eigene Liegenschaften öffnen. Diese bleiben daher bei {{name}}, bis Sie sie neu zuweisen.',
+      'Die Liegenschaften gehen mit, damit {{name}} sie öffnen kann. Das gilt, bis Sie sie neu zuweisen.',
     following_one: 'Auch {{count}} weiterer dort geplanter Termin geht an {{name}}.',
     following_other: 'Auch {{count}} weitere dort geplante Termine gehen an {{name}}.',
     remaining_one: '{{count}} Termin des Bezirksinhabers bleibt wie geplant.',
@@ -109,15 +109,6 @@ export const district: typeof english = {
     done: { assign: 'An {{name}} zugewiesen', handOver: 'An {{name}} übergeben' },
   },
   statistics: {
-    period: 'Zeitraum',
-    periods: {
-      twelveMonths: 'Letzte 12 Monate',
-      thisYear: 'Dieses Jahr',
-      lastYear: 'Letztes Jahr',
-      custom: 'Anderer Zeitraum',
-    },
-    firstDate: 'Von',
-    lastDate: 'Bis',
     found: 'Mängel festgestellt',
     states: { fixed: 'Behoben', open: 'Offen, Frist läuft', overdue: 'Überfällig' },
     bySeverity: 'Nach Schwere',

@@ -43,6 +43,20 @@ export const common = {
   yesterday: 'Yesterday',
   screenFailed: 'This could not be shown',
   nothingSelected: { title: 'Nothing selected', message: 'Tap an entry to see it here.' },
+  period: {
+    label: 'Period',
+    firstDate: 'From',
+    lastDate: 'To',
+    choices: {
+      thisMonth: 'This month',
+      lastMonth: 'Last month',
+      lastQuarter: 'Last quarter',
+      twelveMonths: 'Last 12 months',
+      thisYear: 'This year',
+      lastYear: 'Last year',
+      custom: 'Other period',
+    },
+  },
   tabs: {
     Calendar: 'Calendar',
     Contacts: 'Contacts',

@@ -89,7 +89,7 @@ export const district = {
     nothingChanges: '{{name}} already has all of this.',
     receives: '{{name}} receives {{workload}}.',
     propertiesFollow:
-      'An employee can only open their own properties, so these stay with {{name}} until you assign them back.',
+      'The properties move along so that they can be opened, and stay with {{name}} until you assign them back.',
     following_one: '{{count}} other planned appointment there moves to {{name}} too.',
     following_other: '{{count}} other planned appointments there move to {{name}} too.',
     remaining_one: '{{count}} appointment of a district master stays as planned.',
@@ -99,15 +99,6 @@ export const district = {
     done: { assign: 'Assigned to {{name}}', handOver: 'Handed over to {{name}}' },
   },
   statistics: {
-    period: 'Period',
-    periods: {
-      twelveMonths: 'Last 12 months',
-      thisYear: 'This year',
-      lastYear: 'Last year',
-      custom: 'Other period',
-    },
-    firstDate: 'From',
-    lastDate: 'To',
     found: 'Defects found',
     states: { fixed: 'Fixed', open: 'Open, in time', overdue: 'Overdue' },
     bySeverity: 'By severity',

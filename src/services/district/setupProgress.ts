@@ -1,4 +1,4 @@
-import { listWorkloads } from '../../database/queries/assignment';
+import { listHolders } from '../../database/queries/assignment';
 import { findLocalValue, saveLocalValue } from '../../database/queries/localValues';
 import { findRecord } from '../../database/queries/records';
 import type { Database } from '../../database/schema';
@@ -20,7 +20,7 @@ export async function listPendingSetupSteps(
   const district = await findRecord(db, 'district', districtId);
   if (isDismissed || !district) return [];
 
-  const users = await listWorkloads(db);
+  const users = await listHolders(db);
   const holders = users.filter(({ propertyCount }) => propertyCount > 0);
   const isDone: Record<SetupStep, boolean> = {
     firm: listMissingFirmDetails(buildIssuer(district), listInvoiceFirmDetails(true)).length === 0,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '../../../components';
-import { listWorkloads } from '../../../database/queries/assignment';
+import { listHolders } from '../../../database/queries/assignment';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 
 interface HolderFilterProps {
@@ -13,7 +13,7 @@ interface HolderFilterProps {
 
 export function HolderFilter({ holderId, onChange }: HolderFilterProps): ReactElement {
   const { t } = useTranslation(['district', 'common']);
-  const holders = useLocalQuery(listWorkloads)?.filter(
+  const holders = useLocalQuery(listHolders)?.filter(
     ({ id, active, propertyCount }) => active || propertyCount > 0 || id === holderId,
   );
   return (

@@ -4,6 +4,7 @@ import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, LoadingState, Screen, Section, useAction } from '../../../components';
+import { PeriodPicker } from '../../../components/PeriodPicker';
 import { listDefectGroups } from '../../../database/queries/defectStatistics';
 import { formatPeriod, getPresetPeriod } from '../../../domain/dates/period';
 import { useFormat } from '../../../hooks/useFormat';
@@ -12,7 +13,8 @@ import { useSession } from '../../../hooks/useSession';
 import { useToday } from '../../../hooks/useToday';
 import { storeDefectStatistics } from '../../../services/district/defectStatistics';
 import { DefectCharts } from './DefectCharts';
-import { INITIAL_PRESET, PeriodPicker } from './PeriodPicker';
+
+const PRESETS = ['twelveMonths', 'thisYear', 'lastYear'] as const;
 
 export function DefectStatisticsScreen(): ReactElement {
   const { t } = useTranslation(['district', 'settings']);
@@ -20,7 +22,7 @@ export function DefectStatisticsScreen(): ReactElement {
   const session = useSession();
   const today = useToday();
   const { formatDate } = useFormat();
-  const [period, setPeriod] = useState(() => getPresetPeriod(INITIAL_PRESET, today));
+  const [period, setPeriod] = useState(() => getPresetPeriod(PRESETS[0], today));
   const groups = useLocalQuery(listDefectGroups, period, today);
 
   const [createPdf, isCreatingPdf] = useAction(async () => {
@@ -53,7 +55,7 @@ export function DefectStatisticsScreen(): ReactElement {
         />
       }
     >
-      <PeriodPicker period={period} onChange={setPeriod} />
+      <PeriodPicker presets={PRESETS} period={period} onChange={setPeriod} />
       {renderStatistics()}
       <Section hint={`${t('statistics.method')} ${t('statistics.pdfHint')}`} />
     </Screen>

@@ -1,28 +1,26 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow, DateField, FormSection, Stack } from '../../../components';
-import {
-  getPresetPeriod,
-  PERIOD_PRESETS,
-  type Period,
-  type PeriodPreset,
-} from '../../../domain/dates/period';
-import { useToday } from '../../../hooks/useToday';
+import { getPresetPeriod, type Period, type PeriodPreset } from '../domain/dates/period';
+import { useToday } from '../hooks/useToday';
+import { Chip, ChipRow } from './controls/Chip';
+import { DateField } from './fields/DateTimeField';
+import { FormSection } from './layout/Section';
+import { Stack } from './layout/Stack';
 
-export const INITIAL_PRESET: PeriodPreset = 'twelveMonths';
-
-const CHOICES = [...PERIOD_PRESETS, 'custom'] as const;
-type PeriodChoice = (typeof CHOICES)[number];
+type PeriodChoice = PeriodPreset | 'custom';
 
 interface PeriodPickerProps {
+  /** The initial `period` must be that of the first preset. */
+  presets: readonly PeriodPreset[];
   period: Period;
   onChange(period: Period): void;
 }
 
-export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElement {
-  const { t } = useTranslation('district', { keyPrefix: 'statistics' });
+export function PeriodPicker({ presets, period, onChange }: PeriodPickerProps): ReactElement {
+  const { t } = useTranslation('common', { keyPrefix: 'period' });
   const today = useToday();
-  const [selectedChoice, setSelectedChoice] = useState<PeriodChoice>(INITIAL_PRESET);
+  const choices: PeriodChoice[] = [...presets, 'custom'];
+  const [selectedChoice, setSelectedChoice] = useState(choices[0]);
   const { firstDate, lastDate } = period;
 
   function selectChoice(choice: PeriodChoice): void {
@@ -31,12 +29,12 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElem
   }
 
   return (
-    <Stack role="group" aria-label={t('period')}>
+    <Stack role="group" aria-label={t('label')}>
       <ChipRow isScrollable>
-        {CHOICES.map((choice) => (
+        {choices.map((choice) => (
           <Chip
             key={choice}
-            label={t(`periods.${choice}`)}
+            label={t(`choices.${choice}`)}
             isSelected={choice === selectedChoice}
             onPress={() => selectChoice(choice)}
           />
