@@ -30,6 +30,7 @@ export function PlanFields({ values, assigneeId, onChange }: PlanFieldsProps): R
       <FullRow>
         <StreetField
           label={t('plan.street')}
+          isInitiallyOpen={values.street === null}
           value={values.street}
           onChange={(street) => onChange({ street, inclusions: {} })}
         />

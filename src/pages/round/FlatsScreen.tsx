@@ -3,7 +3,7 @@ import ArrowRight from 'iconsax-react-nativejs/dist/cjs/ArrowRight';
 import TaskSquare from 'iconsax-react-nativejs/dist/cjs/TaskSquare';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, CheckRow, IconButton, ListScreen, MenuSection, useAction } from '../../components';
+import { Button, CheckRow, IconButton, ListScreen, MenuSection, useToast } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { markFlats, type FlatWork } from '../../database/queries/visits';
 import { joinDetails } from '../../domain/text/joinDetails';
@@ -18,24 +18,26 @@ export function FlatsScreen(): ReactElement {
   const { propertyId } = useRouteParams<'Flats'>();
   return (
     <PropertyFileGate propertyId={propertyId}>
-      {(file) => <FlatList file={file} />}
+      {(file) => <FlatChecklist file={file} />}
     </PropertyFileGate>
   );
 }
 
-function FlatList({ file }: { file: PropertyFile }): ReactElement {
+function FlatChecklist({ file }: { file: PropertyFile }): ReactElement {
   const { t } = useTranslation('round');
   const navigation = useNavigation();
   const params = useRouteParams<'Flats'>();
   const { store } = useSession();
+  const { showError } = useToast();
   const { formatDate } = useFormat();
   const { getName } = useInstallationText();
   const flatWork = useFlatWork(params.appointmentId);
   const isComplete = flatWork?.flats.every(({ isPlanned, isDone }) => isDone || !isPlanned);
 
-  const [saveMarks] = useAction((unitIds: string[], isDone: boolean) =>
-    store.write(({ db }) => markFlats(db, params.appointmentId, unitIds, isDone)),
-  );
+  // Not `useAction`, which would ignore a tick made while the previous one is being saved.
+  function saveMarks(unitIds: string[], isDone: boolean): void {
+    store.write(({ db }) => markFlats(db, params.appointmentId, unitIds, isDone)).catch(showError);
+  }
 
   function describeFlat({ unit, isPlanned, doneOn }: FlatWork): string {
     if (!isPlanned)

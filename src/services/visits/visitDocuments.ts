@@ -3,7 +3,7 @@ import { listPropertyRecords } from '../../database/queries/records';
 import { listUnits } from '../../database/queries/units';
 import { listDayMeasurements } from '../../database/queries/visits';
 import type { Database } from '../../database/schema';
-import type { DocumentReference } from '../../domain/entities/email';
+import { MAX_ATTACHMENTS, type DocumentReference } from '../../domain/entities/email';
 import type { EntityRecord } from '../../domain/entities/registry';
 import type { InvoiceDraft } from '../../domain/invoices/invoiceDraft';
 import { isEmailAddress } from '../../domain/mail/emailAddress';
@@ -20,8 +20,6 @@ import { canServerSendMail } from '../mail/mailServerStatus';
 import { queueDocumentEmail } from '../mail/queueEmail';
 import { storeReport } from '../reports/storeReport';
 import { finishVisit, type VisitResult } from './finishVisit';
-
-const MAX_ATTACHMENTS = 20;
 
 export interface VisitPaperwork {
   /** Covers the visit's report and the invoice. */
