@@ -97,6 +97,8 @@ export function createFileStore(options: FileStoreOptions): SyncedFileStore {
       const unsentKeys = new Set(await listUnsentFileKeys(db));
       const fileKeys = await fileSystem.listFiles(directoryPath);
       await deleteFiles(fileKeys.filter((fileKey) => !unsentKeys.has(fileKey)));
+      // The camera, the pickers and sharing leave copies there.
+      await fileSystem.clearCache();
     },
   };
 }
