@@ -63,13 +63,17 @@ export function checkServerConsistency(recordsById: RecordsById): void {
   }
 }
 
-/** No upload is stuck, and the device can download a file exactly if it may see the record. */
+/**
+ * No upload is stuck, and the device can download a file exactly if it may see the record.
+ * `filesAtRestore` are the keys that the device's records held at the last restore, if any.
+ */
 export async function checkFiles(
   context: ServerContext,
   { name, app }: SimulatedDevice,
   recordsById: RecordsById,
-  hasRestored: boolean,
+  filesAtRestore: string[] | undefined,
 ): Promise<void> {
+  const hasRestored = filesAtRestore !== undefined;
   const uploads = await listUploads(app.store.db, ['waiting', 'failed', 'refused'], 1000);
   const parked = await listOperations(app.store.db, ['refused'], 1000);
   for (const { operationSequence, errorCode, recordId } of uploads) {
@@ -94,7 +98,8 @@ export async function checkFiles(
       assert(isServed === isVisible, `Wrong access: ${name} to the file of ${file.recordId}`);
     } else {
       const { isOnDevice, isUploaded } = await getFileState(app.store.db, file.fileKey);
-      const isRecoverable = isVisible && isOnDevice && isUploaded;
+      const isRecoverable =
+        isVisible && isOnDevice && isUploaded && filesAtRestore?.includes(file.fileKey);
       assert(hasRestored && !isRecoverable, `Lost: the server lacks the file of ${file.recordId}`);
     }
   }

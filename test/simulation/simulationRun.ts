@@ -59,7 +59,7 @@ export class SimulationRun implements NetworkObserver {
   private readonly ledger = new ChangeLedger();
   private readonly server: TestServer;
   private backup!: ServerBackup;
-  private hasRestored = false;
+  private readonly filesAtRestore = new Map<SimulatedDevice, string[]>();
   /** The sync engine catches what an observer throws, so it is kept for the end of the step. */
   private observerError: unknown = null;
 
@@ -173,7 +173,11 @@ export class SimulationRun implements NetworkObserver {
     await markDatabaseRestored(context);
     await this.ledger.noteRestore(stateBefore, await readServerState(context), this.devices);
     await this.takeBackup();
-    this.hasRestored = true;
+    for (const device of this.devices) {
+      const rows = await device.app.store.db.selectFrom('document').select('pdfUri').execute();
+      const fileKeys = rows.map(({ pdfUri }) => pdfUri!);
+      this.filesAtRestore.set(device, fileKeys);
+    }
   }
 
   private async settleDevices(): Promise<void> {
@@ -192,7 +196,7 @@ export class SimulationRun implements NetworkObserver {
     checkServerConsistency(state.recordsById);
     for (const device of this.devices) {
       await checkConvergence(device, state.recordsById);
-      await checkFiles(context, device, state.recordsById, this.hasRestored);
+      await checkFiles(context, device, state.recordsById, this.filesAtRestore.get(device));
     }
     await this.ledger.checkChanges(state, this.devices);
   }
