@@ -1,6 +1,9 @@
 import { authFeature } from './auth/feature';
+import { calendarFeedFeature } from './calendarFeed/feature';
+import { exportsFeature } from './exports/feature';
 import type { ServerFeature } from './feature';
 import { filesFeature } from './files/feature';
+import { historyFeature } from './history/feature';
 import { importFeature } from './import/feature';
 import { mailFeature } from './mail/feature';
 import { officeFeature } from './office/feature';
@@ -17,4 +20,7 @@ export const FEATURES: readonly ServerFeature[] = [
   mailFeature,
   importFeature,
   officeFeature,
+  calendarFeedFeature,
+  exportsFeature,
+  historyFeature,
 ];

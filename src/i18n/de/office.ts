@@ -1,3 +1,74 @@
 import type { office as english } from '../en/office';
 
-export const office: typeof english = {};
+export const office: typeof english = {
+  keys: {
+    title: 'Schlüssel',
+    purpose:
+      'Mit einem Schlüssel plant Ihr Büroprogramm Termine und liest die Kunden und erledigten Arbeiten des ganzen Bezirks.',
+    emptyTitle: 'Kein Programm verbunden',
+    new: 'Neuer Schlüssel',
+    name: 'Name',
+    nameHint: 'Das Programm oder der Rechner, der den Schlüssel nutzt.',
+    create: 'Schlüssel erstellen',
+    createdTitle: 'Ihr neuer Schlüssel',
+    shownOnce:
+      'Sie sehen diesen Schlüssel nur einmal. Tragen Sie ihn jetzt im Büroprogramm ein und behandeln Sie ihn wie ein Passwort.',
+    origin: 'Erstellt am {{date}} · endet auf {{secretSuffix}}',
+    lastUsed: 'Zuletzt genutzt: {{time}}',
+    neverUsed: 'Noch nicht genutzt',
+    revoke: 'Widerrufen',
+    revokeKey: '{{name}} widerrufen',
+    revokeTitle: '„{{name}}“ widerrufen?',
+    revokeMessage: 'Das Programm verliert sofort den Zugriff. Geplante Termine bleiben bestehen.',
+    revoked: 'Schlüssel widerrufen',
+    interface: 'Beschreibung der Schnittstelle',
+    interfaceHint: 'Unter dieser Adresse findet der Hersteller Ihres Büroprogramms alle Aufrufe.',
+  },
+  feed: {
+    publish: 'Kalender-Abo',
+    purpose:
+      'Sehen Sie Ihre Termine in der eigenen Kalender-App, mit Uhrzeit, Anschrift und Arbeiten. Namen und Notizen bleiben in Kehrtag.',
+    address: 'Ihre private Adresse',
+    addressHint:
+      'Wer diese Adresse kennt, kann Ihre Termine lesen. Sie erlischt, wenn eines Ihrer Geräte gesperrt wird.',
+    instructions:
+      'Fügen Sie in Ihrer Kalender-App ein Kalenderabonnement mit dieser Adresse hinzu.',
+    addressElsewhere:
+      'Die Adresse liegt auf dem Gerät, das sie erstellt hat. Teilen Sie sie von dort oder erstellen Sie eine neue.',
+    share: 'Adresse teilen',
+    renew: 'Neue Adresse',
+    renewTitle: 'Neue Adresse erstellen?',
+    stop: 'Ausschalten',
+    stopTitle: 'Kalender-Abo ausschalten?',
+    addressEnds:
+      'Die bisherige Adresse erlischt. Kalender, die sie nutzen, werden nicht mehr aktualisiert.',
+  },
+  exportsOffline: 'Exporte brauchen eine Verbindung zum Server.',
+  journal: {
+    title: 'Rechnungsjournal',
+    contents: 'Alle Rechnungen und Stornos dieses Zeitraums, für Excel oder Ihr Steuerbüro.',
+    hint: 'Rechnungen Ihrer Mitarbeiter sind enthalten, sobald deren Geräte synchronisiert haben.',
+    export: 'Als CSV exportieren',
+  },
+  archive: {
+    title: 'Bezirksarchiv',
+    contents: 'Alle Daten des Bezirks mit Fotos, PDFs und Verlauf in einer ZIP-Datei.',
+    hint: 'Ihr Browser lädt die Datei. Sie kann mehrere Gigabyte groß sein, nutzen Sie daher WLAN.',
+    download: 'Archiv laden',
+  },
+  history: {
+    title: 'Änderungsverlauf',
+    actions: { create: 'Angelegt', update: 'Geändert', delete: 'Gelöscht' },
+    authors: { import: 'Import', office: 'Bürosoftware', server: 'Automatisch' },
+    before: 'Vorher',
+    after: 'Nachher',
+    hint: 'Eine Änderung erscheint nach dem Synchronisieren, mit der Zeit ihres Eingangs auf dem Server.',
+    olderEntries: 'Ältere Änderungen stehen im Bezirksarchiv, unter Einstellungen und Exporte.',
+    emptyTitle: 'Noch kein Verlauf',
+    emptyMessage: 'Der Verlauf beginnt, sobald dieser Eintrag synchronisiert ist.',
+  },
+  errors: {
+    tooManyOfficeKeys: 'Ein Bezirk kann {{limit}} Schlüssel haben. Widerrufen Sie zuerst einen.',
+    journalEmpty: 'In diesem Zeitraum wurde keine Rechnung ausgestellt.',
+  },
+};

@@ -1,1 +1,70 @@
-export const office = {};
+export const office = {
+  keys: {
+    title: 'Keys',
+    purpose:
+      'With a key, your office program plans appointments and reads the customers and finished work of the whole district.',
+    emptyTitle: 'No program connected',
+    new: 'New key',
+    name: 'Name',
+    nameHint: 'The program or computer that will use the key.',
+    create: 'Create key',
+    createdTitle: 'Your new key',
+    shownOnce:
+      'You see this key only once. Enter it in your office program now, and treat it like a password.',
+    origin: 'Created {{date}} · ends in {{secretSuffix}}',
+    lastUsed: 'Last used {{time}}',
+    neverUsed: 'Not used yet',
+    revoke: 'Revoke',
+    revokeKey: 'Revoke {{name}}',
+    revokeTitle: 'Revoke “{{name}}”?',
+    revokeMessage: 'The program loses its access at once. The appointments it planned stay.',
+    revoked: 'Key revoked',
+    interface: 'Interface description',
+    interfaceHint: 'The maker of your office program finds all calls at this address.',
+  },
+  feed: {
+    publish: 'Calendar feed',
+    purpose:
+      'See your appointments in your own calendar app, with time, address and tasks. Names and notes stay in Kehrtag.',
+    address: 'Your private address',
+    addressHint:
+      'Anyone with this address can read your appointments. It ends when one of your devices is revoked.',
+    instructions: 'In your calendar app, add a calendar subscription with this address.',
+    addressElsewhere:
+      'The address is on the device that created it. Share it from there, or create a new one.',
+    share: 'Share address',
+    renew: 'New address',
+    renewTitle: 'Create a new address?',
+    stop: 'Switch off',
+    stopTitle: 'Switch off the feed?',
+    addressEnds: 'The current address stops working, and calendars that use it no longer update.',
+  },
+  exportsOffline: 'Exports need a connection to the server.',
+  journal: {
+    title: 'Invoice journal',
+    contents: 'Every invoice and cancellation of this period, for Excel or your tax adviser.',
+    hint: 'An employee’s invoice is included once their device has synced.',
+    export: 'Export as CSV',
+  },
+  archive: {
+    title: 'District archive',
+    contents: 'All data of the district with its photos, PDFs and history, in one ZIP file.',
+    hint: 'Your browser downloads the file. It can be several gigabytes, so use Wi-Fi.',
+    download: 'Download archive',
+  },
+  history: {
+    title: 'History',
+    actions: { create: 'Created', update: 'Changed', delete: 'Deleted' },
+    authors: { import: 'Import', office: 'Office software', server: 'Automatically' },
+    before: 'Before',
+    after: 'After',
+    hint: 'A change appears once it is synced, with the time at which it reached the server.',
+    olderEntries: 'Older changes are in the district archive, under Settings and Exports.',
+    emptyTitle: 'No history yet',
+    emptyMessage: 'The history starts when this entry is synced.',
+  },
+  errors: {
+    tooManyOfficeKeys: 'A district can have {{limit}} keys. Revoke one first.',
+    journalEmpty: 'No invoice was issued in this period.',
+  },
+};

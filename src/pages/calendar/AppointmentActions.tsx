@@ -10,6 +10,7 @@ import type { AppointmentStatus } from '../../domain/entities/appointment';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useSession } from '../../hooks/useSession';
 import { updateAppointment } from '../../services/appointments/appointments';
+import { useHistoryActions } from '../office/useHistoryActions';
 
 export function AppointmentActions({
   appointment,
@@ -21,6 +22,7 @@ export function AppointmentActions({
   const { store } = useSession();
   const confirm = useConfirm();
   const { showToast } = useToast();
+  const [historyAction] = useHistoryActions('appointment', appointment.id);
   const isPlanned = appointment.status === 'planned';
 
   const [changeStatus] = useAction(async (status: AppointmentStatus) => {
@@ -65,6 +67,7 @@ export function AppointmentActions({
           onPress={() => changeStatus('planned')}
         />
       )}
+      {historyAction && <MenuRow {...historyAction} />}
       <MenuRow label={t('deleteAppointment')} icon={Trash} tone="bad" onPress={deleteAppointment} />
     </MenuSection>
   );

@@ -22,6 +22,7 @@ import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
 import { printDocument, shareDocument } from '../../services/documents/pdfFiles';
+import { useHistoryActions } from '../office/useHistoryActions';
 import { DocumentStatus } from './DocumentStatus';
 import { EmailSheet } from './EmailSheet';
 import { PdfPages } from './PdfPages';
@@ -82,6 +83,7 @@ function LoadedViewer({
     onRename: () => setOpenSheet('rename'),
     onDeleted,
   });
+  const historyActions = useHistoryActions(reference.entity, reference.recordId);
   const shareAction = { label: t('common:share'), icon: Share, onPress: sharePdf };
   const closeSheet = (): void => setOpenSheet(null);
   const { propertyId } = row.record;
@@ -95,7 +97,9 @@ function LoadedViewer({
         <IconButton
           icon={More}
           label={t('common:more')}
-          onPress={() => chooseAction({ title, actions: [shareAction, ...recordActions] })}
+          onPress={() =>
+            chooseAction({ title, actions: [shareAction, ...historyActions, ...recordActions] })
+          }
         />
       }
       footer={

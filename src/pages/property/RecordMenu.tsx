@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import Clock from 'iconsax-react-nativejs/dist/cjs/Clock';
 import More from 'iconsax-react-nativejs/dist/cjs/More';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
@@ -18,6 +16,7 @@ import {
   deleteFromPropertyFile,
   type PropertyFileEntity,
 } from '../../services/property/properties';
+import { useHistoryActions } from '../office/useHistoryActions';
 
 interface RecordMenuProps {
   entity: PropertyFileEntity;
@@ -37,7 +36,7 @@ export function RecordMenu({
 }: RecordMenuProps): ReactElement {
   const { t } = useTranslation(['property', 'common']);
   const session = useSession();
-  const navigation = useNavigation();
+  const historyActions = useHistoryActions(entity, recordId);
   const chooseAction = useActionSheet();
   const confirm = useConfirm();
   const { showToast } = useToast();
@@ -57,16 +56,11 @@ export function RecordMenu({
   });
 
   function openMenu(): unknown {
-    const historyAction = {
-      icon: Clock,
-      label: t('history'),
-      onPress: () => navigation.navigate('RecordHistory', { entity, recordId }),
-    };
     return chooseAction({
       title: name,
       actions: [
         ...actions,
-        ...(session.user.role === 'master' ? [historyAction] : []),
+        ...historyActions,
         { icon: Trash, label: t('common:delete'), isDestructive: true, onPress: deleteRecord },
       ],
     });

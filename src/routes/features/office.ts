@@ -1,4 +1,8 @@
 import type { EntityName } from '../../domain/entities/registry';
+import { CalendarFeedScreen } from '../../pages/office/CalendarFeedScreen';
+import { ExportsScreen } from '../../pages/office/ExportsScreen';
+import { OfficeKeysScreen } from '../../pages/office/OfficeKeysScreen';
+import { RecordHistoryScreen } from '../../pages/office/RecordHistoryScreen';
 
 export type OfficeParams = {
   OfficeKeys: undefined;
@@ -7,4 +11,9 @@ export type OfficeParams = {
   RecordHistory: { entity: EntityName; recordId: string };
 };
 
-export const officeScreens = {};
+export const officeScreens = {
+  CalendarFeed: CalendarFeedScreen,
+  Exports: ExportsScreen,
+  OfficeKeys: OfficeKeysScreen,
+  RecordHistory: RecordHistoryScreen,
+};

@@ -16,6 +16,7 @@ import { useRecordLabels } from '../../../hooks/useRecordLabels';
 import { useSession } from '../../../hooks/useSession';
 import { deleteMeasurement } from '../../../services/measurement/measurements';
 import { useCreateReport } from '../../documents/useCreateReport';
+import { HistoryMenu } from '../../office/HistoryMenu';
 import { useApplianceText } from '../useApplianceText';
 import { VerdictBanner } from '../VerdictBanner';
 import { DefectProposalCard } from './DefectProposalCard';
@@ -107,6 +108,7 @@ export function MeasurementDetail({ measurement, file }: MeasurementDetailProps)
       )}
       <ValueRows title={t('detail.record')} rows={recordRows} />
       <RevisionSections measurement={measurement} />
+      <HistoryMenu entity="measurement" recordId={measurementId} />
     </Screen>
   );
 }

@@ -1,0 +1,11 @@
+import type { ServerFeature } from '../feature';
+import { deleteFeedsOfInactiveUsers } from './calendarFeeds';
+import { calendarFeedMigration } from './migration';
+import { registerFeedRoute, registerFeedSettingsRoutes } from './routes';
+
+export const calendarFeedFeature: ServerFeature = {
+  migrations: { '0012-calendar-feed': calendarFeedMigration },
+  onRecordsWritten: { user: deleteFeedsOfInactiveUsers },
+  registerRoutes: registerFeedSettingsRoutes,
+  registerPublicRoutes: registerFeedRoute,
+};

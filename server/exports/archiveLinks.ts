@@ -1,0 +1,46 @@
+import type { ArchiveLink } from '../../src/domain/office/archiveLink';
+import { generateToken, hashSecret } from '../auth/secrets';
+import type { DatabaseContext } from '../context';
+
+const LINK_LIFETIME_MS = 5 * 60_000;
+
+export function buildArchivePath(secret: string): string {
+  return `/exports/archives/${secret}`;
+}
+
+/** A browser has no access token, so the link is its credential. It replaces the device's last. */
+export async function createArchiveLink(
+  { db, getNow }: DatabaseContext,
+  deviceId: string,
+): Promise<ArchiveLink> {
+  const secret = generateToken();
+  const link = {
+    secretHash: hashSecret(secret),
+    expiresAt: new Date(getNow().getTime() + LINK_LIFETIME_MS),
+  };
+  await db
+    .insertInto('archiveLink')
+    .values({ deviceId, ...link })
+    .onConflict((conflict) => conflict.column('deviceId').doUpdateSet(link))
+    .execute();
+  return { path: buildArchivePath(secret) };
+}
+
+/** Deletes the link and returns the id of its district, or null if the link is not valid. */
+export async function redeemArchiveLink(
+  { db, getNow }: DatabaseContext,
+  secret: string,
+): Promise<string | null> {
+  const link = await db
+    .deleteFrom('archiveLink')
+    .using('device')
+    .innerJoin('user', 'user.id', 'device.userId')
+    .whereRef('device.id', '=', 'archiveLink.deviceId')
+    .where('secretHash', '=', hashSecret(secret))
+    .where('expiresAt', '>', getNow())
+    .where('device.revokedAt', 'is', null)
+    .where('user.active', '=', true)
+    .returning('user.districtId')
+    .executeTakeFirst();
+  return link?.districtId ?? null;
+}

@@ -1,0 +1,92 @@
+import { createReadStream } from 'node:fs';
+import { Readable } from 'node:stream';
+import { ENTITY_NAMES } from '../../src/domain/entities/registry';
+import type { UntypedValues } from '../../src/domain/entities/validation';
+import { omitFields } from '../../src/domain/sync/recordValues';
+import type { ServerContext } from '../context';
+import type { ServerDatabase } from '../database/database';
+import { readBatches, readFromSnapshot } from '../database/snapshot';
+import { findStoredFile } from '../files/fileStorage';
+import { selectRecords } from '../sync/recordQueries';
+import { createZipStream, type AppendEntry } from './zipStream';
+
+interface ArchiveJob {
+  context: ServerContext;
+  snapshot: ServerDatabase;
+  districtId: string;
+  appendEntry: AppendEntry;
+}
+
+const FORMAT_VERSION = 1;
+
+/** A ZIP of the district's records, history and files. It reads no table that holds a secret. */
+export function createDistrictArchive(context: ServerContext, districtId: string): Readable {
+  return createZipStream((appendEntry) =>
+    readFromSnapshot(context.db, async (snapshot) => {
+      const exportedAt = context.getNow();
+      const job = { context, snapshot, districtId, appendEntry };
+      await appendRecords(job);
+      await appendHistory(job);
+      const lostFileKeys = await appendFiles(job);
+      const manifest = { formatVersion: FORMAT_VERSION, districtId, exportedAt, lostFileKeys };
+      await appendEntry(
+        { name: 'manifest.json' },
+        Readable.from(JSON.stringify(manifest, null, 2)),
+      );
+    }),
+  );
+}
+
+async function appendRecords({ snapshot, districtId, appendEntry }: ArchiveJob): Promise<void> {
+  for (const entity of ENTITY_NAMES) {
+    const query = selectRecords(snapshot, entity).where('districtId', '=', districtId);
+    const lines = createJsonLinesStream(readBatches(snapshot, query));
+    await appendEntry({ name: `records/${entity}.jsonl` }, lines);
+  }
+}
+
+function appendHistory({ snapshot, districtId, appendEntry }: ArchiveJob): Promise<void> {
+  const query = snapshot
+    .selectFrom('history')
+    .select(['entity', 'recordId', 'version', 'action', 'earlierValues'])
+    .select(['authorKind', 'userId', 'changedAt'])
+    .where('districtId', '=', districtId);
+  const lines = createJsonLinesStream(readBatches(snapshot, query));
+  return appendEntry({ name: 'history.jsonl' }, lines);
+}
+
+/** Returns the keys of uploaded files that are no longer on the disk. */
+async function appendFiles(job: ArchiveJob): Promise<string[]> {
+  // The history also covers deleted records.
+  const query = job.snapshot
+    .selectFrom('recordFile')
+    .innerJoin('history', (join) =>
+      join
+        .onRef('history.entity', '=', 'recordFile.entity')
+        .onRef('history.recordId', '=', 'recordFile.recordId'),
+    )
+    .select('fileKey')
+    .distinct()
+    .where('history.districtId', '=', job.districtId);
+
+  const lostFileKeys: string[] = [];
+  for await (const rows of readBatches(job.snapshot, query)) {
+    for (const { fileKey } of rows) {
+      const file = await findStoredFile(job.context, fileKey);
+      // Photos and PDFs are compressed already.
+      const entry = { name: `files/${fileKey}`, store: true };
+      if (file) await job.appendEntry(entry, createReadStream(file.path));
+      else lostFileKeys.push(fileKey);
+    }
+  }
+  return lostFileKeys;
+}
+
+function createJsonLinesStream(batches: AsyncIterable<UntypedValues[]>): Readable {
+  async function* serializeBatches(): AsyncGenerator<string> {
+    for await (const rows of batches) {
+      yield rows.map((row) => `${JSON.stringify(omitFields(row, ['audience']))}\n`).join('');
+    }
+  }
+  return Readable.from(serializeBatches(), { objectMode: false });
+}

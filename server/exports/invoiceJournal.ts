@@ -1,0 +1,105 @@
+import Decimal from 'decimal.js';
+import { sql } from 'kysely';
+import { formatCityLine } from '../../src/domain/addresses/addressFormat';
+import type { Period } from '../../src/domain/dates/period';
+import type { EntityRecord } from '../../src/domain/entities/registry';
+import { AppError } from '../../src/domain/errors/appError';
+import { calculateTotals, type InvoiceTotals } from '../../src/domain/invoices/invoiceTotals';
+import type { ServerDatabase } from '../database/database';
+import { readBatches, readFromSnapshot } from '../database/snapshot';
+import { selectRecords } from '../sync/recordQueries';
+import {
+  BYTE_ORDER_MARK,
+  formatCsvLines,
+  formatDateCell,
+  formatDecimalCell,
+  formatTextCell,
+} from './germanCsv';
+
+interface JournalInvoice extends EntityRecord<'invoice'> {
+  journalDate: string;
+  originalNumber: string | null;
+  cancellationNumbers: string | null;
+  userName: string | null;
+}
+
+const COLUMNS: Record<string, (invoice: JournalInvoice & InvoiceTotals) => string> = {
+  Rechnungsnummer: ({ number }) => formatTextCell(number),
+  Rechnungsdatum: ({ journalDate }) => formatDateCell(journalDate),
+  Leistungsdatum: ({ serviceDate }) => formatDateCell(serviceDate),
+  Art: ({ cancelsInvoiceId }) => (cancelsInvoiceId ? 'Storno' : 'Rechnung'),
+  Kundennummer: ({ customerNo }) => formatTextCell(customerNo),
+  Empfänger: ({ recipient }) => formatTextCell(recipient?.name),
+  Straße: ({ recipient }) => formatTextCell(recipient?.street),
+  'PLZ und Ort': ({ recipient }) => formatTextCell(recipient && formatCityLine(recipient)),
+  Liegenschaft: ({ propertyAddress }) => formatTextCell(propertyAddress),
+  'Netto (EUR)': ({ net }) => formatDecimalCell(net),
+  'USt-Satz (%)': ({ taxRate }) => formatDecimalCell(Decimal.mul(taxRate, 100).toFixed()),
+  'USt (EUR)': ({ tax }) => formatDecimalCell(tax),
+  'Brutto (EUR)': ({ total }) => formatDecimalCell(total),
+  Zahlart: ({ paidCash }) => (paidCash ? 'bar' : 'unbar'),
+  'Fällig am': ({ dueOn }) => formatDateCell(dueOn),
+  'Bezahlt am': ({ paidOn }) => formatDateCell(paidOn),
+  'Storno zu': ({ originalNumber }) => formatTextCell(originalNumber),
+  'Storniert durch': ({ cancellationNumbers }) => formatTextCell(cancellationNumbers),
+  'Ausgestellt von': ({ userName }) => formatTextCell(userName),
+};
+
+// `issuedOn` is optional on the wire. An invoice without it counts on the day it first arrived.
+const JOURNAL_DATE = sql`coalesce(invoice."issuedOn", (
+  select (min("changedAt") at time zone 'Europe/Berlin')::date from history
+  where entity = 'invoice' and "recordId" = invoice.id::text
+))`;
+
+/** The CSV text of the invoices and cancellations that were issued in `period`. */
+export function buildInvoiceJournal(
+  db: ServerDatabase,
+  districtId: string,
+  period: Period,
+): Promise<string> {
+  return readFromSnapshot(db, async (snapshot) => {
+    let lines = '';
+    for await (const invoices of readInvoices(snapshot, districtId, period)) {
+      lines += formatCsvLines(invoices.map(formatRow));
+    }
+    if (lines === '') {
+      throw new AppError(
+        'journalEmpty',
+        `No invoice from ${period.firstDate} to ${period.lastDate}`,
+      );
+    }
+    return BYTE_ORDER_MARK + formatCsvLines([Object.keys(COLUMNS)]) + lines;
+  });
+}
+
+function formatRow(invoice: JournalInvoice): string[] {
+  const values = { ...invoice, ...calculateTotals(invoice.items, invoice.taxRate) };
+  return Object.values(COLUMNS).map((formatCell) => formatCell(values));
+}
+
+function readInvoices(
+  snapshot: ServerDatabase,
+  districtId: string,
+  { firstDate, lastDate }: Period,
+): AsyncGenerator<JournalInvoice[]> {
+  const query = selectRecords(snapshot, 'invoice')
+    .select([
+      sql<string>`to_char(${JOURNAL_DATE}, 'YYYY-MM-DD')`.as('journalDate'),
+      sql<string | null>`(
+        select number from invoice as original where original.id = invoice."cancelsInvoiceId"
+      )`.as('originalNumber'),
+      // Two offline devices can each cancel the same invoice.
+      sql<string | null>`(
+        select string_agg(number, ', ' order by number) from invoice as cancellation
+        where cancellation."propertyId" = invoice."propertyId"
+          and cancellation."cancelsInvoiceId" = invoice.id
+      )`.as('cancellationNumbers'),
+      sql<string | null>`(select name from "user" where id = invoice."userId")`.as('userName'),
+    ])
+    .where('districtId', '=', districtId)
+    .where('status', '!=', 'draft')
+    .where(sql<boolean>`${JOURNAL_DATE} between ${firstDate} and ${lastDate}`)
+    .orderBy('journalDate')
+    .orderBy('number');
+  return readBatches(snapshot, query);
+}

@@ -1,0 +1,30 @@
+import type { FastifyInstance } from 'fastify';
+import * as yup from 'yup';
+import { dateSchema } from '../../src/domain/entities/schemas';
+import { requireMaster } from '../auth/principal';
+import type { ServerContext } from '../context';
+import { parseInput } from '../http/validation';
+import { createArchiveLink } from './archiveLinks';
+import { buildInvoiceJournal } from './invoiceJournal';
+
+const periodSchema = yup
+  .object({ firstDate: dateSchema, lastDate: dateSchema })
+  .test(
+    'order',
+    'lastDate must not be before firstDate',
+    ({ firstDate, lastDate }) => !(lastDate < firstDate),
+  );
+
+export function registerExportRoutes(app: FastifyInstance, context: ServerContext): void {
+  app.addHook('onRequest', async (request) => requireMaster(request.principal));
+
+  app.get('/exports/invoice-journal', async (request, reply) => {
+    const period = parseInput(periodSchema, request.query);
+    const csv = await buildInvoiceJournal(context.db, request.principal.districtId, period);
+    return reply.type('text/csv; charset=utf-8').header('cache-control', 'no-store').send(csv);
+  });
+
+  app.post('/exports/archive-links', async (request, reply) =>
+    reply.status(201).send(await createArchiveLink(context, request.principal.deviceId)),
+  );
+}

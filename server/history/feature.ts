@@ -1,0 +1,4 @@
+import type { ServerFeature } from '../feature';
+import { registerHistoryRoutes } from './routes';
+
+export const historyFeature: ServerFeature = { registerRoutes: registerHistoryRoutes };

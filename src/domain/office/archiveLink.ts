@@ -1,0 +1,4 @@
+export interface ArchiveLink {
+  /** Holds a secret that works once. */
+  path: string;
+}

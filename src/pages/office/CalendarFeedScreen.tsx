@@ -1,0 +1,90 @@
+import Calendar from 'iconsax-react-nativejs/dist/cjs/Calendar';
+import Refresh from 'iconsax-react-nativejs/dist/cjs/Refresh';
+import Share from 'iconsax-react-nativejs/dist/cjs/Share';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  MenuSection,
+  Screen,
+  Section,
+  Stack,
+  SwitchField,
+  Text,
+  useAction,
+} from '../../components';
+import { ServerData } from '../../components/ServerData';
+import { usePlatform } from '../../hooks/usePlatform';
+import { CodeBox } from './CodeBox';
+import { useCalendarFeed } from './useCalendarFeed';
+
+export function CalendarFeedScreen(): ReactElement {
+  const { t } = useTranslation(['office', 'settings']);
+  const { query, feedUrl, isBusy, changeFeed } = useCalendarFeed();
+  const isDisabled = isBusy || !query.isOnline;
+
+  return (
+    <Screen title={t('settings:calendarFeed')}>
+      <ServerData query={query}>
+        {({ feedId }) => (
+          <>
+            <MenuSection hint={t('feed.purpose')}>
+              <SwitchField
+                icon={Calendar}
+                label={t('feed.publish')}
+                value={feedId !== null}
+                isDisabled={isDisabled}
+                onChange={(isOn) => changeFeed(isOn ? 'start' : 'stop')}
+              />
+            </MenuSection>
+            {feedId !== null && (
+              <FeedAddress
+                feedUrl={feedUrl}
+                canRenew={!isDisabled}
+                onRenew={() => changeFeed('renew')}
+              />
+            )}
+          </>
+        )}
+      </ServerData>
+    </Screen>
+  );
+}
+
+interface FeedAddressProps {
+  feedUrl: string | null;
+  canRenew: boolean;
+  onRenew(): unknown;
+}
+
+function FeedAddress({ feedUrl, canRenew, onRenew }: FeedAddressProps): ReactElement {
+  const { t } = useTranslation('office', { keyPrefix: 'feed' });
+  const { sharing } = usePlatform();
+  const [shareUrl] = useAction((url: string) => sharing.shareText(url));
+
+  return (
+    <Section title={t('address')} hint={t('addressHint')}>
+      <Card>
+        <Stack>
+          {feedUrl !== null && <CodeBox text={feedUrl} />}
+          <Text color="secondaryText">{t(feedUrl ? 'instructions' : 'addressElsewhere')}</Text>
+          <ButtonRow>
+            {feedUrl !== null && (
+              <Button isCompact label={t('share')} icon={Share} onPress={() => shareUrl(feedUrl)} />
+            )}
+            <Button
+              isCompact
+              variant="secondary"
+              label={t('renew')}
+              icon={Refresh}
+              isDisabled={!canRenew}
+              onPress={onRenew}
+            />
+          </ButtonRow>
+        </Stack>
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,79 @@
+import CloudCross from 'iconsax-react-nativejs/dist/cjs/CloudCross';
+import DocumentDownload from 'iconsax-react-nativejs/dist/cjs/DocumentDownload';
+import Share from 'iconsax-react-nativejs/dist/cjs/Share';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Button, Card, Screen, Section, Stack, Text, useAction } from '../../components';
+import { PeriodPicker } from '../../components/PeriodPicker';
+import { formatPeriod, getPresetPeriod } from '../../domain/dates/period';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useFormat } from '../../hooks/useFormat';
+import { useSession } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
+import { openDistrictArchive, shareInvoiceJournal } from '../../services/office/exports';
+
+const JOURNAL_PRESETS = ['lastMonth', 'thisMonth', 'lastQuarter', 'thisYear', 'lastYear'] as const;
+
+export function ExportsScreen(): ReactElement {
+  const { t } = useTranslation(['office', 'settings']);
+  const isOnline = useAppSelector((state) => state.sync.isOnline);
+  return (
+    <Screen title={t('settings:exports')}>
+      {!isOnline && <Banner tone="warning" icon={CloudCross} message={t('exportsOffline')} />}
+      <JournalSection isOnline={isOnline} />
+      <ArchiveSection isOnline={isOnline} />
+    </Screen>
+  );
+}
+
+function JournalSection({ isOnline }: { isOnline: boolean }): ReactElement {
+  const { t } = useTranslation('office', { keyPrefix: 'journal' });
+  const session = useSession();
+  const { formatDate } = useFormat();
+  const today = useToday();
+  const [period, setPeriod] = useState(() => getPresetPeriod(JOURNAL_PRESETS[0], today));
+  const [shareJournal, isBusy] = useAction(() => shareInvoiceJournal(session, period, t('title')));
+
+  return (
+    <Section title={t('title')} hint={t('hint')}>
+      <PeriodPicker presets={JOURNAL_PRESETS} period={period} onChange={setPeriod} />
+      <Card>
+        <Stack>
+          <Text variant="bodyStrong">{formatPeriod(period, formatDate)}</Text>
+          <Text color="secondaryText">{t('contents')}</Text>
+          <Button
+            label={t('export')}
+            icon={Share}
+            isBusy={isBusy}
+            isDisabled={!isOnline}
+            onPress={shareJournal}
+          />
+        </Stack>
+      </Card>
+    </Section>
+  );
+}
+
+function ArchiveSection({ isOnline }: { isOnline: boolean }): ReactElement {
+  const { t } = useTranslation('office', { keyPrefix: 'archive' });
+  const session = useSession();
+  const [openArchive, isBusy] = useAction(() => openDistrictArchive(session));
+
+  return (
+    <Section title={t('title')} hint={t('hint')}>
+      <Card>
+        <Stack>
+          <Text color="secondaryText">{t('contents')}</Text>
+          <Button
+            variant="secondary"
+            label={t('download')}
+            icon={DocumentDownload}
+            isBusy={isBusy}
+            isDisabled={!isOnline}
+            onPress={openArchive}
+          />
+        </Stack>
+      </Card>
+    </Section>
+  );
+}

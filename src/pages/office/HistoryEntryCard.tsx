@@ -1,0 +1,43 @@
+import Add from 'iconsax-react-nativejs/dist/cjs/Add';
+import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
+import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListCard } from '../../components';
+import type { EntityName } from '../../domain/entities/registry';
+import type { RecordHistoryEntry } from '../../domain/office/recordHistory';
+import { joinDetails } from '../../domain/text/joinDetails';
+import { useFormat } from '../../hooks/useFormat';
+import { FieldComparison } from '../changes/FieldComparison';
+
+interface HistoryEntryCardProps {
+  entity: EntityName;
+  entry: RecordHistoryEntry;
+}
+
+const ACTION_APPEARANCES = {
+  create: { icon: Add, tone: 'good' },
+  update: { icon: Edit2, tone: 'accent' },
+  delete: { icon: Trash, tone: 'bad' },
+} as const;
+
+export function HistoryEntryCard({ entity, entry }: HistoryEntryCardProps): ReactElement {
+  const { t } = useTranslation('office', { keyPrefix: 'history' });
+  const { formatDateTime } = useFormat();
+  const { action, authorKind, userName } = entry;
+  const isProgram = authorKind === 'import' || authorKind === 'office';
+  const author = joinDetails([userName, isProgram && t(`authors.${authorKind}`)]);
+  const before = { label: t('before'), values: entry.before };
+  const after = { label: t('after'), values: entry.after };
+  const sides = action === 'update' ? { left: before, right: after } : { left: after };
+
+  return (
+    <ListCard
+      {...ACTION_APPEARANCES[action]}
+      caption={formatDateTime(entry.changedAt)}
+      title={t(`actions.${action}`)}
+      detail={author || t('authors.server')}
+      footer={action !== 'delete' && <FieldComparison entity={entity} {...sides} />}
+    />
+  );
+}
