@@ -108,6 +108,7 @@ export const media: typeof english = {
     signHere: 'Bitte hier unterschreiben',
     signerName: 'Es unterschreibt',
     turn: 'Zum Kunden drehen',
+    turnBack: 'Zurückdrehen',
     clear: 'Leeren',
     accept: 'Übernehmen',
   },

@@ -102,6 +102,7 @@ export const media = {
     signHere: 'Sign here',
     signerName: 'Signer’s name',
     turn: 'Turn to signer',
+    turnBack: 'Turn back',
     clear: 'Clear',
     accept: 'Accept',
   },

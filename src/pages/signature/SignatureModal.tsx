@@ -2,13 +2,12 @@ import Eraser from 'iconsax-react-nativejs/dist/cjs/Eraser';
 import Refresh2 from 'iconsax-react-nativejs/dist/cjs/Refresh2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import {
   Button,
   CheckIcon,
-  Chip,
-  ChipRow,
   CloseIcon,
   FullScreenModal,
   IconButton,
@@ -76,13 +75,17 @@ function SignatureForm({
 
   const controls = (
     <Stack gap="sm">
-      <ChipRow>
-        <Chip label={t('signature.turn')} icon={Refresh2} onPress={turnPad} />
-        <Chip label={t('signature.clear')} icon={Eraser} onPress={clearStrokes} />
-      </ChipRow>
+      <Button
+        isCompact
+        variant="secondary"
+        icon={Refresh2}
+        label={t(isTurned ? 'signature.turnBack' : 'signature.turn')}
+        onPress={turnPad}
+      />
       <Button
         label={t('signature.accept')}
         icon={CheckIcon}
+        isCompact={isLandscape}
         isDisabled={!trimmedName || !isSignature(strokes)}
         isBusy={isAccepting}
         onPress={acceptSignature}
@@ -91,10 +94,10 @@ function SignatureForm({
   );
 
   return (
-    <SafeAreaView style={styles.safeArea}>
+    <SafeAreaView style={styles.filling}>
       <View style={[styles.page, isLandscape && styles.landscapePage, isTurned && styles.turned]}>
         <View style={isLandscape ? styles.sidePanel : styles.topPanel}>
-          <ScrollView keyboardShouldPersistTaps="handled">
+          <KeyboardAwareScrollView bottomOffset={spacing.xl} keyboardShouldPersistTaps="handled">
             <Stack gap="sm">
               <Row justify="space-between">
                 <Text role="heading" variant="value" color="heading">
@@ -113,15 +116,29 @@ function SignatureForm({
                 kind="name"
                 value={name}
                 onChange={setName}
+                // The keyboard does not turn, and would cover the turned field.
+                onFocus={() => setIsTurned(false)}
                 error={
                   !trimmedName && strokes.length > 0 ? t('common:validation.required') : undefined
                 }
               />
             </Stack>
-          </ScrollView>
+          </KeyboardAwareScrollView>
           {isLandscape && controls}
         </View>
-        <SigningArea key={clearCount} strokes={strokes} onChange={setStrokes} />
+        <View style={styles.filling}>
+          <SigningArea key={clearCount} strokes={strokes} onChange={setStrokes} />
+          <View style={styles.padCorner}>
+            <Button
+              isCompact
+              variant="plain"
+              icon={Eraser}
+              label={t('signature.clear')}
+              isDisabled={strokes.length === 0}
+              onPress={clearStrokes}
+            />
+          </View>
+        </View>
         {!isLandscape && controls}
       </View>
     </SafeAreaView>
@@ -129,7 +146,8 @@ function SignatureForm({
 }
 
 const useStyles = createStyles(() => ({
-  safeArea: { flex: 1 },
+  filling: { flex: 1 },
+  padCorner: { position: 'absolute', top: spacing.xs, right: spacing.xs },
   page: { flex: 1, gap: spacing.md, padding: spacing.md },
   landscapePage: { flexDirection: 'row' },
   turned: { transform: [{ rotate: '180deg' }] },
