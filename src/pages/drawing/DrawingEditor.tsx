@@ -77,9 +77,11 @@ export function DrawingEditor({
     onMarksChange(replaceMark(drawing.marks, mark.id, replacement));
   }
 
+  // An edit made while the editor saves would be missing from the result.
+  const lockStyle = isSaving && styles.locked;
+
   return (
-    // A stroke drawn while the editor saves would be missing from the result.
-    <View style={[styles.filling, isSaving && styles.locked]}>
+    <>
       <MediaScreen
         title={title}
         subtitle={t(`drawing.hints.${settings.tool}`, {
@@ -88,45 +90,49 @@ export function DrawingEditor({
         actions={actions}
         notice={history.isRestored && <RestoredDraftBanner onDiscard={history.discardEdits} />}
         controls={
-          <DrawingToolbar
-            toolset={toolset}
-            settings={settings}
-            onChange={setSettings}
-            commands={commands}
-          >
-            <IconButton
-              icon={UndoIcon}
-              variant="neutral"
-              label={t('drawing.undo')}
-              isDisabled={!history.canUndo}
-              onPress={history.undoEdit}
-            />
-            <IconButton
-              icon={RedoIcon}
-              variant="neutral"
-              label={t('drawing.redo')}
-              isDisabled={!history.canRedo}
-              onPress={history.redoEdit}
-            />
-            <View style={styles.filling}>
-              <Button
-                isCompact
-                icon={CheckIcon}
-                label={t('common:save')}
-                isBusy={isSaving}
-                onPress={saveDrawing}
+          <View style={lockStyle}>
+            <DrawingToolbar
+              toolset={toolset}
+              settings={settings}
+              onChange={setSettings}
+              commands={commands}
+            >
+              <IconButton
+                icon={UndoIcon}
+                variant="neutral"
+                label={t('drawing.undo')}
+                isDisabled={!history.canUndo}
+                onPress={history.undoEdit}
               />
-            </View>
-          </DrawingToolbar>
+              <IconButton
+                icon={RedoIcon}
+                variant="neutral"
+                label={t('drawing.redo')}
+                isDisabled={!history.canRedo}
+                onPress={history.redoEdit}
+              />
+              <View style={styles.filling}>
+                <Button
+                  isCompact
+                  icon={CheckIcon}
+                  label={t('common:save')}
+                  isBusy={isSaving}
+                  onPress={saveDrawing}
+                />
+              </View>
+            </DrawingToolbar>
+          </View>
         }
       >
-        <DrawingSurface
-          {...drawing}
-          label={t('drawing.surface')}
-          background={background}
-          settings={settings}
-          onTrace={handleTrace}
-        />
+        <View style={[styles.filling, lockStyle]}>
+          <DrawingSurface
+            {...drawing}
+            label={t('drawing.surface')}
+            background={background}
+            settings={settings}
+            onTrace={handleTrace}
+          />
+        </View>
       </MediaScreen>
       {textToEdit && (
         <TextSheet
@@ -134,7 +140,7 @@ export function DrawingEditor({
           onFinish={(text) => finishText(textToEdit, text)}
         />
       )}
-    </View>
+    </>
   );
 }
 

@@ -11,7 +11,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { IconButton, Row, Stack, Text, useLayout } from '../../components';
+import { IconButton, Row, Text, useLayout } from '../../components';
 import { createStyles, darkPalette, spacing, ThemeContext, useTheme } from '../../theme';
 
 /** In a lower window, as on a turned phone, the controls stand beside the picture. */
@@ -45,26 +45,23 @@ export function MediaScreen({
   useLayoutEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
 
   const header = (
-    <Stack gap="sm" style={styles.bar}>
-      <Row gap="md">
-        <IconButton
-          icon={ArrowLeft2}
-          variant="neutral"
-          label={t('back')}
-          onPress={navigation.goBack}
-        />
-        <View style={styles.filling}>
-          <Text role="heading" variant="heading" color="heading" numberOfLines={1}>
-            {title}
-          </Text>
-          <Text variant="detail" color="secondaryText" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        </View>
-        {actions}
-      </Row>
-      {notice}
-    </Stack>
+    <Row gap="md" style={styles.bar}>
+      <IconButton
+        icon={ArrowLeft2}
+        variant="neutral"
+        label={t('back')}
+        onPress={navigation.goBack}
+      />
+      <View style={styles.filling}>
+        <Text role="heading" variant="heading" color="heading" numberOfLines={1}>
+          {title}
+        </Text>
+        <Text variant="detail" color="secondaryText" numberOfLines={1}>
+          {subtitle}
+        </Text>
+      </View>
+      {actions}
+    </Row>
   );
   const controlBar = <View style={styles.bar}>{controls}</View>;
 
@@ -78,7 +75,10 @@ export function MediaScreen({
       ) : (
         header
       )}
-      <View style={styles.filling}>{children}</View>
+      <View style={styles.filling}>
+        {notice ? <View style={styles.notice}>{notice}</View> : null}
+        {children}
+      </View>
       {!hasSidePanel && controlBar}
     </SafeAreaView>
   );
@@ -103,5 +103,6 @@ const useStyles = createStyles(({ colors }) => ({
   sidePanel: { width: SIDE_PANEL_WIDTH, flexGrow: 0 },
   sidePanelContent: { flexGrow: 1, justifyContent: 'space-between' },
   bar: { padding: spacing.md },
+  notice: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   filling: { flex: 1 },
 }));

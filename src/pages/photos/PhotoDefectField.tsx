@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View, type ViewStyle } from 'react-native';
 import { ChoiceField, useAction } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { usePropertyRecords } from '../../hooks/useRecord';
@@ -13,7 +14,13 @@ function truncateText(text: string): string {
 }
 
 /** Ties the photo to one of the property's open defects. Renders nothing if there is none. */
-export function PhotoDefectField({ photo }: { photo: EntityRecord<'photo'> }): ReactElement | null {
+export function PhotoDefectField({
+  photo,
+  style,
+}: {
+  photo: EntityRecord<'photo'>;
+  style: ViewStyle;
+}): ReactElement | null {
   const session = useSession();
   const { getEntityLabel, getValueLabel } = useRecordLabels();
   const defects = (usePropertyRecords('defect', photo.propertyId) ?? []).filter(
@@ -25,16 +32,18 @@ export function PhotoDefectField({ photo }: { photo: EntityRecord<'photo'> }): R
   if (defects.length === 0) return null;
 
   return (
-    <ChoiceField
-      label={getEntityLabel('defect')}
-      options={defects.map(({ id, text, area }) => ({
-        value: id,
-        label: truncateText(text),
-        detail: getValueLabel('defectArea', area),
-      }))}
-      value={photo.defectId}
-      onChange={setDefectId}
-      onClear={() => setDefectId(null)}
-    />
+    <View style={style}>
+      <ChoiceField
+        label={getEntityLabel('defect')}
+        options={defects.map(({ id, text, area }) => ({
+          value: id,
+          label: truncateText(text),
+          detail: getValueLabel('defectArea', area),
+        }))}
+        value={photo.defectId}
+        onChange={setDefectId}
+        onClear={() => setDefectId(null)}
+      />
+    </View>
   );
 }

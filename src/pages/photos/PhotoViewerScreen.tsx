@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet } from 'react-native';
-import { Button, Row, Screen, SegmentedControl, Stack, StatusPill } from '../../components';
+import { Image, StyleSheet, View } from 'react-native';
+import { Button, Row, Screen, SegmentedControl, StatusPill } from '../../components';
 import { findPhoto, type ListedPhoto } from '../../database/queries/photos';
 import { getCanvasSize } from '../../domain/photos/photoEdits';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
-import { sizes } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { DrawingSurface } from '../drawing/DrawingSurface';
 import { DarkTheme, MediaScreen } from '../drawing/MediaScreen';
 import { useHasUnsavedEdits } from '../drawing/useEditHistory';
@@ -54,25 +54,22 @@ function PhotoViewer({ photo }: { photo: ListedPhoto }): ReactElement {
       subtitle={formatDateTime(photo.takenAt)}
       actions={<PhotoMenu photo={photo} />}
       controls={
-        <Stack style={styles.controls}>
-          <Row isWrapping>
-            <StatusPill
-              {...UPLOAD_STATE_STYLES[photo.uploadState]}
-              label={t(`photos.uploadStates.${photo.uploadState}`)}
-            />
-            {hasUnsavedEdits && <StatusPill tone="warning" label={t('drawing.unsaved')} />}
-          </Row>
-          <PhotoDefectField photo={photo} />
+        <Row isWrapping align="flex-end" justify="center">
+          <PhotoDefectField photo={photo} style={styles.control} />
           {photo.edits && (
-            <SegmentedControl<Variant>
-              label={t('viewer.variant')}
-              options={VARIANTS.map((value) => ({ value, label: t(`viewer.${value}`) }))}
-              value={variant}
-              onChange={setVariant}
-            />
+            <View style={styles.control}>
+              <SegmentedControl<Variant>
+                label={t('viewer.variant')}
+                options={VARIANTS.map((value) => ({ value, label: t(`viewer.${value}`) }))}
+                value={variant}
+                onChange={setVariant}
+              />
+            </View>
           )}
-          <Button icon={Edit2} label={t('editor.open')} onPress={openEditor} />
-        </Stack>
+          <View style={styles.control}>
+            <Button isCompact icon={Edit2} label={t('editor.open')} onPress={openEditor} />
+          </View>
+        </Row>
       }
     >
       {image ? (
@@ -85,10 +82,24 @@ function PhotoViewer({ photo }: { photo: ListedPhoto }): ReactElement {
       ) : (
         <PhotoPlaceholder {...photoImage} />
       )}
+      <Row isWrapping style={styles.statuses}>
+        <StatusPill
+          {...UPLOAD_STATE_STYLES[photo.uploadState]}
+          label={t(`photos.uploadStates.${photo.uploadState}`)}
+        />
+        {hasUnsavedEdits && <StatusPill tone="warning" label={t('drawing.unsaved')} />}
+      </Row>
     </MediaScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { width: '100%', maxWidth: sizes.maxSheetWidth, alignSelf: 'center' },
+  control: { flexGrow: 1, flexBasis: 300, maxWidth: sizes.maxSheetWidth },
+  statuses: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.md,
+    maxWidth: '80%',
+    pointerEvents: 'none',
+  },
 });

@@ -17,7 +17,7 @@ export function getThumbnail(page: Page, area: string): Locator {
   return getPhotoGroup(page, area).getByRole('button', { name: /^Photo of/ });
 }
 
-export async function openCamera(page: Page, area: string): Promise<void> {
+async function openCamera(page: Page, area: string): Promise<void> {
   await getPhotoGroup(page, area).getByRole('button', { name: 'Add photo' }).click();
   await pressButton(page, 'Camera');
 }
