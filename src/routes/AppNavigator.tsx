@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
-import { ErrorBoundary } from '../components';
+import { ErrorBoundary, useReportScreenTransition } from '../components';
 import { accountScreens } from './features/account';
 import { calendarScreens } from './features/calendar';
 import { districtScreens } from './features/district';
@@ -37,10 +37,13 @@ const SCREENS: Partial<Record<keyof StackParams, ComponentType>> = {
 };
 
 export function AppNavigator(): ReactElement {
+  const reportTransition = useReportScreenTransition();
   return (
     <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        // From iOS 26 a swipe to the right anywhere goes back, also one on a slider.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+        screenListeners={{ focus: reportTransition }}
         screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
       >
         {Object.entries(SCREENS).map(([name, component]) => (
