@@ -1,0 +1,81 @@
+import type { SeededDistrict } from '../../dev/demo/seedDistrict';
+
+/** The ids of generated records. `propertyId` is Lindenstraße 1. */
+export function selectIds({ batch, users }: SeededDistrict) {
+  const propertyId = batch.property![0].id;
+  const [detector] = batch.detector!;
+  const [defect] = batch.defect!;
+  const appointment = batch.appointment!.find((record) => record.propertyId === propertyId)!;
+  const blockId = batch.unit![0].propertyId;
+  const blockAppointment = batch.appointment!.find((record) => record.propertyId === blockId)!;
+  return {
+    house: { propertyId },
+    stop: { propertyId, appointmentId: appointment.id },
+    blockStop: { propertyId: blockId, appointmentId: blockAppointment.id },
+    boiler: { propertyId, installationId: batch.photo![0].installationId },
+    detector: { propertyId: detector.propertyId, detectorId: detector.id },
+    defect: { propertyId: defect.propertyId, defectId: defect.id },
+    invoice: { entity: 'invoice', recordId: batch.invoice![0].id },
+    measurement: { measurementId: batch.measurement![0].id },
+    photo: { photoId: batch.photo![0].id },
+    priceItem: { priceItemId: batch.priceItem![0].id },
+    employee: { userId: users[1].id },
+  };
+}
+
+type RouteCase = [
+  expectedContent: string | RegExp,
+  getParams?: (ids: ReturnType<typeof selectIds>) => object,
+];
+
+/** Where a screen shows records, the expected content comes from them. */
+export const ROUTE_CASES: Record<string, RouteCase> = {
+  Calendar: ['Kastanienallee 1'],
+  Contacts: ['Walddörfer Wohnen eG'],
+  OpenWork: ['Amselweg 1'],
+  Documents: ['Invoice U2-0-00001'],
+  Settings: ['Kehrbezirk Walddörfer'],
+
+  AddressDetail: ['Jan Müller', (ids) => ids.house],
+  AppointmentEditor: ['Lindenstraße 1', (ids) => ids.stop],
+  CashTakings: ['Jonas Albers'],
+  ChangePassword: ['meister@example.com'],
+  DefectEditor: ['Abgasweg ist verstopft.', (ids) => ids.defect],
+  DetectorEditor: ['Ei Electronics', (ids) => ids.detector],
+  DetectorLogEditor: ['Test alarm sounds', (ids) => ids.detector],
+  DocumentViewer: ['PDF: Invoice', (ids) => ids.invoice],
+  EnergyLawEditor: ['Not applicable', (ids) => ({ ...ids.house, item: 'pipeInsulation' })],
+  FirmSettings: ['Schornsteinfegerbetrieb Rußmann'],
+  Flats: ['0 of 40 done', (ids) => ids.blockStop],
+  FormEditor: ['Jan Müller', (ids) => ({ ...ids.house, template: 'sepaMandate' })],
+  Import: ['Choose file'],
+  Installation: [/Vaillant.*Uploaded/, (ids) => ids.boiler],
+  InstallationEditor: ['Hauswirtschaftsraum', (ids) => ids.boiler],
+  InvoiceEditor: ['Abgaswegeüberprüfung', (ids) => ids.stop],
+  Measurement: [/Last: \d+\sppm/, (ids) => ids.house],
+  MeasurementDetail: ['The requirements are met.', (ids) => ids.measurement],
+  MeasurementLimits: ['1000'],
+  NewContact: ['Lindenstraße 1, 22359 Hamburg', (ids) => ids.house],
+  Notices: ['Jan Müller', (ids) => ({ appointmentIds: [ids.stop.appointmentId] })],
+  PhotoCamera: ['Take photo', (ids) => ({ ...ids.boiler, area: 'fireplace', defectId: null })],
+  PhotoEditor: ['Drawing area', (ids) => ids.photo],
+  PhotoViewer: ['| Photo |', (ids) => ids.photo],
+  PlanStreet: ['Lena Brodersen'],
+  PriceItemEditor: ['Schornstein kehren', (ids) => ids.priceItem],
+  PriceList: ['Schornstein kehren'],
+  Property: ['Hund im Garten', (ids) => ids.stop],
+  PropertyEditor: ['Hund im Garten', (ids) => ids.house],
+  RoofSketch: ['Drawing area', (ids) => ids.house],
+  Sync: ['Nothing is waiting'],
+  UnitEditor: ['Number of flats', (ids) => ids.house],
+  Visit: ['Inspection, Measurement', (ids) => ({ ...ids.stop, outcome: 'done' })],
+};
+
+/** By the tab's label, for Lindenstraße 1. */
+export const PROPERTY_TAB_CONTENT = {
+  'House file': 'Anlagenverzeichnis',
+  Installations: 'Connecting piece (Hauswirtschaftsraum)',
+  Measurement: 'Flue-gas loss 5.4',
+  Detectors: 'Add detector',
+  'Energy-law': 'Pipe insulation',
+};

@@ -1,0 +1,59 @@
+import { pressButton, startApp, stopApp, type PhoneApp } from './support/phoneApp';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { isTaskDefined } from 'expo-task-manager';
+import { PROPERTY_TAB_CONTENT, ROUTE_CASES, selectIds } from './routeCases';
+import { startDistrictServer, type DistrictServer } from './support/districtServer';
+import { expectContent, listStringsOutsideText } from './support/renderedViews';
+
+test('the entry defines the background task before anything is rendered', () => {
+  expect(isTaskDefined('background-sync')).toBe(true);
+});
+
+describe('the signed-in app', () => {
+  const consoleError = jest.spyOn(console, 'error');
+  let server: DistrictServer;
+  let app: PhoneApp;
+
+  beforeAll(async () => {
+    server = await startDistrictServer();
+    app = await startApp(server.url);
+  }, 180_000);
+
+  afterEach(() => expect(consoleError.mock.calls.splice(0)).toEqual([]));
+  afterAll(() => stopApp(app).finally(server.stop));
+
+  async function openCase(name: string): Promise<void> {
+    const [expectedContent, getParams] = ROUTE_CASES[name];
+    app.openRoute(name, getParams?.(selectIds(server)) ?? {});
+    await expectContent(expectedContent);
+  }
+
+  test('has no route that ROUTE_CASES omits', () => {
+    expect([...app.routeNames].sort()).toEqual(Object.keys(ROUTE_CASES).sort());
+  });
+
+  test.each(Object.keys(ROUTE_CASES))('opens %s', async (name) => {
+    await openCase(name);
+    expect(listStringsOutsideText()).toEqual([]);
+  });
+
+  test('opens the signature pad', async () => {
+    await openCase('Visit');
+    await pressButton('Sign');
+    await expectContent('Sign here');
+  });
+
+  describe('a property', () => {
+    beforeAll(() => openCase('Property'));
+
+    test('has no tab that PROPERTY_TAB_CONTENT omits', () => {
+      expect(screen.getAllByRole('tab')).toHaveLength(Object.keys(PROPERTY_TAB_CONTENT).length);
+    });
+
+    test.each(Object.entries(PROPERTY_TAB_CONTENT))('opens the tab %s', async (name, expected) => {
+      fireEvent.press(screen.getByRole('tab', { name }));
+      await expectContent(expected);
+      expect(listStringsOutsideText()).toEqual([]);
+    });
+  });
+});
