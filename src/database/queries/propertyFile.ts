@@ -2,6 +2,7 @@ import type { EntityRecord } from '../../domain/entities/registry';
 import { sortNaturally } from '../../domain/text/naturalOrder';
 import type { Database } from '../schema';
 import { listContacts } from './contacts';
+import { listDefects } from './findings';
 import { findRecord, listPropertyRecords } from './records';
 import { listUnits } from './units';
 
@@ -14,6 +15,8 @@ export interface PropertyFile {
   installations: EntityRecord<'installation'>[];
   appointments: EntityRecord<'appointment'>[];
   visits: EntityRecord<'visit'>[];
+  /** The open ones first. */
+  defects: EntityRecord<'defect'>[];
 }
 
 /** One result, so that a property's screens appear in one piece and share one cache entry. */
@@ -23,16 +26,25 @@ export async function findPropertyFile(
 ): Promise<PropertyFile | null> {
   const property = await findRecord(db, 'property', propertyId);
   if (!property) return null;
-  const [contacts, units, installations, appointments, visits] = await Promise.all([
+  const [contacts, units, installations, appointments, visits, defects] = await Promise.all([
     listContacts(db, propertyId),
     listUnits(db, propertyId),
     listPropertyRecords(db, 'installation', propertyId),
     listPropertyRecords(db, 'appointment', propertyId),
     listPropertyRecords(db, 'visit', propertyId),
+    listDefects(db, propertyId),
   ]);
   const sortedInstallations = sortNaturally(installations, (installation) => {
     const unitNumber = units.findIndex((unit) => unit.id === installation.unitId) + 1;
     return `${installation.decommissionedOn ? 1 : 0} ${unitNumber} ${installation.location ?? ''}`;
   });
-  return { property, contacts, units, installations: sortedInstallations, appointments, visits };
+  return {
+    property,
+    contacts,
+    units,
+    installations: sortedInstallations,
+    appointments,
+    visits,
+    defects,
+  };
 }

@@ -1,10 +1,7 @@
-import { addToDate } from '../dates/calendarDate';
+import { proposeDeadline } from '../defects/deadline';
 import type { DefectArea, DefectSeverity } from '../entities/defect';
 import type { Assessment } from './assess';
 import type { CheckItem, MeasurementType } from './checkItems';
-
-/** Proposed where no rule sets a period. The sweep can change it on the defect. */
-const DEFAULT_DEADLINE_WEEKS = 6;
 
 const CHECK_ITEM_AREAS: Partial<Record<CheckItem, DefectArea>> = {
   combustionAir: 'combustionAir',
@@ -27,10 +24,9 @@ export function proposeDefect(
 ): DefectProposal | null {
   if (assessment.verdict !== 'fail') return null;
   const area = type === 'gasInspection' ? 'gasInstallation' : getApplianceArea(assessment);
-  if (assessment.mustShutDown) return { area, severity: 'danger', foundOn, deadline: foundOn };
-
-  const weeks = assessment.repeatWeeks ?? DEFAULT_DEADLINE_WEEKS;
-  return { area, severity: 'major', foundOn, deadline: addToDate(foundOn, weeks, 'weeks') };
+  const severity = assessment.mustShutDown ? 'danger' : 'major';
+  const deadline = proposeDeadline(severity, foundOn, assessment.repeatWeeks);
+  return { area, severity, foundOn, deadline };
 }
 
 function getApplianceArea({ results, defectiveItems: [firstItem] }: Assessment): DefectArea {

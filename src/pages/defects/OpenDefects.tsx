@@ -2,17 +2,19 @@ import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../components';
-import { listDefects } from '../../database/queries/findings';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
+import type { PropertyFile } from '../../database/queries/propertyFile';
 import { useCreateReport } from '../documents/useCreateReport';
 import { useExpandableList } from '../property/useExpandableList';
 import { DefectCard } from './DefectCard';
 
 /** The defects to follow up at this visit, for the property's header. */
-export function OpenDefects({ propertyId }: { propertyId: string }): ReactElement | null {
+export function OpenDefects({
+  file: { property, defects },
+}: {
+  file: PropertyFile;
+}): ReactElement | null {
   const { t } = useTranslation('defects');
   const [createReport] = useCreateReport();
-  const defects = useLocalQuery(listDefects, propertyId) ?? [];
   const openDefects = defects.filter(({ closedOn }) => closedOn === null);
   const { visibleItems, showAllButton } = useExpandableList(openDefects, 2);
   if (openDefects.length === 0) return null;
@@ -23,7 +25,7 @@ export function OpenDefects({ propertyId }: { propertyId: string }): ReactElemen
       action={{
         icon: DocumentText,
         label: t('notice'),
-        onPress: () => createReport({ type: 'defectNotice', propertyId }),
+        onPress: () => createReport({ type: 'defectNotice', propertyId: property.id }),
       }}
     >
       {visibleItems.map((defect) => (

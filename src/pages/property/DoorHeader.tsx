@@ -54,7 +54,7 @@ export function DoorHeader({ file, appointment }: DoorHeaderProps): ReactElement
         {property.accessNotes ? <MenuRow icon={Key} label={property.accessNotes} /> : null}
         {appointment && <AppointmentRow appointment={appointment} visits={visits} />}
       </MenuSection>
-      <OpenDefects propertyId={propertyId} />
+      <OpenDefects file={file} />
     </Stack>
   );
 }
