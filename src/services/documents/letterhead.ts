@@ -7,7 +7,7 @@ import { getMediaType } from '../../domain/files/fileKey';
 import type { FileReference, FileStore } from '../files/fileStore';
 import type { Session } from '../session/session';
 
-export async function readDataUri(files: FileStore, reference: FileReference): Promise<string> {
+async function readDataUri(files: FileStore, reference: FileReference): Promise<string> {
   const bytes = await files.readFile(reference);
   return `data:${getMediaType(reference.fileKey)};base64,${fromUint8Array(bytes)}`;
 }

@@ -4,17 +4,17 @@ import {
   listPendingPdfs,
 } from '../../database/queries/pendingPdfs';
 import { findRecord, getRecord } from '../../database/queries/records';
-import type { Store } from '../../database/store';
 import { PAGE_MARGINS } from '../../documents/frame/pageStyles';
 import type { DocumentReference } from '../../domain/entities/email';
 import { AppError } from '../../domain/errors/appError';
 import type { Printer } from '../../ports/printer';
+import { createSerialQueue } from '../session/serialQueue';
 import type { DocumentSession } from './documentTransaction';
 import { loadLetterhead } from './letterhead';
 import { renderRecordHtml } from './letterRecords';
 
-// A store's PDFs are rendered one at a time, so that two callers never render the same one.
-const queueTails = new WeakMap<Store, Promise<unknown>>();
+// PDFs are rendered one at a time, so that two callers never render the same one.
+const renderSerially = createSerialQueue();
 
 export async function renderPdf(printer: Printer, html: string): Promise<Uint8Array> {
   try {
@@ -25,17 +25,15 @@ export async function renderPdf(printer: Printer, html: string): Promise<Uint8Ar
 }
 
 /** Returns the file key of a document's PDF, and renders and stores the PDF first if it has none. */
-export function ensurePdf(session: DocumentSession, reference: DocumentReference): Promise<string> {
-  const runTask = (): Promise<string> => storeMissingPdf(session, reference);
-  const result = (queueTails.get(session.store) ?? Promise.resolve()).then(runTask, runTask);
-  queueTails.set(session.store, result);
-  return result;
+export async function ensurePdf(session: DocumentSession, reference: DocumentReference): Promise<string> {
+  const { pdfUri } = await getRecord(session.store.db, reference.entity, reference.recordId);
+  return pdfUri ?? renderSerially(() => storeMissingPdf(session, reference));
 }
 
 /** Never rejects: a PDF that fails stays pending, and opening its document shows the error. */
 export async function renderPendingPdfs(session: DocumentSession): Promise<void> {
   const references = await listPendingPdfs(session.store.db).catch(() => []);
-  await Promise.allSettled(references.map((reference) => ensurePdf(session, reference)));
+  await Promise.allSettled(references.map((reference) => renderSerially(() => storeMissingPdf(session, reference))));
 }
 
 async function storeMissingPdf(
