@@ -8,7 +8,7 @@ import { MAX_INVOICE_ITEMS } from '../../domain/entities/invoice';
 import { addPriceItem } from '../../domain/invoices/invoiceDraft';
 import type { InvoiceItem } from '../../domain/invoices/invoiceTotals';
 import { InvoiceItemCard } from './InvoiceItemCard';
-import { hasAmount, type InvoiceValues } from './invoiceSchema';
+import { hasAmount, omitBlankLastItem, type InvoiceValues } from './invoiceSchema';
 import { InvoiceTotals } from './InvoiceTotals';
 import { PriceListSheet } from './PriceListSheet';
 
@@ -24,6 +24,7 @@ export function InvoiceItemsSection({ taxRate }: { taxRate: string }): ReactElem
   } = useFormikContext<InvoiceValues>();
   const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
   const [isPriceListOpen, setIsPriceListOpen] = useState(false);
+  const filledItems = omitBlankLastItem(items);
   const isFull = items.length >= MAX_INVOICE_ITEMS;
 
   function replaceItems(newItems: InvoiceItem[], indexToExpand: number | null = null): void {
@@ -73,7 +74,7 @@ export function InvoiceItemsSection({ taxRate }: { taxRate: string }): ReactElem
           icon={Add}
           label={t('invoice.addItem')}
           isDisabled={isFull}
-          onPress={() => replaceItems([...items, EMPTY_ITEM], items.length)}
+          onPress={() => replaceItems([...filledItems, EMPTY_ITEM], filledItems.length)}
         />
       </ButtonRow>
       <Card>
@@ -81,7 +82,7 @@ export function InvoiceItemsSection({ taxRate }: { taxRate: string }): ReactElem
       </Card>
       <PriceListSheet
         isVisible={isPriceListOpen}
-        onChoose={(priceItem) => replaceItems(addPriceItem(items, priceItem))}
+        onChoose={(priceItem) => replaceItems(addPriceItem(filledItems, priceItem))}
         onClose={() => setIsPriceListOpen(false)}
       />
     </Section>

@@ -20,7 +20,7 @@ const itemSchema = yup.object({
 
 export const invoiceSchema = yup.object({
   recipient: completeRecipientSchema,
-  items: yup.array(itemSchema).max(MAX_INVOICE_ITEMS).defined(),
+  items: yup.array(itemSchema).transform(omitBlankLastItem).max(MAX_INVOICE_ITEMS).defined(),
   taxRate: decimalSchema,
   paidCash: yup.boolean().defined(),
   serviceDate: dateSchema,
@@ -32,4 +32,10 @@ export type InvoiceValues = yup.InferType<typeof invoiceSchema>;
 /** False while the quantity or price is empty or unreadable. */
 export function hasAmount({ qty, unitPrice }: InvoiceItem): boolean {
   return decimalSchema.isValidSync(qty) && decimalSchema.isValidSync(unitPrice);
+}
+
+/** An item that was added and never filled in is ignored. The other items keep their indexes. */
+export function omitBlankLastItem(items: InvoiceItem[]): InvoiceItem[] {
+  const lastItem = items.at(-1);
+  return lastItem && !lastItem.text && !lastItem.unitPrice ? items.slice(0, -1) : items;
 }

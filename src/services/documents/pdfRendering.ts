@@ -25,7 +25,10 @@ export async function renderPdf(printer: Printer, html: string): Promise<Uint8Ar
 }
 
 /** Returns the file key of a document's PDF, and renders and stores the PDF first if it has none. */
-export async function ensurePdf(session: DocumentSession, reference: DocumentReference): Promise<string> {
+export async function ensurePdf(
+  session: DocumentSession,
+  reference: DocumentReference,
+): Promise<string> {
   const { pdfUri } = await getRecord(session.store.db, reference.entity, reference.recordId);
   return pdfUri ?? renderSerially(() => storeMissingPdf(session, reference));
 }
@@ -33,7 +36,9 @@ export async function ensurePdf(session: DocumentSession, reference: DocumentRef
 /** Never rejects: a PDF that fails stays pending, and opening its document shows the error. */
 export async function renderPendingPdfs(session: DocumentSession): Promise<void> {
   const references = await listPendingPdfs(session.store.db).catch(() => []);
-  await Promise.allSettled(references.map((reference) => renderSerially(() => storeMissingPdf(session, reference))));
+  await Promise.allSettled(
+    references.map((reference) => renderSerially(() => storeMissingPdf(session, reference))),
+  );
 }
 
 async function storeMissingPdf(
