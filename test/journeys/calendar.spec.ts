@@ -86,10 +86,10 @@ test('an appointment cancelled offline is marked until it is sent', async ({ sig
   await openFirstAppointmentEditor(page);
   await page.getByRole('button', { name: 'Cancel appointment' }).click();
   const card = page.getByRole('button', { name: /Cancelled Lindenstraße 1 / });
-  await expect(card).toContainText('Not sent yet');
+  await expect(card).toContainText('Not synced yet');
 
   await goOnline(page);
-  await expect(card).not.toContainText('Not sent yet');
+  await expect(card).not.toContainText('Not synced yet');
 });
 
 test('an appointment is deleted after a confirmation', async ({ signIn }) => {

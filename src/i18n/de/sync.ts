@@ -59,7 +59,7 @@ export const sync: typeof english = {
       '{{name}} hat das erfasst, als die Liegenschaft schon gelöscht war. Sie ist jetzt wieder da.',
   },
   markReviewed: 'Geprüft',
-  marks: { pending: 'Noch nicht gesendet', failed: 'Senden gescheitert', flagged: 'Konflikt' },
+  marks: { pending: 'Noch nicht abgeglichen', failed: 'Senden gescheitert', flagged: 'Konflikt' },
   errors: {
     invalidOperation: 'Der Server konnte diese Änderung nicht lesen.',
     invalidReference: 'Das verweist auf einen Eintrag einer anderen Liegenschaft.',

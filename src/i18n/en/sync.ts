@@ -51,7 +51,7 @@ export const sync = {
     deleted: '{{name}} recorded this after the property had been deleted. It is back now.',
   },
   markReviewed: 'Reviewed',
-  marks: { pending: 'Not sent yet', failed: 'Sending failed', flagged: 'Conflict' },
+  marks: { pending: 'Not synced yet', failed: 'Sending failed', flagged: 'Conflict' },
   errors: {
     invalidOperation: 'The server could not read this change.',
     invalidReference: 'This refers to an entry of another property.',

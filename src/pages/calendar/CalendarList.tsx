@@ -18,7 +18,7 @@ import type { CalendarEntry } from '../../domain/appointments/calendarEntry';
 import { addToDate } from '../../domain/dates/calendarDate';
 import { useFormat } from '../../hooks/useFormat';
 import { useSession } from '../../hooks/useSession';
-import { FirmDetailsPrompt } from '../firm/FirmDetailsPrompt';
+import { SetupCard } from '../district/SetupCard';
 import { DayProgress } from '../round/DayProgress';
 import { SyncBanner } from '../sync/SyncBanner';
 import { AppointmentCard } from './AppointmentCard';
@@ -142,7 +142,7 @@ export function CalendarList({
       listHeader={
         <>
           <SyncBanner onPress={() => navigation.navigate('Sync')} />
-          <FirmDetailsPrompt />
+          <SetupCard />
           {user.role === 'master' && <EmployeeSelector userId={userId} onChange={setUserId} />}
           {view === 'day' && (
             <WeekStrip
