@@ -1,6 +1,7 @@
 import { pressButton, startApp, stopApp, type PhoneApp } from './support/phoneApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { isTaskDefined } from 'expo-task-manager';
+import { NativeModules } from 'react-native';
 import { PROPERTY_TAB_CONTENT, ROUTE_CASES, selectIds } from './routeCases';
 import { startDistrictServer, type DistrictServer } from './support/districtServer';
 import { expectContent, listStringsOutsideText } from './support/renderedViews';
@@ -41,6 +42,13 @@ describe('the signed-in app', () => {
     await openCase('Visit');
     await pressButton('Sign');
     await expectContent('Sign here');
+  });
+
+  test("uploads a rendered PDF through React Native's networking", async () => {
+    await openCase('DocumentViewer');
+    await openCase('Sync');
+    const requests = JSON.stringify(NativeModules.Networking.sendRequest.mock.calls);
+    expect(requests).toContain(`"base64":"${btoa('%PDF-1')}`);
   });
 
   describe('a property', () => {
