@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { it } from 'node:test';
 import { EXPO_CLI_PATH, OFFLINE_ENVIRONMENT } from '../../scripts/expoCli';
-import { APPLICATION_ID } from '../../src/domain/analyzer/appHandOff';
+import { ANSWER_SCHEMES } from '../../src/domain/analyzer/appHandOff';
 
 interface ManifestElement {
   $: Record<string, string>;
@@ -59,8 +59,8 @@ export function checkAppConfig(): void {
     });
   }
 
-  it('registers the URL scheme to which the analyzer apps answer', () => {
-    assert.ok(config.scheme.includes(`testoapp+${APPLICATION_ID}`));
+  it('registers the URL schemes to which the analyzer apps answer', () => {
+    for (const scheme of ANSWER_SCHEMES) assert.ok(config.scheme.includes(scheme), scheme);
   });
 
   it('needs no iOS entitlement', () => {
