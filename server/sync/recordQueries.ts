@@ -1,4 +1,5 @@
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import type { FieldKind } from '../../src/domain/entities/fields';
 import { getEntity, type EntityName, type EntityRecord } from '../../src/domain/entities/registry';
 import { listColumnNames } from '../../src/domain/sync/recordValues';
 import type { ServerDatabase, ServerTables } from '../database/database';
@@ -8,9 +9,14 @@ export type StoredRecord<Name extends EntityName> = EntityRecord<Name> & {
   audience: string;
 };
 
+/** Undefined for `id` and `version`. */
+export function getColumnKind(entity: EntityName, name: string): FieldKind | undefined {
+  return name === 'updatedAt' ? 'timestamp' : getEntity(entity).fields[name]?.kind;
+}
+
 /** The SQL expression that yields a column in the format of its field. */
 export function buildColumnSql(entity: EntityName, name: string): string {
-  const kind = name === 'updatedAt' ? 'timestamp' : getEntity(entity).fields[name]?.kind;
+  const kind = getColumnKind(entity, name);
   if (kind === 'timestamp') {
     return `to_char("${name}" at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
   }

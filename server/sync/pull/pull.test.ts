@@ -34,6 +34,12 @@ test('rows carry dates, times, numbers and JSON as they were written', async () 
   }
 });
 
+test('rows carry text that holds JSON syntax as it was written', async () => {
+  const payload = { notes: '"],[\\"null\n\t\u2028🧹', accessNotes: 'null', lat: 1e-7 };
+  await pushAs('master', buildUpdate('property', fixture.house.property.id, payload));
+  expect(listPulledRecords(await pullAs('employee'), 'property')).toMatchObject([payload]);
+});
+
 test('a pull after the last change is empty', async () => {
   const { since, epoch } = await pullAs('employee');
   const expected = { changes: {}, removed: {}, since, more: false, epoch };

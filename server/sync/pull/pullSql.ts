@@ -1,7 +1,7 @@
 import { ENTITY_NAMES, type EntityName } from '../../../src/domain/entities/registry';
 import { listColumnNames } from '../../../src/domain/sync/recordValues';
 import { EVERYONE } from '../access';
-import { buildColumnSql } from '../recordQueries';
+import { buildColumnSql, getColumnKind } from '../recordQueries';
 
 // Every statement binds $1 to the district, $2 to the employee (null for a master) and $3 to the
 // cursor's stamp. Only names from the entity descriptions are interpolated.
@@ -25,7 +25,7 @@ const STAMP_QUERIES = [
 export const PAGE_BOUNDS_SQL = `
   select
     max(stamp) filter (where "offset" < $5) as "lastStamp",
-    array_agg(distinct source) as sources,
+    array_agg(distinct source collate "C") as sources,
     count(*) = $4 or max("offset") >= $5 as "isFull"
   from (
     select stamp, source, sum("jsonLength") over (order by stamp) - "jsonLength" as "offset"
@@ -54,9 +54,27 @@ const REMOVALS_SQL = `
     group by entity
   ) as "removalsByEntity"`;
 
+/** Concatenates, because `json_build_array` looks up each value's type and pads it with a space. */
 function buildRowsSql(entity: EntityName): string {
-  const columns = listColumnNames(entity).map((name) => buildColumnSql(entity, name));
+  const values = listColumnNames(entity).map(
+    (name) => `coalesce(${buildJsonValueSql(entity, name)}, 'null')`,
+  );
   return `
-    select '${entity}' as source, json_agg(json_build_array(${columns.join(', ')}))::text as json
+    select '${entity}' as source,
+      '[[' || string_agg(concat_ws(',', ${values.join(', ')}), '],[') || ']]' as json
     from "${entity}" where ${IS_VISIBLE} and stamp <= $4`;
+}
+
+function buildJsonValueSql(entity: EntityName, name: string): string {
+  switch (getColumnKind(entity, name)) {
+    case 'integer':
+    case 'boolean':
+    case 'json':
+      return `"${name}"::text`;
+    case 'uuid':
+    case 'timestamp':
+      return `'"' || ${buildColumnSql(entity, name)} || '"'`;
+    default:
+      return `to_json("${name}")::text`;
+  }
 }
