@@ -8,10 +8,12 @@ import { checkDimensions, createUnreadableFileError, normalizeCellText, type Tab
 
 // In order of preference. chardet's own ranking is made for prose and misreads lists of names.
 const ENCODINGS = ['UTF-16LE', 'UTF-16BE', 'UTF-8', 'windows-1252', 'ISO-8859-1'] as const;
+const SAMPLE_BYTE_COUNT = 64 * 1024;
+const LAST_ASCII_BYTE = 0x7f;
 const DELIMITER_PATTERN = /[;,\t|]/;
 
 export function readCsv(bytes: Buffer): Table {
-  const possibleEncodings = analyse(bytes).map(({ name }) => name);
+  const possibleEncodings = analyse(takeEncodingSample(bytes)).map(({ name }) => name);
   const encoding = ENCODINGS.find((name) => possibleEncodings.includes(name));
   if (!encoding) throw createUnreadableFileError();
   const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
@@ -28,6 +30,18 @@ export function readCsv(bytes: Buffer): Table {
     throw new AppError('importUnbalancedQuote', `Row ${row} has an unbalanced quote.`, { row });
   }
   return data.map((cells) => cells.map(normalizeCellText));
+}
+
+/** chardet would block the process for seconds on a whole file, whose first umlaut can come late. */
+function takeEncodingSample(bytes: Buffer): Buffer {
+  const firstIndex = Math.max(
+    0,
+    bytes.findIndex((byte) => byte > LAST_ASCII_BYTE),
+  );
+  return Buffer.concat([
+    bytes.subarray(0, Math.min(firstIndex, SAMPLE_BYTE_COUNT)),
+    bytes.subarray(firstIndex, firstIndex + SAMPLE_BYTE_COUNT),
+  ]);
 }
 
 function findHeaderLine(text: string): string {
