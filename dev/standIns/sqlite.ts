@@ -34,6 +34,8 @@ export const sqlite: Sqlite = {
     tabLock ??= acquireTabLock();
     await tabLock;
     window.deviceDatabase = await expoSqlite.openDatabase(name);
+    // The browser's VFS has no shared memory, and without it WAL needs this mode.
+    await window.deviceDatabase.executeScript('PRAGMA locking_mode = EXCLUSIVE');
     return window.deviceDatabase;
   },
 };

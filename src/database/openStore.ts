@@ -7,11 +7,18 @@ import { createSqliteDialect } from './sqliteDialect';
 import type { Store } from './store';
 import { createRecordWriter, type WriterDependencies } from './sync/recordWriter';
 
-// A commit must survive an empty battery, and the 32 MB cache holds the search indexes.
 const CONNECTION_SETTINGS = `
+  -- Applies to a new database, and only before WAL is selected.
+  PRAGMA page_size = 16384;
   PRAGMA journal_mode = WAL;
+  -- A commit must survive an empty battery.
   PRAGMA synchronous = FULL;
+  -- A first sync is checkpointed every 64 MB, and the log then shrinks to 8 MB.
+  PRAGMA wal_autocheckpoint = 4000;
+  PRAGMA journal_size_limit = 8000000;
+  -- 32 MB hold the search indexes.
   PRAGMA cache_size = -32000;
+  PRAGMA temp_store = MEMORY;
 `;
 
 export async function openStore(

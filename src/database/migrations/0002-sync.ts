@@ -56,6 +56,8 @@ CREATE INDEX "fileUpload_record" ON "fileUpload" ("entity", "recordId");
 
 CREATE TABLE "localFile" ("fileKey" TEXT PRIMARY KEY NOT NULL);
 
+CREATE TABLE "deferredIndex" ("name" TEXT PRIMARY KEY NOT NULL, "definition" TEXT NOT NULL);
+
 CREATE TABLE "syncState" (
   "cursor" TEXT,
   "epoch" TEXT,

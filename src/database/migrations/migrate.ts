@@ -3,7 +3,8 @@ import type { SqliteConnection } from '../../ports/sqlite';
 import { RECORD_TABLES_SQL } from './0001-records';
 import { SYNC_TABLES_SQL } from './0002-sync';
 
-// Append only: `user_version` counts the migrations that a database has run.
+// Append only: `user_version` counts the migrations that a database has run. During a first sync,
+// the record tables' indexes are rows of `deferredIndex`, so dropping one must handle both states.
 const MIGRATIONS = [RECORD_TABLES_SQL, SYNC_TABLES_SQL];
 
 export async function migrateDatabase(connection: SqliteConnection): Promise<void> {

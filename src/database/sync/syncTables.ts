@@ -48,6 +48,7 @@ export interface SyncTables {
   syncDeletion: RecordReference & { version: number };
   /** An upload starts once the operation that wrote its key has been acknowledged. */
   fileUpload: FileReference & QueueColumns & { id: Generated<number>; operationSequence: number };
+  deferredIndex: { name: string; definition: string };
   localFile: { fileKey: string };
   /** One row. */
   syncState: SyncState;

@@ -1,4 +1,5 @@
 import { requestPull } from '../../api/syncApi';
+import { buildDeferredIndexes, deferIndexes } from '../../database/sync/deferredIndexes';
 import { saveServerChanges } from '../../database/sync/serverChanges';
 import { getSyncState, INITIAL_CURSOR, saveSyncState } from '../../database/sync/syncState';
 import type { SyncState } from '../../database/sync/syncTables';
@@ -19,6 +20,8 @@ export async function pullPages(
   if (state.cursor !== null && state.schemaSignature !== SCHEMA_SIGNATURE) {
     state.cursor = INITIAL_CURSOR;
   }
+  // No screen queries the records before the first sync has ended.
+  const isFirstSync = state.lastSyncedAt === null;
   let nextPage: Promise<PullResponse> | null = requestPull(api, state.cursor);
   while (nextPage) {
     const page: PullResponse = await nextPage;
@@ -30,7 +33,9 @@ export async function pullPages(
 
     const newState = advanceState(state, page, platform.clock.getNow());
     await store.write(async ({ db }) => {
+      if (isFirstSync && page.more) await deferIndexes(db);
       await saveServerChanges(db, page);
+      if (isFirstSync && !page.more) await buildDeferredIndexes(db);
       await saveSyncState(db, newState);
     });
     state = newState;

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { FakeApi } from '../../../test/support/fakeApi';
 import { createTestDevice, type TestDevice } from '../../../test/support/testDevice';
@@ -89,6 +90,17 @@ describe('the first sync', () => {
     expect(api.requests.map(({ params }) => Date.parse(params.since) || 0)).toEqual([
       0, 1, 2, 2, 3,
     ]);
+  });
+
+  test('builds the indexes last, also after an interruption', async () => {
+    const query = sql`select sql from sqlite_schema where type = 'index' order by name`;
+    const listIndexes = async () => (await query.execute(device.store.db)).rows;
+    const expectedIndexes = await listIndexes();
+    api.getFailure = () => (api.requests.length === 3 ? 'unreachable' : null);
+    await device.sync.syncNow();
+    expect((await listIndexes()).length).toBeLessThan(expectedIndexes.length);
+    await device.sync.syncNow();
+    expect(await listIndexes()).toEqual(expectedIndexes);
   });
 });
 
