@@ -4,8 +4,9 @@ import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components';
-import type { EntityName } from '../../domain/entities/registry';
+import { getEntity, type EntityName } from '../../domain/entities/registry';
 import type { RecordHistoryEntry } from '../../domain/office/recordHistory';
+import { omitFields } from '../../domain/sync/recordValues';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { FieldComparison } from '../changes/FieldComparison';
@@ -21,6 +22,12 @@ const ACTION_APPEARANCES = {
   delete: { icon: Trash, tone: 'bad' },
 } as const;
 
+/** In the list of a new record's values, these would only repeat their labels. */
+function listUuidFields(entity: EntityName): string[] {
+  const { fields } = getEntity(entity);
+  return Object.keys(fields).filter((name) => fields[name]?.kind === 'uuid');
+}
+
 export function HistoryEntryCard({ entity, entry }: HistoryEntryCardProps): ReactElement {
   const { t } = useTranslation('office', { keyPrefix: 'history' });
   const { formatDateTime } = useFormat();
@@ -29,7 +36,10 @@ export function HistoryEntryCard({ entity, entry }: HistoryEntryCardProps): Reac
   const author = joinDetails([userName, isProgram && t(`authors.${authorKind}`)]);
   const before = { label: t('before'), values: entry.before };
   const after = { label: t('after'), values: entry.after };
-  const sides = action === 'update' ? { left: before, right: after } : { left: after };
+  const sides =
+    action === 'update'
+      ? { left: before, right: after }
+      : { left: { ...after, values: omitFields(entry.after, listUuidFields(entity)) } };
 
   return (
     <ListCard
