@@ -112,6 +112,10 @@ test('check 7: a mirrored chimney photo with text and a timestamp keeps its orig
   );
   expect(countPixels(edited, [0.1, 0.8, 0.4, 0.9], RED), 'text').toBeGreaterThan(50);
   expect(countPixels(edited, [0.65, 0.9, 1, 1], WHITE), 'timestamp').toBeGreaterThan(50);
+
+  await getThumbnail(page, 'Chimney').click();
+  await pressButton(page, 'Mark up');
+  await expect(page.getByRole('img', { name: 'Drawing area' })).toContainText('Riss im Kopf');
 });
 
 test('a mark stays on its spot through a turn and a mirror, at the photo’s resolution', async ({
@@ -224,13 +228,12 @@ test('a photo that is tied to a defect shows there, until its deletion is confir
   await pressButton(page, 'Back');
 
   await getRow(page, 'Fugen offen').click();
-  await page.getByText('These photos appear in the defect notice.').waitFor();
-  await getThumbnail(page, 'Chimney').click();
+  await getThumbnail(page, 'Evidence').click();
   await page.getByRole('button', { name: 'Mark up' }).waitFor();
   await pressButton(page, 'More');
   await pressButton(page, 'Delete');
   await pressButton(page, 'Delete photo');
 
-  await expect(getPhotoGroup(page, 'Chimney')).toContainText('No photos yet');
+  await expect(getPhotoGroup(page, 'Evidence')).toContainText('No photos yet');
   await expect.poll(() => district.readRows('photo', { id: photo.id })).toEqual([]);
 });

@@ -19,6 +19,7 @@ export const media: typeof english = {
     unavailable: 'Foto nicht verfügbar',
     installation: 'Neue Fotos ablegen bei',
     needsInstallation: 'Fotos gehören zu einer Anlage. Hier ist noch keine erfasst.',
+    ofDefect: 'Nachweis',
     defectHint: 'Diese Fotos erscheinen in der Mängelmeldung.',
   },
   camera: {

@@ -13,6 +13,7 @@ export const media = {
     unavailable: 'Photo not available',
     installation: 'File new photos under',
     needsInstallation: 'Photos are filed under an installation, and this property has none yet.',
+    ofDefect: 'Evidence',
     defectHint: 'These photos appear in the defect notice.',
   },
   camera: {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Camera from 'iconsax-react-nativejs/dist/cjs/Camera';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Card, ChoiceField, Section } from '../../components';
@@ -69,6 +70,8 @@ function LoadedDefectPhotos({ defect }: { defect: EntityRecord<'defect'> }): Rea
         </Card>
       )}
       <PhotoGroup
+        title={t('photos.ofDefect')}
+        icon={Camera}
         target={{
           propertyId,
           defectId,

@@ -5,6 +5,8 @@ import { listPhotos } from '../../database/queries/photos';
 import { INSTALLATION_KINDS } from '../../domain/entities/installation';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { INSTALLATION_ICONS } from '../installations/installationIcons';
 import { PhotoGroup } from './PhotoGroup';
 
 export function InstallationPhotos({
@@ -13,6 +15,7 @@ export function InstallationPhotos({
   installation: EntityRecord<'installation'>;
 }): ReactElement | null {
   const { t } = useTranslation('media');
+  const { getValueLabel } = useRecordLabels();
   const photos = useLocalQuery(listPhotos, propertyId);
   if (!photos) return null;
   return (
@@ -21,6 +24,8 @@ export function InstallationPhotos({
         {INSTALLATION_KINDS.map((area) => (
           <PhotoGroup
             key={area}
+            title={getValueLabel('installationKind', area)}
+            icon={INSTALLATION_ICONS[area]}
             target={{ propertyId, installationId, area, defectId: null }}
             photos={photos.filter(
               (photo) => photo.installationId === installationId && photo.area === area,

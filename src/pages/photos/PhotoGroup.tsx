@@ -16,30 +16,30 @@ import {
   useAction,
   useIsNarrow,
   useToast,
+  type IconComponent,
 } from '../../components';
 import type { ListedPhoto } from '../../database/queries/photos';
-import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 import { addLibraryPhotos } from '../../services/photos/libraryImport';
 import type { PhotoTarget } from '../../services/photos/photos';
 import { sizes, spacing } from '../../theme';
-import { INSTALLATION_ICONS } from '../installations/installationIcons';
 import { PhotoThumbnail } from './PhotoThumbnail';
 
 interface PhotoGroupProps {
+  title: string;
+  icon: IconComponent;
   /** Where new photos go. */
   target: PhotoTarget;
   photos: ListedPhoto[];
 }
 
-/** One area's thumbnails. Its plus button reveals the camera above it and the library beside it. */
-export function PhotoGroup({ target, photos }: PhotoGroupProps): ReactElement {
+/** A row of thumbnails. Its plus button reveals the camera above it and the library beside it. */
+export function PhotoGroup({ title, icon, target, photos }: PhotoGroupProps): ReactElement {
   const { t } = useTranslation(['media', 'common']);
   const session = useSession();
   const navigation = useNavigation();
   const { showToast } = useToast();
   const isNarrow = useIsNarrow();
-  const title = useRecordLabels().getValueLabel('installationKind', target.area);
   const [isExpanded, setIsExpanded] = useState(false);
 
   const [pickPhotos, isPicking] = useAction(async () => {
@@ -57,7 +57,7 @@ export function PhotoGroup({ target, photos }: PhotoGroupProps): ReactElement {
     <Card role="group" aria-label={title} style={styles.card}>
       <Stack gap="sm" style={styles.content}>
         <Row gap="md" style={styles.header}>
-          {!isNarrow && <IconWell icon={INSTALLATION_ICONS[target.area]} />}
+          {!isNarrow && <IconWell icon={icon} />}
           <View style={styles.filling}>
             <Text variant="bodyStrong">{title}</Text>
             <Text variant="detail" color="secondaryText">
