@@ -33,7 +33,7 @@ test.describe('in a block of flats', () => {
     await pressButton(page, 'All fine');
     await pressButton(page, 'Log 118 detectors');
 
-    await expect(page.getByText('40 of 40 done')).toBeVisible();
+    await expect(page.getByRole('progressbar', { name: '40 of 40 done' })).toBeVisible();
     const gestures = await listGestures();
     expect(gestures.at(-1)).toBe('tap: Log 118 detectors');
     expect(gestures.length, gestures.join('\n')).toBeLessThanOrEqual(15);
@@ -52,7 +52,7 @@ test.describe('in a block of flats', () => {
     await page.getByRole('group', { name: 'Flats' }).getByRole('checkbox').first().click();
     await pressButton(page, 'Log 117 detectors');
 
-    await expect(page.getByText('39 of 40 done')).toBeVisible();
+    await expect(page.getByRole('progressbar', { name: '39 of 40 done' })).toBeVisible();
     await pressButton(page, 'Inspection report');
     const nextDue = addToDate(getToday(), 12, 'months').split('-').reverse().join('.');
     expect((await readShownPdf(page)).text.split(nextDue)).toHaveLength(117 + 1);

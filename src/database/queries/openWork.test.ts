@@ -82,6 +82,7 @@ describe('with one item of each kind', () => {
     [{ tasks: ['sweep', 'detectors'] }, ['detector', 'appointment']],
     [{ tasks: ['inspection', 'energyLaw'] }, ['dueWork', 'energyLawCheck']],
     [{ tasks: ['acceptance'], status: 'due' }, []],
+    [{ street: { key: 'amselweg\thamburg\t' } }, []],
     [{ kinds: ['defect'] }, ['defect']],
     [{ fromDate: '2026-03-09', toDate: TODAY }, ['defect', 'appointment']],
     [{ fromDate: '2026-03-01', isOverdueOnly: true, userId: 'U1' }, ['defect']],

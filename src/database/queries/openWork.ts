@@ -12,7 +12,7 @@ import {
 } from '../../domain/openWork/openWork';
 import type { Database } from '../schema';
 import { buildValueList } from '../sync/recordRows';
-import { selectWork } from './openWorkSources';
+import { selectDueTasks, selectWork } from './openWorkSources';
 
 export interface WorkPage {
   /** The filter that the page answers. */
@@ -29,7 +29,7 @@ interface WorkRow extends Pick<
   /** The property's id for the kinds that are grouped by property. */
   id: string;
   isOverdue: 0 | 1;
-  /** Comma-separated, with repetitions. */
+  /** Comma-separated. */
   dueTasks: string | null;
 }
 
@@ -45,7 +45,7 @@ export async function findWorkPage(
   // One statement, so that the counts and the page share one pass over the indexes.
   const { rows } = await sql<{ json: string }>`
     with work as materialized (${work})
-    ${selectCountsAsJson()} union all ${selectRowsAsJson(filter, limit)}`.execute(db);
+    ${selectCountsAsJson()} union all ${selectRowsAsJson(filter, today, limit)}`.execute(db);
   const [counts, workRows] = rows.map(({ json }) => JSON.parse(json)) as [WorkCount[], WorkRow[]];
   return { filter, counts, items: await loadItems(db, workRows, today) };
 }
@@ -60,16 +60,17 @@ function selectCountsAsJson(): RawBuilder<unknown> {
   return sql`select json_array(${sql.join(counts)}) as json from work`;
 }
 
-function selectRowsAsJson(filter: WorkFilter, limit: number): RawBuilder<unknown> {
+function selectRowsAsJson(filter: WorkFilter, today: string, limit: number): RawBuilder<unknown> {
   const { status, kinds, isOverdueOnly } = filter;
   const direction = sql.raw(isClosedStatus(status) ? 'desc' : 'asc');
   const hasKind = kinds.length > 0 ? sql`kind in (${sql.join(kinds)})` : sql`true`;
   const isListed = isOverdueOnly ? sql`isOverdue and ${hasKind}` : hasKind;
+  const dueTasks = selectDueTasks(sql`page.propertyId`, filter, today);
   // Only the rows with one of the page's dates are joined to their properties.
   return sql`
     select json_group_array(json_object(
       'kind', kind, 'id', ifnull(id, propertyId), 'propertyId', propertyId, 'dueAt', dueAt,
-      'isOverdue', isOverdue, 'dueTasks', dueTasks, 'street', street, 'houseNo', houseNo,
+      'isOverdue', isOverdue, 'dueTasks', iif(kind = 'dueWork', ${dueTasks}, null), 'street', street, 'houseNo', houseNo,
       'userName', (select name from ${sql.table('user')} where user.id = responsibleUserId)
     ) order by dueAt ${direction}, sortKey, kind, id)
     from (
@@ -77,7 +78,7 @@ function selectRowsAsJson(filter: WorkFilter, limit: number): RawBuilder<unknown
       from work left join ${sql.table('property')} on property.id = work.propertyId
       where ${isListed} and dueAt in (
         select dueAt from work where ${isListed} order by dueAt ${direction} limit ${limit})
-      order by dueAt ${direction}, sortKey, kind, work.id limit ${limit})`;
+      order by dueAt ${direction}, sortKey, kind, work.id limit ${limit}) as page`;
 }
 
 async function loadRecords<Name extends WorkKind & EntityName>(

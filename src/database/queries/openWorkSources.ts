@@ -14,7 +14,7 @@ type Sql = RawBuilder<unknown>;
 
 interface Source {
   kind: WorkKind;
-  /** Selects `id, propertyId, dueAt, userId, dueTasks` from one covering index. */
+  /** Selects `id, propertyId, dueAt, userId` from one covering index. */
   query: Sql;
 }
 
@@ -53,28 +53,52 @@ function selectAppointments(filter: WorkFilter): Sql {
     where ${hasStatus} and ${matchTasks(filter.tasks)} and ${matchStreetProperties(filter)}`;
 }
 
-function selectDueWork(filter: WorkFilter, tasks: RecurringTask[], today: string): Sql {
+function listDueTasks({ tasks }: WorkFilter): RecurringTask[] {
+  return RECURRING_TASKS.filter((task) => tasks.length === 0 || tasks.includes(task));
+}
+
+function selectDueWork(filter: WorkFilter, today: string): Sql {
   const lastDate = addToDate(today, DUE_SOON_DAYS, 'days');
-  const taskQueries = tasks.map((task) => {
-    const dueOn = sql.ref(`${task}DueOn`);
-    return sql`
-      select propertyId, ${dueOn} as dueOn, ${sql.lit(task)} as task
+  const tasks = listDueTasks(filter);
+  const getDate = (task: RecurringTask): Sql => sql`ifnull(${sql.ref(`${task}DueOn`)}, '9')`;
+  const getUnplannedDate = (task: RecurringTask): Sql => sql`iif(
+    propertyId in (select propertyId from matchingAppointment where ${matchTasks([task])}),
+    '9', ${getDate(task)})`;
+  // `limit -1` keeps SQLite from flattening the subquery, so that it sorts only two columns.
+  return sql`
+    select null as id, propertyId, min(dueOn) as dueAt, null as userId
+    from (
+      select propertyId, iif(
+        propertyId in (select propertyId from matchingAppointment),
+        min('9', ${sql.join(tasks.map(getUnplannedDate))}),
+        min('9', ${sql.join(tasks.map(getDate))})) as dueOn
       from ${sql.table('installation')}
       where decommissionedOn is null and ${EARLIEST_DUE_DATE} <= ${lastDate}
-        and ${dueOn} <= ${lastDate} and ${matchStreetProperties(filter)}
-        and propertyId not in (
-          select propertyId from matchingAppointment where ${matchTasks([task])})`;
-  });
-  return sql`
-    select null as id, propertyId, min(dueOn) as dueAt, null as userId,
-      group_concat(task) as dueTasks
-    from (${sql.join(taskQueries, sql` union all `)}) group by propertyId`;
+        and ${matchStreetProperties(filter)} limit -1)
+    group by propertyId having dueAt <= ${lastDate}`;
+}
+
+/** The comma-separated tasks that are due and not planned at the property `propertyId`. */
+export function selectDueTasks(propertyId: Sql, filter: WorkFilter, today: string): Sql {
+  const lastDate = addToDate(today, DUE_SOON_DAYS, 'days');
+  // The unary plus keeps SQLite on the index on `propertyId`.
+  const taskNames = listDueTasks(filter).map(
+    (task) => sql`iif(
+      exists (
+        select 1 from installation where installation.propertyId = ${propertyId}
+          and decommissionedOn is null and ${sql.ref(`${task}DueOn`)} <= ${lastDate})
+      and not exists (
+        select 1 from appointment where appointment.propertyId = ${propertyId}
+          and +(${APPOINTMENT_CONDITIONS.planned}) and ${matchTasks([task])}),
+      ${task}, null)`,
+  );
+  return taskNames.length > 0 ? sql`concat_ws(',', ${sql.join(taskNames)})` : sql`null`;
 }
 
 function selectDetectors(filter: WorkFilter, today: string): Sql {
   // The unary plus keeps SQLite from scanning the index on `propertyId` to avoid a sort.
   return sql`
-    select null as id, propertyId, min(dueOn) as dueAt, null as userId, null as dueTasks
+    select null as id, propertyId, min(dueOn) as dueAt, null as userId
     from ${sql.table('detector')}
     where dueOn <= ${today} and ${matchStreetProperties(filter)} group by +propertyId`;
 }
@@ -86,14 +110,14 @@ function listSources(filter: WorkFilter, today: string): Source[] {
 
   function addRecords(kind: 'defect' | 'energyLawCheck', dueAt: Sql, condition: Sql): void {
     const query = sql`
-      select id, propertyId, ${dueAt} as dueAt, null as userId, null as dueTasks
+      select id, propertyId, ${dueAt} as dueAt, null as userId
       from ${sql.table(kind)} where ${condition} and ${matchStreetProperties(filter)}`;
     sources.push({ kind, query });
   }
 
   if (status !== 'due') {
     const query = sql`
-      select id, propertyId, start as dueAt, userId, null as dueTasks from matchingAppointment`;
+      select id, propertyId, start as dueAt, userId from matchingAppointment`;
     sources.push({ kind: 'appointment', query });
   }
   if (status === 'done' && hasTask('defectCheck')) {
@@ -101,9 +125,8 @@ function listSources(filter: WorkFilter, today: string): Source[] {
   }
   if (status !== 'open' && status !== 'due') return sources;
 
-  const dueTasks = RECURRING_TASKS.filter(hasTask);
-  if (dueTasks.length > 0) {
-    sources.push({ kind: 'dueWork', query: selectDueWork(filter, dueTasks, today) });
+  if (listDueTasks(filter).length > 0) {
+    sources.push({ kind: 'dueWork', query: selectDueWork(filter, today) });
   }
   if (hasTask('detectors')) {
     sources.push({ kind: 'detector', query: selectDetectors(filter, today) });
