@@ -75,7 +75,7 @@ function selectDueWork(filter: WorkFilter, today: string): Sql {
       from ${sql.table('installation')}
       where decommissionedOn is null and ${EARLIEST_DUE_DATE} <= ${lastDate}
         and ${matchStreetProperties(filter)} limit -1)
-    group by propertyId having dueAt <= ${lastDate}`;
+    where dueOn <= ${lastDate} group by propertyId`;
 }
 
 /** The comma-separated tasks that are due and not planned at the property `propertyId`. */
