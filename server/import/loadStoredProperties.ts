@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
+import { groupItems } from '../../src/domain/collections/groupItems';
 import type { EntityName, EntityRecord, EntityValues } from '../../src/domain/entities/registry';
 import type { ServerDatabase } from '../database/database';
 import { matchAny, selectRecords } from '../sync/recordQueries';
-import { groupBy } from './plan/groupBy';
 import type { StoredProperty, StoredRecord } from './plan/storedRecords';
 
 export async function loadProperties(
@@ -45,7 +45,7 @@ async function loadByProperty<Name extends 'unit' | 'contact' | 'installation'>(
     .orderBy(sql`id`)
     .execute();
   const storedRecords = await addImportedValues<Name>(db, records as EntityRecord<Name>[]);
-  return groupBy(storedRecords, ({ current }) => String(current.propertyId));
+  return groupItems(storedRecords, ({ current }) => String(current.propertyId));
 }
 
 async function addImportedValues<Name extends EntityName>(

@@ -1,6 +1,6 @@
 import type { ListedProperty } from '../../src/domain/import/customerList';
 import type { ImportCounts } from '../../src/domain/import/importProtocol';
-import { splitIntoChunks } from '../../src/domain/sync/chunks';
+import { splitIntoChunks } from '../../src/domain/collections/splitIntoChunks';
 import type { ServerDatabase } from '../database/database';
 import { loadChildren, loadProperties } from './loadStoredProperties';
 import { matchProperties } from './plan/matchProperties';

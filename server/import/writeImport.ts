@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { groupItems } from '../../src/domain/collections/groupItems';
 import { ENTITY_NAMES } from '../../src/domain/entities/registry';
 import type { ListedProperty } from '../../src/domain/import/customerList';
 import type { ImportCounts } from '../../src/domain/import/importProtocol';
@@ -6,7 +7,6 @@ import type { ServerContext } from '../context';
 import type { ServerDatabase } from '../database/database';
 import { writeToDistrict, type DistrictWriter } from '../sync/districtWriter';
 import { buildBulkInsert } from '../sync/recordQueries';
-import { groupBy } from './plan/groupBy';
 import type { PlannedRecord } from './plan/planProperty';
 import { planImport, type ImportTarget } from './planImport';
 
@@ -36,7 +36,7 @@ export function writeImport(
 }
 
 async function writeRecords(writer: DistrictWriter, records: PlannedRecord[]): Promise<void> {
-  const groups = groupBy(records, ({ outcome, entity }) => `${outcome} ${entity}`);
+  const groups = groupItems(records, ({ outcome, entity }) => `${outcome} ${entity}`);
   const listInputs = (key: string): { id: string }[] =>
     (groups.get(key) ?? []).map(({ id, values }) => ({ ...values, id }));
   for (const entity of ENTITY_NAMES) {

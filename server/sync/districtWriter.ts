@@ -12,7 +12,7 @@ import {
   type UntypedValues,
 } from '../../src/domain/entities/validation';
 import { AppError } from '../../src/domain/errors/appError';
-import { splitIntoChunks } from '../../src/domain/sync/chunks';
+import { splitIntoChunks } from '../../src/domain/collections/splitIntoChunks';
 import type { FileReference } from '../../src/domain/sync/protocol';
 import type { ServerContext } from '../context';
 import type { ServerDatabase } from '../database/database';

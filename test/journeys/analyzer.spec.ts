@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
 import { buildTestoJson, SAMPLE_CHANNELS } from '../../dev/standIns/analyzer/sampleReadings';
 import { SIMULATED_DEVICE } from '../../dev/standIns/analyzer/simulatedRadio';
+import { getButton, getField } from './support/controls';
 import {
   GAS_CUSTOMER,
-  getButton,
-  getField,
   openMeasurementTab,
   openRoutineForm,
   readVisitMeasurements,

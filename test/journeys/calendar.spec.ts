@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, goOffline, goOnline, test, VIEWPORTS, waitForSync } from './support';
-import { pickDateOrTime, pickProperty } from './support/appointmentEditor';
+import { pickProperty } from './support/appointmentEditor';
+import { pickDateOrTime } from './support/controls';
 
 const FIRST_APPOINTMENT = /^08:00–\d\d:\d\d Lindenstraße 1 /;
 

@@ -1,5 +1,6 @@
 import { expect, test, VIEWPORTS, waitForSync } from './support';
-import { fillFields, getField, getRow, pressButton, searchContacts } from './support/propertySteps';
+import { fillFields, getField, getRow, pressButton } from './support/controls';
+import { searchContacts } from './support/propertySteps';
 
 test('check 11: an employee finds no unassigned property by its customer number', async ({
   signIn,

@@ -6,8 +6,8 @@ import { extractAccountCode } from '../support/testAccounts';
 import { createTestDatabase } from '../support/testDatabase';
 import { startTestServer } from '../support/testServer';
 import { expect, submitSignIn, test as base, waitForSync } from './support';
+import { fillFields, getRow, pressButton } from './support/controls';
 import { chooseListFile } from './support/customerList';
-import { fillFields, getRow, pressButton } from './support/propertySteps';
 
 const MASTER = { email: 'mia.russ@example.com', password: 'the first password' };
 const EMPLOYEE = { name: 'Nora Neu', email: 'nora.neu@example.com' };

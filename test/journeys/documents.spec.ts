@@ -1,12 +1,7 @@
 import { createTextPdf } from '../../dev/demo/textPdf';
+import { getButton, getField, getVisibleText } from './support/controls';
 import { hasSignature, openHouseFile, signAsCustomer } from './support/documentSteps';
-import {
-  getButton,
-  getField,
-  getVisibleText,
-  GAS_CUSTOMER,
-  openMeasurementTab,
-} from './support/measurementSteps';
+import { GAS_CUSTOMER, openMeasurementTab } from './support/measurementSteps';
 import {
   downloadFile,
   expect,

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 import { addToDate, getToday } from '../../src/domain/dates/calendarDate';
 import { expect, goOffline, goOnline, readShownPdf, test, waitForSync } from './support';
+import { getField, getRow, pressButton } from './support/controls';
 import { addDetector } from './support/findingSteps';
 import { recordGestures } from './support/gestures';
-import { getField, getRow, openProperty, pressButton } from './support/propertySteps';
+import { openProperty } from './support/propertySteps';
 
 async function logFault(page: Page, flat: string, room: string, fault: string): Promise<void> {
   await getRow(page, flat).click();

@@ -1,5 +1,5 @@
+import { getButton, getField, getVisibleText } from './support/controls';
 import { addItem, hasSignature, openNewInvoice, signAsCustomer } from './support/documentSteps';
-import { getButton, getField, getVisibleText } from './support/measurementSteps';
 import { expect, goOffline, readPdf, readShownPdf, test, VIEWPORTS, waitForSync } from './support';
 
 test('check 8: 2 × 10.50 and 1 × 3.00 at 19 % total 28.56', async ({ signIn, district }) => {

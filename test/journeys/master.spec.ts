@@ -9,7 +9,7 @@ import {
   test,
   waitForSync,
 } from './support';
-import { chooseOption, getRow, pressButton } from './support/propertySteps';
+import { chooseOption, getRow, pressButton } from './support/controls';
 
 async function openFromSettings(page: Page, label: string): Promise<void> {
   await page.getByRole('tab', { name: 'Settings' }).click();

@@ -1,9 +1,7 @@
+import { getButton, getField, getVisibleText } from './support/controls';
 import {
   GAS_CUSTOMER,
-  getButton,
-  getField,
   getKeypad,
-  getVisibleText,
   OIL_CUSTOMER,
   openMeasurementTab,
   openRoutineForm,

@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 import { unzipSync } from 'fflate';
 import { getToday, toTimestamp } from '../../src/domain/dates/calendarDate';
 import { downloadFile, expect, goOffline, goOnline, test } from './support';
-import { fillFields, openProperty, pressButton } from './support/propertySteps';
+import { fillFields, pressButton } from './support/controls';
+import { openProperty } from './support/propertySteps';
 
 async function openSetting(page: Page, name: string) {
   await page.getByRole('tab', { name: 'Settings' }).click();

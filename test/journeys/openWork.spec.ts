@@ -1,6 +1,6 @@
 import { addToDate, getToday } from '../../src/domain/dates/calendarDate';
 import { expect, test, VIEWPORTS, type JourneyDistrict } from './support';
-import { chooseOption, getRow, pressButton } from './support/propertySteps';
+import { chooseOption, getRow, pressButton } from './support/controls';
 
 /** Adds Köhlerweg 7 with a detector whose last ok log is 13 months old. */
 function addOverdueDetector(district: JourneyDistrict): Promise<unknown> {

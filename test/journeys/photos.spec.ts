@@ -14,6 +14,7 @@ import {
   type Region,
 } from '../support/testImages';
 import { expect, goOffline, goOnline, test as base, waitForSync } from './support';
+import { getRow, pressButton } from './support/controls';
 import {
   addText,
   getPhotoGroup,
@@ -25,7 +26,6 @@ import {
   takePhoto,
   traceOnCanvas,
 } from './support/mediaSteps';
-import { getRow, pressButton } from './support/propertySteps';
 
 // A house without photos.
 const ADDRESS = 'Kastanienallee 1';

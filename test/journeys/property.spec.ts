@@ -1,13 +1,7 @@
 import { expect, goOffline, goOnline, syncNow, test, waitForSync } from './support';
+import { getField, getRow, pressButton } from './support/controls';
 import { addDetector, recordExemption } from './support/findingSteps';
-import {
-  buildProperty,
-  getField,
-  getRow,
-  openProperty,
-  pressButton,
-  searchContacts,
-} from './support/propertySteps';
+import { buildProperty, openProperty, searchContacts } from './support/propertySteps';
 
 test('a property built from nothing while offline reaches the master', async ({
   signIn,

@@ -9,8 +9,8 @@ import {
   VIEWPORTS,
   waitForSync,
 } from './support';
+import { getButton, getVisibleText } from './support/controls';
 import { recordGestures } from './support/gestures';
-import { getButton, getVisibleText } from './support/measurementSteps';
 import { drawSignature } from './support/signature';
 import { openNextStop, slideToFinish } from './support/visitSteps';
 

@@ -1,6 +1,6 @@
 import { expect, test } from './support';
+import { pressButton } from './support/controls';
 import { addItem, openNewInvoice } from './support/documentSteps';
-import { pressButton } from './support/propertySteps';
 import { drawSignature } from './support/signature';
 
 test('a signature drawn on the turned pad is stored upright', async ({ signIn, district }) => {

@@ -14,8 +14,9 @@ import {
   waitForSync,
   type JourneyDistrict,
 } from './support';
+import { pressButton } from './support/controls';
 import { addText, saveDrawing, selectTools, traceOnCanvas, zoomIn } from './support/mediaSteps';
-import { openProperty, pressButton } from './support/propertySteps';
+import { openProperty } from './support/propertySteps';
 
 function getPreview(page: Page) {
   return page.getByRole('button', { name: 'Open roof sketch' });

@@ -1,8 +1,8 @@
 import { toLocalTime } from '../../src/domain/dates/calendarDate';
 import { expect, readShownPdf, test, waitForSync } from './support';
+import { getButton } from './support/controls';
 import type { JourneyDistrict } from './support/district';
 import { recordGestures } from './support/gestures';
-import { getButton } from './support/measurementSteps';
 
 /** Ahornweg 1 to 25, each with a stove that is due. Number 1 wants the afternoon and has e-mail. */
 function addStreet(district: JourneyDistrict, email: string) {

@@ -1,6 +1,6 @@
+import { groupItems } from '../../../src/domain/collections/groupItems';
 import type { ListedProperty } from '../../../src/domain/import/customerList';
 import { buildStreetLineKey, buildValueKey, isSameLocality } from '../list/identityKeys';
-import { groupBy } from './groupBy';
 import { matchRecords } from './matchRecords';
 import type { StoredRecord } from './storedRecords';
 
@@ -13,12 +13,12 @@ export function matchProperties(
 ): Map<ListedProperty, StoredProperty> {
   const numbered = storedProperties.filter(({ current }) => current.customerNo !== '');
   const unnumbered = storedProperties.filter(({ current }) => current.customerNo === '');
-  const listedByNumber = groupBy(listedProperties, buildNumberKey);
-  const byNumber = groupBy(numbered, ({ current }) => buildNumberKey(current));
-  const byCurrentKey = groupBy(storedProperties, ({ current }) => buildFullKey(current));
-  const byImportedKey = groupBy(storedProperties, (stored) => buildFullKey(getImported(stored)));
-  const byAddress = groupBy(storedProperties, ({ current }) => buildStreetLineKey(current));
-  const unnumberedByAddress = groupBy(unnumbered, ({ current }) => buildStreetLineKey(current));
+  const listedByNumber = groupItems(listedProperties, buildNumberKey);
+  const byNumber = groupItems(numbered, ({ current }) => buildNumberKey(current));
+  const byCurrentKey = groupItems(storedProperties, ({ current }) => buildFullKey(current));
+  const byImportedKey = groupItems(storedProperties, (stored) => buildFullKey(getImported(stored)));
+  const byAddress = groupItems(storedProperties, ({ current }) => buildStreetLineKey(current));
+  const unnumberedByAddress = groupItems(unnumbered, ({ current }) => buildStreetLineKey(current));
 
   return matchRecords(listedProperties, storedProperties, [
     // Number and address as last imported, whatever was corrected in the app since.

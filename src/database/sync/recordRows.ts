@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { EntityName, RecordMetadata } from '../../domain/entities/registry';
 import type { UntypedValues } from '../../domain/entities/validation';
-import { splitIntoChunks } from '../../domain/sync/chunks';
+import { splitIntoChunks } from '../../domain/collections/splitIntoChunks';
 import { encodeRow } from '../columnCodec';
 import type { Database } from '../schema';
 

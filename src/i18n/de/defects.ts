@@ -28,7 +28,6 @@ export const defects: typeof english = {
     stillOpen: 'Noch offen',
   },
   validation: {
-    futureDate: 'Dieses Datum liegt in der Zukunft.',
     beforeFinding: 'Dieses Datum liegt vor der Feststellung.',
   },
   catalogue: {

@@ -15,7 +15,6 @@ export const property: typeof english = {
   editProperty: 'Liegenschaft bearbeiten',
   editAddress: 'Adresse bearbeiten',
   newAppointment: 'Neuer Termin',
-  showAll: 'Alle {{total}} anzeigen',
   notAssignedMessage: 'Wenden Sie sich an Ihren Meister, wenn Sie hier arbeiten sollen.',
   deletedRecord: {
     title: 'Diesen Eintrag gibt es nicht mehr',

@@ -18,7 +18,6 @@ export const settings: typeof english = {
   exports: 'Exporte',
   officeKeys: 'Bürosoftware',
   version: 'Kehrtag {{version}} · Gerät {{deviceNumber}}',
-  draftRestored: 'Ihr Entwurf wurde wieder geladen.',
   errors: {
     databaseInUse:
       'Kehrtag ist schon in einem anderen Fenster geöffnet. Schließen Sie es und versuchen Sie es erneut.',

@@ -25,7 +25,6 @@ export const defects = {
     stillOpen: 'Still open',
   },
   validation: {
-    futureDate: 'This date is in the future.',
     beforeFinding: 'This date is before the defect was found.',
   },
   catalogue: {

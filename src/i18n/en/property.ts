@@ -13,7 +13,6 @@ export const property = {
   editProperty: 'Edit property',
   editAddress: 'Edit address',
   newAppointment: 'New appointment',
-  showAll: 'Show all {{total}}',
   notAssignedMessage: 'Ask your district master if you need to work on this property.',
   deletedRecord: {
     title: 'This entry is no longer here',

@@ -16,7 +16,6 @@ export const settings = {
   exports: 'Exports',
   officeKeys: 'Office software',
   version: 'Kehrtag {{version}} · Device {{deviceNumber}}',
-  draftRestored: 'Your unsaved entries were restored.',
   errors: {
     databaseInUse: 'Kehrtag is already open in another window. Close that one, then try again.',
     databaseTooNew:

@@ -2,8 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarRemove from 'iconsax-react-nativejs/dist/cjs/CalendarRemove';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Screen, SubmitButton, useToast } from '../../components';
-import { DraftForm, DraftNotice } from '../../components/DraftForm';
+import {
+  DraftForm,
+  DraftNotice,
+  EmptyState,
+  Screen,
+  SubmitButton,
+  useToast,
+} from '../../components';
 import { getToday } from '../../domain/dates/calendarDate';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecord } from '../../hooks/useRecord';

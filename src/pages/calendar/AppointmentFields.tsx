@@ -3,6 +3,7 @@ import Profile from 'iconsax-react-nativejs/dist/cjs/Profile';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  FieldPair,
   FormChipGroup,
   FormChoiceField,
   FormDateField,
@@ -24,7 +25,6 @@ import { useSession } from '../../hooks/useSession';
 import { PropertyPicker } from '../contacts/PropertyPicker';
 import type { AppointmentFormValues } from './appointmentForm';
 import { AppointmentHints } from './AppointmentHints';
-import { FieldPair } from './FieldPair';
 import { PreferredWindowField } from './PreferredWindowField';
 
 export function AppointmentFields(): ReactElement {

@@ -8,6 +8,7 @@ import {
   Chip,
   ChipGroup,
   ChipRow,
+  FieldPair,
   PickerField,
   Section,
   Sheet,
@@ -21,7 +22,6 @@ import {
   type PreferredWindow,
 } from '../../domain/appointments/preferredWindow';
 import { addMinutesToTime } from '../../domain/appointments/timeSpan';
-import { FieldPair } from './FieldPair';
 import { usePreferredWindowText, useWeekdayLabel } from './usePreferredWindowText';
 
 const WORKING_DAY = { from: '07:00', to: '19:00' };

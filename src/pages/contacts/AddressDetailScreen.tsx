@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { buildFormValues, EditorScreen } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
 import { updateProperty } from '../../services/property/properties';
-import { EditorScreen } from '../property/EditorScreen';
-import { buildFormValues } from '../property/formValues';
 import { DeletedRecordScreen, PropertyFileGate } from '../property/PropertyFileGate';
 import { propertyAddressSchema } from './addressSchemas';
 import { ContactForm } from './ContactForm';

@@ -4,20 +4,20 @@ import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  FieldPair,
   FormChoiceField,
   FormSection,
   FormSwitchField,
   FormTextField,
   FullRow,
   Text,
+  useFieldProps,
   useFormField,
 } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { formatAddress } from '../../domain/addresses/addressFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { UnitField } from '../property/UnitField';
-import { useFieldProps } from '../property/useFieldProps';
-import { FieldPair } from '../calendar/FieldPair';
 import { HOUSE_NUMBER_INPUT } from './PropertyAddressFields';
 
 export function ContactFields({ file }: { file: PropertyFile }): ReactElement {

@@ -7,16 +7,16 @@ import {
   Banner,
   Chip,
   ChipRow,
+  FieldPair,
   FormSection,
   FormTextField,
   FullRow,
   Stack,
+  useFieldProps,
 } from '../../components';
 import { listPropertiesAt, suggestStreets } from '../../database/queries/addressLookup';
 import { formatAddress } from '../../domain/addresses/addressFormat';
 import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
-import { useFieldProps } from '../property/useFieldProps';
-import { FieldPair } from '../calendar/FieldPair';
 import type { PropertyAddressValues } from './addressSchemas';
 
 /** Offers the known streets, so that a street keeps one spelling, and points out a duplicate. */

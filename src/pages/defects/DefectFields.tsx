@@ -10,6 +10,7 @@ import {
   FormSection,
   FormTextField,
   FullRow,
+  useFieldProps,
   useFormField,
 } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
@@ -20,10 +21,9 @@ import {
 } from '../../domain/defects/catalogue';
 import { adjustDeadline, isDueAtOnce } from '../../domain/defects/deadline';
 import { joinDetails } from '../../domain/text/joinDetails';
+import { useFirm } from '../../hooks/useFirm';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
-import { useFirm } from '../firm/useFirm';
 import { useInstallationText } from '../installations/useInstallationText';
-import { useFieldProps } from '../property/useFieldProps';
 import type { DefectFormValues } from './defectSchema';
 
 export function DefectFields({ file }: { file: PropertyFile }): ReactElement {

@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Section } from '../../components';
+import { Section, useExpandableList } from '../../components';
 import { listDefects } from '../../database/queries/findings';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useExpandableList } from '../property/useExpandableList';
 import { DefectCard } from './DefectCard';
 
 interface DefectListProps {

@@ -1,10 +1,9 @@
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Section } from '../../components';
+import { Section, useExpandableList } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { useCreateReport } from '../documents/useCreateReport';
-import { useExpandableList } from '../property/useExpandableList';
 import { DefectCard } from './DefectCard';
 
 /** The defects to follow up at this visit, for the property's header. */

@@ -1,9 +1,8 @@
 import type { InferType, TestConfig } from 'yup';
-import { pickSchema } from '../../components';
+import { pastDateSchema, pickSchema } from '../../components';
 import { defect } from '../../domain/entities/defect';
 import { dateSchema } from '../../domain/entities/schemas';
 import { i18n } from '../../i18n/i18n';
-import { pastDateSchema } from '../property/pastDateSchema';
 
 const notBeforeFinding: TestConfig<string | null> = {
   name: 'notBeforeFinding',

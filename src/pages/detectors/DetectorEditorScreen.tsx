@@ -2,7 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
-import { FormSection, FormSwitchField, pickSchema, useFormField } from '../../components';
+import {
+  buildFormValues,
+  EditorScreen,
+  FormSection,
+  FormSwitchField,
+  pastDateSchema,
+  pickSchema,
+  useFormField,
+} from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import { detector as detectorEntity } from '../../domain/entities/detector';
@@ -12,9 +20,6 @@ import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import { createDetectors, updateDetector } from '../../services/findings/detectors';
-import { EditorScreen } from '../property/EditorScreen';
-import { buildFormValues } from '../property/formValues';
-import { pastDateSchema } from '../property/pastDateSchema';
 import { RecordGate } from '../property/RecordGate';
 import { RecordMenu } from '../property/RecordMenu';
 import { UnitField } from '../property/UnitField';

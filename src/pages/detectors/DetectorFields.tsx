@@ -8,11 +8,11 @@ import {
   FormSegmentedControl,
   FormTextField,
   FullRow,
+  useFieldProps,
   useFormField,
 } from '../../components';
+import { useFirm } from '../../hooks/useFirm';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
-import { useFirm } from '../firm/useFirm';
-import { useFieldProps } from '../property/useFieldProps';
 
 const USUAL_ROOMS = ['hall', 'bedroom', 'childRoom', 'livingRoom'] as const;
 

@@ -4,14 +4,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { InferType } from 'yup';
 import {
+  buildFormValues,
   CheckRow,
+  EditorScreen,
   FormDateField,
   FormSection,
   FormTextField,
   MenuSection,
+  pastDateSchema,
   pickSchema,
   SegmentedControl,
   toggleValue,
+  useFieldProps,
 } from '../../components';
 import { detector as detectorEntity } from '../../domain/entities/detector';
 import {
@@ -28,12 +32,8 @@ import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import { logDetectors, replaceDetector, updateLog } from '../../services/findings/detectors';
-import { EditorScreen } from '../property/EditorScreen';
-import { buildFormValues } from '../property/formValues';
-import { pastDateSchema } from '../property/pastDateSchema';
 import { RecordGate } from '../property/RecordGate';
 import { RecordMenu } from '../property/RecordMenu';
-import { useFieldProps } from '../property/useFieldProps';
 import { DeviceSection } from './DetectorFields';
 
 const logSchema = pickSchema(detectorLog.fields, ['result', 'failedChecks', 'notes']).shape({

@@ -4,7 +4,14 @@ import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import Repeat from 'iconsax-react-nativejs/dist/cjs/Repeat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard, MenuRow, MenuSection, Section, StatusPill } from '../../components';
+import {
+  ListCard,
+  MenuRow,
+  MenuSection,
+  Section,
+  StatusPill,
+  useExpandableList,
+} from '../../components';
 import { listDetectorLogs } from '../../database/queries/findings';
 import { getUserNames } from '../../database/queries/users';
 import { getDetectorState, getEndOfLife } from '../../domain/detectors/dueDates';
@@ -17,7 +24,6 @@ import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useToday } from '../../hooks/useToday';
 import type { Tone } from '../../theme';
 import { useCreateReport } from '../documents/useCreateReport';
-import { useExpandableList } from '../property/useExpandableList';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
 import { useDetectorStatus } from './useDetectorStatus';
 

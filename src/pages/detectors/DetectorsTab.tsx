@@ -2,13 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DetectorIcon, EmptyState, LoadingState, Section } from '../../components';
+import {
+  DetectorIcon,
+  EmptyState,
+  LoadingState,
+  Section,
+  useExpandableList,
+} from '../../components';
 import { listDetectors } from '../../database/queries/findings';
 import { listUnits } from '../../database/queries/units';
 import { groupByUnit, type DetectorGroup } from '../../domain/detectors/inspection';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useToday } from '../../hooks/useToday';
-import { useExpandableList } from '../property/useExpandableList';
 import { DetectorCard } from './DetectorCard';
 import { FlatCard } from './FlatCard';
 import { InspectionCard } from './InspectionCard';

@@ -2,8 +2,7 @@ import type { FormikProps } from 'formik';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import type { Schema } from 'yup';
-import { castForm, useForm, useToast } from '../../components';
-import { RestoredDraftBanner } from '../../components/DraftForm';
+import { castForm, RestoredDraftBanner, useForm, useToast } from '../../components';
 import type { FormDraft } from '../../services/drafts/formDraft';
 
 export interface DocumentForm<Values> {

@@ -2,8 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, CheckIcon, IconButton, useAction, useToast } from '../../components';
-import { RestoredDraftBanner } from '../../components/DraftForm';
+import {
+  Button,
+  CheckIcon,
+  IconButton,
+  RestoredDraftBanner,
+  useAction,
+  useToast,
+} from '../../components';
 import type { Mark, TextMark } from '../../domain/drawing/marks';
 import {
   applyTrace,

@@ -3,14 +3,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Banner,
+  EditorScreen,
   FormDateField,
   FormSection,
   FormTextField,
   OptionRow,
+  pastDateSchema,
   pickSchema,
   Screen,
   Stack,
   Text,
+  useFieldProps,
   useFormField,
 } from '../../components';
 import { getEnergyLawHints } from '../../domain/energyLaw/hints';
@@ -25,11 +28,8 @@ import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import { saveEnergyLawCheck } from '../../services/findings/energyLawChecks';
-import { EditorScreen } from '../property/EditorScreen';
-import { pastDateSchema } from '../property/pastDateSchema';
 import { PropertyFileGate } from '../property/PropertyFileGate';
 import { RecordMenu } from '../property/RecordMenu';
-import { useFieldProps } from '../property/useFieldProps';
 import type { CheckProps } from './CheckCard';
 import { useHintText } from './useHintText';
 

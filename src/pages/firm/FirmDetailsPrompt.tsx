@@ -8,8 +8,8 @@ import {
   listMissingFirmDetails,
   type FirmDetail,
 } from '../../domain/documents/firmDetails';
+import { useFirm } from '../../hooks/useFirm';
 import { useSession } from '../../hooks/useSession';
-import { useFirm } from './useFirm';
 
 /** Asks a master for the details without which no invoice can be issued. */
 export function FirmDetailsPrompt(): ReactElement | null {

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  buildFormValues,
+  EditorScreen,
   FormNumberField,
   FormSection,
   FormSegmentedControl,
   FormSwitchField,
   FormTextField,
   Screen,
+  useFieldProps,
   useFormField,
 } from '../../components';
 import { formatIban } from '../../domain/banking/bankIdentifiers';
@@ -15,9 +18,6 @@ import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 import { updateFirm } from '../../services/firm/firmSettings';
 import { TaxRateField } from '../invoices/TaxRateField';
-import { EditorScreen } from '../property/EditorScreen';
-import { buildFormValues } from '../property/formValues';
-import { useFieldProps } from '../property/useFieldProps';
 import { firmSchema } from './firmSchema';
 import { LogoSection } from './LogoSection';
 

@@ -1,15 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
-import { FormNumberField, FormSection, pickSchema, Screen } from '../../components';
+import {
+  EditorScreen,
+  FormNumberField,
+  FormSection,
+  pickSchema,
+  Screen,
+  useFieldProps,
+} from '../../components';
 import { district as districtEntity } from '../../domain/entities/district';
 import { FUELS } from '../../domain/entities/installation';
 import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 import { updateFirm } from '../../services/firm/firmSettings';
-import { EditorScreen } from '../property/EditorScreen';
-import { useFieldProps } from '../property/useFieldProps';
 
 const lossSchema = yup.number().min(0).max(100).nullable().defined();
 const schema = pickSchema(districtEntity.fields, ['coLimit_ppm', 'lossUncertainty_pct']).shape({

@@ -3,6 +3,8 @@ import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  buildFormValues,
+  EditorScreen,
   FormChoiceField,
   FormDecimalField,
   FormSection,
@@ -13,6 +15,7 @@ import {
   Screen,
   useAction,
   useConfirm,
+  useFieldProps,
 } from '../../components';
 import { priceItem as priceItemEntity } from '../../domain/entities/priceItem';
 import { useRecord } from '../../hooks/useRecord';
@@ -25,9 +28,6 @@ import {
   updatePriceItem,
 } from '../../services/firm/firmSettings';
 import { priceSchema } from '../invoices/invoiceSchema';
-import { EditorScreen } from '../property/EditorScreen';
-import { buildFormValues } from '../property/formValues';
-import { useFieldProps } from '../property/useFieldProps';
 
 const schema = pickSchema(priceItemEntity.fields, ['text', 'task']).shape({
   unitPrice: priceSchema,

@@ -21,7 +21,7 @@ import { DraftMenu } from '../documents/DraftMenu';
 import { RecipientSection } from '../documents/RecipientSection';
 import { useDocumentForm } from '../documents/useDocumentForm';
 import { MissingFirmDetails } from '../firm/FirmDetailsPrompt';
-import type { Firm } from '../firm/useFirm';
+import type { Firm } from '../../hooks/useFirm';
 import { FormReading } from './FormReading';
 import { buildFormSchema, omitEmptyFields, type FormEditorValues } from './formSchema';
 import { TemplateField } from './TemplateField';

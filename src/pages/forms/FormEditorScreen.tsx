@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Screen } from '../../components';
 import { recipientSchema } from '../../domain/documents/parties';
+import { useFirm } from '../../hooks/useFirm';
 import { useFormDraft } from '../../hooks/useFormDraft';
 import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecord } from '../../hooks/useRecord';
@@ -9,7 +10,6 @@ import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import { proposeForm } from '../../services/forms/formDrafts';
-import { useFirm } from '../firm/useFirm';
 import { PropertyFileGate } from '../property/PropertyFileGate';
 import { FormEditor } from './FormEditor';
 import type { FormEditorValues } from './formSchema';

@@ -7,12 +7,12 @@ import {
   FormSection,
   FormSwitchField,
   MenuSection,
+  useFieldProps,
   useFormField,
 } from '../../components';
 import type { Fuel } from '../../domain/entities/installation';
 import { listPossibleFeatures } from '../../domain/installations/applianceFeatures';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
-import { useFieldProps } from '../property/useFieldProps';
 
 /** The data of a fireplace that its limits and intervals depend on. */
 export function ApplianceFields(): ReactElement {

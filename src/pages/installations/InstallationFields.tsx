@@ -8,6 +8,7 @@ import {
   FormSection,
   FormSegmentedControl,
   FormTextField,
+  useFieldProps,
   type Option,
 } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
@@ -15,7 +16,6 @@ import type { InstallationKind } from '../../domain/entities/installation';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { NEW_CHIMNEY } from '../../services/property/installations';
 import { UnitField } from '../property/UnitField';
-import { useFieldProps } from '../property/useFieldProps';
 import { ApplianceFields } from './ApplianceFields';
 import { INSTALLATION_ICONS } from './installationIcons';
 import { USAGE_FIELDS } from './UsageSection';

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { buildFormValues, EditorScreen } from '../../components';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import type { InstallationKind } from '../../domain/entities/installation';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useSession } from '../../hooks/useSession';
 import { createInstallation, updateInstallation } from '../../services/property/installations';
-import { EditorScreen } from '../property/EditorScreen';
-import { buildFormValues } from '../property/formValues';
 import { DeletedRecordScreen, PropertyFileGate } from '../property/PropertyFileGate';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { InstallationFields } from './InstallationFields';

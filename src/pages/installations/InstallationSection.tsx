@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { Section } from '../../components';
+import { Section, useExpandableList } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import type { EntityRecord } from '../../domain/entities/registry';
-import { useExpandableList } from '../property/useExpandableList';
 import { InstallationCard } from './InstallationCard';
 
 interface InstallationSectionProps {

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
+  FieldPair,
   FormDecimalField,
   FormTextField,
   IconButton,
@@ -18,7 +19,6 @@ import {
 import { calculateLineAmount, type InvoiceItem } from '../../domain/invoices/invoiceTotals';
 import { useFormat } from '../../hooks/useFormat';
 import { createStyles, radii, sizes, spacing } from '../../theme';
-import { FieldPair } from '../calendar/FieldPair';
 import { hasAmount } from './invoiceSchema';
 
 interface InvoiceItemCardProps {

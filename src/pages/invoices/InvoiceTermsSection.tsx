@@ -7,8 +7,8 @@ import {
   FormSection,
   FormTextField,
   SegmentedControl,
+  useFieldProps,
 } from '../../components';
-import { useFieldProps } from '../property/useFieldProps';
 import type { InvoiceValues } from './invoiceSchema';
 import { TaxRateField } from './TaxRateField';
 

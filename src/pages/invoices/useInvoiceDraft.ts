@@ -1,5 +1,6 @@
 import { recipientSchema, type Issuer } from '../../domain/documents/parties';
 import type { InvoiceDraft } from '../../domain/invoices/invoiceDraft';
+import { useFirm } from '../../hooks/useFirm';
 import { useFormDraft } from '../../hooks/useFormDraft';
 import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecord } from '../../hooks/useRecord';
@@ -7,7 +8,6 @@ import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import type { FormDraft } from '../../services/drafts/formDraft';
 import { proposeInvoice } from '../../services/invoicing/invoiceDrafts';
-import { useFirm } from '../firm/useFirm';
 import type { InvoiceValues } from './invoiceSchema';
 
 export interface LoadedInvoiceDraft {

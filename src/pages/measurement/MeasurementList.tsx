@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard, Text } from '../../components';
+import { ListCard, Text, useExpandableList } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { assessRecord } from '../../domain/measurement/assess';
 import { summarizeValues } from '../../domain/measurement/formatQuantity';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
-import { useExpandableList } from '../property/useExpandableList';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
 import { VERDICT_TONES } from './verdictTone';
 

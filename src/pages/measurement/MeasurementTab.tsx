@@ -11,13 +11,13 @@ import {
   MenuSection,
   PipeIcon,
   Section,
+  useExpandableList,
 } from '../../components';
 import { listMeasurements } from '../../database/queries/measurements';
 import { findPropertyFile } from '../../database/queries/propertyFile';
 import { listAppliances } from '../../domain/measurement/appliances';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useExpandableList } from '../property/useExpandableList';
 import { AnalyzerButton } from './analyzer/AnalyzerButton';
 import { MeasurementList } from './MeasurementList';
 import { useApplianceText } from './useApplianceText';

@@ -10,12 +10,12 @@ import {
   MenuSection,
   Screen,
   Section,
+  ServerData,
   Stack,
   SwitchField,
   Text,
   useAction,
 } from '../../components';
-import { ServerData } from '../../components/ServerData';
 import { usePlatform } from '../../hooks/usePlatform';
 import { CodeBox } from './CodeBox';
 import { useCalendarFeed } from './useCalendarFeed';

@@ -3,8 +3,17 @@ import DocumentDownload from 'iconsax-react-nativejs/dist/cjs/DocumentDownload';
 import Share from 'iconsax-react-nativejs/dist/cjs/Share';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Card, Screen, Section, Stack, Text, useAction } from '../../components';
-import { PeriodPicker } from '../../components/PeriodPicker';
+import {
+  Banner,
+  Button,
+  Card,
+  PeriodPicker,
+  Screen,
+  Section,
+  Stack,
+  Text,
+  useAction,
+} from '../../components';
 import { formatPeriod, getPresetPeriod } from '../../domain/dates/period';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';

@@ -2,8 +2,14 @@ import Clock from 'iconsax-react-nativejs/dist/cjs/Clock';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fetchRecordHistory } from '../../api/officeApi';
-import { Banner, EmptyState, Screen, Section } from '../../components';
-import { ServerData } from '../../components/ServerData';
+import {
+  Banner,
+  EmptyState,
+  Screen,
+  Section,
+  ServerData,
+  useExpandableList,
+} from '../../components';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import type { EntityName } from '../../domain/entities/registry';
 import type { RecordHistory } from '../../domain/office/recordHistory';
@@ -13,7 +19,6 @@ import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useServerQuery } from '../../hooks/useServerQuery';
-import { useExpandableList } from '../property/useExpandableList';
 import { HistoryEntryCard } from './HistoryEntryCard';
 
 const INITIAL_ENTRY_COUNT = 15;

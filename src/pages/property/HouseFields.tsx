@@ -10,6 +10,7 @@ import {
   FormTextField,
   FullRow,
   pickSchema,
+  useFieldProps,
   useFormField,
 } from '../../components';
 import { listActiveUsers } from '../../database/queries/users';
@@ -18,7 +19,6 @@ import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 import { PreferredWindowField } from '../calendar/PreferredWindowField';
-import { useFieldProps } from './useFieldProps';
 
 export const houseSchema = pickSchema(property.fields, [
   'mainHeatSource',

@@ -3,15 +3,18 @@ import Call from 'iconsax-react-nativejs/dist/cjs/Call';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormSection, FormTextField } from '../../components';
+import {
+  buildFormValues,
+  EditorScreen,
+  FormSection,
+  FormTextField,
+  useFieldProps,
+} from '../../components';
 import { useSession } from '../../hooks/useSession';
 import { createProperty } from '../../services/property/properties';
 import { personSchema, propertyAddressSchema } from '../contacts/addressSchemas';
 import { PropertyAddressFields } from '../contacts/PropertyAddressFields';
-import { EditorScreen } from './EditorScreen';
-import { buildFormValues } from './formValues';
 import { HouseFields, houseSchema } from './HouseFields';
-import { useFieldProps } from './useFieldProps';
 
 const propertySchema = propertyAddressSchema.concat(houseSchema);
 const formSchema = propertySchema.shape({ operator: personSchema });

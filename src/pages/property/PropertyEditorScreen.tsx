@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { buildFormValues, EditorScreen } from '../../components';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
 import { updateProperty } from '../../services/property/properties';
-import { EditorScreen } from './EditorScreen';
-import { buildFormValues } from './formValues';
 import { HouseFields, houseSchema } from './HouseFields';
 import { NewPropertyForm } from './NewPropertyForm';
 import { PropertyFileGate } from './PropertyFileGate';

@@ -2,7 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
-import { FormNumberField, FormSection, FormTextField, pickSchema } from '../../components';
+import {
+  buildFormValues,
+  EditorScreen,
+  FormNumberField,
+  FormSection,
+  FormTextField,
+  pickSchema,
+  useFieldProps,
+} from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import type { EntityRecord } from '../../domain/entities/registry';
@@ -12,11 +20,8 @@ import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
 import { createUnits, updateUnit } from '../../services/property/units';
 import { ContactsSection } from '../contacts/ContactsSection';
-import { EditorScreen } from './EditorScreen';
-import { buildFormValues } from './formValues';
 import { DeletedRecordScreen, PropertyFileGate } from './PropertyFileGate';
 import { RecordMenu } from './RecordMenu';
-import { useFieldProps } from './useFieldProps';
 
 const MAX_SERIES_LENGTH = 200;
 

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormChoiceField } from '../../components';
+import { FormChoiceField, useFieldProps } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
-import { useFieldProps } from './useFieldProps';
 
 export function UnitField({ units }: { units: readonly EntityRecord<'unit'>[] }): ReactElement {
   const { t } = useTranslation('property');

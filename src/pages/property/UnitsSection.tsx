@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MenuRow, MenuSection, Section } from '../../components';
+import { MenuRow, MenuSection, Section, useExpandableList } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
-import { useExpandableList } from './useExpandableList';
 
 export function UnitsSection({ file }: { file: PropertyFile }): ReactElement {
   const { t } = useTranslation('property');

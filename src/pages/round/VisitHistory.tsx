@@ -3,7 +3,14 @@ import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard, Section, useAction, useActionSheet, useConfirm } from '../../components';
+import {
+  ListCard,
+  Section,
+  useAction,
+  useActionSheet,
+  useConfirm,
+  useExpandableList,
+} from '../../components';
 import { getUserNames } from '../../database/queries/users';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { joinDetails } from '../../domain/text/joinDetails';
@@ -16,7 +23,6 @@ import { writeDocuments } from '../../services/documents/documentTransaction';
 import { revertVisit } from '../../services/visits/finishVisit';
 import { storeVisitReport } from '../../services/visits/visitDocuments';
 import { ENTRY_STYLES } from '../calendar/useEntryLabels';
-import { useExpandableList } from '../property/useExpandableList';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
 
 type Visit = EntityRecord<'visit'>;

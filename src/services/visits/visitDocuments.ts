@@ -7,7 +7,7 @@ import { MAX_ATTACHMENTS, type DocumentReference } from '../../domain/entities/e
 import type { EntityRecord } from '../../domain/entities/registry';
 import type { InvoiceDraft } from '../../domain/invoices/invoiceDraft';
 import { isEmailAddress } from '../../domain/mail/emailAddress';
-import { splitIntoChunks } from '../../domain/sync/chunks';
+import { splitIntoChunks } from '../../domain/collections/splitIntoChunks';
 import { isBlockOfFlats, listFlatStatesAfter } from '../../domain/visits/visitHistory';
 import {
   createSignature,

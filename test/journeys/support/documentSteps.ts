@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { GAS_CUSTOMER, getButton, getField } from './measurementSteps';
+import { getButton, getField } from './controls';
+import { GAS_CUSTOMER } from './measurementSteps';
 import type { PdfContent } from './pdf';
 import { drawSignature } from './signature';
 

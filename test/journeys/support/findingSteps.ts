@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getField, getRow, pressButton } from './propertySteps';
+import { getField, getRow, pressButton } from './controls';
 
 /** Adds a smoke detector to the open property. */
 export async function addDetector(page: Page, room: string): Promise<void> {

@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { getButton } from './controls';
 import type { JourneyDistrict } from './district';
 
 /** The operators of the first two stops of every user's day in the demo district. */
@@ -7,20 +8,8 @@ export const OIL_CUSTOMER = /Petersen/;
 
 const KEY_LABELS = { '.': 'Decimal point', '-': 'Minus', ' ': 'Next' };
 
-export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
-
-export function getField(page: Page, name: string): Locator {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
 export function getKeypad(page: Page): Locator {
   return page.getByRole('group', { name: 'Keypad' });
-}
-
-export function getVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text).filter({ visible: true });
 }
 
 export async function openMeasurementTab(page: Page, customer: RegExp): Promise<void> {

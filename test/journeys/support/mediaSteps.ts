@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { getField, openProperty, pressButton } from './propertySteps';
+import { getField, pressButton } from './controls';
+import { openProperty } from './propertySteps';
 
 /** `[x, y]` as fractions of a picture's width and height. */
 export type Position = [number, number];

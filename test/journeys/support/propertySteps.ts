@@ -1,13 +1,9 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
+import { chooseOption, fillFields, getRow, pressButton } from './controls';
 
 export async function searchContacts(page: Page, text: string): Promise<void> {
   await page.getByRole('tab', { name: 'Contacts' }).click();
   await page.getByRole('searchbox', { name: 'Search contacts' }).fill(text);
-}
-
-/** The list row whose title is exactly `title`. */
-export function getRow(page: Page, title: string): Locator {
-  return page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) });
 }
 
 /** Opens a property through Contacts. `streetLine` is like `Lindenstraße 1`. */
@@ -15,23 +11,6 @@ export async function openProperty(page: Page, streetLine: string, tab?: string)
   await searchContacts(page, streetLine);
   await getRow(page, streetLine).click();
   if (tab) await page.getByRole('tab', { name: tab }).click();
-}
-
-export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-export function getField(page: Page, label: string): Locator {
-  return page.getByRole('textbox', { name: label, exact: true });
-}
-
-export async function fillFields(page: Page, textsByLabel: Record<string, string>): Promise<void> {
-  for (const [label, text] of Object.entries(textsByLabel)) await getField(page, label).fill(text);
-}
-
-export async function chooseOption(page: Page, label: string, option: string): Promise<void> {
-  await page.getByRole('button', { name: `${label}:` }).click();
-  await page.getByRole('radio', { name: option, exact: true }).click();
 }
 
 /** Creates Köhlerweg 7 with its operator, a gas boiler and a chimney, and leaves it open. */

@@ -3,8 +3,15 @@ import Chart2 from 'iconsax-react-nativejs/dist/cjs/Chart2';
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, LoadingState, Screen, Section, useAction } from '../../../components';
-import { PeriodPicker } from '../../../components/PeriodPicker';
+import {
+  Button,
+  EmptyState,
+  LoadingState,
+  PeriodPicker,
+  Screen,
+  Section,
+  useAction,
+} from '../../../components';
 import { listDefectGroups } from '../../../database/queries/defectStatistics';
 import { formatPeriod, getPresetPeriod } from '../../../domain/dates/period';
 import { useFormat } from '../../../hooks/useFormat';

@@ -8,6 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { requestMembers } from '../../../api/teamApi';
 import {
   Banner,
+  DraftForm,
+  DraftNotice,
   FormChoiceField,
   FormSection,
   FormTextField,
@@ -15,7 +17,6 @@ import {
   SubmitButton,
   useToast,
 } from '../../../components';
-import { DraftForm, DraftNotice } from '../../../components/DraftForm';
 import { newUserSchema, type NewUser } from '../../../domain/accounts/accountSchemas';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestMembers } from '../../../api/teamApi';
-import { Screen } from '../../../components';
-import { ServerData } from '../../../components/ServerData';
+import { Screen, ServerData } from '../../../components';
 import { useRecordLabels } from '../../../hooks/useRecordLabels';
 import { useRouteParams } from '../../../hooks/useRouteParams';
 import { useServerQuery } from '../../../hooks/useServerQuery';

@@ -4,8 +4,15 @@ import UserAdd from 'iconsax-react-nativejs/dist/cjs/UserAdd';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestMembers } from '../../../api/teamApi';
-import { Button, EmptyState, Screen, SplitView, Stack, useLayout } from '../../../components';
-import { ServerData } from '../../../components/ServerData';
+import {
+  Button,
+  EmptyState,
+  Screen,
+  ServerData,
+  SplitView,
+  Stack,
+  useLayout,
+} from '../../../components';
 import { useServerQuery } from '../../../hooks/useServerQuery';
 import { MemberCard } from './MemberCard';
 import { MemberDetail } from './MemberDetail';

@@ -3,8 +3,14 @@ import ScanBarcode from 'iconsax-react-nativejs/dist/cjs/ScanBarcode';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
-import { Card, IconButton, Screen, TextField, useLayout } from '../../../components';
-import { RestoredDraftBanner } from '../../../components/DraftForm';
+import {
+  Card,
+  IconButton,
+  RestoredDraftBanner,
+  Screen,
+  TextField,
+  useLayout,
+} from '../../../components';
 import type { PropertyFile } from '../../../database/queries/propertyFile';
 import { formatStreetLine } from '../../../domain/addresses/addressFormat';
 import type { EntityRecord } from '../../../domain/entities/registry';

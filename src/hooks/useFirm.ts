@@ -1,7 +1,7 @@
-import type { Letterhead } from '../../documents/frame/page';
-import { buildIssuer } from '../../domain/documents/parties';
-import { useRecord } from '../../hooks/useRecord';
-import { useSession } from '../../hooks/useSession';
+import type { Letterhead } from '../documents/frame/page';
+import { buildIssuer } from '../domain/documents/parties';
+import { useRecord } from './useRecord';
+import { useSession } from './useSession';
 
 export type Firm = Pick<Letterhead, 'issuer' | 'language'>;
 

@@ -8,12 +8,12 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schema } from 'yup';
-import { useFormDraft } from '../hooks/useFormDraft';
-import type { FormDraft } from '../services/drafts/formDraft';
-import { Banner } from './feedback/Banner';
-import { Form } from './forms/Form';
-import { useForm } from './forms/useForm';
-import { useToast } from './overlays/useToast';
+import { useFormDraft } from '../../hooks/useFormDraft';
+import type { FormDraft } from '../../services/drafts/formDraft';
+import { Banner } from '../feedback/Banner';
+import { Form } from './Form';
+import { useForm } from './useForm';
+import { useToast } from '../overlays/useToast';
 
 interface DraftFormProps<Values, Output> {
   draftKey: string;
@@ -83,12 +83,12 @@ export function DraftNotice(): ReactElement | null {
 }
 
 export function RestoredDraftBanner({ onDiscard }: { onDiscard(): unknown }): ReactElement {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation();
   return (
     <Banner
       tone="accent"
       message={t('draftRestored')}
-      action={{ label: t('common:discard'), onPress: onDiscard }}
+      action={{ label: t('discard'), onPress: onDiscard }}
     />
   );
 }

@@ -1,5 +1,5 @@
 /** `Map.groupBy`, which Node 20 lacks. */
-export function groupBy<Item>(
+export function groupItems<Item>(
   items: readonly Item[],
   getKey: (item: Item) => string,
 ): Map<string, Item[]> {

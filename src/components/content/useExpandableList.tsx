@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components';
+import { Button } from '../controls/Button';
 
 interface ExpandableList<Item> {
   visibleItems: readonly Item[];
@@ -13,7 +13,7 @@ export function useExpandableList<Item>(
   items: readonly Item[],
   initialCount = 4,
 ): ExpandableList<Item> {
-  const { t } = useTranslation('property');
+  const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   // The button takes the space of one item.
   if (isExpanded || items.length <= initialCount + 1)

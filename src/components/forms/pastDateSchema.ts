@@ -5,6 +5,6 @@ import { i18n } from '../../i18n/i18n';
 /** Today or earlier. A mistyped year would otherwise hide work that is due. */
 export const pastDateSchema = dateSchema.test(
   'pastDate',
-  () => i18n.t('defects:validation.futureDate'),
+  () => i18n.t('common:validation.futureDate'),
   (date) => !date || date <= getToday(),
 );

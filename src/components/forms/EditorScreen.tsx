@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schema } from 'yup';
-import { Screen, SubmitButton, useToast, type ScreenProps } from '../../components';
-import { DraftForm, DraftNotice } from '../../components/DraftForm';
+import { useToast } from '../overlays/useToast';
+import { Screen, type ScreenProps } from '../screen/Screen';
+import { DraftForm, DraftNotice } from './DraftForm';
+import { SubmitButton } from './Form';
 
 interface EditorScreenProps<Values, Result> extends ScreenProps {
   draftKey: string;

@@ -1,12 +1,12 @@
 import CloudCross from 'iconsax-react-nativejs/dist/cjs/CloudCross';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeError } from '../hooks/describeError';
-import type { ServerQueryState } from '../hooks/useServerQuery';
-import { Banner } from './feedback/Banner';
-import { EmptyState } from './feedback/EmptyState';
-import { ErrorState } from './feedback/ErrorBoundary';
-import { LoadingState } from './feedback/LoadingState';
+import { describeError } from '../../hooks/describeError';
+import type { ServerQueryState } from '../../hooks/useServerQuery';
+import { Banner } from './Banner';
+import { EmptyState } from './EmptyState';
+import { ErrorState } from './ErrorBoundary';
+import { LoadingState } from './LoadingState';
 
 interface ServerDataProps<Result> {
   query: ServerQueryState<Result>;
