@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
@@ -5,8 +6,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components';
 import { getEntity, type EntityName } from '../../domain/entities/registry';
+import type { UntypedValues } from '../../domain/entities/validation';
 import type { RecordHistoryEntry } from '../../domain/office/recordHistory';
-import { omitFields } from '../../domain/sync/recordValues';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { FieldComparison } from '../changes/FieldComparison';
@@ -22,10 +23,16 @@ const ACTION_APPEARANCES = {
   delete: { icon: Trash, tone: 'bad' },
 } as const;
 
-/** In the list of a new record's values, these would only repeat their labels. */
-function listUuidFields(entity: EntityName): string[] {
+const EMPTY_VALUES = ['', [], {}];
+
+/** Omits a new record's empty fields, and its UUIDs, which would only repeat their labels. */
+function pickReadableValues(entity: EntityName, values: UntypedValues): UntypedValues {
   const { fields } = getEntity(entity);
-  return Object.keys(fields).filter((name) => fields[name]?.kind === 'uuid');
+  const readableEntries = Object.entries(values).filter(
+    ([name, value]) =>
+      fields[name]?.kind !== 'uuid' && !EMPTY_VALUES.some((empty) => isEqual(value, empty)),
+  );
+  return Object.fromEntries(readableEntries);
 }
 
 export function HistoryEntryCard({ entity, entry }: HistoryEntryCardProps): ReactElement {
@@ -39,7 +46,7 @@ export function HistoryEntryCard({ entity, entry }: HistoryEntryCardProps): Reac
   const sides =
     action === 'update'
       ? { left: before, right: after }
-      : { left: { ...after, values: omitFields(entry.after, listUuidFields(entity)) } };
+      : { left: { ...after, values: pickReadableValues(entity, entry.after) } };
 
   return (
     <ListCard

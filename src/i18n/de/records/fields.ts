@@ -172,6 +172,7 @@ export const fields: typeof english = {
   type: 'Art',
   unitId: 'Wohnung',
   unitIds: 'Wohnungen',
+  qty: 'Menge',
   unitPrice: 'Einzelpreis',
   uploaded: 'Hochgeladen',
   usageIntensity: 'Nutzungsintensität',

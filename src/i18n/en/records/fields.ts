@@ -171,6 +171,7 @@ export const fields = {
   type: 'Type',
   unitId: 'Flat',
   unitIds: 'Flats',
+  qty: 'Quantity',
   unitPrice: 'Unit price',
   uploaded: 'Uploaded',
   usageIntensity: 'Usage intensity',
