@@ -123,7 +123,7 @@ test("a new master sets up a district, up to an employee's first appointment", a
     await expect(await request.put(url, { headers, data })).toBeOK();
   });
 
-  await expect(getRow(employeePage, 'Ring 3')).toContainText('09:00–09:30');
+  await expect(employeePage.getByRole('button', { name: /^09:00–09:30 Ring 3/ })).toBeVisible();
   await employeePage.getByRole('tab', { name: 'Contacts' }).click();
   await expect(getRow(employeePage, 'Ring 1')).toContainText('Anna Roth');
   await expect(employeePage.getByText('Markt 5')).toHaveCount(0);

@@ -56,15 +56,13 @@ test('a single property is assigned offline', async ({ district, signIn }) => {
 
   await page.getByRole('radio', { name: 'One by one' }).click();
   await page.getByRole('searchbox').fill('10001');
-  await page.getByRole('checkbox', { name: 'Lindenstraße 1' }).click();
+  await page.getByRole('checkbox', { name: '10001' }).click();
   await pressButton(page, 'Assign 1 property');
   await page.getByRole('radio', { name: colleague.name }).click();
   await expect(page.getByText('receives 1 property and 1 planned appointment')).toBeVisible();
   await pressButton(page, 'Assign');
 
-  await expect(page.getByRole('checkbox', { name: 'Lindenstraße 1' })).toContainText(
-    colleague.name,
-  );
+  await expect(page.getByRole('checkbox', { name: '10001' })).toContainText(colleague.name);
   await goOnline(page);
   await waitForSync(page);
   expect(await district.readRows('property', { customerNo: '10001' })).toMatchObject([
@@ -86,7 +84,7 @@ test('a day that is handed over arrives with one notification', async ({ distric
   const notifications = banners.getByRole('button', { name: /appointment/i });
   await expect(notifications).toHaveText([/^3 appointments/]);
   await notifications.click();
-  await getRow(colleaguePage, 'Lindenstraße 1').click();
+  await getRow(colleaguePage, 'Lindenstraße 1').last().click();
   await expect(colleaguePage.getByRole('tab', { name: 'House file' })).toBeVisible();
 });
 

@@ -1,5 +1,5 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
-import type { Workload } from '../../domain/district/transfer';
+import { isEmptyWorkload, type Workload } from '../../domain/district/transfer';
 import type { EntityRecord } from '../../domain/entities/registry';
 import type { Street } from '../../domain/openWork/openWork';
 import { parseSearchQuery } from '../../domain/text/searchText';
@@ -45,6 +45,11 @@ export function listWorkloads(db: Database): Promise<UserWorkload[]> {
     .leftJoin(plannedCounts.as('planned'), 'planned.userId', 'user.id')
     .select(({ fn, lit }) => fn.coalesce('planned.count', lit(0)).as('appointmentCount'))
     .execute();
+}
+
+export async function hasWorkload(db: Database, userId: string): Promise<boolean> {
+  const workloads = await listWorkloads(db);
+  return workloads.some((workload) => workload.id === userId && !isEmptyWorkload(workload));
 }
 
 /** Like `listWorkloads`, without reading the appointments. */

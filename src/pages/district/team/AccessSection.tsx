@@ -5,11 +5,11 @@ import UserTick from 'iconsax-react-nativejs/dist/cjs/UserTick';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection, useAction, useConfirm, useToast } from '../../../components';
+import { hasWorkload } from '../../../database/queries/assignment';
 import type { TeamMember } from '../../../domain/district/team';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSession } from '../../../hooks/useSession';
 import { deactivateMember, inviteMember, reactivateMember } from '../../../services/district/team';
-import { useWorkload } from './useWorkload';
 
 interface AccessSectionProps {
   member: TeamMember;
@@ -24,7 +24,6 @@ export function AccessSection({ member, onChanged, onHandOver }: AccessSectionPr
   const confirm = useConfirm();
   const { showToast } = useToast();
   const { formatDateTime, language } = useFormat();
-  const workload = useWorkload(member.id);
   const { id, name, email, status, invitationExpiresAt } = member;
 
   const [inviteAgain] = useAction(async () => {
@@ -44,7 +43,7 @@ export function AccessSection({ member, onChanged, onHandOver }: AccessSectionPr
     await deactivateMember(session, id);
     await onChanged();
     showToast(t('member.deactivated', { name }));
-    if (workload) onHandOver();
+    if (await hasWorkload(session.store.db, id)) onHandOver();
   });
 
   const [reactivate] = useAction(async () => {
