@@ -27,13 +27,15 @@ export async function enqueueOperations(
   if (operations.length === 0) return;
   const createdAt = clock.getNow().toISOString();
   const addressesById = await findAddresses(db, operations);
+  const waitingVersionsById = await findWaitingBaseVersions(db, operations);
   const fileKeysById = new Map<string, string[]>();
   const rows = operations.map(({ values, fileKeys, ...operation }) => {
     const id = cryptography.createUuid();
     fileKeysById.set(id, fileKeys);
     const propertyId = getPropertyId(operation.entity, operation.recordId, values);
     const address = addressesById.get(propertyId) ?? null;
-    return encodeRow({ ...operation, id, propertyId, address, createdAt });
+    const baseVersion = waitingVersionsById.get(operation.recordId) ?? operation.baseVersion;
+    return encodeRow({ ...operation, id, baseVersion, propertyId, address, createdAt });
   });
   for (const chunk of splitIntoStatements(rows)) {
     const queued = await db
@@ -55,6 +57,25 @@ export async function enqueueOperations(
       await db.insertInto('fileUpload').values(uploadChunk).execute();
     }
   }
+}
+
+/** A waiting edit can hide newer values from the user, so a further edit shares its base version. */
+async function findWaitingBaseVersions(
+  db: Database,
+  operations: NewOperation[],
+): Promise<Map<string, number>> {
+  const edits = operations.filter(({ op, isCreate }) => op !== 'recover' && !isCreate);
+  if (edits.length === 0) return new Map();
+  const rows = await db
+    .selectFrom('syncOp')
+    .select(['recordId', sql<number>`min(baseVersion)`.as('baseVersion')])
+    .where('entity', 'in', [...new Set(edits.map(({ entity }) => entity))])
+    .where('recordId', 'in', buildValueList(edits.map(({ recordId }) => recordId)))
+    .where('state', '=', 'waiting')
+    .where('op', '=', 'upsert')
+    .groupBy('recordId')
+    .execute();
+  return new Map(rows.map(({ recordId, baseVersion }) => [recordId, baseVersion]));
 }
 
 async function findAddresses(

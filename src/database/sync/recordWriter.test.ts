@@ -73,6 +73,12 @@ test('a bulk edit queues an operation for each record that it changes', async ()
   expect(new Set(edits.map(({ recordId }) => recordId))).toEqual(new Set(ids.slice(1)));
 });
 
+test('an edit behind a waiting one shares its base version', async () => {
+  await store.db.updateTable('property').set({ version: 2 }).execute();
+  await updateRecord('property', house.property.id, { houseNo: '4' });
+  expect((await listQueue()).map(({ baseVersion }) => baseVersion)).toEqual([0, 0]);
+});
+
 test('an edit sends the whole merge group', async () => {
   await createRecords('appointment');
   const end = '2026-03-02T10:00:00.000Z';
