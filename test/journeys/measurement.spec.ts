@@ -176,7 +176,7 @@ test('a new appliance is added from the form, whose fields then follow its fuel'
   await openMeasurementTab(page, GAS_CUSTOMER);
   await getButton(page, 'New installation').click();
   await getField(page, 'O₂').fill('8');
-  await getButton(page, 'Add appliance').click();
+  await getButton(page, 'Add fireplace').click();
   await getButton(page, /^Fuel:/).click();
   await page.getByRole('radio', { name: /pellets/i }).click();
   await getButton(page.getByRole('dialog'), 'Save').click();

@@ -93,7 +93,8 @@ export const account: typeof english = {
     requestTooLarge: 'Das ist zu groß zum Senden.',
     forbidden: 'Das darf nur der Meister.',
     notFound: 'Das gibt es auf dem Server nicht.',
-    mailNotConfigured: 'Der Server kann keine E-Mails senden. Bitte fragen Sie seinen Betreiber.',
+    mailNotConfigured:
+      'Der Server kann keine E-Mails senden. Bitte fragen Sie Ihren Administrator.',
     emailTaken: 'Zu dieser E-Mail-Adresse gibt es schon ein Konto.',
     lastMaster: 'Ein Kehrbezirk braucht mindestens einen aktiven Meister.',
     invitationNotSent:

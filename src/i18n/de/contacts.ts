@@ -18,7 +18,7 @@ export const contacts: typeof english = {
   },
   addressButton: 'Adresse: {{address}}',
   noResult: {
-    title: 'Kein Treffer',
+    title: 'Keine Treffer',
     employee: 'Versuchen Sie weniger Wörter. Sie finden nur die Ihnen zugewiesenen Liegenschaften.',
     master: 'Versuchen Sie weniger Wörter oder legen Sie die Liegenschaft an.',
   },

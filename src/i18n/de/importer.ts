@@ -59,7 +59,7 @@ export const importer: typeof english = {
   result: {
     title: 'Import abgeschlossen',
     assignNext:
-      'Die neuen Liegenschaften sind Ihnen zugeteilt. In den Einstellungen verteilen Sie Straßen an Ihr Team.',
+      'Die neuen Liegenschaften sind Ihnen zugewiesen. In den Einstellungen verteilen Sie Straßen an Ihr Team.',
     syncNext: 'Änderungen erreichen Ihr Team mit dem nächsten Abgleich.',
     counts: 'Ergebnis',
   },
@@ -111,7 +111,7 @@ export const importer: typeof english = {
     importTooManyRows: 'Die Liste hat mehr als {{limit}} Zeilen. Teilen Sie sie auf.',
     importUnbalancedQuote:
       'In Zeile {{row}} steht ein einzelnes Anführungszeichen. Ergänzen oder entfernen Sie es.',
-    importUnreadableFile: 'Speichern Sie die Liste als CSV- oder Excel-Datei (xlsx) ohne Kennwort.',
+    importUnreadableFile: 'Speichern Sie die Liste als CSV- oder Excel-Datei (xlsx) ohne Passwort.',
     importWorkbookTooLarge:
       'Die Arbeitsmappe ist entpackt größer als {{limit}} MB. Speichern Sie die Liste als CSV.',
   },

@@ -96,9 +96,9 @@ export const round: typeof english = {
     created_other: '{{count}} Termine geplant',
   },
   notices: {
-    title: 'Anmeldung',
-    forDay: 'Termine anmelden',
-    empty: 'Kein geplanter Termin anzumelden',
+    title: 'Ankündigung',
+    forDay: 'Termine ankündigen',
+    empty: 'Kein geplanter Termin anzukündigen',
     card: 'Karte',
     emailed: 'Per E-Mail',
     sendAndPrint: '{{emailCount}} mailen, {{cardCount}} drucken',

@@ -5,7 +5,7 @@ export const settings: typeof english = {
   display: 'Anzeige',
   displayScale: 'Anzeigegröße',
   language: 'Sprache',
-  systemLanguage: 'Wie das Gerät',
+  systemLanguage: 'Gerätesprache',
   syncDetails: 'Wartende Änderungen und Konflikte',
   calendarFeed: 'Kalender-Abo',
   district: 'Bezirk',

@@ -88,7 +88,7 @@ export const account = {
     requestTooLarge: 'This is too large to send.',
     forbidden: 'Only the district master can do this.',
     notFound: 'The server does not have this.',
-    mailNotConfigured: 'The server is not set up to send e-mail. Please ask its operator.',
+    mailNotConfigured: 'The server is not set up to send e-mail. Please ask your administrator.',
     emailTaken: 'This e-mail address already has an account.',
     lastMaster: 'A district needs at least one active master.',
     invitationNotSent: 'The invitation could not be sent. Check the address and try again.',

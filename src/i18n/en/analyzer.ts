@@ -27,7 +27,7 @@ export const analyzer = {
     chooseReading: 'Choose a reading',
     unnamedReading: 'Reading',
     measuredAgo: 'measured {{age}}',
-    stale: 'This reading is not recent. Check that it belongs to this appliance.',
+    stale: 'This reading is not recent. Check that it belongs to this fireplace.',
     overrange: 'Above the analyzer’s range: {{names}}. The true value may be dangerously high.',
   },
   qr: {

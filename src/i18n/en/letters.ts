@@ -141,7 +141,7 @@ export const letters = {
     owner: 'Owner',
     operator: 'Operator',
     location: 'Location',
-    appliance: 'Appliance',
+    appliance: 'Fireplace',
     makerAndModel: 'Maker, type',
     serialNo: 'Serial no.',
     year: 'Year',

@@ -18,7 +18,7 @@ export const property = {
     title: 'This entry is no longer here',
     message: 'Go back and choose another one.',
   },
-  accessNotesPlaceholder: 'Key, dog, way to the roof …',
+  accessNotesPlaceholder: 'Key, dog, way to the roof…',
   administration: 'Office',
   assignmentHint: 'Planned appointments move with the property.',
   building: 'Building',

@@ -3,7 +3,7 @@ export const settings = {
   display: 'Display',
   displayScale: 'Display scale',
   language: 'Language',
-  systemLanguage: 'Like the device',
+  systemLanguage: 'Device language',
   syncDetails: 'Waiting changes and conflicts',
   calendarFeed: 'Calendar feed',
   district: 'District',

@@ -2,7 +2,7 @@ export const sync = {
   title: 'Sync',
   status: {
     synced: 'All synced',
-    syncing: 'Syncing …',
+    syncing: 'Syncing…',
     offline: 'Offline',
     failed: 'Sync failed',
     waiting: 'Waiting to be sent',

@@ -59,7 +59,7 @@ export const values: typeof english = {
     exempt: 'Befreit',
     notApplicable: 'Entfällt',
   },
-  formStatus: { draft: 'Entwurf', signed: 'Unterschrieben', sent: 'Versendet' },
+  formStatus: { draft: 'Entwurf', signed: 'Unterschrieben', sent: 'Gesendet' },
   formTemplate: {
     sepaMandate: 'SEPA-Lastschriftmandat',
     workOrder: 'Arbeitsauftrag',
@@ -90,7 +90,7 @@ export const values: typeof english = {
     draft: 'Entwurf',
     issued: 'Ausgestellt',
     signed: 'Unterschrieben',
-    sent: 'Versendet',
+    sent: 'Gesendet',
   },
   measurementSource: { manual: 'Handeingabe', device: 'Messgerät', qr: 'QR-Code' },
   measurementType: {
@@ -128,7 +128,7 @@ export const values: typeof english = {
   },
   usageIntensity: { low: 'Gering', normal: 'Normal', high: 'Hoch' },
   usageType: { primary: 'Hauptheizung', secondary: 'Zusatzheizung', occasional: 'Gelegentlich' },
-  userRole: { employee: 'Mitarbeiter', master: 'Bezirksinhaber' },
+  userRole: { employee: 'Mitarbeiter', master: 'Meister' },
   verdict: { pass: 'Bestanden', fail: 'Nicht bestanden', incomplete: 'Unvollständig' },
   visitOutcome: { done: 'Erledigt', partial: 'Teilweise erledigt', noAccess: 'Kein Zutritt' },
 };
