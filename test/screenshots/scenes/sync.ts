@@ -1,0 +1,63 @@
+import {
+  defineState,
+  fillField,
+  press,
+  waitForText,
+  type Scene,
+  type Step,
+} from '../support/scene';
+
+const PUSH_URL = '**/sync/push';
+const MAX_ATTEMPTS = 5;
+
+function saveNotesWithoutServer(notes: string): Step[] {
+  return [
+    ({ page }) => page.route(PUSH_URL, (route) => route.abort()),
+    press('calendar:editAppointment'),
+    fillField('calendar:notes', notes),
+    press('common:save'),
+  ];
+}
+
+const openSyncScreen = press(/Not sent|Nicht gesendet/);
+
+const changeNotesOnServer: Step = async ({ page, district }) => {
+  const propertyId = district.batch.property![0].id;
+  const { id } = district.batch.appointment!.find((record) => record.propertyId === propertyId)!;
+  await district.write((writer) =>
+    writer.updateRecord('appointment', id, { notes: 'Schlüssel liegt beim Nachbarn' }),
+  );
+  await page.unroute(PUSH_URL);
+};
+
+const exhaustAttempts: Step = async (tour) => {
+  for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
+    await Promise.all([tour.page.waitForEvent('requestfailed'), press('sync:syncNow')(tour)]);
+  }
+};
+
+export const syncScenes: Scene[] = [
+  defineState('Calendar-unsent', saveNotesWithoutServer('Bitte zweimal klingeln'), [
+    defineState(
+      'Sync-problems',
+      [
+        openSyncScreen,
+        changeNotesOnServer,
+        press('sync:syncNow'),
+        waitForText('sync:applyAgain'),
+        press('common:back'),
+        ...saveNotesWithoutServer('Hintereingang nehmen'),
+        openSyncScreen,
+        exhaustAttempts,
+        waitForText(/keeps trying|von selbst weiter/),
+      ],
+      [
+        defineState(
+          'Calendar-problems',
+          [press('common:back')],
+          [defineState('Settings-employee', [press('common:tabs.Settings', 'tab')])],
+        ),
+      ],
+    ),
+  ]),
+];
