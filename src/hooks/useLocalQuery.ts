@@ -1,5 +1,11 @@
+import { createContext, useContext } from 'react';
 import type { LocalQuery } from '../database/trackedQuery';
-import { localQueryApi, type LocalQueryCall } from '../redux/localQueryApi';
+import { localQueryApi, type LocalQueryCall, type TrackedResult } from '../redux/localQueryApi';
+import { buildCacheKey } from '../redux/queryCall';
+import { useLastDefined } from './useLastDefined';
+
+/** A paused query keeps its result, and catches up when it resumes. */
+export const AreQueriesPausedContext = createContext(false);
 
 /**
  * The result of a SQLite query, refreshed whenever a table that it read changes; undefined while
@@ -10,7 +16,8 @@ export function useLocalQuery<Args extends unknown[], Result>(
   query: LocalQuery<Args, Result>,
   ...args: Args
 ): Result | undefined {
-  return useQueryResult('currentData', { query, args }) as Result | undefined;
+  const { result, isForCurrentArgs } = useLatestResult({ query, args });
+  return isForCurrentArgs ? (result as Result) : undefined;
 }
 
 /** Like `useLocalQuery`, but keeps the previous result while new `args` load, as a search does. */
@@ -18,13 +25,24 @@ export function useRetainedLocalQuery<Args extends unknown[], Result>(
   query: LocalQuery<Args, Result>,
   ...args: Args
 ): Result | undefined {
-  return useQueryResult('data', { query, args }) as Result | undefined;
+  return useLatestResult({ query, args }).result as Result | undefined;
 }
 
-function useQueryResult(source: 'data' | 'currentData', call: LocalQueryCall): unknown {
-  const { result, error } = localQueryApi.useRunQuery(call, {
-    selectFromResult: (state) => ({ result: state[source]?.result, error: state.error }),
+function selectOutcome({ currentData, error }: { currentData?: TrackedResult; error?: unknown }): {
+  data?: TrackedResult;
+  error?: unknown;
+} {
+  return { data: currentData, error };
+}
+
+function useLatestResult(call: LocalQueryCall): { result: unknown; isForCurrentArgs: boolean } {
+  const skip = useContext(AreQueriesPausedContext);
+  const { data, error } = localQueryApi.useRunQuery(call, {
+    skip,
+    selectFromResult: selectOutcome,
   });
+  const cacheKey = buildCacheKey(call);
+  const latest = useLastDefined(data && { cacheKey, result: data.result });
   if (error) throw error;
-  return result;
+  return { result: latest?.result, isForCurrentArgs: latest?.cacheKey === cacheKey };
 }

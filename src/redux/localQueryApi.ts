@@ -8,7 +8,7 @@ export interface LocalQueryCall {
   args: unknown[];
 }
 
-interface TrackedResult {
+export interface TrackedResult {
   result: unknown;
   tables: string[];
 }

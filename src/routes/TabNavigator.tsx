@@ -1,6 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect, type ReactElement } from 'react';
-import { ErrorBoundary } from '../components';
 import { useSession } from '../hooks/useSession';
 import { useNotificationNavigation } from '../pages/account/useNotificationNavigation';
 import { CalendarScreen } from '../pages/calendar/CalendarScreen';
@@ -13,6 +12,7 @@ import { useAttentionCount } from '../pages/sync/useAttentionCount';
 import { startDocumentTasks } from '../services/documents/documentTasks';
 import type { TabParams } from './params';
 import { FloatingTabBar } from './tabBar/FloatingTabBar';
+import { TabScreenLayout } from './TabScreenLayout';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -26,7 +26,7 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       tabBar={(props) => <FloatingTabBar {...props} />}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+      screenLayout={({ children }) => <TabScreenLayout>{children}</TabScreenLayout>}
     >
       <Tab.Screen name="Calendar" component={CalendarScreen} />
       <Tab.Screen name="Contacts" component={ContactsScreen} />
