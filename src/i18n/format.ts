@@ -58,7 +58,8 @@ export function createFormat(language: Language): Format {
     return numberFormat.format(Number(value));
   }
 
-  const formatTime = createDateFormatter('HH:mm');
+  // `Date` parses a timestamp several times faster than moment.
+  const formatTime = (instant: DateInput): string => moment(new Date(instant)).format('HH:mm');
   return {
     language,
     locale,

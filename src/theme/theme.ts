@@ -33,3 +33,12 @@ export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return styles;
   };
 }
+
+/** One style for each entry of `values`. */
+export function mapToStyles<Name extends string, Value, Style>(
+  values: Record<Name, Value>,
+  buildStyle: (value: Value) => Style,
+): Record<Name, Style> {
+  const entries = Object.entries<Value>(values).map(([name, value]) => [name, buildStyle(value)]);
+  return Object.fromEntries(entries);
+}

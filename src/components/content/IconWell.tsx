@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { TONE_COLORS, useTheme, type Tone } from '../../theme';
 import { Icon, type IconComponent } from '../icons/Icon';
@@ -9,7 +9,11 @@ interface IconWellProps {
   size?: number;
 }
 
-export function IconWell({ icon, tone = 'accent', size = 38 }: IconWellProps): ReactElement {
+export const IconWell = memo(function IconWell({
+  icon,
+  tone = 'accent',
+  size = 38,
+}: IconWellProps): ReactElement {
   const { colors } = useTheme();
   const { graphic, wash } = TONE_COLORS[tone];
   return (
@@ -26,4 +30,4 @@ export function IconWell({ icon, tone = 'accent', size = 38 }: IconWellProps): R
       <Icon icon={icon} size={Math.round(size * 0.53)} color={graphic} />
     </View>
   );
-}
+});

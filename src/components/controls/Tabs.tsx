@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { createStyles, radii, sizes, spacing, useTheme } from '../../theme';
 import { Text } from '../content/Text';
@@ -21,13 +21,14 @@ export function Tabs<Value extends string>({
   const { isMotionReduced } = useTheme();
   const backgroundColor = useControlColor();
   const scrollRef = useRef<ScrollView>(null);
-  const [offsets, setOffsets] = useState<Partial<Record<string, number>>>({});
-  const selectedOffset = offsets[value ?? ''] ?? 0;
+  const offsets = useRef<Partial<Record<string, number>>>({});
 
-  useEffect(() => {
-    const x = Math.max(0, selectedOffset - LEADING_SPACE);
+  const scrollToSelected = useCallback(() => {
+    const x = Math.max(0, (offsets.current[value ?? ''] ?? 0) - LEADING_SPACE);
     scrollRef.current?.scrollTo({ x, animated: !isMotionReduced });
-  }, [selectedOffset, isMotionReduced]);
+  }, [value, isMotionReduced]);
+
+  useEffect(scrollToSelected, [scrollToSelected]);
 
   return (
     <HorizontalScroll ref={scrollRef} role="tablist" aria-label={label}>
@@ -40,9 +41,10 @@ export function Tabs<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setOffsets((previous) => ({ ...previous, [option.value]: layout.x }))
-            }
+            onLayout={({ nativeEvent: { layout } }) => {
+              offsets.current[option.value] = layout.x;
+              if (isSelected) scrollToSelected();
+            }}
             style={[styles.tab, { backgroundColor }, isSelected && styles.selected]}
           >
             {option.icon && <Icon icon={option.icon} size={18} color={color} isBold={isSelected} />}

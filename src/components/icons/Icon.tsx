@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import { memo, type ComponentType, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme, type ColorName } from '../../theme';
 
@@ -18,11 +18,16 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the label. */
-export function Icon({ icon: Glyph, size = 20, color = 'text', isBold }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'text',
+  isBold,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph size={size} color={colors[color]} variant={isBold ? 'Bold' : 'Linear'} />
     </View>
   );
-}
+});

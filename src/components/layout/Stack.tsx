@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
-import { spacing, type SpacingName } from '../../theme';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { mapToStyles, spacing, type SpacingName } from '../../theme';
 
 interface StackProps extends ViewProps {
   gap?: SpacingName;
@@ -8,7 +8,7 @@ interface StackProps extends ViewProps {
 }
 
 export function Stack({ gap = 'md', align, style, ...props }: StackProps): ReactElement {
-  return <View {...props} style={[{ gap: spacing[gap], alignItems: align }, style]} />;
+  return <View {...props} style={[gapStyles[gap], align && { alignItems: align }, style]} />;
 }
 
 interface RowProps extends StackProps {
@@ -18,16 +18,30 @@ interface RowProps extends StackProps {
 
 export function Row({
   gap = 'sm',
-  align = 'center',
+  align,
   isWrapping,
   justify,
   style,
   ...props
 }: RowProps): ReactElement {
-  const rowStyle: ViewStyle = {
-    flexDirection: 'row',
-    flexWrap: isWrapping ? 'wrap' : 'nowrap',
-    justifyContent: justify,
-  };
-  return <Stack {...props} gap={gap} align={align} style={[rowStyle, style]} />;
+  return (
+    <View
+      {...props}
+      style={[
+        styles.row,
+        gapStyles[gap],
+        isWrapping && styles.wrapping,
+        align && { alignItems: align },
+        justify && { justifyContent: justify },
+        style,
+      ]}
+    />
+  );
 }
+
+const gapStyles = StyleSheet.create(mapToStyles(spacing, (gap) => ({ gap })));
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrapping: { flexWrap: 'wrap' },
+});

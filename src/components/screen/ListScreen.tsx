@@ -6,6 +6,9 @@ import { LoadingState } from '../feedback/LoadingState';
 import { contentColumn } from './contentColumn';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 
+/** How far beyond the viewport rows are rendered. */
+const DRAW_DISTANCE = 200;
+
 interface ListScreenProps<Item> extends ScreenFrameProps {
   /** Undefined while loading. */
   items: readonly Item[] | undefined;
@@ -62,6 +65,7 @@ export function ListScreen<Item>({
               {listFooter}
             </View>
           }
+          drawDistance={DRAW_DISTANCE}
           onEndReached={onEndReached}
           onEndReachedThreshold={1.5}
           onScroll={onScroll}

@@ -17,6 +17,7 @@ import {
 import type { CalendarEntry } from '../../domain/appointments/calendarEntry';
 import { addToDate } from '../../domain/dates/calendarDate';
 import { useFormat } from '../../hooks/useFormat';
+import { useLastDefined } from '../../hooks/useLastDefined';
 import { useSession } from '../../hooks/useSession';
 import { SetupCard } from '../district/SetupCard';
 import { DayProgress } from '../round/DayProgress';
@@ -57,10 +58,12 @@ export function CalendarList({
   const [view, setView] = useState<CalendarView>('day');
   const [userId, setUserId] = useState<string | null>(user.id);
   const { entriesByDate, loadMore } = useCalendarEntries(view, date, userId);
-  const rows = useMemo(
+  const loadedRows = useMemo(
     () => entriesByDate && buildCalendarRows(view, date, entriesByDate),
     [view, date, entriesByDate],
   );
+  // An empty list between two weeks would unmount the rows instead of recycling them.
+  const rows = useLastDefined(loadedRows);
   const dayEntries = (view === 'day' && entriesByDate?.get(date)) || [];
 
   function createAppointment(): void {

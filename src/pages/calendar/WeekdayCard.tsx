@@ -36,14 +36,15 @@ export function WeekdayCard({
   const { formatShortDate, formatTime } = useFormat();
   const { getAddressLabel, getStateLabel } = useEntryLabels();
 
-  function renderTile(entry: CalendarEntry): ReactElement {
+  function renderTile(entry: CalendarEntry, index: number): ReactElement {
     const state = getEntryState(entry);
     const { icon, tone } = ENTRY_STYLES[state];
     const { text, wash } = TONE_COLORS[tone];
     const time = formatTime(entry.start);
     return (
       <Touchable
-        key={entry.id}
+        // By position, so that a recycled card keeps its tiles mounted.
+        key={index}
         aria-label={`${time}, ${getAddressLabel(entry)}, ${getStateLabel(state)}`}
         onPress={() => onOpenEntry(entry)}
         style={[styles.tile, { backgroundColor: colors[wash] }]}

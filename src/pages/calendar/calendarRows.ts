@@ -15,7 +15,7 @@ export type CalendarRow =
 export function groupEntriesByDate(entries: readonly CalendarEntry[]): EntriesByDate {
   const entriesByDate = new Map<string, CalendarEntry[]>();
   for (const entry of entries) {
-    const date = toLocalDate(entry.start);
+    const date = toLocalDate(new Date(entry.start));
     entriesByDate.set(date, [...(entriesByDate.get(date) ?? []), entry]);
   }
   return entriesByDate;
