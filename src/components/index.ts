@@ -50,6 +50,7 @@ export * from './forms/formPickers';
 export * from './forms/formSchema';
 export * from './forms/formValues';
 export * from './forms/pastDateSchema';
+export * from './forms/useDraftAutosave';
 export * from './forms/useFieldProps';
 export * from './forms/useForm';
 export * from './forms/useFormField';

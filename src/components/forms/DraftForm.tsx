@@ -1,19 +1,10 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { useTranslation } from 'react-i18next';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import type { Schema } from 'yup';
 import { useFormDraft } from '../../hooks/useFormDraft';
 import type { FormDraft } from '../../services/drafts/formDraft';
-import { Banner } from '../feedback/Banner';
 import { Form } from './Form';
+import { useDraftAutosave } from './useDraftAutosave';
 import { useForm } from './useForm';
-import { useToast } from '../overlays/useToast';
 
 interface DraftFormProps<Values, Output> {
   draftKey: string;
@@ -25,8 +16,7 @@ interface DraftFormProps<Values, Output> {
   children: ReactNode;
 }
 
-/** Discards the restored draft; null if none was restored. */
-const DiscardDraftContext = createContext<(() => void) | null>(null);
+const RestoredBannerContext = createContext<ReactElement | null>(null);
 
 /** A form whose input is kept in the database until it is submitted or discarded. */
 export function DraftForm<Values extends object, Output extends object = Values>({
@@ -46,8 +36,6 @@ function LoadedDraftForm<Values extends object, Output extends object>({
 }: Omit<DraftFormProps<Values, Output>, 'draftKey' | 'baseValues'> & {
   draft: FormDraft<Values>;
 }): ReactElement {
-  const { showError } = useToast();
-  const [isRestored, setIsRestored] = useState(draft.isRestored);
   const form = useForm<Values, Output>({
     initialValues: draft.initialValues,
     schema,
@@ -56,39 +44,21 @@ function LoadedDraftForm<Values extends object, Output extends object>({
       const changes = Object.entries(output).filter(([name]) => name in editedValues);
       await onSubmit(output, Object.fromEntries(changes) as Partial<Output>);
       await draft.discard();
-      setIsRestored(false);
+      hideRestoredBanner();
     },
   });
-
-  useEffect(() => {
-    draft.save(form.values).catch(showError);
-  }, [draft, form.values, showError]);
-
-  function discardDraft(): void {
-    form.resetForm({ values: draft.baseValues });
-    setIsRestored(false);
-  }
+  const { restoredBanner, hideRestoredBanner } = useDraftAutosave(draft, form.values, (values) =>
+    form.resetForm({ values }),
+  );
 
   return (
     <Form form={form}>
-      <DiscardDraftContext value={isRestored ? discardDraft : null}>{children}</DiscardDraftContext>
+      <RestoredBannerContext value={restoredBanner}>{children}</RestoredBannerContext>
     </Form>
   );
 }
 
 /** Says that the surrounding `DraftForm` shows unsaved input from earlier. */
 export function DraftNotice(): ReactElement | null {
-  const discardDraft = useContext(DiscardDraftContext);
-  return discardDraft && <RestoredDraftBanner onDiscard={discardDraft} />;
-}
-
-export function RestoredDraftBanner({ onDiscard }: { onDiscard(): unknown }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Banner
-      tone="accent"
-      message={t('draftRestored')}
-      action={{ label: t('discard'), onPress: onDiscard }}
-    />
-  );
+  return useContext(RestoredBannerContext);
 }

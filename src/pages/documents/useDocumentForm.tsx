@@ -1,8 +1,8 @@
 import type { FormikProps } from 'formik';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import type { Schema } from 'yup';
-import { castForm, RestoredDraftBanner, useForm, useToast } from '../../components';
+import { castForm, useDraftAutosave, useForm } from '../../components';
 import type { FormDraft } from '../../services/drafts/formDraft';
 
 export interface DocumentForm<Values> {
@@ -10,7 +10,7 @@ export interface DocumentForm<Values> {
   restoredBanner: ReactElement | null;
   /** The valid values, or null after showing the errors. */
   readValues(): Promise<Values | null>;
-  /** Call it once the input is stored in a record, or no longer wanted. */
+  /** Call it once the input is stored in a record, or its draft is deleted. */
   discardInput(): Promise<void>;
 }
 
@@ -19,26 +19,18 @@ export function useDocumentForm<Values extends object>(
   draft: FormDraft<Values>,
   schema: Schema<Values>,
 ): DocumentForm<Values> {
-  const { showError } = useToast();
-  const [isRestored, setIsRestored] = useState(draft.isRestored);
   const form = useForm({
     initialValues: draft.initialValues,
     schema,
     onSubmit: () => Keyboard.dismiss(),
   });
-
-  useEffect(() => {
-    draft.save(form.values).catch(showError);
-  }, [draft, form.values, showError]);
-
-  function resetInput(): void {
-    setIsRestored(false);
-    form.resetForm({ values: draft.baseValues });
-  }
+  const { restoredBanner } = useDraftAutosave(draft, form.values, (values) =>
+    form.resetForm({ values }),
+  );
 
   return {
     form,
-    restoredBanner: isRestored ? <RestoredDraftBanner onDiscard={resetInput} /> : null,
+    restoredBanner,
     async readValues() {
       await form.submitForm();
       const errors = await form.validateForm();

@@ -6,9 +6,9 @@ import type { ScrollView } from 'react-native';
 import {
   Card,
   IconButton,
-  RestoredDraftBanner,
   Screen,
   TextField,
+  useDraftAutosave,
   useLayout,
 } from '../../../components';
 import type { PropertyFile } from '../../../database/queries/propertyFile';
@@ -41,7 +41,6 @@ import { LiveVerdict } from './LiveVerdict';
 import { QuantitySection } from './QuantitySection';
 import { SaveBar } from './SaveBar';
 import { useFieldFocus } from './useFieldFocus';
-import { useMeasurementEntry } from './useMeasurementEntry';
 import { useSaveMeasurement } from './useSaveMeasurement';
 
 interface MeasurementFormProps {
@@ -70,8 +69,8 @@ export function MeasurementForm({
   const describeAppliance = useApplianceText(file.units);
   const focus = useFieldFocus();
   const scrollView = useRef<ScrollView>(null);
-  const [entry, setEntry] = useMeasurementEntry(draft);
-  const [isRestored, setIsRestored] = useState(draft.isRestored);
+  const [entry, setEntry] = useState(draft.initialValues);
+  const { restoredBanner } = useDraftAutosave(draft, entry, setEntry);
   const changeEntry = (changes: Partial<MeasurementEntry>): void =>
     setEntry((current) => ({ ...current, ...changes }));
 
@@ -108,11 +107,6 @@ export function MeasurementForm({
     icon: DocumentDownload,
     onPress: analyzerImport.importFile,
   };
-
-  function discardDraft(): void {
-    setEntry(draft.baseValues);
-    setIsRestored(false);
-  }
 
   function showVerdict(): void {
     focus.closeKeypad();
@@ -167,7 +161,7 @@ export function MeasurementForm({
         )
       }
     >
-      {isRestored && <RestoredDraftBanner onDiscard={discardDraft} />}
+      {restoredBanner}
       {(!isApplianceFixed || !installation) && (
         <ApplianceSection
           file={file}

@@ -1,0 +1,46 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { FormDraft } from '../../services/drafts/formDraft';
+import { Banner } from '../feedback/Banner';
+import { useToast } from '../overlays/useToast';
+
+interface DraftAutosave {
+  /** Offers to discard the restored draft. Null if none was restored. */
+  restoredBanner: ReactElement | null;
+  hideRestoredBanner(): void;
+}
+
+/** Writes `values` to `draft` on every change. Discarding passes the base values to `resetValues`. */
+export function useDraftAutosave<Values>(
+  draft: FormDraft<Values>,
+  values: Values,
+  resetValues: (baseValues: Values) => void,
+): DraftAutosave {
+  const { showError } = useToast();
+  const [isRestored, setIsRestored] = useState(draft.isRestored);
+
+  useEffect(() => {
+    draft.save(values).catch(showError);
+  }, [draft, values, showError]);
+
+  function discardDraft(): void {
+    resetValues(draft.baseValues);
+    setIsRestored(false);
+  }
+
+  return {
+    restoredBanner: isRestored ? <RestoredDraftBanner onDiscard={discardDraft} /> : null,
+    hideRestoredBanner: () => setIsRestored(false),
+  };
+}
+
+export function RestoredDraftBanner({ onDiscard }: { onDiscard(): unknown }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Banner
+      tone="accent"
+      message={t('draftRestored')}
+      action={{ label: t('discard'), onPress: onDiscard }}
+    />
+  );
+}
