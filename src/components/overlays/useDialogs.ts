@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Action } from '../types';
 import { useOverlayActions, type DialogChoice } from './overlayContext';
 import { useToast } from './useToast';
@@ -20,6 +21,14 @@ export function useConfirm(): (confirmation: Confirmation) => Promise<boolean> {
     },
     [openDialog],
   );
+}
+
+export function useConfirmDeletion(): (
+  texts: Pick<Confirmation, 'title' | 'message'>,
+) => Promise<boolean> {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  return (texts) => confirm({ ...texts, confirmLabel: t('delete'), isDestructive: true });
 }
 
 export type SheetAction = Action & DialogChoice;

@@ -5,11 +5,14 @@ import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MenuRow, MenuSection, useAction, useConfirm, useToast } from '../../components';
+import { MenuRow, MenuSection, useAction, useConfirmDeletion, useToast } from '../../components';
 import type { AppointmentStatus } from '../../domain/entities/appointment';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useSession } from '../../hooks/useSession';
-import { updateAppointment } from '../../services/appointments/appointments';
+import {
+  deleteAppointment,
+  setAppointmentStatus,
+} from '../../services/appointments/appointmentActions';
 import { useHistoryActions } from '../office/useHistoryActions';
 
 export function AppointmentActions({
@@ -19,27 +22,25 @@ export function AppointmentActions({
 }): ReactElement {
   const { t } = useTranslation(['calendar', 'common']);
   const navigation = useNavigation();
-  const { store } = useSession();
-  const confirm = useConfirm();
+  const session = useSession();
+  const confirmDeletion = useConfirmDeletion();
   const { showToast } = useToast();
   const [historyAction] = useHistoryActions('appointment', appointment.id);
   const isPlanned = appointment.status === 'planned';
 
   const [changeStatus] = useAction(async (status: AppointmentStatus) => {
-    await store.write((writer) => updateAppointment(writer, appointment.id, { status }));
+    await setAppointmentStatus(session, appointment.id, status);
     showToast(t('saved'));
     navigation.goBack();
   });
 
-  const [deleteAppointment] = useAction(async () => {
-    const isConfirmed = await confirm({
+  const [requestDeletion] = useAction(async () => {
+    const isConfirmed = await confirmDeletion({
       title: t('deleteTitle'),
       message: t('deleteMessage'),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
-    await store.write((writer) => writer.deleteRecord('appointment', appointment.id));
+    await deleteAppointment(session, appointment.id);
     showToast(t('common:deleted'));
     navigation.goBack();
   });
@@ -68,7 +69,7 @@ export function AppointmentActions({
         />
       )}
       {historyAction && <MenuRow {...historyAction} />}
-      <MenuRow label={t('deleteAppointment')} icon={Trash} tone="bad" onPress={deleteAppointment} />
+      <MenuRow label={t('deleteAppointment')} icon={Trash} tone="bad" onPress={requestDeletion} />
     </MenuSection>
   );
 }

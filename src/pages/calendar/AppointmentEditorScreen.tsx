@@ -16,14 +16,15 @@ import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
-import { createAppointments, updateAppointment } from '../../services/appointments/appointments';
+import { saveAppointment } from '../../services/appointments/appointmentActions';
 import { AppointmentActions } from './AppointmentActions';
 import { AppointmentFields } from './AppointmentFields';
 import {
   appointmentFormSchema,
   proposeFormValues,
+  toAppointmentChanges,
+  toAppointmentInput,
   toFormValues,
-  toTimeSpan,
   type ValidAppointmentForm,
 } from './appointmentForm';
 
@@ -32,7 +33,7 @@ export function AppointmentEditorScreen(): ReactElement {
   const navigation = useNavigation();
   const params = useRouteParams<'AppointmentEditor'>();
   const { appointmentId } = params;
-  const { store, user } = useSession();
+  const session = useSession();
   const { showToast } = useToast();
   const { getValueLabel } = useRecordLabels();
   const appointment = useRecord('appointment', appointmentId);
@@ -40,29 +41,17 @@ export function AppointmentEditorScreen(): ReactElement {
     date: params.date ?? getToday(),
     propertyId: params.propertyId,
     userId: params.userId,
-    signedInUserId: user.id,
+    signedInUserId: session.user.id,
   });
 
-  async function saveAppointment(
+  async function submitForm(
     values: ValidAppointmentForm,
     changes: Partial<ValidAppointmentForm>,
   ): Promise<void> {
-    await store.write(async (writer) => {
-      const { propertyId, userId } = values;
-      const { date, startTime, endTime, ...fields } = appointmentId ? changes : values;
-      const span = toTimeSpan(values);
-      if (!appointmentId)
-        await createAppointments(writer, [{ ...fields, ...span, propertyId, userId }]);
-      else
-        await updateAppointment(
-          writer,
-          appointmentId,
-          date || startTime || endTime ? { ...fields, ...span } : fields,
-        );
-
-      // The customer's preference is offered again in their next appointment.
-      const { preferredWindow } = changes;
-      if (preferredWindow) await writer.updateRecord('property', propertyId, { preferredWindow });
+    await saveAppointment(session, {
+      id: appointmentId,
+      input: toAppointmentInput(values),
+      changes: toAppointmentChanges(values, changes),
     });
     showToast(t('saved'));
     navigation.goBack();
@@ -81,7 +70,7 @@ export function AppointmentEditorScreen(): ReactElement {
       draftKey={`appointment:${appointmentId ?? params.propertyId ?? 'new'}`}
       baseValues={appointment ? toFormValues(appointment) : proposedValues}
       schema={appointmentFormSchema}
-      onSubmit={saveAppointment}
+      onSubmit={submitForm}
     >
       <Screen
         title={t(appointment ? 'appointment' : 'newAppointment')}

@@ -6,7 +6,7 @@ import type { Database } from '../../database/schema';
 import { addMinutesToTime, getDaySpan, type TimeSpan } from '../../domain/appointments/timeSpan';
 import { toLocalDate, toLocalTime, toTimestamp } from '../../domain/dates/calendarDate';
 import { appointment } from '../../domain/entities/appointment';
-import type { EntityRecord } from '../../domain/entities/registry';
+import type { EntityInput, EntityRecord, EntityValues } from '../../domain/entities/registry';
 import { i18n } from '../../i18n/i18n';
 
 const FIRST_START_TIME = '08:00';
@@ -47,6 +47,24 @@ interface LocalTimes {
 
 export function toTimeSpan({ date, startTime, endTime }: LocalTimes): TimeSpan {
   return { start: toTimestamp(date, startTime), end: toTimestamp(date, endTime) };
+}
+
+export function toAppointmentInput({
+  date,
+  startTime,
+  endTime,
+  ...fields
+}: ValidAppointmentForm): EntityInput<'appointment'> {
+  return { ...fields, ...toTimeSpan({ date, startTime, endTime }) };
+}
+
+/** A change of the date or of either time yields both `start` and `end`. */
+export function toAppointmentChanges(
+  values: ValidAppointmentForm,
+  changes: Partial<ValidAppointmentForm>,
+): Partial<EntityValues<'appointment'>> {
+  const { date, startTime, endTime, ...fields } = changes;
+  return date || startTime || endTime ? { ...fields, ...toTimeSpan(values) } : fields;
 }
 
 export function toFormValues(record: EntityRecord<'appointment'>): AppointmentFormValues {

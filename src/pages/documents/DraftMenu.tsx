@@ -3,7 +3,7 @@ import DocumentDownload from 'iconsax-react-nativejs/dist/cjs/DocumentDownload';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MenuRow, MenuSection, useAction, useConfirm, useToast } from '../../components';
+import { MenuRow, MenuSection, useAction, useConfirmDeletion, useToast } from '../../components';
 import { useSession } from '../../hooks/useSession';
 import { deleteDraft } from '../../services/documents/manageDocuments';
 
@@ -25,7 +25,7 @@ export function DraftMenu({
   const { t } = useTranslation(['documents', 'common']);
   const session = useSession();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const { showToast } = useToast();
 
   async function leaveEditor(message: string): Promise<void> {
@@ -38,11 +38,7 @@ export function DraftMenu({
     if (await saveDraft()) await leaveEditor(t('draft.saved'));
   });
   const [deleteAndLeave] = useAction(async () => {
-    const isConfirmed = await confirm({
-      title: t('draft.deleteTitle'),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmDeletion({ title: t('draft.deleteTitle') });
     if (!isConfirmed) return;
     await deleteDraft(session, entity, draftId);
     await leaveEditor(t('common:deleted'));

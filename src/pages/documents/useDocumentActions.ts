@@ -7,7 +7,7 @@ import ReceiptMinus from 'iconsax-react-nativejs/dist/cjs/ReceiptMinus';
 import ReceiptText from 'iconsax-react-nativejs/dist/cjs/ReceiptText';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import { useTranslation } from 'react-i18next';
-import { useConfirm, type SheetAction } from '../../components';
+import { useConfirm, useConfirmDeletion, type SheetAction } from '../../components';
 import type { DocumentRow } from '../../database/queries/documentList';
 import { findCancellation } from '../../database/queries/invoices';
 import type { EntityRecord } from '../../domain/entities/registry';
@@ -35,16 +35,14 @@ export function useDocumentActions(
   const { t } = useTranslation(['documents', 'common']);
   const session = useSession();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const invoiceActions = useInvoiceActions(row.entity === 'invoice' ? row.record : null);
   const { id, propertyId, signatureId } = row.record;
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
+  async function requestDeletion(): Promise<void> {
+    const isConfirmed = await confirmDeletion({
       title: t('viewer.deleteTitle'),
       message: t('viewer.deleteMessage'),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteDocument(session, { entity: row.entity, recordId: id });
@@ -62,7 +60,7 @@ export function useDocumentActions(
   if (row.entity === 'document' && !signatureId && (propertyId || session.user.role === 'master')) {
     actions.push(
       { label: t('actions.rename'), icon: Edit2, onPress: onRename },
-      { label: t('common:delete'), icon: Trash, isDestructive: true, onPress: confirmDeletion },
+      { label: t('common:delete'), icon: Trash, isDestructive: true, onPress: requestDeletion },
     );
   }
   return [...actions, ...invoiceActions];

@@ -14,7 +14,7 @@ import {
   pickSchema,
   Screen,
   useAction,
-  useConfirm,
+  useConfirmDeletion,
   useFieldProps,
 } from '../../components';
 import { priceItem as priceItemEntity } from '../../domain/entities/priceItem';
@@ -40,16 +40,14 @@ export function PriceItemEditorScreen(): ReactElement {
   const { priceItemId } = useRouteParams<'PriceItemEditor'>();
   const session = useSession();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const priceItem = useRecord('priceItem', priceItemId);
   const title = t(priceItemId ? 'prices.edit' : 'prices.add');
 
-  const [confirmDeletion] = useAction(async (id: string) => {
-    const isConfirmed = await confirm({
+  const [requestDeletion] = useAction(async (id: string) => {
+    const isConfirmed = await confirmDeletion({
       title: t('prices.deleteTitle'),
       message: t('prices.deleteMessage'),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deletePriceItem(session, id);
@@ -66,7 +64,7 @@ export function PriceItemEditorScreen(): ReactElement {
             variant="danger"
             icon={Trash}
             label={t('common:delete')}
-            onPress={() => confirmDeletion(priceItem.id)}
+            onPress={() => requestDeletion(priceItem.id)}
           />
         )
       }

@@ -16,7 +16,8 @@ import { useFormDraft } from '../../hooks/useFormDraft';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
-import { createAppointments, requiresAssignment } from '../../services/appointments/appointments';
+import { addAppointments } from '../../services/appointments/appointmentActions';
+import { requiresAssignment } from '../../services/appointments/appointments';
 import type { FormDraft } from '../../services/drafts/formDraft';
 import { PlanFields } from './PlanFields';
 import { PlanRow } from './PlanRow';
@@ -42,7 +43,7 @@ export function PlanStreetScreen(): ReactElement {
 function StreetPlanner({ draft }: { draft: FormDraft<PlanValues> }): ReactElement {
   const { t } = useTranslation('round');
   const navigation = useNavigation();
-  const { store } = useSession();
+  const session = useSession();
   const { showToast, showError } = useToast();
   const [values, setValues] = useState(draft.initialValues);
   const plan = useStreetPlan(values);
@@ -66,7 +67,7 @@ function StreetPlanner({ draft }: { draft: FormDraft<PlanValues> }): ReactElemen
       tasks,
       ...span,
     }));
-    const appointments = await store.write((writer) => createAppointments(writer, inputs));
+    const appointments = await addAppointments(session, inputs);
     await draft.discard();
     showToast(t('plan.created', { count: stopCount }));
     navigation.dispatch(

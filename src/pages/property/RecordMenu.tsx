@@ -6,7 +6,7 @@ import {
   IconButton,
   useAction,
   useActionSheet,
-  useConfirm,
+  useConfirmDeletion,
   useToast,
   type Action,
 } from '../../components';
@@ -38,16 +38,14 @@ export function RecordMenu({
   const session = useSession();
   const historyActions = useHistoryActions(entity, recordId);
   const chooseAction = useActionSheet();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const { showToast } = useToast();
 
   const [deleteRecord] = useAction(async () => {
     if (entity === 'property') await checkPropertyDeletable(session, recordId);
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDeletion({
       title: t('deletion.title', { name }),
       message: t(`deletion.${entity}`),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteFromPropertyFile(session, entity, recordId);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SlideToConfirm, useAction } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useSession } from '../../hooks/useSession';
-import { finishVisit, getPlannedResult } from '../../services/visits/finishVisit';
+import { finishVisitAsPlanned } from '../../services/visits/visitActions';
 import { useFlatWork } from './useFlatWork';
 import { useOpenNextStop } from './useOpenNextStop';
 
@@ -15,11 +15,11 @@ export function FinishSlider({
 }): ReactElement {
   const { t } = useTranslation('round');
   const navigation = useNavigation();
-  const { store, user, platform } = useSession();
+  const session = useSession();
   const flatWork = useFlatWork(appointment.id);
   const openNextStop = useOpenNextStop(appointment);
 
-  const [finishAsPlanned, isFinishing] = useAction(async () => {
+  const [finishStop, isFinishing] = useAction(async () => {
     // Flats that nobody entered must not be recorded as done.
     if (flatWork?.isPartlyDone) {
       navigation.navigate('Visit', {
@@ -29,10 +29,7 @@ export function FinishSlider({
       });
       return;
     }
-    const timestamp = platform.clock.getNow().toISOString();
-    await store.write((writer) =>
-      finishVisit({ writer, user, timestamp }, appointment, getPlannedResult(appointment)),
-    );
+    await finishVisitAsPlanned(session, appointment);
     await openNextStop('done');
   });
 
@@ -41,7 +38,7 @@ export function FinishSlider({
       label={t('slideToFinish')}
       accessibilityLabel={t('finishAsPlanned')}
       isBusy={isFinishing}
-      onConfirm={finishAsPlanned}
+      onConfirm={finishStop}
     />
   );
 }

@@ -5,11 +5,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, CheckRow, IconButton, ListScreen, MenuSection, useToast } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
-import { markFlats, type FlatWork } from '../../database/queries/visits';
+import type { FlatWork } from '../../database/queries/visits';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
+import { saveFlatMarks } from '../../services/visits/visitActions';
 import { useInstallationText } from '../installations/useInstallationText';
 import { PropertyFileGate } from '../property/PropertyFileGate';
 import { useFlatWork } from './useFlatWork';
@@ -27,7 +28,7 @@ function FlatChecklist({ file }: { file: PropertyFile }): ReactElement {
   const { t } = useTranslation('round');
   const navigation = useNavigation();
   const params = useRouteParams<'Flats'>();
-  const { store } = useSession();
+  const session = useSession();
   const { showError } = useToast();
   const { formatDate } = useFormat();
   const { getName } = useInstallationText();
@@ -36,7 +37,7 @@ function FlatChecklist({ file }: { file: PropertyFile }): ReactElement {
 
   // Not `useAction`, which would ignore a tick made while the previous one is being saved.
   function saveMarks(unitIds: string[], isDone: boolean): void {
-    store.write(({ db }) => markFlats(db, params.appointmentId, unitIds, isDone)).catch(showError);
+    saveFlatMarks(session, params.appointmentId, unitIds, isDone).catch(showError);
   }
 
   function describeFlat({ unit, isPlanned, doneOn }: FlatWork): string {

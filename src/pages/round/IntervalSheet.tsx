@@ -6,6 +6,7 @@ import { suggestIntervalMonths } from '../../domain/dueWork/intervals';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { updateInstallation } from '../../services/property/installations';
 import { useIntervalText } from './useIntervalText';
 
 const OFFERED_MONTHS = [2, 3, 4, 6, 12, 24, 36, 42, 48, 60, null];
@@ -20,15 +21,15 @@ interface IntervalSheetProps {
 /** Saves each change at once. */
 export function IntervalSheet({ fireplace, task, onClose }: IntervalSheetProps): ReactElement {
   const { t } = useTranslation(['round', 'common']);
-  const { store, user } = useSession();
+  const session = useSession();
   const { getTaskLabel } = useRecordLabels();
   const getIntervalText = useIntervalText();
-  const isMaster = user.role === 'master';
+  const isMaster = session.user.role === 'master';
   const override = fireplace.intervalOverrides.find((candidate) => candidate.task === task);
   const suggestion = getIntervalText(suggestIntervalMonths(fireplace, task));
 
   const [saveChanges] = useAction((changes: Partial<EntityValues<'installation'>>) =>
-    store.write((writer) => writer.updateRecord('installation', fireplace.id, changes)),
+    updateInstallation(session, fireplace, changes),
   );
 
   function changeInterval(choice: string): unknown {

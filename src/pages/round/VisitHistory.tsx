@@ -20,7 +20,7 @@ import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 import { writeDocuments } from '../../services/documents/documentTransaction';
-import { revertVisit } from '../../services/visits/finishVisit';
+import { undoVisit } from '../../services/visits/visitActions';
 import { storeVisitReport } from '../../services/visits/visitDocuments';
 import { ENTRY_STYLES } from '../calendar/useEntryLabels';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
@@ -61,19 +61,19 @@ function VisitCard({ visit }: { visit: Visit }): ReactElement {
     navigation.navigate('DocumentViewer', { entity: 'document', recordId: report.id });
   });
 
-  const [undoVisit] = useAction(async () => {
+  const [requestUndo] = useAction(async () => {
     const isConfirmed = await confirm({
       title: t('history.revertTitle'),
       message: t('history.revertMessage'),
       confirmLabel: t('history.revert'),
       isDestructive: true,
     });
-    if (isConfirmed) await session.store.write((writer) => revertVisit(writer, visit.id));
+    if (isConfirmed) await undoVisit(session, visit.id);
   });
 
   const actions = [
     { label: t('history.openReport'), icon: DocumentText, onPress: openReport },
-    { label: t('history.revert'), icon: Trash, isDestructive: true, onPress: undoVisit },
+    { label: t('history.revert'), icon: Trash, isDestructive: true, onPress: requestUndo },
   ];
 
   return (

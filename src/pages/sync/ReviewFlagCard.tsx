@@ -7,20 +7,18 @@ import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import { isEntityName, type EntityRecord } from '../../domain/entities/registry';
 import { useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
+import { markFlagReviewed } from '../../services/district/reviewFlags';
 import { ChangeCard } from './ChangeCard';
 
 export function ReviewFlagCard({ flag }: { flag: EntityRecord<'reviewFlag'> }): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
   const navigation = useNavigation();
-  const { store, platform } = useSession();
+  const session = useSession();
   const { propertyId, entity, createdAt } = flag;
   const property = useRecord('property', propertyId);
   const author = useRecord('user', flag.userId);
 
-  const [markReviewed] = useAction(() => {
-    const reviewedAt = platform.clock.getNow().toISOString();
-    return store.write((writer) => writer.updateRecord('reviewFlag', flag.id, { reviewedAt }));
-  });
+  const [markReviewed] = useAction(() => markFlagReviewed(session, flag.id));
 
   return (
     <ChangeCard

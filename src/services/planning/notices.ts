@@ -1,4 +1,5 @@
 import { listContacts } from '../../database/queries/contacts';
+import { getDocumentLanguage } from '../../database/queries/district';
 import { findRecord, listPropertyRecords } from '../../database/queries/records';
 import { listUnits } from '../../database/queries/units';
 import type { Database } from '../../database/schema';
@@ -20,10 +21,7 @@ export interface ListedNotice extends Notice {
 }
 
 export async function listNotices(db: Database, appointmentIds: string[]): Promise<ListedNotice[]> {
-  const { documentLanguage } = await db
-    .selectFrom('district')
-    .select('documentLanguage')
-    .executeTakeFirstOrThrow();
+  const documentLanguage = await getDocumentLanguage(db);
   const hasSmtp = await canServerSendMail(db);
   const notices = await Promise.all(
     appointmentIds.map((id) => listAppointmentNotices(db, id, documentLanguage)),

@@ -4,7 +4,14 @@ import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton, Screen, useAction, useConfirm, useToast } from '../../../components';
+import {
+  Button,
+  IconButton,
+  Screen,
+  useAction,
+  useConfirmDeletion,
+  useToast,
+} from '../../../components';
 import type { PropertyFile } from '../../../database/queries/propertyFile';
 import { getCertificateType } from '../../../documents/reports/measurementCertificate';
 import type { EntityRecord } from '../../../domain/entities/registry';
@@ -33,7 +40,7 @@ export function MeasurementDetail({ measurement, file }: MeasurementDetailProps)
   const { language, formatDateTime } = useFormat();
   const { getValueLabel } = useRecordLabels();
   const { showToast } = useToast();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const session = useSession();
   const navigation = useNavigation();
   const [createReport, isCreatingReport] = useCreateReport();
@@ -52,12 +59,10 @@ export function MeasurementDetail({ measurement, file }: MeasurementDetailProps)
     { label: t('records:fields.notes'), value: measurement.notes ?? '' },
   ].filter(({ value }) => value !== '');
 
-  const [confirmDeletion] = useAction(async () => {
-    const isConfirmed = await confirm({
+  const [requestDeletion] = useAction(async () => {
+    const isConfirmed = await confirmDeletion({
       title: t('detail.deleteTitle'),
       message: t('detail.deleteMessage'),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteMeasurement(session, measurementId);
@@ -83,7 +88,7 @@ export function MeasurementDetail({ measurement, file }: MeasurementDetailProps)
             icon={Trash}
             variant="neutral"
             label={t('common:delete')}
-            onPress={confirmDeletion}
+            onPress={requestDeletion}
           />
           <IconButton
             icon={Edit2}

@@ -1,0 +1,49 @@
+import type { AppointmentStatus } from '../../domain/entities/appointment';
+import type { EntityInput, EntityRecord, EntityValues } from '../../domain/entities/registry';
+import type { Session } from '../session/session';
+import { createAppointments, updateAppointment } from './appointments';
+
+type Dependencies = Pick<Session, 'store'>;
+
+interface AppointmentEdit {
+  /** Undefined for a new appointment. */
+  id: string | undefined;
+  input: EntityInput<'appointment'>;
+  /** The fields of `input` that the user edited. */
+  changes: Partial<EntityValues<'appointment'>>;
+}
+
+export function saveAppointment(
+  { store }: Dependencies,
+  { id, input, changes }: AppointmentEdit,
+): Promise<void> {
+  return store.write(async (writer) => {
+    if (id) await updateAppointment(writer, id, changes);
+    else await createAppointments(writer, [input]);
+
+    // The customer's preference is offered again in their next appointment.
+    const { preferredWindow } = changes;
+    if (preferredWindow) {
+      await writer.updateRecord('property', input.propertyId, { preferredWindow });
+    }
+  });
+}
+
+export function addAppointments(
+  { store }: Dependencies,
+  inputs: EntityInput<'appointment'>[],
+): Promise<EntityRecord<'appointment'>[]> {
+  return store.write((writer) => createAppointments(writer, inputs));
+}
+
+export async function setAppointmentStatus(
+  { store }: Dependencies,
+  id: string,
+  status: AppointmentStatus,
+): Promise<void> {
+  await store.write((writer) => updateAppointment(writer, id, { status }));
+}
+
+export function deleteAppointment({ store }: Dependencies, id: string): Promise<void> {
+  return store.write((writer) => writer.deleteRecord('appointment', id));
+}
