@@ -15,7 +15,9 @@ export function useNotificationNavigation(): void {
   const channelName = t('notification.channelName');
 
   const [openNotification] = useAction(async ({ appointmentId, date }: NotificationData) => {
-    const appointment = await pullAppointment(session, appointmentId);
+    // The calendar opens before the pull, or it would close a screen that was opened meanwhile.
+    if (!appointmentId) void session.sync.syncRecords();
+    const appointment = appointmentId ? await pullAppointment(session, appointmentId) : null;
     if (appointment) {
       // `navigate` would replace a property that the user is working on.
       const params = { propertyId: appointment.propertyId, appointmentId };
