@@ -2,6 +2,7 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import { fastify, type FastifyInstance, type FastifyLoggerOptions } from 'fastify';
+import { MINUTE_MS } from '../src/domain/dates/durations';
 import { AppError } from '../src/domain/errors/appError';
 import { LIMITS } from '../src/domain/limits';
 import { requireAccessToken } from './auth/principal';
@@ -25,7 +26,7 @@ export interface ServerApp {
 }
 
 // Long enough to upload the largest file over a weak mobile connection.
-const REQUEST_TIMEOUT_MS = 30 * 60_000;
+const REQUEST_TIMEOUT_MS = 30 * MINUTE_MS;
 const CORS_CACHE_SECONDS = 7200;
 
 /** Builds the API on a migrated database. Closing `app` closes `context`. */

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { normalizeAccountCode } from '../../src/domain/accounts/accountSchemas';
+import { DAY_MS, MINUTE_MS } from '../../src/domain/dates/durations';
 import { AppError } from '../../src/domain/errors/appError';
 import type { DatabaseContext } from '../context';
 import { hashSecret } from './secrets';
@@ -8,8 +9,8 @@ export const INVITATION_LIFETIME_DAYS = 7;
 export const RESET_LIFETIME_MINUTES = 30;
 
 const LIFETIMES_MS = {
-  invitation: INVITATION_LIFETIME_DAYS * 24 * 60 * 60_000,
-  reset: RESET_LIFETIME_MINUTES * 60_000,
+  invitation: INVITATION_LIFETIME_DAYS * DAY_MS,
+  reset: RESET_LIFETIME_MINUTES * MINUTE_MS,
 };
 
 // Without 0, O, 1, I and L, which look alike. Twelve characters hold 59 bits.

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../src/domain/dates/durations';
 import { AppError } from '../../src/domain/errors/appError';
 import type { DatabaseContext } from '../context';
 import { hashSecret } from './secrets';
@@ -9,7 +10,7 @@ export interface Attempt {
   ipAddress: string;
 }
 
-export const RATE_LIMIT_WINDOW_MS = 15 * 60_000;
+export const RATE_LIMIT_WINDOW_MS = 15 * MINUTE_MS;
 
 /** The tightest limit is per account and IP address, so one stranger cannot lock a user out. */
 export const ATTEMPT_LIMITS = {

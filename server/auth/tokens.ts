@@ -1,4 +1,5 @@
 import type { TokenPair } from '../../src/domain/accounts/account';
+import { DAY_MS, MINUTE_MS } from '../../src/domain/dates/durations';
 import { AppError } from '../../src/domain/errors/appError';
 import type { DatabaseContext } from '../context';
 import type { ServerDatabase } from '../database/database';
@@ -6,8 +7,8 @@ import { signalUser } from '../push/userSignals';
 import type { Principal } from './principal';
 import { generateToken, hashSecret } from './secrets';
 
-export const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
-export const REFRESH_TOKEN_LIFETIME_MS = 90 * 24 * 60 * 60_000;
+export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
+export const REFRESH_TOKEN_LIFETIME_MS = 90 * DAY_MS;
 // Each repeat of a refresh issues a successor, and any one of the answers may have arrived.
 const MAXIMUM_SUCCESSOR_COUNT = 20;
 

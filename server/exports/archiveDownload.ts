@@ -1,12 +1,13 @@
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { toLocalDate } from '../../src/domain/dates/calendarDate';
+import { MINUTE_MS } from '../../src/domain/dates/durations';
 import type { ServerContext } from '../context';
 import { buildArchivePath, redeemArchiveLink } from './archiveLinks';
 import { createDistrictArchive } from './districtArchive';
 
 /** Each download holds one of the pool's ten connections. */
 export const MAX_CONCURRENT_DOWNLOADS = 2;
-const IDLE_TIMEOUT_MS = 5 * 60_000;
+const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 
 // The browser shows these to the master.
 const INVALID_LINK_TEXT = `Dieser Link ist abgelaufen oder wurde schon benutzt. Starten Sie den Download in Kehrtag erneut.

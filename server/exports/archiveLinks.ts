@@ -1,8 +1,9 @@
+import { MINUTE_MS } from '../../src/domain/dates/durations';
 import type { ArchiveLink } from '../../src/domain/office/archiveLink';
 import { generateToken, hashSecret } from '../auth/secrets';
 import type { DatabaseContext } from '../context';
 
-const LINK_LIFETIME_MS = 5 * 60_000;
+const LINK_LIFETIME_MS = 5 * MINUTE_MS;
 
 export function buildArchivePath(secret: string): string {
   return `/exports/archives/${secret}`;

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { MINUTE_MS } from '../../src/domain/dates/durations';
 import { AppError } from '../../src/domain/errors/appError';
 import type { ListedProperty } from '../../src/domain/import/customerList';
 import type { ImportRun } from '../../src/domain/import/importProtocol';
@@ -8,7 +9,7 @@ import type { ImportTarget } from './planImport';
 import { writeImport } from './writeImport';
 
 // A run without progress for this long ended with its process, and PostgreSQL rolled it back.
-const PROGRESS_TIMEOUT_MS = 2 * 60_000;
+const PROGRESS_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** Throws `importRunning` while another run of the district is making progress. */
 export async function createRun(

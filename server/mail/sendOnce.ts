@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
+import { HOUR_MS } from '../../src/domain/dates/durations';
 import type { EmailFailureReason } from '../../src/domain/entities/email';
 import type { ServerContext } from '../context';
 import type { ServerDatabase } from '../database/database';
 import type { MailMessage } from './mailer';
 
 export const MAILS_PER_DISTRICT_AND_HOUR = 200;
-const HOUR_MS = 60 * 60 * 1000;
 
 export type SendResult =
   | { outcome: 'sent'; acceptedAt: Date }

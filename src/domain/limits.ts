@@ -1,4 +1,4 @@
-const MEBIBYTE = 1024 * 1024;
+export const MEBIBYTE = 1024 * 1024;
 
 /** Enforced on the device and on the server. */
 export const LIMITS = {
@@ -14,3 +14,5 @@ export const LIMITS = {
   requestBodyBytes: 8 * MEBIBYTE,
   fileBytes: 40 * MEBIBYTE,
 } as const;
+
+export const MAX_FILE_MEGABYTES = LIMITS.fileBytes / MEBIBYTE;

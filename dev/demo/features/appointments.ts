@@ -1,4 +1,5 @@
 import { toTimestamp } from '../../../src/domain/dates/calendarDate';
+import { MINUTE_MS } from '../../../src/domain/dates/durations';
 import type { TaskType } from '../../../src/domain/entities/appointment';
 import type { DemoContext, DemoHouse, DemoUser } from '../demoContext';
 
@@ -8,7 +9,6 @@ const BLOCK_MINUTES = 150;
 const FIRST_STOP_AFTER_BREAK = 8;
 const BREAK_MINUTES = 45;
 const MAX_FUTURE_WORKDAYS = 20;
-const MINUTE_MS = 60_000;
 
 /** Gives every property one appointment. Each user's first houses are today's. */
 export function addAppointments(context: DemoContext): void {

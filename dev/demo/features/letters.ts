@@ -1,5 +1,6 @@
 import { formatAddress } from '../../../src/domain/addresses/addressFormat';
 import { buildMandateReference } from '../../../src/domain/banking/bankIdentifiers';
+import { DAY_MS } from '../../../src/domain/dates/durations';
 import type { LetterValues } from '../../../src/domain/documents/letterFields';
 import { buildRecipient, type Issuer } from '../../../src/domain/documents/parties';
 import type { EntityInput, EntityValues } from '../../../src/domain/entities/registry';
@@ -13,7 +14,6 @@ const DEVICE_NUMBER = 0;
 const TAX_RATE = '0.19';
 const PAYMENT_TERM_DAYS = 14;
 const HOUSES_PER_FORM = 15;
-const DAY_MS = 24 * 60 * 60 * 1000;
 const SIGNATURE_PATH =
   'M40 150C70 40 100 30 95 150C130 50 160 50 150 150C180 100 200 150 220 120S250 60 255 140S300 70 310 140S350 100 370 130S420 110 440 125S520 120 560 90';
 

@@ -1,10 +1,9 @@
 import { gzipSync, strToU8 } from 'fflate';
+import { MINUTE_MS } from '../../../src/domain/dates/durations';
 
 export type SampleChannel = [label: string, unit: string, value: number | null];
 
 export const SIMULATED_SERIAL_NO = '61004711';
-
-const MINUTE_MS = 60_000;
 
 const GAS_CHANNELS: SampleChannel[] = [
   ['O₂', '%', 4],

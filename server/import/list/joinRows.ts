@@ -5,7 +5,7 @@ import { IMPORT_LIMITS } from '../../../src/domain/import/importLimits';
 import { appendLine } from '../values/appendLine';
 import { areConflicting, buildNameKey, buildStreetLineKey, buildValueKey } from './identityKeys';
 import { readRow } from './readRow';
-import { truncateText, type RowReader } from './rowReader';
+import { buildExcerpt, type RowReader } from './rowReader';
 
 // A long list takes seconds to read, and the server must answer other requests meanwhile.
 const ROWS_PER_EVENT_LOOP_TURN = 200;
@@ -113,8 +113,8 @@ function mergeValues<Values extends object>(
     if (areConflicting(target[name], value)) {
       const field = `${group}.${name}`;
       reader.reportProblem(isImportField(field) ? field : null, 'conflictingValue', {
-        value: truncateText(String(value)),
-        earlierValue: truncateText(String(target[name])),
+        value: buildExcerpt(String(value)),
+        earlierValue: buildExcerpt(String(target[name])),
       });
     } else if (value && !target[name]) {
       target[name] = value;

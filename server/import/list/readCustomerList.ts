@@ -14,7 +14,7 @@ import type { Cell } from '../table/table';
 import { findEvidentOrder } from '../values/parseDate';
 import { findEvidentSeparator } from '../values/parseOutput';
 import { joinRows } from './joinRows';
-import { RowReader, truncateText, type DataRow, type MappedColumn } from './rowReader';
+import { RowReader, buildExcerpt, type DataRow, type MappedColumn } from './rowReader';
 
 const SAMPLE_VALUE_COUNT = 3;
 const FOOTER_PATTERN =
@@ -43,7 +43,7 @@ export async function readCustomerList(
   const columnCount = Math.max(headings.length, findMedianCellCount(rows));
   const fields = mapping ?? recognizeColumns(headings);
   const columns = Array.from({ length: columnCount }, (_, index) => ({
-    heading: truncateText(headings[index] || formatColumnLetter(index)),
+    heading: buildExcerpt(headings[index] || formatColumnLetter(index)),
     field: fields[index] ?? null,
     sampleValues: collectSampleValues(rows, index),
   }));
@@ -94,7 +94,7 @@ function collectSampleValues(rows: DataRow[], columnIndex: number): string[] {
   const values = new Set<string>();
   for (const { cells } of rows) {
     const text = String(cells[columnIndex] ?? '');
-    if (text) values.add(truncateText(text));
+    if (text) values.add(buildExcerpt(text));
     if (values.size === SAMPLE_VALUE_COUNT) break;
   }
   return [...values];

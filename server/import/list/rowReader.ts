@@ -2,11 +2,13 @@ import type { ErrorParams } from '../../../src/domain/errors/appError';
 import type { ImportProblem, ProblemCode } from '../../../src/domain/import/customerList';
 import type { ImportField } from '../../../src/domain/import/importFields';
 import { LIMITS } from '../../../src/domain/limits';
+import { truncateText } from '../../../src/domain/text/truncateText';
 import type { Cell } from '../table/table';
 import type { DateOrder } from '../values/parseDate';
 import type { ParsedValue } from '../values/parsedValue';
 import type { DecimalSeparator } from '../values/parseOutput';
 
+const MAX_EXCERPT_LENGTH = 60;
 // Also a ruled line, and the unit below a heading.
 const NO_VALUE_PATTERN =
   /^([-–—?./=_`]*|[[(]?(in )?kW[\])]?|#?n\/[av]|#NV|k\. ?A\.?|null|none|keine?|unbekannt|unknown)$/i;
@@ -69,7 +71,7 @@ export class RowReader {
     parsed: ParsedValue<Value>,
   ): Value | undefined {
     if ('value' in parsed) return parsed.value;
-    this.reportProblem(field, parsed.problem, { value: truncateText(text) });
+    this.reportProblem(field, parsed.problem, { value: buildExcerpt(text) });
     return undefined;
   }
 
@@ -79,8 +81,8 @@ export class RowReader {
   }
 }
 
-export function truncateText(text: string, maxLength = 60): string {
-  return text.length > maxLength ? `${text.slice(0, maxLength)}…` : text;
+export function buildExcerpt(text: string): string {
+  return truncateText(text, MAX_EXCERPT_LENGTH);
 }
 
 function findTextProblem(field: ImportField, text: string): ProblemCode | undefined {

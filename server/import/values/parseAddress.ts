@@ -1,3 +1,4 @@
+import { isGermany } from '../../../src/domain/addresses/country';
 import type { ParsedValue } from './parsedValue';
 
 // 12, 12 b, 1-3, 12a/b, 7 1/2
@@ -51,6 +52,6 @@ export function parseGermanPostcode(text: string): ParsedValue<string> {
 }
 
 export function isForeignAddress(postcode: string, country: string | undefined): boolean {
-  if (country) return !/^(D|DE|DEU|Deutschland|Germany)$/i.test(country);
+  if (country) return !isGermany(country);
   return /^(?!DE?-)[A-Z]{1,2}-/.test(postcode);
 }

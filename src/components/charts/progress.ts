@@ -1,4 +1,5 @@
 import type { ViewProps } from 'react-native';
+import { clampNumber } from '../../domain/numbers/clampNumber';
 import type { Tone } from '../../theme';
 
 export interface ProgressProps {
@@ -10,7 +11,7 @@ export interface ProgressProps {
 
 /** NaN, the progress of 0 out of 0, counts as 0. */
 export function clampProgress(progress: number): number {
-  return Math.min(1, Math.max(0, progress || 0));
+  return clampNumber(progress || 0, 0, 1);
 }
 
 export function getProgressAccessibility(progress: number, label: string): ViewProps {

@@ -4,6 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { clampNumber } from '../../domain/numbers/clampNumber';
 import { usePlatform } from '../../hooks/usePlatform';
 import { createStyles, radii, spacing, useTheme } from '../../theme';
 import { Text } from '../content/Text';
@@ -46,7 +47,7 @@ export function SlideToConfirm({
     .enabled(!isBusy)
     .activeOffsetX(6)
     .onUpdate(({ translationX }) => {
-      offset.set(Math.min(maxOffset, Math.max(0, translationX)));
+      offset.set(clampNumber(translationX, 0, maxOffset));
     })
     .onEnd(({ translationX }, isCompleted) => {
       if (isCompleted && translationX >= confirmDistance) scheduleOnRN(confirmAction);

@@ -11,6 +11,7 @@ import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
+import { clampNumber } from '../../domain/numbers/clampNumber';
 import { spacing, useTheme } from '../../theme';
 import type { BodyLayout } from './ScreenFrame';
 import { ScrollIntoViewContext } from './useScrollIntoView';
@@ -40,7 +41,7 @@ export function ScrollBody({ ref, layout, children }: ScrollBodyProps): ReactEle
           view.measureInWindow((_viewX, top, _viewWidth, height) => {
             const spaceAbove = top - viewportTop - headerHeight - spacing.lg;
             const overflowBelow = top + height + spacing.lg - viewportTop - viewportHeight;
-            const distance = Math.min(spaceAbove, Math.max(0, overflowBelow));
+            const distance = clampNumber(overflowBelow, 0, spaceAbove);
             const y = Math.max(0, scrollOffset.current + distance);
             if (distance !== 0) scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
           });

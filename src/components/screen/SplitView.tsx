@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { clampNumber } from '../../domain/numbers/clampNumber';
 import { createStyles } from '../../theme';
 import { EmptyState } from '../feedback/EmptyState';
 import { ErrorBoundary } from '../feedback/ErrorBoundary';
@@ -25,7 +26,7 @@ export function SplitView({ list, detail, emptyDetail }: SplitViewProps): ReactE
   const insets = useSafeAreaInsets();
   const width = useSafeWidth();
   const listWidth = isWide
-    ? Math.min(LIST_WIDTH.max, Math.max(LIST_WIDTH.min, Math.round(width * LIST_WIDTH.ratio)))
+    ? clampNumber(Math.round(width * LIST_WIDTH.ratio), LIST_WIDTH.min, LIST_WIDTH.max)
     : width;
   const listPane = useMemo<Pane>(() => ({ kind: 'list', width: listWidth }), [listWidth]);
   const detailPane = useMemo<Pane>(

@@ -1,7 +1,7 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Street } from '../../domain/addresses/street';
 import { isEmptyWorkload, type Workload } from '../../domain/district/transfer';
 import type { EntityRecord } from '../../domain/entities/registry';
-import type { Street } from '../../domain/openWork/openWork';
 import { parseSearchQuery } from '../../domain/text/searchText';
 import type { Database, DeviceSchema } from '../schema';
 import { matchAllTerms } from './searchConditions';

@@ -8,6 +8,7 @@ import {
   type WorkFilter,
   type WorkKind,
 } from '../../domain/openWork/openWork';
+import { APPOINTMENT_CONDITIONS } from './appointmentConditions';
 import { matchStreet } from './streets';
 
 type Sql = RawBuilder<unknown>;
@@ -22,16 +23,6 @@ interface Source {
 const EARLIEST_DUE_DATE = sql.raw(
   `min(${RECURRING_TASKS.map((task) => `ifnull(${task}DueOn, '9')`).join(', ')})`,
 );
-
-// A visit outranks the appointment's status: see `getEntryState`.
-const VISITS = sql`
-  select 1 from ${sql.table('visit')}
-  where visit.propertyId = appointment.propertyId and visit.appointmentId = appointment.id`;
-const APPOINTMENT_CONDITIONS = {
-  planned: sql`status = 'planned' and not exists (${VISITS})`,
-  cancelled: sql`status = 'cancelled' and not exists (${VISITS})`,
-  done: sql`(status = 'done' or exists (${VISITS} and outcome != 'noAccess'))`,
-};
 
 function matchTasks(tasks: readonly TaskType[]): Sql {
   if (tasks.length === 0) return sql`true`;

@@ -1,6 +1,7 @@
-import type { Street } from '../../domain/openWork/openWork';
+import type { Street } from '../../domain/addresses/street';
 import type { StreetHouse } from '../../domain/planning/streetPlan';
 import type { Database } from '../schema';
+import { APPOINTMENT_CONDITIONS } from './appointmentConditions';
 import { matchStreet } from './streets';
 
 export async function listStreetHouses(
@@ -23,14 +24,8 @@ export async function listStreetHouses(
         .whereRef('propertyId', '=', 'property.id')
         .as('detectorsDueOn'),
       selectFrom('appointment')
-        .leftJoin('visit', (join) =>
-          join
-            .onRef('visit.propertyId', '=', 'appointment.propertyId')
-            .onRef('visit.appointmentId', '=', 'appointment.id'),
-        )
-        .select(({ fn }) => fn.min('start').filterWhere('status', '=', 'planned').as('start'))
+        .select(({ fn }) => fn.min('start').filterWhere(APPOINTMENT_CONDITIONS.planned).as('start'))
         .whereRef('appointment.propertyId', '=', 'property.id')
-        .where('visit.id', 'is', null)
         .as('plannedStart'),
     ])
     .execute();

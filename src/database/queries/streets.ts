@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { Street } from '../../domain/openWork/openWork';
+import type { Street } from '../../domain/addresses/street';
 import type { Database } from '../schema';
 
 /** Sorts after the house number at the end of any `property.sortKey`. */

@@ -1,3 +1,4 @@
+import { SEVERITY_TONES } from '../../domain/defects/severityTones';
 import { findOwningContact } from '../../domain/documents/parties';
 import type { EntityValues } from '../../domain/entities/registry';
 import {
@@ -17,8 +18,6 @@ export interface NotifiedDefect {
   defect: EntityValues<'defect'>;
   photoDataUris: string[];
 }
-
-const SEVERITY_TONES = { minor: 'neutral', major: 'warning', danger: 'bad' } as const;
 
 /** The written notice of SchfHwG § 5, which goes to the owner. */
 export function buildDefectNotice(

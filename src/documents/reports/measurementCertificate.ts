@@ -1,7 +1,9 @@
 import { findContactByRole } from '../../domain/documents/parties';
 import type { ReportType } from '../../domain/entities/document';
 import type { EntityRecord } from '../../domain/entities/registry';
+import { formatProductName } from '../../domain/installations/productName';
 import { describeMeasurement } from '../../domain/measurement/describeMeasurement';
+import { VERDICT_TONES } from '../../domain/measurement/verdictTones';
 import {
   renderCallout,
   renderColumns,
@@ -25,8 +27,6 @@ export interface CertificateData {
 }
 
 type Description = ReturnType<typeof describeMeasurement>;
-
-export const VERDICT_TONES = { pass: 'good', fail: 'bad', incomplete: 'warning' } as const;
 
 export function getCertificateType({ type }: EntityRecord<'measurement'>): ReportType {
   return type === 'gasInspection' ? 'gasInspectionReport' : 'measurementCertificate';
@@ -95,7 +95,7 @@ function renderAppliance(
   return renderSection(
     t('certificate.appliance'),
     renderFacts([
-      [t('certificate.makerAndModel'), [maker, model].filter(Boolean).join(' ')],
+      [t('certificate.makerAndModel'), formatProductName({ maker, model })],
       [t('certificate.serialNo'), installation.serialNo],
       [t('certificate.year'), installation.commissionedOn?.slice(0, 4)],
       [t('certificate.output'), nominalKw !== null && `${formatNumber(nominalKw)} kW`],

@@ -2,6 +2,7 @@ import { formatAddress } from '../../domain/addresses/addressFormat';
 import { buildRecipient, findBillingContact } from '../../domain/documents/parties';
 import type { ReportType } from '../../domain/entities/document';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
+import { formatProductName } from '../../domain/installations/productName';
 import { splitAddress } from '../frame/blocks';
 import type { Locale } from '../frame/locale';
 import type { Letter } from '../frame/page';
@@ -41,6 +42,6 @@ export function describeInstallation(
   installation: EntityValues<'installation'>,
 ): string {
   const { kind, maker, model, location } = installation;
-  const product = [maker, model].filter(Boolean).join(' ');
+  const product = formatProductName({ maker, model });
   return [getValueLabel('installationKind', kind), product, location].filter(Boolean).join(', ');
 }

@@ -1,4 +1,5 @@
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
+import { VERDICT_TONES } from '../../domain/measurement/verdictTones';
 import {
   renderFacts,
   renderParagraph,
@@ -10,7 +11,6 @@ import {
 import { html, type Content } from '../frame/html';
 import type { Locale } from '../frame/locale';
 import type { Letter } from '../frame/page';
-import { VERDICT_TONES } from './measurementCertificate';
 import { buildReportHead, describeInstallation, type ReportSubject } from './reportHead';
 
 /** A flat of a block, and the date on which its work was done, if it was. */

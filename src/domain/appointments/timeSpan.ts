@@ -1,5 +1,6 @@
 import moment from 'moment';
 import { addToDate, toLocalDate, toTimestamp } from '../dates/calendarDate';
+import { clampNumber } from '../numbers/clampNumber';
 
 /** Two timestamps; `end` is exclusive. */
 export interface TimeSpan {
@@ -34,6 +35,6 @@ export function toMinuteOfDay(time: string): number {
 
 /** Adds to a time in the format `HH:mm`, without leaving the day. */
 export function addMinutesToTime(time: string, minutes: number): string {
-  const minuteOfDay = Math.min(Math.max(toMinuteOfDay(time) + minutes, 0), LAST_MINUTE_OF_DAY);
+  const minuteOfDay = clampNumber(toMinuteOfDay(time) + minutes, 0, LAST_MINUTE_OF_DAY);
   return moment.utc(0).add(minuteOfDay, 'minutes').format('HH:mm');
 }

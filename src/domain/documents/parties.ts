@@ -1,5 +1,7 @@
 import * as yup from 'yup';
 import { formatCityLine, formatStreetLine } from '../addresses/addressFormat';
+import { isGermany } from '../addresses/country';
+import type { ContactRole } from '../entities/contact';
 import type { EntityValues } from '../entities/registry';
 import { textSchema } from '../entities/schemas';
 import { AppError } from '../errors/appError';
@@ -38,10 +40,8 @@ export const recipientSchema = yup.object({
 export type Recipient = yup.InferType<typeof recipientSchema>;
 
 type Contact = EntityValues<'contact'>;
-type ContactRole = Contact['role'];
 
 const BILLING_ROLES: readonly ContactRole[] = ['manager', 'owner', 'operator', 'tenant'];
-const DOMESTIC_COUNTRY_PATTERN = /^(d|de|deu|deutschland|germany)$/i;
 
 export function buildIssuer(district: EntityValues<'district'>): Issuer {
   return {
@@ -103,7 +103,7 @@ export function buildRecipient(
     street: formatStreetLine(address),
     postcode: address.postcode ?? '',
     city: address.city ?? '',
-    country: DOMESTIC_COUNTRY_PATTERN.test(country) ? '' : country,
+    country: isGermany(country) ? '' : country,
   };
 }
 

@@ -1,3 +1,5 @@
+import { clampNumber } from '../numbers/clampNumber';
+
 export interface Point {
   x: number;
   y: number;
@@ -9,11 +11,6 @@ export interface Size {
 }
 
 export type Box = Point & Size;
-
-export function clampNumber(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(max, Math.max(min, value));
-}
 
 export function getDistance(first: Point, second: Point): number {
   'worklet';

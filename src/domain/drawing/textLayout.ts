@@ -1,4 +1,5 @@
-import { clampNumber, type Box, type Size } from './geometry';
+import { clampNumber } from '../numbers/clampNumber';
+import type { Box, Size } from './geometry';
 import type { TextMark } from './marks';
 
 export const LINE_HEIGHT_EM = 1.25;

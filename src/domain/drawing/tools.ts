@@ -1,12 +1,5 @@
-import {
-  clampNumber,
-  clipBox,
-  containsPoint,
-  getCenter,
-  getDistance,
-  type Point,
-  type Size,
-} from './geometry';
+import { clampNumber } from '../numbers/clampNumber';
+import { clipBox, containsPoint, getCenter, getDistance, type Point, type Size } from './geometry';
 import { getMarkBox, listTouchedMarks } from './markBounds';
 import {
   isMovable,

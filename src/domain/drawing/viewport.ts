@@ -1,4 +1,5 @@
-import { clampNumber, clipBox, expandBox, type Box, type Point, type Size } from './geometry';
+import { clampNumber } from '../numbers/clampNumber';
+import { clipBox, expandBox, type Box, type Point, type Size } from './geometry';
 
 const MAX_ZOOM = 6;
 

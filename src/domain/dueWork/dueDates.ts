@@ -1,5 +1,6 @@
 import { addToDate } from '../dates/calendarDate';
 import type { InstallationKind } from '../entities/installation';
+import { isFireplaceInUse } from '../installations/fireplaceInUse';
 import type { RecurringTask } from './dueWorkFields';
 import { getIntervalMonths, type IntervalFacts } from './intervals';
 
@@ -16,8 +17,7 @@ interface DueWorkFacts extends IntervalFacts, DoneDates {
 
 /** Work is kept per fireplace, and includes its flue. */
 export function hasRecurringTask(facts: DueWorkFacts, task: RecurringTask): boolean {
-  const isFireplaceInUse = facts.kind === 'fireplace' && facts.decommissionedOn === null;
-  return isFireplaceInUse && getIntervalMonths(facts, task) !== null;
+  return isFireplaceInUse(facts) && getIntervalMonths(facts, task) !== null;
 }
 
 export function deriveDueDates(facts: DueWorkFacts): DueDates {

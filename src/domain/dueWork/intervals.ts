@@ -1,4 +1,5 @@
 import { addToDate } from '../dates/calendarDate';
+import { MONTHS_PER_YEAR } from '../dates/durations';
 import type { ApplianceType, Fuel, USAGE_INTENSITIES, USAGE_TYPES } from '../entities/installation';
 import { isGasFuel, isOilOrGas } from '../measurement/combustion';
 import {
@@ -28,8 +29,6 @@ export interface IntervalFacts {
   measurementDoneOn: string | null;
   intervalOverrides: IntervalOverride[];
 }
-
-const MONTHS_PER_YEAR = 12;
 
 // KÜO Anlage 1 nos. 1.1, 1.2, 1.6 and 1.7.
 const SWEEPS_PER_YEAR: Record<UsageType, Record<UsageIntensity, number>> = {

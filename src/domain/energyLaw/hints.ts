@@ -3,6 +3,7 @@ import type { EnergyLawItem, EnergyLawStatus } from '../entities/energyLawCheck'
 import type { Fuel } from '../entities/installation';
 import type { HeatSource } from '../entities/property';
 import type { EntityValues } from '../entities/registry';
+import { isFireplaceInUse } from '../installations/fireplaceInUse';
 import { isOilOrGas } from '../measurement/combustion';
 
 // Paragraphs are those of the Gebäudemodernisierungsgesetz (GModG).
@@ -67,9 +68,7 @@ export interface EnergyLawHint {
 }
 
 function listFireplaces({ installations }: Building): Installation[] {
-  return installations.filter(
-    ({ kind, decommissionedOn }) => kind === 'fireplace' && decommissionedOn === null,
-  );
+  return installations.filter(isFireplaceInUse);
 }
 
 /** 0 if unknown. */

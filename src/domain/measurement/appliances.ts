@@ -1,4 +1,5 @@
 import type { EntityRecord } from '../entities/registry';
+import { isFireplaceInUse } from '../installations/fireplaceInUse';
 import type { MeasurementType } from './checkItems';
 import { isGasFuel } from './combustion';
 import { isSolidFuel } from './statutoryLimits';
@@ -11,10 +12,8 @@ export function listAppliances(
   type: MeasurementType,
 ): Installation[] {
   return installations.filter(
-    ({ kind, decommissionedOn, fuel }) =>
-      kind === 'fireplace' &&
-      decommissionedOn === null &&
-      (type !== 'gasInspection' || isGasFuel(fuel)),
+    (installation) =>
+      isFireplaceInUse(installation) && (type !== 'gasInspection' || isGasFuel(installation.fuel)),
   );
 }
 

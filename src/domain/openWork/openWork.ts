@@ -1,3 +1,4 @@
+import type { Street } from '../addresses/street';
 import type { TaskType } from '../entities/appointment';
 import type { EntityRecord } from '../entities/registry';
 
@@ -19,13 +20,6 @@ export type WorkStatus = (typeof WORK_STATUSES)[number];
 
 export function isClosedStatus(status: WorkStatus): status is 'done' | 'cancelled' {
   return status === 'done' || status === 'cancelled';
-}
-
-export interface Street {
-  /** The prefix that the `sortKey` of its properties share, however each spells the name. */
-  key: string;
-  name: string;
-  city: string;
 }
 
 export interface WorkFilter {

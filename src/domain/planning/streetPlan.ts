@@ -1,6 +1,7 @@
 import { includesWeekday, parsePreferredWindow } from '../appointments/preferredWindow';
 import { addMinutesToTime, toMinuteOfDay, type TimeSpan } from '../appointments/timeSpan';
 import { addToDate, toLocalTime, toTimestamp } from '../dates/calendarDate';
+import { MINUTE_MS } from '../dates/durations';
 import { hasRecurringTask } from '../dueWork/dueDates';
 import { EARLY_WORK_DAYS, listDueInstallations } from '../dueWork/dueInstallations';
 import { RECURRING_TASKS } from '../dueWork/dueWorkFields';
@@ -11,7 +12,6 @@ import { sortForWalking, type WalkingOrder } from './walkingOrder';
 
 const LATEST_END_TIME = '19:00';
 const ROUTINE_TASKS = ['sweep', 'inspection'] as const;
-const MINUTE_MS = 60_000;
 
 export interface StreetHouse extends EntityRecord<'property'> {
   installations: EntityRecord<'installation'>[];

@@ -1,7 +1,7 @@
 import type { EntityName } from '../entities/registry';
 import type { UntypedValues } from '../entities/validation';
 import { AppError } from '../errors/appError';
-import { LIMITS } from '../limits';
+import { LIMITS, MAX_FILE_MEGABYTES } from '../limits';
 
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 // JSON.stringify escapes NUL and unpaired surrogates, which PostgreSQL cannot store.
@@ -27,7 +27,7 @@ export function checkRecordLimits(entity: EntityName, values: UntypedValues): vo
 export function checkFileSize(byteCount: number): void {
   if (byteCount > LIMITS.fileBytes) {
     throw new AppError('fileTooLarge', `The file exceeds ${LIMITS.fileBytes} bytes`, {
-      maxMegabytes: LIMITS.fileBytes / 2 ** 20,
+      maxMegabytes: MAX_FILE_MEGABYTES,
     });
   }
 }

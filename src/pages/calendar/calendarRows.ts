@@ -1,5 +1,6 @@
 import type { CalendarEntry } from '../../domain/appointments/calendarEntry';
 import { listWeekDates } from '../../domain/appointments/timeSpan';
+import { groupItems } from '../../domain/collections/groupItems';
 import { toLocalDate } from '../../domain/dates/calendarDate';
 
 export const CALENDAR_VIEWS = ['day', 'week', 'list'] as const;
@@ -13,12 +14,7 @@ export type CalendarRow =
   | { type: 'weekday'; key: string; date: string; entries: CalendarEntry[] };
 
 export function groupEntriesByDate(entries: readonly CalendarEntry[]): EntriesByDate {
-  const entriesByDate = new Map<string, CalendarEntry[]>();
-  for (const entry of entries) {
-    const date = toLocalDate(new Date(entry.start));
-    entriesByDate.set(date, [...(entriesByDate.get(date) ?? []), entry]);
-  }
-  return entriesByDate;
+  return groupItems(entries, (entry) => toLocalDate(new Date(entry.start)));
 }
 
 export function buildCalendarRows(

@@ -1,4 +1,5 @@
 import type { EntityValues } from '../../domain/entities/registry';
+import { formatProductName } from '../../domain/installations/productName';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
@@ -26,7 +27,7 @@ export function useInstallationText(): InstallationText {
     getName({ kind, applianceType, maker, model, location }) {
       const kindLabel = getValueLabel('installationKind', kind);
       if (kind !== 'fireplace') return location ? `${kindLabel} (${location})` : kindLabel;
-      const product = [maker, model].filter(Boolean).join(' ');
+      const product = formatProductName({ maker, model });
       return product || (applianceType ? getValueLabel('applianceType', applianceType) : kindLabel);
     },
     getSummary: (installation, unit) =>

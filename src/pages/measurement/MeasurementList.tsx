@@ -5,11 +5,11 @@ import { ListCard, Text, useExpandableList } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { assessRecord } from '../../domain/measurement/assess';
 import { summarizeValues } from '../../domain/measurement/formatQuantity';
+import { VERDICT_TONES } from '../../domain/measurement/verdictTones';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
-import { VERDICT_TONES } from './verdictTone';
 
 type Measurement = EntityRecord<'measurement'>;
 

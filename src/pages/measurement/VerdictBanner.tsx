@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner, Text, type Action } from '../../components';
 import type { MeasurementDescription } from '../../domain/measurement/describeMeasurement';
+import { VERDICT_TONES } from '../../domain/measurement/verdictTones';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { spacing } from '../../theme';
-import { VERDICT_TONES } from './verdictTone';
 
 type VerdictBannerProps = Pick<MeasurementDescription, 'verdict' | 'outcome' | 'statements'> & {
   action?: Action;

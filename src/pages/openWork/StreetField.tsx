@@ -11,8 +11,8 @@ import {
   type ClearableFieldProps,
 } from '../../components';
 import { listStreets } from '../../database/queries/streets';
+import type { Street } from '../../domain/addresses/street';
 import { filterStreets } from '../../domain/addresses/streetSearch';
-import type { Street } from '../../domain/openWork/openWork';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { spacing } from '../../theme';
 import { SearchEmptyState } from '../contacts/SearchEmptyState';

@@ -2,16 +2,13 @@ import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { ChoiceField, useAction } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
+import { truncateText } from '../../domain/text/truncateText';
 import { usePropertyRecords } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 import { updatePhoto } from '../../services/photos/photos';
 
 const MAX_LABEL_LENGTH = 60;
-
-function truncateText(text: string): string {
-  return text.length > MAX_LABEL_LENGTH ? `${text.slice(0, MAX_LABEL_LENGTH)}…` : text;
-}
 
 /** Ties the photo to one of the property's open defects. Renders nothing if there is none. */
 export function PhotoDefectField({
@@ -37,7 +34,7 @@ export function PhotoDefectField({
         label={getEntityLabel('defect')}
         options={defects.map(({ id, text, area }) => ({
           value: id,
-          label: truncateText(text),
+          label: truncateText(text, MAX_LABEL_LENGTH),
           detail: getValueLabel('defectArea', area),
         }))}
         value={photo.defectId}

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-
-const MONTHS_PER_YEAR = 12;
+import { MONTHS_PER_YEAR } from '../../domain/dates/durations';
 
 export function useIntervalText(): (months: number | null) => string {
   const { t } = useTranslation('round');

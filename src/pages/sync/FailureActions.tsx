@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, ButtonRow, useAction, useConfirm } from '../../components';
 import type { QueueStatus } from '../../database/sync/statusQueries';
 import { AppError } from '../../domain/errors/appError';
-import { LIMITS } from '../../domain/limits';
+import { MAX_FILE_MEGABYTES } from '../../domain/limits';
 import { describeError } from '../../hooks/describeError';
 
 // The queue stores an error's code without its params.
-const ERROR_PARAMS = { maxMegabytes: LIMITS.fileBytes / 2 ** 20 };
+const ERROR_PARAMS = { maxMegabytes: MAX_FILE_MEGABYTES };
 
 interface FailureActionsProps {
   status: QueueStatus;

@@ -1,5 +1,5 @@
+import type { Street } from '../../domain/addresses/street';
 import type { VisitOutcome } from '../../domain/entities/visit';
-import type { Street } from '../../domain/openWork/openWork';
 import { NoticesScreen } from '../../pages/planning/NoticesScreen';
 import { PlanStreetScreen } from '../../pages/planning/PlanStreetScreen';
 import { FlatsScreen } from '../../pages/round/FlatsScreen';

@@ -1,15 +1,15 @@
-import { fromUint8Array } from 'js-base64';
 import { getRecord } from '../../database/queries/records';
 import type { Letterhead } from '../../documents/frame/page';
 import { buildIssuer } from '../../domain/documents/parties';
 import { hasErrorCode } from '../../domain/errors/appError';
+import { buildDataUri } from '../../domain/files/dataUri';
 import { getMediaType } from '../../domain/files/fileKey';
 import type { FileReference, FileStore } from '../files/fileStore';
 import type { Session } from '../session/session';
 
 async function readDataUri(files: FileStore, reference: FileReference): Promise<string> {
   const bytes = await files.readFile(reference);
-  return `data:${getMediaType(reference.fileKey)};base64,${fromUint8Array(bytes)}`;
+  return buildDataUri(getMediaType(reference.fileKey), bytes);
 }
 
 /** The firm's current letterhead. It reads a file, so it cannot run inside `store.write`. */

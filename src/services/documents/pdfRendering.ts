@@ -8,7 +8,7 @@ import { PAGE_MARGINS } from '../../documents/frame/pageStyles';
 import type { DocumentReference } from '../../domain/entities/email';
 import { AppError } from '../../domain/errors/appError';
 import type { Printer } from '../../ports/printer';
-import { createSerialQueue } from '../session/serialQueue';
+import { createSerialQueue } from '../concurrency/serialQueue';
 import type { DocumentSession } from './documentTransaction';
 import { loadLetterhead } from './letterhead';
 import { renderRecordHtml } from './letterRecords';

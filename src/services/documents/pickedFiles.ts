@@ -1,11 +1,10 @@
 import type { EntityRecord } from '../../domain/entities/registry';
 import { AppError } from '../../domain/errors/appError';
 import { MEDIA_TYPES } from '../../domain/files/fileKey';
-import { LIMITS } from '../../domain/limits';
+import { LIMITS, MEBIBYTE } from '../../domain/limits';
 import { updateFirm } from '../firm/firmSettings';
 import type { DocumentSession } from './documentTransaction';
 
-const MEBIBYTE = 1024 * 1024;
 // The logo is embedded in every PDF.
 const LOGO_BYTES = MEBIBYTE;
 // PDF readers accept the header anywhere in the first kilobyte.

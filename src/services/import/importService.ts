@@ -1,4 +1,5 @@
 import type { ApiClient } from '../../api/apiClient';
+import { MINUTE_MS } from '../../domain/dates/durations';
 import type { ColumnMapping } from '../../domain/import/importFields';
 import { checkImportFileSize } from '../../domain/import/importLimits';
 import type { ImportPreview, ImportRun } from '../../domain/import/importProtocol';
@@ -6,7 +7,7 @@ import type { Platform } from '../../ports/platform';
 
 // File providers disagree on a CSV file's media type, and the server checks the content anyway.
 const ALL_MEDIA_TYPES = ['*/*'];
-const UPLOAD_TIMEOUT_MS = 3 * 60_000;
+const UPLOAD_TIMEOUT_MS = 3 * MINUTE_MS;
 
 export interface ListFile {
   name: string;

@@ -1,10 +1,10 @@
-import { fromUint8Array } from 'js-base64';
 import type { EntityRecord } from '../../domain/entities/registry';
+import { buildDataUri } from '../../domain/files/dataUri';
 import { MEDIA_TYPES } from '../../domain/files/fileKey';
 import { IMAGE_SIDES } from '../../domain/photos/imageFormat';
 import type { Orientation } from '../../domain/photos/photoEdits';
 import type { SizedImage } from '../../ports/imageProcessor';
-import { createSerialQueue } from '../session/serialQueue';
+import { createSerialQueue } from '../concurrency/serialQueue';
 import type { Session } from '../session/session';
 
 export type PhotoSession = Pick<Session, 'platform' | 'store' | 'files'>;
@@ -69,5 +69,5 @@ export async function readPhotoDataUri(
         fileKey: photo.editedUri,
       })
     : await renderUneditedJpeg(session, photo);
-  return `data:${MEDIA_TYPES.jpg};base64,${fromUint8Array(jpeg)}`;
+  return buildDataUri(MEDIA_TYPES.jpg, jpeg);
 }

@@ -1,8 +1,8 @@
 import { fetchEvents } from '../../api/pushApi';
 import type { PushChannel } from '../../ports/pushChannel';
 import type { Unsubscribe } from '../../ports/subscription';
+import { createSerialTask } from '../concurrency/serialTask';
 import type { Session } from '../session/session';
-import { createSerialTask } from '../sync/serialTask';
 import { buildNotification, loadLanguage } from './appointmentNotification';
 import { loadNotifiedCursor, saveNotifiedCursor } from './notifiedCursor';
 

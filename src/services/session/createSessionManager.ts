@@ -3,10 +3,10 @@ import type { SessionEndCode } from '../../api/createApiClient';
 import type { TokenPair } from '../../domain/accounts/account';
 import { parseServerAddress } from '../../domain/accounts/serverAddress';
 import type { Platform } from '../../ports/platform';
+import { createSerialQueue } from '../concurrency/serialQueue';
 import type { PushChannelFactory } from '../push/pushService';
 import { createServerPushChannel } from '../push/serverPushChannel';
 import { buildSession, type SessionHandle } from './buildSession';
-import { createSerialQueue } from './serialQueue';
 import type { Credentials, SessionManager, SessionState } from './sessionManager';
 import {
   loadStoredSession,

@@ -4,11 +4,11 @@ import { countFailedAttempt } from '../../database/sync/operationQueue';
 import { getSyncState } from '../../database/sync/syncState';
 import { AppError, hasErrorCode } from '../../domain/errors/appError';
 import type { Unsubscribe } from '../../ports/subscription';
+import { createSerialTask } from '../concurrency/serialTask';
 import { downloadFilesAhead, uploadFiles } from './fileTransfers';
 import { pullPages } from './pullPages';
 import { pushQueue } from './pushQueue';
 import { prepareRecovery } from './restoreRecovery';
-import { createSerialTask } from './serialTask';
 import { createStatusTracker } from './statusTracker';
 import {
   getErrorCode,

@@ -1,9 +1,10 @@
 import { hasUntriedOperations } from '../../database/sync/operationQueue';
+import { MINUTE_MS } from '../../domain/dates/durations';
 import type { Unsubscribe } from '../../ports/subscription';
 import type { SyncDependencies } from './syncContext';
 import type { SyncEngine, SyncStatus } from './syncEngine';
 
-export const SYNC_INTERVAL_MS = 5 * 60_000;
+export const SYNC_INTERVAL_MS = 5 * MINUTE_MS;
 export const WRITE_DELAY_MS = 200;
 export const FIRST_RETRY_DELAY_MS = 5000;
 

@@ -12,6 +12,7 @@ import {
   type Bar,
 } from '../../../components';
 import type { Period } from '../../../domain/dates/period';
+import { SEVERITY_TONES } from '../../../domain/defects/severityTones';
 import {
   buildTimeline,
   countDefects,
@@ -22,7 +23,6 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useRecordLabels } from '../../../hooks/useRecordLabels';
 
 const STATE_TONES = { fixed: 'good', open: 'warning', overdue: 'bad' } as const;
-const SEVERITY_TONES = { minor: 'neutral', major: 'warning', danger: 'bad' } as const;
 
 interface DefectChartsProps {
   /** Not empty. */

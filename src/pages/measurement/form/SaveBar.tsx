@@ -5,10 +5,10 @@ import { Button, Row, Text, Touchable, useIsNarrow } from '../../../components';
 import { describeMissingInputs } from '../../../domain/measurement/describeMeasurement';
 import type { EntryEvaluation } from '../../../domain/measurement/evaluateEntry';
 import { summarizeValues } from '../../../domain/measurement/formatQuantity';
+import { VERDICT_TONES } from '../../../domain/measurement/verdictTones';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRecordLabels } from '../../../hooks/useRecordLabels';
 import { radii, sizes, spacing, TONE_COLORS, useTheme } from '../../../theme';
-import { VERDICT_TONES } from '../verdictTone';
 
 interface SaveBarProps {
   evaluation: EntryEvaluation;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction, useToast } from '../../../components';
 import type { EntryEvaluation } from '../../../domain/measurement/evaluateEntry';
 import type { MeasurementEntry } from '../../../domain/measurement/measurementEntry';
+import { VERDICT_TONES } from '../../../domain/measurement/verdictTones';
 import { useRecordLabels } from '../../../hooks/useRecordLabels';
 import { useSession } from '../../../hooks/useSession';
 import type { FormDraft } from '../../../services/drafts/formDraft';
@@ -11,7 +12,6 @@ import {
   saveMeasurement,
   type MeasurementRequest,
 } from '../../../services/measurement/measurements';
-import { VERDICT_TONES } from '../verdictTone';
 import type { FieldFocus } from './useFieldFocus';
 
 interface SaveOptions extends Omit<MeasurementRequest, 'entry'> {

@@ -1,0 +1,3 @@
+export function isGermany(country: string): boolean {
+  return /^(d|de|deu|deutschland|germany)$/i.test(country);
+}
