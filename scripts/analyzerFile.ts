@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import { PNG } from 'pngjs';
 import type { AnalyzerReading } from '../src/domain/analyzer/analyzerReading';
-import { decodeJpeg, decodeQrPicture, type PixelImage } from '../src/domain/analyzer/qrPicture';
+import { decodeJpeg, decodeQrImage, type PixelImage } from '../src/domain/analyzer/qrImage';
 import { readAnalyzerBytes } from '../src/domain/analyzer/readAnalyzerData';
 import { AppError } from '../src/domain/errors/appError';
 import { LIMITS } from '../src/domain/limits';
@@ -14,7 +14,7 @@ const PNG_HEIGHT_OFFSET = 20;
 const MAX_PIXEL_COUNT = 50_000_000;
 const MAX_ASPECT_RATIO = 8;
 
-/** Reads an analyzer's export, or a PNG or JPEG picture of its QR code. */
+/** Reads an analyzer's export, or a PNG or JPEG image of its QR code. */
 export async function readAnalyzerFile(filePath: string): Promise<AnalyzerReading[]> {
   const bytes = await readBoundedFile(filePath);
   const image = decodeImage(bytes);
@@ -22,9 +22,9 @@ export async function readAnalyzerFile(filePath: string): Promise<AnalyzerReadin
 
   const { width, height } = image;
   if (!(Math.max(width, height) / Math.min(width, height) <= MAX_ASPECT_RATIO)) {
-    throw new AppError('qrCodeNotFound', `a picture of ${width} × ${height} is too narrow`);
+    throw new AppError('qrCodeNotFound', `an image of ${width} × ${height} is too narrow`);
   }
-  return readAnalyzerBytes(await decodeQrPicture(async (side) => scaleImage(image, side)));
+  return readAnalyzerBytes(await decodeQrImage(async (side) => scaleImage(image, side)));
 }
 
 async function readBoundedFile(filePath: string): Promise<Buffer> {
@@ -47,7 +47,7 @@ function decodeImage(bytes: Buffer): PixelImage | null {
     const pixelCount = bytes.readUInt32BE(PNG_WIDTH_OFFSET) * bytes.readUInt32BE(PNG_HEIGHT_OFFSET);
     if (pixelCount <= MAX_PIXEL_COUNT) return PNG.sync.read(bytes);
   } catch (error) {
-    throw new AppError('analyzerFileUnreadable', `invalid picture: ${String(error)}`);
+    throw new AppError('analyzerFileUnreadable', `invalid image: ${String(error)}`);
   }
-  throw new AppError('analyzerDataTooLarge', `picture exceeds ${MAX_PIXEL_COUNT} pixels`);
+  throw new AppError('analyzerDataTooLarge', `image exceeds ${MAX_PIXEL_COUNT} pixels`);
 }

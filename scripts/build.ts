@@ -2,7 +2,7 @@ import { rm, writeFile } from 'node:fs/promises';
 import { buildServer } from './buildServer';
 import { HAS_HERMES_COMPILER, exportBundles } from './expoCli';
 
-async function buildAll(): Promise<void> {
+async function buildRelease(): Promise<void> {
   await rm('dist', { recursive: true, force: true });
   const metafile = await buildServer('dist/server');
   await writeFile('dist/server.meta.json', JSON.stringify(metafile));
@@ -13,4 +13,4 @@ async function buildAll(): Promise<void> {
   });
 }
 
-void buildAll();
+void buildRelease();

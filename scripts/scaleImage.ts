@@ -1,4 +1,4 @@
-import type { PixelImage } from '../src/domain/analyzer/qrPicture';
+import type { PixelImage } from '../src/domain/analyzer/qrImage';
 
 const { floor, max, min, round } = Math;
 
@@ -7,7 +7,7 @@ const WHITE = 255;
 
 /**
  * Scales `image` in grey so that its shorter side has `side` pixels, by averaging the area
- * under each new pixel. On a phone the system scales the picture instead.
+ * under each new pixel. On a phone the system scales the image instead.
  */
 export function scaleImage(image: PixelImage, side: number): PixelImage {
   const step = min(image.width, image.height) / side;
@@ -35,7 +35,7 @@ function averageArea(image: PixelImage, left: number, top: number, size: number)
   return round(sum / size ** 2);
 }
 
-/** The green channel, laid over white where the picture is transparent. */
+/** The green channel, laid over white where the image is transparent. */
 function getBrightness({ data, width }: PixelImage, x: number, y: number): number {
   const offset = (y * width + x) * CHANNEL_COUNT;
   const green = data[offset + 1] ?? WHITE;

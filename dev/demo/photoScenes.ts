@@ -3,7 +3,7 @@ import { containsPoint, type Point } from '../../src/domain/drawing/geometry';
 
 type Color = [red: number, green: number, blue: number];
 
-/** The colour at a point of a picture that is 400 wide and 300 high. */
+/** The colour at a point of an image that is 400 wide and 300 high. */
 export type Scene = (point: Point) => Color;
 
 const SCENE_WIDTH = 400;

@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import { cropPicture } from '../../src/infrastructure/cropPicture';
+import { cropImage } from '../../src/infrastructure/cropImage';
 import type { AnalyzerPorts } from '../../src/ports/analyzerPorts';
 import {
   AnalyzerControls,
@@ -24,7 +24,7 @@ export function createPreviewAnalyzerPorts(): AnalyzerPorts {
     qrScanner: {
       requestPermission: async () => isScannerAllowed.getValue(),
       Viewfinder: SimulatedViewfinder,
-      cropPicture,
+      cropImage,
     },
   };
 }

@@ -10,7 +10,7 @@ const SERVER_URL = 'https://kehrtag.example.com';
 const fixture = setUpAuthFixture();
 
 function redeemCode(email: string, code: string, password = NEW_PASSWORD) {
-  return fixture.post('/auth/redeem-code', { email, code, password });
+  return fixture.postJson('/auth/redeem-code', { email, code, password });
 }
 
 function sendInvitation(email: string, inviter = fixture.master) {
@@ -131,7 +131,7 @@ describe('a reset code', () => {
 describe('"forgot password"', () => {
   test('e-mails a code that sets a new password', async () => {
     const { email } = fixture.employee.user;
-    await fixture.post('/auth/forgot-password', { email: email.toUpperCase(), language: 'en' });
+    await fixture.postJson('/auth/forgot-password', { email: email.toUpperCase(), language: 'en' });
     await redeemCode(email, extractAccountCode(await fixture.smtp.takeMessage(email)));
 
     expect((await fixture.logIn(email, NEW_PASSWORD)).status).toBe(200);
@@ -141,7 +141,7 @@ describe('"forgot password"', () => {
     const email = kind === 'known' ? fixture.employee.user.email : createTestEmail();
     const statuses = [];
     for (let count = 0; count < 4; count++) {
-      statuses.push((await fixture.post('/auth/forgot-password', { email })).status);
+      statuses.push((await fixture.postJson('/auth/forgot-password', { email })).status);
     }
     expect(statuses).toEqual([204, 204, 204, 429]);
   });

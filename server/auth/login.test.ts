@@ -9,7 +9,7 @@ import { resetPassword } from './passwordChange';
 import { ATTEMPT_LIMITS, RATE_LIMIT_WINDOW_MS } from './rateLimit';
 
 const fixture = setUpAuthFixture();
-const { logIn, post } = fixture;
+const { logIn, postJson } = fixture;
 
 function logInEmployee(claim = {}) {
   return logIn(fixture.employee.user.email, TEST_PASSWORD, claim);
@@ -108,7 +108,7 @@ describe('the rate limit', () => {
 
   function logInFrom(forwardedFor: string, password: string) {
     const payload = { email: fixture.employee.user.email, password };
-    return post('/auth/login', payload, { 'x-forwarded-for': forwardedFor });
+    return postJson('/auth/login', payload, { 'x-forwarded-for': forwardedFor });
   }
 
   test('refuses even the right password, and says for how long', async () => {

@@ -41,7 +41,7 @@ export async function countAttempt(context: DatabaseContext, attempt: Attempt): 
 }
 
 /**
- * Runs `verify` and counts it only if it throws. It is counted first and then refunded, because
+ * Runs `verify` and counts it only if it throws. It is counted first and then subtracted, because
  * parallel guesses would otherwise all pass the limit.
  */
 export async function limitFailedAttempts<Result>(

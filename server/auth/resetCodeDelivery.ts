@@ -9,7 +9,7 @@ import { countAttempt } from './rateLimit';
 const QUEUE_NAME = 'reset-code';
 const RETRY_OPTIONS = { retryLimit: 4, retryDelay: 15, retryBackoff: true };
 
-/** A job looks the account up, so neither the answer nor its timing tells whether there is one. */
+/** A job looks the account up, so neither the response nor its timing reveals that it exists. */
 export async function queueResetCode(
   context: ServerContext,
   request: CodeRequest,

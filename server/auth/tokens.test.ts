@@ -3,7 +3,7 @@ import { logInTestAccount, TEST_PASSWORD } from '../../test/support/testAccounts
 import { ACCESS_TOKEN_LIFETIME_MS, REFRESH_TOKEN_LIFETIME_MS } from './tokens';
 
 const fixture = setUpAuthFixture();
-const { checkAccess, refreshTokens, post } = fixture;
+const { checkAccess, refreshTokens, postJson } = fixture;
 
 test('an access token expires', async () => {
   fixture.advanceClock(ACCESS_TOKEN_LIFETIME_MS);
@@ -55,7 +55,7 @@ describe('a refresh token', () => {
 
 describe('signing out', () => {
   test('ends both tokens of the device', async () => {
-    await post('/auth/logout', { refreshToken: fixture.employee.refreshToken });
+    await postJson('/auth/logout', { refreshToken: fixture.employee.refreshToken });
 
     expect(await checkAccess(fixture.employee)).toBe('invalidToken');
     expect((await refreshTokens(fixture.employee)).status).toBe(401);
@@ -63,14 +63,14 @@ describe('signing out', () => {
 
   test("leaves the user's other devices signed in", async () => {
     const tablet = await logInTestAccount(fixture.server, fixture.employee.user.email);
-    await post('/auth/logout', { refreshToken: fixture.employee.refreshToken });
+    await postJson('/auth/logout', { refreshToken: fixture.employee.refreshToken });
     expect(await checkAccess(tablet)).toBe('valid');
   });
 });
 
 describe('changing the password', () => {
   function changePassword(currentPassword: string, newPassword = 'a new long password') {
-    return post(
+    return postJson(
       '/auth/change-password',
       { currentPassword, newPassword },
       fixture.employee.headers,

@@ -9,7 +9,7 @@ import { generateToken, hashSecret } from './secrets';
 
 export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 export const REFRESH_TOKEN_LIFETIME_MS = 90 * DAY_MS;
-// Each repeat of a refresh issues a successor, and any one of the answers may have arrived.
+// Each repeat of a refresh issues a successor, and any one of the responses may have arrived.
 const MAXIMUM_SUCCESSOR_COUNT = 20;
 
 /** Revocation is checked before expiry, so that a device learns of it however late it connects. */
@@ -57,7 +57,7 @@ export async function issueTokens(
   return tokens;
 }
 
-/** `refreshToken` stays valid until a successor is exchanged, because the answer can be lost. */
+/** `refreshToken` stays valid until a successor is exchanged, because the response can be lost. */
 export function rotateTokens(context: DatabaseContext, refreshToken: string): Promise<TokenPair> {
   return context.db.transaction().execute(async (db) => {
     await lockDeviceOfToken(db, refreshToken);

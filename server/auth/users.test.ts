@@ -40,12 +40,12 @@ test('user ids and device numbers jump ahead after a restore', async () => {
 });
 
 describe('deactivation', () => {
-  function deactivate(account: TestAccount, author = fixture.master) {
+  function deactivateAccount(account: TestAccount, author = fixture.master) {
     return deactivateUser(fixture.server.context, author.principal, account.user.id);
   }
 
   test('revokes both tokens at once', async () => {
-    await deactivate(fixture.employee);
+    await deactivateAccount(fixture.employee);
 
     expect(await checkAccess(fixture.employee)).toBe('accessRevoked');
     expect((await refreshTokens(fixture.employee)).code).toBe('accessRevoked');
@@ -53,7 +53,7 @@ describe('deactivation', () => {
 
   test('is named at sign-in only to someone who knows the password', async () => {
     const { email } = fixture.employee.user;
-    await deactivate(fixture.employee);
+    await deactivateAccount(fixture.employee);
 
     expect((await logIn(email, TEST_PASSWORD)).code).toBe('accountDeactivated');
     expect((await logIn(email, 'wrong')).code).toBe('invalidCredentials');
@@ -61,7 +61,7 @@ describe('deactivation', () => {
 
   test('is undone for the password but not for the old tokens', async () => {
     const { server, master, employee } = fixture;
-    await deactivate(employee);
+    await deactivateAccount(employee);
     await reactivateUser(server.context, master.principal, employee.user.id);
 
     expect((await logIn(employee.user.email, TEST_PASSWORD)).status).toBe(200);
@@ -69,18 +69,20 @@ describe('deactivation', () => {
   });
 
   test('is refused to an employee', async () => {
-    await expect(deactivate(fixture.colleague, fixture.employee)).rejects.toMatchObject({
+    await expect(deactivateAccount(fixture.colleague, fixture.employee)).rejects.toMatchObject({
       code: 'forbidden',
     });
   });
 
   test("is refused to another district's master", async () => {
     const { master } = await createTestDistrict(fixture.server);
-    await expect(deactivate(fixture.employee, master)).rejects.toMatchObject({ code: 'notFound' });
+    await expect(deactivateAccount(fixture.employee, master)).rejects.toMatchObject({
+      code: 'notFound',
+    });
   });
 
   test('is refused for the last master', async () => {
-    await expect(deactivate(fixture.master)).rejects.toMatchObject({ code: 'lastMaster' });
+    await expect(deactivateAccount(fixture.master)).rejects.toMatchObject({ code: 'lastMaster' });
   });
 });
 

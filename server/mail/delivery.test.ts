@@ -87,7 +87,7 @@ function buildEmail(changes: object = {}) {
 }
 
 /** Pushes an e-mail and attempts its delivery at once, beside the worker. */
-async function pushAndDeliver(changes: object = {}) {
+async function pushAndDeliverEmail(changes: object = {}) {
   const email = buildEmail(changes);
   await pushOperation(server, district.employee, buildCreate('email', email));
   const result = await deliverEmail(server.context, email.id);
@@ -144,7 +144,7 @@ test('one transaction and one signature yield one mail with the invoice and the 
 });
 
 test("a mail comes from the firm's name and is answered to its address", async () => {
-  await pushAndDeliver();
+  await pushAndDeliverEmail();
   expect(listMessages()).toMatchObject([
     { from: { value: [{ name: FIRM.firmName }] }, replyTo: { text: FIRM.email } },
   ]);
@@ -152,7 +152,7 @@ test("a mail comes from the firm's name and is answered to its address", async (
 
 test('marks the e-mail and its invoice as sent', async () => {
   const invoiceId = await syncSignedInvoice();
-  const { email } = await pushAndDeliver(attachInvoice(invoiceId));
+  const { email } = await pushAndDeliverEmail(attachInvoice(invoiceId));
   await device.sync.syncNow();
   expect(await device.findRecord('email', email.id)).toMatchObject({ status: 'sent' });
   expect(await device.findRecord('invoice', invoiceId)).toMatchObject({ status: 'sent' });
@@ -160,7 +160,7 @@ test('marks the e-mail and its invoice as sent', async () => {
 
 test('waits for a PDF and sends when it arrives', async () => {
   const renderPdf = jest.spyOn(device.platform.printer, 'renderPdf').mockRejectedValue('crash');
-  const { result, email } = await pushAndDeliver(attachInvoice(await syncSignedInvoice()));
+  const { result, email } = await pushAndDeliverEmail(attachInvoice(await syncSignedInvoice()));
   expect(result).toEqual({ outcome: 'waiting' });
   // The second job is the deadline, which shows that the worker has finished the first.
   await waitUntil(async () => (await countJobs(email.id)) === 2);
@@ -220,14 +220,14 @@ test('fails when its last retry is refused', async () => {
 
 test('fails when its PDF is still missing at the deadline', async () => {
   jest.spyOn(device.platform.printer, 'renderPdf').mockRejectedValue('crash');
-  const { email } = await pushAndDeliver(attachInvoice(await syncSignedInvoice()));
+  const { email } = await pushAndDeliverEmail(attachInvoice(await syncSignedInvoice()));
   await server.context.jobs.send('send-email', { emailId: email.id, isDeadline: true });
   expect(await waitForFailureReason(email.id)).toBe('attachmentMissing');
 });
 
 test('fails with the reason after a permanent refusal', async () => {
   smtp.refusals.set(toAddress, 550);
-  expect((await pushAndDeliver()).email).toMatchObject({
+  expect((await pushAndDeliverEmail()).email).toMatchObject({
     status: 'failed',
     failureReason: 'recipientRejected',
   });
@@ -235,7 +235,7 @@ test('fails with the reason after a permanent refusal', async () => {
 
 test("refuses another property's document", async () => {
   const invoiceId = await syncSignedInvoice(await addCustomer(device));
-  expect((await pushAndDeliver(attachInvoice(invoiceId))).email.failureReason).toBe(
+  expect((await pushAndDeliverEmail(attachInvoice(invoiceId))).email.failureReason).toBe(
     'attachmentRefused',
   );
 });
@@ -244,13 +244,13 @@ test("refuses another district's document", async () => {
   const invoiceId = await syncSignedInvoice();
   await device.close();
   await openDistrict();
-  expect((await pushAndDeliver(attachInvoice(invoiceId))).email.failureReason).toBe(
+  expect((await pushAndDeliverEmail(attachInvoice(invoiceId))).email.failureReason).toBe(
     'attachmentRefused',
   );
 });
 
 test('a line break in the subject adds no header', async () => {
-  await pushAndDeliver({ subject: 'Termin\r\nCc: other@example.com' });
+  await pushAndDeliverEmail({ subject: 'Termin\r\nCc: other@example.com' });
   expect(listMessages().map(({ subject, cc }) => [subject, cc])).toEqual([
     ['Termin Cc: other@example.com', undefined],
   ]);
@@ -282,7 +282,7 @@ describe('without SMTP', () => {
   });
 
   test('an e-mail fails with that reason', async () => {
-    expect((await pushAndDeliver()).email.failureReason).toBe('smtpNotConfigured');
+    expect((await pushAndDeliverEmail()).email.failureReason).toBe('smtpNotConfigured');
   });
 
   test('the device learns it after a sync', async () => {

@@ -6,7 +6,7 @@ import { writeToDistrict, type DistrictWriter } from './districtWriter';
 
 const { fixture, findOnServer } = setUpSyncFixture();
 
-function write<Result>(
+function writeRecords<Result>(
   work: (writer: DistrictWriter) => Promise<Result>,
   feature: ServerFeature = {},
 ) {
@@ -18,27 +18,27 @@ test('one invalid record rolls back the whole transaction', async () => {
   const unit = { ...fixture.house.unit, id: randomUUID() };
   const contact = { ...fixture.house.contact, id: randomUUID(), propertyId: randomUUID() };
   await expect(
-    write((writer) => writer.insertRecords({ unit: [unit], contact: [contact] })),
+    writeRecords((writer) => writer.insertRecords({ unit: [unit], contact: [contact] })),
   ).rejects.toMatchObject({ code: 'missingReference' });
   expect(await findOnServer('unit', unit.id)).toBeNull();
 });
 
 test('an id that exists cannot be created again', async () => {
   await expect(
-    write((writer) => writer.createRecord('unit', fixture.house.unit)),
+    writeRecords((writer) => writer.createRecord('unit', fixture.house.unit)),
   ).rejects.toMatchObject({ code: 'recordExists' });
 });
 
 test('an update that changes nothing keeps the version', async () => {
   const { id, label } = fixture.house.unit;
-  await write((writer) => writer.updateRecords('unit', [{ id, label }]));
+  await writeRecords((writer) => writer.updateRecords('unit', [{ id, label }]));
   expect(await findOnServer('unit', id)).toMatchObject({ version: 1 });
 });
 
 test('a deletion clears optional references', async () => {
   const { contact, unit } = fixture.house;
-  await write((writer) => writer.updateRecord('contact', contact.id, { unitId: unit.id }));
-  await write((writer) => writer.deleteRecord('unit', unit.id));
+  await writeRecords((writer) => writer.updateRecord('contact', contact.id, { unitId: unit.id }));
+  await writeRecords((writer) => writer.deleteRecord('unit', unit.id));
   expect(await findOnServer('contact', contact.id)).toMatchObject({ unitId: null, version: 3 });
 });
 
@@ -55,7 +55,7 @@ describe('a listener', () => {
   test('gets the net change of each record once, side effects included', async () => {
     const { house, colleague, employee } = fixture;
     const listener = jest.fn();
-    await write(
+    await writeRecords(
       async (writer) => {
         await writer.updateRecord('appointment', house.appointment.id, { notes: 'Hund' });
         await writer.updateRecord('property', house.property.id, {
@@ -78,7 +78,7 @@ describe('a listener', () => {
     const { id } = fixture.house.unit;
     const onRecordsWritten = { unit: () => Promise.reject(new Error('Listener failed')) };
     await expect(
-      write((writer) => writer.deleteRecord('unit', id), { onRecordsWritten }),
+      writeRecords((writer) => writer.deleteRecord('unit', id), { onRecordsWritten }),
     ).rejects.toThrow('Listener failed');
     expect(await findOnServer('unit', id)).not.toBeNull();
   });
@@ -87,8 +87,8 @@ describe('a listener', () => {
     const { id: recordId, pdfUri: fileKey } = fixture.house.document;
     const files = [{ entity: 'document' as const, recordId, fileKey: fileKey! }];
     const onFilesStored = jest.fn();
-    await write((writer) => writer.confirmFiles(files), { onFilesStored });
-    await write((writer) => writer.confirmFiles(files), { onFilesStored });
+    await writeRecords((writer) => writer.confirmFiles(files), { onFilesStored });
+    await writeRecords((writer) => writer.confirmFiles(files), { onFilesStored });
     expect(onFilesStored.mock.calls.map(([, storedFiles]) => storedFiles)).toEqual([files]);
   });
 });

@@ -20,7 +20,7 @@ import { insertRecordFiles, listMissingFiles } from '../files/recordFiles';
 import type { ChangeNotifier } from './listeners';
 import type { Author } from './tables';
 import { runDistrictTransaction } from './write/districtTransaction';
-import { deleteWithDependants, saveValues, updateValues } from './write/mutations';
+import { deleteWithDependents, saveValues, updateValues } from './write/mutations';
 import { isDeleted, isRecordId, toRecord, type RecordState } from './write/recordState';
 import { preloadRecords } from './write/referenceChecks';
 import { saveTransitions } from './write/saveTransitions';
@@ -85,7 +85,7 @@ export class DistrictWriter {
   /** Follows each reference's `onDelete` rule. */
   async deleteRecord(entity: EntityName, id: string): Promise<void> {
     await this.saveWork(async () =>
-      deleteWithDependants(this.unit, await this.getLiveState(entity, id)),
+      deleteWithDependents(this.unit, await this.getLiveState(entity, id)),
     );
   }
 

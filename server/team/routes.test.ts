@@ -23,7 +23,7 @@ async function findMember(email: string): Promise<TeamMember | undefined> {
 }
 
 function postAs({ headers }: TestAccount, url: string, body = {}) {
-  return fixture.post(url, body, headers);
+  return fixture.postJson(url, body, headers);
 }
 
 function sendInvitation(email: string, overrides = {}, account = fixture.master) {
@@ -38,7 +38,7 @@ function sendInvitation(email: string, overrides = {}, account = fixture.master)
 
 async function redeemInvitation(email: string) {
   const code = extractAccountCode(await fixture.smtp.takeMessage(email));
-  return fixture.post('/auth/redeem-code', { email, code, password: TEST_PASSWORD });
+  return fixture.postJson('/auth/redeem-code', { email, code, password: TEST_PASSWORD });
 }
 
 const ACTION_URLS = {

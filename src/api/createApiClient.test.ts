@@ -6,21 +6,21 @@ import { requestLogin } from './accountApi';
 import { createApiClient, type ApiClientOptions } from './createApiClient';
 
 /** A status and a body, or undefined to leave the request unanswered. */
-type Answer = [status: number, body: object | string] | undefined;
+type StubResponse = [status: number, body: object | string] | undefined;
 
 const NEW_TOKENS = { accessToken: 'new-access', refreshToken: 'new-refresh' };
-const INVALID_TOKEN: Answer = [401, { code: 'invalidToken', message: 'Expired' }];
+const INVALID_TOKEN: StubResponse = [401, { code: 'invalidToken', message: 'Expired' }];
 const { http } = createTestPlatform();
 
 const requestedUrls: string[] = [];
-let answerRequest: (request: IncomingMessage) => Answer;
+let handleRequest: (request: IncomingMessage) => StubResponse;
 let serverUrl: string;
 
 const server = createServer((request, response) => {
   requestedUrls.push(request.url!);
-  const answer = answerRequest(request);
-  if (!answer) return;
-  const [status, body] = answer;
+  const stubResponse = handleRequest(request);
+  if (!stubResponse) return;
+  const [status, body] = stubResponse;
   response.writeHead(status).end(typeof body === 'string' ? body : JSON.stringify(body));
 });
 
@@ -39,9 +39,9 @@ function createClient(overrides: Partial<ApiClientOptions> = {}) {
   return { api, fetchData, ...callbacks };
 }
 
-function expireAccessToken(refreshAnswer: Answer) {
-  answerRequest = ({ url, headers }) => {
-    if (url === '/auth/refresh') return refreshAnswer;
+function expireAccessToken(refreshResponse: StubResponse) {
+  handleRequest = ({ url, headers }) => {
+    if (url === '/auth/refresh') return refreshResponse;
     return headers.authorization === 'Bearer new-access' ? [200, { value: 1 }] : INVALID_TOKEN;
   };
 }
@@ -80,7 +80,7 @@ describe('after a 401', () => {
 });
 
 test("reads the server's error from a binary response", async () => {
-  answerRequest = () => [404, { code: 'fileMissing', message: 'Gone', params: { count: 1 } }];
+  handleRequest = () => [404, { code: 'fileMissing', message: 'Gone', params: { count: 1 } }];
   await expect(createClient().fetchData({ responseType: 'arraybuffer' })).rejects.toMatchObject({
     code: 'fileMissing',
     params: { count: 1, status: 404 },
@@ -92,12 +92,12 @@ test.each([
   [404, '<h1>Not Found</h1>', 'unexpectedResponse'],
   [500, '', 'unexpectedResponse'],
 ])('reports status %i with the body "%s" as %s', async (status, body, code) => {
-  answerRequest = () => [status, body];
+  handleRequest = () => [status, body];
   await expect(createClient().fetchData()).rejects.toMatchObject({ code });
 });
 
 test('gives up after the timeout', async () => {
-  answerRequest = () => undefined;
+  handleRequest = () => undefined;
   await expect(createClient().fetchData({ timeout: 20 })).rejects.toMatchObject({
     code: 'serverUnreachable',
   });
@@ -105,7 +105,7 @@ test('gives up after the timeout', async () => {
 
 test('aborts a running request when it is closed', async () => {
   const { api, fetchData } = createClient();
-  answerRequest = () => void api.close();
+  handleRequest = () => void api.close();
   await expect(fetchData({ timeout: 0 })).rejects.toMatchObject({ code: 'serverUnreachable' });
 });
 
@@ -117,7 +117,7 @@ test('sends nothing over a protocol that is not allowed', async () => {
 });
 
 test('does not take a web page for a successful login', async () => {
-  answerRequest = () => [200, '<h1>Welcome</h1>'];
+  handleRequest = () => [200, '<h1>Welcome</h1>'];
   await expect(
     requestLogin(http, serverUrl, { email: 'anna@example.com', password: 'secret' }),
   ).rejects.toMatchObject({ code: 'unexpectedResponse' });

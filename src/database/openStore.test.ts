@@ -12,7 +12,7 @@ beforeEach(async () => {
 });
 afterEach(() => store.close());
 
-function writeAndFail(): Promise<void> {
+function runFailingWrite(): Promise<void> {
   return store.write(async (writer) => {
     await writer.createRecord('property', PROPERTY_INPUT);
     throw new Error('failure');
@@ -20,14 +20,14 @@ function writeAndFail(): Promise<void> {
 }
 
 it('rolls back a record together with its sync operation', async () => {
-  await expect(writeAndFail()).rejects.toThrow('failure');
+  await expect(runFailingWrite()).rejects.toThrow('failure');
 
   expect(await store.db.selectFrom('property').select('id').execute()).toEqual([]);
   expect(await store.db.selectFrom('syncOp').select('id').execute()).toEqual([]);
 });
 
 it('keeps a concurrent write out of a transaction that rolls back', async () => {
-  await Promise.allSettled([writeAndFail(), saveLocalValue(store.db, 'key', 'kept')]);
+  await Promise.allSettled([runFailingWrite(), saveLocalValue(store.db, 'key', 'kept')]);
 
   expect(await findLocalValue(store.db, 'key')).toBe('kept');
 });
@@ -47,7 +47,7 @@ it('reports no tables after a rollback', async () => {
   const listener = jest.fn();
   store.subscribe(listener);
 
-  await Promise.allSettled([writeAndFail()]);
+  await Promise.allSettled([runFailingWrite()]);
 
   expect(listener).not.toHaveBeenCalled();
 });

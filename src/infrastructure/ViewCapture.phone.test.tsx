@@ -16,13 +16,13 @@ async function renderCapture(imageEvent?: 'load' | 'error') {
       {null}
     </ViewCapture>,
   );
-  const picture = screen.root.find(
+  const capturedView = screen.root.find(
     (node) => node.type === 'View' && node.props.collapsable === false,
   );
-  act(() => picture.props.onLayout());
+  act(() => capturedView.props.onLayout());
   if (imageEvent) fireEvent(screen.UNSAFE_getByType(Image), imageEvent);
   await act(() => jest.runAllTimersAsync());
-  return { ...props, picture };
+  return { ...props, capturedView };
 }
 
 test('nothing is captured before the image has loaded', async () => {
@@ -44,7 +44,7 @@ describe.each([1, 2, 2.625, 3])('at a pixel ratio of %d', (pixelRatio) => {
   beforeEach(() => jest.spyOn(PixelRatio, 'get').mockReturnValue(pixelRatio));
 
   test('the view has one screen pixel for each pixel of the result', async () => {
-    expect((await renderCapture()).picture).toHaveStyle(pointSize);
+    expect((await renderCapture()).capturedView).toHaveStyle(pointSize);
   });
 
   test('the size is requested in points on iOS and in pixels on Android', async () => {

@@ -49,7 +49,7 @@ export function ViewCapture({
       <View
         ref={viewRef}
         collapsable={false}
-        style={[styles.picture, pointSize]}
+        style={[styles.capturedView, pointSize]}
         onLayout={() => setIsLaidOut(true)}
       >
         {backgroundUri !== undefined && (
@@ -71,5 +71,5 @@ export function ViewCapture({
 
 const styles = StyleSheet.create({
   clip: { position: 'absolute', top: 0, left: 0, width: 1, height: 1, overflow: 'hidden' },
-  picture: { position: 'absolute', backgroundColor: 'white' },
+  capturedView: { position: 'absolute', backgroundColor: 'white' },
 });

@@ -1,6 +1,6 @@
 import type { AnalyzerPorts } from '../ports/analyzerPorts';
 import { createBluetoothRadio } from './bluetoothRadio';
-import { cropPicture } from './cropPicture';
+import { cropImage } from './cropImage';
 import { QrViewfinder, requestCameraPermission } from './QrViewfinder';
 
 export function createAnalyzerPorts(): AnalyzerPorts {
@@ -9,7 +9,7 @@ export function createAnalyzerPorts(): AnalyzerPorts {
     qrScanner: {
       requestPermission: requestCameraPermission,
       Viewfinder: QrViewfinder,
-      cropPicture,
+      cropImage,
     },
   };
 }

@@ -2,7 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { Camera, CameraView } from 'expo-camera';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { createRef } from 'react';
-import { cropPicture } from './cropPicture';
+import { cropImage } from './cropImage';
 import { QrViewfinder, requestCameraPermission } from './QrViewfinder';
 
 jest.mock('expo-image-manipulator', () => ({
@@ -36,7 +36,7 @@ test('a refused camera permission is reported', async () => {
   expect(await requestCameraPermission()).toBe(false);
 });
 
-describe('cropPicture', () => {
+describe('cropImage', () => {
   const image = {
     width: 3000,
     height: 4001,
@@ -52,7 +52,7 @@ describe('cropPicture', () => {
   beforeEach(() => ImageManipulator.manipulate.mockReturnValue(context));
 
   test('scales the central square', async () => {
-    await cropPicture('file:///still.jpg', 560);
+    await cropImage('file:///still.jpg', 560);
     expect(context.crop).toHaveBeenCalledWith({
       originX: 0,
       originY: 500,
@@ -63,6 +63,6 @@ describe('cropPicture', () => {
   });
 
   test("returns the JPEG's bytes", async () => {
-    expect([...(await cropPicture('file:///still.jpg', 560))]).toEqual([0xff, 0xd8, 0xff]);
+    expect([...(await cropImage('file:///still.jpg', 560))]).toEqual([0xff, 0xd8, 0xff]);
   });
 });

@@ -22,7 +22,7 @@ export interface BluetoothRadio {
 }
 
 export interface ViewfinderHandle {
-  /** Returns the picture's URI. */
+  /** Returns the image's URI. */
   takeStill(): Promise<string>;
 }
 
@@ -37,8 +37,8 @@ export interface QrScanner {
   requestPermission(): Promise<boolean>;
   /** Fills its parent. */
   Viewfinder: ComponentType<ViewfinderProps>;
-  /** Returns a JPEG of the picture's central square, `side` pixels wide. */
-  cropPicture(uri: string, side: number): Promise<Uint8Array>;
+  /** Returns a JPEG of the image's central square, `side` pixels wide. */
+  cropImage(uri: string, side: number): Promise<Uint8Array>;
 }
 
 /** What reading a flue-gas analyzer needs from the device. */

@@ -17,6 +17,6 @@ export interface Camera {
   /** Never shows the system's prompt. */
   hasPermission(): Promise<boolean>;
   requestPermission(): Promise<boolean>;
-  /** Fills its parent with the rear camera's 4:3 picture. */
+  /** Fills its parent with the rear camera's 4:3 image. */
   Preview: ComponentType<CameraPreviewProps>;
 }

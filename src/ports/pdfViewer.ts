@@ -7,5 +7,5 @@ export interface PdfViewerProps {
   onError(error: unknown): void;
 }
 
-/** Fills its parent with the scrollable pages of a PDF on a transparent ground. Works offline. */
+/** Fills its parent with a PDF's scrollable pages on a transparent background. Works offline. */
 export type PdfViewer = ComponentType<PdfViewerProps>;

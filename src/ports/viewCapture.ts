@@ -4,7 +4,7 @@ import type { Size } from '../domain/drawing/geometry';
 export interface CaptureRequest {
   pixelSize: Size;
   format: 'jpg' | 'png';
-  /** An image that fills the picture behind `children`. */
+  /** An image that fills the image behind `children`. */
   backgroundUri?: string;
   /** Must fill their parent, whose size in points depends on the screen's pixel ratio. */
   children: ReactNode;
@@ -15,5 +15,5 @@ export interface ViewCaptureProps extends CaptureRequest {
   onError(error: unknown): void;
 }
 
-/** Renders its content out of sight and, once the background has loaded, encodes it as a file. */
+/** Renders its content invisibly and, once the background has loaded, encodes it as a file. */
 export type ViewCapture = ComponentType<ViewCaptureProps>;

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { it } from 'node:test';
 import { EXPO_CLI_PATH, OFFLINE_ENVIRONMENT } from '../../scripts/expoCli';
-import { ANSWER_SCHEMES } from '../../src/domain/analyzer/appHandOff';
+import { RESPONSE_SCHEMES } from '../../src/domain/analyzer/appHandOff';
 
 interface ManifestElement {
   $: Record<string, string>;
@@ -60,7 +60,7 @@ export function checkAppConfig(): void {
   }
 
   it('registers the URL schemes to which the analyzer apps answer', () => {
-    for (const scheme of ANSWER_SCHEMES) assert.ok(config.scheme.includes(scheme), scheme);
+    for (const scheme of RESPONSE_SCHEMES) assert.ok(config.scheme.includes(scheme), scheme);
   });
 
   it('needs no iOS entitlement', () => {

@@ -36,9 +36,9 @@ function listQueue(device: SimulatedDevice, statuses: QueueStatus[]) {
 export class ChangeLedger {
   private readonly writes: SavedWrite[] = [];
   private deletions: SavedDeletion[] = [];
-  /** Writes that their user gave up, or that a restore took while no device held them. */
+  /** Writes that their user discarded, or that a restore removed while no device held them. */
   private readonly waivedWrites = new Set<SavedWrite>();
-  /** Writes that a restore took, with the number of history entries that their record kept. */
+  /** Writes that a restore removed, with the number of history entries that their record kept. */
   private readonly entryCountsByLostWrite = new Map<SavedWrite, number>();
   /** Values that a user has deliberately written a second time. */
   private readonly repeatedValues: unknown[] = [];
@@ -66,7 +66,7 @@ export class ChangeLedger {
     this.reportedConflicts.push(overwritten);
   }
 
-  /** Runs a user's action, and waives what only this device held and the action gives up. */
+  /** Runs a user's action, and waives what only this device held and the action discards. */
   async trackUserAction(device: SimulatedDevice, action: () => Promise<unknown>): Promise<void> {
     const parked = await listQueue(device, PARKED);
     const heldWrites = await this.listHeldLostWrites(device);
@@ -113,7 +113,7 @@ export class ChangeLedger {
         isApplied(state, write) ||
           hasMarker(parkedPayloads, write.marker) ||
           this.waivedWrites.has(write) ||
-          this.wasOvertaken(state, write),
+          this.wasSuperseded(state, write),
         `Lost: ${label} is neither applied nor parked`,
       );
       assert(!this.isDuplicated(state, write), `Duplicated: ${label} was applied more than once`);
@@ -142,7 +142,7 @@ export class ChangeLedger {
   }
 
   /** Whether a user changed the field after a restore, before the lost write came back. */
-  private wasOvertaken(state: ServerState, write: SavedWrite): boolean {
+  private wasSuperseded(state: ServerState, write: SavedWrite): boolean {
     const isMergedField = write.entity === 'roofSketch';
     return listEntries(state, write.recordId)
       .slice(this.entryCountsByLostWrite.get(write) ?? Infinity)

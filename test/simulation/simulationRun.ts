@@ -86,7 +86,7 @@ export class SimulationRun implements NetworkObserver {
       this.network.hasFaults = true;
       for (let step = 0; step < STEP_COUNT; step++) await this.performStep();
       this.network.hasFaults = false;
-      await this.settleDevices();
+      await this.synchronizeAllDevices();
       await this.checkInvariants();
     } finally {
       for (const device of this.devices) await device.close();
@@ -180,7 +180,7 @@ export class SimulationRun implements NetworkObserver {
     }
   }
 
-  private async settleDevices(): Promise<void> {
+  private async synchronizeAllDevices(): Promise<void> {
     for (let round = 0; round < SETTLING_ROUND_COUNT; round++) {
       for (const device of this.devices) {
         device.app.setOnline(true);

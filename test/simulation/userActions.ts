@@ -42,7 +42,7 @@ const ACTION_WEIGHTS = {
   resolveConflict: 10,
 };
 
-// The app refuses these to the user's face, so nothing was saved.
+// The store rejects a write with these codes, so nothing was saved.
 const LOCAL_REFUSAL_CODES = ['recordFinal', 'propertyHasSignedDocuments', 'recordNotFound'];
 
 /** What a user does on one device, through the app's own store and services. */

@@ -12,7 +12,7 @@ export function setUpAuthFixture() {
   let clockOffsetMs = 0;
   let clientAddress: string;
 
-  async function post(url: string, payload: object, headers: Record<string, string> = {}) {
+  async function postJson(url: string, payload: object, headers: Record<string, string> = {}) {
     const response = await fixture.server.app.inject({
       method: 'POST',
       url,
@@ -25,10 +25,10 @@ export function setUpAuthFixture() {
 
   const fixture = {
     ...({} as TestDistrict & { server: TestServer; smtp: TestSmtpServer }),
-    post,
+    postJson,
     logIn: (email: string, password: string, claim = {}) =>
-      post('/auth/login', { email, password, ...claim }),
-    refreshTokens: ({ refreshToken }: TokenPair) => post('/auth/refresh', { refreshToken }),
+      postJson('/auth/login', { email, password, ...claim }),
+    refreshTokens: ({ refreshToken }: TokenPair) => postJson('/auth/refresh', { refreshToken }),
     /** Returns `valid`, or the error code of a request with the access token. */
     async checkAccess({ accessToken }: Pick<TokenPair, 'accessToken'>): Promise<string> {
       const headers = { authorization: `Bearer ${accessToken}` };

@@ -1,17 +1,17 @@
 import { createRandom } from '../../dev/demo/random';
 import { encodeQrCode } from '../../dev/standIns/analyzer/qrCode';
-import type { PixelImage } from '../../src/domain/analyzer/qrPicture';
+import type { PixelImage } from '../../src/domain/analyzer/qrImage';
 
 export interface PhotoOptions {
   side?: number;
   rotationDegrees?: number;
-  /** How much nearer the picture's top edge is than its centre, as a fraction of the distance. */
+  /** How much nearer the image's top edge is than its centre, as a fraction of the distance. */
   tilt?: number;
   /** The largest random change of a pixel's brightness. */
   noise?: number;
 }
 
-/** The share of the picture's width that the code covers. */
+/** The share of the image's width that the code covers. */
 const CODE_WIDTH = 0.66;
 
 /** Draws `bytes` as a QR code on grey paper under uneven light, as a camera would see it. */

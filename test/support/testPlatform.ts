@@ -8,7 +8,7 @@ import { createNodeSqlite } from './nodeSqlite';
 
 const doNothing = async () => {};
 const renderNothing = () => null;
-const subscribe = () => () => {};
+const ignoreSubscription = () => () => {};
 
 function createMemoryStorage(): SecureStorage {
   const values = new Map<string, string>();
@@ -26,7 +26,7 @@ function createMemoryStorage(): SecureStorage {
 export function createTestPlatform(overrides: Partial<Platform> = {}): Platform {
   return {
     analyzer: {} as Platform['analyzer'],
-    appLifecycle: { isInForeground: () => true, subscribe },
+    appLifecycle: { isInForeground: () => true, subscribe: ignoreSubscription },
     backgroundTask: { setHandler: doNothing, scheduleTask: doNothing, cancelTask: doNothing },
     biometrics: { isAvailable: async () => false, authenticateUser: async () => false },
     clock,
@@ -48,15 +48,15 @@ export function createTestPlatform(overrides: Partial<Platform> = {}): Platform 
       defaultServerUrl: '',
       adapter: (config) => getAdapter('http')(config),
     },
-    links: { openUrl: doNothing, openAppSettings: doNothing, subscribe },
+    links: { openUrl: doNothing, openAppSettings: doNothing, subscribe: ignoreSubscription },
     mailComposer: { isAvailable: async () => false, composeMail: async () => 'cancelled' },
     media: {} as Platform['media'],
-    network: { isOnline: async () => true, subscribe },
+    network: { isOnline: async () => true, subscribe: ignoreSubscription },
     notifications: {
       getPermission: async () => 'granted',
       requestPermission: async () => 'granted',
       showNotification: doNothing,
-      subscribe,
+      subscribe: ignoreSubscription,
     },
     PdfViewer: renderNothing,
     // The result holds the HTML, so that a test can read what was printed.

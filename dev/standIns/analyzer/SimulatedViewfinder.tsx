@@ -12,7 +12,7 @@ import { SAMPLE_CODES } from './sampleReadings';
 
 const MODULE_PIXELS = 6;
 
-/** A camera in front of which the user holds a sample code, or a picture of their own. */
+/** A camera in front of which the user holds a sample code, or an image of their own. */
 export function SimulatedViewfinder({ ref, onCode }: ViewfinderProps): ReactElement {
   const [shownUri, setShownUri] = useState<string>();
   const stillUri = useRef<string>(null);
@@ -20,7 +20,7 @@ export function SimulatedViewfinder({ ref, onCode }: ViewfinderProps): ReactElem
     takeStill: async () => stillUri.current ?? document.createElement('canvas').toDataURL(),
   }));
 
-  function showPicture(uri: string, cameraText: string): void {
+  function showImage(uri: string, cameraText: string): void {
     stillUri.current = uri;
     setShownUri(uri);
     onCode(cameraText);
@@ -28,7 +28,7 @@ export function SimulatedViewfinder({ ref, onCode }: ViewfinderProps): ReactElem
 
   function showSample(bytes: Uint8Array): void {
     // Like a phone's camera, this reports the bytes as text, which garbles a binary code.
-    showPicture(encodeQrCode(bytes).createDataURL(MODULE_PIXELS), strFromU8(bytes));
+    showImage(encodeQrCode(bytes).createDataURL(MODULE_PIXELS), strFromU8(bytes));
   }
 
   return (
@@ -45,7 +45,7 @@ export function SimulatedViewfinder({ ref, onCode }: ViewfinderProps): ReactElem
           type="file"
           accept="image/*"
           onChange={({ target: { files } }) =>
-            files?.[0] && showPicture(URL.createObjectURL(files[0]), '')
+            files?.[0] && showImage(URL.createObjectURL(files[0]), '')
           }
         />
       </label>

@@ -3,9 +3,9 @@ import { ANALYZERS } from '../../../src/domain/analyzer/analyzerModels';
 import { deliverIncomingUrl, registerPreviewApp } from '../links';
 import type { AnalyzerFault } from './simulatedRadio';
 
-const ANSWER_DELAY_MS = 600;
+const RESPONSE_DELAY_MS = 600;
 
-const FAULTY_ANSWERS: Partial<Record<AnalyzerFault, string>> = {
+const FAULTY_RESPONSES: Partial<Record<AnalyzerFault, string>> = {
   'Bluetooth off': '{"errors":[{"errorcode":1}]}',
   'Out of reach': '{"errors":[{"errorcode":1}]}',
   'Link lost': '{"errors":[{"errorcode":1}]}',
@@ -15,18 +15,18 @@ const FAULTY_ANSWERS: Partial<Record<AnalyzerFault, string>> = {
 
 /** Installs testo's three apps, each of which answers a hand-off by itself. */
 export function registerSimulatedApps(getFault: () => AnalyzerFault, getJson: () => string): void {
-  function answerHandOff(url: string): void {
+  function respondToHandOff(url: string): void {
     if (getFault() === 'No answer') return;
     const bundleId = new URL(url).searchParams.get('bundleid');
-    const payload = encodeBase64(FAULTY_ANSWERS[getFault()] ?? getJson())
+    const payload = encodeBase64(FAULTY_RESPONSES[getFault()] ?? getJson())
       .replaceAll('+', '-')
       .replaceAll('/', '_')
       .replaceAll('=', ',');
-    const answerUrl = `testoapp+${bundleId}://data?json=${payload}`;
-    setTimeout(() => deliverIncomingUrl(answerUrl), ANSWER_DELAY_MS);
+    const responseUrl = `testoapp+${bundleId}://data?json=${payload}`;
+    setTimeout(() => deliverIncomingUrl(responseUrl), RESPONSE_DELAY_MS);
   }
 
   for (const analyzer of Object.values(ANALYZERS)) {
-    if (analyzer.channel === 'app') registerPreviewApp(analyzer.urlScheme, answerHandOff);
+    if (analyzer.channel === 'app') registerPreviewApp(analyzer.urlScheme, respondToHandOff);
   }
 }

@@ -11,8 +11,8 @@ import { findTableStart } from '../table/findHeader';
 import { readTable } from '../table/readTable';
 import { recognizeColumns } from '../table/recognizeColumns';
 import type { Cell } from '../table/table';
-import { findEvidentOrder } from '../values/parseDate';
-import { findEvidentSeparator } from '../values/parseOutput';
+import { inferDateOrder } from '../values/parseDate';
+import { inferDecimalSeparator } from '../values/parseOutput';
 import { joinRows } from './joinRows';
 import { RowReader, buildExcerpt, type DataRow, type MappedColumn } from './rowReader';
 
@@ -112,14 +112,14 @@ function buildMappedColumns(
     mappedColumns.set(field, {
       index,
       heading,
-      dateOrder: findUnanimousValue(texts.map(findEvidentOrder)),
-      decimalSeparator: findUnanimousValue(texts.map(findEvidentSeparator)),
+      dateOrder: findCommonValue(texts.map(inferDateOrder)),
+      decimalSeparator: findCommonValue(texts.map(inferDecimalSeparator)),
     });
   });
   return mappedColumns;
 }
 
-function findUnanimousValue<Value>(values: (Value | undefined)[]): Value | undefined {
+function findCommonValue<Value>(values: (Value | undefined)[]): Value | undefined {
   const distinctValues = [...new Set(values)].filter((value) => value !== undefined);
   return distinctValues.length === 1 ? distinctValues[0] : undefined;
 }

@@ -16,7 +16,9 @@ export function matchProperties(
   const listedByNumber = groupItems(listedProperties, buildNumberKey);
   const byNumber = groupItems(numbered, ({ current }) => buildNumberKey(current));
   const byCurrentKey = groupItems(storedProperties, ({ current }) => buildFullKey(current));
-  const byImportedKey = groupItems(storedProperties, (stored) => buildFullKey(getImported(stored)));
+  const byImportedKey = groupItems(storedProperties, (stored) =>
+    buildFullKey(getImportedIdentity(stored)),
+  );
   const byAddress = groupItems(storedProperties, ({ current }) => buildStreetLineKey(current));
   const unnumberedByAddress = groupItems(unnumbered, ({ current }) => buildStreetLineKey(current));
 
@@ -25,8 +27,8 @@ export function matchProperties(
     {
       findCandidates: (listed) => byImportedKey.get(buildFullKey(listed)),
       isMatch: (listed, stored) =>
-        listed.customerNo === getImported(stored).customerNo &&
-        isSameLocality(listed, getImported(stored)),
+        listed.customerNo === getImportedIdentity(stored).customerNo &&
+        isSameLocality(listed, getImportedIdentity(stored)),
     },
     // Number and address as they are now.
     {
@@ -55,7 +57,7 @@ export function stripLeadingZeros(customerNo: string): string {
   return customerNo.replace(/^0+(?=.)/, '');
 }
 
-function getImported({ current, imported }: StoredProperty): Identity {
+function getImportedIdentity({ current, imported }: StoredProperty): Identity {
   return { ...current, ...imported };
 }
 

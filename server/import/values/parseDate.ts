@@ -6,7 +6,7 @@ import type { ParsedValue } from './parsedValue';
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
 export interface DateContext {
-  /** How to read `03/04/2020`. Undefined if the column does not settle it. */
+  /** How to read `03/04/2020`. Undefined if the column does not determine it. */
   order: DateOrder | undefined;
   /** A two-digit year is the latest one that is not after this date's. */
   today: string;
@@ -60,7 +60,7 @@ export function parseDate(input: string, { order, today }: DateContext): ParsedV
     const pattern = FIXED_ORDER_PATTERNS.find((candidate) => candidate.test(text));
     return buildDate(pattern?.exec(text)?.groups ?? {}, today);
   }
-  const resolvedOrder = findEvidentOrder(text) ?? order;
+  const resolvedOrder = inferDateOrder(text) ?? order;
   if (!resolvedOrder && Number(first) !== Number(second)) return { problem: 'ambiguousDate' };
   return resolvedOrder === 'monthFirst'
     ? buildDate({ year, month: first, day: second }, today)
@@ -68,7 +68,7 @@ export function parseDate(input: string, { order, today }: DateContext): ParsedV
 }
 
 /** The order that a date such as `25/03/2020` proves. */
-export function findEvidentOrder(input: string): DateOrder | undefined {
+export function inferDateOrder(input: string): DateOrder | undefined {
   const [, first, second] = EITHER_ORDER_PATTERN.exec(extractDateText(input)) ?? [];
   if (Number(first) > 12) return 'dayFirst';
   return Number(second) > 12 ? 'monthFirst' : undefined;

@@ -6,7 +6,7 @@ import { EXPONENT_PATTERN } from './parseIdentifiers';
 
 export type DecimalSeparator = ',' | '.';
 
-/** Reads a nominal heat output in kW. `separator` settles `1.050`, if the column shows one. */
+/** Reads a nominal heat output in kW. The column's `separator`, if known, disambiguates `1.050`. */
 export function parseOutput(
   cell: Cell,
   separator: DecimalSeparator | undefined,
@@ -22,7 +22,7 @@ export function parseOutput(
 }
 
 /** The decimal separator that a number such as `24,5` proves. */
-export function findEvidentSeparator(input: string): DecimalSeparator | undefined {
+export function inferDecimalSeparator(input: string): DecimalSeparator | undefined {
   const text = extractNumberText(input);
   if (/,\d\d?$/.test(text)) return ',';
   return /\.\d\d?$/.test(text) ? '.' : undefined;

@@ -3,7 +3,7 @@ import { AppError } from '../../../src/domain/errors/appError';
 import { canReadRecord, checkActionPermitted, createNotAssignedError } from '../access';
 import { isOwnEntry } from '../history';
 import { applyRecovery } from '../restore/recovery';
-import { deleteWithDependants } from '../write/mutations';
+import { deleteWithDependents } from '../write/mutations';
 import { isDeleted, type RecordState } from '../write/recordState';
 import { applyCreate } from './applyCreate';
 import { applyEdit, applyEditToDeleted } from './applyEdit';
@@ -53,14 +53,14 @@ async function applyDelete(
   }
 
   const transitionCount = unit.transitions.length;
-  const { version } = await deleteWithDependants(unit, state);
+  const { version } = await deleteWithDependents(unit, state);
   const affectedStates = unit.transitions.slice(transitionCount).map(({ after }) => after);
   if (!isReadable) await checkOwnLateRecords(push, affectedStates);
   checkDeletionWasSeen(push, operation, affectedStates.filter(isDeleted));
   return { status: isStale ? 'merged' : 'applied', version };
 }
 
-/** A deletion must not take work with it that had not reached its user. */
+/** A deletion must not cascade to records that its user had not received. */
 function checkDeletionWasSeen(
   { principal }: PushContext,
   { entity, recordId, deletedIds }: Operation,

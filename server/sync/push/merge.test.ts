@@ -131,7 +131,7 @@ describe('a repeated operation id', () => {
   });
 });
 
-test('an invalid operation is refused with its dependant, and the rest go on', async () => {
+test('an invalid operation is refused with its dependent, and the rest go on', async () => {
   const { installation, measurement } = fixture.house;
   const installationId = randomUUID();
   const results = await pushOperations(fixture.server, fixture.employee, [

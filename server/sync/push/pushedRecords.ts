@@ -22,9 +22,9 @@ export async function describePushedRecords(
   const refusedDeletes = ops.filter(
     ({ op }, index) => op === 'delete' && results[index]?.status === 'refused',
   );
-  const dependants = await listReadableDependants(unit, viewer, listReferences(refusedDeletes));
+  const dependents = await listReadableDependents(unit, viewer, listReferences(refusedDeletes));
   const referencesByKey = new Map(
-    [...references, ...dependants].map((reference) => [buildRecordKey(reference), reference]),
+    [...references, ...dependents].map((reference) => [buildRecordKey(reference), reference]),
   );
 
   const records: RecordChanges = { changes: {}, removed: {} };
@@ -46,7 +46,7 @@ function listReferences(ops: RawOperation[]): RecordReference[] {
 }
 
 /** The device has already cascaded each deletion, so it needs the rest of the property again. */
-async function listReadableDependants(
+async function listReadableDependents(
   unit: UnitOfWork,
   viewer: Viewer,
   references: RecordReference[],

@@ -3,11 +3,11 @@ import { listFieldNames } from '../../../src/domain/sync/recordValues';
 import { canReadRecord, isActionPermitted } from '../access';
 import { loadHistory } from '../history';
 import type { PushContext } from '../push/pushContext';
-import { deleteWithDependants } from '../write/mutations';
+import { deleteWithDependents } from '../write/mutations';
 import { isDeleted, type RecordState } from '../write/recordState';
 import type { HistoryEntry } from '../write/saveTransitions';
 
-/** Repeats a deletion that the backup lacks, unless it would now take newer work with it. */
+/** Repeats a deletion that the backup lacks, unless it would now cascade to newer records. */
 export async function recoverDeletion(
   { unit, principal }: PushContext,
   state: RecordState,
@@ -23,11 +23,11 @@ export async function recoverDeletion(
   unit.recovery = { recordId, supplied: { version, fields: listFieldNames(entity) } };
   try {
     await unit.runAtomically(async () => {
-      await deleteWithDependants(unit, state);
-      const dependants = unit.transitions
+      await deleteWithDependents(unit, state);
+      const dependents = unit.transitions
         .slice(transitionCount + 1)
         .map(({ after }) => ({ ...after, baseVersion: 0 }));
-      const history = await loadHistory(unit.db, dependants);
+      const history = await loadHistory(unit.db, dependents);
       const isNewer = (entry: HistoryEntry): boolean =>
         entry.recovery !== null || entry.version >= unit.lock.minimumVersion;
       if ([...history.values()].flat().some(isNewer)) {

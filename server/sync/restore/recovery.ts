@@ -36,19 +36,21 @@ export function listRecoverableFields(
   const action = (entries.at(-1)?.action ?? 'delete') === 'delete' ? 'create' : 'update';
   if (!isActionPermitted(viewer, entity, action, {})) return [];
   if (entries.some((entry) => !entry.recovery && entry.version === version)) return [];
-  const settledFields = new Set(entries.flatMap((entry) => listSettledFields(entry, version)));
+  const upToDateFields = new Set(entries.flatMap((entry) => listUpToDateFields(entry, version)));
   // A field with a merger takes in an older copy without losing anything newer.
   if (action === 'update') {
-    Object.keys(getEntity(entity).fieldMergers ?? {}).forEach((name) => settledFields.delete(name));
+    Object.keys(getEntity(entity).fieldMergers ?? {}).forEach((name) =>
+      upToDateFields.delete(name),
+    );
   }
   const masterFields = viewer.role === 'master' ? [] : (getEntity(entity).masterFields ?? []);
   return listFieldNames(entity).filter(
-    (name) => !settledFields.has(name) && !masterFields.includes(name),
+    (name) => !upToDateFields.has(name) && !masterFields.includes(name),
   );
 }
 
 /** The fields in which `entry` is at least as new as a copy of `version`. */
-function listSettledFields(entry: HistoryEntry, version: number): string[] {
+function listUpToDateFields(entry: HistoryEntry, version: number): string[] {
   if (entry.recovery) return entry.recovery.version >= version ? entry.recovery.fields : [];
   if (entry.version < version) return [];
   return entry.action === 'update'

@@ -79,7 +79,7 @@ export function checkPropertyUnchanged(state: RecordState, changes: UntypedValue
 }
 
 /** Replaces the record with a tombstone and follows each reference's `onDelete` rule. */
-export async function deleteWithDependants(
+export async function deleteWithDependents(
   unit: UnitOfWork,
   state: RecordState,
   root: RecordReference = state,
@@ -92,14 +92,14 @@ export async function deleteWithDependants(
   if (propertyId === null || isCoveredByRoot) return tombstone;
 
   for (const { entity, name, onDelete } of listDependentFields(state.entity)) {
-    const dependants = (await unit.cache.listPropertyStates(propertyId)).filter(
+    const dependents = (await unit.cache.listPropertyStates(propertyId)).filter(
       (other) =>
         other.entity === entity && other.values[name] === state.recordId && !isDeleted(other),
     );
-    for (const dependant of dependants) {
-      if (onDelete === 'cascade') await deleteWithDependants(unit, dependant, root);
-      else if (!isFinalRecord(entity, dependant.values)) {
-        await updateValues(unit, dependant, { [name]: null });
+    for (const dependent of dependents) {
+      if (onDelete === 'cascade') await deleteWithDependents(unit, dependent, root);
+      else if (!isFinalRecord(entity, dependent.values)) {
+        await updateValues(unit, dependent, { [name]: null });
       }
     }
   }

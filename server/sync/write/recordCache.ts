@@ -18,13 +18,13 @@ export class RecordCache {
   /** Reads the uncached records with one query per entity. */
   async loadRecords(references: RecordReference[]): Promise<void> {
     const idsByEntity = new Map<EntityName, Set<string>>();
-    for (const { entity, recordId } of this.filterUncached(references)) {
+    for (const { entity, recordId } of this.filterUncachedItems(references)) {
       idsByEntity.set(entity, (idsByEntity.get(entity) ?? new Set<string>()).add(recordId));
     }
     for (const [entity, ids] of idsByEntity) await this.readRecords(entity, 'id', [...ids]);
-    const missingIds = this.filterUncached(references).map(({ recordId }) => recordId);
+    const missingIds = this.filterUncachedItems(references).map(({ recordId }) => recordId);
     if (missingIds.length > 0) await this.readTombstones('recordId', missingIds);
-    for (const reference of this.filterUncached(references)) this.setState(reference, null);
+    for (const reference of this.filterUncachedItems(references)) this.setState(reference, null);
   }
 
   /** Reads everything under the properties with one query per entity. */
@@ -73,7 +73,7 @@ export class RecordCache {
     this.loadedPropertyIds.clear();
   }
 
-  private filterUncached<Item extends RecordReference>(items: Item[]): Item[] {
+  private filterUncachedItems<Item extends RecordReference>(items: Item[]): Item[] {
     return items.filter((item) => !this.statesByKey.has(buildRecordKey(item)));
   }
 
@@ -108,6 +108,6 @@ export class RecordCache {
 
   /** A cached state may hold unsaved changes, so it is never replaced by a stored one. */
   private addStates(states: RecordState[]): void {
-    for (const state of this.filterUncached(states)) this.setState(state, state);
+    for (const state of this.filterUncachedItems(states)) this.setState(state, state);
   }
 }

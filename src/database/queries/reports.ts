@@ -17,7 +17,7 @@ export async function mapLatestDetectorLogs(
 }
 
 /** The stored documents of a property, or those of the district if `propertyId` is null. */
-export function listDocumentsOf(
+export function listDocuments(
   db: Database,
   propertyId: string | null,
 ): Promise<EntityRecord<'document'>[]> {

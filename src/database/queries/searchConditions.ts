@@ -19,7 +19,7 @@ function matchTerm(table: SearchTable, { text, isHouseNumber }: SearchTerm): Con
 
 function matchWholeWord(table: SearchTable, word: string): Condition {
   const column = sql.ref(`${table}.searchText`);
-  // The first test spares most rows the concatenation.
+  // The first condition skips the concatenation for most rows.
   return sql`(instr(${column}, ${word}) > 0 and instr(' ' || ${column} || ' ', ${` ${word} `}) > 0)`;
 }
 
@@ -66,7 +66,9 @@ export function filterCandidates(table: SearchTable, { terms }: SearchQuery): Co
 
 /** Highest for an exact house or customer number, then for a street that starts with a term. */
 export function rankProperty({ terms, numbers }: SearchQuery): Expression<number> {
-  const exactCount = countMet(numbers.map((number) => matchWholeWord('property', number)));
+  const exactCount = countTrueConditions(
+    numbers.map((number) => matchWholeWord('property', number)),
+  );
   const isStreetStart = or(
     terms.map(({ text }) => sql<SqlBool>`instr(${sql.ref('property.sortKey')}, ${text}) = 1`),
   );
@@ -75,12 +77,12 @@ export function rankProperty({ terms, numbers }: SearchQuery): Expression<number
 
 /** Highest for an exact house or customer number, of the contact or of its property. */
 export function rankContact({ numbers }: SearchQuery): Expression<number> {
-  return countMet(
+  return countTrueConditions(
     numbers.map((number) => matchEitherTable('contact', (side) => matchWholeWord(side, number))),
   );
 }
 
-function countMet(conditions: Condition[]): Expression<number> {
+function countTrueConditions(conditions: Condition[]): Expression<number> {
   const operands = conditions.map((condition) => sql`(${condition})`);
   return sql`(${sql.join(operands, sql` + `)})`;
 }

@@ -5,7 +5,7 @@ import type { Database } from '../schema';
 import { buildValueList, saveRow, type UntypedRecord } from './recordRows';
 
 /** Deletes the rows and follows each reference's `onDelete` rule. Returns every deleted id. */
-export async function deleteWithDependants(
+export async function deleteWithDependents(
   db: Database,
   entity: EntityName,
   records: UntypedRecord[],
@@ -18,18 +18,18 @@ export async function deleteWithDependants(
   await db.deleteFrom(entity).where('id', 'in', ids).execute();
 
   for (const field of listDependentFields(entity)) {
-    const dependants = await db
+    const dependents = await db
       .selectFrom(field.entity)
       .selectAll()
       .where(db.dynamic.ref(field.name), 'in', ids)
       .execute();
     if (field.onDelete === 'cascade') {
-      const dependantIds = await deleteWithDependants(db, field.entity, dependants, rootEntity);
-      deletedIds = deletedIds.concat(dependantIds);
+      const dependentIds = await deleteWithDependents(db, field.entity, dependents, rootEntity);
+      deletedIds = deletedIds.concat(dependentIds);
       continue;
     }
-    for (const dependant of dependants.filter((record) => !isFinalRecord(field.entity, record))) {
-      await saveRow(db, field.entity, { ...dependant, [field.name]: null });
+    for (const dependent of dependents.filter((record) => !isFinalRecord(field.entity, record))) {
+      await saveRow(db, field.entity, { ...dependent, [field.name]: null });
     }
   }
   return deletedIds;

@@ -10,7 +10,7 @@ import { removeRecords } from './serverChanges';
 import type { QueuedOperation } from './syncTables';
 
 // An operation is refused with one of these because an earlier one was.
-const DEPENDANT_ERROR_CODES = [
+const DEPENDENT_ERROR_CODES = [
   'creationRefused',
   'missingReference',
   'recordNotFound',
@@ -58,7 +58,7 @@ export async function findOperation(db: Database, id: string): Promise<QueuedOpe
   );
 }
 
-/** Resets the attempts of a waiting operation, or queues a refused one again with its dependants. */
+/** Resets the attempts of a waiting operation, or requeues a refused one with its dependents. */
 export async function requeueOperation(
   db: Database,
   cryptography: Cryptography,
@@ -70,15 +70,15 @@ export async function requeueOperation(
   }
   if (operation?.state !== 'refused') return;
 
-  const dependants = await db
+  const dependents = await db
     .selectFrom('syncOp')
     .select(['sequence', 'entity', 'recordId'])
     .where('state', '=', 'refused')
-    .where('errorCode', 'in', DEPENDANT_ERROR_CODES)
+    .where('errorCode', 'in', DEPENDENT_ERROR_CODES)
     .where('propertyId', 'is not distinct from', operation.propertyId)
     .where('sequence', '!=', operation.sequence)
     .execute();
-  for (const refusedOperation of [operation, ...dependants]) {
+  for (const refusedOperation of [operation, ...dependents]) {
     await changeQueueState(db, refusedOperation, {
       // The server would replay its refusal for the old id.
       id: cryptography.createUuid(),

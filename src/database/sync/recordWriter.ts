@@ -5,7 +5,7 @@ import type { Platform } from '../../ports/platform';
 import { findRecord } from '../queries/records';
 import type { Database } from '../schema';
 import type { RecordWriter } from '../store';
-import { deleteWithDependants } from './cascade';
+import { deleteWithDependents } from './cascade';
 import { enqueueOperations } from './operationQueue';
 import { buildValueList, getValues, type UntypedRecord } from './recordRows';
 import { updateRecords } from './recordUpdates';
@@ -64,7 +64,7 @@ async function createRecords(
 async function deleteRecord(context: WriteContext, entity: EntityName, id: string): Promise<void> {
   const stored = await findRecord(context.db, entity, id);
   if (!stored) return;
-  const deletedIds = await deleteWithDependants(context.db, entity, [stored]);
+  const deletedIds = await deleteWithDependents(context.db, entity, [stored]);
   const values = getValues(stored);
   await enqueueOperations(context, [
     {

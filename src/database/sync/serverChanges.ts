@@ -36,7 +36,7 @@ export function buildIsSyncedCondition(entity: EntityName): RawBuilder<boolean> 
   )`;
 }
 
-/** Spares unsent work. The response to its push names the record again if it must go. */
+/** Skips a record with unsent operations. Their push response names it again if it must go. */
 export async function removeRecords(
   db: Database,
   entity: EntityName,

@@ -1,6 +1,6 @@
 import appConfig from '../../../app.config';
-import { ANSWER_SCHEMES } from './appHandOff';
+import { RESPONSE_SCHEMES } from './appHandOff';
 
 test("the app registers the URL schemes to which testo's apps answer", () => {
-  expect(appConfig.scheme).toEqual(expect.arrayContaining(ANSWER_SCHEMES));
+  expect(appConfig.scheme).toEqual(expect.arrayContaining(RESPONSE_SCHEMES));
 });

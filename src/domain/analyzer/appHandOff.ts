@@ -6,7 +6,7 @@ import { assertAnalyzerDataSize, readAnalyzerBytes } from './readAnalyzerData';
 const APPLICATION_ID = 'de.kehrtag.kehrtag';
 
 /** testo's apps answer to the whole id on iOS, and to its last part on Android. */
-export const ANSWER_SCHEMES = [APPLICATION_ID, APPLICATION_ID.split('.').at(-1)].map(
+export const RESPONSE_SCHEMES = [APPLICATION_ID, APPLICATION_ID.split('.').at(-1)].map(
   (id) => `testoapp+${id}`,
 );
 
@@ -14,11 +14,11 @@ export function buildHandOffUrl(urlScheme: string): string {
   return `${urlScheme}://start?bundleid=${APPLICATION_ID}&userinfo=0`;
 }
 
-export function isHandOffAnswer(url: string): boolean {
-  return ANSWER_SCHEMES.some((scheme) => url.startsWith(`${scheme}://data`));
+export function isHandOffResponse(url: string): boolean {
+  return RESPONSE_SCHEMES.some((scheme) => url.startsWith(`${scheme}://data`));
 }
 
-export function readHandOffAnswer(url: string): AnalyzerReading[] {
+export function readHandOffResponse(url: string): AnalyzerReading[] {
   assertAnalyzerDataSize(url.length);
   return readAnalyzerBytes(decodePayload(url));
 }

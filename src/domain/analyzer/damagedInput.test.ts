@@ -3,7 +3,7 @@ import { gzipSync, strToU8 } from 'fflate';
 import { buildTestoJson, SAMPLE_CHANNELS } from '../../../dev/standIns/analyzer/sampleReadings';
 import { analyzer } from '../../i18n/en/analyzer';
 import { AppError } from '../errors/appError';
-import { readHandOffAnswer } from './appHandOff';
+import { readHandOffResponse } from './appHandOff';
 import { MAX_ANALYZER_DATA_BYTES, readAnalyzerBytes, readAnalyzerText } from './readAnalyzerData';
 
 const PARAMETERS = { seed: 5, numRuns: 200 };
@@ -15,7 +15,7 @@ const GZIP_TRAILER_LENGTH = 8;
 const TEXT_BYTES = strToU8('O2=4,0;CO=12;AT=190;VT=20,0;Zug=-8,5 Pa');
 
 /** True for finite values, and for an error that has a text for users. */
-function givesReadingOrMessage(readInput) {
+function returnsReadingOrUserError(readInput) {
   try {
     return readInput().every(({ values }) => Object.values(values).every(Number.isFinite));
   } catch (error) {
@@ -45,7 +45,7 @@ test.each([
     fc.property(fc.array(changeArbitrary, { minLength: 1, maxLength: 4 }), (changes) => {
       const garbled = bytes.slice();
       for (const [index, byte] of changes) garbled[index] = byte;
-      return givesReadingOrMessage(() => readAnalyzerBytes(garbled));
+      return returnsReadingOrUserError(() => readAnalyzerBytes(garbled));
     }),
     PARAMETERS,
   );
@@ -67,7 +67,7 @@ test('a JSON member of any shape never crashes', () => {
   fc.assert(
     fc.property(keyArbitrary, fc.json({ maxDepth: 2 }), (replacedKey, json) => {
       const text = JSON.stringify(object, (key, value) => (key === replacedKey ? '@' : value));
-      return givesReadingOrMessage(() => readAnalyzerText(text.replaceAll('"@"', () => json)));
+      return returnsReadingOrUserError(() => readAnalyzerText(text.replaceAll('"@"', () => json)));
     }),
     PARAMETERS,
   );
@@ -76,7 +76,9 @@ test('a JSON member of any shape never crashes', () => {
 test('any hand-off payload gives a message', () => {
   fc.assert(
     fc.property(fc.oneof(fc.string(), fc.base64String()), (payload) =>
-      givesReadingOrMessage(() => readHandOffAnswer(`testoapp+kehrtag://data?json=${payload}`)),
+      returnsReadingOrUserError(() =>
+        readHandOffResponse(`testoapp+kehrtag://data?json=${payload}`),
+      ),
     ),
     PARAMETERS,
   );

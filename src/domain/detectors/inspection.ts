@@ -29,7 +29,7 @@ export function groupByUnit(
 }
 
 /** The detectors that have no entry in the current inspection. */
-export function listUnchecked(
+export function listUncheckedDetectors(
   detectors: readonly ListedDetector[],
   today: string,
 ): ListedDetector[] {
@@ -48,7 +48,7 @@ export function listAllFineTargets(
   today: string,
 ): ListedDetector[] {
   const workingDetectors = detectors.filter(({ defectiveSince }) => defectiveSince === null);
-  const uncheckedDetectors = listUnchecked(workingDetectors, today);
+  const uncheckedDetectors = listUncheckedDetectors(workingDetectors, today);
   if (uncheckedDetectors.length > 0) return uncheckedDetectors;
   return workingDetectors.filter(({ lastLoggedOn }) => lastLoggedOn !== today);
 }
@@ -62,6 +62,8 @@ export function getInspectionProgress(
     groups.length > 1
       ? groups.map(({ detectors }) => detectors)
       : groups.flatMap(({ detectors }) => detectors.map((detector) => [detector]));
-  const doneParts = parts.filter((detectors) => listUnchecked(detectors, today).length === 0);
+  const doneParts = parts.filter(
+    (detectors) => listUncheckedDetectors(detectors, today).length === 0,
+  );
   return { doneCount: doneParts.length, totalCount: parts.length };
 }

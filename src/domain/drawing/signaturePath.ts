@@ -3,7 +3,7 @@ import { getBoundingBox, type Point, type Size } from './geometry';
 import { buildStrokePath } from './strokePath';
 
 const MARGIN = 8;
-const MAX_ENLARGEMENT = 3;
+const MAX_SCALE = 3;
 const MIN_DIAGONAL = 24;
 
 /** False for an empty pad and for an accidental touch. */
@@ -31,5 +31,5 @@ export function fitStrokes(strokes: readonly Point[][], size: Size, maxScale: nu
 
 /** `strokes` are in the pad's own coordinates, which are upright however the pad is turned. */
 export function buildSignaturePath(strokes: readonly Point[][]): string {
-  return fitStrokes(strokes, SIGNATURE_VIEW_BOX, MAX_ENLARGEMENT).map(buildStrokePath).join('');
+  return fitStrokes(strokes, SIGNATURE_VIEW_BOX, MAX_SCALE).map(buildStrokePath).join('');
 }

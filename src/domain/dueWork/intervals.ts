@@ -41,8 +41,8 @@ const MAX_SWEEPS_PER_YEAR = { pelletsOrMeasuredBoiler: 2, oilStove: 3 };
 // KÜO Anlage 1 nos. 1.9, 2.5, 2.6 and 3.1, and nos. 2.8, 2.10, 3.2, 3.3 and 3.5.
 const INSPECTION_YEARS = { standard: 1, sealed: 2, sealedAndSelfCalibrating: 3 };
 // 1. BImSchV § 15.
-const MEASUREMENT_YEARS = { young: 3, old: 2, selfCalibrating: 5, solidFuel: 2 };
-const MAX_YOUNG_AGE_YEARS = 12;
+const MEASUREMENT_YEARS = { withinAgeLimit: 3, aboveAgeLimit: 2, selfCalibrating: 5, solidFuel: 2 };
+const AGE_LIMIT_YEARS = 12;
 // SchfHwG § 14 allows three to five years.
 const SURVEY_MONTHS = 42;
 
@@ -105,9 +105,8 @@ function getMeasurementYears(facts: IntervalFacts): number {
   const { commissionedOn, measurementDoneOn } = facts;
   if (isSolidFuel(facts.fuel)) return MEASUREMENT_YEARS.solidFuel;
   if (facts.selfCalibrating) return MEASUREMENT_YEARS.selfCalibrating;
-  const isYoung =
+  const isWithinAgeLimit =
     commissionedOn !== null &&
-    (measurementDoneOn ?? commissionedOn) <=
-      addToDate(commissionedOn, MAX_YOUNG_AGE_YEARS, 'years');
-  return isYoung ? MEASUREMENT_YEARS.young : MEASUREMENT_YEARS.old;
+    (measurementDoneOn ?? commissionedOn) <= addToDate(commissionedOn, AGE_LIMIT_YEARS, 'years');
+  return isWithinAgeLimit ? MEASUREMENT_YEARS.withinAgeLimit : MEASUREMENT_YEARS.aboveAgeLimit;
 }

@@ -8,13 +8,13 @@ export type ImportOutcome = (typeof IMPORT_OUTCOMES)[number];
 
 export type ImportCounts = Record<ImportedEntity, Record<ImportOutcome, number>>;
 
-/** The answer to `POST /imports/preview`. It has only the first properties and problems. */
+/** The response to `POST /imports/preview`. It has only the first properties and problems. */
 export interface ImportPreview extends CustomerList {
   problemCount: number;
   counts: ImportCounts;
 }
 
-/** The answer to `POST /imports` and `GET /imports/latest`. */
+/** The response to `POST /imports` and `GET /imports/latest`. */
 export type ImportRun =
   | { status: 'running'; writtenCount: number; propertyCount: number }
   | { status: 'finished'; counts: ImportCounts }

@@ -7,7 +7,7 @@ function refersTo(source: Installation, target: Installation): boolean {
 }
 
 /** The installations that `installation` is directly connected to, in either direction. */
-export function listConnected<Item extends Installation>(
+export function listConnectedInstallations<Item extends Installation>(
   installation: Item,
   installations: readonly Item[],
 ): Item[] {

@@ -2,13 +2,13 @@ import fc from 'fast-check';
 import { buildValues } from '../entities/validation';
 import { calculateTotals, negateItems, sumAmounts, TAX_RATES } from './invoiceTotals';
 
-const item = (qty: string, unitPrice: string) => ({ text: 'Work', qty, unitPrice });
+const buildItem = (qty: string, unitPrice: string) => ({ text: 'Work', qty, unitPrice });
 const amounts = fc.integer({ min: -99_999, max: 99_999 }).map((cents) => (cents / 100).toFixed(2));
-const itemLists = fc.array(fc.tuple(amounts, amounts).map(([qty, price]) => item(qty, price)));
+const itemLists = fc.array(fc.tuple(amounts, amounts).map(([qty, price]) => buildItem(qty, price)));
 const taxRates = fc.constantFrom(...TAX_RATES);
 
 test('2 × 10.50 and 1 × 3.00 at 19 % total 28.56', () => {
-  expect(calculateTotals([item('2', '10.50'), item('1', '3.00')], '0.19')).toEqual({
+  expect(calculateTotals([buildItem('2', '10.50'), buildItem('1', '3.00')], '0.19')).toEqual({
     net: '24.00',
     tax: '4.56',
     total: '28.56',
@@ -16,15 +16,17 @@ test('2 × 10.50 and 1 × 3.00 at 19 % total 28.56', () => {
 });
 
 test('rounds half a cent up, where floating point rounds down', () => {
-  expect(calculateTotals([item('1', '1.50')], '0.19').total).toBe('1.79');
+  expect(calculateTotals([buildItem('1', '1.50')], '0.19').total).toBe('1.79');
 });
 
 test('rounds the sum once, not each line', () => {
-  expect(calculateTotals([item('0.5', '0.01'), item('0.5', '0.01')], '0').total).toBe('0.01');
+  expect(calculateTotals([buildItem('0.5', '0.01'), buildItem('0.5', '0.01')], '0').total).toBe(
+    '0.01',
+  );
 });
 
 test('never yields a negative zero', () => {
-  expect(calculateTotals([item('-0.1', '0.01')], '0').total).toBe('0.00');
+  expect(calculateTotals([buildItem('-0.1', '0.01')], '0').total).toBe('0.00');
 });
 
 test('net and tax add up to the total', () => {
@@ -57,7 +59,7 @@ test.each([
 ])('the invoice entity refuses the %s of %j', (field, changes) => {
   const input = {
     propertyId: crypto.randomUUID(),
-    items: [item('1', '10')],
+    items: [buildItem('1', '10')],
     taxRate: '0.19',
     total: '11.9',
   };

@@ -1,6 +1,6 @@
 import type { EntityValues } from '../entities/registry';
 
-/** The answer of `GET /mail/status`. */
+/** The response of `GET /mail/status`. */
 export interface MailServerStatus {
   smtpConfigured: boolean;
 }

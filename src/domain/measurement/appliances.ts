@@ -17,8 +17,8 @@ export function listAppliances(
   );
 }
 
-/** The appliance that the user must mean, or null if they have to choose. */
-export function findObviousAppliance(
+/** The only candidate appliance for `type`, or null if the user has to choose. */
+export function findDefaultAppliance(
   installations: readonly Installation[],
   type: MeasurementType,
 ): Installation | null {

@@ -51,7 +51,7 @@ describe('calculated values', () => {
   test('nothing is calculated at 21 % O₂', () => {
     const values = { ...gasReading, o2_pct: 21 };
     const assessment = assessMeasurement({ installation: gasBoiler, values });
-    expect(assessment).toMatchObject({ verdict: 'incomplete', obstacles: ['o2OfAir'] });
+    expect(assessment).toMatchObject({ verdict: 'incomplete', blockingConditions: ['o2OfAir'] });
     expect(assessment.values).toEqual(values);
   });
 

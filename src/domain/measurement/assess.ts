@@ -11,9 +11,9 @@ import { calculateValues, isOilOrGas, type ExactValues } from './combustion';
 import { compareWithLimit, roundQuantity, type LimitResult } from './compareLimits';
 import {
   listMissingInputs,
-  listObstacles,
+  listBlockingConditions,
   type MissingInput,
-  type Obstacle,
+  type BlockingCondition,
 } from './missingInputs';
 import {
   listOutOfRange,
@@ -55,14 +55,14 @@ export interface Assessment {
   defectiveItems: CheckItem[];
   missingInputs: MissingInput[];
   outOfRange: QuantityName[];
-  obstacles: Obstacle[];
+  blockingConditions: BlockingCondition[];
   isServiceAdvised: boolean;
   mustShutDown: boolean;
   /** The time allowed until the repeat check, if a rule sets one. */
   repeatWeeks: number | null;
 }
 
-/** Judges readings by the law and the district's limits, which have defaults. */
+/** Assesses readings against the law and the district's limits, which have defaults. */
 export function assessMeasurement({
   installation,
   district,
@@ -71,7 +71,7 @@ export function assessMeasurement({
   return assessRecord({ ...readings, limits: resolveLimits(installation, district) });
 }
 
-/** Judges a measurement by the limits stored with it. Without any, its fuel counts as unknown. */
+/** Assesses a measurement against its stored limits. Without any, its fuel counts as unknown. */
 export function assessRecord(record: Readings & { limits: AppliedLimits | null }): Assessment {
   const { type = 'routine', checkResults = {} } = record;
   const limits = record.limits ?? resolveLimits({});
@@ -82,7 +82,7 @@ export function assessRecord(record: Readings & { limits: AppliedLimits | null }
   const coversFlueGas = type !== 'gasInspection' || Object.keys(flueGasValues).length > 0;
   const coversLeak = type === 'gasInspection' || leakRate_lh !== undefined;
   const quantityLimits = {
-    ...(coversFlueGas && enforceCoCeiling(limits)),
+    ...(coversFlueGas && enforceCoLimit(limits)),
     ...(coversLeak && { leakRate_lh: LEAK_THRESHOLD }),
   };
   const results = LIMITED_QUANTITIES.flatMap((quantity) => {
@@ -103,7 +103,7 @@ export function assessRecord(record: Readings & { limits: AppliedLimits | null }
     missingInputs,
     defectiveItems: ALL_CHECK_ITEMS.filter((item) => checkResults[item] === 'defective'),
     outOfRange: listOutOfRange(values),
-    obstacles: coversFlueGas ? listObstacles(values, limits) : [],
+    blockingConditions: coversFlueGas ? listBlockingConditions(values, limits) : [],
   };
   const verdict = decideVerdict(findings);
   const assessedValues = roundValues(exactValues, values, results);
@@ -128,7 +128,7 @@ export function getRepeatDate({ repeatWeeks }: Assessment, takenAt: string): str
 }
 
 /** Stored limits come from a device. Whatever they say, the statutory CO limit holds. */
-function enforceCoCeiling({ fuel, quantities }: AppliedLimits): AppliedLimits['quantities'] {
+function enforceCoLimit({ fuel, quantities }: AppliedLimits): AppliedLimits['quantities'] {
   const storedLimit = quantities.coUndiluted_ppm?.limit ?? Infinity;
   return isOilOrGas(fuel) && storedLimit > UNDILUTED_CO_THRESHOLD.limit
     ? { ...quantities, coUndiluted_ppm: UNDILUTED_CO_THRESHOLD }
@@ -141,7 +141,7 @@ function decideVerdict({
   ...openPoints
 }: Pick<
   Assessment,
-  'results' | 'defectiveItems' | 'missingInputs' | 'outOfRange' | 'obstacles'
+  'results' | 'defectiveItems' | 'missingInputs' | 'outOfRange' | 'blockingConditions'
 >): Verdict {
   if (defectiveItems.length > 0 || results.some(({ status }) => status === 'exceeded'))
     return 'fail';

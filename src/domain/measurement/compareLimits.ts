@@ -3,7 +3,7 @@ import type { ApplianceFact, LimitedQuantity, QuantityLimit, Threshold } from '.
 import { calculateLowerBounds, selectHigher, type ExactValues } from './combustion';
 import { ASSESSED_QUANTITIES, type AssessedQuantityName } from './quantities';
 
-/** One value held against its limit. */
+/** The comparison of one value with its limit. */
 export interface LimitResult extends Threshold {
   quantity: LimitedQuantity;
   /** `undecided` if the value, or a fact in `missingFacts`, is missing. */
@@ -28,7 +28,7 @@ export function compareWithLimit(
   values: ExactValues,
   uncertainty: number,
 ): LimitResult {
-  const exceeds = (value: Decimal.Value, { limit }: Threshold): boolean =>
+  const exceedsLimit = (value: Decimal.Value, { limit }: Threshold): boolean =>
     quantity === 'leakRate_lh'
       ? new Decimal(value).greaterThanOrEqualTo(limit)
       : Decimal.sub(value, uncertainty).greaterThan(limit);
@@ -36,8 +36,8 @@ export function compareWithLimit(
   // The reported value keeps more digits where rounding would move it across the limit.
   const reportValue = (value: Decimal, threshold: Threshold): number => {
     const rounded = roundQuantity(quantity, value);
-    if (exceeds(rounded, threshold) === exceeds(value, threshold)) return rounded;
-    const direction = exceeds(value, threshold) ? Decimal.ROUND_UP : Decimal.ROUND_DOWN;
+    if (exceedsLimit(rounded, threshold) === exceedsLimit(value, threshold)) return rounded;
+    const direction = exceedsLimit(value, threshold) ? Decimal.ROUND_UP : Decimal.ROUND_DOWN;
     return value.toDecimalPlaces(ASSESSED_QUANTITIES[quantity].decimals + 1, direction).toNumber();
   };
 
@@ -46,7 +46,7 @@ export function compareWithLimit(
 
   const loosest = undetermined ? undetermined.loosest : strictest;
   const leastValue = selectHigher(value, calculateLowerBounds(values)[quantity]);
-  if (loosest && leastValue && exceeds(leastValue, loosest)) {
+  if (loosest && leastValue && exceedsLimit(leastValue, loosest)) {
     return {
       ...result,
       ...loosest,
@@ -59,12 +59,12 @@ export function compareWithLimit(
   if (!value) {
     // CO as measured is never above the undiluted value.
     const upperBound = quantity === 'co_ppm' ? values.coUndiluted_ppm : undefined;
-    const isMet = upperBound !== undefined && !exceeds(upperBound, strictest);
+    const isMet = upperBound !== undefined && !exceedsLimit(upperBound, strictest);
     return { ...result, status: isMet ? 'met' : 'undecided', value: null };
   }
 
   const reportedValue = reportValue(value, strictest);
-  return undetermined && exceeds(value, strictest)
+  return undetermined && exceedsLimit(value, strictest)
     ? { ...result, status: 'undecided', value: reportedValue, missingFacts: undetermined.facts }
     : { ...result, status: 'met', value: reportedValue };
 }

@@ -121,7 +121,7 @@ export function listStatements(
   language: Language,
 ): string[] {
   const t = i18n.getFixedT(language, 'measurement');
-  const { results, obstacles, missingInputs, isServiceAdvised } = assessment;
+  const { results, blockingConditions, missingInputs, isServiceAdvised } = assessment;
 
   const statements = listFailures(assessment, language);
   if (repeatDueOn) {
@@ -134,8 +134,8 @@ export function listStatements(
     const limit = formatLimit('coUndiluted_ppm', SERVICE_ADVICE_CO_PPM, language);
     statements.push(t('statements.service', { limit }));
   }
-  for (const obstacle of obstacles) {
-    statements.push(t(`statements.${obstacle}`, { output: SOLID_FUEL_TABLE_MAX_KW }));
+  for (const condition of blockingConditions) {
+    statements.push(t(`statements.${condition}`, { output: SOLID_FUEL_TABLE_MAX_KW }));
   }
   const missing = describeMissingInputs(missingInputs, language);
   return missing ? [...statements, missing] : statements;

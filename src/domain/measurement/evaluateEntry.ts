@@ -25,7 +25,7 @@ export interface EntryEvaluation {
 
 const THREE_DECIMALS_PATTERN = /^\d+[.,]\d{3}$/;
 
-/** Parses and judges the fields that the form shows for `type` and the fuel in `limits`. */
+/** Parses and assesses the fields that the form shows for `type` and the fuel in `limits`. */
 export function evaluateEntry(
   { texts, checkResults }: MeasurementEntry,
   type: MeasurementType,

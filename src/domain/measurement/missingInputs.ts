@@ -7,7 +7,7 @@ import type { MeasurementValues, QuantityName } from './quantities';
 export type MissingInput = QuantityName | ApplianceFact | 'fuel' | 'checkResults';
 
 /** A reason besides missing input why flue-gas readings cannot pass. */
-export type Obstacle = 'o2OfAir' | 'flueColderThanAir' | 'aboveLimitTable';
+export type BlockingCondition = 'o2OfAir' | 'flueColderThanAir' | 'aboveLimitTable';
 
 export function listMissingInputs(
   results: LimitResult[],
@@ -24,14 +24,18 @@ export function listMissingInputs(
   return [...new Set(inputs)];
 }
 
-export function listObstacles(values: MeasurementValues, limits: AppliedLimits): Obstacle[] {
+export function listBlockingConditions(
+  values: MeasurementValues,
+  limits: AppliedLimits,
+): BlockingCondition[] {
   const { o2_pct = 0, flueTemp_C = Infinity, ambientTemp_C = -Infinity } = values;
-  const obstacles: Obstacle[] = [];
-  if (o2_pct === O2_OF_AIR_PCT) obstacles.push('o2OfAir');
+  const blockingConditions: BlockingCondition[] = [];
+  if (o2_pct === O2_OF_AIR_PCT) blockingConditions.push('o2OfAir');
   // Swapped temperatures give a negative loss, which would meet any limit.
-  if (limits.quantities.loss_pct && flueTemp_C < ambientTemp_C) obstacles.push('flueColderThanAir');
-  if (limits.isAboveTable) obstacles.push('aboveLimitTable');
-  return obstacles;
+  if (limits.quantities.loss_pct && flueTemp_C < ambientTemp_C)
+    blockingConditions.push('flueColderThanAir');
+  if (limits.isAboveTable) blockingConditions.push('aboveLimitTable');
+  return blockingConditions;
 }
 
 function listInputs(

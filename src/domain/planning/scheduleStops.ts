@@ -25,7 +25,7 @@ export function scheduleStops<S extends Stop>(
   day: WorkingDay,
 ): Map<S, MinuteRange> {
   return fillSlots(stops, day, (fittingStops, pendingStops, slot) => {
-    function countLostStops(chosenStop: S | undefined): number {
+    function countUnschedulableStops(chosenStop: S | undefined): number {
       const restricted = pendingStops.filter((stop) => stop.allowedRange && stop !== chosenStop);
       return (
         restricted.length - fillSlots(restricted, { ...day, start: slot.end }, findMostUrgent).size
@@ -34,7 +34,9 @@ export function scheduleStops<S extends Stop>(
 
     const [nextStop] = fittingStops;
     const urgentStop = findMostUrgent(fittingStops);
-    return countLostStops(nextStop) > countLostStops(urgentStop) ? urgentStop : nextStop;
+    return countUnschedulableStops(nextStop) > countUnschedulableStops(urgentStop)
+      ? urgentStop
+      : nextStop;
   });
 }
 

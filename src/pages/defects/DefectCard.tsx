@@ -38,8 +38,12 @@ export function DefectCard({ defect }: { defect: EntityRecord<'defect'> }): Reac
   const status = getStatus(defect);
 
   const [markFixed] = useAction(async () => {
-    const question = { title: t('close.title'), message: text, confirmLabel: t('close.confirm') };
-    if (!(await confirm(question))) return;
+    const confirmation = {
+      title: t('close.title'),
+      message: text,
+      confirmLabel: t('close.confirm'),
+    };
+    if (!(await confirm(confirmation))) return;
     await closeDefect(session, defectId);
     showToast(t('close.done'));
   });

@@ -1,6 +1,6 @@
 import type { Status } from '../../components';
 import { findMostUrgentState } from '../../domain/detectors/dueDates';
-import { listUnchecked, type ListedDetector } from '../../domain/detectors/inspection';
+import { listUncheckedDetectors, type ListedDetector } from '../../domain/detectors/inspection';
 import { useDetectorStatus } from './useDetectorStatus';
 
 /** Null while `detectors` have no problem but still await the current inspection. */
@@ -10,5 +10,7 @@ export function useInspectionStatus(
 ): Status | null {
   const getStatus = useDetectorStatus();
   const state = findMostUrgentState(detectors, today);
-  return state === 'fine' && listUnchecked(detectors, today).length > 0 ? null : getStatus(state);
+  return state === 'fine' && listUncheckedDetectors(detectors, today).length > 0
+    ? null
+    : getStatus(state);
 }

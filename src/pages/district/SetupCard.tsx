@@ -44,7 +44,7 @@ function SetupSteps(): ReactElement | null {
   const { navigate } = useNavigation();
   const session = useSession();
   const pendingSteps = useLocalQuery(listPendingSetupSteps, session.user.districtId);
-  const [dismiss] = useAction(() => dismissSetup(session));
+  const [dismissCard] = useAction(() => dismissSetup(session));
   if (!pendingSteps) return null;
   // Invoices need the firm details, so that step outlasts a dismissal.
   if (pendingSteps.length === 0) return <FirmDetailsPrompt />;
@@ -68,7 +68,7 @@ function SetupSteps(): ReactElement | null {
             icon={CloseIcon}
             variant="neutral"
             label={t('setup.hide')}
-            onPress={dismiss}
+            onPress={dismissCard}
           />
         </Row>
         <ProgressBar progress={doneCount / stepCount} label={progressText} tone="good" />

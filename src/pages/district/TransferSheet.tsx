@@ -51,7 +51,7 @@ export function TransferSheet({
   const effects = useLocalQuery(previewTransfer, scope, recipientId);
   const action = senderId ? 'handOver' : 'assign';
 
-  const [transfer, isTransferring] = useAction(async ({ id, name }: UserWorkload) => {
+  const [submitTransfer, isTransferring] = useAction(async ({ id, name }: UserWorkload) => {
     await transferWork(session, scope, id);
     onClose();
     onTransferred?.();
@@ -74,7 +74,7 @@ export function TransferSheet({
           icon={CheckIcon}
           isBusy={isTransferring}
           isDisabled={!effects || isEmptyWorkload(effects)}
-          onPress={() => recipient && transfer(recipient)}
+          onPress={() => recipient && submitTransfer(recipient)}
         />
       }
     >

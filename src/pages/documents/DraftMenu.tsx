@@ -34,10 +34,10 @@ export function DraftMenu({
     navigation.goBack();
   }
 
-  const [saveAndLeave] = useAction(async () => {
+  const [saveDraftAndLeave] = useAction(async () => {
     if (await saveDraft()) await leaveEditor(t('draft.saved'));
   });
-  const [deleteAndLeave] = useAction(async () => {
+  const [deleteDraftAndLeave] = useAction(async () => {
     const isConfirmed = await confirmDeletion({ title: t('draft.deleteTitle') });
     if (!isConfirmed) return;
     await deleteDraft(session, entity, draftId);
@@ -46,8 +46,13 @@ export function DraftMenu({
 
   return (
     <MenuSection>
-      <MenuRow icon={DocumentDownload} label={t('actions.saveDraft')} onPress={saveAndLeave} />
-      <MenuRow icon={Trash} tone="bad" label={t('actions.deleteDraft')} onPress={deleteAndLeave} />
+      <MenuRow icon={DocumentDownload} label={t('actions.saveDraft')} onPress={saveDraftAndLeave} />
+      <MenuRow
+        icon={Trash}
+        tone="bad"
+        label={t('actions.deleteDraft')}
+        onPress={deleteDraftAndLeave}
+      />
     </MenuSection>
   );
 }

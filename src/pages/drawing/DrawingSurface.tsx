@@ -19,7 +19,7 @@ import {
 import { getFittedViewport, getVisibleBox } from '../../domain/drawing/viewport';
 import { spacing } from '../../theme';
 import { ERASER_COLOR, INK_VALUES } from './ink';
-import { MarksPicture } from './MarksPicture';
+import { MarksSvg } from './MarksSvg';
 import { MeasuredArea } from './MeasuredArea';
 import { CanvasLayer, DragLayer, LiveTrace, VectorLayer, type TraceStyle } from './surfaceLayers';
 import { useDrawingGesture, type DragTarget } from './useDrawingGesture';
@@ -125,12 +125,12 @@ function SizedSurface({
           <CanvasLayer canvasSize={canvasSize} viewport={viewport}>
             {background}
             <VectorLayer box={drawnBox} scale={scale}>
-              <MarksPicture marks={restingMarks} canvasSize={canvasSize} box={drawnBox} />
+              <MarksSvg marks={restingMarks} canvasSize={canvasSize} box={drawnBox} />
             </VectorLayer>
             {draggedMark && (
               <DragLayer points={points}>
                 <VectorLayer box={drawnBox} scale={scale}>
-                  <MarksPicture marks={[draggedMark]} canvasSize={canvasSize} box={drawnBox} />
+                  <MarksSvg marks={[draggedMark]} canvasSize={canvasSize} box={drawnBox} />
                 </VectorLayer>
               </DragLayer>
             )}

@@ -14,7 +14,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton, Row, Text, useLayout } from '../../components';
 import { createStyles, darkPalette, spacing, ThemeContext, useTheme } from '../../theme';
 
-/** In a lower window, as on a turned phone, the controls stand beside the picture. */
+/** In a lower window, as on a turned phone, the controls stand beside the image. */
 const MIN_STACKED_HEIGHT = 500;
 const SIDE_PANEL_WIDTH = 344;
 
@@ -26,7 +26,7 @@ interface MediaScreenProps extends PropsWithChildren {
   controls: ReactNode;
 }
 
-/** A screen that gives a picture all the space that its header and controls leave. */
+/** A screen that gives an image all the space that its header and controls leave. */
 export function MediaScreen({
   title,
   subtitle,

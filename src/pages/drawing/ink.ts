@@ -1,6 +1,6 @@
 import type { InkColor, Stamp } from '../../domain/drawing/marks';
 
-// Part of the picture, and so the same in the light and the dark theme.
+// Part of the image, and so the same in the light and the dark theme.
 export const PAPER_COLOR = '#FFFFFF';
 export const GRID_COLOR = '#E9E6E2';
 export const ERASER_COLOR = 'rgba(140, 132, 124, 0.45)';

@@ -10,7 +10,7 @@ import type { Box, Point, Size } from '../../domain/drawing/geometry';
 import type { StrokeKind } from '../../domain/drawing/marks';
 import { buildShapePath } from '../../domain/drawing/strokePath';
 import type { Viewport } from '../../domain/drawing/viewport';
-import { formatViewBox, ROUND_STROKE } from './MarksPicture';
+import { formatViewBox, ROUND_STROKE } from './MarksSvg';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 

@@ -41,7 +41,7 @@ interface DrawingGesture {
 
 /**
  * One finger traces and two fingers pan and zoom. All of it runs on the UI thread, and React
- * hears only of the start and the end of a gesture.
+ * is notified only of the start and the end of a gesture.
  */
 export function useDrawingGesture({
   layout,

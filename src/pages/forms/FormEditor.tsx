@@ -51,7 +51,7 @@ export function FormEditor({ identity, firm, formDraft }: FormEditorProps): Reac
     setDraftToSign({ ...identity, recipient: values.recipient, fields });
   });
 
-  async function signAndOpen(draft: FormDocDraft, input: SignatureInput): Promise<void> {
+  async function signAndOpenForm(draft: FormDocDraft, input: SignatureInput): Promise<void> {
     const signedForm = await writeDocuments(session, async (transaction) => {
       const signature = await createSignature(transaction, draft.propertyId, input);
       return signForm(transaction, draft, signature.id);
@@ -76,7 +76,7 @@ export function FormEditor({ identity, firm, formDraft }: FormEditorProps): Reac
       <FormReading
         text={buildFormText(firm, draftToSign)}
         signerName={form.values.recipient.name}
-        onSign={(input) => signAndOpen(draftToSign, input)}
+        onSign={(input) => signAndOpenForm(draftToSign, input)}
         onBack={() => setDraftToSign(null)}
       />
     );

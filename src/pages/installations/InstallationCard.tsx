@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard, Text } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import type { EntityRecord } from '../../domain/entities/registry';
-import { listConnected } from '../../domain/installations/connections';
+import { listConnectedInstallations } from '../../domain/installations/connections';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
 import { INSTALLATION_ICONS } from './installationIcons';
 import { useInstallationText } from './useInstallationText';
@@ -24,7 +24,7 @@ export function InstallationCard({ file, installation }: InstallationCardProps):
 
   function describeConnection(): string | null {
     const partnerKind = kind === 'fireplace' ? 'chimney' : 'fireplace';
-    const partners = listConnected(installation, file.installations).filter(
+    const partners = listConnectedInstallations(installation, file.installations).filter(
       (other) => other.kind === partnerKind,
     );
     if (partners.length === 0) return null;

@@ -5,7 +5,7 @@ import { Screen } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import type { EntityRecord } from '../../domain/entities/registry';
-import { listConnected } from '../../domain/installations/connections';
+import { listConnectedInstallations } from '../../domain/installations/connections';
 import { useRecord } from '../../hooks/useRecord';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { DeletedRecordScreen, PropertyFileGate } from '../property/PropertyFileGate';
@@ -69,7 +69,7 @@ function InstallationDetail({ file, installation }: InstallationDetailProps): Re
       <InstallationSection
         title={t('connected')}
         file={file}
-        installations={listConnected(installation, file.installations)}
+        installations={listConnectedInstallations(installation, file.installations)}
       />
     </Screen>
   );

@@ -74,7 +74,7 @@ export function InvoiceEditor({ identity, issuer, formDraft }: LoadedInvoiceDraf
     return values && { ...values, ...identity };
   }
 
-  async function issueAndOpen(
+  async function issueAndOpenInvoice(
     draft: InvoiceDraft,
     signatureInput: SignatureInput | null,
     opensEmail = false,
@@ -101,7 +101,7 @@ export function InvoiceEditor({ identity, issuer, formDraft }: LoadedInvoiceDraf
     if (draft) assertIssuable(draft, issuer);
     setDraftToSign(draft);
   });
-  const [issueUnsigned] = useAction(async ({ opensEmail }: { opensEmail: boolean }) => {
+  const [issueWithoutSignature] = useAction(async ({ opensEmail }: { opensEmail: boolean }) => {
     const draft = await readDraft();
     if (!draft) return;
     assertIssuable(draft, issuer);
@@ -110,7 +110,7 @@ export function InvoiceEditor({ identity, issuer, formDraft }: LoadedInvoiceDraf
       message: t('invoice.issueMessage', { total }),
       confirmLabel: t('invoice.issueConfirm'),
     });
-    if (isConfirmed) await issueAndOpen(draft, null, opensEmail);
+    if (isConfirmed) await issueAndOpenInvoice(draft, null, opensEmail);
   });
   const [printDraft] = useAction(async () => {
     const draft = await readDraft();
@@ -152,13 +152,13 @@ export function InvoiceEditor({ identity, issuer, formDraft }: LoadedInvoiceDraf
             icon={Sms}
             label={t('actions.email')}
             detail={t('invoice.emailDetail')}
-            onPress={() => issueUnsigned({ opensEmail: true })}
+            onPress={() => issueWithoutSignature({ opensEmail: true })}
           />
           <MenuRow
             icon={ReceiptText}
             label={t('invoice.issue')}
             detail={t('invoice.issueDetail')}
-            onPress={() => issueUnsigned({ opensEmail: false })}
+            onPress={() => issueWithoutSignature({ opensEmail: false })}
           />
         </MenuSection>
         <DraftMenu
@@ -172,7 +172,7 @@ export function InvoiceEditor({ identity, issuer, formDraft }: LoadedInvoiceDraf
         visible={draftToSign !== null}
         signerName={form.values.recipient.name}
         subject={draftToSign ? describeDraft(draftToSign, issuer) : []}
-        onAccept={(input) => draftToSign && issueAndOpen(draftToSign, input)}
+        onAccept={(input) => draftToSign && issueAndOpenInvoice(draftToSign, input)}
         onClose={() => setDraftToSign(null)}
       />
     </Form>

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Screen } from '../../components';
 import { listMeasurements } from '../../database/queries/measurements';
 import type { PropertyFile } from '../../database/queries/propertyFile';
-import { findObviousAppliance } from '../../domain/measurement/appliances';
+import { findDefaultAppliance } from '../../domain/measurement/appliances';
 import { createCorrectionEntry, createEmptyEntry } from '../../domain/measurement/measurementEntry';
 import { useFormDraft } from '../../hooks/useFormDraft';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
@@ -29,8 +29,8 @@ function FormLoader({ file }: { file: PropertyFile }): ReactElement {
   const original = measurements?.find(({ id }) => id === measurementId);
   const type = original?.type ?? params.type ?? 'routine';
   const installationId =
-    params.installationId ?? findObviousAppliance(file.installations, type)?.id ?? null;
-  // Adding an appliance can change the obvious one, which must not switch the open draft.
+    params.installationId ?? findDefaultAppliance(file.installations, type)?.id ?? null;
+  // Adding an appliance can change the default one, which must not switch the open draft.
   const [draftKey] = useState(
     `measurement:${measurementId ?? `${type}:${installationId ?? propertyId}`}`,
   );

@@ -27,7 +27,7 @@ import { renderOriginal } from '../../services/photos/photoFiles';
 import { savePhotoEdits } from '../../services/photos/photos';
 import { DrawingEditor } from '../drawing/DrawingEditor';
 import type { Toolset } from '../drawing/DrawingToolbar';
-import { MarksPicture } from '../drawing/MarksPicture';
+import { MarksSvg } from '../drawing/MarksSvg';
 import { DarkTheme } from '../drawing/MediaScreen';
 import { MirrorIcon } from '../drawing/toolIcons';
 import { useEditHistory } from '../drawing/useEditHistory';
@@ -107,7 +107,7 @@ function PhotoEditor({ photo, image, draft }: PhotoEditorProps): ReactElement {
   async function flattenEdits(): Promise<Uint8Array> {
     const { uri, ...pixelSize } = await renderOriginal(session, photo, IMAGE_SIDES.edited, edits);
     if (edits.marks.length === 0) return session.platform.fileSystem.readUri(uri);
-    const children = <MarksPicture {...drawing} />;
+    const children = <MarksSvg {...drawing} />;
     return captureImage({ pixelSize, format: 'jpg', backgroundUri: uri, children });
   }
 

@@ -4,7 +4,7 @@ import { useAction, useToast } from '../../components';
 import { useSession } from '../../hooks/useSession';
 import { recoverPhotos } from '../../services/photos/libraryImport';
 
-/** At launch, finishes adding the photos that the end of the app interrupted. */
+/** At launch, finishes adding the photos that the app's termination interrupted. */
 export function usePhotoRecovery(): void {
   const { t } = useTranslation('media');
   const session = useSession();

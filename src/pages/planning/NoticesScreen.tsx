@@ -23,8 +23,8 @@ export function NoticesScreen(): ReactElement {
   const cards = allNotices.filter(({ toAddress }) => !toAddress);
   const canEmail = unsentEmails.length > 0;
 
-  const [printAll, isPrinting] = useAction(() => printNoticeCards(session, allNotices));
-  const [sendAndPrint, isSending] = useAction(async () => {
+  const [printAllCards, isPrinting] = useAction(() => printNoticeCards(session, allNotices));
+  const [sendAndPrintNotices, isSending] = useAction(async () => {
     await emailNotices(session, unsentEmails);
     showToast(t('notices.queued', { count: unsentEmails.length }));
     if (cards.length > 0) await printNoticeCards(session, cards);
@@ -59,7 +59,7 @@ export function NoticesScreen(): ReactElement {
                 })}
                 icon={Send2}
                 isBusy={isSending}
-                onPress={sendAndPrint}
+                onPress={sendAndPrintNotices}
               />
             )}
             <Button
@@ -68,7 +68,7 @@ export function NoticesScreen(): ReactElement {
               variant={canEmail ? 'plain' : 'main'}
               isCompact={canEmail}
               isBusy={isPrinting}
-              onPress={printAll}
+              onPress={printAllCards}
             />
           </>
         )

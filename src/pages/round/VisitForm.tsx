@@ -68,7 +68,7 @@ export function VisitForm({ file, toAddress, ...inputs }: VisitFormProps): React
   const footer = hadAccess ? (
     <Button label={t('visit.sign')} icon={Edit2} onPress={actions.startSigning} />
   ) : (
-    <Button label={t('common:save')} icon={CheckIcon} onPress={actions.finishUnsigned} />
+    <Button label={t('common:save')} icon={CheckIcon} onPress={actions.finishWithoutSignature} />
   );
 
   return (
@@ -114,7 +114,7 @@ export function VisitForm({ file, toAddress, ...inputs }: VisitFormProps): React
             isCompact
             variant="secondary"
             label={t('visit.finishUnsigned')}
-            onPress={actions.finishUnsigned}
+            onPress={actions.finishWithoutSignature}
           />
         )}
       </Screen>

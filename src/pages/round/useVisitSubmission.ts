@@ -39,7 +39,7 @@ interface VisitSubmission {
   step: SubmissionStep;
   startSigning(): unknown;
   cancelSigning(): void;
-  finishUnsigned(): unknown;
+  finishWithoutSignature(): unknown;
   saveVisit(visit: ValidatedVisit, signature: SignatureInput | null): Promise<void>;
   leaveVisit(): unknown;
 }
@@ -80,14 +80,14 @@ export function useVisitSubmission({
   });
 
   async function saveVisit(
-    { result, ...paperwork }: ValidatedVisit,
+    { result, ...documentOptions }: ValidatedVisit,
     signature: SignatureInput | null,
   ): Promise<void> {
     const unsentDocuments = await writeDocuments(session, (transaction) =>
-      finishVisitWithDocuments(transaction, appointment, result, { ...paperwork, signature }),
+      finishVisitWithDocuments(transaction, appointment, result, { ...documentOptions, signature }),
     );
     await visitForm.discardInput();
-    if (paperwork.invoice) await invoiceForm.discardInput();
+    if (documentOptions.invoice) await invoiceForm.discardInput();
     if (unsentDocuments.length > 0) setStep({ name: 'addressing', documents: unsentDocuments });
     else await leaveVisit();
   }
@@ -97,7 +97,7 @@ export function useVisitSubmission({
     if (visit) setStep({ name: 'signing', visit });
   });
 
-  const [finishUnsigned] = useAction(async () => {
+  const [finishWithoutSignature] = useAction(async () => {
     const visit = await validateVisit();
     if (visit) await saveVisit(visit, null);
   });
@@ -109,7 +109,7 @@ export function useVisitSubmission({
     step,
     startSigning,
     cancelSigning,
-    finishUnsigned,
+    finishWithoutSignature,
     saveVisit,
     leaveVisit,
   };

@@ -11,7 +11,7 @@ import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { listSketchPaths } from '../../services/sketch/roofSketch';
 import { radii, spacing } from '../../theme';
 import { PAPER_COLOR } from '../drawing/ink';
-import { MarksPicture } from '../drawing/MarksPicture';
+import { MarksSvg } from '../drawing/MarksSvg';
 import { useHasUnsavedEdits } from '../drawing/useEditHistory';
 import { getSketchDraftKey } from './sketchDraft';
 import { useShareSketch } from './useShareSketch';
@@ -53,7 +53,7 @@ export function RoofSketchCard({ propertyId }: { propertyId: string }): ReactEle
         action={{ icon: Export, label: t('common:share'), onPress: shareSketch }}
       >
         <Touchable aria-label={t('sketch.open')} onPress={openEditor} style={styles.preview}>
-          <MarksPicture marks={marks} canvasSize={SKETCH_SIZE} box={contentBox} />
+          <MarksSvg marks={marks} canvasSize={SKETCH_SIZE} box={contentBox} />
           <View style={styles.corner}>
             <IconWell icon={Edit2} />
           </View>

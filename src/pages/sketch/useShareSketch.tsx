@@ -8,7 +8,7 @@ import { getContentBox, SKETCH_SIZE } from '../../domain/drawing/sketch';
 import { MEDIA_TYPES } from '../../domain/files/fileKey';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
-import { MarksPicture } from '../drawing/MarksPicture';
+import { MarksSvg } from '../drawing/MarksSvg';
 import { useViewCapture } from '../drawing/useViewCapture';
 
 const IMAGE_LONG_SIDE = 1600;
@@ -32,7 +32,7 @@ export function useShareSketch(propertyId: string, marks: readonly Mark[]): Sket
     const bytes = await captureImage({
       pixelSize: scaleToLongSide(box, IMAGE_LONG_SIDE),
       format: 'png',
-      children: <MarksPicture marks={marks} canvasSize={SKETCH_SIZE} box={box} />,
+      children: <MarksSvg marks={marks} canvasSize={SKETCH_SIZE} box={box} />,
     });
     const uri = await platform.fileSystem.writeCacheFile(`${title}.png`, bytes);
     await platform.sharing.shareFile({ uri, mediaType: MEDIA_TYPES.png, title });

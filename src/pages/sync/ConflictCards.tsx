@@ -20,8 +20,8 @@ export function MergeConflictCard({ conflict }: { conflict: SyncConflict }): Rea
   const { t } = useTranslation('sync');
   const session = useSession();
   const { id, entity, myValues, theirValues } = conflict;
-  const [keepMine] = useAction(() => keepMyValues(session, id));
-  const [takeTheirs] = useAction(() => takeTheirValues(session, id));
+  const [chooseMyValues] = useAction(() => keepMyValues(session, id));
+  const [chooseTheirValues] = useAction(() => takeTheirValues(session, id));
 
   return (
     <ChangeCard
@@ -37,8 +37,8 @@ export function MergeConflictCard({ conflict }: { conflict: SyncConflict }): Rea
         right={{ label: t('theirs'), values: theirValues }}
       />
       <ButtonRow>
-        <Button isCompact label={t('keepMine')} onPress={keepMine} />
-        <Button isCompact variant="secondary" label={t('takeTheirs')} onPress={takeTheirs} />
+        <Button isCompact label={t('keepMine')} onPress={chooseMyValues} />
+        <Button isCompact variant="secondary" label={t('takeTheirs')} onPress={chooseTheirValues} />
       </ButtonRow>
     </ChangeCard>
   );
@@ -50,8 +50,8 @@ export function SupersededCard({ operation }: { operation: QueuedOperation }): R
   const session = useSession();
   const { id, entity, recordId, payload } = operation;
   const record = useRecord(entity, recordId) ?? undefined;
-  const [applyAgain] = useAction(() => applyOperationAgain(session, id));
-  const [keepTheirs] = useAction(() => discardOperation(session, id));
+  const [reapplyChange] = useAction(() => applyOperationAgain(session, id));
+  const [discardChange] = useAction(() => discardOperation(session, id));
 
   return (
     <ChangeCard
@@ -69,9 +69,9 @@ export function SupersededCard({ operation }: { operation: QueuedOperation }): R
       />
       <ButtonRow>
         {record && (
-          <Button isCompact variant="secondary" label={t('applyAgain')} onPress={applyAgain} />
+          <Button isCompact variant="secondary" label={t('applyAgain')} onPress={reapplyChange} />
         )}
-        <Button isCompact label={t('keepTheirs')} onPress={keepTheirs} />
+        <Button isCompact label={t('keepTheirs')} onPress={discardChange} />
       </ButtonRow>
     </ChangeCard>
   );

@@ -1,4 +1,4 @@
-import { decodeJpeg, decodeQrPicture } from '../../domain/analyzer/qrPicture';
+import { decodeJpeg, decodeQrImage } from '../../domain/analyzer/qrImage';
 import { decodeAnalyzerBytes } from '../../domain/analyzer/readAnalyzerData';
 import { AppError } from '../../domain/errors/appError';
 import type { QrScanner, ViewfinderHandle } from '../../ports/analyzerPorts';
@@ -15,15 +15,15 @@ export function isBinaryCode(cameraText: string): boolean {
 
 /** Photographs the code in the viewfinder and returns its text, inflated if it is compressed. */
 export async function readCodeFromStill(
-  scanner: Pick<QrScanner, 'cropPicture'>,
+  scanner: Pick<QrScanner, 'cropImage'>,
   viewfinder: ViewfinderHandle,
   { signal, onProgress }: ImportControl,
 ): Promise<string> {
   const uri = await viewfinder.takeStill().catch((error: unknown) => {
     throw new AppError('qrCameraFailed', `takeStill failed: ${String(error)}`);
   });
-  const bytes = await decodeQrPicture(async (side) => {
-    const jpeg = await scanner.cropPicture(uri, side);
+  const bytes = await decodeQrImage(async (side) => {
+    const jpeg = await scanner.cropImage(uri, side);
     throwIfCancelled(signal);
     return decodeJpeg(jpeg);
   }, onProgress);

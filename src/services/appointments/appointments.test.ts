@@ -17,7 +17,7 @@ it.each([
   ['master', 'employee'],
 ] as const)(
   "an appointment for the %s leaves an employee's property with the %s",
-  async (visitor, expectedHolder) => {
+  async (assignee, expectedHolder) => {
     const district = await createTestDistrict(server);
     const master = await createTestDevice(server, district.master);
     await master.sync.syncNow();
@@ -26,7 +26,7 @@ it.each([
     });
 
     await master.store.write((writer) =>
-      createAppointments(writer, [{ propertyId, userId: district[visitor].user.id, ...SPAN }]),
+      createAppointments(writer, [{ propertyId, userId: district[assignee].user.id, ...SPAN }]),
     );
     await master.sync.syncNow();
 

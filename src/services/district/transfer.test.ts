@@ -47,7 +47,7 @@ async function buildFirstStreetScope(holderId: string | null = null): Promise<Tr
 }
 
 /** Transfers records that the server already has, and expects it to accept every change. */
-async function transferAndSync(scope: TransferScope, recipient: UserKey): Promise<void> {
+async function transferAndSyncWork(scope: TransferScope, recipient: UserKey): Promise<void> {
   await device.sync.syncNow();
   await transferWork(device, scope, getUserId(recipient));
   await device.sync.syncNow();
@@ -84,7 +84,7 @@ describe('assigning a street', () => {
     const propertyId = await addProperty('master');
     await addProperty('master', { city: 'Wedel' });
 
-    await transferAndSync(await buildFirstStreetScope(), 'employee');
+    await transferAndSyncWork(await buildFirstStreetScope(), 'employee');
 
     expect(await pullIds('employee', 'property')).toEqual(new Set([propertyId]));
   });
@@ -93,7 +93,7 @@ describe('assigning a street', () => {
     const propertyId = await addProperty('employee');
     await addProperty('master', { houseNo: '4' });
 
-    await transferAndSync(await buildFirstStreetScope(getUserId('employee')), 'colleague');
+    await transferAndSyncWork(await buildFirstStreetScope(getUserId('employee')), 'colleague');
 
     expect(await pullIds('colleague', 'property')).toEqual(new Set([propertyId]));
   });
@@ -111,7 +111,7 @@ describe('assigning a street', () => {
       followingAppointmentCount: 1,
       remainingAppointmentCount: 1,
     });
-    await transferAndSync(scope, 'colleague');
+    await transferAndSyncWork(scope, 'colleague');
     expect(await pullIds('colleague', 'appointment')).toEqual(new Set([plannedId]));
   });
 });
@@ -123,7 +123,7 @@ describe('handing over appointments', () => {
       const propertyId = await addProperty('employee');
       const appointmentIds = [await addAppointment(sender, propertyId)];
 
-      await transferAndSync({ kind: 'appointments', appointmentIds }, 'colleague');
+      await transferAndSyncWork({ kind: 'appointments', appointmentIds }, 'colleague');
 
       expect(await pullIds('colleague', 'appointment')).toEqual(new Set(appointmentIds));
       expect(await pullIds('colleague', 'property')).toEqual(new Set([propertyId]));
@@ -134,7 +134,7 @@ describe('handing over appointments', () => {
     const propertyId = await addProperty('employee');
     const appointmentIds = [await addAppointment('employee', propertyId)];
 
-    await transferAndSync({ kind: 'appointments', appointmentIds }, 'master');
+    await transferAndSyncWork({ kind: 'appointments', appointmentIds }, 'master');
 
     expect(await pullIds('employee', 'appointment')).toEqual(new Set());
     expect(await pullIds('employee', 'property')).toEqual(new Set([propertyId]));
@@ -145,7 +145,7 @@ describe('handing over appointments', () => {
     await addAppointment('master', await addProperty('employee', { houseNo: '4' }));
     await addProperty('employee', { houseNo: '6' });
 
-    await transferAndSync({ kind: 'workload', userId: getUserId('master') }, 'colleague');
+    await transferAndSyncWork({ kind: 'workload', userId: getUserId('master') }, 'colleague');
 
     expect(await listWorkloads(device.store.db)).toMatchObject([
       { name: 'Clara Conrad', propertyCount: 2, appointmentCount: 2 },

@@ -15,7 +15,7 @@ beforeEach(async () => {
   renderPdf = jest.spyOn(fixture.session.platform.printer, 'renderPdf');
 });
 
-async function issueWithBrokenPrinter() {
+async function issueWithFailingPrinter() {
   renderPdf.mockRejectedValue(new Error('WebView crashed'));
   const invoice = await fixture.issueSignedInvoice();
   await renderPendingPdfs(fixture.session);
@@ -39,7 +39,7 @@ test('renders a PDF once, however many callers ask for it', async () => {
 });
 
 test('keeps the signed invoice when the printer fails', async () => {
-  const { id } = await issueWithBrokenPrinter();
+  const { id } = await issueWithFailingPrinter();
   expect(await getRecord(fixture.session.store.db, 'invoice', id)).toMatchObject({
     status: 'signed',
     pdfUri: null,
@@ -47,13 +47,13 @@ test('keeps the signed invoice when the printer fails', async () => {
 });
 
 test('reports the printer failure to whoever opens the document', async () => {
-  const { id } = await issueWithBrokenPrinter();
+  const { id } = await issueWithFailingPrinter();
   await expect(fixture.readPdfBytes('invoice', id)).rejects.toMatchObject({ code: 'pdfFailed' });
 });
 
 test('renders a pending PDF once the printer works again', async () => {
   const { db } = fixture.session.store;
-  const { id } = await issueWithBrokenPrinter();
+  const { id } = await issueWithFailingPrinter();
   renderPdf.mockRestore();
   await renderPendingPdfs(fixture.session);
   expect((await getRecord(db, 'invoice', id)).pdfUri).toMatch(/\.pdf$/);
@@ -64,7 +64,7 @@ test.each([
   ['the pending HTML', false],
   ['the record alone', true],
 ])('a PDF rendered late from %s shows the data as signed', async (_source, isHtmlLost) => {
-  const { id } = await issueWithBrokenPrinter();
+  const { id } = await issueWithFailingPrinter();
   if (isHtmlLost)
     await deletePendingHtml(fixture.session.store.db, { entity: 'invoice', recordId: id });
   await renameFirmAndStreet();

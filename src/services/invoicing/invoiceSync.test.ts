@@ -8,7 +8,7 @@ import { renderPendingPdfs } from '../documents/pdfRendering';
 const { fixture, pushAs, openDevice } = setUpSyncFixture();
 beforeEach(() => pushAs('master', buildUpdate('district', fixture.districtId, FIRM)));
 
-async function issueAndSync(device: Awaited<ReturnType<typeof openDevice>>) {
+async function issueAndSyncInvoice(device: Awaited<ReturnType<typeof openDevice>>) {
   const invoice = await (await addCustomer(device)).issueSignedInvoice();
   await renderPendingPdfs(device);
   await device.sync.syncNow();
@@ -30,25 +30,25 @@ test('the server refuses a wrong total', async () => {
 });
 
 test("the server refuses a change to an issued invoice's recipient", async () => {
-  const { id } = await issueAndSync(await openDevice('employee'));
+  const { id } = await issueAndSyncInvoice(await openDevice('employee'));
   const change = buildUpdate('invoice', id, { recipient: { name: 'Somebody else' } }, 2);
   expect(await pushAs('master', change)).toMatchObject({ status: 'refused', code: 'recordFinal' });
 });
 
 test("a user's second device has its own series", async () => {
   const secondAccount = await logInTestAccount(fixture.server, fixture.employee.user.email);
-  const { number } = await issueAndSync(await openDevice(secondAccount));
+  const { number } = await issueAndSyncInvoice(await openDevice(secondAccount));
   expect(number).toBe(`${secondAccount.user.id}-2-00001`);
 });
 
 test('the series continues after the invoice was evicted and the device erased', async () => {
   const device = await openDevice('employee');
-  const { propertyId } = await issueAndSync(device);
+  const { propertyId } = await issueAndSyncInvoice(device);
   await pushAs(
     'master',
     buildUpdate('property', propertyId, { assignedUserId: fixture.colleague.user.id }),
   );
   await device.sync.eraseSyncedData();
   await device.sync.syncNow();
-  expect((await issueAndSync(device)).number).toBe(`${device.user.id}-1-00002`);
+  expect((await issueAndSyncInvoice(device)).number).toBe(`${device.user.id}-1-00002`);
 });

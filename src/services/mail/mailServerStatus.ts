@@ -5,7 +5,7 @@ import type { Session } from '../session/session';
 
 const STORAGE_KEY = 'smtpConfigured';
 
-/** The server's last answer, so that it is known offline. True until the server has answered. */
+/** The server's last response, so that it is known offline. True until the server has answered. */
 export async function canServerSendMail(db: Database): Promise<boolean> {
   return (await findLocalValue<boolean>(db, STORAGE_KEY)) ?? true;
 }

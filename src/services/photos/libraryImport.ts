@@ -36,7 +36,7 @@ export async function addLibraryPhotos(
   return importPhotos(session, target, await session.platform.media.photoLibrary.pickPhotos());
 }
 
-/** Finishes what the end of the app interrupted. Returns the number of photos that this added. */
+/** Finishes what the app's termination interrupted. Returns the number of photos added. */
 export async function recoverPhotos(session: PhotoSession): Promise<number> {
   const target = await findLocalValue<PhotoTarget>(session.store.db, TARGET_KEY);
   if (target) {

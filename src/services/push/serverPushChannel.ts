@@ -20,17 +20,17 @@ export function createServerPushChannel(dependencies: PushDependencies): PushCha
   }
 
   function subscribe(handler: (event: PushEvent) => void): void {
-    function reconnect(): void {
+    function restartPolling(): void {
       stopPolling?.();
       stopPolling = startPolling(dependencies, handler);
     }
     unsubscribe();
     // A socket dies silently when the network changes or the system suspends the app.
     subscriptions = [
-      network.subscribe((isOnline) => isOnline && reconnect()),
-      appLifecycle.subscribe((isInForeground) => isInForeground && reconnect()),
+      network.subscribe((isOnline) => isOnline && restartPolling()),
+      appLifecycle.subscribe((isInForeground) => isInForeground && restartPolling()),
     ];
-    reconnect();
+    restartPolling();
   }
 
   return { subscribe, unsubscribe };
@@ -56,16 +56,16 @@ function startPolling(
     }
   }
 
-  function connect(): void {
+  function pollWithRetry(): void {
     pollUntilFailure().catch(() => {
       if (controller.signal.aborted) return;
       // The jitter spreads the devices' return after a server restart.
-      retryTimer = setTimeout(connect, retryDelayMs * (0.5 + Math.random() / 2));
+      retryTimer = setTimeout(pollWithRetry, retryDelayMs * (0.5 + Math.random() / 2));
       retryDelayMs = Math.min(2 * retryDelayMs, MAXIMUM_RETRY_DELAY_MS);
     });
   }
 
-  connect();
+  pollWithRetry();
   return () => {
     clearTimeout(retryTimer);
     controller.abort();

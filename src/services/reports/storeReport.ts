@@ -1,5 +1,5 @@
 import { savePendingHtml } from '../../database/queries/pendingPdfs';
-import { listDocumentsOf } from '../../database/queries/reports';
+import { listDocuments } from '../../database/queries/reports';
 import { getLocale } from '../../documents/frame/locale';
 import { renderLetter, type Letter } from '../../documents/frame/page';
 import type { FlatProgress } from '../../documents/reports/visitReport';
@@ -44,7 +44,7 @@ export async function storeLetter(
   const { writer, user, timestamp } = transaction;
   const { html, contentHash } = await renderHashedLetter(transaction, letter);
 
-  const siblings = await listDocumentsOf(writer.db, input.propertyId ?? null);
+  const siblings = await listDocuments(writer.db, input.propertyId ?? null);
   const duplicate = siblings.find((sibling) =>
     sibling.signatureId
       ? sibling.signatureId === input.signatureId && sibling.sourceId === input.sourceId

@@ -92,7 +92,7 @@ export function createSessionManager(
 
   async function signIn(credentials: Credentials): Promise<void> {
     await signOut();
-    const { identity, tokens } = await authenticate(platform, credentials);
+    const { identity, tokens } = await authenticateUser(platform, credentials);
     const handle = await openSession(identity, tokens);
     try {
       await bindStoreToDevice(handle.session.store, identity);
@@ -121,7 +121,7 @@ export function createSessionManager(
   };
 }
 
-async function authenticate(
+async function authenticateUser(
   platform: Platform,
   { serverUrl: serverAddress, ...login }: Credentials,
 ): Promise<{ identity: SessionIdentity; tokens: TokenPair }> {

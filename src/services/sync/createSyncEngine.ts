@@ -39,7 +39,7 @@ export async function createSyncEngine(dependencies: SyncDependencies): Promise<
     await pushQueue(context);
     await pullPages(context, (syncState, page) => {
       mayHaveUnusedFiles ||= Object.keys(page.removed).length > 0;
-      tracker.update({ syncState });
+      tracker.updateState({ syncState });
     });
   }
 
@@ -47,17 +47,17 @@ export async function createSyncEngine(dependencies: SyncDependencies): Promise<
     const context = createContext();
     try {
       const isOnline = await platform.network.isOnline();
-      tracker.update({ isOnline });
+      tracker.updateState({ isOnline });
       if (!isOnline) return false;
       await exchangeRecords(context).catch(async (error: unknown) => {
         if (!hasErrorCode(error, 'epochChanged')) throw error;
         await prepareRecovery(context, String(error.params.epoch));
         await exchangeRecords(context);
       });
-      tracker.update({ recordErrorCode: null });
+      tracker.updateState({ recordErrorCode: null });
       return true;
     } catch (error) {
-      if (!context.signal.aborted) tracker.update({ recordErrorCode: getErrorCode(error) });
+      if (!context.signal.aborted) tracker.updateState({ recordErrorCode: getErrorCode(error) });
       logUnexpectedError(error);
       if (await isFailedAttempt(context, error)) {
         await store.write(({ db }) => countFailedAttempt(db, getErrorCode(error)));
@@ -70,9 +70,9 @@ export async function createSyncEngine(dependencies: SyncDependencies): Promise<
     const context = createContext();
     try {
       await uploadFiles(context);
-      tracker.update({ uploadErrorCode: null });
+      tracker.updateState({ uploadErrorCode: null });
     } catch (error) {
-      if (!context.signal.aborted) tracker.update({ uploadErrorCode: getErrorCode(error) });
+      if (!context.signal.aborted) tracker.updateState({ uploadErrorCode: getErrorCode(error) });
       logUnexpectedError(error);
     }
   });
@@ -116,7 +116,7 @@ export async function createSyncEngine(dependencies: SyncDependencies): Promise<
     start() {
       if (subscriptions.length > 0) return;
       subscriptions = [
-        platform.network.subscribe((isOnline) => tracker.update({ isOnline })),
+        platform.network.subscribe((isOnline) => tracker.updateState({ isOnline })),
         startSyncTriggers(dependencies, engine),
       ];
       void engine.syncNow();
@@ -131,7 +131,7 @@ export async function createSyncEngine(dependencies: SyncDependencies): Promise<
       await engine.stop();
       await eraseSyncedRecords(store.db);
       await files.deleteUploadedFiles();
-      tracker.update({ syncState: await getSyncState(store.db) });
+      tracker.updateState({ syncState: await getSyncState(store.db) });
     },
   };
   return engine;

@@ -12,7 +12,7 @@ import { getErrorCode, getHttpStatus, isFailedAttempt, type SyncContext } from '
 
 // Reaches from Friday to the end of Monday.
 const DOWNLOAD_AHEAD_DAYS = 4;
-// These concern the one file. Any other failure would hit the next file too.
+// These concern the one file. Any other failure would affect the next file too.
 const REFUSAL_STATUSES: readonly unknown[] = [400, 403, 404, 413];
 
 /** Uploads, one file a request, the files whose records the server has acknowledged. */
@@ -30,7 +30,7 @@ export async function uploadFiles(context: SyncContext): Promise<void> {
 
 async function uploadFile({ api, files }: SyncContext, upload: QueuedUpload): Promise<void> {
   const bytes = await files.readLocalFile(upload.fileKey);
-  // Asking first saves the transfer if the answer to an earlier one was lost, or it is refused.
+  // Asking first saves the transfer if the response to an earlier one was lost, or it is refused.
   if ((await requestFileStatus(api, upload)).isStored) return;
   if (!bytes) throw new AppError('fileMissing', `${upload.fileKey} is not on the device`);
   await requestUpload(api, upload, bytes);

@@ -27,7 +27,7 @@ export async function pullPages(
     const page: PullResponse = await nextPage;
     if (state.epoch !== null && page.epoch !== state.epoch)
       throw createEpochChangedError(page.epoch);
-    // The next page travels while this one is written. Its failure is handled when it is awaited.
+    // The next page downloads while this one is written. Its failure is handled when it is awaited.
     nextPage = page.more ? requestPull(api, page.since) : null;
     nextPage?.catch(() => undefined);
 

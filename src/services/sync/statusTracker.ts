@@ -11,7 +11,7 @@ interface EngineState {
 }
 
 interface StatusTracker extends Pick<SyncEngine, 'getStatus' | 'subscribe'> {
-  update(changes: Partial<EngineState>): void;
+  updateState(changes: Partial<EngineState>): void;
   /** Reports `isSyncing` while `work` runs. */
   trackActivity<Result>(work: () => Promise<Result>): Promise<Result>;
 }
@@ -27,7 +27,7 @@ export function createStatusTracker(syncState: SyncState): StatusTracker {
   };
   let status = buildStatus(state);
 
-  function update(changes: Partial<EngineState>): void {
+  function updateState(changes: Partial<EngineState>): void {
     const newStatus = buildStatus(Object.assign(state, changes));
     if (isDeepEqual(newStatus, status)) return;
     status = newStatus;
@@ -40,10 +40,10 @@ export function createStatusTracker(syncState: SyncState): StatusTracker {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    update,
+    updateState,
     trackActivity(work) {
-      update({ activityCount: state.activityCount + 1 });
-      return work().finally(() => update({ activityCount: state.activityCount - 1 }));
+      updateState({ activityCount: state.activityCount + 1 });
+      return work().finally(() => updateState({ activityCount: state.activityCount - 1 }));
     },
   };
 }

@@ -20,7 +20,7 @@ export async function retryOperation(
   await sync.syncRecords();
 }
 
-/** Gives up a `refused` or `superseded` operation. A refused new record is deleted with it. */
+/** Discards a `refused` or `superseded` operation. A refused new record is deleted with it. */
 export function discardOperation({ store }: StoreSession, operationId: string): Promise<void> {
   return store.write(({ db }) => discardParkedOperation(db, operationId));
 }

@@ -31,7 +31,7 @@ function addServerUnits(count: number): void {
 }
 
 /** Runs `work` while the first request of a round waits for its response. */
-async function syncAround(work: () => Promise<unknown>): Promise<void> {
+async function runDuringSync(work: () => Promise<unknown>): Promise<void> {
   api.delayMs = 100;
   const round = device.sync.syncNow();
   await jest.advanceTimersByTimeAsync(50);
@@ -208,25 +208,25 @@ describe('a synced device', () => {
 
   test('lays a pending edit over a pulled row', async () => {
     api.writeRecord('property', propertyId, { notes: 'theirs', houseNo: '4' });
-    await syncAround(() => editNotes('mine'));
+    await runDuringSync(() => editNotes('mine'));
     expect(await findProperty()).toMatchObject({ notes: 'mine', houseNo: '4' });
   });
 
   test('does not bring back a pulled row whose deletion is pending', async () => {
     api.writeRecord('property', propertyId, { houseNo: '4' });
-    await syncAround(() => device.deleteRecord('property', propertyId));
+    await runDuringSync(() => device.deleteRecord('property', propertyId));
     expect(await findProperty()).toBeNull();
   });
 
   test('spares a record with a pending edit from a removal', async () => {
     api.writeRecord('property', propertyId, null);
-    await syncAround(() => editNotes());
+    await runDuringSync(() => editNotes());
     expect(await findProperty()).toMatchObject({ notes: 'Hund' });
   });
 
   test('never rewrites an operation in flight', async () => {
     await editNotes('first');
-    await syncAround(() => editNotes('second'));
+    await runDuringSync(() => editNotes('second'));
     const ops = listRequests('/sync/push').flatMap(({ data }) => JSON.parse(data).ops);
     expect(ops.map(({ payload }) => payload)).toEqual([{ notes: 'first' }, { notes: 'second' }]);
   });
@@ -276,7 +276,7 @@ describe('a synced device', () => {
       ]);
     });
 
-    test('retries it with its dependants', async () => {
+    test('retries it with its dependents', async () => {
       await retryOperation(device, (await listQueue())[0].id);
       expect(api.findValues(unitId)).toMatchObject({ label: 'EG links', floor: '1' });
     });

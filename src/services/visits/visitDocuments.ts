@@ -21,7 +21,7 @@ import { queueDocumentEmail } from '../mail/queueEmail';
 import { storeReport } from '../reports/storeReport';
 import { finishVisit, type VisitResult } from './finishVisit';
 
-export interface VisitPaperwork {
+export interface VisitDocumentOptions {
   /** Covers the visit's report and the invoice. */
   signature: SignatureInput | null;
   invoice: InvoiceDraft | null;
@@ -36,7 +36,7 @@ export async function finishVisitWithDocuments(
   transaction: DocumentTransaction,
   appointment: EntityRecord<'appointment'>,
   result: VisitResult,
-  { signature, invoice, sendsEmail }: VisitPaperwork,
+  { signature, invoice, sendsEmail }: VisitDocumentOptions,
 ): Promise<DocumentReference[]> {
   const { db } = transaction.writer;
   const { propertyId } = appointment;

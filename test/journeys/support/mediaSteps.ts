@@ -2,7 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { getField, pressButton } from './controls';
 import { openProperty } from './propertySteps';
 
-/** `[x, y]` as fractions of a picture's width and height. */
+/** `[x, y]` as fractions of an image's width and height. */
 export type Position = [number, number];
 
 export async function openFireplace(page: Page, streetLine: string): Promise<void> {

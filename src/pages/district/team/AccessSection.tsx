@@ -26,13 +26,13 @@ export function AccessSection({ member, onChanged, onHandOver }: AccessSectionPr
   const { formatDateTime, language } = useFormat();
   const { id, name, email, status, invitationExpiresAt } = member;
 
-  const [inviteAgain] = useAction(async () => {
+  const [resendInvitation] = useAction(async () => {
     await inviteMember(session, member, language);
     await onChanged();
     showToast(t('invitation.sent', { email }));
   });
 
-  const [deactivate] = useAction(async () => {
+  const [requestDeactivation] = useAction(async () => {
     const isConfirmed = await confirm({
       title: t('member.deactivateTitle', { name }),
       message: t('member.deactivateMessage'),
@@ -46,7 +46,7 @@ export function AccessSection({ member, onChanged, onHandOver }: AccessSectionPr
     if (await hasWorkload(session.store.db, id)) onHandOver();
   });
 
-  const [reactivate] = useAction(async () => {
+  const [requestReactivation] = useAction(async () => {
     await reactivateMember(session, id);
     await onChanged();
     showToast(t('member.reactivated', { name }));
@@ -64,14 +64,19 @@ export function AccessSection({ member, onChanged, onHandOver }: AccessSectionPr
           icon={Send2}
           label={t('invitation.sendAgain')}
           detail={invitationDetail}
-          onPress={inviteAgain}
+          onPress={resendInvitation}
         />
       )}
       {status === 'deactivated' && (
-        <MenuRow icon={UserTick} label={t('member.reactivate')} onPress={reactivate} />
+        <MenuRow icon={UserTick} label={t('member.reactivate')} onPress={requestReactivation} />
       )}
       {status !== 'deactivated' && id !== session.user.id && (
-        <MenuRow icon={UserRemove} tone="bad" label={t('member.deactivate')} onPress={deactivate} />
+        <MenuRow
+          icon={UserRemove}
+          tone="bad"
+          label={t('member.deactivate')}
+          onPress={requestDeactivation}
+        />
       )}
     </MenuSection>
   );

@@ -46,7 +46,7 @@ export function DeviceSection({ member, onChanged }: DeviceSectionProps): ReactE
     return revokedAt === null && id !== session.device.id;
   }
 
-  const [revoke] = useAction(async (device: DeviceSummary) => {
+  const [revokeDevice] = useAction(async (device: DeviceSummary) => {
     const isConfirmed = await confirm({
       title: t('devices.revokeTitle', { device: getLabel(device) }),
       message: t('devices.revokeMessage', { name: member.name }),
@@ -74,7 +74,7 @@ export function DeviceSection({ member, onChanged }: DeviceSectionProps): ReactE
           tone={device.revokedAt ? 'neutral' : 'accent'}
           label={getLabel(device)}
           detail={getDetail(device)}
-          onPress={isRevocable(device) ? () => revoke(device) : undefined}
+          onPress={isRevocable(device) ? () => revokeDevice(device) : undefined}
         />
       ))}
     </MenuSection>

@@ -16,7 +16,7 @@ interface ImportFailurePanelProps {
 }
 
 export function ImportFailurePanel({
-  failure: { error, retry, codeText = '' },
+  failure: { error, retryImport, codeText = '' },
   onPair,
   onClose,
 }: ImportFailurePanelProps): ReactElement {
@@ -37,7 +37,7 @@ export function ImportFailurePanel({
       {hasErrorCode(error, 'analyzerNotPaired') ? (
         <Button variant="secondary" label={t('pairing.title')} onPress={onPair} />
       ) : (
-        <Button variant="secondary" label={t('common:retry')} onPress={retry} />
+        <Button variant="secondary" label={t('common:retry')} onPress={retryImport} />
       )}
       <Button icon={Edit2} label={t('import.enterManually')} onPress={onClose} />
     </Stack>

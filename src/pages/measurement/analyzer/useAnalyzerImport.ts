@@ -14,7 +14,7 @@ import { importFromFile } from '../../../services/analyzer/fileImport';
 export interface ImportFailure {
   kind: 'failed';
   error: unknown;
-  retry(): unknown;
+  retryImport(): unknown;
   /** The content of a QR code that holds no reading. */
   codeText?: string;
 }
@@ -59,7 +59,7 @@ export function useAnalyzerImport(onReading: AnalyzerImport['acceptReading']): A
 
   async function runImport(
     source: MeasurementSource,
-    failure: Pick<ImportFailure, 'retry' | 'codeText'>,
+    failure: Pick<ImportFailure, 'retryImport' | 'codeText'>,
     loadReadings: (signal: AbortSignal) => Promise<AnalyzerReading[]>,
   ): Promise<void> {
     runningImport.current?.abort();
@@ -84,19 +84,25 @@ export function useAnalyzerImport(onReading: AnalyzerImport['acceptReading']): A
     const onProgress = (progress: number): void =>
       setStep((current) => (current?.kind === 'waiting' ? { ...current, progress } : current));
     setStep({ kind: 'waiting', analyzer, progress: 0 });
-    await runImport('device', { retry: () => importFromAnalyzer(settingChanges) }, (signal) =>
-      analyzer.channel === 'app'
-        ? importFromApp(platform, analyzer.urlScheme, signal)
-        : importOverBluetooth(platform.analyzer.bluetooth, pairedAnalyzer, { signal, onProgress }),
+    await runImport(
+      'device',
+      { retryImport: () => importFromAnalyzer(settingChanges) },
+      (signal) =>
+        analyzer.channel === 'app'
+          ? importFromApp(platform, analyzer.urlScheme, signal)
+          : importOverBluetooth(platform.analyzer.bluetooth, pairedAnalyzer, {
+              signal,
+              onProgress,
+            }),
     );
   }
 
   function importFile(): Promise<void> {
-    return runImport('device', { retry: importFile }, () => importFromFile(platform));
+    return runImport('device', { retryImport: importFile }, () => importFromFile(platform));
   }
 
   function importCode(codeText: string): Promise<void> {
-    return runImport('qr', { retry: openScanner, codeText }, async () =>
+    return runImport('qr', { retryImport: openScanner, codeText }, async () =>
       readAnalyzerText(codeText),
     );
   }
@@ -104,7 +110,7 @@ export function useAnalyzerImport(onReading: AnalyzerImport['acceptReading']): A
   async function openScanner(): Promise<void> {
     if (await platform.analyzer.qrScanner.requestPermission()) return setStep({ kind: 'scanning' });
     const error = new AppError('qrCameraDenied', 'the camera permission is denied');
-    setStep({ kind: 'failed', error, retry: openScanner });
+    setStep({ kind: 'failed', error, retryImport: openScanner });
   }
 
   return {

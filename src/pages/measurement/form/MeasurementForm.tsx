@@ -82,7 +82,7 @@ export function MeasurementForm({
     (appliances.length === 1 && type !== 'newInstallation');
   const evaluation = evaluateEntry(entry, type, resolveLimits(installation ?? {}, district));
   const lastValues = getLastValues(measurements, entry.installationId, original?.takenAt);
-  const [save, isSaving] = useSaveMeasurement({
+  const [saveEntry, isSaving] = useSaveMeasurement({
     type,
     entry,
     evaluation,
@@ -146,7 +146,7 @@ export function MeasurementForm({
             evaluation={evaluation}
             isSaving={isSaving}
             onShowVerdict={showVerdict}
-            onSave={save}
+            onSave={saveEntry}
           />
         )
       }

@@ -55,12 +55,12 @@ export function QuantityField({
     const result = assessment.results.find(({ quantity }) => quantity === name);
     if (result?.status !== 'exceeded') return null;
     return (
-      getOverruledText() ??
+      getOverriddenText() ??
       t('form.aboveLimit', { limit: formatLimit(name, result.limit, language) })
     );
   }
 
-  function getOverruledText(): string | null {
+  function getOverriddenText(): string | null {
     const enteredValue = evaluation.enteredValues[name];
     return value === undefined || enteredValue === undefined || value === enteredValue
       ? null
@@ -90,7 +90,7 @@ export function QuantityField({
       value={text || isActive ? localizedText : calculatedText}
       placeholder={calculatedText}
       error={error}
-      hint={getOverruledText() ?? lastReading}
+      hint={getOverriddenText() ?? lastReading}
       maxLength={MAX_NUMBER_LENGTH}
       inputMode="none"
       autoComplete="off"

@@ -48,8 +48,8 @@ export function QuantitySection({
   const fittingCount = useContentWidth() / (MIN_COLUMN_WIDTH * useTheme().scale);
   const columnCount = fittingCount >= 4 ? 3 : fittingCount >= 2 ? 2 : 1;
   const { language } = useFormat();
-  const { obstacles, values } = evaluation.assessment;
-  const calculationHint = obstacles.includes('o2OfAir')
+  const { blockingConditions, values } = evaluation.assessment;
+  const calculationHint = blockingConditions.includes('o2OfAir')
     ? t('statements.o2OfAir')
     : summarizeValues(values, ['airRatio'], language);
 

@@ -28,7 +28,7 @@ export function useSaveMeasurement({
   draft,
   focus,
   ...request
-}: SaveOptions): [save: () => unknown, isSaving: boolean] {
+}: SaveOptions): [saveEntry: () => unknown, isSaving: boolean] {
   const { t } = useTranslation('measurement');
   const { getValueLabel } = useRecordLabels();
   const { showToast } = useToast();

@@ -20,10 +20,10 @@ const ATTEMPTS = [
 ];
 
 /**
- * Returns the bytes of the QR code in a picture. `loadImage` scales the picture so that its
+ * Returns the bytes of the QR code in an image. `loadImage` scales the image so that its
  * shorter side has `side` pixels.
  */
-export async function decodeQrPicture(
+export async function decodeQrImage(
   loadImage: (side: number) => Promise<PixelImage>,
   onProgress?: (fraction: number) => void,
 ): Promise<Uint8Array> {

@@ -82,7 +82,7 @@ const MarkShape = memo(function MarkShape({ mark, ...canvasSize }: { mark: Mark 
 });
 
 /** Fills its parent with the part `box` of a drawing, or with all of it. */
-export function MarksPicture({ marks, canvasSize, box }: Drawing & { box?: Box }): ReactElement {
+export function MarksSvg({ marks, canvasSize, box }: Drawing & { box?: Box }): ReactElement {
   return (
     <Svg width="100%" height="100%" viewBox={formatViewBox(box ?? { x: 0, y: 0, ...canvasSize })}>
       {marks.map((mark) => (

@@ -3,7 +3,7 @@ import { toUint8Array } from 'js-base64';
 
 const JPEG_QUALITY = 0.9;
 
-export async function cropPicture(uri: string, side: number): Promise<Uint8Array> {
+export async function cropImage(uri: string, side: number): Promise<Uint8Array> {
   const context = ImageManipulator.manipulate(uri);
   // The rendered size is upright, whereas the size that a camera reports can ignore rotation.
   const original = await context.renderAsync();
