@@ -37,7 +37,7 @@ export function runMarkRestored(): Promise<void> {
   return runWithContext(async (context) => {
     await markDatabaseRestored(context);
     console.log(
-      'Marked the database as restored. Devices resend what it lacks at their next sync.',
+      'Marked the database as restored. Users sign in again, and their devices resend what it lacks. Office keys and calendar feeds must be created again.',
     );
   });
 }

@@ -1,7 +1,9 @@
 import type { ServerFeature } from '../feature';
 import { accountsMigration } from './migration';
+import { advanceNumbering } from './numbering';
 import { startResetCodeDelivery } from './resetCodeDelivery';
 import { registerAuthRoutes, registerPublicAuthRoutes } from './routes';
+import { expireAllTokens } from './tokens';
 
 export const authFeature: ServerFeature = {
   migrations: { '0002-accounts': accountsMigration },
@@ -20,4 +22,9 @@ export const authFeature: ServerFeature = {
   registerRoutes: registerAuthRoutes,
   registerPublicRoutes: registerPublicAuthRoutes,
   startWorkers: startResetCodeDelivery,
+  async onDatabaseRestored(db) {
+    await expireAllTokens(db);
+    await db.deleteFrom('accountCode').execute();
+    await advanceNumbering(db);
+  },
 };

@@ -11,6 +11,7 @@ export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 export const REFRESH_TOKEN_LIFETIME_MS = 90 * DAY_MS;
 // Each repeat of a refresh issues a successor, and any one of the responses may have arrived.
 const MAXIMUM_SUCCESSOR_COUNT = 20;
+const EXPIRED_COLUMNS = { accessExpiresAt: new Date(0), refreshExpiresAt: new Date(0) };
 
 /** Revocation is checked before expiry, so that a device learns of it however late it connects. */
 export async function verifyToken(
@@ -107,13 +108,13 @@ export async function signOutUser(
   await signalUser(db, userId);
 }
 
+export async function expireAllTokens(db: ServerDatabase): Promise<void> {
+  await db.updateTable('tokenPair').set(EXPIRED_COLUMNS).execute();
+}
+
 /** The rows stay, so that a later revocation still reaches the device. */
 async function expireTokens(db: ServerDatabase, deviceId: string): Promise<void> {
-  await db
-    .updateTable('tokenPair')
-    .set({ accessExpiresAt: new Date(0), refreshExpiresAt: new Date(0) })
-    .where('deviceId', '=', deviceId)
-    .execute();
+  await db.updateTable('tokenPair').set(EXPIRED_COLUMNS).where('deviceId', '=', deviceId).execute();
 }
 
 /** Without the lock, a refresh could issue a pair that a concurrent sign-out does not see. */

@@ -6,6 +6,7 @@ import { registerFeedRoute, registerFeedSettingsRoutes } from './routes';
 export const calendarFeedFeature: ServerFeature = {
   migrations: { '0012-calendar-feed': calendarFeedMigration },
   onRecordsWritten: { user: deleteFeedsOfInactiveUsers },
+  onDatabaseRestored: (db) => db.deleteFrom('calendarFeed').execute(),
   registerRoutes: registerFeedSettingsRoutes,
   registerPublicRoutes: registerFeedRoute,
 };

@@ -6,6 +6,7 @@ import { registerExportRoutes } from './routes';
 export const exportsFeature: ServerFeature = {
   migrations: { '0013-exports': exportsMigration },
   errorStatuses: { journalEmpty: 404 },
+  onDatabaseRestored: (db) => db.deleteFrom('archiveLink').execute(),
   registerRoutes: registerExportRoutes,
   registerPublicRoutes: registerArchiveDownload,
 };

@@ -11,6 +11,7 @@ export const officeFeature: ServerFeature = {
     appointmentDone: 409,
     appointmentDeleted: 410,
   },
+  onDatabaseRestored: (db) => db.deleteFrom('officeKey').execute(),
   registerRoutes: registerOfficeKeyRoutes,
   registerPublicRoutes: registerOfficeApi,
 };

@@ -21,6 +21,9 @@ beforeEach(async () => {
 async function restoreServer(): Promise<void> {
   await restoreBackup(fixture.server.context, backup);
   await markDatabaseRestored(fixture.server.context);
+  // Replaces signing in again, which restoredAccounts.test.ts covers.
+  const accessExpiresAt = new Date(Date.now() + 600_000);
+  await fixture.server.context.db.updateTable('tokenPair').set({ accessExpiresAt }).execute();
 }
 
 async function syncContactEdit(device: TestDevice, changes: object): Promise<void> {

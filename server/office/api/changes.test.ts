@@ -1,9 +1,17 @@
 import { setUpOfficeFixture } from '../../../test/support/officeFixture';
 import { TEST_FILE_BYTES } from '../../../test/support/testRecords';
 import { markDatabaseRestored } from '../../sync/restore/markRestored';
+import { createOfficeKey } from '../officeKeys';
 
-const { fixture, callOfficeApi, writeAsMaster, issueInvoice, uploadPdf, createOtherDistrict } =
-  setUpOfficeFixture();
+const {
+  fixture,
+  officeKey,
+  callOfficeApi,
+  writeAsMaster,
+  issueInvoice,
+  uploadPdf,
+  createOtherDistrict,
+} = setUpOfficeFixture();
 let cursor: string | undefined;
 
 beforeEach(() => {
@@ -102,7 +110,9 @@ describe('a cursor is refused', () => {
 
   test('after a restore', async () => {
     await readNewChanges();
-    await markDatabaseRestored(fixture.server.context);
+    const { context } = fixture.server;
+    await markDatabaseRestored(context);
+    Object.assign(officeKey, await createOfficeKey(context, fixture.districtId, 'PC'));
     expect(await getErrorCode()).toBe('epochChanged');
   });
 });

@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { advanceNumbering } from '../../auth/numbering';
 import type { ServerContext } from '../../context';
+import type { ServerDatabase } from '../../database/database';
+
+declare module '../../feature' {
+  interface ServerFeature {
+    /** Invalidates the feature's secrets, which may have been revoked after the backup. */
+    onDatabaseRestored?(db: ServerDatabase): Promise<unknown>;
+  }
+}
 
 const VERSION_ORIGIN_MS = Date.UTC(2025, 0, 1);
 const MINIMUM_VERSION_GAP = 1_000_000;
@@ -11,7 +18,7 @@ const MINIMUM_VERSION_GAP = 1_000_000;
  * ids and device numbers jump above those that were handed out after the backup.
  */
 export function markDatabaseRestored(
-  context: Pick<ServerContext, 'db' | 'getNow'>,
+  context: Pick<ServerContext, 'db' | 'getNow' | 'features'>,
 ): Promise<string> {
   const epoch = randomUUID();
   // The backup may be older than an earlier restore, whose versions only the time can exceed.
@@ -24,7 +31,7 @@ export function markDatabaseRestored(
         minimumVersion: sql`greatest("minimumVersion" + ${MINIMUM_VERSION_GAP}, ${elapsedSeconds})`,
       })
       .execute();
-    await advanceNumbering(db);
+    for (const feature of context.features) await feature.onDatabaseRestored?.(db);
     return epoch;
   });
 }

@@ -1,8 +1,9 @@
-import type { Expression } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { EntityName } from '../../domain/entities/registry';
 import type { UntypedValues } from '../../domain/entities/validation';
 import type { ComparisonRequest, RecordReference } from '../../domain/sync/protocol';
 import { listFileKeys } from '../../domain/sync/recordValues';
+import { listReferencesTo } from '../../domain/sync/references';
 import type { Database } from '../schema';
 import { filterLocalFiles } from './fileQueries';
 import { enqueueOperations, type NewOperation } from './operationQueue';
@@ -67,6 +68,22 @@ export async function enqueueDeletionRecoveries(
     .execute();
   const operations = deletions.map((deletion) => buildRecovery(deletion, {}, []));
   await enqueueOperations({ ...dependencies, db }, operations);
+}
+
+/** Rewrites records and operations for a user whom a restore removed and who was invited again. */
+export async function replaceUserId(db: Database, formerId: string, userId: string): Promise<void> {
+  for (const { entity, name } of listReferencesTo('user')) {
+    await sql`
+      update ${sql.table(entity)} set ${sql.ref(name)} = ${userId}
+      where ${sql.ref(name)} = ${formerId}`.execute(db);
+    const path = `$.${name}`;
+    await db
+      .updateTable('syncOp')
+      .set({ payload: sql`json_set(payload, ${path}, ${userId})` })
+      .where('entity', '=', entity)
+      .where(sql`json_extract(payload, ${path})`, '=', formerId)
+      .execute();
+  }
 }
 
 /** A comparison that was interrupted starts again from the first entity. */

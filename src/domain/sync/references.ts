@@ -26,7 +26,11 @@ export function listReferencesFrom(entity: EntityName): ReferenceField[] {
   return REFERENCE_FIELDS.filter((field) => field.entity === entity);
 }
 
+export function listReferencesTo(target: EntityName): ReferenceField[] {
+  return REFERENCE_FIELDS.filter((field) => field.target === target);
+}
+
 /** The fields whose records are deleted or changed when a `target` record is deleted. */
 export function listDependentFields(target: EntityName): ReferenceField[] {
-  return REFERENCE_FIELDS.filter((field) => field.target === target && field.onDelete !== 'keep');
+  return listReferencesTo(target).filter((field) => field.onDelete !== 'keep');
 }

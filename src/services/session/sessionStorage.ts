@@ -43,12 +43,12 @@ export async function saveIdentity(ports: StoragePorts, identity: SessionIdentit
   await ports.secureStorage.setItem(key, JSON.stringify(identity));
 }
 
-/** Names the user's database and file directory. User ids repeat if a server is set up anew. */
+/** Names the user's database and file directory. A restore of the server can change a user's id. */
 export function buildStorageName(
   ports: StoragePorts,
   { serverUrl, user }: SessionIdentity,
 ): Promise<string> {
-  return hashParts(ports, [serverUrl, user.districtId, user.id]);
+  return hashParts(ports, [serverUrl, user.districtId, user.email]);
 }
 
 async function buildIdentityKey(

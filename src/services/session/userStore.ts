@@ -1,18 +1,25 @@
 import { openStore } from '../../database/openStore';
 import { findLocalValue, saveLocalValue } from '../../database/queries/localValues';
 import type { Store } from '../../database/store';
+import { replaceUserId } from '../../database/sync/recoveryQueries';
 import type { Platform } from '../../ports/platform';
 import { buildStorageName, loadIdentity, type SessionIdentity } from './sessionStorage';
 
 const DEVICE_ID_KEY = 'deviceId';
+const USER_ID_KEY = 'userId';
 
 export async function openUserStore(platform: Platform, identity: SessionIdentity): Promise<Store> {
   const storageName = await buildStorageName(platform, identity);
   return openStore(await platform.sqlite.openDatabase(`${storageName}.db`), platform);
 }
 
-export function bindStoreToDevice(store: Store, { device }: SessionIdentity): Promise<void> {
-  return saveLocalValue(store.db, DEVICE_ID_KEY, device.id);
+export function bindStoreToDevice(store: Store, { device, user }: SessionIdentity): Promise<void> {
+  return store.write(async ({ db }) => {
+    const formerUserId = await findLocalValue<string>(db, USER_ID_KEY);
+    if (formerUserId && formerUserId !== user.id) await replaceUserId(db, formerUserId, user.id);
+    await saveLocalValue(db, USER_ID_KEY, user.id);
+    await saveLocalValue(db, DEVICE_ID_KEY, device.id);
+  });
 }
 
 /**
