@@ -232,6 +232,7 @@ create table "measurement" (
   "source" text not null,
   "analyzerId" text,
   "values" json not null,
+  "coOverrange" boolean not null,
   "checkResults" json not null,
   "meterNo" text,
   "limits" json,

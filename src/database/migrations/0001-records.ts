@@ -201,6 +201,7 @@ CREATE TABLE "measurement" (
   "source" TEXT,
   "analyzerId" TEXT,
   "values" TEXT,
+  "coOverrange" INTEGER,
   "checkResults" TEXT,
   "meterNo" TEXT,
   "limits" TEXT,

@@ -20,6 +20,7 @@ export type MeasurementSource = (typeof MEASUREMENT_SOURCES)[number];
 export interface Revision {
   replacedAt: string;
   values: MeasurementValues;
+  coOverrange: boolean;
   checkResults: CheckResults;
   limits: AppliedLimits | null;
   meterNo: string | null;
@@ -29,6 +30,7 @@ export interface Revision {
 const revisionSchema = yup.object({
   replacedAt: timestampSchema,
   values: valuesSchema,
+  coOverrange: yup.boolean().default(false),
   checkResults: checkResultsSchema,
   limits: appliedLimitsSchema.nullable().default(null),
   meterNo: textSchema.nullable(),
@@ -46,6 +48,8 @@ export const measurement = describeEntity(
     source: withDefault(field.choice(MEASUREMENT_SOURCES), 'manual'),
     analyzerId: optional(field.text()),
     values: field.json(valuesSchema),
+    /** CO has no value because it was above the analyzer's range. */
+    coOverrange: field.flag(),
     checkResults: withDefault(field.json(checkResultsSchema), {}),
     meterNo: optional(field.text()),
     /** The server resolves them from the installation if a record arrives without. */
@@ -63,6 +67,7 @@ export const measurement = describeEntity(
     mergeGroups: [
       [
         'values',
+        'coOverrange',
         'checkResults',
         'limits',
         'verdict',

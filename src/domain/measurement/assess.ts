@@ -38,6 +38,8 @@ export type Verdict = (typeof VERDICTS)[number];
 
 export interface Readings {
   values: Partial<Record<QuantityName, number | null>>;
+  /** CO was above the analyzer's range, which exceeds any limit. */
+  coOverrange?: boolean;
   /** Defaults to `routine`. */
   type?: MeasurementType;
   checkResults?: CheckResults;
@@ -85,13 +87,19 @@ export function assessRecord(record: Readings & { limits: AppliedLimits | null }
     ...(coversFlueGas && enforceCoLimit(limits)),
     ...(coversLeak && { leakRate_lh: LEAK_THRESHOLD }),
   };
-  const results = LIMITED_QUANTITIES.flatMap((quantity) => {
+  const results = LIMITED_QUANTITIES.flatMap<LimitResult>((quantity) => {
     const limit = quantityLimits[quantity];
     const uncertainty = quantity === 'loss_pct' ? limits.lossUncertainty_pct : 0;
-    return limit ? compareWithLimit(quantity, limit, exactValues, uncertainty) : [];
+    if (!limit) return [];
+    const result = compareWithLimit(quantity, limit, exactValues, uncertainty);
+    return quantity === 'co_ppm' && record.coOverrange
+      ? { ...result, status: 'exceeded', value: null }
+      : result;
   });
 
-  const missingInputs = listMissingInputs(results, values, limits);
+  const missingInputs = listMissingInputs(results, values, limits).filter(
+    (name) => name !== 'co_ppm' || !record.coOverrange,
+  );
   if (coversFlueGas && limits.fuel === null) missingInputs.unshift('fuel');
   // A routine measurement may be taken without an inspection; the other types include one.
   if (type !== 'routine' && CHECK_ITEMS[type].some((item) => !checkResults[item])) {

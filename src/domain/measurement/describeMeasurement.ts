@@ -71,7 +71,8 @@ export function describeMeasurement(
     const value = assessment.values[name];
     const result = assessment.results.find(({ quantity }) => quantity === name);
     if (value === undefined && !result) return [];
-    const valueText = value === undefined ? '–' : formatQuantity(name, value, language);
+    const emptyText = result?.status === 'exceeded' && result.value === null ? t('overrange') : '–';
+    const valueText = value === undefined ? emptyText : formatQuantity(name, value, language);
     return { label: t(`quantities.${name}`), value: valueText, ...describeLimit(result, language) };
   });
   if (meterNo) {
@@ -155,7 +156,8 @@ function describeExceededLimit(result: LimitResult, language: Language): string 
   const { paragraph } = describeLimit(result, language);
   if (quantity === 'oilDerivative') return t('statements.oilDerivative', { paragraph });
 
-  const value = formatQuantity(quantity, result.value ?? 0, language);
+  const value =
+    result.value === null ? t('overrange') : formatQuantity(quantity, result.value, language);
   return t(quantity === 'leakRate_lh' ? 'statements.leak' : 'statements.exceeded', {
     label: t(`quantities.${quantity}`),
     value: isLowerBound ? t('atLeast', { value }) : value,

@@ -3,7 +3,7 @@ import type { AppliedLimits } from './appliedLimits';
 import { assessRecord, type Assessment } from './assess';
 import type { MeasurementType } from './checkItems';
 import { listFieldGroups, type FieldGroup } from './formLayout';
-import type { MeasurementEntry } from './measurementEntry';
+import { isCoOverrange, type MeasurementEntry } from './measurementEntry';
 import {
   listOutOfRange,
   QUANTITIES,
@@ -27,10 +27,12 @@ const THREE_DECIMALS_PATTERN = /^\d+[.,]\d{3}$/;
 
 /** Parses and assesses the fields that the form shows for `type` and the fuel in `limits`. */
 export function evaluateEntry(
-  { texts, checkResults }: MeasurementEntry,
+  entry: MeasurementEntry,
   type: MeasurementType,
   limits: AppliedLimits,
 ): EntryEvaluation {
+  const { texts, checkResults } = entry;
+  const coOverrange = isCoOverrange(entry);
   const groups = listFieldGroups(type, limits);
   const problems: EntryEvaluation['problems'] = {};
   const values: MeasurementValues = {};
@@ -42,12 +44,12 @@ export function evaluateEntry(
     else values[name] = Number(parsed.value);
   }
 
-  const assessment = assessRecord({ type, values, checkResults, limits });
+  const assessment = assessRecord({ type, values, coOverrange, checkResults, limits });
   // CO as measured keeps its range when it was filled from the undiluted value.
   for (const name of listOutOfRange({ ...values, co_ppm: assessment.values.co_ppm })) {
     problems[name] = 'outOfRange';
   }
-  const isEmpty = Object.keys({ ...values, ...checkResults }).length === 0;
+  const isEmpty = !coOverrange && Object.keys({ ...values, ...checkResults }).length === 0;
   const isBlocked = Object.keys(problems).length > 0;
   return { groups, problems, isBlocked, enteredValues: values, isEmpty, assessment };
 }

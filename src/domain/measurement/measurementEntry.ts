@@ -51,10 +51,11 @@ export function createCorrectionEntry(record: EntityValues<'measurement'>): Meas
   const { installationId, source, analyzerId, checkResults } = record;
   const values = omitCalculatedValues(record.values, record.limits);
   const importedValues = source === 'manual' ? {} : values;
+  const overrange: QuantityName[] = record.coOverrange ? ['co_ppm'] : [];
   return {
     installationId,
     texts: convertToTexts(values),
-    reading: { name: '', values: importedValues, overrange: [], analyzerId, measuredAt: null },
+    reading: { name: '', values: importedValues, overrange, analyzerId, measuredAt: null },
     source,
     checkResults,
     meterNo: record.meterNo ?? '',
@@ -69,7 +70,8 @@ export function enterText(
   text: string,
 ): MeasurementEntry {
   const { reading } = entry;
-  const isImported = (quantity: QuantityName): boolean => reading?.values[quantity] !== undefined;
+  const isImported = (quantity: QuantityName): boolean =>
+    reading !== null && (quantity in reading.values || reading.overrange.includes(quantity));
   const changedNames = [name, ...((text && REPLACED_QUANTITIES[name]) || [])];
   const changesImport = changedNames.some(isImported);
   if (changesImport) changedNames.push(...listDependents(name, entry.texts).filter(isImported));
@@ -94,6 +96,13 @@ export function applyReading(
     ...newNames.flatMap((name) => [name, ...(REPLACED_QUANTITIES[name] ?? [])]),
   ]);
   return { ...entry, texts: { ...keptTexts, ...convertToTexts(reading.values) }, reading, source };
+}
+
+/** Whether the analyzer reported CO above its range, and no typed value has replaced that. */
+export function isCoOverrange({ reading, texts }: MeasurementEntry): boolean {
+  if (!reading || texts.co_ppm) return false;
+  if (texts.coUndiluted_ppm && reading.values.coUndiluted_ppm === undefined) return false;
+  return reading.overrange.includes('co_ppm') || reading.overrange.includes('coUndiluted_ppm');
 }
 
 function listDependents(name: QuantityName, texts: QuantityTexts): QuantityName[] {

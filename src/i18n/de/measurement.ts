@@ -86,6 +86,7 @@ export const measurement: typeof english = {
     aboveLimitTable: 'Für Festbrennstoffkessel über {{output}} kW kennt Kehrtag keine Grenzwerte.',
     service: 'Ab {{limit}} CO unverdünnt wird eine Wartung empfohlen.',
   },
+  overrange: 'Messbereich überschritten',
   atLeast: 'mindestens {{value}}',
   districtLimit: 'Vorgabe des Bezirks',
   limit: 'Grenzwert {{limit}}',

@@ -84,6 +84,7 @@ export const measurement = {
     aboveLimitTable: 'Kehrtag holds no limits for solid-fuel boilers above {{output}} kW.',
     service: 'From {{limit}} of undiluted CO, a service is advised.',
   },
+  overrange: 'beyond the measuring range',
   atLeast: 'at least {{value}}',
   districtLimit: 'district limit',
   limit: 'Limit {{limit}}',

@@ -3,6 +3,7 @@ import { createTestDistrict } from '../../../test/support/testAccounts';
 import { createTestDevice } from '../../../test/support/testDevice';
 import { startTestServer } from '../../../test/support/testServer';
 import {
+  applyReading,
   createCorrectionEntry,
   createEmptyEntry,
   enterText,
@@ -140,6 +141,43 @@ describe("the server's verdict", () => {
     expect(await pushMeasurement(id, 1, { notes: 'Filter' })).toMatchObject({
       notes: 'Filter',
       passed: true,
+    });
+  });
+});
+
+describe("CO above the analyzer's range", () => {
+  async function saveOverrange() {
+    const reading = { name: '', values: { o2_pct: 4 }, overrange: ['co_ppm'], analyzerId: null };
+    const entry = applyReading(createEmptyEntry(await createGasBoiler()), reading, 'device');
+    return saveMeasurement(device, { type: 'routine', entry });
+  }
+
+  async function saveCorrection(name, text) {
+    const original = await saveOverrange();
+    const entry = enterText(createCorrectionEntry(original), name, text);
+    return saveMeasurement(device, { type: 'routine', entry, measurementId: original.id });
+  }
+
+  test('fails with its reason and repeat date, on the server too', async () => {
+    const { id } = await saveOverrange();
+    await device.sync.syncNow();
+    expect(await device.findRecord('measurement', id)).toMatchObject({
+      version: 1,
+      verdict: 'fail',
+      repeatDueOn: '2027-02-18',
+      defects: [expect.stringContaining('Messbereich überschritten')],
+    });
+  });
+
+  test('still fails after another value is corrected', async () => {
+    expect(await saveCorrection('o2_pct', '5')).toMatchObject({ verdict: 'fail' });
+  });
+
+  test('is replaced by a typed CO value', async () => {
+    expect(await saveCorrection('co_ppm', '12')).toMatchObject({
+      coOverrange: false,
+      source: 'manual',
+      revisions: [{ coOverrange: true }],
     });
   });
 });

@@ -6,7 +6,7 @@ import { assessRecord, getRepeatDate } from '../../domain/measurement/assess';
 import type { MeasurementType } from '../../domain/measurement/checkItems';
 import { listFailures } from '../../domain/measurement/describeMeasurement';
 import { evaluateEntry } from '../../domain/measurement/evaluateEntry';
-import type { MeasurementEntry } from '../../domain/measurement/measurementEntry';
+import { isCoOverrange, type MeasurementEntry } from '../../domain/measurement/measurementEntry';
 import { proposeDefect } from '../../domain/measurement/proposeDefect';
 import { getRecordedValues } from '../../domain/measurement/recordedValues';
 import { resolveLimits } from '../../domain/measurement/resolveLimits';
@@ -45,6 +45,7 @@ export function saveMeasurement(
 
     const fields = {
       values: getRecordedValues(assessment),
+      coOverrange: isCoOverrange(entry),
       limits: assessment.limits,
       checkResults: entry.checkResults,
       defects: listFailures(assessment, district.documentLanguage),
@@ -56,8 +57,16 @@ export function saveMeasurement(
     };
 
     if (original) {
-      const { values, checkResults, limits, meterNo, notes } = original;
-      const revision = { replacedAt: now, values, checkResults, limits, meterNo, notes };
+      const { values, coOverrange, checkResults, limits, meterNo, notes } = original;
+      const revision = {
+        replacedAt: now,
+        values,
+        coOverrange,
+        checkResults,
+        limits,
+        meterNo,
+        notes,
+      };
       const revisions = [...original.revisions, revision];
       return writer.updateRecord('measurement', original.id, { ...fields, revisions });
     }

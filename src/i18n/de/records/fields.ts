@@ -94,6 +94,7 @@ export const fields: typeof english = {
   measurementDoneOn: 'Letzte Messung',
   measurementDueOn: 'Nächste Messung',
   measurementId: 'Messung',
+  coOverrange: 'CO über dem Messbereich',
   meterNo: 'Zählernummer',
   mobile: 'Mobil',
   model: 'Typ',

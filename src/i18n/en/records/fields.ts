@@ -93,6 +93,7 @@ export const fields = {
   measurementDoneOn: 'Last measurement',
   measurementDueOn: 'Next measurement',
   measurementId: 'Measurement',
+  coOverrange: 'CO beyond the measuring range',
   meterNo: 'Meter number',
   mobile: 'Mobile',
   model: 'Model',
