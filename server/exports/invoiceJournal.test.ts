@@ -31,6 +31,19 @@ test('a cancellation has negative numbers and is linked to its invoice', async (
   ]);
 });
 
+test('a second cancellation of one invoice is listed without amounts', async () => {
+  const { id: cancelsInvoiceId } = await issueInvoice();
+  const items = [{ text: 'Kehren', qty: '-1', unitPrice: '10.00' }];
+  const cancellation = { cancelsInvoiceId, items, total: '-11.90' };
+  await issueInvoice({ ...cancellation, number: 'U3', createdAt: '2026-03-02T08:00:00.000Z' });
+  await issueInvoice({ ...cancellation, number: 'U4', createdAt: '2026-03-02T09:00:00.000Z' });
+  expect((await readRows()).map((row) => [row.Art, row['Brutto (EUR)']])).toEqual([
+    ['Rechnung', '11,90'],
+    ['Storno', '-11,90'],
+    ['Doppeltes Storno', '0,00'],
+  ]);
+});
+
 test("users' text stays in its cell and is no formula", async () => {
   const text = '=HYPERLINK("a";"b")\r\n=1';
   const recipient = recipientSchema.cast({ name: text, street: text, city: text });

@@ -20,6 +20,7 @@ interface JournalInvoice extends EntityRecord<'invoice'> {
   journalDate: string;
   originalNumber: string | null;
   cancellationNumbers: string | null;
+  isRepeatedCancellation: boolean;
   userName: string | null;
 }
 
@@ -27,7 +28,7 @@ const COLUMNS: Record<string, (invoice: JournalInvoice & InvoiceTotals) => strin
   Rechnungsnummer: ({ number }) => formatTextCell(number),
   Rechnungsdatum: ({ journalDate }) => formatDateCell(journalDate),
   Leistungsdatum: ({ serviceDate }) => formatDateCell(serviceDate),
-  Art: ({ cancelsInvoiceId }) => (cancelsInvoiceId ? 'Storno' : 'Rechnung'),
+  Art: formatKind,
   Kundennummer: ({ customerNo }) => formatTextCell(customerNo),
   Empfänger: ({ recipient }) => formatTextCell(recipient?.name),
   Straße: ({ recipient }) => formatTextCell(recipient?.street),
@@ -72,8 +73,14 @@ export function buildInvoiceJournal(
   });
 }
 
+function formatKind({ cancelsInvoiceId, isRepeatedCancellation }: JournalInvoice): string {
+  if (isRepeatedCancellation) return 'Doppeltes Storno';
+  return cancelsInvoiceId ? 'Storno' : 'Rechnung';
+}
+
 function formatRow(invoice: JournalInvoice): string[] {
-  const values = { ...invoice, ...calculateTotals(invoice.items, invoice.taxRate) };
+  const items = invoice.isRepeatedCancellation ? [] : invoice.items;
+  const values = { ...invoice, ...calculateTotals(items, invoice.taxRate) };
   return Object.values(COLUMNS).map((formatCell) => formatCell(values));
 }
 
@@ -94,6 +101,12 @@ function readInvoices(
         where cancellation."propertyId" = invoice."propertyId"
           and cancellation."cancelsInvoiceId" = invoice.id
       )`.as('cancellationNumbers'),
+      sql<boolean>`(invoice."cancelsInvoiceId" is not null and invoice.id != (
+        select id from invoice as cancellation
+        where cancellation."propertyId" = invoice."propertyId"
+          and cancellation."cancelsInvoiceId" = invoice."cancelsInvoiceId"
+        order by "createdAt", id limit 1
+      ))`.as('isRepeatedCancellation'),
       sql<string | null>`(select name from "user" where id = invoice."userId")`.as('userName'),
     ])
     .where('districtId', '=', districtId)

@@ -73,13 +73,14 @@ export function checkMasterFields(
 export async function isFormerHolder(
   db: ServerDatabase,
   userId: string,
-  propertyId: string,
+  recordId: string,
+  entity: 'property' | 'appointment' = 'property',
 ): Promise<boolean> {
   const eviction = await db
     .selectFrom('eviction')
     .select('stamp')
-    .where('entity', '=', 'property')
-    .where('recordId', '=', propertyId)
+    .where('entity', '=', entity)
+    .where('recordId', '=', recordId)
     .where('audience', '=', userId)
     .executeTakeFirst();
   return eviction !== undefined;

@@ -14,8 +14,8 @@ import { assignToHolder } from '../write/assignment';
 import { checkPropertyUnchanged, resolveDeletedReferences, saveValues } from '../write/mutations';
 import { isDeleted, type RecordState } from '../write/recordState';
 import { addPropertyId, getReferencedProperty } from '../write/referenceChecks';
-import { flagLateWork } from './lateWork';
 import type { PushContext } from './pushContext';
+import { flagForReview } from './reviewFlags';
 
 /** Creates a record that has no row, though it may have a tombstone. */
 export async function applyCreate(
@@ -57,7 +57,7 @@ async function createUnderProperty(
 
   const state = await saveValues(unit, reference, values, minimumVersion);
   if (wasReassigned || wasDeleted) {
-    await flagLateWork(push, state, property.recordId, wasReassigned ? 'reassigned' : 'deleted');
+    await flagForReview(push, state, property.recordId, wasReassigned ? 'reassigned' : 'deleted');
   }
   return state;
 }

@@ -9,14 +9,26 @@ import { applyCreate } from './applyCreate';
 import { applyEdit, applyEditToDeleted } from './applyEdit';
 import { isOwnLateRecord } from './lateWork';
 import { listLaterEntries, type Operation, type Outcome, type PushContext } from './pushContext';
+import { applyRecordRules } from './rules/recordRules';
 
 /** Throws an `AppError` to refuse the operation. */
 export async function applyOperation(push: PushContext, operation: Operation): Promise<Outcome> {
-  const { entity, recordId, op, baseVersion, payload } = operation;
+  const { entity, recordId, op } = operation;
   const state = await push.unit.cache.findState(entity, recordId);
   if (state && state.districtId !== push.principal.districtId) throw createNotAssignedError();
   if (op === 'recover') return applyRecovery(push, operation, state);
   if (op === 'delete') return applyDelete(push, operation, state);
+  const outcome = await applyUpsert(push, operation, state);
+  await applyRecordRules(push, state, await push.unit.cache.getState(entity, recordId));
+  return outcome;
+}
+
+async function applyUpsert(
+  push: PushContext,
+  operation: Operation,
+  state: RecordState | null,
+): Promise<Outcome> {
+  const { entity, recordId, baseVersion, payload } = operation;
   if (state && !isDeleted(state)) return applyEdit(push, operation, state);
   if (state && !isWholeNewRecord(operation)) return applyEditToDeleted(push, operation, state);
   if (baseVersion > 0) throw new AppError('recordNotFound', `${entity} ${recordId} does not exist`);

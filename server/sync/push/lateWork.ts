@@ -1,46 +1,22 @@
-import { deriveRecordId } from '../../../src/domain/entities/recordId';
-import { getEntity, type EntityValues } from '../../../src/domain/entities/registry';
-import { buildValues, type UntypedValues } from '../../../src/domain/entities/validation';
+import { getEntity } from '../../../src/domain/entities/registry';
+import type { UntypedValues } from '../../../src/domain/entities/validation';
 import { isFinalRecord } from '../../../src/domain/sync/finality';
 import type { RecordReference } from '../../../src/domain/sync/protocol';
-import { saveValues } from '../write/mutations';
 import type { RecordState } from '../write/recordState';
 import type { PushContext } from './pushContext';
+import { getFlagId } from './reviewFlags';
 
 // Late work reaches the server after its property was reassigned or deleted.
-
-export type ReviewReason = EntityValues<'reviewFlag'>['reason'];
-
-export async function flagLateWork(
-  { unit, principal }: PushContext,
-  { entity, recordId }: RecordReference,
-  propertyId: string,
-  reason: ReviewReason,
-): Promise<void> {
-  const values = buildValues('reviewFlag', {
-    propertyId,
-    userId: principal.userId,
-    entity,
-    recordId,
-    reason,
-    createdAt: unit.now.toISOString(),
-  });
-  await saveValues(
-    unit,
-    { entity: 'reviewFlag', recordId: getFlagId({ entity, recordId }) },
-    values,
-  );
-}
 
 /** The queue that created a late record may go on to edit or delete it. */
 export async function isOwnLateRecord(
   { unit, principal }: PushContext,
   reference: RecordReference,
 ): Promise<boolean> {
-  const flag = await unit.cache.findState('reviewFlag', getFlagId(reference));
+  const flag = await unit.cache.findState('reviewFlag', getFlagId(reference, 'reassigned'));
   if (!flag) return false;
-  const { userId, reason, reviewedAt } = flag.values;
-  return userId === principal.userId && reason === 'reassigned' && reviewedAt === null;
+  const { userId, reviewedAt } = flag.values;
+  return userId === principal.userId && reviewedAt === null;
 }
 
 /** Whether `payload` only adds the PDF to a document that the same user issued. */
@@ -61,8 +37,4 @@ export async function isOwnDocumentFile(
     .where('userId', '=', principal.userId)
     .executeTakeFirst();
   return creation !== undefined;
-}
-
-function getFlagId({ entity, recordId }: RecordReference): string {
-  return deriveRecordId(recordId, `${entity}/reviewFlag`);
 }

@@ -18,6 +18,7 @@ export interface PushContext {
   storedHistory: HistoryByRecord;
   /** The deleted properties that this push has brought back. */
   restoredPropertyIds: Set<string>;
+  operations: readonly Operation[];
 }
 
 /** Reads what the operations need, in a number of queries that does not grow with theirs. */
@@ -42,7 +43,7 @@ export async function createPushContext(
   }
   await unit.cache.loadPropertyRecords(cascadePropertyIds);
   const storedHistory = await loadHistory(unit.db, historyRanges);
-  return { unit, principal, storedHistory, restoredPropertyIds: new Set() };
+  return { unit, principal, storedHistory, restoredPropertyIds: new Set(), operations };
 }
 
 function isCascadingDelete({ op, entity }: Operation): boolean {

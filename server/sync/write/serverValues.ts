@@ -1,5 +1,6 @@
 import type { EntityValues } from '../../../src/domain/entities/registry';
 import { applyEntityRules, type UntypedValues } from '../../../src/domain/entities/validation';
+import type { AppliedLimits } from '../../../src/domain/measurement/appliedLimits';
 import { resolveLimits } from '../../../src/domain/measurement/resolveLimits';
 import type { RecordReference } from '../../../src/domain/sync/protocol';
 import { listFileFields } from '../../../src/domain/sync/recordValues';
@@ -20,13 +21,17 @@ export async function addServerValues(
     return { ...values, uploaded };
   }
   if (entity === 'measurement' && values.limits === null) {
-    const installation = await unit.cache.getState('installation', values.installationId as string);
-    const district = await unit.cache.findState('district', unit.districtId);
-    const limits = resolveLimits(
-      installation.values as EntityValues<'installation'>,
-      district?.values,
-    );
+    const limits = await resolveServerLimits(unit, values.installationId as string);
     return applyEntityRules(entity, { ...values, limits });
   }
   return values;
+}
+
+export async function resolveServerLimits(
+  unit: UnitOfWork,
+  installationId: string,
+): Promise<AppliedLimits> {
+  const installation = await unit.cache.getState('installation', installationId);
+  const district = await unit.cache.findState('district', unit.districtId);
+  return resolveLimits(installation.values as EntityValues<'installation'>, district?.values);
 }

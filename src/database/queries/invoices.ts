@@ -18,6 +18,11 @@ export interface CashDay {
 // These match the expressions of the index `invoice_cash`.
 const CASH_DATE = sql<string>`coalesce("invoice"."issuedOn", date("invoice"."updatedAt"))`;
 const IS_CASH = sql<SqlBool>`"invoice"."paidCash" = 1`;
+// Two offline devices can each cancel the same invoice. The earlier cancellation counts.
+const IS_COUNTED = sql<SqlBool>`("invoice"."cancelsInvoiceId" is null or "invoice"."id" = (
+  select "id" from ${sql.table('invoice')} as "cancellation"
+  where "cancellation"."cancelsInvoiceId" = "invoice"."cancelsInvoiceId"
+  order by "createdAt" nulls last, "id" limit 1))`;
 // SQLite would add the totals in floating point.
 const JOINED_TOTALS = sql<string | null>`group_concat("invoice"."total")`;
 
@@ -140,6 +145,7 @@ export async function listCashDays(
       JOINED_TOTALS.as('totals'),
     ])
     .where(CASH_DATE, 'in', dates)
+    .where(IS_COUNTED)
     .where('invoice.status', '!=', 'draft')
     .groupBy([CASH_DATE, 'invoice.userId'])
     .orderBy(CASH_DATE, 'desc')

@@ -1,9 +1,14 @@
 import { describeEntity } from './description';
 import { field, optional } from './fields';
 
-export const REVIEW_REASONS = ['reassigned', 'deleted'] as const;
+export const REVIEW_REASONS = [
+  'reassigned',
+  'deleted',
+  'cancelledTwice',
+  'verdictChanged',
+] as const;
 
-/** Tells the master of a record created offline on a property since reassigned or deleted. */
+/** Tells the master of offline work that the server accepted although it contradicts other data. */
 export const reviewFlag = describeEntity(
   {
     propertyId: field.propertyId(),

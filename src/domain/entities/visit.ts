@@ -1,12 +1,17 @@
 import * as yup from 'yup';
 import { RECURRING_TASKS } from '../dueWork/dueWorkFields';
-import { tasksField, unitIdsField } from './appointment';
+import { tasksField, unitIdsField, type AppointmentStatus } from './appointment';
 import { describeEntity } from './description';
 import { field, optional } from './fields';
 import { dateSchema, uuidSchema } from './schemas';
 
 export const VISIT_OUTCOMES = ['done', 'partial', 'noAccess'] as const;
 export type VisitOutcome = (typeof VISIT_OUTCOMES)[number];
+
+/** The status in which a visit leaves its appointment. */
+export function getClosingStatus(outcome: VisitOutcome): AppointmentStatus {
+  return outcome === 'noAccess' ? 'cancelled' : 'done';
+}
 
 export const NO_ACCESS_REASONS = ['nobodyHome', 'refused', 'unsafe', 'other'] as const;
 export type NoAccessReason = (typeof NO_ACCESS_REASONS)[number];

@@ -54,6 +54,10 @@ export const sync: typeof english = {
   applyAgain: 'Meine erneut anwenden',
   keepTheirs: 'Andere behalten',
   reviewReasons: {
+    cancelledTwice:
+      '{{name}} hat eine bereits stornierte Rechnung storniert. In Bareinnahmen und Journal zählt nur ein Storno. Prüfen Sie, ob doppelt neu berechnet oder erstattet wurde.',
+    verdictChanged:
+      'Nach den aktuellen Grenzwerten und Daten der Feuerstätte fällt diese Messung von {{name}} strenger aus als vor Ort. Prüfen Sie die Bescheinigung.',
     reassigned: '{{name}} hat das erfasst, als die Liegenschaft schon neu zugewiesen war.',
     deleted:
       '{{name}} hat das erfasst, als die Liegenschaft schon gelöscht war. Sie ist jetzt wieder da.',

@@ -47,6 +47,10 @@ export const sync = {
   applyAgain: 'Apply mine again',
   keepTheirs: 'Keep theirs',
   reviewReasons: {
+    cancelledTwice:
+      '{{name}} cancelled an invoice that had already been cancelled. Only one cancellation counts in the cash takings and the journal. Check for a second replacement or refund.',
+    verdictChanged:
+      'By the current limits and fireplace data, this measurement by {{name}} has a stricter verdict than it had on site. Check its certificate.',
     reassigned: '{{name}} recorded this after the property had been reassigned.',
     deleted: '{{name}} recorded this after the property had been deleted. It is back now.',
   },

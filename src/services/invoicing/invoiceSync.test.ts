@@ -3,7 +3,10 @@ import { addCustomer, FIRM, ITEMS } from '../../../test/support/documentFixture'
 import { setUpSyncFixture } from '../../../test/support/syncFixture';
 import { buildCreate, buildUpdate } from '../../../test/support/syncRequests';
 import { logInTestAccount } from '../../../test/support/testAccounts';
+import { listCashDays } from '../../database/queries/invoices';
+import { writeDocuments } from '../documents/documentTransaction';
 import { renderPendingPdfs } from '../documents/pdfRendering';
+import { cancelInvoice } from './issueInvoice';
 
 const { fixture, pushAs, openDevice } = setUpSyncFixture();
 beforeEach(() => pushAs('master', buildUpdate('district', fixture.districtId, FIRM)));
@@ -51,4 +54,17 @@ test('the series continues after the invoice was evicted and the device erased',
   await device.sync.eraseSyncedData();
   await device.sync.syncNow();
   expect((await issueAndSyncInvoice(device)).number).toBe(`${device.user.id}-1-00002`);
+});
+
+test('an invoice that two devices cancelled is deducted from the cash once', async () => {
+  const employee = await openDevice('employee');
+  const { id, issuedOn } = await issueAndSync(employee);
+  const master = await openDevice('master');
+  for (const device of [employee, master]) {
+    await writeDocuments(device, (transaction) => cancelInvoice(transaction, id));
+    await renderPendingPdfs(device);
+    await device.sync.syncNow();
+  }
+  const cashDays = await listCashDays(master.store.db, master.user, { date: issuedOn! });
+  expect(cashDays).toMatchObject([{ total: '0.00' }]);
 });

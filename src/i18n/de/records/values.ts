@@ -112,6 +112,8 @@ export const values: typeof english = {
     visitReport: 'Arbeitsnachweis',
   },
   reviewReason: {
+    cancelledTwice: 'Doppelt storniert',
+    verdictChanged: 'Ergebnis geändert',
     reassigned: 'Die Liegenschaft wurde neu zugewiesen',
     deleted: 'Die Liegenschaft wurde gelöscht',
   },

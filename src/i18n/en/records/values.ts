@@ -99,7 +99,12 @@ export const values = {
     defectNotice: 'Defect notice',
     visitReport: 'Visit report',
   },
-  reviewReason: { reassigned: 'The property was reassigned', deleted: 'The property was deleted' },
+  reviewReason: {
+    cancelledTwice: 'Cancelled twice',
+    verdictChanged: 'Verdict changed',
+    reassigned: 'The property was reassigned',
+    deleted: 'The property was deleted',
+  },
   task: {
     sweep: 'Sweep',
     inspection: 'Inspection',

@@ -1,0 +1,18 @@
+import { isDeleted, type RecordState } from '../../write/recordState';
+import type { PushContext } from '../pushContext';
+import { flagRepeatedCancellation } from './cancellations';
+import { enforceLimits } from './measurementLimits';
+import { applyVisit } from './visits';
+
+/** Enforces what a device cannot, because it may not have seen the other records involved. */
+export async function applyRecordRules(
+  push: PushContext,
+  before: RecordState | null,
+  after: RecordState,
+): Promise<void> {
+  const earlierValues = before && !isDeleted(before) ? before.values : null;
+  if (after.entity === 'measurement') await enforceLimits(push, earlierValues, after);
+  if (earlierValues) return;
+  if (after.entity === 'visit') await applyVisit(push, after);
+  if (after.entity === 'invoice') await flagRepeatedCancellation(push, after);
+}
