@@ -102,6 +102,18 @@ test('taps: a visit with analyzer import, cash invoice, signature and e-mail wit
   expect(await district.readRows('invoice', { signatureId })).toMatchObject([{ paidCash: true }]);
 });
 
+test('a partly done visit bills only the work that was done', async ({ signIn }) => {
+  const page = await signIn('employee');
+  await openNextStop(page);
+  await getButton(page, 'Partly done').click();
+  await page.getByRole('switch', { name: 'Invoice' }).click();
+
+  await page.getByRole('checkbox', { name: 'Inspection' }).click();
+
+  await expect(getVisibleText(page, 'Abgaswegeüberprüfung')).toBeVisible();
+  await expect(getVisibleText(page, 'Immissionsschutzmessung')).toBeHidden();
+});
+
 test('a visit finished offline counts as done although the office moved its appointment', async ({
   signIn,
   district,

@@ -13,6 +13,7 @@ import { invoiceSchema, type InvoiceValues } from '../invoices/invoiceSchema';
 import type { LoadedInvoiceDraft } from '../invoices/useInvoiceDraft';
 import type { FlatWorkSummary } from './useFlatWork';
 import { useOpenNextStop } from './useOpenNextStop';
+import { useTaskItems } from './useTaskItems';
 import { buildVisitSchema, toVisitResult, type VisitValues } from './visitValues';
 
 export interface VisitInputs {
@@ -55,6 +56,9 @@ export function useVisitSubmission({
   const openNextStop = useOpenNextStop(appointment);
   const visitForm = useDocumentForm(draft, buildVisitSchema(appointment, flatWork));
   const invoiceForm = useDocumentForm(invoice.formDraft, invoiceSchema);
+  const { outcome, tasks, hasInvoice } = visitForm.form.values;
+  const billedTasks = hasInvoice && outcome === 'partial' ? tasks : appointment.tasks;
+  useTaskItems(invoiceForm.form, appointment.tasks, billedTasks);
   const [step, setStep] = useState<SubmissionStep>({ name: 'editing' });
 
   async function validateVisit(): Promise<ValidatedVisit | null> {
@@ -76,7 +80,7 @@ export function useVisitSubmission({
 
   const [leaveVisit] = useAction(() => {
     setStep({ name: 'editing' });
-    return openNextStop(visitForm.form.values.outcome);
+    return openNextStop(outcome);
   });
 
   async function saveVisit(
