@@ -22,6 +22,11 @@ const CARD_STYLES = html`<style>
     max-width: 40mm;
     max-height: 18mm;
   }
+  .card .heading {
+    color: #a84f00;
+    font-size: 13pt;
+    font-weight: 700;
+  }
   .card .time {
     margin: 1mm 0 3mm;
     font-size: 17pt;
@@ -79,7 +84,7 @@ function renderCard({ issuer, language, logoDataUri }: Letterhead, notice: Notic
   return html`<div class="card">
     ${logoDataUri && html`<img src="${logoDataUri}" alt="" />`}
     <p class="muted">${joinDetails([formatNoticeAddress(notice), notice.contactName])}</p>
-    <strong>${heading}</strong>
+    <div class="heading">${heading}</div>
     <div class="time">${time}</div>
     ${paragraphs.map((paragraph) => html`<p>${paragraph}</p>`)}
     <p class="small">${joinDetails([issuer.firmName, issuer.phone, issuer.email])}</p>

@@ -6,6 +6,7 @@ import type { IconComponent } from '../icons/Icon';
 import { SurfaceContext, useControlColor } from '../layout/surface';
 import { useContentWidth, useIsNarrow } from '../layout/useLayout';
 import { Chevron } from './Chevron';
+import { fitLongestWord } from './fitLongestWord';
 import { IconWell } from './IconWell';
 import { StatusPill, type Status } from './StatusPill';
 import { Text } from './Text';
@@ -32,9 +33,8 @@ export interface ListCardProps {
   footer?: ReactNode;
 }
 
-/** The card's and the pill's padding, and the chevron. */
-const FIXED_WIDTH = 76;
-const ACCESSORY_WIDTH = 50;
+/** What each part takes from the texts' width, with its gap. */
+const WIDTHS = { padding: 28, leading: 50, trailing: 56, chevron: 28, pillPadding: 20 };
 
 function estimateFirstLineWidth({ title, caption, status }: ListCardProps): number {
   const { fontSize } = caption ? textVariants.caption : textVariants.bodyStrong;
@@ -68,12 +68,19 @@ export function ListCard({
   const hasControls = Boolean(trailing || footer);
   const { scale } = useTheme();
   const leadingView = leading ?? (icon && !isNarrow && <IconWell icon={icon} tone={tone} />);
-  const accessoryCount = [leadingView, trailing].filter(Boolean).length;
-  const textWidth = useContentWidth() - FIXED_WIDTH - accessoryCount * ACCESSORY_WIDTH;
+  const textWidth =
+    useContentWidth() -
+    WIDTHS.padding -
+    (leadingView ? WIDTHS.leading : 0) -
+    (trailing ? WIDTHS.trailing : WIDTHS.chevron);
   const statusPill = status && <StatusPill {...status} />;
-  const isStatusInline = estimateFirstLineWidth({ title, caption, status }) * scale <= textWidth;
+  const isStatusInline =
+    estimateFirstLineWidth({ title, caption, status }) * scale + WIDTHS.pillPadding <= textWidth;
   const titleText = (
-    <Text variant="bodyStrong" style={styles.shrinking}>
+    <Text
+      variant="bodyStrong"
+      style={[styles.shrinking, fitLongestWord(title, 'bodyStrong', textWidth, scale)]}
+    >
       {title}
     </Text>
   );
@@ -130,7 +137,7 @@ const useStyles = createStyles(({ colors }) => ({
   row: { minHeight: 74, flexDirection: 'row' },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   filling: { flex: 1 },
-  shrinking: { flexShrink: 1 },
+  shrinking: { flexShrink: 1, maxWidth: '100%' },
   texts: { flex: 1, gap: 2 },
   firstLine: {
     flexDirection: 'row',

@@ -1,8 +1,21 @@
-const AVERAGE_GLYPH_WIDTH_EM = 0.57;
+/** The bold face's glyph widths in em. Any other glyph has the average width. */
+const GLYPH_GROUPS: [glyphs: string, width: number][] = [
+  ['ijlI .,:\u00a0', 0.26],
+  ['frt', 0.38],
+  ['ABCDGHKNOPQRSTUVXYZÄÖÜ0123456789', 0.68],
+  ['mwMW', 0.89],
+];
+const AVERAGE_GLYPH_WIDTH = 0.59;
+
+const GLYPH_WIDTHS = new Map(
+  GLYPH_GROUPS.flatMap(([glyphs, width]) => [...glyphs].map((glyph) => [glyph, width] as const)),
+);
 
 /** Lets a layout choose its arrangement in the first render, before any text is measured. */
 export function estimateTextWidth(text: string, fontSize: number): number {
-  return text.length * fontSize * AVERAGE_GLYPH_WIDTH_EM;
+  let width = 0;
+  for (const glyph of text) width += GLYPH_WIDTHS.get(glyph) ?? AVERAGE_GLYPH_WIDTH;
+  return width * fontSize;
 }
 
 /** The width below which `text` would break inside a word. */

@@ -1,10 +1,12 @@
 import { type PropsWithChildren, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { radii, sizes, spacing, useTheme, type ColorName } from '../../theme';
+import { radii, sizes, spacing, textVariants, useTheme, type ColorName } from '../../theme';
 import { Text } from '../content/Text';
+import { estimateTextWidth } from '../content/textWidth';
 import { Icon } from '../icons/Icon';
 import { flattenChildren } from '../layout/flattenChildren';
 import { useControlColor } from '../layout/surface';
+import { useContentWidth } from '../layout/useLayout';
 import type { Action } from '../types';
 import { Touchable } from './Touchable';
 
@@ -18,6 +20,8 @@ export interface ButtonProps extends Action {
   /** Replaces `label` for screen readers, where several buttons have the same one. */
   accessibilityLabel?: string;
 }
+
+const ICON_AND_PADDING_WIDTH = 84;
 
 const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
   main: 'onPrimary',
@@ -36,7 +40,7 @@ export function Button({
   isDisabled,
   accessibilityLabel = label,
 }: ButtonProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, scale } = useTheme();
   const backgroundColor = {
     main: colors.primary,
     secondary: useControlColor(),
@@ -44,11 +48,15 @@ export function Button({
     plain: 'transparent',
   }[variant];
   const color = LABEL_COLORS[variant];
-  const hasWell = variant === 'main' && !isCompact && icon !== undefined;
+  const textVariant = isCompact ? 'label' : 'button';
+  const labelWidth = estimateTextWidth(label, textVariants[textVariant].fontSize * scale);
+  // A long label gets the icon's space before it wraps.
+  const shownIcon = labelWidth + ICON_AND_PADDING_WIDTH <= useContentWidth() ? icon : undefined;
+  const hasWell = variant === 'main' && !isCompact && shownIcon !== undefined;
   const glyph = isBusy ? (
     <ActivityIndicator aria-hidden color={colors[color]} />
   ) : (
-    icon && <Icon icon={icon} color={color} />
+    shownIcon && <Icon icon={shownIcon} color={color} />
   );
 
   return (
@@ -67,7 +75,7 @@ export function Button({
     >
       {!hasWell && glyph}
       <Text
-        variant={isCompact ? 'label' : 'button'}
+        variant={textVariant}
         color={color}
         align={hasWell ? 'left' : 'center'}
         style={styles.label}

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing, useTheme } from '../../theme';
 
 const MIN_UNSCALED_WIDTH = 250;
+const MIN_COLUMN_WIDTH = 324;
 
 export interface Pane {
   kind: 'list' | 'detail';
@@ -12,6 +13,9 @@ export interface Pane {
 
 /** Null outside a split view. */
 export const PaneContext = createContext<Pane | null>(null);
+
+/** Null outside one of two columns. */
+export const ColumnWidthContext = createContext<number | null>(null);
 
 export function useLayout(): { isWide: boolean; width: number; height: number } {
   const { width, height } = useWindowDimensions();
@@ -24,11 +28,18 @@ export function useSafeWidth(): number {
   return useWindowDimensions().width - left - right;
 }
 
-/** The width between the gutters of the enclosing screen. */
+/** The width between the gutters of the enclosing screen, or that of the enclosing column. */
 export function useContentWidth(): number {
   const safeWidth = useSafeWidth();
   const paneWidth = useContext(PaneContext)?.width ?? safeWidth;
-  return Math.min(paneWidth, sizes.maxContentWidth) - 2 * spacing.gutter;
+  const columnWidth = useContext(ColumnWidthContext);
+  return columnWidth ?? Math.min(paneWidth, sizes.maxContentWidth) - 2 * spacing.gutter;
+}
+
+/** The width of each of two columns, or null where they would be narrower than a small phone's. */
+export function useTwoColumnWidth(): number | null {
+  const columnWidth = (useContentWidth() - spacing.md) / 2;
+  return columnWidth >= MIN_COLUMN_WIDTH ? columnWidth : null;
 }
 
 /** True with large text on a small phone, where rows give their icon's space to the text. */

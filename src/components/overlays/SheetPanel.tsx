@@ -6,14 +6,17 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { createStyles, radii, sizes, spacing } from '../../theme';
+import { createStyles, radii, sizes, spacing, useTheme } from '../../theme';
+import { fitLongestWord } from '../content/fitLongestWord';
 import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
 import { CloseIcon } from '../icons/customIcons';
 import { SurfaceContext } from '../layout/surface';
+import { useSafeWidth } from '../layout/useLayout';
 import { FadeIn } from '../motion/FadeIn';
 
 const CLOSE_DRAG_DISTANCE = 90;
+const HEADER_CONTROLS_WIDTH = 2 * spacing.lg + spacing.md + sizes.touchTarget;
 
 export interface SheetPanelProps {
   title: string;
@@ -34,6 +37,8 @@ export function SheetPanel({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { scale } = useTheme();
+  const titleWidth = Math.min(useSafeWidth(), sizes.maxSheetWidth) - HEADER_CONTROLS_WIDTH;
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const heightStyle = isScrollable ? styles.fitting : styles.filling;
@@ -72,7 +77,7 @@ export function SheetPanel({
                     aria-level={2}
                     variant="heading"
                     color="heading"
-                    style={styles.filling}
+                    style={[styles.filling, fitLongestWord(title, 'heading', titleWidth, scale)]}
                   >
                     {title}
                   </Text>

@@ -9,18 +9,17 @@ import { createStyles, spacing } from '../../theme';
 import { FLOATING_BUTTON_SIZE } from '../controls/FloatingButton';
 import { ErrorBoundary } from '../feedback/ErrorBoundary';
 import { LoadingState } from '../feedback/LoadingState';
-import { PaneContext, useContentWidth } from '../layout/useLayout';
+import { PaneContext, useTwoColumnWidth } from '../layout/useLayout';
 import { FadeIn } from '../motion/FadeIn';
 import { Backdrop } from './Backdrop';
 import { contentColumn } from './contentColumn';
 import { ScreenHeader, type HeaderContent } from './ScreenHeader';
 
-/** On a wider screen, the footer takes the right half. */
-const MAX_FULL_FOOTER_WIDTH = 700;
-
 export interface ScreenFrameProps extends HeaderContent {
   /** The main action. It stays above the keyboard. */
   footer?: ReactNode;
+  /** On a tablet the footer takes only the right column, unless this is set. */
+  isFooterFullWidth?: boolean;
   /** Spans the bottom edge, as a keypad does. */
   dock?: ReactNode;
   floatingButton?: ReactNode;
@@ -37,6 +36,7 @@ export interface BodyLayout {
 
 export function ScreenFrame({
   footer,
+  isFooterFullWidth,
   dock,
   floatingButton,
   isLoading,
@@ -58,8 +58,8 @@ export function ScreenFrame({
   // `navigation.canGoBack()` is also true for a first screen while another one covers it.
   const isFirstRoute = navigation?.getState().routes[0]?.key === route?.key;
   const canGoBack = tabBarHeight === undefined && pane?.kind !== 'detail' && !isFirstRoute;
-  const contentWidth = useContentWidth();
-  const footerIndent = contentWidth > MAX_FULL_FOOTER_WIDTH ? (contentWidth + spacing.lg) / 2 : 0;
+  const columnWidth = useTwoColumnWidth();
+  const footerIndent = columnWidth && !isFooterFullWidth ? columnWidth + spacing.md : 0;
   const bottomInset = tabBarHeight ?? insets.bottom;
   const bodyInset = footer || dock ? 0 : bottomInset;
   const floatingButtonHeight = floatingButton ? FLOATING_BUTTON_SIZE + spacing.md : 0;
@@ -71,7 +71,9 @@ export function ScreenFrame({
       paddingTop: headerHeight + spacing.sm,
       paddingBottom: bodyInset + floatingButtonHeight + spacing.xl,
     },
-    onScroll: (event) => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.sm),
+    onScroll: ({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+      if (layoutMeasurement.height > 0) setIsScrolled(contentOffset.y > spacing.sm);
+    },
   };
 
   return (

@@ -12,8 +12,9 @@ import {
   useTheme,
   type TextVariant,
 } from '../../theme';
+import { fitLongestWord } from '../content/fitLongestWord';
 import { Text } from '../content/Text';
-import { estimateLongestWordWidth, estimateTextWidth } from '../content/textWidth';
+import { estimateTextWidth } from '../content/textWidth';
 import { IconButton } from '../controls/IconButton';
 import { Row } from '../layout/Stack';
 import { useContentWidth, useIsNarrow } from '../layout/useLayout';
@@ -34,15 +35,13 @@ interface ScreenHeaderProps extends HeaderContent {
   onHeightChange(height: number): void;
 }
 
-/** Steps down from one large line to two smaller ones, so that no word of `title` breaks. */
+/** Steps down from one large line to two smaller ones. */
 function selectTitleVariant(title: string, unscaledWidth: number): TextVariant {
-  // One glyph of reserve covers short words of wide letters, such as "Messung".
+  // The added space covers the error of the estimate.
   const singleLineVariant = (['title', 'value'] as const).find(
     (variant) => estimateTextWidth(`${title} `, textVariants[variant].fontSize) <= unscaledWidth,
   );
-  if (singleLineVariant) return singleLineVariant;
-  const wordWidth = estimateLongestWordWidth(title, textVariants.heading.fontSize);
-  return wordWidth <= unscaledWidth ? 'heading' : 'label';
+  return singleLineVariant ?? 'heading';
 }
 
 export function ScreenHeader({
@@ -59,6 +58,7 @@ export function ScreenHeader({
   const { isDark, scale } = useTheme();
   const insets = useSafeAreaInsets();
   const [titleWidth, setTitleWidth] = useState(useContentWidth());
+  const titleVariant = selectTitleVariant(title ?? '', titleWidth / scale);
   const isSubtitleBelow = useIsNarrow() && Boolean(subtitle);
   const subtitleText = subtitle ? (
     <Text variant="detail" color="secondaryText" numberOfLines={2}>
@@ -90,7 +90,8 @@ export function ScreenHeader({
             >
               <Text
                 role="heading"
-                variant={selectTitleVariant(title, titleWidth / scale)}
+                variant={titleVariant}
+                style={fitLongestWord(title, titleVariant, titleWidth, scale)}
                 color="heading"
                 numberOfLines={2}
               >

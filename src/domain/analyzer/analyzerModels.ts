@@ -8,7 +8,7 @@ export type AnalyzerDescription = { name: string } & (
 
 export const ANALYZERS: Record<SupportedAnalyzer, AnalyzerDescription> = {
   a: { name: 'testo 300', channel: 'bluetooth' },
-  b: { name: 'testo 320 / 330 (Combustion app)', channel: 'app', urlScheme: 'testot330' },
-  c: { name: 'testo 330i app', channel: 'app', urlScheme: 'testot330i' },
-  d: { name: 'testo Smart app', channel: 'app', urlScheme: 'testosmartprobes' },
+  b: { name: 'testo 320 / 330 (Combustion App)', channel: 'app', urlScheme: 'testot330' },
+  c: { name: 'testo 330i App', channel: 'app', urlScheme: 'testot330i' },
+  d: { name: 'testo Smart App', channel: 'app', urlScheme: 'testosmartprobes' },
 };

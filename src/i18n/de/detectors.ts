@@ -17,7 +17,7 @@ export const detectors: typeof english = {
   flatCount_one: '{{count}} Wohnung',
   flatCount_other: '{{count}} Wohnungen',
   detectorCount_one: '{{count}} Melder',
-  detectorCount_other: '{{count}} Melder',
+  detectorCount_other: '{{count}}\u00a0Melder',
   defectCount: '{{amount}} defekt',
   toReplace: '{{amount}} auszutauschen',
   installed: 'Einbau {{date}}',

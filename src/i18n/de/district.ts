@@ -7,7 +7,7 @@ export const district: typeof english = {
   appointmentCount_other: '{{number}}\u00a0geplante Termine',
   workload: '{{properties}} und {{appointments}}',
   selectAll: 'Alle wählen',
-  selectNone: 'Keine wählen',
+  selectNone: 'Alle abwählen',
   team: {
     subtitle: 'Mitglieder und ihre Geräte',
     invite: 'Mitglied einladen',
@@ -69,7 +69,7 @@ export const district: typeof english = {
     title: 'Zuweisung',
     subtitle: 'Wer betreut welche Liegenschaft',
     noMatch: {
-      title: 'Nichts gefunden',
+      title: 'Keine Treffer',
       message: 'Ändern Sie die Suche oder wählen Sie eine andere Person.',
     },
     noProperties: {
@@ -102,8 +102,8 @@ export const district: typeof english = {
       'Die Liegenschaften gehen mit, damit {{name}} sie öffnen kann. Das gilt, bis Sie sie neu zuweisen.',
     following_one: 'Auch {{count}} weiterer dort geplanter Termin geht an {{name}}.',
     following_other: 'Auch {{count}} weitere dort geplante Termine gehen an {{name}}.',
-    remaining_one: '{{count}} Termin des Bezirksinhabers bleibt wie geplant.',
-    remaining_other: '{{count}} Termine des Bezirksinhabers bleiben wie geplant.',
+    remaining_one: '{{count}} Termin des Meisters bleibt wie geplant.',
+    remaining_other: '{{count}} Termine des Meisters bleiben wie geplant.',
     overlaps_one: '{{count}} Termin überschneidet sich mit einem Termin von {{name}}.',
     overlaps_other: '{{count}} Termine überschneiden sich mit Terminen von {{name}}.',
     done: { assign: 'An {{name}} zugewiesen', handOver: 'An {{name}} übergeben' },

@@ -11,7 +11,7 @@ export const importer: typeof english = {
   fileFailed: 'Die Datei wurde nicht gelesen',
   plannedCounts: 'In dieser Liste',
   firstProperties: 'Die ersten Liegenschaften',
-  customerNo: 'Kd.-Nr. {{customerNo}}',
+  customerNo: 'Nr.\u00a0{{customerNo}}',
   offline: { title: 'Sie sind offline', message: 'Der Import braucht eine Verbindung zum Server.' },
   runFailed: {
     title: 'Der Import wurde abgebrochen',

@@ -4,7 +4,7 @@ export const office: typeof english = {
   keys: {
     title: 'Schlüssel',
     purpose:
-      'Mit einem Schlüssel plant Ihr Büroprogramm Termine und liest die Kunden und erledigten Arbeiten des ganzen Bezirks.',
+      'Mit einem Schlüssel plant Ihre Bürosoftware Termine und liest die Kunden und erledigten Arbeiten des ganzen Bezirks.',
     emptyTitle: 'Kein Programm verbunden',
     new: 'Neuer Schlüssel',
     name: 'Name',
@@ -12,7 +12,7 @@ export const office: typeof english = {
     create: 'Schlüssel erstellen',
     createdTitle: 'Ihr neuer Schlüssel',
     shownOnce:
-      'Sie sehen diesen Schlüssel nur einmal. Tragen Sie ihn jetzt im Büroprogramm ein und behandeln Sie ihn wie ein Passwort.',
+      'Sie sehen diesen Schlüssel nur einmal. Tragen Sie ihn jetzt in der Bürosoftware ein und behandeln Sie ihn wie ein Passwort.',
     origin: 'Erstellt am {{date}} · endet auf {{secretSuffix}}',
     lastUsed: 'Zuletzt genutzt: {{time}}',
     neverUsed: 'Noch nicht genutzt',
@@ -22,12 +22,12 @@ export const office: typeof english = {
     revokeMessage: 'Das Programm verliert sofort den Zugriff. Geplante Termine bleiben bestehen.',
     revoked: 'Schlüssel widerrufen',
     interface: 'Beschreibung der Schnittstelle',
-    interfaceHint: 'Unter dieser Adresse findet der Hersteller Ihres Büroprogramms alle Aufrufe.',
+    interfaceHint: 'Unter dieser Adresse findet der Hersteller Ihrer Bürosoftware alle Aufrufe.',
   },
   feed: {
     publish: 'Kalender-Abo',
     purpose:
-      'Sehen Sie Ihre Termine in der eigenen Kalender-App, mit Uhrzeit, Anschrift und Arbeiten. Namen und Notizen bleiben in Kehrtag.',
+      'Sehen Sie Ihre Termine in der eigenen Kalender-App, mit Uhrzeit, Anschrift und Tätigkeiten. Namen und Notizen bleiben in Kehrtag.',
     address: 'Ihre private Adresse',
     addressHint:
       'Wer diese Adresse kennt, kann Ihre Termine lesen. Sie erlischt, wenn eines Ihrer Geräte gesperrt wird.',
@@ -47,7 +47,7 @@ export const office: typeof english = {
   journal: {
     title: 'Rechnungsjournal',
     contents: 'Alle Rechnungen und Stornos dieses Zeitraums, für Excel oder Ihr Steuerbüro.',
-    hint: 'Rechnungen Ihrer Mitarbeiter sind enthalten, sobald deren Geräte synchronisiert haben.',
+    hint: 'Rechnungen Ihrer Mitarbeiter sind enthalten, sobald deren Geräte abgeglichen sind.',
     export: 'Als CSV exportieren',
   },
   archive: {
@@ -62,10 +62,10 @@ export const office: typeof english = {
     authors: { import: 'Import', office: 'Bürosoftware', server: 'Automatisch' },
     before: 'Vorher',
     after: 'Nachher',
-    hint: 'Eine Änderung erscheint nach dem Synchronisieren, mit der Zeit ihres Eingangs auf dem Server.',
+    hint: 'Eine Änderung erscheint nach dem Abgleich, mit der Zeit ihres Eingangs auf dem Server.',
     olderEntries: 'Ältere Änderungen stehen im Bezirksarchiv, unter Einstellungen und Exporte.',
     emptyTitle: 'Noch kein Verlauf',
-    emptyMessage: 'Der Verlauf beginnt, sobald dieser Eintrag synchronisiert ist.',
+    emptyMessage: 'Der Verlauf beginnt, sobald dieser Eintrag abgeglichen ist.',
   },
   errors: {
     tooManyOfficeKeys: 'Ein Bezirk kann {{limit}} Schlüssel haben. Widerrufen Sie zuerst einen.',

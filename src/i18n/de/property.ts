@@ -31,7 +31,7 @@ export const property: typeof english = {
     newTitle: 'Neue Wohnung',
     firstLabel: 'Wohnung 1',
     wholeHouse: 'Ganzes Haus',
-    count: 'Anzahl der Wohnungen',
+    count: 'Zahl der Wohnungen',
     countHint: 'Weitere Wohnungen werden fortlaufend nummeriert.',
   },
   deletion: {

@@ -1,7 +1,7 @@
 import WalletMoney from 'iconsax-react-nativejs/dist/cjs/WalletMoney';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, EmptyState, ListScreen, Stack, usePaging } from '../../components';
+import { Card, EmptyState, GridScreen, Stack, usePaging } from '../../components';
 import { listCashDays } from '../../database/queries/invoices';
 import { useFormat } from '../../hooks/useFormat';
 import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
@@ -16,7 +16,7 @@ export function CashTakingsScreen(): ReactElement {
   const days = useRetainedLocalQuery(listCashDays, user, { dayCount: limit });
 
   return (
-    <ListScreen
+    <GridScreen
       title={t('cash.title')}
       subtitle={t('cash.subtitle')}
       items={days}

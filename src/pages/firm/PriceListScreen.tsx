@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Tag from 'iconsax-react-nativejs/dist/cjs/Tag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, FloatingButton, ListCard, ListScreen } from '../../components';
+import { EmptyState, FloatingButton, ListCard, GridScreen } from '../../components';
 import { listPriceItems } from '../../database/queries/invoices';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
@@ -20,7 +20,7 @@ export function PriceListScreen(): ReactElement {
   };
 
   return (
-    <ListScreen
+    <GridScreen
       title={t('prices.title')}
       subtitle={t('prices.subtitle')}
       items={priceItems}

@@ -66,7 +66,6 @@ function FilterFields({ filter, onChange }: WorkFilterProps): ReactElement {
   return (
     <FormGrid>
       <FullRow>
-        {' '}
         <SwitchField
           label={t('filter.overdueOnly')}
           value={filter.isOverdueOnly}

@@ -1,9 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import Printer from 'iconsax-react-nativejs/dist/cjs/Printer';
 import Send2 from 'iconsax-react-nativejs/dist/cjs/Send2';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, ListCard, ListScreen, useAction, useToast } from '../../components';
+import { Button, EmptyState, GridScreen, ListCard, useAction, useToast } from '../../components';
 import { formatNoticeAddress } from '../../domain/planning/notice';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
@@ -14,6 +15,7 @@ import { emailNotices, listNotices, printNoticeCards } from '../../services/plan
 
 export function NoticesScreen(): ReactElement {
   const { t } = useTranslation('round');
+  const { navigate } = useNavigation();
   const session = useSession();
   const { showToast } = useToast();
   const { formatShortDate, formatTime } = useFormat();
@@ -31,7 +33,7 @@ export function NoticesScreen(): ReactElement {
   });
 
   return (
-    <ListScreen
+    <GridScreen
       title={t('notices.title')}
       items={notices}
       getKey={({ appointment, unit }) => `${appointment.id}:${unit?.id}`}
@@ -45,6 +47,7 @@ export function NoticesScreen(): ReactElement {
           title={formatNoticeAddress(notice)}
           detail={joinDetails([notice.contactName, notice.toAddress ?? t('notices.card')])}
           status={notice.isEmailed ? { label: t('notices.emailed'), tone: 'good' } : null}
+          onPress={() => navigate('AppointmentEditor', { appointmentId: notice.appointment.id })}
         />
       )}
       empty={<EmptyState icon={Printer} title={t('notices.empty')} />}

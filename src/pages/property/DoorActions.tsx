@@ -3,7 +3,7 @@ import ReceiptText from 'iconsax-react-nativejs/dist/cjs/ReceiptText';
 import Speedometer from 'iconsax-react-nativejs/dist/cjs/Speedometer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow, useIsNarrow } from '../../components';
+import { Button, ButtonRow, useIsNarrow, useLayout } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 
 interface DoorActionsProps {
@@ -15,17 +15,19 @@ export function DoorActions({ file, appointmentId }: DoorActionsProps): ReactEle
   const { t } = useTranslation('property');
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
+  const { isWide } = useLayout();
+  const isCompact = !isWide || isNarrow;
   const params = { propertyId: file.property.id, appointmentId };
   return (
     <ButtonRow>
       <Button
-        isCompact
+        isCompact={isCompact}
         icon={isNarrow ? undefined : Speedometer}
         label={t('measure')}
         onPress={() => navigation.navigate('Measurement', params)}
       />
       <Button
-        isCompact
+        isCompact={isCompact}
         variant="secondary"
         icon={isNarrow ? undefined : ReceiptText}
         label={t('invoice')}

@@ -5,7 +5,7 @@ import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import Location from 'iconsax-react-nativejs/dist/cjs/Location';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components';
+import { Columns, Screen } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { formatCityLine, formatStreetLine } from '../../domain/addresses/addressFormat';
 import { findDoorAppointment } from '../../domain/appointments/doorAppointment';
@@ -58,6 +58,7 @@ function LoadedPropertyDetail({
     workAppointment?.status === 'planned' &&
     !file.visits.some((visit) => visit.appointmentId === workAppointmentId);
 
+  const doorActions = <DoorActions file={file} appointmentId={workAppointmentId} />;
   const menuActions = [
     {
       icon: Edit2,
@@ -97,11 +98,17 @@ function LoadedPropertyDetail({
           onDeleted={() => onDeleted?.()}
         />
       }
+      isFooterFullWidth={canFinish}
       footer={
-        <>
-          <DoorActions file={file} appointmentId={workAppointmentId} />
-          {canFinish && <FinishSlider appointment={workAppointment} />}
-        </>
+        canFinish ? (
+          <Columns
+            gap="sm"
+            left={doorActions}
+            right={<FinishSlider appointment={workAppointment} />}
+          />
+        ) : (
+          doorActions
+        )
       }
     >
       <DoorHeader file={file} appointment={shownAppointment} />

@@ -3,7 +3,7 @@ import ArrowRight from 'iconsax-react-nativejs/dist/cjs/ArrowRight';
 import TaskSquare from 'iconsax-react-nativejs/dist/cjs/TaskSquare';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, CheckRow, IconButton, ListScreen, MenuSection, useToast } from '../../components';
+import { Button, CheckRow, IconButton, GridScreen, MenuSection, useToast } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import type { FlatWork } from '../../database/queries/visits';
 import { joinDetails } from '../../domain/text/joinDetails';
@@ -51,7 +51,7 @@ function FlatChecklist({ file }: { file: PropertyFile }): ReactElement {
   }
 
   return (
-    <ListScreen
+    <GridScreen
       title={t('flats.title')}
       subtitle={flatWork?.progressText}
       actions={

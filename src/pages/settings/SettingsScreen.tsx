@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard, Logo, Screen, Text } from '../../components';
+import { Columns, ListCard, Logo, Screen, Text, useIsNarrow } from '../../components';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
@@ -16,22 +16,33 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation('settings');
   const { user, device, platform } = useSession();
   const { getValueLabel } = useRecordLabels();
+  const isNarrow = useIsNarrow();
   const district = useRecord('district', user.districtId);
 
   return (
     <Screen title={t('title')}>
       <ListCard
-        leading={<Logo size={48} />}
+        leading={!isNarrow && <Logo size={48} />}
         caption={joinDetails([getValueLabel('userRole', user.role), district?.name])}
         title={user.name}
         detail={user.email}
       />
-      <SyncSettings />
-      <AnalyzerSettings />
-      <DisplaySettings />
-      <FirmSettingsMenu />
-      {user.role === 'master' && <MasterSettings />}
-      <AccountSettings />
+      <Columns
+        left={
+          <>
+            <SyncSettings />
+            <AnalyzerSettings />
+            <DisplaySettings />
+          </>
+        }
+        right={
+          <>
+            <FirmSettingsMenu />
+            {user.role === 'master' && <MasterSettings />}
+            <AccountSettings />
+          </>
+        }
+      />
       <Text variant="small" color="secondaryText" align="center">
         {t('version', { version: platform.deviceInfo.appVersion, deviceNumber: device.number })}
       </Text>

@@ -110,7 +110,13 @@ function SignatureForm({
                   onPress={onClose}
                 />
               </Row>
-              <Text variant="label">{subject.join('\n')}</Text>
+              <View>
+                {subject.map((line, index) => (
+                  <Text key={index} variant={index === 0 ? 'caption' : 'detail'}>
+                    {line}
+                  </Text>
+                ))}
+              </View>
               <TextField
                 label={t('signature.signerName')}
                 kind="name"
@@ -151,6 +157,6 @@ const useStyles = createStyles(() => ({
   page: { flex: 1, gap: spacing.md, padding: spacing.md },
   landscapePage: { flexDirection: 'row' },
   turned: { transform: [{ rotate: '180deg' }] },
-  topPanel: { maxHeight: '38%' },
-  sidePanel: { width: 290, gap: spacing.sm },
+  topPanel: { maxHeight: '46%' },
+  sidePanel: { width: '32%', minWidth: 290, gap: spacing.sm },
 }));

@@ -42,10 +42,9 @@ export function SyncBanner({ onPress }: { onPress?(): void }): ReactElement | nu
   const items = QUEUES.filter((queue) => counts[queue] > 0)
     .map((queue) => t(`unsent.${queue}`, { count: counts[queue] }))
     .join(', ');
-  const message = joinDetails([
-    t(`status.${state}`, { count }),
-    items && t('unsent.summary', { items }),
-    lastSyncText,
-  ]);
-  return <Banner {...STATE_STYLES[state]} message={message} onPress={onPress} />;
+  const stateText = t(`status.${state}`, { count });
+  const texts = items
+    ? { title: stateText, message: joinDetails([t('unsent.summary', { items }), lastSyncText]) }
+    : { message: joinDetails([stateText, lastSyncText]) };
+  return <Banner {...STATE_STYLES[state]} {...texts} onPress={onPress} />;
 }

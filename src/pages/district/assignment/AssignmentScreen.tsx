@@ -8,7 +8,7 @@ import { Keyboard } from 'react-native';
 import {
   Button,
   EmptyState,
-  ListScreen,
+  GridScreen,
   OptionRow,
   SearchField,
   SegmentedControl,
@@ -56,7 +56,7 @@ export function AssignmentScreen(): ReactElement {
 
   return (
     <>
-      <ListScreen
+      <GridScreen
         title={t('assignment.title')}
         subtitle={t('assignment.subtitle')}
         toolbar={

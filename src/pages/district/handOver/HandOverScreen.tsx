@@ -10,7 +10,7 @@ import {
   DateField,
   EmptyState,
   FormSection,
-  ListScreen,
+  GridScreen,
   OptionRow,
   toggleValue,
 } from '../../../components';
@@ -55,7 +55,7 @@ export function HandOverScreen(): ReactElement {
 
   return (
     <>
-      <ListScreen
+      <GridScreen
         title={t('settings:handOver')}
         subtitle={formatLongDate(date)}
         listHeader={

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
+  Columns,
   IconButton,
   Screen,
   useAction,
@@ -100,20 +101,26 @@ export function MeasurementDetail({ measurement, file }: MeasurementDetailProps)
     >
       <VerdictBanner {...verdict} />
       <DefectProposalCard measurement={measurement} />
-      <ValueRows title={t('detail.values')} rows={valueRows} />
-      {Object.keys(measurement.checkResults).length > 0 && (
-        <ValueRows
-          title={t('facts.checkResults')}
-          rows={checkRows.map(({ label, result, isDefective }) => ({
-            label,
-            value: result,
-            isExceeded: isDefective,
-          }))}
-        />
-      )}
-      <ValueRows title={t('detail.record')} rows={recordRows} />
-      <RevisionSections measurement={measurement} />
-      <HistoryMenu entity="measurement" recordId={measurementId} />
+      <Columns
+        left={<ValueRows title={t('detail.values')} rows={valueRows} />}
+        right={
+          <>
+            {Object.keys(measurement.checkResults).length > 0 && (
+              <ValueRows
+                title={t('facts.checkResults')}
+                rows={checkRows.map(({ label, result, isDefective }) => ({
+                  label,
+                  value: result,
+                  isExceeded: isDefective,
+                }))}
+              />
+            )}
+            <ValueRows title={t('detail.record')} rows={recordRows} />
+            <RevisionSections measurement={measurement} />
+            <HistoryMenu entity="measurement" recordId={measurementId} />
+          </>
+        }
+      />
     </Screen>
   );
 }

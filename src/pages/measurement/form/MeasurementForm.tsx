@@ -140,6 +140,7 @@ export function MeasurementForm({
           </>
         )
       }
+      isFooterFullWidth
       footer={
         showsFieldsOnly ? null : (
           <SaveBar

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Row, Text, Touchable, useIsNarrow } from '../../../components';
+import { Button, Row, Text, Touchable, useIsNarrow, useLayout } from '../../../components';
 import { describeMissingInputs } from '../../../domain/measurement/describeMeasurement';
 import type { EntryEvaluation } from '../../../domain/measurement/evaluateEntry';
 import { summarizeValues } from '../../../domain/measurement/formatQuantity';
@@ -29,13 +29,17 @@ export function SaveBar({
   const { language } = useFormat();
   const { getValueLabel } = useRecordLabels();
   const isNarrow = useIsNarrow();
+  const { isWide } = useLayout();
   const { assessment, isBlocked } = evaluation;
   const { verdict, results, values, missingInputs } = assessment;
   const tone = TONE_COLORS[isBlocked ? 'warning' : VERDICT_TONES[verdict]];
 
   function getSummary(): string {
     if (isBlocked || isNarrow) return '';
-    if (verdict === 'incomplete') return describeMissingInputs(missingInputs, language) ?? '';
+    if (verdict === 'incomplete') {
+      const namedInputs = isWide ? missingInputs : missingInputs.slice(0, 1);
+      return describeMissingInputs(namedInputs, language) ?? '';
+    }
     const keyResult =
       results.find(({ status }) => status === 'exceeded') ??
       results.find(({ quantity }) => quantity === 'loss_pct') ??
@@ -57,11 +61,7 @@ export function SaveBar({
         <Text variant={isNarrow ? 'small' : 'bodyStrong'} color={tone.text}>
           {isBlocked ? t('form.invalid') : getValueLabel('verdict', verdict)}
         </Text>
-        {summary !== '' && (
-          <Text variant="detail" numberOfLines={1}>
-            {summary}
-          </Text>
-        )}
+        {summary !== '' && <Text variant="detail">{summary}</Text>}
       </Touchable>
       <View style={styles.save}>
         <Button label={t('common:save')} isCompact={isNarrow} isBusy={isSaving} onPress={onSave} />

@@ -1,0 +1,34 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { View } from 'react-native';
+import { splitIntoChunks } from '../../domain/collections/splitIntoChunks';
+import { Row } from '../layout/Stack';
+import { ColumnWidthContext, useTwoColumnWidth } from '../layout/useLayout';
+import { ListScreen } from './ListScreen';
+
+type GridScreenProps<Item> = Omit<ComponentProps<typeof ListScreen<Item>>, 'getItemType'>;
+
+/** A list with no detail beside it, which fills a tablet with two columns. */
+export function GridScreen<Item>(props: GridScreenProps<Item>): ReactElement {
+  const { items, getKey, renderItem } = props;
+  const columnWidth = useTwoColumnWidth();
+  const columnCount = columnWidth === null ? 1 : 2;
+
+  return (
+    <ListScreen
+      {...props}
+      items={items && splitIntoChunks(items, columnCount)}
+      getKey={(row) => row.map(getKey).join()}
+      renderItem={(row, rowIndex) => (
+        <ColumnWidthContext value={columnWidth}>
+          <Row gap="md" align="flex-start">
+            {row.map((item, columnIndex) => (
+              <View key={columnIndex} style={{ width: columnWidth ?? '100%' }}>
+                {renderItem(item, rowIndex * columnCount + columnIndex)}
+              </View>
+            ))}
+          </Row>
+        </ColumnWidthContext>
+      )}
+    />
+  );
+}
