@@ -1,5 +1,6 @@
 import { expect, test } from '../journeys/support';
 import { ROUTE_CASES } from '../phone/routeCases';
+import { emptyScenes } from './scenes/empty';
 import { installationScenes } from './scenes/installations';
 import { masterScenes } from './scenes/master';
 import { propertyScenes } from './scenes/property';
@@ -20,10 +21,10 @@ const GROUPS = [
   { title: 'installations', user: 'employee', scenes: installationScenes },
   { title: 'master', user: 'master', scenes: masterScenes },
   { title: 'sync', user: 'employee', scenes: syncScenes },
+  { title: 'empty district', user: 'master', scenes: emptyScenes },
   { title: 'signed out', user: null, scenes: signedOutScenes },
 ] as const;
 
-test.use({ districtSize: 18 });
 test.describe.configure({ timeout: 900_000 });
 
 test('every route has a screenshot', () => {
@@ -31,17 +32,20 @@ test('every route has a screenshot', () => {
   expect(Object.keys(ROUTE_CASES).filter((route) => !sceneNames.includes(route))).toEqual([]);
 });
 
-for (const { language, scale } of DISPLAYS) {
-  for (const { title, user, scenes } of GROUPS.filter((group) => hasSelectedScene(group.scenes))) {
-    test(`${title} @${language}`, async ({ openApp, signIn, district }) => {
-      await addRecords(district);
-      const options = {
-        language,
-        settings: { scale, analyzerModel: 'a', qrInterface: true },
-      } as const;
-      const page = await (user ? signIn(user, options) : openApp(options));
+for (const { title, user, scenes } of GROUPS.filter((group) => hasSelectedScene(group.scenes))) {
+  test.describe(title, () => {
+    const isEmpty = scenes === emptyScenes;
+    test.use({ districtSize: isEmpty ? 0 : 18 });
 
-      expect(await runTour({ page, language, district }, scenes)).toEqual([]);
-    });
-  }
+    for (const { language, scale } of DISPLAYS) {
+      test(`@${language}`, async ({ openApp, signIn, district }) => {
+        if (!isEmpty) await addRecords(district);
+        const settings = { scale, analyzerModel: 'a', qrInterface: true } as const;
+        const options = { language, settings };
+        const page = await (user ? signIn(user, options) : openApp(options));
+
+        expect(await runTour({ page, language, district }, scenes)).toEqual([]);
+      });
+    }
+  });
 }

@@ -1,4 +1,5 @@
 import {
+  closeDialog,
   defineScreen,
   defineSheet,
   defineSplitView,
@@ -30,6 +31,9 @@ function chooseList(buttonKey: `importer:${string}`, nominalOutput: string): Ste
   };
 }
 
+const fillInvitedAddress: Step = (tour) =>
+  fillField('district:invitation.email', `nele.${tour.language}@example.com`)(tour);
+
 const deviceScenes = [
   defineSheet('Settings-analyzer', [press('analyzer:settings.model')]),
   defineSheet('Settings-signOut', [press('account:signOut')]),
@@ -58,7 +62,33 @@ const districtScenes = [
     [press('settings:team')],
     [
       defineScreen('TeamMember', [press(/Jonas/)]),
-      defineScreen('Invitation', [press('district:team.invite')]),
+      {
+        name: 'Invitation',
+        steps: [
+          press('district:team.invite'),
+          fillField('district:invitation.name', 'Nele Thomsen'),
+          fillInvitedAddress,
+        ],
+        close: press('district:invitation.send'),
+      },
+      defineScreen('TeamMember-invited', [press(/Nele/), press('district:invitation.sendAgain')]),
+      defineScreen(
+        'TeamMember-deactivated',
+        [
+          press(/Lena/),
+          press('district:member.deactivate'),
+          waitForText('district:member.deactivateTitle'),
+          press('district:member.deactivate'),
+          waitForText('district:transfer.title'),
+          closeDialog,
+        ],
+        [
+          defineState('TeamMember-reactivated', [
+            press('district:member.reactivate'),
+            waitForText('district:member.reactivated'),
+          ]),
+        ],
+      ),
       defineSplitView('Team-detail', [press(/Jonas/)]),
     ],
   ),
@@ -72,12 +102,19 @@ const districtScenes = [
       ]),
     ],
   ),
-  defineScreen('HandOver', [press('settings:handOver')]),
+  defineScreen('HandOver', [
+    press('settings:handOver'),
+    press('district:selectNone'),
+    press('district:selectAll'),
+  ]),
   defineScreen('DefectStatistics', [press('settings:defectStatistics')]),
 ];
 
 const officeScenes = [
-  defineScreen('Exports', [press('settings:exports')]),
+  defineScreen('Exports', [
+    press('settings:exports'),
+    press('common:period.choices.custom', 'checkbox'),
+  ]),
   defineScreen(
     'OfficeKeys',
     [press('settings:officeKeys')],

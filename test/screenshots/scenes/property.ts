@@ -25,6 +25,17 @@ const houseFileScenes = [
     [defineSheet('PropertyEditor-choice', [press('records:fields.mainHeatSource')])],
   ),
   defineScreen('DefectEditor', [press('common:more'), press('defects:add')]),
+  defineScreen(
+    'DefectEditor-saved',
+    [press(/korrodiert/)],
+    [
+      defineSheet('DefectEditor-delete', [
+        press('common:more'),
+        press('common:delete'),
+        waitForText('property:deletion.defect'),
+      ]),
+    ],
+  ),
   defineScreen('NewContact', [press('contacts:addContact')]),
   defineScreen('UnitEditor', [press('property:units.add')]),
   defineScreen(

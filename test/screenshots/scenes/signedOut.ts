@@ -1,7 +1,7 @@
-import { submitSignIn } from '../../journeys/support';
 import {
   defineScreen,
   defineState,
+  fillField,
   press,
   waitForText,
   type Scene,
@@ -9,9 +9,12 @@ import {
 } from '../support/scene';
 
 /** Leaves the first pull unanswered, so that its progress stays on the screen. */
-const startFirstSync: Step = async ({ page, district }) => {
+const startFirstSync: Step = async (tour) => {
+  const { page, district } = tour;
   await page.route('**/sync/pull*', () => {});
-  submitSignIn(page, district.employee).catch(() => {});
+  await fillField('account:email', district.employee.email)(tour);
+  await fillField('account:password', district.employee.password)(tour);
+  await press('account:signIn')(tour);
 };
 
 export const signedOutScenes: Scene[] = [

@@ -10,10 +10,10 @@ import {
 const PUSH_URL = '**/sync/push';
 const MAX_ATTEMPTS = 5;
 
-function saveNotesWithoutServer(notes: string): Step[] {
+function saveNotesWithoutServer(stopIndex: number, notes: string): Step[] {
   return [
     ({ page }) => page.route(PUSH_URL, (route) => route.abort()),
-    press('calendar:editAppointment'),
+    press('calendar:editAppointment', 'button', stopIndex),
     fillField('calendar:notes', notes),
     press('common:save'),
   ];
@@ -37,7 +37,7 @@ const exhaustAttempts: Step = async (tour) => {
 };
 
 export const syncScenes: Scene[] = [
-  defineState('Calendar-unsent', saveNotesWithoutServer('Bitte zweimal klingeln'), [
+  defineState('Calendar-unsent', saveNotesWithoutServer(0, 'Bitte zweimal klingeln'), [
     defineState(
       'Sync-problems',
       [
@@ -46,7 +46,7 @@ export const syncScenes: Scene[] = [
         press('sync:syncNow'),
         waitForText('sync:applyAgain'),
         press('common:back'),
-        ...saveNotesWithoutServer('Hintereingang nehmen'),
+        ...saveNotesWithoutServer(1, 'Hintereingang nehmen'),
         openSyncScreen,
         exhaustAttempts,
         waitForText(/keeps trying|von selbst weiter/),

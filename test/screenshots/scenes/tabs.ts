@@ -53,7 +53,7 @@ const contacts = defineState(
     defineScreen('AddressDetail', [press('common:details')]),
     defineSplitView('Contacts-detail', [press(/Am Stadtpark 12/)]),
     defineState('Contacts-operators', [press('contacts:filter.operator', 'radio')]),
-    defineState('Contacts-empty', [
+    defineState('Contacts-noResult', [
       fillField('contacts:searchLabel', 'Zugspitze', 'searchbox'),
       waitForText('contacts:noResult.title'),
     ]),

@@ -1,6 +1,6 @@
 import { VIEWPORTS } from '../../journeys/support';
 import { captureScene } from './capture';
-import type { Scene, Tour } from './scene';
+import { hidePreviewBar, restartApp, type Scene, type Tour } from './scene';
 
 const SELECTED_NAMES = new RegExp(process.env.SCREENS ?? '');
 
@@ -15,12 +15,6 @@ export function hasSelectedScene(scenes: Scene[]): boolean {
 async function openScene(tour: Tour, { steps, isTabletOnly }: Scene): Promise<void> {
   await tour.page.setViewportSize(isTabletOnly ? VIEWPORTS.tablet : VIEWPORTS.phone);
   for (const step of steps) await step(tour);
-}
-
-async function hidePreviewBar({ page }: Tour): Promise<void> {
-  await page.addStyleTag({
-    content: 'body { --status-bar-height: 0px !important } .status-bar { visibility: hidden }',
-  });
 }
 
 /** Captures the selected scenes and returns their faults. It restarts after a failed step. */
@@ -43,8 +37,7 @@ export async function runTour(tour: Tour, rootScenes: Scene[]): Promise<string[]
         await scene.close?.(tour);
       } catch (error) {
         reportFault(scene, String(error));
-        await tour.page.reload();
-        await hidePreviewBar(tour);
+        await restartApp(tour);
         for (const ancestor of ancestors) await openScene(tour, ancestor);
       }
     }

@@ -37,18 +37,18 @@ function buildPattern({ language }: Tour, label: Label): RegExp {
 }
 
 /** Searches the topmost dialog if one is open. */
-export async function findControl(tour: Tour, role: Role, label: Label): Promise<Locator> {
+async function findControls(tour: Tour, role: Role, label: Label): Promise<Locator> {
   const dialog = tour.page.getByRole('dialog').last();
   const scope = (await dialog.isVisible()) ? dialog : tour.page;
-  return scope.getByRole(role, { name: buildPattern(tour, label) }).first();
+  return scope.getByRole(role, { name: buildPattern(tour, label) });
 }
 
-export function press(label: Label, role: Role = 'button'): Step {
-  return async (tour) => (await findControl(tour, role, label)).click();
+export function press(label: Label, role: Role = 'button', index = 0): Step {
+  return async (tour) => (await findControls(tour, role, label)).nth(index).click();
 }
 
 export function fillField(label: Label, text: string, role: Role = 'textbox'): Step {
-  return async (tour) => (await findControl(tour, role, label)).fill(text);
+  return async (tour) => (await findControls(tour, role, label)).first().fill(text);
 }
 
 export function waitForText(label: Label): Step {
@@ -58,6 +58,18 @@ export function waitForText(label: Label): Step {
 
 export const waitForPdf: Step = ({ page }) =>
   page.locator('[data-pdf-uri]:visible canvas').first().waitFor();
+
+export const hidePreviewBar: Step = ({ page }) =>
+  page.addStyleTag({
+    content: `
+      body { --status-bar-height: 0px !important }
+      #preview-shell > :not(dialog) { display: none !important }`,
+  });
+
+export const restartApp: Step = async (tour) => {
+  await tour.page.reload();
+  await hidePreviewBar(tour);
+};
 
 export const goBack = press('common:back');
 
