@@ -6,7 +6,7 @@ import type { IconComponent } from '../icons/Icon';
 import { SurfaceContext, useControlColor } from '../layout/surface';
 import { useContentWidth, useIsNarrow } from '../layout/useLayout';
 import { Chevron } from './Chevron';
-import { fitLongestWord } from './fitLongestWord';
+import { FittedText } from './FittedText';
 import { IconWell } from './IconWell';
 import { StatusPill, type Status } from './StatusPill';
 import { Text } from './Text';
@@ -77,12 +77,9 @@ export function ListCard({
   const isStatusInline =
     estimateFirstLineWidth({ title, caption, status }) * scale + WIDTHS.pillPadding <= textWidth;
   const titleText = (
-    <Text
-      variant="bodyStrong"
-      style={[styles.shrinking, fitLongestWord(title, 'bodyStrong', textWidth, scale)]}
-    >
+    <FittedText variant="bodyStrong" availableWidth={textWidth} style={styles.shrinking}>
       {title}
-    </Text>
+    </FittedText>
   );
 
   const summary = (

@@ -6,6 +6,9 @@ const GLYPH_GROUPS: [glyphs: string, width: number][] = [
   ['mwMW', 0.89],
 ];
 const AVERAGE_GLYPH_WIDTH = 0.59;
+const MIN_FONT_SIZE = 12;
+/** Covers the error of the estimate. */
+const USABLE_WIDTH_RATIO = 0.97;
 
 const GLYPH_WIDTHS = new Map(
   GLYPH_GROUPS.flatMap(([glyphs, width]) => [...glyphs].map((glyph) => [glyph, width] as const)),
@@ -18,7 +21,8 @@ export function estimateTextWidth(text: string, fontSize: number): number {
   return width * fontSize;
 }
 
-/** The width below which `text` would break inside a word. */
-export function estimateLongestWordWidth(text: string, fontSize: number): number {
-  return Math.max(...text.split(/[ -]/).map((word) => estimateTextWidth(word, fontSize)));
+/** The largest font size at which no word of `text` is wider than `width`, but a legible one. */
+export function getFittingFontSize(text: string, width: number): number {
+  const wordWidths = text.split(/[ -]/).map((word) => estimateTextWidth(word, 1));
+  return Math.max(MIN_FONT_SIZE, (width * USABLE_WIDTH_RATIO) / Math.max(...wordWidths));
 }

@@ -6,9 +6,8 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { createStyles, radii, sizes, spacing, useTheme } from '../../theme';
-import { fitLongestWord } from '../content/fitLongestWord';
-import { Text } from '../content/Text';
+import { createStyles, radii, sizes, spacing } from '../../theme';
+import { FittedText } from '../content/FittedText';
 import { IconButton } from '../controls/IconButton';
 import { CloseIcon } from '../icons/customIcons';
 import { SurfaceContext } from '../layout/surface';
@@ -37,7 +36,6 @@ export function SheetPanel({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { scale } = useTheme();
   const titleWidth = Math.min(useSafeWidth(), sizes.maxSheetWidth) - HEADER_CONTROLS_WIDTH;
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
@@ -72,15 +70,16 @@ export function SheetPanel({
               <View collapsable={false}>
                 <View style={styles.handle} />
                 <View style={styles.header}>
-                  <Text
+                  <FittedText
                     role="heading"
                     aria-level={2}
                     variant="heading"
                     color="heading"
-                    style={[styles.filling, fitLongestWord(title, 'heading', titleWidth, scale)]}
+                    availableWidth={titleWidth}
+                    style={styles.filling}
                   >
                     {title}
-                  </Text>
+                  </FittedText>
                   <IconButton
                     icon={CloseIcon}
                     variant="neutral"

@@ -12,13 +12,16 @@ import {
   useTheme,
   type TextVariant,
 } from '../../theme';
-import { fitLongestWord } from '../content/fitLongestWord';
+import { FittedText } from '../content/FittedText';
 import { Text } from '../content/Text';
 import { estimateTextWidth } from '../content/textWidth';
 import { IconButton } from '../controls/IconButton';
 import { Row } from '../layout/Stack';
 import { useContentWidth, useIsNarrow } from '../layout/useLayout';
 import { contentColumn } from './contentColumn';
+
+/** A longer subtitle moves below the buttons, where it has the whole width. */
+const MAX_SUBTITLE_LINES = 1.5;
 
 export interface HeaderContent {
   title?: string;
@@ -58,8 +61,9 @@ export function ScreenHeader({
   const { isDark, scale } = useTheme();
   const insets = useSafeAreaInsets();
   const [titleWidth, setTitleWidth] = useState(useContentWidth());
-  const titleVariant = selectTitleVariant(title ?? '', titleWidth / scale);
-  const isSubtitleBelow = useIsNarrow() && Boolean(subtitle);
+  const subtitleWidth = estimateTextWidth(subtitle ?? '', textVariants.detail.fontSize * scale);
+  const isSubtitleBelow =
+    (useIsNarrow() && subtitleWidth > 0) || subtitleWidth > MAX_SUBTITLE_LINES * titleWidth;
   const subtitleText = subtitle ? (
     <Text variant="detail" color="secondaryText" numberOfLines={2}>
       {subtitle}
@@ -88,15 +92,15 @@ export function ScreenHeader({
               }
               style={styles.titles}
             >
-              <Text
+              <FittedText
                 role="heading"
-                variant={titleVariant}
-                style={fitLongestWord(title, titleVariant, titleWidth, scale)}
+                variant={selectTitleVariant(title, titleWidth / scale)}
+                availableWidth={titleWidth}
                 color="heading"
                 numberOfLines={2}
               >
                 {title}
-              </Text>
+              </FittedText>
               {!isSubtitleBelow && subtitleText}
             </View>
             {actions ? <Row>{actions}</Row> : null}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText } from 'react-native';
+import { textVariants, useTheme, type TextVariant } from '../../theme';
+import { Text, type TextProps } from './Text';
+import { getFittingFontSize } from './textWidth';
+
+interface FittedTextProps extends TextProps {
+  variant: TextVariant;
+  availableWidth: number;
+  children: string;
+}
+
+/** Shrinks rather than break a long German compound across two lines. */
+export function FittedText({ availableWidth, children, ...props }: FittedTextProps): ReactElement {
+  const { scale } = useTheme();
+  const fontSize = getFittingFontSize(children, availableWidth);
+  const mustShrink = fontSize < textVariants[props.variant].fontSize * scale;
+  return (
+    <Text {...props}>
+      {mustShrink ? (
+        <NativeText allowFontScaling={false} style={{ fontSize }}>
+          {children}
+        </NativeText>
+      ) : (
+        children
+      )}
+    </Text>
+  );
+}
