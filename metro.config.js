@@ -10,4 +10,10 @@ config.resolver.resolveRequest = (context, moduleName, platform) => {
   return context.resolveRequest({ ...context, isESMImport }, moduleName, platform);
 };
 
+// Babel's module transform, React Native's default. Expo's own emits a getter for every exported
+// constant, which enlarges the bytecode.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: false, inlineRequires: false },
+});
+
 module.exports = config;
