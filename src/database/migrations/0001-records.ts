@@ -182,11 +182,10 @@ CREATE TABLE "installation" (
 );
 CREATE INDEX "installation_propertyId" ON "installation" ("propertyId");
 CREATE INDEX "installation_due" ON "installation" (
-  min(ifnull("sweepDueOn", '9'), ifnull("inspectionDueOn", '9'),
-    ifnull("measurementDueOn", '9'), ifnull("surveyDueOn", '9')),
   "propertyId", "sweepDueOn", "inspectionDueOn", "measurementDueOn", "surveyDueOn",
   "decommissionedOn"
-) WHERE "decommissionedOn" IS NULL;
+) WHERE "decommissionedOn" IS NULL
+  AND coalesce("sweepDueOn", "inspectionDueOn", "measurementDueOn", "surveyDueOn") IS NOT NULL;
 
 CREATE TABLE "measurement" (
   "id" TEXT PRIMARY KEY NOT NULL,

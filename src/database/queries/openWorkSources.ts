@@ -19,10 +19,9 @@ interface Source {
   query: Sql;
 }
 
-/** Must equal the expression of the index `installation_due`. '9' sorts after every date. */
-const EARLIEST_DUE_DATE = sql.raw(
-  `min(${RECURRING_TASKS.map((task) => `ifnull(${task}DueOn, '9')`).join(', ')})`,
-);
+/** Must equal the condition of the index `installation_due`. */
+const HAS_DUE_DATE = sql.raw(`decommissionedOn is null
+  and coalesce(${RECURRING_TASKS.map((task) => `${task}DueOn`).join(', ')}) is not null`);
 
 function matchTasks(tasks: readonly TaskType[]): Sql {
   if (tasks.length === 0) return sql`true`;
@@ -51,22 +50,25 @@ function listDueTasks({ tasks }: WorkFilter): RecurringTask[] {
 function selectDueWork(filter: WorkFilter, today: string): Sql {
   const lastDate = addToDate(today, DUE_SOON_DAYS, 'days');
   const tasks = listDueTasks(filter);
-  const getDate = (task: RecurringTask): Sql => sql`ifnull(${sql.ref(`${task}DueOn`)}, '9')`;
+  // '9' sorts after every date.
+  const getDate = (task: RecurringTask): Sql => sql`ifnull(min(${sql.ref(`${task}DueOn`)}), '9')`;
   const getUnplannedDate = (task: RecurringTask): Sql => sql`iif(
     propertyId in (select propertyId from matchingAppointment where ${matchTasks([task])}),
     '9', ${getDate(task)})`;
-  // `limit -1` keeps SQLite from flattening the subquery, so that it sorts only two columns.
+  const dueConditions = tasks.map((task) => sql`${sql.ref(`${task}DueOn`)} <= ${lastDate}`);
+  // `limit -1` keeps SQLite from computing `dueAt` again for each condition on it.
   return sql`
-    select null as id, propertyId, min(dueOn) as dueAt, null as userId
+    select null as id, propertyId, dueAt, null as userId
     from (
       select propertyId, iif(
         propertyId in (select propertyId from matchingAppointment),
         min('9', ${sql.join(tasks.map(getUnplannedDate))}),
-        min('9', ${sql.join(tasks.map(getDate))})) as dueOn
+        min('9', ${sql.join(tasks.map(getDate))})) as dueAt
       from ${sql.table('installation')}
-      where decommissionedOn is null and ${EARLIEST_DUE_DATE} <= ${lastDate}
-        and ${matchStreetProperties(filter)} limit -1)
-    where dueOn <= ${lastDate} group by propertyId`;
+      where ${HAS_DUE_DATE} and (${sql.join(dueConditions, sql` or `)})
+        and ${matchStreetProperties(filter)}
+      group by propertyId limit -1)
+    where dueAt <= ${lastDate}`;
 }
 
 /** The comma-separated tasks that are due and not planned at the property `propertyId`. */
