@@ -24,7 +24,7 @@ export interface DemoLogin {
   name?: string;
 }
 
-export interface SeedOptions extends Partial<Pick<DistrictOptions, 'size' | 'seed' | 'today'>> {
+interface SeedOptions extends Partial<Pick<DistrictOptions, 'size' | 'seed' | 'today'>> {
   logins?: readonly DemoLogin[];
 }
 
@@ -59,7 +59,7 @@ export async function seedDistrict(
 }
 
 /** Writes generated records and their files to a district that has its users already. */
-export async function fillDistrict(
+async function fillDistrict(
   context: ServerContext,
   options: DistrictOptions,
 ): Promise<RecordBatch> {

@@ -1,7 +1,7 @@
 import type { AccountUser } from '../../src/domain/accounts/account';
 import type { ServerDatabase } from '../database/database';
 
-export interface Account {
+interface Account {
   user: AccountUser;
   isActive: boolean;
   passwordHash: string | null;

@@ -5,7 +5,7 @@ import { writeToDistrict } from '../sync/districtWriter';
 import { hashNewPassword } from './passwords';
 import { insertUser } from './users';
 
-export interface NewDistrict {
+interface NewDistrict {
   id?: string;
   name: string;
   master: { email: string; name: string; password: string };

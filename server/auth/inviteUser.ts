@@ -16,7 +16,7 @@ import { requireMaster, type Principal } from './principal';
 import { countAttempt } from './rateLimit';
 import { insertUser, writeAsMaster } from './users';
 
-export interface Invitation extends NewUser {
+interface Invitation extends NewUser {
   language: MailLanguage;
   /** The address that the invited user enters in the app. */
   serverUrl: string;

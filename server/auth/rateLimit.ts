@@ -3,7 +3,7 @@ import { AppError } from '../../src/domain/errors/appError';
 import type { DatabaseContext } from '../context';
 import { hashSecret } from './secrets';
 
-export interface Attempt {
+interface Attempt {
   action: keyof typeof ATTEMPT_LIMITS;
   /** The e-mail address, user id or office key id. It is counted whether or not it exists. */
   account: string;

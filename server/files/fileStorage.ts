@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, open, readFile, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { AppError } from '../../src/domain/errors/appError';
@@ -58,15 +58,6 @@ export async function findRecordFile(
   file: FileReference,
 ): Promise<StoredFile | null> {
   return (await hasRecordFile(storage.db, file)) ? findStoredFile(storage, file.fileKey) : null;
-}
-
-/** Like `findRecordFile`, but returns the bytes. */
-export async function readRecordFile(
-  storage: RecordStorage,
-  file: FileReference,
-): Promise<Buffer | null> {
-  const storedFile = await findRecordFile(storage, file);
-  return storedFile && readFile(storedFile.path);
 }
 
 export async function findStoredFile(

@@ -9,11 +9,11 @@ import type { MailMessage } from './mailer';
 // In base64 this stays under the 25 MB that most mail providers accept.
 const ATTACHMENT_BYTES = 17 * 1024 * 1024;
 
-export interface AttachmentFile extends StoredFile {
+interface AttachmentFile extends StoredFile {
   fileName: string;
 }
 
-export type AttachmentLookup =
+type AttachmentLookup =
   | { outcome: 'found'; files: AttachmentFile[] }
   | { outcome: 'waiting' }
   | { outcome: 'failed'; reason: EmailFailureReason };

@@ -8,7 +8,7 @@ import { sendOnce, type SendResult } from './sendOnce';
 
 type Email = StoredRecord<'email'>;
 
-export type DeliveryResult = SendResult | { outcome: 'waiting' | 'notQueued' };
+type DeliveryResult = SendResult | { outcome: 'waiting' | 'notQueued' };
 
 /** Tries to send a queued e-mail and records a final outcome on it. It is safe to repeat. */
 export async function deliverEmail(

@@ -1,7 +1,7 @@
 import { sql, type ColumnType, type Migration } from 'kysely';
 import type { AppointmentEvent } from '../../src/domain/push/appointmentEvent';
 
-export interface AppointmentEventRow {
+interface AppointmentEventRow {
   userId: string;
   /** Rises with each of the user's rows. pg reads a bigint as a string. */
   cursor: ColumnType<string, number, never>;

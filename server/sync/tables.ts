@@ -46,7 +46,7 @@ export interface HistoryRow extends RecordReference {
   recovery: JSONColumnType<Recovery | null>;
 }
 
-export interface TombstoneRow extends RecordReference, DeliveryColumns {
+interface TombstoneRow extends RecordReference, DeliveryColumns {
   version: number;
   updatedAt: Date;
   propertyId: string | null;

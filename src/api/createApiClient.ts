@@ -17,7 +17,7 @@ export interface ApiClientOptions {
   onSessionEnded(code: SessionEndCode): void;
 }
 
-export interface ClosableApiClient extends ApiClient {
+interface ClosableApiClient extends ApiClient {
   /** Aborts the running requests and refuses new ones. */
   close(): void;
 }

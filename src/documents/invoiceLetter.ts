@@ -18,7 +18,7 @@ import { renderQrCode } from './frame/qrCode';
 
 type Invoice = EntityValues<'invoice'>;
 
-export interface InvoiceData {
+interface InvoiceData {
   invoice: Invoice;
   signature: EntityValues<'signature'> | null;
   /** For a cancellation copy: the invoice that it cancels. */

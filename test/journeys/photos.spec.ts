@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { PNG } from 'pngjs';
-import { readRecordFile } from '../../server/files/fileStorage';
 import type { EntityRecord } from '../../src/domain/entities/registry';
+import { readRecordFile } from '../support/serverFiles';
 import {
   buildQuadrantJpeg,
   countDifferentPixels,

@@ -9,7 +9,7 @@ const PARKED: QueueStatus[] = ['refused', 'superseded'];
 const UNSENT: QueueStatus[] = ['waiting', 'failed', ...PARKED];
 
 /** A write that a device committed. It puts a unique marker into `field`. */
-export interface SavedWrite {
+interface SavedWrite {
   device: SimulatedDevice;
   entity: EntityName;
   recordId: string;

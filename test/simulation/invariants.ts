@@ -1,10 +1,11 @@
 import assert from 'node:assert';
 import type { ServerContext } from '../../server/context';
 import { findRecordFile } from '../../server/files/fileStorage';
-import { getFileState, listOperations, listUploads } from '../../src/database/sync/statusQueries';
+import { listOperations, listUploads } from '../../src/database/sync/statusQueries';
 import { ENTITY_NAMES } from '../../src/domain/entities/registry';
 import { buildFilePath, type RecordChanges } from '../../src/domain/sync/protocol';
 import { listReferencesFrom } from '../../src/domain/sync/references';
+import { getFileState } from '../support/syncStates';
 import { isVisibleTo, type ServerState } from './serverState';
 import type { SimulatedDevice } from './simulatedDevice';
 

@@ -3,7 +3,7 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
 import pg from 'pg';
 
-export interface DatabaseProxy {
+interface DatabaseProxy {
   url: string;
   /** Drops all connections and refuses new ones, as a stopped PostgreSQL does. */
   stop(): Promise<void>;

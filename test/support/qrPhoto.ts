@@ -2,7 +2,7 @@ import { createRandom } from '../../dev/demo/random';
 import { encodeQrCode } from '../../dev/standIns/analyzer/qrCode';
 import type { PixelImage } from '../../src/domain/analyzer/qrImage';
 
-export interface PhotoOptions {
+interface PhotoOptions {
   side?: number;
   rotationDegrees?: number;
   /** How much nearer the image's top edge is than its centre, as a fraction of the distance. */

@@ -2,7 +2,7 @@ import { decode, encode } from 'jpeg-js';
 
 export type Color = [red: number, green: number, blue: number];
 
-export interface Bitmap {
+interface Bitmap {
   width: number;
   height: number;
   data: Uint8Array;
@@ -11,7 +11,7 @@ export interface Bitmap {
 /** `[left, top, right, bottom]` as fractions of an image's size. */
 export type Region = [number, number, number, number];
 
-export const QUADRANT_COLORS = {
+const QUADRANT_COLORS = {
   blue: [0, 60, 200],
   green: [0, 150, 0],
   grey: [120, 120, 120],

@@ -1,6 +1,4 @@
 import {
-  getFileState,
-  getRecordSyncState,
   getSyncCounts,
   listConflicts,
   listOperations,
@@ -13,6 +11,7 @@ import {
   takeTheirValues,
 } from '../../src/services/sync/syncActions';
 import { setUpSyncFixture } from '../support/syncFixture';
+import { getFileState, getRecordSyncState } from '../support/syncStates';
 import type { TestDevice } from '../support/testDevice';
 import { createTestPlatform } from '../support/testPlatform';
 

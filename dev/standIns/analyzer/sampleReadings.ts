@@ -1,7 +1,7 @@
 import { gzipSync, strToU8 } from 'fflate';
 import { MINUTE_MS } from '../../../src/domain/dates/durations';
 
-export type SampleChannel = [label: string, unit: string, value: number | null];
+type SampleChannel = [label: string, unit: string, value: number | null];
 
 export const SIMULATED_SERIAL_NO = '61004711';
 

@@ -20,7 +20,7 @@ const SAMPLE_VALUE_COUNT = 3;
 const FOOTER_PATTERN =
   /^((Gesamt|Zwischen)?summe|Gesamt|Anzahl|(Sub|Grand )?total|(Seite|Page) \d+)([: ]|$)/i;
 
-export interface ReadOptions {
+interface ReadOptions {
   /** Replaces the recognised columns. */
   mapping?: ColumnMapping;
   today?: string;

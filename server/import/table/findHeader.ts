@@ -4,7 +4,7 @@ import type { Cell, Table } from './table';
 export const HEADER_SEARCH_ROW_COUNT = 30;
 const MIN_RECOGNIZED_HEADING_COUNT = 2;
 
-export interface TableStart {
+interface TableStart {
   /** The first row below any titles. */
   rowIndex: number;
   /** False if that row already holds data. */

@@ -1,7 +1,7 @@
 import { buildSearchText } from '../../../src/domain/text/searchText';
 
 /** Ignores letter case, umlaut spellings, spaces and punctuation: `Kd.-Nr.` is `kdnr`. */
-export function buildKeyword(text: string): string {
+function buildKeyword(text: string): string {
   return buildSearchText([text.normalize('NFKC')]).replace(/[^\p{L}\d]/gu, '');
 }
 

@@ -5,7 +5,7 @@ import type { ParsedValue } from './parsedValue';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
-export interface DateContext {
+interface DateContext {
   /** How to read `03/04/2020`. Undefined if the column does not determine it. */
   order: DateOrder | undefined;
   /** A two-digit year is the latest one that is not after this date's. */

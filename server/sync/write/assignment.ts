@@ -17,7 +17,7 @@ export async function getAudience(
   return typeof values.propertyId === 'string' ? getHolderId(unit, values.propertyId) : EVERYONE;
 }
 
-export async function getHolderId(unit: UnitOfWork, propertyId: string): Promise<string> {
+async function getHolderId(unit: UnitOfWork, propertyId: string): Promise<string> {
   return (await unit.cache.getState('property', propertyId)).audience;
 }
 

@@ -9,29 +9,26 @@ import { ProgressBar } from './ProgressBar';
 export interface Bar {
   label: string;
   value: number;
-  valueLabel?: string;
   tone?: Tone;
 }
 
 interface BarChartProps {
   bars: readonly Bar[];
-  /** The value of a full bar, unless a bar exceeds it. */
-  maxValue?: number;
 }
 
 /** The bars are horizontal, which leaves room for long labels at any display scale. */
-export function BarChart({ bars, maxValue = 0 }: BarChartProps): ReactElement {
+export function BarChart({ bars }: BarChartProps): ReactElement {
   const { formatNumber } = useFormat();
-  const fullValue = Math.max(maxValue, ...bars.map((bar) => bar.value));
+  const fullValue = Math.max(0, ...bars.map((bar) => bar.value));
   return (
     <Stack>
-      {bars.map(({ label, value, valueLabel, tone }, index) => (
+      {bars.map(({ label, value, tone }, index) => (
         <Stack key={index} gap="xs" accessible>
           <Row align="flex-end">
             <Text variant="detail" color="secondaryText" style={styles.label}>
               {label}
             </Text>
-            <Text variant="label">{valueLabel ?? formatNumber(value)}</Text>
+            <Text variant="label">{formatNumber(value)}</Text>
           </Row>
           <View aria-hidden>
             <ProgressBar progress={value / fullValue} label={label} tone={tone} />

@@ -5,7 +5,7 @@ import { CheckIcon, CloseIcon } from '../icons/customIcons';
 import { Icon } from '../icons/Icon';
 import { getProgressAccessibility } from './progress';
 
-export interface RailStop {
+interface RailStop {
   key: string;
   state: 'done' | 'missed' | 'current' | 'upcoming';
 }

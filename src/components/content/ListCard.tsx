@@ -12,7 +12,7 @@ import { StatusPill, type Status } from './StatusPill';
 import { Text } from './Text';
 import { estimateTextWidth } from './textWidth';
 
-export interface ListCardProps {
+interface ListCardProps {
   title: string;
   detail?: string | null;
   /** Above the title. */

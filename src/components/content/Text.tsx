@@ -14,7 +14,7 @@ import {
   type TextVariant,
 } from '../../theme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: TextStyle['textAlign'];

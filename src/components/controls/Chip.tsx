@@ -61,7 +61,7 @@ export function ChipRow({
   );
 }
 
-export interface ChipGroupProps<Value extends string> {
+interface ChipGroupProps<Value extends string> {
   label: string;
   options: readonly Option<Value>[];
   values: readonly Value[];

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../content/Text';
 import type { IconComponent } from '../icons/Icon';
 
-export interface FieldFrameProps {
+interface FieldFrameProps {
   label: string;
   error?: string | null;
   hint?: string | null;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ChipGroup } from '../controls/Chip';
 import { SegmentedControl } from '../controls/SegmentedControl';
-import { ChoiceField, MultiChoiceField, type OptionFieldProps } from '../fields/ChoiceField';
+import { ChoiceField, type OptionFieldProps } from '../fields/ChoiceField';
 import { DateField, TimeField, type DateTimeFieldProps } from '../fields/DateTimeField';
 import { FieldFrame } from '../fields/FieldFrame';
-import { CheckRow, SwitchField, type ToggleProps } from '../fields/ToggleFields';
+import { SwitchField, type ToggleProps } from '../fields/ToggleFields';
 import { useFormField, type BoundProps, type FormField } from './useFormField';
 
 type ClearableProps<Props> = BoundProps<Props> & { isClearable?: boolean };
@@ -24,13 +24,6 @@ export function FormChoiceField({
   ...props
 }: ClearableProps<OptionFieldProps<string>>): ReactElement {
   return <ChoiceField<string> {...useClearableField(name, isClearable)} {...props} />;
-}
-
-export function FormMultiChoiceField({
-  name,
-  ...props
-}: BoundProps<OptionFieldProps<string>>): ReactElement {
-  return <MultiChoiceField {...useFormField<string[]>(name)} {...props} />;
 }
 
 export function FormDateField({
@@ -54,15 +47,6 @@ export function FormSwitchField({ name, ...props }: BoundProps<ToggleProps>): Re
   return (
     <FieldFrame {...frame}>
       <SwitchField {...props} value={value} onChange={onChange} />
-    </FieldFrame>
-  );
-}
-
-export function FormCheckRow({ name, ...props }: BoundProps<ToggleProps>): ReactElement {
-  const { value, onChange, ...frame } = useFormField<boolean>(name);
-  return (
-    <FieldFrame {...frame}>
-      <CheckRow {...props} value={value} onChange={onChange} />
     </FieldFrame>
   );
 }

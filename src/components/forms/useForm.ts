@@ -3,7 +3,7 @@ import type { Schema } from 'yup';
 import { useAction } from '../feedback/useAction';
 import { castForm, validateForm } from './formSchema';
 
-export interface FormOptions<Values, Output> {
+interface FormOptions<Values, Output> {
   initialValues: Values;
   schema: Schema<Output>;
   onSubmit(values: Output, helpers: FormikHelpers<Values>): unknown;

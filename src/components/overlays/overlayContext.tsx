@@ -17,7 +17,7 @@ export interface DialogChoice {
   isDestructive?: boolean;
 }
 
-export interface DialogRequest {
+interface DialogRequest {
   kind: 'confirmation' | 'menu';
   title: string;
   message?: string;

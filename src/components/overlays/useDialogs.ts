@@ -4,7 +4,7 @@ import type { Action } from '../types';
 import { useOverlayActions, type DialogChoice } from './overlayContext';
 import { useToast } from './useToast';
 
-export interface Confirmation {
+interface Confirmation {
   title: string;
   message?: string;
   confirmLabel: string;

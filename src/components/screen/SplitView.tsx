@@ -16,10 +16,9 @@ interface SplitViewProps {
   list: ReactNode;
   /** Shown beside `list` in a wide layout only. */
   detail: ReactNode;
-  emptyDetail?: ReactNode;
 }
 
-export function SplitView({ list, detail, emptyDetail }: SplitViewProps): ReactElement {
+export function SplitView({ list, detail }: SplitViewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isWide } = useLayout();
@@ -50,13 +49,11 @@ export function SplitView({ list, detail, emptyDetail }: SplitViewProps): ReactE
             <ErrorBoundary>
               {detail || (
                 <View style={styles.empty}>
-                  {emptyDetail ?? (
-                    <EmptyState
-                      icon={DocumentText}
-                      title={t('nothingSelected.title')}
-                      message={t('nothingSelected.message')}
-                    />
-                  )}
+                  <EmptyState
+                    icon={DocumentText}
+                    title={t('nothingSelected.title')}
+                    message={t('nothingSelected.message')}
+                  />
                 </View>
               )}
             </ErrorBoundary>

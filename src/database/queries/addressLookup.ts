@@ -6,7 +6,7 @@ import type { Database } from '../schema';
 const MIN_PREFIX_LENGTH = 2;
 const MAX_SUGGESTION_COUNT = 3;
 
-export interface KnownStreet {
+interface KnownStreet {
   street: string;
   postcode: string;
   city: string;

@@ -4,12 +4,12 @@ import type { EntityRecord } from '../../domain/entities/registry';
 import { sumAmounts } from '../../domain/invoices/invoiceTotals';
 import type { Database, DeviceSchema } from '../schema';
 
-export interface AmountSummary {
+interface AmountSummary {
   invoiceCount: number;
   total: string;
 }
 
-export interface CashDay {
+interface CashDay {
   date: string;
   total: string;
   takings: (AmountSummary & { userId: string | null; userName: string | null })[];

@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import type { EntityName } from '../../domain/entities/registry';
 import type { Database } from '../schema';
-import { filterLocalFiles } from './fileQueries';
 import type { QueuedOperation, QueuedUpload, SyncConflict } from './syncTables';
 
 /** After this many failed attempts a waiting change is shown as an error. It is still sent. */
@@ -10,7 +9,7 @@ export const MAX_ATTEMPTS = 5;
 /** `failed` goes out by itself when the server is back. The last two wait for the user. */
 export type QueueStatus = 'waiting' | 'failed' | 'refused' | 'superseded';
 
-export type RecordSyncState = 'synced' | 'pending' | 'failed' | 'flagged';
+type RecordSyncState = 'synced' | 'pending' | 'failed' | 'flagged';
 
 export interface SyncCounts {
   /** Records, other than e-mails, with a change that the server has not accepted. */
@@ -21,12 +20,6 @@ export interface SyncCounts {
   errors: number;
   /** Overwritten fields and superseded appointment changes. */
   conflicts: number;
-}
-
-export interface FileState {
-  isOnDevice: boolean;
-  /** False while this device has yet to upload the file. */
-  isUploaded: boolean;
 }
 
 const QUEUE_STATUS = sql<QueueStatus>`
@@ -109,22 +102,4 @@ export async function listRecordSyncStates(
     where entity = ${entity}
     group by recordId`.execute(db);
   return Object.fromEntries(rows.map(({ recordId, syncState }) => [recordId, syncState]));
-}
-
-export async function getRecordSyncState(
-  db: Database,
-  entity: EntityName,
-  recordId: string,
-): Promise<RecordSyncState> {
-  return (await listRecordSyncStates(db, entity))[recordId] ?? 'synced';
-}
-
-export async function getFileState(db: Database, fileKey: string): Promise<FileState> {
-  const upload = await db
-    .selectFrom('fileUpload')
-    .select('id')
-    .where('fileKey', '=', fileKey)
-    .executeTakeFirst();
-  const localKeys = await filterLocalFiles(db, [fileKey]);
-  return { isOnDevice: localKeys.length > 0, isUploaded: upload === undefined };
 }

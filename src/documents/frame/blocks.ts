@@ -1,11 +1,11 @@
 import { SIGNATURE_VIEW_BOX } from '../../domain/entities/signature';
 import { html, type Content, type Html } from './html';
 
-export type Tone = 'neutral' | 'good' | 'warning' | 'bad';
+type Tone = 'neutral' | 'good' | 'warning' | 'bad';
 
 export type Fact = readonly [label: string, value: Content];
 
-export interface Column {
+interface Column {
   heading: string;
   /** In millimetres. Columns without one share the rest. */
   width?: number;

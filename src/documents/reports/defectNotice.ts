@@ -14,7 +14,7 @@ import type { Locale } from '../frame/locale';
 import type { Letter } from '../frame/page';
 import { buildReportHead, describeInstallation, type ReportSubject } from './reportHead';
 
-export interface NotifiedDefect {
+interface NotifiedDefect {
   defect: EntityValues<'defect'>;
   photoDataUris: string[];
 }

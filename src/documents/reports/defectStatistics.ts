@@ -20,7 +20,7 @@ import type { Locale } from '../frame/locale';
 import type { Letter } from '../frame/page';
 
 /** Counts alone, because every member of the district receives the document. */
-export interface DefectStatistics {
+interface DefectStatistics {
   districtName: string;
   period: Period;
   today: string;

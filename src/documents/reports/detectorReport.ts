@@ -7,7 +7,7 @@ import type { Locale } from '../frame/locale';
 import type { Letter } from '../frame/page';
 import { buildReportHead, type ReportSubject } from './reportHead';
 
-export interface InspectedDetector {
+interface InspectedDetector {
   detector: EntityValues<'detector'>;
   latestLog: EntityValues<'detectorLog'> | null;
 }

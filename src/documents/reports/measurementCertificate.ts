@@ -19,7 +19,7 @@ import type { Locale } from '../frame/locale';
 import type { Letter } from '../frame/page';
 import { buildReportHead, type ReportSubject } from './reportHead';
 
-export interface CertificateData {
+interface CertificateData {
   measurement: EntityRecord<'measurement'>;
   installation: EntityRecord<'installation'>;
   /** Null leaves the line blank, to be signed on paper. */

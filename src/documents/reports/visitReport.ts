@@ -19,7 +19,7 @@ export interface FlatProgress {
   doneOn: string | null;
 }
 
-export interface VisitReportData {
+interface VisitReportData {
   visit: EntityValues<'visit'>;
   signature: EntityValues<'signature'> | null;
   /** Empty unless the work is listed by flat. */

@@ -17,7 +17,7 @@ export const emailSchema = yup
   .max(MAXIMUM_EMAIL_LENGTH)
   .email();
 
-export const passwordSchema = yup.string().required().max(PASSWORD_LENGTH.max);
+const passwordSchema = yup.string().required().max(PASSWORD_LENGTH.max);
 export const newPasswordSchema = passwordSchema.min(PASSWORD_LENGTH.min);
 
 /** Ignores letter case, spaces and dashes. */

@@ -1,4 +1,4 @@
-export interface NameParts {
+interface NameParts {
   title: string | null;
   givenName: string | null;
   familyName: string | null;

@@ -1,6 +1,6 @@
 import type { AnalyzerModel } from '../settings/settings';
 
-export type SupportedAnalyzer = Exclude<AnalyzerModel, 'none'>;
+type SupportedAnalyzer = Exclude<AnalyzerModel, 'none'>;
 
 export type AnalyzerDescription = { name: string } & (
   { channel: 'bluetooth' } | { channel: 'app'; urlScheme: string }

@@ -1,7 +1,7 @@
 import Decimal from 'decimal.js';
 import { normalizeIdentifier } from './bankIdentifiers';
 
-export interface CreditTransfer {
+interface CreditTransfer {
   name: string;
   iban: string;
   /** May be empty. */

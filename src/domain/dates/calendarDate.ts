@@ -2,7 +2,7 @@ import moment from 'moment';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 
-export type DateUnit = 'days' | 'weeks' | 'months' | 'years';
+type DateUnit = 'days' | 'weeks' | 'months' | 'years';
 
 /** The date of `instant` in the local time zone, as `YYYY-MM-DD`. */
 export function toLocalDate(instant: Date | string): string {

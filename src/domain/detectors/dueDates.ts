@@ -6,7 +6,7 @@ const MAINTENANCE_INTERVAL_MONTHS = 12;
 /** DIN 14676: at most 10 years and 6 months. */
 const SMOKE_DETECTOR_LIFE_MONTHS = 126;
 
-export interface DetectorDates extends LogSummary {
+interface DetectorDates extends LogSummary {
   type: DetectorType;
   installedOn: string;
   expiresOn: string | null;

@@ -5,7 +5,7 @@ import type { TextMark } from './marks';
 export const LINE_HEIGHT_EM = 1.25;
 const EDGE_MARGIN = 16;
 
-export interface TextLayout {
+interface TextLayout {
   lines: string[];
   fontSize: number;
   box: Box;

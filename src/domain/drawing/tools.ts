@@ -52,7 +52,7 @@ export interface Drawing {
 }
 
 /** Either the new marks, or a text for the user to type or correct. */
-export type TraceResult = { marks: Mark[] } | { textToEdit: TextMark };
+type TraceResult = { marks: Mark[] } | { textToEdit: TextMark };
 
 export function canMoveMarks(tool: Tool): boolean {
   return tool === 'move' || tool === 'text' || tool === 'stamp';

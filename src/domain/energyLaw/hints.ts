@@ -38,7 +38,7 @@ type Installation = Pick<
   'kind' | 'fuel' | 'applianceType' | 'commissionedOn' | 'decommissionedOn'
 >;
 
-export interface Building {
+interface Building {
   property: Pick<
     EntityValues<'property'>,
     'dwellingCount' | 'ownerOccupiedIn2002' | 'ownershipTransferredOn' | 'mainHeatSource'

@@ -1,7 +1,7 @@
 import { ENERGY_LAW_ITEMS } from '../entities/energyLawCheck';
 import type { EntityValues } from '../entities/registry';
 
-export type EnergyLawSummary = 'met' | 'notMet' | 'incomplete';
+type EnergyLawSummary = 'met' | 'notMet' | 'incomplete';
 
 type Check = Pick<EntityValues<'energyLawCheck'>, 'item' | 'status'>;
 

@@ -16,10 +16,6 @@ export const TASK_TYPES = [
 ] as const;
 export type TaskType = (typeof TASK_TYPES)[number];
 
-export function isTaskType(task: string): task is TaskType {
-  return (TASK_TYPES as readonly string[]).includes(task);
-}
-
 export const APPOINTMENT_STATUSES = ['planned', 'done', 'cancelled'] as const;
 export type AppointmentStatus = (typeof APPOINTMENT_STATUSES)[number];
 

@@ -22,10 +22,10 @@ export type InputOf<F extends Fields> = Omit<ValuesOf<F>, DefaultedNames<F>> &
  *
  * An employee may write what they receive through `property` or `user`, and nothing else.
  */
-export type Scope = 'property' | 'user' | 'district' | 'master';
+type Scope = 'property' | 'user' | 'district' | 'master';
 
 /** Protects a signed or issued record from merges, changes and deletion. */
-export interface FinalityRule<F extends Fields> {
+interface FinalityRule<F extends Fields> {
   isFinal(values: ValuesOf<F>): boolean;
   /** Delivery and payment state, which may still change. */
   mutableFields?: readonly (keyof F & string)[];
@@ -33,7 +33,7 @@ export interface FinalityRule<F extends Fields> {
   writeOnceFields?: readonly (keyof F & string)[];
 }
 
-export interface EntityRules<F extends Fields> {
+interface EntityRules<F extends Fields> {
   scope: Scope;
   /** Actions that no device may push, whatever its user's role. */
   serverOnlyActions?: readonly ('create' | 'update' | 'delete')[];

@@ -2,7 +2,7 @@ import { buildSearchText } from '../text/searchText';
 import { describeEntity } from './description';
 import { field, optional, withDefault } from './fields';
 
-export const DOCUMENT_KINDS = ['defectStats', 'report', 'other'] as const;
+const DOCUMENT_KINDS = ['defectStats', 'report', 'other'] as const;
 export const REPORT_TYPES = [
   'detectorReport',
   'measurementCertificate',

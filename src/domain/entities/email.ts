@@ -4,9 +4,9 @@ import { describeEntity } from './description';
 import { field, optional, withDefault } from './fields';
 import { uuidSchema } from './schemas';
 
-export const EMAIL_STATUSES = ['queued', 'sent', 'failed'] as const;
-export const EMAIL_CHANNELS = ['server', 'mailApp'] as const;
-export const ATTACHABLE_ENTITIES = ['invoice', 'formDoc', 'document'] as const;
+const EMAIL_STATUSES = ['queued', 'sent', 'failed'] as const;
+const EMAIL_CHANNELS = ['server', 'mailApp'] as const;
+const ATTACHABLE_ENTITIES = ['invoice', 'formDoc', 'document'] as const;
 export const MAX_ATTACHMENTS = 20;
 
 export const EMAIL_FAILURE_REASONS = [
@@ -34,7 +34,6 @@ const attachmentSchema = documentReferenceSchema.shape({
     .matches(/^[\w-]{1,100}\.pdf$/)
     .defined(),
 });
-export type EmailAttachment = yup.InferType<typeof attachmentSchema>;
 
 /** A message for the server to send. It queues offline like any other record. */
 export const email = describeEntity(

@@ -7,7 +7,7 @@ import { describeEntity } from './description';
 import { field, optional, withDefault } from './fields';
 import { textSchema } from './schemas';
 
-export const FORM_STATUSES = ['draft', 'signed', 'sent'] as const;
+const FORM_STATUSES = ['draft', 'signed', 'sent'] as const;
 
 const fieldValueSchema = textSchema.max(LIMITS.longTextLength).optional();
 const formValuesSchema: yup.Schema<FormValues> = yup

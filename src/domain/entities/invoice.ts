@@ -8,7 +8,7 @@ import { describeEntity } from './description';
 import { field, optional, withDefault } from './fields';
 import { decimalSchema, textSchema } from './schemas';
 
-export const INVOICE_STATUSES = ['draft', 'issued', 'signed', 'sent'] as const;
+const INVOICE_STATUSES = ['draft', 'issued', 'signed', 'sent'] as const;
 export const MAX_INVOICE_ITEMS = 500;
 
 const itemSchema = yup.object({ text: textSchema, qty: decimalSchema, unitPrice: decimalSchema });

@@ -12,8 +12,6 @@ import { describeEntity } from './description';
 import { field, optional, withDefault } from './fields';
 import { textSchema, timestampSchema } from './schemas';
 
-export { MEASUREMENT_TYPES, VERDICTS };
-
 export const MEASUREMENT_SOURCES = ['manual', 'device', 'qr'] as const;
 export type MeasurementSource = (typeof MEASUREMENT_SOURCES)[number];
 

@@ -13,8 +13,7 @@ export function getClosingStatus(outcome: VisitOutcome): AppointmentStatus {
   return outcome === 'noAccess' ? 'cancelled' : 'done';
 }
 
-export const NO_ACCESS_REASONS = ['nobodyHome', 'refused', 'unsafe', 'other'] as const;
-export type NoAccessReason = (typeof NO_ACCESS_REASONS)[number];
+const NO_ACCESS_REASONS = ['nobodyHome', 'refused', 'unsafe', 'other'] as const;
 
 const replacedDateSchema = yup.object({
   installationId: uuidSchema,

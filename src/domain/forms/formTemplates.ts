@@ -28,7 +28,7 @@ export type FormValues = Partial<Record<FormFieldName, string>>;
 
 export type FormOption = 'recurring' | 'oneOff';
 
-export type FormClause =
+type FormClause =
   | 'debitAuthorisation'
   | 'refundNotice'
   | 'order'
@@ -51,7 +51,7 @@ export interface FormField {
 }
 
 /** The editor, the reading view and the PDF are all built from this. Texts are looked up by name. */
-export interface FormTemplate {
+interface FormTemplate {
   /** The role in which the customer signs. */
   signer: 'accountHolder' | 'client' | 'customer';
   firmDetails: readonly FirmDetail[];

@@ -3,7 +3,7 @@ import type { ContactRole } from '../entities/contact';
 export const ADDRESS_FIELDS = ['street', 'houseNo', 'houseNoSuffix', 'postcode', 'city'] as const;
 export const NAME_FIELDS = ['name', 'givenName', 'familyName', 'organisation'] as const;
 
-export const PROPERTY_FIELDS = [
+const PROPERTY_FIELDS = [
   'customerNo',
   ...ADDRESS_FIELDS,
   'cityDistrict',

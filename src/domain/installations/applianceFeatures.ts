@@ -9,7 +9,7 @@ export const APPLIANCE_FEATURES = [
   'lowSulphurOil',
   'readyButUnused',
 ] as const;
-export type ApplianceFeature = (typeof APPLIANCE_FEATURES)[number];
+type ApplianceFeature = (typeof APPLIANCE_FEATURES)[number];
 
 const FUELS_BY_FEATURE: Partial<Record<ApplianceFeature, (Fuel | null)[]>> = {
   selfCalibrating: ['naturalGas', 'lpg', 'oil'],

@@ -5,7 +5,7 @@ export interface MailServerStatus {
   smtpConfigured: boolean;
 }
 
-export type DeliveryStatus = EntityValues<'email'>['status'] | 'handedOver';
+type DeliveryStatus = EntityValues<'email'>['status'] | 'handedOver';
 
 /** A mail app does not report whether it sent a message. */
 export function getDeliveryStatus(

@@ -51,7 +51,7 @@ export interface MeasurementDescription {
   checkRows: { label: string; result: string; isDefective: boolean }[];
 }
 
-export interface DescribedMeasurement extends Readings {
+interface DescribedMeasurement extends Readings {
   type: MeasurementType;
   limits: AppliedLimits | null;
   meterNo: string | null;

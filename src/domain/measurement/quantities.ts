@@ -1,6 +1,6 @@
 import * as yup from 'yup';
 
-export interface QuantityDefinition {
+interface QuantityDefinition {
   unit: string;
   min: number;
   max: number;

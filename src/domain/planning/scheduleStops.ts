@@ -4,12 +4,12 @@ export interface MinuteRange {
   end: number;
 }
 
-export interface Stop {
+interface Stop {
   /** The time within which the stop must lie; null for any time. */
   allowedRange: MinuteRange | null;
 }
 
-export interface WorkingDay extends MinuteRange {
+interface WorkingDay extends MinuteRange {
   minutesPerStop: number;
   busyRanges: readonly MinuteRange[];
 }

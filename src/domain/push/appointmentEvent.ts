@@ -26,7 +26,7 @@ export const EVENTS_PER_BATCH = 100;
 /** Below the idle timeout of common proxies and mobile networks. */
 export const LONG_POLL_SECONDS = 25;
 
-export interface AppointmentEffect {
+interface AppointmentEffect {
   kind: AppointmentEventKind;
   /** The state that its `userId` is told about. A former owner learns nothing of the new one. */
   appointment: Appointment;

@@ -3,7 +3,7 @@ import type { UntypedValues } from '../entities/validation';
 import { isFinalRecord } from './finality';
 import { expandMergeGroups, listChangedFields, omitFields, pickFields } from './recordValues';
 
-export interface MergeResult {
+interface MergeResult {
   changes: UntypedValues;
   /** Their values of the fields that both sides changed, with the rest of each merge group. */
   overwritten: UntypedValues;

@@ -18,7 +18,7 @@ export function proposeFollowUpDate(today: string): string {
 }
 
 /** What is left of `planned` after `done`, which is null if nobody let the sweep in. */
-export function getRemainingWork(planned: Work, done: Work | null, allUnitIds: string[]): Work {
+function getRemainingWork(planned: Work, done: Work | null, allUnitIds: string[]): Work {
   if (!done) return { tasks: planned.tasks, unitIds: planned.unitIds };
   const plannedUnitIds = planned.unitIds.length > 0 ? planned.unitIds : allUnitIds;
   const unitIds =

@@ -10,7 +10,6 @@ export const common: typeof english = {
   clear: 'Leeren',
   clearField: '{{label}} leeren',
   close: 'Schließen',
-  continue: 'Weiter',
   decrease: '{{label}} verringern',
   delete: 'Löschen',
   deleted: 'Gelöscht',
@@ -43,9 +42,7 @@ export const common: typeof english = {
   showAll: 'Alle {{total}} anzeigen',
   showPassword: 'Zeichen anzeigen',
   today: 'Heute',
-  tomorrow: 'Morgen',
   yes: 'Ja',
-  yesterday: 'Gestern',
   screenFailed: 'Anzeige nicht möglich',
   nothingSelected: {
     title: 'Nichts ausgewählt',

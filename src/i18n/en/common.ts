@@ -8,7 +8,6 @@ export const common = {
   clear: 'Clear',
   clearField: 'Clear {{label}}',
   close: 'Close',
-  continue: 'Continue',
   decrease: 'Decrease {{label}}',
   delete: 'Delete',
   deleted: 'Deleted',
@@ -40,9 +39,7 @@ export const common = {
   showAll: 'Show all {{total}}',
   showPassword: 'Show characters',
   today: 'Today',
-  tomorrow: 'Tomorrow',
   yes: 'Yes',
-  yesterday: 'Yesterday',
   screenFailed: 'This could not be shown',
   nothingSelected: { title: 'Nothing selected', message: 'Tap an entry to see it here.' },
   period: {

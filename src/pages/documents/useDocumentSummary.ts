@@ -10,7 +10,7 @@ import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useToday } from '../../hooks/useToday';
 import type { Tone } from '../../theme';
 
-export interface DocumentSummary {
+interface DocumentSummary {
   title: string;
   number: string | null;
   recipientName: string | null;

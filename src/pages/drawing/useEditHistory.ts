@@ -17,7 +17,7 @@ export interface HistoryControls {
   discardEdits(): void;
 }
 
-export interface EditHistory<Values> extends HistoryControls {
+interface EditHistory<Values> extends HistoryControls {
   values: Values;
   applyEdit(values: Values): void;
 }

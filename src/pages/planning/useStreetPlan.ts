@@ -21,7 +21,7 @@ export interface PlanValues extends Pick<
   userId: string | null;
 }
 
-export interface AssignedPlan extends StreetPlan {
+interface AssignedPlan extends StreetPlan {
   assignee: EntityRecord<'user'>;
 }
 

@@ -1,7 +1,7 @@
 import { AppError } from '../../domain/errors/appError';
 import type { AppLifecycle } from '../../ports/appLifecycle';
 
-export const IMPORT_TIMEOUT_MS = 20_000;
+const IMPORT_TIMEOUT_MS = 20_000;
 
 /**
  * Settles like `work`, unless `signal` aborts or the timeout passes first. With `appLifecycle`,

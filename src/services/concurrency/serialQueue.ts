@@ -1,4 +1,4 @@
-export type SerialQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type SerialQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Runs tasks one after the other. A failed task does not affect the next. */
 export function createSerialQueue(): SerialQueue {

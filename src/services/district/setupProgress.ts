@@ -7,7 +7,7 @@ import { buildIssuer } from '../../domain/documents/parties';
 import type { Session } from '../session/session';
 
 export const SETUP_STEPS = ['firm', 'import', 'invitation', 'assignment'] as const;
-export type SetupStep = (typeof SETUP_STEPS)[number];
+type SetupStep = (typeof SETUP_STEPS)[number];
 
 const DISMISSED_KEY = 'setupDismissed';
 

@@ -13,7 +13,7 @@ import { checkFileSize } from '../../domain/sync/recordLimits';
 import type { Platform } from '../../ports/platform';
 import type { FileReference, SyncedFileStore } from './fileStore';
 
-export interface FileStoreOptions {
+interface FileStoreOptions {
   platform: Pick<Platform, 'cryptography' | 'fileSystem'>;
   store: Pick<Store, 'db'>;
   api: ApiClient;

@@ -9,7 +9,7 @@ import type { EntityRecord, EntityValues } from '../../domain/entities/registry'
 import type { DocumentTransaction } from '../documents/documentTransaction';
 import { getDocumentTitle } from '../documents/pdfFiles';
 
-export type EmailMessage = Pick<
+type EmailMessage = Pick<
   EntityValues<'email'>,
   'propertyId' | 'toAddress' | 'subject' | 'body' | 'attachments'
 >;

@@ -8,7 +8,7 @@ import { createSerialQueue } from '../concurrency/serialQueue';
 import type { Session } from '../session/session';
 
 export type PhotoSession = Pick<Session, 'platform' | 'store' | 'files'>;
-export type PhotoOriginal = Pick<EntityRecord<'photo'>, 'id' | 'originalUri'>;
+type PhotoOriginal = Pick<EntityRecord<'photo'>, 'id' | 'originalUri'>;
 
 // Keeps one full-size bitmap in memory at a time.
 const decodeSerially = createSerialQueue();

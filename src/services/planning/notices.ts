@@ -15,7 +15,7 @@ import { printHtml } from '../documents/pdfFiles';
 import { canServerSendMail } from '../mail/mailServerStatus';
 import { queueEmail } from '../mail/queueEmail';
 
-export interface ListedNotice extends Notice {
+interface ListedNotice extends Notice {
   /** Whether an e-mail for this very time was queued, and has not failed. */
   isEmailed: boolean;
 }

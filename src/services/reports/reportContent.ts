@@ -20,7 +20,7 @@ import { sortNaturally } from '../../domain/text/naturalOrder';
 import { readPhotoDataUri, type PhotoSession } from '../photos/photoFiles';
 import { findSweepSignature } from './sweepSignature';
 
-export interface ReportContext {
+interface ReportContext {
   db: Database;
   locale: Locale;
   user: AccountUser;

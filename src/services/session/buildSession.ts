@@ -8,7 +8,7 @@ import { createSyncEngine } from '../sync/createSyncEngine';
 import type { Session } from './session';
 import { buildStorageName, saveStoredSession, type SessionIdentity } from './sessionStorage';
 
-export interface SessionParts {
+interface SessionParts {
   platform: Platform;
   identity: SessionIdentity;
   tokens: TokenPair;

@@ -11,7 +11,7 @@ export interface SessionIdentity {
 }
 
 /** The device's latest session. It stays after it has ended, to prefill the sign-in screen. */
-export interface StoredSession {
+interface StoredSession {
   identity: SessionIdentity;
   /** Null once the session has ended. */
   tokens: TokenPair | null;

@@ -1,13 +1,10 @@
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { FakeApi } from '../../../test/support/fakeApi';
+import { getRecordSyncState } from '../../../test/support/syncStates';
 import { createTestDevice, type TestDevice } from '../../../test/support/testDevice';
 import { buildTestHouse } from '../../../test/support/testRecords';
-import {
-  getRecordSyncState,
-  listOperations,
-  MAX_ATTEMPTS,
-} from '../../database/sync/statusQueries';
+import { listOperations, MAX_ATTEMPTS } from '../../database/sync/statusQueries';
 import { saveSyncState } from '../../database/sync/syncState';
 import { LIMITS } from '../../domain/limits';
 import { discardOperation, retryOperation } from './syncActions';

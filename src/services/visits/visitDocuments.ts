@@ -21,7 +21,7 @@ import { queueDocumentEmail } from '../mail/queueEmail';
 import { storeReport } from '../reports/storeReport';
 import { finishVisit, type VisitResult } from './finishVisit';
 
-export interface VisitDocumentOptions {
+interface VisitDocumentOptions {
   /** Covers the visit's report and the invoice. */
   signature: SignatureInput | null;
   invoice: InvoiceDraft | null;

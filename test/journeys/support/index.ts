@@ -1,5 +1,5 @@
 export { expect } from '@playwright/test';
-export { submitSignIn, VIEWPORTS, type DeviceOptions } from './device';
+export { submitSignIn, VIEWPORTS } from './device';
 export type { JourneyDistrict } from './district';
 export { test } from './fixtures';
 export { downloadFile, readPdf, readShownPdf } from './pdf';

@@ -3,7 +3,7 @@ import { getField, pressButton } from './controls';
 import { openProperty } from './propertySteps';
 
 /** `[x, y]` as fractions of an image's width and height. */
-export type Position = [number, number];
+type Position = [number, number];
 
 export async function openFireplace(page: Page, streetLine: string): Promise<void> {
   await openProperty(page, streetLine, 'Installations');
@@ -45,7 +45,7 @@ export async function selectTools(page: Page, ...names: string[]): Promise<void>
 }
 
 /** Where `position` is on the screen while the whole canvas shows. */
-export async function locateOnCanvas(page: Page, [left, top]: Position, aspectRatio = 1) {
+async function locateOnCanvas(page: Page, [left, top]: Position, aspectRatio = 1) {
   const surface = (await page
     .getByRole('img', { name: /Drawing area|Zeichenfläche/ })
     .boundingBox())!;
