@@ -6,7 +6,7 @@ import { buildUpdate, insertTestHouse } from '../../test/support/syncRequests';
 import { createTestDistrict, type TestAccount } from '../../test/support/testAccounts';
 import { TEST_FILE_BYTES } from '../../test/support/testRecords';
 
-const { fixture, pushAs, findOnServer } = setUpSyncFixture();
+const { fixture, pushAs, findOnServer, assignProperty } = setUpSyncFixture();
 
 const buildUrl = ({ id, originalUri } = fixture.house.photo) => `/files/photo/${id}/${originalUri}`;
 
@@ -21,11 +21,6 @@ function uploadFile(
 
 function downloadFile({ headers }: TestAccount, url = buildUrl()) {
   return fixture.server.app.inject({ url, headers });
-}
-
-function reassignProperty() {
-  const payload = { assignedUserId: fixture.colleague.user.id };
-  return pushAs('master', buildUpdate('property', fixture.house.property.id, payload));
 }
 
 test('an uploaded file can be downloaded through its record', async () => {
@@ -67,7 +62,7 @@ test("pointing one's own record at a known hash does not give the bytes", async 
 });
 
 test('a former holder can still upload, but not download', async () => {
-  await reassignProperty();
+  await assignProperty('colleague');
   expect((await uploadFile(fixture.employee)).statusCode).toBe(200);
   expect((await downloadFile(fixture.employee)).statusCode).toBe(403);
 });

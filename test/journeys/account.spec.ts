@@ -11,14 +11,11 @@ import {
   test,
   waitForSync,
 } from './support';
+import { getField } from './support/controls';
 
 const NEW_PASSWORD = 'a new long password';
 
-function fillField(page: Page, label: string, text: string) {
-  return page.getByRole('textbox', { name: label, exact: true }).fill(text);
-}
-
-function pressButton(page: Page, name: string) {
+function pressLastButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true }).last().click();
 }
 
@@ -29,20 +26,20 @@ test('sign-in shows each error inline and keeps the input', async ({
 }) => {
   const page = await openApp();
 
-  await fillField(page, 'E-mail', 'jonas');
-  await fillField(page, 'Server address', 'ftp://example.com');
-  await pressButton(page, 'Sign in');
+  await getField(page, 'E-mail').fill('jonas');
+  await getField(page, 'Server address').fill('ftp://example.com');
+  await pressLastButton(page, 'Sign in');
   await expect(page.getByText('Enter an e-mail address')).toBeVisible();
   await expect(page.getByText('The address must start with https://')).toBeVisible();
 
-  await fillField(page, 'E-mail', district.employee.email);
-  await fillField(page, 'Password', 'wrong password');
-  await fillField(page, 'Server address', server.url);
-  await pressButton(page, 'Sign in');
+  await getField(page, 'E-mail').fill(district.employee.email);
+  await getField(page, 'Password').fill('wrong password');
+  await getField(page, 'Server address').fill(server.url);
+  await pressLastButton(page, 'Sign in');
   await expect(page.getByRole('alert')).toHaveText('The e-mail address or the password is wrong.');
 
   await goOffline(page);
-  await pressButton(page, 'Sign in');
+  await pressLastButton(page, 'Sign in');
   await expect(page.getByRole('alert')).toContainText('The server cannot be reached');
   await expect(page.getByRole('textbox', { name: 'E-mail' })).toHaveValue(district.employee.email);
 });
@@ -62,11 +59,11 @@ test('an invited employee redeems the e-mailed code', async ({
   );
   const page = await openApp();
 
-  await pressButton(page, 'Redeem invitation');
-  await fillField(page, 'E-mail', email);
-  await fillField(page, 'Code', extractAccountCode(await smtp.takeMessage(email)));
-  await fillField(page, 'New password', NEW_PASSWORD);
-  await pressButton(page, 'Set password and sign in');
+  await pressLastButton(page, 'Redeem invitation');
+  await getField(page, 'E-mail').fill(email);
+  await getField(page, 'Code').fill(extractAccountCode(await smtp.takeMessage(email)));
+  await getField(page, 'New password').fill(NEW_PASSWORD);
+  await pressLastButton(page, 'Set password and sign in');
 
   await expect(page.getByText('No appointments yet')).toBeVisible();
 });
@@ -79,12 +76,12 @@ test('a forgotten password is replaced with an e-mailed code', async ({
   const { email } = district.employee;
   const page = await openApp();
 
-  await fillField(page, 'E-mail', email);
-  await pressButton(page, 'Forgot password?');
-  await pressButton(page, 'Send code');
-  await fillField(page, 'Code', extractAccountCode(await smtp.takeMessage(email)));
-  await fillField(page, 'New password', NEW_PASSWORD);
-  await pressButton(page, 'Set password and sign in');
+  await getField(page, 'E-mail').fill(email);
+  await pressLastButton(page, 'Forgot password?');
+  await pressLastButton(page, 'Send code');
+  await getField(page, 'Code').fill(extractAccountCode(await smtp.takeMessage(email)));
+  await getField(page, 'New password').fill(NEW_PASSWORD);
+  await pressLastButton(page, 'Set password and sign in');
 
   await expect(page.getByRole('tab', { name: 'Calendar' })).toBeVisible();
 });
@@ -109,11 +106,11 @@ test('signing out warns about unsent work and keeps it', async ({ district, sign
   const page = await signIn('employee');
   await goOffline(page);
   await page.getByRole('button', { name: 'Edit appointment' }).first().click();
-  await fillField(page, 'Notes', 'Ring twice');
-  await pressButton(page, 'Save');
+  await getField(page, 'Notes').fill('Ring twice');
+  await pressLastButton(page, 'Save');
 
   await page.getByRole('tab', { name: 'Settings' }).click();
-  await pressButton(page, 'Sign out');
+  await pressLastButton(page, 'Sign out');
   const warning = page.getByRole('dialog', { name: '1 change has not been sent' });
   await warning.getByRole('button', { name: 'Sign out' }).click();
   await page.getByRole('button', { name: 'Sign in' }).waitFor();
@@ -128,7 +125,7 @@ test('the biometric lock hides a form without losing its input', async ({ signIn
   const page = await signIn('employee', { settings: { biometricLock: true } });
   const passwordField = page.getByRole('textbox', { name: 'New password' });
   await page.getByRole('tab', { name: 'Settings' }).click();
-  await pressButton(page, 'Change password');
+  await pressLastButton(page, 'Change password');
   await passwordField.fill(NEW_PASSWORD);
 
   await setForeground(page, false);
@@ -137,6 +134,6 @@ test('the biometric lock hides a form without losing its input', async ({ signIn
   await expect(page.getByRole('heading', { name: 'Kehrtag is locked' })).toBeVisible();
   await expect(passwordField).toBeHidden();
 
-  await pressButton(page, 'Match');
+  await pressLastButton(page, 'Match');
   await expect(passwordField).toHaveValue(NEW_PASSWORD);
 });

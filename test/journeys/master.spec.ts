@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { getToday } from '../../src/domain/dates/calendarDate';
 import {
   expect,
@@ -10,16 +9,12 @@ import {
   waitForSync,
 } from './support';
 import { chooseOption, getRow, pressButton } from './support/controls';
-
-async function openFromSettings(page: Page, label: string): Promise<void> {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await pressButton(page, label);
-}
+import { openSetting } from './support/settingsSteps';
 
 test('a revoked device is signed out at once', async ({ district, signIn }) => {
   const employeePage = await signIn('employee');
   const page = await signIn('master');
-  await openFromSettings(page, 'Team');
+  await openSetting(page, 'Team');
   await getRow(page, district.employee.name).click();
 
   await page.getByRole('button', { name: /Device 1.*Last sync/ }).click();
@@ -32,7 +27,7 @@ test('a revoked device is signed out at once', async ({ district, signIn }) => {
 test('deactivating an employee leads to handing their work over', async ({ district, signIn }) => {
   const { employee, colleague } = district;
   const page = await signIn('master');
-  await openFromSettings(page, 'Team');
+  await openSetting(page, 'Team');
   await getRow(page, employee.name).click();
 
   await pressButton(page, 'Deactivate');
@@ -52,7 +47,7 @@ test('a single property is assigned offline', async ({ district, signIn }) => {
   const { colleague } = district;
   const page = await signIn('master');
   await goOffline(page);
-  await openFromSettings(page, 'Assign properties');
+  await openSetting(page, 'Assign properties');
 
   await page.getByRole('radio', { name: 'One by one' }).click();
   await page.getByRole('searchbox').fill('10001');
@@ -73,7 +68,7 @@ test('a single property is assigned offline', async ({ district, signIn }) => {
 test('a day that is handed over arrives with one notification', async ({ district, signIn }) => {
   const colleaguePage = await signIn('colleague');
   const page = await signIn('master');
-  await openFromSettings(page, 'Hand over a day');
+  await openSetting(page, 'Hand over a day');
 
   await chooseOption(page, 'From', district.employee.name);
   await pressButton(page, 'Hand over 3 appointments');
@@ -100,7 +95,7 @@ test("an employee opens the master's defect statistics offline", async ({ distri
     }),
   );
   const page = await signIn('master');
-  await openFromSettings(page, 'Defect statistics');
+  await openSetting(page, 'Defect statistics');
   await pressButton(page, 'Create PDF');
   await readShownPdf(page);
   await waitForSync(page);

@@ -1,15 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
 import { unzipSync } from 'fflate';
 import { getToday, toTimestamp } from '../../src/domain/dates/calendarDate';
 import { downloadFile, expect, goOffline, goOnline, test } from './support';
 import { fillFields, pressButton } from './support/controls';
 import { openProperty } from './support/propertySteps';
-
-async function openSetting(page: Page, name: string) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await pressButton(page, name);
-}
+import { openSetting } from './support/settingsSteps';
 
 test("an office program plans with a key, and the appointment reaches the sweep's feed", async ({
   signIn,

@@ -1,6 +1,12 @@
 import type { EntityName } from '../../src/domain/entities/registry';
 import type { Platform } from '../../src/ports/platform';
-import { findServerRecord, insertTestHouse, pullPage, pushOperation } from './syncRequests';
+import {
+  buildUpdate,
+  findServerRecord,
+  insertTestHouse,
+  pullPage,
+  pushOperation,
+} from './syncRequests';
 import { createTestDistrict, type TestAccount, type TestDistrict } from './testAccounts';
 import { createTestDevice, type TestDevice } from './testDevice';
 import type { TestHouse } from './testRecords';
@@ -31,10 +37,17 @@ export function setUpSyncFixture() {
   afterEach(() => Promise.all(devices.splice(0).map((device) => device.close())));
   afterAll(() => fixture.server.stop());
 
+  const pushAs = (role: Role | TestAccount, operation: object) =>
+    pushOperation(fixture.server, getAccount(role), operation);
+
   return {
     fixture,
-    pushAs: (role: Role | TestAccount, operation: object) =>
-      pushOperation(fixture.server, getAccount(role), operation),
+    pushAs,
+    /** Pushes the master's assignment of the house to the user of `role`. */
+    assignProperty(role: Role) {
+      const payload = { assignedUserId: fixture[role].user.id };
+      return pushAs('master', buildUpdate('property', fixture.house.property.id, payload));
+    },
     pullAs: (role: Role | TestAccount, since?: string) =>
       pullPage(fixture.server, getAccount(role), since),
     findOnServer: <Name extends EntityName>(entity: Name, id: string) =>

@@ -64,3 +64,7 @@ function createSwitchableNetwork(): Network & Pick<TestDevice, 'setOnline'> {
     },
   };
 }
+
+export async function syncDevices(...devices: TestDevice[]): Promise<void> {
+  for (const device of devices) await device.sync.syncNow();
+}

@@ -12,7 +12,7 @@ import {
 } from '../../src/services/sync/syncActions';
 import { setUpSyncFixture } from '../support/syncFixture';
 import { getFileState, getRecordSyncState } from '../support/syncStates';
-import type { TestDevice } from '../support/testDevice';
+import { syncDevices, type TestDevice } from '../support/testDevice';
 import { createTestPlatform } from '../support/testPlatform';
 
 const { fixture, openDevice, findOnServer } = setUpSyncFixture();
@@ -32,10 +32,6 @@ let employee: TestDevice;
 beforeEach(async () => {
   [master, employee] = await Promise.all([openDevice('master'), openDevice('employee')]);
 });
-
-async function syncInOrder(...devices: TestDevice[]): Promise<void> {
-  for (const device of devices) await device.sync.syncNow();
-}
 
 async function takePhoto(device: TestDevice) {
   const fileKey = await device.files.saveFile(PHOTO_BYTES, 'jpg');
@@ -61,7 +57,7 @@ describe('when both changed a field', () => {
   beforeEach(async () => {
     await master.updateRecord('contact', fixture.house.contact.id, { phone: '111' });
     await employee.updateRecord('contact', fixture.house.contact.id, { phone: '222' });
-    await syncInOrder(master, employee);
+    await syncDevices(master, employee);
   });
 
   test('the later device is shown both values', async () => {
@@ -79,7 +75,7 @@ describe('when both changed a field', () => {
   ])('its user can settle on %s', async (phone, resolveConflict) => {
     const [conflict] = await listConflicts(employee.store.db, 10);
     await resolveConflict(employee, conflict.id);
-    await syncInOrder(employee, master);
+    await syncDevices(employee, master);
     expect(await findContact()).toMatchObject({ phone });
     expect(await getSyncCounts(employee.store.db)).toEqual(NOTHING_UNSENT);
   });
@@ -91,7 +87,7 @@ describe('when both changed an appointment', () => {
   beforeEach(async () => {
     await master.updateRecord('appointment', fixture.house.appointment.id, { tasks: ['sweep'] });
     await employee.updateRecord('appointment', fixture.house.appointment.id, { notes: 'mine' });
-    await syncInOrder(master, employee);
+    await syncDevices(master, employee);
   });
 
   test("the server's copy wins", async () => {
@@ -116,7 +112,7 @@ describe('a reassignment', () => {
   test('lets an offline photo reach the new holder and leave the former one', async () => {
     const file = await takePhoto(employee);
     await reassignProperty();
-    await syncInOrder(master, employee);
+    await syncDevices(master, employee);
     expect(await (await openDevice('colleague')).files.readFile(file)).toEqual(PHOTO_BYTES);
     expect(await employee.findRecord('photo', file.recordId)).toBeNull();
   });
@@ -124,7 +120,7 @@ describe('a reassignment', () => {
   test('leaves a refused edit visible after the property has gone', async () => {
     await employee.updateRecord('property', fixture.house.property.id, { notes: 'Hund' });
     await reassignProperty();
-    await syncInOrder(master, employee);
+    await syncDevices(master, employee);
     expect(await employee.findRecord('property', fixture.house.property.id)).toBeNull();
     expect(await listOperations(employee.store.db, ['refused'], 10)).toMatchObject([
       {
@@ -139,7 +135,7 @@ describe('a reassignment', () => {
 test('a refused deletion brings back the property with its records', async () => {
   await employee.createRecord('signature', fixture.house.signature);
   await master.deleteRecord('property', fixture.house.property.id);
-  await syncInOrder(employee, master);
+  await syncDevices(employee, master);
   expect(await master.findRecord('property', fixture.house.property.id)).not.toBeNull();
   expect(await master.findRecord('measurement', fixture.house.measurement.id)).not.toBeNull();
 });
@@ -150,7 +146,7 @@ test('a deletion does not take a measurement that its user has not seen', async 
     id: undefined,
   });
   await master.deleteRecord('installation', fixture.house.installation.id);
-  await syncInOrder(employee, master);
+  await syncDevices(employee, master);
   expect(await master.findRecord('measurement', id)).not.toBeNull();
   expect(await listOperations(master.store.db, ['refused'], 10)).toMatchObject([
     { errorCode: 'recordHasNewerWork' },
@@ -164,21 +160,21 @@ describe('files', () => {
       new Date(Date.now() + hours * 3_600_000).toISOString(),
     );
     await master.updateRecord('appointment', fixture.house.appointment.id, { start, end });
-    await syncInOrder(master, employee);
+    await syncDevices(master, employee);
     expect(await getFileState(employee.store.db, file.fileKey)).toMatchObject({ isOnDevice: true });
   });
 
   test('of the district are downloaded ahead', async () => {
     const pdfUri = await master.files.saveFile(PHOTO_BYTES, 'pdf');
     await master.createRecord('document', { title: 'Statistik', kind: 'defectStats', pdfUri });
-    await syncInOrder(master, employee);
+    await syncDevices(master, employee);
     expect(await getFileState(employee.store.db, pdfUri)).toMatchObject({ isOnDevice: true });
   });
 
   test('of other properties wait until they are opened', async () => {
     const file = await takePhoto(master);
     await master.deleteRecord('appointment', fixture.house.appointment.id);
-    await syncInOrder(master, employee);
+    await syncDevices(master, employee);
     expect(await getFileState(employee.store.db, file.fileKey)).toMatchObject({
       isOnDevice: false,
     });
@@ -186,10 +182,10 @@ describe('files', () => {
 
   test('leave the device with their record', async () => {
     const file = await takePhoto(master);
-    await syncInOrder(master, employee);
+    await syncDevices(master, employee);
     await employee.files.readFile(file);
     await reassignProperty();
-    await syncInOrder(master, employee);
+    await syncDevices(master, employee);
     await expect(employee.files.readFile(file)).rejects.toMatchObject({ code: 'fileUnavailable' });
   });
 

@@ -10,12 +10,7 @@ import {
 import { writeToDistrict } from '../districtWriter';
 import { PAGE_JSON_LENGTH, PAGE_ROW_COUNT } from './pullChanges';
 
-const { fixture, pushAs, pullAs } = setUpSyncFixture();
-
-function assignProperty(role: Role) {
-  const payload = { assignedUserId: fixture[role].user.id };
-  return pushAs('master', buildUpdate('property', fixture.house.property.id, payload));
-}
+const { fixture, pushAs, pullAs, assignProperty } = setUpSyncFixture();
 
 async function pullAllPages(role: Role): Promise<PullResponse[]> {
   const pages = [await pullAs(role)];

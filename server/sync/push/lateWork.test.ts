@@ -4,12 +4,7 @@ import { buildCreate, buildDelete, buildUpdate } from '../../../test/support/syn
 import type { HouseEntity } from '../../../test/support/testRecords';
 import { selectRecords } from '../recordQueries';
 
-const { fixture, pushAs, findOnServer } = setUpSyncFixture();
-
-function reassignProperty() {
-  const payload = { assignedUserId: fixture.colleague.user.id };
-  return pushAs('master', buildUpdate('property', fixture.house.property.id, payload));
-}
+const { fixture, pushAs, findOnServer, assignProperty } = setUpSyncFixture();
 
 async function createCopy(entity: HouseEntity, changes = {}, role: Role = 'employee') {
   const record = { ...fixture.house[entity], id: randomUUID(), ...changes };
@@ -23,7 +18,7 @@ function listFlags() {
 }
 
 describe('on a reassigned property, the former holder', () => {
-  beforeEach(reassignProperty);
+  beforeEach(() => assignProperty('colleague'));
 
   test.each(['measurement', 'signature', 'email'] as const)(
     'can create a %s, which is flagged for the master',
@@ -71,7 +66,7 @@ describe('on a reassigned property, the former holder', () => {
 
 test('a former holder can add the PDF to an invoice that they issued before', async () => {
   const { recordId } = await createCopy('invoice', { status: 'issued', number: 'U2-1-00001' });
-  await reassignProperty();
+  await assignProperty('colleague');
   const pdfUri = `${'a'.repeat(64)}.pdf`;
   await pushAs('employee', buildUpdate('invoice', recordId, { pdfUri }));
   expect(await findOnServer('invoice', recordId)).toMatchObject({ pdfUri });
@@ -142,7 +137,7 @@ test('work for an appointment that has moved to another property is accepted', a
 
 describe('appointments and assignment', () => {
   test('reassigning a property moves its planned appointments', async () => {
-    await reassignProperty();
+    await assignProperty('colleague');
     const appointment = await findOnServer('appointment', fixture.house.appointment.id);
     expect(appointment!.userId).toBe(fixture.colleague.user.id);
   });
@@ -151,7 +146,7 @@ describe('appointments and assignment', () => {
     const { master, employee } = fixture;
     const done = await createCopy('appointment', { status: 'done' });
     const survey = await createCopy('appointment', { userId: master.user.id }, 'master');
-    await reassignProperty();
+    await assignProperty('colleague');
     expect((await findOnServer('appointment', done.recordId))!.userId).toBe(employee.user.id);
     expect((await findOnServer('appointment', survey.recordId))!.userId).toBe(master.user.id);
   });

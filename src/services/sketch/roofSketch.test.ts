@@ -1,5 +1,5 @@
 import { setUpSyncFixture } from '../../../test/support/syncFixture';
-import type { TestDevice } from '../../../test/support/testDevice';
+import { syncDevices, type TestDevice } from '../../../test/support/testDevice';
 import { buildTestPath } from '../../../test/support/testRecords';
 import { computeSketchChanges, listMarks } from '../../domain/drawing/sketch';
 import { listSketchPaths, saveSketchChanges } from './roofSketch';
@@ -14,10 +14,6 @@ async function saveMarks(device: TestDevice, ids: string[]): Promise<void> {
   await saveSketchChanges(device, propertyId, computeSketchChanges(storedPaths, marks));
 }
 
-async function syncInTurn(...devices: TestDevice[]): Promise<void> {
-  for (const device of devices) await device.sync.syncNow();
-}
-
 async function listMarkIds({ store }: TestDevice): Promise<string[]> {
   return listMarks(await listSketchPaths(store.db, fixture.house.property.id)).map(({ id }) => id);
 }
@@ -26,7 +22,7 @@ test('two devices that each begin the sketch keep both strokes', async () => {
   const [phone, tablet] = [await openDevice('employee'), await openDevice('master')];
   await saveMarks(phone, ['ridge']);
   await saveMarks(tablet, ['eaves']);
-  await syncInTurn(phone, tablet, phone);
+  await syncDevices(phone, tablet, phone);
 
   expect(await listMarkIds(phone)).toEqual(['ridge', 'eaves']);
   expect(await listMarkIds(tablet)).toEqual(['ridge', 'eaves']);
@@ -35,10 +31,10 @@ test('two devices that each begin the sketch keep both strokes', async () => {
 test('an erased stroke does not return with the save of a device that still has it', async () => {
   const [phone, tablet] = [await openDevice('employee'), await openDevice('master')];
   await saveMarks(phone, ['ridge']);
-  await syncInTurn(phone, tablet);
+  await syncDevices(phone, tablet);
   await saveMarks(phone, []);
   await saveMarks(tablet, ['ridge', 'eaves']);
-  await syncInTurn(phone, tablet, phone);
+  await syncDevices(phone, tablet, phone);
 
   expect(await listMarkIds(phone)).toEqual(['eaves']);
   expect(await listMarkIds(tablet)).toEqual(['eaves']);

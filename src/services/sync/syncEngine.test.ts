@@ -1,5 +1,3 @@
-import { sql } from 'kysely';
-import { randomUUID } from 'node:crypto';
 import { FakeApi } from '../../../test/support/fakeApi';
 import { getRecordSyncState } from '../../../test/support/syncStates';
 import { createTestDevice, type TestDevice } from '../../../test/support/testDevice';
@@ -20,12 +18,6 @@ const listQueue = () => listOperations(device.store.db, ['waiting', 'failed', 'r
 const listRequests = (url: string) => api.requests.filter((request) => request.url === url);
 const editNotes = (notes = 'Hund') => device.updateRecord('property', propertyId, { notes });
 const findProperty = () => device.findRecord('property', propertyId);
-
-function addServerUnits(count: number): void {
-  for (let index = 0; index < count; index++) {
-    api.writeRecord('unit', randomUUID(), { propertyId, label: String(index) });
-  }
-}
 
 /** Runs `work` while the first request of a round waits for its response. */
 async function runDuringSync(work: () => Promise<unknown>): Promise<void> {
@@ -56,49 +48,6 @@ beforeEach(async () => {
 afterEach(async () => {
   await device.close();
   jest.useRealTimers();
-});
-
-describe('the first sync', () => {
-  beforeEach(() => {
-    addServerUnits(3);
-    api.pageSize = 1;
-  });
-
-  test('reports its progress', async () => {
-    const progressValues = new Set<number | null>();
-    device.sync.subscribe(({ progress }) => progressValues.add(progress));
-    await device.sync.syncNow();
-    expect([...progressValues]).toEqual([null, 0.25, 0.5, 0.75]);
-  });
-
-  test('does not count as done when it is interrupted', async () => {
-    api.getFailure = () => (api.requests.length === 3 ? 'unreachable' : null);
-    await device.sync.syncNow();
-    expect(device.sync.getStatus()).toMatchObject({
-      lastSyncedAt: null,
-      errorCode: 'serverUnreachable',
-    });
-  });
-
-  test('resumes with the page that failed', async () => {
-    api.getFailure = () => (api.requests.length === 3 ? 'unreachable' : null);
-    await device.sync.syncNow();
-    await device.sync.syncNow();
-    expect(api.requests.map(({ params }) => Date.parse(params.since) || 0)).toEqual([
-      0, 1, 2, 2, 3,
-    ]);
-  });
-
-  test('builds the indexes last, also after an interruption', async () => {
-    const query = sql`select sql from sqlite_schema where type = 'index' order by name`;
-    const listIndexes = async () => (await query.execute(device.store.db)).rows;
-    const expectedIndexes = await listIndexes();
-    api.getFailure = () => (api.requests.length === 3 ? 'unreachable' : null);
-    await device.sync.syncNow();
-    expect((await listIndexes()).length).toBeLessThan(expectedIndexes.length);
-    await device.sync.syncNow();
-    expect(await listIndexes()).toEqual(expectedIndexes);
-  });
 });
 
 describe('a synced device', () => {
