@@ -3,7 +3,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
-// SQLite and the QR decoder run as WebAssembly in the browser.
+// SQLite runs as WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');
 
 module.exports = config;

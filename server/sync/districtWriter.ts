@@ -26,8 +26,6 @@ import { preloadRecords } from './write/referenceChecks';
 import { saveTransitions } from './write/saveTransitions';
 import type { UnitOfWork } from './write/unitOfWork';
 
-export type { Author };
-
 const CHUNK_SIZE = 2000;
 
 /** The one write path. It commits all that `work` writes, or nothing if `work` throws. */

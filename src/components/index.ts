@@ -63,6 +63,7 @@ export * from './layout/Columns';
 export * from './layout/Grid';
 export * from './layout/HorizontalScroll';
 export * from './layout/Section';
+export * from './layout/SectionHeading';
 export * from './layout/Stack';
 export * from './layout/surface';
 export * from './layout/useLayout';

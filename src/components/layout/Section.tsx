@@ -8,6 +8,7 @@ import type { Action } from '../types';
 import { Card } from './Card';
 import { flattenChildren } from './flattenChildren';
 import { FormGrid } from './Grid';
+import { SectionHeading } from './SectionHeading';
 import { Stack } from './Stack';
 
 interface SectionProps {
@@ -23,15 +24,7 @@ export function Section({ title, action, hint, children }: SectionProps): ReactE
     <Stack gap="sm">
       {title ? (
         <View style={styles.header}>
-          <Text
-            role="heading"
-            aria-level={2}
-            variant="caption"
-            color="secondaryText"
-            style={styles.shrinking}
-          >
-            {title}
-          </Text>
+          <SectionHeading title={title} />
           {action && (
             <Touchable onPress={action.onPress} style={styles.action}>
               {action.icon && <Icon icon={action.icon} size={18} color="accentText" />}

@@ -11,8 +11,8 @@ import {
   IconButton,
   ListScreen,
   Row,
+  SectionHeading,
   SegmentedControl,
-  Text,
 } from '../../components';
 import type { CalendarEntry } from '../../domain/appointments/calendarEntry';
 import { addToDate } from '../../domain/dates/calendarDate';
@@ -87,11 +87,7 @@ export function CalendarList({
           />
         );
       case 'heading':
-        return (
-          <Text role="heading" variant="caption" color="secondaryText">
-            {formatLongDate(row.date)}
-          </Text>
-        );
+        return <SectionHeading title={formatLongDate(row.date)} />;
       case 'weekday':
         return (
           <WeekdayCard
