@@ -5,8 +5,12 @@ import { View } from 'react-native';
 import { Row, Stack, Text } from '../../components';
 import type { EntityName } from '../../domain/entities/registry';
 import type { UntypedValues } from '../../domain/entities/validation';
+import { pickFields } from '../../domain/sync/recordValues';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { createStyles, radii, spacing } from '../../theme';
+import { getReferenceNames } from './referenceNames';
 import { useFieldText } from './useFieldText';
 
 interface ComparedSide {
@@ -30,32 +34,33 @@ export function FieldComparison({ entity, left, right }: FieldComparisonProps): 
   const { t } = useTranslation('sync');
   const styles = useStyles();
   const { getFieldLabel } = useRecordLabels();
-  const { hasFieldLabel, formatFieldValue } = useFieldText(entity);
   const sides = right ? [left, right] : [left];
+  const fields = listDifferingFields(left.values, right?.values);
+  const versions = sides.map(({ values }) => pickFields(values, fields));
+  const referenceNames = useLocalQuery(getReferenceNames, entity, versions, useLanguage());
+  const { hasFieldLabel, formatFieldValue } = useFieldText(entity, referenceNames);
 
   return (
     <Stack>
-      {listDifferingFields(left.values, right?.values)
-        .filter(hasFieldLabel)
-        .map((field) => (
-          <Stack key={field} gap="xs">
-            <Text variant="caption">{getFieldLabel(entity, field)}</Text>
-            <Row align="stretch" isWrapping>
-              {sides.map(({ label, values }) => (
-                <View key={label} style={styles.side}>
-                  {right && (
-                    <Text variant="small" color="secondaryText">
-                      {label}
-                    </Text>
-                  )}
-                  <Text variant="label" selectable>
-                    {formatFieldValue(field, values[field]) || t('changed')}
+      {fields.filter(hasFieldLabel).map((field) => (
+        <Stack key={field} gap="xs">
+          <Text variant="caption">{getFieldLabel(entity, field)}</Text>
+          <Row align="stretch" isWrapping>
+            {sides.map(({ label, values }) => (
+              <View key={label} style={styles.side}>
+                {right && (
+                  <Text variant="small" color="secondaryText">
+                    {label}
                   </Text>
-                </View>
-              ))}
-            </Row>
-          </Stack>
-        ))}
+                )}
+                <Text variant="label" selectable>
+                  {formatFieldValue(field, values[field]) || t('changed')}
+                </Text>
+              </View>
+            ))}
+          </Row>
+        </Stack>
+      ))}
     </Stack>
   );
 }

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { getUserNames } from '../../database/queries/users';
-import { getEntity, isEntityName, type EntityName } from '../../domain/entities/registry';
+import { getEntity, type EntityName } from '../../domain/entities/registry';
+import { ALL_CHECK_ITEMS, type CheckResults } from '../../domain/measurement/checkItems';
+import { formatQuantity } from '../../domain/measurement/formatQuantity';
+import { isQuantityName } from '../../domain/measurement/quantities';
 import { useFormat } from '../../hooks/useFormat';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { usePreferredWindowText } from '../calendar/usePreferredWindowText';
+import { findReferencedEntity, type NamesById } from './referenceNames';
 
 // Derived for search and sorting. They change with the fields that users see.
 const INDEX_FIELDS = ['searchText', 'sortKey'];
@@ -16,12 +18,11 @@ interface FieldText {
 }
 
 /** Puts the value of any field of `entity` into the user's words. */
-export function useFieldText(entity: EntityName): FieldText {
+export function useFieldText(entity: EntityName, referenceNames: NamesById = {}): FieldText {
   const { t } = useTranslation(['sync', 'common', 'records', 'measurement']);
   const format = useFormat();
   const { getEntityLabel, getFieldLabel, getFieldValueLabel } = useRecordLabels();
   const getWindowText = usePreferredWindowText();
-  const userNames = useLocalQuery(getUserNames);
 
   const formattersByField: Partial<Record<string, (text: string) => string>> = {
     preferredWindow: getWindowText,
@@ -38,9 +39,9 @@ export function useFieldText(entity: EntityName): FieldText {
   }
 
   function formatText(field: string, text: string): string {
-    const { kind, reference } = getEntity(entity).fields[field] ?? {};
-    if (reference?.entity === 'user') return userNames?.[text] ?? getEntityLabel('user');
-    if (reference && isEntityName(reference.entity)) return getEntityLabel(reference.entity);
+    const target = findReferencedEntity(entity, field);
+    if (target) return referenceNames[text] ?? getEntityLabel(target);
+    const kind = getEntity(entity).fields[field]?.kind;
     if (kind === 'uuid') return getFieldLabel(entity, field);
     if (kind === 'file') return t('file');
     if (kind === 'date') return format.formatDate(text);
@@ -56,22 +57,36 @@ export function useFieldText(entity: EntityName): FieldText {
   }
 
   function formatObject(object: object): string {
-    const quantityLabels: Partial<Record<string, string>> = t('measurement:quantities', {
-      returnObjects: true,
-    });
     return Object.entries(object)
       .flatMap(([field, value]) => {
-        const label = hasFieldLabel(field) ? getFieldLabel(entity, field) : quantityLabels[field];
+        const label = isQuantityName(field)
+          ? t(`measurement:quantities.${field}`)
+          : hasFieldLabel(field) && getFieldLabel(entity, field);
         return label && value != null ? [`${label}: ${formatFieldValue(field, value)}`] : [];
       })
       .join('\n');
   }
 
+  function formatCheckResults(results: CheckResults): string {
+    const lines = ALL_CHECK_ITEMS.flatMap((item) => {
+      const result = results[item];
+      return result
+        ? `${t(`measurement:checkItems.${item}`)}: ${t(`measurement:checkResults.${result}`)}`
+        : [];
+    });
+    return lines.join('\n') || t('measurement:checkResults.unchecked');
+  }
+
   function formatFieldValue(field: string, value: unknown): string {
     if (value == null || value === '') return t('common:notSet');
     if (typeof value === 'boolean') return t(value ? 'common:yes' : 'common:no');
-    if (typeof value === 'number') return format.formatNumber(value);
+    if (typeof value === 'number') {
+      return isQuantityName(field)
+        ? formatQuantity(field, value, format.language)
+        : format.formatNumber(value);
+    }
     if (typeof value === 'string') return formatText(field, value);
+    if (field === 'checkResults') return formatCheckResults(value);
     return Array.isArray(value) ? formatList(field, value) : formatObject(value);
   }
 
