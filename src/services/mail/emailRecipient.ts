@@ -3,6 +3,7 @@ import type { Database } from '../../database/schema';
 import { findBillingContact, findOwningContact } from '../../domain/documents/parties';
 import type { DocumentReference } from '../../domain/entities/email';
 import type { EntityRecord } from '../../domain/entities/registry';
+import { isBlockOfFlats } from '../../domain/visits/visitHistory';
 import type { Session } from '../session/session';
 
 /**
@@ -15,6 +16,21 @@ export async function findAddressee(
   documents: readonly DocumentReference[],
 ): Promise<EntityRecord<'contact'> | null> {
   const contacts = await listPropertyRecords(db, 'contact', propertyId);
+  const addressee = await selectContact(db, contacts, documents);
+  if (!addressee?.unitId || addressee.isInvoiceRecipient) return addressee ?? null;
+
+  // One resident of a block must not be proposed for a report about the neighbours.
+  const hasReport = documents.length === 0 || documents.some(({ entity }) => entity === 'document');
+  const hasNeighbours =
+    contacts.length > 1 || isBlockOfFlats(await listPropertyRecords(db, 'unit', propertyId));
+  return hasReport && hasNeighbours ? null : addressee;
+}
+
+async function selectContact(
+  db: Database,
+  contacts: EntityRecord<'contact'>[],
+  documents: readonly DocumentReference[],
+): Promise<EntityRecord<'contact'> | undefined> {
   let addressee = findBillingContact(contacts);
   for (const { entity, recordId } of documents) {
     if (entity === 'document') {
@@ -23,12 +39,11 @@ export async function findAddressee(
       continue;
     }
     const { recipient } = await getRecord(db, entity, recordId);
-    if (recipient)
-      return [addressee, ...contacts].find((contact) => contact?.name === recipient.name) ?? null;
+    if (recipient) {
+      return [addressee, ...contacts].find((contact) => contact?.name === recipient.name);
+    }
   }
-  // One resident of a block must not be proposed for a report about the neighbours.
-  const isMereResident = addressee?.unitId && !addressee.isInvoiceRecipient && contacts.length > 1;
-  return isMereResident ? null : (addressee ?? null);
+  return addressee;
 }
 
 export async function saveContactEmail(

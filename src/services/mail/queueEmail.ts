@@ -4,7 +4,8 @@ import { buildCoverMessage } from '../../documents/coverMessage';
 import { buildPdfFileName } from '../../documents/documentTitle';
 import type { Letterhead } from '../../documents/frame/page';
 import { formatAddress } from '../../domain/addresses/addressFormat';
-import type { DocumentReference } from '../../domain/entities/email';
+import { splitIntoChunks } from '../../domain/collections/splitIntoChunks';
+import { MAX_ATTACHMENTS, type DocumentReference } from '../../domain/entities/email';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
 import type { DocumentTransaction } from '../documents/documentTransaction';
 import { getDocumentTitle } from '../documents/pdfFiles';
@@ -28,16 +29,16 @@ export function queueEmail(
   return writer.createRecord('email', { ...message, userId: user.id, createdAt: timestamp });
 }
 
+/** Queues several messages if the documents exceed `MAX_ATTACHMENTS`. */
 export async function queueDocumentEmail(
   transaction: DocumentTransaction,
   dispatch: DocumentDispatch,
-): Promise<EntityRecord<'email'>> {
-  const message = await buildDocumentMessage(
-    transaction.writer.db,
-    transaction.letterhead,
-    dispatch,
-  );
-  return queueEmail(transaction, message);
+): Promise<void> {
+  const { writer, letterhead } = transaction;
+  for (const documents of splitIntoChunks(dispatch.documents, MAX_ATTACHMENTS)) {
+    const message = await buildDocumentMessage(writer.db, letterhead, { ...dispatch, documents });
+    await queueEmail(transaction, message);
+  }
 }
 
 export async function buildDocumentMessage(

@@ -71,3 +71,41 @@ test('proposes nobody for an invoice to somebody who is no contact', async () =>
   const { documents } = await buildDispatch({ recipient: { ...recipient!, name: 'Tina Mieter' } });
   expect(await findAddressee(fixture.session.store.db, fixture.propertyId, documents)).toBeNull();
 });
+
+test.each([
+  ['server', sendThroughServer],
+  ['mail app', sendThroughMailApp],
+])('sends 21 documents through the %s', async (_name, sendDocuments) => {
+  const dispatch = await buildDispatch();
+  await sendDocuments(fixture.session, {
+    ...dispatch,
+    documents: Array(21).fill(dispatch.documents[0]),
+  });
+  const emails = await listPropertyRecords(fixture.session.store.db, 'email', fixture.propertyId);
+  expect(emails.flatMap(({ attachments }) => attachments)).toHaveLength(21);
+});
+
+describe("a block's only known resident", () => {
+  beforeEach(async () => {
+    await fixture.addRecord('unit', { label: 'WE 1' });
+    const { id: unitId } = await fixture.addRecord('unit', { label: 'WE 2' });
+    await fixture.session.store.write((writer) =>
+      writer.updateRecord('contact', fixture.contactId, { unitId }),
+    );
+  });
+
+  test('is proposed for their own invoice', async () => {
+    const { documents } = await buildDispatch();
+    const addressee = await findAddressee(fixture.session.store.db, fixture.propertyId, documents);
+    expect(addressee?.name).toBe('Erika Müller');
+  });
+
+  test('is not proposed for a report, even together with their invoice', async () => {
+    const { documents } = await buildDispatch();
+    const report = await fixture.addRecord('document', { title: 'Bericht', kind: 'report' });
+    const references = [{ entity: 'document', recordId: report.id } as const, ...documents];
+    expect(
+      await findAddressee(fixture.session.store.db, fixture.propertyId, references),
+    ).toBeNull();
+  });
+});

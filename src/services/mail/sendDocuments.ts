@@ -1,3 +1,5 @@
+import { splitIntoChunks } from '../../domain/collections/splitIntoChunks';
+import { MAX_ATTACHMENTS } from '../../domain/entities/email';
 import { AppError } from '../../domain/errors/appError';
 import type { ComposeResult } from '../../ports/mailComposer';
 import { writeDocuments, type DocumentSession } from '../documents/documentTransaction';
@@ -37,9 +39,12 @@ export async function sendThroughMailApp(
   });
   if (result === 'handedOver') {
     const createdAt = platform.clock.getNow().toISOString();
-    await store.write((writer) =>
-      writer.createRecord('email', { ...message, channel: 'mailApp', userId: user.id, createdAt }),
-    );
+    const email = { ...message, channel: 'mailApp', userId: user.id, createdAt } as const;
+    const emails = splitIntoChunks(message.attachments, MAX_ATTACHMENTS).map((attachments) => ({
+      ...email,
+      attachments,
+    }));
+    await store.write((writer) => writer.createRecords('email', emails));
   }
   return result;
 }

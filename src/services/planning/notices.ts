@@ -36,7 +36,7 @@ async function listAppointmentNotices(
 ): Promise<ListedNotice[]> {
   const appointment = await findRecord(db, 'appointment', appointmentId);
   const property = await findRecord(db, 'property', appointment?.propertyId);
-  if (!appointment || !property) return [];
+  if (appointment?.status !== 'planned' || !property) return [];
   const contacts = await listContacts(db, property.id);
   const units = await listUnits(db, property.id);
   const emails = await listPropertyRecords(db, 'email', property.id);

@@ -3,11 +3,10 @@ import { listPropertyRecords } from '../../database/queries/records';
 import { listUnits } from '../../database/queries/units';
 import { listDayMeasurements } from '../../database/queries/visits';
 import type { Database } from '../../database/schema';
-import { MAX_ATTACHMENTS, type DocumentReference } from '../../domain/entities/email';
+import type { DocumentReference } from '../../domain/entities/email';
 import type { EntityRecord } from '../../domain/entities/registry';
 import type { InvoiceDraft } from '../../domain/invoices/invoiceDraft';
 import { isEmailAddress } from '../../domain/mail/emailAddress';
-import { splitIntoChunks } from '../../domain/collections/splitIntoChunks';
 import { isBlockOfFlats, listFlatStatesAfter } from '../../domain/visits/visitHistory';
 import {
   createSignature,
@@ -59,9 +58,7 @@ export async function finishVisitWithDocuments(
   const toAddress = await findVisitAddress(db, propertyId, documents);
   // An invoice for somebody else must not decide unasked who receives the report.
   if (!toAddress || toAddress !== (await findVisitAddress(db, propertyId))) return documents;
-  for (const chunk of splitIntoChunks(documents, MAX_ATTACHMENTS)) {
-    await queueDocumentEmail(transaction, { propertyId, toAddress, documents: chunk });
-  }
+  await queueDocumentEmail(transaction, { propertyId, toAddress, documents });
   return [];
 }
 
