@@ -111,3 +111,19 @@ test('a danger from the catalogue is due at once, notified and closed in the hea
     { area: 'chimney', severity: 'danger' },
   ]);
 });
+
+test("a notice made in the defect's editor holds what was typed there", async ({ signIn }) => {
+  const page = await signIn('employee');
+  await openProperty(page, 'Lindenstraße 1', 'Installations');
+  await pressButton(page, 'Record defect');
+  const description = page.getByRole('textbox', { name: 'Description' });
+  await description.fill('Riss im Schornsteinkopf');
+  await pressButton(page, 'Save and add photos');
+  await page.getByRole('heading', { name: 'Defect', exact: true }).waitFor();
+
+  await description.fill('Reinigungstür undicht');
+  await pressButton(page, 'More');
+  await pressButton(page, 'Defect notice');
+
+  expect((await readShownPdf(page)).text).toContain('Reinigungstür undicht');
+});

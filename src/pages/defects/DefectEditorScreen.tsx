@@ -1,10 +1,7 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import { useFormikContext } from 'formik';
-import Camera from 'iconsax-react-nativejs/dist/cjs/Camera';
-import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
-import { useRef, type ReactElement, type RefObject } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { buildFormValues, Button, EditorScreen } from '../../components';
+import { buildFormValues, EditorScreen } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import { proposeDeadline } from '../../domain/defects/deadline';
@@ -18,7 +15,7 @@ import { createDefect, updateDefect } from '../../services/findings/defects';
 import { useCreateReport } from '../documents/useCreateReport';
 import { DefectPhotos } from '../photos/DefectPhotos';
 import { RecordGate } from '../property/RecordGate';
-import { RecordMenu } from '../property/RecordMenu';
+import { DefectMenu, SaveAndAddPhotosButton } from './DefectActions';
 import { ClosingFields, DefectFields } from './DefectFields';
 import { defectSchema } from './defectSchema';
 
@@ -76,31 +73,6 @@ function NewDefectForm({
   );
 }
 
-/** A photo needs a saved defect. `isSubmittingRef` is true while this button submits the form. */
-function SaveAndAddPhotosButton({
-  isSubmittingRef,
-}: {
-  isSubmittingRef: RefObject<boolean>;
-}): ReactElement {
-  const { t } = useTranslation('defects');
-  const { submitForm } = useFormikContext();
-
-  async function submitForPhotos(): Promise<void> {
-    isSubmittingRef.current = true;
-    await submitForm();
-    isSubmittingRef.current = false;
-  }
-
-  return (
-    <Button
-      variant="secondary"
-      icon={Camera}
-      label={t('saveAndAddPhotos')}
-      onPress={submitForPhotos}
-    />
-  );
-}
-
 function DefectForm({
   file,
   defect,
@@ -108,34 +80,31 @@ function DefectForm({
   file: PropertyFile;
   defect: EntityRecord<'defect'>;
 }): ReactElement {
-  const { t } = useTranslation('defects');
   const session = useSession();
   const navigation = useNavigation();
   const [createReport] = useCreateReport();
+  const isCreatingNoticeRef = useRef(false);
+  const [noticeCount, setNoticeCount] = useState(0);
   const title = useRecordLabels().getEntityLabel('defect');
   const { id, propertyId } = defect;
-  const noticeAction = {
-    icon: DocumentText,
-    label: t('notice'),
-    onPress: () => createReport({ type: 'defectNotice', propertyId, defectIds: [id] }),
-  };
+
+  async function openNotice(): Promise<void> {
+    await createReport({ type: 'defectNotice', propertyId, defectIds: [id] });
+    // Mounts the form again, so that later changes are measured from the saved values.
+    setNoticeCount((count) => count + 1);
+  }
+
   return (
     <EditorScreen
+      key={noticeCount}
       title={title}
       subtitle={formatStreetLine(file.property)}
-      actions={
-        <RecordMenu
-          entity="defect"
-          recordId={id}
-          name={title}
-          actions={[noticeAction]}
-          onDeleted={navigation.goBack}
-        />
-      }
+      actions={<DefectMenu defectId={id} name={title} isSubmittingRef={isCreatingNoticeRef} />}
       draftKey={`defect:${id}`}
       schema={defectSchema}
       baseValues={buildFormValues('defect', defectSchema, defect)}
       onSave={(_values, changes) => updateDefect(session, id, changes)}
+      onSaved={() => (isCreatingNoticeRef.current ? void openNotice() : navigation.goBack())}
     >
       <DefectFields file={file} />
       <DefectPhotos defectId={id} />
