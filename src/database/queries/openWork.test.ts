@@ -102,8 +102,13 @@ describe('with one item of each kind', () => {
   });
 });
 
-test('an appointment with a visit is done, whatever its status', async () => {
-  await addVisit((await addAppointment(TODAY)).id);
+test('an appointment that was planned again after no access is open', async () => {
+  await addVisit((await addAppointment(TODAY)).id, 'noAccess');
+  expect(await listKinds()).toEqual(['appointment']);
+});
+
+test('a finished appointment is done', async () => {
+  await addVisit((await addAppointment(TODAY, { status: 'done' })).id);
   expect([await listKinds(), await listKinds({ status: 'done' })]).toEqual([[], ['appointment']]);
 });
 
@@ -141,7 +146,7 @@ test('due work leaves out the tasks that are planned', async () => {
 });
 
 test('work is due again after a visit without access', async () => {
-  await addVisit((await addAppointment(TODAY)).id, 'noAccess');
+  await addVisit((await addAppointment(TODAY, { status: 'cancelled' })).id, 'noAccess');
   await addInstallation({ sweepDueOn: TODAY });
   expect(await listKinds()).toEqual(['dueWork']);
 });

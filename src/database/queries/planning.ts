@@ -23,6 +23,10 @@ export async function listStreetHouses(
         .select(({ fn }) => fn.min('dueOn').as('dueOn'))
         .whereRef('propertyId', '=', 'property.id')
         .as('detectorsDueOn'),
+      selectFrom('defect')
+        .select(({ fn }) => fn.min('deadline').filterWhere('closedOn', 'is', null).as('deadline'))
+        .whereRef('propertyId', '=', 'property.id')
+        .as('defectsDueOn'),
       selectFrom('appointment')
         .select(({ fn }) => fn.min('start').filterWhere(APPOINTMENT_CONDITIONS.planned).as('start'))
         .whereRef('appointment.propertyId', '=', 'property.id')

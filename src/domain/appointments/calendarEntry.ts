@@ -20,9 +20,9 @@ export interface CalendarEntry extends TimeSpan {
 
 export type EntryState = AppointmentStatus | VisitOutcome;
 
-/** A visit outranks the status, which an office's concurrent edit can have superseded. */
+/** An appointment that was planned again is open, whatever its earlier visit found. */
 export function getEntryState(entry: Pick<CalendarEntry, 'status' | 'visitOutcome'>): EntryState {
-  return entry.visitOutcome ?? entry.status;
+  return entry.status === 'planned' ? 'planned' : (entry.visitOutcome ?? entry.status);
 }
 
 export function findOverlappingEntry(

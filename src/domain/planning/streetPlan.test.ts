@@ -31,6 +31,7 @@ function buildHouse(
     id: houseNo,
     installations: [{ ...METADATA, ...stove, id: 'stove' }],
     detectorsDueOn: null,
+    defectsDueOn: null,
     plannedStart: null,
     ...changes,
   };
@@ -84,4 +85,11 @@ it.each([
   expect(planStreet([buildHouse('1')], { ...MONDAY, isForMaster }).stops).toMatchObject([
     { tasks },
   ]);
+});
+
+it.each([
+  ['2027-01-11', ['sweep', 'defectCheck']],
+  ['2027-01-12', ['sweep']],
+])('plans a house whose defect is due on %s with %j', (defectsDueOn, expected) => {
+  expect(planStreet([buildHouse('1', { defectsDueOn })], MONDAY).stops[0].tasks).toEqual(expected);
 });

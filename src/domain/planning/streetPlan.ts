@@ -16,6 +16,8 @@ const ROUTINE_TASKS = ['sweep', 'inspection'] as const;
 export interface StreetHouse extends EntityRecord<'property'> {
   installations: EntityRecord<'installation'>[];
   detectorsDueOn: string | null;
+  /** The earliest deadline of its open defects. */
+  defectsDueOn: string | null;
   /** The start of its next open appointment. */
   plannedStart: string | null;
 }
@@ -87,13 +89,16 @@ export function planStreet(houses: readonly StreetHouse[], options: PlanOptions)
 }
 
 function listDueTasks(house: StreetHouse, { date, isForMaster }: PlanOptions): TaskType[] {
-  const tasks = RECURRING_TASKS.filter((task) => task !== 'survey' || isForMaster).filter(
-    (task) => listDueInstallations(house.installations, task, date).length > 0,
-  );
+  const tasks: TaskType[] = RECURRING_TASKS.filter(
+    (task) => task !== 'survey' || isForMaster,
+  ).filter((task) => listDueInstallations(house.installations, task, date).length > 0);
   const areDetectorsDue =
     house.detectorsDueOn !== null &&
     house.detectorsDueOn <= addToDate(date, EARLY_WORK_DAYS, 'days');
-  return areDetectorsDue ? [...tasks, 'detectors'] : tasks;
+  if (areDetectorsDue) tasks.push('detectors');
+  // Never early, because the owner has until the deadline.
+  if (house.defectsDueOn && house.defectsDueOn <= date) tasks.push('defectCheck');
+  return tasks;
 }
 
 function listRoutineTasks({ installations }: StreetHouse): TaskType[] {

@@ -113,4 +113,5 @@ export const round: typeof english = {
     request:
       'Bitte ermöglichen Sie uns den Zutritt. Passt der Termin nicht, melden Sie sich bitte bei uns.',
   },
+  errors: { visitAlreadyFinished: 'Dieser Besuch ist bereits gespeichert.' },
 };

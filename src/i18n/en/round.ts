@@ -107,4 +107,5 @@ export const round = {
     work: 'Planned work: {{tasks}}',
     request: 'Please make sure that we can get in. If the time does not suit you, let us know.',
   },
+  errors: { visitAlreadyFinished: 'This visit has already been saved.' },
 };

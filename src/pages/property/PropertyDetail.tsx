@@ -54,9 +54,7 @@ function LoadedPropertyDetail({
   const isToday = shownAppointment && toLocalDate(shownAppointment.start) === today;
   const workAppointment = isToday ? shownAppointment : openedAppointment;
   const workAppointmentId = workAppointment?.id;
-  const canFinish =
-    workAppointment?.status === 'planned' &&
-    !file.visits.some((visit) => visit.appointmentId === workAppointmentId);
+  const canFinish = workAppointment?.status === 'planned';
 
   const doorActions = <DoorActions file={file} appointmentId={workAppointmentId} />;
   const menuActions = [

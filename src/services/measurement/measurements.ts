@@ -1,4 +1,5 @@
 import { findRecord, getRecord } from '../../database/queries/records';
+import type { RecordWriter } from '../../database/store';
 import { toLocalDate } from '../../domain/dates/calendarDate';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { AppError } from '../../domain/errors/appError';
@@ -82,26 +83,33 @@ export function saveMeasurement(
   });
 }
 
-/** Records the defect that a failed measurement proposes, in the district's document language. */
 export function recordProposedDefect(
   { store, user }: MeasurementSession,
   measurementId: string,
 ): Promise<EntityRecord<'defect'>> {
-  return store.write(async (writer) => {
-    const measurement = await getRecord(writer.db, 'measurement', measurementId);
-    const { documentLanguage } = await getRecord(writer.db, 'district', user.districtId);
-    const assessment = assessRecord(measurement);
-    const proposal = proposeDefect(assessment, measurement.type, toLocalDate(measurement.takenAt));
-    if (!proposal) throw new Error(`measurement ${measurementId} has not failed`);
+  return store.write(async (writer) =>
+    createProposedDefect(writer, user, await getRecord(writer.db, 'measurement', measurementId)),
+  );
+}
 
-    return writer.createRecord('defect', {
-      ...proposal,
-      propertyId: measurement.propertyId,
-      installationId: measurement.installationId,
-      measurementId,
-      userId: user.id,
-      text: listFailures(assessment, documentLanguage).join('\n'),
-    });
+/** Records the defect that a failed measurement proposes, in the district's document language. */
+export async function createProposedDefect(
+  writer: RecordWriter,
+  user: Session['user'],
+  measurement: EntityRecord<'measurement'>,
+): Promise<EntityRecord<'defect'>> {
+  const { documentLanguage } = await getRecord(writer.db, 'district', user.districtId);
+  const assessment = assessRecord(measurement);
+  const proposal = proposeDefect(assessment, measurement.type, toLocalDate(measurement.takenAt));
+  if (!proposal) throw new Error(`measurement ${measurement.id} has not failed`);
+
+  return writer.createRecord('defect', {
+    ...proposal,
+    propertyId: measurement.propertyId,
+    installationId: measurement.installationId,
+    measurementId: measurement.id,
+    userId: user.id,
+    text: listFailures(assessment, documentLanguage).join('\n'),
   });
 }
 

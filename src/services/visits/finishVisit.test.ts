@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { addProperty, openEmptyStore } from '../../../test/support/propertyFixture';
 import { getRecord, listPropertyRecords } from '../../database/queries/records';
 import { listFlatWork } from '../../database/queries/visits';
@@ -7,7 +8,7 @@ import type { EntityInput, EntityRecord } from '../../domain/entities/registry';
 import { countFailedAttempts } from '../../domain/visits/visitHistory';
 import { finishVisit, getPlannedResult, revertVisit, type VisitResult } from './finishVisit';
 
-const USER = { id: 'U1' } as AccountUser;
+const USER = { id: 'U1', role: 'employee', districtId: randomUUID() } as AccountUser;
 const FOLLOW_UP = { date: '2027-01-15', time: '10:00' };
 const NO_ACCESS: VisitResult = {
   outcome: 'noAccess',
@@ -58,7 +59,7 @@ async function findFollowUp() {
   );
 }
 
-it('moves the due date on by the interval', async () => {
+test('moves the due date on by the interval', async () => {
   const stoveId = await addFireplace();
 
   await saveVisit();
@@ -68,7 +69,7 @@ it('moves the due date on by the interval', async () => {
   });
 });
 
-it('leaves the due date after no access', async () => {
+test('leaves the due date after no access', async () => {
   const stoveId = await addFireplace();
 
   await saveVisit(NO_ACCESS);
@@ -78,7 +79,7 @@ it('leaves the due date after no access', async () => {
   });
 });
 
-it('does not count an incomplete measurement as done', async () => {
+test('does not count an incomplete measurement as done', async () => {
   const installationId = await addFireplace({ fuel: 'naturalGas' });
   await store.write((writer) =>
     writer.createRecord('measurement', {
@@ -97,7 +98,45 @@ it('does not count an incomplete measurement as done', async () => {
   });
 });
 
-it('reverting restores the due date and the appointment', async () => {
+test('does not count a planned measurement without readings as done', async () => {
+  const installationId = await addFireplace({ fuel: 'naturalGas', nominalKw: 20 });
+
+  await saveVisit();
+
+  expect(await getRecord(store.db, 'installation', installationId)).toMatchObject({
+    measurementDoneOn: null,
+  });
+});
+
+test('refuses the same visit a second time', async () => {
+  await saveVisit();
+
+  await expect(saveVisit()).rejects.toMatchObject({ code: 'visitAlreadyFinished' });
+});
+
+test('records the defect of a failed measurement once', async () => {
+  const installationId = await addFireplace({ fuel: 'naturalGas' });
+  await store.write(async (writer) => {
+    await writer.createRecord('district', { id: USER.districtId, name: 'Nord' });
+    await writer.createRecord('measurement', {
+      propertyId,
+      installationId,
+      type: 'routine',
+      takenAt: appointment.start,
+      values: { co_ppm: 1500 },
+    });
+  });
+
+  const visit = await saveVisit();
+  await store.write((writer) => revertVisit(writer, visit.id));
+  await saveVisit();
+
+  expect(await listPropertyRecords(store.db, 'defect', propertyId)).toMatchObject([
+    { installationId, deadline: '2027-02-19' },
+  ]);
+});
+
+test('reverting restores the due date and the appointment', async () => {
   const stoveId = await addFireplace();
   const visit = await saveVisit();
 
@@ -111,7 +150,7 @@ it('reverting restores the due date and the appointment', async () => {
   });
 });
 
-it('plans the remaining task as a follow-up', async () => {
+test('plans the remaining task as a follow-up', async () => {
   await saveVisit({ outcome: 'partial', tasks: ['sweep'], unitIds: [], followUp: FOLLOW_UP });
 
   expect(await findFollowUp()).toMatchObject({
@@ -120,7 +159,7 @@ it('plans the remaining task as a follow-up', async () => {
   });
 });
 
-it('counts the failed attempts since the last access', async () => {
+test('counts the failed attempts since the last access', async () => {
   await saveVisit(NO_ACCESS, '2026-01-01T08:00:00.000Z');
   await saveVisit(undefined, '2026-01-08T08:00:00.000Z');
   await saveVisit(NO_ACCESS, '2027-01-01T08:00:00.000Z');
@@ -150,22 +189,30 @@ describe('after three of four flats', () => {
     });
   });
 
-  it('the follow-up covers the last flat in a quarter of the time', async () => {
+  test('the follow-up covers the last flat in a quarter of the time', async () => {
     expect(await findFollowUp()).toMatchObject({
       unitIds: [unitIds[3]],
       end: '2027-01-15T09:30:00.000Z',
     });
   });
 
-  it('the follow-up lists the three flats as done', async () => {
+  test('the follow-up lists the three flats as done', async () => {
     const flats = await listFlatWork(store.db, (await findFollowUp())!.id, FOLLOW_UP.date);
 
     expect(flats.map(({ isDone }) => isDone)).toEqual([true, true, true, false]);
   });
 
-  it('the stove in the last flat is still due', async () => {
+  test('the stove in the last flat is still due', async () => {
     expect(await getRecord(store.db, 'installation', openStoveId)).toMatchObject({
       sweepDueOn: '2027-01-01',
     });
   });
+});
+
+test("an employee's visit does not count as a fireplace survey", async () => {
+  const stoveId = await addFireplace();
+
+  await saveVisit({ outcome: 'done', tasks: ['survey'], unitIds: [] });
+
+  expect(await getRecord(store.db, 'installation', stoveId)).toMatchObject({ surveyDoneOn: null });
 });

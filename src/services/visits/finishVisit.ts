@@ -1,15 +1,20 @@
 import { findRecord, getRecord, listPropertyRecords } from '../../database/queries/records';
+import { listDayMeasurements } from '../../database/queries/visits';
 import type { RecordWriter } from '../../database/store';
 import { toLocalDate } from '../../domain/dates/calendarDate';
 import { listCoveredInstallations } from '../../domain/dueWork/dueInstallations';
 import { RECURRING_TASKS } from '../../domain/dueWork/dueWorkFields';
 import type { EntityInput, EntityRecord, EntityValues } from '../../domain/entities/registry';
+import { getClosingStatus } from '../../domain/entities/visit';
+import { AppError } from '../../domain/errors/appError';
 import { buildFollowUp, type FollowUpTime } from '../../domain/visits/followUp';
 import { coversUnit } from '../../domain/visits/visitHistory';
 import { createAppointments } from '../appointments/appointments';
 import type { DocumentTransaction } from '../documents/documentTransaction';
+import { createProposedDefect } from '../measurement/measurements';
 
 type Visit = EntityRecord<'visit'>;
+type VisitTransaction = Pick<DocumentTransaction, 'writer' | 'user' | 'timestamp'>;
 type ReplacedDates = Visit['replacedDates'];
 
 export interface VisitResult
@@ -25,15 +30,18 @@ export function getPlannedResult({ tasks, unitIds }: EntityValues<'appointment'>
 
 /** Records the visit, moves the due dates on, closes the appointment and plans any follow-up. */
 export async function finishVisit(
-  transaction: Pick<DocumentTransaction, 'writer' | 'user' | 'timestamp'>,
+  transaction: VisitTransaction,
   appointment: EntityRecord<'appointment'>,
   { followUp, ...result }: VisitResult,
 ): Promise<Visit> {
   const { writer, user, timestamp } = transaction;
   const { propertyId } = appointment;
+  await checkNotRepeated(transaction, appointment, result);
   const hadAccess = result.outcome !== 'noAccess';
   const date = toLocalDate(timestamp);
-  const replacedDates = hadAccess ? await listDatesToReplace(writer, propertyId, result, date) : [];
+  const replacedDates = hadAccess
+    ? await listDatesToReplace(transaction, appointment, result, date)
+    : [];
 
   const visit = await writer.createRecord('visit', {
     ...result,
@@ -47,10 +55,11 @@ export async function finishVisit(
     writer,
     replacedDates.map((entry) => ({ ...entry, doneOn: date })),
   );
+  if (hadAccess) await recordMissingDefects(transaction, propertyId, date);
   // The office may have deleted the appointment while the sweep was in the house.
   if (await findRecord(writer.db, 'appointment', appointment.id)) {
     await writer.updateRecord('appointment', appointment.id, {
-      status: hadAccess ? 'done' : 'cancelled',
+      status: getClosingStatus(result.outcome),
     });
   }
   if (followUp) {
@@ -85,16 +94,55 @@ export async function revertVisit(writer: RecordWriter, visitId: string): Promis
   if (appointment) await writer.updateRecord('appointment', appointment.id, { status: 'planned' });
 }
 
-async function listDatesToReplace(
-  { db }: RecordWriter,
+/** A second submission of the same form would issue its invoice and follow-up again. */
+async function checkNotRepeated(
+  { writer: { db }, user, timestamp }: VisitTransaction,
+  { id, propertyId }: EntityRecord<'appointment'>,
+  { outcome }: VisitResult,
+): Promise<void> {
+  if ((await findRecord(db, 'appointment', id))?.status === 'planned') return;
+  const isRepeated = (await listPropertyRecords(db, 'visit', propertyId)).some(
+    (visit) =>
+      visit.appointmentId === id &&
+      visit.userId === user.id &&
+      visit.outcome === outcome &&
+      toLocalDate(visit.finishedAt) === toLocalDate(timestamp),
+  );
+  if (isRepeated) throw new AppError('visitAlreadyFinished', `appointment ${id} has this visit`);
+}
+
+/** Only a defect puts the repeat check of a failed measurement into the open work. */
+async function recordMissingDefects(
+  { writer, user }: VisitTransaction,
   propertyId: string,
+  date: string,
+): Promise<void> {
+  const defects = await listPropertyRecords(writer.db, 'defect', propertyId);
+  for (const measurement of await listDayMeasurements(writer.db, propertyId, date)) {
+    const hasDefect = defects.some(({ measurementId, installationId, foundOn }) =>
+      measurementId
+        ? measurementId === measurement.id
+        : installationId === measurement.installationId && foundOn === date,
+    );
+    if (measurement.verdict === 'fail' && !hasDefect) {
+      await createProposedDefect(writer, user, measurement);
+    }
+  }
+}
+
+async function listDatesToReplace(
+  { writer: { db }, user }: VisitTransaction,
+  appointment: EntityRecord<'appointment'>,
   result: VisitResult,
   date: string,
 ): Promise<ReplacedDates> {
+  const { propertyId } = appointment;
   const installations = await listPropertyRecords(db, 'installation', propertyId);
   const visited = installations.filter(({ unitId }) => coversUnit(result, unitId));
   const measurements = (await listPropertyRecords(db, 'measurement', propertyId)).filter(
-    ({ type, takenAt }) => type !== 'gasInspection' && toLocalDate(takenAt) === date,
+    ({ type, takenAt, appointmentId }) =>
+      type !== 'gasInspection' &&
+      (appointmentId === appointment.id || toLocalDate(takenAt) === date),
   );
   const measured = installations.filter(({ id }) =>
     measurements.some(
@@ -103,11 +151,13 @@ async function listDatesToReplace(
   );
 
   return RECURRING_TASKS.flatMap((task) => {
+    // An employee can be handed an appointment with a survey, which only a master may do.
+    if (task === 'survey' && user.role !== 'master') return [];
     const planned = result.tasks.includes(task)
       ? listCoveredInstallations(visited, task, date)
       : [];
-    // Saved readings say exactly which appliances were measured, planned or not.
-    const covered = task === 'measurement' && measurements.length > 0 ? measured : planned;
+    // Only saved readings say which appliances were measured, planned or not.
+    const covered = task === 'measurement' ? measured : planned;
     return covered
       .map((installation) => ({
         installationId: installation.id,
