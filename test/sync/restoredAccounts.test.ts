@@ -1,6 +1,6 @@
 import { consumeAccountCode, issueAccountCode } from '../../server/auth/accountCodes';
 import { revokeDevice } from '../../server/auth/devices';
-import { createUser } from '../../server/auth/users';
+import { createUser, deactivateUser } from '../../server/auth/users';
 import { createCalendarFeed, deleteCalendarFeed } from '../../server/calendarFeed/calendarFeeds';
 import { revokeOfficeKey } from '../../server/office/officeKeys';
 import { markDatabaseRestored } from '../../server/sync/restore/markRestored';
@@ -28,6 +28,18 @@ describe('a restore does not revive', () => {
     await restoreAfter(() => revokeDevice(server.context, districtId, employee.device.id));
     const response = await server.app.inject({ url: '/sync/pull', headers: employee.headers });
     expect(response.json().code).toBe('invalidToken');
+  });
+
+  test('a deactivated user, once the master has synced', async () => {
+    const { server, master, employee } = fixture;
+    const phone = createPhone();
+    await restoreAfter(async () => {
+      await deactivateUser(server.context, master.principal, employee.user.id);
+      await phone.signIn(server, master);
+      await phone.closeApp();
+    });
+    await phone.signIn(server, master);
+    expect(await findOnServer('user', employee.user.id)).toMatchObject({ active: false });
   });
 
   test('a revoked office key', async () => {

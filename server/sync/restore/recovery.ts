@@ -8,6 +8,7 @@ import {
   listFieldNames,
   pickFields,
 } from '../../../src/domain/sync/recordValues';
+import { signOutUser } from '../../auth/tokens';
 import { getInitialMasterValues, isActionPermitted, type Viewer } from '../access';
 import { applyCreate } from '../push/applyCreate';
 import { checkEditAccess } from '../push/applyEdit';
@@ -18,7 +19,12 @@ import {
   type PushContext,
 } from '../push/pushContext';
 import { assignToHolder } from '../write/assignment';
-import { checkPropertyUnchanged, resolveDeletedReferences, saveValues } from '../write/mutations';
+import {
+  checkPropertyUnchanged,
+  resolveDeletedReferences,
+  saveValues,
+  updateValues,
+} from '../write/mutations';
 import { isDeleted, type RecordState } from '../write/recordState';
 import type { HistoryEntry } from '../write/saveTransitions';
 import { recoverDeletion } from './deletionRecovery';
@@ -34,7 +40,8 @@ export function listRecoverableFields(
   version: number,
 ): string[] {
   const action = (entries.at(-1)?.action ?? 'delete') === 'delete' ? 'create' : 'update';
-  if (!isActionPermitted(viewer, entity, action, {})) return [];
+  const canDeactivate = entity === 'user' && action === 'update' && viewer.role === 'master';
+  if (!canDeactivate && !isActionPermitted(viewer, entity, action, {})) return [];
   if (entries.some((entry) => !entry.recovery && entry.version === version)) return [];
   const upToDateFields = new Set(entries.flatMap((entry) => listUpToDateFields(entry, version)));
   // A field with a merger takes in an older copy without losing anything newer.
@@ -81,6 +88,10 @@ export async function applyRecovery(
   }
 
   const values = pickFields(payload, fields);
+  if (entity === 'user') {
+    if (state && values.active === false) await recoverDeactivation(push, state);
+    return { status: 'merged', version };
+  }
   unit.recovery = { recordId, supplied: { version, fields: Object.keys(values) } };
   try {
     const newValues = { ...getInitialMasterValues(principal, entity), ...values };
@@ -92,6 +103,16 @@ export async function applyRecovery(
   } finally {
     unit.recovery = null;
   }
+}
+
+/** Of a user's record only a deactivation is recovered, so that no device can grant access. */
+async function recoverDeactivation(
+  { unit, principal }: PushContext,
+  user: RecordState,
+): Promise<void> {
+  if (user.recordId === principal.userId) return;
+  await updateValues(unit, user, { active: false });
+  await signOutUser(unit.db, user.recordId);
 }
 
 async function recoverFields(
