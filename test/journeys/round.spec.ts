@@ -102,7 +102,9 @@ test('taps: a visit with analyzer import, cash invoice, signature and e-mail wit
   expect(await district.readRows('invoice', { signatureId })).toMatchObject([{ paidCash: true }]);
 });
 
-test('a partly done visit bills only the work that was done', async ({ signIn }) => {
+test('a partly done visit bills only the work done, and leaves no trace if abandoned', async ({
+  signIn,
+}) => {
   const page = await signIn('employee');
   await openNextStop(page);
   await getButton(page, 'Partly done').click();
@@ -112,6 +114,9 @@ test('a partly done visit bills only the work that was done', async ({ signIn })
 
   await expect(getVisibleText(page, 'Abgaswegeüberprüfung')).toBeVisible();
   await expect(getVisibleText(page, 'Immissionsschutzmessung')).toBeHidden();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Invoice').click();
+  await expect(getVisibleText(page, 'Immissionsschutzmessung')).toBeVisible();
 });
 
 test('a visit finished offline counts as done although the office moved its appointment', async ({

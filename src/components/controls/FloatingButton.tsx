@@ -11,7 +11,7 @@ export function FloatingButton({ label, onPress, icon = Add }: Action): ReactEle
   const styles = useStyles();
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.button}>
-      <Icon icon={icon} size={32} color="onAccent" />
+      <Icon icon={icon} size={icon === Add ? 32 : 26} color="onAccent" />
     </Touchable>
   );
 }

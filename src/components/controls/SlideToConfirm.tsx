@@ -10,7 +10,7 @@ import { createStyles, radii, spacing, useTheme } from '../../theme';
 import { Text } from '../content/Text';
 import { Icon } from '../icons/Icon';
 
-const THUMB_SIZE = 52;
+const THUMB_SIZE = 48;
 const TRACK_PADDING = 5;
 const CONFIRM_RATIO = 0.65;
 const MAX_CONFIRM_DISTANCE = 240;

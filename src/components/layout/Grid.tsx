@@ -61,10 +61,18 @@ export function FormGrid({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-export function SummaryGrid({ children }: PropsWithChildren): ReactElement {
+export function SummaryGrid({
+  isStretching = true,
+  children,
+}: Pick<GridProps, 'isStretching' | 'children'>): ReactElement {
   const { scale } = useTheme();
   return (
-    <Grid gap={spacing.md} minColumnWidth={110 + 30 * scale} columnCounts={[4, 2]} isStretching>
+    <Grid
+      gap={spacing.md}
+      minColumnWidth={110 + 30 * scale}
+      columnCounts={[4, 2]}
+      isStretching={isStretching}
+    >
       {children}
     </Grid>
   );

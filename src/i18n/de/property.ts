@@ -29,6 +29,7 @@ export const property: typeof english = {
     title: 'Wohnungen',
     add: 'Neue Wohnung',
     newTitle: 'Neue Wohnung',
+    empty: 'Keine Wohnungen erfasst.',
     firstLabel: 'Wohnung 1',
     wholeHouse: 'Ganzes Haus',
     count: 'Zahl der Wohnungen',

@@ -1,6 +1,6 @@
 export const importer = {
   title: 'Import',
-  subtitle: 'Customers and appliances',
+  subtitle: 'Customers and fireplaces',
   chooseFile: 'Choose file',
   chooseCorrectedFile: 'Choose corrected file',
   chooseOtherFile: 'Choose another file',
@@ -20,7 +20,7 @@ export const importer = {
     limits: 'Up to {{rows}} rows and {{megabytes}} MB per file.',
     export: {
       label: 'Export your customer list',
-      detail: 'As a CSV or Excel file (xlsx), with one row per property or per appliance.',
+      detail: 'As a CSV or Excel file (xlsx), with one row per property or per fireplace.',
     },
     review: {
       label: 'Check the preview',

@@ -27,6 +27,7 @@ export const property = {
     title: 'Flats',
     add: 'Add flat',
     newTitle: 'New flat',
+    empty: 'No flats recorded.',
     firstLabel: 'Flat 1',
     wholeHouse: 'Whole house',
     count: 'Number of flats',

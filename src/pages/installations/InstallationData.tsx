@@ -71,7 +71,7 @@ export function InstallationData({ installation, unit }: InstallationDataProps):
       }}
     >
       <Card>
-        <SummaryGrid>
+        <SummaryGrid isStretching={false}>
           {shortFacts.map((fact) => (
             <Fact key={fact.label} {...fact} />
           ))}

@@ -5,6 +5,7 @@ import {
   Button,
   ChoiceField,
   DateField,
+  FieldPair,
   FormGrid,
   FullRow,
   MultiChoiceField,
@@ -108,24 +109,28 @@ function FilterFields({ filter, onChange }: WorkFilterProps): ReactElement {
         onChange={(tasks) => onChange({ tasks })}
         onClear={() => onChange({ tasks: [] })}
       />
-      <DateField
-        label={t('filter.from')}
-        placeholder={t('filter.anyDate')}
-        value={fromDate}
-        onChange={(date) =>
-          onChange({ fromDate: date, toDate: toDate && toDate < date ? date : toDate })
-        }
-        onClear={() => onChange({ fromDate: null })}
-      />
-      <DateField
-        label={t('filter.to')}
-        placeholder={t('filter.anyDate')}
-        value={toDate}
-        onChange={(date) =>
-          onChange({ toDate: date, fromDate: fromDate && fromDate > date ? date : fromDate })
-        }
-        onClear={() => onChange({ toDate: null })}
-      />
+      <FullRow>
+        <FieldPair>
+          <DateField
+            label={t('filter.from')}
+            placeholder={t('filter.anyDate')}
+            value={fromDate}
+            onChange={(date) =>
+              onChange({ fromDate: date, toDate: toDate && toDate < date ? date : toDate })
+            }
+            onClear={() => onChange({ fromDate: null })}
+          />
+          <DateField
+            label={t('filter.to')}
+            placeholder={t('filter.anyDate')}
+            value={toDate}
+            onChange={(date) =>
+              onChange({ toDate: date, fromDate: fromDate && fromDate > date ? date : fromDate })
+            }
+            onClear={() => onChange({ toDate: null })}
+          />
+        </FieldPair>
+      </FullRow>
     </FormGrid>
   );
 }

@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipChoice, DateField, FormSection, FullRow, TimeField } from '../../components';
+import {
+  ChipChoice,
+  DateField,
+  FieldPair,
+  FormSection,
+  FullRow,
+  TimeField,
+} from '../../components';
 import { listActiveUsers } from '../../database/queries/users';
 import { WALKING_ORDERS } from '../../domain/planning/walkingOrder';
 import { useFormat } from '../../hooks/useFormat';
@@ -43,18 +50,18 @@ export function PlanFields({ values, assigneeId, onChange }: PlanFieldsProps): R
           value={values.date}
           onChange={(date) => onChange({ date })}
         />
-      </FullRow>
-      <DateField
-        label={t('visit.date')}
-        value={values.date}
-        onChange={(date) => onChange({ date })}
-      />
-      <TimeField
-        label={t('plan.startTime')}
-        value={values.startTime}
-        onChange={(startTime) => onChange({ startTime })}
-      />
-      <FullRow>
+        <FieldPair>
+          <DateField
+            label={t('visit.date')}
+            value={values.date}
+            onChange={(date) => onChange({ date })}
+          />
+          <TimeField
+            label={t('plan.startTime')}
+            value={values.startTime}
+            onChange={(startTime) => onChange({ startTime })}
+          />
+        </FieldPair>
         {user.role === 'master' && (
           <ChipChoice
             label={t('plan.employee')}

@@ -38,6 +38,7 @@ export function PropertyTabs({
   const scrollIntoView = useScrollIntoView();
   const containerRef = useRef<View>(null);
   const [selectedTab, setSelectedTab] = useState(initialTab);
+  const isRevealPending = useRef(initialTab !== 'houseFile');
   const propertyId = file.property.id;
 
   const contents: Record<PropertyTab, ReactElement> = {
@@ -53,10 +54,16 @@ export function PropertyTabs({
     scrollIntoView(containerRef.current);
   }
 
+  function revealInitialTab(): void {
+    if (isRevealPending.current) scrollIntoView(containerRef.current);
+    isRevealPending.current = false;
+  }
+
   return (
     <View
       ref={containerRef}
       collapsable={false}
+      onLayout={revealInitialTab}
       style={{ minHeight: height * MIN_HEIGHT_RATIO, gap: spacing.xl }}
     >
       <Tabs

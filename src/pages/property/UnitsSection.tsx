@@ -19,7 +19,7 @@ export function UnitsSection({ file }: { file: PropertyFile }): ReactElement {
     },
   };
 
-  if (file.units.length === 0) return <Section {...header} />;
+  if (file.units.length === 0) return <Section {...header} hint={t('units.empty')} />;
   return (
     <MenuSection {...header}>
       {visibleItems.map(({ id: unitId, label, floor }) => (

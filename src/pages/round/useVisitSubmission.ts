@@ -9,11 +9,11 @@ import type { FormDraft } from '../../services/drafts/formDraft';
 import { finishVisitWithDocuments } from '../../services/visits/visitDocuments';
 import type { VisitResult } from '../../services/visits/finishVisit';
 import { useDocumentForm, type DocumentForm } from '../documents/useDocumentForm';
-import { invoiceSchema, type InvoiceValues } from '../invoices/invoiceSchema';
+import type { InvoiceValues } from '../invoices/invoiceSchema';
 import type { LoadedInvoiceDraft } from '../invoices/useInvoiceDraft';
 import type { FlatWorkSummary } from './useFlatWork';
 import { useOpenNextStop } from './useOpenNextStop';
-import { useTaskItems } from './useTaskItems';
+import { useVisitInvoiceForm } from './useVisitInvoiceForm';
 import { buildVisitSchema, toVisitResult, type VisitValues } from './visitValues';
 
 export interface VisitInputs {
@@ -55,10 +55,9 @@ export function useVisitSubmission({
   const session = useSession();
   const openNextStop = useOpenNextStop(appointment);
   const visitForm = useDocumentForm(draft, buildVisitSchema(appointment, flatWork));
-  const invoiceForm = useDocumentForm(invoice.formDraft, invoiceSchema);
   const { outcome, tasks, hasInvoice } = visitForm.form.values;
   const billedTasks = hasInvoice && outcome === 'partial' ? tasks : appointment.tasks;
-  useTaskItems(invoiceForm.form, appointment.tasks, billedTasks);
+  const invoiceForm = useVisitInvoiceForm(invoice.formDraft, appointment.tasks, billedTasks);
   const [step, setStep] = useState<SubmissionStep>({ name: 'editing' });
 
   async function validateVisit(): Promise<ValidatedVisit | null> {

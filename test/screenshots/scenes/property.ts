@@ -4,6 +4,7 @@ import {
   defineState,
   fillField,
   press,
+  waitForText,
   type Scene,
 } from '../support/scene';
 
@@ -87,7 +88,7 @@ const energyLaw = defineState(
 export const propertyScenes: Scene[] = [
   defineScreen(
     'Property',
-    [press('round:nextStop')],
+    [press('round:nextStop'), waitForText('documents:file.onDevice')],
     [...visitScenes, ...houseFileScenes, detectors, energyLaw],
   ),
   defineScreen(

@@ -16,6 +16,7 @@ function saveNotesWithoutServer(stopIndex: number, notes: string): Step[] {
     press('calendar:editAppointment', 'button', stopIndex),
     fillField('calendar:notes', notes),
     press('common:save'),
+    waitForText('sync:marks.pending'),
   ];
 }
 

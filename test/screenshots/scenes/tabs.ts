@@ -38,8 +38,8 @@ const calendar = defineState(
       [press('calendar:newAppointment')],
       [defineSheet('AppointmentEditor-property', [press('calendar:property')])],
     ),
-    notices,
     defineSplitView('Calendar-detail', [press('round:nextStop')]),
+    notices,
     defineState('Calendar-week', [press('calendar:views.week', 'radio')]),
     defineState('Calendar-list', [press('calendar:views.list', 'radio')]),
   ],
@@ -64,8 +64,19 @@ const openWork = defineState(
   'OpenWork',
   [press('common:tabs.OpenWork', 'tab')],
   [
-    defineSheet('OpenWork-filter', [press('openWork:filter.title')]),
+    defineSheet(
+      'OpenWork-filter',
+      [press('openWork:filter.title')],
+      [
+        {
+          name: 'OpenWork-filterSet',
+          steps: [press('openWork:filter.to'), waitForText('common:done'), press('common:done')],
+          close: press('openWork:filter.reset'),
+        },
+      ],
+    ),
     defineScreen('PlanStreet', [press('round:plan.title'), press(/Wiesenhöfen/, 'radio')]),
+    defineScreen('Property-overdueDetector', [press(/Hauswirtschaftsraum/)]),
     defineSplitView('OpenWork-detail', [press(/Lindenstraße 1/)]),
   ],
 );

@@ -8,7 +8,7 @@ import type { Scene, Tour } from './scene';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../screenshots');
 const MAX_PAGE_HEIGHT = 2960;
-const STABLE_FRAME_COUNT = 8;
+const STABLE_FRAME_COUNT = 6;
 
 /** Waits until nothing is loading and the document has stopped changing. */
 async function waitForContent({ page, language }: Tour): Promise<void> {
@@ -16,7 +16,11 @@ async function waitForContent({ page, language }: Tour): Promise<void> {
     let frameCount = 0;
     const observer = new MutationObserver(() => (frameCount = 0));
     observer.observe(document.body, { subtree: true, childList: true, attributes: true });
-    while (frameCount++ < stableFrameCount) await new Promise(requestAnimationFrame);
+    while (frameCount++ < stableFrameCount) {
+      // The answer follows those to the queries that the screen has started.
+      await window.deviceDatabase?.executeQuery('select 1', []);
+      await new Promise(requestAnimationFrame);
+    }
     observer.disconnect();
   }, STABLE_FRAME_COUNT);
   const loadingLabel = i18n.t('loading', { lng: language });
