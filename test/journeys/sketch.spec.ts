@@ -121,6 +121,16 @@ test('two fingers zoom without drawing, and a line then lands under the finger',
   expect(x + width / 2).toBeCloseTo(0.25 * VIEWPORTS.phone.width, 0);
 });
 
+test('a sketch is deleted after a confirmation', async ({ signIn }) => {
+  const page = await signIn('employee');
+  await openProperty(page, 'Lindenstraße 1', 'Installations');
+
+  await pressButton(page, 'Delete roof sketch');
+  await pressButton(page, 'Delete');
+
+  await expect(page.getByText('Draw roof sketch')).toBeVisible();
+});
+
 test('a sketch is shared as an image', async ({ signIn }) => {
   const page = await signIn('employee');
   await openProperty(page, 'Lindenstraße 1', 'Installations');

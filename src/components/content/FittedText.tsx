@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { Text as NativeText } from 'react-native';
 import { textVariants, useTheme, type TextVariant } from '../../theme';
-import { Text, type TextProps } from './Text';
+import { Text } from './Text';
 import { getFittingFontSize } from './textWidth';
 
-interface FittedTextProps extends TextProps {
+interface FittedTextProps extends ComponentProps<typeof Text> {
   variant: TextVariant;
   availableWidth: number;
   children: string;

@@ -53,6 +53,9 @@ export const media: typeof english = {
     create: 'Dachskizze zeichnen',
     createDetail: 'Schornsteine, Fenster und Ausstieg',
     open: 'Dachskizze öffnen',
+    delete: 'Dachskizze löschen',
+    deleteTitle: 'Diese Dachskizze löschen?',
+    deleteMessage: 'Die Zeichnung wird für alle gelöscht.',
   },
   drawing: {
     surface: 'Zeichenfläche',

@@ -47,6 +47,9 @@ export const media = {
     create: 'Draw roof sketch',
     createDetail: 'Chimneys, windows and the way up',
     open: 'Open roof sketch',
+    delete: 'Delete roof sketch',
+    deleteTitle: 'Delete this roof sketch?',
+    deleteMessage: 'The drawing is deleted for everyone.',
   },
   drawing: {
     surface: 'Drawing area',

@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Row, Stack, Text } from '../../components';
+import { FormGrid, Row, Stack, Text } from '../../components';
 import type { EntityName } from '../../domain/entities/registry';
 import type { UntypedValues } from '../../domain/entities/validation';
 import { pickFields } from '../../domain/sync/recordValues';
@@ -35,13 +35,14 @@ export function FieldComparison({ entity, left, right }: FieldComparisonProps): 
   const styles = useStyles();
   const { getFieldLabel } = useRecordLabels();
   const sides = right ? [left, right] : [left];
+  const FieldList = right ? Stack : FormGrid;
   const fields = listDifferingFields(left.values, right?.values);
   const versions = sides.map(({ values }) => pickFields(values, fields));
   const referenceNames = useLocalQuery(getReferenceNames, entity, versions, useLanguage());
   const { hasFieldLabel, formatFieldValue } = useFieldText(entity, referenceNames);
 
   return (
-    <Stack>
+    <FieldList>
       {fields.filter(hasFieldLabel).map((field) => (
         <Stack key={field} gap="xs">
           <Text variant="caption">{getFieldLabel(entity, field)}</Text>
@@ -61,7 +62,7 @@ export function FieldComparison({ entity, left, right }: FieldComparisonProps): 
           </Row>
         </Stack>
       ))}
-    </Stack>
+    </FieldList>
   );
 }
 

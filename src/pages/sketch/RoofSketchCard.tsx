@@ -1,15 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import Export from 'iconsax-react-nativejs/dist/cjs/Export';
+import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconWell, ListCard, Section, StatusPill, Touchable } from '../../components';
-import { getContentBox, listMarks, SKETCH_SIZE } from '../../domain/drawing/sketch';
+import {
+  IconButton,
+  IconWell,
+  ListCard,
+  Section,
+  StatusPill,
+  Touchable,
+  useAction,
+  useConfirmDeletion,
+} from '../../components';
+import {
+  computeSketchChanges,
+  getContentBox,
+  listMarks,
+  SKETCH_SIZE,
+} from '../../domain/drawing/sketch';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
-import { listSketchPaths } from '../../services/sketch/roofSketch';
-import { radii, spacing } from '../../theme';
+import { useSession } from '../../hooks/useSession';
+import { listSketchPaths, saveSketchChanges } from '../../services/sketch/roofSketch';
+import { radii, sizes, spacing } from '../../theme';
 import { PAPER_COLOR } from '../drawing/ink';
 import { MarksSvg } from '../drawing/MarksSvg';
 import { useHasUnsavedEdits } from '../drawing/useEditHistory';
@@ -19,12 +35,20 @@ import { useShareSketch } from './useShareSketch';
 export function RoofSketchCard({ propertyId }: { propertyId: string }): ReactElement | null {
   const { t } = useTranslation(['media', 'common']);
   const navigation = useNavigation();
+  const session = useSession();
+  const confirmDeletion = useConfirmDeletion();
   const title = useRecordLabels().getEntityLabel('roofSketch');
   const paths = useLocalQuery(listSketchPaths, propertyId);
   const marks = useMemo(() => listMarks(paths ?? []), [paths]);
   const contentBox = useMemo(() => (marks.length > 0 ? getContentBox(marks) : null), [marks]);
   const hasUnsavedEdits = useHasUnsavedEdits(getSketchDraftKey(propertyId));
   const { captureElement, shareSketch } = useShareSketch(propertyId, marks);
+  // Removes only the marks that this device knows, so a colleague's unseen ones survive.
+  const [deleteSketch] = useAction(async () => {
+    const texts = { title: t('sketch.deleteTitle'), message: t('sketch.deleteMessage') };
+    if (!paths || !(await confirmDeletion(texts))) return;
+    await saveSketchChanges(session, propertyId, computeSketchChanges(paths, []));
+  });
   if (!paths) return null;
 
   const status = hasUnsavedEdits
@@ -52,12 +76,22 @@ export function RoofSketchCard({ propertyId }: { propertyId: string }): ReactEle
         title={title}
         action={{ icon: Export, label: t('common:share'), onPress: shareSketch }}
       >
-        <Touchable aria-label={t('sketch.open')} onPress={openEditor} style={styles.preview}>
-          <MarksSvg marks={marks} canvasSize={SKETCH_SIZE} box={contentBox} />
-          <View style={styles.corner}>
-            <IconWell icon={Edit2} />
+        <View>
+          <Touchable aria-label={t('sketch.open')} onPress={openEditor} style={styles.preview}>
+            <MarksSvg marks={marks} canvasSize={SKETCH_SIZE} box={contentBox} />
+            <View style={styles.rightCorner}>
+              <IconWell icon={Edit2} size={sizes.touchTarget} />
+            </View>
+          </Touchable>
+          <View style={styles.leftCorner}>
+            <IconButton
+              icon={Trash}
+              variant="danger"
+              label={t('sketch.delete')}
+              onPress={deleteSketch}
+            />
           </View>
-        </Touchable>
+        </View>
         {status && <StatusPill {...status} />}
       </Section>
     </View>
@@ -71,5 +105,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: PAPER_COLOR,
   },
-  corner: { position: 'absolute', right: spacing.md, bottom: spacing.md },
+  leftCorner: { position: 'absolute', left: spacing.md, bottom: spacing.md },
+  rightCorner: { position: 'absolute', right: spacing.md, bottom: spacing.md },
 });
