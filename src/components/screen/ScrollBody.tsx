@@ -1,5 +1,6 @@
 import {
   useCallback,
+  useEffect,
   useImperativeHandle,
   useRef,
   type ReactElement,
@@ -14,7 +15,7 @@ import {
 import { clampNumber } from '../../domain/numbers/clampNumber';
 import { spacing, useTheme } from '../../theme';
 import type { BodyLayout } from './ScreenFrame';
-import { ScrollIntoViewContext } from './useScrollIntoView';
+import { HeaderHeightContext, ScrollIntoViewContext } from './useScrollIntoView';
 
 interface ScrollBodyProps {
   ref?: Ref<ScrollView>;
@@ -29,6 +30,11 @@ export function ScrollBody({ ref, layout, children }: ScrollBodyProps): ReactEle
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const scrollOffset = useRef(0);
   const isScrollPending = useRef(false);
+  // In a ref, because a new `scrollIntoView` would render every field of the screen again.
+  const headerHeightRef = useRef(headerHeight);
+  useEffect(() => {
+    headerHeightRef.current = headerHeight;
+  }, [headerHeight]);
   useImperativeHandle(ref, () => scrollRef.current as ScrollView);
 
   const scrollIntoView = useCallback(
@@ -39,7 +45,7 @@ export function ScrollBody({ ref, layout, children }: ScrollBodyProps): ReactEle
         isScrollPending.current = false;
         viewportRef.current?.measureInWindow((_x, viewportTop, _width, viewportHeight) => {
           view.measureInWindow((_viewX, top, _viewWidth, height) => {
-            const spaceAbove = top - viewportTop - headerHeight - spacing.lg;
+            const spaceAbove = top - viewportTop - headerHeightRef.current - spacing.lg;
             const overflowBelow = top + height + spacing.lg - viewportTop - viewportHeight;
             const distance = clampNumber(overflowBelow, 0, spaceAbove);
             const y = Math.max(0, scrollOffset.current + distance);
@@ -48,7 +54,7 @@ export function ScrollBody({ ref, layout, children }: ScrollBodyProps): ReactEle
         });
       });
     },
-    [headerHeight, isMotionReduced],
+    [isMotionReduced],
   );
 
   return (
@@ -66,7 +72,9 @@ export function ScrollBody({ ref, layout, children }: ScrollBodyProps): ReactEle
         }}
         contentContainerStyle={styles.content}
       >
-        <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
+        <ScrollIntoViewContext value={scrollIntoView}>
+          <HeaderHeightContext value={headerHeight}>{children}</HeaderHeightContext>
+        </ScrollIntoViewContext>
       </KeyboardAwareScrollView>
     </View>
   );

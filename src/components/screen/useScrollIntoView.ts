@@ -9,3 +9,10 @@ export const ScrollIntoViewContext = createContext<ScrollIntoView>(() => undefin
 export function useScrollIntoView(): ScrollIntoView {
   return useContext(ScrollIntoViewContext);
 }
+
+export const HeaderHeightContext = createContext(0);
+
+/** Changes once the header is measured, which moves the screen's content. */
+export function useHeaderHeight(): number {
+  return useContext(HeaderHeightContext);
+}

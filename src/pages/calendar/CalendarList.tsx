@@ -3,7 +3,7 @@ import ArrowLeft2 from 'iconsax-react-nativejs/dist/cjs/ArrowLeft2';
 import ArrowRight2 from 'iconsax-react-nativejs/dist/cjs/ArrowRight2';
 import Calendar1 from 'iconsax-react-nativejs/dist/cjs/Calendar1';
 import moment from 'moment';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -70,10 +70,13 @@ export function CalendarList({
     navigation.navigate('AppointmentEditor', { date, userId: userId ?? undefined });
   }
 
-  function openDay(newDate: string): void {
-    onChangeDate(newDate);
-    setView('day');
-  }
+  const openDay = useCallback(
+    (newDate: string) => {
+      onChangeDate(newDate);
+      setView('day');
+    },
+    [onChangeDate],
+  );
 
   function renderRow(row: CalendarRow): ReactElement {
     switch (row.type) {

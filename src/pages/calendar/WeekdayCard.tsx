@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Icon, MenuRow, Row, Stack, Text, Touchable } from '../../components';
@@ -22,7 +22,7 @@ interface WeekdayCardProps {
 }
 
 /** One day of the week view: each street with a tile for every house. */
-export function WeekdayCard({
+export const WeekdayCard = memo(function WeekdayCard({
   date,
   isToday,
   entries,
@@ -86,7 +86,7 @@ export function WeekdayCard({
       ))}
     </Card>
   );
-}
+});
 
 const useStyles = createStyles(({ scale }) => ({
   card: { paddingHorizontal: 14 },

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
@@ -20,18 +20,35 @@ interface HouseFileTabProps {
 }
 
 export function HouseFileTab({ file, appointmentId }: HouseFileTabProps): ReactElement {
+  // These sections start below a phone's viewport, so the first frame does not wait for them.
+  const deferredFile = useDeferredValue<PropertyFile | null>(file, null);
   return (
     <>
       <HouseSection file={file} />
+      {deferredFile && <RecordSections file={deferredFile} appointmentId={appointmentId} />}
+    </>
+  );
+}
+
+const RecordSections = memo(function RecordSections({
+  file,
+  appointmentId,
+}: HouseFileTabProps): ReactElement {
+  return (
+    <>
       <PropertyDocuments propertyId={file.property.id} appointmentId={appointmentId} />
       <VisitHistory visits={file.visits} />
       <ContactsSection file={file} />
       <UnitsSection file={file} />
     </>
   );
-}
+});
 
-function HouseSection({ file: { property } }: { file: PropertyFile }): ReactElement {
+const HouseSection = memo(function HouseSection({
+  file: { property },
+}: {
+  file: PropertyFile;
+}): ReactElement {
   const { t } = useTranslation(['property', 'common', 'contacts']);
   const navigation = useNavigation();
   const { role } = useSession().user;
@@ -78,4 +95,4 @@ function HouseSection({ file: { property } }: { file: PropertyFile }): ReactElem
       />
     </MenuSection>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
-import { TextField, useLayout, useScrollIntoView } from '../../../components';
+import { TextField, useHeaderHeight, useLayout, useScrollIntoView } from '../../../components';
 import type { EntryEvaluation } from '../../../domain/measurement/evaluateEntry';
 import {
   formatDigits,
@@ -75,11 +75,12 @@ export function QuantityField({
 
   const frame = useRef<View>(null);
   const scrollIntoView = useScrollIntoView();
+  const headerHeight = useHeaderHeight();
   const { height } = useLayout();
   // Typing can add an error line, and a rotation moves the field.
   useEffect(() => {
     if (isActive) scrollIntoView(frame.current);
-  }, [isActive, scrollIntoView, text, height]);
+  }, [isActive, scrollIntoView, text, height, headerHeight]);
 
   return (
     <TextField
