@@ -116,12 +116,12 @@ test("a notice made in the defect's editor holds what was typed there", async ({
   const page = await signIn('employee');
   await openProperty(page, 'Lindenstraße 1', 'Installations');
   await pressButton(page, 'Record defect');
-  const description = page.getByRole('textbox', { name: 'Description' });
-  await description.fill('Riss im Schornsteinkopf');
+  await page.getByRole('button', { name: 'Catalogue entry:' }).click();
+  await page.getByRole('radio', { name: 'The flue is blocked' }).click();
   await pressButton(page, 'Save and add photos');
   await page.getByRole('heading', { name: 'Defect', exact: true }).waitFor();
 
-  await description.fill('Reinigungstür undicht');
+  await page.getByRole('textbox', { name: 'Description' }).fill('Reinigungstür undicht');
   await pressButton(page, 'More');
   await pressButton(page, 'Defect notice');
 
