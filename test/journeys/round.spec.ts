@@ -136,7 +136,7 @@ test('a visit finished offline counts as done although the office moved its appo
   await district.write((writer) => writer.updateRecord('appointment', id, { start: earlierStart }));
   await goOnline(page);
 
-  await expect(getButton(page, /^07:00–\S+ Lindenstraße 1 .* Done/)).toBeVisible();
+  await expect(getButton(page, /^07:00–.* Lindenstraße 1 /)).toContainText('Done');
   expect(await district.readRows('visit', { appointmentId: id })).toHaveLength(1);
 });
 
@@ -158,7 +158,9 @@ test.describe('a block of 40 flats', () => {
     await expect(getVisibleText(page, '33 of 40 done')).toBeVisible();
     await getButton(page, 'Finish visit').click();
     await getButton(page, 'Finish without signature').click();
-    await getButton(page, /Am Stadtpark 12.*Partly done/).click();
+    await getButton(page, /Am Stadtpark 12/)
+      .filter({ hasText: 'Partly done' })
+      .click();
     await getButton(page, /^\d\d\/.* Partly done/).click();
     await getButton(page, 'Open report').click();
 
