@@ -14,7 +14,7 @@ import {
   type TextVariant,
 } from '../../theme';
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: TextStyle['textAlign'];

@@ -58,7 +58,7 @@ test('the series continues after the invoice was evicted and the device erased',
 
 test('an invoice that two devices cancelled is deducted from the cash once', async () => {
   const employee = await openDevice('employee');
-  const { id, issuedOn } = await issueAndSync(employee);
+  const { id, issuedOn } = await issueAndSyncInvoice(employee);
   const master = await openDevice('master');
   for (const device of [employee, master]) {
     await writeDocuments(device, (transaction) => cancelInvoice(transaction, id));
