@@ -86,7 +86,7 @@ test('an appointment cancelled offline is marked until it is sent', async ({ sig
 
   await openFirstAppointmentEditor(page);
   await page.getByRole('button', { name: 'Cancel appointment' }).click();
-  const card = page.getByRole('button', { name: /Lindenstraße 1 .* Cancelled/ });
+  const card = page.getByRole('button', { name: /Cancelled Lindenstraße 1 / });
   await expect(card).toContainText('Not synced yet');
 
   await goOnline(page);

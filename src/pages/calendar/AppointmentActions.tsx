@@ -13,6 +13,7 @@ import {
   deleteAppointment,
   setAppointmentStatus,
 } from '../../services/appointments/appointmentActions';
+import { finishVisitAsPlanned } from '../../services/visits/visitActions';
 import { useHistoryActions } from '../office/useHistoryActions';
 
 export function AppointmentActions({
@@ -29,7 +30,9 @@ export function AppointmentActions({
   const isPlanned = appointment.status === 'planned';
 
   const [changeStatus] = useAction(async (status: AppointmentStatus) => {
-    await setAppointmentStatus(session, appointment.id, status);
+    // Only a visit moves the due dates on.
+    if (status === 'done') await finishVisitAsPlanned(session, appointment);
+    else await setAppointmentStatus(session, appointment.id, status);
     showToast(t('saved'));
     navigation.goBack();
   });

@@ -57,8 +57,9 @@ function VisitLoader({ file, appointment, invoices }: VisitLoaderProps): ReactEl
     isBlock: isBlockOfFlats(file.units),
     sendsEmail: toAddress !== null,
   };
+  // An earlier day's draft would restore that day's outcome and follow-up date.
   const draft = useFormDraft(
-    `visit:${appointmentId}`,
+    `visit:${appointmentId}:${today}`,
     toAddress === undefined ? undefined : buildBaseValues(appointment, options),
   );
 
