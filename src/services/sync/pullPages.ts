@@ -1,4 +1,3 @@
-import { requestPull } from '../../api/syncApi';
 import { buildDeferredIndexes, deferIndexes } from '../../database/sync/deferredIndexes';
 import { saveServerChanges } from '../../database/sync/serverChanges';
 import { getSyncState, INITIAL_CURSOR, saveSyncState } from '../../database/sync/syncState';
@@ -6,6 +5,7 @@ import type { SyncState } from '../../database/sync/syncTables';
 import { ENTITY_NAMES } from '../../domain/entities/registry';
 import { createEpochChangedError, type PullResponse } from '../../domain/sync/protocol';
 import { listFieldNames } from '../../domain/sync/recordValues';
+import { createPageFetcher } from './pageFetcher';
 import type { SyncContext } from './syncContext';
 
 const SCHEMA_SIGNATURE = ENTITY_NAMES.map((name) => `${name}(${listFieldNames(name)})`).join();
@@ -22,14 +22,11 @@ export async function pullPages(
   }
   // No screen queries the records before the first sync has ended.
   const isFirstSync = state.lastSyncedAt === null;
-  let nextPage: Promise<PullResponse> | null = requestPull(api, state.cursor);
-  while (nextPage) {
-    const page: PullResponse = await nextPage;
+  const fetchNextPage = createPageFetcher(api, state.cursor);
+  for (;;) {
+    const page = await fetchNextPage();
     if (state.epoch !== null && page.epoch !== state.epoch)
       throw createEpochChangedError(page.epoch);
-    // The next page downloads while this one is written. Its failure is handled when it is awaited.
-    nextPage = page.more ? requestPull(api, page.since) : null;
-    nextPage?.catch(() => undefined);
 
     const newState = advanceState(state, page, platform.clock.getNow());
     await store.write(async ({ db }) => {
@@ -40,6 +37,7 @@ export async function pullPages(
     });
     state = newState;
     onPageSaved(state, page);
+    if (!page.more) return;
   }
 }
 
