@@ -45,7 +45,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     alignItems: 'center',
     gap: spacing.lg,
-    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xxl,
   },
   block: { maxWidth: '100%', gap: 6 },

@@ -3,14 +3,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
-import { Text } from '../content/Text';
+import { FittedText } from '../content/FittedText';
 import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
 import { CloseIcon } from '../icons/customIcons';
 import { Icon } from '../icons/Icon';
-import { useIsNarrow } from '../layout/useLayout';
+import { useContentWidth, useIsNarrow } from '../layout/useLayout';
 import { FIELD_INNER_HEIGHT, FieldBox } from './FieldBox';
 import { FieldFrame, type FieldProps } from './FieldFrame';
+
+/** The padding of the card and of the field, and the arrow. */
+const SURROUNDING_WIDTH = 86;
 
 export interface ClearableFieldProps extends FieldProps {
   placeholder?: string;
@@ -34,6 +37,7 @@ export function PickerField({
 }: PickerFieldProps): ReactElement {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
+  const textWidth = useContentWidth() - SURROUNDING_WIDTH;
   const text = valueLabel || (placeholder ?? t(isDisabled ? 'notSet' : 'choose'));
   const canClear = onClear !== undefined && Boolean(valueLabel) && !isDisabled;
   return (
@@ -50,9 +54,14 @@ export function PickerField({
           style={styles.button}
         >
           {icon && !isNarrow && <Icon icon={icon} color="secondaryText" />}
-          <Text color={valueLabel && !isDisabled ? 'text' : 'secondaryText'} style={styles.value}>
+          <FittedText
+            variant="body"
+            availableWidth={textWidth}
+            color={valueLabel && !isDisabled ? 'text' : 'secondaryText'}
+            style={styles.value}
+          >
             {text}
-          </Text>
+          </FittedText>
           {!canClear && !isDisabled && <Icon icon={ArrowDown2} size={16} color="secondaryText" />}
         </Touchable>
         {canClear && (
@@ -78,5 +87,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
   },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
 });

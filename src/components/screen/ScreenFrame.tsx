@@ -9,7 +9,7 @@ import { createStyles, spacing } from '../../theme';
 import { FLOATING_BUTTON_SIZE } from '../controls/FloatingButton';
 import { ErrorBoundary } from '../feedback/ErrorBoundary';
 import { LoadingState } from '../feedback/LoadingState';
-import { PaneContext, useTwoColumnWidth } from '../layout/useLayout';
+import { ColumnWidthContext, PaneContext, useTwoColumnWidth } from '../layout/useLayout';
 import { FadeIn } from '../motion/FadeIn';
 import { Backdrop } from './Backdrop';
 import { contentColumn } from './contentColumn';
@@ -59,7 +59,8 @@ export function ScreenFrame({
   const isFirstRoute = navigation?.getState().routes[0]?.key === route?.key;
   const canGoBack = tabBarHeight === undefined && pane?.kind !== 'detail' && !isFirstRoute;
   const columnWidth = useTwoColumnWidth();
-  const footerIndent = columnWidth && !isFooterFullWidth ? columnWidth + spacing.md : 0;
+  const footerWidth = isFooterFullWidth ? null : columnWidth;
+  const footerIndent = footerWidth ? footerWidth + spacing.md : 0;
   const bottomInset = tabBarHeight ?? insets.bottom;
   const bodyInset = footer || dock ? 0 : bottomInset;
   const floatingButtonHeight = floatingButton ? FLOATING_BUTTON_SIZE + spacing.md : 0;
@@ -108,7 +109,7 @@ export function ScreenFrame({
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footerContent, { paddingLeft: spacing.gutter + footerIndent }]}
           >
-            {footer}
+            <ColumnWidthContext value={footerWidth}>{footer}</ColumnWidthContext>
           </View>
         </KeyboardStickyView>
       ) : null}

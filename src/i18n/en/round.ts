@@ -95,6 +95,7 @@ export const round = {
     forDay: 'Print or e-mail notices',
     empty: 'No planned appointment to announce',
     card: 'Card',
+    email: 'E-mail',
     emailed: 'E-mailed',
     sendAndPrint: 'E-mail {{emailCount}}, print {{cardCount}}',
     printAll_one: 'Print {{count}} card',

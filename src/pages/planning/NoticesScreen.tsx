@@ -45,7 +45,10 @@ export function NoticesScreen(): ReactElement {
             formatTime(notice.appointment.start),
           ])}
           title={formatNoticeAddress(notice)}
-          detail={joinDetails([notice.contactName, notice.toAddress ?? t('notices.card')])}
+          detail={joinDetails([
+            notice.contactName,
+            t(notice.toAddress ? 'notices.email' : 'notices.card'),
+          ])}
           status={notice.isEmailed ? { label: t('notices.emailed'), tone: 'good' } : null}
           onPress={() => navigate('AppointmentEditor', { appointmentId: notice.appointment.id })}
         />

@@ -16,7 +16,7 @@ export function DoorActions({ file, appointmentId }: DoorActionsProps): ReactEle
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
   const { isWide } = useLayout();
-  const isCompact = !isWide || isNarrow;
+  const isCompact = !isWide;
   const params = { propertyId: file.property.id, appointmentId };
   return (
     <ButtonRow>

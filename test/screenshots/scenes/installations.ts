@@ -3,35 +3,35 @@ import {
   defineSheet,
   defineState,
   fillField,
-  press,
+  pressControl,
   type Scene,
 } from '../support/scene';
 
 const installation = defineScreen(
   'Installation',
-  [press(/\d\skW/)],
+  [pressControl(/\d\skW/)],
   [
-    defineScreen('InstallationEditor', [press('common:edit')]),
-    defineSheet('Installation-interval', [press('records:values.task.survey')]),
+    defineScreen('InstallationEditor', [pressControl('common:edit')]),
+    defineSheet('Installation-interval', [pressControl('records:values.task.survey')]),
     defineScreen(
       'PhotoViewer',
-      [press('media:photos.thumbnail')],
-      [defineScreen('PhotoEditor', [press('media:editor.open')])],
+      [pressControl('media:photos.thumbnail')],
+      [defineScreen('PhotoEditor', [pressControl('media:editor.open')])],
     ),
     defineState(
       'Installation-addPhoto',
-      [press('media:photos.add')],
-      [defineScreen('PhotoCamera', [press('media:camera.open')])],
+      [pressControl('media:photos.add')],
+      [defineScreen('PhotoCamera', [pressControl('media:camera.open')])],
     ),
   ],
 );
 
 const measurementForm = defineScreen(
   'Measurement',
-  [press('property:measure')],
+  [pressControl('property:measure')],
   [
-    defineSheet('Measurement-scanner', [press('analyzer:qr.scan')]),
-    defineSheet('Measurement-notPaired', [press('analyzer:import.start')]),
+    defineSheet('Measurement-scanner', [pressControl('analyzer:qr.scan')]),
+    defineSheet('Measurement-notPaired', [pressControl('analyzer:import.start')]),
     defineState('Measurement-passing', [
       fillField('measurement:quantities.flueTemp_C', '118'),
       fillField('measurement:quantities.ambientTemp_C', '19'),
@@ -48,16 +48,18 @@ const measurementForm = defineScreen(
 export const installationScenes: Scene[] = [
   defineState(
     'Property-installations',
-    [press('round:nextStop'), press('property:tabs.installations', 'tab')],
+    [pressControl('round:nextStop'), pressControl('property:tabs.installations', 'tab')],
     [
       installation,
-      defineScreen('RoofSketch', [press('media:sketch.open')]),
+      defineScreen('RoofSketch', [pressControl('media:sketch.open')]),
       defineState(
         'Property-measurement',
-        [press('property:tabs.measurement', 'tab')],
+        [pressControl('property:tabs.measurement', 'tab')],
         [
-          defineScreen('MeasurementDetail', [press(/ppm/)]),
-          defineScreen('Measurement-gasInspection', [press('measurement:titles.gasInspection')]),
+          defineScreen('MeasurementDetail', [pressControl(/ppm/)]),
+          defineScreen('Measurement-gasInspection', [
+            pressControl('measurement:titles.gasInspection'),
+          ]),
           measurementForm,
         ],
       ),

@@ -6,7 +6,7 @@ import {
   defineState,
   fillField,
   goBack,
-  press,
+  pressControl,
   waitForText,
   type Scene,
   type Step,
@@ -21,7 +21,7 @@ function chooseList(buttonKey: `importer:${string}`, nominalOutput: string): Ste
   return async (tour) => {
     const [fileChooser] = await Promise.all([
       tour.page.waitForEvent('filechooser'),
-      press(buttonKey)(tour),
+      pressControl(buttonKey)(tour),
     ]);
     await fileChooser.setFiles({
       name: 'Kundenliste.csv',
@@ -35,106 +35,109 @@ const fillInvitedAddress: Step = (tour) =>
   fillField('district:invitation.email', `nele.${tour.language}@example.com`)(tour);
 
 const deviceScenes = [
-  defineSheet('Settings-analyzer', [press('analyzer:settings.model')]),
-  defineSheet('Settings-signOut', [press('account:signOut')]),
-  defineScreen('Sync', [press('settings:syncDetails')]),
-  defineScreen('ChangePassword', [press('account:changePassword')]),
+  defineSheet('Settings-analyzer', [pressControl('analyzer:settings.model')]),
+  defineSheet('Settings-signOut', [pressControl('account:signOut')]),
+  defineScreen('Sync', [pressControl('settings:syncDetails')]),
+  defineScreen('ChangePassword', [pressControl('account:changePassword')]),
   defineScreen('CalendarFeed', [
-    press('settings:calendarFeed'),
-    press('office:feed.publish', 'switch'),
+    pressControl('settings:calendarFeed'),
+    pressControl('office:feed.publish', 'switch'),
     waitForText('office:feed.share'),
   ]),
 ];
 
 const firmScenes = [
-  defineScreen('FirmSettings', [press('documents:firm.title')]),
-  defineScreen('MeasurementLimits', [press('documents:limits.title')]),
+  defineScreen('FirmSettings', [pressControl('documents:firm.title')]),
+  defineScreen('MeasurementLimits', [pressControl('documents:limits.title')]),
   defineScreen(
     'PriceList',
-    [press('documents:prices.title')],
-    [defineScreen('PriceItemEditor', [press(/€/)])],
+    [pressControl('documents:prices.title')],
+    [defineScreen('PriceItemEditor', [pressControl(/€/)])],
   ),
 ];
 
 const districtScenes = [
   defineScreen(
     'Team',
-    [press('settings:team')],
+    [pressControl('settings:team')],
     [
-      defineScreen('TeamMember', [press(/Jonas/)]),
+      defineScreen('TeamMember', [pressControl(/Jonas/)]),
       {
         name: 'Invitation',
         steps: [
-          press('district:team.invite'),
+          pressControl('district:team.invite'),
           fillField('district:invitation.name', 'Nele Thomsen'),
           fillInvitedAddress,
         ],
-        close: press('district:invitation.send'),
+        close: pressControl('district:invitation.send'),
       },
-      defineScreen('TeamMember-invited', [press(/Nele/), press('district:invitation.sendAgain')]),
+      defineScreen('TeamMember-invited', [
+        pressControl(/Nele/),
+        pressControl('district:invitation.sendAgain'),
+      ]),
       defineScreen(
         'TeamMember-deactivated',
         [
-          press(/Lena/),
-          press('district:member.deactivate'),
+          pressControl(/Lena/),
+          pressControl('district:member.deactivate'),
           waitForText('district:member.deactivateTitle'),
-          press('district:member.deactivate'),
+          pressControl('district:member.deactivate'),
           waitForText('district:transfer.title'),
           closeDialog,
         ],
         [
           defineState('TeamMember-reactivated', [
-            press('district:member.reactivate'),
+            pressControl('district:member.reactivate'),
             waitForText('district:member.reactivated'),
           ]),
         ],
       ),
-      defineSplitView('Team-detail', [press(/Jonas/)]),
+      defineSplitView('Team-detail', [pressControl(/Jonas/)]),
     ],
   ),
   defineScreen(
     'Assignment',
-    [press('settings:assignment'), press(/Amselweg/, 'checkbox')],
+    [pressControl('settings:assignment'), pressControl(/Amselweg/, 'checkbox')],
     [
       defineSheet('Assignment-transfer', [
-        press('district:assignment.assignSelection'),
-        press(/Jonas/, 'radio'),
+        pressControl('district:assignment.assignSelection'),
+        pressControl(/Jonas/, 'radio'),
       ]),
     ],
   ),
   defineScreen('HandOver', [
-    press('settings:handOver'),
-    press('district:selectNone'),
-    press('district:selectAll'),
+    pressControl('settings:handOver'),
+    pressControl('district:selectNone'),
+    pressControl('district:selectAll'),
   ]),
-  defineScreen('DefectStatistics', [press('settings:defectStatistics')]),
+  defineScreen('DefectStatistics', [pressControl('settings:defectStatistics')]),
 ];
 
 const officeScenes = [
   defineScreen('Exports', [
-    press('settings:exports'),
-    press('common:period.choices.custom', 'checkbox'),
+    pressControl('settings:exports'),
+    pressControl('common:period.choices.custom', 'checkbox'),
   ]),
   defineScreen(
     'OfficeKeys',
-    [press('settings:officeKeys')],
+    [pressControl('settings:officeKeys')],
     [
       {
         name: 'OfficeKeys-new',
         steps: [
-          press('office:keys.new'),
+          pressControl('office:keys.new'),
           fillField('office:keys.name', 'Büro-PC'),
-          press('office:keys.create'),
+          pressControl('office:keys.create'),
           waitForText('office:keys.shownOnce'),
         ],
-        close: press('common:done'),
+        close: pressControl('common:done'),
       },
       defineState('OfficeKeys-list', []),
     ],
   ),
   defineScreen(
     'Import',
-    [press('settings:import')],
+    [pressControl('settings:import')],
     [
       defineState(
         'Import-problems',
@@ -148,7 +151,7 @@ const officeScenes = [
             ],
             [
               defineState('Import-result', [
-                press('importer:startImport'),
+                pressControl('importer:startImport'),
                 waitForText('importer:result.title'),
               ]),
             ],
@@ -166,7 +169,11 @@ export const masterScenes: Scene[] = [
     [
       {
         name: 'RecordHistory',
-        steps: [press('round:nextStop'), press('common:more'), press('office:history.title')],
+        steps: [
+          pressControl('round:nextStop'),
+          pressControl('common:more'),
+          pressControl('office:history.title'),
+        ],
         close: async (tour) => {
           await goBack(tour);
           await goBack(tour);
@@ -176,7 +183,7 @@ export const masterScenes: Scene[] = [
   ),
   defineState(
     'Settings',
-    [press('common:tabs.Settings', 'tab')],
+    [pressControl('common:tabs.Settings', 'tab')],
     [...deviceScenes, ...firmScenes, ...districtScenes, ...officeScenes],
   ),
 ];

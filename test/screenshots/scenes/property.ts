@@ -3,7 +3,7 @@ import {
   defineSheet,
   defineState,
   fillField,
-  press,
+  pressControl,
   waitForText,
   type Scene,
 } from '../support/scene';
@@ -11,54 +11,54 @@ import {
 const visitScenes = [
   defineScreen(
     'Visit',
-    [press('round:signAndFinish'), press('round:visit.invoice', 'switch')],
-    [defineSheet('Signature', [press('round:visit.sign')])],
+    [pressControl('round:signAndFinish'), pressControl('round:visit.invoice', 'switch')],
+    [defineSheet('Signature', [pressControl('round:visit.sign')])],
   ),
-  defineScreen('Visit-noAccess', [press('records:values.visitOutcome.noAccess')]),
-  defineScreen('Visit-partial', [press('records:values.visitOutcome.partial')]),
+  defineScreen('Visit-noAccess', [pressControl('records:values.visitOutcome.noAccess')]),
+  defineScreen('Visit-partial', [pressControl('records:values.visitOutcome.partial')]),
 ];
 
 const houseFileScenes = [
-  defineSheet('Property-menu', [press('common:more')]),
+  defineSheet('Property-menu', [pressControl('common:more')]),
   defineScreen(
     'PropertyEditor',
-    [press('common:more'), press('property:editProperty')],
-    [defineSheet('PropertyEditor-choice', [press('records:fields.mainHeatSource')])],
+    [pressControl('common:more'), pressControl('property:editProperty')],
+    [defineSheet('PropertyEditor-choice', [pressControl('records:fields.mainHeatSource')])],
   ),
-  defineScreen('DefectEditor', [press('common:more'), press('defects:add')]),
+  defineScreen('DefectEditor', [pressControl('common:more'), pressControl('defects:add')]),
   defineScreen(
     'DefectEditor-saved',
-    [press(/korrodiert/)],
+    [pressControl(/korrodiert/)],
     [
       defineSheet('DefectEditor-delete', [
-        press('common:more'),
-        press('common:delete'),
+        pressControl('common:more'),
+        pressControl('common:delete'),
         waitForText('property:deletion.defect'),
       ]),
     ],
   ),
-  defineScreen('NewContact', [press('contacts:addContact')]),
-  defineScreen('UnitEditor', [press('property:units.add')]),
+  defineScreen('NewContact', [pressControl('contacts:addContact')]),
+  defineScreen('UnitEditor', [pressControl('property:units.add')]),
   defineScreen(
     'InvoiceEditor',
-    [press('documents:actions.newInvoice')],
+    [pressControl('documents:actions.newInvoice')],
     [
-      defineSheet('InvoiceEditor-prices', [press('documents:prices.title')]),
-      defineState('InvoiceEditor-item', [press('documents:invoice.addItem')]),
+      defineSheet('InvoiceEditor-prices', [pressControl('documents:prices.title')]),
+      defineState('InvoiceEditor-item', [pressControl('documents:invoice.addItem')]),
     ],
   ),
   defineScreen(
     'FormEditor',
     [
-      press('documents:actions.newForm'),
-      press('records:values.formTemplate.sepaMandate'),
+      pressControl('documents:actions.newForm'),
+      pressControl('records:values.formTemplate.sepaMandate'),
       fillField(/^IBAN/, 'DE02 1203 0000 0000 2020 51'),
     ],
     [
       {
         name: 'FormEditor-reading',
-        steps: [press('documents:form.read')],
-        close: press('common:back'),
+        steps: [pressControl('documents:form.read')],
+        close: pressControl('common:back'),
       },
     ],
   ),
@@ -66,14 +66,17 @@ const houseFileScenes = [
 
 const detectors = defineState(
   'Property-detectors',
-  [press('property:tabs.detectors', 'tab')],
+  [pressControl('property:tabs.detectors', 'tab')],
   [
     defineScreen(
       'DetectorEditor',
-      [press(/^(?!Log|Ergebnis).*Hauswirtschaftsraum/)],
+      [pressControl(/^(?!Log|Ergebnis).*Hauswirtschaftsraum/)],
       [
-        defineScreen('DetectorLogEditor', [press('detectors:log.add')]),
-        defineSheet('DetectorEditor-delete', [press('common:more'), press('common:delete')]),
+        defineScreen('DetectorLogEditor', [pressControl('detectors:log.add')]),
+        defineSheet('DetectorEditor-delete', [
+          pressControl('common:more'),
+          pressControl('common:delete'),
+        ]),
       ],
     ),
   ],
@@ -81,25 +84,25 @@ const detectors = defineState(
 
 const energyLaw = defineState(
   'Property-energyLaw',
-  [press('property:tabs.energyLaw', 'tab')],
-  [defineScreen('EnergyLawEditor', [press(/§\s69/)])],
+  [pressControl('property:tabs.energyLaw', 'tab')],
+  [defineScreen('EnergyLawEditor', [pressControl(/§\s69/)])],
 );
 
 export const propertyScenes: Scene[] = [
   defineScreen(
     'Property',
-    [press('round:nextStop'), waitForText('documents:file.onDevice')],
+    [pressControl('round:nextStop'), waitForText('documents:file.onDevice')],
     [...visitScenes, ...houseFileScenes, detectors, energyLaw],
   ),
   defineScreen(
     'Property-block',
-    [press(/Am Stadtpark 12/)],
+    [pressControl(/Am Stadtpark 12/)],
     [
-      defineScreen('Flats', [press('round:flats.title')]),
+      defineScreen('Flats', [pressControl('round:flats.title')]),
       defineState(
         'Property-blockDetectors',
-        [press('property:tabs.detectors', 'tab')],
-        [defineSheet('Property-allFine', [press('detectors:allFine.action')])],
+        [pressControl('property:tabs.detectors', 'tab')],
+        [defineSheet('Property-allFine', [pressControl('detectors:allFine.action')])],
       ),
     ],
   ),

@@ -2,7 +2,7 @@ import {
   defineScreen,
   defineState,
   fillField,
-  press,
+  pressControl,
   waitForText,
   type Scene,
   type Step,
@@ -14,7 +14,7 @@ const startFirstSync: Step = async (tour) => {
   await page.route('**/sync/pull*', () => {});
   await fillField('account:email', district.employee.email)(tour);
   await fillField('account:password', district.employee.password)(tour);
-  await press('account:signIn')(tour);
+  await pressControl('account:signIn')(tour);
 };
 
 export const signedOutScenes: Scene[] = [
@@ -22,9 +22,9 @@ export const signedOutScenes: Scene[] = [
     'SignIn',
     [waitForText('account:signInIntro')],
     [
-      defineState('SignIn-errors', [press('account:signIn')]),
-      defineScreen('ForgotPassword', [press('account:forgotPassword')]),
-      defineScreen('RedeemInvitation', [press('account:redeemInvitation')]),
+      defineState('SignIn-errors', [pressControl('account:signIn')]),
+      defineScreen('ForgotPassword', [pressControl('account:forgotPassword')]),
+      defineScreen('RedeemInvitation', [pressControl('account:redeemInvitation')]),
       defineState('FirstSync', [startFirstSync, waitForText('account:firstSync.intro')]),
     ],
   ),

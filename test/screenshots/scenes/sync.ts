@@ -1,7 +1,7 @@
 import {
   defineState,
   fillField,
-  press,
+  pressControl,
   waitForText,
   type Scene,
   type Step,
@@ -13,14 +13,14 @@ const MAX_ATTEMPTS = 5;
 function saveNotesWithoutServer(stopIndex: number, notes: string): Step[] {
   return [
     ({ page }) => page.route(PUSH_URL, (route) => route.abort()),
-    press('calendar:editAppointment', 'button', stopIndex),
+    pressControl('calendar:editAppointment', 'button', stopIndex),
     fillField('calendar:notes', notes),
-    press('common:save'),
+    pressControl('common:save'),
     waitForText('sync:marks.pending'),
   ];
 }
 
-const openSyncScreen = press(/Not sent|Nicht gesendet/);
+const openSyncScreen = pressControl(/Not sent|Nicht gesendet/);
 
 const changeNotesOnServer: Step = async ({ page, district }) => {
   const propertyId = district.batch.property![0].id;
@@ -33,7 +33,10 @@ const changeNotesOnServer: Step = async ({ page, district }) => {
 
 const exhaustAttempts: Step = async (tour) => {
   for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
-    await Promise.all([tour.page.waitForEvent('requestfailed'), press('sync:syncNow')(tour)]);
+    await Promise.all([
+      tour.page.waitForEvent('requestfailed'),
+      pressControl('sync:syncNow')(tour),
+    ]);
   }
 };
 
@@ -44,9 +47,9 @@ export const syncScenes: Scene[] = [
       [
         openSyncScreen,
         changeNotesOnServer,
-        press('sync:syncNow'),
+        pressControl('sync:syncNow'),
         waitForText('sync:applyAgain'),
-        press('common:back'),
+        pressControl('common:back'),
         ...saveNotesWithoutServer(1, 'Hintereingang nehmen'),
         openSyncScreen,
         exhaustAttempts,
@@ -55,8 +58,8 @@ export const syncScenes: Scene[] = [
       [
         defineState(
           'Calendar-problems',
-          [press('common:back')],
-          [defineState('Settings-employee', [press('common:tabs.Settings', 'tab')])],
+          [pressControl('common:back')],
+          [defineState('Settings-employee', [pressControl('common:tabs.Settings', 'tab')])],
         ),
       ],
     ),

@@ -4,7 +4,7 @@ import {
   defineSplitView,
   defineState,
   fillField,
-  press,
+  pressControl,
   waitForPdf,
   waitForText,
   type Scene,
@@ -12,47 +12,47 @@ import {
 
 const appointmentEditor = defineScreen(
   'AppointmentEditor',
-  [press('calendar:editAppointment')],
-  [defineSheet('AppointmentEditor-window', [press('calendar:preferredWindow.label')])],
+  [pressControl('calendar:editAppointment')],
+  [defineSheet('AppointmentEditor-window', [pressControl('calendar:preferredWindow.label')])],
 );
 
 const notices = defineScreen(
   'Notices',
-  [press('round:notices.forDay')],
+  [pressControl('round:notices.forDay')],
   [
     {
       name: 'Notices-cards',
-      steps: [press('round:notices.printAll_other'), waitForPdf],
-      close: press(/^Close$/),
+      steps: [pressControl('round:notices.printAll_other'), waitForPdf],
+      close: pressControl(/^Close$/),
     },
   ],
 );
 
 const calendar = defineState(
   'Calendar',
-  [press('common:tabs.Calendar', 'tab')],
+  [pressControl('common:tabs.Calendar', 'tab')],
   [
     appointmentEditor,
     defineScreen(
       'AppointmentEditor-new',
-      [press('calendar:newAppointment')],
-      [defineSheet('AppointmentEditor-property', [press('calendar:property')])],
+      [pressControl('calendar:newAppointment')],
+      [defineSheet('AppointmentEditor-property', [pressControl('calendar:property')])],
     ),
-    defineSplitView('Calendar-detail', [press('round:nextStop')]),
+    defineSplitView('Calendar-detail', [pressControl('round:nextStop')]),
     notices,
-    defineState('Calendar-week', [press('calendar:views.week', 'radio')]),
-    defineState('Calendar-list', [press('calendar:views.list', 'radio')]),
+    defineState('Calendar-week', [pressControl('calendar:views.week', 'radio')]),
+    defineState('Calendar-list', [pressControl('calendar:views.list', 'radio')]),
   ],
 );
 
 const contacts = defineState(
   'Contacts',
-  [press('common:tabs.Contacts', 'tab')],
+  [pressControl('common:tabs.Contacts', 'tab')],
   [
-    defineScreen('PropertyEditor-new', [press('contacts:newProperty')]),
-    defineScreen('AddressDetail', [press('common:details')]),
-    defineSplitView('Contacts-detail', [press(/Am Stadtpark 12/)]),
-    defineState('Contacts-operators', [press('contacts:filter.operator', 'radio')]),
+    defineScreen('PropertyEditor-new', [pressControl('contacts:newProperty')]),
+    defineScreen('AddressDetail', [pressControl('common:details')]),
+    defineSplitView('Contacts-detail', [pressControl(/Am Stadtpark 12/)]),
+    defineState('Contacts-operators', [pressControl('contacts:filter.operator', 'radio')]),
     defineState('Contacts-noResult', [
       fillField('contacts:searchLabel', 'Zugspitze', 'searchbox'),
       waitForText('contacts:noResult.title'),
@@ -62,39 +62,46 @@ const contacts = defineState(
 
 const openWork = defineState(
   'OpenWork',
-  [press('common:tabs.OpenWork', 'tab')],
+  [pressControl('common:tabs.OpenWork', 'tab')],
   [
     defineSheet(
       'OpenWork-filter',
-      [press('openWork:filter.title')],
+      [pressControl('openWork:filter.title')],
       [
         {
           name: 'OpenWork-filterSet',
-          steps: [press('openWork:filter.to'), waitForText('common:done'), press('common:done')],
-          close: press('openWork:filter.reset'),
+          steps: [
+            pressControl('openWork:filter.to'),
+            waitForText('common:done'),
+            pressControl('common:done'),
+          ],
+          close: pressControl('openWork:filter.reset'),
         },
       ],
     ),
-    defineScreen('PlanStreet', [press('round:plan.title'), press(/Wiesenhöfen/, 'radio')]),
-    defineScreen('Property-overdueDetector', [press(/Hauswirtschaftsraum/)]),
-    defineSplitView('OpenWork-detail', [press(/Lindenstraße 1/)]),
+    defineScreen('PlanStreet', [
+      pressControl('round:plan.title'),
+      pressControl(/Wiesenhöfen/, 'radio'),
+    ]),
+    defineScreen('Property-overdueDetector', [pressControl(/Hauswirtschaftsraum/)]),
+    defineSplitView('OpenWork-detail', [pressControl(/Lindenstraße 1/)]),
   ],
 );
 
 const documents = defineState(
   'Documents',
-  [press('common:tabs.Documents', 'tab')],
+  [pressControl('common:tabs.Documents', 'tab')],
   [
-    defineScreen('CashTakings', [press(/€.*(bar|[Cc]ash)/)]),
+    defineScreen('CashTakings', [pressControl(/€.*(bar|[Cc]ash)/)]),
     defineScreen(
       'DocumentViewer',
-      [press(/U\d-0-/), waitForPdf],
+      [pressControl(/U\d-0-/), waitForPdf],
       [
-        defineSheet('DocumentViewer-menu', [press('common:more')]),
-        defineSheet('DocumentViewer-email', [press('documents:actions.email')]),
+        defineSheet('DocumentViewer-menu', [pressControl('common:more')]),
+        defineSheet('DocumentViewer-email', [pressControl('documents:actions.email')]),
       ],
     ),
-    defineSplitView('Documents-detail', [press(/U\d-0-/), waitForPdf]),
+    defineSplitView('Documents-detail', [pressControl(/U\d-0-/), waitForPdf]),
   ],
 );
 

@@ -43,7 +43,7 @@ async function findControls(tour: Tour, role: Role, label: Label): Promise<Locat
   return scope.getByRole(role, { name: buildPattern(tour, label) });
 }
 
-export function press(label: Label, role: Role = 'button', index = 0): Step {
+export function pressControl(label: Label, role: Role = 'button', index = 0): Step {
   return async (tour) => (await findControls(tour, role, label)).nth(index).click();
 }
 
@@ -71,7 +71,7 @@ export const restartApp: Step = async (tour) => {
   await hidePreviewBar(tour);
 };
 
-export const goBack = press('common:back');
+export const goBack = pressControl('common:back');
 
 export const closeDialog: Step = async ({ page }) => {
   const dialog = await page.getByRole('dialog').last().elementHandle();

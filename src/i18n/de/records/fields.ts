@@ -146,7 +146,7 @@ export const fields: typeof english = {
   signatureId: 'Unterschrift',
   signedAt: 'Unterschrieben',
   signerName: 'Unterzeichnende Person',
-  smallBusiness: 'Kleinunternehmer (§ 19 UStG)',
+  smallBusiness: 'Kleinunternehmer (§\u00a019\u00a0UStG)',
   sortKey: 'Sortierung',
   source: 'Quelle',
   sourceId: 'Grundlage',
