@@ -5,7 +5,6 @@ import {
   Button,
   ChoiceField,
   DateField,
-  FieldPair,
   FormGrid,
   FullRow,
   MultiChoiceField,
@@ -110,7 +109,7 @@ function FilterFields({ filter, onChange }: WorkFilterProps): ReactElement {
         onClear={() => onChange({ tasks: [] })}
       />
       <FullRow>
-        <FieldPair>
+        <FormGrid>
           <DateField
             label={t('filter.from')}
             placeholder={t('filter.anyDate')}
@@ -129,7 +128,7 @@ function FilterFields({ filter, onChange }: WorkFilterProps): ReactElement {
             }
             onClear={() => onChange({ toDate: null })}
           />
-        </FieldPair>
+        </FormGrid>
       </FullRow>
     </FormGrid>
   );

@@ -1,13 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ChipChoice,
-  DateField,
-  FieldPair,
-  FormSection,
-  FullRow,
-  TimeField,
-} from '../../components';
+import { ChipChoice, DateField, FormGrid, FormSection, FullRow, TimeField } from '../../components';
 import { listActiveUsers } from '../../database/queries/users';
 import { WALKING_ORDERS } from '../../domain/planning/walkingOrder';
 import { useFormat } from '../../hooks/useFormat';
@@ -50,7 +43,7 @@ export function PlanFields({ values, assigneeId, onChange }: PlanFieldsProps): R
           value={values.date}
           onChange={(date) => onChange({ date })}
         />
-        <FieldPair>
+        <FormGrid>
           <DateField
             label={t('visit.date')}
             value={values.date}
@@ -61,7 +54,7 @@ export function PlanFields({ values, assigneeId, onChange }: PlanFieldsProps): R
             value={values.startTime}
             onChange={(startTime) => onChange({ startTime })}
           />
-        </FieldPair>
+        </FormGrid>
         {user.role === 'master' && (
           <ChipChoice
             label={t('plan.employee')}

@@ -31,7 +31,7 @@ export function listLayoutFaults(): string[] {
     for (const { 0: word, index } of node.data.matchAll(/[^\s\u00ad-]+/g)) {
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
-      const isPlainWord = /^\p{L}+[.,:?]?$/u.test(word);
+      const isPlainWord = /^(\p{L}+[.,:?]?|[\d.,:/]+)$/u.test(word);
       const lines = [...range.getClientRects()];
       // After a soft hyphen, the range also holds the hyphen that is drawn on the line above.
       const firstLine = lines[node.data[index - 1] === '\u00ad' ? lines.length - 1 : 0];
