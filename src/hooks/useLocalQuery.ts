@@ -28,6 +28,14 @@ export function useRetainedLocalQuery<Args extends unknown[], Result>(
   return useLatestResult({ query, args }).result as Result | undefined;
 }
 
+/** Returns a function that loads a result of `query` into the cache. */
+export function useLocalPrefetch<Args extends unknown[]>(
+  query: LocalQuery<Args, unknown>,
+): (...args: Args) => void {
+  const prefetch = localQueryApi.usePrefetch('run');
+  return (...args) => prefetch({ query, args });
+}
+
 function selectOutcome({ currentData, error }: { currentData?: TrackedResult; error?: unknown }): {
   data?: TrackedResult;
   error?: unknown;

@@ -23,6 +23,7 @@ interface ListCardProps {
   leading?: ReactNode;
   status?: Status | null;
   onPress?(): unknown;
+  onPressIn?(): void;
   isSelected?: boolean;
   accessibilityLabel?: string;
   /** Further lines. They are inside the pressable area, so they hold no controls. */
@@ -51,6 +52,7 @@ export function ListCard({
   leading,
   status,
   onPress,
+  onPressIn,
   isSelected,
   accessibilityLabel,
   children,
@@ -87,6 +89,7 @@ export function ListCard({
       aria-label={accessibilityLabel}
       accessibilityState={{ selected: isSelected }}
       onPress={onPress}
+      onPressIn={onPressIn}
       style={[styles.summary, hasControls ? styles.filling : cardStyle]}
     >
       {leadingView}

@@ -19,12 +19,13 @@ export interface TouchableProps extends Omit<
   'style' | 'children' | 'onPress' | 'onPressIn' | 'onPressOut'
 > {
   onPress(): unknown;
+  onPressIn?(): void;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 /** Uses `Animated`, which unlike a worklet costs a list row nothing until it is pressed. */
-export function Touchable({ onPress, style, ...props }: TouchableProps): ReactElement {
+export function Touchable({ onPress, onPressIn, style, ...props }: TouchableProps): ReactElement {
   const { haptics } = usePlatform();
   const { isMotionReduced } = useTheme();
   const [scale] = useState(() => new Animated.Value(1));
@@ -51,7 +52,10 @@ export function Touchable({ onPress, style, ...props }: TouchableProps): ReactEl
         haptics.playTap();
         onPress();
       }}
-      onPressIn={() => showPressed(true)}
+      onPressIn={() => {
+        showPressed(true);
+        onPressIn?.();
+      }}
       onPressOut={() => showPressed(false)}
       style={[style, isDimmed && styles.dimmed, { transform: [{ scale }] }]}
     />

@@ -7,6 +7,7 @@ import { getEntryState, type CalendarEntry } from '../../domain/appointments/cal
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { usePrefetchProperty } from '../property/usePrefetchProperty';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
 import { ENTRY_STYLES, useEntryLabels } from './useEntryLabels';
 
@@ -23,6 +24,7 @@ export const AppointmentCard = memo(function AppointmentCard({
   isUserShown,
   onOpen,
 }: AppointmentCardProps): ReactElement {
+  const prefetchProperty = usePrefetchProperty();
   const { t } = useTranslation('calendar');
   const navigation = useNavigation();
   const { formatTimeRange } = useFormat();
@@ -44,6 +46,7 @@ export const AppointmentCard = memo(function AppointmentCard({
       status={state === 'planned' ? null : { label: getStateLabel(state), tone }}
       isSelected={isSelected}
       onPress={() => onOpen(entry)}
+      onPressIn={() => prefetchProperty(entry.propertyId)}
       trailing={
         <IconButton
           icon={Edit2}

@@ -10,6 +10,7 @@ import {
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { createStyles, radii, sizes, spacing, TONE_COLORS, useTheme } from '../../theme';
+import { usePrefetchProperty } from '../property/usePrefetchProperty';
 import { ENTRY_STYLES, useEntryLabels } from './useEntryLabels';
 
 interface WeekdayCardProps {
@@ -30,6 +31,7 @@ export const WeekdayCard = memo(function WeekdayCard({
   onOpenDay,
   onOpenEntry,
 }: WeekdayCardProps): ReactElement {
+  const prefetchProperty = usePrefetchProperty();
   const { t } = useTranslation(['calendar', 'common']);
   const styles = useStyles();
   const { colors } = useTheme();
@@ -41,18 +43,24 @@ export const WeekdayCard = memo(function WeekdayCard({
     const { icon, tone } = ENTRY_STYLES[state];
     const { text, wash } = TONE_COLORS[tone];
     const time = formatTime(entry.start);
+    const houseNo = <Text variant="bodyStrong">{entry.houseNo}</Text>;
     return (
       <Touchable
         // By position, so that a recycled card keeps its tiles mounted.
         key={index}
         aria-label={`${time}, ${getAddressLabel(entry)}, ${getStateLabel(state)}`}
         onPress={() => onOpenEntry(entry)}
+        onPressIn={() => prefetchProperty(entry.propertyId)}
         style={[styles.tile, { backgroundColor: colors[wash] }]}
       >
-        <Row gap="xs">
-          {state !== 'planned' && <Icon icon={icon} size={14} color={text} isBold />}
-          <Text variant="bodyStrong">{entry.houseNo}</Text>
-        </Row>
+        {state === 'planned' ? (
+          houseNo
+        ) : (
+          <Row gap="xs">
+            <Icon icon={icon} size={14} color={text} isBold />
+            {houseNo}
+          </Row>
+        )}
         <Text variant="small" color={text}>
           {time}
         </Text>

@@ -9,6 +9,7 @@ import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import type { MapLocation } from '../../domain/addresses/contactLinks';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { usePrefetchProperty } from '../property/usePrefetchProperty';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
 import { AddressFooter } from './AddressFooter';
 
@@ -33,6 +34,7 @@ export const SearchResultCard = memo(function SearchResultCard({
   onOpen,
   ...result
 }: SearchResultCardProps): ReactElement {
+  const prefetchProperty = usePrefetchProperty();
   const { t } = useTranslation(['contacts', 'common']);
   const navigation = useNavigation();
   const { getValueLabel } = useRecordLabels();
@@ -66,6 +68,7 @@ export const SearchResultCard = memo(function SearchResultCard({
       {...summary}
       isSelected={isSelected}
       onPress={() => onOpen(propertyId)}
+      onPressIn={() => prefetchProperty(propertyId)}
       trailing={
         <IconButton
           icon={InfoIcon}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { DetectorIcon, ListCard, Text, type IconComponent } from '../../components';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import type { WorkItem, WorkKind, WorkStatus } from '../../domain/openWork/openWork';
+import { usePrefetchProperty } from '../property/usePrefetchProperty';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
 import { useWorkText } from './useWorkText';
 
@@ -36,6 +37,7 @@ export const WorkCard = memo(function WorkCard({
   isSelected,
   onOpen,
 }: WorkCardProps): ReactElement {
+  const prefetchProperty = usePrefetchProperty();
   const { t } = useTranslation();
   const { getDateText, getDescription, getStatus } = useWorkText(today);
   const itemStatus = getStatus(item, status);
@@ -48,6 +50,7 @@ export const WorkCard = memo(function WorkCard({
       status={itemStatus}
       isSelected={isSelected}
       onPress={() => onOpen(item)}
+      onPressIn={() => prefetchProperty(item.propertyId)}
     >
       <Text variant="detail" color="secondaryText" numberOfLines={4}>
         {getDescription(item)}
