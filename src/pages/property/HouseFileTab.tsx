@@ -20,23 +20,24 @@ interface HouseFileTabProps {
 }
 
 export function HouseFileTab({ file, appointmentId }: HouseFileTabProps): ReactElement {
-  // These sections start below a phone's viewport, so the first frame does not wait for them.
+  // `RecordSections` starts below a phone's viewport, so the first frame does not wait for it.
   const deferredFile = useDeferredValue<PropertyFile | null>(file, null);
   return (
     <>
       <HouseSection file={file} />
-      {deferredFile && <RecordSections file={deferredFile} appointmentId={appointmentId} />}
+      <PropertyDocuments propertyId={file.property.id} appointmentId={appointmentId} />
+      {deferredFile && <RecordSections file={deferredFile} />}
     </>
   );
 }
 
 const RecordSections = memo(function RecordSections({
   file,
-  appointmentId,
-}: HouseFileTabProps): ReactElement {
+}: {
+  file: PropertyFile;
+}): ReactElement {
   return (
     <>
-      <PropertyDocuments propertyId={file.property.id} appointmentId={appointmentId} />
       <VisitHistory visits={file.visits} />
       <ContactsSection file={file} />
       <UnitsSection file={file} />
