@@ -8,6 +8,7 @@ export const OFFLINE_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }
 interface ExpoOptions {
   projectDirectory: string;
   environment?: Record<string, string>;
+  stdout?: NodeJS.WriteStream;
 }
 
 /** Starts Expo's CLI without network access or prompts. */
@@ -15,7 +16,7 @@ export function spawnExpo(args: string[], options: ExpoOptions): ChildProcess {
   return spawn(process.execPath, [EXPO_CLI_PATH, ...args], {
     cwd: options.projectDirectory,
     env: { ...process.env, ...OFFLINE_ENVIRONMENT, ...options.environment },
-    stdio: ['ignore', 'inherit', 'inherit'],
+    stdio: ['ignore', options.stdout ?? 'inherit', 'inherit'],
   });
 }
 
