@@ -41,4 +41,9 @@ const phoneProjects = ['ios', 'android'].map((platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],
 }));
 
-module.exports = { projects: [nodeProject, ...phoneProjects], testTimeout: 60_000 };
+module.exports = {
+  projects: [nodeProject, ...phoneProjects],
+  // The default leaves one core idle, which doubles the time on two.
+  maxWorkers: '100%',
+  testTimeout: 60_000,
+};

@@ -98,12 +98,13 @@ test("the master is asked for the firm's details until they are entered", async 
   );
   const page = await signIn('master');
 
-  await getButton(page, 'Enter firm details').click();
+  const prompt = getButton(page, /^Enter firm details/);
+  await prompt.click();
   await getField(page, 'VAT ID').fill('de 123 456 788');
   await getButton(page, 'Save').click();
 
   await expect(page.getByRole('heading', { name: 'Calendar' })).toBeVisible();
-  await expect(getVisibleText(page, 'details are missing')).toHaveCount(0);
+  await expect(prompt).toHaveCount(0);
   await waitForSync(page);
   expect(await district.readRows('district')).toMatchObject([{ vatId: 'DE123456788' }]);
 });
