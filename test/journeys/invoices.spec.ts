@@ -1,4 +1,4 @@
-import { getButton, getField, getVisibleText } from './support/controls';
+import { getButton, getField } from './support/controls';
 import { addItem, hasSignature, openNewInvoice, signAsCustomer } from './support/documentSteps';
 import { expect, goOffline, readPdf, readShownPdf, test, VIEWPORTS, waitForSync } from './support';
 
