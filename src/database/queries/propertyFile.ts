@@ -24,16 +24,18 @@ export async function findPropertyFile(
   db: Database,
   propertyId: string,
 ): Promise<PropertyFile | null> {
-  const property = await findRecord(db, 'property', propertyId);
+  // Queued together, so that no other query's statements run between them.
+  const [property, contacts, units, installations, appointments, visits, defects] =
+    await Promise.all([
+      findRecord(db, 'property', propertyId),
+      listContacts(db, propertyId),
+      listUnits(db, propertyId),
+      listPropertyRecords(db, 'installation', propertyId),
+      listPropertyRecords(db, 'appointment', propertyId),
+      listPropertyRecords(db, 'visit', propertyId),
+      listDefects(db, propertyId),
+    ]);
   if (!property) return null;
-  const [contacts, units, installations, appointments, visits, defects] = await Promise.all([
-    listContacts(db, propertyId),
-    listUnits(db, propertyId),
-    listPropertyRecords(db, 'installation', propertyId),
-    listPropertyRecords(db, 'appointment', propertyId),
-    listPropertyRecords(db, 'visit', propertyId),
-    listDefects(db, propertyId),
-  ]);
   const sortedInstallations = sortNaturally(installations, (installation) => {
     const unitNumber = units.findIndex((unit) => unit.id === installation.unitId) + 1;
     return `${installation.decommissionedOn ? 1 : 0} ${unitNumber} ${installation.location ?? ''}`;
