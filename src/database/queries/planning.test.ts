@@ -36,15 +36,15 @@ test('a cancelled appointment gives no planned start', async () => {
   expect(await findPlannedStart()).toBeNull();
 });
 
-test('a planned appointment with a visit gives no planned start', async () => {
+test('an appointment that was planned again after a visit gives its start', async () => {
   await store.write((writer) =>
     writer.createRecord('visit', {
       propertyId,
       appointmentId,
       userId: 'U1',
-      outcome: 'done',
+      outcome: 'noAccess',
       finishedAt: SPAN.end,
     }),
   );
-  expect(await findPlannedStart()).toBeNull();
+  expect(await findPlannedStart()).toBe(SPAN.start);
 });
