@@ -43,7 +43,7 @@ const phoneProjects = ['ios', 'android'].map((platform) => ({
 
 module.exports = {
   projects: [nodeProject, ...phoneProjects],
-  // The default leaves one core idle, which doubles the time on two.
-  maxWorkers: '100%',
+  // The default leaves one of two cores idle, and on many it exhausts PostgreSQL's connections.
+  maxWorkers: Math.min(require('node:os').availableParallelism(), 4),
   testTimeout: 60_000,
 };

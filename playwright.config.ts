@@ -1,8 +1,12 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getChromiumOptions } from './dev/services/chromium';
 
 // The test process computes dates too, and must agree with the browser on what today is.
 process.env.TZ = 'Europe/Berlin';
+
+// Each worker has a server with its own pool, and PostgreSQL allows 100 connections by default.
+const MAX_WORKER_COUNT = 4;
 
 const chromiumOptions = getChromiumOptions();
 
@@ -10,7 +14,7 @@ export default defineConfig({
   globalSetup: './test/journeys/support/globalSetup.ts',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
-  workers: 2,
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
