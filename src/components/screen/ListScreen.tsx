@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { LoadingState } from '../feedback/LoadingState';
 import { contentColumn } from './contentColumn';
+import { ListCell } from './ListCell';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 
 /** How far beyond the viewport rows are rendered. */
@@ -47,6 +48,7 @@ export function ListScreen<Item>({
       {...frame}
       renderBody={({ padding, headerHeight, onScroll }) => (
         <FlashList
+          CellRendererComponent={ListCell}
           ref={listRef}
           data={items}
           keyExtractor={getKey}

@@ -3,6 +3,7 @@ import Home from 'iconsax-react-nativejs/dist/cjs/Home';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OptionRow, PickerField, Sheet, type FieldProps } from '../../components';
+import { ListCell } from '../../components/screen/ListCell';
 import { searchProperties } from '../../database/queries/propertySearch';
 import { formatAddress, formatStreetLine } from '../../domain/addresses/addressFormat';
 import { joinDetails } from '../../domain/text/joinDetails';
@@ -60,6 +61,7 @@ function PropertyOptions({ value, onChange }: Selection): ReactElement {
         onSearch={setText}
       />
       <FlashList
+        CellRendererComponent={ListCell}
         // Returns to the top when the first result changes.
         key={results?.[0]?.propertyId}
         data={results}

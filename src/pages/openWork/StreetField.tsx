@@ -10,6 +10,7 @@ import {
   Sheet,
   type ClearableFieldProps,
 } from '../../components';
+import { ListCell } from '../../components/screen/ListCell';
 import { listStreets } from '../../database/queries/streets';
 import type { Street } from '../../domain/addresses/street';
 import { filterStreets } from '../../domain/addresses/streetSearch';
@@ -60,6 +61,7 @@ function StreetOptions({ value, onChange }: StreetSelection): ReactElement {
     <>
       <SearchField label={t('filter.searchStreet')} value={searchText} onChange={setSearchText} />
       <FlashList
+        CellRendererComponent={ListCell}
         // Returns to the top when the search changes.
         key={searchText}
         data={streets}
