@@ -3,8 +3,6 @@ import which from 'which';
 import { AppError } from '../../src/domain/errors/appError';
 
 const EXECUTABLE_NAMES = [
-  // Debian's build without a browser window needs less CPU time for each page.
-  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',
