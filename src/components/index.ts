@@ -78,6 +78,7 @@ export * from './screen/GridScreen';
 export * from './screen/ListScreen';
 export * from './screen/Screen';
 export * from './screen/SplitView';
+export * from './screen/useSplitSelection';
 export * from './screen/usePaging';
 export * from './screen/useScrollIntoView';
 export * from './types';

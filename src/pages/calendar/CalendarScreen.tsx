@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { SplitView, useLayout } from '../../components';
+import { SplitView, useSplitSelection } from '../../components';
 import type { CalendarEntry } from '../../domain/appointments/calendarEntry';
 import { useToday } from '../../hooks/useToday';
 import { PropertyDetail } from '../property/PropertyDetail';
@@ -23,23 +23,23 @@ export function CalendarScreen({
   route: { params?: CalendarTabParams };
 }): ReactElement {
   const navigation = useNavigation();
-  const { isWide } = useLayout();
   const today = useToday();
   const [date, setDate] = useState(today);
-  const [selectedStop, setSelectedStop] = useState<Stop>();
+  const openScreen = useCallback(
+    (stop: Stop) => navigation.navigate('Property', stop),
+    [navigation],
+  );
+  const { selection, visibleSelection, setSelection, openItem } = useSplitSelection(openScreen);
 
   useEffect(() => setDate(today), [today]);
   useEffect(() => {
     if (params?.date) setDate(params.date);
-    if (params?.stop) setSelectedStop(params.stop);
-  }, [params]);
+    if (params?.stop) setSelection(params.stop);
+  }, [params, setSelection]);
 
   const openEntry = useCallback(
-    ({ id: appointmentId, propertyId }: CalendarEntry) => {
-      if (isWide) setSelectedStop({ propertyId, appointmentId });
-      else navigation.navigate('Property', { propertyId, appointmentId });
-    },
-    [isWide, navigation],
+    ({ id: appointmentId, propertyId }: CalendarEntry) => openItem({ propertyId, appointmentId }),
+    [openItem],
   );
 
   return (
@@ -48,12 +48,12 @@ export function CalendarScreen({
         <CalendarList
           date={date}
           today={today}
-          selectedEntryId={isWide ? selectedStop?.appointmentId : undefined}
+          selectedEntryId={visibleSelection?.appointmentId}
           onChangeDate={setDate}
           onOpenEntry={openEntry}
         />
       }
-      detail={selectedStop && <PropertyDetail key={selectedStop.appointmentId} {...selectedStop} />}
+      detail={selection && <PropertyDetail key={selection.appointmentId} {...selection} />}
     />
   );
 }

@@ -1,33 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { SplitView, useLayout } from '../../components';
+import { SplitView, useSplitSelection } from '../../components';
 import { PropertyDetail } from '../property/PropertyDetail';
 import { ContactList } from './ContactList';
 
 export function ContactsScreen(): ReactElement {
   const navigation = useNavigation();
-  const { isWide } = useLayout();
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const openScreen = useCallback(
+    (propertyId: string) => navigation.navigate('Property', { propertyId }),
+    [navigation],
+  );
+  const { selection, visibleSelection, setSelection, openItem } = useSplitSelection(openScreen);
 
   const openProperty = useCallback(
     (propertyId: string) => {
       Keyboard.dismiss();
-      if (isWide) setSelectedId(propertyId);
-      else navigation.navigate('Property', { propertyId });
+      openItem(propertyId);
     },
-    [isWide, navigation],
+    [openItem],
   );
 
   return (
     <SplitView
-      list={<ContactList selectedId={isWide ? selectedId : null} onOpen={openProperty} />}
+      list={<ContactList selectedId={visibleSelection} onOpen={openProperty} />}
       detail={
-        selectedId && (
+        selection && (
           <PropertyDetail
-            key={selectedId}
-            propertyId={selectedId}
-            onDeleted={() => setSelectedId(null)}
+            key={selection}
+            propertyId={selection}
+            onDeleted={() => setSelection(null)}
           />
         )
       }

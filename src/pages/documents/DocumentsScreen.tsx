@@ -13,8 +13,8 @@ import {
   SearchField,
   SplitView,
   Stack,
-  useLayout,
   usePaging,
+  useSplitSelection,
 } from '../../components';
 import {
   DOCUMENT_FILTERS,
@@ -36,12 +36,13 @@ export function DocumentsScreen(): ReactElement {
   const { t } = useTranslation(['documents', 'records']);
   const { user } = useSession();
   const navigation = useNavigation();
-  const { isWide } = useLayout();
   const openDocument = useOpenDocument();
   const [pickPdf, isAttaching] = useAttachPdf(null);
   const [text, setText] = useState('');
   const [filter, setFilter] = useState<DocumentFilter>('all');
-  const [selection, setSelection] = useState<DocumentReference | null>(null);
+  const { selection, visibleSelection, setSelection, openItem } = useSplitSelection(
+    (reference: DocumentReference) => navigation.navigate('DocumentViewer', reference),
+  );
 
   const searchKey = `${filter}:${text}`;
   const { limit, loadMore } = usePaging(searchKey);
@@ -52,8 +53,8 @@ export function DocumentsScreen(): ReactElement {
   const rows = useRetainedLocalQuery(searchDocuments, { filter, text, kindLabels, limit });
 
   function selectRow(row: DocumentRow): void {
-    if (isWide && !isDraft(row)) setSelection({ entity: row.entity, recordId: row.record.id });
-    else openDocument(row);
+    if (isDraft(row)) openDocument(row);
+    else openItem({ entity: row.entity, recordId: row.record.id });
   }
 
   function clearSearch(): void {
@@ -130,7 +131,7 @@ export function DocumentsScreen(): ReactElement {
           renderItem={(row) => (
             <DocumentCard
               row={row}
-              isSelected={isWide && row.record.id === selection?.recordId}
+              isSelected={row.record.id === visibleSelection?.recordId}
               onPress={() => selectRow(row)}
             />
           )}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, SplitView, useLayout } from '../../components';
+import { Screen, SplitView, useSplitSelection } from '../../components';
 import type { WorkItem, WorkKind } from '../../domain/openWork/openWork';
 import { PropertyDetail } from '../property/PropertyDetail';
 import type { PropertyTab } from '../property/PropertyTabs';
@@ -23,40 +23,35 @@ function getAppointmentId(item: WorkItem): string | undefined {
 export function OpenWorkScreen(): ReactElement {
   const { t } = useTranslation('openWork');
   const navigation = useNavigation();
-  const { isWide } = useLayout();
   const filterProps = useWorkFilter();
-  const [selectedItem, setSelectedItem] = useState<WorkItem | null>(null);
-
-  const openItem = useCallback(
-    (item: WorkItem) => {
-      if (isWide) return setSelectedItem(item);
+  const openScreen = useCallback(
+    (item: WorkItem) =>
       navigation.navigate('Property', {
         propertyId: item.propertyId,
         appointmentId: getAppointmentId(item),
         tab: PROPERTY_TABS[item.kind],
-      });
-    },
-    [isWide, navigation],
+      }),
+    [navigation],
   );
+  const { selection, visibleSelection, setSelection, openItem } = useSplitSelection(openScreen);
 
-  const selectedKey = isWide ? selectedItem?.key : undefined;
   return (
     <SplitView
       list={
         filterProps ? (
-          <WorkList {...filterProps} selectedKey={selectedKey} onOpen={openItem} />
+          <WorkList {...filterProps} selectedKey={visibleSelection?.key} onOpen={openItem} />
         ) : (
           <Screen title={t('title')} isLoading />
         )
       }
       detail={
-        selectedItem && (
+        selection && (
           <PropertyDetail
-            key={selectedItem.key}
-            propertyId={selectedItem.propertyId}
-            appointmentId={getAppointmentId(selectedItem)}
-            initialTab={PROPERTY_TABS[selectedItem.kind]}
-            onDeleted={() => setSelectedItem(null)}
+            key={selection.key}
+            propertyId={selection.propertyId}
+            appointmentId={getAppointmentId(selection)}
+            initialTab={PROPERTY_TABS[selection.kind]}
+            onDeleted={() => setSelection(null)}
           />
         )
       }

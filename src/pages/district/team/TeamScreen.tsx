@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import People from 'iconsax-react-nativejs/dist/cjs/People';
 import UserAdd from 'iconsax-react-nativejs/dist/cjs/UserAdd';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestMembers } from '../../../api/teamApi';
 import {
@@ -11,7 +11,7 @@ import {
   ServerData,
   SplitView,
   Stack,
-  useLayout,
+  useSplitSelection,
 } from '../../../components';
 import { useServerQuery } from '../../../hooks/useServerQuery';
 import { MemberCard } from './MemberCard';
@@ -20,14 +20,10 @@ import { MemberDetail } from './MemberDetail';
 export function TeamScreen(): ReactElement {
   const { t } = useTranslation(['district', 'settings']);
   const navigation = useNavigation();
-  const { isWide } = useLayout();
   const membersQuery = useServerQuery(requestMembers);
-  const [selectedId, setSelectedId] = useState<string | null>(null);
-
-  function openMember(userId: string): void {
-    if (isWide) setSelectedId(userId);
-    else navigation.navigate('TeamMember', { userId });
-  }
+  const { selection, visibleSelection, openItem } = useSplitSelection((userId: string) =>
+    navigation.navigate('TeamMember', { userId }),
+  );
 
   const list = (
     <Screen
@@ -49,8 +45,8 @@ export function TeamScreen(): ReactElement {
               <MemberCard
                 key={member.id}
                 member={member}
-                isSelected={isWide && member.id === selectedId}
-                onPress={() => openMember(member.id)}
+                isSelected={member.id === visibleSelection}
+                onPress={() => openItem(member.id)}
               />
             ))}
             {members.length === 1 && (
@@ -68,7 +64,7 @@ export function TeamScreen(): ReactElement {
   return (
     <SplitView
       list={list}
-      detail={selectedId && <MemberDetail key={selectedId} userId={selectedId} />}
+      detail={selection && <MemberDetail key={selection} userId={selection} />}
     />
   );
 }
