@@ -15,6 +15,8 @@ const DISPLAYS = [
   { language: 'en', scale: 1 },
 ] as const;
 
+const COLOR_SCHEME = process.env.COLOR_SCHEME === 'dark' ? 'dark' : 'light';
+
 const GROUPS = [
   { title: 'tabs', user: 'employee', scenes: tabScenes },
   { title: 'property', user: 'employee', scenes: propertyScenes },
@@ -41,10 +43,11 @@ for (const { title, user, scenes } of GROUPS.filter((group) => hasSelectedScene(
       test(`@${language}`, async ({ openApp, signIn, district }) => {
         if (!isEmpty) await addRecords(district);
         const settings = { scale, analyzerModel: 'a', qrInterface: true } as const;
-        const options = { language, settings };
+        const options = { language, settings, colorScheme: COLOR_SCHEME } as const;
         const page = await (user ? signIn(user, options) : openApp(options));
+        const tour = { page, language, district, isDark: COLOR_SCHEME === 'dark' };
 
-        expect(await runTour({ page, language, district }, scenes)).toEqual([]);
+        expect(await runTour(tour, scenes)).toEqual([]);
       });
     }
   });

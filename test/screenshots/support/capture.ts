@@ -1,8 +1,9 @@
+import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { i18n } from '../../../src/i18n/i18n';
 import { VIEWPORTS } from '../../journeys/support';
+import { listAccessibilityFaults } from './accessibilityFaults';
 import { listLayoutFaults } from './layoutFaults';
 import type { Scene, Tour } from './scene';
 
@@ -33,31 +34,31 @@ function measureHiddenHeight(page: Page): Promise<number> {
       0,
       ...[...document.querySelectorAll('div')]
         .filter((element) => getComputedStyle(element).overflowY === 'auto')
+        .filter((element) => !element.closest('[aria-hidden="true"]'))
         .map((element) => element.scrollHeight - element.clientHeight),
     ),
   );
 }
 
-async function listAccessibilityFaults(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
-    .exclude('#preview-shell')
-    .options({ resultTypes: ['violations'] })
-    .setLegacyMode()
-    .analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+/** Faster than `page.screenshot`, which compresses harder. */
+async function saveScreenshot(page: Page, filePath: string): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  const { data } = await session.send('Page.captureScreenshot', { optimizeForSpeed: true });
+  await session.detach();
+  await mkdir(path.dirname(filePath), { recursive: true });
+  await writeFile(filePath, data, 'base64');
 }
 
 /** Saves the open scene at each size, and returns its faults. */
 export async function captureScene(tour: Tour, { name, isTabletOnly }: Scene): Promise<string[]> {
-  const { page, language } = tour;
+  const { page, language, isDark } = tour;
+  const directory = path.join(OUTPUT_DIRECTORY, isDark ? `${language}-dark` : language);
   const faults: string[] = [];
 
   async function captureSize(sizeName: string, viewport: typeof VIEWPORTS.phone): Promise<void> {
     await page.setViewportSize(viewport);
     await waitForContent(tour);
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, language, sizeName, `${name}.png`) });
+    await saveScreenshot(page, path.join(directory, sizeName, `${name}.png`));
     for (const fault of await page.evaluate(listLayoutFaults)) faults.push(`${sizeName}, ${fault}`);
   }
 
@@ -65,6 +66,8 @@ export async function captureScene(tour: Tour, { name, isTabletOnly }: Scene): P
     const { phone } = VIEWPORTS;
     await captureSize('phone', phone);
     faults.push(...(await listAccessibilityFaults(page)));
+    // The dark palette changes no layout, so one size shows it.
+    if (isDark) return faults;
     const height = Math.min(MAX_PAGE_HEIGHT, phone.height + (await measureHiddenHeight(page)));
     const hasDialog = (await page.locator('[aria-modal]').count()) > 0;
     if (height > phone.height && !hasDialog) await captureSize('phoneFull', { ...phone, height });

@@ -5,6 +5,7 @@ import type { JourneyDistrict } from '../../journeys/support';
 export interface Tour {
   page: Page;
   language: 'en' | 'de';
+  isDark: boolean;
   district: JourneyDistrict;
 }
 
