@@ -12,6 +12,10 @@ beforeEach(async () => {
 });
 afterEach(() => store.close());
 
+function selectPropertyIds(): Promise<unknown[]> {
+  return store.db.selectFrom('property').select('id').execute();
+}
+
 function runFailingWrite(): Promise<void> {
   return store.write(async (writer) => {
     await writer.createRecord('property', PROPERTY_INPUT);
@@ -22,7 +26,7 @@ function runFailingWrite(): Promise<void> {
 it('rolls back a record together with its sync operation', async () => {
   await expect(runFailingWrite()).rejects.toThrow('failure');
 
-  expect(await store.db.selectFrom('property').select('id').execute()).toEqual([]);
+  expect(await selectPropertyIds()).toEqual([]);
   expect(await store.db.selectFrom('syncOp').select('id').execute()).toEqual([]);
 });
 
@@ -30,6 +34,25 @@ it('keeps a concurrent write out of a transaction that rolls back', async () => 
   await Promise.allSettled([runFailingWrite(), saveLocalValue(store.db, 'key', 'kept')]);
 
   expect(await findLocalValue(store.db, 'key')).toBe('kept');
+});
+
+it('hides an uncommitted row from a concurrent select', async () => {
+  let concurrentRows: Promise<unknown[]> | undefined;
+  const write = store.write(async (writer) => {
+    await writer.createRecord('property', PROPERTY_INPUT);
+    concurrentRows = selectPropertyIds();
+    await new Promise(setImmediate);
+    throw new Error('failure');
+  });
+  await Promise.allSettled([write]);
+
+  expect(await concurrentRows).toEqual([]);
+});
+
+it('shows an earlier write to a select', async () => {
+  const [, rows] = await Promise.all([addProperty(store), selectPropertyIds()]);
+
+  expect(rows).toHaveLength(1);
 });
 
 it('reports the changed tables once per commit', async () => {

@@ -8,17 +8,22 @@ import {
   type Dialect,
   type Driver,
   type OperationNode,
-  type QueryResult,
   type RootOperationNode,
 } from 'kysely';
 import type { SqliteConnection, SqlValue } from '../ports/sqlite';
+import { createReadWriteQueue, type QueueEntry } from './readWriteQueue';
 import type { TableName } from './schema';
 
 type ChangeListener = (tables: TableName[]) => void;
 
+interface QueuedConnection extends DatabaseConnection, QueueEntry {
+  changedTables: Set<TableName>;
+}
+
 /**
  * Runs Kysely on one connection behind one queue, so that a transaction never contains, or rolls
- * back, another caller's statement. `onChange` receives the tables that a caller wrote to.
+ * back, another caller's statement. Consecutive selects overlap, because each takes five
+ * asynchronous calls into SQLite. `onChange` receives the tables that a caller wrote to.
  */
 export function createSqliteDialect(sqlite: SqliteConnection, onChange: ChangeListener): Dialect {
   return {
@@ -30,55 +35,49 @@ export function createSqliteDialect(sqlite: SqliteConnection, onChange: ChangeLi
 }
 
 function createDriver(sqlite: SqliteConnection, onChange: ChangeListener): Driver {
-  const changedTables = new Set<TableName>();
-  let queueTail = Promise.resolve();
-  let releaseLock: (() => void) | undefined;
+  const appendEntry = createReadWriteQueue();
 
-  const connection: DatabaseConnection = {
-    async executeQuery<Row>({ sql, parameters, query }: CompiledQuery): Promise<QueryResult<Row>> {
-      const rows = await sqlite.executeQuery<Row>(sql, parameters.map(toSqlValue));
-      const table = getWrittenTable(query);
-      if (table && TableNode.is(table)) changedTables.add(table.table.identifier.name as TableName);
-      return { rows };
-    },
-    streamQuery() {
-      throw new Error('SqliteConnection does not support streaming');
-    },
-  };
-
-  async function acquireConnection(): Promise<DatabaseConnection> {
-    await new Promise<void>((onAcquired) => {
-      queueTail = queueTail.then(
-        () =>
-          new Promise((onReleased) => {
-            releaseLock = onReleased;
-            onAcquired();
-          }),
-      );
-    });
-    return connection;
-  }
-
-  async function releaseConnection(): Promise<void> {
-    const tables = [...changedTables];
-    changedTables.clear();
-    releaseLock?.();
-    if (tables.length > 0) onChange(tables);
+  function createConnection(): QueuedConnection {
+    const entry = appendEntry();
+    const changedTables = new Set<TableName>();
+    return {
+      ...entry,
+      changedTables,
+      async executeQuery<Row>({ sql, parameters, query }: CompiledQuery) {
+        await entry.waitForAccess(query.kind === 'SelectQueryNode' ? 'read' : 'write');
+        const rows = await sqlite.executeQuery<Row>(sql, parameters.map(toSqlValue));
+        const table = getWrittenTable(query);
+        if (table && TableNode.is(table)) {
+          changedTables.add(table.table.identifier.name as TableName);
+        }
+        return { rows };
+      },
+      streamQuery() {
+        throw new Error('SqliteConnection does not support streaming');
+      },
+    };
   }
 
   return {
     init: () => Promise.resolve(),
-    acquireConnection,
-    releaseConnection,
-    beginTransaction: () => sqlite.executeScript('BEGIN IMMEDIATE'),
+    acquireConnection: () => Promise.resolve(createConnection()),
+    async releaseConnection({ release, changedTables }: QueuedConnection) {
+      release();
+      if (changedTables.size > 0) onChange([...changedTables]);
+    },
+    async beginTransaction({ waitForAccess }: QueuedConnection) {
+      await waitForAccess('write');
+      await sqlite.executeScript('BEGIN IMMEDIATE');
+    },
     commitTransaction: () => sqlite.executeScript('COMMIT'),
-    async rollbackTransaction() {
+    async rollbackTransaction({ changedTables }: QueuedConnection) {
       changedTables.clear();
       await sqlite.executeScript('ROLLBACK');
     },
     async destroy() {
-      await acquireConnection();
-      await sqlite.close().finally(releaseConnection);
+      const { waitForAccess, release } = appendEntry();
+      await waitForAccess('write');
+      await sqlite.close().finally(release);
     },
   };
 }
