@@ -1,11 +1,19 @@
-import { createContext, useContext } from 'react';
+import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import { createContext, useContext, useEffect } from 'react';
+import { shallowEqual, useDispatch } from 'react-redux';
 import type { LocalQuery } from '../database/trackedQuery';
+import type { Unsubscribe } from '../ports/subscription';
+import type { AppState } from '../redux/appStore';
 import { localQueryApi, type LocalQueryCall, type TrackedResult } from '../redux/localQueryApi';
 import { buildCacheKey } from '../redux/queryCall';
-import { useLastDefined } from './useLastDefined';
+import { useAppSelector } from './useAppSelector';
 
-/** A paused query keeps its result, and catches up when it resumes. */
-export const AreQueriesPausedContext = createContext(false);
+/** Calls `subscribe` whenever a query is to be kept current, and ends the subscription otherwise. */
+export type SubscriptionPolicy = (subscribe: () => Unsubscribe) => Unsubscribe;
+
+export const SubscriptionPolicyContext = createContext<SubscriptionPolicy>((subscribe) =>
+  subscribe(),
+);
 
 /**
  * The result of a SQLite query, refreshed whenever a table that it read changes; undefined while
@@ -36,21 +44,34 @@ export function useLocalPrefetch<Args extends unknown[]>(
   return (...args) => prefetch({ query, args });
 }
 
-function selectOutcome({ currentData, error }: { currentData?: TrackedResult; error?: unknown }): {
+interface Outcome {
+  cacheKey: string;
   data?: TrackedResult;
   error?: unknown;
-} {
-  return { data: currentData, error };
 }
 
+function selectOutcome({ localQueries }: AppState, cacheKey: string): Outcome {
+  const entry = localQueries.queries[cacheKey];
+  return { cacheKey, data: entry?.data as TrackedResult | undefined, error: entry?.error };
+}
+
+function shouldKeepOutcome(previous: Outcome, next: Outcome): boolean {
+  const isLoading = !next.data && !next.error;
+  return isLoading || shallowEqual(previous, next);
+}
+
+/** RTK Query's own hook pauses only by rendering, which would render a whole tab as it is hidden. */
 function useLatestResult(call: LocalQueryCall): { result: unknown; isForCurrentArgs: boolean } {
-  const skip = useContext(AreQueriesPausedContext);
-  const { data, error } = localQueryApi.useRunQuery(call, {
-    skip,
-    selectFromResult: selectOutcome,
-  });
+  const dispatch = useDispatch<ThunkDispatch<AppState, unknown, UnknownAction>>();
+  const applyPolicy = useContext(SubscriptionPolicyContext);
   const cacheKey = buildCacheKey(call);
-  const latest = useLastDefined(data && { cacheKey, result: data.result });
-  if (error) throw error;
-  return { result: latest?.result, isForCurrentArgs: latest?.cacheKey === cacheKey };
+  useEffect(
+    () => applyPolicy(() => dispatch(localQueryApi.endpoints.run.initiate(call)).unsubscribe),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- `cacheKey` identifies `call`.
+    [applyPolicy, dispatch, cacheKey],
+  );
+
+  const outcome = useAppSelector((state) => selectOutcome(state, cacheKey), shouldKeepOutcome);
+  if (outcome.error) throw outcome.error;
+  return { result: outcome.data?.result, isForCurrentArgs: outcome.cacheKey === cacheKey };
 }

@@ -9,8 +9,9 @@ import { findLocalValue, saveLocalValue } from '../database/queries/localValues'
 import { DEFAULT_SETTINGS } from '../domain/settings/settings';
 import { useLocalQuery } from '../hooks/useLocalQuery';
 import { createAppStore } from '../redux/appStore';
-import { PAUSE_DELAY_MS, TabScreenLayout } from './TabScreenLayout';
+import { TabScreenLayout } from './TabScreenLayout';
 
+const SETTLE_MS = 100;
 const Tab = createBottomTabNavigator();
 const navigation = createNavigationContainerRef();
 let device: TestDevice;
@@ -25,7 +26,7 @@ function getValue() {
 
 async function runAndSettle(action: () => unknown): Promise<void> {
   await act(async () => void (await action()));
-  await act(() => jest.advanceTimersByTimeAsync(PAUSE_DELAY_MS));
+  await act(() => jest.advanceTimersByTimeAsync(SETTLE_MS));
 }
 
 beforeEach(async () => {

@@ -1,26 +1,35 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, type PropsWithChildren, type ReactElement } from 'react';
 import { ErrorBoundary } from '../components';
-import { AreQueriesPausedContext } from '../hooks/useLocalQuery';
-
-// Pausing renders the tab once more, which must not delay the screen that is opening.
-export const PAUSE_DELAY_MS = 500;
+import { SubscriptionPolicyContext, type SubscriptionPolicy } from '../hooks/useLocalQuery';
 
 /** Pauses a hidden tab's queries, so that saving elsewhere waits for no district-wide list. */
 export function TabScreenLayout({ children }: PropsWithChildren): ReactElement {
-  const isFocused = useIsFocused();
-  const [isPaused, setIsPaused] = useState(false);
-  if (isFocused && isPaused) setIsPaused(false);
+  const navigation = useNavigation();
 
-  useEffect(() => {
-    if (isFocused) return undefined;
-    const timer = setTimeout(() => setIsPaused(true), PAUSE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [isFocused]);
+  const subscribeWhileFocused = useCallback<SubscriptionPolicy>(
+    (subscribe) => {
+      let unsubscribe = navigation.isFocused() ? subscribe() : undefined;
+      function pauseQuery(): void {
+        unsubscribe?.();
+        unsubscribe = undefined;
+      }
+      const removeFocusListener = navigation.addListener('focus', () => {
+        unsubscribe ??= subscribe();
+      });
+      const removeBlurListener = navigation.addListener('blur', pauseQuery);
+      return () => {
+        removeFocusListener();
+        removeBlurListener();
+        pauseQuery();
+      };
+    },
+    [navigation],
+  );
 
   return (
-    <AreQueriesPausedContext value={isPaused}>
+    <SubscriptionPolicyContext value={subscribeWhileFocused}>
       <ErrorBoundary>{children}</ErrorBoundary>
-    </AreQueriesPausedContext>
+    </SubscriptionPolicyContext>
   );
 }
