@@ -6,6 +6,16 @@ html > body {
   transform: translate(0);
 }
 
+/*
+ * On a phone, a covered screen or tab keeps its layout and is not drawn. In a browser, React
+ * Navigation collapses the screen, so that a list renders all its rows, and keeps drawing the tab.
+ */
+#root [aria-hidden='true'][style*='display: none'],
+#root [style*='z-index: -1'] > [aria-hidden='true'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
 #preview-shell {
   position: fixed;
   inset: calc(-1 * var(--status-bar-height)) 0 auto;
