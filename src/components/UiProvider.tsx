@@ -13,10 +13,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { LanguageContext } from '../hooks/useLanguage';
 import { usePlatform } from '../hooks/usePlatform';
 import { useSettings } from '../hooks/useSettings';
 import { i18n } from '../i18n/i18n';
-import { selectLanguage } from '../i18n/language';
+import { selectLanguage, type Language } from '../i18n/language';
 import { combineTextScales, darkPalette, lightPalette, ThemeContext, type Theme } from '../theme';
 import { fontAssets } from '../theme/fontAssets';
 import { ErrorBoundary } from './feedback/ErrorBoundary';
@@ -34,39 +35,41 @@ function useDeviceTheme(): Theme {
   );
 }
 
-/** Returns false until the first language is applied. */
-function useAppliedLanguage(): boolean {
+/** Undefined until i18next has its first language. */
+function useAppliedLanguage(): Language | undefined {
   const [settings] = useSettings();
   const { deviceInfo } = usePlatform();
   const language = selectLanguage([settings.language, ...deviceInfo.getLanguageTags()]);
-  const [isApplied, setIsApplied] = useState(false);
+  const [appliedLanguage, setAppliedLanguage] = useState<Language>();
   useLayoutEffect(() => {
     // Synchronous, because all resources are bundled.
     void i18n.changeLanguage(language);
-    setIsApplied(true);
+    setAppliedLanguage(language);
   }, [language]);
-  return isApplied;
+  return appliedLanguage;
 }
 
 /** Mounted once, inside the Redux and platform providers. */
 export function UiProvider({ children }: PropsWithChildren): ReactElement | null {
   const theme = useDeviceTheme();
-  const isLanguageApplied = useAppliedLanguage();
+  const language = useAppliedLanguage();
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
-  if (!isLanguageApplied || (!areFontsLoaded && !fontError)) return null;
+  if (!language || (!areFontsLoaded && !fontError)) return null;
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.page }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <I18nextProvider i18n={i18n}>
-            <ThemeContext value={theme}>
-              <OverlayProvider>
-                <StatusBar style="auto" />
-                <ErrorBoundary>{children}</ErrorBoundary>
-                <OverlayHost isRoot />
-              </OverlayProvider>
-            </ThemeContext>
+            <LanguageContext value={language}>
+              <ThemeContext value={theme}>
+                <OverlayProvider>
+                  <StatusBar style="auto" />
+                  <ErrorBoundary>{children}</ErrorBoundary>
+                  <OverlayHost isRoot />
+                </OverlayProvider>
+              </ThemeContext>
+            </LanguageContext>
           </I18nextProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

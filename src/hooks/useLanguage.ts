@@ -1,6 +1,8 @@
-import { useTranslation } from 'react-i18next';
-import { selectLanguage, type Language } from '../i18n/language';
+import { createContext, useContext } from 'react';
+import type { Language } from '../i18n/language';
+
+export const LanguageContext = createContext<Language>('en');
 
 export function useLanguage(): Language {
-  return selectLanguage([useTranslation().i18n.language]);
+  return useContext(LanguageContext);
 }
