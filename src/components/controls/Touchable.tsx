@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   Animated,
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -13,6 +14,8 @@ import { HAS_NATIVE_DRIVER } from '../motion/nativeDriver';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESSED_SCALE = 0.97;
+// In a browser, `onPressIn` would otherwise come 50 ms later than on a phone.
+const PRESS_TIMING = Platform.select({ web: { delayPressIn: 0 } });
 
 export interface TouchableProps extends Omit<
   PressableProps,
@@ -24,11 +27,20 @@ export interface TouchableProps extends Omit<
   children?: ReactNode;
 }
 
-/** Uses `Animated`, which unlike a worklet costs a list row nothing until it is pressed. */
+/** Without the native driver it jumps, because each frame would delay the work of the tap. */
+function animateScale(scale: Animated.Value, toValue: number): void {
+  if (HAS_NATIVE_DRIVER) {
+    Animated.spring(scale, { toValue, speed: 40, bounciness: 4, useNativeDriver: true }).start();
+  } else {
+    scale.setValue(toValue);
+  }
+}
+
+/** Creates its animation at the first press, because most touchables of a list never get one. */
 export function Touchable({ onPress, onPressIn, style, ...props }: TouchableProps): ReactElement {
   const { haptics } = usePlatform();
   const { isMotionReduced } = useTheme();
-  const [scale] = useState(() => new Animated.Value(1));
+  const [scale, setScale] = useState<Animated.Value>();
   const [isDimmed, setIsDimmed] = useState(false);
 
   function showPressed(isPressed: boolean): void {
@@ -36,17 +48,15 @@ export function Touchable({ onPress, onPressIn, style, ...props }: TouchableProp
       setIsDimmed(isPressed);
       return;
     }
-    Animated.spring(scale, {
-      toValue: isPressed ? PRESSED_SCALE : 1,
-      speed: 40,
-      bounciness: 4,
-      useNativeDriver: HAS_NATIVE_DRIVER,
-    }).start();
+    const animatedScale = scale ?? new Animated.Value(1);
+    setScale(animatedScale);
+    animateScale(animatedScale, isPressed ? PRESSED_SCALE : 1);
   }
 
   return (
     <AnimatedPressable
       role="button"
+      {...PRESS_TIMING}
       {...props}
       onPress={() => {
         haptics.playTap();
@@ -57,7 +67,7 @@ export function Touchable({ onPress, onPressIn, style, ...props }: TouchableProp
         onPressIn?.();
       }}
       onPressOut={() => showPressed(false)}
-      style={[style, isDimmed && styles.dimmed, { transform: [{ scale }] }]}
+      style={[style, isDimmed && styles.dimmed, scale && { transform: [{ scale }] }]}
     />
   );
 }
