@@ -5,7 +5,10 @@ import { Row } from '../layout/Stack';
 import { ColumnWidthContext, useTwoColumnWidth } from '../layout/useLayout';
 import { ListScreen } from './ListScreen';
 
-type GridScreenProps<Item> = Omit<ComponentProps<typeof ListScreen<Item>>, 'getItemType'>;
+type GridScreenProps<Item> = Omit<
+  ComponentProps<typeof ListScreen<Item>>,
+  'getItemType' | 'isJoinedToNext'
+>;
 
 /** A list with no detail beside it, which fills a tablet with two columns. */
 export function GridScreen<Item>(props: GridScreenProps<Item>): ReactElement {

@@ -17,6 +17,8 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
   getKey(item: Item): string;
   /** Rows are recycled within their type. */
   getItemType?(item: Item): string;
+  /** True for a row that forms one card with the next. */
+  isJoinedToNext?(item: Item): boolean;
   onEndReached?(): void;
   listHeader?: ReactNode;
   listFooter?: ReactNode;
@@ -30,6 +32,7 @@ export function ListScreen<Item>({
   renderItem,
   getKey,
   getItemType,
+  isJoinedToNext,
   onEndReached,
   listHeader,
   listFooter,
@@ -54,7 +57,9 @@ export function ListScreen<Item>({
           keyExtractor={getKey}
           getItemType={getItemType}
           renderItem={({ item, index }) => (
-            <View style={styles.item}>{renderItem(item, index)}</View>
+            <View style={[styles.item, !isJoinedToNext?.(item) && styles.gap]}>
+              {renderItem(item, index)}
+            </View>
           )}
           ListHeaderComponent={
             <View style={{ paddingTop: padding.paddingTop }}>
@@ -83,6 +88,7 @@ export function ListScreen<Item>({
 }
 
 const styles = StyleSheet.create({
-  item: { ...contentColumn, paddingBottom: spacing.md },
+  item: contentColumn,
+  gap: { paddingBottom: spacing.md },
   block: { ...contentColumn, gap: spacing.md, paddingBottom: spacing.md },
 });

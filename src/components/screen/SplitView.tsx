@@ -10,7 +10,7 @@ import { ErrorBoundary } from '../feedback/ErrorBoundary';
 import { PaneContext, useLayout, useSafeWidth, type Pane } from '../layout/useLayout';
 import { Backdrop } from './Backdrop';
 
-const LIST_WIDTH = { min: 350, max: 440, ratio: 0.38 };
+const LIST_WIDTH = { min: 376, max: 440, ratio: 0.38 };
 
 interface SplitViewProps {
   list: ReactNode;

@@ -36,7 +36,7 @@ export function findOverlappingEntry(
   );
 }
 
-interface StreetGroup extends Pick<CalendarEntry, 'street' | 'userId' | 'userName'> {
+export interface StreetGroup extends Pick<CalendarEntry, 'street' | 'userId' | 'userName'> {
   entries: CalendarEntry[];
 }
 

@@ -6,6 +6,7 @@ export const calendar: typeof english = {
   views: { day: 'Tag', week: 'Woche', list: 'Liste' },
   previousWeek: 'Vorige Woche',
   nextWeek: 'Nächste Woche',
+  goToDate: 'Datum wählen',
   weekSubtitle: '{{month}} · KW {{week}}',
   employee: 'Mitarbeiter',
   ownAppointments: 'Meine',

@@ -4,6 +4,7 @@ export const calendar = {
   views: { day: 'Day', week: 'Week', list: 'List' },
   previousWeek: 'Previous week',
   nextWeek: 'Next week',
+  goToDate: 'Go to date',
   weekSubtitle: '{{month}} · Week {{week}}',
   employee: 'Employee',
   ownAppointments: 'Mine',

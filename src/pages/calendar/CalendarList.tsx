@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft2 from 'iconsax-react-nativejs/dist/cjs/ArrowLeft2';
 import ArrowRight2 from 'iconsax-react-nativejs/dist/cjs/ArrowRight2';
-import Calendar1 from 'iconsax-react-nativejs/dist/cjs/Calendar1';
 import moment from 'moment';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
+  CardSegment,
   FloatingButton,
   IconButton,
   ListScreen,
@@ -30,10 +30,12 @@ import {
   type CalendarRow,
   type CalendarView,
 } from './calendarRows';
+import { DateButton } from './DateButton';
 import { DayActions } from './DayActions';
 import { EmployeeSelector } from './EmployeeSelector';
+import { StreetTiles } from './StreetTiles';
 import { useCalendarEntries } from './useCalendarEntries';
-import { WeekdayCard } from './WeekdayCard';
+import { WeekdayHeading } from './WeekdayHeading';
 import { WeekStrip } from './WeekStrip';
 
 interface CalendarListProps {
@@ -51,20 +53,22 @@ export function CalendarList({
   onChangeDate,
   onOpenEntry,
 }: CalendarListProps): ReactElement {
-  const { t } = useTranslation(['calendar', 'common']);
+  const { t } = useTranslation('calendar');
   const navigation = useNavigation();
   const { user } = useSession();
   const { formatLongDate, formatMonth } = useFormat();
   const [view, setView] = useState<CalendarView>('day');
   const [userId, setUserId] = useState<string | null>(user.id);
-  const { entriesByDate, loadMore } = useCalendarEntries(view, date, userId);
+  const { entriesByDate, loadMore, prefetchDate } = useCalendarEntries(view, date, userId);
   const loadedRows = useMemo(
-    () => entriesByDate && buildCalendarRows(view, date, entriesByDate),
-    [view, date, entriesByDate],
+    () => entriesByDate && buildCalendarRows(view, date, today, entriesByDate),
+    [view, date, today, entriesByDate],
   );
   // An empty list between two weeks would unmount the rows instead of recycling them.
   const rows = useLastDefined(loadedRows);
   const dayEntries = (view === 'day' && entriesByDate?.get(date)) || [];
+  const previousWeekDate = addToDate(date, -1, 'weeks');
+  const nextWeekDate = addToDate(date, 1, 'weeks');
 
   function createAppointment(): void {
     navigation.navigate('AppointmentEditor', { date, userId: userId ?? undefined });
@@ -93,14 +97,24 @@ export function CalendarList({
         return <SectionHeading title={formatLongDate(row.date)} />;
       case 'weekday':
         return (
-          <WeekdayCard
-            date={row.date}
-            isToday={row.date === today}
-            entries={row.entries}
-            isUserShown={userId === null}
-            onOpenDay={openDay}
-            onOpenEntry={onOpenEntry}
-          />
+          <CardSegment isFirst isLast={row.isLastOfDay}>
+            <WeekdayHeading
+              date={row.date}
+              isToday={row.date === today}
+              entryCount={row.entryCount}
+              onOpenDay={openDay}
+            />
+          </CardSegment>
+        );
+      case 'street':
+        return (
+          <CardSegment isLast={row.isLastOfDay}>
+            <StreetTiles
+              group={row.group}
+              isUserShown={userId === null}
+              onOpenEntry={onOpenEntry}
+            />
+          </CardSegment>
         );
     }
   }
@@ -114,12 +128,14 @@ export function CalendarList({
           <IconButton
             icon={ArrowLeft2}
             label={t('previousWeek')}
-            onPress={() => onChangeDate(addToDate(date, -1, 'weeks'))}
+            onPress={() => onChangeDate(previousWeekDate)}
+            onPressIn={() => prefetchDate(previousWeekDate)}
           />
           <IconButton
             icon={ArrowRight2}
             label={t('nextWeek')}
-            onPress={() => onChangeDate(addToDate(date, 1, 'weeks'))}
+            onPress={() => onChangeDate(nextWeekDate)}
+            onPressIn={() => prefetchDate(nextWeekDate)}
           />
         </>
       }
@@ -133,12 +149,7 @@ export function CalendarList({
               onChange={setView}
             />
           </View>
-          <IconButton
-            icon={Calendar1}
-            label={t('common:today')}
-            variant={date === today ? 'neutral' : 'filled'}
-            onPress={() => onChangeDate(today)}
-          />
+          <DateButton date={date} today={today} onChangeDate={onChangeDate} />
         </Row>
       }
       listHeader={
@@ -162,6 +173,7 @@ export function CalendarList({
       renderItem={renderRow}
       getKey={(row) => row.key}
       getItemType={(row) => row.type}
+      isJoinedToNext={(row) => 'isLastOfDay' in row && !row.isLastOfDay}
       onEndReached={loadMore}
       scrollResetKey={`${view}:${date}`}
       empty={<CalendarEmptyState userId={userId} onCreate={createAppointment} />}

@@ -1,4 +1,8 @@
-import type { CalendarEntry } from '../../domain/appointments/calendarEntry';
+import {
+  groupConsecutiveByStreet,
+  type CalendarEntry,
+  type StreetGroup,
+} from '../../domain/appointments/calendarEntry';
 import { listWeekDates } from '../../domain/appointments/timeSpan';
 import { groupItems } from '../../domain/collections/groupItems';
 import { toLocalDate } from '../../domain/dates/calendarDate';
@@ -11,7 +15,8 @@ export type EntriesByDate = ReadonlyMap<string, CalendarEntry[]>;
 export type CalendarRow =
   | { type: 'entry'; key: string; entry: CalendarEntry }
   | { type: 'heading'; key: string; date: string }
-  | { type: 'weekday'; key: string; date: string; entries: CalendarEntry[] };
+  | { type: 'weekday'; key: string; date: string; entryCount: number; isLastOfDay: boolean }
+  | { type: 'street'; key: string; group: StreetGroup; isLastOfDay: boolean };
 
 export function groupEntriesByDate(entries: readonly CalendarEntry[]): EntriesByDate {
   return groupItems(entries, (entry) => toLocalDate(new Date(entry.start)));
@@ -20,6 +25,7 @@ export function groupEntriesByDate(entries: readonly CalendarEntry[]): EntriesBy
 export function buildCalendarRows(
   view: CalendarView,
   selectedDate: string,
+  today: string,
   entriesByDate: EntriesByDate,
 ): CalendarRow[] {
   switch (view) {
@@ -27,18 +33,38 @@ export function buildCalendarRows(
       return (entriesByDate.get(selectedDate) ?? []).map(toEntryRow);
     case 'week':
       if (entriesByDate.size === 0) return [];
-      return listWeekDates(selectedDate).map((date) => ({
-        type: 'weekday',
-        key: date,
-        date,
-        entries: entriesByDate.get(date) ?? [],
-      }));
+      return buildWeekRows(listWeekDates(selectedDate), today, entriesByDate);
     case 'list':
       return [...entriesByDate].flatMap(([date, entries]): CalendarRow[] => [
         { type: 'heading', key: `heading:${date}`, date },
         ...entries.map(toEntryRow),
       ]);
   }
+}
+
+/** In the current week, a past day without open appointments is collapsed to keep today in view. */
+function buildWeekRows(
+  dates: string[],
+  today: string,
+  entriesByDate: EntriesByDate,
+): CalendarRow[] {
+  return dates.flatMap((date) => {
+    const entries = entriesByDate.get(date) ?? [];
+    const isCollapsed =
+      dates.includes(today) && date < today && entries.every(({ status }) => status !== 'planned');
+    const groups = isCollapsed ? [] : groupConsecutiveByStreet(entries);
+    const streetRows = groups.map((group, index): CalendarRow => ({
+      type: 'street',
+      key: `${date}:${index}`,
+      group,
+      isLastOfDay: index === groups.length - 1,
+    }));
+    const isLastOfDay = groups.length === 0;
+    return [
+      { type: 'weekday', key: date, date, entryCount: entries.length, isLastOfDay },
+      ...streetRows,
+    ];
+  });
 }
 
 function toEntryRow(entry: CalendarEntry): CalendarRow {

@@ -1,0 +1,37 @@
+import Calendar1 from 'iconsax-react-nativejs/dist/cjs/Calendar1';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DateTimePrompt, IconButton } from '../../components';
+import { toLocalDate } from '../../domain/dates/calendarDate';
+
+interface DateButtonProps {
+  date: string;
+  today: string;
+  onChangeDate(date: string): void;
+}
+
+/** Returns to today or, from today, asks for a date. */
+export function DateButton({ date, today, onChangeDate }: DateButtonProps): ReactElement {
+  const { t } = useTranslation(['calendar', 'common']);
+  const [isPromptOpen, setIsPromptOpen] = useState(false);
+  const isToday = date === today;
+  return (
+    <>
+      <IconButton
+        icon={Calendar1}
+        label={isToday ? t('goToDate') : t('common:today')}
+        variant={isToday ? 'neutral' : 'filled'}
+        onPress={() => (isToday ? setIsPromptOpen(true) : onChangeDate(today))}
+      />
+      {isPromptOpen && (
+        <DateTimePrompt
+          mode="date"
+          label={t('goToDate')}
+          initialValue={new Date()}
+          onPick={(pickedDate) => onChangeDate(toLocalDate(pickedDate))}
+          onClose={() => setIsPromptOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, Row, Text, Touchable } from '../../components';
+import {
+  getEntryState,
+  type CalendarEntry,
+  type StreetGroup,
+} from '../../domain/appointments/calendarEntry';
+import { joinDetails } from '../../domain/text/joinDetails';
+import { useFormat } from '../../hooks/useFormat';
+import { createStyles, mapToStyles, radii, sizes, spacing, TONE_COLORS } from '../../theme';
+import { usePrefetchProperty } from '../property/usePrefetchProperty';
+import { ENTRY_STYLES, useEntryLabels } from './useEntryLabels';
+
+interface StreetTilesProps {
+  group: StreetGroup;
+  isUserShown: boolean;
+  onOpenEntry(entry: CalendarEntry): void;
+}
+
+/** One street of a day in the week view, with a tile for every house. */
+export const StreetTiles = memo(function StreetTiles({
+  group,
+  isUserShown,
+  onOpenEntry,
+}: StreetTilesProps): ReactElement {
+  const prefetchProperty = usePrefetchProperty();
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const washStyles = useWashStyles();
+  const { formatTime } = useFormat();
+  const { getAddressLabel, getStateLabel } = useEntryLabels();
+
+  function renderTile(entry: CalendarEntry, index: number): ReactElement {
+    const state = getEntryState(entry);
+    const { icon, tone } = ENTRY_STYLES[state];
+    const { text } = TONE_COLORS[tone];
+    const time = formatTime(entry.start);
+    const houseNo = <Text variant="bodyStrong">{entry.houseNo}</Text>;
+    return (
+      <Touchable
+        // By position, so that a recycled row keeps its tiles mounted.
+        key={index}
+        aria-label={`${time}, ${getAddressLabel(entry)}, ${getStateLabel(state)}`}
+        onPress={() => onOpenEntry(entry)}
+        onPressIn={() => prefetchProperty(entry.propertyId)}
+        style={[styles.tile, washStyles[tone]]}
+      >
+        {state === 'planned' ? (
+          houseNo
+        ) : (
+          <Row gap="xs">
+            <Icon icon={icon} size={14} color={text} isBold />
+            {houseNo}
+          </Row>
+        )}
+        <Text variant="small" color={text}>
+          {time}
+        </Text>
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={styles.street}>
+      <Text variant="caption" color="secondaryText">
+        {joinDetails([
+          group.street ?? t('errors.notAssigned'),
+          isUserShown ? group.userName : null,
+        ])}
+      </Text>
+      <Row isWrapping>{group.entries.map(renderTile)}</Row>
+    </View>
+  );
+});
+
+const useWashStyles = createStyles(({ colors }) =>
+  mapToStyles(TONE_COLORS, ({ wash }) => ({ backgroundColor: colors[wash] })),
+);
+
+const useStyles = createStyles(({ scale }) => ({
+  street: { gap: spacing.sm, paddingBottom: 14 },
+  tile: {
+    minWidth: 52 * scale,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    padding: spacing.xs,
+    borderRadius: radii.well,
+  },
+}));
