@@ -24,7 +24,9 @@ export function Tabs<Value extends string>({
   const offsets = useRef<Partial<Record<string, number>>>({});
 
   const scrollToSelected = useCallback(() => {
-    const x = Math.max(0, (offsets.current[value ?? ''] ?? 0) - LEADING_SPACE);
+    const offset = offsets.current[value ?? ''];
+    if (offset === undefined) return;
+    const x = Math.max(0, offset - LEADING_SPACE);
     scrollRef.current?.scrollTo({ x, animated: !isMotionReduced });
   }, [value, isMotionReduced]);
 

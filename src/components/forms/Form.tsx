@@ -5,12 +5,19 @@ import { Keyboard } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Button, type ButtonProps } from '../controls/Button';
 import { CheckIcon } from '../icons/customIcons';
+import { FieldFormContext } from './useFormField';
 
-/** Ignores `isValidating`, which no field shows and which would render all of them twice more. */
-function useStableForm<Values>(form: FormikProps<Values>): FormikProps<Values> {
+const VALIDATION_KEYS = ['isValidating'] as const;
+const SUBMISSION_KEYS = [...VALIDATION_KEYS, 'isSubmitting', 'submitCount', 'touched'] as const;
+
+/** Returns the previous `form` while only `ignoredKeys` differ, so that its readers do not render. */
+function useStableForm<Values>(
+  form: FormikProps<Values>,
+  ignoredKeys: readonly (keyof FormikProps<Values>)[],
+): FormikProps<Values> {
   const lastForm = useRef(form);
-  const { isValidating } = lastForm.current;
-  const isUnchanged = shallowEqual(lastForm.current, { ...form, isValidating });
+  const ignoredState = Object.fromEntries(ignoredKeys.map((key) => [key, lastForm.current[key]]));
+  const isUnchanged = shallowEqual(lastForm.current, { ...form, ...ignoredState });
   const stableForm = isUnchanged ? lastForm.current : form;
   useEffect(() => {
     lastForm.current = stableForm;
@@ -25,7 +32,13 @@ export function Form<Values>({
   form: FormikProps<Values>;
   children: ReactNode;
 }): ReactElement {
-  return <FormikProvider value={useStableForm(form)}>{children}</FormikProvider>;
+  // The state of a submission only decides whether a field shows its error.
+  const fieldForm = useStableForm(form, form.isValid ? SUBMISSION_KEYS : VALIDATION_KEYS);
+  return (
+    <FormikProvider value={useStableForm(form, VALIDATION_KEYS)}>
+      <FieldFormContext value={fieldForm}>{children}</FieldFormContext>
+    </FormikProvider>
+  );
 }
 
 export function SubmitButton(props: Partial<Omit<ButtonProps, 'onPress'>>): ReactElement {

@@ -1,13 +1,12 @@
-import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 import { DecimalField, type DecimalFieldProps } from '../fields/DecimalField';
 import { TextField, type TextFieldProps } from '../fields/TextField';
-import { useFormField, type BoundProps, type FormField } from './useFormField';
+import { useFieldForm, useFormField, type BoundProps, type FormField } from './useFormField';
 
 const NUMBER_PATTERN = /^-?\d+(\.\d+)?$/;
 
 function useFormInput<Value>(name: string): FormField<Value> & { onBlur(): void } {
-  const { setFieldTouched } = useFormikContext();
+  const { setFieldTouched } = useFieldForm();
   return { ...useFormField<Value>(name), onBlur: () => void setFieldTouched(name, true, false) };
 }
 

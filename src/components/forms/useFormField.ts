@@ -1,5 +1,5 @@
-import { useFormikContext } from 'formik';
-import { useEffect, useRef, type RefObject } from 'react';
+import type { FormikProps } from 'formik';
+import { createContext, useContext, useEffect, useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { useScrollIntoView } from '../screen/useScrollIntoView';
 
@@ -15,8 +15,21 @@ export interface FormField<Value> {
   frameRef: RefObject<View | null>;
 }
 
+type FieldForm = Pick<FormikProps<unknown>, 'getFieldMeta' | 'submitCount' | 'isSubmitting'> & {
+  setFieldValue(name: string, value: unknown): unknown;
+  setFieldTouched(name: string, isTouched: boolean, shouldValidate: boolean): unknown;
+};
+
+export const FieldFormContext = createContext<FieldForm | null>(null);
+
+export function useFieldForm(): FieldForm {
+  const form = useContext(FieldFormContext);
+  if (!form) throw new Error('A form field must be inside a Form');
+  return form;
+}
+
 export function useFormField<Value>(name: string): FormField<Value> {
-  const { getFieldMeta, setFieldValue, submitCount, isSubmitting } = useFormikContext();
+  const { getFieldMeta, setFieldValue, submitCount, isSubmitting } = useFieldForm();
   const scrollIntoView = useScrollIntoView();
   const frameRef = useRef<View>(null);
   const { value, initialValue, touched, error: fieldError } = getFieldMeta<Value>(name);

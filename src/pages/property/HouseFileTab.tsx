@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { formatAddress } from '../../domain/addresses/addressFormat';
-import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 import { usePreferredWindowText } from '../calendar/usePreferredWindowText';
@@ -25,19 +24,18 @@ export function HouseFileTab({ file, appointmentId }: HouseFileTabProps): ReactE
   return (
     <>
       <HouseSection file={file} />
-      <PropertyDocuments propertyId={file.property.id} appointmentId={appointmentId} />
-      {deferredFile && <RecordSections file={deferredFile} />}
+      {deferredFile && <RecordSections file={deferredFile} appointmentId={appointmentId} />}
     </>
   );
 }
 
 const RecordSections = memo(function RecordSections({
   file,
-}: {
-  file: PropertyFile;
-}): ReactElement {
+  appointmentId,
+}: HouseFileTabProps): ReactElement {
   return (
     <>
+      <PropertyDocuments propertyId={file.property.id} appointmentId={appointmentId} />
       <VisitHistory visits={file.visits} />
       <ContactsSection file={file} />
       <UnitsSection file={file} />
@@ -46,7 +44,7 @@ const RecordSections = memo(function RecordSections({
 });
 
 const HouseSection = memo(function HouseSection({
-  file: { property },
+  file: { property, assignedUserName },
 }: {
   file: PropertyFile;
 }): ReactElement {
@@ -55,7 +53,6 @@ const HouseSection = memo(function HouseSection({
   const { role } = useSession().user;
   const { getFieldLabel, getValueLabel } = useRecordLabels();
   const describeWindow = usePreferredWindowText();
-  const assignedUser = useRecord('user', property.assignedUserId);
   const { id: propertyId, mainHeatSource, preferredWindow, notes } = property;
   const openEditor = (): void => navigation.navigate('PropertyEditor', { propertyId });
 
@@ -85,7 +82,7 @@ const HouseSection = memo(function HouseSection({
       {role === 'master' && (
         <MenuRow
           label={getFieldLabel('property', 'assignedUserId')}
-          value={assignedUser?.name}
+          value={assignedUserName}
           onPress={openEditor}
         />
       )}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SlideToConfirm, useAction } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
@@ -8,7 +8,7 @@ import { finishVisitAsPlanned } from '../../services/visits/visitActions';
 import { useFlatWork } from './useFlatWork';
 import { useOpenNextStop } from './useOpenNextStop';
 
-export function FinishSlider({
+export const FinishSlider = memo(function FinishSlider({
   appointment,
 }: {
   appointment: EntityRecord<'appointment'>;
@@ -41,4 +41,4 @@ export function FinishSlider({
       onConfirm={finishStop}
     />
   );
-}
+});

@@ -1,9 +1,17 @@
 import { listOpenReviewFlags } from '../../database/queries/reviewFlags';
+import type { Database } from '../../database/schema';
 import { getSyncCounts } from '../../database/sync/statusQueries';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 
+async function countAttentionEntries(db: Database): Promise<number> {
+  const [{ errors, conflicts }, reviewFlags] = await Promise.all([
+    getSyncCounts(db),
+    listOpenReviewFlags(db),
+  ]);
+  return errors + conflicts + reviewFlags.length;
+}
+
 /** The number of entries on the sync screen that wait for the user's decision. */
 export function useAttentionCount(): number {
-  const { errors = 0, conflicts = 0 } = useLocalQuery(getSyncCounts) ?? {};
-  return errors + conflicts + (useLocalQuery(listOpenReviewFlags)?.length ?? 0);
+  return useLocalQuery(countAttentionEntries) ?? 0;
 }
