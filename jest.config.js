@@ -34,6 +34,7 @@ const phoneProjects = ['ios', 'android'].map((platform) => ({
   preset: `jest-expo/${platform}`,
   roots,
   testMatch: ['**/*.phone.test.ts?(x)'],
+  transform: { '\\.[jt]sx?$': ['<rootDir>/test/support/phoneTransformer.js', { platform }] },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
     '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
