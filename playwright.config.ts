@@ -8,6 +8,9 @@ process.env.TZ = 'Europe/Berlin';
 // Each worker has a server with its own pool, and PostgreSQL allows 100 connections by default.
 const MAX_WORKER_COUNT = 4;
 
+// A page lives for seconds, too briefly to repay optimizing compilers and early garbage collection.
+const V8_FLAGS = '--liftoff-only --no-maglev --min-semi-space-size=32 --initial-old-space-size=256';
+
 const chromiumOptions = getChromiumOptions();
 
 export default defineConfig({
@@ -25,7 +28,11 @@ export default defineConfig({
     timezoneId: process.env.TZ,
     launchOptions: {
       ...chromiumOptions,
-      args: [...(chromiumOptions.args ?? []), '--use-fake-device-for-media-stream'],
+      args: [
+        ...(chromiumOptions.args ?? []),
+        '--use-fake-device-for-media-stream',
+        `--js-flags=${V8_FLAGS}`,
+      ],
     },
   },
   projects: [

@@ -18,6 +18,8 @@ const DISABLED_FEATURES = [
   'WebUIOmniboxFullPopup',
   'WebUIOmniboxPopup',
   'WebUIReloadButton',
+  // A spare renderer belongs to one context, so most would be started in vain.
+  'SpareRendererForSitePerProcess',
   // This list replaces Playwright's own. These of its entries use the network or affect tests.
   'AimEnabled',
   'AvoidUnnecessaryBeforeUnloadCheckSync',

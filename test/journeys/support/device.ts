@@ -23,25 +23,34 @@ const LAUNCH_TIMEOUT_MS = 60_000;
 const HANDLED_REQUEST_FAILURE = /^Failed to load resource: (net::|.* status of (4\d\d|503))/;
 
 /** A browser context is a new phone: it has its own database, files and settings. */
-export function createDevice(
+export async function createDevice(
   browser: Browser,
   appUrl: string,
   addresses: PreviewAddresses,
   { language = 'en', settings = {}, ...contextOptions }: DeviceOptions,
 ): Promise<BrowserContext> {
-  const localStorage = [
-    { name: ADDRESSES_KEY, value: JSON.stringify(addresses) },
-    { name: `${SECURE_STORAGE_PREFIX}settings`, value: JSON.stringify(settings) },
-  ];
-  return browser.newContext({
+  const device = await browser.newContext({
     baseURL: appUrl,
     viewport: VIEWPORTS.phone,
     locale: language === 'de' ? 'de-DE' : 'en-GB',
     permissions: ['camera'],
     reducedMotion: 'reduce',
-    storageState: { cookies: [], origins: [{ origin: appUrl, localStorage }] },
     ...contextOptions,
   });
+  // The `storageState` option would start another renderer process to write these.
+  await device.addInitScript(setStorageDefaults, {
+    [ADDRESSES_KEY]: addresses,
+    [`${SECURE_STORAGE_PREFIX}settings`]: settings,
+  });
+  return device;
+}
+
+/** Runs in the browser, before the scripts of each page. */
+function setStorageDefaults(valuesByKey: Record<string, object>): void {
+  if (location.protocol === 'about:') return;
+  for (const [key, value] of Object.entries(valuesByKey)) {
+    if (localStorage.getItem(key) === null) localStorage.setItem(key, JSON.stringify(value));
+  }
 }
 
 export function collectErrors(device: BrowserContext, serverUrl: string, errors: string[]): void {
