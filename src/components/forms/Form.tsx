@@ -8,7 +8,13 @@ import { CheckIcon } from '../icons/customIcons';
 import { FieldFormContext } from './useFormField';
 
 const VALIDATION_KEYS = ['isValidating'] as const;
-const SUBMISSION_KEYS = [...VALIDATION_KEYS, 'isSubmitting', 'submitCount', 'touched'] as const;
+const SUBMISSION_KEYS = [
+  ...VALIDATION_KEYS,
+  'isSubmitting',
+  'submitCount',
+  'touched',
+  'getFieldMeta',
+] as const;
 
 /** Returns the previous `form` while only `ignoredKeys` differ, so that its readers do not render. */
 function useStableForm<Values>(
