@@ -1,9 +1,11 @@
 import { digest } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
 import { openDatabaseAsync } from 'expo-sqlite';
+import type { SqliteConnection } from '../ports/sqlite';
 import { cryptography } from './cryptography';
 import { secureStorage } from './secureStorage';
 import { sqlite } from './sqlite';
+import { MAX_IDLE_STATEMENT_COUNT } from './statementCache';
 
 jest.mock('expo-crypto');
 jest.mock('expo-secure-store', () => ({
@@ -25,17 +27,61 @@ test('cryptography writes each byte of a digest as two hex digits', async () => 
 });
 
 describe('sqlite', () => {
-  const database = { getAllAsync: jest.fn(async () => [{ id: 1 }]) };
-  beforeEach(() => jest.mocked(openDatabaseAsync).mockResolvedValue(database as never));
+  const finalizedSql: string[] = [];
+  const database = {
+    prepareAsync: jest.fn(async (sql: string) => ({
+      async executeAsync([id]: unknown[]) {
+        if (id === 'invalid') throw new Error('constraint failed');
+        return { getAllAsync: async () => [{ id }] };
+      },
+      finalizeAsync: async () => finalizedSql.push(sql),
+    })),
+    closeAsync: jest.fn(),
+  };
+  let connection: SqliteConnection;
 
-  test('each caller gets its own native connection', async () => {
-    await sqlite.openDatabase('user.db');
+  beforeEach(async () => {
+    finalizedSql.length = 0;
+    database.prepareAsync.mockClear();
+    jest.mocked(openDatabaseAsync).mockResolvedValue(database as never);
+    connection = await sqlite.openDatabase('user.db');
+  });
+
+  test('each caller gets its own native connection', () => {
     expect(openDatabaseAsync).toHaveBeenCalledWith('user.db', { useNewConnection: true });
   });
 
   test('executeQuery binds its parameters and returns the rows', async () => {
-    const connection = await sqlite.openDatabase('user.db');
     expect(await connection.executeQuery('select ? as id', [1])).toEqual([{ id: 1 }]);
-    expect(database.getAllAsync).toHaveBeenCalledWith('select ? as id', [1]);
+  });
+
+  test('a repeated query is prepared once', async () => {
+    await connection.executeQuery('select ? as id', [1]);
+    await connection.executeQuery('select ? as id', [2]);
+    expect(database.prepareAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('overlapping queries do not share a statement', async () => {
+    await connection.executeQuery('select ? as id', [1]);
+    await Promise.all([2, 3].map((id) => connection.executeQuery('select ? as id', [id])));
+    expect(database.prepareAsync).toHaveBeenCalledTimes(2);
+  });
+
+  test('a failed statement is finalized', async () => {
+    await expect(connection.executeQuery('select ?', ['invalid'])).rejects.toThrow('constraint');
+    expect(finalizedSql).toEqual(['select ?']);
+  });
+
+  test('the least recently used statement is finalized when the cache is full', async () => {
+    for (let index = 0; index <= MAX_IDLE_STATEMENT_COUNT; index++) {
+      await connection.executeQuery(`select ${index}`, []);
+    }
+    expect(finalizedSql).toEqual(['select 0']);
+  });
+
+  test('close finalizes the cached statements', async () => {
+    await connection.executeQuery('select 1', []);
+    await connection.close();
+    expect(finalizedSql).toEqual(['select 1']);
   });
 });

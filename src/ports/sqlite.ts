@@ -1,6 +1,6 @@
 export type SqlValue = string | number | null | Uint8Array;
 
-/** One connection. The caller serialises statements and manages transactions. */
+/** One connection. The caller manages transactions, and lets only selects overlap. */
 export interface SqliteConnection {
   /** Runs one statement and returns its rows, if any. */
   executeQuery<Row>(sql: string, parameters: readonly SqlValue[]): Promise<Row[]>;
