@@ -1,5 +1,6 @@
 import { type PropsWithChildren, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useDelayedFlag } from '../../hooks/useDelayedFlag';
 import { radii, sizes, spacing, textVariants, useTheme, type ColorName } from '../../theme';
 import { Text } from '../content/Text';
 import { estimateTextWidth } from '../content/textWidth';
@@ -22,6 +23,8 @@ export interface ButtonProps extends Action {
 }
 
 const ICON_AND_PADDING_WIDTH = 84;
+/** A local save ends before this, so its spinner would only flash. */
+const SPINNER_DELAY_MS = 200;
 
 const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
   main: 'onPrimary',
@@ -36,7 +39,7 @@ export function Button({
   icon,
   variant = 'main',
   isCompact,
-  isBusy,
+  isBusy = false,
   isDisabled,
   accessibilityLabel = label,
 }: ButtonProps): ReactElement {
@@ -53,7 +56,8 @@ export function Button({
   // A long label gets the icon's space before it wraps.
   const shownIcon = labelWidth + ICON_AND_PADDING_WIDTH <= useContentWidth() ? icon : undefined;
   const hasWell = variant === 'main' && !isCompact && shownIcon !== undefined;
-  const glyph = isBusy ? (
+  const isSpinnerShown = useDelayedFlag(isBusy, SPINNER_DELAY_MS);
+  const glyph = isSpinnerShown ? (
     <ActivityIndicator aria-hidden color={colors[color]} />
   ) : (
     shownIcon && <Icon icon={shownIcon} color={color} />
