@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useToast } from '../../components';
 import { findLocalValue, saveLocalValue } from '../../database/queries/localValues';
 import { DEFAULT_WORK_FILTER, type WorkFilter } from '../../domain/openWork/openWork';
@@ -23,10 +23,12 @@ export function useWorkFilter(): WorkFilterProps | undefined {
     if (editedFilter) saveLocalValue(store.db, STORAGE_KEY, editedFilter).catch(showError);
   }, [store, editedFilter, showError]);
 
-  if (storedFilter === undefined) return undefined;
-  const filter = editedFilter ?? { ...DEFAULT_WORK_FILTER, ...storedFilter };
-  return {
-    filter: user.role === 'master' ? filter : { ...filter, userId: null },
-    onChange: (changes) => setEditedFilter((current) => ({ ...(current ?? filter), ...changes })),
-  };
+  return useMemo(() => {
+    if (storedFilter === undefined) return undefined;
+    const filter = editedFilter ?? { ...DEFAULT_WORK_FILTER, ...storedFilter };
+    return {
+      filter: user.role === 'master' ? filter : { ...filter, userId: null },
+      onChange: (changes) => setEditedFilter((current) => ({ ...(current ?? filter), ...changes })),
+    };
+  }, [storedFilter, editedFilter, user.role]);
 }
