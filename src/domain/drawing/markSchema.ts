@@ -45,6 +45,7 @@ function hasId(value: unknown): value is UnknownObject {
 
 function isMark(value: unknown): value is Mark {
   if (!hasId(value)) return false;
+  if ('originId' in value && !isText(value.originId, LIMITS.shortTextLength)) return false;
   if (!isOneOf(value.color, INK_COLORS)) return false;
   if (!isNumberBetween(value.size, 1, CANVAS_LONG_SIDE)) return false;
   if (isOneOf(value.kind, STROKE_KINDS)) return isCoordinateList(value.coordinates);

@@ -18,6 +18,8 @@ export type Stamp = (typeof STAMPS)[number];
 /** A changed mark gets a new id, so that merging by id never has to choose between versions. */
 interface BaseMark {
   id: string;
+  /** The id that a changed mark was first drawn with. */
+  originId?: string;
   color: InkColor;
   /** A stroke's width, a text's font size or a stamp's side. */
   size: number;
@@ -45,6 +47,10 @@ export interface StampMark extends BaseMark, Point {
 
 export type MovableMark = TextMark | StampMark;
 export type Mark = StrokeMark | MovableMark;
+
+export function getOriginId({ id, originId }: Mark): string {
+  return originId ?? id;
+}
 
 export function isMovable(mark: Mark): mark is MovableMark {
   return mark.kind === 'text' || mark.kind === 'stamp';

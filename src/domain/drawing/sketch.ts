@@ -1,6 +1,6 @@
 import { clipBox, expandBox, getBoundingBox, getCenter, type Box, type Size } from './geometry';
 import { getMarkBox } from './markBounds';
-import { CANVAS_LONG_SIDE, type Mark } from './marks';
+import { CANVAS_LONG_SIDE, getOriginId, type Mark } from './marks';
 
 export const SKETCH_SIZE: Size = { width: CANVAS_LONG_SIDE, height: CANVAS_LONG_SIDE };
 
@@ -17,7 +17,13 @@ export interface SketchChanges {
 
 export const NO_SKETCH_CHANGES: SketchChanges = { addedMarks: [], removedIds: [] };
 
+/** Two devices can each change the same mark. The change that was merged last is shown. */
 export function listMarks(paths: readonly SketchPath[]): Mark[] {
+  const marksByOriginId = new Map(listVariants(paths).map((mark) => [getOriginId(mark), mark]));
+  return [...marksByOriginId.values()];
+}
+
+function listVariants(paths: readonly SketchPath[]): Mark[] {
   return paths.filter((path): path is Mark => !('deleted' in path));
 }
 
@@ -31,10 +37,14 @@ export function computeSketchChanges(
   marks: readonly Mark[],
 ): SketchChanges {
   const storedIds = new Set(listMarks(storedPaths).map(({ id }) => id));
+  const unchangedOriginIds = new Set(marks.filter(({ id }) => storedIds.has(id)).map(getOriginId));
   const currentIds = new Set(marks.map(({ id }) => id));
   return {
     addedMarks: marks.filter(({ id }) => !storedIds.has(id)),
-    removedIds: [...storedIds].filter((id) => !currentIds.has(id)),
+    // With the hidden variants of an erased mark, which would otherwise take its place.
+    removedIds: listVariants(storedPaths)
+      .filter((mark) => !currentIds.has(mark.id) && !unchangedOriginIds.has(getOriginId(mark)))
+      .map(({ id }) => id),
   };
 }
 

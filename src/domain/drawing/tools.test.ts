@@ -100,7 +100,7 @@ test('a dragged text moves and gets a new id', () => {
       'text',
     ),
   ).toEqual({
-    marks: [LINE, STAMP, { ...TEXT, id: 'new', x: 300, y: 400 }],
+    marks: [LINE, STAMP, { ...TEXT, id: 'new', originId: 'text', x: 300, y: 400 }],
   });
 });
 

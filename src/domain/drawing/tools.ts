@@ -2,6 +2,7 @@ import { clampNumber } from '../numbers/clampNumber';
 import { clipBox, containsPoint, getCenter, getDistance, type Point, type Size } from './geometry';
 import { getMarkBox, listTouchedMarks } from './markBounds';
 import {
+  getOriginId,
   isMovable,
   roundPoint,
   toCoordinates,
@@ -60,7 +61,10 @@ export function canMoveMarks(tool: Tool): boolean {
 
 export function replaceMark(marks: readonly Mark[], id: string, replacement: Mark | null): Mark[] {
   const otherMarks = marks.filter((mark) => mark.id !== id);
-  return replacement ? [...otherMarks, replacement] : otherMarks;
+  if (!replacement) return otherMarks;
+  const replacedMark = marks.find((mark) => mark.id === id);
+  const origin = replacedMark && { originId: getOriginId(replacedMark) };
+  return [...otherMarks, { ...replacement, ...origin }];
 }
 
 /** Returns null if `trace` has no effect. `id` is for the mark that it creates or changes. */
