@@ -1,14 +1,17 @@
 import { strToU8, zipSync } from 'fflate';
 import { formatColumnLetter } from '../../server/import/table/columnLetter';
 
-type WorkbookCell = string | number | Date;
+type WorkbookCell = string | number | Date | { formattedNumber: number };
 
 const RELATIONSHIPS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 const UNIX_EPOCH_SERIAL = 25_569;
 const DAY_MS = 86_400_000;
 
-/** Builds an xlsx file from the rows of each sheet. A hole in an array is a missing row or cell. */
-export function buildWorkbook(sheets: Record<string, WorkbookCell[][]>): Buffer {
+/**
+ * Builds an xlsx file from the rows of each sheet. A hole in an array is a missing row or cell.
+ * Each `formattedNumber` has the format `formatCode`.
+ */
+export function buildWorkbook(sheets: Record<string, WorkbookCell[][]>, formatCode = '0'): Buffer {
   const names = Object.keys(sheets);
   const sheetTags = names.map(
     (name, id) => `<sheet name="${name}" sheetId="${id}" r:id="s${id}"/>`,
@@ -20,8 +23,7 @@ export function buildWorkbook(sheets: Record<string, WorkbookCell[][]>): Buffer 
   const entries = {
     'xl/workbook.xml': `<workbook xmlns:r="${RELATIONSHIPS}"><sheets>${sheetTags.join('')}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${relationshipTags.join('')}<Relationship Id="styles" Type="${RELATIONSHIPS}/styles" Target="styles.xml"/></Relationships>`,
-    'xl/styles.xml':
-      '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>',
+    'xl/styles.xml': `<styleSheet><numFmts><numFmt numFmtId="164" formatCode="${formatCode.replaceAll('"', '&quot;')}"/></numFmts><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/><xf numFmtId="164"/></cellXfs></styleSheet>`,
     ...Object.fromEntries(names.map((name, id) => [`xl/${id}.xml`, buildSheet(sheets[name])])),
   };
   const files = Object.entries(entries).map(([path, xml]) => [path, strToU8(xml)]);
@@ -42,5 +44,7 @@ function buildCell(cell: WorkbookCell, address: string): string {
   if (typeof cell === 'string')
     return `<c r="${address}" t="inlineStr"><is><t>${cell}</t></is></c>`;
   if (typeof cell === 'number') return `<c r="${address}"><v>${cell}</v></c>`;
+  if ('formattedNumber' in cell)
+    return `<c r="${address}" s="2"><v>${cell.formattedNumber}</v></c>`;
   return `<c r="${address}" s="1"><v>${cell.getTime() / DAY_MS + UNIX_EPOCH_SERIAL}</v></c>`;
 }

@@ -80,6 +80,19 @@ test.each(
   expect(await readResult(content)).toEqual(await readResult(CLEAN_TEXT));
 });
 
+test.each([
+  [417, '00000', '00417'],
+  [1234567, '00000', '1234567'],
+  [417, '#0000', '0417'],
+  [417, '"KD-"00000', 'KD-00417'],
+  [3417, '00\\-000', '03-417'],
+  [417, '#,##0.00', '417'],
+])('reads the customer number %i in the format %s as %s', async (number, format, expected) => {
+  const rows = [HEADER, [{ formattedNumber: number }, ...ROWS[0].slice(1)]];
+  const { properties } = await readResult(buildWorkbook({ Kunden: rows }, format));
+  expect(properties).toMatchObject([{ customerNo: expected }]);
+});
+
 test('reads UTF-8 in which a single letter is not ASCII', async () => {
   const { properties } = await readResult(`Straße;Ort${'\nRing 1;Bingen'.repeat(100)}`);
   expect(properties).toMatchObject([{ street: 'Ring' }]);

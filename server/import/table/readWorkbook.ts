@@ -1,9 +1,10 @@
-import { strFromU8, unzipSync } from 'fflate';
+import { strFromU8, unzipSync, type Unzipped } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { AppError } from '../../../src/domain/errors/appError';
 import { BYTES_PER_MEGABYTE, IMPORT_LIMITS } from '../../../src/domain/import/importLimits';
 import { parseColumnLetter } from './columnLetter';
 import { findTableStart } from './findHeader';
+import { convertPaddedNumbers } from './paddedNumbers';
 import { recognizeColumns } from './recognizeColumns';
 import {
   checkDimensions,
@@ -35,8 +36,9 @@ export async function readWorkbook(bytes: Buffer): Promise<Table> {
 async function readSheets(bytes: Buffer): Promise<{ name: string; table: Table }[]> {
   try {
     checkUnpackedSize(bytes);
-    checkCellAddresses(bytes);
-    const sheets = await readXlsxFile(bytes);
+    const entries = unzipSync(bytes, { filter: ({ name }) => /\.(xml|rels)$/.test(name) });
+    checkCellAddresses(entries);
+    const sheets = await readXlsxFile(convertPaddedNumbers(entries) ?? bytes);
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
       table: data.map((values) => values.map(convertCell)),
@@ -64,8 +66,7 @@ function checkUnpackedSize(bytes: Buffer): void {
 }
 
 /** The reader pads a sheet to a rectangle, so one distant cell could exhaust the memory. */
-function checkCellAddresses(bytes: Buffer): void {
-  const entries = unzipSync(bytes, { filter: ({ name }) => name.endsWith('.xml') });
+function checkCellAddresses(entries: Unzipped): void {
   for (const entry of Object.values(entries)) {
     const xml = strFromU8(entry);
     if (!xml.includes('sheetData')) continue;
