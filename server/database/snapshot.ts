@@ -21,12 +21,22 @@ export async function* readBatches<Table extends keyof ServerTables, Row>(
   snapshot: ServerDatabase,
   query: SelectQueryBuilder<ServerTables, Table, Row>,
 ): AsyncGenerator<Row[]> {
-  const cursor = sql.id(randomUUID());
-  await sql`declare ${cursor} no scroll cursor for ${query}`.execute(snapshot);
-  const fetchStatement = sql<Row>`fetch ${sql.lit(BATCH_ROW_COUNT)} from ${cursor}`;
+  const cursorName = randomUUID();
+  await sql`declare ${sql.id(cursorName)} no scroll cursor for ${query}`.execute(snapshot);
+  yield* fetchBatches<Row>(snapshot, cursorName, BATCH_ROW_COUNT);
+}
+
+/** Yields the rows of a cursor that `snapshot` has declared. */
+export async function* fetchBatches<Row>(
+  snapshot: ServerDatabase,
+  cursorName: string,
+  batchRowCount: number,
+): AsyncGenerator<Row[]> {
+  const fetchStatement = sql<Row>`fetch ${sql.lit(batchRowCount)} from ${sql.id(cursorName)}`;
   while (true) {
-    const { rows } = await fetchStatement.execute(snapshot);
-    if (rows.length === 0) return;
-    yield rows;
+    // Moved out of pg's result, which would keep them alive until a full garbage collection.
+    const rows = (await fetchStatement.execute(snapshot)).rows.splice(0);
+    if (rows.length > 0) yield rows;
+    if (rows.length < batchRowCount) return;
   }
 }

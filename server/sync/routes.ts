@@ -3,6 +3,7 @@ import * as yup from 'yup';
 import { timestampSchema } from '../../src/domain/entities/schemas';
 import { recordDeviceSync } from '../auth/devices';
 import type { ServerContext } from '../context';
+import { encodeBody } from '../http/encodeBody';
 import { parseInput } from '../http/validation';
 import { pullChanges } from './pull/pullChanges';
 import { pushOperations } from './push/pushOperations';
@@ -15,9 +16,14 @@ export function registerSyncRoutes(app: FastifyInstance, context: ServerContext)
 
   app.get('/sync/pull', async (request, reply) => {
     const { since } = parseInput(pullQuerySchema, request.query);
-    const json = await pullChanges(context.db, request.principal, since);
+    const { content, headers = {} } = await pullChanges(
+      context.db,
+      request.principal,
+      since,
+      (pieces) => encodeBody(request, pieces),
+    );
     await recordDeviceSync(context, request.principal.deviceId);
-    return reply.type('application/json').header('cache-control', 'no-store').send(json);
+    return reply.type('application/json; charset=utf-8').headers(headers).send(content);
   });
 
   app.post('/sync/compare', (request) => compareRecords(context, request.principal, request.body));

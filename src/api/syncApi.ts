@@ -1,5 +1,6 @@
 import type { AxiosRequestConfig } from 'axios';
 import { AppError } from '../domain/errors/appError';
+import { parsePage } from '../domain/sync/pageText';
 import {
   buildFilePath,
   type ComparisonRequest,
@@ -23,9 +24,13 @@ export function requestPush(api: ApiClient, request: PushRequest): Promise<PushR
   return requestJson(api, 'results', { method: 'POST', url: '/sync/push', data: request, timeout });
 }
 
-export function requestPull(api: ApiClient, since: string | null): Promise<PullResponse> {
-  const params = since === null ? {} : { since };
-  return requestJson(api, 'since', { url: '/sync/pull', params, timeout: PULL_TIMEOUT_MS });
+export function requestPull(api: ApiClient, since: string | null): Promise<PullResponse<string>> {
+  return requestJson(api, 'since', {
+    url: '/sync/pull',
+    params: since === null ? {} : { since },
+    timeout: PULL_TIMEOUT_MS,
+    transformResponse: (text, _headers, status) => (status === 200 ? parsePage(text) : text),
+  });
 }
 
 export function requestComparison(

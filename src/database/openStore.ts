@@ -1,5 +1,6 @@
 import { Kysely } from 'kysely';
 import type { SqliteConnection } from '../ports/sqlite';
+import { buildCacheSizeSql, CACHE_KILOBYTES } from './cacheSize';
 import { columnDecoderPlugin } from './columnCodec';
 import { migrateDatabase } from './migrations/migrate';
 import type { DeviceSchema, TableName } from './schema';
@@ -16,8 +17,7 @@ const CONNECTION_SETTINGS = `
   -- A first sync is checkpointed every 64 MB, and the log then shrinks to 8 MB.
   PRAGMA wal_autocheckpoint = 4000;
   PRAGMA journal_size_limit = 8000000;
-  -- 32 MB hold the search indexes.
-  PRAGMA cache_size = -32000;
+  ${buildCacheSizeSql(CACHE_KILOBYTES)};
   PRAGMA temp_store = MEMORY;
 `;
 

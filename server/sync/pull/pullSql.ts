@@ -28,7 +28,8 @@ export const PAGE_BOUNDS_SQL = `
     array_agg(distinct source collate "C") as sources,
     count(*) = $4 or max("offset") >= $5 as "isFull"
   from (
-    select stamp, source, sum("jsonLength") over (order by stamp) - "jsonLength" as "offset"
+    select stamp, source,
+      sum("jsonLength") over (order by stamp rows unbounded preceding) - "jsonLength" as "offset"
     from (${STAMP_QUERIES.join(' union all ')} order by stamp limit $4) as candidate
   ) as positioned`;
 
@@ -36,7 +37,7 @@ export const RECORD_COUNT_SQL = `select ${ENTITY_NAMES.map(
   (entity) => `(select count(*) from "${entity}" where ${IS_VISIBLE})`,
 ).join(' + ')} as total`;
 
-/** Serialises each source's rows up to the stamp $4 into one JSON text. */
+/** Serialises the rows up to the stamp $4: each record into one JSON text, and all removals too. */
 export function buildPageSql(sources: PageSource[]): string {
   return sources
     .map((source) => (source === REMOVALS ? REMOVALS_SQL : buildRowsSql(source)))
@@ -60,8 +61,7 @@ function buildRowsSql(entity: EntityName): string {
     (name) => `coalesce(${buildJsonValueSql(entity, name)}, 'null')`,
   );
   return `
-    select '${entity}' as source,
-      '[[' || string_agg(concat_ws(',', ${values.join(', ')}), '],[') || ']]' as json
+    select '${entity}' as source, '[' || concat_ws(',', ${values.join(', ')}) || ']' as json
     from "${entity}" where ${IS_VISIBLE} and stamp <= $4`;
 }
 

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { ENTITY_NAMES } from '../../domain/entities/registry';
+import { buildCacheSizeSql, CACHE_KILOBYTES, FIRST_SYNC_CACHE_KILOBYTES } from '../cacheSize';
 import type { Database } from '../schema';
 
 /**
@@ -7,6 +8,7 @@ import type { Database } from '../schema';
  * first sync would otherwise rewrite most of every index. `db` must be a transaction.
  */
 export async function deferIndexes(db: Database): Promise<void> {
+  await sql.raw(buildCacheSizeSql(FIRST_SYNC_CACHE_KILOBYTES)).execute(db);
   const { rows } = await sql<{ name: string }>`
     insert into deferredIndex
     select name, sql from sqlite_schema
@@ -19,4 +21,5 @@ export async function deferIndexes(db: Database): Promise<void> {
 export async function buildDeferredIndexes(db: Database): Promise<void> {
   const rows = await db.deleteFrom('deferredIndex').returning('definition').execute();
   for (const { definition } of rows) await sql.raw(definition).execute(db);
+  await sql.raw(buildCacheSizeSql(CACHE_KILOBYTES)).execute(db);
 }

@@ -1,5 +1,6 @@
 import type { UntypedValues } from '../../domain/entities/validation';
 import { AppError } from '../../domain/errors/appError';
+import { serializeRows } from '../../domain/sync/pageText';
 import type { OperationResult, PushResponse } from '../../domain/sync/protocol';
 import { expandMergeGroups, pickFields } from '../../domain/sync/recordValues';
 import { encodeRow } from '../columnCodec';
@@ -33,7 +34,7 @@ export async function savePushResults(
     .deleteFrom('syncOp')
     .where('sequence', 'in', buildValueList(acknowledgedSequences))
     .execute();
-  await saveServerChanges(db, response);
+  await saveServerChanges(db, serializeRows(response));
   await refreshRollups(db, operations);
   const { cursor } = await getSyncState(db);
   await saveSyncState(db, { epoch: response.epoch, cursor: cursor ?? INITIAL_CURSOR });

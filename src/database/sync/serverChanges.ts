@@ -8,23 +8,28 @@ import { saveWithPendingEdits } from './pendingEdits';
 import { buildValueList } from './recordRows';
 import { refreshUnsentRollups } from './rollups';
 
-/** Stores what the server sent. Entities and fields that this app does not know are skipped. */
+/**
+ * Stores what the server sent, and returns the number of rows. Entities and fields that this app
+ * does not know are skipped.
+ */
 export async function saveServerChanges(
   db: Database,
-  { changes, removed }: RecordChanges,
-): Promise<void> {
+  { changes, removed }: RecordChanges<string>,
+): Promise<number> {
+  let rowCount = 0;
   const queuedEntities = await db.selectFrom('syncOp').select('entity').distinct().execute();
   for (const entity of ENTITY_NAMES) {
     const removedIds = removed[entity];
     if (removedIds) await removeRecords(db, entity, removedIds);
     const entityChanges = changes[entity];
     if (!entityChanges) continue;
-    await replaceRows(db, entity, entityChanges);
+    rowCount += await replaceRows(db, entity, entityChanges);
     if (queuedEntities.some((queued) => queued.entity === entity)) {
       await reapplyPendingEdits(db, entity, entityChanges);
     }
     if (queuedEntities.length > 0) await refreshUnsentRollups(db, entity);
   }
+  return rowCount;
 }
 
 /** False for a record with waiting operations, and for a new one that the server has refused. */
@@ -59,22 +64,24 @@ export async function removeRecords(
 async function replaceRows(
   db: Database,
   entity: EntityName,
-  { fields, rows }: EntityChanges,
-): Promise<void> {
+  { fields, rows }: EntityChanges<string>,
+): Promise<number> {
   const columns = listColumnNames(entity);
   const values = columns.map((name) => buildColumnValue(entity, name, fields.indexOf(name)));
   await db
     .replaceInto(entity)
     .columns(columns as never[])
-    // Without `materialized`, SQLite would convert a row again for each of its columns.
+    // Without the offset, SQLite would flatten the subquery and convert a row for each column.
     .expression(
       sql`
-        with pulled as materialized (
-          select jsonb(value) as value from json_each(${JSON.stringify(rows)})
-        )
-        select ${sql.join(values)} from pulled`,
+        select ${sql.join(values)}
+        from (select jsonb(value) as value from json_each(${rows}) limit -1 offset 0)`,
     )
     .execute();
+  const { rowCount } = await db
+    .selectNoFrom(sql<number>`changes()`.as('rowCount'))
+    .executeTakeFirstOrThrow();
+  return rowCount;
 }
 
 /** `index` is -1 for a field that an older server does not send. */
@@ -88,15 +95,15 @@ function buildColumnValue(entity: EntityName, name: string, index: number): RawB
 async function reapplyPendingEdits(
   db: Database,
   entity: EntityName,
-  { fields, rows }: EntityChanges,
+  { fields, rows }: EntityChanges<string>,
 ): Promise<void> {
-  const idIndex = fields.indexOf('id');
+  const id = buildColumnValue(entity, 'id', fields.indexOf('id'));
   const pendingIds = db
     .selectFrom('syncOp')
     .select('recordId')
     .where('entity', '=', entity)
     .where('state', '=', 'waiting')
-    .where('recordId', 'in', buildValueList(rows.map((row) => row[idIndex] as string)));
+    .where('recordId', 'in', sql<string>`(select ${id} from json_each(${rows}))`);
   const serverCopies = await db
     .selectFrom(entity)
     .selectAll()

@@ -14,7 +14,7 @@ export interface FileReference extends RecordReference {
 
 export interface SyncOperation extends RecordReference {
   id: string;
-  /** `recover` sends a restored server the record at `baseVersion`, with no fields if deleted. */
+  /** `recover` sends a restored server the record at `baseVersion`, or a deletion's payload. */
   op: 'upsert' | 'delete' | 'recover';
   /** The server version that the edit was made on; 0 for a new record. */
   baseVersion: number;
@@ -45,13 +45,14 @@ export interface OperationResult {
   recordId?: string;
 }
 
-export interface EntityChanges {
+/** `Rows` is `string` where the rows are kept as JSON text. */
+export interface EntityChanges<Rows = unknown[][]> {
   fields: string[];
-  rows: unknown[][];
+  rows: Rows;
 }
 
-export interface RecordChanges {
-  changes: Partial<Record<EntityName, EntityChanges>>;
+export interface RecordChanges<Rows = unknown[][]> {
+  changes: Partial<Record<EntityName, EntityChanges<Rows>>>;
   /** Records that were deleted or that the user no longer sees. Applied before `changes`. */
   removed: Partial<Record<EntityName, string[]>>;
 }
@@ -62,7 +63,7 @@ export interface PushResponse extends RecordChanges {
   epoch: string;
 }
 
-export interface PullResponse extends RecordChanges {
+export interface PullResponse<Rows = unknown[][]> extends RecordChanges<Rows> {
   since: string;
   more: boolean;
   /** The `since` that the next page has if nothing changes, unless that page is the last. */

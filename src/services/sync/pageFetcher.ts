@@ -4,7 +4,7 @@ import type { PullResponse } from '../../domain/sync/protocol';
 
 interface PageRequest {
   cursor: string | null;
-  response: Promise<PullResponse>;
+  response: Promise<PullResponse<string>>;
 }
 
 /**
@@ -14,7 +14,7 @@ interface PageRequest {
 export function createPageFetcher(
   api: ApiClient,
   firstCursor: string | null,
-): () => Promise<PullResponse> {
+): () => Promise<PullResponse<string>> {
   function sendRequest(cursor: string | null): PageRequest {
     const response = requestPull(api, cursor);
     // A failure is handled when the page is awaited.

@@ -13,7 +13,7 @@ const SCHEMA_SIGNATURE = ENTITY_NAMES.map((name) => `${name}(${listFieldNames(na
 /** Pulls until no more changes remain. Each page commits with its cursor, so it can resume. */
 export async function pullPages(
   { store, api, platform }: SyncContext,
-  onPageSaved: (state: SyncState, page: PullResponse) => void,
+  onPageSaved: (state: SyncState, page: PullResponse<string>) => void,
 ): Promise<void> {
   let state = await getSyncState(store.db);
   // An updated app needs the fields that its earlier version skipped.
@@ -28,21 +28,27 @@ export async function pullPages(
     if (state.epoch !== null && page.epoch !== state.epoch)
       throw createEpochChangedError(page.epoch);
 
-    const newState = advanceState(state, page, platform.clock.getNow());
-    await store.write(async ({ db }) => {
+    state = await store.write(async ({ db }) => {
       if (isFirstSync && page.more) await deferIndexes(db);
-      await saveServerChanges(db, page);
+      const rowCount = await saveServerChanges(db, page);
       if (isFirstSync && !page.more) await buildDeferredIndexes(db);
+      const newState = advanceState(state, page, rowCount, platform.clock.getNow());
       await saveSyncState(db, newState);
+      return newState;
     });
-    state = newState;
     onPageSaved(state, page);
+    // Settled requests still refer to the page, and would keep megabytes of rows from being freed.
+    page.changes = {};
     if (!page.more) return;
   }
 }
 
-function advanceState(state: SyncState, page: PullResponse, now: Date): SyncState {
-  const rowCount = Object.values(page.changes).reduce((sum, { rows }) => sum + rows.length, 0);
+function advanceState(
+  state: SyncState,
+  page: PullResponse<string>,
+  rowCount: number,
+  now: Date,
+): SyncState {
   return {
     cursor: page.since,
     epoch: page.epoch,

@@ -1,0 +1,41 @@
+import type { EntityName } from '../../../src/domain/entities/registry';
+import type { PullResponse } from '../../../src/domain/sync/protocol';
+import { listColumnNames } from '../../../src/domain/sync/recordValues';
+import { REMOVALS, type PageSource } from './pullSql';
+
+export interface PageRow {
+  source: PageSource;
+  json: string | null;
+}
+
+export type PagePosition = Omit<PullResponse, 'changes' | 'removed'>;
+
+/**
+ * Yields the JSON text of a `PullResponse`, with each entity's rows on a line of their own for
+ * `parsePage`. In `batches`, the rows of one source must follow one another.
+ */
+export async function* serializePage(
+  batches: AsyncIterable<PageRow[]>,
+  position: PagePosition,
+): AsyncGenerator<string> {
+  let openEntity: EntityName | undefined;
+  let removedJson = '{}';
+  yield '{"changes":{';
+  for await (const rows of batches) {
+    let text = '';
+    for (const { source, json } of rows) {
+      if (source === REMOVALS) {
+        removedJson = json ?? removedJson;
+      } else if (source === openEntity) {
+        text += `,${json}`;
+      } else {
+        if (openEntity) text += ']\n},';
+        text += `"${source}":{"fields":${JSON.stringify(listColumnNames(source))},"rows":\n[${json}`;
+        openEntity = source;
+      }
+    }
+    yield text;
+  }
+  if (openEntity) yield ']\n}';
+  yield `},"removed":${removedJson},${JSON.stringify(position).slice(1)}`;
+}
