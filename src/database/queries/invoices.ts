@@ -47,6 +47,7 @@ export async function findCancellation(
     .selectFrom('invoice')
     .selectAll()
     .where('cancelsInvoiceId', '=', invoiceId)
+    .where(IS_COUNTED)
     .executeTakeFirst();
   return cancellation ?? null;
 }

@@ -1,17 +1,22 @@
 import { randomUUID } from 'node:crypto';
+import Papa from 'papaparse';
 import { addCustomer, FIRM, ITEMS } from '../../../test/support/documentFixture';
 import { setUpSyncFixture } from '../../../test/support/syncFixture';
 import { buildCreate, buildUpdate } from '../../../test/support/syncRequests';
 import { logInTestAccount } from '../../../test/support/testAccounts';
+import { syncDevices, type TestDevice } from '../../../test/support/testDevice';
 import { listCashDays } from '../../database/queries/invoices';
+import { listOpenReviewFlags } from '../../database/queries/reviewFlags';
+import type { EntityRecord } from '../../domain/entities/registry';
+import { sumAmounts } from '../../domain/invoices/invoiceTotals';
 import { writeDocuments } from '../documents/documentTransaction';
 import { renderPendingPdfs } from '../documents/pdfRendering';
-import { cancelInvoice } from './issueInvoice';
+import { cancelInvoice, correctInvoice, issueInvoice } from './issueInvoice';
 
 const { fixture, pushAs, openDevice } = setUpSyncFixture();
 beforeEach(() => pushAs('master', buildUpdate('district', fixture.districtId, FIRM)));
 
-async function issueAndSyncInvoice(device: Awaited<ReturnType<typeof openDevice>>) {
+async function issueAndSyncInvoice(device: TestDevice) {
   const invoice = await (await addCustomer(device)).issueSignedInvoice();
   await renderPendingPdfs(device);
   await device.sync.syncNow();
@@ -67,4 +72,59 @@ test('an invoice that two devices cancelled is deducted from the cash once', asy
   }
   const cashDays = await listCashDays(master.store.db, master.user, { date: issuedOn! });
   expect(cashDays).toMatchObject([{ total: '0.00' }]);
+});
+
+describe('an invoice that two offline devices corrected', () => {
+  let master: TestDevice;
+  let secondReplacement: EntityRecord<'invoice'>;
+
+  async function issueReplacement(device: TestDevice, invoiceId: string, unitPrice: string) {
+    const replacement = await writeDocuments(device, async (transaction) => {
+      const draft = await correctInvoice(transaction, invoiceId);
+      const items = [{ text: 'Kehren', qty: '1', unitPrice }];
+      return issueInvoice(transaction, { ...draft, items }, null);
+    });
+    await renderPendingPdfs(device);
+    return replacement;
+  }
+
+  async function readTotals() {
+    const date = secondReplacement.issuedOn!;
+    const { body } = await fixture.server.app.inject({
+      url: `/exports/invoice-journal?firstDate=${date}&lastDate=${date}`,
+      headers: fixture.master.headers,
+    });
+    const rows = Papa.parse<Record<string, string>>(body.trim(), { header: true }).data;
+    const [cashDay] = await listCashDays(master.store.db, master.user, { date });
+    return {
+      journal: sumAmounts(rows.map((row) => row['Brutto (EUR)'].replace(',', '.'))),
+      takings: cashDay.total,
+    };
+  }
+
+  beforeEach(async () => {
+    const employee = await openDevice('employee');
+    const { id } = await issueAndSyncInvoice(employee);
+    master = await openDevice('master');
+    await issueReplacement(master, id, '100.00');
+    secondReplacement = await issueReplacement(employee, id, '200.00');
+    await syncDevices(employee, master);
+  });
+
+  test('is flagged for the master', async () => {
+    expect(await listOpenReviewFlags(master.store.db)).toMatchObject([
+      { reason: 'cancelledTwice' },
+    ]);
+  });
+
+  test('leaves the sum of both replacements', async () => {
+    expect(await readTotals()).toEqual({ journal: '357.00', takings: '357.00' });
+  });
+
+  test('leaves one replacement once the master has cancelled the other', async () => {
+    await writeDocuments(master, (transaction) => cancelInvoice(transaction, secondReplacement.id));
+    await renderPendingPdfs(master);
+    await master.sync.syncNow();
+    expect(await readTotals()).toEqual({ journal: '119.00', takings: '119.00' });
+  });
 });
