@@ -2,6 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { findServerRecord } from '../../test/support/syncRequests';
 import { createTestDistrict } from '../../test/support/testAccounts';
 import { startTestServer, type TestServer } from '../../test/support/testServer';
 import { selectRecords } from '../sync/recordQueries';
@@ -24,7 +25,12 @@ afterAll(async () => {
 
 function runAdmin(args: string[], { input = '', databaseUrl = server.options.databaseUrl } = {}) {
   return spawnSync(process.execPath, ['--import', 'tsx', 'server/admin.ts', ...args], {
-    env: { ...process.env, DATABASE_URL: databaseUrl, INIT_CWD: callerDirectory },
+    env: {
+      ...process.env,
+      DATABASE_URL: databaseUrl,
+      FILES_DIR: server.options.filesDirectory,
+      INIT_CWD: callerDirectory,
+    },
     encoding: 'utf8',
     input,
   });
@@ -55,6 +61,30 @@ test('reset-password sets the password', async () => {
   runAdmin(['reset-password', '--email', email], { input: PASSWORD });
 
   expect((await logIn(email)).statusCode).toBe(200);
+});
+
+test('invite prints a code that signs the new user in', async () => {
+  const { districtId, master } = await createTestDistrict(server);
+  const email = 'nina@example.com';
+
+  const { stdout } = runAdmin([
+    'invite',
+    '--name=Nina Neu',
+    `--email=${email}`,
+    `--colleague=${master.user.email}`,
+  ]);
+
+  const payload = { email, code: /\w{4}-\w{4}-\w{4}/.exec(stdout)?.[0], password: PASSWORD };
+  const response = await server.app.inject({ method: 'POST', url: '/auth/redeem-code', payload });
+  expect(response.json().user).toMatchObject({ districtId, role: 'employee' });
+});
+
+test('set-role changes the role', async () => {
+  const { id, email } = (await createTestDistrict(server)).employee.user;
+
+  runAdmin(['set-role', '--email', email, '--role', 'master']);
+
+  expect(await findServerRecord(server, 'user', id)).toMatchObject({ role: 'master' });
 });
 
 test('mark-restored starts a new epoch', async () => {

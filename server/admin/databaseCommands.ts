@@ -1,6 +1,11 @@
+import type { NewUser } from '../../src/domain/accounts/accountSchemas';
 import { AppError } from '../../src/domain/errors/appError';
+import { INVITATION_LIFETIME_DAYS } from '../auth/accountCodes';
+import { getUserByEmail } from '../auth/accounts';
 import { createDistrict } from '../auth/createDistrict';
+import { createInvitationCode } from '../auth/inviteUser';
 import { resetPassword } from '../auth/passwordChange';
+import { changeRole } from '../auth/users';
 import { readServiceConfig } from '../config';
 import { openContext, type ServerContext } from '../context';
 import { checkForProblems } from '../import/describeProblem';
@@ -33,12 +38,35 @@ export function runResetPassword({ email }: { email: string }): Promise<void> {
   });
 }
 
+export function runInvite({
+  colleague,
+  ...newUser
+}: NewUser & { colleague: string }): Promise<void> {
+  return runWithContext(async (context) => {
+    const { districtId } = await getUserByEmail(context.db, colleague);
+    const code = await createInvitationCode(context, districtId, newUser);
+    console.log(
+      `The invitation code of ${newUser.email} is ${code}. It is valid for ${INVITATION_LIFETIME_DAYS} days.`,
+    );
+  });
+}
+
+export function runSetRole({ email, role }: Pick<NewUser, 'email' | 'role'>): Promise<void> {
+  return runWithContext(async (context) => {
+    await changeRole(context, await getUserByEmail(context.db, email), role);
+    console.log(`${email} has the role ${role}.`);
+  });
+}
+
 export function runMarkRestored(): Promise<void> {
   return runWithContext(async (context) => {
-    await markDatabaseRestored(context);
+    const { emailsWithoutPassword } = await markDatabaseRestored(context);
     console.log(
       'Marked the database as restored. Users sign in again, and their devices resend what it lacks. Office keys and calendar feeds must be created again.',
     );
+    for (const email of emailsWithoutPassword) {
+      console.log(`${email} set a password after the backup, and needs a new one.`);
+    }
   });
 }
 
@@ -75,7 +103,8 @@ async function findImportTarget(
 }
 
 async function runWithContext(work: (context: ServerContext) => Promise<void>): Promise<void> {
-  const config = readServiceConfig({ DATABASE_URL: process.env.DATABASE_URL });
+  const { DATABASE_URL, FILES_DIR } = process.env;
+  const config = readServiceConfig({ DATABASE_URL, FILES_DIR });
   const context = await openContext(config, console);
   try {
     await work(context);

@@ -1,19 +1,26 @@
-import { Command } from 'commander';
+import { Command, Option } from 'commander';
 import { PASSWORD_LENGTH } from '../../src/domain/accounts/accountSchemas';
+import { USER_ROLES } from '../../src/domain/entities/user';
 import {
   runCreateDistrict,
   runImport,
+  runInvite,
   runMarkRestored,
   runResetPassword,
+  runSetRole,
 } from './databaseCommands';
 import { printDryRun } from './listFile';
 
 const PASSWORD_HELP = `
 The password (at least ${PASSWORD_LENGTH.min} characters) is asked for, or read from piped standard input.`;
 
+function createRoleOption(): Option {
+  return new Option('--role <role>', "the user's role").choices(USER_ROLES);
+}
+
 export function buildProgram(): Command {
   const program = new Command('npm run admin --')
-    .description('Administers the Kehrtag database that DATABASE_URL names.')
+    .description('Administers the Kehrtag server that DATABASE_URL and FILES_DIR name.')
     .showHelpAfterError('Add --help for the usage.');
 
   program
@@ -24,6 +31,22 @@ export function buildProgram(): Command {
     .requiredOption('--email <address>', 'the address with which the master signs in')
     .addHelpText('after', PASSWORD_HELP)
     .action(runCreateDistrict);
+
+  program
+    .command('invite')
+    .description('add a user and print their invitation code, without sending an e-mail')
+    .requiredOption('--name <name>', "the user's full name")
+    .requiredOption('--email <address>', 'the address with which the user signs in')
+    .requiredOption('--colleague <address>', 'the address of any user of the same district')
+    .addOption(createRoleOption().default('employee'))
+    .action(runInvite);
+
+  program
+    .command('set-role')
+    .description("change a user's role and sign their devices out")
+    .requiredOption('--email <address>', 'the address with which the user signs in')
+    .addOption(createRoleOption().makeOptionMandatory())
+    .action(runSetRole);
 
   program
     .command('reset-password')

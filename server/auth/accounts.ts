@@ -1,5 +1,8 @@
 import type { AccountUser } from '../../src/domain/accounts/account';
+import { emailSchema } from '../../src/domain/accounts/accountSchemas';
+import { AppError } from '../../src/domain/errors/appError';
 import type { ServerDatabase } from '../database/database';
+import { parseInput } from '../http/validation';
 
 interface Account {
   user: AccountUser;
@@ -23,4 +26,12 @@ export async function findAccount(
   if (!row) return null;
   const { active, passwordHash, ...user } = row;
   return { user, isActive: active, passwordHash };
+}
+
+/** For the operator: the error reveals that the address has no account. */
+export async function getUserByEmail(db: ServerDatabase, email: string): Promise<AccountUser> {
+  const validEmail = parseInput(emailSchema.label('email'), email);
+  const account = await findAccount(db, 'email', validEmail);
+  if (!account) throw new AppError('notFound', `No account has the e-mail address ${validEmail}`);
+  return account.user;
 }

@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import type { AccountDevice, DeviceSummary } from '../../src/domain/accounts/account';
 import type { DeviceClaim } from '../../src/domain/accounts/accountSchemas';
 import { AppError } from '../../src/domain/errors/appError';
-import type { DatabaseContext } from '../context';
+import type { DatabaseContext, ServerContext } from '../context';
 import { signalUser } from '../push/userSignals';
 import { allocateDeviceNumber } from './numbering';
+import { logRevocation } from './revocationLog';
 
 const LAST_SYNC_RESOLUTION_MS = 60_000;
 
@@ -69,7 +70,18 @@ export async function listDevices(
 }
 
 /** The device's next request fails, and so does its open long poll. */
-export async function revokeDevice(
+export function revokeDevice(
+  context: ServerContext,
+  districtId: string,
+  deviceId: string,
+): Promise<void> {
+  return context.db.transaction().execute(async (db) => {
+    await markDeviceRevoked({ ...context, db }, districtId, deviceId);
+    await logRevocation({ ...context, db }, { kind: 'device', districtId, subjectId: deviceId });
+  });
+}
+
+export async function markDeviceRevoked(
   { db, getNow }: DatabaseContext,
   districtId: string,
   deviceId: string,

@@ -2,11 +2,12 @@ import type { ServerFeature } from '../feature';
 import { accountsMigration } from './migration';
 import { advanceNumbering } from './numbering';
 import { startResetCodeDelivery } from './resetCodeDelivery';
+import { prepareLogDirectory, revocationMigration } from './revocationLog';
 import { registerAuthRoutes, registerPublicAuthRoutes } from './routes';
 import { expireAllTokens } from './tokens';
 
 export const authFeature: ServerFeature = {
-  migrations: { '0002-accounts': accountsMigration },
+  migrations: { '0002-accounts': accountsMigration, '0022-revocations': revocationMigration },
   errorStatuses: {
     invalidCredentials: 401,
     invalidCode: 401,
@@ -21,7 +22,11 @@ export const authFeature: ServerFeature = {
   },
   registerRoutes: registerAuthRoutes,
   registerPublicRoutes: registerPublicAuthRoutes,
-  startWorkers: startResetCodeDelivery,
+  async startWorkers(context) {
+    // Created now, so that it belongs to the server's user and not to that of an admin command.
+    await prepareLogDirectory(context);
+    await startResetCodeDelivery(context);
+  },
   async onDatabaseRestored(db) {
     await expireAllTokens(db);
     await db.deleteFrom('accountCode').execute();

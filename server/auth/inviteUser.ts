@@ -8,7 +8,7 @@ import { AppError } from '../../src/domain/errors/appError';
 import type { ServerContext } from '../context';
 import { parseInput } from '../http/validation';
 import { requireMailer } from '../mail/mailer';
-import type { DistrictWriter } from '../sync/districtWriter';
+import { writeToDistrict, type DistrictWriter } from '../sync/districtWriter';
 import { consumeAccountCode, issueAccountCode } from './accountCodes';
 import { INVITATION_TEMPLATES } from './accountMail';
 import { findAccount } from './accounts';
@@ -52,6 +52,19 @@ export async function inviteUser(
     throw new AppError('invitationNotSent', 'The SMTP server did not accept the invitation');
   }
   return user;
+}
+
+/** Adds the user and returns their code, for the operator to hand over. It sends no e-mail. */
+export function createInvitationCode(
+  context: ServerContext,
+  districtId: string,
+  input: NewUser,
+): Promise<string> {
+  const newUser = parseInput(newUserSchema, input);
+  return writeToDistrict(context, districtId, { kind: 'server' }, async (writer) => {
+    const user = await saveInvitedUser(writer, districtId, newUser);
+    return issueAccountCode({ ...context, db: writer.db }, user.id, 'invitation');
+  });
 }
 
 async function saveInvitedUser(

@@ -44,7 +44,7 @@ export function logInWithCode(
     const passwordHash = await hashNewPassword(password, context.passwordCost);
     return context.db.transaction().execute(async (db) => {
       const userId = await consumeAccountCode({ ...context, db }, email, code);
-      await storePassword(db, userId, passwordHash);
+      await storePassword({ ...context, db }, userId, passwordHash);
       return startSession({ ...context, db }, userId, claim);
     });
   });

@@ -1,12 +1,11 @@
-import { emailSchema, type PasswordChange } from '../../src/domain/accounts/accountSchemas';
+import type { PasswordChange } from '../../src/domain/accounts/accountSchemas';
 import { AppError } from '../../src/domain/errors/appError';
 import type { ServerContext } from '../context';
-import type { ServerDatabase } from '../database/database';
-import { parseInput } from '../http/validation';
-import { findAccount } from './accounts';
+import { findAccount, getUserByEmail } from './accounts';
 import { hashNewPassword, verifyPassword } from './passwords';
 import type { Principal } from './principal';
 import { limitFailedAttempts } from './rateLimit';
+import { logRevocation, type RevocationContext } from './revocationLog';
 import { signOutUser } from './tokens';
 
 /** Signs the user's other devices out. */
@@ -25,7 +24,9 @@ export async function changePassword(
     }
   });
   const passwordHash = await hashNewPassword(newPassword, passwordCost);
-  await context.db.transaction().execute((db) => storePassword(db, userId, passwordHash, deviceId));
+  await context.db
+    .transaction()
+    .execute((db) => storePassword({ ...context, db }, userId, passwordHash, deviceId));
 }
 
 /** Sets a password for the operator, without a code, and signs all the user's devices out. */
@@ -34,21 +35,28 @@ export async function resetPassword(
   email: string,
   password: string,
 ): Promise<void> {
-  const validEmail = parseInput(emailSchema.label('email'), email);
-  const account = await findAccount(context.db, 'email', validEmail);
-  if (!account) throw new AppError('notFound', `No account has the e-mail address ${validEmail}`);
+  const user = await getUserByEmail(context.db, email);
   const passwordHash = await hashNewPassword(password, context.passwordCost);
-  await context.db.transaction().execute((db) => storePassword(db, account.user.id, passwordHash));
+  await context.db
+    .transaction()
+    .execute((db) => storePassword({ ...context, db }, user.id, passwordHash));
 }
 
 /** Also voids the user's codes, and all tokens but those of `keptDeviceId`. `db` is a transaction. */
 export async function storePassword(
-  db: ServerDatabase,
+  context: RevocationContext,
   userId: string,
   passwordHash: string,
   keptDeviceId?: string,
 ): Promise<void> {
+  const { db } = context;
   await db.updateTable('credential').set({ passwordHash }).where('userId', '=', userId).execute();
   await db.deleteFrom('accountCode').where('userId', '=', userId).execute();
   await signOutUser(db, userId, keptDeviceId);
+  const { districtId } = await db
+    .selectFrom('user')
+    .select('districtId')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  await logRevocation(context, { kind: 'password', districtId, subjectId: userId });
 }

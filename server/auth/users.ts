@@ -1,5 +1,6 @@
 import type { AccountUser } from '../../src/domain/accounts/account';
 import { newUserSchema, type NewUser } from '../../src/domain/accounts/accountSchemas';
+import type { UserRole } from '../../src/domain/entities/user';
 import { AppError } from '../../src/domain/errors/appError';
 import type { ServerContext } from '../context';
 import type { ServerDatabase } from '../database/database';
@@ -9,6 +10,7 @@ import { findAccount } from './accounts';
 import { allocateUserId } from './numbering';
 import { hashNewPassword } from './passwords';
 import { requireMaster, type Principal } from './principal';
+import { logRevocation } from './revocationLog';
 import { signOutUser } from './tokens';
 
 /** Adds a user who can sign in at once, without an invitation. */
@@ -54,6 +56,32 @@ export function deactivateUser(
     await writer.updateRecord('user', userId, { active: false });
     await writer.db.deleteFrom('accountCode').where('userId', '=', userId).execute();
     await signOutUser(writer.db, userId);
+    await logRevocation(
+      { ...context, db: writer.db },
+      { kind: 'account', districtId: user.districtId, subjectId: userId },
+    );
+  });
+}
+
+/** Signs the user out, because the app learns its role at sign-in. */
+export function changeRole(
+  context: ServerContext,
+  { id: userId, districtId }: AccountUser,
+  role: UserRole,
+): Promise<void> {
+  return writeToDistrict(context, districtId, { kind: 'server' }, async (writer) => {
+    const { db } = writer;
+    const user = await getDistrictUser(db, districtId, userId);
+    if (user.role === role) return;
+    if (user.role === 'master') {
+      await requireAnotherMaster(db, user);
+      await logRevocation(
+        { ...context, db },
+        { kind: 'masterRole', districtId, subjectId: userId },
+      );
+    }
+    await writer.changeRole(userId, role);
+    await signOutUser(db, userId);
   });
 }
 

@@ -48,7 +48,11 @@ export async function saveFileStream(
     await rm(temporaryPath, { force: true });
   }
   // The rename must survive a power failure, because the device may now delete its copy.
-  const directory = await open(dirname(path));
+  await syncDirectory(dirname(path));
+}
+
+export async function syncDirectory(path: string): Promise<void> {
+  const directory = await open(path);
   await directory.sync().finally(() => directory.close());
 }
 

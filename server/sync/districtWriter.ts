@@ -6,6 +6,7 @@ import {
   type EntityValues,
   type RecordBatch,
 } from '../../src/domain/entities/registry';
+import type { UserRole } from '../../src/domain/entities/user';
 import {
   buildValues,
   validateFields,
@@ -23,6 +24,7 @@ import { runDistrictTransaction } from './write/districtTransaction';
 import { deleteWithDependents, saveValues, updateValues } from './write/mutations';
 import { isDeleted, isRecordId, toRecord, type RecordState } from './write/recordState';
 import { preloadRecords } from './write/referenceChecks';
+import { handOverAppointments, redeliverRecords } from './write/roleChange';
 import { saveTransitions } from './write/saveTransitions';
 import type { UnitOfWork } from './write/unitOfWork';
 
@@ -102,6 +104,14 @@ export class DistrictWriter {
     updates: (Partial<EntityValues<Name>> & { id: string })[],
   ): Promise<void> {
     for (const chunk of splitIntoChunks(updates, CHUNK_SIZE)) await this.updateChunk(entity, chunk);
+  }
+
+  /** Also changes which records the user's devices hold. */
+  async changeRole(userId: string, role: UserRole): Promise<void> {
+    if ((await this.findRecord('user', userId))?.role === role) return;
+    await this.updateRecord('user', userId, { role });
+    await this.saveWork(() => handOverAppointments(this.unit, userId));
+    await redeliverRecords(this.unit, userId, role);
   }
 
   /** Makes files that `saveFile` has stored readable through their records. */

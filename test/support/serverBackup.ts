@@ -20,9 +20,17 @@ export async function createBackup({ pool, filesDirectory }: ServerContext): Pro
 }
 
 /** Returns the database and the files to the backup's state, without marking a new epoch. */
-export async function restoreBackup(
-  { pool, filesDirectory }: ServerContext,
-  { rowsByTable, filePaths }: ServerBackup,
+export async function restoreBackup(context: ServerContext, backup: ServerBackup): Promise<void> {
+  await restoreTables(context, backup);
+  for (const path of await readdir(context.filesDirectory, { recursive: true })) {
+    if (backup.filePaths.includes(path)) continue;
+    await rm(join(context.filesDirectory, path), { recursive: true, force: true });
+  }
+}
+
+export async function restoreTables(
+  { pool }: ServerContext,
+  { rowsByTable }: ServerBackup,
 ): Promise<void> {
   // Foreign keys are checked at the end of a statement, so each step covers all tables at once.
   const buildStatement = (buildPart: (table: string, index: number) => string) => {
@@ -39,8 +47,4 @@ export async function restoreBackup(
     ),
     Object.values(rowsByTable),
   );
-  for (const path of await readdir(filesDirectory, { recursive: true })) {
-    if (filePaths.includes(path)) continue;
-    await rm(join(filesDirectory, path), { recursive: true, force: true });
-  }
 }

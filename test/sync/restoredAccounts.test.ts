@@ -1,24 +1,27 @@
 import { consumeAccountCode, issueAccountCode } from '../../server/auth/accountCodes';
 import { revokeDevice } from '../../server/auth/devices';
-import { createUser, deactivateUser } from '../../server/auth/users';
+import { resetPassword } from '../../server/auth/passwordChange';
+import { changeRole, createUser, deactivateUser } from '../../server/auth/users';
 import { createCalendarFeed, deleteCalendarFeed } from '../../server/calendarFeed/calendarFeeds';
 import { revokeOfficeKey } from '../../server/office/officeKeys';
 import { markDatabaseRestored } from '../../server/sync/restore/markRestored';
 import { setUpOfficeFixture } from '../support/officeFixture';
-import { createBackup, restoreBackup } from '../support/serverBackup';
+import { createBackup, restoreBackup, restoreTables } from '../support/serverBackup';
 import { createTestEmail, TEST_PASSWORD, type TestAccount } from '../support/testAccounts';
 import { setUpTestPhones } from '../support/testPhones';
 import { buildTestHouse, type TestHouse } from '../support/testRecords';
+
+const NEW_PASSWORD = 'a long new password';
 
 const { fixture, officeKey, callOfficeApi, findOnServer } = setUpOfficeFixture();
 const createPhone = setUpTestPhones();
 
 /** Restores the server to its state before `work`. */
-async function restoreAfter(work: () => Promise<unknown>): Promise<void> {
+async function restoreAfter(work: () => Promise<unknown>, restore = restoreBackup): Promise<void> {
   const { context } = fixture.server;
   const backup = await createBackup(context);
   await work();
-  await restoreBackup(context, backup);
+  await restore(context, backup);
   await markDatabaseRestored(context);
 }
 
@@ -63,6 +66,59 @@ describe('a restore does not revive', () => {
     await expect(consumeAccountCode(context, email, code)).rejects.toMatchObject({
       code: 'invalidCode',
     });
+  });
+});
+
+describe('a restore that keeps the files directory', () => {
+  function changePassword(): Promise<void> {
+    return resetPassword(fixture.server.context, fixture.employee.user.email, NEW_PASSWORD);
+  }
+
+  async function getLoginStatus(password: string): Promise<number> {
+    const payload = { email: fixture.employee.user.email, password };
+    const response = await fixture.server.app.inject({
+      method: 'POST',
+      url: '/auth/login',
+      payload,
+    });
+    return response.statusCode;
+  }
+
+  test('does not revive a replaced password', async () => {
+    await restoreAfter(changePassword, restoreTables);
+    expect(await getLoginStatus(TEST_PASSWORD)).toBe(401);
+  });
+
+  test('keeps a password that was set before the backup', async () => {
+    await changePassword();
+    await restoreAfter(async () => {}, restoreTables);
+    expect(await getLoginStatus(NEW_PASSWORD)).toBe(200);
+  });
+
+  test('still tells a revoked device to erase its data', async () => {
+    const { server, districtId, employee } = fixture;
+    await restoreAfter(
+      () => revokeDevice(server.context, districtId, employee.device.id),
+      restoreTables,
+    );
+    const response = await server.app.inject({ url: '/sync/pull', headers: employee.headers });
+    expect(response.json().code).toBe('accessRevoked');
+  });
+
+  test('does not revive a deactivated user', async () => {
+    const { server, master, employee } = fixture;
+    await restoreAfter(
+      () => deactivateUser(server.context, master.principal, employee.user.id),
+      restoreTables,
+    );
+    expect(await getLoginStatus(TEST_PASSWORD)).toBe(401);
+  });
+
+  test("does not revive a former master's role", async () => {
+    const { server, master, employee } = fixture;
+    await changeRole(server.context, employee.user, 'master');
+    await restoreAfter(() => changeRole(server.context, master.user, 'employee'), restoreTables);
+    expect(await findOnServer('user', master.user.id)).toMatchObject({ role: 'employee' });
   });
 });
 

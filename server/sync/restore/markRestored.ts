@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import { repeatLostRevocations } from '../../auth/lostRevocations';
 import type { ServerContext } from '../../context';
 import type { ServerDatabase } from '../../database/database';
 
@@ -14,16 +15,16 @@ const VERSION_ORIGIN_MS = Date.UTC(2025, 0, 1);
 const MINIMUM_VERSION_GAP = 1_000_000;
 
 /**
- * Starts a new epoch on a database that was restored from a backup, and returns it. Versions, user
- * ids and device numbers jump above those that were handed out after the backup.
+ * Starts a new epoch on a database that was restored from a backup. Versions, user ids and device
+ * numbers jump above those that were handed out after the backup.
  */
-export function markDatabaseRestored(
-  context: Pick<ServerContext, 'db' | 'getNow' | 'features'>,
-): Promise<string> {
+export async function markDatabaseRestored(
+  context: ServerContext,
+): Promise<{ emailsWithoutPassword: string[] }> {
   const epoch = randomUUID();
   // The backup may be older than an earlier restore, whose versions only the time can exceed.
   const elapsedSeconds = Math.floor((context.getNow().getTime() - VERSION_ORIGIN_MS) / 1000);
-  return context.db.transaction().execute(async (db) => {
+  await context.db.transaction().execute(async (db) => {
     await db
       .updateTable('syncEpoch')
       .set({
@@ -32,6 +33,6 @@ export function markDatabaseRestored(
       })
       .execute();
     for (const feature of context.features) await feature.onDatabaseRestored?.(db);
-    return epoch;
   });
+  return { emailsWithoutPassword: await repeatLostRevocations(context) };
 }
