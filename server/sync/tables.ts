@@ -1,5 +1,6 @@
 import type { ColumnType, JSONColumnType } from 'kysely';
 import type { EntityName, EntityRecord } from '../../src/domain/entities/registry';
+import type { UserRole } from '../../src/domain/entities/user';
 import type { UntypedValues } from '../../src/domain/entities/validation';
 import type {
   FileReference,
@@ -55,6 +56,17 @@ interface TombstoneRow extends RecordReference, DeliveryColumns {
   deletedWithId: string;
 }
 
+/** A deletion that a restored database lacked, as the device of `userId` reported it. */
+export interface LostDeletion extends RecordReference {
+  districtId: string;
+  userId: string;
+  role: UserRole;
+  /** The version that the deletion had. */
+  version: number;
+  /** With `recordId` itself. */
+  deletedIds: string[];
+}
+
 /** Read these tables with `selectRecords`: a plain select returns dates and times as `Date`. */
 type RecordTables = {
   [Name in EntityName]: Omit<EntityRecord<Name>, 'districtId'> &
@@ -70,6 +82,7 @@ declare module '../database/database' {
     /** `audience` received the record until `stamp`. */
     eviction: RecordReference & DeliveryColumns;
     history: HistoryRow;
+    lostDeletion: LostDeletion;
     operationResult: { userId: string; id: string; result: JSONColumnType<OperationResult> };
     /** The file's bytes were delivered for this record. */
     recordFile: FileReference;

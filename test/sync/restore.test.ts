@@ -1,11 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { markDatabaseRestored } from '../../server/sync/restore/markRestored';
 import { writeToDistrict } from '../../server/sync/districtWriter';
 import { listConflicts, listOperations } from '../../src/database/sync/statusQueries';
+import { resolveLimits } from '../../src/domain/measurement/resolveLimits';
 import { createBackup, restoreBackup, type ServerBackup } from '../support/serverBackup';
 import { setUpSyncFixture } from '../support/syncFixture';
-import { buildUpdate, sendPush } from '../support/syncRequests';
+import { buildCreate, buildUpdate, sendPush } from '../support/syncRequests';
 import { logInTestAccount } from '../support/testAccounts';
-import type { TestDevice } from '../support/testDevice';
+import { syncDevices, type TestDevice } from '../support/testDevice';
 
 const { fixture, openDevice, findOnServer, pushAs, pullAs } = setUpSyncFixture();
 
@@ -98,6 +100,84 @@ describe('a deletion that the backup lacks', () => {
     await master.sync.syncNow();
     expect(await findContact()).toMatchObject({ phone: '111' });
   });
+});
+
+describe.each(['first', 'last'])('if a device that missed a deletion syncs %s', (order) => {
+  let installationId: string;
+  let photoId: string;
+
+  function syncBothDevices(): Promise<void> {
+    return order === 'first' ? syncDevices(employee, master) : syncDevices(master, employee);
+  }
+
+  function findRecords() {
+    return Promise.all([
+      findOnServer('installation', installationId),
+      findOnServer('photo', photoId),
+    ]);
+  }
+
+  beforeEach(async () => {
+    const { installation, photo } = fixture.house;
+    [installationId, photoId] = [randomUUID(), randomUUID()];
+    const originalUri = await employee.files.saveFile(Uint8Array.of(4, 5, 6), 'jpg');
+    await employee.createRecord('installation', { ...installation, id: installationId });
+    await employee.createRecord('photo', { ...photo, id: photoId, installationId, originalUri });
+    await syncDevices(employee, master);
+    await master.deleteRecord('installation', installationId);
+  });
+
+  test('records that were created and deleted after the backup stay deleted', async () => {
+    await master.sync.syncNow();
+    await restoreServer();
+    await syncBothDevices();
+    expect(await findRecords()).toEqual([null, null]);
+  });
+
+  test('a deletion that was pending during the restore applies', async () => {
+    await restoreServer();
+    await syncBothDevices();
+    expect(await findRecords()).toEqual([null, null]);
+  });
+
+  test('its queues end empty', async () => {
+    await master.sync.syncNow();
+    await restoreServer();
+    await syncBothDevices();
+    const { db } = employee.store;
+    expect(await db.selectFrom('syncOp').selectAll().execute()).toEqual([]);
+    expect(await db.selectFrom('fileUpload').selectAll().execute()).toEqual([]);
+  });
+});
+
+test("a claimed deletion does not keep a colleague's record from being recovered", async () => {
+  const { id } = await employee.createRecord('contact', {
+    ...fixture.house.contact,
+    id: undefined,
+  });
+  await employee.sync.syncNow();
+  await restoreServer();
+  await pushAs('colleague', {
+    ...buildUpdate('contact', id, { deletedIds: [id] }, 2),
+    op: 'recover',
+  });
+  await employee.sync.syncNow();
+  expect(await findOnServer('contact', id)).not.toBeNull();
+});
+
+test("a recovered measurement does not pass by limits more lenient than the server's", async () => {
+  await restoreServer();
+  const id = randomUUID();
+  const values = { o2_pct: 5, co_ppm: 20, flueTemp_C: 320, ambientTemp_C: 20 };
+  const limits = resolveLimits({ fuel: 'naturalGas', nominalKw: 20, condensing: true });
+  const operation = buildCreate('measurement', {
+    ...fixture.house.measurement,
+    id,
+    values,
+    limits,
+  });
+  await pushAs('employee', { ...operation, op: 'recover', baseVersion: 1 });
+  expect(await findOnServer('measurement', id)).toMatchObject({ verdict: 'fail' });
 });
 
 test('a recovered e-mail keeps its status', async () => {

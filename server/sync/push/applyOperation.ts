@@ -2,6 +2,7 @@ import { getEntity } from '../../../src/domain/entities/registry';
 import { AppError } from '../../../src/domain/errors/appError';
 import { canReadRecord, checkActionPermitted, createNotAssignedError } from '../access';
 import { isOwnEntry } from '../history';
+import { describeDeletion, saveLostDeletion } from '../restore/lostDeletions';
 import { applyRecovery } from '../restore/recovery';
 import { deleteWithDependents } from '../write/mutations';
 import { isDeleted, type RecordState } from '../write/recordState';
@@ -50,6 +51,11 @@ async function applyDelete(
   state: RecordState | null,
 ): Promise<Outcome> {
   const { unit, principal } = push;
+  const { baseVersion } = operation;
+  // A restore has taken the record, and another device may still bring it back.
+  if (!state && baseVersion > 0 && baseVersion < unit.lock.minimumVersion) {
+    await saveLostDeletion(unit, describeDeletion(principal, operation, baseVersion + 1));
+  }
   if (!state || isDeleted(state)) {
     const version = state && canReadRecord(principal, state) ? state.version : 0;
     return { status: 'applied', version };

@@ -55,8 +55,8 @@ export function parseOperation(raw: RawOperation): Operation {
     throw createOperationError('op must be upsert, delete or recover');
   }
   if (!isVersion(baseVersion)) throw createOperationError('baseVersion must be a version or 0');
-  if (op === 'delete') {
-    const deletedIds = isObject(payload) ? payload.deletedIds : undefined;
+  const deletedIds = isObject(payload) ? payload.deletedIds : undefined;
+  if (op === 'delete' || (op === 'recover' && deletedIds !== undefined)) {
     if (deletedIds !== undefined && !Array.isArray(deletedIds)) {
       throw createOperationError('payload.deletedIds must be an array');
     }

@@ -18,6 +18,7 @@ import {
   type Outcome,
   type PushContext,
 } from '../push/pushContext';
+import { applyRecordRules } from '../push/rules/recordRules';
 import { assignToHolder } from '../write/assignment';
 import {
   checkPropertyUnchanged,
@@ -27,7 +28,8 @@ import {
 } from '../write/mutations';
 import { isDeleted, type RecordState } from '../write/recordState';
 import type { HistoryEntry } from '../write/saveTransitions';
-import { recoverDeletion } from './deletionRecovery';
+import { isDeletedWithParent, recoverDeletion, repeatDeletion } from './deletionRecovery';
+import { listLostDeletions } from './lostDeletions';
 
 /**
  * The fields in which a device's copy of `version` is newer than what the server knows, and
@@ -78,7 +80,7 @@ export async function applyRecovery(
   }
   const entries = listLaterEntries(push, { ...operation, baseVersion: 0 });
   if (Object.keys(payload).length === 0) {
-    if (state) await recoverDeletion(push, state, entries, version);
+    await recoverDeletion(push, operation, entries);
     return { status: 'merged', version };
   }
   const fields = listRecoverableFields(principal, entity, entries, version);
@@ -92,14 +94,34 @@ export async function applyRecovery(
     if (state && values.active === false) await recoverDeactivation(push, state);
     return { status: 'merged', version };
   }
+  const isLive = state !== null && !isDeleted(state);
+  const deletions = isLive ? [] : await listLostDeletions(unit, recordId);
+  if (await isDeletedWithParent(unit, operation, deletions))
+    return { status: 'merged', version: 0 };
+  const recovered = await recoverCopy(push, { ...operation, payload: values }, state);
+  for (const deletion of deletions) {
+    const isLater = deletion.recordId === recordId && deletion.version > version;
+    if (isLater) await repeatDeletion(unit, deletion);
+  }
+  return { status: 'applied', version: recovered.version };
+}
+
+async function recoverCopy(
+  push: PushContext,
+  operation: Operation,
+  state: RecordState | null,
+): Promise<RecordState> {
+  const { unit, principal } = push;
+  const { entity, recordId, baseVersion: version, payload: values } = operation;
   unit.recovery = { recordId, supplied: { version, fields: Object.keys(values) } };
   try {
     const newValues = { ...getInitialMasterValues(principal, entity), ...values };
     const recovered =
       state && !isDeleted(state)
-        ? await recoverFields(push, { ...operation, payload: values }, state)
+        ? await recoverFields(push, operation, state)
         : await applyCreate(push, { entity, recordId }, newValues, version);
-    return { status: 'applied', version: recovered.version };
+    await applyRecordRules(push, state, recovered);
+    return recovered;
   } finally {
     unit.recovery = null;
   }

@@ -1,4 +1,5 @@
 import type { EntityRecord } from '../../domain/entities/registry';
+import { isStricterVerdict } from '../../domain/measurement/assess';
 import type { Database } from '../schema';
 
 /** The latest log entry of each detector of a property, by detector id. */
@@ -22,4 +23,25 @@ export function listDocuments(
   propertyId: string | null,
 ): Promise<EntityRecord<'document'>[]> {
   return db.selectFrom('document').selectAll().where('propertyId', 'is', propertyId).execute();
+}
+
+/** The certificates with too lenient a verdict that `userId` made, or whose property they hold. */
+export async function listOutdatedCertificates(
+  db: Database,
+  userId: string,
+): Promise<{ id: string; measurementId: string }[]> {
+  const rows = await db
+    .selectFrom('document')
+    .innerJoin('measurement', 'measurement.id', 'document.sourceId')
+    .innerJoin('property', 'property.id', 'document.propertyId')
+    .select(['document.id', 'document.verdict as shownVerdict'])
+    .select(['measurement.id as measurementId', 'measurement.verdict'])
+    .whereRef('document.verdict', '!=', 'measurement.verdict')
+    .where((builder) =>
+      builder('document.userId', '=', userId).or('property.assignedUserId', '=', userId),
+    )
+    .execute();
+  return rows.filter(
+    ({ verdict, shownVerdict }) => shownVerdict && isStricterVerdict(verdict, shownVerdict),
+  );
 }

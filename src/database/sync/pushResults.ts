@@ -5,6 +5,7 @@ import type { OperationResult, PushResponse } from '../../domain/sync/protocol';
 import { expandMergeGroups, pickFields } from '../../domain/sync/recordValues';
 import { encodeRow } from '../columnCodec';
 import type { Database } from '../schema';
+import { dropOperations } from './operationQueue';
 import { parkOperation } from './parkedOperations';
 import { buildValueList } from './recordRows';
 import { refreshRollups } from './rollups';
@@ -47,9 +48,12 @@ async function saveResultDetails(
 ): Promise<void> {
   if (overwritten) await saveConflicts(db, operation, overwritten);
   if (operation.op === 'delete' && version > 0) {
-    const deletion = { entity: operation.entity, recordId: operation.recordId, version };
+    const { entity, payload } = operation;
+    const deletion = encodeRow({ entity, recordId: operation.recordId, version, payload });
     await db.replaceInto('syncDeletion').values(deletion).execute();
   }
+  // The copy was of a deleted record, so the server takes none of its files.
+  if (operation.op === 'recover' && version === 0) await dropOperations(db, [operation.sequence]);
   if (recordId) {
     await db
       .updateTable('fileUpload')

@@ -66,7 +66,7 @@ export async function enqueueDeletionRecoveries(
     .where('recordId', 'not in', db.selectFrom(entity).select('id'))
     .where('recordId', 'not in', selectQueuedRecoveries(db, entity))
     .execute();
-  const operations = deletions.map((deletion) => buildRecovery(deletion, {}, []));
+  const operations = deletions.map((deletion) => buildRecovery(deletion, deletion.payload, []));
   await enqueueOperations({ ...dependencies, db }, operations);
 }
 

@@ -45,7 +45,7 @@ export interface SyncTables {
     theirValues: UntypedValues;
   };
   /** This device's acknowledged deletions, which it repeats if a restore undoes them. */
-  syncDeletion: RecordReference & { version: number };
+  syncDeletion: RecordReference & { version: number; payload: UntypedValues };
   /** An upload starts once the operation that wrote its key has been acknowledged. */
   fileUpload: FileReference & QueueColumns & { id: Generated<number>; operationSequence: number };
   deferredIndex: { name: string; definition: string };

@@ -1,3 +1,4 @@
+import { VERDICTS } from '../measurement/assess';
 import { buildSearchText } from '../text/searchText';
 import { describeEntity } from './description';
 import { field, optional, withDefault } from './fields';
@@ -23,6 +24,8 @@ export const storedDocument = describeEntity(
     reportType: optional(field.choice(REPORT_TYPES)),
     /** The measurement or visit that a report describes. */
     sourceId: optional(field.uuid()),
+    /** The verdict that a certificate shows. */
+    verdict: optional(field.choice(VERDICTS)),
     signatureId: optional(field.reference('signature', 'keep')),
     /** Null until the device that made the report has rendered it. */
     pdfUri: optional(field.file()),

@@ -36,6 +36,12 @@ import {
 export const VERDICTS = ['pass', 'fail', 'incomplete'] as const;
 export type Verdict = (typeof VERDICTS)[number];
 
+const STRICTNESS: Record<Verdict, number> = { pass: 0, incomplete: 1, fail: 2 };
+
+export function isStricterVerdict(verdict: Verdict, otherVerdict: Verdict): boolean {
+  return STRICTNESS[verdict] > STRICTNESS[otherVerdict];
+}
+
 export interface Readings {
   values: Partial<Record<QuantityName, number | null>>;
   /** CO was above the analyzer's range, which exceeds any limit. */

@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '../../ports/subscription';
 import { refreshMailServerStatus } from '../mail/mailServerStatus';
+import { startCertificateRefresh } from '../reports/certificateRefresh';
 import type { Session } from '../session/session';
 import { renderPendingPdfs } from './pdfRendering';
 
@@ -22,10 +23,12 @@ export function startDocumentTasks(session: Session): Unsubscribe {
       isMailStatusStale = true;
     });
   });
+  const stopCertificateRefresh = startCertificateRefresh(session);
   void renderPendingPdfs(session);
 
   return () => {
     stopForegroundListener();
     stopSyncListener();
+    stopCertificateRefresh();
   };
 }

@@ -16,6 +16,7 @@ import type { AccountUser } from '../../domain/accounts/account';
 import { toLocalDate } from '../../domain/dates/calendarDate';
 import type { ReportType } from '../../domain/entities/document';
 import { AppError } from '../../domain/errors/appError';
+import type { Verdict } from '../../domain/measurement/assess';
 import { sortNaturally } from '../../domain/text/naturalOrder';
 import { readPhotoDataUri, type PhotoSession } from '../photos/photoFiles';
 import { findSweepSignature } from './sweepSignature';
@@ -33,6 +34,7 @@ export interface Report {
   reportType: ReportType;
   letter: Letter;
   sourceId?: string;
+  verdict?: Verdict;
   signatureId?: string | null;
 }
 
@@ -96,6 +98,7 @@ export async function loadCertificate(
     propertyId,
     reportType: getCertificateType(measurement),
     sourceId: measurementId,
+    verdict: measurement.verdict,
     letter,
   };
 }

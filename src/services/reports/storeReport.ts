@@ -1,5 +1,5 @@
 import { savePendingHtml } from '../../database/queries/pendingPdfs';
-import { listDocuments } from '../../database/queries/reports';
+import { listDocuments, listOutdatedCertificates } from '../../database/queries/reports';
 import { getLocale } from '../../documents/frame/locale';
 import { renderLetter, type Letter } from '../../documents/frame/page';
 import type { FlatProgress } from '../../documents/reports/visitReport';
@@ -32,7 +32,7 @@ export type ReportRequest =
 type StoredDocument = EntityRecord<'document'>;
 type DocumentInput = Pick<
   EntityInput<'document'>,
-  'kind' | 'propertyId' | 'reportType' | 'sourceId' | 'signatureId'
+  'kind' | 'propertyId' | 'reportType' | 'sourceId' | 'verdict' | 'signatureId'
 >;
 
 /** Stores `letter` as a document. A signed or unchanged report is stored only once. */
@@ -81,11 +81,22 @@ export async function refreshCertificate(
   await renderPendingPdfs(session);
   await writeDocuments(session, async (transaction) => {
     const { writer } = transaction;
-    const { letter } = await loadReport(transaction, { type: 'certificate', measurementId });
+    const { letter, verdict } = await loadReport(transaction, {
+      type: 'certificate',
+      measurementId,
+    });
     const { html, contentHash } = await renderHashedLetter(transaction, letter);
-    await writer.updateRecord('document', documentId, { contentHash, pdfUri: null });
+    await writer.updateRecord('document', documentId, { contentHash, verdict, pdfUri: null });
     await savePendingHtml(writer.db, { entity: 'document', recordId: documentId }, html);
   });
+}
+
+/** Replaces the certificates whose measurements have since got a stricter verdict. */
+export async function refreshOutdatedCertificates(session: DocumentSession): Promise<void> {
+  const certificates = await listOutdatedCertificates(session.store.db, session.user.id);
+  for (const { id, measurementId } of certificates) {
+    await refreshCertificate(session, id, measurementId);
+  }
 }
 
 export async function createReport(

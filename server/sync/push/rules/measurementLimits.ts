@@ -1,6 +1,7 @@
 import type { EntityValues } from '../../../../src/domain/entities/registry';
 import type { UntypedValues } from '../../../../src/domain/entities/validation';
-import { assessRecord, type Verdict } from '../../../../src/domain/measurement/assess';
+import { assessRecord, isStricterVerdict } from '../../../../src/domain/measurement/assess';
+import { listFailures } from '../../../../src/domain/measurement/describeMeasurement';
 import { expandMergeGroups, listChangedFields } from '../../../../src/domain/sync/recordValues';
 import { updateValues } from '../../write/mutations';
 import type { RecordState } from '../../write/recordState';
@@ -8,7 +9,6 @@ import { resolveServerLimits } from '../../write/serverValues';
 import type { PushContext } from '../pushContext';
 import { flagForReview } from '../reviewFlags';
 
-const STRICTNESS: Record<Verdict, number> = { pass: 0, incomplete: 1, fail: 2 };
 const ASSESSED_FIELDS = expandMergeGroups('measurement', ['values', 'type', 'installationId']);
 
 /** Replaces the limits that a device stored if those of the server give a stricter verdict. */
@@ -21,9 +21,17 @@ export async function enforceLimits(
   if (!changedFields.some((name) => ASSESSED_FIELDS.includes(name))) return;
   const measurement = state.values as EntityValues<'measurement'>;
   const limits = await resolveServerLimits(push.unit, measurement.installationId);
-  const { verdict } = assessRecord({ ...measurement, limits });
-  if (STRICTNESS[verdict] <= STRICTNESS[measurement.verdict]) return;
-  await updateValues(push.unit, state, { limits });
-  // The device may have issued a certificate with its own verdict.
+  const assessment = assessRecord({ ...measurement, limits });
+  if (!isStricterVerdict(assessment.verdict, measurement.verdict)) return;
+
+  const district = await push.unit.cache.getState('district', push.unit.districtId);
+  const { documentLanguage } = district.values as EntityValues<'district'>;
+  const replacedTexts = listFailures(assessRecord(measurement), documentLanguage);
+  const defects = [
+    ...listFailures(assessment, documentLanguage),
+    ...measurement.defects.filter((text) => !replacedTexts.includes(text)),
+  ];
+  await updateValues(push.unit, state, { limits, defects });
+  // The customer may already hold a certificate with the device's verdict.
   await flagForReview(push, state, measurement.propertyId, 'verdictChanged');
 }

@@ -26,6 +26,12 @@ describe('a measurement', () => {
     expect(await pushExcessiveLoss()).toMatchObject({ verdict: 'fail', passed: false });
   });
 
+  test('whose verdict the server changed names the exceeded limit', async () => {
+    expect(await pushExcessiveLoss()).toMatchObject({
+      defects: [expect.stringContaining('Abgasverlust')],
+    });
+  });
+
   test('whose verdict the server changed is flagged', async () => {
     await pushExcessiveLoss();
     expect(await listFlagReasons()).toEqual(['verdictChanged']);

@@ -13,6 +13,7 @@ export async function applyRecordRules(
   const earlierValues = before && !isDeleted(before) ? before.values : null;
   if (after.entity === 'measurement') await enforceLimits(push, earlierValues, after);
   if (earlierValues) return;
-  if (after.entity === 'visit') await applyVisit(push, after);
+  // After a restore, what followed from a visit comes back with the copies of those records.
+  if (after.entity === 'visit' && !push.unit.recovery) await applyVisit(push, after);
   if (after.entity === 'invoice') await flagRepeatedCancellation(push, after);
 }

@@ -1,0 +1,3 @@
+export const CERTIFICATE_VERDICT_SQL = `
+alter table "document" add column "verdict" text;
+`;
