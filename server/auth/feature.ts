@@ -27,9 +27,9 @@ export const authFeature: ServerFeature = {
     await prepareLogDirectory(context);
     await startResetCodeDelivery(context);
   },
-  async onDatabaseRestored(db) {
+  async onDatabaseRestored(db, now) {
     await expireAllTokens(db);
     await db.deleteFrom('accountCode').execute();
-    await advanceNumbering(db);
+    await advanceNumbering(db, now);
   },
 };

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { MINUTE_MS } from '../../src/domain/dates/durations';
 import type { ServerDatabase } from '../database/database';
 
 // More than are ever allocated between a backup and its restore.
@@ -23,12 +24,27 @@ export async function allocateDeviceNumber(db: ServerDatabase, userId: string): 
 }
 
 /** After a restore, skips the user ids and device numbers that invoices may already carry. */
-export async function advanceNumbering(db: ServerDatabase): Promise<void> {
-  await sql`select setval('"userNumber"', nextval('"userNumber"') + ${USER_NUMBER_GAP})`.execute(
+export async function advanceNumbering(db: ServerDatabase, now: Date): Promise<void> {
+  // The backup may have been restored before, and only the time tells the two restores apart.
+  const ageMinutes = await getServerAgeMinutes(db, now);
+  await sql`select setval('"userNumber"', nextval('"userNumber"') + ${USER_NUMBER_GAP + ageMinutes})`.execute(
     db,
   );
   await db
     .updateTable('credential')
-    .set((builder) => ({ lastDeviceNumber: builder('lastDeviceNumber', '+', DEVICE_NUMBER_GAP) }))
+    .set((builder) => ({
+      lastDeviceNumber: builder('lastDeviceNumber', '+', DEVICE_NUMBER_GAP + ageMinutes),
+    }))
     .execute();
+}
+
+async function getServerAgeMinutes(db: ServerDatabase, now: Date): Promise<number> {
+  const firstDevice = await db
+    .selectFrom('device')
+    .select('createdAt')
+    .orderBy('createdAt')
+    .limit(1)
+    .executeTakeFirst();
+  if (!firstDevice) return 0;
+  return Math.max(0, Math.floor((now.getTime() - firstDevice.createdAt.getTime()) / MINUTE_MS));
 }

@@ -28,7 +28,7 @@ test("no district is left behind if its master's address is taken", async () => 
 
 test('user ids and device numbers jump ahead after a restore', async () => {
   const { server, colleague } = fixture;
-  await advanceNumbering(server.context.db);
+  await advanceNumbering(server.context.db, new Date());
 
   const { master } = await createTestDistrict(server);
   const { device } = await logInTestAccount(server, colleague.user.email);

@@ -123,7 +123,7 @@ export class ChangeLedger {
       const entries = listEntries(state, recordId);
       assert(
         !state.recordsById.has(recordId) ||
-          // A record that the backup lacks can come back from a device that missed its deletion.
+          // A record that the backup lacks comes back if a device holds a newer copy of it.
           entries.some(
             ({ action, recovery }) => action === 'delete' || (action === 'create' && recovery),
           ) ||

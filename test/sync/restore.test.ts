@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { markDatabaseRestored } from '../../server/sync/restore/markRestored';
 import { writeToDistrict } from '../../server/sync/districtWriter';
 import { listConflicts, listOperations } from '../../src/database/sync/statusQueries';
+import { HOUR_MS } from '../../src/domain/dates/durations';
 import { resolveLimits } from '../../src/domain/measurement/resolveLimits';
 import { createBackup, restoreBackup, type ServerBackup } from '../support/serverBackup';
 import { setUpSyncFixture } from '../support/syncFixture';
@@ -219,5 +220,15 @@ test('no device number is handed out twice', async () => {
   const { device: lostDevice } = await logInTestAccount(fixture.server, email);
   await restoreServer();
   const { device: newDevice } = await logInTestAccount(fixture.server, email);
+  expect(newDevice.number).toBeGreaterThan(lostDevice.number);
+});
+
+test('no device number is handed out twice if one backup is restored twice', async () => {
+  const { server, employee } = fixture;
+  await restoreServer();
+  const { device: lostDevice } = await logInTestAccount(server, employee.user.email);
+  await restoreBackup(server.context, backup);
+  await markDatabaseRestored({ ...server.context, getNow: () => new Date(Date.now() + HOUR_MS) });
+  const { device: newDevice } = await logInTestAccount(server, employee.user.email);
   expect(newDevice.number).toBeGreaterThan(lostDevice.number);
 });

@@ -7,7 +7,7 @@ import type { ServerDatabase } from '../../database/database';
 declare module '../../feature' {
   interface ServerFeature {
     /** Invalidates the feature's secrets, which may have been revoked after the backup. */
-    onDatabaseRestored?(db: ServerDatabase): Promise<unknown>;
+    onDatabaseRestored?(db: ServerDatabase, now: Date): Promise<unknown>;
   }
 }
 
@@ -22,8 +22,9 @@ export async function markDatabaseRestored(
   context: ServerContext,
 ): Promise<{ emailsWithoutPassword: string[] }> {
   const epoch = randomUUID();
+  const now = context.getNow();
   // The backup may be older than an earlier restore, whose versions only the time can exceed.
-  const elapsedSeconds = Math.floor((context.getNow().getTime() - VERSION_ORIGIN_MS) / 1000);
+  const elapsedSeconds = Math.floor((now.getTime() - VERSION_ORIGIN_MS) / 1000);
   await context.db.transaction().execute(async (db) => {
     await db
       .updateTable('syncEpoch')
@@ -32,7 +33,7 @@ export async function markDatabaseRestored(
         minimumVersion: sql`greatest("minimumVersion" + ${MINIMUM_VERSION_GAP}, ${elapsedSeconds})`,
       })
       .execute();
-    for (const feature of context.features) await feature.onDatabaseRestored?.(db);
+    for (const feature of context.features) await feature.onDatabaseRestored?.(db, now);
   });
   return { emailsWithoutPassword: await repeatLostRevocations(context) };
 }
