@@ -8,7 +8,7 @@ export const importer: typeof english = {
   chooseOtherFile: 'Andere Datei wählen',
   startImport: 'Jetzt importieren',
   readyToImport: 'Bereit zum Import',
-  fileFailed: 'Die Datei wurde nicht gelesen',
+  fileFailed: 'Die Datei ließ sich nicht lesen',
   plannedCounts: 'In dieser Liste',
   firstProperties: 'Die ersten Liegenschaften',
   customerNo: 'Nr.\u00a0{{customerNo}}',
@@ -19,7 +19,7 @@ export const importer: typeof english = {
   },
   introduction: {
     title: 'So geht es',
-    limits: 'Bis zu {{rows}} Zeilen und {{megabytes}} MB je Datei.',
+    limits: 'Bis zu {{rows}} Zeilen und {{megabytes}}\u00a0MB je Datei.',
     export: {
       label: 'Kundenliste exportieren',
       detail: 'Als CSV- oder Excel-Datei (xlsx), mit einer Zeile je Liegenschaft oder Feuerstätte.',
@@ -38,7 +38,7 @@ export const importer: typeof english = {
     title: 'Was in den Spalten steht',
     group: 'Gehört zu',
     skip: 'Nicht importieren',
-    usedBy: 'Kommt bisher aus „{{heading}}“',
+    usedBy: 'Kommt derzeit aus „{{heading}}“',
     houseNoSuffix: 'Zusatz zur Hausnummer',
     ignored_one: '1 Spalte wird nicht importiert',
     ignored_other: '{{count}} Spalten werden nicht importiert',
@@ -76,7 +76,7 @@ export const importer: typeof english = {
     missingStreet: 'Die Straße fehlt. Ergänzen Sie sie oder löschen Sie die Zeile.',
     missingName: '„{{value}}“ gehört zu einem Kontakt ohne Namen. Ergänzen Sie den Namen.',
     extraCells:
-      'Die Zeile hat mehr Zellen als Überschriften. Vielleicht enthält ein Wert das Trennzeichen.',
+      'Die Zeile hat mehr Zellen als die Kopfzeile. Vielleicht enthält ein Wert das Trennzeichen.',
     tooManyPropertyRows: 'Eine Liegenschaft hat mehr als {{limit}} Zeilen. Teilen Sie sie auf.',
     conflictingValue:
       '„{{value}}“ widerspricht „{{earlierValue}}“ in einer früheren Zeile dieser Liegenschaft.',
@@ -84,26 +84,26 @@ export const importer: typeof english = {
     damagedText:
       '„{{value}}“ enthält beschädigte Zeichen. Exportieren Sie die Liste als xlsx oder UTF-8-CSV.',
     convertedBySpreadsheet:
-      'Das Tabellenprogramm hat daraus „{{value}}“ gemacht. Formatieren Sie die Spalte als Text und tippen Sie den Wert neu.',
+      'Das Tabellenprogramm hat daraus „{{value}}“ gemacht. Formatieren Sie die Spalte als Text und geben Sie den Wert neu ein.',
     invalidPostcode: '„{{value}}“ ist keine Postleitzahl. Schreiben Sie fünf Ziffern.',
     invalidEmail:
       '„{{value}}“ ist keine einzelne E-Mail-Adresse. Korrigieren oder löschen Sie sie.',
     unknownRole:
-      '„{{value}}“ ist keine Rolle. Schreiben Sie Eigentümer, Betreiber, Mieter oder Hausverwaltung.',
+      '„{{value}}“ ist keine bekannte Rolle. Schreiben Sie Eigentümer, Betreiber, Mieter oder Hausverwaltung.',
     unknownFuel:
       '„{{value}}“ ist kein bekannter Brennstoff. Schreiben Sie Erdgas, Flüssiggas, Heizöl, Holz, Hackschnitzel, Pellets, Kohle oder Sonstige.',
     invalidOutput: '„{{value}}“ ist keine Leistung in kW. Schreiben Sie eine Zahl, etwa 24,5.',
     ambiguousNumber:
       '„{{value}}“ ist mehrdeutig. Schreiben Sie die Zahl ohne Tausenderpunkt und mit höchstens zwei Nachkommastellen.',
-    invalidDate: '„{{value}}“ ist kein Datum. Schreiben Sie es wie 31.12.2020.',
+    invalidDate: '„{{value}}“ ist kein Datum. Verwenden Sie die Form 31.12.2020.',
     ambiguousDate:
-      'In „{{value}}“ sind Tag und Monat nicht eindeutig. Schreiben Sie es wie 31.12.2020.',
+      'In „{{value}}“ sind Tag und Monat nicht eindeutig. Verwenden Sie die Form 31.12.2020.',
     futureDate: '„{{value}}“ liegt in der Zukunft. Tragen Sie den Tag der letzten Ausführung ein.',
   },
   errors: {
     importEmptyList: 'Die Datei enthält keine Zeilen mit Daten.',
     importFileTooLarge: 'Die Datei ist größer als {{limit}} MB. Teilen Sie die Liste auf.',
-    importHasProblems: 'Die Liste hat Probleme. Wählen Sie die Datei erneut, um sie zu sehen.',
+    importHasProblems: 'Die Liste enthält Probleme. Wählen Sie die Datei erneut, um sie zu sehen.',
     importRunning: 'Ein anderer Import läuft noch. Versuchen Sie es danach erneut.',
     importSeveralSheets:
       'Mehrere Blätter enthalten eine Liste ({{sheetNames}}). Speichern Sie jedes als eigene Datei.',

@@ -104,11 +104,11 @@ export const letters: typeof english = {
       },
       dataRecipients: {
         heading: 'Empfänger',
-        text: 'Soweit erforderlich der bevollmächtigte Bezirksschornsteinfeger, die zuständigen Behörden, unsere Bank, unsere Steuerberatung und weisungsgebundene IT-Dienstleister.',
+        text: 'Soweit erforderlich: der bevollmächtigte Bezirksschornsteinfeger, die zuständigen Behörden, unsere Bank, unsere Steuerberatung und weisungsgebundene IT-Dienstleister.',
       },
       retention: {
         heading: 'Speicherdauer',
-        text: 'Das Kehrbuch bewahren wir sieben Jahre auf, Rechnungen acht Jahre. Andere Daten löschen wir, sobald sie nicht mehr benötigt werden.',
+        text: 'Das Kehrbuch bewahren wir nach der letzten Eintragung sieben Jahre auf, Rechnungen acht Jahre. Andere Daten löschen wir, sobald sie nicht mehr benötigt werden.',
       },
       rights: {
         heading: 'Ihre Rechte',

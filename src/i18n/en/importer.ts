@@ -6,7 +6,7 @@ export const importer = {
   chooseOtherFile: 'Choose another file',
   startImport: 'Import now',
   readyToImport: 'Ready to import',
-  fileFailed: 'The file was not read',
+  fileFailed: 'The file could not be read',
   plannedCounts: 'In this list',
   firstProperties: 'The first properties',
   customerNo: 'No. {{customerNo}}',
@@ -17,7 +17,7 @@ export const importer = {
   },
   introduction: {
     title: 'How it works',
-    limits: 'Up to {{rows}} rows and {{megabytes}} MB per file.',
+    limits: 'Up to {{rows}} rows and {{megabytes}}\u00a0MB per file.',
     export: {
       label: 'Export your customer list',
       detail: 'As a CSV or Excel file (xlsx), with one row per property or per fireplace.',
@@ -36,7 +36,7 @@ export const importer = {
     title: 'What each column holds',
     group: 'Belongs to',
     skip: 'Do not import',
-    usedBy: 'Now taken from “{{heading}}”',
+    usedBy: 'Currently taken from “{{heading}}”',
     houseNoSuffix: 'House number suffix',
     ignored_one: '1 column is not imported',
     ignored_other: '{{count}} columns are not imported',
@@ -56,7 +56,8 @@ export const importer = {
   },
   result: {
     title: 'Import complete',
-    assignNext: 'The new properties are assigned to you. Hand streets to your team in Settings.',
+    assignNext:
+      'The new properties are assigned to you. Share the streets among your team in Settings.',
     syncNext: 'Any changes reach your team with their next sync.',
     counts: 'Result',
   },
@@ -72,7 +73,7 @@ export const importer = {
     missingStreetColumn: 'Choose the column that holds the property’s street.',
     missingStreet: 'The street is missing. Add it or delete the row.',
     missingName: '“{{value}}” belongs to a contact without a name. Add the name.',
-    extraCells: 'This row has more cells than headings. A value may contain the separator.',
+    extraCells: 'This row has more cells than the header row. A value may contain the separator.',
     tooManyPropertyRows: 'One property has more than {{limit}} rows. Split it.',
     conflictingValue:
       '“{{value}}” contradicts “{{earlierValue}}” in an earlier row of this property.',
@@ -82,14 +83,15 @@ export const importer = {
       'A spreadsheet turned this into “{{value}}”. Format the column as text and type it again.',
     invalidPostcode: '“{{value}}” is not a postcode. Write five digits.',
     invalidEmail: '“{{value}}” is not a single e-mail address. Correct or delete it.',
-    unknownRole: '“{{value}}” is not a role. Write owner, operator, tenant or property manager.',
+    unknownRole:
+      '“{{value}}” is not a known role. Write owner, operator, tenant or property manager.',
     unknownFuel:
       '“{{value}}” is not a known fuel. Write natural gas, LPG, oil, wood, wood chips, pellets, coal or other.',
     invalidOutput: '“{{value}}” is not an output in kW. Write one number, such as 24.5.',
     ambiguousNumber:
       'Is “{{value}}” thousands or decimals? Write it with no thousands separator and at most two decimals.',
-    invalidDate: '“{{value}}” is not a date. Write it like 31.12.2020.',
-    ambiguousDate: 'In “{{value}}” day and month could be swapped. Write it like 31.12.2020.',
+    invalidDate: '“{{value}}” is not a date. Use the format 31.12.2020.',
+    ambiguousDate: 'In “{{value}}” day and month could be swapped. Use the format 31.12.2020.',
     futureDate: '“{{value}}” is in the future. Write the day on which the work was last done.',
   },
   errors: {
@@ -100,7 +102,8 @@ export const importer = {
     importSeveralSheets: 'Several sheets hold a list ({{sheetNames}}). Save each as its own file.',
     importTooManyColumns: 'The list has more than {{limit}} columns. Delete those you do not need.',
     importTooManyRows: 'The list has more than {{limit}} rows. Split it.',
-    importUnbalancedQuote: 'A quotation mark in row {{row}} has no partner. Add or remove it.',
+    importUnbalancedQuote:
+      'Row {{row}} has an unmatched quotation mark. Close the quote or remove the mark.',
     importUnreadableFile: 'Save the list as CSV or as an Excel workbook (xlsx) without a password.',
     importWorkbookTooLarge: 'The workbook unpacks to more than {{limit}} MB. Save the list as CSV.',
   },

@@ -83,7 +83,7 @@ export const letters = {
       },
       orderPrice: {
         heading: 'Price',
-        text: 'If no price is agreed above, the work is charged by the firm’s current price list. Any further work needs my approval first.',
+        text: 'If no price is agreed above, the work is charged according to the firm’s current price list. Any further work needs my approval first.',
       },
       confirmation: {
         heading: 'Confirmation',
@@ -100,11 +100,11 @@ export const letters = {
       },
       retention: {
         heading: 'Retention',
-        text: 'We keep the sweeping register for seven years and invoices for eight years. Other data is deleted when it is no longer needed.',
+        text: 'We keep the sweeping register for seven years after its last entry, and invoices for eight years. Other data is deleted when it is no longer needed.',
       },
       rights: {
         heading: 'Your rights',
-        text: 'You have the right of access, rectification, erasure, restriction of processing, data portability and objection (Art. 15 to 21 GDPR).',
+        text: 'You have the rights of access, rectification, erasure, restriction of processing, data portability and objection (Art. 15 to 21 GDPR).',
       },
       complaint: {
         heading: 'Right to complain',
@@ -130,7 +130,7 @@ export const letters = {
     notInspected: 'Not inspected',
     endOfLife: 'To be replaced',
     overdue: 'Overdue',
-    summary: 'Detectors in order: {{fine}} of {{total}}',
+    summary: 'Detectors in working order: {{fine}} of {{total}}',
     defectCount: 'With a defect: {{amount}}',
     openCount: 'Not inspected, overdue or to be replaced: {{amount}}',
     failedChecks: 'Not met: {{checks}}',
@@ -142,9 +142,9 @@ export const letters = {
     operator: 'Operator',
     location: 'Location',
     appliance: 'Fireplace',
-    makerAndModel: 'Maker, type',
+    makerAndModel: 'Maker, model',
     serialNo: 'Serial no.',
-    year: 'Year',
+    year: 'Year installed',
     output: 'Nominal output',
     fuel: 'Fuel',
     analyzer: 'Analyzer',
@@ -158,7 +158,7 @@ export const letters = {
   },
   defects: {
     intro:
-      'We found the defects below, and notify you of them under § 5 SchfHwG. Please have each remedied by its deadline and let us know.',
+      'We found the defects below and notify you of them under § 5 SchfHwG. Please have each remedied by its deadline and let us know.',
     danger: 'Immediate danger',
     dangerText: 'Do not use the installation concerned until the defect has been remedied.',
     installation: 'Installation',

@@ -128,7 +128,7 @@ export const fields: typeof english = {
   recordId: 'Eintrag',
   repeatDueOn: 'Wiederholung bis',
   replacedOn: 'Ausgetauscht am',
-  replacedDates: 'Frühere Daten',
+  replacedDates: 'Frühere Datumsangaben',
   reportType: 'Berichtsart',
   result: 'Ergebnis',
   reviewedAt: 'Geprüft',

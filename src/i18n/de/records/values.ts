@@ -28,7 +28,7 @@ export const values: typeof english = {
     undamaged: 'Sauber und unbeschädigt',
     alarmSounds: 'Probealarm ertönt',
     battery: 'Batterie in Ordnung',
-    clearance: 'Umgebung 0,5 m frei',
+    clearance: 'Umgebung 0,5\u00a0m frei',
   },
   detectorResult: { ok: 'In Ordnung', replaced: 'Ausgetauscht', defect: 'Defekt' },
   detectorType: { smoke: 'Rauchwarnmelder', co: 'CO-Melder' },

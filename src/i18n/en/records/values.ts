@@ -17,7 +17,7 @@ export const values = {
   defectArea: { ...installationKind, gasInstallation: 'Gas installation', other: 'Other' },
   defectSeverity: { minor: 'Minor', major: 'Major', danger: 'Immediate danger' },
   detectorCheck: {
-    inletsFree: 'Inlets are free',
+    inletsFree: 'Inlets are clear',
     undamaged: 'Clean and undamaged',
     alarmSounds: 'Test alarm sounds',
     battery: 'Battery is good',
