@@ -38,12 +38,13 @@ export type ColorName = keyof Palette;
 
 export const darkPalette: Palette = {
   page: '#141210',
-  glow: '#9A5000',
-  card: '#211E1B',
-  field: '#2E2A26',
-  focusedField: '#322E2B',
-  hairline: '#3F3A36',
-  track: '#3F3A36',
+  // At its peak the glow stays darker than a card, whose edge would otherwise vanish in it.
+  glow: '#522A00',
+  card: '#292522',
+  field: '#38332E',
+  focusedField: '#3C3732',
+  hairline: '#48423D',
+  track: '#48423D',
   outline: '#8C847C',
   scrim: 'rgba(0, 0, 0, 0.64)',
 
@@ -52,7 +53,7 @@ export const darkPalette: Palette = {
   secondaryText: '#B5AEA9',
 
   accent: '#EA7600',
-  accentWash: '#432D17',
+  accentWash: '#4B3219',
   accentOverlay: 'rgba(234, 118, 0, 0.22)',
   accentText: '#FFB066',
   onAccent: '#1C1917',
@@ -61,14 +62,14 @@ export const darkPalette: Palette = {
   onPrimary: '#FFFFFF',
   onPrimaryMuted: '#DDD6D2',
   primaryWell: 'rgba(255, 255, 255, 0.16)',
-  tabBar: '#3D342E',
+  tabBar: '#463C35',
 
   good: '#34D399',
-  goodWash: '#193227',
+  goodWash: '#1B3A2D',
   warning: '#FBBF24',
-  warningWash: '#3D2C17',
+  warningWash: '#463518',
   bad: '#FDA4AF',
-  badWash: '#421C22',
+  badWash: '#4C2027',
 };
 
 export type Tone = 'neutral' | 'accent' | 'good' | 'warning' | 'bad';
