@@ -8,6 +8,7 @@ import { signedOutScenes } from './scenes/signedOut';
 import { syncScenes } from './scenes/sync';
 import { tabScenes } from './scenes/tabs';
 import { addRecords } from './support/addRecords';
+import { deleteDocuments } from './support/deleteDocuments';
 import { hasSelectedScene, listSceneNames, runTour } from './support/runTour';
 
 const DISPLAYS = [
@@ -41,7 +42,7 @@ for (const { title, user, scenes } of GROUPS.filter((group) => hasSelectedScene(
 
     for (const { language, scale } of DISPLAYS) {
       test(`@${language}`, async ({ openApp, signIn, district }) => {
-        if (!isEmpty) await addRecords(district);
+        await (isEmpty ? deleteDocuments(district) : addRecords(district));
         const settings = { scale, analyzerModel: 'a', qrInterface: true } as const;
         const options = { language, settings, colorScheme: COLOR_SCHEME } as const;
         const page = await (user ? signIn(user, options) : openApp(options));

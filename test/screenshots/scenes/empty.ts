@@ -1,4 +1,19 @@
-import { defineState, pressControl, restartApp, waitForText, type Scene } from '../support/scene';
+import {
+  defineScreen,
+  defineState,
+  goBack,
+  pressControl,
+  restartApp,
+  waitForText,
+  type Scene,
+  type Step,
+} from '../support/scene';
+
+const openSettings = pressControl('common:tabs.Settings', 'tab');
+
+/** The preview's bar is hidden, so its checkbox cannot take a real click. */
+const toggleAirplaneMode: Step = ({ page }) =>
+  page.getByLabel('Airplane mode').dispatchEvent('click');
 
 export const emptyScenes: Scene[] = [
   defineState('Calendar-empty', [waitForText('calendar:noAppointmentsYet')]),
@@ -9,8 +24,24 @@ export const emptyScenes: Scene[] = [
     pressControl('common:tabs.Calendar', 'tab'),
     pressControl('district:setup.hide'),
   ]),
+  defineScreen('Assignment-empty', [openSettings, pressControl('settings:assignment')]),
+  defineScreen('HandOver-empty', [openSettings, pressControl('settings:handOver')]),
+  defineScreen('DefectStatistics-empty', [openSettings, pressControl('settings:defectStatistics')]),
+  {
+    name: 'Team-offline',
+    steps: [
+      openSettings,
+      toggleAirplaneMode,
+      pressControl('settings:team'),
+      waitForText('common:needsConnection'),
+    ],
+    close: async (tour) => {
+      await goBack(tour);
+      await toggleAirplaneMode(tour);
+    },
+  },
   defineState('Lock', [
-    pressControl('common:tabs.Settings', 'tab'),
+    openSettings,
     pressControl('account:biometricLock', 'switch'),
     waitForText(/^Match$/),
     pressControl(/^Match$/),

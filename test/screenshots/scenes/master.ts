@@ -62,6 +62,7 @@ const districtScenes = [
     [pressControl('settings:team')],
     [
       defineScreen('TeamMember', [pressControl(/Jonas/)]),
+      defineScreen('TeamMember-devices', [pressControl(/Martin/)]),
       {
         name: 'Invitation',
         steps: [
@@ -102,6 +103,9 @@ const districtScenes = [
       defineSheet('Assignment-transfer', [
         pressControl('district:assignment.assignSelection'),
         pressControl(/Jonas/, 'radio'),
+      ]),
+      defineState('Assignment-properties', [
+        pressControl('district:assignment.properties', 'radio'),
       ]),
     ],
   ),
@@ -150,6 +154,11 @@ const officeScenes = [
               waitForText('importer:readyToImport'),
             ],
             [
+              defineState(
+                'Import-columns',
+                [pressControl('importer:views.columns', 'radio')],
+                [defineSheet('Import-field', [pressControl(/^Brennstoff/)])],
+              ),
               defineState('Import-result', [
                 pressControl('importer:startImport'),
                 waitForText('importer:result.title'),

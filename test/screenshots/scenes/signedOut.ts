@@ -8,13 +8,19 @@ import {
   type Step,
 } from '../support/scene';
 
+function submitSignIn(password: string): Step {
+  return async (tour) => {
+    await fillField('account:email', tour.district.employee.email)(tour);
+    await fillField('account:password', password)(tour);
+    await pressControl('account:signIn')(tour);
+  };
+}
+
 /** Leaves the first pull unanswered, so that its progress stays on the screen. */
 const startFirstSync: Step = async (tour) => {
   const { page, district } = tour;
   await page.route('**/sync/pull*', () => {});
-  await fillField('account:email', district.employee.email)(tour);
-  await fillField('account:password', district.employee.password)(tour);
-  await pressControl('account:signIn')(tour);
+  await submitSignIn(district.employee.password)(tour);
 };
 
 export const signedOutScenes: Scene[] = [
@@ -23,6 +29,10 @@ export const signedOutScenes: Scene[] = [
     [waitForText('account:signInIntro')],
     [
       defineState('SignIn-errors', [pressControl('account:signIn')]),
+      defineState('SignIn-refused', [
+        submitSignIn('incorrect-password'),
+        waitForText('account:errors.invalidCredentials'),
+      ]),
       defineScreen('ForgotPassword', [pressControl('account:forgotPassword')]),
       defineScreen('RedeemInvitation', [pressControl('account:redeemInvitation')]),
       defineState('FirstSync', [startFirstSync, waitForText('account:firstSync.intro')]),
