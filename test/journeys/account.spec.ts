@@ -131,7 +131,7 @@ test('the biometric lock hides a form without losing its input', async ({ signIn
   await setForeground(page, false);
   await page.clock.setSystemTime(Date.now() + 120_000);
   await setForeground(page, true);
-  await expect(page.getByRole('heading', { name: 'Kehrtag is locked' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'App locked' })).toBeVisible();
   await expect(passwordField).toBeHidden();
 
   await pressLastButton(page, 'Match');

@@ -6,6 +6,7 @@ import { CheckIcon } from '../icons/customIcons';
 import { Icon } from '../icons/Icon';
 import { HorizontalScroll } from '../layout/HorizontalScroll';
 import { useControlColor } from '../layout/surface';
+import { useTwoColumnWidth } from '../layout/useLayout';
 import type { Action, Option } from '../types';
 import { toggleValue } from './toggleValue';
 import { Touchable } from './Touchable';
@@ -54,7 +55,9 @@ export function ChipRow({
   children,
 }: PropsWithChildren<{ isScrollable?: boolean }>): ReactElement {
   const styles = useStyles();
-  return isScrollable ? (
+  // A tablet has room to wrap, and its content may end before the edge that a row scrolls to.
+  const hasRoomToWrap = useTwoColumnWidth() !== null;
+  return isScrollable && !hasRoomToWrap ? (
     <HorizontalScroll>{children}</HorizontalScroll>
   ) : (
     <View style={styles.row}>{children}</View>

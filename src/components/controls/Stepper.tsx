@@ -40,7 +40,7 @@ export function Stepper({
   return (
     <View role="group" aria-label={label} style={styles.stepper}>
       <Text style={styles.label}>{label}</Text>
-      <Row gap="xs">
+      <Row>
         <IconButton
           icon={Minus}
           variant="neutral"

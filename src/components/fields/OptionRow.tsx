@@ -32,8 +32,11 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.card,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
   },
-  selected: { backgroundColor: colors.accentWash },
+  // The wash alone would melt into the page's glow.
+  selected: { backgroundColor: colors.accentWash, borderColor: colors.accent },
 }));

@@ -53,7 +53,7 @@ export const account: typeof english = {
     'Ihre Arbeit bleibt auf diesem Gerät und wird gesendet, sobald Sie sich hier wieder anmelden. Bis dahin sieht sie niemand sonst.',
 
   lock: {
-    title: 'Kehrtag ist gesperrt',
+    title: 'App gesperrt',
     intro: 'Nach dem Entsperren geht es dort weiter, wo Sie waren.',
     unlock: 'Entsperren',
     prompt: 'Kehrtag entsperren',

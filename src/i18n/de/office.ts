@@ -13,7 +13,7 @@ export const office: typeof english = {
     createdTitle: 'Ihr neuer Schlüssel',
     shownOnce:
       'Sie sehen diesen Schlüssel nur einmal. Tragen Sie ihn jetzt in der Bürosoftware ein und behandeln Sie ihn wie ein Passwort.',
-    origin: 'Erstellt am {{date}} · endet auf {{secretSuffix}}',
+    origin: 'Erstellt am {{date}}\nEndet auf {{secretSuffix}}',
     lastUsed: 'Zuletzt genutzt: {{time}}',
     neverUsed: 'Noch nicht genutzt',
     revoke: 'Widerrufen',

@@ -50,7 +50,7 @@ export const account = {
     'Your work stays on this device and is sent when you next sign in here. Until then, nobody else sees it.',
 
   lock: {
-    title: 'Kehrtag is locked',
+    title: 'App locked',
     intro: 'Unlock it to carry on where you left off.',
     unlock: 'Unlock',
     prompt: 'Unlock Kehrtag',

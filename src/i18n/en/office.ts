@@ -11,7 +11,7 @@ export const office = {
     createdTitle: 'Your new key',
     shownOnce:
       'You see this key only once. Enter it in your office program now, and treat it like a password.',
-    origin: 'Created {{date}} · ends in {{secretSuffix}}',
+    origin: 'Created {{date}}\nEnds in {{secretSuffix}}',
     lastUsed: 'Last used {{time}}',
     neverUsed: 'Not used yet',
     revoke: 'Revoke',

@@ -45,10 +45,12 @@ export function FieldComparison({ entity, left, right }: FieldComparisonProps): 
     <FieldList>
       {fields.filter(hasFieldLabel).map((field) => (
         <Stack key={field} gap="xs">
-          <Text variant="caption">{getFieldLabel(entity, field)}</Text>
+          <Text variant="caption" color={right ? 'text' : 'secondaryText'}>
+            {getFieldLabel(entity, field)}
+          </Text>
           <Row align="stretch" isWrapping>
             {sides.map(({ label, values }) => (
-              <View key={label} style={styles.side}>
+              <View key={label} style={[styles.side, right && styles.outlined]}>
                 {right && (
                   <Text variant="small" color="secondaryText">
                     {label}
@@ -67,12 +69,12 @@ export function FieldComparison({ entity, left, right }: FieldComparisonProps): 
 }
 
 const useStyles = createStyles(({ colors, scale }) => ({
-  side: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 110 * scale,
+  side: { flexGrow: 1, flexShrink: 1, flexBasis: 110 * scale },
+  // A filled box would look like an input or a button.
+  outlined: {
     padding: spacing.sm,
     borderRadius: radii.well,
-    backgroundColor: colors.field,
+    borderWidth: 1,
+    borderColor: colors.track,
   },
 }));

@@ -2,14 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import DocumentDownload from 'iconsax-react-nativejs/dist/cjs/DocumentDownload';
 import Shop from 'iconsax-react-nativejs/dist/cjs/Shop';
 import Signpost from 'iconsax-react-nativejs/dist/cjs/Signpost';
+import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
 import UserAdd from 'iconsax-react-nativejs/dist/cjs/UserAdd';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   Card,
-  CheckIcon,
   CloseIcon,
+  Icon,
   IconButton,
   MenuRow,
   ProgressBar,
@@ -79,10 +80,11 @@ function SetupSteps(): ReactElement | null {
             return (
               <MenuRow
                 key={step}
-                icon={isPending ? icon : CheckIcon}
+                icon={icon}
                 tone={isPending ? 'accent' : 'good'}
                 label={t(`setup.steps.${step}.label`)}
                 detail={isPending ? t(`setup.steps.${step}.detail`) : t('common:done')}
+                trailing={!isPending && <Icon icon={TickCircle} color="good" isBold />}
                 onPress={() => navigate(route)}
               />
             );

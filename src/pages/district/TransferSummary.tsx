@@ -36,5 +36,5 @@ export function TransferSummary({ scope, effects, name }: TransferSummaryProps):
   if (remainingAppointmentCount > 0) {
     sentences.push(t('remaining', { count: remainingAppointmentCount }));
   }
-  return <Banner message={sentences.join(' ')} />;
+  return <Banner tone="accent" message={sentences.join(' ')} />;
 }

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
+import Export from 'iconsax-react-nativejs/dist/cjs/Export';
 import More from 'iconsax-react-nativejs/dist/cjs/More';
 import Printer from 'iconsax-react-nativejs/dist/cjs/Printer';
-import Share from 'iconsax-react-nativejs/dist/cjs/Share';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -84,7 +84,7 @@ function LoadedViewer({
     onDeleted,
   });
   const historyActions = useHistoryActions(reference.entity, reference.recordId);
-  const shareAction = { label: t('common:share'), icon: Share, onPress: sharePdf };
+  const shareAction = { label: t('common:share'), icon: Export, onPress: sharePdf };
   const closeSheet = (): void => setOpenSheet(null);
   const { propertyId } = row.record;
 

@@ -8,6 +8,7 @@ import {
   FormSegmentedControl,
   FormSwitchField,
   FormTextField,
+  FullRow,
   Screen,
   useFieldProps,
   useFormField,
@@ -41,13 +42,15 @@ export function FirmSettingsScreen(): ReactElement {
       onSave={(_values, changes) => updateFirm(session, changes)}
     >
       <FormSection title={t('firm.address')}>
-        <FormTextField {...getFieldProps('firmName')} kind="name" />
+        <FullRow>
+          <FormTextField {...getFieldProps('firmName')} kind="name" />
+        </FullRow>
         <FormTextField {...getFieldProps('ownerName')} kind="name" />
+        <FormTextField {...getFieldProps('name')} kind="name" />
         <FormTextField {...getFieldProps('street')} kind="name" />
         <FormTextField {...getFieldProps('houseNo')} />
         <FormTextField {...getFieldProps('postcode')} kind="digits" />
         <FormTextField {...getFieldProps('city')} kind="name" />
-        <FormTextField {...getFieldProps('name')} kind="name" />
       </FormSection>
       <FormSection title={t('firm.tax')} hint={t('firm.taxHint')}>
         <FormTextField {...getFieldProps('taxNumber')} kind="code" />
@@ -56,7 +59,9 @@ export function FirmSettingsScreen(): ReactElement {
         <DefaultTaxRateField />
       </FormSection>
       <FormSection title={t('firm.bank')} hint={t('firm.bankHint')}>
-        <FormTextField {...getFieldProps('iban')} kind="code" />
+        <FullRow>
+          <FormTextField {...getFieldProps('iban')} kind="code" />
+        </FullRow>
         <FormTextField {...getFieldProps('bic')} kind="code" />
         <FormTextField {...getFieldProps('bankName')} kind="name" />
         <FormTextField {...getFieldProps('creditorId')} kind="code" />

@@ -2,11 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import {
+  Card,
   EditorScreen,
   FormNumberField,
   FormSection,
   pickSchema,
   Screen,
+  Section,
+  SummaryGrid,
   useFieldProps,
 } from '../../components';
 import { district as districtEntity } from '../../domain/entities/district';
@@ -60,16 +63,20 @@ export function MeasurementLimitsScreen(): ReactElement {
         <FormNumberField {...getFieldProps('coLimit_ppm')} unit="ppm" />
         <FormNumberField name="lossUncertainty_pct" label={t('limits.uncertainty')} unit="%" />
       </FormSection>
-      <FormSection title={t('limits.loss')} hint={t('limits.lossHint')}>
-        {FUELS.map((fuel) => (
-          <FormNumberField
-            key={fuel}
-            name={`lossByFuel.${fuel}`}
-            label={getValueLabel('fuel', fuel)}
-            unit="%"
-          />
-        ))}
-      </FormSection>
+      <Section title={t('limits.loss')} hint={t('limits.lossHint')}>
+        <Card>
+          <SummaryGrid isStretching={false}>
+            {FUELS.map((fuel) => (
+              <FormNumberField
+                key={fuel}
+                name={`lossByFuel.${fuel}`}
+                label={getValueLabel('fuel', fuel)}
+                unit="%"
+              />
+            ))}
+          </SummaryGrid>
+        </Card>
+      </Section>
     </EditorScreen>
   );
 }

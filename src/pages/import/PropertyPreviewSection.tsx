@@ -2,7 +2,7 @@ import Home from 'iconsax-react-nativejs/dist/cjs/Home';
 import User from 'iconsax-react-nativejs/dist/cjs/User';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlameIcon, MenuRow, MenuSection, Section } from '../../components';
+import { FlameIcon, FormGrid, MenuRow, MenuSection, Section } from '../../components';
 import {
   formatAddress,
   formatCityLine,
@@ -28,24 +28,26 @@ export function PropertyPreviewSection({
   const { t } = useTranslation('importer');
   return (
     <Section title={t('firstProperties')}>
-      {properties.map((property, propertyIndex) => (
-        <MenuSection key={propertyIndex}>
-          <MenuRow
-            icon={Home}
-            label={formatStreetLine(property)}
-            detail={joinDetails([
-              formatCityLine(property),
-              property.customerNo && t('customerNo', { customerNo: property.customerNo }),
-            ])}
-          />
-          {property.contacts.map((contact, index) => (
-            <ContactRow key={`contact${index}`} contact={contact} />
-          ))}
-          {property.installations.map((installation, index) => (
-            <InstallationRow key={`installation${index}`} installation={installation} />
-          ))}
-        </MenuSection>
-      ))}
+      <FormGrid>
+        {properties.map((property, propertyIndex) => (
+          <MenuSection key={propertyIndex}>
+            <MenuRow
+              icon={Home}
+              label={formatStreetLine(property)}
+              detail={joinDetails([
+                formatCityLine(property),
+                property.customerNo && t('customerNo', { customerNo: property.customerNo }),
+              ])}
+            />
+            {property.contacts.map((contact, index) => (
+              <ContactRow key={`contact${index}`} contact={contact} />
+            ))}
+            {property.installations.map((installation, index) => (
+              <InstallationRow key={`installation${index}`} installation={installation} />
+            ))}
+          </MenuSection>
+        ))}
+      </FormGrid>
     </Section>
   );
 }

@@ -1,6 +1,6 @@
 import Calendar from 'iconsax-react-nativejs/dist/cjs/Calendar';
+import Export from 'iconsax-react-nativejs/dist/cjs/Export';
 import Refresh from 'iconsax-react-nativejs/dist/cjs/Refresh';
-import Share from 'iconsax-react-nativejs/dist/cjs/Share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -69,10 +69,17 @@ function FeedAddress({ feedUrl, canRenew, onRenew }: FeedAddressProps): ReactEle
       <Card>
         <Stack>
           {feedUrl !== null && <CodeBox text={feedUrl} />}
-          <Text color="secondaryText">{t(feedUrl ? 'instructions' : 'addressElsewhere')}</Text>
+          <Text variant="detail" color="secondaryText">
+            {t(feedUrl ? 'instructions' : 'addressElsewhere')}
+          </Text>
           <ButtonRow>
             {feedUrl !== null && (
-              <Button isCompact label={t('share')} icon={Share} onPress={() => shareUrl(feedUrl)} />
+              <Button
+                isCompact
+                label={t('share')}
+                icon={Export}
+                onPress={() => shareUrl(feedUrl)}
+              />
             )}
             <Button
               isCompact

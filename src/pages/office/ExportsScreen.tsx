@@ -1,12 +1,12 @@
 import CloudCross from 'iconsax-react-nativejs/dist/cjs/CloudCross';
 import DocumentDownload from 'iconsax-react-nativejs/dist/cjs/DocumentDownload';
-import Share from 'iconsax-react-nativejs/dist/cjs/Share';
+import Export from 'iconsax-react-nativejs/dist/cjs/Export';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
-  Card,
+  FormSection,
   PeriodPicker,
   Screen,
   Section,
@@ -46,19 +46,21 @@ function JournalSection({ isOnline }: { isOnline: boolean }): ReactElement {
   return (
     <Section title={t('title')} hint={t('hint')}>
       <PeriodPicker presets={JOURNAL_PRESETS} period={period} onChange={setPeriod} />
-      <Card>
-        <Stack>
-          <Text variant="bodyStrong">{formatPeriod(period, formatDate)}</Text>
-          <Text color="secondaryText">{t('contents')}</Text>
-          <Button
-            label={t('export')}
-            icon={Share}
-            isBusy={isBusy}
-            isDisabled={!isOnline}
-            onPress={shareJournal}
-          />
+      <FormSection>
+        <Stack gap="xs">
+          <Text variant="label">{formatPeriod(period, formatDate)}</Text>
+          <Text variant="detail" color="secondaryText">
+            {t('contents')}
+          </Text>
         </Stack>
-      </Card>
+        <Button
+          label={t('export')}
+          icon={Export}
+          isBusy={isBusy}
+          isDisabled={!isOnline}
+          onPress={shareJournal}
+        />
+      </FormSection>
     </Section>
   );
 }
@@ -69,20 +71,18 @@ function ArchiveSection({ isOnline }: { isOnline: boolean }): ReactElement {
   const [openArchive, isBusy] = useAction(() => openDistrictArchive(session));
 
   return (
-    <Section title={t('title')} hint={t('hint')}>
-      <Card>
-        <Stack>
-          <Text color="secondaryText">{t('contents')}</Text>
-          <Button
-            variant="secondary"
-            label={t('download')}
-            icon={DocumentDownload}
-            isBusy={isBusy}
-            isDisabled={!isOnline}
-            onPress={openArchive}
-          />
-        </Stack>
-      </Card>
-    </Section>
+    <FormSection title={t('title')} hint={t('hint')}>
+      <Text variant="detail" color="secondaryText">
+        {t('contents')}
+      </Text>
+      <Button
+        variant="secondary"
+        label={t('download')}
+        icon={DocumentDownload}
+        isBusy={isBusy}
+        isDisabled={!isOnline}
+        onPress={openArchive}
+      />
+    </FormSection>
   );
 }

@@ -1,5 +1,5 @@
+import Export from 'iconsax-react-nativejs/dist/cjs/Export';
 import Key from 'iconsax-react-nativejs/dist/cjs/Key';
-import Share from 'iconsax-react-nativejs/dist/cjs/Share';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestOfficeKey } from '../../api/officeApi';
@@ -41,7 +41,7 @@ export function NewKeySheet({ onCreated, onClose }: NewKeySheetProps): ReactElem
   const secretButtons = (
     <ButtonRow>
       <Button isCompact variant="secondary" label={t('common:done')} onPress={onClose} />
-      <Button isCompact label={t('common:share')} icon={Share} onPress={shareSecret} />
+      <Button isCompact label={t('common:share')} icon={Export} onPress={shareSecret} />
     </ButtonRow>
   );
 

@@ -1,8 +1,9 @@
 import Key from 'iconsax-react-nativejs/dist/cjs/Key';
+import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestKeyRevocation } from '../../api/officeApi';
-import { Button, ListCard, Text, useAction, useConfirm, useToast } from '../../components';
+import { IconButton, ListCard, Text, useAction, useConfirm, useToast } from '../../components';
 import type { OfficeKey } from '../../domain/office/officeKey';
 import { useFormat } from '../../hooks/useFormat';
 import { useSession } from '../../hooks/useSession';
@@ -43,12 +44,11 @@ export function OfficeKeyCard({
       icon={Key}
       title={name}
       detail={lastUsedAt ? t('lastUsed', { time: formatDateTime(lastUsedAt) }) : t('neverUsed')}
-      footer={
-        <Button
-          isCompact
+      trailing={
+        <IconButton
+          icon={Trash}
           variant="danger"
-          label={t('revoke')}
-          accessibilityLabel={t('revokeKey', { name })}
+          label={t('revokeKey', { name })}
           isBusy={isRevoking}
           isDisabled={!isOnline}
           onPress={revokeKey}

@@ -1,6 +1,6 @@
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
+import Export from 'iconsax-react-nativejs/dist/cjs/Export';
 import Key from 'iconsax-react-nativejs/dist/cjs/Key';
-import Share from 'iconsax-react-nativejs/dist/cjs/Share';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fetchOfficeKeys } from '../../api/officeApi';
@@ -53,7 +53,7 @@ export function OfficeKeysScreen(): ReactElement {
       <Section
         title={t('keys.interface')}
         hint={t('keys.interfaceHint')}
-        action={{ label: t('common:share'), icon: Share, onPress: shareOpenApiUrl }}
+        action={{ label: t('common:share'), icon: Export, onPress: shareOpenApiUrl }}
       >
         <Card>
           <CodeBox text={openApiUrl} />

@@ -29,6 +29,7 @@ export function WorkList({ filter, onChange, selectedKey, onOpen }: WorkListProp
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const activeCount = countActiveFilters(filter);
   const isPageFiltered = page !== undefined && countActiveFilters(page.filter) > 0;
+  const isNothingOpen = !isPageFiltered && page?.items.length === 0;
 
   return (
     <>
@@ -44,7 +45,8 @@ export function WorkList({ filter, onChange, selectedKey, onOpen }: WorkListProp
           />
         }
         listHeader={
-          page && (
+          page &&
+          !isNothingOpen && (
             <>
               <ActiveFilters filter={filter} onChange={onChange} />
               <WorkSummary filter={filter} counts={page.counts} onChange={onChange} />

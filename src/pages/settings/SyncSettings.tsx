@@ -29,7 +29,7 @@ export function SyncSettings(): ReactElement {
       <MenuRow
         icon={CloudChange}
         label={t('syncDetails')}
-        value={attentionCount > 0 ? String(attentionCount) : null}
+        detail={attentionCount > 0 ? t('sync:status.reviews', { count: attentionCount }) : null}
         onPress={() => navigate('Sync')}
       />
       <MenuRow icon={Calendar} label={t('calendarFeed')} onPress={() => navigate('CalendarFeed')} />

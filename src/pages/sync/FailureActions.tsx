@@ -2,7 +2,7 @@ import Refresh from 'iconsax-react-nativejs/dist/cjs/Refresh';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, ButtonRow, useAction, useConfirm } from '../../components';
+import { Banner, Button, ButtonRow, FormGrid, useAction, useConfirm } from '../../components';
 import type { QueueStatus } from '../../database/sync/statusQueries';
 import { AppError } from '../../domain/errors/appError';
 import { MAX_FILE_MEGABYTES } from '../../domain/limits';
@@ -44,7 +44,7 @@ export function FailureActions({
   });
 
   return (
-    <>
+    <FormGrid>
       <Banner tone="bad" message={isRefused ? reason : `${reason} ${t('willRetry')}`} />
       <ButtonRow>
         <Button
@@ -64,6 +64,6 @@ export function FailureActions({
           />
         )}
       </ButtonRow>
-    </>
+    </FormGrid>
   );
 }

@@ -2,7 +2,7 @@ import Refresh from 'iconsax-react-nativejs/dist/cjs/Refresh';
 import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, ListScreen, SectionHeading, usePaging } from '../../components';
+import { Button, EmptyState, ListScreen, Section, usePaging } from '../../components';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { MergeConflictCard, SupersededCard } from './ConflictCards';
@@ -22,7 +22,7 @@ export function SyncScreen(): ReactElement {
   function renderRow(row: SyncRow): ReactElement {
     switch (row.type) {
       case 'heading':
-        return <SectionHeading title={t(`sections.${row.id}`)} />;
+        return <Section title={t(`sections.${row.id}`)} />;
       case 'operation':
         return row.status === 'superseded' ? (
           <SupersededCard operation={row} />

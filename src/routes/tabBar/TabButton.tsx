@@ -64,7 +64,13 @@ const useStyles = createStyles(({ colors, scale }) => ({
   },
   label: { letterSpacing: -0.3 },
   // Wider than any badge, which would otherwise wrap at the icon's width.
-  badgeAnchor: { position: 'absolute', right: -12, bottom: 13, width: 64, alignItems: 'flex-end' },
+  badgeAnchor: {
+    position: 'absolute',
+    right: -12 * scale,
+    bottom: 15,
+    width: 64,
+    alignItems: 'flex-end',
+  },
   badge: {
     minWidth: 16 * scale,
     paddingHorizontal: spacing.xs,

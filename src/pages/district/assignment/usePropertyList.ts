@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { usePaging } from '../../../components';
 import {
   listAssignedProperties,
@@ -11,13 +12,15 @@ import { useLocalQuery, useRetainedLocalQuery } from '../../../hooks/useLocalQue
 import type { AssignmentList, AssignmentRow } from './assignmentList';
 
 export function usePropertyList(searchText: string, holderId: string | null): AssignmentList {
+  const { t } = useTranslation('contacts');
   const [selectedKeys, setSelectedKeys] = useState<string[]>([]);
   const { limit, loadMore } = usePaging([searchText, holderId]);
   const properties = useRetainedLocalQuery(listAssignedProperties, searchText, holderId, limit);
   const userNames = useLocalQuery(getUserNames);
 
   function buildRow(property: AssignedProperty): AssignmentRow {
-    const facts = joinDetails([property.city, property.customerNo]);
+    const { city, customerNo } = property;
+    const facts = joinDetails([city, customerNo && t('customerNo', { customerNo })]);
     const holderName = userNames?.[property.assignedUserId] ?? '';
     return {
       key: property.id,
