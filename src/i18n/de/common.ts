@@ -46,7 +46,7 @@ export const common: typeof english = {
   screenFailed: 'Anzeige nicht möglich',
   nothingSelected: {
     title: 'Nichts ausgewählt',
-    message: 'Tippen Sie auf einen Eintrag, um ihn hier zu sehen.',
+    message: 'Hier erscheint der Eintrag, den Sie öffnen.',
   },
   period: {
     label: 'Zeitraum',

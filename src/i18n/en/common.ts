@@ -41,7 +41,7 @@ export const common = {
   today: 'Today',
   yes: 'Yes',
   screenFailed: 'This could not be shown',
-  nothingSelected: { title: 'Nothing selected', message: 'Tap an entry to see it here.' },
+  nothingSelected: { title: 'Nothing selected', message: 'An entry that you open appears here.' },
   period: {
     label: 'Period',
     firstDate: 'From',

@@ -62,25 +62,26 @@ export function DocumentsScreen(): ReactElement {
     setFilter('all');
   }
 
-  const emptyState =
-    text || filter !== 'all' ? (
-      <EmptyState
-        icon={SearchNormal1}
-        title={t('list.noMatchTitle')}
-        message={t('list.noMatchMessage')}
-        action={{ label: t('list.showAll'), onPress: clearSearch }}
-      />
-    ) : (
-      <EmptyState
-        icon={DocumentText}
-        title={t('list.emptyTitle')}
-        message={t('list.emptyMessage')}
-        action={{
-          label: t('list.emptyAction'),
-          onPress: () => navigation.navigate('Tabs', { screen: 'Contacts' }),
-        }}
-      />
-    );
+  const isFiltered = text !== '' || filter !== 'all';
+  const hasNoDocuments = !isFiltered && rows?.length === 0;
+  const emptyState = isFiltered ? (
+    <EmptyState
+      icon={SearchNormal1}
+      title={t('list.noMatchTitle')}
+      message={t('list.noMatchMessage')}
+      action={{ label: t('list.showAll'), onPress: clearSearch }}
+    />
+  ) : (
+    <EmptyState
+      icon={DocumentText}
+      title={t('list.emptyTitle')}
+      message={t('list.emptyMessage')}
+      action={{
+        label: t('list.emptyAction'),
+        onPress: () => navigation.navigate('Tabs', { screen: 'Contacts' }),
+      }}
+    />
+  );
 
   return (
     <SplitView
@@ -118,7 +119,8 @@ export function DocumentsScreen(): ReactElement {
             </Stack>
           }
           listHeader={
-            !text && (
+            !text &&
+            !hasNoDocuments && (
               <InvoiceSummaryCards
                 isUnpaidSelected={filter === 'unpaid'}
                 onPressUnpaid={() => setFilter(filter === 'unpaid' ? 'all' : 'unpaid')}
