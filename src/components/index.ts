@@ -2,6 +2,7 @@ export * from './charts/BarChart';
 export * from './charts/ProgressBar';
 export * from './charts/ProgressRail';
 export * from './charts/ProgressRing';
+export * from './content/breakLines';
 export * from './content/Chevron';
 export * from './content/IconWell';
 export * from './content/ListCard';

@@ -5,6 +5,7 @@ import { OptionalTouchable } from '../controls/OptionalTouchable';
 import type { IconComponent } from '../icons/Icon';
 import { SurfaceContext, useControlColor } from '../layout/surface';
 import { useContentWidth, useIsNarrow } from '../layout/useLayout';
+import { breakLines } from './breakLines';
 import { Chevron } from './Chevron';
 import { FittedText } from './FittedText';
 import { IconWell } from './IconWell';
@@ -15,6 +16,7 @@ import { estimateTextWidth } from './textWidth';
 interface ListCardProps {
   title: string;
   detail?: string | null;
+  maxDetailLines?: number;
   /** Above the title. */
   caption?: string | null;
   icon?: IconComponent;
@@ -46,6 +48,7 @@ function estimateFirstLineWidth({ title, caption, status }: ListCardProps): numb
 export function ListCard({
   title,
   detail,
+  maxDetailLines,
   caption,
   icon,
   tone,
@@ -80,7 +83,7 @@ export function ListCard({
     estimateFirstLineWidth({ title, caption, status }) * scale + WIDTHS.pillPadding <= textWidth;
   const titleText = (
     <FittedText variant="bodyStrong" availableWidth={textWidth} style={styles.shrinking}>
-      {title}
+      {breakLines(title, textWidth, textVariants.bodyStrong.fontSize * scale)}
     </FittedText>
   );
 
@@ -106,8 +109,8 @@ export function ListCard({
         </View>
         {caption ? titleText : null}
         {detail ? (
-          <Text variant="detail" color="secondaryText">
-            {detail}
+          <Text variant="detail" color="secondaryText" numberOfLines={maxDetailLines}>
+            {breakLines(detail, textWidth, textVariants.detail.fontSize * scale)}
           </Text>
         ) : null}
         {children}

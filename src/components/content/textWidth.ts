@@ -1,9 +1,9 @@
 /** The bold face's glyph widths in em. Any other glyph has the average width. */
 const GLYPH_GROUPS: [glyphs: string, width: number][] = [
-  ['ijlI .,:\u00a0', 0.26],
-  ['frt', 0.38],
+  ['ijlI .,:·\u00a0', 0.26],
+  ['frt/()', 0.38],
   ['ABCDGHKNOPQRSTUVXYZÄÖÜ0123456789', 0.68],
-  ['mwMW', 0.89],
+  ['mwMW@', 0.89],
 ];
 const AVERAGE_GLYPH_WIDTH = 0.59;
 const MIN_FONT_SIZE = 12;
@@ -23,6 +23,6 @@ export function estimateTextWidth(text: string, fontSize: number): number {
 
 /** The largest font size at which no word of `text` is wider than `width`, but a legible one. */
 export function getFittingFontSize(text: string, width: number): number {
-  const wordWidths = text.split(/[ -]/).map((word) => estimateTextWidth(word, 1));
+  const wordWidths = text.split(/[ \n-]/).map((word) => estimateTextWidth(word, 1));
   return Math.max(MIN_FONT_SIZE, (width * USABLE_WIDTH_RATIO) / Math.max(...wordWidths));
 }

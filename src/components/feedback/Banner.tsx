@@ -1,14 +1,28 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStyles, radii, sizes, spacing, TONE_COLORS, useTheme, type Tone } from '../../theme';
+import {
+  createStyles,
+  radii,
+  sizes,
+  spacing,
+  textVariants,
+  TONE_COLORS,
+  useTheme,
+  type Tone,
+} from '../../theme';
+import { breakLines } from '../content/breakLines';
 import { Chevron } from '../content/Chevron';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import { OptionalTouchable } from '../controls/OptionalTouchable';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { useControlColor } from '../layout/surface';
+import { useContentWidth } from '../layout/useLayout';
 import type { Action } from '../types';
 import { TONE_ICONS } from './toneIcons';
+
+/** The padding, the icon and the chevron. */
+const SURROUNDING_WIDTH = 84;
 
 interface BannerProps {
   message: string;
@@ -30,7 +44,8 @@ export function Banner({
   children,
 }: BannerProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, scale } = useTheme();
+  const textWidth = useContentWidth() - SURROUNDING_WIDTH;
   const controlColor = useControlColor();
   const { text, wash } = TONE_COLORS[tone];
   const backgroundColor = tone === 'neutral' ? controlColor : colors[wash];
@@ -42,7 +57,9 @@ export function Banner({
       style={[styles.banner, { backgroundColor }]}
     >
       <OptionalTouchable onPress={onPress} style={styles.content}>
-        <Icon icon={icon} color={text} />
+        <View style={title ? styles.besideTitle : undefined}>
+          <Icon icon={icon} color={text} />
+        </View>
         <View style={styles.texts}>
           {title ? (
             <Text variant="label" color={tone === 'neutral' ? 'text' : text}>
@@ -50,7 +67,7 @@ export function Banner({
             </Text>
           ) : null}
           <Text variant={title ? 'detail' : 'caption'} color={text}>
-            {message}
+            {breakLines(message, textWidth, textVariants.caption.fontSize * scale)}
           </Text>
           {children}
         </View>
@@ -83,6 +100,11 @@ const useStyles = createStyles(({ scale }) => ({
     gap: 10,
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
+  },
+  besideTitle: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    minHeight: textVariants.label.lineHeight * scale,
   },
   texts: { flex: 1, gap: 2 },
   action: { maxWidth: '100%' },

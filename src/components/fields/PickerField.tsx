@@ -2,7 +2,8 @@ import ArrowDown2 from 'iconsax-react-nativejs/dist/cjs/ArrowDown2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { spacing } from '../../theme';
+import { spacing, textVariants, useTheme } from '../../theme';
+import { breakLines } from '../content/breakLines';
 import { FittedText } from '../content/FittedText';
 import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
@@ -14,6 +15,7 @@ import { FieldFrame, type FieldProps } from './FieldFrame';
 
 /** The padding of the card and of the field, and the arrow. */
 const SURROUNDING_WIDTH = 86;
+const ICON_WIDTH = 30;
 
 export interface ClearableFieldProps extends FieldProps {
   placeholder?: string;
@@ -36,8 +38,9 @@ export function PickerField({
   ...frame
 }: PickerFieldProps): ReactElement {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrow();
-  const textWidth = useContentWidth() - SURROUNDING_WIDTH;
+  const { scale } = useTheme();
+  const shownIcon = useIsNarrow() ? undefined : icon;
+  const textWidth = useContentWidth() - SURROUNDING_WIDTH - (shownIcon ? ICON_WIDTH : 0);
   const text = valueLabel || (placeholder ?? t(isDisabled ? 'notSet' : 'choose'));
   const canClear = onClear !== undefined && Boolean(valueLabel) && !isDisabled;
   return (
@@ -53,14 +56,14 @@ export function PickerField({
           }}
           style={styles.button}
         >
-          {icon && !isNarrow && <Icon icon={icon} color="secondaryText" />}
+          {shownIcon && <Icon icon={shownIcon} color="secondaryText" />}
           <FittedText
             variant="body"
             availableWidth={textWidth}
             color={valueLabel && !isDisabled ? 'text' : 'secondaryText'}
             style={styles.value}
           >
-            {text}
+            {breakLines(text, textWidth, textVariants.body.fontSize * scale)}
           </FittedText>
           {!canClear && !isDisabled && <Icon icon={ArrowDown2} size={16} color="secondaryText" />}
         </Touchable>

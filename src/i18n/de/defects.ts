@@ -9,7 +9,7 @@ export const defects: typeof english = {
   notice: 'Mängelmeldung',
   openCount_one: '{{count}} offener Mangel',
   openCount_other: '{{count}} offene Mängel',
-  dueBy: 'bis {{date}}',
+  dueBy: 'bis\u00a0{{date}}',
   dueAtOnce: 'sofort beheben',
   fixedOn: 'behoben am {{date}}',
   dangerHint:

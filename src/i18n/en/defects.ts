@@ -7,7 +7,7 @@ export const defects = {
   notice: 'Defect notice',
   openCount_one: '{{count}} open defect',
   openCount_other: '{{count}} open defects',
-  dueBy: 'by {{date}}',
+  dueBy: 'by\u00a0{{date}}',
   dueAtOnce: 'fix at once',
   fixedOn: 'fixed on {{date}}',
   dangerHint: 'An immediate danger is due at once and must be reported at once (SchfHwG § 5).',

@@ -8,6 +8,7 @@ import { Icon, ListCard, Row, Text, type IconComponent } from '../../components'
 import { getListedAt, type DocumentRow } from '../../database/queries/documentList';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import { getDeliveryStatus } from '../../domain/mail/delivery';
+import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import type { ColorName } from '../../theme';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
@@ -40,20 +41,21 @@ export function DocumentCard({
   const street =
     !isInHouseFile && (row.address ? formatStreetLine(row.address) : t('list.filters.district'));
   const deliveryStatus = row.latestEmail && getDeliveryStatus(row.latestEmail);
+  const invoiceName = row.entity === 'invoice' && [title, number].filter(Boolean).join(' ');
+  const detailLines = [
+    joinDetails([recipientName, street]),
+    joinDetails([invoiceName, formatDate(getListedAt(row))]),
+  ];
 
   return (
     <ListCard
       icon={icon}
       title={row.entity === 'invoice' ? formatMoney(row.record.total) : title}
-      detail={[recipientName, street].filter(Boolean).join(' · ')}
+      detail={detailLines.filter(Boolean).join('\n')}
       status={status}
       isSelected={isSelected}
       onPress={onPress}
     >
-      <Text variant="detail" color="secondaryText">
-        {row.entity === 'invoice' && `${[title, number].filter(Boolean).join(' ')} · `}
-        {formatDate(getListedAt(row))}
-      </Text>
       {deliveryStatus && (
         <StateLine
           icon={Sms}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard, Text, useExpandableList } from '../../components';
+import { ListCard, useExpandableList } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { assessRecord } from '../../domain/measurement/assess';
 import { summarizeValues } from '../../domain/measurement/formatQuantity';
@@ -58,15 +58,10 @@ function MeasurementCard({
     <ListCard
       caption={joinDetails([formatDate(takenAt), getValueLabel('measurementSource', source)])}
       title={t(`titles.${type}`)}
-      detail={applianceName}
+      detail={[applianceName, summary].filter(Boolean).join('\n')}
       status={{ label: getValueLabel('verdict', verdict), tone: VERDICT_TONES[verdict] }}
       onPress={() => navigation.navigate('MeasurementDetail', { measurementId: id })}
     >
-      {summary !== '' && (
-        <Text variant="detail" color="secondaryText">
-          {summary}
-        </Text>
-      )}
       <RecordSyncMark entity="measurement" recordId={id} />
     </ListCard>
   );

@@ -47,14 +47,13 @@ export const WorkCard = memo(function WorkCard({
       tone={itemStatus.tone}
       caption={getDateText(item)}
       title={formatStreetLine(item) || t('errors.notAssigned')}
+      detail={getDescription(item)}
+      maxDetailLines={4}
       status={itemStatus}
       isSelected={isSelected}
       onPress={() => onOpen(item)}
       onPressIn={() => prefetchProperty(item.propertyId)}
     >
-      <Text variant="detail" color="secondaryText" numberOfLines={4}>
-        {getDescription(item)}
-      </Text>
       {isUserShown && (
         <Text variant="small" color="secondaryText">
           {item.userName}

@@ -17,7 +17,6 @@ import type { PropertyFile } from '../../../database/queries/propertyFile';
 import { getCertificateType } from '../../../documents/reports/measurementCertificate';
 import type { EntityRecord } from '../../../domain/entities/registry';
 import { describeMeasurement } from '../../../domain/measurement/describeMeasurement';
-import { joinDetails } from '../../../domain/text/joinDetails';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRecord } from '../../../hooks/useRecord';
 import { useRecordLabels } from '../../../hooks/useRecordLabels';
@@ -53,7 +52,7 @@ export function MeasurementDetail({ measurement, file }: MeasurementDetailProps)
   const appliance = installation && describeAppliance(installation);
   const { valueRows, checkRows, ...verdict } = describeMeasurement(measurement, language);
   const recordRows = [
-    { label: t('form.appliance'), value: joinDetails([appliance?.label, appliance?.detail]) },
+    { label: t('form.appliance'), value: appliance?.label ?? '', detail: appliance?.detail },
     { label: t('detail.source'), value: getValueLabel('measurementSource', measurement.source) },
     { label: t('detail.analyzerId'), value: measurement.analyzerId ?? '' },
     { label: t('detail.measuredBy'), value: sweep?.name ?? '' },

@@ -1,41 +1,68 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { MenuSection, Row, Stack, Text } from '../../../components';
+import { breakLines, MenuSection, Row, Stack, Text, useContentWidth } from '../../../components';
 import type { ValueRow } from '../../../domain/measurement/describeMeasurement';
 import { joinDetails } from '../../../domain/text/joinDetails';
-import { spacing } from '../../../theme';
+import { spacing, textVariants, useTheme } from '../../../theme';
 
-interface ValueRowsProps {
+type ValueLineProps = Pick<ValueRow, 'label' | 'value'> &
+  Partial<ValueRow> & {
+    /** The second line of a value without a limit. */
+    detail?: string;
+  };
+
+export function ValueRows({
+  title,
+  rows,
+}: {
   title: string;
-  rows: (Pick<ValueRow, 'label' | 'value'> & Partial<ValueRow>)[];
-}
-
-export function ValueRows({ title, rows }: ValueRowsProps): ReactElement {
-  const { t } = useTranslation('measurement');
+  rows: ValueLineProps[];
+}): ReactElement {
   return (
     <MenuSection title={title}>
-      {rows.map(({ label, value, limit, paragraph, isExceeded }) => (
-        <Stack key={label} gap="none" accessible style={styles.row}>
-          <Row justify="space-between" isWrapping style={styles.line}>
-            <Text style={styles.text}>{label}</Text>
-            <Text variant="bodyStrong" color={isExceeded ? 'bad' : 'text'} style={styles.text}>
-              {value}
-            </Text>
-          </Row>
-          {limit ? (
-            <Text variant="detail" color={isExceeded ? 'bad' : 'secondaryText'}>
-              {joinDetails([t(isExceeded ? 'form.aboveLimit' : 'limit', { limit }), paragraph])}
-            </Text>
-          ) : null}
-        </Stack>
+      {rows.map((row) => (
+        <ValueLine key={row.label} {...row} />
       ))}
     </MenuSection>
+  );
+}
+
+function ValueLine({
+  label,
+  value,
+  limit,
+  paragraph,
+  isExceeded,
+  detail,
+}: ValueLineProps): ReactElement {
+  const { t } = useTranslation('measurement');
+  const { scale } = useTheme();
+  const textWidth = useContentWidth() - 2 * spacing.lg;
+  const secondLine = limit
+    ? joinDetails([t(isExceeded ? 'form.aboveLimit' : 'limit', { limit }), paragraph])
+    : detail;
+  return (
+    <Stack gap="none" accessible style={styles.row}>
+      <Row isWrapping style={styles.line}>
+        <Text style={styles.label}>{label}</Text>
+        <Text variant="bodyStrong" color={isExceeded ? 'bad' : 'text'} style={styles.value}>
+          {value}
+        </Text>
+      </Row>
+      {secondLine ? (
+        <Text variant="detail" color={isExceeded ? 'bad' : 'secondaryText'}>
+          {breakLines(secondLine, textWidth, textVariants.detail.fontSize * scale)}
+        </Text>
+      ) : null}
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
   line: { rowGap: 0 },
-  text: { flexShrink: 1 },
+  label: { flexShrink: 1 },
+  // Stays in the column of values when it wraps below a long label.
+  value: { flexShrink: 1, marginLeft: 'auto' },
 });
