@@ -86,7 +86,7 @@ test('a defective detector is replaced', async ({ signIn, district }) => {
   ]);
 });
 
-test('a danger from the catalogue is due at once, notified and closed in the header', async ({
+test('a danger from the catalogue is due at once, notified and closed', async ({
   signIn,
   district,
 }) => {

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Section, useExpandableList } from '../../components';
+import { Button, Section, useExpandableList } from '../../components';
 import { listDefects } from '../../database/queries/findings';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { DefectCard } from './DefectCard';
+import { useDefectNoticeAction } from './useDefectNoticeAction';
 
 interface DefectListProps {
   propertyId: string;
@@ -20,6 +21,8 @@ export function DefectList({ propertyId, installationId }: DefectListProps): Rea
     (defect) => !installationId || defect.installationId === installationId,
   );
   const { visibleItems, showAllButton } = useExpandableList(defects ?? []);
+  const noticeAction = useDefectNoticeAction(propertyId);
+  const hasOpenDefect = defects?.some(({ closedOn }) => closedOn === null);
   return (
     <Section
       title={t('title')}
@@ -34,6 +37,7 @@ export function DefectList({ propertyId, installationId }: DefectListProps): Rea
         <DefectCard key={defect.id} defect={defect} />
       ))}
       {showAllButton}
+      {hasOpenDefect && <Button {...noticeAction} isCompact variant="secondary" />}
     </Section>
   );
 }

@@ -3,8 +3,9 @@ import CalendarAdd from 'iconsax-react-nativejs/dist/cjs/CalendarAdd';
 import Danger from 'iconsax-react-nativejs/dist/cjs/Danger';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import Location from 'iconsax-react-nativejs/dist/cjs/Location';
-import type { ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { Columns, Screen } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { formatCityLine, formatStreetLine } from '../../domain/addresses/addressFormat';
@@ -17,7 +18,7 @@ import { VisitPanel } from '../round/VisitPanel';
 import { DoorActions } from './DoorActions';
 import { DoorHeader } from './DoorHeader';
 import { PropertyFileGate } from './PropertyFileGate';
-import { PropertyTabs, type PropertyTab } from './PropertyTabs';
+import { PropertyTabPanel, PropertyTabs, type PropertyTab } from './PropertyTabs';
 import { RecordMenu } from './RecordMenu';
 
 interface PropertyDetailProps {
@@ -40,12 +41,14 @@ function LoadedPropertyDetail({
   file,
   propertyId,
   appointmentId,
-  initialTab,
+  initialTab = 'houseFile',
   onDeleted,
 }: PropertyDetailProps & { file: PropertyFile }): ReactElement {
   const { t } = useTranslation(['property', 'contacts', 'defects']);
   const navigation = useNavigation();
   const today = useToday();
+  const scrollRef = useRef<ScrollView>(null);
+  const [tab, setTab] = useState(initialTab);
   const { property, appointments } = file;
   const { customerNo } = property;
   const openedAppointment = appointments.find(({ id }) => id === appointmentId);
@@ -56,6 +59,13 @@ function LoadedPropertyDetail({
   const workAppointmentId = workAppointment?.id;
   const canFinish = workAppointment?.status === 'planned';
 
+  function selectTab(newTab: PropertyTab): void {
+    setTab(newTab);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  const isHouseFile = tab === 'houseFile';
+  const visitPanel = canFinish && <VisitPanel appointment={workAppointment} visits={file.visits} />;
   const doorActions = <DoorActions file={file} appointmentId={workAppointmentId} />;
   const menuActions = [
     {
@@ -96,6 +106,8 @@ function LoadedPropertyDetail({
           onDeleted={() => onDeleted?.()}
         />
       }
+      toolbar={<PropertyTabs value={tab} onChange={selectTab} />}
+      scrollRef={scrollRef}
       isFooterFullWidth={canFinish}
       footer={
         canFinish ? (
@@ -109,9 +121,10 @@ function LoadedPropertyDetail({
         )
       }
     >
-      <DoorHeader file={file} appointment={shownAppointment} />
-      {canFinish && <VisitPanel appointment={workAppointment} visits={file.visits} />}
-      <PropertyTabs file={file} appointmentId={workAppointmentId} initialTab={initialTab} />
+      {isHouseFile && <DoorHeader file={file} appointment={shownAppointment} />}
+      {isHouseFile && visitPanel}
+      <PropertyTabPanel tab={tab} file={file} appointmentId={workAppointmentId} />
+      {!isHouseFile && visitPanel}
     </Screen>
   );
 }
