@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStyles, radii, sizes, spacing } from '../../theme';
+import { createStyles, radii, sizes, spacing, useTheme } from '../../theme';
 import { Text } from '../content/Text';
 import { Icon } from '../icons/Icon';
 import { useControlColor } from '../layout/surface';
+import { useContentWidth } from '../layout/useLayout';
 import type { Option } from '../types';
+import { selectSegmentLayout } from './segmentLayout';
 import { Touchable } from './Touchable';
 
 export interface SegmentedControlProps<Value extends string> {
@@ -22,24 +24,48 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const backgroundColor = useControlColor();
+  const [width, setWidth] = useState(useContentWidth());
+  const layout = selectSegmentLayout(options, width - 2 * TRACK_PADDING, useTheme().scale);
+  // Without a selected segment, only the dividers show that the labels are separate buttons.
+  const hasDividers = value === null && layout !== 'stacked';
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor }]}>
-      {options.map((option) => {
+    <View
+      role="radiogroup"
+      aria-label={label}
+      onLayout={({ nativeEvent }) =>
+        nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)
+      }
+      style={[styles.track, layout !== 'stacked' && styles.row, { backgroundColor }]}
+    >
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         const color = isSelected ? 'onPrimary' : 'secondaryText';
         return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
-          >
-            {option.icon && <Icon icon={option.icon} size={18} color={color} isBold={isSelected} />}
-            <Text variant="label" color={color} align="center" style={styles.label}>
-              {option.label}
-            </Text>
-          </Touchable>
+          <Fragment key={option.value}>
+            {hasDividers && index > 0 && <View style={styles.divider} />}
+            <Touchable
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onChange(option.value)}
+              style={[
+                styles.segment,
+                layout === 'equal' && styles.equal,
+                isSelected && styles.selected,
+              ]}
+            >
+              {option.icon && (
+                <Icon icon={option.icon} size={18} color={color} isBold={isSelected} />
+              )}
+              <Text
+                variant={layout === 'condensed' ? 'small' : 'label'}
+                color={color}
+                align="center"
+                style={styles.label}
+              >
+                {option.label}
+              </Text>
+            </Touchable>
+          </Fragment>
         );
       })}
     </View>
@@ -49,12 +75,8 @@ export function SegmentedControl<Value extends string>({
 const TRACK_PADDING = 3;
 
 const useStyles = createStyles(({ colors }) => ({
-  track: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    padding: TRACK_PADDING,
-    borderRadius: radii.card,
-  },
+  track: { padding: TRACK_PADDING, borderRadius: radii.card },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
   segment: {
     flexGrow: 1,
     minHeight: sizes.touchTarget,
@@ -64,9 +86,11 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.card - TRACK_PADDING,
   },
+  equal: { flexBasis: 0 },
+  divider: { width: 1, marginLeft: -1, marginVertical: spacing.md, backgroundColor: colors.track },
   selected: { backgroundColor: colors.primary },
   label: { flexShrink: 1 },
 }));

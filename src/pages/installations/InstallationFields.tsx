@@ -8,6 +8,7 @@ import {
   FormSection,
   FormSegmentedControl,
   FormTextField,
+  FullRow,
   useFieldProps,
   type Option,
 } from '../../components';
@@ -78,7 +79,9 @@ export function InstallationFields({ file, kind, isNew }: InstallationFieldsProp
       {isFireplace ? (
         <FormSection title={t('extra')}>
           {USAGE_FIELDS.map((field) => (
-            <FormSegmentedControl key={field} {...getProps(field)} options={getOptions(field)} />
+            <FullRow key={field}>
+              <FormSegmentedControl {...getProps(field)} options={getOptions(field)} />
+            </FullRow>
           ))}
         </FormSection>
       ) : (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FieldFrame, FormSection, SegmentedControl, useToast } from '../../components';
+import { FieldFrame, FormSection, FullRow, SegmentedControl, useToast } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
@@ -24,16 +24,20 @@ export function UsageSection({
       {USAGE_FIELDS.map((field) => {
         const label = getFieldLabel('installation', field);
         return (
-          <FieldFrame key={field} label={label}>
-            <SegmentedControl<string>
-              label={label}
-              options={getOptions(field)}
-              value={installation[field]}
-              onChange={(value) =>
-                void updateInstallation(session, installation, { [field]: value }).catch(showError)
-              }
-            />
-          </FieldFrame>
+          <FullRow key={field}>
+            <FieldFrame label={label}>
+              <SegmentedControl<string>
+                label={label}
+                options={getOptions(field)}
+                value={installation[field]}
+                onChange={(value) =>
+                  void updateInstallation(session, installation, { [field]: value }).catch(
+                    showError,
+                  )
+                }
+              />
+            </FieldFrame>
+          </FullRow>
         );
       })}
     </FormSection>

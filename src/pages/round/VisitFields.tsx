@@ -7,6 +7,7 @@ import {
   FormChipGroup,
   FormDateField,
   FormSection,
+  FormSegmentedControl,
   FormSwitchField,
   FormTextField,
   FormTimeField,
@@ -35,11 +36,10 @@ export function VisitFields({ appointment, visits }: VisitFieldsProps): ReactEle
     <>
       <FormSection>
         <FullRow>
-          <ChipChoice
+          <FormSegmentedControl
+            name="outcome"
             label={t('visit.outcome')}
             options={getOptions('visitOutcome')}
-            value={outcome}
-            onChange={(value) => setFieldValue('outcome', value)}
           />
           {outcome === 'done' && hasTasks && (
             <FieldFrame label={t('visit.workDone')}>

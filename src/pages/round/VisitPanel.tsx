@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Icon, Row, Stack, Text, Touchable } from '../../components';
+import { Banner, Icon, Row, Stack, Text, Touchable, useIsNarrow } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
 import type { VisitOutcome } from '../../domain/entities/visit';
 import { countFailedAttempts } from '../../domain/visits/visitHistory';
@@ -23,6 +23,7 @@ interface VisitPanelProps {
 export function VisitPanel({ appointment, visits }: VisitPanelProps): ReactElement {
   const { t } = useTranslation('round');
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const navigation = useNavigation();
   const { getValueLabel } = useRecordLabels();
   const flatWork = useFlatWork(appointment.id);
@@ -43,14 +44,14 @@ export function VisitPanel({ appointment, visits }: VisitPanelProps): ReactEleme
         <Banner tone="warning" message={t('failedAttempts', { count: failedAttemptCount })} />
       )}
       <FlatsRow appointment={appointment} />
-      <Row align="stretch" isWrapping>
+      <Row align="stretch">
         {OUTCOME_ORDER.map((outcome) => {
           const { icon, tone } = ENTRY_STYLES[outcome];
           const isDone = outcome === 'done';
           return (
             <Touchable key={outcome} onPress={() => openVisit(outcome)} style={styles.action}>
               <Icon icon={isDone ? Edit2 : icon} color={TONE_COLORS[tone].graphic} />
-              <Text variant="caption" align="center">
+              <Text variant={isNarrow ? 'small' : 'caption'} align="center">
                 {isDone ? t('signAndFinish') : getValueLabel('visitOutcome', outcome)}
               </Text>
             </Touchable>
@@ -61,13 +62,13 @@ export function VisitPanel({ appointment, visits }: VisitPanelProps): ReactEleme
   );
 }
 
-const useStyles = createStyles(({ colors, scale }) => ({
+const useStyles = createStyles(({ colors }) => ({
   action: {
-    flexGrow: 1,
-    flexBasis: 92 * scale,
+    flex: 1,
     alignItems: 'center',
     gap: 2,
-    padding: spacing.sm,
+    paddingHorizontal: 2,
+    paddingVertical: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },
