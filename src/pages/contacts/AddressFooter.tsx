@@ -56,10 +56,11 @@ const useStyles = createStyles(({ colors, scale }) => ({
     borderTopColor: colors.hairline,
   },
   address: {
-    flexGrow: 1,
+    // Takes the free space of a shared line. On their own line, the actions spread out.
+    flexGrow: 1000,
     flexBasis: 105 * scale,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
 }));

@@ -39,7 +39,7 @@ export function ContactActions({
     return url && links.openUrl(url);
   });
   return (
-    <View style={[styles.row, !isCompact && styles.spaced]}>
+    <View style={isCompact ? styles.spread : styles.spaced}>
       {actions
         .filter((action) => isCompact || urls[action])
         .map((action) => (
@@ -81,4 +81,7 @@ const ActionButton = memo(function ActionButton({
   );
 });
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row' }, spaced: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  spread: { flexDirection: 'row', flexGrow: 1, justifyContent: 'space-around' },
+  spaced: { flexDirection: 'row', gap: spacing.sm },
+});

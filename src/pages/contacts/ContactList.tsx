@@ -6,18 +6,18 @@ import { IconButton, ListScreen, SegmentedControl } from '../../components';
 import { searchContacts, searchProperties } from '../../database/queries/propertySearch';
 import { ContactSearchField } from './ContactSearchField';
 import { SearchEmptyState } from './SearchEmptyState';
-import { SearchResultCard } from './SearchResultCard';
+import { SearchResultCard, type ResultSelection } from './SearchResultCard';
 import { usePropertySearch } from './usePropertySearch';
 
 const FILTERS = ['property', 'operator'] as const;
 const QUERIES = { property: searchProperties, operator: searchContacts };
 
 interface ContactListProps {
-  selectedId: string | null;
-  onOpen(propertyId: string): void;
+  selection: ResultSelection | null;
+  onOpen(selection: ResultSelection): void;
 }
 
-export function ContactList({ selectedId, onOpen }: ContactListProps): ReactElement {
+export function ContactList({ selection, onOpen }: ContactListProps): ReactElement {
   const { t } = useTranslation('contacts');
   const navigation = useNavigation();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('property');
@@ -46,7 +46,11 @@ export function ContactList({ selectedId, onOpen }: ContactListProps): ReactElem
       renderItem={(result) => (
         <SearchResultCard
           {...result}
-          isSelected={result.propertyId === selectedId}
+          isSelected={
+            result.subject === 'contact'
+              ? result.contactId === selection?.contactId
+              : result.propertyId === selection?.propertyId
+          }
           onOpen={onOpen}
         />
       )}

@@ -4,31 +4,32 @@ import { Keyboard } from 'react-native';
 import { SplitView, useSplitSelection } from '../../components';
 import { PropertyDetail } from '../property/PropertyDetail';
 import { ContactList } from './ContactList';
+import type { ResultSelection } from './SearchResultCard';
 
 export function ContactsScreen(): ReactElement {
   const navigation = useNavigation();
   const openScreen = useCallback(
-    (propertyId: string) => navigation.navigate('Property', { propertyId }),
+    ({ propertyId }: ResultSelection) => navigation.navigate('Property', { propertyId }),
     [navigation],
   );
   const { selection, visibleSelection, setSelection, openItem } = useSplitSelection(openScreen);
 
   const openProperty = useCallback(
-    (propertyId: string) => {
+    (result: ResultSelection) => {
       Keyboard.dismiss();
-      openItem(propertyId);
+      openItem(result);
     },
     [openItem],
   );
 
   return (
     <SplitView
-      list={<ContactList selectedId={visibleSelection} onOpen={openProperty} />}
+      list={<ContactList selection={visibleSelection} onOpen={openProperty} />}
       detail={
         selection && (
           <PropertyDetail
-            key={selection}
-            propertyId={selection}
+            key={selection.propertyId}
+            propertyId={selection.propertyId}
             onDeleted={() => setSelection(null)}
           />
         )

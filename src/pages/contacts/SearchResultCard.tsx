@@ -13,9 +13,15 @@ import { usePrefetchProperty } from '../property/usePrefetchProperty';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
 import { AddressFooter } from './AddressFooter';
 
+export interface ResultSelection {
+  propertyId: string;
+  /** Set if a contact's row was tapped. */
+  contactId?: string;
+}
+
 interface SearchResultCardProps extends SearchResult {
   isSelected: boolean;
-  onOpen(propertyId: string): void;
+  onOpen(selection: ResultSelection): void;
 }
 
 function getLocation(result: SearchResult): MapLocation {
@@ -67,7 +73,7 @@ export const SearchResultCard = memo(function SearchResultCard({
     <ListCard
       {...summary}
       isSelected={isSelected}
-      onPress={() => onOpen(propertyId)}
+      onPress={() => onOpen({ propertyId, contactId })}
       onPressIn={() => prefetchProperty(propertyId)}
       trailing={
         <IconButton
