@@ -19,8 +19,8 @@ export const contacts: typeof english = {
   addressButton: 'Adresse: {{address}}',
   noResult: {
     title: 'Keine Treffer',
-    employee: 'Versuchen Sie weniger Wörter. Sie finden nur die Ihnen zugewiesenen Liegenschaften.',
-    master: 'Versuchen Sie weniger Wörter oder legen Sie die Liegenschaft an.',
+    employee: 'Prüfen Sie die Schreibweise. Sie finden nur die Ihnen zugewiesenen Liegenschaften.',
+    master: 'Prüfen Sie die Schreibweise oder legen Sie die Liegenschaft an.',
   },
   noProperties: {
     title: 'Noch keine Kontakte',

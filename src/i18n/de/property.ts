@@ -37,6 +37,10 @@ export const property: typeof english = {
   },
   deletion: {
     title: '{{name}} löschen?',
+    title_defect: 'Mangel löschen?',
+    title_detector: 'Melder löschen?',
+    title_detectorLog: 'Eintrag löschen?',
+    title_energyLawCheck: 'Prüfung löschen?',
     property:
       'Kontakte, Termine, Anlagen, Messungen, Fotos und Entwürfe werden für alle mit gelöscht.',
     unit: 'Ihre Kontakte, Anlagen und Melder bleiben bei der Liegenschaft.',

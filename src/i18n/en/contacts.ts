@@ -17,8 +17,8 @@ export const contacts = {
   addressButton: 'Address: {{address}}',
   noResult: {
     title: 'No result',
-    employee: 'Try fewer words. You only find the properties assigned to you.',
-    master: 'Try fewer words, or add the property.',
+    employee: 'Check the spelling. Only properties assigned to you are searched.',
+    master: 'Check the spelling, or add the property.',
   },
   noProperties: {
     title: 'No contacts yet',

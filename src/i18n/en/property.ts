@@ -35,6 +35,10 @@ export const property = {
   },
   deletion: {
     title: 'Delete {{name}}?',
+    title_defect: 'Delete this defect?',
+    title_detector: 'Delete this detector?',
+    title_detectorLog: 'Delete this entry?',
+    title_energyLawCheck: 'Delete this check?',
     property:
       'Its contacts, appointments, installations, measurements, photos and drafts are deleted with it, for everyone.',
     unit: 'Its contacts, installations and detectors stay with the property.',

@@ -44,7 +44,7 @@ export function RecordMenu({
   const [deleteRecord] = useAction(async () => {
     if (entity === 'property') await checkPropertyDeletable(session, recordId);
     const isConfirmed = await confirmDeletion({
-      title: t('deletion.title', { name }),
+      title: t('deletion.title', { name, context: entity }),
       message: t(`deletion.${entity}`),
     });
     if (!isConfirmed) return;
