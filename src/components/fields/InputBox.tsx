@@ -1,28 +1,43 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { clampNumber } from '../../domain/numbers/clampNumber';
 import { createStyles, spacing, textVariants, useTheme } from '../../theme';
+import { estimateTextWidth } from '../content/textWidth';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { FIELD_INNER_HEIGHT, FieldBox } from './FieldBox';
+
+const PADDING_BESIDE_ICON = 42;
 
 export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
   icon?: IconComponent;
   isInvalid?: boolean;
+  /** Gives up as much of the display scale as it takes to show the whole value. */
+  isFitted?: boolean;
   trailing?: ReactNode;
+}
+
+function getFittedFontSize(value: string, width: number, scale: number): number {
+  const { fontSize } = textVariants.body;
+  return clampNumber(width / estimateTextWidth(value, 1), fontSize, fontSize * scale);
 }
 
 /** The app's only `TextInput`. It applies the display scale. */
 export function InputBox({
   icon,
   isInvalid,
+  isFitted,
   trailing,
   onFocus,
   onBlur,
   ...input
 }: InputBoxProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, scale } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const [width, setWidth] = useState(Infinity);
+  const canShrink = isFitted && scale > 1;
+  const textWidth = width - spacing.md - (icon ? PADDING_BESIDE_ICON : spacing.md);
   return (
     <FieldBox isFocused={isFocused} isInvalid={isInvalid}>
       {icon && (
@@ -36,6 +51,7 @@ export function InputBox({
         allowFontScaling={false}
         placeholderTextColor={colors.secondaryText}
         cursorColor={colors.accent}
+        onLayout={canShrink ? ({ nativeEvent }) => setWidth(nativeEvent.layout.width) : undefined}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
@@ -47,6 +63,7 @@ export function InputBox({
         style={[
           styles.input,
           icon && styles.besideIcon,
+          canShrink && { fontSize: getFittedFontSize(input.value ?? '', textWidth, scale) },
           input.multiline && styles.multiline,
           input.readOnly && styles.readOnly,
         ]}
@@ -73,7 +90,11 @@ const useStyles = createStyles(({ colors, scale }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  besideIcon: { paddingLeft: 42 },
-  multiline: { minHeight: 96 * scale, paddingVertical: spacing.md, textAlignVertical: 'top' },
+  besideIcon: { paddingLeft: PADDING_BESIDE_ICON },
+  multiline: {
+    minHeight: 2 * spacing.md + 3 * textVariants.body.lineHeight * scale,
+    paddingVertical: spacing.md,
+    textAlignVertical: 'top',
+  },
   readOnly: { color: colors.secondaryText },
 }));

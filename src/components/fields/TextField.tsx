@@ -2,7 +2,7 @@ import Eye from 'iconsax-react-nativejs/dist/cjs/Eye';
 import EyeSlash from 'iconsax-react-nativejs/dist/cjs/EyeSlash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInputProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
@@ -14,13 +14,13 @@ const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
 const INPUT_PROPS_BY_KIND = {
   text: {},
   name: { autoCapitalize: 'words', autoCorrect: false },
-  email: { ...VERBATIM, inputMode: 'email' },
+  email: { ...VERBATIM, inputMode: 'email', isFitted: true },
   phone: { inputMode: 'tel' },
-  url: { ...VERBATIM, inputMode: 'url' },
+  url: { ...VERBATIM, inputMode: 'url', isFitted: true },
   password: VERBATIM,
   digits: { inputMode: 'numeric' },
-  code: { autoCapitalize: 'characters', autoCorrect: false },
-} satisfies Record<string, TextInputProps>;
+  code: { autoCapitalize: 'characters', autoCorrect: false, isFitted: true },
+} satisfies Record<string, InputBoxProps>;
 
 export interface TextFieldProps
   extends FieldProps, Omit<InputBoxProps, 'value' | 'onChange' | 'onChangeText'> {

@@ -61,6 +61,16 @@ export function FormGrid({ children }: PropsWithChildren): ReactElement {
   );
 }
 
+/** For a long series of chips with similar labels. */
+export function ChipGrid({ children }: PropsWithChildren): ReactElement {
+  const { scale } = useTheme();
+  return (
+    <Grid gap={spacing.sm} minColumnWidth={60 + 90 * scale} columnCounts={[3, 2]}>
+      {children}
+    </Grid>
+  );
+}
+
 export function SummaryGrid({
   isStretching = true,
   children,

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SurfaceContext } from '../layout/surface';
-import { PaneContext } from '../layout/useLayout';
+import { ColumnWidthContext, PaneContext } from '../layout/useLayout';
 import { useIsPresented } from './modalTiming';
 
 export interface ModalWindowProps {
@@ -39,7 +39,9 @@ export function ModalWindow({
       <GestureHandlerRootView>
         <BottomTabBarHeightContext value={undefined}>
           <PaneContext value={null}>
-            <SurfaceContext value="page">{children}</SurfaceContext>
+            <ColumnWidthContext value={null}>
+              <SurfaceContext value="page">{children}</SurfaceContext>
+            </ColumnWidthContext>
           </PaneContext>
         </BottomTabBarHeightContext>
       </GestureHandlerRootView>

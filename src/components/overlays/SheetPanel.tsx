@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -11,11 +11,12 @@ import { FittedText } from '../content/FittedText';
 import { IconButton } from '../controls/IconButton';
 import { CloseIcon } from '../icons/customIcons';
 import { SurfaceContext } from '../layout/surface';
-import { useSafeWidth } from '../layout/useLayout';
+import { ColumnWidthContext, useSafeWidth } from '../layout/useLayout';
 import { FadeIn } from '../motion/FadeIn';
+import { SheetScrollView } from './SheetScrollView';
 
 const CLOSE_DRAG_DISTANCE = 90;
-const HEADER_CONTROLS_WIDTH = 2 * spacing.lg + spacing.md + sizes.touchTarget;
+const CLOSE_BUTTON_WIDTH = spacing.md + sizes.touchTarget;
 
 export interface SheetPanelProps {
   title: string;
@@ -36,7 +37,7 @@ export function SheetPanel({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const titleWidth = Math.min(useSafeWidth(), sizes.maxSheetWidth) - HEADER_CONTROLS_WIDTH;
+  const contentWidth = Math.min(useSafeWidth(), sizes.maxSheetWidth) - 2 * spacing.lg;
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const heightStyle = isScrollable ? styles.fitting : styles.filling;
@@ -75,7 +76,7 @@ export function SheetPanel({
                     aria-level={2}
                     variant="heading"
                     color="heading"
-                    availableWidth={titleWidth}
+                    availableWidth={contentWidth - CLOSE_BUTTON_WIDTH}
                     style={styles.filling}
                   >
                     {title}
@@ -89,18 +90,14 @@ export function SheetPanel({
                 </View>
               </View>
             </GestureDetector>
-            {isScrollable ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                alwaysBounceVertical={false}
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
-            ) : (
-              <View style={[styles.content, styles.filling]}>{children}</View>
-            )}
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
+            <ColumnWidthContext value={contentWidth}>
+              {isScrollable ? (
+                <SheetScrollView contentContainerStyle={styles.content}>{children}</SheetScrollView>
+              ) : (
+                <View style={[styles.content, styles.filling]}>{children}</View>
+              )}
+              {footer ? <View style={styles.footer}>{footer}</View> : null}
+            </ColumnWidthContext>
           </Animated.View>
         </FadeIn>
       </KeyboardAvoidingView>
@@ -136,5 +133,5 @@ const useStyles = createStyles(({ colors }) => ({
     paddingBottom: spacing.md,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
+  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md },
 }));

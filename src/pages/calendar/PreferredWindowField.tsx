@@ -8,9 +8,9 @@ import {
   Chip,
   ChipGroup,
   ChipRow,
+  FieldFrame,
   FieldPair,
   PickerField,
-  Section,
   Sheet,
   Stack,
   TimeField,
@@ -74,8 +74,8 @@ export function PreferredWindowField({ value, onChange }: PreferredWindowFieldPr
         onClose={() => setIsOpen(false)}
         footer={<Button label={t('common:done')} onPress={() => setIsOpen(false)} />}
       >
-        <Stack gap="xl">
-          <Section title={t('preferredWindow.weekdays')}>
+        <Stack gap="lg">
+          <FieldFrame label={t('preferredWindow.weekdays')}>
             <ChipGroup
               label={t('preferredWindow.weekdays')}
               options={WEEKDAYS.map((weekday) => ({
@@ -85,8 +85,8 @@ export function PreferredWindowField({ value, onChange }: PreferredWindowFieldPr
               values={preferred.weekdays}
               onChange={(weekdays) => changeWindow({ weekdays })}
             />
-          </Section>
-          <Section title={t('preferredWindow.timeOfDay')}>
+          </FieldFrame>
+          <FieldFrame label={t('preferredWindow.timeOfDay')}>
             <ChipRow>
               {PRESETS.map(({ name, timeRange }) => {
                 const isSelected = isEqual(preferred.timeRange, timeRange);
@@ -100,19 +100,19 @@ export function PreferredWindowField({ value, onChange }: PreferredWindowFieldPr
                 );
               })}
             </ChipRow>
-            <FieldPair>
-              <TimeField
-                label={t('preferredWindow.from')}
-                value={preferred.timeRange?.from ?? null}
-                onChange={changeFrom}
-              />
-              <TimeField
-                label={t('preferredWindow.to')}
-                value={preferred.timeRange?.to ?? null}
-                onChange={changeTo}
-              />
-            </FieldPair>
-          </Section>
+          </FieldFrame>
+          <FieldPair>
+            <TimeField
+              label={t('preferredWindow.from')}
+              value={preferred.timeRange?.from ?? null}
+              onChange={changeFrom}
+            />
+            <TimeField
+              label={t('preferredWindow.to')}
+              value={preferred.timeRange?.to ?? null}
+              onChange={changeTo}
+            />
+          </FieldPair>
         </Stack>
       </Sheet>
     </View>

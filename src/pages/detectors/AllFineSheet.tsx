@@ -1,6 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, CheckIcon, ChipGroup, Section, Sheet, Text } from '../../components';
+import { View } from 'react-native';
+import {
+  Button,
+  CheckIcon,
+  Chip,
+  ChipGrid,
+  Section,
+  Sheet,
+  Text,
+  toggleValue,
+} from '../../components';
 import { groupByUnit, type ListedDetector } from '../../domain/detectors/inspection';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useLogAllFine } from './useLogAllFine';
@@ -54,15 +64,18 @@ export function AllFineSheet({
           onPress: () => setSkippedKeys(isEverySelected ? groupKeys : []),
         }}
       >
-        <ChipGroup
-          label={t('flats')}
-          options={groups.map(({ key, unit }) => ({
-            value: key,
-            label: unit?.label ?? t('commonArea'),
-          }))}
-          values={selectedGroups.map(({ key }) => key)}
-          onChange={(keys) => setSkippedKeys(groupKeys.filter((key) => !keys.includes(key)))}
-        />
+        <View role="group" aria-label={t('flats')}>
+          <ChipGrid>
+            {groups.map(({ key, unit }) => (
+              <Chip
+                key={key}
+                label={unit?.label ?? t('commonArea')}
+                isSelected={!skippedKeys.includes(key)}
+                onPress={() => setSkippedKeys(toggleValue(skippedKeys, key))}
+              />
+            ))}
+          </ChipGrid>
+        </View>
       </Section>
     </Sheet>
   );

@@ -5,7 +5,15 @@ import ArrowUp2 from 'iconsax-react-nativejs/dist/cjs/ArrowUp2';
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow, CheckIcon, IconButton, ListCard, Stack } from '../../components';
+import {
+  Button,
+  ButtonRow,
+  CheckIcon,
+  IconButton,
+  IconWell,
+  ListCard,
+  Stack,
+} from '../../components';
 import { listAllFineTargets, type DetectorGroup } from '../../domain/detectors/inspection';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useCreateReport } from '../documents/useCreateReport';
@@ -30,8 +38,9 @@ export function FlatCard(props: FlatCardProps): ReactElement {
 
   return (
     <ListCard
-      icon={isExpanded ? ArrowUp2 : ArrowDown2}
-      tone={status?.tone ?? 'neutral'}
+      leading={
+        <IconWell icon={isExpanded ? ArrowUp2 : ArrowDown2} tone={status?.tone ?? 'neutral'} />
+      }
       title={name}
       detail={joinDetails([unit?.floor, t('detectorCount', { count: detectors.length })])}
       status={status}

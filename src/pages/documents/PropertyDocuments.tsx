@@ -67,6 +67,7 @@ export function PropertyDocuments({
       <ButtonRow>
         <Button
           isCompact
+          variant="secondary"
           label={t('actions.newInvoice')}
           icon={ReceiptText}
           onPress={() => navigation.navigate('InvoiceEditor', { propertyId, appointmentId })}

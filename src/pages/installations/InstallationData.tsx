@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card, Section, SummaryGrid, Text } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { Card, Section, SummaryGrid, Text, useIsNarrow } from '../../components';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
 import { APPLIANCE_FEATURES } from '../../domain/installations/applianceFeatures';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { spacing } from '../../theme';
 import { useInstallationText } from './useInstallationText';
 
 /** A word that would break in one column of the grid. */
@@ -87,12 +88,24 @@ export function InstallationData({ installation, unit }: InstallationDataProps):
 }
 
 function Fact({ label, text }: { label: string; text: string }): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
-    <View accessible>
+    <View accessible style={isNarrow && styles.inline}>
       <Text variant="detail" color="secondaryText">
         {label}
       </Text>
-      <Text>{text}</Text>
+      <Text style={isNarrow && styles.inlineValue}>{text}</Text>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  inline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  inlineValue: { flexShrink: 1, marginLeft: 'auto' },
+});

@@ -43,7 +43,7 @@ export function InstallationsTab({ file }: { file: PropertyFile }): ReactElement
         />
       ))}
       {file.installations.length > 0 ? (
-        <Button {...addAction} variant="secondary" />
+        <Button {...addAction} isCompact variant="secondary" />
       ) : (
         <EmptyState
           icon={FlameIcon}

@@ -15,6 +15,7 @@ import {
   Text,
   Touchable,
   useFormField,
+  useIsNarrow,
 } from '../../components';
 import { calculateLineAmount, type InvoiceItem } from '../../domain/invoices/invoiceTotals';
 import { useFormat } from '../../hooks/useFormat';
@@ -37,6 +38,7 @@ export function InvoiceItemCard({
   const { t } = useTranslation(['documents', 'common']);
   const { formatMoney, formatNumber } = useFormat();
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const path = `items.${index}`;
   const position = index + 1;
   const { value: item, onChange } = useFormField<InvoiceItem>(path);
@@ -50,16 +52,16 @@ export function InvoiceItemCard({
 
   if (!isExpanded) {
     const label = t('invoice.itemQuantity', { position });
+    const factors = `${formatNumber(item.qty)} × ${formatMoney(item.unitPrice)}`;
     return (
       <Card style={styles.collapsed}>
         <Touchable onPress={onExpand} style={styles.summary}>
           <Text variant="label">{item.text}</Text>
-          <Text
-            variant="detail"
-            color="secondaryText"
-          >{`${formatNumber(item.qty)} × ${formatMoney(item.unitPrice)} = ${amount}`}</Text>
+          <Text variant="detail" color="secondaryText">
+            {`${factors}${isNarrow ? '\n' : ' '}= ${amount}`}
+          </Text>
         </Touchable>
-        <Row gap="xs">
+        <Row gap="xs" style={isNarrow && styles.besideAmount}>
           <IconButton
             variant="neutral"
             icon={Minus}
@@ -123,8 +125,11 @@ const useStyles = createStyles(({ scale }) => ({
     justifyContent: 'flex-end',
     gap: spacing.xs,
     padding: spacing.md,
+    paddingLeft: spacing.lg,
     borderRadius: radii.card,
   },
+  // Leaves the whole width to the item's text.
+  besideAmount: { position: 'absolute', right: spacing.md, bottom: spacing.md },
   summary: {
     flexGrow: 1,
     flexShrink: 1,

@@ -30,14 +30,14 @@ export function TrendChart({
 
   return (
     <Stack gap="sm">
-      <Row justify="space-between" isWrapping>
+      <View>
         <Text variant="label">{`${t(`quantities.${quantity}`)} (${unit})`}</Text>
         {limit !== undefined && (
           <Text variant="detail" color="secondaryText">
             {t('limit', { limit: formatLimit(quantity, limit, language) })}
           </Text>
         )}
-      </Row>
+      </View>
       <Row gap="none" align="flex-end">
         {shownPoints.map(({ takenAt, value, isExceeded }, index) => (
           <View key={index} accessible style={styles.column}>

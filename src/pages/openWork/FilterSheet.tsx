@@ -1,3 +1,5 @@
+import Flag from 'iconsax-react-nativejs/dist/cjs/Flag';
+import TaskSquare from 'iconsax-react-nativejs/dist/cjs/TaskSquare';
 import User from 'iconsax-react-nativejs/dist/cjs/User';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -91,6 +93,7 @@ function FilterFields({ filter, onChange }: WorkFilterProps): ReactElement {
         onClear={() => onChange({ street: null })}
       />
       <ChoiceField
+        icon={Flag}
         label={t('filter.status')}
         options={WORK_STATUSES.map((value) => ({
           value,
@@ -101,6 +104,7 @@ function FilterFields({ filter, onChange }: WorkFilterProps): ReactElement {
         onChange={(status) => onChange({ status })}
       />
       <MultiChoiceField
+        icon={TaskSquare}
         label={t('filter.taskType')}
         placeholder={t('common:all')}
         options={getOptions('task')}

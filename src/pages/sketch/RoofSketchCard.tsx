@@ -100,8 +100,9 @@ export function RoofSketchCard({ propertyId }: { propertyId: string }): ReactEle
 
 const styles = StyleSheet.create({
   preview: {
-    height: 240,
+    height: 280,
     padding: spacing.sm,
+    paddingBottom: sizes.touchTarget + spacing.md,
     borderRadius: radii.card,
     backgroundColor: PAPER_COLOR,
   },

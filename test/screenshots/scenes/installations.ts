@@ -5,7 +5,11 @@ import {
   fillField,
   pressControl,
   type Scene,
+  type Step,
 } from '../support/scene';
+
+const waitForViewfinder: Step = ({ page }) =>
+  page.waitForFunction(() => document.querySelector('video')?.currentTime);
 
 const installation = defineScreen(
   'Installation',
@@ -21,7 +25,7 @@ const installation = defineScreen(
     defineState(
       'Installation-addPhoto',
       [pressControl('media:photos.add')],
-      [defineScreen('PhotoCamera', [pressControl('media:camera.open')])],
+      [defineScreen('PhotoCamera', [pressControl('media:camera.open'), waitForViewfinder])],
     ),
   ],
 );

@@ -9,13 +9,13 @@ import {
 } from '../support/scene';
 
 const visitScenes = [
+  defineScreen('Visit-noAccess', [pressControl('records:values.visitOutcome.noAccess')]),
+  defineScreen('Visit-partial', [pressControl('records:values.visitOutcome.partial')]),
   defineScreen(
     'Visit',
     [pressControl('round:signAndFinish'), pressControl('round:visit.invoice', 'switch')],
     [defineSheet('Signature', [pressControl('round:visit.sign')])],
   ),
-  defineScreen('Visit-noAccess', [pressControl('records:values.visitOutcome.noAccess')]),
-  defineScreen('Visit-partial', [pressControl('records:values.visitOutcome.partial')]),
 ];
 
 const houseFileScenes = [

@@ -46,7 +46,8 @@ export function QuantitySection({
 }: QuantitySectionProps): ReactElement {
   const { t } = useTranslation('measurement');
   const fittingCount = useContentWidth() / (MIN_COLUMN_WIDTH * useTheme().scale);
-  const columnCount = fittingCount >= 4 ? 3 : fittingCount >= 2 ? 2 : 1;
+  const maxColumnCount = fittingCount >= 4 ? 3 : fittingCount >= 2 ? 2 : 1;
+  const columnCount = Math.min(maxColumnCount, group.quantities.length);
   const { language } = useFormat();
   const { blockingConditions, values } = evaluation.assessment;
   const calculationHint = blockingConditions.includes('o2OfAir')

@@ -8,7 +8,7 @@ import { summarizeValues } from '../../../domain/measurement/formatQuantity';
 import { VERDICT_TONES } from '../../../domain/measurement/verdictTones';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRecordLabels } from '../../../hooks/useRecordLabels';
-import { radii, sizes, spacing, TONE_COLORS, useTheme } from '../../../theme';
+import { radii, spacing, TONE_COLORS, useTheme } from '../../../theme';
 
 interface SaveBarProps {
   evaluation: EntryEvaluation;
@@ -73,7 +73,7 @@ export function SaveBar({
 const styles = StyleSheet.create({
   verdict: {
     flex: 1,
-    minHeight: sizes.button,
+    alignSelf: 'stretch',
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
     paddingVertical: 2,
