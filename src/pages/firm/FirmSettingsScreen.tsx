@@ -43,7 +43,7 @@ export function FirmSettingsScreen(): ReactElement {
     >
       <FormSection title={t('firm.address')}>
         <FullRow>
-          <FormTextField {...getFieldProps('firmName')} kind="name" />
+          <FormTextField {...getFieldProps('firmName')} kind="name" isFitted />
         </FullRow>
         <FormTextField {...getFieldProps('ownerName')} kind="name" />
         <FormTextField {...getFieldProps('name')} kind="name" />

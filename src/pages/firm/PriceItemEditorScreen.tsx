@@ -79,7 +79,7 @@ export function PriceItemEditorScreen(): ReactElement {
     >
       <FormSection>
         <FullRow>
-          <FormTextField {...getFieldProps('text')} />
+          <FormTextField {...getFieldProps('text')} isFitted />
         </FullRow>
         <FormDecimalField name="unitPrice" label={t('invoice.unitPrice')} unit="€" isSigned />
         <FormChoiceField
