@@ -1,4 +1,5 @@
-import { assessMeasurement, assessRecord, getRepeatDate } from './assess';
+import { assessMeasurement } from '../../../test/support/assessMeasurement';
+import { assessRecord, getRepeatDate } from './assess';
 import { markRemainingOk } from './checkItems';
 
 const gasBoiler = { fuel: 'naturalGas', nominalKw: 20, condensing: false } as const;

@@ -23,7 +23,7 @@ import {
   type AssessedValues,
   type QuantityName,
 } from './quantities';
-import { resolveLimits, type Appliance, type DistrictLimits } from './resolveLimits';
+import { resolveLimits } from './resolveLimits';
 import {
   CO_REPEAT_WEEKS,
   LEAK_REPAIR_WEEKS,
@@ -68,15 +68,6 @@ export interface Assessment {
   mustShutDown: boolean;
   /** The time allowed until the repeat check, if a rule sets one. */
   repeatWeeks: number | null;
-}
-
-/** Assesses readings against the law and the district's limits, which have defaults. */
-export function assessMeasurement({
-  installation,
-  district,
-  ...readings
-}: Readings & { installation: Appliance; district?: Partial<DistrictLimits> | null }): Assessment {
-  return assessRecord({ ...readings, limits: resolveLimits(installation, district) });
 }
 
 /** Assesses a measurement against its stored limits. Without any, its fuel counts as unknown. */

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
+import { assessMeasurement } from '../../../test/support/assessMeasurement';
 import { FUELS } from '../entities/installation';
 import { buildValues } from '../entities/validation';
-import { assessMeasurement, assessRecord } from './assess';
+import { assessRecord } from './assess';
 import { getRecordedValues, omitCalculatedValues } from './recordedValues';
 
 const RECORD = {

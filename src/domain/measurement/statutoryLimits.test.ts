@@ -1,4 +1,4 @@
-import { assessMeasurement } from './assess';
+import { assessMeasurement } from '../../../test/support/assessMeasurement';
 
 const gas = { fuel: 'naturalGas', nominalKw: 20 };
 const oil = { fuel: 'oil', nominalKw: 20, burnerType: 'atomising', commissionedOn: '2005-01-01' };
