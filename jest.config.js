@@ -10,7 +10,10 @@ const nodeProject = {
   testEnvironment: 'node',
   testRegex: '\\.test\\.ts$',
   testPathIgnorePatterns: ['/node_modules/', PHONE_TEST_PATTERN],
-  transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  // Looking up a global is slow in jest's sandbox.
+  sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
+  // Each suite loads its modules anew. With `lazy` it skips the packages that it does not use.
+  transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' }, module: { lazy: true } }] },
   // `cookie` and `iconv-lite` ship only as ES modules.
   transformIgnorePatterns: ['/node_modules/(?!(.*/)?cookie/|iconv-lite/dist/)'],
 };
