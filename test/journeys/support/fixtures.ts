@@ -1,5 +1,7 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import { startPrintService, type PrintService } from '../../../dev/services/printService';
+import { addToDate, getToday, toTimestamp } from '../../../src/domain/dates/calendarDate';
 import { startSmtpServer, type TestSmtpServer } from '../../support/smtpServer';
 import { startTestServer, type TestServer } from '../../support/testServer';
 import { collectErrors, createDevice, submitSignIn, type DeviceOptions } from './device';
@@ -13,6 +15,8 @@ interface WorkerFixtures {
 }
 
 interface TestFixtures {
+  /** Delays a test that could run into midnight, which would change the date of its records. */
+  stableDate: undefined;
   /** The number of generated properties. */
   districtSize: number;
   district: JourneyDistrict;
@@ -55,6 +59,15 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       await service.close();
     },
     { scope: 'worker' },
+  ],
+  stableDate: [
+    async ({}, use, { timeout }) => {
+      const midnight = Date.parse(toTimestamp(addToDate(getToday(), 1, 'days')));
+      const remainingMs = midnight - Date.now();
+      if (remainingMs < timeout) await delay(remainingMs);
+      await use(undefined);
+    },
+    { auto: true, timeout: 0 },
   ],
   districtSize: [9, { option: true }],
   district: async ({ server, districtSize }, use) => {
