@@ -9,7 +9,13 @@ process.env.TZ = 'Europe/Berlin';
 const MAX_WORKER_COUNT = 4;
 
 // A page lives for seconds, too briefly to repay optimizing compilers and early garbage collection.
-const V8_FLAGS = '--liftoff-only --no-maglev --min-semi-space-size=32 --initial-old-space-size=256';
+const V8_FLAGS = [
+  '--liftoff-only',
+  '--no-maglev',
+  '--invocation-count-for-turbofan=30000',
+  '--min-semi-space-size=32',
+  '--initial-old-space-size=256',
+].join(' ');
 
 const chromiumOptions = getChromiumOptions();
 

@@ -1,8 +1,8 @@
-import { expect, test, type Browser } from '@playwright/test';
+import type { Browser } from '@playwright/test';
 import { renderPdf } from '../../dev/services/printService';
 import { createReport } from '../../src/services/reports/storeReport';
 import { addDetectorBlock, createDocumentFixture } from '../support/documentFixture';
-import { readPdf } from './support';
+import { expect, readPdf, test } from './support';
 
 function createPrintingFixture(browser: Browser) {
   return createDocumentFixture({
