@@ -19,9 +19,8 @@ const newFeedSchema = yup.object({
 });
 
 export function registerFeedSettingsRoutes(app: FastifyInstance, context: ServerContext): void {
-  app.get('/calendar-feed', async (request, reply): Promise<CalendarFeedStatus> => {
+  app.get('/calendar-feed', async (request): Promise<CalendarFeedStatus> => {
     const feed = await findActiveFeed(context.db, 'userId', request.principal.userId);
-    void reply.header('cache-control', 'no-store');
     return { feedId: feed?.feedId ?? null };
   });
 
@@ -41,9 +40,6 @@ export function registerFeedRoute(app: FastifyInstance, context: ServerContext):
     const feed = await findActiveFeed(context.db, 'secretHash', hashSecret(request.params.secret));
     if (!feed) throw new AppError('notFound', 'The calendar feed is unknown or has ended');
     const calendar = await renderCalendar(context, feed);
-    return reply
-      .type('text/calendar; charset=utf-8')
-      .header('cache-control', 'no-store')
-      .send(calendar);
+    return reply.type('text/calendar; charset=utf-8').send(calendar);
   });
 }

@@ -26,7 +26,6 @@ export function registerArchiveDownload(app: FastifyInstance, context: ServerCon
     // A HEAD request would use up the link.
     { compress: false, exposeHeadRoute: false },
     async (request, reply) => {
-      void reply.header('cache-control', 'no-store');
       const districtId = await redeemArchiveLink(context, request.params.secret);
       if (!districtId) return sendText(reply, 410, INVALID_LINK_TEXT);
       if (downloadCount >= MAX_CONCURRENT_DOWNLOADS) return sendText(reply, 429, SERVER_BUSY_TEXT);

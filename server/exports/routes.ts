@@ -21,7 +21,7 @@ export function registerExportRoutes(app: FastifyInstance, context: ServerContex
   app.get('/exports/invoice-journal', async (request, reply) => {
     const period = parseInput(periodSchema, request.query);
     const csv = await buildInvoiceJournal(context.db, request.principal.districtId, period);
-    return reply.type('text/csv; charset=utf-8').header('cache-control', 'no-store').send(csv);
+    return reply.type('text/csv; charset=utf-8').send(csv);
   });
 
   app.post('/exports/archive-links', async (request, reply) =>

@@ -27,10 +27,9 @@ export function registerFileRoutes(app: FastifyInstance, context: ServerContext)
 
   app.put(FILE_ROUTE, (request) => receiveFile(context, request));
 
-  app.get(`${FILE_ROUTE}/status`, async (request, reply): Promise<FileStatusResponse> => {
+  app.get(`${FILE_ROUTE}/status`, async (request): Promise<FileStatusResponse> => {
     const file = parseInput(fileSchema, request.params);
     await checkUploadAccess(context.db, request.principal, file);
-    void reply.header('cache-control', 'no-store');
     return { isStored: (await findRecordFile(context, file)) !== null };
   });
 

@@ -18,6 +18,6 @@ export async function sendRecordFile(
   }
   return reply
     .type(getMediaType(file.fileKey))
-    .headers({ 'content-length': storedFile.byteCount, 'cache-control': 'no-store' })
+    .header('content-length', storedFile.byteCount)
     .send(createReadStream(storedFile.path));
 }

@@ -14,13 +14,12 @@ const recordSchema = yup.object({
 });
 
 export function registerHistoryRoutes(app: FastifyInstance, context: ServerContext): void {
-  app.get('/history/:entity/:recordId', async (request, reply) => {
+  app.get('/history/:entity/:recordId', async (request) => {
     requireMaster(request.principal);
     const record = parseInput(recordSchema, request.params);
     if (!isRecordId(record.entity, record.recordId)) {
       throw new AppError('invalidRequest', `recordId is not the id of a ${record.entity}`);
     }
-    void reply.header('cache-control', 'no-store');
     return readRecordHistory(context.db, request.principal.districtId, record);
   });
 }

@@ -10,9 +10,8 @@ import { createOfficeKey, listOfficeKeys, revokeOfficeKey } from './officeKeys';
 const keyParamsSchema = yup.object({ keyId: uuidSchema });
 
 export function registerOfficeKeyRoutes(app: FastifyInstance, context: ServerContext): void {
-  app.addHook('onRequest', async (request, reply) => {
+  app.addHook('onRequest', async (request) => {
     requireMaster(request.principal);
-    void reply.header('cache-control', 'no-store');
   });
 
   app.get('/office-keys', (request) => listOfficeKeys(context, request.principal.districtId));

@@ -25,11 +25,10 @@ export async function registerOfficeApi(
       url: OFFICE_API_PATH + operation.path,
       bodyLimit: BODY_LIMIT_BYTES,
       config: { swaggerTransform: ({ url }) => ({ url, schema: describeOperation(operation) }) },
-      async onRequest(request, reply) {
+      async onRequest(request) {
         const secret = readBearerToken(request);
         const districtId = await authenticateOfficeKey(context, secret, request.ip);
         request.setDecorator('districtId', districtId);
-        void reply.header('cache-control', 'no-store');
       },
       handler(request, reply) {
         const districtId = request.getDecorator<string>('districtId');
