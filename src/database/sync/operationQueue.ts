@@ -85,11 +85,14 @@ async function findAddresses(
   const propertyIds = operations
     .map(({ values }) => values.propertyId)
     .filter((id) => typeof id === 'string');
-  const storedProperties = await db
-    .selectFrom('property')
-    .select(['id', 'street', 'houseNo'])
-    .where('id', 'in', buildValueList(propertyIds))
-    .execute();
+  const storedProperties =
+    propertyIds.length === 0
+      ? []
+      : await db
+          .selectFrom('property')
+          .select(['id', 'street', 'houseNo'])
+          .where('id', 'in', buildValueList(propertyIds))
+          .execute();
   // A deleted property is no longer stored.
   const writtenProperties = operations
     .filter(({ entity, values }) => entity === 'property' && 'street' in values)

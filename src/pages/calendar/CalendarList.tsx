@@ -177,7 +177,11 @@ export function CalendarList({
       onEndReached={loadMore}
       scrollResetKey={`${view}:${date}`}
       empty={<CalendarEmptyState userId={userId} onCreate={createAppointment} />}
-      floatingButton={<FloatingButton label={t('newAppointment')} onPress={createAppointment} />}
+      floatingButton={
+        rows?.length !== 0 && (
+          <FloatingButton label={t('newAppointment')} onPress={createAppointment} />
+        )
+      }
     />
   );
 }

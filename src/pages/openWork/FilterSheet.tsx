@@ -1,7 +1,7 @@
 import Flag from 'iconsax-react-nativejs/dist/cjs/Flag';
 import TaskSquare from 'iconsax-react-nativejs/dist/cjs/TaskSquare';
 import User from 'iconsax-react-nativejs/dist/cjs/User';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -58,7 +58,10 @@ export function FilterSheet({
   );
 }
 
-function FilterFields({ filter, onChange }: WorkFilterProps): ReactElement {
+const FilterFields = memo(function FilterFields({
+  filter,
+  onChange,
+}: WorkFilterProps): ReactElement {
   const { t } = useTranslation(['openWork', 'common']);
   const { getOptions } = useRecordLabels();
   const { role } = useSession().user;
@@ -136,4 +139,4 @@ function FilterFields({ filter, onChange }: WorkFilterProps): ReactElement {
       </FullRow>
     </FormGrid>
   );
-}
+});

@@ -1,23 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import ReceiptText from 'iconsax-react-nativejs/dist/cjs/ReceiptText';
 import Speedometer from 'iconsax-react-nativejs/dist/cjs/Speedometer';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, useIsNarrow, useLayout } from '../../components';
-import type { PropertyFile } from '../../database/queries/propertyFile';
 
 interface DoorActionsProps {
-  file: PropertyFile;
+  propertyId: string;
   appointmentId?: string;
 }
 
-export function DoorActions({ file, appointmentId }: DoorActionsProps): ReactElement {
+export const DoorActions = memo(function DoorActions({
+  propertyId,
+  appointmentId,
+}: DoorActionsProps): ReactElement {
   const { t } = useTranslation('property');
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
   const { isWide } = useLayout();
   const isCompact = !isWide;
-  const params = { propertyId: file.property.id, appointmentId };
+  const params = { propertyId, appointmentId };
   return (
     <ButtonRow>
       <Button
@@ -35,4 +37,4 @@ export function DoorActions({ file, appointmentId }: DoorActionsProps): ReactEle
       />
     </ButtonRow>
   );
-}
+});

@@ -3,7 +3,7 @@ import CalendarAdd from 'iconsax-react-nativejs/dist/cjs/CalendarAdd';
 import Danger from 'iconsax-react-nativejs/dist/cjs/Danger';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import Location from 'iconsax-react-nativejs/dist/cjs/Location';
-import { useRef, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { Columns, Screen } from '../../components';
@@ -59,14 +59,14 @@ function LoadedPropertyDetail({
   const workAppointmentId = workAppointment?.id;
   const canFinish = workAppointment?.status === 'planned';
 
-  function selectTab(newTab: PropertyTab): void {
+  const selectTab = useCallback((newTab: PropertyTab) => {
     setTab(newTab);
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }
+  }, []);
 
   const isHouseFile = tab === 'houseFile';
   const visitPanel = canFinish && <VisitPanel appointment={workAppointment} visits={file.visits} />;
-  const doorActions = <DoorActions file={file} appointmentId={workAppointmentId} />;
+  const doorActions = <DoorActions propertyId={propertyId} appointmentId={workAppointmentId} />;
   const menuActions = [
     {
       icon: Edit2,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBoundary, Tabs } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
@@ -22,11 +22,11 @@ interface PropertyTabsProps {
   onChange(tab: PropertyTab): void;
 }
 
-export function PropertyTabs(props: PropertyTabsProps): ReactElement {
+export const PropertyTabs = memo(function PropertyTabs(props: PropertyTabsProps): ReactElement {
   const { t } = useTranslation('property');
   const options = PROPERTY_TABS.map((value) => ({ value, label: t(`tabs.${value}`) }));
   return <Tabs {...props} label={t('tabs.label')} options={options} />;
-}
+});
 
 interface PropertyTabPanelProps {
   tab: PropertyTab;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Icon, Row, Stack, Text, Touchable, useIsNarrow } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
@@ -20,7 +20,10 @@ interface VisitPanelProps {
 }
 
 /** The ways to finish an open appointment other than as planned. */
-export function VisitPanel({ appointment, visits }: VisitPanelProps): ReactElement {
+export const VisitPanel = memo(function VisitPanel({
+  appointment,
+  visits,
+}: VisitPanelProps): ReactElement {
   const { t } = useTranslation('round');
   const styles = useStyles();
   const isNarrow = useIsNarrow();
@@ -60,7 +63,7 @@ export function VisitPanel({ appointment, visits }: VisitPanelProps): ReactEleme
       </Row>
     </Stack>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   action: {
