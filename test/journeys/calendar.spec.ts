@@ -63,6 +63,21 @@ test('the editor warns of an overlap and of a time outside the preferred window'
   await expect(page.getByText('Outside the customer’s preferred time: 12:00–17:00.')).toBeVisible();
 });
 
+test("a new appointment's proposed time follows its date until a time is set", async ({
+  signIn,
+}) => {
+  const page = await signIn('employee');
+  await page.getByRole('button', { name: 'New appointment' }).click();
+
+  await pickDateOrTime(page, 'Date', '2021-03-01');
+  await expect(page.getByRole('button', { name: 'Start: 08:00' })).toBeVisible();
+
+  await pickDateOrTime(page, 'Start', '10:00');
+  await pickDateOrTime(page, 'Date', '2021-03-02');
+  await page.getByRole('button', { name: 'Date: 02/03/2021' }).waitFor();
+  await expect(page.getByRole('button', { name: 'Start: 10:00' })).toBeVisible();
+});
+
 test('an appointment keeps its local time when it moves into daylight-saving time', async ({
   signIn,
   district,

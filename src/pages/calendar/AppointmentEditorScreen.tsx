@@ -78,7 +78,7 @@ export function AppointmentEditorScreen(): ReactElement {
         footer={<SubmitButton />}
       >
         <DraftNotice />
-        <AppointmentFields />
+        <AppointmentFields isNew={!appointment} />
         {appointment && <AppointmentActions appointment={appointment} />}
       </Screen>
     </DraftForm>

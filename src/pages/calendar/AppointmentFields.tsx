@@ -3,10 +3,10 @@ import Profile from 'iconsax-react-nativejs/dist/cjs/Profile';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  ChoiceField,
+  DateField,
   FieldPair,
   FormChipGroup,
-  FormChoiceField,
-  FormDateField,
   FormSection,
   FormTextField,
   FormTimeField,
@@ -17,17 +17,17 @@ import {
 } from '../../components';
 import { getRecord } from '../../database/queries/records';
 import { listActiveUsers } from '../../database/queries/users';
-import { addMinutesToTime, toMinuteOfDay } from '../../domain/appointments/timeSpan';
+import { moveTimeSlot } from '../../domain/appointments/timeSlot';
 import { TASK_TYPES } from '../../domain/entities/appointment';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 import { PropertyPicker } from '../contacts/PropertyPicker';
-import type { AppointmentFormValues } from './appointmentForm';
+import { loadProposedSlot, type AppointmentFormValues } from './appointmentForm';
 import { AppointmentHints } from './AppointmentHints';
 import { PreferredWindowField } from './PreferredWindowField';
 
-export function AppointmentFields(): ReactElement {
+export function AppointmentFields({ isNew }: { isNew: boolean }): ReactElement {
   const { t } = useTranslation('calendar');
   const { store, user } = useSession();
   const { getTaskLabel } = useRecordLabels();
@@ -39,16 +39,25 @@ export function AppointmentFields(): ReactElement {
 
   const [changeProperty] = useAction(async (propertyId: string) => {
     const { preferredWindow } = await getRecord(store.db, 'property', propertyId);
-    await setValues((current) => ({ ...current, propertyId, preferredWindow }));
+    await setValues((current) => ({
+      ...current,
+      propertyId,
+      // A window that was entered before any property belongs to the one that is chosen now.
+      preferredWindow: current.propertyId
+        ? preferredWindow
+        : (current.preferredWindow ?? preferredWindow),
+    }));
+  });
+
+  const [changeSchedule] = useAction(async (userId: string, date: string) => {
+    const { startTime, endTime } = await loadProposedSlot(store.db, values.userId, values.date);
+    const hasProposedSlot = isNew && values.startTime === startTime && values.endTime === endTime;
+    const slot = hasProposedSlot ? await loadProposedSlot(store.db, userId, date) : {};
+    await setValues((current) => ({ ...current, userId, date, ...slot }));
   });
 
   function changeStartTime(startTime: string): void {
-    const shiftMinutes = toMinuteOfDay(startTime) - toMinuteOfDay(values.startTime);
-    void setValues({
-      ...values,
-      startTime,
-      endTime: addMinutesToTime(values.endTime, shiftMinutes),
-    });
+    void setValues({ ...values, ...moveTimeSlot(values, startTime) });
   }
 
   return (
@@ -57,18 +66,23 @@ export function AppointmentFields(): ReactElement {
         <FullRow>
           <PropertyPicker {...propertyField} label={t('property')} onChange={changeProperty} />
         </FullRow>
-        <FormDateField name="date" label={t('date')} />
+        <DateField
+          label={t('date')}
+          value={values.date}
+          onChange={(date) => changeSchedule(values.userId, date)}
+        />
         <FieldPair>
           <TimeField label={t('start')} value={values.startTime} onChange={changeStartTime} />
           <FormTimeField name="endTime" label={t('end')} />
         </FieldPair>
         <PreferredWindowField value={windowField.value} onChange={windowField.onChange} />
         {user.role === 'master' && (
-          <FormChoiceField
-            name="userId"
+          <ChoiceField
             label={t('employee')}
             icon={Profile}
             options={users.map(({ id, name }) => ({ value: id, label: name }))}
+            value={values.userId}
+            onChange={(userId) => changeSchedule(userId, values.date)}
           />
         )}
       </FormSection>

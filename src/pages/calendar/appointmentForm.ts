@@ -3,14 +3,12 @@ import { pickSchema } from '../../components';
 import { listCalendarEntries } from '../../database/queries/appointments';
 import { findRecord } from '../../database/queries/records';
 import type { Database } from '../../database/schema';
-import { addMinutesToTime, getDaySpan, type TimeSpan } from '../../domain/appointments/timeSpan';
+import { proposeTimeSlot, type TimeSlot } from '../../domain/appointments/timeSlot';
+import { getDaySpan, type TimeSpan } from '../../domain/appointments/timeSpan';
 import { toLocalDate, toLocalTime, toTimestamp } from '../../domain/dates/calendarDate';
 import { appointment } from '../../domain/entities/appointment';
 import type { EntityInput, EntityRecord, EntityValues } from '../../domain/entities/registry';
 import { i18n } from '../../i18n/i18n';
-
-const FIRST_START_TIME = '08:00';
-const DEFAULT_DURATION_MINUTES = 30;
 
 export const appointmentFormSchema = pickSchema(appointment.fields, [
   'propertyId',
@@ -39,10 +37,8 @@ export type AppointmentFormValues = Omit<ValidAppointmentForm, 'propertyId'> & {
   propertyId: string | null;
 };
 
-interface LocalTimes {
+interface LocalTimes extends TimeSlot {
   date: string;
-  startTime: string;
-  endTime: string;
 }
 
 export function toTimeSpan({ date, startTime, endTime }: LocalTimes): TimeSpan {
@@ -89,16 +85,20 @@ interface NewAppointmentOptions {
   signedInUserId: string;
 }
 
-/** Proposes the time after the user's last appointment of the day. */
+export async function loadProposedSlot(
+  db: Database,
+  userId: string,
+  date: string,
+): Promise<TimeSlot> {
+  return proposeTimeSlot(await listCalendarEntries(db, userId, getDaySpan(date)));
+}
+
 export async function proposeFormValues(
   db: Database,
   options: NewAppointmentOptions,
 ): Promise<AppointmentFormValues> {
   const property = await findRecord(db, 'property', options.propertyId);
   const userId = options.userId ?? property?.assignedUserId ?? options.signedInUserId;
-  const entries = await listCalendarEntries(db, userId, getDaySpan(options.date));
-  const lastEntry = entries.findLast(({ status }) => status !== 'cancelled');
-  const startTime = lastEntry ? toLocalTime(lastEntry.end) : FIRST_START_TIME;
   return {
     propertyId: property?.id ?? null,
     userId,
@@ -106,7 +106,6 @@ export async function proposeFormValues(
     preferredWindow: property?.preferredWindow ?? null,
     notes: null,
     date: options.date,
-    startTime,
-    endTime: addMinutesToTime(startTime, DEFAULT_DURATION_MINUTES),
+    ...(await loadProposedSlot(db, userId, options.date)),
   };
 }
