@@ -30,6 +30,7 @@ export * from './feedback/ServerData';
 export * from './feedback/useAction';
 export * from './fields/ChipChoice';
 export * from './fields/ChoiceField';
+export * from './fields/ChoiceSheet';
 export * from './fields/DateTimeField';
 export * from './fields/DateTimePrompt';
 export * from './fields/DecimalField';

@@ -10,6 +10,9 @@ test('a property built from nothing while offline reaches the master', async ({
   const page = await signIn('employee');
   await goOffline(page);
   await buildProperty(page);
+  await page.getByRole('tab', { name: 'House file' }).click();
+  await getRow(page, 'Main heat source').click();
+  await page.getByRole('radio', { name: 'Heat pump' }).click();
   await addDetector(page, 'Hall');
   await recordExemption(page, 'Pipe insulation', 'No unheated rooms');
   expect(await district.readRows('property', { street: 'Köhlerweg' })).toEqual([]);
@@ -27,7 +30,7 @@ test('a property built from nothing while offline reaches the master', async ({
   await masterPage.getByRole('tab', { name: /Energy.law/ }).click();
   await expect(getRow(masterPage, 'Pipe insulation')).toContainText('No unheated rooms');
   expect(await district.readRows('property', { street: 'Köhlerweg' })).toMatchObject([
-    { energyLawStatus: 'incomplete' },
+    { mainHeatSource: 'heatPump', energyLawStatus: 'incomplete' },
   ]);
 });
 

@@ -3,15 +3,7 @@ import ScanBarcode from 'iconsax-react-nativejs/dist/cjs/ScanBarcode';
 import Speedometer from 'iconsax-react-nativejs/dist/cjs/Speedometer';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  MenuRow,
-  MenuSection,
-  OptionRow,
-  Sheet,
-  Stack,
-  SwitchField,
-} from '../../components';
+import { Button, ChoiceSheet, MenuRow, MenuSection, Sheet, SwitchField } from '../../components';
 import { ANALYZERS } from '../../domain/analyzer/analyzerModels';
 import type { Settings } from '../../domain/settings/settings';
 import { useSettings } from '../../hooks/useSettings';
@@ -56,19 +48,14 @@ export function AnalyzerSettings(): ReactElement {
           onChange={(isOn) => changeSettings({ qrInterface: isOn })}
         />
       </MenuSection>
-      <Sheet isVisible={openSheet === 'model'} title={t('settings.model')} onClose={closeSheet}>
-        <Stack gap="sm" role="radiogroup">
-          {modelOptions.map(({ value, label }) => (
-            <OptionRow
-              key={value}
-              role="radio"
-              label={label}
-              isSelected={value === analyzerModel}
-              onPress={() => applyChoice({ analyzerModel: value })}
-            />
-          ))}
-        </Stack>
-      </Sheet>
+      <ChoiceSheet
+        isVisible={openSheet === 'model'}
+        title={t('settings.model')}
+        options={modelOptions}
+        selectedValues={[analyzerModel]}
+        onSelect={(model) => changeSettings({ analyzerModel: model })}
+        onClose={closeSheet}
+      />
       <Sheet isVisible={openSheet === 'pairing'} title={t('pairing.title')} onClose={closeSheet}>
         <PairingPanel onPair={(device) => applyChoice({ pairedAnalyzer: device })} />
         {pairedAnalyzer && (

@@ -8,7 +8,9 @@ import { toLocalDate } from '../../domain/dates/calendarDate';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
+import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import { ENTRY_STYLES, useEntryLabels } from '../calendar/useEntryLabels';
 
@@ -24,13 +26,16 @@ export function AppointmentRow({ appointment, visits }: AppointmentRowProps): Re
   const { formatDate, formatTimeRange } = useFormat();
   const { getTaskLabel } = useRecordLabels();
   const { getStateLabel } = useEntryLabels();
-  const { id: appointmentId, start, end, status, tasks, notes } = appointment;
+  const { id: appointmentId, userId, start, end, status, tasks, notes } = appointment;
+  const { user } = useSession();
+  const colleague = useRecord('user', userId === user.id ? null : userId);
   const [latestVisit] = visits
     .filter((visit) => visit.appointmentId === appointmentId)
     .sort((first, second) => Date.parse(second.finishedAt) - Date.parse(first.finishedAt));
   const state = getEntryState({ status, visitOutcome: latestVisit?.outcome ?? null });
   const summary = joinDetails([
     state !== 'planned' && getStateLabel(state),
+    colleague?.name,
     tasks.map(getTaskLabel).join(', '),
   ]);
 
