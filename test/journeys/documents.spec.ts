@@ -9,7 +9,6 @@ import {
   goOnline,
   readPdf,
   readShownPdf,
-  syncNow,
   test,
   waitForSync,
 } from './support';
@@ -49,9 +48,35 @@ test('check 10: a mandate signed on the turned pad is queued offline and then ma
   expect(hasSignature(pdf)).toBe(true);
   expect(await district.readRows('contact', { email: address })).toHaveLength(1);
 
-  await expect.poll(() => district.readRows('email', { status: 'sent' })).toHaveLength(1);
-  await syncNow(page);
   await expect(getVisibleText(page, 'E-mail sent')).toBeVisible();
+});
+
+test('a refused e-mail is reported in the banner and sent again from there', async ({
+  signIn,
+  smtp,
+  district,
+}) => {
+  const [refusedAddress, address] = ['typo', 'resent'].map(
+    (name) => `${name}.${district.id}@example.com`,
+  );
+  smtp.refusals.set(refusedAddress, 550);
+  const page = await signIn('employee');
+  await openHouseFile(page);
+  await getButton(page, /^Anlagenverzeichnis/).click();
+  await getButton(page, 'E-mail').click();
+  await getField(page, 'E-mail address').fill(refusedAddress);
+  await getButton(page, 'Send').click();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+
+  await getButton(page, /^1 e-mail failed/).click();
+  await expect(getVisibleText(page, 'The address was refused')).toBeVisible();
+  await getButton(page, 'Send again').click();
+  await getField(page, 'E-mail address').fill(address);
+  await getButton(page, 'Send').click();
+
+  expect((await smtp.takeMessage(address)).attachments).toHaveLength(1);
+  await expect(page.getByText('Nothing is waiting')).toBeVisible();
 });
 
 test("a house file's PDF downloads ahead and opens without a signal", async ({ signIn }) => {

@@ -15,12 +15,14 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import type { Tone } from '../../theme';
 import { summarizeSync, type SyncSummary } from './syncSummary';
+import { useFailedEmailCount } from './useFailedEmailCount';
 import { useLastSyncText } from './useLastSyncText';
 
 const QUEUES = ['unsentRecords', 'unsentFiles', 'unsentEmails'] as const;
 
 const STATE_STYLES: Record<SyncSummary['state'], { icon: IconComponent; tone: Tone }> = {
   errors: { icon: Danger, tone: 'bad' },
+  failedEmails: { icon: Danger, tone: 'bad' },
   conflicts: { icon: Warning2, tone: 'warning' },
   reviews: { icon: InfoCircle, tone: 'warning' },
   offline: { icon: CloudCross, tone: 'warning' },
@@ -34,11 +36,12 @@ export function SyncBanner({ onPress }: { onPress?(): void }): ReactElement | nu
   const { t } = useTranslation('sync');
   const status = useAppSelector(({ sync }) => sync);
   const counts = useLocalQuery(getSyncCounts);
-  const reviewFlags = useLocalQuery(listOpenReviewFlags);
+  const failedEmails = useFailedEmailCount();
+  const reviews = useLocalQuery(listOpenReviewFlags)?.length ?? 0;
   const lastSyncText = useLastSyncText();
   if (!counts) return null;
 
-  const { state, count } = summarizeSync(status, counts, reviewFlags?.length ?? 0);
+  const { state, count } = summarizeSync(status, { ...counts, failedEmails, reviews });
   const items = QUEUES.filter((queue) => counts[queue] > 0)
     .map((queue) => t(`unsent.${queue}`, { count: counts[queue] }))
     .join(', ');

@@ -5,7 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, ListScreen, Section, usePaging } from '../../components';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
+import { useSession } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
 import { MergeConflictCard, SupersededCard } from './ConflictCards';
+import { FailedEmailCard } from './FailedEmailCard';
 import { OperationCard, UploadCard } from './QueueCards';
 import { ReviewFlagCard } from './ReviewFlagCard';
 import { SyncBanner } from './SyncBanner';
@@ -14,10 +17,12 @@ import { useSyncNow } from './useSyncNow';
 
 export function SyncScreen(): ReactElement {
   const { t } = useTranslation('sync');
+  const { user } = useSession();
+  const today = useToday();
   const syncNow = useSyncNow();
   const isSyncing = useAppSelector(({ sync }) => sync.isSyncing);
   const { limit, loadMore } = usePaging('');
-  const rows = useRetainedLocalQuery(listSyncRows, limit);
+  const rows = useRetainedLocalQuery(listSyncRows, user.id, today, limit);
 
   function renderRow(row: SyncRow): ReactElement {
     switch (row.type) {
@@ -31,6 +36,8 @@ export function SyncScreen(): ReactElement {
         );
       case 'upload':
         return <UploadCard upload={row} />;
+      case 'email':
+        return <FailedEmailCard email={row} />;
       case 'conflict':
         return <MergeConflictCard conflict={row} />;
       case 'reviewFlag':

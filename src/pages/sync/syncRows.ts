@@ -8,6 +8,7 @@ import {
 } from '../../database/sync/statusQueries';
 import type { QueuedOperation, QueuedUpload, SyncConflict } from '../../database/sync/syncTables';
 import type { EntityRecord } from '../../domain/entities/registry';
+import { listFailedEmails } from '../../services/mail/failedEmails';
 
 type SectionName = 'failed' | 'conflicts' | 'reviews' | 'waiting';
 
@@ -15,11 +16,17 @@ export type SyncRow =
   | { type: 'heading'; id: SectionName }
   | ({ type: 'operation'; status: QueueStatus } & QueuedOperation)
   | ({ type: 'upload'; status: QueueStatus } & QueuedUpload)
+  | ({ type: 'email' } & EntityRecord<'email'>)
   | ({ type: 'conflict' } & SyncConflict)
   | ({ type: 'reviewFlag' } & EntityRecord<'reviewFlag'>);
 
 /** The sync screen's sections, most urgent first, with at most `limit` rows of each queue. */
-export async function listSyncRows(db: Database, limit: number): Promise<SyncRow[]> {
+export async function listSyncRows(
+  db: Database,
+  userId: string,
+  today: string,
+  limit: number,
+): Promise<SyncRow[]> {
   async function listQueueRows(statuses: QueueStatus[]): Promise<SyncRow[]> {
     const operations = await listOperations(db, statuses, limit);
     const uploads = await listUploads(db, statuses, limit);
@@ -27,7 +34,10 @@ export async function listSyncRows(db: Database, limit: number): Promise<SyncRow
   }
 
   return [
-    ...buildSection('failed', await listQueueRows(['failed', 'refused'])),
+    ...buildSection('failed', [
+      ...(await listQueueRows(['failed', 'refused'])),
+      ...addRowType('email', await listFailedEmails(db, userId, today)),
+    ]),
     ...buildSection('conflicts', [
       ...(await listQueueRows(['superseded'])),
       ...addRowType('conflict', await listConflicts(db, limit)),

@@ -7,25 +7,40 @@ const IDLE = {
   errorCode: null,
   progress: null,
 };
-const EMPTY = { unsentRecords: 0, unsentFiles: 0, unsentEmails: 0, errors: 0, conflicts: 0 };
+const EMPTY = {
+  unsentRecords: 0,
+  unsentFiles: 0,
+  unsentEmails: 0,
+  errors: 0,
+  conflicts: 0,
+  failedEmails: 0,
+  reviews: 0,
+};
 
 it('is synced after a successful round with empty queues', () => {
-  expect(summarizeSync(IDLE, EMPTY, 0)).toEqual({ state: 'synced' });
+  expect(summarizeSync(IDLE, EMPTY)).toEqual({ state: 'synced' });
 });
 
 it.each(['unsentRecords', 'unsentFiles', 'unsentEmails'])('is waiting with one of %s', (queue) => {
-  expect(summarizeSync(IDLE, { ...EMPTY, [queue]: 1 }, 0)).toEqual({ state: 'waiting' });
+  expect(summarizeSync(IDLE, { ...EMPTY, [queue]: 1 })).toEqual({ state: 'waiting' });
 });
 
 it('is failed after a failed round, even with empty queues', () => {
-  expect(summarizeSync({ ...IDLE, errorCode: 'serverUnreachable' }, EMPTY, 0)).toEqual({
+  expect(summarizeSync({ ...IDLE, errorCode: 'serverUnreachable' }, EMPTY)).toEqual({
     state: 'failed',
   });
 });
 
 it('reports errors while offline', () => {
-  expect(summarizeSync({ ...IDLE, isOnline: false }, { ...EMPTY, errors: 2 }, 0)).toEqual({
+  expect(summarizeSync({ ...IDLE, isOnline: false }, { ...EMPTY, errors: 2 })).toEqual({
     state: 'errors',
     count: 2,
+  });
+});
+
+it('reports an e-mail that the server could not send, even with empty queues', () => {
+  expect(summarizeSync(IDLE, { ...EMPTY, failedEmails: 1 })).toEqual({
+    state: 'failedEmails',
+    count: 1,
   });
 });

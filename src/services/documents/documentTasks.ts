@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '../../ports/subscription';
+import { startDeliveryPolling } from '../mail/deliveryPolling';
 import { refreshMailServerStatus } from '../mail/mailServerStatus';
 import { startCertificateRefresh } from '../reports/certificateRefresh';
 import type { Session } from '../session/session';
@@ -24,11 +25,13 @@ export function startDocumentTasks(session: Session): Unsubscribe {
     });
   });
   const stopCertificateRefresh = startCertificateRefresh(session);
+  const stopDeliveryPolling = startDeliveryPolling(session);
   void renderPendingPdfs(session);
 
   return () => {
     stopForegroundListener();
     stopSyncListener();
     stopCertificateRefresh();
+    stopDeliveryPolling();
   };
 }
