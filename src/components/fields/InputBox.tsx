@@ -7,6 +7,8 @@ import { Icon, type IconComponent } from '../icons/Icon';
 import { FIELD_INNER_HEIGHT, FieldBox } from './FieldBox';
 
 const PADDING_BESIDE_ICON = 42;
+/** Leaves room for the cursor and for the error of the estimated width. */
+const FITTED_WIDTH_RATIO = 0.96;
 
 export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
@@ -19,7 +21,8 @@ export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
 
 function getFittedFontSize(value: string, width: number, scale: number): number {
   const { fontSize } = textVariants.body;
-  return clampNumber(width / estimateTextWidth(value, 1), fontSize, fontSize * scale);
+  const fittedSize = (width * FITTED_WIDTH_RATIO) / estimateTextWidth(value, 1);
+  return clampNumber(fittedSize, fontSize, fontSize * scale);
 }
 
 /** The app's only `TextInput`. It applies the display scale. */
