@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, goOffline, goOnline, test, VIEWPORTS, waitForSync } from './support';
 import { pickProperty } from './support/appointmentEditor';
-import { pickDateOrTime } from './support/controls';
+import { fillFields, pickDateOrTime } from './support/controls';
 
 const FIRST_APPOINTMENT = /^08:00–\d\d:\d\d Lindenstraße 1 /;
 
@@ -17,7 +17,7 @@ test("check 1: signing in syncs and shows the user's appointments", async ({ sig
   await expect(page.getByText('Amselweg')).toHaveCount(0);
 });
 
-test('a user without appointments sees the empty state with its button', async ({
+test('the empty state leads to a first appointment at a new property', async ({
   signIn,
   district,
 }) => {
@@ -28,7 +28,20 @@ test('a user without appointments sees the empty state with its button', async (
 
   await expect(page.getByText('No appointments yet')).toBeVisible();
   await page.getByRole('button', { name: 'Create appointment' }).click();
-  await expect(page.getByRole('heading', { name: 'New appointment' })).toBeVisible();
+  await page.getByRole('button', { name: /^Property:/ }).click();
+  await page.getByRole('dialog').getByRole('searchbox').fill('Köhlerweg');
+  await page.getByRole('button', { name: 'New property' }).click();
+  await fillFields(page, {
+    Street: 'Köhlerweg',
+    'House number': '7',
+    Postcode: '01067',
+    City: 'Dresden',
+  });
+  await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Property: Köhlerweg 7, 01067 Dresden' }).waitFor();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('button', { name: /^08:00–08:30 Köhlerweg\s7/ })).toBeVisible();
 });
 
 test("the master opens an employee's appointment from the week view, beside the list", async ({
@@ -59,7 +72,7 @@ test('the editor warns of an overlap and of a time outside the preferred window'
   await pickProperty(page, '10001');
   await pickDateOrTime(page, 'Start', '08:10');
 
-  await expect(page.getByText(/^Overlaps with Lindenstraße 1, 08:00/)).toBeVisible();
+  await expect(page.getByText(/^Overlaps with Lindenstraße 1,\s08:00/)).toBeVisible();
   await expect(page.getByText('Outside the customer’s preferred time: 12:00–17:00.')).toBeVisible();
 });
 

@@ -1,14 +1,24 @@
 import { FlashList } from '@shopify/flash-list';
+import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import Home from 'iconsax-react-nativejs/dist/cjs/Home';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { OptionRow, PickerField, Sheet, type FieldProps } from '../../components';
+import {
+  FullScreenModal,
+  OptionRow,
+  PickerField,
+  Sheet,
+  type Action,
+  type FieldProps,
+} from '../../components';
 import { ListCell } from '../../components/screen/ListCell';
 import { searchProperties } from '../../database/queries/propertySearch';
 import { formatAddress, formatStreetLine } from '../../domain/addresses/addressFormat';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useRecord } from '../../hooks/useRecord';
 import { spacing } from '../../theme';
+import { NewPropertyForm } from '../property/NewPropertyForm';
 import { ContactSearchField } from './ContactSearchField';
 import { SearchEmptyState } from './SearchEmptyState';
 import { usePropertySearch } from './usePropertySearch';
@@ -23,11 +33,13 @@ export function PropertyPicker({
   onChange,
   ...field
 }: FieldProps & Selection): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+  const { t } = useTranslation('contacts');
+  const [openOverlay, setOpenOverlay] = useState<'search' | 'newProperty' | null>(null);
   const property = useRecord('property', value);
+  const closeOverlay = (): void => setOpenOverlay(null);
 
   function selectProperty(propertyId: string): void {
-    setIsOpen(false);
+    closeOverlay();
     onChange(propertyId);
   }
 
@@ -37,29 +49,44 @@ export function PropertyPicker({
         icon={Home}
         {...field}
         valueLabel={property && formatAddress(property)}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setOpenOverlay('search')}
       />
       <Sheet
-        isVisible={isOpen}
+        isVisible={openOverlay === 'search'}
         title={field.label}
         isScrollable={false}
-        onClose={() => setIsOpen(false)}
+        onClose={closeOverlay}
       >
-        <PropertyOptions value={value} onChange={selectProperty} />
+        <PropertyOptions
+          value={value}
+          onChange={selectProperty}
+          emptyAction={{
+            label: t('newProperty'),
+            icon: Add,
+            onPress: () => setOpenOverlay('newProperty'),
+          }}
+        />
       </Sheet>
+      <FullScreenModal
+        isVisible={openOverlay === 'newProperty'}
+        label={t('newProperty')}
+        onClose={closeOverlay}
+      >
+        <NewPropertyForm onBack={closeOverlay} onSaved={selectProperty} />
+      </FullScreenModal>
     </>
   );
 }
 
-function PropertyOptions({ value, onChange }: Selection): ReactElement {
+function PropertyOptions({
+  value,
+  onChange,
+  emptyAction,
+}: Selection & { emptyAction: Action }): ReactElement {
   const { text, setText, results, loadMore } = usePropertySearch(searchProperties);
   return (
     <>
-      <ContactSearchField
-        autoFocus
-
-        onSearch={setText}
-      />
+      <ContactSearchField autoFocus onSearch={setText} />
       <FlashList
         CellRendererComponent={ListCell}
         // Returns to the top when the first result changes.
@@ -77,7 +104,7 @@ function PropertyOptions({ value, onChange }: Selection): ReactElement {
             />
           </View>
         )}
-        ListEmptyComponent={results && <SearchEmptyState searchText={text} />}
+        ListEmptyComponent={results && <SearchEmptyState searchText={text} action={emptyAction} />}
         onEndReached={loadMore}
         keyboardShouldPersistTaps="handled"
       />

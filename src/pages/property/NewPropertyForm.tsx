@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import Call from 'iconsax-react-nativejs/dist/cjs/Call';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import type { ReactElement } from 'react';
@@ -19,10 +18,14 @@ import { HouseFields, houseSchema } from './HouseFields';
 const propertySchema = propertyAddressSchema.concat(houseSchema);
 const formSchema = propertySchema.shape({ operator: personSchema });
 
-export function NewPropertyForm(): ReactElement {
+interface NewPropertyFormProps {
+  onBack?(): void;
+  onSaved(propertyId: string): void;
+}
+
+export function NewPropertyForm({ onBack, onSaved }: NewPropertyFormProps): ReactElement {
   const { t } = useTranslation('contacts');
   const session = useSession();
-  const navigation = useNavigation();
   const getOperatorProps = useFieldProps('contact', 'operator.');
 
   return (
@@ -35,9 +38,8 @@ export function NewPropertyForm(): ReactElement {
         operator: buildFormValues('contact', personSchema),
       }}
       onSave={({ operator, ...property }) => createProperty(session, property, operator)}
-      onSaved={({ id }) =>
-        navigation.dispatch(StackActions.replace('Property', { propertyId: id }))
-      }
+      onBack={onBack}
+      onSaved={({ id }) => onSaved(id)}
     >
       <PropertyAddressFields />
       <FormSection title={t('filter.operator')}>

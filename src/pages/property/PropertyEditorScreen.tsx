@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildFormValues, EditorScreen } from '../../components';
@@ -12,7 +13,13 @@ import { PropertyFileGate } from './PropertyFileGate';
 
 export function PropertyEditorScreen(): ReactElement {
   const { propertyId } = useRouteParams<'PropertyEditor'>();
-  if (!propertyId) return <NewPropertyForm />;
+  const navigation = useNavigation();
+
+  function openProperty(id: string): void {
+    navigation.dispatch(StackActions.replace('Property', { propertyId: id }));
+  }
+
+  if (!propertyId) return <NewPropertyForm onSaved={openProperty} />;
   return (
     <PropertyFileGate propertyId={propertyId}>
       {({ property }) => <PropertyForm property={property} />}
