@@ -2,7 +2,9 @@
 const GLYPH_GROUPS: [glyphs: string, width: number][] = [
   ['ijlI .,:·\u00a0', 0.26],
   ['frt/()', 0.38],
-  ['ABCDGHKNOPQRSTUVXYZÄÖÜ0123456789', 0.68],
+  ['-', 0.46],
+  ['0123456789', 0.65],
+  ['ABCDGHKNOPQRSTUVXYZÄÖÜ', 0.68],
   ['mwMW@', 0.89],
 ];
 const AVERAGE_GLYPH_WIDTH = 0.59;

@@ -44,16 +44,21 @@ export function FilterSheet({
       isVisible={isVisible}
       title={t('filter.title')}
       onClose={onClose}
-      footer={<Button label={t('filter.show', { count: resultCount })} onPress={onClose} />}
+      footer={
+        <>
+          {countActiveFilters(filterProps.filter) > 0 && (
+            <Button
+              isCompact
+              variant="plain"
+              label={t('filter.reset')}
+              onPress={() => filterProps.onChange(DEFAULT_WORK_FILTER)}
+            />
+          )}
+          <Button label={t('filter.show', { count: resultCount })} onPress={onClose} />
+        </>
+      }
     >
       <FilterFields {...filterProps} />
-      <Button
-        isCompact
-        variant="plain"
-        label={t('filter.reset')}
-        isDisabled={countActiveFilters(filterProps.filter) === 0}
-        onPress={() => filterProps.onChange(DEFAULT_WORK_FILTER)}
-      />
     </Sheet>
   );
 }
