@@ -1,6 +1,6 @@
 import { BlurView } from 'expo-blur';
 import ArrowLeft2 from 'iconsax-react-nativejs/dist/cjs/ArrowLeft2';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -60,6 +60,8 @@ export function ScreenHeader({
   const styles = useStyles();
   const { isDark, scale } = useTheme();
   const insets = useSafeAreaInsets();
+  const headerRef = useRef<View>(null);
+  const titlesRef = useRef<View>(null);
   const [titleWidth, setTitleWidth] = useState(useContentWidth());
   const subtitleWidth = estimateTextWidth(subtitle ?? '', textVariants.detail.fontSize * scale);
   const isSubtitleBelow =
@@ -70,8 +72,19 @@ export function ScreenHeader({
     </Text>
   ) : null;
 
+  // `onLayout` comes a frame late, and the content would then jump under the finger.
+  useLayoutEffect(() => {
+    const width = titlesRef.current?.offsetWidth;
+    if (width) setTitleWidth(width);
+  }, []);
+  useLayoutEffect(() => {
+    const height = headerRef.current?.offsetHeight;
+    if (height) onHeightChange(height);
+  }, [titleWidth, onHeightChange]);
+
   return (
     <View
+      ref={headerRef}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && onHeightChange(layout.height)}
       style={[styles.header, { paddingTop: insets.top }]}
     >
@@ -87,6 +100,7 @@ export function ScreenHeader({
               <IconButton icon={ArrowLeft2} variant="neutral" label={t('back')} onPress={onBack} />
             )}
             <View
+              ref={titlesRef}
               onLayout={({ nativeEvent: { layout } }) =>
                 layout.width > 0 && setTitleWidth(layout.width)
               }
