@@ -1,5 +1,5 @@
 import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
-import { createContext, useContext, useEffect } from 'react';
+import { createContext, useCallback, useContext, useEffect } from 'react';
 import { shallowEqual, useDispatch } from 'react-redux';
 import type { LocalQuery } from '../database/trackedQuery';
 import type { Unsubscribe } from '../ports/subscription';
@@ -41,7 +41,7 @@ export function useLocalPrefetch<Args extends unknown[]>(
   query: LocalQuery<Args, unknown>,
 ): (...args: Args) => void {
   const prefetch = localQueryApi.usePrefetch('run');
-  return (...args) => prefetch({ query, args });
+  return useCallback((...args) => prefetch({ query, args }), [prefetch, query]);
 }
 
 interface Outcome {

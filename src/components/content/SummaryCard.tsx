@@ -19,6 +19,7 @@ interface SummaryCardProps {
   /** From 0 to 1. Shows a ring instead of the icon. */
   progress?: number;
   onPress?(): unknown;
+  onPressIn?(): void;
   isSelected?: boolean;
 }
 
@@ -29,6 +30,7 @@ export function SummaryCard({
   tone,
   progress,
   onPress,
+  onPressIn,
   isSelected,
 }: SummaryCardProps): ReactElement {
   const styles = useStyles();
@@ -39,6 +41,7 @@ export function SummaryCard({
     <OptionalTouchable
       accessibilityState={{ selected: isSelected }}
       onPress={onPress}
+      onPressIn={onPressIn}
       style={[styles.card, { backgroundColor }, isSelected && styles.selected]}
     >
       <Row isWrapping>

@@ -6,6 +6,7 @@ import { PickerField, type ClearableFieldProps } from './PickerField';
 
 export interface OptionFieldProps<Value extends string> extends ClearableFieldProps {
   options: readonly Option<Value>[];
+  onPressInOption?(value: Value): void;
 }
 
 function OptionPicker<Value extends string>({
@@ -13,6 +14,7 @@ function OptionPicker<Value extends string>({
   selectedValues,
   isMultiple,
   onSelect,
+  onPressInOption,
   ...field
 }: OptionFieldProps<Value> & ChoiceListProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
@@ -31,6 +33,7 @@ function OptionPicker<Value extends string>({
         selectedValues={selectedValues}
         isMultiple={isMultiple}
         onSelect={onSelect}
+        onPressInOption={onPressInOption}
         onClose={() => setIsOpen(false)}
       />
     </>

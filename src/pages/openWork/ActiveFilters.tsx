@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow, CloseIcon, toggleValue } from '../../components';
+import { getUserNames } from '../../database/queries/users';
 import { DEFAULT_WORK_FILTER, type WorkFilter } from '../../domain/openWork/openWork';
 import { useFormat } from '../../hooks/useFormat';
-import { useRecord } from '../../hooks/useRecord';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import type { WorkFilterProps } from './useWorkFilter';
 
@@ -13,7 +14,8 @@ export function ActiveFilters({ filter, onChange }: WorkFilterProps): ReactEleme
   const { formatDate } = useFormat();
   const { getTaskLabel } = useRecordLabels();
   const { status, userId, tasks, street, fromDate, toDate } = filter;
-  const user = useRecord('user', userId);
+  const userNames = useLocalQuery(getUserNames);
+  const userName = userId && userNames?.[userId];
   const defaultStatus = DEFAULT_WORK_FILTER.status;
 
   function renderChip(label: string, changes: Partial<WorkFilter>): ReactElement {
@@ -21,7 +23,7 @@ export function ActiveFilters({ filter, onChange }: WorkFilterProps): ReactEleme
   }
 
   const chips = [
-    user && renderChip(user.name, { userId: null }),
+    userName && renderChip(userName, { userId: null }),
     status !== defaultStatus && renderChip(t(`statuses.${status}`), { status: defaultStatus }),
     street && renderChip(street.name, { street: null }),
     ...tasks.map((task) => renderChip(getTaskLabel(task), { tasks: toggleValue(tasks, task) })),

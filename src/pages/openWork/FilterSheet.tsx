@@ -24,9 +24,9 @@ import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 import { StreetField } from './StreetField';
-import type { WorkFilterProps } from './useWorkFilter';
+import type { WorkControlProps } from './useWorkFilter';
 
-interface FilterSheetProps extends WorkFilterProps {
+interface FilterSheetProps extends WorkControlProps {
   isVisible: boolean;
   resultCount: number;
   onClose(): void;
@@ -66,7 +66,8 @@ export function FilterSheet({
 const FilterFields = memo(function FilterFields({
   filter,
   onChange,
-}: WorkFilterProps): ReactElement {
+  onPrefetch,
+}: WorkControlProps): ReactElement {
   const { t } = useTranslation(['openWork', 'common']);
   const { getOptions } = useRecordLabels();
   const { role } = useSession().user;
@@ -90,6 +91,7 @@ const FilterFields = memo(function FilterFields({
           options={users.map(({ id, name }) => ({ value: id, label: name }))}
           value={filter.userId}
           onChange={(userId) => onChange({ userId })}
+          onPressInOption={(userId) => onPrefetch({ userId })}
           onClear={() => onChange({ userId: null })}
         />
       )}
@@ -110,6 +112,7 @@ const FilterFields = memo(function FilterFields({
         }))}
         value={filter.status}
         onChange={(status) => onChange({ status })}
+        onPressInOption={(status) => onPrefetch({ status })}
       />
       <MultiChoiceField
         icon={TaskSquare}

@@ -25,7 +25,7 @@ export function WorkList({ filter, onChange, selectedKey, onOpen }: WorkListProp
   const navigation = useNavigation();
   const { role } = useSession().user;
   const today = useToday();
-  const { page, loadMore } = useWorkPage(filter, today);
+  const { page, loadMore, prefetchPage } = useWorkPage(filter, today);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const activeCount = countActiveFilters(filter);
   const isPageFiltered = page !== undefined && countActiveFilters(page.filter) > 0;
@@ -49,7 +49,12 @@ export function WorkList({ filter, onChange, selectedKey, onOpen }: WorkListProp
           !isNothingOpen && (
             <>
               <ActiveFilters filter={filter} onChange={onChange} />
-              <WorkSummary filter={filter} counts={page.counts} onChange={onChange} />
+              <WorkSummary
+                filter={filter}
+                counts={page.counts}
+                onChange={onChange}
+                onPrefetch={prefetchPage}
+              />
             </>
           )
         }
@@ -94,6 +99,7 @@ export function WorkList({ filter, onChange, selectedKey, onOpen }: WorkListProp
         filter={filter}
         resultCount={sumCounts(page?.counts ?? [], filter)}
         onChange={onChange}
+        onPrefetch={prefetchPage}
         onClose={() => setIsSheetOpen(false)}
       />
     </>

@@ -5,14 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow, SummaryCard, SummaryGrid, toggleValue } from '../../components';
 import { sumCounts, WORK_KINDS, type WorkCount } from '../../domain/openWork/openWork';
 import { useFormat } from '../../hooks/useFormat';
-import type { WorkFilterProps } from './useWorkFilter';
+import type { WorkControlProps } from './useWorkFilter';
 
 /** Each count is the number of entries that tapping it lists. */
 export function WorkSummary({
   filter,
   counts,
   onChange,
-}: WorkFilterProps & { counts: readonly WorkCount[] }): ReactElement {
+  onPrefetch,
+}: WorkControlProps & { counts: readonly WorkCount[] }): ReactElement {
   const { t } = useTranslation(['openWork', 'common']);
   const { formatNumber } = useFormat();
   const { kinds, isOverdueOnly, status } = filter;
@@ -33,6 +34,7 @@ export function WorkSummary({
           value={formatNumber(overdueCount)}
           caption={t('common:overdue')}
           isSelected={isOverdueOnly}
+          onPressIn={() => onPrefetch({ isOverdueOnly: !isOverdueOnly })}
           onPress={() => onChange({ isOverdueOnly: !isOverdueOnly })}
         />
       </SummaryGrid>
@@ -43,6 +45,7 @@ export function WorkSummary({
             label={t(`kinds.${kind}`)}
             count={sumCounts(counts, { kinds: [kind], isOverdueOnly })}
             isSelected={kinds.includes(kind)}
+            onPressIn={() => onPrefetch({ kinds: toggleValue(kinds, kind) })}
             onPress={() => onChange({ kinds: toggleValue(kinds, kind) })}
           />
         ))}
