@@ -7,7 +7,6 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -60,17 +59,15 @@ export function UiProvider({ children }: PropsWithChildren): ReactElement | null
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.page }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          <I18nextProvider i18n={i18n}>
-            <LanguageContext value={language}>
-              <ThemeContext value={theme}>
-                <OverlayProvider>
-                  <StatusBar style="auto" />
-                  <ErrorBoundary>{children}</ErrorBoundary>
-                  <OverlayHost isRoot />
-                </OverlayProvider>
-              </ThemeContext>
-            </LanguageContext>
-          </I18nextProvider>
+          <LanguageContext value={language}>
+            <ThemeContext value={theme}>
+              <OverlayProvider>
+                <StatusBar style="auto" />
+                <ErrorBoundary>{children}</ErrorBoundary>
+                <OverlayHost isRoot />
+              </OverlayProvider>
+            </ThemeContext>
+          </LanguageContext>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getPresetPeriod, type Period, type PeriodPreset } from '../../domain/dates/period';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Chip, ChipRow } from '../controls/Chip';
 import { DateField } from './DateTimeField';
 import { FormSection } from '../layout/Section';

@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import Home from 'iconsax-react-nativejs/dist/cjs/Home';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   FullScreenModal,
@@ -17,6 +16,7 @@ import { searchProperties } from '../../database/queries/propertySearch';
 import { formatAddress, formatStreetLine } from '../../domain/addresses/addressFormat';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useRecord } from '../../hooks/useRecord';
+import { useTranslation } from '../../hooks/useTranslation';
 import { spacing } from '../../theme';
 import { NewPropertyForm } from '../property/NewPropertyForm';
 import { ContactSearchField } from './ContactSearchField';

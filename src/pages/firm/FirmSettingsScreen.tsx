@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   buildFormValues,
   EditorScreen,
@@ -17,6 +16,7 @@ import { formatIban } from '../../domain/banking/bankIdentifiers';
 import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { updateFirm } from '../../services/firm/firmSettings';
 import { TaxRateField } from '../invoices/TaxRateField';
 import { firmSchema } from './firmSchema';

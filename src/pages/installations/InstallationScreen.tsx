@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
@@ -8,6 +7,7 @@ import type { EntityRecord } from '../../domain/entities/registry';
 import { listConnectedInstallations } from '../../domain/installations/connections';
 import { useRecord } from '../../hooks/useRecord';
 import { useRouteParams } from '../../hooks/useRouteParams';
+import { useTranslation } from '../../hooks/useTranslation';
 import { DeletedRecordScreen, PropertyFileGate } from '../property/PropertyFileGate';
 import { RecordMenu } from '../property/RecordMenu';
 import { DefectList } from '../defects/DefectList';

@@ -3,7 +3,6 @@ import Minus from 'iconsax-react-nativejs/dist/cjs/Minus';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import Decimal from 'decimal.js';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Card,
   FieldPair,
@@ -19,6 +18,7 @@ import {
 } from '../../components';
 import { calculateLineAmount, type InvoiceItem } from '../../domain/invoices/invoiceTotals';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles, radii, sizes, spacing } from '../../theme';
 import { hasAmount } from './invoiceSchema';
 

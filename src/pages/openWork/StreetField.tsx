@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import Signpost from 'iconsax-react-nativejs/dist/cjs/Signpost';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   OptionRow,
@@ -15,6 +14,7 @@ import { listStreets } from '../../database/queries/streets';
 import type { Street } from '../../domain/addresses/street';
 import { filterStreets } from '../../domain/addresses/streetSearch';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { spacing } from '../../theme';
 import { SearchEmptyState } from '../contacts/SearchEmptyState';
 

@@ -2,7 +2,6 @@ import { StackActions, useIsFocused, useNavigation } from '@react-navigation/nat
 import CameraSlash from 'iconsax-react-nativejs/dist/cjs/CameraSlash';
 import Flash from 'iconsax-react-nativejs/dist/cjs/Flash';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState, IconButton, Screen, useAction, useLayout, useToast } from '../../components';
 import type { Size } from '../../domain/drawing/geometry';
@@ -11,6 +10,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { CameraHandle } from '../../ports/camera';
 import { renderPendingPhotos } from '../../services/photos/photoRendering';
 import { storePhoto, type PhotoTarget } from '../../services/photos/photos';

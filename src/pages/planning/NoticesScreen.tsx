@@ -3,7 +3,6 @@ import Printer from 'iconsax-react-nativejs/dist/cjs/Printer';
 import Send2 from 'iconsax-react-nativejs/dist/cjs/Send2';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, GridScreen, ListCard, useAction, useToast } from '../../components';
 import { formatNoticeAddress } from '../../domain/planning/notice';
 import { joinDetails } from '../../domain/text/joinDetails';
@@ -11,6 +10,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { emailNotices, listNotices, printNoticeCards } from '../../services/planning/notices';
 
 export function NoticesScreen(): ReactElement {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChipChoice, DateField, FormGrid, FormSection, FullRow, TimeField } from '../../components';
 import { listActiveUsers } from '../../database/queries/users';
 import { WALKING_ORDERS } from '../../domain/planning/walkingOrder';
@@ -7,6 +6,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { StreetField } from '../openWork/StreetField';
 import { listNextWorkdays, type PlanValues } from './useStreetPlan';
 

@@ -2,7 +2,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import CalendarAdd from 'iconsax-react-nativejs/dist/cjs/CalendarAdd';
 import Signpost from 'iconsax-react-nativejs/dist/cjs/Signpost';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
@@ -16,6 +15,7 @@ import { useFormDraft } from '../../hooks/useFormDraft';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { addAppointments } from '../../services/appointments/appointmentActions';
 import { requiresAssignment } from '../../services/appointments/appointments';
 import type { FormDraft } from '../../services/drafts/formDraft';

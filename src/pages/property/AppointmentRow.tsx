@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Calendar from 'iconsax-react-nativejs/dist/cjs/Calendar';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MenuRow } from '../../components';
 import { getEntryState } from '../../domain/appointments/calendarEntry';
 import { toLocalDate } from '../../domain/dates/calendarDate';
@@ -12,6 +11,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ENTRY_STYLES, useEntryLabels } from '../calendar/useEntryLabels';
 
 interface AppointmentRowProps {

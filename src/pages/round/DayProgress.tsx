@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListCard, ProgressRail, ProgressRing, Text } from '../../components';
 import {
   findNextStop,
@@ -8,6 +7,7 @@ import {
 } from '../../domain/appointments/calendarEntry';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useEntryLabels } from '../calendar/useEntryLabels';
 
 const RAIL_STATES = {

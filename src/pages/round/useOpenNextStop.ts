@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useLayout, useToast } from '../../components';
 import { listCalendarEntries } from '../../database/queries/appointments';
 import { getRecord } from '../../database/queries/records';
@@ -11,6 +10,7 @@ import type { EntityRecord } from '../../domain/entities/registry';
 import type { VisitOutcome } from '../../domain/entities/visit';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** Confirms a finished visit and opens today's next stop, or the calendar if none is left. */
 export function useOpenNextStop(

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   CheckIcon,
   FieldFrame,
@@ -15,6 +14,7 @@ import {
   type CheckResults,
   type MeasurementType,
 } from '../../../domain/measurement/checkItems';
+import { useTranslation } from '../../../hooks/useTranslation';
 
 interface ChecklistSectionProps {
   type: MeasurementType;
