@@ -10,10 +10,10 @@ config.resolver.resolveRequest = (context, moduleName, platform) => {
   return context.resolveRequest({ ...context, isESMImport }, moduleName, platform);
 };
 
-// Babel's module transform, React Native's default. Expo's own emits a getter for every exported
-// constant, which enlarges the bytecode.
+// React Native's defaults. Expo's own module transform emits a getter for every exported constant,
+// which enlarges the bytecode. Inline requires load a module at its first use, not at the start.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: false, inlineRequires: false },
+  transform: { experimentalImportSupport: false, inlineRequires: true },
 });
 
 module.exports = config;

@@ -16,6 +16,8 @@ export function createApp(platform: Platform): ComponentType {
   return function App(): ReactElement | null {
     const [store, setStore] = useState<AppStore>();
     useEffect(() => {
+      // Opens the database while the settings and fonts load. `SessionSwitch` reports a failure.
+      sessionManager.restoreSession().catch(() => undefined);
       void loadAppStore(sessionManager, platform.secureStorage).then(setStore);
     }, []);
     if (!store) return null;
