@@ -5,10 +5,12 @@ import { listContacts } from './contacts';
 import { listDefects } from './findings';
 import { findRecord, listPropertyRecords } from './records';
 import { listUnits } from './units';
+import { getUserNames } from './users';
 
 export interface PropertyFile {
   property: EntityRecord<'property'>;
-  assignedUserName: string | null;
+  /** By user id. */
+  userNames: Partial<Record<string, string>>;
   /** The one to ring for comes first. */
   contacts: EntityRecord<'contact'>[];
   units: EntityRecord<'unit'>[];
@@ -20,41 +22,23 @@ export interface PropertyFile {
   defects: EntityRecord<'defect'>[];
 }
 
-async function findAssignedUserName(db: Database, propertyId: string): Promise<string | null> {
-  const user = await db
-    .selectFrom('property')
-    .innerJoin('user', 'user.id', 'property.assignedUserId')
-    .select('user.name')
-    .where('property.id', '=', propertyId)
-    .executeTakeFirst();
-  return user?.name ?? null;
-}
-
 /** One result, so that a property's screens appear in one piece and share one cache entry. */
 export async function findPropertyFile(
   db: Database,
   propertyId: string,
 ): Promise<PropertyFile | null> {
   // Queued together, so that they overlap and no write runs between them.
-  const [
-    property,
-    assignedUserName,
-    contacts,
-    units,
-    installations,
-    appointments,
-    visits,
-    defects,
-  ] = await Promise.all([
-    findRecord(db, 'property', propertyId),
-    findAssignedUserName(db, propertyId),
-    listContacts(db, propertyId),
-    listUnits(db, propertyId),
-    listPropertyRecords(db, 'installation', propertyId),
-    listPropertyRecords(db, 'appointment', propertyId),
-    listPropertyRecords(db, 'visit', propertyId),
-    listDefects(db, propertyId),
-  ]);
+  const [property, userNames, contacts, units, installations, appointments, visits, defects] =
+    await Promise.all([
+      findRecord(db, 'property', propertyId),
+      getUserNames(db),
+      listContacts(db, propertyId),
+      listUnits(db, propertyId),
+      listPropertyRecords(db, 'installation', propertyId),
+      listPropertyRecords(db, 'appointment', propertyId),
+      listPropertyRecords(db, 'visit', propertyId),
+      listDefects(db, propertyId),
+    ]);
   if (!property) return null;
   const sortedInstallations = sortNaturally(installations, (installation) => {
     const unitNumber = units.findIndex((unit) => unit.id === installation.unitId) + 1;
@@ -62,7 +46,7 @@ export async function findPropertyFile(
   });
   return {
     property,
-    assignedUserName,
+    userNames,
     contacts,
     units,
     installations: sortedInstallations,

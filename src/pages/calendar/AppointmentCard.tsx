@@ -46,7 +46,7 @@ export const AppointmentCard = memo(function AppointmentCard({
       status={state === 'planned' ? null : { label: getStateLabel(state), tone }}
       isSelected={isSelected}
       onPress={() => onOpen(entry)}
-      onPressIn={() => prefetchProperty(entry.propertyId)}
+      onPressIn={() => prefetchProperty(entry.propertyId, entry.id)}
       trailing={
         <IconButton
           icon={Edit2}

@@ -44,7 +44,7 @@ export const StreetTiles = memo(function StreetTiles({
         key={index}
         aria-label={`${time}, ${getAddressLabel(entry)}, ${getStateLabel(state)}`}
         onPress={() => onOpenEntry(entry)}
-        onPressIn={() => prefetchProperty(entry.propertyId)}
+        onPressIn={() => prefetchProperty(entry.propertyId, entry.id)}
         style={[styles.tile, washStyles[tone]]}
       >
         {state === 'planned' ? (

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import Calendar from 'iconsax-react-nativejs/dist/cjs/Calendar';
 import type { ReactElement } from 'react';
 import { MenuRow } from '../../components';
+import type { PropertyFile } from '../../database/queries/propertyFile';
 import { getEntryState } from '../../domain/appointments/calendarEntry';
 import { toLocalDate } from '../../domain/dates/calendarDate';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
-import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
@@ -16,10 +16,13 @@ import { ENTRY_STYLES, useEntryLabels } from '../calendar/useEntryLabels';
 
 interface AppointmentRowProps {
   appointment: EntityRecord<'appointment'>;
-  visits: readonly EntityRecord<'visit'>[];
+  file: PropertyFile;
 }
 
-export function AppointmentRow({ appointment, visits }: AppointmentRowProps): ReactElement {
+export function AppointmentRow({
+  appointment,
+  file: { visits, userNames },
+}: AppointmentRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
@@ -28,14 +31,13 @@ export function AppointmentRow({ appointment, visits }: AppointmentRowProps): Re
   const { getStateLabel } = useEntryLabels();
   const { id: appointmentId, userId, start, end, status, tasks, notes } = appointment;
   const { user } = useSession();
-  const colleague = useRecord('user', userId === user.id ? null : userId);
   const [latestVisit] = visits
     .filter((visit) => visit.appointmentId === appointmentId)
     .sort((first, second) => Date.parse(second.finishedAt) - Date.parse(first.finishedAt));
   const state = getEntryState({ status, visitOutcome: latestVisit?.outcome ?? null });
   const summary = joinDetails([
     state !== 'planned' && getStateLabel(state),
-    colleague?.name,
+    userId !== user.id && userNames[userId],
     tasks.map(getTaskLabel).join(', '),
   ]);
 

@@ -22,7 +22,7 @@ export function DoorHeader({ file, appointment }: DoorHeaderProps): ReactElement
   const { t } = useTranslation('contacts');
   const navigation = useNavigation();
   const { getValueLabel } = useRecordLabels();
-  const { property, contacts, units, visits } = file;
+  const { property, contacts, units } = file;
   const propertyId = property.id;
   const [contact] = contacts;
   const unit = units.find(({ id }) => id === contact?.unitId);
@@ -52,7 +52,7 @@ export function DoorHeader({ file, appointment }: DoorHeaderProps): ReactElement
           }
         />
         {property.accessNotes ? <MenuRow icon={Key} label={property.accessNotes} /> : null}
-        {appointment && <AppointmentRow appointment={appointment} visits={visits} />}
+        {appointment && <AppointmentRow appointment={appointment} file={file} />}
       </MenuSection>
       <OpenDefects file={file} />
     </Stack>

@@ -13,7 +13,7 @@ import { usePreferredWindowText } from '../calendar/usePreferredWindowText';
 import { TransferSheet } from '../district/TransferSheet';
 
 export const HouseSection = memo(function HouseSection({
-  file: { property, assignedUserName },
+  file: { property, userNames },
 }: {
   file: PropertyFile;
 }): ReactElement {
@@ -58,7 +58,7 @@ export const HouseSection = memo(function HouseSection({
         {session.user.role === 'master' && (
           <MenuRow
             label={getFieldLabel('property', 'assignedUserId')}
-            value={assignedUserName}
+            value={userNames[property.assignedUserId]}
             onPress={() => setOpenSheet('assignment')}
           />
         )}
