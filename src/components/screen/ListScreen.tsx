@@ -9,6 +9,8 @@ import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 
 /** How far beyond the viewport rows are rendered. */
 const DRAW_DISTANCE = 200;
+/** Idle rows stay mounted, and render again whenever the items change. */
+const MAX_IDLE_ROW_COUNT = 2;
 
 interface ListScreenProps<Item> extends ScreenFrameProps {
   /** Undefined while loading. */
@@ -73,6 +75,7 @@ export function ListScreen<Item>({
             </View>
           }
           drawDistance={DRAW_DISTANCE}
+          maxItemsInRecyclePool={MAX_IDLE_ROW_COUNT}
           onEndReached={onEndReached}
           onEndReachedThreshold={1.5}
           onScroll={onScroll}

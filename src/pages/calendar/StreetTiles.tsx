@@ -31,6 +31,10 @@ export const StreetTiles = memo(function StreetTiles({
   const washStyles = useWashStyles();
   const { formatTime } = useFormat();
   const { getAddressLabel, getStateLabel } = useEntryLabels();
+  const states = group.entries.map(getEntryState);
+  // A finished street has one tick, so that its exceptions stand out.
+  const isFinished = states.includes('done') && !states.includes('planned');
+  const unmarkedState = isFinished ? 'done' : 'planned';
 
   function renderTile(entry: CalendarEntry, index: number): ReactElement {
     const state = getEntryState(entry);
@@ -47,7 +51,7 @@ export const StreetTiles = memo(function StreetTiles({
         onPressIn={() => prefetchProperty(entry.propertyId, entry.id)}
         style={[styles.tile, washStyles[tone]]}
       >
-        {state === 'planned' ? (
+        {state === unmarkedState ? (
           houseNo
         ) : (
           <Row gap="xs">
@@ -64,12 +68,15 @@ export const StreetTiles = memo(function StreetTiles({
 
   return (
     <View style={styles.street}>
-      <Text variant="caption" color="secondaryText">
-        {joinDetails([
-          group.street ?? t('errors.notAssigned'),
-          isUserShown ? group.userName : null,
-        ])}
-      </Text>
+      <Row gap="xs">
+        {isFinished && <Icon icon={ENTRY_STYLES.done.icon} size={16} color="good" isBold />}
+        <Text variant="caption" color="secondaryText" style={styles.caption}>
+          {joinDetails([
+            group.street ?? t('errors.notAssigned'),
+            isUserShown ? group.userName : null,
+          ])}
+        </Text>
+      </Row>
       <Row isWrapping>{group.entries.map(renderTile)}</Row>
     </View>
   );
@@ -81,6 +88,7 @@ const useWashStyles = createStyles(({ colors }) =>
 
 const useStyles = createStyles(({ scale }) => ({
   street: { gap: spacing.sm, paddingBottom: 14 },
+  caption: { flexShrink: 1 },
   tile: {
     minWidth: 52 * scale,
     minHeight: sizes.touchTarget,
