@@ -24,9 +24,12 @@ export interface ScreenFrameProps extends HeaderContent {
   dock?: ReactNode;
   floatingButton?: ReactNode;
   isLoading?: boolean;
+  /** False spares a screen without text inputs the worklets that follow the keyboard. */
+  avoidsKeyboard?: boolean;
 }
 
 export interface BodyLayout {
+  avoidsKeyboard: boolean;
   headerHeight: number;
   footerHeight: number;
   /** Keeps the content clear of the header, the tab bar and the floating button. */
@@ -40,6 +43,7 @@ export function ScreenFrame({
   dock,
   floatingButton,
   isLoading,
+  avoidsKeyboard = true,
   onBack,
   renderBody,
   ...header
@@ -64,8 +68,10 @@ export function ScreenFrame({
   const bottomInset = tabBarHeight ?? insets.bottom;
   const bodyInset = footer || dock ? 0 : bottomInset;
   const floatingButtonHeight = floatingButton ? FLOATING_BUTTON_SIZE + spacing.md : 0;
+  const FooterView = avoidsKeyboard ? KeyboardStickyView : View;
 
   const bodyLayout: BodyLayout = {
+    avoidsKeyboard,
     headerHeight,
     footerHeight: footer ? footerHeight : 0,
     padding: {
@@ -101,8 +107,8 @@ export function ScreenFrame({
         ) : null}
       </View>
       {footer && !isLoading ? (
-        <KeyboardStickyView
-          offset={{ opened: bottomInset }}
+        <FooterView
+          {...(avoidsKeyboard && { offset: { opened: bottomInset } })}
           style={[styles.footer, !dock && { paddingBottom: bottomInset }]}
         >
           <View
@@ -111,7 +117,7 @@ export function ScreenFrame({
           >
             <ColumnWidthContext value={footerWidth}>{footer}</ColumnWidthContext>
           </View>
-        </KeyboardStickyView>
+        </FooterView>
       ) : null}
       {dock ? <View style={[styles.dock, { paddingBottom: bottomInset }]}>{dock}</View> : null}
     </View>

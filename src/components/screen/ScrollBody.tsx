@@ -7,7 +7,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { Platform, StyleSheet, View, type ScrollView } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -24,7 +24,7 @@ interface ScrollBodyProps {
 }
 
 export function ScrollBody({ ref, layout, children }: ScrollBodyProps): ReactElement {
-  const { headerHeight, footerHeight, onScroll } = layout;
+  const { avoidsKeyboard, headerHeight, footerHeight, onScroll } = layout;
   const { isMotionReduced } = useTheme();
   const viewportRef = useRef<View>(null);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -57,12 +57,13 @@ export function ScrollBody({ ref, layout, children }: ScrollBodyProps): ReactEle
     [isMotionReduced],
   );
 
+  const BodyScrollView = avoidsKeyboard ? KeyboardAwareScrollView : ScrollView;
   return (
     <View ref={viewportRef} collapsable={false} style={styles.viewport}>
-      <KeyboardAwareScrollView
+      <BodyScrollView
         ref={scrollRef}
         tabIndex={Platform.select({ web: 0 as const })}
-        bottomOffset={footerHeight + spacing.xxl}
+        {...(avoidsKeyboard && { bottomOffset: footerHeight + spacing.xxl })}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         scrollIndicatorInsets={{ top: headerHeight }}
@@ -75,7 +76,7 @@ export function ScrollBody({ ref, layout, children }: ScrollBodyProps): ReactEle
         <ScrollIntoViewContext value={scrollIntoView}>
           <HeaderHeightContext value={headerHeight}>{children}</HeaderHeightContext>
         </ScrollIntoViewContext>
-      </KeyboardAwareScrollView>
+      </BodyScrollView>
     </View>
   );
 }

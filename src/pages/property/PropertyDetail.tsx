@@ -108,6 +108,7 @@ function LoadedPropertyDetail({
       }
       toolbar={<PropertyTabs value={tab} onChange={selectTab} />}
       scrollRef={scrollRef}
+      avoidsKeyboard={false}
       isFooterFullWidth={canFinish}
       footer={
         canFinish ? (
