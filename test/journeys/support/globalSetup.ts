@@ -2,6 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import staticFiles from '@fastify/static';
+import { build } from 'esbuild';
 import Fastify from 'fastify';
 import { LOOPBACK_HOST } from '../../../dev/services/ports';
 import { exportBundles } from '../../../scripts/expoCli';
@@ -13,6 +14,14 @@ export default async function serveApp(): Promise<(() => Promise<void>) | undefi
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'kehrtag-preview-'));
   await exportBundles(['--platform', 'web', '--no-minify', '--output-dir', outputDirectory], {
     projectDirectory: path.resolve(__dirname, '../../../dev'),
+  });
+  // Every device loads the bundle anew. This shrinks it in a second, where Metro takes a minute.
+  await build({
+    entryPoints: [path.join(outputDirectory, '_expo/**/*.js')],
+    outbase: outputDirectory,
+    outdir: outputDirectory,
+    allowOverwrite: true,
+    minifyWhitespace: true,
   });
   const app = Fastify({ forceCloseConnections: true });
   await app.register(staticFiles, { root: outputDirectory });
