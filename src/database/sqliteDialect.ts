@@ -22,7 +22,7 @@ interface QueuedConnection extends DatabaseConnection, QueueEntry {
 
 /**
  * Runs Kysely on one connection behind one queue, so that a transaction never contains, or rolls
- * back, another caller's statement. Consecutive selects overlap, because each takes five
+ * back, another caller's statement. Consecutive selects overlap, because each takes several
  * asynchronous calls into SQLite. `onChange` receives the tables that a caller wrote to.
  */
 export function createSqliteDialect(sqlite: SqliteConnection, onChange: ChangeListener): Dialect {
