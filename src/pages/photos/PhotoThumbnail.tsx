@@ -53,6 +53,8 @@ const useStyles = createStyles(({ colors }) => ({
     overflow: 'hidden',
     borderRadius: radii.well,
     backgroundColor: colors.field,
+    // The placeholder or the badge can be replaced under the finger, which would lose the tap.
+    pointerEvents: 'box-only',
   },
   placeholder: { alignItems: 'center', justifyContent: 'center' },
   badge: { position: 'absolute', top: spacing.xs, right: spacing.xs },
