@@ -70,7 +70,7 @@ describe('useConfirm', () => {
 test('useAction ignores a second tap while the action runs', async () => {
   const action = jest.fn(() => new Promise(() => undefined));
   function SendButton() {
-    const [sendMail] = useAction(action);
+    const sendMail = useAction(action);
     return <Button label="Send" onPress={sendMail} />;
   }
   await renderWithUi(<SendButton />);

@@ -1,37 +1,50 @@
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useToast } from '../overlays/useToast';
 
+type ActionRunner<Args extends unknown[]> = (...args: Args) => Promise<void>;
+
 /**
  * Wraps `action` in a stable function that ignores calls while it runs and shows its failure as
- * a toast. The second element is true while it runs.
+ * a toast. Running it does not render the component.
  */
 export function useAction<Args extends unknown[]>(
   action: (...args: Args) => unknown,
-): [runAction: (...args: Args) => Promise<void>, isBusy: boolean] {
+): ActionRunner<Args> {
   const { showError } = useToast();
-  const [isBusy, setIsBusy] = useState(false);
-  // A second tap can arrive before the render that sets `isBusy`.
   const isRunning = useRef(false);
   const latestAction = useRef(action);
   useLayoutEffect(() => {
     latestAction.current = action;
   });
 
-  const runAction = useCallback(
+  return useCallback(
     async (...args: Args) => {
       if (isRunning.current) return;
       isRunning.current = true;
-      setIsBusy(true);
       try {
         await latestAction.current(...args);
       } catch (error) {
         showError(error);
       } finally {
         isRunning.current = false;
-        setIsBusy(false);
       }
     },
     [showError],
   );
+}
+
+/** Like `useAction`, for a control that shows whether `action` is running. */
+export function useBusyAction<Args extends unknown[]>(
+  action: (...args: Args) => unknown,
+): [runAction: ActionRunner<Args>, isBusy: boolean] {
+  const [isBusy, setIsBusy] = useState(false);
+  const runAction = useAction(async (...args: Args) => {
+    setIsBusy(true);
+    try {
+      await action(...args);
+    } finally {
+      setIsBusy(false);
+    }
+  });
   return [runAction, isBusy];
 }

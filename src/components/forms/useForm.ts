@@ -15,7 +15,7 @@ export function useForm<Values extends FormikValues, Output = Values>({
   schema,
   onSubmit,
 }: FormOptions<Values, Output>): FormikProps<Values> {
-  const [submitValues] = useAction((values: Values, helpers: FormikHelpers<Values>) =>
+  const submitValues = useAction((values: Values, helpers: FormikHelpers<Values>) =>
     onSubmit(castForm(schema, values), helpers),
   );
   return useFormik({

@@ -22,7 +22,7 @@ export function AccountSettings(): ReactElement {
   const areNotificationsDenied = useAreNotificationsDenied();
 
   // The lock is switched on only after one successful match, so that nobody locks themselves out.
-  const [changeLock] = useAction(async (isEnabled: boolean) => {
+  const changeLock = useAction(async (isEnabled: boolean) => {
     if (isEnabled && !(await biometrics.isAvailable())) {
       return showToast(t('biometricsUnavailable'), 'warning');
     }

@@ -19,7 +19,7 @@ export function LockScreen({ onUnlock }: { onUnlock(): void }): ReactElement {
   const { signOut } = useSessionManager();
   const isOnline = useAppSelector((state) => state.sync.isOnline);
   const authenticateUser = useBiometricPrompt();
-  const [requestUnlock] = useAction(async () => {
+  const requestUnlock = useAction(async () => {
     if (await authenticateUser()) onUnlock();
   });
 

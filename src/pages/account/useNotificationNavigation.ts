@@ -14,7 +14,7 @@ export function useNotificationNavigation(): void {
   const { notifications } = session.platform;
   const channelName = t('notification.channelName');
 
-  const [openNotification] = useAction(async ({ appointmentId, date }: NotificationData) => {
+  const openNotification = useAction(async ({ appointmentId, date }: NotificationData) => {
     // The calendar opens before the pull, or it would close a screen that was opened meanwhile.
     if (!appointmentId) void session.sync.syncRecords();
     const appointment = appointmentId ? await pullAppointment(session, appointmentId) : null;

@@ -10,7 +10,7 @@ export function useSignOut(): () => Promise<void> {
   const sessionManager = useSessionManager();
   const { store } = useSession();
 
-  const [signOut] = useAction(async () => {
+  const signOut = useAction(async () => {
     const { unsentRecords, unsentFiles, unsentEmails } = await getSyncCounts(store.db);
     const count = unsentRecords + unsentFiles + unsentEmails;
     const texts =

@@ -29,7 +29,7 @@ export function AppointmentActions({
   const [historyAction] = useHistoryActions('appointment', appointment.id);
   const isPlanned = appointment.status === 'planned';
 
-  const [changeStatus] = useAction(async (status: AppointmentStatus) => {
+  const changeStatus = useAction(async (status: AppointmentStatus) => {
     // Only a visit moves the due dates on.
     if (status === 'done') await finishVisitAsPlanned(session, appointment);
     else await setAppointmentStatus(session, appointment.id, status);
@@ -37,7 +37,7 @@ export function AppointmentActions({
     navigation.goBack();
   });
 
-  const [requestDeletion] = useAction(async () => {
+  const requestDeletion = useAction(async () => {
     const isConfirmed = await confirmDeletion({
       title: t('deleteTitle'),
       message: t('deleteMessage'),

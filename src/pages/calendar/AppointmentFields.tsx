@@ -37,7 +37,7 @@ export function AppointmentFields({ isNew }: { isNew: boolean }): ReactElement {
   const users = useLocalQuery(listActiveUsers) ?? [];
   const tasks = [...new Set([...TASK_TYPES, ...initialValues.tasks])];
 
-  const [changeProperty] = useAction(async (propertyId: string) => {
+  const changeProperty = useAction(async (propertyId: string) => {
     const { preferredWindow } = await getRecord(store.db, 'property', propertyId);
     await setValues((current) => ({
       ...current,
@@ -49,7 +49,7 @@ export function AppointmentFields({ isNew }: { isNew: boolean }): ReactElement {
     }));
   });
 
-  const [changeSchedule] = useAction(async (userId: string, date: string) => {
+  const changeSchedule = useAction(async (userId: string, date: string) => {
     const { startTime, endTime } = await loadProposedSlot(store.db, values.userId, values.date);
     const hasProposedSlot = isNew && values.startTime === startTime && values.endTime === endTime;
     const slot = hasProposedSlot ? await loadProposedSlot(store.db, userId, date) : {};

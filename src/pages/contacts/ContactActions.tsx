@@ -34,7 +34,7 @@ export function ContactActions({
 }: ContactActionsProps): ReactElement {
   const { links } = usePlatform();
   const urls = buildContactLinks(channels, location, Platform.OS);
-  const [openLink] = useAction((action: ContactAction) => {
+  const openLink = useAction((action: ContactAction) => {
     const url = urls[action];
     return url && links.openUrl(url);
   });

@@ -37,7 +37,7 @@ export function DefectCard({ defect }: { defect: EntityRecord<'defect'> }): Reac
   const unit = useRecord('unit', installation?.unitId);
   const status = getStatus(defect);
 
-  const [markFixed] = useAction(async () => {
+  const markFixed = useAction(async () => {
     const confirmation = {
       title: t('close.title'),
       message: text,

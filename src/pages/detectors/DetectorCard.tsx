@@ -79,7 +79,7 @@ function QuickLogButton({ detector }: Pick<DetectorCardProps, 'detector'>): Reac
   const { showToast } = useToast();
   const { getValueLabel } = useRecordLabels();
   const [logAllFine] = useLogAllFine();
-  const [logDefect] = useAction(async (check: DetectorCheck) => {
+  const logDefect = useAction(async (check: DetectorCheck) => {
     await logDetectors(session, [detector], { result: 'defect', failedChecks: [check] });
     showToast(t('log.defectLogged'));
   });

@@ -1,4 +1,4 @@
-import { useAction, useToast } from '../../components';
+import { useBusyAction, useToast } from '../../components';
 import type { ListedDetector } from '../../domain/detectors/inspection';
 import { useSession } from '../../hooks/useSession';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -10,7 +10,7 @@ export function useLogAllFine(
   const { t } = useTranslation('detectors');
   const session = useSession();
   const { showToast } = useToast();
-  return useAction(async (detectors: readonly ListedDetector[]) => {
+  return useBusyAction(async (detectors: readonly ListedDetector[]) => {
     await logDetectors(session, detectors, { result: 'ok' });
     onLogged?.();
     showToast(t('allFine.logged', { count: detectors.length }));

@@ -45,7 +45,7 @@ function SetupSteps(): ReactElement | null {
   const { navigate } = useNavigation();
   const session = useSession();
   const pendingSteps = useLocalQuery(listPendingSetupSteps, session.user.districtId);
-  const [dismissCard] = useAction(() => dismissSetup(session));
+  const dismissCard = useAction(() => dismissSetup(session));
   if (!pendingSteps) return null;
   // Invoices need the firm details, so that step outlasts a dismissal.
   if (pendingSteps.length === 0) return <FirmDetailsPrompt />;

@@ -8,7 +8,7 @@ import {
   OptionRow,
   Sheet,
   Stack,
-  useAction,
+  useBusyAction,
   useToast,
 } from '../../components';
 import { listWorkloads, type UserWorkload } from '../../database/queries/assignment';
@@ -51,7 +51,7 @@ export function TransferSheet({
   const effects = useLocalQuery(previewTransfer, scope, recipientId);
   const action = senderId ? 'handOver' : 'assign';
 
-  const [submitTransfer, isTransferring] = useAction(async ({ id, name }: UserWorkload) => {
+  const [submitTransfer, isTransferring] = useBusyAction(async ({ id, name }: UserWorkload) => {
     await transferWork(session, scope, id);
     onClose();
     onTransferred?.();

@@ -11,8 +11,8 @@ import {
   EmptyState,
   IconButton,
   Screen,
-  useAction,
   useActionSheet,
+  useBusyAction,
 } from '../../components';
 import { findDocumentRow, type DocumentRow } from '../../database/queries/documentList';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
@@ -77,8 +77,8 @@ function LoadedViewer({
   const [openSheet, setOpenSheet] = useState<'email' | 'rename' | null>(
     opensEmail ? 'email' : null,
   );
-  const [printPdf, isPrinting] = useAction(() => printDocument(session, reference));
-  const [sharePdf, isSharing] = useAction(() => shareDocument(session, reference));
+  const [printPdf, isPrinting] = useBusyAction(() => printDocument(session, reference));
+  const [sharePdf, isSharing] = useBusyAction(() => shareDocument(session, reference));
   const recordActions = useDocumentActions(row, {
     onRename: () => setOpenSheet('rename'),
     onDeleted,

@@ -34,10 +34,10 @@ export function DraftMenu({
     navigation.goBack();
   }
 
-  const [saveDraftAndLeave] = useAction(async () => {
+  const saveDraftAndLeave = useAction(async () => {
     if (await saveDraft()) await leaveEditor(t('draft.saved'));
   });
-  const [deleteDraftAndLeave] = useAction(async () => {
+  const deleteDraftAndLeave = useAction(async () => {
     const isConfirmed = await confirmDeletion({ title: t('draft.deleteTitle') });
     if (!isConfirmed) return;
     await deleteDraft(session, entity, draftId);

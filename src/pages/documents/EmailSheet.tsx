@@ -8,7 +8,7 @@ import {
   Sheet,
   Stack,
   TextField,
-  useAction,
+  useBusyAction,
   useToast,
 } from '../../components';
 import type { DocumentReference } from '../../domain/entities/email';
@@ -56,7 +56,7 @@ function OpenEmailSheet({
   const isAddressValid = isEmailAddress(toAddress);
   const canKeepAddress = addressee !== null && (knownAddress === '' || toAddress !== knownAddress);
 
-  const [sendDocuments, isSending] = useAction(
+  const [sendDocuments, isSending] = useBusyAction(
     async (channel: EntityValues<'email'>['channel']) => {
       setIsSubmitted(true);
       if (!isAddressValid) return;

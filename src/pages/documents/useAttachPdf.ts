@@ -1,4 +1,4 @@
-import { useAction, useConfirm, useToast } from '../../components';
+import { useBusyAction, useConfirm, useToast } from '../../components';
 import { useSession } from '../../hooks/useSession';
 import { useTranslation } from '../../hooks/useTranslation';
 import { attachPdf } from '../../services/documents/pickedFiles';
@@ -11,7 +11,7 @@ export function useAttachPdf(
   const session = useSession();
   const confirm = useConfirm();
   const { showToast } = useToast();
-  return useAction(async () => {
+  return useBusyAction(async () => {
     const isConfirmed =
       propertyId !== null ||
       (await confirm({

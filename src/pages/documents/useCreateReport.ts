@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useAction } from '../../components';
+import { useBusyAction } from '../../components';
 import { useSession } from '../../hooks/useSession';
 import { createReport, type ReportRequest } from '../../services/reports/storeReport';
 
@@ -10,7 +10,7 @@ export function useCreateReport(): [
 ] {
   const session = useSession();
   const navigation = useNavigation();
-  return useAction(async (request: ReportRequest) => {
+  return useBusyAction(async (request: ReportRequest) => {
     const { id } = await createReport(session, request);
     navigation.navigate('DocumentViewer', { entity: 'document', recordId: id });
   });

@@ -6,7 +6,7 @@ import {
   CheckIcon,
   IconButton,
   RestoredDraftBanner,
-  useAction,
+  useBusyAction,
   useToast,
 } from '../../components';
 import type { Mark, TextMark } from '../../domain/drawing/marks';
@@ -63,7 +63,7 @@ export function DrawingEditor({
     stamp: 'chimney',
   });
 
-  const [saveDrawing, isSaving] = useAction(async () => {
+  const [saveDrawing, isSaving] = useBusyAction(async () => {
     await onSave();
     showToast(t('common:saved'));
     if (navigation.isFocused()) navigation.goBack();

@@ -37,7 +37,7 @@ export function CheckCard({ propertyId, item, check, hint, today }: CheckProps):
   const { getValueLabel } = useRecordLabels();
   const getHintText = useHintText();
   const hintText = hint && getHintText(hint);
-  const [saveStatus] = useAction((status: EnergyLawStatus) =>
+  const saveStatus = useAction((status: EnergyLawStatus) =>
     saveEnergyLawCheck(session, { propertyId, item, status, reason: hintText, checkedOn: today }),
   );
   const cardProps = {

@@ -9,6 +9,7 @@ import {
   Section,
   Stack,
   useAction,
+  useBusyAction,
   useConfirm,
   useToast,
 } from '../../components';
@@ -32,8 +33,8 @@ export function LogoSection({
   const confirm = useConfirm();
   const { showError } = useToast();
   const [dataUri, setDataUri] = useState<string | null>(null);
-  const [chooseLogo, isChoosing] = useAction(() => pickLogo(session));
-  const [removeLogo] = useAction(async () => {
+  const [chooseLogo, isChoosing] = useBusyAction(() => pickLogo(session));
+  const removeLogo = useAction(async () => {
     const isConfirmed = await confirm({
       title: t('firm.removeLogoTitle'),
       confirmLabel: t('common:remove'),

@@ -44,7 +44,7 @@ export function PriceItemEditorScreen(): ReactElement {
   const priceItem = useRecord('priceItem', priceItemId);
   const title = t(priceItemId ? 'prices.edit' : 'prices.add');
 
-  const [requestDeletion] = useAction(async (id: string) => {
+  const requestDeletion = useAction(async (id: string) => {
     const isConfirmed = await confirmDeletion({
       title: t('prices.deleteTitle'),
       message: t('prices.deleteMessage'),

@@ -43,7 +43,7 @@ export function FormEditor({ identity, firm, formDraft }: FormEditorProps): Reac
   const [draftToSign, setDraftToSign] = useState<FormDocDraft | null>(null);
   const template = FORM_TEMPLATES[identity.template];
 
-  const [startReading] = useAction(async () => {
+  const startReading = useAction(async () => {
     const values = await readValues();
     if (!values) return;
     assertFirmDetails(firm.issuer, template.firmDetails);

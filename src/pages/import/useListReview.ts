@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useAction } from '../../components';
+import { useBusyAction } from '../../components';
 import {
   assignColumn,
   type ColumnMapping,
@@ -35,7 +35,7 @@ export function useListReview(onRunChange: (run: ImportRun) => void): ListReview
   const [list, setList] = useState<PreviewedList | null>(null);
   const [fileError, setFileError] = useState<string | null>(null);
   // One request at a time, so that the import always matches the preview on the screen.
-  const [runExclusively, isBusy] = useAction((action: () => Promise<void>) => action());
+  const [runExclusively, isBusy] = useBusyAction((action: () => Promise<void>) => action());
 
   /** A corrected file keeps the columns that the user chose for its earlier version. */
   async function previewFile(file: ListFile): Promise<ImportPreview> {

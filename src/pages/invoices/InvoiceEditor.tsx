@@ -96,12 +96,12 @@ export function InvoiceEditor({ identity, issuer, formDraft }: LoadedInvoiceDraf
     );
   }
 
-  const [startSigning] = useAction(async () => {
+  const startSigning = useAction(async () => {
     const draft = await readDraft();
     if (draft) assertIssuable(draft, issuer);
     setDraftToSign(draft);
   });
-  const [issueWithoutSignature] = useAction(async ({ opensEmail }: { opensEmail: boolean }) => {
+  const issueWithoutSignature = useAction(async ({ opensEmail }: { opensEmail: boolean }) => {
     const draft = await readDraft();
     if (!draft) return;
     assertIssuable(draft, issuer);
@@ -112,7 +112,7 @@ export function InvoiceEditor({ identity, issuer, formDraft }: LoadedInvoiceDraf
     });
     if (isConfirmed) await issueAndOpenInvoice(draft, null, opensEmail);
   });
-  const [printDraft] = useAction(async () => {
+  const printDraft = useAction(async () => {
     const draft = await readDraft();
     if (draft) await printInvoiceDraft(session, draft);
   });

@@ -62,7 +62,7 @@ interface FeedAddressProps {
 function FeedAddress({ feedUrl, canRenew, onRenew }: FeedAddressProps): ReactElement {
   const { t } = useTranslation('office', { keyPrefix: 'feed' });
   const { sharing } = usePlatform();
-  const [shareUrl] = useAction((url: string) => sharing.shareText(url));
+  const shareUrl = useAction((url: string) => sharing.shareText(url));
 
   return (
     <Section title={t('address')} hint={t('addressHint')}>

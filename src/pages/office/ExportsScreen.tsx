@@ -11,7 +11,7 @@ import {
   Section,
   Stack,
   Text,
-  useAction,
+  useBusyAction,
 } from '../../components';
 import { formatPeriod, getPresetPeriod } from '../../domain/dates/period';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -41,7 +41,9 @@ function JournalSection({ isOnline }: { isOnline: boolean }): ReactElement {
   const { formatDate } = useFormat();
   const today = useToday();
   const [period, setPeriod] = useState(() => getPresetPeriod(JOURNAL_PRESETS[0], today));
-  const [shareJournal, isBusy] = useAction(() => shareInvoiceJournal(session, period, t('title')));
+  const [shareJournal, isBusy] = useBusyAction(() =>
+    shareInvoiceJournal(session, period, t('title')),
+  );
 
   return (
     <Section title={t('title')} hint={t('hint')}>
@@ -68,7 +70,7 @@ function JournalSection({ isOnline }: { isOnline: boolean }): ReactElement {
 function ArchiveSection({ isOnline }: { isOnline: boolean }): ReactElement {
   const { t } = useTranslation('office', { keyPrefix: 'archive' });
   const session = useSession();
-  const [openArchive, isBusy] = useAction(() => openDistrictArchive(session));
+  const [openArchive, isBusy] = useBusyAction(() => openDistrictArchive(session));
 
   return (
     <FormSection title={t('title')} hint={t('hint')}>

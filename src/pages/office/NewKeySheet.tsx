@@ -28,7 +28,7 @@ export function NewKeySheet({ onCreated, onClose }: NewKeySheetProps): ReactElem
   const { t } = useTranslation(['office', 'common']);
   const { api, platform } = useSession();
   const [secret, setSecret] = useState('');
-  const [shareSecret] = useAction(() => platform.sharing.shareText(secret));
+  const shareSecret = useAction(() => platform.sharing.shareText(secret));
   const form = useForm({
     initialValues: { name: '' },
     schema: newOfficeKeySchema,

@@ -2,7 +2,7 @@ import Key from 'iconsax-react-nativejs/dist/cjs/Key';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
 import { requestKeyRevocation } from '../../api/officeApi';
-import { IconButton, ListCard, Text, useAction, useConfirm, useToast } from '../../components';
+import { IconButton, ListCard, Text, useBusyAction, useConfirm, useToast } from '../../components';
 import type { OfficeKey } from '../../domain/office/officeKey';
 import { useFormat } from '../../hooks/useFormat';
 import { useSession } from '../../hooks/useSession';
@@ -26,7 +26,7 @@ export function OfficeKeyCard({
   const { showToast } = useToast();
   const { id, name, secretSuffix, createdAt, lastUsedAt } = officeKey;
 
-  const [revokeKey, isRevoking] = useAction(async () => {
+  const [revokeKey, isRevoking] = useBusyAction(async () => {
     const isConfirmed = await confirm({
       title: t('revokeTitle', { name }),
       message: t('revokeMessage'),

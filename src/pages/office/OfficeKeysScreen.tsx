@@ -18,7 +18,7 @@ export function OfficeKeysScreen(): ReactElement {
   const query = useServerQuery(fetchOfficeKeys);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openApiUrl = serverUrl + OPENAPI_PATH;
-  const [shareOpenApiUrl] = useAction(() => platform.sharing.shareText(openApiUrl));
+  const shareOpenApiUrl = useAction(() => platform.sharing.shareText(openApiUrl));
 
   return (
     <Screen

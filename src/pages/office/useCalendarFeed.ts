@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { fetchFeedStatus } from '../../api/officeApi';
-import { useAction, useConfirm, useToast } from '../../components';
+import { useBusyAction, useConfirm, useToast } from '../../components';
 import type { CalendarFeedStatus, CreatedCalendarFeed } from '../../domain/office/calendarFeed';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useServerQuery, type ServerQueryState } from '../../hooks/useServerQuery';
@@ -44,7 +44,7 @@ export function useCalendarFeed(): CalendarFeedState {
     });
   }
 
-  const [changeFeed, isBusy] = useAction(async (change: FeedChange) => {
+  const [changeFeed, isBusy] = useBusyAction(async (change: FeedChange) => {
     if (change !== 'start' && !(await confirmChange(change))) return;
     if (change === 'stop') await stopCalendarFeed(session);
     else setStoredFeed(await startCalendarFeed(session, language));

@@ -3,7 +3,14 @@ import CameraSlash from 'iconsax-react-nativejs/dist/cjs/CameraSlash';
 import Flash from 'iconsax-react-nativejs/dist/cjs/Flash';
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { EmptyState, IconButton, Screen, useAction, useLayout, useToast } from '../../components';
+import {
+  EmptyState,
+  IconButton,
+  Screen,
+  useBusyAction,
+  useLayout,
+  useToast,
+} from '../../components';
 import type { Size } from '../../domain/drawing/geometry';
 import { getFitScale } from '../../domain/drawing/viewport';
 import { useRecord } from '../../hooks/useRecord';
@@ -85,7 +92,7 @@ function PhotoCamera({ title, target, isGranted, onError }: PhotoCameraProps): R
   const [photoIds, setPhotoIds] = useState<string[]>([]);
   const lastPhoto = useRecord('photo', photoIds.at(-1));
 
-  const [takePhoto, isTakingPhoto] = useAction(async () => {
+  const [takePhoto, isTakingPhoto] = useBusyAction(async () => {
     if (!cameraRef.current) return;
     const uri = await cameraRef.current.takePhoto();
     const { id } = await storePhoto(session, target, { uri, takenAt: null });

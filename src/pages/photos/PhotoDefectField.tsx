@@ -23,7 +23,7 @@ export function PhotoDefectField({
   const defects = (usePropertyRecords('defect', photo.propertyId) ?? []).filter(
     ({ id, closedOn }) => closedOn === null || id === photo.defectId,
   );
-  const [setDefectId] = useAction((defectId: string | null) =>
+  const setDefectId = useAction((defectId: string | null) =>
     updatePhoto(session, photo.id, { defectId }),
   );
   if (defects.length === 0) return null;

@@ -12,7 +12,7 @@ import {
   Row,
   Stack,
   Text,
-  useAction,
+  useBusyAction,
   useIsNarrow,
   useToast,
   type IconComponent,
@@ -42,7 +42,7 @@ export function PhotoGroup({ title, icon, target, photos }: PhotoGroupProps): Re
   const isNarrow = useIsNarrow();
   const [isExpanded, setIsExpanded] = useState(false);
 
-  const [pickPhotos, isPicking] = useAction(async () => {
+  const [pickPhotos, isPicking] = useBusyAction(async () => {
     setIsExpanded(false);
     const count = await addLibraryPhotos(session, target);
     if (count > 0) showToast(t('photos.savedCount', { count }));

@@ -9,7 +9,7 @@ export function usePhotoRecovery(): void {
   const { t } = useTranslation('media');
   const session = useSession();
   const { showToast } = useToast();
-  const [runRecovery] = useAction(async () => {
+  const runRecovery = useAction(async () => {
     const count = await recoverPhotos(session);
     if (count > 0) showToast(t('photos.savedCount', { count }));
   });

@@ -3,7 +3,14 @@ import Printer from 'iconsax-react-nativejs/dist/cjs/Printer';
 import Send2 from 'iconsax-react-nativejs/dist/cjs/Send2';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import type { ReactElement } from 'react';
-import { Button, EmptyState, GridScreen, ListCard, useAction, useToast } from '../../components';
+import {
+  Button,
+  EmptyState,
+  GridScreen,
+  ListCard,
+  useBusyAction,
+  useToast,
+} from '../../components';
 import { formatNoticeAddress } from '../../domain/planning/notice';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
@@ -25,8 +32,8 @@ export function NoticesScreen(): ReactElement {
   const cards = allNotices.filter(({ toAddress }) => !toAddress);
   const canEmail = unsentEmails.length > 0;
 
-  const [printAllCards, isPrinting] = useAction(() => printNoticeCards(session, allNotices));
-  const [sendAndPrintNotices, isSending] = useAction(async () => {
+  const [printAllCards, isPrinting] = useBusyAction(() => printNoticeCards(session, allNotices));
+  const [sendAndPrintNotices, isSending] = useBusyAction(async () => {
     await emailNotices(session, unsentEmails);
     showToast(t('notices.queued', { count: unsentEmails.length }));
     if (cards.length > 0) await printNoticeCards(session, cards);

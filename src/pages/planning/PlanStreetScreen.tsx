@@ -8,7 +8,7 @@ import {
   EmptyState,
   ListScreen,
   Screen,
-  useAction,
+  useBusyAction,
   useToast,
 } from '../../components';
 import { useFormDraft } from '../../hooks/useFormDraft';
@@ -58,7 +58,7 @@ function StreetPlanner({ draft }: { draft: FormDraft<PlanValues> }): ReactElemen
     draft.save({ ...values, ...changes }).catch(showError);
   }
 
-  const [savePlan, isSaving] = useAction(async () => {
+  const [savePlan, isSaving] = useBusyAction(async () => {
     if (!plan) return;
     const inputs = plan.stops.map(({ house, tasks, span }) => ({
       propertyId: house.id,

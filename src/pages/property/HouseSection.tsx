@@ -27,7 +27,7 @@ export const HouseSection = memo(function HouseSection({
   const openEditor = (): void => navigation.navigate('PropertyEditor', { propertyId });
   const closeSheet = (): void => setOpenSheet(null);
 
-  const [saveHeatSource] = useAction((heatSource: HeatSource) =>
+  const saveHeatSource = useAction((heatSource: HeatSource) =>
     updateProperty(session, propertyId, { mainHeatSource: heatSource }),
   );
 

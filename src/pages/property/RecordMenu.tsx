@@ -41,7 +41,7 @@ export function RecordMenu({
   const confirmDeletion = useConfirmDeletion();
   const { showToast } = useToast();
 
-  const [deleteRecord] = useAction(async () => {
+  const deleteRecord = useAction(async () => {
     if (entity === 'property') await checkPropertyDeletable(session, recordId);
     const isConfirmed = await confirmDeletion({
       title: t('deletion.title', { name, context: entity }),

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { SlideToConfirm, useAction } from '../../components';
+import { SlideToConfirm, useBusyAction } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useSession } from '../../hooks/useSession';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -19,7 +19,7 @@ export const FinishSlider = memo(function FinishSlider({
   const flatWork = useFlatWork(appointment.id);
   const openNextStop = useOpenNextStop(appointment);
 
-  const [finishStop, isFinishing] = useAction(async () => {
+  const [finishStop, isFinishing] = useBusyAction(async () => {
     // Flats that nobody entered must not be recorded as done.
     if (flatWork?.isPartlyDone) {
       navigation.navigate('Visit', {

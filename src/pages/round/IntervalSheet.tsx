@@ -28,7 +28,7 @@ export function IntervalSheet({ fireplace, task, onClose }: IntervalSheetProps):
   const override = fireplace.intervalOverrides.find((candidate) => candidate.task === task);
   const suggestion = getIntervalText(suggestIntervalMonths(fireplace, task));
 
-  const [saveChanges] = useAction((changes: Partial<EntityValues<'installation'>>) =>
+  const saveChanges = useAction((changes: Partial<EntityValues<'installation'>>) =>
     updateInstallation(session, fireplace, changes),
   );
 

@@ -54,14 +54,14 @@ function VisitCard({ visit }: { visit: Visit }): ReactElement {
   const { icon, tone } = ENTRY_STYLES[visit.outcome];
   const title = formatDateTime(visit.finishedAt);
 
-  const [openReport] = useAction(async () => {
+  const openReport = useAction(async () => {
     const report = await writeDocuments(session, (transaction) =>
       storeVisitReport(transaction, visit),
     );
     navigation.navigate('DocumentViewer', { entity: 'document', recordId: report.id });
   });
 
-  const [requestUndo] = useAction(async () => {
+  const requestUndo = useAction(async () => {
     const isConfirmed = await confirm({
       title: t('history.revertTitle'),
       message: t('history.revertMessage'),

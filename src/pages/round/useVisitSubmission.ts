@@ -77,7 +77,7 @@ export function useVisitSubmission({
     return { ...visit, invoice: invoiceDraft };
   }
 
-  const [leaveVisit] = useAction(() => {
+  const leaveVisit = useAction(() => {
     setStep({ name: 'editing' });
     return openNextStop(outcome);
   });
@@ -95,12 +95,12 @@ export function useVisitSubmission({
     else await leaveVisit();
   }
 
-  const [startSigning] = useAction(async () => {
+  const startSigning = useAction(async () => {
     const visit = await validateVisit();
     if (visit) setStep({ name: 'signing', visit });
   });
 
-  const [finishWithoutSignature] = useAction(async () => {
+  const finishWithoutSignature = useAction(async () => {
     const visit = await validateVisit();
     if (visit) await saveVisit(visit, null);
   });

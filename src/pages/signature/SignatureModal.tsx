@@ -14,7 +14,7 @@ import {
   Stack,
   Text,
   TextField,
-  useAction,
+  useBusyAction,
 } from '../../components';
 import type { Point } from '../../domain/drawing/geometry';
 import { buildSignaturePath, isSignature } from '../../domain/drawing/signaturePath';
@@ -59,7 +59,7 @@ function SignatureForm({
   const [isTurned, setIsTurned] = useState(false);
   const trimmedName = name.trim();
 
-  const [acceptSignature, isAccepting] = useAction(() =>
+  const [acceptSignature, isAccepting] = useBusyAction(() =>
     onAccept({ signerName: trimmedName, svgPath: buildSignaturePath(strokes) }),
   );
 

@@ -44,7 +44,7 @@ export function RoofSketchCard({ propertyId }: { propertyId: string }): ReactEle
   const hasUnsavedEdits = useHasUnsavedEdits(getSketchDraftKey(propertyId));
   const { captureElement, shareSketch } = useShareSketch(propertyId, marks);
   // Removes only the marks that this device knows, so a colleague's unseen ones survive.
-  const [deleteSketch] = useAction(async () => {
+  const deleteSketch = useAction(async () => {
     const texts = { title: t('sketch.deleteTitle'), message: t('sketch.deleteMessage') };
     if (!paths || !(await confirmDeletion(texts))) return;
     await saveSketchChanges(session, propertyId, computeSketchChanges(paths, []));

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useAction } from '../../components';
+import { useBusyAction } from '../../components';
 import { getRecord } from '../../database/queries/records';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import { scaleToLongSide } from '../../domain/drawing/geometry';
@@ -25,7 +25,7 @@ export function useShareSketch(propertyId: string, marks: readonly Mark[]): Sket
   const { getEntityLabel } = useRecordLabels();
   const { captureElement, captureImage } = useViewCapture();
 
-  const [shareSketch, isSharing] = useAction(async () => {
+  const [shareSketch, isSharing] = useBusyAction(async () => {
     const property = await getRecord(store.db, 'property', propertyId);
     const title = `${getEntityLabel('roofSketch')} ${formatStreetLine(property)}`;
     const box = getContentBox(marks);

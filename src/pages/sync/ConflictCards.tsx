@@ -20,8 +20,8 @@ export function MergeConflictCard({ conflict }: { conflict: SyncConflict }): Rea
   const { t } = useTranslation('sync');
   const session = useSession();
   const { id, entity, myValues, theirValues } = conflict;
-  const [chooseMyValues] = useAction(() => keepMyValues(session, id));
-  const [chooseTheirValues] = useAction(() => takeTheirValues(session, id));
+  const chooseMyValues = useAction(() => keepMyValues(session, id));
+  const chooseTheirValues = useAction(() => takeTheirValues(session, id));
 
   return (
     <ChangeCard
@@ -50,8 +50,8 @@ export function SupersededCard({ operation }: { operation: QueuedOperation }): R
   const session = useSession();
   const { id, entity, recordId, payload } = operation;
   const record = useRecord(entity, recordId) ?? undefined;
-  const [reapplyChange] = useAction(() => applyOperationAgain(session, id));
-  const [discardChange] = useAction(() => discardOperation(session, id));
+  const reapplyChange = useAction(() => applyOperationAgain(session, id));
+  const discardChange = useAction(() => discardOperation(session, id));
 
   return (
     <ChangeCard

@@ -21,7 +21,7 @@ export function FailedEmailCard({ email }: { email: EntityRecord<'email'> }): Re
   const { propertyId, toAddress, subject, attachments, failureReason, createdAt } = email;
   const property = useRecord('property', propertyId);
 
-  const [dismissEmail] = useAction(() => dismissFailedEmail(store.db, email.id));
+  const dismissEmail = useAction(() => dismissFailedEmail(store.db, email.id));
 
   return (
     <>

@@ -1,7 +1,15 @@
 import Refresh from 'iconsax-react-nativejs/dist/cjs/Refresh';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
-import { Banner, Button, ButtonRow, FormGrid, useAction, useConfirm } from '../../components';
+import {
+  Banner,
+  Button,
+  ButtonRow,
+  FormGrid,
+  useAction,
+  useBusyAction,
+  useConfirm,
+} from '../../components';
 import type { QueueStatus } from '../../database/sync/statusQueries';
 import { AppError } from '../../domain/errors/appError';
 import { MAX_FILE_MEGABYTES } from '../../domain/limits';
@@ -32,8 +40,8 @@ export function FailureActions({
     new AppError(errorCode ?? 'syncFailed', `The change is ${status}`, ERROR_PARAMS),
   );
 
-  const [retryChange, isRetrying] = useAction(onRetry);
-  const [discardChange] = useAction(async () => {
+  const [retryChange, isRetrying] = useBusyAction(onRetry);
+  const discardChange = useAction(async () => {
     const isConfirmed = await confirm({
       title: t('discardTitle'),
       message: t('discardMessage'),

@@ -18,7 +18,7 @@ export function ReviewFlagCard({ flag }: { flag: EntityRecord<'reviewFlag'> }): 
   const property = useRecord('property', propertyId);
   const author = useRecord('user', flag.userId);
 
-  const [markReviewed] = useAction(() => markFlagReviewed(session, flag.id));
+  const markReviewed = useAction(() => markFlagReviewed(session, flag.id));
 
   return (
     <ChangeCard

@@ -9,7 +9,7 @@ import {
   PeriodPicker,
   Screen,
   Section,
-  useAction,
+  useBusyAction,
 } from '../../../components';
 import { listDefectGroups } from '../../../database/queries/defectStatistics';
 import { formatPeriod, getPresetPeriod } from '../../../domain/dates/period';
@@ -32,7 +32,7 @@ export function DefectStatisticsScreen(): ReactElement {
   const [period, setPeriod] = useState(() => getPresetPeriod(PRESETS[0], today));
   const groups = useLocalQuery(listDefectGroups, period, today);
 
-  const [createPdf, isCreatingPdf] = useAction(async () => {
+  const [createPdf, isCreatingPdf] = useBusyAction(async () => {
     const { id } = await storeDefectStatistics(session, period);
     navigation.navigate('DocumentViewer', { entity: 'document', recordId: id });
   });

@@ -26,13 +26,13 @@ export function AccessSection({ member, onChanged, onHandOver }: AccessSectionPr
   const { formatDateTime, language } = useFormat();
   const { id, name, email, status, invitationExpiresAt } = member;
 
-  const [resendInvitation] = useAction(async () => {
+  const resendInvitation = useAction(async () => {
     await inviteMember(session, member, language);
     await onChanged();
     showToast(t('invitation.sent', { email }));
   });
 
-  const [requestDeactivation] = useAction(async () => {
+  const requestDeactivation = useAction(async () => {
     const isConfirmed = await confirm({
       title: t('member.deactivateTitle', { name }),
       message: t('member.deactivateMessage'),
@@ -46,7 +46,7 @@ export function AccessSection({ member, onChanged, onHandOver }: AccessSectionPr
     if (await hasWorkload(session.store.db, id)) onHandOver();
   });
 
-  const [requestReactivation] = useAction(async () => {
+  const requestReactivation = useAction(async () => {
     await reactivateMember(session, id);
     await onChanged();
     showToast(t('member.reactivated', { name }));

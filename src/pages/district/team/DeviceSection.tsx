@@ -46,7 +46,7 @@ export function DeviceSection({ member, onChanged }: DeviceSectionProps): ReactE
     return revokedAt === null && id !== session.device.id;
   }
 
-  const [revokeDevice] = useAction(async (device: DeviceSummary) => {
+  const revokeDevice = useAction(async (device: DeviceSummary) => {
     const isConfirmed = await confirm({
       title: t('devices.revokeTitle', { device: getLabel(device) }),
       message: t('devices.revokeMessage', { name: member.name }),

@@ -22,8 +22,8 @@ export function ImportFailurePanel({
 }: ImportFailurePanelProps): ReactElement {
   const { t } = useTranslation(['analyzer', 'common']);
   const { links, sharing } = usePlatform();
-  const [openSettings] = useAction(() => links.openAppSettings());
-  const [shareCode] = useAction(() => sharing.shareText(codeText));
+  const openSettings = useAction(() => links.openAppSettings());
+  const shareCode = useAction(() => sharing.shareText(codeText));
 
   return (
     <Stack>

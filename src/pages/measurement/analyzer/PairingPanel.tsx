@@ -17,7 +17,7 @@ export function PairingPanel({
 }): ReactElement {
   const { t } = useTranslation(['analyzer', 'common']);
   const { analyzer, links } = usePlatform();
-  const [openSettings] = useAction(() => links.openAppSettings());
+  const openSettings = useAction(() => links.openAppSettings());
   const [devices, setDevices] = useState<BluetoothDevice[]>([]);
   const [scanError, setScanError] = useState<unknown>(null);
   const isScanning = scanError === null;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Danger from 'iconsax-react-nativejs/dist/cjs/Danger';
 import type { ReactElement } from 'react';
-import { Button, ListCard, useAction } from '../../../components';
+import { Button, ListCard, useBusyAction } from '../../../components';
 import { toLocalDate } from '../../../domain/dates/calendarDate';
 import type { EntityRecord } from '../../../domain/entities/registry';
 import { assessRecord } from '../../../domain/measurement/assess';
@@ -27,7 +27,7 @@ export function DefectProposalCard({
   const navigation = useNavigation();
   const { id, propertyId, type, takenAt } = measurement;
   const defects = usePropertyRecords('defect', propertyId);
-  const [recordDefect, isRecording] = useAction(() => recordProposedDefect(session, id));
+  const [recordDefect, isRecording] = useBusyAction(() => recordProposedDefect(session, id));
   if (!defects) return null;
 
   const describeDefect = ({ area, severity, deadline }: DefectProposal): string =>

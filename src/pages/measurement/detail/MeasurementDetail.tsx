@@ -59,7 +59,7 @@ export function MeasurementDetail({ measurement, file }: MeasurementDetailProps)
     { label: t('records:fields.notes'), value: measurement.notes ?? '' },
   ].filter(({ value }) => value !== '');
 
-  const [requestDeletion] = useAction(async () => {
+  const requestDeletion = useAction(async () => {
     const isConfirmed = await confirmDeletion({
       title: t('detail.deleteTitle'),
       message: t('detail.deleteMessage'),

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useAction, useToast } from '../../../components';
+import { useBusyAction, useToast } from '../../../components';
 import type { EntryEvaluation } from '../../../domain/measurement/evaluateEntry';
 import type { MeasurementEntry } from '../../../domain/measurement/measurementEntry';
 import { VERDICT_TONES } from '../../../domain/measurement/verdictTones';
@@ -37,7 +37,7 @@ export function useSaveMeasurement({
   // The button can still be tapped while the screen slides away.
   const hasSaved = useRef(false);
 
-  return useAction(async () => {
+  return useBusyAction(async () => {
     const { installationId } = entry;
     const invalidName = evaluation.groups
       .flatMap(({ quantities }) => quantities)
