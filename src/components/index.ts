@@ -37,6 +37,7 @@ export * from './fields/DecimalField';
 export * from './fields/FieldBox';
 export * from './fields/FieldFrame';
 export * from './fields/InputBox';
+export * from './fields/OptionList';
 export * from './fields/OptionRow';
 export * from './fields/PeriodPicker';
 export * from './fields/PickerField';

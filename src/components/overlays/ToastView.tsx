@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast from 'react-native-toast-message';
 import { createStyles, floatingShadow, radii, sizes, spacing } from '../../theme';
 import { IconWell } from '../content/IconWell';
 import { Text } from '../content/Text';
@@ -11,8 +11,8 @@ import { useOverlayActions, type ToastMessage } from './overlayContext';
 const BASE_DURATION_MS = 2000;
 const FAILURE_DURATION_MS = 4000;
 const READING_MS_PER_CHARACTER = 45;
-
-const toastConfig: ToastConfig = { message: ({ props }) => <ToastCard {...props} /> };
+// The default spring keeps the JavaScript thread busy for a second, except on iOS.
+const SLIDE = { type: 'timing', duration: 150 } as const;
 
 function ToastCard({ text, tone }: ToastMessage): ReactElement {
   const styles = useStyles();
@@ -35,8 +35,6 @@ export function ToastView({ toast }: { toast: ToastMessage }): ReactElement {
     const duration = toast.tone === 'bad' ? FAILURE_DURATION_MS : BASE_DURATION_MS;
     AccessibilityInfo.announceForAccessibility(toast.text);
     Toast.show({
-      type: 'message',
-      props: toast,
       visibilityTime: duration + toast.text.length * READING_MS_PER_CHARACTER,
       onHide: () => setToast(undefined),
     });
@@ -44,7 +42,13 @@ export function ToastView({ toast }: { toast: ToastMessage }): ReactElement {
 
   return (
     <View style={styles.layer}>
-      <Toast config={toastConfig} topOffset={insets.top + spacing.sm} swipeable={false} />
+      <Toast
+        config={{ message: () => <ToastCard {...toast} /> }}
+        type="message"
+        animationConfig={SLIDE}
+        topOffset={insets.top + spacing.sm}
+        swipeable={false}
+      />
     </View>
   );
 }

@@ -8,11 +8,14 @@ export const DOOR_CONTACT_ORDER = sql`
   case "contact"."role" when 'operator' then 0 when 'tenant' then 1 when 'manager' then 2 else 3 end,
   "contact"."sortKey"`;
 
-export function listContacts(db: Database, propertyId: string): Promise<EntityRecord<'contact'>[]> {
+export function listContacts(
+  db: Database,
+  ...propertyIds: string[]
+): Promise<EntityRecord<'contact'>[]> {
   return db
     .selectFrom('contact')
     .selectAll()
-    .where('propertyId', '=', propertyId)
+    .where('propertyId', 'in', propertyIds)
     .orderBy(DOOR_CONTACT_ORDER)
     .execute();
 }

@@ -1,6 +1,7 @@
 import type { EntityName, EntityRecord, EntityTables } from '../../domain/entities/registry';
 import { AppError } from '../../domain/errors/appError';
 import type { Database } from '../schema';
+import { buildValueList } from '../sync/recordRows';
 
 /** The entities whose records belong to a property. */
 export type PropertyChildName = {
@@ -31,15 +32,29 @@ export async function getRecord<Name extends EntityName>(
   return record;
 }
 
+/** Those of the records `ids` that are on this device, in no particular order. */
+export async function listRecords<Name extends EntityName>(
+  db: Database,
+  entity: Name,
+  ids: string[],
+): Promise<EntityRecord<Name>[]> {
+  const records = await db
+    .selectFrom<EntityName>(entity)
+    .selectAll()
+    .where('id', 'in', buildValueList(ids))
+    .execute();
+  return records as unknown as EntityRecord<Name>[];
+}
+
 export async function listPropertyRecords<Name extends PropertyChildName>(
   db: Database,
   entity: Name,
-  propertyId: string,
+  ...propertyIds: string[]
 ): Promise<EntityRecord<Name>[]> {
   const records = await db
     .selectFrom<PropertyChildName>(entity)
     .selectAll()
-    .where('propertyId', '=', propertyId)
+    .where('propertyId', 'in', propertyIds)
     .execute();
   return records as unknown as EntityRecord<Name>[];
 }

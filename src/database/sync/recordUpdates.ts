@@ -8,6 +8,7 @@ import { AppError } from '../../domain/errors/appError';
 import { checkFinality, isFinalRecord } from '../../domain/sync/finality';
 import { applyFieldMergers } from '../../domain/sync/merge';
 import { expandMergeGroups, listChangedFields } from '../../domain/sync/recordValues';
+import { listRecords } from '../queries/records';
 import { dropOperations } from './operationQueue';
 import { listRefusedCreation } from './parkedOperations';
 import { buildValueList, getValues, type UntypedRecord } from './recordRows';
@@ -22,11 +23,7 @@ export async function updateRecords(
   input: UntypedValues,
 ): Promise<UntypedRecord[]> {
   const changes = validateFields(entity, input);
-  const storedRecords = await context.db
-    .selectFrom(entity)
-    .selectAll()
-    .where('id', 'in', buildValueList(ids))
-    .execute();
+  const storedRecords = await listRecords(context.db, entity, ids);
   const storedIds = new Set(storedRecords.map(({ id }) => id));
   const missingId = ids.find((id) => !storedIds.has(id));
   if (missingId !== undefined) {

@@ -68,6 +68,10 @@ export type WorkItem = WorkSubject & {
   userName: string | null;
 };
 
+export function getAppointmentId(item: WorkItem): string | undefined {
+  return item.kind === 'appointment' ? item.appointment.id : undefined;
+}
+
 export interface WorkCount {
   kind: WorkKind;
   totalCount: number;

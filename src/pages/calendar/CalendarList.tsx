@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowLeft2 from 'iconsax-react-nativejs/dist/cjs/ArrowLeft2';
 import ArrowRight2 from 'iconsax-react-nativejs/dist/cjs/ArrowRight2';
 import moment from 'moment';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   CardSegment,
@@ -46,7 +46,7 @@ interface CalendarListProps {
   onOpenEntry(entry: CalendarEntry): void;
 }
 
-export function CalendarList({
+export const CalendarList = memo(function CalendarList({
   date,
   today,
   selectedEntryId,
@@ -184,4 +184,4 @@ export function CalendarList({
       }
     />
   );
-}
+});

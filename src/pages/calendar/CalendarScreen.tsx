@@ -4,12 +4,8 @@ import { SplitView, useSplitSelection } from '../../components';
 import type { CalendarEntry } from '../../domain/appointments/calendarEntry';
 import { useToday } from '../../hooks/useToday';
 import { PropertyDetail } from '../property/PropertyDetail';
+import type { Stop } from '../round/useNextStop';
 import { CalendarList } from './CalendarList';
-
-interface Stop {
-  propertyId: string;
-  appointmentId: string;
-}
 
 export interface CalendarTabParams {
   date?: string;

@@ -1,23 +1,19 @@
-import { FlashList } from '@shopify/flash-list';
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import Home from 'iconsax-react-nativejs/dist/cjs/Home';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import {
   FullScreenModal,
-  OptionRow,
+  OptionList,
   PickerField,
   Sheet,
   type Action,
   type FieldProps,
 } from '../../components';
-import { ListCell } from '../../components/screen/ListCell';
 import { searchProperties } from '../../database/queries/propertySearch';
 import { formatAddress, formatStreetLine } from '../../domain/addresses/addressFormat';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useRecord } from '../../hooks/useRecord';
 import { useTranslation } from '../../hooks/useTranslation';
-import { spacing } from '../../theme';
 import { NewPropertyForm } from '../property/NewPropertyForm';
 import { ContactSearchField } from './ContactSearchField';
 import { SearchEmptyState } from './SearchEmptyState';
@@ -87,29 +83,17 @@ function PropertyOptions({
   return (
     <>
       <ContactSearchField autoFocus onSearch={setText} />
-      <FlashList
-        CellRendererComponent={ListCell}
-        // Returns to the top when the first result changes.
-        key={results?.[0]?.propertyId}
-        data={results}
-        keyExtractor={(result) => result.propertyId}
-        renderItem={({ item }) => (
-          <View style={styles.option}>
-            <OptionRow
-              role="radio"
-              label={formatStreetLine(item)}
-              detail={joinDetails([item.name, item.city, item.customerNo])}
-              isSelected={item.propertyId === value}
-              onPress={() => onChange(item.propertyId)}
-            />
-          </View>
-        )}
-        ListEmptyComponent={results && <SearchEmptyState searchText={text} action={emptyAction} />}
+      <OptionList
+        options={results?.map((result) => ({
+          value: result.propertyId,
+          label: formatStreetLine(result),
+          detail: joinDetails([result.name, result.city, result.customerNo]),
+        }))}
+        selectedValue={value}
+        onSelect={onChange}
         onEndReached={loadMore}
-        keyboardShouldPersistTaps="handled"
+        empty={<SearchEmptyState searchText={text} action={emptyAction} />}
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({ option: { paddingBottom: spacing.sm } });

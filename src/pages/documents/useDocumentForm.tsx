@@ -2,7 +2,7 @@ import type { FormikProps } from 'formik';
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import type { Schema } from 'yup';
-import { castForm, useDraftAutosave, useForm } from '../../components';
+import { castForm, useDraftAutosave, useForm, validateForm } from '../../components';
 import type { FormDraft } from '../../services/drafts/formDraft';
 
 export interface DocumentForm<Values> {
@@ -10,8 +10,8 @@ export interface DocumentForm<Values> {
   restoredBanner: ReactElement | null;
   /** The valid values, or null after showing the errors. */
   readValues(): Promise<Values | null>;
-  /** Call it once the input is stored in a record, or its draft is deleted. */
-  discardInput(): Promise<void>;
+  /** Call it when the input is stored in a record, or its draft is deleted. */
+  discardInput: FormDraft<Values>['discard'];
 }
 
 /** Keeps its input like `DraftForm`, for a form that has several actions instead of one submit. */
@@ -22,7 +22,7 @@ export function useDocumentForm<Values extends object>(
   const form = useForm({
     initialValues: draft.initialValues,
     schema,
-    onSubmit: () => Keyboard.dismiss(),
+    onSubmit: () => undefined,
   });
   const { restoredBanner } = useDraftAutosave(draft, form.values, (values) =>
     form.resetForm({ values }),
@@ -32,9 +32,13 @@ export function useDocumentForm<Values extends object>(
     form,
     restoredBanner,
     async readValues() {
-      await form.submitForm();
-      const errors = await form.validateForm();
-      return Object.keys(errors).length === 0 ? castForm(schema, form.values) : null;
+      // Submitting renders the whole form several times, so it serves only to show the errors.
+      if (Object.keys(validateForm(schema, form.values)).length > 0) {
+        await form.submitForm();
+        return null;
+      }
+      Keyboard.dismiss();
+      return castForm(schema, form.values);
     },
     discardInput: draft.discard,
   };

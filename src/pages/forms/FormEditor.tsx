@@ -54,9 +54,9 @@ export function FormEditor({ identity, firm, formDraft }: FormEditorProps): Reac
   async function signAndOpenForm(draft: FormDocDraft, input: SignatureInput): Promise<void> {
     const signedForm = await writeDocuments(session, async (transaction) => {
       const signature = await createSignature(transaction, draft.propertyId, input);
+      await discardInput(transaction.writer.db);
       return signForm(transaction, draft, signature.id);
     });
-    await discardInput();
     showToast(t('form.signed'));
     navigation.dispatch(
       StackActions.replace('DocumentViewer', { entity: 'formDoc', recordId: signedForm.id }),

@@ -82,9 +82,9 @@ export function InvoiceEditor({ identity, issuer, formDraft }: LoadedInvoiceDraf
     const invoice = await writeDocuments(session, async (transaction) => {
       const signature =
         signatureInput && (await createSignature(transaction, draft.propertyId, signatureInput));
+      await discardInput(transaction.writer.db);
       return issueInvoice(transaction, draft, signature?.id ?? null);
     });
-    await discardInput();
     setDraftToSign(null);
     showToast(t('invoice.issued', { number: invoice.number }));
     navigation.dispatch(

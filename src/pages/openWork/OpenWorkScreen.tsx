@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { Screen, SplitView, useSplitSelection } from '../../components';
-import type { WorkItem, WorkKind } from '../../domain/openWork/openWork';
+import { getAppointmentId, type WorkItem, type WorkKind } from '../../domain/openWork/openWork';
 import { useTranslation } from '../../hooks/useTranslation';
 import { PropertyDetail } from '../property/PropertyDetail';
 import type { PropertyTab } from '../property/PropertyTabs';
@@ -15,10 +15,6 @@ const PROPERTY_TABS: Record<WorkKind, PropertyTab> = {
   defect: 'installations',
   energyLawCheck: 'energyLaw',
 };
-
-function getAppointmentId(item: WorkItem): string | undefined {
-  return item.kind === 'appointment' ? item.appointment.id : undefined;
-}
 
 export function OpenWorkScreen(): ReactElement {
   const { t } = useTranslation('openWork');

@@ -1,21 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
 import Signpost from 'iconsax-react-nativejs/dist/cjs/Signpost';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import {
-  OptionRow,
+  OptionList,
   PickerField,
   SearchField,
   Sheet,
   type ClearableFieldProps,
 } from '../../components';
-import { ListCell } from '../../components/screen/ListCell';
 import { listStreets } from '../../database/queries/streets';
 import type { Street } from '../../domain/addresses/street';
 import { filterStreets } from '../../domain/addresses/streetSearch';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useTranslation } from '../../hooks/useTranslation';
-import { spacing } from '../../theme';
 import { SearchEmptyState } from '../contacts/SearchEmptyState';
 
 interface StreetSelection {
@@ -57,31 +53,21 @@ function StreetOptions({ value, onChange }: StreetSelection): ReactElement {
   const [searchText, setSearchText] = useState('');
   const allStreets = useLocalQuery(listStreets);
   const streets = allStreets && filterStreets(allStreets, searchText);
+
+  function selectStreet(streetKey: string): void {
+    const street = streets?.find(({ key }) => key === streetKey);
+    if (street) onChange(street);
+  }
+
   return (
     <>
       <SearchField label={t('filter.searchStreet')} value={searchText} onChange={setSearchText} />
-      <FlashList
-        CellRendererComponent={ListCell}
-        // Returns to the top when the search changes.
-        key={searchText}
-        data={streets}
-        keyExtractor={({ key }) => key}
-        keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={streets && <SearchEmptyState searchText={searchText} />}
-        renderItem={({ item: street }) => (
-          <View style={styles.option}>
-            <OptionRow
-              role="radio"
-              label={street.name}
-              detail={street.city}
-              isSelected={street.key === value?.key}
-              onPress={() => onChange(street)}
-            />
-          </View>
-        )}
+      <OptionList
+        options={streets?.map(({ key, name, city }) => ({ value: key, label: name, detail: city }))}
+        selectedValue={value?.key}
+        onSelect={selectStreet}
+        empty={<SearchEmptyState searchText={searchText} />}
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({ option: { paddingBottom: spacing.sm } });

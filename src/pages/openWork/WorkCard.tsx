@@ -5,7 +5,12 @@ import Judge from 'iconsax-react-nativejs/dist/cjs/Judge';
 import { memo, type ReactElement } from 'react';
 import { DetectorIcon, ListCard, Text, type IconComponent } from '../../components';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
-import type { WorkItem, WorkKind, WorkStatus } from '../../domain/openWork/openWork';
+import {
+  getAppointmentId,
+  type WorkItem,
+  type WorkKind,
+  type WorkStatus,
+} from '../../domain/openWork/openWork';
 import { useTranslation } from '../../hooks/useTranslation';
 import { usePrefetchProperty } from '../property/usePrefetchProperty';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
@@ -52,7 +57,7 @@ export const WorkCard = memo(function WorkCard({
       status={itemStatus}
       isSelected={isSelected}
       onPress={() => onOpen(item)}
-      onPressIn={() => prefetchProperty(item.propertyId)}
+      onPressIn={() => prefetchProperty(item.propertyId, getAppointmentId(item))}
     >
       {isUserShown && (
         <Text variant="small" color="secondaryText">

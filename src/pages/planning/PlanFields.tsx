@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ChipChoice, DateField, FormGrid, FormSection, FullRow, TimeField } from '../../components';
 import { listActiveUsers } from '../../database/queries/users';
 import { WALKING_ORDERS } from '../../domain/planning/walkingOrder';
@@ -18,7 +18,11 @@ interface PlanFieldsProps {
   onChange(changes: Partial<PlanValues>): void;
 }
 
-export function PlanFields({ values, assigneeId, onChange }: PlanFieldsProps): ReactElement {
+export const PlanFields = memo(function PlanFields({
+  values,
+  assigneeId,
+  onChange,
+}: PlanFieldsProps): ReactElement {
   const { t } = useTranslation('round');
   const { user } = useSession();
   const { formatWeekday } = useFormat();
@@ -81,4 +85,4 @@ export function PlanFields({ values, assigneeId, onChange }: PlanFieldsProps): R
       </FullRow>
     </FormSection>
   );
-}
+});

@@ -1,26 +1,16 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import CalendarAdd from 'iconsax-react-nativejs/dist/cjs/CalendarAdd';
 import Signpost from 'iconsax-react-nativejs/dist/cjs/Signpost';
-import { useState, type ReactElement } from 'react';
-import {
-  Banner,
-  Button,
-  EmptyState,
-  ListScreen,
-  Screen,
-  useBusyAction,
-  useToast,
-} from '../../components';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { Banner, EmptyState, ListScreen, Screen, useToast } from '../../components';
 import { useFormDraft } from '../../hooks/useFormDraft';
+import { useLastDefined } from '../../hooks/useLastDefined';
 import { useRouteParams } from '../../hooks/useRouteParams';
-import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../hooks/useTranslation';
-import { addAppointments } from '../../services/appointments/appointmentActions';
 import { requiresAssignment } from '../../services/appointments/appointments';
 import type { FormDraft } from '../../services/drafts/formDraft';
 import { PlanFields } from './PlanFields';
 import { PlanRow } from './PlanRow';
+import { SavePlanButton } from './SavePlanButton';
 import { listNextWorkdays, useStreetPlan, type PlanValues } from './useStreetPlan';
 
 export function PlanStreetScreen(): ReactElement {
@@ -42,38 +32,23 @@ export function PlanStreetScreen(): ReactElement {
 
 function StreetPlanner({ draft }: { draft: FormDraft<PlanValues> }): ReactElement {
   const { t } = useTranslation('round');
-  const navigation = useNavigation();
-  const session = useSession();
-  const { showToast, showError } = useToast();
+  const { showError } = useToast();
   const [values, setValues] = useState(draft.initialValues);
-  const plan = useStreetPlan(values);
-  const stopCount = plan?.stops.length ?? 0;
+  const currentPlan = useStreetPlan(values);
+  // An empty list between two plans would unmount the rows instead of recycling them.
+  const plan = useLastDefined(currentPlan);
   const assignedCount = plan?.stops.filter(({ house }) =>
     requiresAssignment(house, plan.assignee),
   ).length;
   const unscheduledCount = plan?.skippedHouses.filter(({ reason }) => reason === 'noTime').length;
 
-  function changeValues(changes: Partial<PlanValues>): void {
-    setValues({ ...values, ...changes });
-    draft.save({ ...values, ...changes }).catch(showError);
-  }
-
-  const [savePlan, isSaving] = useBusyAction(async () => {
-    if (!plan) return;
-    const inputs = plan.stops.map(({ house, tasks, span }) => ({
-      propertyId: house.id,
-      userId: plan.assignee.id,
-      preferredWindow: house.preferredWindow,
-      tasks,
-      ...span,
-    }));
-    const appointments = await addAppointments(session, inputs);
-    await draft.discard();
-    showToast(t('plan.created', { count: stopCount }));
-    navigation.dispatch(
-      StackActions.replace('Notices', { appointmentIds: appointments.map(({ id }) => id) }),
-    );
-  });
+  const changeValues = useCallback(
+    (changes: Partial<PlanValues>) => setValues((previous) => ({ ...previous, ...changes })),
+    [],
+  );
+  useEffect(() => {
+    draft.save(values).catch(showError);
+  }, [draft, values, showError]);
 
   return (
     <ListScreen
@@ -113,15 +88,7 @@ function StreetPlanner({ draft }: { draft: FormDraft<PlanValues> }): ReactElemen
           message={t('plan.chooseStreetMessage')}
         />
       }
-      footer={
-        <Button
-          label={t('plan.create', { count: stopCount })}
-          icon={CalendarAdd}
-          isDisabled={stopCount === 0}
-          isBusy={isSaving}
-          onPress={savePlan}
-        />
-      }
+      footer={<SavePlanButton plan={currentPlan} draft={draft} />}
     />
   );
 }

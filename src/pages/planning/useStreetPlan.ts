@@ -21,7 +21,7 @@ export interface PlanValues extends Pick<
   userId: string | null;
 }
 
-interface AssignedPlan extends StreetPlan {
+export interface AssignedPlan extends StreetPlan {
   assignee: EntityRecord<'user'>;
 }
 

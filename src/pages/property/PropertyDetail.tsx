@@ -51,6 +51,7 @@ function LoadedPropertyDetail({
   const [tab, setTab] = useState(initialTab);
   const { property, appointments } = file;
   const { customerNo } = property;
+  const address = formatStreetLine(property);
   const openedAppointment = appointments.find(({ id }) => id === appointmentId);
   const shownAppointment = openedAppointment ?? findDoorAppointment(appointments, today);
   // Work is not booked on a later appointment that is only shown for information.
@@ -92,7 +93,7 @@ function LoadedPropertyDetail({
 
   return (
     <Screen
-      title={formatStreetLine(property)}
+      title={address}
       subtitle={joinDetails([
         formatCityLine(property),
         customerNo && t('contacts:customerNo', { customerNo }),
@@ -101,7 +102,7 @@ function LoadedPropertyDetail({
         <RecordMenu
           entity="property"
           recordId={propertyId}
-          name={formatStreetLine(property)}
+          name={address}
           actions={menuActions}
           onDeleted={() => onDeleted?.()}
         />
@@ -115,7 +116,7 @@ function LoadedPropertyDetail({
           <Columns
             gap="sm"
             left={doorActions}
-            right={<FinishSlider appointment={workAppointment} />}
+            right={<FinishSlider appointment={workAppointment} address={address} />}
           />
         ) : (
           doorActions

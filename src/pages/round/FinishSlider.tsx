@@ -6,18 +6,22 @@ import { useSession } from '../../hooks/useSession';
 import { useTranslation } from '../../hooks/useTranslation';
 import { finishVisitAsPlanned } from '../../services/visits/visitActions';
 import { useFlatWork } from './useFlatWork';
-import { useOpenNextStop } from './useOpenNextStop';
+import { useNextStop } from './useNextStop';
+
+interface FinishSliderProps {
+  appointment: EntityRecord<'appointment'>;
+  address: string;
+}
 
 export const FinishSlider = memo(function FinishSlider({
   appointment,
-}: {
-  appointment: EntityRecord<'appointment'>;
-}): ReactElement {
+  address,
+}: FinishSliderProps): ReactElement {
   const { t } = useTranslation('round');
   const navigation = useNavigation();
   const session = useSession();
   const flatWork = useFlatWork(appointment.id);
-  const openNextStop = useOpenNextStop(appointment);
+  const { loadNextStop, openNextStop } = useNextStop(appointment, address);
 
   const [finishStop, isFinishing] = useBusyAction(async () => {
     // Flats that nobody entered must not be recorded as done.
@@ -29,8 +33,9 @@ export const FinishSlider = memo(function FinishSlider({
       });
       return;
     }
+    const nextStop = await loadNextStop();
     await finishVisitAsPlanned(session, appointment);
-    await openNextStop('done');
+    openNextStop(nextStop, 'done');
   });
 
   return (

@@ -39,7 +39,8 @@ export function VisitForm({ file, toAddress, ...inputs }: VisitFormProps): React
   const { formatMoney } = useFormat();
   const { getTaskLabel, getValueLabel } = useRecordLabels();
   const getInvoiceSubject = useInvoiceSubject();
-  const { visitForm, invoiceForm, step, ...actions } = useVisitSubmission(inputs);
+  const address = formatStreetLine(file.property);
+  const { visitForm, invoiceForm, step, ...actions } = useVisitSubmission(inputs, address);
   const {
     appointment,
     flatWork,
@@ -47,7 +48,6 @@ export function VisitForm({ file, toAddress, ...inputs }: VisitFormProps): React
   } = inputs;
   const { propertyId } = appointment;
   const issuedInvoice = useLocalQuery(findAppointmentInvoice, propertyId, appointment.id);
-  const address = formatStreetLine(file.property);
   const { outcome, hasInvoice } = visitForm.form.values;
   const hadAccess = outcome !== 'noAccess';
 

@@ -12,7 +12,7 @@ import { useDocumentForm, type DocumentForm } from '../documents/useDocumentForm
 import type { InvoiceValues } from '../invoices/invoiceSchema';
 import type { LoadedInvoiceDraft } from '../invoices/useInvoiceDraft';
 import type { FlatWorkSummary } from './useFlatWork';
-import { useOpenNextStop } from './useOpenNextStop';
+import { useNextStop } from './useNextStop';
 import { useVisitInvoiceForm } from './useVisitInvoiceForm';
 import { buildVisitSchema, toVisitResult, type VisitValues } from './visitValues';
 
@@ -46,14 +46,12 @@ interface VisitSubmission {
 }
 
 /** Leads from the forms through the signature and a missing e-mail address to the next stop. */
-export function useVisitSubmission({
-  appointment,
-  flatWork,
-  invoice,
-  draft,
-}: VisitInputs): VisitSubmission {
+export function useVisitSubmission(
+  { appointment, flatWork, invoice, draft }: VisitInputs,
+  address: string,
+): VisitSubmission {
   const session = useSession();
-  const openNextStop = useOpenNextStop(appointment);
+  const { loadNextStop, openNextStop } = useNextStop(appointment, address);
   const visitForm = useDocumentForm(draft, buildVisitSchema(appointment, flatWork));
   const { outcome, tasks, hasInvoice } = visitForm.form.values;
   const billedTasks = hasInvoice && outcome === 'partial' ? tasks : appointment.tasks;
@@ -77,22 +75,28 @@ export function useVisitSubmission({
     return { ...visit, invoice: invoiceDraft };
   }
 
-  const leaveVisit = useAction(() => {
+  const leaveVisit = useAction(async () => {
     setStep({ name: 'editing' });
-    return openNextStop(outcome);
+    openNextStop(await loadNextStop(), outcome);
   });
 
   async function saveVisit(
     { result, ...documentOptions }: ValidatedVisit,
     signature: SignatureInput | null,
   ): Promise<void> {
-    const unsentDocuments = await writeDocuments(session, (transaction) =>
-      finishVisitWithDocuments(transaction, appointment, result, { ...documentOptions, signature }),
-    );
-    await visitForm.discardInput();
-    if (documentOptions.invoice) await invoiceForm.discardInput();
-    if (unsentDocuments.length > 0) setStep({ name: 'addressing', documents: unsentDocuments });
-    else await leaveVisit();
+    const nextStop = await loadNextStop();
+    const unsentDocuments = await writeDocuments(session, async (transaction) => {
+      await visitForm.discardInput(transaction.writer.db);
+      if (documentOptions.invoice) await invoiceForm.discardInput(transaction.writer.db);
+      const options = { ...documentOptions, signature };
+      return finishVisitWithDocuments(transaction, appointment, result, options);
+    });
+    if (unsentDocuments.length > 0) {
+      setStep({ name: 'addressing', documents: unsentDocuments });
+    } else {
+      setStep({ name: 'editing' });
+      openNextStop(nextStop, result.outcome);
+    }
   }
 
   const startSigning = useAction(async () => {

@@ -1,5 +1,6 @@
 import type { AppointmentStatus } from '../../domain/entities/appointment';
 import type { EntityInput, EntityRecord, EntityValues } from '../../domain/entities/registry';
+import type { FormDraft } from '../drafts/formDraft';
 import type { Session } from '../session/session';
 import { createAppointments, updateAppointment } from './appointments';
 
@@ -29,11 +30,16 @@ export function saveAppointment(
   });
 }
 
+/** Also discards the `draft` that the appointments were planned in. */
 export function addAppointments(
   { store }: Dependencies,
   inputs: EntityInput<'appointment'>[],
+  draft: Pick<FormDraft<object>, 'discard'>,
 ): Promise<EntityRecord<'appointment'>[]> {
-  return store.write((writer) => createAppointments(writer, inputs));
+  return store.write(async (writer) => {
+    await draft.discard(writer.db);
+    return createAppointments(writer, inputs);
+  });
 }
 
 export async function setAppointmentStatus(

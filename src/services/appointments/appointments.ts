@@ -1,14 +1,16 @@
-import { findRecord, getRecord } from '../../database/queries/records';
+import { findRecord, getRecord, listRecords } from '../../database/queries/records';
 import type { RecordWriter } from '../../database/store';
 import type { EntityInput, EntityRecord, EntityValues } from '../../domain/entities/registry';
-
-type Assignment = Pick<EntityValues<'appointment'>, 'propertyId' | 'userId'>;
 
 export async function createAppointments(
   writer: RecordWriter,
   inputs: EntityInput<'appointment'>[],
 ): Promise<EntityRecord<'appointment'>[]> {
-  for (const input of inputs) await assignPropertyIfRequired(writer, input);
+  for (const userId of new Set(inputs.map((input) => input.userId))) {
+    const userInputs = inputs.filter((input) => input.userId === userId);
+    const propertyIds = userInputs.map(({ propertyId }) => propertyId);
+    await assignRequiredProperties(writer, userId, propertyIds);
+  }
   return writer.createRecords('appointment', inputs);
 }
 
@@ -17,8 +19,9 @@ export async function updateAppointment(
   id: string,
   changes: Partial<EntityValues<'appointment'>>,
 ): Promise<EntityRecord<'appointment'>> {
-  const updated = { ...(await getRecord(writer.db, 'appointment', id)), ...changes };
-  if (updated.status === 'planned') await assignPropertyIfRequired(writer, updated);
+  const stored = await getRecord(writer.db, 'appointment', id);
+  const { status, userId, propertyId } = { ...stored, ...changes };
+  if (status === 'planned') await assignRequiredProperties(writer, userId, [propertyId]);
   return writer.updateRecord('appointment', id, changes);
 }
 
@@ -30,13 +33,16 @@ export function requiresAssignment(
   return user.role === 'employee' && property.assignedUserId !== user.id;
 }
 
-async function assignPropertyIfRequired(
+async function assignRequiredProperties(
   writer: RecordWriter,
-  { propertyId, userId }: Assignment,
+  userId: string,
+  propertyIds: string[],
 ): Promise<void> {
-  const property = await findRecord(writer.db, 'property', propertyId);
+  const properties = await listRecords(writer.db, 'property', propertyIds);
   const user = await findRecord(writer.db, 'user', userId);
-  if (property && user && requiresAssignment(property, user)) {
-    await writer.updateRecord('property', propertyId, { assignedUserId: userId });
-  }
+  const requiredIds = properties
+    .filter((property) => user && requiresAssignment(property, user))
+    .map(({ id }) => id);
+  if (requiredIds.length === 0) return;
+  await writer.updateRecords('property', requiredIds, { assignedUserId: userId });
 }

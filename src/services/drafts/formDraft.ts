@@ -15,7 +15,8 @@ export interface FormDraft<Values> {
   /** The fields of `values` that differ from `baseValues`. */
   getChanges(values: Values): Partial<Values>;
   save(values: Values): Promise<void>;
-  discard(): Promise<void>;
+  /** Pass the `transaction` that stores the input, so that both commit together. */
+  discard(transaction?: Database): Promise<void>;
 }
 
 export async function openFormDraft<Values extends object>(
@@ -34,8 +35,8 @@ export async function openFormDraft<Values extends object>(
     return Object.fromEntries(entries) as Partial<Values>;
   }
 
-  function discard(): Promise<void> {
-    return deleteLocalValue(db, storageKey);
+  function discard(transaction = db): Promise<void> {
+    return deleteLocalValue(transaction, storageKey);
   }
 
   async function save(values: Values): Promise<void> {

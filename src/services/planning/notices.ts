@@ -1,10 +1,11 @@
 import { listContacts } from '../../database/queries/contacts';
 import { getDocumentLanguage } from '../../database/queries/district';
-import { findRecord, listPropertyRecords } from '../../database/queries/records';
+import { listPropertyRecords, listRecords } from '../../database/queries/records';
 import { listUnits } from '../../database/queries/units';
 import type { Database } from '../../database/schema';
 import { buildNoticeMessage, buildNoticeText, renderNoticeCards } from '../../documents/notices';
 import type { DocumentLanguage } from '../../domain/entities/district';
+import type { EntityRecord } from '../../domain/entities/registry';
 import { isEmailAddress } from '../../domain/mail/emailAddress';
 import type { Notice } from '../../domain/planning/notice';
 import { coversUnit, isBlockOfFlats } from '../../domain/visits/visitHistory';
@@ -20,26 +21,42 @@ interface ListedNotice extends Notice {
   isEmailed: boolean;
 }
 
-export async function listNotices(db: Database, appointmentIds: string[]): Promise<ListedNotice[]> {
-  const documentLanguage = await getDocumentLanguage(db);
-  const hasSmtp = await canServerSendMail(db);
-  const notices = await Promise.all(
-    appointmentIds.map((id) => listAppointmentNotices(db, id, documentLanguage)),
-  );
-  return notices.flat().map((notice) => (hasSmtp ? notice : { ...notice, toAddress: null }));
+interface NoticeRecords {
+  properties: EntityRecord<'property'>[];
+  contacts: EntityRecord<'contact'>[];
+  units: EntityRecord<'unit'>[];
+  emails: EntityRecord<'email'>[];
 }
 
-async function listAppointmentNotices(
-  db: Database,
-  appointmentId: string,
+/** The notices of the planned ones among `appointmentIds`, in that order. */
+export async function listNotices(db: Database, appointmentIds: string[]): Promise<ListedNotice[]> {
+  const appointments = await listRecords(db, 'appointment', appointmentIds);
+  const propertyIds = appointments.map(({ propertyId }) => propertyId);
+  const [documentLanguage, hasSmtp, properties, contacts, units, emails] = await Promise.all([
+    getDocumentLanguage(db),
+    canServerSendMail(db),
+    listRecords(db, 'property', propertyIds),
+    listContacts(db, ...propertyIds),
+    listUnits(db, ...propertyIds),
+    listPropertyRecords(db, 'email', ...propertyIds),
+  ]);
+  const records = { properties, contacts, units, emails };
+  return appointments
+    .sort((first, second) => appointmentIds.indexOf(first.id) - appointmentIds.indexOf(second.id))
+    .flatMap((appointment) => buildNotices(appointment, records, documentLanguage))
+    .map((notice) => (hasSmtp ? notice : { ...notice, toAddress: null }));
+}
+
+function buildNotices(
+  appointment: EntityRecord<'appointment'>,
+  records: NoticeRecords,
   language: DocumentLanguage,
-): Promise<ListedNotice[]> {
-  const appointment = await findRecord(db, 'appointment', appointmentId);
-  const property = await findRecord(db, 'property', appointment?.propertyId);
-  if (appointment?.status !== 'planned' || !property) return [];
-  const contacts = await listContacts(db, property.id);
-  const units = await listUnits(db, property.id);
-  const emails = await listPropertyRecords(db, 'email', property.id);
+): ListedNotice[] {
+  const property = records.properties.find(({ id }) => id === appointment.propertyId);
+  if (appointment.status !== 'planned' || !property) return [];
+  const contacts = records.contacts.filter(({ propertyId }) => propertyId === property.id);
+  const units = records.units.filter(({ propertyId }) => propertyId === property.id);
+  const emails = records.emails.filter(({ propertyId }) => propertyId === property.id);
   const notifiedUnits = isBlockOfFlats(units)
     ? units.filter(({ id }) => coversUnit(appointment, id))
     : [null];

@@ -1,0 +1,69 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import { useAction } from '../feedback/useAction';
+import { ListCell } from '../screen/ListCell';
+import type { Option } from '../types';
+import { OptionRow } from './OptionRow';
+
+interface OptionListProps {
+  /** Undefined while loading. */
+  options: readonly Option<string>[] | undefined;
+  selectedValue: string | null | undefined;
+  onSelect(value: string): void;
+  onEndReached?(): void;
+  empty: ReactElement;
+}
+
+/** Search results to choose one from. It returns to its top when the first option changes. */
+export function OptionList({
+  options,
+  selectedValue,
+  onSelect,
+  onEndReached,
+  empty,
+}: OptionListProps): ReactElement {
+  const listRef = useRef<FlashListRef<Option<string>>>(null);
+  const selectValue = useAction(onSelect);
+  const firstValue = options?.[0]?.value;
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [firstValue]);
+
+  return (
+    <FlashList
+      CellRendererComponent={ListCell}
+      ref={listRef}
+      data={options}
+      keyExtractor={({ value }) => value}
+      renderItem={({ item }) => (
+        <ListedOption {...item} isSelected={item.value === selectedValue} onSelect={selectValue} />
+      )}
+      ListEmptyComponent={options && empty}
+      onEndReached={onEndReached}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+interface ListedOptionProps extends Option<string> {
+  isSelected: boolean;
+  onSelect(value: string): unknown;
+}
+
+const ListedOption = memo(function ListedOption({
+  value,
+  onSelect,
+  ...row
+}: ListedOptionProps): ReactElement {
+  return (
+    <View style={styles.option}>
+      <OptionRow {...row} role="radio" onPress={() => onSelect(value)} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ option: { paddingBottom: spacing.sm } });
