@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
@@ -48,6 +48,15 @@ export function ListScreen<Item>({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
+  // Outside `renderBody`, so that a change of the frame's own state renders no row.
+  function renderRow({ item, index }: ListRenderItemInfo<Item>): ReactElement {
+    return (
+      <View style={[styles.item, !isJoinedToNext?.(item) && styles.gap]}>
+        {renderItem(item, index)}
+      </View>
+    );
+  }
+
   return (
     <ScreenFrame
       {...frame}
@@ -58,11 +67,7 @@ export function ListScreen<Item>({
           data={items}
           keyExtractor={getKey}
           getItemType={getItemType}
-          renderItem={({ item, index }) => (
-            <View style={[styles.item, !isJoinedToNext?.(item) && styles.gap]}>
-              {renderItem(item, index)}
-            </View>
-          )}
+          renderItem={renderRow}
           ListHeaderComponent={
             <View style={{ paddingTop: padding.paddingTop }}>
               {listHeader ? <View style={styles.block}>{listHeader}</View> : null}

@@ -1,5 +1,4 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -51,17 +50,12 @@ export function ScreenFrame({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const pane = useContext(PaneContext);
-  const navigation = useContext(NavigationContext);
-  const route = useContext(NavigationRouteContext);
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const [headerHeight, setHeaderHeight] = useState(insets.top);
   const [footerHeight, setFooterHeight] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
   useHardwareBack(onBack);
 
-  // `navigation.canGoBack()` is also true for a first screen while another one covers it.
-  const isFirstRoute = navigation?.getState().routes[0]?.key === route?.key;
-  const canGoBack = tabBarHeight === undefined && pane?.kind !== 'detail' && !isFirstRoute;
   const columnWidth = useTwoColumnWidth();
   const footerWidth = isFooterFullWidth ? null : columnWidth;
   const footerIndent = footerWidth ? footerWidth + spacing.md : 0;
@@ -89,7 +83,7 @@ export function ScreenFrame({
       <View style={styles.body}>
         <ScreenHeader
           {...header}
-          onBack={onBack ?? (canGoBack ? () => navigation?.goBack() : undefined)}
+          onBack={onBack}
           isFrosted={isScrolled}
           onHeightChange={setHeaderHeight}
         />

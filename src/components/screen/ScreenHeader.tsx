@@ -19,6 +19,7 @@ import { IconButton } from '../controls/IconButton';
 import { Row } from '../layout/Stack';
 import { useContentWidth, useIsNarrow } from '../layout/useLayout';
 import { contentColumn } from './contentColumn';
+import { useGoBack } from './useGoBack';
 
 /** A longer subtitle moves below the buttons, where it has the whole width. */
 const MAX_SUBTITLE_LINES = 1.5;
@@ -60,6 +61,8 @@ export function ScreenHeader({
   const styles = useStyles();
   const { isDark, scale } = useTheme();
   const insets = useSafeAreaInsets();
+  const goBack = useGoBack();
+  const backAction = onBack ?? goBack;
   const headerRef = useRef<View>(null);
   const titlesRef = useRef<View>(null);
   const [titleWidth, setTitleWidth] = useState(useContentWidth());
@@ -96,8 +99,13 @@ export function ScreenHeader({
       {title !== undefined && (
         <View style={styles.content}>
           <View style={styles.titleRow}>
-            {onBack && (
-              <IconButton icon={ArrowLeft2} variant="neutral" label={t('back')} onPress={onBack} />
+            {backAction && (
+              <IconButton
+                icon={ArrowLeft2}
+                variant="neutral"
+                label={t('back')}
+                onPress={backAction}
+              />
             )}
             <View
               ref={titlesRef}

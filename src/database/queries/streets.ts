@@ -17,11 +17,12 @@ export async function listStreets(db: Database): Promise<Street[]> {
   const { rows } = await sql<Street>`
     with recursive districtStreet(key, name, city) as (
       select ${streetKey}, street, city from ${sql.table('property')}
-      where id = (select id from property order by sortKey limit 1)
-      union
+      where rowid = (select rowid from property order by sortKey limit 1)
+      union all
       select ${streetKey}, street, property.city from districtStreet, property
-      where id = (
-        select id from property where sortKey > key || ${LAST_CHARACTER} order by sortKey limit 1)
+      where property.rowid = (
+        select rowid from property
+        where sortKey > key || ${LAST_CHARACTER} order by sortKey limit 1)
     )
     select * from districtStreet`.execute(db);
   return rows;

@@ -5,7 +5,9 @@ import FilterRemove from 'iconsax-react-nativejs/dist/cjs/FilterRemove';
 import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
 import { useState, type ReactElement } from 'react';
 import { EmptyState, FloatingButton, IconButton, ListScreen } from '../../components';
+import { listStreets } from '../../database/queries/streets';
 import { countActiveFilters, DEFAULT_WORK_FILTER, sumCounts } from '../../domain/openWork/openWork';
+import { useLocalPrefetch } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -26,6 +28,7 @@ export function WorkList({ filter, onChange, selectedKey, onOpen }: WorkListProp
   const { role } = useSession().user;
   const today = useToday();
   const { page, loadMore, prefetchPage } = useWorkPage(filter, today);
+  const prefetchStreets = useLocalPrefetch(listStreets);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const activeCount = countActiveFilters(filter);
   const isPageFiltered = page !== undefined && countActiveFilters(page.filter) > 0;
@@ -74,6 +77,7 @@ export function WorkList({ filter, onChange, selectedKey, onOpen }: WorkListProp
           <FloatingButton
             icon={CalendarAdd}
             label={t('round:plan.title')}
+            onPressIn={() => prefetchStreets()}
             onPress={() =>
               navigation.navigate('PlanStreet', { street: filter.street, userId: filter.userId })
             }
