@@ -1,5 +1,6 @@
+import { sql } from 'kysely';
 import type { EntityRecord } from '../../domain/entities/registry';
-import { isStricterVerdict } from '../../domain/measurement/assess';
+import { isStricterVerdict, type Verdict } from '../../domain/measurement/assess';
 import type { Database } from '../schema';
 
 /** The latest log entry of each detector of a property, by detector id. */
@@ -30,12 +31,16 @@ export async function listOutdatedCertificates(
   db: Database,
   userId: string,
 ): Promise<{ id: string; measurementId: string }[]> {
+  // The cross join makes SQLite start at the index `measurement_notPassed`.
   const rows = await db
-    .selectFrom('document')
-    .innerJoin('measurement', 'measurement.id', 'document.sourceId')
+    .selectFrom('measurement')
+    .crossJoin('document')
     .innerJoin('property', 'property.id', 'document.propertyId')
     .select(['document.id', 'document.verdict as shownVerdict'])
     .select(['measurement.id as measurementId', 'measurement.verdict'])
+    .where('measurement.verdict', '!=', sql.lit<Verdict>('pass'))
+    .whereRef('document.propertyId', '=', 'measurement.propertyId')
+    .whereRef('document.sourceId', '=', 'measurement.id')
     .whereRef('document.verdict', '!=', 'measurement.verdict')
     .where((builder) =>
       builder('document.userId', '=', userId).or('property.assignedUserId', '=', userId),
