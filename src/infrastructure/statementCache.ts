@@ -1,6 +1,7 @@
 import type { SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
 
-export const MAX_IDLE_STATEMENT_COUNT = 64;
+/** Enough for the statements of a whole visit. */
+export const MAX_IDLE_STATEMENT_COUNT = 160;
 
 interface StatementCache {
   /** Lends `work` a statement of its own, since a statement has only one cursor. */

@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import { memo, type ReactElement } from 'react';
 import { IconButton, ListCard } from '../../components';
+import { findRecord } from '../../database/queries/records';
 import { getEntryState, type CalendarEntry } from '../../domain/appointments/calendarEntry';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
+import { useLocalPrefetch } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useTranslation } from '../../hooks/useTranslation';
 import { usePrefetchProperty } from '../property/usePrefetchProperty';
@@ -25,6 +27,7 @@ export const AppointmentCard = memo(function AppointmentCard({
   onOpen,
 }: AppointmentCardProps): ReactElement {
   const prefetchProperty = usePrefetchProperty();
+  const prefetchRecord = useLocalPrefetch(findRecord);
   const { t } = useTranslation('calendar');
   const navigation = useNavigation();
   const { formatTimeRange } = useFormat();
@@ -32,6 +35,11 @@ export const AppointmentCard = memo(function AppointmentCard({
   const { getAddressLabel, getStateLabel } = useEntryLabels();
   const state = getEntryState(entry);
   const { icon, tone } = ENTRY_STYLES[state];
+
+  function prefetchEditor(): void {
+    prefetchRecord('appointment', entry.id);
+    prefetchRecord('property', entry.propertyId);
+  }
 
   return (
     <ListCard
@@ -53,6 +61,7 @@ export const AppointmentCard = memo(function AppointmentCard({
           variant="neutral"
           label={t('editAppointment')}
           onPress={() => navigation.navigate('AppointmentEditor', { appointmentId: entry.id })}
+          onPressIn={prefetchEditor}
         />
       }
     >
