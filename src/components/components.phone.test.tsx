@@ -14,6 +14,7 @@ import {
   Text,
   TextField,
   useAction,
+  useBusyAction,
   useConfirm,
   useForm,
 } from '.';
@@ -77,6 +78,21 @@ test('useAction ignores a second tap while the action runs', async () => {
   await pressControl('Send');
   await pressControl('Send');
   expect(action).toHaveBeenCalledTimes(1);
+});
+
+test('useBusyAction marks its control as busy until the action ends', async () => {
+  let finishAction!: () => void;
+  function SendButton() {
+    const [sendMail, isBusy] = useBusyAction(
+      () => new Promise<void>((resolve) => (finishAction = resolve)),
+    );
+    return <Button label="Send" isBusy={isBusy} onPress={sendMail} />;
+  }
+  await renderWithUi(<SendButton />);
+  await pressControl('Send');
+  expect(screen.getByRole('button', { name: 'Send' })).toBeBusy();
+  await act(async () => finishAction());
+  expect(screen.getByRole('button', { name: 'Send' })).not.toBeBusy();
 });
 
 describe('a form', () => {

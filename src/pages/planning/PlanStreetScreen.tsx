@@ -1,6 +1,14 @@
 import Signpost from 'iconsax-react-nativejs/dist/cjs/Signpost';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { Banner, EmptyState, ListScreen, Screen, useToast } from '../../components';
+import {
+  Banner,
+  EmptyState,
+  FormSection,
+  FullRow,
+  ListScreen,
+  Screen,
+  useToast,
+} from '../../components';
 import { useFormDraft } from '../../hooks/useFormDraft';
 import { useLastDefined } from '../../hooks/useLastDefined';
 import { useRouteParams } from '../../hooks/useRouteParams';
@@ -8,9 +16,10 @@ import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../hooks/useTranslation';
 import { requiresAssignment } from '../../services/appointments/appointments';
 import type { FormDraft } from '../../services/drafts/formDraft';
-import { PlanFields } from './PlanFields';
+import { StreetField } from '../openWork/StreetField';
 import { PlanRow } from './PlanRow';
 import { SavePlanButton } from './SavePlanButton';
+import { ScheduleFields } from './ScheduleFields';
 import { listNextWorkdays, useStreetPlan, type PlanValues } from './useStreetPlan';
 
 export function PlanStreetScreen(): ReactElement {
@@ -55,11 +64,23 @@ function StreetPlanner({ draft }: { draft: FormDraft<PlanValues> }): ReactElemen
       title={t('plan.title')}
       listHeader={
         <>
-          <PlanFields
-            values={values}
-            assigneeId={plan?.assignee.id ?? null}
-            onChange={changeValues}
-          />
+          <FormSection>
+            <FullRow>
+              <StreetField
+                label={t('plan.street')}
+                isInitiallyOpen={values.street === null}
+                value={values.street}
+                onChange={(street) => changeValues({ street, inclusions: {} })}
+              />
+              {values.street && (
+                <ScheduleFields
+                  values={values}
+                  assigneeId={plan?.assignee.id ?? null}
+                  onChange={changeValues}
+                />
+              )}
+            </FullRow>
+          </FormSection>
           {assignedCount ? (
             <Banner
               tone="accent"
@@ -71,7 +92,7 @@ function StreetPlanner({ draft }: { draft: FormDraft<PlanValues> }): ReactElemen
           ) : null}
         </>
       }
-      items={plan && [...plan.stops, ...plan.skippedHouses]}
+      items={values.street ? plan && [...plan.stops, ...plan.skippedHouses] : []}
       getKey={({ house }) => house.id}
       renderItem={(item) => (
         <PlanRow

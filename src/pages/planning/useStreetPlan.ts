@@ -32,7 +32,7 @@ export function listNextWorkdays(today: string): string[] {
   );
 }
 
-/** Undefined while its inputs load. */
+/** Undefined without a street, and while its inputs load. */
 export function useStreetPlan(values: PlanValues): AssignedPlan | undefined {
   const { user } = useSession();
   const houses = useLocalQuery(listStreetHouses, values.street);
@@ -41,7 +41,7 @@ export function useStreetPlan(values: PlanValues): AssignedPlan | undefined {
   const dayEntries = useLocalQuery(listCalendarEntries, userId, getDaySpan(values.date));
 
   return useMemo(() => {
-    if (!houses || !assignee || !dayEntries) return undefined;
+    if (!values.street || !houses || !assignee || !dayEntries) return undefined;
     const busySpans = dayEntries.filter((entry) => getEntryState(entry) !== 'cancelled');
     return {
       assignee,

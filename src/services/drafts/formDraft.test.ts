@@ -34,3 +34,25 @@ it('restores nothing under another key', async () => {
     initialValues: BASE_VALUES,
   });
 });
+
+it('deletes the draft with the transaction that discards it', async () => {
+  const draft = await openFormDraft(store.db, 'contact', BASE_VALUES);
+
+  await store.write(({ db }) => draft.discard(db));
+
+  expect(await openFormDraft(store.db, 'contact', BASE_VALUES)).toMatchObject({
+    isRestored: false,
+  });
+});
+
+it('keeps the draft if the transaction that discards it rolls back', async () => {
+  const draft = await openFormDraft(store.db, 'contact', BASE_VALUES);
+
+  const write = store.write(async ({ db }) => {
+    await draft.discard(db);
+    throw new Error('failure');
+  });
+
+  await expect(write).rejects.toThrow('failure');
+  expect(await openFormDraft(store.db, 'contact', BASE_VALUES)).toMatchObject({ isRestored: true });
+});

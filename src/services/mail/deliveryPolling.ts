@@ -32,7 +32,8 @@ export function startDeliveryPolling({
   }
 
   const stopSyncListener = sync.subscribe(({ isOnline, isSyncing, errorCode }) => {
-    if (isOnline && !isSyncing && !errorCode) void schedulePoll();
+    // If the query fails, the next regular sync pulls the status.
+    if (isOnline && !isSyncing && !errorCode) schedulePoll().catch(() => undefined);
   });
   return () => {
     isActive = false;

@@ -55,7 +55,6 @@ export function useSaveMeasurement({
       entry: { ...entry, installationId },
     });
     hasSaved.current = true;
-    await draft.discard();
     showToast(
       t('form.saved', { verdict: getValueLabel('verdict', verdict) }),
       VERDICT_TONES[verdict],
@@ -66,5 +65,6 @@ export function useSaveMeasurement({
     } else {
       navigation.goBack();
     }
+    await draft.discard();
   });
 }
