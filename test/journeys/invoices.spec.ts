@@ -1,6 +1,15 @@
 import { getButton, getField } from './support/controls';
 import { addItem, hasSignature, openNewInvoice, signAsCustomer } from './support/documentSteps';
-import { expect, goOffline, readPdf, readShownPdf, test, VIEWPORTS, waitForSync } from './support';
+import {
+  expect,
+  goOffline,
+  queryDevice,
+  readPdf,
+  readShownPdf,
+  test,
+  VIEWPORTS,
+  waitForSync,
+} from './support';
 
 test('check 8: 2 × 10.50 and 1 × 3.00 at 19 % total 28.56', async ({ signIn, district }) => {
   await district.write(async (writer) => {
@@ -30,6 +39,19 @@ test('check 9: Print PDF shows the signed invoice with its signature', async ({
   const pdf = await readShownPdf(page.getByRole('dialog', { name: 'Print dialog' }));
   expect(pdf.text).toContain(`Rechnung ${district.employee.id}-1-00001`);
   expect(hasSignature(pdf)).toBe(true);
+});
+
+test('signing an invoice discards its unsaved input', async ({ signIn }) => {
+  const page = await signIn('employee');
+  const listDrafts = () => queryDevice(page, "select key from localValue where key like 'draft:%'");
+  await openNewInvoice(page);
+  await page.getByRole('radio', { name: 'Bank transfer' }).click();
+  await expect.poll(listDrafts).toHaveLength(1);
+
+  await signAsCustomer(page);
+
+  await getButton(page, 'Print PDF').waitFor();
+  expect(await listDrafts()).toEqual([]);
 });
 
 test('a draft survives a reload and prints without a number or signature', async ({ signIn }) => {

@@ -68,7 +68,7 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   PhotoCamera: ['Take photo', (ids) => ({ ...ids.boiler, area: 'fireplace', defectId: null })],
   PhotoEditor: ['Drawing area', (ids) => ids.photo],
   PhotoViewer: ['| Photo |', (ids) => ids.photo],
-  PlanStreet: ['Lena Brodersen'],
+  PlanStreet: ['Kastanienallee'],
   PriceItemEditor: ['Schornstein kehren', (ids) => ids.priceItem],
   PriceList: ['Schornstein kehren'],
   Property: ['Hund im Garten', (ids) => ids.stop],

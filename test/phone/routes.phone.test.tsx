@@ -38,6 +38,12 @@ describe('the signed-in app', () => {
     expect(listStringsOutsideText()).toEqual([]);
   });
 
+  test('lists the houses of the street that is selected for planning', async () => {
+    await openCase('PlanStreet');
+    fireEvent.press(screen.getByRole('radio', { name: /^Amselweg/ }));
+    await expectContent('Amselweg 1');
+  });
+
   test('opens the signature pad', async () => {
     await openCase('Visit');
     await pressButton('Sign');

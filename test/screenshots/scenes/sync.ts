@@ -1,7 +1,9 @@
 import {
+  defineScreen,
   defineState,
   fillField,
   pressControl,
+  restartApp,
   waitForText,
   type Scene,
   type Step,
@@ -40,7 +42,26 @@ const exhaustAttempts: Step = async (tour) => {
   }
 };
 
+const addFailedEmail: Step = ({ district }) =>
+  district.write((writer) =>
+    writer.createRecord('email', {
+      propertyId: district.batch.property![0].id,
+      userId: district.employee.id,
+      toAddress: 'jan.mueller@example.com',
+      subject: 'Ihr Termin: Lindenstraße 1',
+      body: '',
+      createdAt: new Date().toISOString(),
+      status: 'failed',
+      failureReason: 'recipientRejected',
+    }),
+  );
+
 export const syncScenes: Scene[] = [
+  defineScreen(
+    'Sync-failedEmail',
+    [addFailedEmail, restartApp, pressControl('sync:status.failedEmails_one')],
+    [defineState('Sync-dismissedEmail', [pressControl('sync:dismiss')])],
+  ),
   defineState('Calendar-unsent', saveNotesWithoutServer(0, 'Bitte zweimal klingeln'), [
     defineState(
       'Sync-problems',

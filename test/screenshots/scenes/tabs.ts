@@ -1,4 +1,5 @@
 import {
+  closeDialog,
   defineScreen,
   defineSheet,
   defineSplitView,
@@ -40,6 +41,7 @@ const calendar = defineState(
     ),
     defineSplitView('Calendar-detail', [pressControl('round:nextStop')]),
     notices,
+    defineSheet('Calendar-goToDate', [pressControl('calendar:goToDate')]),
     defineState('Calendar-week', [pressControl('calendar:views.week', 'radio')]),
     defineState('Calendar-list', [pressControl('calendar:views.list', 'radio')]),
   ],
@@ -79,10 +81,17 @@ const openWork = defineState(
         },
       ],
     ),
-    defineScreen('PlanStreet', [
-      pressControl('round:plan.title'),
-      pressControl(/Wiesenhöfen/, 'radio'),
-    ]),
+    defineScreen(
+      'PlanStreet-streets',
+      [pressControl('round:plan.title'), waitForText(/^Wiesenhöfen$/)],
+      [
+        defineState('PlanStreet-noStreet', [closeDialog]),
+        defineState('PlanStreet', [
+          pressControl('round:plan.street'),
+          pressControl(/Wiesenhöfen/, 'radio'),
+        ]),
+      ],
+    ),
     defineScreen('Property-overdueDetector', [pressControl(/Hauswirtschaftsraum/)]),
     defineSplitView('OpenWork-detail', [pressControl(/Lindenstraße 1/)]),
   ],
