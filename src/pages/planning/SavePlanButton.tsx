@@ -2,7 +2,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import CalendarAdd from 'iconsax-react-nativejs/dist/cjs/CalendarAdd';
 import type { ReactElement } from 'react';
 import { Button, useBusyAction, useToast } from '../../components';
-import { useLastDefined } from '../../hooks/useLastDefined';
 import { useSession } from '../../hooks/useSession';
 import { useTranslation } from '../../hooks/useTranslation';
 import { addAppointments } from '../../services/appointments/appointmentActions';
@@ -21,7 +20,7 @@ export function SavePlanButton({ plan, draft }: SavePlanButtonProps): ReactEleme
   const navigation = useNavigation();
   const session = useSession();
   const { showToast } = useToast();
-  const stopCount = useLastDefined(plan)?.stops.length ?? 0;
+  const stopCount = plan?.stops.length ?? 0;
 
   const [savePlan, isSaving] = useBusyAction(async () => {
     if (!plan) return;
