@@ -38,9 +38,10 @@ describe('the signed-in app', () => {
     expect(listStringsOutsideText()).toEqual([]);
   });
 
-  test('lists the houses of the street that is selected for planning', async () => {
+  test('offers the employees and houses once a street is selected for planning', async () => {
     await openCase('PlanStreet');
     fireEvent.press(screen.getByRole('radio', { name: /^Amselweg/ }));
+    await expectContent('Lena Brodersen');
     await expectContent('Amselweg 1');
   });
 

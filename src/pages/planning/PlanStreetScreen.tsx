@@ -1,5 +1,5 @@
 import Signpost from 'iconsax-react-nativejs/dist/cjs/Signpost';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import {
   Banner,
   EmptyState,
@@ -7,7 +7,7 @@ import {
   FullRow,
   ListScreen,
   Screen,
-  useToast,
+  useDraftAutosave,
 } from '../../components';
 import { useFormDraft } from '../../hooks/useFormDraft';
 import { useLastDefined } from '../../hooks/useLastDefined';
@@ -41,8 +41,8 @@ export function PlanStreetScreen(): ReactElement {
 
 function StreetPlanner({ draft }: { draft: FormDraft<PlanValues> }): ReactElement {
   const { t } = useTranslation('round');
-  const { showError } = useToast();
   const [values, setValues] = useState(draft.initialValues);
+  useDraftAutosave(draft, values, setValues);
   const currentPlan = useStreetPlan(values);
   // An empty list between two plans would unmount the rows instead of recycling them.
   const plan = useLastDefined(currentPlan);
@@ -55,9 +55,6 @@ function StreetPlanner({ draft }: { draft: FormDraft<PlanValues> }): ReactElemen
     (changes: Partial<PlanValues>) => setValues((previous) => ({ ...previous, ...changes })),
     [],
   );
-  useEffect(() => {
-    draft.save(values).catch(showError);
-  }, [draft, values, showError]);
 
   return (
     <ListScreen
