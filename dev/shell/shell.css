@@ -120,3 +120,8 @@ html > body {
   gap: 8px;
   height: 36px;
 }
+
+/* React Native Web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role='switch']:checked) {
+  background-color: #fff !important;
+}

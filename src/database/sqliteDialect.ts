@@ -11,19 +11,18 @@ import {
   type RootOperationNode,
 } from 'kysely';
 import type { SqliteConnection, SqlValue } from '../ports/sqlite';
-import { createReadWriteQueue, type QueueEntry } from './readWriteQueue';
 import type { TableName } from './schema';
 
 type ChangeListener = (tables: TableName[]) => void;
 
-interface QueuedConnection extends DatabaseConnection, QueueEntry {
+interface QueuedConnection extends DatabaseConnection {
+  release(): void;
   changedTables: Set<TableName>;
 }
 
 /**
  * Runs Kysely on one connection behind one queue, so that a transaction never contains, or rolls
- * back, another caller's statement. Consecutive selects overlap, because each takes several
- * asynchronous calls into SQLite. `onChange` receives the tables that a caller wrote to.
+ * back, another caller's statement. `onChange` receives the tables that a caller wrote to.
  */
 export function createSqliteDialect(sqlite: SqliteConnection, onChange: ChangeListener): Dialect {
   return {
@@ -35,16 +34,19 @@ export function createSqliteDialect(sqlite: SqliteConnection, onChange: ChangeLi
 }
 
 function createDriver(sqlite: SqliteConnection, onChange: ChangeListener): Driver {
-  const appendEntry = createReadWriteQueue();
+  let lastRelease = Promise.resolve();
 
-  function createConnection(): QueuedConnection {
-    const entry = appendEntry();
+  async function acquireConnection(): Promise<QueuedConnection> {
+    const previousRelease = lastRelease;
+    let release!: () => void;
+    lastRelease = new Promise((resolve) => (release = resolve));
+    await previousRelease;
+
     const changedTables = new Set<TableName>();
     return {
-      ...entry,
+      release,
       changedTables,
       async executeQuery<Row>({ sql, parameters, query }: CompiledQuery) {
-        await entry.waitForAccess(query.kind === 'SelectQueryNode' ? 'read' : 'write');
         const rows = await sqlite.executeQuery<Row>(sql, parameters.map(toSqlValue));
         const table = getWrittenTable(query);
         if (table && TableNode.is(table)) {
@@ -60,23 +62,19 @@ function createDriver(sqlite: SqliteConnection, onChange: ChangeListener): Drive
 
   return {
     init: () => Promise.resolve(),
-    acquireConnection: () => Promise.resolve(createConnection()),
+    acquireConnection,
     async releaseConnection({ release, changedTables }: QueuedConnection) {
       release();
       if (changedTables.size > 0) onChange([...changedTables]);
     },
-    async beginTransaction({ waitForAccess }: QueuedConnection) {
-      await waitForAccess('write');
-      await sqlite.executeScript('BEGIN IMMEDIATE');
-    },
+    beginTransaction: () => sqlite.executeScript('BEGIN IMMEDIATE'),
     commitTransaction: () => sqlite.executeScript('COMMIT'),
     async rollbackTransaction({ changedTables }: QueuedConnection) {
       changedTables.clear();
       await sqlite.executeScript('ROLLBACK');
     },
     async destroy() {
-      const { waitForAccess, release } = appendEntry();
-      await waitForAccess('write');
+      const { release } = await acquireConnection();
       await sqlite.close().finally(release);
     },
   };

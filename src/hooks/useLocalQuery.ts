@@ -1,19 +1,10 @@
-import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
-import { createContext, useCallback, useContext, useEffect } from 'react';
-import { shallowEqual, useDispatch } from 'react-redux';
+import { createContext, useContext } from 'react';
 import type { LocalQuery } from '../database/trackedQuery';
-import type { Unsubscribe } from '../ports/subscription';
-import type { AppState } from '../redux/appStore';
 import { localQueryApi, type LocalQueryCall, type TrackedResult } from '../redux/localQueryApi';
 import { buildCacheKey } from '../redux/queryCall';
-import { useAppSelector } from './useAppSelector';
 
-/** Calls `subscribe` whenever a query is to be kept current, and ends the subscription otherwise. */
-export type SubscriptionPolicy = (subscribe: () => Unsubscribe) => Unsubscribe;
-
-export const SubscriptionPolicyContext = createContext<SubscriptionPolicy>((subscribe) =>
-  subscribe(),
-);
+/** While true, queries keep their last result and are not refreshed. */
+export const QueriesPausedContext = createContext(false);
 
 /**
  * The result of a SQLite query, refreshed whenever a table that it read changes; undefined while
@@ -24,8 +15,8 @@ export function useLocalQuery<Args extends unknown[], Result>(
   query: LocalQuery<Args, Result>,
   ...args: Args
 ): Result | undefined {
-  const { result, isForCurrentArgs } = useLatestResult({ query, args });
-  return isForCurrentArgs ? (result as Result) : undefined;
+  const data = useLatestData({ query, args });
+  return data?.cacheKey === buildCacheKey({ query, args }) ? (data.result as Result) : undefined;
 }
 
 /** Like `useLocalQuery`, but keeps the previous result while new `args` load, as a search does. */
@@ -33,45 +24,15 @@ export function useRetainedLocalQuery<Args extends unknown[], Result>(
   query: LocalQuery<Args, Result>,
   ...args: Args
 ): Result | undefined {
-  return useLatestResult({ query, args }).result as Result | undefined;
+  return useLatestData({ query, args })?.result as Result | undefined;
 }
 
-/** Returns a function that loads a result of `query` into the cache. */
-export function useLocalPrefetch<Args extends unknown[]>(
-  query: LocalQuery<Args, unknown>,
-): (...args: Args) => void {
-  const prefetch = localQueryApi.usePrefetch('run');
-  return useCallback((...args) => prefetch({ query, args }), [prefetch, query]);
-}
-
-interface Outcome {
-  cacheKey: string;
-  data?: TrackedResult;
-  error?: unknown;
-}
-
-function selectOutcome({ localQueries }: AppState, cacheKey: string): Outcome {
-  const entry = localQueries.queries[cacheKey];
-  return { cacheKey, data: entry?.data as TrackedResult | undefined, error: entry?.error };
-}
-
-function shouldKeepOutcome(previous: Outcome, next: Outcome): boolean {
-  const isLoading = !next.data && !next.error;
-  return isLoading || shallowEqual(previous, next);
-}
-
-/** RTK Query's own hook pauses only by rendering, which would render a whole tab as it is hidden. */
-function useLatestResult(call: LocalQueryCall): { result: unknown; isForCurrentArgs: boolean } {
-  const dispatch = useDispatch<ThunkDispatch<AppState, unknown, UnknownAction>>();
-  const applyPolicy = useContext(SubscriptionPolicyContext);
-  const cacheKey = buildCacheKey(call);
-  useEffect(
-    () => applyPolicy(() => dispatch(localQueryApi.endpoints.run.initiate(call)).unsubscribe),
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- `cacheKey` identifies `call`.
-    [applyPolicy, dispatch, cacheKey],
-  );
-
-  const outcome = useAppSelector((state) => selectOutcome(state, cacheKey), shouldKeepOutcome);
-  if (outcome.error) throw outcome.error;
-  return { result: outcome.data?.result, isForCurrentArgs: outcome.cacheKey === cacheKey };
+function useLatestData(call: LocalQueryCall): TrackedResult | undefined {
+  const { data, error } = localQueryApi.useRunQuery(call, {
+    skip: useContext(QueriesPausedContext),
+    // The other fields change as a refresh starts, which would render the caller twice.
+    selectFromResult: ({ data, error }) => ({ data, error }),
+  });
+  if (error) throw error;
+  return data;
 }

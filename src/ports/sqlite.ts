@@ -1,6 +1,6 @@
 export type SqlValue = string | number | null | Uint8Array;
 
-/** One connection. The caller manages transactions, and lets only selects overlap. */
+/** One connection. The caller manages transactions, and runs one statement at a time. */
 export interface SqliteConnection {
   /** Runs one statement and returns its rows, if any. */
   executeQuery<Row>(sql: string, parameters: readonly SqlValue[]): Promise<Row[]>;

@@ -9,14 +9,17 @@ export interface LocalQueryCall {
 }
 
 export interface TrackedResult {
+  /** Identifies the call, because a hook keeps its previous data while new `args` load. */
+  cacheKey: string;
   result: unknown;
   tables: string[];
 }
 
 const runLocalQuery: BaseQueryFn<LocalQueryCall, TrackedResult> = ({ query, args }, { extra }) =>
-  runInSession(extra as SessionManager, ({ store }) =>
-    runTrackedQuery(store.db, query, args as never),
-  );
+  runInSession(extra as SessionManager, async ({ store }) => ({
+    cacheKey: buildCacheKey({ query, args }),
+    ...(await runTrackedQuery(store.db, query, args as never)),
+  }));
 
 /** Caches SQLite queries, tagged with the tables that they read. */
 export const localQueryApi = createApi({

@@ -25,7 +25,6 @@ interface ListCardProps {
   leading?: ReactNode;
   status?: Status | null;
   onPress?(): unknown;
-  onPressIn?(): void;
   isSelected?: boolean;
   accessibilityLabel?: string;
   /** Further lines. They are inside the pressable area, so they hold no controls. */
@@ -55,7 +54,6 @@ export function ListCard({
   leading,
   status,
   onPress,
-  onPressIn,
   isSelected,
   accessibilityLabel,
   children,
@@ -92,7 +90,6 @@ export function ListCard({
       aria-label={accessibilityLabel}
       accessibilityState={{ selected: isSelected }}
       onPress={onPress}
-      onPressIn={onPressIn}
       style={[styles.summary, hasControls ? styles.filling : cardStyle]}
     >
       {leadingView}

@@ -19,7 +19,6 @@ interface SummaryCardProps {
   /** From 0 to 1. Shows a ring instead of the icon. */
   progress?: number;
   onPress?(): unknown;
-  onPressIn?(): void;
   isSelected?: boolean;
 }
 
@@ -30,7 +29,6 @@ export function SummaryCard({
   tone,
   progress,
   onPress,
-  onPressIn,
   isSelected,
 }: SummaryCardProps): ReactElement {
   const styles = useStyles();
@@ -41,7 +39,6 @@ export function SummaryCard({
     <OptionalTouchable
       accessibilityState={{ selected: isSelected }}
       onPress={onPress}
-      onPressIn={onPressIn}
       style={[styles.card, { backgroundColor }, isSelected && styles.selected]}
     >
       <Row isWrapping>

@@ -16,13 +16,11 @@ interface ChipProps extends Action {
   isSelected?: boolean;
   role?: 'checkbox' | 'radio';
   count?: number;
-  onPressIn?(): void;
 }
 
 export function Chip({
   label,
   onPress,
-  onPressIn,
   icon,
   isSelected,
   role = 'checkbox',
@@ -37,7 +35,6 @@ export function Chip({
       role={isSelected === undefined ? 'button' : role}
       aria-checked={isSelected}
       onPress={onPress}
-      onPressIn={onPressIn}
       style={[styles.chip, { backgroundColor }, isSelected && styles.selected]}
     >
       {shownIcon && <Icon icon={shownIcon} size={17} color={color} isBold={isSelected} />}

@@ -7,15 +7,10 @@ import { Touchable } from './Touchable';
 
 export const FLOATING_BUTTON_SIZE = 58;
 
-export function FloatingButton({
-  label,
-  onPress,
-  onPressIn,
-  icon = Add,
-}: Action & { onPressIn?(): void }): ReactElement {
+export function FloatingButton({ label, onPress, icon = Add }: Action): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} onPress={onPress} onPressIn={onPressIn} style={styles.button}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
       <Icon icon={icon} size={icon === Add ? 32 : 26} color="onAccent" />
     </Touchable>
   );

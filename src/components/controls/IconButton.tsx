@@ -11,7 +11,6 @@ interface IconButtonProps {
   icon: IconComponent;
   label: string;
   onPress(): unknown;
-  onPressIn?(): void;
   variant?: IconButtonVariant;
   /** Makes the button a toggle, with the role `checkbox`. */
   isSelected?: boolean;
@@ -32,7 +31,6 @@ export function IconButton({
   icon,
   label,
   onPress,
-  onPressIn,
   variant = 'accent',
   isSelected,
   isBusy,
@@ -58,7 +56,6 @@ export function IconButton({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}
-      onPressIn={onPressIn}
       style={[styles.button, { backgroundColor }, isDisabled && styles.disabled]}
     >
       {isBusy ? (

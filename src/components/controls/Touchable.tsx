@@ -1,22 +1,29 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Platform, Pressable, StyleSheet } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Animated,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useTheme } from '../../theme';
-import { HAS_NATIVE_DRIVER } from '../motion/nativeDriver';
-import {
-  PRESSED_SCALE,
-  SpringPressable,
-  type SpringPressableProps,
-} from '../motion/SpringPressable';
 
-// In a browser, `onPressIn` would otherwise come 50 ms later than on a phone.
-const PRESS_TIMING = Platform.select({ web: { delayPressIn: 0 } });
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-export interface TouchableProps extends Omit<SpringPressableProps, 'children' | 'onPress'> {
+const PRESSED_SCALE = 0.97;
+
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'children' | 'style' | 'onPress' | 'onPressIn' | 'onPressOut'
+> {
   onPress(): unknown;
+  style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
+/** Shrinks while it is pressed, or dims if the system asks for reduced motion. */
 export function Touchable({
   onPress,
   style,
@@ -25,29 +32,31 @@ export function Touchable({
 }: TouchableProps): ReactElement {
   const { haptics } = usePlatform();
   const { isMotionReduced } = useTheme();
+  const [isDimmed, setIsDimmed] = useState(false);
+  // Created at the first press, because most rows of a list never get one.
+  const [scale, setScale] = useState<Animated.Value>();
 
-  function handlePress(): void {
-    haptics.playTap();
-    onPress();
+  function showPressState(isPressed: boolean): void {
+    if (isMotionReduced) return setIsDimmed(isPressed);
+    const value = scale ?? new Animated.Value(1);
+    const toValue = isPressed ? PRESSED_SCALE : 1;
+    setScale(value);
+    Animated.spring(value, { toValue, speed: 40, bounciness: 4, useNativeDriver: true }).start();
   }
 
-  // Without the native driver, each frame of the spring would delay the work of the tap.
-  if (HAS_NATIVE_DRIVER && !isMotionReduced) {
-    return <SpringPressable {...props} role={role} onPress={handlePress} style={style} />;
-  }
-  const pressedStyle = isMotionReduced ? styles.dimmed : styles.scaled;
   return (
-    <Pressable
-      {...PRESS_TIMING}
+    <AnimatedPressable
       {...props}
       role={role}
-      onPress={handlePress}
-      style={({ pressed }) => [style, pressed && pressedStyle]}
+      onPressIn={() => showPressState(true)}
+      onPressOut={() => showPressState(false)}
+      onPress={() => {
+        haptics.playTap();
+        onPress();
+      }}
+      style={[style, scale && { transform: [{ scale }] }, isDimmed && styles.dimmed]}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  dimmed: { opacity: 0.7 },
-  scaled: { transform: [{ scale: PRESSED_SCALE }] },
-});
+const styles = StyleSheet.create({ dimmed: { opacity: 0.7 } });

@@ -6,7 +6,6 @@ import { PickerField, type ClearableFieldProps } from './PickerField';
 
 export interface OptionFieldProps<Value extends string> extends ClearableFieldProps {
   options: readonly Option<Value>[];
-  onPressInOption?(value: Value): void;
 }
 
 function OptionPicker<Value extends string>({
@@ -14,7 +13,6 @@ function OptionPicker<Value extends string>({
   selectedValues,
   isMultiple,
   onSelect,
-  onPressInOption,
   ...field
 }: OptionFieldProps<Value> & ChoiceListProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
@@ -33,7 +31,6 @@ function OptionPicker<Value extends string>({
         selectedValues={selectedValues}
         isMultiple={isMultiple}
         onSelect={onSelect}
-        onPressInOption={onPressInOption}
         onClose={() => setIsOpen(false)}
       />
     </>

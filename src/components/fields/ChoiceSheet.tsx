@@ -13,7 +13,6 @@ export interface ChoiceListProps<Value extends string> {
   /** Without it, selecting an option closes the sheet. */
   isMultiple?: boolean;
   onSelect(value: Value): void;
-  onPressInOption?(value: Value): void;
 }
 
 interface ChoiceSheetProps<Value extends string> extends ChoiceListProps<Value> {
@@ -27,7 +26,6 @@ export function ChoiceSheet<Value extends string>({
   selectedValues,
   isMultiple,
   onSelect,
-  onPressInOption,
   ...sheet
 }: ChoiceSheetProps<Value>): ReactElement {
   const { t } = useTranslation();
@@ -43,7 +41,6 @@ export function ChoiceSheet<Value extends string>({
             detail={detail}
             icon={icon}
             isSelected={selectedValues.includes(value)}
-            onPressIn={() => onPressInOption?.(value)}
             onPress={() => {
               if (!isMultiple) sheet.onClose();
               onSelect(value);

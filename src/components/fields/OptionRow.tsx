@@ -9,16 +9,9 @@ interface OptionRowProps extends Omit<RowLabelProps, 'value'> {
   role: 'radio' | 'checkbox' | 'button';
   isSelected?: boolean;
   onPress(): unknown;
-  onPressIn?(): void;
 }
 
-export function OptionRow({
-  role,
-  isSelected,
-  onPress,
-  onPressIn,
-  ...label
-}: OptionRowProps): ReactElement {
+export function OptionRow({ role, isSelected, onPress, ...label }: OptionRowProps): ReactElement {
   const styles = useStyles();
   const backgroundColor = useControlColor();
   return (
@@ -26,7 +19,6 @@ export function OptionRow({
       role={role}
       aria-checked={isSelected}
       onPress={onPress}
-      onPressIn={onPressIn}
       style={[styles.row, { backgroundColor }, isSelected && styles.selected]}
     >
       <RowLabel {...label} />

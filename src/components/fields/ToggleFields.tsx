@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, Pressable, StyleSheet, Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch } from 'react-native';
 import { spacing, useTheme } from '../../theme';
 import { RowLabel, type RowLabelProps } from '../content/MenuRow';
 import { Touchable } from '../controls/Touchable';
@@ -32,7 +32,6 @@ export function SwitchField({ value, onChange, isDisabled, ...label }: TogglePro
         disabled={isDisabled}
         trackColor={{ false: colors.outline, true: colors.accent }}
         thumbColor={colors.onPrimary}
-        {...Platform.select({ web: { activeThumbColor: colors.onPrimary } })}
         style={styles.switch}
       />
     </Row>

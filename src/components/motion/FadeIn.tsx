@@ -1,7 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Animated, Easing, type ViewProps } from 'react-native';
 import { useTheme } from '../../theme';
-import { HAS_NATIVE_DRIVER } from './nativeDriver';
 
 interface FadeInProps extends ViewProps {
   /** How far below its position the content starts. */
@@ -22,7 +21,7 @@ export function FadeIn({ offset = 10, style, ...props }: FadeInProps): ReactElem
       toValue: 1,
       duration: 180,
       easing: Easing.out(Easing.cubic),
-      useNativeDriver: HAS_NATIVE_DRIVER,
+      useNativeDriver: true,
     }).start();
   }, [isMotionReduced, progress]);
 

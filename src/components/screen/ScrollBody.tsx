@@ -7,7 +7,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -62,7 +62,6 @@ export function ScrollBody({ ref, layout, children }: ScrollBodyProps): ReactEle
     <View ref={viewportRef} collapsable={false} style={styles.viewport}>
       <BodyScrollView
         ref={scrollRef}
-        tabIndex={Platform.select({ web: 0 as const })}
         {...(avoidsKeyboard && { bottomOffset: footerHeight + spacing.xxl })}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}

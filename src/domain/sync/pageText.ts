@@ -8,15 +8,16 @@ export function parsePage(text: string): PullResponse<string> | null {
   const lines = text.split('\n');
   // The index of each line of rows takes its place.
   const outline = lines.map((line, index) => (isRowsLine(line) ? index : line)).join('\n');
+
+  function getRowsText(rowsOrLineIndex: unknown): string {
+    const rowsLine = typeof rowsOrLineIndex === 'number' ? lines[rowsOrLineIndex] : undefined;
+    if (rowsLine) return rowsLine;
+    return JSON.stringify(rowsOrLineIndex);
+  }
+
   try {
     const page: PullResponse<unknown> = JSON.parse(outline);
-    return {
-      ...page,
-      changes: mapRows(
-        page,
-        (rows) => (typeof rows === 'number' && lines[rows]) || JSON.stringify(rows),
-      ),
-    };
+    return { ...page, changes: mapRows(page, getRowsText) };
   } catch {
     return null;
   }

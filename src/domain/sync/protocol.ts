@@ -66,8 +66,6 @@ export interface PushResponse extends RecordChanges {
 export interface PullResponse<Rows = unknown[][]> extends RecordChanges<Rows> {
   since: string;
   more: boolean;
-  /** The `since` that the next page has if nothing changes, unless that page is the last. */
-  nextSince?: string;
   epoch: string;
   /** On the first page of a full sync: the number of records in all pages. */
   total?: number;

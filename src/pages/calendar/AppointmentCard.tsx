@@ -2,14 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import { memo, type ReactElement } from 'react';
 import { IconButton, ListCard } from '../../components';
-import { findRecord } from '../../database/queries/records';
 import { getEntryState, type CalendarEntry } from '../../domain/appointments/calendarEntry';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
-import { useLocalPrefetch } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useTranslation } from '../../hooks/useTranslation';
-import { usePrefetchProperty } from '../property/usePrefetchProperty';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
 import { ENTRY_STYLES, useEntryLabels } from './useEntryLabels';
 
@@ -26,8 +23,6 @@ export const AppointmentCard = memo(function AppointmentCard({
   isUserShown,
   onOpen,
 }: AppointmentCardProps): ReactElement {
-  const prefetchProperty = usePrefetchProperty();
-  const prefetchRecord = useLocalPrefetch(findRecord);
   const { t } = useTranslation('calendar');
   const navigation = useNavigation();
   const { formatTimeRange } = useFormat();
@@ -35,11 +30,6 @@ export const AppointmentCard = memo(function AppointmentCard({
   const { getAddressLabel, getStateLabel } = useEntryLabels();
   const state = getEntryState(entry);
   const { icon, tone } = ENTRY_STYLES[state];
-
-  function prefetchEditor(): void {
-    prefetchRecord('appointment', entry.id);
-    prefetchRecord('property', entry.propertyId);
-  }
 
   return (
     <ListCard
@@ -54,14 +44,12 @@ export const AppointmentCard = memo(function AppointmentCard({
       status={state === 'planned' ? null : { label: getStateLabel(state), tone }}
       isSelected={isSelected}
       onPress={() => onOpen(entry)}
-      onPressIn={() => prefetchProperty(entry.propertyId, entry.id)}
       trailing={
         <IconButton
           icon={Edit2}
           variant="neutral"
           label={t('editAppointment')}
           onPress={() => navigation.navigate('AppointmentEditor', { appointmentId: entry.id })}
-          onPressIn={prefetchEditor}
         />
       }
     >

@@ -59,7 +59,7 @@ export const CalendarList = memo(function CalendarList({
   const { formatLongDate, formatMonth } = useFormat();
   const [view, setView] = useState<CalendarView>('day');
   const [userId, setUserId] = useState<string | null>(user.id);
-  const { entriesByDate, loadMore, prefetchDate } = useCalendarEntries(view, date, userId);
+  const { entriesByDate, loadMore } = useCalendarEntries(view, date, userId);
   const loadedRows = useMemo(
     () => entriesByDate && buildCalendarRows(view, date, today, entriesByDate),
     [view, date, today, entriesByDate],
@@ -129,13 +129,11 @@ export const CalendarList = memo(function CalendarList({
             icon={ArrowLeft2}
             label={t('previousWeek')}
             onPress={() => onChangeDate(previousWeekDate)}
-            onPressIn={() => prefetchDate(previousWeekDate)}
           />
           <IconButton
             icon={ArrowRight2}
             label={t('nextWeek')}
             onPress={() => onChangeDate(nextWeekDate)}
-            onPressIn={() => prefetchDate(nextWeekDate)}
           />
         </>
       }

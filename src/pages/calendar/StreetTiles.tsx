@@ -10,7 +10,6 @@ import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles, mapToStyles, radii, sizes, spacing, TONE_COLORS } from '../../theme';
-import { usePrefetchProperty } from '../property/usePrefetchProperty';
 import { ENTRY_STYLES, useEntryLabels } from './useEntryLabels';
 
 interface StreetTilesProps {
@@ -25,7 +24,6 @@ export const StreetTiles = memo(function StreetTiles({
   isUserShown,
   onOpenEntry,
 }: StreetTilesProps): ReactElement {
-  const prefetchProperty = usePrefetchProperty();
   const { t } = useTranslation();
   const styles = useStyles();
   const washStyles = useWashStyles();
@@ -48,7 +46,6 @@ export const StreetTiles = memo(function StreetTiles({
         key={index}
         aria-label={`${time}, ${getAddressLabel(entry)}, ${getStateLabel(state)}`}
         onPress={() => onOpenEntry(entry)}
-        onPressIn={() => prefetchProperty(entry.propertyId, entry.id)}
         style={[styles.tile, washStyles[tone]]}
       >
         {state === unmarkedState ? (

@@ -4,7 +4,7 @@ import { listCalendarEntries, listCalendarEntriesFrom } from '../../database/que
 import type { Database } from '../../database/schema';
 import type { CalendarEntry } from '../../domain/appointments/calendarEntry';
 import { getDaySpan, getMonday } from '../../domain/appointments/timeSpan';
-import { useLocalPrefetch, useRetainedLocalQuery } from '../../hooks/useLocalQuery';
+import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { groupEntriesByDate, type CalendarView, type EntriesByDate } from './calendarRows';
 
 interface CalendarPage {
@@ -16,8 +16,6 @@ interface CalendarEntries {
   /** Undefined while the period loads. */
   entriesByDate: EntriesByDate | undefined;
   loadMore(): void;
-  /** Loads what the same view shows for `otherDate` into the cache. */
-  prefetchDate(otherDate: string): void;
 }
 
 /** `limit` entries from `firstDate` on or, without a limit, seven days. */
@@ -45,11 +43,9 @@ export function useCalendarEntries(
   const getFirstDate = (shownDate: string): string => (isList ? shownDate : getMonday(shownDate));
   const firstDate = getFirstDate(date);
   const page = useRetainedLocalQuery(loadCalendarPage, userId, firstDate, pageLimit);
-  const prefetchPage = useLocalPrefetch(loadCalendarPage);
   const entries = page?.firstDate === firstDate ? page.entries : undefined;
   return {
     entriesByDate: useMemo(() => entries && groupEntriesByDate(entries), [entries]),
     loadMore: () => isList && loadMore(entries?.length),
-    prefetchDate: (otherDate) => prefetchPage(userId, getFirstDate(otherDate), pageLimit),
   };
 }

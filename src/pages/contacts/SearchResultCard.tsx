@@ -9,7 +9,6 @@ import type { MapLocation } from '../../domain/addresses/contactLinks';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useTranslation } from '../../hooks/useTranslation';
-import { usePrefetchProperty } from '../property/usePrefetchProperty';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
 import { AddressFooter } from './AddressFooter';
 
@@ -40,7 +39,6 @@ export const SearchResultCard = memo(function SearchResultCard({
   onOpen,
   ...result
 }: SearchResultCardProps): ReactElement {
-  const prefetchProperty = usePrefetchProperty();
   const { t } = useTranslation(['contacts', 'common']);
   const navigation = useNavigation();
   const { getValueLabel } = useRecordLabels();
@@ -74,7 +72,6 @@ export const SearchResultCard = memo(function SearchResultCard({
       {...summary}
       isSelected={isSelected}
       onPress={() => onOpen({ propertyId, contactId })}
-      onPressIn={() => prefetchProperty(propertyId)}
       trailing={
         <IconButton
           icon={InfoIcon}

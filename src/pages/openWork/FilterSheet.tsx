@@ -24,9 +24,9 @@ import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 import { useTranslation } from '../../hooks/useTranslation';
 import { StreetField } from './StreetField';
-import type { WorkControlProps } from './useWorkFilter';
+import type { WorkFilterProps } from './useWorkFilter';
 
-interface FilterSheetProps extends WorkControlProps {
+interface FilterSheetProps extends WorkFilterProps {
   isVisible: boolean;
   resultCount: number;
   onClose(): void;
@@ -66,8 +66,7 @@ export function FilterSheet({
 const FilterFields = memo(function FilterFields({
   filter,
   onChange,
-  onPrefetch,
-}: WorkControlProps): ReactElement {
+}: WorkFilterProps): ReactElement {
   const { t } = useTranslation(['openWork', 'common']);
   const { getOptions } = useRecordLabels();
   const { role } = useSession().user;
@@ -91,7 +90,6 @@ const FilterFields = memo(function FilterFields({
           options={users.map(({ id, name }) => ({ value: id, label: name }))}
           value={filter.userId}
           onChange={(userId) => onChange({ userId })}
-          onPressInOption={(userId) => onPrefetch({ userId })}
           onClear={() => onChange({ userId: null })}
         />
       )}
@@ -112,7 +110,6 @@ const FilterFields = memo(function FilterFields({
         }))}
         value={filter.status}
         onChange={(status) => onChange({ status })}
-        onPressInOption={(status) => onPrefetch({ status })}
       />
       <MultiChoiceField
         icon={TaskSquare}

@@ -5,14 +5,8 @@ import Judge from 'iconsax-react-nativejs/dist/cjs/Judge';
 import { memo, type ReactElement } from 'react';
 import { DetectorIcon, ListCard, Text, type IconComponent } from '../../components';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
-import {
-  getAppointmentId,
-  type WorkItem,
-  type WorkKind,
-  type WorkStatus,
-} from '../../domain/openWork/openWork';
+import { type WorkItem, type WorkKind, type WorkStatus } from '../../domain/openWork/openWork';
 import { useTranslation } from '../../hooks/useTranslation';
-import { usePrefetchProperty } from '../property/usePrefetchProperty';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
 import { useWorkText } from './useWorkText';
 
@@ -42,7 +36,6 @@ export const WorkCard = memo(function WorkCard({
   isSelected,
   onOpen,
 }: WorkCardProps): ReactElement {
-  const prefetchProperty = usePrefetchProperty();
   const { t } = useTranslation();
   const { getDateText, getDescription, getStatus } = useWorkText(today);
   const itemStatus = getStatus(item, status);
@@ -57,7 +50,6 @@ export const WorkCard = memo(function WorkCard({
       status={itemStatus}
       isSelected={isSelected}
       onPress={() => onOpen(item)}
-      onPressIn={() => prefetchProperty(item.propertyId, getAppointmentId(item))}
     >
       {isUserShown && (
         <Text variant="small" color="secondaryText">

@@ -4,19 +4,20 @@ import Filter from 'iconsax-react-nativejs/dist/cjs/Filter';
 import FilterRemove from 'iconsax-react-nativejs/dist/cjs/FilterRemove';
 import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
 import { useState, type ReactElement } from 'react';
-import { EmptyState, FloatingButton, IconButton, ListScreen } from '../../components';
-import { listStreets } from '../../database/queries/streets';
+import { EmptyState, FloatingButton, IconButton, ListScreen, usePaging } from '../../components';
+import { findWorkPage } from '../../database/queries/openWork';
 import { countActiveFilters, DEFAULT_WORK_FILTER, sumCounts } from '../../domain/openWork/openWork';
-import { useLocalPrefetch } from '../../hooks/useLocalQuery';
+import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../hooks/useTranslation';
 import { ActiveFilters } from './ActiveFilters';
 import { FilterSheet } from './FilterSheet';
 import type { WorkFilterProps } from './useWorkFilter';
-import { useWorkPage } from './useWorkPage';
 import { WorkCard, type WorkCardProps } from './WorkCard';
 import { WorkSummary } from './WorkSummary';
+
+const PAGE_SIZE = 30;
 
 interface WorkListProps extends WorkFilterProps, Pick<WorkCardProps, 'onOpen'> {
   selectedKey?: string;
@@ -27,8 +28,8 @@ export function WorkList({ filter, onChange, selectedKey, onOpen }: WorkListProp
   const navigation = useNavigation();
   const { role } = useSession().user;
   const today = useToday();
-  const { page, loadMore, prefetchPage } = useWorkPage(filter, today);
-  const prefetchStreets = useLocalPrefetch(listStreets);
+  const { limit, loadMore } = usePaging(filter, PAGE_SIZE);
+  const page = useRetainedLocalQuery(findWorkPage, filter, today, limit);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const activeCount = countActiveFilters(filter);
   const isPageFiltered = page !== undefined && countActiveFilters(page.filter) > 0;
@@ -52,12 +53,7 @@ export function WorkList({ filter, onChange, selectedKey, onOpen }: WorkListProp
           !isNothingOpen && (
             <>
               <ActiveFilters filter={filter} onChange={onChange} />
-              <WorkSummary
-                filter={filter}
-                counts={page.counts}
-                onChange={onChange}
-                onPrefetch={prefetchPage}
-              />
+              <WorkSummary filter={filter} counts={page.counts} onChange={onChange} />
             </>
           )
         }
@@ -77,13 +73,12 @@ export function WorkList({ filter, onChange, selectedKey, onOpen }: WorkListProp
           <FloatingButton
             icon={CalendarAdd}
             label={t('round:plan.title')}
-            onPressIn={() => prefetchStreets()}
             onPress={() =>
               navigation.navigate('PlanStreet', { street: filter.street, userId: filter.userId })
             }
           />
         }
-        onEndReached={loadMore}
+        onEndReached={() => loadMore(page?.items.length)}
         scrollResetKey={JSON.stringify(filter)}
         empty={
           isPageFiltered ? (
@@ -103,7 +98,6 @@ export function WorkList({ filter, onChange, selectedKey, onOpen }: WorkListProp
         filter={filter}
         resultCount={sumCounts(page?.counts ?? [], filter)}
         onChange={onChange}
-        onPrefetch={prefetchPage}
         onClose={() => setIsSheetOpen(false)}
       />
     </>

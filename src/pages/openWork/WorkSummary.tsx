@@ -5,15 +5,14 @@ import { Chip, ChipRow, SummaryCard, SummaryGrid, toggleValue } from '../../comp
 import { sumCounts, WORK_KINDS, type WorkCount } from '../../domain/openWork/openWork';
 import { useFormat } from '../../hooks/useFormat';
 import { useTranslation } from '../../hooks/useTranslation';
-import type { WorkControlProps } from './useWorkFilter';
+import type { WorkFilterProps } from './useWorkFilter';
 
 /** Each count is the number of entries that tapping it lists. */
 export function WorkSummary({
   filter,
   counts,
   onChange,
-  onPrefetch,
-}: WorkControlProps & { counts: readonly WorkCount[] }): ReactElement {
+}: WorkFilterProps & { counts: readonly WorkCount[] }): ReactElement {
   const { t } = useTranslation(['openWork', 'common']);
   const { formatNumber } = useFormat();
   const { kinds, isOverdueOnly, status } = filter;
@@ -34,7 +33,6 @@ export function WorkSummary({
           value={formatNumber(overdueCount)}
           caption={t('common:overdue')}
           isSelected={isOverdueOnly}
-          onPressIn={() => onPrefetch({ isOverdueOnly: !isOverdueOnly })}
           onPress={() => onChange({ isOverdueOnly: !isOverdueOnly })}
         />
       </SummaryGrid>
@@ -45,7 +43,6 @@ export function WorkSummary({
             label={t(`kinds.${kind}`)}
             count={sumCounts(counts, { kinds: [kind], isOverdueOnly })}
             isSelected={kinds.includes(kind)}
-            onPressIn={() => onPrefetch({ kinds: toggleValue(kinds, kind) })}
             onPress={() => onChange({ kinds: toggleValue(kinds, kind) })}
           />
         ))}

@@ -12,11 +12,6 @@ export interface WorkFilterProps {
   onChange(changes: Partial<WorkFilter>): void;
 }
 
-export interface WorkControlProps extends WorkFilterProps {
-  /** Loads the result of `changes` while the finger is down. */
-  onPrefetch(changes: Partial<WorkFilter>): void;
-}
-
 /** The filter, which this device remembers; undefined while it loads. */
 export function useWorkFilter(): WorkFilterProps | undefined {
   const { store, user } = useSession();

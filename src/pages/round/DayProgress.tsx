@@ -9,7 +9,6 @@ import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useEntryLabels } from '../calendar/useEntryLabels';
-import { usePrefetchProperty } from '../property/usePrefetchProperty';
 
 const RAIL_STATES = {
   planned: 'upcoming',
@@ -28,7 +27,6 @@ export function DayProgress({ entries, onOpenEntry }: DayProgressProps): ReactEl
   const { t } = useTranslation('round');
   const { formatTime } = useFormat();
   const { getAddressLabel } = useEntryLabels();
-  const prefetchProperty = usePrefetchProperty();
   const stops = entries.filter((entry) => getEntryState(entry) !== 'cancelled');
   if (stops.length === 0) return null;
 
@@ -55,7 +53,6 @@ export function DayProgress({ entries, onOpenEntry }: DayProgressProps): ReactEl
         nextStop && `${t('nextStop')}: ${getAddressLabel(nextStop)}, ${progressText}`
       }
       onPress={nextStop && (() => onOpenEntry(nextStop))}
-      onPressIn={nextStop && (() => prefetchProperty(nextStop.propertyId, nextStop.id))}
     >
       <ProgressRail
         label={progressText}

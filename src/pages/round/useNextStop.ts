@@ -9,7 +9,6 @@ import type { VisitOutcome } from '../../domain/entities/visit';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 import { useTranslation } from '../../hooks/useTranslation';
-import { usePrefetchProperty } from '../property/usePrefetchProperty';
 
 export interface Stop {
   propertyId: string;
@@ -37,7 +36,6 @@ export function useNextStop(
   const { isWide } = useLayout();
   const { showToast } = useToast();
   const { getValueLabel } = useRecordLabels();
-  const prefetchProperty = usePrefetchProperty();
 
   return {
     async loadNextStop() {
@@ -47,7 +45,6 @@ export function useNextStop(
       return entry && { propertyId: entry.propertyId, appointmentId: entry.id };
     },
     openNextStop(stop, outcome) {
-      if (stop) prefetchProperty(stop.propertyId, stop.appointmentId);
       showToast(t('finished', { address, outcome: getValueLabel('visitOutcome', outcome) }));
       navigation.dispatch(
         StackActions.popTo('Tabs', {

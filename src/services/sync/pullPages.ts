@@ -1,3 +1,4 @@
+import { requestPull } from '../../api/syncApi';
 import { buildDeferredIndexes, deferIndexes } from '../../database/sync/deferredIndexes';
 import { saveServerChanges } from '../../database/sync/serverChanges';
 import { getSyncState, INITIAL_CURSOR, saveSyncState } from '../../database/sync/syncState';
@@ -5,7 +6,6 @@ import type { SyncState } from '../../database/sync/syncTables';
 import { ENTITY_NAMES } from '../../domain/entities/registry';
 import { createEpochChangedError, type PullResponse } from '../../domain/sync/protocol';
 import { listFieldNames } from '../../domain/sync/recordValues';
-import { createPageFetcher } from './pageFetcher';
 import type { SyncContext } from './syncContext';
 
 const SCHEMA_SIGNATURE = ENTITY_NAMES.map((name) => `${name}(${listFieldNames(name)})`).join();
@@ -22,11 +22,16 @@ export async function pullPages(
   }
   // No screen queries the records before the first sync has ended.
   const isFirstSync = state.lastSyncedAt === null;
-  const fetchNextPage = createPageFetcher(api, state.cursor);
+  let nextPage = requestPull(api, state.cursor);
   for (;;) {
-    const page = await fetchNextPage();
+    const page = await nextPage;
     if (state.epoch !== null && page.epoch !== state.epoch)
       throw createEpochChangedError(page.epoch);
+    if (page.more) {
+      // The next page downloads while this one is stored. Its failure is thrown when it is awaited.
+      nextPage = requestPull(api, page.since);
+      nextPage.catch(() => undefined);
+    }
 
     state = await store.write(async ({ db }) => {
       if (isFirstSync && page.more) await deferIndexes(db);
