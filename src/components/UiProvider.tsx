@@ -7,6 +7,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
+import { I18nextProvider } from 'react-i18next';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -59,15 +60,17 @@ export function UiProvider({ children }: PropsWithChildren): ReactElement | null
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.page }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          <LanguageContext value={language}>
-            <ThemeContext value={theme}>
-              <OverlayProvider>
-                <StatusBar style="auto" />
-                <ErrorBoundary>{children}</ErrorBoundary>
-                <OverlayHost isRoot />
-              </OverlayProvider>
-            </ThemeContext>
-          </LanguageContext>
+          <I18nextProvider i18n={i18n}>
+            <LanguageContext value={language}>
+              <ThemeContext value={theme}>
+                <OverlayProvider>
+                  <StatusBar style="auto" />
+                  <ErrorBoundary>{children}</ErrorBoundary>
+                  <OverlayHost isRoot />
+                </OverlayProvider>
+              </ThemeContext>
+            </LanguageContext>
+          </I18nextProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -98,15 +98,18 @@ test('reads UTF-8 in which a single letter is not ASCII', async () => {
   expect(properties).toMatchObject([{ street: 'Ring' }]);
 });
 
-test('reads Windows-1252 whose first umlaut follows 100 KB of ASCII', async () => {
-  const asciiRows = Array.from(
-    { length: 100 },
-    (_, index) => `Ring ${index + 1};${'Bitte hinten an der Garage klingeln. '.repeat(28)}`,
-  );
-  const text = ['Strasse;Bemerkung', ...asciiRows, 'Mühlweg 1;'].join('\n');
-  const { properties } = await readResult(Buffer.from(text, 'latin1'));
-  expect(properties.at(-1)).toMatchObject({ street: 'Mühlweg' });
-});
+test.each(['latin1', 'utf8'])(
+  'reads %s whose first umlaut follows 1 MB of ASCII',
+  async (encoding) => {
+    const asciiRows = Array.from(
+      { length: 1000 },
+      (_, index) => `Ring ${index + 1};${'Bitte hinten an der Garage klingeln. '.repeat(28)}`,
+    );
+    const text = ['Strasse;Bemerkung', ...asciiRows, 'Mühlweg 1;'].join('\n');
+    const { properties } = await readResult(Buffer.from(text, encoding));
+    expect(properties.at(-1)).toMatchObject({ street: 'Mühlweg' });
+  },
+);
 
 function buildSparseWorkbook(rowIndex: number, columnIndex: number): Buffer {
   const rows = [...TABLE];

@@ -1,20 +1,19 @@
-import { analyse } from 'chardet';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { AppError } from '../../../src/domain/errors/appError';
-import { IMPORT_LIMITS } from '../../../src/domain/import/importLimits';
+import { IMPORT_LIMITS, MAX_IMPORT_FILE_BYTES } from '../../../src/domain/import/importLimits';
 import { findTableStart, HEADER_SEARCH_ROW_COUNT } from './findHeader';
 import { checkDimensions, createUnreadableFileError, normalizeCellText, type Table } from './table';
 
-// In order of preference. chardet's own ranking is made for prose and misreads lists of names.
-const ENCODINGS = ['UTF-16LE', 'UTF-16BE', 'UTF-8', 'windows-1252', 'ISO-8859-1'] as const;
-const SAMPLE_BYTE_COUNT = 64 * 1024;
-const LAST_ASCII_BYTE = 0x7f;
+const ENCODINGS = ['utf-8', 'utf-16', 'cp1252'];
 const DELIMITER_PATTERN = /[;,\t|]/;
 
 export function readCsv(bytes: Buffer): Table {
-  const possibleEncodings = analyse(takeEncodingSample(bytes)).map(({ name }) => name);
-  const encoding = ENCODINGS.find((name) => possibleEncodings.includes(name));
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: MAX_IMPORT_FILE_BYTES,
+  });
   if (!encoding) throw createUnreadableFileError();
   const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
 
@@ -30,18 +29,6 @@ export function readCsv(bytes: Buffer): Table {
     throw new AppError('importUnbalancedQuote', `Row ${row} has an unbalanced quote.`, { row });
   }
   return data.map((cells) => cells.map(normalizeCellText));
-}
-
-/** chardet would block the process for seconds on a whole file, whose first umlaut can come late. */
-function takeEncodingSample(bytes: Buffer): Buffer {
-  const firstIndex = Math.max(
-    0,
-    bytes.findIndex((byte) => byte > LAST_ASCII_BYTE),
-  );
-  return Buffer.concat([
-    bytes.subarray(0, Math.min(firstIndex, SAMPLE_BYTE_COUNT)),
-    bytes.subarray(firstIndex, firstIndex + SAMPLE_BYTE_COUNT),
-  ]);
 }
 
 function findHeaderLine(text: string): string {

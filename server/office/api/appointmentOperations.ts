@@ -27,18 +27,26 @@ const planSchema = yup.object({
   start: fields.start.schema,
   end: fields.end.schema,
   userId: toOptionalSchema(fields.userId).meta({
-    description: 'The user to whom the property is assigned (the default), or a master.',
+    jsonSchema: {
+      description: 'The user to whom the property is assigned (the default), or a master.',
+    },
   }),
   tasks: toOptionalSchema(fields.tasks).meta({
-    description: `Each is free text or one of ${TASK_TYPES.join(', ')}.`,
+    jsonSchema: { description: `Each is free text or one of ${TASK_TYPES.join(', ')}.` },
   }),
   unitIds: toOptionalSchema(fields.unitIds),
   preferredWindow: toOptionalSchema(fields.preferredWindow),
   notes: toOptionalSchema(fields.notes),
   status: yup.string().oneOf(['planned', 'cancelled'] as const),
-  version: yup.number().integer().min(0).meta({
-    description: 'Refuses a change unless the appointment has this version; 0 if it is new.',
-  }),
+  version: yup
+    .number()
+    .integer()
+    .min(0)
+    .meta({
+      jsonSchema: {
+        description: 'Refuses a change unless the appointment has this version; 0 if it is new.',
+      },
+    }),
 });
 
 const findAppointments = defineOperation(
@@ -48,8 +56,12 @@ const findAppointments = defineOperation(
     path: '/appointments',
     summary: 'Find appointments by time, user, property or status',
     query: pageQuerySchema.shape({
-      from: timestampSchema.optional().meta({ description: 'Matches an `end` after this time.' }),
-      to: timestampSchema.optional().meta({ description: 'Matches a `start` before this time.' }),
+      from: timestampSchema.optional().meta({
+        jsonSchema: { format: 'date-time', description: 'Matches an `end` after this time.' },
+      }),
+      to: timestampSchema.optional().meta({
+        jsonSchema: { format: 'date-time', description: 'Matches a `start` before this time.' },
+      }),
       userId: toOptionalSchema(fields.userId),
       propertyId: recordIdSchema.optional(),
       status: toOptionalSchema(fields.status),

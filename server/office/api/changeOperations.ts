@@ -23,10 +23,16 @@ const changeSchema = yup
     files: yup
       .array(yup.object({ field: yup.string().defined(), path: yup.string().defined() }))
       .defined()
-      .meta({ description: 'The files that are on the server. A later upload is a new change.' }),
+      .meta({
+        jsonSchema: {
+          description: 'The files that are on the server. A later upload is a new change.',
+        },
+      }),
     ...Object.fromEntries(OFFICE_ENTITIES.map((entity) => [entity, buildRecordSchema(entity)])),
   })
-  .meta({ description: 'Unless it is deleted, the record is under the name in `entity`.' });
+  .meta({
+    jsonSchema: { description: 'Unless it is deleted, the record is under the name in `entity`.' },
+  });
 
 const listChanges = defineOperation(
   {
@@ -35,11 +41,15 @@ const listChanges = defineOperation(
     path: '/changes',
     summary: 'Read the records that were created, changed or deleted after a cursor',
     query: yup.object({
-      cursor: cursorSchema.meta({ description: 'From the last response. Omit it to read all.' }),
+      cursor: cursorSchema.meta({
+        jsonSchema: { description: 'From the last response. Omit it to read all.' },
+      }),
       entities: yup
         .array(entitySchema)
         .transform((_value, input: unknown) => String(input).split(','))
-        .meta({ description: 'Repeated or separated by commas. The default is all.' }),
+        .meta({
+          jsonSchema: { description: 'Repeated or separated by commas. The default is all.' },
+        }),
       limit: limitSchema,
     }),
     responses: {

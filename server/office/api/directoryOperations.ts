@@ -41,11 +41,15 @@ const findProperties = defineOperation(
         .trim()
         .min(1)
         .optional()
-        .meta({ description: 'The whole number, in any letter case.' }),
+        .meta({ jsonSchema: { description: 'The whole number, in any letter case.' } }),
       search: textSchema
         .max(100)
         .optional()
-        .meta({ description: 'Words of the address or of a contact, such as `Lindenstr. 2`.' }),
+        .meta({
+          jsonSchema: {
+            description: 'Words of the address or of a contact, such as `Lindenstr. 2`.',
+          },
+        }),
     }),
     responses: {
       200: yup.object({ properties: buildRecordListSchema('property'), next: nextPageSchema }),

@@ -1,84 +1,41 @@
-import type { SchemaDescription, SchemaFieldDescription, Schema } from 'yup';
+import { convertSchema } from '@sodaru/yup-to-json-schema';
+import type { Schema } from 'yup';
 
-export type JsonSchema = Record<string, unknown>;
+type JsonSchema = ReturnType<typeof convertSchema>;
 
-interface Description extends SchemaDescription {
-  fields?: Record<string, SchemaFieldDescription>;
-  innerType?: SchemaFieldDescription | SchemaFieldDescription[];
+// For a lazy schema the library writes `type: []`, which no value matches.
+const OPTIONS = { converters: { lazy: () => ({}) } } as Parameters<typeof convertSchema>[1];
+
+/** Converts a yup schema for OpenAPI 3.1. A nested schema with an `$id` becomes a reference. */
+export function toJsonSchema(schema: Schema): object {
+  return adaptSchema(convertSchema(schema, OPTIONS));
 }
 
-declare module 'yup' {
-  interface CustomSchemaMetadata {
-    description?: string;
-    /** The name under which the OpenAPI description lists the schema once. */
-    component?: string;
-  }
+/** Like `toJsonSchema`, but a reference if `schema` itself has an `$id`. */
+export function toSchemaOrReference(schema: Schema): object {
+  return adaptChild(convertSchema(schema, OPTIONS));
 }
 
-const BOUND_KEYWORDS: Partial<Record<string, { min: string; max: string }>> = {
-  string: { min: 'minLength', max: 'maxLength' },
-  number: { min: 'minimum', max: 'maximum' },
-  array: { min: 'minItems', max: 'maxItems' },
-};
-
-const FORMATS_BY_TEST: Partial<Record<string, string>> = { date: 'date', timestamp: 'date-time' };
-
-/** Converts a yup schema to JSON Schema 2020-12. A nested component becomes a reference. */
-export function toJsonSchema(schema: Schema): JsonSchema {
-  return convertDescription(schema.describe());
+function adaptChild(schema: JsonSchema): object {
+  return schema.$id ? { $ref: `${schema.$id}#` } : adaptSchema(schema);
 }
 
-/** Like `toJsonSchema`, but a reference if `schema` is itself a component. */
-export function toSchemaOrReference(description: SchemaFieldDescription): JsonSchema {
-  const { meta, nullable } = description as Description;
-  if (!meta?.component) return convertDescription(description as Description);
-  const reference = { $ref: `${meta.component}#` };
-  return nullable ? { anyOf: [reference, { type: 'null' }] } : reference;
-}
+/** The library leaves null out of a nullable `enum`, and requires a property that has a default. */
+function adaptSchema(schema: JsonSchema): object {
+  const { type, items, required } = schema;
+  if (schema.enum && type?.includes('null')) return { ...schema, enum: [...schema.enum, null] };
+  if (items) return { ...schema, items: adaptChild(items as JsonSchema) };
+  if (!schema.properties) return schema;
 
-function convertDescription(description: Description): JsonSchema {
-  const { type, nullable, oneOf, tests, meta } = description;
-  if (type === 'mixed') return { description: meta?.description };
-  const isInteger = tests.some(({ name }) => name === 'integer');
-  const jsonType = isInteger ? 'integer' : type.replace('tuple', 'array');
+  const properties = Object.entries(schema.properties).map(([name, child]) => [
+    name,
+    adaptChild(child as JsonSchema),
+  ]);
+  const adapted: Record<string, JsonSchema> = Object.fromEntries(properties);
   return {
-    type: nullable ? [jsonType, 'null'] : jsonType,
-    ...(meta?.description && { description: meta.description }),
-    ...(oneOf.length > 0 && { enum: nullable ? [...oneOf, null] : oneOf }),
-    ...(type !== 'object' && description.default != null && { default: description.default }),
-    ...convertTests(description),
-    ...convertChildren(description),
+    ...schema,
+    default: undefined,
+    properties: adapted,
+    required: required?.filter((name) => adapted[name]?.default === undefined),
   };
-}
-
-function convertTests({ type, tests }: Description): JsonSchema {
-  const keywords: JsonSchema = {};
-  const bounds = BOUND_KEYWORDS[type];
-  for (const { name = '', params = {} } of tests) {
-    if (bounds && 'min' in params) keywords[bounds.min] = params.min;
-    if (bounds && 'max' in params) keywords[bounds.max] = params.max;
-    if (params.regex instanceof RegExp) keywords.pattern = params.regex.source;
-    if (name in FORMATS_BY_TEST) keywords.format = FORMATS_BY_TEST[name];
-    if (name === 'required') keywords.minLength = 1;
-  }
-  return keywords;
-}
-
-function convertChildren({ fields, innerType }: Description): JsonSchema {
-  if (Array.isArray(innerType)) return { prefixItems: innerType.map(toSchemaOrReference) };
-  if (innerType) return { items: toSchemaOrReference(innerType) };
-  if (!fields) return {};
-  const entries = Object.entries(fields);
-  return {
-    properties: Object.fromEntries(
-      entries.map(([name, field]) => [name, toSchemaOrReference(field)]),
-    ),
-    required: entries.filter(([, field]) => isRequired(field as Description)).map(([name]) => name),
-  };
-}
-
-function isRequired(description: Description): boolean {
-  return (
-    !description.optional && (description.type === 'object' || description.default === undefined)
-  );
 }

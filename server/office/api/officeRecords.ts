@@ -50,7 +50,7 @@ export function buildRecordSchema(entity: OfficeEntity): yup.AnyObjectSchema {
       updatedAt: timestampSchema,
       ...Object.fromEntries(fieldSchemas),
     })
-    .meta({ component: entity });
+    .meta({ jsonSchema: { $id: entity } });
 }
 
 export function buildRecordListSchema(entity: OfficeEntity): yup.Schema {

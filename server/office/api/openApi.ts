@@ -4,13 +4,13 @@ import { STATUS_CODES } from 'node:http';
 import * as yup from 'yup';
 import { MEDIA_TYPES } from '../../../src/domain/files/fileKey';
 import { OPENAPI_PATH } from '../../../src/domain/office/officeKey';
-import { toJsonSchema, toSchemaOrReference, type JsonSchema } from './jsonSchema';
+import { toJsonSchema, toSchemaOrReference } from './jsonSchema';
 import { buildRecordSchema, OFFICE_ENTITIES } from './officeRecords';
 import type { Operation } from './operation';
 
 const errorSchema = yup
   .object({ code: yup.string().defined(), message: yup.string().defined(), params: yup.object() })
-  .meta({ component: 'error' });
+  .meta({ jsonSchema: { $id: 'error' } });
 
 /** Publishes the description of the routes that are added to `app` afterwards. */
 export async function registerOpenApi(app: FastifyInstance): Promise<void> {
@@ -28,7 +28,7 @@ export async function registerOpenApi(app: FastifyInstance): Promise<void> {
     refResolver: { buildLocalReference: ({ $id }) => String($id) },
   });
   for (const schema of [errorSchema, ...OFFICE_ENTITIES.map(buildRecordSchema)]) {
-    app.addSchema({ $id: schema.meta()?.component, ...toJsonSchema(schema) });
+    app.addSchema(toJsonSchema(schema));
   }
   app.get(OPENAPI_PATH, { schema: { hide: true } }, async () => app.swagger());
 }
@@ -52,10 +52,10 @@ export function describeOperation(operation: Operation): FastifySchema {
   };
 }
 
-function describeResponse(description: string | undefined, body: yup.Schema | 'file'): JsonSchema {
+function describeResponse(description: string | undefined, body: yup.Schema | 'file'): object {
   const content =
     body === 'file'
       ? Object.values(MEDIA_TYPES).map((type) => [type, { schema: { contentMediaType: type } }])
-      : [['application/json', { schema: toSchemaOrReference(body.describe()) }]];
+      : [['application/json', { schema: toSchemaOrReference(body) }]];
   return { description, content: Object.fromEntries(content) };
 }

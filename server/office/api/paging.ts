@@ -9,12 +9,14 @@ export const limitSchema = yup.number().integer().min(1).max(1000).default(200);
 
 export const pageQuerySchema = yup.object({
   limit: limitSchema,
-  after: recordIdSchema.optional().meta({ description: '`next` of the previous page.' }),
+  after: recordIdSchema
+    .optional()
+    .meta({ jsonSchema: { description: '`next` of the previous page.' } }),
 });
 
-export const nextPageSchema = recordIdSchema
-  .nullable()
-  .meta({ description: 'Pass it as `after` to read the next page. Null on the last page.' });
+export const nextPageSchema = recordIdSchema.nullable().meta({
+  jsonSchema: { description: 'Pass it as `after` to read the next page. Null on the last page.' },
+});
 
 /** Reads one page of `query` in the order of ids. */
 export async function readPage<Name extends EntityName, Row extends { id: string }>(

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { getPresetPeriod, type Period, type PeriodPreset } from '../../domain/dates/period';
 import { useToday } from '../../hooks/useToday';
-import { useTranslation } from '../../hooks/useTranslation';
 import { Chip, ChipRow } from '../controls/Chip';
-import { DateField } from './DateTimeField';
 import { FormSection } from '../layout/Section';
 import { Stack } from '../layout/Stack';
+import { DateField } from './DateTimeField';
 
 type PeriodChoice = PeriodPreset | 'custom';
 

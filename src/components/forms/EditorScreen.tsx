@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Schema } from 'yup';
-import { useTranslation } from '../../hooks/useTranslation';
 import { useToast } from '../overlays/useToast';
 import { Screen, type ScreenProps } from '../screen/Screen';
 import { DraftForm, DraftNotice } from './DraftForm';

@@ -1,9 +1,9 @@
 import { BlurView } from 'expo-blur';
 import ArrowLeft2 from 'iconsax-react-nativejs/dist/cjs/ArrowLeft2';
 import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTranslation } from '../../hooks/useTranslation';
 import {
   createStyles,
   sizes,

@@ -1,9 +1,9 @@
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { clampNumber } from '../../domain/numbers/clampNumber';
-import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles } from '../../theme';
 import { EmptyState } from '../feedback/EmptyState';
 import { ErrorBoundary } from '../feedback/ErrorBoundary';

@@ -1,6 +1,6 @@
 import { describeEntity } from './description';
 import { field, optional, withDefault } from './fields';
-import { textSchema, uuidSchema } from './schemas';
+import { requiredTextSchema, uuidSchema } from './schemas';
 
 /** The tasks that the app offers. An office system may add free text to `tasks`. */
 export const TASK_TYPES = [
@@ -19,7 +19,7 @@ export type TaskType = (typeof TASK_TYPES)[number];
 export const APPOINTMENT_STATUSES = ['planned', 'done', 'cancelled'] as const;
 export type AppointmentStatus = (typeof APPOINTMENT_STATUSES)[number];
 
-export const tasksField = field.list(textSchema.required(), 50);
+export const tasksField = field.list(requiredTextSchema, 50);
 export const unitIdsField = field.list(uuidSchema, 2000);
 
 export const appointment = describeEntity(

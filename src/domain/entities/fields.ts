@@ -1,7 +1,14 @@
 import * as yup from 'yup';
 import { FILE_KEY_PATTERN } from '../files/fileKey';
 import { LIMITS } from '../limits';
-import { dateSchema, decimalSchema, textSchema, timestampSchema, uuidSchema } from './schemas';
+import {
+  dateSchema,
+  decimalSchema,
+  requiredTextSchema,
+  textSchema,
+  timestampSchema,
+  uuidSchema,
+} from './schemas';
 
 export type FieldKind =
   'uuid' | 'text' | 'integer' | 'real' | 'boolean' | 'date' | 'timestamp' | 'file' | 'json';
@@ -43,7 +50,7 @@ export const field = {
   }),
   requiredText: (maxLength: number = LIMITS.shortTextLength): Field<string> => ({
     kind: 'text',
-    schema: textSchema.max(maxLength).required(),
+    schema: requiredTextSchema.max(maxLength),
   }),
   longText: (): Field<string> => field.text(LIMITS.longTextLength),
   choice: <const Option extends string>(options: readonly Option[]): Field<Option> => ({

@@ -29,6 +29,8 @@ export const textSchema = yup
   )
   .defined();
 
+export const requiredTextSchema = textSchema.required().meta({ jsonSchema: { minLength: 1 } });
+
 export const uuidSchema = yup.string().matches(UUID_PATTERN).defined();
 
 export const decimalSchema = yup
@@ -44,6 +46,7 @@ export const dateSchema = yup
     '${path} must be a date in the format YYYY-MM-DD',
     (value) => value == null || isCalendarDate(value),
   )
+  .meta({ jsonSchema: { format: 'date' } })
   .defined();
 
 /** Cast to UTC with milliseconds, so that timestamps sort and compare as text. */
@@ -57,4 +60,5 @@ export const timestampSchema = yup
     '${path} must be an ISO 8601 timestamp with a time zone',
     (value) => value == null || isZonedTimestamp(value),
   )
+  .meta({ jsonSchema: { format: 'date-time' } })
   .defined();

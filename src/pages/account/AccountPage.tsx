@@ -1,9 +1,9 @@
 import ArrowLeft2 from 'iconsax-react-nativejs/dist/cjs/ArrowLeft2';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, IconButton, Logo, Row, Screen, Stack, Text } from '../../components';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
-import { useTranslation } from '../../hooks/useTranslation';
 import { spacing } from '../../theme';
 
 interface AccountPageProps {

@@ -1,9 +1,9 @@
 import ArrowRight from 'iconsax-react-nativejs/dist/cjs/ArrowRight';
 import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Banner, Form, SubmitButton } from '../../components';
 import { loginSchema } from '../../domain/accounts/accountSchemas';
 import { useSessionManager } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import {
   buildNextKeyProps,
   EmailField,

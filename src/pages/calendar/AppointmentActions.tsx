@@ -4,11 +4,11 @@ import CalendarTick from 'iconsax-react-nativejs/dist/cjs/CalendarTick';
 import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection, useAction, useConfirmDeletion, useToast } from '../../components';
 import type { AppointmentStatus } from '../../domain/entities/appointment';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import {
   deleteAppointment,
   setAppointmentStatus,

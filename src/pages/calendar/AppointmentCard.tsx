@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { IconButton, ListCard } from '../../components';
 import { getEntryState, type CalendarEntry } from '../../domain/appointments/calendarEntry';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
-import { useTranslation } from '../../hooks/useTranslation';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
 import { ENTRY_STYLES, useEntryLabels } from './useEntryLabels';
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarRemove from 'iconsax-react-nativejs/dist/cjs/CalendarRemove';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   DraftForm,
   DraftNotice,
@@ -15,7 +16,6 @@ import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import { saveAppointment } from '../../services/appointments/appointmentActions';
 import { AppointmentActions } from './AppointmentActions';
 import { AppointmentFields } from './AppointmentFields';

@@ -1,6 +1,7 @@
 import { useFormikContext } from 'formik';
 import Profile from 'iconsax-react-nativejs/dist/cjs/Profile';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   ChoiceField,
   DateField,
@@ -21,7 +22,6 @@ import { TASK_TYPES } from '../../domain/entities/appointment';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import { PropertyPicker } from '../contacts/PropertyPicker';
 import { loadProposedSlot, type AppointmentFormValues } from './appointmentForm';
 import { AppointmentHints } from './AppointmentHints';

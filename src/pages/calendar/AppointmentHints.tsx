@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
 import { listCalendarEntries } from '../../database/queries/appointments';
 import { findOverlappingEntry } from '../../domain/appointments/calendarEntry';
@@ -11,7 +12,6 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecord } from '../../hooks/useRecord';
 import { useRouteParams } from '../../hooks/useRouteParams';
-import { useTranslation } from '../../hooks/useTranslation';
 import { requiresAssignment } from '../../services/appointments/appointments';
 import { toTimeSpan, type AppointmentFormValues } from './appointmentForm';
 import { useEntryLabels } from './useEntryLabels';

@@ -3,6 +3,7 @@ import ArrowLeft2 from 'iconsax-react-nativejs/dist/cjs/ArrowLeft2';
 import ArrowRight2 from 'iconsax-react-nativejs/dist/cjs/ArrowRight2';
 import moment from 'moment';
 import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   CardSegment,
@@ -18,7 +19,6 @@ import { addToDate } from '../../domain/dates/calendarDate';
 import { useFormat } from '../../hooks/useFormat';
 import { useLastDefined } from '../../hooks/useLastDefined';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import { SetupCard } from '../district/SetupCard';
 import { DayProgress } from '../round/DayProgress';
 import { SyncBanner } from '../sync/SyncBanner';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '../../components';
 import { listActiveUsers } from '../../database/queries/users';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 
 interface EmployeeSelectorProps {
   /** Null for everyone. */

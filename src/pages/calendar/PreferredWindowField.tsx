@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import Heart from 'iconsax-react-nativejs/dist/cjs/Heart';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   Button,
@@ -21,7 +22,6 @@ import {
   type PreferredWindow,
 } from '../../domain/appointments/preferredWindow';
 import { addMinutesToTime } from '../../domain/appointments/timeSpan';
-import { useTranslation } from '../../hooks/useTranslation';
 import { usePreferredWindowText, useWeekdayLabel } from './usePreferredWindowText';
 
 const WORKING_DAY = { from: '07:00', to: '19:00' };

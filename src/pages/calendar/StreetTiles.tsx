@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Row, Text, Touchable } from '../../components';
 import {
@@ -8,7 +9,6 @@ import {
 } from '../../domain/appointments/calendarEntry';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
-import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles, mapToStyles, radii, sizes, spacing, TONE_COLORS } from '../../theme';
 import { ENTRY_STYLES, useEntryLabels } from './useEntryLabels';
 

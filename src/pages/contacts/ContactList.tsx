@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { IconButton, ListScreen, SegmentedControl } from '../../components';
 import { searchContacts, searchProperties } from '../../database/queries/propertySearch';
-import { useTranslation } from '../../hooks/useTranslation';
 import { ContactSearchField } from './ContactSearchField';
 import { SearchEmptyState } from './SearchEmptyState';
 import { SearchResultCard, type ResultSelection } from './SearchResultCard';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Danger from 'iconsax-react-nativejs/dist/cjs/Danger';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   CheckIcon,
   IconButton,
@@ -18,7 +19,6 @@ import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
-import { useTranslation } from '../../hooks/useTranslation';
 import { closeDefect } from '../../services/findings/defects';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
 import { useDefectStatus } from './useDefectStatus';

@@ -1,6 +1,7 @@
 import { useFormikContext } from 'formik';
 import Book from 'iconsax-react-nativejs/dist/cjs/Book';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   ChoiceField,
   DateField,
@@ -22,7 +23,6 @@ import { adjustDeadline, isDueAtOnce } from '../../domain/defects/deadline';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFirm } from '../../hooks/useFirm';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
-import { useTranslation } from '../../hooks/useTranslation';
 import { useInstallationText } from '../installations/useInstallationText';
 import type { DefectFormValues } from './defectSchema';
 

@@ -1,6 +1,6 @@
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
+import { useTranslation } from 'react-i18next';
 import type { Action } from '../../components';
-import { useTranslation } from '../../hooks/useTranslation';
 import { useCreateReport } from '../documents/useCreateReport';
 
 export function useDefectNoticeAction(propertyId: string): Action {

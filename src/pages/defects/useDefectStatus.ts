@@ -1,7 +1,7 @@
+import { useTranslation } from 'react-i18next';
 import type { Status } from '../../components';
 import { isDueAtOnce } from '../../domain/defects/deadline';
 import type { EntityValues } from '../../domain/entities/registry';
-import { useTranslation } from '../../hooks/useTranslation';
 
 export function useDefectStatus(today: string): (defect: EntityValues<'defect'>) => Status {
   const { t } = useTranslation(['defects', 'common']);

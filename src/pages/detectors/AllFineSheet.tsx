@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   Button,
@@ -12,7 +13,6 @@ import {
 } from '../../components';
 import { groupByUnit, type ListedDetector } from '../../domain/detectors/inspection';
 import type { EntityRecord } from '../../domain/entities/registry';
-import { useTranslation } from '../../hooks/useTranslation';
 import { useLogAllFine } from './useLogAllFine';
 
 interface AllFineSheetProps {

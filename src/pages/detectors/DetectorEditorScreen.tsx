@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import {
   buildFormValues,
@@ -18,7 +19,6 @@ import { joinDetails } from '../../domain/text/joinDetails';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
-import { useTranslation } from '../../hooks/useTranslation';
 import { createDetectors, updateDetector } from '../../services/findings/detectors';
 import { RecordGate } from '../property/RecordGate';
 import { RecordMenu } from '../property/RecordMenu';

@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   Chip,
   ChipRow,
@@ -12,7 +13,6 @@ import {
 } from '../../components';
 import { useFirm } from '../../hooks/useFirm';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
-import { useTranslation } from '../../hooks/useTranslation';
 
 const USUAL_ROOMS = ['hall', 'bedroom', 'childRoom', 'livingRoom'] as const;
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { InferType } from 'yup';
 import {
   buildFormValues,
@@ -30,7 +31,6 @@ import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
-import { useTranslation } from '../../hooks/useTranslation';
 import { logDetectors, replaceDetector, updateLog } from '../../services/findings/detectors';
 import { RecordGate } from '../property/RecordGate';
 import { RecordMenu } from '../property/RecordMenu';

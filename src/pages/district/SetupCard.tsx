@@ -5,6 +5,7 @@ import Signpost from 'iconsax-react-nativejs/dist/cjs/Signpost';
 import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
 import UserAdd from 'iconsax-react-nativejs/dist/cjs/UserAdd';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   Card,
@@ -20,7 +21,6 @@ import {
 } from '../../components';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import {
   dismissSetup,
   listPendingSetupSteps,

@@ -1,6 +1,6 @@
+import { useTranslation } from 'react-i18next';
 import type { Workload } from '../../domain/district/transfer';
 import { useFormat } from '../../hooks/useFormat';
-import { useTranslation } from '../../hooks/useTranslation';
 
 interface WorkloadText {
   formatPropertyCount(count: number): string;

@@ -1,11 +1,11 @@
 import WalletMoney from 'iconsax-react-nativejs/dist/cjs/WalletMoney';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Card, EmptyState, GridScreen, Stack, usePaging } from '../../components';
 import { listCashDays } from '../../database/queries/invoices';
 import { useFormat } from '../../hooks/useFormat';
 import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import { AmountRow } from '../invoices/AmountRow';
 
 export function CashTakingsScreen(): ReactElement {

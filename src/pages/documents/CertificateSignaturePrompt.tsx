@@ -1,11 +1,11 @@
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import { refreshCertificate } from '../../services/reports/storeReport';
 import { findSweepSignature } from '../../services/reports/sweepSignature';
 import { SweepSignatureModal } from '../firm/SweepSignatureModal';

@@ -1,5 +1,6 @@
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Banner, Row, Stack, StatusPill } from '../../components';
 import type { DocumentRow } from '../../database/queries/documentList';
 import type { EntityRecord } from '../../domain/entities/registry';
@@ -7,7 +8,6 @@ import { getDeliveryStatus } from '../../domain/mail/delivery';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
-import { useTranslation } from '../../hooks/useTranslation';
 import { CertificateSignaturePrompt } from './CertificateSignaturePrompt';
 import { useDocumentSummary } from './useDocumentSummary';
 

@@ -5,6 +5,7 @@ import More from 'iconsax-react-nativejs/dist/cjs/More';
 import Printer from 'iconsax-react-nativejs/dist/cjs/Printer';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   Button,
   ButtonRow,
@@ -20,14 +21,13 @@ import type { DocumentReference } from '../../domain/entities/email';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import { printDocument, shareDocument } from '../../services/documents/pdfFiles';
 import { useHistoryActions } from '../office/useHistoryActions';
 import { DocumentStatus } from './DocumentStatus';
 import { EmailSheet } from './EmailSheet';
 import { PdfPages } from './PdfPages';
-import { useDocumentActions } from './useDocumentActions';
 import { RenameSheet } from './RenameSheet';
+import { useDocumentActions } from './useDocumentActions';
 import { useDocumentSummary } from './useDocumentSummary';
 
 interface DocumentViewerProps {

@@ -3,6 +3,7 @@ import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import Paperclip2 from 'iconsax-react-nativejs/dist/cjs/Paperclip2';
 import SearchNormal1 from 'iconsax-react-nativejs/dist/cjs/SearchNormal1';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   Chip,
   ChipRow,
@@ -25,7 +26,6 @@ import { MAX_SEARCH_LENGTH } from '../../database/queries/propertySearch';
 import type { DocumentReference } from '../../domain/entities/email';
 import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import { DocumentCard } from './DocumentCard';
 import { DocumentViewer } from './DocumentViewer';
 import { InvoiceSummaryCards } from './InvoiceSummaryCards';

@@ -1,6 +1,7 @@
 import Send2 from 'iconsax-react-nativejs/dist/cjs/Send2';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
@@ -16,7 +17,6 @@ import type { EntityRecord, EntityValues } from '../../domain/entities/registry'
 import { isEmailAddress } from '../../domain/mail/emailAddress';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import { findAddressee, saveContactEmail } from '../../services/mail/emailRecipient';
 import { canServerSendMail } from '../../services/mail/mailServerStatus';
 import { sendThroughMailApp, sendThroughServer } from '../../services/mail/sendDocuments';

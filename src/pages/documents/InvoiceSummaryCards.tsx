@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import MoneyTime from 'iconsax-react-nativejs/dist/cjs/MoneyTime';
 import WalletMoney from 'iconsax-react-nativejs/dist/cjs/WalletMoney';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { SummaryCard, SummaryGrid } from '../../components';
 import { listCashDays, summarizeUnpaid } from '../../database/queries/invoices';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
-import { useTranslation } from '../../hooks/useTranslation';
 
 interface InvoiceSummaryCardsProps {
   isUnpaidSelected: boolean;

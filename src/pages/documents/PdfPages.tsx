@@ -1,5 +1,6 @@
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState, LoadingState } from '../../components';
 import type { DocumentReference } from '../../domain/entities/email';
@@ -7,7 +8,6 @@ import { AppError } from '../../domain/errors/appError';
 import { describeError } from '../../hooks/describeError';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import { resolvePdfUri } from '../../services/documents/pdfFiles';
 
 interface PdfPagesProps {

@@ -1,6 +1,7 @@
-import User from 'iconsax-react-nativejs/dist/cjs/User';
 import { useFormikContext } from 'formik';
+import User from 'iconsax-react-nativejs/dist/cjs/User';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   ChoiceField,
   FormSection,
@@ -19,7 +20,6 @@ import {
 import { textSchema } from '../../domain/entities/schemas';
 import { usePropertyRecords, useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
-import { useTranslation } from '../../hooks/useTranslation';
 
 export const completeRecipientSchema = recipientSchema.shape({
   name: textSchema.required(),

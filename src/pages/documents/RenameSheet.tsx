@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Form, FormTextField, pickSchema, Sheet, SubmitButton, useForm } from '../../components';
 import { storedDocument } from '../../domain/entities/document';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import { renameDocument } from '../../services/documents/manageDocuments';
 
 interface RenameSheetProps {

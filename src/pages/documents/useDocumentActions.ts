@@ -6,6 +6,7 @@ import MoneyTime from 'iconsax-react-nativejs/dist/cjs/MoneyTime';
 import ReceiptMinus from 'iconsax-react-nativejs/dist/cjs/ReceiptMinus';
 import ReceiptText from 'iconsax-react-nativejs/dist/cjs/ReceiptText';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
+import { useTranslation } from 'react-i18next';
 import { useConfirm, useConfirmDeletion, type SheetAction } from '../../components';
 import type { DocumentRow } from '../../database/queries/documentList';
 import { findCancellation } from '../../database/queries/invoices';
@@ -13,7 +14,6 @@ import type { EntityRecord } from '../../domain/entities/registry';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
-import { useTranslation } from '../../hooks/useTranslation';
 import { writeDocuments } from '../../services/documents/documentTransaction';
 import { deleteDocument } from '../../services/documents/manageDocuments';
 import {

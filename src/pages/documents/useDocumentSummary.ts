@@ -2,12 +2,12 @@ import ClipboardText from 'iconsax-react-nativejs/dist/cjs/ClipboardText';
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import Paperclip2 from 'iconsax-react-nativejs/dist/cjs/Paperclip2';
 import ReceiptText from 'iconsax-react-nativejs/dist/cjs/ReceiptText';
+import { useTranslation } from 'react-i18next';
 import type { IconComponent, Status } from '../../components';
 import type { DocumentRow } from '../../database/queries/documentList';
 import { getPaymentStatus, type PaymentStatus } from '../../domain/invoices/paymentStatus';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useToday } from '../../hooks/useToday';
-import { useTranslation } from '../../hooks/useTranslation';
 import type { Tone } from '../../theme';
 
 interface DocumentSummary {

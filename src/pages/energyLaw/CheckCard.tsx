@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { CheckIcon, Chip, ChipRow, ListCard, Text, useAction } from '../../components';
 import type { EnergyLawHint } from '../../domain/energyLaw/hints';
 import type { EnergyLawItem, EnergyLawStatus } from '../../domain/entities/energyLawCheck';
@@ -8,7 +9,6 @@ import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import { saveEnergyLawCheck } from '../../services/findings/energyLawChecks';
 import type { Tone } from '../../theme';
 import { RecordSyncMark } from '../sync/RecordSyncMark';

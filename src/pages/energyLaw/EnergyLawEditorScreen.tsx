@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   Banner,
   EditorScreen,
@@ -26,7 +27,6 @@ import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
-import { useTranslation } from '../../hooks/useTranslation';
 import { saveEnergyLawCheck } from '../../services/findings/energyLawChecks';
 import { PropertyFileGate } from '../property/PropertyFileGate';
 import { RecordMenu } from '../property/RecordMenu';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Banner, ListCard, LoadingState, ProgressRing, Section } from '../../components';
 import { findPropertyFile } from '../../database/queries/propertyFile';
 import { findHeatingCheck, getEnergyLawHints } from '../../domain/energyLaw/hints';
@@ -11,7 +12,6 @@ import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { usePropertyRecords } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useToday } from '../../hooks/useToday';
-import { useTranslation } from '../../hooks/useTranslation';
 import { CheckCard } from './CheckCard';
 
 const SUMMARY_TONES = { met: 'good', notMet: 'bad', incomplete: 'accent' } as const;

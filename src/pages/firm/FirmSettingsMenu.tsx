@@ -4,10 +4,10 @@ import Shop from 'iconsax-react-nativejs/dist/cjs/Shop';
 import Speedometer from 'iconsax-react-nativejs/dist/cjs/Speedometer';
 import Tag from 'iconsax-react-nativejs/dist/cjs/Tag';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection } from '../../components';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import { findSweepSignature } from '../../services/reports/sweepSignature';
 import { SweepSignatureModal } from './SweepSignatureModal';
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   buildFormValues,
   EditorScreen,
@@ -16,7 +17,6 @@ import { formatIban } from '../../domain/banking/bankIdentifiers';
 import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import { updateFirm } from '../../services/firm/firmSettings';
 import { TaxRateField } from '../invoices/TaxRateField';
 import { firmSchema } from './firmSchema';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import {
   Card,
@@ -16,7 +17,6 @@ import { FUELS } from '../../domain/entities/installation';
 import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import { updateFirm } from '../../services/firm/firmSettings';
 
 const lossSchema = yup.number().min(0).max(100).nullable().defined();

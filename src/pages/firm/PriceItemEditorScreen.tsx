@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   buildFormValues,
   EditorScreen,
@@ -21,7 +22,6 @@ import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import {
   createPriceItem,
   deletePriceItem,

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Tag from 'iconsax-react-nativejs/dist/cjs/Tag';
 import type { ReactElement } from 'react';
-import { EmptyState, FloatingButton, ListCard, GridScreen } from '../../components';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, FloatingButton, GridScreen, ListCard } from '../../components';
 import { listPriceItems } from '../../database/queries/invoices';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
-import { useTranslation } from '../../hooks/useTranslation';
 
 export function PriceListScreen(): ReactElement {
   const { t } = useTranslation('documents');

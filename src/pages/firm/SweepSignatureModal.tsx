@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import type { SignatureInput } from '../../services/documents/documentTransaction';
 import { saveSweepSignature } from '../../services/reports/sweepSignature';
 import { SignatureModal } from '../signature/SignatureModal';

@@ -1,14 +1,15 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Eye from 'iconsax-react-nativejs/dist/cjs/Eye';
 import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button, Form, FormSection, FullRow, Screen, useAction, useToast } from '../../components';
 import { buildFormText } from '../../documents/formLetter';
 import { assertFirmDetails } from '../../domain/documents/firmDetails';
 import { FORM_TEMPLATES } from '../../domain/forms/formTemplates';
 import { finalizeFormValues } from '../../domain/forms/formValues';
+import type { Firm } from '../../hooks/useFirm';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import {
   createSignature,
   writeDocuments,
@@ -21,7 +22,6 @@ import { DraftMenu } from '../documents/DraftMenu';
 import { RecipientSection } from '../documents/RecipientSection';
 import { useDocumentForm } from '../documents/useDocumentForm';
 import { MissingFirmDetails } from '../firm/FirmDetailsPrompt';
-import type { Firm } from '../../hooks/useFirm';
 import { FormReading } from './FormReading';
 import { buildFormSchema, omitEmptyFields, type FormEditorValues } from './formSchema';
 import { TemplateField } from './TemplateField';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   FormDateField,
   FormDecimalField,
@@ -6,7 +7,6 @@ import {
   FormTextField,
 } from '../../components';
 import type { FormField } from '../../domain/forms/formTemplates';
-import { useTranslation } from '../../hooks/useTranslation';
 
 export function TemplateField({ field }: { field: FormField }): ReactElement {
   const { t } = useTranslation(['letters', 'documents']);

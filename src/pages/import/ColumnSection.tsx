@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button, FormSection, OptionRow, PickerField, Sheet, Stack, Tabs } from '../../components';
 import type { ListColumn } from '../../domain/import/customerList';
 import {
@@ -8,7 +9,6 @@ import {
   type FieldGroup,
   type ImportField,
 } from '../../domain/import/importFields';
-import { useTranslation } from '../../hooks/useTranslation';
 import { useImportFieldLabels } from './useImportFieldLabels';
 
 interface ColumnSectionProps {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Banner, MenuRow, MenuSection } from '../../components';
 import type { ImportPreview } from '../../domain/import/importProtocol';
 import { joinDetails } from '../../domain/text/joinDetails';
-import { useTranslation } from '../../hooks/useTranslation';
 
 export function ProblemSection({
   problems,

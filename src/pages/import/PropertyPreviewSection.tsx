@@ -1,6 +1,7 @@
 import Home from 'iconsax-react-nativejs/dist/cjs/Home';
 import User from 'iconsax-react-nativejs/dist/cjs/User';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlameIcon, FormGrid, MenuRow, MenuSection, Section } from '../../components';
 import {
   formatAddress,
@@ -16,7 +17,6 @@ import { LAST_WORK_FIELDS } from '../../domain/import/importFields';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
-import { useTranslation } from '../../hooks/useTranslation';
 
 const DATE_FIELDS = ['commissionedOn', ...LAST_WORK_FIELDS] as const;
 

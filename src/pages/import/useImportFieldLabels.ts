@@ -1,10 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import {
   splitImportField,
   type FieldGroup,
   type ImportField,
 } from '../../domain/import/importFields';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
-import { useTranslation } from '../../hooks/useTranslation';
 
 interface ImportFieldLabels {
   getGroupLabel(group: FieldGroup): string;

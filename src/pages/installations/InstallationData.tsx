@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Section, SummaryGrid, Text, useIsNarrow } from '../../components';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
@@ -8,7 +9,6 @@ import { APPLIANCE_FEATURES } from '../../domain/installations/applianceFeatures
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
-import { useTranslation } from '../../hooks/useTranslation';
 import { spacing } from '../../theme';
 import { useInstallationText } from './useInstallationText';
 

@@ -1,5 +1,6 @@
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   FormChoiceField,
   FormDateField,
@@ -14,7 +15,6 @@ import {
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import type { InstallationKind } from '../../domain/entities/installation';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
-import { useTranslation } from '../../hooks/useTranslation';
 import { NEW_CHIMNEY } from '../../services/property/installations';
 import { UnitField } from '../property/UnitField';
 import { ApplianceFields } from './ApplianceFields';

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { buildFormValues, EditorScreen } from '../../components';
+import type { PropertyFile } from '../../database/queries/propertyFile';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import type { InstallationKind } from '../../domain/entities/installation';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import { createInstallation, updateInstallation } from '../../services/property/installations';
 import { DeletedRecordScreen, PropertyFileGate } from '../property/PropertyFileGate';
-import type { PropertyFile } from '../../database/queries/propertyFile';
 import { InstallationFields } from './InstallationFields';
 import { fireplaceSchema, installationSchema } from './installationSchema';
 import { useInstallationText } from './useInstallationText';

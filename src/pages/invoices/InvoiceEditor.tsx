@@ -4,6 +4,7 @@ import Printer from 'iconsax-react-nativejs/dist/cjs/Printer';
 import ReceiptText from 'iconsax-react-nativejs/dist/cjs/ReceiptText';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
@@ -26,7 +27,6 @@ import { calculateTotals } from '../../domain/invoices/invoiceTotals';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import {
   createSignature,
   writeDocuments,

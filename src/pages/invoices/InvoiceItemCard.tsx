@@ -1,8 +1,9 @@
+import Decimal from 'decimal.js';
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import Minus from 'iconsax-react-nativejs/dist/cjs/Minus';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
-import Decimal from 'decimal.js';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   Card,
   FieldPair,
@@ -18,7 +19,6 @@ import {
 } from '../../components';
 import { calculateLineAmount, type InvoiceItem } from '../../domain/invoices/invoiceTotals';
 import { useFormat } from '../../hooks/useFormat';
-import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles, radii, sizes, spacing } from '../../theme';
 import { hasAmount } from './invoiceSchema';
 

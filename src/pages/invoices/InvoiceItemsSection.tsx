@@ -1,12 +1,12 @@
+import { getIn, useFormikContext } from 'formik';
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import Tag from 'iconsax-react-nativejs/dist/cjs/Tag';
-import { getIn, useFormikContext } from 'formik';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, Card, Section, useConfirm } from '../../components';
 import { MAX_INVOICE_ITEMS } from '../../domain/entities/invoice';
 import { addPriceItem } from '../../domain/invoices/invoiceDraft';
 import type { InvoiceItem } from '../../domain/invoices/invoiceTotals';
-import { useTranslation } from '../../hooks/useTranslation';
 import { InvoiceItemCard } from './InvoiceItemCard';
 import { hasAmount, omitBlankLastItem, type InvoiceValues } from './invoiceSchema';
 import { InvoiceTotals } from './InvoiceTotals';

@@ -1,5 +1,6 @@
 import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   FieldFrame,
   FormDateField,
@@ -8,7 +9,6 @@ import {
   SegmentedControl,
   useFieldProps,
 } from '../../components';
-import { useTranslation } from '../../hooks/useTranslation';
 import type { InvoiceValues } from './invoiceSchema';
 import { TaxRateField } from './TaxRateField';
 

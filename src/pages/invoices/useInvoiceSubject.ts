@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import type { Issuer } from '../../domain/documents/parties';
 import { getEffectiveTaxRate, type InvoiceDraft } from '../../domain/invoices/invoiceDraft';
 import { calculateTotals } from '../../domain/invoices/invoiceTotals';
 import { useFormat } from '../../hooks/useFormat';
-import { useTranslation } from '../../hooks/useTranslation';
 
 /** Returns a function that describes a valid draft to its signer: the total, then each item. */
 export function useInvoiceSubject(): (draft: InvoiceDraft, issuer: Issuer) => string[] {

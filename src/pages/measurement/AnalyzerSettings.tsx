@@ -2,11 +2,11 @@ import Bluetooth from 'iconsax-react-nativejs/dist/cjs/Bluetooth';
 import ScanBarcode from 'iconsax-react-nativejs/dist/cjs/ScanBarcode';
 import Speedometer from 'iconsax-react-nativejs/dist/cjs/Speedometer';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button, ChoiceSheet, MenuRow, MenuSection, Sheet, SwitchField } from '../../components';
 import { ANALYZERS } from '../../domain/analyzer/analyzerModels';
 import type { Settings } from '../../domain/settings/settings';
 import { useSettings } from '../../hooks/useSettings';
-import { useTranslation } from '../../hooks/useTranslation';
 import { ANALYZER_OPTIONS } from './analyzer/analyzerOptions';
 import { PairingPanel } from './analyzer/PairingPanel';
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import AddSquare from 'iconsax-react-nativejs/dist/cjs/AddSquare';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   EmptyState,
   FlameIcon,
@@ -17,7 +18,6 @@ import { findPropertyFile } from '../../database/queries/propertyFile';
 import { listAppliances } from '../../domain/measurement/appliances';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useTranslation } from '../../hooks/useTranslation';
 import { AnalyzerButton } from './analyzer/AnalyzerButton';
 import { MeasurementList } from './MeasurementList';
 import { useApplianceText } from './useApplianceText';

@@ -2,6 +2,7 @@ import CloudCross from 'iconsax-react-nativejs/dist/cjs/CloudCross';
 import DocumentDownload from 'iconsax-react-nativejs/dist/cjs/DocumentDownload';
 import Export from 'iconsax-react-nativejs/dist/cjs/Export';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
@@ -18,7 +19,6 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
-import { useTranslation } from '../../hooks/useTranslation';
 import { openDistrictArchive, shareInvoiceJournal } from '../../services/office/exports';
 
 const JOURNAL_PRESETS = ['lastMonth', 'thisMonth', 'lastQuarter', 'thisYear', 'lastYear'] as const;

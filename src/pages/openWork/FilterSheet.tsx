@@ -2,6 +2,7 @@ import Flag from 'iconsax-react-nativejs/dist/cjs/Flag';
 import TaskSquare from 'iconsax-react-nativejs/dist/cjs/TaskSquare';
 import User from 'iconsax-react-nativejs/dist/cjs/User';
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   Button,
   ChoiceField,
@@ -22,7 +23,6 @@ import {
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import { StreetField } from './StreetField';
 import type { WorkFilterProps } from './useWorkFilter';
 

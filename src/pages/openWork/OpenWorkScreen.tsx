@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Screen, SplitView, useSplitSelection } from '../../components';
 import { getAppointmentId, type WorkItem, type WorkKind } from '../../domain/openWork/openWork';
-import { useTranslation } from '../../hooks/useTranslation';
 import { PropertyDetail } from '../property/PropertyDetail';
 import type { PropertyTab } from '../property/PropertyTabs';
 import { useWorkFilter } from './useWorkFilter';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FormGrid, Section } from '../../components';
 import { listPhotos } from '../../database/queries/photos';
 import { INSTALLATION_KINDS } from '../../domain/entities/installation';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
-import { useTranslation } from '../../hooks/useTranslation';
 import { INSTALLATION_ICONS } from '../installations/installationIcons';
 import { PhotoGroup } from './PhotoGroup';
 

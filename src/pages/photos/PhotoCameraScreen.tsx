@@ -2,6 +2,7 @@ import { StackActions, useIsFocused, useNavigation } from '@react-navigation/nat
 import CameraSlash from 'iconsax-react-nativejs/dist/cjs/CameraSlash';
 import Flash from 'iconsax-react-nativejs/dist/cjs/Flash';
 import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   EmptyState,
@@ -17,7 +18,6 @@ import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import type { CameraHandle } from '../../ports/camera';
 import { renderPendingPhotos } from '../../services/photos/photoRendering';
 import { storePhoto, type PhotoTarget } from '../../services/photos/photos';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { Button, Row, Screen, SegmentedControl, StatusPill } from '../../components';
 import { findPhoto, type ListedPhoto } from '../../database/queries/photos';
@@ -9,7 +10,6 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
-import { useTranslation } from '../../hooks/useTranslation';
 import { sizes, spacing } from '../../theme';
 import { DrawingSurface } from '../drawing/DrawingSurface';
 import { DarkTheme, MediaScreen } from '../drawing/MediaScreen';

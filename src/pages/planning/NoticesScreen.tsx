@@ -3,6 +3,7 @@ import Printer from 'iconsax-react-nativejs/dist/cjs/Printer';
 import Send2 from 'iconsax-react-nativejs/dist/cjs/Send2';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   Button,
   EmptyState,
@@ -17,7 +18,6 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import { emailNotices, listNotices, printNoticeCards } from '../../services/planning/notices';
 
 export function NoticesScreen(): ReactElement {

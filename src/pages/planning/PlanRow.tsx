@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { CheckRow, MenuSection } from '../../components';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import type { PlannedStop, SkippedHouse } from '../../domain/planning/streetPlan';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
-import { useTranslation } from '../../hooks/useTranslation';
 import { usePreferredWindowText } from '../calendar/usePreferredWindowText';
 
 interface PlanRowProps {

@@ -1,5 +1,6 @@
 import Signpost from 'iconsax-react-nativejs/dist/cjs/Signpost';
 import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   Banner,
   EmptyState,
@@ -13,7 +14,6 @@ import { useFormDraft } from '../../hooks/useFormDraft';
 import { useLastDefined } from '../../hooks/useLastDefined';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useToday } from '../../hooks/useToday';
-import { useTranslation } from '../../hooks/useTranslation';
 import { requiresAssignment } from '../../services/appointments/appointments';
 import type { FormDraft } from '../../services/drafts/formDraft';
 import { StreetField } from '../openWork/StreetField';

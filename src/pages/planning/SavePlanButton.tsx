@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import CalendarAdd from 'iconsax-react-nativejs/dist/cjs/CalendarAdd';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button, useBusyAction, useToast } from '../../components';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import { addAppointments } from '../../services/appointments/appointmentActions';
 import type { FormDraft } from '../../services/drafts/formDraft';
 import type { AssignedPlan, PlanValues } from './useStreetPlan';

@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ChipChoice, DateField, FormGrid, TimeField } from '../../components';
 import { listActiveUsers } from '../../database/queries/users';
 import { WALKING_ORDERS } from '../../domain/planning/walkingOrder';
@@ -6,7 +7,6 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
-import { useTranslation } from '../../hooks/useTranslation';
 import { listNextWorkdays, type PlanValues } from './useStreetPlan';
 
 const OFFERED_MINUTES = [10, 15, 20, 25, 30, 45, 60];

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   FlameIcon,
   FormChoiceField,
@@ -17,7 +18,6 @@ import { property } from '../../domain/entities/property';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import { PreferredWindowField } from '../calendar/PreferredWindowField';
 
 export const houseSchema = pickSchema(property.fields, [

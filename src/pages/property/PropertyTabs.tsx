@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ErrorBoundary, Tabs } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
-import { useTranslation } from '../../hooks/useTranslation';
 import { DetectorsTab } from '../detectors/DetectorsTab';
 import { EnergyLawTab } from '../energyLaw/EnergyLawTab';
 import { InstallationsTab } from '../installations/InstallationsTab';

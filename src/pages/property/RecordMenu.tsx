@@ -1,6 +1,7 @@
 import More from 'iconsax-react-nativejs/dist/cjs/More';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   IconButton,
   useAction,
@@ -10,7 +11,6 @@ import {
   type Action,
 } from '../../components';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import {
   checkPropertyDeletable,
   deleteFromPropertyFile,

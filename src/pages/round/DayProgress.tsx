@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ListCard, ProgressRail, ProgressRing, Text } from '../../components';
 import {
   findNextStop,
@@ -7,7 +8,6 @@ import {
 } from '../../domain/appointments/calendarEntry';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
-import { useTranslation } from '../../hooks/useTranslation';
 import { useEntryLabels } from '../calendar/useEntryLabels';
 
 const RAIL_STATES = {

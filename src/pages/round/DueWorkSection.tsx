@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection } from '../../components';
 import { findLeadingFireplace } from '../../domain/dueWork/dueInstallations';
 import { RECURRING_TASKS, type RecurringTask } from '../../domain/dueWork/dueWorkFields';
@@ -8,7 +9,6 @@ import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useToday } from '../../hooks/useToday';
-import { useTranslation } from '../../hooks/useTranslation';
 import { IntervalSheet } from './IntervalSheet';
 import { useIntervalText } from './useIntervalText';
 

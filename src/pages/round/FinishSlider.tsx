@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { SlideToConfirm, useBusyAction } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import { finishVisitAsPlanned } from '../../services/visits/visitActions';
 import { useFlatWork } from './useFlatWork';
 import { useNextStop } from './useNextStop';

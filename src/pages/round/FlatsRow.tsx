@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Buildings from 'iconsax-react-nativejs/dist/cjs/Buildings';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
-import { useTranslation } from '../../hooks/useTranslation';
 import { useFlatWork } from './useFlatWork';
 
 /** Shows nothing for a house. */

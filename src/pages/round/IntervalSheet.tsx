@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button, ChoiceField, DateField, Sheet, useAction } from '../../components';
 import type { RecurringTask } from '../../domain/dueWork/dueWorkFields';
 import { suggestIntervalMonths } from '../../domain/dueWork/intervals';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import { updateInstallation } from '../../services/property/installations';
 import { useIntervalText } from './useIntervalText';
 

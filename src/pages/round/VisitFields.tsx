@@ -1,5 +1,6 @@
 import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   ChipChoice,
   FieldFrame,
@@ -16,7 +17,6 @@ import {
 import type { EntityRecord } from '../../domain/entities/registry';
 import { countFailedAttempts } from '../../domain/visits/visitHistory';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
-import { useTranslation } from '../../hooks/useTranslation';
 import { FlatsRow } from './FlatsRow';
 import type { VisitValues } from './visitValues';
 

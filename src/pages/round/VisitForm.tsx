@@ -2,6 +2,7 @@ import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import ReceiptText from 'iconsax-react-nativejs/dist/cjs/ReceiptText';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   Button,
   CheckIcon,
@@ -19,7 +20,6 @@ import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
-import { useTranslation } from '../../hooks/useTranslation';
 import { EmailSheet } from '../documents/EmailSheet';
 import { RecipientSection } from '../documents/RecipientSection';
 import { InvoiceItemsSection } from '../invoices/InvoiceItemsSection';

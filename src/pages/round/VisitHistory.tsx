@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   ListCard,
   Section,
@@ -18,7 +19,6 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import { writeDocuments } from '../../services/documents/documentTransaction';
 import { undoVisit } from '../../services/visits/visitActions';
 import { storeVisitReport } from '../../services/visits/visitDocuments';

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Banner, Icon, Row, Stack, Text, Touchable, useIsNarrow } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
 import type { VisitOutcome } from '../../domain/entities/visit';
 import { countFailedAttempts } from '../../domain/visits/visitHistory';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
-import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles, radii, spacing, TONE_COLORS } from '../../theme';
 import { ENTRY_STYLES } from '../calendar/useEntryLabels';
 import { FlatsRow } from './FlatsRow';

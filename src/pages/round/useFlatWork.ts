@@ -1,7 +1,7 @@
+import { useTranslation } from 'react-i18next';
 import { listFlatWork, type FlatWork } from '../../database/queries/visits';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useToday } from '../../hooks/useToday';
-import { useTranslation } from '../../hooks/useTranslation';
 
 export interface FlatWorkSummary {
   /** Empty for a house. */

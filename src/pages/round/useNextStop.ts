@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { useLayout, useToast } from '../../components';
 import { listCalendarEntries } from '../../database/queries/appointments';
 import { findNextStop } from '../../domain/appointments/calendarEntry';
@@ -8,7 +9,6 @@ import type { EntityRecord } from '../../domain/entities/registry';
 import type { VisitOutcome } from '../../domain/entities/visit';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 
 export interface Stop {
   propertyId: string;

@@ -1,10 +1,10 @@
 import LanguageSquare from 'iconsax-react-nativejs/dist/cjs/LanguageSquare';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ChoiceField, FormSection, Stepper } from '../../components';
 import { DISPLAY_SCALE } from '../../domain/settings/settings';
 import { useFormat } from '../../hooks/useFormat';
 import { useSettings } from '../../hooks/useSettings';
-import { useTranslation } from '../../hooks/useTranslation';
 
 export function DisplaySettings(): ReactElement {
   const { t } = useTranslation('settings');

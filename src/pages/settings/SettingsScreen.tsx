@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Columns, ListCard, Logo, Screen, Text, useIsNarrow } from '../../components';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import { AccountSettings } from '../account/AccountSettings';
 import { FirmSettingsMenu } from '../firm/FirmSettingsMenu';
 import { AnalyzerSettings } from '../measurement/AnalyzerSettings';

@@ -1,6 +1,7 @@
 import Eraser from 'iconsax-react-nativejs/dist/cjs/Eraser';
 import Refresh2 from 'iconsax-react-nativejs/dist/cjs/Refresh2';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -18,7 +19,6 @@ import {
 } from '../../components';
 import type { Point } from '../../domain/drawing/geometry';
 import { buildSignaturePath, isSignature } from '../../domain/drawing/signaturePath';
-import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles, spacing } from '../../theme';
 import { SigningArea } from './SigningArea';
 

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Banner, Button, ButtonRow, useAction } from '../../components';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
-import { useTranslation } from '../../hooks/useTranslation';
 import { dismissFailedEmail } from '../../services/mail/failedEmails';
 import { EmailSheet } from '../documents/EmailSheet';
 import { ChangeCard } from './ChangeCard';

@@ -2,11 +2,11 @@ import Danger from 'iconsax-react-nativejs/dist/cjs/Danger';
 import Timer1 from 'iconsax-react-nativejs/dist/cjs/Timer1';
 import Warning2 from 'iconsax-react-nativejs/dist/cjs/Warning2';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Icon, Row, Text } from '../../components';
 import { listRecordSyncStates } from '../../database/sync/statusQueries';
 import type { RecordReference } from '../../domain/sync/protocol';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useTranslation } from '../../hooks/useTranslation';
 
 const MARK_STYLES = {
   pending: { icon: Timer1, color: 'secondaryText' },

@@ -3,6 +3,7 @@ import Home from 'iconsax-react-nativejs/dist/cjs/Home';
 import Signpost from 'iconsax-react-nativejs/dist/cjs/Signpost';
 import UserTick from 'iconsax-react-nativejs/dist/cjs/UserTick';
 import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import {
   Button,
@@ -14,7 +15,6 @@ import {
   toggleValue,
 } from '../../../components';
 import { MAX_SEARCH_LENGTH } from '../../../database/queries/propertySearch';
-import { useTranslation } from '../../../hooks/useTranslation';
 import { SelectAllHeader } from '../SelectAllHeader';
 import { TransferSheet } from '../TransferSheet';
 import { useWorkloadText } from '../useWorkloadText';

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { usePaging } from '../../../components';
 import {
   listAssignedProperties,
@@ -8,7 +9,6 @@ import { getUserNames } from '../../../database/queries/users';
 import { formatStreetLine } from '../../../domain/addresses/addressFormat';
 import { joinDetails } from '../../../domain/text/joinDetails';
 import { useLocalQuery, useRetainedLocalQuery } from '../../../hooks/useLocalQuery';
-import { useTranslation } from '../../../hooks/useTranslation';
 import type { AssignmentList, AssignmentRow } from './assignmentList';
 
 export function usePropertyList(searchText: string, holderId: string | null): AssignmentList {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components';
 import { listCalendarEntries } from '../../../database/queries/appointments';
 import {
@@ -7,7 +8,6 @@ import {
 } from '../../../domain/appointments/calendarEntry';
 import { getDaySpan } from '../../../domain/appointments/timeSpan';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
-import { useTranslation } from '../../../hooks/useTranslation';
 
 interface OverlapWarningProps {
   date: string;

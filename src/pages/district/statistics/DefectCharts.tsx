@@ -1,5 +1,6 @@
 import Warning2 from 'iconsax-react-nativejs/dist/cjs/Warning2';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   BarChart,
   Card,
@@ -20,7 +21,6 @@ import {
 } from '../../../domain/district/defectStatistics';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRecordLabels } from '../../../hooks/useRecordLabels';
-import { useTranslation } from '../../../hooks/useTranslation';
 
 const STATE_TONES = { fixed: 'good', open: 'warning', overdue: 'bad' } as const;
 

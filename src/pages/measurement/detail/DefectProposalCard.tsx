@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Danger from 'iconsax-react-nativejs/dist/cjs/Danger';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button, ListCard, useBusyAction } from '../../../components';
 import { toLocalDate } from '../../../domain/dates/calendarDate';
 import type { EntityRecord } from '../../../domain/entities/registry';
@@ -11,7 +12,6 @@ import { useFormat } from '../../../hooks/useFormat';
 import { usePropertyRecords } from '../../../hooks/useRecord';
 import { useRecordLabels } from '../../../hooks/useRecordLabels';
 import { useSession } from '../../../hooks/useSession';
-import { useTranslation } from '../../../hooks/useTranslation';
 import { recordProposedDefect } from '../../../services/measurement/measurements';
 
 /** The defect that was recorded for `measurement`, or else the one that it proposes. */

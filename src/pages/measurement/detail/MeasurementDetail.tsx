@@ -3,6 +3,7 @@ import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   Button,
   Columns,
@@ -20,7 +21,6 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useRecord } from '../../../hooks/useRecord';
 import { useRecordLabels } from '../../../hooks/useRecordLabels';
 import { useSession } from '../../../hooks/useSession';
-import { useTranslation } from '../../../hooks/useTranslation';
 import { deleteMeasurement } from '../../../services/measurement/measurements';
 import { useCreateReport } from '../../documents/useCreateReport';
 import { HistoryMenu } from '../../office/HistoryMenu';

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   CheckIcon,
   FieldFrame,
@@ -14,7 +15,6 @@ import {
   type CheckResults,
   type MeasurementType,
 } from '../../../domain/measurement/checkItems';
-import { useTranslation } from '../../../hooks/useTranslation';
 
 interface ChecklistSectionProps {
   type: MeasurementType;

@@ -1,6 +1,7 @@
 import DocumentDownload from 'iconsax-react-nativejs/dist/cjs/DocumentDownload';
 import ScanBarcode from 'iconsax-react-nativejs/dist/cjs/ScanBarcode';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import {
   Card,
@@ -26,7 +27,6 @@ import { resolveLimits } from '../../../domain/measurement/resolveLimits';
 import { joinDetails } from '../../../domain/text/joinDetails';
 import { useRouteParams } from '../../../hooks/useRouteParams';
 import { useSettings } from '../../../hooks/useSettings';
-import { useTranslation } from '../../../hooks/useTranslation';
 import type { FormDraft } from '../../../services/drafts/formDraft';
 import { AnalyzerButton } from '../analyzer/AnalyzerButton';
 import { ImportSheet } from '../analyzer/ImportSheet';

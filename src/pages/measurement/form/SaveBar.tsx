@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Row, Text, Touchable, useIsNarrow, useLayout } from '../../../components';
 import { describeMissingInputs } from '../../../domain/measurement/describeMeasurement';
@@ -7,7 +8,6 @@ import { summarizeValues } from '../../../domain/measurement/formatQuantity';
 import { VERDICT_TONES } from '../../../domain/measurement/verdictTones';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRecordLabels } from '../../../hooks/useRecordLabels';
-import { useTranslation } from '../../../hooks/useTranslation';
 import { radii, spacing, TONE_COLORS, useTheme } from '../../../theme';
 
 interface SaveBarProps {

@@ -1,12 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useBusyAction, useToast } from '../../../components';
 import type { EntryEvaluation } from '../../../domain/measurement/evaluateEntry';
 import type { MeasurementEntry } from '../../../domain/measurement/measurementEntry';
 import { VERDICT_TONES } from '../../../domain/measurement/verdictTones';
 import { useRecordLabels } from '../../../hooks/useRecordLabels';
 import { useSession } from '../../../hooks/useSession';
-import { useTranslation } from '../../../hooks/useTranslation';
 import type { FormDraft } from '../../../services/drafts/formDraft';
 import {
   saveMeasurement,
