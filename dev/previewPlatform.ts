@@ -1,24 +1,27 @@
+import { version } from '../package.json';
 import { appLifecycle } from '../src/infrastructure/appLifecycle';
+import { camera } from '../src/infrastructure/camera';
 import { clock } from '../src/infrastructure/clock';
 import { cryptography } from '../src/infrastructure/cryptography';
 import { deviceInfo } from '../src/infrastructure/deviceInfo';
 import { documentPicker } from '../src/infrastructure/documentPicker';
+import { imageProcessor } from '../src/infrastructure/imageProcessor';
+import { photoLibrary } from '../src/infrastructure/photoLibrary';
+import { ViewCapture } from '../src/infrastructure/ViewCapture';
 import type { Platform } from '../src/ports/platform';
-import { version } from '../package.json';
 import { createPreviewAnalyzerPorts } from './standIns/analyzerPorts';
 import { backgroundTask } from './standIns/backgroundTask';
 import { biometrics } from './standIns/biometrics';
 import { dateTimePicker } from './standIns/dateTimePicker';
 import { fileSystem } from './standIns/fileSystem';
 import { links } from './standIns/links';
-import { mailComposer } from './standIns/mailComposer';
-import { createPreviewMediaPorts } from './standIns/mediaPorts';
 import { http, network } from './standIns/network';
 import { notifications } from './standIns/notifications';
 import { PdfViewer } from './standIns/PdfViewer';
 import { printer } from './standIns/printer';
 import { secureStorage } from './standIns/secureStorage';
-import { sharing } from './standIns/sharing';
+import { mailComposer, sharing } from './standIns/sharing';
+import { SignaturePad } from './standIns/SignaturePad';
 import { sqlite } from './standIns/sqlite';
 
 export function createPreviewPlatform(): Platform {
@@ -27,6 +30,7 @@ export function createPreviewPlatform(): Platform {
     appLifecycle,
     backgroundTask,
     biometrics,
+    camera,
     clock,
     cryptography,
     dateTimePicker,
@@ -35,16 +39,19 @@ export function createPreviewPlatform(): Platform {
     fileSystem,
     haptics: { playTap() {}, playSuccess() {} },
     http,
+    imageProcessor,
     links,
     mailComposer,
-    media: createPreviewMediaPorts(),
     network,
     notifications,
     PdfViewer,
+    photoLibrary,
     printer,
     secureStorage,
     sharing,
+    SignaturePad,
     splashScreen: { hideSplash() {} },
     sqlite,
+    ViewCapture,
   };
 }

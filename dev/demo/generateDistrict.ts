@@ -1,13 +1,16 @@
 import type { RecordBatch } from '../../src/domain/entities/registry';
 import { createDemoContext, type DistrictOptions } from './demoContext';
 import { addAppointments } from './features/appointments';
+import { addDefects } from './features/defects';
+import { addDetectors } from './features/detectors';
 import { addDefectStatistics } from './features/district';
 import { addDocuments } from './features/documents';
-import { addFindings } from './features/findings';
+import { addEnergyLawChecks } from './features/energyLaw';
 import { addMeasurements } from './features/measurement';
-import { addMedia } from './features/media';
+import { addPhotos } from './features/photos';
 import { addProperties } from './features/property';
-import { addVisits } from './features/round';
+import { addSketches } from './features/sketch';
+import { addVisits } from './features/visits';
 import { createRandom } from './random';
 
 // In order: a feature may read the records of those above it.
@@ -15,10 +18,13 @@ const FEATURES = {
   property: addProperties,
   appointments: addAppointments,
   measurement: addMeasurements,
-  findings: addFindings,
-  round: addVisits,
+  detectors: addDetectors,
+  defects: addDefects,
+  energyLaw: addEnergyLawChecks,
+  visits: addVisits,
   documents: addDocuments,
-  media: addMedia,
+  photos: addPhotos,
+  sketch: addSketches,
   district: addDefectStatistics,
 };
 

@@ -3,7 +3,7 @@ import { createUser } from '../../server/auth/users';
 import type { ServerContext } from '../../server/context';
 import { saveFileStream } from '../../server/files/fileStorage';
 import { writeToDistrict } from '../../server/sync/districtWriter';
-import type { AccountUser } from '../../src/domain/accounts/account';
+import type { AccountUser } from '../../src/domain/account/account';
 import { getToday } from '../../src/domain/dates/calendarDate';
 import { ENTITY_NAMES, type RecordBatch } from '../../src/domain/entities/registry';
 import type { UserRole } from '../../src/domain/entities/user';

@@ -1,9 +1,9 @@
-import { createReadStream } from 'node:fs';
-import path from 'node:path';
 import cors from '@fastify/cors';
 import Fastify from 'fastify';
+import { createReadStream } from 'node:fs';
+import path from 'node:path';
 import type { Browser } from 'playwright-core';
-import type { PageMargins } from '../../src/ports/printer';
+import type { PageMargins } from '../../src/ports/documents';
 import { LOOPBACK_HOST } from './ports';
 
 const BODY_LIMIT_BYTES = 100 * 1024 * 1024;

@@ -1,20 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
-import { analyzerControls } from '../standIns/analyzerPorts';
+import { AnalyzerControls } from '../standIns/analyzer/AnalyzerControls';
 import { BackgroundTaskControl } from '../standIns/backgroundTask';
-import { mediaControls } from '../standIns/mediaPorts';
 import { airplaneMode } from '../standIns/network';
 import { NotificationBanners, NotificationControl } from '../standIns/notifications';
+import './shell.css';
 import { StateCheckbox } from './StateCheckbox';
 import { SystemDialog } from './SystemDialog';
-import './shell.css';
 
-const CONTROLS = [
-  NotificationControl,
-  BackgroundTaskControl,
-  ...analyzerControls,
-  ...mediaControls,
-];
+const CONTROLS = [NotificationControl, BackgroundTaskControl, AnalyzerControls];
 
 /** The parts of a phone that surround the app: status bar, notifications and system dialogs. */
 function PreviewShell(): ReactElement {

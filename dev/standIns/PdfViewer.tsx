@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
-import type { PdfViewerProps } from '../../src/ports/pdfViewer';
+import type { PdfViewerProps } from '../../src/ports/documents';
 import { getAddresses } from '../addresses';
 
 type PdfJs = typeof import('unpdf/pdfjs');

@@ -1,7 +1,7 @@
 import { useRef, useState, type PointerEvent, type ReactElement } from 'react';
 import type { Point } from '../../src/domain/drawing/geometry';
 import { buildStrokePath } from '../../src/domain/drawing/strokePath';
-import type { SignaturePadProps } from '../../src/ports/signaturePad';
+import type { SignaturePadProps } from '../../src/ports/drawing';
 
 export function SignaturePad({ inkColor, strokeWidth, onChange }: SignaturePadProps): ReactElement {
   const strokes = useRef<Point[][]>([]);

@@ -1,19 +1,10 @@
-import type { ComponentType } from 'react';
 import { cropImage } from '../../src/infrastructure/cropImage';
-import type { AnalyzerPorts } from '../../src/ports/analyzerPorts';
-import {
-  AnalyzerControls,
-  analyzerFault,
-  analyzerSample,
-  isScannerAllowed,
-} from './analyzer/AnalyzerControls';
+import type { AnalyzerPorts } from '../../src/ports/analyzer';
+import { analyzerFault, analyzerSample, isScannerAllowed } from './analyzer/AnalyzerControls';
 import { buildTestoJson, SAMPLE_CHANNELS } from './analyzer/sampleReadings';
 import { registerSimulatedApps } from './analyzer/simulatedApps';
 import { createSimulatedRadio } from './analyzer/simulatedRadio';
 import { SimulatedViewfinder } from './analyzer/SimulatedViewfinder';
-
-/** Shown in the preview's simulator panel. */
-export const analyzerControls: ComponentType[] = [AnalyzerControls];
 
 export function createPreviewAnalyzerPorts(): AnalyzerPorts {
   const getFault = analyzerFault.getValue;

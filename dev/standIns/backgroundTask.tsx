@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { BackgroundTask } from '../../src/ports/backgroundTask';
+import type { BackgroundTask } from '../../src/ports/device';
 import { createStoredState, usePreviewState } from '../shell/previewState';
 
 const scheduledState = createStoredState('backgroundTaskScheduled', false);

@@ -1,4 +1,4 @@
-import type { Biometrics } from '../../src/ports/biometrics';
+import type { Biometrics } from '../../src/ports/device';
 import { showSystemDialog } from '../shell/SystemDialog';
 
 export const biometrics: Biometrics = {

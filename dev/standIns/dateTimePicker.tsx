@@ -1,6 +1,6 @@
 import moment from 'moment';
 import type { ChangeEvent, ReactElement } from 'react';
-import type { DateTimePicker, DateTimePickerProps } from '../../src/ports/dateTimePicker';
+import type { DateTimePicker, DateTimePickerProps } from '../../src/ports/device';
 
 const INPUT_STYLE = { padding: 12, fontSize: 20, colorScheme: 'light dark' };
 

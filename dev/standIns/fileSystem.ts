@@ -1,5 +1,5 @@
 import { del, get, keys, set } from 'idb-keyval';
-import type { FileSystem } from '../../src/ports/fileSystem';
+import type { FileSystem } from '../../src/ports/storage';
 
 const urisByPath = new Map<string, string>();
 const cacheFileNamesByUri = new Map<string, string>();

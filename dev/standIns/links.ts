@@ -1,5 +1,5 @@
 import { AppError } from '../../src/domain/errors/appError';
-import type { Links } from '../../src/ports/links';
+import type { Links } from '../../src/ports/sharing';
 import { createPreviewState } from '../shell/previewState';
 import { showSystemDialog } from '../shell/SystemDialog';
 

@@ -1,5 +1,5 @@
 import axios from 'axios';
-import type { Printer } from '../../src/ports/printer';
+import type { Printer } from '../../src/ports/documents';
 import { getAddresses } from '../addresses';
 import { showSystemDialog } from '../shell/SystemDialog';
 import { FileLink } from './FileLink';

@@ -1,4 +1,4 @@
-import type { SecureStorage } from '../../src/ports/secureStorage';
+import type { SecureStorage } from '../../src/ports/storage';
 import { SECURE_STORAGE_PREFIX } from '../storageKeys';
 
 export const secureStorage: SecureStorage = {

@@ -1,6 +1,6 @@
 import { AppError } from '../../src/domain/errors/appError';
 import { sqlite as expoSqlite } from '../../src/infrastructure/sqlite';
-import type { Sqlite, SqliteConnection } from '../../src/ports/sqlite';
+import type { Sqlite, SqliteConnection } from '../../src/ports/storage';
 
 declare global {
   interface Window {

@@ -1,4 +1,4 @@
-import type { NewUser } from '../../src/domain/accounts/accountSchemas';
+import type { NewUser } from '../../src/domain/account/accountSchemas';
 import { AppError } from '../../src/domain/errors/appError';
 import { INVITATION_LIFETIME_DAYS } from '../auth/accountCodes';
 import { getUserByEmail } from '../auth/accounts';

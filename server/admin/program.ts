@@ -1,5 +1,5 @@
 import { Command, Option } from 'commander';
-import { PASSWORD_LENGTH } from '../../src/domain/accounts/accountSchemas';
+import { PASSWORD_LENGTH } from '../../src/domain/account/accountSchemas';
 import { USER_ROLES } from '../../src/domain/entities/user';
 import {
   runCreateDistrict,

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { normalizeAccountCode } from '../../src/domain/accounts/accountSchemas';
+import { normalizeAccountCode } from '../../src/domain/account/accountSchemas';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/dates/durations';
 import { AppError } from '../../src/domain/errors/appError';
 import type { DatabaseContext } from '../context';

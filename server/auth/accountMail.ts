@@ -1,4 +1,4 @@
-import type { MailLanguage } from '../../src/domain/accounts/accountSchemas';
+import type { MailLanguage } from '../../src/domain/account/accountSchemas';
 import { INVITATION_LIFETIME_DAYS, RESET_LIFETIME_MINUTES } from './accountCodes';
 
 interface CodeDetails {

@@ -1,5 +1,5 @@
-import type { AccountUser } from '../../src/domain/accounts/account';
-import { emailSchema } from '../../src/domain/accounts/accountSchemas';
+import type { AccountUser } from '../../src/domain/account/account';
+import { emailSchema } from '../../src/domain/account/accountSchemas';
 import { AppError } from '../../src/domain/errors/appError';
 import type { ServerDatabase } from '../database/database';
 import { parseInput } from '../http/validation';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { AccountUser } from '../../src/domain/accounts/account';
+import type { AccountUser } from '../../src/domain/account/account';
 import type { ServerContext } from '../context';
 import { writeToDistrict } from '../sync/districtWriter';
 import { hashNewPassword } from './passwords';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { AccountDevice, DeviceSummary } from '../../src/domain/accounts/account';
-import type { DeviceClaim } from '../../src/domain/accounts/accountSchemas';
+import type { AccountDevice, DeviceSummary } from '../../src/domain/account/account';
+import type { DeviceClaim } from '../../src/domain/account/accountSchemas';
 import { AppError } from '../../src/domain/errors/appError';
 import type { DatabaseContext, ServerContext } from '../context';
 import { signalUser } from '../push/userSignals';

@@ -1,9 +1,9 @@
-import type { AccountUser } from '../../src/domain/accounts/account';
+import type { AccountUser } from '../../src/domain/account/account';
 import {
   newUserSchema,
   type MailLanguage,
   type NewUser,
-} from '../../src/domain/accounts/accountSchemas';
+} from '../../src/domain/account/accountSchemas';
 import { AppError } from '../../src/domain/errors/appError';
 import type { ServerContext } from '../context';
 import { parseInput } from '../http/validation';

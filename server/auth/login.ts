@@ -1,5 +1,5 @@
-import type { LoginResponse } from '../../src/domain/accounts/account';
-import type { CodeRedemption, DeviceClaim, Login } from '../../src/domain/accounts/accountSchemas';
+import type { LoginResponse } from '../../src/domain/account/account';
+import type { CodeRedemption, DeviceClaim, Login } from '../../src/domain/account/accountSchemas';
 import { AppError } from '../../src/domain/errors/appError';
 import type { DatabaseContext, ServerContext } from '../context';
 import { consumeAccountCode } from './accountCodes';

@@ -1,4 +1,4 @@
-import type { PasswordChange } from '../../src/domain/accounts/accountSchemas';
+import type { PasswordChange } from '../../src/domain/account/accountSchemas';
 import { AppError } from '../../src/domain/errors/appError';
 import type { ServerContext } from '../context';
 import { findAccount, getUserByEmail } from './accounts';

@@ -1,5 +1,5 @@
 import argon2 from 'argon2';
-import { newPasswordSchema } from '../../src/domain/accounts/accountSchemas';
+import { newPasswordSchema } from '../../src/domain/account/accountSchemas';
 import type { PasswordCost } from '../context';
 import { parseInput } from '../http/validation';
 

@@ -1,4 +1,4 @@
-import type { CodeRequest } from '../../src/domain/accounts/accountSchemas';
+import type { CodeRequest } from '../../src/domain/account/accountSchemas';
 import type { ServerContext } from '../context';
 import { requireMailer } from '../mail/mailer';
 import { issueAccountCode } from './accountCodes';

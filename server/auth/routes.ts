@@ -6,7 +6,7 @@ import {
   deviceClaimSchema,
   loginSchema,
   passwordChangeSchema,
-} from '../../src/domain/accounts/accountSchemas';
+} from '../../src/domain/account/accountSchemas';
 import type { ServerContext } from '../context';
 import { parseInput } from '../http/validation';
 import { logInWithCode, logInWithPassword } from './login';

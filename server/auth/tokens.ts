@@ -1,4 +1,4 @@
-import type { TokenPair } from '../../src/domain/accounts/account';
+import type { TokenPair } from '../../src/domain/account/account';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/dates/durations';
 import { AppError } from '../../src/domain/errors/appError';
 import type { DatabaseContext } from '../context';

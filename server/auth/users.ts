@@ -1,5 +1,5 @@
-import type { AccountUser } from '../../src/domain/accounts/account';
-import { newUserSchema, type NewUser } from '../../src/domain/accounts/accountSchemas';
+import type { AccountUser } from '../../src/domain/account/account';
+import { newUserSchema, type NewUser } from '../../src/domain/account/accountSchemas';
 import type { UserRole } from '../../src/domain/entities/user';
 import { AppError } from '../../src/domain/errors/appError';
 import type { ServerContext } from '../context';

@@ -2,7 +2,12 @@ import { AppError } from '../../src/domain/errors/appError';
 import type { FileReference } from '../../src/domain/sync/protocol';
 import { listFileKeys } from '../../src/domain/sync/recordValues';
 import type { ServerDatabase } from '../database/database';
-import { canReadRecord, createNotAssignedError, isFormerHolder, type Viewer } from '../sync/access';
+import {
+  canReadRecord,
+  createNotAssignedError,
+  isFormerAssignee,
+  type Viewer,
+} from '../sync/access';
 import { loadHistory } from '../sync/history';
 import { RecordCache } from '../sync/write/recordCache';
 import { getStatePropertyId, isDeleted, type RecordState } from '../sync/write/recordState';
@@ -42,7 +47,7 @@ async function isOrWasReadable(
 ): Promise<boolean> {
   if (canReadRecord(viewer, state)) return true;
   const propertyId = getStatePropertyId(state);
-  return propertyId !== null && isFormerHolder(db, viewer.userId, propertyId);
+  return propertyId !== null && isFormerAssignee(db, viewer.userId, propertyId);
 }
 
 async function isOrWasReferenced(

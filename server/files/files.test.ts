@@ -61,7 +61,7 @@ test("pointing one's own record at a known hash does not give the bytes", async 
   expect((await downloadFile(fixture.colleague, buildUrl(photo))).statusCode).toBe(404);
 });
 
-test('a former holder can still upload, but not download', async () => {
+test('a former assignee can still upload, but not download', async () => {
   await assignProperty('colleague');
   expect((await uploadFile(fixture.employee)).statusCode).toBe(200);
   expect((await downloadFile(fixture.employee)).statusCode).toBe(403);

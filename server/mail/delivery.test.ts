@@ -1,4 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import type { EntityRecord } from '../../src/domain/entities/registry';
+import { describeOutcome } from '../../src/domain/measurement/describeMeasurement';
+import { resolveLimits } from '../../src/domain/measurement/resolveLimits';
+import { startDocumentTasks } from '../../src/services/documents/documentTasks';
+import { createSignature, writeDocuments } from '../../src/services/documents/documentTransaction';
+import { renderPendingPdfs } from '../../src/services/documents/pdfRendering';
+import { issueInvoice } from '../../src/services/invoices/issueInvoice';
+import { canServerSendMail } from '../../src/services/mail/mailServerStatus';
+import { queueDocumentEmail } from '../../src/services/mail/queueEmail';
+import { storeReport } from '../../src/services/reports/storeReport';
 import {
   addCustomer,
   FIRM,
@@ -21,16 +31,6 @@ import {
 import { createTestDevice, type TestDevice } from '../../test/support/testDevice';
 import { startTestServer, type TestServer } from '../../test/support/testServer';
 import { waitUntil } from '../../test/support/waitUntil';
-import type { EntityRecord } from '../../src/domain/entities/registry';
-import { resolveLimits } from '../../src/domain/measurement/resolveLimits';
-import { describeOutcome } from '../../src/domain/measurement/describeMeasurement';
-import { startDocumentTasks } from '../../src/services/documents/documentTasks';
-import { createSignature, writeDocuments } from '../../src/services/documents/documentTransaction';
-import { renderPendingPdfs } from '../../src/services/documents/pdfRendering';
-import { issueInvoice } from '../../src/services/invoicing/issueInvoice';
-import { canServerSendMail } from '../../src/services/mail/mailServerStatus';
-import { queueDocumentEmail } from '../../src/services/mail/queueEmail';
-import { storeReport } from '../../src/services/reports/storeReport';
 import { deliverEmail } from './deliverEmail';
 import { queueNewEmails } from './mailQueue';
 import { MAILS_PER_DISTRICT_AND_HOUR } from './sendOnce';

@@ -70,7 +70,7 @@ export function checkMasterFields(
   if (name) throw new AppError('forbidden', `Only a master may set ${entity}.${name}`);
 }
 
-export async function isFormerHolder(
+export async function isFormerAssignee(
   db: ServerDatabase,
   userId: string,
   recordId: string,

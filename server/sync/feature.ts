@@ -1,9 +1,9 @@
 import { sql, type Migration } from 'kysely';
 import type { ServerFeature } from '../feature';
-import { RECORD_TABLES_SQL } from './migrations/0001-records';
-import { SYNC_TABLES_SQL } from './migrations/0003-sync';
-import { LOST_DELETIONS_SQL } from './migrations/0020-lost-deletions';
-import { CERTIFICATE_VERDICT_SQL } from './migrations/0021-certificate-verdict';
+import { RECORD_TABLES_SQL } from '../migrations/0001-records';
+import { SYNC_TABLES_SQL } from '../migrations/0003-sync';
+import { LOST_DELETIONS_SQL } from '../migrations/0020-lost-deletions';
+import { CERTIFICATE_VERDICT_SQL } from '../migrations/0021-certificate-verdict';
 import { registerSyncRoutes } from './routes';
 
 function createMigration(statements: string): Migration {

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import * as yup from 'yup';
-import { parseServerAddress } from '../../src/domain/accounts/serverAddress';
+import { parseServerAddress } from '../../src/domain/account/serverAddress';
 import { invitationSchema } from '../../src/domain/district/team';
 import { textSchema, uuidSchema } from '../../src/domain/entities/schemas';
 import { revokeDevice } from '../auth/devices';

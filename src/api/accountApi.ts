@@ -1,12 +1,12 @@
 import type { AxiosRequestConfig } from 'axios';
-import type { LoginResponse, TokenPair } from '../domain/accounts/account';
+import type { LoginResponse, TokenPair } from '../domain/account/account';
 import type {
   CodeRedemption,
   CodeRequest,
   DeviceClaim,
   Login,
   PasswordChange,
-} from '../domain/accounts/accountSchemas';
+} from '../domain/account/accountSchemas';
 import { AppError } from '../domain/errors/appError';
 import type { HttpTransport } from '../ports/network';
 import type { ApiClient } from './apiClient';

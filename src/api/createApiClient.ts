@@ -1,5 +1,5 @@
 import type { AxiosRequestConfig } from 'axios';
-import type { TokenPair } from '../domain/accounts/account';
+import type { TokenPair } from '../domain/account/account';
 import { AppError, hasErrorCode } from '../domain/errors/appError';
 import type { HttpTransport } from '../ports/network';
 import { requestTokenRefresh } from './accountApi';

@@ -1,7 +1,7 @@
 import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { strFromU8 } from 'fflate';
 import * as yup from 'yup';
-import { parseServerAddress } from '../domain/accounts/serverAddress';
+import { parseServerAddress } from '../domain/account/serverAddress';
 import { AppError, type ErrorParams } from '../domain/errors/appError';
 import type { HttpTransport } from '../ports/network';
 

@@ -21,7 +21,7 @@ import {
 import { renderWithUi } from '../../test/support/renderWithUi';
 import { installation } from '../domain/entities/installation';
 import { AppError } from '../domain/errors/appError';
-import type { DateTimePickerProps } from '../ports/dateTimePicker';
+import type { DateTimePickerProps } from '../ports/device';
 
 async function pressControl(name: string, role = 'button') {
   await act(async () => fireEvent.press(screen.getByRole(role, { name })));

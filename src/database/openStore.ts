@@ -1,5 +1,5 @@
 import { Kysely } from 'kysely';
-import type { SqliteConnection } from '../ports/sqlite';
+import type { SqliteConnection } from '../ports/storage';
 import { buildCacheSizeSql, CACHE_KILOBYTES } from './cacheSize';
 import { columnDecoderPlugin } from './columnCodec';
 import { migrateDatabase } from './migrations/migrate';

@@ -10,7 +10,7 @@ import {
   type OperationNode,
   type RootOperationNode,
 } from 'kysely';
-import type { SqliteConnection, SqlValue } from '../ports/sqlite';
+import type { SqliteConnection, SqlValue } from '../ports/storage';
 import type { TableName } from './schema';
 
 type ChangeListener = (tables: TableName[]) => void;

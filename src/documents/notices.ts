@@ -45,7 +45,7 @@ interface NoticeText {
 }
 
 export function buildNoticeText(language: DocumentLanguage, notice: Notice): NoticeText {
-  const t = i18n.getFixedT(language, 'round');
+  const t = i18n.getFixedT(language, 'planning');
   const { formatWeekday, formatDate, formatTimeRange, getTaskLabel } = getLocale(language);
   const { start, end, tasks } = notice.appointment;
   const time = t('notices.time', {

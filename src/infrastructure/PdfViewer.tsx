@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Pdf from 'react-native-pdf';
-import type { PdfViewerProps } from '../ports/pdfViewer';
+import type { PdfViewerProps } from '../ports/documents';
 
 const FIT_WIDTH = 0;
 

@@ -1,7 +1,7 @@
 import { Camera, CameraView } from 'expo-camera';
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { ViewfinderProps } from '../ports/analyzerPorts';
+import type { ViewfinderProps } from '../ports/analyzer';
 
 export async function requestCameraPermission(): Promise<boolean> {
   return (await Camera.requestCameraPermissionsAsync()).granted;

@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import SignatureView, { type SignatureViewRef } from 'react-native-signature-canvas';
 import type { Point } from '../domain/drawing/geometry';
-import type { SignaturePadProps } from '../ports/signaturePad';
+import type { SignaturePadProps } from '../ports/drawing';
 
 const WEB_STYLE = `
   .m-signature-pad, .m-signature-pad--body, .m-signature-pad--body canvas {

@@ -2,7 +2,7 @@ import { toUint8Array } from 'js-base64';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { Image, PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
-import type { ViewCaptureProps } from '../ports/viewCapture';
+import type { ViewCaptureProps } from '../ports/drawing';
 
 const JPEG_QUALITY = 0.85;
 

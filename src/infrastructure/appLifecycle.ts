@@ -1,5 +1,5 @@
 import { AppState, type AppStateStatus } from 'react-native';
-import type { AppLifecycle } from '../ports/appLifecycle';
+import type { AppLifecycle } from '../ports/device';
 
 // iOS is `inactive` under Face ID and permission prompts, although the user has not left the app.
 function isForegroundState(state: AppStateStatus): boolean {

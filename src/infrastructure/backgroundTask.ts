@@ -1,6 +1,6 @@
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
-import type { BackgroundTask } from '../ports/backgroundTask';
+import type { BackgroundTask } from '../ports/device';
 
 const TASK_NAME = 'background-sync';
 const MINIMUM_INTERVAL_MINUTES = 15;

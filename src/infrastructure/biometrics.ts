@@ -1,5 +1,5 @@
 import { authenticateAsync, hasHardwareAsync, isEnrolledAsync } from 'expo-local-authentication';
-import type { Biometrics } from '../ports/biometrics';
+import type { Biometrics } from '../ports/device';
 
 export const biometrics: Biometrics = {
   isAvailable: async () => (await hasHardwareAsync()) && isEnrolledAsync(),

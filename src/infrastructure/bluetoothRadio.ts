@@ -1,7 +1,7 @@
 import { toUint8Array } from 'js-base64';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { BleManager, State } from 'react-native-ble-plx';
-import type { BluetoothAccess, BluetoothRadio } from '../ports/analyzerPorts';
+import type { BluetoothAccess, BluetoothRadio } from '../ports/analyzer';
 
 const ANDROID_12_API_LEVEL = 31;
 

@@ -1,7 +1,7 @@
-import { Camera as ExpoCamera, CameraView } from 'expo-camera';
+import { CameraView, Camera as ExpoCamera } from 'expo-camera';
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Camera, CameraPreviewProps } from '../ports/camera';
+import type { Camera, CameraPreviewProps } from '../ports/photos';
 import { requestCameraPermission } from './QrViewfinder';
 
 const JPEG_QUALITY = 0.85;

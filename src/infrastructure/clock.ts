@@ -1,3 +1,3 @@
-import type { Clock } from '../ports/clock';
+import type { Clock } from '../ports/device';
 
 export const clock: Clock = { getNow: () => new Date() };

@@ -1,5 +1,5 @@
 import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
-import type { Cryptography } from '../ports/cryptography';
+import type { Cryptography } from '../ports/storage';
 
 export const cryptography: Cryptography = {
   createUuid: () => randomUUID(),

@@ -1,7 +1,7 @@
 import NativePicker from '@react-native-community/datetimepicker';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { Platform } from 'react-native';
-import type { DateTimePicker, DateTimePickerProps } from '../ports/dateTimePicker';
+import type { DateTimePicker, DateTimePickerProps } from '../ports/device';
 
 const MONDAY = 1;
 

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type { DocumentPicker } from '../ports/documentPicker';
+import type { DocumentPicker } from '../ports/documents';
 
 export const documentPicker: DocumentPicker = {
   async pickDocument(mediaTypes) {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
-import type { FileSystem } from '../ports/fileSystem';
+import type { FileSystem } from '../ports/storage';
 
 // Path separators, and characters that mail clients or Android's URI parser reject.
 const UNSAFE_NAME_CHARACTERS = /[^\p{L}\p{N} ._()+,-]/gu;

@@ -1,10 +1,10 @@
 import {
-  ImpactFeedbackStyle,
-  NotificationFeedbackType,
   impactAsync,
+  ImpactFeedbackStyle,
   notificationAsync,
+  NotificationFeedbackType,
 } from 'expo-haptics';
-import type { Haptics } from '../ports/haptics';
+import type { Haptics } from '../ports/device';
 
 // Many tablets have no vibration motor.
 function ignoreFailure(): void {}

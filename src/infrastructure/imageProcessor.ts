@@ -1,7 +1,7 @@
 import { FlipType, ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import { scaleToLongSide } from '../domain/drawing/geometry';
 import { AppError } from '../domain/errors/appError';
-import type { ImageProcessor } from '../ports/imageProcessor';
+import type { ImageProcessor } from '../ports/photos';
 
 const JPEG_QUALITY = 0.8;
 

@@ -1,6 +1,6 @@
 import { addEventListener, openSettings, openURL } from 'expo-linking';
 import { AppError } from '../domain/errors/appError';
-import type { Links } from '../ports/links';
+import type { Links } from '../ports/sharing';
 
 export const links: Links = {
   // `canOpenURL` is false for every scheme that the app has not declared, so it is not asked.

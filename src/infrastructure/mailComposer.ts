@@ -1,5 +1,5 @@
-import { MailComposerStatus, composeAsync, isAvailableAsync } from 'expo-mail-composer';
-import type { MailComposer } from '../ports/mailComposer';
+import { composeAsync, isAvailableAsync, MailComposerStatus } from 'expo-mail-composer';
+import type { MailComposer } from '../ports/sharing';
 
 export const mailComposer: MailComposer = {
   isAvailable: () => isAvailableAsync(),

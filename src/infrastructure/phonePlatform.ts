@@ -1,27 +1,34 @@
 import { getAdapter } from 'axios';
+import type { AnalyzerPorts } from '../ports/analyzer';
 import type { Platform } from '../ports/platform';
-import { createAnalyzerPorts } from './analyzerPorts';
 import { appLifecycle } from './appLifecycle';
 import { backgroundTask } from './backgroundTask';
 import { biometrics } from './biometrics';
+import { createBluetoothRadio } from './bluetoothRadio';
+import { camera } from './camera';
 import { clock } from './clock';
+import { cropImage } from './cropImage';
 import { cryptography } from './cryptography';
 import { dateTimePicker } from './dateTimePicker';
 import { deviceInfo } from './deviceInfo';
 import { documentPicker } from './documentPicker';
 import { fileSystem } from './fileSystem';
 import { haptics } from './haptics';
+import { imageProcessor } from './imageProcessor';
 import { links } from './links';
 import { mailComposer } from './mailComposer';
-import { createMediaPorts } from './mediaPorts';
 import { network } from './network';
 import { createNotifications } from './notifications';
 import { PdfViewer } from './PdfViewer';
+import { photoLibrary } from './photoLibrary';
 import { printer } from './printer';
+import { QrViewfinder, requestCameraPermission } from './QrViewfinder';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
+import { SignaturePad } from './SignaturePad';
 import { createSplashScreen } from './splashScreen';
 import { sqlite } from './sqlite';
+import { ViewCapture } from './ViewCapture';
 
 export function createPhonePlatform(defaultServerUrl: string): Platform {
   return {
@@ -29,6 +36,7 @@ export function createPhonePlatform(defaultServerUrl: string): Platform {
     appLifecycle,
     backgroundTask,
     biometrics,
+    camera,
     clock,
     cryptography,
     dateTimePicker,
@@ -41,16 +49,30 @@ export function createPhonePlatform(defaultServerUrl: string): Platform {
       defaultServerUrl,
       adapter: (config) => getAdapter('xhr')(config),
     },
+    imageProcessor,
     links,
     mailComposer,
-    media: createMediaPorts(),
     network,
     notifications: createNotifications(),
     PdfViewer,
+    photoLibrary,
     printer,
     secureStorage,
     sharing,
+    SignaturePad,
     splashScreen: createSplashScreen(),
     sqlite,
+    ViewCapture,
+  };
+}
+
+function createAnalyzerPorts(): AnalyzerPorts {
+  return {
+    bluetooth: createBluetoothRadio(),
+    qrScanner: {
+      requestPermission: requestCameraPermission,
+      Viewfinder: QrViewfinder,
+      cropImage,
+    },
   };
 }

@@ -2,7 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { Camera, CameraView } from 'expo-camera';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { createRef } from 'react';
-import type { CameraHandle } from '../ports/camera';
+import type { CameraHandle } from '../ports/photos';
 import { camera } from './camera';
 import { photoLibrary } from './photoLibrary';
 

@@ -5,7 +5,7 @@ import {
   type ImagePickerAsset,
 } from 'expo-image-picker';
 import moment from 'moment';
-import type { PhotoLibrary, PhotoSource } from '../ports/photoLibrary';
+import type { PhotoLibrary, PhotoSource } from '../ports/photos';
 
 const MAX_SELECTION_COUNT = 20;
 

@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync, type FilePrintOptions } from 'expo-print';
 import { Platform } from 'react-native';
-import type { PageMargins, Printer } from '../ports/printer';
+import type { PageMargins, Printer } from '../ports/documents';
 
 const A4_IN_POINTS = { width: 595, height: 842 };
 const POINTS_PER_MILLIMETRE = 72 / 25.4;

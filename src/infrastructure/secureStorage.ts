@@ -1,5 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
-import type { SecureStorage } from '../ports/secureStorage';
+import type { SecureStorage } from '../ports/storage';
 
 // The background task reads while the device is locked. A backup must not carry a device's
 // identity, and with it its invoice numbers, to a second device.

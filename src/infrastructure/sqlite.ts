@@ -1,5 +1,5 @@
 import { openDatabaseAsync } from 'expo-sqlite';
-import type { Sqlite, SqlValue } from '../ports/sqlite';
+import type { Sqlite, SqlValue } from '../ports/storage';
 
 export const sqlite: Sqlite = {
   async openDatabase(name) {

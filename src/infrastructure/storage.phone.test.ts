@@ -1,7 +1,7 @@
 import { digest } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
 import { openDatabaseAsync } from 'expo-sqlite';
-import type { SqliteConnection } from '../ports/sqlite';
+import type { SqliteConnection } from '../ports/storage';
 import { cryptography } from './cryptography';
 import { secureStorage } from './secureStorage';
 import { sqlite } from './sqlite';

@@ -24,3 +24,13 @@ export interface Notifications {
    */
   subscribe(listener: (data: NotificationData) => void): Unsubscribe;
 }
+
+export interface PushEvent {
+  type: 'appointmentChanged';
+  appointmentId: string;
+}
+
+export interface PushChannel {
+  subscribe(handler: (event: PushEvent) => void): void;
+  unsubscribe(): void;
+}

@@ -1,25 +1,21 @@
-import type { AnalyzerPorts } from './analyzerPorts';
-import type { AppLifecycle } from './appLifecycle';
-import type { BackgroundTask } from './backgroundTask';
-import type { Biometrics } from './biometrics';
-import type { Clock } from './clock';
-import type { Cryptography } from './cryptography';
-import type { DateTimePicker } from './dateTimePicker';
-import type { DeviceInfo } from './deviceInfo';
-import type { DocumentPicker } from './documentPicker';
-import type { FileSystem } from './fileSystem';
-import type { Haptics } from './haptics';
-import type { Links } from './links';
-import type { MailComposer } from './mailComposer';
-import type { MediaPorts } from './mediaPorts';
+import type { AnalyzerPorts } from './analyzer';
+import type {
+  AppLifecycle,
+  BackgroundTask,
+  Biometrics,
+  Clock,
+  DateTimePicker,
+  DeviceInfo,
+  Haptics,
+  SplashScreen,
+} from './device';
+import type { DocumentPicker, PdfViewer, Printer } from './documents';
+import type { SignaturePad, ViewCapture } from './drawing';
 import type { HttpTransport, Network } from './network';
 import type { Notifications } from './notifications';
-import type { PdfViewer } from './pdfViewer';
-import type { Printer } from './printer';
-import type { SecureStorage } from './secureStorage';
-import type { Sharing } from './sharing';
-import type { SplashScreen } from './splashScreen';
-import type { Sqlite } from './sqlite';
+import type { Camera, ImageProcessor, PhotoLibrary } from './photos';
+import type { Links, MailComposer, Sharing } from './sharing';
+import type { Cryptography, FileSystem, SecureStorage, Sqlite } from './storage';
 
 /** Everything that the app needs from the device. An entry point builds it and hands it in. */
 export interface Platform {
@@ -27,6 +23,7 @@ export interface Platform {
   appLifecycle: AppLifecycle;
   backgroundTask: BackgroundTask;
   biometrics: Biometrics;
+  camera: Camera;
   clock: Clock;
   cryptography: Cryptography;
   dateTimePicker: DateTimePicker;
@@ -35,15 +32,18 @@ export interface Platform {
   fileSystem: FileSystem;
   haptics: Haptics;
   http: HttpTransport;
+  imageProcessor: ImageProcessor;
   links: Links;
   mailComposer: MailComposer;
-  media: MediaPorts;
   network: Network;
   notifications: Notifications;
   PdfViewer: PdfViewer;
+  photoLibrary: PhotoLibrary;
   printer: Printer;
   secureStorage: SecureStorage;
   sharing: Sharing;
+  SignaturePad: SignaturePad;
   splashScreen: SplashScreen;
   sqlite: Sqlite;
+  ViewCapture: ViewCapture;
 }

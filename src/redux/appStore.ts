@@ -1,6 +1,6 @@
 import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
 import { DEFAULT_SETTINGS, type Settings } from '../domain/settings/settings';
-import type { SecureStorage } from '../ports/secureStorage';
+import type { SecureStorage } from '../ports/storage';
 import type { Unsubscribe } from '../ports/subscription';
 import type { SessionManager, SessionState } from '../services/session/sessionManager';
 import { loadSettings, saveSettings } from '../services/settings/settingsStorage';

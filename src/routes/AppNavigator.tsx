@@ -1,40 +1,13 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { useMemo } from 'react';
 import { ErrorBoundary, useReportScreenTransition } from '../components';
-import { accountScreens } from './features/account';
-import { calendarScreens } from './features/calendar';
-import { districtScreens } from './features/district';
-import { documentsScreens } from './features/documents';
-import { findingsScreens } from './features/findings';
-import { importerScreens } from './features/importer';
-import { measurementScreens } from './features/measurement';
-import { mediaScreens } from './features/media';
-import { officeScreens } from './features/office';
-import { propertyScreens } from './features/property';
-import { roundScreens } from './features/round';
-import { syncScreens } from './features/sync';
+import { useTheme } from '../theme';
 import type { StackParams } from './params';
-import { useNavigationTheme } from './tabBar/useNavigationTheme';
-import { TabNavigator } from './TabNavigator';
+import { SCREENS } from './screens';
 
 const Stack = createNativeStackNavigator<StackParams>();
-
-const SCREENS: Partial<Record<keyof StackParams, ComponentType>> = {
-  Tabs: TabNavigator,
-  ...accountScreens,
-  ...calendarScreens,
-  ...districtScreens,
-  ...documentsScreens,
-  ...findingsScreens,
-  ...importerScreens,
-  ...measurementScreens,
-  ...mediaScreens,
-  ...officeScreens,
-  ...propertyScreens,
-  ...roundScreens,
-  ...syncScreens,
-};
 
 export function AppNavigator(): ReactElement {
   const reportTransition = useReportScreenTransition();
@@ -51,5 +24,25 @@ export function AppNavigator(): ReactElement {
         ))}
       </Stack.Navigator>
     </NavigationContainer>
+  );
+}
+
+/** Colours what the navigators draw between and behind screens. */
+function useNavigationTheme(): Theme {
+  const { colors, isDark } = useTheme();
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: {
+        primary: colors.accent,
+        background: colors.page,
+        card: colors.card,
+        text: colors.text,
+        border: colors.hairline,
+        notification: colors.accent,
+      },
+    }),
+    [colors, isDark],
   );
 }

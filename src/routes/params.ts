@@ -1,17 +1,16 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { Street } from '../domain/addresses/street';
+import type { DetectorResult } from '../domain/entities/detectorLog';
+import type { DocumentReference } from '../domain/entities/email';
+import type { EnergyLawItem } from '../domain/entities/energyLawCheck';
+import type { InstallationKind } from '../domain/entities/installation';
+import type { EntityName } from '../domain/entities/registry';
+import type { VisitOutcome } from '../domain/entities/visit';
+import type { FormTemplateName } from '../domain/forms/formTemplates';
+import type { MeasurementType } from '../domain/measurement/checkItems';
 import type { CalendarTabParams } from '../pages/calendar/CalendarScreen';
-import type { AccountParams } from './features/account';
-import type { CalendarParams } from './features/calendar';
-import type { DistrictParams } from './features/district';
-import type { DocumentsParams } from './features/documents';
-import type { FindingsParams } from './features/findings';
-import type { ImporterParams } from './features/importer';
-import type { MeasurementParams } from './features/measurement';
-import type { MediaParams } from './features/media';
-import type { OfficeParams } from './features/office';
-import type { PropertyParams } from './features/property';
-import type { RoundParams } from './features/round';
-import type { SyncParams } from './features/sync';
+import type { PropertyTab } from '../pages/property/PropertyTabs';
+import type { PhotoTarget } from '../services/photos/photos';
 
 export type TabParams = {
   Calendar: CalendarTabParams | undefined;
@@ -21,18 +20,86 @@ export type TabParams = {
   Settings: undefined;
 };
 
-export type StackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AccountParams &
-  CalendarParams &
-  DistrictParams &
-  DocumentsParams &
-  FindingsParams &
-  ImporterParams &
-  MeasurementParams &
-  MediaParams &
-  OfficeParams &
-  PropertyParams &
-  RoundParams &
-  SyncParams;
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  ChangePassword: undefined;
+
+  AppointmentEditor: {
+    appointmentId?: string;
+    propertyId?: string;
+    date?: string;
+    userId?: string;
+  };
+
+  Team: undefined;
+  TeamMember: { userId: string };
+  Invitation: undefined;
+  Assignment: undefined;
+  HandOver: { date?: string; userId?: string };
+  DefectStatistics: undefined;
+
+  InvoiceEditor: { propertyId: string; invoiceId?: string; appointmentId?: string };
+  FormEditor: {
+    propertyId: string;
+    template: FormTemplateName;
+    formDocId?: string;
+    appointmentId?: string;
+  };
+  DocumentViewer: DocumentReference & { opensEmail?: boolean };
+  CashTakings: undefined;
+  FirmSettings: undefined;
+  MeasurementLimits: undefined;
+  PriceList: undefined;
+  PriceItemEditor: { priceItemId?: string };
+
+  DetectorEditor: { propertyId: string; detectorId?: string; unitId?: string };
+  DetectorLogEditor: {
+    propertyId: string;
+    detectorId: string;
+    logId?: string;
+    result?: DetectorResult;
+  };
+  DefectEditor: { propertyId: string; defectId?: string; installationId?: string };
+  EnergyLawEditor: { propertyId: string; item: EnergyLawItem };
+
+  Import: undefined;
+
+  Measurement: {
+    propertyId: string;
+    installationId?: string;
+    /** The measurement to correct. */
+    measurementId?: string;
+    appointmentId?: string;
+    type?: MeasurementType;
+    startsImport?: boolean;
+  };
+  MeasurementDetail: { measurementId: string };
+
+  PhotoCamera: PhotoTarget;
+  PhotoViewer: { photoId: string };
+  PhotoEditor: { photoId: string };
+  RoofSketch: { propertyId: string };
+
+  OfficeKeys: undefined;
+  CalendarFeed: undefined;
+  Exports: undefined;
+  RecordHistory: { entity: EntityName; recordId: string };
+
+  Property: { propertyId: string; appointmentId?: string; tab?: PropertyTab };
+  PropertyEditor: { propertyId?: string };
+  AddressDetail: { propertyId: string; contactId?: string };
+  NewContact: { propertyId: string; unitId?: string };
+  UnitEditor: { propertyId: string; unitId?: string };
+  Installation: { installationId: string };
+  InstallationEditor: { propertyId: string; installationId?: string; kind?: InstallationKind };
+
+  Visit: { propertyId: string; appointmentId: string; outcome: VisitOutcome };
+  Flats: { propertyId: string; appointmentId: string };
+  PlanStreet: { street?: Street | null; userId?: string | null };
+  Notices: { appointmentIds: string[] };
+
+  Sync: undefined;
+};
 
 // Types `useNavigation` in the pages, which cannot import from this layer.
 declare global {

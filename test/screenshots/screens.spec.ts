@@ -1,3 +1,4 @@
+import type { JourneyDistrict } from '../journeys/support';
 import { expect, test } from '../journeys/support';
 import { ROUTE_CASES } from '../phone/routeCases';
 import { emptyScenes } from './scenes/empty';
@@ -8,7 +9,6 @@ import { signedOutScenes } from './scenes/signedOut';
 import { syncScenes } from './scenes/sync';
 import { tabScenes } from './scenes/tabs';
 import { addRecords } from './support/addRecords';
-import { deleteDocuments } from './support/deleteDocuments';
 import { hasSelectedScene, listSceneNames, runTour } from './support/runTour';
 
 const DISPLAYS = [
@@ -51,5 +51,12 @@ for (const { title, user, scenes } of GROUPS.filter((group) => hasSelectedScene(
         expect(await runTour(tour, scenes)).toEqual([]);
       });
     }
+  });
+}
+
+/** A generated district has documents of its own, even without a property. */
+function deleteDocuments({ batch, write }: JourneyDistrict): Promise<void> {
+  return write(async (writer) => {
+    for (const { id } of batch.document!) await writer.deleteRecord('document', id);
   });
 }

@@ -5,8 +5,8 @@ import type { EntityName } from '../../src/domain/entities/registry';
 import { listEntries, listFieldVersions, type FieldVersion, type ServerState } from './serverState';
 import type { SimulatedDevice } from './simulatedDevice';
 
-const PARKED: QueueStatus[] = ['refused', 'superseded'];
-const UNSENT: QueueStatus[] = ['waiting', 'failed', ...PARKED];
+const REFUSED: QueueStatus[] = ['refused', 'superseded'];
+const UNSENT: QueueStatus[] = ['waiting', 'failed', ...REFUSED];
 
 /** A write that a device committed. It puts a unique marker into `field`. */
 interface SavedWrite {
@@ -68,7 +68,7 @@ export class ChangeLedger {
 
   /** Runs a user's action, and waives what only this device held and the action discards. */
   async trackUserAction(device: SimulatedDevice, action: () => Promise<unknown>): Promise<void> {
-    const parked = await listQueue(device, PARKED);
+    const refused = await listQueue(device, REFUSED);
     const heldWrites = await this.listHeldLostWrites(device);
     await action();
     const stillHeldWrites = await this.listHeldLostWrites(device);
@@ -77,7 +77,7 @@ export class ChangeLedger {
     }
     const remaining = await listQueue(device, UNSENT);
     const remainingPayloads = remaining.map(({ payload }) => payload);
-    for (const { id, op, recordId, payload } of parked) {
+    for (const { id, op, recordId, payload } of refused) {
       if (remaining.some((operation) => operation.id === id)) continue;
       this.writes
         .filter(({ marker }) => hasMarker(payload, marker) && !hasMarker(remainingPayloads, marker))
@@ -105,16 +105,16 @@ export class ChangeLedger {
   }
 
   async checkChanges(state: ServerState, devices: SimulatedDevice[]): Promise<void> {
-    const parked = (await Promise.all(devices.map((device) => listQueue(device, PARKED)))).flat();
-    const parkedPayloads = parked.map(({ payload }) => payload);
+    const refused = (await Promise.all(devices.map((device) => listQueue(device, REFUSED)))).flat();
+    const refusedPayloads = refused.map(({ payload }) => payload);
     for (const write of this.writes) {
       const label = `${write.device.name}'s ${write.marker} in ${write.entity} ${write.recordId}`;
       assert(
         isApplied(state, write) ||
-          hasMarker(parkedPayloads, write.marker) ||
+          hasMarker(refusedPayloads, write.marker) ||
           this.waivedWrites.has(write) ||
           this.wasSuperseded(state, write),
-        `Lost: ${label} is neither applied nor parked`,
+        `Lost: ${label} is neither applied nor refused`,
       );
       assert(!this.isDuplicated(state, write), `Duplicated: ${label} was applied more than once`);
       assert(!this.isSilentOverwrite(state, write), `Unreported conflict: ${label}`);
@@ -127,8 +127,8 @@ export class ChangeLedger {
           entries.some(
             ({ action, recovery }) => action === 'delete' || (action === 'create' && recovery),
           ) ||
-          parked.some((operation) => operation.op === 'delete' && operation.recordId === recordId),
-        `Lost: ${device.name}'s deletion of ${recordId} is neither applied nor parked`,
+          refused.some((operation) => operation.op === 'delete' && operation.recordId === recordId),
+        `Lost: ${device.name}'s deletion of ${recordId} is neither applied nor refused`,
       );
     }
   }

@@ -22,17 +22,17 @@ export function checkResponse(
   }
 }
 
-/** The device holds exactly what its user may see, besides new records that are parked. */
+/** The device holds exactly what its user may see, besides new records that are refused. */
 export async function checkConvergence({ name, app }: SimulatedDevice, recordsById: RecordsById) {
   const { db } = app.store;
   const waiting = await listOperations(db, ['waiting', 'failed'], 1);
   assert(waiting.length === 0, `Stuck: ${name} still has an operation on ${waiting[0]?.recordId}`);
-  const parkedIds = (await listOperations(db, ['refused'], 1000)).map(({ recordId }) => recordId);
+  const refusedIds = (await listOperations(db, ['refused'], 1000)).map(({ recordId }) => recordId);
   const deviceRowsById = new Map<string, string>();
   for (const entity of ENTITY_NAMES) {
     for (const row of await db.selectFrom(entity).selectAll().execute()) {
-      const isParked = row.version === 0 && parkedIds.includes(row.id);
-      if (!isParked) deviceRowsById.set(row.id, serializeRow(row));
+      const isRefused = row.version === 0 && refusedIds.includes(row.id);
+      if (!isRefused) deviceRowsById.set(row.id, serializeRow(row));
     }
   }
   for (const id of new Set([...recordsById.keys(), ...deviceRowsById.keys()])) {
@@ -59,8 +59,8 @@ export function checkServerConsistency(recordsById: RecordsById): void {
     }
     if (entity !== 'appointment' || row.status !== 'planned') continue;
     const isMaster = recordsById.get(row.userId as string)!.row.role === 'master';
-    const isHolder = recordsById.get(row.propertyId as string)!.row.assignedUserId === row.userId;
-    assert(isMaster || isHolder, `Misassigned: appointment ${row.id} is on another's property`);
+    const isAssignee = recordsById.get(row.propertyId as string)!.row.assignedUserId === row.userId;
+    assert(isMaster || isAssignee, `Misassigned: appointment ${row.id} is on another's property`);
   }
 }
 
@@ -76,10 +76,10 @@ export async function checkFiles(
 ): Promise<void> {
   const hasRestored = filesAtRestore !== undefined;
   const uploads = await listUploads(app.store.db, ['waiting', 'failed', 'refused'], 1000);
-  const parked = await listOperations(app.store.db, ['refused'], 1000);
+  const refused = await listOperations(app.store.db, ['refused'], 1000);
   for (const { operationSequence, errorCode, recordId } of uploads) {
-    const isBehindParked = parked.some(({ sequence }) => sequence === operationSequence);
-    const isExplained = isBehindParked || (hasRestored && errorCode !== null);
+    const isBehindRefused = refused.some(({ sequence }) => sequence === operationSequence);
+    const isExplained = isBehindRefused || (hasRestored && errorCode !== null);
     assert(isExplained, `Stuck: ${name} still has an upload for ${recordId}`);
   }
 

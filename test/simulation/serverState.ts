@@ -1,7 +1,7 @@
 import type { ServerContext } from '../../server/context';
 import { buildColumnSql } from '../../server/sync/recordQueries';
+import type { AccountUser } from '../../src/domain/account/account';
 import { ENTITY_NAMES, type EntityName } from '../../src/domain/entities/registry';
-import type { AccountUser } from '../../src/domain/accounts/account';
 import type { UntypedValues } from '../../src/domain/entities/validation';
 import { listColumnNames } from '../../src/domain/sync/recordValues';
 

@@ -1,9 +1,9 @@
 import { v4 as createUuid } from 'uuid';
 import type { Random } from '../../dev/demo/random';
 import { requestLogin } from '../../src/api/accountApi';
-import type { LoginResponse } from '../../src/domain/accounts/account';
+import type { LoginResponse } from '../../src/domain/account/account';
 import { AppError } from '../../src/domain/errors/appError';
-import type { SqliteConnection } from '../../src/ports/sqlite';
+import type { SqliteConnection } from '../../src/ports/storage';
 import { loadStoredSession } from '../../src/services/session/sessionStorage';
 import { TEST_PASSWORD } from '../support/testAccounts';
 import { createTestDevice, type TestDevice } from '../support/testDevice';

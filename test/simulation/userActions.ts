@@ -1,6 +1,6 @@
 import type { Random } from '../../dev/demo/random';
 import type { UntypedRecord } from '../../src/database/sync/recordRows';
-import { requeueOperation } from '../../src/database/sync/parkedOperations';
+import { requeueOperation } from '../../src/database/sync/refusedOperations';
 import { listConflicts, listOperations } from '../../src/database/sync/statusQueries';
 import { deriveRecordId } from '../../src/domain/entities/recordId';
 import type { EntityName } from '../../src/domain/entities/registry';
@@ -38,7 +38,7 @@ const ACTION_WEIGHTS = {
   reassignProperty: 12,
   issueInvoice: 6,
   drawStroke: 6,
-  resolveParkedOperation: 12,
+  resolveRefusedOperation: 12,
   resolveConflict: 10,
 };
 
@@ -146,7 +146,7 @@ export class UserActions {
     });
   }
 
-  private async resolveParkedOperation(): Promise<string | undefined> {
+  private async resolveRefusedOperation(): Promise<string | undefined> {
     const { app } = this.device;
     const operations = await listOperations(app.store.db, ['refused', 'superseded'], 100);
     if (operations.length === 0) return;

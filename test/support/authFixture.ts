@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import type { TokenPair } from '../../src/domain/accounts/account';
+import type { TokenPair } from '../../src/domain/account/account';
 import { startSmtpServer, type TestSmtpServer } from './smtpServer';
 import { createTestDistrict, type TestDistrict } from './testAccounts';
 import { startTestServer, type TestServer } from './testServer';

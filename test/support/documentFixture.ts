@@ -16,8 +16,8 @@ import { ensurePdf } from '../../src/services/documents/pdfRendering';
 import { createFileStore } from '../../src/services/files/createFileStore';
 import { proposeForm } from '../../src/services/forms/formDrafts';
 import { signForm } from '../../src/services/forms/signForm';
-import { proposeInvoice } from '../../src/services/invoicing/invoiceDrafts';
-import { issueInvoice } from '../../src/services/invoicing/issueInvoice';
+import { proposeInvoice } from '../../src/services/invoices/invoiceDrafts';
+import { issueInvoice } from '../../src/services/invoices/issueInvoice';
 import { addProperty } from './propertyFixture';
 import { createTestPlatform } from './testPlatform';
 

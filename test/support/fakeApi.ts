@@ -1,5 +1,5 @@
 import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
-import type { LoginResponse } from '../../src/domain/accounts/account';
+import type { LoginResponse } from '../../src/domain/account/account';
 import type { EntityName } from '../../src/domain/entities/registry';
 import { buildValues, type UntypedValues } from '../../src/domain/entities/validation';
 import type {

@@ -1,5 +1,5 @@
 import { posix } from 'node:path';
-import type { FileSystem } from '../../src/ports/fileSystem';
+import type { FileSystem } from '../../src/ports/storage';
 
 const URI_PREFIX = 'memory:///';
 

@@ -1,6 +1,6 @@
-import { join } from 'node:path';
 import Database from 'better-sqlite3';
-import type { Sqlite, SqlValue } from '../../src/ports/sqlite';
+import { join } from 'node:path';
+import type { Sqlite, SqlValue } from '../../src/ports/storage';
 
 /** Real SQLite: in files under `directory`, or in memory until closed if there is none. */
 export function createNodeSqlite(directory?: string): Sqlite {

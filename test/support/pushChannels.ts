@@ -1,4 +1,4 @@
-import type { PushChannel, PushEvent } from '../../src/ports/pushChannel';
+import type { PushChannel, PushEvent } from '../../src/ports/notifications';
 import type { PushDependencies } from '../../src/services/push/pushService';
 
 /**

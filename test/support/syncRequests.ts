@@ -90,7 +90,7 @@ export function insertServerRecords(
   );
 }
 
-/** Stores a house that is assigned to `holder`, without its signature, so that it can be deleted. */
+/** Stores a house that is assigned to `assignee`, without its signature, so that it can be deleted. */
 export async function insertTestHouse(
   server: ServerApp,
   { user }: TestAccount,

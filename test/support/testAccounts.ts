@@ -4,7 +4,7 @@ import { createDistrict } from '../../server/auth/createDistrict';
 import { logInWithPassword } from '../../server/auth/login';
 import type { Principal } from '../../server/auth/principal';
 import { createUser } from '../../server/auth/users';
-import type { LoginResponse } from '../../src/domain/accounts/account';
+import type { LoginResponse } from '../../src/domain/account/account';
 
 export const TEST_PASSWORD = 'correct horse battery';
 

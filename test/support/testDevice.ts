@@ -1,6 +1,6 @@
 import { findRecord } from '../../src/database/queries/records';
 import type { RecordWriter } from '../../src/database/store';
-import type { LoginResponse } from '../../src/domain/accounts/account';
+import type { LoginResponse } from '../../src/domain/account/account';
 import type { EntityName, EntityRecord } from '../../src/domain/entities/registry';
 import type { Network } from '../../src/ports/network';
 import type { Platform } from '../../src/ports/platform';

@@ -1,8 +1,8 @@
-import { createHash, randomUUID } from 'node:crypto';
 import { getAdapter } from 'axios';
+import { createHash, randomUUID } from 'node:crypto';
 import { clock } from '../../src/infrastructure/clock';
 import type { Platform } from '../../src/ports/platform';
-import type { SecureStorage } from '../../src/ports/secureStorage';
+import type { SecureStorage } from '../../src/ports/storage';
 import { createMemoryFileSystem } from './memoryFileSystem';
 import { createNodeSqlite } from './nodeSqlite';
 
@@ -29,6 +29,7 @@ export function createTestPlatform(overrides: Partial<Platform> = {}): Platform 
     appLifecycle: { isInForeground: () => true, subscribe: ignoreSubscription },
     backgroundTask: { setHandler: doNothing, scheduleTask: doNothing, cancelTask: doNothing },
     biometrics: { isAvailable: async () => false, authenticateUser: async () => false },
+    camera: {} as Platform['camera'],
     clock,
     cryptography: {
       createUuid: () => randomUUID(),
@@ -48,9 +49,9 @@ export function createTestPlatform(overrides: Partial<Platform> = {}): Platform 
       defaultServerUrl: '',
       adapter: (config) => getAdapter('http')(config),
     },
+    imageProcessor: {} as Platform['imageProcessor'],
     links: { openUrl: doNothing, openAppSettings: doNothing, subscribe: ignoreSubscription },
     mailComposer: { isAvailable: async () => false, composeMail: async () => 'cancelled' },
-    media: {} as Platform['media'],
     network: { isOnline: async () => true, subscribe: ignoreSubscription },
     notifications: {
       getPermission: async () => 'granted',
@@ -59,12 +60,15 @@ export function createTestPlatform(overrides: Partial<Platform> = {}): Platform 
       subscribe: ignoreSubscription,
     },
     PdfViewer: renderNothing,
+    photoLibrary: { pickPhotos: async () => [], takePendingPhotos: async () => [] },
     // The result holds the HTML, so that a test can read what was printed.
     printer: { renderPdf: async (html) => Buffer.from(`%PDF-1.7\n${html}`), printPdf: doNothing },
     secureStorage: createMemoryStorage(),
     sharing: { shareFile: doNothing, shareText: doNothing },
+    SignaturePad: renderNothing,
     splashScreen: { hideSplash: doNothing },
     sqlite: createNodeSqlite(),
+    ViewCapture: renderNothing,
     ...overrides,
   };
 }

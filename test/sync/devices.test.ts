@@ -109,7 +109,7 @@ describe('a reassignment', () => {
     expect(appointment!.userId).toBe(fixture.colleague.user.id);
   });
 
-  test('lets an offline photo reach the new holder and leave the former one', async () => {
+  test('lets an offline photo reach the new assignee and leave the former one', async () => {
     const file = await takePhoto(employee);
     await reassignProperty();
     await syncDevices(master, employee);
@@ -199,7 +199,7 @@ describe('files', () => {
     expect(await getSyncCounts(employee.store.db)).toEqual(NOTHING_UNSENT);
   });
 
-  test('that the server refused are parked until the user retries', async () => {
+  test('that the server refused stay queued until the user retries', async () => {
     const { http } = createTestPlatform();
     let isTruncating = true;
     const adapter: typeof http.adapter = (config) =>

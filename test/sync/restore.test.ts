@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { markDatabaseRestored } from '../../server/sync/restore/markRestored';
 import { writeToDistrict } from '../../server/sync/districtWriter';
+import { markDatabaseRestored } from '../../server/sync/restore/markRestored';
 import { listConflicts, listOperations } from '../../src/database/sync/statusQueries';
 import { HOUR_MS } from '../../src/domain/dates/durations';
 import { resolveLimits } from '../../src/domain/measurement/resolveLimits';
@@ -195,7 +195,7 @@ test('a recovered e-mail keeps its status', async () => {
   expect(await findOnServer('email', id)).toMatchObject({ status: 'sent' });
 });
 
-test('work on a property whose assignment was lost is parked with its values', async () => {
+test('work on a property whose assignment was lost is refused with its values', async () => {
   const assignedUserId = fixture.colleague.user.id;
   await pushAs('master', buildUpdate('property', fixture.house.property.id, { assignedUserId }));
   const colleague = await openDevice('colleague');

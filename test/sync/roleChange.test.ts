@@ -43,7 +43,7 @@ test("a former master's phone drops a record that was deleted before the change"
   expect(contact).toBeNull();
 });
 
-test("a former master's planned appointment goes to the property's holder", async () => {
+test("a former master's planned appointment goes to the property's assignee", async () => {
   const { id } = fixture.house.appointment;
   await pushAs('master', buildUpdate('appointment', id, { userId: fixture.master.user.id }));
   await demoteMaster();

@@ -1,12 +1,12 @@
 import { writeToDistrict } from '../../server/sync/districtWriter';
-import { setUpSyncFixture } from '../support/syncFixture';
 import {
   createDetectors,
   logDetectors,
   replaceDetector,
   updateLog,
-} from '../../src/services/findings/detectors';
-import { saveEnergyLawCheck } from '../../src/services/findings/energyLawChecks';
+} from '../../src/services/detectors/detectors';
+import { saveEnergyLawCheck } from '../../src/services/energyLaw/energyLawChecks';
+import { setUpSyncFixture } from '../support/syncFixture';
 
 const { fixture, openDevice, findOnServer } = setUpSyncFixture();
 

@@ -6,7 +6,7 @@ import {
   type CSSProperties,
   type ReactElement,
 } from 'react';
-import type { ViewfinderProps } from '../../../src/ports/analyzerPorts';
+import type { ViewfinderProps } from '../../../src/ports/analyzer';
 import { encodeQrCode } from './qrCode';
 import { SAMPLE_CODES } from './sampleReadings';
 

@@ -1,5 +1,5 @@
 import { strToU8 } from 'fflate';
-import type { BluetoothRadio } from '../../../src/ports/analyzerPorts';
+import type { BluetoothRadio } from '../../../src/ports/analyzer';
 import { SIMULATED_SERIAL_NO } from './sampleReadings';
 
 export const ANALYZER_FAULTS = [

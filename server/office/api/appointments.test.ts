@@ -30,7 +30,7 @@ async function listPushedKinds() {
 }
 
 describe('planning', () => {
-  test("gives the appointment to the property's holder", async () => {
+  test("gives the appointment to the property's assignee", async () => {
     const response = await planAppointment();
     expect(response.statusCode).toBe(201);
     expect(response.json()).toMatchObject({ id, userId: fixture.employee.user.id, ...TIMES });

@@ -4,7 +4,8 @@ import type { Schema } from 'yup';
 type JsonSchema = ReturnType<typeof convertSchema>;
 
 // For a lazy schema the library writes `type: []`, which no value matches.
-const OPTIONS = { converters: { lazy: () => ({}) } } as Parameters<typeof convertSchema>[1];
+// Its type demands every converter, although it merges them with its own.
+const OPTIONS = { converters: { lazy: () => ({}) } as never };
 
 /** Converts a yup schema for OpenAPI 3.1. A nested schema with an `$id` becomes a reference. */
 export function toJsonSchema(schema: Schema): object {

@@ -70,13 +70,13 @@ describe('a reassignment', () => {
     await assignProperty('colleague');
   });
 
-  test('evicts every record from the former holder', async () => {
+  test('evicts every record from the former assignee', async () => {
     const { signature, ...records } = fixture.house;
     const expected = Object.entries(records).map(([entity, { id }]) => [entity, [id]]);
     expect((await pullAs('employee', since)).removed).toEqual(Object.fromEntries(expected));
   });
 
-  test('delivers the older records to the new holder, with their versions unchanged', async () => {
+  test('delivers the older records to the new assignee, with their versions unchanged', async () => {
     const page = await pullAs('colleague', since);
     expect(listPulledRecords(page, 'measurement')).toMatchObject([{ version: 1 }]);
   });

@@ -8,9 +8,9 @@ import {
   checkMasterFields,
   createNotAssignedError,
   getInitialMasterValues,
-  isFormerHolder,
+  isFormerAssignee,
 } from '../access';
-import { assignToHolder } from '../write/assignment';
+import { applyPropertyAssignee } from '../write/assignment';
 import { checkPropertyUnchanged, resolveDeletedReferences, saveValues } from '../write/mutations';
 import { isDeleted, type RecordState } from '../write/recordState';
 import { addPropertyId, getReferencedProperty } from '../write/referenceChecks';
@@ -53,7 +53,8 @@ async function createUnderProperty(
   const wasDeleted =
     unit.transitions.length > transitionCount || restoredPropertyIds.has(property.recordId);
   const wasReassigned = !canReadRecord(principal, property);
-  if (wasReassigned || unit.recovery) values = await assignToHolder(unit, reference.entity, values);
+  if (wasReassigned || unit.recovery)
+    values = await applyPropertyAssignee(unit, reference.entity, values);
 
   const state = await saveValues(unit, reference, values, minimumVersion);
   if (wasReassigned || wasDeleted) {
@@ -62,14 +63,14 @@ async function createUnderProperty(
   return state;
 }
 
-/** A former holder may have worked offline, so they can still add records. */
+/** A former assignee may have worked offline, so they can still add records. */
 async function getWritableProperty(
   { unit, principal }: PushContext,
   propertyId: string,
 ): Promise<RecordState> {
   const property = await getReferencedProperty(unit, propertyId);
   if (canReadRecord(principal, property)) return property;
-  if (await isFormerHolder(unit.db, principal.userId, propertyId)) return property;
+  if (await isFormerAssignee(unit.db, principal.userId, propertyId)) return property;
   throw createNotAssignedError();
 }
 

@@ -47,7 +47,7 @@ export async function applyEdit(
     ? { changes: signedValues, overwritten: {} }
     : mergeEdit(entity, state.values, baseValues, payload);
   const hasConflict = Object.keys(overwritten).length > 0;
-  // A former holder may neither overwrite nor learn what the new holder wrote.
+  // A former assignee may neither overwrite nor learn what the new assignee wrote.
   if (hasConflict && !canReadRecord(principal, state)) throw createNotAssignedError();
   const { version } = await updateValues(unit, state, changes);
   return { status: 'merged', version, ...(hasConflict && { overwritten }) };

@@ -17,7 +17,7 @@ function listFlags() {
     .execute();
 }
 
-describe('on a reassigned property, the former holder', () => {
+describe('on a reassigned property, the former assignee', () => {
   beforeEach(() => assignProperty('colleague'));
 
   test.each(['measurement', 'signature', 'email'] as const)(
@@ -43,28 +43,28 @@ describe('on a reassigned property, the former holder', () => {
     expect(await findOnServer('contact', recordId)).toMatchObject({ phone: '111' });
   });
 
-  test('cannot overwrite what the new holder wrote into that record', async () => {
+  test('cannot overwrite what the new assignee wrote into that record', async () => {
     const { recordId } = await createCopy('contact');
     await pushAs('colleague', buildUpdate('contact', recordId, { phone: '222' }));
     const result = await pushAs('employee', buildUpdate('contact', recordId, { phone: '111' }, 0));
     expect(result.code).toBe('notAssigned');
   });
 
-  test("cannot delete the new holder's work along with their own", async () => {
+  test("cannot delete the new assignee's work along with their own", async () => {
     const { recordId: installationId } = await createCopy('installation');
     await createCopy('measurement', { installationId }, 'colleague');
     const result = await pushAs('employee', buildDelete('installation', installationId, 0));
     expect(result.code).toBe('notAssigned');
   });
 
-  test('plans a follow-up for the new holder', async () => {
+  test('plans a follow-up for the new assignee', async () => {
     const { recordId } = await createCopy('appointment');
     const expected = { userId: fixture.colleague.user.id };
     expect(await findOnServer('appointment', recordId)).toMatchObject(expected);
   });
 });
 
-test('a former holder can add the PDF to an invoice that they issued before', async () => {
+test('a former assignee can add the PDF to an invoice that they issued before', async () => {
   const { recordId } = await createCopy('invoice', { status: 'issued', number: 'U2-1-00001' });
   await assignProperty('colleague');
   const pdfUri = `${'a'.repeat(64)}.pdf`;

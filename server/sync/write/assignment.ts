@@ -14,10 +14,10 @@ export async function getAudience(
   if (scope === 'master') return MASTERS;
   if (scope === 'user') return values.userId as string;
   if (entity === 'property') return values.assignedUserId as string;
-  return typeof values.propertyId === 'string' ? getHolderId(unit, values.propertyId) : EVERYONE;
+  return typeof values.propertyId === 'string' ? getAssigneeId(unit, values.propertyId) : EVERYONE;
 }
 
-async function getHolderId(unit: UnitOfWork, propertyId: string): Promise<string> {
+async function getAssigneeId(unit: UnitOfWork, propertyId: string): Promise<string> {
   return (await unit.cache.getState('property', propertyId)).audience;
 }
 
@@ -28,34 +28,34 @@ export async function isMisassignedAppointment(
   { status, userId, propertyId }: UntypedValues,
 ): Promise<boolean> {
   if (entity !== 'appointment' || status !== 'planned') return false;
-  if (userId === (await getHolderId(unit, propertyId as string))) return false;
+  if (userId === (await getAssigneeId(unit, propertyId as string))) return false;
   const user = await unit.cache.findState('user', userId as string);
   return user?.values.role !== 'master';
 }
 
-/** Returns `values`, in which a misassigned appointment is given to the property's holder. */
-export async function assignToHolder(
+/** Returns `values`, in which a misassigned appointment is given to the property's assignee. */
+export async function applyPropertyAssignee(
   unit: UnitOfWork,
   entity: EntityName,
   values: UntypedValues,
 ): Promise<UntypedValues> {
   if (!(await isMisassignedAppointment(unit, entity, values))) return values;
-  return { ...values, userId: await getHolderId(unit, values.propertyId as string) };
+  return { ...values, userId: await getAssigneeId(unit, values.propertyId as string) };
 }
 
-/** Hands everything under a reassigned property to its new holder. */
+/** Hands everything under a reassigned property to its new assignee. */
 export async function transferPropertyRecords(
   unit: UnitOfWork,
   property: RecordState,
 ): Promise<void> {
-  const holderId = property.audience;
+  const assigneeId = property.audience;
   for (const state of await unit.cache.listPropertyStates(property.recordId)) {
     if (isDeleted(state)) continue;
     if (getEntity(state.entity).scope === 'property') {
-      unit.restampRecord(state, holderId);
+      unit.restampRecord(state, assigneeId);
     } else if (await isMisassignedAppointment(unit, state.entity, state.values)) {
-      const values = { ...state.values, userId: holderId };
-      unit.addVersion(state, { ...state, values, audience: holderId });
+      const values = { ...state.values, userId: assigneeId };
+      unit.addVersion(state, { ...state, values, audience: assigneeId });
     }
   }
 }

@@ -15,7 +15,7 @@ import {
 } from '../../../src/domain/sync/recordValues';
 import { listDependentFields } from '../../../src/domain/sync/references';
 import {
-  assignToHolder,
+  applyPropertyAssignee,
   getAudience,
   isMisassignedAppointment,
   transferPropertyRecords,
@@ -142,7 +142,7 @@ async function undoDeletion(unit: UnitOfWork, tombstone: RecordState): Promise<v
     const outsideFields = listReferenceValues(entity, state.values)
       .filter(({ targetId }) => !groupIds.has(targetId))
       .map(({ field }) => field.name);
-    const values = await assignToHolder(unit, entity, {
+    const values = await applyPropertyAssignee(unit, entity, {
       // Adds the defaults of fields that are newer than the tombstone.
       ...buildValues(entity, state.values),
       ...(await resolveDeletedReferences(unit, entity, pickFields(state.values, outsideFields))),

@@ -2,11 +2,11 @@ import { sql, type RawBuilder } from 'kysely';
 import { ENTITY_NAMES } from '../../../src/domain/entities/registry';
 import type { UserRole } from '../../../src/domain/entities/user';
 import { EVERYONE } from '../access';
-import { assignToHolder } from './assignment';
+import { applyPropertyAssignee } from './assignment';
 import { updateValues } from './mutations';
 import type { UnitOfWork } from './unitOfWork';
 
-/** Gives the planned appointments that only a master may keep to the holders of their properties. */
+/** Gives the planned appointments that only a master may keep to the assignees of their properties. */
 export async function handOverAppointments(unit: UnitOfWork, userId: string): Promise<void> {
   const appointments = await unit.db
     .selectFrom('appointment')
@@ -17,7 +17,7 @@ export async function handOverAppointments(unit: UnitOfWork, userId: string): Pr
     .execute();
   for (const { id } of appointments) {
     const state = await unit.cache.getState('appointment', id);
-    await updateValues(unit, state, await assignToHolder(unit, 'appointment', state.values));
+    await updateValues(unit, state, await applyPropertyAssignee(unit, 'appointment', state.values));
   }
 }
 

@@ -1,6 +1,9 @@
 import { getIn, setIn, type FormikErrors } from 'formik';
+import type { AnyObjectSchema, InferType } from 'yup';
 import * as yup from 'yup';
 import type { Fields, ValuesOf } from '../../domain/entities/description';
+import { getEntity, type EntityName, type EntityValues } from '../../domain/entities/registry';
+import type { UntypedValues } from '../../domain/entities/validation';
 import { describeValidationError } from './describeValidationError';
 
 /** A form's schema from the schemas of an entity's own `fields`. */
@@ -58,4 +61,19 @@ export function validateForm<Values>(schema: yup.Schema, values: Values): Formik
     }
     return errors;
   }
+}
+
+/** A value for each field of `schema`: that of `source`, or else the default of `entity`. */
+export function buildFormValues<Name extends EntityName, Schema extends AnyObjectSchema>(
+  entity: Name,
+  schema: Schema,
+  source: Partial<EntityValues<Name>> = {},
+): InferType<Schema> {
+  const { fields } = getEntity(entity);
+  const entries = Object.keys(schema.fields).map((name) => {
+    const field = fields[name];
+    const defaultValue = field && 'defaultValue' in field ? field.defaultValue : '';
+    return [name, (source as UntypedValues)[name] ?? defaultValue];
+  });
+  return Object.fromEntries(entries);
 }

@@ -1,6 +1,8 @@
 import type { FormikProps } from 'formik';
 import { createContext, useContext, useEffect, useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
+import type { EntityName, EntityValues } from '../../domain/entities/registry';
+import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useScrollIntoView } from '../screen/useScrollIntoView';
 
 /** The props of a field that takes its value from the form's `name`. */
@@ -44,4 +46,13 @@ export function useFormField<Value>(name: string): FormField<Value> {
   }, [error, isSubmitting, submitCount, scrollIntoView]);
 
   return { value, error, frameRef, onChange: (newValue) => void setFieldValue(name, newValue) };
+}
+
+/** Returns the `name` and `label` props of the form control for a field of `entity`. */
+export function useFieldProps<Name extends EntityName>(
+  entity: Name,
+  pathPrefix = '',
+): (field: keyof EntityValues<Name> & string) => { name: string; label: string } {
+  const { getFieldLabel } = useRecordLabels();
+  return (field) => ({ name: pathPrefix + field, label: getFieldLabel(entity, field) });
 }

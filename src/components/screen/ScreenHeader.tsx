@@ -1,6 +1,15 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { BlurView } from 'expo-blur';
 import ArrowLeft2 from 'iconsax-react-nativejs/dist/cjs/ArrowLeft2';
-import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,9 +26,8 @@ import { Text } from '../content/Text';
 import { estimateTextWidth } from '../content/textWidth';
 import { IconButton } from '../controls/IconButton';
 import { Row } from '../layout/Stack';
-import { useContentWidth, useIsNarrow } from '../layout/useLayout';
+import { PaneContext, useContentWidth, useIsNarrow } from '../layout/useLayout';
 import { contentColumn } from './contentColumn';
-import { useGoBack } from './useGoBack';
 
 /** A longer subtitle moves below the buttons, where it has the whole width. */
 const MAX_SUBTITLE_LINES = 1.5;
@@ -155,3 +163,15 @@ const useStyles = createStyles(({ colors }) => ({
   titles: { flex: 1 },
   subtitleBelow: { marginTop: -spacing.sm },
 }));
+
+/** Leaves the current screen. Undefined in a tab, in a detail pane and on the first screen. */
+function useGoBack(): (() => void) | undefined {
+  const pane = useContext(PaneContext);
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+  const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
+  // `navigation.canGoBack()` is also true for a first screen while another one covers it.
+  const isFirstRoute = navigation?.getState().routes[0]?.key === route?.key;
+  const canGoBack = !isInTab && pane?.kind !== 'detail' && !isFirstRoute;
+  return canGoBack ? () => navigation?.goBack() : undefined;
+}

@@ -1,7 +1,7 @@
 import { createNodeSqlite } from '../../../test/support/nodeSqlite';
 import { ENTITY_NAMES } from '../../domain/entities/registry';
 import { listColumnNames } from '../../domain/sync/recordValues';
-import type { SqliteConnection } from '../../ports/sqlite';
+import type { SqliteConnection } from '../../ports/storage';
 import { RECORD_TABLES_SQL } from './0001-records';
 import { migrateDatabase } from './migrate';
 

@@ -1,5 +1,5 @@
 import { AppError } from '../../domain/errors/appError';
-import type { SqliteConnection } from '../../ports/sqlite';
+import type { SqliteConnection } from '../../ports/storage';
 import { RECORD_TABLES_SQL } from './0001-records';
 import { SYNC_TABLES_SQL } from './0002-sync';
 import { DELETED_IDS_SQL } from './0003-deleted-ids';

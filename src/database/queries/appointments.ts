@@ -1,6 +1,6 @@
 import type { ExpressionBuilder, SelectQueryBuilder } from 'kysely';
-import type { CalendarEntry } from '../../domain/appointments/calendarEntry';
-import type { TimeSpan } from '../../domain/appointments/timeSpan';
+import type { CalendarEntry } from '../../domain/calendar/calendarEntry';
+import type { TimeSpan } from '../../domain/calendar/timeSpan';
 import type { Database, DeviceSchema } from '../schema';
 import { DOOR_CONTACT_ORDER } from './contacts';
 

@@ -7,12 +7,12 @@ import type { Database, DeviceSchema } from '../schema';
 import { matchAllTerms } from './searchConditions';
 import { listStreets, matchStreet } from './streets';
 
-export type Holder = Pick<EntityRecord<'user'>, 'id' | 'name' | 'role' | 'active'> &
+export type Assignee = Pick<EntityRecord<'user'>, 'id' | 'name' | 'role' | 'active'> &
   Pick<Workload, 'propertyCount'>;
 
-export type UserWorkload = Holder & Workload;
+export type UserWorkload = Assignee & Workload;
 
-export interface StreetHolder {
+export interface StreetAssignee {
   userId: string;
   name: string;
   propertyCount: number;
@@ -20,7 +20,7 @@ export interface StreetHolder {
 
 export interface AssignedStreet extends Street {
   /** In descending order of `propertyCount`. */
-  holders: StreetHolder[];
+  assignees: StreetAssignee[];
 }
 
 export type AssignedProperty = Pick<
@@ -41,7 +41,7 @@ export function listWorkloads(db: Database): Promise<UserWorkload[]> {
     .select(({ fn }) => ['userId', fn.countAll<number>().as('count')])
     .where('status', '=', 'planned')
     .groupBy('userId');
-  return selectHolders(db)
+  return selectAssignees(db)
     .leftJoin(plannedCounts.as('planned'), 'planned.userId', 'user.id')
     .select(({ fn, lit }) => fn.coalesce('planned.count', lit(0)).as('appointmentCount'))
     .execute();
@@ -53,11 +53,11 @@ export async function hasWorkload(db: Database, userId: string): Promise<boolean
 }
 
 /** Like `listWorkloads`, without reading the appointments. */
-export function listHolders(db: Database): Promise<Holder[]> {
-  return selectHolders(db).execute();
+export function listAssignees(db: Database): Promise<Assignee[]> {
+  return selectAssignees(db).execute();
 }
 
-function selectHolders(db: Database): SelectQueryBuilder<DeviceSchema, 'user', Holder> {
+function selectAssignees(db: Database): SelectQueryBuilder<DeviceSchema, 'user', Assignee> {
   return db
     .selectFrom('user')
     .select(['id', 'name', 'role', 'active'])
@@ -83,22 +83,23 @@ export function selectStreetProperties(db: Database, streetKeys: string[]): Stre
 
 export async function listAssignedStreets(db: Database): Promise<AssignedStreet[]> {
   const streets = new Map<string, AssignedStreet>();
-  for (const street of await listStreets(db)) streets.set(street.key, { ...street, holders: [] });
-  const holders = await selectStreetProperties(db, [...streets.keys()])
+  for (const street of await listStreets(db)) streets.set(street.key, { ...street, assignees: [] });
+  const assignees = await selectStreetProperties(db, [...streets.keys()])
     .select(['streetKey.value as streetKey', 'user.id as userId', 'user.name'])
     .select(({ fn }) => fn.countAll<number>().as('propertyCount'))
     .groupBy(['streetKey.value', 'user.id'])
     .orderBy('propertyCount', 'desc')
     .execute();
-  for (const { streetKey, ...holder } of holders) streets.get(streetKey)?.holders.push(holder);
+  for (const { streetKey, ...assignee } of assignees)
+    streets.get(streetKey)?.assignees.push(assignee);
   return [...streets.values()];
 }
 
-/** In address order. A null `holderId` selects everyone's. */
+/** In address order. A null `assigneeId` selects everyone's. */
 export function listAssignedProperties(
   db: Database,
   searchText: string,
-  holderId: string | null,
+  assigneeId: string | null,
   limit: number,
 ): Promise<AssignedProperty[]> {
   const query = db
@@ -107,5 +108,5 @@ export function listAssignedProperties(
     .where(matchAllTerms('property', parseSearchQuery(searchText)))
     .orderBy('sortKey')
     .limit(limit);
-  return (holderId ? query.where('assignedUserId', '=', holderId) : query).execute();
+  return (assigneeId ? query.where('assignedUserId', '=', assigneeId) : query).execute();
 }

@@ -4,8 +4,8 @@ import {
   type DocumentFixture,
 } from '../../../test/support/documentFixture';
 import { writeDocuments } from '../../services/documents/documentTransaction';
-import { saveInvoiceDraft } from '../../services/invoicing/invoiceDrafts';
-import { cancelInvoice, savePaymentDate } from '../../services/invoicing/issueInvoice';
+import { saveInvoiceDraft } from '../../services/invoices/invoiceDrafts';
+import { cancelInvoice, savePaymentDate } from '../../services/invoices/issueInvoice';
 import { searchDocuments, type DocumentSearch } from './documentList';
 import { listCashDays, summarizeUnpaid } from './invoices';
 

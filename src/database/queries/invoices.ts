@@ -1,5 +1,5 @@
 import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
-import type { AccountUser } from '../../domain/accounts/account';
+import type { AccountUser } from '../../domain/account/account';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { sumAmounts } from '../../domain/invoices/invoiceTotals';
 import type { Database, DeviceSchema } from '../schema';

@@ -82,9 +82,9 @@ function matchAppointments(scope: TransferScope): Expression<SqlBool> {
 function matchProperties(db: Database, scope: TransferScope): Expression<SqlBool> {
   if (scope.kind === 'workload') return property('assignedUserId', '=', scope.userId);
   if (scope.kind === 'streets') {
-    const { streetKeys, holderId } = scope;
+    const { streetKeys, assigneeId } = scope;
     const ids = selectStreetProperties(db, streetKeys).select('property.id');
-    return property('id', 'in', holderId ? ids.where('user.id', '=', holderId) : ids);
+    return property('id', 'in', assigneeId ? ids.where('user.id', '=', assigneeId) : ids);
   }
   const ids = scope.kind === 'properties' ? scope.propertyIds : [];
   return property('id', 'in', buildValueList(ids));

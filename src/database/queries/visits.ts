@@ -1,4 +1,4 @@
-import { getDaySpan } from '../../domain/appointments/timeSpan';
+import { getDaySpan } from '../../domain/calendar/timeSpan';
 import { toLocalDate } from '../../domain/dates/calendarDate';
 import type { EntityRecord } from '../../domain/entities/registry';
 import {

@@ -6,14 +6,14 @@ import { expandMergeGroups, pickFields } from '../../domain/sync/recordValues';
 import { encodeRow } from '../columnCodec';
 import type { Database } from '../schema';
 import { dropOperations } from './operationQueue';
-import { parkOperation } from './parkedOperations';
 import { buildValueList } from './recordRows';
+import { markOperationRefused } from './refusedOperations';
 import { refreshRollups } from './rollups';
 import { saveServerChanges } from './serverChanges';
 import { getSyncState, INITIAL_CURSOR, saveSyncState } from './syncState';
 import type { QueuedOperation } from './syncTables';
 
-/** Removes the acknowledged operations, parks the others, and stores the server's copies. */
+/** Removes the acknowledged operations, refuses the others, and stores the server's copies. */
 export async function savePushResults(
   db: Database,
   operations: QueuedOperation[],
@@ -28,7 +28,7 @@ export async function savePushResults(
       acknowledgedSequences.push(operation.sequence);
       await saveResultDetails(db, operation, result);
     } else {
-      await parkOperation(db, operation, result);
+      await markOperationRefused(db, operation, result);
     }
   }
   await db

@@ -10,9 +10,9 @@ import { applyFieldMergers } from '../../domain/sync/merge';
 import { expandMergeGroups, listChangedFields } from '../../domain/sync/recordValues';
 import { listRecords } from '../queries/records';
 import { dropOperations } from './operationQueue';
-import { listRefusedCreation } from './parkedOperations';
 import { buildValueList, getValues, type UntypedRecord } from './recordRows';
 import type { WriteContext } from './recordWriter';
+import { listRefusedCreation } from './refusedOperations';
 import { describeCreation, saveUpserts, type Upsert } from './upserts';
 
 /** Applies the same changes to each record, and returns the records in no particular order. */

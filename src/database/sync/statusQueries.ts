@@ -103,3 +103,9 @@ export async function listRecordSyncStates(
     group by recordId`.execute(db);
   return Object.fromEntries(rows.map(({ recordId, syncState }) => [recordId, syncState]));
 }
+
+/** Returns the deleted conflict, or null if it was already resolved. */
+export async function deleteConflict(db: Database, id: number): Promise<SyncConflict | null> {
+  const query = db.deleteFrom('syncConflict').where('id', '=', id).returningAll();
+  return (await query.executeTakeFirst()) ?? null;
+}

@@ -11,7 +11,7 @@ export interface ChangeSubject extends RecordReference {
 }
 
 interface QueueColumns extends ChangeSubject {
-  /** Only `waiting` entries are sent. The others are parked until the user decides. */
+  /** Only `waiting` entries are sent. The others stay until the user decides. */
   state: Generated<'waiting' | 'refused' | 'superseded'>;
   attempts: Generated<number>;
   errorCode: string | null;

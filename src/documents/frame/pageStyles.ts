@@ -1,4 +1,4 @@
-import type { PageMargins } from '../../ports/printer';
+import type { PageMargins } from '../../ports/documents';
 import { html } from './html';
 
 /** DIN 5008: 25 mm at the left. They leave 165 × 267 mm of an A4 page. */

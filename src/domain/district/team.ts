@@ -1,6 +1,6 @@
 import * as yup from 'yup';
-import type { AccountUser, DeviceSummary } from '../accounts/account';
-import { codeRequestSchema, newUserSchema } from '../accounts/accountSchemas';
+import type { AccountUser, DeviceSummary } from '../account/account';
+import { codeRequestSchema, newUserSchema } from '../account/accountSchemas';
 import { textSchema } from '../entities/schemas';
 
 /** `invitationRequired`: the member has neither a password nor a valid code. */

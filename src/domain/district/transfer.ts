@@ -1,7 +1,7 @@
 /** What a master gives to one member of the team. */
 export type TransferScope =
-  /** With a `holderId`, only that user's properties in the streets. */
-  | { kind: 'streets'; streetKeys: string[]; holderId: string | null }
+  /** With an `assigneeId`, only that user's properties in the streets. */
+  | { kind: 'streets'; streetKeys: string[]; assigneeId: string | null }
   | { kind: 'properties'; propertyIds: string[] }
   | { kind: 'appointments'; appointmentIds: string[] }
   /** All properties and planned appointments of a user. */

@@ -1,5 +1,5 @@
-import { includesWeekday, parsePreferredWindow } from '../appointments/preferredWindow';
-import { addMinutesToTime, toMinuteOfDay, type TimeSpan } from '../appointments/timeSpan';
+import { includesWeekday, parsePreferredWindow } from '../calendar/preferredWindow';
+import { addMinutesToTime, toMinuteOfDay, type TimeSpan } from '../calendar/timeSpan';
 import { addToDate, toLocalTime, toTimestamp } from '../dates/calendarDate';
 import { MINUTE_MS } from '../dates/durations';
 import { hasRecurringTask } from '../dueWork/dueDates';

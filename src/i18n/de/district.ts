@@ -79,7 +79,7 @@ export const district: typeof english = {
     view: 'Ansicht',
     streets: 'Straßen',
     properties: 'Einzeln',
-    holder: 'Zugewiesen an',
+    assignee: 'Zugewiesen an',
     assignSelection: '{{properties}} zuweisen',
   },
   handOver: {

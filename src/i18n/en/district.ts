@@ -70,7 +70,7 @@ export const district = {
     view: 'View',
     streets: 'Streets',
     properties: 'One by one',
-    holder: 'Assigned to',
+    assignee: 'Assigned to',
     assignSelection: 'Assign {{properties}}',
   },
   handOver: {

@@ -11,7 +11,7 @@ import {
   useForm,
   useToast,
 } from '../../components';
-import { passwordChangeSchema } from '../../domain/accounts/accountSchemas';
+import { passwordChangeSchema } from '../../domain/account/accountSchemas';
 import { hasErrorCode } from '../../domain/errors/appError';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useSession } from '../../hooks/useSession';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestResetCode } from '../../api/accountApi';
 import { Form, SubmitButton } from '../../components';
-import { codeRequestSchema } from '../../domain/accounts/accountSchemas';
+import { codeRequestSchema } from '../../domain/account/accountSchemas';
 import { useFormat } from '../../hooks/useFormat';
 import { usePlatform } from '../../hooks/usePlatform';
 import { EmailField, ServerAddressField } from './accountFields';

@@ -3,7 +3,7 @@ import Key from 'iconsax-react-nativejs/dist/cjs/Key';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Form, FormTextField, SubmitButton } from '../../components';
-import { codeRedemptionSchema } from '../../domain/accounts/accountSchemas';
+import { codeRedemptionSchema } from '../../domain/account/accountSchemas';
 import { useSessionManager } from '../../hooks/useSession';
 import {
   buildNextKeyProps,

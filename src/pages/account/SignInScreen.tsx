@@ -2,7 +2,7 @@ import ArrowRight from 'iconsax-react-nativejs/dist/cjs/ArrowRight';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Form, SubmitButton } from '../../components';
-import { loginSchema } from '../../domain/accounts/accountSchemas';
+import { loginSchema } from '../../domain/account/accountSchemas';
 import { useSessionManager } from '../../hooks/useSession';
 import {
   buildNextKeyProps,

@@ -4,7 +4,7 @@ import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import type { ComponentProps, ComponentRef, ReactElement, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../components';
-import { PASSWORD_LENGTH } from '../../domain/accounts/accountSchemas';
+import { PASSWORD_LENGTH } from '../../domain/account/accountSchemas';
 
 type FieldProps = Partial<ComponentProps<typeof FormTextField>>;
 export type FieldHandle = ComponentRef<typeof FormTextField>;

@@ -2,7 +2,7 @@ import type { FormikProps } from 'formik';
 import { useState } from 'react';
 import * as yup from 'yup';
 import { useForm } from '../../components';
-import { parseServerAddress } from '../../domain/accounts/serverAddress';
+import { parseServerAddress } from '../../domain/account/serverAddress';
 import { describeError } from '../../hooks/describeError';
 import { usePlatform } from '../../hooks/usePlatform';
 

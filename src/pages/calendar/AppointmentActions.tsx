@@ -12,7 +12,7 @@ import { useSession } from '../../hooks/useSession';
 import {
   deleteAppointment,
   setAppointmentStatus,
-} from '../../services/appointments/appointmentActions';
+} from '../../services/calendar/appointmentActions';
 import { finishVisitAsPlanned } from '../../services/visits/visitActions';
 import { useHistoryActions } from '../office/useHistoryActions';
 

@@ -3,7 +3,7 @@ import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, ListCard } from '../../components';
-import { getEntryState, type CalendarEntry } from '../../domain/appointments/calendarEntry';
+import { getEntryState, type CalendarEntry } from '../../domain/calendar/calendarEntry';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';

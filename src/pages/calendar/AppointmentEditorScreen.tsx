@@ -16,7 +16,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
-import { saveAppointment } from '../../services/appointments/appointmentActions';
+import { saveAppointment } from '../../services/calendar/appointmentActions';
 import { AppointmentActions } from './AppointmentActions';
 import { AppointmentFields } from './AppointmentFields';
 import {

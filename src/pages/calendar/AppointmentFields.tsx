@@ -17,7 +17,7 @@ import {
 } from '../../components';
 import { getRecord } from '../../database/queries/records';
 import { listActiveUsers } from '../../database/queries/users';
-import { moveTimeSlot } from '../../domain/appointments/timeSlot';
+import { moveTimeSlot } from '../../domain/calendar/timeSlot';
 import { TASK_TYPES } from '../../domain/entities/appointment';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';

@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
 import { listCalendarEntries } from '../../database/queries/appointments';
-import { findOverlappingEntry } from '../../domain/appointments/calendarEntry';
+import { findOverlappingEntry } from '../../domain/calendar/calendarEntry';
 import {
   isWithinPreferredWindow,
   parsePreferredWindow,
-} from '../../domain/appointments/preferredWindow';
-import { getDaySpan } from '../../domain/appointments/timeSpan';
+} from '../../domain/calendar/preferredWindow';
+import { getDaySpan } from '../../domain/calendar/timeSpan';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecord } from '../../hooks/useRecord';
 import { useRouteParams } from '../../hooks/useRouteParams';
-import { requiresAssignment } from '../../services/appointments/appointments';
+import { requiresAssignment } from '../../services/calendar/appointments';
 import { toTimeSpan, type AppointmentFormValues } from './appointmentForm';
 import { useEntryLabels } from './useEntryLabels';
 import { usePreferredWindowText } from './usePreferredWindowText';

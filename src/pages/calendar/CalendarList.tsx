@@ -14,14 +14,14 @@ import {
   SectionHeading,
   SegmentedControl,
 } from '../../components';
-import type { CalendarEntry } from '../../domain/appointments/calendarEntry';
+import type { CalendarEntry } from '../../domain/calendar/calendarEntry';
 import { addToDate } from '../../domain/dates/calendarDate';
 import { useFormat } from '../../hooks/useFormat';
 import { useLastDefined } from '../../hooks/useLastDefined';
 import { useSession } from '../../hooks/useSession';
 import { SetupCard } from '../district/SetupCard';
-import { DayProgress } from '../round/DayProgress';
 import { SyncBanner } from '../sync/SyncBanner';
+import { DayProgress } from '../visits/DayProgress';
 import { AppointmentCard } from './AppointmentCard';
 import { CalendarEmptyState } from './CalendarEmptyState';
 import {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { SplitView, useSplitSelection } from '../../components';
-import type { CalendarEntry } from '../../domain/appointments/calendarEntry';
+import type { CalendarEntry } from '../../domain/calendar/calendarEntry';
 import { useToday } from '../../hooks/useToday';
 import { PropertyDetail } from '../property/PropertyDetail';
-import type { Stop } from '../round/useNextStop';
+import type { Stop } from '../visits/useNextStop';
 import { CalendarList } from './CalendarList';
 
 export interface CalendarTabParams {

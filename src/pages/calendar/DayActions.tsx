@@ -4,7 +4,7 @@ import Printer from 'iconsax-react-nativejs/dist/cjs/Printer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection } from '../../components';
-import { getEntryState, type CalendarEntry } from '../../domain/appointments/calendarEntry';
+import { getEntryState, type CalendarEntry } from '../../domain/calendar/calendarEntry';
 import { useSession } from '../../hooks/useSession';
 
 interface DayActionsProps {
@@ -15,7 +15,7 @@ interface DayActionsProps {
 
 /** What can be done with all of a day's open appointments. */
 export function DayActions({ date, userId, entries }: DayActionsProps): ReactElement | null {
-  const { t } = useTranslation('round');
+  const { t } = useTranslation(['planning', 'visits']);
   const { navigate } = useNavigation();
   const { role } = useSession().user;
   const appointmentIds = entries
@@ -33,7 +33,7 @@ export function DayActions({ date, userId, entries }: DayActionsProps): ReactEle
       {role === 'master' && (
         <MenuRow
           icon={ArrowSwapHorizontal}
-          label={t('handOverDay')}
+          label={t('visits:handOverDay')}
           onPress={() => navigate('HandOver', { date, userId: userId ?? undefined })}
         />
       )}

@@ -20,8 +20,8 @@ import {
   serializePreferredWindow,
   WEEKDAYS,
   type PreferredWindow,
-} from '../../domain/appointments/preferredWindow';
-import { addMinutesToTime } from '../../domain/appointments/timeSpan';
+} from '../../domain/calendar/preferredWindow';
+import { addMinutesToTime } from '../../domain/calendar/timeSpan';
 import { usePreferredWindowText, useWeekdayLabel } from './usePreferredWindowText';
 
 const WORKING_DAY = { from: '07:00', to: '19:00' };

@@ -6,7 +6,7 @@ import {
   getEntryState,
   type CalendarEntry,
   type StreetGroup,
-} from '../../domain/appointments/calendarEntry';
+} from '../../domain/calendar/calendarEntry';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { createStyles, mapToStyles, radii, sizes, spacing, TONE_COLORS } from '../../theme';

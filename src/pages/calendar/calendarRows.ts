@@ -2,8 +2,8 @@ import {
   groupConsecutiveByStreet,
   type CalendarEntry,
   type StreetGroup,
-} from '../../domain/appointments/calendarEntry';
-import { listWeekDates } from '../../domain/appointments/timeSpan';
+} from '../../domain/calendar/calendarEntry';
+import { listWeekDates } from '../../domain/calendar/timeSpan';
 import { groupItems } from '../../domain/collections/groupItems';
 import { toLocalDate } from '../../domain/dates/calendarDate';
 

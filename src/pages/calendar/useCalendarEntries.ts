@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { usePaging } from '../../components';
 import { listCalendarEntries, listCalendarEntriesFrom } from '../../database/queries/appointments';
 import type { Database } from '../../database/schema';
-import type { CalendarEntry } from '../../domain/appointments/calendarEntry';
-import { getDaySpan, getMonday } from '../../domain/appointments/timeSpan';
+import type { CalendarEntry } from '../../domain/calendar/calendarEntry';
+import { getDaySpan, getMonday } from '../../domain/calendar/timeSpan';
 import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { groupEntriesByDate, type CalendarView, type EntriesByDate } from './calendarRows';
 

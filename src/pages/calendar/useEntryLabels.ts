@@ -6,7 +6,7 @@ import Timer1 from 'iconsax-react-nativejs/dist/cjs/Timer1';
 import { useTranslation } from 'react-i18next';
 import type { IconComponent } from '../../components';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
-import type { CalendarEntry, EntryState } from '../../domain/appointments/calendarEntry';
+import type { CalendarEntry, EntryState } from '../../domain/calendar/calendarEntry';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import type { Tone } from '../../theme';
 

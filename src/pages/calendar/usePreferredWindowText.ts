@@ -2,7 +2,7 @@ import {
   parsePreferredWindow,
   WEEKDAYS,
   type Weekday,
-} from '../../domain/appointments/preferredWindow';
+} from '../../domain/calendar/preferredWindow';
 import { addToDate } from '../../domain/dates/calendarDate';
 import { useFormat } from '../../hooks/useFormat';
 

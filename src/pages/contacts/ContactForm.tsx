@@ -7,7 +7,7 @@ import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import { getNameParts } from '../../domain/addresses/contactName';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
 import { useSession } from '../../hooks/useSession';
-import { createContact, updateContact } from '../../services/property/contacts';
+import { createContact, updateContact } from '../../services/contacts/contacts';
 import { RecordMenu } from '../property/RecordMenu';
 import { contactSchema } from './addressSchemas';
 import { ContactFields } from './ContactFields';

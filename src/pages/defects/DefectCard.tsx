@@ -19,7 +19,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
-import { closeDefect } from '../../services/findings/defects';
+import { closeDefect } from '../../services/defects/defects';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
 import { useDefectStatus } from './useDefectStatus';
 

@@ -11,7 +11,7 @@ import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
-import { createDefect, updateDefect } from '../../services/findings/defects';
+import { createDefect, updateDefect } from '../../services/defects/defects';
 import { useCreateReport } from '../documents/useCreateReport';
 import { DefectPhotos } from '../photos/DefectPhotos';
 import { RecordGate } from '../property/RecordGate';

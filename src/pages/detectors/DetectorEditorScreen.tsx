@@ -19,7 +19,7 @@ import { joinDetails } from '../../domain/text/joinDetails';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
-import { createDetectors, updateDetector } from '../../services/findings/detectors';
+import { createDetectors, updateDetector } from '../../services/detectors/detectors';
 import { RecordGate } from '../property/RecordGate';
 import { RecordMenu } from '../property/RecordMenu';
 import { UnitField } from '../property/UnitField';

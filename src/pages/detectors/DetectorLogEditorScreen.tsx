@@ -31,7 +31,7 @@ import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
-import { logDetectors, replaceDetector, updateLog } from '../../services/findings/detectors';
+import { logDetectors, replaceDetector, updateLog } from '../../services/detectors/detectors';
 import { RecordGate } from '../property/RecordGate';
 import { RecordMenu } from '../property/RecordMenu';
 import { DeviceSection } from './DetectorFields';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useBusyAction, useToast } from '../../components';
 import type { ListedDetector } from '../../domain/detectors/inspection';
 import { useSession } from '../../hooks/useSession';
-import { logDetectors } from '../../services/findings/detectors';
+import { logDetectors } from '../../services/detectors/detectors';
 
 export function useLogAllFine(
   onLogged?: () => void,

@@ -16,7 +16,7 @@ export function CertificateSignaturePrompt({
 }: {
   report: EntityRecord<'document'>;
 }): ReactElement | null {
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation(['documents', 'firm']);
   const session = useSession();
   const measurement = useRecord('measurement', report.sourceId);
   const signaturePath = useLocalQuery(findSweepSignature);
@@ -29,7 +29,7 @@ export function CertificateSignaturePrompt({
       <Banner
         tone="accent"
         icon={Edit2}
-        message={t('sweepSignature.missing')}
+        message={t('firm:sweepSignature.missing')}
         action={{ label: t('actions.sign'), onPress: () => setIsSigning(true) }}
       />
       <SweepSignatureModal

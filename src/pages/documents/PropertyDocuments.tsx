@@ -34,7 +34,7 @@ export function PropertyDocuments({
   propertyId,
   appointmentId,
 }: PropertyDocumentsProps): ReactElement {
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation(['documents', 'forms']);
   const { getValueLabel } = useRecordLabels();
   const navigation = useNavigation();
   const chooseAction = useActionSheet();
@@ -49,7 +49,7 @@ export function PropertyDocuments({
 
   function chooseTemplate(): Promise<void> {
     return chooseAction({
-      title: t('form.chooseTemplate'),
+      title: t('forms:chooseTemplate'),
       actions: FORM_TEMPLATE_NAMES.map((template) => ({
         label: getValueLabel('formTemplate', template),
         icon: TEMPLATE_ICONS[template],

@@ -20,7 +20,7 @@ import {
   cancelInvoice,
   correctInvoice,
   savePaymentDate,
-} from '../../services/invoicing/issueInvoice';
+} from '../../services/invoices/issueInvoice';
 
 interface ActionHandlers {
   onRename(): void;

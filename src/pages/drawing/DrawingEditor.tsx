@@ -51,7 +51,7 @@ export function DrawingEditor({
   onMarksChange,
   onSave,
 }: DrawingEditorProps): ReactElement {
-  const { t } = useTranslation(['media', 'common']);
+  const { t } = useTranslation(['drawing', 'common']);
   const navigation = useNavigation();
   const { cryptography } = usePlatform();
   const { showToast } = useToast();
@@ -90,8 +90,8 @@ export function DrawingEditor({
     <>
       <MediaScreen
         title={title}
-        subtitle={t(`drawing.hints.${settings.tool}`, {
-          stamp: t(`drawing.stamps.${settings.stamp}`),
+        subtitle={t(`hints.${settings.tool}`, {
+          stamp: t(`stamps.${settings.stamp}`),
         })}
         actions={actions}
         notice={history.isRestored && <RestoredDraftBanner onDiscard={history.discardEdits} />}
@@ -106,14 +106,14 @@ export function DrawingEditor({
               <IconButton
                 icon={UndoIcon}
                 variant="neutral"
-                label={t('drawing.undo')}
+                label={t('undo')}
                 isDisabled={!history.canUndo}
                 onPress={history.undoEdit}
               />
               <IconButton
                 icon={RedoIcon}
                 variant="neutral"
-                label={t('drawing.redo')}
+                label={t('redo')}
                 isDisabled={!history.canRedo}
                 onPress={history.redoEdit}
               />
@@ -133,7 +133,7 @@ export function DrawingEditor({
         <View style={[styles.filling, lockStyle]}>
           <DrawingSurface
             {...drawing}
-            label={t('drawing.surface')}
+            label={t('surface')}
             background={background}
             settings={settings}
             onTrace={handleTrace}

@@ -78,7 +78,7 @@ function SizedSurface({
   settings,
   onTrace,
 }: DrawingSurfaceProps & { surfaceSize: Size }): ReactElement {
-  const { t } = useTranslation('media');
+  const { t } = useTranslation('drawing');
   const layout = { surfaceSize, canvasSize };
   const fittedViewport = getFittedViewport(layout);
   const [settledViewport, setSettledViewport] = useState(fittedViewport);
@@ -144,12 +144,7 @@ function SizedSurface({
       </GestureDetector>
       {scale > fittedViewport.scale && (
         <View style={styles.corner}>
-          <IconButton
-            icon={Maximize3}
-            variant="overlay"
-            label={t('drawing.fit')}
-            onPress={fitCanvas}
-          />
+          <IconButton icon={Maximize3} variant="overlay" label={t('fit')} onPress={fitCanvas} />
         </View>
       )}
     </>

@@ -37,26 +37,26 @@ export function DrawingToolbar({
   commands,
   children,
 }: DrawingToolbarProps): ReactElement {
-  const { t } = useTranslation('media');
+  const { t } = useTranslation('drawing');
   const styles = useStyles();
   return (
     <Row isWrapping>
       <Row style={styles.row}>
         {settings.tool === 'stamp' ? (
           <OptionGroup
-            label={t('drawing.tools.stamp')}
+            label={t('tools.stamp')}
             values={STAMPS}
             selectedValue={settings.stamp}
-            getLabel={(stamp) => t(`drawing.stamps.${stamp}`)}
+            getLabel={(stamp) => t(`stamps.${stamp}`)}
             renderSymbol={(stamp, isSelected) => renderIcon(STAMP_ICONS[stamp], isSelected)}
             onSelect={(stamp) => onChange({ ...settings, stamp })}
           />
         ) : (
           <OptionGroup
-            label={t('drawing.color')}
+            label={t('color')}
             values={toolset.colors}
             selectedValue={settings.color}
-            getLabel={(color) => t(`drawing.colors.${color}`)}
+            getLabel={(color) => t(`colors.${color}`)}
             renderSymbol={(color) => (
               <View style={[styles.swatch, { backgroundColor: INK_VALUES[color] }]} />
             )}
@@ -64,20 +64,20 @@ export function DrawingToolbar({
           />
         )}
         <OptionGroup
-          label={t('drawing.weight')}
+          label={t('weight')}
           values={WEIGHTS}
           selectedValue={settings.weight}
-          getLabel={(weight) => t(`drawing.weights.${weight}`)}
+          getLabel={(weight) => t(`weights.${weight}`)}
           renderSymbol={(weight, isSelected) => renderIcon(WEIGHT_ICONS[weight], isSelected)}
           onSelect={(weight) => onChange({ ...settings, weight })}
         />
       </Row>
       <Row gap="xs" style={styles.row}>
         <OptionGroup
-          label={t('drawing.tool')}
+          label={t('tool')}
           values={toolset.tools}
           selectedValue={settings.tool}
-          getLabel={(tool) => t(`drawing.tools.${tool}`)}
+          getLabel={(tool) => t(`tools.${tool}`)}
           renderSymbol={(tool, isSelected) => renderIcon(TOOL_ICONS[tool], isSelected)}
           onSelect={(tool) => onChange({ ...settings, tool })}
         />

@@ -11,13 +11,13 @@ interface TextSheetProps {
 }
 
 export function TextSheet({ initialText, onFinish }: TextSheetProps): ReactElement {
-  const { t } = useTranslation(['media', 'common']);
+  const { t } = useTranslation(['drawing', 'common']);
   const [text, setText] = useState(initialText);
   const finishTyping = (): void => onFinish(text.trim());
   return (
     <Sheet
       isVisible
-      title={t(initialText ? 'drawing.editText' : 'drawing.addText')}
+      title={t(initialText ? 'editText' : 'addText')}
       onClose={finishTyping}
       footer={
         <ButtonRow>
@@ -34,7 +34,7 @@ export function TextSheet({ initialText, onFinish }: TextSheetProps): ReactEleme
       }
     >
       <TextField
-        label={t('drawing.tools.text')}
+        label={t('tools.text')}
         value={text}
         onChange={setText}
         maxLength={MAX_TEXT_LENGTH}

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { usePlatform } from '../../hooks/usePlatform';
-import type { CaptureRequest, ViewCaptureProps } from '../../ports/viewCapture';
+import type { CaptureRequest, ViewCaptureProps } from '../../ports/drawing';
 
 interface ViewCaptureHook {
   /** Must be rendered, before the screen so that the screen covers it. */
@@ -9,7 +9,7 @@ interface ViewCaptureHook {
 }
 
 export function useViewCapture(): ViewCaptureHook {
-  const { ViewCapture } = usePlatform().media;
+  const { ViewCapture } = usePlatform();
   const [captureProps, setCaptureProps] = useState<ViewCaptureProps | null>(null);
 
   function captureImage(request: CaptureRequest): Promise<Uint8Array> {

@@ -9,7 +9,7 @@ import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
-import { saveEnergyLawCheck } from '../../services/findings/energyLawChecks';
+import { saveEnergyLawCheck } from '../../services/energyLaw/energyLawChecks';
 import type { Tone } from '../../theme';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
 import { useHintText } from './useHintText';

@@ -27,7 +27,7 @@ import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
-import { saveEnergyLawCheck } from '../../services/findings/energyLawChecks';
+import { saveEnergyLawCheck } from '../../services/energyLaw/energyLawChecks';
 import { PropertyFileGate } from '../property/PropertyFileGate';
 import { RecordMenu } from '../property/RecordMenu';
 import type { CheckProps } from './CheckCard';

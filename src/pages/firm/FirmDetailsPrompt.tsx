@@ -24,25 +24,25 @@ export function MissingFirmDetails({
 }: {
   requiredDetails: readonly FirmDetail[];
 }): ReactElement | null {
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation('firm');
   const navigation = useNavigation();
   const isMaster = useSession().user.role === 'master';
   const firm = useFirm();
   const missingDetails = firm ? listMissingFirmDetails(firm.issuer, requiredDetails) : [];
   if (missingDetails.length === 0) return null;
 
-  const message = t('firm.promptMessage', {
-    details: missingDetails.map((detail) => t(`firm.details.${detail}`)).join(', '),
+  const message = t('promptMessage', {
+    details: missingDetails.map((detail) => t(`details.${detail}`)).join(', '),
   });
   return (
     <Banner
       tone="warning"
       icon={Shop}
-      title={t('firm.promptTitle')}
-      message={isMaster ? message : `${message} ${t('firm.promptEmployee')}`}
+      title={t('promptTitle')}
+      message={isMaster ? message : `${message} ${t('promptEmployee')}`}
       action={
         isMaster
-          ? { label: t('firm.promptAction'), onPress: () => navigation.navigate('FirmSettings') }
+          ? { label: t('promptAction'), onPress: () => navigation.navigate('FirmSettings') }
           : undefined
       }
     />

@@ -12,24 +12,24 @@ import { findSweepSignature } from '../../services/reports/sweepSignature';
 import { SweepSignatureModal } from './SweepSignatureModal';
 
 const MASTER_ROWS = [
-  { topic: 'firm', route: 'FirmSettings', icon: Shop },
-  { topic: 'prices', route: 'PriceList', icon: Tag },
-  { topic: 'limits', route: 'MeasurementLimits', icon: Speedometer },
+  { keyPrefix: '', route: 'FirmSettings', icon: Shop },
+  { keyPrefix: 'prices.', route: 'PriceList', icon: Tag },
+  { keyPrefix: 'limits.', route: 'MeasurementLimits', icon: Speedometer },
 ] as const;
 
 export function FirmSettingsMenu(): ReactElement {
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation(['firm', 'documents']);
   const navigation = useNavigation();
   const isMaster = useSession().user.role === 'master';
   return (
-    <MenuSection title={isMaster ? t('firm.menuTitle') : t('title')}>
+    <MenuSection title={isMaster ? t('menuTitle') : t('documents:title')}>
       {isMaster &&
-        MASTER_ROWS.map(({ topic, route, icon }) => (
+        MASTER_ROWS.map(({ keyPrefix, route, icon }) => (
           <MenuRow
             key={route}
             icon={icon}
-            label={t(`${topic}.title`)}
-            detail={t(`${topic}.menuDetail`)}
+            label={t(`${keyPrefix}title`)}
+            detail={t(`${keyPrefix}menuDetail`)}
             onPress={() => navigation.navigate(route)}
           />
         ))}
@@ -39,7 +39,7 @@ export function FirmSettingsMenu(): ReactElement {
 }
 
 function SweepSignatureRow(): ReactElement {
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation(['firm', 'documents']);
   const signaturePath = useLocalQuery(findSweepSignature);
   const [isSigning, setIsSigning] = useState(false);
   return (

@@ -23,16 +23,16 @@ import { firmSchema } from './firmSchema';
 import { LogoSection } from './LogoSection';
 
 export function FirmSettingsScreen(): ReactElement {
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation(['firm', 'documents']);
   const { getOptions } = useRecordLabels();
   const getFieldProps = useFieldProps('district');
   const session = useSession();
   const district = useRecord('district', session.user.districtId);
-  if (!district) return <Screen title={t('firm.title')} isLoading />;
+  if (!district) return <Screen title={t('title')} isLoading />;
 
   return (
     <EditorScreen
-      title={t('firm.title')}
+      title={t('title')}
       draftKey="firm"
       schema={firmSchema}
       baseValues={buildFormValues('district', firmSchema, {
@@ -41,7 +41,7 @@ export function FirmSettingsScreen(): ReactElement {
       })}
       onSave={(_values, changes) => updateFirm(session, changes)}
     >
-      <FormSection title={t('firm.address')}>
+      <FormSection title={t('address')}>
         <FullRow>
           <FormTextField {...getFieldProps('firmName')} kind="name" isFitted />
         </FullRow>
@@ -52,13 +52,13 @@ export function FirmSettingsScreen(): ReactElement {
         <FormTextField {...getFieldProps('postcode')} kind="digits" />
         <FormTextField {...getFieldProps('city')} kind="name" />
       </FormSection>
-      <FormSection title={t('firm.tax')} hint={t('firm.taxHint')}>
+      <FormSection title={t('tax')} hint={t('taxHint')}>
         <FormTextField {...getFieldProps('taxNumber')} kind="code" />
         <FormTextField {...getFieldProps('vatId')} kind="code" />
         <FormSwitchField {...getFieldProps('smallBusiness')} />
         <DefaultTaxRateField />
       </FormSection>
-      <FormSection title={t('firm.bank')} hint={t('firm.bankHint')}>
+      <FormSection title={t('bank')} hint={t('bankHint')}>
         <FullRow>
           <FormTextField {...getFieldProps('iban')} kind="code" />
         </FullRow>
@@ -66,12 +66,12 @@ export function FirmSettingsScreen(): ReactElement {
         <FormTextField {...getFieldProps('bankName')} kind="name" />
         <FormTextField {...getFieldProps('creditorId')} kind="code" />
       </FormSection>
-      <FormSection title={t('firm.contact')}>
+      <FormSection title={t('contact')}>
         <FormTextField {...getFieldProps('phone')} kind="phone" />
         <FormTextField {...getFieldProps('email')} kind="email" />
         <FormTextField {...getFieldProps('website')} kind="url" />
       </FormSection>
-      <FormSection title={t('title')}>
+      <FormSection title={t('documents:title')}>
         <FormSegmentedControl
           {...getFieldProps('documentLanguage')}
           options={getOptions('documentLanguage')}

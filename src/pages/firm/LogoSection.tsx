@@ -27,7 +27,7 @@ export function LogoSection({
 }: {
   district: EntityRecord<'district'>;
 }): ReactElement {
-  const { t } = useTranslation(['documents', 'common']);
+  const { t } = useTranslation(['firm', 'common']);
   const label = useRecordLabels().getFieldLabel('district', 'logoUri');
   const session = useSession();
   const confirm = useConfirm();
@@ -36,7 +36,7 @@ export function LogoSection({
   const [chooseLogo, isChoosing] = useBusyAction(() => pickLogo(session));
   const removeLogo = useAction(async () => {
     const isConfirmed = await confirm({
-      title: t('firm.removeLogoTitle'),
+      title: t('removeLogoTitle'),
       confirmLabel: t('common:remove'),
       isDestructive: true,
     });
@@ -48,7 +48,7 @@ export function LogoSection({
   }, [session, logoUri, showError]);
 
   return (
-    <Section title={label} hint={t('firm.logoHint')}>
+    <Section title={label} hint={t('logoHint')}>
       <Card>
         <Stack>
           {dataUri && (
@@ -64,7 +64,7 @@ export function LogoSection({
               isCompact
               variant="secondary"
               icon={GalleryAdd}
-              label={t('firm.chooseLogo')}
+              label={t('chooseLogo')}
               isBusy={isChoosing}
               onPress={chooseLogo}
             />
@@ -73,7 +73,7 @@ export function LogoSection({
                 isCompact
                 variant="danger"
                 icon={Trash}
-                label={t('firm.removeLogo')}
+                label={t('removeLogo')}
                 onPress={removeLogo}
               />
             )}

@@ -25,7 +25,7 @@ const schema = pickSchema(districtEntity.fields, ['coLimit_ppm', 'lossUncertaint
 });
 
 export function MeasurementLimitsScreen(): ReactElement {
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation('firm');
   const { getValueLabel } = useRecordLabels();
   const getFieldProps = useFieldProps('district');
   const session = useSession();

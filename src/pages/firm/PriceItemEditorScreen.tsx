@@ -34,7 +34,7 @@ const schema = pickSchema(priceItemEntity.fields, ['text', 'task']).shape({
 });
 
 export function PriceItemEditorScreen(): ReactElement {
-  const { t } = useTranslation(['documents', 'common']);
+  const { t } = useTranslation(['firm', 'invoices', 'common']);
   const { getOptions } = useRecordLabels();
   const getFieldProps = useFieldProps('priceItem');
   const { priceItemId } = useRouteParams<'PriceItemEditor'>();
@@ -81,7 +81,7 @@ export function PriceItemEditorScreen(): ReactElement {
         <FullRow>
           <FormTextField {...getFieldProps('text')} isFitted />
         </FullRow>
-        <FormDecimalField name="unitPrice" label={t('invoice.unitPrice')} unit="€" isSigned />
+        <FormDecimalField name="unitPrice" label={t('invoices:unitPrice')} unit="€" isSigned />
         <FormChoiceField
           {...getFieldProps('task')}
           options={getOptions('task')}

@@ -9,7 +9,7 @@ import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 
 export function PriceListScreen(): ReactElement {
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation('firm');
   const { formatMoney } = useFormat();
   const { getTaskLabel } = useRecordLabels();
   const navigation = useNavigation();

@@ -18,7 +18,7 @@ export function SweepSignatureModal({
   onSaved,
   onClose,
 }: SweepSignatureModalProps): ReactElement {
-  const { t } = useTranslation(['documents', 'common']);
+  const { t } = useTranslation(['firm', 'common']);
   const session = useSession();
   const { showToast } = useToast();
 

@@ -33,7 +33,7 @@ interface FormEditorProps {
 }
 
 export function FormEditor({ identity, firm, formDraft }: FormEditorProps): ReactElement {
-  const { t } = useTranslation(['documents', 'letters']);
+  const { t } = useTranslation(['forms', 'documents', 'letters']);
   const { getValueLabel } = useRecordLabels();
   const session = useSession();
   const navigation = useNavigation();
@@ -57,7 +57,7 @@ export function FormEditor({ identity, firm, formDraft }: FormEditorProps): Reac
       await discardInput(transaction.writer.db);
       return signForm(transaction, draft, signature.id);
     });
-    showToast(t('form.signed'));
+    showToast(t('signed'));
     navigation.dispatch(
       StackActions.replace('DocumentViewer', { entity: 'formDoc', recordId: signedForm.id }),
     );
@@ -86,8 +86,8 @@ export function FormEditor({ identity, firm, formDraft }: FormEditorProps): Reac
     <Form form={form}>
       <Screen
         title={getValueLabel('formTemplate', identity.template)}
-        subtitle={t('payment.draft')}
-        footer={<Button label={t('form.read')} icon={Eye} onPress={startReading} />}
+        subtitle={t('documents:payment.draft')}
+        footer={<Button label={t('read')} icon={Eye} onPress={startReading} />}
       >
         {restoredBanner}
         <MissingFirmDetails requiredDetails={template.firmDetails} />
@@ -95,7 +95,7 @@ export function FormEditor({ identity, firm, formDraft }: FormEditorProps): Reac
           title={t(`letters:forms.signers.${template.signer}`)}
           propertyId={identity.propertyId}
         />
-        <FormSection title={t('form.details')}>
+        <FormSection title={t('details')}>
           {template.fields.map((field) =>
             field.type === 'longText' ? (
               <FullRow key={field.name}>

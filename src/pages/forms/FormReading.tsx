@@ -16,7 +16,7 @@ interface FormReadingProps {
 
 /** The form's whole wording, for the customer to read before signing. */
 export function FormReading({ text, signerName, onSign, onBack }: FormReadingProps): ReactElement {
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation(['forms', 'documents']);
   const [isSigning, setIsSigning] = useState(false);
 
   async function acceptSignature(input: SignatureInput): Promise<void> {
@@ -26,9 +26,15 @@ export function FormReading({ text, signerName, onSign, onBack }: FormReadingPro
 
   return (
     <Screen
-      title={t('form.readingTitle')}
+      title={t('readingTitle')}
       onBack={onBack}
-      footer={<Button label={t('actions.sign')} icon={Edit2} onPress={() => setIsSigning(true)} />}
+      footer={
+        <Button
+          label={t('documents:actions.sign')}
+          icon={Edit2}
+          onPress={() => setIsSigning(true)}
+        />
+      }
     >
       <Card>
         <Stack gap="lg">

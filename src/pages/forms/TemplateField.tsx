@@ -9,11 +9,11 @@ import {
 import type { FormField } from '../../domain/forms/formTemplates';
 
 export function TemplateField({ field }: { field: FormField }): ReactElement {
-  const { t } = useTranslation(['letters', 'documents']);
+  const { t } = useTranslation(['letters', 'forms']);
   const label = t(`forms.fields.${field.name}`);
   const props = {
     name: `fields.${field.name}`,
-    label: field.isRequired ? label : t('documents:form.optional', { label }),
+    label: field.isRequired ? label : t('forms:optional', { label }),
   };
 
   switch (field.type) {

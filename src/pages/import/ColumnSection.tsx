@@ -18,7 +18,7 @@ interface ColumnSectionProps {
 }
 
 export function ColumnSection({ columns, isDisabled, onChange }: ColumnSectionProps): ReactElement {
-  const { t } = useTranslation('importer');
+  const { t } = useTranslation('import');
   return (
     <FormSection title={t('columns.title')}>
       {columns.map(
@@ -43,7 +43,7 @@ interface ColumnFieldProps extends Omit<ColumnSectionProps, 'onChange'> {
 }
 
 function ColumnField({ column, columns, isDisabled, onChange }: ColumnFieldProps): ReactElement {
-  const { t } = useTranslation('importer');
+  const { t } = useTranslation('import');
   const { getGroupLabel, getNameLabel, getFullLabel } = useImportFieldLabels();
   const [isOpen, setIsOpen] = useState(false);
   const [group, setGroup] = useState<FieldGroup>('property');

@@ -20,7 +20,7 @@ export function CountSection({
   title: string;
   counts: ImportCounts;
 }): ReactElement {
-  const { t } = useTranslation('importer');
+  const { t } = useTranslation('import');
   const { formatNumber } = useFormat();
 
   function describeCounts(entity: ImportedEntity): string {

@@ -14,7 +14,7 @@ const STEPS = [
 ] as const;
 
 export function ImportIntroduction(): ReactElement {
-  const { t } = useTranslation('importer');
+  const { t } = useTranslation('import');
   const { formatNumber } = useFormat();
   const limits = {
     megabytes: IMPORT_LIMITS.fileMegabytes,

@@ -26,7 +26,7 @@ export function ImportProgressScreen({
   propertyCount,
   isOnline,
 }: ImportProgressProps): ReactElement {
-  const { t } = useTranslation('importer');
+  const { t } = useTranslation('import');
   const { formatNumber } = useFormat();
   const figures = { written: formatNumber(writtenCount), total: formatNumber(propertyCount) };
   return (
@@ -52,7 +52,7 @@ export function ImportProgressScreen({
 }
 
 export function ImportResultScreen({ counts }: { counts: ImportCounts }): ReactElement {
-  const { t } = useTranslation(['importer', 'common']);
+  const { t } = useTranslation(['import', 'common']);
   const navigation = useNavigation();
   return (
     <Screen

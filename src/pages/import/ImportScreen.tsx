@@ -12,7 +12,7 @@ import { useImportRun } from './useImportRun';
 import { useListReview } from './useListReview';
 
 export function ImportScreen(): ReactElement {
-  const { t } = useTranslation('importer');
+  const { t } = useTranslation('import');
   const isOnline = useAppSelector((state) => state.sync.isOnline);
   const [run, setRun] = useImportRun();
   const { list, fileError, isBusy, chooseFile, changeColumn, startImport } = useListReview(setRun);

@@ -27,7 +27,7 @@ export function ListReview({
   onChooseFile,
   onChangeColumn,
 }: ListReviewProps): ReactElement {
-  const { t } = useTranslation('importer');
+  const { t } = useTranslation('import');
   const { columns, counts, problems, problemCount, properties } = preview;
   const hasStreetColumn = columns.some(({ field }) => field === 'property.street');
   const [view, setView] = useState<ReviewView>(hasStreetColumn ? 'preview' : 'columns');

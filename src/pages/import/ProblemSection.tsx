@@ -8,7 +8,7 @@ export function ProblemSection({
   problems,
   problemCount,
 }: Pick<ImportPreview, 'problems' | 'problemCount'>): ReactElement {
-  const { t } = useTranslation('importer');
+  const { t } = useTranslation('import');
   const hiddenCount = problemCount - problems.length;
   return (
     <>

@@ -25,7 +25,7 @@ export function PropertyPreviewSection({
 }: {
   properties: ListedProperty[];
 }): ReactElement {
-  const { t } = useTranslation('importer');
+  const { t } = useTranslation('import');
   return (
     <Section title={t('firstProperties')}>
       <FormGrid>

@@ -14,7 +14,7 @@ interface ImportFieldLabels {
 }
 
 export function useImportFieldLabels(): ImportFieldLabels {
-  const { t } = useTranslation('importer');
+  const { t } = useTranslation('import');
   const { getEntityLabel, getFieldLabel, getValueLabel } = useRecordLabels();
 
   function getGroupLabel(group: FieldGroup): string {

@@ -15,7 +15,7 @@ import {
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import type { InstallationKind } from '../../domain/entities/installation';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
-import { NEW_CHIMNEY } from '../../services/property/installations';
+import { NEW_CHIMNEY } from '../../services/installations/installations';
 import { UnitField } from '../property/UnitField';
 import { ApplianceFields } from './ApplianceFields';
 import { INSTALLATION_ICONS } from './installationIcons';

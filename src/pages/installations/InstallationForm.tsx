@@ -6,7 +6,7 @@ import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import type { InstallationKind } from '../../domain/entities/installation';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useSession } from '../../hooks/useSession';
-import { createInstallation, updateInstallation } from '../../services/property/installations';
+import { createInstallation, updateInstallation } from '../../services/installations/installations';
 import { DeletedRecordScreen, PropertyFileGate } from '../property/PropertyFileGate';
 import { InstallationFields } from './InstallationFields';
 import { fireplaceSchema, installationSchema } from './installationSchema';

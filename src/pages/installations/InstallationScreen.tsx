@@ -13,7 +13,7 @@ import { MeasurementHistory } from '../measurement/MeasurementHistory';
 import { InstallationPhotos } from '../photos/InstallationPhotos';
 import { DeletedRecordScreen, PropertyFileGate } from '../property/PropertyFileGate';
 import { RecordMenu } from '../property/RecordMenu';
-import { DueWorkSection } from '../round/DueWorkSection';
+import { DueWorkSection } from '../visits/DueWorkSection';
 import { InstallationData } from './InstallationData';
 import { InstallationSection } from './InstallationSection';
 import { UsageSection } from './UsageSection';

@@ -4,7 +4,7 @@ import { FieldFrame, FormSection, FullRow, SegmentedControl, useToast } from '..
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
-import { updateInstallation } from '../../services/property/installations';
+import { updateInstallation } from '../../services/installations/installations';
 
 export const USAGE_FIELDS = ['usageIntensity', 'usageType'] as const;
 

@@ -32,8 +32,8 @@ import {
   writeDocuments,
   type SignatureInput,
 } from '../../services/documents/documentTransaction';
-import { printInvoiceDraft, saveInvoiceDraft } from '../../services/invoicing/invoiceDrafts';
-import { issueInvoice } from '../../services/invoicing/issueInvoice';
+import { printInvoiceDraft, saveInvoiceDraft } from '../../services/invoices/invoiceDrafts';
+import { issueInvoice } from '../../services/invoices/issueInvoice';
 import { DraftMenu } from '../documents/DraftMenu';
 import { RecipientSection } from '../documents/RecipientSection';
 import { useDocumentForm } from '../documents/useDocumentForm';
@@ -46,7 +46,7 @@ import type { LoadedInvoiceDraft } from './useInvoiceDraft';
 import { useInvoiceSubject } from './useInvoiceSubject';
 
 export function InvoiceEditor({ identity, issuer, formDraft }: LoadedInvoiceDraft): ReactElement {
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation(['invoices', 'documents']);
   const { formatMoney } = useFormat();
   const describeDraft = useInvoiceSubject();
   const session = useSession();
@@ -67,7 +67,7 @@ export function InvoiceEditor({ identity, issuer, formDraft }: LoadedInvoiceDraf
   const { items, paidCash } = form.values;
   const taxRate = getEffectiveTaxRate(issuer, form.values.taxRate);
   const total = formatMoney(calculateTotals(items.filter(hasAmount), taxRate).total);
-  const paymentMethod = t(paidCash ? 'invoice.cash' : 'invoice.transfer');
+  const paymentMethod = t(paidCash ? 'cash' : 'transfer');
 
   async function readDraft(): Promise<InvoiceDraft | null> {
     const values = await readValues();
@@ -86,7 +86,7 @@ export function InvoiceEditor({ identity, issuer, formDraft }: LoadedInvoiceDraf
       return issueInvoice(transaction, draft, signature?.id ?? null);
     });
     setDraftToSign(null);
-    showToast(t('invoice.issued', { number: invoice.number }));
+    showToast(t('issued', { number: invoice.number }));
     navigation.dispatch(
       StackActions.replace('DocumentViewer', {
         entity: 'invoice',
@@ -106,9 +106,9 @@ export function InvoiceEditor({ identity, issuer, formDraft }: LoadedInvoiceDraf
     if (!draft) return;
     assertIssuable(draft, issuer);
     const isConfirmed = await confirm({
-      title: t('invoice.issueTitle'),
-      message: t('invoice.issueMessage', { total }),
-      confirmLabel: t('invoice.issueConfirm'),
+      title: t('issueTitle'),
+      message: t('issueMessage', { total }),
+      confirmLabel: t('issueConfirm'),
     });
     if (isConfirmed) await issueAndOpenInvoice(draft, null, opensEmail);
   });
@@ -126,38 +126,38 @@ export function InvoiceEditor({ identity, issuer, formDraft }: LoadedInvoiceDraf
   return (
     <Form form={form}>
       <Screen
-        title={t('invoice.title')}
-        subtitle={[t('payment.draft'), total, paymentMethod].join(' · ')}
-        footer={<Button label={t('actions.sign')} icon={Edit2} onPress={startSigning} />}
+        title={t('title')}
+        subtitle={[t('documents:payment.draft'), total, paymentMethod].join(' · ')}
+        footer={<Button label={t('documents:actions.sign')} icon={Edit2} onPress={startSigning} />}
       >
         {restoredBanner}
         <MissingFirmDetails requiredDetails={listInvoiceFirmDetails(paidCash)} />
         {earlierInvoice && (
           <Banner
             tone="warning"
-            message={t('invoice.alreadyInvoiced', { number: earlierInvoice.number })}
+            message={t('alreadyInvoiced', { number: earlierInvoice.number })}
           />
         )}
         <InvoiceItemsSection taxRate={taxRate} />
         <InvoiceTermsSection isSmallBusiness={issuer.smallBusiness} />
-        <RecipientSection title={t('recipient.title')} propertyId={identity.propertyId} />
+        <RecipientSection title={t('documents:recipient.title')} propertyId={identity.propertyId} />
         <MenuSection>
           <MenuRow
             icon={Printer}
-            label={t('actions.print')}
-            detail={t('invoice.printDetail')}
+            label={t('documents:actions.print')}
+            detail={t('printDetail')}
             onPress={printDraft}
           />
           <MenuRow
             icon={Sms}
-            label={t('actions.email')}
-            detail={t('invoice.emailDetail')}
+            label={t('documents:actions.email')}
+            detail={t('emailDetail')}
             onPress={() => issueWithoutSignature({ opensEmail: true })}
           />
           <MenuRow
             icon={ReceiptText}
-            label={t('invoice.issue')}
-            detail={t('invoice.issueDetail')}
+            label={t('issue')}
+            detail={t('issueDetail')}
             onPress={() => issueWithoutSignature({ opensEmail: false })}
           />
         </MenuSection>

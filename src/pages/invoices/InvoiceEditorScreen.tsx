@@ -12,8 +12,8 @@ export function InvoiceEditorScreen(): ReactElement {
 }
 
 function InvoiceLoader(): ReactElement {
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation('invoices');
   const loadedDraft = useInvoiceDraft(useRouteParams<'InvoiceEditor'>());
-  if (!loadedDraft) return <Screen title={t('invoice.title')} isLoading />;
+  if (!loadedDraft) return <Screen title={t('title')} isLoading />;
   return <InvoiceEditor key={loadedDraft.identity.id} {...loadedDraft} />;
 }

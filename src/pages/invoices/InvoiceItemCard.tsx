@@ -35,7 +35,7 @@ export function InvoiceItemCard({
   onExpand,
   onRemove,
 }: InvoiceItemCardProps): ReactElement {
-  const { t } = useTranslation(['documents', 'common']);
+  const { t } = useTranslation(['invoices', 'common']);
   const { formatMoney, formatNumber } = useFormat();
   const styles = useStyles();
   const isNarrow = useIsNarrow();
@@ -51,7 +51,7 @@ export function InvoiceItemCard({
   }
 
   if (!isExpanded) {
-    const label = t('invoice.itemQuantity', { position });
+    const label = t('itemQuantity', { position });
     const factors = `${formatNumber(item.qty)} × ${formatMoney(item.unitPrice)}`;
     return (
       <Card style={styles.collapsed}>
@@ -84,20 +84,20 @@ export function InvoiceItemCard({
       <Stack>
         <FormTextField
           name={`${path}.text`}
-          label={t('invoice.item', { position })}
+          label={t('item', { position })}
           autoFocus={item.text === ''}
           onFocus={onExpand}
         />
         <FieldPair>
           <FormDecimalField
             name={`${path}.qty`}
-            label={t('invoice.quantity')}
+            label={t('quantity')}
             selectTextOnFocus
             onFocus={onExpand}
           />
           <FormDecimalField
             name={`${path}.unitPrice`}
-            label={t('invoice.unitPrice')}
+            label={t('unitPrice')}
             unit="€"
             isSigned
             onFocus={onExpand}
@@ -107,7 +107,7 @@ export function InvoiceItemCard({
           <IconButton
             variant="danger"
             icon={Trash}
-            label={t('invoice.removeItem', { position })}
+            label={t('removeItem', { position })}
             onPress={onRemove}
           />
           <Text variant="bodyStrong">{amount}</Text>

@@ -15,7 +15,7 @@ import { PriceListSheet } from './PriceListSheet';
 const EMPTY_ITEM: InvoiceItem = { text: '', qty: '1', unitPrice: '' };
 
 export function InvoiceItemsSection({ taxRate }: { taxRate: string }): ReactElement {
-  const { t } = useTranslation(['documents', 'common']);
+  const { t } = useTranslation(['invoices', 'firm', 'common']);
   const confirm = useConfirm();
   const {
     values: { items },
@@ -36,7 +36,7 @@ export function InvoiceItemsSection({ taxRate }: { taxRate: string }): ReactElem
     const isConfirmed =
       text === '' ||
       (await confirm({
-        title: t('invoice.removeTitle'),
+        title: t('removeTitle'),
         message: text,
         confirmLabel: t('common:remove'),
         isDestructive: true,
@@ -45,7 +45,7 @@ export function InvoiceItemsSection({ taxRate }: { taxRate: string }): ReactElem
   }
 
   return (
-    <Section title={t('invoice.items')}>
+    <Section title={t('items')}>
       {items.map((item, index) => (
         <InvoiceItemCard
           key={index}
@@ -64,7 +64,7 @@ export function InvoiceItemsSection({ taxRate }: { taxRate: string }): ReactElem
           isCompact
           variant="secondary"
           icon={Tag}
-          label={t('prices.title')}
+          label={t('firm:prices.title')}
           isDisabled={isFull}
           onPress={() => setIsPriceListOpen(true)}
         />
@@ -72,7 +72,7 @@ export function InvoiceItemsSection({ taxRate }: { taxRate: string }): ReactElem
           isCompact
           variant="secondary"
           icon={Add}
-          label={t('invoice.addItem')}
+          label={t('addItem')}
           isDisabled={isFull}
           onPress={() => replaceItems([...filledItems, EMPTY_ITEM], filledItems.length)}
         />

@@ -17,23 +17,17 @@ export function InvoiceTermsSection({
 }: {
   isSmallBusiness: boolean;
 }): ReactElement {
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation('invoices');
   const getFieldProps = useFieldProps('invoice');
   const { values, setFieldValue } = useFormikContext<InvoiceValues>();
   return (
-    <FormSection
-      title={t('invoice.terms')}
-      hint={isSmallBusiness ? t('invoice.smallBusiness') : undefined}
-    >
-      <FieldFrame
-        label={t('invoice.paymentMethod')}
-        hint={values.paidCash ? t('invoice.cashHint') : undefined}
-      >
+    <FormSection title={t('terms')} hint={isSmallBusiness ? t('smallBusiness') : undefined}>
+      <FieldFrame label={t('paymentMethod')} hint={values.paidCash ? t('cashHint') : undefined}>
         <SegmentedControl
-          label={t('invoice.paymentMethod')}
+          label={t('paymentMethod')}
           options={[
-            { value: 'cash', label: t('invoice.cash') },
-            { value: 'transfer', label: t('invoice.transfer') },
+            { value: 'cash', label: t('cash') },
+            { value: 'transfer', label: t('transfer') },
           ]}
           value={values.paidCash ? 'cash' : 'transfer'}
           onChange={(method) => setFieldValue('paidCash', method === 'cash')}
@@ -41,7 +35,7 @@ export function InvoiceTermsSection({
       </FieldFrame>
       {!isSmallBusiness && <TaxRateField {...getFieldProps('taxRate')} />}
       <FormDateField {...getFieldProps('serviceDate')} />
-      <FormTextField name="notes" label={t('invoice.notes')} />
+      <FormTextField name="notes" label={t('notes')} />
     </FormSection>
   );
 }

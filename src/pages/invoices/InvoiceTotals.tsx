@@ -11,18 +11,14 @@ interface InvoiceTotalsProps {
 }
 
 export function InvoiceTotals({ items, taxRate }: InvoiceTotalsProps): ReactElement {
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation('invoices');
   const { formatPercent } = useFormat();
   const { net, tax, total } = calculateTotals(items, taxRate);
   return (
     <Stack gap="xs">
-      <AmountRow variant="detail" label={t('invoice.net')} amount={net} />
-      <AmountRow
-        variant="detail"
-        label={t('invoice.tax', { rate: formatPercent(taxRate) })}
-        amount={tax}
-      />
-      <AmountRow variant="heading" label={t('invoice.total')} amount={total} />
+      <AmountRow variant="detail" label={t('net')} amount={net} />
+      <AmountRow variant="detail" label={t('tax', { rate: formatPercent(taxRate) })} amount={tax} />
+      <AmountRow variant="heading" label={t('total')} amount={total} />
     </Stack>
   );
 }

@@ -18,17 +18,13 @@ export function PriceListSheet({
   onChoose,
   onClose,
 }: PriceListSheetProps): ReactElement {
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation(['invoices', 'firm']);
   const { formatMoney } = useFormat();
   const priceItems = useLocalQuery(listPriceItems);
   return (
-    <Sheet isVisible={isVisible} title={t('prices.title')} onClose={onClose}>
+    <Sheet isVisible={isVisible} title={t('firm:prices.title')} onClose={onClose}>
       {priceItems?.length === 0 && (
-        <EmptyState
-          icon={Tag}
-          title={t('prices.emptyTitle')}
-          message={t('invoice.emptyPriceList')}
-        />
+        <EmptyState icon={Tag} title={t('firm:prices.emptyTitle')} message={t('emptyPriceList')} />
       )}
       <Stack gap="sm">
         {priceItems?.map((priceItem) => (

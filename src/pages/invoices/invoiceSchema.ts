@@ -8,7 +8,7 @@ import { completeRecipientSchema } from '../documents/RecipientSection';
 /** Euros and whole cents, as the PDF prints them. */
 export const priceSchema = decimalSchema.test(
   'cents',
-  () => i18n.t('documents:invoice.twoDecimals'),
+  () => i18n.t('invoices:twoDecimals'),
   (value) => !/\.\d{2}0*[1-9]/.test(value),
 );
 

@@ -7,7 +7,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import type { FormDraft } from '../../services/drafts/formDraft';
-import { proposeInvoice } from '../../services/invoicing/invoiceDrafts';
+import { proposeInvoice } from '../../services/invoices/invoiceDrafts';
 import type { InvoiceValues } from './invoiceSchema';
 
 export interface LoadedInvoiceDraft {

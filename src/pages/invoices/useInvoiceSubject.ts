@@ -6,13 +6,13 @@ import { useFormat } from '../../hooks/useFormat';
 
 /** Returns a function that describes a valid draft to its signer: the total, then each item. */
 export function useInvoiceSubject(): (draft: InvoiceDraft, issuer: Issuer) => string[] {
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation('invoices');
   const { formatMoney, formatNumber } = useFormat();
   return ({ items, taxRate, paidCash }, issuer) => {
     const { total } = calculateTotals(items, getEffectiveTaxRate(issuer, taxRate));
-    const paymentMethod = t(paidCash ? 'invoice.cash' : 'invoice.transfer');
+    const paymentMethod = t(paidCash ? 'cash' : 'transfer');
     return [
-      `${t('invoice.subject', { total: formatMoney(total) })} · ${paymentMethod}`,
+      `${t('subject', { total: formatMoney(total) })} · ${paymentMethod}`,
       ...items.map(({ qty, text }) => `${formatNumber(qty)} × ${text}`),
     ];
   };

@@ -18,7 +18,7 @@ import { findPropertyFile } from '../../database/queries/propertyFile';
 import { listAppliances } from '../../domain/measurement/appliances';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { AnalyzerButton } from './analyzer/AnalyzerButton';
+import { AnalyzerButton } from '../analyzer/AnalyzerButton';
 import { MeasurementList } from './MeasurementList';
 import { useApplianceText } from './useApplianceText';
 

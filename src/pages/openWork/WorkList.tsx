@@ -24,7 +24,7 @@ interface WorkListProps extends WorkFilterProps, Pick<WorkCardProps, 'onOpen'> {
 }
 
 export function WorkList({ filter, onChange, selectedKey, onOpen }: WorkListProps): ReactElement {
-  const { t } = useTranslation(['openWork', 'round']);
+  const { t } = useTranslation(['openWork', 'planning']);
   const navigation = useNavigation();
   const { role } = useSession().user;
   const today = useToday();
@@ -72,7 +72,7 @@ export function WorkList({ filter, onChange, selectedKey, onOpen }: WorkListProp
         floatingButton={
           <FloatingButton
             icon={CalendarAdd}
-            label={t('round:plan.title')}
+            label={t('planning:title')}
             onPress={() =>
               navigation.navigate('PlanStreet', { street: filter.street, userId: filter.userId })
             }

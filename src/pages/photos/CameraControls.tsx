@@ -22,7 +22,7 @@ export function CameraControls({
   onEditPhoto,
   onDone,
 }: CameraControlsProps): ReactElement {
-  const { t } = useTranslation(['media', 'common']);
+  const { t } = useTranslation(['photos', 'common']);
   const styles = useStyles();
   return (
     <Row style={styles.bar}>
@@ -51,7 +51,7 @@ function EditButton({
   photo: EntityRecord<'photo'>;
   onPress(): void;
 }): ReactElement {
-  const { t } = useTranslation('media');
+  const { t } = useTranslation('photos');
   const styles = useStyles();
   return (
     <Touchable aria-label={t('editor.open')} onPress={onPress} style={styles.thumbnail}>

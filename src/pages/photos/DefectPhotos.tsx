@@ -19,7 +19,7 @@ export function DefectPhotos({ defectId }: { defectId: string }): ReactElement |
 
 /** A photo belongs to an installation, so the user chooses one if the defect has none. */
 function LoadedDefectPhotos({ defect }: { defect: EntityRecord<'defect'> }): ReactElement | null {
-  const { t } = useTranslation(['media', 'installations']);
+  const { t } = useTranslation(['photos', 'installations']);
   const navigation = useNavigation();
   const { getName, getSummary } = useInstallationText();
   const { id: defectId, propertyId } = defect;
@@ -42,20 +42,20 @@ function LoadedDefectPhotos({ defect }: { defect: EntityRecord<'defect'> }): Rea
     const addInstallation = (): void =>
       navigation.navigate('InstallationEditor', { propertyId, kind: area ?? 'fireplace' });
     return (
-      <Section title={t('photos.title')}>
+      <Section title={t('title')}>
         <Banner
-          message={t('photos.needsInstallation')}
+          message={t('needsInstallation')}
           action={{ label: t('installations:add'), onPress: addInstallation }}
         />
       </Section>
     );
   }
   return (
-    <Section title={t('photos.title')} hint={t('photos.defectHint')}>
+    <Section title={t('title')} hint={t('defectHint')}>
       {!defect.installationId && installations.length > 1 && (
         <Card>
           <ChoiceField
-            label={t('photos.installation')}
+            label={t('installation')}
             options={installations.map((option) => ({
               value: option.id,
               label: getName(option),
@@ -70,7 +70,7 @@ function LoadedDefectPhotos({ defect }: { defect: EntityRecord<'defect'> }): Rea
         </Card>
       )}
       <PhotoGroup
-        title={t('photos.ofDefect')}
+        title={t('ofDefect')}
         icon={Camera}
         target={{
           propertyId,

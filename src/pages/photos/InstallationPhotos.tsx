@@ -14,12 +14,12 @@ export function InstallationPhotos({
 }: {
   installation: EntityRecord<'installation'>;
 }): ReactElement | null {
-  const { t } = useTranslation('media');
+  const { t } = useTranslation('photos');
   const { getValueLabel } = useRecordLabels();
   const photos = useLocalQuery(listPhotos, propertyId);
   if (!photos) return null;
   return (
-    <Section title={t('photos.title')}>
+    <Section title={t('title')}>
       <FormGrid>
         {INSTALLATION_KINDS.map((area) => (
           <PhotoGroup

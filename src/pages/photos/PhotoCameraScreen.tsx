@@ -1,7 +1,7 @@
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import CameraSlash from 'iconsax-react-nativejs/dist/cjs/CameraSlash';
 import Flash from 'iconsax-react-nativejs/dist/cjs/Flash';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -14,20 +14,20 @@ import {
 } from '../../components';
 import type { Size } from '../../domain/drawing/geometry';
 import { getFitScale } from '../../domain/drawing/viewport';
+import { usePlatform } from '../../hooks/usePlatform';
 import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
-import type { CameraHandle } from '../../ports/camera';
+import type { CameraHandle } from '../../ports/photos';
 import { renderPendingPhotos } from '../../services/photos/photoRendering';
 import { storePhoto, type PhotoTarget } from '../../services/photos/photos';
 import { MeasuredArea } from '../drawing/MeasuredArea';
 import { DarkTheme, MediaScreen } from '../drawing/MediaScreen';
 import { CameraControls } from './CameraControls';
-import { useCameraPermission } from './useCameraPermission';
 
 export function PhotoCameraScreen(): ReactElement {
-  const { t } = useTranslation(['media', 'common']);
+  const { t } = useTranslation(['photos', 'common']);
   const { links } = useSession().platform;
   const target = useRouteParams<'PhotoCamera'>();
   const title = useRecordLabels().getValueLabel('installationKind', target.area);
@@ -79,9 +79,9 @@ interface PhotoCameraProps {
 
 /** Stays open after a photo, because a sweep often takes several. */
 function PhotoCamera({ title, target, isGranted, onError }: PhotoCameraProps): ReactElement {
-  const { t } = useTranslation('media');
+  const { t } = useTranslation('photos');
   const session = useSession();
-  const { Preview } = session.platform.media.camera;
+  const { Preview } = session.platform.camera;
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const windowSize = useLayout();
@@ -104,9 +104,7 @@ function PhotoCamera({ title, target, isGranted, onError }: PhotoCameraProps): R
     <MediaScreen
       title={title}
       subtitle={
-        photoIds.length > 0
-          ? t('photos.savedCount', { count: photoIds.length })
-          : t('camera.subtitle')
+        photoIds.length > 0 ? t('savedCount', { count: photoIds.length }) : t('camera.subtitle')
       }
       actions={
         <IconButton
@@ -153,4 +151,21 @@ function getPreviewSize(areaSize: Size, windowSize: Size): Size {
     windowSize.width > windowSize.height ? { width: 4, height: 3 } : { width: 3, height: 4 };
   const scale = getFitScale({ surfaceSize: areaSize, canvasSize: ratio });
   return { width: ratio.width * scale, height: ratio.height * scale };
+}
+
+/** Asks once, and checks again on return from the system settings. Undefined until answered. */
+function useCameraPermission(): boolean | undefined {
+  const { appLifecycle, camera } = usePlatform();
+  const [isGranted, setIsGranted] = useState<boolean>();
+
+  useEffect(() => {
+    const markDenied = (): void => setIsGranted(false);
+    camera.requestPermission().then(setIsGranted, markDenied);
+    // Asking here would loop, because Android's prompt itself sends the app to the background.
+    return appLifecycle.subscribe((isInForeground) => {
+      if (isInForeground) camera.hasPermission().then(setIsGranted, markDenied);
+    });
+  }, [appLifecycle, camera]);
+
+  return isGranted;
 }

@@ -21,7 +21,7 @@ import { useFormDraft } from '../../hooks/useFormDraft';
 import { useRecord } from '../../hooks/useRecord';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
-import type { SizedImage } from '../../ports/imageProcessor';
+import type { SizedImage } from '../../ports/photos';
 import type { FormDraft } from '../../services/drafts/formDraft';
 import { renderOriginal } from '../../services/photos/photoFiles';
 import { savePhotoEdits } from '../../services/photos/photos';
@@ -53,7 +53,7 @@ export function PhotoEditorScreen(): ReactElement {
 }
 
 function PhotoEditorLoader({ photo }: { photo: EntityRecord<'photo'> }): ReactElement {
-  const { t } = useTranslation('media');
+  const { t } = useTranslation('photos');
   const original = usePhotoImage(photo, 'unedited');
   // One field, so that a restored draft never mixes its marks with another orientation.
   const draft = useFormDraft(getPhotoDraftKey(photo.id), { edits: photo.edits ?? NO_PHOTO_EDITS });
@@ -73,7 +73,7 @@ interface PhotoEditorProps {
 }
 
 function PhotoEditor({ photo, image, draft }: PhotoEditorProps): ReactElement {
-  const { t } = useTranslation('media');
+  const { t } = useTranslation('photos');
   const session = useSession();
   const { formatDateTime } = useFormat();
   const { captureElement, captureImage } = useViewCapture();

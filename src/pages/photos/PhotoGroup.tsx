@@ -35,7 +35,7 @@ interface PhotoGroupProps {
 
 /** A row of thumbnails. Its plus button reveals the camera above it and the library beside it. */
 export function PhotoGroup({ title, icon, target, photos }: PhotoGroupProps): ReactElement {
-  const { t } = useTranslation(['media', 'common']);
+  const { t } = useTranslation(['photos', 'common']);
   const session = useSession();
   const navigation = useNavigation();
   const { showToast } = useToast();
@@ -45,7 +45,7 @@ export function PhotoGroup({ title, icon, target, photos }: PhotoGroupProps): Re
   const [pickPhotos, isPicking] = useBusyAction(async () => {
     setIsExpanded(false);
     const count = await addLibraryPhotos(session, target);
-    if (count > 0) showToast(t('photos.savedCount', { count }));
+    if (count > 0) showToast(t('savedCount', { count }));
   });
 
   function openCamera(): void {
@@ -61,7 +61,7 @@ export function PhotoGroup({ title, icon, target, photos }: PhotoGroupProps): Re
           <View style={styles.filling}>
             <Text variant="bodyStrong">{title}</Text>
             <Text variant="detail" color="secondaryText">
-              {photos.length > 0 ? t('photos.count', { count: photos.length }) : t('photos.none')}
+              {photos.length > 0 ? t('count', { count: photos.length }) : t('none')}
             </Text>
           </View>
         </Row>
@@ -80,9 +80,7 @@ export function PhotoGroup({ title, icon, target, photos }: PhotoGroupProps): Re
                 />
               ))}
             </ScrollView>
-            {isExpanded && (
-              <IconButton icon={Gallery} label={t('photos.pick')} onPress={pickPhotos} />
-            )}
+            {isExpanded && <IconButton icon={Gallery} label={t('pick')} onPress={pickPhotos} />}
           </Row>
         )}
       </Stack>
@@ -98,7 +96,7 @@ export function PhotoGroup({ title, icon, target, photos }: PhotoGroupProps): Re
         <IconButton
           icon={isExpanded ? CloseIcon : Add}
           variant={isExpanded ? 'neutral' : 'accent'}
-          label={t(isExpanded ? 'common:cancel' : 'photos.add')}
+          label={t(isExpanded ? 'common:cancel' : 'add')}
           isBusy={isPicking}
           onPress={() => setIsExpanded(!isExpanded)}
         />

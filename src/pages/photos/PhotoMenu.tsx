@@ -12,7 +12,7 @@ import { deletePhoto, updatePhoto } from '../../services/photos/photos';
 import { INSTALLATION_ICONS } from '../installations/installationIcons';
 
 export function PhotoMenu({ photo }: { photo: EntityRecord<'photo'> }): ReactElement {
-  const { t } = useTranslation(['media', 'common']);
+  const { t } = useTranslation(['photos', 'common']);
   const session = useSession();
   const navigation = useNavigation();
   const chooseAction = useActionSheet();

@@ -8,13 +8,13 @@ import type { PhotoImage } from './usePhotoImage';
 
 /** Stands in the place of a photo that is loading or cannot be shown. */
 export function PhotoPlaceholder({ error, retryLoading }: PhotoImage): ReactElement {
-  const { t } = useTranslation(['media', 'common']);
+  const { t } = useTranslation(['photos', 'common']);
   if (!error) return <LoadingState />;
   return (
     <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
       <EmptyState
         icon={GallerySlash}
-        title={t('photos.unavailable')}
+        title={t('unavailable')}
         message={describeError(error)}
         action={{ label: t('common:retry'), onPress: retryLoading }}
       />

@@ -29,12 +29,12 @@ interface PhotoThumbnailProps {
 }
 
 export function PhotoThumbnail({ photo, onPress }: PhotoThumbnailProps): ReactElement {
-  const { t } = useTranslation('media');
+  const { t } = useTranslation('photos');
   const styles = useStyles();
   const { formatDateTime } = useFormat();
-  const label = t('photos.thumbnail', {
+  const label = t('thumbnail', {
     time: formatDateTime(photo.takenAt),
-    state: t(`photos.uploadStates.${photo.uploadState}`),
+    state: t(`uploadStates.${photo.uploadState}`),
   });
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.thumbnail}>

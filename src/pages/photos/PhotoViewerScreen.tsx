@@ -34,7 +34,7 @@ export function PhotoViewerScreen(): ReactElement {
 }
 
 function PhotoViewer({ photo }: { photo: ListedPhoto }): ReactElement {
-  const { t } = useTranslation('media');
+  const { t } = useTranslation(['photos', 'drawing']);
   const navigation = useNavigation();
   const { formatDateTime } = useFormat();
   const { getEntityLabel, getValueLabel } = useRecordLabels();
@@ -85,9 +85,9 @@ function PhotoViewer({ photo }: { photo: ListedPhoto }): ReactElement {
       <Row isWrapping style={styles.statuses}>
         <StatusPill
           {...UPLOAD_STATE_STYLES[photo.uploadState]}
-          label={t(`photos.uploadStates.${photo.uploadState}`)}
+          label={t(`uploadStates.${photo.uploadState}`)}
         />
-        {hasUnsavedEdits && <StatusPill tone="warning" label={t('drawing.unsaved')} />}
+        {hasUnsavedEdits && <StatusPill tone="warning" label={t('drawing:unsaved')} />}
       </Row>
     </MediaScreen>
   );

@@ -5,7 +5,7 @@ import { hasErrorCode } from '../../domain/errors/appError';
 import { IMAGE_SIDES } from '../../domain/photos/imageFormat';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useSession } from '../../hooks/useSession';
-import type { SizedImage } from '../../ports/imageProcessor';
+import type { SizedImage } from '../../ports/photos';
 import { renderOriginal, resolvePhotoUri } from '../../services/photos/photoFiles';
 
 /** Without a stored file, a variant is rendered from the original. */

@@ -6,12 +6,12 @@ import { recoverPhotos } from '../../services/photos/libraryImport';
 
 /** At launch, finishes adding the photos that the app's termination interrupted. */
 export function usePhotoRecovery(): void {
-  const { t } = useTranslation('media');
+  const { t } = useTranslation('photos');
   const session = useSession();
   const { showToast } = useToast();
   const runRecovery = useAction(async () => {
     const count = await recoverPhotos(session);
-    if (count > 0) showToast(t('photos.savedCount', { count }));
+    if (count > 0) showToast(t('savedCount', { count }));
   });
   useEffect(() => void runRecovery(), [runRecovery, session]);
 }

@@ -21,7 +21,7 @@ import { useSession } from '../../hooks/useSession';
 import { emailNotices, listNotices, printNoticeCards } from '../../services/planning/notices';
 
 export function NoticesScreen(): ReactElement {
-  const { t } = useTranslation('round');
+  const { t } = useTranslation('planning');
   const { navigate } = useNavigation();
   const session = useSession();
   const { showToast } = useToast();

@@ -14,7 +14,7 @@ interface PlanRowProps {
 }
 
 export function PlanRow({ item, onChange }: PlanRowProps): ReactElement {
-  const { t } = useTranslation('round');
+  const { t } = useTranslation('planning');
   const { formatDate, formatTimeRange } = useFormat();
   const { getTaskLabel } = useRecordLabels();
   const getWindowText = usePreferredWindowText();
@@ -24,12 +24,12 @@ export function PlanRow({ item, onChange }: PlanRowProps): ReactElement {
   const details = isPlanned
     ? [formatTimeRange(item.span.start, item.span.end), item.tasks.map(getTaskLabel).join(', ')]
     : [
-        t(`plan.skipReasons.${item.reason}`, {
+        t(`skipReasons.${item.reason}`, {
           date: house.plannedStart && formatDate(house.plannedStart),
         }),
       ];
   const preference =
-    house.preferredWindow && t('plan.prefers', { time: getWindowText(house.preferredWindow) });
+    house.preferredWindow && t('prefers', { time: getWindowText(house.preferredWindow) });
 
   return (
     <MenuSection>

@@ -14,7 +14,7 @@ import { useFormDraft } from '../../hooks/useFormDraft';
 import { useLastDefined } from '../../hooks/useLastDefined';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useToday } from '../../hooks/useToday';
-import { requiresAssignment } from '../../services/appointments/appointments';
+import { requiresAssignment } from '../../services/calendar/appointments';
 import type { FormDraft } from '../../services/drafts/formDraft';
 import { StreetField } from '../openWork/StreetField';
 import { PlanRow } from './PlanRow';
@@ -23,7 +23,7 @@ import { ScheduleFields } from './ScheduleFields';
 import { listNextWorkdays, useStreetPlan, type PlanValues } from './useStreetPlan';
 
 export function PlanStreetScreen(): ReactElement {
-  const { t } = useTranslation('round');
+  const { t } = useTranslation('planning');
   const { street = null, userId = null } = useRouteParams<'PlanStreet'>();
   const today = useToday();
   // The key holds the date, so that a restored draft never plans a day that has passed.
@@ -36,11 +36,11 @@ export function PlanStreetScreen(): ReactElement {
     order: 'bySide',
     inclusions: {},
   });
-  return draft ? <StreetPlanner draft={draft} /> : <Screen title={t('plan.title')} isLoading />;
+  return draft ? <StreetPlanner draft={draft} /> : <Screen title={t('title')} isLoading />;
 }
 
 function StreetPlanner({ draft }: { draft: FormDraft<PlanValues> }): ReactElement {
-  const { t } = useTranslation('round');
+  const { t } = useTranslation('planning');
   const [values, setValues] = useState(draft.initialValues);
   useDraftAutosave(draft, values, setValues);
   const currentPlan = useStreetPlan(values);
@@ -58,13 +58,13 @@ function StreetPlanner({ draft }: { draft: FormDraft<PlanValues> }): ReactElemen
 
   return (
     <ListScreen
-      title={t('plan.title')}
+      title={t('title')}
       listHeader={
         <>
           <FormSection>
             <FullRow>
               <StreetField
-                label={t('plan.street')}
+                label={t('street')}
                 isInitiallyOpen={values.street === null}
                 value={values.street}
                 onChange={(street) => changeValues({ street, inclusions: {} })}
@@ -81,11 +81,11 @@ function StreetPlanner({ draft }: { draft: FormDraft<PlanValues> }): ReactElemen
           {assignedCount ? (
             <Banner
               tone="accent"
-              message={t('plan.assignmentHint', { count: assignedCount, name: plan.assignee.name })}
+              message={t('assignmentHint', { count: assignedCount, name: plan.assignee.name })}
             />
           ) : null}
           {unscheduledCount ? (
-            <Banner tone="warning" message={t('plan.unscheduled', { count: unscheduledCount })} />
+            <Banner tone="warning" message={t('unscheduled', { count: unscheduledCount })} />
           ) : null}
         </>
       }
@@ -100,11 +100,7 @@ function StreetPlanner({ draft }: { draft: FormDraft<PlanValues> }): ReactElemen
         />
       )}
       empty={
-        <EmptyState
-          icon={Signpost}
-          title={t('plan.chooseStreet')}
-          message={t('plan.chooseStreetMessage')}
-        />
+        <EmptyState icon={Signpost} title={t('chooseStreet')} message={t('chooseStreetMessage')} />
       }
       footer={<SavePlanButton plan={currentPlan} draft={draft} />}
     />

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, useBusyAction, useToast } from '../../components';
 import { useSession } from '../../hooks/useSession';
-import { addAppointments } from '../../services/appointments/appointmentActions';
+import { addAppointments } from '../../services/calendar/appointmentActions';
 import type { FormDraft } from '../../services/drafts/formDraft';
 import type { AssignedPlan, PlanValues } from './useStreetPlan';
 
@@ -16,7 +16,7 @@ interface SavePlanButtonProps {
 
 /** Creates the plan's appointments, and leads on to their notices. */
 export function SavePlanButton({ plan, draft }: SavePlanButtonProps): ReactElement {
-  const { t } = useTranslation('round');
+  const { t } = useTranslation('planning');
   const navigation = useNavigation();
   const session = useSession();
   const { showToast } = useToast();
@@ -32,7 +32,7 @@ export function SavePlanButton({ plan, draft }: SavePlanButtonProps): ReactEleme
       ...span,
     }));
     const appointments = await addAppointments(session, inputs, draft);
-    showToast(t('plan.created', { count: stopCount }));
+    showToast(t('created', { count: stopCount }));
     navigation.dispatch(
       StackActions.replace('Notices', { appointmentIds: appointments.map(({ id }) => id) }),
     );
@@ -40,7 +40,7 @@ export function SavePlanButton({ plan, draft }: SavePlanButtonProps): ReactEleme
 
   return (
     <Button
-      label={t('plan.create', { count: stopCount })}
+      label={t('create', { count: stopCount })}
       icon={CalendarAdd}
       isDisabled={stopCount === 0}
       isBusy={isSaving}

@@ -22,7 +22,7 @@ export const ScheduleFields = memo(function ScheduleFields({
   assigneeId,
   onChange,
 }: ScheduleFieldsProps): ReactElement {
-  const { t } = useTranslation('round');
+  const { t } = useTranslation(['planning', 'visits']);
   const { user } = useSession();
   const { formatWeekday } = useFormat();
   const workdays = listNextWorkdays(useToday());
@@ -31,7 +31,7 @@ export const ScheduleFields = memo(function ScheduleFields({
   return (
     <>
       <ChipChoice
-        label={t('plan.day')}
+        label={t('day')}
         options={workdays.map((date) => ({
           value: date,
           label: `${formatWeekday(date)} ${Number(date.slice(-2))}`,
@@ -41,35 +41,35 @@ export const ScheduleFields = memo(function ScheduleFields({
       />
       <FormGrid>
         <DateField
-          label={t('visit.date')}
+          label={t('visits:visit.date')}
           value={values.date}
           onChange={(date) => onChange({ date })}
         />
         <TimeField
-          label={t('plan.startTime')}
+          label={t('startTime')}
           value={values.startTime}
           onChange={(startTime) => onChange({ startTime })}
         />
       </FormGrid>
       {user.role === 'master' && (
         <ChipChoice
-          label={t('plan.employee')}
+          label={t('employee')}
           options={users.map(({ id, name }) => ({ value: id, label: name }))}
           value={values.userId ?? assigneeId}
           onChange={(userId) => onChange({ userId })}
         />
       )}
       <ChipChoice
-        label={t('plan.minutesPerStop')}
+        label={t('minutesPerStop')}
         options={OFFERED_MINUTES.map((minutes) => ({ value: minutes, label: String(minutes) }))}
         value={values.minutesPerStop}
         onChange={(minutesPerStop) => onChange({ minutesPerStop })}
       />
       <ChipChoice
-        label={t('plan.order')}
+        label={t('order')}
         options={WALKING_ORDERS.map((order) => ({
           value: order,
-          label: t(`plan.orders.${order}`),
+          label: t(`orders.${order}`),
         }))}
         value={values.order}
         onChange={(order) => onChange({ order })}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
-import { getEntryState } from '../../domain/appointments/calendarEntry';
+import { getEntryState } from '../../domain/calendar/calendarEntry';
 import { toLocalDate } from '../../domain/dates/calendarDate';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { joinDetails } from '../../domain/text/joinDetails';

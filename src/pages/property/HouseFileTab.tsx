@@ -2,7 +2,7 @@ import { memo, useDeferredValue, type ReactElement } from 'react';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { ContactsSection } from '../contacts/ContactsSection';
 import { PropertyDocuments } from '../documents/PropertyDocuments';
-import { VisitHistory } from '../round/VisitHistory';
+import { VisitHistory } from '../visits/VisitHistory';
 import { HouseSection } from './HouseSection';
 import { UnitsSection } from './UnitsSection';
 

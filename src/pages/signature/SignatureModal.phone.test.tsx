@@ -56,7 +56,7 @@ beforeEach(async () => {
       onAccept={onAccept}
       onClose={jest.fn()}
     />,
-    { platform: { media: { SignaturePad } } },
+    { platform: { SignaturePad } },
   );
   resizePad(336, 400);
 });

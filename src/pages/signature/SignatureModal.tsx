@@ -35,9 +35,9 @@ export function SignatureModal({
   visible,
   ...props
 }: SignatureFormProps & { visible: boolean }): ReactElement {
-  const { t } = useTranslation('media');
+  const { t } = useTranslation('signature');
   return (
-    <FullScreenModal isVisible={visible} label={t('signature.title')} onClose={props.onClose}>
+    <FullScreenModal isVisible={visible} label={t('title')} onClose={props.onClose}>
       <SignatureForm {...props} />
     </FullScreenModal>
   );
@@ -49,7 +49,7 @@ function SignatureForm({
   onAccept,
   onClose,
 }: SignatureFormProps): ReactElement {
-  const { t } = useTranslation(['media', 'common']);
+  const { t } = useTranslation(['signature', 'common']);
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
@@ -79,11 +79,11 @@ function SignatureForm({
         isCompact
         variant="secondary"
         icon={Refresh2}
-        label={t(isTurned ? 'signature.turnBack' : 'signature.turn')}
+        label={t(isTurned ? 'turnBack' : 'turn')}
         onPress={turnPad}
       />
       <Button
-        label={t('signature.accept')}
+        label={t('accept')}
         icon={CheckIcon}
         isCompact={isLandscape}
         isDisabled={!trimmedName || !isSignature(strokes)}
@@ -101,7 +101,7 @@ function SignatureForm({
             <Stack gap="sm">
               <Row justify="space-between">
                 <Text role="heading" variant="value" color="heading">
-                  {t('signature.title')}
+                  {t('title')}
                 </Text>
                 <IconButton
                   icon={CloseIcon}
@@ -118,7 +118,7 @@ function SignatureForm({
                 ))}
               </View>
               <TextField
-                label={t('signature.signerName')}
+                label={t('signerName')}
                 kind="name"
                 value={name}
                 onChange={setName}
@@ -139,7 +139,7 @@ function SignatureForm({
               isCompact
               variant="plain"
               icon={Eraser}
-              label={t('signature.clear')}
+              label={t('clear')}
               isDisabled={strokes.length === 0}
               onPress={clearStrokes}
             />

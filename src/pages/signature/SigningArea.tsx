@@ -18,10 +18,10 @@ interface SigningAreaProps {
 
 /** Draws the finished strokes itself, so that they survive turning the device. */
 export function SigningArea({ strokes, onChange }: SigningAreaProps): ReactElement {
-  const { t } = useTranslation('media');
+  const { t } = useTranslation('signature');
   const styles = useStyles();
   const { colors } = useTheme();
-  const { SignaturePad } = usePlatform().media;
+  const { SignaturePad } = usePlatform();
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [strokesBeforeResize, setStrokesBeforeResize] = useState<Point[][]>([]);
 
@@ -35,10 +35,10 @@ export function SigningArea({ strokes, onChange }: SigningAreaProps): ReactEleme
   }
 
   return (
-    <View role="img" aria-label={t('signature.pad')} style={styles.area} onLayout={resizeArea}>
+    <View role="img" aria-label={t('pad')} style={styles.area} onLayout={resizeArea}>
       <View style={styles.baseline}>
         <Text variant="detail" color="secondaryText">
-          {t('signature.signHere')}
+          {t('signHere')}
         </Text>
       </View>
       <Svg {...size} style={StyleSheet.absoluteFill}>

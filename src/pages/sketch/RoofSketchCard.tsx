@@ -33,7 +33,7 @@ import { getSketchDraftKey } from './sketchDraft';
 import { useShareSketch } from './useShareSketch';
 
 export function RoofSketchCard({ propertyId }: { propertyId: string }): ReactElement | null {
-  const { t } = useTranslation(['media', 'common']);
+  const { t } = useTranslation(['sketch', 'drawing', 'common']);
   const navigation = useNavigation();
   const session = useSession();
   const confirmDeletion = useConfirmDeletion();
@@ -45,14 +45,14 @@ export function RoofSketchCard({ propertyId }: { propertyId: string }): ReactEle
   const { captureElement, shareSketch } = useShareSketch(propertyId, marks);
   // Removes only the marks that this device knows, so a colleague's unseen ones survive.
   const deleteSketch = useAction(async () => {
-    const texts = { title: t('sketch.deleteTitle'), message: t('sketch.deleteMessage') };
+    const texts = { title: t('deleteTitle'), message: t('deleteMessage') };
     if (!paths || !(await confirmDeletion(texts))) return;
     await saveSketchChanges(session, propertyId, computeSketchChanges(paths, []));
   });
   if (!paths) return null;
 
   const status = hasUnsavedEdits
-    ? ({ label: t('drawing.unsaved'), tone: 'warning' } as const)
+    ? ({ label: t('drawing:unsaved'), tone: 'warning' } as const)
     : undefined;
   const openEditor = (): void => navigation.navigate('RoofSketch', { propertyId });
 
@@ -61,8 +61,8 @@ export function RoofSketchCard({ propertyId }: { propertyId: string }): ReactEle
       <Section title={title}>
         <ListCard
           icon={Edit2}
-          title={t('sketch.create')}
-          detail={t('sketch.createDetail')}
+          title={t('create')}
+          detail={t('createDetail')}
           status={status}
           onPress={openEditor}
         />
@@ -77,19 +77,14 @@ export function RoofSketchCard({ propertyId }: { propertyId: string }): ReactEle
         action={{ icon: Export, label: t('common:share'), onPress: shareSketch }}
       >
         <View>
-          <Touchable aria-label={t('sketch.open')} onPress={openEditor} style={styles.preview}>
+          <Touchable aria-label={t('open')} onPress={openEditor} style={styles.preview}>
             <MarksSvg marks={marks} canvasSize={SKETCH_SIZE} box={contentBox} />
             <View style={styles.rightCorner}>
               <IconWell icon={Edit2} size={sizes.touchTarget} />
             </View>
           </Touchable>
           <View style={styles.leftCorner}>
-            <IconButton
-              icon={Trash}
-              variant="danger"
-              label={t('sketch.delete')}
-              onPress={deleteSketch}
-            />
+            <IconButton icon={Trash} variant="danger" label={t('delete')} onPress={deleteSketch} />
           </View>
         </View>
         {status && <StatusPill {...status} />}

@@ -7,7 +7,7 @@ import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import { isEntityName, type EntityRecord } from '../../domain/entities/registry';
 import { useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
-import { markFlagReviewed } from '../../services/district/reviewFlags';
+import { markFlagReviewed } from '../../services/sync/syncActions';
 import { ChangeCard } from './ChangeCard';
 
 export function ReviewFlagCard({ flag }: { flag: EntityRecord<'reviewFlag'> }): ReactElement {

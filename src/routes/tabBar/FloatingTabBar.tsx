@@ -10,12 +10,30 @@ import TaskSquare from 'iconsax-react-nativejs/dist/cjs/TaskSquare';
 import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { estimateTextWidth, useLayout, type IconComponent } from '../../components';
 import { spacing, textVariants, useTheme } from '../../theme';
 import type { TabParams } from '../params';
-import { BottomFade } from './BottomFade';
 import type { Tab } from './TabButton';
 import { PILL_PADDING, TabPill } from './TabPill';
+
+/** Fades out the content that scrolls behind the tab bar. */
+function BottomFade(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.fade]}>
+      <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
+        <Defs>
+          <LinearGradient id="bottomFade" x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0} stopColor={colors.page} stopOpacity={0} />
+            <Stop offset={0.75} stopColor={colors.page} stopOpacity={0.92} />
+          </LinearGradient>
+        </Defs>
+        <Rect width={1} height={1} fill="url(#bottomFade)" />
+      </Svg>
+    </View>
+  );
+}
 
 const TAB_ICONS: Record<keyof TabParams, IconComponent> = {
   Calendar,
@@ -99,6 +117,7 @@ export function FloatingTabBar({
 }
 
 const styles = StyleSheet.create({
+  fade: { pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: 0,

@@ -7,7 +7,7 @@ import {
 } from '../../domain/analyzer/bluetoothProtocol';
 import { readAnalyzerBytes } from '../../domain/analyzer/readAnalyzerData';
 import { AppError } from '../../domain/errors/appError';
-import type { BluetoothDevice, BluetoothRadio } from '../../ports/analyzerPorts';
+import type { BluetoothDevice, BluetoothRadio } from '../../ports/analyzer';
 import type { Unsubscribe } from '../../ports/subscription';
 import type { ImportControl } from './importControl';
 import { raceImportTimeout, throwIfCancelled } from './importTimeout';

@@ -1,5 +1,5 @@
 import { AppError } from '../../domain/errors/appError';
-import type { AppLifecycle } from '../../ports/appLifecycle';
+import type { AppLifecycle } from '../../ports/device';
 
 const IMPORT_TIMEOUT_MS = 20_000;
 

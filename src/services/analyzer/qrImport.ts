@@ -1,7 +1,7 @@
 import { decodeJpeg, decodeQrImage } from '../../domain/analyzer/qrImage';
 import { decodeAnalyzerBytes } from '../../domain/analyzer/readAnalyzerData';
 import { AppError } from '../../domain/errors/appError';
-import type { QrScanner, ViewfinderHandle } from '../../ports/analyzerPorts';
+import type { QrScanner, ViewfinderHandle } from '../../ports/analyzer';
 import type { ImportControl } from './importControl';
 import { throwIfCancelled } from './importTimeout';
 

@@ -1,4 +1,4 @@
-import { listHolders } from '../../database/queries/assignment';
+import { listAssignees } from '../../database/queries/assignment';
 import { findLocalValue, saveLocalValue } from '../../database/queries/localValues';
 import { findRecord } from '../../database/queries/records';
 import type { Database } from '../../database/schema';
@@ -20,13 +20,13 @@ export async function listPendingSetupSteps(
   const district = await findRecord(db, 'district', districtId);
   if (isDismissed || !district) return [];
 
-  const users = await listHolders(db);
-  const holders = users.filter(({ propertyCount }) => propertyCount > 0);
+  const users = await listAssignees(db);
+  const assignees = users.filter(({ propertyCount }) => propertyCount > 0);
   const isDone: Record<SetupStep, boolean> = {
     firm: listMissingFirmDetails(buildIssuer(district), listInvoiceFirmDetails(true)).length === 0,
-    import: holders.length > 0,
+    import: assignees.length > 0,
     invitation: users.length > 1,
-    assignment: holders.length > 1 || holders.some(({ role }) => role === 'employee'),
+    assignment: assignees.length > 1 || assignees.some(({ role }) => role === 'employee'),
   };
   return SETUP_STEPS.filter((step) => !isDone[step]);
 }

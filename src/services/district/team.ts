@@ -1,4 +1,4 @@
-import type { MailLanguage, NewUser } from '../../domain/accounts/accountSchemas';
+import type { MailLanguage, NewUser } from '../../domain/account/accountSchemas';
 import type { Session } from '../session/session';
 
 type TeamSession = Pick<Session, 'api' | 'sync' | 'serverUrl'>;

@@ -31,8 +31,8 @@ function getUserId(key: UserKey): string {
   return district[key].user.id;
 }
 
-async function addProperty(holder: UserKey, address = {}): Promise<string> {
-  const input = { ...PROPERTY_INPUT, ...address, assignedUserId: getUserId(holder) };
+async function addProperty(assignee: UserKey, address = {}): Promise<string> {
+  const input = { ...PROPERTY_INPUT, ...address, assignedUserId: getUserId(assignee) };
   return (await device.createRecord('property', input)).id;
 }
 
@@ -41,9 +41,9 @@ async function addAppointment(user: UserKey, propertyId: string, status?: Appoin
   return (await device.createRecord('appointment', input)).id;
 }
 
-async function buildFirstStreetScope(holderId: string | null = null): Promise<TransferScope> {
+async function buildFirstStreetScope(assigneeId: string | null = null): Promise<TransferScope> {
   const [street] = await listAssignedStreets(device.store.db);
-  return { kind: 'streets', streetKeys: [street.key], holderId };
+  return { kind: 'streets', streetKeys: [street.key], assigneeId };
 }
 
 /** Transfers records that the server already has, and expects it to accept every change. */
@@ -64,7 +64,7 @@ async function pullIds(user: UserKey, entity: 'property' | 'appointment'): Promi
 }
 
 describe('assigning a street', () => {
-  it('lists the holders of each street', async () => {
+  it('lists the assignees of each street', async () => {
     await addProperty('colleague');
     await addProperty('employee', { houseNo: '4' });
     await addProperty('employee', { houseNo: '6', street: 'Lindenstr.' });
@@ -72,7 +72,7 @@ describe('assigning a street', () => {
     expect(await listAssignedStreets(device.store.db)).toMatchObject([
       {
         name: 'Lindenstraße',
-        holders: [
+        assignees: [
           { name: 'Emil Esser', propertyCount: 2 },
           { name: 'Clara Conrad', propertyCount: 1 },
         ],
@@ -89,7 +89,7 @@ describe('assigning a street', () => {
     expect(await pullIds('employee', 'property')).toEqual(new Set([propertyId]));
   });
 
-  it("takes only the given holder's properties", async () => {
+  it("takes only the given assignee's properties", async () => {
     const propertyId = await addProperty('employee');
     await addProperty('master', { houseNo: '4' });
 
@@ -130,7 +130,7 @@ describe('handing over appointments', () => {
     },
   );
 
-  it('leaves the property with its holder if a master takes over', async () => {
+  it('leaves the property with its assignee if a master takes over', async () => {
     const propertyId = await addProperty('employee');
     const appointmentIds = [await addAppointment('employee', propertyId)];
 

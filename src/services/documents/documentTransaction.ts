@@ -2,7 +2,7 @@ import type { RecordWriter } from '../../database/store';
 import type { Letterhead } from '../../documents/frame/page';
 import { toLocalDate } from '../../domain/dates/calendarDate';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
-import type { Cryptography } from '../../ports/cryptography';
+import type { Cryptography } from '../../ports/storage';
 import type { Session } from '../session/session';
 import { loadLetterhead } from './letterhead';
 import { renderPendingPdfs } from './pdfRendering';

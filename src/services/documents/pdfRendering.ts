@@ -7,7 +7,7 @@ import { findRecord, getRecord } from '../../database/queries/records';
 import { PAGE_MARGINS } from '../../documents/frame/pageStyles';
 import type { DocumentReference } from '../../domain/entities/email';
 import { AppError } from '../../domain/errors/appError';
-import type { Printer } from '../../ports/printer';
+import type { Printer } from '../../ports/documents';
 import { createSerialQueue } from '../concurrency/serialQueue';
 import type { DocumentSession } from './documentTransaction';
 import { loadLetterhead } from './letterhead';

@@ -12,7 +12,7 @@ import {
 } from '../../domain/forms/formTemplates';
 import type { DocumentTransaction } from '../documents/documentTransaction';
 import { saveDraftRecord } from '../documents/letterRecords';
-import type { DraftOrigin } from '../invoicing/invoiceDrafts';
+import type { DraftOrigin } from '../invoices/invoiceDrafts';
 
 /** `id` is set once the draft is stored. */
 export type FormDocDraft = { id?: string } & Pick<

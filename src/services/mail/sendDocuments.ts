@@ -1,7 +1,7 @@
 import { splitIntoChunks } from '../../domain/collections/splitIntoChunks';
 import { MAX_ATTACHMENTS } from '../../domain/entities/email';
 import { AppError } from '../../domain/errors/appError';
-import type { ComposeResult } from '../../ports/mailComposer';
+import type { ComposeResult } from '../../ports/sharing';
 import { writeDocuments, type DocumentSession } from '../documents/documentTransaction';
 import { loadLetterhead } from '../documents/letterhead';
 import { exportPdf } from '../documents/pdfFiles';

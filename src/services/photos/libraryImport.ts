@@ -3,7 +3,7 @@ import {
   findLocalValue,
   saveLocalValue,
 } from '../../database/queries/localValues';
-import type { PhotoSource } from '../../ports/photoLibrary';
+import type { PhotoSource } from '../../ports/photos';
 import type { PhotoSession } from './photoFiles';
 import { renderPendingPhotos } from './photoRendering';
 import { storePhoto, type PhotoTarget } from './photos';
@@ -33,14 +33,14 @@ export async function addLibraryPhotos(
 ): Promise<number> {
   // Android may end the app while the picker is open.
   await saveLocalValue(session.store.db, TARGET_KEY, target);
-  return importPhotos(session, target, await session.platform.media.photoLibrary.pickPhotos());
+  return importPhotos(session, target, await session.platform.photoLibrary.pickPhotos());
 }
 
 /** Finishes what the app's termination interrupted. Returns the number of photos added. */
 export async function recoverPhotos(session: PhotoSession): Promise<number> {
   const target = await findLocalValue<PhotoTarget>(session.store.db, TARGET_KEY);
   if (target) {
-    const sources = await session.platform.media.photoLibrary.takePendingPhotos();
+    const sources = await session.platform.photoLibrary.takePendingPhotos();
     return importPhotos(session, target, sources);
   }
   await renderPendingPhotos(session);

@@ -3,7 +3,7 @@ import { buildDataUri } from '../../domain/files/dataUri';
 import { MEDIA_TYPES } from '../../domain/files/fileKey';
 import { IMAGE_SIDES } from '../../domain/photos/imageFormat';
 import type { Orientation } from '../../domain/photos/photoEdits';
-import type { SizedImage } from '../../ports/imageProcessor';
+import type { SizedImage } from '../../ports/photos';
 import { createSerialQueue } from '../concurrency/serialQueue';
 import type { Session } from '../session/session';
 
@@ -29,7 +29,7 @@ export async function renderOriginal(
   orientation?: Orientation,
 ): Promise<SizedImage> {
   const uri = await resolvePhotoUri(session, id, originalUri);
-  const { imageProcessor } = session.platform.media;
+  const { imageProcessor } = session.platform;
   return decodeSerially(() => imageProcessor.renderJpeg(uri, maxSide, orientation));
 }
 
@@ -49,7 +49,7 @@ export async function saveDerivedFiles(
 ): Promise<{ editedUri: string; thumbnailUri: string }> {
   const { files, platform } = session;
   const editedUri = await files.saveFile(editedJpeg, 'jpg');
-  const thumbnail = await platform.media.imageProcessor.renderJpeg(
+  const thumbnail = await platform.imageProcessor.renderJpeg(
     await resolvePhotoUri(session, photoId, editedUri),
     IMAGE_SIDES.thumbnail,
   );

@@ -2,7 +2,7 @@ import { setUpSyncFixture } from '../../../test/support/syncFixture';
 import type { TestDevice } from '../../../test/support/testDevice';
 import { findPhoto, listPhotos } from '../../database/queries/photos';
 import { NO_PHOTO_EDITS } from '../../domain/photos/photoEdits';
-import type { PhotoSource } from '../../ports/photoLibrary';
+import type { PhotoSource } from '../../ports/photos';
 import { addLibraryPhotos, recoverPhotos } from './libraryImport';
 import { readPhotoDataUri } from './photoFiles';
 import { renderPendingPhotos } from './photoRendering';
@@ -42,7 +42,7 @@ async function listNewPhotos() {
 
 beforeEach(async () => {
   device = await openDevice('employee');
-  Object.assign(device.platform.media, { imageProcessor: { renderJpeg }, photoLibrary });
+  Object.assign(device.platform, { imageProcessor: { renderJpeg }, photoLibrary });
   renderJpeg.mockReset().mockImplementation((_uri, maxSide) => writeSource(`JPEG ${maxSide}`));
   const { property, installation } = fixture.house;
   target = {

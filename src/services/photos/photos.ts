@@ -2,7 +2,7 @@ import type { EntityRecord } from '../../domain/entities/registry';
 import { AppError } from '../../domain/errors/appError';
 import { detectImageExtension } from '../../domain/photos/imageFormat';
 import { hasEdits, type PhotoEdits } from '../../domain/photos/photoEdits';
-import type { PhotoSource } from '../../ports/photoLibrary';
+import type { PhotoSource } from '../../ports/photos';
 import { saveDerivedFiles, type PhotoSession } from './photoFiles';
 import { enqueueRendering } from './photoRendering';
 

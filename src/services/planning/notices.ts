@@ -94,6 +94,6 @@ export async function printNoticeCards(
   notices: readonly Notice[],
 ): Promise<void> {
   const letterhead = await loadLetterhead(session);
-  const title = i18n.t('round:notices.title', { lng: letterhead.language });
+  const title = i18n.t('planning:notices.title', { lng: letterhead.language });
   await printHtml(session.platform, title, renderNoticeCards(letterhead, title, notices));
 }

@@ -1,8 +1,12 @@
 import { addProperty, openEmptyStore, PROPERTY_INPUT } from '../../../test/support/propertyFixture';
 import { findPropertyFile, type PropertyFile } from '../../database/queries/propertyFile';
 import type { Store } from '../../database/store';
-import { createContact, updateContact } from './contacts';
-import { createInstallation, NEW_CHIMNEY, updateInstallation } from './installations';
+import { createContact, updateContact } from '../contacts/contacts';
+import {
+  createInstallation,
+  NEW_CHIMNEY,
+  updateInstallation,
+} from '../installations/installations';
 import { checkPropertyDeletable, createProperty } from './properties';
 import { createUnits } from './units';
 

@@ -1,5 +1,5 @@
 import { fetchEvents } from '../../api/pushApi';
-import type { PushChannel } from '../../ports/pushChannel';
+import type { PushChannel } from '../../ports/notifications';
 import type { Unsubscribe } from '../../ports/subscription';
 import { createSerialTask } from '../concurrency/serialTask';
 import type { Session } from '../session/session';

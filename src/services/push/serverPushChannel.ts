@@ -1,5 +1,5 @@
 import { waitForEvents } from '../../api/pushApi';
-import type { PushChannel, PushEvent } from '../../ports/pushChannel';
+import type { PushChannel, PushEvent } from '../../ports/notifications';
 import type { Unsubscribe } from '../../ports/subscription';
 import { loadNotifiedCursor } from './notifiedCursor';
 import type { PushDependencies } from './pushService';

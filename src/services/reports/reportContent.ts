@@ -1,5 +1,5 @@
-import { mapLatestDetectorLogs } from '../../database/queries/reports';
 import { findRecord, getRecord, listPropertyRecords } from '../../database/queries/records';
+import { mapLatestDetectorLogs } from '../../database/queries/reports';
 import { listUnits } from '../../database/queries/units';
 import type { Database } from '../../database/schema';
 import type { Locale } from '../../documents/frame/locale';
@@ -12,7 +12,7 @@ import {
 } from '../../documents/reports/measurementCertificate';
 import type { ReportSubject } from '../../documents/reports/reportHead';
 import { buildVisitReport, type FlatProgress } from '../../documents/reports/visitReport';
-import type { AccountUser } from '../../domain/accounts/account';
+import type { AccountUser } from '../../domain/account/account';
 import { toLocalDate } from '../../domain/dates/calendarDate';
 import type { ReportType } from '../../domain/entities/document';
 import { AppError } from '../../domain/errors/appError';

@@ -1,6 +1,6 @@
 import { createApiClient, type SessionEndCode } from '../../api/createApiClient';
 import type { Store } from '../../database/store';
-import type { TokenPair } from '../../domain/accounts/account';
+import type { TokenPair } from '../../domain/account/account';
 import type { Platform } from '../../ports/platform';
 import { createFileStore } from '../files/createFileStore';
 import { createPushService, type PushChannelFactory } from '../push/pushService';

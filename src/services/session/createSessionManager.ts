@@ -1,7 +1,7 @@
 import { requestLogin, requestLogout } from '../../api/accountApi';
 import type { SessionEndCode } from '../../api/createApiClient';
-import type { TokenPair } from '../../domain/accounts/account';
-import { parseServerAddress } from '../../domain/accounts/serverAddress';
+import type { TokenPair } from '../../domain/account/account';
+import { parseServerAddress } from '../../domain/account/serverAddress';
 import type { Platform } from '../../ports/platform';
 import { createSerialQueue } from '../concurrency/serialQueue';
 import type { PushChannelFactory } from '../push/pushService';

@@ -1,6 +1,6 @@
 import type { ApiClient } from '../../api/apiClient';
 import type { Store } from '../../database/store';
-import type { AccountDevice, AccountUser } from '../../domain/accounts/account';
+import type { AccountDevice, AccountUser } from '../../domain/account/account';
 import type { Platform } from '../../ports/platform';
 import type { FileStore } from '../files/fileStore';
 import type { PushService } from '../push/pushService';
@@ -17,4 +17,10 @@ export interface Session {
   files: FileStore;
   sync: SyncEngine;
   push: PushService;
+}
+
+/** Enough to write records in the user's name. */
+export interface RecordSession extends Pick<Session, 'store'> {
+  user: Pick<AccountUser, 'id'>;
+  platform: Pick<Platform, 'clock'>;
 }

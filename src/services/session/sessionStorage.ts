@@ -1,5 +1,5 @@
 import { strToU8 } from 'fflate';
-import type { AccountDevice, AccountUser, TokenPair } from '../../domain/accounts/account';
+import type { AccountDevice, AccountUser, TokenPair } from '../../domain/account/account';
 import type { Platform } from '../../ports/platform';
 
 type StoragePorts = Pick<Platform, 'cryptography' | 'secureStorage'>;

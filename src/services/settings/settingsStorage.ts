@@ -1,5 +1,5 @@
 import { DEFAULT_SETTINGS, type Settings } from '../../domain/settings/settings';
-import type { SecureStorage } from '../../ports/secureStorage';
+import type { SecureStorage } from '../../ports/storage';
 
 const STORAGE_KEY = 'settings';
 

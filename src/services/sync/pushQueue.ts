@@ -1,7 +1,7 @@
 import { requestPush } from '../../api/syncApi';
 import { listNextOperations } from '../../database/sync/operationQueue';
-import { parkOversizedOperation } from '../../database/sync/parkedOperations';
 import { savePushResults } from '../../database/sync/pushResults';
+import { refuseOversizedOperation } from '../../database/sync/refusedOperations';
 import { getSyncState } from '../../database/sync/syncState';
 import type { QueuedOperation } from '../../database/sync/syncTables';
 import { LIMITS } from '../../domain/limits';
@@ -26,7 +26,7 @@ export async function pushQueue(context: SyncContext): Promise<void> {
       if (getHttpStatus(error) !== 413) throw error;
       if (batch.length > 1) maxCount = Math.ceil(batch.length / 2);
       else if (firstOperation.op === 'delete') throw error;
-      else await store.write(({ db }) => parkOversizedOperation(db, firstOperation));
+      else await store.write(({ db }) => refuseOversizedOperation(db, firstOperation));
     }
   }
 }

@@ -1,10 +1,10 @@
-import { deleteConflict } from '../../database/sync/conflictQueries';
 import { deleteUpload, updateUpload } from '../../database/sync/fileQueries';
 import {
-  discardParkedOperation,
+  discardRefusedOperation,
   findOperation,
   requeueOperation,
-} from '../../database/sync/parkedOperations';
+} from '../../database/sync/refusedOperations';
+import { deleteConflict } from '../../database/sync/statusQueries';
 import type { Session } from '../session/session';
 
 // What the user can do about the changes that the sync screen lists.
@@ -22,7 +22,7 @@ export async function retryOperation(
 
 /** Discards a `refused` or `superseded` operation. A refused new record is deleted with it. */
 export function discardOperation({ store }: StoreSession, operationId: string): Promise<void> {
-  return store.write(({ db }) => discardParkedOperation(db, operationId));
+  return store.write(({ db }) => discardRefusedOperation(db, operationId));
 }
 
 /** Makes a `superseded` change again, on the server's copy. */
@@ -30,7 +30,7 @@ export function applyOperationAgain({ store }: StoreSession, operationId: string
   return store.write(async (writer) => {
     const operation = await findOperation(writer.db, operationId);
     if (operation?.state !== 'superseded') return;
-    await discardParkedOperation(writer.db, operationId);
+    await discardRefusedOperation(writer.db, operationId);
     if (operation.op === 'delete') await writer.deleteRecord(operation.entity, operation.recordId);
     else await writer.updateRecord(operation.entity, operation.recordId, operation.payload);
   });
@@ -63,4 +63,12 @@ export function takeTheirValues({ store }: StoreSession, conflictId: number): Pr
     if (conflict)
       await writer.updateRecord(conflict.entity, conflict.recordId, conflict.theirValues);
   });
+}
+
+export async function markFlagReviewed(
+  { store, platform }: Pick<Session, 'store' | 'platform'>,
+  flagId: string,
+): Promise<void> {
+  const reviewedAt = platform.clock.getNow().toISOString();
+  await store.write((writer) => writer.updateRecord('reviewFlag', flagId, { reviewedAt }));
 }

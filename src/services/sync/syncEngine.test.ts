@@ -184,7 +184,7 @@ describe('a synced device', () => {
     expect(batchSizes).toEqual([LIMITS.operationsPerPush, 1]);
   });
 
-  test("parks an operation that exceeds a proxy's limit and sends the rest", async () => {
+  test("refuses an operation that exceeds a proxy's limit and sends the rest", async () => {
     api.getFailure = ({ data }) => (data?.length > 5000 ? 413 : null);
     await editNotes('x'.repeat(5000));
     await device.updateRecord('property', propertyId, { houseNo: '4' });
@@ -214,7 +214,7 @@ describe('a synced device', () => {
       api.isRefused = () => false;
     });
 
-    test('keeps the record and parks its edits', async () => {
+    test('keeps the record and refuses its edits', async () => {
       expect(await device.findRecord('unit', unitId)).toMatchObject({ floor: '1' });
       expect((await listQueue()).map(({ errorCode }) => errorCode)).toEqual([
         'notAssigned',

@@ -3,7 +3,7 @@ import { addProperty, openEmptyStore } from '../../../test/support/propertyFixtu
 import { getRecord, listPropertyRecords } from '../../database/queries/records';
 import { listFlatWork } from '../../database/queries/visits';
 import type { Store } from '../../database/store';
-import type { AccountUser } from '../../domain/accounts/account';
+import type { AccountUser } from '../../domain/account/account';
 import type { EntityInput, EntityRecord } from '../../domain/entities/registry';
 import { countFailedAttempts } from '../../domain/visits/visitHistory';
 import { finishVisit, getPlannedResult, revertVisit, type VisitResult } from './finishVisit';

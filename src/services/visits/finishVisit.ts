@@ -9,7 +9,7 @@ import { getClosingStatus } from '../../domain/entities/visit';
 import { AppError } from '../../domain/errors/appError';
 import { buildFollowUp, type FollowUpTime } from '../../domain/visits/followUp';
 import { coversUnit } from '../../domain/visits/visitHistory';
-import { createAppointments } from '../appointments/appointments';
+import { createAppointments } from '../calendar/appointments';
 import type { DocumentTransaction } from '../documents/documentTransaction';
 import { createProposedDefect } from '../measurement/measurements';
 

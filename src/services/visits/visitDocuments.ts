@@ -13,7 +13,7 @@ import {
   type DocumentTransaction,
   type SignatureInput,
 } from '../documents/documentTransaction';
-import { issueInvoice } from '../invoicing/issueInvoice';
+import { issueInvoice } from '../invoices/issueInvoice';
 import { findAddressee } from '../mail/emailRecipient';
 import { canServerSendMail } from '../mail/mailServerStatus';
 import { queueDocumentEmail } from '../mail/queueEmail';

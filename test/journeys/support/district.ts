@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { seedDistrict } from '../../../dev/demo/seedDistrict';
 import type { ServerContext } from '../../../server/context';
 import { writeToDistrict, type DistrictWriter } from '../../../server/sync/districtWriter';
-import type { AccountUser } from '../../../src/domain/accounts/account';
+import type { AccountUser } from '../../../src/domain/account/account';
 import type { RecordBatch } from '../../../src/domain/entities/registry';
 
 export interface Login {

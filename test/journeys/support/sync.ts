@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import type { SqlValue } from '../../../src/ports/sqlite';
+import type { SqlValue } from '../../../src/ports/storage';
 
 export function goOffline(page: Page): Promise<void> {
   return page.getByRole('checkbox', { name: 'Airplane mode' }).check();

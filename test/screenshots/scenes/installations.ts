@@ -19,13 +19,13 @@ const installation = defineScreen(
     defineSheet('Installation-interval', [pressControl('records:values.task.survey')]),
     defineScreen(
       'PhotoViewer',
-      [pressControl('media:photos.thumbnail')],
-      [defineScreen('PhotoEditor', [pressControl('media:editor.open')])],
+      [pressControl('photos:thumbnail')],
+      [defineScreen('PhotoEditor', [pressControl('photos:editor.open')])],
     ),
     defineState(
       'Installation-addPhoto',
-      [pressControl('media:photos.add')],
-      [defineScreen('PhotoCamera', [pressControl('media:camera.open'), waitForViewfinder])],
+      [pressControl('photos:add')],
+      [defineScreen('PhotoCamera', [pressControl('photos:camera.open'), waitForViewfinder])],
     ),
   ],
 );
@@ -52,10 +52,10 @@ const measurementForm = defineScreen(
 export const installationScenes: Scene[] = [
   defineState(
     'Property-installations',
-    [pressControl('round:nextStop'), pressControl('property:tabs.installations', 'tab')],
+    [pressControl('visits:nextStop'), pressControl('property:tabs.installations', 'tab')],
     [
       installation,
-      defineScreen('RoofSketch', [pressControl('media:sketch.open')]),
+      defineScreen('RoofSketch', [pressControl('sketch:open')]),
       defineState(
         'Property-measurement',
         [pressControl('property:tabs.measurement', 'tab')],

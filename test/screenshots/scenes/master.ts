@@ -12,7 +12,7 @@ import {
   type Step,
 } from '../support/scene';
 
-function chooseList(buttonKey: `importer:${string}`, nominalOutput: string): Step {
+function chooseList(buttonKey: `import:${string}`, nominalOutput: string): Step {
   const lines = [
     'Kd-Nr;Straße;PLZ;Ort;Name;Brennstoff;kW',
     `901;Färberstraße 8;04105;Leipzig;Anna Roth;Heizöl;${nominalOutput}`,
@@ -47,11 +47,11 @@ const deviceScenes = [
 ];
 
 const firmScenes = [
-  defineScreen('FirmSettings', [pressControl('documents:firm.title')]),
-  defineScreen('MeasurementLimits', [pressControl('documents:limits.title')]),
+  defineScreen('FirmSettings', [pressControl('firm:title')]),
+  defineScreen('MeasurementLimits', [pressControl('firm:limits.title')]),
   defineScreen(
     'PriceList',
-    [pressControl('documents:prices.title')],
+    [pressControl('firm:prices.title')],
     [defineScreen('PriceItemEditor', [pressControl(/€/)])],
   ),
 ];
@@ -145,23 +145,20 @@ const officeScenes = [
     [
       defineState(
         'Import-problems',
-        [chooseList('importer:chooseFile', 'sechs'), waitForText('importer:chooseCorrectedFile')],
+        [chooseList('import:chooseFile', 'sechs'), waitForText('import:chooseCorrectedFile')],
         [
           defineState(
             'Import-review',
-            [
-              chooseList('importer:chooseCorrectedFile', '19,5'),
-              waitForText('importer:readyToImport'),
-            ],
+            [chooseList('import:chooseCorrectedFile', '19,5'), waitForText('import:readyToImport')],
             [
               defineState(
                 'Import-columns',
-                [pressControl('importer:views.columns', 'radio')],
+                [pressControl('import:views.columns', 'radio')],
                 [defineSheet('Import-field', [pressControl(/^Brennstoff/)])],
               ),
               defineState('Import-result', [
-                pressControl('importer:startImport'),
-                waitForText('importer:result.title'),
+                pressControl('import:startImport'),
+                waitForText('import:result.title'),
               ]),
             ],
           ),
@@ -179,7 +176,7 @@ export const masterScenes: Scene[] = [
       {
         name: 'RecordHistory',
         steps: [
-          pressControl('round:nextStop'),
+          pressControl('visits:nextStop'),
           pressControl('common:more'),
           pressControl('office:history.title'),
         ],

@@ -13,8 +13,8 @@ const visitScenes = [
   defineScreen('Visit-partial', [pressControl('records:values.visitOutcome.partial')]),
   defineScreen(
     'Visit',
-    [pressControl('round:signAndFinish'), pressControl('round:visit.invoice', 'switch')],
-    [defineSheet('Signature', [pressControl('round:visit.sign')])],
+    [pressControl('visits:signAndFinish'), pressControl('visits:visit.invoice', 'switch')],
+    [defineSheet('Signature', [pressControl('visits:visit.sign')])],
   ),
 ];
 
@@ -43,8 +43,8 @@ const houseFileScenes = [
     'InvoiceEditor',
     [pressControl('documents:actions.newInvoice')],
     [
-      defineSheet('InvoiceEditor-prices', [pressControl('documents:prices.title')]),
-      defineState('InvoiceEditor-item', [pressControl('documents:invoice.addItem')]),
+      defineSheet('InvoiceEditor-prices', [pressControl('firm:prices.title')]),
+      defineState('InvoiceEditor-item', [pressControl('invoices:addItem')]),
     ],
   ),
   defineScreen(
@@ -57,7 +57,7 @@ const houseFileScenes = [
     [
       {
         name: 'FormEditor-reading',
-        steps: [pressControl('documents:form.read')],
+        steps: [pressControl('forms:read')],
         close: pressControl('common:back'),
       },
     ],
@@ -91,14 +91,14 @@ const energyLaw = defineState(
 export const propertyScenes: Scene[] = [
   defineScreen(
     'Property',
-    [pressControl('round:nextStop'), waitForText('documents:file.onDevice')],
+    [pressControl('visits:nextStop'), waitForText('documents:file.onDevice')],
     [...visitScenes, ...houseFileScenes, detectors, energyLaw],
   ),
   defineScreen(
     'Property-block',
     [pressControl(/Am Stadtpark 12/)],
     [
-      defineScreen('Flats', [pressControl('round:flats.title')]),
+      defineScreen('Flats', [pressControl('visits:flats.title')]),
       defineState(
         'Property-blockDetectors',
         [pressControl('property:tabs.detectors', 'tab')],

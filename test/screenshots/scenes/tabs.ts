@@ -19,11 +19,11 @@ const appointmentEditor = defineScreen(
 
 const notices = defineScreen(
   'Notices',
-  [pressControl('round:notices.forDay')],
+  [pressControl('planning:notices.forDay')],
   [
     {
       name: 'Notices-cards',
-      steps: [pressControl('round:notices.printAll_other'), waitForPdf],
+      steps: [pressControl('planning:notices.printAll_other'), waitForPdf],
       close: pressControl(/^Close$/),
     },
   ],
@@ -39,7 +39,7 @@ const calendar = defineState(
       [pressControl('calendar:newAppointment')],
       [defineSheet('AppointmentEditor-property', [pressControl('calendar:property')])],
     ),
-    defineSplitView('Calendar-detail', [pressControl('round:nextStop')]),
+    defineSplitView('Calendar-detail', [pressControl('visits:nextStop')]),
     notices,
     defineSheet('Calendar-goToDate', [pressControl('calendar:goToDate')]),
     defineState('Calendar-week', [pressControl('calendar:views.week', 'radio')]),
@@ -83,11 +83,11 @@ const openWork = defineState(
     ),
     defineScreen(
       'PlanStreet-streets',
-      [pressControl('round:plan.title'), waitForText(/^Wiesenhöfen$/)],
+      [pressControl('planning:title'), waitForText(/^Wiesenhöfen$/)],
       [
         defineState('PlanStreet-noStreet', [closeDialog]),
         defineState('PlanStreet', [
-          pressControl('round:plan.street'),
+          pressControl('planning:street'),
           pressControl(/Wiesenhöfen/, 'radio'),
         ]),
       ],

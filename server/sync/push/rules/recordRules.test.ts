@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { setUpOfficeFixture } from '../../../../test/support/officeFixture';
-import { buildCreate, buildUpdate, listPulledRecords } from '../../../../test/support/syncRequests';
 import { listOperations } from '../../../../src/database/sync/statusQueries';
 import type { VisitOutcome } from '../../../../src/domain/entities/visit';
 import { resolveLimits } from '../../../../src/domain/measurement/resolveLimits';
 import { finishVisit, revertVisit } from '../../../../src/services/visits/finishVisit';
+import { setUpOfficeFixture } from '../../../../test/support/officeFixture';
+import { buildCreate, buildUpdate, listPulledRecords } from '../../../../test/support/syncRequests';
 
 const { fixture, pushAs, pullAs, openDevice, findOnServer, issueInvoice } = setUpOfficeFixture();
 
@@ -96,7 +96,7 @@ describe('a visit finished offline', () => {
     expect(await getStatus()).toBe(expected);
   });
 
-  test('parks no operation for a moved appointment', async () => {
+  test('refuses no operation for a moved appointment', async () => {
     const { device } = await finishOffline('done');
     await moveAppointment();
     await device.sync.syncNow();

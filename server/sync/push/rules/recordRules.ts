@@ -1,6 +1,7 @@
+import type { EntityValues } from '../../../../src/domain/entities/registry';
 import { isDeleted, type RecordState } from '../../write/recordState';
 import type { PushContext } from '../pushContext';
-import { flagRepeatedCancellation } from './cancellations';
+import { flagForReview } from '../reviewFlags';
 import { enforceLimits } from './measurementLimits';
 import { applyVisit } from './visits';
 
@@ -16,4 +17,14 @@ export async function applyRecordRules(
   // After a restore, what followed from a visit comes back with the copies of those records.
   if (after.entity === 'visit' && !push.unit.recovery) await applyVisit(push, after);
   if (after.entity === 'invoice') await flagRepeatedCancellation(push, after);
+}
+
+/** Two offline devices can each cancel the same invoice, and each issue a replacement. */
+async function flagRepeatedCancellation(push: PushContext, invoice: RecordState): Promise<void> {
+  const { propertyId, cancelsInvoiceId } = invoice.values as EntityValues<'invoice'>;
+  if (!cancelsInvoiceId) return;
+  const cancellations = (await push.unit.cache.listPropertyStates(propertyId)).filter(
+    ({ values }) => values.cancelsInvoiceId === cancelsInvoiceId,
+  );
+  if (cancellations.length > 1) await flagForReview(push, invoice, propertyId, 'cancelledTwice');
 }

@@ -1,7 +1,7 @@
 import { toLocalDate } from '../../../../src/domain/dates/calendarDate';
 import type { EntityValues } from '../../../../src/domain/entities/registry';
 import { getClosingStatus } from '../../../../src/domain/entities/visit';
-import { canReadRecord, isFormerHolder } from '../../access';
+import { canReadRecord, isFormerAssignee } from '../../access';
 import { updateValues } from '../../write/mutations';
 import { isDeleted, type RecordState } from '../../write/recordState';
 import type { PushContext } from '../pushContext';
@@ -28,7 +28,7 @@ async function closeAppointment(push: PushContext, visit: Visit): Promise<void> 
   if (visit.outcome === 'noAccess' && (status !== 'planned' || start > visit.finishedAt)) return;
   const isPermitted =
     canReadRecord(principal, state) ||
-    (await isFormerHolder(unit.db, principal.userId, state.recordId, 'appointment'));
+    (await isFormerAssignee(unit.db, principal.userId, state.recordId, 'appointment'));
   if (isPermitted) await updateValues(unit, state, { status: getClosingStatus(visit.outcome) });
 }
 

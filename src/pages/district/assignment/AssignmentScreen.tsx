@@ -18,7 +18,7 @@ import { MAX_SEARCH_LENGTH } from '../../../database/queries/propertySearch';
 import { SelectAllHeader } from '../SelectAllHeader';
 import { TransferSheet } from '../TransferSheet';
 import { useWorkloadText } from '../useWorkloadText';
-import { HolderFilter } from './HolderFilter';
+import { AssigneeFilter } from './AssigneeFilter';
 import { usePropertyList } from './usePropertyList';
 import { useStreetList } from './useStreetList';
 
@@ -29,19 +29,19 @@ export function AssignmentScreen(): ReactElement {
   const { t } = useTranslation(['district', 'settings', 'common']);
   const { formatPropertyCount } = useWorkloadText();
   const [view, setView] = useState<AssignmentView>('streets');
-  const [holderId, setHolderId] = useState<string | null>(null);
+  const [assigneeId, setAssigneeId] = useState<string | null>(null);
   const [input, setInput] = useState('');
   const [isAssigning, setIsAssigning] = useState(false);
   const searchText = useDeferredValue(input);
-  const streets = useStreetList(searchText, holderId);
-  const properties = usePropertyList(view === 'properties' ? searchText : '', holderId);
+  const streets = useStreetList(searchText, assigneeId);
+  const properties = usePropertyList(view === 'properties' ? searchText : '', assigneeId);
   const list = { streets, properties }[view];
   const selectedKeySet = new Set(list.selectedKeys);
 
-  function changeHolder(newHolderId: string | null): void {
-    // The holder decides which properties a selected street stands for.
+  function changeAssignee(newAssigneeId: string | null): void {
+    // The assignee decides which properties a selected street stands for.
     streets.setSelectedKeys([]);
-    setHolderId(newHolderId);
+    setAssigneeId(newAssigneeId);
   }
 
   function selectAllStreets(isAllSelected: boolean): void {
@@ -74,7 +74,7 @@ export function AssignmentScreen(): ReactElement {
               value={view}
               onChange={setView}
             />
-            <HolderFilter holderId={holderId} onChange={changeHolder} />
+            <AssigneeFilter assigneeId={assigneeId} onChange={changeAssignee} />
             {view === 'streets' && streets.matchingKeys.length > 0 && (
               <SelectAllHeader
                 title={formatPropertyCount(streets.matchingPropertyCount)}
@@ -97,8 +97,10 @@ export function AssignmentScreen(): ReactElement {
           />
         )}
         onEndReached={list.loadMore}
-        scrollResetKey={`${view}:${holderId}:${searchText}`}
-        empty={<AssignmentEmptyState isFiltered={holderId !== null || searchText.trim() !== ''} />}
+        scrollResetKey={`${view}:${assigneeId}:${searchText}`}
+        empty={
+          <AssignmentEmptyState isFiltered={assigneeId !== null || searchText.trim() !== ''} />
+        }
         footer={
           list.selectedPropertyCount > 0 && (
             <Button

@@ -11,21 +11,21 @@ import { joinDetails } from '../../../domain/text/joinDetails';
 import { useLocalQuery, useRetainedLocalQuery } from '../../../hooks/useLocalQuery';
 import type { AssignmentList, AssignmentRow } from './assignmentList';
 
-export function usePropertyList(searchText: string, holderId: string | null): AssignmentList {
+export function usePropertyList(searchText: string, assigneeId: string | null): AssignmentList {
   const { t } = useTranslation('contacts');
   const [selectedKeys, setSelectedKeys] = useState<string[]>([]);
-  const { limit, loadMore } = usePaging([searchText, holderId]);
-  const properties = useRetainedLocalQuery(listAssignedProperties, searchText, holderId, limit);
+  const { limit, loadMore } = usePaging([searchText, assigneeId]);
+  const properties = useRetainedLocalQuery(listAssignedProperties, searchText, assigneeId, limit);
   const userNames = useLocalQuery(getUserNames);
 
   function buildRow(property: AssignedProperty): AssignmentRow {
     const { city, customerNo } = property;
     const facts = joinDetails([city, customerNo && t('customerNo', { customerNo })]);
-    const holderName = userNames?.[property.assignedUserId] ?? '';
+    const assigneeName = userNames?.[property.assignedUserId] ?? '';
     return {
       key: property.id,
       label: formatStreetLine(property),
-      detail: `${facts}\n${holderName}`,
+      detail: `${facts}\n${assigneeName}`,
     };
   }
 

@@ -13,44 +13,44 @@ interface StreetList extends AssignmentList {
   matchingPropertyCount: number;
 }
 
-function countProperties(streets: readonly AssignedStreet[], holderId: string | null): number {
+function countProperties(streets: readonly AssignedStreet[], assigneeId: string | null): number {
   return streets
-    .flatMap(({ holders }) => holders)
-    .filter(({ userId }) => holderId === null || userId === holderId)
+    .flatMap(({ assignees }) => assignees)
+    .filter(({ userId }) => assigneeId === null || userId === assigneeId)
     .reduce((sum, { propertyCount }) => sum + propertyCount, 0);
 }
 
-export function useStreetList(searchText: string, holderId: string | null): StreetList {
+export function useStreetList(searchText: string, assigneeId: string | null): StreetList {
   const { formatPropertyCount } = useWorkloadText();
   const [selectedKeys, setSelectedKeys] = useState<string[]>([]);
-  const { limit, loadMore } = usePaging([searchText, holderId]);
+  const { limit, loadMore } = usePaging([searchText, assigneeId]);
   const streets = useLocalQuery(listAssignedStreets);
   const matches = useMemo(
     () =>
       filterStreets(streets ?? [], searchText).filter(
-        (street) => countProperties([street], holderId) > 0,
+        (street) => countProperties([street], assigneeId) > 0,
       ),
-    [streets, searchText, holderId],
+    [streets, searchText, assigneeId],
   );
   const selectedKeySet = new Set(selectedKeys);
   const selectedStreets = streets?.filter(({ key }) => selectedKeySet.has(key)) ?? [];
 
   function buildRow(street: AssignedStreet): AssignmentRow {
-    const isShared = street.holders.length > 1;
-    const holderNames = street.holders.map(({ name, propertyCount }) =>
+    const isShared = street.assignees.length > 1;
+    const assigneeNames = street.assignees.map(({ name, propertyCount }) =>
       isShared ? `${name} (${propertyCount})` : name,
     );
     const facts = joinDetails([street.city, formatPropertyCount(countProperties([street], null))]);
-    return { key: street.key, label: street.name, detail: `${facts}\n${holderNames.join(', ')}` };
+    return { key: street.key, label: street.name, detail: `${facts}\n${assigneeNames.join(', ')}` };
   }
 
   return {
     rows: streets && matches.slice(0, limit).map(buildRow),
     selectedKeys,
-    selectedPropertyCount: countProperties(selectedStreets, holderId),
+    selectedPropertyCount: countProperties(selectedStreets, assigneeId),
     matchingKeys: matches.map(({ key }) => key),
-    matchingPropertyCount: countProperties(matches, holderId),
-    scope: { kind: 'streets', streetKeys: selectedKeys, holderId },
+    matchingPropertyCount: countProperties(matches, assigneeId),
+    scope: { kind: 'streets', streetKeys: selectedKeys, assigneeId },
     setSelectedKeys,
     loadMore: () => loadMore(matches.length),
   };

@@ -16,8 +16,8 @@ import {
 } from '../../../components';
 import { listCalendarEntries } from '../../../database/queries/appointments';
 import { listWorkloads } from '../../../database/queries/assignment';
-import { getEntryState } from '../../../domain/appointments/calendarEntry';
-import { getDaySpan } from '../../../domain/appointments/timeSpan';
+import { getEntryState } from '../../../domain/calendar/calendarEntry';
+import { getDaySpan } from '../../../domain/calendar/timeSpan';
 import { joinDetails } from '../../../domain/text/joinDetails';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';

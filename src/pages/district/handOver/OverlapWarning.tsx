@@ -2,11 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components';
 import { listCalendarEntries } from '../../../database/queries/appointments';
-import {
-  findOverlappingEntry,
-  type CalendarEntry,
-} from '../../../domain/appointments/calendarEntry';
-import { getDaySpan } from '../../../domain/appointments/timeSpan';
+import { findOverlappingEntry, type CalendarEntry } from '../../../domain/calendar/calendarEntry';
+import { getDaySpan } from '../../../domain/calendar/timeSpan';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 
 interface OverlapWarningProps {

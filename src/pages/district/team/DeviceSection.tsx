@@ -9,7 +9,7 @@ import {
   useConfirm,
   useToast,
 } from '../../../components';
-import type { DeviceSummary } from '../../../domain/accounts/account';
+import type { DeviceSummary } from '../../../domain/account/account';
 import type { TeamMember } from '../../../domain/district/team';
 import { joinDetails } from '../../../domain/text/joinDetails';
 import { useFormat } from '../../../hooks/useFormat';

@@ -17,7 +17,7 @@ import {
   SubmitButton,
   useToast,
 } from '../../../components';
-import { newUserSchema, type NewUser } from '../../../domain/accounts/accountSchemas';
+import { newUserSchema, type NewUser } from '../../../domain/account/accountSchemas';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../../hooks/useRecordLabels';

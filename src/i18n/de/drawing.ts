@@ -1,0 +1,47 @@
+import type { drawing as english } from '../en/drawing';
+
+export const drawing: typeof english = {
+  surface: 'Zeichenfläche',
+  tool: 'Werkzeug',
+  tools: {
+    pen: 'Stift',
+    line: 'Linie',
+    arrow: 'Pfeil',
+    text: 'Text',
+    stamp: 'Symbol',
+    eraser: 'Radierer',
+    move: 'Verschieben',
+  },
+  hints: {
+    pen: 'Freihand zeichnen',
+    line: 'Linie ziehen',
+    arrow: 'Pfeil zur Stelle ziehen',
+    text: 'Für Text antippen',
+    stamp: '{{stamp}} setzen',
+    eraser: 'Wischen löscht',
+    move: 'Ziehen verschiebt',
+  },
+  color: 'Farbe',
+  colors: {
+    black: 'Schwarz',
+    white: 'Weiß',
+    red: 'Rot',
+    yellow: 'Gelb',
+    blue: 'Blau',
+    green: 'Grün',
+  },
+  weight: 'Stärke',
+  weights: { thin: 'Dünn', medium: 'Mittel', thick: 'Dick' },
+  stamps: {
+    chimney: 'Schornstein',
+    roofWindow: 'Dachfenster',
+    hatch: 'Dachausstieg',
+    northArrow: 'Nordpfeil',
+  },
+  addText: 'Text hinzufügen',
+  editText: 'Text bearbeiten',
+  undo: 'Rückgängig',
+  redo: 'Wiederholen',
+  fit: 'Alles zeigen',
+  unsaved: 'Nicht gespeichert',
+};

@@ -1,0 +1,118 @@
+import type { importTexts as english } from '../en/import';
+
+export const importTexts: typeof english = {
+  title: 'Import',
+  subtitle: 'Kunden und Feuerstätten',
+  chooseFile: 'Datei wählen',
+  chooseCorrectedFile: 'Korrigierte Datei wählen',
+  chooseOtherFile: 'Andere Datei wählen',
+  startImport: 'Jetzt importieren',
+  readyToImport: 'Bereit zum Import',
+  fileFailed: 'Die Datei ließ sich nicht lesen',
+  plannedCounts: 'In dieser Liste',
+  firstProperties: 'Die ersten Liegenschaften',
+  customerNo: 'Nr.\u00a0{{customerNo}}',
+  offline: { title: 'Sie sind offline', message: 'Der Import braucht eine Verbindung zum Server.' },
+  runFailed: {
+    title: 'Der Import wurde abgebrochen',
+    message: 'Es wurde nichts geändert. Bitte versuchen Sie es erneut.',
+  },
+  introduction: {
+    title: 'So geht es',
+    limits: 'Bis zu {{rows}} Zeilen und {{megabytes}}\u00a0MB je Datei.',
+    export: {
+      label: 'Kundenliste exportieren',
+      detail: 'Als CSV- oder Excel-Datei (xlsx), mit einer Zeile je Liegenschaft oder Feuerstätte.',
+    },
+    review: {
+      label: 'Vorschau prüfen',
+      detail: 'Kehrtag erkennt die üblichen Spalten. Gespeichert wird erst, wenn Sie bestätigen.',
+    },
+    repeat: {
+      label: 'Jederzeit erneut importieren',
+      detail: 'Bekannte Kunden werden über die Kundennummer aktualisiert. Gelöscht wird nichts.',
+    },
+  },
+  views: { label: 'Ansicht', preview: 'Vorschau', columns: 'Spalten' },
+  columns: {
+    title: 'Was in den Spalten steht',
+    group: 'Gehört zu',
+    skip: 'Nicht importieren',
+    usedBy: 'Kommt derzeit aus „{{heading}}“',
+    houseNoSuffix: 'Zusatz zur Hausnummer',
+    ignored_one: '1 Spalte wird nicht importiert',
+    ignored_other: '{{count}} Spalten werden nicht importiert',
+  },
+  entities: { property: 'Liegenschaften', contact: 'Kontakte', installation: 'Feuerstätten' },
+  outcomes: {
+    created: '{{number}} neu',
+    updated: '{{number}} geändert',
+    unchanged: '{{number}} unverändert',
+    none: 'Keine',
+  },
+  progress: {
+    title: 'Import läuft',
+    count: 'Liegenschaften: {{written}} von {{total}}',
+    hint: 'Sie können diese Ansicht verlassen. Die Liste wird ganz oder gar nicht gespeichert.',
+    offline: 'Der Server arbeitet weiter. Den Fortschritt sehen Sie, sobald Sie online sind.',
+  },
+  result: {
+    title: 'Import abgeschlossen',
+    assignNext:
+      'Die neuen Liegenschaften sind Ihnen zugewiesen. In den Einstellungen verteilen Sie Straßen an Ihr Team.',
+    syncNext: 'Änderungen erreichen Ihr Team mit dem nächsten Abgleich.',
+    counts: 'Ergebnis',
+  },
+  row: 'Zeile {{row}}',
+  problemsTitle: 'Probleme',
+  problemCount_one: '1 Problem',
+  problemCount_other: '{{count}} Probleme',
+  moreProblems_one: 'Und 1 weiteres.',
+  moreProblems_other: 'Und {{count}} weitere.',
+  problemAdvice:
+    'Es wurde nichts importiert. Korrigieren Sie diese Zeilen in Ihrer Datei oder lassen Sie unter „Spalten“ eine Spalte weg.',
+  problems: {
+    missingStreetColumn: 'Wählen Sie die Spalte mit der Straße der Liegenschaft.',
+    missingStreet: 'Die Straße fehlt. Ergänzen Sie sie oder löschen Sie die Zeile.',
+    missingName: '„{{value}}“ gehört zu einem Kontakt ohne Namen. Ergänzen Sie den Namen.',
+    extraCells:
+      'Die Zeile hat mehr Zellen als die Kopfzeile. Vielleicht enthält ein Wert das Trennzeichen.',
+    tooManyPropertyRows: 'Eine Liegenschaft hat mehr als {{limit}} Zeilen. Teilen Sie sie auf.',
+    conflictingValue:
+      '„{{value}}“ widerspricht „{{earlierValue}}“ in einer früheren Zeile dieser Liegenschaft.',
+    textTooLong: '„{{value}}“ ist zu lang. Kürzen Sie den Text.',
+    damagedText:
+      '„{{value}}“ enthält beschädigte Zeichen. Exportieren Sie die Liste als xlsx oder UTF-8-CSV.',
+    convertedBySpreadsheet:
+      'Das Tabellenprogramm hat daraus „{{value}}“ gemacht. Formatieren Sie die Spalte als Text und geben Sie den Wert neu ein.',
+    invalidPostcode: '„{{value}}“ ist keine Postleitzahl. Schreiben Sie fünf Ziffern.',
+    invalidEmail:
+      '„{{value}}“ ist keine einzelne E-Mail-Adresse. Korrigieren oder löschen Sie sie.',
+    unknownRole:
+      '„{{value}}“ ist keine bekannte Rolle. Schreiben Sie Eigentümer, Betreiber, Mieter oder Hausverwaltung.',
+    unknownFuel:
+      '„{{value}}“ ist kein bekannter Brennstoff. Schreiben Sie Erdgas, Flüssiggas, Heizöl, Holz, Hackschnitzel, Pellets, Kohle oder Sonstige.',
+    invalidOutput: '„{{value}}“ ist keine Leistung in kW. Schreiben Sie eine Zahl, etwa 24,5.',
+    ambiguousNumber:
+      '„{{value}}“ ist mehrdeutig. Schreiben Sie die Zahl ohne Tausenderpunkt und mit höchstens zwei Nachkommastellen.',
+    invalidDate: '„{{value}}“ ist kein Datum. Verwenden Sie die Form 31.12.2020.',
+    ambiguousDate:
+      'In „{{value}}“ sind Tag und Monat nicht eindeutig. Verwenden Sie die Form 31.12.2020.',
+    futureDate: '„{{value}}“ liegt in der Zukunft. Tragen Sie den Tag der letzten Ausführung ein.',
+  },
+  errors: {
+    importEmptyList: 'Die Datei enthält keine Zeilen mit Daten.',
+    importFileTooLarge: 'Die Datei ist größer als {{limit}} MB. Teilen Sie die Liste auf.',
+    importHasProblems: 'Die Liste enthält Probleme. Wählen Sie die Datei erneut, um sie zu sehen.',
+    importRunning: 'Ein anderer Import läuft noch. Versuchen Sie es danach erneut.',
+    importSeveralSheets:
+      'Mehrere Blätter enthalten eine Liste ({{sheetNames}}). Speichern Sie jedes als eigene Datei.',
+    importTooManyColumns: 'Die Liste hat mehr als {{limit}} Spalten. Löschen Sie die unnötigen.',
+    importTooManyRows: 'Die Liste hat mehr als {{limit}} Zeilen. Teilen Sie sie auf.',
+    importUnbalancedQuote:
+      'In Zeile {{row}} steht ein einzelnes Anführungszeichen. Ergänzen oder entfernen Sie es.',
+    importUnreadableFile: 'Speichern Sie die Liste als CSV- oder Excel-Datei (xlsx) ohne Passwort.',
+    importWorkbookTooLarge:
+      'Die Arbeitsmappe ist entpackt größer als {{limit}} MB. Speichern Sie die Liste als CSV.',
+  },
+};

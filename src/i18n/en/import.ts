@@ -1,0 +1,110 @@
+export const importTexts = {
+  title: 'Import',
+  subtitle: 'Customers and fireplaces',
+  chooseFile: 'Choose file',
+  chooseCorrectedFile: 'Choose corrected file',
+  chooseOtherFile: 'Choose another file',
+  startImport: 'Import now',
+  readyToImport: 'Ready to import',
+  fileFailed: 'The file could not be read',
+  plannedCounts: 'In this list',
+  firstProperties: 'The first properties',
+  customerNo: 'No. {{customerNo}}',
+  offline: { title: 'You are offline', message: 'Importing needs a connection to the server.' },
+  runFailed: {
+    title: 'The import did not finish',
+    message: 'Nothing was changed. Please try again.',
+  },
+  introduction: {
+    title: 'How it works',
+    limits: 'Up to {{rows}} rows and {{megabytes}}\u00a0MB per file.',
+    export: {
+      label: 'Export your customer list',
+      detail: 'As a CSV or Excel file (xlsx), with one row per property or per fireplace.',
+    },
+    review: {
+      label: 'Check the preview',
+      detail: 'Kehrtag recognises the usual columns. Nothing is saved until you confirm.',
+    },
+    repeat: {
+      label: 'Import again at any time',
+      detail: 'Known customers are updated by their customer number. Nothing is deleted.',
+    },
+  },
+  views: { label: 'View', preview: 'Preview', columns: 'Columns' },
+  columns: {
+    title: 'What each column holds',
+    group: 'Belongs to',
+    skip: 'Do not import',
+    usedBy: 'Currently taken from “{{heading}}”',
+    houseNoSuffix: 'House number suffix',
+    ignored_one: '1 column is not imported',
+    ignored_other: '{{count}} columns are not imported',
+  },
+  entities: { property: 'Properties', contact: 'Contacts', installation: 'Fireplaces' },
+  outcomes: {
+    created: '{{number}} new',
+    updated: '{{number}} changed',
+    unchanged: '{{number}} unchanged',
+    none: 'None',
+  },
+  progress: {
+    title: 'Importing',
+    count: 'Properties: {{written}} of {{total}}',
+    hint: 'You can leave this screen. The list is saved completely or not at all.',
+    offline: 'The server carries on. The progress appears again once you are online.',
+  },
+  result: {
+    title: 'Import complete',
+    assignNext:
+      'The new properties are assigned to you. Share the streets among your team in Settings.',
+    syncNext: 'Any changes reach your team with their next sync.',
+    counts: 'Result',
+  },
+  row: 'Row {{row}}',
+  problemsTitle: 'Problems',
+  problemCount_one: '1 problem',
+  problemCount_other: '{{count}} problems',
+  moreProblems_one: 'And 1 more.',
+  moreProblems_other: 'And {{count}} more.',
+  problemAdvice:
+    'Nothing was imported. Correct these rows in your file, or leave a column out under “Columns”.',
+  problems: {
+    missingStreetColumn: 'Choose the column that holds the property’s street.',
+    missingStreet: 'The street is missing. Add it or delete the row.',
+    missingName: '“{{value}}” belongs to a contact without a name. Add the name.',
+    extraCells: 'This row has more cells than the header row. A value may contain the separator.',
+    tooManyPropertyRows: 'One property has more than {{limit}} rows. Split it.',
+    conflictingValue:
+      '“{{value}}” contradicts “{{earlierValue}}” in an earlier row of this property.',
+    textTooLong: '“{{value}}” is too long. Shorten it.',
+    damagedText: '“{{value}}” has damaged characters. Export the list again as xlsx or UTF-8 CSV.',
+    convertedBySpreadsheet:
+      'A spreadsheet turned this into “{{value}}”. Format the column as text and type it again.',
+    invalidPostcode: '“{{value}}” is not a postcode. Write five digits.',
+    invalidEmail: '“{{value}}” is not a single e-mail address. Correct or delete it.',
+    unknownRole:
+      '“{{value}}” is not a known role. Write owner, operator, tenant or property manager.',
+    unknownFuel:
+      '“{{value}}” is not a known fuel. Write natural gas, LPG, oil, wood, wood chips, pellets, coal or other.',
+    invalidOutput: '“{{value}}” is not an output in kW. Write one number, such as 24.5.',
+    ambiguousNumber:
+      'Is “{{value}}” thousands or decimals? Write it with no thousands separator and at most two decimals.',
+    invalidDate: '“{{value}}” is not a date. Use the format 31.12.2020.',
+    ambiguousDate: 'In “{{value}}” day and month could be swapped. Use the format 31.12.2020.',
+    futureDate: '“{{value}}” is in the future. Write the day on which the work was last done.',
+  },
+  errors: {
+    importEmptyList: 'The file has no rows with data.',
+    importFileTooLarge: 'The file is larger than {{limit}} MB. Split the list.',
+    importHasProblems: 'The list has problems. Choose the file again to see them.',
+    importRunning: 'Another import is still running. Try again when it has finished.',
+    importSeveralSheets: 'Several sheets hold a list ({{sheetNames}}). Save each as its own file.',
+    importTooManyColumns: 'The list has more than {{limit}} columns. Delete those you do not need.',
+    importTooManyRows: 'The list has more than {{limit}} rows. Split it.',
+    importUnbalancedQuote:
+      'Row {{row}} has an unmatched quotation mark. Close the quote or remove the mark.',
+    importUnreadableFile: 'Save the list as CSV or as an Excel workbook (xlsx) without a password.',
+    importWorkbookTooLarge: 'The workbook unpacks to more than {{limit}} MB. Save the list as CSV.',
+  },
+};

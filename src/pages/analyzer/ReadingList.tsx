@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListCard, Stack } from '../../components';
+import type { AnalyzerReading } from '../../domain/analyzer/analyzerReading';
+import { summarizeValues } from '../../domain/measurement/formatQuantity';
+import { useFormat } from '../../hooks/useFormat';
+
+const SUMMARY_QUANTITIES = ['o2_pct', 'co_ppm', 'flueTemp_C', 'draught_Pa'] as const;
+
+interface ReadingListProps {
+  readings: AnalyzerReading[];
+  onChoose(reading: AnalyzerReading): void;
+}
+
+export function ReadingList({ readings, onChoose }: ReadingListProps): ReactElement {
+  const { t } = useTranslation('analyzer');
+  const { language, formatRelativeTime } = useFormat();
+  const newestFirst = [...readings].sort((first, second) =>
+    (second.measuredAt ?? '').localeCompare(first.measuredAt ?? ''),
+  );
+  return (
+    <Stack gap="sm">
+      {newestFirst.map((reading, index) => (
+        <ListCard
+          key={index}
+          caption={reading.measuredAt && formatRelativeTime(reading.measuredAt)}
+          title={reading.name || t('import.unnamedReading')}
+          detail={summarizeValues(reading.values, SUMMARY_QUANTITIES, language)}
+          onPress={() => onChoose(reading)}
+        />
+      ))}
+    </Stack>
+  );
+}

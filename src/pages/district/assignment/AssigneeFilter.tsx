@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chip, ChipRow } from '../../../components';
+import { listAssignees } from '../../../database/queries/assignment';
+import { useLocalQuery } from '../../../hooks/useLocalQuery';
+
+interface AssigneeFilterProps {
+  /** Null for everyone. */
+  assigneeId: string | null;
+  onChange(assigneeId: string | null): void;
+}
+
+export function AssigneeFilter({ assigneeId, onChange }: AssigneeFilterProps): ReactElement {
+  const { t } = useTranslation(['district', 'common']);
+  const assignees = useLocalQuery(listAssignees)?.filter(
+    ({ id, active, propertyCount }) => active || propertyCount > 0 || id === assigneeId,
+  );
+  return (
+    <View role="group" aria-label={t('assignment.assignee')}>
+      <ChipRow isScrollable>
+        <Chip
+          label={t('common:all')}
+          isSelected={assigneeId === null}
+          onPress={() => onChange(null)}
+        />
+        {assignees?.map(({ id, name, propertyCount }) => (
+          <Chip
+            key={id}
+            label={name}
+            count={propertyCount}
+            isSelected={id === assigneeId}
+            onPress={() => onChange(id)}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}

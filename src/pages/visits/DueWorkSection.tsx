@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MenuRow, MenuSection } from '../../components';
+import { findLeadingFireplace } from '../../domain/dueWork/dueInstallations';
+import { RECURRING_TASKS, type RecurringTask } from '../../domain/dueWork/dueWorkFields';
+import { getIntervalMonths } from '../../domain/dueWork/intervals';
+import type { EntityRecord } from '../../domain/entities/registry';
+import { joinDetails } from '../../domain/text/joinDetails';
+import { useFormat } from '../../hooks/useFormat';
+import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useToday } from '../../hooks/useToday';
+import { IntervalSheet } from './IntervalSheet';
+import { useIntervalText } from './useIntervalText';
+
+interface DueWorkSectionProps {
+  fireplace: EntityRecord<'installation'>;
+  /** All of the property's, because fireplaces on one flue share an interval. */
+  installations: readonly EntityRecord<'installation'>[];
+}
+
+export function DueWorkSection({ fireplace, installations }: DueWorkSectionProps): ReactElement {
+  const { t } = useTranslation('visits');
+  const { formatDate } = useFormat();
+  const { getTaskLabel } = useRecordLabels();
+  const getIntervalText = useIntervalText();
+  const today = useToday();
+  const [editedTask, setEditedTask] = useState<RecurringTask | null>(null);
+
+  function renderRow(task: RecurringTask): ReactElement {
+    const row = { label: getTaskLabel(task), onPress: () => setEditedTask(task) };
+    const leader = findLeadingFireplace(fireplace, installations, task);
+    if (!leader) return <MenuRow key={task} {...row} value={t('dueWork.notRequired')} />;
+
+    const dueOn = leader[`${task}DueOn`];
+    const isOverdue = dueOn !== null && dueOn < today;
+    const detail = joinDetails([
+      dueOn
+        ? t(isOverdue ? 'dueWork.overdueSince' : 'dueWork.dueOn', { date: formatDate(dueOn) })
+        : t('dueWork.lastDateUnknown'),
+      leader.id !== fireplace.id && t('dueWork.sharedFlue'),
+      leader.intervalOverrides.some((override) => override.task === task) &&
+        t('dueWork.setByMaster'),
+    ]);
+    return (
+      <MenuRow
+        key={task}
+        {...row}
+        value={getIntervalText(getIntervalMonths(leader, task))}
+        detail={detail}
+        tone={isOverdue ? 'bad' : undefined}
+      />
+    );
+  }
+
+  return (
+    <>
+      <MenuSection title={t('dueWork.title')}>{RECURRING_TASKS.map(renderRow)}</MenuSection>
+      {editedTask && (
+        <IntervalSheet
+          fireplace={fireplace}
+          task={editedTask}
+          onClose={() => setEditedTask(null)}
+        />
+      )}
+    </>
+  );
+}

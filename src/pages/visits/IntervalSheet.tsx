@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ChoiceField, DateField, Sheet, useAction } from '../../components';
+import type { RecurringTask } from '../../domain/dueWork/dueWorkFields';
+import { suggestIntervalMonths } from '../../domain/dueWork/intervals';
+import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
+import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useSession } from '../../hooks/useSession';
+import { updateInstallation } from '../../services/installations/installations';
+import { useIntervalText } from './useIntervalText';
+
+const OFFERED_MONTHS = [2, 3, 4, 6, 12, 24, 36, 42, 48, 60, null];
+const SUGGESTED = 'suggested';
+
+interface IntervalSheetProps {
+  fireplace: EntityRecord<'installation'>;
+  task: RecurringTask;
+  onClose(): void;
+}
+
+/** Saves each change at once. */
+export function IntervalSheet({ fireplace, task, onClose }: IntervalSheetProps): ReactElement {
+  const { t } = useTranslation(['visits', 'common']);
+  const session = useSession();
+  const { getTaskLabel } = useRecordLabels();
+  const getIntervalText = useIntervalText();
+  const isMaster = session.user.role === 'master';
+  const override = fireplace.intervalOverrides.find((candidate) => candidate.task === task);
+  const suggestion = getIntervalText(suggestIntervalMonths(fireplace, task));
+
+  const saveChanges = useAction((changes: Partial<EntityValues<'installation'>>) =>
+    updateInstallation(session, fireplace, changes),
+  );
+
+  function changeInterval(choice: string): unknown {
+    const months = OFFERED_MONTHS.find((candidate) => String(candidate) === choice);
+    const otherOverrides = fireplace.intervalOverrides.filter(
+      (candidate) => candidate !== override,
+    );
+    return saveChanges({
+      intervalOverrides:
+        months === undefined ? otherOverrides : [...otherOverrides, { task, months }],
+    });
+  }
+
+  return (
+    <Sheet
+      isVisible
+      title={getTaskLabel(task)}
+      onClose={onClose}
+      footer={<Button label={t('common:done')} onPress={onClose} />}
+    >
+      <DateField
+        label={t('dueWork.lastDone')}
+        value={fireplace[`${task}DoneOn`]}
+        onChange={(date) => saveChanges({ [`${task}DoneOn`]: date })}
+        onClear={() => saveChanges({ [`${task}DoneOn`]: null })}
+      />
+      <ChoiceField
+        label={t('dueWork.interval')}
+        hint={isMaster ? undefined : t('dueWork.masterOnly')}
+        isDisabled={!isMaster}
+        options={[
+          { value: SUGGESTED, label: t('dueWork.suggested', { interval: suggestion }) },
+          ...OFFERED_MONTHS.map((months) => ({
+            value: String(months),
+            label: getIntervalText(months),
+          })),
+        ]}
+        value={override ? String(override.months) : SUGGESTED}
+        onChange={changeInterval}
+      />
+    </Sheet>
+  );
+}

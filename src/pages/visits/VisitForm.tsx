@@ -1,0 +1,140 @@
+import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
+import ReceiptText from 'iconsax-react-nativejs/dist/cjs/ReceiptText';
+import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  CheckIcon,
+  Form,
+  FormSwitchField,
+  MenuRow,
+  MenuSection,
+  Screen,
+} from '../../components';
+import { findAppointmentInvoice } from '../../database/queries/invoices';
+import type { PropertyFile } from '../../database/queries/propertyFile';
+import { formatStreetLine } from '../../domain/addresses/addressFormat';
+import { getEffectiveTaxRate } from '../../domain/invoices/invoiceDraft';
+import { joinDetails } from '../../domain/text/joinDetails';
+import { useFormat } from '../../hooks/useFormat';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { EmailSheet } from '../documents/EmailSheet';
+import { RecipientSection } from '../documents/RecipientSection';
+import { InvoiceItemsSection } from '../invoices/InvoiceItemsSection';
+import { InvoiceTermsSection } from '../invoices/InvoiceTermsSection';
+import { useInvoiceSubject } from '../invoices/useInvoiceSubject';
+import { SignatureModal } from '../signature/SignatureModal';
+import { useVisitSubmission, type ValidatedVisit, type VisitInputs } from './useVisitSubmission';
+import { VisitFields } from './VisitFields';
+
+interface VisitFormProps extends VisitInputs {
+  file: PropertyFile;
+  toAddress: string | null;
+}
+
+export function VisitForm({ file, toAddress, ...inputs }: VisitFormProps): ReactElement {
+  const { t } = useTranslation(['visits', 'documents', 'common']);
+  const { formatMoney } = useFormat();
+  const { getTaskLabel, getValueLabel } = useRecordLabels();
+  const getInvoiceSubject = useInvoiceSubject();
+  const address = formatStreetLine(file.property);
+  const { visitForm, invoiceForm, step, ...actions } = useVisitSubmission(inputs, address);
+  const {
+    appointment,
+    flatWork,
+    invoice: { issuer },
+  } = inputs;
+  const { propertyId } = appointment;
+  const issuedInvoice = useLocalQuery(findAppointmentInvoice, propertyId, appointment.id);
+  const { outcome, hasInvoice } = visitForm.form.values;
+  const hadAccess = outcome !== 'noAccess';
+
+  function listSignedSubjects({ result, invoice }: ValidatedVisit): string[] {
+    const work = joinDetails([
+      getValueLabel('visitOutcome', result.outcome),
+      result.tasks.map(getTaskLabel).join(', '),
+      result.outcome === 'partial' && flatWork.isPartlyDone && flatWork.progressText,
+      result.notes,
+    ]);
+    return [
+      t('visit.reportSubject', { address }),
+      work,
+      ...(invoice ? getInvoiceSubject(invoice, issuer) : []),
+    ];
+  }
+
+  const footer = hadAccess ? (
+    <Button label={t('visit.sign')} icon={Edit2} onPress={actions.startSigning} />
+  ) : (
+    <Button label={t('common:save')} icon={CheckIcon} onPress={actions.finishWithoutSignature} />
+  );
+
+  return (
+    <Form form={visitForm.form}>
+      <Screen title={t('visit.title')} subtitle={address} footer={footer}>
+        {visitForm.restoredBanner}
+        <VisitFields appointment={appointment} visits={file.visits} />
+        {hadAccess && (
+          <MenuSection>
+            {issuedInvoice && (
+              <MenuRow
+                icon={CheckIcon}
+                tone="good"
+                label={t('visit.issuedInvoice', { number: issuedInvoice.number })}
+                value={formatMoney(issuedInvoice.total)}
+              />
+            )}
+            <FormSwitchField
+              name="sendsEmail"
+              icon={Sms}
+              label={t('visit.email')}
+              detail={toAddress ?? t('visit.askForAddress')}
+            />
+            <FormSwitchField
+              name="hasInvoice"
+              icon={ReceiptText}
+              label={t('visit.invoice')}
+              detail={t('visit.invoiceDetail')}
+            />
+          </MenuSection>
+        )}
+        {hadAccess && hasInvoice && (
+          <Form form={invoiceForm.form}>
+            <InvoiceItemsSection
+              taxRate={getEffectiveTaxRate(issuer, invoiceForm.form.values.taxRate)}
+            />
+            <InvoiceTermsSection isSmallBusiness={issuer.smallBusiness} />
+            <RecipientSection title={t('documents:recipient.title')} propertyId={propertyId} />
+          </Form>
+        )}
+        {hadAccess && (
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('visit.finishUnsigned')}
+            onPress={actions.finishWithoutSignature}
+          />
+        )}
+      </Screen>
+      {step.name === 'signing' && (
+        <SignatureModal
+          visible
+          signerName={file.contacts[0]?.name ?? ''}
+          subject={listSignedSubjects(step.visit)}
+          onAccept={(signature) => actions.saveVisit(step.visit, signature)}
+          onClose={actions.cancelSigning}
+        />
+      )}
+      {step.name === 'addressing' && (
+        <EmailSheet
+          isVisible
+          propertyId={propertyId}
+          documents={step.documents}
+          onClose={actions.leaveVisit}
+        />
+      )}
+    </Form>
+  );
+}

@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
+import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ListCard,
+  Section,
+  useAction,
+  useActionSheet,
+  useConfirm,
+  useExpandableList,
+} from '../../components';
+import { getUserNames } from '../../database/queries/users';
+import type { EntityRecord } from '../../domain/entities/registry';
+import { joinDetails } from '../../domain/text/joinDetails';
+import { sortNewestFirst } from '../../domain/visits/visitHistory';
+import { useFormat } from '../../hooks/useFormat';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useSession } from '../../hooks/useSession';
+import { writeDocuments } from '../../services/documents/documentTransaction';
+import { undoVisit } from '../../services/visits/visitActions';
+import { storeVisitReport } from '../../services/visits/visitDocuments';
+import { ENTRY_STYLES } from '../calendar/useEntryLabels';
+import { RecordSyncMark } from '../sync/RecordSyncMark';
+
+type Visit = EntityRecord<'visit'>;
+
+export function VisitHistory({ visits }: { visits: readonly Visit[] }): ReactElement | null {
+  const { t } = useTranslation('visits');
+  const { visibleItems, showAllButton } = useExpandableList(sortNewestFirst(visits), 2);
+  if (visits.length === 0) return null;
+
+  return (
+    <Section title={t('history.title')}>
+      {visibleItems.map((visit) => (
+        <VisitCard key={visit.id} visit={visit} />
+      ))}
+      {showAllButton}
+    </Section>
+  );
+}
+
+function VisitCard({ visit }: { visit: Visit }): ReactElement {
+  const { t } = useTranslation('visits');
+  const navigation = useNavigation();
+  const session = useSession();
+  const confirm = useConfirm();
+  const chooseAction = useActionSheet();
+  const { formatDateTime } = useFormat();
+  const { getTaskLabel, getValueLabel } = useRecordLabels();
+  const userName = useLocalQuery(getUserNames)?.[visit.userId];
+  const { icon, tone } = ENTRY_STYLES[visit.outcome];
+  const title = formatDateTime(visit.finishedAt);
+
+  const openReport = useAction(async () => {
+    const report = await writeDocuments(session, (transaction) =>
+      storeVisitReport(transaction, visit),
+    );
+    navigation.navigate('DocumentViewer', { entity: 'document', recordId: report.id });
+  });
+
+  const requestUndo = useAction(async () => {
+    const isConfirmed = await confirm({
+      title: t('history.revertTitle'),
+      message: t('history.revertMessage'),
+      confirmLabel: t('history.revert'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await undoVisit(session, visit.id);
+  });
+
+  const actions = [
+    { label: t('history.openReport'), icon: DocumentText, onPress: openReport },
+    { label: t('history.revert'), icon: Trash, isDestructive: true, onPress: requestUndo },
+  ];
+
+  return (
+    <ListCard
+      icon={icon}
+      tone={tone}
+      title={title}
+      status={{ label: getValueLabel('visitOutcome', visit.outcome), tone }}
+      detail={joinDetails([
+        visit.noAccessReason && getValueLabel('noAccessReason', visit.noAccessReason),
+        visit.tasks.map(getTaskLabel).join(', '),
+        userName,
+        visit.signatureId && t('history.signed'),
+        visit.notes,
+      ])}
+      onPress={visit.signatureId ? openReport : () => chooseAction({ title, actions })}
+    >
+      <RecordSyncMark entity="visit" recordId={visit.id} />
+    </ListCard>
+  );
+}

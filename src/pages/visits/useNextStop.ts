@@ -1,0 +1,58 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useLayout, useToast } from '../../components';
+import { listCalendarEntries } from '../../database/queries/appointments';
+import { findNextStop } from '../../domain/calendar/calendarEntry';
+import { getDaySpan } from '../../domain/calendar/timeSpan';
+import { getToday } from '../../domain/dates/calendarDate';
+import type { EntityRecord } from '../../domain/entities/registry';
+import type { VisitOutcome } from '../../domain/entities/visit';
+import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useSession } from '../../hooks/useSession';
+
+export interface Stop {
+  propertyId: string;
+  appointmentId: string;
+}
+
+interface NextStopActions {
+  /**
+   * Today's next open stop, if any. Call it before saving the visit: a query after the commit
+   * would wait while the screens that are about to close render the saved visit.
+   */
+  loadNextStop(): Promise<Stop | undefined>;
+  /** Confirms the visit's `outcome`, and opens `stop` or else the calendar. */
+  openNextStop(stop: Stop | undefined, outcome: VisitOutcome): void;
+}
+
+/** Leads on from the visit of `appointment` at the street line `address`. */
+export function useNextStop(
+  appointment: EntityRecord<'appointment'>,
+  address: string,
+): NextStopActions {
+  const { t } = useTranslation('visits');
+  const navigation = useNavigation();
+  const { db } = useSession().store;
+  const { isWide } = useLayout();
+  const { showToast } = useToast();
+  const { getValueLabel } = useRecordLabels();
+
+  return {
+    async loadNextStop() {
+      const entries = await listCalendarEntries(db, appointment.userId, getDaySpan(getToday()));
+      const otherEntries = entries.filter(({ id }) => id !== appointment.id);
+      const entry = findNextStop(otherEntries, appointment.start);
+      return entry && { propertyId: entry.propertyId, appointmentId: entry.id };
+    },
+    openNextStop(stop, outcome) {
+      showToast(t('finished', { address, outcome: getValueLabel('visitOutcome', outcome) }));
+      navigation.dispatch(
+        StackActions.popTo('Tabs', {
+          screen: 'Calendar',
+          params: { date: getToday(), stop: isWide ? stop : undefined },
+        }),
+      );
+      if (stop && !isWide) navigation.navigate('Property', stop);
+    },
+  };
+}

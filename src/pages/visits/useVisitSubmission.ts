@@ -1,0 +1,123 @@
+import { useState } from 'react';
+import { useAction } from '../../components';
+import type { DocumentReference } from '../../domain/entities/email';
+import type { EntityRecord } from '../../domain/entities/registry';
+import { assertIssuable, type InvoiceDraft } from '../../domain/invoices/invoiceDraft';
+import { useSession } from '../../hooks/useSession';
+import { writeDocuments, type SignatureInput } from '../../services/documents/documentTransaction';
+import type { FormDraft } from '../../services/drafts/formDraft';
+import type { VisitResult } from '../../services/visits/finishVisit';
+import { finishVisitWithDocuments } from '../../services/visits/visitDocuments';
+import { useDocumentForm, type DocumentForm } from '../documents/useDocumentForm';
+import type { InvoiceValues } from '../invoices/invoiceSchema';
+import type { LoadedInvoiceDraft } from '../invoices/useInvoiceDraft';
+import type { FlatWorkSummary } from './useFlatWork';
+import { useNextStop } from './useNextStop';
+import { useVisitInvoiceForm } from './useVisitInvoiceForm';
+import { buildVisitSchema, toVisitResult, type VisitValues } from './visitValues';
+
+export interface VisitInputs {
+  appointment: EntityRecord<'appointment'>;
+  flatWork: FlatWorkSummary;
+  invoice: LoadedInvoiceDraft;
+  draft: FormDraft<VisitValues>;
+}
+
+export interface ValidatedVisit {
+  result: VisitResult;
+  invoice: InvoiceDraft | null;
+  sendsEmail: boolean;
+}
+
+type SubmissionStep =
+  | { name: 'editing' }
+  | { name: 'signing'; visit: ValidatedVisit }
+  | { name: 'addressing'; documents: DocumentReference[] };
+
+interface VisitSubmission {
+  visitForm: DocumentForm<VisitValues>;
+  invoiceForm: DocumentForm<InvoiceValues>;
+  step: SubmissionStep;
+  startSigning(): unknown;
+  cancelSigning(): void;
+  finishWithoutSignature(): unknown;
+  saveVisit(visit: ValidatedVisit, signature: SignatureInput | null): Promise<void>;
+  leaveVisit(): unknown;
+}
+
+/** Leads from the forms through the signature and a missing e-mail address to the next stop. */
+export function useVisitSubmission(
+  { appointment, flatWork, invoice, draft }: VisitInputs,
+  address: string,
+): VisitSubmission {
+  const session = useSession();
+  const { loadNextStop, openNextStop } = useNextStop(appointment, address);
+  const visitForm = useDocumentForm(draft, buildVisitSchema(appointment, flatWork));
+  const { outcome, tasks, hasInvoice } = visitForm.form.values;
+  const billedTasks = hasInvoice && outcome === 'partial' ? tasks : appointment.tasks;
+  const invoiceForm = useVisitInvoiceForm(invoice.formDraft, appointment.tasks, billedTasks);
+  const [step, setStep] = useState<SubmissionStep>({ name: 'editing' });
+
+  async function validateVisit(): Promise<ValidatedVisit | null> {
+    const values = await visitForm.readValues();
+    if (!values) return null;
+    const visit = {
+      result: toVisitResult(values, appointment, flatWork),
+      invoice: null,
+      sendsEmail: values.sendsEmail,
+    };
+    if (!values.hasInvoice || values.outcome === 'noAccess') return visit;
+
+    const invoiceValues = await invoiceForm.readValues();
+    if (!invoiceValues) return null;
+    const invoiceDraft = { ...invoiceValues, ...invoice.identity };
+    assertIssuable(invoiceDraft, invoice.issuer);
+    return { ...visit, invoice: invoiceDraft };
+  }
+
+  const leaveVisit = useAction(async () => {
+    setStep({ name: 'editing' });
+    openNextStop(await loadNextStop(), outcome);
+  });
+
+  async function saveVisit(
+    { result, ...documentOptions }: ValidatedVisit,
+    signature: SignatureInput | null,
+  ): Promise<void> {
+    const nextStop = await loadNextStop();
+    const unsentDocuments = await writeDocuments(session, async (transaction) => {
+      await visitForm.discardInput(transaction.writer.db);
+      if (documentOptions.invoice) await invoiceForm.discardInput(transaction.writer.db);
+      const options = { ...documentOptions, signature };
+      return finishVisitWithDocuments(transaction, appointment, result, options);
+    });
+    if (unsentDocuments.length > 0) {
+      setStep({ name: 'addressing', documents: unsentDocuments });
+    } else {
+      setStep({ name: 'editing' });
+      openNextStop(nextStop, result.outcome);
+    }
+  }
+
+  const startSigning = useAction(async () => {
+    const visit = await validateVisit();
+    if (visit) setStep({ name: 'signing', visit });
+  });
+
+  const finishWithoutSignature = useAction(async () => {
+    const visit = await validateVisit();
+    if (visit) await saveVisit(visit, null);
+  });
+
+  const cancelSigning = (): void => setStep({ name: 'editing' });
+  return {
+    visitForm,
+    invoiceForm,
+    step,
+    startSigning,
+    cancelSigning,
+    finishWithoutSignature,
+    saveVisit,
+    leaveVisit,
+  };
+}

@@ -1,0 +1,82 @@
+import * as yup from 'yup';
+import { pickSchema } from '../../components';
+import { toLocalTime } from '../../domain/dates/calendarDate';
+import type { EntityRecord } from '../../domain/entities/registry';
+import { visit, type VisitOutcome } from '../../domain/entities/visit';
+import { proposeFollowUpDate } from '../../domain/visits/followUp';
+import { i18n } from '../../i18n/i18n';
+import { getPlannedResult, type VisitResult } from '../../services/visits/finishVisit';
+import type { FlatWorkSummary } from './useFlatWork';
+
+type Appointment = EntityRecord<'appointment'>;
+
+const visitSchema = pickSchema(visit.fields, ['outcome', 'tasks', 'noAccessReason', 'notes']).shape(
+  {
+    hasFollowUp: yup.boolean().defined(),
+    followUpDate: yup.string().required(),
+    followUpTime: yup.string().required(),
+    hasInvoice: yup.boolean().defined(),
+    sendsEmail: yup.boolean().defined(),
+  },
+);
+
+export type VisitValues = yup.InferType<typeof visitSchema>;
+
+/** A partial visit must leave a task or a flat open, or it would move every due date on. */
+export function buildVisitSchema(
+  appointment: Appointment,
+  flatWork: FlatWorkSummary,
+): yup.Schema<VisitValues> {
+  return visitSchema.test('leavesWork', ({ outcome, tasks }, { createError }) => {
+    const leavesWork =
+      flatWork.isPartlyDone || tasks.length === 0 || tasks.length < appointment.tasks.length;
+    return (
+      outcome !== 'partial' ||
+      leavesWork ||
+      createError({ path: 'tasks', message: i18n.t('visits:visit.nothingLeft') })
+    );
+  });
+}
+
+export function buildBaseValues(
+  appointment: Appointment,
+  options: { outcome: VisitOutcome; today: string; isBlock: boolean; sendsEmail: boolean },
+): VisitValues {
+  return {
+    outcome: options.outcome,
+    // A block is usually left partly done because of its flats, a house because of its tasks.
+    tasks: options.isBlock ? appointment.tasks : [],
+    noAccessReason: 'nobodyHome',
+    notes: null,
+    hasFollowUp: true,
+    followUpDate: proposeFollowUpDate(options.today),
+    followUpTime: toLocalTime(appointment.start),
+    hasInvoice: false,
+    sendsEmail: options.sendsEmail,
+  };
+}
+
+export function toVisitResult(
+  values: VisitValues,
+  appointment: Appointment,
+  flatWork: FlatWorkSummary,
+): VisitResult {
+  const { outcome, tasks, noAccessReason, notes } = values;
+  const followUp = values.hasFollowUp
+    ? { date: values.followUpDate, time: values.followUpTime }
+    : undefined;
+  switch (outcome) {
+    case 'done':
+      return { ...getPlannedResult(appointment), notes };
+    case 'partial':
+      return {
+        outcome,
+        tasks,
+        unitIds: flatWork.isPartlyDone ? flatWork.doneUnitIds : appointment.unitIds,
+        notes,
+        followUp,
+      };
+    case 'noAccess':
+      return { outcome, tasks: [], unitIds: [], noAccessReason, notes, followUp };
+  }
+}

@@ -1,3 +1,0 @@
-export interface Clock {
-  getNow(): Date;
-}

@@ -1,4 +1,0 @@
-export interface Haptics {
-  playTap(): void;
-  playSuccess(): void;
-}

@@ -1,0 +1,104 @@
+import type { ComponentType } from 'react';
+import { ChangePasswordScreen } from '../pages/account/ChangePasswordScreen';
+import { AppointmentEditorScreen } from '../pages/calendar/AppointmentEditorScreen';
+import { AddressDetailScreen } from '../pages/contacts/AddressDetailScreen';
+import { NewContactScreen } from '../pages/contacts/NewContactScreen';
+import { DefectEditorScreen } from '../pages/defects/DefectEditorScreen';
+import { DetectorEditorScreen } from '../pages/detectors/DetectorEditorScreen';
+import { DetectorLogEditorScreen } from '../pages/detectors/DetectorLogEditorScreen';
+import { AssignmentScreen } from '../pages/district/assignment/AssignmentScreen';
+import { HandOverScreen } from '../pages/district/handOver/HandOverScreen';
+import { DefectStatisticsScreen } from '../pages/district/statistics/DefectStatisticsScreen';
+import { InvitationScreen } from '../pages/district/team/InvitationScreen';
+import { TeamMemberScreen } from '../pages/district/team/MemberDetail';
+import { TeamScreen } from '../pages/district/team/TeamScreen';
+import { CashTakingsScreen } from '../pages/documents/CashTakingsScreen';
+import { DocumentViewerScreen } from '../pages/documents/DocumentViewer';
+import { EnergyLawEditorScreen } from '../pages/energyLaw/EnergyLawEditorScreen';
+import { FirmSettingsScreen } from '../pages/firm/FirmSettingsScreen';
+import { MeasurementLimitsScreen } from '../pages/firm/MeasurementLimitsScreen';
+import { PriceItemEditorScreen } from '../pages/firm/PriceItemEditorScreen';
+import { PriceListScreen } from '../pages/firm/PriceListScreen';
+import { FormEditorScreen } from '../pages/forms/FormEditorScreen';
+import { ImportScreen } from '../pages/import/ImportScreen';
+import { InstallationEditorScreen } from '../pages/installations/InstallationEditorScreen';
+import { InstallationScreen } from '../pages/installations/InstallationScreen';
+import { InvoiceEditorScreen } from '../pages/invoices/InvoiceEditorScreen';
+import { MeasurementDetailScreen } from '../pages/measurement/MeasurementDetailScreen';
+import { MeasurementScreen } from '../pages/measurement/MeasurementScreen';
+import { CalendarFeedScreen } from '../pages/office/CalendarFeedScreen';
+import { ExportsScreen } from '../pages/office/ExportsScreen';
+import { OfficeKeysScreen } from '../pages/office/OfficeKeysScreen';
+import { RecordHistoryScreen } from '../pages/office/RecordHistoryScreen';
+import { PhotoCameraScreen } from '../pages/photos/PhotoCameraScreen';
+import { PhotoEditorScreen } from '../pages/photos/PhotoEditorScreen';
+import { PhotoViewerScreen } from '../pages/photos/PhotoViewerScreen';
+import { NoticesScreen } from '../pages/planning/NoticesScreen';
+import { PlanStreetScreen } from '../pages/planning/PlanStreetScreen';
+import { PropertyEditorScreen } from '../pages/property/PropertyEditorScreen';
+import { PropertyScreen } from '../pages/property/PropertyScreen';
+import { UnitEditorScreen } from '../pages/property/UnitEditorScreen';
+import { RoofSketchScreen } from '../pages/sketch/RoofSketchScreen';
+import { SyncScreen } from '../pages/sync/SyncScreen';
+import { FlatsScreen } from '../pages/visits/FlatsScreen';
+import { VisitScreen } from '../pages/visits/VisitScreen';
+import type { StackParams } from './params';
+import { TabNavigator } from './TabNavigator';
+
+export const SCREENS: Record<keyof StackParams, ComponentType> = {
+  Tabs: TabNavigator,
+  ChangePassword: ChangePasswordScreen,
+
+  AppointmentEditor: AppointmentEditorScreen,
+
+  Team: TeamScreen,
+  TeamMember: TeamMemberScreen,
+  Invitation: InvitationScreen,
+  Assignment: AssignmentScreen,
+  HandOver: HandOverScreen,
+  DefectStatistics: DefectStatisticsScreen,
+
+  InvoiceEditor: InvoiceEditorScreen,
+  FormEditor: FormEditorScreen,
+  DocumentViewer: DocumentViewerScreen,
+  CashTakings: CashTakingsScreen,
+  FirmSettings: FirmSettingsScreen,
+  MeasurementLimits: MeasurementLimitsScreen,
+  PriceList: PriceListScreen,
+  PriceItemEditor: PriceItemEditorScreen,
+
+  DetectorEditor: DetectorEditorScreen,
+  DetectorLogEditor: DetectorLogEditorScreen,
+  DefectEditor: DefectEditorScreen,
+  EnergyLawEditor: EnergyLawEditorScreen,
+
+  Import: ImportScreen,
+
+  Measurement: MeasurementScreen,
+  MeasurementDetail: MeasurementDetailScreen,
+
+  PhotoCamera: PhotoCameraScreen,
+  PhotoViewer: PhotoViewerScreen,
+  PhotoEditor: PhotoEditorScreen,
+  RoofSketch: RoofSketchScreen,
+
+  CalendarFeed: CalendarFeedScreen,
+  Exports: ExportsScreen,
+  OfficeKeys: OfficeKeysScreen,
+  RecordHistory: RecordHistoryScreen,
+
+  Property: PropertyScreen,
+  PropertyEditor: PropertyEditorScreen,
+  AddressDetail: AddressDetailScreen,
+  NewContact: NewContactScreen,
+  UnitEditor: UnitEditorScreen,
+  Installation: InstallationScreen,
+  InstallationEditor: InstallationEditorScreen,
+
+  Visit: VisitScreen,
+  Flats: FlatsScreen,
+  PlanStreet: PlanStreetScreen,
+  Notices: NoticesScreen,
+
+  Sync: SyncScreen,
+};
