@@ -11,8 +11,8 @@ const LAYERS = [
   ['redux'],
   ['services'],
   ['infrastructure'],
-  ['database', 'api'],
   ['documents'],
+  ['database', 'api'],
   ['ports'],
   ['domain'],
   ['theme', 'i18n'],
@@ -26,6 +26,11 @@ const importZones = [
     message: 'Only the entry points import adapters.',
   },
   { target: './server', from: './src', except: ['./domain'] },
+  {
+    target: './server/!(admin|http)/**/*.ts',
+    from: ['./server/context.ts', './server/features.ts'],
+    message: 'A feature names the resources that it needs.',
+  },
   { target: ['./index.ts', './src'], from: './server' },
   { target: ['./index.ts', './src', './server'], from: ['./dev', './test', './bench'] },
 ];

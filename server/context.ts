@@ -2,43 +2,26 @@ import { Kysely, PostgresDialect } from 'kysely';
 import type { Pool } from 'pg';
 import PgBoss from 'pg-boss';
 import { AppError } from '../src/domain/errors/appError';
+import type { AuthContext, PasswordCost } from './auth/authContext';
 import type { ServiceConfig } from './config';
 import { createPool, type ServerDatabase } from './database/database';
 import { migrateDatabase } from './database/migrate';
-import type { ServerFeature } from './feature';
-import { FEATURES } from './features';
+import { createWriteListeners, FEATURES } from './features';
 import type { Logger } from './logging';
-import { createMailer, type Mailer } from './mail/mailer';
-
-export interface PasswordCost {
-  /** In KiB. */
-  memoryCost: number;
-  timeCost: number;
-  parallelism: number;
-}
+import { createMailer } from './mail/mailer';
+import { MIGRATIONS } from './migrations';
+import type { SignalContext } from './push/userSignals';
+import type { RestoreContext } from './sync/restore/markRestored';
 
 export interface ContextOptions extends ServiceConfig {
   getNow?: () => Date;
   passwordCost?: PasswordCost;
 }
 
-/** The resources that all server code shares. */
-export interface ServerContext {
-  db: ServerDatabase;
-  /** The connections behind `db`, for what Kysely cannot express. */
-  pool: Pool;
-  features: readonly ServerFeature[];
-  jobs: PgBoss;
-  mailer: Mailer;
-  log: Logger;
-  filesDirectory: string;
-  passwordCost: PasswordCost;
-  getNow(): Date;
+/** All resources of the server. A feature names only those that it needs. */
+export interface ServerContext extends AuthContext, SignalContext, RestoreContext {
   close(): Promise<void>;
 }
-
-/** Enough to run queries. `db` may be a transaction. */
-export type DatabaseContext = Pick<ServerContext, 'db' | 'getNow'>;
 
 // The second recommended option of RFC 9106, section 4.
 const ARGON2_COST: PasswordCost = { memoryCost: 65_536, timeCost: 3, parallelism: 4 };
@@ -56,7 +39,7 @@ export async function openContext(options: ContextOptions, log: Logger): Promise
   jobs.on('error', (error) => log.warn({ err: error }, 'Job queue failed'));
   try {
     await checkConnection(pool);
-    await migrateDatabase(db);
+    await migrateDatabase(db, MIGRATIONS);
     await jobs.start();
   } catch (error) {
     await pool.end();
@@ -65,7 +48,8 @@ export async function openContext(options: ContextOptions, log: Logger): Promise
   return {
     db,
     pool,
-    features: FEATURES,
+    writeListeners: createWriteListeners(jobs),
+    restoreListeners: FEATURES,
     jobs,
     mailer,
     log,

@@ -1,17 +1,21 @@
+import type PgBoss from 'pg-boss';
 import { authFeature } from './auth/feature';
+import { deleteFeedsOfInactiveUsers } from './calendarFeed/calendarFeeds';
 import { calendarFeedFeature } from './calendarFeed/feature';
 import { exportsFeature } from './exports/feature';
-import type { ServerFeature } from './feature';
 import { filesFeature } from './files/feature';
 import { historyFeature } from './history/feature';
 import { importFeature } from './import/feature';
 import { mailFeature } from './mail/feature';
+import { createMailListener } from './mail/mailQueue';
 import { officeFeature } from './office/feature';
 import { pushFeature } from './push/feature';
+import { recordAppointmentEvents } from './push/recordAppointmentEvents';
 import { syncFeature } from './sync/feature';
+import type { WriteListener } from './sync/listeners';
 import { teamFeature } from './team/feature';
 
-export const FEATURES: readonly ServerFeature[] = [
+export const FEATURES = [
   authFeature,
   teamFeature,
   syncFeature,
@@ -24,3 +28,12 @@ export const FEATURES: readonly ServerFeature[] = [
   exportsFeature,
   historyFeature,
 ];
+
+/** What the features do inside each write's transaction. */
+export function createWriteListeners(jobs: PgBoss): WriteListener[] {
+  return [
+    { onRecordsWritten: { appointment: recordAppointmentEvents } },
+    createMailListener(jobs),
+    { onRecordsWritten: { user: deleteFeedsOfInactiveUsers } },
+  ];
+}

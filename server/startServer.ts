@@ -1,8 +1,9 @@
-import { access, constants, mkdir } from 'node:fs/promises';
 import { sql } from 'kysely';
+import { access, constants, mkdir } from 'node:fs/promises';
 import { AppError } from '../src/domain/errors/appError';
 import { buildApp, type ServerApp, type ServerOptions } from './app';
 import type { ServerContext } from './context';
+import { FEATURES } from './features';
 
 export interface RunningServer extends ServerApp {
   url: string;
@@ -29,7 +30,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 async function startWorkers(context: ServerContext): Promise<void> {
   await context.db.transaction().execute(async (transaction) => {
     await sql`select pg_advisory_xact_lock(hashtext('startWorkers'))`.execute(transaction);
-    for (const feature of context.features) await feature.startWorkers?.(context);
+    for (const feature of FEATURES) await feature.startWorkers?.(context);
   });
 }
 

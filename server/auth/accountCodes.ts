@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { normalizeAccountCode } from '../../src/domain/account/accountSchemas';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/dates/durations';
 import { AppError } from '../../src/domain/errors/appError';
-import type { DatabaseContext } from '../context';
+import type { DatabaseContext } from '../database/database';
 import { hashSecret } from './secrets';
 
 export const INVITATION_LIFETIME_DAYS = 7;

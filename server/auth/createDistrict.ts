@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { AccountUser } from '../../src/domain/account/account';
-import type { ServerContext } from '../context';
 import { writeToDistrict } from '../sync/districtWriter';
+import type { AuthContext } from './authContext';
 import { hashNewPassword } from './passwords';
 import { insertUser } from './users';
 
@@ -13,7 +13,7 @@ interface NewDistrict {
 
 /** Creates a district with its first master, or neither. */
 export async function createDistrict(
-  context: ServerContext,
+  context: AuthContext,
   { id: districtId = randomUUID(), name, master: { password, ...newMaster } }: NewDistrict,
 ): Promise<{ districtId: string; master: AccountUser }> {
   const passwordHash = await hashNewPassword(password, context.passwordCost);

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import type { AccountDevice, DeviceSummary } from '../../src/domain/account/account';
 import type { DeviceClaim } from '../../src/domain/account/accountSchemas';
 import { AppError } from '../../src/domain/errors/appError';
-import type { DatabaseContext, ServerContext } from '../context';
+import type { DatabaseContext } from '../database/database';
 import { signalUser } from '../push/userSignals';
+import type { AuthContext } from './authContext';
 import { allocateDeviceNumber } from './numbering';
 import { logRevocation } from './revocationLog';
 
@@ -71,7 +72,7 @@ export async function listDevices(
 
 /** The device's next request fails, and so does its open long poll. */
 export function revokeDevice(
-  context: ServerContext,
+  context: AuthContext,
   districtId: string,
   deviceId: string,
 ): Promise<void> {

@@ -1,13 +1,12 @@
 import type { ServerFeature } from '../feature';
-import { accountsMigration } from './migration';
+import type { AuthContext } from './authContext';
 import { advanceNumbering } from './numbering';
 import { startResetCodeDelivery } from './resetCodeDelivery';
-import { prepareLogDirectory, revocationMigration } from './revocationLog';
+import { prepareLogDirectory } from './revocationLog';
 import { registerAuthRoutes, registerPublicAuthRoutes } from './routes';
 import { expireAllTokens } from './tokens';
 
-export const authFeature: ServerFeature = {
-  migrations: { '0002-accounts': accountsMigration, '0022-revocations': revocationMigration },
+export const authFeature: ServerFeature<AuthContext> = {
   errorStatuses: {
     invalidCredentials: 401,
     invalidCode: 401,

@@ -5,13 +5,13 @@ import {
   type NewUser,
 } from '../../src/domain/account/accountSchemas';
 import { AppError } from '../../src/domain/errors/appError';
-import type { ServerContext } from '../context';
 import { parseInput } from '../http/validation';
 import { requireMailer } from '../mail/mailer';
 import { writeToDistrict, type DistrictWriter } from '../sync/districtWriter';
 import { consumeAccountCode, issueAccountCode } from './accountCodes';
 import { INVITATION_TEMPLATES } from './accountMail';
 import { findAccount } from './accounts';
+import type { AuthContext } from './authContext';
 import { requireMaster, type Principal } from './principal';
 import { countAttempt } from './rateLimit';
 import { insertUser, writeAsMaster } from './users';
@@ -24,7 +24,7 @@ interface Invitation extends NewUser {
 
 /** Adds the user and e-mails them a code. Inviting them again before they redeem it sends another. */
 export async function inviteUser(
-  context: ServerContext,
+  context: AuthContext,
   master: Principal,
   { language, serverUrl, ...input }: Invitation,
   ipAddress: string,
@@ -56,7 +56,7 @@ export async function inviteUser(
 
 /** Adds the user and returns their code, for the operator to hand over. It sends no e-mail. */
 export function createInvitationCode(
-  context: ServerContext,
+  context: AuthContext,
   districtId: string,
   input: NewUser,
 ): Promise<string> {

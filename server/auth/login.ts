@@ -1,9 +1,10 @@
 import type { LoginResponse } from '../../src/domain/account/account';
 import type { CodeRedemption, DeviceClaim, Login } from '../../src/domain/account/accountSchemas';
 import { AppError } from '../../src/domain/errors/appError';
-import type { DatabaseContext, ServerContext } from '../context';
+import type { DatabaseContext } from '../database/database';
 import { consumeAccountCode } from './accountCodes';
 import { findAccount } from './accounts';
+import type { AuthContext } from './authContext';
 import { registerDevice } from './devices';
 import { storePassword } from './passwordChange';
 import { hashNewPassword, verifyPassword } from './passwords';
@@ -11,7 +12,7 @@ import { limitFailedAttempts } from './rateLimit';
 import { issueTokens } from './tokens';
 
 export function logInWithPassword(
-  context: ServerContext,
+  context: AuthContext,
   { email, password, ...claim }: Login & DeviceClaim,
   ipAddress: string,
 ): Promise<LoginResponse> {
@@ -36,7 +37,7 @@ export function logInWithPassword(
 
 /** Redeems an invitation or reset code: sets the password and signs the device in. */
 export function logInWithCode(
-  context: ServerContext,
+  context: AuthContext,
   { email, code, password, ...claim }: CodeRedemption & DeviceClaim,
   ipAddress: string,
 ): Promise<LoginResponse> {

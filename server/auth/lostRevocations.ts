@@ -1,12 +1,12 @@
 import { hasErrorCode } from '../../src/domain/errors/appError';
-import type { ServerContext } from '../context';
 import { writeToDistrict } from '../sync/districtWriter';
 import { findAccount } from './accounts';
+import type { AuthContext } from './authContext';
 import { markDeviceRevoked } from './devices';
 import { replayRevocationLog, type Revocation } from './revocationLog';
 
 /** Revokes again what was revoked after the backup. Returns the users who need a new password. */
-export async function repeatLostRevocations(context: ServerContext): Promise<string[]> {
+export async function repeatLostRevocations(context: AuthContext): Promise<string[]> {
   const emails = new Set<string>();
   await replayRevocationLog(context, async (revocation) => {
     const { kind, districtId, subjectId } = revocation;
@@ -20,7 +20,7 @@ export async function repeatLostRevocations(context: ServerContext): Promise<str
 }
 
 function repeatUserRevocation(
-  context: ServerContext,
+  context: AuthContext,
   { kind, districtId, subjectId: userId }: Revocation,
 ): Promise<unknown> {
   return writeToDistrict<unknown>(context, districtId, { kind: 'server' }, (writer) => {
@@ -35,7 +35,7 @@ function repeatUserRevocation(
 }
 
 async function repeatDeviceRevocation(
-  context: ServerContext,
+  context: AuthContext,
   { districtId, subjectId }: Revocation,
 ): Promise<void> {
   try {

@@ -1,7 +1,7 @@
 import type { PasswordChange } from '../../src/domain/account/accountSchemas';
 import { AppError } from '../../src/domain/errors/appError';
-import type { ServerContext } from '../context';
 import { findAccount, getUserByEmail } from './accounts';
+import type { AuthContext } from './authContext';
 import { hashNewPassword, verifyPassword } from './passwords';
 import type { Principal } from './principal';
 import { limitFailedAttempts } from './rateLimit';
@@ -10,7 +10,7 @@ import { signOutUser } from './tokens';
 
 /** Signs the user's other devices out. */
 export async function changePassword(
-  context: ServerContext,
+  context: AuthContext,
   { userId, deviceId }: Principal,
   { currentPassword, newPassword }: PasswordChange,
   ipAddress: string,
@@ -31,7 +31,7 @@ export async function changePassword(
 
 /** Sets a password for the operator, without a code, and signs all the user's devices out. */
 export async function resetPassword(
-  context: ServerContext,
+  context: AuthContext,
   email: string,
   password: string,
 ): Promise<void> {

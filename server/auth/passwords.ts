@@ -1,7 +1,7 @@
 import argon2 from 'argon2';
 import { newPasswordSchema } from '../../src/domain/account/accountSchemas';
-import type { PasswordCost } from '../context';
 import { parseInput } from '../http/validation';
+import type { PasswordCost } from './authContext';
 
 /** Throws `invalidRequest` if `password` is too short or too long. */
 export function hashNewPassword(password: string, cost: PasswordCost): Promise<string> {

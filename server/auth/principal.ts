@@ -1,7 +1,7 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { UserRole } from '../../src/domain/entities/user';
 import { AppError } from '../../src/domain/errors/appError';
-import type { ServerContext } from '../context';
+import type { DatabaseContext } from '../database/database';
 import { verifyToken } from './tokens';
 
 /** The user and device that a request comes from. */
@@ -20,7 +20,7 @@ declare module 'fastify' {
 }
 
 /** Authenticates every request of `scope` before its body is read. */
-export function requireAccessToken(scope: FastifyInstance, context: ServerContext): void {
+export function requireAccessToken(scope: FastifyInstance, context: DatabaseContext): void {
   scope.decorateRequest('principal');
   scope.addHook('onRequest', async (request) => {
     request.principal = await authenticateRequest(context, request);
@@ -38,7 +38,7 @@ export function readBearerToken(request: FastifyRequest): string {
 }
 
 export async function authenticateRequest(
-  context: ServerContext,
+  context: DatabaseContext,
   request: FastifyRequest,
 ): Promise<Principal> {
   const { principal } = await verifyToken(context, 'access', readBearerToken(request));

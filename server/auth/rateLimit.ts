@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../../src/domain/dates/durations';
 import { AppError } from '../../src/domain/errors/appError';
-import type { DatabaseContext } from '../context';
+import type { DatabaseContext } from '../database/database';
 import { hashSecret } from './secrets';
 
 interface Attempt {

@@ -1,9 +1,9 @@
 import type { CodeRequest } from '../../src/domain/account/accountSchemas';
-import type { ServerContext } from '../context';
 import { requireMailer } from '../mail/mailer';
 import { issueAccountCode } from './accountCodes';
 import { RESET_TEMPLATES } from './accountMail';
 import { findAccount } from './accounts';
+import type { AuthContext } from './authContext';
 import { countAttempt } from './rateLimit';
 
 const QUEUE_NAME = 'reset-code';
@@ -11,7 +11,7 @@ const RETRY_OPTIONS = { retryLimit: 4, retryDelay: 15, retryBackoff: true };
 
 /** A job looks the account up, so neither the response nor its timing reveals that it exists. */
 export async function queueResetCode(
-  context: ServerContext,
+  context: AuthContext,
   request: CodeRequest,
   ipAddress: string,
 ): Promise<void> {
@@ -20,7 +20,7 @@ export async function queueResetCode(
   await context.jobs.send(QUEUE_NAME, request, RETRY_OPTIONS);
 }
 
-export async function startResetCodeDelivery(context: ServerContext): Promise<void> {
+export async function startResetCodeDelivery(context: AuthContext): Promise<void> {
   await context.jobs.createQueue(QUEUE_NAME);
   await context.jobs.work<CodeRequest>(QUEUE_NAME, { pollingIntervalSeconds: 1 }, async (jobs) => {
     try {
@@ -32,7 +32,7 @@ export async function startResetCodeDelivery(context: ServerContext): Promise<vo
   });
 }
 
-async function sendResetCode(context: ServerContext, request: CodeRequest): Promise<void> {
+async function sendResetCode(context: AuthContext, request: CodeRequest): Promise<void> {
   const account = await findAccount(context.db, 'email', request.email);
   if (!account?.isActive) return;
   const { user } = account;

@@ -1,8 +1,8 @@
+import { sql, type Migration } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { sql, type Migration } from 'kysely';
-import type { ServerContext } from '../context';
+import type { FileContext } from '../files/fileStorage';
 import { syncDirectory } from '../files/fileStorage';
 
 // Each revocation is a row and an empty file of the same name. A restore of the database takes the
@@ -23,7 +23,7 @@ export interface Revocation {
   subjectId: string;
 }
 
-export type RevocationContext = Pick<ServerContext, 'db' | 'filesDirectory'>;
+export type RevocationContext = Pick<FileContext, 'db' | 'filesDirectory'>;
 
 export const revocationMigration: Migration = {
   async up(db) {

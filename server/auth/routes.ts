@@ -7,8 +7,8 @@ import {
   loginSchema,
   passwordChangeSchema,
 } from '../../src/domain/account/accountSchemas';
-import type { ServerContext } from '../context';
 import { parseInput } from '../http/validation';
+import type { AuthContext } from './authContext';
 import { logInWithCode, logInWithPassword } from './login';
 import { changePassword } from './passwordChange';
 import { queueResetCode } from './resetCodeDelivery';
@@ -21,7 +21,7 @@ const loginBodySchema = loginSchema.concat(deviceClaimSchema);
 const redemptionBodySchema = codeRedemptionSchema.concat(deviceClaimSchema);
 const tokenBodySchema = yup.object({ refreshToken: yup.string().required() });
 
-export function registerPublicAuthRoutes(app: FastifyInstance, context: ServerContext): void {
+export function registerPublicAuthRoutes(app: FastifyInstance, context: AuthContext): void {
   app.post('/auth/login', ROUTE_OPTIONS, async ({ body, ip }) =>
     logInWithPassword(context, parseInput(loginBodySchema, body), ip),
   );
@@ -45,7 +45,7 @@ export function registerPublicAuthRoutes(app: FastifyInstance, context: ServerCo
   });
 }
 
-export function registerAuthRoutes(app: FastifyInstance, context: ServerContext): void {
+export function registerAuthRoutes(app: FastifyInstance, context: AuthContext): void {
   app.post('/auth/change-password', ROUTE_OPTIONS, async ({ principal, body, ip }, reply) => {
     await changePassword(context, principal, parseInput(passwordChangeSchema, body), ip);
     return reply.status(204).send();

@@ -1,8 +1,7 @@
 import type { TokenPair } from '../../src/domain/account/account';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/dates/durations';
 import { AppError } from '../../src/domain/errors/appError';
-import type { DatabaseContext } from '../context';
-import type { ServerDatabase } from '../database/database';
+import type { DatabaseContext, ServerDatabase } from '../database/database';
 import { signalUser } from '../push/userSignals';
 import type { Principal } from './principal';
 import { generateToken, hashSecret } from './secrets';

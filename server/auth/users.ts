@@ -2,11 +2,11 @@ import type { AccountUser } from '../../src/domain/account/account';
 import { newUserSchema, type NewUser } from '../../src/domain/account/accountSchemas';
 import type { UserRole } from '../../src/domain/entities/user';
 import { AppError } from '../../src/domain/errors/appError';
-import type { ServerContext } from '../context';
 import type { ServerDatabase } from '../database/database';
 import { parseInput } from '../http/validation';
 import { writeToDistrict, type DistrictWriter } from '../sync/districtWriter';
 import { findAccount } from './accounts';
+import type { AuthContext } from './authContext';
 import { allocateUserId } from './numbering';
 import { hashNewPassword } from './passwords';
 import { requireMaster, type Principal } from './principal';
@@ -15,7 +15,7 @@ import { signOutUser } from './tokens';
 
 /** Adds a user who can sign in at once, without an invitation. */
 export async function createUser(
-  context: ServerContext,
+  context: AuthContext,
   districtId: string,
   { password, ...newUser }: NewUser & { password: string },
 ): Promise<AccountUser> {
@@ -46,7 +46,7 @@ export async function insertUser(
 
 /** The user's requests and open long polls fail at once, and their devices erase their data. */
 export function deactivateUser(
-  context: ServerContext,
+  context: AuthContext,
   master: Principal,
   userId: string,
 ): Promise<void> {
@@ -65,7 +65,7 @@ export function deactivateUser(
 
 /** Signs the user out, because the app learns its role at sign-in. */
 export function changeRole(
-  context: ServerContext,
+  context: AuthContext,
   { id: userId, districtId }: AccountUser,
   role: UserRole,
 ): Promise<void> {
@@ -87,7 +87,7 @@ export function changeRole(
 
 /** The user signs in again with their password. Their earlier tokens stay invalid. */
 export function reactivateUser(
-  context: ServerContext,
+  context: AuthContext,
   master: Principal,
   userId: string,
 ): Promise<void> {
@@ -98,7 +98,7 @@ export function reactivateUser(
 }
 
 export async function writeAsMaster<Result>(
-  context: ServerContext,
+  context: AuthContext,
   master: Principal,
   work: (writer: DistrictWriter) => Promise<Result>,
 ): Promise<Result> {

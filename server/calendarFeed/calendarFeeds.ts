@@ -3,8 +3,7 @@ import type { DocumentLanguage } from '../../src/domain/entities/district';
 import type { CreatedCalendarFeed } from '../../src/domain/office/calendarFeed';
 import type { Principal } from '../auth/principal';
 import { generateToken, hashSecret } from '../auth/secrets';
-import type { DatabaseContext } from '../context';
-import type { ServerDatabase } from '../database/database';
+import type { DatabaseContext, ServerDatabase } from '../database/database';
 import type { RecordChange, WriteEvent } from '../sync/listeners';
 import type { CalendarFeedRow } from './migration';
 

@@ -2,7 +2,7 @@ import { ICalCalendar } from 'ical-generator';
 import moment from 'moment';
 import { formatAddress } from '../../src/domain/addresses/addressFormat';
 import { buildEventTitle } from '../../src/domain/office/calendarFeed';
-import type { DatabaseContext } from '../context';
+import type { DatabaseContext } from '../database/database';
 import type { CalendarFeedRow } from './migration';
 
 const PAST_DAY_COUNT = 30;

@@ -4,7 +4,7 @@ import { DOCUMENT_LANGUAGES } from '../../src/domain/entities/district';
 import { AppError } from '../../src/domain/errors/appError';
 import type { CalendarFeedStatus } from '../../src/domain/office/calendarFeed';
 import { hashSecret } from '../auth/secrets';
-import type { ServerContext } from '../context';
+import type { DatabaseContext } from '../database/database';
 import { parseInput } from '../http/validation';
 import {
   buildFeedPath,
@@ -18,7 +18,7 @@ const newFeedSchema = yup.object({
   language: yup.string().oneOf(DOCUMENT_LANGUAGES).default('de'),
 });
 
-export function registerFeedSettingsRoutes(app: FastifyInstance, context: ServerContext): void {
+export function registerFeedSettingsRoutes(app: FastifyInstance, context: DatabaseContext): void {
   app.get('/calendar-feed', async (request): Promise<CalendarFeedStatus> => {
     const feed = await findActiveFeed(context.db, 'userId', request.principal.userId);
     return { feedId: feed?.feedId ?? null };
@@ -35,7 +35,7 @@ export function registerFeedSettingsRoutes(app: FastifyInstance, context: Server
   });
 }
 
-export function registerFeedRoute(app: FastifyInstance, context: ServerContext): void {
+export function registerFeedRoute(app: FastifyInstance, context: DatabaseContext): void {
   app.get<{ Params: { secret: string } }>(buildFeedPath(':secret'), async (request, reply) => {
     const feed = await findActiveFeed(context.db, 'secretHash', hashSecret(request.params.secret));
     if (!feed) throw new AppError('notFound', 'The calendar feed is unknown or has ended');

@@ -1,5 +1,5 @@
-import { userInfo } from 'node:os';
 import type { Kysely } from 'kysely';
+import { userInfo } from 'node:os';
 import pg from 'pg';
 import type { AuthTables } from '../auth/tables';
 import type { Logger } from '../logging';
@@ -9,6 +9,12 @@ import type { Logger } from '../logging';
 export interface ServerTables extends AuthTables {}
 
 export type ServerDatabase = Kysely<ServerTables>;
+
+/** Enough to run queries. `db` may be a transaction. */
+export interface DatabaseContext {
+  db: ServerDatabase;
+  getNow(): Date;
+}
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 

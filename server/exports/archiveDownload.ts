@@ -1,7 +1,8 @@
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { toLocalDate } from '../../src/domain/dates/calendarDate';
 import { MINUTE_MS } from '../../src/domain/dates/durations';
-import type { ServerContext } from '../context';
+import type { DatabaseContext } from '../database/database';
+import type { FileContext } from '../files/fileStorage';
 import { buildArchivePath, redeemArchiveLink } from './archiveLinks';
 import { createDistrictArchive } from './districtArchive';
 
@@ -18,7 +19,10 @@ const SERVER_BUSY_TEXT = `Es werden gerade andere Archive geladen. Starten Sie d
 
 Other archives are being downloaded. Start the download in Kehrtag again in a few minutes.`;
 
-export function registerArchiveDownload(app: FastifyInstance, context: ServerContext): void {
+export function registerArchiveDownload(
+  app: FastifyInstance,
+  context: DatabaseContext & FileContext,
+): void {
   let downloadCount = 0;
 
   app.get<{ Params: { secret: string } }>(

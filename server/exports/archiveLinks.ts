@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../src/domain/dates/durations';
 import type { ArchiveLink } from '../../src/domain/office/archiveLink';
 import { generateToken, hashSecret } from '../auth/secrets';
-import type { DatabaseContext } from '../context';
+import type { DatabaseContext } from '../database/database';
 
 const LINK_LIFETIME_MS = 5 * MINUTE_MS;
 

@@ -3,15 +3,15 @@ import { Readable } from 'node:stream';
 import { ENTITY_NAMES } from '../../src/domain/entities/registry';
 import type { UntypedValues } from '../../src/domain/entities/validation';
 import { omitFields } from '../../src/domain/sync/recordValues';
-import type { ServerContext } from '../context';
-import type { ServerDatabase } from '../database/database';
+import type { DatabaseContext, ServerDatabase } from '../database/database';
 import { readBatches, readFromSnapshot } from '../database/snapshot';
+import type { FileContext } from '../files/fileStorage';
 import { findStoredFile } from '../files/fileStorage';
 import { selectRecords } from '../sync/recordQueries';
 import { createZipStream, type AppendEntry } from './zipStream';
 
 interface ArchiveJob {
-  context: ServerContext;
+  context: DatabaseContext & FileContext;
   snapshot: ServerDatabase;
   districtId: string;
   appendEntry: AppendEntry;
@@ -20,7 +20,10 @@ interface ArchiveJob {
 const FORMAT_VERSION = 1;
 
 /** A ZIP of the district's records, history and files. It reads no table that holds a secret. */
-export function createDistrictArchive(context: ServerContext, districtId: string): Readable {
+export function createDistrictArchive(
+  context: DatabaseContext & FileContext,
+  districtId: string,
+): Readable {
   return createZipStream((appendEntry) =>
     readFromSnapshot(context.db, async (snapshot) => {
       const exportedAt = context.getNow();

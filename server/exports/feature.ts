@@ -1,10 +1,10 @@
+import type { DatabaseContext } from '../database/database';
 import type { ServerFeature } from '../feature';
+import type { FileContext } from '../files/fileStorage';
 import { registerArchiveDownload } from './archiveDownload';
-import { exportsMigration } from './migration';
 import { registerExportRoutes } from './routes';
 
-export const exportsFeature: ServerFeature = {
-  migrations: { '0013-exports': exportsMigration },
+export const exportsFeature: ServerFeature<DatabaseContext & FileContext> = {
   errorStatuses: { journalEmpty: 404 },
   onDatabaseRestored: (db) => db.deleteFrom('archiveLink').execute(),
   registerRoutes: registerExportRoutes,

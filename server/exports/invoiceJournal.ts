@@ -4,6 +4,7 @@ import { formatCityLine } from '../../src/domain/addresses/addressFormat';
 import type { Period } from '../../src/domain/dates/period';
 import type { EntityRecord } from '../../src/domain/entities/registry';
 import { AppError } from '../../src/domain/errors/appError';
+import { IS_COUNTED } from '../../src/domain/invoices/countedInvoices';
 import { calculateTotals, type InvoiceTotals } from '../../src/domain/invoices/invoiceTotals';
 import type { ServerDatabase } from '../database/database';
 import { readBatches, readFromSnapshot } from '../database/snapshot';
@@ -17,7 +18,6 @@ import {
 } from './germanCsv';
 
 interface JournalInvoice extends EntityRecord<'invoice'> {
-  journalDate: string;
   originalNumber: string | null;
   cancellationNumbers: string | null;
   isRepeatedCancellation: boolean;
@@ -26,7 +26,7 @@ interface JournalInvoice extends EntityRecord<'invoice'> {
 
 const COLUMNS: Record<string, (invoice: JournalInvoice & InvoiceTotals) => string> = {
   Rechnungsnummer: ({ number }) => formatTextCell(number),
-  Rechnungsdatum: ({ journalDate }) => formatDateCell(journalDate),
+  Rechnungsdatum: ({ issuedOn }) => formatDateCell(issuedOn),
   Leistungsdatum: ({ serviceDate }) => formatDateCell(serviceDate),
   Art: formatKind,
   Kundennummer: ({ customerNo }) => formatTextCell(customerNo),
@@ -45,12 +45,6 @@ const COLUMNS: Record<string, (invoice: JournalInvoice & InvoiceTotals) => strin
   'Storniert durch': ({ cancellationNumbers }) => formatTextCell(cancellationNumbers),
   'Ausgestellt von': ({ userName }) => formatTextCell(userName),
 };
-
-// `issuedOn` is optional on the wire. An invoice without it counts on the day it first arrived.
-const JOURNAL_DATE = sql`coalesce(invoice."issuedOn", (
-  select (min("changedAt") at time zone 'Europe/Berlin')::date from history
-  where entity = 'invoice' and "recordId" = invoice.id::text
-))`;
 
 /** The CSV text of the invoices and cancellations that were issued in `period`. */
 export function buildInvoiceJournal(
@@ -91,7 +85,6 @@ function readInvoices(
 ): AsyncGenerator<JournalInvoice[]> {
   const query = selectRecords(snapshot, 'invoice')
     .select([
-      sql<string>`to_char(${JOURNAL_DATE}, 'YYYY-MM-DD')`.as('journalDate'),
       sql<string | null>`(
         select number from invoice as original where original.id = invoice."cancelsInvoiceId"
       )`.as('originalNumber'),
@@ -101,18 +94,13 @@ function readInvoices(
         where cancellation."propertyId" = invoice."propertyId"
           and cancellation."cancelsInvoiceId" = invoice.id
       )`.as('cancellationNumbers'),
-      sql<boolean>`(invoice."cancelsInvoiceId" is not null and invoice.id != (
-        select id from invoice as cancellation
-        where cancellation."propertyId" = invoice."propertyId"
-          and cancellation."cancelsInvoiceId" = invoice."cancelsInvoiceId"
-        order by "createdAt", id limit 1
-      ))`.as('isRepeatedCancellation'),
+      sql<boolean>`not ${IS_COUNTED}`.as('isRepeatedCancellation'),
       sql<string | null>`(select name from "user" where id = invoice."userId")`.as('userName'),
     ])
     .where('districtId', '=', districtId)
     .where('status', '!=', 'draft')
-    .where(sql<boolean>`${JOURNAL_DATE} between ${firstDate} and ${lastDate}`)
-    .orderBy('journalDate')
+    .where(sql<boolean>`"issuedOn" between ${firstDate} and ${lastDate}`)
+    .orderBy('issuedOn')
     .orderBy('number');
   return readBatches(snapshot, query);
 }

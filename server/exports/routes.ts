@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import * as yup from 'yup';
 import { dateSchema } from '../../src/domain/entities/schemas';
 import { requireMaster } from '../auth/principal';
-import type { ServerContext } from '../context';
+import type { DatabaseContext } from '../database/database';
 import { parseInput } from '../http/validation';
 import { createArchiveLink } from './archiveLinks';
 import { buildInvoiceJournal } from './invoiceJournal';
@@ -15,7 +15,7 @@ const periodSchema = yup
     ({ firstDate, lastDate }) => !(lastDate < firstDate),
   );
 
-export function registerExportRoutes(app: FastifyInstance, context: ServerContext): void {
+export function registerExportRoutes(app: FastifyInstance, context: DatabaseContext): void {
   app.addHook('onRequest', async (request) => requireMaster(request.principal));
 
   app.get('/exports/invoice-journal', async (request, reply) => {

@@ -5,13 +5,17 @@ import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { AppError } from '../../src/domain/errors/appError';
 import { buildFileKey, getFileHash, type FileExtension } from '../../src/domain/files/fileKey';
-import { checkFileSize } from '../../src/domain/sync/recordLimits';
 import type { FileReference } from '../../src/domain/sync/protocol';
-import type { ServerContext } from '../context';
+import { checkFileSize } from '../../src/domain/sync/recordLimits';
+import type { ServerDatabase } from '../database/database';
 import { hasRecordFile } from './recordFiles';
 
-type Storage = Pick<ServerContext, 'filesDirectory'>;
-type RecordStorage = Pick<ServerContext, 'filesDirectory' | 'db'>;
+export interface FileContext {
+  db: ServerDatabase;
+  filesDirectory: string;
+}
+
+type Storage = Pick<FileContext, 'filesDirectory'>;
 
 export interface StoredFile {
   path: string;
@@ -58,7 +62,7 @@ export async function syncDirectory(path: string): Promise<void> {
 
 /** Null until the bytes were delivered for this record. It checks no user's rights. */
 export async function findRecordFile(
-  storage: RecordStorage,
+  storage: FileContext,
   file: FileReference,
 ): Promise<StoredFile | null> {
   return (await hasRecordFile(storage.db, file)) ? findStoredFile(storage, file.fileKey) : null;

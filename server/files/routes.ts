@@ -5,10 +5,11 @@ import { ENTITY_NAMES } from '../../src/domain/entities/registry';
 import { uuidSchema } from '../../src/domain/entities/schemas';
 import type { FileStatusResponse } from '../../src/domain/sync/protocol';
 import { checkFileSize } from '../../src/domain/sync/recordLimits';
-import type { ServerContext } from '../context';
 import { parseInput } from '../http/validation';
 import { writeToDistrict } from '../sync/districtWriter';
+import type { WriteContext } from '../sync/listeners';
 import { checkDownloadAccess, checkUploadAccess } from './fileAccess';
+import type { FileContext } from './fileStorage';
 import { findRecordFile, saveFileStream } from './fileStorage';
 import { sendRecordFile } from './sendRecordFile';
 
@@ -20,7 +21,10 @@ const fileSchema = yup.object({
   fileKey: field.file().schema,
 });
 
-export function registerFileRoutes(app: FastifyInstance, context: ServerContext): void {
+export function registerFileRoutes(
+  app: FastifyInstance,
+  context: WriteContext & FileContext,
+): void {
   // The upload handler streams the body to disk, after it has checked access.
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', (_request, _body, done) => done(null));
@@ -41,7 +45,7 @@ export function registerFileRoutes(app: FastifyInstance, context: ServerContext)
 }
 
 async function receiveFile(
-  context: ServerContext,
+  context: WriteContext & FileContext,
   request: FastifyRequest,
 ): Promise<FileStatusResponse> {
   const { districtId, userId } = request.principal;

@@ -1,14 +1,14 @@
-import { createReadStream } from 'node:fs';
 import type { FastifyReply } from 'fastify';
+import { createReadStream } from 'node:fs';
 import { AppError } from '../../src/domain/errors/appError';
 import { getMediaType } from '../../src/domain/files/fileKey';
 import type { FileReference } from '../../src/domain/sync/protocol';
-import type { ServerContext } from '../context';
+import type { FileContext } from './fileStorage';
 import { findRecordFile } from './fileStorage';
 
 /** Streams the file as the response. The caller checks access to its record. */
 export async function sendRecordFile(
-  context: ServerContext,
+  context: FileContext,
   file: FileReference,
   reply: FastifyReply,
 ): Promise<FastifyReply> {

@@ -1,4 +1,7 @@
+import type { DatabaseContext } from '../database/database';
 import type { ServerFeature } from '../feature';
 import { registerHistoryRoutes } from './routes';
 
-export const historyFeature: ServerFeature = { registerRoutes: registerHistoryRoutes };
+export const historyFeature: ServerFeature<DatabaseContext> = {
+  registerRoutes: registerHistoryRoutes,
+};

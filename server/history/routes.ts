@@ -3,7 +3,7 @@ import * as yup from 'yup';
 import { ENTITY_NAMES } from '../../src/domain/entities/registry';
 import { AppError } from '../../src/domain/errors/appError';
 import { requireMaster } from '../auth/principal';
-import type { ServerContext } from '../context';
+import type { DatabaseContext } from '../database/database';
 import { parseInput } from '../http/validation';
 import { isRecordId } from '../sync/write/recordState';
 import { readRecordHistory } from './readRecordHistory';
@@ -13,7 +13,7 @@ const recordSchema = yup.object({
   recordId: yup.string().required(),
 });
 
-export function registerHistoryRoutes(app: FastifyInstance, context: ServerContext): void {
+export function registerHistoryRoutes(app: FastifyInstance, context: DatabaseContext): void {
   app.get('/history/:entity/:recordId', async (request) => {
     requireMaster(request.principal);
     const record = parseInput(recordSchema, request.params);

@@ -1,9 +1,8 @@
 import type { ServerFeature } from '../feature';
-import { importMigration } from './migration';
+import type { WriteContext } from '../sync/listeners';
 import { registerImportRoutes } from './routes';
 
-export const importFeature: ServerFeature = {
-  migrations: { '0010-import': importMigration },
+export const importFeature: ServerFeature<WriteContext> = {
   errorStatuses: { importHasProblems: 422, importRunning: 409 },
   registerRoutes: registerImportRoutes,
 };

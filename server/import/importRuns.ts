@@ -3,8 +3,8 @@ import { MINUTE_MS } from '../../src/domain/dates/durations';
 import { AppError } from '../../src/domain/errors/appError';
 import type { ListedProperty } from '../../src/domain/import/customerList';
 import type { ImportRun } from '../../src/domain/import/importProtocol';
-import type { ServerContext } from '../context';
 import type { ServerDatabase } from '../database/database';
+import type { WriteContext } from '../sync/listeners';
 import type { ImportTarget } from './planImport';
 import { writeImport } from './writeImport';
 
@@ -13,7 +13,7 @@ const PROGRESS_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** Throws `importRunning` while another run of the district is making progress. */
 export async function createRun(
-  context: ServerContext,
+  context: WriteContext,
   districtId: string,
   propertyCount: number,
 ): Promise<ImportRun> {
@@ -33,7 +33,7 @@ export async function createRun(
 
 /** Imports `properties` and records the progress and the outcome. It never rejects. */
 export async function executeRun(
-  context: ServerContext,
+  context: WriteContext,
   target: ImportTarget,
   properties: ListedProperty[],
 ): Promise<void> {
@@ -61,7 +61,7 @@ export async function executeRun(
   }
 }
 
-export async function getLatestRun(context: ServerContext, districtId: string): Promise<ImportRun> {
+export async function getLatestRun(context: WriteContext, districtId: string): Promise<ImportRun> {
   const row = await context.db
     .selectFrom('importRun')
     .select(['run', 'updatedAt'])
@@ -72,6 +72,6 @@ export async function getLatestRun(context: ServerContext, districtId: string): 
   return hasTimedOut ? { status: 'failed' } : row.run;
 }
 
-function getCutoff(context: ServerContext): Date {
+function getCutoff(context: WriteContext): Date {
   return new Date(context.getNow().getTime() - PROGRESS_TIMEOUT_MS);
 }

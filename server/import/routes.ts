@@ -6,8 +6,8 @@ import { isImportField, type ColumnMapping } from '../../src/domain/import/impor
 import { MAX_IMPORT_FILE_BYTES } from '../../src/domain/import/importLimits';
 import type { ImportPreview } from '../../src/domain/import/importProtocol';
 import { requireMaster } from '../auth/principal';
-import type { ServerContext } from '../context';
 import { parseInput } from '../http/validation';
+import type { WriteContext } from '../sync/listeners';
 import { checkForProblems } from './describeProblem';
 import { createRun, executeRun, getLatestRun } from './importRuns';
 import { readCustomerList } from './list/readCustomerList';
@@ -19,7 +19,7 @@ const FILE_ROUTE_OPTIONS = { bodyLimit: MAX_IMPORT_FILE_BYTES };
 
 const querySchema = yup.object({ columns: yup.string() });
 
-export function registerImportRoutes(app: FastifyInstance, context: ServerContext): void {
+export function registerImportRoutes(app: FastifyInstance, context: WriteContext): void {
   const activeRuns = new Set<Promise<unknown>>();
   app.addHook('onRequest', async (request) => requireMaster(request.principal));
   app.addHook('onClose', () => Promise.all(activeRuns));

@@ -3,9 +3,9 @@ import { groupItems } from '../../src/domain/collections/groupItems';
 import { ENTITY_NAMES } from '../../src/domain/entities/registry';
 import type { ListedProperty } from '../../src/domain/import/customerList';
 import type { ImportCounts } from '../../src/domain/import/importProtocol';
-import type { ServerContext } from '../context';
 import type { ServerDatabase } from '../database/database';
 import { writeToDistrict, type DistrictWriter } from '../sync/districtWriter';
+import type { WriteContext } from '../sync/listeners';
 import { buildBulkInsert } from '../sync/recordQueries';
 import type { PlannedRecord } from './plan/planProperty';
 import { planImport, type ImportTarget } from './planImport';
@@ -18,7 +18,7 @@ export interface ImportListener {
 
 /** Writes all of `properties` in one transaction. */
 export function writeImport(
-  context: ServerContext,
+  context: WriteContext,
   target: ImportTarget,
   properties: ListedProperty[],
   listener: ImportListener = {},

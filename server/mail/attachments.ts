@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { EmailFailureReason } from '../../src/domain/entities/email';
 import { MEDIA_TYPES } from '../../src/domain/files/fileKey';
 import { isStricterVerdict } from '../../src/domain/measurement/assess';
-import type { ServerContext } from '../context';
+import type { FileContext } from '../files/fileStorage';
 import { findRecordFile, type StoredFile } from '../files/fileStorage';
 import { selectRecords, type StoredRecord } from '../sync/recordQueries';
 import type { MailMessage } from './mailer';
@@ -21,7 +21,7 @@ type AttachmentLookup =
 
 /** Only documents of the e-mail's own district and property qualify. */
 export async function findAttachmentFiles(
-  context: ServerContext,
+  context: FileContext,
   email: StoredRecord<'email'>,
 ): Promise<AttachmentLookup> {
   const files: AttachmentFile[] = [];
@@ -51,7 +51,7 @@ export async function findAttachmentFiles(
 }
 
 async function isOutdatedCertificate(
-  { db }: ServerContext,
+  { db }: FileContext,
   { districtId, sourceId, verdict }: StoredRecord<'document'>,
 ): Promise<boolean> {
   if (!sourceId || !verdict) return false;

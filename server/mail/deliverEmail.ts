@@ -1,9 +1,9 @@
 import type { EmailFailureReason } from '../../src/domain/entities/email';
 import { isEmailAddress } from '../../src/domain/mail/emailAddress';
-import type { ServerContext } from '../context';
 import { writeToDistrict } from '../sync/districtWriter';
 import { selectRecords, type StoredRecord } from '../sync/recordQueries';
 import { findAttachmentFiles, readAttachments } from './attachments';
+import type { MailContext } from './mailContext';
 import { sendOnce, type SendResult } from './sendOnce';
 
 type Email = StoredRecord<'email'>;
@@ -11,10 +11,7 @@ type Email = StoredRecord<'email'>;
 type DeliveryResult = SendResult | { outcome: 'waiting' | 'notQueued' };
 
 /** Tries to send a queued e-mail and records a final outcome on it. It is safe to repeat. */
-export async function deliverEmail(
-  context: ServerContext,
-  emailId: string,
-): Promise<DeliveryResult> {
+export async function deliverEmail(context: MailContext, emailId: string): Promise<DeliveryResult> {
   const email = await findQueuedEmail(context, emailId);
   if (!email) return { outcome: 'notQueued' };
   const result = await sendEmail(context, email);
@@ -24,7 +21,7 @@ export async function deliverEmail(
 }
 
 export async function saveFailure(
-  context: ServerContext,
+  context: MailContext,
   emailId: string,
   failureReason: EmailFailureReason,
 ): Promise<void> {
@@ -35,14 +32,14 @@ export async function saveFailure(
   );
 }
 
-function findQueuedEmail({ db }: ServerContext, emailId: string): Promise<Email | undefined> {
+function findQueuedEmail({ db }: MailContext, emailId: string): Promise<Email | undefined> {
   return selectRecords(db, 'email')
     .where('id', '=', emailId)
     .where('status', '=', 'queued')
     .executeTakeFirst();
 }
 
-async function sendEmail(context: ServerContext, email: Email): Promise<DeliveryResult> {
+async function sendEmail(context: MailContext, email: Email): Promise<DeliveryResult> {
   if (!context.mailer.isConfigured) return { outcome: 'failed', reason: 'smtpNotConfigured' };
   const lookup = await findAttachmentFiles(context, email);
   if (lookup.outcome !== 'found') return lookup;
@@ -62,7 +59,7 @@ async function sendEmail(context: ServerContext, email: Email): Promise<Delivery
   });
 }
 
-function saveSuccess(context: ServerContext, email: Email, acceptedAt: Date): Promise<void> {
+function saveSuccess(context: MailContext, email: Email, acceptedAt: Date): Promise<void> {
   return writeToDistrict(context, email.districtId, { kind: 'server' }, async (writer) => {
     await writer.updateRecord('email', email.id, {
       status: 'sent',

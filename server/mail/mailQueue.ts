@@ -1,9 +1,9 @@
 import { CompiledQuery } from 'kysely';
 import type PgBoss from 'pg-boss';
 import type { FileReference } from '../../src/domain/sync/protocol';
-import type { ServerContext } from '../context';
-import type { RecordChange, WriteEvent } from '../sync/listeners';
+import type { RecordChange, WriteEvent, WriteListener } from '../sync/listeners';
 import { deliverEmail, saveFailure } from './deliverEmail';
+import type { MailContext } from './mailContext';
 
 interface MailJob {
   emailId: string;
@@ -16,7 +16,7 @@ const ATTACHMENT_TIMEOUT_SECONDS = 14 * 24 * 60 * 60;
 // The delay doubles with each retry, so the last one runs after about a day.
 const RETRY_OPTIONS = { retryLimit: 16, retryDelay: 1, retryBackoff: true };
 
-export async function startMailWorker(context: ServerContext): Promise<void> {
+export async function startMailWorker(context: MailContext): Promise<void> {
   const { jobs } = context;
   await jobs.createQueue(QUEUE_NAME, { name: QUEUE_NAME, ...RETRY_OPTIONS });
   const workerId: string = await jobs.work<MailJob>(
@@ -30,15 +30,30 @@ export async function startMailWorker(context: ServerContext): Promise<void> {
   );
 }
 
-export function queueNewEmails(event: WriteEvent, changes: RecordChange<'email'>[]): Promise<void> {
+export function createMailListener(jobs: PgBoss): WriteListener {
+  return {
+    onRecordsWritten: { email: (event, changes) => queueNewEmails(jobs, event, changes) },
+    onFilesStored: (event, files) => queueWaitingEmails(jobs, event, files),
+  };
+}
+
+function queueNewEmails(
+  jobs: PgBoss,
+  event: WriteEvent,
+  changes: RecordChange<'email'>[],
+): Promise<void> {
   const emailIds = changes.flatMap(({ before, after }) =>
     !before && after?.channel === 'server' && after.status === 'queued' ? after.id : [],
   );
-  return insertJobs(event, emailIds);
+  return insertJobs(jobs, event, emailIds);
 }
 
 /** Queues the e-mails that were waiting for one of `files`. */
-export async function queueWaitingEmails(event: WriteEvent, files: FileReference[]): Promise<void> {
+async function queueWaitingEmails(
+  jobs: PgBoss,
+  event: WriteEvent,
+  files: FileReference[],
+): Promise<void> {
   const recordIds = new Set(files.map(({ recordId }) => recordId));
   const queuedEmails = await event.db
     .selectFrom('email')
@@ -51,22 +66,23 @@ export async function queueWaitingEmails(event: WriteEvent, files: FileReference
     attachments.some(({ recordId }) => recordIds.has(recordId)),
   );
   await insertJobs(
+    jobs,
     event,
     waitingEmails.map(({ id }) => id),
   );
 }
 
 /** The jobs commit or roll back with the write that caused them. */
-async function insertJobs({ context, db }: WriteEvent, emailIds: string[]): Promise<void> {
+async function insertJobs(jobs: PgBoss, { db }: WriteEvent, emailIds: string[]): Promise<void> {
   if (emailIds.length === 0) return;
-  await context.jobs.insert(
+  await jobs.insert(
     emailIds.map((emailId) => ({ name: QUEUE_NAME, data: { emailId } satisfies MailJob })),
     { db: { executeSql: (text, values) => db.executeQuery(CompiledQuery.raw(text, values)) } },
   );
 }
 
 async function runMailJob(
-  context: ServerContext,
+  context: MailContext,
   job: PgBoss.JobWithMetadata<MailJob>,
 ): Promise<void> {
   const { emailId, isDeadline } = job.data;

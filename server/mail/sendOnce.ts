@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { HOUR_MS } from '../../src/domain/dates/durations';
 import type { EmailFailureReason } from '../../src/domain/entities/email';
-import type { ServerContext } from '../context';
 import type { ServerDatabase } from '../database/database';
+import type { MailContext } from './mailContext';
 import type { MailMessage } from './mailer';
 
 export const MAILS_PER_DISTRICT_AND_HOUR = 200;
@@ -14,7 +14,7 @@ export type SendResult =
 
 /** Sends `message` unless it was sent before. Throws if the failure may be temporary. */
 export function sendOnce(
-  context: ServerContext,
+  context: MailContext,
   { id: emailId, districtId }: { id: string; districtId: string },
   message: MailMessage,
 ): Promise<SendResult> {

@@ -1,10 +1,10 @@
 import type { ServerFeature } from '../feature';
+import type { FileContext } from '../files/fileStorage';
+import type { WriteContext } from '../sync/listeners';
 import { registerOfficeApi } from './api/registerOfficeApi';
-import { officeMigration } from './migration';
 import { registerOfficeKeyRoutes } from './routes';
 
-export const officeFeature: ServerFeature = {
-  migrations: { '0011-office': officeMigration },
+export const officeFeature: ServerFeature<WriteContext & FileContext> = {
   errorStatuses: {
     tooManyOfficeKeys: 409,
     versionConflict: 409,

@@ -3,7 +3,7 @@ import { AppError } from '../../src/domain/errors/appError';
 import type { CreatedOfficeKey, OfficeKey } from '../../src/domain/office/officeKey';
 import { countAttempt } from '../auth/rateLimit';
 import { generateToken, hashSecret } from '../auth/secrets';
-import type { DatabaseContext } from '../context';
+import type { DatabaseContext } from '../database/database';
 import type { OfficeKeyRow } from './migration';
 
 export const MAX_OFFICE_KEYS = 20;

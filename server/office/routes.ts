@@ -3,13 +3,13 @@ import * as yup from 'yup';
 import { uuidSchema } from '../../src/domain/entities/schemas';
 import { newOfficeKeySchema } from '../../src/domain/office/officeKey';
 import { requireMaster } from '../auth/principal';
-import type { ServerContext } from '../context';
+import type { DatabaseContext } from '../database/database';
 import { parseInput } from '../http/validation';
 import { createOfficeKey, listOfficeKeys, revokeOfficeKey } from './officeKeys';
 
 const keyParamsSchema = yup.object({ keyId: uuidSchema });
 
-export function registerOfficeKeyRoutes(app: FastifyInstance, context: ServerContext): void {
+export function registerOfficeKeyRoutes(app: FastifyInstance, context: DatabaseContext): void {
   app.addHook('onRequest', async (request) => {
     requireMaster(request.principal);
   });

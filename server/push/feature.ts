@@ -1,10 +1,7 @@
 import type { ServerFeature } from '../feature';
-import { pushMigration } from './migration';
-import { recordAppointmentEvents } from './recordAppointmentEvents';
 import { registerPushRoutes } from './routes';
+import type { SignalContext } from './userSignals';
 
-export const pushFeature: ServerFeature = {
-  migrations: { '0003-push': pushMigration },
-  onRecordsWritten: { appointment: recordAppointmentEvents },
+export const pushFeature: ServerFeature<SignalContext> = {
   registerRoutes: registerPushRoutes,
 };

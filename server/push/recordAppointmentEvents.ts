@@ -18,7 +18,7 @@ const RETENTION_MS = REFRESH_TOKEN_LIFETIME_MS;
  * user's cursors rise in commit order.
  */
 export async function recordAppointmentEvents(
-  { context, db, author }: WriteEvent,
+  { db, author, now }: WriteEvent,
   changes: RecordChange<'appointment'>[],
 ): Promise<void> {
   const effects = changes
@@ -34,7 +34,7 @@ export async function recordAppointmentEvents(
       .map(({ kind, appointment: { id: appointmentId, propertyId, start, end } }) => {
         return { kind, appointmentId, streetLine: streetLines.get(propertyId) ?? '', start, end };
       });
-    await appendEvents(db, context.getNow(), userId, events);
+    await appendEvents(db, now, userId, events);
   }
 }
 

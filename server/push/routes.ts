@@ -7,9 +7,9 @@ import {
   type AppointmentEventBatch,
 } from '../../src/domain/push/appointmentEvent';
 import { authenticateRequest, type Principal } from '../auth/principal';
-import type { ServerContext } from '../context';
 import type { ServerDatabase } from '../database/database';
 import { parseInput } from '../http/validation';
+import type { SignalContext } from './userSignals';
 import { listenForUserSignals, type UserSignals } from './userSignals';
 
 const querySchema = yup.object({
@@ -17,7 +17,7 @@ const querySchema = yup.object({
   waitSeconds: yup.number().min(0).max(LONG_POLL_SECONDS).default(0),
 });
 
-export function registerPushRoutes(app: FastifyInstance, context: ServerContext): void {
+export function registerPushRoutes(app: FastifyInstance, context: SignalContext): void {
   const signals = listenForUserSignals(context);
   app.addHook('preClose', () => signals.close());
 

@@ -1,8 +1,15 @@
+import { sql } from 'kysely';
 import { EventEmitter, once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
-import { sql } from 'kysely';
-import type { ServerContext } from '../context';
-import type { ServerDatabase } from '../database/database';
+import type { Pool } from 'pg';
+import type { DatabaseContext, ServerDatabase } from '../database/database';
+import type { Logger } from '../logging';
+
+export interface SignalContext extends DatabaseContext {
+  /** The connections behind `db`, for `LISTEN`. */
+  pool: Pool;
+  log: Logger;
+}
 
 const CHANNEL = 'user_signal';
 const RECONNECT_DELAY_MS = 500;
@@ -19,7 +26,7 @@ export interface UserSignals {
 }
 
 /** Holds one LISTEN connection for the process, and replaces it whenever it is lost. */
-export function listenForUserSignals({ pool, log }: ServerContext): UserSignals {
+export function listenForUserSignals({ pool, log }: SignalContext): UserSignals {
   const emitter = new EventEmitter().setMaxListeners(0);
   const shutdown = new AbortController();
   const { signal } = shutdown;

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../../src/domain/collections/splitIntoChunks';
 import {
   ENTITY_NAMES,
   type EntityInput,
@@ -13,12 +14,10 @@ import {
   type UntypedValues,
 } from '../../src/domain/entities/validation';
 import { AppError } from '../../src/domain/errors/appError';
-import { splitIntoChunks } from '../../src/domain/collections/splitIntoChunks';
 import type { FileReference } from '../../src/domain/sync/protocol';
-import type { ServerContext } from '../context';
 import type { ServerDatabase } from '../database/database';
 import { insertRecordFiles, listMissingFiles } from '../files/recordFiles';
-import type { ChangeNotifier } from './listeners';
+import type { ChangeNotifier, WriteContext } from './listeners';
 import type { Author } from './tables';
 import { runDistrictTransaction } from './write/districtTransaction';
 import { deleteWithDependents, saveValues, updateValues } from './write/mutations';
@@ -32,7 +31,7 @@ const CHUNK_SIZE = 2000;
 
 /** The one write path. It commits all that `work` writes, or nothing if `work` throws. */
 export function writeToDistrict<Result>(
-  context: ServerContext,
+  context: WriteContext,
   districtId: string,
   author: Author,
   work: (writer: DistrictWriter) => Promise<Result>,

@@ -1,7 +1,7 @@
 import type { EntityName, EntityRecord } from '../../src/domain/entities/registry';
 import type { FileReference } from '../../src/domain/sync/protocol';
-import type { ServerContext } from '../context';
-import type { ServerDatabase } from '../database/database';
+import type { DatabaseContext, ServerDatabase } from '../database/database';
+import type { Logger } from '../logging';
 import type { Author } from './tables';
 import { getWriteAction, isDeleted, toRecord, type Transition } from './write/recordState';
 
@@ -12,11 +12,11 @@ export interface RecordChange<Name extends EntityName> {
 }
 
 export interface WriteEvent {
-  context: ServerContext;
   /** The write's transaction. It holds the district's lock, so send no mail and move no file. */
   db: ServerDatabase;
   districtId: string;
   author: Author;
+  now: Date;
 }
 
 type RecordListener<Name extends EntityName> = (
@@ -24,13 +24,16 @@ type RecordListener<Name extends EntityName> = (
   changes: RecordChange<Name>[],
 ) => Promise<void>;
 
-declare module '../feature' {
-  interface ServerFeature {
-    /** Called once per transaction, before its commit, with each record's net change. */
-    onRecordsWritten?: { [Name in EntityName]?: RecordListener<Name> };
-    /** Called before the commit that makes the files readable. */
-    onFilesStored?(event: WriteEvent, files: FileReference[]): Promise<void>;
-  }
+export interface WriteListener {
+  /** Called once per transaction, before its commit, with each record's net change. */
+  onRecordsWritten?: { [Name in EntityName]?: RecordListener<Name> };
+  /** Called before the commit that makes the files readable. */
+  onFilesStored?(event: WriteEvent, files: FileReference[]): Promise<void>;
+}
+
+export interface WriteContext extends DatabaseContext {
+  writeListeners: readonly WriteListener[];
+  log: Logger;
 }
 
 /** Keeps those of a transaction's changes that some feature listens to. */
@@ -38,8 +41,11 @@ export class ChangeNotifier {
   private readonly changesByEntity = new Map<EntityName, Map<string, RecordChange<EntityName>>>();
   private readonly storedFiles: FileReference[] = [];
 
-  constructor(private readonly event: WriteEvent) {
-    for (const { onRecordsWritten = {} } of event.context.features) {
+  constructor(
+    private readonly listeners: readonly WriteListener[],
+    private readonly event: WriteEvent,
+  ) {
+    for (const { onRecordsWritten = {} } of listeners) {
       for (const entity of Object.keys(onRecordsWritten)) {
         this.changesByEntity.set(entity as EntityName, new Map());
       }
@@ -61,7 +67,7 @@ export class ChangeNotifier {
   }
 
   async notifyFeatures(): Promise<void> {
-    for (const feature of this.event.context.features) {
+    for (const feature of this.listeners) {
       for (const [entity, changesById] of this.changesByEntity) {
         const listener = feature.onRecordsWritten?.[entity] as
           RecordListener<EntityName> | undefined;

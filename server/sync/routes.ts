@@ -2,16 +2,20 @@ import type { FastifyInstance } from 'fastify';
 import * as yup from 'yup';
 import { timestampSchema } from '../../src/domain/entities/schemas';
 import { recordDeviceSync } from '../auth/devices';
-import type { ServerContext } from '../context';
+import type { FileContext } from '../files/fileStorage';
 import { encodeBody } from '../http/encodeBody';
 import { parseInput } from '../http/validation';
+import type { WriteContext } from './listeners';
 import { pullChanges } from './pull/pullChanges';
 import { pushOperations } from './push/pushOperations';
 import { compareRecords } from './restore/compareRecords';
 
 const pullQuerySchema = yup.object({ since: timestampSchema.optional() });
 
-export function registerSyncRoutes(app: FastifyInstance, context: ServerContext): void {
+export function registerSyncRoutes(
+  app: FastifyInstance,
+  context: WriteContext & FileContext,
+): void {
   app.post('/sync/push', (request) => pushOperations(context, request.principal, request.body));
 
   app.get('/sync/pull', async (request, reply) => {

@@ -1,4 +1,5 @@
+import type { AuthContext } from '../auth/authContext';
 import type { ServerFeature } from '../feature';
 import { registerTeamRoutes } from './routes';
 
-export const teamFeature: ServerFeature = { registerRoutes: registerTeamRoutes };
+export const teamFeature: ServerFeature<AuthContext> = { registerRoutes: registerTeamRoutes };

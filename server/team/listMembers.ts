@@ -1,6 +1,6 @@
 import type { MemberStatus, TeamMember } from '../../src/domain/district/team';
 import { listDevices } from '../auth/devices';
-import type { DatabaseContext } from '../context';
+import type { DatabaseContext } from '../database/database';
 
 /** Ordered by name, with the deactivated members last. */
 export async function listMembers(

@@ -3,18 +3,18 @@ import * as yup from 'yup';
 import { parseServerAddress } from '../../src/domain/account/serverAddress';
 import { invitationSchema } from '../../src/domain/district/team';
 import { textSchema, uuidSchema } from '../../src/domain/entities/schemas';
+import type { AuthContext } from '../auth/authContext';
 import { revokeDevice } from '../auth/devices';
 import { inviteUser } from '../auth/inviteUser';
 import { requireMaster } from '../auth/principal';
 import { deactivateUser, reactivateUser } from '../auth/users';
-import type { ServerContext } from '../context';
 import { parseInput } from '../http/validation';
 import { listMembers } from './listMembers';
 
 const memberParamsSchema = yup.object({ userId: textSchema.required() });
 const deviceParamsSchema = yup.object({ deviceId: uuidSchema.required() });
 
-export function registerTeamRoutes(app: FastifyInstance, context: ServerContext): void {
+export function registerTeamRoutes(app: FastifyInstance, context: AuthContext): void {
   app.addHook('onRequest', async ({ principal }) => requireMaster(principal));
 
   app.get('/team/members', async ({ principal }) => listMembers(context, principal.districtId));

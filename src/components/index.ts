@@ -81,6 +81,5 @@ export * from './screen/Screen';
 export * from './screen/SplitView';
 export * from './screen/usePaging';
 export * from './screen/useScrollIntoView';
-export * from './screen/useSplitSelection';
 export * from './types';
 export * from './UiProvider';

@@ -2,7 +2,7 @@ import { Kysely } from 'kysely';
 import type { SqliteConnection } from '../ports/storage';
 import { buildCacheSizeSql, CACHE_KILOBYTES } from './cacheSize';
 import { columnDecoderPlugin } from './columnCodec';
-import { migrateDatabase } from './migrations/migrate';
+import { migrateDatabase } from './migrate';
 import type { DeviceSchema, TableName } from './schema';
 import { createSqliteDialect } from './sqliteDialect';
 import type { Store } from './store';

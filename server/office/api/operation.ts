@@ -1,8 +1,9 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import * as yup from 'yup';
 import { AppError } from '../../../src/domain/errors/appError';
-import type { ServerContext } from '../../context';
+import type { FileContext } from '../../files/fileStorage';
 import { parseInput } from '../../http/validation';
+import type { WriteContext } from '../../sync/listeners';
 
 type InputSchema = yup.AnyObjectSchema;
 
@@ -21,7 +22,7 @@ interface OperationDescription<Params = InputSchema, Query = InputSchema, Body =
 }
 
 export interface OfficeScope {
-  context: ServerContext;
+  context: WriteContext & FileContext;
   /** The district of the request's key. */
   districtId: string;
 }

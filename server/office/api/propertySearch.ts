@@ -1,4 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
+import { matchSearchTerm } from '../../../src/domain/text/searchSql';
 import { parseSearchQuery, type SearchTerm } from '../../../src/domain/text/searchText';
 
 /** Matches a property if each word of `text` is in its address, customer number or contacts. */
@@ -7,14 +8,11 @@ export function matchPropertySearch(text: string): RawBuilder<boolean> {
   return terms.length > 0 ? sql`(${sql.join(terms.map(matchTerm), sql` and `)})` : sql`false`;
 }
 
-// `strpos` has no wildcards, unlike LIKE.
-function matchTerm({ text, isHouseNumber }: SearchTerm): RawBuilder<boolean> {
-  if (isHouseNumber) return sql`strpos(' ' || property."searchText" || ' ', ${` ${text} `}) > 0`;
-  return sql`(
-    strpos(property."searchText", ${text}) > 0
-    or exists (
-      select from contact
-      where contact."propertyId" = property.id and strpos(contact."searchText", ${text}) > 0
-    )
-  )`;
+function matchTerm(term: SearchTerm): RawBuilder<boolean> {
+  const matchTable = (table: string): RawBuilder<boolean> =>
+    matchSearchTerm({ table, positionFunction: 'strpos' }, term, 'exact');
+  if (term.isHouseNumber) return matchTable('property');
+  return sql`(${matchTable('property')} or exists (
+    select from contact where contact."propertyId" = property.id and ${matchTable('contact')}
+  ))`;
 }

@@ -1,7 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 import { OFFICE_API_PATH } from '../../../src/domain/office/officeKey';
 import { readBearerToken } from '../../auth/principal';
-import type { ServerContext } from '../../context';
+import type { FileContext } from '../../files/fileStorage';
+import type { WriteContext } from '../../sync/listeners';
 import { authenticateOfficeKey } from '../officeKeys';
 import { APPOINTMENT_OPERATIONS } from './appointmentOperations';
 import { CHANGE_OPERATIONS } from './changeOperations';
@@ -14,7 +15,7 @@ const BODY_LIMIT_BYTES = 256 * 1024;
 
 export async function registerOfficeApi(
   app: FastifyInstance,
-  context: ServerContext,
+  context: WriteContext & FileContext,
 ): Promise<void> {
   await registerOpenApi(app);
   app.decorateRequest('districtId', '');

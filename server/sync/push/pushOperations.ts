@@ -5,9 +5,9 @@ import {
   type PushResponse,
 } from '../../../src/domain/sync/protocol';
 import type { Principal } from '../../auth/principal';
-import type { ServerContext } from '../../context';
 import type { ServerDatabase } from '../../database/database';
 import type { Logger } from '../../logging';
+import type { WriteContext } from '../listeners';
 import { buildBulkInsert, matchAny } from '../recordQueries';
 import { runDistrictTransaction } from '../write/districtTransaction';
 import type { UnitOfWork } from '../write/unitOfWork';
@@ -22,7 +22,7 @@ const MAX_MESSAGE_LENGTH = 300;
 
 /** Applies a request's operations in order, in one transaction. A known id replays its result. */
 export async function pushOperations(
-  context: ServerContext,
+  context: WriteContext,
   principal: Principal,
   body: unknown,
 ): Promise<PushResponse> {

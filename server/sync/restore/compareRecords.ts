@@ -4,7 +4,7 @@ import { AppError } from '../../../src/domain/errors/appError';
 import { LIMITS } from '../../../src/domain/limits';
 import type { ComparisonRequest, ComparisonResponse } from '../../../src/domain/sync/protocol';
 import { listFileKeys } from '../../../src/domain/sync/recordValues';
-import type { ServerContext } from '../../context';
+import type { FileContext } from '../../files/fileStorage';
 import { findRecordFile } from '../../files/fileStorage';
 import { parseInput } from '../../http/validation';
 import { canReadRecord, type Viewer } from '../access';
@@ -28,7 +28,7 @@ const requestSchema = yup
 
 /** Tells a device which of its records a restored server needs, and which it must drop. */
 export async function compareRecords(
-  context: ServerContext,
+  context: FileContext,
   viewer: Viewer,
   body: unknown,
 ): Promise<ComparisonResponse> {
@@ -52,7 +52,7 @@ export async function compareRecords(
   return response;
 }
 
-async function lacksFile(context: ServerContext, state: RecordState): Promise<boolean> {
+async function lacksFile(context: FileContext, state: RecordState): Promise<boolean> {
   for (const fileKey of listFileKeys(state.entity, state.values)) {
     if (!(await findRecordFile(context, { ...state, fileKey }))) return true;
   }

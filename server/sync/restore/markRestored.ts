@@ -1,14 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import type { AuthContext } from '../../auth/authContext';
 import { repeatLostRevocations } from '../../auth/lostRevocations';
-import type { ServerContext } from '../../context';
-import type { ServerDatabase } from '../../database/database';
+import type { ServerFeature } from '../../feature';
 
-declare module '../../feature' {
-  interface ServerFeature {
-    /** Invalidates the feature's secrets, which may have been revoked after the backup. */
-    onDatabaseRestored?(db: ServerDatabase, now: Date): Promise<unknown>;
-  }
+export interface RestoreContext extends AuthContext {
+  restoreListeners: readonly Pick<ServerFeature<never>, 'onDatabaseRestored'>[];
 }
 
 const VERSION_ORIGIN_MS = Date.UTC(2025, 0, 1);
@@ -19,7 +16,7 @@ const MINIMUM_VERSION_GAP = 1_000_000;
  * numbers jump above those that were handed out after the backup.
  */
 export async function markDatabaseRestored(
-  context: ServerContext,
+  context: RestoreContext,
 ): Promise<{ emailsWithoutPassword: string[] }> {
   const epoch = randomUUID();
   const now = context.getNow();
@@ -33,7 +30,7 @@ export async function markDatabaseRestored(
         minimumVersion: sql`greatest("minimumVersion" + ${MINIMUM_VERSION_GAP}, ${elapsedSeconds})`,
       })
       .execute();
-    for (const feature of context.features) await feature.onDatabaseRestored?.(db, now);
+    for (const feature of context.restoreListeners) await feature.onDatabaseRestored?.(db, now);
   });
   return { emailsWithoutPassword: await repeatLostRevocations(context) };
 }

@@ -1,5 +1,5 @@
-import type { ServerContext } from '../../context';
 import type { ServerDatabase } from '../../database/database';
+import type { WriteContext } from '../listeners';
 import { ChangeNotifier } from '../listeners';
 import type { Author } from '../tables';
 import { saveTransitions } from './saveTransitions';
@@ -7,15 +7,16 @@ import { UnitOfWork, type DistrictLock } from './unitOfWork';
 
 /** Runs `work` under the district's lock, so that the order of stamps is the order of commits. */
 export function runDistrictTransaction<Result>(
-  context: ServerContext,
+  context: WriteContext,
   districtId: string,
   author: Author,
   work: (unit: UnitOfWork, notifier: ChangeNotifier) => Promise<Result>,
 ): Promise<Result> {
   return context.db.transaction().execute(async (db) => {
     const lock = await lockDistrict(db, districtId);
-    const unit = new UnitOfWork(db, lock, author, context.getNow());
-    const notifier = new ChangeNotifier({ context, db, districtId, author });
+    const now = context.getNow();
+    const unit = new UnitOfWork(db, lock, author, now);
+    const notifier = new ChangeNotifier(context.writeListeners, { db, districtId, author, now });
     const result = await work(unit, notifier);
     notifier.addTransitions(await saveTransitions(unit));
     await db

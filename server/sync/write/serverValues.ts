@@ -1,3 +1,4 @@
+import { toLocalDate } from '../../../src/domain/dates/calendarDate';
 import type { EntityValues } from '../../../src/domain/entities/registry';
 import { applyEntityRules, type UntypedValues } from '../../../src/domain/entities/validation';
 import type { AppliedLimits } from '../../../src/domain/measurement/appliedLimits';
@@ -23,6 +24,9 @@ export async function addServerValues(
   if (entity === 'measurement' && values.limits === null) {
     const limits = await resolveServerLimits(unit, values.installationId as string);
     return applyEntityRules(entity, { ...values, limits });
+  }
+  if (entity === 'invoice' && values.status !== 'draft' && values.issuedOn === null) {
+    return { ...values, issuedOn: toLocalDate(unit.now) };
   }
   return values;
 }

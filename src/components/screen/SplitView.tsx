@@ -1,8 +1,9 @@
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 import { clampNumber } from '../../domain/numbers/clampNumber';
 import { createStyles } from '../../theme';
 import { EmptyState } from '../feedback/EmptyState';
@@ -12,13 +13,23 @@ import { Backdrop } from './Backdrop';
 
 const LIST_WIDTH = { min: 376, max: 440, ratio: 0.38 };
 
-interface SplitViewProps {
-  list: ReactNode;
-  /** Shown beside `list` in a wide layout only. */
-  detail: ReactNode;
+interface SplitViewProps<Item> {
+  /** `selection` is null in a narrow layout. `openItem` keeps its identity between renders. */
+  renderList(selection: Item | null, openItem: (item: Item) => void): ReactNode;
+  renderDetail(item: Item, closeDetail: () => void): ReactNode;
+  /** Opens an item in a narrow layout. */
+  openScreen(item: Item): void;
+  /** Becomes the selection whenever it changes. */
+  requestedItem?: Item;
 }
 
-export function SplitView({ list, detail }: SplitViewProps): ReactElement {
+/** A list whose items open beside it in a wide layout, and as a screen of their own otherwise. */
+export function SplitView<Item>({
+  renderList,
+  renderDetail,
+  openScreen,
+  requestedItem,
+}: SplitViewProps<Item>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isWide } = useLayout();
@@ -37,17 +48,29 @@ export function SplitView({ list, detail }: SplitViewProps): ReactElement {
   const [hasBeenWide, setHasBeenWide] = useState(isWide);
   if (isWide && !hasBeenWide) setHasBeenWide(true);
 
+  const [selection, setSelection] = useState<Item | null>(null);
+  const openItem = useLatestCallback((item: Item) =>
+    isWide ? setSelection(item) : openScreen(item),
+  );
+  useEffect(() => {
+    if (requestedItem) setSelection(requestedItem);
+  }, [requestedItem]);
+
   return (
     <View style={[styles.container, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       <Backdrop />
       <View style={{ width: listWidth }}>
-        <PaneContext value={listPane}>{list}</PaneContext>
+        <PaneContext value={listPane}>
+          {renderList(isWide ? selection : null, openItem)}
+        </PaneContext>
       </View>
       {hasBeenWide && (
         <View style={isWide ? styles.detail : styles.hidden}>
           <PaneContext value={detailPane}>
             <ErrorBoundary>
-              {detail || (
+              {selection ? (
+                renderDetail(selection, () => setSelection(null))
+              ) : (
                 <View style={styles.empty}>
                   <EmptyState
                     icon={DocumentText}

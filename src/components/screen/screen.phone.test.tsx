@@ -61,7 +61,11 @@ test('a split view keeps its panes clear of a notch at the side', async () => {
   const ContentWidth = () => <Text>{useContentWidth()}</Text>;
   await renderWithUi(
     <SafeAreaInsetsContext value={{ top: 0, bottom: 21, left: 59, right: 59 }}>
-      <SplitView list={<ContentWidth />} detail={null} />
+      <SplitView
+        renderList={() => <ContentWidth />}
+        renderDetail={() => null}
+        openScreen={() => {}}
+      />
     </SafeAreaInsetsContext>,
   );
   const expectedWidth = Dimensions.get('window').width - 2 * 59 - 2 * spacing.gutter;

@@ -2,8 +2,8 @@ import { createNodeSqlite } from '../../../test/support/nodeSqlite';
 import { ENTITY_NAMES } from '../../domain/entities/registry';
 import { listColumnNames } from '../../domain/sync/recordValues';
 import type { SqliteConnection } from '../../ports/storage';
+import { migrateDatabase } from '../migrate';
 import { RECORD_TABLES_SQL } from './0001-records';
-import { migrateDatabase } from './migrate';
 
 let connection: SqliteConnection;
 beforeAll(async () => {

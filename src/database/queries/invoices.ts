@@ -1,6 +1,7 @@
 import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
 import type { AccountUser } from '../../domain/account/account';
 import type { EntityRecord } from '../../domain/entities/registry';
+import { IS_COUNTED } from '../../domain/invoices/countedInvoices';
 import { sumAmounts } from '../../domain/invoices/invoiceTotals';
 import type { Database, DeviceSchema } from '../schema';
 
@@ -15,14 +16,9 @@ interface CashDay {
   takings: (AmountSummary & { userId: string | null; userName: string | null })[];
 }
 
-// These match the expressions of the index `invoice_cash`.
-const CASH_DATE = sql<string>`coalesce("invoice"."issuedOn", date("invoice"."updatedAt"))`;
+const CASH_DATE = sql<string>`"invoice"."issuedOn"`;
+// The literal matches the condition of the index `invoice_cash`.
 const IS_CASH = sql<SqlBool>`"invoice"."paidCash" = 1`;
-// Two offline devices can each cancel the same invoice. The earlier cancellation counts.
-const IS_COUNTED = sql<SqlBool>`("invoice"."cancelsInvoiceId" is null or "invoice"."id" = (
-  select "id" from ${sql.table('invoice')} as "cancellation"
-  where "cancellation"."cancelsInvoiceId" = "invoice"."cancelsInvoiceId"
-  order by "createdAt" nulls last, "id" limit 1))`;
 // SQLite would add the totals in floating point.
 const JOINED_TOTALS = sql<string | null>`group_concat("invoice"."total")`;
 

@@ -1,4 +1,5 @@
 import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
+import { matchSearchTerm, matchWholeWord } from '../../domain/text/searchSql';
 import type { SearchQuery, SearchTerm } from '../../domain/text/searchText';
 import type { DeviceSchema } from '../schema';
 
@@ -9,18 +10,12 @@ const PROPERTY_ID_COLUMNS = { property: 'property.id', contact: 'contact.propert
 
 const { and, or, selectFrom } = expressionBuilder<DeviceSchema>();
 
-// `instr` has no wildcards, unlike LIKE.
-function matchTerm(table: SearchTable, { text, isHouseNumber }: SearchTerm): Condition {
-  const position = sql`instr(${sql.ref(`${table}.searchText`)}, ${text})`;
-  return isHouseNumber
-    ? or([sql<SqlBool>`${position} = 1`, matchWholeWord(table, text)])
-    : sql`${position} > 0`;
+function matchTerm(table: SearchTable, term: SearchTerm): Condition {
+  return matchSearchTerm({ table, positionFunction: 'instr' }, term, 'prefix');
 }
 
-function matchWholeWord(table: SearchTable, word: string): Condition {
-  const column = sql.ref(`${table}.searchText`);
-  // The first condition skips the concatenation for most rows.
-  return sql`(instr(${column}, ${word}) > 0 and instr(' ' || ${column} || ' ', ${` ${word} `}) > 0)`;
+function matchNumber(table: SearchTable, number: string): Condition {
+  return matchWholeWord({ table, positionFunction: 'instr' }, number);
 }
 
 export function matchAllTerms(table: SearchTable, { terms }: SearchQuery): Condition {
@@ -66,9 +61,7 @@ export function filterCandidates(table: SearchTable, { terms }: SearchQuery): Co
 
 /** Highest for an exact house or customer number, then for a street that starts with a term. */
 export function rankProperty({ terms, numbers }: SearchQuery): Expression<number> {
-  const exactCount = countTrueConditions(
-    numbers.map((number) => matchWholeWord('property', number)),
-  );
+  const exactCount = countTrueConditions(numbers.map((number) => matchNumber('property', number)));
   const isStreetStart = or(
     terms.map(({ text }) => sql<SqlBool>`instr(${sql.ref('property.sortKey')}, ${text}) = 1`),
   );
@@ -78,7 +71,7 @@ export function rankProperty({ terms, numbers }: SearchQuery): Expression<number
 /** Highest for an exact house or customer number, of the contact or of its property. */
 export function rankContact({ numbers }: SearchQuery): Expression<number> {
   return countTrueConditions(
-    numbers.map((number) => matchEitherTable('contact', (side) => matchWholeWord(side, number))),
+    numbers.map((number) => matchEitherTable('contact', (side) => matchNumber(side, number))),
   );
 }
 

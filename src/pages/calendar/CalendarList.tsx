@@ -22,6 +22,7 @@ import { useSession } from '../../hooks/useSession';
 import { SetupCard } from '../district/SetupCard';
 import { SyncBanner } from '../sync/SyncBanner';
 import { DayProgress } from '../visits/DayProgress';
+import type { Stop } from '../visits/useNextStop';
 import { AppointmentCard } from './AppointmentCard';
 import { CalendarEmptyState } from './CalendarEmptyState';
 import {
@@ -43,7 +44,7 @@ interface CalendarListProps {
   today: string;
   selectedEntryId: string | undefined;
   onChangeDate(date: string): void;
-  onOpenEntry(entry: CalendarEntry): void;
+  onOpenStop(stop: Stop): void;
 }
 
 export const CalendarList = memo(function CalendarList({
@@ -51,8 +52,12 @@ export const CalendarList = memo(function CalendarList({
   today,
   selectedEntryId,
   onChangeDate,
-  onOpenEntry,
+  onOpenStop,
 }: CalendarListProps): ReactElement {
+  const openEntry = useCallback(
+    ({ id: appointmentId, propertyId }: CalendarEntry) => onOpenStop({ propertyId, appointmentId }),
+    [onOpenStop],
+  );
   const { t } = useTranslation('calendar');
   const navigation = useNavigation();
   const { user } = useSession();
@@ -90,7 +95,7 @@ export const CalendarList = memo(function CalendarList({
             entry={row.entry}
             isSelected={row.key === selectedEntryId}
             isUserShown={userId === null}
-            onOpen={onOpenEntry}
+            onOpen={openEntry}
           />
         );
       case 'heading':
@@ -109,11 +114,7 @@ export const CalendarList = memo(function CalendarList({
       case 'street':
         return (
           <CardSegment isLast={row.isLastOfDay}>
-            <StreetTiles
-              group={row.group}
-              isUserShown={userId === null}
-              onOpenEntry={onOpenEntry}
-            />
+            <StreetTiles group={row.group} isUserShown={userId === null} onOpenEntry={openEntry} />
           </CardSegment>
         );
     }
@@ -163,7 +164,7 @@ export const CalendarList = memo(function CalendarList({
               onSelect={onChangeDate}
             />
           )}
-          {date === today && <DayProgress entries={dayEntries} onOpenEntry={onOpenEntry} />}
+          {date === today && <DayProgress entries={dayEntries} onOpenEntry={openEntry} />}
         </>
       }
       listFooter={<DayActions date={date} userId={userId} entries={dayEntries} />}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { SplitView, useSplitSelection } from '../../components';
-import type { CalendarEntry } from '../../domain/calendar/calendarEntry';
+import { useEffect, useState, type ReactElement } from 'react';
+import { SplitView } from '../../components';
 import { useToday } from '../../hooks/useToday';
 import { PropertyDetail } from '../property/PropertyDetail';
 import type { Stop } from '../visits/useNextStop';
@@ -21,35 +20,26 @@ export function CalendarScreen({
   const navigation = useNavigation();
   const today = useToday();
   const [date, setDate] = useState(today);
-  const openScreen = useCallback(
-    (stop: Stop) => navigation.navigate('Property', stop),
-    [navigation],
-  );
-  const { selection, visibleSelection, setSelection, openItem } = useSplitSelection(openScreen);
 
   useEffect(() => setDate(today), [today]);
   useEffect(() => {
     if (params?.date) setDate(params.date);
-    if (params?.stop) setSelection(params.stop);
-  }, [params, setSelection]);
-
-  const openEntry = useCallback(
-    ({ id: appointmentId, propertyId }: CalendarEntry) => openItem({ propertyId, appointmentId }),
-    [openItem],
-  );
+  }, [params]);
 
   return (
     <SplitView
-      list={
+      requestedItem={params?.stop}
+      openScreen={(stop: Stop) => navigation.navigate('Property', stop)}
+      renderList={(selection, openItem) => (
         <CalendarList
           date={date}
           today={today}
-          selectedEntryId={visibleSelection?.appointmentId}
+          selectedEntryId={selection?.appointmentId}
           onChangeDate={setDate}
-          onOpenEntry={openEntry}
+          onOpenStop={openItem}
         />
-      }
-      detail={selection && <PropertyDetail key={selection.appointmentId} {...selection} />}
+      )}
+      renderDetail={(selection) => <PropertyDetail key={selection.appointmentId} {...selection} />}
     />
   );
 }

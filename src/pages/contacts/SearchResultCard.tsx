@@ -3,6 +3,7 @@ import Home from 'iconsax-react-nativejs/dist/cjs/Home';
 import User from 'iconsax-react-nativejs/dist/cjs/User';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { IconButton, InfoIcon, ListCard } from '../../components';
 import type { SearchResult } from '../../database/queries/propertySearch';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
@@ -71,7 +72,10 @@ export const SearchResultCard = memo(function SearchResultCard({
     <ListCard
       {...summary}
       isSelected={isSelected}
-      onPress={() => onOpen({ propertyId, contactId })}
+      onPress={() => {
+        Keyboard.dismiss();
+        onOpen({ propertyId, contactId });
+      }}
       trailing={
         <IconButton
           icon={InfoIcon}

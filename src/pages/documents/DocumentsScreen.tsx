@@ -14,7 +14,6 @@ import {
   SplitView,
   Stack,
   usePaging,
-  useSplitSelection,
 } from '../../components';
 import {
   DOCUMENT_FILTERS,
@@ -40,9 +39,6 @@ export function DocumentsScreen(): ReactElement {
   const [pickPdf, isAttaching] = useAttachPdf(null);
   const [text, setText] = useState('');
   const [filter, setFilter] = useState<DocumentFilter>('all');
-  const { selection, visibleSelection, setSelection, openItem } = useSplitSelection(
-    (reference: DocumentReference) => navigation.navigate('DocumentViewer', reference),
-  );
 
   const searchKey = `${filter}:${text}`;
   const { limit, loadMore } = usePaging(searchKey);
@@ -52,7 +48,7 @@ export function DocumentsScreen(): ReactElement {
   };
   const rows = useRetainedLocalQuery(searchDocuments, { filter, text, kindLabels, limit });
 
-  function selectRow(row: DocumentRow): void {
+  function selectRow(row: DocumentRow, openItem: (reference: DocumentReference) => void): void {
     if (isDraft(row)) openDocument(row);
     else openItem({ entity: row.entity, recordId: row.record.id });
   }
@@ -85,7 +81,10 @@ export function DocumentsScreen(): ReactElement {
 
   return (
     <SplitView
-      list={
+      openScreen={(reference: DocumentReference) =>
+        navigation.navigate('DocumentViewer', reference)
+      }
+      renderList={(selection, openItem) => (
         <ListScreen
           title={t('title')}
           actions={
@@ -133,24 +132,18 @@ export function DocumentsScreen(): ReactElement {
           renderItem={(row) => (
             <DocumentCard
               row={row}
-              isSelected={row.record.id === visibleSelection?.recordId}
-              onPress={() => selectRow(row)}
+              isSelected={row.record.id === selection?.recordId}
+              onPress={() => selectRow(row, openItem)}
             />
           )}
           onEndReached={() => loadMore(rows?.length)}
           scrollResetKey={searchKey}
           empty={emptyState}
         />
-      }
-      detail={
-        selection && (
-          <DocumentViewer
-            key={selection.recordId}
-            reference={selection}
-            onDeleted={() => setSelection(null)}
-          />
-        )
-      }
+      )}
+      renderDetail={(selection, closeDetail) => (
+        <DocumentViewer key={selection.recordId} reference={selection} onDeleted={closeDetail} />
+      )}
     />
   );
 }

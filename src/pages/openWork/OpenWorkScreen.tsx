@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, SplitView, useSplitSelection } from '../../components';
+import { Screen, SplitView } from '../../components';
 import { getAppointmentId, type WorkItem, type WorkKind } from '../../domain/openWork/openWork';
 import { PropertyDetail } from '../property/PropertyDetail';
 import type { PropertyTab } from '../property/PropertyTabs';
@@ -20,37 +20,32 @@ export function OpenWorkScreen(): ReactElement {
   const { t } = useTranslation('openWork');
   const navigation = useNavigation();
   const filterProps = useWorkFilter();
-  const openScreen = useCallback(
-    (item: WorkItem) =>
-      navigation.navigate('Property', {
-        propertyId: item.propertyId,
-        appointmentId: getAppointmentId(item),
-        tab: PROPERTY_TABS[item.kind],
-      }),
-    [navigation],
-  );
-  const { selection, visibleSelection, setSelection, openItem } = useSplitSelection(openScreen);
 
   return (
     <SplitView
-      list={
+      openScreen={(item: WorkItem) =>
+        navigation.navigate('Property', {
+          propertyId: item.propertyId,
+          appointmentId: getAppointmentId(item),
+          tab: PROPERTY_TABS[item.kind],
+        })
+      }
+      renderList={(selection, openItem) =>
         filterProps ? (
-          <WorkList {...filterProps} selectedKey={visibleSelection?.key} onOpen={openItem} />
+          <WorkList {...filterProps} selectedKey={selection?.key} onOpen={openItem} />
         ) : (
           <Screen title={t('title')} isLoading />
         )
       }
-      detail={
-        selection && (
-          <PropertyDetail
-            key={selection.key}
-            propertyId={selection.propertyId}
-            appointmentId={getAppointmentId(selection)}
-            initialTab={PROPERTY_TABS[selection.kind]}
-            onDeleted={() => setSelection(null)}
-          />
-        )
-      }
+      renderDetail={(selection, closeDetail) => (
+        <PropertyDetail
+          key={selection.key}
+          propertyId={selection.propertyId}
+          appointmentId={getAppointmentId(selection)}
+          initialTab={PROPERTY_TABS[selection.kind]}
+          onDeleted={closeDetail}
+        />
+      )}
     />
   );
 }

@@ -5,8 +5,8 @@ import { toLocalDate } from '../../domain/dates/calendarDate';
 import { listCoveredInstallations } from '../../domain/dueWork/dueInstallations';
 import { RECURRING_TASKS } from '../../domain/dueWork/dueWorkFields';
 import type { EntityInput, EntityRecord, EntityValues } from '../../domain/entities/registry';
-import { getClosingStatus } from '../../domain/entities/visit';
 import { AppError } from '../../domain/errors/appError';
+import { closeVisit } from '../../domain/visits/closeVisit';
 import { buildFollowUp, type FollowUpTime } from '../../domain/visits/followUp';
 import { coversUnit } from '../../domain/visits/visitHistory';
 import { createAppointments } from '../calendar/appointments';
@@ -51,17 +51,11 @@ export async function finishVisit(
     finishedAt: timestamp,
     replacedDates,
   });
-  await saveDoneDates(
-    writer,
-    replacedDates.map((entry) => ({ ...entry, doneOn: date })),
-  );
+  await closeVisit(visit, {
+    findValues: (entity, id) => findRecord(writer.db, entity, id),
+    updateRecord: writer.updateRecord,
+  });
   if (hadAccess) await recordMissingDefects(transaction, propertyId, date);
-  // The office may have deleted the appointment while the sweep was in the house.
-  if (await findRecord(writer.db, 'appointment', appointment.id)) {
-    await writer.updateRecord('appointment', appointment.id, {
-      status: getClosingStatus(result.outcome),
-    });
-  }
   if (followUp) {
     const unitIds = (await listPropertyRecords(writer.db, 'unit', propertyId)).map(({ id }) => id);
     await createAppointments(writer, [

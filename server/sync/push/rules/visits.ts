@@ -1,6 +1,5 @@
-import { toLocalDate } from '../../../../src/domain/dates/calendarDate';
 import type { EntityValues } from '../../../../src/domain/entities/registry';
-import { getClosingStatus } from '../../../../src/domain/entities/visit';
+import { closeVisit } from '../../../../src/domain/visits/closeVisit';
 import { canReadRecord, isFormerAssignee } from '../../access';
 import { updateValues } from '../../write/mutations';
 import { isDeleted, type RecordState } from '../../write/recordState';
@@ -15,40 +14,34 @@ export async function applyVisit(push: PushContext, state: RecordState): Promise
   );
   if (isReverted) return;
   const visit = state.values as Visit;
-  await closeAppointment(push, visit);
-  if (!canReadRecord(push.principal, state)) await saveDoneDates(push, visit);
+  const { unit } = push;
+  await closeVisit(visit, {
+    async findValues(entity, id) {
+      const target = await unit.cache.findState(entity, id);
+      if (!target || isDeleted(target) || target.values.propertyId !== visit.propertyId)
+        return null;
+      const mayChange =
+        entity === 'appointment'
+          ? await mayCloseAppointment(push, visit, target)
+          : !canReadRecord(push.principal, state);
+      return mayChange ? target.values : null;
+    },
+    updateRecord: async (entity, id, changes) =>
+      updateValues(unit, await unit.cache.getState(entity, id), changes),
+  });
 }
 
-async function closeAppointment(push: PushContext, visit: Visit): Promise<void> {
-  const { unit, principal } = push;
-  const state = await findVisitedState(push, visit, 'appointment', visit.appointmentId);
-  if (!state) return;
+async function mayCloseAppointment(
+  { unit, principal }: PushContext,
+  visit: Visit,
+  state: RecordState,
+): Promise<boolean> {
   const { status, start } = state.values as EntityValues<'appointment'>;
   // After no access, an appointment that was moved to a later time is still to be kept.
-  if (visit.outcome === 'noAccess' && (status !== 'planned' || start > visit.finishedAt)) return;
-  const isPermitted =
+  if (visit.outcome === 'noAccess' && (status !== 'planned' || start > visit.finishedAt))
+    return false;
+  return (
     canReadRecord(principal, state) ||
-    (await isFormerAssignee(unit.db, principal.userId, state.recordId, 'appointment'));
-  if (isPermitted) await updateValues(unit, state, { status: getClosingStatus(visit.outcome) });
-}
-
-async function saveDoneDates(push: PushContext, visit: Visit): Promise<void> {
-  const date = toLocalDate(visit.finishedAt);
-  for (const { installationId, task } of visit.replacedDates) {
-    const state = await findVisitedState(push, visit, 'installation', installationId);
-    if (!state) continue;
-    const doneOn = (state.values as EntityValues<'installation'>)[`${task}DoneOn`];
-    if (!doneOn || doneOn < date) await updateValues(push.unit, state, { [`${task}DoneOn`]: date });
-  }
-}
-
-/** Null unless the record exists and lies in the property of `visit`. */
-async function findVisitedState(
-  { unit }: PushContext,
-  visit: Visit,
-  entity: 'appointment' | 'installation',
-  recordId: string | null,
-): Promise<RecordState | null> {
-  const state = recordId ? await unit.cache.findState(entity, recordId) : null;
-  return state && !isDeleted(state) && state.values.propertyId === visit.propertyId ? state : null;
+    isFormerAssignee(unit.db, principal.userId, state.recordId, 'appointment')
+  );
 }

@@ -4,15 +4,7 @@ import UserAdd from 'iconsax-react-nativejs/dist/cjs/UserAdd';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestMembers } from '../../../api/teamApi';
-import {
-  Button,
-  EmptyState,
-  Screen,
-  ServerData,
-  SplitView,
-  Stack,
-  useSplitSelection,
-} from '../../../components';
+import { Button, EmptyState, Screen, ServerData, SplitView, Stack } from '../../../components';
 import { useServerQuery } from '../../../hooks/useServerQuery';
 import { MemberCard } from './MemberCard';
 import { MemberDetail } from './MemberDetail';
@@ -21,11 +13,11 @@ export function TeamScreen(): ReactElement {
   const { t } = useTranslation(['district', 'settings']);
   const navigation = useNavigation();
   const membersQuery = useServerQuery(requestMembers);
-  const { selection, visibleSelection, openItem } = useSplitSelection((userId: string) =>
-    navigation.navigate('TeamMember', { userId }),
-  );
 
-  const list = (
+  const renderList = (
+    selection: string | null,
+    openItem: (userId: string) => void,
+  ): ReactElement => (
     <Screen
       title={t('settings:team')}
       subtitle={t('team.subtitle')}
@@ -45,7 +37,7 @@ export function TeamScreen(): ReactElement {
               <MemberCard
                 key={member.id}
                 member={member}
-                isSelected={member.id === visibleSelection}
+                isSelected={member.id === selection}
                 onPress={() => openItem(member.id)}
               />
             ))}
@@ -63,8 +55,9 @@ export function TeamScreen(): ReactElement {
   );
   return (
     <SplitView
-      list={list}
-      detail={selection && <MemberDetail key={selection} userId={selection} />}
+      openScreen={(userId: string) => navigation.navigate('TeamMember', { userId })}
+      renderList={renderList}
+      renderDetail={(selection) => <MemberDetail key={selection} userId={selection} />}
     />
   );
 }

@@ -1,0 +1,39 @@
+import { sql, type Migration } from 'kysely';
+import { accountsMigration } from '../auth/migration';
+import { revocationMigration } from '../auth/revocationLog';
+import { calendarFeedMigration } from '../calendarFeed/migration';
+import { exportsMigration } from '../exports/migration';
+import { importMigration } from '../import/migration';
+import { mailMigration } from '../mail/migration';
+import { officeMigration } from '../office/migration';
+import { pushMigration } from '../push/migration';
+import { RECORD_TABLES_SQL } from './0001-records';
+import { SYNC_TABLES_SQL } from './0003-sync';
+import { LOST_DELETIONS_SQL } from './0020-lost-deletions';
+import { CERTIFICATE_VERDICT_SQL } from './0021-certificate-verdict';
+import { INVOICE_DATES_SQL } from './0023-invoice-dates';
+
+/** Append only. They run in the order of their names. */
+export const MIGRATIONS: Record<string, Migration> = {
+  '0001-records': createMigration(RECORD_TABLES_SQL),
+  '0002-accounts': accountsMigration,
+  '0003-push': pushMigration,
+  '0003-sync': createMigration(SYNC_TABLES_SQL),
+  '0004-mail': mailMigration,
+  '0010-import': importMigration,
+  '0011-office': officeMigration,
+  '0012-calendar-feed': calendarFeedMigration,
+  '0013-exports': exportsMigration,
+  '0020-lost-deletions': createMigration(LOST_DELETIONS_SQL),
+  '0021-certificate-verdict': createMigration(CERTIFICATE_VERDICT_SQL),
+  '0022-revocations': revocationMigration,
+  '0023-invoice-dates': createMigration(INVOICE_DATES_SQL),
+};
+
+function createMigration(statements: string): Migration {
+  return {
+    async up(db) {
+      await sql.raw(statements).execute(db);
+    },
+  };
+}

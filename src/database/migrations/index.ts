@@ -1,0 +1,17 @@
+import { RECORD_TABLES_SQL } from './0001-records';
+import { SYNC_TABLES_SQL } from './0002-sync';
+import { DELETED_IDS_SQL } from './0003-deleted-ids';
+import { CERTIFICATE_VERDICT_SQL } from './0004-certificate-verdict';
+import { BACKGROUND_INDEXES_SQL } from './0005-background-indexes';
+import { CASH_INDEX_SQL } from './0006-cash-index';
+
+// Append only: `user_version` counts the migrations that a database has run. During a first sync,
+// the record tables' indexes are rows of `deferredIndex`, so dropping one must handle both states.
+export const MIGRATIONS = [
+  RECORD_TABLES_SQL,
+  SYNC_TABLES_SQL,
+  DELETED_IDS_SQL,
+  CERTIFICATE_VERDICT_SQL,
+  BACKGROUND_INDEXES_SQL,
+  CASH_INDEX_SQL,
+];
