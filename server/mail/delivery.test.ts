@@ -5,10 +5,10 @@ import { resolveLimits } from '../../src/domain/measurement/resolveLimits';
 import { startDocumentTasks } from '../../src/services/documents/documentTasks';
 import { createSignature, writeDocuments } from '../../src/services/documents/documentTransaction';
 import { renderPendingPdfs } from '../../src/services/documents/pdfRendering';
+import { storeReport } from '../../src/services/documents/storeReport';
 import { issueInvoice } from '../../src/services/invoices/issueInvoice';
 import { canServerSendMail } from '../../src/services/mail/mailServerStatus';
 import { queueDocumentEmail } from '../../src/services/mail/queueEmail';
-import { storeReport } from '../../src/services/reports/storeReport';
 import {
   addCustomer,
   FIRM,

@@ -1,6 +1,6 @@
 import type { Browser } from '@playwright/test';
 import { renderPdf } from '../../dev/services/printService';
-import { createReport } from '../../src/services/reports/storeReport';
+import { createReport } from '../../src/services/documents/storeReport';
 import { addDetectorBlock, createDocumentFixture } from '../support/documentFixture';
 import { expect, readPdf, test } from './support';
 

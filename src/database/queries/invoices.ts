@@ -1,9 +1,9 @@
-import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import type { AccountUser } from '../../domain/account/account';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { IS_COUNTED } from '../../domain/invoices/countedInvoices';
 import { sumAmounts } from '../../domain/invoices/invoiceTotals';
-import type { Database, DeviceSchema } from '../schema';
+import type { Database } from '../schema';
 
 interface AmountSummary {
   invoiceCount: number;
@@ -19,6 +19,11 @@ interface CashDay {
 const CASH_DATE = sql<string>`"invoice"."issuedOn"`;
 // The literal matches the condition of the index `invoice_cash`.
 const IS_CASH = sql<SqlBool>`"invoice"."paidCash" = 1`;
+const IS_IN_FORCE = sql<SqlBool>`"invoice"."status" != 'draft'
+  and "invoice"."cancelsInvoiceId" is null
+  and "invoice"."id" not in (
+    select "cancelsInvoiceId" from ${sql.table('invoice')} where "cancelsInvoiceId" is not null)`;
+export const IS_UNPAID = sql<SqlBool>`"invoice"."paidOn" is null and "invoice"."paidCash" = 0 and ${IS_IN_FORCE}`;
 // SQLite would add the totals in floating point.
 const JOINED_TOTALS = sql<string | null>`group_concat("invoice"."total")`;
 
@@ -62,26 +67,13 @@ export async function findHighestSequence(db: Database, seriesPrefix: string): P
   return sequence ?? 0;
 }
 
-export function buildCancelledCondition(
-  builder: ExpressionBuilder<DeviceSchema, 'invoice'>,
-): Expression<SqlBool> {
-  const cancelledIds = builder
-    .selectFrom('invoice as cancellation')
-    .select('cancellation.cancelsInvoiceId')
-    .where('cancellation.cancelsInvoiceId', 'is not', null);
-  return builder('invoice.id', 'in', cancelledIds);
-}
-
-export function buildUnpaidCondition(
-  builder: ExpressionBuilder<DeviceSchema, 'invoice'>,
-): Expression<SqlBool> {
-  return builder.and([
-    builder('invoice.paidOn', 'is', null),
-    builder('invoice.paidCash', '=', false),
-    builder('invoice.status', '!=', 'draft'),
-    builder('invoice.cancelsInvoiceId', 'is', null),
-    builder.not(buildCancelledCondition(builder)),
-  ]);
+export async function filterCancelledIds(db: Database, invoiceIds: string[]): Promise<string[]> {
+  const cancellations = await db
+    .selectFrom('invoice')
+    .select('cancelsInvoiceId')
+    .where('cancelsInvoiceId', 'in', invoiceIds)
+    .execute();
+  return cancellations.flatMap(({ cancelsInvoiceId }) => cancelsInvoiceId ?? []);
 }
 
 /** The issued invoice of an appointment, unless it was cancelled. */
@@ -96,9 +88,7 @@ export async function findAppointmentInvoice(
     .selectAll()
     .where('propertyId', '=', propertyId)
     .where('appointmentId', '=', appointmentId)
-    .where('status', '!=', 'draft')
-    .where('cancelsInvoiceId', 'is', null)
-    .where((builder) => builder.not(buildCancelledCondition(builder)))
+    .where(IS_IN_FORCE)
     .executeTakeFirst();
   return invoice ?? null;
 }
@@ -107,7 +97,7 @@ export async function summarizeUnpaid(db: Database): Promise<AmountSummary> {
   const { totals } = await db
     .selectFrom('invoice')
     .select(JOINED_TOTALS.as('totals'))
-    .where(buildUnpaidCondition)
+    .where(IS_UNPAID)
     .executeTakeFirstOrThrow();
   return summarizeTotals(totals);
 }

@@ -2,7 +2,7 @@ import * as yup from 'yup';
 import { formatCityLine, formatStreetLine } from '../addresses/addressFormat';
 import { isGermany } from '../addresses/country';
 import type { ContactRole } from '../entities/contact';
-import type { EntityValues } from '../entities/registry';
+import type { EntityRecord, EntityValues } from '../entities/registry';
 import { textSchema } from '../entities/schemas';
 import { AppError } from '../errors/appError';
 
@@ -121,4 +121,14 @@ export function assertRecipientComplete(recipient: Recipient | null): void {
   if (!isRecipientComplete(recipient)) {
     throw new AppError('recipientIncomplete', 'recipient needs name, street, postcode and city');
   }
+}
+
+/** The contact whom `recipient` names, or the billing contact if there is no `recipient`. */
+export function findNamedContact(
+  contacts: EntityRecord<'contact'>[],
+  recipient: { name: string } | null,
+): EntityRecord<'contact'> | undefined {
+  const billingContact = findBillingContact(contacts);
+  if (!recipient) return billingContact;
+  return [billingContact, ...contacts].find((contact) => contact?.name === recipient.name);
 }

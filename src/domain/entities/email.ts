@@ -6,7 +6,7 @@ import { uuidSchema } from './schemas';
 
 const EMAIL_STATUSES = ['queued', 'sent', 'failed'] as const;
 const EMAIL_CHANNELS = ['server', 'mailApp'] as const;
-const ATTACHABLE_ENTITIES = ['invoice', 'formDoc', 'document'] as const;
+export const ATTACHABLE_ENTITIES = ['invoice', 'formDoc', 'document'] as const;
 export const MAX_ATTACHMENTS = 20;
 
 export const EMAIL_FAILURE_REASONS = [

@@ -1,7 +1,7 @@
 import { findRecord } from '../../database/queries/records';
 import type { Database } from '../../database/schema';
 import { getLocale, type Locale } from '../../documents/frame/locale';
-import { describeInstallation } from '../../documents/reports/reportHead';
+import { describeInstallation } from '../../documents/frame/reportHead';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import type { EntityName, EntityRecord } from '../../domain/entities/registry';
 import type { UntypedValues } from '../../domain/entities/validation';

@@ -2,12 +2,12 @@ import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
+import { findSweepSignature } from '../../database/queries/sweepSignature';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
-import { refreshCertificate } from '../../services/reports/storeReport';
-import { findSweepSignature } from '../../services/reports/sweepSignature';
+import { refreshCertificate } from '../../services/documents/storeReport';
 import { SweepSignatureModal } from '../firm/SweepSignatureModal';
 
 /** Offers to sign the user's own certificate while the device has no signature of theirs. */

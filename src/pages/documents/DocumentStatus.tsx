@@ -2,12 +2,12 @@ import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Row, Stack, StatusPill } from '../../components';
-import type { DocumentRow } from '../../database/queries/documentList';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { getDeliveryStatus } from '../../domain/mail/delivery';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import type { DocumentRow } from '../../services/documents/documentList';
 import { CertificateSignaturePrompt } from './CertificateSignaturePrompt';
 import { useDocumentSummary } from './useDocumentSummary';
 

@@ -15,12 +15,12 @@ import {
   useActionSheet,
   useBusyAction,
 } from '../../components';
-import { findDocumentRow, type DocumentRow } from '../../database/queries/documentList';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import type { DocumentReference } from '../../domain/entities/email';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
+import { findDocumentRow, type DocumentRow } from '../../services/documents/documentList';
 import { printDocument, shareDocument } from '../../services/documents/pdfFiles';
 import { useHistoryActions } from '../office/useHistoryActions';
 import { DocumentStatus } from './DocumentStatus';

@@ -15,16 +15,12 @@ import {
   Stack,
   usePaging,
 } from '../../components';
-import {
-  DOCUMENT_FILTERS,
-  searchDocuments,
-  type DocumentFilter,
-  type DocumentRow,
-} from '../../database/queries/documentList';
 import { MAX_SEARCH_LENGTH } from '../../database/queries/propertySearch';
+import { DOCUMENT_FILTERS, type DocumentFilter } from '../../documents/documentKind';
 import type { DocumentReference } from '../../domain/entities/email';
 import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
+import { searchDocuments, type DocumentRow } from '../../services/documents/documentList';
 import { DocumentCard } from './DocumentCard';
 import { DocumentViewer } from './DocumentViewer';
 import { InvoiceSummaryCards } from './InvoiceSummaryCards';

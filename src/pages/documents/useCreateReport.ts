@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useBusyAction } from '../../components';
+import type { ReportRequest } from '../../documents/kinds';
 import { useSession } from '../../hooks/useSession';
-import { createReport, type ReportRequest } from '../../services/reports/storeReport';
+import { createReport } from '../../services/documents/storeReport';
 
 /** Makes a report, stores it in the house file and opens it. A failure is shown as a toast. */
 export function useCreateReport(): [

@@ -8,12 +8,12 @@ import ReceiptText from 'iconsax-react-nativejs/dist/cjs/ReceiptText';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import { useTranslation } from 'react-i18next';
 import { useConfirm, useConfirmDeletion, type SheetAction } from '../../components';
-import type { DocumentRow } from '../../database/queries/documentList';
 import { findCancellation } from '../../database/queries/invoices';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
+import type { DocumentRow } from '../../services/documents/documentList';
 import { writeDocuments } from '../../services/documents/documentTransaction';
 import { deleteDocument } from '../../services/documents/manageDocuments';
 import {

@@ -4,10 +4,10 @@ import Paperclip2 from 'iconsax-react-nativejs/dist/cjs/Paperclip2';
 import ReceiptText from 'iconsax-react-nativejs/dist/cjs/ReceiptText';
 import { useTranslation } from 'react-i18next';
 import type { IconComponent, Status } from '../../components';
-import type { DocumentRow } from '../../database/queries/documentList';
 import { getPaymentStatus, type PaymentStatus } from '../../domain/invoices/paymentStatus';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useToday } from '../../hooks/useToday';
+import type { DocumentRow } from '../../services/documents/documentList';
 import type { Tone } from '../../theme';
 
 interface DocumentSummary {

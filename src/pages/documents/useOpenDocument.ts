@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { DocumentEntry } from '../../database/queries/documentList';
+import type { DocumentEntry } from '../../services/documents/documentList';
 
 export function isDraft(entry: DocumentEntry): boolean {
   return entry.entity !== 'document' && entry.record.status === 'draft';

@@ -6,9 +6,9 @@ import Tag from 'iconsax-react-nativejs/dist/cjs/Tag';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection } from '../../components';
+import { findSweepSignature } from '../../database/queries/sweepSignature';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
-import { findSweepSignature } from '../../services/reports/sweepSignature';
 import { SweepSignatureModal } from './SweepSignatureModal';
 
 const MASTER_ROWS = [

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components';
+import { saveSweepSignature } from '../../database/queries/sweepSignature';
 import { useSession } from '../../hooks/useSession';
 import type { SignatureInput } from '../../services/documents/documentTransaction';
-import { saveSweepSignature } from '../../services/reports/sweepSignature';
 import { SignatureModal } from '../signature/SignatureModal';
 
 interface SweepSignatureModalProps {

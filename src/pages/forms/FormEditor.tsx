@@ -3,7 +3,7 @@ import Eye from 'iconsax-react-nativejs/dist/cjs/Eye';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Form, FormSection, FullRow, Screen, useAction, useToast } from '../../components';
-import { buildFormText } from '../../documents/formLetter';
+import { buildFormText } from '../../documents/kinds/form';
 import { assertFirmDetails } from '../../domain/documents/firmDetails';
 import { FORM_TEMPLATES } from '../../domain/forms/formTemplates';
 import { finalizeFormValues } from '../../domain/forms/formValues';

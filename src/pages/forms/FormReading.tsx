@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, Screen, Stack, Text } from '../../components';
-import type { FormText } from '../../documents/formLetter';
+import type { FormText } from '../../documents/kinds/form';
 import type { SignatureInput } from '../../services/documents/documentTransaction';
 import { SignatureModal } from '../signature/SignatureModal';
 

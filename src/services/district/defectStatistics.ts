@@ -1,11 +1,11 @@
 import { listDefectGroups } from '../../database/queries/defectStatistics';
 import { getRecord } from '../../database/queries/records';
+import { buildDefectStatistics } from '../../documents/defectStatistics';
 import { getLocale } from '../../documents/frame/locale';
-import { buildDefectStatistics } from '../../documents/reports/defectStatistics';
 import type { Period } from '../../domain/dates/period';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { writeDocuments, type DocumentSession } from '../documents/documentTransaction';
-import { storeLetter } from '../reports/storeReport';
+import { storeLetter } from '../documents/storeReport';
 
 /** Stores a district document, which every member's device downloads. */
 export function storeDefectStatistics(

@@ -1,8 +1,8 @@
 import type { Unsubscribe } from '../../ports/subscription';
 import { startDeliveryPolling } from '../mail/deliveryPolling';
 import { refreshMailServerStatus } from '../mail/mailServerStatus';
-import { startCertificateRefresh } from '../reports/certificateRefresh';
 import type { Session } from '../session/session';
+import { startCertificateRefresh } from './certificateRefresh';
 import { renderPendingPdfs } from './pdfRendering';
 
 /**

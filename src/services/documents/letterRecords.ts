@@ -2,16 +2,13 @@ import { savePendingHtml } from '../../database/queries/pendingPdfs';
 import { findRecord, getRecord } from '../../database/queries/records';
 import type { Database } from '../../database/schema';
 import type { RecordWriter } from '../../database/store';
-import { buildFormLetter } from '../../documents/formLetter';
+import type { SelfContainedKind } from '../../documents/documentKind';
 import { renderLetter, type Letterhead } from '../../documents/frame/page';
-import { buildInvoiceLetter } from '../../documents/invoiceLetter';
+import { DOCUMENT_KINDS, type SelfContainedEntity } from '../../documents/kinds';
 import { formatAddress } from '../../domain/addresses/addressFormat';
 import type { LetterValues } from '../../domain/documents/letterFields';
 import type { EntityInput, EntityRecord, EntityValues } from '../../domain/entities/registry';
 import type { DocumentTransaction } from './documentTransaction';
-
-/** The entities whose records hold all that their PDF shows. */
-export type LetterEntity = 'invoice' | 'formDoc';
 
 /** The current firm and property, as an invoice or form keeps them. */
 export async function captureLetterValues(
@@ -33,37 +30,30 @@ export async function captureLetterValues(
 export async function renderRecordHtml(
   db: Database,
   currentLetterhead: Letterhead,
-  record: EntityValues<'invoice'> | EntityValues<'formDoc'>,
+  entity: SelfContainedEntity,
+  record: EntityValues<SelfContainedEntity>,
 ): Promise<string> {
   const { issuer, language } = record;
   const letterhead = issuer ? { ...currentLetterhead, issuer, language } : currentLetterhead;
-  const signature = record.signatureId
-    ? await getRecord(db, 'signature', record.signatureId)
-    : null;
-  if ('template' in record)
-    return renderLetter(letterhead, buildFormLetter(letterhead, record, signature));
-
-  const original = record.cancelsInvoiceId
-    ? await getRecord(db, 'invoice', record.cancelsInvoiceId)
-    : null;
+  const kind: SelfContainedKind = DOCUMENT_KINDS[entity];
   return renderLetter(
     letterhead,
-    buildInvoiceLetter(letterhead, { invoice: record, signature, original }),
+    kind.renderContent(letterhead, await kind.loadContent(db, record)),
   );
 }
 
 /** Keeps the HTML of a newly issued record, from which its PDF is rendered after the commit. */
 export async function queueRecordPdf(
   { writer, letterhead }: DocumentTransaction,
-  entity: LetterEntity,
-  record: { id: string } & (EntityValues<'invoice'> | EntityValues<'formDoc'>),
+  entity: SelfContainedEntity,
+  record: { id: string } & EntityValues<SelfContainedEntity>,
 ): Promise<void> {
-  const html = await renderRecordHtml(writer.db, letterhead, record);
+  const html = await renderRecordHtml(writer.db, letterhead, entity, record);
   await savePendingHtml(writer.db, { entity, recordId: record.id }, html);
 }
 
 /** Creates a new record if the draft was never stored, or was deleted on another device. */
-export async function saveDraftRecord<Name extends LetterEntity>(
+export async function saveDraftRecord<Name extends SelfContainedEntity>(
   { writer, user, timestamp }: DocumentTransaction,
   entity: Name,
   draftId: string | undefined,
@@ -78,7 +68,7 @@ export async function saveDraftRecord<Name extends LetterEntity>(
 /** Another device may have issued or deleted the draft meanwhile. */
 export async function deleteDraftIfStored(
   writer: RecordWriter,
-  entity: LetterEntity,
+  entity: SelfContainedEntity,
   draftId: string | undefined,
 ): Promise<void> {
   const draft = await findRecord(writer.db, entity, draftId);

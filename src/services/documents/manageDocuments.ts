@@ -1,7 +1,8 @@
 import { deletePendingHtml } from '../../database/queries/pendingPdfs';
+import type { SelfContainedEntity } from '../../documents/kinds';
 import type { DocumentReference } from '../../domain/entities/email';
 import type { Session } from '../session/session';
-import { deleteDraftIfStored, type LetterEntity } from './letterRecords';
+import { deleteDraftIfStored } from './letterRecords';
 
 /** The store refuses to delete a signed or issued document. */
 export function deleteDocument(
@@ -24,7 +25,7 @@ export async function renameDocument(
 
 export function deleteDraft(
   { store }: Pick<Session, 'store'>,
-  entity: LetterEntity,
+  entity: SelfContainedEntity,
   draftId: string | undefined,
 ): Promise<void> {
   return store.write((writer) => deleteDraftIfStored(writer, entity, draftId));

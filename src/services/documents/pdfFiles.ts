@@ -1,26 +1,10 @@
-import { getRecord } from '../../database/queries/records';
-import type { Database } from '../../database/schema';
-import { buildPdfFileName, getInvoiceTitle } from '../../documents/documentTitle';
-import { getLocale } from '../../documents/frame/locale';
+import { buildPdfFileName } from '../../documents/documentTitle';
+import { getDocumentTitle } from '../../documents/kinds';
 import type { DocumentReference } from '../../domain/entities/email';
 import { MEDIA_TYPES } from '../../domain/files/fileKey';
 import type { Platform } from '../../ports/platform';
 import type { DocumentSession } from './documentTransaction';
 import { ensurePdf, renderPdf } from './pdfRendering';
-
-/** The title that the customer sees, in the document's language. */
-export async function getDocumentTitle(
-  db: Database,
-  { entity, recordId }: DocumentReference,
-): Promise<string> {
-  if (entity === 'document') return (await getRecord(db, entity, recordId)).title;
-  if (entity === 'invoice') {
-    const invoice = await getRecord(db, entity, recordId);
-    return getInvoiceTitle(getLocale(invoice.language).t, invoice);
-  }
-  const form = await getRecord(db, entity, recordId);
-  return getLocale(form.language).t(`forms.titles.${form.template}`);
-}
 
 /** A URI for the viewer and the print dialog. */
 export async function resolvePdfUri(

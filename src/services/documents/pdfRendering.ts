@@ -5,6 +5,7 @@ import {
 } from '../../database/queries/pendingPdfs';
 import { findRecord, getRecord } from '../../database/queries/records';
 import { PAGE_MARGINS } from '../../documents/frame/pageStyles';
+import { isSelfContained } from '../../documents/kinds';
 import type { DocumentReference } from '../../domain/entities/email';
 import { AppError } from '../../domain/errors/appError';
 import type { Printer } from '../../ports/documents';
@@ -70,14 +71,11 @@ async function rebuildHtml(
   { entity, recordId }: DocumentReference,
 ): Promise<string> {
   const { db } = session.store;
-  if (entity === 'document') {
+  if (!isSelfContained(entity)) {
     throw new AppError('pdfNotArrived', `document ${recordId} has no pdfUri`);
   }
-  const record =
-    entity === 'invoice'
-      ? await getRecord(db, 'invoice', recordId)
-      : await getRecord(db, 'formDoc', recordId);
+  const record = await getRecord(db, entity, recordId);
   if (record.status === 'draft')
     throw new Error(`${entity} ${recordId} is a draft and stores no PDF`);
-  return renderRecordHtml(db, await loadLetterhead(session), record);
+  return renderRecordHtml(db, await loadLetterhead(session), entity, record);
 }

@@ -95,5 +95,9 @@ export async function printInvoiceDraft(
     issuedOn: null,
   });
   const title = getLocale(letterhead.language).t('invoice.draft');
-  await printHtml(session.platform, title, await renderRecordHtml(db, letterhead, invoice));
+  await printHtml(
+    session.platform,
+    title,
+    await renderRecordHtml(db, letterhead, 'invoice', invoice),
+  );
 }

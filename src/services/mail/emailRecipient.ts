@@ -1,6 +1,8 @@
 import { getRecord, listPropertyRecords } from '../../database/queries/records';
 import type { Database } from '../../database/schema';
-import { findBillingContact, findOwningContact } from '../../domain/documents/parties';
+import type { DocumentKind } from '../../documents/documentKind';
+import { DOCUMENT_KINDS, isSelfContained } from '../../documents/kinds';
+import { findBillingContact } from '../../domain/documents/parties';
 import type { DocumentReference } from '../../domain/entities/email';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { isBlockOfFlats } from '../../domain/visits/visitHistory';
@@ -20,7 +22,8 @@ export async function findAddressee(
   if (!addressee?.unitId || addressee.isInvoiceRecipient) return addressee ?? null;
 
   // One resident of a block must not be proposed for a report about the neighbours.
-  const hasReport = documents.length === 0 || documents.some(({ entity }) => entity === 'document');
+  const hasReport =
+    documents.length === 0 || documents.some(({ entity }) => !isSelfContained(entity));
   const hasNeighbours =
     contacts.length > 1 || isBlockOfFlats(await listPropertyRecords(db, 'unit', propertyId));
   return hasReport && hasNeighbours ? null : addressee;
@@ -31,19 +34,10 @@ async function selectContact(
   contacts: EntityRecord<'contact'>[],
   documents: readonly DocumentReference[],
 ): Promise<EntityRecord<'contact'> | undefined> {
-  let addressee = findBillingContact(contacts);
-  for (const { entity, recordId } of documents) {
-    if (entity === 'document') {
-      const { reportType } = await getRecord(db, entity, recordId);
-      if (reportType === 'defectNotice') addressee = findOwningContact(contacts);
-      continue;
-    }
-    const { recipient } = await getRecord(db, entity, recordId);
-    if (recipient) {
-      return [addressee, ...contacts].find((contact) => contact?.name === recipient.name);
-    }
-  }
-  return addressee;
+  const decisive = documents.find(({ entity }) => isSelfContained(entity)) ?? documents[0];
+  if (!decisive) return findBillingContact(contacts);
+  const kind: DocumentKind = DOCUMENT_KINDS[decisive.entity];
+  return kind.findAddressee(contacts, await getRecord(db, decisive.entity, decisive.recordId));
 }
 
 export async function saveContactEmail(

@@ -3,12 +3,12 @@ import type { Database } from '../../database/schema';
 import { buildCoverMessage } from '../../documents/coverMessage';
 import { buildPdfFileName } from '../../documents/documentTitle';
 import type { Letterhead } from '../../documents/frame/page';
+import { getDocumentTitle } from '../../documents/kinds';
 import { formatAddress } from '../../domain/addresses/addressFormat';
 import { splitIntoChunks } from '../../domain/collections/splitIntoChunks';
 import { MAX_ATTACHMENTS, type DocumentReference } from '../../domain/entities/email';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
 import type { DocumentTransaction } from '../documents/documentTransaction';
-import { getDocumentTitle } from '../documents/pdfFiles';
 
 type EmailMessage = Pick<
   EntityValues<'email'>,

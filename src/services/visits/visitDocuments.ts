@@ -13,11 +13,11 @@ import {
   type DocumentTransaction,
   type SignatureInput,
 } from '../documents/documentTransaction';
+import { storeReport } from '../documents/storeReport';
 import { issueInvoice } from '../invoices/issueInvoice';
 import { findAddressee } from '../mail/emailRecipient';
 import { canServerSendMail } from '../mail/mailServerStatus';
 import { queueDocumentEmail } from '../mail/queueEmail';
-import { storeReport } from '../reports/storeReport';
 import { finishVisit, type VisitResult } from './finishVisit';
 
 interface VisitDocumentOptions {
@@ -50,7 +50,10 @@ export async function finishVisitWithDocuments(
   const documents: DocumentReference[] = [{ entity: 'document', recordId: report.id }];
   if (issuedInvoice) documents.push({ entity: 'invoice', recordId: issuedInvoice.id });
   for (const { id } of await listDayMeasurements(db, propertyId, transaction.today)) {
-    const certificate = await storeReport(transaction, { type: 'certificate', measurementId: id });
+    const certificate = await storeReport(transaction, {
+      type: 'measurementCertificate',
+      measurementId: id,
+    });
     documents.push({ entity: 'document', recordId: certificate.id });
   }
 

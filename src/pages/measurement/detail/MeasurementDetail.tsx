@@ -14,7 +14,7 @@ import {
   useToast,
 } from '../../../components';
 import type { PropertyFile } from '../../../database/queries/propertyFile';
-import { getCertificateType } from '../../../documents/reports/measurementCertificate';
+import { getCertificateType } from '../../../documents/kinds/measurementCertificate';
 import type { EntityRecord } from '../../../domain/entities/registry';
 import { describeMeasurement } from '../../../domain/measurement/describeMeasurement';
 import { useFormat } from '../../../hooks/useFormat';
@@ -79,7 +79,7 @@ export function MeasurementDetail({ measurement, file }: MeasurementDetailProps)
           icon={DocumentText}
           label={getValueLabel('reportType', getCertificateType(measurement))}
           isBusy={isCreatingReport}
-          onPress={() => createReport({ type: 'certificate', measurementId })}
+          onPress={() => createReport({ type: 'measurementCertificate', measurementId })}
         />
       }
       actions={

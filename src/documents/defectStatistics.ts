@@ -1,23 +1,23 @@
-import { formatPeriod, type Period } from '../../domain/dates/period';
+import { formatPeriod, type Period } from '../domain/dates/period';
 import {
   buildTimeline,
   countDefects,
   DEFECT_STATES,
   type DefectGroup,
   type Timeline,
-} from '../../domain/district/defectStatistics';
-import { DEFECT_AREAS, DEFECT_SEVERITIES, type DefectArea } from '../../domain/entities/defect';
-import { i18n } from '../../i18n/i18n';
+} from '../domain/district/defectStatistics';
+import { DEFECT_AREAS, DEFECT_SEVERITIES, type DefectArea } from '../domain/entities/defect';
+import { i18n } from '../i18n/i18n';
 import {
   renderFacts,
   renderParagraph,
   renderSection,
   renderStatus,
   renderTable,
-} from '../frame/blocks';
-import { html, type Html } from '../frame/html';
-import type { Locale } from '../frame/locale';
-import type { Letter } from '../frame/page';
+} from './frame/blocks';
+import { html, type Html } from './frame/html';
+import type { Locale } from './frame/locale';
+import type { Letter } from './frame/page';
 
 /** Counts alone, because every member of the district receives the document. */
 interface DefectStatistics {

@@ -1,11 +1,18 @@
+import { listPropertyRecords } from '../../database/queries/records';
+import { mapLatestDetectorLogs } from '../../database/queries/reports';
 import { getServiceStart, isAtEndOfLife } from '../../domain/detectors/dueDates';
+import { findBillingContact } from '../../domain/documents/parties';
 import { DETECTOR_CHECKS } from '../../domain/entities/detectorLog';
 import type { EntityValues } from '../../domain/entities/registry';
+import { AppError } from '../../domain/errors/appError';
+import { sortNaturally } from '../../domain/text/naturalOrder';
+import type { ReportKind } from '../documentKind';
 import { renderCallout, renderParagraph, renderStatus, renderTable } from '../frame/blocks';
 import { html, type Content } from '../frame/html';
 import type { Locale } from '../frame/locale';
+import { getLocale } from '../frame/locale';
 import type { Letter } from '../frame/page';
-import { buildReportHead, type ReportSubject } from './reportHead';
+import { buildReportHead, loadSubject, type ReportSubject } from '../frame/reportHead';
 
 interface InspectedDetector {
   detector: EntityValues<'detector'>;
@@ -21,7 +28,31 @@ function getState({ detector, latestLog }: InspectedDetector, date: string): Rep
   return detector.nextDue < date ? 'overdue' : 'fine';
 }
 
-export function buildDetectorReport(
+/** Covers one flat, or the whole property if `unitId` is omitted. */
+export const detectorReportKind: ReportKind<
+  { propertyId: string; unitId?: string },
+  { subject: ReportSubject; entries: InspectedDetector[] }
+> = {
+  async loadContent({ db, user, today }, { propertyId, unitId }) {
+    const subject = await loadSubject(db, propertyId, user.id, today);
+    const detectors = await listPropertyRecords(db, 'detector', propertyId);
+    const latestLogs = await mapLatestDetectorLogs(db, propertyId);
+    const getUnitIndex = (id: string | null): number =>
+      subject.units.findIndex((unit) => unit.id === id);
+    const entries = sortNaturally(detectors, (detector) => detector.room)
+      .filter((detector) => !unitId || detector.unitId === unitId)
+      .sort((first, second) => getUnitIndex(first.unitId) - getUnitIndex(second.unitId))
+      .map((detector) => ({ detector, latestLog: latestLogs.get(detector.id) ?? null }));
+    if (entries.length === 0)
+      throw new AppError('reportEmpty', `property ${propertyId} has no such detectors`);
+    return { fields: { propertyId }, subject, entries };
+  },
+  renderContent: ({ language }, { subject, entries }) =>
+    buildDetectorReport(getLocale(language), subject, entries),
+  findAddressee: findBillingContact,
+};
+
+function buildDetectorReport(
   locale: Locale,
   subject: ReportSubject,
   detectors: readonly InspectedDetector[],

@@ -1,9 +1,13 @@
-import { findContactByRole } from '../../domain/documents/parties';
+import { getRecord } from '../../database/queries/records';
+import { findSweepSignature } from '../../database/queries/sweepSignature';
+import { toLocalDate } from '../../domain/dates/calendarDate';
+import { findBillingContact, findContactByRole } from '../../domain/documents/parties';
 import type { ReportType } from '../../domain/entities/document';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { formatProductName } from '../../domain/installations/productName';
 import { describeMeasurement } from '../../domain/measurement/describeMeasurement';
 import { VERDICT_TONES } from '../../domain/measurement/verdictTones';
+import type { ReportKind } from '../documentKind';
 import {
   renderCallout,
   renderColumns,
@@ -16,8 +20,9 @@ import {
 } from '../frame/blocks';
 import { html, type Content } from '../frame/html';
 import type { Locale } from '../frame/locale';
+import { getLocale } from '../frame/locale';
 import type { Letter } from '../frame/page';
-import { buildReportHead, type ReportSubject } from './reportHead';
+import { buildReportHead, loadSubject, type ReportSubject } from '../frame/reportHead';
 
 interface CertificateData {
   measurement: EntityRecord<'measurement'>;
@@ -28,16 +33,38 @@ interface CertificateData {
 
 type Description = ReturnType<typeof describeMeasurement>;
 
+export const certificateKind: ReportKind<
+  { measurementId: string },
+  CertificateData & { subject: ReportSubject }
+> = {
+  async loadContent({ db, user }, { measurementId }) {
+    const measurement = await getRecord(db, 'measurement', measurementId);
+    const { propertyId, userId, takenAt, installationId, verdict } = measurement;
+    return {
+      fields: {
+        propertyId,
+        reportType: getCertificateType(measurement),
+        sourceId: measurementId,
+        verdict,
+      },
+      subject: await loadSubject(db, propertyId, userId, toLocalDate(takenAt)),
+      measurement,
+      installation: await getRecord(db, 'installation', installationId),
+      // Nobody's signature goes under a colleague's measurement.
+      sweepSignaturePath: userId === user.id ? await findSweepSignature(db) : null,
+    };
+  },
+  renderContent: ({ language }, content) =>
+    buildCertificate(getLocale(language), content.subject, content),
+  findAddressee: findBillingContact,
+};
+
 export function getCertificateType({ type }: EntityRecord<'measurement'>): ReportType {
   return type === 'gasInspection' ? 'gasInspectionReport' : 'measurementCertificate';
 }
 
 /** The certificate of a measurement (after KÜO Anlage 2) or the report of a gas inspection. */
-export function buildCertificate(
-  locale: Locale,
-  subject: ReportSubject,
-  data: CertificateData,
-): Letter {
+function buildCertificate(locale: Locale, subject: ReportSubject, data: CertificateData): Letter {
   const { t, getValueLabel, language, formatDate, formatDateTime } = locale;
   const { measurement, installation, sweepSignaturePath } = data;
   const description = describeMeasurement(measurement, language);

@@ -1,18 +1,21 @@
-import { formatCityLine } from '../domain/addresses/addressFormat';
-import { formatIban } from '../domain/banking/bankIdentifiers';
-import { listAddressLines } from '../domain/documents/parties';
-import type { EntityValues } from '../domain/entities/registry';
-import { FORM_TEMPLATES, type FormField } from '../domain/forms/formTemplates';
+import { sql } from 'kysely';
+import { getRecord } from '../../database/queries/records';
+import { formatCityLine } from '../../domain/addresses/addressFormat';
+import { formatIban } from '../../domain/banking/bankIdentifiers';
+import { findNamedContact, listAddressLines } from '../../domain/documents/parties';
+import type { EntityValues } from '../../domain/entities/registry';
+import { FORM_TEMPLATES, type FormField } from '../../domain/forms/formTemplates';
+import type { SelfContainedKind } from '../documentKind';
 import {
   renderFacts,
   renderParagraph,
   renderSection,
   renderSignature,
   splitAddress,
-} from './frame/blocks';
-import { html } from './frame/html';
-import { getLocale, type Locale } from './frame/locale';
-import type { Letter, Letterhead } from './frame/page';
+} from '../frame/blocks';
+import { html } from '../frame/html';
+import { getLocale, type Locale } from '../frame/locale';
+import type { Letter, Letterhead } from '../frame/page';
 
 type FormDoc = EntityValues<'formDoc'>;
 
@@ -63,7 +66,22 @@ export function buildFormText(
   return { title: t(`forms.titles.${form.template}`), facts, clauses };
 }
 
-export function buildFormLetter(
+export const formKind: SelfContainedKind<
+  'formDoc',
+  { form: FormDoc; signature: EntityValues<'signature'> | null }
+> = {
+  loadContent: async (db, form) => ({
+    form,
+    signature: form.signatureId ? await getRecord(db, 'signature', form.signatureId) : null,
+  }),
+  renderContent: (letterhead, { form, signature }) => buildFormLetter(letterhead, form, signature),
+  getTitle: ({ language, template }) => getLocale(language).t(`forms.titles.${template}`),
+  findAddressee: (contacts, { recipient }) => findNamedContact(contacts, recipient),
+  filters: { all: sql`true`, forms: sql`true`, drafts: sql`"status" = 'draft'` },
+  labelKey: sql.ref('template'),
+};
+
+function buildFormLetter(
   letterhead: Letterhead,
   form: FormDoc,
   signature: EntityValues<'signature'> | null,

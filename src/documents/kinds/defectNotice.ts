@@ -1,6 +1,9 @@
+import { listPropertyRecords } from '../../database/queries/records';
 import { SEVERITY_TONES } from '../../domain/defects/severityTones';
 import { findOwningContact } from '../../domain/documents/parties';
 import type { EntityValues } from '../../domain/entities/registry';
+import { AppError } from '../../domain/errors/appError';
+import type { ReportKind } from '../documentKind';
 import {
   renderCallout,
   renderColumns,
@@ -11,16 +14,48 @@ import {
 } from '../frame/blocks';
 import { html, type Content } from '../frame/html';
 import type { Locale } from '../frame/locale';
+import { getLocale } from '../frame/locale';
 import type { Letter } from '../frame/page';
-import { buildReportHead, describeInstallation, type ReportSubject } from './reportHead';
+import {
+  buildReportHead,
+  describeInstallation,
+  loadSubject,
+  type ReportSubject,
+} from '../frame/reportHead';
 
 interface NotifiedDefect {
   defect: EntityValues<'defect'>;
   photoDataUris: string[];
 }
 
+/** Covers `defectIds`, or all open defects. */
+export const defectNoticeKind: ReportKind<
+  { propertyId: string; defectIds?: readonly string[] },
+  { subject: ReportSubject; entries: NotifiedDefect[] }
+> = {
+  async loadContent({ db, user, today, readPhotoDataUri }, { propertyId, defectIds }) {
+    const defects = (await listPropertyRecords(db, 'defect', propertyId))
+      .filter(({ id, closedOn }) => (defectIds ? defectIds.includes(id) : closedOn === null))
+      .sort((first, second) => first.deadline.localeCompare(second.deadline));
+    if (defects.length === 0)
+      throw new AppError('reportEmpty', `property ${propertyId} has no such defects`);
+
+    const photos = await listPropertyRecords(db, 'photo', propertyId);
+    const readPhotos = (defectId: string): Promise<string[]> =>
+      Promise.all(photos.filter((photo) => photo.defectId === defectId).map(readPhotoDataUri));
+    const entries = await Promise.all(
+      defects.map(async (defect) => ({ defect, photoDataUris: await readPhotos(defect.id) })),
+    );
+    const subject = await loadSubject(db, propertyId, user.id, today);
+    return { fields: { propertyId }, subject, entries };
+  },
+  renderContent: ({ language }, { subject, entries }) =>
+    buildDefectNotice(getLocale(language), subject, entries),
+  findAddressee: findOwningContact,
+};
+
 /** The written notice of SchfHwG § 5, which goes to the owner. */
-export function buildDefectNotice(
+function buildDefectNotice(
   locale: Locale,
   subject: ReportSubject,
   defects: readonly NotifiedDefect[],

@@ -1,11 +1,14 @@
+import { findRecord, getRecord, listPropertyRecords } from '../../database/queries/records';
+import { listUnits } from '../../database/queries/units';
+import type { Database } from '../../database/schema';
 import { formatAddress } from '../../domain/addresses/addressFormat';
 import { buildRecipient, findBillingContact } from '../../domain/documents/parties';
 import type { ReportType } from '../../domain/entities/document';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
 import { formatProductName } from '../../domain/installations/productName';
-import { splitAddress } from '../frame/blocks';
-import type { Locale } from '../frame/locale';
-import type { Letter } from '../frame/page';
+import { splitAddress } from './blocks';
+import type { Locale } from './locale';
+import type { Letter } from './page';
 
 /** The records that every report names. */
 export interface ReportSubject {
@@ -16,6 +19,22 @@ export interface ReportSubject {
   installations: EntityRecord<'installation'>[];
   sweepName: string | null;
   date: string;
+}
+
+export async function loadSubject(
+  db: Database,
+  propertyId: string,
+  userId: string | null,
+  date: string,
+): Promise<ReportSubject> {
+  return {
+    property: await getRecord(db, 'property', propertyId),
+    contacts: await listPropertyRecords(db, 'contact', propertyId),
+    units: await listUnits(db, propertyId),
+    installations: await listPropertyRecords(db, 'installation', propertyId),
+    sweepName: (await findRecord(db, 'user', userId))?.name ?? null,
+    date,
+  };
 }
 
 export function buildReportHead(

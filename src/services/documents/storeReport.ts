@@ -1,39 +1,22 @@
 import { savePendingHtml } from '../../database/queries/pendingPdfs';
 import { listDocuments, listOutdatedCertificates } from '../../database/queries/reports';
-import { getLocale } from '../../documents/frame/locale';
+import type { ReportContext, ReportFields, ReportKind } from '../../documents/documentKind';
+import type { Letterhead } from '../../documents/frame/page';
 import { renderLetter, type Letter } from '../../documents/frame/page';
-import type { FlatProgress } from '../../documents/reports/visitReport';
+import { DOCUMENT_KINDS, type ReportRequest } from '../../documents/kinds';
 import { toLocalDate } from '../../domain/dates/calendarDate';
 import type { EntityInput, EntityRecord } from '../../domain/entities/registry';
+import { readPhotoDataUri } from '../photos/photoFiles';
 import {
   writeDocuments,
   type DocumentSession,
   type DocumentTransaction,
-} from '../documents/documentTransaction';
-import { loadLetterhead } from '../documents/letterhead';
-import { renderPendingPdfs } from '../documents/pdfRendering';
-import {
-  loadCertificate,
-  loadDefectNotice,
-  loadDetectorReport,
-  loadVisitReport,
-  type Report,
-} from './reportContent';
-
-/** Reports made from records alone. A gas inspection's `certificate` is the gas inspection report. */
-export type RecordReportRequest =
-  | { type: 'detectorReport'; propertyId: string; unitId?: string }
-  | { type: 'certificate'; measurementId: string }
-  | { type: 'visitReport'; visitId: string; flats?: readonly FlatProgress[] };
-
-export type ReportRequest =
-  RecordReportRequest | { type: 'defectNotice'; propertyId: string; defectIds?: readonly string[] };
+} from './documentTransaction';
+import { loadLetterhead } from './letterhead';
+import { renderPendingPdfs } from './pdfRendering';
 
 type StoredDocument = EntityRecord<'document'>;
-type DocumentInput = Pick<
-  EntityInput<'document'>,
-  'kind' | 'propertyId' | 'reportType' | 'sourceId' | 'verdict' | 'signatureId'
->;
+type DocumentInput = ReportFields & Pick<EntityInput<'document'>, 'kind'>;
 
 /** Stores `letter` as a document. A signed or unchanged report is stored only once. */
 export async function storeLetter(
@@ -66,9 +49,10 @@ export async function storeLetter(
 /** Stores a report as part of a larger transaction, whose own writes it sees. */
 export async function storeReport(
   transaction: DocumentTransaction,
-  request: RecordReportRequest,
+  request: ReportRequest,
 ): Promise<StoredDocument> {
-  return storeLoadedReport(transaction, await loadReport(transaction, request));
+  const { letter, input } = await loadInTransaction(transaction, request);
+  return storeLetter(transaction, letter, input);
 }
 
 /** Replaces a stored certificate's content, as after the sweep has stored a signature. */
@@ -81,12 +65,16 @@ export async function refreshCertificate(
   await renderPendingPdfs(session);
   await writeDocuments(session, async (transaction) => {
     const { writer } = transaction;
-    const { letter, verdict } = await loadReport(transaction, {
-      type: 'certificate',
+    const { letter, input } = await loadInTransaction(transaction, {
+      type: 'measurementCertificate',
       measurementId,
     });
     const { html, contentHash } = await renderHashedLetter(transaction, letter);
-    await writer.updateRecord('document', documentId, { contentHash, verdict, pdfUri: null });
+    await writer.updateRecord('document', documentId, {
+      contentHash,
+      verdict: input.verdict,
+      pdfUri: null,
+    });
     await savePendingHtml(writer.db, { entity: 'document', recordId: documentId }, html);
   });
 }
@@ -103,26 +91,13 @@ export async function createReport(
   session: DocumentSession,
   request: ReportRequest,
 ): Promise<StoredDocument> {
-  if (request.type !== 'defectNotice') {
-    return writeDocuments(session, (transaction) => storeReport(transaction, request));
-  }
-  const { platform, store, user } = session;
-  const { language } = await loadLetterhead(session);
-  const context = {
-    db: store.db,
-    locale: getLocale(language),
-    user,
-    today: toLocalDate(platform.clock.getNow()),
-  };
-  const report = await loadDefectNotice(context, session, request.propertyId, request.defectIds);
-  return writeDocuments(session, (transaction) => storeLoadedReport(transaction, report));
-}
-
-function storeLoadedReport(
-  transaction: DocumentTransaction,
-  { letter, ...input }: Report,
-): Promise<StoredDocument> {
-  return storeLetter(transaction, letter, { ...input, kind: 'report' });
+  const { letter, input } = await loadReport(await loadLetterhead(session), request, {
+    db: session.store.db,
+    user: session.user,
+    today: toLocalDate(session.platform.clock.getNow()),
+    readPhotoDataUri: (photo) => readPhotoDataUri(session, photo),
+  });
+  return writeDocuments(session, (transaction) => storeLetter(transaction, letter, input));
 }
 
 async function renderHashedLetter(
@@ -133,17 +108,29 @@ async function renderHashedLetter(
   return { html, contentHash: await cryptography.computeSha256(new TextEncoder().encode(html)) };
 }
 
-function loadReport(
+function loadInTransaction(
   { writer, letterhead, user, today }: DocumentTransaction,
-  request: RecordReportRequest,
-): Promise<Report> {
-  const context = { db: writer.db, locale: getLocale(letterhead.language), user, today };
-  switch (request.type) {
-    case 'detectorReport':
-      return loadDetectorReport(context, request.propertyId, request.unitId);
-    case 'certificate':
-      return loadCertificate(context, request.measurementId);
-    case 'visitReport':
-      return loadVisitReport(context, request.visitId, request.flats);
-  }
+  request: ReportRequest,
+): ReturnType<typeof loadReport> {
+  return loadReport(letterhead, request, {
+    db: writer.db,
+    user,
+    today,
+    readPhotoDataUri() {
+      throw new Error(`${request.type} reads photos, so it cannot be stored inside a transaction`);
+    },
+  });
+}
+
+async function loadReport(
+  letterhead: Letterhead,
+  request: ReportRequest,
+  context: ReportContext,
+): Promise<{ letter: Letter; input: DocumentInput }> {
+  const kind: ReportKind = DOCUMENT_KINDS[request.type];
+  const content = await kind.loadContent(context, request);
+  return {
+    letter: kind.renderContent(letterhead, content),
+    input: { kind: 'report', reportType: request.type, ...content.fields },
+  };
 }

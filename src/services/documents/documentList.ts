@@ -1,24 +1,16 @@
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import { filterCancelledIds } from '../../database/queries/invoices';
+import { matchAllTerms } from '../../database/queries/searchConditions';
+import type { Database } from '../../database/schema';
+import { filterLocalFiles } from '../../database/sync/fileQueries';
+import type { DocumentEntity, DocumentFilter } from '../../documents/documentKind';
+import { DOCUMENT_KINDS, isSelfContained } from '../../documents/kinds';
 import type { Address } from '../../domain/addresses/addressFormat';
 import type { DocumentReference } from '../../domain/entities/email';
+import { ATTACHABLE_ENTITIES } from '../../domain/entities/email';
 import type { EntityRecord } from '../../domain/entities/registry';
 import type { FormTemplateName } from '../../domain/forms/formTemplates';
 import { buildSearchText, parseSearchQuery } from '../../domain/text/searchText';
-import type { Database } from '../schema';
-import { filterLocalFiles } from '../sync/fileQueries';
-import { buildCancelledCondition, buildUnpaidCondition } from './invoices';
-import { matchAllTerms } from './searchConditions';
-
-export const DOCUMENT_FILTERS = [
-  'all',
-  'invoices',
-  'unpaid',
-  'forms',
-  'reports',
-  'drafts',
-  'district',
-] as const;
-export type DocumentFilter = (typeof DOCUMENT_FILTERS)[number];
 
 export interface DocumentSearch {
   filter: DocumentFilter;
@@ -29,32 +21,19 @@ export interface DocumentSearch {
   kindLabels?: Record<'invoice' | 'cancellation' | FormTemplateName, string>;
 }
 
-export type DocumentEntry =
-  | { entity: 'invoice'; record: EntityRecord<'invoice'>; isCancelled: boolean }
-  | { entity: 'formDoc'; record: EntityRecord<'formDoc'> }
-  | { entity: 'document'; record: EntityRecord<'document'> };
+export type DocumentEntry = {
+  [Entity in DocumentEntity]: { entity: Entity; record: EntityRecord<Entity> };
+}[DocumentEntity];
 
 export type DocumentRow = DocumentEntry & {
   address: Address | null;
+  isCancelled: boolean;
   latestEmail: EntityRecord<'email'> | null;
   /** Null for a draft, and for an invoice or form whose PDF this device can render itself. */
   isOnDevice: boolean | null;
 };
 
-type DocumentTable = DocumentReference['entity'];
 type Criteria = DocumentSearch & { recordId?: string };
-
-const TABLES_BY_FILTER: Record<DocumentFilter, DocumentTable[]> = {
-  all: ['invoice', 'formDoc', 'document'],
-  invoices: ['invoice'],
-  unpaid: ['invoice'],
-  forms: ['formDoc'],
-  reports: ['document'],
-  drafts: ['invoice', 'formDoc'],
-  district: ['document'],
-};
-
-const QUERIES = { invoice: listInvoices, formDoc: listForms, document: listStoredDocuments };
 
 export function getListedAt({ record }: DocumentEntry): string {
   return record.createdAt ?? record.updatedAt;
@@ -66,7 +45,7 @@ export async function searchDocuments(
   search: DocumentSearch,
 ): Promise<DocumentRow[]> {
   const entriesByTable = await Promise.all(
-    TABLES_BY_FILTER[search.filter].map((table) => QUERIES[table](db, search)),
+    ATTACHABLE_ENTITIES.map((entity) => listEntries(db, entity, search)),
   );
   const entries = entriesByTable
     .flat()
@@ -80,94 +59,61 @@ export async function findDocumentRow(
 ): Promise<DocumentRow | null> {
   const [row] = await addDetails(
     db,
-    await QUERIES[entity](db, { filter: 'all', limit: 1, recordId }),
+    await listEntries(db, entity, { filter: 'all', limit: 1, recordId }),
   );
   return row ?? null;
 }
 
-async function listInvoices(db: Database, criteria: Criteria): Promise<DocumentEntry[]> {
-  const kind = sql<string>`iif("cancelsInvoiceId" is null, 'invoice', 'cancellation')`;
-  const rows = await db
-    .selectFrom('invoice')
-    .selectAll()
-    .select((builder) => sql<number>`${buildCancelledCondition(builder)}`.as('isCancelled'))
-    .where(buildCondition('invoice', criteria, kind))
-    .$if(criteria.filter === 'unpaid', (query) => query.where(buildUnpaidCondition))
-    .$if(criteria.filter === 'drafts', (query) =>
-      query.where('paidOn', 'is', null).where('status', '=', 'draft'),
-    )
-    .orderBy(buildListedAt('invoice'), 'desc')
-    .limit(criteria.limit)
-    .execute();
-  return rows.map(({ isCancelled, ...record }) => ({
-    entity: 'invoice',
-    record,
-    isCancelled: Boolean(isCancelled),
-  }));
-}
-
-async function listForms(db: Database, criteria: Criteria): Promise<DocumentEntry[]> {
+async function listEntries(
+  db: Database,
+  entity: DocumentEntity,
+  criteria: Criteria,
+): Promise<DocumentEntry[]> {
+  const filterCondition = DOCUMENT_KINDS[entity].filters[criteria.filter];
+  if (!filterCondition) return [];
   const records = await db
-    .selectFrom('formDoc')
+    .selectFrom(entity)
     .selectAll()
-    .where(buildCondition('formDoc', criteria, sql.ref('template')))
-    .$if(criteria.filter === 'drafts', (query) => query.where('status', '=', 'draft'))
-    .orderBy(buildListedAt('formDoc'), 'desc')
+    .where(filterCondition)
+    .where(buildCondition(entity, criteria))
+    .orderBy(buildListedAt(entity), 'desc')
     .limit(criteria.limit)
     .execute();
-  return records.map((record) => ({ entity: 'formDoc', record }));
-}
-
-async function listStoredDocuments(db: Database, criteria: Criteria): Promise<DocumentEntry[]> {
-  const records = await db
-    .selectFrom('document')
-    .selectAll()
-    .where(buildCondition('document', criteria))
-    .$if(criteria.filter === 'reports', (query) => query.where('kind', '=', 'report'))
-    .$if(criteria.filter === 'district', (query) => query.where('propertyId', 'is', null))
-    .orderBy(buildListedAt('document'), 'desc')
-    .limit(criteria.limit)
-    .execute();
-  return records.map((record) => ({ entity: 'document', record }));
+  return records.map((record) => ({ entity, record }) as DocumentEntry);
 }
 
 /** The expression of the index `<table>_listedAt`. */
-function buildListedAt(table: DocumentTable): RawBuilder<string> {
+function buildListedAt(table: DocumentEntity): RawBuilder<string> {
   return sql`coalesce(${sql.ref(`${table}.createdAt`)}, ${sql.ref(`${table}.updatedAt`)})`;
 }
 
-function buildCondition(
-  table: DocumentTable,
-  criteria: Criteria,
-  kind: Expression<string> = sql`''`,
-): Expression<SqlBool> {
+function buildCondition(table: DocumentEntity, criteria: Criteria): Expression<SqlBool> {
   const { recordId, propertyId } = criteria;
-  const conditions = [sql`1`, ...matchSearchTerms(table, criteria, kind)];
+  const conditions = [sql`1`, ...matchSearchTerms(table, criteria)];
   if (recordId) conditions.push(sql`${sql.ref(`${table}.id`)} = ${recordId}`);
   if (propertyId) conditions.push(sql`${sql.ref(`${table}.propertyId`)} = ${propertyId}`);
   return sql`${sql.join(conditions, sql` and `)}`;
 }
 
-/** Each term must occur in the record, in the label of its `kind` or in its property. */
+/** Each term must occur in the record, in the label of its kind or in its property. */
 function matchSearchTerms(
-  table: DocumentTable,
+  table: DocumentEntity,
   { text = '', kindLabels }: Criteria,
-  kind: Expression<string>,
 ): RawBuilder<SqlBool>[] {
-  const hasInvoiceNumber = /\bu\d/i.test(text);
+  const { labelKey = sql`''`, numberPattern } = DOCUMENT_KINDS[table];
   return parseSearchQuery(text).terms.map((term) => {
     const matchesProperty = sql<SqlBool>`${sql.ref(`${table}.propertyId`)} in (
       select "id" from ${sql.table('property')}
       where ${matchAllTerms('property', { terms: [term], numbers: [] })})`;
     // The 2 of "Lindenstraße 2" must not match the 2 of U12-2-00017.
-    if (term.isHouseNumber && table === 'invoice' && !hasInvoiceNumber) return matchesProperty;
+    if (term.isHouseNumber && numberPattern && !numberPattern.test(text)) return matchesProperty;
 
     const matchingKinds = Object.entries(kindLabels ?? {})
       .filter(([, label]) => buildSearchText([label]).includes(term.text))
       .map(([name]) => name);
     return sql`(
       instr(${sql.ref(`${table}.searchText`)}, ${term.text})
-      or ${kind} in (${sql.join(matchingKinds)})
+      or ${labelKey} in (${sql.join(matchingKinds)})
       or ${matchesProperty})`;
   });
 }
@@ -186,6 +132,11 @@ async function addDetails(db: Database, entries: DocumentEntry[]): Promise<Docum
     .orderBy('createdAt')
     .execute();
 
+  const cancelledIds = await filterCancelledIds(
+    db,
+    entries.map(({ record }) => record.id),
+  );
+
   const addressesById = new Map<string | null, Address>(
     properties.map(({ id, ...address }) => [id, address]),
   );
@@ -201,11 +152,12 @@ async function addDetails(db: Database, entries: DocumentEntry[]): Promise<Docum
 
   function isOnDevice({ entity, record: { pdfUri } }: DocumentEntry): boolean | null {
     if (pdfUri) return localFileKeys.has(pdfUri);
-    return entity === 'document' ? false : null;
+    return isSelfContained(entity) ? null : false;
   }
 
   return entries.map((entry) => ({
     ...entry,
+    isCancelled: cancelledIds.includes(entry.record.id),
     isOnDevice: isOnDevice(entry),
     address: addressesById.get(entry.record.propertyId) ?? null,
     latestEmail: latestEmailsById.get(entry.record.id) ?? null,

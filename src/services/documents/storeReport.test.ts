@@ -4,11 +4,12 @@ import {
   SIGNATURE,
   type DocumentFixture,
 } from '../../../test/support/documentFixture';
+import { saveSweepSignature } from '../../database/queries/sweepSignature';
+import type { ReportRequest } from '../../documents/kinds';
 import type { EntityInput } from '../../domain/entities/registry';
 import { resolveLimits } from '../../domain/measurement/resolveLimits';
 import { updateFirm } from '../firm/firmSettings';
-import { createReport, refreshCertificate, type ReportRequest } from './storeReport';
-import { saveSweepSignature } from './sweepSignature';
+import { createReport, refreshCertificate } from './storeReport';
 
 const NOW = new Date().toISOString();
 
@@ -40,7 +41,7 @@ async function requestCertificate(changes: Partial<EntityInput<'measurement'>> =
     values: { o2_pct: 9.2, co_ppm: 856 },
     ...changes,
   });
-  return { type: 'certificate', measurementId: id } as const;
+  return { type: 'measurementCertificate', measurementId: id } as const;
 }
 
 describe('a certificate', () => {

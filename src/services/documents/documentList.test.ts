@@ -3,11 +3,11 @@ import {
   createDocumentFixture,
   type DocumentFixture,
 } from '../../../test/support/documentFixture';
-import { writeDocuments } from '../../services/documents/documentTransaction';
-import { saveInvoiceDraft } from '../../services/invoices/invoiceDrafts';
-import { cancelInvoice, savePaymentDate } from '../../services/invoices/issueInvoice';
+import { listCashDays, summarizeUnpaid } from '../../database/queries/invoices';
+import { saveInvoiceDraft } from '../invoices/invoiceDrafts';
+import { cancelInvoice, savePaymentDate } from '../invoices/issueInvoice';
 import { searchDocuments, type DocumentSearch } from './documentList';
-import { listCashDays, summarizeUnpaid } from './invoices';
+import { writeDocuments } from './documentTransaction';
 
 const KIND_LABELS = {
   invoice: 'Rechnung',

@@ -1,8 +1,13 @@
-import { formatIban } from '../domain/banking/bankIdentifiers';
-import { buildPaymentCode } from '../domain/banking/paymentCode';
-import type { EntityValues } from '../domain/entities/registry';
-import { calculateLineAmount, calculateTotals } from '../domain/invoices/invoiceTotals';
-import { getInvoiceTitle } from './documentTitle';
+import { sql } from 'kysely';
+import { IS_UNPAID } from '../../database/queries/invoices';
+import { getRecord } from '../../database/queries/records';
+import { formatIban } from '../../domain/banking/bankIdentifiers';
+import { buildPaymentCode } from '../../domain/banking/paymentCode';
+import { findNamedContact } from '../../domain/documents/parties';
+import type { EntityValues } from '../../domain/entities/registry';
+import { calculateLineAmount, calculateTotals } from '../../domain/invoices/invoiceTotals';
+import type { SelfContainedKind } from '../documentKind';
+import { getInvoiceTitle } from '../documentTitle';
 import {
   renderCallout,
   renderFacts,
@@ -10,11 +15,11 @@ import {
   renderSignature,
   renderTable,
   splitAddress,
-} from './frame/blocks';
-import { html, type Content, type Html } from './frame/html';
-import { getLocale, type Locale } from './frame/locale';
-import type { Letter, Letterhead } from './frame/page';
-import { renderQrCode } from './frame/qrCode';
+} from '../frame/blocks';
+import { html, type Content, type Html } from '../frame/html';
+import { getLocale, type Locale } from '../frame/locale';
+import type { Letter, Letterhead } from '../frame/page';
+import { renderQrCode } from '../frame/qrCode';
 
 type Invoice = EntityValues<'invoice'>;
 
@@ -25,7 +30,28 @@ interface InvoiceData {
   original: Pick<Invoice, 'number' | 'issuedOn'> | null;
 }
 
-export function buildInvoiceLetter(letterhead: Letterhead, data: InvoiceData): Letter {
+export const invoiceKind: SelfContainedKind<'invoice', InvoiceData> = {
+  loadContent: async (db, invoice) => ({
+    invoice,
+    signature: invoice.signatureId ? await getRecord(db, 'signature', invoice.signatureId) : null,
+    original: invoice.cancelsInvoiceId
+      ? await getRecord(db, 'invoice', invoice.cancelsInvoiceId)
+      : null,
+  }),
+  renderContent: buildInvoiceLetter,
+  getTitle: (invoice) => getInvoiceTitle(getLocale(invoice.language).t, invoice),
+  findAddressee: (contacts, { recipient }) => findNamedContact(contacts, recipient),
+  filters: {
+    all: sql`true`,
+    invoices: sql`true`,
+    unpaid: IS_UNPAID,
+    drafts: sql`"paidOn" is null and "status" = 'draft'`,
+  },
+  labelKey: sql`iif("cancelsInvoiceId" is null, 'invoice', 'cancellation')`,
+  numberPattern: /\bu\d/i,
+};
+
+function buildInvoiceLetter(letterhead: Letterhead, data: InvoiceData): Letter {
   const { invoice, signature } = data;
   const locale = getLocale(letterhead.language);
   const { t, formatDate, formatDateTime } = locale;

@@ -1,6 +1,6 @@
-import { findLocalValue, saveLocalValue } from '../../database/queries/localValues';
-import type { Database } from '../../database/schema';
-import type { Session } from '../session/session';
+import type { Database } from '../schema';
+import type { Store } from '../store';
+import { findLocalValue, saveLocalValue } from './localValues';
 
 const STORAGE_KEY = 'sweepSignature';
 
@@ -9,9 +9,6 @@ export function findSweepSignature(db: Database): Promise<string | null> {
   return findLocalValue<string>(db, STORAGE_KEY);
 }
 
-export function saveSweepSignature(
-  { store }: Pick<Session, 'store'>,
-  svgPath: string,
-): Promise<void> {
+export function saveSweepSignature({ store }: { store: Store }, svgPath: string): Promise<void> {
   return saveLocalValue(store.db, STORAGE_KEY, svgPath);
 }

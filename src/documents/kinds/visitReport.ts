@@ -1,5 +1,9 @@
+import { getRecord, listPropertyRecords } from '../../database/queries/records';
+import { toLocalDate } from '../../domain/dates/calendarDate';
+import { findBillingContact } from '../../domain/documents/parties';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
 import { VERDICT_TONES } from '../../domain/measurement/verdictTones';
+import type { ReportKind } from '../documentKind';
 import {
   renderFacts,
   renderParagraph,
@@ -10,8 +14,14 @@ import {
 } from '../frame/blocks';
 import { html, type Content } from '../frame/html';
 import type { Locale } from '../frame/locale';
+import { getLocale } from '../frame/locale';
 import type { Letter } from '../frame/page';
-import { buildReportHead, describeInstallation, type ReportSubject } from './reportHead';
+import {
+  buildReportHead,
+  describeInstallation,
+  loadSubject,
+  type ReportSubject,
+} from '../frame/reportHead';
 
 /** A flat of a block, and the date on which its work was done, if it was. */
 export interface FlatProgress {
@@ -28,11 +38,34 @@ interface VisitReportData {
   openDefects: readonly EntityValues<'defect'>[];
 }
 
-export function buildVisitReport(
-  locale: Locale,
-  subject: ReportSubject,
-  data: VisitReportData,
-): Letter {
+export const visitReportKind: ReportKind<
+  { visitId: string; flats?: readonly FlatProgress[] },
+  VisitReportData & { subject: ReportSubject }
+> = {
+  async loadContent({ db }, { visitId, flats = [] }) {
+    const visit = await getRecord(db, 'visit', visitId);
+    const { propertyId, userId, signatureId } = visit;
+    const date = toLocalDate(visit.finishedAt);
+    const measurements = await listPropertyRecords(db, 'measurement', propertyId);
+    const defects = await listPropertyRecords(db, 'defect', propertyId);
+    return {
+      fields: { propertyId, sourceId: visitId, signatureId },
+      subject: await loadSubject(db, propertyId, userId, date),
+      visit,
+      signature: signatureId ? await getRecord(db, 'signature', signatureId) : null,
+      flats,
+      measurements: measurements.filter(({ takenAt }) => toLocalDate(takenAt) === date),
+      openDefects: defects.filter(
+        ({ foundOn, closedOn }) => foundOn <= date && (closedOn === null || closedOn > date),
+      ),
+    };
+  },
+  renderContent: ({ language }, content) =>
+    buildVisitReport(getLocale(language), content.subject, content),
+  findAddressee: findBillingContact,
+};
+
+function buildVisitReport(locale: Locale, subject: ReportSubject, data: VisitReportData): Letter {
   const { t, getValueLabel, formatDateTime } = locale;
   const { visit, signature } = data;
   const outcomeParts = [
