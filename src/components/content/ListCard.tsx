@@ -1,17 +1,15 @@
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStyles, radii, spacing, textVariants, useTheme, type Tone } from '../../theme';
+import { createStyles, radii, spacing, type Tone } from '../../theme';
 import { OptionalTouchable } from '../controls/OptionalTouchable';
 import type { IconComponent } from '../icons/Icon';
 import { SurfaceContext, useControlColor } from '../layout/surface';
-import { useContentWidth, useIsNarrow } from '../layout/useLayout';
-import { breakLines } from './breakLines';
+import { useIsNarrow } from '../layout/useLayout';
 import { Chevron } from './Chevron';
-import { FittedText } from './FittedText';
+
 import { IconWell } from './IconWell';
 import { StatusPill, type Status } from './StatusPill';
 import { Text } from './Text';
-import { estimateTextWidth } from './textWidth';
 
 interface ListCardProps {
   title: string;
@@ -33,15 +31,6 @@ interface ListCardProps {
   trailing?: ReactNode;
   /** Controls below the pressable area. */
   footer?: ReactNode;
-}
-
-/** What each part takes from the texts' width, with its gap. */
-const WIDTHS = { padding: 28, leading: 50, trailing: 56, chevron: 28, pillPadding: 20 };
-
-function estimateFirstLineWidth({ title, caption, status }: ListCardProps): number {
-  const { fontSize } = caption ? textVariants.caption : textVariants.bodyStrong;
-  const statusWidth = estimateTextWidth(status?.label ?? '', textVariants.small.fontSize);
-  return estimateTextWidth(caption || title, fontSize) + statusWidth;
 }
 
 export function ListCard({
@@ -69,20 +58,11 @@ export function ListCard({
     isSelected && styles.selected,
   ];
   const hasControls = Boolean(trailing || footer);
-  const { scale } = useTheme();
   const leadingView = leading ?? (icon && !isNarrow && <IconWell icon={icon} tone={tone} />);
-  const textWidth =
-    useContentWidth() -
-    WIDTHS.padding -
-    (leadingView ? WIDTHS.leading : 0) -
-    (trailing ? WIDTHS.trailing : WIDTHS.chevron);
-  const statusPill = status && <StatusPill {...status} />;
-  const isStatusInline =
-    estimateFirstLineWidth({ title, caption, status }) * scale + WIDTHS.pillPadding <= textWidth;
   const titleText = (
-    <FittedText variant="bodyStrong" availableWidth={textWidth} style={styles.shrinking}>
-      {breakLines(title, textWidth, textVariants.bodyStrong.fontSize * scale)}
-    </FittedText>
+    <Text variant="bodyStrong" style={styles.shrinking}>
+      {title}
+    </Text>
   );
 
   const summary = (
@@ -102,16 +82,15 @@ export function ListCard({
           ) : (
             titleText
           )}
-          {isStatusInline && statusPill}
+          {status && <StatusPill {...status} />}
         </View>
         {caption ? titleText : null}
         {detail ? (
           <Text variant="detail" color="secondaryText" numberOfLines={maxDetailLines}>
-            {breakLines(detail, textWidth, textVariants.detail.fontSize * scale)}
+            {detail}
           </Text>
         ) : null}
         {children}
-        {statusPill && !isStatusInline && <View style={styles.lastLine}>{statusPill}</View>}
       </View>
       {onPress && !trailing && <Chevron />}
     </OptionalTouchable>
@@ -147,7 +126,6 @@ const useStyles = createStyles(({ colors }) => ({
     columnGap: spacing.sm,
     rowGap: 2,
   },
-  lastLine: { marginTop: spacing.xs },
   trailing: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,17 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing, textVariants, useTheme, type Tone } from '../../theme';
+import { sizes, spacing, type Tone } from '../../theme';
 import { OptionalTouchable } from '../controls/OptionalTouchable';
 import type { IconComponent } from '../icons/Icon';
 import { Row } from '../layout/Stack';
-import { useContentWidth, useIsNarrow } from '../layout/useLayout';
-import { breakLines } from './breakLines';
+import { useIsNarrow } from '../layout/useLayout';
 import { Chevron } from './Chevron';
 import { IconWell } from './IconWell';
 import { Text } from './Text';
-
-/** What each part takes from the texts' width, with its gap. */
-const WIDTHS = { padding: 32, icon: 46, control: 40 };
 
 export interface RowLabelProps {
   label: string;
@@ -23,10 +19,7 @@ export interface RowLabelProps {
 }
 
 export function RowLabel({ label, detail, value, icon, tone }: RowLabelProps): ReactElement {
-  const { scale } = useTheme();
   const shownIcon = useIsNarrow() ? undefined : icon;
-  const textWidth =
-    useContentWidth() - WIDTHS.padding - WIDTHS.control - (shownIcon ? WIDTHS.icon : 0);
   return (
     <Row gap="md" style={styles.label}>
       {shownIcon && <IconWell icon={shownIcon} tone={tone} size={34} />}
@@ -43,7 +36,7 @@ export function RowLabel({ label, detail, value, icon, tone }: RowLabelProps): R
         </View>
         {detail ? (
           <Text variant="detail" color="secondaryText">
-            {breakLines(detail, textWidth, textVariants.detail.fontSize * scale)}
+            {detail}
           </Text>
         ) : null}
       </View>

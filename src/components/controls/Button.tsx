@@ -1,12 +1,11 @@
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { radii, sizes, spacing, textVariants, useTheme, type ColorName } from '../../theme';
+import { radii, sizes, spacing, useTheme, type ColorName } from '../../theme';
 import { Text } from '../content/Text';
-import { estimateTextWidth } from '../content/textWidth';
 import { Icon } from '../icons/Icon';
 import { flattenChildren } from '../layout/flattenChildren';
 import { useControlColor } from '../layout/surface';
-import { useContentWidth } from '../layout/useLayout';
+import { useIsNarrow } from '../layout/useLayout';
 import type { Action } from '../types';
 import { Touchable } from './Touchable';
 
@@ -21,7 +20,6 @@ export interface ButtonProps extends Action {
   accessibilityLabel?: string;
 }
 
-const ICON_AND_PADDING_WIDTH = 84;
 /** A local save ends before this, so its spinner would only flash. */
 const SPINNER_DELAY_MS = 200;
 
@@ -42,7 +40,7 @@ export function Button({
   isDisabled,
   accessibilityLabel = label,
 }: ButtonProps): ReactElement {
-  const { colors, scale } = useTheme();
+  const { colors } = useTheme();
   const backgroundColor = {
     main: colors.primary,
     secondary: useControlColor(),
@@ -51,9 +49,7 @@ export function Button({
   }[variant];
   const color = LABEL_COLORS[variant];
   const textVariant = isCompact ? 'label' : 'button';
-  const labelWidth = estimateTextWidth(label, textVariants[textVariant].fontSize * scale);
-  // A long label gets the icon's space before it wraps.
-  const shownIcon = labelWidth + ICON_AND_PADDING_WIDTH <= useContentWidth() ? icon : undefined;
+  const shownIcon = useIsNarrow() ? undefined : icon;
   const hasWell = variant === 'main' && !isCompact && shownIcon !== undefined;
   const isSpinnerShown = useDelayedFlag(isBusy, SPINNER_DELAY_MS);
   const glyph = isSpinnerShown ? (

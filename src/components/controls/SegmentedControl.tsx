@@ -1,12 +1,10 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStyles, radii, sizes, spacing, useTheme } from '../../theme';
+import { createStyles, radii, sizes, spacing } from '../../theme';
 import { Text } from '../content/Text';
 import { Icon } from '../icons/Icon';
 import { useControlColor } from '../layout/surface';
-import { useContentWidth } from '../layout/useLayout';
 import type { Option } from '../types';
-import { selectSegmentLayout } from './segmentLayout';
 import { Touchable } from './Touchable';
 
 export interface SegmentedControlProps<Value extends string> {
@@ -24,18 +22,17 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const backgroundColor = useControlColor();
-  const [width, setWidth] = useState(useContentWidth());
-  const layout = selectSegmentLayout(options, width - 2 * TRACK_PADDING, useTheme().scale);
+  const [isWrapped, setIsWrapped] = useState(false);
   // Without a selected segment, only the dividers show that the labels are separate buttons.
-  const hasDividers = value === null && layout !== 'stacked';
+  const hasDividers = value === null && !isWrapped;
   return (
     <View
       role="radiogroup"
       aria-label={label}
       onLayout={({ nativeEvent }) =>
-        nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)
+        setIsWrapped(nativeEvent.layout.height >= 2 * sizes.touchTarget)
       }
-      style={[styles.track, layout !== 'stacked' && styles.row, { backgroundColor }]}
+      style={[styles.track, { backgroundColor }]}
     >
       {options.map((option, index) => {
         const isSelected = option.value === value;
@@ -47,21 +44,12 @@ export function SegmentedControl<Value extends string>({
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
-              style={[
-                styles.segment,
-                layout === 'equal' && styles.equal,
-                isSelected && styles.selected,
-              ]}
+              style={[styles.segment, isSelected && styles.selected]}
             >
               {option.icon && (
                 <Icon icon={option.icon} size={18} color={color} isBold={isSelected} />
               )}
-              <Text
-                variant={layout === 'condensed' ? 'small' : 'label'}
-                color={color}
-                align="center"
-                style={styles.label}
-              >
+              <Text variant="label" color={color} align="center" style={styles.label}>
                 {option.label}
               </Text>
             </Touchable>
@@ -75,8 +63,12 @@ export function SegmentedControl<Value extends string>({
 const TRACK_PADDING = 3;
 
 const useStyles = createStyles(({ colors }) => ({
-  track: { padding: TRACK_PADDING, borderRadius: radii.card },
-  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: TRACK_PADDING,
+    borderRadius: radii.card,
+  },
   segment: {
     flexGrow: 1,
     minHeight: sizes.touchTarget,
@@ -86,10 +78,9 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 6,
     borderRadius: radii.card - TRACK_PADDING,
   },
-  equal: { flexBasis: 0 },
   divider: { width: 1, marginLeft: -1, marginVertical: spacing.md, backgroundColor: colors.track },
   selected: { backgroundColor: colors.primary },
   label: { flexShrink: 1 },

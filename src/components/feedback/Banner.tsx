@@ -10,19 +10,14 @@ import {
   useTheme,
   type Tone,
 } from '../../theme';
-import { breakLines } from '../content/breakLines';
 import { Chevron } from '../content/Chevron';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import { OptionalTouchable } from '../controls/OptionalTouchable';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { useControlColor } from '../layout/surface';
-import { useContentWidth } from '../layout/useLayout';
 import type { Action } from '../types';
 import { TONE_ICONS } from './toneIcons';
-
-/** The padding, the icon and the chevron. */
-const SURROUNDING_WIDTH = 84;
 
 interface BannerProps {
   message: string;
@@ -44,8 +39,7 @@ export function Banner({
   children,
 }: BannerProps): ReactElement {
   const styles = useStyles();
-  const { colors, scale } = useTheme();
-  const textWidth = useContentWidth() - SURROUNDING_WIDTH;
+  const { colors } = useTheme();
   const controlColor = useControlColor();
   const { text, wash } = TONE_COLORS[tone];
   const backgroundColor = tone === 'neutral' ? controlColor : colors[wash];
@@ -67,7 +61,7 @@ export function Banner({
             </Text>
           ) : null}
           <Text variant={title ? 'detail' : 'caption'} color={text}>
-            {breakLines(message, textWidth, textVariants.caption.fontSize * scale)}
+            {message}
           </Text>
           {children}
         </View>

@@ -2,12 +2,12 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { clampNumber } from '../../domain/numbers/clampNumber';
 import { createStyles, spacing, textVariants, useTheme } from '../../theme';
-import { estimateTextWidth } from '../content/textWidth';
+import { Text } from '../content/Text';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { FIELD_INNER_HEIGHT, FieldBox } from './FieldBox';
 
 const PADDING_BESIDE_ICON = 42;
-/** Leaves room for the cursor and for the error of the estimated width. */
+/** Leaves room for the cursor. */
 const FITTED_WIDTH_RATIO = 0.96;
 
 export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
@@ -19,10 +19,22 @@ export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   trailing?: ReactNode;
 }
 
-function getFittedFontSize(value: string, width: number, scale: number): number {
-  const { fontSize } = textVariants.body;
-  const fittedSize = (width * FITTED_WIDTH_RATIO) / estimateTextWidth(value, 1);
-  return clampNumber(fittedSize, fontSize, fontSize * scale);
+/** Reports the width of `text` at the display scale, without showing it. */
+function TextMeasurer({
+  text,
+  onWidth,
+}: {
+  text: string;
+  onWidth(width: number): void;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.measurer}>
+      <View style={styles.unboundedLine}>
+        <Text onLayout={({ nativeEvent }) => onWidth(nativeEvent.layout.width)}>{text}</Text>
+      </View>
+    </View>
+  );
 }
 
 /** The app's only `TextInput`. It applies the display scale. */
@@ -39,8 +51,10 @@ export function InputBox({
   const { colors, scale } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [width, setWidth] = useState(Infinity);
+  const [valueWidth, setValueWidth] = useState(0);
   const canShrink = isFitted && scale > 1;
   const textWidth = width - spacing.md - (icon ? PADDING_BESIDE_ICON : spacing.md);
+  const fittedScale = clampNumber((scale * textWidth * FITTED_WIDTH_RATIO) / valueWidth, 1, scale);
   return (
     <FieldBox isFocused={isFocused} isInvalid={isInvalid}>
       {icon && (
@@ -66,11 +80,12 @@ export function InputBox({
         style={[
           styles.input,
           icon && styles.besideIcon,
-          canShrink && { fontSize: getFittedFontSize(input.value ?? '', textWidth, scale) },
+          canShrink && { fontSize: textVariants.body.fontSize * fittedScale },
           input.multiline && styles.multiline,
           input.readOnly && styles.readOnly,
         ]}
       />
+      {canShrink && <TextMeasurer text={input.value ?? ''} onWidth={setValueWidth} />}
       {trailing}
     </FieldBox>
   );
@@ -99,5 +114,7 @@ const useStyles = createStyles(({ colors, scale }) => ({
     paddingVertical: spacing.md,
     textAlignVertical: 'top',
   },
+  measurer: { position: 'absolute', width: 0, height: 0, overflow: 'hidden' },
+  unboundedLine: { position: 'absolute', width: 10_000, flexDirection: 'row' },
   readOnly: { color: colors.secondaryText },
 }));

@@ -2,20 +2,15 @@ import ArrowDown2 from 'iconsax-react-nativejs/dist/cjs/ArrowDown2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { spacing, textVariants, useTheme } from '../../theme';
-import { breakLines } from '../content/breakLines';
-import { FittedText } from '../content/FittedText';
+import { spacing } from '../../theme';
+import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
 import { CloseIcon } from '../icons/customIcons';
 import { Icon } from '../icons/Icon';
-import { useContentWidth, useIsNarrow } from '../layout/useLayout';
+import { useIsNarrow } from '../layout/useLayout';
 import { FIELD_INNER_HEIGHT, FieldBox } from './FieldBox';
 import { FieldFrame, type FieldProps } from './FieldFrame';
-
-/** The padding of the card and of the field, and the arrow. */
-const SURROUNDING_WIDTH = 86;
-const ICON_WIDTH = 30;
 
 export interface ClearableFieldProps extends FieldProps {
   placeholder?: string;
@@ -38,9 +33,7 @@ export function PickerField({
   ...frame
 }: PickerFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { scale } = useTheme();
   const shownIcon = useIsNarrow() ? undefined : icon;
-  const textWidth = useContentWidth() - SURROUNDING_WIDTH - (shownIcon ? ICON_WIDTH : 0);
   const text = valueLabel || (placeholder ?? t(isDisabled ? 'notSet' : 'choose'));
   const canClear = onClear !== undefined && Boolean(valueLabel) && !isDisabled;
   return (
@@ -57,14 +50,13 @@ export function PickerField({
           style={styles.button}
         >
           {shownIcon && <Icon icon={shownIcon} color="secondaryText" />}
-          <FittedText
+          <Text
             variant="body"
-            availableWidth={textWidth}
             color={valueLabel && !isDisabled ? 'text' : 'secondaryText'}
             style={styles.value}
           >
-            {breakLines(text, textWidth, textVariants.body.fontSize * scale)}
-          </FittedText>
+            {text}
+          </Text>
           {!canClear && !isDisabled && <Icon icon={ArrowDown2} size={16} color="secondaryText" />}
         </Touchable>
         {canClear && (

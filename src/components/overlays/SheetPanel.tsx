@@ -7,7 +7,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createStyles, radii, sizes, spacing } from '../../theme';
-import { FittedText } from '../content/FittedText';
+import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
 import { CloseIcon } from '../icons/customIcons';
 import { SurfaceContext } from '../layout/surface';
@@ -16,7 +16,6 @@ import { FadeIn } from '../motion/FadeIn';
 import { SheetScrollView } from './SheetScrollView';
 
 const CLOSE_DRAG_DISTANCE = 90;
-const CLOSE_BUTTON_WIDTH = spacing.md + sizes.touchTarget;
 
 export interface SheetPanelProps {
   title: string;
@@ -71,16 +70,15 @@ export function SheetPanel({
               <View collapsable={false}>
                 <View style={styles.handle} />
                 <View style={styles.header}>
-                  <FittedText
+                  <Text
                     role="heading"
                     aria-level={2}
                     variant="heading"
                     color="heading"
-                    availableWidth={contentWidth - CLOSE_BUTTON_WIDTH}
                     style={styles.filling}
                   >
                     {title}
-                  </FittedText>
+                  </Text>
                   <IconButton
                     icon={CloseIcon}
                     variant="neutral"

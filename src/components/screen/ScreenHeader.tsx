@@ -2,35 +2,20 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { BlurView } from 'expo-blur';
 import ArrowLeft2 from 'iconsax-react-nativejs/dist/cjs/ArrowLeft2';
-import {
-  useContext,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useContext, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  createStyles,
-  sizes,
-  spacing,
-  textVariants,
-  useTheme,
-  type TextVariant,
-} from '../../theme';
-import { FittedText } from '../content/FittedText';
+import { createStyles, sizes, spacing, useTheme } from '../../theme';
 import { Text } from '../content/Text';
-import { estimateTextWidth } from '../content/textWidth';
 import { IconButton } from '../controls/IconButton';
 import { Row } from '../layout/Stack';
-import { PaneContext, useContentWidth, useIsNarrow } from '../layout/useLayout';
+import { PaneContext, useIsNarrow } from '../layout/useLayout';
 import { contentColumn } from './contentColumn';
+import { useSingleLineStep } from './useSingleLineStep';
 
-/** A longer subtitle moves below the buttons, where it has the whole width. */
-const MAX_SUBTITLE_LINES = 1.5;
+/** A title that wraps in both takes two lines of `heading`. */
+const TITLE_VARIANTS = ['title', 'value'] as const;
 
 export interface HeaderContent {
   title?: string;
@@ -47,15 +32,6 @@ interface ScreenHeaderProps extends HeaderContent {
   onHeightChange(height: number): void;
 }
 
-/** Steps down from one large line to two smaller ones. */
-function selectTitleVariant(title: string, unscaledWidth: number): TextVariant {
-  // The added space covers the error of the estimate.
-  const singleLineVariant = (['title', 'value'] as const).find(
-    (variant) => estimateTextWidth(`${title} `, textVariants[variant].fontSize) <= unscaledWidth,
-  );
-  return singleLineVariant ?? 'heading';
-}
-
 export function ScreenHeader({
   title,
   subtitle,
@@ -67,16 +43,15 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isDark, scale } = useTheme();
+  const { isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
   const backAction = onBack ?? goBack;
   const headerRef = useRef<View>(null);
-  const titlesRef = useRef<View>(null);
-  const [titleWidth, setTitleWidth] = useState(useContentWidth());
-  const subtitleWidth = estimateTextWidth(subtitle ?? '', textVariants.detail.fontSize * scale);
-  const isSubtitleBelow =
-    (useIsNarrow() && subtitleWidth > 0) || subtitleWidth > MAX_SUBTITLE_LINES * titleWidth;
+  const [titleStep, titleRef] = useSingleLineStep(title, TITLE_VARIANTS);
+  const [subtitleStep, subtitleRef] = useSingleLineStep(subtitle, ['detail']);
+  // Below the buttons it has the whole width.
+  const isSubtitleBelow = useIsNarrow() || subtitleStep > 0;
   const subtitleText = subtitle ? (
     <Text variant="detail" color="secondaryText" numberOfLines={2}>
       {subtitle}
@@ -85,13 +60,9 @@ export function ScreenHeader({
 
   // `onLayout` comes a frame late, and the content would then jump under the finger.
   useLayoutEffect(() => {
-    const width = titlesRef.current?.offsetWidth;
-    if (width) setTitleWidth(width);
-  }, []);
-  useLayoutEffect(() => {
     const height = headerRef.current?.offsetHeight;
     if (height) onHeightChange(height);
-  }, [titleWidth, onHeightChange]);
+  }, [titleStep, isSubtitleBelow, onHeightChange]);
 
   return (
     <View
@@ -115,27 +86,28 @@ export function ScreenHeader({
                 onPress={backAction}
               />
             )}
-            <View
-              ref={titlesRef}
-              onLayout={({ nativeEvent: { layout } }) =>
-                layout.width > 0 && setTitleWidth(layout.width)
-              }
-              style={styles.titles}
-            >
-              <FittedText
-                role="heading"
-                variant={selectTitleVariant(title, titleWidth / scale)}
-                availableWidth={titleWidth}
-                color="heading"
-                numberOfLines={2}
-              >
-                {title}
-              </FittedText>
-              {!isSubtitleBelow && subtitleText}
+            <View style={styles.titles}>
+              <View ref={titleRef} collapsable={false}>
+                <Text
+                  role="heading"
+                  variant={TITLE_VARIANTS[titleStep] ?? 'heading'}
+                  color="heading"
+                  numberOfLines={2}
+                >
+                  {title}
+                </Text>
+              </View>
+              {!isSubtitleBelow && (
+                <View ref={subtitleRef} collapsable={false}>
+                  {subtitleText}
+                </View>
+              )}
             </View>
             {actions ? <Row>{actions}</Row> : null}
           </View>
-          {isSubtitleBelow && <View style={styles.subtitleBelow}>{subtitleText}</View>}
+          {isSubtitleBelow && subtitleText && (
+            <View style={styles.subtitleBelow}>{subtitleText}</View>
+          )}
           {toolbar}
         </View>
       )}

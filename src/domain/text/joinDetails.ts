@@ -1,4 +1,5 @@
-export const DETAIL_SEPARATOR = ' · ';
+// The no-break space keeps the dot from starting a line.
+const DETAIL_SEPARATOR = '\u00a0· ';
 
 /** Joins the parts that are present: `Natural gas · 20 kW`. */
 export function joinDetails(parts: readonly (string | null | undefined | false)[]): string {

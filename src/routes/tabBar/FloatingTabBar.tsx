@@ -11,11 +11,11 @@ import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { estimateTextWidth, useLayout, type IconComponent } from '../../components';
+import { useLayout, type IconComponent } from '../../components';
 import { spacing, textVariants, useTheme } from '../../theme';
 import type { TabParams } from '../params';
 import type { Tab } from './TabButton';
-import { PILL_PADDING, TabPill } from './TabPill';
+import { TabPill } from './TabPill';
 
 /** Fades out the content that scrolls behind the tab bar. */
 function BottomFade(): ReactElement {
@@ -49,14 +49,14 @@ const COMPACT_BELOW_WIDTH = 400;
 const REGULAR_METRICS = { margin: 16, gap: 10, circleSize: BAR_HEIGHT };
 const COMPACT_METRICS = { margin: 8, gap: 6, circleSize: 54 };
 
-/** The last route gets the circle. Where the labels do not all fit, only the selected one shows. */
+/** The last route gets the circle. */
 export function FloatingTabBar({
   state,
   descriptors,
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { scale } = useTheme();
   const { width } = useLayout();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
@@ -86,11 +86,6 @@ export function FloatingTabBar({
     width < COMPACT_BELOW_WIDTH ? COMPACT_METRICS : REGULAR_METRICS;
   const availableWidth = width - insets.left - insets.right - 2 * margin - gap - circleSize;
   const pillWidth = Math.min(MAX_PILL_WIDTH * scale, availableWidth);
-  const labeledWidth = pillTabs.reduce(
-    (sum, tab) =>
-      sum + estimateTextWidth(tab.label, textVariants.small.fontSize * scale) + spacing.sm,
-    2 * PILL_PADDING,
-  );
 
   return (
     <View
@@ -101,17 +96,15 @@ export function FloatingTabBar({
       <BottomFade />
       <TabPill
         tabs={pillTabs}
-        labels={labeledWidth <= pillWidth ? 'all' : 'selected'}
-        style={{
+        // Measures the labels anew when their size or space changes.
+        key={[i18n.language, scale, pillWidth].join()}
+        hasLabels
+        size={{
           width: pillWidth,
           height: BAR_HEIGHT + (scale - 1) * textVariants.small.lineHeight,
         }}
       />
-      <TabPill
-        tabs={tabs.slice(-1)}
-        labels="none"
-        style={{ width: circleSize, height: circleSize }}
-      />
+      <TabPill tabs={tabs.slice(-1)} size={{ width: circleSize, height: circleSize }} />
     </View>
   );
 }

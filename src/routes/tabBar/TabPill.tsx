@@ -1,16 +1,22 @@
 import { useState, type ReactElement } from 'react';
-import { View, type LayoutRectangle, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type LayoutRectangle } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { createStyles, floatingShadow, radii } from '../../theme';
 import { TabButton, type Tab } from './TabButton';
 
-export const PILL_PADDING = 4;
+const PILL_PADDING = 4;
+const ROUNDING_TOLERANCE = 2;
 const SLIDE = { duration: 200 };
 
 interface TabPillProps {
   tabs: Tab[];
-  labels: 'all' | 'selected' | 'none';
-  style: StyleProp<ViewStyle>;
+  /** Where the labels do not all fit, only the selected one shows. */
+  hasLabels?: boolean;
+  size: { width: number; height: number };
+}
+
+function sumWidths(widths: number[]): number {
+  return widths.reduce((sum, width) => sum + width, 0);
 }
 
 function Marker({ x, width }: Pick<LayoutRectangle, 'x' | 'width'>): ReactElement {
@@ -22,22 +28,26 @@ function Marker({ x, width }: Pick<LayoutRectangle, 'x' | 'width'>): ReactElemen
   return <Animated.View style={[styles.marker, slideStyle]} />;
 }
 
-export function TabPill({ tabs, labels, style }: TabPillProps): ReactElement {
+export function TabPill({ tabs, hasLabels = false, size }: TabPillProps): ReactElement {
   const styles = useStyles();
   const [widthsByName, setWidthsByName] = useState<Record<string, number>>({});
   const widths = tabs.map((tab) => widthsByName[tab.name] ?? 0);
   const selectedIndex = tabs.findIndex((tab) => tab.isSelected);
   const markerWidth = widths[selectedIndex];
-  const markerOffset = widths.slice(0, selectedIndex).reduce((sum, width) => sum + width, 0);
+  const markerOffset = sumWidths(widths.slice(0, selectedIndex));
+
+  const [hasOverflowed, setHasOverflowed] = useState(false);
+  const isOverflowing = sumWidths(widths) > size.width - 2 * PILL_PADDING + ROUNDING_TOLERANCE;
+  if (isOverflowing && !hasOverflowed) setHasOverflowed(true);
 
   return (
-    <View style={[styles.pill, style]}>
+    <View style={[styles.pill, size]}>
       {markerWidth ? <Marker x={markerOffset} width={markerWidth} /> : null}
       {tabs.map((tab) => (
         <TabButton
           key={tab.name}
           tab={tab}
-          isLabelShown={labels === 'all' || (labels === 'selected' && tab.isSelected)}
+          isLabelShown={hasLabels && (!hasOverflowed || tab.isSelected)}
           onLayout={({ nativeEvent: { layout } }) =>
             setWidthsByName((previous) => ({ ...previous, [tab.name]: layout.width }))
           }

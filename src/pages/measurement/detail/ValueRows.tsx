@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { breakLines, MenuSection, Row, Stack, Text, useContentWidth } from '../../../components';
+import { MenuSection, Row, Stack, Text } from '../../../components';
 import type { ValueRow } from '../../../domain/measurement/describeMeasurement';
 import { joinDetails } from '../../../domain/text/joinDetails';
-import { spacing, textVariants, useTheme } from '../../../theme';
+import { spacing } from '../../../theme';
 
 type ValueLineProps = Pick<ValueRow, 'label' | 'value'> &
   Partial<ValueRow> & {
@@ -37,8 +37,6 @@ function ValueLine({
   detail,
 }: ValueLineProps): ReactElement {
   const { t } = useTranslation('measurement');
-  const { scale } = useTheme();
-  const textWidth = useContentWidth() - 2 * spacing.lg;
   const secondLine = limit
     ? joinDetails([t(isExceeded ? 'form.aboveLimit' : 'limit', { limit }), paragraph])
     : detail;
@@ -52,7 +50,7 @@ function ValueLine({
       </Row>
       {secondLine ? (
         <Text variant="detail" color={isExceeded ? 'bad' : 'secondaryText'}>
-          {breakLines(secondLine, textWidth, textVariants.detail.fontSize * scale)}
+          {secondLine}
         </Text>
       ) : null}
     </Stack>
