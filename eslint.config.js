@@ -63,6 +63,12 @@ const RENDERED_ZERO = {
     ':matches([left.property.name=/^(length|size|count)$|Count$/], [left.name=/^count$|Count$/])',
   message: 'This renders 0 outside <Text>, which React Native refuses. Compare the number.',
 };
+const SYSTEM_CLOCK = {
+  selector:
+    ':matches(NewExpression[callee.name="Date"], CallExpression[callee.name="moment"])[arguments.length=0],' +
+    'MemberExpression[object.name="Date"][property.name="now"]',
+  message: 'Read the time from `platform.clock`.',
+};
 const RANDOM_UUIDS = {
   name: 'uuid',
   allowImportNames: ['v5'],
@@ -108,7 +114,7 @@ module.exports = typescriptEslint.config(
       'import/no-nodejs-modules': 'error',
       'no-restricted-globals': ['error', ...GLOBALS_MISSING_IN_HERMES],
       'no-restricted-properties': ['error', ...PROPERTIES_MISSING_IN_HERMES],
-      'no-restricted-syntax': ['error', RENDERED_ZERO],
+      'no-restricted-syntax': ['error', RENDERED_ZERO, SYSTEM_CLOCK],
       '@typescript-eslint/no-restricted-imports': ['error', RANDOM_UUIDS],
     },
   },

@@ -1,7 +1,6 @@
 import { version } from '../package.json';
 import { appLifecycle } from '../src/infrastructure/appLifecycle';
 import { camera } from '../src/infrastructure/camera';
-import { clock } from '../src/infrastructure/clock';
 import { cryptography } from '../src/infrastructure/cryptography';
 import { deviceInfo } from '../src/infrastructure/deviceInfo';
 import { documentPicker } from '../src/infrastructure/documentPicker';
@@ -12,6 +11,7 @@ import type { Platform } from '../src/ports/platform';
 import { createPreviewAnalyzerPorts } from './standIns/analyzerPorts';
 import { backgroundTask } from './standIns/backgroundTask';
 import { biometrics } from './standIns/biometrics';
+import { clock } from './standIns/clock';
 import { dateTimePicker } from './standIns/dateTimePicker';
 import { fileSystem } from './standIns/fileSystem';
 import { links } from './standIns/links';

@@ -4,7 +4,7 @@ import type { ServerContext } from '../../server/context';
 import { saveFileStream } from '../../server/files/fileStorage';
 import { writeToDistrict } from '../../server/sync/districtWriter';
 import type { AccountUser } from '../../src/domain/account/account';
-import { getToday } from '../../src/domain/dates/calendarDate';
+import { toLocalDate } from '../../src/domain/dates/calendarDate';
 import { ENTITY_NAMES, type RecordBatch } from '../../src/domain/entities/registry';
 import type { UserRole } from '../../src/domain/entities/user';
 import type { FileReference } from '../../src/domain/sync/protocol';
@@ -40,7 +40,7 @@ export async function seedDistrict(
   context: ServerContext,
   options: SeedOptions = {},
 ): Promise<SeededDistrict> {
-  const { size = 300, seed = 1, today = getToday() } = options;
+  const { size = 300, seed = 1, today = toLocalDate(context.getNow()) } = options;
   const logins = options.logins ?? (defaultLogins as DemoLogin[]);
   const masterLogin = logins.find((login) => login.role === 'master');
   if (!masterLogin) throw new Error('logins must contain an entry with the role master');

@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { resolve } from 'node:path';
 import { buffer } from 'node:stream/consumers';
+import { toLocalDate } from '../../src/domain/dates/calendarDate';
 import { AppError } from '../../src/domain/errors/appError';
 import { listIgnoredHeadings, type CustomerList } from '../../src/domain/import/customerList';
 import { MAX_IMPORT_FILE_BYTES } from '../../src/domain/import/importLimits';
@@ -9,7 +10,9 @@ import { readCustomerList } from '../import/list/readCustomerList';
 
 /** Names the columns that it leaves out on standard error. */
 export async function readListFile(filePath: string): Promise<CustomerList> {
-  const list = await readCustomerList(await readBytes(filePath));
+  const list = await readCustomerList(await readBytes(filePath), {
+    today: toLocalDate(new Date()),
+  });
   const ignoredHeadings = listIgnoredHeadings(list.columns);
   if (ignoredHeadings.length > 0) console.error(`Ignored columns: ${ignoredHeadings.join(', ')}`);
   return list;

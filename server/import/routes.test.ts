@@ -107,7 +107,7 @@ test('a run whose process ended counts as failed', async () => {
 
 test('a run whose write is refused counts as failed', async () => {
   const { districtId } = district;
-  const { properties } = await readCustomerList(Buffer.from(LIST));
+  const { properties } = await readCustomerList(Buffer.from(LIST), { today: '2027-01-08' });
   await createRun(server.context, districtId, properties.length);
 
   const log = { ...console, error: () => undefined };

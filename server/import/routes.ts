@@ -1,5 +1,6 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as yup from 'yup';
+import { toLocalDate } from '../../src/domain/dates/calendarDate';
 import { AppError } from '../../src/domain/errors/appError';
 import type { CustomerList } from '../../src/domain/import/customerList';
 import { isImportField, type ColumnMapping } from '../../src/domain/import/importFields';
@@ -26,7 +27,7 @@ export function registerImportRoutes(app: FastifyInstance, context: WriteContext
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
 
   app.post('/imports/preview', FILE_ROUTE_OPTIONS, async (request): Promise<ImportPreview> => {
-    const { columns, properties, problems } = await readUploadedList(request);
+    const { columns, properties, problems } = await readUploadedList(request, context.getNow());
     return {
       columns,
       properties: properties.slice(0, PREVIEW_PROPERTY_COUNT),
@@ -38,7 +39,7 @@ export function registerImportRoutes(app: FastifyInstance, context: WriteContext
 
   // The run outlives the request, so a phone that loses its connection interrupts nothing.
   app.post('/imports', FILE_ROUTE_OPTIONS, async (request, reply) => {
-    const { properties, problems } = await readUploadedList(request);
+    const { properties, problems } = await readUploadedList(request, context.getNow());
     checkForProblems(problems);
     const target = getTarget(request);
     const run = await createRun(context, target.districtId, properties.length);
@@ -56,14 +57,14 @@ function getTarget({ principal }: FastifyRequest): ImportTarget {
   return { districtId: principal.districtId, masterId: principal.userId };
 }
 
-async function readUploadedList({ body, query }: FastifyRequest): Promise<CustomerList> {
+async function readUploadedList({ body, query }: FastifyRequest, now: Date): Promise<CustomerList> {
   const bytes = body ?? Buffer.alloc(0);
   if (!Buffer.isBuffer(bytes)) {
     throw new AppError('invalidRequest', 'Send the file as application/octet-stream');
   }
   const { columns } = parseInput(querySchema, query);
   const mapping = columns === undefined ? undefined : parseMapping(columns);
-  return readCustomerList(bytes, { mapping });
+  return readCustomerList(bytes, { mapping, today: toLocalDate(now) });
 }
 
 /** Parses `property.street,,appliance.fuel`. */

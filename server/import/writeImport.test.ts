@@ -32,7 +32,9 @@ afterAll(() => server.stop());
 
 async function importRows(rows: Record<string, string>[], listener?: ImportListener) {
   const lines = [Object.keys(rows[0]), ...rows.map(Object.values)].map((cells) => cells.join(';'));
-  const { properties, problems } = await readCustomerList(Buffer.from(lines.join('\n')));
+  const { properties, problems } = await readCustomerList(Buffer.from(lines.join('\n')), {
+    today: '2027-01-08',
+  });
   checkForProblems(problems);
   const target = { districtId: district.districtId, masterId: district.master.user.id };
   return writeImport(server.context, target, properties, listener);

@@ -32,7 +32,7 @@ import { createTestDevice, type TestDevice } from '../../test/support/testDevice
 import { startTestServer, type TestServer } from '../../test/support/testServer';
 import { waitUntil } from '../../test/support/waitUntil';
 import { deliverEmail } from './deliverEmail';
-import { queueNewEmails } from './mailQueue';
+import { createMailListener } from './mailQueue';
 import { MAILS_PER_DISTRICT_AND_HOUR } from './sendOnce';
 
 let smtp: TestSmtpServer;
@@ -185,12 +185,14 @@ test('leaves no job behind when the write rolls back', async () => {
   const after = { ...email, channel: 'server', status: 'queued' } as EntityRecord<'email'>;
   const write = context.db.transaction().execute(async (db) => {
     const event = {
-      context,
       db,
+      now: context.getNow(),
       districtId: district.districtId,
       author: { kind: 'server' },
     } as const;
-    await queueNewEmails(event, [{ before: null, after }]);
+    await createMailListener(context.jobs).onRecordsWritten!.email!(event, [
+      { before: null, after },
+    ]);
     throw new Error('Rolled back');
   });
   await expect(write).rejects.toThrow('Rolled back');
@@ -321,7 +323,10 @@ test('a certificate whose verdict the server tightened is sent with the new verd
     limits: resolveLimits({ ...appliance, condensing: true }),
   });
   await writeDocuments(device, async (transaction) => {
-    const { id } = await storeReport(transaction, { type: 'certificate', measurementId });
+    const { id } = await storeReport(transaction, {
+      type: 'measurementCertificate',
+      measurementId,
+    });
     const documents = [{ entity: 'document', recordId: id }] as const;
     await queueDocumentEmail(transaction, { propertyId, toAddress, documents });
   });

@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { setUpSyncFixture } from '../../test/support/syncFixture';
 import { createTestDistrict } from '../../test/support/testAccounts';
-import type { ServerFeature } from '../feature';
 import { writeToDistrict, type DistrictWriter } from './districtWriter';
+import type { WriteListener } from './listeners';
 
 const { fixture, findOnServer } = setUpSyncFixture();
 
 function writeRecords<Result>(
   work: (writer: DistrictWriter) => Promise<Result>,
-  feature: ServerFeature = {},
+  listener: WriteListener = {},
 ) {
-  const context = { ...fixture.server.context, features: [feature] };
+  const context = { ...fixture.server.context, writeListeners: [listener] };
   return writeToDistrict(context, fixture.districtId, { kind: 'office' }, work);
 }
 

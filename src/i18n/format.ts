@@ -27,7 +27,7 @@ export interface Format {
   formatTimeRange(start: DateInput, end: DateInput): string;
   formatDateTime(instant: DateInput): string;
   /** vor 5 Minuten */
-  formatRelativeTime(instant: DateInput, now?: DateInput): string;
+  formatRelativeTime(instant: DateInput, now: DateInput): string;
   /** Without `fractionDigits`, as many as `value` has, up to 6. */
   formatNumber(value: number | string, fractionDigits?: number): string;
   formatMoney(amount: number | string): string;
@@ -72,7 +72,7 @@ export function createFormat(language: Language): Format {
     formatTime,
     formatTimeRange: (start, end) => `${formatTime(start)}–${formatTime(end)}`,
     formatDateTime: createDateFormatter(`${patterns.date}, HH:mm`),
-    formatRelativeTime: (instant, now = new Date()) =>
+    formatRelativeTime: (instant, now) =>
       moment(instant).diff(now, 'minutes') === 0
         ? i18n.t('justNow', { lng: language })
         : moment(instant).locale(language).from(now),

@@ -1,9 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import type { PropsWithChildren } from 'react';
 import { useEffect, type ReactElement } from 'react';
-import { ErrorBoundary } from '../components';
-import { QueriesPausedContext } from '../hooks/useLocalQuery';
 import { useSession } from '../hooks/useSession';
 import { useNotificationNavigation } from '../pages/account/useNotificationNavigation';
 import { CalendarScreen } from '../pages/calendar/CalendarScreen';
@@ -16,6 +12,7 @@ import { useAttentionCount } from '../pages/sync/useAttentionCount';
 import { startDocumentTasks } from '../services/documents/documentTasks';
 import type { TabParams } from './params';
 import { FloatingTabBar } from './tabBar/FloatingTabBar';
+import { TabScreenLayout } from './TabScreenLayout';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -41,14 +38,5 @@ export function TabNavigator(): ReactElement {
         options={{ tabBarBadge: attentionCount || undefined }}
       />
     </Tab.Navigator>
-  );
-}
-
-/** Pauses a hidden tab's queries, so that saving elsewhere waits for no district-wide list. */
-function TabScreenLayout({ children }: PropsWithChildren): ReactElement {
-  return (
-    <QueriesPausedContext value={!useIsFocused()}>
-      <ErrorBoundary>{children}</ErrorBoundary>
-    </QueriesPausedContext>
   );
 }

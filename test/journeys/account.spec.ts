@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 import { listDevices, revokeDevice } from '../../server/auth/devices';
+import { MINUTE_MS } from '../../src/domain/dates/durations';
 import { extractAccountCode } from '../support/testAccounts';
 import {
+  advanceClock,
   expect,
   goOffline,
   goOnline,
-  setForeground,
   submitSignIn,
   test,
   waitForSync,
@@ -18,11 +19,7 @@ function pressLastButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true }).last().click();
 }
 
-test('sign-in shows each error inline and keeps the input', async ({
-  district,
-  openApp,
-  server,
-}) => {
+test('sign-in shows each invalid field inline', async ({ openApp }) => {
   const page = await openApp();
 
   await getField(page, 'E-mail').fill('jonas');
@@ -30,13 +27,20 @@ test('sign-in shows each error inline and keeps the input', async ({
   await pressLastButton(page, 'Sign in');
   await expect(page.getByText('Enter an e-mail address')).toBeVisible();
   await expect(page.getByText('The address must start with https://')).toBeVisible();
+});
 
+test('sign-in shows a wrong password inline', async ({ district, openApp }) => {
+  const page = await openApp();
   await getField(page, 'E-mail').fill(district.employee.email);
   await getField(page, 'Password').fill('wrong password');
-  await getField(page, 'Server address').fill(server.url);
   await pressLastButton(page, 'Sign in');
   await expect(page.getByRole('alert')).toHaveText('The e-mail address or the password is wrong.');
+});
 
+test('sign-in without a connection says so and keeps the input', async ({ district, openApp }) => {
+  const page = await openApp();
+  await getField(page, 'E-mail').fill(district.employee.email);
+  await getField(page, 'Password').fill(district.employee.password);
   await goOffline(page);
   await pressLastButton(page, 'Sign in');
   await expect(page.getByRole('alert')).toContainText('The server cannot be reached');
@@ -103,9 +107,7 @@ test('the biometric lock hides a form without losing its input', async ({ signIn
   await pressLastButton(page, 'Change password');
   await passwordField.fill(NEW_PASSWORD);
 
-  await setForeground(page, false);
-  await page.clock.setSystemTime(Date.now() + 120_000);
-  await setForeground(page, true);
+  await advanceClock(2 * MINUTE_MS, page);
   await expect(page.getByRole('heading', { name: 'App locked' })).toBeVisible();
   await expect(passwordField).toBeHidden();
 

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { buildTestoJson, SAMPLE_CHANNELS } from '../../dev/standIns/analyzer/sampleReadings';
 import { SIMULATED_DEVICE } from '../../dev/standIns/analyzer/simulatedRadio';
+import { expect, test, waitForSync } from './support';
 import { getButton, getField } from './support/controls';
 import {
   GAS_CUSTOMER,
@@ -8,7 +9,6 @@ import {
   openRoutineForm,
   readVisitMeasurements,
 } from './support/measurementSteps';
-import { expect, test, waitForSync } from './support';
 
 async function setAnalyzerFault(page: Page, fault: string): Promise<void> {
   await getButton(page, 'Simulator').click();
@@ -25,14 +25,6 @@ test('check 6: scanning an analyzer code fills the values, with the source "qr"'
   await page.getByRole('switch', { name: /QR interface/ }).click();
   await page.getByRole('tab', { name: 'Calendar' }).click();
   await openRoutineForm(page, GAS_CUSTOMER);
-
-  await getButton(page, 'Scan QR code').click();
-  await getButton(page, 'Unknown code').click();
-  await expect(getButton(page, 'Share the code as text')).toBeVisible();
-
-  await getButton(page, 'Try again').click();
-  await getButton(page, 'Text code, oil').click();
-  await expect(getField(page, 'CO measured')).toHaveValue('856');
 
   await getButton(page, 'Scan QR code').click();
   await getButton(page, 'testo 300 code').click();
@@ -107,17 +99,33 @@ test('each Bluetooth fault has its own message and keeps what was typed', async 
   await expectManualEntry('did not answer within 20 seconds');
 });
 
-test("the maker's app and the maker's file both fill the form", async ({ signIn }) => {
+test("the maker's app fills the form", async ({ signIn }) => {
   const page = await signIn('employee', { settings: { analyzerModel: 'c' } });
   await openRoutineForm(page, GAS_CUSTOMER);
   await getButton(page, 'Import from analyzer').click();
   await expect(getField(page, 'O₂')).toHaveValue('4');
   await expect(getButton(page, 'Scan QR code')).toBeHidden();
+});
 
+test("the maker's file fills the form, and a value out of range is marked", async ({ signIn }) => {
+  const page = await signIn('employee', { settings: { analyzerModel: 'c' } });
+  await openRoutineForm(page, GAS_CUSTOMER);
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, 'Import a file').click();
   const buffer = Buffer.from(buildTestoJson('Abgas', SAMPLE_CHANNELS['Values out of range']));
   await (await fileChooser).setFiles({ name: 'Abgas.tjf', mimeType: 'text/plain', buffer });
   await expect(getField(page, 'O₂')).toHaveValue('48.3');
   await expect(getField(page, 'O₂')).toHaveAttribute('aria-invalid', 'true');
+});
+
+test('after an unknown code, the next scan fills the values', async ({ signIn }) => {
+  const page = await signIn('employee', { settings: { qrInterface: true } });
+  await openRoutineForm(page, GAS_CUSTOMER);
+  await getButton(page, 'Scan QR code').click();
+  await getButton(page, 'Unknown code').click();
+  await expect(getButton(page, 'Share the code as text')).toBeVisible();
+
+  await getButton(page, 'Try again').click();
+  await getButton(page, 'Text code, oil').click();
+  await expect(getField(page, 'CO measured')).toHaveValue('856');
 });

@@ -1,5 +1,16 @@
 import type { Page } from '@playwright/test';
-import { expect, goOffline, goOnline, test, VIEWPORTS, waitForSync } from './support';
+import { addToDate, toTimestamp } from '../../src/domain/dates/calendarDate';
+import { DAY_MS } from '../../src/domain/dates/durations';
+import {
+  advanceClock,
+  expect,
+  getToday,
+  goOffline,
+  goOnline,
+  test,
+  VIEWPORTS,
+  waitForSync,
+} from './support';
 import { pickProperty } from './support/appointmentEditor';
 import { fillFields, pickDateOrTime } from './support/controls';
 
@@ -130,4 +141,19 @@ test('an appointment is deleted after a confirmation', async ({ signIn }) => {
 
   await expect(page.getByRole('heading', { name: 'Calendar' })).toBeVisible();
   await expect(page.getByRole('button', { name: FIRST_APPOINTMENT })).toHaveCount(0);
+});
+
+test('an app that is opened a week later shows that day', async ({ signIn, district }) => {
+  const date = addToDate(getToday(), 7, 'days');
+  await district.write((writer) =>
+    writer.createRecord('appointment', {
+      propertyId: district.batch.property![0].id,
+      userId: district.employee.id,
+      start: toTimestamp(date, '06:00'),
+      end: toTimestamp(date, '06:30'),
+    }),
+  );
+  const page = await signIn('employee');
+  await advanceClock(7 * DAY_MS, page);
+  await expect(page.getByRole('button', { name: /^06:00–06:30 Lindenstraße 1 / })).toBeVisible();
 });

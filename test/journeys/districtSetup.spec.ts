@@ -1,11 +1,11 @@
+import type { Page } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
-import { getToday, toTimestamp } from '../../src/domain/dates/calendarDate';
+import { toTimestamp } from '../../src/domain/dates/calendarDate';
 import { extractAccountCode } from '../support/testAccounts';
 import { createTestDatabase } from '../support/testDatabase';
 import { startTestServer } from '../support/testServer';
-import { expect, submitSignIn, test as base, waitForSync } from './support';
+import { test as base, expect, getNow, getToday, submitSignIn, waitForSync } from './support';
 import { fillFields, getRow, pressButton } from './support/controls';
 import { chooseListFile } from './support/customerList';
 
@@ -28,7 +28,11 @@ const test = base.extend({
         env: { ...process.env, DATABASE_URL: database.url },
         input: `${MASTER.password}\n`,
       });
-      const server = await startTestServer({ databaseUrl: database.url, mail: smtp.config });
+      const server = await startTestServer({
+        databaseUrl: database.url,
+        mail: smtp.config,
+        getNow,
+      });
       await use(server);
       await server.stop();
       await database.drop();

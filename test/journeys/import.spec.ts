@@ -11,7 +11,7 @@ async function openImportScreen(page: Page) {
   await page.getByRole('button', { name: /^Import/ }).click();
 }
 
-test('a master maps a column, corrects the list and imports it', async ({ signIn }) => {
+test('a list with a problem is imported only once it is corrected', async ({ signIn }) => {
   const page = await signIn('master');
   await openImportScreen(page);
 
@@ -24,13 +24,20 @@ test('a master maps a column, corrects the list and imports it', async ({ signIn
   await expect(page.getByText('“sechs” is not an output in kW.')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Import now' })).toBeHidden();
 
+  await chooseListFile(page, 'Choose corrected file', [HEADER, BOILER_ROW, STOVE_ROW]);
+  await expect(page.getByRole('button', { name: 'Import now' })).toBeVisible();
+});
+
+test('a master maps a column and imports the list', async ({ signIn }) => {
+  const page = await signIn('master');
+  await openImportScreen(page);
+  await chooseListFile(page, 'Choose file', [HEADER, BOILER_ROW, STOVE_ROW]);
   await page.getByRole('radio', { name: 'Columns' }).click();
   await page.getByRole('button', { name: 'Medium: Do not import' }).click();
   await page.getByRole('tab', { name: 'Fireplace' }).click();
   await page.getByRole('radio', { name: 'Fuel' }).click();
   await expect(page.getByRole('button', { name: 'Medium: Fuel' })).toBeVisible();
 
-  await chooseListFile(page, 'Choose corrected file', [HEADER, BOILER_ROW, STOVE_ROW]);
   await page.getByRole('radio', { name: 'Preview' }).click();
   await expect(page.getByText(/oil · 19\.5 kW/i)).toBeVisible();
   await page.getByRole('button', { name: 'Import now' }).click();

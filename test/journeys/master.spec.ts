@@ -1,6 +1,7 @@
-import { getToday } from '../../src/domain/dates/calendarDate';
+import {} from '../../src/domain/dates/calendarDate';
 import {
   expect,
+  getToday,
   goOffline,
   goOnline,
   queryDevice,

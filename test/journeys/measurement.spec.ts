@@ -1,13 +1,4 @@
-import { getButton, getField, getVisibleText } from './support/controls';
-import {
-  GAS_CUSTOMER,
-  getKeypad,
-  OIL_CUSTOMER,
-  openMeasurementTab,
-  openRoutineForm,
-  pressKeys,
-  readVisitMeasurements,
-} from './support/measurementSteps';
+import type { Page } from '@playwright/test';
 import {
   expect,
   goOffline,
@@ -19,6 +10,16 @@ import {
   waitForSync,
 } from './support';
 import { pickProperty } from './support/appointmentEditor';
+import { getButton, getField, getVisibleText } from './support/controls';
+import {
+  GAS_CUSTOMER,
+  getKeypad,
+  OIL_CUSTOMER,
+  openMeasurementTab,
+  openRoutineForm,
+  pressKeys,
+  readVisitMeasurements,
+} from './support/measurementSteps';
 
 test('check 3: an appointment and a measurement made in airplane mode reach the server', async ({
   signIn,
@@ -137,30 +138,43 @@ test('a draft survives a reload, and is gone once it is saved', async ({ signIn 
   await expect(getField(page, 'O₂')).toHaveValue('');
 });
 
-test('a gas leak gets its defect and report, and can be corrected and deleted', async ({
-  signIn,
-  district,
-}) => {
-  const page = await signIn('employee');
+async function saveGasLeak(page: Page): Promise<void> {
   await openMeasurementTab(page, GAS_CUSTOMER);
   await getButton(page, 'Gas inspection').click();
   await getField(page, 'Leak rate').fill('2,5');
   await getField(page, 'Meter number').fill('7GMT0042');
   await getButton(page, 'All OK').click();
   await getButton(page, 'Save').click();
+}
+
+test('a gas leak gets its defect', async ({ signIn }) => {
+  const page = await signIn('employee');
+  await saveGasLeak(page);
 
   await getButton(page, 'Record defect').click();
   await expect(getButton(page, /Defect recorded/)).toBeVisible();
+});
 
+test('a gas inspection gets its report', async ({ signIn }) => {
+  const page = await signIn('employee');
+  await saveGasLeak(page);
   await getButton(page, 'Gas inspection report').click();
   expect((await readShownPdf(page)).text).toContain('7GMT0042');
   await getButton(page, 'Back').click();
+});
 
+test('a corrected measurement keeps its earlier values', async ({ signIn }) => {
+  const page = await signIn('employee');
+  await saveGasLeak(page);
   await getButton(page, 'Correct').click();
   await getField(page, 'Leak rate').fill('0,2');
   await getButton(page, 'Save').click();
   await expect(getVisibleText(page, /Before the correction/)).toBeVisible();
+});
 
+test('a measurement is deleted after a confirmation', async ({ signIn, district }) => {
+  const page = await signIn('employee');
+  await saveGasLeak(page);
   await getButton(page, 'Delete').click();
   await getButton(page.getByRole('dialog'), 'Delete').click();
   await expect(getButton(page, 'Gas inspection')).toBeVisible();

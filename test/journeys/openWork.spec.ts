@@ -1,5 +1,5 @@
-import { addToDate, getToday } from '../../src/domain/dates/calendarDate';
-import { expect, test, VIEWPORTS, type JourneyDistrict } from './support';
+import { addToDate } from '../../src/domain/dates/calendarDate';
+import { expect, getToday, test, VIEWPORTS, type JourneyDistrict } from './support';
 import { chooseOption, getRow, pressButton } from './support/controls';
 
 /** Adds Köhlerweg 7 with a detector whose last ok log is 13 months old. */

@@ -1,5 +1,5 @@
-import { createHash } from 'node:crypto';
 import type { Page } from '@playwright/test';
+import { createHash } from 'node:crypto';
 import { PNG } from 'pngjs';
 import type { EntityRecord } from '../../src/domain/entities/registry';
 import { readRecordFile } from '../support/serverFiles';
@@ -13,19 +13,16 @@ import {
   type Color,
   type Region,
 } from '../support/testImages';
-import { expect, goOffline, goOnline, test as base, waitForSync } from './support';
+import { test as base, expect, goOffline, goOnline, waitForSync } from './support';
 import { getRow, pressButton } from './support/controls';
+import { addText, saveDrawing, selectTools, traceOnCanvas } from './support/drawingSteps';
 import {
-  addText,
   getPhotoGroup,
   getThumbnail,
   openFireplace,
   pickPhoto,
-  saveDrawing,
-  selectTools,
   takePhoto,
-  traceOnCanvas,
-} from './support/mediaSteps';
+} from './support/photoSteps';
 
 // A house without photos.
 const ADDRESS = 'Kastanienallee 1';
@@ -136,10 +133,7 @@ test('a mark stays on its spot through a turn and a mirror, at the photo’s res
   expect(countPixels(edited, [0.23, 0.13, 0.27, 0.37], RED)).toBe(redPixelCount);
 });
 
-test('marks survive a restart unsaved, and reach a second user once saved', async ({
-  signIn,
-  district,
-}) => {
+test('unsaved marks survive a restart', async ({ signIn, readNewPhoto }) => {
   const page = await signIn('master');
   await markUpNewPhoto(page);
   await pressButton(page, 'Back');
@@ -149,6 +143,15 @@ test('marks survive a restart unsaved, and reach a second user once saved', asyn
   await openFireplace(page, ADDRESS);
   await getThumbnail(page, 'Chimney').click();
   await pressButton(page, 'Mark up');
+  await saveDrawing(page);
+
+  const edited = decodeJpeg((await readNewPhoto(page)).edited);
+  expect(countPixels(edited, [0, 0, 1, 1], RED)).toBeGreaterThan(2000);
+});
+
+test('saved marks reach a second user, beside the original', async ({ signIn, district }) => {
+  const page = await signIn('master');
+  await markUpNewPhoto(page);
   await saveDrawing(page);
   await waitForSync(page);
 
@@ -185,10 +188,8 @@ test('a large, sideways library photo is kept offline, and uploaded with an upri
   expect(listCornerColors(edited)).toEqual(['grey', 'blue', 'purple', 'green']);
 });
 
-test('the camera sits above the plus button, and explains a denied permission', async ({
-  signIn,
-}) => {
-  const page = await signIn('master', { permissions: [] });
+test('the camera sits above the plus button', async ({ signIn }) => {
+  const page = await signIn('master');
   await openFireplace(page, ADDRESS);
   const group = getPhotoGroup(page, 'Chimney');
   await group.getByRole('button', { name: 'Add photo' }).click();
@@ -196,17 +197,19 @@ test('the camera sits above the plus button, and explains a denied permission', 
   const toggleBox = (await group.getByRole('button', { name: 'Cancel' }).boundingBox())!;
   expect(cameraBox.x).toBe(toggleBox.x);
   expect(cameraBox.y).toBeLessThan(toggleBox.y);
+});
 
+test('the camera explains a denied permission', async ({ signIn }) => {
+  const page = await signIn('master', { permissions: [] });
+  await openFireplace(page, ADDRESS);
+  await getPhotoGroup(page, 'Chimney').getByRole('button', { name: 'Add photo' }).click();
   await pressButton(page, 'Camera');
   await expect(page.getByText('No access to the camera')).toBeVisible();
   await pressButton(page, 'Open settings');
   await expect(page.getByRole('dialog', { name: 'System settings' })).toBeVisible();
 });
 
-test('a photo that is tied to a defect shows there, until its deletion is confirmed', async ({
-  signIn,
-  district,
-}) => {
+test('a photo that is tied to a defect shows there', async ({ signIn, district }) => {
   const photo = district.batch.photo!.find(({ area }) => area === 'chimney')!;
   const { propertyId, installationId, area } = photo;
   const dates = { foundOn: '2026-03-02', deadline: '2026-04-13' };
@@ -228,12 +231,19 @@ test('a photo that is tied to a defect shows there, until its deletion is confir
   await pressButton(page, 'Back');
 
   await getRow(page, 'Fugen offen').click();
-  await getThumbnail(page, 'Evidence').click();
+  await expect(getThumbnail(page, 'Evidence')).toBeVisible();
+});
+
+test('a photo is deleted after a confirmation', async ({ signIn, district }) => {
+  const photo = district.batch.photo!.find(({ area }) => area === 'chimney')!;
+  const page = await signIn('employee');
+  await openFireplace(page, 'Lindenstraße 1');
+  await getThumbnail(page, 'Chimney').click();
   await page.getByRole('button', { name: 'Mark up' }).waitFor();
   await pressButton(page, 'More');
   await pressButton(page, 'Delete');
   await pressButton(page, 'Delete photo');
 
-  await expect(getPhotoGroup(page, 'Evidence')).toContainText('No photos yet');
+  await expect(getPhotoGroup(page, 'Chimney')).toContainText('No photos yet');
   await expect.poll(() => district.readRows('photo', { id: photo.id })).toEqual([]);
 });

@@ -1,7 +1,12 @@
-import { expect, goOffline, goOnline, syncNow, test, waitForSync } from './support';
+import { expect, getNow, goOffline, goOnline, syncNow, test, waitForSync } from './support';
 import { getField, getRow, pressButton } from './support/controls';
-import { addDetector, recordExemption } from './support/findingSteps';
-import { buildProperty, openProperty, searchContacts } from './support/propertySteps';
+import {
+  addDetector,
+  buildProperty,
+  openProperty,
+  recordExemption,
+  searchContacts,
+} from './support/propertySteps';
 
 test('a property built from nothing while offline reaches the master', async ({
   signIn,
@@ -82,7 +87,7 @@ test('a property is deleted only if it has no signed document', async ({ signIn,
       propertyId,
       signerName: 'Müller',
       svgPath: 'M0 0L9 9',
-      signedAt: new Date().toISOString(),
+      signedAt: getNow().toISOString(),
     });
   });
   const page = await signIn('employee');

@@ -1,8 +1,8 @@
-import { startServerProcess } from '../support/serverProcess';
-import { expect, goOffline, goOnline, submitSignIn, test as base } from './support';
-import type { JourneyDistrict } from './support';
 import type { Page } from '@playwright/test';
-import { getToday, toTimestamp } from '../../src/domain/dates/calendarDate';
+import { toTimestamp } from '../../src/domain/dates/calendarDate';
+import { startServerProcess } from '../support/serverProcess';
+import type { JourneyDistrict } from './support';
+import { test as base, expect, getToday, goOffline, goOnline, submitSignIn } from './support';
 
 const test = base.extend<{ secondServerUrl: string }>({
   secondServerUrl: async ({ server }, use) => {

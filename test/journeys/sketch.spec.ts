@@ -15,7 +15,7 @@ import {
   type JourneyDistrict,
 } from './support';
 import { pressButton } from './support/controls';
-import { addText, saveDrawing, selectTools, traceOnCanvas, zoomIn } from './support/mediaSteps';
+import { addText, saveDrawing, selectTools, traceOnCanvas, zoomIn } from './support/drawingSteps';
 import { openProperty } from './support/propertySteps';
 
 function getPreview(page: Page) {

@@ -102,9 +102,7 @@ test('taps: a visit with analyzer import, cash invoice, signature and e-mail wit
   expect(await district.readRows('invoice', { signatureId })).toMatchObject([{ paidCash: true }]);
 });
 
-test('a partly done visit bills only the work done, and leaves no trace if abandoned', async ({
-  signIn,
-}) => {
+test('a partly done visit bills only the work done', async ({ signIn }) => {
   const page = await signIn('employee');
   await openNextStop(page);
   await getButton(page, 'Partly done').click();
@@ -114,6 +112,14 @@ test('a partly done visit bills only the work done, and leaves no trace if aband
 
   await expect(getVisibleText(page, 'Abgaswegeüberprüfung')).toBeVisible();
   await expect(getVisibleText(page, 'Immissionsschutzmessung')).toBeHidden();
+});
+
+test('an abandoned visit leaves no trace in the next invoice', async ({ signIn }) => {
+  const page = await signIn('employee');
+  await openNextStop(page);
+  await getButton(page, 'Partly done').click();
+  await page.getByRole('switch', { name: 'Invoice' }).click();
+  await page.getByRole('checkbox', { name: 'Inspection' }).click();
   await getButton(page, 'Back').click();
   await getButton(page, 'Invoice').click();
   await expect(getVisibleText(page, 'Immissionsschutzmessung')).toBeVisible();

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { openStore } from '../../src/database/openStore';
-import { getToday } from '../../src/domain/dates/calendarDate';
+import { toLocalDate } from '../../src/domain/dates/calendarDate';
 import type { DocumentReference } from '../../src/domain/entities/email';
 import type { EntityInput, EntityName } from '../../src/domain/entities/registry';
 import { AppError } from '../../src/domain/errors/appError';
@@ -72,7 +72,11 @@ export async function addCustomer(session: DocumentSession) {
     { assignedUserId: user.id, customerNo: '10042' },
     [{ name: 'Erika Müller' }],
   );
-  const origin = { districtId: user.districtId, propertyId, today: getToday() };
+  const origin = {
+    districtId: user.districtId,
+    propertyId,
+    today: toLocalDate(session.platform.clock.getNow()),
+  };
 
   async function buildDraft(changes: Partial<InvoiceDraft> = {}) {
     return { ...(await proposeInvoice(store.db, origin)), items: ITEMS, ...changes };

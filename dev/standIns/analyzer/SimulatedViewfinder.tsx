@@ -7,6 +7,7 @@ import {
   type ReactElement,
 } from 'react';
 import type { ViewfinderProps } from '../../../src/ports/analyzer';
+import { clock } from '../clock';
 import { encodeQrCode } from './qrCode';
 import { SAMPLE_CODES } from './sampleReadings';
 
@@ -34,7 +35,11 @@ export function SimulatedViewfinder({ ref, onCode }: ViewfinderProps): ReactElem
   return (
     <div style={{ ...styles.frame, backgroundImage: shownUri && `url(${shownUri})` }}>
       {Object.entries(SAMPLE_CODES).map(([name, createBytes]) => (
-        <button key={name} style={styles.button} onClick={() => showSample(createBytes())}>
+        <button
+          key={name}
+          style={styles.button}
+          onClick={() => showSample(createBytes(clock.getNow().getTime()))}
+        >
           {name}
         </button>
       ))}

@@ -63,14 +63,14 @@ export function buildTestoJson(name: string, channels: SampleChannel[], time = D
 }
 
 /** The content of each sample QR code. */
-export const SAMPLE_CODES: Record<string, () => Uint8Array> = {
+export const SAMPLE_CODES: Record<string, (time: number) => Uint8Array> = {
   'Text code, gas': () => strToU8('O2=4,0;CO=12;AT=190;VT=20,0;Zug=-8,5'),
   'Text code, oil': () => strToU8('O2=9.2;CO=856;FT=171.4;AT=17.8'),
-  'testo 300 code': () => {
+  'testo 300 code': (time) => {
     const objects = [
-      buildTestoJson('Abgas', OIL_CHANNELS, Date.now() - 25 * MINUTE_MS),
-      buildTestoJson('Rußzahl', SOOT_CHANNELS, Date.now() - 6 * MINUTE_MS),
-      buildTestoJson('1. BImSchV', GAS_CHANNELS, Date.now() - 2 * MINUTE_MS),
+      buildTestoJson('Abgas', OIL_CHANNELS, time - 25 * MINUTE_MS),
+      buildTestoJson('Rußzahl', SOOT_CHANNELS, time - 6 * MINUTE_MS),
+      buildTestoJson('1. BImSchV', GAS_CHANNELS, time - 2 * MINUTE_MS),
     ];
     return gzipSync(strToU8(objects.join('\n')));
   },

@@ -128,6 +128,7 @@ describe('values', () => {
 
   test('reads the first row as data if a mapped list has no header', async () => {
     const { properties } = await readCustomerList(Buffer.from('7;Ring 1\n8;Ring 2'), {
+      today: '2026-06-01',
       mapping: ['property.customerNo', 'property.street'],
     });
     expect(properties.map(({ customerNo }) => customerNo)).toEqual(['7', '8']);

@@ -1,4 +1,3 @@
-import { getToday } from '../../../src/domain/dates/calendarDate';
 import { AppError } from '../../../src/domain/errors/appError';
 import type {
   CustomerList,
@@ -14,7 +13,7 @@ import type { Cell } from '../table/table';
 import { inferDateOrder } from '../values/parseDate';
 import { inferDecimalSeparator } from '../values/parseOutput';
 import { joinRows } from './joinRows';
-import { RowReader, buildExcerpt, type DataRow, type MappedColumn } from './rowReader';
+import { buildExcerpt, RowReader, type DataRow, type MappedColumn } from './rowReader';
 
 const SAMPLE_VALUE_COUNT = 3;
 const FOOTER_PATTERN =
@@ -23,13 +22,13 @@ const FOOTER_PATTERN =
 interface ReadOptions {
   /** Replaces the recognised columns. */
   mapping?: ColumnMapping;
-  today?: string;
+  today: string;
 }
 
 /** Reads a CSV or xlsx file. Throws an `AppError` if the file as a whole is unusable. */
 export async function readCustomerList(
   bytes: Buffer,
-  { mapping, today = getToday() }: ReadOptions = {},
+  { mapping, today }: ReadOptions,
 ): Promise<CustomerList> {
   const table = await readTable(bytes);
   const start = findTableStart(table);

@@ -16,7 +16,9 @@ function formatCsv(table: string[][], config: Papa.UnparseConfig = {}): string {
 }
 
 async function readResult(content: string | Buffer) {
-  const { properties, problems } = await readCustomerList(Buffer.from(content));
+  const { properties, problems } = await readCustomerList(Buffer.from(content), {
+    today: '2027-01-08',
+  });
   return { properties, problems };
 }
 

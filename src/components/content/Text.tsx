@@ -2,10 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import {
   Text as NativeText,
   StyleSheet,
-  type StyleProp,
   type TextProps as NativeTextProps,
+  type StyleProp,
   type TextStyle,
 } from 'react-native';
+import { DETAIL_SEPARATOR } from '../../domain/text/joinDetails';
 import {
   createStyles,
   mapToStyles,
@@ -28,12 +29,20 @@ function hasHyphenatedWord(children: ReactNode): boolean {
   return typeof children === 'string' && /\S-/.test(children);
 }
 
+/** The no-break space keeps the dot between two details from starting a line. */
+function attachSeparators(children: ReactNode): ReactNode {
+  return typeof children === 'string'
+    ? children.replaceAll(DETAIL_SEPARATOR, '\u00a0· ')
+    : children;
+}
+
 /** Applies the theme's scale, which includes the system's. */
 export function Text({
   variant = 'body',
   color = 'text',
   align,
   style,
+  children,
   ...props
 }: TextProps): ReactElement {
   const variantStyles = useVariantStyles();
@@ -46,11 +55,13 @@ export function Text({
       style={[
         variantStyles[variant],
         colorStyles[color],
-        hasHyphenatedWord(props.children) ? styles.proportional : styles.tabular,
+        hasHyphenatedWord(children) ? styles.proportional : styles.tabular,
         align && { textAlign: align },
         style,
       ]}
-    />
+    >
+      {attachSeparators(children)}
+    </NativeText>
   );
 }
 

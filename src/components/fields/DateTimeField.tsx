@@ -1,8 +1,9 @@
 import Calendar from 'iconsax-react-nativejs/dist/cjs/Calendar';
 import Clock from 'iconsax-react-nativejs/dist/cjs/Clock';
 import { useState, type ReactElement } from 'react';
-import { getToday, toLocalDate, toLocalTime, toTimestamp } from '../../domain/dates/calendarDate';
+import { toLocalDate, toLocalTime, toTimestamp } from '../../domain/dates/calendarDate';
 import { useFormat } from '../../hooks/useFormat';
+import { usePlatform } from '../../hooks/usePlatform';
 import { DateTimePrompt } from './DateTimePrompt';
 import { PickerField, type ClearableFieldProps } from './PickerField';
 
@@ -16,6 +17,7 @@ export interface DateTimeFieldProps extends ClearableFieldProps {
 
 /** `value` is `YYYY-MM-DD`. */
 export function DateField({ value, onChange, ...field }: DateTimeFieldProps): ReactElement {
+  const { clock } = usePlatform();
   const { formatDate } = useFormat();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -30,7 +32,7 @@ export function DateField({ value, onChange, ...field }: DateTimeFieldProps): Re
         <DateTimePrompt
           mode="date"
           label={field.label}
-          initialValue={new Date(toTimestamp(value || getToday(), '12:00'))}
+          initialValue={new Date(toTimestamp(value || toLocalDate(clock.getNow()), '12:00'))}
           onPick={(date) => onChange(toLocalDate(date))}
           onClose={() => setIsOpen(false)}
         />

@@ -4,6 +4,7 @@ import * as yup from 'yup';
 import type { Fields, ValuesOf } from '../../domain/entities/description';
 import { getEntity, type EntityName, type EntityValues } from '../../domain/entities/registry';
 import type { UntypedValues } from '../../domain/entities/validation';
+import type { Clock } from '../../ports/device';
 import { describeValidationError } from './describeValidationError';
 
 /** A form's schema from the schemas of an entity's own `fields`. */
@@ -40,17 +41,26 @@ function normalizeInput(schema: unknown, value: unknown, name = ''): unknown {
 }
 
 /** The values to submit. Throws a `ValidationError` if they are invalid. */
-export function castForm<Output>(schema: yup.Schema<Output>, values: unknown): Output {
+export function castForm<Output>(
+  schema: yup.Schema<Output>,
+  values: unknown,
+  clock: Clock,
+): Output {
   return schema.validateSync(normalizeInput(schema, values), {
     abortEarly: false,
+    context: clock,
     disableStackTrace: true,
   });
 }
 
 /** The first error of each field, in the user's language. */
-export function validateForm<Values>(schema: yup.Schema, values: Values): FormikErrors<Values> {
+export function validateForm<Values>(
+  schema: yup.Schema,
+  values: Values,
+  clock: Clock,
+): FormikErrors<Values> {
   try {
-    castForm(schema, values);
+    castForm(schema, values, clock);
     return {};
   } catch (error) {
     if (!yup.ValidationError.isError(error)) throw error;

@@ -1,5 +1,6 @@
 import { useFormik, type FormikHelpers, type FormikProps, type FormikValues } from 'formik';
 import type { Schema } from 'yup';
+import { usePlatform } from '../../hooks/usePlatform';
 import { useAction } from '../feedback/useAction';
 import { castForm, validateForm } from './formSchema';
 
@@ -15,12 +16,13 @@ export function useForm<Values extends FormikValues, Output = Values>({
   schema,
   onSubmit,
 }: FormOptions<Values, Output>): FormikProps<Values> {
+  const { clock } = usePlatform();
   const submitValues = useAction((values: Values, helpers: FormikHelpers<Values>) =>
-    onSubmit(castForm(schema, values), helpers),
+    onSubmit(castForm(schema, values, clock), helpers),
   );
   return useFormik({
     initialValues,
-    validate: (values) => validateForm(schema, values),
+    validate: (values) => validateForm(schema, values, clock),
     onSubmit: submitValues,
   });
 }

@@ -9,10 +9,6 @@ export function toLocalDate(instant: Date | string): string {
   return moment(instant).format(DATE_FORMAT);
 }
 
-export function getToday(): string {
-  return toLocalDate(new Date());
-}
-
 /** Clamps to the month's end: 29 February plus 12 months is 28 February. */
 export function addToDate(date: string, amount: number, unit: DateUnit): string {
   return moment.utc(new Date(date)).add(amount, unit).format(DATE_FORMAT);

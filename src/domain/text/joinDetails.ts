@@ -1,5 +1,4 @@
-// The no-break space keeps the dot from starting a line.
-const DETAIL_SEPARATOR = '\u00a0· ';
+export const DETAIL_SEPARATOR = ' · ';
 
 /** Joins the parts that are present: `Natural gas · 20 kW`. */
 export function joinDetails(parts: readonly (string | null | undefined | false)[]): string {

@@ -3,6 +3,7 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Form, SubmitButton } from '../../components';
 import { loginSchema } from '../../domain/account/accountSchemas';
+import { usePlatform } from '../../hooks/usePlatform';
 import { useSessionManager } from '../../hooks/useSession';
 import {
   buildNextKeyProps,
@@ -18,6 +19,7 @@ import { useAccountForm, type SignedOutScreenProps } from './useAccountForm';
 export function SignInScreen({ address, onNavigate }: SignedOutScreenProps): ReactElement {
   const { t } = useTranslation('account');
   const sessionManager = useSessionManager();
+  const { clock } = usePlatform();
   const passwordField = useRef<FieldHandle>(null);
   const { form, errorMessage } = useAccountForm({
     initialValues: { ...address, password: '' },
@@ -30,7 +32,7 @@ export function SignInScreen({ address, onNavigate }: SignedOutScreenProps): Rea
   return (
     <Form form={form}>
       <AccountPage
-        title={t(`greeting.${getTimeOfDay(new Date())}`)}
+        title={t(`greeting.${getTimeOfDay(clock.getNow())}`)}
         intro={t('signInIntro')}
         links={[
           { label: t('forgotPassword'), onPress: () => onNavigate('forgotPassword', form.values) },

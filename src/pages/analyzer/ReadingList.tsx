@@ -4,6 +4,7 @@ import { ListCard, Stack } from '../../components';
 import type { AnalyzerReading } from '../../domain/analyzer/analyzerReading';
 import { summarizeValues } from '../../domain/measurement/formatQuantity';
 import { useFormat } from '../../hooks/useFormat';
+import { usePlatform } from '../../hooks/usePlatform';
 
 const SUMMARY_QUANTITIES = ['o2_pct', 'co_ppm', 'flueTemp_C', 'draught_Pa'] as const;
 
@@ -15,6 +16,7 @@ interface ReadingListProps {
 export function ReadingList({ readings, onChoose }: ReadingListProps): ReactElement {
   const { t } = useTranslation('analyzer');
   const { language, formatRelativeTime } = useFormat();
+  const { clock } = usePlatform();
   const newestFirst = [...readings].sort((first, second) =>
     (second.measuredAt ?? '').localeCompare(first.measuredAt ?? ''),
   );
@@ -23,7 +25,7 @@ export function ReadingList({ readings, onChoose }: ReadingListProps): ReactElem
       {newestFirst.map((reading, index) => (
         <ListCard
           key={index}
-          caption={reading.measuredAt && formatRelativeTime(reading.measuredAt)}
+          caption={reading.measuredAt && formatRelativeTime(reading.measuredAt, clock.getNow())}
           title={reading.name || t('import.unnamedReading')}
           detail={summarizeValues(reading.values, SUMMARY_QUANTITIES, language)}
           onPress={() => onChoose(reading)}

@@ -10,12 +10,12 @@ import {
   SubmitButton,
   useToast,
 } from '../../components';
-import { getToday } from '../../domain/dates/calendarDate';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
 import { saveAppointment } from '../../services/calendar/appointmentActions';
 import { AppointmentActions } from './AppointmentActions';
 import { AppointmentFields } from './AppointmentFields';
@@ -29,6 +29,7 @@ import {
 } from './appointmentForm';
 
 export function AppointmentEditorScreen(): ReactElement {
+  const today = useToday();
   const { t } = useTranslation(['calendar', 'settings']);
   const navigation = useNavigation();
   const params = useRouteParams<'AppointmentEditor'>();
@@ -38,7 +39,7 @@ export function AppointmentEditorScreen(): ReactElement {
   const { getValueLabel } = useRecordLabels();
   const appointment = useRecord('appointment', appointmentId);
   const proposedValues = useLocalQuery(proposeFormValues, {
-    date: params.date ?? getToday(),
+    date: params.date ?? today,
     propertyId: params.propertyId,
     userId: params.userId,
     signedInUserId: session.user.id,

@@ -2,7 +2,7 @@ import Calendar1 from 'iconsax-react-nativejs/dist/cjs/Calendar1';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateTimePrompt, IconButton } from '../../components';
-import { toLocalDate } from '../../domain/dates/calendarDate';
+import { toLocalDate, toTimestamp } from '../../domain/dates/calendarDate';
 
 interface DateButtonProps {
   date: string;
@@ -27,7 +27,7 @@ export function DateButton({ date, today, onChangeDate }: DateButtonProps): Reac
         <DateTimePrompt
           mode="date"
           label={t('goToDate')}
-          initialValue={new Date()}
+          initialValue={new Date(toTimestamp(today, '12:00'))}
           onPick={(pickedDate) => onChangeDate(toLocalDate(pickedDate))}
           onClose={() => setIsPromptOpen(false)}
         />

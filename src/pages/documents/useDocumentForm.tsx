@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import type { Schema } from 'yup';
 import { castForm, useDraftAutosave, useForm, validateForm } from '../../components';
+import { usePlatform } from '../../hooks/usePlatform';
 import type { FormDraft } from '../../services/drafts/formDraft';
 
 export interface DocumentForm<Values> {
@@ -19,6 +20,7 @@ export function useDocumentForm<Values extends object>(
   draft: FormDraft<Values>,
   schema: Schema<Values>,
 ): DocumentForm<Values> {
+  const { clock } = usePlatform();
   const form = useForm({
     initialValues: draft.initialValues,
     schema,
@@ -33,12 +35,12 @@ export function useDocumentForm<Values extends object>(
     restoredBanner,
     async readValues() {
       // Submitting renders the whole form several times, so it serves only to show the errors.
-      if (Object.keys(validateForm(schema, form.values)).length > 0) {
+      if (Object.keys(validateForm(schema, form.values, clock)).length > 0) {
         await form.submitForm();
         return null;
       }
       Keyboard.dismiss();
-      return castForm(schema, form.values);
+      return castForm(schema, form.values, clock);
     },
     discardInput: draft.discard,
   };

@@ -4,9 +4,10 @@ import { useLayout, useToast } from '../../components';
 import { listCalendarEntries } from '../../database/queries/appointments';
 import { findNextStop } from '../../domain/calendar/calendarEntry';
 import { getDaySpan } from '../../domain/calendar/timeSpan';
-import { getToday } from '../../domain/dates/calendarDate';
+import { toLocalDate } from '../../domain/dates/calendarDate';
 import type { EntityRecord } from '../../domain/entities/registry';
 import type { VisitOutcome } from '../../domain/entities/visit';
+import { usePlatform } from '../../hooks/usePlatform';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 
@@ -33,13 +34,18 @@ export function useNextStop(
   const { t } = useTranslation('visits');
   const navigation = useNavigation();
   const { db } = useSession().store;
+  const { clock } = usePlatform();
   const { isWide } = useLayout();
   const { showToast } = useToast();
   const { getValueLabel } = useRecordLabels();
 
   return {
     async loadNextStop() {
-      const entries = await listCalendarEntries(db, appointment.userId, getDaySpan(getToday()));
+      const entries = await listCalendarEntries(
+        db,
+        appointment.userId,
+        getDaySpan(toLocalDate(clock.getNow())),
+      );
       const otherEntries = entries.filter(({ id }) => id !== appointment.id);
       const entry = findNextStop(otherEntries, appointment.start);
       return entry && { propertyId: entry.propertyId, appointmentId: entry.id };
@@ -49,7 +55,7 @@ export function useNextStop(
       navigation.dispatch(
         StackActions.popTo('Tabs', {
           screen: 'Calendar',
-          params: { date: getToday(), stop: isWide ? stop : undefined },
+          params: { date: toLocalDate(clock.getNow()), stop: isWide ? stop : undefined },
         }),
       );
       if (stop && !isWide) navigation.navigate('Property', stop);

@@ -49,8 +49,10 @@ function createPausableTimer(durationMs: number, onEnd: () => void): (isRunning:
   return (isRunning) => {
     if (run) {
       clearTimeout(run.timer);
-      remainingMs -= Date.now() - run.startedAt;
+      remainingMs -= performance.now() - run.startedAt;
     }
-    run = isRunning ? { startedAt: Date.now(), timer: setTimeout(onEnd, remainingMs) } : null;
+    run = isRunning
+      ? { startedAt: performance.now(), timer: setTimeout(onEnd, remainingMs) }
+      : null;
   };
 }

@@ -1,7 +1,8 @@
 import type { Browser, BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
 import type { PreviewAddresses } from '../../../dev/addresses';
-import { ADDRESSES_KEY, SECURE_STORAGE_PREFIX } from '../../../dev/storageKeys';
+import { ADDRESSES_KEY, CLOCK_OFFSET_KEY, SECURE_STORAGE_PREFIX } from '../../../dev/storageKeys';
 import type { Settings } from '../../../src/domain/settings/settings';
+import { getClockOffsetMs } from './clock';
 import type { Login } from './district';
 
 export const VIEWPORTS = {
@@ -40,13 +41,14 @@ export async function createDevice(
   // The `storageState` option would start another renderer process to write these.
   await device.addInitScript(setStorageDefaults, {
     [ADDRESSES_KEY]: addresses,
+    [CLOCK_OFFSET_KEY]: getClockOffsetMs(),
     [`${SECURE_STORAGE_PREFIX}settings`]: settings,
   });
   return device;
 }
 
 /** Runs in the browser, before the scripts of each page. */
-function setStorageDefaults(valuesByKey: Record<string, object>): void {
+function setStorageDefaults(valuesByKey: Record<string, unknown>): void {
   if (location.protocol === 'about:') return;
   for (const [key, value] of Object.entries(valuesByKey)) {
     if (localStorage.getItem(key) === null) localStorage.setItem(key, JSON.stringify(value));

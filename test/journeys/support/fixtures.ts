@@ -1,9 +1,8 @@
-import { setTimeout as delay } from 'node:timers/promises';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import { startPrintService, type PrintService } from '../../../dev/services/printService';
-import { addToDate, getToday, toTimestamp } from '../../../src/domain/dates/calendarDate';
 import { startSmtpServer, type TestSmtpServer } from '../../support/smtpServer';
 import { startTestServer, type TestServer } from '../../support/testServer';
+import { getNow, resetClock } from './clock';
 import { collectErrors, createDevice, submitSignIn, type DeviceOptions } from './device';
 import { createJourneyDistrict, type JourneyDistrict, type Login, type UserKey } from './district';
 
@@ -15,8 +14,7 @@ interface WorkerFixtures {
 }
 
 interface TestFixtures {
-  /** Delays a test that could run into midnight, which would change the date of its records. */
-  stableDate: undefined;
+  startTime: undefined;
   /** The number of generated properties. */
   districtSize: number;
   district: JourneyDistrict;
@@ -45,7 +43,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   },
   server: [
     async ({ smtp }, use) => {
-      const server = await startTestServer({ mail: smtp.config });
+      const server = await startTestServer({ mail: smtp.config, getNow });
       await use(server);
       await server.stop();
     },
@@ -60,14 +58,12 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     },
     { scope: 'worker' },
   ],
-  stableDate: [
-    async ({}, use, { timeout }) => {
-      const midnight = Date.parse(toTimestamp(addToDate(getToday(), 1, 'days')));
-      const remainingMs = midnight - Date.now();
-      if (remainingMs < timeout) await delay(remainingMs);
+  startTime: [
+    async ({}, use) => {
+      resetClock();
       await use(undefined);
     },
-    { auto: true, timeout: 0 },
+    { auto: true },
   ],
   districtSize: [9, { option: true }],
   district: async ({ server, districtSize }, use) => {

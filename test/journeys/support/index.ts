@@ -1,4 +1,5 @@
 export { expect } from '@playwright/test';
+export { advanceClock, getNow, getToday } from './clock';
 export { submitSignIn, VIEWPORTS } from './device';
 export type { JourneyDistrict } from './district';
 export { test } from './fixtures';

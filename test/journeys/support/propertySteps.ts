@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { chooseOption, fillFields, getRow, pressButton } from './controls';
+import { chooseOption, fillFields, getField, getRow, pressButton } from './controls';
 
 export async function searchContacts(page: Page, text: string): Promise<void> {
   await page.getByRole('tab', { name: 'Contacts' }).click();
@@ -34,4 +34,23 @@ export async function buildProperty(page: Page): Promise<void> {
   await fillFields(page, { 'Nominal output': '19,5', Maker: 'Wolf' });
   await pressButton(page, 'Save');
   await getRow(page, 'Wolf').waitFor();
+}
+
+/** Adds a smoke detector to the open property. */
+export async function addDetector(page: Page, room: string): Promise<void> {
+  await page.getByRole('tab', { name: 'Detectors' }).click();
+  await pressButton(page, 'Add detector');
+  await getField(page, 'Location').fill(room);
+  await pressButton(page, 'Save');
+  await page.getByRole('button', { name: `Log result for ${room}` }).waitFor();
+}
+
+/** Marks an energy-law item of the open property as exempt. */
+export async function recordExemption(page: Page, item: string, reason: string): Promise<void> {
+  await page.getByRole('tab', { name: /Energy.law/ }).click();
+  await getRow(page, item).click();
+  await page.getByRole('radio', { name: 'Exempt' }).click();
+  await getField(page, 'Reason').fill(reason);
+  await pressButton(page, 'Save');
+  await getRow(page, item).getByText(reason).waitFor();
 }

@@ -1,3 +1,4 @@
+import { getNow } from '../../journeys/support';
 import {
   defineScreen,
   defineState,
@@ -50,7 +51,7 @@ const addFailedEmail: Step = ({ district }) =>
       toAddress: 'jan.mueller@example.com',
       subject: 'Ihr Termin: Lindenstraße 1',
       body: '',
-      createdAt: new Date().toISOString(),
+      createdAt: getNow().toISOString(),
       status: 'failed',
       failureReason: 'recipientRejected',
     }),

@@ -1,5 +1,6 @@
-import { addToDate, getToday } from '../../../src/domain/dates/calendarDate';
+import { addToDate } from '../../../src/domain/dates/calendarDate';
 import type { JourneyDistrict } from '../../journeys/support';
+import { getToday } from '../../journeys/support';
 
 /** Gives Lindenstraße 1 an overdue detector and a defect, and adds a street with work due. */
 export function addRecords({ batch, employee, write }: JourneyDistrict): Promise<void> {

@@ -6,6 +6,7 @@ import { ListCard, Text } from '../../../components';
 import { findLastSyncTime, type TeamMember } from '../../../domain/district/team';
 import { joinDetails } from '../../../domain/text/joinDetails';
 import { useFormat } from '../../../hooks/useFormat';
+import { usePlatform } from '../../../hooks/usePlatform';
 import { useRecordLabels } from '../../../hooks/useRecordLabels';
 import { useWorkloadText } from '../useWorkloadText';
 import { useWorkload } from './useWorkload';
@@ -26,6 +27,7 @@ interface MemberCardProps {
 export function MemberCard({ member, isSelected, onPress }: MemberCardProps): ReactElement {
   const { t } = useTranslation('district', { keyPrefix: 'team' });
   const { formatRelativeTime } = useFormat();
+  const { clock } = usePlatform();
   const { getValueLabel } = useRecordLabels();
   const { formatPropertyCount } = useWorkloadText();
   const workload = useWorkload(member.id);
@@ -49,7 +51,7 @@ export function MemberCard({ member, isSelected, onPress }: MemberCardProps): Re
       {status === 'active' && (
         <Text variant="detail" color="secondaryText">
           {lastSyncTime
-            ? t('lastSync', { time: formatRelativeTime(lastSyncTime) })
+            ? t('lastSync', { time: formatRelativeTime(lastSyncTime, clock.getNow()) })
             : t('neverSynced')}
         </Text>
       )}

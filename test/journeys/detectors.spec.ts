@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
-import { addToDate, getToday } from '../../src/domain/dates/calendarDate';
-import { expect, goOffline, goOnline, readShownPdf, test, waitForSync } from './support';
+import { addToDate } from '../../src/domain/dates/calendarDate';
+import { expect, getToday, goOffline, goOnline, readShownPdf, test, waitForSync } from './support';
 import { getField, getRow, pressButton } from './support/controls';
-import { addDetector } from './support/findingSteps';
 import { recordGestures } from './support/gestures';
-import { openProperty } from './support/propertySteps';
+import { addDetector, openProperty } from './support/propertySteps';
 
 async function logFault(page: Page, flat: string, room: string, fault: string): Promise<void> {
   await getRow(page, flat).click();
@@ -84,46 +83,4 @@ test('a defective detector is replaced', async ({ signIn, district }) => {
   expect(await district.readRows('detector', { replacedOn: getToday() })).toMatchObject([
     { room: 'Attic', serialNo: 'B2', defectiveSince: null },
   ]);
-});
-
-test('a danger from the catalogue is due at once, notified and closed', async ({
-  signIn,
-  district,
-}) => {
-  const page = await signIn('employee');
-  await openProperty(page, 'Lindenstraße 1', 'Installations');
-  await pressButton(page, 'Record defect');
-  await page.getByRole('button', { name: 'Catalogue entry:' }).click();
-  await page.getByRole('radio', { name: 'The flue is blocked' }).click();
-  await pressButton(page, 'Save');
-  await page.getByRole('button', { name: 'fix at once' }).first().waitFor();
-
-  await pressButton(page, 'Defect notice');
-  expect((await readShownPdf(page)).text).toContain('Abgasweg ist verstopft.');
-  await pressButton(page, 'Back');
-
-  await page.getByRole('button', { name: 'Mark as fixed' }).first().click();
-  await pressButton(page, 'Yes, fixed');
-  await page.getByText('Defect closed').waitFor();
-  await waitForSync(page);
-  const today = getToday();
-  expect(await district.readRows('defect', { deadline: today, closedOn: today })).toMatchObject([
-    { area: 'chimney', severity: 'danger' },
-  ]);
-});
-
-test("a notice made in the defect's editor holds what was typed there", async ({ signIn }) => {
-  const page = await signIn('employee');
-  await openProperty(page, 'Lindenstraße 1', 'Installations');
-  await pressButton(page, 'Record defect');
-  await page.getByRole('button', { name: 'Catalogue entry:' }).click();
-  await page.getByRole('radio', { name: 'The flue is blocked' }).click();
-  await pressButton(page, 'Save and add photos');
-  await page.getByRole('heading', { name: 'Defect', exact: true }).waitFor();
-
-  await page.getByRole('textbox', { name: 'Description' }).fill('Reinigungstür undicht');
-  await pressButton(page, 'More');
-  await pressButton(page, 'Defect notice');
-
-  expect((await readShownPdf(page)).text).toContain('Reinigungstür undicht');
 });
