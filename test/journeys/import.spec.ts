@@ -39,7 +39,7 @@ test('a master maps a column and imports the list', async ({ signIn }) => {
   await expect(page.getByRole('button', { name: 'Medium: Fuel' })).toBeVisible();
 
   await page.getByRole('radio', { name: 'Preview' }).click();
-  await expect(page.getByText(/oil · 19\.5 kW/i)).toBeVisible();
+  await expect(page.getByText(/oil\s· 19\.5 kW/i)).toBeVisible();
   await page.getByRole('button', { name: 'Import now' }).click();
   await expect(page.getByText('Import complete')).toBeVisible();
   await expect(page.getByText('2 new')).toBeVisible();

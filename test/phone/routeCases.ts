@@ -42,10 +42,10 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   CalendarFeed: ['See your appointments in your own calendar app'],
   CashTakings: ['Jonas Albers'],
   ChangePassword: ['meister@example.com'],
-  DefectEditor: ['Abgasweg ist verstopft.', (ids) => ids.defect],
+  DefectEditor: ['Gasgeruch festgestellt.', (ids) => ids.defect],
   // Whether this year has a defect depends on today's date.
   DefectStatistics: [/By severity|No defects in this period/],
-  DetectorEditor: ['Ei Electronics', (ids) => ids.detector],
+  DetectorEditor: ['ABUS', (ids) => ids.detector],
   DetectorLogEditor: ['Test alarm sounds', (ids) => ids.detector],
   DocumentViewer: ['PDF: Invoice', (ids) => ids.invoice],
   EnergyLawEditor: ['Not applicable', (ids) => ({ ...ids.house, item: 'pipeInsulation' })],
