@@ -43,10 +43,10 @@ export async function openStore(
 
   return {
     db,
-    write: (work) =>
+    write: (work, editOrigin) =>
       db
         .transaction()
-        .execute((transaction) => work(createRecordWriter(transaction, dependencies))),
+        .execute((transaction) => work(createRecordWriter(transaction, dependencies, editOrigin))),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

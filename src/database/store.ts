@@ -4,6 +4,7 @@ import type {
   EntityRecord,
   EntityValues,
 } from '../domain/entities/registry';
+import type { UntypedValues } from '../domain/entities/validation';
 import type { Unsubscribe } from '../ports/subscription';
 import type { Database, TableName } from './schema';
 
@@ -36,11 +37,22 @@ export interface RecordWriter {
   deleteRecord(entity: EntityName, id: string): Promise<void>;
 }
 
+/** The state of a record from which a form's input started. */
+export interface EditOrigin {
+  recordId: string;
+  version: number;
+  /** An update that replaces any other value is queued with `version` as its base version. */
+  seenValues: UntypedValues;
+}
+
 /** One user's data on this device. */
 export interface Store {
   db: Database;
   /** Commits everything that `work` writes, or nothing if it throws. */
-  write<Result>(work: (writer: RecordWriter) => Promise<Result>): Promise<Result>;
+  write<Result>(
+    work: (writer: RecordWriter) => Promise<Result>,
+    editOrigin?: EditOrigin,
+  ): Promise<Result>;
   /** Reports the tables that each commit changed. */
   subscribe(listener: (tables: readonly TableName[]) => void): Unsubscribe;
   close(): Promise<void>;

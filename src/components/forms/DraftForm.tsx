@@ -1,48 +1,61 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import type { Schema } from 'yup';
 import { useFormDraft } from '../../hooks/useFormDraft';
-import type { FormDraft } from '../../services/drafts/formDraft';
+import { useSession } from '../../hooks/useSession';
+import type { EditedRecord, FormDraft } from '../../services/drafts/formDraft';
+import type { Session } from '../../services/session/session';
 import { Form } from './Form';
+import { castForm, validateForm } from './formSchema';
 import { useDraftAutosave } from './useDraftAutosave';
 import { useForm } from './useForm';
 
-interface DraftFormProps<Values, Output> {
+export interface DraftFormProps<Values, Output, Result> {
   draftKey: string;
   /** The values without a draft; undefined while they load. */
   baseValues: Values | undefined;
+  /** The stored record that `baseValues` were taken from. */
+  record?: EditedRecord | null;
   schema: Schema<Output>;
-  /** `changes` holds the edited fields alone, so that saving them reverts nobody else's edit. */
-  onSubmit(values: Output, changes: Partial<Output>): unknown;
+  /**
+   * `changes` holds the edited fields alone, so that saving them reverts nobody else's edit.
+   * Write with `session`, which is bound to the draft (see `FormDraft.bindSession`).
+   */
+  onSave(values: Output, changes: Partial<Output>, session: Session): Promise<Result>;
+  onSaved?(result: Result): void;
   children: ReactNode;
 }
 
 const RestoredBannerContext = createContext<ReactElement | null>(null);
+const SaveEditsContext = createContext<(() => Promise<boolean>) | null>(null);
 
 /** A form whose input is kept in the database until it is submitted or discarded. */
-export function DraftForm<Values extends object, Output extends object = Values>({
+export function DraftForm<Values extends object, Output extends object, Result>({
   draftKey,
   baseValues,
+  record,
   ...props
-}: DraftFormProps<Values, Output>): ReactElement | null {
-  const draft = useFormDraft(draftKey, baseValues);
+}: DraftFormProps<Values, Output, Result>): ReactElement | null {
+  const draft = useFormDraft(draftKey, baseValues, record);
   return draft ? <LoadedDraftForm key={draftKey} draft={draft} {...props} /> : null;
 }
 
-function LoadedDraftForm<Values extends object, Output extends object>({
+function LoadedDraftForm<Values extends object, Output extends object, Result>({
   draft,
   schema,
-  onSubmit,
+  onSave,
+  onSaved,
   children,
-}: Omit<DraftFormProps<Values, Output>, 'draftKey' | 'baseValues'> & {
+}: Omit<DraftFormProps<Values, Output, Result>, 'draftKey' | 'baseValues' | 'record'> & {
   draft: FormDraft<Values>;
 }): ReactElement {
+  const session = useSession();
   const form = useForm<Values, Output>({
     initialValues: draft.initialValues,
     schema,
     async onSubmit(output) {
-      const editedValues = draft.getChanges(form.values);
-      const changes = Object.entries(output).filter(([name]) => name in editedValues);
-      await onSubmit(output, Object.fromEntries(changes) as Partial<Output>);
+      const result = await saveOutput(output);
+      onSaved?.(result);
+      // For a form that wrote nothing with the bound session.
       await draft.discard();
       hideRestoredBanner();
     },
@@ -51,9 +64,27 @@ function LoadedDraftForm<Values extends object, Output extends object>({
     form.resetForm({ values }),
   );
 
+  function saveOutput(output: Output): Promise<Result> {
+    const editedValues = draft.getChanges(form.values);
+    const entries = Object.entries(output).filter(([name]) => name in editedValues);
+    const changes = Object.fromEntries(entries) as Partial<Output>;
+    return onSave(output, changes, draft.bindSession(session));
+  }
+
+  async function saveEdits(): Promise<boolean> {
+    const { clock } = session.platform;
+    if (Object.keys(draft.getChanges(form.values)).length === 0) return true;
+    const isValid = Object.keys(validateForm(schema, form.values, clock)).length === 0;
+    // Submitting an invalid form only shows its errors.
+    await (isValid ? saveOutput(castForm(schema, form.values, clock)) : form.submitForm());
+    return isValid;
+  }
+
   return (
     <Form form={form}>
-      <RestoredBannerContext value={restoredBanner}>{children}</RestoredBannerContext>
+      <SaveEditsContext value={saveEdits}>
+        <RestoredBannerContext value={restoredBanner}>{children}</RestoredBannerContext>
+      </SaveEditsContext>
     </Form>
   );
 }
@@ -61,4 +92,14 @@ function LoadedDraftForm<Values extends object, Output extends object>({
 /** Says that the surrounding `DraftForm` shows unsaved input from earlier. */
 export function DraftNotice(): ReactElement | null {
   return useContext(RestoredBannerContext);
+}
+
+/**
+ * For an action beside the fields of a `DraftForm`. The returned function saves any edits without
+ * calling `onSaved`, and yields false after showing the errors of invalid ones.
+ */
+export function useSaveEdits(): () => Promise<boolean> {
+  const saveEdits = useContext(SaveEditsContext);
+  if (!saveEdits) throw new Error('useSaveEdits was called outside DraftForm');
+  return saveEdits;
 }

@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Schema } from 'yup';
 import { useToast } from '../overlays/useToast';
 import { Screen, type ScreenProps } from '../screen/Screen';
-import { DraftForm, DraftNotice } from './DraftForm';
+import { DraftForm, DraftNotice, type DraftFormProps } from './DraftForm';
 import { SubmitButton } from './Form';
 
-interface EditorScreenProps<Values, Result> extends ScreenProps {
-  draftKey: string;
-  schema: Schema<Values>;
+interface EditorScreenProps<Values, Result>
+  extends
+    ScreenProps,
+    Pick<DraftFormProps<Values, Values, Result>, 'draftKey' | 'record' | 'schema' | 'onSave'> {
   baseValues: Values;
-  onSave(values: Values, changes: Partial<Values>): Promise<Result>;
   /** Defaults to going back. */
   onSaved?(result: Result): void;
 }
@@ -21,6 +20,7 @@ export function EditorScreen<Values extends object, Result>({
   draftKey,
   schema,
   baseValues,
+  record,
   onSave,
   onSaved,
   children,
@@ -30,15 +30,21 @@ export function EditorScreen<Values extends object, Result>({
   const navigation = useNavigation();
   const { showToast } = useToast();
 
-  async function submitForm(values: Values, changes: Partial<Values>): Promise<void> {
-    const result = await onSave(values, changes);
+  function finishEditing(result: Result): void {
     showToast(t('saved'));
     if (onSaved) onSaved(result);
     else navigation.goBack();
   }
 
   return (
-    <DraftForm draftKey={draftKey} schema={schema} baseValues={baseValues} onSubmit={submitForm}>
+    <DraftForm
+      draftKey={draftKey}
+      schema={schema}
+      baseValues={baseValues}
+      record={record}
+      onSave={onSave}
+      onSaved={finishEditing}
+    >
       <Screen {...screen} footer={<SubmitButton />}>
         <DraftNotice />
         {children}

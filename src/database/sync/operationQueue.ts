@@ -1,11 +1,11 @@
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import type { EntityValues } from '../../domain/entities/registry';
 import type { UntypedValues } from '../../domain/entities/validation';
 import type { SyncOperation } from '../../domain/sync/protocol';
 import { getPropertyId } from '../../domain/sync/recordValues';
 import { encodeRow } from '../columnCodec';
-import type { Database } from '../schema';
+import type { Database, DeviceSchema } from '../schema';
 import { buildValueList, splitIntoStatements } from './recordRows';
 import type { WriteContext } from './recordWriter';
 import type { QueuedOperation } from './syncTables';
@@ -34,7 +34,8 @@ export async function enqueueOperations(
     fileKeysById.set(id, fileKeys);
     const propertyId = getPropertyId(operation.entity, operation.recordId, values);
     const address = addressesById.get(propertyId) ?? null;
-    const baseVersion = waitingVersionsById.get(operation.recordId) ?? operation.baseVersion;
+    const waitingVersion = waitingVersionsById.get(operation.recordId) ?? Infinity;
+    const baseVersion = Math.min(waitingVersion, operation.baseVersion);
     return encodeRow({ ...operation, id, baseVersion, propertyId, address, createdAt });
   });
   for (const chunk of splitIntoStatements(rows)) {
@@ -66,16 +67,33 @@ async function findWaitingBaseVersions(
 ): Promise<Map<string, number>> {
   const edits = operations.filter(({ op, isCreate }) => op !== 'recover' && !isCreate);
   if (edits.length === 0) return new Map();
-  const rows = await db
-    .selectFrom('syncOp')
-    .select(['recordId', sql<number>`min(baseVersion)`.as('baseVersion')])
+  const recordIds = edits.map(({ recordId }) => recordId);
+  const rows = await selectWaitingBaseVersions(db, recordIds)
     .where('entity', 'in', [...new Set(edits.map(({ entity }) => entity))])
-    .where('recordId', 'in', buildValueList(edits.map(({ recordId }) => recordId)))
-    .where('state', '=', 'waiting')
-    .where('op', '=', 'upsert')
-    .groupBy('recordId')
     .execute();
   return new Map(rows.map(({ recordId, baseVersion }) => [recordId, baseVersion]));
+}
+
+/** The oldest base version among the record's waiting edits, or null without any. */
+export async function findWaitingBaseVersion(
+  db: Database,
+  recordId: string,
+): Promise<number | null> {
+  const row = await selectWaitingBaseVersions(db, [recordId]).executeTakeFirst();
+  return row?.baseVersion ?? null;
+}
+
+function selectWaitingBaseVersions(
+  db: Database,
+  recordIds: string[],
+): SelectQueryBuilder<DeviceSchema, 'syncOp', { recordId: string; baseVersion: number }> {
+  return db
+    .selectFrom('syncOp')
+    .select(['recordId', sql<number>`min(baseVersion)`.as('baseVersion')])
+    .where('recordId', 'in', buildValueList(recordIds))
+    .where('state', '=', 'waiting')
+    .where('op', '=', 'upsert')
+    .groupBy('recordId');
 }
 
 async function findAddresses(

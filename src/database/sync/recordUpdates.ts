@@ -7,8 +7,9 @@ import {
 import { AppError } from '../../domain/errors/appError';
 import { checkFinality, isFinalRecord } from '../../domain/sync/finality';
 import { applyFieldMergers } from '../../domain/sync/merge';
-import { expandMergeGroups, listChangedFields } from '../../domain/sync/recordValues';
+import { expandMergeGroups, listChangedFields, pickFields } from '../../domain/sync/recordValues';
 import { listRecords } from '../queries/records';
+import type { EditOrigin } from '../store';
 import { dropOperations } from './operationQueue';
 import { buildValueList, getValues, type UntypedRecord } from './recordRows';
 import type { WriteContext } from './recordWriter';
@@ -47,7 +48,7 @@ export async function updateRecords(
 
 /** Null if `validatedChanges` change nothing. */
 async function prepareUpdate(
-  { db, clock }: WriteContext,
+  { db, clock, editOrigin }: WriteContext,
   entity: EntityName,
   stored: UntypedRecord,
   validatedChanges: UntypedValues,
@@ -70,7 +71,19 @@ async function prepareUpdate(
 
   const isSigning = !isFinalRecord(entity, storedValues) && isFinalRecord(entity, values);
   const payloadFields = isSigning ? Object.keys(values) : expandMergeGroups(entity, changedFields);
-  return { record, storedValues, payloadFields };
+  const baseVersion = getBaseVersion(stored, payloadFields, editOrigin);
+  return { record, storedValues, payloadFields, baseVersion };
+}
+
+/** The older version makes the server apply its conflict rules to values that a form never showed. */
+function getBaseVersion(
+  stored: UntypedRecord,
+  payloadFields: string[],
+  editOrigin: EditOrigin | undefined,
+): number {
+  if (editOrigin?.recordId !== stored.id) return stored.version;
+  const unseenFields = listChangedFields(editOrigin.seenValues, pickFields(stored, payloadFields));
+  return unseenFields.length > 0 ? editOrigin.version : stored.version;
 }
 
 /** The server does the same, but the calendar must be right while the master is offline. */

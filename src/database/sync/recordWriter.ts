@@ -4,7 +4,7 @@ import { AppError } from '../../domain/errors/appError';
 import type { Platform } from '../../ports/platform';
 import { findRecord } from '../queries/records';
 import type { Database } from '../schema';
-import type { RecordWriter } from '../store';
+import type { EditOrigin, RecordWriter } from '../store';
 import { deleteWithDependents } from './cascade';
 import { enqueueOperations } from './operationQueue';
 import { buildValueList, getValues, type UntypedRecord } from './recordRows';
@@ -14,10 +14,14 @@ import { describeCreation, saveUpserts } from './upserts';
 
 export type WriterDependencies = Pick<Platform, 'clock' | 'cryptography'>;
 
-export type WriteContext = WriterDependencies & { db: Database };
+export type WriteContext = WriterDependencies & { db: Database; editOrigin?: EditOrigin };
 
-export function createRecordWriter(db: Database, dependencies: WriterDependencies): RecordWriter {
-  const context = { ...dependencies, db };
+export function createRecordWriter(
+  db: Database,
+  dependencies: WriterDependencies,
+  editOrigin?: EditOrigin,
+): RecordWriter {
+  const context = { ...dependencies, db, editOrigin };
   return {
     db,
     createRecord: async <Name extends EntityName>(entity: Name, input: { id?: string }) =>

@@ -13,10 +13,12 @@ export interface Upsert {
   /** Null for a new record. */
   storedValues: UntypedValues | null;
   payloadFields: string[];
+  baseVersion: number;
 }
 
 export function describeCreation(record: UntypedRecord): Upsert {
-  return { record, storedValues: null, payloadFields: Object.keys(getValues(record)) };
+  const payloadFields = Object.keys(getValues(record));
+  return { record, storedValues: null, payloadFields, baseVersion: 0 };
 }
 
 /** Stores validated records, each with its operation and the uploads of its new files. */
@@ -37,7 +39,7 @@ export async function saveUpserts(
 
 function buildOperation(
   entity: EntityName,
-  { record, storedValues, payloadFields }: Upsert,
+  { record, storedValues, payloadFields, baseVersion }: Upsert,
 ): NewOperation {
   const values = getValues(record);
   const { serverFields = [] } = getEntity(entity);
@@ -48,7 +50,7 @@ function buildOperation(
     recordId: record.id,
     op: 'upsert',
     isCreate: storedValues === null,
-    baseVersion: record.version,
+    baseVersion,
     payload,
     earlierValues: pickFields(storedValues ?? {}, Object.keys(payload)),
     values,

@@ -5,7 +5,15 @@ import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MenuRow, MenuSection, useAction, useConfirmDeletion, useToast } from '../../components';
+import {
+  MenuRow,
+  MenuSection,
+  useAction,
+  useConfirmDeletion,
+  useSaveEdits,
+  useToast,
+} from '../../components';
+import { getRecord } from '../../database/queries/records';
 import type { AppointmentStatus } from '../../domain/entities/appointment';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useSession } from '../../hooks/useSession';
@@ -27,12 +35,18 @@ export function AppointmentActions({
   const confirmDeletion = useConfirmDeletion();
   const { showToast } = useToast();
   const [historyAction] = useHistoryActions('appointment', appointment.id);
+  const saveEdits = useSaveEdits();
   const isPlanned = appointment.status === 'planned';
 
   const changeStatus = useAction(async (status: AppointmentStatus) => {
+    if (!(await saveEdits())) return;
     // Only a visit moves the due dates on.
-    if (status === 'done') await finishVisitAsPlanned(session, appointment);
-    else await setAppointmentStatus(session, appointment.id, status);
+    if (status === 'done') {
+      const saved = await getRecord(session.store.db, 'appointment', appointment.id);
+      await finishVisitAsPlanned(session, saved);
+    } else {
+      await setAppointmentStatus(session, appointment.id, status);
+    }
     showToast(t('saved'));
     navigation.goBack();
   });

@@ -17,6 +17,7 @@ import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import { saveAppointment } from '../../services/calendar/appointmentActions';
+import type { Session } from '../../services/session/session';
 import { AppointmentActions } from './AppointmentActions';
 import { AppointmentFields } from './AppointmentFields';
 import {
@@ -34,7 +35,7 @@ export function AppointmentEditorScreen(): ReactElement {
   const navigation = useNavigation();
   const params = useRouteParams<'AppointmentEditor'>();
   const { appointmentId } = params;
-  const session = useSession();
+  const { user } = useSession();
   const { showToast } = useToast();
   const { getValueLabel } = useRecordLabels();
   const appointment = useRecord('appointment', appointmentId);
@@ -42,18 +43,22 @@ export function AppointmentEditorScreen(): ReactElement {
     date: params.date ?? today,
     propertyId: params.propertyId,
     userId: params.userId,
-    signedInUserId: session.user.id,
+    signedInUserId: user.id,
   });
 
-  async function submitForm(
+  function saveForm(
     values: ValidAppointmentForm,
     changes: Partial<ValidAppointmentForm>,
+    session: Session,
   ): Promise<void> {
-    await saveAppointment(session, {
+    return saveAppointment(session, {
       id: appointmentId,
       input: toAppointmentInput(values),
       changes: toAppointmentChanges(values, changes),
     });
+  }
+
+  function leaveEditor(): void {
     showToast(t('saved'));
     navigation.goBack();
   }
@@ -71,7 +76,9 @@ export function AppointmentEditorScreen(): ReactElement {
       draftKey={`appointment:${appointmentId ?? params.propertyId ?? 'new'}`}
       baseValues={appointment ? toFormValues(appointment) : proposedValues}
       schema={appointmentFormSchema}
-      onSubmit={submitForm}
+      record={appointment}
+      onSave={saveForm}
+      onSaved={leaveEditor}
     >
       <Screen
         title={t(appointment ? 'appointment' : 'newAppointment')}

@@ -4,7 +4,6 @@ import { buildFormValues, EditorScreen } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import { useRouteParams } from '../../hooks/useRouteParams';
-import { useSession } from '../../hooks/useSession';
 import { updateProperty } from '../../services/property/properties';
 import { DeletedRecordScreen, PropertyFileGate } from '../property/PropertyFileGate';
 import { propertyAddressSchema } from './addressSchemas';
@@ -28,7 +27,6 @@ export function AddressDetailScreen(): ReactElement {
 
 function PropertyAddressForm({ file }: { file: PropertyFile }): ReactElement {
   const { t } = useTranslation('contacts');
-  const session = useSession();
   const { property } = file;
   return (
     <EditorScreen
@@ -37,7 +35,8 @@ function PropertyAddressForm({ file }: { file: PropertyFile }): ReactElement {
       draftKey={`propertyAddress:${property.id}`}
       schema={propertyAddressSchema}
       baseValues={buildFormValues('property', propertyAddressSchema, property)}
-      onSave={(_values, changes) => updateProperty(session, property.id, changes)}
+      record={property}
+      onSave={(_values, changes, session) => updateProperty(session, property.id, changes)}
     >
       <PropertyAddressFields propertyId={property.id} />
       <ContactsSection file={file} />

@@ -6,7 +6,6 @@ import type { PropertyFile } from '../../database/queries/propertyFile';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import { getNameParts } from '../../domain/addresses/contactName';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
-import { useSession } from '../../hooks/useSession';
 import { createContact, updateContact } from '../../services/contacts/contacts';
 import { RecordMenu } from '../property/RecordMenu';
 import { contactSchema } from './addressSchemas';
@@ -31,7 +30,6 @@ function suggestValues(
 
 export function ContactForm({ file, contact, unitId }: ContactFormProps): ReactElement {
   const { t } = useTranslation('contacts');
-  const session = useSession();
   const navigation = useNavigation();
   const propertyId = file.property.id;
   const source = contact ? { ...contact, ...getNameParts(contact) } : suggestValues(file, unitId);
@@ -53,7 +51,8 @@ export function ContactForm({ file, contact, unitId }: ContactFormProps): ReactE
       draftKey={`contact:${contact?.id ?? `new:${unitId ?? propertyId}`}`}
       schema={contactSchema}
       baseValues={buildFormValues('contact', contactSchema, source)}
-      onSave={(values, changes) =>
+      record={contact}
+      onSave={(values, changes, session) =>
         contact
           ? updateContact(session, contact.id, changes)
           : createContact(session, { ...values, propertyId })

@@ -80,7 +80,6 @@ function DefectForm({
   file: PropertyFile;
   defect: EntityRecord<'defect'>;
 }): ReactElement {
-  const session = useSession();
   const navigation = useNavigation();
   const [createReport] = useCreateReport();
   const isCreatingNoticeRef = useRef(false);
@@ -103,7 +102,8 @@ function DefectForm({
       draftKey={`defect:${id}`}
       schema={defectSchema}
       baseValues={buildFormValues('defect', defectSchema, defect)}
-      onSave={(_values, changes) => updateDefect(session, id, changes)}
+      record={defect}
+      onSave={(_values, changes, session) => updateDefect(session, id, changes)}
       onSaved={() => (isCreatingNoticeRef.current ? void openNotice() : navigation.goBack())}
     >
       <DefectFields file={file} />

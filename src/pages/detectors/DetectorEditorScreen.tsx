@@ -110,7 +110,6 @@ function DetectorForm({
   detector: EntityRecord<'detector'>;
 }): ReactElement {
   const { t } = useTranslation('detectors');
-  const session = useSession();
   const navigation = useNavigation();
   const unit = units.find(({ id }) => id === detector.unitId);
   return (
@@ -128,7 +127,8 @@ function DetectorForm({
       draftKey={`detector:${detector.id}`}
       schema={detectorSchema}
       baseValues={buildFormValues('detector', detectorSchema, detector)}
-      onSave={(_values, changes) => updateDetector(session, detector.id, changes)}
+      record={detector}
+      onSave={(_values, changes, session) => updateDetector(session, detector.id, changes)}
     >
       <DetectorStatusSection detector={detector} />
       <LogSection detector={detector} />

@@ -88,7 +88,6 @@ function NewLogForm({
 
 function LogForm({ log }: { log: EntityRecord<'detectorLog'> }): ReactElement {
   const { t } = useTranslation('detectors');
-  const session = useSession();
   const navigation = useNavigation();
   const { formatDate } = useFormat();
   const detector = useRecord('detector', log.detectorId);
@@ -107,7 +106,8 @@ function LogForm({ log }: { log: EntityRecord<'detectorLog'> }): ReactElement {
       draftKey={`detectorLog:${log.id}`}
       schema={logSchema}
       baseValues={buildFormValues('detectorLog', logSchema, log)}
-      onSave={(_values, changes) => updateLog(session, log.id, changes)}
+      record={log}
+      onSave={(_values, changes, session) => updateLog(session, log.id, changes)}
     >
       <LogFields />
     </EditorScreen>

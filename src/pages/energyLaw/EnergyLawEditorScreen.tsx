@@ -25,9 +25,8 @@ import {
 import { usePropertyRecords } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
-import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
-import { saveEnergyLawCheck } from '../../services/energyLaw/energyLawChecks';
+import { getEnergyLawCheckId, saveEnergyLawCheck } from '../../services/energyLaw/energyLawChecks';
 import { PropertyFileGate } from '../property/PropertyFileGate';
 import { RecordMenu } from '../property/RecordMenu';
 import type { CheckProps } from './CheckCard';
@@ -68,7 +67,6 @@ export function EnergyLawEditorScreen(): ReactElement {
 
 function CheckForm({ propertyId, item, check, hint, today }: CheckProps): ReactElement {
   const { t } = useTranslation('energyLaw');
-  const session = useSession();
   const navigation = useNavigation();
   const getHintText = useHintText();
   const title = useRecordLabels().getValueLabel('energyLawItem', item);
@@ -92,21 +90,38 @@ function CheckForm({ propertyId, item, check, hint, today }: CheckProps): ReactE
         status: check?.status ?? hint?.suggestedStatus ?? 'met',
         deadline: check?.deadline ?? hint?.deadline ?? null,
         reason: check?.reason ?? (hint?.suggestedStatus === 'exempt' ? getHintText(hint) : null),
-        checkedOn: today,
+        checkedOn: check?.checkedOn ?? today,
       }}
-      onSave={(values) => saveEnergyLawCheck(session, { ...values, propertyId, item })}
+      // Every device derives the same id, so another can create the record while this form is open.
+      record={check ?? { id: getEnergyLawCheckId(propertyId, item), version: 0 }}
+      onSave={(values, changes, session) => {
+        const input = { ...values, propertyId, item };
+        // A new status brings its proposed deadline or reason along, which the user has not edited.
+        return saveEnergyLawCheck(session, input, check && !changes.status ? changes : input);
+      }}
     >
       <Text color="secondaryText">{t(`items.${item}.rule`)}</Text>
       {hint && <Banner tone="accent" message={getHintText(hint)} />}
-      <CheckFields />
+      <CheckFields check={check} today={today} />
     </EditorScreen>
   );
 }
 
-function CheckFields(): ReactElement {
+function CheckFields({ check, today }: Pick<CheckProps, 'check' | 'today'>): ReactElement {
   const { getOptions } = useRecordLabels();
   const getProps = useFieldProps('energyLawCheck');
   const { value: status, onChange: setStatus } = useFormField<EnergyLawStatus>('status');
+  const { value: checkedOn, onChange: setCheckedOn } = useFormField<string>('checkedOn');
+
+  function proposeCheckDate(forStatus: EnergyLawStatus): string {
+    return check?.status === forStatus ? check.checkedOn : today;
+  }
+
+  /** Another status is a new finding, so the date follows it unless the user has set one. */
+  function selectStatus(newStatus: EnergyLawStatus): void {
+    if (checkedOn === proposeCheckDate(status)) setCheckedOn(proposeCheckDate(newStatus));
+    setStatus(newStatus);
+  }
   return (
     <>
       <Stack gap="sm" role="radiogroup" aria-label={getProps('status').label}>
@@ -116,7 +131,7 @@ function CheckFields(): ReactElement {
             role="radio"
             label={label}
             isSelected={value === status}
-            onPress={() => setStatus(value)}
+            onPress={() => selectStatus(value)}
           />
         ))}
       </Stack>

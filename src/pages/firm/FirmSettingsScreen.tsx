@@ -26,8 +26,7 @@ export function FirmSettingsScreen(): ReactElement {
   const { t } = useTranslation(['firm', 'documents']);
   const { getOptions } = useRecordLabels();
   const getFieldProps = useFieldProps('district');
-  const session = useSession();
-  const district = useRecord('district', session.user.districtId);
+  const district = useRecord('district', useSession().user.districtId);
   if (!district) return <Screen title={t('title')} isLoading />;
 
   return (
@@ -39,7 +38,8 @@ export function FirmSettingsScreen(): ReactElement {
         ...district,
         iban: district.iban && formatIban(district.iban),
       })}
-      onSave={(_values, changes) => updateFirm(session, changes)}
+      record={district}
+      onSave={(_values, changes, session) => updateFirm(session, changes)}
     >
       <FormSection title={t('address')}>
         <FullRow>

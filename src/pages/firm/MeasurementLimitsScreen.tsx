@@ -18,18 +18,31 @@ import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 import { updateFirm } from '../../services/firm/firmSettings';
+import type { Session } from '../../services/session/session';
 
 const lossSchema = yup.number().min(0).max(100).nullable().defined();
 const schema = pickSchema(districtEntity.fields, ['coLimit_ppm', 'lossUncertainty_pct']).shape({
   lossByFuel: yup.object(Object.fromEntries(FUELS.map((fuel) => [fuel, lossSchema]))),
 });
 
+function saveLimits(
+  session: Session,
+  { lossByFuel, ...changes }: Partial<yup.InferType<typeof schema>>,
+): Promise<void> {
+  const lossLimits =
+    lossByFuel &&
+    FUELS.flatMap((fuel) => {
+      const limit_pct = lossByFuel[fuel];
+      return limit_pct == null ? [] : { fuel, limit_pct };
+    });
+  return updateFirm(session, { ...changes, lossLimits });
+}
+
 export function MeasurementLimitsScreen(): ReactElement {
   const { t } = useTranslation('firm');
   const { getValueLabel } = useRecordLabels();
   const getFieldProps = useFieldProps('district');
-  const session = useSession();
-  const district = useRecord('district', session.user.districtId);
+  const district = useRecord('district', useSession().user.districtId);
   if (!district) return <Screen title={t('limits.title')} isLoading />;
 
   const { coLimit_ppm, lossUncertainty_pct } = district;
@@ -38,26 +51,14 @@ export function MeasurementLimitsScreen(): ReactElement {
       [fuel, district.lossLimits.find((limit) => limit.fuel === fuel)?.limit_pct ?? null] as const,
   );
 
-  function saveLimits({
-    lossByFuel,
-    ...changes
-  }: Partial<yup.InferType<typeof schema>>): Promise<void> {
-    const lossLimits =
-      lossByFuel &&
-      FUELS.flatMap((fuel) => {
-        const limit_pct = lossByFuel[fuel];
-        return limit_pct == null ? [] : { fuel, limit_pct };
-      });
-    return updateFirm(session, { ...changes, lossLimits });
-  }
-
   return (
     <EditorScreen
       title={t('limits.title')}
       draftKey="measurementLimits"
       schema={schema}
       baseValues={{ coLimit_ppm, lossUncertainty_pct, lossByFuel: Object.fromEntries(lossEntries) }}
-      onSave={(_values, changes) => saveLimits(changes)}
+      record={district}
+      onSave={(_values, changes, session) => saveLimits(session, changes)}
     >
       <FormSection title={t('limits.general')} hint={t('limits.generalHint')}>
         <FormNumberField {...getFieldProps('coLimit_ppm')} unit="ppm" />

@@ -71,10 +71,11 @@ export function PriceItemEditorScreen(): ReactElement {
       draftKey={`priceItem:${priceItemId ?? 'new'}`}
       schema={schema}
       baseValues={buildFormValues('priceItem', schema, priceItem ?? {})}
-      onSave={(values, changes) =>
+      record={priceItem}
+      onSave={(values, changes, formSession) =>
         priceItem
-          ? updatePriceItem(session, priceItem.id, changes)
-          : createPriceItem(session, values)
+          ? updatePriceItem(formSession, priceItem.id, changes)
+          : createPriceItem(formSession, values)
       }
     >
       <FormSection>

@@ -67,7 +67,9 @@ export function FormEditor({ identity, firm, formDraft }: FormEditorProps): Reac
   async function saveDraft(): Promise<boolean> {
     const { recipient, fields } = form.values;
     const draft = { ...identity, recipient, fields: omitEmptyFields(fields) };
-    await writeDocuments(session, (transaction) => saveFormDraft(transaction, draft));
+    await writeDocuments(formDraft.bindSession(session), (transaction) =>
+      saveFormDraft(transaction, draft),
+    );
     return true;
   }
 

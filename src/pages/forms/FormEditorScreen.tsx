@@ -36,6 +36,7 @@ function FormLoader(): ReactElement {
       recipient: source.recipient ?? recipientSchema.getDefault(),
       fields: source.fields,
     },
+    storedDraft,
   );
 
   if (!firm || !formDraft)

@@ -5,7 +5,6 @@ import type { PropertyFile } from '../../database/queries/propertyFile';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import type { InstallationKind } from '../../domain/entities/installation';
 import type { EntityRecord } from '../../domain/entities/registry';
-import { useSession } from '../../hooks/useSession';
 import { createInstallation, updateInstallation } from '../../services/installations/installations';
 import { DeletedRecordScreen, PropertyFileGate } from '../property/PropertyFileGate';
 import { InstallationFields } from './InstallationFields';
@@ -38,7 +37,6 @@ function LoadedInstallationForm({
   ...callbacks
 }: InstallationFormProps & { file: PropertyFile }): ReactElement {
   const { t } = useTranslation('installations');
-  const session = useSession();
   const { getName } = useInstallationText();
   const installation = file.installations.find(({ id }) => id === installationId);
   if (installationId && !installation) return <DeletedRecordScreen />;
@@ -52,7 +50,8 @@ function LoadedInstallationForm({
       draftKey={`installation:${installationId ?? `new:${kind}:${propertyId}`}`}
       schema={kind === 'fireplace' ? fireplaceSchema : installationSchema}
       baseValues={buildFormValues('installation', installationSchema, installation)}
-      onSave={(values, changes) =>
+      record={installation}
+      onSave={(values, changes, session) =>
         installation
           ? updateInstallation(session, installation, changes)
           : createInstallation(session, { ...values, propertyId, kind })

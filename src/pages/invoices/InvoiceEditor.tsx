@@ -119,8 +119,11 @@ export function InvoiceEditor({ identity, issuer, formDraft }: LoadedInvoiceDraf
 
   async function saveDraft(): Promise<boolean> {
     const draft = await readDraft();
-    if (draft) await writeDocuments(session, (transaction) => saveInvoiceDraft(transaction, draft));
-    return draft !== null;
+    if (!draft) return false;
+    await writeDocuments(formDraft.bindSession(session), (transaction) =>
+      saveInvoiceDraft(transaction, draft),
+    );
+    return true;
   }
 
   return (

@@ -58,6 +58,7 @@ export function useInvoiceDraft({
   const formDraft = useFormDraft(
     `invoice:${invoiceId ?? `new:${propertyId}`}`,
     source && toValues(source, today),
+    storedDraft,
   );
 
   if (!firm || !source || !formDraft) return undefined;

@@ -37,6 +37,7 @@ function FormLoader({ file }: { file: PropertyFile }): ReactElement {
   const draft = useFormDraft(
     draftKey,
     measurements && (original ? createCorrectionEntry(original) : createEmptyEntry(installationId)),
+    original,
   );
 
   if (!measurements || !draft || district === undefined) return <Screen title="" isLoading />;

@@ -56,7 +56,8 @@ function PhotoEditorLoader({ photo }: { photo: EntityRecord<'photo'> }): ReactEl
   const { t } = useTranslation('photos');
   const original = usePhotoImage(photo, 'unedited');
   // One field, so that a restored draft never mixes its marks with another orientation.
-  const draft = useFormDraft(getPhotoDraftKey(photo.id), { edits: photo.edits ?? NO_PHOTO_EDITS });
+  const baseValues = { edits: photo.edits ?? NO_PHOTO_EDITS };
+  const draft = useFormDraft(getPhotoDraftKey(photo.id), baseValues, photo);
   if (original.image && draft)
     return <PhotoEditor photo={photo} image={original.image} draft={draft} />;
   return (
@@ -112,10 +113,8 @@ function PhotoEditor({ photo, image, draft }: PhotoEditorProps): ReactElement {
   }
 
   async function savePhoto(): Promise<void> {
-    if (draft.getChanges(history.values).edits) {
-      await savePhotoEdits(session, photo.id, edits, await flattenEdits());
-    }
-    await draft.discard();
+    if (!draft.getChanges(history.values).edits) return draft.discard();
+    await savePhotoEdits(draft.bindSession(session), photo.id, edits, await flattenEdits());
   }
 
   return (

@@ -5,7 +5,6 @@ import { buildFormValues, EditorScreen } from '../../components';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useRouteParams } from '../../hooks/useRouteParams';
-import { useSession } from '../../hooks/useSession';
 import { updateProperty } from '../../services/property/properties';
 import { HouseFields, houseSchema } from './HouseFields';
 import { NewPropertyForm } from './NewPropertyForm';
@@ -29,7 +28,6 @@ export function PropertyEditorScreen(): ReactElement {
 
 function PropertyForm({ property }: { property: EntityRecord<'property'> }): ReactElement {
   const { t } = useTranslation('property');
-  const session = useSession();
   return (
     <EditorScreen
       title={t('editProperty')}
@@ -37,7 +35,8 @@ function PropertyForm({ property }: { property: EntityRecord<'property'> }): Rea
       draftKey={`property:${property.id}`}
       schema={houseSchema}
       baseValues={buildFormValues('property', houseSchema, property)}
-      onSave={(_values, changes) => updateProperty(session, property.id, changes)}
+      record={property}
+      onSave={(_values, changes, session) => updateProperty(session, property.id, changes)}
     >
       <HouseFields />
     </EditorScreen>

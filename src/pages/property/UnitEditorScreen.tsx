@@ -71,7 +71,6 @@ function UnitForm({
   file: PropertyFile;
   unit: EntityRecord<'unit'>;
 }): ReactElement {
-  const session = useSession();
   const navigation = useNavigation();
   return (
     <EditorScreen
@@ -88,7 +87,8 @@ function UnitForm({
       draftKey={`unit:${unit.id}`}
       schema={unitSchema}
       baseValues={buildFormValues('unit', unitSchema, unit)}
-      onSave={(_values, changes) => updateUnit(session, unit.id, changes)}
+      record={unit}
+      onSave={(_values, changes, session) => updateUnit(session, unit.id, changes)}
     >
       <UnitFields />
       <ContactsSection file={file} unitId={unit.id} />

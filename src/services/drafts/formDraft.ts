@@ -5,6 +5,11 @@ import {
   saveLocalValue,
 } from '../../database/queries/localValues';
 import type { Database } from '../../database/schema';
+import type { EditOrigin, Store } from '../../database/store';
+import { findWaitingBaseVersion } from '../../database/sync/operationQueue';
+import type { RecordMetadata } from '../../domain/entities/registry';
+import type { UntypedValues } from '../../domain/entities/validation';
+import { listChangedFields, pickFields } from '../../domain/sync/recordValues';
 
 /** Unsaved input of one form. It holds only the edited fields, so others' edits show through. */
 export interface FormDraft<Values> {
@@ -17,22 +22,49 @@ export interface FormDraft<Values> {
   save(values: Values): Promise<void>;
   /** Pass the `transaction` that stores the input, so that both commit together. */
   discard(transaction?: Database): Promise<void>;
+  /**
+   * The session with which to store the input. Its first transaction discards the draft, and
+   * updates the edited record from the version that the input started from.
+   */
+  bindSession<Bound extends { store: Store }>(session: Bound): Bound;
 }
+
+/** The whole record from which a form took its base values. */
+export type EditedRecord = Pick<RecordMetadata, 'id' | 'version'>;
+
+/** The record's version, and the base value of each edited field, when it was first edited. */
+interface DraftOrigin {
+  version: number;
+  baseValues: UntypedValues;
+}
+
+type StoredDraft = UntypedValues & { draftOrigin?: DraftOrigin };
 
 export async function openFormDraft<Values extends object>(
   db: Database,
   key: string,
   baseValues: Values,
+  record?: EditedRecord | null,
 ): Promise<FormDraft<Values>> {
   const storageKey = `draft:${key}`;
-  const storedChanges = await findLocalValue<Partial<Values>>(db, storageKey);
-  let lastSavedChanges = storedChanges ?? {};
+  const storedDraft = await findLocalValue<StoredDraft>(db, storageKey);
+  const { draftOrigin: storedOrigin, ...storedChanges } = storedDraft ?? {};
+  const shownValues = baseValues as UntypedValues;
+  const shownRecord = record ? await loadEditOrigin(db, record) : undefined;
+  let lastSavedChanges: UntypedValues = storedChanges;
+  let draftOrigin = storedOrigin;
 
   function getChanges(values: Values): Partial<Values> {
     const entries = Object.entries(values).filter(
-      ([name, value]) => !isEqual(value, baseValues[name as keyof Values]),
+      ([name, value]) => !isEqual(value, shownValues[name]),
     );
     return Object.fromEntries(entries) as Partial<Values>;
+  }
+
+  /** The stored origin, if one of `changes` hides a value that has changed since it was edited. */
+  function findOutdatedOrigin(changes: UntypedValues): DraftOrigin | undefined {
+    const earlierValues = pickFields(draftOrigin?.baseValues ?? {}, Object.keys(changes));
+    return listChangedFields(shownValues, earlierValues).length > 0 ? draftOrigin : undefined;
   }
 
   function discard(transaction = db): Promise<void> {
@@ -42,16 +74,61 @@ export async function openFormDraft<Values extends object>(
   async function save(values: Values): Promise<void> {
     const changes = getChanges(values);
     if (isEqual(changes, lastSavedChanges)) return;
+    const names = Object.keys(changes);
+    const outdatedOrigin = findOutdatedOrigin(changes);
     lastSavedChanges = changes;
-    await (Object.keys(changes).length > 0 ? saveLocalValue(db, storageKey, changes) : discard());
+    draftOrigin = shownRecord && {
+      version: (outdatedOrigin ?? shownRecord).version,
+      baseValues: pickFields({ ...shownValues, ...outdatedOrigin?.baseValues }, names),
+    };
+    if (names.length > 0) await saveLocalValue(db, storageKey, { ...changes, draftOrigin });
+    else await discard();
+  }
+
+  function getEditOrigin(): EditOrigin | undefined {
+    const outdatedOrigin = findOutdatedOrigin(lastSavedChanges);
+    if (!shownRecord || !outdatedOrigin) return shownRecord;
+    return { recordId: shownRecord.recordId, version: outdatedOrigin.version, seenValues: {} };
   }
 
   return {
     baseValues,
     initialValues: { ...baseValues, ...storedChanges },
-    isRestored: storedChanges !== null,
+    isRestored: storedDraft !== null,
     getChanges,
     save,
     discard,
+    bindSession: (session) => ({
+      ...session,
+      store: bindStore(session.store, getEditOrigin(), discard),
+    }),
+  };
+}
+
+/** A waiting edit can hide newer values from the form, so the form shares its base version. */
+async function loadEditOrigin(db: Database, record: EditedRecord): Promise<EditOrigin> {
+  const waitingVersion = await findWaitingBaseVersion(db, record.id);
+  const version = Math.min(record.version, waitingVersion ?? Infinity);
+  return { recordId: record.id, version, seenValues: record };
+}
+
+function bindStore(
+  store: Store,
+  editOrigin: EditOrigin | undefined,
+  discardDraft: (transaction: Database) => Promise<void>,
+): Store {
+  // Background work that a save starts must not discard the next draft under the same key.
+  let isStored = false;
+  return {
+    ...store,
+    async write(work) {
+      if (isStored) return store.write(work);
+      const result = await store.write(async (writer) => {
+        await discardDraft(writer.db);
+        return work(writer);
+      }, editOrigin);
+      isStored = true;
+      return result;
+    },
   };
 }

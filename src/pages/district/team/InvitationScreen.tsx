@@ -54,7 +54,7 @@ export function InvitationScreen(): ReactElement {
       draftKey="invitation"
       baseValues={BASE_VALUES}
       schema={newUserSchema}
-      onSubmit={sendInvitation}
+      onSave={sendInvitation}
     >
       <Screen
         title={t('invitation.title')}

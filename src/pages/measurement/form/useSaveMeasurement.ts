@@ -50,7 +50,7 @@ export function useSaveMeasurement({
     if (evaluation.isEmpty) return showToast(t('form.empty'), 'warning');
     if (hasSaved.current) return;
 
-    const { id, verdict } = await saveMeasurement(session, {
+    const { id, verdict } = await saveMeasurement(draft.bindSession(session), {
       ...request,
       entry: { ...entry, installationId },
     });
@@ -65,6 +65,5 @@ export function useSaveMeasurement({
     } else {
       navigation.goBack();
     }
-    await draft.discard();
   });
 }
