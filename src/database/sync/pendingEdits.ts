@@ -41,7 +41,7 @@ export async function getServerCopy(
   return operations.reduceRight((copy, { earlierValues }) => ({ ...copy, ...earlierValues }), row);
 }
 
-function listPendingEdits(
+export function listPendingEdits(
   db: Database,
   entity: EntityName,
   id: string,

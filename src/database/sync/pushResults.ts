@@ -1,10 +1,9 @@
-import type { UntypedValues } from '../../domain/entities/validation';
 import { AppError } from '../../domain/errors/appError';
 import { serializeRows } from '../../domain/sync/pageText';
 import type { OperationResult, PushResponse } from '../../domain/sync/protocol';
-import { expandMergeGroups, pickFields } from '../../domain/sync/recordValues';
 import { encodeRow } from '../columnCodec';
 import type { Database } from '../schema';
+import { listConflictedIds, saveConflicts, updateMyValues } from './conflicts';
 import { dropOperations } from './operationQueue';
 import { buildValueList } from './recordRows';
 import { markOperationRefused } from './refusedOperations';
@@ -21,11 +20,14 @@ export async function savePushResults(
 ): Promise<void> {
   const resultsById = new Map(response.results.map((result) => [result.id, result]));
   const acknowledgedSequences: number[] = [];
+  const conflictedIds = new Set(await listConflictedIds(db));
   for (const operation of operations) {
     const result = resultsById.get(operation.id);
     if (!result) throw new AppError('unexpectedResponse', `results lacks the id ${operation.id}`);
     if (result.status === 'applied' || result.status === 'merged') {
       acknowledgedSequences.push(operation.sequence);
+      if (conflictedIds.has(operation.recordId)) await updateMyValues(db, operation);
+      if (result.overwritten) conflictedIds.add(operation.recordId);
       await saveResultDetails(db, operation, result);
     } else {
       await markOperationRefused(db, operation, result);
@@ -59,27 +61,6 @@ async function saveResultDetails(
       .updateTable('fileUpload')
       .set({ recordId })
       .where('operationSequence', '=', operation.sequence)
-      .execute();
-  }
-}
-
-/** One conflict per field or merge group, so that the user decides each on its own. */
-async function saveConflicts(
-  db: Database,
-  { entity, recordId, propertyId, address, createdAt, payload }: QueuedOperation,
-  overwritten: UntypedValues,
-): Promise<void> {
-  const remainingFields = new Set(Object.keys(overwritten).filter((name) => name in payload));
-  for (const name of remainingFields) {
-    const group = expandMergeGroups(entity, [name]);
-    group.forEach((member) => remainingFields.delete(member));
-    const values = {
-      myValues: pickFields(payload, group),
-      theirValues: pickFields(overwritten, group),
-    };
-    await db
-      .insertInto('syncConflict')
-      .values({ entity, recordId, propertyId, address, createdAt, ...encodeRow(values) })
       .execute();
   }
 }

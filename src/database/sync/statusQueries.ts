@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import type { EntityName } from '../../domain/entities/registry';
 import type { Database } from '../schema';
-import type { QueuedOperation, QueuedUpload, SyncConflict } from './syncTables';
+import { getCurrentConflict, type CurrentConflict } from './conflicts';
+import type { QueuedOperation, QueuedUpload } from './syncTables';
 
 /** After this many failed attempts a waiting change is shown as an error. It is still sent. */
 export const MAX_ATTEMPTS = 5;
@@ -79,8 +80,9 @@ export function listUploads(
 }
 
 /** Newest first. */
-export function listConflicts(db: Database, limit: number): Promise<SyncConflict[]> {
-  return db.selectFrom('syncConflict').selectAll().orderBy('id', 'desc').limit(limit).execute();
+export async function listConflicts(db: Database, limit: number): Promise<CurrentConflict[]> {
+  const query = db.selectFrom('syncConflict').selectAll().orderBy('id', 'desc').limit(limit);
+  return Promise.all((await query.execute()).map((conflict) => getCurrentConflict(db, conflict)));
 }
 
 /** The state of each of the entity's records that is not `synced`. One query serves a whole list. */
@@ -105,7 +107,8 @@ export async function listRecordSyncStates(
 }
 
 /** Returns the deleted conflict, or null if it was already resolved. */
-export async function deleteConflict(db: Database, id: number): Promise<SyncConflict | null> {
+export async function deleteConflict(db: Database, id: number): Promise<CurrentConflict | null> {
   const query = db.deleteFrom('syncConflict').where('id', '=', id).returningAll();
-  return (await query.executeTakeFirst()) ?? null;
+  const conflict = await query.executeTakeFirst();
+  return conflict ? getCurrentConflict(db, conflict) : null;
 }

@@ -26,6 +26,11 @@ export const sync: typeof english = {
     unsentEmails_one: '{{count}}\u00a0E-Mail',
     unsentEmails_other: '{{count}}\u00a0E-Mails',
   },
+  wrongClock: {
+    title: 'Die Uhr dieses Geräts geht falsch',
+    message:
+      'Abweichung: {{duration}}. Kehrtag nutzt die Zeit des Servers. Bitte stellen Sie Datum und Uhrzeit auf automatisch.',
+  },
   syncNow: 'Jetzt abgleichen',
   lastSync: 'Zuletzt\u00a0{{time}}',
   sections: {
@@ -52,12 +57,16 @@ export const sync: typeof english = {
   mine: 'Meine Angabe',
   theirs: 'Andere Angabe',
   mergedMessage: 'Jemand hat das ebenfalls geändert. Ihre Angabe gilt.',
+  earlier: 'Vor meiner Änderung',
+  changedAgainMessage: 'Jemand anderes hat das inzwischen erneut geändert. Dieser Wert gilt.',
   supersededMessage: 'Jemand hat diesen Termin vor Ihnen geändert. Die andere Angabe gilt.',
   keepMine: 'Meine behalten',
   takeTheirs: 'Andere übernehmen',
   applyAgain: 'Meine erneut anwenden',
   keepTheirs: 'Andere behalten',
   reviewReasons: {
+    impossibleDate:
+      'Dieser Eintrag von {{name}} trägt ein Datum, das nicht stimmen kann. Prüfen Sie ihn und die Uhr des Geräts.',
     cancelledTwice:
       '{{name}} hat eine bereits stornierte Rechnung storniert. In Bareinnahmen und Journal zählt nur ein Storno. Prüfen Sie, ob doppelt neu berechnet oder erstattet wurde.',
     verdictChanged:

@@ -24,6 +24,11 @@ export const sync = {
     unsentEmails_one: '{{count}} e-mail',
     unsentEmails_other: '{{count}} e-mails',
   },
+  wrongClock: {
+    title: 'This device’s clock is wrong',
+    message:
+      'It is off by {{duration}}, so Kehrtag uses the server’s time. Please set the date and time to automatic.',
+  },
   syncNow: 'Sync now',
   lastSync: 'Last sync {{time}}',
   sections: { failed: 'Failed', conflicts: 'Conflicts', reviews: 'To review', waiting: 'Waiting' },
@@ -45,12 +50,16 @@ export const sync = {
   mine: 'Mine',
   theirs: 'Theirs',
   mergedMessage: 'Someone else changed this too. Your value was kept.',
+  earlier: 'Before mine',
+  changedAgainMessage: 'Someone else has changed this again since. Their value applies.',
   supersededMessage: 'Someone else changed this appointment first. Their version applies.',
   keepMine: 'Keep mine',
   takeTheirs: 'Use theirs',
   applyAgain: 'Apply mine again',
   keepTheirs: 'Keep theirs',
   reviewReasons: {
+    impossibleDate:
+      'This entry by {{name}} has a date that cannot be right. Check it, and the clock of their device.',
     cancelledTwice:
       '{{name}} cancelled an invoice that had already been cancelled. Only one cancellation counts in the cash takings and the journal. Check for a second replacement or refund.',
     verdictChanged:

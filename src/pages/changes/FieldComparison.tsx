@@ -23,6 +23,8 @@ interface FieldComparisonProps {
   left: ComparedSide;
   /** Without it, every filled field of `left` is listed. */
   right?: ComparedSide;
+  /** A third version, shown after the two that are compared. */
+  earlier?: ComparedSide | null;
 }
 
 export function listDifferingFields(left: UntypedValues, right: UntypedValues = {}): string[] {
@@ -30,11 +32,16 @@ export function listDifferingFields(left: UntypedValues, right: UntypedValues = 
 }
 
 /** Two versions of a record side by side, in the fields of `left` that differ. */
-export function FieldComparison({ entity, left, right }: FieldComparisonProps): ReactElement {
+export function FieldComparison({
+  entity,
+  left,
+  right,
+  earlier,
+}: FieldComparisonProps): ReactElement {
   const { t } = useTranslation('sync');
   const styles = useStyles();
   const { getFieldLabel } = useRecordLabels();
-  const sides = right ? [left, right] : [left];
+  const sides = [left, right, earlier].filter((side) => side != null);
   const FieldList = right ? Stack : FormGrid;
   const fields = listDifferingFields(left.values, right?.values);
   const versions = sides.map(({ values }) => pickFields(values, fields));

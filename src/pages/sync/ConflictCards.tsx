@@ -2,7 +2,8 @@ import Warning2 from 'iconsax-react-nativejs/dist/cjs/Warning2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, useAction } from '../../components';
-import type { QueuedOperation, SyncConflict } from '../../database/sync/syncTables';
+import type { CurrentConflict } from '../../database/sync/conflicts';
+import type { QueuedOperation } from '../../database/sync/syncTables';
 import { useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
 import {
@@ -15,11 +16,11 @@ import { FieldComparison, listDifferingFields } from '../changes/FieldComparison
 import { ChangeCard } from './ChangeCard';
 import { getOperationAction } from './QueueCards';
 
-/** A field that both sides changed. This device's value was kept. */
-export function MergeConflictCard({ conflict }: { conflict: SyncConflict }): ReactElement {
+/** A field that both sides changed. It shows each side's newest value. */
+export function MergeConflictCard({ conflict }: { conflict: CurrentConflict }): ReactElement {
   const { t } = useTranslation('sync');
   const session = useSession();
-  const { id, entity, myValues, theirValues } = conflict;
+  const { id, entity, myValues, theirValues, supersededValues } = conflict;
   const chooseMyValues = useAction(() => keepMyValues(session, id));
   const chooseTheirValues = useAction(() => takeTheirValues(session, id));
 
@@ -27,7 +28,7 @@ export function MergeConflictCard({ conflict }: { conflict: SyncConflict }): Rea
     <ChangeCard
       subject={conflict}
       fields={listDifferingFields(myValues, theirValues)}
-      message={t('mergedMessage')}
+      message={t(supersededValues ? 'changedAgainMessage' : 'mergedMessage')}
       icon={Warning2}
       tone="warning"
     >
@@ -35,6 +36,7 @@ export function MergeConflictCard({ conflict }: { conflict: SyncConflict }): Rea
         entity={entity}
         left={{ label: t('mine'), values: myValues }}
         right={{ label: t('theirs'), values: theirValues }}
+        earlier={supersededValues && { label: t('earlier'), values: supersededValues }}
       />
       <ButtonRow>
         <Button isCompact label={t('keepMine')} onPress={chooseMyValues} />

@@ -1,12 +1,13 @@
 import { listOpenReviewFlags } from '../../database/queries/reviewFlags';
 import type { Database } from '../../database/schema';
+import type { CurrentConflict } from '../../database/sync/conflicts';
 import {
   listConflicts,
   listOperations,
   listUploads,
   type QueueStatus,
 } from '../../database/sync/statusQueries';
-import type { QueuedOperation, QueuedUpload, SyncConflict } from '../../database/sync/syncTables';
+import type { QueuedOperation, QueuedUpload } from '../../database/sync/syncTables';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { listFailedEmails } from '../../services/mail/failedEmails';
 
@@ -17,7 +18,7 @@ export type SyncRow =
   | ({ type: 'operation'; status: QueueStatus } & QueuedOperation)
   | ({ type: 'upload'; status: QueueStatus } & QueuedUpload)
   | ({ type: 'email' } & EntityRecord<'email'>)
-  | ({ type: 'conflict' } & SyncConflict)
+  | ({ type: 'conflict' } & CurrentConflict)
   | ({ type: 'reviewFlag' } & EntityRecord<'reviewFlag'>);
 
 /** The sync screen's sections, most urgent first, with at most `limit` rows of each queue. */

@@ -53,8 +53,13 @@ export function discardUpload({ store }: StoreSession, uploadId: number): Promis
   return deleteUpload(store.db, uploadId);
 }
 
-export async function keepMyValues({ store }: StoreSession, conflictId: number): Promise<void> {
-  await deleteConflict(store.db, conflictId);
+/** Writes them again if another writer has replaced them since. */
+export function keepMyValues({ store }: StoreSession, conflictId: number): Promise<void> {
+  return store.write(async (writer) => {
+    const conflict = await deleteConflict(writer.db, conflictId);
+    if (!conflict?.supersededValues) return;
+    await writer.updateRecord(conflict.entity, conflict.recordId, conflict.myValues);
+  });
 }
 
 export function takeTheirValues({ store }: StoreSession, conflictId: number): Promise<void> {
