@@ -8,9 +8,11 @@ import { createPool, type ServerDatabase } from './database/database';
 import { migrateDatabase } from './database/migrate';
 import { createWriteListeners, FEATURES } from './features';
 import type { Logger } from './logging';
+import { MAIL_CONCURRENCY } from './mail/mailContext';
 import { createMailer } from './mail/mailer';
 import { MIGRATIONS } from './migrations';
 import type { SignalContext } from './push/userSignals';
+import { createKeyedLimiter } from './scheduling/keyedLimiter';
 import type { RestoreContext } from './sync/restore/markRestored';
 
 export interface ContextOptions extends ServiceConfig {
@@ -45,9 +47,13 @@ export async function openContext(options: ContextOptions, log: Logger): Promise
     await pool.end();
     throw error;
   }
+  const mailPool = createPool(options.databaseUrl, log, MAIL_CONCURRENCY.total);
+  const closeHandlers: (() => Promise<void>)[] = [];
   return {
     db,
     pool,
+    mailDb: new Kysely({ dialect: new PostgresDialect({ pool: mailPool }) }),
+    queueDistrictWrite: createKeyedLimiter({ perKey: 1 }),
     writeListeners: createWriteListeners(jobs),
     restoreListeners: FEATURES,
     jobs,
@@ -56,9 +62,11 @@ export async function openContext(options: ContextOptions, log: Logger): Promise
     filesDirectory: options.filesDirectory,
     passwordCost: options.passwordCost ?? ARGON2_COST,
     getNow: options.getNow ?? (() => new Date()),
+    onClose: (handler) => closeHandlers.push(handler),
     async close() {
+      await Promise.all(closeHandlers.map((handler) => handler()));
       await jobs.stop({ timeout: JOB_SHUTDOWN_TIMEOUT_MS });
-      await pool.end();
+      await Promise.all([pool.end(), mailPool.end()]);
     },
   };
 }

@@ -1,5 +1,6 @@
 import type { CodeRequest } from '../../src/domain/account/accountSchemas';
 import { requireMailer } from '../mail/mailer';
+import { startJobWorker } from '../scheduling/jobWorker';
 import { issueAccountCode } from './accountCodes';
 import { RESET_TEMPLATES } from './accountMail';
 import { findAccount } from './accounts';
@@ -8,6 +9,8 @@ import { countAttempt } from './rateLimit';
 
 const QUEUE_NAME = 'reset-code';
 const RETRY_OPTIONS = { retryLimit: 4, retryDelay: 15, retryBackoff: true };
+// One at a time for an account, so that its codes arrive in the order of their issue.
+const CONCURRENCY = { perKey: 1, total: 4 };
 
 /** A job looks the account up, so neither the response nor its timing reveals that it exists. */
 export async function queueResetCode(
@@ -22,13 +25,15 @@ export async function queueResetCode(
 
 export async function startResetCodeDelivery(context: AuthContext): Promise<void> {
   await context.jobs.createQueue(QUEUE_NAME);
-  await context.jobs.work<CodeRequest>(QUEUE_NAME, { pollingIntervalSeconds: 1 }, async (jobs) => {
-    try {
-      for (const job of jobs) await sendResetCode(context, job.data);
-    } catch (error) {
-      context.log.warn({ err: error }, 'Sending a password reset code failed');
-      throw error;
-    }
+  startJobWorker<CodeRequest>(context, {
+    queueName: QUEUE_NAME,
+    limits: CONCURRENCY,
+    getKey: ({ email }) => email,
+    runJob: ({ data }) =>
+      sendResetCode(context, data).catch((error: unknown) => {
+        context.log.warn({ err: error }, 'Sending a password reset code failed');
+        throw error;
+      }),
   });
 }
 

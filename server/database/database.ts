@@ -17,14 +17,19 @@ export interface DatabaseContext {
 }
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+const DEFAULT_POOL_SIZE = 10;
 
-export function createPool(databaseUrl: string, log: Logger): pg.Pool {
+export function createPool(databaseUrl: string, log: Logger, size = DEFAULT_POOL_SIZE): pg.Pool {
   // For a URL without a user, pg reads only $USER, which containers often leave unset.
   if (!databaseUrl.includes('@')) pg.defaults.user ||= userInfo().username;
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    max: size,
+    // A write on a dead connection must fail, because its district's next write waits for it.
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
   // An `error` event without a listener ends the process. The pool replaces lost connections,
   // and repeats the event of an idle client.

@@ -1,9 +1,11 @@
 import { CompiledQuery } from 'kysely';
 import type PgBoss from 'pg-boss';
 import type { FileReference } from '../../src/domain/sync/protocol';
+import { startJobWorker } from '../scheduling/jobWorker';
 import type { RecordChange, WriteEvent, WriteListener } from '../sync/listeners';
 import { deliverEmail, saveFailure } from './deliverEmail';
-import type { MailContext } from './mailContext';
+import { MAIL_CONCURRENCY, type MailContext } from './mailContext';
+import type { SmtpError } from './permanentFailure';
 
 interface MailJob {
   emailId: string;
@@ -17,17 +19,18 @@ const ATTACHMENT_TIMEOUT_SECONDS = 14 * 24 * 60 * 60;
 const RETRY_OPTIONS = { retryLimit: 16, retryDelay: 1, retryBackoff: true };
 
 export async function startMailWorker(context: MailContext): Promise<void> {
-  const { jobs } = context;
-  await jobs.createQueue(QUEUE_NAME, { name: QUEUE_NAME, ...RETRY_OPTIONS });
-  const workerId: string = await jobs.work<MailJob>(
-    QUEUE_NAME,
-    { includeMetadata: true, pollingIntervalSeconds: 1 },
-    async (batch) => {
-      // Without this, the worker waits a polling interval after every job.
-      jobs.notifyWorker(workerId);
-      for (const job of batch) await runMailJob(context, job);
-    },
-  );
+  await context.jobs.createQueue(QUEUE_NAME, { name: QUEUE_NAME, ...RETRY_OPTIONS });
+  startJobWorker<MailJob>(context, {
+    queueName: QUEUE_NAME,
+    limits: MAIL_CONCURRENCY,
+    getKey: async ({ emailId }) => (await findDistrictId(context, emailId)) ?? emailId,
+    runJob: (job) => runMailJob(context, job),
+  });
+}
+
+async function findDistrictId({ db }: MailContext, emailId: string): Promise<string | undefined> {
+  const query = db.selectFrom('email').select('districtId').where('id', '=', emailId);
+  return (await query.executeTakeFirst())?.districtId;
 }
 
 export function createMailListener(jobs: PgBoss): WriteListener {
@@ -100,8 +103,9 @@ async function runMailJob(
       );
     }
   } catch (error) {
+    const { command, responseCode } = error as SmtpError;
     context.log.warn(
-      { err: error },
+      { err: error, command, responseCode },
       `Attempt ${job.retryCount + 1} to send email ${emailId} failed`,
     );
     if (job.retryCount < job.retryLimit) throw error;

@@ -4,8 +4,10 @@ import type { EmailFailureReason } from '../../src/domain/entities/email';
 import type { ServerDatabase } from '../database/database';
 import type { MailContext } from './mailContext';
 import type { MailMessage } from './mailer';
+import { findPermanentFailure } from './permanentFailure';
 
 export const MAILS_PER_DISTRICT_AND_HOUR = 200;
+const NEAR_LIMIT_MAIL_COUNT = 180;
 
 export type SendResult =
   | { outcome: 'sent'; acceptedAt: Date }
@@ -18,11 +20,8 @@ export function sendOnce(
   { id: emailId, districtId }: { id: string; districtId: string },
   message: MailMessage,
 ): Promise<SendResult> {
-  return context.db.transaction().execute(async (db): Promise<SendResult> => {
-    // Serialises a district's mail across server processes, without blocking its writes.
-    await sql`select pg_advisory_xact_lock(hashtextextended(${`mail:${districtId}`}, 0))`.execute(
-      db,
-    );
+  return context.mailDb.transaction().execute(async (db): Promise<SendResult> => {
+    await acquireLock(db, `mail:${emailId}`);
     const earlier = await db
       .selectFrom('acceptedMail')
       .select('acceptedAt')
@@ -31,13 +30,16 @@ export function sendOnce(
     if (earlier) return { outcome: 'sent', acceptedAt: earlier.acceptedAt };
 
     const now = context.getNow();
-    const delaySeconds = await getRateLimitDelay(db, districtId, now);
+    // Concurrent sendings cannot count each other, so near the limit they run one at a time.
+    const isNearLimit = (await getRateLimitDelay(db, districtId, now, NEAR_LIMIT_MAIL_COUNT)) > 0;
+    if (isNearLimit) await acquireLock(db, `mailRate:${districtId}`);
+    const delaySeconds = await getRateLimitDelay(db, districtId, now, MAILS_PER_DISTRICT_AND_HOUR);
     if (delaySeconds > 0) return { outcome: 'rateLimited', delaySeconds };
 
     try {
       await context.mailer.sendMail(message);
     } catch (error) {
-      const reason = getPermanentFailure(error);
+      const reason = findPermanentFailure(error);
       if (reason) return { outcome: 'failed', reason };
       throw error;
     }
@@ -46,28 +48,26 @@ export function sendOnce(
   });
 }
 
-/** The seconds until the district may send again; 0 or less if it may now. */
+/** Excludes other server processes until the transaction ends. */
+async function acquireLock(db: ServerDatabase, key: string): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(db);
+}
+
+/** The seconds until the district is below `mailsPerHour`; 0 or less if it is now. */
 async function getRateLimitDelay(
   db: ServerDatabase,
   districtId: string,
   now: Date,
+  mailsPerHour: number,
 ): Promise<number> {
   const oldestCounted = await db
     .selectFrom('acceptedMail')
     .select('acceptedAt')
     .where('districtId', '=', districtId)
     .orderBy('acceptedAt', 'desc')
-    .offset(MAILS_PER_DISTRICT_AND_HOUR - 1)
+    .offset(mailsPerHour - 1)
     .limit(1)
     .executeTakeFirst();
   if (!oldestCounted) return 0;
   return Math.ceil((oldestCounted.acceptedAt.getTime() + HOUR_MS - now.getTime()) / 1000);
-}
-
-/** A refused login or sender is the operator's to fix, so it counts as temporary. */
-function getPermanentFailure(error: unknown): EmailFailureReason | null {
-  const { responseCode = 0, command } = error as { responseCode?: number; command?: string };
-  if (responseCode < 500) return null;
-  if (command === 'RCPT TO') return 'recipientRejected';
-  return command === 'DATA' ? 'messageRejected' : null;
 }

@@ -2,6 +2,7 @@ import type { EntityName, EntityRecord } from '../../src/domain/entities/registr
 import type { FileReference } from '../../src/domain/sync/protocol';
 import type { DatabaseContext, ServerDatabase } from '../database/database';
 import type { Logger } from '../logging';
+import type { KeyedLimiter } from '../scheduling/keyedLimiter';
 import type { Author } from './tables';
 import { getWriteAction, isDeleted, toRecord, type Transition } from './write/recordState';
 
@@ -33,6 +34,8 @@ export interface WriteListener {
 
 export interface WriteContext extends DatabaseContext {
   writeListeners: readonly WriteListener[];
+  /** Runs this process's writes to one district one at a time. */
+  queueDistrictWrite: KeyedLimiter;
   log: Logger;
 }
 

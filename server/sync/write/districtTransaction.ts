@@ -12,7 +12,7 @@ export function runDistrictTransaction<Result>(
   author: Author,
   work: (unit: UnitOfWork, notifier: ChangeNotifier) => Promise<Result>,
 ): Promise<Result> {
-  return context.db.transaction().execute(async (db) => {
+  async function runLocked(db: ServerDatabase): Promise<Result> {
     const lock = await lockDistrict(db, districtId);
     const now = context.getNow();
     const unit = new UnitOfWork(db, lock, author, now);
@@ -26,7 +26,10 @@ export function runDistrictTransaction<Result>(
       .execute();
     await notifier.notifyFeatures();
     return result;
-  });
+  }
+
+  // A write that waits in the queue holds no connection, unlike one that waits for the lock.
+  return context.queueDistrictWrite(districtId, () => context.db.transaction().execute(runLocked));
 }
 
 async function lockDistrict(db: ServerDatabase, districtId: string): Promise<DistrictLock> {

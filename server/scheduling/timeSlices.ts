@@ -1,0 +1,36 @@
+import { setTimeout as delay, setImmediate } from 'node:timers/promises';
+
+const SLICE_MS = 2;
+const LONG_SLICE_MS = 5;
+const MAX_PAUSE_MS = 100;
+
+/** Iterates over `items`, and lets the event loop serve other requests between slices of work. */
+export async function* iterateInSlices<Item>(items: Iterable<Item>): AsyncGenerator<Item> {
+  let sliceStart = performance.now();
+  for (const item of items) {
+    const elapsedMs = performance.now() - sliceStart;
+    if (elapsedMs >= SLICE_MS) {
+      await yieldEventLoop(elapsedMs);
+      sliceStart = performance.now();
+    }
+    yield item;
+  }
+}
+
+/** `items.map`, for work that may take long. It awaits each result before the next call. */
+export async function mapInSlices<Item, Result>(
+  items: Iterable<Item>,
+  mapItem: (item: Item) => Result | Promise<Result>,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for await (const item of iterateInSlices(items)) results.push(await mapItem(item));
+  return results;
+}
+
+/**
+ * A request needs a turn of the event loop for each of its queries. After a long slice it gets a
+ * pause instead of one turn, so that it does not wait for such a slice with every query.
+ */
+function yieldEventLoop(elapsedMs: number): Promise<void> {
+  return elapsedMs < LONG_SLICE_MS ? setImmediate() : delay(Math.min(elapsedMs, MAX_PAUSE_MS));
+}
