@@ -75,6 +75,7 @@ async function registerMiddleware(app: FastifyInstance, options: ServerOptions):
     await app.register(cors, {
       origin: options.corsOrigins,
       methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      exposedHeaders: ['content-range'],
       maxAge: CORS_CACHE_SECONDS,
     });
   }

@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
+import { createWriteStream, type Stats } from 'node:fs';
 import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -10,12 +10,14 @@ import { checkFileSize } from '../../src/domain/sync/recordLimits';
 import type { ServerDatabase } from '../database/database';
 import { hasRecordFile } from './recordFiles';
 
+export const TEMPORARY_FILE_SUFFIX = '.part';
+
 export interface FileContext {
   db: ServerDatabase;
   filesDirectory: string;
 }
 
-type Storage = Pick<FileContext, 'filesDirectory'>;
+export type FileStorage = Pick<FileContext, 'filesDirectory'>;
 
 export interface StoredFile {
   path: string;
@@ -24,7 +26,7 @@ export interface StoredFile {
 
 /** Stores `bytes` and returns their key. `writer.confirmFiles` then ties them to a record. */
 export async function saveFile(
-  storage: Storage,
+  storage: FileStorage,
   bytes: Uint8Array,
   extension: FileExtension,
 ): Promise<string> {
@@ -35,12 +37,12 @@ export async function saveFile(
 
 /** Stores the chunks durably if their SHA-256 matches `fileKey`, and nothing otherwise. */
 export async function saveFileStream(
-  storage: Storage,
+  storage: FileStorage,
   fileKey: string,
   chunks: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
 ): Promise<void> {
   const path = buildStoragePath(storage, fileKey);
-  const temporaryPath = `${path}.${randomUUID()}.part`;
+  const temporaryPath = buildTemporaryPath(storage, fileKey, randomUUID());
   await mkdir(dirname(path), { recursive: true, mode: 0o700 });
   try {
     await pipeline(
@@ -69,20 +71,33 @@ export async function findRecordFile(
 }
 
 export async function findStoredFile(
-  storage: Storage,
+  storage: FileStorage,
   fileKey: string,
 ): Promise<StoredFile | null> {
   const path = buildStoragePath(storage, fileKey);
+  const stats = await findFileStats(path);
+  return stats && { path, byteCount: stats.size };
+}
+
+export async function findFileStats(path: string): Promise<Stats | null> {
   try {
-    return { path, byteCount: (await stat(path)).size };
+    return await stat(path);
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
     throw error;
   }
 }
 
-function buildStoragePath({ filesDirectory }: Storage, fileKey: string): string {
+function buildStoragePath({ filesDirectory }: FileStorage, fileKey: string): string {
   return join(filesDirectory, fileKey.slice(0, 2), fileKey);
+}
+
+export function buildTemporaryPath(
+  storage: FileStorage,
+  fileKey: string,
+  writerId: string,
+): string {
+  return `${buildStoragePath(storage, fileKey)}.${writerId}${TEMPORARY_FILE_SUFFIX}`;
 }
 
 async function* verifyChunks(

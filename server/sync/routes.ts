@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import * as yup from 'yup';
 import { timestampSchema } from '../../src/domain/entities/schemas';
+import { LIMITS } from '../../src/domain/limits';
 import { recordDeviceSync } from '../auth/devices';
 import type { FileContext } from '../files/fileStorage';
 import { encodeBody } from '../http/encodeBody';
@@ -10,7 +11,10 @@ import { pullChanges } from './pull/pullChanges';
 import { pushOperations } from './push/pushOperations';
 import { compareRecords } from './restore/compareRecords';
 
-const pullQuerySchema = yup.object({ since: timestampSchema.optional() });
+const pullQuerySchema = yup.object({
+  since: timestampSchema.optional(),
+  limit: yup.number().integer().min(1).max(LIMITS.rowsPerPull).default(LIMITS.rowsPerPull),
+});
 
 export function registerSyncRoutes(
   app: FastifyInstance,
@@ -19,11 +23,11 @@ export function registerSyncRoutes(
   app.post('/sync/push', (request) => pushOperations(context, request.principal, request.body));
 
   app.get('/sync/pull', async (request, reply) => {
-    const { since } = parseInput(pullQuerySchema, request.query);
+    const query = parseInput(pullQuerySchema, request.query);
     const { content, headers = {} } = await pullChanges(
       context.db,
       request.principal,
-      since,
+      query,
       (pieces) => encodeBody(request, pieces),
     );
     await recordDeviceSync(context, request.principal.deviceId);

@@ -9,6 +9,7 @@ export const LIMITS = {
   fieldNestingDepth: 8,
   operationIdLength: 100,
   operationsPerPush: 500,
+  rowsPerPull: 5000,
   recordsPerComparison: 2000,
   recordBytes: 2 * MEBIBYTE,
   requestBodyBytes: 8 * MEBIBYTE,

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { LIMITS } from '../../../src/domain/limits';
 import type { PullResponse } from '../../../src/domain/sync/protocol';
 import { setUpSyncFixture, type Role } from '../../../test/support/syncFixture';
 import {
@@ -8,7 +9,7 @@ import {
   listPulledRecords,
 } from '../../../test/support/syncRequests';
 import { writeToDistrict } from '../districtWriter';
-import { PAGE_JSON_LENGTH, PAGE_ROW_COUNT } from './pullChanges';
+import { PAGE_JSON_LENGTH } from './pullChanges';
 
 const { fixture, pushAs, pullAs, assignProperty } = setUpSyncFixture();
 
@@ -94,7 +95,7 @@ describe('a reassignment', () => {
 });
 
 test('the pages of a full sync hold each record once', async () => {
-  const unit = buildCopies(fixture.house.unit, PAGE_ROW_COUNT);
+  const unit = buildCopies(fixture.house.unit, LIMITS.rowsPerPull);
   await insertServerRecords(fixture.server, fixture.districtId, { unit });
   const pages = await pullAllPages('employee');
   const rows = pages.flatMap(({ changes }) => Object.values(changes).flatMap(({ rows }) => rows));
@@ -156,4 +157,12 @@ test('the cursor misses no row of concurrent writers whose clocks differ', async
   await writers;
   await pullUnits();
   expect(pulledIds.size).toBe(60);
+});
+
+test('a page has no more rows than the requested limit', async () => {
+  const { headers } = fixture.employee;
+  const response = await fixture.server.app.inject({ url: '/sync/pull?limit=3', headers });
+  const { changes, more } = response.json<PullResponse>();
+  expect(Object.values(changes).flatMap(({ rows }) => rows)).toHaveLength(3);
+  expect(more).toBe(true);
 });

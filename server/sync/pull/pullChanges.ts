@@ -1,5 +1,6 @@
 import { CompiledQuery, sql } from 'kysely';
 import type { UserRole } from '../../../src/domain/entities/user';
+import { LIMITS } from '../../../src/domain/limits';
 import type { ServerDatabase } from '../../database/database';
 import { fetchBatches, readFromSnapshot } from '../../database/snapshot';
 import type { EncodedBody } from '../../http/encodeBody';
@@ -13,7 +14,6 @@ import {
 } from './pullSql';
 import { serializePage, type PagePosition, type PageRow } from './serializePage';
 
-export const PAGE_ROW_COUNT = 5000;
 export const PAGE_JSON_LENGTH = 4_000_000;
 const BATCH_ROW_COUNT = 250;
 
@@ -23,13 +23,19 @@ interface PageBounds {
   isFull: boolean | null;
 }
 
+interface PullQuery {
+  since?: string;
+  /** The most rows of the page. Its most bytes shrink in proportion. */
+  limit: number;
+}
+
 type BodyEncoder = (pieces: AsyncIterable<string>) => Promise<EncodedBody>;
 
 /** Returns the JSON of a `PullResponse`. PostgreSQL serialises the rows, which pass through. */
 export async function pullChanges(
   db: ServerDatabase,
   viewer: Viewer,
-  since: string | undefined,
+  { since, limit }: PullQuery,
   encodeText: BodyEncoder,
 ): Promise<EncodedBody> {
   const sinceStamp = since === undefined ? null : Date.parse(since);
@@ -37,13 +43,16 @@ export async function pullChanges(
     const { position } = await readLatestState(db, viewer);
     if (Date.parse(position.since) <= sinceStamp) return buildEmptyPage(position);
   }
-  return readFromSnapshot(db, (snapshot) => readPage(snapshot, viewer, sinceStamp, encodeText));
+  return readFromSnapshot(db, (snapshot) =>
+    readPage(snapshot, viewer, sinceStamp, limit, encodeText),
+  );
 }
 
 async function readPage(
   db: ServerDatabase,
   viewer: Viewer,
   sinceStamp: number | null,
+  limit: number,
   encodeText: BodyEncoder,
 ): Promise<EncodedBody> {
   // The last page ends at the district's clock, so that the next pull skips colleagues' changes.
@@ -61,8 +70,8 @@ async function readPage(
   const [bounds] = await runQuery<PageBounds>(
     PAGE_BOUNDS_SQL,
     startStamp,
-    PAGE_ROW_COUNT,
-    PAGE_JSON_LENGTH,
+    limit,
+    Math.ceil((PAGE_JSON_LENGTH * limit) / LIMITS.rowsPerPull),
   );
   if (bounds?.isFull) {
     position.since = formatStamp(bounds.lastStamp);

@@ -26,10 +26,19 @@ export interface SyncOperation extends RecordReference {
   createdAt: string;
 }
 
+/** In the device's own numbering of its operations. It tells the server which results to keep. */
+export interface QueuePosition {
+  /** The device will never again send an operation with a lower number. */
+  oldest: number;
+  /** The highest number in this request. */
+  newest: number;
+}
+
 export interface PushRequest {
   ops: SyncOperation[];
   /** The epoch of the device's data. The server answers 409 `epochChanged` to an outdated one. */
   epoch?: string;
+  queue?: QueuePosition;
 }
 
 export interface OperationResult {
@@ -84,9 +93,8 @@ export interface ComparisonResponse {
   remove: string[];
 }
 
-export interface FileStatusResponse {
-  isStored: boolean;
-}
+/** `receivedBytes` is the offset at which this device's upload continues. */
+export type FileStatusResponse = { isStored: true } | { isStored: false; receivedBytes: number };
 
 /** The URL path under which a record's file is uploaded and downloaded. */
 export function buildFilePath({ entity, recordId, fileKey }: FileReference): string {
