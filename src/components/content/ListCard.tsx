@@ -6,6 +6,7 @@ import type { IconComponent } from '../icons/Icon';
 import { SurfaceContext, useControlColor } from '../layout/surface';
 import { useIsNarrow } from '../layout/useLayout';
 import { Chevron } from './Chevron';
+import { FittedText } from './FittedText';
 
 import { IconWell } from './IconWell';
 import { StatusPill, type Status } from './StatusPill';
@@ -60,9 +61,9 @@ export function ListCard({
   const hasControls = Boolean(trailing || footer);
   const leadingView = leading ?? (icon && !isNarrow && <IconWell icon={icon} tone={tone} />);
   const titleText = (
-    <Text variant="bodyStrong" style={styles.shrinking}>
+    <FittedText variant="bodyStrong" style={styles.shrinking}>
       {title}
-    </Text>
+    </FittedText>
   );
 
   const summary = (

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { clampNumber } from '../../domain/numbers/clampNumber';
 import { createStyles, spacing, textVariants, useTheme } from '../../theme';
-import { Text } from '../content/Text';
+import { TextMeasurer } from '../content/TextMeasurer';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { FIELD_INNER_HEIGHT, FieldBox } from './FieldBox';
 
@@ -17,24 +17,6 @@ export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   /** Gives up as much of the display scale as it takes to show the whole value. */
   isFitted?: boolean;
   trailing?: ReactNode;
-}
-
-/** Reports the width of `text` at the display scale, without showing it. */
-function TextMeasurer({
-  text,
-  onWidth,
-}: {
-  text: string;
-  onWidth(width: number): void;
-}): ReactElement {
-  const styles = useStyles();
-  return (
-    <View aria-hidden style={styles.measurer}>
-      <View style={styles.unboundedLine}>
-        <Text onLayout={({ nativeEvent }) => onWidth(nativeEvent.layout.width)}>{text}</Text>
-      </View>
-    </View>
-  );
 }
 
 /** The app's only `TextInput`. It applies the display scale. */
@@ -114,7 +96,5 @@ const useStyles = createStyles(({ colors, scale }) => ({
     paddingVertical: spacing.md,
     textAlignVertical: 'top',
   },
-  measurer: { position: 'absolute', width: 0, height: 0, overflow: 'hidden' },
-  unboundedLine: { position: 'absolute', width: 10_000, flexDirection: 'row' },
   readOnly: { color: colors.secondaryText },
 }));

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
-import { Text } from '../content/Text';
+import { FittedText } from '../content/FittedText';
 import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
 import { CloseIcon } from '../icons/customIcons';
@@ -50,13 +50,13 @@ export function PickerField({
           style={styles.button}
         >
           {shownIcon && <Icon icon={shownIcon} color="secondaryText" />}
-          <Text
+          <FittedText
             variant="body"
             color={valueLabel && !isDisabled ? 'text' : 'secondaryText'}
             style={styles.value}
           >
             {text}
-          </Text>
+          </FittedText>
           {!canClear && !isDisabled && <Icon icon={ArrowDown2} size={16} color="secondaryText" />}
         </Touchable>
         {canClear && (

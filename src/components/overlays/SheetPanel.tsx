@@ -7,7 +7,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createStyles, radii, sizes, spacing } from '../../theme';
-import { Text } from '../content/Text';
+import { FittedText } from '../content/FittedText';
 import { IconButton } from '../controls/IconButton';
 import { CloseIcon } from '../icons/customIcons';
 import { SurfaceContext } from '../layout/surface';
@@ -70,7 +70,7 @@ export function SheetPanel({
               <View collapsable={false}>
                 <View style={styles.handle} />
                 <View style={styles.header}>
-                  <Text
+                  <FittedText
                     role="heading"
                     aria-level={2}
                     variant="heading"
@@ -78,7 +78,7 @@ export function SheetPanel({
                     style={styles.filling}
                   >
                     {title}
-                  </Text>
+                  </FittedText>
                   <IconButton
                     icon={CloseIcon}
                     variant="neutral"

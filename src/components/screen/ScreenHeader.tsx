@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, sizes, spacing, useTheme } from '../../theme';
+import { FittedText } from '../content/FittedText';
 import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
 import { Row } from '../layout/Stack';
@@ -88,14 +89,14 @@ export function ScreenHeader({
             )}
             <View style={styles.titles}>
               <View ref={titleRef} collapsable={false}>
-                <Text
+                <FittedText
                   role="heading"
                   variant={TITLE_VARIANTS[titleStep] ?? 'heading'}
                   color="heading"
                   numberOfLines={2}
                 >
                   {title}
-                </Text>
+                </FittedText>
               </View>
               {!isSubtitleBelow && (
                 <View ref={subtitleRef} collapsable={false}>

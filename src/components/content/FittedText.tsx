@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+import { Text as NativeText } from 'react-native';
+import { textVariants, useTheme, type TextVariant } from '../../theme';
+import { useContentWidth } from '../layout/useLayout';
+import { Text, type TextProps } from './Text';
+import { TextMeasurer } from './TextMeasurer';
+
+/** A shorter word fits a small phone's line at every display scale. */
+const LONG_WORD_PATTERN = /\p{L}{15,}/gu;
+const MIN_FONT_SIZE = 12;
+
+interface FittedTextProps extends TextProps {
+  variant: TextVariant;
+  children: string;
+}
+
+/** Gives up display scale rather than break a long German compound across two lines. */
+export function FittedText(props: FittedTextProps): ReactElement {
+  const { scale } = useTheme();
+  const layoutKey = [props.children, props.variant, scale, useContentWidth()].join();
+  const longWords = scale > 1 ? props.children.match(LONG_WORD_PATTERN) : null;
+  if (!longWords) return <Text {...props} />;
+  return <MeasuredText key={layoutKey} {...props} longWords={longWords} />;
+}
+
+function MeasuredText({
+  longWords,
+  children,
+  ...props
+}: FittedTextProps & { longWords: string[] }): ReactElement {
+  const fullSize = textVariants[props.variant].fontSize * useTheme().scale;
+  // The first layout counts, because the text gets narrower once it has shrunk.
+  const [lineWidth, setLineWidth] = useState(0);
+  const [wordWidth, setWordWidth] = useState(0);
+  const mustShrink = lineWidth > 0 && wordWidth > lineWidth;
+  const fontSize = Math.max(MIN_FONT_SIZE, Math.floor((fullSize * lineWidth) / wordWidth));
+  return (
+    <>
+      <Text
+        {...props}
+        onLayout={({ nativeEvent }) => setLineWidth(lineWidth || nativeEvent.layout.width)}
+      >
+        {mustShrink ? (
+          <NativeText allowFontScaling={false} style={{ fontSize }}>
+            {children}
+          </NativeText>
+        ) : (
+          children
+        )}
+      </Text>
+      <TextMeasurer text={longWords.join('\n')} variant={props.variant} onWidth={setWordWidth} />
+    </>
+  );
+}
