@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
+import type { Database } from '../database/schema';
 import { openFormDraft, type EditedRecord, type FormDraft } from '../services/drafts/formDraft';
 import { useSession } from './useSession';
 
@@ -12,20 +13,24 @@ export function useFormDraft<Values extends object>(
   baseValues: Values | undefined,
   record?: EditedRecord | null,
 ): FormDraft<Values> | undefined {
+  return useOpenedDraft(key, baseValues && ((db) => openFormDraft(db, key, baseValues, record)));
+}
+
+/** Calls the first `openDraft` that is passed with each `key`. */
+export function useOpenedDraft<Values>(
+  key: string,
+  openDraft: ((db: Database) => Promise<FormDraft<Values>>) | undefined,
+): FormDraft<Values> | undefined {
   const { store } = useSession();
   const [loaded, setLoaded] = useState<{ key: string; draft: FormDraft<Values> }>();
   const [error, setError] = useState<unknown>();
-  const hasBaseValues = baseValues !== undefined;
+  const canOpen = openDraft !== undefined;
   // eslint-disable-next-line react-hooks/exhaustive-deps -- A sync must not reset an open form.
-  const first = useMemo(() => ({ baseValues, record }), [key, hasBaseValues]);
+  const openFirstDraft = useMemo(() => openDraft, [key, canOpen]);
 
   useEffect(() => {
-    if (!first.baseValues) return;
-    openFormDraft(store.db, key, first.baseValues, first.record).then(
-      (draft) => setLoaded({ key, draft }),
-      setError,
-    );
-  }, [store, key, first]);
+    openFirstDraft?.(store.db).then((draft) => setLoaded({ key, draft }), setError);
+  }, [store, key, openFirstDraft]);
 
   if (error) throw error;
   return loaded?.key === key ? loaded.draft : undefined;

@@ -17,7 +17,8 @@ export function useDraftAutosave<Values>(
   resetValues: (baseValues: Values) => void,
 ): DraftAutosave {
   const { showError } = useToast();
-  const [isRestored, setIsRestored] = useState(draft.isRestored);
+  const [dismissedDraft, setDismissedDraft] = useState<FormDraft<Values>>();
+  const isRestored = draft.isRestored && draft !== dismissedDraft;
 
   useEffect(() => {
     draft.save(values).catch(showError);
@@ -25,12 +26,12 @@ export function useDraftAutosave<Values>(
 
   function discardDraft(): void {
     resetValues(draft.baseValues);
-    setIsRestored(false);
+    setDismissedDraft(draft);
   }
 
   return {
     restoredBanner: isRestored ? <RestoredDraftBanner onDiscard={discardDraft} /> : null,
-    hideRestoredBanner: () => setIsRestored(false),
+    hideRestoredBanner: () => setDismissedDraft(draft),
   };
 }
 

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useToast } from '../../components';
 import type { Database } from '../../database/schema';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { openFormDraft, type FormDraft } from '../../services/drafts/formDraft';
+import { listDraftKeys, type FormDraft } from '../../services/drafts/formDraft';
 
 const MAX_UNDO_STEPS = 100;
 
@@ -54,7 +54,7 @@ export function useEditHistory<Values>(draft: FormDraft<Values>): EditHistory<Va
 }
 
 async function hasDraft(db: Database, draftKey: string): Promise<boolean> {
-  return (await openFormDraft(db, draftKey, {})).isRestored;
+  return (await listDraftKeys(db, [draftKey])).length > 0;
 }
 
 export function useHasUnsavedEdits(draftKey: string): boolean {

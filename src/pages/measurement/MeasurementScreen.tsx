@@ -1,14 +1,20 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { Screen } from '../../components';
 import { listMeasurements } from '../../database/queries/measurements';
 import type { PropertyFile } from '../../database/queries/propertyFile';
-import { findDefaultAppliance } from '../../domain/measurement/appliances';
-import { createCorrectionEntry, createEmptyEntry } from '../../domain/measurement/measurementEntry';
-import { useFormDraft } from '../../hooks/useFormDraft';
+import type { Database } from '../../database/schema';
+import { findDefaultAppliance, listAppliances } from '../../domain/measurement/appliances';
+import {
+  createCorrectionEntry,
+  type MeasurementEntry,
+} from '../../domain/measurement/measurementEntry';
+import { useOpenedDraft } from '../../hooks/useFormDraft';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecord } from '../../hooks/useRecord';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
+import { openFormDraft, type FormDraft } from '../../services/drafts/formDraft';
+import { resumeMeasurementDraft } from '../../services/measurement/measurementDrafts';
 import { DeletedRecordScreen, PropertyFileGate } from '../property/PropertyFileGate';
 import { MeasurementForm } from './form/MeasurementForm';
 
@@ -28,17 +34,22 @@ function FormLoader({ file }: { file: PropertyFile }): ReactElement {
 
   const original = measurements?.find(({ id }) => id === measurementId);
   const type = original?.type ?? params.type ?? 'routine';
-  const installationId =
-    params.installationId ?? findDefaultAppliance(file.installations, type)?.id ?? null;
-  // Adding an appliance can change the default one, which must not switch the open draft.
-  const [draftKey] = useState(
-    `measurement:${measurementId ?? `${type}:${installationId ?? propertyId}`}`,
-  );
-  const draft = useFormDraft(
-    draftKey,
-    measurements && (original ? createCorrectionEntry(original) : createEmptyEntry(installationId)),
-    original,
-  );
+
+  function openDraft(db: Database): Promise<FormDraft<MeasurementEntry>> {
+    if (original) {
+      return openFormDraft(
+        db,
+        `measurement:${original.id}`,
+        createCorrectionEntry(original),
+        original,
+      );
+    }
+    const installationId =
+      params.installationId ?? findDefaultAppliance(file.installations, type)?.id ?? null;
+    const applianceIds = listAppliances(file.installations, type).map(({ id }) => id);
+    return resumeMeasurementDraft(db, { type, propertyId, installationId }, applianceIds);
+  }
+  const draft = useOpenedDraft(measurementId ?? propertyId, measurements && openDraft);
 
   if (!measurements || !draft || district === undefined) return <Screen title="" isLoading />;
   if (measurementId && !original) return <DeletedRecordScreen />;

@@ -46,7 +46,7 @@ export async function openFormDraft<Values extends object>(
   baseValues: Values,
   record?: EditedRecord | null,
 ): Promise<FormDraft<Values>> {
-  const storageKey = `draft:${key}`;
+  const storageKey = getStorageKey(key);
   const storedDraft = await findLocalValue<StoredDraft>(db, storageKey);
   const { draftOrigin: storedOrigin, ...storedChanges } = storedDraft ?? {};
   const shownValues = baseValues as UntypedValues;
@@ -103,6 +103,20 @@ export async function openFormDraft<Values extends object>(
       store: bindStore(session.store, getEditOrigin(), discard),
     }),
   };
+}
+
+/** Those of `keys` under which a draft is stored. */
+export async function listDraftKeys(db: Database, keys: string[]): Promise<string[]> {
+  const rows = await db
+    .selectFrom('localValue')
+    .select('key')
+    .where('key', 'in', keys.map(getStorageKey))
+    .execute();
+  return keys.filter((key) => rows.some((row) => row.key === getStorageKey(key)));
+}
+
+function getStorageKey(key: string): string {
+  return `draft:${key}`;
 }
 
 /** A waiting edit can hide newer values from the form, so the form shares its base version. */

@@ -1,16 +1,9 @@
 import DocumentDownload from 'iconsax-react-nativejs/dist/cjs/DocumentDownload';
 import ScanBarcode from 'iconsax-react-nativejs/dist/cjs/ScanBarcode';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
-import {
-  Card,
-  IconButton,
-  Screen,
-  TextField,
-  useDraftAutosave,
-  useLayout,
-} from '../../../components';
+import { Card, IconButton, Screen, TextField, useLayout } from '../../../components';
 import type { PropertyFile } from '../../../database/queries/propertyFile';
 import { formatStreetLine } from '../../../domain/addresses/addressFormat';
 import type { EntityRecord } from '../../../domain/entities/registry';
@@ -41,6 +34,7 @@ import { LiveVerdict } from './LiveVerdict';
 import { QuantitySection } from './QuantitySection';
 import { SaveBar } from './SaveBar';
 import { useFieldFocus } from './useFieldFocus';
+import { useMeasurementEntry } from './useMeasurementEntry';
 import { useSaveMeasurement } from './useSaveMeasurement';
 
 interface MeasurementFormProps {
@@ -60,7 +54,7 @@ export function MeasurementForm({
   district,
   measurements,
   original,
-  draft,
+  draft: initialDraft,
 }: MeasurementFormProps): ReactElement {
   const { t } = useTranslation(['measurement', 'analyzer', 'records']);
   const params = useRouteParams<'Measurement'>();
@@ -69,8 +63,10 @@ export function MeasurementForm({
   const describeAppliance = useApplianceText(file.units);
   const focus = useFieldFocus();
   const scrollView = useRef<ScrollView>(null);
-  const [entry, setEntry] = useState(draft.initialValues);
-  const { restoredBanner } = useDraftAutosave(draft, entry, setEntry);
+  const { entry, setEntry, draft, restoredBanner, selectAppliance } = useMeasurementEntry(
+    initialDraft,
+    { type, propertyId: file.property.id },
+  );
   const changeEntry = (changes: Partial<MeasurementEntry>): void =>
     setEntry((current) => ({ ...current, ...changes }));
 
@@ -168,7 +164,7 @@ export function MeasurementForm({
           file={file}
           appliances={appliances}
           selectedId={entry.installationId}
-          onSelect={(installationId) => changeEntry({ installationId })}
+          onSelect={selectAppliance}
         />
       )}
       <ImportNotice entry={entry} />
