@@ -2,7 +2,7 @@ import type { ServerFeature } from '../feature';
 import type { AuthContext } from './authContext';
 import { advanceNumbering } from './numbering';
 import { startResetCodeDelivery } from './resetCodeDelivery';
-import { prepareLogDirectory } from './revocationLog';
+import { completeRevocationLog } from './revocationLog';
 import { registerAuthRoutes, registerPublicAuthRoutes } from './routes';
 import { expireAllTokens } from './tokens';
 
@@ -22,8 +22,8 @@ export const authFeature: ServerFeature<AuthContext> = {
   registerRoutes: registerAuthRoutes,
   registerPublicRoutes: registerPublicAuthRoutes,
   async startWorkers(context) {
-    // Created now, so that it belongs to the server's user and not to that of an admin command.
-    await prepareLogDirectory(context);
+    // This also creates the directory, which must not belong to the user of an admin command.
+    await completeRevocationLog(context);
     await startResetCodeDelivery(context);
   },
   async onDatabaseRestored(db, now) {
