@@ -70,6 +70,17 @@ export async function listDevices(
   }));
 }
 
+/** True also if its user is deactivated. A restored server may not know the device: that is false. */
+export async function isDeviceRevoked({ db }: DatabaseContext, deviceId: string): Promise<boolean> {
+  const device = await db
+    .selectFrom('device')
+    .innerJoin('user', 'user.id', 'device.userId')
+    .select(['device.revokedAt', 'user.active'])
+    .where('device.id', '=', deviceId)
+    .executeTakeFirst();
+  return device !== undefined && (device.revokedAt !== null || !device.active);
+}
+
 /** The device's next request fails, and so does its open long poll. */
 export function revokeDevice(
   context: AuthContext,

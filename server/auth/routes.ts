@@ -7,8 +7,10 @@ import {
   loginSchema,
   passwordChangeSchema,
 } from '../../src/domain/account/accountSchemas';
+import { uuidSchema } from '../../src/domain/entities/schemas';
 import { parseInput } from '../http/validation';
 import type { AuthContext } from './authContext';
+import { isDeviceRevoked } from './devices';
 import { logInWithCode, logInWithPassword } from './login';
 import { changePassword } from './passwordChange';
 import { queueResetCode } from './resetCodeDelivery';
@@ -20,6 +22,7 @@ const ROUTE_OPTIONS = { bodyLimit: 16 * 1024 };
 const loginBodySchema = loginSchema.concat(deviceClaimSchema);
 const redemptionBodySchema = codeRedemptionSchema.concat(deviceClaimSchema);
 const tokenBodySchema = yup.object({ refreshToken: yup.string().required() });
+const deviceBodySchema = yup.object({ deviceId: uuidSchema });
 
 export function registerPublicAuthRoutes(app: FastifyInstance, context: AuthContext): void {
   app.post('/auth/login', ROUTE_OPTIONS, async ({ body, ip }) =>
@@ -38,6 +41,11 @@ export function registerPublicAuthRoutes(app: FastifyInstance, context: AuthCont
     await signOutDevice(context, parseInput(tokenBodySchema, body).refreshToken);
     return reply.status(204).send();
   });
+
+  // A signed-out device has no token. Its id is random, and the answer grants nothing.
+  app.post('/auth/device-status', ROUTE_OPTIONS, async ({ body }) => ({
+    isRevoked: await isDeviceRevoked(context, parseInput(deviceBodySchema, body).deviceId),
+  }));
 
   app.post('/auth/forgot-password', ROUTE_OPTIONS, async ({ body, ip }, reply) => {
     await queueResetCode(context, parseInput(codeRequestSchema, body), ip);

@@ -40,6 +40,15 @@ export async function requestLogout(
   await sendHttpRequest(http, serverUrl, { method: 'POST', url: '/auth/logout', data });
 }
 
+export function requestDeviceStatus(
+  http: HttpTransport,
+  serverUrl: string,
+  deviceId: string,
+): Promise<{ isRevoked: boolean }> {
+  const data = { deviceId };
+  return sendHttpRequest(http, serverUrl, { method: 'POST', url: '/auth/device-status', data });
+}
+
 export async function requestResetCode(
   http: HttpTransport,
   serverUrl: string,

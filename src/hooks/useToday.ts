@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useContext, useEffect, useState } from 'react';
 import { toLocalDate } from '../domain/dates/calendarDate';
+import { ClockOffsetContext } from './useClockOffset';
 import { usePlatform } from './usePlatform';
 
 const CHECK_INTERVAL_MS = 60_000;
@@ -7,17 +8,18 @@ const CHECK_INTERVAL_MS = 60_000;
 /** Today's date, updated when the app stays open past midnight or returns the next morning. */
 export function useToday(): string {
   const { appLifecycle, clock } = usePlatform();
+  const clockOffset = useContext(ClockOffsetContext);
   const [today, setToday] = useState(() => toLocalDate(clock.getNow()));
 
   useEffect(() => {
     const updateToday = (): void => setToday(toLocalDate(clock.getNow()));
     const timer = setInterval(updateToday, CHECK_INTERVAL_MS);
-    const unsubscribe = appLifecycle.subscribe(updateToday);
+    const subscriptions = [appLifecycle.subscribe(updateToday), clockOffset.subscribe(updateToday)];
     return () => {
       clearInterval(timer);
-      unsubscribe();
+      subscriptions.forEach((unsubscribe) => unsubscribe());
     };
-  }, [appLifecycle, clock]);
+  }, [appLifecycle, clock, clockOffset]);
 
   return today;
 }

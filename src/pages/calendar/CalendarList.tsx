@@ -21,6 +21,7 @@ import { useLastDefined } from '../../hooks/useLastDefined';
 import { useSession } from '../../hooks/useSession';
 import { SetupCard } from '../district/SetupCard';
 import { SyncBanner } from '../sync/SyncBanner';
+import { WrongClockBanner } from '../sync/WrongClockBanner';
 import { DayProgress } from '../visits/DayProgress';
 import type { Stop } from '../visits/useNextStop';
 import { AppointmentCard } from './AppointmentCard';
@@ -154,6 +155,7 @@ export const CalendarList = memo(function CalendarList({
       listHeader={
         <>
           <SyncBanner onPress={() => navigation.navigate('Sync')} />
+          <WrongClockBanner />
           <SetupCard />
           {user.role === 'master' && <EmployeeSelector userId={userId} onChange={setUserId} />}
           {view === 'day' && (

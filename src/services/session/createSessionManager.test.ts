@@ -192,3 +192,49 @@ describe('revocation', () => {
     expect(await listStoredContactNames()).toEqual([]);
   });
 });
+
+describe('after signing out', () => {
+  const revokePhone = () =>
+    revokeDevice(fixture.server.context, fixture.districtId, session.device.id);
+
+  beforeEach(async () => {
+    await saveUnsentContact();
+    await phone.sessionManager.signOut();
+  });
+
+  async function listNamesAfterCheck() {
+    await phone.sessionManager.eraseRevokedData();
+    return listStoredContactNames();
+  }
+
+  test('a revoked device erases everything but unsent work', async () => {
+    await revokePhone();
+    expect(await listNamesAfterCheck()).toEqual(['Ulla Unger']);
+  });
+
+  test("a deactivated user's device does the same", async () => {
+    await deactivateUser(fixture.server.context, fixture.master.principal, session.user.id);
+    expect(await listNamesAfterCheck()).toEqual(['Ulla Unger']);
+  });
+
+  test('the data is erased also while a colleague is signed in', async () => {
+    await phone.signIn(fixture.server, fixture.colleague);
+    await revokePhone();
+    expect(await listNamesAfterCheck()).toEqual(['Ulla Unger']);
+  });
+
+  test('the data is erased also with the keychain of version 1.0', async () => {
+    await phone.platform.secureStorage.deleteItem('unerasedIdentityKeys');
+    await revokePhone();
+    expect(await listNamesAfterCheck()).toEqual(['Ulla Unger']);
+  });
+
+  test('a device that is not revoked keeps its data', async () => {
+    expect(await listNamesAfterCheck()).toContain(fixture.house.contact.name);
+  });
+
+  test('a server that does not answer erases nothing', async () => {
+    phone.platform.http.adapter = () => Promise.reject(new AxiosError('Network Error'));
+    expect(await listNamesAfterCheck()).toContain(fixture.house.contact.name);
+  });
+});

@@ -7,9 +7,12 @@ import { createSerialQueue } from '../concurrency/serialQueue';
 import type { PushChannelFactory } from '../push/pushService';
 import { createServerPushChannel } from '../push/serverPushChannel';
 import { buildSession, type SessionHandle } from './buildSession';
+import { isIdentityRevoked } from './revocationChecks';
 import type { Credentials, SessionManager, SessionState } from './sessionManager';
 import {
+  listUnerasedIdentities,
   loadStoredSession,
+  markIdentityErased,
   saveIdentity,
   saveStoredSession,
   type SessionIdentity,
@@ -20,6 +23,8 @@ import {
   isStoreBoundToDevice,
   openUserStore,
 } from './userStore';
+
+const NO_TOKENS: TokenPair = { accessToken: '', refreshToken: '' };
 
 export function createSessionManager(
   platform: Platform,
@@ -109,6 +114,29 @@ export function createSessionManager(
     if (activeHandle) await endSession(activeHandle, null);
   }
 
+  async function listSignedOutIdentities(): Promise<SessionIdentity[]> {
+    const stored = await loadStoredSession(platform);
+    const signedInDeviceId = stored?.tokens && stored.identity.device.id;
+    const identities = await listUnerasedIdentities(platform);
+    return identities.filter(({ device }) => device.id !== signedInDeviceId);
+  }
+
+  async function eraseIfSignedOut(identity: SessionIdentity): Promise<void> {
+    const identities = await listSignedOutIdentities();
+    if (!identities.some(({ device }) => device.id === identity.device.id)) return;
+    const { sync, store } = (await openSession(identity, NO_TOKENS)).session;
+    await sync.eraseSyncedData().finally(() => store.close());
+    await markIdentityErased(platform, identity);
+  }
+
+  // The requests run outside the queue of transitions, so that a slow server delays no sign-in.
+  async function eraseRevokedData(): Promise<void> {
+    for (const identity of await runTransition(listSignedOutIdentities)) {
+      if (!(await isIdentityRevoked(platform, identity))) continue;
+      await runTransition(() => eraseIfSignedOut(identity));
+    }
+  }
+
   return {
     getState: () => state,
     subscribe(listener) {
@@ -118,6 +146,7 @@ export function createSessionManager(
     restoreSession: () => runTransition(restoreSession),
     signIn: (credentials) => runTransition(() => signIn(credentials)),
     signOut: () => runTransition(signOut),
+    eraseRevokedData,
   };
 }
 

@@ -26,4 +26,6 @@ export interface SessionManager {
   signIn(credentials: Credentials): Promise<void>;
   /** Keeps unsent work for the user's next sign-in. */
   signOut(): Promise<void>;
+  /** Asks the server about each signed-out user, and erases the synced data of a revoked one. */
+  eraseRevokedData(): Promise<void>;
 }

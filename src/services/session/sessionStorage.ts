@@ -20,6 +20,8 @@ interface StoredSession {
 }
 
 const SESSION_KEY = 'session';
+// The keychain cannot list its keys.
+const UNERASED_KEYS_KEY = 'unerasedIdentityKeys';
 
 export function loadStoredSession(ports: StoragePorts): Promise<StoredSession | null> {
   return loadItem(ports, SESSION_KEY);
@@ -41,6 +43,35 @@ export async function loadIdentity(
 export async function saveIdentity(ports: StoragePorts, identity: SessionIdentity): Promise<void> {
   const key = await buildIdentityKey(ports, identity.serverUrl, identity.user.email);
   await ports.secureStorage.setItem(key, JSON.stringify(identity));
+  await saveUnerasedKeys(ports, [...new Set([...(await loadUnerasedKeys(ports)), key])]);
+}
+
+/** Everyone whose synced data is on this device. */
+export async function listUnerasedIdentities(ports: StoragePorts): Promise<SessionIdentity[]> {
+  const keys = await loadUnerasedKeys(ports);
+  const identities = await Promise.all(keys.map((key) => loadItem<SessionIdentity>(ports, key)));
+  return identities.filter((identity) => identity !== null);
+}
+
+export async function markIdentityErased(
+  ports: StoragePorts,
+  { serverUrl, user }: SessionIdentity,
+): Promise<void> {
+  const erasedKey = await buildIdentityKey(ports, serverUrl, user.email);
+  const keys = (await loadUnerasedKeys(ports)).filter((key) => key !== erasedKey);
+  await saveUnerasedKeys(ports, keys);
+}
+
+async function loadUnerasedKeys(ports: StoragePorts): Promise<string[]> {
+  const keys = await loadItem<string[]>(ports, UNERASED_KEYS_KEY);
+  if (keys) return keys;
+  // Version 1.0 kept no list, so only its last user is known.
+  const identity = (await loadStoredSession(ports))?.identity;
+  return identity ? [await buildIdentityKey(ports, identity.serverUrl, identity.user.email)] : [];
+}
+
+function saveUnerasedKeys({ secureStorage }: StoragePorts, keys: string[]): Promise<void> {
+  return secureStorage.setItem(UNERASED_KEYS_KEY, JSON.stringify(keys));
 }
 
 /** Names the user's database and file directory. A restore of the server can change a user's id. */
