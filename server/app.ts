@@ -3,6 +3,7 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import { fastify, type FastifyInstance, type FastifyLoggerOptions } from 'fastify';
 import { MINUTE_MS } from '../src/domain/dates/durations';
+import { SERVER_TIME_HEADER } from '../src/domain/dates/serverTime';
 import { AppError } from '../src/domain/errors/appError';
 import { LIMITS } from '../src/domain/limits';
 import { requireAccessToken } from './auth/principal';
@@ -35,6 +36,10 @@ export async function buildApp(options: ServerOptions): Promise<ServerApp> {
   const context = await openContext(options, app.log);
   app.addHook('onClose', () => context.close());
   drainConnectionsOnClose(app);
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    void reply.header(SERVER_TIME_HEADER, context.getNow().toISOString());
+    done();
+  });
   await registerMiddleware(app, options);
   await registerRoutes(app, context);
   return { app, context };
@@ -75,7 +80,7 @@ async function registerMiddleware(app: FastifyInstance, options: ServerOptions):
     await app.register(cors, {
       origin: options.corsOrigins,
       methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
-      exposedHeaders: ['content-range'],
+      exposedHeaders: [SERVER_TIME_HEADER, 'content-range'],
       maxAge: CORS_CACHE_SECONDS,
     });
   }
@@ -83,10 +88,6 @@ async function registerMiddleware(app: FastifyInstance, options: ServerOptions):
 
 /** Each feature gets its own Fastify scopes, so its hooks and body parsers affect no other. */
 async function registerRoutes(app: FastifyInstance, context: ServerContext): Promise<void> {
-  app.get('/health', async () => {
-    await context.pool.query('select 1');
-    return { status: 'ok' };
-  });
   for (const feature of FEATURES) {
     await app.register(async (scope) => feature.registerPublicRoutes?.(scope, context));
     await app.register(async (scope) => {

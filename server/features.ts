@@ -4,6 +4,7 @@ import { deleteFeedsOfInactiveUsers } from './calendarFeed/calendarFeeds';
 import { calendarFeedFeature } from './calendarFeed/feature';
 import { exportsFeature } from './exports/feature';
 import { filesFeature } from './files/feature';
+import { healthFeature } from './health/feature';
 import { historyFeature } from './history/feature';
 import { importFeature } from './import/feature';
 import { mailFeature } from './mail/feature';
@@ -16,6 +17,7 @@ import type { WriteListener } from './sync/listeners';
 import { teamFeature } from './team/feature';
 
 export const FEATURES = [
+  healthFeature,
   authFeature,
   teamFeature,
   syncFeature,

@@ -1,8 +1,8 @@
+import axios from 'axios';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { Agent } from 'node:https';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import axios from 'axios';
 import { generate as generateCertificate } from 'selfsigned';
 import { startDatabaseProxy } from '../test/support/databaseProxy';
 import { createTestDatabase, type TestDatabase } from '../test/support/testDatabase';
@@ -91,6 +91,17 @@ test('answers 503 while PostgreSQL is down and recovers when it is back', async 
   const afterOutage = await server.app.inject('/health');
 
   expect([duringOutage.statusCode, afterOutage.statusCode]).toEqual([503, 200]);
+});
+
+test('answers the health check with 503 while PostgreSQL is silent', async () => {
+  const { proxy, server } = await startBehindProxy();
+
+  proxy.silence();
+  const response = await server.app.inject('/health');
+  await proxy.stop();
+  await proxy.resume();
+
+  expect([response.statusCode, response.json().code]).toEqual([503, 'databaseUnavailable']);
 });
 
 test('survives losing a connection inside a transaction', async () => {

@@ -1,7 +1,13 @@
 import { describeEntity } from './description';
 import { field, optional } from './fields';
 
-const REVIEW_REASONS = ['reassigned', 'deleted', 'cancelledTwice', 'verdictChanged'] as const;
+const REVIEW_REASONS = [
+  'reassigned',
+  'deleted',
+  'cancelledTwice',
+  'verdictChanged',
+  'impossibleDate',
+] as const;
 
 /** Tells the master of offline work that the server accepted although it contradicts other data. */
 export const reviewFlag = describeEntity(

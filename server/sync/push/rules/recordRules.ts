@@ -2,6 +2,7 @@ import type { EntityValues } from '../../../../src/domain/entities/registry';
 import { isDeleted, type RecordState } from '../../write/recordState';
 import type { PushContext } from '../pushContext';
 import { flagForReview } from '../reviewFlags';
+import { flagImpossibleDate } from './impossibleDates';
 import { enforceLimits } from './measurementLimits';
 import { applyVisit } from './visits';
 
@@ -13,6 +14,7 @@ export async function applyRecordRules(
 ): Promise<void> {
   const earlierValues = before && !isDeleted(before) ? before.values : null;
   if (after.entity === 'measurement') await enforceLimits(push, earlierValues, after);
+  await flagImpossibleDate(push, earlierValues, after);
   if (earlierValues) return;
   // After a restore, what followed from a visit comes back with the copies of those records.
   if (after.entity === 'visit' && !push.unit.recovery) await applyVisit(push, after);
