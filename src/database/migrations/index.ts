@@ -4,6 +4,7 @@ import { DELETED_IDS_SQL } from './0003-deleted-ids';
 import { CERTIFICATE_VERDICT_SQL } from './0004-certificate-verdict';
 import { BACKGROUND_INDEXES_SQL } from './0005-background-indexes';
 import { CASH_INDEX_SQL } from './0006-cash-index';
+import { FILE_USAGE_SQL } from './0007-file-usage';
 
 // Append only: `user_version` counts the migrations that a database has run. During a first sync,
 // the record tables' indexes are rows of `deferredIndex`, so dropping one must handle both states.
@@ -14,4 +15,5 @@ export const MIGRATIONS = [
   CERTIFICATE_VERDICT_SQL,
   BACKGROUND_INDEXES_SQL,
   CASH_INDEX_SQL,
+  FILE_USAGE_SQL,
 ];

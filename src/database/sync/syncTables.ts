@@ -49,7 +49,13 @@ export interface SyncTables {
   /** An upload starts once the operation that wrote its key has been acknowledged. */
   fileUpload: FileReference & QueueColumns & { id: Generated<number>; operationSequence: number };
   deferredIndex: { name: string; definition: string };
-  localFile: { fileKey: string };
+  localFile: {
+    fileKey: string;
+    /** Null until the file is measured. */
+    byteCount: number | null;
+    /** The last day on which it was made or opened; null if it was only fetched ahead. */
+    usedOn: string | null;
+  };
   /** One row. */
   syncState: SyncState;
 }
