@@ -12,6 +12,7 @@ import { SYNC_TABLES_SQL } from './0003-sync';
 import { LOST_DELETIONS_SQL } from './0020-lost-deletions';
 import { CERTIFICATE_VERDICT_SQL } from './0021-certificate-verdict';
 import { INVOICE_DATES_SQL } from './0023-invoice-dates';
+import { AUDIENCES_SQL } from './0024-audiences';
 
 /** Append only. They run in the order of their names. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -28,6 +29,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0021-certificate-verdict': createMigration(CERTIFICATE_VERDICT_SQL),
   '0022-revocations': revocationMigration,
   '0023-invoice-dates': createMigration(INVOICE_DATES_SQL),
+  '0024-audiences': createMigration(AUDIENCES_SQL),
 };
 
 function createMigration(statements: string): Migration {

@@ -4,7 +4,7 @@ import { AppError } from '../../src/domain/errors/appError';
 import { listChangedFields } from '../../src/domain/sync/recordValues';
 import type { Principal } from '../auth/principal';
 import type { ServerDatabase } from '../database/database';
-import type { WriteAction } from './tables';
+import type { Audience, WriteAction } from './tables';
 
 export const EVERYONE = 'everyone';
 export const MASTERS = 'masters';
@@ -13,10 +13,11 @@ export type Viewer = Pick<Principal, 'userId' | 'districtId' | 'role'>;
 
 export function canReadRecord(
   viewer: Viewer,
-  record: { districtId: string; audience: string },
+  record: { districtId: string; audience: Audience },
 ): boolean {
   if (record.districtId !== viewer.districtId) return false;
-  return viewer.role === 'master' || [viewer.userId, EVERYONE].includes(record.audience);
+  if (viewer.role === 'master') return true;
+  return record.audience.includes(viewer.userId) || record.audience.includes(EVERYONE);
 }
 
 export function createNotAssignedError(): AppError {
@@ -81,7 +82,7 @@ export async function isFormerAssignee(
     .select('stamp')
     .where('entity', '=', entity)
     .where('recordId', '=', recordId)
-    .where('audience', '=', userId)
+    .where('userId', '=', userId)
     .executeTakeFirst();
   return eviction !== undefined;
 }

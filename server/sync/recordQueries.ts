@@ -3,10 +3,11 @@ import type { FieldKind } from '../../src/domain/entities/fields';
 import { getEntity, type EntityName, type EntityRecord } from '../../src/domain/entities/registry';
 import { listColumnNames } from '../../src/domain/sync/recordValues';
 import type { ServerDatabase, ServerTables } from '../database/database';
+import type { Audience } from './tables';
 
 export type StoredRecord<Name extends EntityName> = EntityRecord<Name> & {
   districtId: string;
-  audience: string;
+  audience: Audience;
 };
 
 /** Undefined for `id` and `version`. */

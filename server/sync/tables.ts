@@ -27,10 +27,12 @@ export interface Recovery {
 /** A position on the district's logical clock, in milliseconds. pg returns a bigint as text. */
 type Stamp = ColumnType<string, number, number>;
 
+/** Who receives a row besides the masters: user ids, or `everyone` or `masters` alone. */
+export type Audience = string[];
+
 interface DeliveryColumns {
   districtId: string;
-  /** The employee who receives the row, `everyone` or `masters`. */
-  audience: string;
+  audience: Audience;
   stamp: Stamp;
 }
 
@@ -79,8 +81,8 @@ declare module '../database/database' {
     /** One row. After a restore, every new version is at least `minimumVersion`. */
     syncEpoch: { epoch: string; minimumVersion: number };
     tombstone: TombstoneRow;
-    /** `audience` received the record until `stamp`. */
-    eviction: RecordReference & DeliveryColumns;
+    /** `userId` received the record until `stamp`. */
+    eviction: RecordReference & { districtId: string; userId: string; stamp: Stamp };
     history: HistoryRow;
     lostDeletion: LostDeletion;
     operationResult: { userId: string; id: string; result: JSONColumnType<OperationResult> };

@@ -60,7 +60,11 @@ describe('a server database of version 1.0', () => {
   setUpReleasedPair();
 
   test.each(RELEASED_ENTITIES)('keeps every value of each %s', async (entity) => {
-    expect(await listServerRecords(entity)).toMatchObject(RELEASED_SERVER.records[entity]);
+    const expected = RELEASED_SERVER.records[entity].map((record) => ({
+      ...record,
+      audience: [record.audience],
+    }));
+    expect(await listServerRecords(entity)).toMatchObject(expected);
   });
 
   test('keeps the files that were uploaded', async () => {

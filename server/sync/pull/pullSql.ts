@@ -6,8 +6,8 @@ import { buildColumnSql, getColumnKind } from '../recordQueries';
 // Every statement binds $1 to the district, $2 to the employee (null for a master) and $3 to the
 // cursor's stamp. Only names from the entity descriptions are interpolated.
 const IS_VISIBLE = `"districtId" = $1 and stamp > $3
-  and ($2::text is null or audience in ($2, '${EVERYONE}'))`;
-const IS_EVICTED = '"districtId" = $1 and stamp > $3 and audience = $2';
+  and ($2::text is null or audience && array[$2, '${EVERYONE}'])`;
+const IS_EVICTED = '"districtId" = $1 and stamp > $3 and "userId" = $2';
 
 export const REMOVALS = 'removed';
 export type PageSource = EntityName | typeof REMOVALS;

@@ -1,6 +1,7 @@
 import { getEntity, type EntityName } from '../../../src/domain/entities/registry';
 import type { UntypedValues } from '../../../src/domain/entities/validation';
 import { EVERYONE, MASTERS } from '../access';
+import type { Audience } from '../tables';
 import { isDeleted, type RecordState } from './recordState';
 import type { UnitOfWork } from './unitOfWork';
 
@@ -9,16 +10,23 @@ export async function getAudience(
   unit: UnitOfWork,
   entity: EntityName,
   values: UntypedValues,
-): Promise<string> {
-  const { scope } = getEntity(entity);
-  if (scope === 'master') return MASTERS;
-  if (scope === 'user') return values.userId as string;
-  if (entity === 'property') return values.assignedUserId as string;
-  return typeof values.propertyId === 'string' ? getAssigneeId(unit, values.propertyId) : EVERYONE;
+): Promise<Audience> {
+  const { scope, staysWithUser } = getEntity(entity);
+  if (scope === 'master') return [MASTERS];
+  if (scope === 'user') return [values.userId as string];
+  if (entity === 'property') return [values.assignedUserId as string];
+  if (typeof values.propertyId !== 'string') return [EVERYONE];
+  const { audience } = await unit.cache.getState('property', values.propertyId);
+  if (!staysWithUser || typeof values.userId !== 'string') return audience;
+  return [...new Set([...audience, values.userId])];
+}
+
+export function isSameAudience(left: Audience, right: Audience): boolean {
+  return left.length === right.length && left.every((userId) => right.includes(userId));
 }
 
 async function getAssigneeId(unit: UnitOfWork, propertyId: string): Promise<string> {
-  return (await unit.cache.getState('property', propertyId)).audience;
+  return (await unit.cache.getState('property', propertyId)).values.assignedUserId as string;
 }
 
 /** Whether the record is an employee's planned appointment on someone else's property. */
@@ -48,14 +56,14 @@ export async function transferPropertyRecords(
   unit: UnitOfWork,
   property: RecordState,
 ): Promise<void> {
-  const assigneeId = property.audience;
+  const assigneeId = property.values.assignedUserId as string;
   for (const state of await unit.cache.listPropertyStates(property.recordId)) {
     if (isDeleted(state)) continue;
     if (getEntity(state.entity).scope === 'property') {
-      unit.restampRecord(state, assigneeId);
+      unit.restampRecord(state, await getAudience(unit, state.entity, state.values));
     } else if (await isMisassignedAppointment(unit, state.entity, state.values)) {
       const values = { ...state.values, userId: assigneeId };
-      unit.addVersion(state, { ...state, values, audience: assigneeId });
+      unit.addVersion(state, { ...state, values, audience: [assigneeId] });
     }
   }
 }

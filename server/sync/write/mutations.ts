@@ -18,6 +18,7 @@ import {
   applyPropertyAssignee,
   getAudience,
   isMisassignedAppointment,
+  isSameAudience,
   transferPropertyRecords,
 } from './assignment';
 import { getStatePropertyId, isDeleted, type RecordState } from './recordState';
@@ -51,7 +52,7 @@ export async function saveValues(
     { entity, recordId, audience, values: storedValues, deletedWithId: null },
     minimumVersion,
   );
-  if (entity === 'property' && before && before.audience !== audience) {
+  if (entity === 'property' && before && !isSameAudience(before.audience, audience)) {
     await transferPropertyRecords(unit, after);
   }
   return after;

@@ -4,12 +4,12 @@ import { uuidSchema } from '../../../src/domain/entities/schemas';
 import type { UntypedValues } from '../../../src/domain/entities/validation';
 import type { RecordReference } from '../../../src/domain/sync/protocol';
 import { getPropertyId } from '../../../src/domain/sync/recordValues';
-import type { Recovery, WriteAction } from '../tables';
+import type { Audience, Recovery, WriteAction } from '../tables';
 
 /** A record or its tombstone, as the write path sees it. */
 export interface RecordState extends RecordReference {
   districtId: string;
-  audience: string;
+  audience: Audience;
   version: number;
   updatedAt: string;
   values: UntypedValues;

@@ -42,7 +42,8 @@ export async function preloadRecords(
   for (const { entity, recordId, values } of writes) {
     if (entity !== 'property' || !values.assignedUserId) continue;
     const state = await unit.cache.findState(entity, recordId);
-    if (state && state.audience !== values.assignedUserId) reassignedIds.push(recordId);
+    if (state && state.values.assignedUserId !== values.assignedUserId)
+      reassignedIds.push(recordId);
   }
   await unit.cache.loadPropertyRecords(reassignedIds);
 }

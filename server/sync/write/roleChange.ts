@@ -27,7 +27,7 @@ export async function redeliverRecords(
   userId: string,
   role: UserRole,
 ): Promise<void> {
-  const isMasterOnly = sql`"districtId" = ${unit.districtId} and audience not in (${userId}, ${EVERYONE})`;
+  const isMasterOnly = sql`"districtId" = ${unit.districtId} and not audience && ${[userId, EVERYONE]}`;
   if (role === 'master') await restampRecords(unit, isMasterOnly);
   else await evictRecords(unit, userId, isMasterOnly);
 }
@@ -60,7 +60,7 @@ function evictRecords(
   return executeWithStamps(
     unit,
     (stamp) => sql`
-      insert into eviction (entity, "recordId", "districtId", audience, stamp)
+      insert into eviction (entity, "recordId", "districtId", "userId", stamp)
       select *, ${userId}, ${stamp} from (${sql.join(queries, sql` union all `)}) as evicted`,
   );
 }

@@ -66,9 +66,11 @@ function getEarlierValues({ before, after }: Transition, action: WriteAction): U
 
 function buildEvictions(unit: UnitOfWork, transitions: Transition[]): object[] {
   return transitions.flatMap(({ before, after }) => {
-    if (!before || before.audience === after.audience) return [];
-    const { entity, recordId, districtId, audience } = before;
-    return { entity, recordId, districtId, audience, stamp: unit.reserveStamp() };
+    if (!before) return [];
+    const { entity, recordId, districtId } = before;
+    return before.audience
+      .filter((userId) => !after.audience.includes(userId))
+      .map((userId) => ({ entity, recordId, districtId, userId, stamp: unit.reserveStamp() }));
   });
 }
 

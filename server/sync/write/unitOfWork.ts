@@ -1,5 +1,5 @@
 import type { ServerDatabase } from '../../database/database';
-import type { Author, Recovery } from '../tables';
+import type { Audience, Author, Recovery } from '../tables';
 import { RecordCache } from './recordCache';
 import type { RecordState, Transition } from './recordState';
 
@@ -47,7 +47,7 @@ export class UnitOfWork {
   }
 
   /** Delivers the record again, to another audience or with a new rollup, at the same version. */
-  restampRecord(before: RecordState, audience: string, values = before.values): void {
+  restampRecord(before: RecordState, audience: Audience, values = before.values): void {
     this.addTransition(before, { ...before, audience, values });
   }
 

@@ -35,6 +35,11 @@ interface FinalityRule<F extends Fields> {
 
 interface EntityRules<F extends Fields> {
   scope: Scope;
+  /**
+   * With the scope `property`: the user in `userId` receives the record too, with or without its
+   * property. So it must say nothing about the customer, and must not be editable.
+   */
+  staysWithUser?: boolean;
   /** Actions that no device may push, whatever its user's role. */
   serverOnlyActions?: readonly ('create' | 'update' | 'delete')[];
   /** Fields that only the server sets. Their values in a pushed payload are ignored. */
