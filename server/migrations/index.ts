@@ -13,6 +13,7 @@ import { LOST_DELETIONS_SQL } from './0020-lost-deletions';
 import { CERTIFICATE_VERDICT_SQL } from './0021-certificate-verdict';
 import { INVOICE_DATES_SQL } from './0023-invoice-dates';
 import { AUDIENCES_SQL } from './0024-audiences';
+import { DOCUMENT_VERSIONS_SQL } from './0025-document-versions';
 
 /** Append only. They run in the order of their names. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -30,6 +31,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0022-revocations': revocationMigration,
   '0023-invoice-dates': createMigration(INVOICE_DATES_SQL),
   '0024-audiences': createMigration(AUDIENCES_SQL),
+  '0025-document-versions': createMigration(DOCUMENT_VERSIONS_SQL),
 };
 
 function createMigration(statements: string): Migration {

@@ -1,9 +1,11 @@
 import type { Expression, SqlBool } from 'kysely';
 import type { Database } from '../database/schema';
 import type { AccountUser } from '../domain/account/account';
+import type { ReportFacts } from '../domain/entities/document';
 import type { DocumentReference } from '../domain/entities/email';
 import type { EntityInput, EntityRecord, EntityValues } from '../domain/entities/registry';
 import type { Letter, Letterhead } from './frame/page';
+import type { ReportSubject } from './frame/reportHead';
 
 export type DocumentEntity = DocumentReference['entity'];
 
@@ -21,10 +23,6 @@ export type DocumentFilter = (typeof DOCUMENT_FILTERS)[number];
 export interface DocumentKind<Entity extends DocumentEntity = DocumentEntity> {
   /** The title that the customer sees, in the document's language. */
   getTitle(record: EntityValues<Entity>): string;
-  findAddressee(
-    contacts: EntityRecord<'contact'>[],
-    record: EntityValues<Entity>,
-  ): EntityRecord<'contact'> | undefined;
 }
 
 /** How the list of documents selects from a kind's table. */
@@ -54,19 +52,24 @@ export interface ReportContext {
   readPhotoDataUri(photo: EntityRecord<'photo'>): Promise<string>;
 }
 
-export type ReportFields = Pick<
-  EntityInput<'document'>,
-  'propertyId' | 'reportType' | 'sourceId' | 'verdict' | 'signatureId'
->;
+export interface ReportContent {
+  subject: ReportSubject;
+  /** Further values of the stored `document`. */
+  fields?: Pick<EntityInput<'document'>, 'reportType' | 'sourceId' | 'verdict' | 'signatureId'>;
+}
 
-/** A kind that is rendered once from other records, and stored as a `document`. */
-export interface ReportKind<Request = unknown, Content = unknown> extends Pick<
-  DocumentKind<'document'>,
-  'findAddressee'
-> {
-  loadContent(
-    context: ReportContext,
-    request: Request,
-  ): Promise<Content & { fields: ReportFields }>;
-  renderContent(letterhead: Letterhead, content: Content): Letter;
+/** A kind that is rendered from other records. Each version is stored as a `document`. */
+export interface ReportKind<Request = unknown, Content = unknown> {
+  loadContent(context: ReportContext, request: Request): Promise<Content & ReportContent>;
+  /** A correction states other facts than the customer saw, so it must not show their signature. */
+  renderContent(
+    letterhead: Letterhead,
+    content: Content & ReportContent,
+    version: { isCorrection: boolean },
+  ): Letter;
+  /**
+   * What a report that was made on `date` must state, by the records as they are now. A stored
+   * version is outdated once one of these differs, so what happened after `date` must not count.
+   */
+  loadFacts(db: Database, request: Request, date: string): Promise<ReportFacts>;
 }

@@ -79,7 +79,10 @@ function buildLetter(
     userId: property.assignedUserId,
     language: 'de',
     issuer,
-    recipient: buildRecipient(house.contacts[0] as EntityValues<'contact'>, property),
+    recipient: buildRecipient(
+      house.contacts[0] as EntityValues<'contact'> & { id: string },
+      property,
+    ),
     propertyAddress: formatAddress(property),
     customerNo: property.customerNo,
     issuedOn: getDate(dayOffset),

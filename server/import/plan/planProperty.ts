@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { findBillingContact } from '../../../src/domain/documents/parties';
+import { findAddressee } from '../../../src/domain/documents/addressee';
 import type { EntityInput } from '../../../src/domain/entities/registry';
 import type { UntypedValues } from '../../../src/domain/entities/validation';
 import type { ListedProperty } from '../../../src/domain/import/customerList';
@@ -52,7 +52,7 @@ export function planProperty(
   }
 
   const children = [
-    ...planContacts(contacts.map(attachToProperty), stored?.contacts ?? []),
+    ...planContacts(contacts.map(attachToProperty), stored?.contacts ?? [], stored?.units ?? []),
     ...planInstallations(installations.map(attachToProperty), stored?.installations ?? []),
   ];
   return [property, ...units, ...children];
@@ -71,10 +71,15 @@ function planInstallations(
 function planContacts(
   contacts: EntityInput<'contact'>[],
   storedContacts: StoredRecord<'contact'>[],
+  storedUnits: StoredRecord<'unit'>[],
 ): PlannedRecord[] {
   const matches = matchRecords(contacts, storedContacts, CONTACT_RULES);
   const matchedContacts = new Set(matches.values());
-  const billedContact = findBillingContact(storedContacts.map(({ current }) => current));
+  const addressBook = {
+    contacts: storedContacts.map(({ current }) => current),
+    units: storedUnits.map(({ current }) => current),
+  };
+  const billedContact = findAddressee('billing', addressBook, null);
   const predecessor = storedContacts.find(
     (stored) => stored.current === billedContact && stored.imported && !matchedContacts.has(stored),
   )?.current;

@@ -32,7 +32,15 @@ export const OFFICE_ENTITIES = [
 
 export type OfficeEntity = (typeof OFFICE_ENTITIES)[number];
 
-const INTERNAL_FIELDS = ['districtId', 'audience', 'searchText', 'sortKey', 'contentHash'];
+const INTERNAL_FIELDS = [
+  'districtId',
+  'audience',
+  'searchText',
+  'sortKey',
+  'contentHash',
+  'reportRequest',
+  'shownFacts',
+];
 
 /** Windows programs write UUIDs in upper case. */
 export const recordIdSchema = uuidSchema.lowercase();

@@ -3,15 +3,17 @@ import type { EntityRecord } from '../../domain/entities/registry';
 import { isStricterVerdict, type Verdict } from '../../domain/measurement/assess';
 import type { Database } from '../schema';
 
-/** The latest log entry of each detector of a property, by detector id. */
+/** The latest log entry of each detector of a property up to `lastDate`, by detector id. */
 export async function mapLatestDetectorLogs(
   db: Database,
   propertyId: string,
+  lastDate: string,
 ): Promise<Map<string, EntityRecord<'detectorLog'>>> {
   const logs = await db
     .selectFrom('detectorLog')
     .selectAll()
     .where('propertyId', '=', propertyId)
+    .where('date', '<=', lastDate)
     .orderBy('date')
     .orderBy('createdAt')
     .execute();

@@ -1,11 +1,13 @@
+import { loadAddressBook } from '../../database/queries/contacts';
 import { findRecord, getRecord, listPropertyRecords } from '../../database/queries/records';
-import { listUnits } from '../../database/queries/units';
 import type { Database } from '../../database/schema';
 import { formatAddress } from '../../domain/addresses/addressFormat';
-import { buildRecipient, findBillingContact } from '../../domain/documents/parties';
+import { findAddressee, type LetterPurpose } from '../../domain/documents/addressee';
+import { buildRecipient, type Recipient } from '../../domain/documents/parties';
 import type { ReportType } from '../../domain/entities/document';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
 import { formatProductName } from '../../domain/installations/productName';
+import { isBlockOfFlats } from '../../domain/visits/visitHistory';
 import { splitAddress } from './blocks';
 import type { Locale } from './locale';
 import type { Letter } from './page';
@@ -17,21 +19,35 @@ export interface ReportSubject {
   /** In display order. */
   units: EntityRecord<'unit'>[];
   installations: EntityRecord<'installation'>[];
+  /** The flat of a block that the report is about; null for the whole house. */
+  unit: EntityRecord<'unit'> | null;
+  recipient: Recipient;
   sweepName: string | null;
+  date: string;
+}
+
+interface SubjectRequest {
+  purpose: LetterPurpose;
+  propertyId: string;
+  unitId: string | null;
+  userId: string | null;
   date: string;
 }
 
 export async function loadSubject(
   db: Database,
-  propertyId: string,
-  userId: string | null,
-  date: string,
+  { purpose, propertyId, unitId, userId, date }: SubjectRequest,
 ): Promise<ReportSubject> {
+  const property = await getRecord(db, 'property', propertyId);
+  const { contacts, units } = await loadAddressBook(db, propertyId);
+  const flats = isBlockOfFlats(units) ? units : [];
   return {
-    property: await getRecord(db, 'property', propertyId),
-    contacts: await listPropertyRecords(db, 'contact', propertyId),
-    units: await listUnits(db, propertyId),
+    property,
+    contacts,
+    units,
     installations: await listPropertyRecords(db, 'installation', propertyId),
+    unit: flats.find(({ id }) => id === unitId) ?? null,
+    recipient: buildRecipient(findAddressee(purpose, { contacts, units }, unitId), property),
     sweepName: (await findRecord(db, 'user', userId))?.name ?? null,
     date,
   };
@@ -40,16 +56,16 @@ export async function loadSubject(
 export function buildReportHead(
   { t, getValueLabel, formatDate }: Locale,
   type: ReportType,
-  { property, contacts, sweepName, date }: ReportSubject,
-  addressee = findBillingContact(contacts),
+  { property, unit, recipient, sweepName, date }: ReportSubject,
 ): Omit<Letter, 'body'> {
   return {
     title: getValueLabel('reportType', type),
-    recipient: buildRecipient(addressee, property),
+    recipient,
     references: [
       [t('frame.date'), formatDate(date)],
       [t('frame.customerNo'), property.customerNo],
       [t('frame.property'), splitAddress(formatAddress(property))],
+      [t('frame.flat'), unit?.label],
       [t('frame.sweep'), sweepName],
     ],
   };

@@ -1,6 +1,12 @@
-import { listPropertyRecords } from '../../database/queries/records';
+import { listPropertyRecords, listRecords } from '../../database/queries/records';
+import {
+  getDefectState,
+  getDefectUnitId,
+  type DefectState,
+} from '../../domain/defects/defectState';
 import { SEVERITY_TONES } from '../../domain/defects/severityTones';
-import { findOwningContact } from '../../domain/documents/parties';
+import { getCommonUnitId } from '../../domain/documents/addressee';
+import { digestRows } from '../../domain/documents/versions';
 import type { EntityValues } from '../../domain/entities/registry';
 import { AppError } from '../../domain/errors/appError';
 import type { ReportKind } from '../documentKind';
@@ -11,6 +17,7 @@ import {
   renderParagraph,
   renderSection,
   renderStatus,
+  type Fact,
 } from '../frame/blocks';
 import { html, type Content } from '../frame/html';
 import type { Locale } from '../frame/locale';
@@ -28,15 +35,15 @@ interface NotifiedDefect {
   photoDataUris: string[];
 }
 
-/** Covers `defectIds`, or all open defects. */
+/** The written notice of SchfHwG § 5. About several flats, it goes to the house's addressee. */
 export const defectNoticeKind: ReportKind<
-  { propertyId: string; defectIds?: readonly string[] },
-  { subject: ReportSubject; entries: NotifiedDefect[] }
+  { propertyId: string; defectIds: readonly string[] },
+  { entries: NotifiedDefect[] }
 > = {
   async loadContent({ db, user, today, readPhotoDataUri }, { propertyId, defectIds }) {
-    const defects = (await listPropertyRecords(db, 'defect', propertyId))
-      .filter(({ id, closedOn }) => (defectIds ? defectIds.includes(id) : closedOn === null))
-      .sort((first, second) => first.deadline.localeCompare(second.deadline));
+    const defects = (await listRecords(db, 'defect', [...defectIds])).sort((first, second) =>
+      first.deadline.localeCompare(second.deadline),
+    );
     if (defects.length === 0)
       throw new AppError('reportEmpty', `property ${propertyId} has no such defects`);
 
@@ -46,40 +53,91 @@ export const defectNoticeKind: ReportKind<
     const entries = await Promise.all(
       defects.map(async (defect) => ({ defect, photoDataUris: await readPhotos(defect.id) })),
     );
-    const subject = await loadSubject(db, propertyId, user.id, today);
-    return { fields: { propertyId }, subject, entries };
+    const installations = await listPropertyRecords(db, 'installation', propertyId);
+    const unitId = getCommonUnitId(
+      defects.map((defect) => ({ unitId: getDefectUnitId(defect, installations) })),
+    );
+    const subject = await loadSubject(db, {
+      purpose: 'statutory',
+      propertyId,
+      unitId,
+      userId: user.id,
+      date: today,
+    });
+    return { subject, entries };
   },
   renderContent: ({ language }, { subject, entries }) =>
     buildDefectNotice(getLocale(language), subject, entries),
-  findAddressee: findOwningContact,
+  async loadFacts(db, { defectIds }, date) {
+    const defects = await listRecords(db, 'defect', [...defectIds]);
+    const rows = defects.map((defect) => {
+      const { installationId, area, severity, text, foundOn, deadline } = defect;
+      return [
+        installationId,
+        area,
+        severity,
+        text,
+        foundOn,
+        deadline,
+        getDefectState(defect, date),
+      ];
+    });
+    return { defects: digestRows(rows) };
+  },
 };
 
-/** The written notice of SchfHwG § 5, which goes to the owner. */
 function buildDefectNotice(
   locale: Locale,
   subject: ReportSubject,
   defects: readonly NotifiedDefect[],
 ): Letter {
   const { t } = locale;
-  const hasDanger = defects.some(({ defect }) => defect.severity === 'danger' && !defect.closedOn);
+  const states = defects.map(({ defect }) => getDefectState(defect, subject.date));
+  const isAllFixed = states.every((state) => state === 'fixed');
+  const head = buildReportHead(locale, 'defectNotice', subject);
   return {
-    ...buildReportHead(locale, 'defectNotice', subject, findOwningContact(subject.contacts)),
+    ...head,
+    title: isAllFixed ? t('defects.fixedTitle') : head.title,
     body: [
       renderParagraph(t('frame.greeting')),
-      renderParagraph(t('defects.intro')),
-      hasDanger && renderCallout('bad', t('defects.danger'), t('defects.dangerText')),
+      renderParagraph(isAllFixed ? t('defects.fixedIntro') : buildDemand(locale, states)),
+      states.includes('danger') &&
+        renderCallout('bad', t('defects.danger'), t('defects.dangerText')),
       defects.map((entry, index) => renderDefect(locale, subject, entry, index + 1)),
       html`<div class="together">
-        ${renderParagraph(t('defects.consequence'))}
+        ${!isAllFixed && renderParagraph(t('defects.consequence'))}
         ${renderParagraph(`${t('frame.closing')}\n${subject.sweepName ?? ''}`)}
       </div>`,
     ],
   };
 }
 
+function buildDemand({ t }: Locale, states: readonly DefectState[]): string {
+  const sentences = [
+    t('defects.intro'),
+    states.includes('open') && t('defects.demands.open'),
+    states.includes('overdue') && t('defects.demands.overdue'),
+    states.includes('danger') && t('defects.demands.danger'),
+    t('defects.reply'),
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
+/** By when the defect is to be fixed, or when it was. */
+function describeRemedy(
+  { t, formatDate }: Locale,
+  defect: EntityValues<'defect'>,
+  date: string,
+): Fact {
+  const state = getDefectState(defect, date);
+  if (state === 'fixed') return [t('defects.closedOn'), formatDate(defect.closedOn ?? date)];
+  const text = t(`defects.deadlines.${state}`, { date: formatDate(defect.deadline) });
+  return [t('defects.deadline'), renderStatus(text, state === 'open' ? 'neutral' : 'bad')];
+}
+
 function renderDefect(
   locale: Locale,
-  { installations }: ReportSubject,
+  { installations, units, date }: ReportSubject,
   { defect, photoDataUris }: NotifiedDefect,
   position: number,
 ): Content {
@@ -88,11 +146,11 @@ function renderDefect(
   const severity = getValueLabel('defectSeverity', defect.severity);
   const facts = renderFacts([
     [t('defects.description'), defect.text],
+    [t('frame.flat'), units.find(({ id }) => id === installation?.unitId)?.label],
     [t('defects.installation'), installation && describeInstallation(locale, installation)],
     [t('defects.severity'), renderStatus(severity, SEVERITY_TONES[defect.severity])],
     [t('defects.foundOn'), formatDate(defect.foundOn)],
-    [t('defects.deadline'), renderStatus(formatDate(defect.deadline), 'neutral')],
-    [t('defects.closedOn'), defect.closedOn && formatDate(defect.closedOn)],
+    describeRemedy(locale, defect, date),
   ]);
   const photos = photoDataUris.map((uri) => html`<img class="photo" src="${uri}" alt="" />`);
   const photoRows = Array.from({ length: Math.ceil(photos.length / 2) }, (_, rowIndex) =>

@@ -1,7 +1,7 @@
 import { listPropertyRecords } from '../../database/queries/records';
 import { mapLatestDetectorLogs } from '../../database/queries/reports';
 import { getServiceStart, isAtEndOfLife } from '../../domain/detectors/dueDates';
-import { findBillingContact } from '../../domain/documents/parties';
+import { digestRows } from '../../domain/documents/versions';
 import { DETECTOR_CHECKS } from '../../domain/entities/detectorLog';
 import type { EntityValues } from '../../domain/entities/registry';
 import { AppError } from '../../domain/errors/appError';
@@ -31,12 +31,18 @@ function getState({ detector, latestLog }: InspectedDetector, date: string): Rep
 /** Covers one flat, or the whole property if `unitId` is omitted. */
 export const detectorReportKind: ReportKind<
   { propertyId: string; unitId?: string },
-  { subject: ReportSubject; entries: InspectedDetector[] }
+  { entries: InspectedDetector[] }
 > = {
   async loadContent({ db, user, today }, { propertyId, unitId }) {
-    const subject = await loadSubject(db, propertyId, user.id, today);
+    const subject = await loadSubject(db, {
+      purpose: 'statutory',
+      propertyId,
+      unitId: unitId ?? null,
+      userId: user.id,
+      date: today,
+    });
     const detectors = await listPropertyRecords(db, 'detector', propertyId);
-    const latestLogs = await mapLatestDetectorLogs(db, propertyId);
+    const latestLogs = await mapLatestDetectorLogs(db, propertyId, today);
     const getUnitIndex = (id: string | null): number =>
       subject.units.findIndex((unit) => unit.id === id);
     const entries = sortNaturally(detectors, (detector) => detector.room)
@@ -45,11 +51,21 @@ export const detectorReportKind: ReportKind<
       .map((detector) => ({ detector, latestLog: latestLogs.get(detector.id) ?? null }));
     if (entries.length === 0)
       throw new AppError('reportEmpty', `property ${propertyId} has no such detectors`);
-    return { fields: { propertyId }, subject, entries };
+    return { subject, entries };
   },
   renderContent: ({ language }, { subject, entries }) =>
     buildDetectorReport(getLocale(language), subject, entries),
-  findAddressee: findBillingContact,
+  async loadFacts(db, { propertyId, unitId }, date) {
+    const detectors = await listPropertyRecords(db, 'detector', propertyId);
+    const latestLogs = await mapLatestDetectorLogs(db, propertyId, date);
+    const rows = detectors
+      .filter((detector) => !unitId || detector.unitId === unitId)
+      .flatMap(({ id, room }) => {
+        const log = latestLogs.get(id);
+        return log ? [[id, room, log.date, log.result, log.notes, ...log.failedChecks]] : [];
+      });
+    return { inspections: digestRows(rows) };
+  },
 };
 
 function buildDetectorReport(

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { getRecord } from '../../database/queries/records';
 import { formatCityLine } from '../../domain/addresses/addressFormat';
 import { formatIban } from '../../domain/banking/bankIdentifiers';
-import { findNamedContact, listAddressLines } from '../../domain/documents/parties';
+import { listAddressLines } from '../../domain/documents/parties';
 import type { EntityValues } from '../../domain/entities/registry';
 import { FORM_TEMPLATES, type FormField } from '../../domain/forms/formTemplates';
 import type { SelfContainedKind } from '../documentKind';
@@ -76,7 +76,6 @@ export const formKind: SelfContainedKind<
   }),
   renderContent: (letterhead, { form, signature }) => buildFormLetter(letterhead, form, signature),
   getTitle: ({ language, template }) => getLocale(language).t(`forms.titles.${template}`),
-  findAddressee: (contacts, { recipient }) => findNamedContact(contacts, recipient),
   filters: { all: sql`true`, forms: sql`true`, drafts: sql`"status" = 'draft'` },
   labelKey: sql.ref('template'),
 };

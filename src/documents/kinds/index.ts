@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import { getRecord } from '../../database/queries/records';
 import type { Database } from '../../database/schema';
-import { findBillingContact } from '../../domain/documents/parties';
 import type { ReportType } from '../../domain/entities/document';
 import type { DocumentReference } from '../../domain/entities/email';
 import type { DocumentEntity, DocumentKind, DocumentListing, ReportKind } from '../documentKind';
@@ -14,10 +13,6 @@ import { visitReportKind } from './visitReport';
 
 const storedDocumentKind: DocumentKind<'document'> & DocumentListing = {
   getTitle: ({ title }) => title,
-  findAddressee: (contacts, record) =>
-    record.reportType
-      ? DOCUMENT_KINDS[record.reportType].findAddressee(contacts, record)
-      : findBillingContact(contacts),
   filters: { all: sql`true`, reports: sql`"kind" = 'report'`, district: sql`"propertyId" is null` },
 };
 

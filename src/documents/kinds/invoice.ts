@@ -3,7 +3,6 @@ import { IS_UNPAID } from '../../database/queries/invoices';
 import { getRecord } from '../../database/queries/records';
 import { formatIban } from '../../domain/banking/bankIdentifiers';
 import { buildPaymentCode } from '../../domain/banking/paymentCode';
-import { findNamedContact } from '../../domain/documents/parties';
 import type { EntityValues } from '../../domain/entities/registry';
 import { calculateLineAmount, calculateTotals } from '../../domain/invoices/invoiceTotals';
 import type { SelfContainedKind } from '../documentKind';
@@ -40,7 +39,6 @@ export const invoiceKind: SelfContainedKind<'invoice', InvoiceData> = {
   }),
   renderContent: buildInvoiceLetter,
   getTitle: (invoice) => getInvoiceTitle(getLocale(invoice.language).t, invoice),
-  findAddressee: (contacts, { recipient }) => findNamedContact(contacts, recipient),
   filters: {
     all: sql`true`,
     invoices: sql`true`,

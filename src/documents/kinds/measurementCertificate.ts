@@ -1,7 +1,8 @@
 import { getRecord } from '../../database/queries/records';
 import { findSweepSignature } from '../../database/queries/sweepSignature';
 import { toLocalDate } from '../../domain/dates/calendarDate';
-import { findBillingContact, findContactByRole } from '../../domain/documents/parties';
+import { findContactByRole } from '../../domain/documents/parties';
+import { digestRows } from '../../domain/documents/versions';
 import type { ReportType } from '../../domain/entities/document';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { formatProductName } from '../../domain/installations/productName';
@@ -33,30 +34,39 @@ interface CertificateData {
 
 type Description = ReturnType<typeof describeMeasurement>;
 
-export const certificateKind: ReportKind<
-  { measurementId: string },
-  CertificateData & { subject: ReportSubject }
-> = {
+export const certificateKind: ReportKind<{ measurementId: string }, CertificateData> = {
   async loadContent({ db, user }, { measurementId }) {
     const measurement = await getRecord(db, 'measurement', measurementId);
     const { propertyId, userId, takenAt, installationId, verdict } = measurement;
+    const installation = await getRecord(db, 'installation', installationId);
     return {
-      fields: {
+      fields: { reportType: getCertificateType(measurement), sourceId: measurementId, verdict },
+      subject: await loadSubject(db, {
+        purpose: 'statutory',
         propertyId,
-        reportType: getCertificateType(measurement),
-        sourceId: measurementId,
-        verdict,
-      },
-      subject: await loadSubject(db, propertyId, userId, toLocalDate(takenAt)),
+        unitId: installation.unitId,
+        userId,
+        date: toLocalDate(takenAt),
+      }),
       measurement,
-      installation: await getRecord(db, 'installation', installationId),
+      installation,
       // Nobody's signature goes under a colleague's measurement.
       sweepSignaturePath: userId === user.id ? await findSweepSignature(db) : null,
     };
   },
   renderContent: ({ language }, content) =>
     buildCertificate(getLocale(language), content.subject, content),
-  findAddressee: findBillingContact,
+  async loadFacts(db, { measurementId }) {
+    const measurement = await getRecord(db, 'measurement', measurementId);
+    const installation = await getRecord(db, 'installation', measurement.installationId);
+    const { unitId, maker, model, serialNo, nominalKw } = installation;
+    return {
+      verdict: measurement.verdict,
+      correctionCount: measurement.revisions.length,
+      readings: digestRows(Object.entries(measurement.values)),
+      appliance: digestRows([[unitId, maker, model, serialNo, nominalKw]]),
+    };
+  },
 };
 
 export function getCertificateType({ type }: EntityRecord<'measurement'>): ReportType {
@@ -79,10 +89,7 @@ function buildCertificate(locale: Locale, subject: ReportSubject, data: Certific
   const operator =
     findContactByRole(flatContacts, ['operator', 'tenant']) ??
     findContactByRole(houseContacts, ['operator']);
-  const head = buildReportHead(locale, getCertificateType(measurement), {
-    ...subject,
-    contacts: [...houseContacts, ...flatContacts],
-  });
+  const head = buildReportHead(locale, getCertificateType(measurement), subject);
 
   return {
     ...head,

@@ -1,8 +1,10 @@
 import { getRecord, listPropertyRecords } from '../../database/queries/records';
+import type { Database } from '../../database/schema';
 import { toLocalDate } from '../../domain/dates/calendarDate';
-import { findBillingContact } from '../../domain/documents/parties';
+import { digestRows } from '../../domain/documents/versions';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
 import { VERDICT_TONES } from '../../domain/measurement/verdictTones';
+import { isBlockOfFlats, listFlatStatesAfter } from '../../domain/visits/visitHistory';
 import type { ReportKind } from '../documentKind';
 import {
   renderFacts,
@@ -38,32 +40,61 @@ interface VisitReportData {
   openDefects: readonly EntityValues<'defect'>[];
 }
 
-export const visitReportKind: ReportKind<
-  { visitId: string; flats?: readonly FlatProgress[] },
-  VisitReportData & { subject: ReportSubject }
-> = {
-  async loadContent({ db }, { visitId, flats = [] }) {
+export const visitReportKind: ReportKind<{ visitId: string }, VisitReportData> = {
+  async loadContent({ db }, { visitId }) {
     const visit = await getRecord(db, 'visit', visitId);
     const { propertyId, userId, signatureId } = visit;
     const date = toLocalDate(visit.finishedAt);
-    const measurements = await listPropertyRecords(db, 'measurement', propertyId);
-    const defects = await listPropertyRecords(db, 'defect', propertyId);
+    const subject = await loadSubject(db, {
+      purpose: 'billing',
+      propertyId,
+      unitId: null,
+      userId,
+      date,
+    });
+    const visits = await listPropertyRecords(db, 'visit', propertyId);
     return {
-      fields: { propertyId, sourceId: visitId, signatureId },
-      subject: await loadSubject(db, propertyId, userId, date),
+      fields: { sourceId: visitId, signatureId },
+      subject,
       visit,
       signature: signatureId ? await getRecord(db, 'signature', signatureId) : null,
-      flats,
-      measurements: measurements.filter(({ takenAt }) => toLocalDate(takenAt) === date),
-      openDefects: defects.filter(
-        ({ foundOn, closedOn }) => foundOn <= date && (closedOn === null || closedOn > date),
-      ),
+      flats: isBlockOfFlats(subject.units) ? listFlatStatesAfter(visit, subject.units, visits) : [],
+      ...(await loadFindings(db, visit)),
     };
   },
-  renderContent: ({ language }, content) =>
-    buildVisitReport(getLocale(language), content.subject, content),
-  findAddressee: findBillingContact,
+  renderContent: ({ language }, content, { isCorrection }) =>
+    buildVisitReport(getLocale(language), content.subject, {
+      ...content,
+      signature: isCorrection ? null : content.signature,
+    }),
+  async loadFacts(db, { visitId }) {
+    const visit = await getRecord(db, 'visit', visitId);
+    const { measurements, openDefects } = await loadFindings(db, visit);
+    return {
+      // The migration of version 1.0's reports writes facts of these names.
+      ...Object.fromEntries(measurements.map(({ id, verdict }) => [`verdict:${id}`, verdict])),
+      measurementCount: measurements.length,
+      openDefects: digestRows(openDefects.map(({ text, deadline }) => [text, deadline])),
+      visit: digestRows([[visit.outcome, visit.notes, ...visit.tasks, ...visit.unitIds]]),
+    };
+  },
 };
+
+/** The measurements of the visit's day, and the defects that were open at its end. */
+async function loadFindings(
+  db: Database,
+  { propertyId, finishedAt }: EntityValues<'visit'>,
+): Promise<Pick<VisitReportData, 'measurements' | 'openDefects'>> {
+  const date = toLocalDate(finishedAt);
+  const measurements = await listPropertyRecords(db, 'measurement', propertyId);
+  const defects = await listPropertyRecords(db, 'defect', propertyId);
+  return {
+    measurements: measurements.filter(({ takenAt }) => toLocalDate(takenAt) === date),
+    openDefects: defects.filter(
+      ({ foundOn, closedOn }) => foundOn <= date && (closedOn === null || closedOn > date),
+    ),
+  };
+}
 
 function buildVisitReport(locale: Locale, subject: ReportSubject, data: VisitReportData): Letter {
   const { t, getValueLabel, formatDateTime } = locale;

@@ -2,8 +2,8 @@ import * as yup from 'yup';
 import { formatCityLine, formatStreetLine } from '../addresses/addressFormat';
 import { isGermany } from '../addresses/country';
 import type { ContactRole } from '../entities/contact';
-import type { EntityRecord, EntityValues } from '../entities/registry';
-import { textSchema } from '../entities/schemas';
+import type { EntityValues } from '../entities/registry';
+import { textSchema, uuidSchema } from '../entities/schemas';
 import { AppError } from '../errors/appError';
 
 const lineSchema = textSchema.default('');
@@ -30,6 +30,8 @@ export type Issuer = yup.InferType<typeof issuerSchema>;
 
 /** The address in a letter's window. `street` includes the house number. */
 export const recipientSchema = yup.object({
+  /** The contact from whom the address was taken. Documents of version 1.0 lack it. */
+  contactId: uuidSchema.nullable().optional(),
   name: lineSchema,
   addition: lineSchema,
   street: lineSchema,
@@ -40,8 +42,6 @@ export const recipientSchema = yup.object({
 export type Recipient = yup.InferType<typeof recipientSchema>;
 
 type Contact = EntityValues<'contact'>;
-
-const BILLING_ROLES: readonly ContactRole[] = ['manager', 'owner', 'operator', 'tenant'];
 
 export function buildIssuer(district: EntityValues<'district'>): Issuer {
   return {
@@ -72,25 +72,9 @@ export function findContactByRole<Item extends Contact>(
   return candidates.find((contact) => contact.unitId === null) ?? candidates[0];
 }
 
-export function findBillingContact<Item extends Contact>(
-  contacts: readonly Item[],
-): Item | undefined {
-  return (
-    contacts.find((contact) => contact.isInvoiceRecipient) ??
-    findContactByRole(contacts, BILLING_ROLES)
-  );
-}
-
-/** SchfHwG § 5 has defects told to the owner. */
-export function findOwningContact<Item extends Contact>(
-  contacts: readonly Item[],
-): Item | undefined {
-  return findContactByRole(contacts, ['owner', 'manager']) ?? findBillingContact(contacts);
-}
-
 /** A contact without a street lives at the property. */
 export function buildRecipient(
-  contact: Contact | undefined,
+  contact: (Contact & { id: string }) | null | undefined,
   property: EntityValues<'property'>,
 ): Recipient {
   const address = contact?.street ? contact : property;
@@ -98,6 +82,7 @@ export function buildRecipient(
   const careOf = contact?.careOf && `c/o ${contact.careOf.replace(/^c\/o\s*/i, '')}`;
   const country = address.country ?? '';
   return {
+    contactId: contact?.id ?? null,
     name: contact?.name ?? '',
     addition: [organisation, careOf].filter(Boolean).join(', '),
     street: formatStreetLine(address),
@@ -121,14 +106,4 @@ export function assertRecipientComplete(recipient: Recipient | null): void {
   if (!isRecipientComplete(recipient)) {
     throw new AppError('recipientIncomplete', 'recipient needs name, street, postcode and city');
   }
-}
-
-/** The contact whom `recipient` names, or the billing contact if there is no `recipient`. */
-export function findNamedContact(
-  contacts: EntityRecord<'contact'>[],
-  recipient: { name: string } | null,
-): EntityRecord<'contact'> | undefined {
-  const billingContact = findBillingContact(contacts);
-  if (!recipient) return billingContact;
-  return [billingContact, ...contacts].find((contact) => contact?.name === recipient.name);
 }

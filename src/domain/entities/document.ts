@@ -1,3 +1,5 @@
+import * as yup from 'yup';
+import { recipientSchema } from '../documents/parties';
 import { VERDICTS } from '../measurement/assess';
 import { buildSearchText } from '../text/searchText';
 import { describeEntity } from './description';
@@ -13,7 +15,16 @@ export const REPORT_TYPES = [
 ] as const;
 export type ReportType = (typeof REPORT_TYPES)[number];
 
-/** A stored PDF. Whether it is cached is known to each device's file store alone. */
+export type FactValue = string | number | boolean | null;
+
+/** What a report states about the records that it describes, by name. */
+export type ReportFacts = Record<string, FactValue>;
+
+// Each kind of report has its own parameters and facts, which the server only stores.
+const requestSchema = yup.object({ type: yup.string().oneOf(REPORT_TYPES).defined() }).defined();
+const factsSchema = yup.object().defined() as yup.Schema<ReportFacts>;
+
+/** A stored PDF, or one version of a letter. Only each device's file store knows if it is cached. */
 export const storedDocument = describeEntity(
   {
     /** Null for a district document, which everyone sees and which names no customer. */
@@ -24,6 +35,15 @@ export const storedDocument = describeEntity(
     reportType: optional(field.choice(REPORT_TYPES)),
     /** The measurement or visit that a report describes. */
     sourceId: optional(field.uuid()),
+    /** The flat that a report is about; null for the whole house. */
+    unitId: optional(field.reference('unit', 'keep')),
+    recipient: optional(field.json(recipientSchema)),
+    /** The parameters from which a report's next version is made. */
+    reportRequest: optional(field.json(requestSchema)),
+    shownFacts: optional(field.json(factsSchema)),
+    replacesDocumentId: optional(field.reference('document', 'keep')),
+    /** The version that replaces the same one and reached the server first. */
+    duplicateOfId: optional(field.reference('document', 'keep')),
     /** The verdict that a certificate shows. */
     verdict: optional(field.choice(VERDICTS)),
     signatureId: optional(field.reference('signature', 'keep')),

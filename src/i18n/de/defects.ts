@@ -7,6 +7,7 @@ export const defects: typeof english = {
   saveAndAddPhotos: 'Speichern und fotografieren',
   empty: 'Keine Mängel erfasst.',
   notice: 'Mängelmeldung',
+  wholeHouse: 'Gemeinschaftliche Anlagen',
   openCount_one: '{{count}} offener Mangel',
   openCount_other: '{{count}} offene Mängel',
   dueBy: 'bis\u00a0{{date}}',

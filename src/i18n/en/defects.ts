@@ -5,6 +5,7 @@ export const defects = {
   saveAndAddPhotos: 'Save and add photos',
   empty: 'No defects recorded.',
   notice: 'Defect notice',
+  wholeHouse: 'Common parts of the house',
   openCount_one: '{{count}} open defect',
   openCount_other: '{{count}} open defects',
   dueBy: 'by\u00a0{{date}}',

@@ -7,14 +7,16 @@ import type { EntityRecord } from '../../domain/entities/registry';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
-import { refreshCertificate } from '../../services/documents/storeReport';
+import { renewReport } from '../../services/documents/storeReport';
 import { SweepSignatureModal } from '../firm/SweepSignatureModal';
 
 /** Offers to sign the user's own certificate while the device has no signature of theirs. */
 export function CertificateSignaturePrompt({
   report,
+  onRenewed,
 }: {
   report: EntityRecord<'document'>;
+  onRenewed(documentId: string): void;
 }): ReactElement | null {
   const { t } = useTranslation(['documents', 'firm']);
   const session = useSession();
@@ -34,7 +36,7 @@ export function CertificateSignaturePrompt({
       />
       <SweepSignatureModal
         isVisible={isSigning}
-        onSaved={() => refreshCertificate(session, report.id, measurement.id)}
+        onSaved={async () => onRenewed((await renewReport(session, report.id)).id)}
         onClose={() => setIsSigning(false)}
       />
     </>

@@ -19,7 +19,13 @@ const DELIVERY_TONES = {
 } as const;
 
 /** The payment, signature and delivery state above a document's pages. */
-export function DocumentStatus({ row }: { row: DocumentRow }): ReactElement {
+export function DocumentStatus({
+  row,
+  onOpenVersion,
+}: {
+  row: DocumentRow;
+  onOpenVersion(documentId: string): void;
+}): ReactElement {
   const { getValueLabel } = useRecordLabels();
   const { status } = useDocumentSummary(row);
   const isSignedInvoice = row.entity === 'invoice' && row.record.signatureId !== null;
@@ -39,7 +45,7 @@ export function DocumentStatus({ row }: { row: DocumentRow }): ReactElement {
         </Stack>
       )}
       {row.entity === 'document' && !row.latestEmail && (
-        <CertificateSignaturePrompt report={row.record} />
+        <CertificateSignaturePrompt report={row.record} onRenewed={onOpenVersion} />
       )}
     </>
   );

@@ -49,10 +49,15 @@ export function DocumentViewerScreen(): ReactElement {
   );
 }
 
+/** It can move on to another version of `reference`, so give it a `key`. */
 export function DocumentViewer(props: DocumentViewerProps): ReactElement {
   const { t } = useTranslation('documents');
-  const row = useLocalQuery(findDocumentRow, props.reference);
-  if (row) return <LoadedViewer {...props} row={row} />;
+  const [recordId, setRecordId] = useState(props.reference.recordId);
+  const reference = { entity: props.reference.entity, recordId };
+  const row = useLocalQuery(findDocumentRow, reference);
+  if (row) {
+    return <LoadedViewer {...props} reference={reference} row={row} onOpenVersion={setRecordId} />;
+  }
   return (
     <Screen title={t('title')} isLoading={row === undefined}>
       <EmptyState
@@ -68,8 +73,12 @@ function LoadedViewer({
   row,
   reference,
   opensEmail,
+  onOpenVersion,
   onDeleted,
-}: DocumentViewerProps & { row: DocumentRow }): ReactElement {
+}: DocumentViewerProps & {
+  row: DocumentRow;
+  onOpenVersion(documentId: string): void;
+}): ReactElement {
   const { t } = useTranslation(['documents', 'common']);
   const session = useSession();
   const chooseAction = useActionSheet();
@@ -125,7 +134,7 @@ function LoadedViewer({
         </ButtonRow>
       }
     >
-      <DocumentStatus row={row} />
+      <DocumentStatus row={row} onOpenVersion={onOpenVersion} />
       <PdfPages reference={reference} fileKey={row.record.pdfUri} title={title} />
       {propertyId && (
         <EmailSheet

@@ -17,7 +17,7 @@ import type { EntityRecord, EntityValues } from '../../domain/entities/registry'
 import { isEmailAddress } from '../../domain/mail/emailAddress';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
-import { findAddressee, saveContactEmail } from '../../services/mail/emailRecipient';
+import { groupByAddressee, saveContactEmail } from '../../services/mail/emailRecipient';
 import { canServerSendMail } from '../../services/mail/mailServerStatus';
 import { sendThroughMailApp, sendThroughServer } from '../../services/mail/sendDocuments';
 
@@ -28,11 +28,23 @@ interface EmailSheetProps {
   onClose(): void;
 }
 
+/** Asks for the address of each addressee of `documents` in turn. */
 export function EmailSheet({ isVisible, ...props }: EmailSheetProps): ReactElement | null {
-  const addressee = useLocalQuery(findAddressee, props.propertyId, props.documents);
+  const groups = useLocalQuery(groupByAddressee, props.propertyId, props.documents);
   const hasSmtp = useLocalQuery(canServerSendMail);
-  if (!isVisible || addressee === undefined || hasSmtp === undefined) return null;
-  return <OpenEmailSheet {...props} addressee={addressee} hasSmtp={hasSmtp} />;
+  const [groupIndex, setGroupIndex] = useState(0);
+  const group = groups?.[groupIndex];
+  if (!isVisible || !group || hasSmtp === undefined) return null;
+
+  const hasNextGroup = groupIndex + 1 < groups.length;
+  function closeGroup(): void {
+    setGroupIndex(hasNextGroup ? groupIndex + 1 : 0);
+    if (!hasNextGroup) props.onClose();
+  }
+
+  return (
+    <OpenEmailSheet key={groupIndex} {...props} {...group} hasSmtp={hasSmtp} onClose={closeGroup} />
+  );
 }
 
 function OpenEmailSheet({

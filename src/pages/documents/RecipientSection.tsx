@@ -10,6 +10,7 @@ import {
   ListCard,
   Section,
 } from '../../components';
+import { verifyRecipientContact } from '../../domain/documents/addressee';
 import {
   buildRecipient,
   isRecipientComplete,
@@ -40,6 +41,7 @@ export function RecipientSection({ title, propertyId }: RecipientSectionProps): 
   const { values, setFieldValue } = useFormikContext<{ recipient: Recipient }>();
   const property = useRecord('property', propertyId);
   const contacts = usePropertyRecords('contact', propertyId) ?? [];
+  const { contactId } = verifyRecipientContact(contacts, values.recipient);
   const [isExpanded, setIsExpanded] = useState(false);
   if (!isExpanded && !isRecipientComplete(values.recipient)) setIsExpanded(true);
 
@@ -59,7 +61,7 @@ export function RecipientSection({ title, propertyId }: RecipientSectionProps): 
 
   return (
     <FormSection title={title}>
-      {property && contacts.length > 1 && (
+      {property && contacts.some(({ id }) => id !== contactId) && (
         <FullRow>
           <ChoiceField
             icon={User}
@@ -69,9 +71,9 @@ export function RecipientSection({ title, propertyId }: RecipientSectionProps): 
               label: name,
               detail: getValueLabel('contactRole', role),
             }))}
-            value={contacts.find(({ name }) => name === values.recipient.name)?.id ?? null}
-            onChange={(contactId) => {
-              const contact = contacts.find(({ id }) => id === contactId);
+            value={contactId ?? null}
+            onChange={(chosenId) => {
+              const contact = contacts.find(({ id }) => id === chosenId);
               void setFieldValue('recipient', buildRecipient(contact, property));
             }}
           />

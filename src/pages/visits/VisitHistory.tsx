@@ -20,8 +20,8 @@ import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 import { writeDocuments } from '../../services/documents/documentTransaction';
+import { storeReport } from '../../services/documents/storeReport';
 import { undoVisit } from '../../services/visits/visitActions';
-import { storeVisitReport } from '../../services/visits/visitDocuments';
 import { ENTRY_STYLES } from '../calendar/useEntryLabels';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
 
@@ -56,7 +56,7 @@ function VisitCard({ visit }: { visit: Visit }): ReactElement {
 
   const openReport = useAction(async () => {
     const report = await writeDocuments(session, (transaction) =>
-      storeVisitReport(transaction, visit),
+      storeReport(transaction, { type: 'visitReport', visitId: visit.id }),
     );
     navigation.navigate('DocumentViewer', { entity: 'document', recordId: report.id });
   });

@@ -2,7 +2,6 @@ import type { Unsubscribe } from '../../ports/subscription';
 import { startDeliveryPolling } from '../mail/deliveryPolling';
 import { refreshMailServerStatus } from '../mail/mailServerStatus';
 import type { Session } from '../session/session';
-import { startCertificateRefresh } from './certificateRefresh';
 import { renderPendingPdfs } from './pdfRendering';
 
 /**
@@ -24,14 +23,12 @@ export function startDocumentTasks(session: Session): Unsubscribe {
       isMailStatusStale = true;
     });
   });
-  const stopCertificateRefresh = startCertificateRefresh(session);
   const stopDeliveryPolling = startDeliveryPolling(session);
   void renderPendingPdfs(session);
 
   return () => {
     stopForegroundListener();
     stopSyncListener();
-    stopCertificateRefresh();
     stopDeliveryPolling();
   };
 }

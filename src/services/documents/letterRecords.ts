@@ -1,3 +1,4 @@
+import { listContacts } from '../../database/queries/contacts';
 import { savePendingHtml } from '../../database/queries/pendingPdfs';
 import { findRecord, getRecord } from '../../database/queries/records';
 import type { Database } from '../../database/schema';
@@ -6,20 +7,24 @@ import type { SelfContainedKind } from '../../documents/documentKind';
 import { renderLetter, type Letterhead } from '../../documents/frame/page';
 import { DOCUMENT_KINDS, type SelfContainedEntity } from '../../documents/kinds';
 import { formatAddress } from '../../domain/addresses/addressFormat';
+import { verifyRecipientContact } from '../../domain/documents/addressee';
 import type { LetterValues } from '../../domain/documents/letterFields';
+import type { Recipient } from '../../domain/documents/parties';
 import type { EntityInput, EntityRecord, EntityValues } from '../../domain/entities/registry';
 import type { DocumentTransaction } from './documentTransaction';
 
-/** The current firm and property, as an invoice or form keeps them. */
+/** The current firm, recipient and property, as an invoice or form keeps them. */
 export async function captureLetterValues(
   db: Database,
   { letterhead, today }: Pick<DocumentTransaction, 'letterhead' | 'today'>,
-  propertyId: string,
-): Promise<Omit<LetterValues, 'recipient'>> {
+  { propertyId, recipient }: { propertyId: string; recipient: Recipient | null },
+): Promise<LetterValues> {
+  const contacts = await listContacts(db, propertyId);
   const property = await getRecord(db, 'property', propertyId);
   return {
     language: letterhead.language,
     issuer: letterhead.issuer,
+    recipient: recipient && verifyRecipientContact(contacts, recipient),
     propertyAddress: formatAddress(property),
     customerNo: property.customerNo,
     issuedOn: today,

@@ -8,8 +8,9 @@ import { saveSweepSignature } from '../../database/queries/sweepSignature';
 import type { ReportRequest } from '../../documents/kinds';
 import type { EntityInput } from '../../domain/entities/registry';
 import { resolveLimits } from '../../domain/measurement/resolveLimits';
+import { groupOpenDefectsByFlat } from '../defects/defectNotices';
 import { updateFirm } from '../firm/firmSettings';
-import { createReport, refreshCertificate } from './storeReport';
+import { createReport, renewReport } from './storeReport';
 
 const NOW = new Date().toISOString();
 
@@ -74,8 +75,8 @@ describe('a certificate', () => {
     const request = await requestCertificate();
     const { id } = await createReport(fixture.session, request);
     await saveSweepSignature(fixture.session, SIGNATURE.svgPath);
-    await refreshCertificate(fixture.session, id, request.measurementId);
-    expect(await readPage(id)).toContain(SIGNATURE.svgPath);
+    const signed = await renewReport(fixture.session, id);
+    expect(await readPage(signed.id)).toContain(SIGNATURE.svgPath);
   });
 });
 
@@ -133,10 +134,16 @@ describe('a defect notice', () => {
     deadline: '2026-04-13',
   } as const;
 
+  async function renderNotice() {
+    const { session, propertyId } = fixture;
+    const [{ defectIds }] = await groupOpenDefectsByFlat(session.store.db, propertyId);
+    return renderReport({ type: 'defectNotice', propertyId, defectIds });
+  }
+
   test('lists the open defects only', async () => {
     await fixture.addRecord('defect', DEFECT);
     await fixture.addRecord('defect', { ...DEFECT, text: 'Tür klemmt', closedOn: '2026-03-09' });
-    const page = await renderReport({ type: 'defectNotice', propertyId: fixture.propertyId });
+    const page = await renderNotice();
     expect(page).toMatch(/Riss in der Wange.*13\.04\.2026/s);
     expect(page).not.toContain('Tür klemmt');
   });
@@ -152,7 +159,7 @@ describe('a defect notice', () => {
       originalUri: await saveImage('original'),
       editedUri: await saveImage('marked'),
     });
-    const page = await renderReport({ type: 'defectNotice', propertyId: fixture.propertyId });
+    const page = await renderNotice();
     expect(page.match(/data:image[^"]+/g)).toEqual([`data:image/jpeg;base64,${btoa('marked')}`]);
   });
 });

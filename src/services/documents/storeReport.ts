@@ -1,10 +1,19 @@
+import isEqual from 'fast-deep-equal';
 import { savePendingHtml } from '../../database/queries/pendingPdfs';
-import { listDocuments, listOutdatedCertificates } from '../../database/queries/reports';
-import type { ReportContext, ReportFields, ReportKind } from '../../documents/documentKind';
+import { getRecord } from '../../database/queries/records';
+import { listDocuments } from '../../database/queries/reports';
+import type { ReportContent, ReportContext, ReportKind } from '../../documents/documentKind';
+import { getLocale } from '../../documents/frame/locale';
 import type { Letterhead } from '../../documents/frame/page';
 import { renderLetter, type Letter } from '../../documents/frame/page';
 import { DOCUMENT_KINDS, type ReportRequest } from '../../documents/kinds';
 import { toLocalDate } from '../../domain/dates/calendarDate';
+import {
+  findSuccessor,
+  haveFactsChanged,
+  listEarlierVersions,
+} from '../../domain/documents/versions';
+import type { ReportFacts } from '../../domain/entities/document';
 import type { EntityInput, EntityRecord } from '../../domain/entities/registry';
 import { readPhotoDataUri } from '../photos/photoFiles';
 import {
@@ -12,107 +21,44 @@ import {
   type DocumentSession,
   type DocumentTransaction,
 } from './documentTransaction';
-import { loadLetterhead } from './letterhead';
-import { renderPendingPdfs } from './pdfRendering';
+import { isOutdated } from './versionState';
 
 type StoredDocument = EntityRecord<'document'>;
-type DocumentInput = ReportFields & Pick<EntityInput<'document'>, 'kind'>;
 
-/** Stores `letter` as a document. A signed or unchanged report is stored only once. */
+interface LoadedReport {
+  request: ReportRequest;
+  content: ReportContent;
+  facts: ReportFacts;
+}
+
+/** Stores a letter that has no versions, such as statistics. An unchanged one is stored once. */
 export async function storeLetter(
   transaction: DocumentTransaction,
   letter: Letter,
-  input: DocumentInput,
+  input: Pick<EntityInput<'document'>, 'kind' | 'propertyId'>,
 ): Promise<StoredDocument> {
-  const { writer, user, timestamp } = transaction;
-  const { html, contentHash } = await renderHashedLetter(transaction, letter);
-
-  const siblings = await listDocuments(writer.db, input.propertyId ?? null);
-  const duplicate = siblings.find((sibling) =>
-    sibling.signatureId
-      ? sibling.signatureId === input.signatureId && sibling.sourceId === input.sourceId
-      : sibling.contentHash === contentHash,
-  );
-  if (duplicate) return duplicate;
-
-  const record = await writer.createRecord('document', {
-    ...input,
-    userId: user.id,
-    title: letter.title,
-    contentHash,
-    createdAt: timestamp,
-  });
-  await savePendingHtml(writer.db, { entity: 'document', recordId: record.id }, html);
-  return record;
+  const contentHash = await hashLetter(transaction, letter);
+  const siblings = await listDocuments(transaction.writer.db, input.propertyId ?? null);
+  const duplicate = siblings.find((sibling) => sibling.contentHash === contentHash);
+  return duplicate ?? createDocument(transaction, letter, { ...input, contentHash });
 }
 
-/** Stores a report as part of a larger transaction, whose own writes it sees. */
-export async function storeReport(
-  transaction: DocumentTransaction,
-  request: ReportRequest,
-): Promise<StoredDocument> {
-  const { letter, input } = await loadInTransaction(transaction, request);
-  return storeLetter(transaction, letter, input);
-}
-
-/** Replaces a stored certificate's content, as after the sweep has stored a signature. */
-export async function refreshCertificate(
-  session: DocumentSession,
-  documentId: string,
-  measurementId: string,
-): Promise<void> {
-  // A rendering of the old content that is still running would overwrite the new one.
-  await renderPendingPdfs(session);
-  await writeDocuments(session, async (transaction) => {
-    const { writer } = transaction;
-    const { letter, input } = await loadInTransaction(transaction, {
-      type: 'measurementCertificate',
-      measurementId,
-    });
-    const { html, contentHash } = await renderHashedLetter(transaction, letter);
-    await writer.updateRecord('document', documentId, {
-      contentHash,
-      verdict: input.verdict,
-      pdfUri: null,
-    });
-    await savePendingHtml(writer.db, { entity: 'document', recordId: documentId }, html);
-  });
-}
-
-/** Replaces the certificates whose measurements have since got a stricter verdict. */
-export async function refreshOutdatedCertificates(session: DocumentSession): Promise<void> {
-  const certificates = await listOutdatedCertificates(session.store.db, session.user.id);
-  for (const { id, measurementId } of certificates) {
-    await refreshCertificate(session, id, measurementId);
-  }
-}
-
+/** Returns the current version of a report. It stores one first if none states today's facts. */
 export async function createReport(
   session: DocumentSession,
   request: ReportRequest,
 ): Promise<StoredDocument> {
-  const { letter, input } = await loadReport(await loadLetterhead(session), request, {
-    db: session.store.db,
-    user: session.user,
-    today: toLocalDate(session.platform.clock.getNow()),
-    readPhotoDataUri: (photo) => readPhotoDataUri(session, photo),
-  });
-  return writeDocuments(session, (transaction) => storeLetter(transaction, letter, input));
+  const report = await loadWithPhotos(session, request);
+  return writeDocuments(session, (transaction) => storeVersion(transaction, report));
 }
 
-async function renderHashedLetter(
-  { letterhead, cryptography }: DocumentTransaction,
-  letter: Letter,
-): Promise<{ html: string; contentHash: string }> {
-  const html = renderLetter(letterhead, letter);
-  return { html, contentHash: await cryptography.computeSha256(new TextEncoder().encode(html)) };
-}
-
-function loadInTransaction(
-  { writer, letterhead, user, today }: DocumentTransaction,
+/** Like `createReport`, as part of a larger transaction, whose own writes it sees. */
+export async function storeReport(
+  transaction: DocumentTransaction,
   request: ReportRequest,
-): ReturnType<typeof loadReport> {
-  return loadReport(letterhead, request, {
+): Promise<StoredDocument> {
+  const { writer, user, today } = transaction;
+  const report = await loadReport(request, {
     db: writer.db,
     user,
     today,
@@ -120,17 +66,143 @@ function loadInTransaction(
       throw new Error(`${request.type} reads photos, so it cannot be stored inside a transaction`);
     },
   });
+  return storeVersion(transaction, report);
 }
 
-async function loadReport(
-  letterhead: Letterhead,
+/** Makes a stored report again, with today's addressee, letterhead and signature. */
+export async function renewReport(
+  session: DocumentSession,
+  documentId: string,
+): Promise<StoredDocument> {
+  const { reportRequest } = await getRecord(session.store.db, 'document', documentId);
+  if (!reportRequest) throw new Error(`document ${documentId} has no reportRequest`);
+  const report = await loadWithPhotos(session, reportRequest as ReportRequest);
+  return writeDocuments(session, (transaction) =>
+    storeVersion(transaction, report, { isRenewal: true }),
+  );
+}
+
+async function storeVersion(
+  transaction: DocumentTransaction,
+  report: LoadedReport,
+  { isRenewal = false } = {},
+): Promise<StoredDocument> {
+  const { writer, letterhead, user, today } = transaction;
+  const contentHash = await hashLetter(transaction, renderReport(letterhead, report));
+  const documents = await listDocuments(writer.db, report.content.subject.property.id);
+  const latest = findLatestVersion(documents, report.request);
+  if (!latest) return createVersion(transaction, report, contentHash, []);
+
+  const replaceLatest = (): Promise<StoredDocument> =>
+    createVersion(transaction, report, contentHash, listEarlierVersions(latest, documents));
+  if (await isOutdated(writer.db, latest)) return replaceLatest();
+  // What has happened since is told in a new letter, and the earlier one stays true.
+  if (haveFactsChanged(latest.shownFacts ?? {}, report.facts)) {
+    return createVersion(transaction, report, contentHash, []);
+  }
+
+  // Merely opening an old or a colleague's report must not replace it.
+  const isBeingWritten = latest.userId === user.id && toLocalDate(getCreatedAt(latest)) === today;
+  const isReplaceable = (isRenewal || isBeingWritten) && !latest.signatureId;
+  return isReplaceable && latest.contentHash !== contentHash ? replaceLatest() : latest;
+}
+
+function findLatestVersion(
+  documents: StoredDocument[],
   request: ReportRequest,
-  context: ReportContext,
-): Promise<{ letter: Letter; input: DocumentInput }> {
+): StoredDocument | undefined {
+  return documents
+    .filter((version) => isEqual(version.reportRequest, request))
+    .filter((version) => !findSuccessor(version, documents))
+    .sort((first, second) => getCreatedAt(first).localeCompare(getCreatedAt(second)))
+    .at(-1);
+}
+
+function getCreatedAt({ createdAt, updatedAt }: StoredDocument): string {
+  return createdAt ?? updatedAt;
+}
+
+/** `earlierVersions` are those that it replaces, newest first. */
+function createVersion(
+  transaction: DocumentTransaction,
+  report: LoadedReport,
+  contentHash: string,
+  earlierVersions: StoredDocument[],
+): Promise<StoredDocument> {
+  const { request, facts, content } = report;
+  const corrected = earlierVersions.find(({ shownFacts }) =>
+    haveFactsChanged(shownFacts ?? {}, facts),
+  );
+  const letter = renderReport(transaction.letterhead, report, corrected);
+  const { property, unit, recipient } = content.subject;
+  return createDocument(transaction, letter, {
+    kind: 'report',
+    reportType: request.type,
+    ...content.fields,
+    ...(corrected && { signatureId: null }),
+    title: unit ? `${letter.title} ${unit.label}` : letter.title,
+    propertyId: property.id,
+    unitId: unit?.id,
+    recipient,
+    reportRequest: request,
+    shownFacts: facts,
+    replacesDocumentId: earlierVersions[0]?.id,
+    contentHash,
+  });
+}
+
+function renderReport(
+  letterhead: Letterhead,
+  { request, content }: LoadedReport,
+  corrected?: StoredDocument,
+): Letter {
   const kind: ReportKind = DOCUMENT_KINDS[request.type];
-  const content = await kind.loadContent(context, request);
+  const letter = kind.renderContent(letterhead, content, { isCorrection: Boolean(corrected) });
+  if (!corrected) return letter;
+  const { t, formatDateTime } = getLocale(letterhead.language);
+  const note = t('frame.versionOf', { time: formatDateTime(getCreatedAt(corrected)) });
+  return { ...letter, references: [...letter.references, [t('frame.corrects'), note]] };
+}
+
+async function createDocument(
+  { writer, letterhead, user, timestamp }: DocumentTransaction,
+  letter: Letter,
+  input: Omit<EntityInput<'document'>, 'title'> & { title?: string },
+): Promise<StoredDocument> {
+  const record = await writer.createRecord('document', {
+    title: letter.title,
+    ...input,
+    userId: user.id,
+    createdAt: timestamp,
+  });
+  const reference = { entity: 'document', recordId: record.id } as const;
+  await savePendingHtml(writer.db, reference, renderLetter(letterhead, letter));
+  return record;
+}
+
+function hashLetter(
+  { letterhead, cryptography }: DocumentTransaction,
+  letter: Letter,
+): Promise<string> {
+  return cryptography.computeSha256(new TextEncoder().encode(renderLetter(letterhead, letter)));
+}
+
+function loadWithPhotos(session: DocumentSession, request: ReportRequest): Promise<LoadedReport> {
+  return loadReport(request, {
+    db: session.store.db,
+    user: session.user,
+    today: toLocalDate(session.platform.clock.getNow()),
+    readPhotoDataUri: (photo) => readPhotoDataUri(session, photo),
+  });
+}
+
+async function loadReport(request: ReportRequest, context: ReportContext): Promise<LoadedReport> {
+  const kind: ReportKind = DOCUMENT_KINDS[request.type];
   return {
-    letter: kind.renderContent(letterhead, content),
-    input: { kind: 'report', reportType: request.type, ...content.fields },
+    // As it is stored and compared: without undefined parameters.
+    request: JSON.parse(JSON.stringify(request)) as ReportRequest,
+    // Read first, so that a change that arrives in between leaves the version outdated.
+    facts: await kind.loadFacts(context.db, request, context.today),
+    content: await kind.loadContent(context, request),
   };
 }

@@ -1,9 +1,11 @@
-import { findRecord, getRecord, listPropertyRecords } from '../../database/queries/records';
+import { loadAddressBook } from '../../database/queries/contacts';
+import { findRecord, getRecord } from '../../database/queries/records';
 import type { Database } from '../../database/schema';
 import { getLocale } from '../../documents/frame/locale';
 import { buildMandateReference } from '../../domain/banking/bankIdentifiers';
 import { toLocalDate } from '../../domain/dates/calendarDate';
-import { buildRecipient, findBillingContact } from '../../domain/documents/parties';
+import { findAddressee } from '../../domain/documents/addressee';
+import { buildRecipient } from '../../domain/documents/parties';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
 import {
   FORM_TEMPLATES,
@@ -29,7 +31,7 @@ export async function proposeForm(
 ): Promise<FormDocDraft> {
   const district = await getRecord(db, 'district', districtId);
   const property = await getRecord(db, 'property', propertyId);
-  const contacts = await listPropertyRecords(db, 'contact', propertyId);
+  const addressee = findAddressee('billing', await loadAddressBook(db, propertyId), null);
   const appointment = await findRecord(db, 'appointment', appointmentId);
   const knownValues: FormValues = {
     place: property.city,
@@ -44,7 +46,7 @@ export async function proposeForm(
   return {
     propertyId,
     template,
-    recipient: buildRecipient(findBillingContact(contacts), property),
+    recipient: buildRecipient(addressee, property),
     fields: Object.fromEntries(entries),
   };
 }

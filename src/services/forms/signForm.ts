@@ -21,10 +21,9 @@ export async function signForm(
   assertFirmDetails(letterhead.issuer, FORM_TEMPLATES[template].firmDetails);
   assertRecipientComplete(recipient);
   const form = await writer.createRecord('formDoc', {
-    ...(await captureLetterValues(writer.db, transaction, propertyId)),
+    ...(await captureLetterValues(writer.db, transaction, { propertyId, recipient })),
     propertyId,
     template,
-    recipient,
     fields: finalizeFormValues(template, fields),
     userId: user.id,
     createdAt: timestamp,

@@ -1,10 +1,12 @@
+import { loadAddressBook } from '../../database/queries/contacts';
 import { listPriceItems } from '../../database/queries/invoices';
-import { findRecord, getRecord, listPropertyRecords } from '../../database/queries/records';
+import { findRecord, getRecord } from '../../database/queries/records';
 import type { Database } from '../../database/schema';
 import { getLocale } from '../../documents/frame/locale';
 import type { Letterhead } from '../../documents/frame/page';
 import { toLocalDate } from '../../domain/dates/calendarDate';
-import { buildRecipient, findBillingContact } from '../../domain/documents/parties';
+import { findAddressee } from '../../domain/documents/addressee';
+import { buildRecipient } from '../../domain/documents/parties';
 import type { EntityInput, EntityRecord } from '../../domain/entities/registry';
 import { buildValues } from '../../domain/entities/validation';
 import {
@@ -32,13 +34,13 @@ export async function proposeInvoice(
 ): Promise<InvoiceDraft> {
   const district = await getRecord(db, 'district', districtId);
   const property = await getRecord(db, 'property', propertyId);
-  const contacts = await listPropertyRecords(db, 'contact', propertyId);
+  const addressee = findAddressee('billing', await loadAddressBook(db, propertyId), null);
   const appointment = await findRecord(db, 'appointment', appointmentId);
   const appointmentDate = appointment ? toLocalDate(appointment.start) : today;
   return {
     propertyId,
     appointmentId: appointment?.id ?? null,
-    recipient: buildRecipient(findBillingContact(contacts), property),
+    recipient: buildRecipient(addressee, property),
     serviceDate:
       appointment?.status === 'done' && appointmentDate < today ? appointmentDate : today,
     items: buildItemsForTasks(appointment?.tasks ?? [], await listPriceItems(db)),
@@ -91,7 +93,7 @@ export async function printInvoiceDraft(
   const today = toLocalDate(session.platform.clock.getNow());
   const invoice = buildValues('invoice', {
     ...buildInvoiceInput(draft, letterhead),
-    ...(await captureLetterValues(db, { letterhead, today }, draft.propertyId)),
+    ...(await captureLetterValues(db, { letterhead, today }, draft)),
     issuedOn: null,
   });
   const title = getLocale(letterhead.language).t('invoice.draft');

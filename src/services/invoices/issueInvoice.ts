@@ -29,7 +29,7 @@ export async function issueInvoice(
   const { paymentTermDays } = await getRecord(writer.db, 'district', user.districtId);
   const invoice = await createNumberedInvoice(transaction, {
     ...buildInvoiceInput(draft, letterhead),
-    ...(await captureLetterValues(writer.db, transaction, draft.propertyId)),
+    ...(await captureLetterValues(writer.db, transaction, draft)),
     serviceDate: draft.serviceDate ?? today,
     dueOn: draft.paidCash ? null : addToDate(today, paymentTermDays, 'days'),
     paidOn: draft.paidCash ? today : null,
@@ -61,7 +61,7 @@ export async function cancelInvoice(
     original;
   const items = negateItems(original.items);
   return createNumberedInvoice(transaction, {
-    ...(await captureLetterValues(writer.db, transaction, propertyId)),
+    ...(await captureLetterValues(writer.db, transaction, original)),
     // The VAT that the original showed is reversed even if the firm's tax status has changed.
     issuer: { ...letterhead.issuer, smallBusiness: original.issuer?.smallBusiness ?? false },
     propertyId,

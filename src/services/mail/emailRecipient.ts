@@ -1,43 +1,38 @@
-import { getRecord, listPropertyRecords } from '../../database/queries/records';
+import { loadAddressBook } from '../../database/queries/contacts';
+import { getRecord } from '../../database/queries/records';
 import type { Database } from '../../database/schema';
-import type { DocumentKind } from '../../documents/documentKind';
-import { DOCUMENT_KINDS, isSelfContained } from '../../documents/kinds';
-import { findBillingContact } from '../../domain/documents/parties';
+import { findAddressee, findRecipientContact } from '../../domain/documents/addressee';
 import type { DocumentReference } from '../../domain/entities/email';
 import type { EntityRecord } from '../../domain/entities/registry';
-import { isBlockOfFlats } from '../../domain/visits/visitHistory';
 import type { Session } from '../session/session';
 
-/**
- * The contact to whom `documents` are addressed. Null if an invoice or form names somebody else,
- * because a tenant's mandate must not be proposed for the landlord's address.
- */
-export async function findAddressee(
+/** Documents that may travel in one e-mail. */
+export interface AddressedDocuments {
+  /** Null if they name nobody who is on file. */
+  addressee: EntityRecord<'contact'> | null;
+  documents: DocumentReference[];
+}
+
+/** Groups a property's `documents` by the contact whom each names, or else by its flat. */
+export async function groupByAddressee(
   db: Database,
   propertyId: string,
   documents: readonly DocumentReference[],
-): Promise<EntityRecord<'contact'> | null> {
-  const contacts = await listPropertyRecords(db, 'contact', propertyId);
-  const addressee = await selectContact(db, contacts, documents);
-  if (!addressee?.unitId || addressee.isInvoiceRecipient) return addressee ?? null;
-
-  // One resident of a block must not be proposed for a report about the neighbours.
-  const hasReport =
-    documents.length === 0 || documents.some(({ entity }) => !isSelfContained(entity));
-  const hasNeighbours =
-    contacts.length > 1 || isBlockOfFlats(await listPropertyRecords(db, 'unit', propertyId));
-  return hasReport && hasNeighbours ? null : addressee;
-}
-
-async function selectContact(
-  db: Database,
-  contacts: EntityRecord<'contact'>[],
-  documents: readonly DocumentReference[],
-): Promise<EntityRecord<'contact'> | undefined> {
-  const decisive = documents.find(({ entity }) => isSelfContained(entity)) ?? documents[0];
-  if (!decisive) return findBillingContact(contacts);
-  const kind: DocumentKind = DOCUMENT_KINDS[decisive.entity];
-  return kind.findAddressee(contacts, await getRecord(db, decisive.entity, decisive.recordId));
+): Promise<AddressedDocuments[]> {
+  const addressBook = await loadAddressBook(db, propertyId);
+  const groupsByKey = new Map<string | null, AddressedDocuments>();
+  for (const { entity, recordId } of documents) {
+    const record = await getRecord(db, entity, recordId);
+    // An attached PDF or a report of version 1.0 names nobody, and may be about any flat.
+    const addressee = record.recipient
+      ? findRecipientContact(addressBook.contacts, record.recipient)
+      : findAddressee('statutory', addressBook, null);
+    const key = addressee?.id ?? ('unitId' in record ? record.unitId : null);
+    const group = groupsByKey.get(key) ?? { addressee, documents: [] };
+    group.documents.push({ entity, recordId });
+    groupsByKey.set(key, group);
+  }
+  return [...groupsByKey.values()];
 }
 
 export async function saveContactEmail(

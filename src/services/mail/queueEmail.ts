@@ -8,7 +8,10 @@ import { formatAddress } from '../../domain/addresses/addressFormat';
 import { splitIntoChunks } from '../../domain/collections/splitIntoChunks';
 import { MAX_ATTACHMENTS, type DocumentReference } from '../../domain/entities/email';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
+import { isEmailAddress } from '../../domain/mail/emailAddress';
 import type { DocumentTransaction } from '../documents/documentTransaction';
+import { groupByAddressee } from './emailRecipient';
+import { canServerSendMail } from './mailServerStatus';
 
 type EmailMessage = Pick<
   EntityValues<'email'>,
@@ -39,6 +42,31 @@ export async function queueDocumentEmail(
     const message = await buildDocumentMessage(writer.db, letterhead, { ...dispatch, documents });
     await queueEmail(transaction, message);
   }
+}
+
+/** Queues each document for its addressee. Returns those for which it lacks an address or SMTP. */
+export async function queueForAddressees(
+  transaction: DocumentTransaction,
+  propertyId: string,
+  allDocuments: readonly DocumentReference[],
+): Promise<DocumentReference[]> {
+  const { db } = transaction.writer;
+  const unsentDocuments: DocumentReference[] = [];
+  for (const { addressee, documents } of await groupByAddressee(db, propertyId, allDocuments)) {
+    const toAddress = await findServerMailAddress(db, addressee);
+    if (toAddress) await queueDocumentEmail(transaction, { propertyId, toAddress, documents });
+    else unsentDocuments.push(...documents);
+  }
+  return unsentDocuments;
+}
+
+/** Where the server can write to `contact` without asking; null if it cannot. */
+export async function findServerMailAddress(
+  db: Database,
+  contact: EntityValues<'contact'> | null,
+): Promise<string | null> {
+  const email = contact?.email;
+  return email && isEmailAddress(email) && (await canServerSendMail(db)) ? email : null;
 }
 
 export async function buildDocumentMessage(

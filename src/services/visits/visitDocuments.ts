@@ -1,13 +1,11 @@
+import { loadAddressBook } from '../../database/queries/contacts';
 import { findAppointmentInvoice } from '../../database/queries/invoices';
-import { listPropertyRecords } from '../../database/queries/records';
-import { listUnits } from '../../database/queries/units';
 import { listDayMeasurements } from '../../database/queries/visits';
 import type { Database } from '../../database/schema';
+import { findAddressee } from '../../domain/documents/addressee';
 import type { DocumentReference } from '../../domain/entities/email';
 import type { EntityRecord } from '../../domain/entities/registry';
 import type { InvoiceDraft } from '../../domain/invoices/invoiceDraft';
-import { isEmailAddress } from '../../domain/mail/emailAddress';
-import { isBlockOfFlats, listFlatStatesAfter } from '../../domain/visits/visitHistory';
 import {
   createSignature,
   type DocumentTransaction,
@@ -15,9 +13,7 @@ import {
 } from '../documents/documentTransaction';
 import { storeReport } from '../documents/storeReport';
 import { issueInvoice } from '../invoices/issueInvoice';
-import { findAddressee } from '../mail/emailRecipient';
-import { canServerSendMail } from '../mail/mailServerStatus';
-import { queueDocumentEmail } from '../mail/queueEmail';
+import { findServerMailAddress, queueForAddressees } from '../mail/queueEmail';
 import { finishVisit, type VisitResult } from './finishVisit';
 
 interface VisitDocumentOptions {
@@ -46,7 +42,7 @@ export async function finishVisitWithDocuments(
     ? await issueInvoice(transaction, invoice, signatureId)
     : await findAppointmentInvoice(db, propertyId, appointment.id);
 
-  const report = await storeVisitReport(transaction, visit);
+  const report = await storeReport(transaction, { type: 'visitReport', visitId: visit.id });
   const documents: DocumentReference[] = [{ entity: 'document', recordId: report.id }];
   if (issuedInvoice) documents.push({ entity: 'invoice', recordId: issuedInvoice.id });
   for (const { id } of await listDayMeasurements(db, propertyId, transaction.today)) {
@@ -57,32 +53,11 @@ export async function finishVisitWithDocuments(
     documents.push({ entity: 'document', recordId: certificate.id });
   }
 
-  if (!sendsEmail) return [];
-  const toAddress = await findVisitAddress(db, propertyId, documents);
-  // An invoice for somebody else must not decide unasked who receives the report.
-  if (!toAddress || toAddress !== (await findVisitAddress(db, propertyId))) return documents;
-  await queueDocumentEmail(transaction, { propertyId, toAddress, documents });
-  return [];
+  return sendsEmail ? queueForAddressees(transaction, propertyId, documents) : [];
 }
 
-/** Where the server can send `documents` without asking; null if it cannot. */
-export async function findVisitAddress(
-  db: Database,
-  propertyId: string,
-  documents: readonly DocumentReference[] = [],
-): Promise<string | null> {
-  const email = (await findAddressee(db, propertyId, documents))?.email;
-  return email && isEmailAddress(email) && (await canServerSendMail(db)) ? email : null;
-}
-
-/** For a block, this is the manager's report: it lists every flat as done or open. */
-export async function storeVisitReport(
-  transaction: DocumentTransaction,
-  visit: EntityRecord<'visit'>,
-): Promise<EntityRecord<'document'>> {
-  const { db } = transaction.writer;
-  const units = await listUnits(db, visit.propertyId);
-  const visits = await listPropertyRecords(db, 'visit', visit.propertyId);
-  const flats = isBlockOfFlats(units) ? listFlatStatesAfter(visit, units, visits) : [];
-  return storeReport(transaction, { type: 'visitReport', visitId: visit.id, flats });
+/** Where the server can send a visit's report without asking; null if it cannot. */
+export async function findVisitAddress(db: Database, propertyId: string): Promise<string | null> {
+  const addressBook = await loadAddressBook(db, propertyId);
+  return findServerMailAddress(db, findAddressee('billing', addressBook, null));
 }

@@ -1,0 +1,112 @@
+import type { ContactRole } from '../entities/contact';
+import type { EntityRecord } from '../entities/registry';
+import { buildSearchText } from '../text/searchText';
+import { isBlockOfFlats } from '../visits/visitHistory';
+import type { Recipient } from './parties';
+
+type Contact = EntityRecord<'contact'>;
+
+/**
+ * - `statutory`: certificates, defect notices, detector reports and fees
+ * - `billing`: other invoices, forms and visit reports
+ * - `appointment`: notices of a visit
+ */
+export type LetterPurpose = 'statutory' | 'billing' | 'appointment';
+
+export interface AddressBook {
+  contacts: readonly Contact[];
+  units: readonly EntityRecord<'unit'>[];
+}
+
+type Candidate = `${'flat' | 'house'}.${ContactRole}`;
+
+const STATUTORY_CANDIDATES: Candidate[] = [
+  'flat.owner',
+  'flat.manager',
+  'house.manager',
+  'house.owner',
+  'house.operator',
+];
+
+/** Who may get a letter, in order of precedence. */
+const CANDIDATES: Record<LetterPurpose, Candidate[]> = {
+  statutory: STATUTORY_CANDIDATES,
+  billing: [...STATUTORY_CANDIDATES, 'flat.operator', 'flat.tenant', 'house.tenant'],
+  appointment: [
+    'flat.operator',
+    'flat.tenant',
+    'flat.owner',
+    'house.operator',
+    'house.tenant',
+    'house.manager',
+    'house.owner',
+  ],
+};
+
+/**
+ * Who gets a letter about the flat `unitId`, or about the whole house if it is null. Never a
+ * contact of another flat; null if nobody who qualifies is on file.
+ */
+export function findAddressee(
+  purpose: LetterPurpose,
+  { contacts, units }: AddressBook,
+  unitId: string | null,
+): Contact | null {
+  const isOfHouse = (contact: Contact): boolean =>
+    contact.unitId === null || !isBlockOfFlats(units);
+  const concernedContacts = contacts.filter(
+    (contact) => isOfHouse(contact) || contact.unitId === unitId,
+  );
+
+  if (purpose === 'billing') {
+    // The mark makes a resident the recipient for the house, but not for a neighbour's flat.
+    const markedContact = (unitId ? concernedContacts : contacts).find(
+      ({ isInvoiceRecipient }) => isInvoiceRecipient,
+    );
+    if (markedContact) return markedContact;
+  }
+
+  const toCandidate = (contact: Contact): Candidate =>
+    `${isOfHouse(contact) ? 'house' : 'flat'}.${contact.role}`;
+  const [addressee] = CANDIDATES[purpose].flatMap((candidate) =>
+    concernedContacts.filter((contact) => toCandidate(contact) === candidate),
+  );
+  return addressee ?? null;
+}
+
+/** The flat in which all `items` lie; null if they lie in several, or one lies in none. */
+export function getCommonUnitId(items: readonly { unitId: string | null }[]): string | null {
+  const unitId = items[0]?.unitId ?? null;
+  return items.every((item) => item.unitId === unitId) ? unitId : null;
+}
+
+/** The contact to whom a letter was addressed. A typed address matches a contact of that name. */
+export function findRecipientContact(
+  contacts: readonly Contact[],
+  { contactId, name }: Recipient,
+): Contact | null {
+  const [match, otherMatch] = contacts.filter((contact) =>
+    contactId ? contact.id === contactId : contact.name === name,
+  );
+  return match && !otherMatch ? match : null;
+}
+
+/** Removes `contactId` if the name was overwritten with another person's. A title may be added. */
+export function verifyRecipientContact(
+  contacts: readonly Contact[],
+  recipient: Recipient,
+): Recipient {
+  const contact = findRecipientContact(contacts, recipient);
+  const isSamePerson =
+    contact !== null &&
+    (containsAllWords(recipient.name, contact.name) ||
+      containsAllWords(contact.name, recipient.name));
+  return { ...recipient, contactId: isSamePerson ? contact.id : null };
+}
+
+function containsAllWords(text: string, words: string): boolean {
+  const textWords = buildSearchText([text]).split(' ');
+  return buildSearchText([words])
+    .split(' ')
+    .every((word) => textWords.includes(word));
+}

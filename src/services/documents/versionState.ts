@@ -1,0 +1,37 @@
+import { getRecord } from '../../database/queries/records';
+import { listDocuments } from '../../database/queries/reports';
+import type { Database } from '../../database/schema';
+import type { ReportKind } from '../../documents/documentKind';
+import { DOCUMENT_KINDS } from '../../documents/kinds';
+import { toLocalDate } from '../../domain/dates/calendarDate';
+import {
+  findSuccessor,
+  haveFactsChanged,
+  type VersionState,
+} from '../../domain/documents/versions';
+import type { EntityRecord } from '../../domain/entities/registry';
+import { hasErrorCode } from '../../domain/errors/appError';
+
+export async function getVersionState(db: Database, documentId: string): Promise<VersionState> {
+  const version = await getRecord(db, 'document', documentId);
+  if (findSuccessor(version, await listDocuments(db, version.propertyId))) return 'replaced';
+  return (await isOutdated(db, version)) ? 'outdated' : 'current';
+}
+
+/** Whether the records that a report describes were corrected or deleted after it was made. */
+export async function isOutdated(
+  db: Database,
+  { reportRequest, shownFacts, createdAt }: EntityRecord<'document'>,
+): Promise<boolean> {
+  if (!reportRequest || !shownFacts || !createdAt) return false;
+  // A newer app may have made a kind of report that this one does not know.
+  const kind: ReportKind | undefined = DOCUMENT_KINDS[reportRequest.type];
+  if (!kind) return false;
+  try {
+    const facts = await kind.loadFacts(db, reportRequest, toLocalDate(createdAt));
+    return haveFactsChanged(shownFacts, facts);
+  } catch (error) {
+    if (hasErrorCode(error, 'recordNotFound')) return true;
+    throw error;
+  }
+}
