@@ -1,0 +1,32 @@
+import {
+  isEntryOfVisit,
+  listEffectiveEntries,
+  type WorkEntry,
+} from '../../domain/work/workEntries';
+import type { Database } from '../schema';
+import { listPropertyRecords } from './records';
+
+/** The property's entries that are neither voids nor voided, oldest first. */
+export async function listWorkEntries(db: Database, propertyId: string): Promise<WorkEntry[]> {
+  const entries = await db
+    .selectFrom('workEntry')
+    .selectAll()
+    .where('propertyId', '=', propertyId)
+    .orderBy('date')
+    .orderBy('createdAt')
+    .execute();
+  return listEffectiveEntries(entries);
+}
+
+/** The work of the appointment's visits, oldest first. */
+export async function listAppointmentEntries(
+  db: Database,
+  propertyId: string,
+  appointmentId: string,
+): Promise<WorkEntry[]> {
+  const visits = (await listPropertyRecords(db, 'visit', propertyId)).filter(
+    (visit) => visit.appointmentId === appointmentId,
+  );
+  const entries = await listWorkEntries(db, propertyId);
+  return entries.filter((entry) => visits.some((visit) => isEntryOfVisit(entry, visit)));
+}
