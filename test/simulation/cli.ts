@@ -1,5 +1,5 @@
-import { Command, InvalidArgumentError } from 'commander';
-import { startSimulation } from './simulation';
+import { Command, InvalidArgumentError, Option } from 'commander';
+import { SCENARIO_NAMES, startSimulation, type ScenarioName } from './simulation';
 
 const PROGRESS_INTERVAL = 25;
 
@@ -10,7 +10,13 @@ function createIntegerParser(minimum: number): (text: string) => number {
   };
 }
 
-async function runSimulation({ seed, runs }: { seed: number; runs: number }): Promise<void> {
+interface Options {
+  seed: number;
+  runs: number;
+  scenario?: ScenarioName;
+}
+
+async function runSimulation({ seed, runs, scenario }: Options): Promise<void> {
   let isInterrupted = false;
   // The running seed finishes, so that the temporary database is dropped.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (isInterrupted = true));
@@ -22,10 +28,15 @@ async function runSimulation({ seed, runs }: { seed: number; runs: number }): Pr
   try {
     for (; runCount < runs && !isInterrupted; runCount++) {
       if (runCount > 0 && runCount % PROGRESS_INTERVAL === 0) printProgress();
-      const failure = await simulation.runSeed(seed + runCount);
-      if (failure && runs === 1) console.error(failure.trace.join('\n'));
-      if (failure) console.error(`Seed ${seed + runCount} failed: ${failure.error}`);
-      else passCount++;
+      let hasPassed = true;
+      for (const name of scenario ? [scenario] : SCENARIO_NAMES) {
+        const failure = await simulation.runSeed(name, seed + runCount);
+        if (!failure) continue;
+        hasPassed = false;
+        if (runs === 1) console.error(failure.trace.join('\n'), failure.error);
+        console.error(`Seed ${seed + runCount} of ${name} failed: ${failure.error}`);
+      }
+      if (hasPassed) passCount++;
     }
   } finally {
     await simulation.stop();
@@ -36,9 +47,7 @@ async function runSimulation({ seed, runs }: { seed: number; runs: number }): Pr
 }
 
 new Command('simulate')
-  .description(
-    'Drives the sync code of five devices against the real server through random faults.',
-  )
+  .description('Drives the app on several devices against the real server through random faults.')
   .option('--seed <number>', 'the first seed', createIntegerParser(0), 1)
   .option(
     '--runs <count>',
@@ -46,6 +55,7 @@ new Command('simulate')
     createIntegerParser(1),
     10,
   )
+  .addOption(new Option('--scenario <name>', 'only this one').choices(SCENARIO_NAMES))
   .action(runSimulation)
   .parseAsync()
   .catch((error: unknown) => {

@@ -1,4 +1,4 @@
-import { startSimulation, type Simulation } from './simulation';
+import { SCENARIO_NAMES, startSimulation, type Simulation } from './simulation';
 
 let simulation: Simulation;
 
@@ -7,6 +7,8 @@ beforeAll(async () => {
 });
 afterAll(() => simulation.stop());
 
-test.each([1, 2, 3, 4])('every invariant holds under the faults of seed %i', async (seed) => {
-  expect(await simulation.runSeed(seed)).toBeNull();
+describe.each(SCENARIO_NAMES)('the %s scenario', (scenario) => {
+  test.each([1, 2, 3, 4])('keeps every invariant under the faults of seed %i', async (seed) => {
+    expect(await simulation.runSeed(scenario, seed)).toBeNull();
+  });
 });

@@ -2,6 +2,12 @@ import { createBackup, restoreBackup } from '../support/serverBackup';
 import { createTestDistrict, logInTestAccount } from '../support/testAccounts';
 import { startTestServer } from '../support/testServer';
 import { SimulationRun, type SimulationEnvironment } from './simulationRun';
+import { WorkdayRun } from './workdays/workdayRun';
+
+/** `sync` edits records under every fault. `workdays` calls the app's services over several days. */
+const SCENARIOS = { sync: SimulationRun, workdays: WorkdayRun };
+export type ScenarioName = keyof typeof SCENARIOS;
+export const SCENARIO_NAMES = Object.keys(SCENARIOS) as ScenarioName[];
 
 export interface SimulationFailure {
   error: unknown;
@@ -11,7 +17,7 @@ export interface SimulationFailure {
 
 export interface Simulation {
   eventCounts: Record<string, number>;
-  runSeed(seed: number): Promise<SimulationFailure | null>;
+  runSeed(scenario: ScenarioName, seed: number): Promise<SimulationFailure | null>;
   stop(): Promise<void>;
 }
 
@@ -33,10 +39,10 @@ export async function startSimulation(): Promise<Simulation> {
   };
   return {
     eventCounts: environment.eventCounts,
-    async runSeed(seed) {
+    async runSeed(scenario, seed) {
       serverClock.offsetMs = 0;
       await restoreBackup(server.context, initialState);
-      const run = new SimulationRun(environment, seed);
+      const run = new SCENARIOS[scenario](environment, seed);
       return run.execute().then(
         () => null,
         (error: unknown) => ({ error, trace: run.trace }),

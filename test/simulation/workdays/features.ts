@@ -1,0 +1,8 @@
+import { createAssignmentFeature } from './assignmentFeature';
+import type { WorkdayFeature } from './feature';
+import { createWorkFeature } from './workFeature';
+
+export const FEATURE_FACTORIES: (() => WorkdayFeature)[] = [
+  createAssignmentFeature,
+  createWorkFeature,
+];
