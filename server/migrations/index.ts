@@ -14,6 +14,7 @@ import { CERTIFICATE_VERDICT_SQL } from './0021-certificate-verdict';
 import { INVOICE_DATES_SQL } from './0023-invoice-dates';
 import { AUDIENCES_SQL } from './0024-audiences';
 import { DOCUMENT_VERSIONS_SQL } from './0025-document-versions';
+import { WORK_ENTRIES_SQL } from './0026-work-entries';
 
 /** Append only. They run in the order of their names. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -32,6 +33,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0023-invoice-dates': createMigration(INVOICE_DATES_SQL),
   '0024-audiences': createMigration(AUDIENCES_SQL),
   '0025-document-versions': createMigration(DOCUMENT_VERSIONS_SQL),
+  '0026-work-entries': createMigration(WORK_ENTRIES_SQL),
 };
 
 function createMigration(statements: string): Migration {

@@ -43,6 +43,7 @@ const ACCESS: Record<EntityName, { rights: string[]; edit: Record<string, unknow
   energyLawCheck: { rights: ['RCUD', 'RCUD', '', ''], edit: { reason: 'x' } },
   signature: { rights: ['RC', 'RC', '', ''], edit: { signerName: 'x' } },
   visit: { rights: ['RCUD', 'RCUD', '', ''], edit: { notes: 'x' } },
+  workEntry: { rights: ['RCUD', 'RCUD', '', ''], edit: { task: 'sweep' } },
   invoice: { rights: ['RCUD', 'RCUD', '', ''], edit: { notes: 'x' } },
   formDoc: { rights: ['RCUD', 'RCUD', '', ''], edit: { template: 'standardForm' } },
   document: { rights: ['RCUD', 'RCUD', '', ''], edit: { title: 'x' } },

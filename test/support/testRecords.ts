@@ -67,6 +67,7 @@ export function buildTestHouse(userId: string, createId: () => string = randomUU
     energyLawCheck: buildChild({ item: 'controls', status: 'met', checkedOn: date }),
     signature: buildChild({ signerName: 'Anna Albers', svgPath: 'M0 0L10 10', signedAt: time }),
     visit: buildChild({ userId, finishedAt: time, outcome: 'done' }),
+    workEntry: buildChild({ task: 'acceptance', date, source: 'typed' }),
     invoice: {
       ...buildChild({ taxRate: '0.19', total: '11.90' }),
       items: [{ text: 'Kehren', qty: '1', unitPrice: '10.00' }],

@@ -18,6 +18,7 @@ export const OFFICE_ENTITIES = [
   'installation',
   'appointment',
   'visit',
+  'workEntry',
   'measurement',
   'defect',
   'photo',

@@ -6,6 +6,7 @@ import { BACKGROUND_INDEXES_SQL } from './0005-background-indexes';
 import { CASH_INDEX_SQL } from './0006-cash-index';
 import { FILE_USAGE_SQL } from './0007-file-usage';
 import { DOCUMENT_VERSIONS_SQL } from './0008-document-versions';
+import { WORK_ENTRIES_SQL } from './0009-work-entries';
 
 // Append only: `user_version` counts the migrations that a database has run. During a first sync,
 // the record tables' indexes are rows of `deferredIndex`, so dropping one must handle both states.
@@ -18,4 +19,5 @@ export const MIGRATIONS = [
   CASH_INDEX_SQL,
   FILE_USAGE_SQL,
   DOCUMENT_VERSIONS_SQL,
+  WORK_ENTRIES_SQL,
 ];

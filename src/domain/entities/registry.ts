@@ -1,9 +1,11 @@
 import { appointment } from './appointment';
 import { contact } from './contact';
 import { defect } from './defect';
+import type { EntityDescription, InputOf, ValuesOf } from './description';
 import { detector } from './detector';
 import { detectorLog } from './detectorLog';
 import { district } from './district';
+import { storedDocument } from './document';
 import { email } from './email';
 import { energyLawCheck } from './energyLawCheck';
 import { formDoc } from './formDoc';
@@ -19,8 +21,7 @@ import { signature } from './signature';
 import { unit } from './unit';
 import { user } from './user';
 import { visit } from './visit';
-import { storedDocument } from './document';
-import type { EntityDescription, InputOf, ValuesOf } from './description';
+import { workEntry } from './workEntry';
 
 // In dependency order: an entity refers only to itself and to entities above it.
 const ENTITIES = {
@@ -41,6 +42,7 @@ const ENTITIES = {
   energyLawCheck,
   signature,
   visit,
+  workEntry,
   invoice,
   formDoc,
   document: storedDocument,

@@ -33,6 +33,8 @@ export const visit = describeEntity(
     tasks: tasksField,
     /** The flats that were completed; empty for the whole property. */
     unitIds: unitIdsField,
+    /** The work entries of the readings and detector tests that were saved during the visit. */
+    evidenceIds: field.list(uuidSchema, 10_000),
     noAccessReason: optional(field.choice(NO_ACCESS_REASONS)),
     notes: optional(field.longText()),
     /** The dates of earlier work that this visit moved on, so that it can be reverted. */

@@ -1,6 +1,6 @@
+import type { records as english } from '../en/records';
 import { fields } from './records/fields';
 import { values } from './records/values';
-import type { records as english } from '../en/records';
 
 export const records: typeof english = {
   entities: {
@@ -21,6 +21,7 @@ export const records: typeof english = {
     energyLawCheck: 'Energierecht-Prüfung',
     signature: 'Unterschrift',
     visit: 'Besuch',
+    workEntry: 'Erledigte Arbeit',
     invoice: 'Rechnung',
     formDoc: 'Formular',
     document: 'Dokument',

@@ -20,6 +20,7 @@ export const records = {
     energyLawCheck: 'Energy-law check',
     signature: 'Signature',
     visit: 'Visit',
+    workEntry: 'Completed work',
     invoice: 'Invoice',
     formDoc: 'Form',
     document: 'Document',

@@ -133,4 +133,12 @@ export const values: typeof english = {
   userRole: { employee: 'Mitarbeiter', master: 'Meister' },
   verdict: { pass: 'Bestanden', fail: 'Nicht bestanden', incomplete: 'Unvollständig' },
   visitOutcome: { done: 'Erledigt', partial: 'Teilweise erledigt', noAccess: 'Kein Zutritt' },
+  workEntrySource: {
+    visit: 'Besuch',
+    measurement: 'Messung',
+    detectorLog: 'Melderprüfung',
+    proof: 'Nachweis eines anderen Betriebs',
+    import: 'Import',
+    typed: 'Eingetragenes Datum',
+  },
 };

@@ -121,4 +121,12 @@ export const values = {
   userRole: { employee: 'Employee', master: 'District master' },
   verdict: { pass: 'Passed', fail: 'Failed', incomplete: 'Incomplete' },
   visitOutcome: { done: 'Done', partial: 'Partly done', noAccess: 'No access' },
+  workEntrySource: {
+    visit: 'Visit',
+    measurement: 'Measurement',
+    detectorLog: 'Detector test',
+    proof: 'Proof of another firm',
+    import: 'Import',
+    typed: 'Entered date',
+  },
 };

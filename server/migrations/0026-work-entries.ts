@@ -1,0 +1,28 @@
+export const WORK_ENTRIES_SQL = `
+create table "workEntry" (
+  id uuid primary key,
+  "districtId" uuid not null,
+  stamp bigint not null,
+  "updatedAt" timestamptz not null,
+  version integer not null,
+  "jsonLength" integer not null,
+  audience text[] not null,
+  "propertyId" uuid not null,
+  "installationId" uuid,
+  "unitId" uuid,
+  "task" text not null,
+  "date" date not null,
+  "quantity" integer not null,
+  "userId" text,
+  "firmName" text,
+  "source" text not null,
+  "visitId" uuid,
+  "measurementId" uuid,
+  "voidsId" uuid,
+  "createdAt" timestamptz
+);
+create index on "workEntry" ("districtId", stamp) include (audience, "jsonLength");
+create index on "workEntry" ("propertyId");
+
+alter table "visit" add column "evidenceIds" json not null default '[]';
+`;
