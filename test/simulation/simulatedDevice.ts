@@ -9,11 +9,13 @@ import { TEST_PASSWORD } from '../support/testAccounts';
 import { createTestDevice, type TestDevice } from '../support/testDevice';
 import { createTestPlatform } from '../support/testPlatform';
 import type { FaultyNetwork } from './faultyNetwork';
+import { SimulatedForms } from './simulatedForms';
 
 /** A phone whose storage outlives the app, which can be killed between any two SQL statements. */
 export class SimulatedDevice {
   app!: TestDevice;
   clockOffsetMs = 0;
+  readonly forms: SimulatedForms;
   private readonly platform = createTestPlatform();
   private connection!: SqliteConnection;
   private remainingStatements = Infinity;
@@ -24,7 +26,9 @@ export class SimulatedDevice {
     private readonly server: { url: string },
     private readonly network: FaultyNetwork,
     private readonly random: Random,
-  ) {}
+  ) {
+    this.forms = new SimulatedForms(this, random);
+  }
 
   async startApp(): Promise<void> {
     const { cryptography, fileSystem, http, sqlite } = this.platform;
@@ -80,6 +84,7 @@ export class SimulatedDevice {
 
   private async replaceSession(account: LoginResponse): Promise<void> {
     await this.app.close();
+    this.forms.closeAllForms();
     this.account = account;
     await this.startApp();
   }

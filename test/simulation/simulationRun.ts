@@ -13,6 +13,7 @@ import { FaultyNetwork, type NetworkObserver } from './faultyNetwork';
 import { checkConvergence, checkFiles, checkResponse, checkServerConsistency } from './invariants';
 import { readServerRecords, readServerState } from './serverState';
 import { SimulatedDevice } from './simulatedDevice';
+import { checkConflictCards } from './simulatedForms';
 import { UserActions } from './userActions';
 
 export interface SimulationEnvironment {
@@ -86,6 +87,8 @@ export class SimulationRun implements NetworkObserver {
       this.network.hasFaults = true;
       for (let step = 0; step < STEP_COUNT; step++) await this.performStep();
       this.network.hasFaults = false;
+      await this.synchronizeAllDevices();
+      for (const { forms } of this.devices) await forms.saveAllInputs(this.ledger);
       await this.synchronizeAllDevices();
       await this.checkInvariants();
     } finally {
@@ -195,6 +198,7 @@ export class SimulationRun implements NetworkObserver {
     const state = await readServerState(context);
     checkServerConsistency(state.recordsById);
     for (const device of this.devices) {
+      await checkConflictCards(device);
       await checkConvergence(device, state.recordsById);
       await checkFiles(context, device, state.recordsById, this.filesAtRestore.get(device));
     }

@@ -14,6 +14,7 @@ import {
 import { buildTestHouse, buildTestPath } from '../support/testRecords';
 import type { ChangeLedger } from './changeLedger';
 import type { SimulatedDevice } from './simulatedDevice';
+import { FORM_ENTITIES } from './simulatedForms';
 
 // The fields that take a write's marker. A new record gets it in the first.
 const MARKER_FIELDS = {
@@ -34,6 +35,8 @@ const CONTENDED_ENTITIES: MarkedEntity[] = ['contact', 'appointment', 'document'
 const ACTION_WEIGHTS = {
   createRecord: 22,
   editRecord: 50,
+  typeIntoForm: 20,
+  saveForm: 10,
   deleteRecord: 8,
   reassignProperty: 12,
   issueInvoice: 6,
@@ -95,6 +98,17 @@ export class UserActions {
         [field]: marker,
       });
     });
+  }
+
+  private async typeIntoForm(): Promise<string | undefined> {
+    const entity = this.random.pickItem(FORM_ENTITIES);
+    const record = await this.pickRecord(entity);
+    if (record) await this.device.forms.typeMarker(entity, record, this.ledger.createMarker());
+    return record?.id;
+  }
+
+  private saveForm(): Promise<string | undefined> {
+    return this.device.forms.saveRandomInput(this.ledger);
   }
 
   private async deleteRecord(): Promise<string | undefined> {
