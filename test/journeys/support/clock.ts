@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { CLOCK_OFFSET_KEY } from '../../../dev/storageKeys';
 import { toLocalDate } from '../../../src/domain/dates/calendarDate';
-import { setForeground } from './sync';
+import { setForeground, syncNow } from './sync';
 
 /** Every journey starts on this Wednesday morning, whenever it runs. */
 const START_TIME = '2027-03-10T09:00:00+01:00';
@@ -32,10 +32,20 @@ export async function advanceClock(durationMs: number, ...pages: Page[]): Promis
   for (const page of pages) await setForeground(page, false);
   offsetMs += durationMs;
   for (const page of pages) {
-    await page.evaluate(
-      ([key, value]) => localStorage.setItem(key, value),
-      [CLOCK_OFFSET_KEY, String(offsetMs)],
-    );
+    await setDeviceOffset(page, offsetMs);
     await setForeground(page, true);
   }
+}
+
+/** Sets one device's clock wrong, and lets it reach the server. */
+export async function setDeviceClockError(page: Page, errorMs: number): Promise<void> {
+  await setDeviceOffset(page, offsetMs + errorMs);
+  await syncNow(page);
+}
+
+function setDeviceOffset(page: Page, deviceOffsetMs: number): Promise<void> {
+  return page.evaluate(
+    ([key, value]) => localStorage.setItem(key, value),
+    [CLOCK_OFFSET_KEY, String(deviceOffsetMs)],
+  );
 }
