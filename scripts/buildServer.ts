@@ -1,14 +1,18 @@
+import { build, type Metafile } from 'esbuild';
 import { cp, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { build, type Metafile } from 'esbuild';
 
 // argon2 loads a native addon from its own directory, so it is copied with what it requires.
 const EXTERNAL_PACKAGES = ['argon2', '@phc/format', 'node-gyp-build'];
 
+/** The server starts these worker threads from the directory of its bundle. */
+export const THREAD_ENTRY_POINTS = ['server/import/worker/listWorker.ts'];
+
 /** Writes a directory that runs with Node alone. */
 export async function buildServer(outputDirectory: string): Promise<Metafile> {
   const { metafile } = await build({
-    entryPoints: ['server/main.ts', 'server/admin.ts'],
+    entryPoints: ['server/main.ts', 'server/admin.ts', ...THREAD_ENTRY_POINTS],
+    entryNames: '[name]',
     outdir: outputDirectory,
     bundle: true,
     platform: 'node',

@@ -35,11 +35,11 @@ export function describeProblem({ row, column, code, params }: ImportProblem): s
   return `${position}: ${CAUSES[code](params)}`;
 }
 
-export function checkForProblems(problems: ImportProblem[]): void {
+export function checkForProblems(problems: ImportProblem[], totalCount = problems.length): void {
   if (problems.length === 0) return;
   const lines = problems.slice(0, LISTED_PROBLEM_COUNT).map(describeProblem);
   throw new AppError(
     'importHasProblems',
-    [`The list cannot be imported. Problems: ${problems.length}`, ...lines].join('\n'),
+    [`The list cannot be imported. Problems: ${totalCount}`, ...lines].join('\n'),
   );
 }

@@ -46,18 +46,22 @@ export async function executeRun(
       .execute();
   }
 
+  /** A report that cannot be saved must not roll the import back. */
+  function reportRun(run: ImportRun): Promise<void> {
+    return saveRun(context.db, run).catch((error: unknown) =>
+      context.log.warn({ err: error }, `Import status ${run.status} not saved`),
+    );
+  }
+
   const propertyCount = properties.length;
   try {
     await writeImport(context, target, properties, {
-      onProgress: (writtenCount) =>
-        saveRun(context.db, { status: 'running', writtenCount, propertyCount }),
+      onProgress: (writtenCount) => reportRun({ status: 'running', writtenCount, propertyCount }),
       onFinish: (transaction, counts) => saveRun(transaction, { status: 'finished', counts }),
     });
   } catch (error) {
     context.log.error({ err: error }, 'Import failed');
-    await saveRun(context.db, { status: 'failed' }).catch((saveError: unknown) =>
-      context.log.warn({ err: saveError }, 'Import outcome not saved'),
-    );
+    await reportRun({ status: 'failed' });
   }
 }
 

@@ -1,7 +1,8 @@
+import { splitIntoChunks } from '../../src/domain/collections/splitIntoChunks';
 import type { ListedProperty } from '../../src/domain/import/customerList';
 import type { ImportCounts } from '../../src/domain/import/importProtocol';
-import { splitIntoChunks } from '../../src/domain/collections/splitIntoChunks';
 import type { ServerDatabase } from '../database/database';
+import { mapInSlices } from '../scheduling/timeSlices';
 import { loadChildren, loadProperties } from './loadStoredProperties';
 import { matchProperties } from './plan/matchProperties';
 import { planProperty, type PlannedRecord } from './plan/planProperty';
@@ -26,15 +27,16 @@ export async function planImport(
     contact: { created: 0, updated: 0, unchanged: 0 },
     installation: { created: 0, updated: 0, unchanged: 0 },
   };
-  const matches = matchProperties(properties, await loadProperties(db, districtId));
+  const matches = await matchProperties(properties, await loadProperties(db, districtId));
   let plannedPropertyCount = 0;
   for (const chunk of splitIntoChunks(properties, PROPERTIES_PER_CHUNK)) {
     const matchedProperties = chunk.flatMap((listed) => matches.get(listed) ?? []);
     const storedById = await loadChildren(db, matchedProperties);
-    const records = chunk.flatMap((listed) => {
+    const recordGroups = await mapInSlices(chunk, (listed) => {
       const match = matches.get(listed);
       return planProperty(listed, match && storedById.get(match.current.id), masterId);
     });
+    const records = recordGroups.flat();
     for (const { entity, outcome } of records) {
       if (entity !== 'unit') counts[entity][outcome]++;
     }

@@ -88,6 +88,11 @@ test('one problem stops the whole list', async () => {
   expect(await getLatestRun()).toEqual({ status: 'none' });
 });
 
+test('names the cause if the file as a whole is unusable', async () => {
+  const response = await postList('/imports/preview', `${LIST}\n9;"Ring 3`);
+  expect(response.json()).toMatchObject({ code: 'importUnbalancedQuote', params: { row: 4 } });
+});
+
 test('refuses a file over the size limit', async () => {
   const response = await postList('/imports', 'x'.repeat(MAX_IMPORT_FILE_BYTES + 1));
   expect(response.statusCode).toBe(413);

@@ -2,51 +2,69 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as yup from 'yup';
 import { toLocalDate } from '../../src/domain/dates/calendarDate';
 import { AppError } from '../../src/domain/errors/appError';
-import type { CustomerList } from '../../src/domain/import/customerList';
+import type { ListedProperty } from '../../src/domain/import/customerList';
 import { isImportField, type ColumnMapping } from '../../src/domain/import/importFields';
 import { MAX_IMPORT_FILE_BYTES } from '../../src/domain/import/importLimits';
-import type { ImportPreview } from '../../src/domain/import/importProtocol';
+import type { ImportPreview, ImportRun } from '../../src/domain/import/importProtocol';
 import { requireMaster } from '../auth/principal';
 import { parseInput } from '../http/validation';
+import { createKeyedLimiter } from '../scheduling/keyedLimiter';
 import type { WriteContext } from '../sync/listeners';
 import { checkForProblems } from './describeProblem';
 import { createRun, executeRun, getLatestRun } from './importRuns';
-import { readCustomerList } from './list/readCustomerList';
 import { planImport, type ImportTarget } from './planImport';
+import type { ListRequest } from './worker/listMessages';
+import { readListInWorker, type UploadedList } from './worker/readListInWorker';
 
 const PREVIEW_PROPERTY_COUNT = 5;
-const PREVIEW_PROBLEM_COUNT = 200;
+// Each reader is a thread with a heap of its own. The key is the district.
+const READER_CONCURRENCY = { perKey: 1, total: 2 };
+/** Each run holds one of the pool's ten connections. */
+export const MAX_CONCURRENT_RUNS = 2;
 const FILE_ROUTE_OPTIONS = { bodyLimit: MAX_IMPORT_FILE_BYTES };
 
 const querySchema = yup.object({ columns: yup.string() });
 
 export function registerImportRoutes(app: FastifyInstance, context: WriteContext): void {
+  const runLimited = createKeyedLimiter(READER_CONCURRENCY);
   const activeRuns = new Set<Promise<unknown>>();
   app.addHook('onRequest', async (request) => requireMaster(request.principal));
   app.addHook('onClose', () => Promise.all(activeRuns));
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
 
+  function readUploadedList(request: FastifyRequest): Promise<UploadedList> {
+    const listRequest = parseListRequest(request, context.getNow());
+    return runLimited(request.principal.districtId, () => readListInWorker(listRequest));
+  }
+
+  /** The run outlives the request, so a phone that loses its connection interrupts nothing. */
+  function startRun(target: ImportTarget, properties: ListedProperty[]): Promise<ImportRun> {
+    if (activeRuns.size >= MAX_CONCURRENT_RUNS) {
+      throw new AppError('importServerBusy', `${MAX_CONCURRENT_RUNS} imports are running`);
+    }
+    const createdRun = createRun(context, target.districtId, properties.length);
+    const activeRun: Promise<unknown> = createdRun
+      .then(() => executeRun(context, target, properties))
+      // The request reports that the run could not be created.
+      .catch(() => undefined)
+      .finally(() => activeRuns.delete(activeRun));
+    activeRuns.add(activeRun);
+    return createdRun;
+  }
+
   app.post('/imports/preview', FILE_ROUTE_OPTIONS, async (request): Promise<ImportPreview> => {
-    const { columns, properties, problems } = await readUploadedList(request, context.getNow());
+    const { properties, ...summary } = await readUploadedList(request);
     return {
-      columns,
+      ...summary,
       properties: properties.slice(0, PREVIEW_PROPERTY_COUNT),
-      problems: problems.slice(0, PREVIEW_PROBLEM_COUNT),
-      problemCount: problems.length,
       counts: await planImport(context.db, getTarget(request), properties),
     };
   });
 
-  // The run outlives the request, so a phone that loses its connection interrupts nothing.
   app.post('/imports', FILE_ROUTE_OPTIONS, async (request, reply) => {
-    const { properties, problems } = await readUploadedList(request, context.getNow());
-    checkForProblems(problems);
-    const target = getTarget(request);
-    const run = await createRun(context, target.districtId, properties.length);
-    const activeRun: Promise<unknown> = executeRun(context, target, properties).then(() =>
-      activeRuns.delete(activeRun),
-    );
-    activeRuns.add(activeRun);
+    const { properties, problems, problemCount } = await readUploadedList(request);
+    checkForProblems(problems, problemCount);
+    const run = await startRun(getTarget(request), properties);
     return reply.status(202).send(run);
   });
 
@@ -57,14 +75,14 @@ function getTarget({ principal }: FastifyRequest): ImportTarget {
   return { districtId: principal.districtId, masterId: principal.userId };
 }
 
-async function readUploadedList({ body, query }: FastifyRequest, now: Date): Promise<CustomerList> {
+function parseListRequest({ body, query }: FastifyRequest, now: Date): ListRequest {
   const bytes = body ?? Buffer.alloc(0);
   if (!Buffer.isBuffer(bytes)) {
     throw new AppError('invalidRequest', 'Send the file as application/octet-stream');
   }
   const { columns } = parseInput(querySchema, query);
   const mapping = columns === undefined ? undefined : parseMapping(columns);
-  return readCustomerList(bytes, { mapping, today: toLocalDate(now) });
+  return { bytes, options: { mapping, today: toLocalDate(now) } };
 }
 
 /** Parses `property.street,,appliance.fuel`. */

@@ -17,6 +17,7 @@ import { AppError } from '../../src/domain/errors/appError';
 import type { FileReference } from '../../src/domain/sync/protocol';
 import type { ServerDatabase } from '../database/database';
 import { insertRecordFiles, listMissingFiles } from '../files/recordFiles';
+import { mapInSlices } from '../scheduling/timeSlices';
 import type { ChangeNotifier, WriteContext } from './listeners';
 import type { Author } from './tables';
 import { runDistrictTransaction } from './write/districtTransaction';
@@ -171,16 +172,14 @@ export class DistrictWriter {
     writeRecord: (recordId: string, values: UntypedValues) => Promise<RecordState>,
   ): Promise<UntypedValues[]> {
     return this.saveWork(async () => {
-      const writes = inputs.map(({ id, ...input }) => {
+      const writes = await mapInSlices(inputs, ({ id, ...input }) => {
         if (!isRecordId(entity, id)) throw new AppError('invalidRecord', `${entity}.id is invalid`);
         return { entity, recordId: id, values: validateInput(entity, input) };
       });
       await preloadRecords(this.unit, writes);
-      const records: UntypedValues[] = [];
-      for (const { recordId, values } of writes) {
-        records.push(toRecord(await writeRecord(recordId, values)));
-      }
-      return records;
+      return mapInSlices(writes, async ({ recordId, values }) =>
+        toRecord(await writeRecord(recordId, values)),
+      );
     });
   }
 

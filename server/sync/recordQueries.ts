@@ -43,7 +43,11 @@ export function matchAny(values: readonly string[]): RawBuilder<string> {
 
 /** An insert of any number of rows, bound as one JSON parameter. */
 export function buildBulkInsert(table: keyof ServerTables, rows: object[]): RawBuilder<unknown> {
+  return buildJsonInsert(table, JSON.stringify(rows));
+}
+
+export function buildJsonInsert(table: keyof ServerTables, rowsJson: string): RawBuilder<unknown> {
   return sql`
     insert into ${sql.table(table)}
-    select * from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)})`;
+    select * from json_populate_recordset(null::${sql.table(table)}, ${rowsJson})`;
 }

@@ -1,3 +1,4 @@
+import axios from 'axios';
 import assert from 'node:assert/strict';
 import { execFileSync, spawn } from 'node:child_process';
 import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
@@ -7,7 +8,6 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
 import { it } from 'node:test';
-import axios from 'axios';
 import { generate } from 'selfsigned';
 import { LOOPBACK_HOST } from '../../dev/services/ports';
 import { stopProcess } from '../../dev/services/processes';
@@ -16,6 +16,7 @@ import { listDevelopmentSources } from './developmentSources';
 
 const MASTER = { email: 'owner@example.com', password: 'a password for the build' };
 const DISTRICT_ARGUMENTS = ['--name=Nord', '--master-name=Eva Kamin', `--email=${MASTER.email}`];
+const CUSTOMER_LIST = 'Straße;Ort\nRing 1;Halle';
 const IP_ADDRESS_NAME_TYPE = 7;
 
 function writeCertificate(directory: string): string {
@@ -78,12 +79,18 @@ export function checkBuiltServer(): void {
         env,
         input: MASTER.password,
       });
-      const response = await axios.post(`${serverUrl}/auth/login`, MASTER, {
-        httpsAgent,
-        proxy: false,
+      const client = axios.create({ baseURL: serverUrl, httpsAgent, proxy: false });
+      const { data: account } = await client.post('/auth/login', MASTER);
+      const { data: preview } = await client.post('/imports/preview', Buffer.from(CUSTOMER_LIST), {
+        headers: {
+          authorization: `Bearer ${account.accessToken}`,
+          'content-type': 'application/octet-stream',
+        },
       });
 
-      assert.equal(response.data.user.role, 'master');
+      assert.equal(account.user.role, 'master');
+      // A worker thread reads the list.
+      assert.equal(preview.properties[0].street, 'Ring');
     },
   );
 }

@@ -1,4 +1,4 @@
-import { strToU8, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { formatColumnLetter } from '../../server/import/table/columnLetter';
 
 type WorkbookCell = string | number | Date | { formattedNumber: number };
@@ -28,6 +28,18 @@ export function buildWorkbook(sheets: Record<string, WorkbookCell[][]>, formatCo
   };
   const files = Object.entries(entries).map(([path, xml]) => [path, strToU8(xml)]);
   return Buffer.from(zipSync(Object.fromEntries(files), { level: 1 }));
+}
+
+/** A sheet of `rows`, formatted down to `lastRowNumber` as a spreadsheet saves a styled column. */
+export function buildStyledWorkbook(rows: WorkbookCell[][], lastRowNumber: number): Buffer {
+  const entries = unzipSync(buildWorkbook({ Kunden: rows }));
+  const rowTags = Array.from({ length: lastRowNumber - rows.length }, (_, index) => {
+    const rowNumber = rows.length + index + 1;
+    return `<row r="${rowNumber}"><c r="A${rowNumber}" s="1"/></row>`;
+  });
+  const sheetXml = strFromU8(entries['xl/0.xml']);
+  entries['xl/0.xml'] = strToU8(sheetXml.replace('</sheetData>', `${rowTags.join('')}$&`));
+  return Buffer.from(zipSync(entries, { level: 1 }));
 }
 
 function buildSheet(rows: WorkbookCell[][]): string {

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import type { ListedProperty } from '../../../src/domain/import/customerList';
 import { isImportField, type FieldGroup } from '../../../src/domain/import/importFields';
 import { IMPORT_LIMITS } from '../../../src/domain/import/importLimits';
@@ -7,9 +6,6 @@ import { areConflicting, buildNameKey, buildStreetLineKey, buildValueKey } from 
 import { readRow } from './readRow';
 import { buildExcerpt, type RowReader } from './rowReader';
 
-// A long list takes seconds to read, and the server must answer other requests meanwhile.
-const ROWS_PER_EVENT_LOOP_TURN = 200;
-
 interface JoinedProperty {
   property: ListedProperty;
   rowCount: number;
@@ -17,10 +13,7 @@ interface JoinedProperty {
 }
 
 /** Reads the rows and joins those of one property. */
-export async function joinRows(
-  readers: readonly RowReader[],
-  today: string,
-): Promise<ListedProperty[]> {
+export function joinRows(readers: readonly RowReader[], today: string): ListedProperty[] {
   const joinedByKey = new Map<string, JoinedProperty>();
   const latestByCustomerNo = new Map<string, JoinedProperty>();
   let previous: JoinedProperty | undefined;
@@ -41,8 +34,7 @@ export async function joinRows(
     return isAdjacent && isContinuationRow(row) ? previous : undefined;
   }
 
-  for (const [index, reader] of readers.entries()) {
-    if (index % ROWS_PER_EVENT_LOOP_TURN === 0) await setImmediate();
+  for (const reader of readers) {
     const row = readRow(reader, today);
     const joined = findOrAddProperty(row, reader.row.rowNumber);
     if (!joined) {

@@ -9,17 +9,17 @@ import { formatColumnLetter } from '../table/columnLetter';
 import { findTableStart } from '../table/findHeader';
 import { readTable } from '../table/readTable';
 import { recognizeColumns } from '../table/recognizeColumns';
-import type { Cell } from '../table/table';
+import type { Cell, TableRow } from '../table/table';
 import { inferDateOrder } from '../values/parseDate';
 import { inferDecimalSeparator } from '../values/parseOutput';
 import { joinRows } from './joinRows';
-import { buildExcerpt, RowReader, type DataRow, type MappedColumn } from './rowReader';
+import { buildExcerpt, RowReader, type MappedColumn } from './rowReader';
 
 const SAMPLE_VALUE_COUNT = 3;
 const FOOTER_PATTERN =
   /^((Gesamt|Zwischen)?summe|Gesamt|Anzahl|(Sub|Grand )?total|(Seite|Page) \d+)([: ]|$)/i;
 
-interface ReadOptions {
+export interface ReadOptions {
   /** Replaces the recognised columns. */
   mapping?: ColumnMapping;
   today: string;
@@ -32,12 +32,11 @@ export async function readCustomerList(
 ): Promise<CustomerList> {
   const table = await readTable(bytes);
   const start = findTableStart(table);
-  const headings = start.isHeader ? (table[start.rowIndex] ?? []).map(String) : [];
-  const rows = table
-    .map((cells, index) => ({ rowNumber: index + 1, cells }))
-    .slice(start.rowIndex)
-    .filter(({ cells }) => hasData(cells, headings));
-  if (rows.length === 0) throw new AppError('importEmptyList', 'The file has no data rows.');
+  const startRow = table[start.rowIndex];
+  const headings = start.isHeader ? (startRow?.cells ?? []).map(String) : [];
+  const rows = table.slice(start.rowIndex).filter(({ cells }) => hasData(cells, headings));
+  if (!startRow || rows.length === 0)
+    throw new AppError('importEmptyList', 'The file has no data rows.');
 
   const columnCount = Math.max(headings.length, findMedianCellCount(rows));
   const fields = mapping ?? recognizeColumns(headings);
@@ -50,7 +49,7 @@ export async function readCustomerList(
   const streetColumn = mappedColumns.get('property.street');
   const problems: ImportProblem[] = [];
   if (!streetColumn) {
-    const row = start.rowIndex + 1;
+    const row = startRow.rowNumber;
     problems.push({ row, column: null, code: 'missingStreetColumn', params: {} });
     return { columns, properties: [], problems };
   }
@@ -62,7 +61,7 @@ export async function readCustomerList(
     if (hasExtraCells(row.cells, headings, columnCount)) reader.reportProblem(null, 'extraCells');
     else readers.push(reader);
   }
-  const properties = await joinRows(readers, today);
+  const properties = joinRows(readers, today);
   problems.sort((first, second) => first.row - second.row);
   return { columns, properties, problems };
 }
@@ -84,12 +83,12 @@ function isFooter(cells: Cell[], streetIndex: number): boolean {
   return !hasStreet && FOOTER_PATTERN.test(String(cells[firstIndex]));
 }
 
-function findMedianCellCount(rows: DataRow[]): number {
+function findMedianCellCount(rows: TableRow[]): number {
   const cellCounts = rows.map(({ cells }) => cells.length).sort((first, second) => first - second);
   return cellCounts[Math.floor((cellCounts.length - 1) / 2)] ?? 0;
 }
 
-function collectSampleValues(rows: DataRow[], columnIndex: number): string[] {
+function collectSampleValues(rows: TableRow[], columnIndex: number): string[] {
   const values = new Set<string>();
   for (const { cells } of rows) {
     const text = String(cells[columnIndex] ?? '');
@@ -101,7 +100,7 @@ function collectSampleValues(rows: DataRow[], columnIndex: number): string[] {
 
 function buildMappedColumns(
   columns: ListColumn[],
-  rows: DataRow[],
+  rows: TableRow[],
 ): Map<ImportField, MappedColumn> {
   const mappedColumns = new Map<ImportField, MappedColumn>();
   columns.forEach(({ field, heading }, index) => {

@@ -3,7 +3,7 @@ import type { ImportProblem, ProblemCode } from '../../../src/domain/import/cust
 import type { ImportField } from '../../../src/domain/import/importFields';
 import { LIMITS } from '../../../src/domain/limits';
 import { truncateText } from '../../../src/domain/text/truncateText';
-import type { Cell } from '../table/table';
+import type { Cell, TableRow } from '../table/table';
 import type { DateOrder } from '../values/parseDate';
 import type { ParsedValue } from '../values/parsedValue';
 import type { DecimalSeparator } from '../values/parseOutput';
@@ -19,11 +19,6 @@ const TEXT_GUARD_PATTERN = /^=?"([^"]*)"$|^'([\d+].*)$/;
 const DAMAGED_TEXT_PATTERN = /[\ufffd\p{Cs}]|Ã[¤¶¼„–œŸ©]/u;
 const LONG_TEXT_FIELDS: ImportField[] = ['property.notes', 'property.accessNotes'];
 
-export interface DataRow {
-  rowNumber: number;
-  cells: Cell[];
-}
-
 export interface MappedColumn {
   index: number;
   heading: string;
@@ -37,7 +32,7 @@ type ValueParser<Value> = (text: string, column: MappedColumn, cell: Cell) => Pa
 /** Reads a row by field. A cell that is empty or has a problem reads as undefined. */
 export class RowReader {
   constructor(
-    readonly row: DataRow,
+    readonly row: TableRow,
     private readonly columns: ReadonlyMap<ImportField, MappedColumn>,
     private readonly problems: ImportProblem[],
   ) {}

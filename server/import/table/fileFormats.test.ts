@@ -1,7 +1,7 @@
 import { zipSync } from 'fflate';
 import Papa from 'papaparse';
 import { IMPORT_LIMITS, MAX_IMPORT_FILE_BYTES } from '../../../src/domain/import/importLimits';
-import { buildWorkbook } from '../../../test/support/workbook';
+import { buildStyledWorkbook, buildWorkbook } from '../../../test/support/workbook';
 import { readCustomerList } from '../list/readCustomerList';
 
 const HEADER = ['Kunden-Nr.', 'Anschrift', 'PLZ', 'Ort', 'Name', 'Brennstoff', 'kW', 'Baujahr'];
@@ -60,6 +60,16 @@ test.each(
     'title rows': `Kehrbezirk 4, Kunden, alle\nStand: Mai, geprüft\n\n${CLEAN_TEXT}`,
     'a separator line': `sep=;\n${CLEAN_TEXT}`,
     'empty rows': `${CLEAN_TEXT.replaceAll('\n', '\n \n;;;\n')}\n\n`,
+    'more empty rows than the limit': CLEAN_TEXT + '\n;;;'.repeat(IMPORT_LIMITS.rowCount),
+    'many empty rows above the header': '\n'.repeat(100) + CLEAN_TEXT,
+    'more empty columns than the limit': CLEAN_TEXT.replace(
+      /$/gm,
+      ';'.repeat(IMPORT_LIMITS.columnCount),
+    ),
+    'styled empty rows': buildStyledWorkbook(TABLE, 100),
+    'a gap of more rows than the limit': buildWorkbook({
+      Kunden: [HEADER, ROWS[0], ...Array(IMPORT_LIMITS.rowCount).fill([]), ROWS[1]],
+    }),
     'a repeated header': formatCsv([HEADER, ROWS[0], HEADER, ROWS[1]]),
     'a row of units': formatCsv([HEADER, ['-', '', '', '', '', '', '[kW]', ''], ...ROWS]),
     'a total': `${CLEAN_TEXT}\nSumme;;;;;;1144,5;`,

@@ -1,5 +1,5 @@
 import { parseHeading } from './headings';
-import type { Cell, Table } from './table';
+import type { Cell, TableRow } from './table';
 
 export const HEADER_SEARCH_ROW_COUNT = 30;
 const MIN_RECOGNIZED_HEADING_COUNT = 2;
@@ -11,8 +11,8 @@ interface TableStart {
   isHeader: boolean;
 }
 
-export function findTableStart(table: Table): TableStart {
-  const rows = table.slice(0, HEADER_SEARCH_ROW_COUNT);
+export function findTableStart(table: Pick<TableRow, 'cells'>[]): TableStart {
+  const rows = table.slice(0, HEADER_SEARCH_ROW_COUNT).map(({ cells }) => cells);
   const headingCounts = rows.map(countRecognizedHeadings);
   const highestCount = Math.max(...headingCounts);
   if (highestCount >= MIN_RECOGNIZED_HEADING_COUNT) {

@@ -1,5 +1,3 @@
-import { strFromU8, strToU8, zipSync, type Unzipped } from 'fflate';
-
 // The workbook reader returns a number without its format, so 00417 would lose its zeros.
 
 // A cell's start tag, its formula if it has one, and its integer value.
@@ -11,19 +9,12 @@ const FORMAT_TOKEN_PATTERN = /[0#]|"[^"<&]*"|\\[^<&]|[-+() ]/g;
 const MAX_FORMAT_LENGTH = 40;
 
 /**
- * Returns the workbook with text in each cell whose format pads an integer, such as `00000` or
- * `"K-"0000`, as a CSV export would have it. Null if it has no such format.
+ * Returns the sheet with text in each cell whose format pads an integer, such as `00000` or
+ * `"K-"0000`, as a CSV export would have it.
  */
-export function convertPaddedNumbers(entries: Unzipped): Buffer | null {
-  const styles = Object.entries(entries).find(([name]) => name.endsWith('styles.xml'))?.[1];
-  const tokensByStyle = styles ? listFormatCodes(strFromU8(styles)).map(parsePaddingFormat) : [];
-  if (tokensByStyle.every((tokens) => tokens === null)) return null;
-
-  const convertedEntries = Object.entries(entries).map(([name, bytes]) => [
-    name,
-    strToU8(convertCells(strFromU8(bytes), tokensByStyle)),
-  ]);
-  return Buffer.from(zipSync(Object.fromEntries(convertedEntries), { level: 0 }));
+export function convertPaddedNumbers(sheetXml: string, stylesXml: string): string {
+  const tokensByStyle = listFormatCodes(stylesXml).map(parsePaddingFormat);
+  return tokensByStyle.some(Boolean) ? convertCells(sheetXml, tokensByStyle) : sheetXml;
 }
 
 /** The custom number format of each cell style, or an empty text. */

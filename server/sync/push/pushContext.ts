@@ -2,7 +2,7 @@ import type { OperationResult, SyncOperation } from '../../../src/domain/sync/pr
 import { listDependentFields } from '../../../src/domain/sync/references';
 import type { Principal } from '../../auth/principal';
 import { loadHistory, type HistoryByRecord } from '../history';
-import { buildRecordKey, getStatePropertyId } from '../write/recordState';
+import { buildRecordKey, getStatePropertyId, type Transition } from '../write/recordState';
 import { preloadRecords } from '../write/referenceChecks';
 import { buildHistoryEntries, type HistoryEntry } from '../write/saveTransitions';
 import type { UnitOfWork } from '../write/unitOfWork';
@@ -16,6 +16,8 @@ export interface PushContext {
   unit: UnitOfWork;
   principal: Principal;
   storedHistory: HistoryByRecord;
+  /** Built once each, because every later edit of a record reads them again. */
+  entriesByTransition: Map<Transition, HistoryEntry[]>;
   /** The deleted properties that this push has brought back. */
   restoredPropertyIds: Set<string>;
   operations: readonly Operation[];
@@ -43,7 +45,14 @@ export async function createPushContext(
   }
   await unit.cache.loadPropertyRecords(cascadePropertyIds);
   const storedHistory = await loadHistory(unit.db, historyRanges);
-  return { unit, principal, storedHistory, restoredPropertyIds: new Set(), operations };
+  return {
+    unit,
+    principal,
+    storedHistory,
+    entriesByTransition: new Map(),
+    restoredPropertyIds: new Set(),
+    operations,
+  };
 }
 
 function isCascadingDelete({ op, entity }: Operation): boolean {
@@ -57,6 +66,15 @@ export function listLaterEntries(push: PushContext, operation: Operation): Histo
   );
   return [
     ...(push.storedHistory.get(buildRecordKey(operation)) ?? []),
-    ...buildHistoryEntries(push.unit, transitions),
+    ...transitions.flatMap((transition) => getUnsavedEntries(push, transition)),
   ].filter(({ version }) => version > operation.baseVersion);
+}
+
+function getUnsavedEntries(
+  { unit, entriesByTransition }: PushContext,
+  transition: Transition,
+): HistoryEntry[] {
+  const entries = entriesByTransition.get(transition) ?? buildHistoryEntries(unit, [transition]);
+  entriesByTransition.set(transition, entries);
+  return entries;
 }

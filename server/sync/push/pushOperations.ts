@@ -7,6 +7,7 @@ import {
 import type { Principal } from '../../auth/principal';
 import type { ServerDatabase } from '../../database/database';
 import type { Logger } from '../../logging';
+import { iterateInSlices } from '../../scheduling/timeSlices';
 import type { WriteContext } from '../listeners';
 import { buildBulkInsert, matchAny } from '../recordQueries';
 import { runDistrictTransaction } from '../write/districtTransaction';
@@ -67,7 +68,7 @@ async function applyOperations(
 ): Promise<ResultsById> {
   const results: ResultsById = new Map();
   const operationsById = new Map<string, Operation>();
-  for (const raw of rawOperations) {
+  for await (const raw of iterateInSlices(rawOperations)) {
     if (results.has(raw.id) || operationsById.has(raw.id)) continue;
     try {
       operationsById.set(raw.id, parseOperation(raw));
@@ -76,7 +77,7 @@ async function applyOperations(
     }
   }
   const push = await createPushContext(unit, principal, [...operationsById.values()]);
-  for (const [id, operation] of operationsById) {
+  for await (const [id, operation] of iterateInSlices(operationsById)) {
     try {
       results.set(id, { id, ...(await unit.runAtomically(() => applyOperation(push, operation))) });
     } catch (error) {

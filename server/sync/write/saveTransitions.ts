@@ -6,9 +6,10 @@ import {
   listColumnNames,
   pickFields,
 } from '../../../src/domain/sync/recordValues';
-import type { ServerTables } from '../../database/database';
-import { buildBulkInsert, matchAny } from '../recordQueries';
+import { mapInSlices } from '../../scheduling/timeSlices';
+import { matchAny } from '../recordQueries';
 import type { HistoryRow, WriteAction } from '../tables';
+import { insertInBatches } from './insertInBatches';
 import {
   getStatePropertyId,
   getWriteAction,
@@ -26,12 +27,12 @@ export type HistoryEntry = Selectable<HistoryRow>;
 export async function saveTransitions(unit: UnitOfWork): Promise<Transition[]> {
   const transitions = unit.transitions.splice(0);
   // Stamped first, so that a record which returns to a user arrives after its eviction.
-  await insertRows(unit, 'eviction', buildEvictions(unit, transitions));
+  await insertInBatches(unit.db, 'eviction', buildEvictions(unit, transitions));
   for (const entity of new Set(transitions.map(({ after }) => after.entity))) {
     const entityTransitions = transitions.filter(({ after }) => after.entity === entity);
     await saveEntity(unit, entity, entityTransitions);
   }
-  await insertRows(unit, 'history', buildHistoryEntries(unit, transitions));
+  await insertInBatches(unit.db, 'history', buildHistoryEntries(unit, transitions));
   await updateRollups(unit, transitions);
   if (unit.transitions.length > 0) await saveTransitions(unit);
   return transitions;
@@ -101,7 +102,7 @@ async function upsertRecords(
   states: RecordState[],
 ): Promise<void> {
   if (states.length === 0) return;
-  const rows = states.map((state) =>
+  const rows = await mapInSlices(states, (state) =>
     Object.assign(toRecord(state), {
       districtId: state.districtId,
       audience: state.audience,
@@ -112,11 +113,11 @@ async function upsertRecords(
   const assignments = [...listColumnNames(entity), 'audience', 'stamp', 'jsonLength'].map(
     (name) => sql`${sql.ref(name)} = excluded.${sql.ref(name)}`,
   );
-  const { numAffectedRows } = await sql`
-    ${buildBulkInsert(entity, rows)}
+  const conflictClause = sql`
     on conflict (id) do update set ${sql.join(assignments)}
-    where ${sql.table(entity)}."districtId" = excluded."districtId"`.execute(unit.db);
-  if (Number(numAffectedRows) !== rows.length) {
+    where ${sql.table(entity)}."districtId" = excluded."districtId"`;
+  const writtenCount = await insertInBatches(unit.db, entity, rows, conflictClause);
+  if (writtenCount !== rows.length) {
     throw new Error(`Another district concurrently created a ${entity} with the same id`);
   }
 }
@@ -134,13 +135,5 @@ async function replaceWithTombstones(
     propertyId: getStatePropertyId(state),
     stamp: unit.reserveStamp(),
   }));
-  await insertRows(unit, 'tombstone', tombstones);
-}
-
-async function insertRows(
-  unit: UnitOfWork,
-  table: keyof ServerTables,
-  rows: object[],
-): Promise<void> {
-  if (rows.length > 0) await buildBulkInsert(table, rows).execute(unit.db);
+  await insertInBatches(unit.db, 'tombstone', tombstones);
 }

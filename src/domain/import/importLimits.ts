@@ -2,9 +2,12 @@ import { AppError } from '../errors/appError';
 
 export const IMPORT_LIMITS = {
   fileMegabytes: 10,
-  unpackedWorkbookMegabytes: 80,
+  unpackedWorkbookMegabytes: 200,
+  /** Empty rows do not count. */
   rowCount: 50_000,
-  columnCount: 200,
+  /** The last row of a workbook's sheet that may hold a value. */
+  lastSheetRow: 200_000,
+  columnCount: 500,
   rowsPerProperty: 500,
 } as const;
 

@@ -1,4 +1,4 @@
-import type { CustomerList } from './customerList';
+import type { CustomerList, ListedProperty } from './customerList';
 
 export const IMPORTED_ENTITIES = ['property', 'contact', 'installation'] as const;
 export type ImportedEntity = (typeof IMPORTED_ENTITIES)[number];
@@ -8,9 +8,18 @@ export type ImportOutcome = (typeof IMPORT_OUTCOMES)[number];
 
 export type ImportCounts = Record<ImportedEntity, Record<ImportOutcome, number>>;
 
-/** The response to `POST /imports/preview`. It has only the first properties and problems. */
-export interface ImportPreview extends CustomerList {
+/** How many items of each of its lists a preview holds. */
+export const PREVIEW_ITEM_COUNT = 200;
+
+/** A list's columns and its first problems. */
+export interface ListSummary extends Omit<CustomerList, 'properties'> {
   problemCount: number;
+}
+
+/** The response to `POST /imports/preview`. */
+export interface ImportPreview extends ListSummary {
+  /** The first few. */
+  properties: ListedProperty[];
   counts: ImportCounts;
 }
 

@@ -102,9 +102,13 @@ export const importTexts: typeof english = {
   },
   errors: {
     importEmptyList: 'Die Datei enthält keine Zeilen mit Daten.',
+    importFileTooComplex:
+      'Die Datei ist zu umfangreich. Speichern Sie die Liste als CSV oder teilen Sie sie auf.',
     importFileTooLarge: 'Die Datei ist größer als {{limit}} MB. Teilen Sie die Liste auf.',
     importHasProblems: 'Die Liste enthält Probleme. Wählen Sie die Datei erneut, um sie zu sehen.',
     importRunning: 'Ein anderer Import läuft noch. Versuchen Sie es danach erneut.',
+    importServerBusy:
+      'Der Server importiert gerade andere Listen. Versuchen Sie es in einer Minute erneut.',
     importSeveralSheets:
       'Mehrere Blätter enthalten eine Liste ({{sheetNames}}). Speichern Sie jedes als eigene Datei.',
     importTooManyColumns: 'Die Liste hat mehr als {{limit}} Spalten. Löschen Sie die unnötigen.',

@@ -96,9 +96,11 @@ export const importTexts = {
   },
   errors: {
     importEmptyList: 'The file has no rows with data.',
+    importFileTooComplex: 'The file is too complex to read. Save the list as CSV, or split it.',
     importFileTooLarge: 'The file is larger than {{limit}} MB. Split the list.',
     importHasProblems: 'The list has problems. Choose the file again to see them.',
     importRunning: 'Another import is still running. Try again when it has finished.',
+    importServerBusy: 'The server is importing other lists. Try again in a minute.',
     importSeveralSheets: 'Several sheets hold a list ({{sheetNames}}). Save each as its own file.',
     importTooManyColumns: 'The list has more than {{limit}} columns. Delete those you do not need.',
     importTooManyRows: 'The list has more than {{limit}} rows. Split it.',
