@@ -1,9 +1,6 @@
 import { listPropertyRecords, listRecords } from '../../database/queries/records';
-import {
-  getDefectState,
-  getDefectUnitId,
-  type DefectState,
-} from '../../domain/defects/defectState';
+import { getDefectUnitId } from '../../domain/defects/defectInstallation';
+import { getRemedyState, type RemedyState } from '../../domain/defects/remedyState';
 import { SEVERITY_TONES } from '../../domain/defects/severityTones';
 import { getCommonUnitId } from '../../domain/documents/addressee';
 import { digestRows } from '../../domain/documents/versions';
@@ -79,7 +76,7 @@ export const defectNoticeKind: ReportKind<
         text,
         foundOn,
         deadline,
-        getDefectState(defect, date),
+        getRemedyState(defect, date),
       ];
     });
     return { defects: digestRows(rows) };
@@ -92,7 +89,7 @@ function buildDefectNotice(
   defects: readonly NotifiedDefect[],
 ): Letter {
   const { t } = locale;
-  const states = defects.map(({ defect }) => getDefectState(defect, subject.date));
+  const states = defects.map(({ defect }) => getRemedyState(defect, subject.date));
   const isAllFixed = states.every((state) => state === 'fixed');
   const head = buildReportHead(locale, 'defectNotice', subject);
   return {
@@ -112,7 +109,7 @@ function buildDefectNotice(
   };
 }
 
-function buildDemand({ t }: Locale, states: readonly DefectState[]): string {
+function buildDemand({ t }: Locale, states: readonly RemedyState[]): string {
   const sentences = [
     t('defects.intro'),
     states.includes('open') && t('defects.demands.open'),
@@ -129,7 +126,7 @@ function describeRemedy(
   defect: EntityValues<'defect'>,
   date: string,
 ): Fact {
-  const state = getDefectState(defect, date);
+  const state = getRemedyState(defect, date);
   if (state === 'fixed') return [t('defects.closedOn'), formatDate(defect.closedOn ?? date)];
   const text = t(`defects.deadlines.${state}`, { date: formatDate(defect.deadline) });
   return [t('defects.deadline'), renderStatus(text, state === 'open' ? 'neutral' : 'bad')];

@@ -2,7 +2,7 @@ import { v5 as createNameBasedUuid } from 'uuid';
 import type { FactValue, ReportFacts } from '../entities/document';
 import type { EntityRecord } from '../entities/registry';
 
-type Version = Pick<EntityRecord<'document'>, 'id' | 'replacesDocumentId' | 'duplicateOfId'>;
+type Version = EntityRecord<'document'>;
 
 export type VersionState = 'current' | 'outdated' | 'replaced';
 
@@ -18,39 +18,42 @@ export function haveFactsChanged(shown: ReportFacts, current: ReportFacts): bool
 }
 
 /** The version that has taken the place of `version`, among its property's `documents`. */
-export function findSuccessor<Item extends Version>(
+export function findSuccessor(
   version: Version,
-  documents: readonly Item[],
-): Item | undefined {
+  documents: readonly Version[],
+): Version | undefined {
   return documents.find(
     ({ id, replacesDocumentId, duplicateOfId }) =>
       id === version.duplicateOfId || (replacesDocumentId === version.id && !duplicateOfId),
   );
 }
 
+/** The newest of a report's `versions` that has no successor. */
+export function findLatestVersion(versions: readonly Version[]): Version | undefined {
+  return versions
+    .filter((version) => !findSuccessor(version, versions))
+    .sort((first, second) => getCreatedAt(first).localeCompare(getCreatedAt(second)))
+    .at(-1);
+}
+
+export function getCreatedAt({ createdAt, updatedAt }: Version): string {
+  return createdAt ?? updatedAt;
+}
+
 /** `version` and those that followed it, oldest first. */
-export function listLaterVersions<Item extends Version>(
-  version: Item,
-  documents: readonly Item[],
-): Item[] {
+export function listLaterVersions(version: Version, documents: readonly Version[]): Version[] {
   return followLinks(version, (item) => findSuccessor(item, documents));
 }
 
 /** `version` and those that it replaces, newest first. */
-export function listEarlierVersions<Item extends Version>(
-  version: Item,
-  documents: readonly Item[],
-): Item[] {
+export function listEarlierVersions(version: Version, documents: readonly Version[]): Version[] {
   return followLinks(version, (item) => documents.find(({ id }) => id === item.replacesDocumentId));
 }
 
 /** Stops at a cycle, which only a faulty client can write. */
-function followLinks<Item extends Version>(
-  first: Item,
-  findNext: (item: Item) => Item | undefined,
-): Item[] {
-  const itemsById = new Map<string, Item>();
-  let item: Item | undefined = first;
+function followLinks(first: Version, findNext: (item: Version) => Version | undefined): Version[] {
+  const itemsById = new Map<string, Version>();
+  let item: Version | undefined = first;
   while (item && !itemsById.has(item.id)) {
     itemsById.set(item.id, item);
     item = findNext(item);

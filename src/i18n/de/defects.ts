@@ -7,6 +7,11 @@ export const defects: typeof english = {
   saveAndAddPhotos: 'Speichern und fotografieren',
   empty: 'Keine Mängel erfasst.',
   notice: 'Mängelmeldung',
+  withdrawal: {
+    title: 'Die korrigierten Werte zeigen diesen Mangel nicht mehr',
+    action: 'Mangel zurückziehen',
+    done: 'Mangel zurückgezogen und archiviert',
+  },
   wholeHouse: 'Gemeinschaftliche Anlagen',
   openCount_one: '{{count}} offener Mangel',
   openCount_other: '{{count}} offene Mängel',

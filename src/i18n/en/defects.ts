@@ -5,6 +5,11 @@ export const defects = {
   saveAndAddPhotos: 'Save and add photos',
   empty: 'No defects recorded.',
   notice: 'Defect notice',
+  withdrawal: {
+    title: 'The corrected values no longer show this defect',
+    action: 'Withdraw defect',
+    done: 'Defect withdrawn and archived',
+  },
   wholeHouse: 'Common parts of the house',
   openCount_one: '{{count}} open defect',
   openCount_other: '{{count}} open defects',

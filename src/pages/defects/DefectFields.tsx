@@ -20,6 +20,7 @@ import {
   type CatalogueCode,
 } from '../../domain/defects/catalogue';
 import { adjustDeadline, isDueAtOnce } from '../../domain/defects/deadline';
+import { proposeInstallationId } from '../../domain/defects/defectInstallation';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFirm } from '../../hooks/useFirm';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
@@ -49,14 +50,18 @@ export function DefectFields({ file }: { file: PropertyFile }): ReactElement {
     const entry = DEFECT_CATALOGUE[catalogueCode];
     const previousCode = CATALOGUE_CODES.find((code) => code === values.catalogueCode);
     const typedText = values.text.replace(previousCode ? getCatalogueText(previousCode) : '', '');
-    const [candidate, otherCandidate] = file.installations.filter(
-      ({ kind }) => kind === entry.area,
-    );
     changeValues({
       ...entry,
       catalogueCode,
       text: `${getCatalogueText(catalogueCode)} ${typedText.trim()}`.trim(),
-      installationId: candidate && !otherCandidate ? candidate.id : values.installationId,
+      installationId: proposeInstallationId(
+        {
+          previousArea: previousCode && DEFECT_CATALOGUE[previousCode].area,
+          area: entry.area,
+          installationId: values.installationId,
+        },
+        file.installations,
+      ),
     });
   }
 

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import type { Status } from '../../components';
-import { isDueAtOnce } from '../../domain/defects/deadline';
+import { getRemedyState, type RemedyState } from '../../domain/defects/remedyState';
 import type { EntityValues } from '../../domain/entities/registry';
 
 export function useDefectStatus(today: string): (defect: EntityValues<'defect'>) => Status {
   const { t } = useTranslation(['defects', 'common']);
-  return ({ closedOn, severity, deadline }) => {
-    if (closedOn !== null) return { label: t('states.fixed'), tone: 'good' };
-    if (isDueAtOnce(severity)) return { label: t('states.danger'), tone: 'bad' };
-    if (deadline < today) return { label: t('common:overdue'), tone: 'bad' };
-    return { label: t('states.open'), tone: 'warning' };
+  const statuses: Record<RemedyState, Status> = {
+    fixed: { label: t('states.fixed'), tone: 'good' },
+    danger: { label: t('states.danger'), tone: 'bad' },
+    overdue: { label: t('common:overdue'), tone: 'bad' },
+    open: { label: t('states.open'), tone: 'warning' },
   };
+  return (defect) => statuses[getRemedyState(defect, today)];
 }

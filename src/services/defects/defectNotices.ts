@@ -1,7 +1,7 @@
 import { listPropertyRecords } from '../../database/queries/records';
 import { listUnits } from '../../database/queries/units';
 import type { Database } from '../../database/schema';
-import { getDefectUnitId } from '../../domain/defects/defectState';
+import { getDefectUnitId } from '../../domain/defects/defectInstallation';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { isBlockOfFlats } from '../../domain/visits/visitHistory';
 

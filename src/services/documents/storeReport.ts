@@ -9,7 +9,8 @@ import { renderLetter, type Letter } from '../../documents/frame/page';
 import { DOCUMENT_KINDS, type ReportRequest } from '../../documents/kinds';
 import { toLocalDate } from '../../domain/dates/calendarDate';
 import {
-  findSuccessor,
+  findLatestVersion,
+  getCreatedAt,
   haveFactsChanged,
   listEarlierVersions,
 } from '../../domain/documents/versions';
@@ -90,7 +91,9 @@ async function storeVersion(
   const { writer, letterhead, user, today } = transaction;
   const contentHash = await hashLetter(transaction, renderReport(letterhead, report));
   const documents = await listDocuments(writer.db, report.content.subject.property.id);
-  const latest = findLatestVersion(documents, report.request);
+  const latest = findLatestVersion(
+    documents.filter(({ reportRequest }) => isEqual(reportRequest, report.request)),
+  );
   if (!latest) return createVersion(transaction, report, contentHash, []);
 
   const replaceLatest = (): Promise<StoredDocument> =>
@@ -105,21 +108,6 @@ async function storeVersion(
   const isBeingWritten = latest.userId === user.id && toLocalDate(getCreatedAt(latest)) === today;
   const isReplaceable = (isRenewal || isBeingWritten) && !latest.signatureId;
   return isReplaceable && latest.contentHash !== contentHash ? replaceLatest() : latest;
-}
-
-function findLatestVersion(
-  documents: StoredDocument[],
-  request: ReportRequest,
-): StoredDocument | undefined {
-  return documents
-    .filter((version) => isEqual(version.reportRequest, request))
-    .filter((version) => !findSuccessor(version, documents))
-    .sort((first, second) => getCreatedAt(first).localeCompare(getCreatedAt(second)))
-    .at(-1);
-}
-
-function getCreatedAt({ createdAt, updatedAt }: StoredDocument): string {
-  return createdAt ?? updatedAt;
 }
 
 /** `earlierVersions` are those that it replaces, newest first. */

@@ -1,10 +1,11 @@
-import { getRecord } from '../../database/queries/records';
+import { findRecord } from '../../database/queries/records';
 import { listDocuments } from '../../database/queries/reports';
 import type { Database } from '../../database/schema';
 import type { ReportKind } from '../../documents/documentKind';
 import { DOCUMENT_KINDS } from '../../documents/kinds';
 import { toLocalDate } from '../../domain/dates/calendarDate';
 import {
+  findLatestVersion,
   findSuccessor,
   haveFactsChanged,
   type VersionState,
@@ -12,10 +13,25 @@ import {
 import type { EntityRecord } from '../../domain/entities/registry';
 import { hasErrorCode } from '../../domain/errors/appError';
 
-export async function getVersionState(db: Database, documentId: string): Promise<VersionState> {
-  const version = await getRecord(db, 'document', documentId);
+/** Null if the document is not on this device. */
+export async function findVersionState(
+  db: Database,
+  documentId: string,
+): Promise<VersionState | null> {
+  const version = await findRecord(db, 'document', documentId);
+  if (!version) return null;
   if (findSuccessor(version, await listDocuments(db, version.propertyId))) return 'replaced';
   return (await isOutdated(db, version)) ? 'outdated' : 'current';
+}
+
+/** The latest version of the report about the measurement or visit `sourceId`. */
+export async function findSourceReport(
+  db: Database,
+  propertyId: string,
+  sourceId: string,
+): Promise<EntityRecord<'document'> | null> {
+  const documents = await listDocuments(db, propertyId);
+  return findLatestVersion(documents.filter((version) => version.sourceId === sourceId)) ?? null;
 }
 
 /** Whether the records that a report describes were corrected or deleted after it was made. */

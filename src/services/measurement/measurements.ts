@@ -12,7 +12,9 @@ import { proposeDefect } from '../../domain/measurement/proposeDefect';
 import { getRecordedValues } from '../../domain/measurement/recordedValues';
 import { resolveLimits } from '../../domain/measurement/resolveLimits';
 import type { Platform } from '../../ports/platform';
+import type { DocumentSession } from '../documents/documentTransaction';
 import type { Session } from '../session/session';
+import { correctMeasurement, renewCertificateVerdict } from './corrections';
 
 type MeasurementSession = Pick<Session, 'store' | 'user'> & { platform: Pick<Platform, 'clock'> };
 
@@ -25,7 +27,16 @@ export interface MeasurementRequest {
 }
 
 /** Saves a measurement of any verdict, with the limits that apply to its appliance now. */
-export function saveMeasurement(
+export async function saveMeasurement(
+  session: DocumentSession,
+  request: MeasurementRequest,
+): Promise<EntityRecord<'measurement'>> {
+  const measurement = await writeMeasurement(session, request);
+  if (request.measurementId) await renewCertificateVerdict(session, measurement);
+  return measurement;
+}
+
+function writeMeasurement(
   { store, user, platform }: MeasurementSession,
   { entry, type, appointmentId, measurementId }: MeasurementRequest,
 ): Promise<EntityRecord<'measurement'>> {
@@ -57,20 +68,7 @@ export function saveMeasurement(
       notes: entry.notes.trim() || null,
     };
 
-    if (original) {
-      const { values, coOverrange, checkResults, limits, meterNo, notes } = original;
-      const revision = {
-        replacedAt: now,
-        values,
-        coOverrange,
-        checkResults,
-        limits,
-        meterNo,
-        notes,
-      };
-      const revisions = [...original.revisions, revision];
-      return writer.updateRecord('measurement', original.id, { ...fields, revisions });
-    }
+    if (original) return correctMeasurement(writer, original, fields, now);
     return writer.createRecord('measurement', {
       ...fields,
       propertyId: installation.propertyId,

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Danger from 'iconsax-react-nativejs/dist/cjs/Danger';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ListCard, useBusyAction } from '../../../components';
+import { Button, ListCard, useAction, useBusyAction, useToast } from '../../../components';
 import { toLocalDate } from '../../../domain/dates/calendarDate';
 import type { EntityRecord } from '../../../domain/entities/registry';
 import { assessRecord } from '../../../domain/measurement/assess';
@@ -13,6 +13,7 @@ import { usePropertyRecords } from '../../../hooks/useRecord';
 import { useRecordLabels } from '../../../hooks/useRecordLabels';
 import { useSession } from '../../../hooks/useSession';
 import { recordProposedDefect } from '../../../services/measurement/measurements';
+import { deleteFromPropertyFile } from '../../../services/property/properties';
 
 /** The defect that was recorded for `measurement`, or else the one that it proposes. */
 export function DefectProposalCard({
@@ -20,7 +21,8 @@ export function DefectProposalCard({
 }: {
   measurement: EntityRecord<'measurement'>;
 }): ReactElement | null {
-  const { t } = useTranslation('measurement');
+  const { t } = useTranslation(['measurement', 'defects']);
+  const { showToast } = useToast();
   const { formatDate } = useFormat();
   const { getValueLabel } = useRecordLabels();
   const session = useSession();
@@ -28,6 +30,10 @@ export function DefectProposalCard({
   const { id, propertyId, type, takenAt } = measurement;
   const defects = usePropertyRecords('defect', propertyId);
   const [recordDefect, isRecording] = useBusyAction(() => recordProposedDefect(session, id));
+  const withdrawDefect = useAction(async (defectId: string) => {
+    await deleteFromPropertyFile(session, 'defect', defectId);
+    showToast(t('defects:withdrawal.done'));
+  });
   if (!defects) return null;
 
   const describeDefect = ({ area, severity, deadline }: DefectProposal): string =>
@@ -39,11 +45,20 @@ export function DefectProposalCard({
 
   const defect = defects.find(({ measurementId }) => measurementId === id);
   if (defect) {
+    const isUnfounded = measurement.verdict !== 'fail' && !defect.closedOn;
     return (
       <ListCard
         icon={Danger}
         tone="bad"
-        title={t('detail.defectRecorded')}
+        title={isUnfounded ? t('defects:withdrawal.title') : t('detail.defectRecorded')}
+        footer={
+          isUnfounded && (
+            <Button
+              label={t('defects:withdrawal.action')}
+              onPress={() => withdrawDefect(defect.id)}
+            />
+          )
+        }
         detail={describeDefect(defect)}
         onPress={() => navigation.navigate('DefectEditor', { propertyId, defectId: defect.id })}
       />
