@@ -15,6 +15,7 @@ import { INVOICE_DATES_SQL } from './0023-invoice-dates';
 import { AUDIENCES_SQL } from './0024-audiences';
 import { DOCUMENT_VERSIONS_SQL } from './0025-document-versions';
 import { WORK_ENTRIES_SQL } from './0026-work-entries';
+import { CERTIFICATES_SQL } from './0027-certificates';
 
 /** Append only. They run in the order of their names. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -34,6 +35,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0024-audiences': createMigration(AUDIENCES_SQL),
   '0025-document-versions': createMigration(DOCUMENT_VERSIONS_SQL),
   '0026-work-entries': createMigration(WORK_ENTRIES_SQL),
+  '0027-certificates': createMigration(CERTIFICATES_SQL),
 };
 
 function createMigration(statements: string): Migration {

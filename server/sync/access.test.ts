@@ -15,6 +15,7 @@ import { createTestDistrict, type TestAccount } from '../../test/support/testAcc
 import {
   buildTestHouse,
   buildTestPath,
+  TEST_ANALYZER,
   toRecordBatch,
   type TestHouse,
 } from '../../test/support/testRecords';
@@ -29,6 +30,7 @@ const ACCESS: Record<EntityName, { rights: string[]; edit: Record<string, unknow
   user: { rights: ['R', 'R', 'R', ''], edit: { role: 'master' } },
   // The foreign master's new price item lies in their own district.
   priceItem: { rights: ['RCUD', 'R', 'R', 'C'], edit: { text: 'x' } },
+  analyzer: { rights: ['RCUD', 'R', 'R', 'C'], edit: { label: 'x' } },
   property: { rights: ['RCUD', 'RCUD', '', ''], edit: { notes: 'x' } },
   unit: { rights: ['RCUD', 'RCUD', '', ''], edit: { notes: 'x' } },
   contact: { rights: ['RCUD', 'RCUD', '', ''], edit: { phone: '1' } },
@@ -74,6 +76,7 @@ async function insertRecord(entity: EntityName): Promise<{ id: string }> {
     ...house,
     district: { id: districtId, name: 'Nord' },
     priceItem: { id: randomUUID(), text: 'Kehren', unitPrice: '10' },
+    analyzer: { id: randomUUID(), ...TEST_ANALYZER },
     reviewFlag: {
       id: randomUUID(),
       propertyId: property.id,

@@ -2,7 +2,10 @@ import { createHash, randomUUID } from 'node:crypto';
 import type { EntityInput, EntityName, RecordBatch } from '../../src/domain/entities/registry';
 import { buildFileKey } from '../../src/domain/files/fileKey';
 
-export type HouseEntity = Exclude<EntityName, 'district' | 'user' | 'priceItem' | 'reviewFlag'>;
+export type HouseEntity = Exclude<
+  EntityName,
+  'district' | 'user' | 'priceItem' | 'analyzer' | 'reviewFlag'
+>;
 
 /** A property with one record of each entity that a sweep creates, in dependency order. */
 export type TestHouse = { [Name in HouseEntity]: EntityInput<Name> & { id: string } };
@@ -12,6 +15,14 @@ const TEST_FILE_HASH = createHash('sha256').update(TEST_FILE_BYTES).digest('hex'
 
 const date = '2026-03-02';
 const time = '2026-03-02T08:00:00.000Z';
+
+export const TEST_ANALYZER = {
+  label: 'testo 300',
+  makerCode: 'TT',
+  serialNo: '3661004711',
+  testBody: 'SN1',
+  checkedOn: '2026-11-16',
+};
 
 export function buildTestHouse(userId: string, createId: () => string = randomUUID): TestHouse {
   const [propertyId, installationId, detectorId] = [createId(), createId(), createId()];

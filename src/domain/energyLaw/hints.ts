@@ -3,6 +3,7 @@ import type { EnergyLawItem, EnergyLawStatus } from '../entities/energyLawCheck'
 import type { Fuel } from '../entities/installation';
 import type { HeatSource } from '../entities/property';
 import type { EntityValues } from '../entities/registry';
+import { isPowerUnit } from '../installations/applianceTypes';
 import { isFireplaceInUse } from '../installations/fireplaceInUse';
 import { isOilOrGas } from '../measurement/combustion';
 
@@ -94,7 +95,8 @@ function getControlsHint(building: Building): EnergyLawHint | null {
   if (applianceTypes.includes('boiler') || CENTRAL_HEAT_SOURCES.includes(mainHeatSource)) {
     return { code: 'controlsRequired', date: CONTROLS_RETROFIT_DATE };
   }
-  if (applianceTypes.length === 0 || applianceTypes.includes(null)) return null;
+  const mayHeatCentrally = applianceTypes.some((type) => type === null || isPowerUnit(type));
+  if (applianceTypes.length === 0 || mayHeatCentrally) return null;
   return { code: 'noCentralHeating', suggestedStatus: 'notApplicable' };
 }
 

@@ -17,6 +17,10 @@ export const district = describeEntity(
     name: field.requiredText(),
     firmName: optional(field.text()),
     ownerName: optional(field.text()),
+    /** The form of "bevollmächtigte(r) Bezirksschornsteinfeger(in)" that the letterhead carries. */
+    officialTitle: optional(field.choice(['masculine', 'feminine'])),
+    /** The Handwerkskammer with which the firm is registered. */
+    chamber: optional(field.text()),
     street: optional(field.text()),
     houseNo: optional(field.text()),
     postcode: optional(field.text()),
@@ -37,6 +41,9 @@ export const district = describeEntity(
     documentLanguage: withDefault(field.choice(DOCUMENT_LANGUAGES), 'de'),
     coLimit_ppm: withDefault(field.integer(1, 10_000), 1000),
     lossUncertainty_pct: withDefault(field.real(0, 5), 0),
+    /** For solid fuel, as percentages of the measured value. */
+    dustUncertainty_pct: withDefault(field.real(0, 50), 0),
+    coUncertainty_pct: withDefault(field.real(0, 50), 0),
     lossLimits: field.list(lossLimitSchema, FUELS.length),
   },
   { scope: 'district', serverOnlyActions: ['create', 'delete'] },

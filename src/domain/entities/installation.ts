@@ -1,7 +1,9 @@
 import { deriveDueDates } from '../dueWork/dueDates';
 import { dueWorkFields } from '../dueWork/dueWorkFields';
+import { getRetrofitDueDate, OPERATING_GROUNDS } from '../installations/oldAppliances';
+import { technicalDataSchema } from '../installations/technicalData';
 import { describeEntity } from './description';
-import { field, optional } from './fields';
+import { field, optional, withDefault } from './fields';
 
 export const INSTALLATION_KINDS = ['fireplace', 'chimney', 'connector', 'combustionAir'] as const;
 export type InstallationKind = (typeof INSTALLATION_KINDS)[number];
@@ -19,7 +21,21 @@ export const FUELS = [
 ] as const;
 export type Fuel = (typeof FUELS)[number];
 
-export const APPLIANCE_TYPES = ['boiler', 'waterHeater', 'singleRoom'] as const;
+/** `singleRoom` is a room heater of no more specific type. `masonryHeater` is a Grundofen. */
+export const APPLIANCE_TYPES = [
+  'boiler',
+  'waterHeater',
+  'singleRoom',
+  'openFireplace',
+  'masonryHeater',
+  'cooker',
+  'insert',
+  'chp',
+  'heatPump',
+  'engine',
+  'fuelCell',
+  'emergencyGenerator',
+] as const;
 export type ApplianceType = (typeof APPLIANCE_TYPES)[number];
 
 export const BURNER_TYPES = ['atomising', 'vaporising'] as const;
@@ -41,6 +57,7 @@ export const installation = describeEntity(
     serialNo: optional(field.text()),
     /** The date that the statutes' "built" limits and ages refer to. */
     commissionedOn: optional(field.date()),
+    ratingPlateOn: optional(field.date()),
     decommissionedOn: optional(field.date()),
     notes: optional(field.longText()),
 
@@ -50,6 +67,7 @@ export const installation = describeEntity(
     applianceType: optional(field.choice(APPLIANCE_TYPES)),
     burnerType: optional(field.choice(BURNER_TYPES)),
     condensing: field.flag(),
+    lowTemperature: field.flag(),
     roomSealed: field.flag(),
     pressureFlue: field.flag(),
     selfCalibrating: field.flag(),
@@ -57,6 +75,10 @@ export const installation = describeEntity(
     readyButUnused: field.flag(),
     usageIntensity: optional(field.choice(USAGE_INTENSITIES)),
     usageType: optional(field.choice(USAGE_TYPES)),
+    technicalData: withDefault(field.json(technicalDataSchema), {}),
+    operatingGround: optional(field.choice(OPERATING_GROUNDS)),
+    /** The deadline of an old solid-fuel appliance, while it has no ground to run on. */
+    retrofitDueOn: optional(field.date()),
 
     material: optional(field.text()),
     crossSection: optional(field.text()),
@@ -64,5 +86,12 @@ export const installation = describeEntity(
 
     ...dueWorkFields,
   },
-  { scope: 'property', masterFields: ['intervalOverrides'], deriveFields: deriveDueDates },
+  {
+    scope: 'property',
+    masterFields: ['intervalOverrides'],
+    deriveFields: (values) => ({
+      ...deriveDueDates(values),
+      retrofitDueOn: getRetrofitDueDate(values),
+    }),
+  },
 );

@@ -1,5 +1,6 @@
 import * as yup from 'yup';
 import { LIMITS } from '../limits';
+import { applianceSnapshotSchema } from '../measurement/applianceSnapshot';
 import { appliedLimitsSchema, type AppliedLimits } from '../measurement/appliedLimits';
 import { assessRecord, getRepeatDate, VERDICTS } from '../measurement/assess';
 import {
@@ -52,6 +53,8 @@ export const measurement = describeEntity(
     meterNo: optional(field.text()),
     /** The server resolves them from the installation if a record arrives without. */
     limits: optional(field.json(appliedLimitsSchema)),
+    /** Null in a record of version 1.0. */
+    appliance: optional(field.json(applianceSnapshotSchema)),
     verdict: withDefault(field.choice(VERDICTS), 'incomplete'),
     passed: field.flag(),
     repeatDueOn: optional(field.date()),
@@ -68,6 +71,7 @@ export const measurement = describeEntity(
         'coOverrange',
         'checkResults',
         'limits',
+        'appliance',
         'verdict',
         'passed',
         'repeatDueOn',

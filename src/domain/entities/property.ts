@@ -1,4 +1,5 @@
 import { buildAddressSortKey } from '../addresses/addressOrder';
+import { foreignDecreeSchema } from '../certificates/foreignDecree';
 import { buildSearchText } from '../text/searchText';
 import { describeEntity } from './description';
 import { field, optional, withDefault } from './fields';
@@ -36,6 +37,8 @@ export const property = describeEntity(
     dwellingCount: optional(field.integer(0, 10_000)),
     ownerOccupiedIn2002: field.flag(),
     ownershipTransferredOn: optional(field.date()),
+    /** Set for a house in another master's district, whose visits end with a Formblatt. */
+    foreignDecree: optional(field.json(foreignDecreeSchema)),
     searchText: withDefault(field.longText(), ''),
     sortKey: withDefault(field.longText(), ''),
   },

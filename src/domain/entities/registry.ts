@@ -1,3 +1,4 @@
+import { analyzer } from './analyzer';
 import { appointment } from './appointment';
 import { contact } from './contact';
 import { defect } from './defect';
@@ -28,6 +29,7 @@ const ENTITIES = {
   district,
   user,
   priceItem,
+  analyzer,
   property,
   unit,
   contact,

@@ -3,6 +3,7 @@ import type { EntityValues } from '../entities/registry';
 
 export const APPLIANCE_FEATURES = [
   'condensing',
+  'lowTemperature',
   'roomSealed',
   'pressureFlue',
   'selfCalibrating',
@@ -12,6 +13,7 @@ export const APPLIANCE_FEATURES = [
 type ApplianceFeature = (typeof APPLIANCE_FEATURES)[number];
 
 const FUELS_BY_FEATURE: Partial<Record<ApplianceFeature, (Fuel | null)[]>> = {
+  lowTemperature: ['naturalGas', 'lpg', 'oil'],
   selfCalibrating: ['naturalGas', 'lpg', 'oil'],
   lowSulphurOil: ['oil'],
 };

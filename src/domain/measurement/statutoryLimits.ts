@@ -1,4 +1,5 @@
 import type { ApplianceType, BURNER_TYPES, Fuel } from '../entities/installation';
+import { isPowerUnit, isRoomHeater } from '../installations/applianceTypes';
 import type { LimitedQuantity, Threshold } from './appliedLimits';
 import { isOilOrGas } from './combustion';
 
@@ -52,6 +53,9 @@ export function isSolidFuel(fuel: Fuel | null): boolean {
 }
 
 export function getStatutoryThresholds(appliance: KnownAppliance): Thresholds {
+  if (isPowerUnit(appliance.applianceType)) {
+    return isOilOrGas(appliance.fuel) ? { coUndiluted_ppm: UNDILUTED_CO_THRESHOLD } : {};
+  }
   if (!isOilOrGas(appliance.fuel)) return getSolidFuelThresholds(appliance);
   return {
     coUndiluted_ppm: UNDILUTED_CO_THRESHOLD,
@@ -64,7 +68,7 @@ function getLossThreshold(appliance: KnownAppliance): Threshold | undefined {
   const { nominalKw, condensing, applianceType } = appliance;
   // Condensing appliances are exempt under §§ 14 (3) and 15 (4).
   if (condensing || nominalKw < REGULATED_FROM_KW) return undefined;
-  if (applianceType === 'singleRoom' && nominalKw <= SINGLE_ROOM_EXEMPT_MAX_KW) return undefined;
+  if (isRoomHeater(applianceType) && nominalKw <= SINGLE_ROOM_EXEMPT_MAX_KW) return undefined;
   if (applianceType === 'waterHeater' && nominalKw <= 28) return undefined;
 
   const paragraph = '1. BImSchV § 10';
@@ -90,7 +94,7 @@ function getSootLimit({ burnerType, nominalKw, commissionedOn }: KnownAppliance)
 function getSolidFuelThresholds(appliance: KnownAppliance): Thresholds {
   const { fuel, nominalKw, applianceType, commissionedOn } = appliance;
   const stage1 = fuel && SOLID_FUEL_STAGE_1[fuel];
-  if (!stage1 || applianceType === 'singleRoom' || nominalKw < REGULATED_FROM_KW) return {};
+  if (!stage1 || isRoomHeater(applianceType) || nominalKw < REGULATED_FROM_KW) return {};
 
   const { dust, co } = commissionedOn <= stage1.stage1Until ? stage1 : SOLID_FUEL_STAGE_2;
   const paragraph = '1. BImSchV § 5';

@@ -7,6 +7,7 @@ export const records: typeof english = {
     district: 'Kehrbezirk',
     user: 'Mitarbeiter',
     priceItem: 'Preislistenposition',
+    analyzer: 'Messgerät',
     property: 'Liegenschaft',
     unit: 'Wohnung',
     contact: 'Kontakt',
@@ -30,6 +31,11 @@ export const records: typeof english = {
   },
   fields,
   entityFields: {
+    analyzer: {
+      serialNo: 'Typ- und Seriennummer',
+      checkedOn: 'Letzte Prüfung',
+      userId: 'Im Einsatz bei',
+    },
     district: { name: 'Name des Kehrbezirks' },
     measurement: { takenAt: 'Gemessen' },
   },

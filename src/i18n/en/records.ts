@@ -6,6 +6,7 @@ export const records = {
     district: 'District',
     user: 'Employee',
     priceItem: 'Price list item',
+    analyzer: 'Analyzer',
     property: 'Property',
     unit: 'Flat',
     contact: 'Contact',
@@ -29,7 +30,11 @@ export const records = {
   },
   fields,
   /** Overrides `fields` for one entity. */
-  entityFields: { district: { name: 'District name' }, measurement: { takenAt: 'Measured' } },
+  entityFields: {
+    analyzer: { serialNo: 'Type and serial number', checkedOn: 'Last check', userId: 'Carried by' },
+    district: { name: 'District name' },
+    measurement: { takenAt: 'Measured' },
+  },
   otherField: 'Other entry',
   values,
 };

@@ -8,10 +8,20 @@ const installationKind = {
 };
 
 export const values: typeof english = {
+  analyzerKind: { flueGas: 'Abgas', dust: 'Staub', moisture: 'Feuchte' },
   applianceType: {
     boiler: 'Heizkessel',
     waterHeater: 'Wasserheizer',
     singleRoom: 'Einzelraumfeuerung',
+    openFireplace: 'Offener Kamin',
+    masonryHeater: 'Grundofen',
+    cooker: 'Herd oder Backofen',
+    insert: 'Kamin- oder Ofeneinsatz',
+    chp: 'Blockheizkraftwerk',
+    heatPump: 'Wärmepumpe mit Verbrennung',
+    engine: 'Ortsfester Verbrennungsmotor',
+    fuelCell: 'Brennstoffzellen-Heizgerät',
+    emergencyGenerator: 'Notstromaggregat',
   },
   appointmentStatus: { planned: 'Geplant', done: 'Erledigt', cancelled: 'Abgesagt' },
   burnerType: { atomising: 'Zerstäubungsbrenner', vaporising: 'Verdampfungsbrenner' },
@@ -59,6 +69,13 @@ export const values: typeof english = {
     exempt: 'Befreit',
     notApplicable: 'Entfällt',
   },
+  feeding: { manual: 'Handbeschickt', automatic: 'Automatisch beschickt' },
+  flueProperties: {
+    negativePressure: 'Unterdruck (N)',
+    positivePressure: 'Überdruck (P)',
+    highPressure: 'Hohen Überdruck (H)',
+    welded: 'Dicht geschweißt',
+  },
   formStatus: { draft: 'Entwurf', signed: 'Unterschrieben', sent: 'Gesendet' },
   formTemplate: {
     sepaMandate: 'SEPA-Lastschriftmandat',
@@ -76,6 +93,20 @@ export const values: typeof english = {
     coal: 'Kohle',
     other: 'Sonstiger',
   },
+  fuelNumbers: {
+    '1': 'Nr. 1: Steinkohle',
+    '2': 'Nr. 2: Braunkohle',
+    '3': 'Nr. 3: Brenntorf',
+    '3a': 'Nr. 3a: Grill-Holzkohle',
+    '4': 'Nr. 4: Scheitholz, Hackschnitzel',
+    '5': 'Nr. 5: Sägemehl, Späne, Rinde',
+    '5a': 'Nr. 5a: Pellets, Holzbriketts',
+    '6': 'Nr. 6: gestrichenes oder beschichtetes Holz',
+    '7': 'Nr. 7: Sperrholz, Spanplatten',
+    '8': 'Nr. 8: Stroh, Getreide',
+    '13': 'Nr. 13: sonstige nachwachsende Rohstoffe',
+  },
+  gasBurnerType: { forcedDraught: 'Mit Gebläse', atmospheric: 'Ohne Gebläse' },
   heatSource: {
     gas: 'Gas',
     oil: 'Öl',
@@ -92,6 +123,7 @@ export const values: typeof english = {
     signed: 'Unterschrieben',
     sent: 'Gesendet',
   },
+  makerCertificate: { present: 'Liegt vor', absent: 'Liegt nicht vor' },
   measurementSource: { manual: 'Handeingabe', device: 'Messgerät', qr: 'QR-Code' },
   measurementType: {
     routine: 'Wiederkehrend',
@@ -103,6 +135,21 @@ export const values: typeof english = {
     refused: 'Zutritt verweigert',
     unsafe: 'Kein sicheres Arbeiten möglich',
     other: 'Anderer Grund',
+  },
+  officialTitle: {
+    masculine: 'Bevollmächtigter Bezirks\u00adschornstein\u00adfeger',
+    feminine: 'Bevollmächtigte Bezirks\u00adschornstein\u00adfegerin',
+  },
+  operatingGround: {
+    makerTest: 'Prüfbescheinigung des Herstellers',
+    sweepMeasurement: 'Messung durch Schornsteinfeger bestanden',
+    dustFilter: 'Staubabscheider vorhanden',
+    privateCooker: 'Privater Herd oder Backofen unter 15\u00a0kW',
+    openFireplace: 'Offener Kamin',
+    masonryHeater: 'Grundofen',
+    onlyHeating: 'Einzige Heizung der Wohnung',
+    historic: 'Vor 1950 hergestellt oder errichtet',
+    stage1Limits: 'Stufe 1 durch Messung nachgewiesen',
   },
   reportType: {
     detectorReport: 'Melder-Prüfbericht',
@@ -117,6 +164,7 @@ export const values: typeof english = {
     reassigned: 'Die Liegenschaft wurde neu zugewiesen',
     deleted: 'Die Liegenschaft wurde gelöscht',
   },
+  systemType: { centralHeating: 'Zentralheizung', heatingWithHotWater: 'Heizung mit Warmwasser' },
   task: {
     sweep: 'Kehrung',
     inspection: 'Überprüfung',

@@ -6,10 +6,20 @@ const installationKind = {
 };
 
 export const values = {
+  analyzerKind: { flueGas: 'Flue gas', dust: 'Dust', moisture: 'Moisture' },
   applianceType: {
     boiler: 'Boiler',
     waterHeater: 'Water heater',
     singleRoom: 'Single-room heater',
+    openFireplace: 'Open fireplace',
+    masonryHeater: 'Masonry heater',
+    cooker: 'Cooker or oven',
+    insert: 'Fireplace or stove insert',
+    chp: 'CHP unit',
+    heatPump: 'Fuel-driven heat pump',
+    engine: 'Stationary engine',
+    fuelCell: 'Fuel-cell heater',
+    emergencyGenerator: 'Emergency generator',
   },
   appointmentStatus: { planned: 'Planned', done: 'Done', cancelled: 'Cancelled' },
   burnerType: { atomising: 'Atomising burner', vaporising: 'Vaporising burner' },
@@ -52,6 +62,13 @@ export const values = {
     exempt: 'Exempt',
     notApplicable: 'Not applicable',
   },
+  feeding: { manual: 'Hand-fed', automatic: 'Automatically fed' },
+  flueProperties: {
+    negativePressure: 'Negative pressure (N)',
+    positivePressure: 'Positive pressure (P)',
+    highPressure: 'High pressure (H)',
+    welded: 'Welded tight',
+  },
   formStatus: { draft: 'Draft', signed: 'Signed', sent: 'Sent' },
   formTemplate: {
     sepaMandate: 'Direct-debit mandate',
@@ -69,6 +86,20 @@ export const values = {
     coal: 'Coal',
     other: 'Other',
   },
+  fuelNumbers: {
+    '1': 'No. 1: hard coal',
+    '2': 'No. 2: lignite',
+    '3': 'No. 3: peat',
+    '3a': 'No. 3a: charcoal',
+    '4': 'No. 4: logs, wood chips',
+    '5': 'No. 5: sawdust, shavings, bark',
+    '5a': 'No. 5a: pellets, wood briquettes',
+    '6': 'No. 6: painted or coated wood',
+    '7': 'No. 7: plywood, chipboard',
+    '8': 'No. 8: straw, grain',
+    '13': 'No. 13: other renewable fuels',
+  },
+  gasBurnerType: { forcedDraught: 'With fan', atmospheric: 'Without fan' },
   heatSource: {
     gas: 'Gas',
     oil: 'Oil',
@@ -80,6 +111,7 @@ export const values = {
   },
   installationKind,
   invoiceStatus: { draft: 'Draft', issued: 'Issued', signed: 'Signed', sent: 'Sent' },
+  makerCertificate: { present: 'Present', absent: 'Not present' },
   measurementSource: { manual: 'Manual', device: 'Analyzer', qr: 'QR code' },
   measurementType: {
     routine: 'Routine',
@@ -91,6 +123,21 @@ export const values = {
     refused: 'Access refused',
     unsafe: 'Unsafe to work',
     other: 'Other reason',
+  },
+  officialTitle: {
+    masculine: 'Bevollmächtigter Bezirks\u00adschornstein\u00adfeger',
+    feminine: 'Bevollmächtigte Bezirks\u00adschornstein\u00adfegerin',
+  },
+  operatingGround: {
+    makerTest: 'Maker’s test certificate',
+    sweepMeasurement: 'Passed a sweep’s measurement',
+    dustFilter: 'Dust filter fitted',
+    privateCooker: 'Private cooker or oven below 15\u00a0kW',
+    openFireplace: 'Open fireplace',
+    masonryHeater: 'Masonry heater',
+    onlyHeating: 'The dwelling’s only heating',
+    historic: 'Made or built before 1950',
+    stage1Limits: 'Measured within the limits of stage 1',
   },
   reportType: {
     detectorReport: 'Detector inspection report',
@@ -105,6 +152,7 @@ export const values = {
     reassigned: 'The property was reassigned',
     deleted: 'The property was deleted',
   },
+  systemType: { centralHeating: 'Central heating', heatingWithHotWater: 'Heating and hot water' },
   task: {
     sweep: 'Sweep',
     inspection: 'Inspection',
