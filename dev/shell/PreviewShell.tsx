@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
 import { AnalyzerControls } from '../standIns/analyzer/AnalyzerControls';
 import { BackgroundTaskControl } from '../standIns/backgroundTask';
-import { airplaneMode } from '../standIns/network';
+import { airplaneMode, wifi } from '../standIns/network';
 import { NotificationBanners, NotificationControl } from '../standIns/notifications';
 import './shell.css';
 import { StateCheckbox } from './StateCheckbox';
@@ -23,6 +23,7 @@ function PreviewShell(): ReactElement {
       </div>
       {isPanelOpen && (
         <section className="panel" aria-label="Simulator">
+          <StateCheckbox label="Wi-Fi" state={wifi} />
           {CONTROLS.map((Control, index) => (
             <Control key={index} />
           ))}

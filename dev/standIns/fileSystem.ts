@@ -24,6 +24,17 @@ export const fileSystem: FileSystem = {
     if (!bytes) throw new Error(`No file exists at path ${path}`);
     return bytes;
   },
+  async appendToFile(path, bytes) {
+    const blob = new Blob([createBlob(await fileSystem.readFile(path)), createBlob(bytes)]);
+    await fileSystem.writeFile(path, new Uint8Array(await blob.arrayBuffer()));
+  },
+  async moveFile(path, destinationPath) {
+    await fileSystem.writeFile(destinationPath, await fileSystem.readFile(path));
+    await fileSystem.deleteFile(path);
+  },
+  readRange: async (path, offset, maxBytes) =>
+    (await fileSystem.readFile(path)).subarray(offset, offset + maxBytes),
+  getFileSize: async (path) => (await get<Uint8Array>(path))?.length ?? null,
   hasFile: async (path) => (await keys()).includes(path),
   async deleteFile(path) {
     await del(path);
@@ -51,7 +62,9 @@ export const fileSystem: FileSystem = {
     cacheFileNamesByUri.set(uri, fileName);
     return uri;
   },
-  async clearCache() {
+  async clearCache(modifiedBefore) {
+    // A blob URL ends with its page, so none grows old.
+    if (modifiedBefore) return;
     for (const uri of cacheFileNamesByUri.keys()) URL.revokeObjectURL(uri);
     cacheFileNamesByUri.clear();
   },

@@ -6,13 +6,16 @@ import { createStoredState } from '../shell/previewState';
 
 /** Blocks the API alone, so that the page still reloads and prints, as a phone does offline. */
 export const airplaneMode = createStoredState('airplaneMode', false);
+export const wifi = createStoredState('wifi', false);
 
 export const network: Network = {
   isOnline: async () => !airplaneMode.getValue() && browserNetwork.isOnline(),
+  isOnWifi: async () => wifi.getValue(),
   subscribe(listener) {
     const reportState = (): void => void network.isOnline().then(listener);
     const subscriptions = [
       airplaneMode.subscribe(reportState),
+      wifi.subscribe(reportState),
       browserNetwork.subscribe(reportState),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());

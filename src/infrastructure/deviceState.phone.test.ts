@@ -1,5 +1,5 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
-import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
 import { defineTask } from 'expo-task-manager';
 import { AppState } from 'react-native';
 import { appLifecycle } from './appLifecycle';
@@ -32,6 +32,15 @@ describe('network', () => {
       .mocked(getNetworkStateAsync)
       .mockResolvedValue({ isConnected: true, isInternetReachable: false });
     expect(await network.isOnline()).toBe(true);
+  });
+
+  test('a change from Wi-Fi to mobile data is reported', () => {
+    const listener = jest.fn();
+    network.subscribe(listener);
+    const [emitState] = jest.mocked(addNetworkStateListener).mock.lastCall!;
+    emitState({ isConnected: true, type: NetworkStateType.WIFI });
+    emitState({ isConnected: true, type: NetworkStateType.CELLULAR });
+    expect(listener.mock.calls.flat()).toEqual([true, true]);
   });
 
   test('a repeated state is reported once', () => {

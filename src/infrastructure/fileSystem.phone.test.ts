@@ -61,3 +61,28 @@ test("clearCache deletes the camera's copies", async () => {
   await fileSystem.clearCache();
   expect(photo.exists).toBe(false);
 });
+
+test('clearCache keeps the files that were modified at or after the cutoff', async () => {
+  const photo = new File(Paths.cache, 'Camera', 'recent.jpg');
+  photo.create({ intermediates: true });
+  await fileSystem.clearCache(new Date(photo.lastModified!));
+  expect(photo.exists).toBe(true);
+});
+
+test('appendToFile keeps the earlier bytes', async () => {
+  await fileSystem.writeFile('appended.pdf', BYTES);
+  await fileSystem.appendToFile('appended.pdf', Uint8Array.of(4));
+  expect(await fileSystem.readFile('appended.pdf')).toEqual(Uint8Array.of(1, 2, 3, 4));
+});
+
+test('moveFile leaves no file at the old path', async () => {
+  await fileSystem.writeFile('partial/moved.pdf', BYTES);
+  await fileSystem.moveFile('partial/moved.pdf', 'moved.pdf');
+  expect(await fileSystem.getFileSize('partial/moved.pdf')).toBeNull();
+  expect(await fileSystem.getFileSize('moved.pdf')).toBe(BYTES.length);
+});
+
+test('readRange stops at the end of the file', async () => {
+  await fileSystem.writeFile('ranged.pdf', BYTES);
+  expect(await fileSystem.readRange('ranged.pdf', 1, 100)).toEqual(Uint8Array.of(2, 3));
+});

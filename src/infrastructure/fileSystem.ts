@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { FileSystem } from '../ports/storage';
 
 // Path separators, and characters that mail clients or Android's URI parser reject.
@@ -22,6 +22,10 @@ function createParentDirectory(file: File): void {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
 }
 
+function listEntries(directory: Directory): (Directory | File)[] {
+  return directory.exists ? directory.list() : [];
+}
+
 export const fileSystem: FileSystem = {
   async writeFile(path, bytes) {
     const destination = getDocumentFile(path);
@@ -30,15 +34,30 @@ export const fileSystem: FileSystem = {
     temporaryFile.write(bytes);
     await temporaryFile.move(destination, { overwrite: true });
   },
+  appendToFile: async (path, bytes) => getDocumentFile(path).write(bytes, { append: true }),
+  moveFile: (path, destinationPath) =>
+    getDocumentFile(path).move(getDocumentFile(destinationPath), { overwrite: true }),
   readFile: async (path) => getDocumentFile(path).bytes(),
+  async readRange(path, offset, maxBytes) {
+    const handle = getDocumentFile(path).open(FileMode.ReadOnly);
+    try {
+      handle.offset = offset;
+      return handle.readBytes(maxBytes);
+    } finally {
+      handle.close();
+    }
+  },
+  async getFileSize(path) {
+    const file = getDocumentFile(path);
+    return file.exists ? file.size : null;
+  },
   hasFile: async (path) => getDocumentFile(path).exists,
   async deleteFile(path) {
     const file = getDocumentFile(path);
     if (file.exists) file.delete();
   },
   async listFiles(directoryPath) {
-    const directory = new Directory(Paths.document, directoryPath);
-    const entries = directory.exists ? directory.list() : [];
+    const entries = listEntries(new Directory(Paths.document, directoryPath));
     return entries.filter((entry) => entry instanceof File).map((file) => file.name);
   },
   resolveUri: async (path) => getDocumentFile(path).uri,
@@ -51,10 +70,12 @@ export const fileSystem: FileSystem = {
     file.write(bytes);
     return file.uri;
   },
-  async clearCache() {
+  async clearCache(modifiedBefore) {
+    const cutoffMs = modifiedBefore?.getTime() ?? Infinity;
     for (const name of [EXPORT_DIRECTORY_NAME, ...MODULE_DIRECTORY_NAMES]) {
-      const directory = new Directory(Paths.cache, name);
-      if (directory.exists) directory.delete();
+      for (const entry of listEntries(new Directory(Paths.cache, name))) {
+        if ((entry.info().modificationTime ?? 0) < cutoffMs) entry.delete();
+      }
     }
   },
 };

@@ -1,4 +1,3 @@
-import { getAdapter } from 'axios';
 import type { AnalyzerPorts } from '../ports/analyzer';
 import type { Platform } from '../ports/platform';
 import { appLifecycle } from './appLifecycle';
@@ -14,6 +13,7 @@ import { deviceInfo } from './deviceInfo';
 import { documentPicker } from './documentPicker';
 import { fileSystem } from './fileSystem';
 import { haptics } from './haptics';
+import { httpAdapter } from './httpAdapter';
 import { imageProcessor } from './imageProcessor';
 import { links } from './links';
 import { mailComposer } from './mailComposer';
@@ -47,7 +47,7 @@ export function createPhonePlatform(defaultServerUrl: string): Platform {
     http: {
       allowedProtocols: ['https:'],
       defaultServerUrl,
-      adapter: (config) => getAdapter('xhr')(config),
+      adapter: httpAdapter,
     },
     imageProcessor,
     links,

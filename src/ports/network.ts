@@ -3,6 +3,8 @@ import type { Unsubscribe } from './subscription';
 
 export interface Network {
   isOnline(): Promise<boolean>;
+  isOnWifi(): Promise<boolean>;
+  /** Also reports a change between Wi-Fi and mobile data, which ends all connections. */
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
 }
 

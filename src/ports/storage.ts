@@ -2,7 +2,15 @@
 export interface FileSystem {
   /** Creates missing directories, writes a temporary file and renames it to `path`. */
   writeFile(path: string, bytes: Uint8Array): Promise<void>;
+  /** The file must exist. */
+  appendToFile(path: string, bytes: Uint8Array): Promise<void>;
+  /** Replaces a file at `destinationPath`, whose directory must exist. */
+  moveFile(path: string, destinationPath: string): Promise<void>;
   readFile(path: string): Promise<Uint8Array>;
+  /** Returns fewer than `maxBytes` at the end of the file. */
+  readRange(path: string, offset: number, maxBytes: number): Promise<Uint8Array>;
+  /** Null if the file is missing. */
+  getFileSize(path: string): Promise<number | null>;
   hasFile(path: string): Promise<boolean>;
   /** Does nothing if the file is missing. */
   deleteFile(path: string): Promise<void>;
@@ -15,7 +23,7 @@ export interface FileSystem {
   /** Writes a file to the cache under the name that a recipient sees, and returns its URI. */
   writeCacheFile(fileName: string, bytes: Uint8Array): Promise<string>;
   /** Deletes those files, and the copies that the camera, the pickers and the printer leave. */
-  clearCache(): Promise<void>;
+  clearCache(modifiedBefore?: Date): Promise<void>;
 }
 
 /** Small values in the device's keychain or keystore. Keys match `[A-Za-z0-9._-]+`. */

@@ -110,7 +110,7 @@ test("an employee opens the master's defect statistics offline", async ({ distri
 
   const employeePage = await signIn('employee');
   await expect
-    .poll(() => queryDevice(employeePage, 'select 1 where ? in localFile', [pdfUri]))
+    .poll(() => queryDevice(employeePage, 'select 1 from localFile where fileKey = ?', [pdfUri]))
     .toHaveLength(1);
   await goOffline(employeePage);
   await employeePage.getByRole('tab', { name: 'Documents' }).click();

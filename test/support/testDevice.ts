@@ -14,6 +14,7 @@ export interface TestDevice
   extends Session, Pick<RecordWriter, 'createRecord' | 'updateRecord' | 'deleteRecord'> {
   findRecord<Name extends EntityName>(entity: Name, id: string): Promise<EntityRecord<Name> | null>;
   setOnline(isOnline: boolean): void;
+  setOnWifi(isOnWifi: boolean): void;
   close(): Promise<void>;
 }
 
@@ -42,6 +43,7 @@ export async function createTestDevice(
     updateRecord: (...args) => store.write((writer) => writer.updateRecord(...args)),
     deleteRecord: (...args) => store.write((writer) => writer.deleteRecord(...args)),
     setOnline: network.setOnline,
+    setOnWifi: network.setOnWifi,
     async close() {
       await stopServices();
       await store.close();
@@ -49,11 +51,16 @@ export async function createTestDevice(
   };
 }
 
-function createSwitchableNetwork(): Network & Pick<TestDevice, 'setOnline'> {
+function createSwitchableNetwork(): Network & Pick<TestDevice, 'setOnline' | 'setOnWifi'> {
   const listeners = new Set<(isOnline: boolean) => void>();
   let isOnline = true;
+  let isOnWifi = false;
   return {
     isOnline: async () => isOnline,
+    isOnWifi: async () => isOnWifi,
+    setOnWifi(value) {
+      isOnWifi = value;
+    },
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

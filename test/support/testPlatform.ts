@@ -52,7 +52,11 @@ export function createTestPlatform(overrides: Partial<Platform> = {}): Platform 
     imageProcessor: {} as Platform['imageProcessor'],
     links: { openUrl: doNothing, openAppSettings: doNothing, subscribe: ignoreSubscription },
     mailComposer: { isAvailable: async () => false, composeMail: async () => 'cancelled' },
-    network: { isOnline: async () => true, subscribe: ignoreSubscription },
+    network: {
+      isOnline: async () => true,
+      isOnWifi: async () => false,
+      subscribe: ignoreSubscription,
+    },
     notifications: {
       getPermission: async () => 'granted',
       requestPermission: async () => 'granted',

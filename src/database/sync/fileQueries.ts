@@ -1,20 +1,34 @@
 import { sql, type Updateable } from 'kysely';
 import { ENTITY_NAMES } from '../../domain/entities/registry';
-import type { FileReference } from '../../domain/sync/protocol';
 import { listFileFields } from '../../domain/sync/recordValues';
-import { PROPERTY_CHILD_ENTITIES } from '../../domain/sync/references';
 import type { Database } from '../schema';
 import { buildValueList, splitIntoStatements } from './recordRows';
+import { MAX_ATTEMPTS } from './statusQueries';
 import type { QueuedUpload, SyncTables } from './syncTables';
 
 const FILE_COLUMNS = ENTITY_NAMES.flatMap((entity) =>
   listFileFields(entity).map((name) => ({ entity, column: sql.ref<string>(name) })),
 );
 
-export async function addLocalFiles(db: Database, fileKeys: string[]): Promise<void> {
-  for (const rows of splitIntoStatements(fileKeys.map((fileKey) => ({ fileKey })))) {
-    await db.replaceInto('localFile').values(rows).execute();
+export async function addLocalFiles(db: Database, files: SyncTables['localFile'][]): Promise<void> {
+  for (const rows of splitIntoStatements(files)) {
+    await db.insertInto('localFile').orIgnore().values(rows).execute();
   }
+}
+
+export async function updateLocalFiles(
+  db: Database,
+  fileKeys: string[],
+  changes: Updateable<SyncTables['localFile']>,
+): Promise<void> {
+  if (fileKeys.length === 0) return;
+  const query = db.updateTable('localFile').set(changes);
+  await query.where('fileKey', 'in', buildValueList(fileKeys)).execute();
+}
+
+export async function listUnmeasuredFiles(db: Database): Promise<string[]> {
+  const query = db.selectFrom('localFile').select('fileKey').where('byteCount', 'is', null);
+  return (await query.execute()).map(({ fileKey }) => fileKey);
 }
 
 export async function removeLocalFiles(db: Database, fileKeys: string[]): Promise<void> {
@@ -40,40 +54,26 @@ export async function listUnusedFiles(db: Database): Promise<string[]> {
   return rows.map(({ fileKey }) => fileKey);
 }
 
-/** The missing files of the district and of properties with an appointment in the period. */
-export async function listFilesToDownload(
+/**
+ * The most urgent upload whose record the server has. An e-mail may wait for a PDF, and colleagues
+ * see a photo before its original has arrived. A file that keeps failing blocks none of its kind.
+ */
+export function findNextUpload(
   db: Database,
-  start: string,
-  end: string,
-): Promise<FileReference[]> {
-  const fileQueries = FILE_COLUMNS.map(({ entity, column }) => {
-    const isNeededSoon = PROPERTY_CHILD_ENTITIES.includes(entity)
-      ? sql`propertyId is null or propertyId in visitedProperty`
-      : sql`true`;
-    return sql`
-      select ${entity} as entity, id as recordId, ${column} as fileKey
-      from ${sql.table(entity)} where ${isNeededSoon}`;
-  });
-  const { rows } = await sql<FileReference>`
-    with visitedProperty as (
-      select propertyId from appointment
-      where start >= ${start} and start < ${end} and status = 'planned'
-    )
-    select * from (${sql.join(fileQueries, sql` union all `)})
-    where fileKey is not null and fileKey not in localFile`.execute(db);
-  return rows;
-}
-
-/** The uploads whose records the server has. Those that failed come last, and so block no other. */
-export function listReadyUploads(db: Database): Promise<QueuedUpload[]> {
+  skippedIds: number[],
+): Promise<QueuedUpload | undefined> {
   return db
     .selectFrom('fileUpload')
     .selectAll()
     .where('state', '=', 'waiting')
     .where('operationSequence', 'not in', db.selectFrom('syncOp').select('sequence'))
-    .orderBy('attempts')
+    .where('id', 'not in', buildValueList(skippedIds))
+    .orderBy(sql`fileKey like '%.pdf'`, 'desc')
+    .orderBy(sql`fileKey in (select originalUri from photo where photo.id = recordId)`)
+    .orderBy(sql`attempts >= ${MAX_ATTEMPTS}`)
     .orderBy('id')
-    .execute();
+    .limit(1)
+    .executeTakeFirst();
 }
 
 export async function listUnsentFileKeys(db: Database): Promise<string[]> {

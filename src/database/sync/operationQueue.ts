@@ -10,6 +10,9 @@ import { buildValueList, splitIntoStatements } from './recordRows';
 import type { WriteContext } from './recordWriter';
 import type { QueuedOperation } from './syncTables';
 
+// What an operation's ids, names and time add to its payload in a request.
+const ENVELOPE_BYTES = 200;
+
 export interface NewOperation
   extends
     Omit<SyncOperation, 'id' | 'createdAt'>,
@@ -124,11 +127,11 @@ async function findAddresses(
 }
 
 /** The next operations to push: at least one, and otherwise within both limits. */
-export async function listNextOperations(
+export async function findNextBatch(
   db: Database,
   maxCount: number,
   maxBytes: number,
-): Promise<QueuedOperation[]> {
+): Promise<{ operations: QueuedOperation[]; byteCount: number }> {
   // Waiting edits build on the versions that a restored server must first get back.
   const queue = db
     .selectFrom('syncOp')
@@ -136,18 +139,28 @@ export async function listNextOperations(
     .orderBy(sql`op = 'recover'`, 'desc')
     .orderBy('sequence');
   const candidates = await queue
-    .select(['sequence', sql<number>`octet_length(payload)`.as('byteCount')])
+    .select(['sequence', sql<number>`octet_length(payload) + ${ENVELOPE_BYTES}`.as('byteCount')])
     .limit(maxCount)
     .execute();
   const sequences: number[] = [];
   let totalBytes = 0;
   for (const { sequence, byteCount } of candidates) {
+    if (totalBytes + byteCount > maxBytes && sequences.length > 0) break;
     totalBytes += byteCount;
-    if (totalBytes > maxBytes && sequences.length > 0) break;
     sequences.push(sequence);
   }
-  if (sequences.length === 0) return [];
-  return queue.selectAll().where('sequence', 'in', buildValueList(sequences)).execute();
+  if (sequences.length === 0) return { operations: [], byteCount: 0 };
+  const batch = queue.selectAll().where('sequence', 'in', buildValueList(sequences));
+  return { operations: await batch.execute(), byteCount: totalBytes };
+}
+
+/** Refused operations count, because the user can send them again. */
+export async function getOldestSequence(db: Database): Promise<number> {
+  const { sequence } = await db
+    .selectFrom('syncOp')
+    .select(sql<number>`coalesce(min(sequence), 0)`.as('sequence'))
+    .executeTakeFirstOrThrow();
+  return sequence;
 }
 
 export async function hasUntriedOperations(db: Database): Promise<boolean> {

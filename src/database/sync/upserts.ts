@@ -1,3 +1,4 @@
+import { toLocalDate } from '../../domain/dates/calendarDate';
 import { getEntity, type EntityName } from '../../domain/entities/registry';
 import type { UntypedValues } from '../../domain/entities/validation';
 import { checkRecordLimits } from '../../domain/sync/recordLimits';
@@ -32,7 +33,14 @@ export async function saveUpserts(
   const records = upserts.map(({ record }) => record);
   const fileKeys = operations.flatMap((operation) => operation.fileKeys);
   await saveRows(context.db, entity, records);
-  await addLocalFiles(context.db, fileKeys);
+  await addLocalFiles(
+    context.db,
+    fileKeys.map((fileKey) => ({
+      fileKey,
+      byteCount: null,
+      usedOn: toLocalDate(context.clock.getNow()),
+    })),
+  );
   await enqueueOperations(context, operations);
   await refreshParentRollups(context.db, entity, records);
 }

@@ -1,3 +1,4 @@
+import type { FileChunk } from '../../api/fileApi';
 import type { FileExtension } from '../../domain/files/fileKey';
 import type { FileReference } from '../../domain/sync/protocol';
 
@@ -16,12 +17,27 @@ export interface FileStore {
   resolveUri(reference: FileReference): Promise<string>;
 }
 
+export interface ChunkResult {
+  byteCount: number;
+  isComplete: boolean;
+}
+
 /** What the sync engine needs beyond that. */
 export interface SyncedFileStore extends FileStore {
   /** Null if the file is not on the device. */
-  readLocalFile(fileKey: string): Promise<Uint8Array | null>;
-  /** Does nothing if the file is on the device. Throws the API client's errors. */
-  downloadFile(reference: FileReference, signal?: AbortSignal): Promise<void>;
+  readChunk(fileKey: string, offset: number, maxBytes: number): Promise<FileChunk | null>;
+  /** Continues the download, unless the file is on the device. Throws the API client's errors. */
+  downloadChunk(
+    reference: FileReference,
+    maxBytes: number,
+    signal?: AbortSignal,
+  ): Promise<ChunkResult>;
+  /** Writes the sizes of new files, and today's date for those opened since the last call. */
+  saveUsage(): Promise<void>;
+  /** Deletes files that the server holds, unless they were opened since `saveUsage`. */
+  evictFiles(fileKeys: string[]): Promise<void>;
+  /** Deletes old cache files, and the partial downloads that none of `neededKeys` will continue. */
+  deleteTemporaryFiles(neededKeys: string[]): Promise<void>;
   /** Deletes the files whose records have left the device or no longer refer to them. */
   deleteUnusedFiles(): Promise<void>;
   /** Deletes every file that does not wait for its upload. */

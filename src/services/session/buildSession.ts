@@ -35,7 +35,7 @@ export async function buildSession(parts: SessionParts): Promise<SessionHandle> 
   });
   const directoryPath = `files/${await buildStorageName(platform, identity)}`;
   const files = createFileStore({ platform, store, api, directoryPath });
-  const sync = await createSyncEngine({ platform, store, api, files });
+  const sync = await createSyncEngine({ platform, store, api, files, userId: identity.user.id });
   const push = createPushService({ platform, store, api, sync }, parts.createPushChannel);
 
   return {

@@ -5,7 +5,8 @@ import { getSyncState } from '../../database/sync/syncState';
 import { AppError, hasErrorCode } from '../../domain/errors/appError';
 import type { Unsubscribe } from '../../ports/subscription';
 import { createSerialTask } from '../concurrency/serialTask';
-import { downloadFilesAhead, uploadFiles } from './fileTransfers';
+import { createFileCache } from './fileCache';
+import { prefetchUpcomingFiles } from './prefetchFiles';
 import { pullPages } from './pullPages';
 import { pushQueue } from './pushQueue';
 import { prepareRecovery } from './restoreRecovery';
@@ -18,33 +19,54 @@ import {
 } from './syncContext';
 import type { SyncEngine } from './syncEngine';
 import { startSyncTriggers } from './syncTriggers';
+import { uploadFiles } from './uploadFiles';
 
 /** Records, uploads and downloads each run in a queue of their own, so no file delays a record. */
 export async function createSyncEngine(dependencies: SyncDependencies): Promise<SyncEngine> {
   const { platform, store, files } = dependencies;
   const tracker = createStatusTracker(await getSyncState(store.db));
+  const fileCache = createFileCache();
   let controller = new AbortController();
   let subscriptions: Unsubscribe[] = [];
-  let mayHaveUnusedFiles = true;
+  let lastRecordRun: Promise<unknown> = Promise.resolve();
 
   function createContext(): SyncContext {
     const { signal } = controller;
     const api: ApiClient = {
       sendRequest: (config) => dependencies.api.sendRequest({ ...config, signal }),
     };
-    return { ...dependencies, api, signal };
+    return {
+      ...dependencies,
+      api,
+      signal,
+      waitForRecords: () => Promise.allSettled([lastRecordRun]),
+    };
+  }
+
+  /** A run that a restart aborts begins again, so that its callers still get their result. */
+  function createTask<Result>(
+    work: (context: SyncContext) => Promise<Result>,
+  ): () => Promise<Result> {
+    return createSerialTask(async () => {
+      for (;;) {
+        const context = createContext();
+        const run = work(context);
+        await Promise.allSettled([run]);
+        const wasRestarted = context.signal.aborted && !controller.signal.aborted;
+        if (!wasRestarted) return run;
+      }
+    });
   }
 
   async function exchangeRecords(context: SyncContext): Promise<void> {
     await pushQueue(context);
     await pullPages(context, (syncState, page) => {
-      mayHaveUnusedFiles ||= Object.keys(page.removed).length > 0;
+      fileCache.notePulledPage(page);
       tracker.updateState({ syncState });
     });
   }
 
-  const runRecordTask = createSerialTask(async () => {
-    const context = createContext();
+  const runRecordTask = createTask(async (context) => {
     try {
       const isOnline = await platform.network.isOnline();
       tracker.updateState({ isOnline });
@@ -66,8 +88,7 @@ export async function createSyncEngine(dependencies: SyncDependencies): Promise<
     }
   });
 
-  const runUploadTask = createSerialTask(async () => {
-    const context = createContext();
+  const runUploadTask = createTask(async (context) => {
     try {
       await uploadFiles(context);
       tracker.updateState({ uploadErrorCode: null });
@@ -77,15 +98,21 @@ export async function createSyncEngine(dependencies: SyncDependencies): Promise<
     }
   });
 
-  const runDownloadTask = createSerialTask(async () => {
-    if (mayHaveUnusedFiles) {
-      mayHaveUnusedFiles = false;
-      await files.deleteUnusedFiles();
-    }
-    await downloadFilesAhead(createContext());
+  const runDownloadTask = createTask(async (context) => {
+    await fileCache.freeStorage(context);
+    await prefetchUpcomingFiles(context);
   });
+  const runBulkDownloadTask = createTask(fileCache.fillStorage);
 
-  const runningRounds = new Set<Promise<void>>();
+  const runningWork = new Set<Promise<void>>();
+
+  function trackWork(work: Promise<void>): Promise<void> {
+    const trackedWork = work
+      .catch(logUnexpectedError)
+      .finally(() => runningWork.delete(trackedWork));
+    runningWork.add(trackedWork);
+    return trackedWork;
+  }
 
   async function runRound(recordRun: Promise<boolean>): Promise<void> {
     const isExchanged = await tracker.trackActivity(async () => {
@@ -93,21 +120,28 @@ export async function createSyncEngine(dependencies: SyncDependencies): Promise<
       await runUploadTask();
       return true;
     });
-    // A download that fails here is repeated when the user opens the file.
-    if (isExchanged) await runDownloadTask();
+    if (!isExchanged) return;
+    await runDownloadTask();
+    // It can take many minutes, and nobody waits for it.
+    void trackWork(runBulkDownloadTask());
   }
 
   function startRound(): { recordRun: Promise<boolean>; round: Promise<void> } {
     const recordRun = runRecordTask();
-    const round = runRound(recordRun)
-      .catch(logUnexpectedError)
-      .finally(() => runningRounds.delete(round));
-    runningRounds.add(round);
-    return { recordRun, round };
+    lastRecordRun = recordRun;
+    return { recordRun, round: trackWork(runRound(recordRun)) };
   }
 
   const engine: SyncEngine = {
     syncNow: () => startRound().round,
+    restartSync() {
+      const isStopping = controller.signal.aborted;
+      if (!isStopping) {
+        controller.abort();
+        controller = new AbortController();
+      }
+      return engine.syncNow();
+    },
     async syncRecords() {
       await Promise.allSettled([startRound().recordRun]);
     },
@@ -124,7 +158,7 @@ export async function createSyncEngine(dependencies: SyncDependencies): Promise<
     async stop() {
       subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
       controller.abort();
-      await Promise.all(runningRounds);
+      while (runningWork.size > 0) await Promise.all(runningWork);
       controller = new AbortController();
     },
     async eraseSyncedData() {

@@ -1,14 +1,19 @@
+import type { ApiClient } from '../../api/apiClient';
 import { requestPull } from '../../api/syncApi';
 import { buildDeferredIndexes, deferIndexes } from '../../database/sync/deferredIndexes';
 import { saveServerChanges } from '../../database/sync/serverChanges';
 import { getSyncState, INITIAL_CURSOR, saveSyncState } from '../../database/sync/syncState';
 import type { SyncState } from '../../database/sync/syncTables';
 import { ENTITY_NAMES } from '../../domain/entities/registry';
+import { LIMITS } from '../../domain/limits';
 import { createEpochChangedError, type PullResponse } from '../../domain/sync/protocol';
 import { listFieldNames } from '../../domain/sync/recordValues';
+import type { Clock } from '../../ports/device';
+import { computeNextSize } from '../transfer/requestSizing';
 import type { SyncContext } from './syncContext';
 
 const SCHEMA_SIGNATURE = ENTITY_NAMES.map((name) => `${name}(${listFieldNames(name)})`).join();
+const PAGE_ROWS = { minimum: 500, maximum: LIMITS.rowsPerPull };
 
 /** Pulls until no more changes remain. Each page commits with its cursor, so it can resume. */
 export async function pullPages(
@@ -22,14 +27,15 @@ export async function pullPages(
   }
   // No screen queries the records before the first sync has ended.
   const isFirstSync = state.lastSyncedAt === null;
-  let nextPage = requestPull(api, state.cursor);
+  const requestPage = createPageRequester(api, platform.clock, state.cursor);
+  let nextPage = requestPage(state.cursor);
   for (;;) {
     const page = await nextPage;
     if (state.epoch !== null && page.epoch !== state.epoch)
       throw createEpochChangedError(page.epoch);
     if (page.more) {
       // The next page downloads while this one is stored. Its failure is thrown when it is awaited.
-      nextPage = requestPull(api, page.since);
+      nextPage = requestPage(page.since);
       nextPage.catch(() => undefined);
     }
 
@@ -46,6 +52,22 @@ export async function pullPages(
     page.changes = {};
     if (!page.more) return;
   }
+}
+
+/** Fits the pages to the link's speed. Only a full sync, which starts at a desk, begins large. */
+function createPageRequester(
+  api: ApiClient,
+  clock: Clock,
+  cursor: string | null,
+): (since: string | null) => Promise<PullResponse<string>> {
+  let limit = cursor === null ? PAGE_ROWS.maximum : PAGE_ROWS.minimum;
+  return async (since) => {
+    const startMs = clock.getNow().getTime();
+    const page = await requestPull(api, since, limit);
+    const durationMs = clock.getNow().getTime() - startMs;
+    limit = computeNextSize({ limit, size: limit, durationMs }, PAGE_ROWS);
+    return page;
+  };
 }
 
 function advanceState(

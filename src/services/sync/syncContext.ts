@@ -9,12 +9,17 @@ export interface SyncDependencies {
   store: Store;
   api: ApiClient;
   files: SyncedFileStore;
+  userId: string;
 }
 
-/** What one round works with. `signal` aborts the requests of `api` when the engine stops. */
+/** What one task works with. `signal` aborts the requests of `api` on a stop or a restart. */
 export interface SyncContext extends SyncDependencies {
   signal: AbortSignal;
+  /** Resolves once the exchanges of records that were requested so far have ended. */
+  waitForRecords(): Promise<unknown>;
 }
+
+const FILE_REFUSAL_STATUSES: readonly unknown[] = [400, 403, 404, 413];
 
 export function getErrorCode(error: unknown): string {
   return error instanceof AppError ? error.code : 'syncFailed';
@@ -23,6 +28,11 @@ export function getErrorCode(error: unknown): string {
 export function getHttpStatus(error: unknown): number | null {
   const status = error instanceof AppError ? error.params.status : null;
   return typeof status === 'number' ? status : null;
+}
+
+/** Whether the server refused this one file, and would do so again. */
+export function isFileRefusal(error: unknown): error is AppError {
+  return FILE_REFUSAL_STATUSES.includes(getHttpStatus(error));
 }
 
 /** A request that failed because the device went offline or the session ended is no attempt. */

@@ -14,6 +14,8 @@ export interface SyncStatus {
 export interface SyncEngine {
   /** Runs a round after any running one. A failure is reported in the status, not thrown. */
   syncNow(): Promise<void>;
+  /** Like `syncNow`, but first repeats the running requests, whose connection may be dead. */
+  restartSync(): Promise<void>;
   /** Like `syncNow`, but resolves once the records are exchanged, before the files. */
   syncRecords(): Promise<void>;
   getStatus(): SyncStatus;

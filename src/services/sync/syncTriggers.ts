@@ -13,7 +13,7 @@ type Timer = ReturnType<typeof setTimeout> | undefined;
 /** Starts a round after writes, on reconnecting, in the foreground, on a timer and after errors. */
 export function startSyncTriggers(
   { platform, store }: SyncDependencies,
-  engine: Pick<SyncEngine, 'syncNow' | 'subscribe'>,
+  engine: Pick<SyncEngine, 'syncNow' | 'restartSync' | 'subscribe'>,
 ): Unsubscribe {
   let isActive = true;
   let writeTimer: Timer;
@@ -47,8 +47,11 @@ export function startSyncTriggers(
   const intervalTimer = setInterval(startRound, SYNC_INTERVAL_MS);
   const subscriptions = [
     store.subscribe((tables) => tables.includes('syncOp') && scheduleRoundAfterWrite()),
-    platform.network.subscribe((isOnline) => isOnline && startRound()),
-    platform.appLifecycle.subscribe((isInForeground) => isInForeground && startRound()),
+    // A socket dies silently when the network changes or the system suspends the app.
+    platform.network.subscribe((isOnline) => isOnline && void engine.restartSync()),
+    platform.appLifecycle.subscribe(
+      (isInForeground) => isInForeground && void engine.restartSync(),
+    ),
     engine.subscribe(scheduleRetry),
   ];
   return () => {

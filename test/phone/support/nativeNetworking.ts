@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { request as sendHttpRequest, type ClientRequest } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
@@ -9,24 +10,59 @@ interface NativeRequest {
   method: string;
   url: string;
   headers: Record<string, string>;
-  data: { string?: string; base64?: string };
+  data: { string?: string };
   responseType: 'text' | 'base64';
 }
 
 // axios looks for this when it is loaded.
 Object.assign(globalThis, { XMLHttpRequest });
 
+/** Stands in for the native half of expo/fetch. */
+function connectFetch(routeUrl: (url: string) => string): void {
+  class NativeRequest {
+    private request?: ClientRequest;
+
+    constructor(private readonly response: object) {}
+
+    async start(
+      url: string,
+      init: { method: string; headers: string[][] },
+      body: Uint8Array | null,
+    ) {
+      const headers = Object.fromEntries(init.headers);
+      this.request = sendHttpRequest(routeUrl(url), { method: init.method, headers });
+      const [response] = await once(this.request.end(body ?? undefined), 'response');
+      const bytes = await buffer(response);
+      Object.defineProperties(this.response, {
+        status: { value: response.statusCode },
+        _rawHeaders: { value: Object.entries(response.headers) },
+        arrayBuffer: { value: async () => new Uint8Array(bytes).buffer },
+        text: { value: async () => bytes.toString() },
+      });
+    }
+
+    cancel() {
+      this.request?.destroy();
+    }
+  }
+  Object.assign(globalThis.expo.modules.ExpoFetchModule, { NativeRequest });
+}
+
 /** Stands in for the native half of XMLHttpRequest, and routes `SERVER_ADDRESS` to `serverUrl`. */
 export function connectNetworking(serverUrl: string): void {
   const requestsById = new Map<number, ClientRequest>();
 
-  function sendRequest(id: number, { url, data, responseType, method, headers }: NativeRequest) {
+  function routeUrl(url: string): string {
     if (!url.startsWith(`${SERVER_ADDRESS}/`)) throw new Error(`Unexpected request to ${url}`);
+    return url.replace(SERVER_ADDRESS, serverUrl);
+  }
+
+  function sendRequest(id: number, { url, data, responseType, method, headers }: NativeRequest) {
     const emitEvent = (name: string, ...values: unknown[]) =>
       DeviceEventEmitter.emit(name, [id, ...values]);
     const reportError = (error: Error) => emitEvent('didCompleteNetworkResponse', error.message);
 
-    const request = sendHttpRequest(url.replace(SERVER_ADDRESS, serverUrl), { method, headers });
+    const request = sendHttpRequest(routeUrl(url), { method, headers });
     requestsById.set(id, request);
     request.on('error', reportError).on('response', (response) => {
       buffer(response).then((body) => {
@@ -38,7 +74,7 @@ export function connectNetworking(serverUrl: string): void {
         emitEvent('didCompleteNetworkResponse');
       }, reportError);
     });
-    request.end(data.base64 === undefined ? data.string : Buffer.from(data.base64, 'base64'));
+    request.end(data.string);
   }
 
   function sendIosRequest(request: NativeRequest, reportId: (id: number) => void) {
@@ -47,6 +83,7 @@ export function connectNetworking(serverUrl: string): void {
     sendRequest(id, request);
   }
 
+  connectFetch(routeUrl);
   const { Networking } = NativeModules;
   Networking.abortRequest.mockImplementation((id: number) => requestsById.get(id)?.destroy());
   Networking.sendRequest.mockImplementation(
