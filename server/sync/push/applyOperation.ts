@@ -10,6 +10,7 @@ import { applyCreate } from './applyCreate';
 import { applyEdit, applyEditToDeleted } from './applyEdit';
 import { isOwnLateRecord } from './lateWork';
 import { listLaterEntries, type Operation, type Outcome, type PushContext } from './pushContext';
+import { acknowledgeRepeatedFact } from './repeatedFacts';
 import { applyRecordRules } from './rules/recordRules';
 
 /** Throws an `AppError` to refuse the operation. */
@@ -30,7 +31,12 @@ async function applyUpsert(
   state: RecordState | null,
 ): Promise<Outcome> {
   const { entity, recordId, baseVersion, payload } = operation;
-  if (state && !isDeleted(state)) return applyEdit(push, operation, state);
+  if (state && !isDeleted(state)) {
+    const isRepeatedFact = getEntity(entity).appendOnly && isWholeNewRecord(operation);
+    return isRepeatedFact
+      ? acknowledgeRepeatedFact(push, state)
+      : applyEdit(push, operation, state);
+  }
   if (state && !isWholeNewRecord(operation)) return applyEditToDeleted(push, operation, state);
   if (baseVersion > 0) throw new AppError('recordNotFound', `${entity} ${recordId} does not exist`);
   const { version } = await applyCreate(push, { entity, recordId }, payload);

@@ -9,6 +9,7 @@ import { checkRecordLimits } from '../../../src/domain/sync/recordLimits';
 import { omitFields } from '../../../src/domain/sync/recordValues';
 import { parseInput } from '../../http/validation';
 import { isRecordId, isVersion } from '../write/recordState';
+import { checkProtocolVersion } from './protocolVersion';
 import type { Operation } from './pushContext';
 
 /** An operation of which only the id has been validated. */
@@ -23,6 +24,7 @@ const operationIdSchema = textSchema
   .required()
   .label('ops[].id');
 const epochSchema = yup.string().strict().label('epoch');
+const protocolVersionSchema = yup.number().strict().integer().label('protocolVersion');
 
 /** Refuses only what no result can be given for. Any other fault refuses one operation. */
 export function parsePushRequest(body: unknown): { ops: RawOperation[]; epoch?: string } {
@@ -39,6 +41,7 @@ export function parsePushRequest(body: unknown): { ops: RawOperation[]; epoch?: 
     if (!isObject(operation)) throw new AppError('invalidRequest', 'ops must contain objects');
     return { ...operation, id: parseInput(operationIdSchema, operation.id) };
   });
+  checkProtocolVersion(parseInput(protocolVersionSchema, body.protocolVersion) ?? 1, ops);
   return { ops, epoch: parseInput(epochSchema, body.epoch) };
 }
 

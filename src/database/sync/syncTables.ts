@@ -48,6 +48,10 @@ export interface SyncTables {
   syncDeletion: RecordReference & { version: number; payload: UntypedValues };
   /** An upload starts once the operation that wrote its key has been acknowledged. */
   fileUpload: FileReference & QueueColumns & { id: Generated<number>; operationSequence: number };
+  /** The data conversions that a migration has requested and that have not run yet. */
+  pendingConversion: { name: string };
+  /** The entities whose tables hold provisional rows. */
+  provisionalEntity: Pick<RecordReference, 'entity'>;
   deferredIndex: { name: string; definition: string };
   localFile: {
     fileKey: string;

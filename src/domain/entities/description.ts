@@ -55,6 +55,11 @@ interface EntityRules<F extends Fields> {
     [Name in keyof F]?: (theirs: ValuesOf<F>[Name], mine: ValuesOf<F>[Name]) => ValuesOf<F>[Name];
   };
   finality?: FinalityRule<F>;
+  /**
+   * A record is never changed, and is deleted only by a cascade, which it does not block. Of two
+   * creations with one id, the first stands.
+   */
+  appendOnly?: boolean;
   /** Computes fields from the others. Runs after every write, on the device and the server. */
   deriveFields?(values: ValuesOf<F>): Partial<ValuesOf<F>>;
   /** Checks a rule that spans fields and returns its violation, or null. */
@@ -69,5 +74,6 @@ export function describeEntity<F extends Fields>(
   fields: F,
   rules: NoInfer<EntityRules<F>>,
 ): EntityDescription<F> {
-  return { fields, ...rules };
+  if (!rules.appendOnly) return { fields, ...rules };
+  return { fields, serverOnlyActions: ['update', 'delete'], ...rules };
 }

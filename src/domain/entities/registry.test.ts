@@ -20,3 +20,11 @@ it('lists every entity after those that it refers to', () => {
 
   expect(misplaced.map(({ entity, name }) => `${entity}.${name}`)).toEqual([]);
 });
+
+it('gives no append-only entity a reference that a deletion would clear', () => {
+  const clearedFields = allFields.filter(
+    ({ entity, reference }) => getEntity(entity).appendOnly && reference?.onDelete === 'clear',
+  );
+
+  expect(clearedFields.map(({ entity, name }) => `${entity}.${name}`)).toEqual([]);
+});

@@ -7,13 +7,16 @@ export function isFinalRecord(entity: EntityName, values: UntypedValues): boolea
   return getEntity(entity).finality?.isFinal(values) ?? false;
 }
 
-/** Throws if `values` are signed or issued and `changes` alter more than their state. */
+/** Throws if `changes` alter an append-only record, or more than the state of a final one. */
 export function checkFinality(
   entity: EntityName,
   values: UntypedValues,
   changes: UntypedValues,
 ): void {
-  const { finality } = getEntity(entity);
+  const { appendOnly, finality } = getEntity(entity);
+  if (appendOnly && listChangedFields(values, changes).length > 0) {
+    throw new AppError('recordFinal', `${entity} is append-only and cannot be changed`);
+  }
   if (!finality?.isFinal(values)) return;
   const staysFinal = finality.isFinal({ ...values, ...changes });
   for (const name of listChangedFields(values, changes)) {
@@ -38,12 +41,15 @@ function isEarlierChoice(
   return options.indexOf(value) < options.indexOf(currentValue);
 }
 
-/** Throws if a record that the deletion of a `rootEntity` record reaches is signed or issued. */
+/** Throws unless the deletion of a `rootEntity` record may take this `entity` record. */
 export function checkDeletable(
   rootEntity: EntityName,
   entity: EntityName,
   values: UntypedValues,
 ): void {
+  if (entity === rootEntity && getEntity(entity).appendOnly) {
+    throw new AppError('recordFinal', `${entity} is append-only and cannot be deleted`);
+  }
   if (!isFinalRecord(entity, values)) return;
   throw rootEntity === 'property'
     ? new AppError(

@@ -2,6 +2,9 @@ import type { EntityName } from '../entities/registry';
 import type { UntypedValues } from '../entities/validation';
 import { AppError } from '../errors/appError';
 
+/** Version 1 wrote fields that are rollups in version 2. */
+export const PROTOCOL_VERSION = 2;
+
 export interface RecordReference {
   entity: EntityName;
   recordId: string;
@@ -36,6 +39,8 @@ export interface QueuePosition {
 
 export interface PushRequest {
   ops: SyncOperation[];
+  /** Defaults to 1. The server answers 426 `appOutdated` to an operation whose meaning has changed. */
+  protocolVersion?: number;
   /** The epoch of the device's data. The server answers 409 `epochChanged` to an outdated one. */
   epoch?: string;
   queue?: QueuePosition;

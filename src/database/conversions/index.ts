@@ -1,0 +1,13 @@
+import type { WriteContext } from '../sync/recordWriter';
+
+// A conversion is the part of a migration that SQL cannot do, such as deriving ids. The migration
+// inserts its name into `pendingConversion`. They run on the newest schema, in this order.
+const CONVERSIONS: Record<string, (context: WriteContext, userId: string) => Promise<void>> = {};
+
+/** `context.db` must be a transaction on the database of the user `userId`. */
+export async function runPendingConversions(context: WriteContext, userId: string): Promise<void> {
+  const pending = await context.db.deleteFrom('pendingConversion').returning('name').execute();
+  for (const [name, convertData] of Object.entries(CONVERSIONS)) {
+    if (pending.some((conversion) => conversion.name === name)) await convertData(context, userId);
+  }
+}
