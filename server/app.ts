@@ -14,6 +14,7 @@ import { drainConnectionsOnClose } from './http/drainConnections';
 import { sendError } from './http/errorHandler';
 import { checkNestingDepth } from './http/validation';
 import { LOG_SERIALIZERS } from './logging';
+import { endExpiredLoans } from './sync/endExpiredLoans';
 
 export interface ServerOptions extends ServerConfig, ContextOptions {
   /** The browser origins that may call the API, or `true` for all. The phone app needs none. */
@@ -92,6 +93,7 @@ async function registerRoutes(app: FastifyInstance, context: ServerContext): Pro
     await app.register(async (scope) => feature.registerPublicRoutes?.(scope, context));
     await app.register(async (scope) => {
       requireAccessToken(scope, context);
+      scope.addHook('onRequest', (request) => endExpiredLoans(context, request.principal));
       await feature.registerRoutes?.(scope, context);
     });
   }

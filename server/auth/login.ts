@@ -1,4 +1,4 @@
-import type { LoginResponse } from '../../src/domain/account/account';
+import type { AccountUser, LoginResponse } from '../../src/domain/account/account';
 import type { CodeRedemption, DeviceClaim, Login } from '../../src/domain/account/accountSchemas';
 import { AppError } from '../../src/domain/errors/appError';
 import type { DatabaseContext } from '../database/database';
@@ -62,14 +62,27 @@ async function startSession(
   const device = await registerDevice(context, userId, claim);
   await db.deleteFrom('tokenPair').where('deviceId', '=', device.id).execute();
   const tokens = await issueTokens(context, device.id);
+  const assignedPropertyIds = await listAssignedPropertyIds(context, account.user);
+  return { ...tokens, user: { ...account.user, assignedPropertyIds }, device };
+}
+
+/** With the properties that the user has on loan. */
+async function listAssignedPropertyIds(
+  { db, getNow }: DatabaseContext,
+  user: AccountUser,
+): Promise<string[]> {
+  const borrowedIds = db
+    .selectFrom('loan')
+    .select('propertyId')
+    .where('userId', '=', user.id)
+    .where((loan) => loan('endsAt', 'is', null).or('endsAt', '>', getNow()));
   const properties = await db
     .selectFrom('property')
     .select('id')
-    .where('districtId', '=', account.user.districtId)
-    .where('assignedUserId', '=', userId)
+    .where('districtId', '=', user.districtId)
+    .where((property) => property('assignedUserId', '=', user.id).or('id', 'in', borrowedIds))
     .execute();
-  const assignedPropertyIds = properties.map(({ id }) => id);
-  return { ...tokens, user: { ...account.user, assignedPropertyIds }, device };
+  return properties.map(({ id }) => id);
 }
 
 function createCredentialsError(): AppError {

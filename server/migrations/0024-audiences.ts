@@ -2,6 +2,14 @@
 export const AUDIENCES_SQL = `
 alter table eviction rename column audience to "userId";
 
+create table loan (
+  "propertyId" uuid not null,
+  "userId" text not null,
+  "endsAt" timestamptz,
+  primary key ("propertyId", "userId")
+);
+create index on loan ("userId", "endsAt");
+
 do $$
 declare
   name text;

@@ -83,6 +83,8 @@ declare module '../database/database' {
     tombstone: TombstoneRow;
     /** `userId` received the record until `stamp`. */
     eviction: RecordReference & { districtId: string; userId: string; stamp: Stamp };
+    /** `endsAt` is null while the user has a planned appointment on the property. */
+    loan: { propertyId: string; userId: string; endsAt: Date | null };
     history: HistoryRow;
     lostDeletion: LostDeletion;
     operationResult: { userId: string; id: string; result: JSONColumnType<OperationResult> };

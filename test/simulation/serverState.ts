@@ -9,6 +9,8 @@ export interface ServerRecord {
   entity: EntityName;
   districtId: string;
   row: UntypedValues & { id: string };
+  /** For a property, the users whose loan has not ended. */
+  borrowerIds: string[];
 }
 
 export interface ServerHistoryEntry {
@@ -31,18 +33,28 @@ export interface FieldVersion {
   entry: ServerHistoryEntry;
 }
 
+const BORROWER_IDS_SQL = `array(
+  select "userId" from loan where "propertyId" = property.id and ("endsAt" is null or "endsAt" > $1)
+)`;
+
 const RECORDS_SQL = ENTITY_NAMES.map((entity) => {
   const members = listColumnNames(entity).map(
     (name) => `${buildColumnSql(entity, name)} as "${name}"`,
   );
   return `select '${entity}' as entity, "districtId",
+    ${entity === 'property' ? BORROWER_IDS_SQL : "'{}'::text[]"} as "borrowerIds",
     (select to_json(tuple) from (select ${members.join()}) as tuple) as row from "${entity}"`;
 }).join(' union all ');
 
 export async function readServerRecords({
   pool,
+  getNow,
 }: ServerContext): Promise<ServerState['recordsById']> {
-  const { rows } = await pool.query<ServerRecord>({ name: 'allRecords', text: RECORDS_SQL });
+  const { rows } = await pool.query<ServerRecord>({
+    name: 'allRecords',
+    text: RECORDS_SQL,
+    values: [getNow()],
+  });
   return new Map(rows.map((record) => [record.row.id, record]));
 }
 
@@ -62,7 +74,9 @@ export function isVisibleTo(
   if (entity === 'reviewFlag') return false;
   if (entity === 'appointment') return row.userId === user.id;
   const propertyId = entity === 'property' ? row.id : row.propertyId;
-  return !propertyId || recordsById.get(propertyId as string)?.row.assignedUserId === user.id;
+  if (!propertyId) return true;
+  const property = recordsById.get(propertyId as string);
+  return [property?.row.assignedUserId, ...(property?.borrowerIds ?? [])].includes(user.id);
 }
 
 export function listEntries({ history }: ServerState, recordId: string): ServerHistoryEntry[] {

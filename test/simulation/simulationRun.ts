@@ -11,6 +11,7 @@ import type { TestServer } from '../support/testServer';
 import { ChangeLedger } from './changeLedger';
 import { FaultyNetwork, type NetworkObserver } from './faultyNetwork';
 import { checkConvergence, checkFiles, checkResponse, checkServerConsistency } from './invariants';
+import { checkLoans } from './loans';
 import { readServerRecords, readServerState } from './serverState';
 import { SimulatedDevice } from './simulatedDevice';
 import { checkConflictCards } from './simulatedForms';
@@ -197,6 +198,7 @@ export class SimulationRun implements NetworkObserver {
     const { context } = this.server;
     const state = await readServerState(context);
     checkServerConsistency(state.recordsById);
+    await checkLoans(context, state);
     for (const device of this.devices) {
       await checkConflictCards(device);
       await checkConvergence(device, state.recordsById);

@@ -2,8 +2,9 @@ import type { Random } from '../../dev/demo/random';
 import type { UntypedRecord } from '../../src/database/sync/recordRows';
 import { requeueOperation } from '../../src/database/sync/refusedOperations';
 import { listConflicts, listOperations } from '../../src/database/sync/statusQueries';
+import { proposeAppointmentUserId } from '../../src/domain/district/loan';
 import { deriveRecordId } from '../../src/domain/entities/recordId';
-import type { EntityName } from '../../src/domain/entities/registry';
+import type { EntityName, EntityRecord } from '../../src/domain/entities/registry';
 import { AppError } from '../../src/domain/errors/appError';
 import {
   applyOperationAgain,
@@ -39,6 +40,7 @@ const ACTION_WEIGHTS = {
   saveForm: 10,
   deleteRecord: 8,
   reassignProperty: 12,
+  handOverAppointment: 14,
   issueInvoice: 6,
   drawStroke: 6,
   resolveRefusedOperation: 12,
@@ -129,6 +131,16 @@ export class UserActions {
     if (app.user.role !== 'master' || !property || !user) return;
     return this.saveMarker('property', property, 'accessNotes', (accessNotes) =>
       app.updateRecord('property', property.id, { assignedUserId: user.id, accessNotes }),
+    );
+  }
+
+  private async handOverAppointment(): Promise<string | undefined> {
+    const { app } = this.device;
+    const appointment = await this.pickRecord('appointment');
+    const user = await this.pickRecord('user');
+    if (app.user.role !== 'master' || !appointment || !user) return;
+    return this.saveMarker('appointment', appointment, 'notes', (notes) =>
+      app.updateRecord('appointment', appointment.id, { userId: user.id, notes }),
     );
   }
 
@@ -228,7 +240,12 @@ export class UserActions {
     if (!property) return;
     return {
       propertyId: property.id,
-      ...(entity === 'appointment' && { userId: property.assignedUserId }),
+      ...(entity === 'appointment' && {
+        userId: proposeAppointmentUserId(
+          this.device.app.user,
+          property as EntityRecord<'property'>,
+        ),
+      }),
     };
   }
 

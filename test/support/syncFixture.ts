@@ -1,3 +1,4 @@
+import type { ServerOptions } from '../../server/app';
 import type { EntityName } from '../../src/domain/entities/registry';
 import type { Platform } from '../../src/ports/platform';
 import {
@@ -21,14 +22,14 @@ interface Fixture extends TestDistrict {
 }
 
 /** Registers jest hooks for one server per file and a new district with one house per test. */
-export function setUpSyncFixture() {
+export function setUpSyncFixture(serverOptions?: Partial<ServerOptions>) {
   const fixture = {} as Fixture;
   const devices: TestDevice[] = [];
   const getAccount = (role: Role | TestAccount) =>
     typeof role === 'string' ? fixture[role] : role;
 
   beforeAll(async () => {
-    fixture.server = await startTestServer();
+    fixture.server = await startTestServer(serverOptions);
   });
   beforeEach(async () => {
     Object.assign(fixture, await createTestDistrict(fixture.server));

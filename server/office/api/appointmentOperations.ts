@@ -28,7 +28,8 @@ const planSchema = yup.object({
   end: fields.end.schema,
   userId: toOptionalSchema(fields.userId).meta({
     jsonSchema: {
-      description: 'The user to whom the property is assigned (the default), or a master.',
+      description:
+        'By default the user to whom the property is assigned. Another employee gets the property on loan.',
     },
   }),
   tasks: toOptionalSchema(fields.tasks).meta({

@@ -10,7 +10,6 @@ import {
   getInitialMasterValues,
   isFormerAssignee,
 } from '../access';
-import { applyPropertyAssignee } from '../write/assignment';
 import { checkPropertyUnchanged, resolveDeletedReferences, saveValues } from '../write/mutations';
 import { isDeleted, type RecordState } from '../write/recordState';
 import { addPropertyId, getReferencedProperty } from '../write/referenceChecks';
@@ -49,12 +48,10 @@ async function createUnderProperty(
   const { unit, principal, restoredPropertyIds } = push;
   if (isDeleted(property)) restoredPropertyIds.add(property.recordId);
   const transitionCount = unit.transitions.length;
-  let values = await resolveDeletedReferences(unit, reference.entity, input);
+  const values = await resolveDeletedReferences(unit, reference.entity, input);
   const wasDeleted =
     unit.transitions.length > transitionCount || restoredPropertyIds.has(property.recordId);
   const wasReassigned = !canReadRecord(principal, property);
-  if (wasReassigned || unit.recovery)
-    values = await applyPropertyAssignee(unit, reference.entity, values);
 
   const state = await saveValues(unit, reference, values, minimumVersion);
   if (wasReassigned || wasDeleted) {

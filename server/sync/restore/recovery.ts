@@ -19,7 +19,6 @@ import {
   type PushContext,
 } from '../push/pushContext';
 import { applyRecordRules } from '../push/rules/recordRules';
-import { applyPropertyAssignee } from '../write/assignment';
 import {
   checkPropertyUnchanged,
   resolveDeletedReferences,
@@ -154,5 +153,5 @@ async function recoverFields(
   );
   const values: UntypedValues = applyEntityRules(entity, { ...state.values, ...changes });
   // Saved even if nothing differs, so that an older copy cannot overwrite it afterwards.
-  return saveValues(unit, state, await applyPropertyAssignee(unit, entity, values), baseVersion);
+  return saveValues(unit, state, values, baseVersion);
 }

@@ -1,5 +1,7 @@
 import { getEntity, type EntityName } from '../../../src/domain/entities/registry';
+import type { UserRole } from '../../../src/domain/entities/user';
 import type { UntypedValues } from '../../../src/domain/entities/validation';
+import type { RecordReference } from '../../../src/domain/sync/protocol';
 import { EVERYONE, MASTERS } from '../access';
 import type { Audience } from '../tables';
 import { isDeleted, type RecordState } from './recordState';
@@ -8,13 +10,17 @@ import type { UnitOfWork } from './unitOfWork';
 /** Who receives a record with `values`, besides the masters. */
 export async function getAudience(
   unit: UnitOfWork,
-  entity: EntityName,
+  { entity, recordId }: RecordReference,
   values: UntypedValues,
 ): Promise<Audience> {
   const { scope, staysWithUser } = getEntity(entity);
   if (scope === 'master') return [MASTERS];
   if (scope === 'user') return [values.userId as string];
-  if (entity === 'property') return [values.assignedUserId as string];
+  if (entity === 'property') {
+    const stored = await unit.cache.findState(entity, recordId);
+    const borrowerIds = stored ? listBorrowerIds(stored) : [];
+    return [...new Set([values.assignedUserId as string, ...borrowerIds])];
+  }
   if (typeof values.propertyId !== 'string') return [EVERYONE];
   const { audience } = await unit.cache.getState('property', values.propertyId);
   if (!staysWithUser || typeof values.userId !== 'string') return audience;
@@ -25,45 +31,67 @@ export function isSameAudience(left: Audience, right: Audience): boolean {
   return left.length === right.length && left.every((userId) => right.includes(userId));
 }
 
-async function getAssigneeId(unit: UnitOfWork, propertyId: string): Promise<string> {
-  return (await unit.cache.getState('property', propertyId)).values.assignedUserId as string;
+export function listBorrowerIds(property: RecordState): string[] {
+  return property.audience.filter((userId) => userId !== property.values.assignedUserId);
 }
 
-/** Whether the record is an employee's planned appointment on someone else's property. */
-export async function isMisassignedAppointment(
+/** Whether the record is a planned appointment whose user cannot open its property. */
+export async function needsLoan(
   unit: UnitOfWork,
   entity: EntityName,
   { status, userId, propertyId }: UntypedValues,
 ): Promise<boolean> {
   if (entity !== 'appointment' || status !== 'planned') return false;
-  if (userId === (await getAssigneeId(unit, propertyId as string))) return false;
-  const user = await unit.cache.findState('user', userId as string);
-  return user?.values.role !== 'master';
+  const property = await unit.cache.getState('property', propertyId as string);
+  if (property.audience.includes(userId as string)) return false;
+  return (await findRole(unit, userId as string)) !== 'master';
 }
 
-/** Returns `values`, in which a misassigned appointment is given to the property's assignee. */
+async function findRole(unit: UnitOfWork, userId: string): Promise<UserRole | undefined> {
+  return (await unit.cache.findState('user', userId))?.values.role as UserRole | undefined;
+}
+
+/** An employee cannot lend a property, and an account that a restore has lost cannot borrow one. */
+export async function canLendProperty(unit: UnitOfWork, borrowerId: string): Promise<boolean> {
+  const authorId = unit.author.userId;
+  if (authorId && (await findRole(unit, authorId)) === 'employee') return false;
+  return (await findRole(unit, borrowerId)) !== undefined;
+}
+
+/** Returns the values of an appointment with the assignee of its property as the user. */
 export async function applyPropertyAssignee(
   unit: UnitOfWork,
-  entity: EntityName,
   values: UntypedValues,
 ): Promise<UntypedValues> {
-  if (!(await isMisassignedAppointment(unit, entity, values))) return values;
-  return { ...values, userId: await getAssigneeId(unit, values.propertyId as string) };
+  const property = await unit.cache.getState('property', values.propertyId as string);
+  return { ...values, userId: property.values.assignedUserId };
 }
 
-/** Hands everything under a reassigned property to its new assignee. */
+/** Gives the records under a property the audience that it has now. */
+export async function redeliverPropertyRecords(
+  unit: UnitOfWork,
+  propertyId: string,
+): Promise<void> {
+  for (const state of await unit.cache.listPropertyStates(propertyId)) {
+    if (isDeleted(state) || getEntity(state.entity).scope !== 'property') continue;
+    unit.restampRecord(state, await getAudience(unit, state, state.values));
+  }
+}
+
+/** Hands a reassigned property's records, and an employee's planned appointments, to the assignee. */
 export async function transferPropertyRecords(
   unit: UnitOfWork,
   property: RecordState,
+  formerAssigneeId: string,
 ): Promise<void> {
-  const assigneeId = property.values.assignedUserId as string;
+  await redeliverPropertyRecords(unit, property.recordId);
+  if ((await findRole(unit, formerAssigneeId)) === 'master') return;
+  const userId = property.values.assignedUserId as string;
   for (const state of await unit.cache.listPropertyStates(property.recordId)) {
-    if (isDeleted(state)) continue;
-    if (getEntity(state.entity).scope === 'property') {
-      unit.restampRecord(state, await getAudience(unit, state.entity, state.values));
-    } else if (await isMisassignedAppointment(unit, state.entity, state.values)) {
-      const values = { ...state.values, userId: assigneeId };
-      unit.addVersion(state, { ...state, values, audience: [assigneeId] });
+    const { entity, values } = state;
+    const isPlanned = entity === 'appointment' && values.status === 'planned' && !isDeleted(state);
+    if (isPlanned && values.userId === formerAssigneeId) {
+      unit.addVersion(state, { ...state, values: { ...values, userId }, audience: [userId] });
     }
   }
 }

@@ -16,9 +16,9 @@ import {
 import { listDependentFields } from '../../../src/domain/sync/references';
 import {
   applyPropertyAssignee,
+  canLendProperty,
   getAudience,
-  isMisassignedAppointment,
-  isSameAudience,
+  needsLoan,
   transferPropertyRecords,
 } from './assignment';
 import { getStatePropertyId, isDeleted, type RecordState } from './recordState';
@@ -38,22 +38,24 @@ export async function saveValues(
   const changes = liveValues ? pickFields(values, listChangedFields(liveValues, values)) : values;
   checkRecordLimits(entity, values);
   await checkReferences(unit, entity, getPropertyId(entity, recordId, values), changes);
-  if (await isMisassignedAppointment(unit, entity, values)) {
-    throw new AppError(
-      'propertyNotAssignedToUser',
-      `appointment.userId: property ${values.propertyId} is not assigned to ${values.userId}`,
-    );
-  }
+  const isLoanRefused =
+    (await needsLoan(unit, entity, values)) &&
+    !(await canLendProperty(unit, values.userId as string));
+  const permittedValues = isLoanRefused ? await applyPropertyAssignee(unit, values) : values;
 
-  const storedValues = await addServerValues(unit, { entity, recordId, values }, changes);
-  const audience = await getAudience(unit, entity, values);
+  const storedValues = await addServerValues(
+    unit,
+    { entity, recordId, values: permittedValues },
+    changes,
+  );
+  const audience = await getAudience(unit, { entity, recordId }, storedValues);
   const after = unit.addVersion(
     before,
     { entity, recordId, audience, values: storedValues, deletedWithId: null },
     minimumVersion,
   );
-  if (entity === 'property' && before && !isSameAudience(before.audience, audience)) {
-    await transferPropertyRecords(unit, after);
+  if (entity === 'property' && before && before.values.assignedUserId !== values.assignedUserId) {
+    await transferPropertyRecords(unit, after, before.values.assignedUserId as string);
   }
   return after;
 }
@@ -143,12 +145,12 @@ async function undoDeletion(unit: UnitOfWork, tombstone: RecordState): Promise<v
     const outsideFields = listReferenceValues(entity, state.values)
       .filter(({ targetId }) => !groupIds.has(targetId))
       .map(({ field }) => field.name);
-    const values = await applyPropertyAssignee(unit, entity, {
+    const values = {
       // Adds the defaults of fields that are newer than the tombstone.
       ...buildValues(entity, state.values),
       ...(await resolveDeletedReferences(unit, entity, pickFields(state.values, outsideFields))),
-    });
-    const audience = await getAudience(unit, entity, values);
+    };
+    const audience = await getAudience(unit, state, values);
     unit.addVersion(state, { ...state, values, audience, deletedWithId: null });
   }
 }

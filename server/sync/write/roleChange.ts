@@ -2,7 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { ENTITY_NAMES } from '../../../src/domain/entities/registry';
 import type { UserRole } from '../../../src/domain/entities/user';
 import { EVERYONE } from '../access';
-import { applyPropertyAssignee } from './assignment';
+import { applyPropertyAssignee, needsLoan } from './assignment';
 import { updateValues } from './mutations';
 import type { UnitOfWork } from './unitOfWork';
 
@@ -17,7 +17,8 @@ export async function handOverAppointments(unit: UnitOfWork, userId: string): Pr
     .execute();
   for (const { id } of appointments) {
     const state = await unit.cache.getState('appointment', id);
-    await updateValues(unit, state, await applyPropertyAssignee(unit, 'appointment', state.values));
+    if (!(await needsLoan(unit, 'appointment', state.values))) continue;
+    await updateValues(unit, state, await applyPropertyAssignee(unit, state.values));
   }
 }
 

@@ -10,6 +10,7 @@ import { mapInSlices } from '../../scheduling/timeSlices';
 import { matchAny } from '../recordQueries';
 import type { HistoryRow, WriteAction } from '../tables';
 import { insertInBatches } from './insertInBatches';
+import { updateLoans } from './loans';
 import {
   getStatePropertyId,
   getWriteAction,
@@ -34,6 +35,7 @@ export async function saveTransitions(unit: UnitOfWork): Promise<Transition[]> {
   }
   await insertInBatches(unit.db, 'history', buildHistoryEntries(unit, transitions));
   await updateRollups(unit, transitions);
+  await updateLoans(unit, transitions);
   if (unit.transitions.length > 0) await saveTransitions(unit);
   return transitions;
 }

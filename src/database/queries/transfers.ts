@@ -1,6 +1,6 @@
 import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+import { requiresLoan } from '../../domain/district/loan';
 import type { TransferEffects, TransferScope } from '../../domain/district/transfer';
-import type { UserRole } from '../../domain/entities/user';
 import type { Database, DeviceSchema } from '../schema';
 import { buildValueList } from '../sync/recordRows';
 import { selectStreetProperties } from './assignment';
@@ -20,23 +20,17 @@ export async function planTransfer(
   scope: TransferScope,
   recipientId: string,
 ): Promise<TransferPlan> {
-  const recipient = await getRecord(db, 'user', recipientId);
   const appointments = await db
     .selectFrom('appointment')
-    .select(['id', 'propertyId'])
+    .select('id')
     .where(matchAppointments(scope))
     .where('appointment.status', '=', 'planned')
     .where('userId', '!=', recipientId)
     .execute();
-  // An employee can only open their own properties.
-  const requiredPropertyIds =
-    recipient.role === 'employee' ? appointments.map(({ propertyId }) => propertyId) : [];
   const properties = await db
     .selectFrom('property')
     .select('id')
-    .where(({ or, eb }) =>
-      or([matchProperties(db, scope), eb('id', 'in', buildValueList(requiredPropertyIds))]),
-    )
+    .where(matchProperties(db, scope))
     .where('assignedUserId', '!=', recipientId)
     .execute();
   return {
@@ -53,24 +47,58 @@ export async function previewTransfer(
 ): Promise<TransferEffects | null> {
   if (recipientId === null) return null;
   const { propertyIds, appointmentIds } = await planTransfer(db, scope, recipientId);
+  const assigneeAppointmentIds = new Set(await listAssigneeAppointmentIds(db, propertyIds));
   const otherAppointments = await db
     .selectFrom('appointment')
-    .innerJoin('user', 'user.id', 'appointment.userId')
-    .select(({ fn }) => ['user.role', fn.countAll<number>().as('count')])
-    .where('appointment.propertyId', 'in', buildValueList(propertyIds))
-    .where('appointment.id', 'not in', buildValueList(appointmentIds))
-    .where('appointment.userId', '!=', recipientId)
-    .where('appointment.status', '=', 'planned')
-    .groupBy('user.role')
+    .select('id')
+    .where('propertyId', 'in', buildValueList(propertyIds))
+    .where('id', 'not in', buildValueList(appointmentIds))
+    .where('userId', '!=', recipientId)
+    .where('status', '=', 'planned')
     .execute();
-  const getCount = (role: UserRole): number =>
-    otherAppointments.find((row) => row.role === role)?.count ?? 0;
+  const following = otherAppointments.filter(({ id }) => assigneeAppointmentIds.has(id));
   return {
     propertyCount: propertyIds.length,
     appointmentCount: appointmentIds.length,
-    followingAppointmentCount: getCount('employee'),
-    remainingAppointmentCount: getCount('master'),
+    followingAppointmentCount: following.length,
+    remainingAppointmentCount: otherAppointments.length - following.length,
+    lentPropertyCount: await countLentProperties(db, { propertyIds, appointmentIds }, recipientId),
   };
+}
+
+/** The planned appointments that follow the properties: those of an assignee who is an employee. */
+export async function listAssigneeAppointmentIds(
+  db: Database,
+  propertyIds: string[],
+): Promise<string[]> {
+  const appointments = await db
+    .selectFrom('property')
+    .innerJoin('user', 'user.id', 'property.assignedUserId')
+    .innerJoin('appointment', 'appointment.propertyId', 'property.id')
+    .select('appointment.id')
+    .where('property.id', 'in', buildValueList(propertyIds))
+    .where('user.role', '=', 'employee')
+    .whereRef('appointment.userId', '=', 'property.assignedUserId')
+    .where('appointment.status', '=', 'planned')
+    .execute();
+  return appointments.map(({ id }) => id);
+}
+
+async function countLentProperties(
+  db: Database,
+  { propertyIds, appointmentIds }: TransferPlan,
+  recipientId: string,
+): Promise<number> {
+  const recipient = await getRecord(db, 'user', recipientId);
+  const properties = await db
+    .selectFrom('appointment')
+    .innerJoin('property', 'property.id', 'appointment.propertyId')
+    .select(['property.id', 'property.assignedUserId'])
+    .distinct()
+    .where('appointment.id', 'in', buildValueList(appointmentIds))
+    .where('property.id', 'not in', buildValueList(propertyIds))
+    .execute();
+  return properties.filter((visited) => requiresLoan(visited, recipient)).length;
 }
 
 function matchAppointments(scope: TransferScope): Expression<SqlBool> {

@@ -9,9 +9,10 @@ import { checkFinality, isFinalRecord } from '../../domain/sync/finality';
 import { applyFieldMergers } from '../../domain/sync/merge';
 import { expandMergeGroups, listChangedFields, pickFields } from '../../domain/sync/recordValues';
 import { listRecords } from '../queries/records';
+import { listAssigneeAppointmentIds } from '../queries/transfers';
 import type { EditOrigin } from '../store';
 import { dropOperations } from './operationQueue';
-import { buildValueList, getValues, type UntypedRecord } from './recordRows';
+import { getValues, type UntypedRecord } from './recordRows';
 import type { WriteContext } from './recordWriter';
 import { listRefusedCreation } from './refusedOperations';
 import { describeCreation, saveUpserts, type Upsert } from './upserts';
@@ -39,9 +40,12 @@ export async function updateRecords(
     records.push(upsert?.record ?? stored);
   }
   if (upserts.length === 0) return records;
+  const isReassignment = entity === 'property' && 'assignedUserId' in changes;
+  const appointmentIds = isReassignment ? await listAssigneeAppointmentIds(context.db, ids) : [];
   await saveUpserts(context, entity, upserts);
-  if (entity === 'property' && 'assignedUserId' in changes) {
-    await movePlannedAppointments(context, ids, changes.assignedUserId as string);
+  // The server does the same, but the calendar must be right while the master is offline.
+  if (appointmentIds.length > 0) {
+    await updateRecords(context, 'appointment', appointmentIds, { userId: changes.assignedUserId });
   }
   return records;
 }
@@ -84,22 +88,4 @@ function getBaseVersion(
   if (editOrigin?.recordId !== stored.id) return stored.version;
   const unseenFields = listChangedFields(editOrigin.seenValues, pickFields(stored, payloadFields));
   return unseenFields.length > 0 ? editOrigin.version : stored.version;
-}
-
-/** The server does the same, but the calendar must be right while the master is offline. */
-async function movePlannedAppointments(
-  context: WriteContext,
-  propertyIds: string[],
-  userId: string,
-): Promise<void> {
-  const appointments = await context.db
-    .selectFrom('appointment')
-    .innerJoin('user', 'user.id', 'appointment.userId')
-    .select('appointment.id')
-    .where('propertyId', 'in', buildValueList(propertyIds))
-    .where('status', '=', 'planned')
-    .where('user.role', '=', 'employee')
-    .execute();
-  const ids = appointments.map(({ id }) => id);
-  await updateRecords(context, 'appointment', ids, { userId });
 }

@@ -15,10 +15,12 @@ export interface Workload {
 
 /** What the recipient gains, and what happens to the properties' other planned appointments. */
 export interface TransferEffects extends Workload {
-  /** Employees' appointments outside the scope. They follow their property. */
+  /** Appointments outside the scope that follow their property. */
   followingAppointmentCount: number;
-  /** Masters' appointments outside the scope. They stay, as a master can open any property. */
+  /** Appointments outside the scope that stay with a master or a borrower. */
   remainingAppointmentCount: number;
+  /** Properties that stay with their assignee, and that the recipient borrows for an appointment. */
+  lentPropertyCount: number;
 }
 
 export function isEmptyWorkload({ propertyCount, appointmentCount }: Workload): boolean {

@@ -30,8 +30,6 @@ export const calendar: typeof english = {
   notes: 'Notizen',
   overlapHint: 'Überschneidet sich mit {{address}}, {{time}}.',
   outsideWindowHint: 'Außerhalb der Wunschzeit des Kunden: {{preferredWindow}}.',
-  assignmentHint:
-    'Mit dem Speichern geht die Liegenschaft samt ihren geplanten Terminen an {{name}}.',
   saved: 'Termin gespeichert',
   markDone: 'Als erledigt markieren',
   cancelAppointment: 'Termin absagen',

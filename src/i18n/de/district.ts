@@ -98,12 +98,12 @@ export const district: typeof english = {
     noRecipient: 'Außer Ihnen ist noch niemand im Team.',
     nothingChanges: 'Das alles hat {{name}} bereits.',
     receives: 'Neu bei {{name}}: {{workload}}.',
-    propertiesFollow:
-      'Die Liegenschaften gehen mit, damit {{name}} sie öffnen kann. Das gilt, bis Sie sie neu zuweisen.',
-    following_one: 'Auch {{count}} weiterer dort geplanter Termin geht an {{name}}.',
-    following_other: 'Auch {{count}} weitere dort geplante Termine gehen an {{name}}.',
-    remaining_one: '{{count}} Termin des Meisters bleibt wie geplant.',
-    remaining_other: '{{count}} Termine des Meisters bleiben wie geplant.',
+    lent_one:
+      '{{name}} kann die Liegenschaft bis zum Tag nach dem Besuch öffnen. Die Zuweisung bleibt bestehen.',
+    lent_other:
+      '{{name}} kann die {{count}} Liegenschaften jeweils bis zum Tag nach dem Besuch öffnen. Die Zuweisung bleibt bestehen.',
+    remaining_one: '{{count}} Termin des Meisters oder einer Vertretung bleibt wie geplant.',
+    remaining_other: '{{count}} Termine des Meisters oder einer Vertretung bleiben wie geplant.',
     overlaps_one: '{{count}} Termin überschneidet sich mit einem Termin von {{name}}.',
     overlaps_other: '{{count}} Termine überschneiden sich mit Terminen von {{name}}.',
     done: { assign: 'An {{name}} zugewiesen', handOver: 'An {{name}} übergeben' },

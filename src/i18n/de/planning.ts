@@ -24,8 +24,6 @@ export const planning: typeof english = {
     otherWeekday: 'Wünscht einen anderen Tag',
     noTime: 'An diesem Tag keine passende Zeit frei',
   },
-  assignmentHint_one: '{{count}} Liegenschaft wird {{name}} zugewiesen.',
-  assignmentHint_other: '{{count}} Liegenschaften werden {{name}} zugewiesen.',
   create_one: '{{count}} Termin planen',
   create_other: '{{count}} Termine planen',
   created_one: '{{count}} Termin geplant',

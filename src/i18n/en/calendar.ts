@@ -28,7 +28,6 @@ export const calendar = {
   notes: 'Notes',
   overlapHint: 'Overlaps with {{address}}, {{time}}.',
   outsideWindowHint: 'Outside the customer’s preferred time: {{preferredWindow}}.',
-  assignmentHint: 'Saving assigns this property and its other planned appointments to {{name}}.',
   saved: 'Appointment saved',
   markDone: 'Mark as done',
   cancelAppointment: 'Cancel appointment',

@@ -88,12 +88,12 @@ export const district = {
     noRecipient: 'Nobody else is in your team yet.',
     nothingChanges: '{{name}} already has all of this.',
     receives: '{{name}} receives {{workload}}.',
-    propertiesFollow:
-      'The properties move along so that they can be opened, and stay with {{name}} until you assign them back.',
-    following_one: '{{count}} other planned appointment there moves to {{name}} too.',
-    following_other: '{{count}} other planned appointments there move to {{name}} too.',
-    remaining_one: '{{count}} appointment of a district master stays as planned.',
-    remaining_other: '{{count}} appointments of a district master stay as planned.',
+    lent_one:
+      '{{name}} can open the property until the day after the visit. Its assignment stays as it is.',
+    lent_other:
+      '{{name}} can open each of the {{count}} properties until the day after its visit. Their assignment stays as it is.',
+    remaining_one: '{{count}} appointment of a master or a colleague stays as planned.',
+    remaining_other: '{{count}} appointments of a master or a colleague stay as planned.',
     overlaps_one: '{{count}} appointment overlaps with one that {{name}} already has.',
     overlaps_other: '{{count}} appointments overlap with those that {{name}} already has.',
     done: { assign: 'Assigned to {{name}}', handOver: 'Handed over to {{name}}' },

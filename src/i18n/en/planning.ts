@@ -19,8 +19,6 @@ export const planning = {
     otherWeekday: 'Prefers another day',
     noTime: 'No suitable time left on this day',
   },
-  assignmentHint_one: '{{count}} property will be assigned to {{name}}.',
-  assignmentHint_other: '{{count}} properties will be assigned to {{name}}.',
   create_one: 'Plan {{count}} appointment',
   create_other: 'Plan {{count}} appointments',
   created_one: '{{count}} appointment planned',

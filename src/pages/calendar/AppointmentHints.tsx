@@ -12,7 +12,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecord } from '../../hooks/useRecord';
 import { useRouteParams } from '../../hooks/useRouteParams';
-import { requiresAssignment } from '../../services/calendar/appointments';
+import { LoanHint } from '../district/LoanHint';
 import { toTimeSpan, type AppointmentFormValues } from './appointmentForm';
 import { useEntryLabels } from './useEntryLabels';
 import { usePreferredWindowText } from './usePreferredWindowText';
@@ -50,9 +50,7 @@ export function AppointmentHints({ values }: { values: AppointmentFormValues }):
           })}
         />
       )}
-      {property && user && requiresAssignment(property, user) && (
-        <Banner tone="accent" message={t('assignmentHint', { name: user.name })} />
-      )}
+      {property && user && <LoanHint properties={[property]} user={user} />}
     </>
   );
 }

@@ -1,11 +1,12 @@
 import * as yup from 'yup';
 import { pickSchema } from '../../components';
 import { listCalendarEntries } from '../../database/queries/appointments';
-import { findRecord } from '../../database/queries/records';
+import { findRecord, getRecord } from '../../database/queries/records';
 import type { Database } from '../../database/schema';
 import { proposeTimeSlot, type TimeSlot } from '../../domain/calendar/timeSlot';
 import { getDaySpan, type TimeSpan } from '../../domain/calendar/timeSpan';
 import { toLocalDate, toLocalTime, toTimestamp } from '../../domain/dates/calendarDate';
+import { proposeAppointmentUserId } from '../../domain/district/loan';
 import { appointment } from '../../domain/entities/appointment';
 import type { EntityInput, EntityRecord, EntityValues } from '../../domain/entities/registry';
 import { i18n } from '../../i18n/i18n';
@@ -98,7 +99,8 @@ export async function proposeFormValues(
   options: NewAppointmentOptions,
 ): Promise<AppointmentFormValues> {
   const property = await findRecord(db, 'property', options.propertyId);
-  const userId = options.userId ?? property?.assignedUserId ?? options.signedInUserId;
+  const planner = await getRecord(db, 'user', options.signedInUserId);
+  const userId = options.userId ?? proposeAppointmentUserId(planner, property);
   return {
     propertyId: property?.id ?? null,
     userId,

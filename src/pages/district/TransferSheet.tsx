@@ -97,7 +97,7 @@ export function TransferSheet({
             />
             {candidate === recipient && effects && !isTransferring && (
               <>
-                <TransferSummary scope={scope} effects={effects} name={candidate.name} />
+                <TransferSummary effects={effects} name={candidate.name} />
                 {renderWarning?.(candidate)}
               </>
             )}

@@ -1,38 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
-import {
-  isEmptyWorkload,
-  type TransferEffects,
-  type TransferScope,
-} from '../../domain/district/transfer';
+import { isEmptyWorkload, type TransferEffects } from '../../domain/district/transfer';
 import { useWorkloadText } from './useWorkloadText';
 
 interface TransferSummaryProps {
-  scope: TransferScope;
   effects: TransferEffects;
   /** The recipient's name. */
   name: string;
 }
 
-export function TransferSummary({ scope, effects, name }: TransferSummaryProps): ReactElement {
+export function TransferSummary({ effects, name }: TransferSummaryProps): ReactElement {
   const { t } = useTranslation('district', { keyPrefix: 'transfer' });
   const { formatWorkload } = useWorkloadText();
   if (isEmptyWorkload(effects)) return <Banner message={t('nothingChanges', { name })} />;
 
-  const { propertyCount, followingAppointmentCount, remainingAppointmentCount } = effects;
-  const sentences: string[] = [];
-  if (scope.kind === 'appointments') {
-    sentences.push(t('receives', { name, workload: formatWorkload(effects) }));
-    if (propertyCount > 0) sentences.push(t('propertiesFollow', { name }));
-    if (followingAppointmentCount > 0) {
-      sentences.push(t('following', { name, count: followingAppointmentCount }));
-    }
-  } else {
-    const appointmentCount = effects.appointmentCount + followingAppointmentCount;
-    const workload = formatWorkload({ propertyCount, appointmentCount });
-    sentences.push(t('receives', { name, workload }));
-  }
+  const { propertyCount, lentPropertyCount, remainingAppointmentCount } = effects;
+  const appointmentCount = effects.appointmentCount + effects.followingAppointmentCount;
+  const workload = formatWorkload({ propertyCount, appointmentCount });
+  const sentences: string[] = [t('receives', { name, workload })];
+  if (lentPropertyCount > 0) sentences.push(t('lent', { name, count: lentPropertyCount }));
   if (remainingAppointmentCount > 0) {
     sentences.push(t('remaining', { count: remainingAppointmentCount }));
   }

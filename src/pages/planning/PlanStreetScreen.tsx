@@ -14,8 +14,8 @@ import { useFormDraft } from '../../hooks/useFormDraft';
 import { useLastDefined } from '../../hooks/useLastDefined';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useToday } from '../../hooks/useToday';
-import { requiresAssignment } from '../../services/calendar/appointments';
 import type { FormDraft } from '../../services/drafts/formDraft';
+import { LoanHint } from '../district/LoanHint';
 import { StreetField } from '../openWork/StreetField';
 import { PlanRow } from './PlanRow';
 import { SavePlanButton } from './SavePlanButton';
@@ -46,9 +46,6 @@ function StreetPlanner({ draft }: { draft: FormDraft<PlanValues> }): ReactElemen
   const currentPlan = useStreetPlan(values);
   // An empty list between two plans would unmount the rows instead of recycling them.
   const plan = useLastDefined(currentPlan);
-  const assignedCount = plan?.stops.filter(({ house }) =>
-    requiresAssignment(house, plan.assignee),
-  ).length;
   const unscheduledCount = plan?.skippedHouses.filter(({ reason }) => reason === 'noTime').length;
 
   const changeValues = useCallback(
@@ -78,12 +75,9 @@ function StreetPlanner({ draft }: { draft: FormDraft<PlanValues> }): ReactElemen
               )}
             </FullRow>
           </FormSection>
-          {assignedCount ? (
-            <Banner
-              tone="accent"
-              message={t('assignmentHint', { count: assignedCount, name: plan.assignee.name })}
-            />
-          ) : null}
+          {plan && (
+            <LoanHint properties={plan.stops.map(({ house }) => house)} user={plan.assignee} />
+          )}
           {unscheduledCount ? (
             <Banner tone="warning" message={t('unscheduled', { count: unscheduledCount })} />
           ) : null}

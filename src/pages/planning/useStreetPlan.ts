@@ -6,6 +6,7 @@ import type { Street } from '../../domain/addresses/street';
 import { getEntryState } from '../../domain/calendar/calendarEntry';
 import { getDaySpan } from '../../domain/calendar/timeSpan';
 import { addToDate } from '../../domain/dates/calendarDate';
+import { proposeAppointmentUserId } from '../../domain/district/loan';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { planStreet, type PlanOptions, type StreetPlan } from '../../domain/planning/streetPlan';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
@@ -36,7 +37,7 @@ export function listNextWorkdays(today: string): string[] {
 export function useStreetPlan(values: PlanValues): AssignedPlan | undefined {
   const { user } = useSession();
   const houses = useLocalQuery(listStreetHouses, values.street);
-  const userId = values.userId ?? houses?.[0]?.assignedUserId ?? user.id;
+  const userId = values.userId ?? proposeAppointmentUserId(user, houses?.[0]);
   const assignee = useRecord('user', userId);
   const dayEntries = useLocalQuery(listCalendarEntries, userId, getDaySpan(values.date));
 

@@ -2,7 +2,6 @@ import type { AppointmentStatus } from '../../domain/entities/appointment';
 import type { EntityInput, EntityRecord, EntityValues } from '../../domain/entities/registry';
 import type { FormDraft } from '../drafts/formDraft';
 import type { Session } from '../session/session';
-import { createAppointments, updateAppointment } from './appointments';
 
 type Dependencies = Pick<Session, 'store'>;
 
@@ -19,8 +18,8 @@ export function saveAppointment(
   { id, input, changes }: AppointmentEdit,
 ): Promise<void> {
   return store.write(async (writer) => {
-    if (id) await updateAppointment(writer, id, changes);
-    else await createAppointments(writer, [input]);
+    if (id) await writer.updateRecord('appointment', id, changes);
+    else await writer.createRecord('appointment', input);
 
     // The customer's preference is offered again in their next appointment.
     const { preferredWindow } = changes;
@@ -38,7 +37,7 @@ export function addAppointments(
 ): Promise<EntityRecord<'appointment'>[]> {
   return store.write(async (writer) => {
     await draft.discard(writer.db);
-    return createAppointments(writer, inputs);
+    return writer.createRecords('appointment', inputs);
   });
 }
 
@@ -47,7 +46,7 @@ export async function setAppointmentStatus(
   id: string,
   status: AppointmentStatus,
 ): Promise<void> {
-  await store.write((writer) => updateAppointment(writer, id, { status }));
+  await store.write((writer) => writer.updateRecord('appointment', id, { status }));
 }
 
 export function deleteAppointment({ store }: Dependencies, id: string): Promise<void> {

@@ -110,13 +110,38 @@ describe('assigning a street', () => {
       appointmentCount: 0,
       followingAppointmentCount: 1,
       remainingAppointmentCount: 1,
+      lentPropertyCount: 0,
     });
     await transferAndSyncWork(scope, 'colleague');
     expect(await pullIds('colleague', 'appointment')).toEqual(new Set([plannedId]));
   });
+
+  it("leaves a borrower's appointment with the borrower", async () => {
+    const appointmentId = await addAppointment('colleague', await addProperty('employee'));
+
+    await transferAndSyncWork(await buildFirstStreetScope(), 'master');
+
+    expect(await pullIds('colleague', 'appointment')).toEqual(new Set([appointmentId]));
+  });
 });
 
 describe('handing over appointments', () => {
+  it('leaves the assignee the property and their other appointments, as the preview says', async () => {
+    const propertyId = await addProperty('employee');
+    const appointmentIds = [await addAppointment('employee', propertyId)];
+    const otherId = await addAppointment('employee', propertyId);
+    const scope = { kind: 'appointments', appointmentIds } as const;
+
+    expect(await previewTransfer(device.store.db, scope, getUserId('colleague'))).toMatchObject({
+      propertyCount: 0,
+      followingAppointmentCount: 0,
+      lentPropertyCount: 1,
+    });
+    await transferAndSyncWork(scope, 'colleague');
+    expect(await pullIds('employee', 'property')).toEqual(new Set([propertyId]));
+    expect(await pullIds('employee', 'appointment')).toEqual(new Set([otherId]));
+  });
+
   it.each(['employee', 'master'] as const)(
     'lets the recipient open the property of an appointment from the %s',
     async (sender) => {

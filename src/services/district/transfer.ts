@@ -10,7 +10,6 @@ export function transferWork(
 ): Promise<void> {
   return store.write(async (writer) => {
     const { propertyIds, appointmentIds } = await planTransfer(writer.db, scope, recipientId);
-    // The server refuses an employee's appointment until its property is assigned to them.
     await writer.updateRecords('property', propertyIds, { assignedUserId: recipientId });
     await writer.updateRecords('appointment', appointmentIds, { userId: recipientId });
   });

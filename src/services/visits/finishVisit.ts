@@ -9,7 +9,6 @@ import { AppError } from '../../domain/errors/appError';
 import { closeVisit } from '../../domain/visits/closeVisit';
 import { buildFollowUp, type FollowUpTime } from '../../domain/visits/followUp';
 import { coversUnit } from '../../domain/visits/visitHistory';
-import { createAppointments } from '../calendar/appointments';
 import type { DocumentTransaction } from '../documents/documentTransaction';
 import { createProposedDefect } from '../measurement/measurements';
 
@@ -58,7 +57,7 @@ export async function finishVisit(
   if (hadAccess) await recordMissingDefects(transaction, propertyId, date);
   if (followUp) {
     const unitIds = (await listPropertyRecords(writer.db, 'unit', propertyId)).map(({ id }) => id);
-    await createAppointments(writer, [
+    await writer.createRecords('appointment', [
       buildFollowUp(appointment, hadAccess ? result : null, unitIds, followUp),
     ]);
   }
