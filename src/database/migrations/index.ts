@@ -3,7 +3,7 @@ import { SYNC_TABLES_SQL } from './0002-sync';
 import { DELETED_IDS_SQL } from './0003-deleted-ids';
 import { CERTIFICATE_VERDICT_SQL } from './0004-certificate-verdict';
 import { BACKGROUND_INDEXES_SQL } from './0005-background-indexes';
-import { CASH_INDEX_SQL } from './0006-cash-index';
+import { CONVERSION_TABLES_SQL } from './0006-conversions';
 import { FILE_USAGE_SQL } from './0007-file-usage';
 import { DOCUMENT_VERSIONS_SQL } from './0008-document-versions';
 import { WORK_ENTRIES_SQL } from './0009-work-entries';
@@ -17,7 +17,7 @@ export const MIGRATIONS = [
   DELETED_IDS_SQL,
   CERTIFICATE_VERDICT_SQL,
   BACKGROUND_INDEXES_SQL,
-  CASH_INDEX_SQL,
+  CONVERSION_TABLES_SQL,
   FILE_USAGE_SQL,
   DOCUMENT_VERSIONS_SQL,
   WORK_ENTRIES_SQL,

@@ -1,3 +1,4 @@
+import { runPendingConversions } from '../../database/conversions';
 import { openStore } from '../../database/openStore';
 import { findLocalValue, saveLocalValue } from '../../database/queries/localValues';
 import type { Store } from '../../database/store';
@@ -10,7 +11,17 @@ const USER_ID_KEY = 'userId';
 
 export async function openUserStore(platform: Platform, identity: SessionIdentity): Promise<Store> {
   const storageName = await buildStorageName(platform, identity);
-  return openStore(await platform.sqlite.openDatabase(`${storageName}.db`), platform);
+  const store = await openStore(await platform.sqlite.openDatabase(`${storageName}.db`), platform);
+  const { clock, cryptography } = platform;
+  try {
+    await store.write(({ db }) =>
+      runPendingConversions({ db, clock, cryptography }, identity.user.id),
+    );
+  } catch (error) {
+    await store.close();
+    throw error;
+  }
+  return store;
 }
 
 export function bindStoreToDevice(store: Store, { device, user }: SessionIdentity): Promise<void> {
