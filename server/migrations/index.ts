@@ -16,6 +16,7 @@ import { AUDIENCES_SQL } from './0024-audiences';
 import { DOCUMENT_VERSIONS_SQL } from './0025-document-versions';
 import { WORK_ENTRIES_SQL } from './0026-work-entries';
 import { CERTIFICATES_SQL } from './0027-certificates';
+import { paymentsMigration } from './0028-payments';
 
 /** Append only. They run in the order of their names. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -36,6 +37,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0025-document-versions': createMigration(DOCUMENT_VERSIONS_SQL),
   '0026-work-entries': createMigration(WORK_ENTRIES_SQL),
   '0027-certificates': createMigration(CERTIFICATES_SQL),
+  '0028-payments': paymentsMigration,
 };
 
 function createMigration(statements: string): Migration {

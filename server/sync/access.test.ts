@@ -47,6 +47,7 @@ const ACCESS: Record<EntityName, { rights: string[]; edit: Record<string, unknow
   visit: { rights: ['RCUD', 'RCUD', '', ''], edit: { notes: 'x' } },
   workEntry: { rights: ['RCUD', 'RCUD', '', ''], edit: { task: 'sweep' } },
   invoice: { rights: ['RCUD', 'RCUD', '', ''], edit: { notes: 'x' } },
+  payment: { rights: ['RC', 'RC', '', ''], edit: { amount: '1.00' } },
   formDoc: { rights: ['RCUD', 'RCUD', '', ''], edit: { template: 'standardForm' } },
   document: { rights: ['RCUD', 'RCUD', '', ''], edit: { title: 'x' } },
   email: { rights: ['RC', 'RC', '', ''], edit: { subject: 'x' } },
@@ -75,6 +76,15 @@ async function insertRecord(entity: EntityName): Promise<{ id: string }> {
   const record = {
     ...house,
     district: { id: districtId, name: 'Nord' },
+    payment: {
+      id: randomUUID(),
+      propertyId: property.id,
+      invoiceId: house.invoice.id,
+      invoiceNumber: 'R-1',
+      amount: '11.90',
+      date: '2026-03-02',
+      method: 'transfer',
+    },
     priceItem: { id: randomUUID(), text: 'Kehren', unitPrice: '10' },
     analyzer: { id: randomUUID(), ...TEST_ANALYZER },
     reviewFlag: {
@@ -89,6 +99,8 @@ async function insertRecord(entity: EntityName): Promise<{ id: string }> {
   }[entity];
   if (entity !== 'district') {
     const batch = toRecordBatch({ property, installation, detector, [entity]: record });
+    if (entity === 'payment')
+      batch.invoice = [{ ...house.invoice, number: 'R-1', status: 'issued' }];
     await insertServerRecords(server, districtId, batch);
   }
   return record;

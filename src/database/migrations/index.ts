@@ -8,6 +8,7 @@ import { FILE_USAGE_SQL } from './0007-file-usage';
 import { DOCUMENT_VERSIONS_SQL } from './0008-document-versions';
 import { WORK_ENTRIES_SQL } from './0009-work-entries';
 import { CERTIFICATES_SQL } from './0010-certificates';
+import { PAYMENTS_SQL } from './0011-payments';
 
 // Append only: `user_version` counts the migrations that a database has run. During a first sync,
 // the record tables' indexes are rows of `deferredIndex`, so dropping one must handle both states.
@@ -22,4 +23,5 @@ export const MIGRATIONS = [
   DOCUMENT_VERSIONS_SQL,
   WORK_ENTRIES_SQL,
   CERTIFICATES_SQL,
+  PAYMENTS_SQL,
 ];

@@ -2,6 +2,7 @@ import * as yup from 'yup';
 import { describeEntity } from './description';
 import { field, optional, withDefault } from './fields';
 import { FUELS } from './installation';
+import { dateSchema } from './schemas';
 
 export const DOCUMENT_LANGUAGES = ['de', 'en'] as const;
 export type DocumentLanguage = (typeof DOCUMENT_LANGUAGES)[number];
@@ -9,6 +10,12 @@ export type DocumentLanguage = (typeof DOCUMENT_LANGUAGES)[number];
 const lossLimitSchema = yup.object({
   fuel: yup.string().oneOf(FUELS).defined(),
   limit_pct: yup.number().min(0).max(100).defined(),
+});
+
+const earlierTaxStatusSchema = yup.object({
+  /** The first day of the next status. */
+  changedOn: dateSchema,
+  smallBusiness: yup.boolean().defined(),
 });
 
 /** The record's id is the district's id. */
@@ -32,8 +39,11 @@ export const district = describeEntity(
     taxNumber: optional(field.text()),
     vatId: optional(field.text()),
     smallBusiness: field.flag(),
+    /** What `smallBusiness` was before each change, oldest first. */
+    earlierTaxStatuses: field.list(earlierTaxStatusSchema, 100),
     defaultTaxRate: withDefault(field.decimal(), '0.19'),
     paymentTermDays: withDefault(field.integer(0, 365), 14),
+    acceptsCash: field.flag(true),
     bankName: optional(field.text()),
     iban: optional(field.text()),
     bic: optional(field.text()),
@@ -46,5 +56,9 @@ export const district = describeEntity(
     coUncertainty_pct: withDefault(field.real(0, 50), 0),
     lossLimits: field.list(lossLimitSchema, FUELS.length),
   },
-  { scope: 'district', serverOnlyActions: ['create', 'delete'] },
+  {
+    scope: 'district',
+    mergeGroups: [['smallBusiness', 'earlierTaxStatuses']],
+    serverOnlyActions: ['create', 'delete'],
+  },
 );

@@ -6,12 +6,18 @@ import { calculateTotals } from '../invoices/invoiceTotals';
 import { buildSearchText } from '../text/searchText';
 import { describeEntity } from './description';
 import { field, optional, withDefault } from './fields';
-import { decimalSchema, textSchema } from './schemas';
+import { decimalSchema, textSchema, uuidSchema } from './schemas';
 
 const INVOICE_STATUSES = ['draft', 'issued', 'signed', 'sent'] as const;
 export const MAX_INVOICE_ITEMS = 500;
 
-const itemSchema = yup.object({ text: textSchema, qty: decimalSchema, unitPrice: decimalSchema });
+export const invoiceItemSchema = yup.object({
+  text: textSchema,
+  qty: decimalSchema,
+  unitPrice: decimalSchema,
+  task: textSchema.optional(),
+  workEntryIds: yup.array(uuidSchema).optional(),
+});
 
 /** Issuing creates a new record and deletes the draft, so no edit of the draft can reach it. */
 export const invoice = describeEntity(
@@ -22,17 +28,24 @@ export const invoice = describeEntity(
     number: optional(field.text()),
     ...letterFields,
     serviceDate: optional(field.date()),
-    items: field.list(itemSchema, MAX_INVOICE_ITEMS),
+    items: field.list(invoiceItemSchema, MAX_INVOICE_ITEMS),
     /** A fraction, such as `0.19`. */
     taxRate: field.decimal(),
     total: field.decimal(),
     notes: optional(field.longText()),
+    /** Whether the document, as issued, acknowledges payment in cash. */
     paidCash: field.flag(),
     dueOn: optional(field.date()),
+    // The rollup of the payments: see `summarizePayments`.
     paidOn: optional(field.date()),
+    paidAmount: withDefault(field.decimal(), '0.00'),
     /** For an issued invoice, the time of issue. */
     createdAt: optional(field.timestamp()),
     cancelsInvoiceId: optional(field.reference('invoice', 'keep')),
+    /** The cancelled invoice that this one corrects, and whose payments count for it. */
+    replacesInvoiceId: optional(field.reference('invoice', 'keep')),
+    /** The deleted draft from which this invoice was issued. */
+    draftId: optional(field.uuid()),
     signatureId: optional(field.reference('signature', 'keep')),
     pdfUri: optional(field.file()),
     status: withDefault(field.choice(INVOICE_STATUSES), 'draft'),

@@ -13,6 +13,7 @@ import { formDoc } from './formDoc';
 import { installation } from './installation';
 import { invoice } from './invoice';
 import { measurement } from './measurement';
+import { payment } from './payment';
 import { photo } from './photo';
 import { priceItem } from './priceItem';
 import { property } from './property';
@@ -46,6 +47,7 @@ const ENTITIES = {
   visit,
   workEntry,
   invoice,
+  payment,
   formDoc,
   document: storedDocument,
   email,

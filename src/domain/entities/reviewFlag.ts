@@ -5,6 +5,9 @@ const REVIEW_REASONS = [
   'reassigned',
   'deleted',
   'cancelledTwice',
+  'billedTwice',
+  'paidTwice',
+  'repeatedNumber',
   'verdictChanged',
   'impossibleDate',
 ] as const;

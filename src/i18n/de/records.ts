@@ -24,6 +24,7 @@ export const records: typeof english = {
     visit: 'Besuch',
     workEntry: 'Erledigte Arbeit',
     invoice: 'Rechnung',
+    payment: 'Zahlung',
     formDoc: 'Formular',
     document: 'Dokument',
     email: 'E-Mail',

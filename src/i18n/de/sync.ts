@@ -65,10 +65,16 @@ export const sync: typeof english = {
   applyAgain: 'Meine erneut anwenden',
   keepTheirs: 'Andere behalten',
   reviewReasons: {
+    billedTwice:
+      '{{name}} hat Arbeiten berechnet, die schon auf einer anderen Rechnung stehen. Stornieren Sie eine der beiden.',
+    paidTwice:
+      '{{name}} hat eine Zahlung erfasst, die es zu dieser Rechnung schon gibt. Ist das Geld nur einmal geflossen, nehmen Sie einen Eintrag zurück.',
+    repeatedNumber:
+      '{{name}} hat eine Rechnungsnummer vergeben, die es schon gibt. Korrigieren Sie eine der Rechnungen, damit sie eine neue Nummer erhält.',
     impossibleDate:
       'Dieser Eintrag von {{name}} trägt ein Datum, das nicht stimmen kann. Prüfen Sie ihn und die Uhr des Geräts.',
     cancelledTwice:
-      '{{name}} hat eine bereits stornierte Rechnung storniert. In Bareinnahmen und Journal zählt nur ein Storno. Prüfen Sie, ob doppelt neu berechnet oder erstattet wurde.',
+      '{{name}} hat eine bereits stornierte Rechnung storniert. Im Journal zählt nur ein Storno. Prüfen Sie, ob doppelt neu berechnet oder erstattet wurde.',
     verdictChanged:
       'Nach den aktuellen Grenzwerten und Daten der Feuerstätte fällt diese Messung von {{name}} strenger aus als vor Ort. Prüfen Sie die Bescheinigung.',
     reassigned: '{{name}} hat das erfasst, als die Liegenschaft schon neu zugewiesen war.',

@@ -23,6 +23,7 @@ export const records = {
     visit: 'Visit',
     workEntry: 'Completed work',
     invoice: 'Invoice',
+    payment: 'Payment',
     formDoc: 'Form',
     document: 'Document',
     email: 'E-mail',

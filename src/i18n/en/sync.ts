@@ -58,10 +58,16 @@ export const sync = {
   applyAgain: 'Apply mine again',
   keepTheirs: 'Keep theirs',
   reviewReasons: {
+    billedTwice:
+      '{{name}} issued an invoice for work that another invoice already bills. Cancel one of them.',
+    paidTwice:
+      '{{name}} entered a payment that this invoice already has. If the money moved only once, take one entry back.',
+    repeatedNumber:
+      '{{name}} issued an invoice under a number that another invoice has. Correct one of them to give it a new number.',
     impossibleDate:
       'This entry by {{name}} has a date that cannot be right. Check it, and the clock of their device.',
     cancelledTwice:
-      '{{name}} cancelled an invoice that had already been cancelled. Only one cancellation counts in the cash takings and the journal. Check for a second replacement or refund.',
+      '{{name}} cancelled an invoice that had already been cancelled. Only one cancellation counts in the journal. Check for a second replacement or refund.',
     verdictChanged:
       'By the current limits and fireplace data, this measurement by {{name}} has a stricter verdict than it had on site. Check its certificate.',
     reassigned: '{{name}} recorded this after the property had been reassigned.',

@@ -158,7 +158,11 @@ export const values: typeof english = {
     defectNotice: 'Mängelmeldung',
     visitReport: 'Arbeitsnachweis',
   },
+  paymentMethod: { cash: 'Bar', transfer: 'Überweisung' },
   reviewReason: {
+    billedTwice: 'Doppelt berechnet',
+    paidTwice: 'Zahlung doppelt erfasst',
+    repeatedNumber: 'Rechnungsnummer doppelt vergeben',
     cancelledTwice: 'Doppelt storniert',
     verdictChanged: 'Ergebnis geändert',
     reassigned: 'Die Liegenschaft wurde neu zugewiesen',

@@ -146,7 +146,11 @@ export const values = {
     defectNotice: 'Defect notice',
     visitReport: 'Visit report',
   },
+  paymentMethod: { cash: 'Cash', transfer: 'Bank transfer' },
   reviewReason: {
+    billedTwice: 'Billed twice',
+    paidTwice: 'Payment entered twice',
+    repeatedNumber: 'Invoice number used twice',
     cancelledTwice: 'Cancelled twice',
     verdictChanged: 'Verdict changed',
     reassigned: 'The property was reassigned',
