@@ -17,6 +17,7 @@ import { DOCUMENT_VERSIONS_SQL } from './0025-document-versions';
 import { WORK_ENTRIES_SQL } from './0026-work-entries';
 import { CERTIFICATES_SQL } from './0027-certificates';
 import { paymentsMigration } from './0028-payments';
+import { LATE_WORK_SQL } from './0029-late-work';
 
 /** Append only. They run in the order of their names. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -38,6 +39,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0026-work-entries': createMigration(WORK_ENTRIES_SQL),
   '0027-certificates': createMigration(CERTIFICATES_SQL),
   '0028-payments': paymentsMigration,
+  '0029-late-work': createMigration(LATE_WORK_SQL),
 };
 
 function createMigration(statements: string): Migration {

@@ -9,6 +9,7 @@ import { DOCUMENT_VERSIONS_SQL } from './0008-document-versions';
 import { WORK_ENTRIES_SQL } from './0009-work-entries';
 import { CERTIFICATES_SQL } from './0010-certificates';
 import { PAYMENTS_SQL } from './0011-payments';
+import { LATE_WORK_SQL } from './0012-late-work';
 
 // Append only: `user_version` counts the migrations that a database has run. During a first sync,
 // the record tables' indexes are rows of `deferredIndex`, so dropping one must handle both states.
@@ -24,4 +25,5 @@ export const MIGRATIONS = [
   WORK_ENTRIES_SQL,
   CERTIFICATES_SQL,
   PAYMENTS_SQL,
+  LATE_WORK_SQL,
 ];

@@ -1,3 +1,4 @@
+import * as yup from 'yup';
 import { describeEntity } from './description';
 import { field, optional } from './fields';
 
@@ -20,12 +21,22 @@ export const reviewFlag = describeEntity(
     entity: field.requiredText(),
     recordId: field.uuid(),
     reason: field.choice(REVIEW_REASONS),
+    /** For a flagged edit, the fields that it changed or would have changed. */
+    enteredValues: optional(field.json<Record<string, unknown>>(yup.object().defined())),
     createdAt: field.timestamp(),
     reviewedAt: optional(field.timestamp()),
   },
   {
     scope: 'master',
     serverOnlyActions: ['create', 'delete'],
-    serverFields: ['propertyId', 'userId', 'entity', 'recordId', 'reason', 'createdAt'],
+    serverFields: [
+      'propertyId',
+      'userId',
+      'entity',
+      'recordId',
+      'reason',
+      'enteredValues',
+      'createdAt',
+    ],
   },
 );

@@ -180,6 +180,7 @@ export const fields: typeof english = {
   reportType: 'Berichtsart',
   result: 'Ergebnis',
   retrofitDueOn: 'Frist zur Nachrüstung',
+  enteredValues: 'Eingegebene Werte',
   reviewedAt: 'Geprüft',
   revisions: 'Korrekturen',
   role: 'Rolle',

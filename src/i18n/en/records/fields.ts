@@ -179,6 +179,7 @@ export const fields = {
   reportType: 'Report type',
   result: 'Result',
   retrofitDueOn: 'Retrofit deadline',
+  enteredValues: 'Entered values',
   reviewedAt: 'Reviewed',
   revisions: 'Corrections',
   role: 'Role',
