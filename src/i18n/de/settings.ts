@@ -8,6 +8,13 @@ export const settings: typeof english = {
   systemLanguage: 'Gerätesprache',
   syncDetails: 'Wartende Änderungen und Konflikte',
   calendarFeed: 'Kalender-Abo',
+  storage: {
+    title: 'Speicher',
+    usage: 'Dokumente und Fotos: {{used}} von {{budget}}',
+    hint: 'Im WLAN lädt Kehrtag alle Anhänge und die PDFs der letzten zwei Jahre. Entfernt wird nur, was auf dem Server liegt.',
+    budget: 'Höchstens belegen',
+  },
+  privacyPolicy: 'Datenschutz\u00aderklärung',
   district: 'Bezirk',
   team: 'Team',
   assignment: 'Liegen\u00adschaften zuweisen',

@@ -8,6 +8,7 @@ export const sync: typeof english = {
     offline: 'Offline',
     failed: 'Abgleich fehlgeschlagen',
     waiting: 'Wartet auf Versand',
+    unfinished: 'Noch nicht fertig',
     errors_one: '{{count}} Änderung fehlgeschlagen',
     errors_other: '{{count}} Änderungen fehlgeschlagen',
     failedEmails_one: '{{count}} E-Mail fehlgeschlagen',
@@ -31,6 +32,21 @@ export const sync: typeof english = {
     message:
       'Abweichung: {{duration}}. Kehrtag nutzt die Zeit des Servers. Bitte stellen Sie Datum und Uhrzeit auf automatisch.',
   },
+  unfinished: {
+    pendingPdfs_one: '{{count}}\u00a0PDF noch nicht erstellt',
+    pendingPdfs_other: '{{count}}\u00a0PDFs noch nicht erstellt',
+    emailsAtServer_one: '{{count}}\u00a0E-Mail wartet beim Server',
+    emailsAtServer_other: '{{count}}\u00a0E-Mails warten beim Server',
+    missingFiles_one: '{{count}}\u00a0Datei für die nächsten Tage fehlt',
+    missingFiles_other: '{{count}}\u00a0Dateien für die nächsten Tage fehlen',
+  },
+  unfinishedHints: {
+    pendingPdfs:
+      'Kehrtag versucht es weiter, solange die App offen ist. Eine E-Mail wartet auf ihr PDF.',
+    emailsAtServer: 'Der Server sendet, sobald er die PDFs hat und der Mailserver antwortet.',
+    missingFiles:
+      'Dokumente und Fotos kommen mit jedem Abgleich, sobald das Gerät, das sie erstellt hat, sie gesendet hat.',
+  },
   syncNow: 'Jetzt abgleichen',
   lastSync: 'Zuletzt\u00a0{{time}}',
   sections: {
@@ -38,6 +54,7 @@ export const sync: typeof english = {
     conflicts: 'Konflikte',
     reviews: 'Zu prüfen',
     waiting: 'Wartet',
+    unfinished: 'Steht noch aus',
   },
   emptyTitle: 'Nichts zu senden',
   emptyMessage: 'Alles, was Sie auf diesem Gerät gespeichert haben, ist auf dem Server.',

@@ -6,6 +6,13 @@ export const settings = {
   systemLanguage: 'Device language',
   syncDetails: 'Waiting changes and conflicts',
   calendarFeed: 'Calendar feed',
+  storage: {
+    title: 'Storage',
+    usage: 'Documents and photos: {{used}} of {{budget}}',
+    hint: 'On Wi-Fi, Kehrtag loads all attachments and the PDFs of the last two years. It removes only what the server has.',
+    budget: 'Use at most',
+  },
+  privacyPolicy: 'Privacy policy',
   district: 'District',
   team: 'Team',
   assignment: 'Assign properties',

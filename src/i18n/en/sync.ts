@@ -6,6 +6,7 @@ export const sync = {
     offline: 'Offline',
     failed: 'Sync failed',
     waiting: 'Waiting to be sent',
+    unfinished: 'Not finished yet',
     errors_one: '{{count}} change failed',
     errors_other: '{{count}} changes failed',
     failedEmails_one: '{{count}} e-mail failed',
@@ -29,9 +30,29 @@ export const sync = {
     message:
       'It is off by {{duration}}, so Kehrtag uses the server’s time. Please set the date and time to automatic.',
   },
+  unfinished: {
+    pendingPdfs_one: '{{count}} PDF not made yet',
+    pendingPdfs_other: '{{count}} PDFs not made yet',
+    emailsAtServer_one: '{{count}} e-mail waits at the server',
+    emailsAtServer_other: '{{count}} e-mails wait at the server',
+    missingFiles_one: '{{count}} file missing for the next days',
+    missingFiles_other: '{{count}} files missing for the next days',
+  },
+  unfinishedHints: {
+    pendingPdfs: 'Kehrtag keeps trying while it is open. An e-mail waits for its PDF.',
+    emailsAtServer: 'The server sends it once it has the PDFs and the mail server answers.',
+    missingFiles:
+      'Documents and photos load with each sync, once the device that made them has sent them.',
+  },
   syncNow: 'Sync now',
   lastSync: 'Last sync {{time}}',
-  sections: { failed: 'Failed', conflicts: 'Conflicts', reviews: 'To review', waiting: 'Waiting' },
+  sections: {
+    failed: 'Failed',
+    conflicts: 'Conflicts',
+    reviews: 'To review',
+    waiting: 'Waiting',
+    unfinished: 'Still to come',
+  },
   emptyTitle: 'Nothing is waiting',
   emptyMessage: 'Everything that you saved on this device has reached the server.',
   created: 'New',

@@ -10,6 +10,7 @@ import { AnalyzerSettings } from '../analyzer/AnalyzerSettings';
 import { FirmSettingsMenu } from '../firm/FirmSettingsMenu';
 import { DisplaySettings } from './DisplaySettings';
 import { MasterSettings } from './MasterSettings';
+import { StorageSettings } from './StorageSettings';
 import { SyncSettings } from './SyncSettings';
 
 export function SettingsScreen(): ReactElement {
@@ -33,6 +34,7 @@ export function SettingsScreen(): ReactElement {
             <SyncSettings />
             <AnalyzerSettings />
             <DisplaySettings />
+            <StorageSettings />
           </>
         }
         right={

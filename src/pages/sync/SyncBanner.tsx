@@ -14,9 +14,10 @@ import { joinDetails } from '../../domain/text/joinDetails';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import type { Tone } from '../../theme';
-import { summarizeSync, type SyncSummary } from './syncSummary';
+import { summarizeSync, UNFINISHED_KINDS, type SyncSummary } from './syncSummary';
 import { useFailedEmailCount } from './useFailedEmailCount';
 import { useLastSyncText } from './useLastSyncText';
+import { useUnfinishedCounts } from './useUnfinishedCounts';
 
 const QUEUES = ['unsentRecords', 'unsentFiles', 'unsentEmails'] as const;
 
@@ -29,25 +30,34 @@ const STATE_STYLES: Record<SyncSummary['state'], { icon: IconComponent; tone: To
   failed: { icon: CloudCross, tone: 'warning' },
   syncing: { icon: CloudChange, tone: 'neutral' },
   waiting: { icon: Timer1, tone: 'neutral' },
+  unfinished: { icon: Timer1, tone: 'neutral' },
   synced: { icon: TickCircle, tone: 'good' },
 };
 
 export function SyncBanner({ onPress }: { onPress?(): void }): ReactElement | null {
   const { t } = useTranslation('sync');
   const status = useAppSelector(({ sync }) => sync);
-  const counts = useLocalQuery(getSyncCounts);
+  const queueCounts = useLocalQuery(getSyncCounts);
   const failedEmails = useFailedEmailCount();
   const reviews = useLocalQuery(listOpenReviewFlags)?.length ?? 0;
   const lastSyncText = useLastSyncText();
-  if (!counts) return null;
+  const unfinishedCounts = useUnfinishedCounts();
+  if (!queueCounts || !unfinishedCounts) return null;
 
-  const { state, count } = summarizeSync(status, { ...counts, failedEmails, reviews });
-  const items = QUEUES.filter((queue) => counts[queue] > 0)
+  const counts = { ...queueCounts, ...unfinishedCounts, failedEmails, reviews };
+  const { state, count } = summarizeSync(status, counts);
+  const unsentItems = QUEUES.filter((queue) => counts[queue] > 0)
     .map((queue) => t(`unsent.${queue}`, { count: counts[queue] }))
     .join(', ');
+  const waitingText = joinDetails([
+    unsentItems && t('unsent.summary', { items: unsentItems }),
+    ...UNFINISHED_KINDS.filter((kind) => counts[kind] > 0).map((kind) =>
+      t(`unfinished.${kind}`, { count: counts[kind] }),
+    ),
+  ]);
   const stateText = t(`status.${state}`, { count });
-  const texts = items
-    ? { title: stateText, message: joinDetails([t('unsent.summary', { items }), lastSyncText]) }
+  const texts = waitingText
+    ? { title: stateText, message: joinDetails([waitingText, lastSyncText]) }
     : { message: joinDetails([stateText, lastSyncText]) };
   return <Banner {...STATE_STYLES[state]} {...texts} onPress={onPress} />;
 }

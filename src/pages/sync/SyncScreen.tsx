@@ -3,7 +3,6 @@ import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, ListScreen, Section, usePaging } from '../../components';
-import { useAppSelector } from '../../hooks/useAppSelector';
 import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
@@ -12,15 +11,17 @@ import { FailedEmailCard } from './FailedEmailCard';
 import { OperationCard, UploadCard } from './QueueCards';
 import { ReviewFlagCard } from './ReviewFlagCard';
 import { SyncBanner } from './SyncBanner';
-import { listSyncRows, type SyncRow } from './syncRows';
+import { buildUnfinishedRows, listSyncRows, type SyncRow } from './syncRows';
+import { UnfinishedCard } from './UnfinishedCard';
 import { useSyncNow } from './useSyncNow';
+import { useUnfinishedCounts } from './useUnfinishedCounts';
 
 export function SyncScreen(): ReactElement {
   const { t } = useTranslation('sync');
   const { user } = useSession();
   const today = useToday();
   const syncNow = useSyncNow();
-  const isSyncing = useAppSelector(({ sync }) => sync.isSyncing);
+  const unfinishedCounts = useUnfinishedCounts();
   const { limit, loadMore } = usePaging('');
   const rows = useRetainedLocalQuery(listSyncRows, user.id, today, limit);
 
@@ -34,6 +35,8 @@ export function SyncScreen(): ReactElement {
         ) : (
           <OperationCard operation={row} />
         );
+      case 'unfinished':
+        return <UnfinishedCard kind={row.id} count={row.count} />;
       case 'upload':
         return <UploadCard upload={row} />;
       case 'email':
@@ -49,7 +52,7 @@ export function SyncScreen(): ReactElement {
     <ListScreen
       title={t('title')}
       listHeader={<SyncBanner />}
-      items={rows}
+      items={rows && unfinishedCounts && [...rows, ...buildUnfinishedRows(unfinishedCounts)]}
       renderItem={renderRow}
       getKey={(row) => `${row.type}:${row.id}`}
       getItemType={(row) => row.type}
@@ -62,7 +65,7 @@ export function SyncScreen(): ReactElement {
           message={t('emptyMessage')}
         />
       }
-      footer={<Button label={t('syncNow')} icon={Refresh} isBusy={isSyncing} onPress={syncNow} />}
+      footer={<Button label={t('syncNow')} icon={Refresh} onPress={syncNow} />}
     />
   );
 }

@@ -10,11 +10,13 @@ import {
 import type { QueuedOperation, QueuedUpload } from '../../database/sync/syncTables';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { listFailedEmails } from '../../services/mail/failedEmails';
+import { UNFINISHED_KINDS, type UnfinishedCounts, type UnfinishedKind } from './syncSummary';
 
-type SectionName = 'failed' | 'conflicts' | 'reviews' | 'waiting';
+type SectionName = 'failed' | 'conflicts' | 'reviews' | 'waiting' | 'unfinished';
 
 export type SyncRow =
   | { type: 'heading'; id: SectionName }
+  | { type: 'unfinished'; id: UnfinishedKind; count: number }
   | ({ type: 'operation'; status: QueueStatus } & QueuedOperation)
   | ({ type: 'upload'; status: QueueStatus } & QueuedUpload)
   | ({ type: 'email' } & EntityRecord<'email'>)
@@ -46,6 +48,17 @@ export async function listSyncRows(
     ...buildSection('reviews', addRowType('reviewFlag', await listOpenReviewFlags(db))),
     ...buildSection('waiting', await listQueueRows(['waiting'])),
   ];
+}
+
+export function buildUnfinishedRows(counts: UnfinishedCounts): SyncRow[] {
+  const items = UNFINISHED_KINDS.map((id) => ({ id, count: counts[id] }));
+  return buildSection(
+    'unfinished',
+    addRowType(
+      'unfinished',
+      items.filter(({ count }) => count > 0),
+    ),
+  );
 }
 
 function addRowType<Type extends SyncRow['type'], Item>(

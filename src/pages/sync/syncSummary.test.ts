@@ -1,4 +1,4 @@
-import { summarizeSync } from './syncSummary';
+import { summarizeSync, UNFINISHED_KINDS } from './syncSummary';
 
 const IDLE = {
   isOnline: true,
@@ -15,6 +15,9 @@ const EMPTY = {
   conflicts: 0,
   failedEmails: 0,
   reviews: 0,
+  pendingPdfs: 0,
+  emailsAtServer: 0,
+  missingFiles: 0,
 };
 
 it('is synced after a successful round with empty queues', () => {
@@ -23,6 +26,10 @@ it('is synced after a successful round with empty queues', () => {
 
 it.each(['unsentRecords', 'unsentFiles', 'unsentEmails'])('is waiting with one of %s', (queue) => {
   expect(summarizeSync(IDLE, { ...EMPTY, [queue]: 1 })).toEqual({ state: 'waiting' });
+});
+
+it.each(UNFINISHED_KINDS)('is unfinished with one of %s', (kind) => {
+  expect(summarizeSync(IDLE, { ...EMPTY, [kind]: 1 })).toEqual({ state: 'unfinished' });
 });
 
 it('is failed after a failed round, even with empty queues', () => {

@@ -1,15 +1,18 @@
-import { useAction } from '../../components';
+import { useToast } from '../../components';
 import { AppError } from '../../domain/errors/appError';
 import { useSession } from '../../hooks/useSession';
+import { renderPendingPdfs } from '../../services/documents/pdfRendering';
 
-/** Starts a sync round on the user's request and shows why it failed, if it does. */
-export function useSyncNow(): () => unknown {
-  const { sync } = useSession();
-  const syncNow = useAction(async () => {
-    await sync.syncNow();
-    const { isOnline, errorCode } = sync.getStatus();
+/** Starts afresh on the user's request, also during a round, and shows why it failed, if it does. */
+export function useSyncNow(): () => Promise<void> {
+  const session = useSession();
+  const { showError } = useToast();
+  return async () => {
+    void renderPendingPdfs(session);
+    await session.sync.restartSync();
+    const { isOnline, errorCode } = session.sync.getStatus();
     const failureCode = isOnline ? errorCode : 'serverUnreachable';
-    if (failureCode) throw new AppError(failureCode, `The sync round ended with ${failureCode}`);
-  });
-  return syncNow;
+    if (failureCode)
+      showError(new AppError(failureCode, `The sync round ended with ${failureCode}`));
+  };
 }

@@ -1,7 +1,8 @@
-import { getStorageUsage } from '../../database/queries/storageUsage';
+import { getStorageUsage, saveStorageBudget } from '../../database/queries/storageUsage';
 import { listEvictableFiles, listMissingUpcomingFiles } from '../../database/sync/offlineFiles';
 import { addToDate, toLocalDate } from '../../domain/dates/calendarDate';
 import { UNUSED_FILE_DAYS } from '../../domain/files/storagePolicy';
+import type { Session } from '../session/session';
 import type { SyncContext } from './syncContext';
 
 /** Frees temporary files, and uploaded ones that were long unused and are no offline PDFs. */
@@ -34,4 +35,13 @@ export async function enforceStorageBudget(context: SyncContext): Promise<void> 
     excessBytes -= byteCount;
   }
   await files.evictFiles(fileKeys);
+}
+
+/** The round that this starts frees or fetches files to fit. */
+export async function changeStorageBudget(
+  { store, sync }: Pick<Session, 'store' | 'sync'>,
+  budgetBytes: number,
+): Promise<void> {
+  await saveStorageBudget(store.db, budgetBytes);
+  void sync.syncNow();
 }

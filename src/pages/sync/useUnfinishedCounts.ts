@@ -1,0 +1,30 @@
+import { listServerEmails } from '../../database/queries/emails';
+import { listPendingPdfs } from '../../database/queries/pendingPdfs';
+import type { Database } from '../../database/schema';
+import { countMissingUpcomingFiles } from '../../database/sync/offlineFiles';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useSession } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
+import type { UnfinishedCounts } from './syncSummary';
+
+async function countPendingPdfs(db: Database): Promise<number> {
+  return (await listPendingPdfs(db)).length;
+}
+
+/** Those that the server has not received yet count as unsent instead. */
+async function countEmailsAtServer(db: Database, userId: string): Promise<number> {
+  const emails = await listServerEmails(db, userId, 'queued');
+  return emails.filter(({ version }) => version > 0).length;
+}
+
+/** Undefined while it loads. The queries are separate, so that a write repeats only its own. */
+export function useUnfinishedCounts(): UnfinishedCounts | undefined {
+  const { user } = useSession();
+  const pendingPdfs = useLocalQuery(countPendingPdfs);
+  const emailsAtServer = useLocalQuery(countEmailsAtServer, user.id);
+  const missingFiles = useLocalQuery(countMissingUpcomingFiles, user.id, useToday());
+  if (pendingPdfs === undefined || emailsAtServer === undefined || missingFiles === undefined) {
+    return undefined;
+  }
+  return { pendingPdfs, emailsAtServer, missingFiles };
+}
