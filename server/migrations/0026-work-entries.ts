@@ -24,5 +24,10 @@ create table "workEntry" (
 create index on "workEntry" ("districtId", stamp) include (audience, "jsonLength");
 create index on "workEntry" ("propertyId");
 
-alter table "visit" add column "evidenceIds" json not null default '[]';
+alter table "visit" add column "evidenceIds" json not null default '[]',
+  add column "plannedStart" timestamptz,
+  add column "plannedTasks" json not null default '[]',
+  add column "followUpId" uuid;
+alter table "detectorLog" add column "replacedDevice" json;
+alter table "installation" add column "undatedTasks" json not null default '[]';
 `;

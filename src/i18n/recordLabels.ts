@@ -27,6 +27,7 @@ export interface RecordLabels {
 /** Fields whose enum is named neither `<entity><Field>` nor `<field>`. */
 const ENUM_NAMES_BY_FIELD: Partial<Record<string, EnumName>> = {
   tasks: 'task',
+  undatedTasks: 'task',
   mainHeatSource: 'heatSource',
   area: 'defectArea',
   result: 'detectorResult',

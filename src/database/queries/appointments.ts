@@ -2,6 +2,7 @@ import type { ExpressionBuilder, SelectQueryBuilder } from 'kysely';
 import type { CalendarEntry } from '../../domain/calendar/calendarEntry';
 import type { TimeSpan } from '../../domain/calendar/timeSpan';
 import type { Database, DeviceSchema } from '../schema';
+import { CLOSING_OUTCOME } from './appointmentConditions';
 import { DOOR_CONTACT_ORDER } from './contacts';
 
 type EntryQuery = SelectQueryBuilder<DeviceSchema, 'appointment', CalendarEntry>;
@@ -31,14 +32,7 @@ function selectEntries(db: Database, userId: string | null): EntryQuery {
         .orderBy(DOOR_CONTACT_ORDER)
         .limit(1)
         .as('contactName'),
-      builder
-        .selectFrom('visit')
-        .select('visit.outcome')
-        .whereRef('visit.propertyId', '=', 'appointment.propertyId')
-        .whereRef('visit.appointmentId', '=', 'appointment.id')
-        .orderBy('visit.finishedAt', 'desc')
-        .limit(1)
-        .as('visitOutcome'),
+      CLOSING_OUTCOME.as('visitOutcome'),
     ])
     .orderBy('appointment.start') as unknown as EntryQuery;
   return userId ? query.where('appointment.userId', '=', userId) : query;

@@ -45,8 +45,12 @@ function addDetector(installedOn: string) {
 
 /** Sets the columns directly, because a writer would derive the due dates. */
 async function addInstallation(columns: object) {
-  const { id } = await addRecord('installation', { kind: 'connector' });
-  await store.db.updateTable('installation').set(columns).where('id', '=', id).execute();
+  const { id } = await addRecord('installation', { kind: 'fireplace' });
+  await store.db
+    .updateTable('installation')
+    .set({ undatedTasks: '[]', ...columns })
+    .where('id', '=', id)
+    .execute();
 }
 
 function findPage(filter = {}, limit = 30) {
@@ -148,7 +152,7 @@ test('due work leaves out the tasks that are planned', async () => {
 test('work is due again after a visit without access', async () => {
   await addVisit((await addAppointment(TODAY, { status: 'cancelled' })).id, 'noAccess');
   await addInstallation({ sweepDueOn: TODAY });
-  expect(await listKinds()).toEqual(['dueWork']);
+  expect(await listKinds()).toEqual(['dueWork', 'appointment']);
 });
 
 describe('with defects in several streets', () => {
@@ -178,5 +182,45 @@ describe('with defects in several streets', () => {
 
   test('a page that ends within a date is the start of the full list', async () => {
     expect((await findPage({}, 2)).items).toEqual((await findPage()).items.slice(0, 2));
+  });
+});
+
+describe('a fireplace without any date', () => {
+  beforeEach(() => addRecord('installation', { kind: 'fireplace', fuel: 'wood' }));
+
+  test('is due today', async () => {
+    expect((await findPage()).items).toMatchObject([
+      { kind: 'dueWork', tasks: ['sweep'], dueAt: TODAY, isOverdue: false },
+    ]);
+  });
+
+  test('is not listed beside an appointment for its task', async () => {
+    await addAppointment(TODAY);
+    expect(await listKinds()).toEqual(['appointment']);
+  });
+});
+
+test.each([
+  ['2026-12-01', ['dueWork']],
+  [TODAY, []],
+])('overdue work with the decommissioning date %s gives %j', async (decommissionedOn, kinds) => {
+  const stove = { kind: 'fireplace', fuel: 'wood', commissionedOn: '2020-01-01' };
+  await addRecord('installation', { ...stove, decommissionedOn });
+  expect(await listKinds()).toEqual(kinds);
+});
+
+describe('a visit without access', () => {
+  beforeEach(async () => {
+    const { id } = await addAppointment('2026-03-09', { status: 'cancelled' });
+    await addVisit(id, 'noAccess');
+  });
+
+  test('is open work', async () => {
+    expect((await findPage()).items).toMatchObject([{ appointment: { status: 'cancelled' } }]);
+  });
+
+  test('is replaced by its follow-up', async () => {
+    await addAppointment('2026-03-16');
+    expect((await findPage()).items).toMatchObject([{ appointment: { status: 'planned' } }]);
   });
 });

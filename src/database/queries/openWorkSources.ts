@@ -19,9 +19,15 @@ interface Source {
   query: Sql;
 }
 
-/** Must equal the condition of the index `installation_due`. */
-const HAS_DUE_DATE = sql.raw(`decommissionedOn is null
-  and coalesce(${RECURRING_TASKS.map((task) => `${task}DueOn`).join(', ')}) is not null`);
+/** The first term is the condition of the index `installation_due`. */
+function matchFireplacesInUse(today: string): Sql {
+  return sql`installation.kind = 'fireplace' and (decommissionedOn is null or decommissionedOn > ${today})`;
+}
+
+/** Work without a date to count from is due today. */
+function selectDueDate(task: RecurringTask, today: string): Sql {
+  return sql`ifnull(${sql.ref(`${task}DueOn`)}, iif(instr(undatedTasks, ${task}), ${today}, null))`;
+}
 
 function matchTasks(tasks: readonly TaskType[]): Sql {
   if (tasks.length === 0) return sql`true`;
@@ -35,9 +41,8 @@ function matchStreetProperties({ street }: WorkFilter): Sql {
   return sql`propertyId in (select id from ${sql.table('property')} where ${matchStreet(street)})`;
 }
 
-function selectAppointments(filter: WorkFilter): Sql {
-  const { status } = filter;
-  const hasStatus = APPOINTMENT_CONDITIONS[isClosedStatus(status) ? status : 'planned'];
+function selectAppointments(filter: WorkFilter, state: keyof typeof APPOINTMENT_CONDITIONS): Sql {
+  const hasStatus = APPOINTMENT_CONDITIONS[state];
   return sql`
     select id, propertyId, start, userId, tasks from ${sql.table('appointment')}
     where ${hasStatus} and ${matchTasks(filter.tasks)} and ${matchStreetProperties(filter)}`;
@@ -51,11 +56,12 @@ function selectDueWork(filter: WorkFilter, today: string): Sql {
   const lastDate = addToDate(today, DUE_SOON_DAYS, 'days');
   const tasks = listDueTasks(filter);
   // '9' sorts after every date.
-  const getDate = (task: RecurringTask): Sql => sql`ifnull(min(${sql.ref(`${task}DueOn`)}), '9')`;
+  const getDate = (task: RecurringTask): Sql =>
+    sql`ifnull(min(${selectDueDate(task, today)}), '9')`;
   const getUnplannedDate = (task: RecurringTask): Sql => sql`iif(
     propertyId in (select propertyId from matchingAppointment where ${matchTasks([task])}),
     '9', ${getDate(task)})`;
-  const dueConditions = tasks.map((task) => sql`${sql.ref(`${task}DueOn`)} <= ${lastDate}`);
+  const dueConditions = tasks.map((task) => sql`${selectDueDate(task, today)} <= ${lastDate}`);
   // `limit -1` keeps SQLite from computing `dueAt` again for each condition on it.
   return sql`
     select null as id, propertyId, dueAt, null as userId
@@ -65,7 +71,7 @@ function selectDueWork(filter: WorkFilter, today: string): Sql {
         min('9', ${sql.join(tasks.map(getUnplannedDate))}),
         min('9', ${sql.join(tasks.map(getDate))})) as dueAt
       from ${sql.table('installation')}
-      where ${HAS_DUE_DATE} and (${sql.join(dueConditions, sql` or `)})
+      where ${matchFireplacesInUse(today)} and (${sql.join(dueConditions, sql` or `)})
         and ${matchStreetProperties(filter)}
       group by propertyId limit -1)
     where dueAt <= ${lastDate}`;
@@ -79,7 +85,7 @@ export function selectDueTasks(propertyId: Sql, filter: WorkFilter, today: strin
     (task) => sql`iif(
       exists (
         select 1 from installation where installation.propertyId = ${propertyId}
-          and decommissionedOn is null and ${sql.ref(`${task}DueOn`)} <= ${lastDate})
+          and ${matchFireplacesInUse(today)} and ${selectDueDate(task, today)} <= ${lastDate})
       and not exists (
         select 1 from appointment where appointment.propertyId = ${propertyId}
           and +(${APPOINTMENT_CONDITIONS.planned}) and ${matchTasks([task])}),
@@ -118,6 +124,9 @@ function listSources(filter: WorkFilter, today: string): Source[] {
   }
   if (status !== 'open' && status !== 'due') return sources;
 
+  const missedAppointments = sql`
+    select id, propertyId, start as dueAt, userId from (${selectAppointments(filter, 'missed')})`;
+  sources.push({ kind: 'appointment', query: missedAppointments });
   if (listDueTasks(filter).length > 0) {
     sources.push({ kind: 'dueWork', query: selectDueWork(filter, today) });
   }
@@ -150,8 +159,9 @@ function filterSource({ kind, query }: Source, filter: WorkFilter, today: string
 export function selectWork(filter: WorkFilter, today: string): Sql | null {
   const queries = listSources(filter, today).map((source) => filterSource(source, filter, today));
   if (queries.length === 0) return null;
+  const state = isClosedStatus(filter.status) ? filter.status : 'planned';
   const union = sql`
-    with matchingAppointment as (${selectAppointments(filter)})
+    with matchingAppointment as (${selectAppointments(filter, state)})
     ${sql.join(queries, sql` union all `)}`;
   const { userId } = filter;
   if (userId === null) return union;

@@ -10,7 +10,7 @@ export interface CalendarEntry extends TimeSpan {
   userName: string | null;
   tasks: string[];
   status: AppointmentStatus;
-  /** The outcome of the appointment's latest visit. */
+  /** The outcome of the visit that gave the appointment its status. */
   visitOutcome: VisitOutcome | null;
   /** Null if the property is no longer assigned to the user. */
   street: string | null;
@@ -20,9 +20,8 @@ export interface CalendarEntry extends TimeSpan {
 
 export type EntryState = AppointmentStatus | VisitOutcome;
 
-/** An appointment that was planned again is open, whatever its earlier visit found. */
 export function getEntryState(entry: Pick<CalendarEntry, 'status' | 'visitOutcome'>): EntryState {
-  return entry.status === 'planned' ? 'planned' : (entry.visitOutcome ?? entry.status);
+  return entry.visitOutcome ?? entry.status;
 }
 
 export function findOverlappingEntry(

@@ -1,6 +1,6 @@
 import { addToDate } from '../dates/calendarDate';
 import type { EntityRecord } from '../entities/registry';
-import { hasRecurringTask } from './dueDates';
+import { hasRecurringTask, isUndated } from './dueDates';
 import type { RecurringTask } from './dueWorkFields';
 import { getIntervalMonths } from './intervals';
 
@@ -16,10 +16,11 @@ export function listDueInstallations(
   date: string,
 ): Installation[] {
   const lastDueDate = addToDate(date, EARLY_WORK_DAYS, 'days');
-  return installations.filter(
-    (installation) =>
-      hasRecurringTask(installation, task) && (installation[`${task}DueOn`] ?? date) <= lastDueDate,
-  );
+  return installations.filter((installation) => {
+    const dueOn = installation[`${task}DueOn`];
+    const isDue = dueOn ? dueOn <= lastDueDate : isUndated(installation, task);
+    return isDue && hasRecurringTask(installation, task, date);
+  });
 }
 
 /** What a visit with `task` covers: the due fireplaces and all on their flues, or else all. */
@@ -28,7 +29,9 @@ export function listCoveredInstallations(
   task: RecurringTask,
   date: string,
 ): Installation[] {
-  const candidates = installations.filter((installation) => hasRecurringTask(installation, task));
+  const candidates = installations.filter((installation) =>
+    hasRecurringTask(installation, task, date),
+  );
   const dueInstallations = listDueInstallations(candidates, task, date);
   if (dueInstallations.length === 0 || task === 'survey') return candidates;
   if (task === 'measurement') return dueInstallations;
@@ -42,6 +45,7 @@ export function findLeadingFireplace(
   installation: Installation,
   installations: readonly Installation[],
   task: RecurringTask,
+  date: string,
 ): Installation | undefined {
   const isFlueTask = task === 'sweep' || task === 'inspection';
   const flueMates = isFlueTask
@@ -49,7 +53,7 @@ export function findLeadingFireplace(
     : [];
   const getMonths = (fireplace: Installation): number => getIntervalMonths(fireplace, task) ?? 0;
   return [installation, ...flueMates]
-    .filter((candidate) => hasRecurringTask(candidate, task))
+    .filter((candidate) => hasRecurringTask(candidate, task, date))
     .sort((first, second) => getMonths(first) - getMonths(second))[0];
 }
 

@@ -81,7 +81,7 @@ it("the master's interval replaces the suggested one", () => {
   expect(stove.sweepDueOn).toBe('2027-02-28');
 });
 
-it('a decommissioned fireplace is never due', () => {
+it('work that would fall due after the decommissioning has no due date', () => {
   expect(
     buildFireplace({ ...STOVE, sweepDoneOn: '2026-01-01', decommissionedOn: '2026-02-01' })
       .sweepDueOn,
@@ -99,6 +99,6 @@ describe('a due stove, an occasional one on its flue, and an occasional one else
   });
 
   it('the most frequently swept stove decides for the shared flue', () => {
-    expect(findLeadingFireplace(flueMate, stoves, 'sweep')).toBe(due);
+    expect(findLeadingFireplace(flueMate, stoves, 'sweep', '2027-01-08')).toBe(due);
   });
 });

@@ -4,6 +4,10 @@ import { field, optional } from '../entities/fields';
 export const RECURRING_TASKS = ['sweep', 'inspection', 'measurement', 'survey'] as const;
 export type RecurringTask = (typeof RECURRING_TASKS)[number];
 
+export function isRecurringTask(task: string): task is RecurringTask {
+  return (RECURRING_TASKS as readonly string[]).includes(task);
+}
+
 const intervalOverrideSchema = yup.object({
   task: yup.string().oneOf(RECURRING_TASKS).defined(),
   /** Null if the task is never due. */
@@ -22,4 +26,6 @@ export const dueWorkFields = {
   inspectionDueOn: optional(field.date()),
   measurementDueOn: optional(field.date()),
   surveyDueOn: optional(field.date()),
+  /** The tasks that are open work because no date is known to count from. */
+  undatedTasks: field.list(field.choice(RECURRING_TASKS).schema, RECURRING_TASKS.length),
 };

@@ -89,7 +89,7 @@ test.each([
 ])(
   'the heating check for %i dwellings and a boiler from %s is %j',
   (dwellingCount, commissionedOn, expected) => {
-    expect(findHeatingCheck(buildBuilding({ dwellingCount }, { commissionedOn }))).toEqual(
+    expect(findHeatingCheck(buildBuilding({ dwellingCount }, { commissionedOn }), TODAY)).toEqual(
       expected,
     );
   },

@@ -68,8 +68,8 @@ export interface EnergyLawHint {
   percent?: number;
 }
 
-function listFireplaces({ installations }: Building): Installation[] {
-  return installations.filter(isFireplaceInUse);
+function listFireplaces({ installations }: Building, today: string): Installation[] {
+  return installations.filter((installation) => isFireplaceInUse(installation, today));
 }
 
 /** 0 if unknown. */
@@ -89,8 +89,8 @@ function getPipeInsulationHint(building: Building): EnergyLawHint | null {
   return { code: 'newOwner', date, deadline };
 }
 
-function getControlsHint(building: Building): EnergyLawHint | null {
-  const applianceTypes = listFireplaces(building).map(({ applianceType }) => applianceType);
+function getControlsHint(building: Building, fireplaces: Installation[]): EnergyLawHint | null {
+  const applianceTypes = fireplaces.map(({ applianceType }) => applianceType);
   const { mainHeatSource } = building.property;
   if (applianceTypes.includes('boiler') || CENTRAL_HEAT_SOURCES.includes(mainHeatSource)) {
     return { code: 'controlsRequired', date: CONTROLS_RETROFIT_DATE };
@@ -138,10 +138,10 @@ export function getEnergyLawHints(
   building: Building,
   today: string,
 ): Record<EnergyLawItem, EnergyLawHint | null> {
-  const fireplaces = listFireplaces(building);
+  const fireplaces = listFireplaces(building, today);
   return {
     pipeInsulation: getPipeInsulationHint(building),
-    controls: getControlsHint(building),
+    controls: getControlsHint(building, fireplaces),
     supplierConfirmation: getFuelShareHint(fireplaces, today),
     noWorsening: getNewSystemHint(fireplaces, today),
     solidBiomass: getBiomassHint(fireplaces, today),
@@ -149,8 +149,11 @@ export function getEnergyLawHints(
 }
 
 /** Null if § 60b does not apply. `deadline` is null if no commissioning date is known. */
-export function findHeatingCheck(building: Building): { deadline: string | null } | null {
-  const boilers = listFireplaces(building).filter(
+export function findHeatingCheck(
+  building: Building,
+  today: string,
+): { deadline: string | null } | null {
+  const boilers = listFireplaces(building, today).filter(
     ({ applianceType }) => applianceType === 'boiler',
   );
   const hasWaterHeating = boilers.length > 0 || building.property.mainHeatSource === 'district';

@@ -26,6 +26,11 @@ export const visit = describeEntity(
   {
     propertyId: field.propertyId(),
     appointmentId: optional(field.reference('appointment', 'keep')),
+    /** The appointment's start and tasks as the sweep saw them. */
+    plannedStart: optional(field.timestamp()),
+    plannedTasks: tasksField,
+    /** The appointment that was planned for what the visit left open. */
+    followUpId: optional(field.uuid()),
     userId: field.userId(),
     finishedAt: field.timestamp(),
     outcome: field.choice(VISIT_OUTCOMES),

@@ -1,9 +1,12 @@
-export function isFireplaceInUse({
-  kind,
-  decommissionedOn,
-}: {
+interface Installation {
   kind: string;
   decommissionedOn: string | null;
-}): boolean {
-  return kind === 'fireplace' && decommissionedOn === null;
+}
+
+export function isDecommissioned({ decommissionedOn }: Installation, date: string): boolean {
+  return decommissionedOn !== null && decommissionedOn <= date;
+}
+
+export function isFireplaceInUse(installation: Installation, date: string): boolean {
+  return installation.kind === 'fireplace' && !isDecommissioned(installation, date);
 }

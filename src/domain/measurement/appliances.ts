@@ -10,10 +10,12 @@ type Installation = EntityRecord<'installation'>;
 export function listAppliances(
   installations: readonly Installation[],
   type: MeasurementType,
+  today: string,
 ): Installation[] {
   return installations.filter(
     (installation) =>
-      isFireplaceInUse(installation) && (type !== 'gasInspection' || isGasFuel(installation.fuel)),
+      isFireplaceInUse(installation, today) &&
+      (type !== 'gasInspection' || isGasFuel(installation.fuel)),
   );
 }
 
@@ -21,10 +23,11 @@ export function listAppliances(
 export function findDefaultAppliance(
   installations: readonly Installation[],
   type: MeasurementType,
+  today: string,
 ): Installation | null {
   // A new installation is often not on record yet.
   if (type === 'newInstallation') return null;
-  const appliances = listAppliances(installations, type);
+  const appliances = listAppliances(installations, type, today);
   // Solid-fuel stoves are swept, not measured.
   const measured = appliances.filter(
     ({ fuel, applianceType }) => !isSolidFuel(fuel) || applianceType !== 'singleRoom',

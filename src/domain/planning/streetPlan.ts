@@ -59,7 +59,7 @@ export function planStreet(houses: readonly StreetHouse[], options: PlanOptions)
     const timeRange = parsePreferredWindow(house.preferredWindow)?.timeRange;
     return {
       house,
-      tasks: dueTasks.length > 0 ? dueTasks : listRoutineTasks(house),
+      tasks: dueTasks.length > 0 ? dueTasks : listRoutineTasks(house, options.date),
       skipReason: findSkipReason(house, dueTasks, options),
       allowedRange: timeRange
         ? { start: toMinuteOfDay(timeRange.from), end: toMinuteOfDay(timeRange.to) }
@@ -101,9 +101,9 @@ function listDueTasks(house: StreetHouse, { date, isForMaster }: PlanOptions): T
   return tasks;
 }
 
-function listRoutineTasks({ installations }: StreetHouse): TaskType[] {
+function listRoutineTasks({ installations }: StreetHouse, date: string): TaskType[] {
   return ROUTINE_TASKS.filter((task) =>
-    installations.some((installation) => hasRecurringTask(installation, task)),
+    installations.some((installation) => hasRecurringTask(installation, task, date)),
   );
 }
 

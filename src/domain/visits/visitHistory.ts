@@ -1,6 +1,9 @@
 import { addToDate, toLocalDate } from '../dates/calendarDate';
 import type { EntityRecord } from '../entities/registry';
 
+import { getClosingStatus } from '../entities/visit';
+
+type Appointment = EntityRecord<'appointment'>;
 type Visit = EntityRecord<'visit'>;
 type Unit = EntityRecord<'unit'>;
 
@@ -15,6 +18,27 @@ export interface FlatState {
 export function sortNewestFirst(visits: readonly Visit[]): Visit[] {
   return [...visits].sort(
     (first, second) => Date.parse(second.finishedAt) - Date.parse(first.finishedAt),
+  );
+}
+
+/** Whether the appointment was moved to a time after the visit that found nobody. */
+export function isPostponed(
+  { start }: Pick<Appointment, 'start'>,
+  { plannedStart, finishedAt }: Pick<Visit, 'plannedStart' | 'finishedAt'>,
+): boolean {
+  return plannedStart !== null && start !== plannedStart && start > finishedAt;
+}
+
+/** The visit that gave the appointment its status. `CLOSING_VISITS` is the same rule in SQL. */
+export function findClosingVisit(
+  appointment: Appointment,
+  visits: readonly Visit[],
+): Visit | undefined {
+  return sortNewestFirst(visits).find(
+    (visit) =>
+      visit.appointmentId === appointment.id &&
+      getClosingStatus(visit.outcome) === appointment.status &&
+      !(visit.outcome === 'noAccess' && isPostponed(appointment, visit)),
   );
 }
 

@@ -19,7 +19,7 @@ export const openWork: typeof english = {
   statusDetails: {
     open: 'Alles Geplante und Fällige',
     planned: 'Termine, die noch nicht stattgefunden haben',
-    due: 'Melder, Mängel, Fristen und ungeplante Arbeiten, die binnen {{days}} Tagen fällig sind',
+    due: 'Besuche ohne Zutritt, Melder, Mängel, Fristen und ungeplante Arbeiten, die binnen {{days}} Tagen fällig sind',
     done: 'Erledigte Termine und behobene Mängel',
     cancelled: 'Abgesagte Termine',
   },

@@ -17,7 +17,7 @@ export const openWork = {
   statusDetails: {
     open: 'Everything planned or due',
     planned: 'Appointments without a visit',
-    due: 'Detectors, defects, deadlines, and unplanned work due within {{days}} days',
+    due: 'Missed visits, detectors, defects, deadlines, and unplanned work due within {{days}} days',
     done: 'Finished appointments and fixed defects',
     cancelled: 'Cancelled appointments',
   },

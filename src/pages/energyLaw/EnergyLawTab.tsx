@@ -27,7 +27,7 @@ export function EnergyLawTab({ propertyId }: { propertyId: string }): ReactEleme
   if (!file || !checks) return <LoadingState />;
 
   const hints = getEnergyLawHints(file, today);
-  const heatingCheck = findHeatingCheck(file);
+  const heatingCheck = findHeatingCheck(file, today);
   const summary = summarizeChecks(checks);
   const checkedCount = countCheckedItems(checks);
   const progressText = t('progress', { done: checkedCount, total: ENERGY_LAW_ITEMS.length });

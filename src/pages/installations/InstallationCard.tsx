@@ -5,6 +5,8 @@ import { ListCard, Text } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { listConnectedInstallations } from '../../domain/installations/connections';
+import { isDecommissioned } from '../../domain/installations/fireplaceInUse';
+import { useToday } from '../../hooks/useToday';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
 import { INSTALLATION_ICONS } from './installationIcons';
 import { useInstallationText } from './useInstallationText';
@@ -20,7 +22,8 @@ export function InstallationCard({ file, installation }: InstallationCardProps):
   const { t } = useTranslation('installations');
   const navigation = useNavigation();
   const { getName, getSummary } = useInstallationText();
-  const { id: installationId, kind, unitId, decommissionedOn } = installation;
+  const { id: installationId, kind, unitId } = installation;
+  const isOutOfUse = isDecommissioned(installation, useToday());
 
   function describeConnection(): string | null {
     const partnerKind = kind === 'fireplace' ? 'chimney' : 'fireplace';
@@ -38,13 +41,13 @@ export function InstallationCard({ file, installation }: InstallationCardProps):
   return (
     <ListCard
       icon={INSTALLATION_ICONS[kind]}
-      tone={decommissionedOn ? 'neutral' : undefined}
+      tone={isOutOfUse ? 'neutral' : undefined}
       title={getName(installation)}
       detail={getSummary(
         installation,
         file.units.find(({ id }) => id === unitId),
       )}
-      status={decommissionedOn ? { label: t('decommissioned'), tone: 'neutral' } : null}
+      status={isOutOfUse ? { label: t('decommissioned'), tone: 'neutral' } : null}
       onPress={() => navigation.dispatch(StackActions.push('Installation', { installationId }))}
     >
       {connection ? (

@@ -13,6 +13,7 @@ import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecord } from '../../hooks/useRecord';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
 import { openFormDraft, type FormDraft } from '../../services/drafts/formDraft';
 import { resumeMeasurementDraft } from '../../services/measurement/measurementDrafts';
 import { DeletedRecordScreen, PropertyFileGate } from '../property/PropertyFileGate';
@@ -30,6 +31,7 @@ export function MeasurementScreen(): ReactElement {
 function FormLoader({ file }: { file: PropertyFile }): ReactElement {
   const { propertyId, measurementId, ...params } = useRouteParams<'Measurement'>();
   const district = useRecord('district', useSession().user.districtId);
+  const today = useToday();
   const measurements = useLocalQuery(listMeasurements, propertyId);
 
   const original = measurements?.find(({ id }) => id === measurementId);
@@ -45,8 +47,8 @@ function FormLoader({ file }: { file: PropertyFile }): ReactElement {
       );
     }
     const installationId =
-      params.installationId ?? findDefaultAppliance(file.installations, type)?.id ?? null;
-    const applianceIds = listAppliances(file.installations, type).map(({ id }) => id);
+      params.installationId ?? findDefaultAppliance(file.installations, type, today)?.id ?? null;
+    const applianceIds = listAppliances(file.installations, type, today).map(({ id }) => id);
     return resumeMeasurementDraft(db, { type, propertyId, installationId }, applianceIds);
   }
   const draft = useOpenedDraft(measurementId ?? propertyId, measurements && openDraft);

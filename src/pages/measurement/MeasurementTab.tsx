@@ -18,6 +18,7 @@ import { findPropertyFile } from '../../database/queries/propertyFile';
 import { listAppliances } from '../../domain/measurement/appliances';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useToday } from '../../hooks/useToday';
 import { AnalyzerButton } from '../analyzer/AnalyzerButton';
 import { MeasurementList } from './MeasurementList';
 import { useApplianceText } from './useApplianceText';
@@ -34,7 +35,7 @@ export function MeasurementTab({ propertyId, appointmentId }: MeasurementTabProp
   const measurements = useLocalQuery(listMeasurements, propertyId);
   const { installations = [], units = [] } = file ?? {};
   const describeAppliance = useApplianceText(units);
-  const appliances = listAppliances(installations, 'routine');
+  const appliances = listAppliances(installations, 'routine', useToday());
   const { visibleItems, showAllButton } = useExpandableList(appliances);
   if (!file || !measurements) return <LoadingState />;
 

@@ -70,6 +70,9 @@ export function useWorkText(today: string): WorkText {
           tone: listStatus === 'done' ? 'good' : 'neutral',
         };
       }
+      if (item.kind === 'appointment' && item.appointment.status === 'cancelled') {
+        return { label: getValueLabel('visitOutcome', 'noAccess'), tone: 'bad' };
+      }
       if (item.isOverdue) return { label: t('common:overdue'), tone: 'bad' };
       if (item.kind === 'appointment') return { label: t('statuses.planned'), tone: 'accent' };
       return { label: t('statuses.due'), tone: 'warning' };

@@ -8,6 +8,7 @@ import { getEntryState } from '../../domain/calendar/calendarEntry';
 import { toLocalDate } from '../../domain/dates/calendarDate';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { joinDetails } from '../../domain/text/joinDetails';
+import { findClosingVisit } from '../../domain/visits/visitHistory';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
@@ -31,10 +32,8 @@ export function AppointmentRow({
   const { getStateLabel } = useEntryLabels();
   const { id: appointmentId, userId, start, end, status, tasks, notes } = appointment;
   const { user } = useSession();
-  const [latestVisit] = visits
-    .filter((visit) => visit.appointmentId === appointmentId)
-    .sort((first, second) => Date.parse(second.finishedAt) - Date.parse(first.finishedAt));
-  const state = getEntryState({ status, visitOutcome: latestVisit?.outcome ?? null });
+  const visitOutcome = findClosingVisit(appointment, visits)?.outcome ?? null;
+  const state = getEntryState({ status, visitOutcome });
   const summary = joinDetails([
     state !== 'planned' && getStateLabel(state),
     userId !== user.id && userNames[userId],

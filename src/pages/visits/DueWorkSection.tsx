@@ -28,7 +28,7 @@ export function DueWorkSection({ fireplace, installations }: DueWorkSectionProps
 
   function renderRow(task: RecurringTask): ReactElement {
     const row = { label: getTaskLabel(task), onPress: () => setEditedTask(task) };
-    const leader = findLeadingFireplace(fireplace, installations, task);
+    const leader = findLeadingFireplace(fireplace, installations, task, today);
     if (!leader) return <MenuRow key={task} {...row} value={t('dueWork.notRequired')} />;
 
     const dueOn = leader[`${task}DueOn`];

@@ -46,6 +46,7 @@ export async function finishVisit(
     ...result,
     propertyId,
     appointmentId: appointment.id,
+    plannedStart: appointment.start,
     userId: user.id,
     finishedAt: timestamp,
     replacedDates,

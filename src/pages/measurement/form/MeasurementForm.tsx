@@ -20,6 +20,7 @@ import { resolveLimits } from '../../../domain/measurement/resolveLimits';
 import { joinDetails } from '../../../domain/text/joinDetails';
 import { useRouteParams } from '../../../hooks/useRouteParams';
 import { useSettings } from '../../../hooks/useSettings';
+import { useToday } from '../../../hooks/useToday';
 import type { FormDraft } from '../../../services/drafts/formDraft';
 import { AnalyzerButton } from '../../analyzer/AnalyzerButton';
 import { ImportSheet } from '../../analyzer/ImportSheet';
@@ -72,7 +73,7 @@ export function MeasurementForm({
 
   const installation = file.installations.find(({ id }) => id === entry.installationId);
   const appliance = installation && describeAppliance(installation);
-  const appliances = listAppliances(file.installations, type);
+  const appliances = listAppliances(file.installations, type, useToday());
   const isApplianceFixed =
     Boolean(original ?? params.installationId) ||
     (appliances.length === 1 && type !== 'newInstallation');
