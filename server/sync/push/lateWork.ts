@@ -25,7 +25,7 @@ export async function isOwnDocumentFile(
   state: RecordState,
   payload: UntypedValues,
 ): Promise<boolean> {
-  const writeOnceFields = getEntity(state.entity).finality?.writeOnceFields ?? [];
+  const writeOnceFields = getEntity(state.entity).writeOnceFields ?? [];
   if (!isFinalRecord(state.entity, state.values)) return false;
   if (Object.keys(payload).some((name) => !writeOnceFields.includes(name))) return false;
   const creation = await unit.db

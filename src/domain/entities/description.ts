@@ -29,8 +29,6 @@ interface FinalityRule<F extends Fields> {
   isFinal(values: ValuesOf<F>): boolean;
   /** Delivery and payment state, which may still change. */
   mutableFields?: readonly (keyof F & string)[];
-  /** Fields that may still change from null to a value. */
-  writeOnceFields?: readonly (keyof F & string)[];
 }
 
 interface EntityRules<F extends Fields> {
@@ -54,6 +52,8 @@ interface EntityRules<F extends Fields> {
   fieldMergers?: {
     [Name in keyof F]?: (theirs: ValuesOf<F>[Name], mine: ValuesOf<F>[Name]) => ValuesOf<F>[Name];
   };
+  /** Fields that may change only from null to a value, also in a final record. */
+  writeOnceFields?: readonly (keyof F & string)[];
   finality?: FinalityRule<F>;
   /**
    * A record is never changed, and is deleted only by a cascade, which it does not block. Of two

@@ -56,7 +56,9 @@ export const storedDocument = describeEntity(
   },
   {
     scope: 'property',
-    finality: { isFinal: (values) => values.signatureId !== null, writeOnceFields: ['pdfUri'] },
+    serverFields: ['duplicateOfId'],
+    writeOnceFields: ['pdfUri'],
+    finality: { isFinal: (values) => values.signatureId !== null },
     deriveFields: ({ title }) => ({ searchText: buildSearchText([title]) }),
   },
 );

@@ -31,10 +31,10 @@ export const formDoc = describeEntity(
   {
     scope: 'property',
     mergeGroups: [['template', 'fields']],
+    writeOnceFields: ['pdfUri'],
     finality: {
       isFinal: (values) => values.status !== 'draft',
       mutableFields: ['status'],
-      writeOnceFields: ['pdfUri'],
     },
     deriveFields: ({ recipient }) => ({ searchText: buildSearchText([recipient?.name ?? null]) }),
   },

@@ -54,10 +54,10 @@ export const invoice = describeEntity(
   {
     scope: 'property',
     mergeGroups: [['items', 'taxRate', 'total']],
+    writeOnceFields: ['pdfUri'],
     finality: {
       isFinal: (values) => values.status !== 'draft',
       mutableFields: ['status', 'paidOn'],
-      writeOnceFields: ['pdfUri'],
     },
     deriveFields: ({ number, recipient }) => ({
       searchText: buildSearchText([number, recipient?.name ?? null]),

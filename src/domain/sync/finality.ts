@@ -7,20 +7,27 @@ export function isFinalRecord(entity: EntityName, values: UntypedValues): boolea
   return getEntity(entity).finality?.isFinal(values) ?? false;
 }
 
-/** Throws if `changes` alter an append-only record, or more than the state of a final one. */
+/** Throws if `changes` break the entity's `appendOnly`, `writeOnceFields` or `finality` rule. */
 export function checkFinality(
   entity: EntityName,
   values: UntypedValues,
   changes: UntypedValues,
 ): void {
-  const { appendOnly, finality } = getEntity(entity);
-  if (appendOnly && listChangedFields(values, changes).length > 0) {
+  const { appendOnly, finality, writeOnceFields = [] } = getEntity(entity);
+  const changedFields = listChangedFields(values, changes);
+  if (appendOnly && changedFields.length > 0) {
     throw new AppError('recordFinal', `${entity} is append-only and cannot be changed`);
+  }
+  const rewrittenField = changedFields.find(
+    (name) => writeOnceFields.includes(name) && values[name] !== null,
+  );
+  if (rewrittenField) {
+    throw new AppError('recordFinal', `${entity}.${rewrittenField} can be written only once`);
   }
   if (!finality?.isFinal(values)) return;
   const staysFinal = finality.isFinal({ ...values, ...changes });
-  for (const name of listChangedFields(values, changes)) {
-    const isFirstValue = finality.writeOnceFields?.includes(name) && values[name] === null;
+  for (const name of changedFields) {
+    const isFirstValue = writeOnceFields.includes(name);
     const isStateChange =
       finality.mutableFields?.includes(name) &&
       !isEarlierChoice(entity, name, changes[name], values[name]);

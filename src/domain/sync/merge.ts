@@ -1,6 +1,5 @@
 import { getEntity, type EntityName } from '../entities/registry';
 import type { UntypedValues } from '../entities/validation';
-import { isFinalRecord } from './finality';
 import { expandMergeGroups, listChangedFields, omitFields, pickFields } from './recordValues';
 
 interface MergeResult {
@@ -35,8 +34,7 @@ export function mergeEdit(
   baseValues: UntypedValues,
   payload: UntypedValues,
 ): MergeResult {
-  const { fieldMergers = {}, finality } = getEntity(entity);
-  const writeOnceFields = isFinalRecord(entity, current) ? (finality?.writeOnceFields ?? []) : [];
+  const { fieldMergers = {}, writeOnceFields = [] } = getEntity(entity);
   const mine = omitFields(
     { ...pickFields(baseValues, expandMergeGroups(entity, Object.keys(payload))), ...payload },
     // Two devices may each render the PDF of one document. The first to arrive stands.
