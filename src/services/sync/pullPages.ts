@@ -1,6 +1,7 @@
 import type { ApiClient } from '../../api/apiClient';
 import { requestPull } from '../../api/syncApi';
 import { buildDeferredIndexes, deferIndexes } from '../../database/sync/deferredIndexes';
+import { deleteProvisionalRows } from '../../database/sync/provisionalRows';
 import { saveServerChanges } from '../../database/sync/serverChanges';
 import { getSyncState, INITIAL_CURSOR, saveSyncState } from '../../database/sync/syncState';
 import type { SyncState } from '../../database/sync/syncTables';
@@ -43,6 +44,7 @@ export async function pullPages(
       if (isFirstSync && page.more) await deferIndexes(db);
       const rowCount = await saveServerChanges(db, page);
       if (isFirstSync && !page.more) await buildDeferredIndexes(db);
+      if (!page.more) await deleteProvisionalRows(db);
       const newState = advanceState(state, page, rowCount, platform.clock.getNow());
       await saveSyncState(db, newState);
       return newState;

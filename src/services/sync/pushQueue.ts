@@ -6,6 +6,7 @@ import { getSyncState } from '../../database/sync/syncState';
 import type { QueuedOperation } from '../../database/sync/syncTables';
 import { LIMITS } from '../../domain/limits';
 import type { SyncOperation } from '../../domain/sync/protocol';
+import { PROTOCOL_VERSION } from '../../domain/sync/protocol';
 import { transferInParts } from '../transfer/requestSizing';
 import { getHttpStatus, type SyncContext } from './syncContext';
 
@@ -36,7 +37,12 @@ async function pushBatch({ store, api }: SyncContext, batch: QueuedOperation[]):
     oldest: await getOldestSequence(store.db),
     newest: Math.max(...batch.map(({ sequence }) => sequence)),
   };
-  const request = { ops: batch.map(toWireOperation), epoch: epoch ?? undefined, queue };
+  const request = {
+    ops: batch.map(toWireOperation),
+    protocolVersion: PROTOCOL_VERSION,
+    epoch: epoch ?? undefined,
+    queue,
+  };
   const response = await requestPush(api, request);
   await store.write(({ db }) => savePushResults(db, batch, response));
 }
