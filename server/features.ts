@@ -10,6 +10,7 @@ import { importFeature } from './import/feature';
 import { mailFeature } from './mail/feature';
 import { createMailListener } from './mail/mailQueue';
 import { officeFeature } from './office/feature';
+import { pruningFeature } from './pruning/feature';
 import { pushFeature } from './push/feature';
 import { recordAppointmentEvents } from './push/recordAppointmentEvents';
 import { syncFeature } from './sync/feature';
@@ -29,6 +30,7 @@ export const FEATURES = [
   calendarFeedFeature,
   exportsFeature,
   historyFeature,
+  pruningFeature,
 ];
 
 /** What the features do inside each write's transaction. */

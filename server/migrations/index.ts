@@ -18,6 +18,7 @@ import { WORK_ENTRIES_SQL } from './0026-work-entries';
 import { CERTIFICATES_SQL } from './0027-certificates';
 import { paymentsMigration } from './0028-payments';
 import { LATE_WORK_SQL } from './0029-late-work';
+import { QUEUE_POSITIONS_SQL } from './0030-queue-positions';
 
 /** Append only. They run in the order of their names. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -40,6 +41,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0027-certificates': createMigration(CERTIFICATES_SQL),
   '0028-payments': paymentsMigration,
   '0029-late-work': createMigration(LATE_WORK_SQL),
+  '0030-queue-positions': createMigration(QUEUE_POSITIONS_SQL),
 };
 
 function createMigration(statements: string): Migration {

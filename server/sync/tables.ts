@@ -69,6 +69,17 @@ export interface LostDeletion extends RecordReference {
   deletedIds: string[];
 }
 
+interface OperationResultRow {
+  userId: string;
+  id: string;
+  result: JSONColumnType<OperationResult>;
+  deviceId: string | null;
+  /** The `queue` of the request that brought the operation. */
+  oldestSequence: number | null;
+  newestSequence: number | null;
+  createdAt: Date | null;
+}
+
 /** Read these tables with `selectRecords`: a plain select returns dates and times as `Date`. */
 type RecordTables = {
   [Name in EntityName]: Omit<EntityRecord<Name>, 'districtId'> &
@@ -87,7 +98,7 @@ declare module '../database/database' {
     loan: { propertyId: string; userId: string; endsAt: Date | null };
     history: HistoryRow;
     lostDeletion: LostDeletion;
-    operationResult: { userId: string; id: string; result: JSONColumnType<OperationResult> };
+    operationResult: OperationResultRow;
     /** The file's bytes were delivered for this record. */
     recordFile: FileReference;
   }

@@ -4,7 +4,7 @@ import { textSchema } from '../../../src/domain/entities/schemas';
 import { validateFields, type UntypedValues } from '../../../src/domain/entities/validation';
 import { AppError } from '../../../src/domain/errors/appError';
 import { LIMITS } from '../../../src/domain/limits';
-import type { RecordReference } from '../../../src/domain/sync/protocol';
+import type { QueuePosition, RecordReference } from '../../../src/domain/sync/protocol';
 import { checkRecordLimits } from '../../../src/domain/sync/recordLimits';
 import { omitFields } from '../../../src/domain/sync/recordValues';
 import { parseInput } from '../../http/validation';
@@ -17,17 +17,24 @@ export type RawOperation = UntypedValues & { id: string };
 
 // A client may send a whole record as it holds it.
 const IGNORED_FIELDS = ['id', 'version', 'updatedAt', 'cached', 'uploaded'];
+const MAX_SEQUENCE = 2 ** 31 - 1;
 
 const operationIdSchema = textSchema
   .strict()
   .max(LIMITS.operationIdLength)
   .required()
   .label('ops[].id');
+const sequenceSchema = yup.number().strict().integer().min(0).max(MAX_SEQUENCE).required();
+const queueSchema = yup.object({ oldest: sequenceSchema, newest: sequenceSchema }).label('queue');
 const epochSchema = yup.string().strict().label('epoch');
 const protocolVersionSchema = yup.number().strict().integer().label('protocolVersion');
 
 /** Refuses only what no result can be given for. Any other fault refuses one operation. */
-export function parsePushRequest(body: unknown): { ops: RawOperation[]; epoch?: string } {
+export function parsePushRequest(body: unknown): {
+  ops: RawOperation[];
+  epoch?: string;
+  queue?: QueuePosition;
+} {
   if (!isObject(body) || !Array.isArray(body.ops)) {
     throw new AppError('invalidRequest', 'ops must be an array');
   }
@@ -42,7 +49,11 @@ export function parsePushRequest(body: unknown): { ops: RawOperation[]; epoch?: 
     return { ...operation, id: parseInput(operationIdSchema, operation.id) };
   });
   checkProtocolVersion(parseInput(protocolVersionSchema, body.protocolVersion) ?? 1, ops);
-  return { ops, epoch: parseInput(epochSchema, body.epoch) };
+  return {
+    ops,
+    epoch: parseInput(epochSchema, body.epoch),
+    queue: body.queue === undefined ? undefined : parseInput(queueSchema, body.queue),
+  };
 }
 
 export function findRecordReference({ entity, recordId }: RawOperation): RecordReference | null {

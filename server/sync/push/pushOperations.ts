@@ -27,8 +27,15 @@ export async function pushOperations(
   principal: Principal,
   body: unknown,
 ): Promise<PushResponse> {
-  const { ops, epoch } = parsePushRequest(body);
+  const { ops, epoch, queue } = parsePushRequest(body);
   const { districtId, userId, deviceId } = principal;
+  const origin = {
+    userId,
+    deviceId,
+    oldestSequence: queue?.oldest,
+    newestSequence: queue?.newest,
+    createdAt: context.getNow(),
+  };
   const author = { kind: 'device', userId, deviceId } as const;
   return runDistrictTransaction(context, districtId, author, async (unit) => {
     if (epoch !== undefined && epoch !== unit.lock.epoch) {
@@ -37,7 +44,7 @@ export async function pushOperations(
     const storedResults = await loadResults(unit.db, userId, ops);
     const newOps = ops.filter(({ id }) => !storedResults.has(id));
     const newResults = await applyOperations(unit, principal, newOps, context.log);
-    const rows = [...newResults].map(([id, result]) => ({ userId, id, result }));
+    const rows = [...newResults].map(([id, result]) => ({ ...origin, id, result }));
     await buildBulkInsert('operationResult', rows).execute(unit.db);
 
     const results = ops.flatMap(({ id }) => newResults.get(id) ?? storedResults.get(id) ?? []);
