@@ -23,10 +23,13 @@ export interface Letter {
   references: readonly Fact[];
   body: Content;
   isDraft?: boolean;
+  /** `body` is a statutory pattern with its own head, so only `references` are added, below it. */
+  isOfficialForm?: boolean;
 }
 
 /** The HTML of a document after DIN 5008, to be printed with `PAGE_MARGINS`. */
 export function renderLetter(letterhead: Letterhead, letter: Letter): string {
+  if (letter.isOfficialForm) return renderOfficialPage(letter);
   const { t } = getLocale(letterhead.language);
   return renderPage(letterhead.language, letter.title, [
     renderPageNumbers(`${letter.title} · ${t('frame.page')} `),
@@ -37,6 +40,14 @@ export function renderLetter(letterhead: Letterhead, letter: Letter): string {
       ${letter.body}
     </main>`,
     renderFooter(letterhead),
+  ]);
+}
+
+function renderOfficialPage({ title, body, references }: Letter): string {
+  return renderPage('de', title, [
+    renderPageNumbers(`${getLocale('de').t('frame.page')} `),
+    body,
+    references.map(([label, value]) => html`<div class="small">${label}: ${value}</div>`),
   ]);
 }
 
@@ -82,7 +93,8 @@ function renderLetterhead({ issuer, language, logoDataUri }: Letterhead): Html {
   return html`<header class="letterhead">
     <div>
       <strong>${issuer.firmName}</strong>
-      <span class="muted">${issuer.ownerName || t('frame.trade')}</span>
+      <div class="muted">${issuer.ownerName || t('frame.trade')}</div>
+      <div class="muted small">${issuer.office}</div>
     </div>
     ${logoDataUri && html`<img src="${logoDataUri}" alt="" />`}
   </header>`;

@@ -25,6 +25,7 @@ export const DOCUMENT_KINDS = {
   defectNotice: defectNoticeKind,
   detectorReport: detectorReportKind,
   gasInspectionReport: certificateKind,
+  inspectionCertificate: certificateKind,
   measurementCertificate: certificateKind,
   visitReport: visitReportKind,
 } satisfies Record<DocumentEntity, DocumentKind & DocumentListing> & Record<ReportType, ReportKind>;

@@ -1,188 +1,121 @@
-import { getRecord } from '../../database/queries/records';
+import { listMeasurements } from '../../database/queries/measurements';
+import { getRecord, listPropertyRecords } from '../../database/queries/records';
 import { findSweepSignature } from '../../database/queries/sweepSignature';
+import type { Database } from '../../database/schema';
+import { collectFindings } from '../../domain/certificates/findings';
+import { listLegalBases } from '../../domain/certificates/legalBases';
+import { findPattern, type CertificatePattern } from '../../domain/certificates/pattern';
 import { toLocalDate } from '../../domain/dates/calendarDate';
-import { findContactByRole } from '../../domain/documents/parties';
 import { digestRows } from '../../domain/documents/versions';
 import type { ReportType } from '../../domain/entities/document';
 import type { EntityRecord } from '../../domain/entities/registry';
-import { formatProductName } from '../../domain/installations/productName';
-import { describeMeasurement } from '../../domain/measurement/describeMeasurement';
-import { VERDICT_TONES } from '../../domain/measurement/verdictTones';
-import type { ReportKind } from '../documentKind';
+import { listConnectedInstallations } from '../../domain/installations/connections';
+import { takeApplianceSnapshot } from '../../domain/measurement/applianceSnapshot';
+import type { CertificateData, CertifiedMeasurement } from '../certificates/certificateData';
+import { buildOfficialForm } from '../certificates/formGrid';
+import { buildMeasurementReport } from '../certificates/measurementReport';
+import { renderGasPattern, renderLiquidFuelPattern } from '../certificates/oilAndGasPatterns';
+import { renderPowerUnitPattern } from '../certificates/powerUnitPattern';
 import {
-  renderCallout,
-  renderColumns,
-  renderFacts,
-  renderParagraph,
-  renderSection,
-  renderSignature,
-  renderStatus,
-  renderTable,
-} from '../frame/blocks';
-import { html, type Content } from '../frame/html';
-import type { Locale } from '../frame/locale';
+  renderRoomHeaterPattern,
+  renderSolidFuelBoilerPattern,
+} from '../certificates/solidFuelPatterns';
+import type { ReportKind } from '../documentKind';
+import type { Content } from '../frame/html';
 import { getLocale } from '../frame/locale';
-import type { Letter } from '../frame/page';
-import { buildReportHead, loadSubject, type ReportSubject } from '../frame/reportHead';
+import type { Letterhead } from '../frame/page';
+import { loadSubject } from '../frame/reportHead';
 
-interface CertificateData {
-  measurement: EntityRecord<'measurement'>;
-  installation: EntityRecord<'installation'>;
-  /** Null leaves the line blank, to be signed on paper. */
-  sweepSignaturePath: string | null;
-}
+type Statement = Omit<CertificateData, 'subject' | 'sweepSignaturePath'> & {
+  unitId: string | null;
+};
 
-type Description = ReturnType<typeof describeMeasurement>;
+const PATTERN_RENDERERS: Record<
+  CertificatePattern,
+  (letterhead: Letterhead, data: CertificateData) => Content
+> = {
+  gas: renderGasPattern,
+  liquidFuel: renderLiquidFuelPattern,
+  solidFuelBoiler: renderSolidFuelBoilerPattern,
+  roomHeater: renderRoomHeaterPattern,
+  powerUnit: renderPowerUnitPattern,
+};
 
 export const certificateKind: ReportKind<{ measurementId: string }, CertificateData> = {
   async loadContent({ db, user }, { measurementId }) {
-    const measurement = await getRecord(db, 'measurement', measurementId);
-    const { propertyId, userId, takenAt, installationId, verdict } = measurement;
-    const installation = await getRecord(db, 'installation', installationId);
+    const { unitId, ...statement } = await loadStatement(db, measurementId);
+    const { measurement } = statement;
+    const { propertyId, userId, takenAt, verdict } = measurement;
+    const date = toLocalDate(takenAt);
     return {
+      ...statement,
       fields: { reportType: getCertificateType(measurement), sourceId: measurementId, verdict },
-      subject: await loadSubject(db, {
-        purpose: 'statutory',
-        propertyId,
-        unitId: installation.unitId,
-        userId,
-        date: toLocalDate(takenAt),
-      }),
-      measurement,
-      installation,
+      subject: await loadSubject(db, { purpose: 'statutory', propertyId, unitId, userId, date }),
       // Nobody's signature goes under a colleague's measurement.
       sweepSignaturePath: userId === user.id ? await findSweepSignature(db) : null,
     };
   },
-  renderContent: ({ language }, content) =>
-    buildCertificate(getLocale(language), content.subject, content),
+  renderContent(letterhead, data) {
+    const { measurement } = data;
+    const locale = getLocale(letterhead.language);
+    const reportType = getCertificateType(measurement);
+    const pattern = measurement.type !== 'gasInspection' && findPattern(measurement.appliance);
+    if (!pattern) return buildMeasurementReport(locale, reportType, data);
+    const title = locale.getValueLabel('reportType', reportType);
+    return buildOfficialForm(title, PATTERN_RENDERERS[pattern](letterhead, data));
+  },
   async loadFacts(db, { measurementId }) {
-    const measurement = await getRecord(db, 'measurement', measurementId);
-    const installation = await getRecord(db, 'installation', measurement.installationId);
-    const { unitId, maker, model, serialNo, nominalKw } = installation;
+    const { measurement, unitId, legalBases, findings } = await loadStatement(db, measurementId);
+    const { maker, model, serialNo, nominalKw } = measurement.appliance;
     return {
       verdict: measurement.verdict,
       correctionCount: measurement.revisions.length,
       readings: digestRows(Object.entries(measurement.values)),
       appliance: digestRows([[unitId, maker, model, serialNo, nominalKw]]),
+      ...(measurement.type !== 'gasInspection' && {
+        legalBases: legalBases.join(),
+        defectCount: findings.defects.length,
+      }),
     };
   },
 };
 
 export function getCertificateType({ type }: EntityRecord<'measurement'>): ReportType {
-  return type === 'gasInspection' ? 'gasInspectionReport' : 'measurementCertificate';
+  if (type === 'gasInspection') return 'gasInspectionReport';
+  return type === 'flueInspection' ? 'inspectionCertificate' : 'measurementCertificate';
 }
 
-/** The certificate of a measurement (after KÜO Anlage 2) or the report of a gas inspection. */
-function buildCertificate(locale: Locale, subject: ReportSubject, data: CertificateData): Letter {
-  const { t, getValueLabel, language, formatDate, formatDateTime } = locale;
-  const { measurement, installation, sweepSignaturePath } = data;
-  const description = describeMeasurement(measurement, language);
-  const { verdict, outcome, statements } = description;
-  const correctedAt = measurement.revisions.at(-1)?.replacedAt;
+async function loadStatement(db: Database, measurementId: string): Promise<Statement> {
+  const record = await getRecord(db, 'measurement', measurementId);
+  const { propertyId } = record;
+  const installation = await getRecord(db, 'installation', record.installationId);
+  const installations = await listPropertyRecords(db, 'installation', propertyId);
+  const parts = [installation, ...listConnectedInstallations(installation, installations)];
+  const defects = (await listPropertyRecords(db, 'defect', propertyId)).filter(
+    ({ installationId }) => parts.some(({ id }) => id === installationId),
+  );
+  const history = (await listMeasurements(db, propertyId))
+    .filter(({ installationId }) => installationId === installation.id)
+    .map((earlier) => addAppliance(earlier, installation));
 
-  // The neighbours in a block of flats are no party to this appliance.
-  const flatContacts = subject.contacts.filter(({ unitId }) => unitId === installation.unitId);
-  const houseContacts = subject.contacts.filter(({ unitId }) => unitId === null);
-  const owner =
-    findContactByRole(flatContacts, ['owner']) ?? findContactByRole(houseContacts, ['owner']);
-  const operator =
-    findContactByRole(flatContacts, ['operator', 'tenant']) ??
-    findContactByRole(houseContacts, ['operator']);
-  const head = buildReportHead(locale, getCertificateType(measurement), subject);
-
+  const measurement = addAppliance(record, installation);
   return {
-    ...head,
-    references: [
-      ...head.references,
-      [t('certificate.reason'), getValueLabel('measurementType', measurement.type)],
-      [t('certificate.owner'), owner?.name],
-      [t('certificate.operator'), operator?.name],
-    ],
-    body: [
-      html`<div class="dense">
-        ${renderColumns(renderAppliance(locale, subject, data), renderChecks(locale, description))}
-        ${renderValues(locale, description)}
-      </div>`,
-      renderParagraph(measurement.notes),
-      correctedAt &&
-        renderParagraph(
-          t('certificate.corrected', { date: formatDateTime(correctedAt) }),
-          'small muted',
-        ),
-      html`<div class="outcome together">
-        ${renderCallout(VERDICT_TONES[verdict], outcome, statements.join('\n'))}
-        ${renderSignature(sweepSignaturePath, [subject.sweepName, formatDate(subject.date)])}
-      </div>`,
-    ],
+    measurement,
+    unitId: installation.unitId,
+    usesCurrentAppliance: record.appliance === null,
+    legalBases: listLegalBases(measurement, history),
+    findings: collectFindings(measurement, defects),
   };
 }
 
-function renderAppliance(
-  { t, getValueLabel, formatNumber }: Locale,
-  { units }: ReportSubject,
-  { installation, measurement }: CertificateData,
-): Content {
-  const { maker, model, location, unitId, nominalKw } = installation;
-  const fuel = measurement.limits?.fuel ?? installation.fuel;
-  const unit = units.find(({ id }) => id === unitId);
-  return renderSection(
-    t('certificate.appliance'),
-    renderFacts([
-      [t('certificate.makerAndModel'), formatProductName({ maker, model })],
-      [t('certificate.serialNo'), installation.serialNo],
-      [t('certificate.year'), installation.commissionedOn?.slice(0, 4)],
-      [t('certificate.output'), nominalKw !== null && `${formatNumber(nominalKw)} kW`],
-      [t('certificate.fuel'), fuel && getValueLabel('fuel', fuel)],
-      [t('certificate.location'), [unit?.label, location].filter(Boolean).join(', ')],
-      [t('certificate.analyzer'), measurement.analyzerId],
-    ]),
-  );
-}
-
-function renderChecks({ t }: Locale, { checkRows }: Description): Content {
-  if (checkRows.length === 0) return null;
-  const facts = renderFacts(
-    checkRows.map(({ label, result, isDefective }) => [
-      label,
-      isDefective ? renderStatus(result, 'bad') : result,
-    ]),
-  );
-  return renderSection(t('certificate.checks'), html`<div class="checklist">${facts}</div>`);
-}
-
-function renderValues(locale: Locale, { valueRows }: Description): Content {
-  const facts = valueRows
-    .filter(({ limit }) => !limit)
-    .map(({ label, value }) => [label, value] as const);
-  const leftCount = Math.ceil(facts.length / 2);
-  return [
-    renderLimitedValues(
-      locale,
-      valueRows.filter(({ limit }) => limit),
-    ),
-    html`<div class="checklist">
-      ${renderColumns(renderFacts(facts.slice(0, leftCount)), renderFacts(facts.slice(leftCount)))}
-    </div>`,
-  ];
-}
-
-function renderLimitedValues({ t }: Locale, valueRows: Description['valueRows']): Content {
-  if (valueRows.length === 0) return null;
-  return renderTable(
-    [
-      { heading: t('certificate.quantity') },
-      { heading: t('certificate.value'), width: 28, align: 'right' },
-      { heading: t('certificate.limit'), width: 28, align: 'right' },
-      { heading: t('certificate.uncertainty'), width: 23, align: 'right' },
-      { heading: t('certificate.basis'), width: 34 },
-    ],
-    valueRows.map(({ label, value, limit, uncertainty, paragraph, isExceeded }) => [
-      label,
-      isExceeded ? renderStatus(value, 'bad') : value,
-      limit,
-      uncertainty,
-      paragraph,
-    ]),
-  );
+/** Of its appliance, a record of version 1.0 has kept only the fuel. */
+function addAppliance(
+  record: EntityRecord<'measurement'>,
+  installation: EntityRecord<'installation'>,
+): CertifiedMeasurement {
+  const fuel = record.limits?.fuel ?? installation.fuel;
+  return {
+    ...record,
+    appliance: record.appliance ?? takeApplianceSnapshot({ ...installation, fuel }),
+  };
 }

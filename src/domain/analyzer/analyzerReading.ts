@@ -13,3 +13,9 @@ export interface AnalyzerReading {
   analyzerId: string | null;
   measuredAt: string | null;
 }
+
+/** False for a soot, draught or annular-gap test, which an analyzer stores apart. */
+export function isFlueGasReading({ values, overrange }: AnalyzerReading): boolean {
+  const names = ['o2_pct', 'co_ppm', 'coUndiluted_ppm', 'flueTemp_C'] as const;
+  return names.some((name) => values[name] !== undefined || overrange.includes(name));
+}

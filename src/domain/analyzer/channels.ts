@@ -20,9 +20,18 @@ const MAKER_LABELS: Partial<Record<QuantityName, string[]>> = {
   boilerTemp_C: ['WTT'],
 };
 
+// Kehrtag's own labels, for text codes.
+const ANNULUS_LABELS: Partial<Record<QuantityName, string[]>> = {
+  annulusO2Diff_pct: ['RS-O2'],
+  annulusTemp_C: ['RS-T'],
+  annulusPressure_Pa: ['RS-P'],
+};
+
 const QUANTITIES_BY_LABEL = new Map(
   QUANTITY_NAMES.flatMap((name) =>
-    [name, ...(MAKER_LABELS[name] ?? [])].map((label) => [normalizeLabel(label), name] as const),
+    [name, ...(MAKER_LABELS[name] ?? ANNULUS_LABELS[name] ?? [])].map(
+      (label) => [normalizeLabel(label), name] as const,
+    ),
   ),
 );
 

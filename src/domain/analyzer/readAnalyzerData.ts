@@ -1,6 +1,7 @@
 import { Gunzip, strFromU8 } from 'fflate';
 import { AppError } from '../errors/appError';
-import { SAME_VISIT_MS, type AnalyzerReading } from './analyzerReading';
+import { isFlueGasReading, SAME_VISIT_MS, type AnalyzerReading } from './analyzerReading';
+import { convertAnnulusTest } from './annulusTest';
 import { readTestoJson } from './testoJson';
 import { readTextCode } from './textCode';
 
@@ -21,9 +22,9 @@ export function readAnalyzerText(input: string): AnalyzerReading[] {
   const text = input.trim();
   if (!/^(\[\s*)?\{/.test(text)) return [readTextCode(text)];
 
-  const readings = readTestoJson(text).filter(
-    ({ values, overrange }) => Object.keys(values).length + overrange.length > 0,
-  );
+  const readings = readTestoJson(text)
+    .map(convertAnnulusTest)
+    .filter(({ values, overrange }) => Object.keys(values).length + overrange.length > 0);
   if (readings.length === 0) {
     throw new AppError('analyzerNoReading', 'JSON holds no channel with a flue-gas value');
   }
@@ -65,12 +66,7 @@ function inflateGzip(bytes: Uint8Array): Uint8Array {
   return output.subarray(0, byteCount);
 }
 
-function isFlueGasReading({ values, overrange }: AnalyzerReading): boolean {
-  const names = ['o2_pct', 'co_ppm', 'coUndiluted_ppm', 'flueTemp_C'] as const;
-  return names.some((name) => values[name] !== undefined || overrange.includes(name));
-}
-
-/** The analyzer stores a soot or draught test apart. One from another visit must not count. */
+/** A test from another visit must not count. */
 function addSeparateTests(reading: AnalyzerReading, tests: AnalyzerReading[]): AnalyzerReading {
   const getInterval = ({ measuredAt }: AnalyzerReading): number =>
     Math.abs(Date.parse(measuredAt ?? '') - Date.parse(reading.measuredAt ?? ''));

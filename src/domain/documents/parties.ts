@@ -5,6 +5,7 @@ import type { ContactRole } from '../entities/contact';
 import type { EntityValues } from '../entities/registry';
 import { textSchema, uuidSchema } from '../entities/schemas';
 import { AppError } from '../errors/appError';
+import { LIMITS } from '../limits';
 
 const lineSchema = textSchema.default('');
 
@@ -12,6 +13,8 @@ const lineSchema = textSchema.default('');
 export const issuerSchema = yup.object({
   firmName: lineSchema,
   ownerName: lineSchema,
+  /** The owner's official title with the district. */
+  office: textSchema.max(2 * LIMITS.shortTextLength).optional(),
   street: lineSchema,
   postcode: lineSchema,
   city: lineSchema,
@@ -43,10 +46,17 @@ export type Recipient = yup.InferType<typeof recipientSchema>;
 
 type Contact = EntityValues<'contact'>;
 
+const OFFICIAL_TITLES = {
+  masculine: 'Bevollmächtigter Bezirksschornsteinfeger',
+  feminine: 'Bevollmächtigte Bezirksschornsteinfegerin',
+};
+
 export function buildIssuer(district: EntityValues<'district'>): Issuer {
+  const { officialTitle } = district;
   return {
     firmName: district.firmName ?? '',
     ownerName: district.ownerName ?? '',
+    ...(officialTitle && { office: `${OFFICIAL_TITLES[officialTitle]}, ${district.name}` }),
     street: formatStreetLine(district),
     postcode: district.postcode ?? '',
     city: district.city ?? '',

@@ -9,6 +9,7 @@ const DOCUMENT_KINDS = ['defectStats', 'report', 'other'] as const;
 export const REPORT_TYPES = [
   'detectorReport',
   'measurementCertificate',
+  'inspectionCertificate',
   'gasInspectionReport',
   'defectNotice',
   'visitReport',

@@ -1,5 +1,6 @@
 import * as yup from 'yup';
 import { LIMITS } from '../limits';
+import type { ApplianceSnapshot } from '../measurement/applianceSnapshot';
 import { applianceSnapshotSchema } from '../measurement/applianceSnapshot';
 import { appliedLimitsSchema, type AppliedLimits } from '../measurement/appliedLimits';
 import { assessRecord, getRepeatDate, VERDICTS } from '../measurement/assess';
@@ -22,6 +23,7 @@ export interface Revision {
   coOverrange: boolean;
   checkResults: CheckResults;
   limits: AppliedLimits | null;
+  appliance?: ApplianceSnapshot | null;
   meterNo: string | null;
   notes: string | null;
 }
@@ -32,6 +34,7 @@ const revisionSchema = yup.object({
   coOverrange: yup.boolean().default(false),
   checkResults: checkResultsSchema,
   limits: appliedLimitsSchema.nullable().default(null),
+  appliance: applianceSnapshotSchema.nullable().default(undefined),
   meterNo: textSchema.nullable(),
   notes: textSchema.max(LIMITS.longTextLength).nullable(),
 }) as yup.Schema<Revision>;

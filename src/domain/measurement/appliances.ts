@@ -1,8 +1,8 @@
+import { findPattern } from '../certificates/pattern';
 import type { EntityRecord } from '../entities/registry';
 import { isFireplaceInUse } from '../installations/fireplaceInUse';
 import type { MeasurementType } from './checkItems';
 import { isGasFuel } from './combustion';
-import { isSolidFuel } from './statutoryLimits';
 
 type Installation = EntityRecord<'installation'>;
 
@@ -29,9 +29,7 @@ export function findDefaultAppliance(
   if (type === 'newInstallation') return null;
   const appliances = listAppliances(installations, type, today);
   // Solid-fuel stoves are swept, not measured.
-  const measured = appliances.filter(
-    ({ fuel, applianceType }) => !isSolidFuel(fuel) || applianceType !== 'singleRoom',
-  );
+  const measured = appliances.filter((appliance) => findPattern(appliance) !== 'roomHeater');
   const [first = null, second] = measured.length > 0 ? measured : appliances;
   return second ? null : first;
 }

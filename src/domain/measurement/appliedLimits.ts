@@ -33,6 +33,9 @@ export interface QuantityLimit extends Threshold {
 export interface AppliedLimits {
   fuel: Fuel | null;
   lossUncertainty_pct: number;
+  /** For a solid-fuel boiler, as percentages of the measured value. They default to 0. */
+  dustUncertainty_pct?: number;
+  coUncertainty_pct?: number;
   /** A solid-fuel boiler too large for the known table: it can fail, but never pass. */
   isAboveTable?: boolean;
   quantities: Partial<Record<LimitedQuantity, QuantityLimit>>;
@@ -61,6 +64,8 @@ const quantityLimitSchema = thresholdSchema
 export const appliedLimitsSchema = yup.object({
   fuel: yup.string().oneOf(FUELS).nullable().defined(),
   lossUncertainty_pct: yup.number().min(0).max(5).defined(),
+  dustUncertainty_pct: yup.number().min(0).max(50),
+  coUncertainty_pct: yup.number().min(0).max(50),
   isAboveTable: yup.boolean(),
   quantities: yup.object({
     ...Object.fromEntries(LIMITED_QUANTITIES.map((name) => [name, quantityLimitSchema])),

@@ -1,21 +1,26 @@
+import { getMoistureLimit } from '../certificates/applianceData';
+import { findPattern } from '../certificates/pattern';
 import { addToDate, toLocalDate } from '../dates/calendarDate';
+import type { ApplianceSnapshot } from './applianceSnapshot';
 import { LIMITED_QUANTITIES, type AppliedLimits } from './appliedLimits';
 import {
   ALL_CHECK_ITEMS,
-  CHECK_ITEMS,
+  isChecklistComplete,
   type CheckItem,
   type CheckResults,
   type MeasurementType,
 } from './checkItems';
 import { calculateValues, isOilOrGas, type ExactValues } from './combustion';
-import { compareWithLimit, roundQuantity, type LimitResult } from './compareLimits';
+import { compareWithLimit, getUncertainty, roundQuantity, type LimitResult } from './compareLimits';
 import {
-  listMissingInputs,
   listBlockingConditions,
-  type MissingInput,
+  listMissingInputs,
   type BlockingCondition,
+  type MissingInput,
 } from './missingInputs';
 import {
+  hasFlueGasValue,
+  isCoQuantity,
   listOutOfRange,
   pickValues,
   QUANTITY_NAMES,
@@ -49,6 +54,7 @@ export interface Readings {
   /** Defaults to `routine`. */
   type?: MeasurementType;
   checkResults?: CheckResults;
+  appliance?: ApplianceSnapshot | null;
 }
 
 export interface Assessment {
@@ -65,6 +71,7 @@ export interface Assessment {
   outOfRange: QuantityName[];
   blockingConditions: BlockingCondition[];
   isServiceAdvised: boolean;
+  mustDryFuel: boolean;
   mustShutDown: boolean;
   /** The time allowed until the repeat check, if a rule sets one. */
   repeatWeeks: number | null;
@@ -72,13 +79,13 @@ export interface Assessment {
 
 /** Assesses a measurement against its stored limits. Without any, its fuel counts as unknown. */
 export function assessRecord(record: Readings & { limits: AppliedLimits | null }): Assessment {
-  const { type = 'routine', checkResults = {} } = record;
+  const { type = 'routine', checkResults = {}, appliance } = record;
   const limits = record.limits ?? resolveLimits({});
   const values = pickValues(record.values, QUANTITY_NAMES);
-  const exactValues = calculateValues(values, limits.fuel);
+  const exactValues = calculateValues(values, limits);
 
-  const { leakRate_lh, meterReading_m3, ...flueGasValues } = values;
-  const coversFlueGas = type !== 'gasInspection' || Object.keys(flueGasValues).length > 0;
+  const { leakRate_lh, fuelMoisture_pct = 0 } = values;
+  const coversFlueGas = requiresFlueGas(record) || hasFlueGasValue(values);
   const coversLeak = type === 'gasInspection' || leakRate_lh !== undefined;
   const quantityLimits = {
     ...(coversFlueGas && enforceCoLimit(limits)),
@@ -86,8 +93,9 @@ export function assessRecord(record: Readings & { limits: AppliedLimits | null }
   };
   const results = LIMITED_QUANTITIES.flatMap<LimitResult>((quantity) => {
     const limit = quantityLimits[quantity];
-    const uncertainty = quantity === 'loss_pct' ? limits.lossUncertainty_pct : 0;
-    if (!limit) return [];
+    const isRequired = type !== 'flueInspection' || isCoQuantity(quantity);
+    if (!limit || (!isRequired && !exactValues[quantity])) return [];
+    const uncertainty = getUncertainty(quantity, exactValues[quantity], limits);
     const result = compareWithLimit(quantity, limit, exactValues, uncertainty);
     return quantity === 'co_ppm' && record.coOverrange
       ? { ...result, status: 'exceeded', value: null }
@@ -99,9 +107,7 @@ export function assessRecord(record: Readings & { limits: AppliedLimits | null }
   );
   if (coversFlueGas && limits.fuel === null) missingInputs.unshift('fuel');
   // A routine measurement may be taken without an inspection; the other types include one.
-  if (type !== 'routine' && CHECK_ITEMS[type].some((item) => !checkResults[item])) {
-    missingInputs.push('checkResults');
-  }
+  if (type !== 'routine' && !isChecklistComplete(record)) missingInputs.push('checkResults');
 
   const findings = {
     results,
@@ -113,6 +119,7 @@ export function assessRecord(record: Readings & { limits: AppliedLimits | null }
   const verdict = decideVerdict(findings);
   const assessedValues = roundValues(exactValues, values, results);
   const mustShutDown = (leakRate_lh ?? 0) >= LEAK_SHUTDOWN_LH;
+  const moistureLimit = appliance ? getMoistureLimit(appliance) : null;
   return {
     ...findings,
     verdict,
@@ -123,6 +130,7 @@ export function assessRecord(record: Readings & { limits: AppliedLimits | null }
     limits: { ...limits, quantities: { ...limits.quantities, ...quantityLimits } },
     isServiceAdvised:
       isOilOrGas(limits.fuel) && (assessedValues.coUndiluted_ppm ?? 0) >= SERVICE_ADVICE_CO_PPM,
+    mustDryFuel: moistureLimit !== null && fuelMoisture_pct >= moistureLimit,
     mustShutDown,
     repeatWeeks: mustShutDown ? null : getRepeatWeeks(results),
   };
@@ -130,6 +138,12 @@ export function assessRecord(record: Readings & { limits: AppliedLimits | null }
 
 export function getRepeatDate({ repeatWeeks }: Assessment, takenAt: string): string | null {
   return repeatWeeks === null ? null : addToDate(toLocalDate(takenAt), repeatWeeks, 'weeks');
+}
+
+/** A solid-fuel room heater is inspected and accepted without flue-gas values. */
+function requiresFlueGas({ type = 'routine', appliance, coOverrange }: Readings): boolean {
+  if (type === 'routine' || coOverrange) return true;
+  return type !== 'gasInspection' && findPattern(appliance) !== 'roomHeater';
 }
 
 /** Stored limits come from a device. Whatever they say, the statutory CO limit holds. */

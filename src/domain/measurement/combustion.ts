@@ -1,5 +1,6 @@
 import Decimal from 'decimal.js';
 import type { Fuel } from '../entities/installation';
+import type { AppliedLimits } from './appliedLimits';
 import type { AssessedQuantityName, MeasurementValues } from './quantities';
 
 export const O2_OF_AIR_PCT = 21;
@@ -7,6 +8,10 @@ export const O2_OF_AIR_PCT = 21;
 // Not confirmed against a primary source, so an analyzer's own mg/kWh value takes precedence.
 const OIL_CO_MGKWH_PER_PPM = 1.1;
 const SOOT_READING_COUNT = 3;
+// The density of CO at 273 K and 1013 hPa is 1.25 kg/m³.
+const CO_GM3_PER_PPM = 0.00125;
+/** 1. BImSchV § 4(2). */
+export const SOLID_FUEL_REFERENCE_O2_PCT = 13;
 
 interface FuelConstants {
   lossFactorA: number;
@@ -32,10 +37,13 @@ export function isOilOrGas(fuel: Fuel | null): boolean {
 }
 
 /**
- * Adds to `values` all that follows from them. Where a given undiluted CO or loss contradicts the
+ * Adds to `values` all that follows from them. Where a given CO value or loss contradicts the
  * calculated one, the higher counts, so that neither can hide an exceeded limit.
  */
-export function calculateValues(values: MeasurementValues, fuel: Fuel | null): ExactValues {
+export function calculateValues(
+  values: MeasurementValues,
+  { fuel, quantities }: AppliedLimits,
+): ExactValues {
   const given: ExactValues = Object.fromEntries(
     Object.entries(values).map(([name, value]) => [name, new Decimal(value)]),
   );
@@ -52,13 +60,20 @@ export function calculateValues(values: MeasurementValues, fuel: Fuel | null): E
     }
   }
   if (fuel === 'oil') result.co_mgkWh ??= result.coUndiluted_ppm?.times(OIL_CO_MGKWH_PER_PPM);
+  if (quantities.co_gm3) {
+    result.co_gm3 = selectHigher(given.co_gm3, convertCoToGm3(result.coUndiluted_ppm));
+  }
   if (given.soot1 && given.soot2 && given.soot3) result.sootNumber = calculateSootNumber(given);
   return result;
 }
 
 /** The least that a quantity can be, whatever the values missing from `values` turn out to be. */
 export function calculateLowerBounds(values: ExactValues): ExactValues {
-  return { coUndiluted_ppm: values.co_ppm, sootNumber: calculateSootNumber(values) };
+  return {
+    coUndiluted_ppm: values.co_ppm,
+    co_gm3: convertCoToGm3(values.co_ppm),
+    sootNumber: calculateSootNumber(values),
+  };
 }
 
 export function selectHigher(first?: Decimal, second?: Decimal): Decimal | undefined {
@@ -72,6 +87,15 @@ function calculateCo({ co_ppm, coUndiluted_ppm }: ExactValues, consumedO2: Decim
   if (diluted?.equals(co_ppm)) return {};
   const undiluted = co_ppm.times(O2_OF_AIR_PCT).div(consumedO2);
   return { coUndiluted_ppm: selectHigher(coUndiluted_ppm, undiluted) };
+}
+
+/** 1. BImSchV Anlage 2 nos. 2.2 and 2.3. */
+function convertCoToGm3(undilutedPpm: Decimal | undefined): Decimal | undefined {
+  return undilutedPpm
+    ?.times(CO_GM3_PER_PPM)
+    .times(O2_OF_AIR_PCT - SOLID_FUEL_REFERENCE_O2_PCT)
+    .div(O2_OF_AIR_PCT)
+    .toDecimalPlaces(2, Decimal.ROUND_HALF_UP);
 }
 
 function calculateLoss(

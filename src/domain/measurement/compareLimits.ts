@@ -1,5 +1,11 @@
 import Decimal from 'decimal.js';
-import type { ApplianceFact, LimitedQuantity, QuantityLimit, Threshold } from './appliedLimits';
+import type {
+  ApplianceFact,
+  AppliedLimits,
+  LimitedQuantity,
+  QuantityLimit,
+  Threshold,
+} from './appliedLimits';
 import { calculateLowerBounds, selectHigher, type ExactValues } from './combustion';
 import { ASSESSED_QUANTITIES, type AssessedQuantityName } from './quantities';
 
@@ -20,6 +26,19 @@ export function roundQuantity(name: AssessedQuantityName, value: Decimal.Value):
   const { decimals } = ASSESSED_QUANTITIES[name];
   const rounded = new Decimal(value).toDecimalPlaces(decimals, Decimal.ROUND_HALF_UP);
   return rounded.isZero() ? 0 : rounded.toNumber();
+}
+
+/** The amount that is subtracted from `value` before it is compared with its limit. */
+export function getUncertainty(
+  quantity: LimitedQuantity,
+  value: Decimal | undefined,
+  limits: AppliedLimits,
+): number {
+  if (quantity === 'loss_pct') return limits.lossUncertainty_pct;
+  if (quantity !== 'dust_gm3' && quantity !== 'co_gm3') return 0;
+  const percentage =
+    quantity === 'dust_gm3' ? limits.dustUncertainty_pct : limits.coUncertainty_pct;
+  return value && percentage ? roundQuantity(quantity, value.times(percentage).div(100)) : 0;
 }
 
 export function compareWithLimit(

@@ -3,7 +3,7 @@ import { i18n } from '../../i18n/i18n';
 import type { Language } from '../../i18n/language';
 import type { AppliedLimits } from './appliedLimits';
 import { assessRecord, type Assessment, type Readings, type Verdict } from './assess';
-import { CHECK_ITEMS, type MeasurementType } from './checkItems';
+import { ADVICE_ITEMS, listCheckItems, type MeasurementType } from './checkItems';
 import type { LimitResult } from './compareLimits';
 import { formatLimit, formatQuantity } from './formatQuantity';
 import type { MissingInput } from './missingInputs';
@@ -29,6 +29,11 @@ const ROW_ORDER: readonly AssessedQuantityName[] = [
   'oilDerivative',
   'dust_gm3',
   'co_gm3',
+  'partLoad',
+  'fuelMoisture_pct',
+  'annulusO2Diff_pct',
+  'annulusTemp_C',
+  'annulusPressure_Pa',
   'leakRate_lh',
   'meterReading_m3',
 ];
@@ -79,16 +84,23 @@ export function describeMeasurement(
     valueRows.push({ label: t('meterNo'), value: meterNo, ...describeLimit(undefined, language) });
   }
 
+  const checkRows = listCheckItems(measurement).map((item) => ({
+    label: t(`checkItems.${item}`),
+    result: t(`checkResults.${checkResults[item] ?? 'unchecked'}`),
+    isDefective: checkResults[item] === 'defective',
+  }));
+  const adviceRows = ADVICE_ITEMS.filter((item) => checkResults[item]).map((item) => ({
+    label: t(`checkItems.${item}`),
+    result: t('advice.given'),
+    isDefective: false,
+  }));
+
   return {
     verdict: assessment.verdict,
     outcome: describeOutcome(assessment.verdict, type, language),
     statements: listStatements(assessment, repeatDueOn, language),
     valueRows,
-    checkRows: CHECK_ITEMS[type].map((item) => ({
-      label: t(`checkItems.${item}`),
-      result: t(`checkResults.${checkResults[item] ?? 'unchecked'}`),
-      isDefective: checkResults[item] === 'defective',
-    })),
+    checkRows: [...checkRows, ...adviceRows],
   };
 }
 
@@ -122,7 +134,7 @@ export function listStatements(
   language: Language,
 ): string[] {
   const t = i18n.getFixedT(language, 'measurement');
-  const { results, blockingConditions, missingInputs, isServiceAdvised } = assessment;
+  const { results, blockingConditions, missingInputs, isServiceAdvised, mustDryFuel } = assessment;
 
   const statements = listFailures(assessment, language);
   if (repeatDueOn) {
@@ -135,6 +147,7 @@ export function listStatements(
     const limit = formatLimit('coUndiluted_ppm', SERVICE_ADVICE_CO_PPM, language);
     statements.push(t('statements.service', { limit }));
   }
+  if (mustDryFuel) statements.push(t('statements.dryFuel'));
   for (const condition of blockingConditions) {
     statements.push(t(`statements.${condition}`, { output: SOLID_FUEL_TABLE_MAX_KW }));
   }

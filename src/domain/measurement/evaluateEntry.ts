@@ -1,4 +1,5 @@
 import { parseDecimal, type ParsedDecimal } from '../text/parseDecimal';
+import type { ApplianceSnapshot } from './applianceSnapshot';
 import type { AppliedLimits } from './appliedLimits';
 import { assessRecord, type Assessment } from './assess';
 import type { MeasurementType } from './checkItems';
@@ -25,15 +26,16 @@ export interface EntryEvaluation {
 
 const THREE_DECIMALS_PATTERN = /^\d+[.,]\d{3}$/;
 
-/** Parses and assesses the fields that the form shows for `type` and the fuel in `limits`. */
+/** Parses and assesses the fields that the form shows for `type` and `appliance`. */
 export function evaluateEntry(
   entry: MeasurementEntry,
   type: MeasurementType,
   limits: AppliedLimits,
+  appliance: ApplianceSnapshot | null = null,
 ): EntryEvaluation {
   const { texts, checkResults } = entry;
   const coOverrange = isCoOverrange(entry);
-  const groups = listFieldGroups(type, limits);
+  const groups = listFieldGroups(type, limits, appliance, texts);
   const problems: EntryEvaluation['problems'] = {};
   const values: MeasurementValues = {};
   for (const name of groups.flatMap(({ quantities }) => quantities)) {
@@ -44,7 +46,7 @@ export function evaluateEntry(
     else values[name] = Number(parsed.value);
   }
 
-  const assessment = assessRecord({ type, values, coOverrange, checkResults, limits });
+  const assessment = assessRecord({ type, values, coOverrange, checkResults, limits, appliance });
   // CO as measured keeps its range when it was filled from the undiluted value.
   for (const name of listOutOfRange({ ...values, co_ppm: assessment.values.co_ppm })) {
     problems[name] = 'outOfRange';

@@ -2,7 +2,12 @@ import Decimal from 'decimal.js';
 import { createFormat } from '../../i18n/format';
 import { i18n } from '../../i18n/i18n';
 import type { Language } from '../../i18n/language';
-import { ASSESSED_QUANTITIES, type AssessedQuantityName, type AssessedValues } from './quantities';
+import {
+  ASSESSED_QUANTITIES,
+  isBinaryQuantity,
+  type AssessedQuantityName,
+  type AssessedValues,
+} from './quantities';
 
 const NO_BREAK_SPACE = '\u00a0';
 
@@ -21,8 +26,11 @@ export function formatQuantity(
   language: Language,
   minDecimals: number = ASSESSED_QUANTITIES[name].decimals,
 ): string {
-  if (name === 'oilDerivative') {
-    return i18n.getFixedT(language, 'measurement')(value > 0 ? 'found' : 'notFound');
+  if (isBinaryQuantity(name)) {
+    return i18n.getFixedT(
+      language,
+      'measurement',
+    )(`binaryValues.${name}.${value > 0 ? 'yes' : 'no'}`);
   }
   const digits = formatDigits(value, minDecimals, language).replace('-', '−');
   return `${digits}${NO_BREAK_SPACE}${ASSESSED_QUANTITIES[name].unit}`.trimEnd();

@@ -1,6 +1,7 @@
 import type { EntityRecord } from '../entities/registry';
 import type { LimitedQuantity } from './appliedLimits';
 import { assessRecord } from './assess';
+import type { CheckResults } from './checkItems';
 import type { MeasurementValues } from './quantities';
 
 type Measurement = EntityRecord<'measurement'>;
@@ -12,16 +13,20 @@ export interface TrendPoint {
   isExceeded: boolean;
 }
 
-/** The latest value of each quantity, from `newestFirst` measurements taken before `takenBefore`. */
-export function getLastValues(
+/** The latest value and check result of each kind, from measurements taken before `takenBefore`. */
+export function getLastReadings(
   newestFirst: readonly Measurement[],
   installationId: string | null,
   takenBefore?: string,
-): MeasurementValues {
-  return newestFirst
+): { values: MeasurementValues; checkResults: CheckResults } {
+  const oldestFirst = newestFirst
     .filter((measurement) => measurement.installationId === installationId)
     .filter(({ takenAt }) => takenBefore === undefined || takenAt < takenBefore)
-    .reduce((newerValues, { values }) => ({ ...values, ...newerValues }), {});
+    .reverse();
+  return {
+    values: Object.assign({}, ...oldestFirst.map(({ values }) => values)),
+    checkResults: Object.assign({}, ...oldestFirst.map(({ checkResults }) => checkResults)),
+  };
 }
 
 /** The course of `quantity`, oldest first. */

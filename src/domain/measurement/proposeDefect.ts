@@ -7,6 +7,8 @@ const CHECK_ITEM_AREAS: Partial<Record<CheckItem, DefectArea>> = {
   combustionAir: 'combustionAir',
   connector: 'connector',
   flue: 'chimney',
+  outletHeight: 'chimney',
+  openingDistance: 'chimney',
 };
 
 export interface DefectProposal {

@@ -31,12 +31,31 @@ export const QUANTITIES = {
   /** Dust and CO of a solid-fuel boiler refer to 13 % O₂. */
   dust_gm3: { unit: 'g/m³', min: 0, max: 10, decimals: 3 },
   co_gm3: { unit: 'g/m³', min: 0, max: 100, decimals: 2 },
+  /** 1 if a solid-fuel boiler was measured at part load, otherwise 0. */
+  partLoad: { unit: '', min: 0, max: 1, decimals: 0 },
+  fuelMoisture_pct: { unit: '%', min: 0, max: 150, decimals: 0 },
+  annulusO2Diff_pct: { unit: '%', min: -1, max: 21, decimals: 1 },
+  annulusTemp_C: TEMPERATURE,
+  annulusPressure_Pa: { unit: 'Pa', min: -500, max: 500, decimals: 1 },
   leakRate_lh: { unit: 'l/h', min: 0, max: 1000, decimals: 1 },
   meterReading_m3: { unit: 'm³', min: 0, max: 9_999_999, decimals: 3 },
 } as const satisfies Record<string, QuantityDefinition>;
 
 export type QuantityName = keyof typeof QUANTITIES;
 export const QUANTITY_NAMES = Object.keys(QUANTITIES) as QuantityName[];
+
+/** Measured in the annular gap (Ringspalt), through which a room-sealed appliance draws its air. */
+export const ANNULUS_QUANTITIES = [
+  'annulusO2Diff_pct',
+  'annulusTemp_C',
+  'annulusPressure_Pa',
+] as const;
+
+const NON_FLUE_GAS_QUANTITIES: readonly string[] = [
+  'leakRate_lh',
+  'meterReading_m3',
+  'fuelMoisture_pct',
+];
 
 /** A quantity that was not measured is absent, never 0. */
 export type MeasurementValues = Partial<Record<QuantityName, number>>;
@@ -53,6 +72,20 @@ export type AssessedValues = Partial<Record<AssessedQuantityName, number>>;
 
 export function isQuantityName(name: string): name is QuantityName {
   return Object.hasOwn(QUANTITIES, name);
+}
+
+/** A quantity that is 0 or 1, and is chosen instead of typed. */
+export function isBinaryQuantity(name: string): name is 'oilDerivative' | 'partLoad' {
+  return name === 'oilDerivative' || name === 'partLoad';
+}
+
+/** CO in ppm, which a flue-path inspection covers. */
+export function isCoQuantity(name: string): boolean {
+  return name === 'co_ppm' || name === 'coUndiluted_ppm';
+}
+
+export function hasFlueGasValue(values: MeasurementValues): boolean {
+  return Object.keys(values).some((name) => !NON_FLUE_GAS_QUANTITIES.includes(name));
 }
 
 export function listOutOfRange(values: MeasurementValues): QuantityName[] {

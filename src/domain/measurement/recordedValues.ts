@@ -1,5 +1,5 @@
-import { assessRecord, type Assessment } from './assess';
 import type { AppliedLimits } from './appliedLimits';
+import { assessRecord, type Assessment } from './assess';
 import {
   listOutOfRange,
   pickValues,
@@ -11,6 +11,7 @@ import {
 // Undiluted CO precedes CO as measured: of the pair, the measured value is kept if both agree.
 const CALCULABLE_QUANTITIES: readonly QuantityName[] = [
   'co_mgkWh',
+  'co_gm3',
   'co2_pct',
   'loss_pct',
   'coUndiluted_ppm',

@@ -23,12 +23,16 @@ export type Appliance = { [Name in keyof KnownAppliance]?: KnownAppliance[Name] 
 export interface DistrictLimits {
   coLimit_ppm: number;
   lossUncertainty_pct: number;
+  dustUncertainty_pct: number;
+  coUncertainty_pct: number;
   lossLimits: readonly { fuel: Fuel; limit_pct: number }[];
 }
 
 const DEFAULT_DISTRICT_LIMITS: DistrictLimits = {
   coLimit_ppm: districtEntity.fields.coLimit_ppm.defaultValue,
   lossUncertainty_pct: districtEntity.fields.lossUncertainty_pct.defaultValue,
+  dustUncertainty_pct: districtEntity.fields.dustUncertainty_pct.defaultValue,
+  coUncertainty_pct: districtEntity.fields.coUncertainty_pct.defaultValue,
   lossLimits: districtEntity.fields.lossLimits.defaultValue,
 };
 
@@ -56,11 +60,13 @@ export function resolveLimits(
     if (limit) quantities[name] = limit;
   }
 
+  const { lossUncertainty_pct, dustUncertainty_pct, coUncertainty_pct } = districtLimits;
   const isAboveTable =
     quantities.dust_gm3 !== undefined && (installation.nominalKw ?? 0) > SOLID_FUEL_TABLE_MAX_KW;
   return {
     fuel: installation.fuel ?? null,
-    lossUncertainty_pct: districtLimits.lossUncertainty_pct,
+    lossUncertainty_pct,
+    ...(quantities.dust_gm3 && { dustUncertainty_pct, coUncertainty_pct }),
     ...(isAboveTable && { isAboveTable }),
     quantities,
   };

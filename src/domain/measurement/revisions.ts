@@ -6,8 +6,8 @@ type Measurement = EntityValues<'measurement'>;
 
 /** What a correction at `replacedAt` keeps of `measurement`. */
 export function toRevision(measurement: Measurement, replacedAt: string): Revision {
-  const { values, coOverrange, checkResults, limits, meterNo, notes } = measurement;
-  return { replacedAt, values, coOverrange, checkResults, limits, meterNo, notes };
+  const { values, coOverrange, checkResults, limits, appliance, meterNo, notes } = measurement;
+  return { replacedAt, values, coOverrange, checkResults, limits, appliance, meterNo, notes };
 }
 
 /**
@@ -31,7 +31,7 @@ export function mergeRevisions(
   return [...storedStates, ...unknownStates];
 }
 
-/** Without the limits, which the server can replace. */
+/** Without the limits and the appliance data, which the server can replace. */
 function getEnteredContent(revision: Revision): Revision {
-  return { ...revision, replacedAt: '', limits: null };
+  return { ...revision, replacedAt: '', limits: null, appliance: null };
 }

@@ -32,16 +32,22 @@ function getBoundaryVerdicts(installation, quantity, limit, step, district?) {
 const PASS_THEN_FAIL = ['pass', 'fail'];
 
 describe('carbon monoxide', () => {
-  test.each([gas, oil, pellets, { fuel: 'other' }])('$fuel may reach 1000 ppm', (installation) => {
-    expect(getBoundaryVerdicts(installation, 'co_ppm', 1000, 1)).toEqual(PASS_THEN_FAIL);
-  });
+  // A stove has no limit in g/m³, so only the one in ppm decides.
+  const pelletStove = { ...pellets, applianceType: 'singleRoom' };
+
+  test.each([gas, oil, pelletStove, { fuel: 'other' }])(
+    '$fuel may reach 1000 ppm',
+    (installation) => {
+      expect(getBoundaryVerdicts(installation, 'co_ppm', 1000, 1)).toEqual(PASS_THEN_FAIL);
+    },
+  );
 
   test.each([
     [gas, 10.5, 500, 'pass'],
     [gas, 10.5, 501, 'fail'],
     [oil, 16.8, 200, 'pass'],
     [{ ...gas, fuel: 'lpg' }, 16.8, 201, 'fail'],
-    [pellets, 10.5, 900, 'pass'],
+    [pelletStove, 10.5, 900, 'pass'],
   ])('%o at %s % O₂ and %s ppm: %s', (installation, o2_pct, co_ppm, expectedVerdict) => {
     expect(assessChanges(installation, { o2_pct, co_ppm }).verdict).toBe(expectedVerdict);
   });
@@ -67,7 +73,7 @@ describe('carbon monoxide', () => {
   });
 
   test('a higher district limit applies to solid fuel', () => {
-    const verdicts = getBoundaryVerdicts(pellets, 'co_ppm', 2000, 1, { coLimit_ppm: 2000 });
+    const verdicts = getBoundaryVerdicts(pelletStove, 'co_ppm', 2000, 1, { coLimit_ppm: 2000 });
     expect(verdicts).toEqual(PASS_THEN_FAIL);
   });
 

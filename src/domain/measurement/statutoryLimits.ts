@@ -16,7 +16,7 @@ export interface KnownAppliance {
 
 export type Thresholds = Partial<Record<LimitedQuantity, Threshold>>;
 
-export const UNDILUTED_CO_THRESHOLD: Threshold = { limit: 1000, paragraph: 'KÜO § 1 (2)' };
+export const UNDILUTED_CO_THRESHOLD: Threshold = { limit: 1000, paragraph: '§ 1 Abs. 2 KÜO' };
 export const CO_REPEAT_WEEKS = 6;
 /** Trade practice, not a limit. */
 export const SERVICE_ADVICE_CO_PPM = 500;
@@ -71,14 +71,14 @@ function getLossThreshold(appliance: KnownAppliance): Threshold | undefined {
   if (isRoomHeater(applianceType) && nominalKw <= SINGLE_ROOM_EXEMPT_MAX_KW) return undefined;
   if (applianceType === 'waterHeater' && nominalKw <= 28) return undefined;
 
-  const paragraph = '1. BImSchV § 10';
+  const paragraph = '§ 10 der 1. BImSchV';
   if (nominalKw <= 25) return { limit: 11, paragraph };
   if (nominalKw <= 50) return { limit: 10, paragraph };
   return { limit: 9, paragraph };
 }
 
 function getOilThresholds(appliance: KnownAppliance): Thresholds {
-  const paragraph = '1. BImSchV §§ 7, 8';
+  const paragraph = '§§ 7, 8 der 1. BImSchV';
   return {
     co_mgkWh: { limit: 1300, paragraph },
     sootNumber: { limit: getSootLimit(appliance), paragraph },
@@ -97,6 +97,6 @@ function getSolidFuelThresholds(appliance: KnownAppliance): Thresholds {
   if (!stage1 || isRoomHeater(applianceType) || nominalKw < REGULATED_FROM_KW) return {};
 
   const { dust, co } = commissionedOn <= stage1.stage1Until ? stage1 : SOLID_FUEL_STAGE_2;
-  const paragraph = '1. BImSchV § 5';
+  const paragraph = '§ 5 der 1. BImSchV';
   return { dust_gm3: { limit: dust, paragraph }, co_gm3: { limit: co, paragraph } };
 }

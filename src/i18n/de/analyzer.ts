@@ -10,6 +10,28 @@ export const analyzer: typeof english = {
     qrInterface: 'QR-Schnittstelle',
     qrInterfaceHint: 'Messwerte vom Display oder Ausdruck des Messgeräts scannen',
   },
+  register: {
+    title: 'Messgeräte',
+    menuDetail: 'Identifikations\u00adnummern und Prüfungen',
+    subtitle: 'Jedes wird halbjährlich geprüft',
+    add: 'Messgerät anlegen',
+    edit: 'Messgerät',
+    emptyTitle: 'Noch keine Messgeräte',
+    emptyMessage:
+      'Bescheinigungen tragen die Nummer des verwendeten Messgeräts. Der Meister trägt die Geräte hier ein.',
+    identification: 'Identifikationsnummer',
+    identificationHint: 'Wie auf der Plakette der Prüfstelle.',
+    printedAs: 'Gedruckt als {{number}}',
+    checkDue: 'Prüfung fällig bis {{date}}',
+    valid: 'Geprüft',
+    due: 'Prüfung fällig',
+    deleteTitle: 'Dieses Messgerät entfernen?',
+    deleteMessage: 'Messungen behalten seine Nummer.',
+    missing:
+      '{{label}}: Es ist keines eingetragen, daher fehlt seine Nummer auf der Bescheinigung.',
+    expired: 'Die halbjährliche Prüfung von {{label}} war bis zum {{date}} fällig.',
+    kinds: { flueGas: 'Abgasmessgerät', dust: 'Staubmessgerät', moisture: 'Feuchtemessgerät' },
+  },
   pairing: {
     title: 'Messgerät koppeln',
     hint: 'Schalten Sie das testo 300 ein und aktivieren Sie seine Bluetooth-Schnittstelle.',

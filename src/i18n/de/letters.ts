@@ -149,7 +149,7 @@ export const letters: typeof english = {
   },
   certificate: {
     reason: 'Anlass',
-    owner: 'Eigentümer/in',
+    currentAppliance: 'Die Anlagendaten wurden nach der Messung aus der Hausakte übernommen.',
     operator: 'Betreiber/in',
     location: 'Aufstellort',
     appliance: 'Feuerstätte',

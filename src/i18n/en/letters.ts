@@ -141,7 +141,7 @@ export const letters = {
   },
   certificate: {
     reason: 'Reason',
-    owner: 'Owner',
+    currentAppliance: 'The appliance data were taken from the house file after the measurement.',
     operator: 'Operator',
     location: 'Location',
     appliance: 'Fireplace',

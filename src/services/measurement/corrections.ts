@@ -2,6 +2,7 @@ import { getDocumentLanguage } from '../../database/queries/district';
 import { listPropertyRecords } from '../../database/queries/records';
 import type { RecordWriter } from '../../database/store';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
+import { assessRecord } from '../../domain/measurement/assess';
 import { reviseDefect } from '../../domain/measurement/reviseDefect';
 import { toRevision } from '../../domain/measurement/revisions';
 import { listChangedFields } from '../../domain/sync/recordValues';
@@ -18,7 +19,7 @@ export async function correctMeasurement(
   changes: Partial<EntityValues<'measurement'>>,
   correctedAt: string,
 ): Promise<Measurement> {
-  if (listChangedFields(original, changes).length === 0) return original;
+  if (!isCorrection(original, changes)) return original;
   const corrected = await writer.updateRecord('measurement', original.id, {
     ...changes,
     revisions: [...original.revisions, toRevision(original, correctedAt)],
@@ -30,6 +31,20 @@ export async function correctMeasurement(
     await writer.updateRecord('defect', defect.id, reviseDefect(defect, corrected, language));
   }
   return corrected;
+}
+
+/** Reworded limits correct nothing, nor do the appliance data that a record of version 1.0 lacks. */
+function isCorrection(
+  original: Measurement,
+  changes: Partial<EntityValues<'measurement'>>,
+): boolean {
+  const { limits = original.limits, defects, appliance, ...enteredFields } = changes;
+  const comparedFields =
+    original.appliance && appliance ? { ...enteredFields, appliance } : enteredFields;
+  return (
+    listChangedFields(original, comparedFields).length > 0 ||
+    assessRecord({ ...original, limits }).verdict !== original.verdict
+  );
 }
 
 /** Stores a new version of the measurement's certificate, if it has one with another verdict. */

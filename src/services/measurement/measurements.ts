@@ -1,8 +1,11 @@
+import { listAnalyzers } from '../../database/queries/analyzers';
 import { findRecord, getRecord } from '../../database/queries/records';
 import type { RecordWriter } from '../../database/store';
+import { getPrintedAnalyzerId } from '../../domain/analyzer/analyzerRegister';
 import { toLocalDate } from '../../domain/dates/calendarDate';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { AppError } from '../../domain/errors/appError';
+import { takeApplianceSnapshot } from '../../domain/measurement/applianceSnapshot';
 import { assessRecord, getRepeatDate } from '../../domain/measurement/assess';
 import type { MeasurementType } from '../../domain/measurement/checkItems';
 import { listFailures } from '../../domain/measurement/describeMeasurement';
@@ -46,10 +49,11 @@ function writeMeasurement(
     const district = await getRecord(writer.db, 'district', user.districtId);
     const original = await findRecord(writer.db, 'measurement', measurementId);
 
-    const { assessment, problems, isBlocked } = evaluateEntry(
+    const { assessment, enteredValues, problems, isBlocked } = evaluateEntry(
       entry,
       type,
       resolveLimits(installation, district),
+      installation,
     );
     if (isBlocked) {
       throw new AppError('invalidRecord', `measurement.values: ${JSON.stringify(problems)}`);
@@ -59,11 +63,17 @@ function writeMeasurement(
       values: getRecordedValues(assessment),
       coOverrange: isCoOverrange(entry),
       limits: assessment.limits,
+      appliance: takeApplianceSnapshot(installation),
       checkResults: entry.checkResults,
       defects: listFailures(assessment, district.documentLanguage),
       repeatDueOn: getRepeatDate(assessment, original?.takenAt ?? now),
       source: entry.source,
-      analyzerId: entry.reading?.analyzerId ?? null,
+      analyzerId: getPrintedAnalyzerId(await listAnalyzers(writer.db), {
+        entry,
+        values: enteredValues,
+        userId: user.id,
+        original,
+      }),
       meterNo: entry.meterNo.trim() || null,
       notes: entry.notes.trim() || null,
     };

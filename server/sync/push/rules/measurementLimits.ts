@@ -1,5 +1,6 @@
 import type { EntityValues } from '../../../../src/domain/entities/registry';
 import type { UntypedValues } from '../../../../src/domain/entities/validation';
+import { takeApplianceSnapshot } from '../../../../src/domain/measurement/applianceSnapshot';
 import { assessRecord, isStricterVerdict } from '../../../../src/domain/measurement/assess';
 import { listFailures } from '../../../../src/domain/measurement/describeMeasurement';
 import { expandMergeGroups, listChangedFields } from '../../../../src/domain/sync/recordValues';
@@ -31,7 +32,10 @@ export async function enforceLimits(
     ...listFailures(assessment, documentLanguage),
     ...measurement.defects.filter((text) => !replacedTexts.includes(text)),
   ];
-  await updateValues(push.unit, state, { limits, defects });
+  // A certificate must show the appliance data from which its limits follow.
+  const installation = await push.unit.cache.getState('installation', measurement.installationId);
+  const appliance = measurement.appliance && takeApplianceSnapshot(installation.values);
+  await updateValues(push.unit, state, { limits, appliance, defects });
   // The customer may already hold a certificate with the device's verdict.
   await flagForReview(push, state, measurement.propertyId, 'verdictChanged');
 }

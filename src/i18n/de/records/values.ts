@@ -127,6 +127,7 @@ export const values: typeof english = {
   measurementSource: { manual: 'Handeingabe', device: 'Messgerät', qr: 'QR-Code' },
   measurementType: {
     routine: 'Wiederkehrend',
+    flueInspection: 'Abgaswegüberprüfung',
     newInstallation: 'Neuanlage',
     gasInspection: 'Gashausschau',
   },
@@ -154,6 +155,7 @@ export const values: typeof english = {
   reportType: {
     detectorReport: 'Melder-Prüfbericht',
     measurementCertificate: 'Messbescheinigung',
+    inspectionCertificate: 'Bescheinigung der Überprüfung',
     gasInspectionReport: 'Protokoll der Gashausschau',
     defectNotice: 'Mängelmeldung',
     visitReport: 'Arbeitsnachweis',

@@ -115,6 +115,7 @@ export const values = {
   measurementSource: { manual: 'Manual', device: 'Analyzer', qr: 'QR code' },
   measurementType: {
     routine: 'Routine',
+    flueInspection: 'Flue-path inspection',
     newInstallation: 'New installation',
     gasInspection: 'Gas inspection',
   },
@@ -142,6 +143,7 @@ export const values = {
   reportType: {
     detectorReport: 'Detector inspection report',
     measurementCertificate: 'Measurement certificate',
+    inspectionCertificate: 'Inspection certificate',
     gasInspectionReport: 'Gas inspection report',
     defectNotice: 'Defect notice',
     visitReport: 'Visit report',

@@ -5,6 +5,7 @@ import type { EntityRecord } from '../../../domain/entities/registry';
 import { describeMeasurement } from '../../../domain/measurement/describeMeasurement';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRecordLabels } from '../../../hooks/useRecordLabels';
+import { useFieldText } from '../../changes/useFieldText';
 import { ValueRows } from './ValueRows';
 
 type Measurement = EntityRecord<'measurement'>;
@@ -14,7 +15,8 @@ type State = Omit<Revision, 'replacedAt'>;
 export function RevisionSections({ measurement }: { measurement: Measurement }): ReactElement {
   const { t } = useTranslation(['measurement', 'records']);
   const { language, formatDateTime } = useFormat();
-  const { getValueLabel } = useRecordLabels();
+  const { getFieldLabel, getValueLabel } = useRecordLabels();
+  const { formatFieldValue } = useFieldText('installation');
   const { type, revisions } = measurement;
 
   function mapTextsByLabel(state: State): Map<string, string> {
@@ -26,13 +28,21 @@ export function RevisionSections({ measurement }: { measurement: Measurement }):
       [t('records:fields.verdict'), getValueLabel('verdict', verdict)],
       ...valueRows.map(({ label, value }) => [label, value] as const),
       ...checkRows.map(({ label, result }) => [label, result] as const),
+      ...Object.entries(state.appliance ?? {}).map(
+        ([field, value]) =>
+          [getFieldLabel('installation', field), formatFieldValue(field, value)] as const,
+      ),
       [t('records:fields.notes'), state.notes ?? ''],
     ]);
   }
 
   const sections = revisions.map((revision, index) => {
-    const before = mapTextsByLabel(revision);
-    const after = mapTextsByLabel(revisions[index + 1] ?? measurement);
+    const successor = revisions[index + 1] ?? measurement;
+    const before = mapTextsByLabel({
+      ...revision,
+      appliance: revision.appliance ?? successor.appliance,
+    });
+    const after = mapTextsByLabel(successor);
     const rows = [...new Set([...before.keys(), ...after.keys()])]
       .filter((label) => before.get(label) !== after.get(label))
       .map((label) => ({ label, value: before.get(label) || '–' }));

@@ -8,27 +8,41 @@ import {
   MenuSection,
   SegmentedControl,
 } from '../../../components';
+import type { ApplianceSnapshot } from '../../../domain/measurement/applianceSnapshot';
 import {
-  CHECK_ITEMS,
   CHECK_RESULTS,
+  listCheckItems,
   markRemainingOk,
+  toggleCheckResult,
   type CheckResults,
   type MeasurementType,
 } from '../../../domain/measurement/checkItems';
+import { isOilOrGas } from '../../../domain/measurement/combustion';
 
 interface ChecklistSectionProps {
   type: MeasurementType;
+  appliance: ApplianceSnapshot | null;
   results: CheckResults;
+  lastResults: CheckResults;
   onChange(results: CheckResults): void;
 }
 
-export function ChecklistSection({ type, results, onChange }: ChecklistSectionProps): ReactElement {
+export function ChecklistSection({
+  type,
+  appliance,
+  results,
+  lastResults,
+  onChange,
+}: ChecklistSectionProps): ReactElement {
   const { t } = useTranslation('measurement');
-  const items = CHECK_ITEMS[type];
+  const items = listCheckItems({ type, appliance, checkResults: results });
   const [isExpanded, setIsExpanded] = useState(
-    type !== 'routine' || Object.values(results).includes('defective'),
+    type === 'newInstallation' ||
+      type === 'gasInspection' ||
+      Object.values(results).includes('defective'),
   );
   const checkedCount = items.filter((item) => results[item]).length;
+  const isInspectionOptional = type === 'routine' && isOilOrGas(appliance?.fuel ?? null);
   const options = CHECK_RESULTS.map((value) => ({ value, label: t(`shortCheckResults.${value}`) }));
 
   const header = {
@@ -38,14 +52,17 @@ export function ChecklistSection({ type, results, onChange }: ChecklistSectionPr
         ? {
             label: t('form.allOk'),
             icon: CheckIcon,
-            onPress: () => onChange(markRemainingOk(type, results)),
+            onPress: () => onChange(markRemainingOk(type, results, appliance, lastResults)),
           }
         : undefined,
   };
 
   if (!isExpanded) {
     return (
-      <MenuSection {...header}>
+      <MenuSection
+        {...header}
+        hint={isInspectionOptional && checkedCount === 0 ? t('form.notInspected') : undefined}
+      >
         <MenuRow
           label={t('form.showItems')}
           detail={t('form.checkedCount', { checkedCount, itemCount: items.length })}
@@ -62,7 +79,7 @@ export function ChecklistSection({ type, results, onChange }: ChecklistSectionPr
             label={t(`checkItems.${item}`)}
             options={options}
             value={results[item] ?? null}
-            onChange={(result) => onChange({ ...results, [item]: result })}
+            onChange={(result) => onChange(toggleCheckResult(results, item, result))}
           />
         </FieldFrame>
       ))}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { FieldGroup } from '../../../domain/measurement/formLayout';
 import { enterText, type MeasurementEntry } from '../../../domain/measurement/measurementEntry';
 import type { QuantityName } from '../../../domain/measurement/quantities';
+import { isBinaryQuantity } from '../../../domain/measurement/quantities';
 import { applyKey } from './applyKey';
 import { Keypad } from './Keypad';
 import type { KeypadKey } from './keypadLayout';
@@ -10,15 +11,23 @@ import type { FieldFocus } from './useFieldFocus';
 interface FormKeypadProps {
   groups: FieldGroup[];
   activeName: QuantityName;
+  /** Whether the active field has a text. */
+  hasText: boolean;
   focus: FieldFocus;
   onUpdate(update: (entry: MeasurementEntry) => MeasurementEntry): void;
 }
 
 /** Connects the keypad to the form's fields. */
-export function FormKeypad({ groups, activeName, focus, onUpdate }: FormKeypadProps): ReactElement {
+export function FormKeypad({
+  groups,
+  activeName,
+  hasText,
+  focus,
+  onUpdate,
+}: FormKeypadProps): ReactElement {
   const names: QuantityName[] = groups
     .flatMap(({ quantities }) => quantities)
-    .filter((name) => name !== 'oilDerivative');
+    .filter((name) => !isBinaryQuantity(name));
   const activeIndex = names.indexOf(activeName);
   const nextName = names[activeIndex + 1];
 
@@ -31,12 +40,14 @@ export function FormKeypad({ groups, activeName, focus, onUpdate }: FormKeypadPr
       case 'next':
         return nextName ? focus.focusField(nextName) : focus.closeKeypad();
       default:
-        onUpdate((entry) =>
-          enterText(entry, activeName, applyKey(entry.texts[activeName] ?? '', key)),
-        );
+        onUpdate((entry) => {
+          const keptText = focus.isTextSelected ? '' : (entry.texts[activeName] ?? '');
+          return enterText(entry, activeName, applyKey(keptText, key));
+        });
+        focus.deselectText();
         return focus.focusField(activeName);
     }
   }
 
-  return <Keypad onKey={handleKey} />;
+  return <Keypad showsClearKey={hasText && focus.isTextSelected} onKey={handleKey} />;
 }

@@ -3,23 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components';
 import { SAME_VISIT_MS } from '../../../domain/analyzer/analyzerReading';
 import type { MeasurementEntry } from '../../../domain/measurement/measurementEntry';
+import { listOverrange } from '../../../domain/measurement/measurementEntry';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlatform } from '../../../hooks/usePlatform';
 import { useRecordLabels } from '../../../hooks/useRecordLabels';
 
 /** Where the values came from, how old they are, and what the analyzer could not measure. */
-export function ImportNotice({
-  entry: { reading, source },
-}: {
-  entry: MeasurementEntry;
-}): ReactElement | null {
+export function ImportNotice({ entry }: { entry: MeasurementEntry }): ReactElement | null {
   const { t } = useTranslation(['analyzer', 'measurement']);
   const { formatRelativeTime } = useFormat();
   const { getValueLabel } = useRecordLabels();
   const now = usePlatform().clock.getNow();
+  const { reading, source } = entry;
   if (!reading) return null;
 
-  const { measuredAt, overrange } = reading;
+  const { measuredAt } = reading;
+  const overrange = listOverrange(entry);
   const origin = [
     `${t('measurement:detail.source')}: ${getValueLabel('measurementSource', source)}`,
     ...(measuredAt ? [t('import.measuredAgo', { age: formatRelativeTime(measuredAt, now) })] : []),

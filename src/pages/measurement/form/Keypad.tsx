@@ -32,7 +32,13 @@ const KEY_COLORS: Partial<Record<KeypadKey, { background: ColorName; content: Co
   done: { background: 'primary', content: 'onPrimary' },
 };
 
-export function Keypad({ onKey }: { onKey(key: KeypadKey): void }): ReactElement {
+interface KeypadProps {
+  /** Shows the clear key in the place of backspace. A long press on backspace clears too. */
+  showsClearKey: boolean;
+  onKey(key: KeypadKey): void;
+}
+
+export function Keypad({ showsClearKey, onKey }: KeypadProps): ReactElement {
   const { t } = useTranslation('measurement');
   const styles = useStyles();
   const { colors } = useTheme();
@@ -40,13 +46,25 @@ export function Keypad({ onKey }: { onKey(key: KeypadKey): void }): ReactElement
   const { decimalSeparator } = useFormat();
   const { rows, keyHeight } = getKeypadLayout(width, height, useSafeAreaInsets().bottom);
   const labels: Partial<Record<KeypadKey, string>> = t('keypad', { returnObjects: true });
-  const symbols: Partial<Record<KeypadKey, string>> = { separator: decimalSeparator, minus: '−' };
+  const symbols: Partial<Record<KeypadKey, string>> = {
+    separator: decimalSeparator,
+    minus: '−',
+    clear: 'C',
+  };
 
-  function renderKey(key: KeypadKey): ReactElement {
+  function renderKey(position: KeypadKey): ReactElement {
+    const isBackspace = position === 'backspace';
+    const key = isBackspace && showsClearKey ? 'clear' : position;
     const icon = KEY_ICONS[key];
     const { background = 'field', content = 'text' } = KEY_COLORS[key] ?? {};
     return (
-      <Touchable key={key} aria-label={labels[key]} onPress={() => onKey(key)} style={styles.key}>
+      <Touchable
+        key={position}
+        aria-label={labels[key]}
+        onPress={() => onKey(key)}
+        onLongPress={isBackspace ? () => onKey('clear') : undefined}
+        style={styles.key}
+      >
         <View style={[styles.keyFace, { backgroundColor: colors[background] }]}>
           {icon ? (
             <Icon icon={icon} size={24} color={content} />

@@ -3,14 +3,30 @@ import ScanBarcode from 'iconsax-react-nativejs/dist/cjs/ScanBarcode';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
-import { Card, IconButton, Screen, TextField, useLayout } from '../../../components';
+import {
+  Card,
+  IconButton,
+  Screen,
+  SegmentedControl,
+  Stack,
+  TextField,
+  useLayout,
+} from '../../../components';
+import { listAnalyzers } from '../../../database/queries/analyzers';
 import type { PropertyFile } from '../../../database/queries/propertyFile';
 import { formatStreetLine } from '../../../domain/addresses/addressFormat';
+import { listAnalyzerUses } from '../../../domain/analyzer/analyzerRegister';
+import { findPattern, isSolidFuelPattern } from '../../../domain/certificates/pattern';
 import type { EntityRecord } from '../../../domain/entities/registry';
 import { listAppliances } from '../../../domain/measurement/appliances';
 import type { MeasurementType } from '../../../domain/measurement/checkItems';
 import { evaluateEntry } from '../../../domain/measurement/evaluateEntry';
-import { getLastValues } from '../../../domain/measurement/history';
+import {
+  canInspectOnly,
+  getRecurringType,
+  RECURRING_TYPES,
+} from '../../../domain/measurement/formType';
+import { getLastReadings } from '../../../domain/measurement/history';
 import {
   applyReading,
   enterText,
@@ -18,7 +34,9 @@ import {
 } from '../../../domain/measurement/measurementEntry';
 import { resolveLimits } from '../../../domain/measurement/resolveLimits';
 import { joinDetails } from '../../../domain/text/joinDetails';
+import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import { useRouteParams } from '../../../hooks/useRouteParams';
+import { useSession } from '../../../hooks/useSession';
 import { useSettings } from '../../../hooks/useSettings';
 import { useToday } from '../../../hooks/useToday';
 import type { FormDraft } from '../../../services/drafts/formDraft';
@@ -26,7 +44,10 @@ import { AnalyzerButton } from '../../analyzer/AnalyzerButton';
 import { ImportSheet } from '../../analyzer/ImportSheet';
 import { useAnalyzerImport } from '../../analyzer/useAnalyzerImport';
 import { useApplianceText } from '../useApplianceText';
+import { AdviceSection } from './AdviceSection';
+import { AnalyzerFields, ExpiredAnalyzerWarnings } from './AnalyzerFields';
 import { ApplianceSection } from './ApplianceSection';
+import { CertificateHint } from './CertificateHint';
 import { ChecklistSection } from './ChecklistSection';
 import { FormKeypad } from './FormKeypad';
 import { ImportNotice } from './ImportNotice';
@@ -39,6 +60,7 @@ import { useMeasurementEntry } from './useMeasurementEntry';
 import { useSaveMeasurement } from './useSaveMeasurement';
 
 interface MeasurementFormProps {
+  /** A new `routine` form switches between that type and `flueInspection`. */
   type: MeasurementType;
   file: PropertyFile;
   district: EntityRecord<'district'> | null;
@@ -50,7 +72,7 @@ interface MeasurementFormProps {
 }
 
 export function MeasurementForm({
-  type,
+  type: openedType,
   file,
   district,
   measurements,
@@ -62,23 +84,36 @@ export function MeasurementForm({
   const [{ qrInterface }] = useSettings();
   const { width, height } = useLayout();
   const describeAppliance = useApplianceText(file.units);
+  const { user } = useSession();
+  const register = useLocalQuery(listAnalyzers) ?? [];
   const focus = useFieldFocus();
   const scrollView = useRef<ScrollView>(null);
   const { entry, setEntry, draft, restoredBanner, selectAppliance } = useMeasurementEntry(
     initialDraft,
-    { type, propertyId: file.property.id },
+    { type: openedType, propertyId: file.property.id },
   );
   const changeEntry = (changes: Partial<MeasurementEntry>): void =>
     setEntry((current) => ({ ...current, ...changes }));
 
   const installation = file.installations.find(({ id }) => id === entry.installationId);
   const appliance = installation && describeAppliance(installation);
+  const limits = resolveLimits(installation ?? {}, district);
+  const isRecurringVisit = openedType === 'routine' && !original;
+  const type = isRecurringVisit
+    ? getRecurringType(installation, limits, entry.chosenType)
+    : openedType;
   const appliances = listAppliances(file.installations, type, useToday());
   const isApplianceFixed =
     Boolean(original ?? params.installationId) ||
     (appliances.length === 1 && type !== 'newInstallation');
-  const evaluation = evaluateEntry(entry, type, resolveLimits(installation ?? {}, district));
-  const lastValues = getLastValues(measurements, entry.installationId, original?.takenAt);
+  const evaluation = evaluateEntry(entry, type, limits, installation);
+  const lastReadings = getLastReadings(measurements, entry.installationId, original?.takenAt);
+  const analyzerUses = listAnalyzerUses(register, {
+    entry,
+    values: evaluation.enteredValues,
+    userId: user.id,
+    original,
+  });
   const [saveEntry, isSaving] = useSaveMeasurement({
     type,
     entry,
@@ -124,7 +159,7 @@ export function MeasurementForm({
           : formatStreetLine(file.property)
       }
       actions={
-        type !== 'gasInspection' && (
+        evaluation.groups.some(({ name }) => name === 'flueGas') && (
           <>
             {qrInterface && (
               <IconButton
@@ -153,6 +188,7 @@ export function MeasurementForm({
           <FormKeypad
             groups={evaluation.groups}
             activeName={activeName}
+            hasText={Boolean(entry.texts[activeName])}
             focus={focus}
             onUpdate={setEntry}
           />
@@ -168,13 +204,25 @@ export function MeasurementForm({
           onSelect={selectAppliance}
         />
       )}
+      {isRecurringVisit && canInspectOnly(installation) && (
+        <SegmentedControl
+          label={t('form.scope')}
+          options={RECURRING_TYPES.map((value) => ({ value, label: t(`titles.${value}`) }))}
+          value={type === 'flueInspection' ? type : 'routine'}
+          onChange={(chosenType) => {
+            focus.closeKeypad();
+            changeEntry({ chosenType });
+          }}
+        />
+      )}
       <ImportNotice entry={entry} />
+      <ExpiredAnalyzerWarnings uses={analyzerUses} />
       {evaluation.groups.map((group) => (
         <QuantitySection
           key={group.name}
           group={group}
           texts={entry.texts}
-          lastValues={lastValues}
+          lastValues={lastReadings.values}
           evaluation={evaluation}
           focus={focus}
           action={group.name === 'flueGas' ? fileAction : undefined}
@@ -193,18 +241,36 @@ export function MeasurementForm({
       ))}
       <ChecklistSection
         type={type}
+        appliance={installation ?? null}
         results={entry.checkResults}
+        lastResults={lastReadings.checkResults}
         onChange={(checkResults) => changeEntry({ checkResults })}
       />
-      <Card>
-        <TextField
-          isMultiline
-          label={t('records:fields.notes')}
-          value={entry.notes}
-          onFocus={focus.closeKeypad}
-          onChange={(notes) => changeEntry({ notes })}
+      {isSolidFuelPattern(findPattern(installation)) && (
+        <AdviceSection
+          results={entry.checkResults}
+          onChange={(checkResults) => changeEntry({ checkResults })}
         />
+      )}
+      <Card>
+        <Stack>
+          <AnalyzerFields
+            register={register}
+            uses={analyzerUses}
+            onChoose={(kind, id) =>
+              changeEntry({ analyzerChoices: { ...entry.analyzerChoices, [kind]: id } })
+            }
+          />
+          <TextField
+            isMultiline
+            label={t('records:fields.notes')}
+            value={entry.notes}
+            onFocus={focus.closeKeypad}
+            onChange={(notes) => changeEntry({ notes })}
+          />
+        </Stack>
       </Card>
+      {installation && type !== 'gasInspection' && <CertificateHint installation={installation} />}
       <LiveVerdict
         type={type}
         evaluation={evaluation}

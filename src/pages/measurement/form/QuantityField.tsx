@@ -90,6 +90,7 @@ export function QuantityField({
       unit={unit}
       value={text || isActive ? localizedText : calculatedText}
       placeholder={calculatedText}
+      selection={isActive && focus.isTextSelected ? { start: 0, end: text.length } : undefined}
       error={error}
       hint={getOverriddenText() ?? lastReading}
       maxLength={MAX_NUMBER_LENGTH}
@@ -97,7 +98,10 @@ export function QuantityField({
       autoComplete="off"
       autoCorrect={false}
       onFocus={() => focus.focusField(name)}
-      onChange={onChange}
+      onChange={(newText) => {
+        focus.deselectText();
+        onChange(newText);
+      }}
     />
   );
 }

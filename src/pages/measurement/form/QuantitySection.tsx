@@ -14,6 +14,7 @@ import { summarizeValues } from '../../../domain/measurement/formatQuantity';
 import type { FieldGroup } from '../../../domain/measurement/formLayout';
 import type { QuantityTexts } from '../../../domain/measurement/measurementEntry';
 import type { MeasurementValues, QuantityName } from '../../../domain/measurement/quantities';
+import { isBinaryQuantity } from '../../../domain/measurement/quantities';
 import { useFormat } from '../../../hooks/useFormat';
 import { spacing, useTheme } from '../../../theme';
 import { QuantityField } from './QuantityField';
@@ -63,20 +64,20 @@ export function QuantitySection({
       <Card>
         <View style={styles.grid}>
           {group.quantities.map((name) =>
-            name === 'oilDerivative' ? (
+            isBinaryQuantity(name) ? (
               <View key={name} style={[styles.cell, styles.fullRow]}>
                 <FieldFrame
-                  label={t('quantities.oilDerivative')}
+                  label={t(`quantities.${name}`)}
                   error={evaluation.problems[name] && t('form.invalid')}
                 >
                   <SegmentedControl
-                    label={t('quantities.oilDerivative')}
+                    label={t(`quantities.${name}`)}
                     options={[
-                      { value: '0', label: t('notFound') },
-                      { value: '1', label: t('found') },
+                      { value: '0', label: t(`binaryValues.${name}.no`) },
+                      { value: '1', label: t(`binaryValues.${name}.yes`) },
                     ]}
                     value={texts[name] ?? null}
-                    onChange={(text) => onChange(name, text)}
+                    onChange={(text) => onChange(name, text === texts[name] ? '' : text)}
                   />
                 </FieldFrame>
               </View>

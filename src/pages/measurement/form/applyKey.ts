@@ -5,6 +5,8 @@ export const MAX_NUMBER_LENGTH = 12;
 /** The minus key toggles the sign, whenever it is pressed. */
 export function applyKey(text: string, key: EditingKey): string {
   switch (key) {
+    case 'clear':
+      return '';
     case 'backspace':
       return text.slice(0, -1);
     case 'minus':

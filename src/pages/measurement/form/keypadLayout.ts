@@ -1,4 +1,4 @@
-export type EditingKey = `${number}` | 'separator' | 'minus' | 'backspace';
+export type EditingKey = `${number}` | 'separator' | 'minus' | 'backspace' | 'clear';
 export type KeypadKey = EditingKey | 'previous' | 'next' | 'done';
 
 export const KEYPAD_PADDING = 4;

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CheckRow, MenuSection } from '../../../components';
+import {
+  ADVICE_ITEMS,
+  toggleCheckResult,
+  type CheckResults,
+} from '../../../domain/measurement/checkItems';
+
+interface AdviceSectionProps {
+  results: CheckResults;
+  onChange(results: CheckResults): void;
+}
+
+export function AdviceSection({ results, onChange }: AdviceSectionProps): ReactElement {
+  const { t } = useTranslation('measurement');
+  return (
+    <MenuSection title={t('advice.title')}>
+      {ADVICE_ITEMS.map((item) => (
+        <CheckRow
+          key={item}
+          label={t(`checkItems.${item}`)}
+          value={results[item] === 'ok'}
+          onChange={() => onChange(toggleCheckResult(results, item, 'ok'))}
+        />
+      ))}
+    </MenuSection>
+  );
+}
