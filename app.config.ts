@@ -10,6 +10,7 @@ const PERMISSION_TEXTS = {
     NSCameraUsageDescription: 'Kehrtag photographs installations and scans analyzer codes.',
     NSFaceIDUsageDescription: 'Kehrtag uses Face ID to unlock your customer data.',
     NSLocalNetworkUsageDescription: 'Kehrtag syncs with a server in your office network.',
+    NSPhotoLibraryAddUsageDescription: 'Kehrtag saves a sketch that you share to your photos.',
     NSPhotoLibraryUsageDescription: 'Kehrtag adds the photos you choose to an installation.',
   },
   de: {
@@ -17,6 +18,7 @@ const PERMISSION_TEXTS = {
     NSCameraUsageDescription: 'Kehrtag fotografiert Anlagen und scannt QR-Codes von Messgeräten.',
     NSFaceIDUsageDescription: 'Kehrtag entsperrt Ihre Kundendaten mit Face ID.',
     NSLocalNetworkUsageDescription: 'Kehrtag gleicht Daten mit einem Server in Ihrem Büronetz ab.',
+    NSPhotoLibraryAddUsageDescription: 'Kehrtag sichert eine geteilte Skizze in Ihren Fotos.',
     NSPhotoLibraryUsageDescription: 'Kehrtag ordnet die gewählten Fotos einer Anlage zu.',
   },
 };
@@ -53,9 +55,10 @@ const UNUSED_VENDOR_PERMISSIONS = [
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
-function checkServerUrl(serverUrl: string | undefined): void {
-  if (serverUrl && !serverUrl.startsWith('https://')) {
-    throw new Error(`EXPO_PUBLIC_SERVER_URL must start with https://, but is ${serverUrl}`);
+function checkUrlVariable(name: string): void {
+  const url = process.env[name];
+  if (url && !url.startsWith('https://')) {
+    throw new Error(`${name} must start with https://, but is ${url}`);
   }
 }
 
@@ -84,6 +87,7 @@ const config: ExpoConfig = {
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       ...PERMISSION_TEXTS.en,
+      LSApplicationQueriesSchemes: ['tel'],
       // A development build loads its bundle from Metro in the local network.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
@@ -97,6 +101,8 @@ const config: ExpoConfig = {
   plugins: [
     '@react-native-community/datetimepicker',
     'expo-background-task',
+    // iOS 27 ends an app that was built with Xcode 27 and lacks the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
     ['expo-image-picker', { microphonePermission: false }],
     'expo-local-authentication',
@@ -117,6 +123,7 @@ const config: ExpoConfig = {
   ],
 };
 
-checkServerUrl(process.env.EXPO_PUBLIC_SERVER_URL);
+checkUrlVariable('EXPO_PUBLIC_SERVER_URL');
+checkUrlVariable('EXPO_PUBLIC_PRIVACY_POLICY_URL');
 
 export default removePushEntitlement(config);

@@ -1,8 +1,11 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-// The address is inlined into index.ts, and Metro's cache would otherwise keep an earlier one.
-config.cacheVersion = `server-url:${process.env.EXPO_PUBLIC_SERVER_URL ?? ''}`;
+// The addresses are inlined into index.ts, and Metro's cache would otherwise keep earlier ones.
+config.cacheVersion = JSON.stringify([
+  process.env.EXPO_PUBLIC_SERVER_URL,
+  process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
+]);
 
 // Selects Kysely's CommonJS build: its ES module has an `import()` that Hermes cannot compile.
 config.resolver.resolveRequest = (context, moduleName, platform) => {

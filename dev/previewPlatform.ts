@@ -47,6 +47,7 @@ export function createPreviewPlatform(): Platform {
     PdfViewer,
     photoLibrary,
     printer,
+    privacyPolicyUrl: 'https://kehrtag.example/privacy',
     secureStorage,
     sharing,
     SignaturePad,

@@ -1,7 +1,8 @@
 import { createPhonePlatform } from './phonePlatform';
 
 test('the phone talks HTTPS only, by default to the address of the build', () => {
-  expect(createPhonePlatform('https://kehrtag.example.com').http).toMatchObject({
+  const settings = { defaultServerUrl: 'https://kehrtag.example.com', privacyPolicyUrl: '' };
+  expect(createPhonePlatform(settings).http).toMatchObject({
     allowedProtocols: ['https:'],
     defaultServerUrl: 'https://kehrtag.example.com',
   });

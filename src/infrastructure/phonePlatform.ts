@@ -30,7 +30,15 @@ import { createSplashScreen } from './splashScreen';
 import { sqlite } from './sqlite';
 import { ViewCapture } from './ViewCapture';
 
-export function createPhonePlatform(defaultServerUrl: string): Platform {
+interface BuildSettings {
+  defaultServerUrl: string;
+  privacyPolicyUrl: string;
+}
+
+export function createPhonePlatform({
+  defaultServerUrl,
+  privacyPolicyUrl,
+}: BuildSettings): Platform {
   return {
     analyzer: createAnalyzerPorts(),
     appLifecycle,
@@ -57,6 +65,7 @@ export function createPhonePlatform(defaultServerUrl: string): Platform {
     PdfViewer,
     photoLibrary,
     printer,
+    privacyPolicyUrl,
     secureStorage,
     sharing,
     SignaturePad,

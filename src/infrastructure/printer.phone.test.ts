@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
-import { printer } from './printer';
+import { printer, RENDER_TIMEOUT_MS } from './printer';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 
@@ -33,6 +33,15 @@ test('renderPdf sets the margins in the way that the platform applies', async ()
 test('renderPdf returns the bytes and leaves no file behind', async () => {
   expect(await printer.renderPdf('', MARGINS)).toEqual(PDF_BYTES);
   expect(outputFile.exists).toBe(false);
+});
+
+test('renderPdf rejects when the native call hangs', async () => {
+  jest.useFakeTimers();
+  jest.mocked(printToFileAsync).mockReturnValue(new Promise(() => {}));
+  const rendering = printer.renderPdf('', MARGINS);
+  jest.advanceTimersByTime(RENDER_TIMEOUT_MS);
+  jest.useRealTimers();
+  await expect(rendering).rejects.toThrow('took more than');
 });
 
 test('printPdf resolves when the dialog is cancelled', async () => {

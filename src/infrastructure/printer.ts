@@ -1,11 +1,17 @@
 import { File } from 'expo-file-system';
-import { printAsync, printToFileAsync, type FilePrintOptions } from 'expo-print';
+import {
+  printAsync,
+  printToFileAsync,
+  type FilePrintOptions,
+  type FilePrintResult,
+} from 'expo-print';
 import { Platform } from 'react-native';
 import type { PageMargins, Printer } from '../ports/documents';
 
 const A4_IN_POINTS = { width: 595, height: 842 };
 const POINTS_PER_MILLIMETRE = 72 / 25.4;
 const IOS_CANCELLATION_CODE = 'ERR_PRINT_INCOMPLETE';
+export const RENDER_TIMEOUT_MS = 45_000;
 
 function buildIosOptions(html: string, margins: PageMargins): FilePrintOptions {
   return {
@@ -28,10 +34,26 @@ function buildAndroidOptions(html: string, margins: PageMargins): FilePrintOptio
   };
 }
 
+/** `printToFileAsync` never settles if the system ends the process of its web view. */
+function printToFileWithTimeout(options: FilePrintOptions): Promise<FilePrintResult> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`printToFileAsync took more than ${RENDER_TIMEOUT_MS} ms`)),
+      RENDER_TIMEOUT_MS,
+    );
+    void printToFileAsync(options)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
 export const printer: Printer = {
   async renderPdf(html, margins) {
     const buildOptions = Platform.OS === 'ios' ? buildIosOptions : buildAndroidOptions;
-    const { uri } = await printToFileAsync({ ...A4_IN_POINTS, ...buildOptions(html, margins) });
+    const { uri } = await printToFileWithTimeout({
+      ...A4_IN_POINTS,
+      ...buildOptions(html, margins),
+    });
     const file = new File(uri);
     const bytes = await file.bytes();
     file.delete();

@@ -1,8 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { addEventListener, openURL } from 'expo-linking';
+import { addEventListener, canOpenURL, openURL } from 'expo-linking';
 import { authenticateAsync, hasHardwareAsync, isEnrolledAsync } from 'expo-local-authentication';
 import { composeAsync, MailComposerStatus } from 'expo-mail-composer';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { biometrics } from './biometrics';
 import { documentPicker } from './documentPicker';
 import { links } from './links';
@@ -53,6 +54,14 @@ describe('links', () => {
     jest.mocked(openURL).mockRejectedValue(new Error('No Activity found'));
     await expect(links.openUrl('tel:0401234')).rejects.toMatchObject({ code: 'linkUnsupported' });
   });
+
+  if (Platform.OS === 'ios') {
+    test('cancelling the prompt before a call is no error', async () => {
+      jest.mocked(openURL).mockRejectedValue(new Error('Unable to open URL'));
+      jest.mocked(canOpenURL).mockResolvedValueOnce(true);
+      await expect(links.openUrl('tel:0401234')).resolves.toBeUndefined();
+    });
+  }
 
   test('an incoming URL is reported', () => {
     const listener = jest.fn();

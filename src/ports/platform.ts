@@ -40,6 +40,8 @@ export interface Platform {
   PdfViewer: PdfViewer;
   photoLibrary: PhotoLibrary;
   printer: Printer;
+  /** Empty if the build names none. */
+  privacyPolicyUrl: string;
   secureStorage: SecureStorage;
   sharing: Sharing;
   SignaturePad: SignaturePad;

@@ -63,6 +63,20 @@ export function checkAppConfig(): void {
     for (const scheme of RESPONSE_SCHEMES) assert.ok(config.scheme.includes(scheme), scheme);
   });
 
+  it("may add to the photo library, which the share sheet's Save Image does", () => {
+    assert.ok(usageKeys.includes('NSPhotoLibraryAddUsageDescription'));
+  });
+
+  it('adopts the scene life cycle, which iOS 27 requires', () => {
+    const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+    const [scene] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    assert.equal(scene.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
+  });
+
+  it('may ask iOS whether the device can make calls', () => {
+    assert.ok(ios.infoPlist.LSApplicationQueriesSchemes.includes('tel'));
+  });
+
   it('needs no iOS entitlement', () => {
     assert.deepEqual(ios.entitlements, {});
   });

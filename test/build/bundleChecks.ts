@@ -7,7 +7,7 @@ import { listDevelopmentSources } from './developmentSources';
 
 const HERMES_MAGIC_NUMBER = 'c61fbc03c103191f';
 
-export function checkBundle(platform: 'ios' | 'android', serverUrl: string): void {
+export function checkBundle(platform: 'ios' | 'android', presetUrls: string[]): void {
   const { fileMetadata } = JSON.parse(readFileSync('dist/app/metadata.json', 'utf8'));
   const bundlePath = `dist/app/${fileMetadata[platform].bundle}`;
   const bundle = readFileSync(bundlePath);
@@ -28,8 +28,8 @@ export function checkBundle(platform: 'ios' | 'android', serverUrl: string): voi
     );
   });
 
-  it('holds the preset server address', () => {
-    assert.ok(bundle.includes(serverUrl));
+  it('holds the addresses of the server and the privacy policy', () => {
+    for (const url of presetUrls) assert.ok(bundle.includes(url), url);
   });
 
   it('is Hermes bytecode', { skip: !HAS_HERMES_COMPILER }, () => {

@@ -4,14 +4,18 @@ import { checkAppConfig } from './appConfigChecks';
 import { checkBundle } from './bundleChecks';
 import { checkBuiltServer } from './serverChecks';
 
-const SERVER_URL = 'https://preset.example.com';
+const BUILD_SETTINGS = {
+  EXPO_PUBLIC_SERVER_URL: 'https://preset.example.com',
+  EXPO_PUBLIC_PRIVACY_POLICY_URL: 'https://publisher.example.com/privacy',
+};
+const PRESET_URLS = Object.values(BUILD_SETTINGS);
 
 execFileSync('npm', ['run', 'build'], {
-  env: { ...process.env, EXPO_PUBLIC_SERVER_URL: SERVER_URL },
+  env: { ...process.env, ...BUILD_SETTINGS },
   stdio: 'inherit',
 });
 
-describe('the iOS bundle', () => checkBundle('ios', SERVER_URL));
-describe('the Android bundle', () => checkBundle('android', SERVER_URL));
+describe('the iOS bundle', () => checkBundle('ios', PRESET_URLS));
+describe('the Android bundle', () => checkBundle('android', PRESET_URLS));
 describe('the app config', checkAppConfig);
 describe('the built server', checkBuiltServer);

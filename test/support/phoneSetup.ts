@@ -9,6 +9,10 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('react-native-blob-util', () => ({
+  fs: { dirs: { DocumentDir: '/app/Documents' } },
+  ios: { excludeFromBackupKey: jest.fn() },
+}));
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 

@@ -67,6 +67,7 @@ export function createTestPlatform(overrides: Partial<Platform> = {}): Platform 
     photoLibrary: { pickPhotos: async () => [], takePendingPhotos: async () => [] },
     // The result holds the HTML, so that a test can read what was printed.
     printer: { renderPdf: async (html) => Buffer.from(`%PDF-1.7\n${html}`), printPdf: doNothing },
+    privacyPolicyUrl: '',
     secureStorage: createMemoryStorage(),
     sharing: { shareFile: doNothing, shareText: doNothing },
     SignaturePad: renderNothing,

@@ -1,7 +1,7 @@
+import { configureStore } from '@reduxjs/toolkit';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import { createTestPlatform } from '../../../test/support/testPlatform';
-import { configureStore } from '@reduxjs/toolkit';
 import { Text, UiProvider } from '../../components';
 import { DEFAULT_SETTINGS } from '../../domain/settings/settings';
 import { PlatformContext } from '../../hooks/usePlatform';
@@ -11,7 +11,7 @@ import { syncSlice } from '../../redux/syncSlice';
 import type { SessionManager } from '../../services/session/sessionManager';
 import { BiometricGate, LOCK_DELAY_MS } from './BiometricGate';
 
-async function renderGate({ isRestored = false, biometricLock = true }) {
+async function renderGate({ isRestored = false, biometricLock = true, session = {} }) {
   let nowMs = 0;
   let reportForeground: ((isInForeground: boolean) => void) | undefined;
   const authenticateUser = jest.fn(async () => false);
@@ -27,7 +27,8 @@ async function renderGate({ isRestored = false, biometricLock = true }) {
     reducer: { settings: settingsSlice.reducer, sync: syncSlice.reducer },
     preloadedState: { settings: { ...DEFAULT_SETTINGS, biometricLock } },
   });
-  const sessionManager = { getState: () => ({ status: 'signedIn', isRestored }) } as SessionManager;
+  const state = { status: 'signedIn', isRestored, session };
+  const sessionManager = { getState: () => state } as SessionManager;
 
   render(
     <Provider store={store}>
@@ -67,6 +68,16 @@ test('locks a restored session until the prompt succeeds', async () => {
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Unlock' })));
 
   expect(isContentShown()).toBe(true);
+});
+
+test('locks when the system recreates the screen after a sign-in with the password', async () => {
+  const session = {};
+  await renderGate({ session });
+  screen.unmount();
+
+  await renderGate({ session });
+
+  expect(isContentShown()).toBe(false);
 });
 
 test.each([

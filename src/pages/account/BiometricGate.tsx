@@ -3,19 +3,30 @@ import { StyleSheet, View } from 'react-native';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useSessionManager } from '../../hooks/useSession';
 import { useSettings } from '../../hooks/useSettings';
+import type { Session } from '../../services/session/session';
+import type { SessionState } from '../../services/session/sessionManager';
 import { LockScreen } from './LockScreen';
 
 // Long enough for a look at the map, the camera or the analyzer's app.
 export const LOCK_DELAY_MS = 60_000;
+
+// Android's Activity and iOS's scene can be recreated while the session lives on in JavaScript.
+const shownSessions = new WeakSet<Session>();
+
+function isFreshSignIn(state: SessionState): boolean {
+  return state.status === 'signedIn' && !state.isRestored && !shownSessions.has(state.session);
+}
 
 /** Locks at the app's start and after a longer absence. Its children stay mounted meanwhile. */
 export function BiometricGate({ children }: PropsWithChildren): ReactElement {
   const { appLifecycle, clock } = usePlatform();
   const [{ biometricLock }] = useSettings();
   const state = useSessionManager().getState();
-  const [isLocked, setIsLocked] = useState(
-    biometricLock && state.status === 'signedIn' && state.isRestored,
-  );
+  const [isLocked, setIsLocked] = useState(biometricLock && !isFreshSignIn(state));
+
+  useEffect(() => {
+    if (state.status === 'signedIn') shownSessions.add(state.session);
+  }, [state]);
 
   useEffect(() => {
     if (!biometricLock) return;

@@ -15,11 +15,13 @@ import {
 import { AccountPage } from './AccountPage';
 import { SubmitError } from './SubmitError';
 import { useAccountForm, type SignedOutScreenProps } from './useAccountForm';
+import { usePrivacyPolicyLink } from './usePrivacyPolicyLink';
 
 export function SignInScreen({ address, onNavigate }: SignedOutScreenProps): ReactElement {
   const { t } = useTranslation('account');
   const sessionManager = useSessionManager();
   const { clock } = usePlatform();
+  const privacyPolicyLink = usePrivacyPolicyLink();
   const passwordField = useRef<FieldHandle>(null);
   const { form, errorMessage } = useAccountForm({
     initialValues: { ...address, password: '' },
@@ -37,6 +39,7 @@ export function SignInScreen({ address, onNavigate }: SignedOutScreenProps): Rea
         links={[
           { label: t('forgotPassword'), onPress: () => onNavigate('forgotPassword', form.values) },
           { label: t('redeemInvitation'), onPress: () => onNavigate('invitation', form.values) },
+          ...(privacyPolicyLink ? [privacyPolicyLink] : []),
         ]}
       >
         {sessionEndCode && <Banner tone="warning" message={t(`errors.${sessionEndCode}`)} />}

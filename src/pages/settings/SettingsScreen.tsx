@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Columns, ListCard, Logo, Screen, Text, useIsNarrow } from '../../components';
+import { Button, Columns, ListCard, Logo, Screen, Text, useIsNarrow } from '../../components';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 import { AccountSettings } from '../account/AccountSettings';
+import { usePrivacyPolicyLink } from '../account/usePrivacyPolicyLink';
 import { AnalyzerSettings } from '../analyzer/AnalyzerSettings';
 import { FirmSettingsMenu } from '../firm/FirmSettingsMenu';
 import { DisplaySettings } from './DisplaySettings';
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactElement {
   const { user, device, platform } = useSession();
   const { getValueLabel } = useRecordLabels();
   const isNarrow = useIsNarrow();
+  const privacyPolicyLink = usePrivacyPolicyLink();
   const district = useRecord('district', user.districtId);
 
   return (
@@ -45,6 +47,7 @@ export function SettingsScreen(): ReactElement {
           </>
         }
       />
+      {privacyPolicyLink && <Button {...privacyPolicyLink} variant="plain" isCompact />}
       <Text variant="small" color="secondaryText" align="center">
         {t('version', { version: platform.deviceInfo.appVersion, deviceNumber: device.number })}
       </Text>
