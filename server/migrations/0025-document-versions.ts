@@ -8,6 +8,7 @@ alter table document
   add column "shownFacts" json,
   add column "replacesDocumentId" uuid,
   add column "duplicateOfId" uuid;
+alter table email add column "withdrawalReason" text;
 
 update document set
   "reportRequest" = json_build_object('type', 'measurementCertificate', 'measurementId', "sourceId"),

@@ -50,7 +50,7 @@ const ACCESS: Record<EntityName, { rights: string[]; edit: Record<string, unknow
   payment: { rights: ['RC', 'RC', '', ''], edit: { amount: '1.00' } },
   formDoc: { rights: ['RCUD', 'RCUD', '', ''], edit: { template: 'standardForm' } },
   document: { rights: ['RCUD', 'RCUD', '', ''], edit: { title: 'x' } },
-  email: { rights: ['RC', 'RC', '', ''], edit: { subject: 'x' } },
+  email: { rights: ['RCU', 'RCU', '', ''], edit: { withdrawalReason: 'byUser' } },
   reviewFlag: { rights: ['RU', '', '', ''], edit: { reviewedAt: '2026-03-02T08:00:00Z' } },
 };
 

@@ -7,6 +7,7 @@ ALTER TABLE "document" ADD COLUMN "reportRequest" TEXT;
 ALTER TABLE "document" ADD COLUMN "shownFacts" TEXT;
 ALTER TABLE "document" ADD COLUMN "replacesDocumentId" TEXT;
 ALTER TABLE "document" ADD COLUMN "duplicateOfId" TEXT;
+ALTER TABLE "email" ADD COLUMN "withdrawalReason" TEXT;
 
 UPDATE "document" SET
   "reportRequest" = json_object('type', 'measurementCertificate', 'measurementId', "sourceId"),
@@ -35,4 +36,17 @@ UPDATE "syncOp" SET "payload" = json_set("payload",
 FROM "document"
 WHERE "syncOp"."entity" = 'document' AND "syncOp"."isCreate"
   AND "syncOp"."recordId" = "document"."id" AND "document"."reportRequest" IS NOT NULL;
+
+-- A document now keeps its first PDF, so one that was replaced before it was sent stays behind.
+DELETE FROM "syncOp"
+WHERE "entity" = 'document' AND NOT "isCreate" AND "op" = 'upsert' AND "state" = 'waiting'
+  AND "payload" ->> 'pdfUri' IS NOT NULL
+  AND EXISTS (
+    SELECT 1 FROM "syncOp" AS "later"
+    WHERE "later"."recordId" = "syncOp"."recordId" AND "later"."sequence" > "syncOp"."sequence"
+      AND json_type("later"."payload", '$.pdfUri') = 'null');
+DELETE FROM "fileUpload"
+WHERE "entity" = 'document' AND EXISTS (
+  SELECT 1 FROM "document"
+  WHERE "document"."id" = "fileUpload"."recordId" AND "pdfUri" IS NOT "fileUpload"."fileKey");
 `;

@@ -4,7 +4,7 @@ import { describeEntity } from './description';
 import { field, optional, withDefault } from './fields';
 import { uuidSchema } from './schemas';
 
-const EMAIL_STATUSES = ['queued', 'sent', 'failed'] as const;
+const EMAIL_STATUSES = ['queued', 'sent', 'failed', 'withdrawn'] as const;
 const EMAIL_CHANNELS = ['server', 'mailApp'] as const;
 export const ATTACHABLE_ENTITIES = ['invoice', 'formDoc', 'document'] as const;
 export const MAX_ATTACHMENTS = 20;
@@ -20,6 +20,12 @@ export const EMAIL_FAILURE_REASONS = [
 ] as const;
 export type EmailFailureReason = (typeof EMAIL_FAILURE_REASONS)[number];
 
+const WITHDRAWAL_REASONS = ['byUser', 'invoiceCancelled', 'documentOutdated'] as const;
+export type WithdrawalReason = (typeof WITHDRAWAL_REASONS)[number];
+
+/** Why a document is not to be sent any more. */
+export type StaleReason = Exclude<WithdrawalReason, 'byUser'>;
+
 const documentReferenceSchema = yup.object({
   entity: yup.string().oneOf(ATTACHABLE_ENTITIES).defined(),
   recordId: uuidSchema,
@@ -33,6 +39,8 @@ const attachmentSchema = documentReferenceSchema.shape({
     .string()
     .matches(/^[\w-]{1,100}\.pdf$/)
     .defined(),
+  /** The sender knew that the document was cancelled, outdated or replaced. */
+  isKnownStale: yup.boolean().optional(),
 });
 
 /** A message for the server to send. It queues offline like any other record. */
@@ -49,11 +57,23 @@ export const email = describeEntity(
     channel: withDefault(field.choice(EMAIL_CHANNELS), 'server'),
     status: withDefault(field.choice(EMAIL_STATUSES), 'queued'),
     failureReason: optional(field.choice(EMAIL_FAILURE_REASONS)),
+    /** Asks the server not to send. `status` then says whether that came in time. */
+    withdrawalReason: optional(field.choice(WITHDRAWAL_REASONS)),
     sentAt: optional(field.timestamp()),
   },
   {
     scope: 'property',
-    serverOnlyActions: ['update', 'delete'],
+    serverOnlyActions: ['delete'],
+    writeOnceFields: [
+      'userId',
+      'toAddress',
+      'subject',
+      'body',
+      'attachments',
+      'createdAt',
+      'channel',
+      'withdrawalReason',
+    ],
     serverFields: ['status', 'failureReason', 'sentAt'],
     findViolation: ({ toAddress }) =>
       isEmailAddress(toAddress)

@@ -5,11 +5,21 @@ export interface MailServerStatus {
   smtpConfigured: boolean;
 }
 
-type DeliveryStatus = EntityValues<'email'>['status'] | 'handedOver';
+type Email = EntityValues<'email'>;
 
-/** A mail app does not report whether it sent a message. */
-export function getDeliveryStatus(
-  email: Pick<EntityValues<'email'>, 'channel' | 'status'>,
-): DeliveryStatus {
-  return email.channel === 'mailApp' ? 'handedOver' : email.status;
+export type DeliveryStatus = Email['status'] | 'handedOver' | 'withdrawing';
+
+export function getDeliveryStatus({ channel, status, withdrawalReason }: Email): DeliveryStatus {
+  // A mail app does not report whether it sent a message.
+  if (channel === 'mailApp') return 'handedOver';
+  return status === 'queued' && withdrawalReason ? 'withdrawing' : status;
+}
+
+/** Whether the e-mail has gone out, or will unless it is withdrawn. */
+export function isSentOrQueued(email: Email): boolean {
+  return ['queued', 'sent', 'handedOver'].includes(getDeliveryStatus(email));
+}
+
+export function hasAttachment({ attachments }: Email, recordIds: readonly string[]): boolean {
+  return attachments.some(({ recordId }) => recordIds.includes(recordId));
 }

@@ -27,6 +27,8 @@ const DELIVERY_COLORS = {
   sent: 'secondaryText',
   handedOver: 'secondaryText',
   failed: 'bad',
+  withdrawing: 'warning',
+  withdrawn: 'secondaryText',
 } as const;
 
 export function DocumentCard({

@@ -16,6 +16,8 @@ const DELIVERY_TONES = {
   sent: 'good',
   handedOver: 'neutral',
   failed: 'bad',
+  withdrawing: 'warning',
+  withdrawn: 'neutral',
 } as const;
 
 /** The payment, signature and delivery state above a document's pages. */

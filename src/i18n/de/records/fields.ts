@@ -242,5 +242,6 @@ export const fields: typeof english = {
   verdict: 'Ergebnis',
   visitId: 'Besuch',
   voidsId: 'Rücknahme von',
+  withdrawalReason: 'Grund des Zurückziehens',
   website: 'Website',
 };

@@ -54,7 +54,17 @@ export const values: typeof english = {
     attachmentMissing: 'Das PDF ist nicht beim Server angekommen',
     attachmentsTooLarge: 'Die Anhänge sind zu groß',
   },
-  emailStatus: { queued: 'Wartet auf Versand', sent: 'Gesendet', failed: 'Fehlgeschlagen' },
+  emailStatus: {
+    queued: 'Wartet auf Versand',
+    sent: 'Gesendet',
+    failed: 'Fehlgeschlagen',
+    withdrawn: 'Zurückgezogen',
+  },
+  emailWithdrawalReason: {
+    byUser: 'Auf Wunsch zurückgezogen',
+    invoiceCancelled: 'Die Rechnung darin wurde storniert',
+    documentOutdated: 'Ein Dokument darin ist nicht mehr aktuell',
+  },
   energyLawItem: {
     pipeInsulation: 'Rohrdämmung',
     controls: 'Heizungsregelung',

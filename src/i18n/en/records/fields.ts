@@ -241,5 +241,6 @@ export const fields = {
   verdict: 'Result',
   visitId: 'Visit',
   voidsId: 'Takes back',
+  withdrawalReason: 'Reason for the withdrawal',
   website: 'Website',
 };

@@ -47,7 +47,12 @@ export const values = {
     attachmentMissing: 'The PDF did not reach the server',
     attachmentsTooLarge: 'The attachments are too large',
   },
-  emailStatus: { queued: 'Queued', sent: 'Sent', failed: 'Failed' },
+  emailStatus: { queued: 'Queued', sent: 'Sent', failed: 'Failed', withdrawn: 'Withdrawn' },
+  emailWithdrawalReason: {
+    byUser: 'Withdrawn on request',
+    invoiceCancelled: 'Its invoice was cancelled',
+    documentOutdated: 'One of its documents is no longer current',
+  },
   energyLawItem: {
     pipeInsulation: 'Pipe insulation',
     controls: 'Heating controls',
