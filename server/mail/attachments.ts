@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { EmailFailureReason } from '../../src/domain/entities/email';
 import { MEDIA_TYPES } from '../../src/domain/files/fileKey';
-import { isStricterVerdict } from '../../src/domain/measurement/assess';
 import type { FileContext } from '../files/fileStorage';
 import { findRecordFile, type StoredFile } from '../files/fileStorage';
 import { selectRecords, type StoredRecord } from '../sync/recordQueries';
@@ -34,8 +33,6 @@ export async function findAttachmentFiles(
     if (!record || ('status' in record && record.status === 'draft')) {
       return { outcome: 'failed', reason: 'attachmentRefused' };
     }
-    // The device replaces the PDF after its next pull, and the upload queues the e-mail again.
-    if ('verdict' in record && (await isOutdatedCertificate(context, record))) continue;
     const file =
       record.pdfUri &&
       (await findRecordFile(context, { entity, recordId, fileKey: record.pdfUri }));
@@ -48,20 +45,6 @@ export async function findAttachmentFiles(
   return files.length < email.attachments.length
     ? { outcome: 'waiting' }
     : { outcome: 'found', files };
-}
-
-async function isOutdatedCertificate(
-  { db }: FileContext,
-  { districtId, sourceId, verdict }: StoredRecord<'document'>,
-): Promise<boolean> {
-  if (!sourceId || !verdict) return false;
-  const measurement = await db
-    .selectFrom('measurement')
-    .select('verdict')
-    .where('id', '=', sourceId)
-    .where('districtId', '=', districtId)
-    .executeTakeFirst();
-  return measurement !== undefined && isStricterVerdict(measurement.verdict, verdict);
 }
 
 export function readAttachments(files: AttachmentFile[]): Promise<MailMessage['attachments']> {

@@ -1,14 +1,18 @@
-import type { EmailFailureReason } from '../../src/domain/entities/email';
+import type { EmailFailureReason, WithdrawalReason } from '../../src/domain/entities/email';
 import { isEmailAddress } from '../../src/domain/mail/emailAddress';
 import { writeToDistrict } from '../sync/districtWriter';
 import { selectRecords, type StoredRecord } from '../sync/recordQueries';
 import { findAttachmentFiles, readAttachments } from './attachments';
 import type { MailContext } from './mailContext';
-import { sendOnce, type SendResult } from './sendOnce';
+import { lockAndFindAcceptance, sendOnce, type SendResult } from './sendOnce';
+import { findStaleReason } from './staleAttachments';
 
 type Email = StoredRecord<'email'>;
 
-type DeliveryResult = SendResult | { outcome: 'waiting' | 'notQueued' };
+type DeliveryResult =
+  | SendResult
+  | { outcome: 'waiting' | 'notQueued' }
+  | { outcome: 'withdrawn'; reason: WithdrawalReason };
 
 /** Tries to send a queued e-mail and records a final outcome on it. It is safe to repeat. */
 export async function deliverEmail(context: MailContext, emailId: string): Promise<DeliveryResult> {
@@ -17,6 +21,7 @@ export async function deliverEmail(context: MailContext, emailId: string): Promi
   const result = await sendEmail(context, email);
   if (result.outcome === 'sent') await saveSuccess(context, email, result.acceptedAt);
   if (result.outcome === 'failed') await saveFailure(context, emailId, result.reason);
+  if (result.outcome === 'withdrawn') await saveWithdrawal(context, email, result.reason);
   return result;
 }
 
@@ -40,6 +45,11 @@ function findQueuedEmail({ db }: MailContext, emailId: string): Promise<Email | 
 }
 
 async function sendEmail(context: MailContext, email: Email): Promise<DeliveryResult> {
+  const reason = email.withdrawalReason ?? (await findStaleReason(context.db, email));
+  if (reason) {
+    const acceptedAt = await lockAndFindAcceptance(context.mailDb, email.id);
+    return acceptedAt ? { outcome: 'sent', acceptedAt } : { outcome: 'withdrawn', reason };
+  }
   if (!context.mailer.isConfigured) return { outcome: 'failed', reason: 'smtpNotConfigured' };
   const lookup = await findAttachmentFiles(context, email);
   if (lookup.outcome !== 'found') return lookup;
@@ -56,6 +66,19 @@ async function sendEmail(context: MailContext, email: Email): Promise<DeliveryRe
     subject: email.subject,
     text: email.body,
     attachments: await readAttachments(lookup.files),
+  });
+}
+
+function saveWithdrawal(
+  context: MailContext,
+  { id, districtId }: Email,
+  reason: WithdrawalReason,
+): Promise<void> {
+  return writeToDistrict(context, districtId, { kind: 'server' }, async (writer) => {
+    const email = await writer.findRecord('email', id);
+    if (email?.status !== 'queued') return;
+    const withdrawalReason = email.withdrawalReason ?? reason;
+    await writer.updateRecord('email', id, { status: 'withdrawn', withdrawalReason });
   });
 }
 

@@ -35,18 +35,19 @@ async function findDistrictId({ db }: MailContext, emailId: string): Promise<str
 
 export function createMailListener(jobs: PgBoss): WriteListener {
   return {
-    onRecordsWritten: { email: (event, changes) => queueNewEmails(jobs, event, changes) },
+    onRecordsWritten: { email: (event, changes) => queueChangedEmails(jobs, event, changes) },
     onFilesStored: (event, files) => queueWaitingEmails(jobs, event, files),
   };
 }
 
-function queueNewEmails(
+/** A new e-mail, and one that a device has withdrawn. */
+function queueChangedEmails(
   jobs: PgBoss,
   event: WriteEvent,
   changes: RecordChange<'email'>[],
 ): Promise<void> {
-  const emailIds = changes.flatMap(({ before, after }) =>
-    !before && after?.channel === 'server' && after.status === 'queued' ? after.id : [],
+  const emailIds = changes.flatMap(({ after }) =>
+    after?.channel === 'server' && after.status === 'queued' ? after.id : [],
   );
   return insertJobs(jobs, event, emailIds);
 }

@@ -21,13 +21,8 @@ export function sendOnce(
   message: MailMessage,
 ): Promise<SendResult> {
   return context.mailDb.transaction().execute(async (db): Promise<SendResult> => {
-    await acquireLock(db, `mail:${emailId}`);
-    const earlier = await db
-      .selectFrom('acceptedMail')
-      .select('acceptedAt')
-      .where('emailId', '=', emailId)
-      .executeTakeFirst();
-    if (earlier) return { outcome: 'sent', acceptedAt: earlier.acceptedAt };
+    const acceptedAt = await lockAndFindAcceptance(db, emailId);
+    if (acceptedAt) return { outcome: 'sent', acceptedAt };
 
     const now = context.getNow();
     // Concurrent sendings cannot count each other, so near the limit they run one at a time.
@@ -46,6 +41,16 @@ export function sendOnce(
     await db.insertInto('acceptedMail').values({ emailId, districtId, acceptedAt: now }).execute();
     return { outcome: 'sent', acceptedAt: now };
   });
+}
+
+/** When the SMTP server accepted the e-mail, if it has. It waits for a sending that is running. */
+export async function lockAndFindAcceptance(
+  db: ServerDatabase,
+  emailId: string,
+): Promise<Date | undefined> {
+  await acquireLock(db, `mail:${emailId}`);
+  const query = db.selectFrom('acceptedMail').select('acceptedAt').where('emailId', '=', emailId);
+  return (await query.executeTakeFirst())?.acceptedAt;
 }
 
 /** Excludes other server processes until the transaction ends. */

@@ -16,3 +16,23 @@ export function listServerEmails(
     .orderBy('createdAt', 'desc')
     .execute();
 }
+
+/** The queued e-mails of the properties that have an operation above `sequence` in the queue. */
+export function listQueuedEmailsOfEditedProperties(
+  db: Database,
+  sequence: number,
+): Promise<(EntityRecord<'email'> & { lastSequence: number })[]> {
+  // The cross join makes SQLite start at the index `email_status`.
+  return db
+    .selectFrom('email')
+    .crossJoin('syncOp')
+    .selectAll('email')
+    .select(({ fn }) => fn.max('syncOp.sequence').as('lastSequence'))
+    .where('email.status', '=', 'queued')
+    .where('email.channel', '=', 'server')
+    .where('email.withdrawalReason', 'is', null)
+    .where('syncOp.sequence', '>', sequence)
+    .whereRef('syncOp.propertyId', '=', 'email.propertyId')
+    .groupBy('email.id')
+    .execute();
+}

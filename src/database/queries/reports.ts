@@ -28,25 +28,22 @@ export function listDocuments(
   return db.selectFrom('document').selectAll().where('propertyId', 'is', propertyId).execute();
 }
 
-/** The certificates with too lenient a verdict that `userId` made, or whose property they hold. */
+/** The certificates whose measurements have got a stricter verdict since `firstDate`. */
 export async function listOutdatedCertificates(
   db: Database,
-  userId: string,
-): Promise<{ id: string; measurementId: string }[]> {
+  firstDate: string,
+): Promise<{ id: string; propertyId: string }[]> {
   // The cross join makes SQLite start at the index `measurement_notPassed`.
   const rows = await db
     .selectFrom('measurement')
     .crossJoin('document')
-    .innerJoin('property', 'property.id', 'document.propertyId')
     .select(['document.id', 'document.verdict as shownVerdict'])
-    .select(['measurement.id as measurementId', 'measurement.verdict'])
+    .select(['measurement.propertyId', 'measurement.verdict'])
     .where('measurement.verdict', '!=', sql.lit<Verdict>('pass'))
     .whereRef('document.propertyId', '=', 'measurement.propertyId')
     .whereRef('document.sourceId', '=', 'measurement.id')
     .whereRef('document.verdict', '!=', 'measurement.verdict')
-    .where((builder) =>
-      builder('document.userId', '=', userId).or('property.assignedUserId', '=', userId),
-    )
+    .where('measurement.updatedAt', '>=', firstDate)
     .execute();
   return rows.filter(
     ({ verdict, shownVerdict }) => shownVerdict && isStricterVerdict(verdict, shownVerdict),

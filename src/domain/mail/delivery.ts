@@ -17,7 +17,11 @@ export function getDeliveryStatus({ channel, status, withdrawalReason }: Email):
 
 /** Whether the e-mail has gone out, or will unless it is withdrawn. */
 export function isSentOrQueued(email: Email): boolean {
-  return ['queued', 'sent', 'handedOver'].includes(getDeliveryStatus(email));
+  return isDelivered(email) || getDeliveryStatus(email) === 'queued';
+}
+
+export function isDelivered(email: Email): boolean {
+  return ['sent', 'handedOver'].includes(getDeliveryStatus(email));
 }
 
 export function hasAttachment({ attachments }: Email, recordIds: readonly string[]): boolean {

@@ -9,7 +9,9 @@ import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import { getDeliveryStatus } from '../../domain/mail/delivery';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { getListedAt, type DocumentRow } from '../../services/documents/documentList';
+import { findVersionState } from '../../services/documents/versionState';
 import type { ColorName } from '../../theme';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
 import { useDocumentSummary } from './useDocumentSummary';
@@ -31,6 +33,8 @@ const DELIVERY_COLORS = {
   withdrawn: 'secondaryText',
 } as const;
 
+const VERSION_TONES = { outdated: 'warning', replaced: 'neutral' } as const;
+
 export function DocumentCard({
   row,
   isInHouseFile,
@@ -40,6 +44,7 @@ export function DocumentCard({
   const { t } = useTranslation('documents');
   const { formatDate, formatMoney } = useFormat();
   const { title, number, recipientName, icon, status } = useDocumentSummary(row);
+  const versionState = useLocalQuery(findVersionState, row.record.id);
   const street =
     !isInHouseFile && (row.address ? formatStreetLine(row.address) : t('list.filters.district'));
   const deliveryStatus = row.latestEmail && getDeliveryStatus(row.latestEmail);
@@ -54,7 +59,11 @@ export function DocumentCard({
       icon={icon}
       title={row.entity === 'invoice' ? formatMoney(row.record.total) : title}
       detail={detailLines.filter(Boolean).join('\n')}
-      status={status}
+      status={
+        versionState && versionState !== 'current'
+          ? { label: t(`versions.${versionState}`), tone: VERSION_TONES[versionState] }
+          : status
+      }
       isSelected={isSelected}
       onPress={onPress}
     >

@@ -29,6 +29,7 @@ import { PdfPages } from './PdfPages';
 import { RenameSheet } from './RenameSheet';
 import { useDocumentActions } from './useDocumentActions';
 import { useDocumentSummary } from './useDocumentSummary';
+import { useVersions } from './useVersions';
 
 interface DocumentViewerProps {
   reference: DocumentReference;
@@ -94,6 +95,20 @@ function LoadedViewer({
   });
   const historyActions = useHistoryActions(reference.entity, reference.recordId);
   const shareAction = { label: t('common:share'), icon: Export, onPress: sharePdf };
+  const printAction = { label: t('actions.print'), icon: Printer, onPress: printPdf };
+  const emailAction = {
+    label: t('actions.email'),
+    icon: Sms,
+    onPress: () => setOpenSheet('email'),
+  };
+  const versions = useVersions(row, onOpenVersion);
+  const menuActions = [
+    ...(versions.mainAction ? [printAction, emailAction] : []),
+    shareAction,
+    ...versions.menuActions,
+    ...historyActions,
+    ...recordActions,
+  ];
   const closeSheet = (): void => setOpenSheet(null);
   const { propertyId } = row.record;
 
@@ -106,35 +121,25 @@ function LoadedViewer({
         <IconButton
           icon={More}
           label={t('common:more')}
-          onPress={() =>
-            chooseAction({ title, actions: [shareAction, ...historyActions, ...recordActions] })
-          }
+          onPress={() => chooseAction({ title, actions: menuActions })}
         />
       }
       footer={
-        <ButtonRow>
-          <Button
-            isCompact
-            variant="secondary"
-            label={t('actions.print')}
-            icon={Printer}
-            isBusy={isPrinting}
-            onPress={printPdf}
-          />
-          {propertyId ? (
-            <Button
-              isCompact
-              label={t('actions.email')}
-              icon={Sms}
-              onPress={() => setOpenSheet('email')}
-            />
-          ) : (
-            <Button isCompact {...shareAction} isBusy={isSharing} />
-          )}
-        </ButtonRow>
+        versions.mainAction ? (
+          <Button {...versions.mainAction} isBusy={versions.isRenewing} />
+        ) : (
+          <ButtonRow>
+            <Button isCompact variant="secondary" {...printAction} isBusy={isPrinting} />
+            {propertyId ? (
+              <Button isCompact {...emailAction} />
+            ) : (
+              <Button isCompact {...shareAction} isBusy={isSharing} />
+            )}
+          </ButtonRow>
+        )
       }
     >
-      <DocumentStatus row={row} onOpenVersion={onOpenVersion} />
+      <DocumentStatus row={row} versions={versions} onOpenVersion={onOpenVersion} />
       <PdfPages reference={reference} fileKey={row.record.pdfUri} title={title} />
       {propertyId && (
         <EmailSheet

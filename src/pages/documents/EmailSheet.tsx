@@ -8,6 +8,7 @@ import {
   CheckRow,
   Sheet,
   Stack,
+  Text,
   TextField,
   useBusyAction,
   useToast,
@@ -17,6 +18,11 @@ import type { EntityRecord, EntityValues } from '../../domain/entities/registry'
 import { isEmailAddress } from '../../domain/mail/emailAddress';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
+import {
+  checkDocuments,
+  findSendWarning,
+  type CheckedDocument,
+} from '../../services/mail/attachmentChecks';
 import { groupByAddressee, saveContactEmail } from '../../services/mail/emailRecipient';
 import { canServerSendMail } from '../../services/mail/mailServerStatus';
 import { sendThroughMailApp, sendThroughServer } from '../../services/mail/sendDocuments';
@@ -34,7 +40,8 @@ export function EmailSheet({ isVisible, ...props }: EmailSheetProps): ReactEleme
   const hasSmtp = useLocalQuery(canServerSendMail);
   const [groupIndex, setGroupIndex] = useState(0);
   const group = groups?.[groupIndex];
-  if (!isVisible || !group || hasSmtp === undefined) return null;
+  const documents = useLocalQuery(checkDocuments, props.propertyId, group?.documents ?? []);
+  if (!isVisible || !group || !documents || hasSmtp === undefined) return null;
 
   const hasNextGroup = groupIndex + 1 < groups.length;
   function closeGroup(): void {
@@ -43,23 +50,33 @@ export function EmailSheet({ isVisible, ...props }: EmailSheetProps): ReactEleme
   }
 
   return (
-    <OpenEmailSheet key={groupIndex} {...props} {...group} hasSmtp={hasSmtp} onClose={closeGroup} />
+    <OpenEmailSheet
+      key={groupIndex}
+      {...props}
+      addressee={group.addressee}
+      documents={documents}
+      hasSmtp={hasSmtp}
+      onClose={closeGroup}
+    />
   );
 }
 
 function OpenEmailSheet({
   propertyId,
-  documents,
+  documents: checkedDocuments,
   addressee,
   hasSmtp,
   onClose,
-}: Omit<EmailSheetProps, 'isVisible'> & {
+}: Pick<EmailSheetProps, 'propertyId' | 'onClose'> & {
+  documents: CheckedDocument[];
   addressee: EntityRecord<'contact'> | null;
   hasSmtp: boolean;
 }): ReactElement {
   const { t } = useTranslation(['documents', 'common']);
   const session = useSession();
   const { showToast } = useToast();
+  // As they were on opening: the user confirms only the warnings that they could read.
+  const [documents] = useState(checkedDocuments);
   const [knownAddress] = useState(addressee?.email ?? '');
   const [typedAddress, setTypedAddress] = useState(knownAddress);
   const [keepsAddress, setKeepsAddress] = useState(knownAddress === '');
@@ -68,13 +85,22 @@ function OpenEmailSheet({
   const isAddressValid = isEmailAddress(toAddress);
   const canKeepAddress = addressee !== null && (knownAddress === '' || toAddress !== knownAddress);
 
+  const titles = documents.map(({ title }) => title).join(', ');
+  const warnings = documents.flatMap((item) => {
+    const warning = findSendWarning(item, toAddress);
+    return warning ? t(`email.warnings.${warning}`, { title: item.title }) : [];
+  });
+  const isConfirmed = warnings.length > 0;
+  const isStale = documents.some(({ staleReason }) => staleReason);
+  const confirmLabel = t(isStale ? 'email.sendAnyway' : 'email.sendAgain');
+
   const [sendDocuments, isSending] = useBusyAction(
     async (channel: EntityValues<'email'>['channel']) => {
       setIsSubmitted(true);
       if (!isAddressValid) return;
       if (canKeepAddress && keepsAddress) await saveContactEmail(session, addressee.id, toAddress);
 
-      const dispatch = { propertyId, toAddress, documents };
+      const dispatch = { propertyId, toAddress, documents, isConfirmed };
       if (channel === 'server') await sendThroughServer(session, dispatch);
       else if ((await sendThroughMailApp(session, dispatch)) === 'cancelled') return;
       onClose();
@@ -91,7 +117,7 @@ function OpenEmailSheet({
         <Stack gap="xs">
           {hasSmtp && (
             <Button
-              label={t('email.send')}
+              label={isConfirmed ? confirmLabel : t('email.send')}
               icon={Send2}
               isBusy={isSending}
               onPress={() => sendDocuments('server')}
@@ -108,6 +134,10 @@ function OpenEmailSheet({
         </Stack>
       }
     >
+      <Text variant="detail" color="secondaryText">
+        {addressee ? t('email.contents', { titles, name: addressee.name }) : titles}
+      </Text>
+      {warnings.length > 0 && <Banner tone="warning" message={warnings.join('\n')} />}
       {!hasSmtp && <Banner message={t('email.noSmtp')} />}
       <TextField
         kind="email"

@@ -2,26 +2,49 @@ import { useNavigation } from '@react-navigation/native';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, ButtonRow, useAction } from '../../components';
+import { Banner, Button, ButtonRow, useAction, useBusyAction, useToast } from '../../components';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
+import type { DocumentReference } from '../../domain/entities/email';
 import type { EntityRecord } from '../../domain/entities/registry';
+import { isDelivered } from '../../domain/mail/delivery';
 import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
-import { dismissFailedEmail } from '../../services/mail/failedEmails';
+import { dismissFailedEmail, renewAttachments } from '../../services/mail/failedEmails';
 import { EmailSheet } from '../documents/EmailSheet';
 import { ChangeCard } from './ChangeCard';
 
 export function FailedEmailCard({ email }: { email: EntityRecord<'email'> }): ReactElement {
-  const { t } = useTranslation(['sync', 'common']);
+  const { t } = useTranslation(['sync', 'common', 'documents']);
   const navigation = useNavigation();
-  const { store } = useSession();
+  const session = useSession();
+  const { showToast } = useToast();
   const { getValueLabel } = useRecordLabels();
-  const [isResending, setIsResending] = useState(false);
-  const { propertyId, toAddress, subject, attachments, failureReason, createdAt } = email;
+  const [documentsToSend, setDocumentsToSend] = useState<DocumentReference[] | null>(null);
+  const {
+    propertyId,
+    toAddress,
+    subject,
+    attachments,
+    failureReason,
+    withdrawalReason,
+    createdAt,
+  } = email;
   const property = useRecord('property', propertyId);
 
-  const dismissEmail = useAction(() => dismissFailedEmail(store.db, email.id));
+  const dismissEmail = useAction(() => dismissFailedEmail(session.store.db, email.id));
+  const [startResending, isRenewing] = useBusyAction(async () => {
+    const references = await renewAttachments(session, email);
+    if (references.length > 0) return setDocumentsToSend(references);
+    showToast(t('documents:delivery.nothingToResend'), 'warning');
+    await dismissEmail();
+  });
+
+  function describeProblem(): string {
+    if (failureReason) return getValueLabel('emailFailureReason', failureReason);
+    if (!withdrawalReason || isDelivered(email)) return t('documents:delivery.correctionUnsent');
+    return getValueLabel('emailWithdrawalReason', withdrawalReason);
+  }
 
   return (
     <>
@@ -35,12 +58,10 @@ export function FailedEmailCard({ email }: { email: EntityRecord<'email'> }): Re
         icon={Sms}
         tone="bad"
       >
-        {failureReason && (
-          <Banner tone="bad" message={getValueLabel('emailFailureReason', failureReason)} />
-        )}
+        <Banner tone="bad" message={describeProblem()} />
         <ButtonRow>
           {attachments.length > 0 ? (
-            <Button isCompact label={t('sendAgain')} onPress={() => setIsResending(true)} />
+            <Button isCompact label={t('sendAgain')} isBusy={isRenewing} onPress={startResending} />
           ) : (
             <Button
               isCompact
@@ -51,12 +72,14 @@ export function FailedEmailCard({ email }: { email: EntityRecord<'email'> }): Re
           <Button isCompact variant="secondary" label={t('dismiss')} onPress={dismissEmail} />
         </ButtonRow>
       </ChangeCard>
-      <EmailSheet
-        isVisible={isResending}
-        propertyId={propertyId}
-        documents={attachments}
-        onClose={() => setIsResending(false)}
-      />
+      {documentsToSend && (
+        <EmailSheet
+          isVisible
+          propertyId={propertyId}
+          documents={documentsToSend}
+          onClose={() => setDocumentsToSend(null)}
+        />
+      )}
     </>
   );
 }

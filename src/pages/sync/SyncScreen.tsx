@@ -9,6 +9,7 @@ import { useToday } from '../../hooks/useToday';
 import { MergeConflictCard, SupersededCard } from './ConflictCards';
 import { FailedEmailCard } from './FailedEmailCard';
 import { OperationCard, UploadCard } from './QueueCards';
+import { QueuedEmailCard } from './QueuedEmailCard';
 import { ReviewFlagCard } from './ReviewFlagCard';
 import { SyncBanner } from './SyncBanner';
 import { buildUnfinishedRows, listSyncRows, type SyncRow } from './syncRows';
@@ -41,6 +42,8 @@ export function SyncScreen(): ReactElement {
         return <UploadCard upload={row} />;
       case 'email':
         return <FailedEmailCard email={row} />;
+      case 'queuedEmail':
+        return <QueuedEmailCard email={row} />;
       case 'conflict':
         return <MergeConflictCard conflict={row} />;
       case 'reviewFlag':

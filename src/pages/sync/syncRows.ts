@@ -1,3 +1,4 @@
+import { listServerEmails } from '../../database/queries/emails';
 import { listOpenReviewFlags } from '../../database/queries/reviewFlags';
 import type { Database } from '../../database/schema';
 import type { CurrentConflict } from '../../database/sync/conflicts';
@@ -20,6 +21,7 @@ export type SyncRow =
   | ({ type: 'operation'; status: QueueStatus } & QueuedOperation)
   | ({ type: 'upload'; status: QueueStatus } & QueuedUpload)
   | ({ type: 'email' } & EntityRecord<'email'>)
+  | ({ type: 'queuedEmail' } & EntityRecord<'email'>)
   | ({ type: 'conflict' } & CurrentConflict)
   | ({ type: 'reviewFlag' } & EntityRecord<'reviewFlag'>);
 
@@ -36,6 +38,9 @@ export async function listSyncRows(
     return [...addRowType('operation', operations), ...addRowType('upload', uploads)];
   }
 
+  const queuedEmails = (await listServerEmails(db, userId, 'queued')).filter(
+    ({ withdrawalReason }) => !withdrawalReason,
+  );
   return [
     ...buildSection('failed', [
       ...(await listQueueRows(['failed', 'refused'])),
@@ -46,7 +51,10 @@ export async function listSyncRows(
       ...addRowType('conflict', await listConflicts(db, limit)),
     ]),
     ...buildSection('reviews', addRowType('reviewFlag', await listOpenReviewFlags(db))),
-    ...buildSection('waiting', await listQueueRows(['waiting'])),
+    ...buildSection('waiting', [
+      ...addRowType('queuedEmail', queuedEmails),
+      ...(await listQueueRows(['waiting'])),
+    ]),
   ];
 }
 

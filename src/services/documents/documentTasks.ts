@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '../../ports/subscription';
 import { startDeliveryPolling } from '../mail/deliveryPolling';
+import { startStaleEmailWithdrawal } from '../mail/emailWithdrawal';
 import { refreshMailServerStatus } from '../mail/mailServerStatus';
 import type { Session } from '../session/session';
 import { renderPendingPdfs } from './pdfRendering';
@@ -23,12 +24,14 @@ export function startDocumentTasks(session: Session): Unsubscribe {
       isMailStatusStale = true;
     });
   });
+  const stopWithdrawal = startStaleEmailWithdrawal(session);
   const stopDeliveryPolling = startDeliveryPolling(session);
   void renderPendingPdfs(session);
 
   return () => {
     stopForegroundListener();
     stopSyncListener();
+    stopWithdrawal();
     stopDeliveryPolling();
   };
 }

@@ -1,4 +1,4 @@
-import { findRecord } from '../../database/queries/records';
+import { findRecord, listPropertyRecords } from '../../database/queries/records';
 import { listDocuments } from '../../database/queries/reports';
 import type { Database } from '../../database/schema';
 import type { ReportKind } from '../../documents/documentKind';
@@ -8,10 +8,13 @@ import {
   findLatestVersion,
   findSuccessor,
   haveFactsChanged,
+  listEarlierVersions,
+  listLaterVersions,
   type VersionState,
 } from '../../domain/documents/versions';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { hasErrorCode } from '../../domain/errors/appError';
+import { hasAttachment, isDelivered, isSentOrQueued } from '../../domain/mail/delivery';
 
 /** Null if the document is not on this device. */
 export async function findVersionState(
@@ -47,7 +50,45 @@ export async function isOutdated(
     const facts = await kind.loadFacts(db, reportRequest, toLocalDate(createdAt));
     return haveFactsChanged(shownFacts, facts);
   } catch (error) {
-    if (hasErrorCode(error, 'recordNotFound')) return true;
+    if (isMissingSourceError(error)) return true;
     throw error;
   }
+}
+
+export function isMissingSourceError(error: unknown): boolean {
+  return hasErrorCode(error, 'recordNotFound') || hasErrorCode(error, 'reportEmpty');
+}
+
+export interface VersionDetails {
+  state: VersionState;
+  latestId: string;
+  previousId: string | undefined;
+  /** Where an earlier version went, as long as this one is neither sent nor queued. */
+  uninformedAddress: string | undefined;
+}
+
+/** Null if the document is not on this device. */
+export async function findVersionDetails(
+  db: Database,
+  documentId: string,
+): Promise<VersionDetails | null> {
+  const version = await findRecord(db, 'document', documentId);
+  const state = await findVersionState(db, documentId);
+  if (!version?.propertyId || !state) return null;
+
+  const documents = await listDocuments(db, version.propertyId);
+  const emails = await listPropertyRecords(db, 'email', version.propertyId);
+  const [, ...earlierIds] = listEarlierVersions(version, documents).map(({ id }) => id);
+  const isSent = emails.some(
+    (email) => isSentOrQueued(email) && hasAttachment(email, [documentId]),
+  );
+  const earlierEmail = emails.find(
+    (email) => isDelivered(email) && hasAttachment(email, earlierIds),
+  );
+  return {
+    state,
+    latestId: listLaterVersions(version, documents).at(-1)?.id ?? documentId,
+    previousId: earlierIds[0],
+    uninformedAddress: isSent ? undefined : earlierEmail?.toAddress,
+  };
 }

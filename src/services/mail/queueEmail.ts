@@ -3,13 +3,14 @@ import type { Database } from '../../database/schema';
 import { buildCoverMessage } from '../../documents/coverMessage';
 import { buildPdfFileName } from '../../documents/documentTitle';
 import type { Letterhead } from '../../documents/frame/page';
-import { getDocumentTitle } from '../../documents/kinds';
 import { formatAddress } from '../../domain/addresses/addressFormat';
 import { splitIntoChunks } from '../../domain/collections/splitIntoChunks';
 import { MAX_ATTACHMENTS, type DocumentReference } from '../../domain/entities/email';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
+import { AppError } from '../../domain/errors/appError';
 import { isEmailAddress } from '../../domain/mail/emailAddress';
 import type { DocumentTransaction } from '../documents/documentTransaction';
+import { checkDocuments, findSendWarning, type CheckedDocument } from './attachmentChecks';
 import { groupByAddressee } from './emailRecipient';
 import { canServerSendMail } from './mailServerStatus';
 
@@ -18,10 +19,12 @@ type EmailMessage = Pick<
   'propertyId' | 'toAddress' | 'subject' | 'body' | 'attachments'
 >;
 
-export interface DocumentDispatch {
-  propertyId: string;
-  toAddress: string;
+type Envelope = Pick<EmailMessage, 'propertyId' | 'toAddress'>;
+
+export interface DocumentDispatch extends Envelope {
   documents: readonly DocumentReference[];
+  /** The user has seen the documents' warnings, and sends them all the same. */
+  isConfirmed?: boolean;
 }
 
 /** Queues a message for the server, which sends it once its PDFs have arrived. */
@@ -32,19 +35,18 @@ export function queueEmail(
   return writer.createRecord('email', { ...message, userId: user.id, createdAt: timestamp });
 }
 
-/** Queues several messages if the documents exceed `MAX_ATTACHMENTS`. */
 export async function queueDocumentEmail(
   transaction: DocumentTransaction,
   dispatch: DocumentDispatch,
 ): Promise<void> {
-  const { writer, letterhead } = transaction;
-  for (const documents of splitIntoChunks(dispatch.documents, MAX_ATTACHMENTS)) {
-    const message = await buildDocumentMessage(writer.db, letterhead, { ...dispatch, documents });
-    await queueEmail(transaction, message);
-  }
+  const documents = await checkDispatch(transaction.writer.db, dispatch);
+  await queueCheckedDocuments(transaction, dispatch, documents);
 }
 
-/** Queues each document for its addressee. Returns those for which it lacks an address or SMTP. */
+/**
+ * Queues each document for its addressee, unless they have it already. Returns those for which it
+ * lacks an address or SMTP.
+ */
 export async function queueForAddressees(
   transaction: DocumentTransaction,
   propertyId: string,
@@ -54,8 +56,13 @@ export async function queueForAddressees(
   const unsentDocuments: DocumentReference[] = [];
   for (const { addressee, documents } of await groupByAddressee(db, propertyId, allDocuments)) {
     const toAddress = await findServerMailAddress(db, addressee);
-    if (toAddress) await queueDocumentEmail(transaction, { propertyId, toAddress, documents });
-    else unsentDocuments.push(...documents);
+    if (!toAddress) {
+      unsentDocuments.push(...documents);
+      continue;
+    }
+    const checkedDocuments = await checkDocuments(db, propertyId, documents);
+    const newDocuments = checkedDocuments.filter((item) => !findSendWarning(item, toAddress));
+    await queueCheckedDocuments(transaction, { propertyId, toAddress }, newDocuments);
   }
   return unsentDocuments;
 }
@@ -69,19 +76,49 @@ export async function findServerMailAddress(
   return email && isEmailAddress(email) && (await canServerSendMail(db)) ? email : null;
 }
 
+/** Throws if a document has a warning that the user has not confirmed. */
+export async function checkDispatch(
+  db: Database,
+  { propertyId, toAddress, documents, isConfirmed }: DocumentDispatch,
+): Promise<CheckedDocument[]> {
+  const checkedDocuments = await checkDocuments(db, propertyId, documents);
+  for (const item of checkedDocuments) {
+    const warning = findSendWarning(item, toAddress);
+    if (warning && !isConfirmed) {
+      throw new AppError('emailNotConfirmed', `${item.entity} ${item.recordId}: ${warning}`);
+    }
+  }
+  return checkedDocuments;
+}
+
+/** Queues several messages if the documents exceed `MAX_ATTACHMENTS`. */
+async function queueCheckedDocuments(
+  transaction: DocumentTransaction,
+  envelope: Envelope,
+  documents: CheckedDocument[],
+): Promise<void> {
+  const { writer, letterhead } = transaction;
+  for (const chunk of splitIntoChunks(documents, MAX_ATTACHMENTS)) {
+    await queueEmail(
+      transaction,
+      await buildDocumentMessage(writer.db, letterhead, envelope, chunk),
+    );
+  }
+}
+
 export async function buildDocumentMessage(
   db: Database,
   letterhead: Letterhead,
-  { propertyId, toAddress, documents }: DocumentDispatch,
+  { propertyId, toAddress }: Envelope,
+  documents: readonly CheckedDocument[],
 ): Promise<EmailMessage> {
   const titles: string[] = [];
   const attachments: EmailMessage['attachments'] = [];
-  for (const { entity, recordId } of documents) {
-    const title = await getDocumentTitle(db, { entity, recordId });
+  for (const { entity, recordId, title, staleReason } of documents) {
     const repeatCount = titles.filter((other) => other === title).length;
     const fileName = buildPdfFileName(repeatCount > 0 ? `${repeatCount + 1} ${title}` : title);
     titles.push(title);
-    attachments.push({ entity, recordId, fileName });
+    attachments.push({ entity, recordId, fileName, ...(staleReason && { isKnownStale: true }) });
   }
   const address = formatAddress(await getRecord(db, 'property', propertyId));
   return {

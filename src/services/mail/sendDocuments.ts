@@ -6,7 +6,12 @@ import { writeDocuments, type DocumentSession } from '../documents/documentTrans
 import { loadLetterhead } from '../documents/letterhead';
 import { exportPdf } from '../documents/pdfFiles';
 import { ensurePdf } from '../documents/pdfRendering';
-import { buildDocumentMessage, queueDocumentEmail, type DocumentDispatch } from './queueEmail';
+import {
+  buildDocumentMessage,
+  checkDispatch,
+  queueDocumentEmail,
+  type DocumentDispatch,
+} from './queueEmail';
 
 /** Queues stored documents for the server's SMTP. It works offline. */
 export async function sendThroughServer(
@@ -26,7 +31,13 @@ export async function sendThroughMailApp(
   if (!(await platform.mailComposer.isAvailable())) {
     throw new AppError('mailAppUnavailable', 'The device has no mail account');
   }
-  const message = await buildDocumentMessage(store.db, await loadLetterhead(session), dispatch);
+  const documents = await checkDispatch(store.db, dispatch);
+  const message = await buildDocumentMessage(
+    store.db,
+    await loadLetterhead(session),
+    dispatch,
+    documents,
+  );
   const result = await platform.mailComposer.composeMail({
     recipients: [message.toAddress],
     subject: message.subject,

@@ -26,6 +26,7 @@ import { useCreateReport } from '../../documents/useCreateReport';
 import { HistoryMenu } from '../../office/HistoryMenu';
 import { useApplianceText } from '../useApplianceText';
 import { VerdictBanner } from '../VerdictBanner';
+import { CertificateBanner } from './CertificateBanner';
 import { DefectProposalCard } from './DefectProposalCard';
 import { RevisionSections } from './RevisionSections';
 import { ValueRows } from './ValueRows';
@@ -99,6 +100,7 @@ export function MeasurementDetail({ measurement, file }: MeasurementDetailProps)
       }
     >
       <VerdictBanner {...verdict} />
+      <CertificateBanner measurement={measurement} />
       <DefectProposalCard measurement={measurement} />
       <Columns
         left={<ValueRows title={t('detail.values')} rows={valueRows} />}
