@@ -122,6 +122,7 @@ test('import --dry-run prints the list without a database', () => {
       },
     ],
     problems: [],
+    remarks: [],
   });
 });
 

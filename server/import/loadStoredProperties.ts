@@ -10,7 +10,10 @@ export async function loadProperties(
   districtId: string,
 ): Promise<StoredRecord<'property'>[]> {
   const query = selectRecords(db, 'property').where('districtId', '=', districtId);
-  return addImportedValues<'property'>(db, await query.execute());
+  return [
+    ...(await addImportedValues<'property'>(db, await query.execute())),
+    ...(await loadDeletedRecords(db, 'property', 'districtId', [districtId])),
+  ];
 }
 
 /** Returns `properties` with their flats, contacts and installations, by id. */
@@ -44,8 +47,31 @@ async function loadByProperty<Name extends 'unit' | 'contact' | 'installation'>(
     .where(sql<boolean>`"propertyId" = ${matchAny(propertyIds)}`)
     .orderBy(sql`id`)
     .execute();
-  const storedRecords = await addImportedValues<Name>(db, records as EntityRecord<Name>[]);
+  // The deleted ones last, so that each matching rule prefers a record that exists.
+  const storedRecords = [
+    ...(await addImportedValues<Name>(db, records as EntityRecord<Name>[])),
+    ...(await loadDeletedRecords(db, entity, 'propertyId', propertyIds)),
+  ];
   return groupItems(storedRecords, ({ current }) => String(current.propertyId));
+}
+
+async function loadDeletedRecords<Name extends EntityName>(
+  db: ServerDatabase,
+  entity: Name,
+  ownerColumn: 'districtId' | 'propertyId',
+  ownerIds: string[],
+): Promise<StoredRecord<Name>[]> {
+  const rows = await db
+    .selectFrom('tombstone')
+    .select(['recordId', 'values'])
+    .where('entity', '=', entity)
+    .where(ownerColumn, '=', matchAny(ownerIds))
+    .execute();
+  const records = rows.map(
+    ({ recordId, values }) => ({ ...values, id: recordId }) as EntityRecord<Name>,
+  );
+  const storedRecords = await addImportedValues<Name>(db, records);
+  return storedRecords.flatMap((stored) => (stored.imported ? { ...stored, isDeleted: true } : []));
 }
 
 async function addImportedValues<Name extends EntityName>(

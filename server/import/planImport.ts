@@ -1,11 +1,17 @@
 import { splitIntoChunks } from '../../src/domain/collections/splitIntoChunks';
 import type { ListedProperty } from '../../src/domain/import/customerList';
-import type { ImportCounts } from '../../src/domain/import/importProtocol';
+import {
+  PREVIEW_LIMITS,
+  type ImportChange,
+  type ImportCounts,
+  type PlanSummary,
+} from '../../src/domain/import/importProtocol';
 import type { ServerDatabase } from '../database/database';
-import { mapInSlices } from '../scheduling/timeSlices';
+import { iterateInSlices, mapInSlices } from '../scheduling/timeSlices';
 import { loadChildren, loadProperties } from './loadStoredProperties';
+import { describeChanges, type PropertyPlan } from './plan/describeChanges';
 import { matchProperties } from './plan/matchProperties';
-import { planProperty, type PlannedRecord } from './plan/planProperty';
+import { planProperty } from './plan/planProperty';
 
 const PROPERTIES_PER_CHUNK = 500;
 
@@ -20,28 +26,46 @@ export async function planImport(
   db: ServerDatabase,
   { districtId, masterId }: ImportTarget,
   properties: ListedProperty[],
-  onChunk?: (records: PlannedRecord[], plannedPropertyCount: number) => Promise<void>,
+  onChunk: (plans: PropertyPlan[], plannedPropertyCount: number) => Promise<void>,
 ): Promise<ImportCounts> {
   const counts: ImportCounts = {
-    property: { created: 0, updated: 0, unchanged: 0 },
-    contact: { created: 0, updated: 0, unchanged: 0 },
-    installation: { created: 0, updated: 0, unchanged: 0 },
+    property: { created: 0, updated: 0, unchanged: 0, skipped: 0 },
+    contact: { created: 0, updated: 0, unchanged: 0, skipped: 0 },
+    installation: { created: 0, updated: 0, unchanged: 0, skipped: 0 },
   };
   const matches = await matchProperties(properties, await loadProperties(db, districtId));
   let plannedPropertyCount = 0;
-  for (const chunk of splitIntoChunks(properties, PROPERTIES_PER_CHUNK)) {
-    const matchedProperties = chunk.flatMap((listed) => matches.get(listed) ?? []);
-    const storedById = await loadChildren(db, matchedProperties);
-    const recordGroups = await mapInSlices(chunk, (listed) => {
-      const match = matches.get(listed);
-      return planProperty(listed, match && storedById.get(match.current.id), masterId);
+  for (const chunk of splitIntoChunks(matches, PROPERTIES_PER_CHUNK)) {
+    const storedById = await loadChildren(
+      db,
+      chunk.flatMap(({ match }) => match ?? []),
+    );
+    const plans = await mapInSlices(chunk, ({ listed, match, sibling }) => {
+      const stored = match && storedById.get(match.current.id);
+      return { listed, stored, sibling, records: planProperty(listed, stored, masterId) };
     });
-    const records = recordGroups.flat();
-    for (const { entity, outcome } of records) {
-      if (entity !== 'unit') counts[entity][outcome]++;
+    for (const { entity, outcome, isAuxiliary } of plans.flatMap(({ records }) => records)) {
+      if (entity !== 'unit' && !isAuxiliary) counts[entity][outcome]++;
     }
     plannedPropertyCount += chunk.length;
-    await onChunk?.(records, plannedPropertyCount);
+    await onChunk(plans, plannedPropertyCount);
   }
   return counts;
+}
+
+export async function summarizePlan(
+  db: ServerDatabase,
+  target: ImportTarget,
+  properties: ListedProperty[],
+): Promise<PlanSummary> {
+  const changes: ImportChange[] = [];
+  let changeCount = 0;
+  const counts = await planImport(db, target, properties, async (plans) => {
+    for await (const plan of iterateInSlices(plans)) {
+      const planChanges = describeChanges(plan);
+      changeCount += planChanges.length;
+      changes.push(...planChanges.slice(0, PREVIEW_LIMITS.changes - changes.length));
+    }
+  });
+  return { counts, changes, changeCount };
 }

@@ -51,6 +51,23 @@ test('a preview counts the changes and writes nothing', async () => {
   expect(await listProperties()).toEqual([]);
 });
 
+test('a preview lists each change from and to', async () => {
+  await postList('/imports', 'Kd-Nr;Straße;Name;Tel\n7;Ring 1;Roth;0341 1');
+  await waitForOutcome();
+
+  const list = 'Kd-Nr;Straße;Name;Tel\n7;Ring 1;Roth;0341 2\n7;Ufer 9;;\n8;Ufer 10;;';
+  const { changes } = (await postList('/imports/preview', list)).json();
+
+  expect(changes).toMatchObject([
+    {
+      address: 'Ring 1',
+      subject: { name: 'Roth' },
+      fields: [{ name: 'phone', before: '0341 1', after: '0341 2' }],
+    },
+    { address: 'Ufer 9', outcome: 'created', otherAddress: 'Ring 1' },
+  ]);
+});
+
 test('the columns parameter replaces the recognised columns', async () => {
   const response = await postList(
     '/imports/preview?columns=,property.street,,appliance.fuel',

@@ -5,18 +5,21 @@ import { AppError } from '../../src/domain/errors/appError';
 import type { ListedProperty } from '../../src/domain/import/customerList';
 import { isImportField, type ColumnMapping } from '../../src/domain/import/importFields';
 import { MAX_IMPORT_FILE_BYTES } from '../../src/domain/import/importLimits';
-import type { ImportPreview, ImportRun } from '../../src/domain/import/importProtocol';
+import {
+  PREVIEW_LIMITS,
+  type ImportPreview,
+  type ImportRun,
+} from '../../src/domain/import/importProtocol';
 import { requireMaster } from '../auth/principal';
 import { parseInput } from '../http/validation';
 import { createKeyedLimiter } from '../scheduling/keyedLimiter';
 import type { WriteContext } from '../sync/listeners';
 import { checkForProblems } from './describeProblem';
 import { createRun, executeRun, getLatestRun } from './importRuns';
-import { planImport, type ImportTarget } from './planImport';
+import { summarizePlan, type ImportTarget } from './planImport';
 import type { ListRequest } from './worker/listMessages';
 import { readListInWorker, type UploadedList } from './worker/readListInWorker';
 
-const PREVIEW_PROPERTY_COUNT = 5;
 // Each reader is a thread with a heap of its own. The key is the district.
 const READER_CONCURRENCY = { perKey: 1, total: 2 };
 /** Each run holds one of the pool's ten connections. */
@@ -56,8 +59,8 @@ export function registerImportRoutes(app: FastifyInstance, context: WriteContext
     const { properties, ...summary } = await readUploadedList(request);
     return {
       ...summary,
-      properties: properties.slice(0, PREVIEW_PROPERTY_COUNT),
-      counts: await planImport(context.db, getTarget(request), properties),
+      properties: properties.slice(0, PREVIEW_LIMITS.properties),
+      ...(await summarizePlan(context.db, getTarget(request), properties)),
     };
   });
 

@@ -7,7 +7,7 @@ import type { ServerDatabase } from '../database/database';
 import { writeToDistrict, type DistrictWriter } from '../sync/districtWriter';
 import type { WriteContext } from '../sync/listeners';
 import { buildBulkInsert } from '../sync/recordQueries';
-import type { PlannedRecord } from './plan/planProperty';
+import type { PlannedRecord } from './plan/planRecord';
 import { planImport, type ImportTarget } from './planImport';
 
 export interface ImportListener {
@@ -25,7 +25,8 @@ export function writeImport(
 ): Promise<ImportCounts> {
   const author = { kind: 'import', userId: target.masterId } as const;
   return writeToDistrict(context, target.districtId, author, async (writer) => {
-    const counts = await planImport(writer.db, target, properties, async (records, count) => {
+    const counts = await planImport(writer.db, target, properties, async (plans, count) => {
+      const records = plans.flatMap((plan) => plan.records);
       await writeRecords(writer, records);
       await saveImportedValues(writer.db, records);
       await listener.onProgress?.(count);

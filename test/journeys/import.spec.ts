@@ -18,10 +18,10 @@ test('a list with a problem is imported only once it is corrected', async ({ sig
   await chooseListFile(page, 'Choose file', [
     HEADER,
     BOILER_ROW,
-    STOVE_ROW.replace(';6', ';sechs'),
+    STOVE_ROW.replace('0071', '7,1E+11'),
   ]);
-  await expect(page.getByText('Row 3 · kW')).toBeVisible();
-  await expect(page.getByText('“sechs” is not an output in kW.')).toBeVisible();
+  await expect(page.getByText('Row 3 · Kd-Nr')).toBeVisible();
+  await expect(page.getByText('A spreadsheet turned this into “7,1E+11”.')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Import now' })).toBeHidden();
 
   await chooseListFile(page, 'Choose corrected file', [HEADER, BOILER_ROW, STOVE_ROW]);
@@ -63,4 +63,21 @@ test('an import waits for a connection and keeps the chosen list', async ({ sign
   await goOnline(page);
   await page.getByRole('button', { name: 'Import now' }).click();
   await expect(page.getByText('Import complete')).toBeVisible();
+});
+
+test('the preview of a later list shows its changes and the cells to review', async ({
+  signIn,
+}) => {
+  const page = await signIn('master');
+  await openImportScreen(page);
+  await chooseListFile(page, 'Choose file', [HEADER, BOILER_ROW]);
+  await page.getByRole('button', { name: 'Import now' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+
+  await openImportScreen(page);
+  await chooseListFile(page, 'Choose file', [HEADER, BOILER_ROW.replace('19,5', '4,8-24')]);
+
+  await expect(page.getByText('from “19.5” to “24”')).toBeVisible();
+  await expect(page.getByText('“4,8-24” is read as 24.')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Import now' })).toBeEnabled();
 });

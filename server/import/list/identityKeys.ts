@@ -3,9 +3,13 @@ import { buildSearchText } from '../../../src/domain/text/searchText';
 
 type Locality = Address & { cityDistrict?: string | null };
 
+export function formatValue(value: unknown): string {
+  return typeof value === 'object' ? JSON.stringify(value) : String(value);
+}
+
 /** Equal for the spellings of one value. Empty if there is no value. */
 export function buildValueKey(value: unknown): string {
-  return value == null ? '' : buildSearchText([String(value).normalize('NFKC')]);
+  return value == null ? '' : buildSearchText([formatValue(value).normalize('NFKC')]);
 }
 
 /** True if both values are given and differ in more than spelling. */
@@ -34,4 +38,16 @@ export function isSameLocality(first: Locality, second: Locality): boolean {
 /** Ignores the order of given and family name. */
 export function buildNameKey(name: string): string {
   return buildValueKey(name).split(' ').sort().join(' ');
+}
+
+/** True if one letter was added, dropped or replaced, or two neighbours were swapped. */
+export function differByTypo(first: string, second: string): boolean {
+  let start = 0;
+  while (start < first.length && first[start] === second[start]) start++;
+  const [left, right] = [first.slice(start), second.slice(start)];
+  if (/^\d/.test(left) || /^\d/.test(right)) return false;
+  const swappedLeft = left.charAt(1) + left.charAt(0) + left.slice(2);
+  return (
+    [left, left.slice(1)].includes(right.slice(1)) || [left.slice(1), swappedLeft].includes(right)
+  );
 }

@@ -1,8 +1,19 @@
 import type { ListedProperty } from '../../../src/domain/import/customerList';
-import { isImportField, type FieldGroup } from '../../../src/domain/import/importFields';
+import {
+  CHANNEL_FIELDS,
+  isImportField,
+  type FieldGroup,
+} from '../../../src/domain/import/importFields';
 import { IMPORT_LIMITS } from '../../../src/domain/import/importLimits';
-import { appendLine } from '../values/appendLine';
-import { areConflicting, buildNameKey, buildStreetLineKey, buildValueKey } from './identityKeys';
+import { LIMITS } from '../../../src/domain/limits';
+import { joinNotes } from '../values/notes';
+import {
+  areConflicting,
+  buildNameKey,
+  buildStreetLineKey,
+  buildValueKey,
+  formatValue,
+} from './identityKeys';
 import { readRow } from './readRow';
 import { buildExcerpt, type RowReader } from './rowReader';
 
@@ -71,8 +82,6 @@ function addRow(joined: JoinedProperty, row: ListedProperty, reader: RowReader):
   const { property } = joined;
   const { contacts, installations, notes, accessNotes, street, ...values } = row;
   mergeValues(property, values, 'property', reader);
-  if (notes) property.notes = appendLine(property.notes, notes);
-  if (accessNotes) property.accessNotes = appendLine(property.accessNotes, accessNotes);
 
   for (const contact of contacts) {
     const sameContact = property.contacts.find(
@@ -88,8 +97,29 @@ function addRow(joined: JoinedProperty, row: ListedProperty, reader: RowReader):
     const sameInstallation = property.installations.find(
       ({ serialNo }) => serialNo !== undefined && serialNo === installation.serialNo,
     );
-    if (sameInstallation) mergeValues(sameInstallation, installation, 'appliance', reader);
-    else property.installations.push(installation);
+    const { notes: installationNotes, ...details } = installation;
+    if (sameInstallation) {
+      mergeValues(sameInstallation, details, 'appliance', reader);
+      addNotes(sameInstallation, 'notes', [installationNotes], reader);
+    } else {
+      property.installations.push(installation);
+    }
+  }
+  addNotes(property, 'notes', [notes, ...reader.takeKeptCells()], reader);
+  addNotes(property, 'accessNotes', [accessNotes], reader);
+}
+
+function addNotes(
+  target: Pick<ListedProperty, 'notes' | 'accessNotes'>,
+  name: 'notes' | 'accessNotes',
+  lines: (string | undefined)[],
+  reader: RowReader,
+): void {
+  const text = joinNotes(target[name], ...lines);
+  if (text && text.length > LIMITS.longTextLength) {
+    reader.reportProblem(null, 'textTooLong', { value: buildExcerpt(text) });
+  } else {
+    target[name] = text;
   }
 }
 
@@ -103,13 +133,25 @@ function mergeValues<Values extends object>(
   for (const name of Object.keys(source) as (keyof Values & string)[]) {
     const value = source[name];
     if (areConflicting(target[name], value)) {
-      const field = `${group}.${name}`;
-      reader.reportProblem(isImportField(field) ? field : null, 'conflictingValue', {
-        value: buildExcerpt(String(value)),
-        earlierValue: buildExcerpt(String(target[name])),
-      });
+      reportConflict(reader, `${group}.${name}`, formatValue(target[name]), formatValue(value));
     } else if (value && !target[name]) {
       target[name] = value;
     }
+  }
+}
+
+/** A person can have two phone numbers. Any other contradiction may hide a second record. */
+function reportConflict(
+  reader: RowReader,
+  name: string,
+  earlierValue: string,
+  value: string,
+): void {
+  const field = isImportField(name) && reader.hasColumn(name) ? name : null;
+  if (field && CHANNEL_FIELDS.some((channel) => field.endsWith(`.${channel}`))) {
+    reader.keepCell(field, 'secondValue', earlierValue);
+  } else {
+    const params = { value: buildExcerpt(value), earlierValue: buildExcerpt(earlierValue) };
+    reader.reportProblem(field, 'conflictingValue', params);
   }
 }

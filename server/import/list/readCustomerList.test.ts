@@ -63,6 +63,47 @@ describe('values', () => {
     ]);
   });
 
+  test('puts the contact into the flat that the address names', async () => {
+    const { properties } = await readLines('Adresse;Name', 'Ring 1 Whg. 4;Roth');
+    expect(properties).toMatchObject([{ houseNo: '1', contacts: [{ unit: 'Whg. 4' }] }]);
+  });
+
+  test("reads an accounting program's debtor list", async () => {
+    const headings = [
+      'Konto',
+      'Name (Adressattyp Unternehmen)',
+      'Name (Adressattyp natürl. Person)',
+      'Vorname (Adressattyp natürl. Person)',
+      'Titel/Akad. Grad',
+      'Straße',
+      'Kundennummer',
+      ...Array.from({ length: 247 }, (_, index) => `Feld ${index}`),
+    ];
+    const { properties } = await readLines(
+      'EXTF;700;16;Debitoren/Kreditoren',
+      headings.join(';'),
+      `12001;;Roth;Jan;Prof.;Ufer 9${';'.repeat(248)}`,
+      `12002;Lang Bau;;;;Ufer 11${';'.repeat(248)}`,
+    );
+    expect(properties).toMatchObject([
+      { customerNo: '12001', contacts: [{ name: 'Prof. Jan Roth' }] },
+      { customerNo: '12002', contacts: [{ name: 'Lang Bau' }] },
+    ]);
+  });
+
+  test.each([
+    ['private', 'Roth;Markt 2;Gera;Ufer 9;Halle'],
+    ['only', 'Roth;Ufer 9;Halle;;'],
+  ])("takes an address book's %s address", async (_description, line) => {
+    const { properties } = await readLines(
+      'Nachname;Straße geschäftlich;Ort geschäftlich;Straße privat;Ort privat',
+      line,
+    );
+    expect(properties).toMatchObject([
+      { street: 'Ufer', city: 'Halle', contacts: [{ street: undefined }] },
+    ]);
+  });
+
   test('appends a house number suffix', async () => {
     const { properties } = await readLines('Straße;Nr.;Zusatz', 'Ring;1;b');
     expect(properties[0].houseNo).toBe('1b');
@@ -138,12 +179,7 @@ describe('values', () => {
 describe('problems', () => {
   test.each([
     ['ambiguousDate', 'Baujahr', '03/04/2010'],
-    ['invalidDate', 'Baujahr', '30.02.2010'],
-    ['futureDate', 'Letzte Kehrung', '02.06.2026'],
     ['ambiguousNumber', 'kW', '1.250'],
-    ['unknownFuel', 'Brennstoff', 'Strom'],
-    ['invalidPostcode', 'PLZ', '123'],
-    ['invalidEmail', 'E-Mail', 'roth@example'],
     ['unknownRole', 'Rolle', 'Nachbar'],
     ['damagedText', 'Ort', 'KÃ¶ln'],
   ])('reports %s with row, column and value', async (code, column, value) => {
@@ -158,14 +194,17 @@ describe('problems', () => {
 
   test.each([
     ['missingStreet', '8;;Lang;'],
-    ['missingName', '8;Ring 2;;0341 2'],
     ['extraCells', '8;Ring 2;Lang; Söhne;0341 2'],
     ['extraCells', '8;Ring 2;Lang; Söhne;'],
-    ['conflictingValue', '7;Ring 1;Roth;0341 2'],
     ['textTooLong', `8;Ring 2;${'x'.repeat(501)};`],
   ])('reports %s', async (code, line) => {
     const { problems } = await readLines('Kd-Nr;Straße;Name;Telefon', '7;Ring 1;Roth;0341 1', line);
     expect(problems).toMatchObject([{ row: 3, code }]);
+  });
+
+  test('reports two postcodes for one property', async () => {
+    const { problems } = await readLines('Kd-Nr;Straße;PLZ', '7;Ring 1;04105', '7;Ring 1;06108');
+    expect(problems).toMatchObject([{ row: 3, code: 'conflictingValue' }]);
   });
 
   test('leaves a date ambiguous if its column has both orders', async () => {
@@ -187,5 +226,66 @@ describe('problems', () => {
     const lines = Array(IMPORT_LIMITS.rowsPerProperty + 5).fill('Ring 1;Gas');
     const { problems } = await readLines('Straße;Brennstoff', ...lines);
     expect(problems).toMatchObject([{ code: 'tooManyPropertyRows' }]);
+  });
+});
+
+describe('remarks', () => {
+  async function readCell(column: string, value: string) {
+    const list = await readLines(`Straße;Name;Hersteller;${column}`, `Ring 1;Roth;Wolf;${value}`);
+    const { problems, remarks, properties } = list;
+    return { problems, remarks, property: properties[0] };
+  }
+
+  test.each([
+    ['approximateDate', 'Baujahr', 'ca. 1985'],
+    ['invalidDate', 'Baujahr', '30.02.2010'],
+    ['futureDate', 'Baujahr', '2062'],
+    ['futureDate', 'Letzte Kehrung', '02.06.2026'],
+    ['invalidDate', 'Letzte Kehrung', 'vor 2020'],
+    ['approximateValue', 'kW', '3-19'],
+    ['invalidOutput', 'kW', 'groß'],
+    ['severalFuels', 'Brennstoff', 'Kohle/Holz'],
+    ['unknownFuel', 'Brennstoff', 'Strom'],
+    ['invalidLength', 'Schornsteinlänge', 'hoch'],
+    ['invalidSweepCount', 'Kehrungen pro Jahr', '5'],
+    ['roundedNumber', 'Seriennummer', '7,2E+15'],
+  ])("%s keeps %s %s in the fireplace's notes", async (code, column, value) => {
+    expect(await readCell(column, value)).toMatchObject({
+      problems: [],
+      remarks: [{ row: 2, column, code, params: { value } }],
+      property: { installations: [{ notes: `Import, ${column}: ${value}` }] },
+    });
+  });
+
+  test.each([
+    ['invalidPostcode', 'PLZ', '123'],
+    ['invalidEmail', 'E-Mail', 'roth@example'],
+    ['severalEmails', 'E-Mail', 'jan@example.org, eva@example.org'],
+    ['missingName', 'Telefon Mieter', '0341 2'],
+    ['unclearAddress', 'Hausnummer', '1 (Backstube)'],
+  ])("%s keeps %s %s in the property's notes", async (code, column, value) => {
+    expect(await readCell(column, value)).toMatchObject({
+      problems: [],
+      remarks: [{ row: 2, column, code, params: { value } }],
+      property: { notes: `Import, ${column}: ${value}` },
+    });
+  });
+
+  test('an unknown fuel alone makes no fireplace', async () => {
+    const { properties } = await readLines('Straße;Brennstoff', 'Ring 1;Fernwärme');
+    expect(properties).toMatchObject([
+      { installations: [], notes: 'Import, Brennstoff: Fernwärme' },
+    ]);
+  });
+
+  test("a contact's second phone number goes into the notes", async () => {
+    const { properties } = await readLines(
+      'Straße;Name;Tel',
+      'Ring 1;Roth;0341 1',
+      'Ring 1;Roth;0341 2',
+    );
+    expect(properties).toMatchObject([
+      { contacts: [{ phone: '0341 1' }], notes: 'Import, Tel: 0341 2' },
+    ]);
   });
 });

@@ -1,8 +1,8 @@
 import { AppError } from '../../../src/domain/errors/appError';
 import type {
   CustomerList,
-  ImportProblem,
   ListColumn,
+  ListFindings,
 } from '../../../src/domain/import/customerList';
 import type { ColumnMapping, ImportField } from '../../../src/domain/import/importFields';
 import { formatColumnLetter } from '../table/columnLetter';
@@ -11,7 +11,7 @@ import { readTable } from '../table/readTable';
 import { recognizeColumns } from '../table/recognizeColumns';
 import type { Cell, TableRow } from '../table/table';
 import { inferDateOrder } from '../values/parseDate';
-import { inferDecimalSeparator } from '../values/parseOutput';
+import { inferDecimalSeparator } from '../values/parseNumbers';
 import { joinRows } from './joinRows';
 import { buildExcerpt, RowReader, type MappedColumn } from './rowReader';
 
@@ -39,31 +39,34 @@ export async function readCustomerList(
     throw new AppError('importEmptyList', 'The file has no data rows.');
 
   const columnCount = Math.max(headings.length, findMedianCellCount(rows));
-  const fields = mapping ?? recognizeColumns(headings);
-  const columns = Array.from({ length: columnCount }, (_, index) => ({
+  const samples = Array.from({ length: columnCount }, (_, index) =>
+    collectSampleValues(rows, index),
+  );
+  const fields = mapping ?? recognizeColumns(headings, (index) => samples[index]?.length === 0);
+  const columns = samples.map((sampleValues, index) => ({
     heading: buildExcerpt(headings[index] || formatColumnLetter(index)),
     field: fields[index] ?? null,
-    sampleValues: collectSampleValues(rows, index),
+    sampleValues,
   }));
   const mappedColumns = buildMappedColumns(columns, rows);
   const streetColumn = mappedColumns.get('property.street');
-  const problems: ImportProblem[] = [];
+  const findings: ListFindings = { problems: [], remarks: [] };
   if (!streetColumn) {
     const row = startRow.rowNumber;
-    problems.push({ row, column: null, code: 'missingStreetColumn', params: {} });
-    return { columns, properties: [], problems };
+    findings.problems.push({ row, column: null, code: 'missingStreetColumn', params: {} });
+    return { columns, properties: [], ...findings };
   }
 
   const readers: RowReader[] = [];
   for (const row of rows) {
-    const reader = new RowReader(row, mappedColumns, problems);
+    const reader = new RowReader(row, mappedColumns, findings);
     if (reader.isBlank() || isFooter(row.cells, streetColumn.index)) continue;
     if (hasExtraCells(row.cells, headings, columnCount)) reader.reportProblem(null, 'extraCells');
     else readers.push(reader);
   }
   const properties = joinRows(readers, today);
-  problems.sort((first, second) => first.row - second.row);
-  return { columns, properties, problems };
+  findings.problems.sort((first, second) => first.row - second.row);
+  return { columns, properties, ...findings };
 }
 
 /** False for an empty row and for the header, which paged exports repeat. */

@@ -1,32 +1,30 @@
+import { formatStreetLine } from '../../../src/domain/addresses/addressFormat';
 import { CONTACT_ROLES, type ContactRole } from '../../../src/domain/entities/contact';
-import type {
-  ListedContact,
-  ListedInstallation,
-  ListedProperty,
-} from '../../../src/domain/import/customerList';
-import type { ImportField } from '../../../src/domain/import/importFields';
-import {
-  isForeignAddress,
-  parseGermanPostcode,
-  parseHouseNo,
-  splitCityLine,
-  splitFullAddress,
-  splitStreetLine,
-} from '../values/parseAddress';
-import { classifyAppliance, parseFuel, parseRole } from '../values/parseChoices';
-import { parseDate } from '../values/parseDate';
+import type { ListedContact, ListedProperty } from '../../../src/domain/import/customerList';
+import { ADDRESS_FIELDS, CHANNEL_FIELDS } from '../../../src/domain/import/importFields';
+import { parseRole } from '../values/parseChoices';
 import { parseCustomerNo, parseEmail, parseIdentifier } from '../values/parseIdentifiers';
 import { buildName } from '../values/parseName';
-import { parseOutput } from '../values/parseOutput';
+import { readAddress } from './readAddress';
+import { readInstallation } from './readInstallation';
 import type { RowReader } from './rowReader';
 
-type ListedAddress = Pick<ListedContact, 'street' | 'houseNo' | 'postcode' | 'city'>;
+const CONTACT_DETAIL_FIELDS = [...CHANNEL_FIELDS, ...ADDRESS_FIELDS] as const;
 
 /** Reads one row as a property with at most one appliance. Its address may be empty. */
 export function readRow(reader: RowReader, today: string): ListedProperty {
-  const { street = '', houseNo = '', postcode = '', city = '' } = readAddress(reader, 'property');
-  const unit = reader.readText('property.unit');
+  const address = readAddress(reader, 'property');
+  const { street = '', houseNo = '', postcode = '', city = '' } = address;
+  const unit = reader.readText('property.unit') ?? address.unit;
+  const contacts = readContacts(reader, unit);
   const installation = readInstallation(reader, today);
+  const installations = installation ? [{ ...installation, unit }] : [];
+  // A flat is created only for a contact or a fireplace.
+  if (address.unit && ![...contacts, ...installations].some((item) => item.unit === address.unit)) {
+    const result = formatStreetLine({ street, houseNo });
+    reader.keepCell('property.street', 'unclearAddress', result);
+    reader.keepCell('property.houseNo', 'unclearAddress', result);
+  }
   return {
     customerNo: reader.readValue('property.customerNo', parseCustomerNo) ?? '',
     street,
@@ -36,38 +34,9 @@ export function readRow(reader: RowReader, today: string): ListedProperty {
     cityDistrict: reader.readText('property.cityDistrict'),
     accessNotes: reader.readText('property.accessNotes'),
     notes: reader.readText('property.notes'),
-    contacts: readContacts(reader, unit),
-    installations: installation ? [{ ...installation, unit }] : [],
+    contacts,
+    installations,
   };
-}
-
-function readAddress(
-  reader: RowReader,
-  group: 'property' | ContactRole,
-  country?: string,
-): ListedAddress {
-  const { streetLine, cityLine } = splitFullAddress(reader.readText(`${group}.street`) ?? '');
-  const splitLine = splitStreetLine(streetLine);
-  const houseNo = reader.readValue(`${group}.houseNo`, parseHouseNo) ?? splitLine.houseNo;
-  const street = houseNo === splitLine.houseNo ? splitLine.street : streetLine;
-  const suffix = reader.readText(`${group}.houseNoSuffix`) ?? '';
-
-  const fromAddress = splitCityLine(cityLine ?? '');
-  const fromCity = splitCityLine(reader.readText(`${group}.city`) ?? '');
-  let postcode = reader.readText(`${group}.postcode`) ?? fromCity.postcode ?? fromAddress.postcode;
-  if (postcode && !isForeignAddress(postcode, country)) {
-    postcode = reader.unwrapValue(`${group}.postcode`, postcode, parseGermanPostcode(postcode));
-  }
-  return {
-    street: street || undefined,
-    houseNo: houseNo && appendHouseNoSuffix(houseNo, suffix),
-    postcode,
-    city: fromCity.city || fromAddress.city || undefined,
-  };
-}
-
-function appendHouseNoSuffix(houseNo: string, suffix: string): string {
-  return /^[a-z]?$|^[-/]/i.test(suffix) ? houseNo + suffix : `${houseNo} ${suffix}`;
 }
 
 /** An owner or manager who is named beside a flat's resident belongs to the whole property. */
@@ -88,49 +57,20 @@ function readContact(reader: RowReader, group: ContactRole): ListedContact | und
     familyName: reader.readText(`${group}.familyName`),
     organisation: reader.readText(`${group}.organisation`),
   });
+  if (!name) {
+    for (const field of CONTACT_DETAIL_FIELDS) reader.keepCell(`${group}.${field}`, 'missingName');
+    return undefined;
+  }
   const country = reader.readText(`${group}.country`);
-  const details = {
+  const { unit: floor, ...address } = readAddress(reader, group, country);
+  return {
+    role: reader.readValue(`${group}.role`, parseRole) ?? group,
+    ...name,
     phone: reader.readValue(`${group}.phone`, parseIdentifier),
     mobile: reader.readValue(`${group}.mobile`, parseIdentifier),
     email: reader.readValue(`${group}.email`, parseEmail),
-    ...readAddress(reader, group, country),
+    ...address,
+    floor,
+    country,
   };
-  if (name) {
-    const role = reader.readValue(`${group}.role`, parseRole) ?? group;
-    return { role, ...name, ...details, country };
-  }
-  const value = Object.values(details).find(Boolean);
-  if (value) reader.reportProblem(null, 'missingName', { value });
-  return undefined;
-}
-
-function readInstallation(reader: RowReader, today: string): ListedInstallation | undefined {
-  function readPastDate(field: ImportField): string | undefined {
-    return reader.readValue(field, (text, column) => {
-      const parsed = parseDate(text, { order: column.dateOrder, today });
-      return 'value' in parsed && parsed.value > today ? { problem: 'futureDate' } : parsed;
-    });
-  }
-
-  const description = reader.readText('appliance.applianceType');
-  const values = {
-    fuel: reader.readValue('appliance.fuel', parseFuel),
-    nominalKw: reader.readValue('appliance.nominalKw', (_text, column, cell) =>
-      parseOutput(cell, column.decimalSeparator),
-    ),
-    commissionedOn: reader.readValue('appliance.commissionedOn', (text, column) =>
-      parseDate(text, { order: column.dateOrder, today }),
-    ),
-    ...(description ? classifyAppliance(description) : {}),
-    maker: reader.readText('appliance.maker'),
-    model: reader.readText('appliance.model'),
-    serialNo: reader.readValue('appliance.serialNo', parseIdentifier),
-    location: reader.readText('appliance.location'),
-    sweepDoneOn: readPastDate('appliance.sweepDoneOn'),
-    inspectionDoneOn: readPastDate('appliance.inspectionDoneOn'),
-    measurementDoneOn: readPastDate('appliance.measurementDoneOn'),
-    surveyDoneOn: readPastDate('appliance.surveyDoneOn'),
-  };
-  const hasValue = Object.values(values).some((value) => value !== undefined);
-  return hasValue ? { kind: 'fireplace', ...values } : undefined;
 }

@@ -1,12 +1,21 @@
 import type { ErrorParams } from '../../../src/domain/errors/appError';
-import type { ImportProblem, ProblemCode } from '../../../src/domain/import/customerList';
-import type { ImportField } from '../../../src/domain/import/importFields';
+import type {
+  ListFindings,
+  ProblemCode,
+  RemarkCode,
+} from '../../../src/domain/import/customerList';
+import {
+  splitImportField,
+  type FieldGroup,
+  type ImportField,
+} from '../../../src/domain/import/importFields';
 import { LIMITS } from '../../../src/domain/limits';
 import { truncateText } from '../../../src/domain/text/truncateText';
 import type { Cell, TableRow } from '../table/table';
+import { formatKeptCell } from '../values/notes';
 import type { DateOrder } from '../values/parseDate';
 import type { ParsedValue } from '../values/parsedValue';
-import type { DecimalSeparator } from '../values/parseOutput';
+import type { DecimalSeparator } from '../values/parseNumbers';
 
 const MAX_EXCERPT_LENGTH = 60;
 // Also a ruled line, and the unit below a heading.
@@ -31,10 +40,12 @@ type ValueParser<Value> = (text: string, column: MappedColumn, cell: Cell) => Pa
 
 /** Reads a row by field. A cell that is empty or has a problem reads as undefined. */
 export class RowReader {
+  private readonly keptLinesByField = new Map<ImportField, string>();
+
   constructor(
     readonly row: TableRow,
     private readonly columns: ReadonlyMap<ImportField, MappedColumn>,
-    private readonly problems: ImportProblem[],
+    private readonly findings: ListFindings,
   ) {}
 
   /** True if no imported column has a value. */
@@ -42,6 +53,10 @@ export class RowReader {
     return [...this.columns.values()].every(({ index }) =>
       NO_VALUE_PATTERN.test(String(this.row.cells[index] ?? '')),
     );
+  }
+
+  hasColumn(field: ImportField): boolean {
+    return this.columns.has(field);
   }
 
   readText(field: ImportField): string | undefined {
@@ -59,20 +74,43 @@ export class RowReader {
     return this.unwrapValue(field, text, problem ? { problem } : parseValue(text, column, cell));
   }
 
-  /** Returns the value that was parsed from `text`, or reports its problem. */
+  /** Returns the value that was parsed from `text`, and reports its problem or remark. */
   unwrapValue<Value>(
     field: ImportField,
     text: string,
     parsed: ParsedValue<Value>,
   ): Value | undefined {
-    if ('value' in parsed) return parsed.value;
-    this.reportProblem(field, parsed.problem, { value: buildExcerpt(text) });
-    return undefined;
+    if ('problem' in parsed) {
+      this.reportProblem(field, parsed.problem, { value: buildExcerpt(text) });
+      return undefined;
+    }
+    if (parsed.remark) this.keepCell(field, parsed.remark, parsed.value);
+    return parsed.value;
+  }
+
+  /** Lists the cell for review and holds it for the notes. `result` is what it was read as. */
+  keepCell(field: ImportField, code: RemarkCode, result?: unknown): void {
+    const column = this.columns.get(field);
+    const text = String((column && this.row.cells[column.index]) ?? '');
+    if (!column || NO_VALUE_PATTERN.test(text) || this.keptLinesByField.has(field)) return;
+    const params: ErrorParams = { value: buildExcerpt(text) };
+    if (typeof result === 'string' || typeof result === 'number') params.result = result;
+    this.findings.remarks.push({ row: this.row.rowNumber, column: column.heading, code, params });
+    this.keptLinesByField.set(field, formatKeptCell(column.heading, text));
+  }
+
+  /** Removes and returns the note lines of the cells that were kept, in `group` or in any. */
+  takeKeptCells(group?: FieldGroup): string[] {
+    const entries = [...this.keptLinesByField].filter(
+      ([field]) => !group || splitImportField(field)[0] === group,
+    );
+    for (const [field] of entries) this.keptLinesByField.delete(field);
+    return entries.map(([, line]) => line);
   }
 
   reportProblem(field: ImportField | null, code: ProblemCode, params: ErrorParams = {}): void {
     const column = (field && this.columns.get(field)?.heading) ?? null;
-    this.problems.push({ row: this.row.rowNumber, column, code, params });
+    this.findings.problems.push({ row: this.row.rowNumber, column, code, params });
   }
 }
 

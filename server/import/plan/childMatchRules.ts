@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import type { EntityInput } from '../../../src/domain/entities/registry';
 import type { UntypedValues } from '../../../src/domain/entities/validation';
 import { areConflicting, areEquivalent, buildNameKey } from '../list/identityKeys';
@@ -7,7 +8,7 @@ import type { StoredRecord } from './storedRecords';
 type Contact = EntityInput<'contact'>;
 type Installation = EntityInput<'installation'>;
 
-const PERSONAL_FIELDS = ['givenName', 'familyName', 'phone', 'mobile', 'email'] as const;
+const SALUTATION_PATTERNS = [/^(Herrn?|Mr\.?)$/i, /^(Frau|Mrs\.?|Ms\.?|Miss)$/i];
 const DESCRIPTIVE_FIELDS = [
   'fuel',
   'nominalKw',
@@ -24,7 +25,10 @@ export const CONTACT_RULES: MatchRule<Contact, StoredRecord<'contact'>>[] = [
   { isMatch: (listed, { imported }) => imported !== undefined && hasSameName(listed, imported) },
   { isMatch: (listed, { current }) => hasSameName(listed, current) },
   { isMatch: (listed, { current }) => hasSameFamilyName(listed, current) },
-  { isMatch: (listed, { imported }) => imported !== undefined && isRenamed(listed, imported) },
+  {
+    isMatch: (listed, { imported, isDeleted }) =>
+      imported !== undefined && !isDeleted && isRenamed(listed, imported),
+  },
 ];
 
 /** Pairs the fireplaces of one property. */
@@ -39,8 +43,11 @@ export const INSTALLATION_RULES: MatchRule<Installation, StoredRecord<'installat
   { isMatch: (listed, { current }) => isSimilar(listed, current, 0) },
   // One differing value is a correction. More describe a replacement, which gets its own record.
   {
-    isMatch: (listed, { current, imported }) =>
-      imported !== undefined && !current.decommissionedOn && isSimilar(listed, imported, 1),
+    isMatch: (listed, { current, imported, isDeleted }) =>
+      imported !== undefined &&
+      !isDeleted &&
+      !current.decommissionedOn &&
+      isSimilar(listed, imported, 1),
   },
   // A sweep and the office word the maker or the room differently.
   {
@@ -50,33 +57,52 @@ export const INSTALLATION_RULES: MatchRule<Installation, StoredRecord<'installat
 ];
 
 function isIdentical(listed: UntypedValues, imported: UntypedValues = {}): boolean {
-  return Object.keys({ ...listed, ...imported }).every((name) => listed[name] === imported[name]);
+  return Object.keys({ ...listed, ...imported }).every((name) =>
+    isDeepEqual(listed[name], imported[name]),
+  );
 }
 
 function isInSameUnit(first: Pick<Contact, 'unitId'>, second: Pick<Contact, 'unitId'>): boolean {
   return !first.unitId || !second.unitId || first.unitId === second.unitId;
 }
 
+/** Herr Roth is not Frau Roth, unless the given name shows that the salutation was corrected. */
+function canBeSamePerson(listed: Contact, stored: Partial<Contact>): boolean {
+  const salutations = [listed.salutation ?? '', stored.salutation ?? ''];
+  const hasBothSalutations = SALUTATION_PATTERNS.every((pattern) =>
+    salutations.some((salutation) => pattern.test(salutation)),
+  );
+  return (
+    isInSameUnit(listed, stored) &&
+    (!hasBothSalutations || areEquivalent(listed.givenName, stored.givenName))
+  );
+}
+
 function hasSameName(listed: Contact, stored: Partial<Contact>): boolean {
   return (
-    isInSameUnit(listed, stored) && buildNameKey(listed.name) === buildNameKey(stored.name ?? '')
+    canBeSamePerson(listed, stored) && buildNameKey(listed.name) === buildNameKey(stored.name ?? '')
   );
 }
 
 function hasSameFamilyName(listed: Contact, stored: Contact): boolean {
   return (
-    isInSameUnit(listed, stored) &&
+    canBeSamePerson(listed, stored) &&
     areEquivalent(listed.familyName, stored.familyName ?? stored.name) &&
     !areConflicting(listed.givenName, stored.givenName)
   );
 }
 
-/** A name with nothing else in common is another person, who must not inherit the details. */
+/**
+ * Another person must not inherit a contact's details. A part of the name proves nothing, and
+ * neither does a landline alone, which stays with the house.
+ */
 function isRenamed(listed: Contact, imported: Partial<Contact>): boolean {
+  const hasSame = (name: keyof Contact): boolean => areEquivalent(listed[name], imported[name]);
   return (
-    isInSameUnit(listed, imported) &&
+    canBeSamePerson(listed, imported) &&
     listed.role === imported.role &&
-    PERSONAL_FIELDS.some((name) => areEquivalent(listed[name], imported[name]))
+    !areConflicting(listed.givenName, imported.givenName) &&
+    (hasSame('email') || hasSame('mobile') || (hasSame('phone') && hasSame('givenName')))
   );
 }
 

@@ -1,8 +1,10 @@
+import isDeepEqual from 'fast-deep-equal';
 import { buildDisplayName } from '../../../src/domain/addresses/contactName';
+import type { IntervalOverride } from '../../../src/domain/dueWork/dueWorkFields';
 import type { UntypedValues } from '../../../src/domain/entities/validation';
 import { LAST_WORK_FIELDS } from '../../../src/domain/import/importFields';
 import { areEquivalent } from '../list/identityKeys';
-import { appendLine } from '../values/appendLine';
+import { hasOnlyKeptCells, joinNotes } from '../values/notes';
 import { stripLeadingZeros } from './matchProperties';
 
 const NOTE_FIELDS = ['notes', 'accessNotes'];
@@ -18,21 +20,39 @@ export function computeChanges(
 ): UntypedValues {
   const changes: UntypedValues = {};
   for (const [name, listedValue] of Object.entries(listed)) {
-    if (listedValue === imported[name]) continue;
+    if (isDeepEqual(listedValue, imported[name])) continue;
     if (name === 'customerNo' && listedValue === stripLeadingZeros(String(current[name]))) continue;
-    const currentValue = current[name];
-    const wasSetInApp = typeof currentValue === 'string' && currentValue !== imported[name];
-    const value = wasSetInApp ? mergeText(name, String(listedValue), currentValue) : listedValue;
-    if (value !== currentValue) changes[name] = value;
+    const value = mergeValue(name, listedValue, current[name], imported[name]);
+    if (!isDeepEqual(value, current[name])) changes[name] = value;
   }
   return 'name' in changes ? completeName(changes, listed, current) : changes;
+}
+
+function mergeValue(name: string, listed: unknown, current: unknown, imported: unknown): unknown {
+  if (name === 'intervalOverrides') {
+    return mergeOverrides(listed as IntervalOverride[], current as IntervalOverride[]);
+  }
+  if (typeof current !== 'string') return listed;
+  // Cells that one list keeps in the notes must not replace the note of another list.
+  const replacesOwnValue = current === imported && !hasOnlyKeptCells(String(listed));
+  return replacesOwnValue ? listed : mergeText(name, String(listed), current);
+}
+
+/** The master's intervals for the other tasks stay. */
+function mergeOverrides(
+  listed: IntervalOverride[],
+  current: IntervalOverride[],
+): IntervalOverride[] {
+  return [
+    ...new Map([...current, ...listed].map((override) => [override.task, override])).values(),
+  ];
 }
 
 function mergeText(name: string, listedText: string, currentText: string): string {
   if (areEquivalent(listedText, currentText)) return currentText;
   // A list calls every contact an operator whose role it does not state.
   if (name === 'role' && listedText === 'operator') return currentText;
-  if (NOTE_FIELDS.includes(name)) return appendLine(currentText, listedText);
+  if (NOTE_FIELDS.includes(name)) return joinNotes(currentText, listedText) ?? currentText;
   const isLastWorkDate = LAST_WORK_FIELDS.some((field) => field === name);
   return isLastWorkDate && currentText > listedText ? currentText : listedText;
 }

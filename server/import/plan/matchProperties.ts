@@ -1,7 +1,16 @@
+import { formatStreetLine } from '../../../src/domain/addresses/addressFormat';
 import { groupItems } from '../../../src/domain/collections/groupItems';
 import type { ListedProperty } from '../../../src/domain/import/customerList';
 import { mapInSlices } from '../../scheduling/timeSlices';
-import { buildStreetLineKey, buildValueKey, isSameLocality } from '../list/identityKeys';
+import {
+  areEquivalent,
+  buildStreetLineKey,
+  buildValueKey,
+  differByTypo,
+  isSameLocality,
+} from '../list/identityKeys';
+import { splitFullAddress } from '../values/parseAddress';
+import { splitStreetLine } from '../values/parseStreetLine';
 import { matchRecords } from './matchRecords';
 import type { StoredRecord } from './storedRecords';
 
@@ -23,26 +32,52 @@ interface Candidate {
   imported: Keyed;
 }
 
+interface PropertyMatch {
+  listed: ListedProperty;
+  match?: StoredProperty;
+  /** Without a match: a property with the same customer number. */
+  sibling?: StoredProperty;
+}
+
+// Comparing spellings is slow, and among many houses a similar address proves little.
+const MAX_SPELLING_CANDIDATES = 10;
+
 export async function matchProperties(
   listedProperties: readonly ListedProperty[],
   storedProperties: readonly StoredProperty[],
-): Promise<Map<ListedProperty, StoredProperty>> {
+): Promise<PropertyMatch[]> {
+  const keyedProperties = await mapInSlices(listedProperties, addKeys);
   const candidates = await mapInSlices(storedProperties, (stored) => ({
     stored,
     current: addKeys(stored.current),
     imported: addKeys({ ...stored.current, ...stored.imported }),
   }));
-  const matches = matchCandidates(await mapInSlices(listedProperties, addKeys), candidates);
-  return new Map([...matches].map(([{ values }, { stored }]) => [values, stored]));
+  const liveCandidates = candidates.filter(({ stored }) => !stored.isDeleted);
+  const liveMatches = matchCandidates(keyedProperties, liveCandidates);
+  const deletedMatches = matchCandidates(
+    keyedProperties.filter((keyed) => !liveMatches.has(keyed)),
+    candidates.filter(({ stored }) => stored.isDeleted),
+  );
+  const liveByNumber = new Map(
+    liveCandidates.map(({ current, stored }) => [current.numberKey, stored]),
+  );
+  return keyedProperties.map((keyed) => ({
+    listed: keyed.values,
+    match: (liveMatches.get(keyed) ?? deletedMatches.get(keyed))?.stored,
+    sibling: keyed.numberKey ? liveByNumber.get(keyed.numberKey) : undefined,
+  }));
 }
 
 export function stripLeadingZeros(customerNo: string): string {
   return customerNo.replace(/^0+(?=.)/, '');
 }
 
+/** The keys do not depend on where a person, or an earlier import, split street and house number. */
 function addKeys<Values extends Identity>(values: Values): Keyed<Values> {
+  const { streetLine } = splitFullAddress(formatStreetLine(values));
+  const { street, houseNo = '' } = splitStreetLine(streetLine);
+  const addressKey = buildStreetLineKey({ ...values, street, houseNo });
   const numberKey = buildValueKey(values.customerNo);
-  const addressKey = buildStreetLineKey(values);
   return {
     values,
     numberKey,
@@ -59,27 +94,26 @@ function matchCandidates(
   const byCurrentKey = groupItems(candidates, ({ current }) => current.fullKey);
   const byAddress = groupItems(candidates, ({ current }) => current.addressKey);
   const byNumber = groupItems(candidates, ({ current }) => current.numberKey);
-  const listedByNumber = groupItems(listedProperties, ({ numberKey }) => numberKey);
 
   return matchRecords(listedProperties, candidates, [
-    // Number and address as last imported, whatever was corrected in the app since.
+    // Number and address exactly as last imported, whatever was corrected in the app since.
     {
       findCandidates: ({ fullKey }) => byImportedKey.get(fullKey),
       isMatch: ({ values }, { imported }) =>
-        values.customerNo === imported.values.customerNo && isSameLocality(values, imported.values),
+        hasSameNumberAndLocality(values, imported.values) &&
+        formatStreetLine(values) === formatStreetLine(imported.values),
     },
-    // Number and address as they are now.
+    // The same in another spelling.
+    {
+      findCandidates: ({ fullKey }) => byImportedKey.get(fullKey),
+      isMatch: ({ values }, { imported }) => hasSameNumberAndLocality(values, imported.values),
+    },
+    // Number and address as they are now. The postcode may have been corrected.
     {
       findCandidates: ({ fullKey }) => byCurrentKey.get(fullKey),
-      isMatch: ({ numberKey }) => numberKey !== '',
-    },
-    // The number alone, unless the customer has several properties.
-    {
-      findCandidates: ({ numberKey }) =>
-        numberKey !== '' && listedByNumber.get(numberKey)?.length === 1
-          ? byNumber.get(numberKey)
-          : [],
-      isMatch: ({ numberKey }) => byNumber.get(numberKey)?.length === 1,
+      isMatch: ({ values, numberKey }, { current }) =>
+        numberKey !== '' &&
+        (isSameLocality(values, current.values) || areEquivalent(values.city, current.values.city)),
     },
     // The address alone, if either side has no number.
     {
@@ -87,5 +121,20 @@ function matchCandidates(
       isMatch: ({ values, numberKey }, { current }) =>
         (numberKey === '' || current.numberKey === '') && isSameLocality(values, current.values),
     },
+    // The number with a corrected street name. Any other address is a further property.
+    {
+      findCandidates: ({ numberKey }) => {
+        const siblings = (numberKey && byNumber.get(numberKey)) || [];
+        return siblings.length <= MAX_SPELLING_CANDIDATES ? siblings : [];
+      },
+      isMatch: ({ values, addressKey }, { current }) =>
+        values.houseNo === current.values.houseNo &&
+        differByTypo(addressKey, current.addressKey) &&
+        isSameLocality(values, current.values),
+    },
   ]);
+}
+
+function hasSameNumberAndLocality(first: Identity, second: Identity): boolean {
+  return first.customerNo === second.customerNo && isSameLocality(first, second);
 }

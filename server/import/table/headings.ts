@@ -3,11 +3,18 @@ import { createKeywordLookup } from '../values/keywords';
 import { ROLE_SPELLINGS } from '../values/parseChoices';
 
 const MAX_HEADING_LENGTH = 50;
+// What does not change a heading's meaning: a unit, "Datum", "privat", and DATEV's "Adressattyp".
+const FILLER_PATTERN =
+  /\b((in )?(kW|m|Metern?)|Datum( der)?|date( of)?|am|on|private?|home|Adressat(en)?typ)\b/gi;
+// An address book has each detail twice. The house to sweep is the private address.
+const BUSINESS_PATTERN = /\b(geschäftlich|geschaeftlich|dienstlich|business|work)\b/i;
+// The debtor's number in accounting, but a bank account elsewhere.
+const ACCOUNT_PATTERN = /^(Konto|account)$/i;
 
 const findFieldName = createKeywordLookup<FieldName>({
   customerNo: `Kundennummer, Kunden-Nr, Kd-Nr, Kd-Nummer, KNr, Kunden-ID, Debitor, Debitorennummer,
-    Liegenschaftsnummer, Liegenschafts-Nr, Objektnummer, Objekt-Nr, customer number, customer ID,
-    cust no, client number, client no, client ID`,
+    Liegenschaftsnummer, Liegenschafts-Nr, Objektnummer, Objekt-Nr, Obj-Nr, Lieg-Nr, Debitoren-Nr,
+    Debitorenkonto, customer number, customer ID, cust no, client number, client no, client ID`,
   street: `Straße, Straßenname, Anschrift, Adresse, Straße Nr, Straße Haus-Nr, Straße Hausnummer,
     Straße und Hausnummer, street name, street address, street and number, address, address line 1`,
   houseNo: 'Hausnummer, Haus-Nr, HNr, Hs-Nr, house number, street number, street no',
@@ -15,16 +22,17 @@ const findFieldName = createKeywordLookup<FieldName>({
   postcode: 'PLZ, Postleitzahl, postal code, ZIP, ZIP code',
   city: 'Ort, Stadt, Wohnort, Gemeinde, PLZ Ort, PLZ und Ort, town, place',
   cityDistrict: 'Ortsteil, Stadtteil, OT',
-  country: 'Land',
+  country: 'Land, Land/Region, country/region',
   unit: 'Wohnung, Wohnungs-Nr, Wohnungsnummer, Whg, Wohneinheit, Nutzungseinheit, flat, apartment',
   accessNotes: 'Zugang, Zugangshinweis, Zugangshinweise, access',
   notes: 'Bemerkung, Bemerkungen, Notiz, Notizen, Hinweis, Hinweise, note, remarks, comments',
-  name: 'Name Vorname, Vorname Name, Vor- und Nachname, full name',
-  givenName: 'Vorname, first name, forename',
-  familyName: 'Nachname, Familienname, Zuname, last name, surname',
-  organisation: 'Firma, Firmenname, Unternehmen, organization, company, company name',
+  name: 'Name Vorname, Vorname Name, Vor- und Nachname, full name, Name keine Angabe',
+  givenName: 'Vorname, first name, forename, Vorname natürl. Person',
+  familyName: 'Nachname, Familienname, Zuname, last name, surname, Name natürl. Person',
+  organisation:
+    'Firma, Firmenname, Unternehmen, organization, company, company name, Name Unternehmen',
   salutation: 'Anrede',
-  title: 'Titel',
+  title: 'Titel, Titel/Akad. Grad',
   role: 'Rolle, Kontaktart',
   phone: `Telefon, Tel, Tel-Nr, Telefon-Nr, Telefon 1, Telefonnummer, Festnetz, Rufnummer,
     telephone, phone number, telephone number`,
@@ -42,11 +50,18 @@ const findFieldName = createKeywordLookup<FieldName>({
   serialNo: `Seriennummer, Serien-Nr, Herstellnummer, Herstell-Nr, Fabriknummer, Fabrik-Nr, serial,
     serial number`,
   location: 'Aufstellort, Aufstellungsort, Aufstellraum, Standort, Raum, room',
+  sweepsPerYear: `Kehrungen, Kehrungen pro Jahr, Kehrungen im Jahr, Kehrungen je Jahr,
+    Kehrungen/Jahr, Kehrungen jährlich, Kehrungen p. a., Anzahl Kehrungen, Anzahl der Kehrungen,
+    Kehrhäufigkeit, sweeps, sweeps a year, sweeps/year`,
+  length_m: `Schornsteinlänge, Schornsteinhöhe, Länge Schornstein, Höhe Schornstein, Kaminlänge,
+    Kaminhöhe, Länge Abgasanlage, Länge der Abgasanlage, Abgasanlagenlänge, Kehrlänge, Kehrmeter,
+    Länge, flue length, chimney length, chimney height`,
   sweepDoneOn: 'letzte Kehrung, zuletzt gekehrt, gekehrt, last sweep, last swept',
   inspectionDoneOn: `letzte Überprüfung, letzte Prüfung, letzte Abgaswegeüberprüfung, letzte AWÜ,
     überprüft, last inspection, last inspected`,
   measurementDoneOn: 'letzte Messung, zuletzt gemessen, gemessen, last measurement, last measured',
-  surveyDoneOn: 'letzte Feuerstättenschau, letzte FSS, last survey, last fireplace survey',
+  surveyDoneOn:
+    'letzte Feuerstättenschau, letzte FSS, letzte FS, last survey, last fireplace survey',
 });
 
 const findGroup = createKeywordLookup<FieldGroup>({
@@ -60,14 +75,17 @@ export interface ParsedHeading {
   name: FieldName;
   /** Set if the heading says whose field it is: `PLZ Betreiber`, `Objektstraße`. */
   group?: FieldGroup;
+  /** Set if any other column for the same field takes precedence. */
+  isFallback?: boolean;
 }
 
 export function parseHeading(heading: string): ParsedHeading | undefined {
   if (heading.length > MAX_HEADING_LENGTH) return undefined;
-  const headingWithoutUnit = heading
-    .replaceAll('_', ' ')
-    .replace(/\b((in )?kW|Datum( der)?|date( of)?|am|on)\b/gi, '');
-  return matchHeading(heading) ?? matchHeading(headingWithoutUnit);
+  if (ACCOUNT_PATTERN.test(heading)) return { name: 'customerNo', isFallback: true };
+  const essence = heading.replaceAll('_', ' ').replace(FILLER_PATTERN, '');
+  if (!BUSINESS_PATTERN.test(essence)) return matchHeading(heading) ?? matchHeading(essence);
+  const businessHeading = matchHeading(essence.replace(BUSINESS_PATTERN, ''));
+  return businessHeading && { ...businessHeading, isFallback: true };
 }
 
 function matchHeading(heading: string): ParsedHeading | undefined {

@@ -16,8 +16,13 @@ const NUMBER_HEADING_PATTERN = /^(nr|no|nummer|number)\.?$/i;
 const SUFFIX_HEADING_PATTERN = /^(zusatz|suffix)$/i;
 
 /** Proposes a field for each heading. No field is proposed twice. */
-export function recognizeColumns(headingTexts: readonly string[]): ColumnMapping {
-  const headings = assignOnlyAddressToProperty(parseHeadings(headingTexts));
+export function recognizeColumns(
+  headingTexts: readonly string[],
+  isEmptyColumn: (columnIndex: number) => boolean = () => false,
+): ColumnMapping {
+  const headings = assignOnlyAddressToProperty(
+    resolveFallbacks(parseHeadings(headingTexts), isEmptyColumn),
+  );
   const mapping: ColumnMapping = headings.map(() => null);
 
   function mapToFirstFreeField(columnIndex: number, name: FieldName, groups: FieldGroup[]): void {
@@ -56,6 +61,28 @@ function parseHeadings(headingTexts: readonly string[]): Headings {
     }
   }
   return headings;
+}
+
+/** Of the columns for one field, keeps the fallbacks if only they have values, else the others. */
+function resolveFallbacks(
+  headings: Headings,
+  isEmptyColumn: (columnIndex: number) => boolean,
+): Headings {
+  const filledHeadings = headings.filter((_heading, index) => !isEmptyColumn(index));
+  return headings.map((heading) => {
+    if (!heading) return undefined;
+    const candidates = filledHeadings.filter(
+      (other) => other && buildFieldKey(other) === buildFieldKey(heading),
+    );
+    const needsFallback =
+      candidates.length > 0 && candidates.every((candidate) => candidate?.isFallback);
+    return needsFallback === Boolean(heading.isFallback) ? heading : undefined;
+  });
+}
+
+/** The parts of an address share a key, so that two addresses are never mixed. */
+function buildFieldKey({ group, name }: ParsedHeading): string {
+  return `${group}.${isAddressField(name) || name === 'country' ? 'address' : name}`;
 }
 
 /** A list's only address is the property's, even under the heading `Kundenadresse`. */

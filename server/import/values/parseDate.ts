@@ -1,7 +1,7 @@
 import moment from 'moment';
 import { addToDate } from '../../../src/domain/dates/calendarDate';
 import { createKeywordLookup } from './keywords';
-import type { ParsedValue } from './parsedValue';
+import { getParsedValue, type ParsedValue } from './parsedValue';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
@@ -31,6 +31,10 @@ const FIXED_ORDER_PATTERNS = [
   /^(?<day>\d\d?)(st|nd|rd|th)?[-/. ]*(?<month>\p{L}+)[-/., ]*(?<year>\d{4}|\d\d)$/u,
   /^(?<month>\p{L}+)\.? (?<day>\d\d?)(st|nd|rd|th)?,? (?<year>\d{4})$/u,
 ];
+const BEFORE_PATTERN = /^(vor|älter als|before|<) ?/i;
+// "ca. 1980", "1980?", "1980er" and "1978-1980"
+const ESTIMATE_PATTERN =
+  /^(ca\.?|circa|etwa|um|seit|ab|Bj\.?|Baujahr|approx\.?|about|around|since|~) ?| ?\(?\?\)?$|(?<=\d{4})(er( Jahre)?|s| ?(-|–|\/|bis) ?(\d\d){1,2})$/gi;
 
 const germanDateFormat = new Intl.DateTimeFormat('de-DE', { timeZone: 'Europe/Berlin' });
 
@@ -67,6 +71,22 @@ export function parseDate(input: string, { order, today }: DateContext): ParsedV
     : buildDate({ year, month: second, day: first }, today);
 }
 
+export function parsePastDate(input: string, context: DateContext): ParsedValue<string> {
+  const parsed = parseDate(input, context);
+  return (getParsedValue(parsed) ?? '') > context.today ? { remark: 'futureDate' } : parsed;
+}
+
+/** Also takes an estimate, which a date of work in the register must not be. */
+export function parseCommissioningDate(input: string, context: DateContext): ParsedValue<string> {
+  const parsed = parsePastDate(input, context);
+  if ('problem' in parsed || parsed.remark !== 'invalidDate') return parsed;
+  const exactText = input.replace(BEFORE_PATTERN, '').replace(ESTIMATE_PATTERN, '');
+  const date = getParsedValue(parsePastDate(exactText, context));
+  if (!date) return parsed;
+  const value = BEFORE_PATTERN.test(input) ? addToDate(date, -1, 'days') : date;
+  return { value, remark: 'approximateDate' };
+}
+
 /** The order that a date such as `25/03/2020` proves. */
 export function inferDateOrder(input: string): DateOrder | undefined {
   const [, first, second] = EITHER_ORDER_PATTERN.exec(extractDateText(input)) ?? [];
@@ -88,7 +108,7 @@ function buildDate(parts: DateParts, today: string): ParsedValue<string> {
   const date = moment.utc([fullYear, monthNumber - 1, Number(day)]);
   return date.isValid() && fullYear >= MIN_YEAR && fullYear <= MAX_YEAR
     ? { value: date.format('YYYY-MM-DD') }
-    : { problem: 'invalidDate' };
+    : { remark: 'invalidDate' };
 }
 
 function expandYear(twoDigitYear: number, today: string): number {

@@ -1,37 +1,17 @@
-import { parseGermanPostcode, parseHouseNo, splitStreetLine } from './parseAddress';
+import { parseGermanPostcode, parseHouseNo } from './parseAddress';
 import { classifyAppliance, parseFuel } from './parseChoices';
-import { parseDate } from './parseDate';
+import { parseCommissioningDate, parseDate } from './parseDate';
 import { parseCustomerNo, parseEmail } from './parseIdentifiers';
 import { buildName } from './parseName';
-import { parseOutput } from './parseOutput';
+import { parseLength, parseOutput, parseSweepInterval } from './parseNumbers';
 
 describe('addresses', () => {
-  test.each([
-    ['Gartenweg 3', 'Gartenweg', '3'],
-    ['Bahnhofstr.7a', 'Bahnhofstr.', '7a'],
-    ['Bahnhofstraße7', 'Bahnhofstraße', '7'],
-    ['Ring 14 c', 'Ring', '14 c'],
-    ['Markt 5-7', 'Markt', '5-7'],
-    ['Markt 5a/b', 'Markt', '5a/b'],
-    ['Kirchgasse 7 1/2', 'Kirchgasse', '7 1/2'],
-    ['Dorfstraße, Nr. 9', 'Dorfstraße', '9'],
-    ['Platz des 18. März 2', 'Platz des 18. März', '2'],
-    ['An der B 96 11', 'An der B 96', '11'],
-    ['Q7 24', 'Q7', '24'],
-    ['Torweg 4 Hinterhaus', 'Torweg', '4 Hinterhaus'],
-    ['221b Baker Street', 'Baker Street', '221b'],
-    ['An der B 96', 'An der B 96', undefined],
-    ['Platz des 18. März', 'Platz des 18. März', undefined],
-  ])('splits %s', (line, street, houseNo) => {
-    expect(splitStreetLine(line)).toEqual({ street, houseNo });
-  });
-
   test.each(['04109', '4109', 'D-04109', '4.109', '4109,0'])('reads the postcode %s', (text) => {
     expect(parseGermanPostcode(text)).toEqual({ value: '04109' });
   });
 
   test.each(['410', '041099', 'Leipzig'])('rejects the postcode %s', (text) => {
-    expect(parseGermanPostcode(text)).toEqual({ problem: 'invalidPostcode' });
+    expect(parseGermanPostcode(text)).toEqual({ remark: 'invalidPostcode' });
   });
 
   test.each(['05. Jul', '5-Jul', '2026-07-05'])('rejects the house number %s as a date', (text) => {
@@ -93,12 +73,22 @@ describe('dates', () => {
     expect(parseDate(text, context)).toEqual({ value });
   });
 
+  test.each([
+    ['ca. 1985', '1985-01-01'],
+    ['1985?', '1985-01-01'],
+    ['1970er Jahre', '1970-01-01'],
+    ['1985-1987', '1985-01-01'],
+    ['vor 1950', '1949-12-31'],
+  ])('takes the estimate %s for the commissioning', (text, value) => {
+    expect(parseCommissioningDate(text, context)).toEqual({ value, remark: 'approximateDate' });
+  });
+
   test('places a two-digit year in the past', () => {
     expect(parseDate('01.02.31', context)).toEqual({ value: '1931-02-01' });
   });
 
   test.each(['31.02.2020', '13/13/2020', 'bald', '12', '01.01.0001'])('rejects %s', (text) => {
-    expect(parseDate(text, context)).toEqual({ problem: 'invalidDate' });
+    expect(parseDate(text, context)).toEqual({ remark: 'invalidDate' });
   });
 });
 
@@ -110,12 +100,50 @@ describe('outputs', () => {
     },
   );
 
-  test.each(['-3', '8-24', '999999', 'groß'])('rejects %s', (text) => {
-    expect(parseOutput(text, undefined)).toEqual({ problem: 'invalidOutput' });
+  test.each(['-3', '8/24', '999999', 'groß'])('rejects %s', (text) => {
+    expect(parseOutput(text, undefined)).toEqual({ remark: 'invalidOutput' });
+  });
+});
+
+describe('numbers', () => {
+  test.each(['3,5-19,5', '3.5 – 19.5 kW', '3 kW bis 19,5 kW', 'ca. 19,5'])(
+    'takes the nominal output of %s',
+    (text) => {
+      expect(parseOutput(text, undefined)).toEqual({ value: 19.5, remark: 'approximateValue' });
+    },
+  );
+
+  test.each(['9,5', '9.5 m', '9,500'])('reads the length %s', (text) => {
+    expect(parseLength(text)).toEqual({ value: 9.5 });
+  });
+
+  test.each(['2', '2x', '2 x jährlich', '2-mal im Jahr', 'halbjährlich'])(
+    'reads %s as a sweep every six months',
+    (text) => {
+      expect(parseSweepInterval(text)).toEqual({ value: 6 });
+    },
+  );
+
+  test('reads 0 sweeps as an empty cell', () => {
+    expect(parseSweepInterval('0')).toEqual({});
   });
 });
 
 describe('appliances', () => {
+  test('reads low-sulphur oil', () => {
+    expect(parseFuel('Heizöl EL (schwefelarm)')).toEqual({
+      value: { fuel: 'oil', lowSulphurOil: true },
+    });
+  });
+
+  test('takes the first of several solid fuels', () => {
+    expect(parseFuel('Kohle u. Holz')).toEqual({ value: { fuel: 'coal' }, remark: 'severalFuels' });
+  });
+
+  test('takes neither of oil and gas', () => {
+    expect(parseFuel('Öl/Gas')).toEqual({ remark: 'unknownFuel' });
+  });
+
   test.each([
     ['ERDGAS', 'naturalGas'],
     ['Natural gas', 'naturalGas'],
@@ -124,7 +152,7 @@ describe('appliances', () => {
     ['Holz-Pellets', 'pellets'],
     ['Wood chips', 'woodChips'],
   ])('reads the fuel %s', (text, value) => {
-    expect(parseFuel(text)).toEqual({ value });
+    expect(parseFuel(text)).toEqual({ value: { fuel: value } });
   });
 
   test.each([
@@ -132,9 +160,13 @@ describe('appliances', () => {
     ['non-condensing boiler', { applianceType: 'boiler' }],
     ['Badeofen', { applianceType: 'waterHeater' }],
     ['Kaminofen', { applianceType: 'singleRoom' }],
-    ['BHKW', { notes: 'BHKW' }],
-  ])('classifies %s', (description, expected) => {
-    expect(classifyAppliance(description)).toEqual(expected);
+    ['Gas-Brennwert', { applianceType: 'boiler', condensing: true }],
+    ['Mini-BHKW', { applianceType: 'chp' }],
+    ['Kachelofeneinsatz', { applianceType: 'insert' }],
+    ['Küchenherd', { applianceType: 'cooker' }],
+    ['Luftwärmepumpe', {}],
+  ])('classifies %s and keeps it as a note', (description, expected) => {
+    expect(classifyAppliance(description)).toEqual({ ...expected, notes: description });
   });
 });
 

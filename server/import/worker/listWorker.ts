@@ -2,18 +2,23 @@
 
 import { parentPort, workerData } from 'node:worker_threads';
 import { AppError } from '../../../src/domain/errors/appError';
-import { PREVIEW_ITEM_COUNT } from '../../../src/domain/import/importProtocol';
+import { PREVIEW_LIMITS } from '../../../src/domain/import/importProtocol';
 import { readCustomerList } from '../list/readCustomerList';
 import type { ListReply, ListRequest } from './listMessages';
 
 async function buildReply({ bytes, options }: ListRequest): Promise<ListReply> {
   try {
-    const { columns, properties, problems } = await readCustomerList(Buffer.from(bytes), options);
+    const { columns, properties, problems, remarks } = await readCustomerList(
+      Buffer.from(bytes),
+      options,
+    );
     return {
       summary: {
         columns,
-        problems: problems.slice(0, PREVIEW_ITEM_COUNT),
+        problems: problems.slice(0, PREVIEW_LIMITS.problems),
         problemCount: problems.length,
+        remarks: remarks.slice(0, PREVIEW_LIMITS.remarks),
+        remarkCount: remarks.length,
       },
       serializedProperties: properties.map((property) => JSON.stringify(property)),
     };

@@ -9,7 +9,7 @@ type ListedValues<Values, Name extends keyof Values> = {
 
 export interface ListedContact extends ListedValues<
   EntityValues<'contact'>,
-  Exclude<ContactField, 'houseNoSuffix'>
+  Exclude<ContactField, 'houseNoSuffix'> | 'floor'
 > {
   role: EntityValues<'contact'>['role'];
   name: string;
@@ -17,9 +17,14 @@ export interface ListedContact extends ListedValues<
   unit?: string;
 }
 
+/** `length_m` is that of the fireplace's chimney. */
 export interface ListedInstallation extends ListedValues<
   EntityValues<'installation'>,
-  ApplianceField | 'condensing' | 'notes'
+  | Exclude<ApplianceField, 'sweepsPerYear'>
+  | 'intervalOverrides'
+  | 'condensing'
+  | 'lowSulphurOil'
+  | 'notes'
 > {
   kind: 'fireplace';
   unit?: string;
@@ -38,33 +43,54 @@ export interface ListedProperty {
   installations: ListedInstallation[];
 }
 
+/** A problem stops the import, because a guess could do harm. */
 export type ProblemCode =
   | 'missingStreetColumn'
   | 'missingStreet'
-  | 'missingName'
   | 'extraCells'
   | 'tooManyPropertyRows'
   | 'conflictingValue'
   | 'textTooLong'
   | 'damagedText'
   | 'convertedBySpreadsheet'
-  | 'invalidPostcode'
-  | 'invalidEmail'
   | 'unknownRole'
-  | 'unknownFuel'
-  | 'invalidOutput'
   | 'ambiguousNumber'
+  | 'ambiguousDate';
+
+/** A remark names a cell that was not taken literally. Its text is kept in the notes. */
+export type RemarkCode =
+  | 'unclearAddress'
+  | 'invalidPostcode'
+  | 'missingName'
+  | 'secondValue'
+  | 'roundedNumber'
+  | 'severalEmails'
+  | 'invalidEmail'
+  | 'severalFuels'
+  | 'unknownFuel'
+  | 'approximateValue'
+  | 'invalidOutput'
+  | 'invalidLength'
+  | 'invalidSweepCount'
+  | 'approximateDate'
   | 'invalidDate'
-  | 'ambiguousDate'
   | 'futureDate';
 
-export interface ImportProblem {
+export interface Finding<Code> {
   /** As a spreadsheet numbers it: from 1, with title rows and empty rows. */
   row: number;
-  /** The column's heading. Null if the problem concerns the whole row. */
+  /** The column's heading. Null if the finding concerns the whole row. */
   column: string | null;
-  code: ProblemCode;
+  code: Code;
   params: ErrorParams;
+}
+
+export type ImportProblem = Finding<ProblemCode>;
+export type ImportRemark = Finding<RemarkCode>;
+
+export interface ListFindings {
+  problems: ImportProblem[];
+  remarks: ImportRemark[];
 }
 
 export interface ListColumn {
@@ -74,10 +100,9 @@ export interface ListColumn {
   sampleValues: string[];
 }
 
-export interface CustomerList {
+export interface CustomerList extends ListFindings {
   columns: ListColumn[];
   properties: ListedProperty[];
-  problems: ImportProblem[];
 }
 
 /** The headings of the columns whose values an import leaves out. */

@@ -2,6 +2,7 @@ import type { ContactRole } from '../entities/contact';
 
 export const ADDRESS_FIELDS = ['street', 'houseNo', 'houseNoSuffix', 'postcode', 'city'] as const;
 export const NAME_FIELDS = ['name', 'givenName', 'familyName', 'organisation'] as const;
+export const CHANNEL_FIELDS = ['phone', 'mobile', 'email'] as const;
 
 const PROPERTY_FIELDS = [
   'customerNo',
@@ -17,9 +18,7 @@ export const CONTACT_FIELDS = [
   'salutation',
   'title',
   'role',
-  'phone',
-  'mobile',
-  'email',
+  ...CHANNEL_FIELDS,
   ...ADDRESS_FIELDS,
   'country',
 ] as const;
@@ -40,6 +39,8 @@ export const APPLIANCE_FIELDS = [
   'model',
   'serialNo',
   'location',
+  'sweepsPerYear',
+  'length_m',
   ...LAST_WORK_FIELDS,
 ] as const;
 

@@ -30,7 +30,7 @@ export const importTexts: typeof english = {
     },
     repeat: {
       label: 'Jederzeit erneut importieren',
-      detail: 'Bekannte Kunden werden über die Kundennummer aktualisiert. Gelöscht wird nichts.',
+      detail: 'Bekannte Kunden werden an Nummer und Anschrift erkannt. Gelöscht wird nichts.',
     },
   },
   views: { label: 'Ansicht', preview: 'Vorschau', columns: 'Spalten' },
@@ -40,6 +40,8 @@ export const importTexts: typeof english = {
     skip: 'Nicht importieren',
     usedBy: 'Kommt derzeit aus „{{heading}}“',
     houseNoSuffix: 'Zusatz zur Hausnummer',
+    sweepsPerYear: 'Kehrungen pro Jahr',
+    length_m: 'Schornsteinlänge',
     ignored_one: '1 Spalte wird nicht importiert',
     ignored_other: '{{count}} Spalten werden nicht importiert',
   },
@@ -48,6 +50,7 @@ export const importTexts: typeof english = {
     created: '{{number}} neu',
     updated: '{{number}} geändert',
     unchanged: '{{number}} unverändert',
+    skipped: '{{number}} ausgelassen',
     none: 'Keine',
   },
   progress: {
@@ -67,14 +70,13 @@ export const importTexts: typeof english = {
   problemsTitle: 'Probleme',
   problemCount_one: '1 Problem',
   problemCount_other: '{{count}} Probleme',
-  moreProblems_one: 'Und 1 weiteres.',
-  moreProblems_other: 'Und {{count}} weitere.',
+  more_one: 'Und 1 weiteres.',
+  more_other: 'Und {{count}} weitere.',
   problemAdvice:
     'Es wurde nichts importiert. Korrigieren Sie diese Zeilen in Ihrer Datei oder lassen Sie unter „Spalten“ eine Spalte weg.',
   problems: {
     missingStreetColumn: 'Wählen Sie die Spalte mit der Straße der Liegenschaft.',
     missingStreet: 'Die Straße fehlt. Ergänzen Sie sie oder löschen Sie die Zeile.',
-    missingName: '„{{value}}“ gehört zu einem Kontakt ohne Namen. Ergänzen Sie den Namen.',
     extraCells:
       'Die Zeile hat mehr Zellen als die Kopfzeile. Vielleicht enthält ein Wert das Trennzeichen.',
     tooManyPropertyRows: 'Eine Liegenschaft hat mehr als {{limit}} Zeilen. Teilen Sie sie auf.',
@@ -85,20 +87,44 @@ export const importTexts: typeof english = {
       '„{{value}}“ enthält beschädigte Zeichen. Exportieren Sie die Liste als xlsx oder UTF-8-CSV.',
     convertedBySpreadsheet:
       'Das Tabellenprogramm hat daraus „{{value}}“ gemacht. Formatieren Sie die Spalte als Text und geben Sie den Wert neu ein.',
-    invalidPostcode: '„{{value}}“ ist keine Postleitzahl. Schreiben Sie fünf Ziffern.',
-    invalidEmail:
-      '„{{value}}“ ist keine einzelne E-Mail-Adresse. Korrigieren oder löschen Sie sie.',
     unknownRole:
       '„{{value}}“ ist keine bekannte Rolle. Schreiben Sie Eigentümer, Betreiber, Mieter oder Hausverwaltung.',
-    unknownFuel:
-      '„{{value}}“ ist kein bekannter Brennstoff. Schreiben Sie Erdgas, Flüssiggas, Heizöl, Holz, Hackschnitzel, Pellets, Kohle oder Sonstige.',
-    invalidOutput: '„{{value}}“ ist keine Leistung in kW. Schreiben Sie eine Zahl, etwa 24,5.',
     ambiguousNumber:
       '„{{value}}“ ist mehrdeutig. Schreiben Sie die Zahl ohne Tausenderpunkt und mit höchstens zwei Nachkommastellen.',
-    invalidDate: '„{{value}}“ ist kein Datum. Verwenden Sie die Form 31.12.2020.',
     ambiguousDate:
       'In „{{value}}“ sind Tag und Monat nicht eindeutig. Verwenden Sie die Form 31.12.2020.',
-    futureDate: '„{{value}}“ liegt in der Zukunft. Tragen Sie den Tag der letzten Ausführung ein.',
+  },
+  showMore: 'Weitere anzeigen',
+  changes: {
+    title: 'Änderungen am Bestand ({{number}})',
+    field: '{{label}}: von „{{before}}“ auf „{{after}}“',
+    newField: '{{label}}: bisher leer, jetzt „{{after}}“',
+    created: 'Kommt hinzu. Bisherige Einträge bleiben.',
+    furtherProperty:
+      'Kommt als weitere Liegenschaft dieses Kunden hinzu. {{address}} bleibt unverändert.',
+    skipped: 'Wurde in der App gelöscht und wird nicht erneut angelegt.',
+  },
+  remarksTitle: 'Bitte prüfen ({{number}})',
+  remarkAdvice:
+    'Diese Zellen werden nicht wörtlich übernommen. Ihr Text bleibt in den Notizen der Liegenschaft oder Feuerstätte erhalten.',
+  remarks: {
+    unclearAddress: '„{{value}}“ wird als „{{result}}“ übernommen.',
+    invalidPostcode: '„{{value}}“ ist keine Postleitzahl.',
+    missingName: '„{{value}}“ gehört zu einem Kontakt ohne Namen.',
+    secondValue: '„{{value}}“ weicht von einer früheren Zeile ab. Übernommen wird „{{result}}“.',
+    roundedNumber: 'Das Tabellenprogramm hat die Nummer auf „{{value}}“ gerundet.',
+    severalEmails: 'Aus „{{value}}“ wird {{result}} übernommen.',
+    invalidEmail: '„{{value}}“ ist keine E-Mail-Adresse.',
+    severalFuels: 'Aus „{{value}}“ wird der erste Brennstoff übernommen.',
+    unknownFuel: '„{{value}}“ lässt sich keinem Brennstoff zuordnen.',
+    approximateValue: '„{{value}}“ wird als {{result}} übernommen.',
+    invalidOutput: '„{{value}}“ ist keine Leistung in kW.',
+    invalidLength: '„{{value}}“ ist keine Länge in Metern.',
+    invalidSweepCount:
+      '„{{value}}“ passt nicht: Möglich sind 1, 2, 3, 4, 6 oder 12 Kehrungen pro Jahr.',
+    approximateDate: '„{{value}}“ wird als {{result}} übernommen.',
+    invalidDate: '„{{value}}“ ist kein Datum.',
+    futureDate: '„{{value}}“ liegt in der Zukunft.',
   },
   errors: {
     importEmptyList: 'Die Datei enthält keine Zeilen mit Daten.',

@@ -28,7 +28,7 @@ export const importTexts = {
     },
     repeat: {
       label: 'Import again at any time',
-      detail: 'Known customers are updated by their customer number. Nothing is deleted.',
+      detail: 'Known customers are recognised by number and address. Nothing is deleted.',
     },
   },
   views: { label: 'View', preview: 'Preview', columns: 'Columns' },
@@ -38,6 +38,8 @@ export const importTexts = {
     skip: 'Do not import',
     usedBy: 'Currently taken from “{{heading}}”',
     houseNoSuffix: 'House number suffix',
+    sweepsPerYear: 'Sweeps a year',
+    length_m: 'Flue length',
     ignored_one: '1 column is not imported',
     ignored_other: '{{count}} columns are not imported',
   },
@@ -46,6 +48,7 @@ export const importTexts = {
     created: '{{number}} new',
     updated: '{{number}} changed',
     unchanged: '{{number}} unchanged',
+    skipped: '{{number}} skipped',
     none: 'None',
   },
   progress: {
@@ -65,14 +68,13 @@ export const importTexts = {
   problemsTitle: 'Problems',
   problemCount_one: '1 problem',
   problemCount_other: '{{count}} problems',
-  moreProblems_one: 'And 1 more.',
-  moreProblems_other: 'And {{count}} more.',
+  more_one: 'And 1 more.',
+  more_other: 'And {{count}} more.',
   problemAdvice:
     'Nothing was imported. Correct these rows in your file, or leave a column out under “Columns”.',
   problems: {
     missingStreetColumn: 'Choose the column that holds the property’s street.',
     missingStreet: 'The street is missing. Add it or delete the row.',
-    missingName: '“{{value}}” belongs to a contact without a name. Add the name.',
     extraCells: 'This row has more cells than the header row. A value may contain the separator.',
     tooManyPropertyRows: 'One property has more than {{limit}} rows. Split it.',
     conflictingValue:
@@ -81,18 +83,41 @@ export const importTexts = {
     damagedText: '“{{value}}” has damaged characters. Export the list again as xlsx or UTF-8 CSV.',
     convertedBySpreadsheet:
       'A spreadsheet turned this into “{{value}}”. Format the column as text and type it again.',
-    invalidPostcode: '“{{value}}” is not a postcode. Write five digits.',
-    invalidEmail: '“{{value}}” is not a single e-mail address. Correct or delete it.',
     unknownRole:
       '“{{value}}” is not a known role. Write owner, operator, tenant or property manager.',
-    unknownFuel:
-      '“{{value}}” is not a known fuel. Write natural gas, LPG, oil, wood, wood chips, pellets, coal or other.',
-    invalidOutput: '“{{value}}” is not an output in kW. Write one number, such as 24.5.',
     ambiguousNumber:
       'Is “{{value}}” thousands or decimals? Write it with no thousands separator and at most two decimals.',
-    invalidDate: '“{{value}}” is not a date. Use the format 31.12.2020.',
     ambiguousDate: 'In “{{value}}” day and month could be swapped. Use the format 31.12.2020.',
-    futureDate: '“{{value}}” is in the future. Write the day on which the work was last done.',
+  },
+  showMore: 'Show more',
+  changes: {
+    title: 'Changes to your data ({{number}})',
+    field: '{{label}}: from “{{before}}” to “{{after}}”',
+    newField: '{{label}}: from empty to “{{after}}”',
+    created: 'Is added. Existing entries stay.',
+    furtherProperty: 'Is added as a further property of this customer. {{address}} stays as it is.',
+    skipped: 'Was deleted in the app and is not imported again.',
+  },
+  remarksTitle: 'To review ({{number}})',
+  remarkAdvice:
+    'These cells are not taken as written. Their text is kept in the notes of the property or fireplace.',
+  remarks: {
+    unclearAddress: '“{{value}}” is read as “{{result}}”.',
+    invalidPostcode: '“{{value}}” is not a postcode.',
+    missingName: '“{{value}}” belongs to a contact without a name.',
+    secondValue: '“{{value}}” differs from an earlier row. “{{result}}” is taken.',
+    roundedNumber: 'A spreadsheet rounded this number to “{{value}}”.',
+    severalEmails: 'Of “{{value}}”, {{result}} is taken.',
+    invalidEmail: '“{{value}}” is not an e-mail address.',
+    severalFuels: 'Of “{{value}}”, the first fuel is taken.',
+    unknownFuel: '“{{value}}” does not name one known fuel.',
+    approximateValue: '“{{value}}” is read as {{result}}.',
+    invalidOutput: '“{{value}}” is not an output in kW.',
+    invalidLength: '“{{value}}” is not a length in metres.',
+    invalidSweepCount: '“{{value}}” is not 1, 2, 3, 4, 6 or 12 sweeps a year.',
+    approximateDate: '“{{value}}” is read as {{result}}.',
+    invalidDate: '“{{value}}” is not a date.',
+    futureDate: '“{{value}}” is in the future.',
   },
   errors: {
     importEmptyList: 'The file has no rows with data.',

@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Banner, IconButton, ListCard, SegmentedControl } from '../../components';
 import { listIgnoredHeadings } from '../../domain/import/customerList';
 import type { ImportField } from '../../domain/import/importFields';
+import { ChangeSection } from './ChangeSection';
 import { ColumnSection } from './ColumnSection';
 import { CountSection } from './CountSection';
-import { ProblemSection } from './ProblemSection';
+import { ProblemSection, RemarkSection } from './FindingSections';
 import { PropertyPreviewSection } from './PropertyPreviewSection';
 import type { PreviewedList } from './useListReview';
 
@@ -74,6 +75,8 @@ export function ListReview({
               onPress={() => setView('columns')}
             />
           )}
+          {problemCount === 0 && preview.changeCount > 0 && <ChangeSection {...preview} />}
+          {preview.remarkCount > 0 && <RemarkSection {...preview} />}
           {properties.length > 0 && <PropertyPreviewSection properties={properties} />}
         </>
       )}

@@ -17,6 +17,7 @@ import { LAST_WORK_FIELDS } from '../../domain/import/importFields';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useInstallationTitle } from './useInstallationTitle';
 
 const DATE_FIELDS = ['commissionedOn', ...LAST_WORK_FIELDS] as const;
 
@@ -63,17 +64,21 @@ function ContactRow({ contact }: { contact: ListedContact }): ReactElement {
 
 function InstallationRow({ installation }: { installation: ListedInstallation }): ReactElement {
   const { getFieldLabel, getValueLabel } = useRecordLabels();
-  const { formatDate, formatNumber } = useFormat();
-  const { kind, fuel, nominalKw, applianceType, maker, model, unit, location } = installation;
-  const title = joinDetails([
-    fuel ? getValueLabel('fuel', fuel) : getValueLabel('installationKind', kind),
-    nominalKw === undefined ? undefined : `${formatNumber(nominalKw)} kW`,
-  ]);
+  const { formatDate } = useFormat();
+  const { applianceType, maker, model, unit, location } = installation;
+  const getTitle = useInstallationTitle();
   const typeLabel = applianceType && getValueLabel('applianceType', applianceType);
   const dates = DATE_FIELDS.map((name) => {
     const date = installation[name];
     return date && `${getFieldLabel('installation', name)} ${formatDate(date)}`;
   });
   const details = [typeLabel, maker, model, unit, location, ...dates];
-  return <MenuRow icon={FlameIcon} tone="neutral" label={title} detail={joinDetails(details)} />;
+  return (
+    <MenuRow
+      icon={FlameIcon}
+      tone="neutral"
+      label={getTitle(installation)}
+      detail={joinDetails(details)}
+    />
+  );
 }

@@ -25,7 +25,9 @@ export function useImportFieldLabels(): ImportFieldLabels {
 
   function getNameLabel(field: ImportField): string {
     const [group, name] = splitImportField(field);
-    if (name === 'houseNoSuffix') return t('columns.houseNoSuffix');
+    if (name === 'houseNoSuffix' || name === 'sweepsPerYear' || name === 'length_m') {
+      return t(`columns.${name}`);
+    }
     if (name === 'unit') return getEntityLabel('unit');
     if (group === 'appliance') return getFieldLabel('installation', name);
     return getFieldLabel(group === 'property' ? 'property' : 'contact', name);

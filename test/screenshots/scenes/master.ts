@@ -12,12 +12,19 @@ import {
   type Step,
 } from '../support/scene';
 
-function chooseList(buttonKey: `import:${string}`, nominalOutput: string): Step {
-  const lines = [
-    'Kd-Nr;Straße;PLZ;Ort;Name;Brennstoff;kW',
-    `901;Färberstraße 8;04105;Leipzig;Anna Roth;Heizöl;${nominalOutput}`,
-    '902;Gerberstraße 3;04105;Leipzig;Paul Winter;Erdgas;24',
-  ];
+const FIRST_ROWS = [
+  '901;Färberstraße 8;04105;Leipzig;Anna Roth;Heizöl;19,5',
+  '902;Gerberstraße 3;04105;Leipzig;Paul Winter;Erdgas;24',
+];
+const ROW_WITHOUT_STREET = '903;;04105;Leipzig;Eva Lang;Erdgas;24';
+const LATER_ROWS = [
+  '901;Färberstraße 8 (Backstube);04105;Leipzig;Anna Roth;Heizöl;4,8-24',
+  '901;Uferweg 2;04105;Leipzig;Anna Roth;Holz/Kohle;8',
+  '902;Gerberstraße 3;04109;Leipzig;Paula Sommer;Flüssiggas;24',
+];
+
+function chooseList(buttonKey: `import:${string}`, rows: string[]): Step {
+  const lines = ['Kd-Nr;Straße;PLZ;Ort;Name;Brennstoff;kW', ...rows];
   return async (tour) => {
     const [fileChooser] = await Promise.all([
       tour.page.waitForEvent('filechooser'),
@@ -145,21 +152,35 @@ const officeScenes = [
     [
       defineState(
         'Import-problems',
-        [chooseList('import:chooseFile', 'sechs'), waitForText('import:chooseCorrectedFile')],
+        [
+          chooseList('import:chooseFile', [...FIRST_ROWS, ROW_WITHOUT_STREET]),
+          waitForText('import:chooseCorrectedFile'),
+        ],
         [
           defineState(
             'Import-review',
-            [chooseList('import:chooseCorrectedFile', '19,5'), waitForText('import:readyToImport')],
+            [
+              chooseList('import:chooseCorrectedFile', FIRST_ROWS),
+              waitForText('import:readyToImport'),
+            ],
             [
               defineState(
                 'Import-columns',
                 [pressControl('import:views.columns', 'radio')],
                 [defineSheet('Import-field', [pressControl(/^Brennstoff/)])],
               ),
-              defineState('Import-result', [
-                pressControl('import:startImport'),
-                waitForText('import:result.title'),
-              ]),
+              defineState(
+                'Import-result',
+                [pressControl('import:startImport'), waitForText('import:result.title')],
+                [
+                  defineState('Import-changes', [
+                    pressControl('common:done'),
+                    pressControl('settings:import'),
+                    chooseList('import:chooseFile', LATER_ROWS),
+                    waitForText('import:readyToImport'),
+                  ]),
+                ],
+              ),
             ],
           ),
         ],
