@@ -10,6 +10,7 @@ import { importFeature } from './import/feature';
 import { mailFeature } from './mail/feature';
 import { createMailListener } from './mail/mailQueue';
 import { officeFeature } from './office/feature';
+import { deleteKeysOfFormerMasters } from './office/officeKeys';
 import { pruningFeature } from './pruning/feature';
 import { pushFeature } from './push/feature';
 import { recordAppointmentEvents } from './push/recordAppointmentEvents';
@@ -39,5 +40,6 @@ export function createWriteListeners(jobs: PgBoss): WriteListener[] {
     { onRecordsWritten: { appointment: recordAppointmentEvents } },
     createMailListener(jobs),
     { onRecordsWritten: { user: deleteFeedsOfInactiveUsers } },
+    { onRecordsWritten: { user: deleteKeysOfFormerMasters } },
   ];
 }

@@ -1,5 +1,8 @@
+import type { AccountUser } from '../../src/domain/account/account';
 import { setUpOfficeFixture } from '../../test/support/officeFixture';
+import { TEST_PASSWORD } from '../../test/support/testAccounts';
 import { ATTEMPT_LIMITS } from '../auth/rateLimit';
+import { changeRole, createUser, deactivateUser } from '../auth/users';
 import { createOfficeKey, MAX_OFFICE_KEYS } from './officeKeys';
 
 const { fixture, officeKey, callOfficeApi, createOtherDistrict } = setUpOfficeFixture();
@@ -57,7 +60,7 @@ test('keys and access tokens are not interchangeable', async () => {
 
 test('the number of keys is limited', async () => {
   for (let keyCount = 1; keyCount < MAX_OFFICE_KEYS; keyCount++) {
-    await createOfficeKey(fixture.server.context, fixture.districtId, 'PC');
+    await createOfficeKey(fixture.server.context, fixture.master.principal, 'PC');
   }
   expect((await sendRequest('POST', '/office-keys')).json().code).toBe('tooManyOfficeKeys');
 });
@@ -73,4 +76,46 @@ test('the rate limit applies to each key on its own', async () => {
   expect(response.statusCode).toBe(429);
   expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
   expect(await getApiStatus((await sendRequest('POST', '/office-keys')).json().secret)).toBe(200);
+});
+
+describe.each([
+  [
+    'deactivated',
+    ({ id }: AccountUser) => deactivateUser(fixture.server.context, fixture.master.principal, id),
+  ],
+  ['demoted', (user: AccountUser) => changeRole(fixture.server.context, user, 'employee')],
+])('when a second master is %s', (_name, endRights) => {
+  let secondMaster: AccountUser;
+
+  beforeEach(async () => {
+    secondMaster = await createUser(fixture.server.context, fixture.districtId, {
+      name: 'Sven Stellvertreter',
+      email: `${fixture.districtId}@example.com`,
+      role: 'master',
+      password: TEST_PASSWORD,
+    });
+  });
+
+  test('their key is refused', async () => {
+    const creator = { districtId: fixture.districtId, userId: secondMaster.id };
+    const { secret } = await createOfficeKey(fixture.server.context, creator, 'PC');
+    await endRights(secondMaster);
+    expect(await getApiStatus(secret)).toBe(401);
+  });
+
+  test("the first master's key holds", async () => {
+    await endRights(secondMaster);
+    expect(await getApiStatus()).toBe(200);
+  });
+
+  test('a key of an unknown creator is refused', async () => {
+    const { db } = fixture.server.context;
+    await db
+      .updateTable('officeKey')
+      .set({ userId: null })
+      .where('id', '=', officeKey.id)
+      .execute();
+    await endRights(secondMaster);
+    expect(await getApiStatus()).toBe(401);
+  });
 });

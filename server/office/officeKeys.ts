@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import type { EntityRecord } from '../../src/domain/entities/registry';
 import { AppError } from '../../src/domain/errors/appError';
 import type { CreatedOfficeKey, OfficeKey } from '../../src/domain/office/officeKey';
+import type { Principal } from '../auth/principal';
 import { countAttempt } from '../auth/rateLimit';
 import { generateToken, hashSecret } from '../auth/secrets';
 import type { DatabaseContext } from '../database/database';
+import type { RecordChange, WriteEvent } from '../sync/listeners';
 import type { OfficeKeyRow } from './migration';
 
 export const MAX_OFFICE_KEYS = 20;
@@ -14,7 +17,7 @@ const SECRET_SUFFIX_LENGTH = 4;
 
 export async function createOfficeKey(
   context: DatabaseContext,
-  districtId: string,
+  { districtId, userId }: Pick<Principal, 'districtId' | 'userId'>,
   name: string,
 ): Promise<CreatedOfficeKey> {
   if ((await listOfficeKeys(context, districtId)).length >= MAX_OFFICE_KEYS) {
@@ -28,6 +31,7 @@ export async function createOfficeKey(
     .values({
       id: randomUUID(),
       districtId,
+      userId,
       name,
       secretHash: hashSecret(secret),
       secretSuffix: secret.slice(-SECRET_SUFFIX_LENGTH),
@@ -62,6 +66,25 @@ export async function revokeOfficeKey(
     .where('districtId', '=', districtId)
     .where('id', '=', keyId)
     .execute();
+}
+
+/** A key ends with its creator's rights. One whose creator is unknown ends with any master's. */
+export async function deleteKeysOfFormerMasters(
+  { db, districtId }: WriteEvent,
+  changes: RecordChange<'user'>[],
+): Promise<void> {
+  for (const { before, after } of changes) {
+    if (!before || !isActiveMaster(before) || isActiveMaster(after)) continue;
+    await db
+      .deleteFrom('officeKey')
+      .where('districtId', '=', districtId)
+      .where((builder) => builder('userId', '=', before.id).or('userId', 'is', null))
+      .execute();
+  }
+}
+
+function isActiveMaster(user: EntityRecord<'user'> | null): boolean {
+  return user?.role === 'master' && user.active;
 }
 
 /** Counts one request against the key's rate limit and returns the id of its district. */

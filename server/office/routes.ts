@@ -18,7 +18,7 @@ export function registerOfficeKeyRoutes(app: FastifyInstance, context: DatabaseC
 
   app.post('/office-keys', async (request, reply) => {
     const { name } = parseInput(newOfficeKeySchema, request.body);
-    const key = await createOfficeKey(context, request.principal.districtId, name);
+    const key = await createOfficeKey(context, request.principal, name);
     return reply.status(201).send(key);
   });
 

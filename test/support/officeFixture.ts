@@ -19,7 +19,7 @@ export function setUpOfficeFixture() {
   beforeEach(async () => {
     Object.assign(
       officeKey,
-      await createOfficeKey(fixture.server.context, fixture.districtId, 'PC'),
+      await createOfficeKey(fixture.server.context, fixture.master.principal, 'PC'),
     );
   });
 
@@ -57,7 +57,11 @@ export function setUpOfficeFixture() {
     async createOtherDistrict() {
       const district = await createTestDistrict(fixture.server);
       const house = await insertTestHouse(fixture.server, district.employee);
-      const { secret } = await createOfficeKey(fixture.server.context, district.districtId, 'PC');
+      const { secret } = await createOfficeKey(
+        fixture.server.context,
+        district.master.principal,
+        'PC',
+      );
       return { ...district, house, secret };
     },
   };

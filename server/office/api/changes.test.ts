@@ -112,7 +112,7 @@ describe('a cursor is refused', () => {
     await readNewChanges();
     const { context } = fixture.server;
     await markDatabaseRestored(context);
-    Object.assign(officeKey, await createOfficeKey(context, fixture.districtId, 'PC'));
+    Object.assign(officeKey, await createOfficeKey(context, fixture.master.principal, 'PC'));
     expect(await getErrorCode()).toBe('epochChanged');
   });
 });

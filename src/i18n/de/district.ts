@@ -48,6 +48,8 @@ export const district: typeof english = {
     deactivateTitle: '{{name}} deaktivieren?',
     deactivateMessage:
       'Der Zugang endet sofort, und die Geräte löschen die Bezirksdaten, sobald sie online sind. Noch nicht abgeglichene Arbeit kann erst ankommen, wenn Sie den Zugang wieder aktivieren.',
+    officeKeysEnd:
+      'Schlüssel für Bürosoftware, die von dieser Person stammen können, erlöschen endgültig.',
     deactivated: '{{name}} ist deaktiviert',
     reactivate: 'Wieder aktivieren',
     reactivated: '{{name}} ist wieder aktiv',

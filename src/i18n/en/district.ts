@@ -45,6 +45,7 @@ export const district = {
     deactivateTitle: 'Deactivate {{name}}?',
     deactivateMessage:
       'Access ends at once, and their devices erase the district’s data as soon as they are online. Work that they have not synced yet cannot arrive until you reactivate them.',
+    officeKeysEnd: 'Any key for office software that they may have created ends for good.',
     deactivated: '{{name}} is deactivated',
     reactivate: 'Reactivate',
     reactivated: '{{name}} is reactivated',

@@ -33,9 +33,10 @@ export function AccessSection({ member, onChanged, onHandOver }: AccessSectionPr
   });
 
   const requestDeactivation = useAction(async () => {
+    const message = t('member.deactivateMessage');
     const isConfirmed = await confirm({
       title: t('member.deactivateTitle', { name }),
-      message: t('member.deactivateMessage'),
+      message: member.role === 'master' ? `${message} ${t('member.officeKeysEnd')}` : message,
       confirmLabel: t('member.deactivate'),
       isDestructive: true,
     });
