@@ -5,7 +5,7 @@ import { registerArchiveDownload } from './archiveDownload';
 import { registerExportRoutes } from './routes';
 
 export const exportsFeature: ServerFeature<DatabaseContext & FileContext> = {
-  errorStatuses: { journalEmpty: 404 },
+  errorStatuses: { journalEmpty: 404, paymentJournalEmpty: 404 },
   onDatabaseRestored: (db) => db.deleteFrom('archiveLink').execute(),
   registerRoutes: registerExportRoutes,
   registerPublicRoutes: registerArchiveDownload,

@@ -5,20 +5,21 @@ import type { Period } from '../../src/domain/dates/period';
 import type { EntityRecord } from '../../src/domain/entities/registry';
 import { AppError } from '../../src/domain/errors/appError';
 import { IS_COUNTED } from '../../src/domain/invoices/countedInvoices';
-import { calculateTotals, type InvoiceTotals } from '../../src/domain/invoices/invoiceTotals';
-import type { ServerDatabase } from '../database/database';
-import { readBatches, readFromSnapshot } from '../database/snapshot';
-import { selectRecords } from '../sync/recordQueries';
 import {
-  BYTE_ORDER_MARK,
-  formatCsvLines,
-  formatDateCell,
-  formatDecimalCell,
-  formatTextCell,
-} from './germanCsv';
+  calculateTotals,
+  subtractAmount,
+  type InvoiceTotals,
+} from '../../src/domain/invoices/invoiceTotals';
+import type { ServerDatabase } from '../database/database';
+import { readBatches } from '../database/snapshot';
+import { selectRecords } from '../sync/recordQueries';
+import { formatDateCell, formatDecimalCell, formatTextCell } from './germanCsv';
+import { buildJournalCsv } from './journalCsv';
 
 interface JournalInvoice extends EntityRecord<'invoice'> {
   originalNumber: string | null;
+  cancelsCashInvoice: boolean | null;
+  replacedNumber: string | null;
   cancellationNumbers: string | null;
   isRepeatedCancellation: boolean;
   userName: string | null;
@@ -38,33 +39,41 @@ const COLUMNS: Record<string, (invoice: JournalInvoice & InvoiceTotals) => strin
   'USt-Satz (%)': ({ taxRate }) => formatDecimalCell(Decimal.mul(taxRate, 100).toFixed()),
   'USt (EUR)': ({ tax }) => formatDecimalCell(tax),
   'Brutto (EUR)': ({ total }) => formatDecimalCell(total),
-  Zahlart: ({ paidCash }) => (paidCash ? 'bar' : 'unbar'),
+  Zahlart: ({ paidCash, cancelsCashInvoice }) => (paidCash || cancelsCashInvoice ? 'bar' : 'unbar'),
   'Fällig am': ({ dueOn }) => formatDateCell(dueOn),
   'Bezahlt am': ({ paidOn }) => formatDateCell(paidOn),
   'Storno zu': ({ originalNumber }) => formatTextCell(originalNumber),
   'Storniert durch': ({ cancellationNumbers }) => formatTextCell(cancellationNumbers),
   'Ausgestellt von': ({ userName }) => formatTextCell(userName),
+  'Ersatz für': ({ replacedNumber }) => formatTextCell(replacedNumber),
+  'Offen (EUR)': formatOpenAmount,
 };
 
 /** The CSV text of the invoices and cancellations that were issued in `period`. */
-export function buildInvoiceJournal(
+export async function buildInvoiceJournal(
   db: ServerDatabase,
   districtId: string,
   period: Period,
 ): Promise<string> {
-  return readFromSnapshot(db, async (snapshot) => {
-    let lines = '';
-    for await (const invoices of readInvoices(snapshot, districtId, period)) {
-      lines += formatCsvLines(invoices.map(formatRow));
-    }
-    if (lines === '') {
-      throw new AppError(
-        'journalEmpty',
-        `No invoice from ${period.firstDate} to ${period.lastDate}`,
-      );
-    }
-    return BYTE_ORDER_MARK + formatCsvLines([Object.keys(COLUMNS)]) + lines;
-  });
+  const csv = await buildJournalCsv(
+    db,
+    Object.keys(COLUMNS),
+    (snapshot) => readInvoices(snapshot, districtId, period),
+    formatRow,
+  );
+  if (csv) return csv;
+  throw new AppError('journalEmpty', `No invoice from ${period.firstDate} to ${period.lastDate}`);
+}
+
+/** Empty for a cancellation and a cancelled invoice, so that the column's sum is what is owed. */
+function formatOpenAmount({
+  cancelsInvoiceId,
+  cancellationNumbers,
+  total,
+  paidAmount,
+}: JournalInvoice): string {
+  if (cancelsInvoiceId || cancellationNumbers) return '';
+  return formatDecimalCell(subtractAmount(total, paidAmount));
 }
 
 function formatKind({ cancelsInvoiceId, isRepeatedCancellation }: JournalInvoice): string {
@@ -88,6 +97,12 @@ function readInvoices(
       sql<string | null>`(
         select number from invoice as original where original.id = invoice."cancelsInvoiceId"
       )`.as('originalNumber'),
+      sql<boolean | null>`(
+        select "paidCash" from invoice as original where original.id = invoice."cancelsInvoiceId"
+      )`.as('cancelsCashInvoice'),
+      sql<string | null>`(
+        select number from invoice as replaced where replaced.id = invoice."replacesInvoiceId"
+      )`.as('replacedNumber'),
       // Two offline devices can each cancel the same invoice.
       sql<string | null>`(
         select string_agg(number, ', ' order by number) from invoice as cancellation

@@ -6,6 +6,7 @@ import type { DatabaseContext } from '../database/database';
 import { parseInput } from '../http/validation';
 import { createArchiveLink } from './archiveLinks';
 import { buildInvoiceJournal } from './invoiceJournal';
+import { buildPaymentJournal } from './paymentJournal';
 
 const periodSchema = yup
   .object({ firstDate: dateSchema, lastDate: dateSchema })
@@ -15,14 +16,21 @@ const periodSchema = yup
     ({ firstDate, lastDate }) => !(lastDate < firstDate),
   );
 
+const JOURNAL_BUILDERS = {
+  '/exports/invoice-journal': buildInvoiceJournal,
+  '/exports/payment-journal': buildPaymentJournal,
+};
+
 export function registerExportRoutes(app: FastifyInstance, context: DatabaseContext): void {
   app.addHook('onRequest', async (request) => requireMaster(request.principal));
 
-  app.get('/exports/invoice-journal', async (request, reply) => {
-    const period = parseInput(periodSchema, request.query);
-    const csv = await buildInvoiceJournal(context.db, request.principal.districtId, period);
-    return reply.type('text/csv; charset=utf-8').send(csv);
-  });
+  for (const [path, buildJournal] of Object.entries(JOURNAL_BUILDERS)) {
+    app.get(path, async (request, reply) => {
+      const period = parseInput(periodSchema, request.query);
+      const csv = await buildJournal(context.db, request.principal.districtId, period);
+      return reply.type('text/csv; charset=utf-8').send(csv);
+    });
+  }
 
   app.post('/exports/archive-links', async (request, reply) =>
     reply.status(201).send(await createArchiveLink(context, request.principal.deviceId)),

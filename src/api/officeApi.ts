@@ -7,6 +7,8 @@ import type { RecordHistory } from '../domain/office/recordHistory';
 import type { RecordReference } from '../domain/sync/protocol';
 import type { ApiClient } from './apiClient';
 
+export type JournalEntity = 'invoice' | 'payment';
+
 const KEYS_PATH = '/office-keys';
 const FEED_PATH = '/calendar-feed';
 const JOURNAL_TIMEOUT_MS = 120_000;
@@ -39,9 +41,13 @@ export function requestFeedDeletion(api: ApiClient): Promise<void> {
 }
 
 /** As bytes, because decoding the text would drop its byte order mark. */
-export async function fetchInvoiceJournal(api: ApiClient, period: Period): Promise<Uint8Array> {
+export async function fetchJournal(
+  api: ApiClient,
+  entity: JournalEntity,
+  period: Period,
+): Promise<Uint8Array> {
   const body = await api.sendRequest<ArrayBuffer>({
-    url: '/exports/invoice-journal',
+    url: `/exports/${entity}-journal`,
     params: period,
     responseType: 'arraybuffer',
     timeout: JOURNAL_TIMEOUT_MS,

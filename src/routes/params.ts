@@ -9,6 +9,7 @@ import type { VisitOutcome } from '../domain/entities/visit';
 import type { FormTemplateName } from '../domain/forms/formTemplates';
 import type { MeasurementType } from '../domain/measurement/checkItems';
 import type { CalendarTabParams } from '../pages/calendar/CalendarScreen';
+import type { CancellationRequest } from '../pages/invoices/useCancelInvoice';
 import type { PropertyTab } from '../pages/property/PropertyTabs';
 import type { PhotoTarget } from '../services/photos/photos';
 
@@ -46,7 +47,11 @@ export type StackParams = {
     appointmentId?: string;
   };
   DocumentViewer: DocumentReference & { opensEmail?: boolean };
+  InvoiceCancellation: CancellationRequest;
+  InvoicePayments: { propertyId: string; invoiceId: string };
+  PaymentEditor: { propertyId: string; invoiceId: string; isRefund?: boolean };
   CashTakings: undefined;
+  CashDay: { date: string };
   FirmSettings: undefined;
   MeasurementLimits: undefined;
   PriceList: undefined;

@@ -12,7 +12,6 @@ import { DefectStatisticsScreen } from '../pages/district/statistics/DefectStati
 import { InvitationScreen } from '../pages/district/team/InvitationScreen';
 import { TeamMemberScreen } from '../pages/district/team/MemberDetail';
 import { TeamScreen } from '../pages/district/team/TeamScreen';
-import { CashTakingsScreen } from '../pages/documents/CashTakingsScreen';
 import { DocumentViewerScreen } from '../pages/documents/DocumentViewer';
 import { EnergyLawEditorScreen } from '../pages/energyLaw/EnergyLawEditorScreen';
 import { FirmSettingsScreen } from '../pages/firm/FirmSettingsScreen';
@@ -23,6 +22,7 @@ import { FormEditorScreen } from '../pages/forms/FormEditorScreen';
 import { ImportScreen } from '../pages/import/ImportScreen';
 import { InstallationEditorScreen } from '../pages/installations/InstallationEditorScreen';
 import { InstallationScreen } from '../pages/installations/InstallationScreen';
+import { InvoiceCancellationScreen } from '../pages/invoices/InvoiceCancellationScreen';
 import { InvoiceEditorScreen } from '../pages/invoices/InvoiceEditorScreen';
 import { MeasurementDetailScreen } from '../pages/measurement/MeasurementDetailScreen';
 import { MeasurementScreen } from '../pages/measurement/MeasurementScreen';
@@ -30,6 +30,10 @@ import { CalendarFeedScreen } from '../pages/office/CalendarFeedScreen';
 import { ExportsScreen } from '../pages/office/ExportsScreen';
 import { OfficeKeysScreen } from '../pages/office/OfficeKeysScreen';
 import { RecordHistoryScreen } from '../pages/office/RecordHistoryScreen';
+import { CashDayScreen } from '../pages/payments/CashDayScreen';
+import { CashTakingsScreen } from '../pages/payments/CashTakingsScreen';
+import { InvoicePaymentsScreen } from '../pages/payments/InvoicePaymentsScreen';
+import { PaymentEditorScreen } from '../pages/payments/PaymentEditorScreen';
 import { PhotoCameraScreen } from '../pages/photos/PhotoCameraScreen';
 import { PhotoEditorScreen } from '../pages/photos/PhotoEditorScreen';
 import { PhotoViewerScreen } from '../pages/photos/PhotoViewerScreen';
@@ -61,7 +65,11 @@ export const SCREENS: Record<keyof StackParams, ComponentType> = {
   InvoiceEditor: InvoiceEditorScreen,
   FormEditor: FormEditorScreen,
   DocumentViewer: DocumentViewerScreen,
+  InvoiceCancellation: InvoiceCancellationScreen,
+  InvoicePayments: InvoicePaymentsScreen,
+  PaymentEditor: PaymentEditorScreen,
   CashTakings: CashTakingsScreen,
+  CashDay: CashDayScreen,
   FirmSettings: FirmSettingsScreen,
   MeasurementLimits: MeasurementLimitsScreen,
   PriceList: PriceListScreen,

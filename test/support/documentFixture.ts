@@ -16,8 +16,8 @@ import { ensurePdf } from '../../src/services/documents/pdfRendering';
 import { createFileStore } from '../../src/services/files/createFileStore';
 import { proposeForm } from '../../src/services/forms/formDrafts';
 import { signForm } from '../../src/services/forms/signForm';
-import { proposeInvoice } from '../../src/services/invoices/invoiceDrafts';
 import { issueInvoice } from '../../src/services/invoices/issueInvoice';
+import { proposeInvoice } from '../../src/services/invoices/proposeInvoice';
 import { addProperty } from './propertyFixture';
 import { createTestPlatform } from './testPlatform';
 
@@ -79,7 +79,12 @@ export async function addCustomer(session: DocumentSession) {
   };
 
   async function buildDraft(changes: Partial<InvoiceDraft> = {}) {
-    return { ...(await proposeInvoice(store.db, origin)), items: ITEMS, ...changes };
+    return {
+      ...(await proposeInvoice(store.db, origin)),
+      items: ITEMS,
+      paidCash: true,
+      ...changes,
+    };
   }
 
   return {

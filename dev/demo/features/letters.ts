@@ -4,7 +4,7 @@ import { DAY_MS } from '../../../src/domain/dates/durations';
 import type { LetterValues } from '../../../src/domain/documents/letterFields';
 import { buildRecipient, type Issuer } from '../../../src/domain/documents/parties';
 import type { EntityInput, EntityValues } from '../../../src/domain/entities/registry';
-import { buildItemsForTasks } from '../../../src/domain/invoices/invoiceDraft';
+import { buildItemsForWork } from '../../../src/domain/invoices/invoiceDraft';
 import { buildInvoiceNumber, buildSeriesPrefix } from '../../../src/domain/invoices/invoiceNumber';
 import { calculateTotals } from '../../../src/domain/invoices/invoiceTotals';
 import type { DemoContext, DemoHouse } from '../demoContext';
@@ -34,10 +34,16 @@ export function addLetters(
     const letter = buildLetter(context, issuer, billing);
     const sequence = (sequencesByUser.get(letter.userId) ?? 0) + 1;
     sequencesByUser.set(letter.userId, sequence);
-    const items = buildItemsForTasks(billing.house.appointments[0]?.tasks ?? [], priceList);
-    context.addRecord('invoice', {
+    const tasks = billing.house.appointments[0]?.tasks ?? [];
+    const items = buildItemsForWork(
+      tasks.map((task) => ({ task, quantity: 1 })),
+      priceList,
+    );
+    const paidCash = context.random.getBoolean(0.35);
+    const invoice = context.addRecord('invoice', {
       ...letter,
-      ...choosePayment(context, billing),
+      paidCash,
+      dueOn: paidCash ? null : context.getDate(billing.dayOffset + PAYMENT_TERM_DAYS),
       number: buildInvoiceNumber(buildSeriesPrefix(letter.userId, DEVICE_NUMBER), sequence),
       serviceDate: letter.issuedOn,
       items,
@@ -45,6 +51,7 @@ export function addLetters(
       total: calculateTotals(items, TAX_RATE).total,
       status: 'issued',
     });
+    addPayment(context, invoice, billing);
     if (index % HOUSES_PER_FORM === 0) addSignedForm(context, letter, billing.house);
   });
 }
@@ -90,16 +97,23 @@ function buildLetter(
   };
 }
 
-function choosePayment(
-  { random, getDate }: DemoContext,
+/** Cash is paid at once. A transfer takes some days, so that a recent invoice is still unpaid. */
+function addPayment(
+  { random, getDate, addRecord }: DemoContext,
+  { id, propertyId, number, total, paidCash, userId }: EntityInput<'invoice'> & { id: string },
   { dayOffset }: Billing,
-): Pick<EntityInput<'invoice'>, 'paidCash' | 'paidOn' | 'dueOn'> {
-  if (random.getBoolean(0.35)) return { paidCash: true, paidOn: getDate(dayOffset) };
-  const paymentOffset = dayOffset + random.getInteger(2, 20);
-  return {
-    dueOn: getDate(dayOffset + PAYMENT_TERM_DAYS),
-    paidOn: paymentOffset < 0 ? getDate(paymentOffset) : null,
-  };
+): void {
+  const paymentOffset = paidCash ? dayOffset : dayOffset + random.getInteger(2, 20);
+  if (!paidCash && paymentOffset >= 0) return;
+  addRecord('payment', {
+    propertyId,
+    invoiceId: id,
+    invoiceNumber: number ?? '',
+    amount: total,
+    date: getDate(paymentOffset),
+    method: paidCash ? 'cash' : 'transfer',
+    userId: paidCash ? userId : null,
+  });
 }
 
 function addSignedForm(

@@ -27,6 +27,7 @@ export const OFFICE_ENTITIES = [
   'energyLawCheck',
   'signature',
   'invoice',
+  'payment',
   'formDoc',
   'document',
 ] as const satisfies EntityName[];

@@ -11,7 +11,11 @@ interface UncheckedOperation extends UntypedValues {
 /** Recognises the operations of protocol version 1 that would now be ignored or refused. */
 const OUTDATED_OPERATION_TESTS: {
   [Name in EntityName]?: (operation: UncheckedOperation) => boolean;
-} = {};
+} = {
+  // A new invoice may say that it is unpaid.
+  invoice: ({ payload, baseVersion }) =>
+    baseVersion ? 'paidOn' in payload : payload.paidOn != null,
+};
 
 /**
  * Fails the whole request if it has an outdated operation. Unlike a refused operation, it then stays

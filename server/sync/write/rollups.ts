@@ -1,6 +1,9 @@
+import { sql } from 'kysely';
+import type { EntityName } from '../../../src/domain/entities/registry';
+import type { UntypedValues } from '../../../src/domain/entities/validation';
 import { createRollupUpdater, ROLLUPS, type Rollup } from '../../../src/domain/sync/rollups';
 import { matchAny, selectRecords } from '../recordQueries';
-import { isDeleted, type RecordState, type Transition } from './recordState';
+import { getWriteAction, isDeleted, type RecordState, type Transition } from './recordState';
 import type { UnitOfWork } from './unitOfWork';
 
 /** Recomputes the rollups that `savedTransitions` affect. The parents keep their versions. */
@@ -12,7 +15,15 @@ export async function updateRollups(
     const changedChildren = savedTransitions
       .filter(({ after }) => after.entity === rollup.child)
       .flatMap(({ before, after }) => (before ? [before, after] : [after]));
-    if (changedChildren.length > 0) await updateParents(unit, rollup, changedChildren);
+    const changedParents = savedTransitions
+      .filter(
+        (transition) =>
+          rollup.sharing && transition.after.entity === rollup.parent && getWriteAction(transition),
+      )
+      .map(({ after }) => after);
+    if (changedChildren.length > 0 || changedParents.length > 0) {
+      await updateParents(unit, rollup, changedChildren, changedParents);
+    }
   }
 }
 
@@ -20,15 +31,22 @@ async function updateParents(
   unit: UnitOfWork,
   rollup: Rollup,
   changedChildren: RecordState[],
+  changedParents: RecordState[],
 ): Promise<void> {
-  const listIds = (field: string): string[] => [
-    ...new Set(changedChildren.map(({ values }) => values[field] as string)),
+  const propertyIds = listIds([...changedChildren, ...changedParents], 'propertyId');
+  const children = await listRecords(unit, rollup.child, propertyIds);
+  const parents = rollup.sharing ? await listRecords(unit, rollup.parent, propertyIds) : [];
+  const updateValues = createRollupUpdater(rollup, children, parents);
+
+  const directIds = listIds(changedChildren, rollup.parentIdField);
+  const touchedIds = new Set([...directIds, ...changedParents.map(({ recordId }) => recordId)]);
+  const relatedParents = (rollup.sharing?.groupParents(parents as never[]) ?? [])
+    .filter((group) => group.length > 1 && group.some(({ id }) => touchedIds.has(id)))
+    .flat();
+  const staleParents = parents.filter((parent) => updateValues(parent.id, parent) !== parent);
+  const parentIds = [
+    ...new Set([...directIds, ...[...relatedParents, ...staleParents].map(({ id }) => id)]),
   ];
-  const children = await selectRecords(unit.db, rollup.child)
-    .where('propertyId', '=', matchAny(listIds('propertyId')))
-    .execute();
-  const updateValues = createRollupUpdater(rollup, children);
-  const parentIds = listIds(rollup.parentIdField);
   await unit.cache.loadRecords(parentIds.map((recordId) => ({ entity: rollup.parent, recordId })));
 
   for (const parentId of parentIds) {
@@ -37,4 +55,20 @@ async function updateParents(
     // Always sent after its children, because a device may have computed it from some of them.
     unit.restampRecord(parent, parent.audience, updateValues(parentId, parent.values));
   }
+}
+
+function listIds(states: RecordState[], field: string): string[] {
+  return [...new Set(states.map(({ values }) => values[field]))].filter(
+    (id) => typeof id === 'string',
+  );
+}
+
+function listRecords(
+  { db }: UnitOfWork,
+  entity: EntityName,
+  propertyIds: string[],
+): Promise<(UntypedValues & { id: string })[]> {
+  return selectRecords(db, entity)
+    .where(sql.ref('propertyId'), '=', matchAny(propertyIds))
+    .execute();
 }

@@ -1,8 +1,11 @@
 import type { WriteContext } from '../sync/recordWriter';
+import { convertPaidInvoices } from './payments';
 
 // A conversion is the part of a migration that SQL cannot do, such as deriving ids. The migration
 // inserts its name into `pendingConversion`. They run on the newest schema, in this order.
-const CONVERSIONS: Record<string, (context: WriteContext, userId: string) => Promise<void>> = {};
+const CONVERSIONS: Record<string, (context: WriteContext, userId: string) => Promise<void>> = {
+  payments: convertPaidInvoices,
+};
 
 /** `context.db` must be a transaction on the database of the user `userId`. */
 export async function runPendingConversions(context: WriteContext, userId: string): Promise<void> {

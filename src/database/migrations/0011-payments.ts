@@ -19,6 +19,10 @@ CREATE INDEX "payment_cash" ON "payment" ("date", "userId", "invoiceNumber") WHE
 ALTER TABLE "invoice" ADD COLUMN "paidAmount" TEXT DEFAULT '0.00';
 ALTER TABLE "invoice" ADD COLUMN "replacesInvoiceId" TEXT;
 ALTER TABLE "invoice" ADD COLUMN "draftId" TEXT;
+UPDATE "invoice"
+SET "paidAmount" = "total", "paidOn" = coalesce("paidOn", "issuedOn", date("updatedAt"))
+WHERE "status" != 'draft' AND ("paidCash" OR "paidOn" IS NOT NULL);
+INSERT INTO "pendingConversion" VALUES ('payments');
 CREATE INDEX "invoice_number" ON "invoice" ("number");
 DROP INDEX IF EXISTS "invoice_cash";
 DELETE FROM "deferredIndex" WHERE "name" = 'invoice_cash';

@@ -1,37 +1,24 @@
 import { sql, type SqlBool } from 'kysely';
-import type { AccountUser } from '../../domain/account/account';
 import type { EntityRecord } from '../../domain/entities/registry';
+import type { BillingRecords } from '../../domain/invoices/billedWork';
 import { IS_COUNTED } from '../../domain/invoices/countedInvoices';
-import { sumAmounts } from '../../domain/invoices/invoiceTotals';
+import { subtractAmount, sumAmounts } from '../../domain/invoices/invoiceTotals';
 import type { Database } from '../schema';
+import { IS_CASH } from './payments';
+import { listPropertyRecords } from './records';
+import { listWorkEntries } from './workEntries';
 
 interface AmountSummary {
   invoiceCount: number;
   total: string;
 }
 
-interface CashDay {
-  date: string;
-  total: string;
-  takings: (AmountSummary & { userId: string | null; userName: string | null })[];
-}
-
-const CASH_DATE = sql<string>`"invoice"."issuedOn"`;
-// The literal matches the condition of the index `invoice_cash`.
-const IS_CASH = sql<SqlBool>`"invoice"."paidCash" = 1`;
 const IS_IN_FORCE = sql<SqlBool>`"invoice"."status" != 'draft'
   and "invoice"."cancelsInvoiceId" is null
   and "invoice"."id" not in (
     select "cancelsInvoiceId" from ${sql.table('invoice')} where "cancelsInvoiceId" is not null)`;
-export const IS_UNPAID = sql<SqlBool>`"invoice"."paidOn" is null and "invoice"."paidCash" = 0 and ${IS_IN_FORCE}`;
-// SQLite would add the totals in floating point.
-const JOINED_TOTALS = sql<string | null>`group_concat("invoice"."total")`;
-
-function summarizeTotals(joinedTotals: string | null): AmountSummary {
-  const totals = joinedTotals?.split(',') ?? [];
-  return { invoiceCount: totals.length, total: sumAmounts(totals) };
-}
-
+export const IS_UNPAID = sql<SqlBool>`"invoice"."paidOn" is null
+  and cast("invoice"."total" as real) > 0 and ${IS_IN_FORCE}`;
 export function listPriceItems(db: Database): Promise<EntityRecord<'priceItem'>[]> {
   return db
     .selectFrom('priceItem')
@@ -53,16 +40,22 @@ export async function findCancellation(
   return cancellation ?? null;
 }
 
-/** The highest sequence among the stored invoices of a series, or 0. */
+/** The highest sequence of a series, or 0. Cash payments name invoices that have left the device. */
 export async function findHighestSequence(db: Database, seriesPrefix: string): Promise<number> {
-  const { sequence } = await db
+  const numbers = db
     .selectFrom('invoice')
+    .select('number')
+    .unionAll(db.selectFrom('payment').select('invoiceNumber as number').where(IS_CASH));
+  const { sequence } = await db
+    .selectFrom(numbers.as('known'))
     .select(
       sql<number | null>`max(cast(substr("number", ${seriesPrefix.length + 1}) as integer))`.as(
         'sequence',
       ),
     )
-    .where('number', 'like', `${seriesPrefix}%`)
+    // The colon follows the digits in ASCII. Unlike `like`, a range can use the index.
+    .where('number', '>', seriesPrefix)
+    .where('number', '<', `${seriesPrefix}:`)
     .executeTakeFirstOrThrow();
   return sequence ?? 0;
 }
@@ -93,56 +86,32 @@ export async function findAppointmentInvoice(
   return invoice ?? null;
 }
 
+/** The number of unpaid invoices, and what is still owed on them. */
 export async function summarizeUnpaid(db: Database): Promise<AmountSummary> {
-  const { totals } = await db
+  // Joined as text, because SQLite would add the amounts in floating point.
+  const joined = await db
     .selectFrom('invoice')
-    .select(JOINED_TOTALS.as('totals'))
+    .select([
+      sql<string | null>`group_concat("total")`.as('totals'),
+      sql<string | null>`group_concat(nullif("paidAmount", '0.00'))`.as('paidAmounts'),
+    ])
     .where(IS_UNPAID)
     .executeTakeFirstOrThrow();
-  return summarizeTotals(totals);
+  const totals = joined.totals?.split(',') ?? [];
+  const paidAmounts = joined.paidAmounts?.split(',') ?? [];
+  return {
+    invoiceCount: totals.length,
+    total: subtractAmount(sumAmounts(totals), sumAmounts(paidAmounts)),
+  };
 }
 
-/**
- * Cash by day and employee, newest first. A cancellation counts negatively on its own day. An
- * employee gets only their own takings, because their device lacks most of their colleagues'.
- */
-export async function listCashDays(
+export async function loadBillingRecords(
   db: Database,
-  viewer: Pick<AccountUser, 'id' | 'role'>,
-  range: { date: string } | { dayCount: number },
-): Promise<CashDay[]> {
-  const cashInvoices = db
-    .selectFrom('invoice')
-    .where(IS_CASH)
-    .$if(viewer.role !== 'master', (query) => query.where('invoice.userId', '=', viewer.id));
-  const dates =
-    'date' in range
-      ? [range.date]
-      : cashInvoices
-          .select(CASH_DATE.as('date'))
-          .distinct()
-          .orderBy(CASH_DATE, 'desc')
-          .limit(range.dayCount);
-  const rows = await cashInvoices
-    .leftJoin('user', 'user.id', 'invoice.userId')
-    .select([
-      CASH_DATE.as('date'),
-      'invoice.userId',
-      'user.name as userName',
-      JOINED_TOTALS.as('totals'),
-    ])
-    .where(CASH_DATE, 'in', dates)
-    .where(IS_COUNTED)
-    .where('invoice.status', '!=', 'draft')
-    .groupBy([CASH_DATE, 'invoice.userId'])
-    .orderBy(CASH_DATE, 'desc')
-    .orderBy('user.name')
-    .execute();
-
-  return [...new Set(rows.map(({ date }) => date))].map((date) => {
-    const takings = rows
-      .filter((row) => row.date === date)
-      .map(({ userId, userName, totals }) => ({ userId, userName, ...summarizeTotals(totals) }));
-    return { date, takings, total: sumAmounts(takings.map(({ total }) => total)) };
-  });
+  propertyId: string,
+): Promise<BillingRecords> {
+  return {
+    entries: await listWorkEntries(db, propertyId),
+    visits: await listPropertyRecords(db, 'visit', propertyId),
+    invoices: await listPropertyRecords(db, 'invoice', propertyId),
+  };
 }

@@ -1,7 +1,11 @@
 import type { EntityName } from '../../domain/entities/registry';
-import { getPropertyId, listChangedFields } from '../../domain/sync/recordValues';
-import { createRollupUpdater, ROLLUPS, type Rollup } from '../../domain/sync/rollups';
-import { listPropertyRecords } from '../queries/records';
+import { getPropertyId } from '../../domain/sync/recordValues';
+import {
+  createRollupUpdater,
+  listRollupSources,
+  ROLLUPS,
+  type Rollup,
+} from '../../domain/sync/rollups';
 import type { Database } from '../schema';
 import { saveRows, type UntypedRecord } from './recordRows';
 import type { ChangeSubject } from './syncTables';
@@ -13,7 +17,7 @@ export async function refreshRollups(
 ): Promise<void> {
   for (const rollup of ROLLUPS) {
     const propertyIds = changes
-      .filter(({ entity }) => entity === rollup.child)
+      .filter(({ entity }) => listRollupSources(rollup).includes(entity))
       .flatMap(({ propertyId }) => propertyId ?? []);
     for (const propertyId of new Set(propertyIds)) await refreshParents(db, rollup, propertyId);
   }
@@ -31,30 +35,42 @@ export function refreshParentRollups(
   );
 }
 
-/** The server's copy of a `parentEntity` lacks the children that are still unsent. */
-export async function refreshUnsentRollups(db: Database, parentEntity: EntityName): Promise<void> {
-  for (const { child } of ROLLUPS.filter(({ parent }) => parent === parentEntity)) {
+/** The server's rollups lack what is still unsent. Call it when `receivedEntity` has arrived. */
+export async function refreshUnsentRollups(
+  db: Database,
+  receivedEntity: EntityName,
+): Promise<void> {
+  const rollups = ROLLUPS.filter(({ parent, child }) => [parent, child].includes(receivedEntity));
+  for (const rollup of rollups) {
     const unsentChanges = await db
       .selectFrom('syncOp')
       .select(['entity', 'propertyId'])
       .distinct()
-      .where('entity', '=', child)
+      .where('entity', 'in', listRollupSources(rollup))
       .execute();
     await refreshRollups(db, unsentChanges);
   }
 }
 
 async function refreshParents(db: Database, rollup: Rollup, propertyId: string): Promise<void> {
-  const children = await listPropertyRecords(db, rollup.child, propertyId);
-  const updateValues = createRollupUpdater(rollup, children);
-  const parents: UntypedRecord[] = await db
-    .selectFrom(rollup.parent)
-    .selectAll()
-    .where(rollup.parent === 'property' ? 'id' : 'propertyId', '=', propertyId)
-    .execute();
+  const parents = await listRowsOfProperty(db, rollup.parent, propertyId);
+  const children = await listRowsOfProperty(db, rollup.child, propertyId);
+  const updateValues = createRollupUpdater(rollup, children, parents);
   const changedRows = parents.flatMap((parent) => {
     const values = updateValues(parent.id, parent);
-    return listChangedFields(parent, values).length > 0 ? { ...parent, ...values } : [];
+    return values === parent ? [] : { ...parent, ...values };
   });
   await saveRows(db, rollup.parent, changedRows);
+}
+
+function listRowsOfProperty(
+  db: Database,
+  entity: EntityName,
+  propertyId: string,
+): Promise<UntypedRecord[]> {
+  return db
+    .selectFrom(entity)
+    .selectAll()
+    .where(db.dynamic.ref(entity === 'property' ? 'id' : 'propertyId'), '=', propertyId)
+    .execute();
 }

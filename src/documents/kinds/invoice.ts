@@ -1,41 +1,41 @@
 import { sql } from 'kysely';
 import { IS_UNPAID } from '../../database/queries/invoices';
+import { loadCarriedPayments } from '../../database/queries/payments';
 import { getRecord } from '../../database/queries/records';
-import { formatIban } from '../../domain/banking/bankIdentifiers';
-import { buildPaymentCode } from '../../domain/banking/paymentCode';
+import type { Database } from '../../database/schema';
 import type { EntityValues } from '../../domain/entities/registry';
-import { calculateLineAmount, calculateTotals } from '../../domain/invoices/invoiceTotals';
+import { calculateLineAmounts, calculateTotals } from '../../domain/invoices/invoiceTotals';
+import type { Payment } from '../../domain/payments/payments';
 import type { SelfContainedKind } from '../documentKind';
 import { getInvoiceTitle } from '../documentTitle';
 import {
-  renderCallout,
   renderFacts,
   renderParagraph,
   renderSignature,
   renderTable,
   splitAddress,
 } from '../frame/blocks';
-import { html, type Content, type Html } from '../frame/html';
+import { html, type Html } from '../frame/html';
 import { getLocale, type Locale } from '../frame/locale';
 import type { Letter, Letterhead } from '../frame/page';
-import { renderQrCode } from '../frame/qrCode';
+import { renderPayment } from './invoicePayment';
 
 type Invoice = EntityValues<'invoice'>;
 
 interface InvoiceData {
   invoice: Invoice;
   signature: EntityValues<'signature'> | null;
-  /** For a cancellation copy: the invoice that it cancels. */
+  /** The invoice that this one cancels or replaces. */
   original: Pick<Invoice, 'number' | 'issuedOn'> | null;
+  carriedPayments: Payment[];
 }
 
 export const invoiceKind: SelfContainedKind<'invoice', InvoiceData> = {
   loadContent: async (db, invoice) => ({
     invoice,
     signature: invoice.signatureId ? await getRecord(db, 'signature', invoice.signatureId) : null,
-    original: invoice.cancelsInvoiceId
-      ? await getRecord(db, 'invoice', invoice.cancelsInvoiceId)
-      : null,
+    original: await loadOriginal(db, invoice),
+    carriedPayments: await loadCarriedPayments(db, invoice),
   }),
   renderContent: buildInvoiceLetter,
   getTitle: (invoice) => getInvoiceTitle(getLocale(invoice.language).t, invoice),
@@ -48,6 +48,11 @@ export const invoiceKind: SelfContainedKind<'invoice', InvoiceData> = {
   labelKey: sql`iif("cancelsInvoiceId" is null, 'invoice', 'cancellation')`,
   numberPattern: /\bu\d/i,
 };
+
+async function loadOriginal(db: Database, invoice: Invoice): Promise<InvoiceData['original']> {
+  const originalId = invoice.cancelsInvoiceId ?? invoice.replacesInvoiceId;
+  return originalId ? getRecord(db, 'invoice', originalId) : null;
+}
 
 function buildInvoiceLetter(letterhead: Letterhead, data: InvoiceData): Letter {
   const { invoice, signature } = data;
@@ -75,7 +80,7 @@ function buildInvoiceLetter(letterhead: Letterhead, data: InvoiceData): Letter {
       </div>`,
       renderParagraph(invoice.notes),
       html`<div class="together">
-        ${renderPayment(letterhead, invoice)}
+        ${renderPayment(letterhead, invoice, data.carriedPayments)}
         ${renderParagraph(t('invoice.retention'), 'small muted')}
         ${
           signature &&
@@ -92,13 +97,14 @@ function buildInvoiceLetter(letterhead: Letterhead, data: InvoiceData): Letter {
 function getIntro({ t, formatDate }: Locale, { invoice, original }: InvoiceData): string {
   if (invoice.status === 'draft') return t('invoice.draftIntro');
   if (!original) return t('invoice.intro');
-  return t('invoice.cancellationIntro', {
+  return t(invoice.cancelsInvoiceId ? 'invoice.cancellationIntro' : 'invoice.replacementIntro', {
     number: original.number,
     date: original.issuedOn ? formatDate(original.issuedOn) : '–',
   });
 }
 
 function renderItems({ t, formatMoney, formatNumber }: Locale, invoice: Invoice): Html {
+  const amounts = calculateLineAmounts(invoice.items).map((amount) => formatMoney(amount));
   return renderTable(
     [
       { heading: t('invoice.position'), width: 11 },
@@ -112,7 +118,7 @@ function renderItems({ t, formatMoney, formatNumber }: Locale, invoice: Invoice)
       item.text,
       formatNumber(item.qty),
       formatMoney(item.unitPrice),
-      formatMoney(calculateLineAmount(item)),
+      amounts[index],
     ]),
   );
 }
@@ -128,34 +134,4 @@ function renderTotals(locale: Locale, invoice: Invoice, isSmallBusiness: boolean
       [t('invoice.total'), formatMoney(total)],
     ])}
   </div>`;
-}
-
-function renderPayment({ issuer, language }: Letterhead, invoice: Invoice): Content {
-  const { t, formatDate, formatMoney } = getLocale(language);
-  const { number, issuedOn } = invoice;
-  if (invoice.status === 'draft' || !number || !issuedOn) return null;
-  if (invoice.cancelsInvoiceId) {
-    return renderCallout('neutral', t('invoice.refund'), t('invoice.refundText'));
-  }
-
-  const total = formatMoney(invoice.total);
-  if (invoice.paidCash) {
-    const text = t('invoice.paidCashText', { total, date: formatDate(issuedOn) });
-    return renderCallout('good', t('invoice.paidCash'), text);
-  }
-
-  const name = issuer.firmName;
-  const paymentCode = buildPaymentCode({
-    ...issuer,
-    name,
-    amount: invoice.total,
-    reference: number,
-  });
-  if (!paymentCode) return null;
-  return renderCallout(
-    'neutral',
-    t('invoice.transfer', { total, date: formatDate(invoice.dueOn ?? issuedOn) }),
-    t('invoice.transferText', { name, iban: formatIban(issuer.iban), number }),
-    renderQrCode(paymentCode),
-  );
 }

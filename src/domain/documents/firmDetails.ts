@@ -1,3 +1,4 @@
+import type { PaymentMethod } from '../entities/payment';
 import { AppError } from '../errors/appError';
 import type { Issuer } from './parties';
 
@@ -12,8 +13,10 @@ const DETAIL_CHECKS = {
 export type FirmDetail = keyof typeof DETAIL_CHECKS;
 
 /** UStG § 14(4) nos. 1 and 2, and an account if the customer is to pay by transfer. */
-export function listInvoiceFirmDetails(paidCash: boolean): FirmDetail[] {
-  return paidCash ? ['name', 'address', 'taxId'] : ['name', 'address', 'taxId', 'iban'];
+export function listInvoiceFirmDetails(method: PaymentMethod | null): FirmDetail[] {
+  return method === 'transfer'
+    ? ['name', 'address', 'taxId', 'iban']
+    : ['name', 'address', 'taxId'];
 }
 
 export function listMissingFirmDetails(

@@ -53,11 +53,12 @@ export const invoice = describeEntity(
   },
   {
     scope: 'property',
+    serverFields: ['paidOn', 'paidAmount'],
     mergeGroups: [['items', 'taxRate', 'total']],
     writeOnceFields: ['pdfUri'],
     finality: {
       isFinal: (values) => values.status !== 'draft',
-      mutableFields: ['status', 'paidOn'],
+      mutableFields: ['status', 'paidOn', 'paidAmount'],
     },
     deriveFields: ({ number, recipient }) => ({
       searchText: buildSearchText([number, recipient?.name ?? null]),

@@ -4,7 +4,13 @@ export interface InvoiceItem {
   text: string;
   qty: string;
   unitPrice: string;
+  /** The task that the item bills, if it came from the price list. */
+  task?: string;
+  /** The work that it bills. Every item gets the list when it is issued, but version 1.0 set none. */
+  workEntryIds?: string[];
 }
+
+type ItemFactors = Pick<InvoiceItem, 'qty' | 'unitPrice'>;
 
 /** Amounts in euros as text with two decimal places. */
 export interface InvoiceTotals {
@@ -23,15 +29,35 @@ function roundToCents(amount: BaseDecimal): string {
   return amount.toDecimalPlaces(2).toFixed(2);
 }
 
-export function calculateLineAmount({ qty, unitPrice }: Omit<InvoiceItem, 'text'>): string {
-  return roundToCents(Decimal.mul(qty, unitPrice));
+/**
+ * The items' amounts, which add up to the net. Where rounding each of them would miss it, those that
+ * rounding moved the furthest move by one cent the other way, the last first.
+ */
+export function calculateLineAmounts(items: readonly ItemFactors[]): string[] {
+  const lines = items.map(({ qty, unitPrice }, index) => {
+    const exactAmount = Decimal.mul(qty, unitPrice);
+    const amount = exactAmount.toDecimalPlaces(2);
+    return { index, amount, remainder: exactAmount.minus(amount) };
+  });
+  const shortfall = Decimal.sub(
+    calculateTotals(items, '0').net,
+    Decimal.sum(0, ...lines.map(({ amount }) => amount)),
+  );
+  const cent = shortfall.isNegative() ? '-0.01' : '0.01';
+  const adjustedLines = [...lines]
+    .sort(
+      (left, right) =>
+        right.remainder.times(cent).comparedTo(left.remainder.times(cent)) ||
+        right.index - left.index,
+    )
+    .slice(0, shortfall.dividedBy(cent).toNumber());
+  return lines.map((line) =>
+    roundToCents(adjustedLines.includes(line) ? line.amount.plus(cent) : line.amount),
+  );
 }
 
 /** The total is rounded once, from the exact sum. Tax is total − net, so that the figures add up. */
-export function calculateTotals(
-  items: readonly Omit<InvoiceItem, 'text'>[],
-  taxRate: string,
-): InvoiceTotals {
+export function calculateTotals(items: readonly ItemFactors[], taxRate: string): InvoiceTotals {
   const exactNet = Decimal.sum(0, ...items.map((item) => Decimal.mul(item.qty, item.unitPrice)));
   const net = roundToCents(exactNet);
   const total = roundToCents(exactNet.times(Decimal.add(1, taxRate)));
@@ -40,6 +66,14 @@ export function calculateTotals(
 
 export function sumAmounts(amounts: readonly string[]): string {
   return roundToCents(amounts.reduce((sum, amount) => sum.plus(amount), new Decimal(0)));
+}
+
+export function subtractAmount(minuend: string, subtrahend: string): string {
+  return roundToCents(Decimal.sub(minuend, subtrahend));
+}
+
+export function negateAmount(amount: string): string {
+  return subtractAmount('0', amount);
 }
 
 /** The items of a cancellation copy. */

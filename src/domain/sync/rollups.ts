@@ -1,13 +1,33 @@
+import { groupItems } from '../collections/groupItems';
 import { summarizeLogs } from '../detectors/logSummary';
 import { summarizeChecks } from '../energyLaw/summary';
-import type { EntityValues } from '../entities/registry';
+import type { EntityName, EntityValues } from '../entities/registry';
 import { applyEntityRules, type UntypedValues } from '../entities/validation';
+import {
+  groupPaymentsByInvoice,
+  groupRelatedInvoices,
+  summarizePayments,
+} from '../payments/invoiceAccount';
+import { listChangedFields } from './recordValues';
+
+export interface Rollup {
+  parent: EntityName;
+  child: EntityName;
+  parentIdField: string;
+  summarizeChildren(children: never[], parent: never): UntypedValues;
+  /** For parents of one property that pass their children on to each other. */
+  sharing?: {
+    groupParents(parents: never[]): { id: string }[][];
+    /** The children that count for each parent, by its id. */
+    groupChildren(children: never[], parents: never[]): Map<string, UntypedValues[]>;
+  };
+}
 
 /**
  * Fields of a parent that summarise its children. The server and each device compute them from
  * the children, so they need no sync operation and never conflict.
  */
-export const ROLLUPS = [
+export const ROLLUPS: readonly Rollup[] = [
   {
     parent: 'detector',
     child: 'detectorLog',
@@ -22,21 +42,38 @@ export const ROLLUPS = [
       energyLawStatus: summarizeChecks(checks),
     }),
   },
-] as const;
+  {
+    parent: 'invoice',
+    child: 'payment',
+    parentIdField: 'invoiceId',
+    summarizeChildren: summarizePayments,
+    sharing: { groupParents: groupRelatedInvoices, groupChildren: groupPaymentsByInvoice },
+  },
+];
 
-export type Rollup = (typeof ROLLUPS)[number];
+/** The entities whose changes can change the rollup. */
+export function listRollupSources({ parent, child, sharing }: Rollup): EntityName[] {
+  return sharing ? [child, parent] : [child];
+}
 
-/** Returns a function that updates a parent's values from those of `children` that refer to it. */
+/**
+ * Returns a function that updates a parent's values from those of `children` that count for it, and
+ * returns `values` itself if they are up to date. Only a rollup with `sharing` reads `parents`.
+ */
 export function createRollupUpdater(
-  { parent, parentIdField, summarizeChildren }: Rollup,
+  { parent, parentIdField, summarizeChildren, sharing }: Rollup,
   children: readonly UntypedValues[],
+  parents: readonly UntypedValues[],
 ): (parentId: string, values: UntypedValues) => UntypedValues {
-  const childrenByParentId: Record<string, UntypedValues[]> = {};
-  for (const child of children) {
-    (childrenByParentId[child[parentIdField] as string] ??= []).push(child);
-  }
+  const childrenByParentId =
+    sharing?.groupChildren(children as never[], parents as never[]) ??
+    groupItems(children, (child) => child[parentIdField] as string);
   return (parentId, values) => {
-    const summary = summarizeChildren((childrenByParentId[parentId] ?? []) as never[]);
+    const summary = summarizeChildren(
+      (childrenByParentId.get(parentId) ?? []) as never[],
+      values as never,
+    );
+    if (listChangedFields(values, summary).length === 0) return values;
     return applyEntityRules(parent, { ...values, ...summary });
   };
 }

@@ -14,12 +14,6 @@ export const documents: typeof english = {
     attachDistrictPdf: 'Bezirksdokument hinzufügen',
     openProperty: 'Liegenschaft öffnen',
     rename: 'Umbenennen',
-    markPaid: 'Als bezahlt markieren',
-    markUnpaid: 'Als offen markieren',
-    correct: 'Rechnung korrigieren',
-    cancelInvoice: 'Rechnung stornieren',
-    openCancellation: 'Stornorechnung öffnen',
-    openOriginal: 'Stornierte Rechnung öffnen',
   },
   kinds: { invoice: 'Rechnung', cancellation: 'Storno' },
   payment: {
@@ -28,6 +22,9 @@ export const documents: typeof english = {
     cancelled: 'Storniert',
     paidCash: 'Bar bezahlt',
     paid: 'Bezahlt',
+    overpaid: 'Überzahlt',
+    nothingDue: 'Nichts zu zahlen',
+    partlyPaid: 'Teils bezahlt',
     overdue: 'Überfällig',
     unpaid: 'Offen',
   },
@@ -92,15 +89,6 @@ export const documents: typeof english = {
     districtHint: 'Alle im Bezirk können es lesen. Es darf deshalb keine Kundendaten enthalten.',
     choosePdf: 'PDF auswählen',
   },
-  cash: {
-    title: 'Bareinnahmen',
-    subtitle: 'Nach Tag und Mitarbeiter',
-    invoices_one: '{{count}}\u00a0Rechnung',
-    invoices_other: '{{count}}\u00a0Rechnungen',
-    unknownUser: 'Unbekannter Mitarbeiter',
-    emptyTitle: 'Noch keine Bareinnahmen',
-    emptyMessage: 'Bar bezahlte Rechnungen werden hier zusammengezählt.',
-  },
   viewer: {
     pages: 'PDF: {{title}}',
     missingTitle: 'Dieses Dokument ist nicht auf dem Gerät',
@@ -108,13 +96,6 @@ export const documents: typeof english = {
     failedTitle: 'Das PDF lässt sich nicht anzeigen',
     deleteTitle: 'Dieses Dokument löschen?',
     deleteMessage: 'Es wird für alle im Bezirk gelöscht.',
-    correctTitle: 'Diese Rechnung korrigieren?',
-    correctMessage:
-      'Eine ausgestellte Rechnung lässt sich nicht ändern. Sie wird storniert, und ein neuer Entwurf mit denselben Positionen öffnet sich.',
-    cancelTitle: 'Diese Rechnung stornieren?',
-    cancelMessage:
-      'Es entsteht eine Stornorechnung mit eigener Nummer. Das lässt sich nicht rückgängig machen.',
-    keepInvoice: 'Rechnung behalten',
   },
   email: {
     title: 'Per E-Mail senden',

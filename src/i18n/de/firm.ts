@@ -7,6 +7,9 @@ export const firm: typeof english = {
   address: 'Name und Anschrift',
   contact: 'Kontakt',
   tax: 'Steuer',
+  taxStatusStart: 'Dieser Status gilt ab',
+  taxStatusStartHint:
+    'Frühere Arbeiten werden nach dem alten Status berechnet. Leer lassen, wenn es keinen gab.',
   taxHint: 'Eine Rechnung braucht die Steuernummer oder die USt-IdNr.',
   bank: 'Bank',
   bankHint: 'Überweisungen brauchen die IBAN, Lastschriftmandate die Gläubiger-ID.',

@@ -18,6 +18,7 @@ export { letters } from './letters';
 export { measurement } from './measurement';
 export { office } from './office';
 export { openWork } from './openWork';
+export { payments } from './payments';
 export { photos } from './photos';
 export { planning } from './planning';
 export { property } from './property';

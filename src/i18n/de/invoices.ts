@@ -18,8 +18,6 @@ export const invoices: typeof english = {
   total: 'Gesamt',
   terms: 'Zahlung und Steuer',
   paymentMethod: 'Zahlung',
-  cash: 'Bar',
-  transfer: 'Überweisung',
   cashHint: 'Nur bei Überweisung erhält der Kunde die Steuerermäßigung (§\u00a035a\u00a0EStG).',
   smallBusiness: 'Kleinunternehmer: keine Umsatzsteuer (§ 19 UStG).',
   notes: 'Hinweis auf der Rechnung',
@@ -32,4 +30,34 @@ export const invoices: typeof english = {
   issueConfirm: 'Rechnung ausstellen',
   issued: 'Rechnung {{number}} ausgestellt',
   subject: 'Rechnung über {{total}}',
+  replaces: 'Diese Rechnung ersetzt die stornierte Rechnung {{number}}.',
+  alreadyPaid: 'Bereits bezahlt',
+  wasSmallBusiness: 'An diesem Tag gilt der Betrieb als Kleinunternehmer, daher ohne Umsatzsteuer.',
+  wasLiableForVat:
+    'An diesem Tag gilt der Betrieb nicht als Kleinunternehmer, daher mit Umsatzsteuer.',
+  markPaid: 'Als bezahlt markieren',
+  openCancellation: 'Stornorechnung öffnen',
+  openOriginal: 'Stornierte Rechnung öffnen',
+  keepInvoice: 'Rechnung behalten',
+  correction: {
+    title: 'Korrektur',
+    action: 'Rechnung korrigieren',
+    question: 'Diese Rechnung korrigieren?',
+    message:
+      'Eine ausgestellte Rechnung lässt sich nicht ändern. Sie wird storniert, und ein neuer Entwurf mit denselben Positionen öffnet sich.',
+  },
+  cancellation: {
+    title: 'Storno',
+    action: 'Rechnung stornieren',
+    question: 'Diese Rechnung stornieren?',
+    message:
+      'Es entsteht eine Stornorechnung mit eigener Nummer. Das lässt sich nicht rückgängig machen.',
+  },
+  errors: {
+    invoiceAlreadyIssued: 'Das ist schon mit der Rechnung {{number}} berechnet.',
+    invoiceTotalNotPositive:
+      'Der Gesamtbetrag muss über null liegen. Für eine Erstattung korrigieren oder stornieren Sie die ursprüngliche Rechnung.',
+    taxExemptionNoteMissing:
+      'Bei 0\u00a0% Umsatzsteuer muss der Hinweis auf der Rechnung den Grund nennen.',
+  },
 };

@@ -37,6 +37,17 @@ export const letters: typeof english = {
     net: 'Nettobetrag',
     tax: 'Umsatzsteuer {{rate}}',
     total: 'Gesamtbetrag',
+    replacementIntro: 'diese Rechnung ersetzt unsere stornierte Rechnung {{number}} vom {{date}}:',
+    nothingDue: 'Bereits bezahlt: Es ist nichts mehr zu zahlen',
+    received: {
+      cash: '{{amount}} haben wir am {{date}} in bar erhalten.',
+      transfer: '{{amount}} haben wir am {{date}} per Überweisung erhalten.',
+    },
+    paidBack: {
+      cash: '{{amount}} haben wir am {{date}} in bar zurückgezahlt.',
+      transfer: '{{amount}} haben wir am {{date}} zurücküberwiesen.',
+    },
+    credit: 'Ihr Guthaben von {{amount}} erstatten wir Ihnen.',
     paidCash: 'Bar bezahlt',
     paidCashText: 'Den Betrag von {{total}} haben wir am {{date}} dankend in bar erhalten.',
     transfer: 'Bitte überweisen Sie {{total}} bis zum {{date}}',

@@ -49,6 +49,10 @@ export const office: typeof english = {
     contents: 'Alle Rechnungen und Stornos dieses Zeitraums, für Excel oder Ihr Steuerbüro.',
     hint: 'Rechnungen Ihrer Mitarbeiter sind enthalten, sobald deren Geräte abgeglichen sind.',
     export: 'Als CSV exportieren',
+    paymentsTitle: 'Zahlungsjournal',
+    paymentsContents:
+      'Alle Zahlungen und Erstattungen dieses Zeitraums, bei Bargeld mit Mitarbeiter.',
+    exportPayments: 'Zahlungen exportieren',
   },
   archive: {
     title: 'Bezirksarchiv',
@@ -69,6 +73,7 @@ export const office: typeof english = {
   },
   errors: {
     tooManyOfficeKeys: 'Ein Bezirk kann {{limit}} Schlüssel haben. Widerrufen Sie zuerst einen.',
+    paymentJournalEmpty: 'In diesem Zeitraum gibt es keine Zahlung.',
     journalEmpty: 'In diesem Zeitraum wurde keine Rechnung ausgestellt.',
   },
 };

@@ -5,6 +5,9 @@ export const firm = {
   address: 'Name and address',
   contact: 'Contact',
   tax: 'Tax',
+  taxStatusStart: 'This status applies from',
+  taxStatusStartHint:
+    'Earlier work is billed by the former status. Leave it empty if there was none.',
   taxHint: 'An invoice needs the tax number or the VAT ID.',
   bank: 'Bank',
   bankHint: 'Transfers need the IBAN, and direct-debit mandates the creditor ID.',

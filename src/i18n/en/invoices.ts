@@ -16,8 +16,6 @@ export const invoices = {
   total: 'Total',
   terms: 'Payment and tax',
   paymentMethod: 'Payment',
-  cash: 'Cash',
-  transfer: 'Bank transfer',
   cashHint: 'Only a bank transfer lets the customer claim the tax credit (§ 35a EStG).',
   smallBusiness: 'Small business: no VAT is charged (§ 19 UStG).',
   notes: 'Note on the invoice',
@@ -30,4 +28,31 @@ export const invoices = {
   issueConfirm: 'Issue invoice',
   issued: 'Invoice {{number}} issued',
   subject: 'Invoice for {{total}}',
+  replaces: 'This invoice replaces the cancelled invoice {{number}}.',
+  alreadyPaid: 'Already paid',
+  wasSmallBusiness: 'On this date the firm counts as a small business, so no VAT is charged.',
+  wasLiableForVat: 'On this date the firm does not count as a small business, so VAT is charged.',
+  markPaid: 'Mark as paid',
+  openCancellation: 'Open cancellation copy',
+  openOriginal: 'Open cancelled invoice',
+  keepInvoice: 'Keep invoice',
+  correction: {
+    title: 'Correction',
+    action: 'Correct invoice',
+    question: 'Correct this invoice?',
+    message:
+      'An issued invoice cannot be changed. A cancellation copy is issued, and a new draft opens with the same items.',
+  },
+  cancellation: {
+    title: 'Cancellation',
+    action: 'Cancel invoice',
+    question: 'Cancel this invoice?',
+    message: 'A cancellation copy with its own number is issued. This cannot be undone.',
+  },
+  errors: {
+    invoiceAlreadyIssued: 'Invoice {{number}} already bills this.',
+    invoiceTotalNotPositive:
+      'The total must be above zero. To pay money back, correct or cancel the original invoice.',
+    taxExemptionNoteMissing: 'With 0\u00a0% VAT, the note on the invoice must name the reason.',
+  },
 };

@@ -35,6 +35,17 @@ export const letters = {
     net: 'Net amount',
     tax: 'VAT {{rate}}',
     total: 'Total',
+    replacementIntro: 'This invoice replaces our cancelled invoice {{number}} of {{date}}:',
+    nothingDue: 'Already paid: nothing more is due',
+    received: {
+      cash: 'We received {{amount}} in cash on {{date}}.',
+      transfer: 'We received {{amount}} by bank transfer on {{date}}.',
+    },
+    paidBack: {
+      cash: 'We paid {{amount}} back in cash on {{date}}.',
+      transfer: 'We paid {{amount}} back by bank transfer on {{date}}.',
+    },
+    credit: 'We will refund your credit of {{amount}}.',
     paidCash: 'Paid in cash',
     paidCashText: 'We received {{total}} in cash on {{date}}. Thank you.',
     transfer: 'Please transfer {{total}} by {{date}}',

@@ -45,6 +45,9 @@ export const office = {
     contents: 'Every invoice and cancellation of this period, for Excel or your tax adviser.',
     hint: 'An employee’s invoice is included once their device has synced.',
     export: 'Export as CSV',
+    paymentsTitle: 'Payment journal',
+    paymentsContents: 'Every payment and refund of this period, with who handled the cash.',
+    exportPayments: 'Export payments',
   },
   archive: {
     title: 'District archive',
@@ -65,6 +68,7 @@ export const office = {
   },
   errors: {
     tooManyOfficeKeys: 'A district can have {{limit}} keys. Revoke one first.',
+    paymentJournalEmpty: 'No payment is dated in this period.',
     journalEmpty: 'No invoice was issued in this period.',
   },
 };

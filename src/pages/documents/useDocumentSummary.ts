@@ -4,7 +4,7 @@ import Paperclip2 from 'iconsax-react-nativejs/dist/cjs/Paperclip2';
 import ReceiptText from 'iconsax-react-nativejs/dist/cjs/ReceiptText';
 import { useTranslation } from 'react-i18next';
 import type { IconComponent, Status } from '../../components';
-import { getPaymentStatus, type PaymentStatus } from '../../domain/invoices/paymentStatus';
+import { getPaymentStatus, type PaymentStatus } from '../../domain/payments/paymentStatus';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useToday } from '../../hooks/useToday';
 import type { DocumentRow } from '../../services/documents/documentList';
@@ -24,6 +24,9 @@ const PAYMENT_TONES: Record<PaymentStatus, Tone> = {
   cancelled: 'neutral',
   paidCash: 'good',
   paid: 'good',
+  overpaid: 'warning',
+  nothingDue: 'neutral',
+  partlyPaid: 'warning',
   unpaid: 'warning',
   overdue: 'bad',
 };

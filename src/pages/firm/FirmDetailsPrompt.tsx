@@ -15,7 +15,7 @@ import { useSession } from '../../hooks/useSession';
 export function FirmDetailsPrompt(): ReactElement | null {
   const { role } = useSession().user;
   return role === 'master' ? (
-    <MissingFirmDetails requiredDetails={listInvoiceFirmDetails(true)} />
+    <MissingFirmDetails requiredDetails={listInvoiceFirmDetails(null)} />
   ) : null;
 }
 

@@ -11,16 +11,16 @@ import {
   FullRow,
   Screen,
   useFieldProps,
-  useFormField,
 } from '../../components';
 import { formatIban } from '../../domain/banking/bankIdentifiers';
+import { getTaxStatusStart } from '../../domain/invoices/taxStatus';
 import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 import { updateFirm } from '../../services/firm/firmSettings';
-import { TaxRateField } from '../invoices/TaxRateField';
 import { firmSchema } from './firmSchema';
 import { LogoSection } from './LogoSection';
+import { TaxSection } from './TaxSection';
 
 export function FirmSettingsScreen(): ReactElement {
   const { t } = useTranslation(['firm', 'documents']);
@@ -34,12 +34,17 @@ export function FirmSettingsScreen(): ReactElement {
       title={t('title')}
       draftKey="firm"
       schema={firmSchema}
-      baseValues={buildFormValues('district', firmSchema, {
-        ...district,
-        iban: district.iban && formatIban(district.iban),
-      })}
+      baseValues={{
+        ...buildFormValues('district', firmSchema, {
+          ...district,
+          iban: district.iban && formatIban(district.iban),
+        }),
+        taxStatusStart: getTaxStatusStart(district),
+      }}
       record={district}
-      onSave={(_values, changes, session) => updateFirm(session, changes)}
+      onSave={({ taxStatusStart }, changes, session) =>
+        updateFirm(session, 'smallBusiness' in changes ? { ...changes, taxStatusStart } : changes)
+      }
     >
       <FormSection title={t('address')}>
         <FullRow>
@@ -52,12 +57,7 @@ export function FirmSettingsScreen(): ReactElement {
         <FormTextField {...getFieldProps('postcode')} kind="digits" />
         <FormTextField {...getFieldProps('city')} kind="name" />
       </FormSection>
-      <FormSection title={t('tax')} hint={t('taxHint')}>
-        <FormTextField {...getFieldProps('taxNumber')} kind="code" />
-        <FormTextField {...getFieldProps('vatId')} kind="code" />
-        <FormSwitchField {...getFieldProps('smallBusiness')} />
-        <DefaultTaxRateField />
-      </FormSection>
+      <TaxSection district={district} />
       <FormSection title={t('bank')} hint={t('bankHint')}>
         <FullRow>
           <FormTextField {...getFieldProps('iban')} kind="code" />
@@ -77,14 +77,9 @@ export function FirmSettingsScreen(): ReactElement {
           options={getOptions('documentLanguage')}
         />
         <FormNumberField {...getFieldProps('paymentTermDays')} />
+        <FormSwitchField {...getFieldProps('acceptsCash')} />
       </FormSection>
       <LogoSection district={district} />
     </EditorScreen>
   );
-}
-
-function DefaultTaxRateField(): ReactElement | null {
-  const getFieldProps = useFieldProps('district');
-  const isSmallBusiness = useFormField<boolean>('smallBusiness').value;
-  return isSmallBusiness ? null : <TaxRateField {...getFieldProps('defaultTaxRate')} />;
 }

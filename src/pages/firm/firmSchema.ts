@@ -7,7 +7,7 @@ import {
   normalizeIdentifier,
 } from '../../domain/banking/bankIdentifiers';
 import { district } from '../../domain/entities/district';
-import { textSchema } from '../../domain/entities/schemas';
+import { dateSchema, textSchema } from '../../domain/entities/schemas';
 import { isEmailAddress } from '../../domain/mail/emailAddress';
 import { i18n } from '../../i18n/i18n';
 
@@ -42,6 +42,7 @@ export const firmSchema = pickSchema(district.fields, [
   'smallBusiness',
   'defaultTaxRate',
   'paymentTermDays',
+  'acceptsCash',
   'bankName',
   'documentLanguage',
 ]).shape({
@@ -50,6 +51,7 @@ export const firmSchema = pickSchema(district.fields, [
     () => i18n.t('validation.email'),
     (value) => value === null || isEmailAddress(value),
   ),
+  taxStatusStart: dateSchema.nullable(),
   vatId: buildIdentifierSchema('vatId', (vatId) => VAT_ID_PATTERN.test(vatId)),
   iban: buildIdentifierSchema('iban', isSepaIban),
   bic: buildIdentifierSchema('bic', isBic),

@@ -17,15 +17,11 @@ import {
   useToast,
 } from '../../components';
 import { findAppointmentInvoice } from '../../database/queries/invoices';
-import { listInvoiceFirmDetails } from '../../domain/documents/firmDetails';
-import {
-  assertIssuable,
-  getEffectiveTaxRate,
-  type InvoiceDraft,
-} from '../../domain/invoices/invoiceDraft';
-import { calculateTotals } from '../../domain/invoices/invoiceTotals';
+import { type InvoiceDraft } from '../../domain/invoices/invoiceDraft';
+import { assertIssuable } from '../../domain/invoices/invoiceTerms';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
 import {
   createSignature,
@@ -40,15 +36,16 @@ import { useDocumentForm } from '../documents/useDocumentForm';
 import { MissingFirmDetails } from '../firm/FirmDetailsPrompt';
 import { SignatureModal } from '../signature/SignatureModal';
 import { InvoiceItemsSection } from './InvoiceItemsSection';
-import { hasAmount, invoiceSchema } from './invoiceSchema';
+import { invoiceSchema, resolveFormTerms } from './invoiceSchema';
 import { InvoiceTermsSection } from './InvoiceTermsSection';
 import type { LoadedInvoiceDraft } from './useInvoiceDraft';
-import { useInvoiceSubject } from './useInvoiceSubject';
+import { useInvoiceSubject, usePaymentText } from './useInvoiceSubject';
 
-export function InvoiceEditor({ identity, issuer, formDraft }: LoadedInvoiceDraft): ReactElement {
+export function InvoiceEditor({ identity, context, formDraft }: LoadedInvoiceDraft): ReactElement {
   const { t } = useTranslation(['invoices', 'documents']);
   const { formatMoney } = useFormat();
   const describeDraft = useInvoiceSubject();
+  const getPaymentText = usePaymentText();
   const session = useSession();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -64,10 +61,9 @@ export function InvoiceEditor({ identity, issuer, formDraft }: LoadedInvoiceDraf
   );
   const [draftToSign, setDraftToSign] = useState<InvoiceDraft | null>(null);
 
-  const { items, paidCash } = form.values;
-  const taxRate = getEffectiveTaxRate(issuer, form.values.taxRate);
-  const total = formatMoney(calculateTotals(items.filter(hasAmount), taxRate).total);
-  const paymentMethod = t(paidCash ? 'cash' : 'transfer');
+  const replacedInvoice = useRecord('invoice', identity.replacesInvoiceId);
+  const terms = resolveFormTerms(form.values, context);
+  const total = formatMoney(terms.total);
 
   async function readDraft(): Promise<InvoiceDraft | null> {
     const values = await readValues();
@@ -98,13 +94,13 @@ export function InvoiceEditor({ identity, issuer, formDraft }: LoadedInvoiceDraf
 
   const startSigning = useAction(async () => {
     const draft = await readDraft();
-    if (draft) assertIssuable(draft, issuer);
+    if (draft) assertIssuable(draft, context);
     setDraftToSign(draft);
   });
   const issueWithoutSignature = useAction(async ({ opensEmail }: { opensEmail: boolean }) => {
     const draft = await readDraft();
     if (!draft) return;
-    assertIssuable(draft, issuer);
+    assertIssuable(draft, context);
     const isConfirmed = await confirm({
       title: t('issueTitle'),
       message: t('issueMessage', { total }),
@@ -130,19 +126,22 @@ export function InvoiceEditor({ identity, issuer, formDraft }: LoadedInvoiceDraf
     <Form form={form}>
       <Screen
         title={t('title')}
-        subtitle={[t('documents:payment.draft'), total, paymentMethod].join(' · ')}
+        subtitle={[t('documents:payment.draft'), total, getPaymentText(terms)].join(' · ')}
         footer={<Button label={t('documents:actions.sign')} icon={Edit2} onPress={startSigning} />}
       >
         {restoredBanner}
-        <MissingFirmDetails requiredDetails={listInvoiceFirmDetails(paidCash)} />
+        <MissingFirmDetails requiredDetails={terms.requiredFirmDetails} />
         {earlierInvoice && (
           <Banner
             tone="warning"
             message={t('alreadyInvoiced', { number: earlierInvoice.number })}
           />
         )}
-        <InvoiceItemsSection taxRate={taxRate} />
-        <InvoiceTermsSection isSmallBusiness={issuer.smallBusiness} />
+        {replacedInvoice && (
+          <Banner tone="neutral" message={t('replaces', { number: replacedInvoice.number })} />
+        )}
+        <InvoiceItemsSection context={context} />
+        <InvoiceTermsSection context={context} />
         <RecipientSection title={t('documents:recipient.title')} propertyId={identity.propertyId} />
         <MenuSection>
           <MenuRow
@@ -174,7 +173,7 @@ export function InvoiceEditor({ identity, issuer, formDraft }: LoadedInvoiceDraf
       <SignatureModal
         visible={draftToSign !== null}
         signerName={form.values.recipient.name}
-        subject={draftToSign ? describeDraft(draftToSign, issuer) : []}
+        subject={draftToSign ? describeDraft(draftToSign, context) : []}
         onAccept={(input) => draftToSign && issueAndOpenInvoice(draftToSign, input)}
         onClose={() => setDraftToSign(null)}
       />

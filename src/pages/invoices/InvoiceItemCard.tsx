@@ -17,13 +17,14 @@ import {
   useFormField,
   useIsNarrow,
 } from '../../components';
-import { calculateLineAmount, type InvoiceItem } from '../../domain/invoices/invoiceTotals';
+import { type InvoiceItem } from '../../domain/invoices/invoiceTotals';
 import { useFormat } from '../../hooks/useFormat';
 import { createStyles, radii, sizes, spacing } from '../../theme';
-import { hasAmount } from './invoiceSchema';
 
 interface InvoiceItemCardProps {
   index: number;
+  /** Undefined while the item has none. */
+  lineAmount: string | undefined;
   isExpanded: boolean;
   onExpand(): void;
   onRemove(): void;
@@ -31,6 +32,7 @@ interface InvoiceItemCardProps {
 
 export function InvoiceItemCard({
   index,
+  lineAmount,
   isExpanded,
   onExpand,
   onRemove,
@@ -42,7 +44,7 @@ export function InvoiceItemCard({
   const path = `items.${index}`;
   const position = index + 1;
   const { value: item, onChange } = useFormField<InvoiceItem>(path);
-  const amount = hasAmount(item) ? formatMoney(calculateLineAmount(item)) : '–';
+  const amount = lineAmount ? formatMoney(lineAmount) : '–';
 
   function stepQuantity(step: number): void {
     const quantity = Decimal.add(item.qty, step);

@@ -3,28 +3,37 @@ import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import Tag from 'iconsax-react-nativejs/dist/cjs/Tag';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow, Card, Section, useConfirm } from '../../components';
+import { Button, ButtonRow, Card, Section, Stack, useConfirm } from '../../components';
 import { MAX_INVOICE_ITEMS } from '../../domain/entities/invoice';
 import { addPriceItem } from '../../domain/invoices/invoiceDraft';
+import type { InvoiceContext } from '../../domain/invoices/invoiceTerms';
 import type { InvoiceItem } from '../../domain/invoices/invoiceTotals';
+import { calculateLineAmounts } from '../../domain/invoices/invoiceTotals';
+import { sumPayments } from '../../domain/payments/payments';
+import { BalanceRows } from '../payments/BalanceRows';
 import { InvoiceItemCard } from './InvoiceItemCard';
-import { hasAmount, omitBlankLastItem, type InvoiceValues } from './invoiceSchema';
+import {
+  hasAmount,
+  omitBlankLastItem,
+  resolveFormTerms,
+  type InvoiceValues,
+} from './invoiceSchema';
 import { InvoiceTotals } from './InvoiceTotals';
 import { PriceListSheet } from './PriceListSheet';
 
 const EMPTY_ITEM: InvoiceItem = { text: '', qty: '1', unitPrice: '' };
 
-export function InvoiceItemsSection({ taxRate }: { taxRate: string }): ReactElement {
+export function InvoiceItemsSection({ context }: { context: InvoiceContext }): ReactElement {
   const { t } = useTranslation(['invoices', 'firm', 'common']);
   const confirm = useConfirm();
-  const {
-    values: { items },
-    errors,
-    setFieldValue,
-  } = useFormikContext<InvoiceValues>();
+  const { values, errors, setFieldValue } = useFormikContext<InvoiceValues>();
+  const { items } = values;
   const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
   const [isPriceListOpen, setIsPriceListOpen] = useState(false);
   const filledItems = omitBlankLastItem(items);
+  const pricedItems = items.filter(hasAmount);
+  const lineAmounts = calculateLineAmounts(pricedItems);
+  const { taxRate, amountDue } = resolveFormTerms(values, context);
   const isFull = items.length >= MAX_INVOICE_ITEMS;
 
   function replaceItems(newItems: InvoiceItem[], indexToExpand: number | null = null): void {
@@ -50,6 +59,7 @@ export function InvoiceItemsSection({ taxRate }: { taxRate: string }): ReactElem
         <InvoiceItemCard
           key={index}
           index={index}
+          lineAmount={lineAmounts[pricedItems.indexOf(item)]}
           isExpanded={
             index === expandedIndex ||
             !hasAmount(item) ||
@@ -78,7 +88,12 @@ export function InvoiceItemsSection({ taxRate }: { taxRate: string }): ReactElem
         />
       </ButtonRow>
       <Card>
-        <InvoiceTotals items={items.filter(hasAmount)} taxRate={taxRate} />
+        <InvoiceTotals items={pricedItems} taxRate={taxRate} />
+        {context.carriedPayments.length > 0 && (
+          <Stack gap="xs">
+            <BalanceRows paid={sumPayments(context.carriedPayments)} balance={amountDue} />
+          </Stack>
+        )}
       </Card>
       <PriceListSheet
         isVisible={isPriceListOpen}

@@ -9,32 +9,38 @@ import {
   SegmentedControl,
   useFieldProps,
 } from '../../components';
-import type { InvoiceValues } from './invoiceSchema';
+import type { InvoiceContext } from '../../domain/invoices/invoiceTerms';
+import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { resolveFormTerms, type InvoiceValues } from './invoiceSchema';
 import { TaxRateField } from './TaxRateField';
 
-export function InvoiceTermsSection({
-  isSmallBusiness,
-}: {
-  isSmallBusiness: boolean;
-}): ReactElement {
+export function InvoiceTermsSection({ context }: { context: InvoiceContext }): ReactElement {
   const { t } = useTranslation('invoices');
+  const { getOptions } = useRecordLabels();
   const getFieldProps = useFieldProps('invoice');
   const { values, setFieldValue } = useFormikContext<InvoiceValues>();
+  const { issuer, method } = resolveFormTerms(values, context);
+  const { acceptsCash, smallBusiness } = context.district;
+  const hasMethodChoice = method === 'cash' || (method !== null && acceptsCash);
+  const earlierStatusHint = t(issuer.smallBusiness ? 'wasSmallBusiness' : 'wasLiableForVat');
+
   return (
-    <FormSection title={t('terms')} hint={isSmallBusiness ? t('smallBusiness') : undefined}>
-      <FieldFrame label={t('paymentMethod')} hint={values.paidCash ? t('cashHint') : undefined}>
-        <SegmentedControl
-          label={t('paymentMethod')}
-          options={[
-            { value: 'cash', label: t('cash') },
-            { value: 'transfer', label: t('transfer') },
-          ]}
-          value={values.paidCash ? 'cash' : 'transfer'}
-          onChange={(method) => setFieldValue('paidCash', method === 'cash')}
-        />
-      </FieldFrame>
-      {!isSmallBusiness && <TaxRateField {...getFieldProps('taxRate')} />}
-      <FormDateField {...getFieldProps('serviceDate')} />
+    <FormSection title={t('terms')} hint={issuer.smallBusiness ? t('smallBusiness') : undefined}>
+      {hasMethodChoice && (
+        <FieldFrame label={t('paymentMethod')} hint={method === 'cash' ? t('cashHint') : undefined}>
+          <SegmentedControl
+            label={t('paymentMethod')}
+            options={getOptions('paymentMethod')}
+            value={method}
+            onChange={(choice) => setFieldValue('paidCash', choice === 'cash')}
+          />
+        </FieldFrame>
+      )}
+      {!issuer.smallBusiness && <TaxRateField {...getFieldProps('taxRate')} />}
+      <FormDateField
+        {...getFieldProps('serviceDate')}
+        hint={issuer.smallBusiness === smallBusiness ? undefined : earlierStatusHint}
+      />
       <FormTextField name="notes" label={t('notes')} />
     </FormSection>
   );

@@ -1,6 +1,11 @@
 import * as yup from 'yup';
-import { invoice, MAX_INVOICE_ITEMS } from '../../domain/entities/invoice';
+import { invoice, invoiceItemSchema, MAX_INVOICE_ITEMS } from '../../domain/entities/invoice';
 import { dateSchema, decimalSchema, textSchema } from '../../domain/entities/schemas';
+import {
+  resolveInvoiceTerms,
+  type InvoiceContext,
+  type InvoiceTerms,
+} from '../../domain/invoices/invoiceTerms';
 import type { InvoiceItem } from '../../domain/invoices/invoiceTotals';
 import { i18n } from '../../i18n/i18n';
 import { completeRecipientSchema } from '../documents/RecipientSection';
@@ -12,11 +17,7 @@ export const priceSchema = decimalSchema.test(
   (value) => !/\.\d{2}0*[1-9]/.test(value),
 );
 
-const itemSchema = yup.object({
-  text: textSchema.required(),
-  qty: decimalSchema,
-  unitPrice: priceSchema,
-});
+const itemSchema = invoiceItemSchema.shape({ text: textSchema.required(), unitPrice: priceSchema });
 
 export const invoiceSchema = yup.object({
   recipient: completeRecipientSchema,
@@ -38,4 +39,9 @@ export function hasAmount({ qty, unitPrice }: InvoiceItem): boolean {
 export function omitBlankLastItem(items: InvoiceItem[]): InvoiceItem[] {
   const lastItem = items.at(-1);
   return lastItem && !lastItem.text && !lastItem.unitPrice ? items.slice(0, -1) : items;
+}
+
+/** The terms of the input so far, without the items that have no amount yet. */
+export function resolveFormTerms(values: InvoiceValues, context: InvoiceContext): InvoiceTerms {
+  return resolveInvoiceTerms({ ...values, items: values.items.filter(hasAmount) }, context);
 }

@@ -1,18 +1,20 @@
-import { recipientSchema, type Issuer } from '../../domain/documents/parties';
+import { useMemo } from 'react';
+import { recipientSchema } from '../../domain/documents/parties';
 import type { InvoiceDraft } from '../../domain/invoices/invoiceDraft';
-import { useFirm } from '../../hooks/useFirm';
+import { getChosenTaxRate, type InvoiceContext } from '../../domain/invoices/invoiceTerms';
 import { useFormDraft } from '../../hooks/useFormDraft';
-import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
+import { useLocalQuery, useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import type { FormDraft } from '../../services/drafts/formDraft';
-import { proposeInvoice } from '../../services/invoices/invoiceDrafts';
+import { loadInvoiceContext } from '../../services/invoices/invoiceDrafts';
+import { proposeInvoice } from '../../services/invoices/proposeInvoice';
 import type { InvoiceValues } from './invoiceSchema';
 
 export interface LoadedInvoiceDraft {
-  identity: Pick<InvoiceDraft, 'id' | 'propertyId' | 'appointmentId'>;
-  issuer: Issuer;
+  identity: Pick<InvoiceDraft, 'id' | 'propertyId' | 'appointmentId' | 'replacesInvoiceId'>;
+  context: InvoiceContext;
   formDraft: FormDraft<InvoiceValues>;
 }
 
@@ -20,17 +22,16 @@ interface InvoiceDraftRequest {
   propertyId: string;
   appointmentId?: string;
   invoiceId?: string;
+  isFinishingVisit?: boolean;
 }
 
-function toValues(
-  { recipient, items, taxRate, paidCash, serviceDate, notes }: InvoiceDraft,
-  today: string,
-): InvoiceValues {
+function toValues(draft: InvoiceDraft, { district, today }: InvoiceContext): InvoiceValues {
+  const { recipient, items, paidCash, serviceDate, notes } = draft;
   return {
     recipient: recipient ?? recipientSchema.getDefault(),
     serviceDate: serviceDate ?? today,
     items,
-    taxRate,
+    taxRate: getChosenTaxRate(draft, district),
     paidCash,
     notes,
   };
@@ -38,33 +39,36 @@ function toValues(
 
 /** The stored draft or a prefilled new one, with any unsaved input; undefined while it loads. */
 export function useInvoiceDraft({
-  propertyId,
-  appointmentId,
   invoiceId,
+  ...origin
 }: InvoiceDraftRequest): LoadedInvoiceDraft | undefined {
+  const { propertyId } = origin;
   const { districtId } = useSession().user;
   const today = useToday();
-  const firm = useFirm();
   const storedDraft = useRecord('invoice', invoiceId);
-  const proposal = useRetainedLocalQuery(proposeInvoice, {
-    districtId,
-    propertyId,
-    appointmentId,
-    today,
-  });
+  const proposal = useRetainedLocalQuery(proposeInvoice, { ...origin, districtId, today });
   const loadedDraft = storedDraft === null ? proposal : storedDraft;
   // A retained proposal may still be the previous property's.
-  const source = loadedDraft?.propertyId === propertyId ? loadedDraft : undefined;
+  const isLoaded = loadedDraft?.propertyId === propertyId;
+  const draftKey = `invoice:${invoiceId ?? `new:${propertyId}`}`;
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- A sync must not change what an open form bills.
+  const source = useMemo(() => (isLoaded ? loadedDraft : undefined), [draftKey, isLoaded]);
+  const replacesInvoiceId = source?.replacesInvoiceId;
+  const context = useLocalQuery(
+    loadInvoiceContext,
+    { districtId, today },
+    { propertyId, replacesInvoiceId },
+  );
   const formDraft = useFormDraft(
-    `invoice:${invoiceId ?? `new:${propertyId}`}`,
-    source && toValues(source, today),
+    draftKey,
+    source && context && toValues(source, context),
     storedDraft,
   );
 
-  if (!firm || !source || !formDraft) return undefined;
+  if (!source || !context || !formDraft) return undefined;
   return {
-    identity: { id: invoiceId, propertyId, appointmentId: source.appointmentId },
-    issuer: firm.issuer,
+    identity: { id: invoiceId, propertyId, appointmentId: source.appointmentId, replacesInvoiceId },
+    context,
     formDraft,
   };
 }

@@ -1,19 +1,35 @@
 import { useTranslation } from 'react-i18next';
-import type { Issuer } from '../../domain/documents/parties';
-import { getEffectiveTaxRate, type InvoiceDraft } from '../../domain/invoices/invoiceDraft';
-import { calculateTotals } from '../../domain/invoices/invoiceTotals';
+import type { InvoiceDraft } from '../../domain/invoices/invoiceDraft';
+import {
+  resolveInvoiceTerms,
+  type InvoiceContext,
+  type InvoiceTerms,
+} from '../../domain/invoices/invoiceTerms';
 import { useFormat } from '../../hooks/useFormat';
+import { useRecordLabels } from '../../hooks/useRecordLabels';
+
+/** Returns a function that says how an invoice is paid, and how much if that is not its total. */
+export function usePaymentText(): (terms: InvoiceTerms) => string {
+  const { t } = useTranslation('invoices');
+  const { formatMoney } = useFormat();
+  const { getValueLabel } = useRecordLabels();
+  return ({ method, total, amountDue }) => {
+    if (!method) return t('alreadyPaid');
+    const label = getValueLabel('paymentMethod', method);
+    return amountDue === total ? label : `${label}: ${formatMoney(amountDue)}`;
+  };
+}
 
 /** Returns a function that describes a valid draft to its signer: the total, then each item. */
-export function useInvoiceSubject(): (draft: InvoiceDraft, issuer: Issuer) => string[] {
+export function useInvoiceSubject(): (draft: InvoiceDraft, context: InvoiceContext) => string[] {
   const { t } = useTranslation('invoices');
   const { formatMoney, formatNumber } = useFormat();
-  return ({ items, taxRate, paidCash }, issuer) => {
-    const { total } = calculateTotals(items, getEffectiveTaxRate(issuer, taxRate));
-    const paymentMethod = t(paidCash ? 'cash' : 'transfer');
+  const getPaymentText = usePaymentText();
+  return (draft, context) => {
+    const terms = resolveInvoiceTerms(draft, context);
     return [
-      `${t('subject', { total: formatMoney(total) })} · ${paymentMethod}`,
-      ...items.map(({ qty, text }) => `${formatNumber(qty)} × ${text}`),
+      `${t('subject', { total: formatMoney(terms.total) })} · ${getPaymentText(terms)}`,
+      ...draft.items.map(({ qty, text }) => `${formatNumber(qty)} × ${text}`),
     ];
   };
 }

@@ -19,7 +19,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
-import { openDistrictArchive, shareInvoiceJournal } from '../../services/office/exports';
+import { openDistrictArchive, shareJournal } from '../../services/office/exports';
 
 const JOURNAL_PRESETS = ['lastMonth', 'thisMonth', 'lastQuarter', 'thisYear', 'lastYear'] as const;
 
@@ -41,8 +41,11 @@ function JournalSection({ isOnline }: { isOnline: boolean }): ReactElement {
   const { formatDate } = useFormat();
   const today = useToday();
   const [period, setPeriod] = useState(() => getPresetPeriod(JOURNAL_PRESETS[0], today));
-  const [shareJournal, isBusy] = useBusyAction(() =>
-    shareInvoiceJournal(session, period, t('title')),
+  const [shareInvoices, isSharingInvoices] = useBusyAction(() =>
+    shareJournal(session, 'invoice', period, t('title')),
+  );
+  const [sharePayments, isSharingPayments] = useBusyAction(() =>
+    shareJournal(session, 'payment', period, t('paymentsTitle')),
   );
 
   return (
@@ -58,9 +61,20 @@ function JournalSection({ isOnline }: { isOnline: boolean }): ReactElement {
         <Button
           label={t('export')}
           icon={Export}
-          isBusy={isBusy}
+          isBusy={isSharingInvoices}
           isDisabled={!isOnline}
-          onPress={shareJournal}
+          onPress={shareInvoices}
+        />
+        <Text variant="detail" color="secondaryText">
+          {t('paymentsContents')}
+        </Text>
+        <Button
+          variant="secondary"
+          label={t('exportPayments')}
+          icon={Export}
+          isBusy={isSharingPayments}
+          isDisabled={!isOnline}
+          onPress={sharePayments}
         />
       </FormSection>
     </Section>

@@ -15,7 +15,6 @@ import {
 import { findAppointmentInvoice } from '../../database/queries/invoices';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
-import { getEffectiveTaxRate } from '../../domain/invoices/invoiceDraft';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
@@ -44,7 +43,7 @@ export function VisitForm({ file, toAddress, ...inputs }: VisitFormProps): React
   const {
     appointment,
     flatWork,
-    invoice: { issuer },
+    invoice: { context },
   } = inputs;
   const { propertyId } = appointment;
   const issuedInvoice = useLocalQuery(findAppointmentInvoice, propertyId, appointment.id);
@@ -61,7 +60,7 @@ export function VisitForm({ file, toAddress, ...inputs }: VisitFormProps): React
     return [
       t('visit.reportSubject', { address }),
       work,
-      ...(invoice ? getInvoiceSubject(invoice, issuer) : []),
+      ...(invoice ? getInvoiceSubject(invoice, context) : []),
     ];
   }
 
@@ -102,10 +101,8 @@ export function VisitForm({ file, toAddress, ...inputs }: VisitFormProps): React
         )}
         {hadAccess && hasInvoice && (
           <Form form={invoiceForm.form}>
-            <InvoiceItemsSection
-              taxRate={getEffectiveTaxRate(issuer, invoiceForm.form.values.taxRate)}
-            />
-            <InvoiceTermsSection isSmallBusiness={issuer.smallBusiness} />
+            <InvoiceItemsSection context={context} />
+            <InvoiceTermsSection context={context} />
             <RecipientSection title={t('documents:recipient.title')} propertyId={propertyId} />
           </Form>
         )}

@@ -49,7 +49,12 @@ function VisitLoader({ file, appointment, invoices }: VisitLoaderProps): ReactEl
   const [storedDraft] = useState(
     invoices.find((record) => record.appointmentId === appointmentId && record.status === 'draft'),
   );
-  const invoice = useInvoiceDraft({ propertyId, appointmentId, invoiceId: storedDraft?.id });
+  const invoice = useInvoiceDraft({
+    propertyId,
+    appointmentId,
+    invoiceId: storedDraft?.id,
+    isFinishingVisit: true,
+  });
   const toAddress = useLocalQuery(findVisitAddress, propertyId);
   const options = {
     outcome,

@@ -1,17 +1,18 @@
 import isEqual from 'fast-deep-equal';
 import { useEffect, useMemo, useRef } from 'react';
 import { listPriceItems } from '../../database/queries/invoices';
-import { buildItemsForTasks } from '../../domain/invoices/invoiceDraft';
+import { buildItemsForWork } from '../../domain/invoices/invoiceDraft';
+import type { TaskQuantity } from '../../domain/work/workEntries';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import type { FormDraft } from '../../services/drafts/formDraft';
 import { useDocumentForm, type DocumentForm } from '../documents/useDocumentForm';
 import { invoiceSchema, type InvoiceValues } from '../invoices/invoiceSchema';
+import type { LoadedInvoiceDraft } from '../invoices/useInvoiceDraft';
 
-/** The invoice form of a visit. Its items follow `billedTasks` until the user edits them. */
+/** The invoice form of a visit. Its items follow `billedWork`, unless the user has edited or stored them. */
 export function useVisitInvoiceForm(
-  draft: FormDraft<InvoiceValues>,
-  plannedTasks: readonly string[],
-  billedTasks: readonly string[],
+  { identity, formDraft: draft }: LoadedInvoiceDraft,
+  billedWork: readonly TaskQuantity[],
 ): DocumentForm<InvoiceValues> {
   const priceList = useLocalQuery(listPriceItems);
   const proposedItems = useRef<InvoiceValues['items']>(null);
@@ -30,13 +31,13 @@ export function useVisitInvoiceForm(
   const { values, setFieldValue } = invoiceForm.form;
 
   useEffect(() => {
-    if (!priceList) return;
-    const previousItems = proposedItems.current ?? buildItemsForTasks(plannedTasks, priceList);
-    const billedItems = buildItemsForTasks(billedTasks, priceList);
+    if (!priceList || identity.id) return;
+    const previousItems = proposedItems.current ?? draft.baseValues.items;
+    const billedItems = buildItemsForWork(billedWork, priceList);
     if (!isEqual(values.items, previousItems) || isEqual(billedItems, previousItems)) return;
     proposedItems.current = billedItems;
     void setFieldValue('items', billedItems);
-  }, [plannedTasks, billedTasks, values.items, priceList, setFieldValue]);
+  }, [identity.id, draft, billedWork, values.items, priceList, setFieldValue]);
 
   return invoiceForm;
 }

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useAction } from '../../components';
 import type { DocumentReference } from '../../domain/entities/email';
 import type { EntityRecord } from '../../domain/entities/registry';
-import { assertIssuable, type InvoiceDraft } from '../../domain/invoices/invoiceDraft';
+import { type InvoiceDraft } from '../../domain/invoices/invoiceDraft';
+import { assertIssuable } from '../../domain/invoices/invoiceTerms';
 import { useSession } from '../../hooks/useSession';
 import { writeDocuments, type SignatureInput } from '../../services/documents/documentTransaction';
 import type { FormDraft } from '../../services/drafts/formDraft';
@@ -55,7 +56,10 @@ export function useVisitSubmission(
   const visitForm = useDocumentForm(draft, buildVisitSchema(appointment, flatWork));
   const { outcome, tasks, hasInvoice } = visitForm.form.values;
   const billedTasks = hasInvoice && outcome === 'partial' ? tasks : appointment.tasks;
-  const invoiceForm = useVisitInvoiceForm(invoice.formDraft, appointment.tasks, billedTasks);
+  const invoiceForm = useVisitInvoiceForm(
+    invoice,
+    billedTasks.map((task) => ({ task, quantity: 1 })),
+  );
   const [step, setStep] = useState<SubmissionStep>({ name: 'editing' });
 
   async function validateVisit(): Promise<ValidatedVisit | null> {
@@ -71,7 +75,7 @@ export function useVisitSubmission(
     const invoiceValues = await invoiceForm.readValues();
     if (!invoiceValues) return null;
     const invoiceDraft = { ...invoiceValues, ...invoice.identity };
-    assertIssuable(invoiceDraft, invoice.issuer);
+    assertIssuable(invoiceDraft, invoice.context);
     return { ...visit, invoice: invoiceDraft };
   }
 

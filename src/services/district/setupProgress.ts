@@ -23,7 +23,7 @@ export async function listPendingSetupSteps(
   const users = await listAssignees(db);
   const assignees = users.filter(({ propertyCount }) => propertyCount > 0);
   const isDone: Record<SetupStep, boolean> = {
-    firm: listMissingFirmDetails(buildIssuer(district), listInvoiceFirmDetails(true)).length === 0,
+    firm: listMissingFirmDetails(buildIssuer(district), listInvoiceFirmDetails(null)).length === 0,
     import: assignees.length > 0,
     invitation: users.length > 1,
     assignment: assignees.length > 1 || assignees.some(({ role }) => role === 'employee'),

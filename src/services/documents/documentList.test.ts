@@ -3,9 +3,11 @@ import {
   createDocumentFixture,
   type DocumentFixture,
 } from '../../../test/support/documentFixture';
-import { listCashDays, summarizeUnpaid } from '../../database/queries/invoices';
+import { summarizeUnpaid } from '../../database/queries/invoices';
+import { listCashDays } from '../../database/queries/payments';
+import { cancelInvoice } from '../invoices/cancelInvoice';
 import { saveInvoiceDraft } from '../invoices/invoiceDrafts';
-import { cancelInvoice, savePaymentDate } from '../invoices/issueInvoice';
+import { savePaymentDate } from '../invoices/issueInvoice';
 import { searchDocuments, type DocumentSearch } from './documentList';
 import { writeDocuments } from './documentTransaction';
 

@@ -14,7 +14,7 @@ import {
 } from '../../domain/forms/formTemplates';
 import type { DocumentTransaction } from '../documents/documentTransaction';
 import { saveDraftRecord } from '../documents/letterRecords';
-import type { DraftOrigin } from '../invoices/invoiceDrafts';
+import type { DraftOrigin } from '../invoices/proposeInvoice';
 
 /** `id` is set once the draft is stored. */
 export type FormDocDraft = { id?: string } & Pick<

@@ -1,66 +1,46 @@
-import { loadAddressBook } from '../../database/queries/contacts';
-import { listPriceItems } from '../../database/queries/invoices';
-import { findRecord, getRecord } from '../../database/queries/records';
+import { loadCarriedPayments } from '../../database/queries/payments';
+import { getRecord, listPropertyRecords } from '../../database/queries/records';
 import type { Database } from '../../database/schema';
 import { getLocale } from '../../documents/frame/locale';
-import type { Letterhead } from '../../documents/frame/page';
 import { toLocalDate } from '../../domain/dates/calendarDate';
-import { findAddressee } from '../../domain/documents/addressee';
-import { buildRecipient } from '../../domain/documents/parties';
 import type { EntityInput, EntityRecord } from '../../domain/entities/registry';
 import { buildValues } from '../../domain/entities/validation';
+import { AppError } from '../../domain/errors/appError';
+import { findDuplicateInvoice } from '../../domain/invoices/duplicateInvoices';
+import type { InvoiceDraft } from '../../domain/invoices/invoiceDraft';
 import {
-  buildItemsForTasks,
-  getEffectiveTaxRate,
-  type InvoiceDraft,
-} from '../../domain/invoices/invoiceDraft';
-import { calculateTotals } from '../../domain/invoices/invoiceTotals';
+  resolveInvoiceTerms,
+  type InvoiceContext,
+  type InvoiceTerms,
+} from '../../domain/invoices/invoiceTerms';
 import type { DocumentSession, DocumentTransaction } from '../documents/documentTransaction';
 import { loadLetterhead } from '../documents/letterhead';
 import { captureLetterValues, renderRecordHtml, saveDraftRecord } from '../documents/letterRecords';
 import { printHtml } from '../documents/pdfFiles';
 
-export interface DraftOrigin {
-  districtId: string;
-  propertyId: string;
-  appointmentId?: string;
-  today: string;
-}
-
-/** A new invoice for the billing contact, with the price list's items for the appointment's tasks. */
-export async function proposeInvoice(
+export async function loadInvoiceContext(
   db: Database,
-  { districtId, propertyId, appointmentId, today }: DraftOrigin,
-): Promise<InvoiceDraft> {
-  const district = await getRecord(db, 'district', districtId);
-  const property = await getRecord(db, 'property', propertyId);
-  const addressee = findAddressee('billing', await loadAddressBook(db, propertyId), null);
-  const appointment = await findRecord(db, 'appointment', appointmentId);
-  const appointmentDate = appointment ? toLocalDate(appointment.start) : today;
+  { districtId, today }: { districtId: string; today: string },
+  draft: Pick<InvoiceDraft, 'propertyId' | 'replacesInvoiceId'>,
+): Promise<InvoiceContext> {
   return {
-    propertyId,
-    appointmentId: appointment?.id ?? null,
-    recipient: buildRecipient(addressee, property),
-    serviceDate:
-      appointment?.status === 'done' && appointmentDate < today ? appointmentDate : today,
-    items: buildItemsForTasks(appointment?.tasks ?? [], await listPriceItems(db)),
-    taxRate: getEffectiveTaxRate(district, district.defaultTaxRate),
-    paidCash: true,
-    notes: null,
+    district: await getRecord(db, 'district', districtId),
+    today,
+    carriedPayments: await loadCarriedPayments(db, draft),
   };
 }
 
-/** The draft's fields with the tax rate and total that follow from them. */
+/** The draft's fields with the tax status, rate and total of `terms`. */
 export function buildInvoiceInput(
   draft: InvoiceDraft,
-  { issuer }: Letterhead,
+  { issuer, taxRate, total }: InvoiceTerms,
 ): EntityInput<'invoice'> {
   const { propertyId, appointmentId, recipient, serviceDate, items, paidCash, notes } = draft;
-  const taxRate = getEffectiveTaxRate(issuer, draft.taxRate);
-  const { total } = calculateTotals(items, taxRate);
   return {
     propertyId,
     appointmentId,
+    replacesInvoiceId: draft.replacesInvoiceId ?? null,
+    issuer,
     recipient,
     serviceDate,
     items,
@@ -71,16 +51,49 @@ export function buildInvoiceInput(
   };
 }
 
-export function saveInvoiceDraft(
+/** Adds the letter's head as it is now. The issuer keeps the tax status of `terms`. */
+export async function buildLetterInput(
+  db: Database,
+  head: Pick<DocumentTransaction, 'letterhead' | 'today'>,
+  draft: InvoiceDraft,
+  terms: InvoiceTerms,
+): Promise<EntityInput<'invoice'>> {
+  return {
+    ...buildInvoiceInput(draft, terms),
+    ...(await captureLetterValues(db, head, draft)),
+    issuer: terms.issuer,
+  };
+}
+
+/** Throws if the device knows an invoice that was issued from the draft, or bills the same. */
+export async function assertNotIssued(db: Database, draft: InvoiceDraft): Promise<void> {
+  const { id: draftId = null, replacesInvoiceId = null, items, propertyId } = draft;
+  const duplicate = findDuplicateInvoice(
+    { draftId, replacesInvoiceId, items },
+    await listPropertyRecords(db, 'invoice', propertyId),
+  );
+  if (!duplicate) return;
+  throw new AppError(
+    'invoiceAlreadyIssued',
+    `invoice ${duplicate.id} has the same draftId, replacesInvoiceId or workEntryIds`,
+    { number: duplicate.number ?? '' },
+  );
+}
+
+export async function saveInvoiceDraft(
   transaction: DocumentTransaction,
   draft: InvoiceDraft,
 ): Promise<EntityRecord<'invoice'>> {
-  return saveDraftRecord(
-    transaction,
-    'invoice',
-    draft.id,
-    buildInvoiceInput(draft, transaction.letterhead),
+  const { writer, user, today } = transaction;
+  // Only by its id: it would otherwise return under a new one, and could be issued again.
+  await assertNotIssued(writer.db, { ...draft, replacesInvoiceId: null, items: [] });
+  const context = await loadInvoiceContext(
+    writer.db,
+    { districtId: user.districtId, today },
+    draft,
   );
+  const input = buildInvoiceInput(draft, resolveInvoiceTerms(draft, context));
+  return saveDraftRecord(transaction, 'invoice', draft.id, input);
 }
 
 /** Prints the invoice without a number and marked as a draft. */
@@ -91,9 +104,18 @@ export async function printInvoiceDraft(
   const { db } = session.store;
   const letterhead = await loadLetterhead(session);
   const today = toLocalDate(session.platform.clock.getNow());
+  const context = await loadInvoiceContext(
+    db,
+    { districtId: session.user.districtId, today },
+    draft,
+  );
   const invoice = buildValues('invoice', {
-    ...buildInvoiceInput(draft, letterhead),
-    ...(await captureLetterValues(db, { letterhead, today }, draft)),
+    ...(await buildLetterInput(
+      db,
+      { letterhead, today },
+      draft,
+      resolveInvoiceTerms(draft, context),
+    )),
     issuedOn: null,
   });
   const title = getLocale(letterhead.language).t('invoice.draft');

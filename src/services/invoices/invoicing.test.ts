@@ -8,8 +8,10 @@ import { listPropertyRecords } from '../../database/queries/records';
 import { addToDate, toTimestamp } from '../../domain/dates/calendarDate';
 import { writeDocuments, type DocumentTransaction } from '../documents/documentTransaction';
 import { createPriceItem, updateFirm } from '../firm/firmSettings';
-import { printInvoiceDraft, proposeInvoice, saveInvoiceDraft } from './invoiceDrafts';
-import { cancelInvoice, correctInvoice, issueInvoice } from './issueInvoice';
+import { cancelInvoice, correctInvoice } from './cancelInvoice';
+import { printInvoiceDraft, saveInvoiceDraft } from './invoiceDrafts';
+import { issueInvoice } from './issueInvoice';
+import { proposeInvoice } from './proposeInvoice';
 
 let fixture: DocumentFixture;
 beforeEach(async () => {
@@ -39,7 +41,7 @@ describe('a draft', () => {
       tasks: ['sweep', 'Free text'],
     });
     const { items } = await proposeInvoice(session.store.db, { ...origin, appointmentId });
-    expect(items).toEqual([{ text: 'Kehren', qty: '1', unitPrice: '28.50' }]);
+    expect(items).toEqual([{ text: 'Kehren', qty: '1', unitPrice: '28.50', task: 'sweep' }]);
   });
 
   test('is printed with a draft mark', async () => {

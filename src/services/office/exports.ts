@@ -1,18 +1,21 @@
-import { fetchInvoiceJournal, requestArchiveLink } from '../../api/officeApi';
+import { fetchJournal, requestArchiveLink, type JournalEntity } from '../../api/officeApi';
 import type { Period } from '../../domain/dates/period';
 import type { Session } from '../session/session';
 
 type ExportSession = Pick<Session, 'api' | 'platform' | 'serverUrl' | 'sync'>;
 
-/** Syncs first, so that the journal includes this device's latest invoices. */
-export async function shareInvoiceJournal(
+const JOURNAL_FILE_NAMES = { invoice: 'Rechnungsjournal', payment: 'Zahlungsjournal' };
+
+/** Syncs first, so that the journal includes this device's latest records. */
+export async function shareJournal(
   { api, platform, sync }: ExportSession,
+  entity: JournalEntity,
   period: Period,
   title: string,
 ): Promise<void> {
   await sync.syncRecords();
-  const bytes = await fetchInvoiceJournal(api, period);
-  const fileName = `Rechnungsjournal_${period.firstDate}_${period.lastDate}.csv`;
+  const bytes = await fetchJournal(api, entity, period);
+  const fileName = `${JOURNAL_FILE_NAMES[entity]}_${period.firstDate}_${period.lastDate}.csv`;
   const uri = await platform.fileSystem.writeCacheFile(fileName, bytes);
   await platform.sharing.shareFile({ uri, mediaType: 'text/csv', title });
 }

@@ -1,0 +1,80 @@
+import type { EntityRecord } from '../../../../src/domain/entities/registry';
+import type { UntypedValues } from '../../../../src/domain/entities/validation';
+import { findDuplicateInvoice } from '../../../../src/domain/invoices/duplicateInvoices';
+import { listInvoicesInForce } from '../../../../src/domain/payments/invoiceAccount';
+import { buildAttestedPayment } from '../../../../src/domain/payments/payments';
+import { isFinalRecord } from '../../../../src/domain/sync/finality';
+import { saveValues } from '../../write/mutations';
+import { toRecord, type RecordState } from '../../write/recordState';
+import type { PushContext } from '../pushContext';
+import { flagForReview } from '../reviewFlags';
+import { listCurrentRecords } from './currentRecords';
+
+type Invoice = EntityRecord<'invoice'>;
+
+/** An issued invoice always stands, because the customer has it. Its contradictions are flagged. */
+export async function applyInvoiceRules(
+  push: PushContext,
+  earlierValues: UntypedValues | null,
+  state: RecordState,
+): Promise<void> {
+  const wasIssued = earlierValues !== null && isFinalRecord('invoice', earlierValues);
+  if (wasIssued || !isFinalRecord('invoice', state.values)) return;
+  const invoice = toRecord(state) as Invoice;
+  const { id, propertyId } = invoice;
+  const invoices = await listCurrentRecords(push.unit, 'invoice', propertyId);
+  const others = invoices.filter((other) => other.id !== id);
+
+  if (isCancelledTwice(invoice, others))
+    await flagForReview(push, state, propertyId, 'cancelledTwice');
+  else await addCashPayment(push, invoice);
+  if (isBilledTwice(invoice, others)) await flagForReview(push, state, propertyId, 'billedTwice');
+  if (await isNumberRepeated(push, invoice))
+    await flagForReview(push, state, propertyId, 'repeatedNumber');
+}
+
+/**
+ * A cash invoice is a receipt, so it is never stored without its payment. The cash of a replacement
+ * depends on the payments that its device knew, and only that device's own payment tells it.
+ */
+async function addCashPayment({ unit }: PushContext, invoice: Invoice): Promise<void> {
+  if (!invoice.paidCash || invoice.replacesInvoiceId) return;
+  const { id: recordId, ...values } = buildAttestedPayment({ ...invoice, paidOn: null });
+  if (await unit.cache.findState('payment', recordId)) return;
+  await saveValues(unit, { entity: 'payment', recordId }, values);
+}
+
+function isCancelledTwice({ cancelsInvoiceId }: Invoice, others: Invoice[]): boolean {
+  return (
+    cancelsInvoiceId !== null && others.some((other) => other.cancelsInvoiceId === cancelsInvoiceId)
+  );
+}
+
+function isBilledTwice(invoice: Invoice, others: Invoice[]): boolean {
+  if (invoice.cancelsInvoiceId) return false;
+  if (findDuplicateInvoice(invoice, others)) return true;
+  // Two devices can each bill one appointment without a stored draft or a common work entry.
+  return listInvoicesInForce(others).some(
+    ({ appointmentId, total, recipient }) =>
+      appointmentId !== null &&
+      appointmentId === invoice.appointmentId &&
+      total === invoice.total &&
+      recipient?.name === invoice.recipient?.name,
+  );
+}
+
+async function isNumberRepeated({ unit }: PushContext, { id, number }: Invoice): Promise<boolean> {
+  const isInThisPush = unit.transitions.some(
+    ({ after }) =>
+      after.entity === 'invoice' && after.recordId !== id && after.values.number === number,
+  );
+  if (isInThisPush) return true;
+  const stored = await unit.db
+    .selectFrom('invoice')
+    .select('id')
+    .where('districtId', '=', unit.districtId)
+    .where('number', '=', number)
+    .where('id', '!=', id)
+    .executeTakeFirst();
+  return stored !== undefined;
+}

@@ -1,0 +1,71 @@
+import Decimal from 'decimal.js';
+import { formatIban } from '../../domain/banking/bankIdentifiers';
+import { buildPaymentCode } from '../../domain/banking/paymentCode';
+import type { EntityValues } from '../../domain/entities/registry';
+import { subtractAmount } from '../../domain/invoices/invoiceTotals';
+import { sumPayments, type Payment } from '../../domain/payments/payments';
+import { renderCallout, renderParagraph } from '../frame/blocks';
+import type { Content } from '../frame/html';
+import { getLocale, type Locale } from '../frame/locale';
+import type { Letterhead } from '../frame/page';
+import { renderQrCode } from '../frame/qrCode';
+
+/** What an invoice says about money: what was received before it, and how the rest is paid. */
+export function renderPayment(
+  letterhead: Letterhead,
+  invoice: EntityValues<'invoice'>,
+  carriedPayments: readonly Payment[],
+): Content {
+  const locale = getLocale(letterhead.language);
+  const { t, formatMoney } = locale;
+  if (invoice.status === 'draft') return null;
+  if (invoice.cancelsInvoiceId) {
+    return renderCallout('neutral', t('invoice.refund'), t('invoice.refundText'));
+  }
+  const receipts = carriedPayments.map((payment) => describePayment(locale, payment));
+  const amountDue = new Decimal(subtractAmount(invoice.total, sumPayments(carriedPayments)));
+  if (amountDue.gt(0)) {
+    return [
+      renderParagraph(receipts.join('\n')),
+      renderAmountDue(letterhead, invoice, amountDue.toFixed(2)),
+    ];
+  }
+  const credit = amountDue.lt(0)
+    ? [t('invoice.credit', { amount: formatMoney(amountDue.abs().toFixed(2)) })]
+    : [];
+  return renderCallout('good', t('invoice.nothingDue'), [...receipts, ...credit].join('\n'));
+}
+
+function describePayment(
+  { t, formatDate, formatMoney }: Locale,
+  { amount, date, method }: Payment,
+): string {
+  const direction = new Decimal(amount).lt(0) ? 'paidBack' : 'received';
+  return t(`invoice.${direction}.${method}`, {
+    amount: formatMoney(Decimal.abs(amount).toFixed(2)),
+    date: formatDate(date),
+  });
+}
+
+function renderAmountDue(
+  { issuer, language }: Letterhead,
+  { number, issuedOn, dueOn, paidCash }: EntityValues<'invoice'>,
+  amount: string,
+): Content {
+  const { t, formatDate, formatMoney } = getLocale(language);
+  if (!number || !issuedOn) return null;
+  const total = formatMoney(amount);
+  if (paidCash) {
+    const text = t('invoice.paidCashText', { total, date: formatDate(issuedOn) });
+    return renderCallout('good', t('invoice.paidCash'), text);
+  }
+  const name = issuer.firmName;
+  const paymentCode = buildPaymentCode({ ...issuer, name, amount, reference: number });
+  if (!paymentCode) return null;
+  return renderCallout(
+    'neutral',
+    t('invoice.transfer', { total, date: formatDate(dueOn ?? issuedOn) }),
+    t('invoice.transferText', { name, iban: formatIban(issuer.iban), number }),
+    renderQrCode(paymentCode),
+  );
+}

@@ -1,0 +1,89 @@
+import Decimal from 'decimal.js';
+import {
+  assertFirmDetails,
+  listInvoiceFirmDetails,
+  type FirmDetail,
+} from '../documents/firmDetails';
+import { assertRecipientComplete, buildIssuer, type Issuer } from '../documents/parties';
+import type { PaymentMethod } from '../entities/payment';
+import type { EntityValues } from '../entities/registry';
+import { AppError } from '../errors/appError';
+import { sumPayments, type Payment } from '../payments/payments';
+import type { InvoiceDraft } from './invoiceDraft';
+import { calculateTotals, subtractAmount } from './invoiceTotals';
+import { isSmallBusinessOn } from './taxStatus';
+
+/** What decides an invoice's terms besides its draft. */
+export interface InvoiceContext {
+  district: EntityValues<'district'>;
+  today: string;
+  /** What was paid on the invoice that the draft replaces. */
+  carriedPayments: Payment[];
+}
+
+export interface InvoiceTerms {
+  /** With the tax status of the service date. */
+  issuer: Issuer;
+  taxRate: string;
+  total: string;
+  /** The total less the carried payments. Negative if money is due back. */
+  amountDue: string;
+  /** How `amountDue` is paid, or null if nothing is due. */
+  method: PaymentMethod | null;
+  requiredFirmDetails: FirmDetail[];
+}
+
+type DraftTerms = Pick<InvoiceDraft, 'items' | 'taxRate' | 'issuer' | 'paidCash' | 'serviceDate'>;
+
+/** The rate that applies unless the firm is exempt. An exempt record's 0 was nobody's choice. */
+export function getChosenTaxRate(
+  { taxRate, issuer }: Pick<InvoiceDraft, 'taxRate' | 'issuer'>,
+  district: EntityValues<'district'>,
+): string {
+  return new Decimal(issuer?.smallBusiness ? district.defaultTaxRate : taxRate).toFixed();
+}
+
+export function resolveInvoiceTerms(
+  draft: DraftTerms,
+  { district, today, carriedPayments }: InvoiceContext,
+): InvoiceTerms {
+  const smallBusiness = isSmallBusinessOn(district, draft.serviceDate ?? today);
+  const taxRate = smallBusiness ? '0' : getChosenTaxRate(draft, district);
+  const { total } = calculateTotals(draft.items, taxRate);
+  const amountDue = subtractAmount(total, sumPayments(carriedPayments));
+  const isSettled = carriedPayments.length > 0 && new Decimal(amountDue).lte(0);
+  const chosenMethod = draft.paidCash ? 'cash' : 'transfer';
+  const method = isSettled ? null : chosenMethod;
+  return {
+    issuer: { ...buildIssuer(district), smallBusiness },
+    taxRate,
+    total,
+    amountDue,
+    method,
+    requiredFirmDetails: listInvoiceFirmDetails(method),
+  };
+}
+
+export function assertCashAccepted({ acceptsCash }: EntityValues<'district'>): void {
+  if (!acceptsCash) throw new AppError('cashNotAccepted', 'district.acceptsCash is false');
+}
+
+/** Throws unless the draft has all that UStG § 14(4) requires, and terms that the firm offers. */
+export function assertIssuable(draft: InvoiceDraft, context: InvoiceContext): void {
+  const { issuer, taxRate, total, method, requiredFirmDetails } = resolveInvoiceTerms(
+    draft,
+    context,
+  );
+  assertFirmDetails(issuer, requiredFirmDetails);
+  assertRecipientComplete(draft.recipient);
+  if (draft.items.length === 0 || draft.items.some((item) => item.text.trim() === '')) {
+    throw new AppError('invoiceItemsMissing', 'items must not be empty and each needs a text');
+  }
+  if (new Decimal(total).lte(0)) {
+    throw new AppError('invoiceTotalNotPositive', `total ${total} must be above 0`);
+  }
+  if (taxRate === '0' && !issuer.smallBusiness && !draft.notes?.trim()) {
+    throw new AppError('taxExemptionNoteMissing', 'taxRate 0 needs notes that name the exemption');
+  }
+  if (method === 'cash') assertCashAccepted(context.district);
+}

@@ -1,0 +1,34 @@
+import { findHighestSequence } from '../../database/queries/invoices';
+import { findLocalValue, saveLocalValue } from '../../database/queries/localValues';
+import type { EntityInput, EntityRecord } from '../../domain/entities/registry';
+import { buildInvoiceNumber, buildSeriesPrefix } from '../../domain/invoices/invoiceNumber';
+import type { DocumentTransaction } from '../documents/documentTransaction';
+import { queueRecordPdf } from '../documents/letterRecords';
+
+/** Stores an invoice or cancellation under the device's next number, and queues its PDF. */
+export async function createNumberedInvoice(
+  transaction: DocumentTransaction,
+  input: EntityInput<'invoice'>,
+): Promise<EntityRecord<'invoice'>> {
+  const invoice = await transaction.writer.createRecord('invoice', {
+    ...input,
+    userId: transaction.user.id,
+    number: await allocateNumber(transaction),
+    createdAt: transaction.timestamp,
+  });
+  await queueRecordPdf(transaction, 'invoice', invoice);
+  return invoice;
+}
+
+/**
+ * The counter covers the invoices that have left the device: the trigger `invoice_keepSequence`
+ * raises it. The stored ones can be above it after the phone's backup was restored.
+ */
+async function allocateNumber({ writer, user, device }: DocumentTransaction): Promise<string> {
+  const seriesPrefix = buildSeriesPrefix(user.id, device.number);
+  const counterKey = `invoiceSequence:${seriesPrefix}`;
+  const counter = (await findLocalValue<number>(writer.db, counterKey)) ?? 0;
+  const sequence = Math.max(counter, await findHighestSequence(writer.db, seriesPrefix)) + 1;
+  await saveLocalValue(writer.db, counterKey, sequence);
+  return buildInvoiceNumber(seriesPrefix, sequence);
+}
