@@ -28,9 +28,22 @@ export async function registerDevice(
     if (knownDevice) return knownDevice;
   }
   const number = await allocateDeviceNumber(db, userId);
+  // A new device has never held what its user lost before.
+  const pulledStamp = db
+    .selectFrom('districtClock')
+    .innerJoin('user', 'user.districtId', 'districtClock.districtId')
+    .select('districtClock.stamp')
+    .where('user.id', '=', userId);
   return db
     .insertInto('device')
-    .values({ id: randomUUID(), userId, number, name: deviceName, createdAt: getNow() })
+    .values({
+      id: randomUUID(),
+      userId,
+      number,
+      name: deviceName,
+      createdAt: getNow(),
+      pulledStamp,
+    })
     .returning(['id', 'number'])
     .executeTakeFirstOrThrow();
 }
@@ -62,7 +75,7 @@ export async function listDevices(
     .orderBy('device.userId')
     .orderBy('device.number')
     .execute();
-  return devices.map((device) => ({
+  return devices.map(({ pulledStamp, ...device }) => ({
     ...device,
     createdAt: device.createdAt.toISOString(),
     lastSyncedAt: device.lastSyncedAt?.toISOString() ?? null,

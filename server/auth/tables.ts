@@ -17,6 +17,8 @@ export interface DeviceRow {
   name: string | null;
   createdAt: Date;
   lastSyncedAt: Date | null;
+  /** The device knows of every eviction up to this stamp. */
+  pulledStamp: Generated<string>;
   revokedAt: Date | null;
 }
 

@@ -32,7 +32,10 @@ export async function checkUploadAccess(
 ): Promise<void> {
   const state = await new RecordCache(db).findState(file.entity, file.recordId);
   if (!state || !(await isOrWasReadable(db, viewer, state))) throw createNotAssignedError();
-  if (!(await isOrWasReferenced(db, state, file.fileKey))) {
+  const isExpected =
+    (await isOrWasReferenced(db, state, file.fileKey)) ||
+    (await isInForwardedEdit(db, state, file.fileKey));
+  if (!isExpected) {
     throw new AppError(
       'fileNotReferenced',
       `${file.entity} ${file.recordId} does not refer to ${file.fileKey}`,
@@ -60,4 +63,21 @@ async function isOrWasReferenced(
   return [...history.values()]
     .flat()
     .some(({ earlierValues }) => listFileKeys(entity, earlierValues).includes(fileKey));
+}
+
+/** The master can still apply a refused edit, and then needs its files. */
+async function isInForwardedEdit(
+  db: ServerDatabase,
+  state: RecordState,
+  fileKey: string,
+): Promise<boolean> {
+  const flags = await db
+    .selectFrom('reviewFlag')
+    .select('enteredValues')
+    .where('propertyId', '=', getStatePropertyId(state))
+    .where('recordId', '=', state.recordId)
+    .execute();
+  return flags.some(({ enteredValues }) =>
+    listFileKeys(state.entity, enteredValues ?? {}).includes(fileKey),
+  );
 }

@@ -71,6 +71,17 @@ export function checkMasterFields(
   if (name) throw new AppError('forbidden', `Only a master may set ${entity}.${name}`);
 }
 
+/** Throws if an employee's `values` say that someone else did the work. */
+export function checkAuthorField(viewer: Viewer, entity: EntityName, values: UntypedValues): void {
+  const { authorField } = getEntity(entity);
+  const authorId = authorField && values[authorField];
+  if (viewer.role === 'master' || !authorId || authorId === viewer.userId) return;
+  throw new AppError(
+    'forbidden',
+    `${entity}.${authorField}: employee ${viewer.userId} may not name ${authorId}`,
+  );
+}
+
 export async function isFormerAssignee(
   db: ServerDatabase,
   userId: string,

@@ -1,6 +1,7 @@
 import { CompiledQuery, sql } from 'kysely';
 import type { UserRole } from '../../../src/domain/entities/user';
 import { LIMITS } from '../../../src/domain/limits';
+import type { Principal } from '../../auth/principal';
 import type { ServerDatabase } from '../../database/database';
 import { fetchBatches, readFromSnapshot } from '../../database/snapshot';
 import type { EncodedBody } from '../../http/encodeBody';
@@ -34,7 +35,7 @@ type BodyEncoder = (pieces: AsyncIterable<string>) => Promise<EncodedBody>;
 /** Returns the JSON of a `PullResponse`. PostgreSQL serialises the rows, which pass through. */
 export async function pullChanges(
   db: ServerDatabase,
-  viewer: Viewer,
+  viewer: Principal,
   { since, limit }: PullQuery,
   encodeText: BodyEncoder,
 ): Promise<EncodedBody> {
@@ -43,9 +44,26 @@ export async function pullChanges(
     const { position } = await readLatestState(db, viewer);
     if (Date.parse(position.since) <= sinceStamp) return buildEmptyPage(position);
   }
-  return readFromSnapshot(db, (snapshot) =>
+  const body = await readFromSnapshot(db, (snapshot) =>
     readPage(snapshot, viewer, sinceStamp, limit, encodeText),
   );
+  await markEvictionsPulled(db, viewer, sinceStamp ?? 0);
+  return body;
+}
+
+/** From now on, the device's edits of the records that its user has lost are no longer applied. */
+async function markEvictionsPulled(
+  db: ServerDatabase,
+  { districtId, userId, deviceId }: Principal,
+  sinceStamp: number,
+): Promise<void> {
+  await sql`
+    update device set "pulledStamp" = latest.stamp
+    from (
+      select max(stamp) as stamp from eviction
+      where "districtId" = ${districtId} and stamp > ${sinceStamp} and "userId" = ${userId}
+    ) as latest
+    where id = ${deviceId} and "pulledStamp" < latest.stamp`.execute(db);
 }
 
 async function readPage(

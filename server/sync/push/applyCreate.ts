@@ -5,6 +5,7 @@ import { getPropertyId } from '../../../src/domain/sync/recordValues';
 import {
   canReadRecord,
   checkActionPermitted,
+  checkAuthorField,
   checkMasterFields,
   createNotAssignedError,
   getInitialMasterValues,
@@ -33,6 +34,8 @@ export async function applyCreate(
   const propertyId = entity === 'property' ? null : getPropertyId(entity, recordId, values);
   const property = propertyId === null ? null : await getWritableProperty(push, propertyId);
   checkMasterFields(principal, entity, getInitialMasterValues(principal, entity), values);
+  // A device's copies include the work of colleagues.
+  if (!unit.recovery) checkAuthorField(principal, entity, values);
   return property
     ? createUnderProperty(push, reference, values, property, minimumVersion)
     : saveValues(unit, reference, values, minimumVersion);

@@ -4,20 +4,27 @@ import type { UntypedValues } from '../../../src/domain/entities/validation';
 import { AppError } from '../../../src/domain/errors/appError';
 import { isFinalRecord } from '../../../src/domain/sync/finality';
 import { mergeEdit } from '../../../src/domain/sync/merge';
-import { listChangedFields } from '../../../src/domain/sync/recordValues';
+import { listChangedFields, pickFields } from '../../../src/domain/sync/recordValues';
 import {
   canReadRecord,
   checkActionPermitted,
+  checkAuthorField,
   checkMasterFields,
   createNotAssignedError,
 } from '../access';
 import { findBaseValues, isOwnEntry } from '../history';
-import { updateValues } from '../write/mutations';
+import { undoDeletion, updateValues } from '../write/mutations';
 import { getStatePropertyId, type RecordState } from '../write/recordState';
 import { getReferencedProperty } from '../write/referenceChecks';
 import { applyCreate } from './applyCreate';
-import { isOwnDocumentFile, isOwnLateRecord } from './lateWork';
+import {
+  isEvictionPending,
+  isFormerRecipient,
+  isOwnDocumentFile,
+  isOwnLateRecord,
+} from './lateWork';
 import { listLaterEntries, type Operation, type Outcome, type PushContext } from './pushContext';
+import { flagForReview } from './reviewFlags';
 
 /** Applies an upsert to a record that exists. */
 export async function applyEdit(
@@ -25,9 +32,42 @@ export async function applyEdit(
   operation: Operation,
   state: RecordState,
 ): Promise<Outcome> {
+  if (!(await hasEditAccess(push, operation, state))) return applyLateEdit(push, operation, state);
+  await checkEditPermitted(push, operation, state);
+  return mergeOperation(push, operation, state);
+}
+
+/** An edit stands if it was made before the device knew that its user had lost the record. */
+async function applyLateEdit(
+  push: PushContext,
+  operation: Operation,
+  state: RecordState,
+): Promise<Outcome> {
+  const { payload } = operation;
+  if (!(await isFormerRecipient(push, state))) throw createNotAssignedError();
+  await checkEditPermitted(push, operation, state);
+  // The server makes some edits itself, such as closing the appointment of a late visit.
+  if (listChangedFields(state.values, payload).length === 0) {
+    return { status: 'merged', version: state.version };
+  }
+  // What a customer has signed is accepted like a new record.
+  const isSigning = findSignedValues(state, {}, payload) !== null;
+  if (!isSigning && !(await isEvictionPending(push, state))) throw createNotAssignedError();
+
+  const outcome = await mergeOperation(push, operation, state);
+  const propertyId = getStatePropertyId(state) as string;
+  if (isSigning) await flagForReview(push, state, propertyId, 'reassigned');
+  else await flagForReview(push, state, propertyId, 'lateEdit', payload);
+  return outcome;
+}
+
+async function mergeOperation(
+  push: PushContext,
+  operation: Operation,
+  state: RecordState,
+): Promise<Outcome> {
   const { unit, principal } = push;
   const { entity, payload } = operation;
-  await checkEditAccess(push, operation, state);
   const entries = listLaterEntries(push, operation);
   if (entries.every((entry) => isOwnEntry(entry, principal.deviceId))) {
     return { status: 'applied', version: (await updateValues(unit, state, payload)).version };
@@ -35,8 +75,10 @@ export async function applyEdit(
   if (listChangedFields(state.values, payload).length === 0) {
     return { status: 'merged', version: state.version };
   }
-  if (getEntity(entity).serverWinsConflicts)
+  if (getEntity(entity).serverWinsConflicts) {
+    if (!canReadRecord(principal, state)) throw createNotAssignedError();
     return { status: 'superseded', version: state.version };
+  }
 
   const baseValues = findBaseValues(state, entries, principal.deviceId);
   const signedValues = findSignedValues(state, baseValues, payload);
@@ -53,42 +95,61 @@ export async function applyEdit(
   return { status: 'merged', version, ...(hasConflict && { overwritten }) };
 }
 
-/** Of the edits of a deleted record, only the signing of a draft stands. */
+/** The signing of a deleted draft stands, and an edit brings a deleted property back. */
 export async function applyEditToDeleted(
   push: PushContext,
   operation: Operation,
   tombstone: RecordState,
 ): Promise<Outcome> {
-  const { principal } = push;
+  const { unit, principal } = push;
+  const { entity, recordId, payload } = operation;
   const entries = listLaterEntries(push, operation);
   const baseValues = findBaseValues(tombstone, entries, principal.deviceId);
-  const signedValues = findSignedValues(tombstone, baseValues, operation.payload);
+  const signedValues = findSignedValues(tombstone, baseValues, payload);
   if (signedValues) {
     const { version } = await applyCreate(push, tombstone, signedValues);
     return { status: 'merged', version };
   }
-  const isPropertyDeleted = tombstone.deletedWithId === getStatePropertyId(tombstone);
-  if (!canReadRecord(principal, tombstone) || (isPropertyDeleted && principal.role !== 'master')) {
-    throw createNotAssignedError();
-  }
-  throw new AppError('recordDeleted', `${tombstone.entity} ${tombstone.recordId} was deleted`);
+  if (!canReadRecord(principal, tombstone)) throw createNotAssignedError();
+  const propertyId = getStatePropertyId(tombstone);
+  const restoresProperty =
+    propertyId !== null &&
+    tombstone.deletedWithId === propertyId &&
+    !getEntity(entity).serverWinsConflicts &&
+    entries.some((entry) => entry.action === 'delete' && !isOwnEntry(entry, principal.deviceId));
+  if (!restoresProperty) throw new AppError('recordDeleted', `${entity} ${recordId} was deleted`);
+
+  await undoDeletion(unit, tombstone);
+  const outcome = await applyEdit(push, operation, await unit.cache.getState(entity, recordId));
+  await flagForReview(push, tombstone, propertyId, 'deleted', payload);
+  return outcome;
 }
 
-export async function checkEditAccess(
+export async function hasEditAccess(
   push: PushContext,
+  { payload }: Operation,
+  state: RecordState,
+): Promise<boolean> {
+  return (
+    canReadRecord(push.principal, state) ||
+    (await isOwnLateRecord(push, state)) ||
+    isOwnDocumentFile(push, state, payload)
+  );
+}
+
+export async function checkEditPermitted(
+  { unit, principal }: PushContext,
   { entity, baseVersion, payload }: Operation,
   state: RecordState,
 ): Promise<void> {
-  const { unit, principal } = push;
-  const hasAccess =
-    canReadRecord(principal, state) ||
-    (await isOwnLateRecord(push, state)) ||
-    (await isOwnDocumentFile(push, state, payload));
-  if (!hasAccess) throw createNotAssignedError();
   const isRepeatedCreate =
     baseVersion === 0 && listChangedFields(state.values, payload).length === 0;
   checkActionPermitted(principal, entity, isRepeatedCreate ? 'create' : 'update', state.values);
   checkMasterFields(principal, entity, state.values, payload);
+  if (!unit.recovery) {
+    const changes = pickFields(payload, listChangedFields(state.values, payload));
+    checkAuthorField(principal, entity, findSignedValues(state, {}, payload) ?? changes);
+  }
   if (typeof payload.propertyId === 'string' && payload.propertyId !== state.values.propertyId) {
     const property = await getReferencedProperty(unit, payload.propertyId);
     if (!canReadRecord(principal, property)) throw createNotAssignedError();

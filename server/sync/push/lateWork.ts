@@ -1,10 +1,13 @@
 import { getEntity } from '../../../src/domain/entities/registry';
 import type { UntypedValues } from '../../../src/domain/entities/validation';
+import { AppError } from '../../../src/domain/errors/appError';
 import { isFinalRecord } from '../../../src/domain/sync/finality';
 import type { RecordReference } from '../../../src/domain/sync/protocol';
+import { isFormerAssignee } from '../access';
 import type { RecordState } from '../write/recordState';
-import type { PushContext } from './pushContext';
-import { getFlagId } from './reviewFlags';
+import { getStatePropertyId, isDeleted } from '../write/recordState';
+import type { Operation, Outcome, PushContext } from './pushContext';
+import { flagForReview, getFlagId } from './reviewFlags';
 
 // Late work reaches the server after its property was reassigned or deleted.
 
@@ -37,4 +40,57 @@ export async function isOwnDocumentFile(
     .where('userId', '=', principal.userId)
     .executeTakeFirst();
   return creation !== undefined;
+}
+
+/** Whether the user once received the record, or the property that it follows. */
+export async function isFormerRecipient(
+  { unit, principal }: PushContext,
+  state: RecordState,
+): Promise<boolean> {
+  if (state.entity === 'appointment') {
+    return isFormerAssignee(unit.db, principal.userId, state.recordId, 'appointment');
+  }
+  const propertyId = getStatePropertyId(state);
+  if (propertyId === null || getEntity(state.entity).scope !== 'property') return false;
+  return isFormerAssignee(unit.db, principal.userId, propertyId);
+}
+
+/** Whether no pull has yet told the device that its user has lost the record. */
+export async function isEvictionPending(
+  { unit, principal }: PushContext,
+  { entity, recordId }: RecordReference,
+): Promise<boolean> {
+  const eviction = await unit.db
+    .selectFrom('eviction')
+    .innerJoin('device', 'device.userId', 'eviction.userId')
+    .select('eviction.stamp')
+    .where('entity', '=', entity)
+    .where('recordId', '=', recordId)
+    .where('device.id', '=', principal.deviceId)
+    .whereRef('eviction.stamp', '>', 'device.pulledStamp')
+    .executeTakeFirst();
+  return eviction !== undefined;
+}
+
+/** Runs `apply`. If that refuses a former recipient of the record, the master gets the operation. */
+export async function forwardIfRefused(
+  push: PushContext,
+  { op, payload }: Operation,
+  state: RecordState,
+  apply: () => Promise<Outcome>,
+): Promise<Outcome> {
+  try {
+    return await push.unit.runAtomically(apply);
+  } catch (error) {
+    if (!(error instanceof AppError) || error.code !== 'notAssigned') throw error;
+    const isKnown = (await isFormerRecipient(push, state)) || (await isOwnLateRecord(push, state));
+    if (!isKnown) throw error;
+    const propertyId = getStatePropertyId(state) as string;
+    if (isDeleted(await push.unit.cache.getState('property', propertyId))) throw error;
+
+    if (op === 'delete') await flagForReview(push, state, propertyId, 'refusedDeletion');
+    else await flagForReview(push, state, propertyId, 'refusedEdit', payload);
+    const { code, message } = error;
+    return { status: 'refused', version: 0, code, message, isForwarded: true };
+  }
 }

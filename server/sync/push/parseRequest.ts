@@ -69,12 +69,15 @@ export function parseOperation(raw: RawOperation): Operation {
     throw createOperationError('op must be upsert, delete or recover');
   }
   if (!isVersion(baseVersion)) throw createOperationError('baseVersion must be a version or 0');
-  const deletedIds = isObject(payload) ? payload.deletedIds : undefined;
+  const { deletedIds, deletedVersions = [] } = isObject(payload) ? payload : ({} as UntypedValues);
   if (op === 'delete' || (op === 'recover' && deletedIds !== undefined)) {
     if (deletedIds !== undefined && !Array.isArray(deletedIds)) {
       throw createOperationError('payload.deletedIds must be an array');
     }
-    return { id, ...reference, op, baseVersion, payload: {}, deletedIds };
+    if (!Array.isArray(deletedVersions) || !deletedVersions.every(isVersion)) {
+      throw createOperationError('payload.deletedVersions must be an array of versions');
+    }
+    return { id, ...reference, op, baseVersion, payload: {}, deletedIds, deletedVersions };
   }
   if (!isObject(payload)) throw createOperationError('payload must be an object');
 

@@ -8,7 +8,10 @@ import { buildHistoryEntries, type HistoryEntry } from '../write/saveTransitions
 import type { UnitOfWork } from '../write/unitOfWork';
 
 /** An operation whose payload has been validated. The device's clock decides nothing. */
-export type Operation = Omit<SyncOperation, 'createdAt'> & { deletedIds?: unknown[] };
+export type Operation = Omit<SyncOperation, 'createdAt'> & {
+  deletedIds?: unknown[];
+  deletedVersions?: number[];
+};
 
 export type Outcome = Omit<OperationResult, 'id'>;
 

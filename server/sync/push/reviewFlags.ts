@@ -1,5 +1,6 @@
 import { deriveRecordId } from '../../../src/domain/entities/recordId';
 import type { EntityValues } from '../../../src/domain/entities/registry';
+import type { UntypedValues } from '../../../src/domain/entities/validation';
 import { buildValues } from '../../../src/domain/entities/validation';
 import type { RecordReference } from '../../../src/domain/sync/protocol';
 import { saveValues } from '../write/mutations';
@@ -12,6 +13,7 @@ export async function flagForReview(
   { entity, recordId }: RecordReference,
   propertyId: string,
   reason: ReviewReason,
+  enteredValues: UntypedValues | null = null,
 ): Promise<void> {
   const values = buildValues('reviewFlag', {
     propertyId,
@@ -19,13 +21,15 @@ export async function flagForReview(
     entity,
     recordId,
     reason,
+    enteredValues,
     createdAt: unit.now.toISOString(),
   });
-  await saveValues(
-    unit,
-    { entity: 'reviewFlag', recordId: getFlagId({ entity, recordId }, reason) },
-    values,
-  );
+  const recordFlagId = getFlagId({ entity, recordId }, reason);
+  // Each edit gets a flag of its own, so that closing one hides no later edit.
+  const id = enteredValues
+    ? deriveRecordId(recordFlagId, `${principal.userId}/${JSON.stringify(enteredValues)}`)
+    : recordFlagId;
+  await saveValues(unit, { entity: 'reviewFlag', recordId: id }, values);
 }
 
 export function getFlagId({ entity, recordId }: RecordReference, reason: ReviewReason): string {

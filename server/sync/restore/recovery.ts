@@ -9,9 +9,14 @@ import {
   pickFields,
 } from '../../../src/domain/sync/recordValues';
 import { signOutUser } from '../../auth/tokens';
-import { getInitialMasterValues, isActionPermitted, type Viewer } from '../access';
+import {
+  createNotAssignedError,
+  getInitialMasterValues,
+  isActionPermitted,
+  type Viewer,
+} from '../access';
 import { applyCreate } from '../push/applyCreate';
-import { checkEditAccess } from '../push/applyEdit';
+import { checkEditPermitted, hasEditAccess } from '../push/applyEdit';
 import {
   listLaterEntries,
   type Operation,
@@ -143,7 +148,8 @@ async function recoverFields(
 ): Promise<RecordState> {
   const { unit } = push;
   const { entity, payload, baseVersion } = operation;
-  await checkEditAccess(push, operation, state);
+  if (!(await hasEditAccess(push, operation, state))) throw createNotAssignedError();
+  await checkEditPermitted(push, operation, state);
   checkFinality(entity, state.values, payload);
   checkPropertyUnchanged(state, payload);
   const changes = await resolveDeletedReferences(

@@ -129,7 +129,7 @@ export async function resolveDeletedReferences(
 }
 
 /** Restores the record with its parents and with everything that was deleted along with it. */
-async function undoDeletion(unit: UnitOfWork, tombstone: RecordState): Promise<void> {
+export async function undoDeletion(unit: UnitOfWork, tombstone: RecordState): Promise<void> {
   const propertyId = getStatePropertyId(tombstone) as string;
   const candidates = [
     await unit.cache.getState('property', propertyId),

@@ -4,17 +4,17 @@ import { listDependentFields } from '../../domain/sync/references';
 import type { Database } from '../schema';
 import { buildValueList, saveRow, type UntypedRecord } from './recordRows';
 
-/** Deletes the rows and follows each reference's `onDelete` rule. Returns every deleted id. */
+/** Deletes the rows and follows each reference's `onDelete` rule. Returns every deleted record. */
 export async function deleteWithDependents(
   db: Database,
   entity: EntityName,
   records: UntypedRecord[],
   rootEntity = entity,
-): Promise<string[]> {
+): Promise<UntypedRecord[]> {
   if (records.length === 0) return [];
   for (const record of records) checkDeletable(rootEntity, entity, record);
-  let deletedIds = records.map(({ id }) => id);
-  const ids = buildValueList(deletedIds);
+  let deletedRecords = records;
+  const ids = buildValueList(records.map(({ id }) => id));
   await db.deleteFrom(entity).where('id', 'in', ids).execute();
 
   for (const field of listDependentFields(entity)) {
@@ -24,13 +24,13 @@ export async function deleteWithDependents(
       .where(db.dynamic.ref(field.name), 'in', ids)
       .execute();
     if (field.onDelete === 'cascade') {
-      const dependentIds = await deleteWithDependents(db, field.entity, dependents, rootEntity);
-      deletedIds = deletedIds.concat(dependentIds);
+      const cascaded = await deleteWithDependents(db, field.entity, dependents, rootEntity);
+      deletedRecords = deletedRecords.concat(cascaded);
       continue;
     }
     for (const dependent of dependents.filter((record) => !isFinalRecord(field.entity, record))) {
       await saveRow(db, field.entity, { ...dependent, [field.name]: null });
     }
   }
-  return deletedIds;
+  return deletedRecords;
 }

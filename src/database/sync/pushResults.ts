@@ -6,7 +6,7 @@ import type { Database } from '../schema';
 import { listConflictedIds, saveConflicts, updateMyValues } from './conflicts';
 import { dropOperations } from './operationQueue';
 import { buildValueList } from './recordRows';
-import { markOperationRefused } from './refusedOperations';
+import { markOperationForwarded, markOperationRefused } from './refusedOperations';
 import { refreshRollups } from './rollups';
 import { saveServerChanges } from './serverChanges';
 import { getSyncState, INITIAL_CURSOR, saveSyncState } from './syncState';
@@ -29,6 +29,8 @@ export async function savePushResults(
       if (conflictedIds.has(operation.recordId)) await updateMyValues(db, operation);
       if (result.overwritten) conflictedIds.add(operation.recordId);
       await saveResultDetails(db, operation, result);
+    } else if (result.isForwarded) {
+      await markOperationForwarded(db, operation, result);
     } else {
       await markOperationRefused(db, operation, result);
     }
@@ -37,10 +39,28 @@ export async function savePushResults(
     .deleteFrom('syncOp')
     .where('sequence', 'in', buildValueList(acknowledgedSequences))
     .execute();
-  await saveServerChanges(db, serializeRows(response));
+  await saveServerChanges(db, serializeRows(response), listLostPropertyIds(operations, response));
   await refreshRollups(db, operations);
   const { cursor } = await getSyncState(db);
   await saveSyncState(db, { epoch: response.epoch, cursor: cursor ?? INITIAL_CURSOR });
+}
+
+/** A record that the server has, and does not give back, lies on a property that the user has lost. */
+function listLostPropertyIds(
+  operations: QueuedOperation[],
+  { results, removed }: PushResponse,
+): string[] {
+  const receivedIds = new Set(
+    results
+      .filter(({ status, isForwarded }) => status !== 'refused' || isForwarded)
+      .map(({ id }) => id),
+  );
+  return operations
+    .filter(
+      ({ id, op, entity }) => op === 'upsert' && entity !== 'appointment' && receivedIds.has(id),
+    )
+    .filter(({ entity, recordId }) => removed[entity]?.includes(recordId))
+    .flatMap(({ propertyId }) => propertyId ?? []);
 }
 
 async function saveResultDetails(

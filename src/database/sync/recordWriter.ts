@@ -68,7 +68,7 @@ async function createRecords(
 async function deleteRecord(context: WriteContext, entity: EntityName, id: string): Promise<void> {
   const stored = await findRecord(context.db, entity, id);
   if (!stored) return;
-  const deletedIds = await deleteWithDependents(context.db, entity, [stored]);
+  const deletedRecords = await deleteWithDependents(context.db, entity, [stored]);
   const values = getValues(stored);
   await enqueueOperations(context, [
     {
@@ -77,7 +77,10 @@ async function deleteRecord(context: WriteContext, entity: EntityName, id: strin
       op: 'delete',
       isCreate: false,
       baseVersion: stored.version,
-      payload: { deletedIds },
+      payload: {
+        deletedIds: deletedRecords.map((record) => record.id),
+        deletedVersions: deletedRecords.map((record) => record.version),
+      },
       earlierValues: values,
       values,
       fileKeys: [],

@@ -10,12 +10,24 @@ import { removeRecords } from './serverChanges';
 import type { QueuedOperation } from './syncTables';
 
 // An operation is refused with one of these because an earlier one was.
-const DEPENDENT_ERROR_CODES = [
-  'creationRefused',
-  'missingReference',
-  'recordNotFound',
-  'propertyNotAssignedToUser',
-];
+const DEPENDENT_ERROR_CODES = ['creationRefused', 'missingReference', 'recordNotFound'];
+
+/** The `errorCode` of a refused operation that the server has given to the master. */
+export const FORWARDED_ERROR_CODE = 'forwardedToMaster';
+
+/** Its files no longer wait for it, because the master needs them to apply it. */
+export async function markOperationForwarded(
+  db: Database,
+  operation: QueuedOperation,
+  result: OperationResult,
+): Promise<void> {
+  await markOperationRefused(db, operation, { ...result, code: FORWARDED_ERROR_CODE });
+  await db
+    .updateTable('fileUpload')
+    .set({ operationSequence: 0 })
+    .where('operationSequence', '=', operation.sequence)
+    .execute();
+}
 
 export async function markOperationRefused(
   db: Database,

@@ -4,6 +4,7 @@ import type { EntityChanges, RecordChanges } from '../../domain/sync/protocol';
 import { listColumnNames } from '../../domain/sync/recordValues';
 import { encodeRow } from '../columnCodec';
 import type { Database } from '../schema';
+import { cancelRemovals, deferRemovals, listBegunVisits } from './deferredRemovals';
 import { saveWithPendingEdits } from './pendingEdits';
 import { buildValueList } from './recordRows';
 import { refreshUnsentRollups } from './rollups';
@@ -15,15 +16,25 @@ import { refreshUnsentRollups } from './rollups';
 export async function saveServerChanges(
   db: Database,
   { changes, removed }: RecordChanges<string>,
+  lostPropertyIds: string[] = [],
 ): Promise<number> {
   let rowCount = 0;
   const queuedEntities = await db.selectFrom('syncOp').select('entity').distinct().execute();
+  const visits = await listBegunVisits(db, [...lostPropertyIds, ...(removed.property ?? [])]);
   for (const entity of ENTITY_NAMES) {
     const removedIds = removed[entity];
-    if (removedIds) await removeRecords(db, entity, removedIds);
+    if (removedIds) {
+      const deferredIds = await deferRemovals(db, visits, entity, removedIds);
+      await removeRecords(
+        db,
+        entity,
+        removedIds.filter((id) => !deferredIds.has(id)),
+      );
+    }
     const entityChanges = changes[entity];
     if (!entityChanges) continue;
     rowCount += await replaceRows(db, entity, entityChanges);
+    if (visits.length > 0) await cancelRemovals(db, entity, selectRowIds(entity, entityChanges));
     if (queuedEntities.some((queued) => queued.entity === entity)) {
       await reapplyPendingEdits(db, entity, entityChanges);
     }
@@ -92,18 +103,25 @@ function buildColumnValue(entity: EntityName, name: string, index: number): RawB
   return sql.val(encodeRow({ [name]: defaultValue })[name]);
 }
 
+function selectRowIds(
+  entity: EntityName,
+  { fields, rows }: EntityChanges<string>,
+): RawBuilder<string> {
+  const id = buildColumnValue(entity, 'id', fields.indexOf('id'));
+  return sql`(select ${id} from json_each(${rows}))`;
+}
+
 async function reapplyPendingEdits(
   db: Database,
   entity: EntityName,
-  { fields, rows }: EntityChanges<string>,
+  changes: EntityChanges<string>,
 ): Promise<void> {
-  const id = buildColumnValue(entity, 'id', fields.indexOf('id'));
   const pendingIds = db
     .selectFrom('syncOp')
     .select('recordId')
     .where('entity', '=', entity)
     .where('state', '=', 'waiting')
-    .where('recordId', 'in', sql<string>`(select ${id} from json_each(${rows}))`);
+    .where('recordId', 'in', selectRowIds(entity, changes));
   const serverCopies = await db
     .selectFrom(entity)
     .selectAll()

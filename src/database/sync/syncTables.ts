@@ -52,6 +52,10 @@ export interface SyncTables {
   pendingConversion: { name: string };
   /** The entities whose tables hold provisional rows. */
   provisionalEntity: Pick<RecordReference, 'entity'>;
+  /** A property on which the user began to work on `date`. */
+  begunVisit: { propertyId: string; date: string };
+  /** A record that the server has removed, and that stays until the visit to its property ends. */
+  deferredRemoval: RecordReference & { propertyId: string };
   deferredIndex: { name: string; definition: string };
   localFile: {
     fileKey: string;

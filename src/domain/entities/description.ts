@@ -44,6 +44,8 @@ interface EntityRules<F extends Fields> {
   serverFields?: readonly (keyof F & string)[];
   /** Fields that only a master may change. */
   masterFields?: readonly (keyof F & string)[];
+  /** The field that says who did it. An employee may name only themselves there, or nobody. */
+  authorField?: keyof F & string;
   /** The server's copy supersedes a stale edit. Otherwise edits merge field by field. */
   serverWinsConflicts?: boolean;
   /** Fields that are sent and merged together. */

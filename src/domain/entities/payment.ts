@@ -24,6 +24,7 @@ export const payment = describeEntity(
   },
   {
     scope: 'property',
+    authorField: 'userId',
     staysWithUser: true,
     appendOnly: true,
     findViolation({ amount, method, userId }) {

@@ -5,6 +5,11 @@ import { field, optional } from './fields';
 const REVIEW_REASONS = [
   'reassigned',
   'deleted',
+  'lateEdit',
+  'refusedEdit',
+  'refusedDeletion',
+  'duplicateAddress',
+  'duplicateCustomerNo',
   'cancelledTwice',
   'billedTwice',
   'paidTwice',

@@ -46,5 +46,9 @@ export const visit = describeEntity(
     replacedDates: field.list(replacedDateSchema, 4000),
     signatureId: optional(field.reference('signature', 'keep')),
   },
-  { scope: 'property', finality: { isFinal: (values) => values.signatureId !== null } },
+  {
+    scope: 'property',
+    authorField: 'userId',
+    finality: { isFinal: (values) => values.signatureId !== null },
+  },
 );

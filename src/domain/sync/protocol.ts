@@ -23,7 +23,7 @@ export interface SyncOperation extends RecordReference {
   baseVersion: number;
   /**
    * The changed fields, with the other fields of their merge groups. A deletion may give
-   * `deletedIds`, the records that it removed on the device.
+   * `deletedIds`, the records that it removed on the device, and their `deletedVersions`.
    */
   payload: UntypedValues;
   createdAt: string;
@@ -53,6 +53,8 @@ export interface OperationResult {
   /** For `refused`: an error code such as `notAssigned`, and its English message. */
   code?: string;
   message?: string;
+  /** For `refused`: the master has received the operation as a review flag. */
+  isForwarded?: boolean;
   /** For `merged`: the values that another writer had set and this operation overwrote. */
   overwritten?: UntypedValues;
   /** The new document's id, if the operation signed a draft that another device signed first. */

@@ -81,7 +81,21 @@ export const sync: typeof english = {
   takeTheirs: 'Andere übernehmen',
   applyAgain: 'Meine erneut anwenden',
   keepTheirs: 'Andere behalten',
+  handedOverDuringVisit:
+    'Dieser Einsatz ist Ihnen nicht mehr zugewiesen. Sie können den Besuch abschließen: Alles, was Sie erfassen, wird gesendet.',
+  storedValue: 'Gespeichert',
+  applyEdit: 'Übernehmen',
   reviewReasons: {
+    lateEdit:
+      '{{name}} hat dies geändert, nachdem die Liegenschaft neu zugewiesen wurde. Die Änderung gilt.',
+    refusedEdit:
+      '{{name}} hat dies nach dem Ende der Zuweisung eingegeben. Es ist nicht gespeichert.',
+    refusedDeletion:
+      '{{name}} wollte dies nach dem Ende der Zuweisung löschen. Es ist noch vorhanden.',
+    duplicateAddress:
+      '{{name}} hat eine Adresse eingegeben, die schon eine andere Liegenschaft hat.',
+    duplicateCustomerNo:
+      '{{name}} hat eine Kundennummer eingegeben, die schon eine andere Liegenschaft hat.',
     billedTwice:
       '{{name}} hat Arbeiten berechnet, die schon auf einer anderen Rechnung stehen. Stornieren Sie eine der beiden.',
     paidTwice:
@@ -105,6 +119,10 @@ export const sync: typeof english = {
     flagged: 'Konflikt',
   },
   errors: {
+    forwardedToMaster:
+      'Ihnen nicht zugewiesen. Ihr Meister hat die Eingabe erhalten und entscheidet.',
+    recordHasNewerWork:
+      'Nicht gelöscht: Jemand anderes hat dort etwas ergänzt oder geändert. Sehen Sie es sich an und löschen Sie bei Bedarf erneut.',
     invalidOperation: 'Der Server konnte diese Änderung nicht lesen.',
     invalidReference: 'Das verweist auf einen Eintrag einer anderen Liegenschaft.',
     missingReference: 'Der zugehörige Eintrag fehlt auf dem Server.',

@@ -78,7 +78,18 @@ export const sync = {
   takeTheirs: 'Use theirs',
   applyAgain: 'Apply mine again',
   keepTheirs: 'Keep theirs',
+  handedOverDuringVisit:
+    'This stop is no longer yours. You can finish your visit: everything that you record is sent.',
+  storedValue: 'Stored',
+  applyEdit: 'Apply',
   reviewReasons: {
+    lateEdit: '{{name}} changed this after the property had been reassigned. The change applies.',
+    refusedEdit:
+      '{{name}} entered this when it was no longer assigned to them. It has not been saved.',
+    refusedDeletion:
+      '{{name}} wanted to delete this when it was no longer assigned to them. It is still there.',
+    duplicateAddress: '{{name}} entered an address that another property already has.',
+    duplicateCustomerNo: '{{name}} entered a customer number that another property already has.',
     billedTwice:
       '{{name}} issued an invoice for work that another invoice already bills. Cancel one of them.',
     paidTwice:
@@ -97,6 +108,9 @@ export const sync = {
   markReviewed: 'Reviewed',
   marks: { pending: 'Not synced yet', failed: 'Sending failed', flagged: 'Conflict' },
   errors: {
+    forwardedToMaster: 'Not assigned to you. Your district master has received this and decides.',
+    recordHasNewerWork:
+      'Not deleted: someone else has added or changed something there. Look at it, and delete it again if it should still go.',
     invalidOperation: 'The server could not read this change.',
     invalidReference: 'This refers to an entry of another property.',
     missingReference: 'The entry that this belongs to is not on the server.',

@@ -25,7 +25,7 @@ export function InstallationScreen(): ReactElement {
   if (installation === undefined) return <Screen title="" isLoading />;
   if (installation === null) return <DeletedRecordScreen />;
   return (
-    <PropertyFileGate propertyId={installation.propertyId}>
+    <PropertyFileGate propertyId={installation.propertyId} isReadOnly>
       {(file) => <InstallationDetail file={file} installation={installation} />}
     </PropertyFileGate>
   );

@@ -11,7 +11,7 @@ export function MeasurementDetailScreen(): ReactElement {
   if (measurement === undefined) return <Screen title="" isLoading />;
   if (measurement === null) return <DeletedRecordScreen />;
   return (
-    <PropertyFileGate propertyId={measurement.propertyId}>
+    <PropertyFileGate propertyId={measurement.propertyId} isReadOnly>
       {(file) => <MeasurementDetail measurement={measurement} file={file} />}
     </PropertyFileGate>
   );

@@ -17,6 +17,7 @@ import { FinishSlider } from '../visits/FinishSlider';
 import { VisitPanel } from '../visits/VisitPanel';
 import { DoorActions } from './DoorActions';
 import { DoorHeader } from './DoorHeader';
+import { HandedOverNotice } from './HandedOverNotice';
 import { PropertyFileGate } from './PropertyFileGate';
 import { PropertyTabPanel, PropertyTabs, type PropertyTab } from './PropertyTabs';
 import { RecordMenu } from './RecordMenu';
@@ -31,7 +32,7 @@ interface PropertyDetailProps {
 
 export function PropertyDetail(props: PropertyDetailProps): ReactElement {
   return (
-    <PropertyFileGate propertyId={props.propertyId}>
+    <PropertyFileGate propertyId={props.propertyId} isReadOnly>
       {(file) => <LoadedPropertyDetail key={file.property.id} {...props} file={file} />}
     </PropertyFileGate>
   );
@@ -123,6 +124,7 @@ function LoadedPropertyDetail({
         )
       }
     >
+      <HandedOverNotice propertyId={propertyId} />
       {isHouseFile && <DoorHeader file={file} appointment={shownAppointment} />}
       {isHouseFile && visitPanel}
       <PropertyTabPanel tab={tab} file={file} appointmentId={workAppointmentId} />

@@ -6,17 +6,25 @@ import { EmptyState, Screen } from '../../components';
 import { findPropertyFile, type PropertyFile } from '../../database/queries/propertyFile';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
+import { useVisitPresence } from './useVisitPresence';
 
 interface PropertyFileGateProps {
   propertyId: string;
+  /** The screen records no work, so opening it begins no visit. */
+  isReadOnly?: boolean;
   children(file: PropertyFile): ReactElement;
 }
 
 /** Renders `children` if the user may open the property, and otherwise the reason. */
-export function PropertyFileGate({ propertyId, children }: PropertyFileGateProps): ReactElement {
+export function PropertyFileGate({
+  propertyId,
+  isReadOnly,
+  children,
+}: PropertyFileGateProps): ReactElement {
   const { t } = useTranslation(['property', 'common']);
   const { role } = useSession().user;
   const file = useLocalQuery(findPropertyFile, propertyId);
+  useVisitPresence(propertyId, !isReadOnly);
 
   if (file) return children(file);
   if (file === undefined) return <Screen title="" isLoading />;

@@ -11,6 +11,7 @@ import {
   useBusyAction,
   useConfirm,
 } from '../../components';
+import { FORWARDED_ERROR_CODE } from '../../database/sync/refusedOperations';
 import type { QueueStatus } from '../../database/sync/statusQueries';
 import { AppError } from '../../domain/errors/appError';
 import { MAX_FILE_MEGABYTES } from '../../domain/limits';
@@ -41,6 +42,7 @@ export function FailureActions({
   );
 
   const [retryChange, isRetrying] = useBusyAction(onRetry);
+  const dismissChange = useAction(onDiscard);
   const discardChange = useAction(async () => {
     const isConfirmed = await confirm({
       title: t('discardTitle'),
@@ -50,6 +52,15 @@ export function FailureActions({
     });
     if (isConfirmed) await onDiscard();
   });
+
+  if (errorCode === FORWARDED_ERROR_CODE) {
+    return (
+      <FormGrid>
+        <Banner tone="warning" message={reason} />
+        <Button isCompact variant="secondary" label={t('dismiss')} onPress={dismissChange} />
+      </FormGrid>
+    );
+  }
 
   return (
     <FormGrid>

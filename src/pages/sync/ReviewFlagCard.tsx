@@ -7,32 +7,49 @@ import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import { isEntityName, type EntityRecord } from '../../domain/entities/registry';
 import { useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
-import { markFlagReviewed } from '../../services/sync/syncActions';
+import { applyFlaggedEdit, markFlagReviewed } from '../../services/sync/syncActions';
+import { FieldComparison } from '../changes/FieldComparison';
 import { ChangeCard } from './ChangeCard';
 
 export function ReviewFlagCard({ flag }: { flag: EntityRecord<'reviewFlag'> }): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
   const navigation = useNavigation();
   const session = useSession();
-  const { propertyId, entity, createdAt } = flag;
+  const { propertyId, createdAt, enteredValues } = flag;
+  const entity = isEntityName(flag.entity) ? flag.entity : 'property';
   const property = useRecord('property', propertyId);
-  const author = useRecord('user', flag.userId);
+  const name = useRecord('user', flag.userId)?.name ?? '';
+  const editedRecord = useRecord(entity, flag.reason === 'refusedEdit' ? flag.recordId : undefined);
 
   const markReviewed = useAction(() => markFlagReviewed(session, flag.id));
+  const applyEdit = useAction(() => applyFlaggedEdit(session, flag));
 
   return (
     <ChangeCard
       subject={{
-        entity: isEntityName(entity) ? entity : 'property',
+        entity,
         address: property ? formatStreetLine(property) : null,
         createdAt,
       }}
-      message={t(`reviewReasons.${flag.reason}`, { name: author?.name ?? '' })}
+      message={t(`reviewReasons.${flag.reason}`, { name })}
       icon={Flag}
       tone="warning"
     >
+      {enteredValues && (
+        <FieldComparison
+          entity={entity}
+          left={{ label: name, values: enteredValues }}
+          right={editedRecord ? { label: t('storedValue'), values: editedRecord } : undefined}
+        />
+      )}
       <ButtonRow>
-        <Button isCompact label={t('markReviewed')} onPress={markReviewed} />
+        {editedRecord && <Button isCompact label={t('applyEdit')} onPress={applyEdit} />}
+        <Button
+          isCompact
+          variant={editedRecord ? 'secondary' : 'main'}
+          label={t(editedRecord ? 'common:discard' : 'markReviewed')}
+          onPress={markReviewed}
+        />
         <Button
           isCompact
           variant="secondary"

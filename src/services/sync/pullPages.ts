@@ -1,10 +1,12 @@
 import type { ApiClient } from '../../api/apiClient';
 import { requestPull } from '../../api/syncApi';
+import { endVisitsOfOtherDays } from '../../database/sync/begunVisits';
 import { buildDeferredIndexes, deferIndexes } from '../../database/sync/deferredIndexes';
 import { deleteProvisionalRows } from '../../database/sync/provisionalRows';
 import { saveServerChanges } from '../../database/sync/serverChanges';
 import { getSyncState, INITIAL_CURSOR, saveSyncState } from '../../database/sync/syncState';
 import type { SyncState } from '../../database/sync/syncTables';
+import { toLocalDate } from '../../domain/dates/calendarDate';
 import { ENTITY_NAMES } from '../../domain/entities/registry';
 import { LIMITS } from '../../domain/limits';
 import { createEpochChangedError, type PullResponse } from '../../domain/sync/protocol';
@@ -42,6 +44,7 @@ export async function pullPages(
 
     state = await store.write(async ({ db }) => {
       if (isFirstSync && page.more) await deferIndexes(db);
+      await endVisitsOfOtherDays(db, toLocalDate(platform.clock.getNow()));
       const rowCount = await saveServerChanges(db, page);
       if (isFirstSync && !page.more) await buildDeferredIndexes(db);
       if (!page.more) await deleteProvisionalRows(db);

@@ -5,6 +5,7 @@ import {
   requeueOperation,
 } from '../../database/sync/refusedOperations';
 import { deleteConflict } from '../../database/sync/statusQueries';
+import type { EntityName, EntityRecord } from '../../domain/entities/registry';
 import type { Session } from '../session/session';
 
 // What the user can do about the changes that the sync screen lists.
@@ -76,4 +77,16 @@ export async function markFlagReviewed(
 ): Promise<void> {
   const reviewedAt = platform.clock.getNow().toISOString();
   await store.write((writer) => writer.updateRecord('reviewFlag', flagId, { reviewedAt }));
+}
+
+/** Makes the refused edit that the flag holds, as the master's own, and closes the flag. */
+export function applyFlaggedEdit(
+  { store, platform }: Pick<Session, 'store' | 'platform'>,
+  { id, entity, recordId, enteredValues }: EntityRecord<'reviewFlag'>,
+): Promise<void> {
+  const reviewedAt = platform.clock.getNow().toISOString();
+  return store.write(async (writer) => {
+    await writer.updateRecord(entity as EntityName, recordId, enteredValues ?? {});
+    await writer.updateRecord('reviewFlag', id, { reviewedAt });
+  });
 }

@@ -1,0 +1,27 @@
+import { ENTITY_NAMES } from '../../domain/entities/registry';
+import type { Database } from '../schema';
+import { removeRecords } from './serverChanges';
+
+export async function beginVisit(db: Database, propertyId: string, date: string): Promise<void> {
+  await db.replaceInto('begunVisit').values({ propertyId, date }).execute();
+}
+
+/** Removes the records that were kept for the visit. `db` must be a transaction. */
+export async function endVisit(db: Database, propertyId: string): Promise<void> {
+  await db.deleteFrom('begunVisit').where('propertyId', '=', propertyId).execute();
+  const removals = await db
+    .deleteFrom('deferredRemoval')
+    .where('propertyId', '=', propertyId)
+    .returning(['entity', 'recordId'])
+    .execute();
+  for (const entity of ENTITY_NAMES) {
+    const ids = removals.filter((row) => row.entity === entity).map(({ recordId }) => recordId);
+    if (ids.length > 0) await removeRecords(db, entity, ids);
+  }
+}
+
+/** A visit that is never finished ends with its day. `db` must be a transaction. */
+export async function endVisitsOfOtherDays(db: Database, today: string): Promise<void> {
+  const visits = await db.selectFrom('begunVisit').selectAll().where('date', '!=', today).execute();
+  for (const { propertyId } of visits) await endVisit(db, propertyId);
+}

@@ -1,0 +1,31 @@
+import { useEffect } from 'react';
+import { useSession } from '../../hooks/useSession';
+import { beginWork, leaveProperty } from '../../services/visits/visitPresence';
+
+const screenCountsByPropertyId = new Map<string, number>();
+
+/** A visit begins with the first screen that records work, and can end when the last one closes. */
+export function useVisitPresence(propertyId: string, recordsWork: boolean): void {
+  const session = useSession();
+
+  useEffect(() => {
+    if (recordsWork) beginWork(session, propertyId).catch(ignoreClosedStore);
+  }, [session, propertyId, recordsWork]);
+
+  useEffect(() => {
+    changeScreenCount(propertyId, 1);
+    return () => {
+      if (changeScreenCount(propertyId, -1) > 0) return;
+      leaveProperty(session, propertyId).catch(ignoreClosedStore);
+    };
+  }, [session, propertyId]);
+}
+
+function changeScreenCount(propertyId: string, difference: number): number {
+  const count = (screenCountsByPropertyId.get(propertyId) ?? 0) + difference;
+  screenCountsByPropertyId.set(propertyId, count);
+  return count;
+}
+
+/** Signing out closes the store under the open screens. The visit then ends with its day. */
+function ignoreClosedStore(): void {}
