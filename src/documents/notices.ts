@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../domain/collections/splitIntoChunks';
 import type { DocumentLanguage } from '../domain/entities/district';
 import { formatNoticeAddress, type Notice } from '../domain/planning/notice';
 import { joinDetails } from '../domain/text/joinDetails';
@@ -7,12 +8,15 @@ import { html, type Html } from './frame/html';
 import { getLocale } from './frame/locale';
 import { renderPage, type Letterhead } from './frame/page';
 
-// Four cards to a page, with a line to cut along.
+const CARDS_PER_SHEET = 4;
+
+// The fixed height keeps a sheet's cards on one page. One more page would put cards on a back.
 const CARD_STYLES = html`<style>
   .card {
     box-sizing: border-box;
-    min-height: 65mm;
-    padding: 7mm 0;
+    height: 65mm;
+    padding-top: 5mm;
+    overflow: hidden;
     border-bottom: 0.2mm dashed #696158;
     break-inside: avoid;
     page-break-inside: avoid;
@@ -34,6 +38,12 @@ const CARD_STYLES = html`<style>
   }
   .card p {
     margin: 0 0 2mm;
+  }
+  .blank-page {
+    break-before: page;
+    page-break-before: always;
+    break-after: page;
+    page-break-after: always;
   }
 </style>`;
 
@@ -68,6 +78,7 @@ export function buildNoticeMessage(letterhead: Letterhead, notice: Notice): Mess
   return { subject, body: buildMessageBody(letterhead, [announcement, ...paragraphs]) };
 }
 
+/** A blank page follows each sheet, or a duplex printer would put a neighbour on a card's back. */
 export function renderNoticeCards(
   letterhead: Letterhead,
   title: string,
@@ -75,7 +86,10 @@ export function renderNoticeCards(
 ): string {
   return renderPage(letterhead.language, title, [
     CARD_STYLES,
-    notices.map((notice) => renderCard(letterhead, notice)),
+    splitIntoChunks(notices, CARDS_PER_SHEET).map((sheet, index) => [
+      index > 0 && html`<div class="blank-page">&nbsp;</div>`,
+      sheet.map((notice) => renderCard(letterhead, notice)),
+    ]),
   ]);
 }
 
