@@ -1,4 +1,4 @@
-import { cropImage } from '../../src/infrastructure/cropImage';
+import { QrDecoder } from '../../src/infrastructure/QrDecoder';
 import type { AnalyzerPorts } from '../../src/ports/analyzer';
 import { analyzerFault, analyzerSample, isScannerAllowed } from './analyzer/AnalyzerControls';
 import { buildTestoJson, SAMPLE_CHANNELS } from './analyzer/sampleReadings';
@@ -17,7 +17,7 @@ export function createPreviewAnalyzerPorts(): AnalyzerPorts {
     qrScanner: {
       requestPermission: async () => isScannerAllowed.getValue(),
       Viewfinder: SimulatedViewfinder,
-      cropImage,
+      Decoder: QrDecoder,
     },
   };
 }

@@ -1,9 +1,9 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { toUint8Array } from 'js-base64';
 
 const JPEG_QUALITY = 0.9;
 
-export async function cropImage(uri: string, side: number): Promise<Uint8Array> {
+/** Returns the image's central square, `side` pixels wide, as a JPEG in Base64. */
+export async function cropImage(uri: string, side: number): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   // The rendered size is upright, whereas the size that a camera reports can ignore rotation.
   const original = await context.renderAsync();
@@ -23,5 +23,5 @@ export async function cropImage(uri: string, side: number): Promise<Uint8Array> 
     base64: true,
   });
   for (const nativeObject of [square, original, context]) nativeObject.release();
-  return toUint8Array(base64);
+  return base64;
 }

@@ -6,7 +6,6 @@ import { biometrics } from './biometrics';
 import { createBluetoothRadio } from './bluetoothRadio';
 import { camera } from './camera';
 import { clock } from './clock';
-import { cropImage } from './cropImage';
 import { cryptography } from './cryptography';
 import { dateTimePicker } from './dateTimePicker';
 import { deviceInfo } from './deviceInfo';
@@ -22,6 +21,7 @@ import { createNotifications } from './notifications';
 import { PdfViewer } from './PdfViewer';
 import { photoLibrary } from './photoLibrary';
 import { printer } from './printer';
+import { QrDecoder } from './QrDecoder';
 import { QrViewfinder, requestCameraPermission } from './QrViewfinder';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
@@ -81,7 +81,7 @@ function createAnalyzerPorts(): AnalyzerPorts {
     qrScanner: {
       requestPermission: requestCameraPermission,
       Viewfinder: QrViewfinder,
-      cropImage,
+      Decoder: QrDecoder,
     },
   };
 }

@@ -1,4 +1,5 @@
 import type { ComponentType, Ref } from 'react';
+import type { QrAttempt } from '../domain/analyzer/qrAttempts';
 import type { Unsubscribe } from './subscription';
 
 export interface BluetoothDevice {
@@ -33,12 +34,21 @@ export interface ViewfinderProps {
   onError(): void;
 }
 
+export interface QrDecoderHandle {
+  /** Returns the bytes of the code in the image's central square, or null if it finds none. */
+  findCode(uri: string, attempt: QrAttempt): Promise<Uint8Array | null>;
+}
+
+export interface QrDecoderProps {
+  ref: Ref<QrDecoderHandle>;
+}
+
 export interface QrScanner {
   requestPermission(): Promise<boolean>;
   /** Fills its parent. */
   Viewfinder: ComponentType<ViewfinderProps>;
-  /** Returns a JPEG of the image's central square, `side` pixels wide. */
-  cropImage(uri: string, side: number): Promise<Uint8Array>;
+  /** Invisible. It decodes stills without blocking the JavaScript thread. */
+  Decoder: ComponentType<QrDecoderProps>;
 }
 
 /** What reading a flue-gas analyzer needs from the device. */

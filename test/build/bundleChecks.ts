@@ -21,6 +21,11 @@ export function checkBundle(platform: 'ios' | 'android', presetUrls: string[]): 
     assert.deepEqual(listDevelopmentSources(sources), []);
   });
 
+  it('leaves the QR decoder to its web view', () => {
+    assert.ok(sources.includes('/src/infrastructure/QrDecoderPage.tsx'));
+    assert.ok(!sources.some((path) => path.includes('/jsqr/')));
+  });
+
   it('holds no test login', () => {
     assert.deepEqual(
       logins.filter(({ password }) => bundle.includes(password)),

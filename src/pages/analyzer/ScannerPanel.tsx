@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Banner, Button, ProgressBar, Stack, Text, useLayout } from '../../components';
 import { describeError } from '../../hooks/describeError';
 import { usePlatform } from '../../hooks/usePlatform';
-import type { ViewfinderHandle } from '../../ports/analyzer';
+import type { QrDecoderHandle, ViewfinderHandle } from '../../ports/analyzer';
 import { isBinaryCode, readCodeFromStill } from '../../services/analyzer/qrImport';
 import { createStyles, radii } from '../../theme';
 import { BusyRow } from './BusyRow';
@@ -18,18 +18,19 @@ export function ScannerPanel({ onCodeText }: { onCodeText(text: string): unknown
   const { height } = useLayout();
   const { qrScanner } = usePlatform().analyzer;
   const viewfinder = useRef<ViewfinderHandle>(null);
+  const decoder = useRef<QrDecoderHandle>(null);
   const runningDecode = useRef<AbortController>(null);
   const [progress, setProgress] = useState<number | null>(null);
   const [errorText, setErrorText] = useState<string | null>(null);
   useEffect(() => () => runningDecode.current?.abort(), []);
 
   async function decodeStill(): Promise<void> {
-    if (runningDecode.current || !viewfinder.current) return;
+    if (runningDecode.current || !viewfinder.current || !decoder.current) return;
     runningDecode.current = new AbortController();
     const control = { signal: runningDecode.current.signal, onProgress: setProgress };
     setProgress(0);
     try {
-      onCodeText(await readCodeFromStill(qrScanner, viewfinder.current, control));
+      onCodeText(await readCodeFromStill(decoder.current, viewfinder.current, control));
     } catch (error) {
       setErrorText(describeError(error));
     } finally {
@@ -46,6 +47,7 @@ export function ScannerPanel({ onCodeText }: { onCodeText(text: string): unknown
           onCode={(text) => (isBinaryCode(text) ? decodeStill() : onCodeText(text))}
           onError={() => setErrorText(t('errors.qrCameraFailed'))}
         />
+        <qrScanner.Decoder ref={decoder} />
       </View>
       {errorText ? (
         <Banner tone="warning" message={errorText} />

@@ -1,9 +1,9 @@
-import { decodeJpeg, decodeQrImage } from '../../domain/analyzer/qrImage';
+import { runQrAttempts } from '../../domain/analyzer/qrAttempts';
 import { decodeAnalyzerBytes } from '../../domain/analyzer/readAnalyzerData';
 import { AppError } from '../../domain/errors/appError';
-import type { QrScanner, ViewfinderHandle } from '../../ports/analyzer';
+import type { QrDecoderHandle, ViewfinderHandle } from '../../ports/analyzer';
 import type { ImportControl } from './importControl';
-import { throwIfCancelled } from './importTimeout';
+import { raceImportTimeout } from './importTimeout';
 
 // The first byte of gzip, and what a text decoder makes of the bytes that follow it.
 const BINARY_MARKERS = ['\u001f', '\ufffd'];
@@ -15,17 +15,16 @@ export function isBinaryCode(cameraText: string): boolean {
 
 /** Photographs the code in the viewfinder and returns its text, inflated if it is compressed. */
 export async function readCodeFromStill(
-  scanner: Pick<QrScanner, 'cropImage'>,
+  decoder: QrDecoderHandle,
   viewfinder: ViewfinderHandle,
   { signal, onProgress }: ImportControl,
 ): Promise<string> {
   const uri = await viewfinder.takeStill().catch((error: unknown) => {
     throw new AppError('qrCameraFailed', `takeStill failed: ${String(error)}`);
   });
-  const bytes = await decodeQrImage(async (side) => {
-    const jpeg = await scanner.cropImage(uri, side);
-    throwIfCancelled(signal);
-    return decodeJpeg(jpeg);
-  }, onProgress);
+  const bytes = await runQrAttempts(
+    (attempt) => raceImportTimeout(decoder.findCode(uri, attempt), signal),
+    onProgress,
+  );
   return decodeAnalyzerBytes(bytes);
 }
