@@ -47,7 +47,7 @@ export const values: typeof english = {
   emailChannel: { server: 'Server', mailApp: 'Mail-App' },
   emailFailureReason: {
     smtpNotConfigured: 'Der Server ist nicht für den E-Mail-Versand eingerichtet',
-    smtpUnavailable: 'Der Mailserver war nicht erreichbar',
+    smtpUnavailable: 'Der Mailserver war nicht erreichbar oder hat den Absender abgelehnt',
     recipientRejected: 'Die Adresse wurde abgelehnt',
     messageRejected: 'Der Mailserver hat die Nachricht abgelehnt',
     attachmentRefused: 'Dieses Dokument darf nicht versendet werden',

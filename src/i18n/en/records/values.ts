@@ -40,7 +40,7 @@ export const values = {
   emailChannel: { server: 'Server', mailApp: 'Mail app' },
   emailFailureReason: {
     smtpNotConfigured: 'The server is not set up to send e-mail',
-    smtpUnavailable: 'The mail server could not be reached',
+    smtpUnavailable: 'The mail server could not be reached or refused the sender',
     recipientRejected: 'The address was refused',
     messageRejected: 'The mail server refused the message',
     attachmentRefused: 'This document may not be sent',
