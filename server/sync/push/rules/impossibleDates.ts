@@ -13,6 +13,7 @@ const EVENT_DATE_FIELDS: { [Name in EntityName]?: keyof EntityValues<Name> } = {
   detectorLog: 'date',
   energyLawCheck: 'checkedOn',
   invoice: 'issuedOn',
+  payment: 'date',
   formDoc: 'issuedOn',
   document: 'createdAt',
 };
