@@ -1,7 +1,4 @@
 import { createTextPdf } from '../../dev/demo/textPdf';
-import { getButton, getField, getVisibleText } from './support/controls';
-import { hasSignature, openHouseFile, signAsCustomer } from './support/documentSteps';
-import { GAS_CUSTOMER, openMeasurementTab } from './support/measurementSteps';
 import {
   downloadFile,
   expect,
@@ -12,6 +9,9 @@ import {
   test,
   waitForSync,
 } from './support';
+import { getButton, getField, getVisibleText } from './support/controls';
+import { hasSignature, openHouseFile, signAsCustomer } from './support/documentSteps';
+import { GAS_CUSTOMER, openMeasurementTab } from './support/measurementSteps';
 
 test('check 10: a mandate signed on the turned pad is queued offline and then mailed', async ({
   signIn,
@@ -69,7 +69,7 @@ test('a refused e-mail is reported in the banner and sent again from there', asy
   await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();
 
-  await getButton(page, /^1 e-mail failed/).click();
+  await getButton(page, /^1 e-mail not sent/).click();
   await expect(getVisibleText(page, 'The address was refused')).toBeVisible();
   await getButton(page, 'Send again').click();
   await getField(page, 'E-mail address').fill(address);

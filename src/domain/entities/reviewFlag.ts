@@ -15,6 +15,9 @@ const REVIEW_REASONS = [
   'paidTwice',
   'repeatedNumber',
   'verdictChanged',
+  'failureCorrected',
+  'replacedTwice',
+  'recipientMarkedTwice',
   'impossibleDate',
 ] as const;
 

@@ -11,8 +11,8 @@ export const sync: typeof english = {
     unfinished: 'Noch nicht fertig',
     errors_one: '{{count}} Änderung fehlgeschlagen',
     errors_other: '{{count}} Änderungen fehlgeschlagen',
-    failedEmails_one: '{{count}} E-Mail fehlgeschlagen',
-    failedEmails_other: '{{count}} E-Mails fehlgeschlagen',
+    failedEmails_one: '{{count}} E-Mail nicht gesendet',
+    failedEmails_other: '{{count}} E-Mails nicht gesendet',
     conflicts_one: '{{count}} Konflikt zu prüfen',
     conflicts_other: '{{count}} Konflikte zu prüfen',
     reviews_one: '{{count}} Eintrag zu prüfen',
@@ -106,6 +106,12 @@ export const sync: typeof english = {
       'Dieser Eintrag von {{name}} trägt ein Datum, das nicht stimmen kann. Prüfen Sie ihn und die Uhr des Geräts.',
     cancelledTwice:
       '{{name}} hat eine bereits stornierte Rechnung storniert. Im Journal zählt nur ein Storno. Prüfen Sie, ob doppelt neu berechnet oder erstattet wurde.',
+    failureCorrected:
+      '{{name}} hat eine beanstandete Messung so korrigiert, dass sie nicht mehr beanstandet ist. Die früheren Werte bleiben lesbar.',
+    replacedTwice:
+      '{{name}} hat ein Dokument neu gefasst, das schon eine neue Fassung hatte. Es gilt die erste. Prüfen Sie, welche verschickt wurde.',
+    recipientMarkedTwice:
+      'Zwei Kontakte wurden gleichzeitig zum Rechnungsempfänger gemacht. Es gilt die Wahl von {{name}}.',
     verdictChanged:
       'Nach den aktuellen Grenzwerten und Daten der Feuerstätte fällt diese Messung von {{name}} strenger aus als vor Ort. Prüfen Sie die Bescheinigung.',
     reassigned: '{{name}} hat das erfasst, als die Liegenschaft schon neu zugewiesen war.',

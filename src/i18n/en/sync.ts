@@ -9,8 +9,8 @@ export const sync = {
     unfinished: 'Not finished yet',
     errors_one: '{{count}} change failed',
     errors_other: '{{count}} changes failed',
-    failedEmails_one: '{{count}} e-mail failed',
-    failedEmails_other: '{{count}} e-mails failed',
+    failedEmails_one: '{{count}} e-mail not sent',
+    failedEmails_other: '{{count}} e-mails not sent',
     conflicts_one: '{{count}} conflict to check',
     conflicts_other: '{{count}} conflicts to check',
     reviews_one: '{{count}} entry to review',
@@ -100,6 +100,12 @@ export const sync = {
       'This entry by {{name}} has a date that cannot be right. Check it, and the clock of their device.',
     cancelledTwice:
       '{{name}} cancelled an invoice that had already been cancelled. Only one cancellation counts in the journal. Check for a second replacement or refund.',
+    failureCorrected:
+      '{{name}} corrected a failed measurement, and it no longer fails. The earlier values stay readable.',
+    replacedTwice:
+      '{{name}} made a new version of a document that already had one. The first one counts. Check which the customer got.',
+    recipientMarkedTwice:
+      'Two contacts were made the invoice recipient at the same time. The one that {{name}} chose is now marked.',
     verdictChanged:
       'By the current limits and fireplace data, this measurement by {{name}} has a stricter verdict than it had on site. Check its certificate.',
     reassigned: '{{name}} recorded this after the property had been reassigned.',
