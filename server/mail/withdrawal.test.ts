@@ -2,7 +2,7 @@ import { listPropertyRecords } from '../../src/database/queries/records';
 import type { DocumentReference } from '../../src/domain/entities/email';
 import { resolveLimits } from '../../src/domain/measurement/resolveLimits';
 import { writeDocuments } from '../../src/services/documents/documentTransaction';
-import { cancelInvoice } from '../../src/services/invoices/issueInvoice';
+import { cancelInvoice } from '../../src/services/invoices/cancelInvoice';
 import { withdrawEmail } from '../../src/services/mail/emailWithdrawal';
 import { sendThroughServer } from '../../src/services/mail/sendDocuments';
 import { addCustomer, FIRM, type DocumentFixture } from '../../test/support/documentFixture';

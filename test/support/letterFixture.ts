@@ -1,6 +1,6 @@
 import { getRecord } from '../../src/database/queries/records';
 import type { EntityRecord } from '../../src/domain/entities/registry';
-import { listCheckItems } from '../../src/domain/measurement/checkItems';
+import { markRemainingOk } from '../../src/domain/measurement/checkItems';
 import {
   createCorrectionEntry,
   createEmptyEntry,
@@ -22,9 +22,7 @@ export function measureLeak(session: DocumentSession, installationId: string, le
     ...createEmptyEntry(installationId),
     installationId,
     texts: { leakRate_lh: leakRate },
-    checkResults: Object.fromEntries(
-      listCheckItems({ type: 'gasInspection' }).map((item) => [item, 'ok']),
-    ),
+    checkResults: markRemainingOk('gasInspection'),
   };
   return saveMeasurement(session, { type: 'gasInspection', entry });
 }

@@ -10,7 +10,7 @@ import { waitUntil } from '../../../test/support/waitUntil';
 import { listPropertyRecords } from '../../database/queries/records';
 import type { DocumentReference } from '../../domain/entities/email';
 import { writeDocuments } from '../documents/documentTransaction';
-import { cancelInvoice } from '../invoices/issueInvoice';
+import { cancelInvoice } from '../invoices/cancelInvoice';
 import { startStaleEmailWithdrawal, withdrawEmail } from './emailWithdrawal';
 import { listFailedEmails, renewAttachments } from './failedEmails';
 import { sendThroughMailApp, sendThroughServer } from './sendDocuments';
