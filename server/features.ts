@@ -14,6 +14,7 @@ import { deleteKeysOfFormerMasters } from './office/officeKeys';
 import { pruningFeature } from './pruning/feature';
 import { pushFeature } from './push/feature';
 import { recordAppointmentEvents } from './push/recordAppointmentEvents';
+import { recordArchiveFeature } from './recordArchive/feature';
 import { syncFeature } from './sync/feature';
 import type { WriteListener } from './sync/listeners';
 import { teamFeature } from './team/feature';
@@ -31,6 +32,7 @@ export const FEATURES = [
   calendarFeedFeature,
   exportsFeature,
   historyFeature,
+  recordArchiveFeature,
   pruningFeature,
 ];
 

@@ -41,8 +41,7 @@ export const property: typeof english = {
     title_detector: 'Melder löschen?',
     title_detectorLog: 'Eintrag löschen?',
     title_energyLawCheck: 'Prüfung löschen?',
-    property:
-      'Kontakte, Termine, Anlagen, Messungen, Fotos und Entwürfe werden für alle mit gelöscht.',
+    property: 'Die ganze Hausakte verschwindet für alle.',
     unit: 'Ihre Kontakte, Anlagen und Melder bleiben bei der Liegenschaft.',
     contact: 'Ausgestellte Rechnungen und unterschriebene Formulare behalten den Namen.',
     defect: 'Löschen Sie nur irrtümlich erfasste Mängel. Behobene Mängel schließen Sie ab.',
@@ -51,6 +50,6 @@ export const property: typeof english = {
     detectorLog: 'Die Fälligkeit ergibt sich dann aus den übrigen Einträgen.',
     energyLawCheck: 'Der Punkt gilt dann als nicht geprüft.',
     installation:
-      'Ihre Messungen und Fotos werden mit gelöscht. Um sie zu behalten, tragen Sie stattdessen die Stilllegung ein.',
+      'Wurde sie abgebaut oder stillgelegt, tragen Sie stattdessen die Stilllegung ein.',
   },
 };

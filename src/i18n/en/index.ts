@@ -22,6 +22,7 @@ export { payments } from './payments';
 export { photos } from './photos';
 export { planning } from './planning';
 export { property } from './property';
+export { recordArchive } from './recordArchive';
 export { records } from './records';
 export { settings } from './settings';
 export { signature } from './signature';

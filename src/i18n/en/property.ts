@@ -39,8 +39,7 @@ export const property = {
     title_detector: 'Delete this detector?',
     title_detectorLog: 'Delete this entry?',
     title_energyLawCheck: 'Delete this check?',
-    property:
-      'Its contacts, appointments, installations, measurements, photos and drafts are deleted with it, for everyone.',
+    property: 'Its whole house file disappears for everyone.',
     unit: 'Its contacts, installations and detectors stay with the property.',
     contact: 'Issued invoices and signed forms keep the name.',
     defect: 'Delete only a defect that was recorded by mistake. Close one that was fixed.',
@@ -48,7 +47,6 @@ export const property = {
       'Its maintenance log is deleted with it. To keep the log, replace the detector instead.',
     detectorLog: 'The due date then follows from the remaining entries.',
     energyLawCheck: 'The item then counts as not checked.',
-    installation:
-      'Its measurements and photos are deleted with it. To keep them, enter a decommissioning date instead.',
+    installation: 'If it was removed or shut down, enter a decommissioning date instead.',
   },
 };

@@ -3,11 +3,12 @@ import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import Home from 'iconsax-react-nativejs/dist/cjs/Home';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import { useTranslation } from 'react-i18next';
-import { useConfirmDeletion, type SheetAction } from '../../components';
+import { type SheetAction } from '../../components';
 import { useSession } from '../../hooks/useSession';
 import type { DocumentRow } from '../../services/documents/documentList';
 import { deleteDocument } from '../../services/documents/manageDocuments';
 import { useInvoiceActions } from '../invoices/useInvoiceActions';
+import { useConfirmRecordDeletion } from '../recordArchive/useConfirmRecordDeletion';
 
 interface ActionHandlers {
   onRename(): void;
@@ -22,15 +23,18 @@ export function useDocumentActions(
   const { t } = useTranslation(['documents', 'common']);
   const session = useSession();
   const navigation = useNavigation();
-  const confirmDeletion = useConfirmDeletion();
+  const confirmDeletion = useConfirmRecordDeletion();
   const invoiceActions = useInvoiceActions(row.entity === 'invoice' ? row.record : null);
   const { id, propertyId, signatureId } = row.record;
 
   async function requestDeletion(): Promise<void> {
-    const isConfirmed = await confirmDeletion({
-      title: t('viewer.deleteTitle'),
-      message: t('viewer.deleteMessage'),
-    });
+    const isConfirmed = await confirmDeletion(
+      { entity: row.entity, recordId: id },
+      {
+        title: t('viewer.deleteTitle'),
+        message: t('viewer.deleteMessage'),
+      },
+    );
     if (!isConfirmed) return;
     await deleteDocument(session, { entity: row.entity, recordId: id });
     onDeleted();

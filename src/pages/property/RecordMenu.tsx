@@ -2,14 +2,7 @@ import More from 'iconsax-react-nativejs/dist/cjs/More';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  IconButton,
-  useAction,
-  useActionSheet,
-  useConfirmDeletion,
-  useToast,
-  type Action,
-} from '../../components';
+import { IconButton, useAction, useActionSheet, useToast, type Action } from '../../components';
 import { useSession } from '../../hooks/useSession';
 import {
   checkPropertyDeletable,
@@ -17,6 +10,7 @@ import {
   type PropertyFileEntity,
 } from '../../services/property/properties';
 import { useHistoryActions } from '../office/useHistoryActions';
+import { useConfirmRecordDeletion } from '../recordArchive/useConfirmRecordDeletion';
 
 interface RecordMenuProps {
   entity: PropertyFileEntity;
@@ -38,15 +32,18 @@ export function RecordMenu({
   const session = useSession();
   const historyActions = useHistoryActions(entity, recordId);
   const chooseAction = useActionSheet();
-  const confirmDeletion = useConfirmDeletion();
+  const confirmDeletion = useConfirmRecordDeletion();
   const { showToast } = useToast();
 
   const deleteRecord = useAction(async () => {
     if (entity === 'property') await checkPropertyDeletable(session, recordId);
-    const isConfirmed = await confirmDeletion({
-      title: t('deletion.title', { name, context: entity }),
-      message: t(`deletion.${entity}`),
-    });
+    const isConfirmed = await confirmDeletion(
+      { entity, recordId },
+      {
+        title: t('deletion.title', { name, context: entity }),
+        message: t(`deletion.${entity}`),
+      },
+    );
     if (!isConfirmed) return;
     await deleteFromPropertyFile(session, entity, recordId);
     showToast(t('common:deleted'));

@@ -4,15 +4,7 @@ import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Columns,
-  IconButton,
-  Screen,
-  useAction,
-  useConfirmDeletion,
-  useToast,
-} from '../../../components';
+import { Button, Columns, IconButton, Screen, useAction, useToast } from '../../../components';
 import type { PropertyFile } from '../../../database/queries/propertyFile';
 import { getCertificateType } from '../../../documents/kinds/measurementCertificate';
 import type { EntityRecord } from '../../../domain/entities/registry';
@@ -24,6 +16,7 @@ import { useSession } from '../../../hooks/useSession';
 import { deleteMeasurement } from '../../../services/measurement/measurements';
 import { useCreateReport } from '../../documents/useCreateReport';
 import { HistoryMenu } from '../../office/HistoryMenu';
+import { useConfirmRecordDeletion } from '../../recordArchive/useConfirmRecordDeletion';
 import { useApplianceText } from '../useApplianceText';
 import { VerdictBanner } from '../VerdictBanner';
 import { CertificateBanner } from './CertificateBanner';
@@ -41,7 +34,7 @@ export function MeasurementDetail({ measurement, file }: MeasurementDetailProps)
   const { language, formatDateTime } = useFormat();
   const { getValueLabel } = useRecordLabels();
   const { showToast } = useToast();
-  const confirmDeletion = useConfirmDeletion();
+  const confirmDeletion = useConfirmRecordDeletion();
   const session = useSession();
   const navigation = useNavigation();
   const [createReport, isCreatingReport] = useCreateReport();
@@ -61,10 +54,13 @@ export function MeasurementDetail({ measurement, file }: MeasurementDetailProps)
   ].filter(({ value }) => value !== '');
 
   const requestDeletion = useAction(async () => {
-    const isConfirmed = await confirmDeletion({
-      title: t('detail.deleteTitle'),
-      message: t('detail.deleteMessage'),
-    });
+    const isConfirmed = await confirmDeletion(
+      { entity: 'measurement', recordId: measurementId },
+      {
+        title: t('detail.deleteTitle'),
+        message: t('detail.deleteMessage'),
+      },
+    );
     if (!isConfirmed) return;
     await deleteMeasurement(session, measurementId);
     showToast(t('common:deleted'));

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import type { RecordCounts } from '../../domain/recordArchive/recordArchive';
+
+const COUNTED_ENTITIES = [
+  'contact',
+  'appointment',
+  'installation',
+  'measurement',
+  'defect',
+  'photo',
+  'detector',
+  'detectorLog',
+  'visit',
+  'workEntry',
+  'document',
+] as const;
+
+/** Puts counts into words, such as "2 measurements, 1 photo". */
+export function useCountsText(): (counts: RecordCounts) => string {
+  const { t } = useTranslation('recordArchive');
+  return (counts) =>
+    COUNTED_ENTITIES.flatMap((entity) => {
+      const count = counts[entity];
+      return count ? t(`counts.${entity}`, { count }) : [];
+    }).join(', ');
+}
