@@ -6,7 +6,7 @@ import { addDetectors } from './features/detectors';
 import { addDefectStatistics } from './features/district';
 import { addDocuments } from './features/documents';
 import { addEnergyLawChecks } from './features/energyLaw';
-import { addMeasurements } from './features/measurement';
+import { addAnalyzers, addMeasurements } from './features/measurement';
 import { addPhotos } from './features/photos';
 import { addProperties } from './features/property';
 import { addSketches } from './features/sketch';
@@ -26,6 +26,7 @@ const FEATURES = {
   photos: addPhotos,
   sketch: addSketches,
   district: addDefectStatistics,
+  analyzers: addAnalyzers,
 };
 
 /**

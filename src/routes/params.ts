@@ -54,6 +54,8 @@ export type StackParams = {
   CashDay: { date: string };
   FirmSettings: undefined;
   MeasurementLimits: undefined;
+  AnalyzerRegister: undefined;
+  AnalyzerEditor: { analyzerId?: string };
   PriceList: undefined;
   PriceItemEditor: { priceItemId?: string };
 

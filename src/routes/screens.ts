@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 import { ChangePasswordScreen } from '../pages/account/ChangePasswordScreen';
+import { AnalyzerEditorScreen } from '../pages/analyzer/AnalyzerEditorScreen';
+import { AnalyzerRegisterScreen } from '../pages/analyzer/AnalyzerRegisterScreen';
 import { AppointmentEditorScreen } from '../pages/calendar/AppointmentEditorScreen';
 import { AddressDetailScreen } from '../pages/contacts/AddressDetailScreen';
 import { NewContactScreen } from '../pages/contacts/NewContactScreen';
@@ -72,6 +74,8 @@ export const SCREENS: Record<keyof StackParams, ComponentType> = {
   CashDay: CashDayScreen,
   FirmSettings: FirmSettingsScreen,
   MeasurementLimits: MeasurementLimitsScreen,
+  AnalyzerRegister: AnalyzerRegisterScreen,
+  AnalyzerEditor: AnalyzerEditorScreen,
   PriceList: PriceListScreen,
   PriceItemEditor: PriceItemEditorScreen,
 

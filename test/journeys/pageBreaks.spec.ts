@@ -1,17 +1,8 @@
-import type { Browser } from '@playwright/test';
-import { renderPdf } from '../../dev/services/printService';
 import { createReport } from '../../src/services/documents/storeReport';
-import { addDetectorBlock, createDocumentFixture } from '../support/documentFixture';
+import { addDetectorBlock } from '../support/documentFixture';
 import { expect, readPdf, test } from './support';
 
-function createPrintingFixture(browser: Browser) {
-  return createDocumentFixture({
-    printer: {
-      renderPdf: (html, margins) => renderPdf(browser, { html, margins }),
-      printPdf: async () => {},
-    },
-  });
-}
+import { createPrintingFixture } from './support/printingFixture';
 
 test('no page break splits any of 60 invoice items', async ({ browser }) => {
   const fixture = await createPrintingFixture(browser);

@@ -37,6 +37,8 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   Settings: ['Kehrbezirk Walddörfer'],
 
   AddressDetail: ['Jan Müller', (ids) => ids.house],
+  AnalyzerEditor: ['Identification number', () => ({})],
+  AnalyzerRegister: ['testo 300'],
   AppointmentEditor: ['Lindenstraße 1', (ids) => ids.stop],
   Assignment: ['Kastanienallee'],
   CalendarFeed: ['See your appointments in your own calendar app'],

@@ -31,6 +31,8 @@ export function addDocuments(context: DemoContext): void {
     name: DISTRICT_NAME,
     firmName: 'Schornsteinfegerbetrieb Rußmann',
     ownerName: users.find((user) => user.role === 'master')?.name ?? null,
+    officialTitle: 'masculine',
+    chamber: 'Handwerkskammer Hamburg',
     street: 'Handwerkerhof',
     houseNo: '4',
     postcode: '22359',

@@ -1,9 +1,11 @@
+import { takeApplianceSnapshot } from '../../../src/domain/measurement/applianceSnapshot';
 import { assessRecord } from '../../../src/domain/measurement/assess';
 import { markRemainingOk, type MeasurementType } from '../../../src/domain/measurement/checkItems';
 import { isGasFuel, isOilOrGas } from '../../../src/domain/measurement/combustion';
 import type { MeasurementValues } from '../../../src/domain/measurement/quantities';
 import { getRecordedValues } from '../../../src/domain/measurement/recordedValues';
 import { resolveLimits } from '../../../src/domain/measurement/resolveLimits';
+import { SIMULATED_SERIAL_NO } from '../../standIns/analyzer/sampleReadings';
 import type { DemoContext, DemoHouse, DemoRecord } from '../demoContext';
 import type { Random } from '../random';
 import { generateDigits } from '../vocabulary/people';
@@ -13,6 +15,21 @@ const DAYS_UNTIL_REPEAT = 30;
 const MAX_MEASUREMENT_COUNT = 3;
 const FAILURE_PROBABILITY = 0.06;
 const GAS_INSPECTION_PROBABILITY = 0.12;
+
+/** One for each user. The first employee carries the simulated one. */
+export function addAnalyzers({ users, addRecord, getDate }: DemoContext): void {
+  const simulatedUser = users.find(({ role }) => role === 'employee');
+  users.forEach((user, index) => {
+    addRecord('analyzer', {
+      label: `testo 300 (${index + 1})`,
+      makerCode: 'TT',
+      serialNo: `36${user === simulatedUser ? SIMULATED_SERIAL_NO : 61_005_200 + index}`,
+      testBody: 'HH1',
+      checkedOn: getDate(-40 - index),
+      userId: user.id,
+    });
+  });
+}
 
 export function addMeasurements(context: DemoContext): void {
   for (const house of context.houses) {
@@ -30,6 +47,7 @@ function addHistory(
   installation: DemoRecord<'installation'>,
 ): void {
   const limits = resolveLimits(installation);
+  const appliance = takeApplianceSnapshot(installation);
 
   function addMeasurement(
     dayOffset: number,
@@ -47,6 +65,7 @@ function addHistory(
       takenAt: `${date}T${random.getInteger(10, 13)}:${random.getInteger(10, 59)}:00.000Z`,
       values: getRecordedValues(assessRecord({ type, values, limits })),
       limits,
+      appliance,
       ...(isImported && { source: 'device', analyzerId: 'testo 300 61004711' }),
       ...(type === 'gasInspection' && {
         meterNo: generateDigits(random, 8),

@@ -13,6 +13,7 @@ interface ApplianceProfile {
 }
 
 const BOILER = { applianceType: 'boiler', usageType: 'primary', usageIntensity: 'normal' } as const;
+const BOILER_DATA = { systemType: 'heatingWithHotWater', makerCertificate: 'present' } as const;
 const BOILER_ROOMS = ['Keller', 'Heizraum', 'Hauswirtschaftsraum'];
 
 export type ApplianceProfileName =
@@ -26,7 +27,11 @@ export type ApplianceProfileName =
 export const APPLIANCE_PROFILES: Record<ApplianceProfileName, ApplianceProfile> = {
   gasBoiler: {
     heatSource: 'gas',
-    values: { ...BOILER, fuel: 'naturalGas' },
+    values: {
+      ...BOILER,
+      fuel: 'naturalGas',
+      technicalData: { ...BOILER_DATA, gasBurnerType: 'atmospheric' },
+    },
     products: [
       ['Vaillant', 'atmoTEC plus', 20],
       ['Buderus', 'Logano G144', 20],
@@ -45,6 +50,7 @@ export const APPLIANCE_PROFILES: Record<ApplianceProfileName, ApplianceProfile> 
       condensing: true,
       roomSealed: true,
       pressureFlue: true,
+      technicalData: { ...BOILER_DATA, gasBurnerType: 'forcedDraught' },
     },
     products: [
       ['Viessmann', 'Vitodens 200-W', 19],
@@ -59,7 +65,17 @@ export const APPLIANCE_PROFILES: Record<ApplianceProfileName, ApplianceProfile> 
   },
   largeGasBoiler: {
     heatSource: 'gas',
-    values: { ...BOILER, fuel: 'naturalGas', usageIntensity: 'high' },
+    values: {
+      ...BOILER,
+      fuel: 'naturalGas',
+      usageIntensity: 'high',
+      technicalData: {
+        ...BOILER_DATA,
+        gasBurnerType: 'forcedDraught',
+        burnerMaker: 'Weishaupt',
+        burnerModel: 'WG30',
+      },
+    },
     products: [['Viessmann', 'Vitoplex 200', 200]],
     ageInYears: [18, 20],
     locations: ['Heizzentrale'],
@@ -67,7 +83,13 @@ export const APPLIANCE_PROFILES: Record<ApplianceProfileName, ApplianceProfile> 
   },
   oilBoiler: {
     heatSource: 'oil',
-    values: { ...BOILER, fuel: 'oil', burnerType: 'atomising', lowSulphurOil: true },
+    values: {
+      ...BOILER,
+      fuel: 'oil',
+      burnerType: 'atomising',
+      lowSulphurOil: true,
+      technicalData: { ...BOILER_DATA, burnerMaker: 'Weishaupt', burnerModel: 'WL5' },
+    },
     products: [
       ['Viessmann', 'Vitola 200', 22],
       ['Buderus', 'Logano G125', 21],
@@ -79,7 +101,7 @@ export const APPLIANCE_PROFILES: Record<ApplianceProfileName, ApplianceProfile> 
   },
   pelletBoiler: {
     heatSource: 'wood',
-    values: { ...BOILER, fuel: 'pellets' },
+    values: { ...BOILER, fuel: 'pellets', technicalData: { feeding: 'automatic', buffer_l: 600 } },
     products: [
       ['ÖkoFEN', 'Pellematic', 15],
       ['Fröling', 'PE1 Pellet', 20],
@@ -94,6 +116,7 @@ export const APPLIANCE_PROFILES: Record<ApplianceProfileName, ApplianceProfile> 
     values: {
       fuel: 'wood',
       applianceType: 'singleRoom',
+      technicalData: { feeding: 'manual' },
       usageType: 'secondary',
       usageIntensity: 'normal',
     },
@@ -103,7 +126,7 @@ export const APPLIANCE_PROFILES: Record<ApplianceProfileName, ApplianceProfile> 
       ['Jøtul', 'F 373', 5.5],
       ['Spartherm', 'Passo', 5.9],
     ],
-    ageInYears: [2, 16],
+    ageInYears: [2, 19],
     locations: ['Wohnzimmer', 'Diele', 'Wintergarten'],
     chimney: { material: 'Mauerwerk', crossSection: '14 × 20 cm' },
   },

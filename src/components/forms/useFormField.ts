@@ -17,7 +17,10 @@ export interface FormField<Value> {
   frameRef: RefObject<View | null>;
 }
 
-type FieldForm = Pick<FormikProps<unknown>, 'getFieldMeta' | 'submitCount' | 'isSubmitting'> & {
+type FieldForm = Pick<
+  FormikProps<unknown>,
+  'values' | 'getFieldMeta' | 'submitCount' | 'isSubmitting'
+> & {
   setFieldValue(name: string, value: unknown): unknown;
   setFieldTouched(name: string, isTouched: boolean, shouldValidate: boolean): unknown;
 };
@@ -28,6 +31,11 @@ export function useFieldForm(): FieldForm {
   const form = useContext(FieldFormContext);
   if (!form) throw new Error('A form field must be inside a Form');
   return form;
+}
+
+/** The form's current values, which have not been validated. */
+export function useFormValues<Values>(): Values {
+  return useFieldForm().values as Values;
 }
 
 export function useFormField<Value>(name: string): FormField<Value> {

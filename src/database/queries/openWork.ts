@@ -97,11 +97,12 @@ async function loadRecords<Name extends WorkKind & EntityName>(
 }
 
 async function loadItems(db: Database, rows: WorkRow[], today: string): Promise<WorkItem[]> {
-  const [appointments, detectors, defects, checks] = await Promise.all([
+  const [appointments, detectors, defects, checks, installations] = await Promise.all([
     loadRecords(db, 'appointment', rows),
     loadRecords(db, 'detector', rows),
     loadRecords(db, 'defect', rows),
     loadRecords(db, 'energyLawCheck', rows),
+    loadRecords(db, 'installation', rows),
   ]);
 
   /** Undefined if a sync has deleted the record since `rows` were read. */
@@ -128,6 +129,10 @@ async function loadItems(db: Database, rows: WorkRow[], today: string): Promise<
       case 'energyLawCheck': {
         const check = checks.find(hasId);
         return check && { kind, check };
+      }
+      case 'installation': {
+        const oldAppliance = installations.find(hasId);
+        return oldAppliance && { kind, oldAppliance };
       }
     }
   }

@@ -107,7 +107,11 @@ function listSources(filter: WorkFilter, today: string): Source[] {
   const hasTask = (task: TaskType): boolean => tasks.length === 0 || tasks.includes(task);
   const sources: Source[] = [];
 
-  function addRecords(kind: 'defect' | 'energyLawCheck', dueAt: Sql, condition: Sql): void {
+  function addRecords(
+    kind: 'defect' | 'energyLawCheck' | 'installation',
+    dueAt: Sql,
+    condition: Sql,
+  ): void {
     const query = sql`
       select id, propertyId, ${dueAt} as dueAt, null as userId
       from ${sql.table(kind)} where ${condition} and ${matchStreetProperties(filter)}`;
@@ -136,6 +140,11 @@ function listSources(filter: WorkFilter, today: string): Source[] {
   if (hasTask('defectCheck')) addRecords('defect', sql`deadline`, sql`closedOn is null`);
   if (hasTask('energyLaw')) {
     addRecords('energyLawCheck', sql`ifnull(deadline, checkedOn)`, sql`status = 'notMet'`);
+  }
+  if (hasTask('survey')) {
+    // These deadlines passed years ago, and would sort every old stove above all other work.
+    const lacksGround = sql`retrofitDueOn is not null and +(${matchFireplacesInUse(today)})`;
+    addRecords('installation', sql`${today}`, lacksGround);
   }
   return sources;
 }

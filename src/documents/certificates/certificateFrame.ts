@@ -3,6 +3,7 @@ import type { LegalBasis } from '../../domain/certificates/legalBases';
 import { findAddressee } from '../../domain/documents/addressee';
 import { listAddressLines } from '../../domain/documents/parties';
 import type { EntityRecord } from '../../domain/entities/registry';
+import { joinDetails } from '../../domain/text/joinDetails';
 import { i18n } from '../../i18n/i18n';
 import { renderLines, renderSignature } from '../frame/blocks';
 import { html, type Content, type Html } from '../frame/html';
@@ -106,7 +107,7 @@ export function findOperator(subject: ReportSubject): EntityRecord<'contact'> | 
 
 export function renderCertificateTitle(text: Content): Html {
   return renderBox(
-    renderHeadingRow(renderCell(html`<h1>Bescheinigung</h1>`), renderCell(text, 3.3)),
+    renderHeadingRow(renderCell(html`<h1>Bescheinigung</h1>`), renderCell(text, 3.4)),
   );
 }
 
@@ -158,7 +159,7 @@ export function renderSignatureBox(
   { subject, sweepSignaturePath }: CertificateData,
   request: string,
 ): Html {
-  const caption = ['Unterschrift des Schornsteinfegers', subject.sweepName];
+  const caption = [joinDetails(['Unterschrift des Schornsteinfegers', subject.sweepName])];
   return renderBox(
     renderRow(
       renderField('Datum', GERMAN.formatDate(subject.date)),

@@ -8,9 +8,10 @@ import {
   ASSESSED_QUANTITIES,
   type AssessedQuantityName,
 } from '../../domain/measurement/quantities';
+import type { Content } from '../frame/html';
 import { html, type Html } from '../frame/html';
 import type { CertificateData } from './certificateData';
-import { GERMAN, renderEntry, renderInlineField } from './formGrid';
+import { GERMAN, renderBlank, renderEntry, renderInlineField } from './formGrid';
 
 type OptionalNumber = number | null | undefined;
 
@@ -84,4 +85,10 @@ export function renderLimit(data: CertificateData, name: LimitedQuantity): Html 
   const result = findLimitResult(data, name);
   const isUndetermined = data.findings.assessment.limits.quantities[name]?.undetermined;
   return renderAmount(name, isUndetermined ? null : result?.limit, 0);
+}
+
+/** Continues the pattern's "… entspricht nicht der Verordnung, weil". */
+export function renderReasons(failures: readonly string[]): Content {
+  if (failures.length === 0) return renderBlank(null);
+  return ['festgestellt wurde: ', renderEntry(failures.join(' '))];
 }

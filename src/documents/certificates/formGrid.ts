@@ -10,7 +10,7 @@ export const GERMAN = getLocale('de');
 const FORM_STYLES = html`<style>
   .official {
     font-size: 7.5pt;
-    line-height: 1.25;
+    line-height: 1.2;
   }
   .official h1 {
     margin: 0;
@@ -35,7 +35,7 @@ const FORM_STYLES = html`<style>
     border-left: 0.15mm solid #a39b91;
   }
   .padded {
-    padding: 0.7mm 1.5mm;
+    padding: 0.45mm 1.5mm;
   }
   .shaded {
     background: #f3f1ec;
@@ -50,12 +50,12 @@ const FORM_STYLES = html`<style>
     padding-left: 2mm;
   }
   .entry {
-    font-size: 8.5pt;
+    font-size: 8pt;
     font-weight: bold;
     white-space: pre-line;
   }
   div.entry {
-    min-height: 3.8mm;
+    min-height: 3.4mm;
   }
   .option {
     display: flex;
@@ -65,7 +65,7 @@ const FORM_STYLES = html`<style>
     flex: none;
     width: 3.8mm;
     font-size: 9pt;
-    line-height: 3.3mm;
+    line-height: 3.2mm;
   }
   .sender-row {
     min-height: 41mm;
@@ -76,17 +76,18 @@ const FORM_STYLES = html`<style>
     margin-top: 1mm;
   }
   .address {
-    min-height: 24mm;
+    min-height: 21mm;
     padding-top: 1.5mm;
     font-size: 9.5pt;
     white-space: pre-line;
   }
   .official .signature {
+    width: auto;
     margin: 0;
   }
   .official .signature svg {
-    width: 42mm;
-    height: 14mm;
+    width: 36mm;
+    height: 12mm;
   }
   .official figcaption {
     padding-top: 0.4mm;

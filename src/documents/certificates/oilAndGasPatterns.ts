@@ -27,6 +27,7 @@ import {
   renderAmount,
   renderLimit,
   renderReading,
+  renderReasons,
 } from './certificateTexts';
 import {
   GERMAN,
@@ -231,7 +232,7 @@ function renderLossRows(data: CertificateData): Html[] {
         renderOption(
           emissionVerdict === 'fail',
           html`Das Messergebnis entspricht <strong>nicht</strong> der Verordnung, weil
-            ${renderBlank(emissionFailures.join(' '))}<br />
+            ${renderReasons(emissionFailures)}<br />
             Der Betreiber ist verpflichtet, die notwendigen Verbesserungsmaßnahmen an der Anlage zu
             treffen.<br />
             Die Messung ist bis zum ${repeatBlank} zu wiederholen.`,

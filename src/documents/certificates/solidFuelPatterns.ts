@@ -29,6 +29,7 @@ import {
   renderAmount,
   renderLimit,
   renderReading,
+  renderReasons,
 } from './certificateTexts';
 import {
   GERMAN,
@@ -286,7 +287,7 @@ function renderResultRow({ findings }: CertificateData): Html {
       renderOption(
         hasFailed,
         html`Das Ergebnis entspricht <strong>nicht</strong> der Verordnung, weil
-          ${renderBlank(emissionFailures.join(' '))}`,
+          ${renderReasons(emissionFailures)}`,
       ),
       renderOption(
         hasFailed,

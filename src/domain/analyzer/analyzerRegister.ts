@@ -3,6 +3,7 @@ import type { AnalyzerKind } from '../entities/analyzer';
 import type { EntityRecord } from '../entities/registry';
 import type { MeasurementEntry } from '../measurement/measurementEntry';
 import { hasFlueGasValue, type MeasurementValues } from '../measurement/quantities';
+import { DUE_SOON_DAYS } from '../openWork/openWork';
 
 export type Analyzer = EntityRecord<'analyzer'>;
 
@@ -48,6 +49,11 @@ export function getCheckDueDate({ checkedOn }: Pick<Analyzer, 'checkedOn'>): str
 
 export function isCheckExpired(analyzer: Pick<Analyzer, 'checkedOn'>, date: string): boolean {
   return getCheckDueDate(analyzer) < date;
+}
+
+/** Also true once the check is overdue. */
+export function isCheckDueSoon(analyzer: Pick<Analyzer, 'checkedOn'>, today: string): boolean {
+  return getCheckDueDate(analyzer) <= addToDate(today, DUE_SOON_DAYS, 'days');
 }
 
 /** One entry for each kind of analyzer that `values` need. */

@@ -69,3 +69,9 @@ export const technicalDataSchema = yup.object({
 
 export type TechnicalData = yup.InferType<typeof technicalDataSchema>;
 export type TechnicalField = keyof TechnicalData;
+
+export function getTechnicalUnit(field: TechnicalField): string | undefined {
+  if (field === 'buffer_l') return 'l';
+  if (field === 'roomVolume_m3') return 'm³';
+  return field.endsWith('Kw') ? 'kW' : undefined;
+}

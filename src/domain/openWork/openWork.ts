@@ -11,6 +11,7 @@ export const WORK_KINDS = [
   'detector',
   'defect',
   'energyLawCheck',
+  'installation',
 ] as const;
 export type WorkKind = (typeof WORK_KINDS)[number];
 
@@ -54,7 +55,8 @@ export type WorkSubject =
   | { kind: 'dueWork'; tasks: TaskType[] }
   | { kind: 'detector'; detectors: EntityRecord<'detector'>[] }
   | { kind: 'defect'; defect: EntityRecord<'defect'> }
-  | { kind: 'energyLawCheck'; check: EntityRecord<'energyLawCheck'> };
+  | { kind: 'energyLawCheck'; check: EntityRecord<'energyLawCheck'> }
+  | { kind: 'installation'; oldAppliance: EntityRecord<'installation'> };
 
 export type WorkItem = WorkSubject & {
   key: string;

@@ -21,7 +21,6 @@ export const analyzer: typeof english = {
       'Bescheinigungen tragen die Nummer des verwendeten Messgeräts. Der Meister trägt die Geräte hier ein.',
     identification: 'Identifikationsnummer',
     identificationHint: 'Wie auf der Plakette der Prüfstelle.',
-    printedAs: 'Gedruckt als {{number}}',
     checkDue: 'Prüfung fällig bis {{date}}',
     valid: 'Geprüft',
     due: 'Prüfung fällig',

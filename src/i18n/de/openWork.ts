@@ -8,7 +8,9 @@ export const openWork: typeof english = {
     detector: 'Melder',
     defect: 'Mängel',
     energyLawCheck: 'Energierecht',
+    installation: 'Altanlagen',
   },
+  retrofitDeadline: 'Altanlage, Frist {{date}}',
   statuses: {
     open: 'Offen',
     planned: 'Geplant',

@@ -19,7 +19,6 @@ export const analyzer = {
       'Certificates carry the identification number of the analyzer used. The master enters them here.',
     identification: 'Identification number',
     identificationHint: 'As on the test body’s sticker.',
-    printedAs: 'Printed as {{number}}',
     checkDue: 'Check due by {{date}}',
     valid: 'Checked',
     due: 'Check due',

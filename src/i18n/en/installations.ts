@@ -28,7 +28,33 @@ export const installations = {
   ratingPlate: 'Rating plate and notes',
   extra: 'Extra',
   connected: 'Connected to',
+  technicalDataHint: 'Entered once, and printed on every certificate from then on.',
+  noBufferHint: '0 if there is none',
+  schedule: {
+    row: 'KÜO Anlage 1 no.\u00a0{{number}}: {{work}}',
+    sweep_one: '1 sweep a year',
+    sweep_other: '{{count}} sweeps a year',
+    inspection_one: 'an inspection every year',
+    inspection_other: 'an inspection every {{count}} years',
+  },
+  oldAppliance: {
+    titles: {
+      boiler: 'Old boiler (§\u00a025 1.\u00a0BImSchV)',
+      roomHeater: 'Old stove (§\u00a026 1.\u00a0BImSchV)',
+      newHeater: 'Emission proof (§\u00a04 1.\u00a0BImSchV)',
+    },
+    deadlines: {
+      boiler: 'It has had to meet the limits of stage 1 since {{date}}.',
+      roomHeater: 'It had to get a dust filter or be shut down by {{date}}.',
+    },
+    ageUnknown:
+      'Enter the date on the rating plate. If it cannot be established, the deadline was {{date}}.',
+    noGround: 'No ground for continued use',
+    mayRun: 'May still be used',
+    proofMissing: 'Proof missing',
+  },
   examples: {
+    design: 'e.g. wood gasifier, or room heater with flat firing',
     room: 'e.g. cellar',
     chimneyLocation: 'e.g. north gable',
     crossSection: 'e.g. Ø 130 mm',

@@ -6,7 +6,9 @@ export const openWork = {
     detector: 'Detectors',
     defect: 'Defects',
     energyLawCheck: 'Energy law',
+    installation: 'Old appliances',
   },
+  retrofitDeadline: 'Old appliance, deadline {{date}}',
   statuses: {
     open: 'Open',
     planned: 'Planned',

@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import Bluetooth from 'iconsax-react-nativejs/dist/cjs/Bluetooth';
 import ScanBarcode from 'iconsax-react-nativejs/dist/cjs/ScanBarcode';
 import Speedometer from 'iconsax-react-nativejs/dist/cjs/Speedometer';
+import Verify from 'iconsax-react-nativejs/dist/cjs/Verify';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ChoiceSheet, MenuRow, MenuSection, Sheet, SwitchField } from '../../components';
@@ -13,6 +15,7 @@ import { PairingPanel } from './PairingPanel';
 export function AnalyzerSettings(): ReactElement {
   const { t } = useTranslation('analyzer');
   const [{ analyzerModel, pairedAnalyzer, qrInterface }, changeSettings] = useSettings();
+  const navigation = useNavigation();
   const [openSheet, setOpenSheet] = useState<'model' | 'pairing' | null>(null);
   const analyzer = analyzerModel === 'none' ? null : ANALYZERS[analyzerModel];
   const modelOptions = [{ value: 'none' as const, label: t('settings.none') }, ...ANALYZER_OPTIONS];
@@ -46,6 +49,12 @@ export function AnalyzerSettings(): ReactElement {
           detail={t('settings.qrInterfaceHint')}
           value={qrInterface}
           onChange={(isOn) => changeSettings({ qrInterface: isOn })}
+        />
+        <MenuRow
+          icon={Verify}
+          label={t('register.title')}
+          detail={t('register.menuDetail')}
+          onPress={() => navigation.navigate('AnalyzerRegister')}
         />
       </MenuSection>
       <ChoiceSheet

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   buildFormValues,
   EditorScreen,
+  FormChoiceField,
   FormNumberField,
   FormSection,
   FormSegmentedControl,
@@ -51,7 +52,14 @@ export function FirmSettingsScreen(): ReactElement {
           <FormTextField {...getFieldProps('firmName')} kind="name" isFitted />
         </FullRow>
         <FormTextField {...getFieldProps('ownerName')} kind="name" />
+        <FormChoiceField
+          {...getFieldProps('officialTitle')}
+          isClearable
+          hint={t('officialTitleHint')}
+          options={getOptions('officialTitle')}
+        />
         <FormTextField {...getFieldProps('name')} kind="name" />
+        <FormTextField {...getFieldProps('chamber')} kind="name" />
         <FormTextField {...getFieldProps('street')} kind="name" />
         <FormTextField {...getFieldProps('houseNo')} />
         <FormTextField {...getFieldProps('postcode')} kind="digits" />

@@ -21,7 +21,12 @@ import { updateFirm } from '../../services/firm/firmSettings';
 import type { Session } from '../../services/session/session';
 
 const lossSchema = yup.number().min(0).max(100).nullable().defined();
-const schema = pickSchema(districtEntity.fields, ['coLimit_ppm', 'lossUncertainty_pct']).shape({
+const schema = pickSchema(districtEntity.fields, [
+  'coLimit_ppm',
+  'lossUncertainty_pct',
+  'dustUncertainty_pct',
+  'coUncertainty_pct',
+]).shape({
   lossByFuel: yup.object(Object.fromEntries(FUELS.map((fuel) => [fuel, lossSchema]))),
 });
 
@@ -45,7 +50,7 @@ export function MeasurementLimitsScreen(): ReactElement {
   const district = useRecord('district', useSession().user.districtId);
   if (!district) return <Screen title={t('limits.title')} isLoading />;
 
-  const { coLimit_ppm, lossUncertainty_pct } = district;
+  const { coLimit_ppm, lossUncertainty_pct, dustUncertainty_pct, coUncertainty_pct } = district;
   const lossEntries = FUELS.map(
     (fuel) =>
       [fuel, district.lossLimits.find((limit) => limit.fuel === fuel)?.limit_pct ?? null] as const,
@@ -56,13 +61,23 @@ export function MeasurementLimitsScreen(): ReactElement {
       title={t('limits.title')}
       draftKey="measurementLimits"
       schema={schema}
-      baseValues={{ coLimit_ppm, lossUncertainty_pct, lossByFuel: Object.fromEntries(lossEntries) }}
+      baseValues={{
+        coLimit_ppm,
+        lossUncertainty_pct,
+        dustUncertainty_pct,
+        coUncertainty_pct,
+        lossByFuel: Object.fromEntries(lossEntries),
+      }}
       record={district}
       onSave={(_values, changes, session) => saveLimits(session, changes)}
     >
       <FormSection title={t('limits.general')} hint={t('limits.generalHint')}>
         <FormNumberField {...getFieldProps('coLimit_ppm')} unit="ppm" />
         <FormNumberField name="lossUncertainty_pct" label={t('limits.uncertainty')} unit="%" />
+      </FormSection>
+      <FormSection title={t('limits.solidFuel')} hint={t('limits.solidFuelHint')}>
+        <FormNumberField {...getFieldProps('dustUncertainty_pct')} unit="%" />
+        <FormNumberField {...getFieldProps('coUncertainty_pct')} unit="%" />
       </FormSection>
       <Section title={t('limits.loss')} hint={t('limits.lossHint')}>
         <Card>

@@ -32,6 +32,8 @@ export const firmSchema = pickSchema(district.fields, [
   'name',
   'firmName',
   'ownerName',
+  'officialTitle',
+  'chamber',
   'street',
   'houseNo',
   'postcode',

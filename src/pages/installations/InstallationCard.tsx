@@ -38,6 +38,9 @@ export function InstallationCard({ file, installation }: InstallationCardProps):
   }
 
   const connection = describeConnection();
+  const retrofitStatus = installation.retrofitDueOn
+    ? ({ label: t('oldAppliance.proofMissing'), tone: 'bad' } as const)
+    : null;
   return (
     <ListCard
       icon={INSTALLATION_ICONS[kind]}
@@ -47,7 +50,7 @@ export function InstallationCard({ file, installation }: InstallationCardProps):
         installation,
         file.units.find(({ id }) => id === unitId),
       )}
-      status={isOutOfUse ? { label: t('decommissioned'), tone: 'neutral' } : null}
+      status={isOutOfUse ? { label: t('decommissioned'), tone: 'neutral' } : retrofitStatus}
       onPress={() => navigation.dispatch(StackActions.push('Installation', { installationId }))}
     >
       {connection ? (

@@ -4,8 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Section, SummaryGrid, Text, useIsNarrow } from '../../components';
+import { TECHNICAL_FIELDS } from '../../domain/certificates/applianceData';
+import { findPattern } from '../../domain/certificates/pattern';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
 import { APPLIANCE_FEATURES } from '../../domain/installations/applianceFeatures';
+import { getTechnicalUnit, type TechnicalField } from '../../domain/installations/technicalData';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
@@ -24,7 +27,7 @@ export function InstallationData({ installation, unit }: InstallationDataProps):
   const { t } = useTranslation(['installations', 'common']);
   const navigation = useNavigation();
   const { formatDate } = useFormat();
-  const { getFieldLabel, getValueLabel } = useRecordLabels();
+  const { getFieldLabel, getFieldValueLabel, getValueLabel } = useRecordLabels();
   const { formatQuantity } = useInstallationText();
   const {
     id: installationId,
@@ -52,10 +55,27 @@ export function InstallationData({ installation, unit }: InstallationDataProps):
     maker: installation.maker,
     model: installation.model,
     serialNo: installation.serialNo,
+    ratingPlateOn: installation.ratingPlateOn && formatDate(installation.ratingPlateOn),
     commissionedOn: installation.commissionedOn && formatDate(installation.commissionedOn),
     decommissionedOn: installation.decommissionedOn && formatDate(installation.decommissionedOn),
   };
-  const facts = Object.entries(texts).flatMap(([field, text]) =>
+
+  function formatTechnicalValue(field: TechnicalField): string | null {
+    const value = installation.technicalData[field];
+    if (value == null) return null;
+    const unitSymbol = getTechnicalUnit(field);
+    if (typeof value === 'number')
+      return unitSymbol ? formatQuantity(value, unitSymbol) : `${value}`;
+    return joinDetails(
+      [value].flat().map((item) => getFieldValueLabel('installation', field, item)),
+    );
+  }
+
+  const pattern = findPattern(installation);
+  const technicalTexts = (pattern ? TECHNICAL_FIELDS[pattern] : []).map(
+    (field) => [field, formatTechnicalValue(field)] as const,
+  );
+  const facts = [...Object.entries(texts), ...technicalTexts].flatMap(([field, text]) =>
     text ? [{ label: getLabel(field), text }] : [],
   );
   const shortFacts = facts.filter(({ text }) => !LONG_WORD_PATTERN.test(text));

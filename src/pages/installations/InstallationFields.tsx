@@ -10,17 +10,25 @@ import {
   FormTextField,
   FullRow,
   useFieldProps,
+  useFormField,
+  useFormValues,
   type Option,
 } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
+import type { ScheduleFacts } from '../../domain/dueWork/scheduleRows';
 import type { InstallationKind } from '../../domain/entities/installation';
+import type { AgeFacts, OperatingGround } from '../../domain/installations/oldAppliances';
+import { isSolidFuel } from '../../domain/measurement/statutoryLimits';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { NEW_CHIMNEY } from '../../services/installations/installations';
 import { UnitField } from '../property/UnitField';
 import { ApplianceFields } from './ApplianceFields';
 import { INSTALLATION_ICONS } from './installationIcons';
+import { OperatingGroundSection } from './OperatingGroundSection';
+import { TechnicalDataFields } from './TechnicalDataFields';
 import { USAGE_FIELDS } from './UsageSection';
 import { useInstallationText } from './useInstallationText';
+import { useScheduleText } from './useScheduleText';
 
 interface InstallationFieldsProps {
   file: PropertyFile;
@@ -33,6 +41,9 @@ export function InstallationFields({ file, kind, isNew }: InstallationFieldsProp
   const { getOptions } = useRecordLabels();
   const { getName, getSummary } = useInstallationText();
   const getProps = useFieldProps('installation');
+  const values = useFormValues<ScheduleFacts & AgeFacts>();
+  const groundField = useFormField<OperatingGround | null>('operatingGround');
+  const scheduleText = useScheduleText(values);
   const isFireplace = kind === 'fireplace';
 
   function listOptions(optionKind: InstallationKind): Option[] {
@@ -77,7 +88,7 @@ export function InstallationFields({ file, kind, isNew }: InstallationFieldsProp
         )}
       </FormSection>
       {isFireplace ? (
-        <FormSection title={t('extra')}>
+        <FormSection title={t('extra')} hint={scheduleText}>
           {USAGE_FIELDS.map((field) => (
             <FullRow key={field}>
               <FormSegmentedControl {...getProps(field)} options={getOptions(field)} />
@@ -95,10 +106,13 @@ export function InstallationFields({ file, kind, isNew }: InstallationFieldsProp
         <FormTextField {...getProps('maker')} kind="name" />
         <FormTextField {...getProps('model')} kind="name" />
         {isFireplace && <FormTextField {...getProps('serialNo')} kind="code" />}
+        {isSolidFuel(values.fuel) && <FormDateField {...getProps('ratingPlateOn')} isClearable />}
         <FormDateField {...getProps('commissionedOn')} isClearable />
         {!isNew && <FormDateField {...getProps('decommissionedOn')} isClearable />}
         <FormTextField {...getProps('notes')} isMultiline />
       </FormSection>
+      <OperatingGroundSection facts={values} onChange={groundField.onChange} />
+      <TechnicalDataFields isNew={isNew} />
     </>
   );
 }

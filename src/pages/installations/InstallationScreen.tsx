@@ -1,13 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components';
+import { Screen, useAction } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { listConnectedInstallations } from '../../domain/installations/connections';
+import { isFireplaceInUse } from '../../domain/installations/fireplaceInUse';
+import { assessOldAppliance, type OperatingGround } from '../../domain/installations/oldAppliances';
 import { useRecord } from '../../hooks/useRecord';
 import { useRouteParams } from '../../hooks/useRouteParams';
+import { useSession } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
+import { updateInstallation } from '../../services/installations/installations';
 import { DefectList } from '../defects/DefectList';
 import { MeasurementHistory } from '../measurement/MeasurementHistory';
 import { InstallationPhotos } from '../photos/InstallationPhotos';
@@ -16,6 +21,7 @@ import { RecordMenu } from '../property/RecordMenu';
 import { DueWorkSection } from '../visits/DueWorkSection';
 import { InstallationData } from './InstallationData';
 import { InstallationSection } from './InstallationSection';
+import { OperatingGroundSection } from './OperatingGroundSection';
 import { UsageSection } from './UsageSection';
 import { useInstallationText } from './useInstallationText';
 
@@ -40,7 +46,14 @@ function InstallationDetail({ file, installation }: InstallationDetailProps): Re
   const { t } = useTranslation('installations');
   const navigation = useNavigation();
   const name = useInstallationText().getName(installation);
+  const session = useSession();
+  const today = useToday();
   const isFireplace = installation.kind === 'fireplace';
+  const mayBeOld =
+    isFireplaceInUse(installation, today) && assessOldAppliance(installation) !== null;
+  const saveGround = useAction((operatingGround: OperatingGround | null) =>
+    updateInstallation(session, installation, { operatingGround }),
+  );
 
   return (
     <Screen
@@ -59,6 +72,7 @@ function InstallationDetail({ file, installation }: InstallationDetailProps): Re
         installation={installation}
         unit={file.units.find(({ id }) => id === installation.unitId)}
       />
+      {mayBeOld && <OperatingGroundSection facts={installation} onChange={saveGround} />}
       {isFireplace && <UsageSection installation={installation} />}
       <InstallationPhotos installation={installation} />
       <DefectList propertyId={file.property.id} installationId={installation.id} />

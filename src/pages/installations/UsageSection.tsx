@@ -5,6 +5,7 @@ import type { EntityRecord } from '../../domain/entities/registry';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 import { updateInstallation } from '../../services/installations/installations';
+import { useScheduleText } from './useScheduleText';
 
 export const USAGE_FIELDS = ['usageIntensity', 'usageType'] as const;
 
@@ -18,9 +19,10 @@ export function UsageSection({
   const session = useSession();
   const { showError } = useToast();
   const { getFieldLabel, getOptions } = useRecordLabels();
+  const scheduleText = useScheduleText(installation);
 
   return (
-    <FormSection title={t('extra')}>
+    <FormSection title={t('extra')} hint={scheduleText}>
       {USAGE_FIELDS.map((field) => {
         const label = getFieldLabel('installation', field);
         return (

@@ -1,7 +1,7 @@
 import { pickSchema } from '../../components';
 import { installation } from '../../domain/entities/installation';
-import { APPLIANCE_FEATURES } from '../../domain/installations/applianceFeatures';
 import { textSchema } from '../../domain/entities/schemas';
+import { APPLIANCE_FEATURES } from '../../domain/installations/applianceFeatures';
 import { i18n } from '../../i18n/i18n';
 
 const { fields } = installation;
@@ -14,6 +14,7 @@ export const installationSchema = pickSchema(fields, [
   'model',
   'serialNo',
   'commissionedOn',
+  'ratingPlateOn',
   'notes',
   'fuel',
   'nominalKw',
@@ -22,6 +23,8 @@ export const installationSchema = pickSchema(fields, [
   ...APPLIANCE_FEATURES,
   'usageIntensity',
   'usageType',
+  'technicalData',
+  'operatingGround',
   'material',
   'crossSection',
   'length_m',

@@ -14,6 +14,7 @@ const PROPERTY_TABS: Record<WorkKind, PropertyTab> = {
   detector: 'detectors',
   defect: 'installations',
   energyLawCheck: 'energyLaw',
+  installation: 'installations',
 };
 
 export function OpenWorkScreen(): ReactElement {

@@ -4,7 +4,7 @@ import Danger from 'iconsax-react-nativejs/dist/cjs/Danger';
 import Judge from 'iconsax-react-nativejs/dist/cjs/Judge';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DetectorIcon, ListCard, Text, type IconComponent } from '../../components';
+import { DetectorIcon, FlameIcon, ListCard, Text, type IconComponent } from '../../components';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import { type WorkItem, type WorkKind, type WorkStatus } from '../../domain/openWork/openWork';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
@@ -16,6 +16,7 @@ const KIND_ICONS: Record<WorkKind, IconComponent> = {
   detector: DetectorIcon,
   defect: Danger,
   energyLawCheck: Judge,
+  installation: FlameIcon,
 };
 
 export interface WorkCardProps {

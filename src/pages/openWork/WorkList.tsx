@@ -11,8 +11,10 @@ import { countActiveFilters, DEFAULT_WORK_FILTER, sumCounts } from '../../domain
 import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
+import { AnalyzerCard } from '../analyzer/AnalyzerCard';
 import { ActiveFilters } from './ActiveFilters';
 import { FilterSheet } from './FilterSheet';
+import { useDueAnalyzers } from './useDueAnalyzers';
 import type { WorkFilterProps } from './useWorkFilter';
 import { WorkCard, type WorkCardProps } from './WorkCard';
 import { WorkSummary } from './WorkSummary';
@@ -30,10 +32,11 @@ export function WorkList({ filter, onChange, selectedKey, onOpen }: WorkListProp
   const today = useToday();
   const { limit, loadMore } = usePaging(filter, PAGE_SIZE);
   const page = useRetainedLocalQuery(findWorkPage, filter, today, limit);
+  const dueAnalyzers = useDueAnalyzers(filter, today);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const activeCount = countActiveFilters(filter);
   const isPageFiltered = page !== undefined && countActiveFilters(page.filter) > 0;
-  const isNothingOpen = !isPageFiltered && page?.items.length === 0;
+  const isNothingOpen = !isPageFiltered && page?.items.length === 0 && dueAnalyzers.length === 0;
 
   return (
     <>
@@ -54,6 +57,9 @@ export function WorkList({ filter, onChange, selectedKey, onOpen }: WorkListProp
             <>
               <ActiveFilters filter={filter} onChange={onChange} />
               <WorkSummary filter={filter} counts={page.counts} onChange={onChange} />
+              {dueAnalyzers.map((analyzer) => (
+                <AnalyzerCard key={analyzer.id} analyzer={analyzer} />
+              ))}
             </>
           )
         }
@@ -89,7 +95,9 @@ export function WorkList({ filter, onChange, selectedKey, onOpen }: WorkListProp
               action={{ label: t('filter.reset'), onPress: () => onChange(DEFAULT_WORK_FILTER) }}
             />
           ) : (
-            <EmptyState icon={TickCircle} title={t('empty.title')} message={t('empty.message')} />
+            isNothingOpen && (
+              <EmptyState icon={TickCircle} title={t('empty.title')} message={t('empty.message')} />
+            )
           )
         }
       />

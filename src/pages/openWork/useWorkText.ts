@@ -9,6 +9,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useDefectStatus } from '../defects/useDefectStatus';
 import { useDetectorStatus } from '../detectors/useDetectorStatus';
+import { useInstallationText } from '../installations/useInstallationText';
 
 interface WorkText {
   getDateText(item: WorkItem): string;
@@ -17,9 +18,10 @@ interface WorkText {
 }
 
 export function useWorkText(today: string): WorkText {
-  const { t } = useTranslation(['openWork', 'common', 'detectors']);
+  const { t } = useTranslation(['openWork', 'common', 'detectors', 'installations']);
   const { formatDate, formatTime } = useFormat();
   const { getEntityLabel, getTaskLabel, getValueLabel } = useRecordLabels();
+  const { getName } = useInstallationText();
   const getDetectorStatus = useDetectorStatus();
   const getDefectStatus = useDefectStatus(today);
 
@@ -52,6 +54,13 @@ export function useWorkText(today: string): WorkText {
           return describeDetectors(item.detectors);
         case 'defect':
           return joinDetails([getEntityLabel(item.kind), item.defect.text]);
+        case 'installation': {
+          const { retrofitDueOn } = item.oldAppliance;
+          return joinDetails([
+            getName(item.oldAppliance),
+            retrofitDueOn && t('retrofitDeadline', { date: formatDate(retrofitDueOn) }),
+          ]);
+        }
         case 'energyLawCheck':
           return joinDetails([
             getTaskLabel('energyLaw'),
@@ -61,6 +70,9 @@ export function useWorkText(today: string): WorkText {
     },
     getStatus(item, listStatus) {
       if (item.kind === 'defect') return getDefectStatus(item.defect);
+      if (item.kind === 'installation') {
+        return { label: t('installations:oldAppliance.proofMissing'), tone: 'bad' };
+      }
       if (item.kind === 'detector') {
         return getDetectorStatus(findMostUrgentState(item.detectors, today));
       }
