@@ -150,7 +150,7 @@ function LoadedViewer({
         />
       )}
       {openSheet === 'rename' && (
-        <RenameSheet documentId={row.record.id} title={title} onClose={closeSheet} />
+        <RenameSheet record={row.record} title={title} onClose={closeSheet} />
       )}
     </Screen>
   );

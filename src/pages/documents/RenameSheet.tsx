@@ -1,36 +1,42 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Form, FormTextField, pickSchema, Sheet, SubmitButton, useForm } from '../../components';
+import {
+  DraftForm,
+  DraftNotice,
+  FormTextField,
+  pickSchema,
+  Sheet,
+  SubmitButton,
+} from '../../components';
 import { storedDocument } from '../../domain/entities/document';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
-import { useSession } from '../../hooks/useSession';
 import { renameDocument } from '../../services/documents/manageDocuments';
+import type { EditedRecord } from '../../services/drafts/formDraft';
 
 interface RenameSheetProps {
-  documentId: string;
+  record: EditedRecord;
   title: string;
   onClose(): void;
 }
 
 const schema = pickSchema(storedDocument.fields, ['title']);
 
-export function RenameSheet({ documentId, title, onClose }: RenameSheetProps): ReactElement {
+export function RenameSheet({ record, title, onClose }: RenameSheetProps): ReactElement {
   const { t } = useTranslation('documents');
   const { getFieldLabel } = useRecordLabels();
-  const session = useSession();
-  const form = useForm({
-    initialValues: { title },
-    schema,
-    async onSubmit(values) {
-      await renameDocument(session, documentId, values.title);
-      onClose();
-    },
-  });
   return (
-    <Form form={form}>
+    <DraftForm
+      draftKey={`document:${record.id}`}
+      baseValues={{ title }}
+      record={record}
+      schema={schema}
+      onSave={(values, _changes, session) => renameDocument(session, record.id, values.title)}
+      onSaved={onClose}
+    >
       <Sheet isVisible title={t('actions.rename')} onClose={onClose} footer={<SubmitButton />}>
+        <DraftNotice />
         <FormTextField name="title" label={getFieldLabel('document', 'title')} autoFocus />
       </Sheet>
-    </Form>
+    </DraftForm>
   );
 }
