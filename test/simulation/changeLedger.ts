@@ -156,7 +156,9 @@ export class ChangeLedger {
     const { marker } = write;
     const allowedCount = 1 + this.repeatedValues.filter((value) => hasMarker(value, marker)).length;
     const applications = listApplications(state, write).filter(({ entry }) => !entry.recovery);
-    const records = [...state.recordsById.values()].filter(({ row }) => hasMarker(row, marker));
+    const records = [...state.recordsById.values()].filter(
+      ({ entity, row }) => entity !== 'reviewFlag' && hasMarker(row, marker),
+    );
     return applications.length > allowedCount || records.length > 1;
   }
 

@@ -11,6 +11,7 @@ import type { TestServer } from '../support/testServer';
 import { ChangeLedger } from './changeLedger';
 import { FaultyNetwork, type NetworkObserver } from './faultyNetwork';
 import { checkConvergence, checkFiles, checkResponse, checkServerConsistency } from './invariants';
+import { checkForwardedEdits, endBegunVisits, SeenMarkers } from './lateWork';
 import { checkLoans } from './loans';
 import { readServerRecords, readServerState } from './serverState';
 import { SimulatedDevice } from './simulatedDevice';
@@ -59,6 +60,7 @@ export class SimulationRun implements NetworkObserver {
   private readonly network: FaultyNetwork;
   private readonly devices: SimulatedDevice[];
   private readonly ledger = new ChangeLedger();
+  private readonly seenMarkers = new SeenMarkers();
   private readonly server: TestServer;
   private backup!: ServerBackup;
   private readonly filesAtRestore = new Map<SimulatedDevice, string[]>();
@@ -91,7 +93,9 @@ export class SimulationRun implements NetworkObserver {
       await this.synchronizeAllDevices();
       for (const { forms } of this.devices) await forms.saveAllInputs(this.ledger);
       await this.synchronizeAllDevices();
+      for (const device of this.devices) await endBegunVisits(device);
       await this.checkInvariants();
+      await this.checkEndOfLoans();
     } finally {
       for (const device of this.devices) await device.close();
     }
@@ -103,6 +107,7 @@ export class SimulationRun implements NetworkObserver {
       if (status >= 500) throw new Error(`${config.url} answered ${status}: ${data}`);
       if (status !== 200 || !/^\/sync\/(push|pull)$/.test(config.url!)) return;
       const body: PushResponse = JSON.parse(data);
+      this.seenMarkers.addMarkers(device, `${config.data}${isDelivered ? data : ''}`);
       if (Object.keys(body.changes).length > 0) {
         checkResponse(device, body, await readServerRecords(this.server.context));
       }
@@ -205,5 +210,18 @@ export class SimulationRun implements NetworkObserver {
       await checkFiles(context, device, state.recordsById, this.filesAtRestore.get(device));
     }
     await this.ledger.checkChanges(state, this.devices);
+    // A restore takes the flags and the history that these checks rely on.
+    if (this.filesAtRestore.size > 0) return;
+    this.seenMarkers.checkDeletions(state);
+    for (const device of this.devices) await checkForwardedEdits(device, state);
+  }
+
+  /** A week later, no device keeps a property whose loan has ended. */
+  private async checkEndOfLoans(): Promise<void> {
+    this.environment.serverClock.offsetMs += 7 * DAY_MS;
+    for (const device of this.devices) await device.runSync();
+    if (this.observerError) throw this.observerError;
+    const recordsById = await readServerRecords(this.server.context);
+    for (const device of this.devices) await checkConvergence(device, recordsById);
   }
 }

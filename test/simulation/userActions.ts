@@ -12,6 +12,7 @@ import {
   keepMyValues,
   takeTheirValues,
 } from '../../src/services/sync/syncActions';
+import { beginWork, leaveProperty } from '../../src/services/visits/visitPresence';
 import { buildTestHouse, buildTestPath } from '../support/testRecords';
 import type { ChangeLedger } from './changeLedger';
 import type { SimulatedDevice } from './simulatedDevice';
@@ -41,6 +42,8 @@ const ACTION_WEIGHTS = {
   deleteRecord: 8,
   reassignProperty: 12,
   handOverAppointment: 14,
+  beginVisit: 8,
+  leaveProperty: 4,
   issueInvoice: 6,
   drawStroke: 6,
   resolveRefusedOperation: 12,
@@ -140,6 +143,20 @@ export class UserActions {
     return this.saveMarker('appointment', appointment, 'notes', (notes) =>
       app.updateRecord('appointment', appointment.id, { userId: user.id, notes }),
     );
+  }
+
+  private async beginVisit(): Promise<string | undefined> {
+    const property = await this.pickRecord('property');
+    if (property) await beginWork(this.device.app, property.id);
+    return property?.id;
+  }
+
+  private async leaveProperty(): Promise<string | undefined> {
+    const { device, ledger } = this;
+    const property = await this.pickRecord('property');
+    if (!property) return;
+    await ledger.trackUserAction(device, () => leaveProperty(device.app, property.id));
+    return property.id;
   }
 
   private async issueInvoice(): Promise<string | undefined> {

@@ -53,6 +53,7 @@ export const invoice = describeEntity(
   },
   {
     scope: 'property',
+    authorField: 'userId',
     serverFields: ['paidOn', 'paidAmount'],
     mergeGroups: [['items', 'taxRate', 'total']],
     writeOnceFields: ['pdfUri'],

@@ -1,5 +1,6 @@
 import { isDeleted, type RecordState } from '../../write/recordState';
 import type { PushContext } from '../pushContext';
+import { flagDuplicateProperty } from './duplicateProperties';
 import { flagImpossibleDate } from './impossibleDates';
 import { applyInvoiceRules } from './invoices';
 import { enforceLimits } from './measurementLimits';
@@ -13,6 +14,9 @@ export async function applyRecordRules(
   after: RecordState,
 ): Promise<void> {
   const earlierValues = before && !isDeleted(before) ? before.values : null;
+  if (after.entity === 'property' && !push.unit.recovery) {
+    await flagDuplicateProperty(push, earlierValues, after);
+  }
   if (after.entity === 'measurement') await enforceLimits(push, earlierValues, after);
   await flagImpossibleDate(push, earlierValues, after);
   if (after.entity === 'invoice') await applyInvoiceRules(push, earlierValues, after);
