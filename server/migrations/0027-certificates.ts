@@ -24,6 +24,7 @@ alter table "district"
   add column "dustUncertainty_pct" double precision not null default 0,
   add column "coUncertainty_pct" double precision not null default 0;
 alter table "property" add column "foreignDecree" json;
+alter table "document" add column "awaitedSignerId" text;
 alter table "measurement" add column "appliance" json;
 
 alter table "installation"

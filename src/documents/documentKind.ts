@@ -55,7 +55,10 @@ export interface ReportContext {
 export interface ReportContent {
   subject: ReportSubject;
   /** Further values of the stored `document`. */
-  fields?: Pick<EntityInput<'document'>, 'reportType' | 'sourceId' | 'verdict' | 'signatureId'>;
+  fields?: Pick<
+    EntityInput<'document'>,
+    'reportType' | 'sourceId' | 'verdict' | 'signatureId' | 'awaitedSignerId'
+  >;
 }
 
 /** A kind that is rendered from other records. Each version is stored as a `document`. */

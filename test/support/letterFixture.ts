@@ -1,4 +1,5 @@
 import { getRecord } from '../../src/database/queries/records';
+import { saveSweepSignature } from '../../src/database/queries/sweepSignature';
 import type { EntityRecord } from '../../src/domain/entities/registry';
 import { markRemainingOk } from '../../src/domain/measurement/checkItems';
 import {
@@ -10,6 +11,7 @@ import type { DocumentSession } from '../../src/services/documents/documentTrans
 import { ensurePdf } from '../../src/services/documents/pdfRendering';
 import { createReport } from '../../src/services/documents/storeReport';
 import { saveMeasurement } from '../../src/services/measurement/measurements';
+import { SIGNATURE } from './documentFixture';
 
 /** Leak rates in l/h, by what they mean for a gas installation. */
 export const LEAK_RATES = { tight: '0', usable: '0,5', reduced: '2,5', dangerous: '6,5' };
@@ -17,7 +19,13 @@ export const LEAK_RATES = { tight: '0', usable: '0,5', reduced: '2,5', dangerous
 export const toReference = ({ id }: { id: string }) =>
   ({ entity: 'document', recordId: id }) as const;
 
-export function measureLeak(session: DocumentSession, installationId: string, leakRate: string) {
+/** The sweep has a stored signature, so that the measurement's report can be sent. */
+export async function measureLeak(
+  session: DocumentSession,
+  installationId: string,
+  leakRate: string,
+) {
+  await saveSweepSignature(session, SIGNATURE.svgPath);
   const entry = {
     ...createEmptyEntry(installationId),
     installationId,

@@ -17,6 +17,7 @@ ALTER TABLE "district" ADD COLUMN "chamber" TEXT;
 ALTER TABLE "district" ADD COLUMN "dustUncertainty_pct" REAL DEFAULT 0;
 ALTER TABLE "district" ADD COLUMN "coUncertainty_pct" REAL DEFAULT 0;
 ALTER TABLE "property" ADD COLUMN "foreignDecree" TEXT;
+ALTER TABLE "document" ADD COLUMN "awaitedSignerId" TEXT;
 ALTER TABLE "measurement" ADD COLUMN "appliance" TEXT;
 
 ALTER TABLE "installation" ADD COLUMN "ratingPlateOn" TEXT;

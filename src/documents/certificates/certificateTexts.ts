@@ -8,6 +8,7 @@ import {
   ASSESSED_QUANTITIES,
   type AssessedQuantityName,
 } from '../../domain/measurement/quantities';
+import { isSolidFuel } from '../../domain/measurement/statutoryLimits';
 import type { Content } from '../frame/html';
 import { html, type Html } from '../frame/html';
 import type { CertificateData } from './certificateData';
@@ -41,6 +42,10 @@ export function getYear(date: string | null): string | undefined {
 
 /** `Erdgas (Nr. 10)`. */
 export function describeFuel(appliance: ApplianceSnapshot): string {
+  const { fuelNumbers = [] } = appliance.technicalData;
+  if (isSolidFuel(appliance.fuel) && fuelNumbers.length > 0) {
+    return fuelNumbers.map((number) => GERMAN.getValueLabel('fuelNumbers', number)).join('; ');
+  }
   const name = appliance.fuel ? GERMAN.getValueLabel('fuel', appliance.fuel) : '';
   const numbers = listFuelNumbers(appliance);
   return numbers.length > 0 ? `${name} (Nr.\u00a0${numbers.join(', ')})` : name;

@@ -228,9 +228,9 @@ function renderQuestionBox({ measurement }: CertificateData, questions: Question
 function renderEmissionRow(data: CertificateData): Html {
   const renderLine = (label: string, renderValue: (name: 'co_gm3' | 'dust_gm3') => Html): Html =>
     renderRow(
-      renderCell(label, 3.2),
-      renderInlineField('', renderValue('co_gm3'), 1.25),
-      renderInlineField('', renderValue('dust_gm3'), 0.85),
+      renderCell(label, 3.85),
+      renderInlineField('', renderValue('co_gm3'), 1.45),
+      renderInlineField('', renderValue('dust_gm3'), 0.9),
     );
   const renderResultLine = (
     label: string,
@@ -252,9 +252,9 @@ function renderEmissionRow(data: CertificateData): Html {
     renderColumn(
       [
         renderHeadingRow(
-          renderCell('', 3.2),
-          renderCell('Kohlenmonoxidgehalt', 1.25),
-          renderCell('Staubgehalt', 0.85),
+          renderCell('', 3.85),
+          renderCell('Kohlenmonoxidgehalt', 1.45),
+          renderCell('Staubgehalt', 0.9),
         ),
         renderLine('Grenzwert (§ 5 Absatz 1 bzw. § 25 Absatz 2)', (name) =>
           renderLimit(data, name),
@@ -272,7 +272,7 @@ function renderEmissionRow(data: CertificateData): Html {
           ({ value, uncertainty }) => Decimal.sub(value ?? 0, uncertainty).toNumber(),
         ),
       ],
-      2.8,
+      2.85,
     ),
   );
 }

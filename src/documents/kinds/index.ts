@@ -10,6 +10,7 @@ import { formKind } from './form';
 import { invoiceKind } from './invoice';
 import { certificateKind } from './measurementCertificate';
 import { visitReportKind } from './visitReport';
+import { workProofKind } from './workProof';
 
 const storedDocumentKind: DocumentKind<'document'> & DocumentListing = {
   getTitle: ({ title }) => title,
@@ -28,6 +29,7 @@ export const DOCUMENT_KINDS = {
   inspectionCertificate: certificateKind,
   measurementCertificate: certificateKind,
   visitReport: visitReportKind,
+  workProof: workProofKind,
 } satisfies Record<DocumentEntity, DocumentKind & DocumentListing> & Record<ReportType, ReportKind>;
 
 export type ReportRequest = {

@@ -1,15 +1,14 @@
 import { listMeasurements } from '../../database/queries/measurements';
 import { getRecord, listPropertyRecords } from '../../database/queries/records';
-import { findSweepSignature } from '../../database/queries/sweepSignature';
 import type { Database } from '../../database/schema';
 import { collectFindings } from '../../domain/certificates/findings';
 import { listLegalBases } from '../../domain/certificates/legalBases';
 import { findPattern, type CertificatePattern } from '../../domain/certificates/pattern';
 import { toLocalDate } from '../../domain/dates/calendarDate';
+import { listInstallationDefects } from '../../domain/defects/installationDefects';
 import { digestRows } from '../../domain/documents/versions';
 import type { ReportType } from '../../domain/entities/document';
 import type { EntityRecord } from '../../domain/entities/registry';
-import { listConnectedInstallations } from '../../domain/installations/connections';
 import { takeApplianceSnapshot } from '../../domain/measurement/applianceSnapshot';
 import type { CertificateData, CertifiedMeasurement } from '../certificates/certificateData';
 import { buildOfficialForm } from '../certificates/formGrid';
@@ -20,6 +19,7 @@ import {
   renderRoomHeaterPattern,
   renderSolidFuelBoilerPattern,
 } from '../certificates/solidFuelPatterns';
+import { loadSweepSignature } from '../certificates/sweepSignature';
 import type { ReportKind } from '../documentKind';
 import type { Content } from '../frame/html';
 import { getLocale } from '../frame/locale';
@@ -42,17 +42,23 @@ const PATTERN_RENDERERS: Record<
 };
 
 export const certificateKind: ReportKind<{ measurementId: string }, CertificateData> = {
-  async loadContent({ db, user }, { measurementId }) {
+  async loadContent(context, { measurementId }) {
+    const { db } = context;
     const { unitId, ...statement } = await loadStatement(db, measurementId);
     const { measurement } = statement;
     const { propertyId, userId, takenAt, verdict } = measurement;
     const date = toLocalDate(takenAt);
+    const { sweepSignaturePath, awaitedSignerId } = await loadSweepSignature(context, userId);
     return {
       ...statement,
-      fields: { reportType: getCertificateType(measurement), sourceId: measurementId, verdict },
+      fields: {
+        reportType: getCertificateType(measurement),
+        sourceId: measurementId,
+        verdict,
+        awaitedSignerId,
+      },
       subject: await loadSubject(db, { purpose: 'statutory', propertyId, unitId, userId, date }),
-      // Nobody's signature goes under a colleague's measurement.
-      sweepSignaturePath: userId === user.id ? await findSweepSignature(db) : null,
+      sweepSignaturePath,
     };
   },
   renderContent(letterhead, data) {
@@ -90,9 +96,10 @@ async function loadStatement(db: Database, measurementId: string): Promise<State
   const { propertyId } = record;
   const installation = await getRecord(db, 'installation', record.installationId);
   const installations = await listPropertyRecords(db, 'installation', propertyId);
-  const parts = [installation, ...listConnectedInstallations(installation, installations)];
-  const defects = (await listPropertyRecords(db, 'defect', propertyId)).filter(
-    ({ installationId }) => parts.some(({ id }) => id === installationId),
+  const defects = listInstallationDefects(
+    installation,
+    installations,
+    await listPropertyRecords(db, 'defect', propertyId),
   );
   const history = (await listMeasurements(db, propertyId))
     .filter(({ installationId }) => installationId === installation.id)

@@ -1,5 +1,6 @@
 import { toLocalDate } from '../dates/calendarDate';
 import { proposeDeadline } from '../defects/deadline';
+import { isDefectOpenOn } from '../defects/installationDefects';
 import type { EntityValues } from '../entities/registry';
 import type { LimitedQuantity } from '../measurement/appliedLimits';
 import { assessRecord } from '../measurement/assess';
@@ -44,8 +45,7 @@ export function collectFindings(
     : [];
   // This measurement supersedes the defects of earlier ones.
   const separateDefects = storedDefects.filter(
-    ({ measurementId, foundOn, closedOn }) =>
-      measurementId === null && foundOn <= date && (closedOn === null || closedOn > date),
+    (defect) => defect.measurementId === null && isDefectOpenOn(defect, date),
   );
 
   return {
@@ -66,12 +66,13 @@ function listAboveDistrictLimit(
   measurement: CertifiedReadings,
   { assessment, isCoExceeded }: StatutoryResult,
 ): LimitedQuantity[] {
+  const exceededNames = assessment.results
+    .filter(({ status }) => status === 'exceeded')
+    .map(({ quantity }) => quantity);
   const exceedsStatutoryLimit = (name: LimitedQuantity): boolean =>
     isCoQuantity(name)
-      ? isCoExceeded
-      : assessment.results.some(
-          ({ quantity, status }) => quantity === name && status === 'exceeded',
-        );
+      ? isCoExceeded || exceededNames.includes('co_gm3')
+      : exceededNames.includes(name);
   return assessRecord(measurement)
     .results.filter(
       ({ quantity, status }) => status === 'exceeded' && !exceedsStatutoryLimit(quantity),

@@ -1,12 +1,14 @@
 import * as yup from 'yup';
-import { dateSchema, requiredTextSchema, textSchema } from '../entities/schemas';
+import { dateSchema, requiredTextSchema } from '../entities/schemas';
 
 const MAX_ROW_COUNT = 2000;
+
+export const rowNumberSchema = requiredTextSchema.max(10);
 
 const decreeRowSchema = yup.object({
   /** See `getJobKey`. */
   jobKey: requiredTextSchema,
-  number: textSchema.max(10),
+  number: rowNumberSchema,
 });
 
 /** What the Formblatt quotes from the Feuerstättenbescheid of another district's master. */

@@ -13,6 +13,7 @@ export const REPORT_TYPES = [
   'gasInspectionReport',
   'defectNotice',
   'visitReport',
+  'workProof',
 ] as const;
 export type ReportType = (typeof REPORT_TYPES)[number];
 
@@ -48,6 +49,8 @@ export const storedDocument = describeEntity(
     /** The verdict that a certificate shows. */
     verdict: optional(field.choice(VERDICTS)),
     signatureId: optional(field.reference('signature', 'keep')),
+    /** The sweep whose signature a certificate lacks. Such a version is never sent. */
+    awaitedSignerId: optional(field.userId()),
     /** Null until the device that made the report has rendered it. */
     pdfUri: optional(field.file()),
     /** SHA-256 of a report's HTML, by which an unchanged report is recognised. */

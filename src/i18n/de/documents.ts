@@ -141,6 +141,7 @@ export const documents: typeof english = {
     invoiceItemsMissing: 'Die Rechnung braucht mindestens eine Position, jede mit Beschreibung.',
     invoiceNotCancellable: 'Diese Rechnung wurde bereits storniert.',
     formIncomplete: 'Eine Angabe im Formular fehlt oder ist ungültig.',
+    certificateUnsigned: 'Die Bescheinigung muss vor dem Senden unterschrieben werden.',
     reportEmpty: 'Für einen Bericht gibt es noch keine Einträge.',
     pdfFailed:
       'Das PDF konnte nicht erstellt werden. Nichts ist verloren: Versuchen Sie es erneut.',

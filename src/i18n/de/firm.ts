@@ -57,6 +57,10 @@ export const firm: typeof english = {
     detail: 'Steht auf Ihren Bescheinigungen',
     stored: 'Auf diesem Gerät hinterlegt',
     missing:
-      'Die Unterschrift fehlt. Unterschreiben Sie einmal, dann steht sie auf allen Ihren Bescheinigungen von diesem Gerät.',
+      'Die Unterschrift des Schornsteinfegers fehlt. Unterschreiben Sie einmal, dann steht sie auf allen Ihren Bescheinigungen von diesem Gerät.',
+    ofColleague:
+      'Diese Bescheinigung kann nur {{name}} unterschreiben. Bis dahin lässt sie sich drucken, aber nicht senden.',
+    requestTitle: 'Unterschrift fehlt',
+    skip: 'Ohne Bescheinigung senden',
   },
 };

@@ -137,6 +137,7 @@ export const documents = {
     invoiceItemsMissing: 'The invoice needs at least one item, each with a description.',
     invoiceNotCancellable: 'This invoice has already been cancelled.',
     formIncomplete: 'An entry of the form is missing or not valid.',
+    certificateUnsigned: 'The certificate must be signed before it is sent.',
     reportEmpty: 'There is nothing to report yet.',
     pdfFailed: 'The PDF could not be made. Nothing is lost: try again.',
     pdfNotArrived: 'The PDF has not arrived yet from the device that made this report.',

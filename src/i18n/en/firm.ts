@@ -52,9 +52,13 @@ export const firm = {
   },
   sweepSignature: {
     title: 'My signature',
-    detail: 'Printed on your measurement certificates',
+    detail: 'Printed on your certificates',
     stored: 'Stored on this device',
     missing:
-      'The signature line is blank. Sign once, and all your certificates from this device carry your signature.',
+      'The sweep’s signature is missing. Sign once, and all your certificates from this device carry it.',
+    ofColleague:
+      'Only {{name}} can sign this certificate. Until then it can be printed, but not sent.',
+    requestTitle: 'The sweep’s signature',
+    skip: 'Send without the certificate',
   },
 };

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Row, Stack, StatusPill } from '../../components';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import type { DocumentRow } from '../../services/documents/documentList';
-import { CertificateSignaturePrompt } from './CertificateSignaturePrompt';
 import { DeliveryBanner } from './DeliveryBanner';
+import { SweepSignatureBanner } from './SweepSignatureRequest';
 import { useDocumentSummary } from './useDocumentSummary';
 import type { Versions } from './useVersions';
 import { VersionBanner } from './VersionBanner';
@@ -37,9 +37,11 @@ export function DocumentStatus({
           {row.latestEmail && <DeliveryBanner email={row.latestEmail} />}
         </Stack>
       )}
-      {row.entity === 'document' && versions.details?.state === 'current' && !row.latestEmail && (
-        <CertificateSignaturePrompt report={row.record} onRenewed={onOpenVersion} />
-      )}
+      {row.entity === 'document' &&
+        versions.details?.state === 'current' &&
+        row.record.awaitedSignerId && (
+          <SweepSignatureBanner document={row.record} onSigned={onOpenVersion} />
+        )}
     </>
   );
 }

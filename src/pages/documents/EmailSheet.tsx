@@ -18,6 +18,7 @@ import type { EntityRecord, EntityValues } from '../../domain/entities/registry'
 import { isEmailAddress } from '../../domain/mail/emailAddress';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
+import { loadSigningState } from '../../services/documents/unsignedDocuments';
 import {
   checkDocuments,
   findSendWarning,
@@ -26,6 +27,7 @@ import {
 import { groupByAddressee, saveContactEmail } from '../../services/mail/emailRecipient';
 import { canServerSendMail } from '../../services/mail/mailServerStatus';
 import { sendThroughMailApp, sendThroughServer } from '../../services/mail/sendDocuments';
+import { SweepSignatureSheet } from './SweepSignatureRequest';
 
 interface EmailSheetProps {
   isVisible: boolean;
@@ -34,14 +36,33 @@ interface EmailSheetProps {
   onClose(): void;
 }
 
-/** Asks for the address of each addressee of `documents` in turn. */
+/** Asks for the sweep's signature first if a certificate lacks it. */
 export function EmailSheet({ isVisible, ...props }: EmailSheetProps): ReactElement | null {
+  const signingState = useLocalQuery(loadSigningState, props.documents);
+  const [skipsUnsigned, setSkipsUnsigned] = useState(false);
+  if (!isVisible || !signingState) return null;
+
+  const { sendableDocuments, unsignedDocuments } = signingState;
+  if (unsignedDocuments.length === 0 || skipsUnsigned) {
+    return <AddresseeSheets {...props} documents={sendableDocuments} />;
+  }
+  return (
+    <SweepSignatureSheet
+      documents={unsignedDocuments}
+      onSkip={sendableDocuments.length > 0 ? () => setSkipsUnsigned(true) : undefined}
+      onClose={props.onClose}
+    />
+  );
+}
+
+/** Asks for the address of each addressee of `documents` in turn. */
+function AddresseeSheets(props: Omit<EmailSheetProps, 'isVisible'>): ReactElement | null {
   const groups = useLocalQuery(groupByAddressee, props.propertyId, props.documents);
   const hasSmtp = useLocalQuery(canServerSendMail);
   const [groupIndex, setGroupIndex] = useState(0);
   const group = groups?.[groupIndex];
   const documents = useLocalQuery(checkDocuments, props.propertyId, group?.documents ?? []);
-  if (!isVisible || !group || !documents || hasSmtp === undefined) return null;
+  if (!group || !documents || hasSmtp === undefined) return null;
 
   const hasNextGroup = groupIndex + 1 < groups.length;
   function closeGroup(): void {

@@ -5,6 +5,7 @@ import { MEDIA_TYPES } from '../../domain/files/fileKey';
 import type { Platform } from '../../ports/platform';
 import type { DocumentSession } from './documentTransaction';
 import { ensurePdf, renderPdf } from './pdfRendering';
+import { assertSigned } from './unsignedDocuments';
 
 /** A URI for the viewer and the print dialog. */
 export async function resolvePdfUri(
@@ -38,6 +39,7 @@ export async function shareDocument(
   session: DocumentSession,
   reference: DocumentReference,
 ): Promise<void> {
+  await assertSigned(session.store.db, [reference]);
   const title = await getDocumentTitle(session.store.db, reference);
   const uri = await exportPdf(session, reference, buildPdfFileName(title));
   await session.platform.sharing.shareFile({ uri, mediaType: MEDIA_TYPES.pdf, title });

@@ -10,6 +10,7 @@ import type { EntityRecord, EntityValues } from '../../domain/entities/registry'
 import { AppError } from '../../domain/errors/appError';
 import { isEmailAddress } from '../../domain/mail/emailAddress';
 import type { DocumentTransaction } from '../documents/documentTransaction';
+import { assertSigned, listUnsignedDocuments } from '../documents/unsignedDocuments';
 import { checkDocuments, findSendWarning, type CheckedDocument } from './attachmentChecks';
 import { groupByAddressee } from './emailRecipient';
 import { canServerSendMail } from './mailServerStatus';
@@ -45,7 +46,7 @@ export async function queueDocumentEmail(
 
 /**
  * Queues each document for its addressee, unless they have it already. Returns those for which it
- * lacks an address or SMTP.
+ * lacks an address or SMTP, and those that would share a message with an unsigned certificate.
  */
 export async function queueForAddressees(
   transaction: DocumentTransaction,
@@ -56,7 +57,7 @@ export async function queueForAddressees(
   const unsentDocuments: DocumentReference[] = [];
   for (const { addressee, documents } of await groupByAddressee(db, propertyId, allDocuments)) {
     const toAddress = await findServerMailAddress(db, addressee);
-    if (!toAddress) {
+    if (!toAddress || (await listUnsignedDocuments(db, documents)).length > 0) {
       unsentDocuments.push(...documents);
       continue;
     }
@@ -76,11 +77,12 @@ export async function findServerMailAddress(
   return email && isEmailAddress(email) && (await canServerSendMail(db)) ? email : null;
 }
 
-/** Throws if a document has a warning that the user has not confirmed. */
+/** Throws if a document is unsigned, or has a warning that the user has not confirmed. */
 export async function checkDispatch(
   db: Database,
   { propertyId, toAddress, documents, isConfirmed }: DocumentDispatch,
 ): Promise<CheckedDocument[]> {
+  await assertSigned(db, documents);
   const checkedDocuments = await checkDocuments(db, propertyId, documents);
   for (const item of checkedDocuments) {
     const warning = findSendWarning(item, toAddress);

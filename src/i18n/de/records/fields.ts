@@ -12,6 +12,7 @@ export const fields: typeof english = {
   area: 'Bereich',
   assignedUserId: 'Zugewiesen an',
   attachments: 'Anhänge',
+  awaitedSignerId: 'Unterschrift fehlt von',
   bankName: 'Bank',
   bic: 'BIC',
   body: 'Nachricht',

@@ -169,6 +169,7 @@ export const values: typeof english = {
     gasInspectionReport: 'Protokoll der Gashausschau',
     defectNotice: 'Mängelmeldung',
     visitReport: 'Arbeitsnachweis',
+    workProof: 'Formblatt',
   },
   paymentMethod: { cash: 'Bar', transfer: 'Überweisung' },
   reviewReason: {

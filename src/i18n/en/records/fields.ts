@@ -11,6 +11,7 @@ export const fields = {
   area: 'Area',
   assignedUserId: 'Assigned to',
   attachments: 'Attachments',
+  awaitedSignerId: 'Signature awaited from',
   bankName: 'Bank',
   bic: 'BIC',
   body: 'Message',

@@ -152,6 +152,7 @@ export const values = {
     gasInspectionReport: 'Gas inspection report',
     defectNotice: 'Defect notice',
     visitReport: 'Visit report',
+    workProof: 'Formblatt',
   },
   paymentMethod: { cash: 'Cash', transfer: 'Bank transfer' },
   reviewReason: {
