@@ -189,6 +189,7 @@ describe('a visit that has begun', () => {
   });
 
   test('keeps its appointment when that is handed over', async () => {
+    await moveAppointmentToToday();
     const { id } = fixture.house.appointment;
     await pushAs('master', buildUpdate('appointment', id, { userId: fixture.colleague.user.id }));
     await syncDevices(device);

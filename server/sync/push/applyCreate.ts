@@ -14,6 +14,7 @@ import {
 import { checkPropertyUnchanged, resolveDeletedReferences, saveValues } from '../write/mutations';
 import { isDeleted, type RecordState } from '../write/recordState';
 import { addPropertyId, getReferencedProperty } from '../write/referenceChecks';
+import { hasFlaggedSource } from './lateWork';
 import type { PushContext } from './pushContext';
 import { flagForReview } from './reviewFlags';
 
@@ -57,8 +58,9 @@ async function createUnderProperty(
   const wasReassigned = !canReadRecord(principal, property);
 
   const state = await saveValues(unit, reference, values, minimumVersion);
-  if (wasReassigned || wasDeleted) {
-    await flagForReview(push, state, property.recordId, wasReassigned ? 'reassigned' : 'deleted');
+  const reason = wasReassigned ? 'reassigned' : 'deleted';
+  if ((wasReassigned || wasDeleted) && !(await hasFlaggedSource(push, state, reason))) {
+    await flagForReview(push, state, property.recordId, reason);
   }
   return state;
 }

@@ -1,3 +1,4 @@
+import type { EntityValues } from '../../../src/domain/entities/registry';
 import { getEntity } from '../../../src/domain/entities/registry';
 import type { UntypedValues } from '../../../src/domain/entities/validation';
 import { AppError } from '../../../src/domain/errors/appError';
@@ -10,13 +11,32 @@ import type { Operation, Outcome, PushContext } from './pushContext';
 import { flagForReview, getFlagId } from './reviewFlags';
 
 // Late work reaches the server after its property was reassigned or deleted.
+type LateReason = 'reassigned' | 'deleted';
 
 /** The queue that created a late record may go on to edit or delete it. */
-export async function isOwnLateRecord(
+export function isOwnLateRecord(push: PushContext, reference: RecordReference): Promise<boolean> {
+  return hasOwnOpenFlag(push, reference, 'reassigned');
+}
+
+/** The flag of a visit or measurement covers its work entries, of which a block has dozens. */
+export async function hasFlaggedSource(
+  push: PushContext,
+  state: RecordState,
+  reason: LateReason,
+): Promise<boolean> {
+  if (state.entity !== 'workEntry') return false;
+  const { visitId, measurementId } = state.values as EntityValues<'workEntry'>;
+  if (visitId) return hasOwnOpenFlag(push, { entity: 'visit', recordId: visitId }, reason);
+  if (!measurementId) return false;
+  return hasOwnOpenFlag(push, { entity: 'measurement', recordId: measurementId }, reason);
+}
+
+async function hasOwnOpenFlag(
   { unit, principal }: PushContext,
   reference: RecordReference,
+  reason: LateReason,
 ): Promise<boolean> {
-  const flag = await unit.cache.findState('reviewFlag', getFlagId(reference, 'reassigned'));
+  const flag = await unit.cache.findState('reviewFlag', getFlagId(reference, reason));
   if (!flag) return false;
   const { userId, reviewedAt } = flag.values;
   return userId === principal.userId && reviewedAt === null;

@@ -1,13 +1,15 @@
 import { sql, type Expression } from 'kysely';
+import { getDaySpan } from '../../domain/calendar/timeSpan';
 import type { EntityName } from '../../domain/entities/registry';
 import { PROPERTY_CHILD_ENTITIES } from '../../domain/sync/references';
 import type { Database } from '../schema';
 import { buildValueList } from './recordRows';
 
-// A begun visit keeps its appointment on the device, and all records of a property that is lost.
+// A begun visit keeps that day's appointment on the device, and all records of a property that is lost.
 
 interface BegunVisit {
   propertyId: string;
+  date: string;
   /** The property has been reassigned or deleted, or its loan has ended. */
   isPropertyLost: boolean;
 }
@@ -22,10 +24,11 @@ export async function listBegunVisits(
     .leftJoin('deferredRemoval', (join) =>
       join.on('entity', '=', 'property').onRef('recordId', '=', 'begunVisit.propertyId'),
     )
-    .select(['begunVisit.propertyId', 'recordId'])
+    .select(['begunVisit.propertyId', 'date', 'recordId'])
     .execute();
-  return visits.map(({ propertyId, recordId }) => ({
+  return visits.map(({ propertyId, date, recordId }) => ({
     propertyId,
+    date,
     isPropertyLost: recordId !== null || lostPropertyIds.includes(propertyId),
   }));
 }
@@ -37,24 +40,34 @@ export async function deferRemovals(
   entity: EntityName,
   ids: string[],
 ): Promise<Set<string>> {
-  const propertyIds = visits
+  const conditions = visits
     .filter(({ isPropertyLost }) => isPropertyLost || entity === 'appointment')
-    .map(({ propertyId }) => propertyId);
+    .map((visit) => matchKeptRecords(entity, visit));
   const hasProperty = entity === 'property' || PROPERTY_CHILD_ENTITIES.includes(entity);
-  if (propertyIds.length === 0 || !hasProperty) return new Set();
+  if (conditions.length === 0 || !hasProperty) return new Set();
 
-  const propertyId = sql.ref(entity === 'property' ? 'id' : 'propertyId');
   const rows = await db
     .replaceInto('deferredRemoval')
     .columns(['entity', 'recordId', 'propertyId'])
     .expression(
       sql`
-        select ${entity}, id, ${propertyId} from ${sql.table(entity)}
-        where ${propertyId} in ${buildValueList(propertyIds)} and id in ${buildValueList(ids)}`,
+        select ${entity}, id, ${getPropertyColumn(entity)} from ${sql.table(entity)}
+        where (${sql.join(conditions, sql` or `)}) and id in ${buildValueList(ids)}`,
     )
     .returning('recordId')
     .execute();
   return new Set(rows.map(({ recordId }) => recordId));
+}
+
+function matchKeptRecords(entity: EntityName, visit: BegunVisit): Expression<boolean> {
+  const isOnProperty = sql<boolean>`${getPropertyColumn(entity)} = ${visit.propertyId}`;
+  if (visit.isPropertyLost) return isOnProperty;
+  const day = getDaySpan(visit.date);
+  return sql`(${isOnProperty} and start >= ${day.start} and start < ${day.end})`;
+}
+
+function getPropertyColumn(entity: EntityName): Expression<string> {
+  return sql.ref(entity === 'property' ? 'id' : 'propertyId');
 }
 
 /** For records that the server has sent again. */
