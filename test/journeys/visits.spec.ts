@@ -11,6 +11,7 @@ import {
 } from './support';
 import { getButton, getVisibleText } from './support/controls';
 import { recordGestures } from './support/gestures';
+import { storeSweepSignature } from './support/settingsSteps';
 import { drawSignature } from './support/signature';
 import { openNextStop, slideToFinish } from './support/visitSteps';
 
@@ -71,6 +72,7 @@ test('taps: a visit with analyzer import, cash invoice, signature and e-mail wit
   const page = await signIn('employee', {
     settings: { analyzerModel: 'a', pairedAnalyzer: SIMULATED_DEVICE },
   });
+  await storeSweepSignature(page);
   const listGestures = await recordGestures(page);
 
   await openNextStop(page);
