@@ -54,6 +54,7 @@ export type StackParams = {
   CashDay: { date: string };
   FirmSettings: undefined;
   MeasurementLimits: undefined;
+  WorkProof: { visitId: string };
   AnalyzerRegister: undefined;
   AnalyzerEditor: { analyzerId?: string };
   PriceList: undefined;

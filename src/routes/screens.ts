@@ -48,6 +48,7 @@ import { RoofSketchScreen } from '../pages/sketch/RoofSketchScreen';
 import { SyncScreen } from '../pages/sync/SyncScreen';
 import { FlatsScreen } from '../pages/visits/FlatsScreen';
 import { VisitScreen } from '../pages/visits/VisitScreen';
+import { WorkProofScreen } from '../pages/visits/WorkProofScreen';
 import type { StackParams } from './params';
 import { TabNavigator } from './TabNavigator';
 
@@ -74,6 +75,7 @@ export const SCREENS: Record<keyof StackParams, ComponentType> = {
   CashDay: CashDayScreen,
   FirmSettings: FirmSettingsScreen,
   MeasurementLimits: MeasurementLimitsScreen,
+  WorkProof: WorkProofScreen,
   AnalyzerRegister: AnalyzerRegisterScreen,
   AnalyzerEditor: AnalyzerEditorScreen,
   PriceList: PriceListScreen,

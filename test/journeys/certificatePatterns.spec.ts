@@ -3,7 +3,9 @@ import { writeFile } from 'node:fs/promises';
 import { saveSweepSignature } from '../../src/database/queries/sweepSignature';
 import type { CertificatePattern } from '../../src/domain/certificates/pattern';
 import { updateFirm } from '../../src/services/firm/firmSettings';
+import { createWorkProof } from '../../src/services/visits/workProof';
 import {
+  addInspectionVisit,
   addSampleAppliance,
   createCertificate,
   SAMPLES,
@@ -13,7 +15,7 @@ import {
 import { SIGNATURE, type DocumentFixture } from '../support/documentFixture';
 import { TEST_ANALYZER } from '../support/testRecords';
 import { expect, readPdf, test } from './support';
-import { listMissingLabels, PATTERN_LABELS } from './support/patternLabels';
+import { listMissingLabels, PATTERN_LABELS, WORK_PROOF_LABELS } from './support/patternLabels';
 import { createPrintingFixture } from './support/printingFixture';
 
 async function createSweepFixture(browser: Browser) {
@@ -79,3 +81,16 @@ for (const pattern of Object.keys(PATTERN_LABELS) as CertificatePattern[]) {
     expect(pageTexts).toHaveLength(1);
   });
 }
+
+test('the Formblatt has every label of its pattern', async ({ browser }) => {
+  const fixture = await createSweepFixture(browser);
+  const { visit, decree } = await addInspectionVisit(
+    fixture,
+    await addSampleAppliance(fixture, 'gas'),
+  );
+  const { text } = await readStoredPdf(
+    fixture,
+    await createWorkProof(fixture.session, visit, decree),
+  );
+  expect(listMissingLabels(text, WORK_PROOF_LABELS)).toEqual([]);
+});

@@ -19,6 +19,7 @@ export function selectIds({ batch, users }: SeededDistrict) {
     measurement: { measurementId: batch.measurement![0].id },
     photo: { photoId: batch.photo![0].id },
     priceItem: { priceItemId: batch.priceItem![0].id },
+    visit: { visitId: batch.visit![0].id },
     employee: { userId: users[1].id },
   };
 }
@@ -91,4 +92,5 @@ export const PROPERTY_TAB_CONTENT = {
   Measurement: 'Flue-gas loss 5.4',
   Detectors: 'Add detector',
   'Energy-law': 'Pipe insulation',
+  WorkProof: ['Formblatt', (ids) => ids.visit],
 };

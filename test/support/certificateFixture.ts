@@ -1,3 +1,4 @@
+import { getJobKey } from '../../src/domain/certificates/foreignDecree';
 import type { CertificatePattern } from '../../src/domain/certificates/pattern';
 import type { EntityInput, EntityRecord } from '../../src/domain/entities/registry';
 import { markRemainingOk, type MeasurementType } from '../../src/domain/measurement/checkItems';
@@ -168,4 +169,22 @@ export async function readDocumentText(fixture: DocumentFixture, document: { id:
   return String(await fixture.readPdfBytes('document', document.id))
     .replace(/<style>.*?<\/style>|<[^>]+>|&nbsp;/gs, ' ')
     .replace(/\s+/g, ' ');
+}
+
+/** Adds a visit at which `appliance` was inspected, and a decree with a row for that job. */
+export async function addInspectionVisit(
+  { addRecord, session, origin }: DocumentFixture,
+  appliance: { id: string },
+) {
+  const job = { installationId: appliance.id, task: 'inspection' };
+  const finishedAt = session.platform.clock.getNow().toISOString();
+  const visit = await addRecord('visit', { userId: session.user.id, finishedAt, outcome: 'done' });
+  await addRecord('workEntry', { ...job, date: origin.today, source: 'visit', visitId: visit.id });
+  const decree = {
+    districtMaster: 'Hein Kröger\nDeichstraße 3\n21129 Hamburg',
+    objectNo: '0412.007',
+    issuedOn: '2024-06-03',
+    decreeRows: [{ jobKey: getJobKey(job), number: '2' }],
+  };
+  return { visit, decree };
 }

@@ -135,6 +135,19 @@ export const documents: typeof english = {
     mandateReference:
       'Bis zu 35 Buchstaben, Ziffern und + ? / - : ( ) . , ohne Leerzeichen und Umlaute.',
   },
+  workProof: {
+    title: 'Formblatt',
+    decree: 'Feuerstätten\u00adbescheid',
+    decreeHint: 'Für Arbeiten in einem fremden Bezirk. Die Angaben bleiben am Haus gespeichert.',
+    numbers: 'Nummer der Arbeit im Bescheid',
+    noChamber: 'In den Betriebsdaten fehlt die Handwerkskammer.',
+    emptyTitle: 'Nichts nachzuweisen',
+    emptyMessage:
+      'Ein Formblatt nennt Kehrungen, Überprüfungen und Messungen. Dieser Besuch hat keine.',
+    remove: 'Bescheid entfernen',
+    removeTitle: 'Diesen Bescheid entfernen?',
+    removeMessage: 'Spätere Besuche erhalten kein Formblatt. Erstellte bleiben erhalten.',
+  },
   errors: {
     firmDetailsMissing: 'Die Betriebsdaten fehlen, deshalb bleibt es ein Entwurf.',
     recipientIncomplete: 'Tragen Sie Name und vollständige Anschrift des Empfängers ein.',

@@ -131,6 +131,18 @@ export const documents = {
     mandateReference:
       'Use up to 35 letters, digits and + ? / - : ( ) . , with no spaces or umlauts.',
   },
+  workProof: {
+    title: 'Formblatt',
+    decree: 'Decree of the district master',
+    decreeHint: 'For work in another district. The house keeps these entries.',
+    numbers: 'Number of each job in the decree',
+    noChamber: 'The chamber of crafts is missing from the firm details.',
+    emptyTitle: 'No work to prove',
+    emptyMessage: 'A Formblatt lists sweeps, inspections and measurements. This visit has none.',
+    remove: 'Remove the decree',
+    removeTitle: 'Remove this decree?',
+    removeMessage: 'Later visits get no Formblatt. Those already made are kept.',
+  },
   errors: {
     firmDetailsMissing: 'The firm’s details are missing, so this stays a draft.',
     recipientIncomplete: 'Enter the recipient’s name and full address.',

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ClipboardTick from 'iconsax-react-nativejs/dist/cjs/ClipboardTick';
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
@@ -71,10 +72,21 @@ function VisitCard({ visit }: { visit: Visit }): ReactElement {
     if (isConfirmed) await undoVisit(session, visit.id);
   });
 
-  const actions = [
+  const documentActions = [
     { label: t('history.openReport'), icon: DocumentText, onPress: openReport },
-    { label: t('history.revert'), icon: Trash, isDestructive: true, onPress: requestUndo },
+    {
+      label: getValueLabel('reportType', 'workProof'),
+      icon: ClipboardTick,
+      onPress: () => navigation.navigate('WorkProof', { visitId: visit.id }),
+    },
   ];
+  const undoAction = {
+    label: t('history.revert'),
+    icon: Trash,
+    isDestructive: true,
+    onPress: requestUndo,
+  };
+  const actions = visit.signatureId ? documentActions : [...documentActions, undoAction];
 
   return (
     <ListCard
@@ -89,7 +101,7 @@ function VisitCard({ visit }: { visit: Visit }): ReactElement {
         visit.signatureId && t('history.signed'),
         visit.notes,
       ])}
-      onPress={visit.signatureId ? openReport : () => chooseAction({ title, actions })}
+      onPress={() => chooseAction({ title, actions })}
     >
       <RecordSyncMark entity="visit" recordId={visit.id} />
     </ListCard>

@@ -15,6 +15,7 @@ import { storeReport } from '../documents/storeReport';
 import { issueInvoice } from '../invoices/issueInvoice';
 import { findServerMailAddress, queueForAddressees } from '../mail/queueEmail';
 import { finishVisit, type VisitResult } from './finishVisit';
+import { storeWorkProofIfComplete } from './workProof';
 
 interface VisitDocumentOptions {
   /** Covers the visit's report and the invoice. */
@@ -52,6 +53,8 @@ export async function finishVisitWithDocuments(
     });
     documents.push({ entity: 'document', recordId: certificate.id });
   }
+  const workProof = await storeWorkProofIfComplete(transaction, visit.id);
+  if (workProof) documents.push({ entity: 'document', recordId: workProof.id });
 
   return sendsEmail ? queueForAddressees(transaction, propertyId, documents) : [];
 }

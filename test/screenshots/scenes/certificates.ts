@@ -116,7 +116,7 @@ export const certificateScenes: Scene[] = [
           defineScreen('WorkProof', [
             pressControl('property:tabs.houseFile', 'tab'),
             pressControl(/(Sweep|Kehrung).*Martin/),
-            pressControl('visits:workProof.title'),
+            pressControl('documents:workProof.title'),
           ]),
           inspectionScene,
         ],
