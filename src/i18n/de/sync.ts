@@ -75,7 +75,7 @@ export const sync: typeof english = {
   theirs: 'Andere Angabe',
   mergedMessage: 'Jemand hat das ebenfalls geändert. Ihre Angabe gilt.',
   earlier: 'Vor meiner Änderung',
-  changedAgainMessage: 'Jemand anderes hat das inzwischen erneut geändert. Dieser Wert gilt.',
+  changedAgainMessage: 'Jemand anderes hat das inzwischen erneut geändert. Die andere Angabe gilt.',
   supersededMessage: 'Jemand hat diesen Termin vor Ihnen geändert. Die andere Angabe gilt.',
   keepMine: 'Meine behalten',
   takeTheirs: 'Andere übernehmen',

@@ -1,4 +1,6 @@
-import { getNow } from '../../journeys/support';
+import { DAY_MS } from '../../../src/domain/dates/durations';
+import { getNow, syncNow } from '../../journeys/support';
+import { setDeviceClockError } from '../../journeys/support/clock';
 import {
   defineScreen,
   defineState,
@@ -57,7 +59,36 @@ const addFailedEmail: Step = ({ district }) =>
     }),
   );
 
+function receivePhone(phone: string): Step {
+  return async ({ page, district }) => {
+    const { id } = district.batch.contact![0];
+    await district.write((writer) => writer.updateRecord('contact', id, { phone }));
+    await syncNow(page);
+  };
+}
+
 export const syncScenes: Scene[] = [
+  defineState(
+    'Calendar-wrongClock',
+    [({ page }) => setDeviceClockError(page, 365 * DAY_MS), waitForText('sync:wrongClock.title')],
+    [defineState('Calendar-correctedClock', [({ page }) => setDeviceClockError(page, 0)])],
+  ),
+  defineScreen(
+    'Sync-changedAgain',
+    [
+      pressControl(/Müller/),
+      pressControl(/Müller (Operator|Betreiber)/),
+      fillField('records:fields.phone', '040 111111'),
+      receivePhone('040 222222'),
+      pressControl('common:save'),
+      waitForText('common:saved'),
+      pressControl('common:back'),
+      pressControl(/^1 (conflict|Konflikt)/),
+      receivePhone('040 333333'),
+      waitForText('sync:earlier'),
+    ],
+    [defineState('Sync-resolved', [pressControl('sync:takeTheirs')])],
+  ),
   defineScreen(
     'Sync-failedEmail',
     [addFailedEmail, restartApp, pressControl('sync:status.failedEmails_one')],
