@@ -74,13 +74,19 @@ update "districtClock" as clock
 set stamp = stamp + 2 * (select count(*) from payment where "districtId" = clock."districtId");
 `;
 
+// A restored server asks the devices for each version that its history lacks.
+const HISTORY_SQL = `
+insert into history (entity, "recordId", version, "districtId", action, "earlierValues", "authorKind", "changedAt")
+select 'payment', id, version, "districtId", 'create', '{}', 'server', "updatedAt" from payment;
+`;
+
 const ROWS_PER_STATEMENT = 2000;
 
 export const paymentsMigration: Migration = {
   async up(db) {
     await sql.raw(TABLES_SQL + TAX_STATUSES_SQL + PAID_INVOICES_SQL).execute(db);
     await insertPayments(db);
-    await sql.raw(STAMPS_SQL).execute(db);
+    await sql.raw(STAMPS_SQL + HISTORY_SQL).execute(db);
   },
 };
 

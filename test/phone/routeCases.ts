@@ -8,6 +8,8 @@ export function selectIds({ batch, users }: SeededDistrict) {
   const appointment = batch.appointment!.find((record) => record.propertyId === propertyId)!;
   const blockId = batch.unit![0].propertyId;
   const blockAppointment = batch.appointment!.find((record) => record.propertyId === blockId)!;
+  const [payment] = batch.payment!;
+  const cashPayment = batch.payment!.find(({ method }) => method === 'cash')!;
   return {
     house: { propertyId },
     stop: { propertyId, appointmentId: appointment.id },
@@ -16,6 +18,8 @@ export function selectIds({ batch, users }: SeededDistrict) {
     detector: { propertyId: detector.propertyId, detectorId: detector.id },
     defect: { propertyId: defect.propertyId, defectId: defect.id },
     invoice: { entity: 'invoice', recordId: batch.invoice![0].id },
+    paidInvoice: { propertyId: payment.propertyId, invoiceId: payment.invoiceId },
+    cashDay: { date: cashPayment.date },
     measurement: { measurementId: batch.measurement![0].id },
     photo: { photoId: batch.photo![0].id },
     priceItem: { priceItemId: batch.priceItem![0].id },
@@ -43,6 +47,7 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   AppointmentEditor: ['Lindenstraße 1', (ids) => ids.stop],
   Assignment: ['Kastanienallee'],
   CalendarFeed: ['See your appointments in your own calendar app'],
+  CashDay: [/U\d-0-\d{5}/, (ids) => ids.cashDay],
   CashTakings: ['Jonas Albers'],
   ChangePassword: ['meister@example.com'],
   DefectEditor: ['Gasgeruch festgestellt.', (ids) => ids.defect],
@@ -61,13 +66,19 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   Installation: [/Vaillant.*Uploaded/, (ids) => ids.boiler],
   InstallationEditor: ['Hauswirtschaftsraum', (ids) => ids.boiler],
   Invitation: ['Send invitation'],
+  InvoiceCancellation: [
+    'The customer has paid €',
+    (ids) => ({ ...ids.paidInvoice, kind: 'correction' }),
+  ],
   InvoiceEditor: ['Abgaswegeüberprüfung', (ids) => ids.stop],
+  InvoicePayments: ['Invoice U2-0-00001', (ids) => ids.paidInvoice],
   Measurement: [/Last: \d+\sppm/, (ids) => ids.house],
   MeasurementDetail: ['The requirements are met.', (ids) => ids.measurement],
   MeasurementLimits: ['1000'],
   NewContact: ['Lindenstraße 1, 22359 Hamburg', (ids) => ids.house],
   Notices: ['Jan Müller', (ids) => ({ appointmentIds: [ids.stop.appointmentId] })],
   OfficeKeys: ['No program connected'],
+  PaymentEditor: ['Invoice U2-0-00001', (ids) => ids.paidInvoice],
   PhotoCamera: ['Take photo', (ids) => ({ ...ids.boiler, area: 'fireplace', defectId: null })],
   PhotoEditor: ['Drawing area', (ids) => ids.photo],
   PhotoViewer: ['| Photo |', (ids) => ids.photo],

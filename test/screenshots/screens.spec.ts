@@ -4,6 +4,7 @@ import { ROUTE_CASES } from '../phone/routeCases';
 import { emptyScenes } from './scenes/empty';
 import { installationScenes } from './scenes/installations';
 import { masterScenes } from './scenes/master';
+import { paymentScenes } from './scenes/payments';
 import { propertyScenes } from './scenes/property';
 import { signedOutScenes } from './scenes/signedOut';
 import { syncScenes } from './scenes/sync';
@@ -23,6 +24,7 @@ const GROUPS = [
   { title: 'property', user: 'employee', scenes: propertyScenes },
   { title: 'installations', user: 'employee', scenes: installationScenes },
   { title: 'master', user: 'master', scenes: masterScenes },
+  { title: 'payments', user: 'master', scenes: paymentScenes },
   { title: 'sync', user: 'employee', scenes: syncScenes },
   { title: 'empty district', user: 'master', scenes: emptyScenes },
   { title: 'signed out', user: null, scenes: signedOutScenes },

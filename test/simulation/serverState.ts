@@ -73,6 +73,7 @@ export function isVisibleTo(
   if (user.role === 'master') return true;
   if (entity === 'reviewFlag') return false;
   if (entity === 'appointment') return row.userId === user.id;
+  if (entity === 'payment' && row.userId === user.id) return true;
   const propertyId = entity === 'property' ? row.id : row.propertyId;
   if (!propertyId) return true;
   const property = recordsById.get(propertyId as string);

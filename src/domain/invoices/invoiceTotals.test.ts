@@ -1,6 +1,13 @@
+import Decimal from 'decimal.js';
 import fc from 'fast-check';
 import { buildValues } from '../entities/validation';
-import { calculateTotals, negateItems, sumAmounts, TAX_RATES } from './invoiceTotals';
+import {
+  calculateLineAmounts,
+  calculateTotals,
+  negateItems,
+  sumAmounts,
+  TAX_RATES,
+} from './invoiceTotals';
 
 const buildItem = (qty: string, unitPrice: string) => ({ text: 'Work', qty, unitPrice });
 const amounts = fc.integer({ min: -99_999, max: 99_999 }).map((cents) => (cents / 100).toFixed(2));
@@ -34,6 +41,27 @@ test('net and tax add up to the total', () => {
     fc.property(itemLists, taxRates, (items, taxRate) => {
       const { net, tax, total } = calculateTotals(items, taxRate);
       expect(sumAmounts([net, tax])).toBe(total);
+    }),
+    { seed: 7 },
+  );
+});
+
+test('the line amounts add up to the net', () => {
+  fc.assert(
+    fc.property(itemLists, (items) => {
+      expect(sumAmounts(calculateLineAmounts(items))).toBe(calculateTotals(items, '0').net);
+    }),
+    { seed: 7 },
+  );
+});
+
+test('a line amount is less than a cent from its product', () => {
+  fc.assert(
+    fc.property(itemLists, (items) => {
+      const deviations = calculateLineAmounts(items).map((amount, index) =>
+        Decimal.mul(items[index].qty, items[index].unitPrice).minus(amount).abs().toNumber(),
+      );
+      expect(Math.max(0, ...deviations)).toBeLessThan(0.01);
     }),
     { seed: 7 },
   );

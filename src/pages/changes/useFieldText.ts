@@ -26,6 +26,8 @@ export function useFieldText(entity: EntityName, referenceNames: NamesById = {})
 
   const formattersByField: Partial<Record<string, (text: string) => string>> = {
     preferredWindow: getWindowText,
+    amount: format.formatMoney,
+    paidAmount: format.formatMoney,
     total: format.formatMoney,
     unitPrice: format.formatMoney,
     taxRate: format.formatPercent,

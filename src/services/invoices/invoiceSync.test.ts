@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import Papa from 'papaparse';
 import { addCustomer, FIRM, ITEMS } from '../../../test/support/documentFixture';
+import { buildItems, issueReplacement } from '../../../test/support/invoiceSteps';
 import { setUpSyncFixture } from '../../../test/support/syncFixture';
 import { buildCreate, buildUpdate } from '../../../test/support/syncRequests';
 import { logInTestAccount } from '../../../test/support/testAccounts';
@@ -11,8 +12,7 @@ import type { EntityRecord } from '../../domain/entities/registry';
 import { sumAmounts } from '../../domain/invoices/invoiceTotals';
 import { writeDocuments } from '../documents/documentTransaction';
 import { renderPendingPdfs } from '../documents/pdfRendering';
-import { cancelInvoice, correctInvoice } from './cancelInvoice';
-import { issueInvoice } from './issueInvoice';
+import { cancelInvoice } from './cancelInvoice';
 
 const { fixture, pushAs, openDevice } = setUpSyncFixture();
 beforeEach(() => pushAs('master', buildUpdate('district', fixture.districtId, FIRM)));
@@ -66,16 +66,6 @@ describe('an invoice that two offline devices corrected', () => {
   let master: TestDevice;
   let secondReplacement: EntityRecord<'invoice'>;
 
-  async function issueReplacement(device: TestDevice, invoiceId: string, unitPrice: string) {
-    const replacement = await writeDocuments(device, async (transaction) => {
-      const draft = await correctInvoice(transaction, invoiceId);
-      const items = [{ text: 'Kehren', qty: '1', unitPrice }];
-      return issueInvoice(transaction, { ...draft, items }, null);
-    });
-    await renderPendingPdfs(device);
-    return replacement;
-  }
-
   async function readTotals() {
     const date = secondReplacement.issuedOn!;
     const { body } = await fixture.server.app.inject({
@@ -94,8 +84,8 @@ describe('an invoice that two offline devices corrected', () => {
     const employee = await openDevice('employee');
     const { id } = await issueAndSyncInvoice(employee);
     master = await openDevice('master');
-    await issueReplacement(master, id, '100.00');
-    secondReplacement = await issueReplacement(employee, id, '200.00');
+    await issueReplacement(master, id, { items: buildItems('100.00') });
+    secondReplacement = await issueReplacement(employee, id, { items: buildItems('200.00') });
     await syncDevices(employee, master);
   });
 

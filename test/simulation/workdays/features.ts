@@ -1,8 +1,10 @@
 import { createAssignmentFeature } from './assignmentFeature';
 import type { WorkdayFeature } from './feature';
+import { createMoneyFeature } from './moneyFeature';
 import { createWorkFeature } from './workFeature';
 
 export const FEATURE_FACTORIES: (() => WorkdayFeature)[] = [
   createAssignmentFeature,
   createWorkFeature,
+  createMoneyFeature,
 ];
