@@ -15,10 +15,8 @@ import { buildOfficialForm } from '../certificates/formGrid';
 import { buildMeasurementReport } from '../certificates/measurementReport';
 import { renderGasPattern, renderLiquidFuelPattern } from '../certificates/oilAndGasPatterns';
 import { renderPowerUnitPattern } from '../certificates/powerUnitPattern';
-import {
-  renderRoomHeaterPattern,
-  renderSolidFuelBoilerPattern,
-} from '../certificates/solidFuelPatterns';
+import { renderRoomHeaterPattern } from '../certificates/roomHeaterPattern';
+import { renderSolidFuelBoilerPattern } from '../certificates/solidFuelBoilerPattern';
 import { loadSweepSignature } from '../certificates/sweepSignature';
 import type { ReportKind } from '../documentKind';
 import type { Content } from '../frame/html';

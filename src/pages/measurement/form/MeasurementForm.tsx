@@ -107,6 +107,7 @@ export function MeasurementForm({
     Boolean(original ?? params.installationId) ||
     (appliances.length === 1 && type !== 'newInstallation');
   const evaluation = evaluateEntry(entry, type, limits, installation);
+  const hasFlueGasFields = evaluation.groups.some(({ name }) => name === 'flueGas');
   const lastReadings = getLastReadings(measurements, entry.installationId, original?.takenAt);
   const analyzerUses = listAnalyzerUses(register, {
     entry,
@@ -127,6 +128,8 @@ export function MeasurementForm({
   const analyzerImport = useAnalyzerImport((reading, source) => {
     focus.closeKeypad();
     setEntry((current) => applyReading(current, reading, source));
+    // A stove's short form would hide the imported values.
+    if (!hasFlueGasFields) changeEntry({ chosenType: 'routine' });
     // Warnings about the reading stand at the top.
     scrollView.current?.scrollTo({ y: 0, animated: false });
   });
@@ -159,7 +162,7 @@ export function MeasurementForm({
           : formatStreetLine(file.property)
       }
       actions={
-        evaluation.groups.some(({ name }) => name === 'flueGas') && (
+        hasFlueGasFields && (
           <>
             {qrInterface && (
               <IconButton
