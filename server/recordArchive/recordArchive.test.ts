@@ -1,5 +1,7 @@
 import { fetchArchivePage, requestRestoration } from '../../src/api/recordArchiveApi';
 import { countDependents } from '../../src/database/queries/dependents';
+import { listPropertyRecords } from '../../src/database/queries/records';
+import { deriveRecordId } from '../../src/domain/entities/recordId';
 import { ENTITY_NAMES, type EntityName } from '../../src/domain/entities/registry';
 import { ARCHIVED_ENTITIES } from '../../src/domain/recordArchive/recordArchive';
 import { omitFields } from '../../src/domain/sync/recordValues';
@@ -143,5 +145,59 @@ test("another district's master can neither find nor restore", async () => {
   expect(await listEntries('', foreigner)).toEqual([]);
   await expect(requestRestoration(foreigner.api, getReference('defect'))).rejects.toMatchObject({
     code: 'notFound',
+  });
+});
+
+describe('an undone visit', () => {
+  const WORK = { task: 'sweep', date: '2026-03-02', source: 'visit' } as const;
+  let reference: { entity: 'visit'; recordId: string };
+
+  const createVisit = (finishedAt: string) =>
+    employee.createRecord('visit', {
+      ...fixture.house.visit,
+      id: undefined,
+      appointmentId: fixture.house.appointment.id,
+      finishedAt,
+    });
+
+  beforeEach(async () => {
+    const work = { ...WORK, propertyId: fixture.house.property.id };
+    reference = { entity: 'visit', recordId: (await createVisit('2026-03-02T08:30:00Z')).id };
+    const { id } = await employee.createRecord('workEntry', {
+      ...work,
+      visitId: reference.recordId,
+    });
+    await employee.createRecord('workEntry', {
+      ...work,
+      voidsId: id,
+      id: deriveRecordId(id, 'void'),
+    });
+    await archiveRecord(reference);
+  });
+
+  test('is restored with its work entered again', async () => {
+    await restoreRecord(reference);
+    const entries = await listPropertyRecords(
+      employee.store.db,
+      'workEntry',
+      fixture.house.property.id,
+    );
+    expect(entries.filter(({ visitId }) => visitId === reference.recordId)).toMatchObject([
+      WORK,
+      WORK,
+    ]);
+  });
+
+  test('closes its appointment when it is restored', async () => {
+    await restoreRecord(reference);
+    expect(await employee.findRecord('appointment', fixture.house.appointment.id)).toMatchObject({
+      status: 'done',
+    });
+  });
+
+  test('is not restored after its appointment was finished again', async () => {
+    await createVisit('2026-03-02T08:45:00Z');
+    await employee.sync.syncNow();
+    await expect(restoreRecord(reference)).rejects.toMatchObject({ code: 'visitFinishedAgain' });
   });
 });

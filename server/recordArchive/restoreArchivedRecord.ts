@@ -15,6 +15,7 @@ import {
   type RecordState,
 } from '../sync/write/recordState';
 import type { UnitOfWork } from '../sync/write/unitOfWork';
+import { restoreVisitEffects } from './restoreVisit';
 
 /** Brings back a record, what was archived with it and its archived parents. It is safe to repeat. */
 export function restoreArchivedRecord(
@@ -34,6 +35,7 @@ export function restoreArchivedRecord(
     const tombstones = unit.transitions.flatMap(({ before }) => before ?? []).filter(isDeleted);
     await restoreClearedReferences(unit, propertyId, tombstones);
     await withdrawQueuedEmails(unit, tombstones);
+    if (entity === 'visit') await restoreVisitEffects(unit, state);
   });
 }
 

@@ -7,6 +7,7 @@ export const ARCHIVED_ENTITIES = [
   'measurement',
   'defect',
   'detector',
+  'visit',
   'document',
 ] as const satisfies EntityName[];
 export type ArchivedEntity = (typeof ARCHIVED_ENTITIES)[number];

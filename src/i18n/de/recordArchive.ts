@@ -3,7 +3,7 @@ import type { recordArchive as english } from '../en/recordArchive';
 export const recordArchive: typeof english = {
   title: 'Archiv',
   purpose:
-    'Hier bleiben gelöschte Liegenschaften, Anlagen, Messungen, Mängel und Schreiben erhalten.',
+    'Hier bleiben gelöschte Liegenschaften, Anlagen, Messungen, Mängel, Besuche und Schreiben erhalten.',
   search: 'Archiv durchsuchen',
   searchHint: 'Straße, Kundennr.',
   emptyTitle: 'Das Archiv ist leer',
@@ -15,6 +15,10 @@ export const recordArchive: typeof english = {
   restored: 'Wiederhergestellt',
   dependents: 'Mit gelöscht werden: {{items}}.',
   restorable: 'Der Meister kann Gelöschtes aus dem Archiv wiederherstellen.',
+  errors: {
+    visitFinishedAgain:
+      'Dieser Termin wurde inzwischen erneut abgeschlossen. Die Arbeit würde doppelt zählen.',
+  },
   counts: {
     contact_one: '{{count}}\u00a0Kontakt',
     contact_other: '{{count}}\u00a0Kontakte',

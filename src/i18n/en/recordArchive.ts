@@ -1,6 +1,7 @@
 export const recordArchive = {
   title: 'Archive',
-  purpose: 'Deleted properties, installations, measurements, defects and letters are kept here.',
+  purpose:
+    'Deleted properties, installations, measurements, defects, visits and letters are kept here.',
   search: 'Search the archive',
   searchHint: 'Street or customer no.',
   emptyTitle: 'The archive is empty',
@@ -12,6 +13,9 @@ export const recordArchive = {
   restored: 'Restored',
   dependents: 'Deleted with it: {{items}}.',
   restorable: 'The district master can restore it from the archive.',
+  errors: {
+    visitFinishedAgain: 'This appointment has been finished again, so its work would count twice.',
+  },
   counts: {
     contact_one: '{{count}}\u00a0contact',
     contact_other: '{{count}}\u00a0contacts',

@@ -84,6 +84,11 @@ function useRecordSummary({ entity, values }: ArchivedRecord): string {
       return values.text;
     case 'detector':
       return joinDetails([getValueLabel('detectorType', values.type), values.room]);
+    case 'visit':
+      return joinDetails([
+        formatDate(values.finishedAt),
+        getValueLabel('visitOutcome', values.outcome),
+      ]);
     case 'document':
       return joinDetails([values.title, values.createdAt && formatDate(values.createdAt)]);
   }
