@@ -1,8 +1,11 @@
 import { isDeleted, type RecordState } from '../../write/recordState';
 import type { PushContext } from '../pushContext';
+import { flagSecondSuccessor } from './documentVersions';
 import { flagDuplicateProperty } from './duplicateProperties';
 import { flagImpossibleDate } from './impossibleDates';
+import { unmarkOtherRecipients } from './invoiceRecipient';
 import { applyInvoiceRules } from './invoices';
+import { alignWithMeasurement, applyCorrection } from './measurementCorrections';
 import { enforceLimits } from './measurementLimits';
 import { applyPaymentRules } from './payments';
 import { applyVisit } from './visits';
@@ -20,7 +23,16 @@ export async function applyRecordRules(
   if (after.entity === 'measurement') await enforceLimits(push, earlierValues, after);
   await flagImpossibleDate(push, earlierValues, after);
   if (after.entity === 'invoice') await applyInvoiceRules(push, earlierValues, after);
+  // A copy that is recovered after a restore has been through these two rules before.
+  if (after.entity === 'measurement' && earlierValues && !push.unit.recovery) {
+    await applyCorrection(push, earlierValues, after.recordId);
+  }
+  if (after.entity === 'contact' && !push.unit.recovery) {
+    await unmarkOtherRecipients(push, earlierValues, after);
+  }
   if (earlierValues) return;
+  if (after.entity === 'document') await flagSecondSuccessor(push, after);
+  if (after.entity === 'defect' && !push.unit.recovery) await alignWithMeasurement(push, after);
   // After a restore, what followed from a visit comes back with the copies of those records.
   if (after.entity === 'visit' && !push.unit.recovery) await applyVisit(push, after);
   if (after.entity === 'payment') await applyPaymentRules(push, after);
