@@ -1,5 +1,10 @@
-import { getAdapter, type AxiosAdapter } from 'axios';
+import { getAdapter, type AxiosAdapter, type AxiosRequestConfig } from 'axios';
 import { fetch } from 'expo/fetch';
+
+// With these nulls, which axios documents and its types lack, a body goes straight to `fetch`.
+const FETCH_CONFIG = {
+  env: { fetch, Request: null, Response: null },
+} as unknown as AxiosRequestConfig;
 
 /**
  * React Native's XMLHttpRequest passes bytes as Base64, which it codes on the JavaScript thread.
@@ -8,6 +13,6 @@ import { fetch } from 'expo/fetch';
  */
 export const httpAdapter: AxiosAdapter = (config) => {
   const isFileTransfer = config.data instanceof ArrayBuffer || config.headers.has('Range');
-  const sendRequest = isFileTransfer ? getAdapter('fetch', { env: { fetch } }) : getAdapter('xhr');
+  const sendRequest = isFileTransfer ? getAdapter('fetch', FETCH_CONFIG) : getAdapter('xhr');
   return sendRequest(config);
 };

@@ -17,45 +17,42 @@ interface NativeRequest {
 // axios looks for this when it is loaded.
 Object.assign(globalThis, { XMLHttpRequest });
 
-/** Stands in for the native half of expo/fetch. */
-function connectFetch(routeUrl: (url: string) => string): void {
-  class NativeRequest {
-    private request?: ClientRequest;
+let connectedUrl = '';
 
-    constructor(private readonly response: object) {}
-
-    async start(
-      url: string,
-      init: { method: string; headers: string[][] },
-      body: Uint8Array | null,
-    ) {
-      const headers = Object.fromEntries(init.headers);
-      this.request = sendHttpRequest(routeUrl(url), { method: init.method, headers });
-      const [response] = await once(this.request.end(body ?? undefined), 'response');
-      const bytes = await buffer(response);
-      Object.defineProperties(this.response, {
-        status: { value: response.statusCode },
-        _rawHeaders: { value: Object.entries(response.headers) },
-        arrayBuffer: { value: async () => new Uint8Array(bytes).buffer },
-        text: { value: async () => bytes.toString() },
-      });
-    }
-
-    cancel() {
-      this.request?.destroy();
-    }
-  }
-  Object.assign(globalThis.expo.modules.ExpoFetchModule, { NativeRequest });
+function routeUrl(url: string): string {
+  if (!url.startsWith(`${SERVER_ADDRESS}/`)) throw new Error(`Unexpected request to ${url}`);
+  return url.replace(SERVER_ADDRESS, connectedUrl);
 }
+
+/** Stands in for the native half of expo/fetch. */
+class NativeFetchRequest {
+  private request?: ClientRequest;
+
+  constructor(private readonly response: object) {}
+
+  async start(url: string, init: { method: string; headers: string[][] }, body: Uint8Array | null) {
+    const headers = Object.fromEntries(init.headers);
+    this.request = sendHttpRequest(routeUrl(url), { method: init.method, headers });
+    const [response] = await once(this.request.end(body ?? undefined), 'response');
+    const bytes = await buffer(response);
+    Object.defineProperties(this.response, {
+      status: { value: response.statusCode },
+      _rawHeaders: { value: Object.entries(response.headers) },
+      arrayBuffer: { value: async () => new Uint8Array(bytes).buffer },
+      text: { value: async () => bytes.toString() },
+    });
+  }
+
+  cancel() {
+    this.request?.destroy();
+  }
+}
+
+Object.assign(globalThis.expo.modules.ExpoFetchModule, { NativeRequest: NativeFetchRequest });
 
 /** Stands in for the native half of XMLHttpRequest, and routes `SERVER_ADDRESS` to `serverUrl`. */
 export function connectNetworking(serverUrl: string): void {
   const requestsById = new Map<number, ClientRequest>();
-
-  function routeUrl(url: string): string {
-    if (!url.startsWith(`${SERVER_ADDRESS}/`)) throw new Error(`Unexpected request to ${url}`);
-    return url.replace(SERVER_ADDRESS, serverUrl);
-  }
 
   function sendRequest(id: number, { url, data, responseType, method, headers }: NativeRequest) {
     const emitEvent = (name: string, ...values: unknown[]) =>
@@ -83,7 +80,7 @@ export function connectNetworking(serverUrl: string): void {
     sendRequest(id, request);
   }
 
-  connectFetch(routeUrl);
+  connectedUrl = serverUrl;
   const { Networking } = NativeModules;
   Networking.abortRequest.mockImplementation((id: number) => requestsById.get(id)?.destroy());
   Networking.sendRequest.mockImplementation(
