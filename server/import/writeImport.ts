@@ -7,6 +7,7 @@ import type { ServerDatabase } from '../database/database';
 import { writeToDistrict, type DistrictWriter } from '../sync/districtWriter';
 import type { WriteContext } from '../sync/listeners';
 import { buildBulkInsert } from '../sync/recordQueries';
+import { writeImportedWork } from './importedWork';
 import type { PlannedRecord } from './plan/planRecord';
 import { planImport, type ImportTarget } from './planImport';
 
@@ -24,10 +25,12 @@ export function writeImport(
   listener: ImportListener = {},
 ): Promise<ImportCounts> {
   const author = { kind: 'import', userId: target.masterId } as const;
+  const origin = { userId: target.masterId, timestamp: context.getNow().toISOString() };
   return writeToDistrict(context, target.districtId, author, async (writer) => {
     const counts = await planImport(writer.db, target, properties, async (plans, count) => {
       const records = plans.flatMap((plan) => plan.records);
       await writeRecords(writer, records);
+      await writeImportedWork(writer, records, origin);
       await saveImportedValues(writer.db, records);
       await listener.onProgress?.(count);
     });

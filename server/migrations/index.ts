@@ -20,6 +20,7 @@ import { paymentsMigration } from './0028-payments';
 import { LATE_WORK_SQL } from './0029-late-work';
 import { QUEUE_POSITIONS_SQL } from './0030-queue-positions';
 import { OFFICE_KEY_OWNER_SQL } from './0031-office-key-owner';
+import { legacyWorkMigration } from './0032-legacy-work';
 
 /** Append only. They run in the order of their names. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -44,6 +45,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0029-late-work': createMigration(LATE_WORK_SQL),
   '0030-queue-positions': createMigration(QUEUE_POSITIONS_SQL),
   '0031-office-key-owner': createMigration(OFFICE_KEY_OWNER_SQL),
+  '0032-legacy-work': legacyWorkMigration,
 };
 
 function createMigration(statements: string): Migration {

@@ -45,7 +45,7 @@ const ACCESS: Record<EntityName, { rights: string[]; edit: Record<string, unknow
   energyLawCheck: { rights: ['RCUD', 'RCUD', '', ''], edit: { reason: 'x' } },
   signature: { rights: ['RC', 'RC', '', ''], edit: { signerName: 'x' } },
   visit: { rights: ['RCUD', 'RCUD', '', ''], edit: { notes: 'x' } },
-  workEntry: { rights: ['RCUD', 'RCUD', '', ''], edit: { task: 'sweep' } },
+  workEntry: { rights: ['RC', 'RC', '', ''], edit: { task: 'sweep' } },
   invoice: { rights: ['RCUD', 'RCUD', '', ''], edit: { notes: 'x' } },
   payment: { rights: ['RC', 'RC', '', ''], edit: { amount: '1.00' } },
   formDoc: { rights: ['RCUD', 'RCUD', '', ''], edit: { template: 'standardForm' } },

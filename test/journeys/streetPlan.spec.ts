@@ -28,7 +28,7 @@ function addStreet(district: JourneyDistrict, email: string) {
         propertyId,
         kind: 'fireplace',
         fuel: 'wood',
-        sweepDoneOn: '2001-01-01',
+        commissionedOn: '2001-01-01',
       });
       houseNumbersById.set(propertyId, houseNumber);
     }

@@ -1,35 +1,80 @@
+import { groupItems } from '../../../src/domain/collections/groupItems';
 import { toLocalDate } from '../../../src/domain/dates/calendarDate';
+import { hasRecurringTask } from '../../../src/domain/dueWork/dueDates';
 import { RECURRING_TASKS } from '../../../src/domain/dueWork/dueWorkFields';
-import type { DemoContext } from '../demoContext';
+import { buildValues } from '../../../src/domain/entities/validation';
+import type { DemoContext, DemoHouse } from '../demoContext';
+import { getCyclicItem } from '../random';
 
 const DAYS_PER_YEAR = 365;
 
-/** Dates each fireplace's last work, and adds a visit for every finished appointment. */
-export function addVisits({ houses, random, getDate, addRecord }: DemoContext): void {
-  for (const { property, installations, appointments } of houses) {
-    const finished = appointments.find(({ status }) => status === 'done');
-    const finishedOn = finished && toLocalDate(finished.start);
-    const daysAgo = random.getInteger(340, 375);
+/** Adds each fireplace's last work, the detector tests, and a visit for each finished appointment. */
+export function addVisits(context: DemoContext): void {
+  for (const house of context.houses) addFireplaceWork(context, house);
+  addDetectorWork(context);
+}
 
-    for (const fireplace of installations.filter(({ kind }) => kind === 'fireplace')) {
-      fireplace.sweepDoneOn = getDate(-Math.round(daysAgo / 2));
-      fireplace.inspectionDoneOn = getDate(-daysAgo);
-      fireplace.measurementDoneOn = getDate(-daysAgo);
-      fireplace.surveyDoneOn = getDate(-daysAgo - DAYS_PER_YEAR);
-      for (const task of RECURRING_TASKS) {
-        if (finished?.tasks?.includes(task)) fireplace[`${task}DoneOn`] = finishedOn;
+function addFireplaceWork(
+  { random, today, getDate, addRecord }: DemoContext,
+  { property: { id: propertyId }, installations, appointments }: DemoHouse,
+): void {
+  const finished = appointments.find(({ status }) => status === 'done');
+  // No reading is generated for that day.
+  const tasks = finished?.tasks?.filter((task) => task !== 'measurement');
+  if (finished) finished.tasks = tasks;
+  const visit =
+    finished &&
+    addRecord('visit', {
+      propertyId,
+      appointmentId: finished.id,
+      plannedStart: finished.start,
+      plannedTasks: tasks,
+      userId: finished.userId,
+      finishedAt: finished.end,
+      outcome: 'done',
+      tasks,
+    });
+  const daysAgo = random.getInteger(340, 375);
+  const importedDates = {
+    sweep: getDate(-Math.round(daysAgo / 2)),
+    inspection: getDate(-daysAgo),
+    measurement: getDate(-daysAgo),
+    survey: getDate(-daysAgo - DAYS_PER_YEAR),
+  };
+
+  for (const { id: installationId, ...input } of installations) {
+    if (input.kind !== 'fireplace') continue;
+    const fireplace = buildValues('installation', input);
+    for (const task of RECURRING_TASKS) {
+      if (!hasRecurringTask(fireplace, task, today)) continue;
+      const work = { propertyId, installationId, unitId: fireplace.unitId, task };
+      if (visit?.tasks?.includes(task)) {
+        const { id: visitId, userId, finishedAt: createdAt } = visit;
+        const date = toLocalDate(createdAt);
+        addRecord('workEntry', { ...work, date, source: 'visit', visitId, userId, createdAt });
+      } else {
+        addRecord('workEntry', { ...work, date: importedDates[task], source: 'import' });
       }
     }
-    if (finished) {
-      const { id: appointmentId, userId, end: finishedAt, tasks } = finished;
-      addRecord('visit', {
-        propertyId: property.id,
-        appointmentId,
-        userId,
-        finishedAt,
-        outcome: 'done',
-        tasks,
-      });
-    }
+  }
+}
+
+function addDetectorWork({ batch, addRecord }: DemoContext): void {
+  const unitIds = new Map(batch.detector?.map(({ id, unitId }) => [id, unitId]));
+  const groups = groupItems(
+    batch.detectorLog ?? [],
+    ({ propertyId, detectorId, date }) => `${unitIds.get(detectorId) ?? propertyId}/${date}`,
+  );
+  for (const logs of groups.values()) {
+    const { propertyId, detectorId, userId, date } = getCyclicItem(logs, 0);
+    addRecord('workEntry', {
+      propertyId,
+      unitId: unitIds.get(detectorId),
+      task: 'detectors',
+      date,
+      quantity: logs.length,
+      userId,
+      source: 'detectorLog',
+    });
   }
 }

@@ -1,3 +1,4 @@
+import { DONE_DATE_FIELDS } from '../../../src/domain/dueWork/dueWorkFields';
 import { isEntityName, type EntityName } from '../../../src/domain/entities/registry';
 import type { UntypedValues } from '../../../src/domain/entities/validation';
 import { AppError } from '../../../src/domain/errors/appError';
@@ -12,6 +13,13 @@ interface UncheckedOperation extends UntypedValues {
 const OUTDATED_OPERATION_TESTS: {
   [Name in EntityName]?: (operation: UncheckedOperation) => boolean;
 } = {
+  // Only work entries move a last date now, and an undo must void them.
+  installation: ({ baseVersion, payload }) =>
+    DONE_DATE_FIELDS.some((name) => (baseVersion ? name in payload : payload[name])),
+  visit: ({ op, payload: { tasks, replacedDates } }) =>
+    op === 'delete' ||
+    [tasks, replacedDates].some((list) => Array.isArray(list) && list.length > 0),
+
   // A new invoice may say that it is unpaid.
   invoice: ({ payload, baseVersion }) =>
     baseVersion ? 'paidOn' in payload : payload.paidOn != null,

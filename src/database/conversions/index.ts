@@ -1,9 +1,11 @@
 import type { WriteContext } from '../sync/recordWriter';
+import { convertLegacyWork } from './legacyWork';
 import { convertPaidInvoices } from './payments';
 
 // A conversion is the part of a migration that SQL cannot do, such as deriving ids. The migration
 // inserts its name into `pendingConversion`. They run on the newest schema, in this order.
 const CONVERSIONS: Record<string, (context: WriteContext, userId: string) => Promise<void>> = {
+  legacyWork: convertLegacyWork,
   payments: convertPaidInvoices,
 };
 

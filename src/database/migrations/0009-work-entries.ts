@@ -33,4 +33,6 @@ CREATE INDEX "installation_due" ON "installation" (
   "propertyId", "sweepDueOn", "inspectionDueOn", "measurementDueOn", "surveyDueOn",
   "undatedTasks", "decommissionedOn", "kind"
 ) WHERE "kind" = 'fireplace';
+
+INSERT INTO "pendingConversion" VALUES ('legacyWork');
 `;

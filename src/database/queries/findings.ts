@@ -1,26 +1,49 @@
 import { sql } from 'kysely';
 import type { ListedDetector } from '../../domain/detectors/inspection';
+import { findInspectionStart } from '../../domain/detectors/inspection';
 import { sortLogs } from '../../domain/detectors/logSummary';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { sortNaturally } from '../../domain/text/naturalOrder';
 import type { Database } from '../schema';
 
 /** A property's detectors, ordered by room. */
-export async function listDetectors(db: Database, propertyId: string): Promise<ListedDetector[]> {
-  const latestLogs = db
+export async function listDetectors(
+  db: Database,
+  propertyId: string,
+  today: string,
+): Promise<ListedDetector[]> {
+  const [detectors, logs] = await Promise.all([
+    db
+      .selectFrom('detector')
+      .selectAll()
+      .where('propertyId', '=', propertyId)
+      .orderBy('id')
+      .execute(),
+    listDetectorTests(db, propertyId),
+  ]);
+  const inspectionStart = findInspectionStart(detectors, logs, today);
+  const lastDates = new Map(logs.map(({ detectorId, date }) => [detectorId, date]));
+  return sortNaturally(detectors, ({ room }) => room).map((detector) => {
+    const lastLoggedOn = lastDates.get(detector.id) ?? null;
+    return {
+      ...detector,
+      lastLoggedOn,
+      isChecked: lastLoggedOn !== null && lastLoggedOn >= inspectionStart,
+    };
+  });
+}
+
+/** Which of a property's detectors was logged when, oldest first. */
+export function listDetectorTests(
+  db: Database,
+  propertyId: string,
+): Promise<Pick<EntityRecord<'detectorLog'>, 'detectorId' | 'date'>[]> {
+  return db
     .selectFrom('detectorLog')
-    .select(({ fn }) => ['detectorId', fn.max('date').as('lastLoggedOn')])
+    .select(['detectorId', 'date'])
     .where('propertyId', '=', propertyId)
-    .groupBy('detectorId');
-  const detectors = await db
-    .selectFrom('detector')
-    .leftJoin(latestLogs.as('latestLog'), 'latestLog.detectorId', 'detector.id')
-    .selectAll('detector')
-    .select('latestLog.lastLoggedOn')
-    .where('detector.propertyId', '=', propertyId)
-    .orderBy('detector.id')
+    .orderBy('date')
     .execute();
-  return sortNaturally(detectors, ({ room }) => room);
 }
 
 /** Newest first. */

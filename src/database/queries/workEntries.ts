@@ -3,8 +3,10 @@ import {
   listEffectiveEntries,
   type WorkEntry,
 } from '../../domain/work/workEntries';
+import type { Inventory } from '../../domain/work/workTargets';
 import type { Database } from '../schema';
 import { listPropertyRecords } from './records';
+import { listUnits } from './units';
 
 /** The property's entries that are neither voids nor voided, oldest first. */
 export async function listWorkEntries(db: Database, propertyId: string): Promise<WorkEntry[]> {
@@ -29,4 +31,17 @@ export async function listAppointmentEntries(
   );
   const entries = await listWorkEntries(db, propertyId);
   return entries.filter((entry) => visits.some((visit) => isEntryOfVisit(entry, visit)));
+}
+
+export async function loadInventory(db: Database, propertyId: string): Promise<Inventory> {
+  const [units, installations, detectors] = await Promise.all([
+    listUnits(db, propertyId),
+    listPropertyRecords(db, 'installation', propertyId),
+    db
+      .selectFrom('detector')
+      .select(['unitId', 'installedOn'])
+      .where('propertyId', '=', propertyId)
+      .execute(),
+  ]);
+  return { units, installations, detectors };
 }

@@ -1,6 +1,8 @@
+import { listDetectorTests } from '../../database/queries/findings';
 import { listPropertyRecords } from '../../database/queries/records';
 import { mapLatestDetectorLogs } from '../../database/queries/reports';
 import { getServiceStart, isAtEndOfLife } from '../../domain/detectors/dueDates';
+import { findInspectionStart } from '../../domain/detectors/inspection';
 import { digestRows } from '../../domain/documents/versions';
 import { DETECTOR_CHECKS } from '../../domain/entities/detectorLog';
 import type { EntityValues } from '../../domain/entities/registry';
@@ -17,14 +19,19 @@ import { buildReportHead, loadSubject, type ReportSubject } from '../frame/repor
 interface InspectedDetector {
   detector: EntityValues<'detector'>;
   latestLog: EntityValues<'detectorLog'> | null;
+  /** Whether `latestLog` belongs to the property's latest inspection. */
+  isInspected: boolean;
 }
 
 type ReportedState = 'fine' | 'defect' | 'notInspected' | 'overdue' | 'endOfLife';
 
-function getState({ detector, latestLog }: InspectedDetector, date: string): ReportedState {
+function getState(
+  { detector, latestLog, isInspected }: InspectedDetector,
+  date: string,
+): ReportedState {
   if (latestLog?.result === 'defect') return 'defect';
   if (isAtEndOfLife(detector, date)) return 'endOfLife';
-  if (!latestLog) return 'notInspected';
+  if (!isInspected) return 'notInspected';
   return detector.nextDue < date ? 'overdue' : 'fine';
 }
 
@@ -43,12 +50,21 @@ export const detectorReportKind: ReportKind<
     });
     const detectors = await listPropertyRecords(db, 'detector', propertyId);
     const latestLogs = await mapLatestDetectorLogs(db, propertyId, today);
+    const tests = await listDetectorTests(db, propertyId);
+    const inspectionStart = findInspectionStart(detectors, tests, tests.at(-1)?.date ?? today);
     const getUnitIndex = (id: string | null): number =>
       subject.units.findIndex((unit) => unit.id === id);
     const entries = sortNaturally(detectors, (detector) => detector.room)
       .filter((detector) => !unitId || detector.unitId === unitId)
       .sort((first, second) => getUnitIndex(first.unitId) - getUnitIndex(second.unitId))
-      .map((detector) => ({ detector, latestLog: latestLogs.get(detector.id) ?? null }));
+      .map((detector) => {
+        const latestLog = latestLogs.get(detector.id) ?? null;
+        return {
+          detector,
+          latestLog,
+          isInspected: latestLog !== null && latestLog.date >= inspectionStart,
+        };
+      });
     if (entries.length === 0)
       throw new AppError('reportEmpty', `property ${propertyId} has no such detectors`);
     return { subject, entries };
@@ -91,9 +107,11 @@ function buildDetectorReport(
 function renderSummary({ t }: Locale, states: readonly ReportedState[]): Content {
   const fineCount = states.filter((state) => state === 'fine').length;
   const defectCount = states.filter((state) => state === 'defect').length;
-  const openCount = states.length - fineCount - defectCount;
+  const uninspectedCount = states.filter((state) => state === 'notInspected').length;
+  const openCount = states.length - fineCount - defectCount - uninspectedCount;
   const details = [
     defectCount > 0 && t('detectors.defectCount', { amount: defectCount }),
+    uninspectedCount > 0 && t('detectors.uninspectedCount', { amount: uninspectedCount }),
     openCount > 0 && t('detectors.openCount', { amount: openCount }),
   ];
   return renderCallout(
@@ -147,7 +165,9 @@ function renderResult(
   if (state === 'overdue' || state === 'endOfLife') {
     return renderStatus(t(`detectors.${state}`), 'warning');
   }
-  if (!latestLog) return renderStatus(t('detectors.notInspected'), 'warning');
+  if (!latestLog || state === 'notInspected') {
+    return renderStatus(t('detectors.notInspected'), 'warning');
+  }
   const failedChecks = latestLog.failedChecks
     .map((check) => getValueLabel('detectorCheck', check))
     .join('; ');

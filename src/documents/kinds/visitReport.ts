@@ -1,10 +1,12 @@
 import { getRecord, listPropertyRecords } from '../../database/queries/records';
+import { listWorkEntries, loadInventory } from '../../database/queries/workEntries';
 import type { Database } from '../../database/schema';
 import { toLocalDate } from '../../domain/dates/calendarDate';
 import { digestRows } from '../../domain/documents/versions';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
 import { VERDICT_TONES } from '../../domain/measurement/verdictTones';
-import { isBlockOfFlats, listFlatStatesAfter } from '../../domain/visits/visitHistory';
+import { summarizeVisit, type TaskSummary } from '../../domain/visits/visitSummary';
+import { getTargetKey } from '../../domain/work/workTargets';
 import type { ReportKind } from '../documentKind';
 import {
   renderFacts,
@@ -14,7 +16,7 @@ import {
   renderStatus,
   renderTable,
 } from '../frame/blocks';
-import { html, type Content } from '../frame/html';
+import { type Content } from '../frame/html';
 import type { Locale } from '../frame/locale';
 import { getLocale } from '../frame/locale';
 import type { Letter } from '../frame/page';
@@ -24,18 +26,12 @@ import {
   loadSubject,
   type ReportSubject,
 } from '../frame/reportHead';
-
-/** A flat of a block, and the date on which its work was done, if it was. */
-export interface FlatProgress {
-  unit: EntityValues<'unit'>;
-  doneOn: string | null;
-}
+import { describeDoneWork, describeOpenWork, renderFlats } from './visitReportWork';
 
 interface VisitReportData {
   visit: EntityValues<'visit'>;
   signature: EntityValues<'signature'> | null;
-  /** Empty unless the work is listed by flat. */
-  flats: readonly FlatProgress[];
+  summaries: readonly TaskSummary[];
   measurements: readonly EntityRecord<'measurement'>[];
   openDefects: readonly EntityValues<'defect'>[];
 }
@@ -52,13 +48,12 @@ export const visitReportKind: ReportKind<{ visitId: string }, VisitReportData> =
       userId,
       date,
     });
-    const visits = await listPropertyRecords(db, 'visit', propertyId);
     return {
       fields: { sourceId: visitId, signatureId },
       subject,
       visit,
       signature: signatureId ? await getRecord(db, 'signature', signatureId) : null,
-      flats: isBlockOfFlats(subject.units) ? listFlatStatesAfter(visit, subject.units, visits) : [],
+      summaries: await loadSummaries(db, visit),
       ...(await loadFindings(db, visit)),
     };
   },
@@ -73,12 +68,25 @@ export const visitReportKind: ReportKind<{ visitId: string }, VisitReportData> =
     return {
       // The migration of version 1.0's reports writes facts of these names.
       ...Object.fromEntries(measurements.map(({ id, verdict }) => [`verdict:${id}`, verdict])),
+      work: digestWork(await loadSummaries(db, visit)),
       measurementCount: measurements.length,
       openDefects: digestRows(openDefects.map(({ text, deadline }) => [text, deadline])),
       visit: digestRows([[visit.outcome, visit.notes, ...visit.tasks, ...visit.unitIds]]),
     };
   },
 };
+
+async function loadSummaries(db: Database, visit: EntityRecord<'visit'>): Promise<TaskSummary[]> {
+  const inventory = await loadInventory(db, visit.propertyId);
+  return summarizeVisit(visit, inventory, await listWorkEntries(db, visit.propertyId));
+}
+
+/** Only what is called done, because a fireplace that is added later changes what is open. */
+function digestWork(summaries: readonly TaskSummary[]): string {
+  return digestRows(
+    summaries.flatMap(({ roundWork }) => roundWork.map((work) => [getTargetKey(work), work.date])),
+  );
+}
 
 /** The measurements of the visit's day, and the defects that were open at its end. */
 async function loadFindings(
@@ -98,7 +106,7 @@ async function loadFindings(
 
 function buildVisitReport(locale: Locale, subject: ReportSubject, data: VisitReportData): Letter {
   const { t, getValueLabel, formatDateTime } = locale;
-  const { visit, signature } = data;
+  const { visit, signature, summaries } = data;
   const outcomeParts = [
     getValueLabel('visitOutcome', visit.outcome),
     visit.noAccessReason && getValueLabel('noAccessReason', visit.noAccessReason),
@@ -111,12 +119,13 @@ function buildVisitReport(locale: Locale, subject: ReportSubject, data: VisitRep
       renderFacts([
         [t('visit.finishedAt'), formatDateTime(visit.finishedAt)],
         [t('visit.outcome'), outcomeParts.filter(Boolean).join(': ')],
-        [t('visit.tasks'), visit.tasks.map(locale.getTaskLabel).join('\n')],
+        [t('visit.tasks'), describeDoneWork(locale, subject, summaries)],
+        [t('visit.openTasks'), describeOpenWork(locale, subject, summaries)],
         [t('visit.notes'), visit.notes],
       ]),
       renderMeasurements(locale, subject, data),
       renderDefects(locale, data),
-      renderFlats(locale, data),
+      renderFlats(locale, summaries),
       signature &&
         renderSignature(signature.svgPath, [
           t('visit.signature'),
@@ -157,25 +166,4 @@ function renderDefects({ t, formatDate }: Locale, { openDefects }: VisitReportDa
   ];
   const rows = openDefects.map(({ text, deadline }) => [text, formatDate(deadline)]);
   return renderSection(t('visit.openDefects'), renderTable(columns, rows));
-}
-
-function renderFlats({ t, formatDate }: Locale, { flats }: VisitReportData): Content {
-  if (flats.length === 0) return null;
-  const columns = [
-    { heading: t('visit.flat') },
-    { heading: t('visit.floor') },
-    { heading: t('visit.state') },
-  ];
-  const rows = flats.map(({ unit, doneOn }) => [
-    unit.label,
-    unit.floor,
-    doneOn
-      ? t('visit.doneOn', { date: formatDate(doneOn) })
-      : renderStatus(t('visit.open'), 'warning'),
-  ]);
-  const done = flats.filter(({ doneOn }) => doneOn !== null).length;
-  return renderSection(
-    t('visit.flats', { done, total: flats.length }),
-    html`<div class="dense">${renderTable(columns, rows)}</div>`,
-  );
 }

@@ -4,7 +4,13 @@ const TODAY = '2026-03-10';
 const UNITS = [{ id: 'flat1' }, { id: 'flat2' }, { id: 'emptyFlat' }];
 
 function buildDetector(lastLoggedOn: string | null, values = {}) {
-  return { lastLoggedOn, unitId: null, defectiveSince: null, ...values };
+  return {
+    lastLoggedOn,
+    isChecked: lastLoggedOn !== null && lastLoggedOn >= '2026-02-20',
+    unitId: null,
+    defectiveSince: null,
+    ...values,
+  };
 }
 
 test('a flat is done once all its detectors have a recent entry', () => {
@@ -13,7 +19,7 @@ test('a flat is done once all its detectors have a recent entry', () => {
     buildDetector(TODAY, { unitId: 'flat2' }),
     buildDetector('2025-03-01', { unitId: 'flat2' }),
   ];
-  expect(getInspectionProgress(groupByUnit(detectors, UNITS), TODAY)).toEqual({
+  expect(getInspectionProgress(groupByUnit(detectors, UNITS))).toEqual({
     doneCount: 1,
     totalCount: 2,
   });
@@ -24,7 +30,7 @@ test('a house without flats counts its detectors', () => {
     [TODAY, TODAY, null].map((date) => buildDetector(date)),
     [],
   );
-  expect(getInspectionProgress(groups, TODAY)).toEqual({ doneCount: 2, totalCount: 3 });
+  expect(getInspectionProgress(groups)).toEqual({ doneCount: 2, totalCount: 3 });
 });
 
 test('"all fine" at a follow-up logs only the rest of the inspection', () => {

@@ -1,10 +1,16 @@
 import { addToDate } from '../dates/calendarDate';
+import { MONTHS_PER_YEAR } from '../dates/durations';
 import type { EntityRecord } from '../entities/registry';
+import { findRoundStart } from '../work/roundPeriod';
 
-/** The follow-ups in a block take weeks, so an entry this recent belongs to the same inspection. */
-const INSPECTION_PERIOD_MONTHS = 3;
+/** Repairs and replacements this soon after an inspection's last test still belong to it. */
+const REPAIR_MONTHS = 3;
 
-export type ListedDetector = EntityRecord<'detector'> & { lastLoggedOn: string | null };
+export type ListedDetector = EntityRecord<'detector'> & {
+  lastLoggedOn: string | null;
+  /** Whether it has an entry in the current inspection. */
+  isChecked: boolean;
+};
 
 export interface DetectorGroup {
   key: string;
@@ -28,15 +34,23 @@ export function groupByUnit(
   return [commonGroup, ...groupsByUnitId.values()].filter((group) => group.detectors.length > 0);
 }
 
-/** The detectors that have no entry in the current inspection. */
-export function listUncheckedDetectors(
-  detectors: readonly ListedDetector[],
-  today: string,
-): ListedDetector[] {
-  const periodStart = addToDate(today, -INSPECTION_PERIOD_MONTHS, 'months');
-  return detectors.filter(
-    ({ lastLoggedOn }) => lastLoggedOn === null || lastLoggedOn < periodStart,
-  );
+/** The first day of the inspection, a round of all detectors, to which a test on `date` belongs. */
+export function findInspectionStart(
+  detectors: readonly Pick<EntityRecord<'detector'>, 'id' | 'installedOn'>[],
+  logs: readonly Pick<EntityRecord<'detectorLog'>, 'detectorId' | 'date'>[],
+  date: string,
+): string {
+  const logDates = logs.map((log) => log.date);
+  return findRoundStart(logDates, date, MONTHS_PER_YEAR, (startDate, endDate) => {
+    const repairStart = addToDate(endDate, -REPAIR_MONTHS, 'months');
+    const tests = logs.filter((log) => log.date >= startDate && log.date < repairStart);
+    const testedIds = new Set(tests.map(({ detectorId }) => detectorId));
+    return detectors.every(({ id, installedOn }) => testedIds.has(id) || installedOn > startDate);
+  });
+}
+
+export function listUncheckedDetectors(detectors: readonly ListedDetector[]): ListedDetector[] {
+  return detectors.filter(({ isChecked }) => !isChecked);
 }
 
 /**
@@ -48,22 +62,20 @@ export function listAllFineTargets(
   today: string,
 ): ListedDetector[] {
   const workingDetectors = detectors.filter(({ defectiveSince }) => defectiveSince === null);
-  const uncheckedDetectors = listUncheckedDetectors(workingDetectors, today);
+  const uncheckedDetectors = listUncheckedDetectors(workingDetectors);
   if (uncheckedDetectors.length > 0) return uncheckedDetectors;
   return workingDetectors.filter(({ lastLoggedOn }) => lastLoggedOn !== today);
 }
 
 /** Counts the flats if there are several groups, and otherwise the detectors. */
-export function getInspectionProgress(
-  groups: readonly DetectorGroup[],
-  today: string,
-): { doneCount: number; totalCount: number } {
+export function getInspectionProgress(groups: readonly DetectorGroup[]): {
+  doneCount: number;
+  totalCount: number;
+} {
   const parts =
     groups.length > 1
       ? groups.map(({ detectors }) => detectors)
       : groups.flatMap(({ detectors }) => detectors.map((detector) => [detector]));
-  const doneParts = parts.filter(
-    (detectors) => listUncheckedDetectors(detectors, today).length === 0,
-  );
+  const doneParts = parts.filter((detectors) => listUncheckedDetectors(detectors).length === 0);
   return { doneCount: doneParts.length, totalCount: parts.length };
 }

@@ -23,7 +23,7 @@ export function listDueInstallations(
   });
 }
 
-/** What a visit with `task` covers: the due fireplaces and all on their flues, or else all. */
+/** What a visit with `task` covers: the due fireplaces and all on their flues. A survey covers all. */
 export function listCoveredInstallations(
   installations: readonly Installation[],
   task: RecurringTask,
@@ -33,7 +33,7 @@ export function listCoveredInstallations(
     hasRecurringTask(installation, task, date),
   );
   const dueInstallations = listDueInstallations(candidates, task, date);
-  if (dueInstallations.length === 0 || task === 'survey') return candidates;
+  if (task === 'survey') return candidates;
   if (task === 'measurement') return dueInstallations;
   return candidates.filter((candidate) =>
     dueInstallations.some((due) => isOnSameFlue(due, candidate)),

@@ -8,6 +8,9 @@ export function isRecurringTask(task: string): task is RecurringTask {
   return (RECURRING_TASKS as readonly string[]).includes(task);
 }
 
+/** The rollup of an installation's work entries. */
+export const DONE_DATE_FIELDS = RECURRING_TASKS.map((task) => `${task}DoneOn` as const);
+
 const intervalOverrideSchema = yup.object({
   task: yup.string().oneOf(RECURRING_TASKS).defined(),
   /** Null if the task is never due. */

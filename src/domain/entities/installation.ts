@@ -1,5 +1,5 @@
 import { deriveDueDates } from '../dueWork/dueDates';
-import { dueWorkFields } from '../dueWork/dueWorkFields';
+import { DONE_DATE_FIELDS, dueWorkFields } from '../dueWork/dueWorkFields';
 import { getRetrofitDueDate, OPERATING_GROUNDS } from '../installations/oldAppliances';
 import { technicalDataSchema } from '../installations/technicalData';
 import { describeEntity } from './description';
@@ -88,6 +88,7 @@ export const installation = describeEntity(
   },
   {
     scope: 'property',
+    serverFields: DONE_DATE_FIELDS,
     masterFields: ['intervalOverrides'],
     deriveFields: (values) => ({
       ...deriveDueDates(values),

@@ -34,15 +34,14 @@ export const visit = describeEntity(
     userId: field.userId(),
     finishedAt: field.timestamp(),
     outcome: field.choice(VISIT_OUTCOMES),
-    /** The tasks that were completed. */
+    /** The tasks and the flats in which anything was done. Its work entries say what. */
     tasks: tasksField,
-    /** The flats that were completed; empty for the whole property. */
     unitIds: unitIdsField,
     /** The work entries of the readings and detector tests that were saved during the visit. */
     evidenceIds: field.list(uuidSchema, 10_000),
     noAccessReason: optional(field.choice(NO_ACCESS_REASONS)),
     notes: optional(field.longText()),
-    /** The dates of earlier work that this visit moved on, so that it can be reverted. */
+    /** The last dates that a visit of version 1.0 overwrote. Empty in every later visit. */
     replacedDates: field.list(replacedDateSchema, 4000),
     signatureId: optional(field.reference('signature', 'keep')),
   },

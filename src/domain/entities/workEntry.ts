@@ -25,5 +25,5 @@ export const workEntry = describeEntity(
     voidsId: optional(field.reference('workEntry', 'keep')),
     createdAt: optional(field.timestamp()),
   },
-  { scope: 'property' },
+  { scope: 'property', appendOnly: true },
 );

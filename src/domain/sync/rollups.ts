@@ -8,6 +8,7 @@ import {
   groupRelatedInvoices,
   summarizePayments,
 } from '../payments/invoiceAccount';
+import { summarizeWorkEntries } from '../work/doneDates';
 import { listChangedFields } from './recordValues';
 
 export interface Rollup {
@@ -28,6 +29,12 @@ export interface Rollup {
  * the children, so they need no sync operation and never conflict.
  */
 export const ROLLUPS: readonly Rollup[] = [
+  {
+    parent: 'installation',
+    child: 'workEntry',
+    parentIdField: 'installationId',
+    summarizeChildren: summarizeWorkEntries,
+  },
   {
     parent: 'detector',
     child: 'detectorLog',

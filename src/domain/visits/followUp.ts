@@ -1,11 +1,10 @@
 import moment from 'moment';
 import { addToDate, toTimestamp } from '../dates/calendarDate';
 import type { EntityInput, EntityValues } from '../entities/registry';
+import type { VisitWork } from './visitWork';
 
 const MIN_DURATION_MINUTES = 15;
-
-/** The work of an appointment or visit. Without `unitIds` it covers every flat. */
-type Work = Pick<EntityValues<'appointment'>, 'tasks' | 'unitIds'>;
+const DURATION_STEP_MINUTES = 5;
 
 export interface FollowUpTime {
   date: string;
@@ -17,33 +16,36 @@ export function proposeFollowUpDate(today: string): string {
   return addToDate(today, 1, 'weeks');
 }
 
-/** What is left of `planned` after `done`, which is null if nobody let the sweep in. */
-function getRemainingWork(planned: Work, done: Work | null, allUnitIds: string[]): Work {
-  if (!done) return { tasks: planned.tasks, unitIds: planned.unitIds };
-  const plannedUnitIds = planned.unitIds.length > 0 ? planned.unitIds : allUnitIds;
-  const unitIds =
-    done.unitIds.length > 0 ? plannedUnitIds.filter((id) => !done.unitIds.includes(id)) : [];
-  const tasks = planned.tasks.filter((task) => !done.tasks.includes(task));
-  return {
-    // A flat that was left out needs every task, and a task that was left out every flat.
-    tasks: unitIds.length > 0 || tasks.length === 0 ? planned.tasks : tasks,
-    unitIds: tasks.length > 0 || unitIds.length === 0 ? planned.unitIds : unitIds,
-  };
-}
-
-/** The appointment for the rest. In a block its duration shrinks with the number of flats. */
+/** The appointment for what `work` leaves open. */
 export function buildFollowUp(
   appointment: EntityValues<'appointment'>,
-  done: Work | null,
-  allUnitIds: string[],
+  work: VisitWork,
   { date, time }: FollowUpTime,
 ): EntityInput<'appointment'> {
   const { propertyId, userId, preferredWindow, notes } = appointment;
-  const work = getRemainingWork(appointment, done, allUnitIds);
-  const unitShare = work.unitIds.length / (appointment.unitIds.length || allUnitIds.length) || 1;
-  const plannedMinutes = moment(appointment.end).diff(appointment.start, 'minutes');
-  const minutes = Math.max(MIN_DURATION_MINUTES, Math.ceil((plannedMinutes * unitShare) / 5) * 5);
+  const openFlatIds = [...new Set(work.openItems.flatMap(({ flatId }) => flatId ?? []))];
   const start = toTimestamp(date, time);
-  const end = moment(start).add(minutes, 'minutes').toISOString();
-  return { propertyId, userId, preferredWindow, notes, start, end, ...work };
+  const minutes = estimateMinutes(appointment, work, openFlatIds);
+  return {
+    propertyId,
+    userId,
+    preferredWindow,
+    notes,
+    start,
+    end: moment(start).add(minutes, 'minutes').toISOString(),
+    tasks: work.openTasks,
+    unitIds: openFlatIds.length > 0 ? openFlatIds : appointment.unitIds,
+  };
+}
+
+/** In a block the duration shrinks with the number of flats. */
+function estimateMinutes(
+  { start, end }: EntityValues<'appointment'>,
+  { doneWork }: VisitWork,
+  openFlatIds: readonly string[],
+): number {
+  const flatIds = new Set([...openFlatIds, ...doneWork.flatMap(({ unitId }) => unitId ?? [])]);
+  const openShare = openFlatIds.length > 0 ? openFlatIds.length / flatIds.size : 1;
+  const stepCount = (moment(end).diff(start, 'minutes') * openShare) / DURATION_STEP_MINUTES;
+  return Math.max(MIN_DURATION_MINUTES, Math.ceil(stepCount) * DURATION_STEP_MINUTES);
 }

@@ -1,4 +1,3 @@
-import { addToDate, toLocalDate } from '../dates/calendarDate';
 import type { EntityRecord } from '../entities/registry';
 
 import { getClosingStatus } from '../entities/visit';
@@ -6,14 +5,6 @@ import { getClosingStatus } from '../entities/visit';
 type Appointment = EntityRecord<'appointment'>;
 type Visit = EntityRecord<'visit'>;
 type Unit = EntityRecord<'unit'>;
-
-/** A partial visit that is older belongs to an earlier round, whose rest was never done. */
-const MAX_ROUND_DAYS = 90;
-
-export interface FlatState {
-  unit: Unit;
-  doneOn: string | null;
-}
 
 export function sortNewestFirst(visits: readonly Visit[]): Visit[] {
   return [...visits].sort(
@@ -47,37 +38,7 @@ export function countFailedAttempts(visits: readonly Visit[]): number {
   return takeWhile(sortNewestFirst(visits), ({ outcome }) => outcome === 'noAccess').length;
 }
 
-/** When each flat was done, by the partial visits before `timestamp` that no complete one followed. */
-export function listFlatStates(
-  units: readonly Unit[],
-  visits: readonly Visit[],
-  timestamp: string,
-): FlatState[] {
-  const firstDate = addToDate(toLocalDate(timestamp), -MAX_ROUND_DAYS, 'days');
-  const roundVisits = takeWhile(
-    sortNewestFirst(visits).filter(({ finishedAt }) => finishedAt < timestamp),
-    ({ outcome, finishedAt }) => outcome !== 'done' && toLocalDate(finishedAt) >= firstDate,
-  );
-  return units.map((unit) => {
-    const visit = roundVisits.find(({ unitIds }) => unitIds.includes(unit.id));
-    return { unit, doneOn: visit ? toLocalDate(visit.finishedAt) : null };
-  });
-}
-
-/** The state of every flat once `visit` was finished, for the manager's report. */
-export function listFlatStatesAfter(
-  visit: Visit,
-  units: readonly Unit[],
-  visits: readonly Visit[],
-): FlatState[] {
-  return listFlatStates(units, visits, visit.finishedAt).map((state) =>
-    visit.outcome !== 'noAccess' && coversUnit(visit, state.unit.id)
-      ? { ...state, doneOn: toLocalDate(visit.finishedAt) }
-      : state,
-  );
-}
-
-/** An appointment or visit that names no flat covers all, and each covers the common parts. */
+/** An appointment that names no flat covers all, and each covers the common parts. */
 export function coversUnit(
   { unitIds }: { unitIds: readonly string[] },
   unitId: string | null,

@@ -1,6 +1,15 @@
-import type { EntityRecord } from '../entities/registry';
+import { groupItems } from '../collections/groupItems';
+import { deriveRecordId } from '../entities/recordId';
+import type { EntityInput, EntityRecord, EntityValues } from '../entities/registry';
 
 export type WorkEntry = EntityRecord<'workEntry'>;
+
+/** What was done, or is to be done, and where. */
+export type Work = Pick<WorkEntry, 'task' | 'unitId' | 'installationId' | 'quantity'>;
+export type DatedWork = Work & Pick<WorkEntry, 'date'>;
+
+/** No record backs such an entry, so a corrected date replaces it. */
+export const DATE_ONLY_SOURCES: WorkEntry['source'][] = ['typed', 'import'];
 
 export interface TaskQuantity {
   task: string;
@@ -15,6 +24,18 @@ export function listEffectiveEntries<Entry extends Pick<WorkEntry, 'id' | 'voids
   return entries.filter(({ id, voidsId }) => voidsId === null && !voidedIds.has(id));
 }
 
+/** Its id derives from the entry, so that two devices void that once. */
+export function buildVoid(
+  entry: EntityValues<'workEntry'> & { id: string },
+  userId: string,
+  createdAt: string,
+): EntityInput<'workEntry'> & { id: string } {
+  const { id, propertyId, installationId, unitId, task, date, quantity, source, measurementId } =
+    entry;
+  const work = { propertyId, installationId, unitId, task, date, quantity, source, measurementId };
+  return { ...work, id: deriveRecordId(id, 'void'), voidsId: id, userId, createdAt };
+}
+
 /** A visit's work is what it recorded itself, and the readings and tests saved during it. */
 export function isEntryOfVisit(
   entry: Pick<WorkEntry, 'id' | 'visitId'>,
@@ -23,11 +44,13 @@ export function isEntryOfVisit(
   return entry.visitId === visit.id || visit.evidenceIds.includes(entry.id);
 }
 
-/** In the order in which the tasks first occur. */
-export function sumQuantitiesByTask(entries: readonly TaskQuantity[]): TaskQuantity[] {
-  const quantities = new Map<string, number>();
-  for (const { task, quantity } of entries) {
-    quantities.set(task, (quantities.get(task) ?? 0) + quantity);
-  }
-  return [...quantities].map(([task, quantity]) => ({ task, quantity }));
+/** In the order in which the tasks first occur. A repeated reading of an appliance counts once. */
+export function sumQuantitiesByTask(work: readonly Work[]): TaskQuantity[] {
+  return [...groupItems(work, ({ task }) => task)].map(([task, items]) => {
+    const installationIds = new Set(items.flatMap(({ installationId }) => installationId ?? []));
+    const quantity = items
+      .filter(({ installationId }) => installationId === null)
+      .reduce((sum, item) => sum + item.quantity, installationIds.size);
+    return { task, quantity };
+  });
 }

@@ -68,6 +68,7 @@ export const detectors: typeof english = {
     empty: 'Noch kein Eintrag. Die Frist läuft ab dem Einbau.',
     checks: 'Prüfpunkte',
     checksHint: 'Entfernen Sie den Haken bei allem, was nicht zutrifft.',
+    replacedDevice: 'Altgerät: {{name}}',
     defectLogged: 'Defekt eingetragen',
   },
   empty: {

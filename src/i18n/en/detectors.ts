@@ -65,6 +65,7 @@ export const detectors = {
     empty: 'No entry yet. The due date counts from the installation.',
     checks: 'Checks',
     checksHint: 'Untick what failed.',
+    replacedDevice: 'Old device: {{name}}',
     defectLogged: 'Defect logged',
   },
   empty: {

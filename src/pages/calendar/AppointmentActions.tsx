@@ -21,8 +21,8 @@ import {
   deleteAppointment,
   setAppointmentStatus,
 } from '../../services/calendar/appointmentActions';
-import { finishVisitAsPlanned } from '../../services/visits/visitActions';
 import { useHistoryActions } from '../office/useHistoryActions';
+import { useFinishAsPlanned } from '../visits/useFinishAsPlanned';
 
 export function AppointmentActions({
   appointment,
@@ -36,19 +36,26 @@ export function AppointmentActions({
   const { showToast } = useToast();
   const [historyAction] = useHistoryActions('appointment', appointment.id);
   const saveEdits = useSaveEdits();
+  const finishAsPlanned = useFinishAsPlanned();
   const isPlanned = appointment.status === 'planned';
+
+  function closeEditor(): void {
+    showToast(t('saved'));
+    navigation.goBack();
+  }
+
+  const markDone = useAction(async () => {
+    if (!(await saveEdits())) return;
+    await finishAsPlanned(
+      await getRecord(session.store.db, 'appointment', appointment.id),
+      closeEditor,
+    );
+  });
 
   const changeStatus = useAction(async (status: AppointmentStatus) => {
     if (!(await saveEdits())) return;
-    // Only a visit moves the due dates on.
-    if (status === 'done') {
-      const saved = await getRecord(session.store.db, 'appointment', appointment.id);
-      await finishVisitAsPlanned(session, saved);
-    } else {
-      await setAppointmentStatus(session, appointment.id, status);
-    }
-    showToast(t('saved'));
-    navigation.goBack();
+    await setAppointmentStatus(session, appointment.id, status);
+    closeEditor();
   });
 
   const requestDeletion = useAction(async () => {
@@ -65,12 +72,7 @@ export function AppointmentActions({
   return (
     <MenuSection>
       {isPlanned && (
-        <MenuRow
-          label={t('markDone')}
-          icon={TickCircle}
-          tone="good"
-          onPress={() => changeStatus('done')}
-        />
+        <MenuRow label={t('markDone')} icon={TickCircle} tone="good" onPress={markDone} />
       )}
       {isPlanned ? (
         <MenuRow

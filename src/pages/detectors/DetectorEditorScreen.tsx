@@ -42,7 +42,12 @@ export function DetectorEditorScreen(): ReactElement {
     <RecordGate propertyId={propertyId} entity="detector" recordId={detectorId}>
       {(file, detector) =>
         detector ? (
-          <DetectorForm file={file} detector={detector} />
+          // A replacement, and its undo, change the device while this form stays open.
+          <DetectorForm
+            key={[detector.maker, detector.serialNo, detector.expiresOn].join()}
+            file={file}
+            detector={detector}
+          />
         ) : (
           <NewDetectorForm file={file} unitId={unitId} />
         )

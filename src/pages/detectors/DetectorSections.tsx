@@ -15,7 +15,7 @@ import {
 import { listDetectorLogs } from '../../database/queries/findings';
 import { getUserNames } from '../../database/queries/users';
 import { getDetectorState, getEndOfLife } from '../../domain/detectors/dueDates';
-import type { DetectorResult } from '../../domain/entities/detectorLog';
+import type { DetectorResult, DeviceValues } from '../../domain/entities/detectorLog';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
@@ -84,6 +84,11 @@ export function LogSection({
   const userNames = useLocalQuery(getUserNames);
   const { visibleItems, showAllButton } = useExpandableList(logs ?? [], 2);
 
+  function describeDevice(device: DeviceValues | null): string | null {
+    const name = [device?.maker, device?.serialNo].filter(Boolean).join(' ');
+    return name ? t('log.replacedDevice', { name }) : null;
+  }
+
   function openLog(logId?: string): void {
     navigation.navigate('DetectorLogEditor', { propertyId, detectorId, logId });
   }
@@ -94,13 +99,14 @@ export function LogSection({
       action={{ icon: Add, label: t('log.add'), onPress: () => openLog() }}
       hint={logs?.length === 0 ? t('log.empty') : undefined}
     >
-      {visibleItems.map(({ id, date, result, failedChecks, notes, userId }) => (
+      {visibleItems.map(({ id, date, result, failedChecks, notes, userId, replacedDevice }) => (
         <ListCard
           key={id}
           title={formatDate(date)}
           detail={joinDetails([
             ...failedChecks.map((check) => t(`faults.${check}`)),
             notes,
+            describeDevice(replacedDevice),
             userId && userNames?.[userId],
           ])}
           status={{ label: getValueLabel('detectorResult', result), tone: RESULT_TONES[result] }}

@@ -24,7 +24,7 @@ export function DetectorsTab({ propertyId }: { propertyId: string }): ReactEleme
   const { t } = useTranslation('detectors');
   const navigation = useNavigation();
   const today = useToday();
-  const detectors = useLocalQuery(listDetectors, propertyId);
+  const detectors = useLocalQuery(listDetectors, propertyId, today);
   const units = useLocalQuery(listUnits, propertyId);
   const addAction = {
     icon: Add,

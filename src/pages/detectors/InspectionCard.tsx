@@ -26,7 +26,7 @@ export function InspectionCard({ propertyId, groups, today }: InspectionCardProp
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const detectors = groups.flatMap((group) => group.detectors);
   const targets = listAllFineTargets(detectors, today);
-  const { doneCount, totalCount } = getInspectionProgress(groups, today);
+  const { doneCount, totalCount } = getInspectionProgress(groups);
   const flatCount = groups.filter(({ unit }) => unit !== null).length;
   const defectCount = detectors.filter(({ defectiveSince }) => defectiveSince !== null).length;
   const progressText = t('progress', { done: doneCount, total: totalCount });

@@ -10,7 +10,5 @@ export function useInspectionStatus(
 ): Status | null {
   const getStatus = useDetectorStatus();
   const state = findMostUrgentState(detectors, today);
-  return state === 'fine' && listUncheckedDetectors(detectors, today).length > 0
-    ? null
-    : getStatus(state);
+  return state === 'fine' && listUncheckedDetectors(detectors).length > 0 ? null : getStatus(state);
 }

@@ -67,7 +67,7 @@ function LoadedPropertyDetail({
   }, []);
 
   const isHouseFile = tab === 'houseFile';
-  const visitPanel = canFinish && <VisitPanel appointment={workAppointment} visits={file.visits} />;
+  const visitPanel = canFinish && <VisitPanel appointment={workAppointment} file={file} />;
   const doorActions = <DoorActions propertyId={propertyId} appointmentId={workAppointmentId} />;
   const menuActions = [
     {

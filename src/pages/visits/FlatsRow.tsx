@@ -4,26 +4,34 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
-import { useFlatWork } from './useFlatWork';
+import { countDoneFlats, type FlatProgress } from '../../domain/work/flatProgress';
 
-/** Shows nothing for a house. */
-export function FlatsRow({
-  appointment,
-}: {
+interface FlatsRowProps {
   appointment: EntityRecord<'appointment'>;
-}): ReactElement | null {
+  flats: readonly FlatProgress[];
+}
+
+export function useFlatProgressText(): (flats: readonly FlatProgress[]) => string {
+  const { t } = useTranslation('visits');
+  return (flats) => {
+    const counts = countDoneFlats(flats);
+    return counts.total > 0 ? t('progress', counts) : t('flats.nothingDue');
+  };
+}
+
+/** Shows nothing for a house, or if no task of the appointment is done in flats. */
+export function FlatsRow({ appointment, flats }: FlatsRowProps): ReactElement | null {
   const { t } = useTranslation('visits');
   const navigation = useNavigation();
+  const getProgressText = useFlatProgressText();
   const { id: appointmentId, propertyId } = appointment;
-  const flatWork = useFlatWork(appointmentId);
-  if (!flatWork?.flats.length) return null;
-
+  if (!flats.some(({ items }) => items.length > 0)) return null;
   return (
     <MenuSection>
       <MenuRow
         icon={Buildings}
         label={t('flats.title')}
-        value={flatWork.progressText}
+        value={getProgressText(flats)}
         onPress={() => navigation.navigate('Flats', { propertyId, appointmentId }, { pop: true })}
       />
     </MenuSection>

@@ -3,95 +3,101 @@ import ArrowRight from 'iconsax-react-nativejs/dist/cjs/ArrowRight';
 import TaskSquare from 'iconsax-react-nativejs/dist/cjs/TaskSquare';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, CheckRow, GridScreen, IconButton, MenuSection, useToast } from '../../components';
+import { Banner, Button, GridScreen, IconButton, Screen, useAction } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
-import type { FlatWork } from '../../database/queries/visits';
-import { joinDetails } from '../../domain/text/joinDetails';
-import { useFormat } from '../../hooks/useFormat';
+import type { EntityRecord } from '../../domain/entities/registry';
+import {
+  hasUnmarkedFlats,
+  listPlannedFlats,
+  resolveMarkedWork,
+  type VisitPlan,
+} from '../../domain/visits/visitWork';
+import { requiresEvidence } from '../../domain/work/workTargets';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
-import { saveFlatMarks } from '../../services/visits/visitActions';
-import { useInstallationText } from '../installations/useInstallationText';
-import { PropertyFileGate } from '../property/PropertyFileGate';
-import { useFlatWork } from './useFlatWork';
+import { loadCurrentPlan } from '../../services/visits/visitActions';
+import { DeletedRecordScreen, PropertyFileGate } from '../property/PropertyFileGate';
+import { FlatCheckCard } from './FlatCheckCard';
+import { useFlatProgressText } from './FlatsRow';
+import { useOpenTaskHint } from './useOpenTaskHint';
+import { useSaveMarks, useVisitPlan } from './useVisitPlan';
 
 export function FlatsScreen(): ReactElement {
-  const { propertyId } = useRouteParams<'Flats'>();
+  const { propertyId, appointmentId } = useRouteParams<'Flats'>();
   return (
     <PropertyFileGate propertyId={propertyId}>
-      {(file) => <FlatChecklist file={file} />}
+      {(file) => {
+        const appointment = file.appointments.find(({ id }) => id === appointmentId);
+        if (!appointment) return <DeletedRecordScreen />;
+        return <PlanLoader file={file} appointment={appointment} />;
+      }}
     </PropertyFileGate>
   );
 }
 
-function FlatChecklist({ file }: { file: PropertyFile }): ReactElement {
+function PlanLoader({
+  file,
+  appointment,
+}: {
+  file: PropertyFile;
+  appointment: EntityRecord<'appointment'>;
+}): ReactElement {
+  const { t } = useTranslation('visits');
+  const plan = useVisitPlan(appointment);
+  if (!plan) return <Screen title={t('flats.title')} isLoading />;
+  return <FlatChecklist file={file} plan={plan} />;
+}
+
+function FlatChecklist({ file, plan }: { file: PropertyFile; plan: VisitPlan }): ReactElement {
   const { t } = useTranslation('visits');
   const navigation = useNavigation();
   const params = useRouteParams<'Flats'>();
   const session = useSession();
-  const { showError } = useToast();
-  const { formatDate } = useFormat();
-  const { getName } = useInstallationText();
-  const flatWork = useFlatWork(params.appointmentId);
-  const isComplete = flatWork?.flats.every(({ isPlanned, isDone }) => isDone || !isPlanned);
+  const saveMarks = useSaveMarks(params.appointmentId);
+  const getProgressText = useFlatProgressText();
+  const getHint = useOpenTaskHint();
+  const work = resolveMarkedWork(plan);
+  const flatOptions = work.options.filter(({ flatId }) => flatId !== null);
+  const hints = work.openTasks.filter(requiresEvidence).map((task) => getHint(plan, work, task));
 
-  // Not `useAction`, which would ignore a tick made while the previous one is being saved.
-  function saveMarks(unitIds: string[], isDone: boolean): void {
-    saveFlatMarks(session, params.appointmentId, unitIds, isDone).catch(showError);
-  }
-
-  function describeFlat({ unit, isPlanned, doneOn }: FlatWork): string {
-    if (!isPlanned)
-      return doneOn ? t('flats.doneEarlier', { date: formatDate(doneOn) }) : t('flats.notPlanned');
-    return joinDetails([
-      unit.floor,
-      ...file.contacts.filter(({ unitId }) => unitId === unit.id).map(({ name }) => name),
-      ...file.installations.filter(({ unitId }) => unitId === unit.id).map(getName),
-    ]);
-  }
+  const openVisit = useAction(async () => {
+    const currentPlan = await loadCurrentPlan(session, plan.appointment);
+    const outcome = hasUnmarkedFlats(currentPlan) ? 'partial' : 'done';
+    navigation.navigate('Visit', { ...params, outcome }, { pop: true });
+  });
 
   return (
     <GridScreen
       title={t('flats.title')}
-      subtitle={flatWork?.progressText}
+      subtitle={getProgressText(work.flats)}
       actions={
-        <IconButton
-          icon={TaskSquare}
-          label={t('flats.markAll')}
-          onPress={() =>
-            saveMarks(
-              file.units.map(({ id }) => id),
-              true,
-            )
-          }
-        />
+        flatOptions.length > 0 && (
+          <IconButton
+            icon={TaskSquare}
+            label={t('flats.markAll')}
+            onPress={() =>
+              saveMarks(
+                listPlannedFlats(plan).map(({ id }) => id),
+                true,
+              )
+            }
+          />
+        )
       }
-      items={flatWork?.flats}
+      listHeader={hints.map(({ task, ...hint }) => (
+        <Banner key={task} {...hint} />
+      ))}
+      items={work.flats}
       getKey={({ unit }) => unit.id}
       renderItem={(flat) => (
-        <MenuSection>
-          <CheckRow
-            label={flat.unit.label}
-            detail={describeFlat(flat)}
-            value={flat.isDone}
-            isDisabled={!flat.isPlanned}
-            onChange={(isDone) => saveMarks([flat.unit.id], isDone)}
-          />
-        </MenuSection>
-      )}
-      footer={
-        <Button
-          label={t('visit.title')}
-          icon={ArrowRight}
-          onPress={() =>
-            navigation.navigate(
-              'Visit',
-              { ...params, outcome: isComplete ? 'done' : 'partial' },
-              { pop: true },
-            )
-          }
+        <FlatCheckCard
+          file={file}
+          plan={plan}
+          flat={flat}
+          options={flatOptions.filter(({ flatId }) => flatId === flat.unit.id)}
         />
-      }
+      )}
+      footer={<Button label={t('visit.title')} icon={ArrowRight} onPress={openVisit} />}
     />
   );
 }

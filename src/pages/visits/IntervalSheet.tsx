@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ChoiceField, DateField, Sheet, useAction } from '../../components';
+import { Button, ChoiceField, DateField, Sheet, useAction, useConfirm } from '../../components';
 import type { RecurringTask } from '../../domain/dueWork/dueWorkFields';
 import { suggestIntervalMonths } from '../../domain/dueWork/intervals';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
+import type { WorkEntry } from '../../domain/work/workEntries';
+import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 import { updateInstallation } from '../../services/installations/installations';
+import { addTypedEntry, takeBackEntry } from '../../services/work/workEntries';
 import { useIntervalText } from './useIntervalText';
+import { WorkHistory } from './WorkHistory';
 
 const OFFERED_MONTHS = [2, 3, 4, 6, 12, 24, 36, 42, 48, 60, null];
 const SUGGESTED = 'suggested';
@@ -23,6 +27,8 @@ export function IntervalSheet({ fireplace, task, onClose }: IntervalSheetProps):
   const { t } = useTranslation(['visits', 'common']);
   const session = useSession();
   const { getTaskLabel } = useRecordLabels();
+  const confirm = useConfirm();
+  const { formatDate } = useFormat();
   const getIntervalText = useIntervalText();
   const isMaster = session.user.role === 'master';
   const override = fireplace.intervalOverrides.find((candidate) => candidate.task === task);
@@ -31,6 +37,18 @@ export function IntervalSheet({ fireplace, task, onClose }: IntervalSheetProps):
   const saveChanges = useAction((changes: Partial<EntityValues<'installation'>>) =>
     updateInstallation(session, fireplace, changes),
   );
+
+  const addDate = useAction((date: string) => addTypedEntry(session, fireplace, task, date));
+  const requestTakeBack = useAction(async (entry: WorkEntry) => {
+    onClose();
+    const isConfirmed = await confirm({
+      title: t('dueWork.takeBackTitle', { date: formatDate(entry.date) }),
+      message: t('dueWork.takeBackMessage'),
+      confirmLabel: t('dueWork.takeBackConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await takeBackEntry(session, entry);
+  });
 
   function changeInterval(choice: string): unknown {
     const months = OFFERED_MONTHS.find((candidate) => String(candidate) === choice);
@@ -53,8 +71,7 @@ export function IntervalSheet({ fireplace, task, onClose }: IntervalSheetProps):
       <DateField
         label={t('dueWork.lastDone')}
         value={fireplace[`${task}DoneOn`]}
-        onChange={(date) => saveChanges({ [`${task}DoneOn`]: date })}
-        onClear={() => saveChanges({ [`${task}DoneOn`]: null })}
+        onChange={addDate}
       />
       <ChoiceField
         label={t('dueWork.interval')}
@@ -70,6 +87,7 @@ export function IntervalSheet({ fireplace, task, onClose }: IntervalSheetProps):
         value={override ? String(override.months) : SUGGESTED}
         onChange={changeInterval}
       />
+      <WorkHistory fireplace={fireplace} task={task} onTakeBack={requestTakeBack} />
     </Sheet>
   );
 }

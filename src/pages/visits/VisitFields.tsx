@@ -2,6 +2,7 @@ import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Banner,
   ChipChoice,
   FieldFrame,
   FormChipGroup,
@@ -14,26 +15,46 @@ import {
   FullRow,
   Text,
 } from '../../components';
-import type { EntityRecord } from '../../domain/entities/registry';
+import type { PropertyFile } from '../../database/queries/propertyFile';
+import { toLocalDate } from '../../domain/dates/calendarDate';
 import { countFailedAttempts } from '../../domain/visits/visitHistory';
+import {
+  listDoneTasks,
+  listUnmetTasks,
+  type VisitPlan,
+  type VisitWork,
+} from '../../domain/visits/visitWork';
+import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { FireplaceChecklist } from './FireplaceChecklist';
 import { FlatsRow } from './FlatsRow';
+import { useOpenTaskHint } from './useOpenTaskHint';
 import type { VisitValues } from './visitValues';
 
 interface VisitFieldsProps {
-  appointment: EntityRecord<'appointment'>;
-  visits: readonly EntityRecord<'visit'>[];
+  file: PropertyFile;
+  plan: VisitPlan;
+  work: VisitWork;
 }
 
-export function VisitFields({ appointment, visits }: VisitFieldsProps): ReactElement {
+export function VisitFields({ file, plan, work }: VisitFieldsProps): ReactElement {
   const { t } = useTranslation('visits');
   const { getOptions, getTaskLabel } = useRecordLabels();
   const { values, setFieldValue } = useFormikContext<VisitValues>();
+  const { formatDate } = useFormat();
+  const getHint = useOpenTaskHint();
   const { outcome } = values;
+  const { appointment } = plan;
+  const plannedDate = toLocalDate(appointment.start);
+  const doneTasks = listDoneTasks(work);
+  const hints = listUnmetTasks(plan, values, work).map((task) => getHint(plan, work, task));
   const hasTasks = appointment.tasks.length > 0;
 
   return (
     <>
+      {plannedDate > plan.date && (
+        <Banner tone="warning" message={t('early.message', { date: formatDate(plannedDate) })} />
+      )}
       <FormSection>
         <FullRow>
           <FormSegmentedControl
@@ -41,9 +62,9 @@ export function VisitFields({ appointment, visits }: VisitFieldsProps): ReactEle
             label={t('visit.outcome')}
             options={getOptions('visitOutcome')}
           />
-          {outcome === 'done' && hasTasks && (
+          {outcome === 'done' && doneTasks.length > 0 && (
             <FieldFrame label={t('visit.workDone')}>
-              <Text>{appointment.tasks.map(getTaskLabel).join(', ')}</Text>
+              <Text>{doneTasks.map(getTaskLabel).join(', ')}</Text>
             </FieldFrame>
           )}
           {outcome === 'partial' && hasTasks && (
@@ -59,7 +80,7 @@ export function VisitFields({ appointment, visits }: VisitFieldsProps): ReactEle
           {outcome === 'noAccess' && (
             <ChipChoice
               label={t('visit.reason')}
-              hint={t('visit.attempt', { number: countFailedAttempts(visits) + 1 })}
+              hint={t('visit.attempt', { number: countFailedAttempts(file.visits) + 1 })}
               options={getOptions('noAccessReason')}
               value={values.noAccessReason}
               onChange={(value) => setFieldValue('noAccessReason', value)}
@@ -70,7 +91,15 @@ export function VisitFields({ appointment, visits }: VisitFieldsProps): ReactEle
           <FormTextField name="notes" label={t('visit.notes')} />
         </FullRow>
       </FormSection>
-      {outcome === 'partial' && <FlatsRow appointment={appointment} />}
+      {hints.map(({ task, ...hint }) => (
+        <Banner key={task} tone="warning" {...hint} />
+      ))}
+      <FireplaceChecklist
+        appointmentId={appointment.id}
+        installations={file.installations}
+        options={work.options}
+      />
+      {outcome !== 'noAccess' && <FlatsRow appointment={appointment} flats={work.flats} />}
       {outcome !== 'done' && (
         <FormSection>
           <FullRow>

@@ -16,6 +16,8 @@ import { findAppointmentInvoice } from '../../database/queries/invoices';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import { joinDetails } from '../../domain/text/joinDetails';
+import { listDoneTasks } from '../../domain/visits/visitWork';
+import { countDoneFlats } from '../../domain/work/flatProgress';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
@@ -25,6 +27,7 @@ import { InvoiceItemsSection } from '../invoices/InvoiceItemsSection';
 import { InvoiceTermsSection } from '../invoices/InvoiceTermsSection';
 import { useInvoiceSubject } from '../invoices/useInvoiceSubject';
 import { SignatureModal } from '../signature/SignatureModal';
+import { useFlatProgressText } from './FlatsRow';
 import { useVisitSubmission, type ValidatedVisit, type VisitInputs } from './useVisitSubmission';
 import { VisitFields } from './VisitFields';
 
@@ -37,12 +40,13 @@ export function VisitForm({ file, toAddress, ...inputs }: VisitFormProps): React
   const { t } = useTranslation(['visits', 'documents', 'common']);
   const { formatMoney } = useFormat();
   const { getTaskLabel, getValueLabel } = useRecordLabels();
+  const getProgressText = useFlatProgressText();
   const getInvoiceSubject = useInvoiceSubject();
   const address = formatStreetLine(file.property);
-  const { visitForm, invoiceForm, step, ...actions } = useVisitSubmission(inputs, address);
+  const { visitForm, invoiceForm, work, step, ...actions } = useVisitSubmission(inputs, address);
   const {
     appointment,
-    flatWork,
+    plan,
     invoice: { context },
   } = inputs;
   const { propertyId } = appointment;
@@ -50,16 +54,16 @@ export function VisitForm({ file, toAddress, ...inputs }: VisitFormProps): React
   const { outcome, hasInvoice } = visitForm.form.values;
   const hadAccess = outcome !== 'noAccess';
 
-  function listSignedSubjects({ result, invoice }: ValidatedVisit): string[] {
-    const work = joinDetails([
-      getValueLabel('visitOutcome', result.outcome),
-      result.tasks.map(getTaskLabel).join(', '),
-      result.outcome === 'partial' && flatWork.isPartlyDone && flatWork.progressText,
+  function listSignedSubjects({ result, work: signedWork, invoice }: ValidatedVisit): string[] {
+    const summary = joinDetails([
+      getValueLabel('visitOutcome', signedWork.outcome),
+      listDoneTasks(signedWork).map(getTaskLabel).join(', '),
+      countDoneFlats(signedWork.flats).total > 0 && getProgressText(signedWork.flats),
       result.notes,
     ]);
     return [
       t('visit.reportSubject', { address }),
-      work,
+      summary,
       ...(invoice ? getInvoiceSubject(invoice, context) : []),
     ];
   }
@@ -74,7 +78,7 @@ export function VisitForm({ file, toAddress, ...inputs }: VisitFormProps): React
     <Form form={visitForm.form}>
       <Screen title={t('visit.title')} subtitle={address} footer={footer}>
         {visitForm.restoredBanner}
-        <VisitFields appointment={appointment} visits={file.visits} />
+        <VisitFields file={file} plan={plan} work={work} />
         {hadAccess && (
           <MenuSection>
             {issuedInvoice && (

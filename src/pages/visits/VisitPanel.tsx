@@ -2,51 +2,75 @@ import { useNavigation } from '@react-navigation/native';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Icon, Row, Stack, Text, Touchable, useIsNarrow } from '../../components';
+import {
+  Banner,
+  Icon,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+  useAction,
+  useIsNarrow,
+} from '../../components';
+import type { PropertyFile } from '../../database/queries/propertyFile';
 import type { EntityRecord } from '../../domain/entities/registry';
 import type { VisitOutcome } from '../../domain/entities/visit';
 import { countFailedAttempts } from '../../domain/visits/visitHistory';
+import { isPartlyMarked, resolveMarkedWork } from '../../domain/visits/visitWork';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useSession } from '../../hooks/useSession';
+import { loadCurrentPlan } from '../../services/visits/visitActions';
 import { createStyles, radii, spacing, TONE_COLORS } from '../../theme';
 import { ENTRY_STYLES } from '../calendar/useEntryLabels';
+import { FireplaceChecklist } from './FireplaceChecklist';
 import { FlatsRow } from './FlatsRow';
-import { useFlatWork } from './useFlatWork';
+import { useVisitPlan } from './useVisitPlan';
 
 const OUTCOME_ORDER = ['noAccess', 'partial', 'done'] as const;
 
 interface VisitPanelProps {
   appointment: EntityRecord<'appointment'>;
-  visits: readonly EntityRecord<'visit'>[];
+  file: PropertyFile;
 }
 
 /** The ways to finish an open appointment other than as planned. */
 export const VisitPanel = memo(function VisitPanel({
   appointment,
-  visits,
+  file: { visits, installations },
 }: VisitPanelProps): ReactElement {
   const { t } = useTranslation('visits');
   const styles = useStyles();
   const isNarrow = useIsNarrow();
   const navigation = useNavigation();
   const { getValueLabel } = useRecordLabels();
-  const flatWork = useFlatWork(appointment.id);
+  const session = useSession();
+  const plan = useVisitPlan(appointment);
+  const work = plan && resolveMarkedWork(plan);
   const failedAttemptCount = countFailedAttempts(visits);
 
-  function openVisit(chosenOutcome: VisitOutcome): void {
-    const outcome = chosenOutcome === 'done' && flatWork?.isPartlyDone ? 'partial' : chosenOutcome;
+  const openVisit = useAction(async (chosenOutcome: VisitOutcome) => {
+    const isPartial =
+      chosenOutcome === 'done' && isPartlyMarked(await loadCurrentPlan(session, appointment));
     navigation.navigate('Visit', {
       propertyId: appointment.propertyId,
       appointmentId: appointment.id,
-      outcome,
+      outcome: isPartial ? 'partial' : chosenOutcome,
     });
-  }
+  });
 
   return (
     <Stack>
       {failedAttemptCount > 0 && (
         <Banner tone="warning" message={t('failedAttempts', { count: failedAttemptCount })} />
       )}
-      <FlatsRow appointment={appointment} />
+      {work && <FlatsRow appointment={appointment} flats={work.flats} />}
+      {plan?.flats.length === 0 && work && (
+        <FireplaceChecklist
+          appointmentId={appointment.id}
+          installations={installations}
+          options={work.options}
+        />
+      )}
       <Row align="stretch">
         {OUTCOME_ORDER.map((outcome) => {
           const { icon, tone } = ENTRY_STYLES[outcome];

@@ -12,7 +12,7 @@ import { useToday } from '../../hooks/useToday';
 import { findVisitAddress } from '../../services/visits/visitDocuments';
 import { useInvoiceDraft } from '../invoices/useInvoiceDraft';
 import { DeletedRecordScreen, PropertyFileGate } from '../property/PropertyFileGate';
-import { useFlatWork } from './useFlatWork';
+import { useVisitPlan } from './useVisitPlan';
 import { VisitForm } from './VisitForm';
 import { buildBaseValues } from './visitValues';
 
@@ -45,7 +45,7 @@ function VisitLoader({ file, appointment, invoices }: VisitLoaderProps): ReactEl
   const { t } = useTranslation('visits');
   const { propertyId, appointmentId, outcome } = useRouteParams<'Visit'>();
   const today = useToday();
-  const flatWork = useFlatWork(appointmentId);
+  const plan = useVisitPlan(appointment);
   const [storedDraft] = useState(
     invoices.find((record) => record.appointmentId === appointmentId && record.status === 'draft'),
   );
@@ -68,12 +68,12 @@ function VisitLoader({ file, appointment, invoices }: VisitLoaderProps): ReactEl
     toAddress === undefined ? undefined : buildBaseValues(appointment, options),
   );
 
-  if (!flatWork || !invoice || !draft) return <Screen title={t('visit.title')} isLoading />;
+  if (!plan || !invoice || !draft) return <Screen title={t('visit.title')} isLoading />;
   return (
     <VisitForm
       file={file}
       appointment={appointment}
-      flatWork={flatWork}
+      plan={plan}
       invoice={invoice}
       toAddress={toAddress ?? null}
       draft={draft}

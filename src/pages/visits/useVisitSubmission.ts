@@ -1,31 +1,35 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useAction } from '../../components';
 import type { DocumentReference } from '../../domain/entities/email';
 import type { EntityRecord } from '../../domain/entities/registry';
+import type { VisitOutcome } from '../../domain/entities/visit';
 import { type InvoiceDraft } from '../../domain/invoices/invoiceDraft';
 import { assertIssuable } from '../../domain/invoices/invoiceTerms';
+import { resolveVisitWork, type VisitPlan, type VisitWork } from '../../domain/visits/visitWork';
+import { sumQuantitiesByTask } from '../../domain/work/workEntries';
 import { useSession } from '../../hooks/useSession';
 import { writeDocuments, type SignatureInput } from '../../services/documents/documentTransaction';
 import type { FormDraft } from '../../services/drafts/formDraft';
 import type { VisitResult } from '../../services/visits/finishVisit';
+import { loadCurrentPlan } from '../../services/visits/visitActions';
 import { finishVisitWithDocuments } from '../../services/visits/visitDocuments';
 import { useDocumentForm, type DocumentForm } from '../documents/useDocumentForm';
 import type { InvoiceValues } from '../invoices/invoiceSchema';
 import type { LoadedInvoiceDraft } from '../invoices/useInvoiceDraft';
-import type { FlatWorkSummary } from './useFlatWork';
 import { useNextStop } from './useNextStop';
 import { useVisitInvoiceForm } from './useVisitInvoiceForm';
 import { buildVisitSchema, toVisitResult, type VisitValues } from './visitValues';
 
 export interface VisitInputs {
   appointment: EntityRecord<'appointment'>;
-  flatWork: FlatWorkSummary;
+  plan: VisitPlan;
   invoice: LoadedInvoiceDraft;
   draft: FormDraft<VisitValues>;
 }
 
 export interface ValidatedVisit {
   result: VisitResult;
+  work: VisitWork;
   invoice: InvoiceDraft | null;
   sendsEmail: boolean;
 }
@@ -33,11 +37,13 @@ export interface ValidatedVisit {
 type SubmissionStep =
   | { name: 'editing' }
   | { name: 'signing'; visit: ValidatedVisit }
-  | { name: 'addressing'; documents: DocumentReference[] };
+  | { name: 'addressing'; documents: DocumentReference[]; outcome: VisitOutcome };
 
 interface VisitSubmission {
   visitForm: DocumentForm<VisitValues>;
   invoiceForm: DocumentForm<InvoiceValues>;
+  /** What finishing with the form's values records. */
+  work: VisitWork;
   step: SubmissionStep;
   startSigning(): unknown;
   cancelSigning(): void;
@@ -48,25 +54,23 @@ interface VisitSubmission {
 
 /** Leads from the forms through the signature and a missing e-mail address to the next stop. */
 export function useVisitSubmission(
-  { appointment, flatWork, invoice, draft }: VisitInputs,
+  { appointment, plan, invoice, draft }: VisitInputs,
   address: string,
 ): VisitSubmission {
   const session = useSession();
   const { loadNextStop, openNextStop } = useNextStop(appointment, address);
-  const visitForm = useDocumentForm(draft, buildVisitSchema(appointment, flatWork));
-  const { outcome, tasks, hasInvoice } = visitForm.form.values;
-  const billedTasks = hasInvoice && outcome === 'partial' ? tasks : appointment.tasks;
-  const invoiceForm = useVisitInvoiceForm(
-    invoice,
-    billedTasks.map((task) => ({ task, quantity: 1 })),
-  );
+  const visitForm = useDocumentForm(draft, buildVisitSchema(plan));
+  const { outcome, tasks } = visitForm.form.values;
+  const work = useMemo(() => resolveVisitWork(plan, { outcome, tasks }), [plan, outcome, tasks]);
+  const invoiceForm = useVisitInvoiceForm(invoice, sumQuantitiesByTask(work.doneWork));
   const [step, setStep] = useState<SubmissionStep>({ name: 'editing' });
 
   async function validateVisit(): Promise<ValidatedVisit | null> {
     const values = await visitForm.readValues();
     if (!values) return null;
     const visit = {
-      result: toVisitResult(values, appointment, flatWork),
+      result: toVisitResult(values),
+      work: resolveVisitWork(await loadCurrentPlan(session, appointment), values),
       invoice: null,
       sendsEmail: values.sendsEmail,
     };
@@ -81,11 +85,11 @@ export function useVisitSubmission(
 
   const leaveVisit = useAction(async () => {
     setStep({ name: 'editing' });
-    openNextStop(await loadNextStop(), outcome);
+    openNextStop(await loadNextStop(), step.name === 'addressing' ? step.outcome : outcome);
   });
 
   async function saveVisit(
-    { result, ...documentOptions }: ValidatedVisit,
+    { result, work: { outcome: savedOutcome }, ...documentOptions }: ValidatedVisit,
     signature: SignatureInput | null,
   ): Promise<void> {
     const nextStop = await loadNextStop();
@@ -96,10 +100,10 @@ export function useVisitSubmission(
       return finishVisitWithDocuments(transaction, appointment, result, options);
     });
     if (unsentDocuments.length > 0) {
-      setStep({ name: 'addressing', documents: unsentDocuments });
+      setStep({ name: 'addressing', documents: unsentDocuments, outcome: savedOutcome });
     } else {
       setStep({ name: 'editing' });
-      openNextStop(nextStop, result.outcome);
+      openNextStop(nextStop, savedOutcome);
     }
   }
 
@@ -117,6 +121,7 @@ export function useVisitSubmission(
   return {
     visitForm,
     invoiceForm,
+    work,
     step,
     startSigning,
     cancelSigning,

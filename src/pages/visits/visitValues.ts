@@ -4,9 +4,9 @@ import { toLocalTime } from '../../domain/dates/calendarDate';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { visit, type VisitOutcome } from '../../domain/entities/visit';
 import { proposeFollowUpDate } from '../../domain/visits/followUp';
+import { resolveVisitWork, type VisitPlan } from '../../domain/visits/visitWork';
 import { i18n } from '../../i18n/i18n';
-import { getPlannedResult, type VisitResult } from '../../services/visits/finishVisit';
-import type { FlatWorkSummary } from './useFlatWork';
+import { type VisitResult } from '../../services/visits/finishVisit';
 
 type Appointment = EntityRecord<'appointment'>;
 
@@ -22,20 +22,15 @@ const visitSchema = pickSchema(visit.fields, ['outcome', 'tasks', 'noAccessReaso
 
 export type VisitValues = yup.InferType<typeof visitSchema>;
 
-/** A partial visit must leave a task or a flat open, or it would move every due date on. */
-export function buildVisitSchema(
-  appointment: Appointment,
-  flatWork: FlatWorkSummary,
-): yup.Schema<VisitValues> {
-  return visitSchema.test('leavesWork', ({ outcome, tasks }, { createError }) => {
-    const leavesWork =
-      flatWork.isPartlyDone || tasks.length === 0 || tasks.length < appointment.tasks.length;
-    return (
-      outcome !== 'partial' ||
-      leavesWork ||
-      createError({ path: 'tasks', message: i18n.t('visits:visit.nothingLeft') })
-    );
-  });
+/** A partial visit must leave a task or a flat open. */
+export function buildVisitSchema(plan: VisitPlan): yup.Schema<VisitValues> {
+  return visitSchema.test(
+    'leavesWork',
+    (values, { createError }) =>
+      values.outcome !== 'partial' ||
+      resolveVisitWork(plan, values).outcome === 'partial' ||
+      createError({ path: 'tasks', message: i18n.t('visits:visit.nothingLeft') }),
+  );
 }
 
 export function buildBaseValues(
@@ -56,27 +51,17 @@ export function buildBaseValues(
   };
 }
 
-export function toVisitResult(
-  values: VisitValues,
-  appointment: Appointment,
-  flatWork: FlatWorkSummary,
-): VisitResult {
+export function toVisitResult(values: VisitValues): VisitResult {
   const { outcome, tasks, noAccessReason, notes } = values;
   const followUp = values.hasFollowUp
     ? { date: values.followUpDate, time: values.followUpTime }
     : undefined;
   switch (outcome) {
     case 'done':
-      return { ...getPlannedResult(appointment), notes };
+      return { outcome, notes };
     case 'partial':
-      return {
-        outcome,
-        tasks,
-        unitIds: flatWork.isPartlyDone ? flatWork.doneUnitIds : appointment.unitIds,
-        notes,
-        followUp,
-      };
+      return { outcome, tasks, notes, followUp };
     case 'noAccess':
-      return { outcome, tasks: [], unitIds: [], noAccessReason, notes, followUp };
+      return { outcome, noAccessReason, notes, followUp };
   }
 }

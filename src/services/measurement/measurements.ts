@@ -14,12 +14,13 @@ import { isCoOverrange, type MeasurementEntry } from '../../domain/measurement/m
 import { proposeDefect } from '../../domain/measurement/proposeDefect';
 import { getRecordedValues } from '../../domain/measurement/recordedValues';
 import { resolveLimits } from '../../domain/measurement/resolveLimits';
-import type { Platform } from '../../ports/platform';
-import type { DocumentSession } from '../documents/documentTransaction';
+import type { DocumentSession, DocumentTransaction } from '../documents/documentTransaction';
 import type { Session } from '../session/session';
+import { saveMeasurementEntry } from '../work/evidenceEntries';
+import { writeWork } from '../work/workEntries';
 import { correctMeasurement, renewCertificateVerdict } from './corrections';
 
-type MeasurementSession = Pick<Session, 'store' | 'user'> & { platform: Pick<Platform, 'clock'> };
+type MeasurementSession = Pick<Session, 'store' | 'user'>;
 
 export interface MeasurementRequest {
   entry: MeasurementEntry & { installationId: string };
@@ -34,60 +35,61 @@ export async function saveMeasurement(
   session: DocumentSession,
   request: MeasurementRequest,
 ): Promise<EntityRecord<'measurement'>> {
-  const measurement = await writeMeasurement(session, request);
+  const measurement = await writeWork(session, async (transaction) => {
+    const saved = await writeMeasurement(transaction, request);
+    await saveMeasurementEntry(transaction, saved);
+    return saved;
+  });
   if (request.measurementId) await renewCertificateVerdict(session, measurement);
   return measurement;
 }
 
-function writeMeasurement(
-  { store, user, platform }: MeasurementSession,
+async function writeMeasurement(
+  { writer, user, timestamp: now }: Pick<DocumentTransaction, 'writer' | 'user' | 'timestamp'>,
   { entry, type, appointmentId, measurementId }: MeasurementRequest,
 ): Promise<EntityRecord<'measurement'>> {
-  return store.write(async (writer) => {
-    const now = platform.clock.getNow().toISOString();
-    const installation = await getRecord(writer.db, 'installation', entry.installationId);
-    const district = await getRecord(writer.db, 'district', user.districtId);
-    const original = await findRecord(writer.db, 'measurement', measurementId);
+  const installation = await getRecord(writer.db, 'installation', entry.installationId);
+  const district = await getRecord(writer.db, 'district', user.districtId);
+  const original = await findRecord(writer.db, 'measurement', measurementId);
 
-    const { assessment, enteredValues, problems, isBlocked } = evaluateEntry(
+  const { assessment, enteredValues, problems, isBlocked } = evaluateEntry(
+    entry,
+    type,
+    resolveLimits(installation, district),
+    installation,
+  );
+  if (isBlocked) {
+    throw new AppError('invalidRecord', `measurement.values: ${JSON.stringify(problems)}`);
+  }
+
+  const fields = {
+    values: getRecordedValues(assessment),
+    coOverrange: isCoOverrange(entry),
+    limits: assessment.limits,
+    appliance: takeApplianceSnapshot(installation),
+    checkResults: entry.checkResults,
+    defects: listFailures(assessment, district.documentLanguage),
+    repeatDueOn: getRepeatDate(assessment, original?.takenAt ?? now),
+    source: entry.source,
+    analyzerId: getPrintedAnalyzerId(await listAnalyzers(writer.db), {
       entry,
-      type,
-      resolveLimits(installation, district),
-      installation,
-    );
-    if (isBlocked) {
-      throw new AppError('invalidRecord', `measurement.values: ${JSON.stringify(problems)}`);
-    }
-
-    const fields = {
-      values: getRecordedValues(assessment),
-      coOverrange: isCoOverrange(entry),
-      limits: assessment.limits,
-      appliance: takeApplianceSnapshot(installation),
-      checkResults: entry.checkResults,
-      defects: listFailures(assessment, district.documentLanguage),
-      repeatDueOn: getRepeatDate(assessment, original?.takenAt ?? now),
-      source: entry.source,
-      analyzerId: getPrintedAnalyzerId(await listAnalyzers(writer.db), {
-        entry,
-        values: enteredValues,
-        userId: user.id,
-        original,
-      }),
-      meterNo: entry.meterNo.trim() || null,
-      notes: entry.notes.trim() || null,
-    };
-
-    if (original) return correctMeasurement(writer, original, fields, now);
-    return writer.createRecord('measurement', {
-      ...fields,
-      propertyId: installation.propertyId,
-      installationId: installation.id,
-      appointmentId,
+      values: enteredValues,
       userId: user.id,
-      type,
-      takenAt: now,
-    });
+      original,
+    }),
+    meterNo: entry.meterNo.trim() || null,
+    notes: entry.notes.trim() || null,
+  };
+
+  if (original) return correctMeasurement(writer, original, fields, now);
+  return writer.createRecord('measurement', {
+    ...fields,
+    propertyId: installation.propertyId,
+    installationId: installation.id,
+    appointmentId,
+    userId: user.id,
+    type,
+    takenAt: now,
   });
 }
 

@@ -2,13 +2,17 @@ import { listContacts } from '../../database/queries/contacts';
 import { getDocumentLanguage } from '../../database/queries/district';
 import { listPropertyRecords, listRecords } from '../../database/queries/records';
 import { listUnits } from '../../database/queries/units';
+import { loadVisitPlan } from '../../database/queries/visitPlan';
 import type { Database } from '../../database/schema';
 import { buildNoticeMessage, buildNoticeText, renderNoticeCards } from '../../documents/notices';
+import { toLocalDate } from '../../domain/dates/calendarDate';
+import { findAddressee } from '../../domain/documents/addressee';
 import type { DocumentLanguage } from '../../domain/entities/district';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { isEmailAddress } from '../../domain/mail/emailAddress';
 import type { Notice } from '../../domain/planning/notice';
-import { coversUnit, isBlockOfFlats } from '../../domain/visits/visitHistory';
+import { isBlockOfFlats } from '../../domain/visits/visitHistory';
+import { listPlannedFlats } from '../../domain/visits/visitWork';
 import { i18n } from '../../i18n/i18n';
 import { writeDocuments, type DocumentSession } from '../documents/documentTransaction';
 import { loadLetterhead } from '../documents/letterhead';
@@ -32,7 +36,7 @@ interface NoticeRecords {
 export async function listNotices(db: Database, appointmentIds: string[]): Promise<ListedNotice[]> {
   const appointments = await listRecords(db, 'appointment', appointmentIds);
   const propertyIds = appointments.map(({ propertyId }) => propertyId);
-  const [documentLanguage, hasSmtp, properties, contacts, units, emails] = await Promise.all([
+  const [language, hasSmtp, properties, contacts, units, emails] = await Promise.all([
     getDocumentLanguage(db),
     canServerSendMail(db),
     listRecords(db, 'property', propertyIds),
@@ -40,29 +44,45 @@ export async function listNotices(db: Database, appointmentIds: string[]): Promi
     listUnits(db, ...propertyIds),
     listPropertyRecords(db, 'email', ...propertyIds),
   ]);
-  const records = { properties, contacts, units, emails };
-  return appointments
-    .sort((first, second) => appointmentIds.indexOf(first.id) - appointmentIds.indexOf(second.id))
-    .flatMap((appointment) => buildNotices(appointment, records, documentLanguage))
-    .map((notice) => (hasSmtp ? notice : { ...notice, toAddress: null }));
+  appointments.sort(
+    (first, second) => appointmentIds.indexOf(first.id) - appointmentIds.indexOf(second.id),
+  );
+  const notices: ListedNotice[] = [];
+  for (const appointment of appointments.filter(({ status }) => status === 'planned')) {
+    const isBlock = isBlockOfFlats(
+      units.filter((unit) => unit.propertyId === appointment.propertyId),
+    );
+    const notifiedUnits = isBlock
+      ? listPlannedFlats(await loadVisitPlan(db, appointment, toLocalDate(appointment.start), true))
+      : [null];
+    notices.push(
+      ...buildNotices(
+        appointment,
+        notifiedUnits,
+        { properties, contacts, units, emails },
+        language,
+      ),
+    );
+  }
+  return notices.map((notice) => (hasSmtp ? notice : { ...notice, toAddress: null }));
 }
 
 function buildNotices(
   appointment: EntityRecord<'appointment'>,
+  notifiedUnits: (EntityRecord<'unit'> | null)[],
   records: NoticeRecords,
   language: DocumentLanguage,
 ): ListedNotice[] {
   const property = records.properties.find(({ id }) => id === appointment.propertyId);
-  if (appointment.status !== 'planned' || !property) return [];
+  if (!property) return [];
   const contacts = records.contacts.filter(({ propertyId }) => propertyId === property.id);
   const units = records.units.filter(({ propertyId }) => propertyId === property.id);
   const emails = records.emails.filter(({ propertyId }) => propertyId === property.id);
-  const notifiedUnits = isBlockOfFlats(units)
-    ? units.filter(({ id }) => coversUnit(appointment, id))
-    : [null];
 
   return notifiedUnits.map((unit) => {
-    const contact = contacts.find(({ unitId }) => !unit || unitId === unit.id);
+    // A flat's card goes to its occupants alone, or the manager would get one for each flat.
+    const occupants = contacts.filter(({ unitId }) => !unit || unitId === unit.id);
+    const contact = findAddressee('appointment', { contacts: occupants, units }, unit?.id ?? null);
     const toAddress = contact?.email && isEmailAddress(contact.email) ? contact.email : null;
     const notice = { appointment, property, unit, contactName: contact?.name ?? null, toAddress };
     const { subject } = buildNoticeText(language, notice);

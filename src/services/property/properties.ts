@@ -3,7 +3,8 @@ import { buildDisplayName } from '../../domain/addresses/contactName';
 import type { EntityInput, EntityRecord, EntityValues } from '../../domain/entities/registry';
 import { checkDeletable } from '../../domain/sync/finality';
 import { PROPERTY_CHILD_ENTITIES } from '../../domain/sync/references';
-import type { Session } from '../session/session';
+import { deleteLog } from '../detectors/detectors';
+import type { RecordSession, Session } from '../session/session';
 
 type Dependencies = Pick<Session, 'store'>;
 
@@ -59,9 +60,10 @@ export type PropertyFileEntity =
   | 'energyLawCheck';
 
 export function deleteFromPropertyFile(
-  { store }: Dependencies,
+  session: RecordSession,
   entity: PropertyFileEntity,
   id: string,
 ): Promise<void> {
-  return store.write((writer) => writer.deleteRecord(entity, id));
+  if (entity === 'detectorLog') return deleteLog(session, id);
+  return session.store.write((writer) => writer.deleteRecord(entity, id));
 }

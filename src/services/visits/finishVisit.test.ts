@@ -1,218 +1,250 @@
-import { randomUUID } from 'node:crypto';
-import { addProperty, openEmptyStore } from '../../../test/support/propertyFixture';
-import { getRecord, listPropertyRecords } from '../../database/queries/records';
-import { listFlatWork } from '../../database/queries/visits';
-import type { Store } from '../../database/store';
-import type { AccountUser } from '../../domain/account/account';
-import type { EntityInput, EntityRecord } from '../../domain/entities/registry';
+import {
+  createVisitFixture,
+  FIRST_DAY,
+  GAS_BOILER,
+  LAST_YEAR,
+  READINGS,
+  STOVE,
+  type VisitFixture,
+} from '../../../test/support/visitFixture';
+import { listCalendarEntriesFrom } from '../../database/queries/appointments';
+import { getEntryState } from '../../domain/calendar/calendarEntry';
 import { countFailedAttempts } from '../../domain/visits/visitHistory';
-import { finishVisit, getPlannedResult, revertVisit, type VisitResult } from './finishVisit';
+import { setAppointmentStatus } from '../calendar/appointmentActions';
+import { finishVisitAsPlanned, saveWorkMarks, undoVisit } from './visitActions';
 
-const USER = { id: 'U1', role: 'employee', districtId: randomUUID() } as AccountUser;
 const FOLLOW_UP = { date: '2027-01-15', time: '10:00' };
-const NO_ACCESS: VisitResult = {
-  outcome: 'noAccess',
-  tasks: [],
-  unitIds: [],
-  noAccessReason: 'nobodyHome',
-};
+const NO_ACCESS = { outcome: 'noAccess', noAccessReason: 'nobodyHome' } as const;
+const LAST_WEEK = '2027-01-01';
 
-let store: Store;
-let propertyId: string;
-let appointment: EntityRecord<'appointment'>;
+let house: VisitFixture;
 
 beforeEach(async () => {
-  store = await openEmptyStore();
-  ({ propertyId } = await addProperty(store));
-  appointment = await store.write((writer) =>
-    writer.createRecord('appointment', {
-      propertyId,
-      userId: USER.id,
-      start: '2027-01-08T07:00:00.000Z',
-      end: '2027-01-08T09:00:00.000Z',
-      tasks: ['sweep', 'measurement'],
-    }),
-  );
+  house = await createVisitFixture();
 });
-afterEach(() => store.close());
+afterEach(() => house.session.store.close());
 
-async function addFireplace(input: Partial<EntityInput<'installation'>> = {}) {
-  const values = {
-    propertyId,
-    kind: 'fireplace',
-    fuel: 'wood',
-    sweepDoneOn: '2026-07-01',
-    ...input,
-  } as const;
-  return (await store.write((writer) => writer.createRecord('installation', values))).id;
+async function listPlannedAppointments() {
+  return (await house.listRecords('appointment')).filter(({ status }) => status === 'planned');
 }
 
-function saveVisit(result = getPlannedResult(appointment), timestamp = '2027-01-08T08:00:00.000Z') {
-  return store.write((writer) =>
-    finishVisit({ writer, user: USER, timestamp }, appointment, result),
-  );
+async function listSweptIds() {
+  const entries = (await house.listEntries()).filter(({ source }) => source === 'visit');
+  return entries.map(({ installationId }) => installationId);
 }
 
-async function findFollowUp() {
-  return (await listPropertyRecords(store.db, 'appointment', propertyId)).find(
-    ({ id }) => id !== appointment.id,
-  );
-}
+describe('with a stove that is due', () => {
+  let stoveId: string;
 
-test('moves the due date on by the interval', async () => {
-  const stoveId = await addFireplace();
+  beforeEach(async () => {
+    stoveId = await house.addFireplace(STOVE, ['sweep']);
+  });
 
-  await saveVisit();
+  test('a sweep moves the due date on by the interval', async () => {
+    await house.makeVisit(['sweep']);
 
-  expect(await getRecord(store.db, 'installation', stoveId)).toMatchObject({
-    sweepDueOn: '2027-07-08',
+    expect(await house.getInstallation(stoveId)).toMatchObject({ sweepDueOn: '2027-07-08' });
+  });
+
+  test('no access records no work', async () => {
+    await house.makeVisit(['sweep'], NO_ACCESS);
+
+    expect(await listSweptIds()).toEqual([]);
+  });
+
+  test('a stove that is not due is left out', async () => {
+    await house.addFireplace(STOVE, ['sweep'], LAST_WEEK);
+
+    await house.makeVisit(['sweep']);
+
+    expect(await listSweptIds()).toEqual([stoveId]);
+  });
+
+  test('unchecking a second due stove makes the visit partial', async () => {
+    const skippedId = await house.addFireplace(STOVE, ['sweep']);
+    const appointment = await house.planAppointment(['sweep']);
+    await saveWorkMarks(house.session, appointment.id, [`sweep/${skippedId}`], false);
+
+    const visit = await finishVisitAsPlanned(house.session, appointment);
+
+    expect(visit.outcome).toBe('partial');
+    expect(await listSweptIds()).toEqual([stoveId]);
+  });
+
+  test('an undo restores the last date and the appointment', async () => {
+    const visit = await house.makeVisit(['sweep']);
+
+    await undoVisit(house.session, visit.id);
+
+    expect(await house.getInstallation(stoveId)).toMatchObject({ sweepDoneOn: LAST_YEAR });
+    expect(await listPlannedAppointments()).toMatchObject([{ id: visit.appointmentId }]);
+  });
+
+  test('undoing two visits, the earlier one first, restores the date before both', async () => {
+    const firstVisit = await house.makeVisit(['sweep']);
+    house.advanceDays(180);
+    const secondVisit = await house.makeVisit(['sweep']);
+
+    await undoVisit(house.session, firstVisit.id);
+    await undoVisit(house.session, secondVisit.id);
+
+    expect(await house.getInstallation(stoveId)).toMatchObject({ sweepDoneOn: LAST_YEAR });
+  });
+
+  test('the follow-up has the remaining task', async () => {
+    const result = { outcome: 'partial', tasks: ['sweep'], followUp: FOLLOW_UP } as const;
+
+    await house.makeVisit(['sweep', 'energyLaw'], result);
+
+    expect(await listPlannedAppointments()).toMatchObject([
+      { tasks: ['energyLaw'], start: '2027-01-15T09:00:00.000Z' },
+    ]);
+  });
+
+  test("an employee's visit does not count as a fireplace survey", async () => {
+    const session = { ...house.session, user: { ...house.session.user, role: 'employee' } };
+
+    await finishVisitAsPlanned(session, await house.planAppointment(['survey']));
+
+    expect(await house.getInstallation(stoveId)).toMatchObject({ surveyDoneOn: null });
   });
 });
 
-test('leaves the due date after no access', async () => {
-  const stoveId = await addFireplace();
+describe('a sweep when nothing is due', () => {
+  let stoveId: string;
 
-  await saveVisit(NO_ACCESS);
+  beforeEach(async () => {
+    stoveId = await house.addFireplace(STOVE, ['sweep'], LAST_WEEK);
+  });
 
-  expect(await getRecord(store.db, 'installation', stoveId)).toMatchObject({
-    sweepDueOn: '2027-01-01',
+  test('counts for the only stove', async () => {
+    await house.makeVisit(['sweep']);
+
+    expect(await listSweptIds()).toEqual([stoveId]);
+  });
+
+  test('counts for neither of two stoves unasked', async () => {
+    await house.addFireplace(STOVE, ['sweep'], LAST_WEEK);
+
+    await house.makeVisit(['sweep']);
+
+    expect(await listSweptIds()).toEqual([]);
+  });
+
+  test('counts for the one of two stoves that the sweep confirms', async () => {
+    await house.addFireplace(STOVE, ['sweep'], LAST_WEEK);
+
+    await house.makeVisit(['sweep'], {}, [`sweep/${stoveId}`]);
+
+    expect(await listSweptIds()).toEqual([stoveId]);
   });
 });
 
-test('does not count an incomplete measurement as done', async () => {
-  const installationId = await addFireplace({ fuel: 'naturalGas' });
-  await store.write((writer) =>
-    writer.createRecord('measurement', {
-      propertyId,
-      installationId,
-      type: 'routine',
-      takenAt: appointment.start,
-      values: { o2_pct: 4 },
-    }),
-  );
+describe('an inspection with a measurement', () => {
+  const TASKS = ['inspection', 'measurement'];
+  let boilerId: string;
 
-  await saveVisit();
-
-  expect(await getRecord(store.db, 'installation', installationId)).toMatchObject({
-    measurementDoneOn: null,
+  beforeEach(async () => {
+    boilerId = await house.addFireplace(GAS_BOILER, TASKS, '2024-01-10');
   });
-});
 
-test('does not count a planned measurement without readings as done', async () => {
-  const installationId = await addFireplace({ fuel: 'naturalGas', nominalKw: 20 });
+  test('is done with a complete reading', async () => {
+    await house.saveReading(boilerId, READINGS.pass);
 
-  await saveVisit();
+    expect(await house.makeVisit(TASKS)).toMatchObject({ outcome: 'done', tasks: TASKS });
+  });
 
-  expect(await getRecord(store.db, 'installation', installationId)).toMatchObject({
-    measurementDoneOn: null,
+  test('is partial with an incomplete reading', async () => {
+    await house.saveReading(boilerId, READINGS.incomplete);
+
+    expect(await house.makeVisit(TASKS)).toMatchObject({
+      outcome: 'partial',
+      tasks: ['inspection'],
+    });
+  });
+
+  test('reports the measurement as open without a reading', async () => {
+    const { id: visitId } = await house.makeVisit(TASKS);
+
+    expect(await house.readReport({ type: 'visitReport', visitId })).toMatch(
+      /Ausgeführte Arbeiten Überprüfung \([^)]*\) Noch offen Messung/,
+    );
+  });
+
+  test('keeps the reading for the next visit after an undo', async () => {
+    await house.saveReading(boilerId, READINGS.pass);
+    await undoVisit(house.session, (await house.makeVisit(TASKS)).id);
+
+    expect(await house.makeVisit(TASKS)).toMatchObject({ outcome: 'done' });
+  });
+
+  test('records the defect of a failed reading once', async () => {
+    await house.saveReading(boilerId, READINGS.fail);
+    await undoVisit(house.session, (await house.makeVisit(TASKS)).id);
+
+    await house.makeVisit(TASKS);
+
+    expect(await house.listRecords('defect')).toMatchObject([{ deadline: '2027-02-19' }]);
+  });
+
+  test('records the repeat check beside an unrelated defect of the same day', async () => {
+    const { id: measurementId } = await house.saveReading(boilerId, READINGS.fail);
+    await house.addRecord('defect', {
+      installationId: boilerId,
+      area: 'fireplace',
+      severity: 'minor',
+      text: 'Verkleidung lose',
+      foundOn: FIRST_DAY,
+      deadline: '2027-12-01',
+    });
+
+    await house.makeVisit(TASKS);
+
+    expect(await house.listRecords('defect')).toContainEqual(
+      expect.objectContaining({ measurementId, deadline: '2027-02-19' }),
+    );
   });
 });
 
 test('refuses the same visit a second time', async () => {
-  await saveVisit();
+  const appointment = await house.planAppointment(['measurement']);
+  await finishVisitAsPlanned(house.session, appointment);
 
-  await expect(saveVisit()).rejects.toMatchObject({ code: 'visitAlreadyFinished' });
-});
-
-test('records the defect of a failed measurement once', async () => {
-  const installationId = await addFireplace({ fuel: 'naturalGas' });
-  await store.write(async (writer) => {
-    await writer.createRecord('district', { id: USER.districtId, name: 'Nord' });
-    await writer.createRecord('measurement', {
-      propertyId,
-      installationId,
-      type: 'routine',
-      takenAt: appointment.start,
-      values: { co_ppm: 1500 },
-    });
-  });
-
-  const visit = await saveVisit();
-  await store.write((writer) => revertVisit(writer, visit.id));
-  await saveVisit();
-
-  expect(await listPropertyRecords(store.db, 'defect', propertyId)).toMatchObject([
-    { installationId, deadline: '2027-02-19' },
-  ]);
-});
-
-test('reverting restores the due date and the appointment', async () => {
-  const stoveId = await addFireplace();
-  const visit = await saveVisit();
-
-  await store.write((writer) => revertVisit(writer, visit.id));
-
-  expect(await getRecord(store.db, 'installation', stoveId)).toMatchObject({
-    sweepDueOn: '2027-01-01',
-  });
-  expect(await getRecord(store.db, 'appointment', appointment.id)).toMatchObject({
-    status: 'planned',
+  await expect(finishVisitAsPlanned(house.session, appointment)).rejects.toMatchObject({
+    code: 'visitAlreadyFinished',
   });
 });
 
-test('plans the remaining task as a follow-up', async () => {
-  await saveVisit({ outcome: 'partial', tasks: ['sweep'], unitIds: [], followUp: FOLLOW_UP });
+test('no access, an undo and no access again leave one follow-up', async () => {
+  const appointment = await house.planAppointment(['sweep']);
+  const result = { ...NO_ACCESS, followUp: FOLLOW_UP };
+  await undoVisit(house.session, (await house.finishAppointment(appointment, result)).id);
 
-  expect(await findFollowUp()).toMatchObject({
-    tasks: ['measurement'],
-    start: '2027-01-15T09:00:00.000Z',
-  });
+  const { followUpId } = await house.finishAppointment(appointment, result);
+
+  expect(await listPlannedAppointments()).toMatchObject([{ id: followUpId, tasks: ['sweep'] }]);
 });
+
+test.each(['done', 'noAccess'])(
+  'an appointment that was %s, planned again, moved and cancelled shows as cancelled',
+  async (outcome) => {
+    const { store } = house.session;
+    const { appointmentId } = await house.makeVisit(['sweep'], { outcome });
+    const span = { start: '2027-02-01T08:00:00.000Z', end: '2027-02-01T09:00:00.000Z' };
+    await setAppointmentStatus(house.session, appointmentId, 'planned');
+    await store.write((writer) => writer.updateRecord('appointment', appointmentId, span));
+
+    await setAppointmentStatus(house.session, appointmentId, 'cancelled');
+
+    const entries = await listCalendarEntriesFrom(store.db, null, span.start, 1);
+    expect(entries.map(getEntryState)).toEqual(['cancelled']);
+  },
+);
 
 test('counts the failed attempts since the last access', async () => {
-  await saveVisit(NO_ACCESS, '2026-01-01T08:00:00.000Z');
-  await saveVisit(undefined, '2026-01-08T08:00:00.000Z');
-  await saveVisit(NO_ACCESS, '2027-01-01T08:00:00.000Z');
-  await saveVisit(NO_ACCESS);
+  for (const result of [NO_ACCESS, {}, NO_ACCESS, NO_ACCESS]) {
+    await house.makeVisit(['sweep'], result);
+  }
 
-  expect(countFailedAttempts(await listPropertyRecords(store.db, 'visit', propertyId))).toBe(2);
-});
-
-describe('after three of four flats', () => {
-  let unitIds: string[];
-  let openStoveId: string;
-
-  beforeEach(async () => {
-    const units = await store.write((writer) =>
-      writer.createRecords(
-        'unit',
-        ['1', '2', '3', '4'].map((label) => ({ propertyId, label })),
-      ),
-    );
-    unitIds = units.map(({ id }) => id);
-    openStoveId = await addFireplace({ unitId: unitIds[3] });
-    await saveVisit({
-      outcome: 'partial',
-      tasks: appointment.tasks,
-      unitIds: unitIds.slice(0, 3),
-      followUp: FOLLOW_UP,
-    });
-  });
-
-  test('the follow-up covers the last flat in a quarter of the time', async () => {
-    expect(await findFollowUp()).toMatchObject({
-      unitIds: [unitIds[3]],
-      end: '2027-01-15T09:30:00.000Z',
-    });
-  });
-
-  test('the follow-up lists the three flats as done', async () => {
-    const flats = await listFlatWork(store.db, (await findFollowUp())!.id, FOLLOW_UP.date);
-
-    expect(flats.map(({ isDone }) => isDone)).toEqual([true, true, true, false]);
-  });
-
-  test('the stove in the last flat is still due', async () => {
-    expect(await getRecord(store.db, 'installation', openStoveId)).toMatchObject({
-      sweepDueOn: '2027-01-01',
-    });
-  });
-});
-
-test("an employee's visit does not count as a fireplace survey", async () => {
-  const stoveId = await addFireplace();
-
-  await saveVisit({ outcome: 'done', tasks: ['survey'], unitIds: [] });
-
-  expect(await getRecord(store.db, 'installation', stoveId)).toMatchObject({ surveyDoneOn: null });
+  expect(countFailedAttempts(await house.listRecords('visit'))).toBe(2);
 });

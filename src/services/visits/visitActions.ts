@@ -1,27 +1,42 @@
-import { markFlats } from '../../database/queries/visits';
+import { addWorkMarks, loadVisitPlan } from '../../database/queries/visitPlan';
+import { toLocalDate } from '../../domain/dates/calendarDate';
 import type { EntityRecord } from '../../domain/entities/registry';
+import type { VisitPlan } from '../../domain/visits/visitWork';
 import type { Session } from '../session/session';
-import { finishVisit, getPlannedResult, revertVisit } from './finishVisit';
+import { writeWork } from '../work/workEntries';
+import { finishVisit } from './finishVisit';
+import { revertVisit } from './revertVisit';
 
-export async function finishVisitAsPlanned(
-  { store, user, platform }: Pick<Session, 'store' | 'user' | 'platform'>,
+type VisitSession = Pick<Session, 'store' | 'user' | 'platform'>;
+
+/** Unlike a screen's cached plan, it holds every mark that has been made. */
+export function loadCurrentPlan(
+  { store, user, platform }: VisitSession,
   appointment: EntityRecord<'appointment'>,
-): Promise<void> {
-  const timestamp = platform.clock.getNow().toISOString();
-  await store.write((writer) =>
-    finishVisit({ writer, user, timestamp }, appointment, getPlannedResult(appointment)),
+): Promise<VisitPlan> {
+  const today = toLocalDate(platform.clock.getNow());
+  return loadVisitPlan(store.db, appointment, today, user.role === 'master');
+}
+
+export function finishVisitAsPlanned(
+  session: VisitSession,
+  appointment: EntityRecord<'appointment'>,
+): Promise<EntityRecord<'visit'>> {
+  return writeWork(session, (transaction) =>
+    finishVisit(transaction, appointment, { outcome: 'done' }),
   );
 }
 
-export function undoVisit({ store }: Pick<Session, 'store'>, visitId: string): Promise<void> {
-  return store.write((writer) => revertVisit(writer, visitId));
+export function undoVisit(session: VisitSession, visitId: string): Promise<void> {
+  return writeWork(session, (transaction) => revertVisit(transaction, visitId));
 }
 
-export function saveFlatMarks(
+/** `keys` are flats' ids or fireplaces' target keys. */
+export function saveWorkMarks(
   { store }: Pick<Session, 'store'>,
   appointmentId: string,
-  unitIds: string[],
+  keys: readonly string[],
   isDone: boolean,
 ): Promise<void> {
-  return store.write(({ db }) => markFlats(db, appointmentId, unitIds, isDone));
+  return store.write(({ db }) => addWorkMarks(db, appointmentId, keys, isDone));
 }

@@ -43,7 +43,7 @@ export function addRecords({ batch, employee, write }: JourneyDistrict): Promise
         propertyId: id,
         kind: 'fireplace',
         fuel: 'wood',
-        sweepDoneOn: getDate(-360),
+        commissionedOn: getDate(-360),
       });
     }
   });
