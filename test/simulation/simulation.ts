@@ -1,4 +1,5 @@
 import { createBackup, restoreBackup } from '../support/serverBackup';
+import { startSmtpServer } from '../support/smtpServer';
 import { createTestDistrict, logInTestAccount } from '../support/testAccounts';
 import { startTestServer } from '../support/testServer';
 import { SimulationRun, type SimulationEnvironment } from './simulationRun';
@@ -24,7 +25,9 @@ export interface Simulation {
 /** Starts the real server on a temporary database, with five devices in two districts. */
 export async function startSimulation(): Promise<Simulation> {
   const serverClock = { offsetMs: 0 };
+  const smtp = await startSmtpServer();
   const server = await startTestServer({
+    mail: smtp.config,
     getNow: () => new Date(Date.now() + serverClock.offsetMs),
   });
   const { master, employee, colleague } = await createTestDistrict(server);
@@ -34,6 +37,7 @@ export async function startSimulation(): Promise<Simulation> {
   const environment: SimulationEnvironment = {
     server,
     serverClock,
+    receivedMails: smtp.messages,
     accountsByDeviceName: { master, employee, employeeTablet, colleague, foreignMaster },
     eventCounts: {},
   };
@@ -41,6 +45,7 @@ export async function startSimulation(): Promise<Simulation> {
     eventCounts: environment.eventCounts,
     async runSeed(scenario, seed) {
       serverClock.offsetMs = 0;
+      smtp.messages.length = 0;
       await restoreBackup(server.context, initialState);
       const run = new SCENARIOS[scenario](environment, seed);
       return run.execute().then(
@@ -48,6 +53,9 @@ export async function startSimulation(): Promise<Simulation> {
         (error: unknown) => ({ error, trace: run.trace }),
       );
     },
-    stop: server.stop,
+    async stop() {
+      await server.stop();
+      await smtp.stop();
+    },
   };
 }

@@ -4,6 +4,7 @@ import { createRandom, type Random } from '../../dev/demo/random';
 import { markDatabaseRestored } from '../../server/sync/restore/markRestored';
 import type { PushResponse } from '../../src/domain/sync/protocol';
 import { createBackup, restoreBackup, type ServerBackup } from '../support/serverBackup';
+import type { ReceivedMail } from '../support/smtpServer';
 import { insertServerRecords } from '../support/syncRequests';
 import type { TestAccount } from '../support/testAccounts';
 import { buildTestHouse, toRecordBatch } from '../support/testRecords';
@@ -20,6 +21,7 @@ import { UserActions } from './userActions';
 
 export interface SimulationEnvironment {
   server: TestServer;
+  receivedMails: ReceivedMail[];
   serverClock: { offsetMs: number };
   accountsByDeviceName: Record<keyof typeof DEVICE_WEIGHTS, TestAccount>;
   /** How often each event has happened, over all runs. */

@@ -1,4 +1,5 @@
 import type { Random } from '../../../dev/demo/random';
+import type { ReceivedMail } from '../../support/smtpServer';
 import type { TestDevice } from '../../support/testDevice';
 import type { TestServer } from '../../support/testServer';
 import type { ServerState } from '../serverState';
@@ -23,6 +24,7 @@ export interface WorkdayAction {
 export interface FinalState extends ServerState {
   server: TestServer;
   devices: SimulatedDevice[];
+  receivedMails: ReceivedMail[];
   /** Holds every record of the district. */
   master: TestDevice;
 }
@@ -30,6 +32,8 @@ export interface FinalState extends ServerState {
 /** One feature's actions and invariants. Each run creates its own, so it may remember events. */
 export interface WorkdayFeature {
   actions: Record<string, WorkdayAction>;
+  /** Does after each sync what the server's workers would do some time later. */
+  runServerJobs?(server: TestServer): Promise<void>;
   /** Runs after each action and each sync, for the device that took the step. */
   checkDevice?(session: TestDevice): Promise<void>;
   checkFinalState?(state: FinalState): Promise<void>;

@@ -1,10 +1,12 @@
 import { createAssignmentFeature } from './assignmentFeature';
 import type { WorkdayFeature } from './feature';
+import { createLetterFeature } from './letterFeature';
 import { createMoneyFeature } from './moneyFeature';
 import { createWorkFeature } from './workFeature';
 
 export const FEATURE_FACTORIES: (() => WorkdayFeature)[] = [
   createAssignmentFeature,
   createWorkFeature,
+  createLetterFeature,
   createMoneyFeature,
 ];

@@ -100,6 +100,7 @@ export class WorkdayRun implements NetworkObserver {
   private async syncDevice(device: SimulatedDevice): Promise<void> {
     this.recordEvent('runSync', device.name);
     await device.runSync();
+    for (const feature of this.features) await feature.runServerJobs?.(this.environment.server);
     await this.checkDevice(device);
   }
 
@@ -140,11 +141,17 @@ export class WorkdayRun implements NetworkObserver {
 
   private async checkFinalState(): Promise<void> {
     const { devices } = this;
-    const { server } = this.environment;
+    const { server, receivedMails } = this.environment;
     const state = await readServerState(server.context);
     checkServerConsistency(state.recordsById);
     for (const device of devices) await checkConvergence(device, state.recordsById);
-    const finalState = { ...state, server, devices, master: this.getDevice('master').app };
+    const finalState = {
+      ...state,
+      server,
+      devices,
+      receivedMails,
+      master: this.getDevice('master').app,
+    };
     for (const feature of this.features) await feature.checkFinalState?.(finalState);
   }
 }
