@@ -89,6 +89,7 @@ export type StackParams = {
   RoofSketch: { propertyId: string };
 
   OfficeKeys: undefined;
+  RecordArchive: undefined;
   CalendarFeed: undefined;
   Exports: undefined;
   RecordHistory: { entity: EntityName; recordId: string };

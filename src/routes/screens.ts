@@ -44,6 +44,7 @@ import { PlanStreetScreen } from '../pages/planning/PlanStreetScreen';
 import { PropertyEditorScreen } from '../pages/property/PropertyEditorScreen';
 import { PropertyScreen } from '../pages/property/PropertyScreen';
 import { UnitEditorScreen } from '../pages/property/UnitEditorScreen';
+import { RecordArchiveScreen } from '../pages/recordArchive/RecordArchiveScreen';
 import { RoofSketchScreen } from '../pages/sketch/RoofSketchScreen';
 import { SyncScreen } from '../pages/sync/SyncScreen';
 import { FlatsScreen } from '../pages/visits/FlatsScreen';
@@ -99,6 +100,7 @@ export const SCREENS: Record<keyof StackParams, ComponentType> = {
   CalendarFeed: CalendarFeedScreen,
   Exports: ExportsScreen,
   OfficeKeys: OfficeKeysScreen,
+  RecordArchive: RecordArchiveScreen,
   RecordHistory: RecordHistoryScreen,
 
   Property: PropertyScreen,

@@ -77,6 +77,7 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   MeasurementLimits: ['1000'],
   NewContact: ['Lindenstraße 1, 22359 Hamburg', (ids) => ids.house],
   Notices: ['Jan Müller', (ids) => ({ appointmentIds: [ids.stop.appointmentId] })],
+  RecordArchive: ['The archive is empty'],
   OfficeKeys: ['No program connected'],
   PaymentEditor: ['Invoice U2-0-00001', (ids) => ids.paidInvoice],
   PhotoCamera: ['Take photo', (ids) => ({ ...ids.boiler, area: 'fireplace', defectId: null })],

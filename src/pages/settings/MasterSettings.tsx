@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Archive from 'iconsax-react-nativejs/dist/cjs/Archive';
 import ArrowSwapHorizontal from 'iconsax-react-nativejs/dist/cjs/ArrowSwapHorizontal';
 import Buildings from 'iconsax-react-nativejs/dist/cjs/Buildings';
 import Chart2 from 'iconsax-react-nativejs/dist/cjs/Chart2';
@@ -11,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection } from '../../components';
 
 export function MasterSettings(): ReactElement {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'recordArchive']);
   const { navigate } = useNavigation();
 
   return (
@@ -28,6 +29,11 @@ export function MasterSettings(): ReactElement {
           icon={Chart2}
           label={t('defectStatistics')}
           onPress={() => navigate('DefectStatistics')}
+        />
+        <MenuRow
+          icon={Archive}
+          label={t('recordArchive:title')}
+          onPress={() => navigate('RecordArchive')}
         />
       </MenuSection>
       <MenuSection title={t('office')}>
