@@ -103,6 +103,7 @@ test('the master reviews a visit that arrived after its property was reassigned'
   await goOffline(page);
   await page.getByRole('button', { name: 'Edit appointment' }).first().click();
   await page.getByRole('button', { name: 'Mark as done' }).click();
+  await page.getByRole('button', { name: 'Finish and leave it open' }).click();
   await expect(page.getByText('Appointment saved')).toBeVisible();
   await district.write((writer) =>
     writer.updateRecord('property', propertyId, { assignedUserId: district.colleague.id }),

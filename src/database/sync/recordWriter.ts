@@ -1,6 +1,8 @@
 import type { EntityName, EntityRecord } from '../../domain/entities/registry';
 import { buildValues, type UntypedValues } from '../../domain/entities/validation';
 import { AppError } from '../../domain/errors/appError';
+import { getPropertyId } from '../../domain/sync/recordValues';
+import { listDependentFields } from '../../domain/sync/references';
 import type { Platform } from '../../ports/platform';
 import { findRecord } from '../queries/records';
 import type { Database } from '../schema';
@@ -9,7 +11,7 @@ import { deleteWithDependents } from './cascade';
 import { enqueueOperations } from './operationQueue';
 import { buildValueList, getValues, type UntypedRecord } from './recordRows';
 import { updateRecords } from './recordUpdates';
-import { refreshParentRollups } from './rollups';
+import { refreshRollups } from './rollups';
 import { describeCreation, saveUpserts } from './upserts';
 
 export type WriterDependencies = Pick<Platform, 'clock' | 'cryptography'>;
@@ -86,5 +88,11 @@ async function deleteRecord(context: WriteContext, entity: EntityName, id: strin
       fileKeys: [],
     },
   ]);
-  await refreshParentRollups(context.db, entity, [stored]);
+  // A measurement takes its work entry along, which counts towards its installation.
+  const propertyId = getPropertyId(entity, id, stored);
+  const entities = [entity, ...listDependentFields(entity).map((field) => field.entity)];
+  await refreshRollups(
+    context.db,
+    entities.map((name) => ({ entity: name, propertyId })),
+  );
 }
