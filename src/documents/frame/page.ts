@@ -23,6 +23,8 @@ export interface Letter {
   references: readonly Fact[];
   body: Content;
   isDraft?: boolean;
+  /** Drawn again from its record, in place of the PDF that was issued. */
+  isCopy?: boolean;
   /** `body` is a statutory pattern with its own head, so only `references` are added, below it. */
   isOfficialForm?: boolean;
 }
@@ -31,12 +33,13 @@ export interface Letter {
 export function renderLetter(letterhead: Letterhead, letter: Letter): string {
   if (letter.isOfficialForm) return renderOfficialPage(letter);
   const { t } = getLocale(letterhead.language);
-  return renderPage(letterhead.language, letter.title, [
-    renderPageNumbers(`${letter.title} · ${t('frame.page')} `),
+  const title = letter.isCopy ? `${letter.title} (${t('frame.copy')})` : letter.title;
+  return renderPage(letterhead.language, title, [
+    renderPageNumbers(`${title} · ${t('frame.page')} `),
     letter.isDraft && html`<div class="watermark">${t('frame.draft')}</div>`,
     html`<main>
       ${renderLetterhead(letterhead)} ${renderHead(letterhead.issuer, letter)}
-      <h1>${letter.title}</h1>
+      <h1>${title}</h1>
       ${letter.body}
     </main>`,
     renderFooter(letterhead),

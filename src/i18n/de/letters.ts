@@ -4,6 +4,7 @@ export const letters: typeof english = {
   frame: {
     page: 'Seite',
     draft: 'Entwurf',
+    copy: 'Kopie',
     date: 'Datum',
     customerNo: 'Kundennummer',
     property: 'Liegenschaft',

@@ -3,6 +3,7 @@ export const letters = {
   frame: {
     page: 'Page',
     draft: 'Draft',
+    copy: 'Copy',
     date: 'Date',
     customerNo: 'Customer no.',
     property: 'Property',

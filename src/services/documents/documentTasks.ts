@@ -3,19 +3,17 @@ import { startDeliveryPolling } from '../mail/deliveryPolling';
 import { startStaleEmailWithdrawal } from '../mail/emailWithdrawal';
 import { refreshMailServerStatus } from '../mail/mailServerStatus';
 import type { Session } from '../session/session';
-import { renderPendingPdfs } from './pdfRendering';
+import { startPdfRetries } from './pdfRetries';
 
 /**
- * Renders the PDFs that a failure or a killed app left pending, now and on each return to the
- * foreground, and asks the server whether it can send mail after the next successful sync.
+ * Keeps PDFs and e-mails moving. Now and on each return to the foreground, it asks the server after
+ * the next successful sync whether it can send mail.
  */
 export function startDocumentTasks(session: Session): Unsubscribe {
   let isMailStatusStale = true;
 
   const stopForegroundListener = session.platform.appLifecycle.subscribe((isInForeground) => {
-    if (!isInForeground) return;
-    isMailStatusStale = true;
-    void renderPendingPdfs(session);
+    if (isInForeground) isMailStatusStale = true;
   });
   const stopSyncListener = session.sync.subscribe(({ isOnline, isSyncing, errorCode }) => {
     if (!isMailStatusStale || !isOnline || isSyncing || errorCode) return;
@@ -26,12 +24,13 @@ export function startDocumentTasks(session: Session): Unsubscribe {
   });
   const stopWithdrawal = startStaleEmailWithdrawal(session);
   const stopDeliveryPolling = startDeliveryPolling(session);
-  void renderPendingPdfs(session);
+  const stopPdfRetries = startPdfRetries(session);
 
   return () => {
     stopForegroundListener();
     stopSyncListener();
     stopWithdrawal();
     stopDeliveryPolling();
+    stopPdfRetries();
   };
 }

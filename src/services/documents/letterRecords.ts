@@ -37,14 +37,13 @@ export async function renderRecordHtml(
   currentLetterhead: Letterhead,
   entity: SelfContainedEntity,
   record: EntityValues<SelfContainedEntity>,
+  { isCopy = false } = {},
 ): Promise<string> {
   const { issuer, language } = record;
   const letterhead = issuer ? { ...currentLetterhead, issuer, language } : currentLetterhead;
   const kind: SelfContainedKind = DOCUMENT_KINDS[entity];
-  return renderLetter(
-    letterhead,
-    kind.renderContent(letterhead, await kind.loadContent(db, record)),
-  );
+  const letter = kind.renderContent(letterhead, await kind.loadContent(db, record));
+  return renderLetter(letterhead, { ...letter, isCopy });
 }
 
 /** Keeps the HTML of a newly issued record, from which its PDF is rendered after the commit. */

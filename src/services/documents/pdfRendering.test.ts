@@ -6,7 +6,9 @@ import {
 import { deletePendingHtml, listPendingPdfs } from '../../database/queries/pendingPdfs';
 import { getRecord } from '../../database/queries/records';
 import { updateFirm } from '../firm/firmSettings';
-import { renderPendingPdfs } from './pdfRendering';
+import { resolvePdfUri } from './pdfFiles';
+import { ensurePdf, renderPendingPdfs } from './pdfRendering';
+import { PDF_RETRY_INTERVAL_MS, startPdfRetries } from './pdfRetries';
 
 let fixture: DocumentFixture;
 let renderPdf: jest.SpyInstance;
@@ -72,4 +74,48 @@ test.each([
   const page = String(await fixture.readPdfBytes('invoice', id));
   expect(page).toContain(SIGNATURE.svgPath);
   expect(page).not.toContain('Renamed');
+});
+
+test('retries a failed PDF while the app stays open', async () => {
+  await issueWithFailingPrinter();
+  jest.useFakeTimers();
+  const stopRetries = startPdfRetries(fixture.session);
+  await jest.advanceTimersByTimeAsync(0);
+  renderPdf.mockRestore();
+
+  await jest.advanceTimersByTimeAsync(PDF_RETRY_INTERVAL_MS);
+
+  stopRetries();
+  jest.useRealTimers();
+  expect(await listPendingPdfs(fixture.session.store.db)).toEqual([]);
+});
+
+describe('a PDF that is not on the device and cannot be downloaded', () => {
+  async function openWithoutFile(entity: 'invoice' | 'formDoc', recordId: string) {
+    const { session } = fixture;
+    const { fileSystem } = session.platform;
+    const fileKey = await ensurePdf(session, { entity, recordId });
+    await fileSystem.deleteFile(`files/${fileKey}`);
+    const bytes = await fileSystem.readUri(await resolvePdfUri(session, { entity, recordId }));
+    return { fileKey, text: Buffer.from(bytes).toString() };
+  }
+
+  test('is drawn from its invoice as it was issued, and marked as a copy', async () => {
+    const { id, number } = await fixture.issueSignedInvoice();
+    await renameFirmAndStreet();
+    const { text } = await openWithoutFile('invoice', id);
+    expect(text).toContain(`Rechnung ${number} (Kopie)`);
+    expect(text).not.toContain('Renamed');
+  });
+
+  test('is drawn from its form with the signature', async () => {
+    const { id } = await fixture.createSignedForm('privacyReceipt');
+    expect((await openWithoutFile('formDoc', id)).text).toContain(SIGNATURE.svgPath);
+  });
+
+  test('is not replaced by its copy', async () => {
+    const { id } = await fixture.issueSignedInvoice();
+    const { fileKey } = await openWithoutFile('invoice', id);
+    expect((await getRecord(fixture.session.store.db, 'invoice', id)).pdfUri).toBe(fileKey);
+  });
 });

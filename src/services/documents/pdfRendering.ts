@@ -37,9 +37,10 @@ export async function ensurePdf(
 /** Never rejects: a PDF that fails stays pending, and opening its document shows the error. */
 export async function renderPendingPdfs(session: DocumentSession): Promise<void> {
   const references = await listPendingPdfs(session.store.db).catch(() => []);
-  await Promise.allSettled(
-    references.map((reference) => renderSerially(() => storeMissingPdf(session, reference))),
-  );
+  // Queued one by one, so that a PDF which the user opens waits for at most one of them.
+  for (const reference of references) {
+    await renderSerially(() => storeMissingPdf(session, reference)).catch(() => undefined);
+  }
 }
 
 async function storeMissingPdf(

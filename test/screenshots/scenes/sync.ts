@@ -67,6 +67,16 @@ function receivePhone(phone: string): Step {
   };
 }
 
+const addAttachmentWithoutFile: Step = ({ district }) =>
+  district.write((writer) =>
+    writer.createRecord('document', {
+      propertyId: district.batch.property![0].id,
+      title: 'Grundriss',
+      kind: 'other',
+      pdfUri: `${'a'.repeat(64)}.pdf`,
+    }),
+  );
+
 export const syncScenes: Scene[] = [
   defineState(
     'Calendar-wrongClock',
@@ -117,4 +127,14 @@ export const syncScenes: Scene[] = [
       ],
     ),
   ]),
+  defineState(
+    'Calendar-unfinished',
+    [
+      ({ page }) => page.unroute(PUSH_URL),
+      addAttachmentWithoutFile,
+      restartApp,
+      waitForText(/for the next days|für die nächsten Tage/),
+    ],
+    [defineState('Sync-unfinished', [pressControl(/for the next days|für die nächsten Tage/)])],
+  ),
 ];
