@@ -39,6 +39,7 @@ UPDATE "installation" SET "retrofitDueOn" = CASE
     ELSE '2025-01-01' END
   WHERE "fuel" IN ('wood', 'woodChips', 'pellets', 'coal') AND "applianceType" = 'boiler'
     AND (coalesce("nominalKw", 0) = 0 OR "nominalKw" >= 4) AND "commissionedOn" <= '2010-03-21';
-CREATE INDEX "installation_retrofitDueOn" ON "installation" ("retrofitDueOn")
-  WHERE "retrofitDueOn" IS NOT NULL;
+CREATE INDEX "installation_retrofitDueOn" ON "installation" (
+  "retrofitDueOn", "kind", "decommissionedOn", "propertyId", "id"
+) WHERE "retrofitDueOn" IS NOT NULL;
 `;

@@ -102,6 +102,7 @@ describe('with one item of each kind', () => {
       ['detector', 1, 1],
       ['defect', 1, 1],
       ['energyLawCheck', 1, 0],
+      ['installation', 0, 0],
     ]);
   });
 });
@@ -223,4 +224,18 @@ describe('a visit without access', () => {
     await addAppointment('2026-03-16');
     expect((await findPage()).items).toMatchObject([{ appointment: { status: 'planned' } }]);
   });
+});
+
+test.each([
+  [{}, ['installation']],
+  [{ operatingGround: 'dustFilter' }, []],
+  [{ decommissionedOn: TODAY }, []],
+])('a stove of 1988 with %j is listed as %j', async (values, expected) => {
+  await addRecord('installation', {
+    kind: 'fireplace',
+    fuel: 'wood',
+    ratingPlateOn: '1988-05-01',
+    ...values,
+  });
+  expect(await listKinds({ kinds: ['installation'] })).toEqual(expected);
 });
