@@ -119,6 +119,7 @@ describe('a reassignment', () => {
 
   test('leaves a refused edit visible after the property has gone', async () => {
     await employee.updateRecord('property', fixture.house.property.id, { notes: 'Hund' });
+    await master.updateRecord('property', fixture.house.property.id, { notes: 'Katze' });
     await reassignProperty();
     await syncDevices(master, employee);
     expect(await employee.findRecord('property', fixture.house.property.id)).toBeNull();

@@ -16,6 +16,7 @@ import {
 import { getRecord } from '../../database/queries/records';
 import type { AppointmentStatus } from '../../domain/entities/appointment';
 import type { EntityRecord } from '../../domain/entities/registry';
+import { useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
 import {
   deleteAppointment,
@@ -37,6 +38,8 @@ export function AppointmentActions({
   const [historyAction] = useHistoryActions('appointment', appointment.id);
   const saveEdits = useSaveEdits();
   const finishAsPlanned = useFinishAsPlanned();
+  // A closed appointment stays with its user after a loan or a reassignment.
+  const property = useRecord('property', appointment.propertyId);
   const isPlanned = appointment.status === 'planned';
 
   function closeEditor(): void {
@@ -74,13 +77,14 @@ export function AppointmentActions({
       {isPlanned && (
         <MenuRow label={t('markDone')} icon={TickCircle} tone="good" onPress={markDone} />
       )}
-      {isPlanned ? (
+      {isPlanned && (
         <MenuRow
           label={t('cancelAppointment')}
           icon={CalendarRemove}
           onPress={() => changeStatus('cancelled')}
         />
-      ) : (
+      )}
+      {!isPlanned && property && (
         <MenuRow
           label={t('planAgain')}
           icon={CalendarTick}
