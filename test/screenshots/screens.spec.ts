@@ -3,6 +3,7 @@ import { expect, test } from '../journeys/support';
 import { ROUTE_CASES } from '../phone/routeCases';
 import { emptyScenes } from './scenes/empty';
 import { installationScenes } from './scenes/installations';
+import { letterScenes, recordArchiveScenes } from './scenes/letters';
 import { masterScenes } from './scenes/master';
 import { paymentScenes } from './scenes/payments';
 import { propertyScenes } from './scenes/property';
@@ -25,6 +26,8 @@ const GROUPS = [
   { title: 'installations', user: 'employee', scenes: installationScenes },
   { title: 'master', user: 'master', scenes: masterScenes },
   { title: 'payments', user: 'master', scenes: paymentScenes },
+  { title: 'letters', user: 'employee', scenes: letterScenes },
+  { title: 'record archive', user: 'master', scenes: recordArchiveScenes },
   { title: 'sync', user: 'employee', scenes: syncScenes },
   { title: 'empty district', user: 'master', scenes: emptyScenes },
   { title: 'signed out', user: null, scenes: signedOutScenes },

@@ -1,4 +1,5 @@
 import { createAssignmentFeature } from './assignmentFeature';
+import { createCertificateFeature } from './certificateFeature';
 import type { WorkdayFeature } from './feature';
 import { createLetterFeature } from './letterFeature';
 import { createMoneyFeature } from './moneyFeature';
@@ -8,5 +9,6 @@ export const FEATURE_FACTORIES: (() => WorkdayFeature)[] = [
   createAssignmentFeature,
   createWorkFeature,
   createLetterFeature,
+  createCertificateFeature,
   createMoneyFeature,
 ];

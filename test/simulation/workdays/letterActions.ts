@@ -1,4 +1,5 @@
 import { listPropertyRecords } from '../../../src/database/queries/records';
+import { saveSweepSignature } from '../../../src/database/queries/sweepSignature';
 import type { ReportRequest } from '../../../src/documents/kinds';
 import { getDeliveryStatus } from '../../../src/domain/mail/delivery';
 import { createCorrectionEntry, enterText } from '../../../src/domain/measurement/measurementEntry';
@@ -12,6 +13,7 @@ import {
   recordProposedDefect,
   saveMeasurement,
 } from '../../../src/services/measurement/measurements';
+import { SIGNATURE } from '../../support/documentFixture';
 import type { ActionContext } from './feature';
 
 async function pickRecord(
@@ -60,6 +62,7 @@ export async function mailReport(context: ActionContext) {
     requests.push({ type: 'detectorReport', propertyId, unitId: detector.unitId ?? undefined });
   if (requests.length === 0) return null;
 
+  await saveSweepSignature(session, SIGNATURE.svgPath);
   const { id } = await createReport(session, random.pickItem(requests));
   return queueDocument(context, 'document', id);
 }

@@ -1,0 +1,84 @@
+import { getToday, goOffline, goOnline } from '../../journeys/support';
+import {
+  defineScreen,
+  defineSheet,
+  defineState,
+  fillField,
+  goBack,
+  pressControl,
+  restartApp,
+  waitForPdf,
+  waitForText,
+  type Scene,
+  type Step,
+} from '../support/scene';
+
+const deleteRecords: Step = ({ district: { batch, write } }) =>
+  write(async (writer) => {
+    await writer.deleteRecord('installation', batch.measurement![0].installationId);
+    await writer.deleteRecord('measurement', batch.measurement!.at(-1)!.id);
+  });
+
+const changeDefects: Step = async ({ district }) => {
+  const defects = await district.readRows<{ id: string }>('defect');
+  await district.write((writer) =>
+    writer.updateRecords(
+      'defect',
+      defects.map(({ id }) => ({ id, deadline: getToday() })),
+    ),
+  );
+};
+
+const openHouseFile = pressControl(/Müller/);
+const openNotice = pressControl(/^Mängelmeldung/);
+const typeAddress = fillField('documents:email.address', 'erika.mueller@example.com');
+
+export const letterScenes: Scene[] = [
+  defineState('DocumentViewer-queued', [
+    openHouseFile,
+    pressControl('defects:notice'),
+    waitForPdf,
+    ({ page }) => goOffline(page),
+    pressControl('documents:actions.email'),
+    typeAddress,
+    pressControl('documents:email.send'),
+    waitForText('documents:delivery.withdraw'),
+  ]),
+  defineSheet('DocumentViewer-sendAgain', [pressControl('documents:actions.email'), typeAddress]),
+  defineState('Sync-queuedEmail', [goBack, goBack, pressControl(/Not sent|Nicht gesendet/)]),
+  defineState('DocumentViewer-outdated', [
+    ({ page }) => goOnline(page),
+    waitForText('sync:emptyTitle'),
+    changeDefects,
+    restartApp,
+    openHouseFile,
+    openNotice,
+    waitForText('documents:versions.outdatedMessage'),
+    waitForPdf,
+  ]),
+  defineState('DocumentViewer-newVersion', [
+    pressControl('documents:versions.renew'),
+    waitForText('documents:versions.unsent'),
+    waitForPdf,
+  ]),
+  defineState('Documents-versions', [goBack, goBack, pressControl('documents:title', 'tab')]),
+];
+
+export const recordArchiveScenes: Scene[] = [
+  defineSheet('Installation-delete', [
+    openHouseFile,
+    pressControl('property:tabs.installations', 'tab'),
+    pressControl(/\d\skW/),
+    pressControl('common:more'),
+    pressControl('common:delete'),
+    waitForText(/Archiv|archive/),
+  ]),
+  defineScreen('RecordArchive', [
+    goBack,
+    goBack,
+    deleteRecords,
+    pressControl('settings:title', 'tab'),
+    pressControl('recordArchive:title'),
+    waitForText('recordArchive:restore'),
+  ]),
+];
