@@ -209,6 +209,7 @@ export class UserActions {
     if (!conflict) return;
     if (this.random.getBoolean(0.5)) {
       await keepMyValues(app, conflict.id);
+      if (conflict.supersededValues) this.ledger.addRepeatedValues(conflict.myValues);
     } else {
       await takeTheirValues(app, conflict.id);
       this.ledger.addRepeatedValues(conflict.theirValues);
