@@ -23,7 +23,8 @@ const WITH_ANALYZER = {
 
 /** Changes the gas boiler of the day's first stop. */
 function updateBoiler({ batch, write }: JourneyDistrict, changes: object) {
-  return write((writer) => writer.updateRecord('installation', batch.installation![0].id, changes));
+  const { id } = batch.installation!.find(({ kind }) => kind === 'fireplace')!;
+  return write((writer) => writer.updateRecord('installation', id, changes));
 }
 
 async function giveCustomerEmail({ id, batch, write }: JourneyDistrict) {

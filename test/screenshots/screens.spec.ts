@@ -1,6 +1,7 @@
 import type { JourneyDistrict } from '../journeys/support';
 import { expect, test } from '../journeys/support';
 import { ROUTE_CASES } from '../phone/routeCases';
+import { certificateScenes } from './scenes/certificates';
 import { emptyScenes } from './scenes/empty';
 import { installationScenes } from './scenes/installations';
 import { letterScenes, recordArchiveScenes } from './scenes/letters';
@@ -28,6 +29,7 @@ const GROUPS = [
   { title: 'payments', user: 'master', scenes: paymentScenes },
   { title: 'letters', user: 'employee', scenes: letterScenes },
   { title: 'record archive', user: 'master', scenes: recordArchiveScenes },
+  { title: 'certificates', user: 'master', scenes: certificateScenes },
   { title: 'sync', user: 'employee', scenes: syncScenes },
   { title: 'empty district', user: 'master', scenes: emptyScenes },
   { title: 'signed out', user: null, scenes: signedOutScenes },

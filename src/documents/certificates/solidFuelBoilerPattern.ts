@@ -112,8 +112,8 @@ function renderEmissionRow(data: CertificateData): Html {
   const renderLine = (label: string, renderValue: (name: 'co_gm3' | 'dust_gm3') => Html): Html =>
     renderRow(
       renderCell(label, 3.85),
-      renderInlineField('', renderValue('co_gm3'), 1.45),
-      renderInlineField('', renderValue('dust_gm3'), 0.9),
+      renderInlineField('', renderValue('co_gm3'), 1.7),
+      renderInlineField('', renderValue('dust_gm3'), 1.1),
     );
   const renderResultLine = (
     label: string,
@@ -136,8 +136,8 @@ function renderEmissionRow(data: CertificateData): Html {
       [
         renderHeadingRow(
           renderCell('', 3.85),
-          renderCell('Kohlenmonoxidgehalt', 1.45),
-          renderCell('Staubgehalt', 0.9),
+          renderCell('Kohlenmonoxidgehalt', 1.7),
+          renderCell('Staubgehalt', 1.1),
         ),
         renderLine('Grenzwert (§ 5 Absatz 1 bzw. § 25 Absatz 2)', (name) =>
           renderLimit(data, name),

@@ -42,7 +42,7 @@ interface WorkProofData {
   sweepSignaturePath: string | null;
 }
 
-const COLUMN_WEIGHTS = { number: 0.6, installation: 3.6, date: 1.5, hasDefects: 1.1, remarks: 3.9 };
+const COLUMN_WEIGHTS = { number: 0.6, installation: 3.6, date: 1.9, hasDefects: 1.2, remarks: 3.6 };
 
 /** The Formblatt of KÜO Anlage 2, with which an owner proves work to another district's master. */
 export const workProofKind: ReportKind<{ visitId: string }, WorkProofData> = {

@@ -7,6 +7,7 @@ import { createWorkFeature } from './workFeature';
 
 export const FEATURE_FACTORIES: (() => WorkdayFeature)[] = [
   createAssignmentFeature,
+  createCertificateFeature,
   createWorkFeature,
   createLetterFeature,
   createCertificateFeature,
