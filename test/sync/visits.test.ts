@@ -114,3 +114,17 @@ test('two devices that undo one visit write one void', async () => {
     inspectionDoneOn: null,
   });
 });
+
+test('an undo that arrives after a reassignment removes the visit with its work', async () => {
+  const { id, propertyId } = await finishOn(employee, { outcome: 'done' });
+  await syncDevices(employee, master);
+  await undoVisit(employee, id);
+  await master.updateRecord('property', propertyId, { assignedUserId: fixture.colleague.user.id });
+
+  await syncDevices(master, employee);
+
+  expect(await findOnServer('visit', id)).toBeFalsy();
+  expect(await findOnServer('installation', fixture.house.installation.id)).toMatchObject({
+    inspectionDoneOn: null,
+  });
+});

@@ -5,8 +5,9 @@ import { isOwnEntry, loadHistory } from '../history';
 import { describeDeletion, saveLostDeletion } from '../restore/lostDeletions';
 import { deleteWithDependents } from '../write/mutations';
 import { isDeleted, type RecordState } from '../write/recordState';
-import { isFormerRecipient, isOwnLateRecord } from './lateWork';
+import { isEvictionPending, isFormerRecipient, isOwnLateRecord } from './lateWork';
 import { listLaterEntries, type Operation, type Outcome, type PushContext } from './pushContext';
+import { flagForReview } from './reviewFlags';
 
 export async function applyDelete(
   push: PushContext,
@@ -28,8 +29,12 @@ export async function applyDelete(
   );
   // Issuing an invoice deletes its draft, also on a property that has been reassigned.
   const isUnchangedDraft = state.values.status === 'draft' && !isStale;
+  const isReadable = canReadRecord(principal, state);
+  // The voids of an undone visit are accepted as late work, so the visit must go with them.
+  const isLateUndo =
+    state.entity === 'visit' && !isReadable && (await isEvictionPending(push, state));
   const hasAccess =
-    canReadRecord(principal, state) || (isUnchangedDraft && (await isFormerRecipient(push, state)));
+    isReadable || isLateUndo || (isUnchangedDraft && (await isFormerRecipient(push, state)));
   if (!hasAccess) await checkOwnLateRecords(push, [state]);
   checkActionPermitted(principal, state.entity, 'delete', state.values);
   if (isStale && getEntity(state.entity).serverWinsConflicts) {
@@ -41,6 +46,7 @@ export async function applyDelete(
   const affectedStates = unit.transitions.slice(transitionCount).map(({ after }) => after);
   if (!hasAccess) await checkOwnLateRecords(push, affectedStates);
   await checkDeletionWasSeen(push, operation, affectedStates.filter(isDeleted));
+  if (isLateUndo) await flagForReview(push, state, state.values.propertyId as string, 'reassigned');
   return { status: isStale ? 'merged' : 'applied', version };
 }
 

@@ -18,14 +18,16 @@ export function isOwnLateRecord(push: PushContext, reference: RecordReference): 
   return hasOwnOpenFlag(push, reference, 'reassigned');
 }
 
-/** The flag of a visit or measurement covers its work entries, of which a block has dozens. */
+/** The flag of a visit, measurement or detector log covers its work entries, which may be dozens. */
 export async function hasFlaggedSource(
   push: PushContext,
   state: RecordState,
   reason: LateReason,
 ): Promise<boolean> {
   if (state.entity !== 'workEntry') return false;
-  const { visitId, measurementId } = state.values as EntityValues<'workEntry'>;
+  const { source, visitId, measurementId } = state.values as EntityValues<'workEntry'>;
+  if (source === 'detectorLog' && push.operations.some(({ entity }) => entity === source))
+    return true;
   if (visitId) return hasOwnOpenFlag(push, { entity: 'visit', recordId: visitId }, reason);
   if (!measurementId) return false;
   return hasOwnOpenFlag(push, { entity: 'measurement', recordId: measurementId }, reason);

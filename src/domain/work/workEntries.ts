@@ -30,10 +30,14 @@ export function buildVoid(
   userId: string,
   createdAt: string,
 ): EntityInput<'workEntry'> & { id: string } {
-  const { id, propertyId, installationId, unitId, task, date, quantity, source, measurementId } =
-    entry;
-  const work = { propertyId, installationId, unitId, task, date, quantity, source, measurementId };
-  return { ...work, id: deriveRecordId(id, 'void'), voidsId: id, userId, createdAt };
+  const { id, propertyId, installationId, unitId, task, date, quantity } = entry;
+  const work = { propertyId, installationId, unitId, task, date, quantity };
+  const origin = {
+    source: entry.source,
+    visitId: entry.visitId,
+    measurementId: entry.measurementId,
+  };
+  return { ...work, ...origin, id: deriveRecordId(id, 'void'), voidsId: id, userId, createdAt };
 }
 
 /** A visit's work is what it recorded itself, and the readings and tests saved during it. */

@@ -18,8 +18,8 @@ export async function revertVisit(transaction: WorkTransaction, visitId: string)
   const entries = (await listWorkEntries(db, visit.propertyId)).filter(
     (entry) => entry.visitId === visitId && entry.source === 'visit',
   );
-  await voidEntries(transaction, entries);
   await writer.deleteRecord('visit', visitId);
+  await voidEntries(transaction, entries);
   await withdrawFollowUp(writer, visit);
 
   const appointment = await findRecord(db, 'appointment', visit.appointmentId);
