@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ENTITY_NAMES, type EntityName } from '../../src/domain/entities/registry';
+import { PROTOCOL_VERSION } from '../../src/domain/sync/protocol';
 import {
   buildCreate,
   buildDelete,
@@ -117,7 +118,8 @@ async function probeRights(role: Role, entity: EntityName): Promise<string> {
     buildUpdate(entity, record.id, ACCESS[entity].edit),
     buildDelete(entity, record.id),
   ];
-  const { results } = (await sendPush(server, accounts[role], { ops })).json();
+  const body = { ops, protocolVersion: PROTOCOL_VERSION };
+  const { results } = (await sendPush(server, accounts[role], body)).json();
   const writeRights = [...'CUD'].filter((_, index) => results[index].status !== 'refused');
   return (isRead ? 'R' : '') + writeRights.join('');
 }

@@ -2,7 +2,6 @@ import { useMemo, useState } from 'react';
 import { useAction } from '../../components';
 import type { DocumentReference } from '../../domain/entities/email';
 import type { EntityRecord } from '../../domain/entities/registry';
-import type { VisitOutcome } from '../../domain/entities/visit';
 import { type InvoiceDraft } from '../../domain/invoices/invoiceDraft';
 import { assertIssuable } from '../../domain/invoices/invoiceTerms';
 import { resolveVisitWork, type VisitPlan, type VisitWork } from '../../domain/visits/visitWork';
@@ -37,7 +36,7 @@ export interface ValidatedVisit {
 type SubmissionStep =
   | { name: 'editing' }
   | { name: 'signing'; visit: ValidatedVisit }
-  | { name: 'addressing'; documents: DocumentReference[]; outcome: VisitOutcome };
+  | { name: 'addressing'; documents: DocumentReference[]; visit: ValidatedVisit };
 
 interface VisitSubmission {
   visitForm: DocumentForm<VisitValues>;
@@ -61,9 +60,14 @@ export function useVisitSubmission(
   const { loadNextStop, openNextStop } = useNextStop(appointment, address);
   const visitForm = useDocumentForm(draft, buildVisitSchema(plan));
   const { outcome, tasks } = visitForm.form.values;
-  const work = useMemo(() => resolveVisitWork(plan, { outcome, tasks }), [plan, outcome, tasks]);
-  const invoiceForm = useVisitInvoiceForm(invoice, sumQuantitiesByTask(work.doneWork));
+  const currentWork = useMemo(
+    () => resolveVisitWork(plan, { outcome, tasks }),
+    [plan, outcome, tasks],
+  );
+  const invoiceForm = useVisitInvoiceForm(invoice, sumQuantitiesByTask(currentWork.doneWork));
   const [step, setStep] = useState<SubmissionStep>({ name: 'editing' });
+  // Once the visit is saved, `plan` describes the next one.
+  const work = step.name === 'editing' ? currentWork : step.visit.work;
 
   async function validateVisit(): Promise<ValidatedVisit | null> {
     const values = await visitForm.readValues();
@@ -85,13 +89,11 @@ export function useVisitSubmission(
 
   const leaveVisit = useAction(async () => {
     setStep({ name: 'editing' });
-    openNextStop(await loadNextStop(), step.name === 'addressing' ? step.outcome : outcome);
+    openNextStop(await loadNextStop(), work.outcome);
   });
 
-  async function saveVisit(
-    { result, work: { outcome: savedOutcome }, ...documentOptions }: ValidatedVisit,
-    signature: SignatureInput | null,
-  ): Promise<void> {
+  async function saveVisit(visit: ValidatedVisit, signature: SignatureInput | null): Promise<void> {
+    const { result, work: savedWork, ...documentOptions } = visit;
     const nextStop = await loadNextStop();
     const unsentDocuments = await writeDocuments(session, async (transaction) => {
       await visitForm.discardInput(transaction.writer.db);
@@ -100,10 +102,10 @@ export function useVisitSubmission(
       return finishVisitWithDocuments(transaction, appointment, result, options);
     });
     if (unsentDocuments.length > 0) {
-      setStep({ name: 'addressing', documents: unsentDocuments, outcome: savedOutcome });
+      setStep({ name: 'addressing', documents: unsentDocuments, visit });
     } else {
       setStep({ name: 'editing' });
-      openNextStop(nextStop, savedOutcome);
+      openNextStop(nextStop, savedWork.outcome);
     }
   }
 
