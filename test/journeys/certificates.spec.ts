@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 import { SIMULATED_DEVICE } from '../../dev/standIns/analyzer/simulatedRadio';
-import { expect, readPdf, readShownPdf, test, type JourneyDistrict } from './support';
+import {
+  expect,
+  getNow,
+  getToday,
+  readPdf,
+  readShownPdf,
+  test,
+  type JourneyDistrict,
+} from './support';
 import {
   chooseOption,
   getButton,
@@ -13,6 +21,7 @@ import {
 import { hasSignature, signAsCustomer } from './support/documentSteps';
 import { recordGestures } from './support/gestures';
 import { GAS_CUSTOMER, getKeypad, openRoutineForm, pressKeys } from './support/measurementSteps';
+import { openProperty } from './support/propertySteps';
 import { storeSweepSignature } from './support/settingsSteps';
 import { drawSignature } from './support/signature';
 import { openNextStop } from './support/visitSteps';
@@ -21,10 +30,15 @@ const WITH_ANALYZER = {
   settings: { analyzerModel: 'a', pairedAnalyzer: SIMULATED_DEVICE },
 } as const;
 
-/** Changes the gas boiler of the day's first stop. */
-function updateBoiler({ batch, write }: JourneyDistrict, changes: object) {
-  const { id } = batch.installation!.find(({ kind }) => kind === 'fireplace')!;
-  return write((writer) => writer.updateRecord('installation', id, changes));
+/** The gas boiler of the day's first stop. */
+function findBoiler({ batch }: JourneyDistrict) {
+  return batch.installation!.find(({ kind }) => kind === 'fireplace')!;
+}
+
+function updateBoiler(district: JourneyDistrict, changes: object) {
+  return district.write((writer) =>
+    writer.updateRecord('installation', findBoiler(district).id, changes),
+  );
 }
 
 async function giveCustomerEmail({ id, batch, write }: JourneyDistrict) {
@@ -201,4 +215,41 @@ test('burner data that are added during a measurement are on its certificate', a
     .click();
   await pressButton(page, 'Measurement certificate');
   expect((await readShownPdf(page)).text).toMatch(/4,8–24 kW.*Mit Gebläse/);
+});
+
+test("a visit's Formblatt quotes the decree that the sweep enters", async ({
+  signIn,
+  district,
+}) => {
+  const { id: installationId, propertyId } = findBoiler(district);
+  await district.write(async (writer) => {
+    const visit = await writer.createRecord('visit', {
+      propertyId,
+      userId: district.employee.id,
+      finishedAt: getNow().toISOString(),
+      outcome: 'done',
+      notes: 'Other district',
+    });
+    await writer.createRecord('workEntry', {
+      propertyId,
+      installationId,
+      visitId: visit.id,
+      task: 'inspection',
+      date: getToday(),
+      source: 'visit',
+    });
+  });
+  const page = await signIn('employee');
+  await openProperty(page, 'Lindenstraße 1');
+  await getButton(page, /Other district/).click();
+  await page.getByRole('dialog').getByText('Formblatt').click();
+  await getField(page, 'District master, with address').fill('Hein Kröger');
+  await getField(page, 'Object number').fill('0412.007');
+  await pickDateOrTime(page, 'Issued on', '2024-06-03');
+  await page.getByRole('textbox', { name: /^Inspection/ }).fill('2');
+  await pressButton(page, 'Save');
+
+  expect((await readShownPdf(page)).text).toMatch(
+    /03\.06\.2024.*0412\.007.*Hein Kröger.*2 Überprüfung/,
+  );
 });

@@ -1,3 +1,4 @@
+import { getRetrofitDueDate } from '../installations/oldAppliances';
 import type { ApplianceSnapshot } from '../measurement/applianceSnapshot';
 import { LIMITED_QUANTITIES, type AppliedLimits } from '../measurement/appliedLimits';
 import { assessRecord, type Assessment, type Readings, type Verdict } from '../measurement/assess';
@@ -76,10 +77,10 @@ function getInspectionVerdict(
   return coVerdict === 'pass' && !isChecklistComplete(readings) ? 'incomplete' : coVerdict;
 }
 
-/** Where no limit applies, only the check list can show that the appliance complies. */
+/** Where no limit applies, it takes the whole check list, and for an old stove a ground to run on. */
 function getSolidFuelVerdict(readings: CertifiedReadings, assessment: Assessment): Verdict {
   if (assessment.verdict !== 'pass') return assessment.verdict;
-  const hasLimits = assessment.results.length > 0;
-  const isProven = hasLimits ? !readings.coOverrange : isChecklistComplete(readings);
-  return isProven ? 'pass' : 'incomplete';
+  if (assessment.results.length > 0) return readings.coOverrange ? 'incomplete' : 'pass';
+  const lacksGround = getRetrofitDueDate(readings.appliance) !== null;
+  return isChecklistComplete(readings) && !lacksGround ? 'pass' : 'incomplete';
 }

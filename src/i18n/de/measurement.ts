@@ -3,7 +3,7 @@ import type { measurement as english } from '../en/measurement';
 export const measurement: typeof english = {
   titles: {
     routine: 'Messung',
-    flueInspection: 'Überprüfung',
+    flueInspection: 'Über\u00adprüfung',
     newInstallation: 'Neuanlage',
     gasInspection: 'Gashausschau',
   },

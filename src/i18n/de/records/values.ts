@@ -165,7 +165,7 @@ export const values: typeof english = {
   reportType: {
     detectorReport: 'Melder-Prüfbericht',
     measurementCertificate: 'Messbescheinigung',
-    inspectionCertificate: 'Bescheinigung der Überprüfung',
+    inspectionCertificate: 'Bescheinigung',
     gasInspectionReport: 'Protokoll der Gashausschau',
     defectNotice: 'Mängelmeldung',
     visitReport: 'Arbeitsnachweis',
