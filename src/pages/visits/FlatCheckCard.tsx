@@ -24,9 +24,17 @@ interface FlatCheckCardProps {
   flat: FlatProgress;
   /** Those in this flat. Without any, only a reading or a detector test can mark it. */
   options: readonly WorkOption[];
+  /** Leads to where a missing reading or test is recorded. */
+  onRecordEvidence?(): unknown;
 }
 
-export function FlatCheckCard({ file, plan, flat, options }: FlatCheckCardProps): ReactElement {
+export function FlatCheckCard({
+  file,
+  plan,
+  flat,
+  options,
+  onRecordEvidence,
+}: FlatCheckCardProps): ReactElement {
   const { t } = useTranslation('visits');
   const confirm = useConfirm();
   const { formatDate } = useFormat();
@@ -74,8 +82,8 @@ export function FlatCheckCard({ file, plan, flat, options }: FlatCheckCardProps)
           ])
         }
         value={isMarked || state.status === 'done'}
-        isDisabled={options.length === 0}
-        onChange={changeMark}
+        isDisabled={options.length === 0 && !onRecordEvidence}
+        onChange={options.length > 0 ? changeMark : () => onRecordEvidence?.()}
       />
       {isMarked &&
         listFireplaceChoices(options).map((option) => (

@@ -95,6 +95,7 @@ function FlatChecklist({ file, plan }: { file: PropertyFile; plan: VisitPlan }):
           plan={plan}
           flat={flat}
           options={flatOptions.filter(({ flatId }) => flatId === flat.unit.id)}
+          onRecordEvidence={hints[0]?.action?.onPress}
         />
       )}
       footer={<Button label={t('visit.title')} icon={ArrowRight} onPress={openVisit} />}
