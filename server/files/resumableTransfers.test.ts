@@ -30,6 +30,11 @@ describe('an upload in chunks', () => {
     expect((await requestFile()).body).toBe(CONTENT);
   });
 
+  test('stays stored when its last chunk is repeated', async () => {
+    await sendChunk(5, 'content');
+    expect(await sendChunk(5, 'content')).toEqual({ isStored: true });
+  });
+
   test('reports the offset at which it continues', async () => {
     const response = await requestFile({}, `${buildUrl()}/status`);
     expect(response.json()).toEqual({ isStored: false, receivedBytes: 5 });

@@ -74,6 +74,7 @@ async function receiveChunk(
   const { offset, size } = parseInput(chunkSchema, request.query);
   checkFileSize(size);
   await checkUploadAccess(context.db, request.principal, file);
+  if (await findRecordFile(context, file)) return { isStored: true };
   const upload = { fileKey: file.fileKey, deviceId: request.principal.deviceId };
   // A chunk that would leave a gap is ignored. The response says where to continue.
   if (offset <= (await countReceivedBytes(context, upload))) {

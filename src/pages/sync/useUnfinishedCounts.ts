@@ -1,5 +1,6 @@
 import { listServerEmails } from '../../database/queries/emails';
 import { listPendingPdfs } from '../../database/queries/pendingPdfs';
+import { findRecord } from '../../database/queries/records';
 import type { Database } from '../../database/schema';
 import { countMissingUpcomingFiles } from '../../database/sync/offlineFiles';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
@@ -7,8 +8,13 @@ import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import type { UnfinishedCounts } from './syncSummary';
 
+/** A document that has left the device gets no PDF here, so it does not count. */
 async function countPendingPdfs(db: Database): Promise<number> {
-  return (await listPendingPdfs(db)).length;
+  const references = await listPendingPdfs(db);
+  const records = await Promise.all(
+    references.map(({ entity, recordId }) => findRecord(db, entity, recordId)),
+  );
+  return records.filter((record) => record !== null).length;
 }
 
 /** Those that the server has not received yet count as unsent instead. */
