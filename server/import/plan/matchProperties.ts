@@ -75,8 +75,10 @@ export function stripLeadingZeros(customerNo: string): string {
 /** The keys do not depend on where a person, or an earlier import, split street and house number. */
 function addKeys<Values extends Identity>(values: Values): Keyed<Values> {
   const { streetLine } = splitFullAddress(formatStreetLine(values));
-  const { street, houseNo = '' } = splitStreetLine(streetLine);
-  const addressKey = buildStreetLineKey({ ...values, street, houseNo });
+  const { street, houseNo = '', isUnclear } = splitStreetLine(streetLine);
+  // An unclear split may drop what tells two houses apart.
+  const address = isUnclear && values.houseNo ? values : { ...values, street, houseNo };
+  const addressKey = buildStreetLineKey(address);
   const numberKey = buildValueKey(values.customerNo);
   return {
     values,

@@ -30,9 +30,9 @@ export function splitFullAddress(address: string): { streetLine: string; cityLin
 }
 
 export function parseHouseNo(text: string): ParsedValue<HouseNoParts> {
-  return DATE_LIKE_PATTERN.test(text)
-    ? { problem: 'convertedBySpreadsheet' }
-    : { value: splitHouseNo(text) };
+  if (DATE_LIKE_PATTERN.test(text)) return { problem: 'convertedBySpreadsheet' };
+  // A spreadsheet may have formatted it as a decimal number.
+  return { value: splitHouseNo(text.replace(/^(\d+)[.,]00?$/, '$1')) };
 }
 
 export function parseGermanPostcode(text: string): ParsedValue<string> {

@@ -15,7 +15,6 @@ test.each([
   ['Q7 24', 'Q7', '24'],
   ['Torweg 4 Hinterhaus', 'Torweg', '4 Hinterhaus'],
   ['221b Baker Street', 'Baker Street', '221b'],
-  ['An der B 96', 'An der B 96', undefined],
   ['Platz des 18. März', 'Platz des 18. März', undefined],
   ['Uferweg 6 Haus 3', 'Uferweg', '6 Haus 3'],
   ['Uferweg 6, Aufgang B', 'Uferweg', '6, Aufgang B'],
@@ -33,6 +32,7 @@ test.each([
   ['Straße 52 Nr. 4', 'Straße 52', '4'],
   ['3. Querstraße 8', '3. Querstraße', '8'],
   ['Am Alten Haus 2', 'Am Alten Haus', '2'],
+  ['Im Parterre 2', 'Im Parterre', '2'],
   ['Grüner Weg 2', 'Grüner Weg', '2'],
   ['Postfach 10 12 34', 'Postfach 10 12 34', undefined],
 ])('splits %s', (line, street, houseNo) => {
@@ -46,6 +46,9 @@ test.each([
   ['Uferweg 6, 2. OG links', '2. OG links'],
   ['Uferweg 6/3. Etage', '3. Etage'],
   ['Uferweg 6 (EG)', 'EG'],
+  ['Uferweg 6 OG', 'OG'],
+  ['Uferweg 6, 2 OG', '2 OG'],
+  ['Uferweg 6 Etage 3', 'Etage 3'],
   ['App. 12, Uferweg 6', 'App. 12'],
 ])('finds the flat in %s', (line, unit) => {
   expect(splitStreetLine(line)).toEqual({ street: 'Uferweg', houseNo: '6', unit });
@@ -54,6 +57,7 @@ test.each([
 test.each([
   'Uferweg 6 (Backstube)',
   'Uferweg 6 c/o Roth',
+  'Uferweg 6 Maier',
   'Uferweg 6 b. Roth',
   'Uferweg 6 Ecke Markt 2',
   'Uferweg 6 / Markt 2',
@@ -68,6 +72,10 @@ test('reports two numbers in a row', () => {
     houseNo: '12',
     isUnclear: true,
   });
+});
+
+test('reports a number that it takes as the end of the name', () => {
+  expect(splitStreetLine('An der B 96')).toEqual({ street: 'An der B 96', isUnclear: true });
 });
 
 test('finds the flat in a column of house numbers', () => {

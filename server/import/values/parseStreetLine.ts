@@ -11,12 +11,19 @@ export interface StreetLineParts extends HouseNoParts {
 }
 
 const WORD_END = String.raw`(?![\p{L}\d])`;
-const STOREY = String.raw`\.? ?(?:OG|UG|Etage|Etg|Stock|Stockwerk|Obergescho(?:ss|ß))${WORD_END}`;
-const SIDE = String.raw`(?:,? (?:links|rechts|mitte|vorne?|hinten|li|re|mi)${WORD_END}\.?)*`;
-const FLOOR = String.raw`(?:\d\d?${STOREY}|(?:[EDUO]G|(?:Erd|Dach|Ober|Unter)gescho(?:ss|ß)|Parterre|Souterrain)${WORD_END})`;
 const LABEL = String.raw`[. -]*(?:Nr\.? ?)?(?:\d+(?:\.\d+)?[a-z]?|(?<=[. ])[a-z])${WORD_END}`;
-const FLAT_PART = String.raw`(?:(?:Wohnung|Whng|Whg|WE|App|Apt|Appartement|Apartment|Flat)${LABEL}|${FLOOR})${SIDE}`;
-const FLAT_PATTERN = new RegExp(String.raw`(?<![\p{L}\d])${FLAT_PART}(?:,? ${FLAT_PART})*`, 'iu');
+const STOREY = String.raw`(?:OG|UG|Etage|Etg|Stock|Stockwerk|Obergescho(?:ss|ß))${WORD_END}`;
+// Without its point, a storey's number must follow the house's: "12, 2 OG", but not "Ring 2 OG".
+const NUMBERED_FLOOR = String.raw`(?:\d\d?\.|(?<=\d ?[a-z]?[ ,/]+)\d\d?) ?${STOREY}|${STOREY} \d\d?${WORD_END}`;
+const NAMED_FLOOR = String.raw`(?:[EDUO]G|(?:Erd|Dach|Ober|Unter)gescho(?:ss|ß)|Parterre|Souterrain)${WORD_END}`;
+const NUMBERED_FLAT = String.raw`(?:Wohnung|Whng|Whg|WE|App|Apt|Appartement|Apartment|Flat)${LABEL}`;
+const SIDE = String.raw`(?:,? (?:links|rechts|mitte|vorne?|hinten|li|re|mi)${WORD_END}\.?)*`;
+const FLAT_PART = String.raw`(?:${NUMBERED_FLAT}|${NUMBERED_FLOOR}|${NAMED_FLOOR})${SIDE}`;
+// At the start or after a number, so never in a street's name such as "Im Parterre".
+const FLAT_PATTERN = new RegExp(
+  String.raw`(?<![\p{L}\d])(?<=^|\d.*)${FLAT_PART}(?:,? ${FLAT_PART})*`,
+  'iu',
+);
 
 // 12, 12 b, 5½, 7 1/2. The letter is not the start of "u. 5" or "c/o".
 const LETTER = String.raw`(?!c/o)[a-z]${WORD_END}(?!\. ?\S)`;
@@ -28,12 +35,13 @@ const BUILDING = String.raw`(?:(?:Haus|Hs|Gebäude|Geb|Block|Aufgang|Aufg|Eingan
 const HOUSE_NO_PATTERN = new RegExp(String.raw`^${NUMBERS}(?:,? ${BUILDING})*`, 'iu');
 // After a separator, or attached to a word: "Bahnhofstr.7a", but not the block "Q7".
 const NUMBER_START_PATTERN = /(?<=[ ,#]|\p{L}{2}\.?)\d/gu;
-const STREET_END_PATTERN = /[ ,]+(?:(?:(?:Haus|Hs)[. -]*)?N[ro]\.?|Hausnummer|Nummer|#)? ?$/i;
+const STREET_END_PATTERN = /[ ,:]+(?:(?:(?:Haus|Hs)[. -]*)?N[ro]\.?|Hausnummer|Nummer|#)? ?$/i;
 const LEADING_HOUSE_NO_PATTERN = /^(\d{1,4}[a-z]?(?:-\d{1,4})?),? (\p{L}.*)$/iu;
 // In "An der B 6", "Straße 52" and Mannheim's "Q 7" the number is part of the name.
 const NUMBERED_ROAD_PATTERN = /^(Str(aße|asse|\.)|[A-U])$| [ABKLS]$/i;
 // As in "Straße des 17. Juni".
-const DAY_AND_MONTH_PATTERN = /^\d\d?\.? ?(Jan|Feb|Mär|Maer|Apr|Mai|Ju[nl]i|Aug|Sep|Okt|Nov|Dez)/i;
+const DAY_AND_MONTH_PATTERN =
+  /^\d\d?\.? ?(Jan(uar)?|Feb(ruar)?|M(ä|ae)rz|April|Mai|Ju[nl]i|Aug(ust)?|Okt(ober)?|(Sept|Nov|Dez)(ember)?)(\b|str|platz|weg)/i;
 const POST_BOX_PATTERN = /^(Postfach|PF\b|P\.? ?O\.? Box)/i;
 const SEPARATORS_AT_ENDS_PATTERN = /^[ ,/()–-]+|[ ,/(–-]+$/g;
 const TEXT_PATTERN = /[\p{L}\d]/u;
@@ -42,8 +50,6 @@ const TEXT_PATTERN = /[\p{L}\d]/u;
 export function splitStreetLine(line: string): StreetLineParts {
   if (POST_BOX_PATTERN.test(line)) return { street: line };
   const { unit, text } = extractUnit(line);
-  // A street may have a name such as "Im Parterre".
-  if (unit && !/\d/.test(text)) return { street: line, isUnclear: true };
   return { ...splitAtHouseNo(text), unit };
 }
 
@@ -80,7 +86,8 @@ function splitAtHouseNo(line: string): StreetLineParts {
     return { street, houseNo, isUnclear: isStreetUnclear || isUnclear };
   }
   const [, houseNo, street = line] = LEADING_HOUSE_NO_PATTERN.exec(line) ?? [];
-  return { street, houseNo };
+  // The number that ends "Planstraße A 4" may be the house's.
+  return /\d ?[a-z]?$/i.test(street) ? { street, houseNo, isUnclear: true } : { street, houseNo };
 }
 
 function readHouseNo(text: string): HouseNoParts {

@@ -14,6 +14,10 @@ describe('addresses', () => {
     expect(parseGermanPostcode(text)).toEqual({ remark: 'invalidPostcode' });
   });
 
+  test.each(['7.0', '7,00'])('reads the house number %s', (text) => {
+    expect(parseHouseNo(text)).toEqual({ value: { houseNo: '7' } });
+  });
+
   test.each(['05. Jul', '5-Jul', '2026-07-05'])('rejects the house number %s as a date', (text) => {
     expect(parseHouseNo(text)).toEqual({ problem: 'convertedBySpreadsheet' });
   });
