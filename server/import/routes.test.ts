@@ -68,6 +68,17 @@ test('a preview lists each change from and to', async () => {
   ]);
 });
 
+test('a preview says that a new contact takes over the invoices', async () => {
+  await postList('/imports', 'Straße;Name\nRing 1;Roth');
+  await waitForOutcome();
+
+  const { changes } = (await postList('/imports/preview', 'Straße;Name\nRing 1;Lang')).json();
+
+  expect(changes).toMatchObject([
+    { outcome: 'created', fields: [{ name: 'isInvoiceRecipient', after: true }] },
+  ]);
+});
+
 test('the columns parameter replaces the recognised columns', async () => {
   const response = await postList(
     '/imports/preview?columns=,property.street,,appliance.fuel',

@@ -7,6 +7,8 @@ import type { PlannedRecord } from './planRecord';
 import type { StoredProperty, StoredRecord } from './storedRecords';
 
 const SUBJECT_FIELDS = ['name', 'kind', 'fuel', 'nominalKw'];
+// Of a new record, only what displaces a stored one is a change.
+const NEW_RECORD_FIELDS = ['isInvoiceRecipient'];
 
 export interface PropertyPlan {
   listed: ListedProperty;
@@ -45,7 +47,8 @@ function describeStoredChanges(stored: StoredProperty, records: PlannedRecord[])
   return records.flatMap(({ entity, id, outcome, values }) => {
     if (entity === 'unit' || outcome === 'unchanged') return [];
     const current = valuesById.get(id) ?? {};
-    const fields = Object.keys(outcome === 'updated' ? values : {}).map((name) => ({
+    const shownValues = outcome === 'updated' ? values : pickFields(values, NEW_RECORD_FIELDS);
+    const fields = Object.keys(shownValues).map((name) => ({
       name,
       before: describeValue(current, name),
       after: describeValue(values, name),

@@ -100,6 +100,7 @@ export const importTexts: typeof english = {
     field: '{{label}}: von „{{before}}“ auf „{{after}}“',
     newField: '{{label}}: bisher leer, jetzt „{{after}}“',
     created: 'Kommt hinzu. Bisherige Einträge bleiben.',
+    newInvoiceRecipient: 'Kommt hinzu und erhält künftig die Rechnungen.',
     furtherProperty:
       'Kommt als weitere Liegenschaft dieses Kunden hinzu. {{address}} bleibt unverändert.',
     skipped: 'Wurde in der App gelöscht und wird nicht erneut angelegt.',

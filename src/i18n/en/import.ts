@@ -95,6 +95,7 @@ export const importTexts = {
     field: '{{label}}: from “{{before}}” to “{{after}}”',
     newField: '{{label}}: from empty to “{{after}}”',
     created: 'Is added. Existing entries stay.',
+    newInvoiceRecipient: 'Is added and gets the invoices from now on.',
     furtherProperty: 'Is added as a further property of this customer. {{address}} stays as it is.',
     skipped: 'Was deleted in the app and is not imported again.',
   },

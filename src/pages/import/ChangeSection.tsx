@@ -29,6 +29,8 @@ export function ChangeSection({
 
   function describeEffect({ entity, outcome, otherAddress, fields }: ImportChange): string {
     if (otherAddress) return t('changes.furtherProperty', { address: otherAddress });
+    const takesInvoices = fields.some(({ name }) => name === 'isInvoiceRecipient');
+    if (outcome === 'created' && takesInvoices) return t('changes.newInvoiceRecipient');
     if (outcome !== 'updated') return t(`changes.${outcome}`);
     const formatValue = (name: string, value: unknown): string =>
       name === 'unitId' ? String(value) : fieldTexts[entity].formatFieldValue(name, value);
