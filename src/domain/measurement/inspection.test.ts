@@ -41,14 +41,23 @@ describe('the form of a recurring visit', () => {
     ['routine', 'a condensing oil boiler', buildAppliance({ fuel: 'oil', condensing: true })],
     ['routine', 'a pellet boiler', pelletBoiler],
   ])('is %s for %s', (expectedType, _name, appliance) => {
-    expect(getRecurringType(appliance, resolveLimits(appliance), null)).toBe(expectedType);
+    expect(getRecurringType(appliance, resolveLimits(appliance), createEmptyEntry(null))).toBe(
+      expectedType,
+    );
   });
 
   test("is routine where the district's own loss limit applies", () => {
     const limits = resolveLimits(condensingBoiler, {
       lossLimits: [{ fuel: 'naturalGas', limit_pct: 5 }],
     });
-    expect(getRecurringType(condensingBoiler, limits, null)).toBe('routine');
+    expect(getRecurringType(condensingBoiler, limits, createEmptyEntry(null))).toBe('routine');
+  });
+
+  test('is routine for a draft with a typed value that the short form lacks', () => {
+    const entry = { ...createEmptyEntry(null), texts: { flueTemp_C: '55' } };
+    expect(getRecurringType(condensingBoiler, resolveLimits(condensingBoiler), entry)).toBe(
+      'routine',
+    );
   });
 });
 

@@ -99,9 +99,7 @@ export function MeasurementForm({
   const appliance = installation && describeAppliance(installation);
   const limits = resolveLimits(installation ?? {}, district);
   const isRecurringVisit = openedType === 'routine' && !original;
-  const type = isRecurringVisit
-    ? getRecurringType(installation, limits, entry.chosenType)
-    : openedType;
+  const type = isRecurringVisit ? getRecurringType(installation, limits, entry) : openedType;
   const appliances = listAppliances(file.installations, type, useToday());
   const isApplianceFixed =
     Boolean(original ?? params.installationId) ||
