@@ -40,11 +40,11 @@ function extractEntries(entries: [string, Uint8Array][]): string {
   return directory;
 }
 
-/** Starts today's server on the database and files of version 1.0. */
-export async function startReleasedServer() {
+/** Starts today's server on the database and files of version 1.0, after `laterSql` has run on it. */
+export async function startReleasedServer(laterSql = '') {
   const database = await createTestDatabase();
   const pool = createPool(database.url, console);
-  await pool.query(serverArchive.readText('database.sql')).finally(() => pool.end());
+  await pool.query(serverArchive.readText('database.sql') + laterSql).finally(() => pool.end());
   const directory = extractEntries(serverArchive.listEntries('files'));
   const server = await startTestServer({
     databaseUrl: database.url,

@@ -5,7 +5,12 @@ import { listRecordVersions } from '../../src/database/sync/recoveryQueries';
 import { issueReplacement, listShownCash } from '../support/invoiceSteps';
 import { findServerRecord } from '../support/syncRequests';
 import type { TestDevice } from '../support/testDevice';
-import { openReleasedDevice, RELEASED_DEVICE, startReleasedServer } from './releasedFixtures';
+import {
+  openReleasedDevice,
+  RELEASED_DEVICE,
+  RELEASED_SERVER,
+  startReleasedServer,
+} from './releasedFixtures';
 
 // What version 1.0 added up for the device's user.
 const RELEASED_CASH = [
@@ -88,6 +93,16 @@ describe('after that device has corrected a paid invoice offline and synced', ()
     expect(await summarizeUnpaid(device.store.db)).toEqual(RELEASED_UNPAID);
   });
 
+  test('the office API delivers the payments', async () => {
+    const response = await server.app.inject({
+      url: '/office/v1/changes?entities=payment',
+      headers: { authorization: `Bearer ${RELEASED_SERVER.officeKey}` },
+    });
+    expect(response.json().changes.map(({ payment }) => payment)).toContainEqual(
+      expect.objectContaining({ invoiceNumber: 'U2-1-00002', amount: '28.56', date: '2026-12-01' }),
+    );
+  });
+
   test('a comparison asks for no migrated payment again', async () => {
     const records = await listRecordVersions(device.store.db, 'payment', '', 100);
     expect(await requestComparison(device.api, { entity: 'payment', records })).toEqual({
@@ -95,4 +110,18 @@ describe('after that device has corrected a paid invoice offline and synced', ()
       remove: [],
     });
   });
+});
+
+test('a switch of the tax status under version 1.0 gets its date from the history', async () => {
+  const switchedServer = await startReleasedServer(`
+    insert into public.history (entity, "recordId", version, "districtId", action, "earlierValues", "authorKind", "changedAt")
+    select 'district', id, version + 1, id, 'update', '{"smallBusiness": false}', 'device', '2026-12-31T23:30:00Z'
+    from public.district;
+    update public.district set "smallBusiness" = true, version = version + 1;`);
+  const districts = await selectRecords(switchedServer.context.db, 'district')
+    .execute()
+    .finally(switchedServer.stop);
+  expect(districts).toMatchObject([
+    { earlierTaxStatuses: [{ changedOn: '2027-01-01', smallBusiness: false }] },
+  ]);
 });

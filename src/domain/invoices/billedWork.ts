@@ -18,14 +18,12 @@ export interface BillingRecords {
 const BILLABLE_SOURCES: readonly WorkEntry['source'][] = ['visit', 'measurement', 'detectorLog'];
 
 /** The firm's own work that no invoice in force bills, oldest first. */
-export function listUnbilledWork({ entries, visits, invoices }: BillingRecords): WorkEntry[] {
-  const invoicesInForce = listInvoicesInForce(invoices);
-  const namedIds = new Set(invoicesInForce.flatMap(({ items }) => listWorkEntryIds(items)));
-  return entries.filter(
-    (entry) =>
-      BILLABLE_SOURCES.includes(entry.source) &&
-      !namedIds.has(entry.id) &&
-      !invoicesInForce.some((invoice) => billsUnnamedEntry(invoice, entry, visits)),
+export function listUnbilledWork(records: BillingRecords): WorkEntry[] {
+  const billedIds = new Set(
+    listInvoicesInForce(records.invoices).flatMap((invoice) => listBilledIds(invoice, records)),
+  );
+  return records.entries.filter(
+    ({ id, source }) => BILLABLE_SOURCES.includes(source) && !billedIds.has(id),
   );
 }
 
@@ -58,19 +56,25 @@ export function linkItemsToWork(
   });
 }
 
-function billsUnnamedEntry(
-  invoice: Invoice,
-  entry: WorkEntry,
-  visits: BillingRecords['visits'],
-): boolean {
+function listBilledIds(invoice: Invoice, { entries, visits }: BillingRecords): string[] {
   const { items, issuedOn } = invoice;
   // Version 1.0 named no work, and its service date was often the day of issue.
   if (items.every(({ workEntryIds }) => workEntryIds === undefined)) {
-    return issuedOn !== null && entry.date <= issuedOn;
+    return entries.filter(({ date }) => issuedOn !== null && date <= issuedOn).map(({ id }) => id);
   }
   const isFreeText = items.every(({ task }) => task === undefined);
-  const wasBilledInAdvance = items.some(
-    ({ task, workEntryIds }) => task === entry.task && !workEntryIds?.length,
+  const openTasks = items
+    .filter((item) => lacksEntries(item, entries))
+    .flatMap(({ task }) => task ?? []);
+  const unnamedEntries = entries.filter(
+    (entry) =>
+      (isFreeText || openTasks.includes(entry.task)) && isWorkOfOccasion(entry, invoice, visits),
   );
-  return (isFreeText || wasBilledInAdvance) && isWorkOfOccasion(entry, invoice, visits);
+  return [...listWorkEntryIds(items), ...unnamedEntries.map(({ id }) => id)];
+}
+
+/** The item was billed before its work was recorded, or an entry that it names was voided. */
+function lacksEntries({ workEntryIds = [] }: InvoiceItem, entries: readonly WorkEntry[]): boolean {
+  const namedIds = new Set(workEntryIds);
+  return namedIds.size === 0 || entries.filter(({ id }) => namedIds.has(id)).length < namedIds.size;
 }

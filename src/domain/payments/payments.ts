@@ -2,6 +2,7 @@ import { toLocalDate } from '../dates/calendarDate';
 import { deriveRecordId } from '../entities/recordId';
 import type { EntityRecord, EntityValues } from '../entities/registry';
 import { negateAmount, sumAmounts } from '../invoices/invoiceTotals';
+import { listEffectiveEntries } from '../work/workEntries';
 
 export type Payment = EntityValues<'payment'> & { id: string };
 
@@ -25,8 +26,7 @@ export function sumPayments(payments: readonly Pick<Payment, 'amount'>[]): strin
 
 /** The payments that count: neither voids nor voided. */
 export function listEffectivePayments<Item extends Payment>(payments: readonly Item[]): Item[] {
-  const voidedIds = new Set(payments.map(({ voidsId }) => voidsId));
-  return payments.filter(({ id, voidsId }) => voidsId === null && !voidedIds.has(id));
+  return listEffectiveEntries(payments);
 }
 
 /** Its id derives from `payment`, so it counts once however many devices write it. */

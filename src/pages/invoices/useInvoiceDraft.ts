@@ -3,7 +3,7 @@ import { recipientSchema } from '../../domain/documents/parties';
 import type { InvoiceDraft } from '../../domain/invoices/invoiceDraft';
 import { getChosenTaxRate, type InvoiceContext } from '../../domain/invoices/invoiceTerms';
 import { useFormDraft } from '../../hooks/useFormDraft';
-import { useLocalQuery, useRetainedLocalQuery } from '../../hooks/useLocalQuery';
+import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
@@ -54,7 +54,8 @@ export function useInvoiceDraft({
   // eslint-disable-next-line react-hooks/exhaustive-deps -- A sync must not change what an open form bills.
   const source = useMemo(() => (isLoaded ? loadedDraft : undefined), [draftKey, isLoaded]);
   const replacesInvoiceId = source?.replacesInvoiceId;
-  const context = useLocalQuery(
+  // Retained, so that the form stays mounted when the day changes.
+  const context = useRetainedLocalQuery(
     loadInvoiceContext,
     { districtId, today },
     { propertyId, replacesInvoiceId },

@@ -93,6 +93,14 @@ describe('no work is proposed that', () => {
     expect((await proposeDraft()).items).toEqual([]);
   });
 
+  test('was undone and recorded again after its invoice', async () => {
+    const { id } = await addWork();
+    await issueDraft(fixture.session, await proposeDraft());
+    await addWork({ voidsId: id });
+    await addWork();
+    expect((await proposeDraft()).items).toEqual([]);
+  });
+
   test('is older than an invoice of version 1.0', async () => {
     await addWork({ date: '2026-11-02' });
     await fixture.addRecord('invoice', {

@@ -15,21 +15,34 @@ const cash = defineScreen(
   [defineScreen('CashDay', [pressControl(/Buchung|entr(y|ies)/)])],
 );
 
-const unpaidInvoice = defineScreen(
-  'DocumentViewer-unpaid',
-  [pressControl(/U\d-0-.*(Offen|Unpaid|Überfällig|Overdue)/), waitForPdf],
+const paymentEditor = defineScreen('PaymentEditor', [
+  pressControl('payments:recordPayment'),
+  pressControl(/^(Bar|Cash)$/, 'radio'),
+]);
+
+const transferInvoice = defineScreen(
+  'DocumentViewer-paid',
+  [pressControl(/(Bezahlt|Paid)(?! in cash).*U\d-0-/), waitForPdf],
   [
     defineScreen(
-      'PaymentEditor',
-      [openMenu, pressControl('invoices:markPaid')],
-      [defineState('PaymentEditor-cash', [pressControl(/^(Bar|Cash)$/, 'radio')])],
+      'InvoicePayments-voided',
+      [
+        openMenu,
+        pressControl('payments:title'),
+        waitForText('payments:entries'),
+        pressControl('payments:voidLabel'),
+        waitForText('payments:voidTitle'),
+        pressControl('payments:voidConfirm'),
+        waitForText('payments:recordPayment'),
+      ],
+      [paymentEditor],
     ),
   ],
 );
 
 const cashInvoice = defineScreen(
   'DocumentViewer-paidCash',
-  [pressControl(/U\d-0-.*(Bar bezahlt|Paid in cash)/), waitForPdf],
+  [pressControl(/(Bar bezahlt|Paid in cash).*U\d-0-/), waitForPdf],
   [
     defineScreen('InvoicePayments', [openMenu, pressControl('payments:title')]),
     defineScreen(
@@ -57,7 +70,7 @@ export const paymentScenes: Scene[] = [
   defineState(
     'Documents-payments',
     [pressControl('common:tabs.Documents', 'tab')],
-    [cash, unpaidInvoice, cashInvoice],
+    [cash, transferInvoice, cashInvoice],
   ),
   taxStatus,
 ];
