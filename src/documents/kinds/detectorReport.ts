@@ -1,7 +1,12 @@
 import { listDetectorTests } from '../../database/queries/findings';
 import { listPropertyRecords } from '../../database/queries/records';
 import { mapLatestDetectorLogs } from '../../database/queries/reports';
-import { getServiceStart, isAtEndOfLife } from '../../domain/detectors/dueDates';
+import { addToDate } from '../../domain/dates/calendarDate';
+import {
+  getServiceStart,
+  isAtEndOfLife,
+  MAINTENANCE_INTERVAL_MONTHS,
+} from '../../domain/detectors/dueDates';
 import { findInspectionStart } from '../../domain/detectors/inspection';
 import { digestRows } from '../../domain/documents/versions';
 import { DETECTOR_CHECKS } from '../../domain/entities/detectorLog';
@@ -76,9 +81,11 @@ export const detectorReportKind: ReportKind<
     const latestLogs = await mapLatestDetectorLogs(db, propertyId, date);
     const rows = detectors
       .filter((detector) => !unitId || detector.unitId === unitId)
-      .flatMap(({ id, room }) => {
+      .flatMap(({ id, room, installedOn }) => {
         const log = latestLogs.get(id);
-        return log ? [[id, room, log.date, log.result, log.notes, ...log.failedChecks]] : [];
+        if (!log) return installedOn <= date ? [[id, room]] : [];
+        const isOverdue = addToDate(log.date, MAINTENANCE_INTERVAL_MONTHS, 'months') < date;
+        return [[id, room, log.date, isOverdue, log.result, log.notes, ...log.failedChecks]];
       });
     return { inspections: digestRows(rows) };
   },

@@ -2,7 +2,7 @@ import { addToDate } from '../dates/calendarDate';
 import type { DetectorType } from '../entities/detector';
 import type { LogSummary } from './logSummary';
 
-const MAINTENANCE_INTERVAL_MONTHS = 12;
+export const MAINTENANCE_INTERVAL_MONTHS = 12;
 /** DIN 14676: at most 10 years and 6 months. */
 const SMOKE_DETECTOR_LIFE_MONTHS = 126;
 

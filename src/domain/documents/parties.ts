@@ -1,7 +1,6 @@
 import * as yup from 'yup';
 import { formatCityLine, formatStreetLine } from '../addresses/addressFormat';
 import { isGermany } from '../addresses/country';
-import type { ContactRole } from '../entities/contact';
 import type { EntityValues } from '../entities/registry';
 import { textSchema, uuidSchema } from '../entities/schemas';
 import { AppError } from '../errors/appError';
@@ -71,15 +70,6 @@ export function buildIssuer(district: EntityValues<'district'>): Issuer {
     bic: district.bic ?? '',
     creditorId: district.creditorId ?? '',
   };
-}
-
-/** The contact with the earliest of `roles`, preferring one of the whole house to one of a flat. */
-export function findContactByRole<Item extends Contact>(
-  contacts: readonly Item[],
-  roles: readonly ContactRole[],
-): Item | undefined {
-  const candidates = roles.flatMap((role) => contacts.filter((contact) => contact.role === role));
-  return candidates.find((contact) => contact.unitId === null) ?? candidates[0];
 }
 
 /** A contact without a street lives at the property. */

@@ -1,4 +1,5 @@
 import {
+  addDetectorBlock,
   createDocumentFixture,
   SIGNATURE,
   type DocumentFixture,
@@ -208,4 +209,13 @@ describe('a defect notice', () => {
     expect((await createNotice()).title).toBe('Bestätigung der Mängelbehebung');
     expect(await getState(notice)).toBe('current');
   });
+});
+
+test('a detector report is not reused once its inspections are overdue', async () => {
+  await addDetectorBlock(fixture, 1);
+  const request = { type: 'detectorReport', propertyId: fixture.propertyId } as const;
+  const first = await createReport(fixture.session, request);
+  nowMs += 400 * DAY_MS;
+  expect(await readPage(await createReport(fixture.session, request))).toContain('0 von 3');
+  expect(await getState(first)).toBe('current');
 });

@@ -9,6 +9,7 @@ import { toLocalDate } from '../../domain/dates/calendarDate';
 import { findAddressee } from '../../domain/documents/addressee';
 import type { DocumentLanguage } from '../../domain/entities/district';
 import type { EntityRecord } from '../../domain/entities/registry';
+import { isSentOrQueued } from '../../domain/mail/delivery';
 import { isEmailAddress } from '../../domain/mail/emailAddress';
 import type { Notice } from '../../domain/planning/notice';
 import { isBlockOfFlats } from '../../domain/visits/visitHistory';
@@ -21,7 +22,7 @@ import { canServerSendMail } from '../mail/mailServerStatus';
 import { queueEmail } from '../mail/queueEmail';
 
 interface ListedNotice extends Notice {
-  /** Whether an e-mail for this very time was queued, and has not failed. */
+  /** Whether an e-mail for this very time was queued, and neither failed nor was withdrawn. */
   isEmailed: boolean;
 }
 
@@ -86,9 +87,7 @@ function buildNotices(
     const toAddress = contact?.email && isEmailAddress(contact.email) ? contact.email : null;
     const notice = { appointment, property, unit, contactName: contact?.name ?? null, toAddress };
     const { subject } = buildNoticeText(language, notice);
-    const isEmailed = emails.some(
-      (email) => email.subject === subject && email.status !== 'failed',
-    );
+    const isEmailed = emails.some((email) => email.subject === subject && isSentOrQueued(email));
     return { ...notice, isEmailed };
   });
 }
