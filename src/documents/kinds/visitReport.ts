@@ -83,9 +83,11 @@ async function loadSummaries(db: Database, visit: EntityRecord<'visit'>): Promis
 
 /** Only what is called done, because a fireplace that is added later changes what is open. */
 function digestWork(summaries: readonly TaskSummary[]): string {
-  return digestRows(
-    summaries.flatMap(({ roundWork }) => roundWork.map((work) => [getTargetKey(work), work.date])),
+  const statedWork = summaries.flatMap(({ flats, roundWork, entries }) =>
+    flats.length > 0 ? roundWork : entries,
   );
+  const lastDates = new Map(statedWork.map((work) => [getTargetKey(work), work.date]));
+  return digestRows([...lastDates]);
 }
 
 /** The measurements of the visit's day, and the defects that were open at its end. */

@@ -123,6 +123,17 @@ describe('a sweep when nothing is due', () => {
     expect(await listSweptIds()).toEqual([stoveId]);
   });
 
+  test('states the same work when another stove is recorded afterwards', async () => {
+    const { id: visitId } = await house.makeVisit(['sweep']);
+    await house.readReport({ type: 'visitReport', visitId });
+    await house.addFireplace(STOVE, []);
+
+    await house.readReport({ type: 'visitReport', visitId });
+
+    const reports = await house.listRecords('document');
+    expect(new Set(reports.map(({ shownFacts }) => shownFacts.work)).size).toBe(1);
+  });
+
   test('counts for neither of two stoves unasked', async () => {
     await house.addFireplace(STOVE, ['sweep'], LAST_WEEK);
 
