@@ -4,6 +4,7 @@ import { ROUTE_CASES } from '../phone/routeCases';
 import { certificateScenes } from './scenes/certificates';
 import { emptyScenes } from './scenes/empty';
 import { installationScenes } from './scenes/installations';
+import { lateWorkReviewScenes, lateWorkScenes } from './scenes/lateWork';
 import { letterScenes, recordArchiveScenes } from './scenes/letters';
 import { masterScenes } from './scenes/master';
 import { paymentScenes } from './scenes/payments';
@@ -31,6 +32,8 @@ const GROUPS = [
   { title: 'record archive', user: 'master', scenes: recordArchiveScenes },
   { title: 'certificates', user: 'master', scenes: certificateScenes },
   { title: 'sync', user: 'employee', scenes: syncScenes },
+  { title: 'late work', user: 'employee', scenes: lateWorkScenes },
+  { title: 'late work review', user: 'master', scenes: lateWorkReviewScenes },
   { title: 'empty district', user: 'master', scenes: emptyScenes },
   { title: 'signed out', user: null, scenes: signedOutScenes },
 ] as const;

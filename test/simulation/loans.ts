@@ -1,7 +1,12 @@
 import assert from 'node:assert';
 import type { ServerContext } from '../../server/context';
-import { addToDate, toLocalDate, toTimestamp } from '../../src/domain/dates/calendarDate';
+import { addToDate } from '../../src/domain/dates/calendarDate';
 import { isVisibleTo, type ServerState } from './serverState';
+
+/** As `YYYY-MM-DD HH:mm:ss`, which is the Swedish format, whatever the host's time zone. */
+function formatGermanTime(instant: Date): string {
+  return instant.toLocaleString('sv-SE', { timeZone: 'Europe/Berlin' });
+}
 
 /** Whoever has a planned appointment has its property, and no loan outlives its reason. */
 export async function checkLoans(
@@ -24,12 +29,12 @@ export async function checkLoans(
     .select('changedAt')
     .where('entity', 'in', ['appointment', 'property'])
     .execute();
-  const possibleEnds = changes.map(({ changedAt }) =>
-    toTimestamp(addToDate(toLocalDate(changedAt), 2, 'days')),
+  const possibleEnds = changes.map(
+    ({ changedAt }) => `${addToDate(formatGermanTime(changedAt).slice(0, 10), 2, 'days')} 00:00:00`,
   );
   for (const { propertyId, userId, endsAt } of await db.selectFrom('loan').selectAll().execute()) {
     const isJustified = endsAt
-      ? possibleEnds.includes(endsAt.toISOString())
+      ? possibleEnds.includes(formatGermanTime(endsAt))
       : planned.some((row) => row.propertyId === propertyId && row.userId === userId);
     assert(isJustified, `Wrong loan: ${userId} has property ${propertyId} until ${endsAt}`);
   }

@@ -5,7 +5,12 @@ import { isOwnEntry, loadHistory } from '../history';
 import { describeDeletion, saveLostDeletion } from '../restore/lostDeletions';
 import { deleteWithDependents } from '../write/mutations';
 import { isDeleted, type RecordState } from '../write/recordState';
-import { isEvictionPending, isFormerRecipient, isOwnLateRecord } from './lateWork';
+import {
+  hasFlaggedSource,
+  isEvictionPending,
+  isFormerRecipient,
+  isOwnLateRecord,
+} from './lateWork';
 import { listLaterEntries, type Operation, type Outcome, type PushContext } from './pushContext';
 import { flagForReview } from './reviewFlags';
 
@@ -80,6 +85,8 @@ async function checkDeletionWasSeen(
 
 async function checkOwnLateRecords(push: PushContext, states: RecordState[]): Promise<void> {
   for (const state of states) {
-    if (!(await isOwnLateRecord(push, state))) throw createNotAssignedError();
+    const isOwn =
+      (await isOwnLateRecord(push, state)) || (await hasFlaggedSource(push, state, 'reassigned'));
+    if (!isOwn) throw createNotAssignedError();
   }
 }

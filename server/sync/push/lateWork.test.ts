@@ -51,6 +51,18 @@ describe('on a reassigned property, the former assignee', () => {
     expect(result.code).toBe('notAssigned');
   });
 
+  test('can delete their own measurement with its work entry', async () => {
+    const { recordId: measurementId } = await createCopy('measurement');
+    const entry = await createCopy('workEntry', {
+      source: 'measurement',
+      visitId: null,
+      measurementId,
+    });
+    expect(entry.status).toBe('applied');
+    await pushAs('employee', buildDelete('measurement', measurementId, 0));
+    expect(await findOnServer('workEntry', entry.recordId)).toBeNull();
+  });
+
   test('plans a follow-up for the new assignee', async () => {
     const { recordId } = await createCopy('appointment');
     const expected = { userId: fixture.colleague.user.id };
