@@ -11,18 +11,26 @@ import { applyFlaggedEdit, markFlagReviewed } from '../../services/sync/syncActi
 import { FieldComparison } from '../changes/FieldComparison';
 import { ChangeCard } from './ChangeCard';
 
-export function ReviewFlagCard({ flag }: { flag: EntityRecord<'reviewFlag'> }): ReactElement {
+export function ReviewFlagCard({
+  flag,
+}: {
+  flag: EntityRecord<'reviewFlag'>;
+}): ReactElement | null {
   const { t } = useTranslation(['sync', 'common']);
   const navigation = useNavigation();
   const session = useSession();
   const { propertyId, createdAt, enteredValues } = flag;
   const entity = isEntityName(flag.entity) ? flag.entity : 'property';
   const property = useRecord('property', propertyId);
-  const name = useRecord('user', flag.userId)?.name ?? '';
+  const author = useRecord('user', flag.userId);
   const editedRecord = useRecord(entity, flag.reason === 'refusedEdit' ? flag.recordId : undefined);
 
   const markReviewed = useAction(() => markFlagReviewed(session, flag.id));
   const applyEdit = useAction(() => applyFlaggedEdit(session, flag));
+
+  // Until then, a button that closes the flag would stand where Apply appears.
+  if (property === undefined || author === undefined || editedRecord === undefined) return null;
+  const name = author?.name ?? '';
 
   return (
     <ChangeCard

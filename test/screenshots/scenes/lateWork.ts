@@ -59,5 +59,6 @@ export const lateWorkReviewScenes: Scene[] = [
     addRefusedEdit,
     restartApp,
     pressControl('sync:status.reviews_one'),
+    waitForText('sync:applyEdit'),
   ]),
 ];
