@@ -84,7 +84,7 @@ function AddresseeSheets(props: Omit<EmailSheetProps, 'isVisible'>): ReactElemen
 
 function OpenEmailSheet({
   propertyId,
-  documents: checkedDocuments,
+  documents,
   addressee,
   hasSmtp,
   onClose,
@@ -96,11 +96,10 @@ function OpenEmailSheet({
   const { t } = useTranslation(['documents', 'common']);
   const session = useSession();
   const { showToast } = useToast();
-  // As they were on opening: the user confirms only the warnings that they could read.
-  const [documents] = useState(checkedDocuments);
-  const [knownAddress] = useState(addressee?.email ?? '');
-  const [typedAddress, setTypedAddress] = useState(knownAddress);
-  const [keepsAddress, setKeepsAddress] = useState(knownAddress === '');
+  // The sheet can open on a cached result, so both defaults follow the query until they are edited.
+  const knownAddress = addressee?.email ?? '';
+  const [typedAddress = knownAddress, setTypedAddress] = useState<string>();
+  const [keepsAddress = knownAddress === '', setKeepsAddress] = useState<boolean>();
   const [isSubmitted, setIsSubmitted] = useState(false);
   const toAddress = typedAddress.trim();
   const isAddressValid = isEmailAddress(toAddress);

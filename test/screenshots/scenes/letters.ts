@@ -1,4 +1,4 @@
-import { getToday, goOffline, goOnline } from '../../journeys/support';
+import { getToday } from '../../journeys/support';
 import {
   defineScreen,
   defineSheet,
@@ -12,6 +12,8 @@ import {
   type Scene,
   type Step,
 } from '../support/scene';
+
+const PUSH_URL = '**/sync/push';
 
 const deleteRecords: Step = ({ district: { batch, write } }) =>
   write(async (writer) => {
@@ -38,7 +40,7 @@ export const letterScenes: Scene[] = [
     openHouseFile,
     pressControl('defects:notice'),
     waitForPdf,
-    ({ page }) => goOffline(page),
+    ({ page }) => page.route(PUSH_URL, (route) => route.abort()),
     pressControl('documents:actions.email'),
     typeAddress,
     pressControl('documents:email.send'),
@@ -47,7 +49,8 @@ export const letterScenes: Scene[] = [
   defineSheet('DocumentViewer-sendAgain', [pressControl('documents:actions.email'), typeAddress]),
   defineState('Sync-queuedEmail', [goBack, goBack, pressControl(/Not sent|Nicht gesendet/)]),
   defineState('DocumentViewer-outdated', [
-    ({ page }) => goOnline(page),
+    ({ page }) => page.unroute(PUSH_URL),
+    pressControl('sync:syncNow'),
     waitForText('sync:emptyTitle'),
     changeDefects,
     restartApp,
