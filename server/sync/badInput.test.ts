@@ -1,6 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
+import { randomUUID } from 'node:crypto';
 import { LIMITS } from '../../src/domain/limits';
+import { PROTOCOL_VERSION } from '../../src/domain/sync/protocol';
 import { listFieldNames } from '../../src/domain/sync/recordValues';
 import { setUpSyncFixture } from '../../test/support/syncFixture';
 import { buildCreate, buildUpdate, sendPush } from '../../test/support/syncRequests';
@@ -49,9 +50,9 @@ describe('limits', () => {
     const tasks = Array(51).fill({ toString: 1 });
     const result = await pushAs(
       'employee',
-      buildUpdate('visit', fixture.house.visit.id, { tasks }),
+      buildUpdate('appointment', fixture.house.appointment.id, { tasks }),
     );
-    expect(result.message).toBe('visit.tasks: has more than 50 items');
+    expect(result.message).toBe('appointment.tasks: has more than 50 items');
   });
 
   test.each([
@@ -101,7 +102,8 @@ describe('no input causes a server error', () => {
     const anyBatch = fc.array(anyOperation, { minLength: 50, maxLength: 50 });
     await fc.assert(
       fc.asyncProperty(anyBatch, async (ops) => {
-        expect((await sendJson('/sync/push', { ops })).statusCode).toBe(200);
+        const body = { ops, protocolVersion: PROTOCOL_VERSION };
+        expect((await sendJson('/sync/push', body)).statusCode).toBe(200);
       }),
       { ...parameters, endOnFailure: true },
     );
