@@ -95,6 +95,7 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   TeamMember: ['Has not signed in on any device yet.', (ids) => ids.employee],
   UnitEditor: ['Number of flats', (ids) => ids.house],
   Visit: ['Inspection, Measurement', (ids) => ({ ...ids.stop, outcome: 'done' })],
+  WorkProof: ['Formblatt', (ids) => ids.visit],
 };
 
 /** By the tab's label, for Lindenstraße 1. */
@@ -104,5 +105,4 @@ export const PROPERTY_TAB_CONTENT = {
   Measurement: 'Flue-gas loss 5.4',
   Detectors: 'Add detector',
   'Energy-law': 'Pipe insulation',
-  WorkProof: ['Formblatt', (ids) => ids.visit],
 };

@@ -173,6 +173,12 @@ export const values: typeof english = {
   },
   paymentMethod: { cash: 'Bar', transfer: 'Überweisung' },
   reviewReason: {
+    lateEdit: 'Nach der Neuzuweisung geändert',
+    refusedEdit: 'Änderung abgelehnt',
+    refusedDeletion: 'Löschen abgelehnt',
+    duplicateAddress: 'Adresse doppelt angelegt',
+    duplicateCustomerNo: 'Kundennummer doppelt vergeben',
+    impossibleDate: 'Unmögliches Datum',
     billedTwice: 'Doppelt berechnet',
     paidTwice: 'Zahlung doppelt erfasst',
     repeatedNumber: 'Rechnungsnummer doppelt vergeben',

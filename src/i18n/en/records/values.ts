@@ -156,6 +156,12 @@ export const values = {
   },
   paymentMethod: { cash: 'Cash', transfer: 'Bank transfer' },
   reviewReason: {
+    lateEdit: 'Changed after a reassignment',
+    refusedEdit: 'Change refused',
+    refusedDeletion: 'Deletion refused',
+    duplicateAddress: 'Address used twice',
+    duplicateCustomerNo: 'Customer number used twice',
+    impossibleDate: 'Impossible date',
     billedTwice: 'Billed twice',
     paidTwice: 'Payment entered twice',
     repeatedNumber: 'Invoice number used twice',
