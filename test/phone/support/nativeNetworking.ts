@@ -17,6 +17,9 @@ interface NativeRequest {
 // axios looks for this when it is loaded.
 Object.assign(globalThis, { XMLHttpRequest });
 
+/** The bodies that the app has sent through expo/fetch. */
+export const fetchBodies: Buffer[] = [];
+
 let connectedUrl = '';
 
 function routeUrl(url: string): string {
@@ -31,6 +34,7 @@ class NativeFetchRequest {
   constructor(private readonly response: object) {}
 
   async start(url: string, init: { method: string; headers: string[][] }, body: Uint8Array | null) {
+    if (body) fetchBodies.push(Buffer.from(body));
     const headers = Object.fromEntries(init.headers);
     this.request = sendHttpRequest(routeUrl(url), { method: init.method, headers });
     const [response] = await once(this.request.end(body ?? undefined), 'response');
