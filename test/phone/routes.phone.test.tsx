@@ -1,9 +1,11 @@
+// First, because it installs the native stand-ins and turns off the cleanup after each test.
+import { pressButton, startApp, stopApp, type PhoneApp } from './support/phoneApp';
+
 import { fireEvent, screen } from '@testing-library/react-native';
 import { isTaskDefined } from 'expo-task-manager';
 import { PROPERTY_TAB_CONTENT, ROUTE_CASES, selectIds } from './routeCases';
 import { startDistrictServer, type DistrictServer } from './support/districtServer';
 import { fetchBodies } from './support/nativeNetworking';
-import { pressButton, startApp, stopApp, type PhoneApp } from './support/phoneApp';
 import { expectContent, listStringsOutsideText } from './support/renderedViews';
 
 test('the entry defines the background task before anything is rendered', () => {
