@@ -3,8 +3,6 @@ import { sql, type Migration } from 'kysely';
 export interface OfficeKeyRow {
   id: string;
   districtId: string;
-  /** The master who created it. Null if that is unknown, for a key of version 1.0. */
-  userId: string | null;
   name: string;
   secretHash: string;
   secretSuffix: string;

@@ -9,6 +9,13 @@ import type { DatabaseContext } from '../database/database';
 import type { RecordChange, WriteEvent } from '../sync/listeners';
 import type { OfficeKeyRow } from './migration';
 
+declare module './migration' {
+  interface OfficeKeyRow {
+    /** The master who created it. Null if that is unknown, for a key of version 1.0. */
+    userId: string | null;
+  }
+}
+
 export const MAX_OFFICE_KEYS = 20;
 
 // Makes a leaked key recognisable to people and secret scanners.
