@@ -58,6 +58,8 @@ test('a draft survives a reload and prints without a number or signature', async
   const page = await signIn('employee');
   await openNewInvoice(page);
   await addItem(page, 'Soot door <b>', '1', '19');
+  const storedPriceSql = `select key from localValue where json like '%"unitPrice":"19"%'`;
+  await expect.poll(() => queryDevice(page, storedPriceSql)).toHaveLength(1);
   await getButton(page, 'Back').click();
   await page.reload();
   await openNewInvoice(page);
