@@ -19,7 +19,7 @@ import type { ActionContext } from './feature';
 async function pickRecord(
   { session, propertyId, random }: ActionContext,
   entity,
-  isEligible = (_record) => true,
+  isEligible: (record) => boolean = () => true,
 ) {
   const records = (await listPropertyRecords(session.store.db, entity, propertyId))
     .filter(isEligible)
