@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { it } from 'node:test';
 import logins from '../../dev/logins.json';
 import { HAS_HERMES_COMPILER } from '../../scripts/expoCli';
@@ -22,7 +22,8 @@ export function checkBundle(platform: 'ios' | 'android', presetUrls: string[]): 
   });
 
   it('leaves the QR decoder to its web view', () => {
-    assert.ok(sources.includes('/src/infrastructure/QrDecoderPage.tsx'));
+    const pageName = readdirSync('dist/app/www.bundle').find((name) => name.endsWith('.html'));
+    assert.ok(pageName && bundle.includes(pageName));
     assert.ok(!sources.some((path) => path.includes('/jsqr/')));
   });
 
