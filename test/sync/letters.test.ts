@@ -1,3 +1,4 @@
+import { AxiosError, getAdapter } from 'axios';
 import { listPropertyRecords } from '../../src/database/queries/records';
 import { listOpenReviewFlags } from '../../src/database/queries/reviewFlags';
 import { updateContact } from '../../src/services/contacts/contacts';
@@ -8,7 +9,7 @@ import { setUpSyncFixture } from '../support/syncFixture';
 import { buildUpdate } from '../support/syncRequests';
 import { syncDevices, type TestDevice } from '../support/testDevice';
 
-const { fixture, openDevice, findOnServer, pushAs } = setUpSyncFixture();
+const { fixture, openDevice, findOnServer, pushAs, assignProperty } = setUpSyncFixture();
 
 let master: TestDevice;
 let employee: TestDevice;
@@ -137,5 +138,34 @@ describe('the invoice recipient', () => {
     await syncMasterFirst();
     await markTenantAndSync();
     expect(await listFlagReasons()).toEqual([]);
+  });
+});
+
+describe('an owner who is edited on a reassigned property, when only the push succeeds,', () => {
+  let device: TestDevice;
+  let failsPull: boolean;
+  const adapter = (config) =>
+    failsPull && config.url === '/sync/pull'
+      ? Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config))
+      : getAdapter('http')(config);
+
+  beforeEach(async () => {
+    failsPull = false;
+    device = await openDevice('employee', { http: { ...employee.platform.http, adapter } });
+    await device.updateRecord('contact', fixture.house.contact.id, { phone: '0351 123456' });
+    await assignProperty('colleague');
+    failsPull = true;
+    await device.sync.syncNow();
+  });
+
+  test("is still a certificate's addressee", async () => {
+    const { recipient } = await createCertificate(device, fixture.house.measurement.id);
+    expect(recipient?.name).toBe('Anna Albers');
+  });
+
+  test('is removed by the next pull', async () => {
+    failsPull = false;
+    await device.sync.syncNow();
+    expect(await device.findRecord('contact', fixture.house.contact.id)).toBeNull();
   });
 });

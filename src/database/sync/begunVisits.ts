@@ -9,6 +9,21 @@ export async function beginVisit(db: Database, propertyId: string, date: string)
 /** Removes the records that were kept for the visit. `db` must be a transaction. */
 export async function endVisit(db: Database, propertyId: string): Promise<void> {
   await db.deleteFrom('begunVisit').where('propertyId', '=', propertyId).execute();
+  await applyDeferredRemovals(db, propertyId);
+}
+
+/** After a complete pull, only a begun visit keeps removed records. `db` must be a transaction. */
+export async function applyRemovalsOutsideVisits(db: Database): Promise<void> {
+  const rows = await db
+    .selectFrom('deferredRemoval')
+    .select('propertyId')
+    .distinct()
+    .where('propertyId', 'not in', db.selectFrom('begunVisit').select('propertyId'))
+    .execute();
+  for (const { propertyId } of rows) await applyDeferredRemovals(db, propertyId);
+}
+
+async function applyDeferredRemovals(db: Database, propertyId: string): Promise<void> {
   const removals = await db
     .deleteFrom('deferredRemoval')
     .where('propertyId', '=', propertyId)

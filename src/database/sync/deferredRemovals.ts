@@ -14,6 +14,12 @@ interface BegunVisit {
   isPropertyLost: boolean;
 }
 
+/** A push response names only some records of a lost property. It stays whole until the pull. */
+interface LostProperty {
+  propertyId: string;
+  isPropertyLost: true;
+}
+
 /** `lostPropertyIds` are those of which the present response is the first to say so. */
 export async function listBegunVisits(
   db: Database,
@@ -33,10 +39,10 @@ export async function listBegunVisits(
   }));
 }
 
-/** Notes which of the removed records a visit still needs, and returns their ids. */
+/** Notes which of the removed records are still needed, and returns their ids. */
 export async function deferRemovals(
   db: Database,
-  visits: BegunVisit[],
+  visits: (BegunVisit | LostProperty)[],
   entity: EntityName,
   ids: string[],
 ): Promise<Set<string>> {
@@ -59,7 +65,10 @@ export async function deferRemovals(
   return new Set(rows.map(({ recordId }) => recordId));
 }
 
-function matchKeptRecords(entity: EntityName, visit: BegunVisit): Expression<boolean> {
+function matchKeptRecords(
+  entity: EntityName,
+  visit: BegunVisit | LostProperty,
+): Expression<boolean> {
   const isOnProperty = sql<boolean>`${getPropertyColumn(entity)} = ${visit.propertyId}`;
   if (visit.isPropertyLost) return isOnProperty;
   const day = getDaySpan(visit.date);

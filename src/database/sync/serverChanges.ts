@@ -21,10 +21,23 @@ export async function saveServerChanges(
   let rowCount = 0;
   const queuedEntities = await db.selectFrom('syncOp').select('entity').distinct().execute();
   const visits = await listBegunVisits(db, [...lostPropertyIds, ...(removed.property ?? [])]);
+  const lostProperties = [...new Set(lostPropertyIds)].map(
+    (propertyId) => ({ propertyId, isPropertyLost: true }) as const,
+  );
+  const anyRemoval = await db
+    .selectFrom('deferredRemoval')
+    .select('recordId')
+    .limit(1)
+    .executeTakeFirst();
   for (const entity of ENTITY_NAMES) {
     const removedIds = removed[entity];
     if (removedIds) {
-      const deferredIds = await deferRemovals(db, visits, entity, removedIds);
+      const deferredIds = await deferRemovals(
+        db,
+        [...visits, ...lostProperties],
+        entity,
+        removedIds,
+      );
       await removeRecords(
         db,
         entity,
@@ -34,7 +47,7 @@ export async function saveServerChanges(
     const entityChanges = changes[entity];
     if (!entityChanges) continue;
     rowCount += await replaceRows(db, entity, entityChanges);
-    if (visits.length > 0) await cancelRemovals(db, entity, selectRowIds(entity, entityChanges));
+    if (anyRemoval) await cancelRemovals(db, entity, selectRowIds(entity, entityChanges));
     if (queuedEntities.some((queued) => queued.entity === entity)) {
       await reapplyPendingEdits(db, entity, entityChanges);
     }

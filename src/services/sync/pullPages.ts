@@ -1,6 +1,6 @@
 import type { ApiClient } from '../../api/apiClient';
 import { requestPull } from '../../api/syncApi';
-import { endVisitsOfOtherDays } from '../../database/sync/begunVisits';
+import { applyRemovalsOutsideVisits, endVisitsOfOtherDays } from '../../database/sync/begunVisits';
 import { buildDeferredIndexes, deferIndexes } from '../../database/sync/deferredIndexes';
 import { deleteProvisionalRows } from '../../database/sync/provisionalRows';
 import { saveServerChanges } from '../../database/sync/serverChanges';
@@ -47,7 +47,10 @@ export async function pullPages(
       await endVisitsOfOtherDays(db, toLocalDate(platform.clock.getNow()));
       const rowCount = await saveServerChanges(db, page);
       if (isFirstSync && !page.more) await buildDeferredIndexes(db);
-      if (!page.more) await deleteProvisionalRows(db);
+      if (!page.more) {
+        await deleteProvisionalRows(db);
+        await applyRemovalsOutsideVisits(db);
+      }
       const newState = advanceState(state, page, rowCount, platform.clock.getNow());
       await saveSyncState(db, newState);
       return newState;

@@ -87,7 +87,11 @@ function checkAddressees(state: FinalState): void {
     if (!unitId) continue;
 
     const owner = listRows(state, 'contact').find((contact) => contact.unitId === unitId)!;
-    assert.equal(recipient.name, owner.name, `document ${id} is not addressed to its flat's owner`);
+    assert.equal(
+      recipient.name,
+      owner.name,
+      `document ${id} for ${JSON.stringify(reportRequest)} is not addressed to its flat's owner`,
+    );
     for (const { toAddress, attachments } of listRows(state, 'email')) {
       if (!attachments.some(({ recordId }) => recordId === id)) continue;
       assert.equal(toAddress, owner.email, `document ${id} was mailed to ${toAddress}`);
