@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Decimal from 'decimal.js';
 import MoneyTick from 'iconsax-react-nativejs/dist/cjs/MoneyTick';
-import RotateLeft from 'iconsax-react-nativejs/dist/cjs/RotateLeft';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -23,6 +22,7 @@ import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
 import { canHandlePayment, voidPayment } from '../../services/payments/payments';
+import { UndoIcon } from '../drawing/toolIcons';
 import { AmountRow } from '../invoices/AmountRow';
 import { BalanceGate, type LoadedBalance } from './BalanceGate';
 import { BalanceRows } from './BalanceRows';
@@ -112,7 +112,7 @@ function EntryRow({ entry, isCarried }: { entry: PaymentEntry; isCarried: boolea
         canVoid && (
           <IconButton
             variant="neutral"
-            icon={RotateLeft}
+            icon={UndoIcon}
             label={t('voidLabel', { amount })}
             onPress={requestVoid}
           />

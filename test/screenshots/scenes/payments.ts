@@ -22,7 +22,7 @@ const paymentEditor = defineScreen('PaymentEditor', [
 
 const transferInvoice = defineScreen(
   'DocumentViewer-paid',
-  [pressControl(/(Bezahlt|Paid)(?! in cash).*U\d-0-/), waitForPdf],
+  [pressControl(/(Bezahlt|Paid)(?! in cash).*U\d+-0-/), waitForPdf],
   [
     defineScreen(
       'InvoicePayments-voided',
@@ -42,7 +42,7 @@ const transferInvoice = defineScreen(
 
 const cashInvoice = defineScreen(
   'DocumentViewer-paidCash',
-  [pressControl(/(Bar bezahlt|Paid in cash).*U\d-0-/), waitForPdf],
+  [pressControl(/(Bar bezahlt|Paid in cash).*U\d+-0-/), waitForPdf],
   [
     defineScreen('InvoicePayments', [openMenu, pressControl('payments:title')]),
     defineScreen(

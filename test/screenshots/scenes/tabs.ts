@@ -104,13 +104,13 @@ const documents = defineState(
     defineScreen('CashTakings', [pressControl(/€.*(bar|[Cc]ash)/)]),
     defineScreen(
       'DocumentViewer',
-      [pressControl(/U\d-0-/), waitForPdf],
+      [pressControl(/U\d+-0-/), waitForPdf],
       [
         defineSheet('DocumentViewer-menu', [pressControl('common:more')]),
         defineSheet('DocumentViewer-email', [pressControl('documents:actions.email')]),
       ],
     ),
-    defineSplitView('Documents-detail', [pressControl(/U\d-0-/), waitForPdf]),
+    defineSplitView('Documents-detail', [pressControl(/U\d+-0-/), waitForPdf]),
   ],
 );
 
