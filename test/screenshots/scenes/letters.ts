@@ -32,7 +32,7 @@ const changeDefects: Step = async ({ district }) => {
 };
 
 const openHouseFile = pressControl(/Müller/);
-const openNotice = pressControl(/^Mängelmeldung/);
+const openNotice = pressControl(/^Mängelmeldung.*(Veraltet|Outdated)/);
 const typeAddress = fillField('documents:email.address', 'erika.mueller@example.com');
 
 export const letterScenes: Scene[] = [
