@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Text as NativeText } from 'react-native';
+import { Text as NativeText, type LayoutRectangle } from 'react-native';
 import { textVariants, useTheme, type TextVariant } from '../../theme';
 import { useContentWidth } from '../layout/useLayout';
 import { Text, type TextProps } from './Text';
@@ -8,6 +8,7 @@ import { TextMeasurer } from './TextMeasurer';
 /** A shorter word fits a small phone's line at every display scale. */
 const LONG_WORD_PATTERN = /\p{L}{15,}/gu;
 const MIN_FONT_SIZE = 12;
+const ROUNDING_TOLERANCE = 2;
 
 interface FittedTextProps extends TextProps {
   variant: TextVariant;
@@ -28,18 +29,23 @@ function MeasuredText({
   children,
   ...props
 }: FittedTextProps & { longWords: string[] }): ReactElement {
-  const fullSize = textVariants[props.variant].fontSize * useTheme().scale;
-  // The first layout counts, because the text gets narrower once it has shrunk.
-  const [lineWidth, setLineWidth] = useState(0);
+  const { scale } = useTheme();
+  const variant = textVariants[props.variant];
+  const [lineWidth, setLineWidth] = useState(Infinity);
   const [wordWidth, setWordWidth] = useState(0);
-  const mustShrink = lineWidth > 0 && wordWidth > lineWidth;
-  const fontSize = Math.max(MIN_FONT_SIZE, Math.floor((fullSize * lineWidth) / wordWidth));
+  const mustShrink = wordWidth > lineWidth;
+  const fittingSize = Math.floor((variant.fontSize * scale * lineWidth) / wordWidth);
+  const fontSize = Math.max(MIN_FONT_SIZE, fittingSize);
+
+  // Only wrapped text fills its line.
+  function measureLine({ width, height }: LayoutRectangle): void {
+    const lineCount = Math.round(height / (variant.lineHeight * scale));
+    if (lineCount > 1 && !mustShrink) setLineWidth(width - ROUNDING_TOLERANCE);
+  }
+
   return (
     <>
-      <Text
-        {...props}
-        onLayout={({ nativeEvent }) => setLineWidth(lineWidth || nativeEvent.layout.width)}
-      >
+      <Text {...props} onLayout={({ nativeEvent }) => measureLine(nativeEvent.layout)}>
         {mustShrink ? (
           <NativeText allowFontScaling={false} style={{ fontSize }}>
             {children}
