@@ -85,7 +85,7 @@ const inspectionScene = defineState(
       'DocumentViewer-certificate',
       [
         pressControl('common:save'),
-        pressControl(/ppm/),
+        pressControl(/(Manual|Handeingabe).*ppm/),
         pressControl('records:values.reportType.inspectionCertificate'),
         waitForPdf,
       ],
