@@ -94,7 +94,7 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   Team: [/Lena Brodersen.*Not synced yet/],
   TeamMember: ['Has not signed in on any device yet.', (ids) => ids.employee],
   UnitEditor: ['Number of flats', (ids) => ids.house],
-  Visit: ['Inspection, Measurement', (ids) => ({ ...ids.stop, outcome: 'done' })],
+  Visit: ['Still open: Measurement', (ids) => ({ ...ids.stop, outcome: 'done' })],
   WorkProof: ['Formblatt', (ids) => ids.visit],
 };
 

@@ -58,6 +58,8 @@ beforeEach(async () => {
     />,
     { platform: { SignaturePad } },
   );
+  // iOS presents the modal after a delay.
+  await screen.findByLabelText('Signature pad', {}, { timeout: 10_000 });
   resizePad(336, 400);
 });
 
