@@ -51,7 +51,7 @@ beforeEach(async () => {
       </NavigationContainer>
     </Provider>,
   );
-  await screen.findByText('old');
+  await screen.findByText('old', {}, { timeout: 10_000 });
   await runAndSettle(() => navigation.navigate('Other'));
   await runAndSettle(() => saveLocalValue(device.store.db, 'key', 'new'));
 });

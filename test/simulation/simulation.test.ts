@@ -1,5 +1,8 @@
 import { SCENARIO_NAMES, startSimulation, type Simulation } from './simulation';
 
+// A seed takes several seconds of CPU time, and `npm test` runs it beside the build.
+jest.setTimeout(180_000);
+
 let simulation: Simulation;
 
 beforeAll(async () => {

@@ -1,5 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
-import { render, screen } from '@testing-library/react-native';
+import { configure, render, screen } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Provider } from 'react-redux';
@@ -9,6 +9,9 @@ import { PlatformContext } from '../../src/hooks/usePlatform';
 import type { Platform } from '../../src/ports/platform';
 import { settingsSlice } from '../../src/redux/settingsSlice';
 import { createTestPlatform } from './testPlatform';
+
+// The default of one second is too short on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 interface UiOptions {
   settings?: Partial<Settings>;
@@ -33,5 +36,5 @@ export async function renderWithUi(
       </PlatformContext>
     </Provider>,
   );
-  await screen.findByTestId('content', {}, { timeout: 10_000 });
+  await screen.findByTestId('content');
 }

@@ -53,7 +53,7 @@ test("a toast does not go to a covered screen's sheet on Android", async () => {
   );
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
   await screen.findByText('Saved');
-  const sheet = within(screen.getByLabelText('Filter'));
+  const sheet = within(await screen.findByLabelText('Filter'));
   expect(sheet.queryAllByText('Saved')).toHaveLength(IS_ANDROID ? 0 : 1);
 });
 

@@ -59,7 +59,7 @@ beforeEach(async () => {
     { platform: { SignaturePad } },
   );
   // iOS presents the modal after a delay.
-  await screen.findByLabelText('Signature pad', {}, { timeout: 10_000 });
+  await screen.findByLabelText('Signature pad');
   resizePad(336, 400);
 });
 
