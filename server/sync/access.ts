@@ -31,9 +31,10 @@ export function isActionPermitted(
   action: WriteAction,
   values: UntypedValues,
 ): boolean {
-  const { scope, serverOnlyActions } = getEntity(entity);
+  const { scope, serverOnlyActions, masterOnly } = getEntity(entity);
   if (serverOnlyActions?.includes(action)) return false;
   if (viewer.role === 'master') return true;
+  if (masterOnly) return false;
   return (scope === 'property' || scope === 'user') && values.propertyId !== null;
 }
 

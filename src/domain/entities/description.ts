@@ -40,6 +40,8 @@ interface EntityRules<F extends Fields> {
   staysWithUser?: boolean;
   /** Actions that no device may push, whatever its user's role. */
   serverOnlyActions?: readonly ('create' | 'update' | 'delete')[];
+  /** Employees receive the record as its scope says, but only a master may write it. */
+  masterOnly?: boolean;
   /** Fields that only the server sets. Their values in a pushed payload are ignored. */
   serverFields?: readonly (keyof F & string)[];
   /** Fields that only a master may change. */
