@@ -21,6 +21,7 @@ import { LATE_WORK_SQL } from './0029-late-work';
 import { QUEUE_POSITIONS_SQL } from './0030-queue-positions';
 import { OFFICE_KEY_OWNER_SQL } from './0031-office-key-owner';
 import { legacyWorkMigration } from './0032-legacy-work';
+import { PLANNING_SQL } from './0033-planning';
 
 /** Append only. They run in the order of their names. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -46,6 +47,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0030-queue-positions': createMigration(QUEUE_POSITIONS_SQL),
   '0031-office-key-owner': createMigration(OFFICE_KEY_OWNER_SQL),
   '0032-legacy-work': legacyWorkMigration,
+  '0033-planning': createMigration(PLANNING_SQL),
 };
 
 function createMigration(statements: string): Migration {

@@ -29,6 +29,7 @@ type Role = (typeof ROLES)[number];
 const ACCESS: Record<EntityName, { rights: string[]; edit: Record<string, unknown> }> = {
   district: { rights: ['RU', 'R', 'R', ''], edit: { phone: '1' } },
   user: { rights: ['R', 'R', 'R', ''], edit: { role: 'master' } },
+  workingTime: { rights: ['RCUD', 'R', 'R', ''], edit: { breakMinutes: 60 } },
   // The foreign master's new price item lies in their own district.
   priceItem: { rights: ['RCUD', 'R', 'R', 'C'], edit: { text: 'x' } },
   analyzer: { rights: ['RCUD', 'R', 'R', 'C'], edit: { label: 'x' } },
@@ -86,6 +87,7 @@ async function insertRecord(entity: EntityName): Promise<{ id: string }> {
       date: '2026-03-02',
       method: 'transfer',
     },
+    workingTime: { id: randomUUID(), userId: user.id },
     priceItem: { id: randomUUID(), text: 'Kehren', unitPrice: '10' },
     analyzer: { id: randomUUID(), ...TEST_ANALYZER },
     reviewFlag: {

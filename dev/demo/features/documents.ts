@@ -37,6 +37,7 @@ export function addDocuments(context: DemoContext): void {
     houseNo: '4',
     postcode: '22359',
     city: 'Hamburg',
+    federalState: 'HH',
     phone: '040 66969100',
     email: 'buero@example.com',
     website: 'www.example.com',

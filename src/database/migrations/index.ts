@@ -10,6 +10,7 @@ import { WORK_ENTRIES_SQL } from './0009-work-entries';
 import { CERTIFICATES_SQL } from './0010-certificates';
 import { PAYMENTS_SQL } from './0011-payments';
 import { LATE_WORK_SQL } from './0012-late-work';
+import { PLANNING_SQL } from './0013-planning';
 
 // Append only: `user_version` counts the migrations that a database has run. During a first sync,
 // the record tables' indexes are rows of `deferredIndex`, so dropping one must handle both states.
@@ -26,4 +27,5 @@ export const MIGRATIONS = [
   CERTIFICATES_SQL,
   PAYMENTS_SQL,
   LATE_WORK_SQL,
+  PLANNING_SQL,
 ];

@@ -1,9 +1,6 @@
-import moment from 'moment';
-import { toLocalTime } from '../dates/calendarDate';
+import { toLocalDate, toLocalTime } from '../dates/calendarDate';
 import type { TimeSpan } from './timeSpan';
-
-export const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'] as const;
-export type Weekday = (typeof WEEKDAYS)[number];
+import { getWeekday, WEEKDAYS, type Weekday } from './weekdays';
 
 /** When a customer prefers to be visited, in local time. */
 export interface PreferredWindow {
@@ -42,8 +39,7 @@ export function serializePreferredWindow({ weekdays, timeRange }: PreferredWindo
 }
 
 export function includesWeekday({ weekdays }: PreferredWindow, date: string): boolean {
-  const weekday = WEEKDAYS[moment(date).isoWeekday() - 1];
-  return weekdays.length === 0 || weekdays.some((candidate) => candidate === weekday);
+  return weekdays.length === 0 || weekdays.includes(getWeekday(date));
 }
 
 export function isWithinPreferredWindow(preferred: PreferredWindow, span: TimeSpan): boolean {
@@ -51,7 +47,7 @@ export function isWithinPreferredWindow(preferred: PreferredWindow, span: TimeSp
   const isWithinTimeRange =
     !timeRange ||
     (toLocalTime(span.start) >= timeRange.from && toLocalTime(span.end) <= timeRange.to);
-  return isWithinTimeRange && includesWeekday(preferred, span.start);
+  return isWithinTimeRange && includesWeekday(preferred, toLocalDate(span.start));
 }
 
 function toTime(hours = '0', minutes = '00'): string {

@@ -8,6 +8,12 @@ export interface TimeSpan {
   end: string;
 }
 
+/** Minutes since local midnight; `end` is exclusive. */
+export interface MinuteRange {
+  start: number;
+  end: number;
+}
+
 const LAST_MINUTE_OF_DAY = 24 * 60 - 1;
 
 /** From local midnight to local midnight, so a day can have 23 or 25 hours. */

@@ -1,4 +1,5 @@
 import * as yup from 'yup';
+import { FEDERAL_STATES } from '../calendar/holidays';
 import { describeEntity } from './description';
 import { field, optional, withDefault } from './fields';
 import { FUELS } from './installation';
@@ -32,6 +33,8 @@ export const district = describeEntity(
     houseNo: optional(field.text()),
     postcode: optional(field.text()),
     city: optional(field.text()),
+    /** Decides the public holidays. */
+    federalState: optional(field.choice(FEDERAL_STATES)),
     phone: optional(field.text()),
     email: optional(field.text()),
     website: optional(field.text()),

@@ -24,11 +24,13 @@ import { unit } from './unit';
 import { user } from './user';
 import { visit } from './visit';
 import { workEntry } from './workEntry';
+import { workingTime } from './workingTime';
 
 // In dependency order: an entity refers only to itself and to entities above it.
 const ENTITIES = {
   district,
   user,
+  workingTime,
   priceItem,
   analyzer,
   property,

@@ -19,6 +19,7 @@ const REVIEW_REASONS = [
   'replacedTwice',
   'recipientMarkedTwice',
   'impossibleDate',
+  'plannedTwice',
 ] as const;
 
 /** Tells the master of offline work that the server accepted although it contradicts other data. */

@@ -1,8 +1,4 @@
-/** Minutes since local midnight; `end` is exclusive. */
-export interface MinuteRange {
-  start: number;
-  end: number;
-}
+import type { MinuteRange } from '../calendar/timeSpan';
 
 interface Stop {
   /** The time within which the stop must lie; null for any time. */

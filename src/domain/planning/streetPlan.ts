@@ -1,5 +1,10 @@
 import { includesWeekday, parsePreferredWindow } from '../calendar/preferredWindow';
-import { addMinutesToTime, toMinuteOfDay, type TimeSpan } from '../calendar/timeSpan';
+import {
+  addMinutesToTime,
+  toMinuteOfDay,
+  type MinuteRange,
+  type TimeSpan,
+} from '../calendar/timeSpan';
 import { addToDate, toLocalTime, toTimestamp } from '../dates/calendarDate';
 import { MINUTE_MS } from '../dates/durations';
 import { hasRecurringTask } from '../dueWork/dueDates';
@@ -7,7 +12,7 @@ import { EARLY_WORK_DAYS, listDueInstallations } from '../dueWork/dueInstallatio
 import { RECURRING_TASKS } from '../dueWork/dueWorkFields';
 import type { TaskType } from '../entities/appointment';
 import type { EntityRecord } from '../entities/registry';
-import { scheduleStops, type MinuteRange } from './scheduleStops';
+import { scheduleStops } from './scheduleStops';
 import { sortForWalking, type WalkingOrder } from './walkingOrder';
 
 const LATEST_END_TIME = '19:00';

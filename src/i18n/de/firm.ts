@@ -5,6 +5,7 @@ export const firm: typeof english = {
   title: 'Betriebsdaten',
   menuDetail: 'Briefkopf, Steuer und Bank',
   address: 'Name und Anschrift',
+  federalStateHint: 'An seinen Feiertagen werden keine Termine geplant.',
   officialTitleHint: 'Der Briefkopf nennt sie mit dem Kehrbezirk.',
   contact: 'Kontakt',
   tax: 'Steuer',

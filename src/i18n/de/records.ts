@@ -6,6 +6,7 @@ export const records: typeof english = {
   entities: {
     district: 'Kehrbezirk',
     user: 'Mitarbeiter',
+    workingTime: 'Arbeitszeit',
     priceItem: 'Preislistenposition',
     analyzer: 'Messgerät',
     property: 'Liegenschaft',

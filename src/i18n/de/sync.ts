@@ -102,6 +102,8 @@ export const sync: typeof english = {
       '{{name}} hat eine Zahlung erfasst, die es zu dieser Rechnung schon gibt. Ist das Geld nur einmal geflossen, nehmen Sie einen Eintrag zurück.',
     repeatedNumber:
       '{{name}} hat eine Rechnungsnummer vergeben, die es schon gibt. Korrigieren Sie eine der Rechnungen, damit sie eine neue Nummer erhält.',
+    plannedTwice:
+      '{{name}} hat Arbeiten geplant, für die auf einem anderen Gerät gerade schon ein Termin angelegt wurde. Sagen Sie einen der beiden ab und teilen Sie dem Kunden mit, welcher gilt.',
     impossibleDate:
       'Dieser Eintrag von {{name}} trägt ein Datum, das nicht stimmen kann. Prüfen Sie ihn und die Uhr des Geräts.',
     cancelledTwice:

@@ -5,6 +5,7 @@ export const records = {
   entities: {
     district: 'District',
     user: 'Employee',
+    workingTime: 'Working time',
     priceItem: 'Price list item',
     analyzer: 'Analyzer',
     property: 'Property',

@@ -96,6 +96,8 @@ export const sync = {
       '{{name}} entered a payment that this invoice already has. If the money moved only once, take one entry back.',
     repeatedNumber:
       '{{name}} issued an invoice under a number that another invoice has. Correct one of them to give it a new number.',
+    plannedTwice:
+      '{{name}} planned work for which another device had just made an appointment. Cancel one of the two, and tell the customer which one stands.',
     impossibleDate:
       'This entry by {{name}} has a date that cannot be right. Check it, and the clock of their device.',
     cancelledTwice:

@@ -18,10 +18,10 @@ import {
 import {
   parsePreferredWindow,
   serializePreferredWindow,
-  WEEKDAYS,
   type PreferredWindow,
 } from '../../domain/calendar/preferredWindow';
 import { addMinutesToTime } from '../../domain/calendar/timeSpan';
+import { WEEKDAYS } from '../../domain/calendar/weekdays';
 import { usePreferredWindowText, useWeekdayLabel } from './usePreferredWindowText';
 
 const WORKING_DAY = { from: '07:00', to: '19:00' };

@@ -1,8 +1,5 @@
-import {
-  parsePreferredWindow,
-  WEEKDAYS,
-  type Weekday,
-} from '../../domain/calendar/preferredWindow';
+import { parsePreferredWindow } from '../../domain/calendar/preferredWindow';
+import { WEEKDAYS, type Weekday } from '../../domain/calendar/weekdays';
 import { addToDate } from '../../domain/dates/calendarDate';
 import { useFormat } from '../../hooks/useFormat';
 

@@ -64,6 +64,11 @@ export function FirmSettingsScreen(): ReactElement {
         <FormTextField {...getFieldProps('houseNo')} />
         <FormTextField {...getFieldProps('postcode')} kind="digits" />
         <FormTextField {...getFieldProps('city')} kind="name" />
+        <FormChoiceField
+          {...getFieldProps('federalState')}
+          hint={t('federalStateHint')}
+          options={getOptions('federalState')}
+        />
       </FormSection>
       <TaxSection district={district} />
       <FormSection title={t('bank')} hint={t('bankHint')}>

@@ -38,6 +38,7 @@ export const firmSchema = pickSchema(district.fields, [
   'houseNo',
   'postcode',
   'city',
+  'federalState',
   'phone',
   'website',
   'taxNumber',
