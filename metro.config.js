@@ -1,8 +1,10 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-// The addresses are inlined into index.ts, and Metro's cache would otherwise keep earlier ones.
+// All checkouts share Metro's cache, and its keys lack what Babel inlines: the absolute path of a
+// 'use dom' module, and the addresses in index.ts.
 config.cacheVersion = JSON.stringify([
+  __dirname,
   process.env.EXPO_PUBLIC_SERVER_URL,
   process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
 ]);
