@@ -8,6 +8,7 @@ import { loadStoredSession } from '../../src/services/session/sessionStorage';
 import { TEST_PASSWORD } from '../support/testAccounts';
 import { createTestDevice, type TestDevice } from '../support/testDevice';
 import { createTestPlatform } from '../support/testPlatform';
+import { getSimulatedNow } from './clock';
 import type { FaultyNetwork } from './faultyNetwork';
 import { SimulatedForms } from './simulatedForms';
 
@@ -35,7 +36,7 @@ export class SimulatedDevice {
     this.connection ??= await sqlite.openDatabase(this.name);
     this.app = await createTestDevice(this.server, this.account, {
       fileSystem,
-      clock: { getNow: () => new Date(Date.now() + this.clockOffsetMs) },
+      clock: { getNow: () => getSimulatedNow(this.clockOffsetMs) },
       cryptography: {
         ...cryptography,
         createUuid: () => createUuid({ random: this.random.getBytes(16) }),

@@ -2,6 +2,7 @@ import { createBackup, restoreBackup } from '../support/serverBackup';
 import { startSmtpServer } from '../support/smtpServer';
 import { createTestDistrict, logInTestAccount } from '../support/testAccounts';
 import { startTestServer } from '../support/testServer';
+import { getSimulatedNow, resetClock } from './clock';
 import { SimulationRun, type SimulationEnvironment } from './simulationRun';
 import { WorkdayRun } from './workdays/workdayRun';
 
@@ -28,7 +29,7 @@ export async function startSimulation(): Promise<Simulation> {
   const smtp = await startSmtpServer();
   const server = await startTestServer({
     mail: smtp.config,
-    getNow: () => new Date(Date.now() + serverClock.offsetMs),
+    getNow: () => getSimulatedNow(serverClock.offsetMs),
   });
   const { master, employee, colleague } = await createTestDistrict(server);
   const employeeTablet = await logInTestAccount(server, employee.user.email);
@@ -44,6 +45,7 @@ export async function startSimulation(): Promise<Simulation> {
   return {
     eventCounts: environment.eventCounts,
     async runSeed(scenario, seed) {
+      resetClock();
       serverClock.offsetMs = 0;
       smtp.messages.length = 0;
       await restoreBackup(server.context, initialState);

@@ -10,6 +10,5 @@ export const FEATURE_FACTORIES: (() => WorkdayFeature)[] = [
   createCertificateFeature,
   createWorkFeature,
   createLetterFeature,
-  createCertificateFeature,
   createMoneyFeature,
 ];

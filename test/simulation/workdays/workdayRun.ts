@@ -2,6 +2,7 @@ import type { AxiosResponse } from 'axios';
 import { createRandom, type Random } from '../../../dev/demo/random';
 import { addToDate, toLocalDate, toTimestamp } from '../../../src/domain/dates/calendarDate';
 import { renderPendingPdfs } from '../../../src/services/documents/pdfRendering';
+import { getSimulatedNow } from '../clock';
 import { FaultyNetwork, type NetworkObserver } from '../faultyNetwork';
 import { checkConvergence, checkServerConsistency } from '../invariants';
 import { readServerState } from '../serverState';
@@ -45,7 +46,7 @@ export class WorkdayRun implements NetworkObserver {
 
   /** Throws at the first violated invariant. */
   async execute(): Promise<void> {
-    let today = addToDate(toLocalDate(new Date()), 1, 'days');
+    let today = addToDate(toLocalDate(getSimulatedNow()), this.random.getInteger(1, 365), 'days');
     for (const device of this.devices) await device.startApp();
     try {
       await insertWorkdayDistrict(this.environment, this.random, today);
@@ -85,7 +86,7 @@ export class WorkdayRun implements NetworkObserver {
   }
 
   private startDay(date: string): void {
-    const offsetMs = Date.parse(toTimestamp(date, '09:00')) - Date.now();
+    const offsetMs = Date.parse(toTimestamp(date, '09:00')) - getSimulatedNow().getTime();
     this.environment.serverClock.offsetMs = offsetMs;
     for (const device of this.devices) device.clockOffsetMs = offsetMs;
     this.recordEvent('startDay', date);
