@@ -22,6 +22,7 @@ import { QUEUE_POSITIONS_SQL } from './0030-queue-positions';
 import { OFFICE_KEY_OWNER_SQL } from './0031-office-key-owner';
 import { legacyWorkMigration } from './0032-legacy-work';
 import { PLANNING_SQL } from './0033-planning';
+import { ENFORCEMENT_SQL } from './0034-enforcement';
 
 /** Append only. They run in the order of their names. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -48,6 +49,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0031-office-key-owner': createMigration(OFFICE_KEY_OWNER_SQL),
   '0032-legacy-work': legacyWorkMigration,
   '0033-planning': createMigration(PLANNING_SQL),
+  '0034-enforcement': createMigration(ENFORCEMENT_SQL),
 };
 
 function createMigration(statements: string): Migration {

@@ -33,6 +33,8 @@ const ACCESS: Record<EntityName, { rights: string[]; edit: Record<string, unknow
   // The foreign master's new price item lies in their own district.
   priceItem: { rights: ['RCUD', 'R', 'R', 'C'], edit: { text: 'x' } },
   analyzer: { rights: ['RCUD', 'R', 'R', 'C'], edit: { label: 'x' } },
+  catalogueEntry: { rights: ['RCUD', 'R', 'R', 'C'], edit: { text: 'x' } },
+  quarterlyCheck: { rights: ['RC', '', '', ''], edit: { date: '2026-03-03' } },
   property: { rights: ['RCUD', 'RCUD', '', ''], edit: { notes: 'x' } },
   unit: { rights: ['RCUD', 'RCUD', '', ''], edit: { notes: 'x' } },
   contact: { rights: ['RCUD', 'RCUD', '', ''], edit: { phone: '1' } },
@@ -53,6 +55,7 @@ const ACCESS: Record<EntityName, { rights: string[]; edit: Record<string, unknow
   formDoc: { rights: ['RCUD', 'RCUD', '', ''], edit: { template: 'standardForm' } },
   document: { rights: ['RCUD', 'RCUD', '', ''], edit: { title: 'x' } },
   email: { rights: ['RCU', 'RCU', '', ''], edit: { withdrawalReason: 'byUser' } },
+  enforcementStep: { rights: ['RC', 'RC', '', ''], edit: { channel: 'email' } },
   reviewFlag: { rights: ['RU', '', '', ''], edit: { reviewedAt: '2026-03-02T08:00:00Z' } },
 };
 
@@ -90,6 +93,23 @@ async function insertRecord(entity: EntityName): Promise<{ id: string }> {
     workingTime: { id: randomUUID(), userId: user.id },
     priceItem: { id: randomUUID(), text: 'Kehren', unitPrice: '10' },
     analyzer: { id: randomUUID(), ...TEST_ANALYZER },
+    catalogueEntry: { id: randomUUID(), text: 'Riss', area: 'chimney', severity: 'minor' },
+    quarterlyCheck: {
+      id: randomUUID(),
+      userId: accounts.master.user.id,
+      date: '2026-03-02',
+      createdAt: '2026-03-02T08:00:00Z',
+    },
+    enforcementStep: {
+      id: randomUUID(),
+      propertyId: property.id,
+      matterType: 'defect',
+      sourceId: house.defect.id,
+      stage: 'notified',
+      date: '2026-03-02',
+      channel: 'post',
+      userId: user.id,
+    },
     reviewFlag: {
       id: randomUUID(),
       propertyId: property.id,

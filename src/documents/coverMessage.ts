@@ -16,6 +16,7 @@ export interface MessageText {
 export function buildMessageBody(
   { issuer, language }: Sender,
   paragraphs: readonly string[],
+  { isToAuthority = false } = {},
 ): string {
   const { t } = getLocale(language);
   const closingLines = [
@@ -26,7 +27,8 @@ export function buildMessageBody(
     issuer.phone,
   ];
   const closing = closingLines.filter(Boolean).join('\n');
-  return [t('frame.greeting'), ...paragraphs, closing].join('\n\n');
+  const greeting = t(isToAuthority ? 'frame.authorityGreeting' : 'frame.greeting');
+  return [greeting, ...paragraphs, closing].join('\n\n');
 }
 
 /** The e-mail that carries the documents with these `titles`. */
@@ -34,15 +36,17 @@ export function buildCoverMessage(
   sender: Sender,
   address: string,
   titles: readonly string[],
+  options: { isToAuthority: boolean },
 ): MessageText {
   const { t } = getLocale(sender.language);
   const subject =
     titles.length === 1 ? `${titles[0]} – ${address}` : t('email.subject', { address });
+  const paragraphs = [
+    t('email.intro', { address, count: titles.length }),
+    titles.map((title) => `- ${title}`).join('\n'),
+  ];
   return {
     subject: [...subject].slice(0, SUBJECT_LENGTH).join(''),
-    body: buildMessageBody(sender, [
-      t('email.intro', { address, count: titles.length }),
-      titles.map((title) => `- ${title}`).join('\n'),
-    ]),
+    body: buildMessageBody(sender, paragraphs, options),
   };
 }

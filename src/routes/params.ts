@@ -38,6 +38,7 @@ export type StackParams = {
   Assignment: undefined;
   HandOver: { date?: string; userId?: string };
   DefectStatistics: undefined;
+  Authority: undefined;
 
   InvoiceEditor: { propertyId: string; invoiceId?: string; appointmentId?: string };
   FormEditor: {

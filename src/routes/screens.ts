@@ -16,6 +16,7 @@ import { TeamMemberScreen } from '../pages/district/team/MemberDetail';
 import { TeamScreen } from '../pages/district/team/TeamScreen';
 import { DocumentViewerScreen } from '../pages/documents/DocumentViewer';
 import { EnergyLawEditorScreen } from '../pages/energyLaw/EnergyLawEditorScreen';
+import { AuthorityScreen } from '../pages/enforcement/AuthorityScreen';
 import { FirmSettingsScreen } from '../pages/firm/FirmSettingsScreen';
 import { MeasurementLimitsScreen } from '../pages/firm/MeasurementLimitsScreen';
 import { PriceItemEditorScreen } from '../pages/firm/PriceItemEditorScreen';
@@ -65,6 +66,7 @@ export const SCREENS: Record<keyof StackParams, ComponentType> = {
   Assignment: AssignmentScreen,
   HandOver: HandOverScreen,
   DefectStatistics: DefectStatisticsScreen,
+  Authority: AuthorityScreen,
 
   InvoiceEditor: InvoiceEditorScreen,
   FormEditor: FormEditorScreen,

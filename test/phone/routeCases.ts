@@ -46,6 +46,7 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   AnalyzerRegister: ['testo 300'],
   AppointmentEditor: ['Lindenstraße 1', (ids) => ids.stop],
   Assignment: ['Kastanienallee'],
+  Authority: ['Competent authority'],
   CalendarFeed: ['See your appointments in your own calendar app'],
   CashDay: [/U\d-0-\d{5}/, (ids) => ids.cashDay],
   CashTakings: ['Jonas Albers'],

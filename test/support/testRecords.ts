@@ -4,7 +4,16 @@ import { buildFileKey } from '../../src/domain/files/fileKey';
 
 export type HouseEntity = Exclude<
   EntityName,
-  'district' | 'user' | 'workingTime' | 'priceItem' | 'analyzer' | 'payment' | 'reviewFlag'
+  | 'district'
+  | 'user'
+  | 'workingTime'
+  | 'priceItem'
+  | 'analyzer'
+  | 'payment'
+  | 'reviewFlag'
+  | 'catalogueEntry'
+  | 'quarterlyCheck'
+  | 'enforcementStep'
 >;
 
 /** A property with one record of each entity that a sweep creates, in dependency order. */

@@ -30,6 +30,9 @@ export const OFFICE_ENTITIES = [
   'payment',
   'formDoc',
   'document',
+  'enforcementStep',
+  'catalogueEntry',
+  'quarterlyCheck',
 ] as const satisfies EntityName[];
 
 export type OfficeEntity = (typeof OFFICE_ENTITIES)[number];

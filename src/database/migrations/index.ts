@@ -11,6 +11,7 @@ import { CERTIFICATES_SQL } from './0010-certificates';
 import { PAYMENTS_SQL } from './0011-payments';
 import { LATE_WORK_SQL } from './0012-late-work';
 import { PLANNING_SQL } from './0013-planning';
+import { ENFORCEMENT_SQL } from './0014-enforcement';
 
 // Append only: `user_version` counts the migrations that a database has run. During a first sync,
 // the record tables' indexes are rows of `deferredIndex`, so dropping one must handle both states.
@@ -28,4 +29,5 @@ export const MIGRATIONS = [
   PAYMENTS_SQL,
   LATE_WORK_SQL,
   PLANNING_SQL,
+  ENFORCEMENT_SQL,
 ];

@@ -1,8 +1,10 @@
 import { loadAddressBook } from '../../database/queries/contacts';
+import { getDistrict } from '../../database/queries/district';
 import { findRecord, getRecord, listPropertyRecords } from '../../database/queries/records';
 import type { Database } from '../../database/schema';
 import { formatAddress } from '../../domain/addresses/addressFormat';
 import { findAddressee, type LetterPurpose } from '../../domain/documents/addressee';
+import { buildAuthorityRecipient } from '../../domain/documents/authority';
 import { buildRecipient, type Recipient } from '../../domain/documents/parties';
 import type { ReportType } from '../../domain/entities/document';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
@@ -51,6 +53,16 @@ export async function loadSubject(
     sweepName: (await findRecord(db, 'user', userId))?.name ?? null,
     date,
   };
+}
+
+/** For a letter to the authority. `owner` is whom a statutory letter would go to. */
+export async function loadAuthoritySubject(
+  db: Database,
+  request: Omit<SubjectRequest, 'purpose'>,
+): Promise<{ subject: ReportSubject; owner: Recipient }> {
+  const subject = await loadSubject(db, { ...request, purpose: 'statutory' });
+  const recipient = buildAuthorityRecipient(await getDistrict(db));
+  return { subject: { ...subject, recipient }, owner: subject.recipient };
 }
 
 export function buildReportHead(

@@ -34,6 +34,8 @@ export type Issuer = yup.InferType<typeof issuerSchema>;
 export const recipientSchema = yup.object({
   /** The contact from whom the address was taken. Documents of version 1.0 lack it. */
   contactId: uuidSchema.nullable().optional(),
+  /** The letter goes to the competent authority, and never to a contact. */
+  isAuthority: yup.boolean().optional(),
   name: lineSchema,
   addition: lineSchema,
   street: lineSchema,

@@ -1,5 +1,6 @@
 import * as yup from 'yup';
 import { FEDERAL_STATES } from '../calendar/holidays';
+import { authorityFields } from '../documents/authority';
 import { describeEntity } from './description';
 import { field, optional, withDefault } from './fields';
 import { FUELS } from './installation';
@@ -39,6 +40,7 @@ export const district = describeEntity(
     email: optional(field.text()),
     website: optional(field.text()),
     logoUri: optional(field.file()),
+    ...authorityFields,
     taxNumber: optional(field.text()),
     vatId: optional(field.text()),
     smallBusiness: field.flag(),

@@ -1,5 +1,6 @@
 import { analyzer } from './analyzer';
 import { appointment } from './appointment';
+import { catalogueEntry } from './catalogueEntry';
 import { contact } from './contact';
 import { defect } from './defect';
 import type { EntityDescription, InputOf, ValuesOf } from './description';
@@ -9,6 +10,7 @@ import { district } from './district';
 import { storedDocument } from './document';
 import { email } from './email';
 import { energyLawCheck } from './energyLawCheck';
+import { enforcementStep } from './enforcementStep';
 import { formDoc } from './formDoc';
 import { installation } from './installation';
 import { invoice } from './invoice';
@@ -17,6 +19,7 @@ import { payment } from './payment';
 import { photo } from './photo';
 import { priceItem } from './priceItem';
 import { property } from './property';
+import { quarterlyCheck } from './quarterlyCheck';
 import { reviewFlag } from './reviewFlag';
 import { roofSketch } from './roofSketch';
 import { signature } from './signature';
@@ -33,6 +36,8 @@ const ENTITIES = {
   workingTime,
   priceItem,
   analyzer,
+  catalogueEntry,
+  quarterlyCheck,
   property,
   unit,
   contact,
@@ -53,6 +58,7 @@ const ENTITIES = {
   formDoc,
   document: storedDocument,
   email,
+  enforcementStep,
   reviewFlag,
 };
 

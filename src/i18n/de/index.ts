@@ -9,6 +9,7 @@ export { district } from './district';
 export { documents } from './documents';
 export { drawing } from './drawing';
 export { energyLaw } from './energyLaw';
+export { enforcement } from './enforcement';
 export { firm } from './firm';
 export { forms } from './forms';
 export { importTexts as import } from './import';

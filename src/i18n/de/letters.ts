@@ -17,6 +17,7 @@ export const letters: typeof english = {
     taxNumber: 'Steuernummer',
     vatId: 'USt-IdNr.',
     greeting: 'Sehr geehrte Kundin, sehr geehrter Kunde,',
+    authorityGreeting: 'Sehr geehrte Damen und Herren,',
     closing: 'Mit freundlichen Grüßen',
   },
   invoice: {

@@ -16,6 +16,7 @@ export const letters = {
     taxNumber: 'Tax number',
     vatId: 'VAT ID',
     greeting: 'Dear customer,',
+    authorityGreeting: 'Dear Sir or Madam,',
     closing: 'Kind regards',
   },
   invoice: {

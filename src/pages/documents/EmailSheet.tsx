@@ -14,7 +14,7 @@ import {
   useToast,
 } from '../../components';
 import type { DocumentReference } from '../../domain/entities/email';
-import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
+import type { EntityValues } from '../../domain/entities/registry';
 import { isEmailAddress } from '../../domain/mail/emailAddress';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
@@ -24,7 +24,11 @@ import {
   findSendWarning,
   type CheckedDocument,
 } from '../../services/mail/attachmentChecks';
-import { groupByAddressee, saveContactEmail } from '../../services/mail/emailRecipient';
+import {
+  groupByAddressee,
+  saveContactEmail,
+  type MailAddressee,
+} from '../../services/mail/emailRecipient';
 import { canServerSendMail } from '../../services/mail/mailServerStatus';
 import { sendThroughMailApp, sendThroughServer } from '../../services/mail/sendDocuments';
 import { SweepSignatureSheet } from './SweepSignatureRequest';
@@ -90,10 +94,10 @@ function OpenEmailSheet({
   onClose,
 }: Pick<EmailSheetProps, 'propertyId' | 'onClose'> & {
   documents: CheckedDocument[];
-  addressee: EntityRecord<'contact'> | null;
+  addressee: MailAddressee | null;
   hasSmtp: boolean;
 }): ReactElement {
-  const { t } = useTranslation(['documents', 'common']);
+  const { t } = useTranslation(['documents', 'common', 'enforcement']);
   const session = useSession();
   const { showToast } = useToast();
   // The sheet can open on a cached result, so both defaults follow the query until they are edited.
@@ -103,8 +107,14 @@ function OpenEmailSheet({
   const [isSubmitted, setIsSubmitted] = useState(false);
   const toAddress = typedAddress.trim();
   const isAddressValid = isEmailAddress(toAddress);
-  const canKeepAddress = addressee !== null && (knownAddress === '' || toAddress !== knownAddress);
+  const canKeepAddress =
+    addressee !== null &&
+    !addressee.isAuthority &&
+    (knownAddress === '' || toAddress !== knownAddress);
 
+  const missingAddressHint = addressee?.isAuthority
+    ? t('enforcement:authority.noEmail')
+    : t('email.noAddress');
   const titles = documents.map(({ title }) => title).join(', ');
   const warnings = documents.flatMap((item) => {
     const warning = findSendWarning(item, toAddress);
@@ -155,7 +165,7 @@ function OpenEmailSheet({
       }
     >
       <Text variant="detail" color="secondaryText">
-        {addressee ? t('email.contents', { titles, name: addressee.name }) : titles}
+        {addressee?.name ? t('email.contents', { titles, name: addressee.name }) : titles}
       </Text>
       {warnings.length > 0 && <Banner tone="warning" message={warnings.join('\n')} />}
       {!hasSmtp && <Banner message={t('email.noSmtp')} />}
@@ -163,7 +173,7 @@ function OpenEmailSheet({
         kind="email"
         icon={Sms}
         label={t('email.address')}
-        hint={knownAddress ? undefined : t('email.noAddress')}
+        hint={knownAddress ? undefined : missingAddressHint}
         error={isSubmitted && !isAddressValid ? t('common:validation.email') : undefined}
         autoFocus={!knownAddress}
         value={typedAddress}

@@ -6,6 +6,7 @@ import { loadAddressBook } from '../../database/queries/contacts';
 import { findAddressee } from '../../domain/documents/addressee';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { MissingAuthorityBanner } from '../enforcement/MissingAuthorityBanner';
 import type { Versions } from './useVersions';
 
 /** Says that a version is not current, has not reached who got its predecessor, or names nobody. */
@@ -27,6 +28,7 @@ export function VersionBanner({
     return <Banner tone="warning" title={t('unsent')} message={t('unsentMessage', { address })} />;
   }
   if (recipient?.name === '' && !signatureId) {
+    if (recipient.isAuthority) return <MissingAuthorityBanner onRenew={renewVersion} />;
     return (
       <MissingAddresseeBanner propertyId={propertyId} unitId={unitId} onRenew={renewVersion} />
     );

@@ -28,6 +28,12 @@ function buildIdentifierSchema(
     );
 }
 
+export const optionalEmailSchema = textSchema.nullable().test(
+  'email',
+  () => i18n.t('validation.email'),
+  (value) => value === null || isEmailAddress(value),
+);
+
 export const firmSchema = pickSchema(district.fields, [
   'name',
   'firmName',
@@ -49,11 +55,7 @@ export const firmSchema = pickSchema(district.fields, [
   'bankName',
   'documentLanguage',
 ]).shape({
-  email: textSchema.nullable().test(
-    'email',
-    () => i18n.t('validation.email'),
-    (value) => value === null || isEmailAddress(value),
-  ),
+  email: optionalEmailSchema,
   taxStatusStart: dateSchema.nullable(),
   vatId: buildIdentifierSchema('vatId', (vatId) => VAT_ID_PATTERN.test(vatId)),
   iban: buildIdentifierSchema('iban', isSepaIban),

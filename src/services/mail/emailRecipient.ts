@@ -1,15 +1,26 @@
 import { loadAddressBook } from '../../database/queries/contacts';
+import { getDistrict } from '../../database/queries/district';
 import { getRecord } from '../../database/queries/records';
 import type { Database } from '../../database/schema';
-import { findAddressee, findRecipientContact } from '../../domain/documents/addressee';
+import {
+  findAddressee,
+  findRecipientContact,
+  type AddressBook,
+} from '../../domain/documents/addressee';
+import type { Recipient } from '../../domain/documents/parties';
 import type { DocumentReference } from '../../domain/entities/email';
 import type { EntityRecord } from '../../domain/entities/registry';
 import type { Session } from '../session/session';
 
+/** A contact, or the authority under its district's id. */
+export interface MailAddressee extends Pick<EntityRecord<'contact'>, 'id' | 'name' | 'email'> {
+  isAuthority?: boolean;
+}
+
 /** Documents that may travel in one e-mail. */
 export interface AddressedDocuments {
   /** Null if they name nobody who is on file. */
-  addressee: EntityRecord<'contact'> | null;
+  addressee: MailAddressee | null;
   documents: DocumentReference[];
 }
 
@@ -23,16 +34,25 @@ export async function groupByAddressee(
   const groupsByKey = new Map<string | null, AddressedDocuments>();
   for (const { entity, recordId } of documents) {
     const record = await getRecord(db, entity, recordId);
-    // An attached PDF or a report of version 1.0 names nobody, and may be about any flat.
-    const addressee = record.recipient
-      ? findRecipientContact(addressBook.contacts, record.recipient)
-      : findAddressee('statutory', addressBook, null);
+    const addressee = await findMailAddressee(db, addressBook, record.recipient);
     const key = addressee?.id ?? ('unitId' in record ? record.unitId : null);
     const group = groupsByKey.get(key) ?? { addressee, documents: [] };
     group.documents.push({ entity, recordId });
     groupsByKey.set(key, group);
   }
   return [...groupsByKey.values()];
+}
+
+async function findMailAddressee(
+  db: Database,
+  addressBook: AddressBook,
+  recipient: Recipient | null,
+): Promise<MailAddressee | null> {
+  // An attached PDF or a report of version 1.0 names nobody, and may be about any flat.
+  if (!recipient) return findAddressee('statutory', addressBook, null);
+  if (!recipient.isAuthority) return findRecipientContact(addressBook.contacts, recipient);
+  const { id, authorityEmail } = await getDistrict(db);
+  return { id, name: recipient.name, email: authorityEmail, isAuthority: true };
 }
 
 export async function saveContactEmail(

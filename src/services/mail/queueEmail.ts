@@ -71,7 +71,7 @@ export async function queueForAddressees(
 /** Where the server can write to `contact` without asking; null if it cannot. */
 export async function findServerMailAddress(
   db: Database,
-  contact: EntityValues<'contact'> | null,
+  contact: Pick<EntityValues<'contact'>, 'email'> | null,
 ): Promise<string | null> {
   const email = contact?.email;
   return email && isEmailAddress(email) && (await canServerSendMail(db)) ? email : null;
@@ -122,11 +122,13 @@ export async function buildDocumentMessage(
     titles.push(title);
     attachments.push({ entity, recordId, fileName, ...(staleReason && { isKnownStale: true }) });
   }
+  const groups = await groupByAddressee(db, propertyId, documents);
+  const isToAuthority = groups.some(({ addressee }) => addressee?.isAuthority);
   const address = formatAddress(await getRecord(db, 'property', propertyId));
   return {
     propertyId,
     toAddress: toAddress.trim(),
     attachments,
-    ...buildCoverMessage(letterhead, address, titles),
+    ...buildCoverMessage(letterhead, address, titles, { isToAuthority }),
   };
 }

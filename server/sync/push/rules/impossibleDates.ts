@@ -16,6 +16,7 @@ const EVENT_DATE_FIELDS: { [Name in EntityName]?: keyof EntityValues<Name> } = {
   payment: 'date',
   formDoc: 'issuedOn',
   document: 'createdAt',
+  enforcementStep: 'date',
 };
 
 // Covers every time zone.

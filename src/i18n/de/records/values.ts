@@ -79,6 +79,12 @@ export const values: typeof english = {
     exempt: 'Befreit',
     notApplicable: 'Entfällt',
   },
+  enforcementStepChannel: { post: 'Per Post', inPerson: 'Persönlich', email: 'Per E-Mail' },
+  enforcementStepStage: {
+    notified: 'Mitgeteilt',
+    reminded: 'Erinnert',
+    reported: 'Der Behörde gemeldet',
+  },
   federalState: {
     BW: 'Baden-Württemberg',
     BY: 'Bayern',
@@ -152,6 +158,14 @@ export const values: typeof english = {
     sent: 'Gesendet',
   },
   makerCertificate: { present: 'Liegt vor', absent: 'Liegt nicht vor' },
+  matterType: {
+    defect: 'Mangel',
+    missingProof: 'Fehlender Nachweis',
+    energyLaw: 'Verstoß gegen Energierecht',
+    oldAppliance: 'Altanlage',
+    shutdown: 'Vorläufige Stilllegung',
+    causeCheck: 'Anlassbezogene Überprüfung',
+  },
   measurementSource: { manual: 'Handeingabe', device: 'Messgerät', qr: 'QR-Code' },
   measurementType: {
     routine: 'Wiederkehrend',

@@ -67,6 +67,12 @@ export const values = {
     exempt: 'Exempt',
     notApplicable: 'Not applicable',
   },
+  enforcementStepChannel: { post: 'By post', inPerson: 'In person', email: 'By e-mail' },
+  enforcementStepStage: {
+    notified: 'Notified',
+    reminded: 'Reminded',
+    reported: 'Reported to the authority',
+  },
   federalState: {
     BW: 'Baden-Württemberg',
     BY: 'Bavaria',
@@ -135,6 +141,14 @@ export const values = {
   installationKind,
   invoiceStatus: { draft: 'Draft', issued: 'Issued', signed: 'Signed', sent: 'Sent' },
   makerCertificate: { present: 'Present', absent: 'Not present' },
+  matterType: {
+    defect: 'Defect',
+    missingProof: 'Missing proof',
+    energyLaw: 'Energy-law breach',
+    oldAppliance: 'Old appliance',
+    shutdown: 'Provisional shutdown',
+    causeCheck: 'Check for cause',
+  },
   measurementSource: { manual: 'Manual', device: 'Analyzer', qr: 'QR code' },
   measurementType: {
     routine: 'Routine',
