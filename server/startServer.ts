@@ -13,6 +13,8 @@ export interface RunningServer extends ServerApp {
 
 /** Throws an `AppError` whose message tells the operator what to correct. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  // The date functions of src/domain work in local time, and every district is in Germany.
+  process.env.TZ = 'Europe/Berlin';
   await prepareFilesDirectory(options.filesDirectory);
   const { app, context } = await buildApp(options);
   try {

@@ -7,6 +7,7 @@ import {
   type Timeline,
 } from '../domain/district/defectStatistics';
 import { DEFECT_AREAS, DEFECT_SEVERITIES, type DefectArea } from '../domain/entities/defect';
+import { html, type Html } from '../domain/text/html';
 import { i18n } from '../i18n/i18n';
 import {
   renderFacts,
@@ -15,7 +16,6 @@ import {
   renderStatus,
   renderTable,
 } from './frame/blocks';
-import { html, type Html } from './frame/html';
 import type { Locale } from './frame/locale';
 import type { Letter } from './frame/page';
 

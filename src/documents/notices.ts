@@ -1,10 +1,10 @@
 import { splitIntoChunks } from '../domain/collections/splitIntoChunks';
 import type { DocumentLanguage } from '../domain/entities/district';
 import { formatNoticeAddress, type Notice } from '../domain/planning/notice';
+import { html, type Html } from '../domain/text/html';
 import { joinDetails } from '../domain/text/joinDetails';
 import { i18n } from '../i18n/i18n';
 import { buildMessageBody, type MessageText } from './coverMessage';
-import { html, type Html } from './frame/html';
 import { getLocale } from './frame/locale';
 import { renderPage, type Letterhead } from './frame/page';
 

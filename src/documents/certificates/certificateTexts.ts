@@ -9,8 +9,7 @@ import {
   type AssessedQuantityName,
 } from '../../domain/measurement/quantities';
 import { isSolidFuel } from '../../domain/measurement/statutoryLimits';
-import type { Content } from '../frame/html';
-import { html, type Html } from '../frame/html';
+import { html, type Content, type Html } from '../../domain/text/html';
 import type { CertificateData } from './certificateData';
 import { GERMAN, renderBlank, renderEntry, renderInlineField } from './formGrid';
 

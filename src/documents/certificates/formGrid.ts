@@ -1,5 +1,5 @@
+import { html, type Content, type Html } from '../../domain/text/html';
 import { renderLines } from '../frame/blocks';
-import { html, type Content, type Html } from '../frame/html';
 import { getLocale } from '../frame/locale';
 import type { Letter } from '../frame/page';
 

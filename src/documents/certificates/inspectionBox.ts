@@ -1,5 +1,5 @@
 import type { CheckItem, CheckResult } from '../../domain/measurement/checkItems';
-import { html, type Html } from '../frame/html';
+import { html, type Html } from '../../domain/text/html';
 import type { CertificateData } from './certificateData';
 import { renderReading } from './certificateTexts';
 import {

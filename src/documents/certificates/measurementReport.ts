@@ -2,6 +2,7 @@ import type { ReportType } from '../../domain/entities/document';
 import { formatProductName } from '../../domain/installations/productName';
 import { describeMeasurement } from '../../domain/measurement/describeMeasurement';
 import { VERDICT_TONES } from '../../domain/measurement/verdictTones';
+import { html, type Content } from '../../domain/text/html';
 import {
   renderCallout,
   renderColumns,
@@ -12,7 +13,6 @@ import {
   renderStatus,
   renderTable,
 } from '../frame/blocks';
-import { html, type Content } from '../frame/html';
 import type { Locale } from '../frame/locale';
 import type { Letter } from '../frame/page';
 import { buildReportHead } from '../frame/reportHead';

@@ -1,6 +1,6 @@
 import type { ApplianceSnapshot } from '../../domain/measurement/applianceSnapshot';
 import { formatQuantity } from '../../domain/measurement/formatQuantity';
-import { html, type Content, type Html } from '../frame/html';
+import { html, type Content, type Html } from '../../domain/text/html';
 import type { Letterhead } from '../frame/page';
 import type { CertificateData } from './certificateData';
 import {

@@ -2,7 +2,7 @@ import type { TechnicalData } from '../../domain/installations/technicalData';
 import type { ApplianceSnapshot } from '../../domain/measurement/applianceSnapshot';
 import { isGasFuel } from '../../domain/measurement/combustion';
 import { isSolidFuel } from '../../domain/measurement/statutoryLimits';
-import { html, type Content, type Html } from '../frame/html';
+import { html, type Content, type Html } from '../../domain/text/html';
 import type { Letterhead } from '../frame/page';
 import type { CertificateData } from './certificateData';
 import {

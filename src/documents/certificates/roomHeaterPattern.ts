@@ -1,6 +1,6 @@
 import { assessOldAppliance } from '../../domain/installations/oldAppliances';
 import type { ApplianceSnapshot } from '../../domain/measurement/applianceSnapshot';
-import { type Content, type Html } from '../frame/html';
+import { type Content, type Html } from '../../domain/text/html';
 import type { Letterhead } from '../frame/page';
 import type { CertificateData } from './certificateData';
 import {

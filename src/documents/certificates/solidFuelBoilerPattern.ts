@@ -1,7 +1,7 @@
 import Decimal from 'decimal.js';
 import { SOLID_FUEL_REFERENCE_O2_PCT } from '../../domain/measurement/combustion';
 import type { LimitResult } from '../../domain/measurement/compareLimits';
-import { html, type Content, type Html } from '../frame/html';
+import { html, type Content, type Html } from '../../domain/text/html';
 import type { Letterhead } from '../frame/page';
 import type { CertificateData } from './certificateData';
 import {

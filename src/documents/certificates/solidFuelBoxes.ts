@@ -2,7 +2,7 @@ import { getMoistureLimit } from '../../domain/certificates/applianceData';
 import { assessOldAppliance, GROUND_PARAGRAPHS } from '../../domain/installations/oldAppliances';
 import type { ApplianceSnapshot } from '../../domain/measurement/applianceSnapshot';
 import type { CheckItem } from '../../domain/measurement/checkItems';
-import { html, type Html } from '../frame/html';
+import { html, type Html } from '../../domain/text/html';
 import type { CertificateData } from './certificateData';
 import {
   BIMSCHV_TITLE,

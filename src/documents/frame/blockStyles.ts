@@ -1,4 +1,4 @@
-import { html } from './html';
+import { html } from '../../domain/text/html';
 
 // WebKit honours `break-inside` on blocks but not on table rows, hence `.cell`.
 export const BLOCK_STYLES = html`<style>

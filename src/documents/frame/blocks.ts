@@ -1,5 +1,5 @@
 import { SIGNATURE_VIEW_BOX } from '../../domain/entities/signature';
-import { html, type Content, type Html } from './html';
+import { html, type Content, type Html } from '../../domain/text/html';
 
 type Tone = 'neutral' | 'good' | 'warning' | 'bad';
 

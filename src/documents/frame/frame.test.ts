@@ -1,7 +1,7 @@
 import jsQR from 'jsqr';
 import { issuerSchema } from '../../domain/documents/parties';
+import { html } from '../../domain/text/html';
 import { buildPdfFileName } from '../documentTitle';
-import { html } from './html';
 import { renderLetter } from './page';
 import { renderQrCode } from './qrCode';
 

@@ -2,9 +2,9 @@ import { formatCityLine } from '../../domain/addresses/addressFormat';
 import { formatIban } from '../../domain/banking/bankIdentifiers';
 import { listAddressLines, type Issuer, type Recipient } from '../../domain/documents/parties';
 import type { DocumentLanguage } from '../../domain/entities/district';
+import { html, type Content, type Html } from '../../domain/text/html';
 import { renderFacts, renderLines, type Fact } from './blocks';
 import { BLOCK_STYLES } from './blockStyles';
-import { html, type Content, type Html } from './html';
 import { getLocale } from './locale';
 import { PAGE_STYLES } from './pageStyles';
 

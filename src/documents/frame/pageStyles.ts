@@ -1,5 +1,5 @@
+import { html } from '../../domain/text/html';
 import type { PageMargins } from '../../ports/documents';
-import { html } from './html';
 
 /** DIN 5008: 25 mm at the left. They leave 165 × 267 mm of an A4 page. */
 export const PAGE_MARGINS: PageMargins = { top: 15, right: 20, bottom: 15, left: 25 };

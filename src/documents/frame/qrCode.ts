@@ -1,5 +1,5 @@
 import createQrCode from 'qrcode-generator';
-import { html, type Html } from './html';
+import { html, type Html } from '../../domain/text/html';
 
 const QUIET_ZONE_MODULES = 4;
 

@@ -6,6 +6,7 @@ import { getCommonUnitId } from '../../domain/documents/addressee';
 import { digestRows } from '../../domain/documents/versions';
 import type { EntityValues } from '../../domain/entities/registry';
 import { AppError } from '../../domain/errors/appError';
+import { html, type Content } from '../../domain/text/html';
 import type { ReportKind } from '../documentKind';
 import {
   renderCallout,
@@ -16,7 +17,6 @@ import {
   renderStatus,
   type Fact,
 } from '../frame/blocks';
-import { html, type Content } from '../frame/html';
 import type { Locale } from '../frame/locale';
 import { getLocale } from '../frame/locale';
 import type { Letter } from '../frame/page';

@@ -5,6 +5,7 @@ import { formatIban } from '../../domain/banking/bankIdentifiers';
 import { listAddressLines } from '../../domain/documents/parties';
 import type { EntityValues } from '../../domain/entities/registry';
 import { FORM_TEMPLATES, type FormField } from '../../domain/forms/formTemplates';
+import { html } from '../../domain/text/html';
 import type { SelfContainedKind } from '../documentKind';
 import {
   renderFacts,
@@ -13,7 +14,6 @@ import {
   renderSignature,
   splitAddress,
 } from '../frame/blocks';
-import { html } from '../frame/html';
 import { getLocale, type Locale } from '../frame/locale';
 import type { Letter, Letterhead } from '../frame/page';
 

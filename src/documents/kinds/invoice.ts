@@ -6,6 +6,7 @@ import type { Database } from '../../database/schema';
 import type { EntityValues } from '../../domain/entities/registry';
 import { calculateLineAmounts, calculateTotals } from '../../domain/invoices/invoiceTotals';
 import type { Payment } from '../../domain/payments/payments';
+import { html, type Html } from '../../domain/text/html';
 import type { SelfContainedKind } from '../documentKind';
 import { getInvoiceTitle } from '../documentTitle';
 import {
@@ -15,7 +16,6 @@ import {
   renderTable,
   splitAddress,
 } from '../frame/blocks';
-import { html, type Html } from '../frame/html';
 import { getLocale, type Locale } from '../frame/locale';
 import type { Letter, Letterhead } from '../frame/page';
 import { renderPayment } from './invoicePayment';

@@ -5,6 +5,7 @@ import { toLocalDate } from '../../domain/dates/calendarDate';
 import { digestRows } from '../../domain/documents/versions';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
 import { VERDICT_TONES } from '../../domain/measurement/verdictTones';
+import { type Content } from '../../domain/text/html';
 import { summarizeVisit, type TaskSummary } from '../../domain/visits/visitSummary';
 import { getTargetKey } from '../../domain/work/workTargets';
 import type { ReportKind } from '../documentKind';
@@ -16,7 +17,6 @@ import {
   renderStatus,
   renderTable,
 } from '../frame/blocks';
-import { type Content } from '../frame/html';
 import type { Locale } from '../frame/locale';
 import { getLocale } from '../frame/locale';
 import type { Letter } from '../frame/page';

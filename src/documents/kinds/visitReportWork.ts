@@ -1,8 +1,8 @@
+import { html, type Content } from '../../domain/text/html';
 import type { TaskSummary } from '../../domain/visits/visitSummary';
 import { countDoneFlats, type WorkState } from '../../domain/work/flatProgress';
 import { type Work } from '../../domain/work/workEntries';
 import { renderSection, renderStatus, renderTable } from '../frame/blocks';
-import { html, type Content } from '../frame/html';
 import type { Locale } from '../frame/locale';
 import { describeInstallation, type ReportSubject } from '../frame/reportHead';
 

@@ -7,6 +7,7 @@ import { getCommonUnitId } from '../../domain/documents/addressee';
 import { digestRows } from '../../domain/documents/versions';
 import { AppError } from '../../domain/errors/appError';
 import { formatProductName } from '../../domain/installations/productName';
+import { html, type Html } from '../../domain/text/html';
 import { sortNaturally } from '../../domain/text/naturalOrder';
 import {
   BIMSCHV_TITLE,
@@ -30,7 +31,6 @@ import {
 import { loadSweepSignature } from '../certificates/sweepSignature';
 import type { ReportKind } from '../documentKind';
 import { renderSignature } from '../frame/blocks';
-import { html, type Html } from '../frame/html';
 import { getLocale } from '../frame/locale';
 import type { Letterhead } from '../frame/page';
 import { loadSubject, type ReportSubject } from '../frame/reportHead';
