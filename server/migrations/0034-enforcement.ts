@@ -12,6 +12,7 @@ create table "enforcementStep" (
   "sourceId" uuid not null,
   "periodEnd" date,
   "stage" text not null,
+  "isDanger" boolean not null,
   "date" date not null,
   "channel" text not null,
   "deadline" date,

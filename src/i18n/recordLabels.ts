@@ -30,6 +30,7 @@ const ENUM_NAMES_BY_FIELD: Partial<Record<string, EnumName>> = {
   undatedTasks: 'task',
   mainHeatSource: 'heatSource',
   area: 'defectArea',
+  severity: 'defectSeverity',
   result: 'detectorResult',
   failedChecks: 'detectorCheck',
   item: 'energyLawItem',

@@ -8,6 +8,7 @@ CREATE TABLE "enforcementStep" (
   "sourceId" TEXT,
   "periodEnd" TEXT,
   "stage" TEXT,
+  "isDanger" INTEGER,
   "date" TEXT,
   "channel" TEXT,
   "deadline" TEXT,

@@ -27,6 +27,8 @@ export const enforcementStep = describeEntity(
     /** For a missing proof: the last day of its period. */
     periodEnd: optional(field.date()),
     stage: field.choice(ENFORCEMENT_STAGES),
+    /** The report named an immediate danger. A defect that becomes one is reported again. */
+    isDanger: field.flag(),
     date: field.date(),
     channel: field.choice(DELIVERY_CHANNELS),
     /** The deadline that the letter set. */

@@ -113,6 +113,7 @@ export const fields: typeof english = {
   intervalOverrides: 'Geänderte Intervalle',
   invoiceId: 'Rechnung',
   invoiceNumber: 'Rechnungsnr.',
+  isDanger: 'Gefahr im Verzug',
   isInvoiceRecipient: 'Erhält Rechnungen',
   issuedOn: 'Ausgestellt am',
   issuer: 'Aussteller',

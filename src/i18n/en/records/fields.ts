@@ -112,6 +112,7 @@ export const fields = {
   intervalOverrides: 'Changed intervals',
   invoiceId: 'Invoice',
   invoiceNumber: 'Invoice no.',
+  isDanger: 'Immediate danger',
   isInvoiceRecipient: 'Receives invoices',
   issuedOn: 'Issued on',
   issuer: 'Issuer',
