@@ -73,6 +73,7 @@ export * from './overlays/Sheet';
 export * from './overlays/useDialogs';
 export * from './overlays/useToast';
 export * from './screen/Backdrop';
+export * from './screen/FocusedQueries';
 export * from './screen/GridScreen';
 export * from './screen/ListScreen';
 export * from './screen/Screen';

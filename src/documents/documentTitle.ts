@@ -1,16 +1,8 @@
 import type { EntityValues } from '../domain/entities/registry';
+import { transliterateText } from '../domain/text/transliterate';
 import type { Locale } from './frame/locale';
 
 const FILE_NAME_LENGTH = 80;
-const TRANSLITERATIONS: Record<string, string> = {
-  ä: 'ae',
-  ö: 'oe',
-  ü: 'ue',
-  Ä: 'Ae',
-  Ö: 'Oe',
-  Ü: 'Ue',
-  ß: 'ss',
-};
 
 export function getInvoiceTitle(
   t: Locale['t'],
@@ -23,10 +15,6 @@ export function getInvoiceTitle(
 
 /** `Rechnung-U12-2-00017.pdf`: safe in a path and in a MIME header. */
 export function buildPdfFileName(title: string): string {
-  const words = title
-    .replace(/[äöüÄÖÜß]/g, (letter) => TRANSLITERATIONS[letter] ?? letter)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .match(/\w+/g);
+  const words = transliterateText(title).match(/\w+/g);
   return `${(words ?? ['PDF']).join('-').slice(0, FILE_NAME_LENGTH)}.pdf`;
 }

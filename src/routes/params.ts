@@ -61,6 +61,9 @@ export type StackParams = {
   PriceList: undefined;
   PriceItemEditor: { priceItemId?: string };
 
+  MonthEnd: undefined;
+  Credits: undefined;
+
   DetectorEditor: { propertyId: string; detectorId?: string; unitId?: string };
   DetectorLogEditor: {
     propertyId: string;

@@ -29,12 +29,14 @@ import { InvoiceCancellationScreen } from '../pages/invoices/InvoiceCancellation
 import { InvoiceEditorScreen } from '../pages/invoices/InvoiceEditorScreen';
 import { MeasurementDetailScreen } from '../pages/measurement/MeasurementDetailScreen';
 import { MeasurementScreen } from '../pages/measurement/MeasurementScreen';
+import { MonthEndScreen } from '../pages/monthEnd/MonthEndScreen';
 import { CalendarFeedScreen } from '../pages/office/CalendarFeedScreen';
 import { ExportsScreen } from '../pages/office/ExportsScreen';
 import { OfficeKeysScreen } from '../pages/office/OfficeKeysScreen';
 import { RecordHistoryScreen } from '../pages/office/RecordHistoryScreen';
 import { CashDayScreen } from '../pages/payments/CashDayScreen';
 import { CashTakingsScreen } from '../pages/payments/CashTakingsScreen';
+import { CreditsScreen } from '../pages/payments/CreditsScreen';
 import { InvoicePaymentsScreen } from '../pages/payments/InvoicePaymentsScreen';
 import { PaymentEditorScreen } from '../pages/payments/PaymentEditorScreen';
 import { PhotoCameraScreen } from '../pages/photos/PhotoCameraScreen';
@@ -83,6 +85,9 @@ export const SCREENS: Record<keyof StackParams, ComponentType> = {
   AnalyzerEditor: AnalyzerEditorScreen,
   PriceList: PriceListScreen,
   PriceItemEditor: PriceItemEditorScreen,
+
+  MonthEnd: MonthEndScreen,
+  Credits: CreditsScreen,
 
   DetectorEditor: DetectorEditorScreen,
   DetectorLogEditor: DetectorLogEditorScreen,

@@ -51,6 +51,7 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   CashDay: [/U\d-0-\d{5}/, (ids) => ids.cashDay],
   CashTakings: ['Jonas Albers'],
   ChangePassword: ['meister@example.com'],
+  Credits: ['No money is due back'],
   DefectEditor: ['Gasgeruch festgestellt.', (ids) => ids.defect],
   // Whether this year has a defect depends on today's date.
   DefectStatistics: [/By severity|No defects in this period/],
@@ -76,6 +77,7 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   Measurement: [/Last: \d+\sppm/, (ids) => ids.house],
   MeasurementDetail: ['The requirements are met.', (ids) => ids.measurement],
   MeasurementLimits: ['1000'],
+  MonthEnd: ['Nothing to do'],
   NewContact: ['Lindenstraße 1, 22359 Hamburg', (ids) => ids.house],
   Notices: ['Jan Müller', (ids) => ({ appointmentIds: [ids.stop.appointmentId] })],
   RecordArchive: ['The archive is empty'],

@@ -2,6 +2,7 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles, radii, spacing, type Tone } from '../../theme';
 import { OptionalTouchable } from '../controls/OptionalTouchable';
+import { SelectionMark } from '../fields/SelectionMark';
 import type { IconComponent } from '../icons/Icon';
 import { SurfaceContext, useControlColor } from '../layout/surface';
 import { useIsNarrow } from '../layout/useLayout';
@@ -25,6 +26,8 @@ interface ListCardProps {
   status?: Status | null;
   onPress?(): unknown;
   isSelected?: boolean;
+  /** Makes the card a checkbox, whose mark replaces the icon well. */
+  isChecked?: boolean;
   accessibilityLabel?: string;
   /** Further lines. They are inside the pressable area, so they hold no controls. */
   children?: ReactNode;
@@ -45,6 +48,7 @@ export function ListCard({
   status,
   onPress,
   isSelected,
+  isChecked,
   accessibilityLabel,
   children,
   trailing,
@@ -58,6 +62,7 @@ export function ListCard({
     { backgroundColor: useControlColor() },
     isSelected && styles.selected,
   ];
+  const isCheckbox = isChecked !== undefined;
   const hasControls = Boolean(trailing || footer);
   const leadingView = leading ?? (icon && !isNarrow && <IconWell icon={icon} tone={tone} />);
   const titleText = (
@@ -70,10 +75,12 @@ export function ListCard({
     <OptionalTouchable
       aria-label={accessibilityLabel}
       accessibilityState={{ selected: isSelected }}
+      role={isCheckbox ? 'checkbox' : 'button'}
+      aria-checked={isChecked}
       onPress={onPress}
       style={[styles.summary, hasControls ? styles.filling : cardStyle]}
     >
-      {leadingView}
+      {isCheckbox ? <SelectionMark shape="checkbox" isSelected={isChecked} /> : leadingView}
       <View style={styles.texts}>
         <View style={styles.firstLine}>
           {caption ? (
@@ -93,7 +100,7 @@ export function ListCard({
         ) : null}
         {children}
       </View>
-      {onPress && !trailing && <Chevron />}
+      {onPress && !trailing && !isCheckbox && <Chevron />}
     </OptionalTouchable>
   );
   if (!hasControls) return summary;

@@ -53,7 +53,7 @@ test.each(['A'.repeat(36), 'MÜLLER-1', 'A 1'])('refuses the mandate reference %
 
 test('a payment code has the elements of EPC069-12 in order', () => {
   expect(buildPaymentCode(TRANSFER)).toBe(
-    `BCD\n002\n1\nSCT\n\nRußmann\n${IBAN}\nEUR28.50\n\n\nU12-2-00017`,
+    `BCD\n002\n1\nSCT\n\nRussmann\n${IBAN}\nEUR28.50\n\n\nU12-2-00017`,
   );
 });
 

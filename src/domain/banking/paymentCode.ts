@@ -1,4 +1,5 @@
 import Decimal from 'decimal.js';
+import { transliterateText } from '../text/transliterate';
 import { normalizeIdentifier } from './bankIdentifiers';
 
 interface CreditTransfer {
@@ -14,9 +15,10 @@ const AMOUNT_RANGE = { min: '0.01', max: '999999999.99' };
 const NAME_LENGTH = 70;
 const REFERENCE_LENGTH = 140;
 
-// A line break in a value would shift the elements that follow it.
+// A line break in a value would shift the elements that follow it, and some banking apps refuse
+// a code with umlauts.
 function toElement(text: string, maxLength: number): string {
-  return [...text.replace(/\s+/g, ' ').trim()].slice(0, maxLength).join('');
+  return [...transliterateText(text).replace(/\s+/g, ' ').trim()].slice(0, maxLength).join('');
 }
 
 /**

@@ -17,6 +17,7 @@ export { installations } from './installations';
 export { invoices } from './invoices';
 export { letters } from './letters';
 export { measurement } from './measurement';
+export { monthEnd } from './monthEnd';
 export { office } from './office';
 export { openWork } from './openWork';
 export { payments } from './payments';

@@ -21,6 +21,7 @@ import type { DocumentReference } from '../../domain/entities/email';
 import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
 import { searchDocuments, type DocumentRow } from '../../services/documents/documentList';
+import { MonthEndLink } from '../monthEnd/MonthEndLink';
 import { DocumentCard } from './DocumentCard';
 import { DocumentViewer } from './DocumentViewer';
 import { InvoiceSummaryCards } from './InvoiceSummaryCards';
@@ -114,12 +115,16 @@ export function DocumentsScreen(): ReactElement {
             </Stack>
           }
           listHeader={
-            !text &&
-            !hasNoDocuments && (
-              <InvoiceSummaryCards
-                isUnpaidSelected={filter === 'unpaid'}
-                onPressUnpaid={() => setFilter(filter === 'unpaid' ? 'all' : 'unpaid')}
-              />
+            !text && (
+              <>
+                {!hasNoDocuments && (
+                  <InvoiceSummaryCards
+                    isUnpaidSelected={filter === 'unpaid'}
+                    onPressUnpaid={() => setFilter(filter === 'unpaid' ? 'all' : 'unpaid')}
+                  />
+                )}
+                <MonthEndLink />
+              </>
             )
           }
           items={rows}

@@ -1,0 +1,13 @@
+import type { monthEnd as english } from '../en/monthEnd';
+
+export const monthEnd: typeof english = {
+  title: 'Monatsabschluss',
+  subtitle: 'Von der Rechnung bis zum Steuerberater',
+  nothingPending: 'Nichts zu tun',
+  credits: {
+    title: 'Guthaben',
+    subtitle: 'Geld, das Kunden zurückbekommen',
+    emptyTitle: 'Nichts zu erstatten',
+    emptyMessage: 'Hier stehen Rechnungen, die überzahlt oder nach der Zahlung storniert wurden.',
+  },
+};

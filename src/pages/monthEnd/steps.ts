@@ -1,0 +1,7 @@
+import type { ComponentType } from 'react';
+import { CreditsStep } from '../payments/CreditsScreen';
+
+/** The steps in the order in which the master takes them. Each renders a `StepCard`. */
+export const MONTH_END_STEPS: Record<string, ComponentType> = {
+  credits: CreditsStep,
+};
