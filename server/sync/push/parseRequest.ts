@@ -86,7 +86,8 @@ export function parseOperation(raw: RawOperation): Operation {
   // A recovered e-mail keeps its status, so that it is not sent again.
   const serverFields = op === 'recover' ? [] : (getEntity(entity).serverFields ?? []);
   const values = validateFields(entity, omitFields(payload, [...IGNORED_FIELDS, ...serverFields]));
-  return { id, ...reference, op, baseVersion, payload: values };
+  const createdAt = typeof raw.createdAt === 'string' ? raw.createdAt : undefined;
+  return { id, ...reference, op, baseVersion, payload: values, createdAt };
 }
 
 function isObject(value: unknown): value is UntypedValues {

@@ -9,6 +9,7 @@ import type { UnitOfWork } from '../write/unitOfWork';
 
 /** An operation whose payload has been validated. The device's clock decides nothing. */
 export type Operation = Omit<SyncOperation, 'createdAt'> & {
+  createdAt?: string;
   deletedIds?: unknown[];
   deletedVersions?: number[];
 };

@@ -43,3 +43,16 @@ test("today's invoice is not flagged", async () => {
 test('an old invoice from a device that has been offline since is not flagged', async () => {
   expect(await pushInvoice(-60, -61)).toEqual({ isStored: true, isFlagged: false });
 });
+
+test('a visit from a clock that fell behind offline is flagged', async () => {
+  const device = await openDevice('employee');
+  const getNow = jest.spyOn(device.platform.clock, 'getNow');
+  getNow.mockReturnValue(new Date(Date.now() - 365 * DAY_MS));
+  const { id } = await device.createRecord('visit', { ...fixture.house.visit, id: undefined });
+  getNow.mockRestore();
+
+  await device.sync.syncNow();
+
+  const flagId = getFlagId({ entity: 'visit', recordId: id }, 'impossibleDate');
+  expect(await findOnServer('reviewFlag', flagId)).not.toBeNull();
+});

@@ -36,8 +36,15 @@ export async function flagImpossibleDate(
   if (!field || !propertyId || push.unit.recovery) return;
   const isImpossible =
     (values[field] !== earlierValues?.[field] && isInFuture(push, values[field])) ||
-    (!earlierValues && (await isLongBeforeLastSync(push, values.createdAt)));
+    (!earlierValues && (await isLongBeforeLastSync(push, findCreationTime(push, state))));
   if (isImpossible) await flagForReview(push, state, propertyId, 'impossibleDate');
+}
+
+/** By the device's clock. */
+function findCreationTime({ operations }: PushContext, { recordId, values }: RecordState): unknown {
+  return (
+    values.createdAt ?? operations.find((operation) => operation.recordId === recordId)?.createdAt
+  );
 }
 
 function isInFuture({ unit }: PushContext, date: unknown): boolean {
@@ -49,7 +56,7 @@ async function isLongBeforeLastSync(
   { unit, principal }: PushContext,
   createdAt: unknown,
 ): Promise<boolean> {
-  if (typeof createdAt !== 'string') return false;
+  if (typeof createdAt !== 'string' || Number.isNaN(Date.parse(createdAt))) return false;
   const threshold = new Date(Date.parse(createdAt) + PAST_TOLERANCE_MS);
   if (threshold > unit.now) return false;
   const device = await unit.db
