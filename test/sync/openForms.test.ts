@@ -1,11 +1,13 @@
 import { saveLocalValue } from '../../src/database/queries/localValues';
+import { listOrphanedDrafts } from '../../src/database/sync/orphanedDrafts';
 import { listConflicts, listOperations } from '../../src/database/sync/statusQueries';
 import { createCorrectionEntry } from '../../src/domain/measurement/measurementEntry';
 import { NO_PHOTO_EDITS } from '../../src/domain/photos/photoEdits';
 import { pickFields } from '../../src/domain/sync/recordValues';
-import { openFormDraft } from '../../src/services/drafts/formDraft';
+import { listDraftKeys, openFormDraft } from '../../src/services/drafts/formDraft';
 import { saveMeasurement } from '../../src/services/measurement/measurements';
 import { savePhotoEdits } from '../../src/services/photos/photos';
+import { discardOrphanedDraft, takeTheirValues } from '../../src/services/sync/syncActions';
 import { setUpSyncFixture } from '../support/syncFixture';
 import { syncDevices, type TestDevice } from '../support/testDevice';
 
@@ -126,6 +128,70 @@ test('a draft of version 1.0 conflicts with a change that arrives while it is op
   await receiveChange('contact', { phone: '111' });
   await form.saveAndSync();
   expect(await listShownConflicts()).toMatchObject([{ myValues: { phone: '222' } }]);
+});
+
+test('a draft of version 1.0 conflicts with a change that arrived before it is opened', async () => {
+  await saveLocalValue(employee.store.db, 'draft:contact', { phone: '222' });
+  await receiveChange('contact', { phone: '111' });
+  await (await openForm('contact')).saveAndSync();
+  expect(await listShownConflicts()).toMatchObject([{ myValues: { phone: '222' } }]);
+});
+
+describe('a draft for a contact', () => {
+  const getDraftKey = () => `contact:${fixture.house.contact.id}`;
+
+  beforeEach(async () => {
+    const draft = await openFormDraft(employee.store.db, getDraftKey(), { phone: '' });
+    await draft.save({ phone: '222' });
+  });
+
+  async function deleteContact(device: TestDevice): Promise<void> {
+    await device.deleteRecord('contact', fixture.house.contact.id);
+    await syncDevices(master, employee);
+  }
+
+  test('is listed with its values once a colleague has deleted the contact', async () => {
+    await deleteContact(master);
+    expect(await listOrphanedDrafts(employee.store.db)).toMatchObject([
+      { entity: 'contact', typedValues: { phone: '222' } },
+    ]);
+  });
+
+  test('is listed with its address once the property has been reassigned', async () => {
+    const { id, street, houseNo } = fixture.house.property;
+    await master.updateRecord('property', id, { assignedUserId: master.user.id });
+    await syncDevices(master, employee);
+    expect(await listOrphanedDrafts(employee.store.db)).toMatchObject([
+      { address: `${street} ${houseNo}` },
+    ]);
+  });
+
+  test("is not listed after the user's own deletion", async () => {
+    await deleteContact(employee);
+    expect(await listOrphanedDrafts(employee.store.db)).toEqual([]);
+  });
+
+  test('is deleted when the user discards it from the list', async () => {
+    await deleteContact(master);
+    const [{ id }] = await listOrphanedDrafts(employee.store.db);
+    await discardOrphanedDraft(employee, id);
+    expect(await listDraftKeys(employee.store.db, [getDraftKey()])).toEqual([]);
+  });
+});
+
+test('a conflict of version 1.0 about a last date says that it cannot be applied', async () => {
+  const { id } = await employee.store.db
+    .insertInto('syncConflict')
+    .values({
+      entity: 'installation',
+      recordId: fixture.house.installation.id,
+      createdAt: '2026-03-02T08:00:00.000Z',
+      myValues: JSON.stringify({ surveyDoneOn: null }),
+      theirValues: JSON.stringify({ surveyDoneOn: '2026-02-01' }),
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await expect(takeTheirValues(employee, id)).rejects.toMatchObject({ code: 'valueNotEditable' });
 });
 
 test("a photo's edits conflict with those that arrived meanwhile", async () => {

@@ -12,4 +12,11 @@ CREATE TABLE "deferredRemoval" (
   "propertyId" TEXT NOT NULL,
   PRIMARY KEY ("entity", "recordId")
 ) WITHOUT ROWID;
+
+CREATE TABLE "orphanedDraft" (
+  "id" TEXT PRIMARY KEY,
+  "entity" TEXT NOT NULL,
+  "address" TEXT,
+  "json" TEXT NOT NULL
+);
 `;

@@ -1,6 +1,5 @@
-import { ENTITY_NAMES } from '../../domain/entities/registry';
 import type { Database } from '../schema';
-import { removeRecords } from './serverChanges';
+import { REMOVAL_ORDER, removeRecords } from './serverChanges';
 
 export async function beginVisit(db: Database, propertyId: string, date: string): Promise<void> {
   await db.replaceInto('begunVisit').values({ propertyId, date }).execute();
@@ -29,7 +28,7 @@ async function applyDeferredRemovals(db: Database, propertyId: string): Promise<
     .where('propertyId', '=', propertyId)
     .returning(['entity', 'recordId'])
     .execute();
-  for (const entity of ENTITY_NAMES) {
+  for (const entity of REMOVAL_ORDER) {
     const ids = removals.filter((row) => row.entity === entity).map(({ recordId }) => recordId);
     if (ids.length > 0) await removeRecords(db, entity, ids);
   }

@@ -5,9 +5,13 @@ import { listColumnNames } from '../../domain/sync/recordValues';
 import { encodeRow } from '../columnCodec';
 import type { Database } from '../schema';
 import { cancelRemovals, deferRemovals, listBegunVisits } from './deferredRemovals';
+import { saveOrphanedDrafts } from './orphanedDrafts';
 import { saveWithPendingEdits } from './pendingEdits';
 import { buildValueList } from './recordRows';
 import { refreshUnsentRollups } from './rollups';
+
+/** Children first, so that each can still be named by its property's address. */
+export const REMOVAL_ORDER = [...ENTITY_NAMES].reverse();
 
 /**
  * Stores what the server sent, and returns the number of rows. Entities and fields that this app
@@ -29,21 +33,17 @@ export async function saveServerChanges(
     .select('recordId')
     .limit(1)
     .executeTakeFirst();
-  for (const entity of ENTITY_NAMES) {
+  for (const entity of REMOVAL_ORDER) {
     const removedIds = removed[entity];
-    if (removedIds) {
-      const deferredIds = await deferRemovals(
-        db,
-        [...visits, ...lostProperties],
-        entity,
-        removedIds,
-      );
-      await removeRecords(
-        db,
-        entity,
-        removedIds.filter((id) => !deferredIds.has(id)),
-      );
-    }
+    if (!removedIds) continue;
+    const deferredIds = await deferRemovals(db, [...visits, ...lostProperties], entity, removedIds);
+    await removeRecords(
+      db,
+      entity,
+      removedIds.filter((id) => !deferredIds.has(id)),
+    );
+  }
+  for (const entity of ENTITY_NAMES) {
     const entityChanges = changes[entity];
     if (!entityChanges) continue;
     rowCount += await replaceRows(db, entity, entityChanges);
@@ -71,6 +71,7 @@ export async function removeRecords(
   entity: EntityName,
   ids: string[],
 ): Promise<void> {
+  await saveOrphanedDrafts(db, entity, ids);
   const idList = buildValueList(ids);
   await db
     .deleteFrom(entity)

@@ -42,6 +42,7 @@ export function getSyncCounts(db: Database): Promise<SyncCounts> {
         (select count(*) from ${uploads} where ${isError})`.as('errors'),
       sql<number>`
         (select count(*) from ${operations} where state = 'superseded') +
+        (select count(*) from ${sql.table('orphanedDraft')}) +
         (select count(*) from ${sql.table('syncConflict')})`.as('conflicts'),
     ])
     .executeTakeFirstOrThrow();

@@ -56,6 +56,8 @@ export interface SyncTables {
   begunVisit: { propertyId: string; date: string };
   /** A record that the server has removed, and that stays until the visit to its property ends. */
   deferredRemoval: RecordReference & { propertyId: string };
+  /** A copy of the `localValue` with the key `id`: a draft for a record that the server has removed. */
+  orphanedDraft: Pick<ChangeSubject, 'entity' | 'address'> & { id: string; json: string };
   deferredIndex: { name: string; definition: string };
   localFile: {
     fileKey: string;

@@ -77,6 +77,9 @@ export const sync: typeof english = {
   earlier: 'Vor meiner Änderung',
   changedAgainMessage: 'Jemand anderes hat das inzwischen erneut geändert. Die andere Angabe gilt.',
   supersededMessage: 'Jemand hat diesen Termin vor Ihnen geändert. Die andere Angabe gilt.',
+  unsavedInput: 'Ungespeicherte Eingabe',
+  orphanedDraftMessage:
+    'Der Eintrag wurde gelöscht oder weitergegeben, bevor Sie gespeichert haben.',
   keepMine: 'Meine behalten',
   takeTheirs: 'Andere übernehmen',
   applyAgain: 'Meine erneut anwenden',
@@ -136,6 +139,8 @@ export const sync: typeof english = {
     missingReference: 'Der zugehörige Eintrag fehlt auf dem Server.',
     creationRefused: 'Der Server hat den Eintrag abgelehnt, zu dem diese Änderung gehört.',
     recordDeleted: 'Jemand hat diesen Eintrag gelöscht.',
+    valueNotEditable:
+      'Das lässt sich hier nicht übernehmen. Tragen Sie es bei der Rechnung oder Feuerstätte neu ein.',
     recordExists: 'Diesen Eintrag gibt es schon.',
     recordFinal:
       'Ein unterschriebenes oder ausgestelltes Dokument lässt sich nicht ändern oder löschen.',

@@ -74,6 +74,8 @@ export const sync = {
   earlier: 'Before mine',
   changedAgainMessage: 'Someone else has changed this again since. Their value applies.',
   supersededMessage: 'Someone else changed this appointment first. Their version applies.',
+  unsavedInput: 'Unsaved input',
+  orphanedDraftMessage: 'Before you saved this, its entry was deleted or given to someone else.',
   keepMine: 'Keep mine',
   takeTheirs: 'Use theirs',
   applyAgain: 'Apply mine again',
@@ -124,6 +126,8 @@ export const sync = {
     missingReference: 'The entry that this belongs to is not on the server.',
     creationRefused: 'The server refused the entry that this change belongs to.',
     recordDeleted: 'Someone else deleted this entry.',
+    valueNotEditable:
+      'This cannot be applied from here. Enter it again on the invoice or fireplace.',
     recordExists: 'This entry already exists.',
     recordFinal: 'A signed or issued document cannot be changed or deleted.',
     recordTooLarge: 'This entry is too large to save.',

@@ -15,6 +15,8 @@ interface FieldText {
   /** False for a technical field, which users never see. */
   hasFieldLabel(field: string): boolean;
   formatFieldValue(field: string, value: unknown): string;
+  /** One line per value of a form's draft, which may be incomplete or invalid. */
+  formatTypedValues(values: object): string[];
 }
 
 /** Puts the value of any field of `entity` into the user's words. */
@@ -58,12 +60,15 @@ export function useFieldText(entity: EntityName, referenceNames: NamesById = {})
       : t('entryCount', { count: items.length });
   }
 
+  function findLabel(field: string): string | null {
+    if (isQuantityName(field)) return t(`measurement:quantities.${field}`);
+    return hasFieldLabel(field) ? getFieldLabel(entity, field) : null;
+  }
+
   function formatObject(object: object): string {
     return Object.entries(object)
       .flatMap(([field, value]) => {
-        const label = isQuantityName(field)
-          ? t(`measurement:quantities.${field}`)
-          : hasFieldLabel(field) && getFieldLabel(entity, field);
+        const label = findLabel(field);
         return label && value != null ? [`${label}: ${formatFieldValue(field, value)}`] : [];
       })
       .join('\n');
@@ -92,5 +97,17 @@ export function useFieldText(entity: EntityName, referenceNames: NamesById = {})
     return Array.isArray(value) ? formatList(field, value) : formatObject(value);
   }
 
-  return { hasFieldLabel, formatFieldValue };
+  function formatTypedValues(values: object): string[] {
+    return Object.entries(values).flatMap(([field, value]: [string, unknown]) => {
+      const label = findLabel(field);
+      const isStorable = getEntity(entity).fields[field]?.schema.isValidSync(value, {
+        strict: true,
+      });
+      if (label && isStorable) return `${label}: ${formatFieldValue(field, value)}`;
+      if (value && typeof value === 'object') return formatTypedValues(value);
+      return label && value && typeof value === 'string' ? `${label}: ${value}` : [];
+    });
+  }
+
+  return { hasFieldLabel, formatFieldValue, formatTypedValues };
 }

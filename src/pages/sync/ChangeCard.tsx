@@ -8,7 +8,7 @@ import type { Tone } from '../../theme';
 import { useFieldText } from '../changes/useFieldText';
 
 interface ChangeCardProps {
-  subject: Pick<ChangeSubject, 'entity' | 'address' | 'createdAt'>;
+  subject: Pick<ChangeSubject, 'entity' | 'address'> & { createdAt?: string };
   /** The changed fields. Without any, the title names the kind of record. */
   fields?: string[];
   action?: string;
@@ -41,7 +41,10 @@ export function ChangeCard({
     <ListCard
       icon={icon}
       tone={tone}
-      caption={joinDetails([fieldLabels ? entityLabel : action, formatDateTime(subject.createdAt)])}
+      caption={joinDetails([
+        fieldLabels ? entityLabel : action,
+        subject.createdAt && formatDateTime(subject.createdAt),
+      ])}
       title={[subject.address, fieldLabels || entityLabel].filter(Boolean).join(': ')}
       detail={message}
       footer={children}

@@ -35,7 +35,6 @@ export function FailureActions({
   onDiscard,
 }: FailureActionsProps): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
-  const confirm = useConfirm();
   const isRefused = status === 'refused';
   const reason = describeError(
     new AppError(errorCode ?? 'syncFailed', `The change is ${status}`, ERROR_PARAMS),
@@ -43,15 +42,7 @@ export function FailureActions({
 
   const [retryChange, isRetrying] = useBusyAction(onRetry);
   const dismissChange = useAction(onDiscard);
-  const discardChange = useAction(async () => {
-    const isConfirmed = await confirm({
-      title: t('discardTitle'),
-      message: t('discardMessage'),
-      confirmLabel: t('common:discard'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await onDiscard();
-  });
+  const discardChange = useConfirmedDiscard(onDiscard);
 
   if (errorCode === FORWARDED_ERROR_CODE) {
     return (
@@ -85,4 +76,18 @@ export function FailureActions({
       </ButtonRow>
     </FormGrid>
   );
+}
+
+export function useConfirmedDiscard(onDiscard: () => Promise<void>): () => Promise<void> {
+  const { t } = useTranslation(['sync', 'common']);
+  const confirm = useConfirm();
+  return useAction(async () => {
+    const isConfirmed = await confirm({
+      title: t('discardTitle'),
+      message: t('discardMessage'),
+      confirmLabel: t('common:discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await onDiscard();
+  });
 }

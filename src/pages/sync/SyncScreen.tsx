@@ -8,6 +8,7 @@ import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import { MergeConflictCard, SupersededCard } from './ConflictCards';
 import { FailedEmailCard } from './FailedEmailCard';
+import { OrphanedDraftCard } from './OrphanedDraftCard';
 import { OperationCard, UploadCard } from './QueueCards';
 import { QueuedEmailCard } from './QueuedEmailCard';
 import { ReviewFlagCard } from './ReviewFlagCard';
@@ -46,6 +47,8 @@ export function SyncScreen(): ReactElement {
         return <QueuedEmailCard email={row} />;
       case 'conflict':
         return <MergeConflictCard conflict={row} />;
+      case 'orphanedDraft':
+        return <OrphanedDraftCard draft={row} />;
       case 'reviewFlag':
         return <ReviewFlagCard flag={row} />;
     }

@@ -2,6 +2,7 @@ import { listServerEmails } from '../../database/queries/emails';
 import { listOpenReviewFlags } from '../../database/queries/reviewFlags';
 import type { Database } from '../../database/schema';
 import type { CurrentConflict } from '../../database/sync/conflicts';
+import { listOrphanedDrafts, type OrphanedDraft } from '../../database/sync/orphanedDrafts';
 import {
   listConflicts,
   listOperations,
@@ -23,6 +24,7 @@ export type SyncRow =
   | ({ type: 'email' } & EntityRecord<'email'>)
   | ({ type: 'queuedEmail' } & EntityRecord<'email'>)
   | ({ type: 'conflict' } & CurrentConflict)
+  | ({ type: 'orphanedDraft' } & OrphanedDraft)
   | ({ type: 'reviewFlag' } & EntityRecord<'reviewFlag'>);
 
 /** The sync screen's sections, most urgent first, with at most `limit` rows of each queue. */
@@ -49,6 +51,7 @@ export async function listSyncRows(
     ...buildSection('conflicts', [
       ...(await listQueueRows(['superseded'])),
       ...addRowType('conflict', await listConflicts(db, limit)),
+      ...addRowType('orphanedDraft', await listOrphanedDrafts(db)),
     ]),
     ...buildSection('reviews', addRowType('reviewFlag', await listOpenReviewFlags(db))),
     ...buildSection('waiting', [

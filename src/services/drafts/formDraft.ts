@@ -7,6 +7,7 @@ import {
 import type { Database } from '../../database/schema';
 import type { EditOrigin, Store } from '../../database/store';
 import { findWaitingBaseVersion } from '../../database/sync/operationQueue';
+import { DRAFT_KEY_PREFIX } from '../../database/sync/orphanedDrafts';
 import type { RecordMetadata } from '../../domain/entities/registry';
 import type { UntypedValues } from '../../domain/entities/validation';
 import { listChangedFields, pickFields } from '../../domain/sync/recordValues';
@@ -52,7 +53,7 @@ export async function openFormDraft<Values extends object>(
   const shownValues = baseValues as UntypedValues;
   const shownRecord = record ? await loadEditOrigin(db, record) : undefined;
   let lastSavedChanges: UntypedValues = storedChanges;
-  let draftOrigin = storedOrigin;
+  let draftOrigin = storedOrigin ?? (shownRecord && assumeFirstVersion(shownRecord, storedChanges));
 
   function getChanges(values: Values): Partial<Values> {
     const entries = Object.entries(values).filter(
@@ -116,7 +117,12 @@ export async function listDraftKeys(db: Database, keys: string[]): Promise<strin
 }
 
 function getStorageKey(key: string): string {
-  return `draft:${key}`;
+  return DRAFT_KEY_PREFIX + key;
+}
+
+/** A draft of version 1.0 has no origin, so it may hide any change since the record's creation. */
+function assumeFirstVersion({ version }: EditOrigin, changes: UntypedValues): DraftOrigin {
+  return { version: Math.min(version, 1), baseValues: changes };
 }
 
 /** A waiting edit can hide newer values from the form, so the form shares its base version. */

@@ -1,11 +1,14 @@
 import { deleteUpload, updateUpload } from '../../database/sync/fileQueries';
+import { deleteOrphanedDraft } from '../../database/sync/orphanedDrafts';
 import {
   discardRefusedOperation,
   findOperation,
   requeueOperation,
 } from '../../database/sync/refusedOperations';
 import { deleteConflict } from '../../database/sync/statusQueries';
-import type { EntityName, EntityRecord } from '../../domain/entities/registry';
+import { getEntity, type EntityName, type EntityRecord } from '../../domain/entities/registry';
+import type { UntypedValues } from '../../domain/entities/validation';
+import { AppError } from '../../domain/errors/appError';
 import type { Session } from '../session/session';
 
 // What the user can do about the changes that the sync screen lists.
@@ -17,7 +20,13 @@ export async function retryOperation(
   { store, platform, sync }: Pick<Session, 'store' | 'platform' | 'sync'>,
   operationId: string,
 ): Promise<void> {
-  await store.write(({ db }) => requeueOperation(db, platform.cryptography, operationId));
+  await store.write(async ({ db }) => {
+    const operation = await findOperation(db, operationId);
+    if (operation?.state === 'refused' && operation.op === 'upsert' && !operation.isCreate) {
+      checkValuesEditable(operation.entity, operation.payload);
+    }
+    await requeueOperation(db, platform.cryptography, operationId);
+  });
   await sync.syncRecords();
 }
 
@@ -59,6 +68,7 @@ export function keepMyValues({ store }: StoreSession, conflictId: number): Promi
   return store.write(async (writer) => {
     const conflict = await deleteConflict(writer.db, conflictId);
     if (!conflict?.supersededValues) return;
+    checkValuesEditable(conflict.entity, conflict.myValues);
     await writer.updateRecord(conflict.entity, conflict.recordId, conflict.myValues);
   });
 }
@@ -66,9 +76,20 @@ export function keepMyValues({ store }: StoreSession, conflictId: number): Promi
 export function takeTheirValues({ store }: StoreSession, conflictId: number): Promise<void> {
   return store.write(async (writer) => {
     const conflict = await deleteConflict(writer.db, conflictId);
-    if (conflict)
-      await writer.updateRecord(conflict.entity, conflict.recordId, conflict.theirValues);
+    if (!conflict) return;
+    if (!conflict.supersededValues) checkValuesEditable(conflict.entity, conflict.theirValues);
+    await writer.updateRecord(conflict.entity, conflict.recordId, conflict.theirValues);
   });
+}
+
+/** An edit that version 1.0 made to what is now a rollup, such as `paidOn`, would be ignored. */
+function checkValuesEditable(entity: EntityName, values: UntypedValues): void {
+  const name = getEntity(entity).serverFields?.find((field) => field in values);
+  if (name) throw new AppError('valueNotEditable', `${entity}.${name} is set by the server`);
+}
+
+export function discardOrphanedDraft({ store }: StoreSession, draftId: string): Promise<void> {
+  return store.write(({ db }) => deleteOrphanedDraft(db, draftId));
 }
 
 export async function markFlagReviewed(
