@@ -23,6 +23,7 @@ import { OFFICE_KEY_OWNER_SQL } from './0031-office-key-owner';
 import { legacyWorkMigration } from './0032-legacy-work';
 import { PLANNING_SQL } from './0033-planning';
 import { ENFORCEMENT_SQL } from './0034-enforcement';
+import { STATUTORY_CHECKS_SQL } from './0035-statutory-checks';
 
 /** Append only. They run in the order of their names. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -50,6 +51,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0032-legacy-work': legacyWorkMigration,
   '0033-planning': createMigration(PLANNING_SQL),
   '0034-enforcement': createMigration(ENFORCEMENT_SQL),
+  '0035-statutory-checks': createMigration(STATUTORY_CHECKS_SQL),
 };
 
 function createMigration(statements: string): Migration {

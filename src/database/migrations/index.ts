@@ -12,6 +12,7 @@ import { PAYMENTS_SQL } from './0011-payments';
 import { LATE_WORK_SQL } from './0012-late-work';
 import { PLANNING_SQL } from './0013-planning';
 import { ENFORCEMENT_SQL } from './0014-enforcement';
+import { STATUTORY_CHECKS_SQL } from './0015-statutory-checks';
 
 // Append only: `user_version` counts the migrations that a database has run. During a first sync,
 // the record tables' indexes are rows of `deferredIndex`, so dropping one must handle both states.
@@ -30,4 +31,5 @@ export const MIGRATIONS = [
   LATE_WORK_SQL,
   PLANNING_SQL,
   ENFORCEMENT_SQL,
+  STATUTORY_CHECKS_SQL,
 ];

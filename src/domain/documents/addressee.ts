@@ -7,11 +7,12 @@ import type { Recipient } from './parties';
 type Contact = EntityRecord<'contact'>;
 
 /**
- * - `statutory`: certificates, defect notices, detector reports and fees
+ * - `owner`: the district master's own certificates, decrees and fees
+ * - `statutory`: other certificates, defect notices and detector reports
  * - `billing`: other invoices, forms and visit reports
  * - `appointment`: notices of a visit
  */
-export type LetterPurpose = 'statutory' | 'billing' | 'appointment';
+export type LetterPurpose = 'owner' | 'statutory' | 'billing' | 'appointment';
 
 export interface AddressBook {
   contacts: readonly Contact[];
@@ -20,16 +21,17 @@ export interface AddressBook {
 
 type Candidate = `${'flat' | 'house'}.${ContactRole}`;
 
-const STATUTORY_CANDIDATES: Candidate[] = [
+const OWNER_CANDIDATES: Candidate[] = [
   'flat.owner',
   'flat.manager',
   'house.manager',
   'house.owner',
-  'house.operator',
 ];
+const STATUTORY_CANDIDATES: Candidate[] = [...OWNER_CANDIDATES, 'house.operator'];
 
 /** Who may get a letter, in order of precedence. */
 const CANDIDATES: Record<LetterPurpose, Candidate[]> = {
+  owner: OWNER_CANDIDATES,
   statutory: STATUTORY_CANDIDATES,
   billing: [...STATUTORY_CANDIDATES, 'flat.operator', 'flat.tenant', 'house.tenant'],
   appointment: [
@@ -72,6 +74,12 @@ export function findAddressee(
     concernedContacts.filter((contact) => toCandidate(contact) === candidate),
   );
   return addressee ?? null;
+}
+
+/** `unitId` if that flat has an owner of its own (Sondereigentum); null if the house's answers for it. */
+export function findOwnedUnitId(addressBook: AddressBook, unitId: string | null): string | null {
+  if (!isBlockOfFlats(addressBook.units)) return null;
+  return findAddressee('owner', addressBook, unitId)?.unitId ?? null;
 }
 
 /** The flat in which all `items` lie; null if they lie in several, or one lies in none. */

@@ -19,6 +19,14 @@ export const invoiceItemSchema = yup.object({
   workEntryIds: yup.array(uuidSchema).optional(),
 });
 
+const billedFeeSchema = yup.object({
+  /** A `statutoryCheck` or a `decree`. */
+  sourceId: uuidSchema,
+  /** The flat whose owner's share is billed; null for the share of the house. */
+  unitId: uuidSchema.nullable(),
+});
+export type BilledFee = yup.InferType<typeof billedFeeSchema>;
+
 /** Issuing creates a new record and deletes the draft, so no edit of the draft can reach it. */
 export const invoice = describeEntity(
   {
@@ -29,6 +37,9 @@ export const invoice = describeEntity(
     ...letterFields,
     serviceDate: optional(field.date()),
     items: field.list(invoiceItemSchema, MAX_INVOICE_ITEMS),
+    /** It bills the district master's statutory fees (SchfHwG § 20), and no free work. */
+    isStatutoryFee: field.flag(),
+    billedFees: field.list(billedFeeSchema, 100),
     /** A fraction, such as `0.19`. */
     taxRate: field.decimal(),
     total: field.decimal(),

@@ -1,3 +1,4 @@
+import { acceptanceForm } from './acceptanceForm';
 import { analyzer } from './analyzer';
 import { appointment } from './appointment';
 import { catalogueEntry } from './catalogueEntry';
@@ -11,6 +12,7 @@ import { storedDocument } from './document';
 import { email } from './email';
 import { energyLawCheck } from './energyLawCheck';
 import { enforcementStep } from './enforcementStep';
+import { feeRate } from './feeRate';
 import { formDoc } from './formDoc';
 import { installation } from './installation';
 import { invoice } from './invoice';
@@ -23,6 +25,7 @@ import { quarterlyCheck } from './quarterlyCheck';
 import { reviewFlag } from './reviewFlag';
 import { roofSketch } from './roofSketch';
 import { signature } from './signature';
+import { statutoryCheck } from './statutoryCheck';
 import { unit } from './unit';
 import { user } from './user';
 import { visit } from './visit';
@@ -35,6 +38,8 @@ const ENTITIES = {
   user,
   workingTime,
   priceItem,
+  feeRate,
+  acceptanceForm,
   analyzer,
   catalogueEntry,
   quarterlyCheck,
@@ -50,6 +55,7 @@ const ENTITIES = {
   detector,
   detectorLog,
   energyLawCheck,
+  statutoryCheck,
   signature,
   visit,
   workEntry,

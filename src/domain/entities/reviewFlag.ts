@@ -19,6 +19,10 @@ const REVIEW_REASONS = [
   'replacedTwice',
   'recipientMarkedTwice',
   'impossibleDate',
+  'checkNotPermitted',
+  'surveyTooEarly',
+  'checkPlannedForEmployee',
+  'surveyPlannedTooEarly',
   'plannedTwice',
 ] as const;
 

@@ -12,6 +12,8 @@ export const user = describeEntity(
     name: field.requiredText(),
     role: field.choice(USER_ROLES),
     active: field.flag(true),
+    /** Appointed as the master's deputy for the fireplace survey: SchfHwG § 11b. */
+    isDeputy: field.flag(),
   },
   { scope: 'district', serverOnlyActions: ['create', 'update', 'delete'] },
 );

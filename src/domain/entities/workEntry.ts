@@ -1,7 +1,15 @@
 import { describeEntity } from './description';
 import { field, optional, withDefault } from './fields';
 
-const WORK_SOURCES = ['visit', 'measurement', 'detectorLog', 'proof', 'import', 'typed'] as const;
+const WORK_SOURCES = [
+  'visit',
+  'measurement',
+  'detectorLog',
+  'statutoryCheck',
+  'proof',
+  'import',
+  'typed',
+] as const;
 
 /** One task that was done: on an installation, else in a flat, else in the house as a whole. */
 export const workEntry = describeEntity(

@@ -1,5 +1,6 @@
 import type { EntityRecord } from '../entities/registry';
 import { listInvoicesInForce } from '../payments/invoiceAccount';
+import { isStatutoryTask } from '../statutoryChecks/statutoryTasks';
 import { isEntryOfVisit, type WorkEntry } from '../work/workEntries';
 import type { InvoiceItem } from './invoiceTotals';
 
@@ -17,13 +18,14 @@ export interface BillingRecords {
 // The other sources record the work of outside firms, or dates from before Kehrtag.
 const BILLABLE_SOURCES: readonly WorkEntry['source'][] = ['visit', 'measurement', 'detectorLog'];
 
-/** The firm's own work that no invoice in force bills, oldest first. */
+/** The firm's own free work that no invoice in force bills, oldest first. */
 export function listUnbilledWork(records: BillingRecords): WorkEntry[] {
   const billedIds = new Set(
     listInvoicesInForce(records.invoices).flatMap((invoice) => listBilledIds(invoice, records)),
   );
   return records.entries.filter(
-    ({ id, source }) => BILLABLE_SOURCES.includes(source) && !billedIds.has(id),
+    ({ id, source, task }) =>
+      BILLABLE_SOURCES.includes(source) && !isStatutoryTask(task) && !billedIds.has(id),
   );
 }
 
@@ -58,6 +60,7 @@ export function linkItemsToWork(
 
 function listBilledIds(invoice: Invoice, { entries, visits }: BillingRecords): string[] {
   const { items, issuedOn } = invoice;
+  if (invoice.isStatutoryFee) return [];
   // Version 1.0 named no work, and its service date was often the day of issue.
   if (items.every(({ workEntryIds }) => workEntryIds === undefined)) {
     return entries.filter(({ date }) => issuedOn !== null && date <= issuedOn).map(({ id }) => id);

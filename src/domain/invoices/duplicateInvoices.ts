@@ -1,16 +1,17 @@
+import type { BilledFee } from '../entities/invoice';
 import type { EntityRecord } from '../entities/registry';
 import { listInvoicesInForce } from '../payments/invoiceAccount';
 import { listWorkEntryIds } from './billedWork';
 
 type Invoice = EntityRecord<'invoice'>;
-type Candidate = Pick<Invoice, 'draftId' | 'replacesInvoiceId' | 'items'>;
+type Candidate = Pick<Invoice, 'draftId' | 'replacesInvoiceId' | 'items' | 'billedFees'>;
 
 /**
  * The invoice among a property's `others` that was issued from the same draft, or that is in force
- * and replaces the same invoice or names the same work.
+ * and replaces the same invoice or names the same work or fee.
  */
 export function findDuplicateInvoice(
-  { draftId, replacesInvoiceId, items }: Candidate,
+  { draftId, replacesInvoiceId, items, billedFees }: Candidate,
   others: readonly Invoice[],
 ): Invoice | undefined {
   const workEntryIds = new Set(listWorkEntryIds(items));
@@ -19,7 +20,12 @@ export function findDuplicateInvoice(
     listInvoicesInForce(others).find(
       (other) =>
         (replacesInvoiceId !== null && other.replacesInvoiceId === replacesInvoiceId) ||
-        listWorkEntryIds(other.items).some((id) => workEntryIds.has(id)),
+        listWorkEntryIds(other.items).some((id) => workEntryIds.has(id)) ||
+        billedFees.some((fee) => billsFee(other, fee)),
     )
   );
+}
+
+export function billsFee({ billedFees }: Invoice, { sourceId, unitId }: BilledFee): boolean {
+  return billedFees.some((fee) => fee.sourceId === sourceId && fee.unitId === unitId);
 }

@@ -1,6 +1,7 @@
 import Decimal from 'decimal.js';
 import type { EntityValues } from '../entities/registry';
 import { decimalSchema } from '../entities/schemas';
+import { isStatutoryTask } from '../statutoryChecks/statutoryTasks';
 import type { TaskQuantity } from '../work/workEntries';
 import type { InvoiceItem } from './invoiceTotals';
 
@@ -16,14 +17,17 @@ export type InvoiceDraft = { id?: string } & Pick<
   | 'paidCash'
   | 'notes'
 > &
-  Partial<Pick<EntityValues<'invoice'>, 'issuer' | 'replacesInvoiceId'>>;
+  Partial<
+    Pick<EntityValues<'invoice'>, 'issuer' | 'replacesInvoiceId' | 'isStatutoryFee' | 'billedFees'>
+  >;
 
-/** The price list's items for the tasks of `work`, in its order and with its quantities. */
+/** The price list's items for the free tasks of `work`, in its order and with its quantities. */
 export function buildItemsForWork(
   work: readonly TaskQuantity[],
   priceList: readonly EntityValues<'priceItem'>[],
 ): InvoiceItem[] {
-  return work.flatMap(({ task, quantity }) =>
+  const freeWork = work.filter(({ task }) => !isStatutoryTask(task));
+  return freeWork.flatMap(({ task, quantity }) =>
     priceList
       .filter((priceItem) => priceItem.task === task)
       .map(({ text, unitPrice }) => ({ text, qty: String(quantity), unitPrice, task })),

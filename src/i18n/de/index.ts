@@ -10,6 +10,7 @@ export { documents } from './documents';
 export { drawing } from './drawing';
 export { energyLaw } from './energyLaw';
 export { enforcement } from './enforcement';
+export { fees } from './fees';
 export { firm } from './firm';
 export { forms } from './forms';
 export { importTexts as import } from './import';

@@ -117,6 +117,14 @@ export const sync: typeof english = {
       '{{name}} hat ein Dokument neu gefasst, das schon eine neue Fassung hatte. Es gilt die erste. Prüfen Sie, welche verschickt wurde.',
     recipientMarkedTwice:
       'Zwei Kontakte wurden gleichzeitig zum Rechnungsempfänger gemacht. Es gilt die Wahl von {{name}}.',
+    checkNotPermitted:
+      '{{name}} hat eine Prüfung erfasst oder zurückgenommen, die nur der Meister durchführen darf, die Feuerstättenschau auch seine Vertretung.',
+    surveyTooEarly:
+      '{{name}} hat eine Feuerstättenschau erfasst, die keine drei Jahre von einer anderen entfernt liegt (§ 14 Abs. 1 SchfHwG).',
+    checkPlannedForEmployee:
+      'Das Büro hat für {{name}} eine Feuerstättenschau oder Abnahme geplant. Dafür fehlt die Befugnis.',
+    surveyPlannedTooEarly:
+      'Das Büro hat für {{name}} eine Feuerstättenschau vor Ablauf von drei Jahren geplant (§ 14 Abs. 1 SchfHwG).',
     verdictChanged:
       'Nach den aktuellen Grenzwerten und Daten der Feuerstätte fällt diese Messung von {{name}} strenger aus als vor Ort. Prüfen Sie die Bescheinigung.',
     reassigned: '{{name}} hat das erfasst, als die Liegenschaft schon neu zugewiesen war.',

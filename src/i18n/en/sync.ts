@@ -110,6 +110,14 @@ export const sync = {
       '{{name}} made a new version of a document that already had one. The first one counts. Check which the customer got.',
     recipientMarkedTwice:
       'Two contacts were made the invoice recipient at the same time. The one that {{name}} chose is now marked.',
+    checkNotPermitted:
+      '{{name}} recorded or took back a check that only the district master may do, or a deputy in the case of a survey.',
+    surveyTooEarly:
+      '{{name}} recorded a fireplace survey within three years of another (§ 14(1) SchfHwG).',
+    checkPlannedForEmployee:
+      'The office planned a survey or acceptance for {{name}}, who may not do it.',
+    surveyPlannedTooEarly:
+      'The office planned a fireplace survey for {{name}} within three years of the last (§ 14(1) SchfHwG).',
     verdictChanged:
       'By the current limits and fireplace data, this measurement by {{name}} has a stricter verdict than it had on site. Check its certificate.',
     reassigned: '{{name}} recorded this after the property had been reassigned.',

@@ -54,6 +54,7 @@ export async function cancelInvoice(
     items,
     taxRate,
     total: calculateTotals(items, taxRate).total,
+    isStatutoryFee: original.isStatutoryFee,
     cancelsInvoiceId: invoiceId,
     status: 'issued',
   });

@@ -40,6 +40,8 @@ export function buildInvoiceInput(
     propertyId,
     appointmentId,
     replacesInvoiceId: draft.replacesInvoiceId ?? null,
+    isStatutoryFee: draft.isStatutoryFee ?? false,
+    billedFees: draft.billedFees ?? [],
     issuer,
     recipient,
     serviceDate,
@@ -67,15 +69,21 @@ export async function buildLetterInput(
 
 /** Throws if the device knows an invoice that was issued from the draft, or bills the same. */
 export async function assertNotIssued(db: Database, draft: InvoiceDraft): Promise<void> {
-  const { id: draftId = null, replacesInvoiceId = null, items, propertyId } = draft;
+  const {
+    id: draftId = null,
+    replacesInvoiceId = null,
+    billedFees = [],
+    items,
+    propertyId,
+  } = draft;
   const duplicate = findDuplicateInvoice(
-    { draftId, replacesInvoiceId, items },
+    { draftId, replacesInvoiceId, items, billedFees },
     await listPropertyRecords(db, 'invoice', propertyId),
   );
   if (!duplicate) return;
   throw new AppError(
     'invoiceAlreadyIssued',
-    `invoice ${duplicate.id} has the same draftId, replacesInvoiceId or workEntryIds`,
+    `invoice ${duplicate.id} has the same draftId, replacesInvoiceId, workEntryIds or billedFees`,
     { number: duplicate.number ?? '' },
   );
 }
@@ -86,7 +94,12 @@ export async function saveInvoiceDraft(
 ): Promise<EntityRecord<'invoice'>> {
   const { writer, user, today } = transaction;
   // Only by its id: it would otherwise return under a new one, and could be issued again.
-  await assertNotIssued(writer.db, { ...draft, replacesInvoiceId: null, items: [] });
+  await assertNotIssued(writer.db, {
+    ...draft,
+    replacesInvoiceId: null,
+    items: [],
+    billedFees: [],
+  });
   const context = await loadInvoiceContext(
     writer.db,
     { districtId: user.districtId, today },

@@ -1,0 +1,38 @@
+import type { EntityRecord } from '../../domain/entities/registry';
+import type { StatutoryCheck, SurveyHistory } from '../../domain/statutoryChecks/surveyHistory';
+import { listEffectiveEntries } from '../../domain/work/workEntries';
+import type { Database } from '../schema';
+import { listPropertyRecords } from './records';
+import { listWorkEntries } from './workEntries';
+
+/** The property's checks that are neither voids nor voided, oldest first. */
+export async function listStatutoryChecks(
+  db: Database,
+  propertyId: string,
+): Promise<StatutoryCheck[]> {
+  const checks = await db
+    .selectFrom('statutoryCheck')
+    .selectAll()
+    .where('propertyId', '=', propertyId)
+    .orderBy('date')
+    .orderBy('createdAt')
+    .execute();
+  return listEffectiveEntries(checks);
+}
+
+export async function loadSurveyHistory(db: Database, propertyId: string): Promise<SurveyHistory> {
+  const [checks, entries, installations] = await Promise.all([
+    listStatutoryChecks(db, propertyId),
+    listWorkEntries(db, propertyId),
+    listPropertyRecords(db, 'installation', propertyId),
+  ]);
+  return { checks, entries, installations };
+}
+
+export function listAcceptanceForms(db: Database): Promise<EntityRecord<'acceptanceForm'>[]> {
+  return db
+    .selectFrom('acceptanceForm')
+    .selectAll()
+    .orderBy('title', (order) => order.collate('nocase'))
+    .execute();
+}

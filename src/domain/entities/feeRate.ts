@@ -1,0 +1,20 @@
+import { describeEntity } from './description';
+import { field, optional } from './fields';
+
+/** The master's value for one row of the fee table, from a date on. */
+export const feeRate = describeEntity(
+  {
+    /** The number in KÜO Anlage 3, or `FEE_UNIT_ROW_NO`. */
+    rowNo: field.requiredText(20),
+    validFrom: field.date(),
+    /** In the row's unit: fee units, per cent or euros. */
+    rate: field.decimal(),
+    /** Null keeps the row's text. */
+    text: optional(field.text(300)),
+  },
+  {
+    scope: 'district',
+    findViolation: ({ rate }) =>
+      rate.startsWith('-') ? { field: 'rate', message: `rate ${rate} must not be negative` } : null,
+  },
+);

@@ -1,0 +1,82 @@
+import { addToDate } from '../dates/calendarDate';
+import type { EntityRecord } from '../entities/registry';
+import { isDecommissioned } from '../installations/fireplaceInUse';
+import type { WorkEntry } from '../work/workEntries';
+
+export type StatutoryCheck = EntityRecord<'statutoryCheck'>;
+
+// SchfHwG § 14(1).
+const MIN_YEARS_BETWEEN_SURVEYS = 3;
+
+/** The id of a check's first record, which its follow-ups share. */
+export function getFirstPartId({ id, continuesId }: StatutoryCheck): string {
+  return continuesId ?? id;
+}
+
+/** `check` with the other records of the same survey, in the order of `checks`. */
+export function listCheckParts(
+  check: StatutoryCheck,
+  checks: readonly StatutoryCheck[],
+): StatutoryCheck[] {
+  return checks.filter((other) => getFirstPartId(other) === getFirstPartId(check));
+}
+
+export function getEarliestSurveyDate(lastSurveyDate: string): string {
+  return addToDate(lastSurveyDate, MIN_YEARS_BETWEEN_SURVEYS, 'years');
+}
+
+/** One property's effective records, oldest first. */
+export interface SurveyHistory {
+  checks: readonly StatutoryCheck[];
+  /** They date the surveys that have no record: imported, typed, or done with version 1.0. */
+  entries: readonly Pick<WorkEntry, 'task' | 'date' | 'source'>[];
+  installations: readonly EntityRecord<'installation'>[];
+}
+
+/** The date of the last survey, if a new one on `date` would follow it within three years. */
+export function findTooRecentSurveyDate(
+  { checks, entries }: Omit<SurveyHistory, 'installations'>,
+  date: string,
+): string | null {
+  const surveys = [
+    ...checks.filter(({ kind }) => kind === 'survey'),
+    ...entries.filter(({ task, source }) => task === 'survey' && source !== 'statutoryCheck'),
+  ];
+  const lastDate = surveys
+    .map((survey) => survey.date)
+    .sort()
+    .at(-1);
+  return lastDate && date < getEarliestSurveyDate(lastDate) ? lastDate : null;
+}
+
+/** Whether a survey on `date` is a follow-up, and otherwise whether it comes too early. */
+export interface SurveyStart {
+  /** The records of the survey that it continues. Empty for a new survey. */
+  earlierParts: StatutoryCheck[];
+  tooRecentSurveyDate: string | null;
+}
+
+/** A survey is continued for up to three years, while an installation in use awaits it. */
+export function assessSurveyStart(history: SurveyHistory, date: string): SurveyStart {
+  const { checks, installations } = history;
+  const lastPart = checks.findLast(({ kind }) => kind === 'survey');
+  const parts = lastPart ? listCheckParts(lastPart, checks) : [];
+  const seenIds = listSeenInstallationIds(parts);
+  const awaitedIds = new Set(parts.flatMap(({ openInstallationIds }) => openInstallationIds));
+  const isContinued =
+    parts.every((part) => date < getEarliestSurveyDate(part.date)) &&
+    installations.some(
+      (installation) =>
+        awaitedIds.has(installation.id) &&
+        !seenIds.has(installation.id) &&
+        !isDecommissioned(installation, date),
+    );
+  return isContinued
+    ? { earlierParts: parts, tooRecentSurveyDate: null }
+    : { earlierParts: [], tooRecentSurveyDate: findTooRecentSurveyDate(history, date) };
+}
+
+export function listSeenInstallationIds(parts: readonly StatutoryCheck[]): Set<string> {
+  const results = parts.flatMap(({ installationResults }) => installationResults);
+  return new Set(results.map(({ installationId }) => installationId));
+}
