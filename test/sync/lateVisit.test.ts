@@ -101,3 +101,15 @@ test('an invoice that is marked paid offline on a reassigned property is paid an
   expect((await findOnServer('invoice', id))!.paidOn).toBe(today);
   expect(await listFlaggedEntities()).toEqual(['payment']);
 });
+
+test('a property that one pull takes and gives back during a visit stays after it', async () => {
+  const { id } = fixture.house.property;
+  await beginWork(device, id);
+  await assignProperty('colleague');
+  await assignProperty('employee');
+  await syncDevices(device);
+
+  await leaveProperty(device, id);
+
+  expect(await device.findRecord('property', id)).not.toBeNull();
+});

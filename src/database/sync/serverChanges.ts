@@ -28,11 +28,6 @@ export async function saveServerChanges(
   const lostProperties = [...new Set(lostPropertyIds)].map(
     (propertyId) => ({ propertyId, isPropertyLost: true }) as const,
   );
-  const anyRemoval = await db
-    .selectFrom('deferredRemoval')
-    .select('recordId')
-    .limit(1)
-    .executeTakeFirst();
   for (const entity of REMOVAL_ORDER) {
     const removedIds = removed[entity];
     if (!removedIds) continue;
@@ -43,6 +38,12 @@ export async function saveServerChanges(
       removedIds.filter((id) => !deferredIds.has(id)),
     );
   }
+  // One page can remove a record and send it again.
+  const anyRemoval = await db
+    .selectFrom('deferredRemoval')
+    .select('recordId')
+    .limit(1)
+    .executeTakeFirst();
   for (const entity of ENTITY_NAMES) {
     const entityChanges = changes[entity];
     if (!entityChanges) continue;
