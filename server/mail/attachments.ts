@@ -18,7 +18,7 @@ type AttachmentLookup =
   | { outcome: 'waiting' }
   | { outcome: 'failed'; reason: EmailFailureReason };
 
-/** Only documents of the e-mail's own district and property qualify. */
+/** Only documents of the e-mail's own district qualify, and of its property if it has one. */
 export async function findAttachmentFiles(
   context: FileContext,
   email: StoredRecord<'email'>,
@@ -28,9 +28,9 @@ export async function findAttachmentFiles(
     const record = await selectRecords(context.db, entity)
       .where('id', '=', recordId)
       .where('districtId', '=', email.districtId)
-      .where('propertyId', '=', email.propertyId)
       .executeTakeFirst();
-    if (!record || ('status' in record && record.status === 'draft')) {
+    const isOfOtherProperty = email.propertyId !== null && record?.propertyId !== email.propertyId;
+    if (!record || isOfOtherProperty || ('status' in record && record.status === 'draft')) {
       return { outcome: 'failed', reason: 'attachmentRefused' };
     }
     const file =

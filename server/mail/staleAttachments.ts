@@ -1,7 +1,8 @@
 import { haveFactsChanged } from '../../src/domain/documents/versions';
 import type { StaleReason } from '../../src/domain/entities/email';
+import { isReminderObsolete } from '../../src/domain/reminders/reminderRecords';
 import type { ServerDatabase } from '../database/database';
-import type { StoredRecord } from '../sync/recordQueries';
+import { selectRecords, type StoredRecord } from '../sync/recordQueries';
 
 type Email = StoredRecord<'email'>;
 
@@ -12,15 +13,48 @@ export async function findStaleReason(
 ): Promise<StaleReason | null> {
   for (const { entity, recordId, isKnownStale } of email.attachments) {
     if (isKnownStale) continue;
-    if (entity === 'invoice' && (await isCancelled(db, email, recordId))) return 'invoiceCancelled';
-    if (entity === 'document' && (await isOutdated(db, email, recordId))) return 'documentOutdated';
+    const record = await db
+      .selectFrom(entity)
+      .select('propertyId')
+      .where('id', '=', recordId)
+      .where('districtId', '=', email.districtId)
+      .executeTakeFirst();
+    const propertyId = email.propertyId ?? record?.propertyId;
+    if (!propertyId) continue;
+    if (entity === 'invoice' && (await isCancelled(db, propertyId, recordId))) {
+      return 'invoiceCancelled';
+    }
+    if (entity !== 'document') continue;
+    if (await isOfObsoleteReminder(db, propertyId, recordId)) return 'reminderObsolete';
+    if (await isOutdated(db, propertyId, recordId)) return 'documentOutdated';
   }
   return null;
 }
 
+async function isOfObsoleteReminder(
+  db: ServerDatabase,
+  propertyId: string,
+  documentId: string,
+): Promise<boolean> {
+  const reminders = await selectRecords(db, 'reminder')
+    .where('propertyId', '=', propertyId)
+    .execute();
+  const letter = await db
+    .selectFrom('document')
+    .select('sourceId')
+    .where('id', '=', documentId)
+    .executeTakeFirst();
+  const reminder = reminders.find(({ id }) => id === letter?.sourceId);
+  if (!reminder) return false;
+  const invoices = await selectRecords(db, 'invoice')
+    .where('propertyId', '=', propertyId)
+    .execute();
+  return isReminderObsolete(reminder, { invoices, reminders });
+}
+
 async function isCancelled(
   db: ServerDatabase,
-  { propertyId }: Email,
+  propertyId: string,
   invoiceId: string,
 ): Promise<boolean> {
   const cancellation = await db
@@ -35,7 +69,7 @@ async function isCancelled(
 /** Whether the document was replaced, or is a certificate whose measurement has changed. */
 async function isOutdated(
   db: ServerDatabase,
-  { propertyId }: Email,
+  propertyId: string,
   documentId: string,
 ): Promise<boolean> {
   const versions = await db

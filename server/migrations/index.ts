@@ -24,6 +24,7 @@ import { legacyWorkMigration } from './0032-legacy-work';
 import { PLANNING_SQL } from './0033-planning';
 import { ENFORCEMENT_SQL } from './0034-enforcement';
 import { STATUTORY_CHECKS_SQL } from './0035-statutory-checks';
+import { BILLING_SQL } from './0036-billing';
 
 /** Append only. They run in the order of their names. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -52,6 +53,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0033-planning': createMigration(PLANNING_SQL),
   '0034-enforcement': createMigration(ENFORCEMENT_SQL),
   '0035-statutory-checks': createMigration(STATUTORY_CHECKS_SQL),
+  '0036-billing': createMigration(BILLING_SQL),
 };
 
 function createMigration(statements: string): Migration {

@@ -55,6 +55,8 @@ const ACCESS: Record<EntityName, { rights: string[]; edit: Record<string, unknow
   workEntry: { rights: ['RC', 'RC', '', ''], edit: { task: 'sweep' } },
   invoice: { rights: ['RCUD', 'RCUD', '', ''], edit: { notes: 'x' } },
   payment: { rights: ['RC', 'RC', '', ''], edit: { amount: '1.00' } },
+  reminder: { rights: ['RC', 'R', '', ''], edit: { amount: '1.00' } },
+  workWaiver: { rights: ['RC', 'R', '', ''], edit: { workEntryIds: [] } },
   formDoc: { rights: ['RCUD', 'RCUD', '', ''], edit: { template: 'standardForm' } },
   document: { rights: ['RCUD', 'RCUD', '', ''], edit: { title: 'x' } },
   email: { rights: ['RCU', 'RCU', '', ''], edit: { withdrawalReason: 'byUser' } },
@@ -94,6 +96,23 @@ async function insertRecord(entity: EntityName): Promise<{ id: string }> {
       method: 'transfer',
     },
     workingTime: { id: randomUUID(), userId: user.id },
+    reminder: {
+      id: randomUUID(),
+      propertyId: property.id,
+      invoiceId: house.invoice.id,
+      stage: 'courtesy',
+      date: '2026-03-02',
+      amount: '11.90',
+      userId: accounts.master.user.id,
+      createdAt: '2026-03-02T08:00:00Z',
+    },
+    workWaiver: {
+      id: randomUUID(),
+      propertyId: property.id,
+      workEntryIds: [house.workEntry.id],
+      userId: accounts.master.user.id,
+      createdAt: '2026-03-02T08:00:00Z',
+    },
     priceItem: { id: randomUUID(), text: 'Kehren', unitPrice: '10' },
     feeRate: { id: randomUUID(), rowNo: 'AW', validFrom: '2027-01-01', rate: '1.45' },
     acceptanceForm: { id: randomUUID(), title: 'Endabnahme', text: 'Tauglich.' },
@@ -137,7 +156,7 @@ async function insertRecord(entity: EntityName): Promise<{ id: string }> {
   }[entity];
   if (entity !== 'district') {
     const batch = toRecordBatch({ property, installation, detector, [entity]: record });
-    if (entity === 'payment')
+    if ('invoiceId' in record)
       batch.invoice = [{ ...house.invoice, number: 'R-1', status: 'issued' }];
     await insertServerRecords(server, districtId, batch);
   }

@@ -1,10 +1,12 @@
 import type { Kysely } from 'kysely';
 import type { EntityTables } from '../domain/entities/registry';
+import type { RunItemRow } from './letterRunTable';
 import type { SyncTables } from './sync/syncTables';
 
 export interface DeviceSchema extends EntityTables, SyncTables {
   /** Values that stay on this device, such as form drafts, remembered filters and counters. */
   localValue: { key: string; json: string };
+  runItem: RunItemRow;
 }
 
 export type TableName = keyof DeviceSchema;

@@ -75,7 +75,7 @@ export function isVisibleTo(
   if (entity === 'appointment') return row.userId === user.id;
   if (entity === 'payment' && row.userId === user.id) return true;
   const propertyId = entity === 'property' ? row.id : row.propertyId;
-  if (!propertyId) return true;
+  if (!propertyId) return entity !== 'email' && row.kind !== 'invoiceSummary';
   const property = recordsById.get(propertyId as string);
   return [property?.row.assignedUserId, ...(property?.borrowerIds ?? [])].includes(user.id);
 }

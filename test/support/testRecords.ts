@@ -13,6 +13,8 @@ export type HouseEntity = Exclude<
   | 'statutoryCheck'
   | 'analyzer'
   | 'payment'
+  | 'reminder'
+  | 'workWaiver'
   | 'reviewFlag'
   | 'catalogueEntry'
   | 'quarterlyCheck'

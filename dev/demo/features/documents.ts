@@ -1,6 +1,5 @@
 import { formatAddress } from '../../../src/domain/addresses/addressFormat';
 import { buildIssuer } from '../../../src/domain/documents/parties';
-import type { EntityValues } from '../../../src/domain/entities/registry';
 import { buildValues } from '../../../src/domain/entities/validation';
 import type { DemoContext, DemoHouse } from '../demoContext';
 import { createTextPdf } from '../textPdf';
@@ -11,7 +10,7 @@ export const DISTRICT_NAME = 'Kehrbezirk Walddörfer';
 // Each PDF is a file to store and to download.
 const HOUSE_DOCUMENTS_PER_USER = 3;
 
-const PRICE_ITEMS: EntityValues<'priceItem'>[] = [
+const PRICE_ITEMS = [
   { text: 'Schornstein kehren', unitPrice: '28.50', task: 'sweep' },
   { text: 'Abgaswegeüberprüfung', unitPrice: '32.00', task: 'inspection' },
   { text: 'Immissionsschutzmessung', unitPrice: '36.50', task: 'measurement' },
@@ -22,8 +21,8 @@ const PRICE_ITEMS: EntityValues<'priceItem'>[] = [
   { text: 'Nachschau nach Mängelbeseitigung', unitPrice: '24.00', task: 'defectCheck' },
   { text: 'Prüfung nach Gebäudeenergierecht', unitPrice: '18.00', task: 'energyLaw' },
   { text: 'Anfahrt', unitPrice: '10.50', task: null },
-  { text: 'Rauchwarnmelder mit Montage', unitPrice: '29.90', task: null },
-];
+  { text: 'Rauchwarnmelder mit Montage', unitPrice: '29.90', task: null, isMaterial: true },
+].map((input) => buildValues('priceItem', input));
 
 export function addDocuments(context: DemoContext): void {
   const { districtId, users, houses, addRecord } = context;

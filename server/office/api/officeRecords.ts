@@ -31,6 +31,8 @@ export const OFFICE_ENTITIES = [
   'signature',
   'invoice',
   'payment',
+  'reminder',
+  'workWaiver',
   'formDoc',
   'document',
   'enforcementStep',

@@ -13,7 +13,7 @@ export async function getAudience(
   { entity, recordId }: RecordReference,
   values: UntypedValues,
 ): Promise<Audience> {
-  const { scope, staysWithUser } = getEntity(entity);
+  const { scope, staysWithUser, isHiddenFromEmployees } = getEntity(entity);
   if (scope === 'master') return [MASTERS];
   if (scope === 'user') return [values.userId as string];
   if (entity === 'property') {
@@ -21,7 +21,9 @@ export async function getAudience(
     const borrowerIds = stored ? listBorrowerIds(stored) : [];
     return [...new Set([values.assignedUserId as string, ...borrowerIds])];
   }
-  if (typeof values.propertyId !== 'string') return [EVERYONE];
+  if (typeof values.propertyId !== 'string') {
+    return [isHiddenFromEmployees?.(values) ? MASTERS : EVERYONE];
+  }
   const { audience } = await unit.cache.getState('property', values.propertyId);
   if (!staysWithUser || typeof values.userId !== 'string') return audience;
   return [...new Set([...audience, values.userId])];

@@ -13,6 +13,7 @@ import { LATE_WORK_SQL } from './0012-late-work';
 import { PLANNING_SQL } from './0013-planning';
 import { ENFORCEMENT_SQL } from './0014-enforcement';
 import { STATUTORY_CHECKS_SQL } from './0015-statutory-checks';
+import { BILLING_SQL } from './0016-billing';
 
 // Append only: `user_version` counts the migrations that a database has run. During a first sync,
 // the record tables' indexes are rows of `deferredIndex`, so dropping one must handle both states.
@@ -32,4 +33,5 @@ export const MIGRATIONS = [
   PLANNING_SQL,
   ENFORCEMENT_SQL,
   STATUTORY_CHECKS_SQL,
+  BILLING_SQL,
 ];

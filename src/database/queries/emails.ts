@@ -1,5 +1,7 @@
+import { sql, type SqlBool } from 'kysely';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
 import type { Database } from '../schema';
+import { buildValueList } from '../sync/recordRows';
 
 /** The e-mails that the user gave to the server to send, newest first. */
 export function listServerEmails(
@@ -34,5 +36,24 @@ export function listQueuedEmailsOfEditedProperties(
     .where('syncOp.sequence', '>', sequence)
     .whereRef('syncOp.propertyId', '=', 'email.propertyId')
     .groupBy('email.id')
+    .execute();
+}
+
+/** The e-mails of `propertyIds`, and the collective ones that carry any of `recordIds`. Oldest first. */
+export function listDocumentEmails(
+  db: Database,
+  propertyIds: string[],
+  recordIds: string[],
+): Promise<EntityRecord<'email'>[]> {
+  const isCollectiveCarrier = sql<SqlBool>`("propertyId" is null and exists (
+    select 1 from json_each("attachments") as "attachment"
+    where "attachment"."value" ->> 'recordId' in ${buildValueList(recordIds)}))`;
+  return db
+    .selectFrom('email')
+    .selectAll()
+    .where((email) =>
+      email('propertyId', 'in', buildValueList(propertyIds)).or(isCollectiveCarrier),
+    )
+    .orderBy('createdAt')
     .execute();
 }

@@ -38,6 +38,11 @@ interface EntityRules<F extends Fields> {
    * property. So it must say nothing about the customer, and must not be editable.
    */
   staysWithUser?: boolean;
+  /**
+   * Keeps a record without a property from the employees, because it names the customers of
+   * several properties.
+   */
+  isHiddenFromEmployees?(values: ValuesOf<F>): boolean;
   /** Actions that no device may push, whatever its user's role. */
   serverOnlyActions?: readonly ('create' | 'update' | 'delete')[];
   /** Employees receive the record as its scope says, but only a master may write it. */

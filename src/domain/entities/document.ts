@@ -5,7 +5,7 @@ import { buildSearchText } from '../text/searchText';
 import { describeEntity } from './description';
 import { field, optional, withDefault } from './fields';
 
-const DOCUMENT_KINDS = ['defectStats', 'report', 'other'] as const;
+const DOCUMENT_KINDS = ['defectStats', 'invoiceSummary', 'report', 'other'] as const;
 export const REPORT_TYPES = [
   'detectorReport',
   'measurementCertificate',
@@ -29,7 +29,7 @@ const factsSchema = yup.object().defined() as yup.Schema<ReportFacts>;
 /** A stored PDF, or one version of a letter. Only each device's file store knows if it is cached. */
 export const storedDocument = describeEntity(
   {
-    /** Null for a district document, which everyone sees and which names no customer. */
+    /** Null for a district document. Unless it is hidden from employees, it names no customer. */
     propertyId: optional(field.propertyId()),
     userId: optional(field.userId()),
     title: field.requiredText(),
@@ -60,6 +60,7 @@ export const storedDocument = describeEntity(
   },
   {
     scope: 'property',
+    isHiddenFromEmployees: ({ kind }) => kind === 'invoiceSummary',
     serverFields: ['duplicateOfId'],
     writeOnceFields: ['pdfUri'],
     finality: { isFinal: (values) => values.signatureId !== null },

@@ -20,7 +20,12 @@ export const EMAIL_FAILURE_REASONS = [
 ] as const;
 export type EmailFailureReason = (typeof EMAIL_FAILURE_REASONS)[number];
 
-const WITHDRAWAL_REASONS = ['byUser', 'invoiceCancelled', 'documentOutdated'] as const;
+const WITHDRAWAL_REASONS = [
+  'byUser',
+  'invoiceCancelled',
+  'documentOutdated',
+  'reminderObsolete',
+] as const;
 export type WithdrawalReason = (typeof WITHDRAWAL_REASONS)[number];
 
 /** Why a document is not to be sent any more. */
@@ -46,7 +51,8 @@ const attachmentSchema = documentReferenceSchema.shape({
 /** A message for the server to send. It queues offline like any other record. */
 export const email = describeEntity(
   {
-    propertyId: field.propertyId(),
+    /** Null for a collective e-mail, which carries the documents of several properties. */
+    propertyId: optional(field.propertyId()),
     userId: field.userId(),
     toAddress: field.requiredText(),
     subject: field.requiredText(),
@@ -63,6 +69,7 @@ export const email = describeEntity(
   },
   {
     scope: 'property',
+    isHiddenFromEmployees: ({ propertyId }) => propertyId === null,
     serverOnlyActions: ['delete'],
     writeOnceFields: [
       'userId',

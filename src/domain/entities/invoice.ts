@@ -15,6 +15,8 @@ export const invoiceItemSchema = yup.object({
   text: textSchema,
   qty: decimalSchema,
   unitPrice: decimalSchema,
+  grossPrice: decimalSchema.optional(),
+  isMaterial: yup.boolean().optional(),
   task: textSchema.optional(),
   workEntryIds: yup.array(uuidSchema).optional(),
 });
@@ -57,6 +59,7 @@ export const invoice = describeEntity(
     replacesInvoiceId: optional(field.reference('invoice', 'keep')),
     /** The deleted draft from which this invoice was issued. */
     draftId: optional(field.uuid()),
+    isFromBillingRun: field.flag(),
     signatureId: optional(field.reference('signature', 'keep')),
     pdfUri: optional(field.file()),
     status: withDefault(field.choice(INVOICE_STATUSES), 'draft'),

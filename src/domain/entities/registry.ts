@@ -22,6 +22,7 @@ import { photo } from './photo';
 import { priceItem } from './priceItem';
 import { property } from './property';
 import { quarterlyCheck } from './quarterlyCheck';
+import { reminder } from './reminder';
 import { reviewFlag } from './reviewFlag';
 import { roofSketch } from './roofSketch';
 import { signature } from './signature';
@@ -31,6 +32,7 @@ import { user } from './user';
 import { visit } from './visit';
 import { workEntry } from './workEntry';
 import { workingTime } from './workingTime';
+import { workWaiver } from './workWaiver';
 
 // In dependency order: an entity refers only to itself and to entities above it.
 const ENTITIES = {
@@ -61,6 +63,8 @@ const ENTITIES = {
   workEntry,
   invoice,
   payment,
+  reminder,
+  workWaiver,
   formDoc,
   document: storedDocument,
   email,

@@ -109,6 +109,8 @@ export const documents: typeof english = {
     warnings: {
       invoiceCancelled: '{{title}} wurde storniert.',
       documentOutdated: '{{title}} ist nicht mehr aktuell.',
+      reminderObsolete:
+        '{{title}} fordert Geld, das nicht mehr offen ist, oder wurde zurückgenommen.',
       alreadyQueued: '{{title}} wartet schon auf den Versand an diese Adresse.',
       alreadySent: '{{title}} ging schon an diese Adresse.',
     },

@@ -29,6 +29,8 @@ export const records: typeof english = {
     workEntry: 'Erledigte Arbeit',
     invoice: 'Rechnung',
     payment: 'Zahlung',
+    reminder: 'Mahnung',
+    workWaiver: 'Verzicht auf Berechnung',
     formDoc: 'Formular',
     document: 'Dokument',
     email: 'E-Mail',

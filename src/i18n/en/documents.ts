@@ -106,6 +106,7 @@ export const documents = {
     warnings: {
       invoiceCancelled: '{{title}} has been cancelled.',
       documentOutdated: '{{title}} is no longer current.',
+      reminderObsolete: '{{title}} demands money that is no longer due, or was taken back.',
       alreadyQueued: '{{title}} is already queued for this address.',
       alreadySent: '{{title}} has already gone to this address.',
     },

@@ -28,6 +28,8 @@ export const records = {
     workEntry: 'Completed work',
     invoice: 'Invoice',
     payment: 'Payment',
+    reminder: 'Payment reminder',
+    workWaiver: 'Work not to be billed',
     formDoc: 'Form',
     document: 'Document',
     email: 'E-mail',

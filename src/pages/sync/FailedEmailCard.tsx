@@ -66,13 +66,13 @@ export function FailedEmailCard({ email }: { email: EntityRecord<'email'> }): Re
             <Button
               isCompact
               label={t('common:open')}
-              onPress={() => navigation.navigate('Property', { propertyId })}
+              onPress={() => propertyId && navigation.navigate('Property', { propertyId })}
             />
           )}
           <Button isCompact variant="secondary" label={t('dismiss')} onPress={dismissEmail} />
         </ButtonRow>
       </ChangeCard>
-      {documentsToSend && (
+      {documentsToSend && propertyId && (
         <EmailSheet
           isVisible
           propertyId={propertyId}

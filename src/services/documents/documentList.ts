@@ -1,4 +1,5 @@
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import { listDocumentEmails } from '../../database/queries/emails';
 import { filterCancelledIds } from '../../database/queries/invoices';
 import { matchAllTerms } from '../../database/queries/searchConditions';
 import type { Database } from '../../database/schema';
@@ -125,17 +126,9 @@ async function addDetails(db: Database, entries: DocumentEntry[]): Promise<Docum
     .select(['id', 'street', 'houseNo', 'postcode', 'city'])
     .where('id', 'in', propertyIds)
     .execute();
-  const emails = await db
-    .selectFrom('email')
-    .selectAll()
-    .where('propertyId', 'in', propertyIds)
-    .orderBy('createdAt')
-    .execute();
-
-  const cancelledIds = await filterCancelledIds(
-    db,
-    entries.map(({ record }) => record.id),
-  );
+  const recordIds = entries.map(({ record }) => record.id);
+  const emails = await listDocumentEmails(db, propertyIds, recordIds);
+  const cancelledIds = await filterCancelledIds(db, recordIds);
 
   const addressesById = new Map<string | null, Address>(
     properties.map(({ id, ...address }) => [id, address]),

@@ -1,5 +1,6 @@
+import { listDocumentEmails } from '../../database/queries/emails';
 import { findCancellation } from '../../database/queries/invoices';
-import { listPropertyRecords } from '../../database/queries/records';
+import { isOfObsoleteReminder } from '../../database/queries/reminders';
 import type { Database } from '../../database/schema';
 import { getDocumentTitle } from '../../documents/kinds';
 import type { DocumentReference, StaleReason } from '../../domain/entities/email';
@@ -25,6 +26,7 @@ export async function findStaleReason(
     case 'invoice':
       return (await findCancellation(db, recordId)) ? 'invoiceCancelled' : null;
     case 'document':
+      if (await isOfObsoleteReminder(db, recordId)) return 'reminderObsolete';
       return (await findVersionState(db, recordId)) === 'current' ? null : 'documentOutdated';
     case 'formDoc':
       return null;
@@ -36,7 +38,8 @@ export async function checkDocuments(
   propertyId: string,
   documents: readonly DocumentReference[],
 ): Promise<CheckedDocument[]> {
-  const emails = (await listPropertyRecords(db, 'email', propertyId)).filter(isSentOrQueued);
+  const recordIds = documents.map(({ recordId }) => recordId);
+  const emails = (await listDocumentEmails(db, [propertyId], recordIds)).filter(isSentOrQueued);
   const checkedDocuments: CheckedDocument[] = [];
   for (const { entity, recordId } of documents) {
     checkedDocuments.push({

@@ -1,7 +1,7 @@
-import { listServerEmails } from '../../database/queries/emails';
+import { listDocumentEmails, listServerEmails } from '../../database/queries/emails';
 import { findCancellation } from '../../database/queries/invoices';
 import { findLocalValue, saveLocalValue } from '../../database/queries/localValues';
-import { listPropertyRecords } from '../../database/queries/records';
+import { listPropertyRecords, listRecords } from '../../database/queries/records';
 import { listDocuments, listOutdatedCertificates } from '../../database/queries/reports';
 import type { Database } from '../../database/schema';
 import type { ReportRequest } from '../../documents/kinds';
@@ -97,7 +97,10 @@ async function listTooLenientEmails(
 
 /** Whether later e-mails carry each attachment that is still to be sent, in any later version. */
 async function isResent(db: Database, email: Email): Promise<boolean> {
-  const laterEmails = (await listPropertyRecords(db, 'email', email.propertyId)).filter(
+  const recordIds = email.attachments.map(({ recordId }) => recordId);
+  const invoices = await listRecords(db, 'invoice', recordIds);
+  const propertyIds = [email, ...invoices].flatMap(({ propertyId }) => propertyId ?? []);
+  const laterEmails = (await listDocumentEmails(db, propertyIds, recordIds)).filter(
     ({ createdAt, withdrawalReason }) =>
       createdAt > email.createdAt && withdrawalReason !== 'byUser',
   );
@@ -109,6 +112,8 @@ async function isResent(db: Database, email: Email): Promise<boolean> {
   for (const { entity, recordId } of email.attachments) {
     if (entity === 'invoice' && (await findCancellation(db, recordId))) continue;
     const version = documents.find(({ id }) => id === recordId);
+    // A summary is true only of the e-mail that it was made for.
+    if (version?.kind === 'invoiceSummary') continue;
     const ids = version ? listLaterVersions(version, documents).map(({ id }) => id) : [recordId];
     if (!laterEmails.some((later) => hasAttachment(later, ids))) return false;
   }

@@ -20,7 +20,10 @@ type EmailMessage = Pick<
   'propertyId' | 'toAddress' | 'subject' | 'body' | 'attachments'
 >;
 
-type Envelope = Pick<EmailMessage, 'propertyId' | 'toAddress'>;
+interface Envelope {
+  propertyId: string;
+  toAddress: string;
+}
 
 export interface DocumentDispatch extends Envelope {
   documents: readonly DocumentReference[];

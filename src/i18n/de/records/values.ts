@@ -24,6 +24,13 @@ export const values: typeof english = {
     emergencyGenerator: 'Notstromaggregat',
   },
   appointmentStatus: { planned: 'Geplant', done: 'Erledigt', cancelled: 'Abgesagt' },
+  billingUnit: {
+    fireplace: 'Feuerstätte',
+    flat: 'Wohnung',
+    metre: 'Meter Schornstein',
+    detector: 'Melder',
+    visit: 'Besuch',
+  },
   burnerType: { atomising: 'Zerstäubungsbrenner', vaporising: 'Verdampfungsbrenner' },
   contactRole: {
     owner: 'Eigentümer',
@@ -42,7 +49,12 @@ export const values: typeof english = {
   },
   detectorResult: { ok: 'In Ordnung', replaced: 'Ausgetauscht', defect: 'Defekt' },
   detectorType: { smoke: 'Rauchwarnmelder', co: 'CO-Melder' },
-  documentKind: { defectStats: 'Mängelstatistik', report: 'Bericht', other: 'Dokument' },
+  documentKind: {
+    invoiceSummary: 'Rechnungsübersicht',
+    defectStats: 'Mängelstatistik',
+    report: 'Bericht',
+    other: 'Dokument',
+  },
   documentLanguage: { de: 'Deutsch', en: 'Englisch' },
   emailChannel: { server: 'Server', mailApp: 'Mail-App' },
   emailFailureReason: {
@@ -61,6 +73,7 @@ export const values: typeof english = {
     withdrawn: 'Zurückgezogen',
   },
   emailWithdrawalReason: {
+    reminderObsolete: 'Die Rechnung ist bezahlt oder storniert, oder die Mahnung zurückgenommen',
     byUser: 'Auf Wunsch zurückgezogen',
     invoiceCancelled: 'Die Rechnung darin wurde storniert',
     documentOutdated: 'Ein Dokument darin ist nicht mehr aktuell',
@@ -198,6 +211,13 @@ export const values: typeof english = {
     onlyHeating: 'Einzige Heizung der Wohnung',
     historic: 'Vor 1950 hergestellt oder errichtet',
     stage1Limits: 'Stufe 1 durch Messung nachgewiesen',
+  },
+  reminderStage: {
+    courtesy: 'Zahlungserinnerung',
+    formal: 'Mahnung',
+    final: 'Letzte Mahnung',
+    statutory: 'Gebührenmahnung',
+    authority: 'Antrag an die Behörde',
   },
   reportType: {
     detectorReport: 'Melder-Prüfbericht',

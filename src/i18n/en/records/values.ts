@@ -22,6 +22,13 @@ export const values = {
     emergencyGenerator: 'Emergency generator',
   },
   appointmentStatus: { planned: 'Planned', done: 'Done', cancelled: 'Cancelled' },
+  billingUnit: {
+    fireplace: 'Fireplace',
+    flat: 'Flat',
+    metre: 'Metre of chimney',
+    detector: 'Detector',
+    visit: 'Visit',
+  },
   burnerType: { atomising: 'Atomising burner', vaporising: 'Vaporising burner' },
   contactRole: { owner: 'Owner', operator: 'Operator', tenant: 'Tenant', manager: 'Manager' },
   defectArea: { ...installationKind, gasInstallation: 'Gas installation', other: 'Other' },
@@ -35,7 +42,12 @@ export const values = {
   },
   detectorResult: { ok: 'OK', replaced: 'Replaced', defect: 'Defect' },
   detectorType: { smoke: 'Smoke detector', co: 'CO detector' },
-  documentKind: { defectStats: 'Defect statistics', report: 'Report', other: 'Document' },
+  documentKind: {
+    invoiceSummary: 'Summary of invoices',
+    defectStats: 'Defect statistics',
+    report: 'Report',
+    other: 'Document',
+  },
   documentLanguage: { de: 'German', en: 'English' },
   emailChannel: { server: 'Server', mailApp: 'Mail app' },
   emailFailureReason: {
@@ -49,6 +61,7 @@ export const values = {
   },
   emailStatus: { queued: 'Queued', sent: 'Sent', failed: 'Failed', withdrawn: 'Withdrawn' },
   emailWithdrawalReason: {
+    reminderObsolete: 'The invoice was paid or cancelled, or the reminder taken back',
     byUser: 'Withdrawn on request',
     invoiceCancelled: 'Its invoice was cancelled',
     documentOutdated: 'One of its documents is no longer current',
@@ -181,6 +194,13 @@ export const values = {
     onlyHeating: 'The dwelling’s only heating',
     historic: 'Made or built before 1950',
     stage1Limits: 'Measured within the limits of stage 1',
+  },
+  reminderStage: {
+    courtesy: 'Payment reminder',
+    formal: 'Second reminder',
+    final: 'Final reminder',
+    statutory: 'Reminder of fees',
+    authority: 'Application to the authority',
   },
   reportType: {
     detectorReport: 'Detector inspection report',
