@@ -25,6 +25,7 @@ import { PLANNING_SQL } from './0033-planning';
 import { ENFORCEMENT_SQL } from './0034-enforcement';
 import { STATUTORY_CHECKS_SQL } from './0035-statutory-checks';
 import { BILLING_SQL } from './0036-billing';
+import { BANKING_SQL } from './0037-banking';
 
 /** Append only. They run in the order of their names. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -54,6 +55,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0034-enforcement': createMigration(ENFORCEMENT_SQL),
   '0035-statutory-checks': createMigration(STATUTORY_CHECKS_SQL),
   '0036-billing': createMigration(BILLING_SQL),
+  '0037-banking': createMigration(BANKING_SQL),
 };
 
 function createMigration(statements: string): Migration {

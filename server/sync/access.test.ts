@@ -57,6 +57,11 @@ const ACCESS: Record<EntityName, { rights: string[]; edit: Record<string, unknow
   payment: { rights: ['RC', 'RC', '', ''], edit: { amount: '1.00' } },
   reminder: { rights: ['RC', 'R', '', ''], edit: { amount: '1.00' } },
   workWaiver: { rights: ['RC', 'R', '', ''], edit: { workEntryIds: [] } },
+  mandateRevocation: { rights: ['RC', 'RC', '', ''], edit: { date: '2026-03-03' } },
+  debitBatch: { rights: ['RC', '', '', ''], edit: { firmName: 'x' } },
+  debitCollection: { rights: ['RC', 'R', '', ''], edit: { amount: '1.00' } },
+  bankBooking: { rights: ['RC', '', '', ''], edit: { amount: '1.00' } },
+  debtor: { rights: ['RC', '', '', ''], edit: { accountNo: 10_001 } },
   formDoc: { rights: ['RCUD', 'RCUD', '', ''], edit: { template: 'standardForm' } },
   document: { rights: ['RCUD', 'RCUD', '', ''], edit: { title: 'x' } },
   email: { rights: ['RCU', 'RCU', '', ''], edit: { withdrawalReason: 'byUser' } },
@@ -78,13 +83,51 @@ afterAll(() => server.stop());
 
 const pushAs = (role: Role, operation: object) => pushOperation(server, accounts[role], operation);
 
+function buildBankingRecords({ property, invoice, formDoc }: TestHouse, userId: string) {
+  const origin = { userId, createdAt: '2026-03-02T08:00:00Z' };
+  const movement = { date: '2026-03-02', amount: '11.90' };
+  const mandate = { propertyId: property.id, mandateId: formDoc.id };
+  const debitBatch = {
+    id: randomUUID(),
+    ...origin,
+    firmName: 'Nord',
+    iban: 'DE1',
+    creditorId: 'DE2',
+  };
+  return {
+    mandateRevocation: { id: randomUUID(), ...mandate, date: movement.date, userId },
+    debitBatch,
+    debitCollection: {
+      id: randomUUID(),
+      ...mandate,
+      ...movement,
+      batchId: debitBatch.id,
+      invoiceId: invoice.id,
+      invoiceNumber: 'R-1',
+      mandateReference: 'M-1',
+      sequenceType: 'FRST',
+    },
+    bankBooking: {
+      id: randomUUID(),
+      ...origin,
+      ...movement,
+      name: 'Anna Albers',
+      iban: '',
+      text: 'R-1',
+    },
+    debtor: { id: randomUUID(), propertyId: property.id, name: 'Anna Albers', accountNo: 10_000 },
+  };
+}
+
 async function insertRecord(entity: EntityName): Promise<{ id: string }> {
   const { assignedPropertyIds, ...user } = accounts.employee.user;
   if (entity === 'user') return user;
   const house = buildTestHouse(user.id);
   const { property, installation, detector } = house;
+  const bankingRecords = buildBankingRecords(house, user.id);
   const record = {
     ...house,
+    ...bankingRecords,
     district: { id: districtId, name: 'Nord' },
     payment: {
       id: randomUUID(),
@@ -158,6 +201,11 @@ async function insertRecord(entity: EntityName): Promise<{ id: string }> {
     const batch = toRecordBatch({ property, installation, detector, [entity]: record });
     if ('invoiceId' in record)
       batch.invoice = [{ ...house.invoice, number: 'R-1', status: 'issued' }];
+    if (entity === 'mandateRevocation' || entity === 'debitCollection') {
+      batch.formDoc = [house.formDoc];
+      batch.invoice = [house.invoice];
+      batch.debitBatch = [bankingRecords.debitBatch];
+    }
     await insertServerRecords(server, districtId, batch);
   }
   return record;

@@ -71,7 +71,8 @@ export function isVisibleTo(
 ): boolean {
   if (districtId !== user.districtId) return false;
   if (user.role === 'master') return true;
-  if (['reviewFlag', 'quarterlyCheck'].includes(entity)) return false;
+  if (['reviewFlag', 'debitBatch', 'bankBooking', 'debtor', 'quarterlyCheck'].includes(entity))
+    return false;
   if (entity === 'appointment') return row.userId === user.id;
   if (entity === 'payment' && row.userId === user.id) return true;
   const propertyId = entity === 'property' ? row.id : row.propertyId;

@@ -34,6 +34,8 @@ export const OFFICE_ENTITIES = [
   'reminder',
   'workWaiver',
   'formDoc',
+  'mandateRevocation',
+  'debitCollection',
   'document',
   'enforcementStep',
   'catalogueEntry',

@@ -14,6 +14,7 @@ import { PLANNING_SQL } from './0013-planning';
 import { ENFORCEMENT_SQL } from './0014-enforcement';
 import { STATUTORY_CHECKS_SQL } from './0015-statutory-checks';
 import { BILLING_SQL } from './0016-billing';
+import { BANKING_SQL } from './0017-banking';
 
 // Append only: `user_version` counts the migrations that a database has run. During a first sync,
 // the record tables' indexes are rows of `deferredIndex`, so dropping one must handle both states.
@@ -34,4 +35,5 @@ export const MIGRATIONS = [
   ENFORCEMENT_SQL,
   STATUTORY_CHECKS_SQL,
   BILLING_SQL,
+  BANKING_SQL,
 ];

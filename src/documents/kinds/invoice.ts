@@ -3,6 +3,7 @@ import { IS_UNPAID } from '../../database/queries/invoices';
 import { loadCarriedPayments } from '../../database/queries/payments';
 import { getRecord } from '../../database/queries/records';
 import type { Database } from '../../database/schema';
+import { readMandateTerms, type MandateTerms } from '../../domain/banking/mandates';
 import type { EntityValues } from '../../domain/entities/registry';
 import { calculateLineAmounts, calculateTotals } from '../../domain/invoices/invoiceTotals';
 import type { Payment } from '../../domain/payments/payments';
@@ -28,6 +29,7 @@ interface InvoiceData {
   /** The invoice that this one cancels or replaces. */
   original: Pick<Invoice, 'number' | 'issuedOn'> | null;
   carriedPayments: Payment[];
+  mandate: MandateTerms | null;
 }
 
 export const invoiceKind: SelfContainedKind<'invoice', InvoiceData> = {
@@ -36,6 +38,9 @@ export const invoiceKind: SelfContainedKind<'invoice', InvoiceData> = {
     signature: invoice.signatureId ? await getRecord(db, 'signature', invoice.signatureId) : null,
     original: await loadOriginal(db, invoice),
     carriedPayments: await loadCarriedPayments(db, invoice),
+    mandate: invoice.mandateId
+      ? readMandateTerms(await getRecord(db, 'formDoc', invoice.mandateId))
+      : null,
   }),
   renderContent: buildInvoiceLetter,
   getTitle: (invoice) => getInvoiceTitle(getLocale(invoice.language).t, invoice),
@@ -80,7 +85,7 @@ function buildInvoiceLetter(letterhead: Letterhead, data: InvoiceData): Letter {
       </div>`,
       renderParagraph(invoice.notes),
       html`<div class="together">
-        ${renderPayment(letterhead, invoice, data.carriedPayments)}
+        ${renderPayment(letterhead, invoice, data.carriedPayments, data.mandate)}
         ${renderParagraph(t('invoice.retention'), 'small muted')}
         ${
           signature &&

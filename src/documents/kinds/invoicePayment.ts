@@ -1,5 +1,6 @@
 import Decimal from 'decimal.js';
-import { formatIban } from '../../domain/banking/bankIdentifiers';
+import { formatIban, maskIban } from '../../domain/banking/bankIdentifiers';
+import type { MandateTerms } from '../../domain/banking/mandates';
 import { buildPaymentCode } from '../../domain/banking/paymentCode';
 import type { EntityValues } from '../../domain/entities/registry';
 import { subtractAmount } from '../../domain/invoices/invoiceTotals';
@@ -15,6 +16,7 @@ export function renderPayment(
   letterhead: Letterhead,
   invoice: EntityValues<'invoice'>,
   carriedPayments: readonly Payment[],
+  mandate: MandateTerms | null,
 ): Content {
   const locale = getLocale(letterhead.language);
   const { t, formatMoney } = locale;
@@ -27,7 +29,9 @@ export function renderPayment(
   if (amountDue.gt(0)) {
     return [
       renderParagraph(receipts.join('\n')),
-      renderAmountDue(letterhead, invoice, amountDue.toFixed(2)),
+      mandate
+        ? renderPreNotification(letterhead, invoice, amountDue.toFixed(2), mandate)
+        : renderAmountDue(letterhead, invoice, amountDue.toFixed(2)),
     ];
   }
   const credit = amountDue.lt(0)
@@ -45,6 +49,29 @@ function describePayment(
     amount: formatMoney(Decimal.abs(amount).toFixed(2)),
     date: formatDate(date),
   });
+}
+
+function renderPreNotification(
+  { issuer, language }: Letterhead,
+  { dueOn, replacesInvoiceId }: EntityValues<'invoice'>,
+  amount: string,
+  { reference, iban }: MandateTerms,
+): Content {
+  const { t, formatDate, formatMoney } = getLocale(language);
+  if (!dueOn) return null;
+  const lines = [
+    t('invoice.directDebitText', {
+      iban: maskIban(iban),
+      reference,
+      creditorId: issuer.creditorId,
+    }),
+    ...(replacesInvoiceId ? [t('invoice.earlierDebit')] : []),
+  ];
+  return renderCallout(
+    'neutral',
+    t('invoice.directDebit', { total: formatMoney(amount), date: formatDate(dueOn) }),
+    lines.join('\n'),
+  );
 }
 
 function renderAmountDue(

@@ -3,7 +3,8 @@ import { friendlyFormatIBAN, isSEPACountry, isValidBIC, isValidIBAN } from 'iban
 const CREDITOR_ID_PATTERN = /^([A-Z]{2})(\d{2})[A-Z0-9]{3}([A-Z0-9]{1,28})$/;
 const GERMAN_CREDITOR_ID_LENGTH = 18;
 const MANDATE_REFERENCE_LENGTH = 35;
-const MANDATE_REFERENCE_PATTERN = /^[A-Za-z0-9+?/\-:().,']+$/;
+// A slash may stand only between two other characters.
+const MANDATE_REFERENCE_PATTERN = /^[A-Za-z0-9+?\-:().,']+(\/[A-Za-z0-9+?\-:().,']+)*$/;
 
 /** The electronic form of an IBAN, BIC, creditor id or VAT id as people type or paste it. */
 export function normalizeIdentifier(input: string): string {
@@ -21,6 +22,13 @@ export function isSepaIban(input: string): boolean {
 /** `DE89 3704 0044 0532 0130 00`. */
 export function formatIban(input: string): string {
   return friendlyFormatIBAN(normalizeIdentifier(input)) ?? '';
+}
+
+/** `DE89 **** **** **** **30 00`. */
+export function maskIban(input: string): string {
+  const iban = normalizeIdentifier(input);
+  const maskedIban = iban.slice(0, 4).padEnd(iban.length - 4, '*') + iban.slice(-4);
+  return maskedIban.replace(/.{4}(?!$)/g, '$& ');
 }
 
 export function isBic(input: string): boolean {

@@ -1,4 +1,5 @@
 import * as yup from 'yup';
+import { datevSettingsSchema } from '../banking/datevSettings';
 import { FEDERAL_STATES } from '../calendar/holidays';
 import { authorityFields } from '../documents/authority';
 import { describeEntity } from './description';
@@ -53,6 +54,7 @@ export const district = describeEntity(
     iban: optional(field.text()),
     bic: optional(field.text()),
     creditorId: optional(field.text()),
+    datevSettings: optional(field.json(datevSettingsSchema)),
     documentLanguage: withDefault(field.choice(DOCUMENT_LANGUAGES), 'de'),
     coLimit_ppm: withDefault(field.integer(1, 10_000), 1000),
     lossUncertainty_pct: withDefault(field.real(0, 5), 0),

@@ -48,6 +48,8 @@ export const invoice = describeEntity(
     notes: optional(field.longText()),
     /** Whether the document, as issued, acknowledges payment in cash. */
     paidCash: field.flag(),
+    /** Makes the invoice the pre-notification of a direct debit on `dueOn`. */
+    mandateId: optional(field.reference('formDoc', 'keep')),
     dueOn: optional(field.date()),
     // The rollup of the payments: see `summarizePayments`.
     paidOn: optional(field.date()),

@@ -2,7 +2,7 @@ import Decimal from 'decimal.js';
 import { describeEntity } from './description';
 import { field, optional } from './fields';
 
-export const PAYMENT_METHODS = ['cash', 'transfer'] as const;
+export const PAYMENT_METHODS = ['cash', 'transfer', 'directDebit'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
 /** One movement of money. */
@@ -12,12 +12,14 @@ export const payment = describeEntity(
     invoiceId: field.reference('invoice', 'keep'),
     /** For the user who took the cash and no longer receives the invoice. */
     invoiceNumber: field.requiredText(),
-    /** In euros. Negative for a refund. */
+    /** In euros. Negative for a refund or a returned direct debit. */
     amount: field.decimal(),
     date: field.date(),
     method: field.choice(PAYMENT_METHODS),
     /** Who took the cash or handed it back. Null for any other method. */
     userId: optional(field.userId()),
+    /** The statement line that added it. Null if it was typed, also once a line confirms it. */
+    bankBookingId: optional(field.reference('bankBooking', 'keep')),
     /** Makes this a void: a copy of that payment with the amount negated, so that sums net it out. */
     voidsId: optional(field.reference('payment', 'keep')),
     createdAt: optional(field.timestamp()),

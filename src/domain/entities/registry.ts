@@ -1,8 +1,12 @@
 import { acceptanceForm } from './acceptanceForm';
 import { analyzer } from './analyzer';
 import { appointment } from './appointment';
+import { bankBooking } from './bankBooking';
 import { catalogueEntry } from './catalogueEntry';
 import { contact } from './contact';
+import { debitBatch } from './debitBatch';
+import { debitCollection } from './debitCollection';
+import { debtor } from './debtor';
 import { defect } from './defect';
 import type { EntityDescription, InputOf, ValuesOf } from './description';
 import { detector } from './detector';
@@ -16,6 +20,7 @@ import { feeRate } from './feeRate';
 import { formDoc } from './formDoc';
 import { installation } from './installation';
 import { invoice } from './invoice';
+import { mandateRevocation } from './mandateRevocation';
 import { measurement } from './measurement';
 import { payment } from './payment';
 import { photo } from './photo';
@@ -61,11 +66,16 @@ const ENTITIES = {
   signature,
   visit,
   workEntry,
+  formDoc,
+  mandateRevocation,
   invoice,
+  debitBatch,
+  debitCollection,
+  bankBooking,
   payment,
+  debtor,
   reminder,
   workWaiver,
-  formDoc,
   document: storedDocument,
   email,
   enforcementStep,

@@ -21,6 +21,8 @@ export const FORM_FIELD_NAMES = [
   'statement',
   'remarks',
   'place',
+  'signedOnPaper',
+  'lastCollectedOn',
 ] as const;
 export type FormFieldName = (typeof FORM_FIELD_NAMES)[number];
 

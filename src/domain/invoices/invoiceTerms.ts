@@ -1,4 +1,7 @@
 import Decimal from 'decimal.js';
+import { getAnnouncedDate } from '../banking/collectionDates';
+import { findRecipientMandate, type Mandate, type MandateBook } from '../banking/mandates';
+import { addToDate } from '../dates/calendarDate';
 import {
   assertFirmDetails,
   listInvoiceFirmDetails,
@@ -19,6 +22,7 @@ export interface InvoiceContext {
   today: string;
   /** What was paid on the invoice that the draft replaces. */
   carriedPayments: Payment[];
+  mandateBook: MandateBook;
 }
 
 export interface InvoiceTerms {
@@ -30,10 +34,15 @@ export interface InvoiceTerms {
   amountDue: string;
   /** How `amountDue` is paid, or null if nothing is due. */
   method: PaymentMethod | null;
+  /** Under which the amount due is collected, unless it is paid in cash. */
+  mandate: Mandate | null;
   requiredFirmDetails: FirmDetail[];
 }
 
-type DraftTerms = Pick<InvoiceDraft, 'items' | 'taxRate' | 'issuer' | 'paidCash' | 'serviceDate'>;
+type DraftTerms = Pick<
+  InvoiceDraft,
+  'items' | 'taxRate' | 'issuer' | 'recipient' | 'paidCash' | 'serviceDate'
+>;
 
 /** The rate that applies unless the firm is exempt. An exempt record's 0 was nobody's choice. */
 export function getChosenTaxRate(
@@ -45,14 +54,16 @@ export function getChosenTaxRate(
 
 export function resolveInvoiceTerms(
   draft: DraftTerms,
-  { district, today, carriedPayments }: InvoiceContext,
+  { district, today, carriedPayments, mandateBook }: InvoiceContext,
 ): InvoiceTerms {
   const smallBusiness = isSmallBusinessOn(district, draft.serviceDate ?? today);
   const taxRate = smallBusiness ? '0' : getChosenTaxRate(draft, district);
   const { total } = calculateTotals(draft.items, taxRate);
   const amountDue = subtractAmount(total, sumPayments(carriedPayments));
   const isSettled = carriedPayments.length > 0 && new Decimal(amountDue).lte(0);
-  const chosenMethod = draft.paidCash ? 'cash' : 'transfer';
+  const canCollect = Boolean(district.iban && district.creditorId);
+  const mandate = canCollect ? findRecipientMandate(mandateBook, draft.recipient) : null;
+  const chosenMethod = draft.paidCash ? 'cash' : getCashlessMethod(mandate);
   const method = isSettled ? null : chosenMethod;
   return {
     issuer: { ...buildIssuer(district), smallBusiness },
@@ -60,8 +71,25 @@ export function resolveInvoiceTerms(
     total,
     amountDue,
     method,
+    mandate,
     requiredFirmDetails: listInvoiceFirmDetails(method),
   };
+}
+
+export function getCashlessMethod(mandate: Mandate | null): PaymentMethod {
+  return mandate ? 'directDebit' : 'transfer';
+}
+
+/** When, and under which mandate, an invoice that is issued today falls due. */
+export function buildDueValues(
+  { method, mandate }: InvoiceTerms,
+  { district, today }: InvoiceContext,
+): Pick<EntityValues<'invoice'>, 'dueOn' | 'mandateId'> {
+  if (method === 'directDebit' && mandate) {
+    return { dueOn: getAnnouncedDate(today), mandateId: mandate.id };
+  }
+  const dueOn = method === 'transfer' ? addToDate(today, district.paymentTermDays, 'days') : null;
+  return { dueOn, mandateId: null };
 }
 
 export function assertCashAccepted({ acceptsCash }: EntityValues<'district'>): void {

@@ -41,6 +41,7 @@ export function buildVoid(payment: Payment, createdAt: string | null): Payment {
     date,
     method,
     userId,
+    bankBookingId: payment.bankBookingId,
     voidsId: id,
     createdAt,
   };
@@ -60,6 +61,7 @@ export function buildAttestedPayment(invoice: PaidInvoice): Payment {
     date: invoice.paidOn ?? invoice.issuedOn ?? toLocalDate(invoice.updatedAt),
     method: invoice.paidCash ? 'cash' : 'transfer',
     userId: invoice.paidCash ? invoice.userId : null,
+    bankBookingId: null,
     voidsId: null,
     createdAt: invoice.createdAt,
   };

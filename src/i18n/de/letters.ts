@@ -44,10 +44,12 @@ export const letters: typeof english = {
     received: {
       cash: '{{amount}} haben wir am {{date}} in bar erhalten.',
       transfer: '{{amount}} haben wir am {{date}} per Überweisung erhalten.',
+      directDebit: '{{amount}} haben wir am {{date}} per Lastschrift erhalten.',
     },
     paidBack: {
       cash: '{{amount}} haben wir am {{date}} in bar zurückgezahlt.',
       transfer: '{{amount}} haben wir am {{date}} zurücküberwiesen.',
+      directDebit: 'Die Lastschrift über {{amount}} wurde am {{date}} zurückgegeben.',
     },
     credit: 'Ihr Guthaben von {{amount}} erstatten wir Ihnen.',
     paidCash: 'Bar bezahlt',
@@ -55,6 +57,10 @@ export const letters: typeof english = {
     transfer: 'Bitte überweisen Sie {{total}} bis zum {{date}}',
     transferText:
       'Empfänger: {{name}}\nIBAN: {{iban}}\nVerwendungszweck: {{number}}\nOder scannen Sie den Code mit Ihrer Banking-App.',
+    directDebit: 'Wir ziehen {{total}} zum {{date}} per SEPA-Lastschrift ein',
+    directDebitText:
+      'Bitte überweisen Sie nicht. Ihr Konto wird frühestens an diesem Tag belastet.\nIhr Konto: {{iban}}\nMandatsreferenz: {{reference}}\nGläubiger-ID: {{creditorId}}',
+    earlierDebit: 'Eine Lastschrift, die zur stornierten Rechnung schon läuft, rechnen wir an.',
     refund: 'Die stornierte Rechnung ist nicht mehr zu zahlen',
     refundText:
       'Bereits gezahlte Beträge erstatten wir oder verrechnen sie mit einer neuen Rechnung.',
@@ -77,6 +83,8 @@ export const letters: typeof english = {
       statement: 'Text',
       remarks: 'Bemerkungen',
       place: 'Ort der Unterschrift',
+      signedOnPaper: 'Auf Papier unterschrieben am',
+      lastCollectedOn: 'Zuletzt eingezogen am',
     },
     titles: {
       sepaMandate: 'SEPA-Lastschriftmandat',

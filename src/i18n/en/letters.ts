@@ -42,10 +42,12 @@ export const letters = {
     received: {
       cash: 'We received {{amount}} in cash on {{date}}.',
       transfer: 'We received {{amount}} by bank transfer on {{date}}.',
+      directDebit: 'We received {{amount}} by direct debit on {{date}}.',
     },
     paidBack: {
       cash: 'We paid {{amount}} back in cash on {{date}}.',
       transfer: 'We paid {{amount}} back by bank transfer on {{date}}.',
+      directDebit: 'The direct debit of {{amount}} was returned on {{date}}.',
     },
     credit: 'We will refund your credit of {{amount}}.',
     paidCash: 'Paid in cash',
@@ -53,6 +55,10 @@ export const letters = {
     transfer: 'Please transfer {{total}} by {{date}}',
     transferText:
       'Payee: {{name}}\nIBAN: {{iban}}\nReference: {{number}}\nOr scan the code with your banking app.',
+    directDebit: 'We will collect {{total}} by SEPA direct debit on {{date}}',
+    directDebitText:
+      'Please do not transfer it. Your account is debited on that day at the earliest.\nYour account: {{iban}}\nMandate reference: {{reference}}\nCreditor ID: {{creditorId}}',
+    earlierDebit: 'A direct debit that is under way for the cancelled invoice counts towards it.',
     refund: 'The cancelled invoice is no longer payable',
     refundText: 'Any amount already paid will be refunded or set off against a new invoice.',
     smallBusiness: 'No VAT is charged: the exemption for small businesses under § 19 UStG applies.',
@@ -73,6 +79,8 @@ export const letters = {
       statement: 'Text',
       remarks: 'Remarks',
       place: 'Place of signing',
+      signedOnPaper: 'Signed on paper on',
+      lastCollectedOn: 'Last collected on',
     },
     titles: {
       sepaMandate: 'SEPA direct-debit mandate',

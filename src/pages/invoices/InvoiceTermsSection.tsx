@@ -9,7 +9,7 @@ import {
   SegmentedControl,
   useFieldProps,
 } from '../../components';
-import type { InvoiceContext } from '../../domain/invoices/invoiceTerms';
+import { getCashlessMethod, type InvoiceContext } from '../../domain/invoices/invoiceTerms';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { resolveFormTerms, type InvoiceValues } from './invoiceSchema';
 import { TaxRateField } from './TaxRateField';
@@ -19,7 +19,7 @@ export function InvoiceTermsSection({ context }: { context: InvoiceContext }): R
   const { getOptions } = useRecordLabels();
   const getFieldProps = useFieldProps('invoice');
   const { values, setFieldValue } = useFormikContext<InvoiceValues>();
-  const { issuer, method } = resolveFormTerms(values, context);
+  const { issuer, method, mandate } = resolveFormTerms(values, context);
   const { acceptsCash, smallBusiness } = context.district;
   const hasMethodChoice = method === 'cash' || (method !== null && acceptsCash);
   const earlierStatusHint = t(issuer.smallBusiness ? 'wasSmallBusiness' : 'wasLiableForVat');
@@ -30,7 +30,7 @@ export function InvoiceTermsSection({ context }: { context: InvoiceContext }): R
         <FieldFrame label={t('paymentMethod')} hint={method === 'cash' ? t('cashHint') : undefined}>
           <SegmentedControl
             label={t('paymentMethod')}
-            options={getOptions('paymentMethod')}
+            options={getOptions('paymentMethod', ['cash', getCashlessMethod(mandate)])}
             value={method}
             onChange={(choice) => setFieldValue('paidCash', choice === 'cash')}
           />

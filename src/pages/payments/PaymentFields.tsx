@@ -32,7 +32,10 @@ export function PaymentFields({ isRefund, acceptsCash }: PaymentFieldsProps): Re
       <FormDecimalField {...getFieldProps('amount')} unit="€" selectTextOnFocus />
       <FormDateField {...getFieldProps('date')} />
       {(acceptsCash || isCash) && (
-        <FormSegmentedControl {...getFieldProps('method')} options={getOptions('paymentMethod')} />
+        <FormSegmentedControl
+          {...getFieldProps('method')}
+          options={getOptions('paymentMethod', ['cash', 'transfer'])}
+        />
       )}
       {isCash && isMaster && (
         <FormChoiceField

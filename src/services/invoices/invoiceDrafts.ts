@@ -1,3 +1,4 @@
+import { loadMandateBook } from '../../database/queries/mandates';
 import { loadCarriedPayments } from '../../database/queries/payments';
 import { getRecord, listPropertyRecords } from '../../database/queries/records';
 import type { Database } from '../../database/schema';
@@ -27,6 +28,7 @@ export async function loadInvoiceContext(
     district: await getRecord(db, 'district', districtId),
     today,
     carriedPayments: await loadCarriedPayments(db, draft),
+    mandateBook: await loadMandateBook(db, draft.propertyId, today),
   };
 }
 

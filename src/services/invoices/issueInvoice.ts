@@ -1,7 +1,6 @@
 import { loadBillingRecords } from '../../database/queries/invoices';
 import { getRecord } from '../../database/queries/records';
 import type { Database } from '../../database/schema';
-import { addToDate } from '../../domain/dates/calendarDate';
 import type { EntityRecord } from '../../domain/entities/registry';
 import {
   isWorkOfOccasion,
@@ -9,7 +8,11 @@ import {
   listUnbilledWork,
 } from '../../domain/invoices/billedWork';
 import type { InvoiceDraft } from '../../domain/invoices/invoiceDraft';
-import { assertIssuable, resolveInvoiceTerms } from '../../domain/invoices/invoiceTerms';
+import {
+  assertIssuable,
+  buildDueValues,
+  resolveInvoiceTerms,
+} from '../../domain/invoices/invoiceTerms';
 import type { InvoiceItem } from '../../domain/invoices/invoiceTotals';
 import { buildAttestedPayment } from '../../domain/payments/payments';
 import type { DocumentTransaction } from '../documents/documentTransaction';
@@ -42,10 +45,7 @@ export async function issueInvoice(
     draftId: draft.id ?? null,
     serviceDate,
     paidCash: methods.every((method) => method === 'cash'),
-    dueOn:
-      terms.method === 'transfer'
-        ? addToDate(today, context.district.paymentTermDays, 'days')
-        : null,
+    ...buildDueValues(terms, context),
     signatureId,
     status: signatureId ? 'signed' : 'issued',
   });

@@ -228,7 +228,8 @@ export const values: typeof english = {
     visitReport: 'Arbeitsnachweis',
     workProof: 'Formblatt',
   },
-  paymentMethod: { cash: 'Bar', transfer: 'Überweisung' },
+  paymentMethod: { cash: 'Bar', transfer: 'Überweisung', directDebit: 'Lastschrift' },
+  sequenceType: { FRST: 'Erstlastschrift', RCUR: 'Folgelastschrift', OOFF: 'Einmallastschrift' },
   reviewReason: {
     lateEdit: 'Nach der Neuzuweisung geändert',
     refusedEdit: 'Änderung abgelehnt',

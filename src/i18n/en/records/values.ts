@@ -211,7 +211,8 @@ export const values = {
     visitReport: 'Visit report',
     workProof: 'Formblatt',
   },
-  paymentMethod: { cash: 'Cash', transfer: 'Bank transfer' },
+  paymentMethod: { cash: 'Cash', transfer: 'Bank transfer', directDebit: 'Direct debit' },
+  sequenceType: { FRST: 'First debit', RCUR: 'Recurring debit', OOFF: 'One-off debit' },
   reviewReason: {
     lateEdit: 'Changed after a reassignment',
     refusedEdit: 'Change refused',
