@@ -26,6 +26,7 @@ import { ENFORCEMENT_SQL } from './0034-enforcement';
 import { STATUTORY_CHECKS_SQL } from './0035-statutory-checks';
 import { BILLING_SQL } from './0036-billing';
 import { BANKING_SQL } from './0037-banking';
+import { DECREES_SQL } from './0038-decrees';
 
 /** Append only. They run in the order of their names. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -56,6 +57,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0035-statutory-checks': createMigration(STATUTORY_CHECKS_SQL),
   '0036-billing': createMigration(BILLING_SQL),
   '0037-banking': createMigration(BANKING_SQL),
+  '0038-decrees': createMigration(DECREES_SQL),
 };
 
 function createMigration(statements: string): Migration {

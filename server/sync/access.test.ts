@@ -13,6 +13,7 @@ import {
   sendPush,
 } from '../../test/support/syncRequests';
 import { createTestDistrict, type TestAccount } from '../../test/support/testAccounts';
+import { buildTestDecree, buildTestRow } from '../../test/support/testDecrees';
 import {
   buildTestHouse,
   buildTestPath,
@@ -53,6 +54,8 @@ const ACCESS: Record<EntityName, { rights: string[]; edit: Record<string, unknow
   signature: { rights: ['RC', 'RC', '', ''], edit: { signerName: 'x' } },
   visit: { rights: ['RCUD', 'RCUD', '', ''], edit: { notes: 'x' } },
   workEntry: { rights: ['RC', 'RC', '', ''], edit: { task: 'sweep' } },
+  decree: { rights: ['RC', 'R', '', ''], edit: { objectNo: 'x' } },
+  outsideProof: { rights: ['RC', 'R', '', ''], edit: { firmName: 'x' } },
   invoice: { rights: ['RCUD', 'RCUD', '', ''], edit: { notes: 'x' } },
   payment: { rights: ['RC', 'RC', '', ''], edit: { amount: '1.00' } },
   reminder: { rights: ['RC', 'R', '', ''], edit: { amount: '1.00' } },
@@ -154,6 +157,15 @@ async function insertRecord(entity: EntityName): Promise<{ id: string }> {
       propertyId: property.id,
       workEntryIds: [house.workEntry.id],
       userId: accounts.master.user.id,
+      createdAt: '2026-03-02T08:00:00Z',
+    },
+    decree: buildTestDecree(property.id, [buildTestRow([installation.id])]),
+    outsideProof: {
+      id: randomUUID(),
+      propertyId: property.id,
+      firmName: 'Ruß & Söhne',
+      date: '2026-03-02',
+      receivedOn: '2026-03-02',
       createdAt: '2026-03-02T08:00:00Z',
     },
     priceItem: { id: randomUUID(), text: 'Kehren', unitPrice: '10' },

@@ -13,6 +13,8 @@ export type HouseEntity = Exclude<
   | 'statutoryCheck'
   | 'analyzer'
   | 'payment'
+  | 'decree'
+  | 'outsideProof'
   | 'mandateRevocation'
   | 'debitBatch'
   | 'debitCollection'

@@ -19,6 +19,8 @@ export const OFFICE_ENTITIES = [
   'appointment',
   'visit',
   'workEntry',
+  'decree',
+  'outsideProof',
   'measurement',
   'defect',
   'photo',

@@ -1,7 +1,12 @@
 import { sql } from 'kysely';
 import type { EntityName } from '../../../src/domain/entities/registry';
 import type { UntypedValues } from '../../../src/domain/entities/validation';
-import { createRollupUpdater, ROLLUPS, type Rollup } from '../../../src/domain/sync/rollups';
+import {
+  createRollupUpdater,
+  isPropertyWide,
+  ROLLUPS,
+  type Rollup,
+} from '../../../src/domain/sync/rollups';
 import { matchAny, selectRecords } from '../recordQueries';
 import { getWriteAction, isDeleted, type RecordState, type Transition } from './recordState';
 import type { UnitOfWork } from './unitOfWork';
@@ -18,7 +23,9 @@ export async function updateRollups(
     const changedParents = savedTransitions
       .filter(
         (transition) =>
-          rollup.sharing && transition.after.entity === rollup.parent && getWriteAction(transition),
+          isPropertyWide(rollup) &&
+          transition.after.entity === rollup.parent &&
+          getWriteAction(transition),
       )
       .map(({ after }) => after);
     if (changedChildren.length > 0 || changedParents.length > 0) {
@@ -35,10 +42,10 @@ async function updateParents(
 ): Promise<void> {
   const propertyIds = listIds([...changedChildren, ...changedParents], 'propertyId');
   const children = await listRecords(unit, rollup.child, propertyIds);
-  const parents = rollup.sharing ? await listRecords(unit, rollup.parent, propertyIds) : [];
+  const parents = isPropertyWide(rollup) ? await listRecords(unit, rollup.parent, propertyIds) : [];
   const updateValues = createRollupUpdater(rollup, children, parents);
 
-  const directIds = listIds(changedChildren, rollup.parentIdField);
+  const directIds = listParentIds(rollup, changedChildren, parents);
   const touchedIds = new Set([...directIds, ...changedParents.map(({ recordId }) => recordId)]);
   const relatedParents = (rollup.sharing?.groupParents(parents as never[]) ?? [])
     .filter((group) => group.length > 1 && group.some(({ id }) => touchedIds.has(id)))
@@ -55,6 +62,16 @@ async function updateParents(
     // Always sent after its children, because a device may have computed it from some of them.
     unit.restampRecord(parent, parent.audience, updateValues(parentId, parent.values));
   }
+}
+
+function listParentIds(
+  { parentIdField }: Rollup,
+  children: RecordState[],
+  parents: (UntypedValues & { id: string })[],
+): string[] {
+  if (parentIdField) return listIds(children, parentIdField);
+  const propertyIds = new Set<unknown>(listIds(children, 'propertyId'));
+  return parents.filter(({ propertyId }) => propertyIds.has(propertyId)).map(({ id }) => id);
 }
 
 function listIds(states: RecordState[], field: string): string[] {

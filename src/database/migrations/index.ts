@@ -15,6 +15,7 @@ import { ENFORCEMENT_SQL } from './0014-enforcement';
 import { STATUTORY_CHECKS_SQL } from './0015-statutory-checks';
 import { BILLING_SQL } from './0016-billing';
 import { BANKING_SQL } from './0017-banking';
+import { DECREES_SQL } from './0018-decrees';
 
 // Append only: `user_version` counts the migrations that a database has run. During a first sync,
 // the record tables' indexes are rows of `deferredIndex`, so dropping one must handle both states.
@@ -36,4 +37,5 @@ export const MIGRATIONS = [
   STATUTORY_CHECKS_SQL,
   BILLING_SQL,
   BANKING_SQL,
+  DECREES_SQL,
 ];

@@ -40,18 +40,24 @@ export async function findPropertyFile(
       listDefects(db, propertyId),
     ]);
   if (!property) return null;
-  const sortedInstallations = sortNaturally(installations, (installation) => {
-    const unitNumber = units.findIndex((unit) => unit.id === installation.unitId) + 1;
-    return `${installation.decommissionedOn ? 1 : 0} ${unitNumber} ${installation.location ?? ''}`;
-  });
   return {
     property,
     userNames,
     contacts,
     units,
-    installations: sortedInstallations,
+    installations: sortInstallations(installations, units),
     appointments,
     visits,
     defects,
   };
+}
+
+export function sortInstallations(
+  installations: readonly EntityRecord<'installation'>[],
+  units: readonly EntityRecord<'unit'>[],
+): EntityRecord<'installation'>[] {
+  return sortNaturally(installations, (installation) => {
+    const unitNumber = units.findIndex((unit) => unit.id === installation.unitId) + 1;
+    return `${installation.decommissionedOn ? 1 : 0} ${unitNumber} ${installation.location ?? ''}`;
+  });
 }

@@ -1,3 +1,4 @@
+import { summarizeDecrees } from '../../domain/decrees/decreeHistory';
 import {
   isEntryOfVisit,
   listEffectiveEntries,
@@ -44,4 +45,22 @@ export async function loadInventory(db: Database, propertyId: string): Promise<I
       .execute(),
   ]);
   return { units, installations, detectors };
+}
+
+/** With the periods that applied at `timestamp`, so that a later decree changes no past round. */
+export async function loadPastInventory(
+  db: Database,
+  propertyId: string,
+  timestamp: string,
+): Promise<Inventory> {
+  const [inventory, decrees] = await Promise.all([
+    loadInventory(db, propertyId),
+    listPropertyRecords(db, 'decree', propertyId),
+  ]);
+  const knownDecrees = decrees.filter(({ createdAt }) => createdAt <= timestamp);
+  const installations = inventory.installations.map((installation) => ({
+    ...installation,
+    ...summarizeDecrees(knownDecrees, installation.id),
+  }));
+  return { ...inventory, installations };
 }

@@ -4,6 +4,7 @@ import type { Database } from '../../database/schema';
 import type { ReportType } from '../../domain/entities/document';
 import type { DocumentReference } from '../../domain/entities/email';
 import type { DocumentEntity, DocumentKind, DocumentListing, ReportKind } from '../documentKind';
+import { decreeKind } from './decree';
 import { defectNoticeKind } from './defectNotice';
 import { detectorReportKind } from './detectorReport';
 import { formKind } from './form';
@@ -23,6 +24,7 @@ export const DOCUMENT_KINDS = {
   formDoc: formKind,
   document: storedDocumentKind,
 
+  decree: decreeKind,
   defectNotice: defectNoticeKind,
   detectorReport: detectorReportKind,
   gasInspectionReport: certificateKind,

@@ -1,5 +1,5 @@
 import { getRecord, listPropertyRecords } from '../../database/queries/records';
-import { listWorkEntries, loadInventory } from '../../database/queries/workEntries';
+import { listWorkEntries, loadPastInventory } from '../../database/queries/workEntries';
 import type { Database } from '../../database/schema';
 import { toLocalDate } from '../../domain/dates/calendarDate';
 import { digestRows } from '../../domain/documents/versions';
@@ -77,7 +77,7 @@ export const visitReportKind: ReportKind<{ visitId: string }, VisitReportData> =
 };
 
 async function loadSummaries(db: Database, visit: EntityRecord<'visit'>): Promise<TaskSummary[]> {
-  const inventory = await loadInventory(db, visit.propertyId);
+  const inventory = await loadPastInventory(db, visit.propertyId, visit.finishedAt);
   return summarizeVisit(visit, inventory, await listWorkEntries(db, visit.propertyId));
 }
 

@@ -1,3 +1,4 @@
+import { isDecreedTask } from '../decrees/decreeSchedule';
 import { isDefectOpenOn, listInstallationDefects } from '../defects/installationDefects';
 import type { EntityRecord } from '../entities/registry';
 import type { WorkEntry } from '../work/workEntries';
@@ -21,15 +22,12 @@ interface HouseRecords {
   defects: readonly EntityRecord<'defect'>[];
 }
 
-// The work that a Feuerstättenbescheid prescribes.
-const DECREED_TASKS = ['sweep', 'inspection', 'measurement'];
-
 /** A task that was repeated during the visit is one job. */
 export function listProvenJobs(
   entries: readonly WorkEntry[],
   { decree, installations, defects }: HouseRecords,
 ): ProvenJob[] {
-  const decreedEntries = entries.filter(({ task }) => DECREED_TASKS.includes(task));
+  const decreedEntries = entries.filter(({ task }) => isDecreedTask(task));
   const entriesByKey = new Map(decreedEntries.map((entry) => [getJobKey(entry), entry]));
   return [...entriesByKey].map(([jobKey, { installationId, unitId, task, date }]) => {
     const installation = installations.find(({ id }) => id === installationId) ?? null;

@@ -1,6 +1,6 @@
 import { addToDate } from '../dates/calendarDate';
 import type { EntityRecord } from '../entities/registry';
-import { hasRecurringTask, isUndated } from './dueDates';
+import { findDuePeriod, hasRecurringTask, isUndated } from './dueDates';
 import type { RecurringTask } from './dueWorkFields';
 import { getIntervalMonths } from './intervals';
 
@@ -9,7 +9,10 @@ type Installation = EntityRecord<'installation'>;
 /** A sweep who is in the street also does the work that falls due within this many days. */
 export const EARLY_WORK_DAYS = 60;
 
-/** Those for which `task` is due, or soon due, on `date`. Work with no known date counts as due. */
+/**
+ * Those for which `task` is due on `date`: from the first day of its period, or without a decree
+ * shortly before its interval ends. Work with no known date counts as due.
+ */
 export function listDueInstallations(
   installations: readonly Installation[],
   task: RecurringTask,
@@ -17,9 +20,11 @@ export function listDueInstallations(
 ): Installation[] {
   const lastDueDate = addToDate(date, EARLY_WORK_DAYS, 'days');
   return installations.filter((installation) => {
+    if (!hasRecurringTask(installation, task, date)) return false;
+    const period = findDuePeriod(installation, task);
+    if (period) return period.firstDate <= date;
     const dueOn = installation[`${task}DueOn`];
-    const isDue = dueOn ? dueOn <= lastDueDate : isUndated(installation, task);
-    return isDue && hasRecurringTask(installation, task, date);
+    return dueOn ? dueOn <= lastDueDate : isUndated(installation, task);
   });
 }
 

@@ -1,4 +1,5 @@
 import * as yup from 'yup';
+import { DECREED_TASKS, decreeScheduleSchema } from '../decrees/decreeSchedule';
 import { field, optional } from '../entities/fields';
 
 export const RECURRING_TASKS = ['sweep', 'inspection', 'measurement', 'survey'] as const;
@@ -29,6 +30,12 @@ export const dueWorkFields = {
   inspectionDueOn: optional(field.date()),
   measurementDueOn: optional(field.date()),
   surveyDueOn: optional(field.date()),
+  /** Set if a decree gives the task a period: its first day. `…DueOn` is then its last. */
+  sweepDueFrom: optional(field.date()),
+  inspectionDueFrom: optional(field.date()),
+  measurementDueFrom: optional(field.date()),
+  /** The rollup of the property's decrees; null if no current one names the installation. */
+  decreeSchedules: optional(field.list(decreeScheduleSchema, DECREED_TASKS.length)),
   /** The tasks that are open work because no date is known to count from. */
   undatedTasks: field.list(field.choice(RECURRING_TASKS).schema, RECURRING_TASKS.length),
 };

@@ -1,5 +1,7 @@
 import { addToDate } from '../dates/calendarDate';
 import { MONTHS_PER_YEAR } from '../dates/durations';
+import { findSchedule, type DecreedInstallation } from '../decrees/decreeSchedule';
+import { getAverageIntervalMonths } from '../decrees/recurrence';
 import { isSolidFuel } from '../measurement/statutoryLimits';
 import type { IntervalOverride, RecurringTask } from './dueWorkFields';
 import {
@@ -10,7 +12,7 @@ import {
 } from './scheduleRows';
 
 /** The fields of an installation on which its intervals depend. */
-export interface IntervalFacts extends ScheduleFacts {
+export interface IntervalFacts extends ScheduleFacts, DecreedInstallation {
   commissionedOn: string | null;
   measurementDoneOn: string | null;
   intervalOverrides: IntervalOverride[];
@@ -24,8 +26,14 @@ const AGE_LIMIT_YEARS = 12;
 // SchfHwG § 14 allows three to five years.
 const SURVEY_MONTHS = 42;
 
-/** The binding interval in months: the master's, or else the suggested one. Null for never. */
+/** The binding interval in months, which for a decreed task is an average. Null for never. */
 export function getIntervalMonths(facts: IntervalFacts, task: RecurringTask): number | null {
+  const schedule = findSchedule(facts, task);
+  return schedule ? getAverageIntervalMonths(schedule) : getPlannedIntervalMonths(facts, task);
+}
+
+/** The interval apart from any decree: the master's, or else the suggested one. */
+export function getPlannedIntervalMonths(facts: IntervalFacts, task: RecurringTask): number | null {
   const override = facts.intervalOverrides.find((candidate) => candidate.task === task);
   return override ? override.months : suggestIntervalMonths(facts, task);
 }

@@ -56,6 +56,8 @@ export const district = describeEntity(
     creditorId: optional(field.text()),
     datevSettings: optional(field.json(datevSettingsSchema)),
     documentLanguage: withDefault(field.choice(DOCUMENT_LANGUAGES), 'de'),
+    /** The Rechtsbehelfsbelehrung of new decrees; null for the default text. */
+    legalRemedyText: optional(field.longText()),
     coLimit_ppm: withDefault(field.integer(1, 10_000), 1000),
     lossUncertainty_pct: withDefault(field.real(0, 5), 0),
     /** For solid fuel, as percentages of the measured value. */

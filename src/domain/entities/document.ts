@@ -14,6 +14,7 @@ export const REPORT_TYPES = [
   'defectNotice',
   'visitReport',
   'workProof',
+  'decree',
 ] as const;
 export type ReportType = (typeof REPORT_TYPES)[number];
 

@@ -88,7 +88,7 @@ export const installation = describeEntity(
   },
   {
     scope: 'property',
-    serverFields: DONE_DATE_FIELDS,
+    serverFields: [...DONE_DATE_FIELDS, 'decreeSchedules'],
     masterFields: ['intervalOverrides'],
     deriveFields: (values) => ({
       ...deriveDueDates(values),

@@ -39,13 +39,15 @@ export const property = describeEntity(
     ownershipTransferredOn: optional(field.date()),
     /** Set for a house in another master's district, whose visits end with a Formblatt. */
     foreignDecree: optional(field.json(foreignDecreeSchema)),
+    /** The other firm that does this house's decreed work, and proves it by a Formblatt. */
+    outsideFirm: optional(field.text()),
     searchText: withDefault(field.longText(), ''),
     sortKey: withDefault(field.longText(), ''),
   },
   {
     scope: 'property',
     serverFields: ['districtId'],
-    masterFields: ['assignedUserId'],
+    masterFields: ['assignedUserId', 'outsideFirm'],
     deriveFields: (values) => ({
       // The search expects the house number first.
       searchText: buildSearchText([

@@ -7,6 +7,7 @@ import { contact } from './contact';
 import { debitBatch } from './debitBatch';
 import { debitCollection } from './debitCollection';
 import { debtor } from './debtor';
+import { decree } from './decree';
 import { defect } from './defect';
 import type { EntityDescription, InputOf, ValuesOf } from './description';
 import { detector } from './detector';
@@ -22,6 +23,7 @@ import { installation } from './installation';
 import { invoice } from './invoice';
 import { mandateRevocation } from './mandateRevocation';
 import { measurement } from './measurement';
+import { outsideProof } from './outsideProof';
 import { payment } from './payment';
 import { photo } from './photo';
 import { priceItem } from './priceItem';
@@ -66,6 +68,8 @@ const ENTITIES = {
   signature,
   visit,
   workEntry,
+  decree,
+  outsideProof,
   formDoc,
   mandateRevocation,
   invoice,

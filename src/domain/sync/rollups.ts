@@ -1,4 +1,5 @@
 import { groupItems } from '../collections/groupItems';
+import { summarizeDecrees, type Decree } from '../decrees/decreeHistory';
 import { summarizeLogs } from '../detectors/logSummary';
 import { summarizeChecks } from '../energyLaw/summary';
 import type { EntityName, EntityValues } from '../entities/registry';
@@ -14,8 +15,9 @@ import { listChangedFields } from './recordValues';
 export interface Rollup {
   parent: EntityName;
   child: EntityName;
-  parentIdField: string;
-  summarizeChildren(children: never[], parent: never): UntypedValues;
+  /** Null if each child counts for all parents of its property. */
+  parentIdField: string | null;
+  summarizeChildren(children: never[], parent: never, parentId: string): UntypedValues;
   /** For parents of one property that pass their children on to each other. */
   sharing?: {
     groupParents(parents: never[]): { id: string }[][];
@@ -34,6 +36,13 @@ export const ROLLUPS: readonly Rollup[] = [
     child: 'workEntry',
     parentIdField: 'installationId',
     summarizeChildren: summarizeWorkEntries,
+  },
+  {
+    parent: 'installation',
+    child: 'decree',
+    parentIdField: null,
+    summarizeChildren: (decrees: readonly Decree[], _installation, installationId) =>
+      summarizeDecrees(decrees, installationId),
   },
   {
     parent: 'detector',
@@ -59,8 +68,13 @@ export const ROLLUPS: readonly Rollup[] = [
 ];
 
 /** The entities whose changes can change the rollup. */
-export function listRollupSources({ parent, child, sharing }: Rollup): EntityName[] {
-  return sharing ? [child, parent] : [child];
+export function listRollupSources(rollup: Rollup): EntityName[] {
+  return isPropertyWide(rollup) ? [rollup.child, rollup.parent] : [rollup.child];
+}
+
+/** Whether a child can count for a parent that it does not name. */
+export function isPropertyWide({ parentIdField, sharing }: Rollup): boolean {
+  return parentIdField === null || sharing !== undefined;
 }
 
 /**
@@ -72,14 +86,13 @@ export function createRollupUpdater(
   children: readonly UntypedValues[],
   parents: readonly UntypedValues[],
 ): (parentId: string, values: UntypedValues) => UntypedValues {
-  const childrenByParentId =
+  const childrenByKey =
     sharing?.groupChildren(children as never[], parents as never[]) ??
-    groupItems(children, (child) => child[parentIdField] as string);
+    groupItems(children, (child) => child[parentIdField ?? 'propertyId'] as string);
   return (parentId, values) => {
-    const summary = summarizeChildren(
-      (childrenByParentId.get(parentId) ?? []) as never[],
-      values as never,
-    );
+    const key = parentIdField ? parentId : (values.propertyId as string);
+    const countedChildren = childrenByKey.get(key) ?? [];
+    const summary = summarizeChildren(countedChildren as never[], values as never, parentId);
     if (listChangedFields(values, summary).length === 0) return values;
     return applyEntityRules(parent, { ...values, ...summary });
   };

@@ -1,6 +1,7 @@
 import { groupItems } from '../collections/groupItems';
 import { MONTHS_PER_YEAR } from '../dates/durations';
-import { getDueDate } from '../dueWork/dueDates';
+import { findCreditedPeriod, findSchedule } from '../decrees/decreeSchedule';
+import { findDueRange } from '../dueWork/dueDates';
 import { listCoveredInstallations } from '../dueWork/dueInstallations';
 import { isRecurringTask } from '../dueWork/dueWorkFields';
 import { getIntervalMonths } from '../dueWork/intervals';
@@ -13,6 +14,9 @@ import {
   type Inventory,
   type WorkTarget,
 } from './workTargets';
+
+// Longer than any decree's cycle: such a round is ended by the next period instead.
+const UNLIMITED_ROUND_MONTHS = 1200;
 
 interface RoundTarget extends WorkTarget {
   /** The unit, if it is a flat of a block. */
@@ -34,7 +38,10 @@ export interface RoundItem extends RoundTarget {
   isOpen: boolean;
 }
 
-/** The round to which `task` belongs when it is done on `date`, after `earlierWork`. */
+/**
+ * The round to which `task` belongs when it is done on `date`, after `earlierWork`. Each period of
+ * a decree begins a new one.
+ */
 export function findCurrentRound(
   inventory: Inventory,
   task: string,
@@ -54,8 +61,12 @@ export function findCurrentRound(
     };
   }
 
-  const workDates = history.map((work) => work.date);
-  const months = getRoundMonths(inventory, task, date);
+  const fireplaces = listTaskFireplaces(inventory, task, date);
+  const periodStarts = listPeriodStarts(fireplaces, task, date);
+  const periodStart = periodStarts.sort().at(-1) ?? '';
+  const isAllDecreed = fireplaces.length > 0 && periodStarts.length === fireplaces.length;
+  const months = isAllDecreed ? UNLIMITED_ROUND_MONTHS : getRoundMonths(fireplaces, task);
+  const workDates = history.map((work) => work.date).filter((workDate) => workDate >= periodStart);
   const roundStart = findRoundStart(workDates, date, months, (startDate, endDate) => {
     const lastDate = workDates.findLast((workDate) => workDate < endDate) ?? startDate;
     return isRoundComplete(buildRound(startDate, lastDate));
@@ -92,13 +103,30 @@ function isRoundComplete(round: Round): boolean {
   return !listRoundItems(round).some(({ isOpen }) => isOpen);
 }
 
-/** The shortest interval of the task's installations. Every other task is yearly. */
-function getRoundMonths(inventory: Inventory, task: string, date: string): number {
-  if (!isRecurringTask(task)) return MONTHS_PER_YEAR;
+function listTaskFireplaces(
+  inventory: Inventory,
+  task: string,
+  date: string,
+): Inventory['installations'] {
   const ids = listWorkTargets(inventory, task, date).map(({ installationId }) => installationId);
-  const intervals = inventory.installations
-    .filter(({ id }) => ids.includes(id))
-    .flatMap((installation) => getIntervalMonths(installation, task) ?? []);
+  return inventory.installations.filter(({ id }) => ids.includes(id));
+}
+
+/** For each fireplace whose work on `date` counts for a period: since when work has done so. */
+function listPeriodStarts(
+  fireplaces: Inventory['installations'],
+  task: string,
+  date: string,
+): string[] {
+  return fireplaces
+    .flatMap((fireplace) => findSchedule(fireplace, task) ?? [])
+    .flatMap((schedule) => findCreditedPeriod(schedule, date)?.creditStart ?? []);
+}
+
+/** The shortest interval of the task's fireplaces. Every other task is yearly. */
+function getRoundMonths(fireplaces: Inventory['installations'], task: string): number {
+  if (!isRecurringTask(task)) return MONTHS_PER_YEAR;
+  const intervals = fireplaces.flatMap((fireplace) => getIntervalMonths(fireplace, task) ?? []);
   return intervals.length > 0 ? Math.min(...intervals) : MONTHS_PER_YEAR;
 }
 
@@ -138,7 +166,9 @@ function listDueInstallationIds(
   const priorInstallations = installations.map((installation) => {
     const key = getTargetKey({ task, unitId: null, installationId: installation.id });
     const prior = { ...installation, [`${task}DoneOn`]: lastDates.get(key) ?? null };
-    return { ...prior, [`${task}DueOn`]: getDueDate(prior, task) };
+    const { dueOn, creditStart } = findDueRange(prior, task);
+    // A sweep who is at the door a few days early does the work of the coming period.
+    return { ...prior, [`${task}DueOn`]: dueOn, [`${task}DueFrom`]: creditStart };
   });
   return listCoveredInstallations(priorInstallations, task, date).map(({ id }) => id);
 }

@@ -3,6 +3,7 @@ export { analyzer } from './analyzer';
 export { calendar } from './calendar';
 export { common } from './common';
 export { contacts } from './contacts';
+export { decrees } from './decrees';
 export { defects } from './defects';
 export { detectors } from './detectors';
 export { district } from './district';

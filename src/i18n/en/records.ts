@@ -26,6 +26,8 @@ export const records = {
     signature: 'Signature',
     visit: 'Visit',
     workEntry: 'Completed work',
+    decree: 'Decree',
+    outsideProof: 'Another firm’s Formblatt',
     invoice: 'Invoice',
     payment: 'Payment',
     reminder: 'Payment reminder',
@@ -48,6 +50,7 @@ export const records = {
   entityFields: {
     analyzer: { serialNo: 'Type and serial number', checkedOn: 'Last check', userId: 'Carried by' },
     district: { name: 'District name' },
+    outsideProof: { date: 'Day of the work', workEntryIds: 'Work' },
     measurement: { takenAt: 'Measured' },
   },
   otherField: 'Other entry',

@@ -38,6 +38,14 @@ export const values: typeof english = {
     tenant: 'Mieter',
     manager: 'Verwaltung',
   },
+  decreeOrigin: {
+    survey: 'Nach Feuerstättenschau',
+    acceptance: 'Nach Abnahme',
+    register: 'Nach Kehrbuch',
+    amendment: 'Änderung',
+    entered: 'Nacherfasst',
+    import: 'Importiert',
+  },
   defectArea: { ...installationKind, gasInstallation: 'Gasinstallation', other: 'Sonstiges' },
   defectSeverity: { minor: 'Gering', major: 'Erheblich', danger: 'Gefahr im Verzug' },
   detectorCheck: {
@@ -227,6 +235,7 @@ export const values: typeof english = {
     defectNotice: 'Mängelmeldung',
     visitReport: 'Arbeitsnachweis',
     workProof: 'Formblatt',
+    decree: 'Feuerstättenbescheid',
   },
   paymentMethod: { cash: 'Bar', transfer: 'Überweisung', directDebit: 'Lastschrift' },
   sequenceType: { FRST: 'Erstlastschrift', RCUR: 'Folgelastschrift', OOFF: 'Einmallastschrift' },

@@ -31,6 +31,14 @@ export const values = {
   },
   burnerType: { atomising: 'Atomising burner', vaporising: 'Vaporising burner' },
   contactRole: { owner: 'Owner', operator: 'Operator', tenant: 'Tenant', manager: 'Manager' },
+  decreeOrigin: {
+    survey: 'After a survey',
+    acceptance: 'After an acceptance',
+    register: 'From the register',
+    amendment: 'Amendment',
+    entered: 'Entered',
+    import: 'Imported',
+  },
   defectArea: { ...installationKind, gasInstallation: 'Gas installation', other: 'Other' },
   defectSeverity: { minor: 'Minor', major: 'Major', danger: 'Immediate danger' },
   detectorCheck: {
@@ -210,6 +218,7 @@ export const values = {
     defectNotice: 'Defect notice',
     visitReport: 'Visit report',
     workProof: 'Formblatt',
+    decree: 'Fireplace decree',
   },
   paymentMethod: { cash: 'Cash', transfer: 'Bank transfer', directDebit: 'Direct debit' },
   sequenceType: { FRST: 'First debit', RCUR: 'Recurring debit', OOFF: 'One-off debit' },

@@ -1,0 +1,143 @@
+import { sql } from 'kysely';
+import { groupItems } from '../../domain/collections/groupItems';
+import { addToDate } from '../../domain/dates/calendarDate';
+import type { Period } from '../../domain/dates/period';
+import { PROOF_DEADLINE_DAYS, type DecreeRecords } from '../../domain/decrees/decreedWork';
+import { listCurrentDecrees, type Decree } from '../../domain/decrees/decreeHistory';
+import { DECREED_TASKS, type DecreedTask } from '../../domain/decrees/decreeSchedule';
+import { proposeDecree, type DecreeDraft } from '../../domain/decrees/proposeDecree';
+import type { AnnualPeriod } from '../../domain/decrees/recurrence';
+import type { EntityRecord } from '../../domain/entities/registry';
+import type { Database } from '../schema';
+import { sortInstallations } from './propertyFile';
+import { getRecord, listPropertyRecords } from './records';
+import { matchStreet } from './streets';
+import { listUnits } from './units';
+import { listWorkEntries } from './workEntries';
+
+type Property = EntityRecord<'property'>;
+
+export interface ListedHouse extends Pick<Property, 'street' | 'houseNo'> {
+  propertyId: string;
+}
+
+/** The period is the earliest one that lacks its proof. */
+export interface MissingProof extends ListedHouse, Period {
+  outsideFirm: string;
+  tasks: DecreedTask[];
+}
+
+/** With the voids and the voided ones. */
+export function listDecrees(db: Database, propertyId: string): Promise<Decree[]> {
+  return listPropertyRecords(db, 'decree', propertyId);
+}
+
+/** What `listDecreedWork` reads. */
+export async function loadDecreeRecords(db: Database, propertyId: string): Promise<DecreeRecords> {
+  const [decrees, installations, entries] = await Promise.all([
+    listDecrees(db, propertyId),
+    listPropertyRecords(db, 'installation', propertyId),
+    listWorkEntries(db, propertyId),
+  ]);
+  return { decrees, installations, entries };
+}
+
+/** The next decree of a house, or of its flat `unitId`. Without a fireplace it has no rows. */
+export async function loadDecreeProposal(
+  db: Database,
+  propertyId: string,
+  unitId: string | null,
+  today: string,
+): Promise<DecreeDraft> {
+  const [property, units, installations, decrees] = await Promise.all([
+    getRecord(db, 'property', propertyId),
+    listUnits(db, propertyId),
+    listPropertyRecords(db, 'installation', propertyId),
+    listDecrees(db, propertyId),
+  ]);
+  const house = {
+    property,
+    units,
+    decrees,
+    installations: sortInstallations(installations, units),
+  };
+  return proposeDecree(house, unitId, await listStreetPeriods(db, property), today);
+}
+
+/** The periods of each row of the current decrees of the street's other houses. */
+async function listStreetPeriods(
+  db: Database,
+  { id, sortKey }: Property,
+): Promise<AnnualPeriod[][]> {
+  const key = sortKey.slice(0, sortKey.lastIndexOf('\t') + 1);
+  const neighbourIds = db
+    .selectFrom('property')
+    .select('property.id')
+    .where(matchStreet({ key }))
+    .where('property.id', '!=', id);
+  const decrees = await db
+    .selectFrom('decree')
+    .selectAll()
+    .where('propertyId', 'in', neighbourIds)
+    .execute();
+  return [...groupItems(decrees, ({ propertyId }) => propertyId).values()]
+    .flatMap(listCurrentDecrees)
+    .flatMap(({ decreeRows }) => decreeRows.map(({ periods }) => periods));
+}
+
+/**
+ * The district's houses with a fireplace in use that needs work and that no current decree names,
+ * by address. The first two terms are the condition of the index `installation_undecreed`.
+ */
+export async function listHousesWithoutDecree(db: Database, today: string): Promise<ListedHouse[]> {
+  const { rows } = await sql<ListedHouse>`
+    select id as propertyId, street, houseNo from ${sql.table('property')}
+    where foreignDecree is null and id in (
+      select propertyId from ${sql.table('installation')}
+      where kind = 'fireplace' and decreeSchedules is null
+        and (decommissionedOn is null or decommissionedOn > ${today})
+        and (coalesce(sweepDueOn, inspectionDueOn, measurementDueOn) is not null
+          or undatedTasks != '[]'))
+    order by sortKey`.execute(db);
+  return rows;
+}
+
+/** The houses of other firms whose Formblatt is overdue (SchfHwG § 25), the oldest first. */
+export async function listMissingProofs(db: Database, today: string): Promise<MissingProof[]> {
+  const endedBefore = addToDate(today, -PROOF_DEADLINE_DAYS, 'days');
+  // The cross join makes SQLite start from the few houses of other firms.
+  const queries = DECREED_TASKS.map(
+    (task) => sql`
+      select propertyId, street, houseNo, sortKey, outsideFirm, ${task} as task,
+        ${sql.ref(`${task}DueFrom`)} as firstDate, ${sql.ref(`${task}DueOn`)} as lastDate
+      from ${sql.table('property')}
+      cross join ${sql.table('installation')} on installation.propertyId = property.id
+      where outsideFirm is not null and firstDate is not null and lastDate < ${endedBefore}
+        and (decommissionedOn is null or decommissionedOn > ${today})`,
+  );
+  const { rows } = await sql<Omit<MissingProof, 'tasks'> & { task: DecreedTask }>`
+    select propertyId, street, houseNo, outsideFirm, task, firstDate, lastDate
+    from (${sql.join(queries, sql` union `)}) order by lastDate, sortKey`.execute(db);
+
+  const proofsByPropertyId = new Map<string, MissingProof>();
+  for (const { task, ...row } of rows) {
+    const proof = proofsByPropertyId.get(row.propertyId) ?? { ...row, tasks: [] };
+    proofsByPropertyId.set(row.propertyId, {
+      ...proof,
+      tasks: [...new Set([...proof.tasks, task])],
+    });
+  }
+  return [...proofsByPropertyId.values()];
+}
+
+/** The other firms that work in the district, those with the most houses first. */
+export async function listOutsideFirms(db: Database): Promise<string[]> {
+  const rows = await db
+    .selectFrom('property')
+    .select('outsideFirm')
+    .where('outsideFirm', 'is not', null)
+    .groupBy('outsideFirm')
+    .orderBy(sql`count(*)`, 'desc')
+    .execute();
+  return rows.flatMap(({ outsideFirm }) => outsideFirm ?? []);
+}

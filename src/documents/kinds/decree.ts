@@ -1,0 +1,149 @@
+import type { TFunction } from 'i18next';
+import { listDecrees } from '../../database/queries/decrees';
+import { findRecord, getRecord } from '../../database/queries/records';
+import type { Database } from '../../database/schema';
+import { PROOF_DEADLINE_DAYS } from '../../domain/decrees/decreedWork';
+import { isTranscribed, type Decree } from '../../domain/decrees/decreeHistory';
+import type { DecreeRow } from '../../domain/decrees/decreeRow';
+import { listUpcomingPeriods } from '../../domain/decrees/decreeSchedule';
+import { getFrequency } from '../../domain/decrees/recurrence';
+import { AppError } from '../../domain/errors/appError';
+import { html, type Content } from '../../domain/text/html';
+import { createDecreeText } from '../../i18n/decreeText';
+import { i18n } from '../../i18n/i18n';
+import type { ReportKind } from '../documentKind';
+import { renderLines, renderParagraph, renderSection, renderTable } from '../frame/blocks';
+import { getLocale, type Locale } from '../frame/locale';
+import { buildReportHead, loadSubject } from '../frame/reportHead';
+
+interface DecreeContent {
+  decree: Decree;
+  /** The issue date of the decree that this one replaces. */
+  replacedDate: string | undefined;
+}
+
+/** The Feuerstättenbescheid of SchfHwG § 14a. No pattern is prescribed for it. */
+export const decreeKind: ReportKind<{ decreeId: string }, DecreeContent> = {
+  async loadContent({ db }, { decreeId }) {
+    const decree = await getRecord(db, 'decree', decreeId);
+    if (isTranscribed(decree) || (await isVoided(db, decree))) {
+      throw new AppError('reportEmpty', `decree ${decreeId} is voided or was issued elsewhere`);
+    }
+    const { propertyId, unitId, userId, issuedOn: date } = decree;
+    return {
+      decree,
+      replacedDate: (await findRecord(db, 'decree', decree.replacesDecreeId))?.issuedOn,
+      subject: await loadSubject(db, { purpose: 'statutory', propertyId, unitId, userId, date }),
+      fields: { sourceId: decreeId },
+    };
+  },
+  renderContent({ language, issuer }, { subject, ...content }) {
+    const locale = getLocale(language);
+    const head = buildReportHead(locale, 'decree', { ...subject, sweepName: null });
+    const objectNoLabel = locale.getFieldLabel('decree', 'objectNo');
+    const closingLines = [locale.t('frame.closing'), subject.sweepName, issuer.office];
+    return {
+      ...head,
+      references: [...head.references, [objectNoLabel, content.decree.objectNo]],
+      body: [
+        renderRuling(locale, content),
+        renderClauses(locale, content.decree),
+        renderParagraph(closingLines.filter(Boolean).join('\n'), 'together'),
+      ],
+    };
+  },
+  async loadFacts(db, { decreeId }) {
+    return { isVoided: await isVoided(db, await getRecord(db, 'decree', decreeId)) };
+  },
+};
+
+async function isVoided(db: Database, { id, propertyId }: Decree): Promise<boolean> {
+  return (await listDecrees(db, propertyId)).some(({ voidsId }) => voidsId === id);
+}
+
+function getTranslator({ language }: Locale): TFunction<'decrees'> {
+  return i18n.getFixedT(language, 'decrees');
+}
+
+function renderRuling(locale: Locale, { decree, replacedDate }: DecreeContent): Content {
+  const t = getTranslator(locale);
+  const columns = [
+    { heading: t('letter.number'), width: 10 },
+    { heading: t('letter.installation') },
+    { heading: t('letter.work'), width: 40 },
+    { heading: t('letter.periods'), width: 48 },
+  ];
+  const validity = [
+    replacedDate && t('letter.replaces', { date: locale.formatDate(replacedDate) }),
+    t('letter.validity'),
+  ];
+  return [
+    renderParagraph(t('letter.greeting')),
+    renderParagraph(t('letter.ruling')),
+    renderTable(
+      columns,
+      decree.decreeRows.map((row) => renderRow(locale, row, decree.issuedOn)),
+    ),
+    renderParagraph(validity.filter(Boolean).join(' ')),
+  ];
+}
+
+function renderRow(locale: Locale, row: DecreeRow, issuedOn: string): Content[] {
+  const t = getTranslator(locale);
+  const text = createDecreeText(locale.language);
+  const flue = text.describeFlue(row);
+  const [firstPeriod] = listUpcomingPeriods({ ...row, catchUpPeriod: null }, issuedOn);
+  const { catchUpPeriod } = row;
+  const notes = [
+    firstPeriod && t('letter.firstPeriod', { date: locale.formatDate(firstPeriod.firstDate) }),
+    catchUpPeriod &&
+      catchUpPeriod.lastDate >= issuedOn &&
+      t('letter.catchUp', { period: text.formatDatedPeriod(catchUpPeriod) }),
+  ];
+  return [
+    row.number,
+    renderLines([
+      flue && html`<strong>${flue}</strong>`,
+      ...row.fireplaces.map(text.describeFireplace),
+    ]),
+    renderLines([
+      html`<strong>${locale.getTaskLabel(row.task)}</strong>`,
+      text.describeFrequency(getFrequency(row)),
+      html`<span class="small">${row.legalBasis}</span>`,
+    ]),
+    [
+      renderLines(row.periods.map(text.formatAnnualPeriod)),
+      html`<div class="small">${renderLines(notes)}</div>`,
+    ],
+  ];
+}
+
+function renderClauses(locale: Locale, decree: Decree): Content {
+  const t = getTranslator(locale);
+  const { origin, objectNo, heardName, heardOn } = decree;
+  const standardReasons = [
+    t('letter.duty'),
+    t('letter.occasion', { context: origin }),
+    t('letter.spacing'),
+    heardName &&
+      heardOn &&
+      t('letter.hearing', { name: heardName, date: locale.formatDate(heardOn) }),
+  ];
+  const renderClause = (heading: string, paragraphs: (string | null)[]): Content =>
+    html`<div class="together">
+      ${renderSection(
+        heading,
+        paragraphs.map((paragraph) => renderParagraph(paragraph)),
+      )}
+    </div>`;
+  return html`<div class="dense">
+    ${renderClause(t('letter.proofTitle'), [
+      t('letter.proof', { days: PROOF_DEADLINE_DAYS, objectNo }),
+    ])}
+    ${renderClause(t('letter.reasonsTitle'), [
+      standardReasons.filter(Boolean).join(' '),
+      decree.reasons,
+    ])}
+    ${renderClause(t('remedy.title'), [decree.legalRemedyText, t('letter.noSuspension')])}
+  </div>`;
+}

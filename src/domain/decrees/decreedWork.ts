@@ -1,0 +1,113 @@
+import { groupItems } from '../collections/groupItems';
+import { addToDate } from '../dates/calendarDate';
+import type { Period } from '../dates/period';
+import type { EntityRecord } from '../entities/registry';
+import { isFireplaceInUse } from '../installations/fireplaceInUse';
+import type { WorkEntry } from '../work/workEntries';
+import {
+  findBindingRow,
+  getRecordingDate,
+  listEffectiveDecrees,
+  type Decree,
+} from './decreeHistory';
+import { listRowInstallationIds, type DecreeRow } from './decreeRow';
+import { listPeriods, type CreditedPeriod } from './decreeSchedule';
+import { getYear } from './recurrence';
+
+/** SchfHwG § 4(2): a Formblatt must arrive within this many days of the period's end. */
+export const PROOF_DEADLINE_DAYS = 14;
+
+/** `unrecorded`: the period lies before anything that the app knows about the fireplaces. */
+export type PeriodStatus = 'upcoming' | 'due' | 'done' | 'late' | 'missed' | 'unrecorded';
+
+/** One period of one row, with what was done for it. */
+export interface DecreedWork {
+  decree: Decree;
+  row: DecreeRow;
+  period: Period;
+  /** The row's fireplaces that the period binds. */
+  installationIds: string[];
+  openInstallationIds: string[];
+  /** The entries that count for the period, oldest first. */
+  entries: WorkEntry[];
+  /** The day on which the last of the fireplaces was done. */
+  doneOn: string | null;
+  status: PeriodStatus;
+}
+
+export interface DecreeRecords {
+  decrees: readonly Decree[];
+  installations: readonly EntityRecord<'installation'>[];
+  /** Neither voids nor voided, oldest first. */
+  entries: readonly WorkEntry[];
+}
+
+export function getProofDeadline({ lastDate }: Pick<Period, 'lastDate'>): string {
+  return addToDate(lastDate, PROOF_DEADLINE_DAYS, 'days');
+}
+
+/**
+ * A property's periods that begin in `year`, in order. Each comes from the decree that was in force
+ * on its last day.
+ */
+export function listDecreedWork(
+  { decrees, installations, entries }: DecreeRecords,
+  year: number,
+  today: string,
+): DecreedWork[] {
+  const history = listEffectiveDecrees(decrees);
+  const installationsById = new Map(installations.map((record) => [record.id, record]));
+  const entriesByTask = groupItems(entries, ({ task }) => task);
+
+  function listBoundIds(row: DecreeRow, { lastDate }: Period): string[] {
+    const issuedDecrees = history.filter(({ issuedOn }) => issuedOn <= lastDate);
+    return listRowInstallationIds(row).filter((id) => {
+      const installation = installationsById.get(id);
+      const isInUse = installation !== undefined && isFireplaceInUse(installation, lastDate);
+      return isInUse && findBindingRow(issuedDecrees, id, row.task) === row;
+    });
+  }
+
+  function listRowWork(decree: Decree, row: DecreeRow): DecreedWork[] {
+    return listPeriods(row, `${year}-01-01`, year)
+      .filter(
+        ({ firstDate, lastDate }) => getYear(firstDate) === year && lastDate >= decree.issuedOn,
+      )
+      .map((period) => ({ decree, row, period, installationIds: listBoundIds(row, period) }))
+      .filter(({ installationIds }) => installationIds.length > 0)
+      .map((work) => assessPeriod(work, entriesByTask.get(row.task) ?? [], today));
+  }
+
+  return history
+    .flatMap((decree) => decree.decreeRows.flatMap((row) => listRowWork(decree, row)))
+    .sort(
+      (first, second) => Date.parse(first.period.firstDate) - Date.parse(second.period.firstDate),
+    );
+}
+
+function assessPeriod(
+  work: Pick<DecreedWork, 'decree' | 'row' | 'installationIds'> & { period: CreditedPeriod },
+  taskEntries: readonly WorkEntry[],
+  today: string,
+): DecreedWork {
+  const { firstDate, lastDate, creditStart, creditEnd } = work.period;
+  const boundIds = new Set<string | null>(work.installationIds);
+  const rowEntries = taskEntries.filter(({ installationId }) => boundIds.has(installationId));
+  const entries = rowEntries.filter(({ date }) => date >= creditStart && date < creditEnd);
+  const entriesById = groupItems(entries, ({ installationId }) => installationId ?? '');
+  const openInstallationIds = work.installationIds.filter((id) => !entriesById.has(id));
+  const firstDates = [...entriesById.values()].flatMap(([entry]) => entry?.date ?? []).sort();
+  const doneOn = openInstallationIds.length === 0 ? (firstDates.at(-1) ?? null) : null;
+
+  function getStatus(): PeriodStatus {
+    if (doneOn) return doneOn > lastDate ? 'late' : 'done';
+    if (today < firstDate) return 'upcoming';
+    if (today <= lastDate) return 'due';
+    const isRecorded =
+      lastDate >= getRecordingDate(work.decree) || rowEntries.some(({ date }) => date < creditEnd);
+    return isRecorded ? 'missed' : 'unrecorded';
+  }
+
+  const period = { firstDate, lastDate };
+  return { ...work, period, openInstallationIds, entries, doneOn, status: getStatus() };
+}

@@ -1,0 +1,59 @@
+import { formatPeriod, type Period } from '../domain/dates/period';
+import type { DecreedFireplace, DecreeRow } from '../domain/decrees/decreeRow';
+import type { AnnualPeriod, Frequency } from '../domain/decrees/recurrence';
+import type { EntityValues } from '../domain/entities/registry';
+import { createFormat } from './format';
+import { i18n } from './i18n';
+import type { Language } from './language';
+import { createRecordLabels } from './recordLabels';
+
+/** The parts of a decree in words, for its letter and its screens alike. */
+export interface DecreeText {
+  /** `Boiler (natural gas), Vaillant ecoTEC, cellar` */
+  describeFireplace(fireplace: DecreedFireplace): string;
+  /** `Flue north gable`; null for a measurement, which concerns no flue. */
+  describeFlue(row: Pick<DecreeRow, 'task' | 'flueLabel'>): string | null;
+  /** `2 × a year` */
+  describeFrequency(frequency: Frequency): string;
+  /** `01.03. – 30.04.` */
+  formatAnnualPeriod(period: AnnualPeriod): string;
+  /** `01.03.` */
+  formatMonthDay(monthDay: string): string;
+  /** `01.03.2027 – 30.04.2027` */
+  formatDatedPeriod(period: Period): string;
+}
+
+export function createDecreeText(language: Language): DecreeText {
+  const t = i18n.getFixedT(language, 'decrees');
+  const { getValueLabel } = createRecordLabels(language);
+  const formatMonthDay = (monthDay: string): string =>
+    t('monthDay', { month: monthDay.slice(0, 2), day: monthDay.slice(3) });
+
+  return {
+    describeFireplace({ applianceType, fuel, label }) {
+      const kind = applianceType
+        ? getValueLabel('applianceType', applianceType)
+        : getValueLabel('installationKind', 'fireplace');
+      const name = fuel ? `${kind} (${getValueLabel('fuel', fuel)})` : kind;
+      return label ? `${name}, ${label}` : name;
+    },
+    describeFlue: ({ task, flueLabel }) =>
+      task === 'measurement' ? null : `${t('flue')} ${flueLabel}`.trim(),
+    describeFrequency({ countPerYear: times, yearInterval: years }) {
+      if (years === 1) return t('frequency.yearly', { times });
+      return t(times === 1 ? 'frequency.cyclic' : 'frequency.repeatedCyclic', { times, years });
+    },
+    formatMonthDay,
+    formatAnnualPeriod: ({ firstDay, lastDay }) =>
+      `${formatMonthDay(firstDay)}\u00a0–\u00a0${formatMonthDay(lastDay)}`,
+    formatDatedPeriod: (period) => formatPeriod(period, createFormat(language).formatDate),
+  };
+}
+
+/** The master's own text, or else the default in the language of the district's documents. */
+export function getLegalRemedyText({
+  legalRemedyText,
+  documentLanguage,
+}: Pick<EntityValues<'district'>, 'legalRemedyText' | 'documentLanguage'>): string {
+  return legalRemedyText ?? i18n.t('decrees:remedy.texts.objection', { lng: documentLanguage });
+}

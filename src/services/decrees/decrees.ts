@@ -1,0 +1,101 @@
+import { listDecrees } from '../../database/queries/decrees';
+import { getRecord } from '../../database/queries/records';
+import { findCurrentDecree, type Decree } from '../../domain/decrees/decreeHistory';
+import { numberRows } from '../../domain/decrees/decreeRow';
+import type { DecreeDraft } from '../../domain/decrees/proposeDecree';
+import type { DecreeOrigin } from '../../domain/entities/decree';
+import { deriveRecordId } from '../../domain/entities/recordId';
+import type { EntityInput, EntityRecord } from '../../domain/entities/registry';
+import { AppError } from '../../domain/errors/appError';
+import { getLegalRemedyText } from '../../i18n/decreeText';
+import type { DocumentTransaction } from '../documents/documentTransaction';
+import { storeReport } from '../documents/storeReport';
+import type { RecordSession, Session } from '../session/session';
+import { writeWork, type WorkTransaction } from '../work/workEntries';
+
+export type MasterSession = RecordSession & Pick<Session, 'user'>;
+
+interface Occasion {
+  origin: Exclude<DecreeOrigin, 'entered' | 'import'>;
+  sourceId?: string;
+}
+
+export interface IssuedDecree {
+  decree: Decree;
+  letter: EntityRecord<'document'>;
+}
+
+/** Issues the decree today, in place of the current one, and stores its letter. */
+export async function issueDecree(
+  transaction: DocumentTransaction,
+  draft: DecreeDraft,
+  occasion: Occasion,
+): Promise<IssuedDecree> {
+  const { writer, user, today } = transaction;
+  const district = await getRecord(writer.db, 'district', user.districtId);
+  const decrees = await listDecrees(writer.db, draft.propertyId);
+  const decree = await createDecree(transaction, draft, {
+    ...occasion,
+    issuedOn: today,
+    replacesDecreeId: findCurrentDecree(decrees, draft.unitId)?.id,
+    legalRemedyText: getLegalRemedyText(district),
+  });
+  return {
+    decree,
+    letter: await storeReport(transaction, { type: 'decree', decreeId: decree.id }),
+  };
+}
+
+/** Records a decree that was issued outside Kehrtag. One that is older than the current is history. */
+export function enterDecree(
+  session: MasterSession,
+  draft: DecreeDraft,
+  issuedOn: string,
+): Promise<Decree> {
+  return writeWork(session, async (transaction) => {
+    const decrees = await listDecrees(transaction.writer.db, draft.propertyId);
+    const earlierDecrees = decrees.filter((decree) => decree.issuedOn <= issuedOn);
+    const replacesDecreeId = findCurrentDecree(earlierDecrees, draft.unitId)?.id;
+    return createDecree(transaction, draft, { origin: 'entered', issuedOn, replacesDecreeId });
+  });
+}
+
+/** Takes back a mistaken decree, unless that has been done. The one before it is current again. */
+export function voidDecree(session: MasterSession, decree: Decree): Promise<void> {
+  const { id, propertyId, unitId, objectNo, issuedOn, origin } = decree;
+  return writeWork(session, async ({ writer, user, timestamp }) => {
+    assertMaster(user);
+    if ((await listDecrees(writer.db, propertyId)).some(({ voidsId }) => voidsId === id)) return;
+    await writer.createRecord('decree', {
+      id: deriveRecordId(id, 'void'),
+      voidsId: id,
+      propertyId,
+      unitId,
+      objectNo,
+      issuedOn,
+      origin,
+      userId: user.id,
+      createdAt: timestamp,
+    });
+  });
+}
+
+/** The server would refuse the record only after its letter had been handed over. */
+export function assertMaster({ id, role }: Session['user']): void {
+  if (role !== 'master') throw new AppError('forbidden', `user ${id} is not a master`);
+}
+
+function createDecree(
+  { writer, user, timestamp }: WorkTransaction & Pick<Session, 'user'>,
+  draft: DecreeDraft,
+  issue: Omit<EntityInput<'decree'>, keyof DecreeDraft | 'createdAt'>,
+): Promise<Decree> {
+  assertMaster(user);
+  return writer.createRecord('decree', {
+    ...draft,
+    ...issue,
+    decreeRows: numberRows(draft.decreeRows),
+    userId: user.id,
+    createdAt: timestamp,
+  });
+}
