@@ -3,6 +3,7 @@ export * from './charts/ProgressBar';
 export * from './charts/ProgressRail';
 export * from './charts/ProgressRing';
 export * from './content/Chevron';
+export * from './content/FittedText';
 export * from './content/IconWell';
 export * from './content/ListCard';
 export * from './content/MenuRow';

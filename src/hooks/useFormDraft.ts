@@ -12,8 +12,12 @@ export function useFormDraft<Values extends object>(
   key: string,
   baseValues: Values | undefined,
   record?: EditedRecord | null,
+  linkedFields?: readonly string[],
 ): FormDraft<Values> | undefined {
-  return useOpenedDraft(key, baseValues && ((db) => openFormDraft(db, key, baseValues, record)));
+  return useOpenedDraft(
+    key,
+    baseValues && ((db) => openFormDraft(db, key, baseValues, record, linkedFields)),
+  );
 }
 
 /** Calls the first `openDraft` that is passed with each `key`. */

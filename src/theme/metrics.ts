@@ -19,6 +19,7 @@ export const sizes = {
   field: 52,
   button: 56,
   wideLayout: 768,
+  minListWidth: 376,
   maxContentWidth: 900,
   maxSheetWidth: 560,
 };

@@ -12,7 +12,8 @@ import {
   waitForSync,
 } from './support';
 import { pickProperty } from './support/appointmentEditor';
-import { fillFields, pickDateOrTime } from './support/controls';
+import { fillFields, pickDateOrTime, pressButton } from './support/controls';
+import { openNextStop } from './support/visitSteps';
 
 const FIRST_APPOINTMENT = /^08:00–\d\d:\d\d Lindenstraße 1 /;
 
@@ -55,18 +56,36 @@ test('the empty state leads to a first appointment at a new property', async ({
   await expect(page.getByRole('button', { name: /^08:00–08:30 Köhlerweg\s7/ })).toBeVisible();
 });
 
-test("the master opens an employee's appointment from the week view, beside the list", async ({
-  signIn,
-  district,
-}) => {
-  const page = await signIn('master', { viewport: VIEWPORTS.tabletLandscape });
-
+test('a small phone shows four appointments above the tab bar', async ({ signIn, district }) => {
+  const page = await signIn('master', { viewport: VIEWPORTS.phone });
   await page.getByRole('checkbox', { name: district.employee.name }).click();
-  await page.getByRole('radio', { name: 'Week', exact: true }).click();
-  await page.getByRole('button', { name: '08:00, Lindenstraße 1, Planned' }).click();
+  await page.getByRole('button', { name: FIRST_APPOINTMENT }).waitFor();
 
-  await expect(page.getByRole('heading', { name: 'Lindenstraße 1' })).toBeVisible();
-  await expect(page.getByRole('heading', { name: 'Calendar' })).toBeVisible();
+  const row = (await page
+    .getByRole('button', { name: /^\d\d:\d\d–/ })
+    .nth(3)
+    .boundingBox())!;
+  const tab = (await page.getByRole('tab', { name: 'Calendar' }).boundingBox())!;
+
+  expect(row.y + row.height).toBeLessThanOrEqual(tab.y);
+});
+
+test("a tablet shows the next stop beside the day, and the week's days side by side", async ({
+  signIn,
+}) => {
+  const page = await signIn('employee', { viewport: VIEWPORTS.tablet });
+  const addressHeading = page.getByRole('heading', { name: 'Lindenstraße 1' });
+  await expect(addressHeading).toBeVisible();
+
+  await page.getByRole('radio', { name: 'Week', exact: true }).click();
+  const monday = (await page.getByRole('button', { name: /^Monday/ }).boundingBox())!;
+  const sunday = (await page.getByRole('button', { name: /^Sunday/ }).boundingBox())!;
+  expect(sunday.y).toBe(monday.y);
+  expect(sunday.x + sunday.width).toBeLessThan(VIEWPORTS.tablet.width);
+
+  await expect(addressHeading).toBeHidden();
+  await page.getByRole('button', { name: '08:00, Lindenstraße 1, Planned' }).click();
+  await expect(addressHeading).toBeVisible();
 });
 
 test('the editor warns of an overlap and of a time outside the preferred window', async ({
@@ -85,6 +104,17 @@ test('the editor warns of an overlap and of a time outside the preferred window'
 
   await expect(page.getByText(/^Overlaps with Lindenstraße 1,\s08:00/)).toBeVisible();
   await expect(page.getByText('Outside the customer’s preferred time: 12:00–17:00.')).toBeVisible();
+});
+
+test('a follow-up warns of an overlap', async ({ signIn }) => {
+  const page = await signIn('employee');
+  await openNextStop(page);
+  await pressButton(page, 'No access');
+
+  await pickDateOrTime(page, 'Date', getToday());
+  await pickDateOrTime(page, 'Time', '09:10');
+
+  await expect(page.getByText(/^Overlaps with Lindenstraße 3,\s09:00/)).toBeVisible();
 });
 
 test("a new appointment's proposed time follows its date until a time is set", async ({
@@ -125,7 +155,7 @@ test('an appointment cancelled offline is marked until it is sent', async ({ sig
 
   await openFirstAppointmentEditor(page);
   await page.getByRole('button', { name: 'Cancel appointment' }).click();
-  const card = page.getByRole('button', { name: /Cancelled Lindenstraße 1 / });
+  const card = page.getByRole('button', { name: /Lindenstraße 1 Cancelled / });
   await expect(card).toContainText('Not synced yet');
 
   await goOnline(page);

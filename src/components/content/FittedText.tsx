@@ -7,6 +7,7 @@ import { TextMeasurer } from './TextMeasurer';
 
 /** A shorter word fits a small phone's line at every display scale. */
 const LONG_WORD_PATTERN = /\p{L}{15,}/gu;
+const LONG_WORD_IN_COLUMN_PATTERN = /\p{L}{8,}/gu;
 const MIN_FONT_SIZE = 12;
 const ROUNDING_TOLERANCE = 2;
 
@@ -16,10 +17,14 @@ interface FittedTextProps extends TextProps {
 }
 
 /** Gives up display scale rather than break a long German compound across two lines. */
-export function FittedText(props: FittedTextProps): ReactElement {
+export function FittedText({
+  isInNarrowColumn,
+  ...props
+}: FittedTextProps & { isInNarrowColumn?: boolean }): ReactElement {
   const { scale } = useTheme();
   const layoutKey = [props.children, props.variant, scale, useContentWidth()].join();
-  const longWords = scale > 1 ? props.children.match(LONG_WORD_PATTERN) : null;
+  const pattern = isInNarrowColumn ? LONG_WORD_IN_COLUMN_PATTERN : LONG_WORD_PATTERN;
+  const longWords = scale > 1 ? props.children.match(pattern) : null;
   if (!longWords) return <Text {...props} />;
   return <MeasuredText key={layoutKey} {...props} longWords={longWords} />;
 }

@@ -15,6 +15,8 @@ export interface DraftFormProps<Values, Output, Result> {
   baseValues: Values | undefined;
   /** The stored record that `baseValues` were taken from. */
   record?: EditedRecord | null;
+  /** Fields that the draft keeps together. */
+  linkedFields?: readonly (keyof Values & string)[];
   schema: Schema<Output>;
   /**
    * `changes` holds the edited fields alone, so that saving them reverts nobody else's edit.
@@ -33,9 +35,10 @@ export function DraftForm<Values extends object, Output extends object, Result>(
   draftKey,
   baseValues,
   record,
+  linkedFields,
   ...props
 }: DraftFormProps<Values, Output, Result>): ReactElement | null {
-  const draft = useFormDraft(draftKey, baseValues, record);
+  const draft = useFormDraft(draftKey, baseValues, record, linkedFields);
   return draft ? <LoadedDraftForm key={draftKey} draft={draft} {...props} /> : null;
 }
 

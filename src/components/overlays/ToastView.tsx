@@ -6,6 +6,7 @@ import { createStyles, floatingShadow, radii, sizes, spacing } from '../../theme
 import { IconWell } from '../content/IconWell';
 import { Text } from '../content/Text';
 import { TONE_ICONS } from '../feedback/toneIcons';
+import { useLayout } from '../layout/useLayout';
 import { useOverlayActions, type ToastMessage } from './overlayContext';
 
 const BASE_DURATION_MS = 2000;
@@ -30,6 +31,7 @@ export function ToastView({ toast }: { toast: ToastMessage }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { setToast } = useOverlayActions();
+  const { isWide } = useLayout();
 
   useEffect(() => {
     const duration = toast.tone === 'bad' ? FAILURE_DURATION_MS : BASE_DURATION_MS;
@@ -41,7 +43,7 @@ export function ToastView({ toast }: { toast: ToastMessage }): ReactElement {
   }, [toast, setToast]);
 
   return (
-    <View style={styles.layer}>
+    <View style={[styles.layer, isWide && { left: insets.left, width: sizes.minListWidth }]}>
       <Toast
         config={{ message: () => <ToastCard {...toast} /> }}
         type="message"
@@ -54,7 +56,8 @@ export function ToastView({ toast }: { toast: ToastMessage }): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  // The toast covers the header, whose buttons must still take taps.
+  // The toast covers the header, whose buttons must still take taps. On a tablet it keeps to the
+  // list's header, because the detail's says which record has just opened.
   layer: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   card: {
     minWidth: 216,

@@ -5,13 +5,13 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 import { clampNumber } from '../../domain/numbers/clampNumber';
-import { createStyles } from '../../theme';
+import { createStyles, sizes } from '../../theme';
 import { EmptyState } from '../feedback/EmptyState';
 import { ErrorBoundary } from '../feedback/ErrorBoundary';
 import { PaneContext, useLayout, useSafeWidth, type Pane } from '../layout/useLayout';
 import { Backdrop } from './Backdrop';
 
-const LIST_WIDTH = { min: 376, max: 440, ratio: 0.38 };
+const LIST_WIDTH = { min: sizes.minListWidth, max: 440, ratio: 0.38 };
 
 interface SplitViewProps<Item> {
   /** `selection` is null in a narrow layout. `openItem` keeps its identity between renders. */
@@ -21,6 +21,12 @@ interface SplitViewProps<Item> {
   openScreen(item: Item): void;
   /** Becomes the selection whenever it changes. */
   requestedItem?: Item;
+  /** Becomes the selection if there is none. */
+  defaultItem?: Item;
+  /** Fills the detail pane while there is no selection. */
+  placeholder?: ReactNode;
+  /** Uses the narrow layout at any width. */
+  isListFullWidth?: boolean;
 }
 
 /** A list whose items open beside it in a wide layout, and as a screen of their own otherwise. */
@@ -29,10 +35,13 @@ export function SplitView<Item>({
   renderDetail,
   openScreen,
   requestedItem,
+  defaultItem,
+  placeholder,
+  isListFullWidth = false,
 }: SplitViewProps<Item>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isWide } = useLayout();
+  const isWide = useLayout().isWide && !isListFullWidth;
   const insets = useSafeAreaInsets();
   const width = useSafeWidth();
   const listWidth = isWide
@@ -49,6 +58,7 @@ export function SplitView<Item>({
   if (isWide && !hasBeenWide) setHasBeenWide(true);
 
   const [selection, setSelection] = useState<Item | null>(null);
+  if (isWide && !selection && defaultItem) setSelection(defaultItem);
   const openItem = useLatestCallback((item: Item) =>
     isWide ? setSelection(item) : openScreen(item),
   );
@@ -72,11 +82,13 @@ export function SplitView<Item>({
                 renderDetail(selection, () => setSelection(null))
               ) : (
                 <View style={styles.empty}>
-                  <EmptyState
-                    icon={DocumentText}
-                    title={t('nothingSelected.title')}
-                    message={t('nothingSelected.message')}
-                  />
+                  {placeholder ?? (
+                    <EmptyState
+                      icon={DocumentText}
+                      title={t('nothingSelected.title')}
+                      message={t('nothingSelected.message')}
+                    />
+                  )}
                 </View>
               )}
             </ErrorBoundary>

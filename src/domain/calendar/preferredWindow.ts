@@ -1,4 +1,4 @@
-import { toLocalDate, toLocalTime } from '../dates/calendarDate';
+import { toDatedTimeSlot } from './timeSlot';
 import type { TimeSpan } from './timeSpan';
 import { getWeekday, WEEKDAYS, type Weekday } from './weekdays';
 
@@ -44,10 +44,10 @@ export function includesWeekday({ weekdays }: PreferredWindow, date: string): bo
 
 export function isWithinPreferredWindow(preferred: PreferredWindow, span: TimeSpan): boolean {
   const { timeRange } = preferred;
+  const { date, startTime, endTime } = toDatedTimeSlot(span);
   const isWithinTimeRange =
-    !timeRange ||
-    (toLocalTime(span.start) >= timeRange.from && toLocalTime(span.end) <= timeRange.to);
-  return isWithinTimeRange && includesWeekday(preferred, toLocalDate(span.start));
+    !timeRange || (timeRange.from <= startTime && startTime < endTime && endTime <= timeRange.to);
+  return isWithinTimeRange && includesWeekday(preferred, date);
 }
 
 function toTime(hours = '0', minutes = '00'): string {

@@ -14,7 +14,7 @@ export interface MinuteRange {
   end: number;
 }
 
-const LAST_MINUTE_OF_DAY = 24 * 60 - 1;
+export const MINUTES_PER_DAY = 24 * 60;
 
 /** From local midnight to local midnight, so a day can have 23 or 25 hours. */
 export function getDaySpan(firstDate: string, dayCount = 1): TimeSpan {
@@ -39,8 +39,13 @@ export function toMinuteOfDay(time: string): number {
   return moment.duration(time).asMinutes();
 }
 
+/** The inverse of `toMinuteOfDay`. */
+export function formatMinuteOfDay(minuteOfDay: number): string {
+  const parts = [Math.floor(minuteOfDay / 60), minuteOfDay % 60];
+  return parts.map((part) => String(part).padStart(2, '0')).join(':');
+}
+
 /** Adds to a time in the format `HH:mm`, without leaving the day. */
 export function addMinutesToTime(time: string, minutes: number): string {
-  const minuteOfDay = clampNumber(toMinuteOfDay(time) + minutes, 0, LAST_MINUTE_OF_DAY);
-  return moment.utc(0).add(minuteOfDay, 'minutes').format('HH:mm');
+  return formatMinuteOfDay(clampNumber(toMinuteOfDay(time) + minutes, 0, MINUTES_PER_DAY - 1));
 }

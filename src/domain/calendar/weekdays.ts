@@ -6,3 +6,7 @@ export function getWeekday(date: string): Weekday {
   // `getUTCDay` gives 0 for Sunday.
   return WEEKDAYS[new Date(date).getUTCDay() - 1] ?? 'Sun';
 }
+
+export function isWeekend(date: string): boolean {
+  return ['Sat', 'Sun'].includes(getWeekday(date));
+}

@@ -21,8 +21,10 @@ import type { Session } from '../../services/session/session';
 import { AppointmentActions } from './AppointmentActions';
 import { AppointmentFields } from './AppointmentFields';
 import {
-  appointmentFormSchema,
+  buildAppointmentFormSchema,
+  getAppointmentDraftKey,
   proposeFormValues,
+  TIME_FIELDS,
   toAppointmentChanges,
   toAppointmentInput,
   toFormValues,
@@ -73,9 +75,10 @@ export function AppointmentEditorScreen(): ReactElement {
 
   return (
     <DraftForm
-      draftKey={`appointment:${appointmentId ?? params.propertyId ?? 'new'}`}
+      draftKey={getAppointmentDraftKey(params)}
       baseValues={appointment ? toFormValues(appointment) : proposedValues}
-      schema={appointmentFormSchema}
+      linkedFields={TIME_FIELDS}
+      schema={buildAppointmentFormSchema(appointment)}
       record={appointment}
       onSave={saveForm}
       onSaved={leaveEditor}
@@ -86,7 +89,7 @@ export function AppointmentEditorScreen(): ReactElement {
         footer={<SubmitButton />}
       >
         <DraftNotice />
-        <AppointmentFields isNew={!appointment} />
+        <AppointmentFields stored={appointment ?? null} />
         {appointment && <AppointmentActions appointment={appointment} />}
       </Screen>
     </DraftForm>

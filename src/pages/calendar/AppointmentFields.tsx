@@ -17,8 +17,9 @@ import {
 } from '../../components';
 import { getRecord } from '../../database/queries/records';
 import { listActiveUsers } from '../../database/queries/users';
-import { moveTimeSlot } from '../../domain/calendar/timeSlot';
+import { getSlotMinutes, moveTimeSlot, toTimeSpan } from '../../domain/calendar/timeSlot';
 import { TASK_TYPES } from '../../domain/entities/appointment';
+import type { EntityRecord } from '../../domain/entities/registry';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
@@ -27,7 +28,12 @@ import { loadProposedSlot, type AppointmentFormValues } from './appointmentForm'
 import { AppointmentHints } from './AppointmentHints';
 import { PreferredWindowField } from './PreferredWindowField';
 
-export function AppointmentFields({ isNew }: { isNew: boolean }): ReactElement {
+interface AppointmentFieldsProps {
+  /** Null for a new appointment. */
+  stored: EntityRecord<'appointment'> | null;
+}
+
+export function AppointmentFields({ stored }: AppointmentFieldsProps): ReactElement {
   const { t } = useTranslation('calendar');
   const { store, user } = useSession();
   const { getTaskLabel } = useRecordLabels();
@@ -51,7 +57,7 @@ export function AppointmentFields({ isNew }: { isNew: boolean }): ReactElement {
 
   const changeSchedule = useAction(async (userId: string, date: string) => {
     const { startTime, endTime } = await loadProposedSlot(store.db, values.userId, values.date);
-    const hasProposedSlot = isNew && values.startTime === startTime && values.endTime === endTime;
+    const hasProposedSlot = !stored && values.startTime === startTime && values.endTime === endTime;
     const slot = hasProposedSlot ? await loadProposedSlot(store.db, userId, date) : {};
     await setValues((current) => ({ ...current, userId, date, ...slot }));
   });
@@ -86,7 +92,17 @@ export function AppointmentFields({ isNew }: { isNew: boolean }): ReactElement {
           />
         )}
       </FormSection>
-      <AppointmentHints values={values} />
+      {getSlotMinutes(values) !== null && (
+        <AppointmentHints
+          appointment={{
+            ...values,
+            ...toTimeSpan(values),
+            status: stored?.status,
+            unitIds: stored?.propertyId === values.propertyId ? stored.unitIds : [],
+          }}
+          replacedId={stored?.id}
+        />
+      )}
       <FormSection>
         <FullRow>
           <FormChipGroup

@@ -7,48 +7,68 @@ import {
   isWithinPreferredWindow,
   parsePreferredWindow,
 } from '../../domain/calendar/preferredWindow';
-import { getDaySpan } from '../../domain/calendar/timeSpan';
+import { addToDate, toLocalDate, toTimestamp } from '../../domain/dates/calendarDate';
+import type { EntityInput } from '../../domain/entities/registry';
+import { isDuplicateAppointment } from '../../domain/planning/duplicateAppointments';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useRecord } from '../../hooks/useRecord';
-import { useRouteParams } from '../../hooks/useRouteParams';
+import { usePropertyRecords, useRecord } from '../../hooks/useRecord';
+import { useToday } from '../../hooks/useToday';
 import { LoanHint } from '../district/LoanHint';
-import { toTimeSpan, type AppointmentFormValues } from './appointmentForm';
+import { useDayOffText } from './useDayOffText';
 import { useEntryLabels } from './useEntryLabels';
 import { usePreferredWindowText } from './usePreferredWindowText';
 
-export function AppointmentHints({ values }: { values: AppointmentFormValues }): ReactElement {
+interface AppointmentHintsProps {
+  /** As it would be saved. */
+  appointment: Omit<EntityInput<'appointment'>, 'propertyId'> & { propertyId: string | null };
+  /** The stored appointment that saving changes or closes. */
+  replacedId: string | undefined;
+}
+
+/** Warnings that do not block saving. */
+export function AppointmentHints({ appointment, replacedId }: AppointmentHintsProps): ReactElement {
   const { t } = useTranslation('calendar');
-  const { appointmentId } = useRouteParams<'AppointmentEditor'>();
-  const { formatTimeRange } = useFormat();
+  const { formatDateTime, formatTimeRange } = useFormat();
   const { getAddressLabel } = useEntryLabels();
   const getWindowText = usePreferredWindowText();
-  const dayEntries = useLocalQuery(listCalendarEntries, values.userId, getDaySpan(values.date));
-  const property = useRecord('property', values.propertyId);
-  const user = useRecord('user', values.userId);
+  const today = useToday();
+  const { propertyId, userId, start, end } = appointment;
+  const { preferredWindow = null, status = 'planned', tasks = [], unitIds = [] } = appointment;
+  const date = toLocalDate(start);
+  // An appointment of the day before can last past midnight.
+  const nearbySpan = { start: toTimestamp(addToDate(date, -1, 'days')), end };
+  const nearbyEntries = useLocalQuery(listCalendarEntries, userId, nearbySpan);
+  const propertyAppointments = usePropertyRecords('appointment', propertyId ?? '');
+  const property = useRecord('property', propertyId);
+  const user = useRecord('user', userId);
+  const dayOffText = useDayOffText(userId)(date);
 
-  const span = toTimeSpan(values);
-  const overlap = findOverlappingEntry(dayEntries ?? [], span, appointmentId);
-  const preferred = parsePreferredWindow(values.preferredWindow);
+  const isPlanned = status === 'planned';
+  const overlap = findOverlappingEntry(nearbyEntries ?? [], appointment, replacedId);
+  const duplicate = propertyAppointments?.find(
+    (other) =>
+      other.id !== replacedId && isDuplicateAppointment(other, { start, status, tasks, unitIds }),
+  );
+  const preferred = parsePreferredWindow(preferredWindow);
+  const messages = [
+    isPlanned && date < today && t('pastHint'),
+    isPlanned && dayOffText && t('dayOffHint', { reason: dayOffText }),
+    overlap &&
+      t('overlapHint', {
+        address: getAddressLabel(overlap),
+        time: formatTimeRange(overlap.start, overlap.end),
+      }),
+    duplicate && t('duplicateHint', { time: formatDateTime(duplicate.start) }),
+    preferred &&
+      !isWithinPreferredWindow(preferred, appointment) &&
+      t('outsideWindowHint', { preferredWindow: getWindowText(preferredWindow) }),
+  ];
 
   return (
     <>
-      {overlap && (
-        <Banner
-          tone="warning"
-          message={t('overlapHint', {
-            address: getAddressLabel(overlap),
-            time: formatTimeRange(overlap.start, overlap.end),
-          })}
-        />
-      )}
-      {preferred && !isWithinPreferredWindow(preferred, span) && (
-        <Banner
-          tone="warning"
-          message={t('outsideWindowHint', {
-            preferredWindow: getWindowText(values.preferredWindow),
-          })}
-        />
+      {messages.map((message) =>
+        message ? <Banner key={message} tone="warning" message={message} /> : null,
       )}
       {property && user && <LoanHint properties={[property]} user={user} />}
     </>

@@ -1,18 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
+import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import ArrowLeft2 from 'iconsax-react-nativejs/dist/cjs/ArrowLeft2';
 import ArrowRight2 from 'iconsax-react-nativejs/dist/cjs/ArrowRight2';
 import moment from 'moment';
-import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   CardSegment,
-  FloatingButton,
   IconButton,
   ListScreen,
   Row,
   SectionHeading,
   SegmentedControl,
+  Stack,
+  useLayout,
 } from '../../components';
 import type { CalendarEntry } from '../../domain/calendar/calendarEntry';
 import { addToDate } from '../../domain/dates/calendarDate';
@@ -24,36 +26,51 @@ import { SyncBanner } from '../sync/SyncBanner';
 import { WrongClockBanner } from '../sync/WrongClockBanner';
 import { DayProgress } from '../visits/DayProgress';
 import type { Stop } from '../visits/useNextStop';
-import { AppointmentCard } from './AppointmentCard';
 import { CalendarEmptyState } from './CalendarEmptyState';
+import { CalendarEntryRow } from './CalendarEntryRow';
 import {
   buildCalendarRows,
   CALENDAR_VIEWS,
   type CalendarRow,
   type CalendarView,
+  type EntriesByDate,
 } from './calendarRows';
 import { DateButton } from './DateButton';
 import { DayActions } from './DayActions';
 import { EmployeeSelector } from './EmployeeSelector';
 import { StreetTiles } from './StreetTiles';
-import { useCalendarEntries } from './useCalendarEntries';
+import { WeekColumns } from './WeekColumns';
 import { WeekdayHeading } from './WeekdayHeading';
 import { WeekStrip } from './WeekStrip';
 
 interface CalendarListProps {
+  view: CalendarView;
   date: string;
   today: string;
+  /** Null for everyone. */
+  userId: string | null;
+  /** Undefined while they load. */
+  entriesByDate: EntriesByDate | undefined;
   selectedEntryId: string | undefined;
+  onChangeView(view: CalendarView): void;
   onChangeDate(date: string): void;
+  onChangeUser(userId: string | null): void;
   onOpenStop(stop: Stop): void;
+  onEndReached(): void;
 }
 
 export const CalendarList = memo(function CalendarList({
+  view,
   date,
   today,
+  userId,
+  entriesByDate,
   selectedEntryId,
+  onChangeView,
   onChangeDate,
+  onChangeUser,
   onOpenStop,
+  onEndReached,
 }: CalendarListProps): ReactElement {
   const openEntry = useCallback(
     ({ id: appointmentId, propertyId }: CalendarEntry) => onOpenStop({ propertyId, appointmentId }),
@@ -63,12 +80,10 @@ export const CalendarList = memo(function CalendarList({
   const navigation = useNavigation();
   const { user } = useSession();
   const { formatLongDate, formatMonth } = useFormat();
-  const [view, setView] = useState<CalendarView>('day');
-  const [userId, setUserId] = useState<string | null>(user.id);
-  const { entriesByDate, loadMore } = useCalendarEntries(view, date, userId);
+  const { isWide } = useLayout();
   const loadedRows = useMemo(
-    () => entriesByDate && buildCalendarRows(view, date, today, entriesByDate),
-    [view, date, today, entriesByDate],
+    () => entriesByDate && buildCalendarRows(view, date, today, entriesByDate, isWide),
+    [view, date, today, entriesByDate, isWide],
   );
   // An empty list between two weeks would unmount the rows instead of recycling them.
   const rows = useLastDefined(loadedRows);
@@ -83,20 +98,33 @@ export const CalendarList = memo(function CalendarList({
   const openDay = useCallback(
     (newDate: string) => {
       onChangeDate(newDate);
-      setView('day');
+      onChangeView('day');
     },
-    [onChangeDate],
+    [onChangeDate, onChangeView],
   );
 
   function renderRow(row: CalendarRow): ReactElement {
     switch (row.type) {
       case 'entry':
         return (
-          <AppointmentCard
-            entry={row.entry}
-            isSelected={row.key === selectedEntryId}
-            isUserShown={userId === null}
-            onOpen={openEntry}
+          <CardSegment isFirst={row.isFirstOfDay} isLast={row.isLastOfDay}>
+            <CalendarEntryRow
+              entry={row.entry}
+              isSelected={row.key === selectedEntryId}
+              isUserShown={userId === null}
+              onOpen={openEntry}
+            />
+          </CardSegment>
+        );
+      case 'weekColumns':
+        return (
+          <WeekColumns
+            dates={row.dates}
+            today={today}
+            entriesByDate={row.entriesByDate}
+            userId={userId}
+            onOpenDay={openDay}
+            onOpenEntry={openEntry}
           />
         );
       case 'heading':
@@ -146,18 +174,24 @@ export const CalendarList = memo(function CalendarList({
               label={t('view')}
               options={CALENDAR_VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
               value={view}
-              onChange={setView}
+              onChange={onChangeView}
             />
           </View>
           <DateButton date={date} today={today} onChangeDate={onChangeDate} />
+          <IconButton
+            icon={Add}
+            variant="filled"
+            label={t('newAppointment')}
+            onPress={createAppointment}
+          />
         </Row>
       }
       listHeader={
-        <>
+        <Stack gap="sm">
           <SyncBanner onPress={() => navigation.navigate('Sync')} />
           <WrongClockBanner />
           <SetupCard />
-          {user.role === 'master' && <EmployeeSelector userId={userId} onChange={setUserId} />}
+          {user.role === 'master' && <EmployeeSelector userId={userId} onChange={onChangeUser} />}
           {view === 'day' && (
             <WeekStrip
               selectedDate={date}
@@ -167,7 +201,7 @@ export const CalendarList = memo(function CalendarList({
             />
           )}
           {date === today && <DayProgress entries={dayEntries} onOpenEntry={openEntry} />}
-        </>
+        </Stack>
       }
       listFooter={<DayActions date={date} userId={userId} entries={dayEntries} />}
       items={rows}
@@ -175,13 +209,14 @@ export const CalendarList = memo(function CalendarList({
       getKey={(row) => row.key}
       getItemType={(row) => row.type}
       isJoinedToNext={(row) => 'isLastOfDay' in row && !row.isLastOfDay}
-      onEndReached={loadMore}
+      onEndReached={onEndReached}
       scrollResetKey={`${view}:${date}`}
-      empty={<CalendarEmptyState userId={userId} onCreate={createAppointment} />}
-      floatingButton={
-        rows?.length !== 0 && (
-          <FloatingButton label={t('newAppointment')} onPress={createAppointment} />
-        )
+      empty={
+        <CalendarEmptyState
+          date={view === 'day' ? date : null}
+          userId={userId}
+          onCreate={createAppointment}
+        />
       }
     />
   );

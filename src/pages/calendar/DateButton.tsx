@@ -20,7 +20,7 @@ export function DateButton({ date, today, onChangeDate }: DateButtonProps): Reac
       <IconButton
         icon={Calendar1}
         label={isToday ? t('goToDate') : t('common:today')}
-        variant={isToday ? 'neutral' : 'filled'}
+        variant={isToday ? 'neutral' : 'accent'}
         onPress={() => (isToday ? setIsPromptOpen(true) : onChangeDate(today))}
       />
       {isPromptOpen && (

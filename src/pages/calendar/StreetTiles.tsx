@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Row, Text, Touchable } from '../../components';
+import { FittedText, Icon, Row, Text, Touchable } from '../../components';
 import {
   getEntryState,
   type CalendarEntry,
@@ -15,6 +15,7 @@ import { ENTRY_STYLES, useEntryLabels } from './useEntryLabels';
 interface StreetTilesProps {
   group: StreetGroup;
   isUserShown: boolean;
+  isInNarrowColumn?: boolean;
   onOpenEntry(entry: CalendarEntry): void;
 }
 
@@ -22,6 +23,7 @@ interface StreetTilesProps {
 export const StreetTiles = memo(function StreetTiles({
   group,
   isUserShown,
+  isInNarrowColumn,
   onOpenEntry,
 }: StreetTilesProps): ReactElement {
   const { t } = useTranslation();
@@ -46,7 +48,7 @@ export const StreetTiles = memo(function StreetTiles({
         key={index}
         aria-label={`${time}, ${getAddressLabel(entry)}, ${getStateLabel(state)}`}
         onPress={() => onOpenEntry(entry)}
-        style={[styles.tile, washStyles[tone]]}
+        style={[styles.tile, washStyles[tone], isInNarrowColumn && styles.growing]}
       >
         {state === unmarkedState ? (
           houseNo
@@ -67,14 +69,21 @@ export const StreetTiles = memo(function StreetTiles({
     <View style={styles.street}>
       <Row gap="xs">
         {isFinished && <Icon icon={ENTRY_STYLES.done.icon} size={16} color="good" isBold />}
-        <Text variant="caption" color="secondaryText" style={styles.caption}>
+        <FittedText
+          variant={isInNarrowColumn ? 'small' : 'caption'}
+          color="secondaryText"
+          isInNarrowColumn={isInNarrowColumn}
+          style={styles.caption}
+        >
           {joinDetails([
             group.street ?? t('errors.notAssigned'),
             isUserShown ? group.userName : null,
           ])}
-        </Text>
+        </FittedText>
       </Row>
-      <Row isWrapping>{group.entries.map(renderTile)}</Row>
+      <Row isWrapping gap={isInNarrowColumn ? 'xs' : 'sm'}>
+        {group.entries.map(renderTile)}
+      </Row>
     </View>
   );
 });
@@ -85,7 +94,8 @@ const useWashStyles = createStyles(({ colors }) =>
 
 const useStyles = createStyles(({ scale }) => ({
   street: { gap: spacing.sm, paddingBottom: 14 },
-  caption: { flexShrink: 1 },
+  caption: { flex: 1, minWidth: 0 },
+  growing: { flexGrow: 1 },
   tile: {
     minWidth: 52 * scale,
     minHeight: sizes.touchTarget,

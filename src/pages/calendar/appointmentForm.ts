@@ -1,17 +1,26 @@
 import * as yup from 'yup';
-import { pickSchema } from '../../components';
+import { pickSchema } from '../../components/forms/formSchema';
 import { listCalendarEntries } from '../../database/queries/appointments';
 import { findRecord, getRecord } from '../../database/queries/records';
 import type { Database } from '../../database/schema';
-import { proposeTimeSlot, type TimeSlot } from '../../domain/calendar/timeSlot';
+import {
+  getSlotMinutes,
+  isSkippedTime,
+  proposeTimeSlot,
+  toDatedTimeSlot,
+  toTimeSpan,
+  type DatedTimeSlot,
+  type TimeSlot,
+} from '../../domain/calendar/timeSlot';
 import { getDaySpan, type TimeSpan } from '../../domain/calendar/timeSpan';
-import { toLocalDate, toLocalTime, toTimestamp } from '../../domain/dates/calendarDate';
 import { proposeAppointmentUserId } from '../../domain/district/loan';
 import { appointment } from '../../domain/entities/appointment';
 import type { EntityInput, EntityRecord, EntityValues } from '../../domain/entities/registry';
 import { i18n } from '../../i18n/i18n';
 
-export const appointmentFormSchema = pickSchema(appointment.fields, [
+export const TIME_FIELDS = ['date', 'startTime', 'endTime'] as const;
+
+const appointmentFormSchema = pickSchema(appointment.fields, [
   'propertyId',
   'userId',
   'tasks',
@@ -20,17 +29,7 @@ export const appointmentFormSchema = pickSchema(appointment.fields, [
 ]).shape({
   date: yup.string().required(),
   startTime: yup.string().required(),
-  endTime: yup
-    .string()
-    .required()
-    .test(
-      'afterStart',
-      () => i18n.t('calendar:endBeforeStart'),
-      (_endTime, { parent }) => {
-        const { start, end } = toTimeSpan(parent as LocalTimes);
-        return end > start;
-      },
-    ),
+  endTime: yup.string().required(),
 });
 
 export type ValidAppointmentForm = yup.InferType<typeof appointmentFormSchema>;
@@ -38,12 +37,43 @@ export type AppointmentFormValues = Omit<ValidAppointmentForm, 'propertyId'> & {
   propertyId: string | null;
 };
 
-interface LocalTimes extends TimeSlot {
-  date: string;
+/** The `stored` times pass as they are: an office system can set some that the form cannot express. */
+export function buildAppointmentFormSchema(
+  stored: TimeSpan | null | undefined,
+): yup.Schema<ValidAppointmentForm> {
+  const storedSlot = stored && toDatedTimeSlot(stored);
+  return appointmentFormSchema.test('times', (values, { createError }) => {
+    if (TIME_FIELDS.every((name) => values[name] === storedSlot?.[name])) return true;
+    const error = findTimeError(values);
+    return error ? createError(error) : true;
+  });
 }
 
-export function toTimeSpan({ date, startTime, endTime }: LocalTimes): TimeSpan {
-  return { start: toTimestamp(date, startTime), end: toTimestamp(date, endTime) };
+function findTimeError(slot: DatedTimeSlot): { path: string; message: string } | null {
+  for (const path of ['startTime', 'endTime'] as const) {
+    if (isSkippedTime(slot.date, slot[path])) {
+      return { path, message: i18n.t('calendar:skippedTime', { time: slot[path] }) };
+    }
+  }
+  if (getSlotMinutes(slot) !== null) return null;
+  return { path: 'endTime', message: i18n.t('calendar:endBeforeStart') };
+}
+
+interface EditorTarget {
+  appointmentId?: string;
+  propertyId?: string;
+  date?: string;
+  userId?: string;
+}
+
+/** An abandoned new appointment returns only where it was begun: its property, or a user's day. */
+export function getAppointmentDraftKey({
+  appointmentId,
+  propertyId,
+  date,
+  userId,
+}: EditorTarget): string {
+  return `appointment:${appointmentId ?? propertyId ?? [date, userId].join(':')}`;
 }
 
 export function toAppointmentInput({
@@ -65,17 +95,8 @@ export function toAppointmentChanges(
 }
 
 export function toFormValues(record: EntityRecord<'appointment'>): AppointmentFormValues {
-  const { propertyId, userId, tasks, preferredWindow, notes, start, end } = record;
-  return {
-    propertyId,
-    userId,
-    tasks,
-    preferredWindow,
-    notes,
-    date: toLocalDate(start),
-    startTime: toLocalTime(start),
-    endTime: toLocalTime(end),
-  };
+  const { propertyId, userId, tasks, preferredWindow, notes } = record;
+  return { propertyId, userId, tasks, preferredWindow, notes, ...toDatedTimeSlot(record) };
 }
 
 interface NewAppointmentOptions {

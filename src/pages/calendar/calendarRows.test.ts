@@ -4,7 +4,7 @@ const MONDAY = '2026-03-09';
 
 function listMondayRowTypes(today: string, statuses: string[]): string[] {
   const entries = statuses.map((status) => ({ status, street: 'Amselweg', userId: 'U1' }));
-  return buildCalendarRows('week', MONDAY, today, new Map([[MONDAY, entries]]))
+  return buildCalendarRows('week', MONDAY, today, new Map([[MONDAY, entries]]), false)
     .filter(({ key }) => key.startsWith(MONDAY))
     .map(({ type }) => type);
 }

@@ -13,7 +13,14 @@ export type CalendarView = (typeof CALENDAR_VIEWS)[number];
 export type EntriesByDate = ReadonlyMap<string, CalendarEntry[]>;
 
 export type CalendarRow =
-  | { type: 'entry'; key: string; entry: CalendarEntry }
+  | {
+      type: 'entry';
+      key: string;
+      entry: CalendarEntry;
+      isFirstOfDay: boolean;
+      isLastOfDay: boolean;
+    }
+  | { type: 'weekColumns'; key: string; dates: string[]; entriesByDate: EntriesByDate }
   | { type: 'heading'; key: string; date: string }
   | { type: 'weekday'; key: string; date: string; entryCount: number; isLastOfDay: boolean }
   | { type: 'street'; key: string; group: StreetGroup; isLastOfDay: boolean };
@@ -27,17 +34,21 @@ export function buildCalendarRows(
   selectedDate: string,
   today: string,
   entriesByDate: EntriesByDate,
+  isWide: boolean,
 ): CalendarRow[] {
   switch (view) {
     case 'day':
-      return (entriesByDate.get(selectedDate) ?? []).map(toEntryRow);
-    case 'week':
+      return buildEntryRows(entriesByDate.get(selectedDate) ?? []);
+    case 'week': {
       if (entriesByDate.size === 0) return [];
-      return buildWeekRows(listWeekDates(selectedDate), today, entriesByDate);
+      const dates = listWeekDates(selectedDate);
+      if (isWide) return [{ type: 'weekColumns', key: 'weekColumns', dates, entriesByDate }];
+      return buildWeekRows(dates, today, entriesByDate);
+    }
     case 'list':
       return [...entriesByDate].flatMap(([date, entries]): CalendarRow[] => [
         { type: 'heading', key: `heading:${date}`, date },
-        ...entries.map(toEntryRow),
+        ...buildEntryRows(entries),
       ]);
   }
 }
@@ -67,6 +78,12 @@ function buildWeekRows(
   });
 }
 
-function toEntryRow(entry: CalendarEntry): CalendarRow {
-  return { type: 'entry', key: entry.id, entry };
+function buildEntryRows(dayEntries: readonly CalendarEntry[]): CalendarRow[] {
+  return dayEntries.map((entry, index) => ({
+    type: 'entry',
+    key: entry.id,
+    entry,
+    isFirstOfDay: index === 0,
+    isLastOfDay: index === dayEntries.length - 1,
+  }));
 }

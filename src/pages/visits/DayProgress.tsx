@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard, ProgressRail, ProgressRing, Text } from '../../components';
+import { View } from 'react-native';
+import { ProgressRail, Row, Text, Touchable } from '../../components';
 import {
   findNextStop,
   getEntryState,
   type CalendarEntry,
 } from '../../domain/calendar/calendarEntry';
-import { joinDetails } from '../../domain/text/joinDetails';
-import { useFormat } from '../../hooks/useFormat';
+import { createStyles, radii, spacing } from '../../theme';
 import { useEntryLabels } from '../calendar/useEntryLabels';
 
 const RAIL_STATES = {
@@ -25,7 +25,7 @@ interface DayProgressProps {
 
 export function DayProgress({ entries, onOpenEntry }: DayProgressProps): ReactElement | null {
   const { t } = useTranslation('visits');
-  const { formatTime } = useFormat();
+  const styles = useStyles();
   const { getAddressLabel } = useEntryLabels();
   const stops = entries.filter((entry) => getEntryState(entry) !== 'cancelled');
   if (stops.length === 0) return null;
@@ -33,34 +33,54 @@ export function DayProgress({ entries, onOpenEntry }: DayProgressProps): ReactEl
   const nextStop = findNextStop(stops);
   const finishedCount = stops.filter((stop) => getEntryState(stop) !== 'planned').length;
   const progressText = t('progress', { done: finishedCount, total: stops.length });
+  const content = (
+    <>
+      <Row isWrapping style={styles.firstLine}>
+        <Text variant="caption" color={nextStop ? 'accentText' : 'good'}>
+          {t(nextStop ? 'nextStop' : 'dayFinished')}
+        </Text>
+        {nextStop && (
+          <Text variant="label" style={styles.address}>
+            {getAddressLabel(nextStop)}
+          </Text>
+        )}
+      </Row>
+      <Row gap="md">
+        <View style={styles.rail}>
+          <ProgressRail
+            label={progressText}
+            stops={stops.map((stop) => ({
+              key: stop.id,
+              state: stop === nextStop ? 'current' : RAIL_STATES[getEntryState(stop)],
+            }))}
+          />
+        </View>
+        <Text variant="caption" color="secondaryText">{`${finishedCount}/${stops.length}`}</Text>
+      </Row>
+    </>
+  );
 
+  if (!nextStop) return <View style={styles.card}>{content}</View>;
   return (
-    <ListCard
-      leading={
-        <ProgressRing
-          progress={finishedCount / stops.length}
-          label={progressText}
-          size={56}
-          tone={nextStop ? 'accent' : 'good'}
-        >
-          <Text variant="bodyStrong">{finishedCount}</Text>
-        </ProgressRing>
-      }
-      caption={nextStop && joinDetails([t('nextStop'), formatTime(nextStop.start)])}
-      title={nextStop ? getAddressLabel(nextStop) : t('dayFinished')}
-      detail={progressText}
-      accessibilityLabel={
-        nextStop && `${t('nextStop')}: ${getAddressLabel(nextStop)}, ${progressText}`
-      }
-      onPress={nextStop && (() => onOpenEntry(nextStop))}
+    <Touchable
+      aria-label={`${t('nextStop')}: ${getAddressLabel(nextStop)}, ${progressText}`}
+      onPress={() => onOpenEntry(nextStop)}
+      style={styles.card}
     >
-      <ProgressRail
-        label={progressText}
-        stops={stops.map((stop) => ({
-          key: stop.id,
-          state: stop === nextStop ? 'current' : RAIL_STATES[getEntryState(stop)],
-        }))}
-      />
-    </ListCard>
+      {content}
+    </Touchable>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  card: {
+    gap: 2,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+  firstLine: { rowGap: 0 },
+  address: { flexShrink: 1 },
+  rail: { flex: 1 },
+}));

@@ -6,12 +6,9 @@ import {
   ChipChoice,
   FieldFrame,
   FormChipGroup,
-  FormDateField,
   FormSection,
   FormSegmentedControl,
-  FormSwitchField,
   FormTextField,
-  FormTimeField,
   FullRow,
   Text,
 } from '../../components';
@@ -28,6 +25,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { FireplaceChecklist } from './FireplaceChecklist';
 import { FlatsRow } from './FlatsRow';
+import { FollowUpFields } from './FollowUpFields';
 import { useOpenTaskHint } from './useOpenTaskHint';
 import type { VisitValues } from './visitValues';
 
@@ -100,19 +98,7 @@ export function VisitFields({ file, plan, work }: VisitFieldsProps): ReactElemen
         options={work.options}
       />
       {outcome !== 'noAccess' && <FlatsRow appointment={appointment} flats={work.flats} />}
-      {outcome !== 'done' && (
-        <FormSection>
-          <FullRow>
-            <FormSwitchField
-              name="hasFollowUp"
-              label={t('visit.followUp')}
-              detail={t('visit.followUpDetail')}
-            />
-          </FullRow>
-          {values.hasFollowUp && <FormDateField name="followUpDate" label={t('visit.date')} />}
-          {values.hasFollowUp && <FormTimeField name="followUpTime" label={t('visit.time')} />}
-        </FormSection>
-      )}
+      {outcome !== 'done' && <FollowUpFields appointment={appointment} work={work} />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { findRecord } from '../../database/queries/records';
 import type { AppointmentStatus } from '../../domain/entities/appointment';
 import type { EntityInput, EntityRecord, EntityValues } from '../../domain/entities/registry';
 import type { FormDraft } from '../drafts/formDraft';
@@ -18,13 +19,17 @@ export function saveAppointment(
   { id, input, changes }: AppointmentEdit,
 ): Promise<void> {
   return store.write(async (writer) => {
-    if (id) await writer.updateRecord('appointment', id, changes);
+    const { propertyId, preferredWindow } = input;
+    const isPropertyNew = !id || 'propertyId' in changes;
+    // A follow-up's flats belong to the property that it leaves.
+    const flatChanges = isPropertyNew ? { unitIds: [] } : {};
+    if (id) await writer.updateRecord('appointment', id, { ...changes, ...flatChanges });
     else await writer.createRecord('appointment', input);
 
-    // The customer's preference is offered again in their next appointment.
-    const { preferredWindow } = changes;
-    if (preferredWindow) {
-      await writer.updateRecord('property', input.propertyId, { preferredWindow });
+    // The customer's preference, or that they have none, holds for their next appointment too.
+    const isPreferenceStated = isPropertyNew || 'preferredWindow' in changes;
+    if (isPreferenceStated && (await findRecord(writer.db, 'property', propertyId))) {
+      await writer.updateRecord('property', propertyId, { preferredWindow });
     }
   });
 }

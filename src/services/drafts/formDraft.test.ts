@@ -21,6 +21,18 @@ it("restores an edit over a colleague's change of another field", async () => {
   });
 });
 
+it('restores linked fields together, although only one was edited', async () => {
+  const linkedFields = ['startTime', 'endTime'];
+  const morning = { startTime: '08:00', endTime: '08:30' };
+  const afternoon = { startTime: '14:00', endTime: '14:30' };
+  const draft = await openFormDraft(store.db, 'appointment', morning, null, linkedFields);
+  await draft.save({ ...morning, endTime: '09:00' });
+
+  const restored = await openFormDraft(store.db, 'appointment', afternoon, null, linkedFields);
+
+  expect(restored.initialValues).toEqual({ startTime: '08:00', endTime: '09:00' });
+});
+
 it('deletes the draft when the edit is undone', async () => {
   await (await openFormDraft(store.db, 'contact', BASE_VALUES)).save(BASE_VALUES);
 

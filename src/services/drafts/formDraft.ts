@@ -18,7 +18,7 @@ export interface FormDraft<Values> {
   /** `baseValues` with the stored edits applied. */
   initialValues: Values;
   isRestored: boolean;
-  /** The fields of `values` that differ from `baseValues`. */
+  /** The fields of `values` that differ from `baseValues`, and those that are linked to them. */
   getChanges(values: Values): Partial<Values>;
   save(values: Values): Promise<void>;
   /** Pass the `transaction` that stores the input, so that both commit together. */
@@ -41,11 +41,13 @@ interface DraftOrigin {
 
 type StoredDraft = UntypedValues & { draftOrigin?: DraftOrigin };
 
+/** `linkedFields` make sense only together, so a change of one counts as a change of all. */
 export async function openFormDraft<Values extends object>(
   db: Database,
   key: string,
   baseValues: Values,
   record?: EditedRecord | null,
+  linkedFields: readonly string[] = [],
 ): Promise<FormDraft<Values>> {
   const storageKey = getStorageKey(key);
   const storedDraft = await findLocalValue<StoredDraft>(db, storageKey);
@@ -56,10 +58,10 @@ export async function openFormDraft<Values extends object>(
   let draftOrigin = storedOrigin ?? (shownRecord && assumeFirstVersion(shownRecord, storedChanges));
 
   function getChanges(values: Values): Partial<Values> {
-    const entries = Object.entries(values).filter(
-      ([name, value]) => !isEqual(value, shownValues[name]),
-    );
-    return Object.fromEntries(entries) as Partial<Values>;
+    const currentValues = values as UntypedValues;
+    const names = listChangedFields(shownValues, currentValues);
+    if (names.some((name) => linkedFields.includes(name))) names.push(...linkedFields);
+    return pickFields(currentValues, names) as Partial<Values>;
   }
 
   /** The stored origin, if one of `changes` hides a value that has changed since it was edited. */
