@@ -56,18 +56,34 @@ test('the empty state leads to a first appointment at a new property', async ({
   await expect(page.getByRole('button', { name: /^08:00–08:30 Köhlerweg\s7/ })).toBeVisible();
 });
 
-test('a small phone shows four appointments above the tab bar', async ({ signIn, district }) => {
-  const page = await signIn('master', { viewport: VIEWPORTS.phone });
-  await page.getByRole('checkbox', { name: district.employee.name }).click();
-  await page.getByRole('button', { name: FIRST_APPOINTMENT }).waitFor();
+test.describe('a day of seven stops', () => {
+  test.use({ districtSize: 12 });
 
-  const row = (await page
-    .getByRole('button', { name: /^\d\d:\d\d–/ })
-    .nth(3)
-    .boundingBox())!;
-  const tab = (await page.getByRole('tab', { name: 'Calendar' }).boundingBox())!;
+  test('a small phone shows four appointments above the tab bar', async ({ signIn, district }) => {
+    const page = await signIn('master', { viewport: VIEWPORTS.phone });
+    await page.getByRole('button', { name: /^All synced/ }).waitFor();
+    await page.getByRole('checkbox', { name: district.employee.name }).click();
+    await page.getByRole('button', { name: FIRST_APPOINTMENT }).waitFor();
 
-  expect(row.y + row.height).toBeLessThanOrEqual(tab.y);
+    const row = (await page
+      .getByRole('button', { name: /^\d\d:\d\d–/ })
+      .nth(3)
+      .boundingBox())!;
+    const tab = (await page.getByRole('tab', { name: 'Calendar' }).boundingBox())!;
+
+    expect(row.y + row.height).toBeLessThanOrEqual(tab.y);
+  });
+
+  test('a follow-up warns of an overlap', async ({ signIn }) => {
+    const page = await signIn('employee');
+    await openNextStop(page);
+    await pressButton(page, 'No access');
+
+    await pickDateOrTime(page, 'Date', getToday());
+    await pickDateOrTime(page, 'Time', '09:10');
+
+    await expect(page.getByText(/^Overlaps with Lindenstraße 3,\s09:00/)).toBeVisible();
+  });
 });
 
 test("a tablet shows the next stop beside the day, and the week's days side by side", async ({
@@ -104,17 +120,6 @@ test('the editor warns of an overlap and of a time outside the preferred window'
 
   await expect(page.getByText(/^Overlaps with Lindenstraße 1,\s08:00/)).toBeVisible();
   await expect(page.getByText('Outside the customer’s preferred time: 12:00–17:00.')).toBeVisible();
-});
-
-test('a follow-up warns of an overlap', async ({ signIn }) => {
-  const page = await signIn('employee');
-  await openNextStop(page);
-  await pressButton(page, 'No access');
-
-  await pickDateOrTime(page, 'Date', getToday());
-  await pickDateOrTime(page, 'Time', '09:10');
-
-  await expect(page.getByText(/^Overlaps with Lindenstraße 3,\s09:00/)).toBeVisible();
 });
 
 test("a new appointment's proposed time follows its date until a time is set", async ({
