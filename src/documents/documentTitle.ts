@@ -6,10 +6,14 @@ const FILE_NAME_LENGTH = 80;
 
 export function getInvoiceTitle(
   t: Locale['t'],
-  invoice: Pick<EntityValues<'invoice'>, 'status' | 'number' | 'cancelsInvoiceId'>,
+  invoice: Pick<
+    EntityValues<'invoice'>,
+    'status' | 'number' | 'cancelsInvoiceId' | 'isStatutoryFee'
+  >,
 ): string {
   if (invoice.status === 'draft') return t('invoice.draft');
-  const kind = invoice.cancelsInvoiceId ? 'cancellation' : 'invoice';
+  const originalKind = invoice.isStatutoryFee ? 'feeInvoice' : 'invoice';
+  const kind = invoice.cancelsInvoiceId ? 'cancellation' : originalKind;
   return `${t(`invoice.${kind}`)} ${invoice.number}`;
 }
 

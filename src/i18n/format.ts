@@ -31,6 +31,8 @@ export interface Format {
   /** Without `fractionDigits`, as many as `value` has, up to 6. */
   formatNumber(value: number | string, fractionDigits?: number): string;
   formatMoney(amount: number | string): string;
+  /** With up to four decimals, as a net price has that follows from a gross one. */
+  formatUnitPrice(price: string): string;
   /** 19 % for a `ratio` of 0.19. */
   formatPercent(ratio: number | string): string;
 }
@@ -82,6 +84,8 @@ export function createFormat(language: Language): Format {
         maximumFractionDigits: fractionDigits ?? 6,
       }),
     formatMoney: (amount) => formatNumeric(amount, { style: 'currency', currency: 'EUR' }),
+    formatUnitPrice: (price) =>
+      formatNumeric(price, { style: 'currency', currency: 'EUR', maximumFractionDigits: 4 }),
     formatPercent: (ratio) => formatNumeric(ratio, { style: 'percent', maximumFractionDigits: 2 }),
   };
 }

@@ -113,5 +113,6 @@ export async function loadBillingRecords(
     entries: await listWorkEntries(db, propertyId),
     visits: await listPropertyRecords(db, 'visit', propertyId),
     invoices: await listPropertyRecords(db, 'invoice', propertyId),
+    waivers: await listPropertyRecords(db, 'workWaiver', propertyId),
   };
 }

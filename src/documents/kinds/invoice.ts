@@ -5,7 +5,12 @@ import { getRecord } from '../../database/queries/records';
 import type { Database } from '../../database/schema';
 import { readMandateTerms, type MandateTerms } from '../../domain/banking/mandates';
 import type { EntityValues } from '../../domain/entities/registry';
-import { calculateLineAmounts, calculateTotals } from '../../domain/invoices/invoiceTotals';
+import { isLegacyInvoice } from '../../domain/invoices/billedWork';
+import {
+  calculateLabourShare,
+  calculateLineAmounts,
+  calculateTotals,
+} from '../../domain/invoices/invoiceTotals';
 import type { Payment } from '../../domain/payments/payments';
 import { html, type Html } from '../../domain/text/html';
 import type { SelfContainedKind } from '../documentKind';
@@ -17,6 +22,7 @@ import {
   renderTable,
   splitAddress,
 } from '../frame/blocks';
+import { formatGreeting } from '../frame/greeting';
 import { getLocale, type Locale } from '../frame/locale';
 import type { Letter, Letterhead } from '../frame/page';
 import { renderPayment } from './invoicePayment';
@@ -76,7 +82,7 @@ function buildInvoiceLetter(letterhead: Letterhead, data: InvoiceData): Letter {
       [t('frame.property'), splitAddress(invoice.propertyAddress)],
     ],
     body: [
-      renderParagraph(t('frame.greeting')),
+      renderParagraph(formatGreeting(locale, invoice.recipient)),
       renderParagraph(getIntro(locale, data)),
       renderItems(locale, invoice),
       html`<div class="together">
@@ -86,7 +92,7 @@ function buildInvoiceLetter(letterhead: Letterhead, data: InvoiceData): Letter {
       renderParagraph(invoice.notes),
       html`<div class="together">
         ${renderPayment(letterhead, invoice, data.carriedPayments, data.mandate)}
-        ${renderParagraph(t('invoice.retention'), 'small muted')}
+        ${renderParagraph(buildTaxNotes(locale, invoice), 'small muted')}
         ${
           signature &&
           renderSignature(signature.svgPath, [
@@ -101,14 +107,25 @@ function buildInvoiceLetter(letterhead: Letterhead, data: InvoiceData): Letter {
 
 function getIntro({ t, formatDate }: Locale, { invoice, original }: InvoiceData): string {
   if (invoice.status === 'draft') return t('invoice.draftIntro');
-  if (!original) return t('invoice.intro');
+  if (!original) return t(invoice.isStatutoryFee ? 'invoice.feeIntro' : 'invoice.intro');
   return t(invoice.cancelsInvoiceId ? 'invoice.cancellationIntro' : 'invoice.replacementIntro', {
     number: original.number,
     date: original.issuedOn ? formatDate(original.issuedOn) : '–',
   });
 }
 
-function renderItems({ t, formatMoney, formatNumber }: Locale, invoice: Invoice): Html {
+function buildTaxNotes({ t, formatMoney }: Locale, invoice: Invoice): string {
+  // Version 1.0 did not tell material from labour.
+  if (invoice.cancelsInvoiceId || isLegacyInvoice(invoice)) return t('invoice.retention');
+  const amount = formatMoney(calculateLabourShare(invoice.items, invoice.taxRate));
+  const labourShare = t(invoice.paidCash ? 'invoice.cashLabourShare' : 'invoice.labourShare', {
+    amount,
+  });
+  return `${labourShare}\n${t('invoice.retention')}`;
+}
+
+function renderItems(locale: Locale, invoice: Invoice): Html {
+  const { t, formatMoney, formatNumber, formatUnitPrice } = locale;
   const amounts = calculateLineAmounts(invoice.items).map((amount) => formatMoney(amount));
   return renderTable(
     [
@@ -120,9 +137,11 @@ function renderItems({ t, formatMoney, formatNumber }: Locale, invoice: Invoice)
     ],
     invoice.items.map((item, index) => [
       index + 1,
-      item.text,
+      item.grossPrice === undefined || Number(invoice.taxRate) === 0
+        ? item.text
+        : t('invoice.grossItem', { text: item.text, price: formatMoney(item.grossPrice) }),
       formatNumber(item.qty),
-      formatMoney(item.unitPrice),
+      formatUnitPrice(item.unitPrice),
       amounts[index],
     ]),
   );

@@ -5,6 +5,7 @@ import type { EntityValues } from '../entities/registry';
 import { textSchema, uuidSchema } from '../entities/schemas';
 import { AppError } from '../errors/appError';
 import { LIMITS } from '../limits';
+import { greetingSchema } from './greeting';
 
 const lineSchema = textSchema.default('');
 
@@ -42,6 +43,8 @@ export const recipientSchema = yup.object({
   postcode: lineSchema,
   city: lineSchema,
   country: lineSchema,
+  /** Set when an invoice or form is issued. */
+  greeting: greetingSchema.optional().default(undefined),
 });
 export type Recipient = yup.InferType<typeof recipientSchema>;
 

@@ -1,7 +1,7 @@
 import type { EntityRecord } from '../entities/registry';
 import { listInvoicesInForce } from '../payments/invoiceAccount';
 import { isStatutoryTask } from '../statutoryChecks/statutoryTasks';
-import { isEntryOfVisit, type WorkEntry } from '../work/workEntries';
+import { isEntryOfVisit, listEffectiveEntries, type WorkEntry } from '../work/workEntries';
 import type { InvoiceItem } from './invoiceTotals';
 
 type Invoice = EntityRecord<'invoice'>;
@@ -13,19 +13,26 @@ export interface BillingRecords {
   entries: WorkEntry[];
   visits: EntityRecord<'visit'>[];
   invoices: Invoice[];
+  /** With voids. */
+  waivers: EntityRecord<'workWaiver'>[];
 }
 
 // The other sources record the work of outside firms, or dates from before Kehrtag.
-const BILLABLE_SOURCES: readonly WorkEntry['source'][] = ['visit', 'measurement', 'detectorLog'];
+export const BILLABLE_SOURCES: readonly WorkEntry['source'][] = [
+  'visit',
+  'measurement',
+  'detectorLog',
+];
 
-/** The firm's own free work that no invoice in force bills, oldest first. */
+/** The firm's own free work that no invoice in force bills and no waiver names, oldest first. */
 export function listUnbilledWork(records: BillingRecords): WorkEntry[] {
-  const billedIds = new Set(
-    listInvoicesInForce(records.invoices).flatMap((invoice) => listBilledIds(invoice, records)),
-  );
+  const settledIds = new Set([
+    ...listInvoicesInForce(records.invoices).flatMap((invoice) => listBilledIds(invoice, records)),
+    ...listEffectiveEntries(records.waivers).flatMap(({ workEntryIds }) => workEntryIds),
+  ]);
   return records.entries.filter(
     ({ id, source, task }) =>
-      BILLABLE_SOURCES.includes(source) && !isStatutoryTask(task) && !billedIds.has(id),
+      BILLABLE_SOURCES.includes(source) && !isStatutoryTask(task) && !settledIds.has(id),
   );
 }
 
@@ -58,11 +65,20 @@ export function linkItemsToWork(
   });
 }
 
-function listBilledIds(invoice: Invoice, { entries, visits }: BillingRecords): string[] {
+/** Every item of a later invoice gets `workEntryIds` when it is issued. */
+export function isLegacyInvoice({ items, status }: Pick<Invoice, 'items' | 'status'>): boolean {
+  return status !== 'draft' && items.every(({ workEntryIds }) => workEntryIds === undefined);
+}
+
+/** The work that the invoice names, and that of its occasion for which it stands without naming it. */
+export function listBilledIds(
+  invoice: Invoice,
+  { entries, visits }: Pick<BillingRecords, 'entries' | 'visits'>,
+): string[] {
   const { items, issuedOn } = invoice;
   if (invoice.isStatutoryFee) return [];
   // Version 1.0 named no work, and its service date was often the day of issue.
-  if (items.every(({ workEntryIds }) => workEntryIds === undefined)) {
+  if (isLegacyInvoice(invoice)) {
     return entries.filter(({ date }) => issuedOn !== null && date <= issuedOn).map(({ id }) => id);
   }
   const isFreeText = items.every(({ task }) => task === undefined);

@@ -2,11 +2,16 @@ import Decimal from 'decimal.js';
 import type { EntityValues } from '../entities/registry';
 import { decimalSchema } from '../entities/schemas';
 import { isStatutoryTask } from '../statutoryChecks/statutoryTasks';
-import type { TaskQuantity } from '../work/workEntries';
+import { getTypedPriceField } from './grossPrices';
 import type { InvoiceItem } from './invoiceTotals';
+import type { MeasuredWork } from './workQuantities';
 
 /** What a sweep decides about an invoice. `id` is set once the draft is stored. */
-export type InvoiceDraft = { id?: string } & Pick<
+export type InvoiceDraft = {
+  id?: string;
+  /** The customer is asked for a transfer even if they have a mandate. */
+  avoidsDirectDebit?: boolean;
+} & Pick<
   EntityValues<'invoice'>,
   | 'propertyId'
   | 'appointmentId'
@@ -18,33 +23,57 @@ export type InvoiceDraft = { id?: string } & Pick<
   | 'notes'
 > &
   Partial<
-    Pick<EntityValues<'invoice'>, 'issuer' | 'replacesInvoiceId' | 'isStatutoryFee' | 'billedFees'>
+    Pick<
+      EntityValues<'invoice'>,
+      'issuer' | 'replacesInvoiceId' | 'isFromBillingRun' | 'isStatutoryFee' | 'billedFees'
+    >
   >;
 
 /** The price list's items for the free tasks of `work`, in its order and with its quantities. */
 export function buildItemsForWork(
-  work: readonly TaskQuantity[],
+  work: readonly MeasuredWork[],
   priceList: readonly EntityValues<'priceItem'>[],
 ): InvoiceItem[] {
   const freeWork = work.filter(({ task }) => !isStatutoryTask(task));
-  return freeWork.flatMap(({ task, quantity }) =>
+  return freeWork.flatMap(({ task, quantity, unitCounts }) =>
     priceList
       .filter((priceItem) => priceItem.task === task)
-      .map(({ text, unitPrice }) => ({ text, qty: String(quantity), unitPrice, task })),
+      .map((priceItem) => {
+        const unitCount = priceItem.billingUnit && unitCounts?.[priceItem.billingUnit];
+        return buildItem(priceItem, unitCount ?? quantity);
+      }),
   );
 }
 
 /** Adds one of `priceItem`, to the quantity of an equal item if there is one. */
 export function addPriceItem(
   items: readonly InvoiceItem[],
-  { text, unitPrice, task }: EntityValues<'priceItem'>,
+  priceItem: EntityValues<'priceItem'>,
 ): InvoiceItem[] {
+  const newItem = buildItem(priceItem, 1);
+  const priceField = getTypedPriceField(newItem);
   const equalItem = items.find(
     (item) =>
-      item.text === text && item.unitPrice === unitPrice && decimalSchema.isValidSync(item.qty),
+      item.text === newItem.text &&
+      item[priceField] === newItem[priceField] &&
+      decimalSchema.isValidSync(item.qty),
   );
-  if (!equalItem) return [...items, { text, qty: '1', unitPrice, ...(task && { task }) }];
+  if (!equalItem) return [...items, newItem];
   return items.map((item) =>
     item === equalItem ? { ...item, qty: Decimal.add(item.qty, 1).toFixed() } : item,
   );
+}
+
+function buildItem(
+  { text, unitPrice, grossPrice, task, isMaterial }: EntityValues<'priceItem'>,
+  quantity: number,
+): InvoiceItem {
+  return {
+    text,
+    qty: String(quantity),
+    unitPrice,
+    ...(grossPrice !== null && { grossPrice }),
+    ...(task && { task }),
+    ...(isMaterial && { isMaterial }),
+  };
 }

@@ -3,7 +3,12 @@ import BaseDecimal from 'decimal.js';
 export interface InvoiceItem {
   text: string;
   qty: string;
+  /** Net. With a `grossPrice` it follows from that and the invoice's tax rate. */
   unitPrice: string;
+  /** Set if the price was typed with VAT. */
+  grossPrice?: string;
+  /** Goods do not count towards the labour share. */
+  isMaterial?: boolean;
   /** The task that the item bills, if it came from the price list. */
   task?: string;
   /** The work that it bills. Every item gets the list when it is issued, but version 1.0 set none. */
@@ -62,6 +67,17 @@ export function calculateTotals(items: readonly ItemFactors[], taxRate: string):
   const net = roundToCents(exactNet);
   const total = roundToCents(exactNet.times(Decimal.add(1, taxRate)));
   return { net, tax: roundToCents(Decimal.sub(total, net)), total };
+}
+
+/** The part of the total, with its VAT, that is not for material: EStG § 35a(5). */
+export function calculateLabourShare(items: readonly InvoiceItem[], taxRate: string): string {
+  const labourItems = items.filter(({ isMaterial }) => !isMaterial);
+  // A discount of either kind can outweigh the items of its kind.
+  const share = Decimal.min(
+    calculateTotals(labourItems, taxRate).total,
+    calculateTotals(items, taxRate).total,
+  );
+  return roundToCents(Decimal.max(0, share));
 }
 
 export function sumAmounts(amounts: readonly string[]): string {

@@ -8,6 +8,9 @@ export const invoices: typeof english = {
   item: 'Position {{position}}',
   quantity: 'Menge',
   unitPrice: 'Preis, netto',
+  grossPrice: 'Preis, brutto',
+  includesVat: 'Inklusive USt.',
+  material: 'Material',
   removeItem: 'Position {{position}} entfernen',
   addItem: 'Neue Position',
   removeTitle: 'Diese Position entfernen?',
@@ -54,6 +57,8 @@ export const invoices: typeof english = {
       'Es entsteht eine Stornorechnung mit eigener Nummer. Das lässt sich nicht rückgängig machen.',
   },
   errors: {
+    invoiceQuantityMissing:
+      'Eine Position hat die Menge 0. Tragen Sie sie ein, etwa die Meter Schornstein, oder entfernen Sie die Position.',
     invoiceAlreadyIssued: 'Das ist schon mit der Rechnung {{number}} berechnet.',
     invoiceTotalNotPositive:
       'Der Gesamtbetrag muss über null liegen. Für eine Erstattung korrigieren oder stornieren Sie die ursprüngliche Rechnung.',

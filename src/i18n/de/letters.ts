@@ -18,6 +18,13 @@ export const letters: typeof english = {
     vatId: 'USt-IdNr.',
     greeting: 'Sehr geehrte Kundin, sehr geehrter Kunde,',
     authorityGreeting: 'Sehr geehrte Damen und Herren,',
+    greetings: {
+      masculine: 'Sehr geehrter Herr {{name}},',
+      feminine: 'Sehr geehrte Frau {{name}},',
+      family: 'Sehr geehrte Familie {{name}},',
+      organisation: 'Sehr geehrte Damen und Herren,',
+      neutral: 'Guten Tag {{name}},',
+    },
     closing: 'Mit freundlichen Grüßen',
   },
   invoice: {
@@ -28,6 +35,12 @@ export const letters: typeof english = {
     issuedOn: 'Rechnungsdatum',
     serviceDate: 'Leistungsdatum',
     intro: 'vielen Dank für Ihren Auftrag. Wir berechnen Ihnen folgende Leistungen:',
+    feeInvoice: 'Gebührenrechnung',
+    feeIntro: 'für hoheitliche Tätigkeiten berechnen wir folgende Gebühren (§ 20 SchfHwG):',
+    grossItem: '{{text}} (je {{price}} mit USt.)',
+    labourShare: 'Der Gesamtbetrag enthält {{amount}} Arbeits- und Fahrtkosten (§ 35a EStG).',
+    cashLabourShare:
+      'Der Gesamtbetrag enthält {{amount}} Arbeits- und Fahrtkosten. Bar bezahlt sind sie nicht begünstigt (§ 35a EStG).',
     draftIntro: 'dieser Entwurf ist keine Rechnung und keine Zahlungsaufforderung.',
     cancellationIntro:
       'hiermit stornieren wir unsere Rechnung {{number}} vom {{date}} in voller Höhe.',

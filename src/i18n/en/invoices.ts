@@ -6,6 +6,9 @@ export const invoices = {
   item: 'Item {{position}}',
   quantity: 'Quantity',
   unitPrice: 'Unit price, net',
+  grossPrice: 'Unit price, gross',
+  includesVat: 'Includes VAT',
+  material: 'Material',
   removeItem: 'Remove item {{position}}',
   addItem: 'Add item',
   removeTitle: 'Remove this item?',
@@ -50,6 +53,8 @@ export const invoices = {
     message: 'A cancellation copy with its own number is issued. This cannot be undone.',
   },
   errors: {
+    invoiceQuantityMissing:
+      'An item has the quantity 0. Enter it, such as the metres of chimney, or remove the item.',
     invoiceAlreadyIssued: 'Invoice {{number}} already bills this.',
     invoiceTotalNotPositive:
       'The total must be above zero. To pay money back, correct or cancel the original invoice.',

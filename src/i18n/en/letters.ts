@@ -17,6 +17,13 @@ export const letters = {
     vatId: 'VAT ID',
     greeting: 'Dear customer,',
     authorityGreeting: 'Dear Sir or Madam,',
+    greetings: {
+      masculine: 'Dear Mr {{name}},',
+      feminine: 'Dear Ms {{name}},',
+      family: 'Dear {{name}} family,',
+      organisation: 'Dear Sir or Madam,',
+      neutral: 'Dear {{name}},',
+    },
     closing: 'Kind regards',
   },
   invoice: {
@@ -27,6 +34,12 @@ export const letters = {
     issuedOn: 'Invoice date',
     serviceDate: 'Service date',
     intro: 'Thank you for your order. We are invoicing the following work:',
+    feeInvoice: 'Fee invoice',
+    feeIntro: 'We are charging the following fees for statutory work (§ 20 SchfHwG):',
+    grossItem: '{{text}} ({{price}} each with VAT)',
+    labourShare: 'The total includes {{amount}} for labour and travel (§ 35a EStG).',
+    cashLabourShare:
+      'The total includes {{amount}} for labour and travel. Paid in cash, they earn no tax credit (§ 35a EStG).',
     draftIntro: 'This draft is not an invoice and is not a request for payment.',
     cancellationIntro: 'We hereby cancel our invoice {{number}} of {{date}} in full.',
     position: 'No.',

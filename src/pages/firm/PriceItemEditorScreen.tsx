@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import * as yup from 'yup';
 import {
   buildFormValues,
   EditorScreen,
   FormChoiceField,
   FormDecimalField,
   FormSection,
+  FormSwitchField,
   FormTextField,
   FullRow,
   IconButton,
@@ -16,27 +18,29 @@ import {
   useAction,
   useConfirmDeletion,
   useFieldProps,
+  useFormValues,
 } from '../../components';
 import { priceItem as priceItemEntity } from '../../domain/entities/priceItem';
+import { listBillingUnits } from '../../domain/invoices/workQuantities';
 import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
-import {
-  createPriceItem,
-  deletePriceItem,
-  updatePriceItem,
-} from '../../services/firm/firmSettings';
+import { deletePriceItem, savePriceItem, type PriceValues } from '../../services/firm/firmSettings';
 import { priceSchema } from '../invoices/invoiceSchema';
 
-const schema = pickSchema(priceItemEntity.fields, ['text', 'task']).shape({
-  unitPrice: priceSchema,
+const schema = pickSchema(priceItemEntity.fields, [
+  'text',
+  'task',
+  'billingUnit',
+  'isMaterial',
+]).shape({
+  price: priceSchema,
+  isGross: yup.boolean().defined(),
 });
 
 export function PriceItemEditorScreen(): ReactElement {
-  const { t } = useTranslation(['firm', 'invoices', 'common']);
-  const { getOptions } = useRecordLabels();
-  const getFieldProps = useFieldProps('priceItem');
+  const { t } = useTranslation(['firm', 'common']);
   const { priceItemId } = useRouteParams<'PriceItemEditor'>();
   const session = useSession();
   const navigation = useNavigation();
@@ -70,26 +74,55 @@ export function PriceItemEditorScreen(): ReactElement {
       }
       draftKey={`priceItem:${priceItemId ?? 'new'}`}
       schema={schema}
-      baseValues={buildFormValues('priceItem', schema, priceItem ?? {})}
+      baseValues={{
+        ...buildFormValues('priceItem', schema, priceItem ?? {}),
+        price: priceItem?.grossPrice ?? priceItem?.unitPrice ?? '',
+        isGross: priceItem?.grossPrice != null,
+      }}
       record={priceItem}
-      onSave={(values, changes, formSession) =>
-        priceItem
-          ? updatePriceItem(formSession, priceItem.id, changes)
-          : createPriceItem(formSession, values)
-      }
+      onSave={(values, _changes, formSession) => savePriceItem(formSession, priceItem?.id, values)}
     >
-      <FormSection>
-        <FullRow>
-          <FormTextField {...getFieldProps('text')} isFitted />
-        </FullRow>
-        <FormDecimalField name="unitPrice" label={t('invoices:unitPrice')} unit="€" isSigned />
+      <PriceFields />
+    </EditorScreen>
+  );
+}
+
+function PriceFields(): ReactElement {
+  const { t } = useTranslation(['firm', 'invoices']);
+  const { getOptions } = useRecordLabels();
+  const getFieldProps = useFieldProps('priceItem');
+  const { isGross, task } = useFormValues<PriceValues>();
+  return (
+    <FormSection>
+      <FullRow>
+        <FormTextField {...getFieldProps('text')} isFitted />
+      </FullRow>
+      <FormDecimalField
+        name="price"
+        label={t(isGross ? 'invoices:grossPrice' : 'invoices:unitPrice')}
+        unit="€"
+        isSigned
+      />
+      <FormSwitchField
+        name="isGross"
+        label={t('invoices:includesVat')}
+        detail={t('prices.grossHint')}
+      />
+      <FormChoiceField
+        {...getFieldProps('task')}
+        options={getOptions('task')}
+        hint={t('prices.taskHint')}
+        isClearable
+      />
+      {task && (
         <FormChoiceField
-          {...getFieldProps('task')}
-          options={getOptions('task')}
-          hint={t('prices.taskHint')}
+          {...getFieldProps('billingUnit')}
+          options={getOptions('billingUnit', listBillingUnits(task))}
+          hint={t('prices.unitHint')}
           isClearable
         />
-      </FormSection>
-    </EditorScreen>
+      )}
+      <FormSwitchField {...getFieldProps('isMaterial')} detail={t('prices.materialHint')} />
+    </FormSection>
   );
 }

@@ -4,13 +4,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, FloatingButton, GridScreen, ListCard } from '../../components';
 import { listPriceItems } from '../../database/queries/invoices';
-import { useFormat } from '../../hooks/useFormat';
+import { joinDetails } from '../../domain/text/joinDetails';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { usePriceText } from './usePriceText';
 
 export function PriceListScreen(): ReactElement {
   const { t } = useTranslation('firm');
-  const { formatMoney } = useFormat();
+  const describePrice = usePriceText();
   const { getTaskLabel } = useRecordLabels();
   const navigation = useNavigation();
   const priceItems = useLocalQuery(listPriceItems);
@@ -22,15 +23,14 @@ export function PriceListScreen(): ReactElement {
   return (
     <GridScreen
       title={t('prices.title')}
-      subtitle={t('prices.subtitle')}
       items={priceItems}
       getKey={({ id }) => id}
-      renderItem={({ id, text, unitPrice, task }) => (
+      renderItem={(item) => (
         <ListCard
           icon={Tag}
-          title={text}
-          detail={[formatMoney(unitPrice), task && getTaskLabel(task)].filter(Boolean).join(' · ')}
-          onPress={() => navigation.navigate('PriceItemEditor', { priceItemId: id })}
+          title={item.text}
+          detail={joinDetails([describePrice(item), item.task && getTaskLabel(item.task)])}
+          onPress={() => navigation.navigate('PriceItemEditor', { priceItemId: item.id })}
         />
       )}
       empty={

@@ -6,6 +6,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
+  Chip,
+  ChipRow,
   FieldPair,
   FormDecimalField,
   FormTextField,
@@ -17,14 +19,16 @@ import {
   useFormField,
   useIsNarrow,
 } from '../../components';
-import { type InvoiceItem } from '../../domain/invoices/invoiceTotals';
+import { getTypedPriceField, toggleGrossPrice } from '../../domain/invoices/grossPrices';
+import { calculateTotals, type InvoiceItem } from '../../domain/invoices/invoiceTotals';
 import { useFormat } from '../../hooks/useFormat';
 import { createStyles, radii, sizes, spacing } from '../../theme';
 
 interface InvoiceItemCardProps {
   index: number;
-  /** Undefined while the item has none. */
+  /** Net. Undefined while the item has none. */
   lineAmount: string | undefined;
+  hasVat: boolean;
   isExpanded: boolean;
   onExpand(): void;
   onRemove(): void;
@@ -33,18 +37,28 @@ interface InvoiceItemCardProps {
 export function InvoiceItemCard({
   index,
   lineAmount,
+  hasVat,
   isExpanded,
   onExpand,
   onRemove,
 }: InvoiceItemCardProps): ReactElement {
-  const { t } = useTranslation(['invoices', 'common']);
+  const { t } = useTranslation(['invoices', 'firm', 'common']);
   const { formatMoney, formatNumber } = useFormat();
   const styles = useStyles();
   const isNarrow = useIsNarrow();
   const path = `items.${index}`;
   const position = index + 1;
   const { value: item, onChange } = useFormField<InvoiceItem>(path);
-  const amount = lineAmount ? formatMoney(lineAmount) : '–';
+  const isGross = item.grossPrice !== undefined;
+  const amount = formatAmount();
+
+  /** With VAT if the price was typed so. */
+  function formatAmount(): string {
+    if (!lineAmount) return '–';
+    if (item.grossPrice === undefined || !hasVat) return formatMoney(lineAmount);
+    const { total } = calculateTotals([{ qty: item.qty, unitPrice: item.grossPrice }], '0');
+    return t('firm:prices.gross', { price: formatMoney(total) });
+  }
 
   function stepQuantity(step: number): void {
     const quantity = Decimal.add(item.qty, step);
@@ -54,7 +68,7 @@ export function InvoiceItemCard({
 
   if (!isExpanded) {
     const label = t('itemQuantity', { position });
-    const factors = `${formatNumber(item.qty)} × ${formatMoney(item.unitPrice)}`;
+    const factors = `${formatNumber(item.qty)} × ${formatMoney(item.grossPrice ?? item.unitPrice)}`;
     return (
       <Card style={styles.collapsed}>
         <Touchable onPress={onExpand} style={styles.summary}>
@@ -98,13 +112,27 @@ export function InvoiceItemCard({
             onFocus={onExpand}
           />
           <FormDecimalField
-            name={`${path}.unitPrice`}
-            label={t('unitPrice')}
+            name={`${path}.${getTypedPriceField(item)}`}
+            label={t(isGross ? 'grossPrice' : 'unitPrice')}
             unit="€"
             isSigned
             onFocus={onExpand}
           />
         </FieldPair>
+        <ChipRow>
+          {hasVat && (
+            <Chip
+              label={t('includesVat')}
+              isSelected={isGross}
+              onPress={() => onChange(toggleGrossPrice(item))}
+            />
+          )}
+          <Chip
+            label={t('material')}
+            isSelected={item.isMaterial ?? false}
+            onPress={() => onChange({ ...item, isMaterial: !item.isMaterial })}
+          />
+        </ChipRow>
         <Row justify="space-between">
           <IconButton
             variant="danger"

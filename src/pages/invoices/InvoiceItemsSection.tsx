@@ -32,8 +32,8 @@ export function InvoiceItemsSection({ context }: { context: InvoiceContext }): R
   const [isPriceListOpen, setIsPriceListOpen] = useState(false);
   const filledItems = omitBlankLastItem(items);
   const pricedItems = items.filter(hasAmount);
-  const lineAmounts = calculateLineAmounts(pricedItems);
-  const { taxRate, amountDue } = resolveFormTerms(values, context);
+  const { items: netItems, taxRate, amountDue } = resolveFormTerms(values, context);
+  const lineAmounts = calculateLineAmounts(netItems);
   const isFull = items.length >= MAX_INVOICE_ITEMS;
 
   function replaceItems(newItems: InvoiceItem[], indexToExpand: number | null = null): void {
@@ -60,6 +60,7 @@ export function InvoiceItemsSection({ context }: { context: InvoiceContext }): R
           key={index}
           index={index}
           lineAmount={lineAmounts[pricedItems.indexOf(item)]}
+          hasVat={taxRate !== '0'}
           isExpanded={
             index === expandedIndex ||
             !hasAmount(item) ||
@@ -88,7 +89,7 @@ export function InvoiceItemsSection({ context }: { context: InvoiceContext }): R
         />
       </ButtonRow>
       <Card>
-        <InvoiceTotals items={pricedItems} taxRate={taxRate} />
+        <InvoiceTotals items={netItems} taxRate={taxRate} />
         {context.carriedPayments.length > 0 && (
           <Stack gap="xs">
             <BalanceRows paid={sumPayments(context.carriedPayments)} balance={amountDue} />

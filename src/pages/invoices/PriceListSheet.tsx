@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, ListCard, Sheet, Stack } from '../../components';
 import { listPriceItems } from '../../database/queries/invoices';
 import type { EntityRecord } from '../../domain/entities/registry';
-import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { usePriceText } from '../firm/usePriceText';
 
 interface PriceListSheetProps {
   isVisible: boolean;
@@ -19,7 +19,7 @@ export function PriceListSheet({
   onClose,
 }: PriceListSheetProps): ReactElement {
   const { t } = useTranslation(['invoices', 'firm']);
-  const { formatMoney } = useFormat();
+  const describePrice = usePriceText();
   const priceItems = useLocalQuery(listPriceItems);
   return (
     <Sheet isVisible={isVisible} title={t('firm:prices.title')} onClose={onClose}>
@@ -31,7 +31,7 @@ export function PriceListSheet({
           <ListCard
             key={priceItem.id}
             title={priceItem.text}
-            detail={formatMoney(priceItem.unitPrice)}
+            detail={describePrice(priceItem)}
             onPress={() => {
               onChoose(priceItem);
               onClose();

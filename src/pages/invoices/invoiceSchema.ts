@@ -1,6 +1,7 @@
 import * as yup from 'yup';
 import { invoice, invoiceItemSchema, MAX_INVOICE_ITEMS } from '../../domain/entities/invoice';
 import { dateSchema, decimalSchema, textSchema } from '../../domain/entities/schemas';
+import { getTypedPriceField } from '../../domain/invoices/grossPrices';
 import {
   resolveInvoiceTerms,
   type InvoiceContext,
@@ -17,7 +18,13 @@ export const priceSchema = decimalSchema.test(
   (value) => !/\.\d{2}0*[1-9]/.test(value),
 );
 
-const itemSchema = invoiceItemSchema.shape({ text: textSchema.required(), unitPrice: priceSchema });
+const itemSchema = invoiceItemSchema.shape({
+  text: textSchema.required(),
+  grossPrice: priceSchema.optional(),
+  unitPrice: decimalSchema.when('grossPrice', ([grossPrice], schema) =>
+    grossPrice === undefined ? priceSchema : schema,
+  ),
+});
 
 export const invoiceSchema = yup.object({
   recipient: completeRecipientSchema,
@@ -31,14 +38,17 @@ export const invoiceSchema = yup.object({
 export type InvoiceValues = yup.InferType<typeof invoiceSchema>;
 
 /** False while the quantity or price is empty or unreadable. */
-export function hasAmount({ qty, unitPrice }: InvoiceItem): boolean {
-  return decimalSchema.isValidSync(qty) && decimalSchema.isValidSync(unitPrice);
+export function hasAmount(item: InvoiceItem): boolean {
+  return (
+    decimalSchema.isValidSync(item.qty) && decimalSchema.isValidSync(item[getTypedPriceField(item)])
+  );
 }
 
 /** An item that was added and never filled in is ignored. The other items keep their indexes. */
 export function omitBlankLastItem(items: InvoiceItem[]): InvoiceItem[] {
   const lastItem = items.at(-1);
-  return lastItem && !lastItem.text && !lastItem.unitPrice ? items.slice(0, -1) : items;
+  const isBlank = lastItem && !lastItem.text && !lastItem[getTypedPriceField(lastItem)];
+  return isBlank ? items.slice(0, -1) : items;
 }
 
 /** The terms of the input so far, without the items that have no amount yet. */

@@ -5,7 +5,6 @@ import type { EntityRecord } from '../../domain/entities/registry';
 import { type InvoiceDraft } from '../../domain/invoices/invoiceDraft';
 import { assertIssuable } from '../../domain/invoices/invoiceTerms';
 import { resolveVisitWork, type VisitPlan, type VisitWork } from '../../domain/visits/visitWork';
-import { sumQuantitiesByTask } from '../../domain/work/workEntries';
 import { useSession } from '../../hooks/useSession';
 import { writeDocuments, type SignatureInput } from '../../services/documents/documentTransaction';
 import type { FormDraft } from '../../services/drafts/formDraft';
@@ -64,7 +63,7 @@ export function useVisitSubmission(
     () => resolveVisitWork(plan, { outcome, tasks }),
     [plan, outcome, tasks],
   );
-  const invoiceForm = useVisitInvoiceForm(invoice, sumQuantitiesByTask(currentWork.doneWork));
+  const invoiceForm = useVisitInvoiceForm(invoice, currentWork.doneWork);
   const [step, setStep] = useState<SubmissionStep>({ name: 'editing' });
   // Once the visit is saved, `plan` describes the next one.
   const work = step.name === 'editing' ? currentWork : step.visit.work;

@@ -7,7 +7,8 @@ import type { SelfContainedKind } from '../../documents/documentKind';
 import { renderLetter, type Letterhead } from '../../documents/frame/page';
 import { DOCUMENT_KINDS, type SelfContainedEntity } from '../../documents/kinds';
 import { formatAddress } from '../../domain/addresses/addressFormat';
-import { verifyRecipientContact } from '../../domain/documents/addressee';
+import { findRecipientContact, verifyRecipientContact } from '../../domain/documents/addressee';
+import { buildGreeting } from '../../domain/documents/greeting';
 import type { LetterValues } from '../../domain/documents/letterFields';
 import type { Recipient } from '../../domain/documents/parties';
 import type { EntityInput, EntityRecord, EntityValues } from '../../domain/entities/registry';
@@ -24,7 +25,10 @@ export async function captureLetterValues(
   return {
     language: letterhead.language,
     issuer: letterhead.issuer,
-    recipient: recipient && verifyRecipientContact(contacts, recipient),
+    recipient: recipient && {
+      ...verifyRecipientContact(contacts, recipient),
+      greeting: buildGreeting(recipient.name, findRecipientContact(contacts, recipient)),
+    },
     propertyAddress: formatAddress(property),
     customerNo: property.customerNo,
     issuedOn: today,

@@ -1,7 +1,9 @@
 import { getRecord } from '../../database/queries/records';
 import { toLocalDate } from '../../domain/dates/calendarDate';
 import type { EntityInput, EntityValues } from '../../domain/entities/registry';
+import { calculateNetPrice } from '../../domain/invoices/grossPrices';
 import { changeTaxStatus } from '../../domain/invoices/taxStatus';
+import { listBillingUnits } from '../../domain/invoices/workQuantities';
 import type { Session } from '../session/session';
 
 type FirmSession = Pick<Session, 'store' | 'user'>;
@@ -26,19 +28,34 @@ export async function updateFirm(
   });
 }
 
-export async function createPriceItem(
-  { store }: FirmSession,
-  input: EntityInput<'priceItem'>,
-): Promise<void> {
-  await store.write((writer) => writer.createRecord('priceItem', input));
+export interface PriceValues extends Omit<EntityInput<'priceItem'>, 'unitPrice' | 'grossPrice'> {
+  price: string;
+  isGross?: boolean;
 }
 
-export async function updatePriceItem(
-  { store }: FirmSession,
-  id: string,
-  changes: Partial<EntityValues<'priceItem'>>,
+/** Creates the item if `id` is undefined. A unit that its task cannot have is dropped. */
+export async function savePriceItem(
+  { store, user }: FirmSession,
+  id: string | undefined,
+  { price, isGross, ...values }: PriceValues,
 ): Promise<void> {
-  await store.write((writer) => writer.updateRecord('priceItem', id, changes));
+  await store.write(async (writer) => {
+    const { smallBusiness, defaultTaxRate } = await getRecord(
+      writer.db,
+      'district',
+      user.districtId,
+    );
+    const units = values.task ? listBillingUnits(values.task) : [];
+    const input = {
+      ...values,
+      billingUnit: units.find((unit) => unit === values.billingUnit) ?? null,
+      grossPrice: isGross ? price : null,
+      unitPrice: isGross && !smallBusiness ? calculateNetPrice(price, defaultTaxRate) : price,
+    };
+    await (id
+      ? writer.updateRecord('priceItem', id, input)
+      : writer.createRecord('priceItem', input));
+  });
 }
 
 export function deletePriceItem({ store }: FirmSession, id: string): Promise<void> {

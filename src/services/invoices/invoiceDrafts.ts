@@ -32,12 +32,12 @@ export async function loadInvoiceContext(
   };
 }
 
-/** The draft's fields with the tax status, rate and total of `terms`. */
+/** The draft's fields with the tax status, rate, net prices and total of `terms`. */
 export function buildInvoiceInput(
   draft: InvoiceDraft,
-  { issuer, taxRate, total }: InvoiceTerms,
+  { issuer, taxRate, items, total }: InvoiceTerms,
 ): EntityInput<'invoice'> {
-  const { propertyId, appointmentId, recipient, serviceDate, items, paidCash, notes } = draft;
+  const { propertyId, appointmentId, recipient, serviceDate, paidCash, notes } = draft;
   return {
     propertyId,
     appointmentId,

@@ -7,7 +7,7 @@ import {
 import { listPropertyRecords } from '../../database/queries/records';
 import { addToDate, toTimestamp } from '../../domain/dates/calendarDate';
 import { writeDocuments, type DocumentTransaction } from '../documents/documentTransaction';
-import { createPriceItem, updateFirm } from '../firm/firmSettings';
+import { savePriceItem, updateFirm } from '../firm/firmSettings';
 import { cancelInvoice, correctInvoice } from './cancelInvoice';
 import { printInvoiceDraft, saveInvoiceDraft } from './invoiceDrafts';
 import { issueInvoice } from './issueInvoice';
@@ -32,8 +32,12 @@ async function storeDraft() {
 describe('a draft', () => {
   test("is prefilled with the prices of the appointment's tasks", async () => {
     const { session, origin } = fixture;
-    await createPriceItem(session, { text: 'Kehren', unitPrice: '28.50', task: 'sweep' });
-    await createPriceItem(session, { text: 'Messen', unitPrice: '36.50', task: 'measurement' });
+    await savePriceItem(session, undefined, { text: 'Kehren', price: '28.50', task: 'sweep' });
+    await savePriceItem(session, undefined, {
+      text: 'Messen',
+      price: '36.50',
+      task: 'measurement',
+    });
     const { id: appointmentId } = await fixture.addRecord('appointment', {
       userId: 'U12',
       start: toTimestamp(origin.today, '08:00'),

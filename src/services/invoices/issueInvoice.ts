@@ -41,7 +41,8 @@ export async function issueInvoice(
     : context.carriedPayments.map(({ method }) => method);
   const invoice = await createNumberedInvoice(transaction, {
     ...(await buildLetterInput(db, transaction, draft, terms)),
-    items: await linkBilledWork(db, { ...draft, serviceDate }),
+    items: await linkBilledWork(db, { ...draft, serviceDate, items: terms.items }),
+    isFromBillingRun: draft.isFromBillingRun,
     draftId: draft.id ?? null,
     serviceDate,
     paidCash: methods.every((method) => method === 'cash'),

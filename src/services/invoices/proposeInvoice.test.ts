@@ -6,14 +6,18 @@ import {
 } from '../../../test/support/invoiceSteps';
 import { toLocalDate, toTimestamp } from '../../domain/dates/calendarDate';
 import type { EntityInput } from '../../domain/entities/registry';
-import { createPriceItem, updateFirm } from '../firm/firmSettings';
+import { savePriceItem, updateFirm } from '../firm/firmSettings';
 import { cancelInvoice } from './cancelInvoice';
 import { proposeInvoice } from './proposeInvoice';
 
 let fixture: InvoiceFixture;
 beforeEach(async () => {
   fixture = await createInvoiceFixture();
-  await createPriceItem(fixture.session, { text: 'Melder', unitPrice: '4.50', task: 'detectors' });
+  await savePriceItem(fixture.session, undefined, {
+    text: 'Melder',
+    price: '4.50',
+    task: 'detectors',
+  });
 });
 
 function proposeDraft(appointmentId?: string) {
