@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
-import { createGzip } from 'node:zlib';
+import { constants, createBrotliCompress, createGzip } from 'node:zlib';
 import type { FastifyRequest } from 'fastify';
 import { MEBIBYTE } from '../../src/domain/limits';
 
@@ -10,9 +10,26 @@ export interface EncodedBody {
   headers?: Record<string, string>;
 }
 
-const ACCEPTS_GZIP_PATTERN = /(^|,)\s*gzip\s*(,|$)/i;
-// The next piece is produced while gzip works on this one.
-const GZIP_OPTIONS = { level: 6, writableHighWaterMark: MEBIBYTE };
+export type BodyEncoder = (pieces: AsyncIterable<string>) => Promise<EncodedBody>;
+
+// The next piece is produced while this one is compressed.
+const STREAM_OPTIONS = { writableHighWaterMark: MEBIBYTE, chunkSize: 64 * 1024 };
+
+export const BROTLI_PARAMS = {
+  // A higher quality saves 2 % of a page in twice the time.
+  [constants.BROTLI_PARAM_QUALITY]: 4,
+  // Selects the hash table that remembers megabytes.
+  [constants.BROTLI_PARAM_SIZE_HINT]: 4 * MEBIBYTE,
+};
+
+// In order of preference. Brotli's window spans a page, so an id that recurs in it is sent once.
+const COMPRESSORS = [
+  {
+    encoding: 'br',
+    createStream: () => createBrotliCompress({ ...STREAM_OPTIONS, params: BROTLI_PARAMS }),
+  },
+  { encoding: 'gzip', createStream: () => createGzip(STREAM_OPTIONS) },
+];
 
 /**
  * Compresses `pieces` as they come, so that the whole text is never in memory. Unlike a streamed
@@ -22,12 +39,14 @@ export async function encodeBody(
   request: FastifyRequest,
   pieces: AsyncIterable<string>,
 ): Promise<EncodedBody> {
+  const acceptedEncodings = String(request.headers['accept-encoding'])
+    .split(',')
+    .map((encoding) => encoding.trim().toLowerCase());
+  const compressor = COMPRESSORS.find(({ encoding }) => acceptedEncodings.includes(encoding));
   // The compression plugin negotiates any other value.
-  if (!ACCEPTS_GZIP_PATTERN.test(String(request.headers['accept-encoding']))) {
-    return { content: await buffer(Readable.from(pieces)) };
-  }
+  if (!compressor) return { content: await buffer(Readable.from(pieces)) };
   return {
-    content: await pipeline(pieces, createGzip(GZIP_OPTIONS), buffer),
-    headers: { 'content-encoding': 'gzip' },
+    content: await pipeline(pieces, compressor.createStream(), buffer),
+    headers: { 'content-encoding': compressor.encoding },
   };
 }

@@ -27,6 +27,7 @@ import { STATUTORY_CHECKS_SQL } from './0035-statutory-checks';
 import { BILLING_SQL } from './0036-billing';
 import { BANKING_SQL } from './0037-banking';
 import { DECREES_SQL } from './0038-decrees';
+import { packedSignaturesMigration } from './0039-packed-signatures';
 
 /** Append only. They run in the order of their names. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -58,6 +59,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0036-billing': createMigration(BILLING_SQL),
   '0037-banking': createMigration(BANKING_SQL),
   '0038-decrees': createMigration(DECREES_SQL),
+  '0039-packed-signatures': packedSignaturesMigration,
 };
 
 function createMigration(statements: string): Migration {

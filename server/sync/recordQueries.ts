@@ -24,6 +24,11 @@ export function buildColumnSql(entity: EntityName, name: string): string {
   return kind === 'date' ? `to_char("${name}", 'YYYY-MM-DD')` : `"${name}"`;
 }
 
+/** The column that holds a field as devices store it: its own, unless the field has a codec. */
+export function getPackedColumnName(entity: EntityName, name: string): string {
+  return getEntity(entity).fields[name]?.codec ? `${name}Packed` : name;
+}
+
 /** Selects the records of all districts, with dates and times as text. Add the conditions. */
 export function selectRecords<Name extends EntityName>(
   db: ServerDatabase,

@@ -1,10 +1,12 @@
 import type { AxiosRequestConfig } from 'axios';
+import type { TimeSpan } from '../domain/calendar/timeSpan';
 import { AppError } from '../domain/errors/appError';
-import { LIMITS } from '../domain/limits';
 import { parsePage } from '../domain/sync/pageText';
 import {
   type ComparisonRequest,
   type ComparisonResponse,
+  type DayResponse,
+  type PullQuery,
   type PullResponse,
   type PushRequest,
   type PushResponse,
@@ -23,12 +25,24 @@ export function requestPush(api: ApiClient, request: PushRequest): Promise<PushR
 
 export function requestPull(
   api: ApiClient,
-  since: string | null,
-  limit: number = LIMITS.rowsPerPull,
+  query: Partial<Omit<PullQuery, 'format'>>,
 ): Promise<PullResponse<string>> {
-  return requestJson(api, 'since', {
-    url: '/sync/pull',
-    params: since === null ? { limit } : { since, limit },
+  return requestPage(api, '/sync/pull', { ...query, format: 'columns' });
+}
+
+/** `day` selects the user's appointments by their start. */
+export function requestDay(api: ApiClient, day: TimeSpan): Promise<DayResponse<string>> {
+  return requestPage(api, '/sync/pull/day', day);
+}
+
+function requestPage<Page extends PullResponse<string>>(
+  api: ApiClient,
+  url: string,
+  params: object,
+): Promise<Page> {
+  return requestJson<Page>(api, 'since', {
+    url,
+    params,
     timeout: PULL_TIMEOUT_MS,
     // A response that breaks off has a status, but no text.
     transformResponse: (text, _headers, status) =>

@@ -10,6 +10,7 @@ export const LIMITS = {
   operationIdLength: 100,
   operationsPerPush: 500,
   rowsPerPull: 5000,
+  propertiesPerDayPull: 100,
   recordsPerComparison: 2000,
   recordBytes: 2 * MEBIBYTE,
   requestBodyBytes: 8 * MEBIBYTE,

@@ -7,12 +7,15 @@ const FETCH_CONFIG = {
 } as unknown as AxiosRequestConfig;
 
 /**
- * React Native's XMLHttpRequest passes bytes as Base64, which it codes on the JavaScript thread.
- * expo/fetch passes them as they are, but on Android it ends a cut-off body without an error. So
- * it serves only the requests whose responses show that they are incomplete.
+ * React Native's XMLHttpRequest passes bytes as Base64, which it codes on the JavaScript thread,
+ * and on Android it cannot read Brotli. expo/fetch has neither fault, but on Android it ends a
+ * cut-off body without an error. So it serves only the requests whose responses show that they are
+ * incomplete.
  */
 export const httpAdapter: AxiosAdapter = (config) => {
   const isFileTransfer = config.data instanceof ArrayBuffer || config.headers.has('Range');
-  const sendRequest = isFileTransfer ? getAdapter('fetch', FETCH_CONFIG) : getAdapter('xhr');
+  const isPull = config.url?.startsWith('/sync/pull');
+  const sendRequest =
+    isFileTransfer || isPull ? getAdapter('fetch', FETCH_CONFIG) : getAdapter('xhr');
   return sendRequest(config);
 };

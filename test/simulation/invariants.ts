@@ -3,7 +3,7 @@ import type { ServerContext } from '../../server/context';
 import { findRecordFile } from '../../server/files/fileStorage';
 import { listOperations, listUploads } from '../../src/database/sync/statusQueries';
 import { ENTITY_NAMES } from '../../src/domain/entities/registry';
-import { buildFilePath, type RecordChanges } from '../../src/domain/sync/protocol';
+import { buildFilePath } from '../../src/domain/sync/protocol';
 import { listReferencesFrom } from '../../src/domain/sync/references';
 import { getFileState } from '../support/syncStates';
 import { isVisibleTo, type ServerState } from './serverState';
@@ -11,12 +11,16 @@ import type { SimulatedDevice } from './simulatedDevice';
 
 type RecordsById = ServerState['recordsById'];
 
+/** A push responds with rows, and a pull with columns. Both have the ids first. */
 export function checkResponse(
   { name, app }: SimulatedDevice,
-  { changes }: RecordChanges,
+  { changes }: { changes: Record<string, { rows: unknown[][] } | { columns: unknown[][] }> },
   recordsById: RecordsById,
 ): void {
-  for (const [id] of Object.values(changes).flatMap(({ rows }) => rows)) {
+  const ids = Object.values(changes).flatMap((records) =>
+    'rows' in records ? records.rows.map(([id]) => id) : records.columns[0],
+  );
+  for (const id of ids) {
     const record = recordsById.get(id as string);
     assert(record && isVisibleTo(app.user, record, recordsById), `Leaked: ${name} received ${id}`);
   }

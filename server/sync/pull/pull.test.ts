@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '../../../src/domain/limits';
+import { parsePage, serializeRows } from '../../../src/domain/sync/pageText';
 import type { PullResponse } from '../../../src/domain/sync/protocol';
 import { setUpSyncFixture, type Role } from '../../../test/support/syncFixture';
 import {
@@ -121,10 +122,31 @@ test("each entity's rows stand on a line of their own", async () => {
   expect(response.body.split('\n')).toContain(JSON.stringify(response.json().changes.user.rows));
 });
 
-test('a page is compressed', async () => {
-  const headers = { ...fixture.master.headers, 'accept-encoding': 'gzip' };
+test.each([
+  ['gzip', 'gzip'],
+  ['zstd, br, gzip', 'br'],
+  ['gzip, br;q=0', 'gzip'],
+])('a client that accepts %j gets a page in %s', async (acceptedEncodings, encoding) => {
+  const headers = { ...fixture.master.headers, 'accept-encoding': acceptedEncodings };
   const response = await fixture.server.app.inject({ url: '/sync/pull', headers });
-  expect(response.headers['content-encoding']).toBe('gzip');
+  expect(response.headers['content-encoding']).toBe(encoding);
+});
+
+test('a page in columns holds the same records as one in rows', async () => {
+  const { headers } = fixture.employee;
+  const response = await fixture.server.app.inject({ url: '/sync/pull?format=columns', headers });
+  const page = await pullAs('employee');
+  expect(parsePage(response.body)).toEqual({ ...page, ...serializeRows(page) });
+});
+
+test.each([
+  'start=2027-03-10T00:00:00Z&end=2027-03-12T00:00:00Z',
+  'start=2027-03-10T00:00:00Z',
+  'start=today&end=tomorrow',
+])('the day %s is refused', async (query) => {
+  const { headers } = fixture.employee;
+  const response = await fixture.server.app.inject({ url: `/sync/pull/day?${query}`, headers });
+  expect(response.statusCode).toBe(400);
 });
 
 test('the cursor misses no row of concurrent writers whose clocks differ', async () => {

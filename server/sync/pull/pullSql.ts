@@ -1,12 +1,15 @@
 import { ENTITY_NAMES, type EntityName } from '../../../src/domain/entities/registry';
+import { COLUMN_SEPARATOR, VALUE_SEPARATOR } from '../../../src/domain/sync/pageText';
+import type { PageFormat } from '../../../src/domain/sync/protocol';
 import { listColumnNames } from '../../../src/domain/sync/recordValues';
 import { EVERYONE } from '../access';
-import { buildColumnSql, getColumnKind } from '../recordQueries';
+import { buildColumnSql, getColumnKind, getPackedColumnName } from '../recordQueries';
 
-// Every statement binds $1 to the district, $2 to the employee (null for a master) and $3 to the
-// cursor's stamp. Only names from the entity descriptions are interpolated.
-const IS_VISIBLE = `"districtId" = $1 and stamp > $3
+// Every statement binds $1 to the district and $2 to the employee (null for a master). Those of a
+// page bind $3 to the cursor's stamp. Only names from the entity descriptions are interpolated.
+export const IS_READABLE = `"districtId" = $1
   and ($2::text is null or audience && array[$2, '${EVERYONE}'])`;
+const IS_VISIBLE = `${IS_READABLE} and stamp > $3`;
 const IS_EVICTED = '"districtId" = $1 and stamp > $3 and "userId" = $2';
 
 export const REMOVALS = 'removed';
@@ -37,10 +40,12 @@ export const RECORD_COUNT_SQL = `select ${ENTITY_NAMES.map(
   (entity) => `(select count(*) from "${entity}" where ${IS_VISIBLE})`,
 ).join(' + ')} as total`;
 
-/** Serialises the rows up to the stamp $4: each record into one JSON text, and all removals too. */
-export function buildPageSql(sources: PageSource[]): string {
+/** Serialises the records and the removals up to the stamp $4. */
+export function buildPageSql(sources: PageSource[], format: PageFormat): string {
+  const buildRecordsSql = format === 'rows' ? buildRowsSql : buildColumnsSql;
+  const condition = `${IS_VISIBLE} and stamp <= $4`;
   return sources
-    .map((source) => (source === REMOVALS ? REMOVALS_SQL : buildRowsSql(source)))
+    .map((source) => (source === REMOVALS ? REMOVALS_SQL : buildRecordsSql(source, condition)))
     .join(' union all ');
 }
 
@@ -56,16 +61,29 @@ const REMOVALS_SQL = `
   ) as "removalsByEntity"`;
 
 /** Concatenates, because `json_build_array` looks up each value's type and pads it with a space. */
-function buildRowsSql(entity: EntityName): string {
-  const values = listColumnNames(entity).map(
-    (name) => `coalesce(${buildJsonValueSql(entity, name)}, 'null')`,
-  );
+function buildRowsSql(entity: EntityName, condition: string): string {
+  const values = listColumnNames(entity).map((name) => buildJsonSql(entity, name));
   return `
     select '${entity}' as source, '[' || concat_ws(',', ${values.join(', ')}) || ']' as json
-    from "${entity}" where ${IS_VISIBLE} and stamp <= $4`;
+    from "${entity}" where ${condition}`;
 }
 
-function buildJsonValueSql(entity: EntityName, name: string): string {
+/** One text for all records. The values of a column are alike, so they compress better than rows. */
+export function buildColumnsSql(entity: EntityName, condition: string): string {
+  const columns = listColumnNames(entity)
+    .map((name) => buildJsonSql(entity, getPackedColumnName(entity, name)))
+    .map((value) => `string_agg(${value}, '${VALUE_SEPARATOR}')`);
+  return `
+    select '${entity}' as source,
+      '[' || concat_ws('${COLUMN_SEPARATOR}', ${columns.join(', ')}) || ']' as json
+    from "${entity}" where ${condition} having count(*) > 0`;
+}
+
+function buildJsonSql(entity: EntityName, name: string): string {
+  return `coalesce(${buildNonNullJsonSql(entity, name)}, 'null')`;
+}
+
+function buildNonNullJsonSql(entity: EntityName, name: string): string {
   switch (getColumnKind(entity, name)) {
     case 'integer':
     case 'boolean':

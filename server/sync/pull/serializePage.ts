@@ -1,5 +1,5 @@
 import type { EntityName } from '../../../src/domain/entities/registry';
-import type { PullResponse } from '../../../src/domain/sync/protocol';
+import type { PageFormat, PullResponse } from '../../../src/domain/sync/protocol';
 import { listColumnNames } from '../../../src/domain/sync/recordValues';
 import { REMOVALS, type PageSource } from './pullSql';
 
@@ -11,11 +11,12 @@ export interface PageRow {
 export type PagePosition = Omit<PullResponse, 'changes' | 'removed'>;
 
 /**
- * Yields the JSON text of a `PullResponse`, with each entity's rows on a line of their own for
+ * Yields the JSON text of a `PullResponse`, with each entity's records on a line of their own for
  * `parsePage`. In `batches`, the rows of one source must follow one another.
  */
 export async function* serializePage(
   batches: AsyncIterable<PageRow[]>,
+  format: PageFormat,
   position: PagePosition,
 ): AsyncGenerator<string> {
   let openEntity: EntityName | undefined;
@@ -30,7 +31,7 @@ export async function* serializePage(
         text += `,${json}`;
       } else {
         if (openEntity) text += ']\n},';
-        text += `"${source}":{"fields":${JSON.stringify(listColumnNames(source))},"rows":\n[${json}`;
+        text += `"${source}":{"fields":${JSON.stringify(listColumnNames(source))},"${format}":\n[${json}`;
         openEntity = source;
       }
     }

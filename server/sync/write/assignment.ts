@@ -69,29 +69,17 @@ export async function applyPropertyAssignee(
   return { ...values, userId: property.values.assignedUserId };
 }
 
-/** Gives the records under a property the audience that it has now. */
-export async function redeliverPropertyRecords(
-  unit: UnitOfWork,
-  propertyId: string,
-): Promise<void> {
-  for (const state of await unit.cache.listPropertyStates(propertyId)) {
-    if (isDeleted(state) || getEntity(state.entity).scope !== 'property') continue;
-    unit.restampRecord(state, await getAudience(unit, state, state.values));
-  }
-}
-
-/** Hands a reassigned property's records, and an employee's planned appointments, to the assignee. */
-export async function transferPropertyRecords(
+/** Hands the planned appointments of an employee who had the property to its new assignee. */
+export async function transferAppointments(
   unit: UnitOfWork,
   property: RecordState,
   formerAssigneeId: string,
 ): Promise<void> {
-  await redeliverPropertyRecords(unit, property.recordId);
   if ((await findRole(unit, formerAssigneeId)) === 'master') return;
   const userId = property.values.assignedUserId as string;
-  for (const state of await unit.cache.listPropertyStates(property.recordId)) {
-    const { entity, values } = state;
-    const isPlanned = entity === 'appointment' && values.status === 'planned' && !isDeleted(state);
+  for (const state of await unit.cache.listPropertyStates(property.recordId, ['appointment'])) {
+    const { values } = state;
+    const isPlanned = values.status === 'planned' && !isDeleted(state);
     if (isPlanned && values.userId === formerAssigneeId) {
       unit.addVersion(state, { ...state, values: { ...values, userId }, audience: [userId] });
     }

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { matchAny } from '../recordQueries';
-import { isSameAudience, listBorrowerIds, needsLoan, redeliverPropertyRecords } from './assignment';
+import { isSameAudience, listBorrowerIds, needsLoan } from './assignment';
 import { getStatePropertyId, getWriteAction, isDeleted, type Transition } from './recordState';
 import type { UnitOfWork } from './unitOfWork';
 
@@ -60,15 +60,11 @@ export async function updateLoanAudiences(unit: UnitOfWork, propertyIds: string[
   const borrowerIds = new Map(loans.map(({ propertyId, userIds }) => [propertyId, userIds]));
   await unit.cache.loadRecords(propertyIds.map((recordId) => ({ entity: 'property', recordId })));
 
-  const changedIds: string[] = [];
   for (const propertyId of propertyIds) {
     const property = await unit.cache.getState('property', propertyId);
     const assigneeId = property.values.assignedUserId as string;
     const audience = [...new Set([assigneeId, ...(borrowerIds.get(propertyId) ?? [])])];
     if (isDeleted(property) || isSameAudience(property.audience, audience)) continue;
     unit.restampRecord(property, audience);
-    changedIds.push(propertyId);
   }
-  await unit.cache.loadPropertyRecords(changedIds);
-  for (const propertyId of changedIds) await redeliverPropertyRecords(unit, propertyId);
 }

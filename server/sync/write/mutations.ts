@@ -19,7 +19,7 @@ import {
   canLendProperty,
   getAudience,
   needsLoan,
-  transferPropertyRecords,
+  transferAppointments,
 } from './assignment';
 import { getStatePropertyId, isDeleted, type RecordState } from './recordState';
 import { checkReferences, listReferenceValues } from './referenceChecks';
@@ -55,7 +55,7 @@ export async function saveValues(
     minimumVersion,
   );
   if (entity === 'property' && before && before.values.assignedUserId !== values.assignedUserId) {
-    await transferPropertyRecords(unit, after, before.values.assignedUserId as string);
+    await transferAppointments(unit, after, before.values.assignedUserId as string);
   }
   return after;
 }

@@ -11,7 +11,7 @@ import { buildRecordKey, type RecordState } from './recordState';
 export class RecordCache {
   private readonly statesByKey = new Map<string, RecordState | null>();
   private readonly keysByPropertyId = new Map<string, Set<string>>();
-  private readonly loadedPropertyIds = new Set<string>();
+  private readonly loadedEntitiesByPropertyId = new Map<string, readonly EntityName[]>();
 
   constructor(private readonly db: ServerDatabase) {}
 
@@ -27,13 +27,18 @@ export class RecordCache {
     for (const reference of this.filterUncachedItems(references)) this.setState(reference, null);
   }
 
-  /** Reads everything under the properties with one query per entity. */
-  async loadPropertyRecords(propertyIds: string[]): Promise<void> {
-    const ids = propertyIds.filter((id) => !this.loadedPropertyIds.has(id));
+  /** Reads the records of `entities` under the properties, with one query per entity. */
+  async loadPropertyRecords(
+    propertyIds: string[],
+    entities: readonly EntityName[] = PROPERTY_CHILD_ENTITIES,
+  ): Promise<void> {
+    const ids = propertyIds.filter((id) =>
+      entities.some((entity) => !this.loadedEntitiesByPropertyId.get(id)?.includes(entity)),
+    );
     if (ids.length === 0) return;
-    for (const entity of PROPERTY_CHILD_ENTITIES) await this.readRecords(entity, 'propertyId', ids);
+    for (const entity of entities) await this.readRecords(entity, 'propertyId', ids);
     await this.readTombstones('propertyId', ids);
-    for (const id of ids) this.loadedPropertyIds.add(id);
+    for (const id of ids) this.loadedEntitiesByPropertyId.set(id, entities);
   }
 
   async findState(entity: EntityName, recordId: string): Promise<RecordState | null> {
@@ -50,11 +55,14 @@ export class RecordCache {
   }
 
   /** The records and tombstones under a property, without the property itself. */
-  async listPropertyStates(propertyId: string): Promise<RecordState[]> {
-    await this.loadPropertyRecords([propertyId]);
+  async listPropertyStates(
+    propertyId: string,
+    entities: readonly EntityName[] = PROPERTY_CHILD_ENTITIES,
+  ): Promise<RecordState[]> {
+    await this.loadPropertyRecords([propertyId], entities);
     return [...(this.keysByPropertyId.get(propertyId) ?? [])]
       .flatMap((key) => this.statesByKey.get(key) ?? [])
-      .filter((state) => state.values.propertyId === propertyId);
+      .filter((state) => state.values.propertyId === propertyId && entities.includes(state.entity));
   }
 
   setState(reference: RecordReference, state: RecordState | null): void {
@@ -70,7 +78,7 @@ export class RecordCache {
   clear(): void {
     this.statesByKey.clear();
     this.keysByPropertyId.clear();
-    this.loadedPropertyIds.clear();
+    this.loadedEntitiesByPropertyId.clear();
   }
 
   private filterUncachedItems<Item extends RecordReference>(items: Item[]): Item[] {

@@ -1,9 +1,10 @@
 import { field } from '../../../src/domain/entities/fields';
-import type { EntityName } from '../../../src/domain/entities/registry';
+import { getEntity, type EntityName } from '../../../src/domain/entities/registry';
 import { uuidSchema } from '../../../src/domain/entities/schemas';
 import type { UntypedValues } from '../../../src/domain/entities/validation';
 import type { RecordReference } from '../../../src/domain/sync/protocol';
 import { getPropertyId } from '../../../src/domain/sync/recordValues';
+import { getPackedColumnName } from '../recordQueries';
 import type { Audience, Recovery, WriteAction } from '../tables';
 
 /** A record or its tombstone, as the write path sees it. */
@@ -57,4 +58,18 @@ export function getWriteAction({ before, after }: Transition): WriteAction | nul
 
 export function toRecord({ recordId, version, updatedAt, values }: RecordState): UntypedValues {
   return { id: recordId, version, updatedAt, ...values };
+}
+
+/** The row of a live record in its entity's table. */
+export function toTableRow(state: RecordState, stamp: number): UntypedValues {
+  const { entity, districtId, audience, values } = state;
+  const jsonLength = JSON.stringify(values).length;
+  const row = Object.assign(toRecord(state), { districtId, audience, stamp, jsonLength });
+  for (const [name, { codec }] of Object.entries(getEntity(entity).fields)) {
+    const value = values[name];
+    if (codec && typeof value === 'string') {
+      row[getPackedColumnName(entity, name)] = codec.packText(value);
+    }
+  }
+  return row;
 }

@@ -45,7 +45,7 @@ export async function preloadRecords(
     if (state && state.values.assignedUserId !== values.assignedUserId)
       reassignedIds.push(recordId);
   }
-  await unit.cache.loadPropertyRecords(reassignedIds);
+  await unit.cache.loadPropertyRecords(reassignedIds, ['appointment']);
 }
 
 function listTargets(entity: EntityName, values: UntypedValues): RecordReference[] {

@@ -1,11 +1,7 @@
 import { sql, type Selectable } from 'kysely';
 import type { EntityName } from '../../../src/domain/entities/registry';
 import type { UntypedValues } from '../../../src/domain/entities/validation';
-import {
-  listChangedFields,
-  listColumnNames,
-  pickFields,
-} from '../../../src/domain/sync/recordValues';
+import { listChangedFields, pickFields } from '../../../src/domain/sync/recordValues';
 import { mapInSlices } from '../../scheduling/timeSlices';
 import { matchAny } from '../recordQueries';
 import type { HistoryRow, WriteAction } from '../tables';
@@ -15,10 +11,11 @@ import {
   getStatePropertyId,
   getWriteAction,
   isDeleted,
-  toRecord,
+  toTableRow,
   type RecordState,
   type Transition,
 } from './recordState';
+import { listPropertiesWithNewAudience, redeliverPropertyRecords } from './redelivery';
 import { updateRollups } from './rollups';
 import type { UnitOfWork } from './unitOfWork';
 
@@ -26,7 +23,19 @@ export type HistoryEntry = Selectable<HistoryRow>;
 
 /** Writes the unit's pending transitions, each record with a stamp of its own, and returns them. */
 export async function saveTransitions(unit: UnitOfWork): Promise<Transition[]> {
-  const transitions = unit.transitions.splice(0);
+  const requestedTransitions = [...unit.transitions];
+  const propertyIds = new Set<string>();
+  // Rollups and loans add transitions of their own.
+  while (unit.transitions.length > 0) {
+    const transitions = unit.transitions.splice(0);
+    await writeTransitions(unit, transitions);
+    for (const id of listPropertiesWithNewAudience(transitions)) propertyIds.add(id);
+  }
+  await redeliverPropertyRecords(unit, [...propertyIds]);
+  return requestedTransitions;
+}
+
+async function writeTransitions(unit: UnitOfWork, transitions: Transition[]): Promise<void> {
   // Stamped first, so that a record which returns to a user arrives after its eviction.
   await insertInBatches(unit.db, 'eviction', buildEvictions(unit, transitions));
   for (const entity of new Set(transitions.map(({ after }) => after.entity))) {
@@ -36,8 +45,6 @@ export async function saveTransitions(unit: UnitOfWork): Promise<Transition[]> {
   await insertInBatches(unit.db, 'history', buildHistoryEntries(unit, transitions));
   await updateRollups(unit, transitions);
   await updateLoans(unit, transitions);
-  if (unit.transitions.length > 0) await saveTransitions(unit);
-  return transitions;
 }
 
 export function buildHistoryEntries(unit: UnitOfWork, transitions: Transition[]): HistoryEntry[] {
@@ -104,15 +111,8 @@ async function upsertRecords(
   states: RecordState[],
 ): Promise<void> {
   if (states.length === 0) return;
-  const rows = await mapInSlices(states, (state) =>
-    Object.assign(toRecord(state), {
-      districtId: state.districtId,
-      audience: state.audience,
-      stamp: unit.reserveStamp(),
-      jsonLength: JSON.stringify(state.values).length,
-    }),
-  );
-  const assignments = [...listColumnNames(entity), 'audience', 'stamp', 'jsonLength'].map(
+  const rows = await mapInSlices(states, (state) => toTableRow(state, unit.reserveStamp()));
+  const assignments = Object.keys(rows[0] ?? {}).map(
     (name) => sql`${sql.ref(name)} = excluded.${sql.ref(name)}`,
   );
   const conflictClause = sql`

@@ -2,7 +2,7 @@ import { sql, type Expression } from 'kysely';
 import type { EntityName } from '../../domain/entities/registry';
 import type { UntypedValues } from '../../domain/entities/validation';
 import type { ComparisonRequest, RecordReference } from '../../domain/sync/protocol';
-import { listFileKeys } from '../../domain/sync/recordValues';
+import { listFileKeys, unpackValues } from '../../domain/sync/recordValues';
 import { listReferencesTo } from '../../domain/sync/references';
 import type { Database } from '../schema';
 import { filterLocalFiles } from './fileQueries';
@@ -44,7 +44,7 @@ export async function enqueueRecoveries(
     .execute();
   const operations: NewOperation[] = [];
   for (const row of rows) {
-    const values = getValues(await getServerCopy(db, entity, row));
+    const values = unpackValues(entity, getValues(await getServerCopy(db, entity, row)));
     const fileKeys = await filterLocalFiles(db, listFileKeys(entity, values));
     operations.push(
       buildRecovery({ entity, recordId: row.id, version: row.version }, values, fileKeys),

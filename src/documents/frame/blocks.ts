@@ -1,3 +1,4 @@
+import { unpackPath } from '../../domain/drawing/packedPath';
 import { SIGNATURE_VIEW_BOX } from '../../domain/entities/signature';
 import { html, type Content, type Html } from '../../domain/text/html';
 
@@ -100,7 +101,7 @@ export function renderSignature(svgPath: string | null, captionLines: readonly C
   const strokes =
     svgPath &&
     html`<path
-      d="${svgPath}"
+      d="${unpackPath(svgPath)}"
       fill="none"
       stroke="#1b2a6b"
       stroke-width="4"

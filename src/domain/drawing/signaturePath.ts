@@ -31,5 +31,12 @@ export function fitStrokes(strokes: readonly Point[][], size: Size, maxScale: nu
 
 /** `strokes` are in the pad's own coordinates, which are upright however the pad is turned. */
 export function buildSignaturePath(strokes: readonly Point[][]): string {
-  return fitStrokes(strokes, SIGNATURE_VIEW_BOX, MAX_SCALE).map(buildStrokePath).join('');
+  return fitStrokes(strokes, SIGNATURE_VIEW_BOX, MAX_SCALE)
+    .map((points) => buildStrokePath(points.map(roundPoint)))
+    .join('');
+}
+
+/** A unit is a quarter of the printed line's width, and whole units pack to half the size. */
+function roundPoint({ x, y }: Point): Point {
+  return { x: Math.round(x), y: Math.round(y) };
 }

@@ -24,6 +24,8 @@ export interface Field<Value = unknown> {
   schema: yup.Schema<Value>;
   reference?: Reference;
   maxItemCount?: number;
+  /** A shorter form of a text, in which devices pull and store it. Unpack it where it is shown. */
+  codec?: { packText(text: string): string; unpackText(text: string): string };
 }
 
 /** A field that may be omitted when a record is created. */

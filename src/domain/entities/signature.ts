@@ -1,3 +1,4 @@
+import { packPath, unpackPath } from '../drawing/packedPath';
 import { describeEntity } from './description';
 import { field } from './fields';
 
@@ -8,7 +9,10 @@ export const signature = describeEntity(
   {
     propertyId: field.propertyId(),
     signerName: field.requiredText(),
-    svgPath: field.requiredText(200_000),
+    svgPath: {
+      ...field.requiredText(200_000),
+      codec: { packText: packPath, unpackText: unpackPath },
+    },
     signedAt: field.timestamp(),
   },
   { scope: 'property', finality: { isFinal: () => true } },

@@ -79,12 +79,33 @@ export interface PushResponse extends RecordChanges {
   epoch: string;
 }
 
+export const PAGE_FORMATS = ['rows', 'columns'] as const;
+export type PageFormat = (typeof PAGE_FORMATS)[number];
+
+export interface PullQuery {
+  since?: string;
+  /** The most rows of the page. Its most bytes shrink in proportion. */
+  limit: number;
+  /** `columns` transposes each entity's rows and packs the fields that have a codec. */
+  format: PageFormat;
+  /** False leaves `removed` empty. */
+  removals: boolean;
+}
+
 export interface PullResponse<Rows = unknown[][]> extends RecordChanges<Rows> {
   since: string;
   more: boolean;
   epoch: string;
   /** On the first page of a full sync: the number of records in all pages. */
   total?: number;
+}
+
+/** What a user needs for one day. `since` is the district's clock. */
+export interface DayResponse<Rows = unknown[][]> extends PullResponse<Rows> {
+  /** The properties of which `changes` holds every record that the user receives. */
+  propertyIds: string[];
+  /** The highest sequence that the server knows in the device's series, or 0. */
+  invoiceSeries: { prefix: string; sequence: number };
 }
 
 /** The versions in which a device holds records of one entity. */

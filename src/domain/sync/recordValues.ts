@@ -21,6 +21,16 @@ export function listFileKeys(entity: EntityName, values: UntypedValues): string[
   return [...new Set(fileKeys)].filter((fileKey) => typeof fileKey === 'string');
 }
 
+/** Returns a device's `values` as the server stores them. */
+export function unpackValues(entity: EntityName, values: UntypedValues): UntypedValues {
+  const unpackedValues = { ...values };
+  for (const [name, { codec }] of Object.entries(getEntity(entity).fields)) {
+    const value = values[name];
+    if (codec && typeof value === 'string') unpackedValues[name] = codec.unpackText(value);
+  }
+  return unpackedValues;
+}
+
 export function pickFields(values: UntypedValues, names: readonly string[]): UntypedValues {
   return Object.fromEntries(Object.entries(values).filter(([name]) => names.includes(name)));
 }

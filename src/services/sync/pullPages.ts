@@ -71,7 +71,7 @@ function createPageRequester(
   let limit = cursor === null ? PAGE_ROWS.maximum : PAGE_ROWS.minimum;
   return async (since) => {
     const startMs = clock.getNow().getTime();
-    const page = await requestPull(api, since, limit);
+    const page = await requestPull(api, { since: since ?? undefined, limit });
     const durationMs = clock.getNow().getTime() - startMs;
     limit = computeNextSize({ limit, size: limit, durationMs }, PAGE_ROWS);
     return page;
