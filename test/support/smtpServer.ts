@@ -75,7 +75,7 @@ export async function startSmtpServer(): Promise<TestSmtpServer> {
       const signal = AbortSignal.timeout(MESSAGE_TIMEOUT_MS);
       for (;;) {
         const index = messages.findIndex((message) => message.recipients.includes(recipient));
-        if (index >= 0) return messages.splice(index, 1)[0];
+        if (index >= 0) return messages.splice(index, 1)[0]!;
         await once(events, 'message', { signal });
       }
     },

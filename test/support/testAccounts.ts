@@ -64,5 +64,5 @@ export async function createTestDistrict(server: ServerApp): Promise<TestDistric
 
 /** The code in the text of an invitation or password reset e-mail. */
 export function extractAccountCode({ text }: { text?: string }): string {
-  return /^Code: (\S+)$/m.exec(text!)![1];
+  return /^Code: (\S+)$/m.exec(text!)![1]!;
 }

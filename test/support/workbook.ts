@@ -24,7 +24,7 @@ export function buildWorkbook(sheets: Record<string, WorkbookCell[][]>, formatCo
     'xl/workbook.xml': `<workbook xmlns:r="${RELATIONSHIPS}"><sheets>${sheetTags.join('')}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${relationshipTags.join('')}<Relationship Id="styles" Type="${RELATIONSHIPS}/styles" Target="styles.xml"/></Relationships>`,
     'xl/styles.xml': `<styleSheet><numFmts><numFmt numFmtId="164" formatCode="${formatCode.replaceAll('"', '&quot;')}"/></numFmts><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/><xf numFmtId="164"/></cellXfs></styleSheet>`,
-    ...Object.fromEntries(names.map((name, id) => [`xl/${id}.xml`, buildSheet(sheets[name])])),
+    ...Object.fromEntries(names.map((name, id) => [`xl/${id}.xml`, buildSheet(sheets[name]!)])),
   };
   const files = Object.entries(entries).map(([path, xml]) => [path, strToU8(xml)]);
   return Buffer.from(zipSync(Object.fromEntries(files), { level: 1 }));
@@ -37,7 +37,7 @@ export function buildStyledWorkbook(rows: WorkbookCell[][], lastRowNumber: numbe
     const rowNumber = rows.length + index + 1;
     return `<row r="${rowNumber}"><c r="A${rowNumber}" s="1"/></row>`;
   });
-  const sheetXml = strFromU8(entries['xl/0.xml']);
+  const sheetXml = strFromU8(entries['xl/0.xml']!);
   entries['xl/0.xml'] = strToU8(sheetXml.replace('</sheetData>', `${rowTags.join('')}$&`));
   return Buffer.from(zipSync(entries, { level: 1 }));
 }

@@ -36,7 +36,8 @@ export async function createJourneyDistrict(
     role: key === 'master' ? key : ('employee' as const),
   }));
   const { districtId, users, batch } = await seedDistrict(context, { size, logins });
-  const [master, employee, colleague] = users.map((user) => ({ ...user, password: PASSWORD }));
+  const getUser = (index: number) => ({ ...users[index]!, password: PASSWORD });
+  const [master, employee, colleague] = [getUser(0), getUser(1), getUser(2)];
 
   return {
     id: districtId,

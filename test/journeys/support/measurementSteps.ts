@@ -6,7 +6,7 @@ import type { JourneyDistrict } from './district';
 export const GAS_CUSTOMER = /Müller/;
 export const OIL_CUSTOMER = /Petersen/;
 
-const KEY_LABELS = { '.': 'Decimal point', '-': 'Minus', ' ': 'Next' };
+const KEY_LABELS: Record<string, string> = { '.': 'Decimal point', '-': 'Minus', ' ': 'Next' };
 
 export function getKeypad(page: Page): Locator {
   return page.getByRole('group', { name: 'Keypad' });

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 // A tick mark with a long tail, as fractions of the pad's size on the screen.
-const DEFAULT_STROKE = [
+const DEFAULT_STROKE: [left: number, top: number][] = [
   [0.15, 0.45],
   [0.25, 0.6],
   [0.4, 0.3],
@@ -13,8 +13,10 @@ export async function drawSignature(page: Page, stroke = DEFAULT_STROKE): Promis
   const pad = page.getByRole('img', { name: /Signature pad|Unterschriftsfeld/ });
   await pad.locator('svg').nth(1).waitFor();
   const { x, y, width, height } = (await pad.boundingBox())!;
-  const [start, ...rest] = stroke.map(([left, top]) => [x + left * width, y + top * height]);
-  await page.mouse.move(start[0], start[1]);
+  const [start, ...rest] = stroke.map(
+    ([left, top]) => [x + left * width, y + top * height] as const,
+  );
+  await page.mouse.move(...start!);
   await page.mouse.down();
   for (const [left, top] of rest) await page.mouse.move(left, top, { steps: 4 });
   await page.mouse.up();
