@@ -4,6 +4,7 @@ import { writeToDistrict } from '../sync/districtWriter';
 import { selectRecords, type StoredRecord } from '../sync/recordQueries';
 import { findAttachmentFiles, readAttachments } from './attachments';
 import type { MailContext } from './mailContext';
+import { recordMailedSteps } from './recordMailedSteps';
 import { lockAndFindAcceptance, sendOnce, type SendResult } from './sendOnce';
 import { findStaleReason } from './staleAttachments';
 
@@ -84,10 +85,11 @@ function saveWithdrawal(
 
 function saveSuccess(context: MailContext, email: Email, acceptedAt: Date): Promise<void> {
   return writeToDistrict(context, email.districtId, { kind: 'server' }, async (writer) => {
-    await writer.updateRecord('email', email.id, {
+    const sentEmail = await writer.updateRecord('email', email.id, {
       status: 'sent',
       sentAt: acceptedAt.toISOString(),
     });
+    await recordMailedSteps(writer, sentEmail);
     for (const { entity, recordId } of email.attachments) {
       if (entity !== 'document') await writer.updateRecord(entity, recordId, { status: 'sent' });
     }

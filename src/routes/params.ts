@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { Street } from '../domain/addresses/street';
+import type { MatterKey } from '../domain/enforcement/steps';
 import type { DetectorResult } from '../domain/entities/detectorLog';
 import type { DocumentReference } from '../domain/entities/email';
 import type { EnergyLawItem } from '../domain/entities/energyLawCheck';
@@ -39,6 +40,9 @@ export type StackParams = {
   HandOver: { date?: string; userId?: string };
   DefectStatistics: undefined;
   Authority: undefined;
+  DefectCatalogue: undefined;
+  CatalogueEntryEditor: { entryId?: string };
+  Matter: MatterKey & { propertyId: string };
 
   InvoiceEditor: { propertyId: string; invoiceId?: string; appointmentId?: string };
   FormEditor: {

@@ -5,6 +5,8 @@ import { AnalyzerRegisterScreen } from '../pages/analyzer/AnalyzerRegisterScreen
 import { AppointmentEditorScreen } from '../pages/calendar/AppointmentEditorScreen';
 import { AddressDetailScreen } from '../pages/contacts/AddressDetailScreen';
 import { NewContactScreen } from '../pages/contacts/NewContactScreen';
+import { CatalogueEntryEditorScreen } from '../pages/defects/CatalogueEntryEditorScreen';
+import { DefectCatalogueScreen } from '../pages/defects/DefectCatalogueScreen';
 import { DefectEditorScreen } from '../pages/defects/DefectEditorScreen';
 import { DetectorEditorScreen } from '../pages/detectors/DetectorEditorScreen';
 import { DetectorLogEditorScreen } from '../pages/detectors/DetectorLogEditorScreen';
@@ -17,6 +19,7 @@ import { TeamScreen } from '../pages/district/team/TeamScreen';
 import { DocumentViewerScreen } from '../pages/documents/DocumentViewer';
 import { EnergyLawEditorScreen } from '../pages/energyLaw/EnergyLawEditorScreen';
 import { AuthorityScreen } from '../pages/enforcement/AuthorityScreen';
+import { MatterScreen } from '../pages/enforcement/MatterScreen';
 import { FirmSettingsScreen } from '../pages/firm/FirmSettingsScreen';
 import { MeasurementLimitsScreen } from '../pages/firm/MeasurementLimitsScreen';
 import { PriceItemEditorScreen } from '../pages/firm/PriceItemEditorScreen';
@@ -69,6 +72,9 @@ export const SCREENS: Record<keyof StackParams, ComponentType> = {
   HandOver: HandOverScreen,
   DefectStatistics: DefectStatisticsScreen,
   Authority: AuthorityScreen,
+  DefectCatalogue: DefectCatalogueScreen,
+  CatalogueEntryEditor: CatalogueEntryEditorScreen,
+  Matter: MatterScreen,
 
   InvoiceEditor: InvoiceEditorScreen,
   FormEditor: FormEditorScreen,

@@ -55,12 +55,12 @@ export async function loadSubject(
   };
 }
 
-/** For a letter to the authority. `owner` is whom a statutory letter would go to. */
+/** For a letter to the authority. `owner` has no name if none is on file. */
 export async function loadAuthoritySubject(
   db: Database,
   request: Omit<SubjectRequest, 'purpose'>,
 ): Promise<{ subject: ReportSubject; owner: Recipient }> {
-  const subject = await loadSubject(db, { ...request, purpose: 'statutory' });
+  const subject = await loadSubject(db, { ...request, purpose: 'owner' });
   const recipient = buildAuthorityRecipient(await getDistrict(db));
   return { subject: { ...subject, recipient }, owner: subject.recipient };
 }

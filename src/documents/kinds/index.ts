@@ -4,12 +4,14 @@ import type { Database } from '../../database/schema';
 import type { ReportType } from '../../domain/entities/document';
 import type { DocumentReference } from '../../domain/entities/email';
 import type { DocumentEntity, DocumentKind, DocumentListing, ReportKind } from '../documentKind';
+import { authorityReportKind } from './authorityReport';
 import { decreeKind } from './decree';
 import { defectNoticeKind } from './defectNotice';
 import { detectorReportKind } from './detectorReport';
 import { formKind } from './form';
 import { invoiceKind } from './invoice';
 import { certificateKind } from './measurementCertificate';
+import { breachNoticeKind, deadlineReminderKind } from './ownerDemands';
 import { visitReportKind } from './visitReport';
 import { workProofKind } from './workProof';
 
@@ -23,6 +25,9 @@ export const DOCUMENT_KINDS = {
   invoice: invoiceKind,
   formDoc: formKind,
   document: storedDocumentKind,
+  authorityReport: authorityReportKind,
+  breachNotice: breachNoticeKind,
+  deadlineReminder: deadlineReminderKind,
 
   decree: decreeKind,
   defectNotice: defectNoticeKind,

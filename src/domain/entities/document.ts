@@ -15,6 +15,9 @@ export const REPORT_TYPES = [
   'visitReport',
   'workProof',
   'decree',
+  'breachNotice',
+  'deadlineReminder',
+  'authorityReport',
 ] as const;
 export type ReportType = (typeof REPORT_TYPES)[number];
 

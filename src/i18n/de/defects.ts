@@ -36,6 +36,14 @@ export const defects: typeof english = {
   validation: {
     beforeFinding: 'Dieses Datum liegt vor der Feststellung.',
   },
+  ownCatalogue: {
+    title: 'Mängelkatalog',
+    subtitle: 'Steht allen beim Erfassen zur Auswahl',
+    add: 'Eintrag hinzufügen',
+    own: 'Eigener Eintrag',
+    deleteTitle: 'Diesen Eintrag löschen?',
+    hint: 'Bereits erfasste Mängel behalten ihren Text.',
+  },
   catalogue: {
     flueGasEscape: 'Abgas tritt in den Aufstellraum aus.',
     clearance: 'Abstand zu brennbaren Bauteilen zu gering.',

@@ -33,6 +33,14 @@ export const defects = {
   validation: {
     beforeFinding: 'This date is before the defect was found.',
   },
+  ownCatalogue: {
+    title: 'Defect catalogue',
+    subtitle: 'Offered to everyone who records a defect',
+    add: 'Add entry',
+    own: 'Own entry',
+    deleteTitle: 'Delete this entry?',
+    hint: 'Defects that are already recorded keep their text.',
+  },
   catalogue: {
     flueGasEscape: 'Flue gas escapes into the room.',
     clearance: 'Too close to combustible parts.',

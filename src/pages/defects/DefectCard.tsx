@@ -2,51 +2,36 @@ import { useNavigation } from '@react-navigation/native';
 import Danger from 'iconsax-react-nativejs/dist/cjs/Danger';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  CheckIcon,
-  IconButton,
-  ListCard,
-  Text,
-  useAction,
-  useConfirm,
-  useToast,
-} from '../../components';
+import { CheckIcon, IconButton, ListCard, Text } from '../../components';
 import { isDueAtOnce } from '../../domain/defects/deadline';
+import { findDueStage } from '../../domain/enforcement/matter';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
-import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
-import { closeDefect } from '../../services/defects/defects';
+import { LetterButton } from '../enforcement/LetterButton';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
+import { DefectStageText } from './DefectStage';
+import { useCloseDefect } from './useCloseDefect';
+import { useDefectMatter } from './useDefectMatter';
 import { useDefectStatus } from './useDefectStatus';
 
 export function DefectCard({ defect }: { defect: EntityRecord<'defect'> }): ReactElement {
   const { t } = useTranslation('defects');
-  const session = useSession();
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const { showToast } = useToast();
+  const closeDefect = useCloseDefect();
   const { formatDate } = useFormat();
   const { getValueLabel } = useRecordLabels();
-  const getStatus = useDefectStatus(useToday());
+  const today = useToday();
+  const getStatus = useDefectStatus(today);
   const { id: defectId, propertyId, area, severity, text, deadline, closedOn } = defect;
   const installation = useRecord('installation', defect.installationId);
   const unit = useRecord('unit', installation?.unitId);
   const status = getStatus(defect);
-
-  const markFixed = useAction(async () => {
-    const confirmation = {
-      title: t('close.title'),
-      message: text,
-      confirmLabel: t('close.confirm'),
-    };
-    if (!(await confirm(confirmation))) return;
-    await closeDefect(session, defectId);
-    showToast(t('close.done'));
-  });
+  const matter = useDefectMatter(defect);
+  const isUnreportedDanger = matter?.isDanger && findDueStage(matter, today) === 'reported';
 
   function describeDeadline(): string {
     if (closedOn) return t('fixedOn', { date: formatDate(closedOn) });
@@ -60,13 +45,14 @@ export function DefectCard({ defect }: { defect: EntityRecord<'defect'> }): Reac
       title={getValueLabel('defectArea', area)}
       status={status}
       onPress={() => navigation.navigate('DefectEditor', { propertyId, defectId })}
+      footer={isUnreportedDanger && <LetterButton matter={matter} stage="reported" />}
       trailing={
         !closedOn && (
           <IconButton
             icon={CheckIcon}
             variant="neutral"
             label={t('close.action')}
-            onPress={markFixed}
+            onPress={() => closeDefect(defect)}
           />
         )
       }
@@ -77,6 +63,7 @@ export function DefectCard({ defect }: { defect: EntityRecord<'defect'> }): Reac
       <Text variant="detail" color="secondaryText">
         {joinDetails([unit?.label, getValueLabel('defectSeverity', severity), describeDeadline()])}
       </Text>
+      {matter && !closedOn && <DefectStageText matter={matter} />}
       <RecordSyncMark entity="defect" recordId={defectId} />
     </ListCard>
   );

@@ -18,6 +18,8 @@ import { RecordGate } from '../property/RecordGate';
 import { DefectMenu, SaveAndAddPhotosButton } from './DefectActions';
 import { ClosingFields, DefectFields } from './DefectFields';
 import { defectSchema } from './defectSchema';
+import { DefectStageRow } from './DefectStage';
+import { useDefectMatter } from './useDefectMatter';
 
 const INITIAL_SEVERITY: DefectSeverity = 'major';
 
@@ -85,6 +87,7 @@ function DefectForm({
   const isCreatingNoticeRef = useRef(false);
   const [noticeCount, setNoticeCount] = useState(0);
   const title = useRecordLabels().getEntityLabel('defect');
+  const matter = useDefectMatter(defect);
   const { id, propertyId } = defect;
 
   async function openNotice(): Promise<void> {
@@ -108,6 +111,7 @@ function DefectForm({
     >
       <DefectFields file={file} />
       <DefectPhotos defectId={id} />
+      {matter && <DefectStageRow matter={matter} />}
       <ClosingFields />
     </EditorScreen>
   );

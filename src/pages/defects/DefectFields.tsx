@@ -14,25 +14,19 @@ import {
   useFormField,
 } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
-import {
-  CATALOGUE_CODES,
-  DEFECT_CATALOGUE,
-  type CatalogueCode,
-} from '../../domain/defects/catalogue';
 import { adjustDeadline, isDueAtOnce } from '../../domain/defects/deadline';
 import { proposeInstallationId } from '../../domain/defects/defectInstallation';
-import { joinDetails } from '../../domain/text/joinDetails';
-import { useFirm } from '../../hooks/useFirm';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useInstallationText } from '../installations/useInstallationText';
 import type { DefectFormValues } from './defectSchema';
+import { useDefectCatalogue } from './useDefectCatalogue';
 
 export function DefectFields({ file }: { file: PropertyFile }): ReactElement {
   const { t } = useTranslation('defects');
-  const { getOptions, getValueLabel } = useRecordLabels();
+  const { getOptions } = useRecordLabels();
   const { getName, getSummary } = useInstallationText();
   const getProps = useFieldProps('defect');
-  const documentLanguage = useFirm()?.language;
+  const catalogue = useDefectCatalogue();
   const { values, setValues } = useFormikContext<DefectFormValues>();
   const foundOnField = useFormField<string>('foundOn');
   const isDanger = isDueAtOnce(values.severity);
@@ -41,25 +35,19 @@ export function DefectFields({ file }: { file: PropertyFile }): ReactElement {
     void setValues({ ...values, ...changes, deadline: adjustDeadline(values, changes) });
   }
 
-  /** The text goes into the defect notice, so it is written in the documents' language. */
-  function getCatalogueText(code: CatalogueCode): string {
-    return t(`catalogue.${code}`, { lng: documentLanguage });
-  }
-
-  function selectCatalogueEntry(catalogueCode: CatalogueCode): void {
-    const entry = DEFECT_CATALOGUE[catalogueCode];
-    const previousCode = CATALOGUE_CODES.find((code) => code === values.catalogueCode);
-    const typedText = values.text.replace(previousCode ? getCatalogueText(previousCode) : '', '');
+  function selectCatalogueEntry(catalogueCode: string): void {
+    const entry = catalogue.find(({ value }) => value === catalogueCode);
+    if (!entry) return;
+    const { area, severity, text } = entry;
+    const previousEntry = catalogue.find(({ value }) => value === values.catalogueCode);
+    const typedText = values.text.replace(previousEntry?.text ?? '', '');
     changeValues({
-      ...entry,
+      area,
+      severity,
       catalogueCode,
-      text: `${getCatalogueText(catalogueCode)} ${typedText.trim()}`.trim(),
+      text: `${text} ${typedText.trim()}`.trim(),
       installationId: proposeInstallationId(
-        {
-          previousArea: previousCode && DEFECT_CATALOGUE[previousCode].area,
-          area: entry.area,
-          installationId: values.installationId,
-        },
+        { previousArea: previousEntry?.area, area, installationId: values.installationId },
         file.installations,
       ),
     });
@@ -72,16 +60,9 @@ export function DefectFields({ file }: { file: PropertyFile }): ReactElement {
           <ChoiceField<string>
             icon={Book}
             label={getProps('catalogueCode').label}
-            options={CATALOGUE_CODES.map((code) => ({
-              value: code,
-              label: t(`catalogue.${code}`),
-              detail: joinDetails([
-                getValueLabel('defectArea', DEFECT_CATALOGUE[code].area),
-                getValueLabel('defectSeverity', DEFECT_CATALOGUE[code].severity),
-              ]),
-            }))}
+            options={catalogue}
             value={values.catalogueCode}
-            onChange={(code) => selectCatalogueEntry(code as CatalogueCode)}
+            onChange={selectCatalogueEntry}
             onClear={() => changeValues({ catalogueCode: null })}
           />
         </FullRow>

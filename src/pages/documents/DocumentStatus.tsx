@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { Row, Stack, StatusPill } from '../../components';
+import { isDelivered } from '../../domain/mail/delivery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import type { DocumentRow } from '../../services/documents/documentList';
+import { LetterDeliveryBanner } from '../enforcement/LetterDeliveryBanner';
 import { DeliveryBanner } from './DeliveryBanner';
 import { SweepSignatureBanner } from './SweepSignatureRequest';
 import { useDocumentSummary } from './useDocumentSummary';
@@ -24,6 +26,12 @@ export function DocumentStatus({
   return (
     <>
       {row.entity === 'document' && <VersionBanner report={row.record} versions={versions} />}
+      {row.entity === 'document' && versions.details?.state === 'current' && (
+        <LetterDeliveryBanner
+          letter={row.record}
+          isMailed={row.latestEmail !== null && isDelivered(row.latestEmail)}
+        />
+      )}
       {(status || row.latestEmail) && (
         <Stack gap="sm">
           {status && (

@@ -12,6 +12,7 @@ import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { usePropertyRecords } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useToday } from '../../hooks/useToday';
+import { PendingMatters } from '../enforcement/PendingMatters';
 import { CheckCard } from './CheckCard';
 
 const SUMMARY_TONES = { met: 'good', notMet: 'bad', incomplete: 'accent' } as const;
@@ -51,6 +52,7 @@ export function EnergyLawTab({ propertyId }: { propertyId: string }): ReactEleme
         }
         detail={progressText}
       />
+      {summary === 'notMet' && <PendingMatters propertyId={propertyId} types={['energyLaw']} />}
       <Section
         title={t('checklist')}
         hint={t('legalBasis')}

@@ -14,6 +14,7 @@ import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import { updateInstallation } from '../../services/installations/installations';
 import { DefectList } from '../defects/DefectList';
+import { PendingMatters } from '../enforcement/PendingMatters';
 import { MeasurementHistory } from '../measurement/MeasurementHistory';
 import { InstallationPhotos } from '../photos/InstallationPhotos';
 import { DeletedRecordScreen, PropertyFileGate } from '../property/PropertyFileGate';
@@ -73,6 +74,13 @@ function InstallationDetail({ file, installation }: InstallationDetailProps): Re
         unit={file.units.find(({ id }) => id === installation.unitId)}
       />
       {mayBeOld && <OperatingGroundSection facts={installation} onChange={saveGround} />}
+      {installation.retrofitDueOn && (
+        <PendingMatters
+          propertyId={file.property.id}
+          types={['oldAppliance']}
+          sourceIds={[installation.id]}
+        />
+      )}
       {isFireplace && <UsageSection installation={installation} />}
       <InstallationPhotos installation={installation} />
       <DefectList propertyId={file.property.id} installationId={installation.id} />

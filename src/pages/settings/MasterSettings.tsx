@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'iconsax-react-nativejs/dist/cjs/Archive';
 import ArrowSwapHorizontal from 'iconsax-react-nativejs/dist/cjs/ArrowSwapHorizontal';
+import Book from 'iconsax-react-nativejs/dist/cjs/Book';
 import Buildings from 'iconsax-react-nativejs/dist/cjs/Buildings';
 import Chart2 from 'iconsax-react-nativejs/dist/cjs/Chart2';
+import Courthouse from 'iconsax-react-nativejs/dist/cjs/Courthouse';
 import DocumentDownload from 'iconsax-react-nativejs/dist/cjs/DocumentDownload';
 import DocumentUpload from 'iconsax-react-nativejs/dist/cjs/DocumentUpload';
 import Key from 'iconsax-react-nativejs/dist/cjs/Key';
@@ -12,7 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection } from '../../components';
 
 export function MasterSettings(): ReactElement {
-  const { t } = useTranslation(['settings', 'recordArchive']);
+  const { t } = useTranslation(['settings', 'defects', 'enforcement', 'recordArchive']);
   const { navigate } = useNavigation();
 
   return (
@@ -29,6 +31,16 @@ export function MasterSettings(): ReactElement {
           icon={Chart2}
           label={t('defectStatistics')}
           onPress={() => navigate('DefectStatistics')}
+        />
+        <MenuRow
+          icon={Book}
+          label={t('defects:ownCatalogue.title')}
+          onPress={() => navigate('DefectCatalogue')}
+        />
+        <MenuRow
+          icon={Courthouse}
+          label={t('enforcement:authority.title')}
+          onPress={() => navigate('Authority')}
         />
         <MenuRow
           icon={Archive}

@@ -6,6 +6,7 @@ import { writeDocuments, type DocumentSession } from '../documents/documentTrans
 import { loadLetterhead } from '../documents/letterhead';
 import { exportPdf } from '../documents/pdfFiles';
 import { ensurePdf } from '../documents/pdfRendering';
+import { recordMailedSteps } from '../enforcement/enforcementSteps';
 import {
   buildDocumentMessage,
   checkDispatch,
@@ -55,7 +56,9 @@ export async function sendThroughMailApp(
       ...email,
       attachments,
     }));
-    await store.write((writer) => writer.createRecords('email', emails));
+    await store.write(async (writer) =>
+      recordMailedSteps(writer, await writer.createRecords('email', emails)),
+    );
   }
   return result;
 }

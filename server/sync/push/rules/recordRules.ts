@@ -2,6 +2,7 @@ import { isDeleted, type RecordState } from '../../write/recordState';
 import type { PushContext } from '../pushContext';
 import { flagSecondSuccessor } from './documentVersions';
 import { flagDuplicateProperty } from './duplicateProperties';
+import { checkStepPermitted } from './enforcementSteps';
 import { flagImpossibleDate } from './impossibleDates';
 import { unmarkOtherRecipients } from './invoiceRecipient';
 import { applyInvoiceRules } from './invoices';
@@ -36,4 +37,5 @@ export async function applyRecordRules(
   // After a restore, what followed from a visit comes back with the copies of those records.
   if (after.entity === 'visit' && !push.unit.recovery) await applyVisit(push, after);
   if (after.entity === 'payment') await applyPaymentRules(push, after);
+  if (after.entity === 'enforcementStep') await checkStepPermitted(push, after);
 }

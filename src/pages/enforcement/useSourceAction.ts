@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { Action } from '../../components';
+import type { Matter } from '../../domain/enforcement/matter';
+
+/** Opens the record in which `matter` is corrected or settled. */
+export function useSourceAction(matter: Matter): Action {
+  const { t } = useTranslation('enforcement');
+  const { navigate } = useNavigation();
+  const { propertyId, sourceId } = matter;
+
+  function openSource(): void {
+    switch (matter.matterType) {
+      case 'defect':
+        return navigate('DefectEditor', { propertyId, defectId: sourceId });
+      case 'missingProof':
+        return navigate('Property', { propertyId, tab: 'installations' });
+      case 'energyLaw':
+        return navigate('EnergyLawEditor', { propertyId, item: matter.check.item });
+      case 'oldAppliance':
+        return navigate('InstallationEditor', { propertyId, installationId: sourceId });
+      case 'shutdown':
+      case 'causeCheck':
+        return navigate('Property', { propertyId });
+    }
+  }
+
+  return { label: t(`sources.${matter.matterType}`), onPress: openSource };
+}
