@@ -9,11 +9,12 @@ import { historyFeature } from './history/feature';
 import { importFeature } from './import/feature';
 import { mailFeature } from './mail/feature';
 import { createMailListener } from './mail/mailQueue';
+import { noticesFeature } from './notices/feature';
 import { officeFeature } from './office/feature';
 import { deleteKeysOfFormerMasters } from './office/officeKeys';
 import { pruningFeature } from './pruning/feature';
 import { pushFeature } from './push/feature';
-import { recordAppointmentEvents } from './push/recordAppointmentEvents';
+import { recordAppointmentEvents, recordReplyEvents } from './push/recordAppointmentEvents';
 import { recordArchiveFeature } from './recordArchive/feature';
 import { syncFeature } from './sync/feature';
 import type { WriteListener } from './sync/listeners';
@@ -27,6 +28,7 @@ export const FEATURES = [
   pushFeature,
   filesFeature,
   mailFeature,
+  noticesFeature,
   importFeature,
   officeFeature,
   calendarFeedFeature,
@@ -39,7 +41,7 @@ export const FEATURES = [
 /** What the features do inside each write's transaction. */
 export function createWriteListeners(jobs: PgBoss): WriteListener[] {
   return [
-    { onRecordsWritten: { appointment: recordAppointmentEvents } },
+    { onRecordsWritten: { appointment: recordAppointmentEvents, noticeReply: recordReplyEvents } },
     createMailListener(jobs),
     { onRecordsWritten: { user: deleteFeedsOfInactiveUsers } },
     { onRecordsWritten: { user: deleteKeysOfFormerMasters } },

@@ -5,7 +5,7 @@ import { hashSecret } from './secrets';
 
 interface Attempt {
   action: keyof typeof ATTEMPT_LIMITS;
-  /** The e-mail address, user id or office key id. It is counted whether or not it exists. */
+  /** The e-mail address, user id, office key id or link token, whether or not it exists. */
   account: string;
   ipAddress: string;
 }
@@ -18,6 +18,7 @@ export const ATTEMPT_LIMITS = {
   code: { perAccountAndAddress: 10, perAccount: 50, perAddress: 100 },
   codeRequest: { perAccountAndAddress: 3, perAccount: 6, perAddress: 30 },
   invitation: { perAccountAndAddress: 30, perAccount: 30, perAddress: 100 },
+  noticeLink: { perAccountAndAddress: 60, perAccount: 200, perAddress: 300 },
   officeRequest: { perAccountAndAddress: 6000, perAccount: 6000, perAddress: 30_000 },
 } as const;
 

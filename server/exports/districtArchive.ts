@@ -18,8 +18,9 @@ interface ArchiveJob {
 }
 
 const FORMAT_VERSION = 1;
+const INTERNAL_FIELDS = ['audience', 'token'];
 
-/** A ZIP of the district's records, history and files. It reads no table that holds a secret. */
+/** A ZIP of the district's records, history and files. It holds no secret. */
 export function createDistrictArchive(
   context: DatabaseContext & FileContext,
   districtId: string,
@@ -88,8 +89,14 @@ async function appendFiles(job: ArchiveJob): Promise<string[]> {
 function createJsonLinesStream(batches: AsyncIterable<UntypedValues[]>): Readable {
   async function* serializeBatches(): AsyncGenerator<string> {
     for await (const rows of batches) {
-      yield rows.map((row) => `${JSON.stringify(omitFields(row, ['audience']))}\n`).join('');
+      yield rows.map((row) => `${JSON.stringify(omitInternalFields(row))}\n`).join('');
     }
   }
   return Readable.from(serializeBatches(), { objectMode: false });
+}
+
+/** The history of a deletion holds all values of the record. */
+function omitInternalFields(row: UntypedValues): UntypedValues {
+  if (!row.earlierValues) return omitFields(row, INTERNAL_FIELDS);
+  return { ...row, earlierValues: omitFields(row.earlierValues as UntypedValues, INTERNAL_FIELDS) };
 }

@@ -1,5 +1,6 @@
 import type { EmailFailureReason, WithdrawalReason } from '../../src/domain/entities/email';
 import { isEmailAddress } from '../../src/domain/mail/emailAddress';
+import { buildNoticeMailParts, isNoticeOutdated } from '../notices/noticeDelivery';
 import { writeToDistrict } from '../sync/districtWriter';
 import { selectRecords, type StoredRecord } from '../sync/recordQueries';
 import { findAttachmentFiles, readAttachments } from './attachments';
@@ -46,7 +47,7 @@ function findQueuedEmail({ db }: MailContext, emailId: string): Promise<Email | 
 }
 
 async function sendEmail(context: MailContext, email: Email): Promise<DeliveryResult> {
-  const reason = email.withdrawalReason ?? (await findStaleReason(context.db, email));
+  const reason = await findWithdrawalReason(context, email);
   if (reason) {
     const acceptedAt = await lockAndFindAcceptance(context.mailDb, email.id);
     return acceptedAt ? { outcome: 'sent', acceptedAt } : { outcome: 'withdrawn', reason };
@@ -58,6 +59,9 @@ async function sendEmail(context: MailContext, email: Email): Promise<DeliveryRe
   const district = await selectRecords(context.db, 'district')
     .where('id', '=', email.districtId)
     .executeTakeFirstOrThrow();
+  const parts = email.noticeId
+    ? await buildNoticeMailParts(context, district, email.noticeId, email.body)
+    : { text: email.body, attachments: await readAttachments(lookup.files) };
   return sendOnce(context, email, {
     senderName: district.firmName ?? district.name,
     replyTo: district.email && isEmailAddress(district.email) ? district.email : undefined,
@@ -65,9 +69,17 @@ async function sendEmail(context: MailContext, email: Email): Promise<DeliveryRe
     // If a crash repeats the last step, mail programs recognise the copy by this id.
     messageId: `<${email.id}@kehrtag>`,
     subject: email.subject,
-    text: email.body,
-    attachments: await readAttachments(lookup.files),
+    ...parts,
   });
+}
+
+async function findWithdrawalReason(
+  context: MailContext,
+  email: Email,
+): Promise<WithdrawalReason | null> {
+  if (email.withdrawalReason) return email.withdrawalReason;
+  if (email.noticeId && (await isNoticeOutdated(context, email.noticeId))) return 'noticeOutdated';
+  return findStaleReason(context.db, email);
 }
 
 function saveWithdrawal(

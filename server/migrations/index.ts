@@ -28,6 +28,7 @@ import { BILLING_SQL } from './0036-billing';
 import { BANKING_SQL } from './0037-banking';
 import { DECREES_SQL } from './0038-decrees';
 import { packedSignaturesMigration } from './0039-packed-signatures';
+import { NOTICES_SQL } from './0040-notices';
 
 /** Append only. They run in the order of their names. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -60,6 +61,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0037-banking': createMigration(BANKING_SQL),
   '0038-decrees': createMigration(DECREES_SQL),
   '0039-packed-signatures': packedSignaturesMigration,
+  '0040-notices': createMigration(NOTICES_SQL),
 };
 
 function createMigration(statements: string): Migration {

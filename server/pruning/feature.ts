@@ -1,35 +1,24 @@
 import { DAY_MS, MINUTE_MS } from '../../src/domain/dates/durations';
 import type { ServerFeature } from '../feature';
 import type { FileContext } from '../files/fileStorage';
-import type { Logger } from '../logging';
+import { startPeriodicTask, type PeriodicTaskContext } from '../scheduling/periodicTask';
 import { pruneOperationResults } from './operationResults';
 import { pruneTemporaryFiles } from './temporaryFiles';
 
-interface PruningContext extends FileContext {
-  log: Logger;
+interface PruningContext extends FileContext, PeriodicTaskContext {
   getNow(): Date;
-  onClose(handler: () => Promise<void>): void;
 }
 
 const FIRST_RUN_DELAY_MS = 30 * MINUTE_MS;
 
 export const pruningFeature: ServerFeature<PruningContext> = { startWorkers: startPruning };
 
-/** Each instance of the server prunes on its own, since doing it twice does no harm. */
 async function startPruning(context: PruningContext): Promise<void> {
-  let lastRun = Promise.resolve();
-  let timer = setTimeout(startRun, FIRST_RUN_DELAY_MS);
-
-  function startRun(): void {
-    timer = setTimeout(startRun, DAY_MS);
-    lastRun = pruneStorage(context).catch((error: unknown) =>
-      context.log.warn({ err: error }, 'Pruning failed'),
-    );
-  }
-
-  context.onClose(() => {
-    clearTimeout(timer);
-    return lastRun;
+  startPeriodicTask(context, {
+    name: 'Pruning',
+    firstDelayMs: FIRST_RUN_DELAY_MS,
+    intervalMs: DAY_MS,
+    runTask: () => pruneStorage(context),
   });
 }
 

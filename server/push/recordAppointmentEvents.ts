@@ -2,12 +2,13 @@ import { sql } from 'kysely';
 import { formatStreetLine } from '../../src/domain/addresses/addressFormat';
 import {
   listAppointmentEffects,
+  type AppointmentEffect,
   type AppointmentEvent,
 } from '../../src/domain/push/appointmentEvent';
 import { REFRESH_TOKEN_LIFETIME_MS } from '../auth/tokens';
 import type { ServerDatabase } from '../database/database';
 import type { RecordChange, WriteEvent } from '../sync/listeners';
-import { matchAny } from '../sync/recordQueries';
+import { matchAny, selectRecords } from '../sync/recordQueries';
 import { signalUser } from './userSignals';
 
 // As long as a device can stay offline without being signed out.
@@ -18,12 +19,35 @@ const RETENTION_MS = REFRESH_TOKEN_LIFETIME_MS;
  * user's cursors rise in commit order.
  */
 export async function recordAppointmentEvents(
-  { db, author, now }: WriteEvent,
+  event: WriteEvent,
   changes: RecordChange<'appointment'>[],
 ): Promise<void> {
   const effects = changes
     .flatMap(({ before, after }) => listAppointmentEffects(before, after))
-    .filter(({ appointment }) => appointment.userId !== author.userId);
+    .filter(({ appointment }) => appointment.userId !== event.author.userId);
+  await recordEffects(event, effects);
+}
+
+/** A move is a change of the appointment, and the flats of a block confirm too often to report each. */
+export async function recordReplyEvents(
+  event: WriteEvent,
+  changes: RecordChange<'noticeReply'>[],
+): Promise<void> {
+  // Restoring a deleted property writes its replies again.
+  if (event.author.kind !== 'customer') return;
+  for (const reply of changes.flatMap(({ after }) => after ?? [])) {
+    const isHouseConfirmation = reply.kind === 'confirmation' && reply.unitId === null;
+    if (!isHouseConfirmation && reply.kind !== 'note') continue;
+    const appointment = await selectRecords(event.db, 'appointment')
+      .where('id', '=', reply.appointmentId)
+      .executeTakeFirstOrThrow();
+    await recordEffects(event, [
+      { kind: isHouseConfirmation ? 'confirmed' : 'noted', appointment },
+    ]);
+  }
+}
+
+async function recordEffects({ db, now }: WriteEvent, effects: AppointmentEffect[]): Promise<void> {
   if (effects.length === 0) return;
 
   const propertyIds = effects.map(({ appointment }) => appointment.propertyId);

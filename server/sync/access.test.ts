@@ -16,6 +16,7 @@ import { createTestDistrict, type TestAccount } from '../../test/support/testAcc
 import { buildTestDecree, buildTestRow } from '../../test/support/testDecrees';
 import {
   buildTestHouse,
+  buildTestNotice,
   buildTestPath,
   TEST_ANALYZER,
   toRecordBatch,
@@ -42,6 +43,8 @@ const ACCESS: Record<EntityName, { rights: string[]; edit: Record<string, unknow
   unit: { rights: ['RCUD', 'RCUD', '', ''], edit: { notes: 'x' } },
   contact: { rights: ['RCUD', 'RCUD', '', ''], edit: { phone: '1' } },
   appointment: { rights: ['RCUD', 'RCUD', '', ''], edit: { notes: 'x' } },
+  notice: { rights: ['RC', 'RC', '', ''], edit: { channel: 'email' } },
+  noticeReply: { rights: ['R', 'R', '', ''], edit: { text: 'x' } },
   installation: { rights: ['RCUD', 'RCUD', '', ''], edit: { notes: 'x' } },
   measurement: { rights: ['RCUD', 'RCUD', '', ''], edit: { notes: 'x' } },
   defect: { rights: ['RCUD', 'RCUD', '', ''], edit: { text: 'x' } },
@@ -128,8 +131,11 @@ async function insertRecord(entity: EntityName): Promise<{ id: string }> {
   const house = buildTestHouse(user.id);
   const { property, installation, detector } = house;
   const bankingRecords = buildBankingRecords(house, user.id);
+  const { notice, noticeReply } = buildTestNotice(house);
   const record = {
     ...house,
+    notice,
+    noticeReply,
     ...bankingRecords,
     district: { id: districtId, name: 'Nord' },
     payment: {
@@ -217,6 +223,9 @@ async function insertRecord(entity: EntityName): Promise<{ id: string }> {
       batch.formDoc = [house.formDoc];
       batch.invoice = [house.invoice];
       batch.debitBatch = [bankingRecords.debitBatch];
+    }
+    if (entity === 'notice' || entity === 'noticeReply') {
+      Object.assign(batch, { appointment: [house.appointment], notice: [notice] });
     }
     await insertServerRecords(server, districtId, batch);
   }

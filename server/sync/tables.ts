@@ -12,7 +12,7 @@ export type WriteAction = 'create' | 'update' | 'delete';
 
 /** Who makes a change. */
 export interface Author {
-  kind: 'device' | 'server' | 'import' | 'office';
+  kind: 'device' | 'server' | 'import' | 'office' | 'customer';
   userId?: string;
   /** Only for `device`. A device never conflicts with the changes that carry its id. */
   deviceId?: string;

@@ -1,35 +1,10 @@
-import { formatCityLine } from '../domain/addresses/addressFormat';
-
+import {
+  buildMessageBody,
+  truncateSubject,
+  type MessageText,
+  type Sender,
+} from '../domain/mail/messageBody';
 import { getLocale } from './frame/locale';
-import type { Letterhead } from './frame/page';
-
-const SUBJECT_LENGTH = 200;
-
-type Sender = Pick<Letterhead, 'issuer' | 'language'>;
-
-export interface MessageText {
-  subject: string;
-  body: string;
-}
-
-/** Puts `paragraphs` between the greeting and the firm's closing lines, as plain text. */
-export function buildMessageBody(
-  { issuer, language }: Sender,
-  paragraphs: readonly string[],
-  { isToAuthority = false } = {},
-): string {
-  const { t } = getLocale(language);
-  const closingLines = [
-    t('frame.closing'),
-    issuer.firmName,
-    issuer.street,
-    formatCityLine(issuer),
-    issuer.phone,
-  ];
-  const closing = closingLines.filter(Boolean).join('\n');
-  const greeting = t(isToAuthority ? 'frame.authorityGreeting' : 'frame.greeting');
-  return [greeting, ...paragraphs, closing].join('\n\n');
-}
 
 /** The e-mail that carries the documents with these `titles`. */
 export function buildCoverMessage(
@@ -46,7 +21,7 @@ export function buildCoverMessage(
     titles.map((title) => `- ${title}`).join('\n'),
   ];
   return {
-    subject: [...subject].slice(0, SUBJECT_LENGTH).join(''),
+    subject: truncateSubject(subject),
     body: buildMessageBody(sender, paragraphs, options),
   };
 }

@@ -1,19 +1,24 @@
 import { splitIntoChunks } from '../domain/collections/splitIntoChunks';
-import type { DocumentLanguage } from '../domain/entities/district';
-import { formatNoticeAddress, type Notice } from '../domain/planning/notice';
+import { buildRecipient, listAddressLines } from '../domain/documents/parties';
+import type { NoticeDraft } from '../domain/notices/noticeDrafts';
+import { buildNoticeText, formatNoticeAddress } from '../domain/notices/noticeText';
 import { html, type Html } from '../domain/text/html';
 import { joinDetails } from '../domain/text/joinDetails';
 import { i18n } from '../i18n/i18n';
-import { buildMessageBody, type MessageText } from './coverMessage';
-import { getLocale } from './frame/locale';
 import { renderPage, type Letterhead } from './frame/page';
+import { renderQrCode } from './frame/qrCode';
+
+interface NoticeCard {
+  draft: NoticeDraft;
+  link: string | null;
+}
 
 const CARDS_PER_SHEET = 4;
 
 // The fixed height keeps a sheet's cards on one page. One more page would put cards on a back.
 const CARD_STYLES = html`<style>
   .card {
-    box-sizing: border-box;
+    display: flex;
     height: 65mm;
     padding-top: 5mm;
     overflow: hidden;
@@ -21,10 +26,24 @@ const CARD_STYLES = html`<style>
     break-inside: avoid;
     page-break-inside: avoid;
   }
+  .card .text {
+    flex: 1;
+    min-width: 0;
+  }
+  .card .side {
+    width: 36mm;
+    margin-left: 3mm;
+    text-align: center;
+  }
   .card img {
-    float: right;
-    max-width: 40mm;
+    max-width: 36mm;
     max-height: 18mm;
+  }
+  .card .qr {
+    display: block;
+    width: 32mm;
+    height: 32mm;
+    margin: 0 auto;
   }
   .card .heading {
     color: #a84f00;
@@ -47,60 +66,45 @@ const CARD_STYLES = html`<style>
   }
 </style>`;
 
-interface NoticeText {
-  subject: string;
-  heading: string;
-  time: string;
-  paragraphs: string[];
-}
-
-export function buildNoticeText(language: DocumentLanguage, notice: Notice): NoticeText {
-  const t = i18n.getFixedT(language, 'planning');
-  const { formatWeekday, formatDate, formatTimeRange, getTaskLabel } = getLocale(language);
-  const { start, end, tasks } = notice.appointment;
-  const time = t('notices.time', {
-    date: `${formatWeekday(start)} ${formatDate(start)}`,
-    timeRange: formatTimeRange(start, end),
-  });
-  const work =
-    tasks.length > 0 ? [t('notices.work', { tasks: tasks.map(getTaskLabel).join(', ') })] : [];
-  return {
-    subject: t('notices.subject', { time, address: formatNoticeAddress(notice) }),
-    heading: t('notices.heading'),
-    time,
-    paragraphs: [...work, t('notices.request')],
-  };
-}
-
-export function buildNoticeMessage(letterhead: Letterhead, notice: Notice): MessageText {
-  const { subject, heading, time, paragraphs } = buildNoticeText(letterhead.language, notice);
-  const announcement = `${heading}:\n${time}\n${formatNoticeAddress(notice)}`;
-  return { subject, body: buildMessageBody(letterhead, [announcement, ...paragraphs]) };
-}
-
 /** A blank page follows each sheet, or a duplex printer would put a neighbour on a card's back. */
 export function renderNoticeCards(
   letterhead: Letterhead,
   title: string,
-  notices: readonly Notice[],
+  cards: readonly NoticeCard[],
 ): string {
   return renderPage(letterhead.language, title, [
     CARD_STYLES,
-    splitIntoChunks(notices, CARDS_PER_SHEET).map((sheet, index) => [
+    splitIntoChunks(cards, CARDS_PER_SHEET).map((sheet, index) => [
       index > 0 && html`<div class="blank-page">&nbsp;</div>`,
-      sheet.map((notice) => renderCard(letterhead, notice)),
+      sheet.map((card) => renderCard(letterhead, card)),
     ]),
   ]);
 }
 
-function renderCard({ issuer, language, logoDataUri }: Letterhead, notice: Notice): Html {
-  const { heading, time, paragraphs } = buildNoticeText(language, notice);
+function renderCard(
+  { issuer, language, logoDataUri }: Letterhead,
+  { draft, link }: NoticeCard,
+): Html {
+  const { heading, time, paragraphs, linkCaption } = buildNoticeText(language, draft);
+  const qrCaption = i18n.t('notices:text.scan', { lng: language });
   return html`<div class="card">
-    ${logoDataUri && html`<img src="${logoDataUri}" alt="" />`}
-    <p class="muted">${joinDetails([formatNoticeAddress(notice), notice.contactName])}</p>
-    <div class="heading">${heading}</div>
-    <div class="time">${time}</div>
-    ${paragraphs.map((paragraph) => html`<p>${paragraph}</p>`)}
-    <p class="small">${joinDetails([issuer.firmName, issuer.phone, issuer.email])}</p>
+    <div class="text">
+      <p class="muted">${joinDetails([formatNoticeAddress(draft), formatAddressee(draft)])}</p>
+      <div class="heading">${heading}</div>
+      <div class="time">${time}</div>
+      ${paragraphs.map((paragraph) => html`<p>${paragraph}</p>`)}
+      ${link && html`<p class="small">${linkCaption}<br />${link}</p>`}
+      <p class="small">${joinDetails([issuer.firmName, issuer.phone, issuer.email])}</p>
+    </div>
+    <div class="side">
+      ${logoDataUri && html`<img src="${logoDataUri}" alt="" />`}
+      ${link && [renderQrCode(link), html`<div class="small">${qrCaption}</div>`]}
+    </div>
   </div>`;
+}
+
+/** The card of someone who lives elsewhere has to be posted, so it gives their address. */
+function formatAddressee({ contact, property }: NoticeDraft): string | undefined {
+  if (!contact?.street) return contact?.name;
+  return listAddressLines(buildRecipient(contact, property)).join(', ');
 }

@@ -50,6 +50,8 @@ export interface Sqlite {
 
 export interface Cryptography {
   createUuid(): string;
+  /** `byteCount` bytes from the system's secure generator, in lower-case hex. */
+  createRandomHex(byteCount: number): string;
   /** Returns the digest in lower-case hex. */
   computeSha256(bytes: Uint8Array): Promise<string>;
 }

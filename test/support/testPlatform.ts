@@ -1,5 +1,5 @@
 import { getAdapter } from 'axios';
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { clock } from '../../src/infrastructure/clock';
 import type { Platform } from '../../src/ports/platform';
 import type { SecureStorage } from '../../src/ports/storage';
@@ -33,6 +33,7 @@ export function createTestPlatform(overrides: Partial<Platform> = {}): Platform 
     clock,
     cryptography: {
       createUuid: () => randomUUID(),
+      createRandomHex: (byteCount) => randomBytes(byteCount).toString('hex'),
       computeSha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
     },
     dateTimePicker: { presentation: 'inline', Picker: renderNothing },

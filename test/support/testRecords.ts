@@ -12,6 +12,8 @@ export type HouseEntity = Exclude<
   | 'acceptanceForm'
   | 'statutoryCheck'
   | 'analyzer'
+  | 'notice'
+  | 'noticeReply'
   | 'payment'
   | 'decree'
   | 'outsideProof'
@@ -118,6 +120,27 @@ export function buildTestHouse(userId: string, createId: () => string = randomUU
       createdAt: time,
     }),
   };
+}
+
+/** A card for the house's appointment, and the customer's confirmation. */
+export function buildTestNotice({ appointment }: TestHouse) {
+  const { id: appointmentId, propertyId, start, end } = appointment;
+  const subject = {
+    propertyId,
+    appointmentId,
+    addresseeRole: 'occupant',
+    start,
+    end,
+    createdAt: time,
+  } as const;
+  const notice = { ...subject, id: randomUUID(), kind: 'announcement', channel: 'card' } as const;
+  const noticeReply = {
+    ...subject,
+    id: randomUUID(),
+    noticeId: notice.id,
+    kind: 'confirmation',
+  } as const;
+  return { notice, noticeReply };
 }
 
 /** A stroke of a roof sketch. */

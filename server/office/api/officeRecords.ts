@@ -17,6 +17,8 @@ export const OFFICE_ENTITIES = [
   'contact',
   'installation',
   'appointment',
+  'notice',
+  'noticeReply',
   'visit',
   'workEntry',
   'decree',
@@ -54,6 +56,7 @@ const INTERNAL_FIELDS = [
   'contentHash',
   'reportRequest',
   'shownFacts',
+  'token',
 ];
 
 /** Windows programs write UUIDs in upper case. */

@@ -16,6 +16,7 @@ import { STATUTORY_CHECKS_SQL } from './0015-statutory-checks';
 import { BILLING_SQL } from './0016-billing';
 import { BANKING_SQL } from './0017-banking';
 import { DECREES_SQL } from './0018-decrees';
+import { NOTICES_SQL } from './0019-notices';
 
 // Append only: `user_version` counts the migrations that a database has run. During a first sync,
 // the record tables' indexes are rows of `deferredIndex`, so dropping one must handle both states.
@@ -38,4 +39,5 @@ export const MIGRATIONS = [
   BILLING_SQL,
   BANKING_SQL,
   DECREES_SQL,
+  NOTICES_SQL,
 ];

@@ -22,3 +22,16 @@ export async function listDayMeasurements(
   );
   return [...latestByKey.values()];
 }
+
+/** The visits that found no access. */
+export function listMissedVisits(
+  db: Database,
+  propertyIds: string[],
+): Promise<Pick<EntityRecord<'visit'>, 'followUpId' | 'finishedAt'>[]> {
+  return db
+    .selectFrom('visit')
+    .select(['followUpId', 'finishedAt'])
+    .where('propertyId', 'in', propertyIds)
+    .where('outcome', '=', 'noAccess')
+    .execute();
+}

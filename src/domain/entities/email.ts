@@ -24,12 +24,13 @@ const WITHDRAWAL_REASONS = [
   'byUser',
   'invoiceCancelled',
   'documentOutdated',
+  'noticeOutdated',
   'reminderObsolete',
 ] as const;
 export type WithdrawalReason = (typeof WITHDRAWAL_REASONS)[number];
 
 /** Why a document is not to be sent any more. */
-export type StaleReason = Exclude<WithdrawalReason, 'byUser'>;
+export type StaleReason = Exclude<WithdrawalReason, 'byUser' | 'noticeOutdated'>;
 
 const documentReferenceSchema = yup.object({
   entity: yup.string().oneOf(ATTACHABLE_ENTITIES).defined(),
@@ -58,6 +59,8 @@ export const email = describeEntity(
     subject: field.requiredText(),
     body: field.longText(),
     attachments: field.list(attachmentSchema, MAX_ATTACHMENTS),
+    /** Makes the server add the notice's link and calendar entry. */
+    noticeId: optional(field.reference('notice', 'keep')),
     createdAt: field.timestamp(),
     /** `mailApp` only records a message that was handed to the device's mail app. */
     channel: withDefault(field.choice(EMAIL_CHANNELS), 'server'),
@@ -77,6 +80,7 @@ export const email = describeEntity(
       'subject',
       'body',
       'attachments',
+      'noticeId',
       'createdAt',
       'channel',
       'withdrawalReason',

@@ -23,6 +23,8 @@ import { installation } from './installation';
 import { invoice } from './invoice';
 import { mandateRevocation } from './mandateRevocation';
 import { measurement } from './measurement';
+import { notice } from './notice';
+import { noticeReply } from './noticeReply';
 import { outsideProof } from './outsideProof';
 import { payment } from './payment';
 import { photo } from './photo';
@@ -56,6 +58,8 @@ const ENTITIES = {
   unit,
   contact,
   appointment,
+  notice,
+  noticeReply,
   installation,
   measurement,
   defect,

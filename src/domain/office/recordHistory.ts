@@ -5,7 +5,7 @@ export const MAX_HISTORY_ENTRIES = 200;
 export interface RecordHistoryEntry {
   version: number;
   action: 'create' | 'update' | 'delete';
-  authorKind: 'device' | 'server' | 'import' | 'office';
+  authorKind: 'device' | 'server' | 'import' | 'office' | 'customer';
   userName: string | null;
   /** When the server received the change. */
   changedAt: string;

@@ -3,7 +3,7 @@ import type { EntityRecord } from '../entities/registry';
 type Appointment = EntityRecord<'appointment'>;
 
 export type AppointmentEventKind =
-  'added' | 'changed' | 'done' | 'cancelled' | 'deleted' | 'handedOver';
+  'added' | 'changed' | 'done' | 'cancelled' | 'deleted' | 'handedOver' | 'confirmed' | 'noted';
 
 /** What someone else did to one of a user's appointments. */
 export interface AppointmentEvent {
@@ -26,7 +26,7 @@ export const EVENTS_PER_BATCH = 100;
 /** Below the idle timeout of common proxies and mobile networks. */
 export const LONG_POLL_SECONDS = 25;
 
-interface AppointmentEffect {
+export interface AppointmentEffect {
   kind: AppointmentEventKind;
   /** The state that its `userId` is told about. A former owner learns nothing of the new one. */
   appointment: Appointment;
@@ -54,12 +54,23 @@ function classifyUpdate(before: Appointment, after: Appointment): AppointmentEve
   return after.status === 'planned' ? 'added' : 'done';
 }
 
-/** Reduces `events`, oldest first, to the last of each appointment. An edited new one stays new. */
+/** Reduces `events`, oldest first, to the one of each appointment that its user needs most. */
 export function collapseEvents(events: AppointmentEvent[]): AppointmentEvent[] {
   const eventsById = new Map<string, AppointmentEvent>();
   for (const event of events) {
-    const isNew = event.kind === 'changed' && eventsById.get(event.appointmentId)?.kind === 'added';
-    eventsById.set(event.appointmentId, isNew ? { ...event, kind: 'added' } : event);
+    const earlierKind = eventsById.get(event.appointmentId)?.kind;
+    const kind = earlierKind ? mergeKinds(earlierKind, event.kind) : event.kind;
+    eventsById.set(event.appointmentId, { ...event, kind });
   }
   return [...eventsById.values()].sort((first, second) => first.start.localeCompare(second.start));
+}
+
+/** An edited new appointment stays new, and a customer's reply hides no change. */
+function mergeKinds(
+  earlier: AppointmentEventKind,
+  later: AppointmentEventKind,
+): AppointmentEventKind {
+  if (later === 'changed' && earlier === 'added') return earlier;
+  const isReply = later === 'confirmed' || later === 'noted';
+  return isReply && earlier !== 'confirmed' ? earlier : later;
 }

@@ -68,6 +68,8 @@ export const account: typeof english = {
     cancelled: 'Termin abgesagt',
     deleted: 'Termin gelöscht',
     handedOver: 'Termin abgegeben',
+    confirmed: 'Termin bestätigt',
+    noted: 'Nachricht vom Kunden',
     bulkTitle: '{{count}} Termine geändert',
     more: 'und {{count}} mehr',
   },

@@ -20,6 +20,7 @@ export { invoices } from './invoices';
 export { letters } from './letters';
 export { measurement } from './measurement';
 export { monthEnd } from './monthEnd';
+export { notices } from './notices';
 export { office } from './office';
 export { openWork } from './openWork';
 export { payments } from './payments';

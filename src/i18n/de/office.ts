@@ -63,7 +63,7 @@ export const office: typeof english = {
   history: {
     title: 'Änderungsverlauf',
     actions: { create: 'Angelegt', update: 'Geändert', delete: 'Gelöscht' },
-    authors: { import: 'Import', office: 'Bürosoftware', server: 'Automatisch' },
+    authors: { customer: 'Kunde', import: 'Import', office: 'Bürosoftware', server: 'Automatisch' },
     before: 'Vorher',
     after: 'Nachher',
     hint: 'Eine Änderung erscheint nach dem Abgleich, mit der Zeit ihres Eingangs auf dem Server.',

@@ -13,6 +13,8 @@ export const records: typeof english = {
     unit: 'Wohnung',
     contact: 'Kontakt',
     appointment: 'Termin',
+    notice: 'Ankündigung',
+    noticeReply: 'Antwort des Kunden',
     installation: 'Anlage',
     measurement: 'Messung',
     defect: 'Mangel',

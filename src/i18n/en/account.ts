@@ -65,6 +65,8 @@ export const account = {
     cancelled: 'Appointment cancelled',
     deleted: 'Appointment deleted',
     handedOver: 'Appointment handed over',
+    confirmed: 'Appointment confirmed',
+    noted: 'Note from a customer',
     bulkTitle: '{{count}} appointments changed',
     more: 'and {{count}} more',
   },

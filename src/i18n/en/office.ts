@@ -58,7 +58,12 @@ export const office = {
   history: {
     title: 'History',
     actions: { create: 'Created', update: 'Changed', delete: 'Deleted' },
-    authors: { import: 'Import', office: 'Office software', server: 'Automatically' },
+    authors: {
+      customer: 'Customer',
+      import: 'Import',
+      office: 'Office software',
+      server: 'Automatically',
+    },
     before: 'Before',
     after: 'After',
     hint: 'A change appears once it is synced, with the time at which it reached the server.',

@@ -12,6 +12,8 @@ export const records = {
     unit: 'Flat',
     contact: 'Contact',
     appointment: 'Appointment',
+    notice: 'Appointment notice',
+    noticeReply: 'Customer’s reply',
     installation: 'Installation',
     measurement: 'Measurement',
     defect: 'Defect',

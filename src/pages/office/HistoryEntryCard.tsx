@@ -39,8 +39,8 @@ export function HistoryEntryCard({ entity, entry }: HistoryEntryCardProps): Reac
   const { t } = useTranslation('office', { keyPrefix: 'history' });
   const { formatDateTime } = useFormat();
   const { action, authorKind, userName } = entry;
-  const isProgram = authorKind === 'import' || authorKind === 'office';
-  const author = joinDetails([userName, isProgram && t(`authors.${authorKind}`)]);
+  const isExternal = authorKind !== 'device' && authorKind !== 'server';
+  const author = joinDetails([userName, isExternal && t(`authors.${authorKind}`)]);
   const before = { label: t('before'), values: entry.before };
   const after = { label: t('after'), values: entry.after };
   const sides =

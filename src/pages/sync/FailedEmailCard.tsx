@@ -31,6 +31,7 @@ export function FailedEmailCard({ email }: { email: EntityRecord<'email'> }): Re
     createdAt,
   } = email;
   const property = useRecord('property', propertyId);
+  const notice = useRecord('notice', email.noticeId);
 
   const dismissEmail = useAction(() => dismissFailedEmail(session.store.db, email.id));
   const [startResending, isRenewing] = useBusyAction(async () => {
@@ -39,6 +40,11 @@ export function FailedEmailCard({ email }: { email: EntityRecord<'email'> }): Re
     showToast(t('documents:delivery.nothingToResend'), 'warning');
     await dismissEmail();
   });
+
+  function openSubject(): void {
+    if (notice) navigation.navigate('Notices', { appointmentIds: [notice.appointmentId] });
+    else if (propertyId) navigation.navigate('Property', { propertyId });
+  }
 
   function describeProblem(): string {
     if (failureReason) return getValueLabel('emailFailureReason', failureReason);
@@ -63,11 +69,7 @@ export function FailedEmailCard({ email }: { email: EntityRecord<'email'> }): Re
           {attachments.length > 0 ? (
             <Button isCompact label={t('sendAgain')} isBusy={isRenewing} onPress={startResending} />
           ) : (
-            <Button
-              isCompact
-              label={t('common:open')}
-              onPress={() => propertyId && navigation.navigate('Property', { propertyId })}
-            />
+            <Button isCompact label={t('common:open')} onPress={openSubject} />
           )}
           <Button isCompact variant="secondary" label={t('dismiss')} onPress={dismissEmail} />
         </ButtonRow>

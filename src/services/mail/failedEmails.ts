@@ -13,6 +13,7 @@ import { hasAttachment, isDelivered } from '../../domain/mail/delivery';
 import type { DocumentSession } from '../documents/documentTransaction';
 import { createReport } from '../documents/storeReport';
 import { isMissingSourceError } from '../documents/versionState';
+import { isNoticeStillNeeded } from '../notices/listNotices';
 import { findStaleReason } from './attachmentChecks';
 
 type Email = EntityRecord<'email'>;
@@ -38,7 +39,11 @@ export async function listFailedEmails(
 
   const openFailures: Email[] = [];
   for (const email of [...unsentEmails, ...(await listTooLenientEmails(db, userId, firstDate))]) {
-    if (!(await isDismissed(db, email)) && !(await isResent(db, email))) openFailures.push(email);
+    if (await isDismissed(db, email)) continue;
+    const isOpen = email.noticeId
+      ? await isNoticeStillNeeded(db, email.noticeId, today)
+      : !(await isResent(db, email));
+    if (isOpen) openFailures.push(email);
   }
   return openFailures;
 }
@@ -74,7 +79,7 @@ export async function renewAttachments(
 /** A cancelled invoice alone needs none, but the documents that travelled with it do. */
 function needsReplacement({ withdrawalReason, attachments }: Email): boolean {
   if (withdrawalReason === 'invoiceCancelled') return attachments.length > 1;
-  return withdrawalReason === 'documentOutdated';
+  return withdrawalReason === 'documentOutdated' || withdrawalReason === 'noticeOutdated';
 }
 
 /** Each has only its outdated certificates as `attachments`. */

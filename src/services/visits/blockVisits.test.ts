@@ -11,7 +11,7 @@ import { isPartlyMarked, resolveMarkedWork } from '../../domain/visits/visitWork
 import { countDoneFlats } from '../../domain/work/flatProgress';
 import { sumQuantitiesByTask } from '../../domain/work/workEntries';
 import { logDetectors } from '../detectors/detectors';
-import { listNotices } from '../planning/notices';
+import { listNotices } from '../notices/listNotices';
 import { loadCurrentPlan, saveWorkMarks, undoVisit } from './visitActions';
 
 const PARTIAL = { outcome: 'partial' } as const;

@@ -1,3 +1,4 @@
+import { loadNoticeHistories } from '../../database/queries/notices';
 import { findRecord, getRecord, listPropertyRecords } from '../../database/queries/records';
 import { addWorkMarks } from '../../database/queries/visitPlan';
 import { listWorkEntries } from '../../database/queries/workEntries';
@@ -36,5 +37,9 @@ export async function withdrawFollowUp(
   { followUpId }: EntityRecord<'visit'>,
 ): Promise<void> {
   const followUp = await findRecord(writer.db, 'appointment', followUpId);
-  if (followUp?.status === 'planned') await writer.deleteRecord('appointment', followUp.id);
+  if (followUp?.status !== 'planned') return;
+  // The calendar must keep showing an appointment that the customer expects.
+  const isAnnounced = (await loadNoticeHistories(writer.db, [followUp])).has(followUp.id);
+  if (isAnnounced) await writer.updateRecord('appointment', followUp.id, { status: 'cancelled' });
+  else await writer.deleteRecord('appointment', followUp.id);
 }

@@ -42,8 +42,13 @@ Object.assign(globalThis.expo.modules, {
 
 // jest-expo prefers the empty mock that expo-crypto ships to one in `expo.modules`.
 jest.mock('expo-crypto', () => {
-  const { randomUUID, subtle } = jest.requireActual('node:crypto');
-  return { ...jest.requireActual('expo-crypto'), randomUUID, digest: subtle.digest.bind(subtle) };
+  const { getRandomValues, randomUUID, subtle } = jest.requireActual('node:crypto');
+  return {
+    ...jest.requireActual('expo-crypto'),
+    getRandomValues,
+    randomUUID,
+    digest: subtle.digest.bind(subtle),
+  };
 });
 
 jest.mock('expo', () => ({

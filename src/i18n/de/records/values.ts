@@ -8,6 +8,7 @@ const installationKind = {
 };
 
 export const values: typeof english = {
+  addresseeRole: { occupant: 'Bewohner', manager: 'Verwaltung' },
   analyzerKind: { flueGas: 'Abgas', dust: 'Staub', moisture: 'Feuchte' },
   applianceType: {
     boiler: 'Heizkessel',
@@ -84,6 +85,7 @@ export const values: typeof english = {
     reminderObsolete: 'Die Rechnung ist bezahlt oder storniert, oder die Mahnung zurückgenommen',
     byUser: 'Auf Wunsch zurückgezogen',
     invoiceCancelled: 'Die Rechnung darin wurde storniert',
+    noticeOutdated: 'Der Termin wurde geändert oder ist vorbei',
     documentOutdated: 'Ein Dokument darin ist nicht mehr aktuell',
   },
   energyLawItem: {
@@ -205,6 +207,14 @@ export const values: typeof english = {
     unsafe: 'Kein sicheres Arbeiten möglich',
     other: 'Anderer Grund',
   },
+  noticeChannel: { email: 'E-Mail', card: 'Karte', inPerson: 'Telefonisch oder persönlich' },
+  noticeKind: {
+    announcement: 'Ankündigung',
+    change: 'Terminänderung',
+    missedVisit: 'Nachtermin',
+    cancellation: 'Absage',
+  },
+  noticeReplyKind: { confirmation: 'Bestätigung', move: 'Verschiebung', note: 'Nachricht' },
   officialTitle: {
     masculine: 'Bevollmächtigter Bezirks\u00adschornstein\u00adfeger',
     feminine: 'Bevollmächtigte Bezirks\u00adschornstein\u00adfegerin',

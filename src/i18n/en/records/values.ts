@@ -6,6 +6,7 @@ const installationKind = {
 };
 
 export const values = {
+  addresseeRole: { occupant: 'Occupant', manager: 'Manager' },
   analyzerKind: { flueGas: 'Flue gas', dust: 'Dust', moisture: 'Moisture' },
   applianceType: {
     boiler: 'Boiler',
@@ -72,6 +73,7 @@ export const values = {
     reminderObsolete: 'The invoice was paid or cancelled, or the reminder taken back',
     byUser: 'Withdrawn on request',
     invoiceCancelled: 'Its invoice was cancelled',
+    noticeOutdated: 'The appointment has changed or passed',
     documentOutdated: 'One of its documents is no longer current',
   },
   energyLawItem: {
@@ -188,6 +190,14 @@ export const values = {
     unsafe: 'Unsafe to work',
     other: 'Other reason',
   },
+  noticeChannel: { email: 'E-mail', card: 'Card', inPerson: 'By phone or in person' },
+  noticeKind: {
+    announcement: 'Announcement',
+    change: 'New time',
+    missedVisit: 'New date after no access',
+    cancellation: 'Cancellation',
+  },
+  noticeReplyKind: { confirmation: 'Confirmation', move: 'Move', note: 'Note' },
   officialTitle: {
     masculine: 'Bevollmächtigter Bezirks\u00adschornstein\u00adfeger',
     feminine: 'Bevollmächtigte Bezirks\u00adschornstein\u00adfegerin',

@@ -1,0 +1,88 @@
+import { listContacts } from '../../database/queries/contacts';
+import { listLegacyNoticeEmails, loadNoticeHistories } from '../../database/queries/notices';
+import { findRecord, listRecords } from '../../database/queries/records';
+import { listUnits } from '../../database/queries/units';
+import { loadVisitPlan } from '../../database/queries/visitPlan';
+import { listMissedVisits } from '../../database/queries/visits';
+import type { Database } from '../../database/schema';
+import { groupItems } from '../../domain/collections/groupItems';
+import { toLocalDate } from '../../domain/dates/calendarDate';
+import type { EntityRecord } from '../../domain/entities/registry';
+import { deriveLegacyNotices } from '../../domain/notices/legacyNotices';
+import { buildNoticeDrafts, type NoticeDraft } from '../../domain/notices/noticeDrafts';
+import { filterByAddressee } from '../../domain/notices/noticeState';
+import { isBlockOfFlats } from '../../domain/visits/visitHistory';
+import { listPlannedFlats } from '../../domain/visits/visitWork';
+import { canServerSendMail } from '../mail/mailServerStatus';
+
+/** What each addressee of the appointments should know, in the order of `appointmentIds`. */
+export async function listNotices(db: Database, appointmentIds: string[]): Promise<NoticeDraft[]> {
+  const appointments = await listRecords(db, 'appointment', appointmentIds);
+  const propertyIds = appointments.map(({ propertyId }) => propertyId);
+  const [canSendMail, histories, properties, contacts, units, legacyEmails, missedVisits] =
+    await Promise.all([
+      canServerSendMail(db),
+      loadNoticeHistories(db, appointments),
+      listRecords(db, 'property', propertyIds).then(indexById),
+      listContacts(db, ...propertyIds).then(groupByProperty),
+      listUnits(db, ...propertyIds).then(groupByProperty),
+      listLegacyNoticeEmails(db, propertyIds).then(groupByProperty),
+      listMissedVisits(db, propertyIds),
+    ]);
+
+  const appointmentsById = indexById(appointments);
+  const drafts: NoticeDraft[] = [];
+  for (const id of appointmentIds) {
+    const appointment = appointmentsById.get(id);
+    const property = appointment && properties.get(appointment.propertyId);
+    if (!appointment || !property) continue;
+    const flats = units.get(property.id) ?? [];
+    const { notices = [], replies = [] } = histories.get(id) ?? {};
+    const emails = legacyEmails.get(property.id) ?? [];
+    const sources = {
+      appointment,
+      property,
+      units: flats,
+      contacts: contacts.get(property.id) ?? [],
+      plannedFlatIds: isBlockOfFlats(flats) ? await listPlannedFlatIds(db, appointment) : [],
+      notices: [...deriveLegacyNotices(appointment, flats, emails), ...notices],
+      replies,
+      missedVisitAt: missedVisits.find(({ followUpId }) => followUpId === id)?.finishedAt ?? null,
+      canSendMail,
+    };
+    drafts.push(...buildNoticeDrafts(sources));
+  }
+  return drafts;
+}
+
+/** Whether the addressee of a notice that was not sent still has to be told something. */
+export async function isNoticeStillNeeded(
+  db: Database,
+  noticeId: string,
+  today: string,
+): Promise<boolean> {
+  const notice = await findRecord(db, 'notice', noticeId);
+  if (!notice) return false;
+  return filterByAddressee(await listNotices(db, [notice.appointmentId]), notice).some(
+    ({ start, sentNotices, isConfirmed }) =>
+      toLocalDate(start) >= today && sentNotices.length === 0 && !isConfirmed,
+  );
+}
+
+async function listPlannedFlatIds(
+  db: Database,
+  appointment: EntityRecord<'appointment'>,
+): Promise<string[]> {
+  const plan = await loadVisitPlan(db, appointment, toLocalDate(appointment.start), true);
+  return listPlannedFlats(plan).map(({ id }) => id);
+}
+
+function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item> {
+  return new Map(items.map((item) => [item.id, item]));
+}
+
+function groupByProperty<Item extends { propertyId: string | null }>(
+  items: Item[],
+): Map<string, Item[]> {
+  return groupItems(items, ({ propertyId }) => propertyId ?? '');
+}

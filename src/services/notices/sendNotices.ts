@@ -1,0 +1,133 @@
+import { loadNoticeHistories } from '../../database/queries/notices';
+import { renderNoticeCards } from '../../documents/notices';
+import type { NoticeChannel } from '../../domain/entities/notice';
+import type { EntityRecord } from '../../domain/entities/registry';
+import {
+  hasStarted,
+  selectPendingNotices,
+  type NoticeDraft,
+} from '../../domain/notices/noticeDrafts';
+import { buildNoticeLink, TOKEN_BYTE_COUNT } from '../../domain/notices/noticeLink';
+import { getNextCreatedAt } from '../../domain/notices/noticeState';
+import { buildNoticeMessage, getNoticeLocale, hasLink } from '../../domain/notices/noticeText';
+import {
+  writeDocuments,
+  type DocumentSession,
+  type DocumentTransaction,
+} from '../documents/documentTransaction';
+import { printHtml } from '../documents/pdfFiles';
+import type { Session } from '../session/session';
+import { listNotices } from './listNotices';
+
+type NoticeSession = DocumentSession & Pick<Session, 'serverUrl'>;
+
+/** Skips a notice whose time has begun, and returns the number of queued e-mails. */
+export function emailNotices(
+  session: NoticeSession,
+  allDrafts: readonly NoticeDraft[],
+): Promise<number> {
+  const drafts = omitStartedNotices(session, allDrafts).filter(({ toAddress }) => toAddress);
+  return writeDocuments(session, async (transaction) => {
+    const { writer, letterhead, user, timestamp } = transaction;
+    const notices = await storeNotices(session, transaction, drafts, 'email');
+    const emails = drafts.map((draft) => ({
+      ...buildNoticeMessage(letterhead, draft),
+      propertyId: draft.property.id,
+      toAddress: draft.toAddress as string,
+      noticeId: notices.get(draft)?.id,
+      userId: user.id,
+      createdAt: timestamp,
+    }));
+    return (await writer.createRecords('email', emails)).length;
+  });
+}
+
+/** Skips a notice whose time has begun. A card that is printed again keeps its link. */
+export async function printNoticeCards(
+  session: NoticeSession,
+  allDrafts: readonly NoticeDraft[],
+): Promise<void> {
+  const drafts = omitStartedNotices(session, allDrafts);
+  if (drafts.length === 0) return;
+  const { letterhead, newNotices } = await writeDocuments(session, async (transaction) => {
+    const newDrafts = drafts.filter((draft) => !findPrintedNotice(draft));
+    return {
+      letterhead: transaction.letterhead,
+      newNotices: await storeNotices(session, transaction, newDrafts, 'card'),
+    };
+  });
+  const cards = drafts.map((draft) => {
+    const token = (newNotices.get(draft) ?? findPrintedNotice(draft))?.token;
+    return { draft, link: token ? buildNoticeLink(session.serverUrl, token) : null };
+  });
+  const title = getNoticeLocale(letterhead.language).t('title');
+  await printHtml(session.platform, title, renderNoticeCards(letterhead, title, cards));
+}
+
+/** Records that the addressee was told by phone or at the door. */
+export async function recordVerbalNotice(
+  session: NoticeSession,
+  draft: NoticeDraft,
+): Promise<void> {
+  await writeDocuments(session, (transaction) =>
+    storeNotices(session, transaction, [draft], 'inPerson'),
+  );
+}
+
+/** Mails or prints what the addressees do not know yet. `onQueued` runs before the print dialog. */
+export async function sendPendingNotices(
+  session: NoticeSession,
+  appointmentIds: string[],
+  onQueued?: (emailCount: number) => void,
+): Promise<void> {
+  const drafts = await listNotices(session.store.db, appointmentIds);
+  const { emails, cards } = selectPendingNotices(drafts, session.platform.clock.getNow());
+  if (emails.length > 0) {
+    const emailCount = await emailNotices(session, emails);
+    onQueued?.(emailCount);
+  }
+  await printNoticeCards(session, cards);
+}
+
+function omitStartedNotices(
+  { platform }: NoticeSession,
+  drafts: readonly NoticeDraft[],
+): NoticeDraft[] {
+  const now = platform.clock.getNow();
+  return drafts.filter((draft) => !hasStarted(draft, now));
+}
+
+function findPrintedNotice({ sentNotices }: NoticeDraft): { token: string | null } | undefined {
+  return sentNotices.find(({ channel }) => channel === 'card');
+}
+
+async function storeNotices(
+  { serverUrl }: NoticeSession,
+  { writer, cryptography, timestamp }: DocumentTransaction,
+  drafts: readonly NoticeDraft[],
+  channel: NoticeChannel,
+): Promise<Map<NoticeDraft, EntityRecord<'notice'> | undefined>> {
+  const histories = await loadNoticeHistories(
+    writer.db,
+    drafts.map(({ appointment }) => appointment),
+  );
+  const inputs = drafts.map(({ appointment, addresseeRole, unitId, contact, kind, start, end }) => {
+    const history = histories.get(appointment.id) ?? { notices: [], replies: [] };
+    const needsLink = hasLink({ kind }) && channel !== 'inPerson';
+    return {
+      propertyId: appointment.propertyId,
+      appointmentId: appointment.id,
+      addresseeRole,
+      unitId,
+      contactId: contact?.id,
+      kind,
+      channel,
+      start,
+      end,
+      createdAt: getNextCreatedAt(history, new Date(timestamp)),
+      ...(needsLink && { serverUrl, token: cryptography.createRandomHex(TOKEN_BYTE_COUNT) }),
+    };
+  });
+  const notices = await writer.createRecords('notice', inputs);
+  return new Map(drafts.map((draft, index) => [draft, notices[index]]));
+}
