@@ -1,5 +1,6 @@
 import { formatPeriod, type Period } from '../domain/dates/period';
 import type { DecreedFireplace, DecreeRow } from '../domain/decrees/decreeRow';
+import { findFirstRegularPeriod } from '../domain/decrees/decreeSchedule';
 import type { AnnualPeriod, Frequency } from '../domain/decrees/recurrence';
 import type { EntityValues } from '../domain/entities/registry';
 import { createFormat } from './format';
@@ -7,14 +8,20 @@ import { i18n } from './i18n';
 import type { Language } from './language';
 import { createRecordLabels } from './recordLabels';
 
+const SUMMARIZED_FIREPLACE_COUNT = 2;
+
 /** The parts of a decree in words, for its letter and its screens alike. */
 export interface DecreeText {
   /** `Boiler (natural gas), Vaillant ecoTEC, cellar` */
   describeFireplace(fireplace: DecreedFireplace): string;
+  /** The first few of them, and how many more there are. */
+  summarizeFireplaces(fireplaces: readonly DecreedFireplace[]): string;
   /** `Flue north gable`; null for a measurement, which concerns no flue. */
   describeFlue(row: Pick<DecreeRow, 'task' | 'flueLabel'>): string | null;
   /** `2 × a year` */
   describeFrequency(frequency: Frequency): string;
+  /** When the row's work is first due, and any single period before that. */
+  describeStart(row: DecreeRow, issuedOn: string): string[];
   /** `01.03. – 30.04.` */
   formatAnnualPeriod(period: AnnualPeriod): string;
   /** `01.03.` */
@@ -28,14 +35,33 @@ export function createDecreeText(language: Language): DecreeText {
   const { getValueLabel } = createRecordLabels(language);
   const formatMonthDay = (monthDay: string): string =>
     t('monthDay', { month: monthDay.slice(0, 2), day: monthDay.slice(3) });
+  const { formatDate } = createFormat(language);
+  const formatDatedPeriod = (period: Period): string => formatPeriod(period, formatDate);
+
+  function describeFireplace({ applianceType, fuel, label }: DecreedFireplace): string {
+    const kind = applianceType
+      ? getValueLabel('applianceType', applianceType)
+      : getValueLabel('installationKind', 'fireplace');
+    const name = fuel ? `${kind} (${getValueLabel('fuel', fuel)})` : kind;
+    return label ? `${name}, ${label}` : name;
+  }
 
   return {
-    describeFireplace({ applianceType, fuel, label }) {
-      const kind = applianceType
-        ? getValueLabel('applianceType', applianceType)
-        : getValueLabel('installationKind', 'fireplace');
-      const name = fuel ? `${kind} (${getValueLabel('fuel', fuel)})` : kind;
-      return label ? `${name}, ${label}` : name;
+    describeFireplace,
+    summarizeFireplaces(fireplaces) {
+      const names = fireplaces
+        .slice(0, SUMMARIZED_FIREPLACE_COUNT)
+        .map(describeFireplace)
+        .join('; ');
+      const total = fireplaces.length - SUMMARIZED_FIREPLACE_COUNT;
+      return total > 0 ? `${names} ${t('moreFireplaces', { total })}` : names;
+    },
+    describeStart(row, issuedOn) {
+      const firstPeriod = findFirstRegularPeriod(row, issuedOn);
+      const lines = firstPeriod ? [t('firstDue', { date: formatDate(firstPeriod.firstDate) })] : [];
+      const { catchUpPeriod } = row;
+      if (!catchUpPeriod || catchUpPeriod.lastDate < issuedOn) return lines;
+      return [...lines, t('catchUp', { period: formatDatedPeriod(catchUpPeriod) })];
     },
     describeFlue: ({ task, flueLabel }) =>
       task === 'measurement' ? null : `${t('flue')} ${flueLabel}`.trim(),
@@ -46,7 +72,7 @@ export function createDecreeText(language: Language): DecreeText {
     formatMonthDay,
     formatAnnualPeriod: ({ firstDay, lastDay }) =>
       `${formatMonthDay(firstDay)}\u00a0–\u00a0${formatMonthDay(lastDay)}`,
-    formatDatedPeriod: (period) => formatPeriod(period, createFormat(language).formatDate),
+    formatDatedPeriod,
   };
 }
 

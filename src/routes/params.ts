@@ -78,6 +78,19 @@ export type StackParams = {
   DefectEditor: { propertyId: string; defectId?: string; installationId?: string };
   EnergyLawEditor: { propertyId: string; item: EnergyLawItem };
 
+  Decree: { propertyId: string };
+  DecreeEditor: {
+    propertyId: string;
+    unitId?: string | null;
+    /** Without it, the decree is made from the register or amends the current one. */
+    origin?: 'survey' | 'acceptance' | 'entered';
+    sourceId?: string;
+  };
+  LegalRemedy: undefined;
+  OutsideProofEditor: { propertyId: string; takenPhotoUri?: string };
+  ProofCamera: { propertyId: string };
+  ProofPhoto: { proofId: string };
+
   Import: undefined;
 
   Measurement: {

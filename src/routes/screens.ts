@@ -5,6 +5,12 @@ import { AnalyzerRegisterScreen } from '../pages/analyzer/AnalyzerRegisterScreen
 import { AppointmentEditorScreen } from '../pages/calendar/AppointmentEditorScreen';
 import { AddressDetailScreen } from '../pages/contacts/AddressDetailScreen';
 import { NewContactScreen } from '../pages/contacts/NewContactScreen';
+import { DecreeEditorScreen } from '../pages/decrees/DecreeEditorScreen';
+import { DecreeScreen } from '../pages/decrees/DecreeScreen';
+import { LegalRemedyScreen } from '../pages/decrees/LegalRemedyScreen';
+import { OutsideProofEditorScreen } from '../pages/decrees/OutsideProofEditorScreen';
+import { ProofCameraScreen } from '../pages/decrees/ProofCameraScreen';
+import { ProofPhotoScreen } from '../pages/decrees/ProofPhotoScreen';
 import { CatalogueEntryEditorScreen } from '../pages/defects/CatalogueEntryEditorScreen';
 import { DefectCatalogueScreen } from '../pages/defects/DefectCatalogueScreen';
 import { DefectEditorScreen } from '../pages/defects/DefectEditorScreen';
@@ -99,6 +105,13 @@ export const SCREENS: Record<keyof StackParams, ComponentType> = {
   DetectorLogEditor: DetectorLogEditorScreen,
   DefectEditor: DefectEditorScreen,
   EnergyLawEditor: EnergyLawEditorScreen,
+
+  Decree: DecreeScreen,
+  DecreeEditor: DecreeEditorScreen,
+  LegalRemedy: LegalRemedyScreen,
+  OutsideProofEditor: OutsideProofEditorScreen,
+  ProofCamera: ProofCameraScreen,
+  ProofPhoto: ProofPhotoScreen,
 
   Import: ImportScreen,
 

@@ -3,16 +3,20 @@ import { groupItems } from '../../domain/collections/groupItems';
 import { addToDate } from '../../domain/dates/calendarDate';
 import type { Period } from '../../domain/dates/period';
 import { PROOF_DEADLINE_DAYS, type DecreeRecords } from '../../domain/decrees/decreedWork';
-import { listCurrentDecrees, type Decree } from '../../domain/decrees/decreeHistory';
+import type { Decree } from '../../domain/decrees/decreeHistory';
 import { DECREED_TASKS, type DecreedTask } from '../../domain/decrees/decreeSchedule';
-import { proposeDecree, type DecreeDraft } from '../../domain/decrees/proposeDecree';
+import {
+  listPeriodSets,
+  proposeDecree,
+  type DecreeDraft,
+} from '../../domain/decrees/proposeDecree';
 import type { AnnualPeriod } from '../../domain/decrees/recurrence';
 import type { EntityRecord } from '../../domain/entities/registry';
 import type { Database } from '../schema';
+import { loadAddressBook } from './contacts';
 import { sortInstallations } from './propertyFile';
 import { getRecord, listPropertyRecords } from './records';
 import { matchStreet } from './streets';
-import { listUnits } from './units';
 import { listWorkEntries } from './workEntries';
 
 type Property = EntityRecord<'property'>;
@@ -25,6 +29,11 @@ export interface ListedHouse extends Pick<Property, 'street' | 'houseNo'> {
 export interface MissingProof extends ListedHouse, Period {
   outsideFirm: string;
   tasks: DecreedTask[];
+}
+
+export interface ListedProof extends EntityRecord<'outsideProof'> {
+  tasks: string[];
+  isVoided: boolean;
 }
 
 /** With the voids and the voided ones. */
@@ -49,14 +58,15 @@ export async function loadDecreeProposal(
   unitId: string | null,
   today: string,
 ): Promise<DecreeDraft> {
-  const [property, units, installations, decrees] = await Promise.all([
+  const [property, { contacts, units }, installations, decrees] = await Promise.all([
     getRecord(db, 'property', propertyId),
-    listUnits(db, propertyId),
+    loadAddressBook(db, propertyId),
     listPropertyRecords(db, 'installation', propertyId),
     listDecrees(db, propertyId),
   ]);
   const house = {
     property,
+    contacts,
     units,
     decrees,
     installations: sortInstallations(installations, units),
@@ -80,9 +90,7 @@ async function listStreetPeriods(
     .selectAll()
     .where('propertyId', 'in', neighbourIds)
     .execute();
-  return [...groupItems(decrees, ({ propertyId }) => propertyId).values()]
-    .flatMap(listCurrentDecrees)
-    .flatMap(({ decreeRows }) => decreeRows.map(({ periods }) => periods));
+  return [...groupItems(decrees, ({ propertyId }) => propertyId).values()].flatMap(listPeriodSets);
 }
 
 /**
@@ -128,6 +136,23 @@ export async function listMissingProofs(db: Database, today: string): Promise<Mi
     });
   }
   return [...proofsByPropertyId.values()];
+}
+
+/** A property's Formblätter without the voids, the latest work first. */
+export async function listOutsideProofs(db: Database, propertyId: string): Promise<ListedProof[]> {
+  const [proofs, entries] = await Promise.all([
+    listPropertyRecords(db, 'outsideProof', propertyId),
+    listPropertyRecords(db, 'workEntry', propertyId),
+  ]);
+  const tasksByEntryId = new Map(entries.map(({ id, task }) => [id, task]));
+  return proofs
+    .filter(({ voidsId }) => voidsId === null)
+    .sort((first, second) => Date.parse(second.date) - Date.parse(first.date))
+    .map((proof) => ({
+      ...proof,
+      tasks: [...new Set(proof.workEntryIds.flatMap((id) => tasksByEntryId.get(id) ?? []))],
+      isVoided: proofs.some(({ voidsId }) => voidsId === proof.id),
+    }));
 }
 
 /** The other firms that work in the district, those with the most houses first. */

@@ -5,7 +5,6 @@ import type { Database } from '../../database/schema';
 import { PROOF_DEADLINE_DAYS } from '../../domain/decrees/decreedWork';
 import { isTranscribed, type Decree } from '../../domain/decrees/decreeHistory';
 import type { DecreeRow } from '../../domain/decrees/decreeRow';
-import { listUpcomingPeriods } from '../../domain/decrees/decreeSchedule';
 import { getFrequency } from '../../domain/decrees/recurrence';
 import { AppError } from '../../domain/errors/appError';
 import { html, type Content } from '../../domain/text/html';
@@ -33,7 +32,7 @@ export const decreeKind: ReportKind<{ decreeId: string }, DecreeContent> = {
     return {
       decree,
       replacedDate: (await findRecord(db, 'decree', decree.replacesDecreeId))?.issuedOn,
-      subject: await loadSubject(db, { purpose: 'statutory', propertyId, unitId, userId, date }),
+      subject: await loadSubject(db, { purpose: 'owner', propertyId, unitId, userId, date }),
       fields: { sourceId: decreeId },
     };
   },
@@ -92,14 +91,6 @@ function renderRow(locale: Locale, row: DecreeRow, issuedOn: string): Content[] 
   const t = getTranslator(locale);
   const text = createDecreeText(locale.language);
   const flue = text.describeFlue(row);
-  const [firstPeriod] = listUpcomingPeriods({ ...row, catchUpPeriod: null }, issuedOn);
-  const { catchUpPeriod } = row;
-  const notes = [
-    firstPeriod && t('letter.firstPeriod', { date: locale.formatDate(firstPeriod.firstDate) }),
-    catchUpPeriod &&
-      catchUpPeriod.lastDate >= issuedOn &&
-      t('letter.catchUp', { period: text.formatDatedPeriod(catchUpPeriod) }),
-  ];
   return [
     row.number,
     renderLines([
@@ -113,7 +104,7 @@ function renderRow(locale: Locale, row: DecreeRow, issuedOn: string): Content[] 
     ]),
     [
       renderLines(row.periods.map(text.formatAnnualPeriod)),
-      html`<div class="small">${renderLines(notes)}</div>`,
+      html`<div class="small">${renderLines(text.describeStart(row, issuedOn))}</div>`,
     ],
   ];
 }

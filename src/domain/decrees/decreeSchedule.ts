@@ -76,6 +76,10 @@ export function listUpcomingPeriods(recurrence: Recurrence, date: string): Credi
   return listPeriods(recurrence, date, lastYear);
 }
 
+export function findFirstRegularPeriod(recurrence: Recurrence, date: string): Period | undefined {
+  return listUpcomingPeriods({ ...recurrence, catchUpPeriod: null }, date)[0];
+}
+
 /**
  * The period in which the work is due after it was last done on `doneOn`. A missed period stays due
  * until any later work. Without a last date, nothing is known of the time before `recordedOn`.

@@ -1,4 +1,5 @@
 import { MONTHS_PER_YEAR } from '../dates/durations';
+import { findOwnedUnitId, type AddressBook } from '../documents/addressee';
 import type { EntityRecord } from '../entities/registry';
 import { isFireplaceInUse } from '../installations/fireplaceInUse';
 import { findCurrentDecree, listCurrentDecrees, type Decree } from './decreeHistory';
@@ -27,25 +28,23 @@ export type DecreeDraft = Pick<
   'propertyId' | 'unitId' | 'objectNo' | 'decreeRows' | 'heardName' | 'heardOn' | 'reasons'
 >;
 
-export interface DecreeHouse extends HouseEquipment {
+interface DecreeHouse extends AddressBook, Pick<HouseEquipment, 'installations'> {
   property: Pick<EntityRecord<'property'>, 'id' | 'customerNo'>;
   decrees: readonly Decree[];
 }
 
-/** The fireplaces that a decree covers. The house's leaves out the flats that have their own. */
+/** The fireplaces that a decree covers. The house's omits flats with an owner or a decree of their own. */
 export function listFireplacesInScope(
-  { installations, decrees }: Pick<DecreeHouse, 'installations' | 'decrees'>,
+  house: Omit<DecreeHouse, 'property'>,
   unitId: string | null,
   date: string,
 ): Installation[] {
-  const separateFlatIds = new Set<string | null>(
-    listCurrentDecrees(decrees).flatMap((decree) => decree.unitId ?? []),
-  );
-  return installations
+  const decreedUnitIds = new Set(listCurrentDecrees(house.decrees).map((decree) => decree.unitId));
+  const isOfHouse = (id: string | null): boolean =>
+    id === null || !(decreedUnitIds.has(id) || findOwnedUnitId(house, id));
+  return house.installations
     .filter((installation) => isFireplaceInUse(installation, date))
-    .filter((fireplace) =>
-      unitId ? fireplace.unitId === unitId : !separateFlatIds.has(fireplace.unitId),
-    );
+    .filter((fireplace) => (unitId ? fireplace.unitId === unitId : isOfHouse(fireplace.unitId)));
 }
 
 /**
@@ -64,7 +63,8 @@ export function proposeDecree(
     findCurrentDecree(house.decrees, unitId) ?? findCurrentDecree(house.decrees, null);
   const currentRows = predecessor?.decreeRows ?? [];
   const keptRows = currentRows.flatMap((row) => renewRow(row, fireplaces, house) ?? []);
-  const knownSets = predecessor ? currentRows.map(({ periods }) => periods) : streetPeriods;
+  const housePeriods = listPeriodSets(house.decrees);
+  const knownSets = housePeriods.length > 0 ? housePeriods : streetPeriods;
   const newWork = listRequiredWork(fireplaces, keptRows, today);
   const newRows = proposeRows(newWork, house, { keptRows, knownSets, today });
   return {
@@ -76,6 +76,13 @@ export function proposeDecree(
     heardOn: null,
     reasons: null,
   };
+}
+
+/** The periods of each row of one property's current decrees. */
+export function listPeriodSets(decrees: readonly Decree[]): AnnualPeriod[][] {
+  return listCurrentDecrees(decrees).flatMap(({ decreeRows }) =>
+    decreeRows.map(({ periods }) => periods),
+  );
 }
 
 export function proposeObjectNo({ id, customerNo }: DecreeHouse['property']): string {

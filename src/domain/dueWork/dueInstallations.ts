@@ -1,4 +1,5 @@
 import { addToDate } from '../dates/calendarDate';
+import { findSchedule } from '../decrees/decreeSchedule';
 import type { EntityRecord } from '../entities/registry';
 import { findDuePeriod, hasRecurringTask, isUndated } from './dueDates';
 import type { RecurringTask } from './dueWorkFields';
@@ -45,7 +46,7 @@ export function listCoveredInstallations(
   );
 }
 
-/** On a shared flue the fireplace with the most frequent work decides: KÜO § 1(4). */
+/** Unless a decree names it, the most frequent work on a fireplace's flue decides: KÜO § 1(4). */
 export function findLeadingFireplace(
   installation: Installation,
   installations: readonly Installation[],
@@ -53,9 +54,10 @@ export function findLeadingFireplace(
   date: string,
 ): Installation | undefined {
   const isFlueTask = task === 'sweep' || task === 'inspection';
-  const flueMates = isFlueTask
-    ? installations.filter((other) => isOnSameFlue(installation, other))
-    : [];
+  const flueMates =
+    isFlueTask && !findSchedule(installation, task)
+      ? installations.filter((other) => isOnSameFlue(installation, other))
+      : [];
   const getMonths = (fireplace: Installation): number => getIntervalMonths(fireplace, task) ?? 0;
   return [installation, ...flueMates]
     .filter((candidate) => hasRecurringTask(candidate, task, date))

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
+import Judge from 'iconsax-react-nativejs/dist/cjs/Judge';
 import Shop from 'iconsax-react-nativejs/dist/cjs/Shop';
 import Speedometer from 'iconsax-react-nativejs/dist/cjs/Speedometer';
 import Tag from 'iconsax-react-nativejs/dist/cjs/Tag';
@@ -15,10 +16,11 @@ const MASTER_ROWS = [
   { keyPrefix: '', route: 'FirmSettings', icon: Shop },
   { keyPrefix: 'prices.', route: 'PriceList', icon: Tag },
   { keyPrefix: 'limits.', route: 'MeasurementLimits', icon: Speedometer },
+  { keyPrefix: 'decrees:remedy.', route: 'LegalRemedy', icon: Judge },
 ] as const;
 
 export function FirmSettingsMenu(): ReactElement {
-  const { t } = useTranslation(['firm', 'documents']);
+  const { t } = useTranslation(['firm', 'documents', 'decrees']);
   const navigation = useNavigation();
   const isMaster = useSession().user.role === 'master';
   return (

@@ -1,5 +1,5 @@
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconWell, Row, Touchable } from '../../components';
@@ -8,27 +8,23 @@ import { createStyles, radii } from '../../theme';
 import { ThumbnailImage } from './PhotoThumbnail';
 
 interface CameraControlsProps {
-  lastPhoto?: EntityRecord<'photo'> | null;
+  accessory?: ReactNode;
   canTakePhoto: boolean;
   onTakePhoto(): unknown;
-  onEditPhoto(photoId: string): void;
   onDone(): void;
 }
 
 export function CameraControls({
-  lastPhoto,
+  accessory,
   canTakePhoto,
   onTakePhoto,
-  onEditPhoto,
   onDone,
 }: CameraControlsProps): ReactElement {
   const { t } = useTranslation(['photos', 'common']);
   const styles = useStyles();
   return (
     <Row style={styles.bar}>
-      <View style={styles.side}>
-        {lastPhoto && <EditButton photo={lastPhoto} onPress={() => onEditPhoto(lastPhoto.id)} />}
-      </View>
+      <View style={styles.side}>{accessory}</View>
       <Touchable
         aria-label={t('camera.takePhoto')}
         disabled={!canTakePhoto}
@@ -44,7 +40,7 @@ export function CameraControls({
   );
 }
 
-function EditButton({
+export function EditPhotoButton({
   photo,
   onPress,
 }: {

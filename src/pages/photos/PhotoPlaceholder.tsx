@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { EmptyState, LoadingState } from '../../components';
 import { describeError } from '../../hooks/describeError';
-import type { PhotoImage } from './usePhotoImage';
+import type { PhotoImage } from './useLoadedImage';
 
 /** Stands in the place of a photo that is loading or cannot be shown. */
 export function PhotoPlaceholder({ error, retryLoading }: PhotoImage): ReactElement {

@@ -2,25 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, Row, Screen, SegmentedControl, StatusPill } from '../../components';
 import { findPhoto, type ListedPhoto } from '../../database/queries/photos';
-import { getCanvasSize } from '../../domain/photos/photoEdits';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { sizes, spacing } from '../../theme';
-import { DrawingSurface } from '../drawing/DrawingSurface';
 import { DarkTheme, MediaScreen } from '../drawing/MediaScreen';
 import { useHasUnsavedEdits } from '../drawing/useEditHistory';
 import { DeletedRecordScreen } from '../property/PropertyFileGate';
 import { PhotoDefectField } from './PhotoDefectField';
 import { getPhotoDraftKey } from './photoDraft';
 import { PhotoMenu } from './PhotoMenu';
-import { PhotoPlaceholder } from './PhotoPlaceholder';
 import { UPLOAD_STATE_STYLES } from './uploadStateStyles';
 import { usePhotoImage } from './usePhotoImage';
+import { ZoomablePhoto } from './ZoomablePhoto';
 
 const VARIANTS = ['edited', 'original'] as const;
 type Variant = (typeof VARIANTS)[number];
@@ -37,11 +35,10 @@ function PhotoViewer({ photo }: { photo: ListedPhoto }): ReactElement {
   const { t } = useTranslation(['photos', 'drawing']);
   const navigation = useNavigation();
   const { formatDateTime } = useFormat();
-  const { getEntityLabel, getValueLabel } = useRecordLabels();
+  const { getValueLabel } = useRecordLabels();
   const [variant, setVariant] = useState<Variant>('edited');
   const photoImage = usePhotoImage(photo, variant);
   const hasUnsavedEdits = useHasUnsavedEdits(getPhotoDraftKey(photo.id));
-  const { image } = photoImage;
 
   function openEditor(): void {
     setVariant('edited');
@@ -72,16 +69,7 @@ function PhotoViewer({ photo }: { photo: ListedPhoto }): ReactElement {
         </Row>
       }
     >
-      {image ? (
-        <DrawingSurface
-          label={getEntityLabel('photo')}
-          canvasSize={getCanvasSize(image, 0)}
-          marks={[]}
-          background={<Image source={{ uri: image.uri }} style={StyleSheet.absoluteFill} />}
-        />
-      ) : (
-        <PhotoPlaceholder {...photoImage} />
-      )}
+      <ZoomablePhoto {...photoImage} />
       <Row isWrapping style={styles.statuses}>
         <StatusPill
           {...UPLOAD_STATE_STYLES[photo.uploadState]}

@@ -1,6 +1,7 @@
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { ContactsSection } from '../contacts/ContactsSection';
+import { DecreeSummary } from '../decrees/DecreeSummary';
 import { PropertyDocuments } from '../documents/PropertyDocuments';
 import { VisitHistory } from '../visits/VisitHistory';
 import { HouseSection } from './HouseSection';
@@ -28,6 +29,7 @@ const RecordSections = memo(function RecordSections({
 }: HouseFileTabProps): ReactElement {
   return (
     <>
+      <DecreeSummary file={file} />
       <PropertyDocuments propertyId={file.property.id} appointmentId={appointmentId} />
       <VisitHistory visits={file.visits} />
       <ContactsSection file={file} />

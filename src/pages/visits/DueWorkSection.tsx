@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection } from '../../components';
+import { formatPeriod } from '../../domain/dates/period';
+import { findDuePeriod } from '../../domain/dueWork/dueDates';
 import { findLeadingFireplace } from '../../domain/dueWork/dueInstallations';
 import { RECURRING_TASKS, type RecurringTask } from '../../domain/dueWork/dueWorkFields';
 import { getIntervalMonths } from '../../domain/dueWork/intervals';
@@ -19,12 +21,17 @@ interface DueWorkSectionProps {
 }
 
 export function DueWorkSection({ fireplace, installations }: DueWorkSectionProps): ReactElement {
-  const { t } = useTranslation('visits');
+  const { t } = useTranslation(['visits', 'decrees']);
   const { formatDate } = useFormat();
   const { getTaskLabel } = useRecordLabels();
   const getIntervalText = useIntervalText();
   const today = useToday();
   const [editedTask, setEditedTask] = useState<RecurringTask | null>(null);
+
+  function describeDueDate(dueOn: string | null): string {
+    if (!dueOn) return t('dueWork.lastDateUnknown');
+    return t(dueOn < today ? 'dueWork.overdueSince' : 'dueWork.dueOn', { date: formatDate(dueOn) });
+  }
 
   function renderRow(task: RecurringTask): ReactElement {
     const row = { label: getTaskLabel(task), onPress: () => setEditedTask(task) };
@@ -33,13 +40,12 @@ export function DueWorkSection({ fireplace, installations }: DueWorkSectionProps
 
     const dueOn = leader[`${task}DueOn`];
     const isOverdue = dueOn !== null && dueOn < today;
+    const period = findDuePeriod(leader, task);
+    const isOverridden = leader.intervalOverrides.some((override) => override.task === task);
     const detail = joinDetails([
-      dueOn
-        ? t(isOverdue ? 'dueWork.overdueSince' : 'dueWork.dueOn', { date: formatDate(dueOn) })
-        : t('dueWork.lastDateUnknown'),
+      period && !isOverdue ? formatPeriod(period, formatDate) : describeDueDate(dueOn),
       leader.id !== fireplace.id && t('dueWork.sharedFlue'),
-      leader.intervalOverrides.some((override) => override.task === task) &&
-        t('dueWork.setByMaster'),
+      period ? t('decrees:asDecreed') : isOverridden && t('dueWork.setByMaster'),
     ]);
     return (
       <MenuRow

@@ -1,6 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ChoiceField, DateField, Sheet, useAction, useConfirm } from '../../components';
+import {
+  Button,
+  ChoiceField,
+  DateField,
+  MenuRow,
+  Sheet,
+  useAction,
+  useConfirm,
+} from '../../components';
+import { findSchedule } from '../../domain/decrees/decreeSchedule';
 import type { RecurringTask } from '../../domain/dueWork/dueWorkFields';
 import { suggestIntervalMonths } from '../../domain/dueWork/intervals';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
@@ -10,6 +20,7 @@ import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 import { updateInstallation } from '../../services/installations/installations';
 import { addTypedEntry, takeBackEntry } from '../../services/work/workEntries';
+import { useDecreeText } from '../decrees/useDecreeText';
 import { useIntervalText } from './useIntervalText';
 import { WorkHistory } from './WorkHistory';
 
@@ -24,12 +35,15 @@ interface IntervalSheetProps {
 
 /** Saves each change at once. */
 export function IntervalSheet({ fireplace, task, onClose }: IntervalSheetProps): ReactElement {
-  const { t } = useTranslation(['visits', 'common']);
+  const { t } = useTranslation(['visits', 'common', 'decrees']);
+  const navigation = useNavigation();
   const session = useSession();
   const { getTaskLabel } = useRecordLabels();
   const confirm = useConfirm();
   const { formatDate } = useFormat();
   const getIntervalText = useIntervalText();
+  const { formatAnnualPeriod } = useDecreeText();
+  const schedule = findSchedule(fireplace, task);
   const isMaster = session.user.role === 'master';
   const override = fireplace.intervalOverrides.find((candidate) => candidate.task === task);
   const suggestion = getIntervalText(suggestIntervalMonths(fireplace, task));
@@ -49,6 +63,11 @@ export function IntervalSheet({ fireplace, task, onClose }: IntervalSheetProps):
     });
     if (isConfirmed) await takeBackEntry(session, entry);
   });
+
+  function openDecree(): void {
+    onClose();
+    navigation.navigate('Decree', { propertyId: fireplace.propertyId });
+  }
 
   function changeInterval(choice: string): unknown {
     const months = OFFERED_MONTHS.find((candidate) => String(candidate) === choice);
@@ -73,20 +92,28 @@ export function IntervalSheet({ fireplace, task, onClose }: IntervalSheetProps):
         value={fireplace[`${task}DoneOn`]}
         onChange={addDate}
       />
-      <ChoiceField
-        label={t('dueWork.interval')}
-        hint={isMaster ? undefined : t('dueWork.masterOnly')}
-        isDisabled={!isMaster}
-        options={[
-          { value: SUGGESTED, label: t('dueWork.suggested', { interval: suggestion }) },
-          ...OFFERED_MONTHS.map((months) => ({
-            value: String(months),
-            label: getIntervalText(months),
-          })),
-        ]}
-        value={override ? String(override.months) : SUGGESTED}
-        onChange={changeInterval}
-      />
+      {schedule ? (
+        <MenuRow
+          label={t('decrees:title')}
+          detail={schedule.periods.map(formatAnnualPeriod).join(', ')}
+          onPress={openDecree}
+        />
+      ) : (
+        <ChoiceField
+          label={t('dueWork.interval')}
+          hint={isMaster ? undefined : t('dueWork.masterOnly')}
+          isDisabled={!isMaster}
+          options={[
+            { value: SUGGESTED, label: t('dueWork.suggested', { interval: suggestion }) },
+            ...OFFERED_MONTHS.map((months) => ({
+              value: String(months),
+              label: getIntervalText(months),
+            })),
+          ]}
+          value={override ? String(override.months) : SUGGESTED}
+          onChange={changeInterval}
+        />
+      )}
       <WorkHistory fireplace={fireplace} task={task} onTakeBack={requestTakeBack} />
     </Sheet>
   );

@@ -46,8 +46,9 @@ export function WorkHistory({
             entry.userId && userNames?.[entry.userId],
           ])}
           trailing={
-            // A measurement's entry follows that measurement's corrections and deletion.
-            !entry.measurementId && (
+            // The entry of a measurement or a Formblatt is taken back together with that record.
+            !entry.measurementId &&
+            entry.source !== 'proof' && (
               <IconButton
                 icon={Trash}
                 variant="neutral"

@@ -2,6 +2,7 @@ import { listDecrees } from '../../database/queries/decrees';
 import { getRecord } from '../../database/queries/records';
 import { findCurrentDecree, type Decree } from '../../domain/decrees/decreeHistory';
 import { numberRows } from '../../domain/decrees/decreeRow';
+import { backdateRow } from '../../domain/decrees/editRow';
 import type { DecreeDraft } from '../../domain/decrees/proposeDecree';
 import type { DecreeOrigin } from '../../domain/entities/decree';
 import { deriveRecordId } from '../../domain/entities/recordId';
@@ -56,7 +57,12 @@ export function enterDecree(
     const decrees = await listDecrees(transaction.writer.db, draft.propertyId);
     const earlierDecrees = decrees.filter((decree) => decree.issuedOn <= issuedOn);
     const replacesDecreeId = findCurrentDecree(earlierDecrees, draft.unitId)?.id;
-    return createDecree(transaction, draft, { origin: 'entered', issuedOn, replacesDecreeId });
+    const decreeRows = draft.decreeRows.map((row) => backdateRow(row, issuedOn));
+    return createDecree(
+      transaction,
+      { ...draft, decreeRows },
+      { origin: 'entered', issuedOn, replacesDecreeId },
+    );
   });
 }
 

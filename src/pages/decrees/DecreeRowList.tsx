@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListCard, Text, useExpandableList } from '../../components';
+import type { DecreeRow } from '../../domain/decrees/decreeRow';
+import { getFrequency } from '../../domain/decrees/recurrence';
+import { joinDetails } from '../../domain/text/joinDetails';
+import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useDecreeText } from './useDecreeText';
+
+interface DecreeRowListProps {
+  rows: readonly DecreeRow[];
+  /** With it, each row says when its work is first due. */
+  issuedOn?: string;
+  onPressRow?(row: DecreeRow): void;
+}
+
+export function DecreeRowList({ rows, issuedOn, onPressRow }: DecreeRowListProps): ReactElement {
+  const { t } = useTranslation('decrees');
+  const { getTaskLabel } = useRecordLabels();
+  const text = useDecreeText();
+  const { visibleItems, showAllButton } = useExpandableList(rows);
+  return (
+    <>
+      {visibleItems.map((row) => (
+        <ListCard
+          key={row.number}
+          title={joinDetails([
+            t('rows.heading', { number: row.number, task: getTaskLabel(row.task) }),
+            text.describeFrequency(getFrequency(row)),
+          ])}
+          detail={text.summarizeFireplaces(row.fireplaces)}
+          onPress={onPressRow && (() => onPressRow(row))}
+        >
+          <Text variant="label">{row.periods.map(text.formatAnnualPeriod).join(', ')}</Text>
+          <Text variant="detail" color="secondaryText">
+            {joinDetails([row.legalBasis, ...(issuedOn ? text.describeStart(row, issuedOn) : [])])}
+          </Text>
+        </ListCard>
+      ))}
+      {showAllButton}
+    </>
+  );
+}

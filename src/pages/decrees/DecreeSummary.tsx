@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MenuRow, MenuSection } from '../../components';
+import type { PropertyFile } from '../../database/queries/propertyFile';
+import { findEarliestDuePeriod, findUnprovenPeriod } from '../../domain/decrees/duePeriods';
+import { joinDetails } from '../../domain/text/joinDetails';
+import { useSession } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
+import { useDecreeText } from './useDecreeText';
+
+/** The house file's way to the decree. An employee sees it only where there is something to read. */
+export function DecreeSummary({ file }: { file: PropertyFile }): ReactElement | null {
+  const { t } = useTranslation('decrees');
+  const navigation = useNavigation();
+  const { formatDatedPeriod } = useDecreeText();
+  const isMaster = useSession().user.role === 'master';
+  const today = useToday();
+  const { id: propertyId, outsideFirm, foreignDecree } = file.property;
+  const hasDecree = file.installations.some(({ decreeSchedules }) => decreeSchedules !== null);
+  const canIssue = isMaster && !foreignDecree;
+  if (!hasDecree && !outsideFirm && !canIssue) return null;
+
+  const period = findEarliestDuePeriod(file, today);
+  const unprovenPeriod = findUnprovenPeriod(file, today);
+  const periodKey = period && period.lastDate < today ? 'openPeriod' : 'nextPeriod';
+  return (
+    <MenuSection>
+      <MenuRow
+        label={t('title')}
+        detail={joinDetails([
+          !hasDecree && t('none'),
+          period && t(periodKey, { period: formatDatedPeriod(period) }),
+          outsideFirm && t('outsideFirm.doneBy', { firm: outsideFirm }),
+        ])}
+        onPress={() => navigation.navigate('Decree', { propertyId })}
+      />
+      {isMaster && outsideFirm !== null && (
+        <MenuRow
+          label={t('proof.record')}
+          detail={
+            unprovenPeriod && t('proof.missing', { period: formatDatedPeriod(unprovenPeriod) })
+          }
+          tone={unprovenPeriod && 'bad'}
+          onPress={() => navigation.navigate('OutsideProofEditor', { propertyId })}
+        />
+      )}
+    </MenuSection>
+  );
+}

@@ -1,0 +1,139 @@
+import { listPropertyRecords, listRecords } from '../../database/queries/records';
+import { listWorkEntries } from '../../database/queries/workEntries';
+import {
+  findCreditedPeriod,
+  findSchedule,
+  type DecreedTask,
+} from '../../domain/decrees/decreeSchedule';
+import { proposeDeadline } from '../../domain/defects/deadline';
+import { deriveRecordId } from '../../domain/entities/recordId';
+import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
+import { AppError } from '../../domain/errors/appError';
+import { IMAGE_SIDES } from '../../domain/photos/imageFormat';
+import type { Session } from '../session/session';
+import { voidEntries, writeWork } from '../work/workEntries';
+import { assertMaster, type MasterSession } from './decrees';
+
+type OutsideProof = EntityRecord<'outsideProof'>;
+type ProofSession = Pick<Session, 'platform' | 'user' | 'store' | 'files'>;
+
+export interface ProofJob {
+  fireplace: EntityRecord<'installation'>;
+  task: DecreedTask;
+}
+
+export type ProofDefect = Pick<
+  EntityValues<'defect'>,
+  'text' | 'area' | 'severity' | 'installationId'
+>;
+
+interface ProofInput extends Pick<
+  OutsideProof,
+  'propertyId' | 'firmName' | 'date' | 'receivedOn' | 'notes'
+> {
+  jobs: readonly ProofJob[];
+  defects: readonly ProofDefect[];
+  /** From `renderProofPhoto`. */
+  cachedPhotoUri: string | null;
+}
+
+/** Writes an upright JPEG of limited size to the cache, and returns its URI. */
+export async function renderProofPhoto(
+  { platform }: Pick<Session, 'platform'>,
+  sourceUri: string,
+): Promise<string> {
+  try {
+    return (await platform.imageProcessor.renderJpeg(sourceUri, IMAGE_SIDES.edited)).uri;
+  } catch (error) {
+    throw new AppError('notAPhoto', `sourceUri cannot be decoded: ${String(error)}`);
+  }
+}
+
+/** Stores a Formblatt with its work entries and its defects. */
+export async function recordOutsideProof(
+  session: ProofSession,
+  { jobs, defects, cachedPhotoUri, ...values }: ProofInput,
+): Promise<OutsideProof> {
+  assertMaster(session.user);
+  const { propertyId, firmName, date } = values;
+  const photoUri = cachedPhotoUri && (await saveCachedPhoto(session, cachedPhotoUri));
+  const deadlineStart = getRepairDeadlineStart(jobs, date);
+  return writeWork(session, async ({ writer, user, timestamp: createdAt }) => {
+    const entries = await writer.createRecords(
+      'workEntry',
+      jobs.map(({ fireplace, task }) => ({
+        propertyId,
+        installationId: fireplace.id,
+        unitId: fireplace.unitId,
+        task,
+        date,
+        firmName,
+        source: 'proof' as const,
+        createdAt,
+      })),
+    );
+    const storedDefects = await writer.createRecords(
+      'defect',
+      defects.map((defect) => ({
+        ...defect,
+        propertyId,
+        foundOn: date,
+        deadline: proposeDeadline(defect.severity, deadlineStart),
+      })),
+    );
+    return writer.createRecord('outsideProof', {
+      ...values,
+      workEntryIds: entries.map(({ id }) => id),
+      defectIds: storedDefects.map(({ id }) => id),
+      photoUri,
+      userId: user.id,
+      createdAt,
+    });
+  });
+}
+
+/** Takes back a mistaken Formblatt with its work and its open defects, unless that has been done. */
+export function voidOutsideProof(session: MasterSession, proof: OutsideProof): Promise<void> {
+  const { id, propertyId, firmName, date, receivedOn } = proof;
+  return writeWork(session, async (transaction) => {
+    const { writer, user, timestamp } = transaction;
+    assertMaster(user);
+    const proofs = await listPropertyRecords(writer.db, 'outsideProof', propertyId);
+    if (proofs.some(({ voidsId }) => voidsId === id)) return;
+    const entries = await listWorkEntries(writer.db, propertyId);
+    await voidEntries(
+      transaction,
+      entries.filter((entry) => proof.workEntryIds.includes(entry.id)),
+    );
+    for (const defect of await listRecords(writer.db, 'defect', proof.defectIds)) {
+      if (defect.closedOn === null) await writer.deleteRecord('defect', defect.id);
+    }
+    await writer.createRecord('outsideProof', {
+      id: deriveRecordId(id, 'void'),
+      voidsId: id,
+      propertyId,
+      firmName,
+      date,
+      receivedOn,
+      userId: user.id,
+      createdAt: timestamp,
+    });
+  });
+}
+
+/** SchfHwG § 5(1) counts from the last day of the period. For late work that is the day itself. */
+function getRepairDeadlineStart(jobs: readonly ProofJob[], date: string): string {
+  const [periodEnd = date] = jobs
+    .flatMap(({ fireplace, task }) => findSchedule(fireplace, task) ?? [])
+    .flatMap((schedule) => findCreditedPeriod(schedule, date)?.lastDate ?? [])
+    .sort();
+  return periodEnd > date ? periodEnd : date;
+}
+
+/** The system may have cleared the cache since a draft was left. */
+async function saveCachedPhoto({ platform, files }: ProofSession, uri: string): Promise<string> {
+  const bytes = await platform.fileSystem.readUri(uri).catch((error: unknown) => {
+    throw new AppError('proofPhotoLost', `cachedPhotoUri cannot be read: ${String(error)}`);
+  });
+  return files.saveFile(bytes, 'jpg');
+}
