@@ -17,9 +17,10 @@ import { BILLING_SQL } from './0016-billing';
 import { BANKING_SQL } from './0017-banking';
 import { DECREES_SQL } from './0018-decrees';
 import { NOTICES_SQL } from './0019-notices';
+import { BACKFILL_SQL } from './0020-backfill';
 
-// Append only: `user_version` counts the migrations that a database has run. During a first sync,
-// the record tables' indexes are rows of `deferredIndex`, so dropping one must handle both states.
+// Append only: `user_version` counts the migrations that a database has run. If version 1.0 did not
+// finish its first sync, its indexes are rows of `deferredIndex`: dropping one must handle both.
 export const MIGRATIONS = [
   RECORD_TABLES_SQL,
   SYNC_TABLES_SQL,
@@ -40,4 +41,5 @@ export const MIGRATIONS = [
   BANKING_SQL,
   DECREES_SQL,
   NOTICES_SQL,
+  BACKFILL_SQL,
 ];
