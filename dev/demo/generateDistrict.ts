@@ -6,6 +6,7 @@ import { addDetectors } from './features/detectors';
 import { addDefectStatistics } from './features/district';
 import { addDocuments } from './features/documents';
 import { addEnergyLawChecks } from './features/energyLaw';
+import { addEnforcement } from './features/enforcement';
 import { addAnalyzers, addMeasurements } from './features/measurement';
 import { addPhotos } from './features/photos';
 import { addProperties } from './features/property';
@@ -27,6 +28,7 @@ const FEATURES = {
   sketch: addSketches,
   district: addDefectStatistics,
   analyzers: addAnalyzers,
+  enforcement: addEnforcement,
 };
 
 /**

@@ -1,6 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { Street } from '../domain/addresses/street';
+import type { AuditCheck } from '../domain/audit/audit';
 import type { MatterKey } from '../domain/enforcement/steps';
+import type { TaskType } from '../domain/entities/appointment';
+import type { ContactRole } from '../domain/entities/contact';
 import type { DetectorResult } from '../domain/entities/detectorLog';
 import type { DocumentReference } from '../domain/entities/email';
 import type { EnergyLawItem } from '../domain/entities/energyLawCheck';
@@ -31,6 +34,7 @@ export type StackParams = {
     propertyId?: string;
     date?: string;
     userId?: string;
+    tasks?: TaskType[];
   };
 
   Team: undefined;
@@ -43,6 +47,8 @@ export type StackParams = {
   DefectCatalogue: undefined;
   CatalogueEntryEditor: { entryId?: string };
   Matter: MatterKey & { propertyId: string };
+  Audit: undefined;
+  AuditFindings: { check: AuditCheck };
 
   InvoiceEditor: { propertyId: string; invoiceId?: string; appointmentId?: string };
   FormEditor: {
@@ -118,7 +124,7 @@ export type StackParams = {
   Property: { propertyId: string; appointmentId?: string; tab?: PropertyTab };
   PropertyEditor: { propertyId?: string };
   AddressDetail: { propertyId: string; contactId?: string };
-  NewContact: { propertyId: string; unitId?: string };
+  NewContact: { propertyId: string; unitId?: string; role?: ContactRole };
   UnitEditor: { propertyId: string; unitId?: string };
   Installation: { installationId: string };
   InstallationEditor: { propertyId: string; installationId?: string; kind?: InstallationKind };

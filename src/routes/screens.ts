@@ -2,6 +2,8 @@ import type { ComponentType } from 'react';
 import { ChangePasswordScreen } from '../pages/account/ChangePasswordScreen';
 import { AnalyzerEditorScreen } from '../pages/analyzer/AnalyzerEditorScreen';
 import { AnalyzerRegisterScreen } from '../pages/analyzer/AnalyzerRegisterScreen';
+import { AuditScreen } from '../pages/audit/AuditScreen';
+import { AuditFindingsScreen } from '../pages/audit/FindingList';
 import { AppointmentEditorScreen } from '../pages/calendar/AppointmentEditorScreen';
 import { AddressDetailScreen } from '../pages/contacts/AddressDetailScreen';
 import { NewContactScreen } from '../pages/contacts/NewContactScreen';
@@ -81,6 +83,8 @@ export const SCREENS: Record<keyof StackParams, ComponentType> = {
   DefectCatalogue: DefectCatalogueScreen,
   CatalogueEntryEditor: CatalogueEntryEditorScreen,
   Matter: MatterScreen,
+  Audit: AuditScreen,
+  AuditFindings: AuditFindingsScreen,
 
   InvoiceEditor: InvoiceEditorScreen,
   FormEditor: FormEditorScreen,

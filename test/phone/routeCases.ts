@@ -52,6 +52,8 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   AnalyzerRegister: ['testo 300'],
   AppointmentEditor: ['Lindenstraße 1', (ids) => ids.stop],
   Assignment: ['Kastanienallee'],
+  Audit: ['Martin Rußmann'],
+  AuditFindings: ['Nothing found', () => ({ check: 'unreportedDanger' })],
   Authority: ['Competent authority'],
   CalendarFeed: ['See your appointments in your own calendar app'],
   CashDay: [/U\d-0-\d{5}/, (ids) => ids.cashDay],

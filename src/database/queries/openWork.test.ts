@@ -76,12 +76,12 @@ describe('with one item of each kind', () => {
   });
 
   test.each([
-    [{}, ['detector', 'defect', 'appointment', 'dueWork', 'energyLawCheck']],
-    [{ isOverdueOnly: true }, ['detector', 'defect']],
+    [{}, ['defect', 'detector', 'appointment', 'dueWork', 'energyLawCheck']],
+    [{ isOverdueOnly: true }, ['defect', 'detector']],
     [{ userId: 'U2' }, ['appointment']],
-    [{ userId: 'U1' }, ['detector', 'defect', 'dueWork', 'energyLawCheck']],
+    [{ userId: 'U1' }, ['defect', 'detector', 'dueWork', 'energyLawCheck']],
     [{ status: 'planned' }, ['appointment']],
-    [{ status: 'due' }, ['detector', 'defect', 'dueWork', 'energyLawCheck']],
+    [{ status: 'due' }, ['defect', 'detector', 'dueWork', 'energyLawCheck']],
     [{ status: 'cancelled' }, []],
     [{ tasks: ['sweep', 'detectors'] }, ['detector', 'appointment']],
     [{ tasks: ['inspection', 'energyLaw'] }, ['dueWork', 'energyLawCheck']],
@@ -105,6 +105,15 @@ describe('with one item of each kind', () => {
       ['installation', 0, 0],
     ]);
   });
+});
+
+test('statutory deadlines of the coming week precede a detector that is long overdue', async () => {
+  await addDetector('2020-01-01');
+  await addAppointment('2026-03-02', { tasks: ['survey'] });
+  await addInstallation({ sweepDueOn: '2026-03-15' });
+  await addDefect('2026-03-17');
+  await addDefect('2026-03-18');
+  expect(await listKinds()).toEqual(['defect', 'appointment', 'dueWork', 'detector', 'defect']);
 });
 
 test('an appointment that was planned again after no access is open', async () => {

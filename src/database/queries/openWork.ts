@@ -1,8 +1,10 @@
 import { sql, type RawBuilder } from 'kysely';
+import { addToDate } from '../../domain/dates/calendarDate';
 import { RECURRING_TASKS } from '../../domain/dueWork/dueWorkFields';
 import type { EntityName, EntityRecord } from '../../domain/entities/registry';
 import {
   isClosedStatus,
+  URGENT_DAYS,
   WORK_KINDS,
   type WorkCount,
   type WorkFilter,
@@ -33,7 +35,7 @@ interface WorkRow extends Pick<
   dueTasks: string | null;
 }
 
-/** The first `limit` items by date and address: open work oldest first, closed work newest first. */
+/** The first `limit` items: open work by urgency and then oldest first, closed work newest first. */
 export async function findWorkPage(
   db: Database,
   filter: WorkFilter,
@@ -60,25 +62,40 @@ function selectCountsAsJson(): RawBuilder<unknown> {
   return sql`select json_array(${sql.join(counts)}) as json from work`;
 }
 
+/**
+ * A rank followed by the date. Deadlines that end in a report to the authority come first, then
+ * other statutory and overdue work. Detectors, which may be overdue by years, lead only the rest.
+ */
+function selectSortValue({ status }: WorkFilter, today: string): RawBuilder<unknown> {
+  if (isClosedStatus(status)) return sql`dueAt`;
+  return sql`(case
+    when kind = 'detector' or dueAt > ${addToDate(today, URGENT_DAYS, 'days')} then 3
+    when kind = 'appointment' then iif(isOverdue, 2, 3)
+    when kind in ('defect', 'energyLawCheck') then 1
+    else 2 end) || dueAt`;
+}
+
 function selectRowsAsJson(filter: WorkFilter, today: string, limit: number): RawBuilder<unknown> {
   const { status, kinds, isOverdueOnly } = filter;
   const direction = sql.raw(isClosedStatus(status) ? 'desc' : 'asc');
   const hasKind = kinds.length > 0 ? sql`kind in (${sql.join(kinds)})` : sql`true`;
   const isListed = isOverdueOnly ? sql`isOverdue and ${hasKind}` : hasKind;
+  const sortValue = selectSortValue(filter, today);
   const dueTasks = selectDueTasks(sql`page.propertyId`, filter, today);
-  // Only the rows with one of the page's dates are joined to their properties.
+  // Only the rows with one of the page's sort values are joined to their properties.
   return sql`
     select json_group_array(json_object(
       'kind', kind, 'id', ifnull(id, propertyId), 'propertyId', propertyId, 'dueAt', dueAt,
       'isOverdue', isOverdue, 'dueTasks', iif(kind = 'dueWork', ${dueTasks}, null), 'street', street, 'houseNo', houseNo,
       'userName', (select name from ${sql.table('user')} where user.id = responsibleUserId)
-    ) order by dueAt ${direction}, sortKey, kind, id)
+    ) order by sortValue ${direction}, sortKey, kind, id)
     from (
-      select work.*, street, houseNo, sortKey, ifnull(userId, assignedUserId) as responsibleUserId
+      select work.*, ${sortValue} as sortValue, street, houseNo, sortKey,
+        ifnull(userId, assignedUserId) as responsibleUserId
       from work left join ${sql.table('property')} on property.id = work.propertyId
-      where ${isListed} and dueAt in (
-        select dueAt from work where ${isListed} order by dueAt ${direction} limit ${limit})
-      order by dueAt ${direction}, sortKey, kind, work.id limit ${limit}) as page`;
+      where ${isListed} and sortValue in (
+        select ${sortValue} from work where ${isListed} order by 1 ${direction} limit ${limit})
+      order by sortValue ${direction}, sortKey, kind, work.id limit ${limit}) as page`;
 }
 
 async function loadRecords<Name extends WorkKind & EntityName>(

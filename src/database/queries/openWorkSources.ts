@@ -10,6 +10,12 @@ import {
 } from '../../domain/openWork/openWork';
 import { APPOINTMENT_CONDITIONS } from './appointmentConditions';
 import { matchStreet } from './streets';
+import {
+  matchFireplacesInUse,
+  matchOldAppliances,
+  OPEN_DEFECTS,
+  UNMET_ENERGY_LAW,
+} from './workConditions';
 
 type Sql = RawBuilder<unknown>;
 
@@ -17,11 +23,6 @@ interface Source {
   kind: WorkKind;
   /** Selects `id, propertyId, dueAt, userId` from one covering index. */
   query: Sql;
-}
-
-/** The first term is the condition of the index `installation_due`. */
-function matchFireplacesInUse(today: string): Sql {
-  return sql`installation.kind = 'fireplace' and (decommissionedOn is null or decommissionedOn > ${today})`;
 }
 
 /** Work without a date to count from is due today. */
@@ -137,14 +138,13 @@ function listSources(filter: WorkFilter, today: string): Source[] {
   if (hasTask('detectors')) {
     sources.push({ kind: 'detector', query: selectDetectors(filter, today) });
   }
-  if (hasTask('defectCheck')) addRecords('defect', sql`deadline`, sql`closedOn is null`);
+  if (hasTask('defectCheck')) addRecords('defect', sql`deadline`, OPEN_DEFECTS);
   if (hasTask('energyLaw')) {
-    addRecords('energyLawCheck', sql`ifnull(deadline, checkedOn)`, sql`status = 'notMet'`);
+    addRecords('energyLawCheck', sql`ifnull(deadline, checkedOn)`, UNMET_ENERGY_LAW);
   }
   if (hasTask('survey')) {
     // These deadlines passed years ago, and would sort every old stove above all other work.
-    const lacksGround = sql`retrofitDueOn is not null and +(${matchFireplacesInUse(today)})`;
-    addRecords('installation', sql`${today}`, lacksGround);
+    addRecords('installation', sql`${today}`, matchOldAppliances(today));
   }
   return sources;
 }

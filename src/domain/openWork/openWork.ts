@@ -5,6 +5,9 @@ import type { EntityRecord } from '../entities/registry';
 /** Recurring work is listed from this many days before it is due. */
 export const DUE_SOON_DAYS = 30;
 
+/** A statutory deadline moves to the top of the list this many days before it ends. */
+export const URGENT_DAYS = 7;
+
 export const WORK_KINDS = [
   'appointment',
   'dueWork',

@@ -1,5 +1,6 @@
 export { account } from './account';
 export { analyzer } from './analyzer';
+export { audit } from './audit';
 export { calendar } from './calendar';
 export { common } from './common';
 export { contacts } from './contacts';

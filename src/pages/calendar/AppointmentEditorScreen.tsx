@@ -45,6 +45,7 @@ export function AppointmentEditorScreen(): ReactElement {
     date: params.date ?? today,
     propertyId: params.propertyId,
     userId: params.userId,
+    tasks: params.tasks,
     signedInUserId: user.id,
   });
 

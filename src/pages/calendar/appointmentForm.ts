@@ -104,6 +104,7 @@ interface NewAppointmentOptions {
   propertyId: string | undefined;
   /** Without one, the appointment goes to whoever has the property. */
   userId: string | undefined;
+  tasks?: string[];
   signedInUserId: string;
 }
 
@@ -125,7 +126,7 @@ export async function proposeFormValues(
   return {
     propertyId: property?.id ?? null,
     userId,
-    tasks: [],
+    tasks: options.tasks ?? [],
     preferredWindow: property?.preferredWindow ?? null,
     notes: null,
     date: options.date,

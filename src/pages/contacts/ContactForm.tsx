@@ -5,6 +5,7 @@ import { buildFormValues, EditorScreen } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import { getNameParts } from '../../domain/addresses/contactName';
+import type { ContactRole } from '../../domain/entities/contact';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
 import { createContact, updateContact } from '../../services/contacts/contacts';
 import { RecordMenu } from '../property/RecordMenu';
@@ -17,22 +18,28 @@ interface ContactFormProps {
   contact?: EntityRecord<'contact'>;
   /** The flat of a new contact. */
   unitId?: string;
+  /** The role of a new contact. By default it follows from who is on file. */
+  role?: ContactRole;
 }
 
 function suggestValues(
   { contacts }: PropertyFile,
   unitId?: string,
+  role?: ContactRole,
 ): Partial<EntityValues<'contact'>> {
+  if (role) return { role, unitId };
   if (unitId) return { role: 'tenant', unitId };
   const hasOperator = contacts.some(({ role }) => role === 'operator');
   return { role: hasOperator ? 'owner' : 'operator', isInvoiceRecipient: contacts.length === 0 };
 }
 
-export function ContactForm({ file, contact, unitId }: ContactFormProps): ReactElement {
+export function ContactForm({ file, contact, unitId, role }: ContactFormProps): ReactElement {
   const { t } = useTranslation('contacts');
   const navigation = useNavigation();
   const propertyId = file.property.id;
-  const source = contact ? { ...contact, ...getNameParts(contact) } : suggestValues(file, unitId);
+  const source = contact
+    ? { ...contact, ...getNameParts(contact) }
+    : suggestValues(file, unitId, role);
 
   return (
     <EditorScreen

@@ -4,10 +4,10 @@ import { PropertyFileGate } from '../property/PropertyFileGate';
 import { ContactForm } from './ContactForm';
 
 export function NewContactScreen(): ReactElement {
-  const { propertyId, unitId } = useRouteParams<'NewContact'>();
+  const { propertyId, unitId, role } = useRouteParams<'NewContact'>();
   return (
     <PropertyFileGate propertyId={propertyId}>
-      {(file) => <ContactForm file={file} unitId={unitId} />}
+      {(file) => <ContactForm file={file} unitId={unitId} role={role} />}
     </PropertyFileGate>
   );
 }

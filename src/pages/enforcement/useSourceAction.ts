@@ -14,7 +14,7 @@ export function useSourceAction(matter: Matter): Action {
       case 'defect':
         return navigate('DefectEditor', { propertyId, defectId: sourceId });
       case 'missingProof':
-        return navigate('Property', { propertyId, tab: 'installations' });
+        return navigate('OutsideProofEditor', { propertyId });
       case 'energyLaw':
         return navigate('EnergyLawEditor', { propertyId, item: matter.check.item });
       case 'oldAppliance':

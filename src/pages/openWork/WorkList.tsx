@@ -14,6 +14,7 @@ import { useToday } from '../../hooks/useToday';
 import { AnalyzerCard } from '../analyzer/AnalyzerCard';
 import { ActiveFilters } from './ActiveFilters';
 import { FilterSheet } from './FilterSheet';
+import { MasterMenu } from './MasterMenu';
 import { useDueAnalyzers } from './useDueAnalyzers';
 import type { WorkFilterProps } from './useWorkFilter';
 import { WorkCard, type WorkCardProps } from './WorkCard';
@@ -52,16 +53,18 @@ export function WorkList({ filter, onChange, selectedKey, onOpen }: WorkListProp
           />
         }
         listHeader={
-          page &&
-          !isNothingOpen && (
-            <>
-              <ActiveFilters filter={filter} onChange={onChange} />
-              <WorkSummary filter={filter} counts={page.counts} onChange={onChange} />
-              {dueAnalyzers.map((analyzer) => (
-                <AnalyzerCard key={analyzer.id} analyzer={analyzer} />
-              ))}
-            </>
-          )
+          <>
+            {role === 'master' && <MasterMenu />}
+            {page && !isNothingOpen && (
+              <>
+                <ActiveFilters filter={filter} onChange={onChange} />
+                <WorkSummary filter={filter} counts={page.counts} onChange={onChange} />
+                {dueAnalyzers.map((analyzer) => (
+                  <AnalyzerCard key={analyzer.id} analyzer={analyzer} />
+                ))}
+              </>
+            )}
+          </>
         }
         items={page?.items}
         getKey={(item) => item.key}

@@ -1,0 +1,88 @@
+import type { audit as english } from '../en/audit';
+
+export const audit: typeof english = {
+  title: 'Selbstprüfung',
+  subtitle: 'Was die Aufsicht heute fände',
+  nothingFound: 'Nichts zu beanstanden',
+  passed: 'In Ordnung',
+  findingCount_one: '{{amount}} Befund',
+  findingCount_other: '{{amount}} Befunde',
+  dangerCount_one: '{{count}} Gefahr ist nicht gemeldet',
+  dangerCount_other: '{{count}} Gefahren sind nicht gemeldet',
+  checks: {
+    unreportedDanger: {
+      title: 'Gefahr nicht gemeldet',
+      topic: 'Gefahren',
+      rule: 'Eine unmittelbare Gefahr und eine vorläufige Stilllegung sind der Behörde unverzüglich zu melden (§ 5 Abs. 2, § 14 Abs. 2 SchfHwG).',
+    },
+    missingProof: {
+      title: 'Nachweis fehlt',
+      topic: 'Nachweise',
+      rule: 'Fehlt das Formblatt 14 Tage nach Ende des Zeitraums, ist das der Behörde unverzüglich zu melden (§ 25 Abs. 1 SchfHwG).',
+    },
+    overdueDefect: {
+      title: 'Mangel überfällig',
+      topic: 'Mängel',
+      rule: 'Wird die Behebung nicht fristgerecht nachgewiesen, ist der Mangel der Behörde anzuzeigen (§ 5 Abs. 1 SchfHwG). Solange die Frist einer Erinnerung läuft, steht er nicht hier.',
+    },
+    energyLaw: {
+      title: 'Energierecht offen',
+      topic: 'Energierecht',
+      rule: 'Der Eigentümer erhält einen schriftlichen Hinweis mit Frist. Danach ist die Behörde zu unterrichten, bei fehlender Regelung sofort (§ 97 Abs. 3, 4 GModG).',
+    },
+    unreportedCheck: {
+      title: 'Anlassprüfung nicht gemeldet',
+      topic: 'Anlassprüfungen',
+      rule: 'Eine anlassbezogene Überprüfung ist der Behörde unverzüglich mit Gründen und Ergebnis anzuzeigen (§ 15 SchfHwG).',
+    },
+    lateSurvey: {
+      title: 'Schau überfällig',
+      topic: 'Schauen',
+      rule: 'Die Feuerstättenschau soll spätestens fünf Jahre nach der letzten stattfinden (§ 14 Abs. 1 SchfHwG).',
+    },
+    missingDecree: {
+      title: 'Bescheid fehlt',
+      topic: 'Bescheide',
+      rule: 'Jede betriebene Feuerstätte braucht einen Bescheid. Nach Schau und Abnahme ergeht er unverzüglich (§ 14a SchfHwG).',
+    },
+    missingOwner: {
+      title: 'Eigentümer fehlt',
+      topic: 'Eigentümer',
+      rule: 'Das Kehrbuch nennt Eigentümer oder Verwaltung jeder Liegenschaft, sonst die Eigentümer aller Wohnungen (§ 19 Abs. 1 Nr. 1 SchfHwG).',
+    },
+    oldAppliance: {
+      title: 'Altanlage ohne Nachweis',
+      topic: 'Altanlagen',
+      rule: 'Eine Anlage für feste Brennstoffe von vor dem 22. März 2010 braucht eine Grundlage für den Weiterbetrieb (§§ 25, 26 der 1. BImSchV). Anlagen ohne Datum stehen am Ende.',
+    },
+    expiredAnalyzer: {
+      title: 'Messgerät ungeprüft',
+      topic: 'Messgeräte',
+      rule: 'Messgeräte sind halbjährlich zu überprüfen (§ 1 Abs. 2 KÜO, § 13 Abs. 3 der 1. BImSchV).',
+    },
+  },
+  gaps: {
+    lastSurvey: 'Letzte Schau am {{date}}',
+    noSurvey: 'Für eine Feuerstätte ist keine Schau erfasst',
+    plannedFor: 'Termin am {{date}}',
+    planSurvey: 'Schau planen',
+    decreeOutstanding: 'Steht seit der Prüfung am {{date}} aus',
+    noDecree: 'Eine Feuerstätte steht in keinem Bescheid',
+    issueDecree: 'Bescheid erlassen',
+    operator: 'Betreiber: {{name}}',
+    noOwner: 'Weder Eigentümer noch Verwaltung hinterlegt',
+    operatorIsOwner: 'Betreiber ist Eigentümer',
+    madeOwner: '{{name}} ist als Eigentümer eingetragen',
+    addOwner: 'Eigentümer anlegen',
+    ageUnknown: 'Alter unbekannt',
+    enterDate: 'Datum vom Typenschild eintragen',
+  },
+  quarterly: {
+    record: 'Quartalsprüfung eintragen',
+    recorded: 'Quartalsprüfung eingetragen',
+    due: 'Quartalsprüfung fällig',
+    dueSince: 'Quartalsprüfung fällig seit {{date}}',
+    dueBy: 'Nächste Prüfung bis {{date}}',
+    hint: 'Das Kehrbuch ist mindestens vierteljährlich zu prüfen (§ 19 Abs. 2 SchfHwG). Der Eintrag hält die Zahlen des Tages fest und lässt sich nicht ändern.',
+  },
+};
