@@ -1,13 +1,15 @@
 import { sql, type RawBuilder } from 'kysely';
 import { isCheckExpired, type Analyzer } from '../../domain/analyzer/analyzerRegister';
 import { HOUSE_CHECKS, type FindingCount, type HouseCheck } from '../../domain/audit/audit';
+import { findOwnedUnitId } from '../../domain/documents/addressee';
 import type { Matter } from '../../domain/enforcement/matter';
 import { formatMatterKey } from '../../domain/enforcement/steps';
 import type { MatterType } from '../../domain/entities/enforcementStep';
 import type { EntityRecord } from '../../domain/entities/registry';
 import type { Database } from '../schema';
 import { listAnalyzers } from './analyzers';
-import { AUDIT_SOURCES } from './auditSources';
+import { AUDIT_SOURCES, matchUndecreedFireplaces } from './auditSources';
+import { loadAddressBook } from './contacts';
 import { listMatters } from './matters';
 
 interface FindingRow {
@@ -80,6 +82,19 @@ export async function listFindings(
     // A sync may have settled the matter since `rows` were read.
     return matter ? [{ ...row, matter }] : [];
   });
+}
+
+/** The flat whose own owner lacks a decree for a fireplace; null if the house's owner does. */
+export async function findUndecreedUnitId(
+  db: Database,
+  propertyId: string,
+  today: string,
+): Promise<string | null> {
+  const { rows } = await sql<{ unitId: string | null }>`
+    select unitId from ${sql.table('installation')}
+    where propertyId = ${propertyId} and ${matchUndecreedFireplaces(today)}
+    order by unitId limit 1`.execute(db);
+  return findOwnedUnitId(await loadAddressBook(db, propertyId), rows[0]?.unitId ?? null);
 }
 
 export async function listExpiredAnalyzers(db: Database, today: string): Promise<Analyzer[]> {

@@ -186,6 +186,12 @@ function selectLateSurveys(today: string): Sql {
     group by +propertyId`;
 }
 
+/** Those that need work which no current decree names. It uses the index `installation_undecreed`. */
+export function matchUndecreedFireplaces(today: string): Sql {
+  return sql`${matchFireplacesInUse(today)} and decreeSchedules is null
+    and (coalesce(sweepDueOn, inspectionDueOn, measurementDueOn) is not null or undatedTasks != '[]')`;
+}
+
 /** `sourceId` and `date` are those of a finished survey or acceptance that awaits its decree. */
 function selectMissingDecrees(today: string): Sql {
   return sql`
@@ -201,8 +207,7 @@ function selectMissingDecrees(today: string): Sql {
         and propertyId in (${selectHousesWithFireplace(today)})
       union all
       select propertyId, null, null from ${sql.table('installation')}
-      where ${matchFireplacesInUse(today)} and decreeSchedules is null
-        and (coalesce(sweepDueOn, inspectionDueOn, measurementDueOn) is not null or undatedTasks != '[]'))
+      where ${matchUndecreedFireplaces(today)})
     group by propertyId`;
 }
 

@@ -6,5 +6,6 @@ export function isOpenToEmployees({
   stage,
   isDanger,
 }: Pick<Step, 'matterType' | 'stage' | 'isDanger'>): boolean {
-  return stage === 'reported' ? isDanger : stage === 'notified' && matterType === 'defect';
+  if (matterType !== 'defect' && matterType !== 'shutdown') return false;
+  return stage === 'notified' || (stage === 'reported' && isDanger);
 }

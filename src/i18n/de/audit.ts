@@ -69,6 +69,7 @@ export const audit: typeof english = {
     decreeOutstanding: 'Steht seit der Prüfung am {{date}} aus',
     noDecree: 'Eine Feuerstätte steht in keinem Bescheid',
     issueDecree: 'Bescheid erlassen',
+    enterDecree: 'Früheren eintragen',
     operator: 'Betreiber: {{name}}',
     noOwner: 'Weder Eigentümer noch Verwaltung hinterlegt',
     operatorIsOwner: 'Betreiber ist Eigentümer',

@@ -67,6 +67,7 @@ export const audit = {
     decreeOutstanding: 'Outstanding since the check on {{date}}',
     noDecree: 'A fireplace is in no decree',
     issueDecree: 'Issue decree',
+    enterDecree: 'Enter earlier one',
     operator: 'Operator: {{name}}',
     noOwner: 'No owner or manager on file',
     operatorIsOwner: 'Operator is the owner',

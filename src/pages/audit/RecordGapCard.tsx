@@ -10,13 +10,14 @@ import {
   type Action,
   type Status,
 } from '../../components';
-import type { AuditFinding } from '../../database/queries/audit';
+import { findUndecreedUnitId, type AuditFinding } from '../../database/queries/audit';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import type { HouseCheck } from '../../domain/audit/audit';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { usePropertyRecords, useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
 import { updateContact } from '../../services/contacts/contacts';
 import { useInstallationText } from '../installations/useInstallationText';
 
@@ -98,13 +99,31 @@ function MissingDecreeCard({ finding }: GapProps): ReactElement {
   const { formatDate } = useFormat();
   const { navigate } = useNavigation();
   const { propertyId, sourceId: checkId, date } = finding;
-  const issueDecree = (): void =>
-    checkId ? navigate('Property', { propertyId }) : navigate('DecreeEditor', { propertyId });
+  const { db } = useSession().store;
+  const today = useToday();
+  const openEditor = useAction(async (origin?: 'entered') => {
+    const unitId = await findUndecreedUnitId(db, propertyId, today);
+    navigate('DecreeEditor', { propertyId, unitId, origin });
+  });
+
+  if (checkId && date) {
+    const openCheck = (): void => navigate('Property', { propertyId });
+    return (
+      <GapCard
+        finding={finding}
+        detail={t('decreeOutstanding', { date: formatDate(date) })}
+        fixes={[{ label: t('issueDecree'), onPress: openCheck }]}
+      />
+    );
+  }
   return (
     <GapCard
       finding={finding}
-      detail={date ? t('decreeOutstanding', { date: formatDate(date) }) : t('noDecree')}
-      fixes={[{ label: t('issueDecree'), onPress: issueDecree }]}
+      detail={t('noDecree')}
+      fixes={[
+        { label: t('issueDecree'), onPress: () => openEditor() },
+        { label: t('enterDecree'), onPress: () => openEditor('entered') },
+      ]}
     />
   );
 }

@@ -1,0 +1,221 @@
+import { createRandom } from '../../../dev/demo/random';
+import {
+  createEnforcementFixture,
+  STOVE,
+  type EnforcementFixture,
+} from '../../../test/support/enforcementFixture';
+import { buildTestDecree, buildTestRow } from '../../../test/support/testDecrees';
+import { TEST_ANALYZER } from '../../../test/support/testRecords';
+import type { AuditCheck, HouseCheck } from '../../domain/audit/audit';
+import { addToDate } from '../../domain/dates/calendarDate';
+import { findDueStage } from '../../domain/enforcement/matter';
+import { ENFORCEMENT_STAGES } from '../../domain/entities/enforcementStep';
+import { APPLIANCE_TYPES } from '../../domain/entities/installation';
+import { assessOldAppliance } from '../../domain/installations/oldAppliances';
+import { recordQuarterlyCheck } from '../../services/audit/quarterlyCheck';
+import { renderPendingPdfs } from '../../services/documents/pdfRendering';
+import { recordOutsideLetter, takeBackSteps } from '../../services/enforcement/enforcementSteps';
+import { countFindings, findUndecreedUnitId, listFindings } from './audit';
+import { listMatters } from './matters';
+
+let house: EnforcementFixture;
+
+beforeEach(async () => {
+  house = await createEnforcementFixture();
+});
+afterEach(async () => {
+  await renderPendingPdfs(house.session);
+  await house.session.store.close();
+});
+
+const listCheckFindings = (check: HouseCheck) =>
+  listFindings(house.db, check, house.calendar.today, 500);
+const listSourceIds = async (check: HouseCheck) =>
+  (await listCheckFindings(check)).map(({ sourceId }) => sourceId).sort();
+const getCount = async (check: AuditCheck) =>
+  (await countFindings(house.db, house.calendar.today)).find((item) => item.check === check)!.count;
+const addStove = (values = {}) =>
+  house.addRecord('installation', { ...STOVE, commissionedOn: '2025-01-01', ...values });
+
+test('a sound house has no findings', async () => {
+  const stove = await addStove();
+  await house.addRecord('decree', buildTestDecree(house.propertyId, [buildTestRow([stove.id])]));
+  expect(
+    (await countFindings(house.db, house.calendar.today)).filter(({ count }) => count > 0),
+  ).toEqual([]);
+});
+
+test.each([
+  ['unreportedDanger', () => house.addDefect({ severity: 'danger' })],
+  ['unreportedDanger', () => house.addCheck({}, 'shutDown')],
+  ['unreportedCheck', () => house.addCheck({ kind: 'causeCheck', cause: 'Rauch' })],
+  ['missingProof', async () => (await house.addUnprovenStoves([null, null]))[0]],
+] as const)('%s counts one finding until its report has gone out', async (check, addSource) => {
+  const source = await addSource();
+  await house.prepareLetter(source, 'reported');
+  const countBefore = await getCount(check);
+  await house.postLetter(source, 'reported');
+  expect([countBefore, await getCount(check)]).toEqual([1, 0]);
+});
+
+test('a voided check is no finding', async () => {
+  const { id, version, updatedAt, ...check } = await house.addCheck({}, 'shutDown');
+  await house.addRecord('statutoryCheck', { ...check, voidsId: id });
+  expect(await getCount('unreportedDanger')).toBe(0);
+});
+
+test.each([
+  ['2026-05-14', 0],
+  ['2026-05-15', 1],
+])('on %s a period that ended on 30 April has %i missing proofs', async (today, count) => {
+  await house.addUnprovenStoves();
+  house.calendar.today = today;
+  expect([
+    await getCount('missingProof'),
+    (await listCheckFindings('missingProof')).length,
+  ]).toEqual([count, count]);
+});
+
+test('the audit lists exactly the matters with a due letter, after any steps', async () => {
+  const random = createRandom('audit');
+  const { calendar, session } = house;
+  await house.addDefect();
+  await house.addBreach();
+  await house.addBreach({ item: 'controls', deadline: null, checkedOn: '2026-05-01' });
+  await house.addOldStove();
+
+  for (let round = 0; round < 80; round++) {
+    calendar.today = addToDate(calendar.today, random.getInteger(0, 6), 'days');
+    const matters = await listMatters(house.db, calendar.today, house.propertyId);
+    const dueIds = matters
+      .filter((matter) => findDueStage(matter, calendar.today))
+      .map(({ sourceId }) => sourceId);
+    const listedIds = await Promise.all(
+      (['overdueDefect', 'energyLaw', 'oldAppliance'] as const).map(listSourceIds),
+    );
+    expect(listedIds.flat().sort()).toEqual(dueIds.sort());
+
+    const matter = random.pickItem(matters);
+    const stage = random.pickItem(ENFORCEMENT_STAGES);
+    const deadline =
+      stage === 'reported' ? null : addToDate(calendar.today, random.getInteger(1, 20), 'days');
+    if (random.getBoolean(0.35)) await takeBackSteps(session, matter.steps);
+    else
+      await recordOutsideLetter(
+        session,
+        matter,
+        { stage, deadline },
+        { channel: 'post', date: calendar.today },
+      );
+  }
+});
+
+test('the undated old appliances are those that need a ground', async () => {
+  const expectedIds = [];
+  for (const applianceType of [null, ...APPLIANCE_TYPES]) {
+    for (const values of [{}, { nominalKw: 3 }, { nominalKw: 0 }, { fuel: 'oil' }]) {
+      const stove = await addStove({ commissionedOn: null, applianceType, ...values });
+      if (assessOldAppliance(stove)?.ground === null) expectedIds.push(stove.id);
+    }
+  }
+  expect(await listSourceIds('oldAppliance')).toEqual(expectedIds.sort());
+});
+
+test.each([
+  ['a survey five years ago', '2000-01-01', '2021-06-01', 0],
+  ['a survey over five years ago', '2000-01-01', '2021-05-31', 1],
+  ['no survey of a new fireplace', '2025-01-01', null, 0],
+  ['no date at all', null, null, 1],
+])(
+  'a house with %s has the late surveys that the law counts',
+  async (_name, commissionedOn, date, count) => {
+    const { id: installationId } = await addStove({ commissionedOn });
+    if (date)
+      await house.addRecord('workEntry', { installationId, task: 'survey', date, source: 'typed' });
+    expect(await getCount('lateSurvey')).toBe(count);
+  },
+);
+
+describe('a decree is missing', () => {
+  test('once for a house with two fireplaces', async () => {
+    await addStove();
+    await addStove();
+    expect(await listCheckFindings('missingDecree')).toMatchObject([{ sourceId: null }]);
+  });
+
+  test.each([
+    ['2026-01-15', 1],
+    ['2026-06-01', 0],
+  ])('after a survey, with a decree of %s, %i times', async (issuedOn, count) => {
+    const check = await house.addCheck({});
+    const row = buildTestRow([check.installationResults[0].installationId]);
+    await house.addRecord('decree', buildTestDecree(house.propertyId, [row], { issuedOn }));
+    expect(await listSourceIds('missingDecree')).toEqual(Array(count).fill(check.id));
+  });
+
+  test('for the flat that has an owner of its own', async () => {
+    await house.addRecord('unit', { label: 'WE 1' });
+    const { id: unitId } = await house.addRecord('unit', { label: 'WE 2' });
+    await house.addRecord('contact', { unitId, role: 'owner', name: 'Otto Sonder' });
+    await addStove({ unitId });
+    expect(await findUndecreedUnitId(house.db, house.propertyId, house.calendar.today)).toBe(
+      unitId,
+    );
+  });
+});
+
+describe('with an operator alone', () => {
+  beforeEach(() => house.updateRecord('contact', house.contactId, { role: 'operator' }));
+
+  test.each([
+    [{}, 1],
+    [{ decommissionedOn: '2026-01-01' }, 0],
+  ])('a house with the fireplace %j lacks %i owners', async (values, count) => {
+    await addStove(values);
+    expect(await getCount('missingOwner')).toBe(count);
+  });
+
+  test.each([
+    [1, 1],
+    [2, 0],
+  ])(
+    'a block in which %i of two flats have an owner counts %i times',
+    async (ownerCount, count) => {
+      await addStove();
+      for (const number of [1, 2]) {
+        const { id: unitId } = await house.addRecord('unit', { label: `WE ${number}` });
+        if (number <= ownerCount)
+          await house.addRecord('contact', { unitId, role: 'owner', name: 'Otto Sonder' });
+      }
+      expect(await getCount('missingOwner')).toBe(count);
+    },
+  );
+});
+
+test("in another master's district only a danger counts", async () => {
+  const foreignDecree = {
+    issuedOn: '2025-01-01',
+    objectNo: '7',
+    districtMaster: 'Hans Huber',
+    decreeRows: [],
+  };
+  await house.updateRecord('property', house.propertyId, { foreignDecree });
+  await house.addOldStove();
+  await house.addDefect();
+  await house.addDefect({ severity: 'danger' });
+  const counts = await countFindings(house.db, house.calendar.today);
+  expect(counts.filter(({ count }) => count > 0)).toEqual([
+    { check: 'unreportedDanger', count: 1 },
+  ]);
+});
+
+test('a quarterly check keeps the counts as found', async () => {
+  await house.session.store.write((writer) =>
+    writer.createRecord('analyzer', { ...TEST_ANALYZER, checkedOn: '2025-11-30' }),
+  );
+  const { date, findingCounts } = await recordQuarterlyCheck(house.session);
+  expect([date, findingCounts.filter(({ count }) => count > 0)]).toEqual([
+    '2026-06-01',
+    [{ check: 'expiredAnalyzer', count: 1 }],
+  ]);
+});
