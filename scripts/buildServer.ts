@@ -6,7 +6,10 @@ import path from 'node:path';
 const EXTERNAL_PACKAGES = ['argon2', '@phc/format', 'node-gyp-build'];
 
 /** The server starts these worker threads from the directory of its bundle. */
-export const THREAD_ENTRY_POINTS = ['server/import/worker/listWorker.ts'];
+export const THREAD_ENTRY_POINTS = [
+  'server/import/worker/listWorker.ts',
+  'server/banking/statements/statementWorker.ts',
+];
 
 /** Writes a directory that runs with Node alone. */
 export async function buildServer(outputDirectory: string): Promise<Metafile> {

@@ -1,5 +1,6 @@
 import type PgBoss from 'pg-boss';
 import { authFeature } from './auth/feature';
+import { bankingFeature } from './banking/feature';
 import { deleteFeedsOfInactiveUsers } from './calendarFeed/calendarFeeds';
 import { calendarFeedFeature } from './calendarFeed/feature';
 import { exportsFeature } from './exports/feature';
@@ -33,6 +34,7 @@ export const FEATURES = [
   officeFeature,
   calendarFeedFeature,
   exportsFeature,
+  bankingFeature,
   historyFeature,
   recordArchiveFeature,
   pruningFeature,

@@ -1,16 +1,14 @@
-import { createReadStream } from 'node:fs';
-import { resolve } from 'node:path';
-import { buffer } from 'node:stream/consumers';
 import { toLocalDate } from '../../src/domain/dates/calendarDate';
 import { AppError } from '../../src/domain/errors/appError';
 import { listIgnoredHeadings, type CustomerList } from '../../src/domain/import/customerList';
 import { MAX_IMPORT_FILE_BYTES } from '../../src/domain/import/importLimits';
 import { checkForProblems, describeFinding } from '../import/describeProblem';
 import { readCustomerList } from '../import/list/readCustomerList';
+import { printJson, readArgumentFile } from './commandFiles';
 
 /** Names the columns that it leaves out, and the cells to review, on standard error. */
 export async function readListFile(filePath: string): Promise<CustomerList> {
-  const list = await readCustomerList(await readBytes(filePath), {
+  const list = await readCustomerList(await readArgumentFile(filePath, MAX_IMPORT_FILE_BYTES), {
     today: toLocalDate(new Date()),
   });
   const ignoredHeadings = listIgnoredHeadings(list.columns);
@@ -39,19 +37,4 @@ export async function printDryRun(filePath: string): Promise<void> {
     remarks: list.remarks.map((remark) => ({ ...remark, message: describeFinding(remark) })),
   });
   checkForProblems(list.problems);
-}
-
-/** Reads at most one byte past the limit. */
-async function readBytes(filePath: string): Promise<Buffer> {
-  // npm runs a script in the project's root and keeps the caller's directory in INIT_CWD.
-  const absolutePath = resolve(process.env.INIT_CWD ?? '', filePath);
-  try {
-    return await buffer(createReadStream(absolutePath, { end: MAX_IMPORT_FILE_BYTES }));
-  } catch (error) {
-    throw new AppError('fileNotReadable', `Cannot read ${filePath}: ${(error as Error).message}`);
-  }
-}
-
-function printJson(value: unknown): void {
-  console.log(JSON.stringify(value, null, 2));
 }

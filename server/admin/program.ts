@@ -10,6 +10,7 @@ import {
   runSetRole,
 } from './databaseCommands';
 import { printDryRun } from './listFile';
+import { printStatement } from './statementFile';
 
 const PASSWORD_HELP = `
 The password (at least ${PASSWORD_LENGTH.min} characters) is asked for, or read from piped standard input.`;
@@ -73,6 +74,16 @@ export function buildProgram(): Command {
     .action((filePath: string, options: { dryRun?: true; email?: string }) =>
       options.dryRun ? printDryRun(filePath) : runImport(filePath, options.email),
     );
+
+  program
+    .command('statement')
+    .description('check how a bank statement is read; a master books it in the app')
+    .argument(
+      '<file>',
+      'camt.052, camt.053, the CSV of a Sparkasse or Volksbank, or a ZIP of those',
+    )
+    .requiredOption('--dry-run', 'print the bookings as JSON and write nothing; needs no database')
+    .action(printStatement);
 
   return program;
 }

@@ -14,7 +14,11 @@ const PLAIN_INTEGER_PATTERN = /^[1-9]\d{0,10}$/;
 export function formatTextCell(text: string | null | undefined): string {
   if (!text) return '';
   const isConverted = NUMBER_LIKE_PATTERN.test(text) && !PLAIN_INTEGER_PATTERN.test(text);
-  return isConverted || FORMULA_PATTERN.test(text) ? `'${text}` : text;
+  return isConverted ? `'${text}` : escapeFormula(text);
+}
+
+export function escapeFormula(text: string): string {
+  return FORMULA_PATTERN.test(text) ? `'${text}` : text;
 }
 
 export function formatDecimalCell(decimal: string): string {

@@ -12,7 +12,7 @@ type JournalPayment = EntityRecord<'payment'> & { userName: string | null };
 
 const COLUMNS: Record<string, (payment: JournalPayment) => string> = {
   Datum: ({ date }) => formatDateCell(date),
-  Art: formatKind,
+  Art: formatPaymentKind,
   Rechnungsnummer: ({ invoiceNumber }) => formatTextCell(invoiceNumber),
   'Betrag (EUR)': ({ amount }) => formatDecimalCell(amount),
   Zahlart: ({ method }) => (method === 'cash' ? 'bar' : 'unbar'),
@@ -38,9 +38,10 @@ export async function buildPaymentJournal(
   );
 }
 
-function formatKind({ voidsId, amount }: JournalPayment): string {
+export function formatPaymentKind({ voidsId, amount, method }: EntityRecord<'payment'>): string {
   if (voidsId) return 'Rücknahme';
-  return amount.startsWith('-') ? 'Erstattung' : 'Zahlung';
+  if (!amount.startsWith('-')) return 'Zahlung';
+  return method === 'directDebit' ? 'Rücklastschrift' : 'Erstattung';
 }
 
 function readPayments(

@@ -1,20 +1,11 @@
 import type { FastifyInstance } from 'fastify';
-import * as yup from 'yup';
-import { dateSchema } from '../../src/domain/entities/schemas';
 import { requireMaster } from '../auth/principal';
 import type { DatabaseContext } from '../database/database';
 import { parseInput } from '../http/validation';
 import { createArchiveLink } from './archiveLinks';
 import { buildInvoiceJournal } from './invoiceJournal';
 import { buildPaymentJournal } from './paymentJournal';
-
-const periodSchema = yup
-  .object({ firstDate: dateSchema, lastDate: dateSchema })
-  .test(
-    'order',
-    'lastDate must not be before firstDate',
-    ({ firstDate, lastDate }) => !(lastDate < firstDate),
-  );
+import { periodSchema } from './periodSchema';
 
 const JOURNAL_BUILDERS = {
   '/exports/invoice-journal': buildInvoiceJournal,

@@ -11,8 +11,10 @@ import {
   type ImportRun,
 } from '../../src/domain/import/importProtocol';
 import { requireMaster } from '../auth/principal';
+import { acceptFileUploads, getUploadedBytes } from '../http/fileUpload';
 import { parseInput } from '../http/validation';
 import { createKeyedLimiter } from '../scheduling/keyedLimiter';
+import { WORKER_CONCURRENCY } from '../scheduling/workerThread';
 import type { WriteContext } from '../sync/listeners';
 import { checkForProblems } from './describeProblem';
 import { createRun, executeRun, getLatestRun } from './importRuns';
@@ -20,8 +22,6 @@ import { summarizePlan, type ImportTarget } from './planImport';
 import type { ListRequest } from './worker/listMessages';
 import { readListInWorker, type UploadedList } from './worker/readListInWorker';
 
-// Each reader is a thread with a heap of its own. The key is the district.
-const READER_CONCURRENCY = { perKey: 1, total: 2 };
 /** Each run holds one of the pool's ten connections. */
 export const MAX_CONCURRENT_RUNS = 2;
 const FILE_ROUTE_OPTIONS = { bodyLimit: MAX_IMPORT_FILE_BYTES };
@@ -29,11 +29,11 @@ const FILE_ROUTE_OPTIONS = { bodyLimit: MAX_IMPORT_FILE_BYTES };
 const querySchema = yup.object({ columns: yup.string() });
 
 export function registerImportRoutes(app: FastifyInstance, context: WriteContext): void {
-  const runLimited = createKeyedLimiter(READER_CONCURRENCY);
+  const runLimited = createKeyedLimiter(WORKER_CONCURRENCY);
   const activeRuns = new Set<Promise<unknown>>();
   app.addHook('onRequest', async (request) => requireMaster(request.principal));
   app.addHook('onClose', () => Promise.all(activeRuns));
-  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+  acceptFileUploads(app);
 
   function readUploadedList(request: FastifyRequest): Promise<UploadedList> {
     const listRequest = parseListRequest(request, context.getNow());
@@ -79,10 +79,7 @@ function getTarget({ principal }: FastifyRequest): ImportTarget {
 }
 
 function parseListRequest({ body, query }: FastifyRequest, now: Date): ListRequest {
-  const bytes = body ?? Buffer.alloc(0);
-  if (!Buffer.isBuffer(bytes)) {
-    throw new AppError('invalidRequest', 'Send the file as application/octet-stream');
-  }
+  const bytes = getUploadedBytes(body);
   const { columns } = parseInput(querySchema, query);
   const mapping = columns === undefined ? undefined : parseMapping(columns);
   return { bytes, options: { mapping, today: toLocalDate(now) } };

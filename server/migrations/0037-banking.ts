@@ -95,6 +95,7 @@ create index on "debtor" ("propertyId");
 
 alter table invoice add column "mandateId" uuid;
 create index on invoice ("districtId") where "paidOn" is null;
+create index on invoice ("districtId", replace(number, '-', ''));
 alter table payment add column "bankBookingId" uuid;
 create index on payment ("districtId", date);
 alter table district add column "datevSettings" json;

@@ -73,6 +73,14 @@ export type StackParams = {
 
   MonthEnd: undefined;
   Credits: undefined;
+  DirectDebits: undefined;
+  DebitBatches: undefined;
+  Mandates: undefined;
+  PaperMandate: undefined;
+  BankStatement: undefined;
+  BankBookings: undefined;
+  DatevExport: undefined;
+  DatevSettings: undefined;
 
   DetectorEditor: { propertyId: string; detectorId?: string; unitId?: string };
   DetectorLogEditor: {

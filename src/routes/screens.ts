@@ -4,6 +4,14 @@ import { AnalyzerEditorScreen } from '../pages/analyzer/AnalyzerEditorScreen';
 import { AnalyzerRegisterScreen } from '../pages/analyzer/AnalyzerRegisterScreen';
 import { AuditScreen } from '../pages/audit/AuditScreen';
 import { AuditFindingsScreen } from '../pages/audit/FindingList';
+import { BankBookingsScreen } from '../pages/banking/BankBookingsScreen';
+import { BankStatementScreen } from '../pages/banking/BankStatementScreen';
+import { DatevExportScreen } from '../pages/banking/DatevExportScreen';
+import { DatevSettingsScreen } from '../pages/banking/DatevSettingsScreen';
+import { DebitBatchesScreen } from '../pages/banking/DebitBatchesScreen';
+import { DirectDebitsScreen } from '../pages/banking/DirectDebitsScreen';
+import { MandatesScreen } from '../pages/banking/MandatesScreen';
+import { PaperMandateScreen } from '../pages/banking/PaperMandateScreen';
 import { AppointmentEditorScreen } from '../pages/calendar/AppointmentEditorScreen';
 import { AddressDetailScreen } from '../pages/contacts/AddressDetailScreen';
 import { NewContactScreen } from '../pages/contacts/NewContactScreen';
@@ -104,6 +112,14 @@ export const SCREENS: Record<keyof StackParams, ComponentType> = {
 
   MonthEnd: MonthEndScreen,
   Credits: CreditsScreen,
+  DirectDebits: DirectDebitsScreen,
+  DebitBatches: DebitBatchesScreen,
+  Mandates: MandatesScreen,
+  PaperMandate: PaperMandateScreen,
+  BankStatement: BankStatementScreen,
+  BankBookings: BankBookingsScreen,
+  DatevExport: DatevExportScreen,
+  DatevSettings: DatevSettingsScreen,
 
   DetectorEditor: DetectorEditorScreen,
   DetectorLogEditor: DetectorLogEditorScreen,

@@ -41,10 +41,18 @@ type RouteCase = [
 
 /** Where a screen shows records, the expected content comes from them. */
 export const ROUTE_CASES: Record<string, RouteCase> = {
+  BankBookings: ['Nothing booked yet'],
+  BankStatement: ['Import a statement'],
   Calendar: ['Kastanienallee 1'],
   Contacts: ['Walddörfer Wohnen eG'],
+  DatevExport: ['Enter details'],
+  DatevSettings: ['Adviser number'],
+  DebitBatches: ['No file yet'],
+  DirectDebits: ['Nothing to collect'],
+  Mandates: ['Enter paper mandate'],
   OpenWork: ['Amselweg 1'],
   Documents: ['Invoice U2-0-00001'],
+  PaperMandate: ['Paper mandate'],
   Settings: ['Kehrbezirk Walddörfer'],
 
   AddressDetail: ['Jan Müller', (ids) => ids.house],

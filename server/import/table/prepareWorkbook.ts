@@ -2,6 +2,7 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 import { AppError } from '../../../src/domain/errors/appError';
 import { BYTES_PER_MEGABYTE, IMPORT_LIMITS } from '../../../src/domain/import/importLimits';
 import { parseColumnLetter } from './columnLetter';
+import { readZipDirectory } from './fileBytes';
 import { convertPaddedNumbers } from './paddedNumbers';
 import { checkColumnCount, checkRowCount } from './table';
 
@@ -29,17 +30,9 @@ export function prepareWorkbook(bytes: Buffer): Buffer {
   return Buffer.from(zipSync(entries, { level: 0 }));
 }
 
-/** Reads only the archive's directory. No entry is later inflated past the size stated there. */
 function checkUnpackedSize(bytes: Buffer): void {
   const limit = IMPORT_LIMITS.unpackedWorkbookMegabytes;
-  let unpackedBytes = 0;
-  unzipSync(bytes, {
-    filter: (entry) => {
-      unpackedBytes += entry.originalSize;
-      return false;
-    },
-  });
-  if (unpackedBytes > limit * BYTES_PER_MEGABYTE) {
+  if (readZipDirectory(bytes).unpackedBytes > limit * BYTES_PER_MEGABYTE) {
     throw new AppError('importWorkbookTooLarge', `The workbook unpacks to over ${limit} MB.`, {
       limit,
     });

@@ -1,28 +1,21 @@
-import iconv from 'iconv-lite';
-import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { AppError } from '../../../src/domain/errors/appError';
-import { IMPORT_LIMITS, MAX_IMPORT_FILE_BYTES } from '../../../src/domain/import/importLimits';
-import { findTableStart, HEADER_SEARCH_ROW_COUNT } from './findHeader';
-import { appendRow, createUnreadableFileError, normalizeCellText, type Table } from './table';
+import { IMPORT_LIMITS } from '../../../src/domain/import/importLimits';
+import { HEADER_SEARCH_ROW_COUNT } from './findHeader';
+import { appendRow, normalizeCellText, type Table } from './table';
 
-const ENCODINGS = ['utf-8', 'utf-16', 'cp1252'];
+type HeaderFinder = (rows: { cells: string[] }[]) => number;
+
 const DELIMITER_PATTERN = /[;,\t|]/;
 const VALUE_PATTERN = /[\p{L}\d]/u;
 
-export function readCsv(bytes: Buffer): Table {
-  const { encoding } = chardet.detect(bytes, {
-    includeEncodings: ENCODINGS,
-    maxBytes: MAX_IMPORT_FILE_BYTES,
-  });
-  if (!encoding) throw createUnreadableFileError();
-  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
-
+/** The delimiter is that of the row whose index `findHeader` returns. */
+export function readCsv(text: string, findHeader: HeaderFinder): Table {
   const table: Table = [];
   let row = 0;
   Papa.parse<string[]>(text, {
     // Title rows and decimal commas would mislead a guess from the whole text.
-    delimiter: Papa.parse(findHeaderLine(text)).meta.delimiter,
+    delimiter: Papa.parse(findHeaderLine(text, findHeader)).meta.delimiter,
     step: ({ data, errors }) => {
       row += 1;
       if (errors.length > 0) {
@@ -34,7 +27,7 @@ export function readCsv(bytes: Buffer): Table {
   return table;
 }
 
-function findHeaderLine(text: string): string {
+function findHeaderLine(text: string, findHeader: HeaderFinder): string {
   const lines: string[] = [];
   for (const [line] of text.matchAll(/.+/g)) {
     if (VALUE_PATTERN.test(line)) lines.push(line);
@@ -43,5 +36,5 @@ function findHeaderLine(text: string): string {
   const rows = lines.map((line) => ({
     cells: line.split(DELIMITER_PATTERN, IMPORT_LIMITS.columnCount),
   }));
-  return lines[findTableStart(rows).rowIndex] ?? '';
+  return lines[findHeader(rows)] ?? '';
 }

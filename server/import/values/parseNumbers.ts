@@ -65,7 +65,10 @@ export function inferDecimalSeparator(input: string): DecimalSeparator | undefin
 }
 
 /** The result has no value if `input` is not a number. */
-function parseNumber(input: string, separator: DecimalSeparator | undefined): ParsedValue<number> {
+export function parseNumber(
+  input: string,
+  separator: DecimalSeparator | undefined,
+): ParsedValue<number> {
   const text = normalizeDigits(input);
   if (EXPONENT_PATTERN.test(text)) return { value: Number(text.replace(',', '.')) };
   const parsed = parseDecimal(text);

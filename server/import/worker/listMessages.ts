@@ -1,4 +1,3 @@
-import type { ErrorParams } from '../../../src/domain/errors/appError';
 import type { ListSummary } from '../../../src/domain/import/importProtocol';
 import type { ReadOptions } from '../list/readCustomerList';
 
@@ -8,6 +7,7 @@ export interface ListRequest {
 }
 
 /** Each property is JSON text, because cloning all of them at once would block the main thread. */
-export type ListReply =
-  | { summary: ListSummary; serializedProperties: string[] }
-  | { error: { code: string; message: string; params: ErrorParams } };
+export interface ListReply {
+  summary: ListSummary;
+  serializedProperties: string[];
+}

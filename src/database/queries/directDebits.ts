@@ -1,8 +1,18 @@
-import { isInCollection, loadDebitItems, type DebitItem } from '../../domain/banking/directDebits';
+import {
+  getCollectionState,
+  isInCollection,
+  loadDebitItems,
+  type CollectionState,
+  type DebitItem,
+} from '../../domain/banking/directDebits';
+import type { Collection } from '../../domain/banking/mandates';
+import { listEffectiveEntries } from '../../domain/work/workEntries';
 import type { Database } from '../schema';
 import { buildValueList } from '../sync/recordRows';
 import { IS_UNPAID } from './invoices';
+import { loadAccounts } from './payments';
 import { createRecordReader } from './recordReader';
+import { listPropertyRecords } from './records';
 
 /** The unpaid invoices that have announced a direct debit: all, or those among `invoiceIds`. */
 export async function listDebitItems(
@@ -26,4 +36,24 @@ export async function listDebitItems(
 export async function listInvoiceIdsInCollection(db: Database, today: string): Promise<string[]> {
   const items = await listDebitItems(db, today);
   return items.filter(isInCollection).map(({ invoiceId }) => invoiceId);
+}
+
+/** The latest direct debit on the invoice's account. */
+export async function findInvoiceCollection(
+  db: Database,
+  propertyId: string,
+  invoiceId: string,
+): Promise<(Collection & { state: CollectionState }) | null> {
+  const collections = listEffectiveEntries(
+    await listPropertyRecords(db, 'debitCollection', propertyId),
+  );
+  if (collections.length === 0) return null;
+  const accounts = await loadAccounts(db, propertyId);
+  const account = accounts.get(invoiceId);
+  const collection = collections
+    .filter((item) => accounts.get(item.invoiceId) === account)
+    .sort((left, right) => left.date.localeCompare(right.date))
+    .at(-1);
+  if (!account || !collection) return null;
+  return { ...collection, state: getCollectionState(collection, account.payments) };
 }

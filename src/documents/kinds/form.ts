@@ -5,7 +5,7 @@ import { formatIban } from '../../domain/banking/bankIdentifiers';
 import { listAddressLines } from '../../domain/documents/parties';
 import type { EntityValues } from '../../domain/entities/registry';
 import { FORM_TEMPLATES, type FormField } from '../../domain/forms/formTemplates';
-import { html } from '../../domain/text/html';
+import { html, type Content } from '../../domain/text/html';
 import type { SelfContainedKind } from '../documentKind';
 import {
   renderFacts,
@@ -85,7 +85,8 @@ function buildFormLetter(
   form: FormDoc,
   signature: EntityValues<'signature'> | null,
 ): Letter {
-  const { t, formatDate } = getLocale(letterhead.language);
+  const locale = getLocale(letterhead.language);
+  const { t, formatDate } = locale;
   const { title, facts, clauses } = buildFormText(letterhead, form);
   const date = form.issuedOn && formatDate(form.issuedOn);
   const signerRole = t(`forms.signers.${FORM_TEMPLATES[form.template].signer}`);
@@ -108,13 +109,29 @@ function buildFormLetter(
       // A signature never stands alone on a page.
       html`<div class="together">
         ${sections.at(-1)}
-        ${renderSignature(signature?.svgPath ?? null, [
-          [form.fields.place, date].filter(Boolean).join(', '),
-          signature ? `${signature.signerName} (${signerRole})` : signerRole,
-        ])}
+        ${
+          form.fields.signedOnPaper
+            ? renderPaperOrigin(locale, form)
+            : renderSignature(signature?.svgPath ?? null, [
+                [form.fields.place, date].filter(Boolean).join(', '),
+                signature ? `${signature.signerName} (${signerRole})` : signerRole,
+              ])
+        }
       </div>`,
     ],
   };
+}
+
+function renderPaperOrigin({ t, formatDate }: Locale, { fields }: FormDoc): Content {
+  const { signedOnPaper, lastCollectedOn, place } = fields;
+  return [
+    renderFacts([
+      [t('forms.fields.signedOnPaper'), signedOnPaper && formatDate(signedOnPaper)],
+      [t('forms.fields.place'), place],
+      [t('forms.fields.lastCollectedOn'), lastCollectedOn && formatDate(lastCollectedOn)],
+    ]),
+    renderParagraph(t('forms.paperOriginal'), 'small muted'),
+  ];
 }
 
 function formatFieldValue(locale: Locale, field: FormField, value: string): string {

@@ -37,6 +37,11 @@ export function isInCollection({ state }: DebitItem): boolean {
   return state !== 'returned' && state !== 'mandateInvalid';
 }
 
+/** A payment that was known before the file was made is not the credit of its debit. */
+export function isEnteredAfter(payment: Payment, collection: Collection): boolean {
+  return (payment.createdAt ?? '') >= collection.updatedAt;
+}
+
 /** `payments` are those of the invoice's account. A master without statements types the credit. */
 export function getCollectionState(
   collection: Collection,
@@ -48,11 +53,11 @@ export function getCollectionState(
   );
   if (debits.some(({ amount }) => new Decimal(amount).lt(0))) return 'returned';
   const isTyped = effectivePayments.some(
-    ({ method, bankBookingId, amount, date }) =>
-      method === 'transfer' &&
-      bankBookingId === null &&
-      amount === collection.amount &&
-      date >= collection.date,
+    (payment) =>
+      payment.method === 'transfer' &&
+      payment.bankBookingId === null &&
+      payment.amount === collection.amount &&
+      isEnteredAfter(payment, collection),
   );
   return debits.length > 0 || isTyped ? 'credited' : 'submitted';
 }

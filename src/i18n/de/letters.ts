@@ -112,6 +112,7 @@ export const letters: typeof english = {
       customer: 'Kundin/Kunde',
     },
     creditor: 'Zahlungsempfänger',
+    paperOriginal: 'Abschrift. Das unterschriebene Original liegt dem Betrieb auf Papier vor.',
     creditorId: 'Gläubiger-Identifikationsnummer',
     clauses: {
       debitAuthorisation: {

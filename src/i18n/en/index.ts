@@ -1,5 +1,6 @@
 export { account } from './account';
 export { analyzer } from './analyzer';
+export { banking } from './banking';
 export { audit } from './audit';
 export { calendar } from './calendar';
 export { common } from './common';

@@ -104,6 +104,7 @@ export const letters = {
     options: { recurring: 'Recurring', oneOff: 'One-off' },
     signers: { accountHolder: 'Account holder', client: 'Client', customer: 'Customer' },
     creditor: 'Creditor',
+    paperOriginal: 'Transcript. The firm holds the signed original on paper.',
     creditorId: 'Creditor identifier',
     clauses: {
       debitAuthorisation: {

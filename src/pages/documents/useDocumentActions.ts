@@ -7,6 +7,8 @@ import { type SheetAction } from '../../components';
 import { useSession } from '../../hooks/useSession';
 import type { DocumentRow } from '../../services/documents/documentList';
 import { deleteDocument } from '../../services/documents/manageDocuments';
+import { useDocumentDebit } from '../banking/useDocumentDebit';
+import { useMandateActions } from '../banking/useMandateActions';
 import { useInvoiceActions } from '../invoices/useInvoiceActions';
 import { useConfirmRecordDeletion } from '../recordArchive/useConfirmRecordDeletion';
 
@@ -25,6 +27,8 @@ export function useDocumentActions(
   const navigation = useNavigation();
   const confirmDeletion = useConfirmRecordDeletion();
   const invoiceActions = useInvoiceActions(row.entity === 'invoice' ? row.record : null);
+  const listMandateActions = useMandateActions();
+  const { mandate } = useDocumentDebit(row);
   const { id, propertyId, signatureId } = row.record;
 
   async function requestDeletion(): Promise<void> {
@@ -54,5 +58,5 @@ export function useDocumentActions(
       { label: t('common:delete'), icon: Trash, isDestructive: true, onPress: requestDeletion },
     );
   }
-  return [...actions, ...invoiceActions];
+  return [...actions, ...invoiceActions, ...listMandateActions(mandate)];
 }

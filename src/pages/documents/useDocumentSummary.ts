@@ -9,6 +9,7 @@ import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useToday } from '../../hooks/useToday';
 import type { DocumentRow } from '../../services/documents/documentList';
 import type { Tone } from '../../theme';
+import { useDocumentDebit } from '../banking/useDocumentDebit';
 
 interface DocumentSummary {
   title: string;
@@ -35,6 +36,7 @@ export function useDocumentSummary(row: DocumentRow): DocumentSummary {
   const { t } = useTranslation('documents');
   const { getValueLabel } = useRecordLabels();
   const today = useToday();
+  const debitStatus = useDocumentDebit(row).status;
 
   switch (row.entity) {
     case 'invoice': {
@@ -44,7 +46,10 @@ export function useDocumentSummary(row: DocumentRow): DocumentSummary {
         number: row.record.number,
         recipientName: row.record.recipient?.name ?? null,
         icon: ReceiptText,
-        status: { label: t(`payment.${paymentStatus}`), tone: PAYMENT_TONES[paymentStatus] },
+        status: debitStatus ?? {
+          label: t(`payment.${paymentStatus}`),
+          tone: PAYMENT_TONES[paymentStatus],
+        },
       };
     }
     case 'formDoc': {
@@ -54,7 +59,7 @@ export function useDocumentSummary(row: DocumentRow): DocumentSummary {
         number: null,
         recipientName: row.record.recipient?.name ?? null,
         icon: ClipboardText,
-        status: {
+        status: debitStatus ?? {
           label: getValueLabel('formStatus', isDraft ? 'draft' : 'signed'),
           tone: isDraft ? 'neutral' : 'good',
         },

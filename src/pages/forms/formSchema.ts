@@ -40,7 +40,7 @@ function buildFieldSchema(field: FormField): yup.StringSchema<string> {
   }
 }
 
-export function buildFormSchema(template: FormTemplateName): yup.Schema<FormEditorValues> {
+export function buildFormSchema(template: FormTemplateName): yup.ObjectSchema<FormEditorValues> {
   const entries = FORM_TEMPLATES[template].fields.map((field) => {
     const schema = buildFieldSchema(field);
     return [field.name, field.isRequired ? schema.required() : schema.notRequired()] as const;

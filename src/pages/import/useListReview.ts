@@ -5,18 +5,15 @@ import {
   type ColumnMapping,
   type ImportField,
 } from '../../domain/import/importFields';
+import { checkImportFileSize } from '../../domain/import/importLimits';
 import type { ImportPreview, ImportRun } from '../../domain/import/importProtocol';
 import { describeError } from '../../hooks/describeError';
 import { useSession } from '../../hooks/useSession';
-import {
-  fetchImportPreview,
-  pickListFile,
-  startImportRun,
-  type ListFile,
-} from '../../services/import/importService';
+import { pickUploadFile, type UploadFile } from '../../services/files/fileExchange';
+import { fetchImportPreview, startImportRun } from '../../services/import/importService';
 
 export interface PreviewedList {
-  file: ListFile;
+  file: UploadFile;
   preview: ImportPreview;
 }
 
@@ -38,7 +35,7 @@ export function useListReview(onRunChange: (run: ImportRun) => void): ListReview
   const [runExclusively, isBusy] = useBusyAction((action: () => Promise<void>) => action());
 
   /** A corrected file keeps the columns that the user chose for its earlier version. */
-  async function previewFile(file: ListFile): Promise<ImportPreview> {
+  async function previewFile(file: UploadFile): Promise<ImportPreview> {
     const preview = await fetchImportPreview(api, file);
     if (!list || !haveSameColumns(preview, list.preview, 'heading')) return preview;
     if (haveSameColumns(preview, list.preview, 'field')) return preview;
@@ -47,7 +44,7 @@ export function useListReview(onRunChange: (run: ImportRun) => void): ListReview
 
   async function chooseFile(): Promise<void> {
     try {
-      const file = await pickListFile(platform);
+      const file = await pickUploadFile(platform, checkImportFileSize);
       if (!file) return;
       setList({ file, preview: await previewFile(file) });
       setFileError(null);

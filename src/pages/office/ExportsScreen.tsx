@@ -20,8 +20,15 @@ import { useFormat } from '../../hooks/useFormat';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import { openDistrictArchive, shareJournal } from '../../services/office/exports';
+import { useConfirmSynced } from '../banking/useConfirmSynced';
 
-const JOURNAL_PRESETS = ['lastMonth', 'thisMonth', 'lastQuarter', 'thisYear', 'lastYear'] as const;
+export const JOURNAL_PRESETS = [
+  'lastMonth',
+  'thisMonth',
+  'lastQuarter',
+  'thisYear',
+  'lastYear',
+] as const;
 
 export function ExportsScreen(): ReactElement {
   const { t } = useTranslation(['office', 'settings']);
@@ -41,12 +48,13 @@ function JournalSection({ isOnline }: { isOnline: boolean }): ReactElement {
   const { formatDate } = useFormat();
   const today = useToday();
   const [period, setPeriod] = useState(() => getPresetPeriod(JOURNAL_PRESETS[0], today));
-  const [shareInvoices, isSharingInvoices] = useBusyAction(() =>
-    shareJournal(session, 'invoice', period, t('title')),
-  );
-  const [sharePayments, isSharingPayments] = useBusyAction(() =>
-    shareJournal(session, 'payment', period, t('paymentsTitle')),
-  );
+  const confirmSynced = useConfirmSynced();
+  const [shareInvoices, isSharingInvoices] = useBusyAction(async () => {
+    if (await confirmSynced()) await shareJournal(session, 'invoice', period, t('title'));
+  });
+  const [sharePayments, isSharingPayments] = useBusyAction(async () => {
+    if (await confirmSynced()) await shareJournal(session, 'payment', period, t('paymentsTitle'));
+  });
 
   return (
     <Section title={t('title')} hint={t('hint')}>

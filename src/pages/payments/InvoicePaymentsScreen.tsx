@@ -21,7 +21,8 @@ import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
-import { canHandlePayment, voidPayment } from '../../services/payments/payments';
+import { canVoidPayment, voidPayment } from '../../services/payments/payments';
+import { InvoiceDebitBanner } from '../banking/InvoiceDebitBanner';
 import { UndoIcon } from '../drawing/toolIcons';
 import { AmountRow } from '../invoices/AmountRow';
 import { BalanceGate, type LoadedBalance } from './BalanceGate';
@@ -68,6 +69,7 @@ function InvoicePayments({ invoice, total, payments, balance }: LoadedBalance): 
           <BalanceRows paid={sumPayments(payments)} balance={balance} />
         </Stack>
       </Card>
+      <InvoiceDebitBanner propertyId={propertyId} invoiceId={invoiceId} />
       <MenuSection title={t('entries')}>
         {entries.length === 0 && <MenuRow label={t('noEntries')} />}
         {entries.map((entry) => (
@@ -79,14 +81,14 @@ function InvoicePayments({ invoice, total, payments, balance }: LoadedBalance): 
 }
 
 function EntryRow({ entry, isCarried }: { entry: PaymentEntry; isCarried: boolean }): ReactElement {
-  const { t } = useTranslation('payments');
+  const { t } = useTranslation(['payments', 'banking']);
   const { formatDate, formatMoney } = useFormat();
   const { getValueLabel } = useRecordLabels();
   const session = useSession();
   const confirm = useConfirm();
   const handler = useRecord('user', entry.userId);
   const amount = formatMoney(entry.amount);
-  const canVoid = !entry.isVoided && canHandlePayment(session.user, entry);
+  const canVoid = !entry.isVoided && canVoidPayment(session.user, entry);
   const requestVoid = useAction(async () => {
     const isConfirmed = await confirm({
       title: t('voidTitle'),
@@ -105,6 +107,7 @@ function EntryRow({ entry, isCarried }: { entry: PaymentEntry; isCarried: boolea
         entry.isVoided && t('voided'),
         getValueLabel('paymentMethod', entry.method),
         handler?.name,
+        entry.bankBookingId && t('banking:fromStatement'),
         isCarried && entry.invoiceNumber,
       ])}
       tone={entry.isVoided ? 'bad' : undefined}

@@ -14,8 +14,18 @@ import type { FormDocDraft } from './formDrafts';
 /** Stores the form as a new, read-only record, and deletes the stored draft. */
 export async function signForm(
   transaction: DocumentTransaction,
-  { id, propertyId, template, recipient, fields }: FormDocDraft,
+  draft: FormDocDraft,
   signatureId: string,
+): Promise<EntityRecord<'formDoc'>> {
+  const fields = finalizeFormValues(draft.template, draft.fields);
+  return storeFinalForm(transaction, { ...draft, fields }, signatureId);
+}
+
+/** `signatureId` is null for a form that was signed on paper. */
+export async function storeFinalForm(
+  transaction: DocumentTransaction,
+  { id, propertyId, template, recipient, fields }: FormDocDraft,
+  signatureId: string | null,
 ): Promise<EntityRecord<'formDoc'>> {
   const { writer, user, letterhead, timestamp } = transaction;
   assertFirmDetails(letterhead.issuer, FORM_TEMPLATES[template].firmDetails);
@@ -24,7 +34,7 @@ export async function signForm(
     ...(await captureLetterValues(writer.db, transaction, { propertyId, recipient })),
     propertyId,
     template,
-    fields: finalizeFormValues(template, fields),
+    fields,
     userId: user.id,
     createdAt: timestamp,
     signatureId,

@@ -1,36 +1,15 @@
 import type { ApiClient } from '../../api/apiClient';
 import { MINUTE_MS } from '../../domain/dates/durations';
 import type { ColumnMapping } from '../../domain/import/importFields';
-import { checkImportFileSize } from '../../domain/import/importLimits';
 import type { ImportPreview, ImportRun } from '../../domain/import/importProtocol';
-import type { Platform } from '../../ports/platform';
+import type { UploadFile } from '../files/fileExchange';
 
-// File providers disagree on a CSV file's media type, and the server checks the content anyway.
-const ALL_MEDIA_TYPES = ['*/*'];
 const UPLOAD_TIMEOUT_MS = 3 * MINUTE_MS;
-
-export interface ListFile {
-  name: string;
-  content: ArrayBuffer;
-}
-
-/** Returns null if the user cancels. */
-export async function pickListFile({
-  documentPicker,
-  fileSystem,
-}: Pick<Platform, 'documentPicker' | 'fileSystem'>): Promise<ListFile | null> {
-  const picked = await documentPicker.pickDocument(ALL_MEDIA_TYPES);
-  if (!picked) return null;
-  checkImportFileSize(picked.sizeInBytes ?? 0);
-  const bytes = await fileSystem.readUri(picked.uri);
-  checkImportFileSize(bytes.length);
-  return { name: picked.name, content: new Uint8Array(bytes).buffer };
-}
 
 /** Without `mapping`, the server recognises the columns. */
 export function fetchImportPreview(
   api: ApiClient,
-  file: ListFile,
+  file: UploadFile,
   mapping?: ColumnMapping,
 ): Promise<ImportPreview> {
   return uploadList(api, '/imports/preview', file, mapping);
@@ -38,7 +17,7 @@ export function fetchImportPreview(
 
 export function startImportRun(
   api: ApiClient,
-  file: ListFile,
+  file: UploadFile,
   mapping: ColumnMapping,
 ): Promise<ImportRun> {
   return uploadList(api, '/imports', file, mapping);
@@ -51,7 +30,7 @@ export function fetchLatestImportRun(api: ApiClient): Promise<ImportRun> {
 function uploadList<Body>(
   api: ApiClient,
   url: string,
-  file: ListFile,
+  file: UploadFile,
   mapping: ColumnMapping | undefined,
 ): Promise<Body> {
   return api.sendRequest({

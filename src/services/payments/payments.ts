@@ -29,6 +29,11 @@ export function canHandlePayment(
   return user.role === 'master' || userId === null || userId === user.id;
 }
 
+/** A payment from a bank statement is taken back only by undoing its booking. */
+export function canVoidPayment(user: Pick<AccountUser, 'id' | 'role'>, payment: Payment): boolean {
+  return payment.bankBookingId === null && canHandlePayment(user, payment);
+}
+
 /** Records money received for an invoice, or with a negative amount, money paid back. */
 export function recordPayment(
   { platform, store, user }: PaymentSession,
@@ -77,6 +82,9 @@ export function voidPayment(
     const payment = await getRecord(writer.db, 'payment', paymentId);
     if (payment.voidsId)
       throw new AppError('invalidRecord', `payment ${paymentId} is itself a void`);
+    if (payment.bankBookingId) {
+      throw new AppError('forbidden', `payment ${paymentId} belongs to a bankBooking`);
+    }
     assertCanHandle(user, payment);
     const paymentVoid = buildVoid(payment, platform.clock.getNow().toISOString());
     if (await findRecord(writer.db, 'payment', paymentVoid.id)) return;

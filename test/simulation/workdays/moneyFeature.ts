@@ -7,7 +7,7 @@ import { listEffectivePayments } from '../../../src/domain/payments/payments';
 import { cancelInvoice, correctInvoice } from '../../../src/services/invoices/cancelInvoice';
 import { proposeInvoice } from '../../../src/services/invoices/proposeInvoice';
 import {
-  canHandlePayment,
+  canVoidPayment,
   recordPayment,
   voidPayment,
   type PaymentInput,
@@ -141,7 +141,7 @@ async function voidEarlierPayment(context: MoneyContext) {
   const payments = listEffectivePayments(await listPayments(context));
   const payment = pickRecord(
     context,
-    payments.filter((entry) => canHandlePayment(session.user, entry)),
+    payments.filter((entry) => canVoidPayment(session.user, entry)),
   );
   if (!payment) return null;
   await voidPayment(session, payment.id);

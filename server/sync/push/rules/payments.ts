@@ -16,6 +16,9 @@ export async function applyPaymentRules(push: PushContext, state: RecordState): 
   // After a restore, its invoice and the payment that it voids may still be on another device.
   if (push.unit.recovery) return;
   const payment = toRecord(state) as Payment;
+  if (payment.bankBookingId) {
+    throw new AppError('forbidden', 'Only the server adds or voids a payment with a bankBookingId');
+  }
   await checkInvoice(push, payment);
   if (payment.voidsId) await checkVoid(push, payment, payment.voidsId);
   else if (await isLikelyDuplicate(push, payment)) {

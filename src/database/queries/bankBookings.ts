@@ -1,0 +1,50 @@
+import { sql } from 'kysely';
+import type { EntityRecord } from '../../domain/entities/registry';
+import type { Database } from '../schema';
+import { listRecords } from './records';
+
+export interface BookingRow extends EntityRecord<'bankBooking'> {
+  /** Those of its first payments. */
+  invoiceNumbers: string[];
+}
+
+const LISTED_PAYMENT_COUNT = 3;
+
+const IS_EFFECTIVE = sql<boolean>`"voidsId" is null and "id" not in (
+  select "voidsId" from ${sql.table('bankBooking')} where "voidsId" is not null)`;
+
+/** The newest bookings whose payer or text contains `searchText`. */
+export async function searchBookings(
+  db: Database,
+  searchText: string,
+  limit: number,
+): Promise<BookingRow[]> {
+  // SQLite changes the case of ASCII letters only, and banks often write names in capitals.
+  const matches = [searchText, searchText.toUpperCase()].map(
+    (text) => sql<boolean>`instr(upper("name" || ' ' || "text"), upper(${text.trim()}))`,
+  );
+  const bookings = await db
+    .selectFrom('bankBooking')
+    .selectAll()
+    .where(IS_EFFECTIVE)
+    .where(({ or }) => or(matches))
+    .orderBy('date', 'desc')
+    .limit(limit)
+    .execute();
+  const listFirstIds = ({ paymentIds }: EntityRecord<'bankBooking'>): string[] =>
+    paymentIds.slice(0, LISTED_PAYMENT_COUNT);
+  const payments = await listRecords(db, 'payment', bookings.flatMap(listFirstIds));
+  const numbersById = new Map(payments.map(({ id, invoiceNumber }) => [id, invoiceNumber]));
+  return bookings.map((booking) => ({
+    ...booking,
+    invoiceNumbers: listFirstIds(booking).flatMap((id) => numbersById.get(id) ?? []),
+  }));
+}
+
+export async function findLastBookingDate(db: Database): Promise<string | null> {
+  const { date } = await db
+    .selectFrom('bankBooking')
+    .select(({ fn }) => fn.max<string | null>('date').as('date'))
+    .executeTakeFirstOrThrow();
+  return date;
+}

@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+import type { Status } from '../../components';
+import { getMandateState, type Mandate } from '../../domain/banking/mandates';
+import { useToday } from '../../hooks/useToday';
+
+export function useMandateStatus(): (mandate: Mandate) => Status {
+  const { t } = useTranslation('banking', { keyPrefix: 'mandateStates' });
+  const today = useToday();
+  return (mandate) => {
+    const state = getMandateState(mandate, today);
+    return { label: t(state), tone: state === 'valid' ? 'good' : 'neutral' };
+  };
+}
