@@ -25,6 +25,7 @@ const CAUSES: Record<ProblemCode | RemarkCode, (params: ErrorParams) => string> 
   ambiguousDate: ({ value }) => `day and month of "${value}" are ambiguous. Write DD.MM.YYYY.`,
 
   unclearAddress: ({ value, result }) => `"${value}" was read as the address "${result}".`,
+  businessAddress: ({ value }) => `the row has no private address, so "${value}" was taken.`,
   invalidPostcode: ({ value }) => `"${value}" is not a postcode.`,
   missingName: ({ value }) => `"${value}" belongs to a contact without a name.`,
   secondValue: ({ value, result }) =>
@@ -41,6 +42,9 @@ const CAUSES: Record<ProblemCode | RemarkCode, (params: ErrorParams) => string> 
   approximateDate: ({ value, result }) => `"${value}" was read as ${result}.`,
   invalidDate: ({ value }) => `"${value}" is not a date.`,
   futureDate: ({ value }) => `"${value}" is in the future.`,
+  invalidPeriods: ({ value }) => `"${value}" does not give periods such as 01.03.-30.04.`,
+  periodsInWeeks: ({ value }) => `the weeks "${value}" were read as fixed days.`,
+  incompleteDecree: ({ value }) => `"${value}" was not taken: a decree needs a date and periods.`,
 };
 
 /** The message for the command line. The app translates `code` instead. */

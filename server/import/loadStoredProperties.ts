@@ -16,7 +16,7 @@ export async function loadProperties(
   ];
 }
 
-/** Returns `properties` with their flats, contacts and installations, by id. */
+/** Returns `properties` with their flats, contacts, installations and decrees, by id. */
 export async function loadChildren(
   db: ServerDatabase,
   properties: StoredRecord<'property'>[],
@@ -25,6 +25,10 @@ export async function loadChildren(
   const unitGroups = await loadByProperty(db, 'unit', propertyIds);
   const contactGroups = await loadByProperty(db, 'contact', propertyIds);
   const installationGroups = await loadByProperty(db, 'installation', propertyIds);
+  const decrees = await selectRecords(db, 'decree')
+    .where('propertyId', '=', matchAny(propertyIds))
+    .execute();
+  const decreeGroups = groupItems(decrees, ({ propertyId }) => propertyId);
   return new Map(
     properties.map((property) => {
       const { id } = property.current;
@@ -32,6 +36,7 @@ export async function loadChildren(
         units: unitGroups.get(id) ?? [],
         contacts: contactGroups.get(id) ?? [],
         installations: installationGroups.get(id) ?? [],
+        decrees: decreeGroups.get(id) ?? [],
       };
       return [id, { ...property, ...children }];
     }),

@@ -14,6 +14,7 @@ import { matchProperties } from './plan/matchProperties';
 import { planProperty } from './plan/planProperty';
 
 const PROPERTIES_PER_CHUNK = 500;
+const ZERO_COUNTS = { created: 0, updated: 0, unchanged: 0, skipped: 0 };
 
 export interface ImportTarget {
   districtId: string;
@@ -29,9 +30,9 @@ export async function planImport(
   onChunk: (plans: PropertyPlan[], plannedPropertyCount: number) => Promise<void>,
 ): Promise<ImportCounts> {
   const counts: ImportCounts = {
-    property: { created: 0, updated: 0, unchanged: 0, skipped: 0 },
-    contact: { created: 0, updated: 0, unchanged: 0, skipped: 0 },
-    installation: { created: 0, updated: 0, unchanged: 0, skipped: 0 },
+    property: { ...ZERO_COUNTS },
+    contact: { ...ZERO_COUNTS },
+    installation: { ...ZERO_COUNTS },
   };
   const matches = await matchProperties(properties, await loadProperties(db, districtId));
   let plannedPropertyCount = 0;
@@ -45,7 +46,9 @@ export async function planImport(
       return { listed, stored, sibling, records: planProperty(listed, stored, masterId) };
     });
     for (const { entity, outcome, isAuxiliary } of plans.flatMap(({ records }) => records)) {
-      if (entity !== 'unit' && !isAuxiliary) counts[entity][outcome]++;
+      if (entity === 'unit' || isAuxiliary) continue;
+      counts[entity] ??= { ...ZERO_COUNTS };
+      counts[entity][outcome]++;
     }
     plannedPropertyCount += chunk.length;
     await onChunk(plans, plannedPropertyCount);

@@ -1,5 +1,6 @@
 import type { EntityName } from '../../src/domain/entities/registry';
 import { createTestDistrict, type TestDistrict } from '../../test/support/testAccounts';
+import { buildTestDecree } from '../../test/support/testDecrees';
 import { startTestServer, type TestServer } from '../../test/support/testServer';
 import { writeToDistrict, type DistrictWriter } from '../sync/districtWriter';
 import { selectRecords } from '../sync/recordQueries';
@@ -291,5 +292,105 @@ describe('importing again', () => {
     await editInApp('property', { notes: 'Hund im Hof' });
     await importRows([{ ...ROW, Bemerkung: 'Zahlt bar' }]);
     expect(await listRecords('property')).toMatchObject([{ notes: 'Hund im Hof\nZahlt bar' }]);
+  });
+});
+
+describe('chimneys', () => {
+  const buildRow = (Brennstoff: string, Schornsteinlänge: string, number = '') => ({
+    Straße: 'Ring 1',
+    Brennstoff,
+    Schornsteinlänge,
+    'Schornstein-Nr.': number,
+  });
+  const listChimneyLengths = async () =>
+    (await listRecords('installation'))
+      .filter(({ kind }) => kind === 'chimney')
+      .map(({ length_m }) => length_m)
+      .sort();
+
+  test.each([
+    ['one length and solid fuels', [buildRow('Holz', '9'), buildRow('Kohle', '9')], [9]],
+    ['two lengths', [buildRow('Holz', '7'), buildRow('Kohle', '9')], [7, 9]],
+    ['two kinds of fuel', [buildRow('Holz', '9'), buildRow('Gas', '9')], [9, 9]],
+    ['one chimney number', [buildRow('Holz', '', '1'), buildRow('Öl', '9', '1')], [9]],
+    ['two chimney numbers', [buildRow('Holz', '9', '1'), buildRow('Kohle', '9', '2')], [9, 9]],
+  ])('of two fireplaces with %s', async (_description, rows, lengths) => {
+    await importRows(rows);
+    expect(await listChimneyLengths()).toEqual(lengths);
+  });
+
+  test('take a fireplace that a later list adds to their flue', async () => {
+    await importRows([buildRow('Holz', '9')]);
+    await importRows([buildRow('Holz', '9'), buildRow('Kohle', '9')]);
+    expect(await listChimneyLengths()).toEqual([9]);
+  });
+});
+
+describe('a listed decree', () => {
+  const STOVE = {
+    Kundennummer: '0071',
+    Straße: 'Ring 1',
+    Brennstoff: 'Holz',
+    'Letzte Kehrung': '12.10.2025',
+    'Bescheid vom': '05.02.2024',
+    Zeiträume: '01.03.-30.04., 01.10.-30.11.',
+  };
+
+  test('makes the work due in the period after its last date', async () => {
+    await importRows([STOVE]);
+    expect(await listRecords('installation')).toMatchObject([
+      { sweepDueFrom: '2026-03-01', sweepDueOn: '2026-04-30' },
+    ]);
+  });
+
+  test('counts a cycle of several years from the last work', async () => {
+    await importRows([
+      {
+        ...ROW,
+        'Letzte Messung': '3.5.2025',
+        'Bescheid vom': '5.2.2024',
+        Messzeitraum: 'Mai-Juni',
+      },
+    ]);
+    expect(await listRecords('installation')).toMatchObject([{ measurementDueOn: '2027-06-30' }]);
+  });
+
+  test('is stored once for the same list', async () => {
+    await importRows([STOVE]);
+    await importRows([STOVE]);
+    expect(await listRecords('decree')).toMatchObject([
+      { origin: 'import', objectNo: '0071', issuedOn: '2024-02-05' },
+    ]);
+  });
+
+  test('is replaced when the list corrects its periods', async () => {
+    await importRows([STOVE]);
+    await importRows([{ ...STOVE, Zeiträume: '01.02.-31.03., 01.10.-30.11.' }]);
+    expect(await listRecords('installation')).toMatchObject([{ sweepDueOn: '2026-03-31' }]);
+  });
+
+  test('does not replace a later one', async () => {
+    await importRows([STOVE]);
+    const counts = await importRows([{ ...STOVE, 'Bescheid vom': '1.1.2020', Zeiträume: 'Mai' }]);
+    expect(counts.decree).toMatchObject({ created: 0, unchanged: 1 });
+  });
+
+  test('is skipped once it was voided in the app', async () => {
+    await importRows([STOVE]);
+    const [{ id, propertyId }] = await listRecords('decree');
+    await writeInApp((writer) =>
+      writer.createRecord('decree', buildTestDecree(propertyId, [], { voidsId: id })),
+    );
+    expect((await importRows([STOVE])).decree).toMatchObject({ created: 0, skipped: 1 });
+  });
+
+  test('belongs to each flat if the flats have different dates', async () => {
+    await importRows([
+      { ...STOVE, Wohnung: 'EG' },
+      { ...STOVE, 'Bescheid vom': '07.08.2025', Wohnung: 'DG' },
+    ]);
+    const unitIds = (await listRecords('unit')).map(({ id }) => id);
+    const decrees = await listRecords('decree');
+    expect(decrees.map(({ unitId }) => unitId).sort()).toEqual(unitIds.sort());
   });
 });

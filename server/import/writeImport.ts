@@ -29,7 +29,10 @@ export function writeImport(
   return writeToDistrict(context, target.districtId, author, async (writer) => {
     const counts = await planImport(writer.db, target, properties, async (plans, count) => {
       const records = plans.flatMap((plan) => plan.records);
-      await writeRecords(writer, records);
+      await writeRecords(
+        writer,
+        records.map((record) => addOrigin(record, origin)),
+      );
       await writeImportedWork(writer, records, origin);
       await saveImportedValues(writer.db, records);
       await listener.onProgress?.(count);
@@ -37,6 +40,15 @@ export function writeImport(
     await listener.onFinish?.(writer.db, counts);
     return counts;
   });
+}
+
+/** A decree says who recorded it and when. */
+function addOrigin(
+  record: PlannedRecord,
+  { userId, timestamp }: { userId: string; timestamp: string },
+): PlannedRecord {
+  if (record.entity !== 'decree') return record;
+  return { ...record, values: { ...record.values, userId, createdAt: timestamp } };
 }
 
 async function writeRecords(writer: DistrictWriter, records: PlannedRecord[]): Promise<void> {

@@ -22,8 +22,8 @@ export interface DecreeText {
   describeFrequency(frequency: Frequency): string;
   /** When the row's work is first due, and any single period before that. */
   describeStart(row: DecreeRow, issuedOn: string): string[];
-  /** `01.03. – 30.04.` */
-  formatAnnualPeriod(period: AnnualPeriod): string;
+  /** `01.03. – 30.04., 01.10. – 30.11.` */
+  formatAnnualPeriods(periods: readonly AnnualPeriod[]): string;
   /** `01.03.` */
   formatMonthDay(monthDay: string): string;
   /** `01.03.2027 – 30.04.2027` */
@@ -70,8 +70,13 @@ export function createDecreeText(language: Language): DecreeText {
       return t(times === 1 ? 'frequency.cyclic' : 'frequency.repeatedCyclic', { times, years });
     },
     formatMonthDay,
-    formatAnnualPeriod: ({ firstDay, lastDay }) =>
-      `${formatMonthDay(firstDay)}\u00a0–\u00a0${formatMonthDay(lastDay)}`,
+    formatAnnualPeriods: (periods) =>
+      periods
+        .map(
+          ({ firstDay, lastDay }) =>
+            `${formatMonthDay(firstDay)}\u00a0–\u00a0${formatMonthDay(lastDay)}`,
+        )
+        .join(', '),
     formatDatedPeriod,
   };
 }

@@ -14,13 +14,17 @@ import {
   buildValueKey,
   formatValue,
 } from './identityKeys';
+import { assignDecreeDate } from './readDecree';
 import { readRow } from './readRow';
 import { buildExcerpt, type RowReader } from './rowReader';
+
+const REPEATABLE_FIELDS = [...CHANNEL_FIELDS, 'outsideFirm'];
 
 interface JoinedProperty {
   property: ListedProperty;
   rowCount: number;
   lastRowNumber: number;
+  decreeDate?: string;
 }
 
 /** Reads the rows and joins those of one property. */
@@ -52,6 +56,7 @@ export function joinRows(readers: readonly RowReader[], today: string): ListedPr
       reader.reportProblem('property.street', 'missingStreet');
       continue;
     }
+    joined.decreeDate = assignDecreeDate(reader, row.installations[0], joined.decreeDate, today);
     addRow(joined, row, reader);
     latestByCustomerNo.set(joined.property.customerNo, joined);
     previous = joined;
@@ -140,7 +145,7 @@ function mergeValues<Values extends object>(
   }
 }
 
-/** A person can have two phone numbers. Any other contradiction may hide a second record. */
+/** A person can have two phones, and a block two firms. Any other contradiction may hide a second record. */
 function reportConflict(
   reader: RowReader,
   name: string,
@@ -148,7 +153,7 @@ function reportConflict(
   value: string,
 ): void {
   const field = isImportField(name) && reader.hasColumn(name) ? name : null;
-  if (field && CHANNEL_FIELDS.some((channel) => field.endsWith(`.${channel}`))) {
+  if (field && REPEATABLE_FIELDS.some((repeatable) => field.endsWith(`.${repeatable}`))) {
     reader.keepCell(field, 'secondValue', earlierValue);
   } else {
     const params = { value: buildExcerpt(value), earlierValue: buildExcerpt(earlierValue) };

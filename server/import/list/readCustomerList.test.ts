@@ -289,3 +289,81 @@ describe('remarks', () => {
     ]);
   });
 });
+
+describe('a decree', () => {
+  const HEADER = 'Straße;Brennstoff;Bescheid vom;Zeiträume';
+
+  async function readPeriodCell(text: string) {
+    const [fireplace] = await readInstallations(HEADER, `Ring 1;Holz;5.2.2024;"${text}"`);
+    return fireplace.decreePeriods?.fluePeriods;
+  }
+
+  test.each([
+    ['01.03.-30.04., 01.10.-30.11.', '03-01 04-30 10-01 11-30'],
+    ['vom 1.10. bis 30.11. und 1.3 – 30.4', '03-01 04-30 10-01 11-30'],
+    ['01.03.2027 - 30.04.2027 / 01.10.27 - 30.11.27', '03-01 04-30 10-01 11-30'],
+    ['1. März bis 30. April', '03-01 04-30'],
+    ['JAN-Feb.; okt', '01-01 02-29 10-01 10-31'],
+    ['15.11.-15.01.', '11-15 01-15'],
+    ['KW 7-10, KW22-25', '02-12 03-11 05-28 06-24'],
+  ])('has the periods "%s"', async (text, expectedDays) => {
+    const listed = await readPeriodCell(text);
+    expect(listed?.periods.flatMap(Object.values).join(' ')).toBe(expectedDays);
+  });
+
+  test('has the cycle and the year that its cell names', async () => {
+    expect(await readPeriodCell('01.05.-30.06.2028 (alle 2 Jahre)')).toMatchObject({
+      yearInterval: 2,
+      year: 2028,
+    });
+  });
+
+  test.each(['März/April', '30.04.', '01.03.-31.04.', '1.3.-30.6., 1.6.-30.9.', 'Frühjahr', '3-4'])(
+    'keeps "%s" for review instead of guessing periods',
+    async (text) => {
+      const { properties, remarks } = await readLines(HEADER, `Ring 1;Holz;5.2.2024;${text}`);
+      expect(properties[0].installations[0].notes).toContain(text);
+      expect(remarks[0].code).toBe('invalidPeriods');
+    },
+  );
+
+  test("takes its date from the property's earlier row", async () => {
+    const fireplaces = await readInstallations(
+      HEADER,
+      'Ring 1;Holz;5.2.2024;Mai',
+      'Ring 1;Öl;;Juni',
+    );
+    expect(fireplaces[1].decreeIssuedOn).toBe('2024-02-05');
+  });
+
+  test.each([
+    ['date', 'Ring 1;Holz;;Mai', 'Import, Zeiträume: Mai'],
+    ['periods', 'Ring 1;Holz;5.2.2024;', 'Import, Bescheid vom: 5.2.2024'],
+  ])('without its %s stays in the notes', async (_missing, line, notes) => {
+    const { properties } = await readLines(HEADER, line);
+    expect(properties[0].notes).toBe(notes);
+    expect(properties[0].installations[0].decreePeriods).toBeUndefined();
+  });
+});
+
+test.each([
+  ['Kaminkehrer Huber', 'Kaminkehrer Huber'],
+  ['X', 'Fremdbetrieb'],
+  ['nein', undefined],
+])('reads the outside firm "%s" as %s', async (text, outsideFirm) => {
+  const { properties } = await readLines('Straße;Fremdkehrer', `Ring 1;${text}`);
+  expect(properties[0].outsideFirm).toBe(outsideFirm);
+});
+
+test('reads the business address of the one address-book row without a private one', async () => {
+  const { properties, problems } = await readLines(
+    'Nachname;Straße geschäftlich;Ort geschäftlich;Straße privat;Ort privat',
+    'Roth;Werkhof 2;Halle;Ring 3;Leipzig',
+    'Grün;Markt 9;Taucha;;Leipzig',
+  );
+  expect(problems).toEqual([]);
+  expect(properties).toMatchObject([
+    { street: 'Ring', city: 'Leipzig' },
+    { street: 'Markt', city: 'Taucha' },
+  ]);
+});

@@ -12,6 +12,7 @@ import { recognizeColumns } from '../table/recognizeColumns';
 import type { Cell, TableRow } from '../table/table';
 import { inferDateOrder } from '../values/parseDate';
 import { inferDecimalSeparator } from '../values/parseNumbers';
+import { findBusinessColumns, substituteBusinessColumns } from './businessAddress';
 import { joinRows } from './joinRows';
 import { buildExcerpt, RowReader, type MappedColumn } from './rowReader';
 
@@ -57,9 +58,12 @@ export async function readCustomerList(
     return { columns, properties: [], ...findings };
   }
 
+  const businessColumns = findBusinessColumns(headings, mappedColumns);
   const readers: RowReader[] = [];
   for (const row of rows) {
-    const reader = new RowReader(row, mappedColumns, findings);
+    const substitutedColumns = substituteBusinessColumns(row.cells, mappedColumns, businessColumns);
+    const reader = new RowReader(row, substitutedColumns ?? mappedColumns, findings);
+    if (substitutedColumns) reader.keepCell('property.street', 'businessAddress');
     if (reader.isBlank() || isFooter(row.cells, streetColumn.index)) continue;
     if (hasExtraCells(row.cells, headings, columnCount)) reader.reportProblem(null, 'extraCells');
     else readers.push(reader);

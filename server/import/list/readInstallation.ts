@@ -5,6 +5,7 @@ import { classifyAppliance, parseFuel } from '../values/parseChoices';
 import { parseCommissioningDate, parsePastDate } from '../values/parseDate';
 import { parseIdentifier } from '../values/parseIdentifiers';
 import { parseLength, parseOutput, parseSweepInterval } from '../values/parseNumbers';
+import { readPeriods } from './readDecree';
 import type { RowReader } from './rowReader';
 
 /** Undefined unless the row has a clear value of a fireplace. */
@@ -28,12 +29,14 @@ export function readInstallation(reader: RowReader, today: string): ListedInstal
     model: reader.readText('appliance.model'),
     serialNo: reader.readValue('appliance.serialNo', parseIdentifier),
     location: reader.readText('appliance.location'),
+    chimneyNo: reader.readText('appliance.chimneyNo'),
     length_m: reader.readValue('appliance.length_m', parseLength),
     intervalOverrides: months ? [{ task: 'sweep', months }] : undefined,
     sweepDoneOn: readDate('appliance.sweepDoneOn'),
     inspectionDoneOn: readDate('appliance.inspectionDoneOn'),
     measurementDoneOn: readDate('appliance.measurementDoneOn'),
     surveyDoneOn: readDate('appliance.surveyDoneOn'),
+    decreePeriods: readPeriods(reader),
   };
   if (Object.values(values).every((value) => value === undefined)) return undefined;
   const notes = joinNotes(values.notes, ...reader.takeKeptCells('appliance'));

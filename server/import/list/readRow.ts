@@ -2,7 +2,7 @@ import { formatStreetLine } from '../../../src/domain/addresses/addressFormat';
 import { CONTACT_ROLES, type ContactRole } from '../../../src/domain/entities/contact';
 import type { ListedContact, ListedProperty } from '../../../src/domain/import/customerList';
 import { ADDRESS_FIELDS, CHANNEL_FIELDS } from '../../../src/domain/import/importFields';
-import { parseRole } from '../values/parseChoices';
+import { parseOutsideFirm, parseRole } from '../values/parseChoices';
 import { parseCustomerNo, parseEmail, parseIdentifier } from '../values/parseIdentifiers';
 import { buildName } from '../values/parseName';
 import { readAddress } from './readAddress';
@@ -32,6 +32,7 @@ export function readRow(reader: RowReader, today: string): ListedProperty {
     postcode,
     city,
     cityDistrict: reader.readText('property.cityDistrict'),
+    outsideFirm: reader.readValue('property.outsideFirm', parseOutsideFirm),
     accessNotes: reader.readText('property.accessNotes'),
     notes: reader.readText('property.notes'),
     contacts,

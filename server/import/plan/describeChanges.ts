@@ -9,6 +9,7 @@ import type { StoredProperty, StoredRecord } from './storedRecords';
 const SUBJECT_FIELDS = ['name', 'kind', 'fuel', 'nominalKw'];
 // Of a new record, only what displaces a stored one is a change.
 const NEW_RECORD_FIELDS = ['isInvoiceRecipient'];
+const DECREE_FIELDS = ['issuedOn', 'decreeRows'] as const;
 
 export interface PropertyPlan {
   listed: ListedProperty;
@@ -46,6 +47,11 @@ function describeStoredChanges(stored: StoredProperty, records: PlannedRecord[])
 
   return records.flatMap(({ entity, id, outcome, values }) => {
     if (entity === 'unit' || outcome === 'unchanged') return [];
+    const address = formatStreetLine(stored.current);
+    if (entity === 'decree') {
+      const fields = outcome === 'created' ? compareDecrees(stored, values) : [];
+      return { entity, outcome, address, subject: { unit: findUnitLabel(values.unitId) }, fields };
+    }
     const current = valuesById.get(id) ?? {};
     const shownValues = outcome === 'updated' ? values : pickFields(values, NEW_RECORD_FIELDS);
     const fields = Object.keys(shownValues).map((name) => ({
@@ -55,6 +61,19 @@ function describeStoredChanges(stored: StoredProperty, records: PlannedRecord[])
     }));
     if (outcome === 'updated' && fields.length === 0) return [];
     const subject = { ...pickFields(current, SUBJECT_FIELDS), unit: findUnitLabel(current.unitId) };
-    return { entity, outcome, address: formatStreetLine(stored.current), subject, fields };
+    return { entity, outcome, address, subject, fields };
   });
+}
+
+/** A new decree beside the one that it replaces. */
+function compareDecrees(
+  { decrees }: StoredProperty,
+  values: UntypedValues,
+): ImportChange['fields'] {
+  const replaced = decrees.find(({ id }) => id === values.replacesDecreeId);
+  return DECREE_FIELDS.map((name) => ({
+    name,
+    before: replaced?.[name] ?? null,
+    after: values[name],
+  }));
 }

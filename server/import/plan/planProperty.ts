@@ -4,6 +4,7 @@ import type { ListedProperty } from '../../../src/domain/import/customerList';
 import { buildValueKey } from '../list/identityKeys';
 import { CONTACT_RULES } from './childMatchRules';
 import { matchRecords } from './matchRecords';
+import { planDecrees } from './planDecrees';
 import { planInstallations } from './planInstallations';
 import { planRecord, type PlannedRecord } from './planRecord';
 import { listLiveRecords, type StoredProperty, type StoredRecord } from './storedRecords';
@@ -35,11 +36,18 @@ export function planProperty(
     return { ...listedValues, propertyId, unitId: unitIds.get(labelKey) };
   }
 
-  const children = [
-    ...planContacts(contacts.map(attachToProperty), stored?.contacts ?? [], stored?.units ?? []),
-    ...planInstallations(installations.map(attachToProperty), stored?.installations ?? []),
-  ];
-  return [property, ...units, ...children];
+  const plannedContacts = planContacts(
+    contacts.map(attachToProperty),
+    stored?.contacts ?? [],
+    stored?.units ?? [],
+  );
+  const { chimneys, fireplaces } = planInstallations(
+    installations.map(attachToProperty),
+    stored?.installations ?? [],
+  );
+  const records = [property, ...units, ...plannedContacts, ...chimneys, ...fireplaces];
+  const customerNo = stored?.current.customerNo || values.customerNo;
+  return [...records, ...planDecrees({ id: propertyId, customerNo }, fireplaces, records, stored)];
 }
 
 /** The id of each flat by the key of its label, now and as imported. Undefined if it was deleted. */

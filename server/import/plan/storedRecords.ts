@@ -12,6 +12,7 @@ export interface StoredProperty extends StoredRecord<'property'> {
   units: StoredRecord<'unit'>[];
   contacts: StoredRecord<'contact'>[];
   installations: StoredRecord<'installation'>[];
+  decrees: EntityRecord<'decree'>[];
 }
 
 export function listLiveRecords<Name extends EntityName>(

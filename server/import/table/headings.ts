@@ -24,6 +24,8 @@ const findFieldName = createKeywordLookup<FieldName>({
   cityDistrict: 'Ortsteil, Stadtteil, OT',
   country: 'Land, Land/Region, country/region',
   unit: 'Wohnung, Wohnungs-Nr, Wohnungsnummer, Whg, Wohneinheit, Nutzungseinheit, flat, apartment',
+  outsideFirm: `Fremdbetrieb, Fremdfirma, Fremdkehrer, Fremdkehrung, Fremdanbieter, Fremdausführung,
+    fremder Betrieb, anderer Betrieb, freier Schornsteinfeger, other firm`,
   accessNotes: 'Zugang, Zugangshinweis, Zugangshinweise, access',
   notes: 'Bemerkung, Bemerkungen, Notiz, Notizen, Hinweis, Hinweise, note, remarks, comments',
   name: 'Name Vorname, Vorname Name, Vor- und Nachname, full name, Name keine Angabe',
@@ -53,6 +55,8 @@ const findFieldName = createKeywordLookup<FieldName>({
   sweepsPerYear: `Kehrungen, Kehrungen pro Jahr, Kehrungen im Jahr, Kehrungen je Jahr,
     Kehrungen/Jahr, Kehrungen jährlich, Kehrungen p. a., Anzahl Kehrungen, Anzahl der Kehrungen,
     Kehrhäufigkeit, sweeps, sweeps a year, sweeps/year`,
+  chimneyNo: `Schornstein-Nr, Schornsteinnummer, Kamin-Nr, Zug-Nr, Abgasanlage-Nr, Abgasanlagen-Nr,
+    chimney number, flue no, flue number`,
   length_m: `Schornsteinlänge, Schornsteinhöhe, Länge Schornstein, Höhe Schornstein, Kaminlänge,
     Kaminhöhe, Länge Abgasanlage, Länge der Abgasanlage, Abgasanlagenlänge, Kehrlänge, Kehrmeter,
     Länge, flue length, chimney length, chimney height`,
@@ -62,6 +66,16 @@ const findFieldName = createKeywordLookup<FieldName>({
   measurementDoneOn: 'letzte Messung, zuletzt gemessen, gemessen, last measurement, last measured',
   surveyDoneOn:
     'letzte Feuerstättenschau, letzte FSS, letzte FS, last survey, last fireplace survey',
+  decreeIssuedOn: `Bescheid, Bescheid vom, Bescheiddatum, Datum des Bescheids, Datum des Bescheides,
+    letzter Bescheid, Feuerstättenbescheid, Feuerstättenbescheid vom, FSB, FSB vom, decree`,
+  fluePeriods: `Zeitraum, Zeiträume, Fristen, Ausführungszeitraum, Ausführungszeiträume,
+    Termine laut Bescheid, Termine lt. Bescheid, Zeitraum laut Bescheid, Zeitraum lt. Bescheid,
+    period, periods`,
+  sweepPeriods: `Kehrzeitraum, Kehrzeiträume, Kehrtermine, Kehrfristen, Kehrmonate, Zeitraum Kehrung,
+    Zeiträume Kehrung, sweep period`,
+  inspectionPeriods: `Überprüfungszeitraum, Prüfzeitraum, Zeitraum Überprüfung, Zeitraum AWÜ,
+    inspection period`,
+  measurementPeriods: 'Messzeitraum, Zeitraum Messung, measurement period',
 });
 
 const findGroup = createKeywordLookup<FieldGroup>({

@@ -82,7 +82,7 @@ function resolveFallbacks(
 
 /** The parts of an address share a key, so that two addresses are never mixed. */
 function buildFieldKey({ group, name }: ParsedHeading): string {
-  return `${group}.${isAddressField(name) || name === 'country' ? 'address' : name}`;
+  return `${group}.${isAddressPart(name) ? 'address' : name}`;
 }
 
 /** A list's only address is the property's, even under the heading `Kundenadresse`. */
@@ -95,6 +95,10 @@ function assignOnlyAddressToProperty(headings: Headings): Headings {
       ? { ...heading, group: 'property' }
       : heading,
   );
+}
+
+export function isAddressPart(name: FieldName): boolean {
+  return isAddressField(name) || name === 'country';
 }
 
 function isAddressField(name: FieldName): boolean {

@@ -26,6 +26,12 @@ export const ROLE_SPELLINGS: Record<ContactRole, string> = {
 };
 const findRole = createKeywordLookup(ROLE_SPELLINGS);
 
+const findMark = createKeywordLookup({
+  yes: 'ja, j, x, y, 1, wahr, true, fremd',
+  no: 'nein, n, 0, falsch, false, eigen, selbst, wir, eigener Betrieb, own',
+});
+const UNNAMED_FIRM = 'Fremdbetrieb';
+
 // The first match counts: a "Badeofen" heats water, a "Kombiwasserheizer" also the house.
 const APPLIANCE_TYPE_PATTERNS: [ApplianceType, RegExp][] = [
   ['fuelCell', /brennstoffzelle|fuel.?cell/i],
@@ -38,8 +44,8 @@ const APPLIANCE_TYPE_PATTERNS: [ApplianceType, RegExp][] = [
   ['engine', /verbrennungsmotor|\bengine\b/i],
   ['boiler', /kessel|therme|kombi|umlauf|zentralheizung|etagenheizung|\bboiler/i],
   ['waterHeater', /wasserheizer|durchlauf|warmwasser|badeofen|water ?heater/i],
-  ['openFireplace', /\boff(\.|ener) ?kamin|open fire/i],
-  ['masonryHeater', /grundofen|masonry/i],
+  ['openFireplace', /\boff(\.|ener) ?kamin|\bkamin[ ,(]+offen|open fire/i],
+  ['masonryHeater', /grund.?(kachel)?ofen|masonry/i],
   ['insert', /(kamin|ofen|heiz).?einsatz|kassette|insert/i],
   ['cooker', /herd\b|backofen|cooker/i],
   ['singleRoom', /ofen|kamin|raumheizer|einzelraum|stove|single.?room/i],
@@ -71,6 +77,13 @@ export function parseFuel(
 export function parseRole(text: string): ParsedValue<ContactRole> {
   const value = findRole(text);
   return value ? { value } : { problem: 'unknownRole' };
+}
+
+/** Many lists only mark the house, without naming the firm. */
+export function parseOutsideFirm(text: string): ParsedValue<string> {
+  const mark = findMark(text);
+  if (mark === 'no') return {};
+  return { value: mark === 'yes' ? UNNAMED_FIRM : text };
 }
 
 /** A description that says more than the name of a type is kept as a note. */

@@ -38,7 +38,7 @@ const ESTIMATE_PATTERN =
 
 const germanDateFormat = new Intl.DateTimeFormat('de-DE', { timeZone: 'Europe/Berlin' });
 
-const findMonthNumber = createKeywordLookup({
+export const findMonthNumber = createKeywordLookup({
   '1': 'Jan, Januar, January',
   '2': 'Feb, Februar, February',
   '3': 'Mär, Mrz, März, March',

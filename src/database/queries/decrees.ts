@@ -1,10 +1,7 @@
 import { sql } from 'kysely';
 import { groupItems } from '../../domain/collections/groupItems';
-import { addToDate } from '../../domain/dates/calendarDate';
-import type { Period } from '../../domain/dates/period';
-import { PROOF_DEADLINE_DAYS, type DecreeRecords } from '../../domain/decrees/decreedWork';
+import type { DecreeRecords } from '../../domain/decrees/decreedWork';
 import type { Decree } from '../../domain/decrees/decreeHistory';
-import { DECREED_TASKS, type DecreedTask } from '../../domain/decrees/decreeSchedule';
 import {
   listPeriodSets,
   proposeDecree,
@@ -20,16 +17,6 @@ import { matchStreet } from './streets';
 import { listWorkEntries } from './workEntries';
 
 type Property = EntityRecord<'property'>;
-
-export interface ListedHouse extends Pick<Property, 'street' | 'houseNo'> {
-  propertyId: string;
-}
-
-/** The period is the earliest one that lacks its proof. */
-export interface MissingProof extends ListedHouse, Period {
-  outsideFirm: string;
-  tasks: DecreedTask[];
-}
 
 export interface ListedProof extends EntityRecord<'outsideProof'> {
   tasks: string[];
@@ -91,51 +78,6 @@ async function listStreetPeriods(
     .where('propertyId', 'in', neighbourIds)
     .execute();
   return [...groupItems(decrees, ({ propertyId }) => propertyId).values()].flatMap(listPeriodSets);
-}
-
-/**
- * The district's houses with a fireplace in use that needs work and that no current decree names,
- * by address. The first two terms are the condition of the index `installation_undecreed`.
- */
-export async function listHousesWithoutDecree(db: Database, today: string): Promise<ListedHouse[]> {
-  const { rows } = await sql<ListedHouse>`
-    select id as propertyId, street, houseNo from ${sql.table('property')}
-    where foreignDecree is null and id in (
-      select propertyId from ${sql.table('installation')}
-      where kind = 'fireplace' and decreeSchedules is null
-        and (decommissionedOn is null or decommissionedOn > ${today})
-        and (coalesce(sweepDueOn, inspectionDueOn, measurementDueOn) is not null
-          or undatedTasks != '[]'))
-    order by sortKey`.execute(db);
-  return rows;
-}
-
-/** The houses of other firms whose Formblatt is overdue (SchfHwG § 25), the oldest first. */
-export async function listMissingProofs(db: Database, today: string): Promise<MissingProof[]> {
-  const endedBefore = addToDate(today, -PROOF_DEADLINE_DAYS, 'days');
-  // The cross join makes SQLite start from the few houses of other firms.
-  const queries = DECREED_TASKS.map(
-    (task) => sql`
-      select propertyId, street, houseNo, sortKey, outsideFirm, ${task} as task,
-        ${sql.ref(`${task}DueFrom`)} as firstDate, ${sql.ref(`${task}DueOn`)} as lastDate
-      from ${sql.table('property')}
-      cross join ${sql.table('installation')} on installation.propertyId = property.id
-      where outsideFirm is not null and firstDate is not null and lastDate < ${endedBefore}
-        and (decommissionedOn is null or decommissionedOn > ${today})`,
-  );
-  const { rows } = await sql<Omit<MissingProof, 'tasks'> & { task: DecreedTask }>`
-    select propertyId, street, houseNo, outsideFirm, task, firstDate, lastDate
-    from (${sql.join(queries, sql` union `)}) order by lastDate, sortKey`.execute(db);
-
-  const proofsByPropertyId = new Map<string, MissingProof>();
-  for (const { task, ...row } of rows) {
-    const proof = proofsByPropertyId.get(row.propertyId) ?? { ...row, tasks: [] };
-    proofsByPropertyId.set(row.propertyId, {
-      ...proof,
-      tasks: [...new Set([...proof.tasks, task])],
-    });
-  }
-  return [...proofsByPropertyId.values()];
 }
 
 /** A property's Formblätter without the voids, the latest work first. */

@@ -103,7 +103,7 @@ function renderRow(locale: Locale, row: DecreeRow, issuedOn: string): Content[] 
       html`<span class="small">${row.legalBasis}</span>`,
     ]),
     [
-      renderLines(row.periods.map(text.formatAnnualPeriod)),
+      renderLines(row.periods.map((period) => text.formatAnnualPeriods([period]))),
       html`<div class="small">${renderLines(text.describeStart(row, issuedOn))}</div>`,
     ],
   ];

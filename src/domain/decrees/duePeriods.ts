@@ -18,7 +18,7 @@ export function findEarliestDuePeriod({ installations }: House, today: string): 
     .sort((first, second) => Date.parse(first.lastDate) - Date.parse(second.lastDate))[0];
 }
 
-/** The period for which another firm's Formblatt is overdue, as in `listMissingProofs`. */
+/** The period for which another firm's Formblatt is overdue: SchfHwG § 25. */
 export function findUnprovenPeriod(house: House, today: string): Period | undefined {
   const period = house.property.outsideFirm ? findEarliestDuePeriod(house, today) : undefined;
   return period && getProofDeadline(period) < today ? period : undefined;

@@ -28,7 +28,7 @@ export const recurrenceSchema = yup.object({
   periods: yup.array(annualPeriodSchema).min(1).max(MAX_PERIODS_PER_YEAR).defined(),
   /** 2 for every second year. */
   yearInterval: yup.number().integer().min(1).max(MAX_YEAR_INTERVAL).defined(),
-  firstYear: yup.number().integer().min(1900).max(2900).defined(),
+  firstYear: yup.number().integer().min(1000).max(2900).defined(),
   /** The work of the earlier periods of `firstYear` was done before the decree. */
   firstPeriodIndex: yup.number().integer().min(0).defined(),
   /** A single period for work that the year of issue still lacked after its last regular period. */

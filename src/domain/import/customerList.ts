@@ -1,6 +1,7 @@
+import type { AnnualPeriod } from '../decrees/recurrence';
 import type { EntityValues } from '../entities/registry';
 import type { ErrorParams } from '../errors/appError';
-import type { ApplianceField, ContactField, ImportField } from './importFields';
+import type { ApplianceField, ContactField, ImportField, PeriodField } from './importFields';
 
 /** A value that the list does not hold is undefined, never null, so it clears nothing. */
 type ListedValues<Values, Name extends keyof Values> = {
@@ -17,10 +18,18 @@ export interface ListedContact extends ListedValues<
   unit?: string;
 }
 
+export interface ListedPeriods {
+  periods: AnnualPeriod[];
+  /** Set if the cell says "alle 2 Jahre". */
+  yearInterval?: number;
+  /** Set if the cell dates its first period. */
+  year?: number;
+}
+
 /** `length_m` is that of the fireplace's chimney. */
 export interface ListedInstallation extends ListedValues<
   EntityValues<'installation'>,
-  | Exclude<ApplianceField, 'sweepsPerYear'>
+  | Exclude<ApplianceField, 'sweepsPerYear' | 'chimneyNo' | 'decreeIssuedOn' | PeriodField>
   | 'intervalOverrides'
   | 'condensing'
   | 'lowSulphurOil'
@@ -28,6 +37,11 @@ export interface ListedInstallation extends ListedValues<
 > {
   kind: 'fireplace';
   unit?: string;
+  /** Equal for the fireplaces of a property that share a chimney. */
+  chimneyNo?: string;
+  /** These two are set together. */
+  decreeIssuedOn?: string;
+  decreePeriods?: Partial<Record<PeriodField, ListedPeriods>>;
 }
 
 export interface ListedProperty {
@@ -37,6 +51,7 @@ export interface ListedProperty {
   postcode: string;
   city: string;
   cityDistrict?: string;
+  outsideFirm?: string;
   accessNotes?: string;
   notes?: string;
   contacts: ListedContact[];
@@ -60,6 +75,7 @@ export type ProblemCode =
 /** A remark names a cell that was not taken literally. Its text is kept in the notes. */
 export type RemarkCode =
   | 'unclearAddress'
+  | 'businessAddress'
   | 'invalidPostcode'
   | 'missingName'
   | 'secondValue'
@@ -74,7 +90,10 @@ export type RemarkCode =
   | 'invalidSweepCount'
   | 'approximateDate'
   | 'invalidDate'
-  | 'futureDate';
+  | 'futureDate'
+  | 'invalidPeriods'
+  | 'periodsInWeeks'
+  | 'incompleteDecree';
 
 export interface Finding<Code> {
   /** As a spreadsheet numbers it: from 1, with title rows and empty rows. */

@@ -9,6 +9,7 @@ const PROPERTY_FIELDS = [
   ...ADDRESS_FIELDS,
   'cityDistrict',
   'unit',
+  'outsideFirm',
   'accessNotes',
   'notes',
 ] as const;
@@ -30,6 +31,15 @@ export const LAST_WORK_FIELDS = [
   'surveyDoneOn',
 ] as const;
 
+/** `fluePeriods` are those of the sweep or the inspection, whichever the fireplace needs. */
+export const PERIOD_FIELDS = [
+  'fluePeriods',
+  'sweepPeriods',
+  'inspectionPeriods',
+  'measurementPeriods',
+] as const;
+export type PeriodField = (typeof PERIOD_FIELDS)[number];
+
 export const APPLIANCE_FIELDS = [
   'fuel',
   'nominalKw',
@@ -40,8 +50,11 @@ export const APPLIANCE_FIELDS = [
   'serialNo',
   'location',
   'sweepsPerYear',
+  'chimneyNo',
   'length_m',
   ...LAST_WORK_FIELDS,
+  'decreeIssuedOn',
+  ...PERIOD_FIELDS,
 ] as const;
 
 export type PropertyField = (typeof PROPERTY_FIELDS)[number];

@@ -1,14 +1,19 @@
 import type { EntityValues } from '../entities/registry';
 import type { CustomerList, ListedProperty } from './customerList';
 
-export const IMPORTED_ENTITIES = ['property', 'contact', 'installation'] as const;
+export const IMPORTED_ENTITIES = ['property', 'contact', 'installation', 'decree'] as const;
 export type ImportedEntity = (typeof IMPORTED_ENTITIES)[number];
 
 /** `skipped` is a record that was deleted in the app, and stays deleted. */
 export const IMPORT_OUTCOMES = ['created', 'updated', 'unchanged', 'skipped'] as const;
 export type ImportOutcome = (typeof IMPORT_OUTCOMES)[number];
 
-export type ImportCounts = Record<ImportedEntity, Record<ImportOutcome, number>>;
+type OutcomeCounts = Record<ImportOutcome, number>;
+
+export interface ImportCounts extends Record<Exclude<ImportedEntity, 'decree'>, OutcomeCounts> {
+  /** Missing if the list has none. */
+  decree?: OutcomeCounts;
+}
 
 /** How many items of each of its lists a preview holds. */
 export const PREVIEW_LIMITS = { properties: 5, problems: 200, remarks: 5000, changes: 5000 };

@@ -42,10 +42,21 @@ export const importTexts: typeof english = {
     houseNoSuffix: 'Zusatz zur Hausnummer',
     sweepsPerYear: 'Kehrungen pro Jahr',
     length_m: 'Schornsteinlänge',
+    chimneyNo: 'Schornstein-Nr.',
+    decreeIssuedOn: 'Datum des Bescheids',
+    fluePeriods: 'Zeiträume der Kehrung oder Überprüfung',
+    sweepPeriods: 'Zeiträume der Kehrung',
+    inspectionPeriods: 'Zeitraum der Überprüfung',
+    measurementPeriods: 'Zeitraum der Messung',
     ignored_one: '1 Spalte wird nicht importiert',
     ignored_other: '{{count}} Spalten werden nicht importiert',
   },
-  entities: { property: 'Liegenschaften', contact: 'Kontakte', installation: 'Feuerstätten' },
+  entities: {
+    property: 'Liegenschaften',
+    contact: 'Kontakte',
+    installation: 'Feuerstätten',
+    decree: 'Bescheide',
+  },
   outcomes: {
     created: '{{number}} neu',
     updated: '{{number}} geändert',
@@ -110,6 +121,7 @@ export const importTexts: typeof english = {
     'Diese Zellen werden nicht wörtlich übernommen. Ihr Text bleibt in den Notizen der Liegenschaft oder Feuerstätte erhalten.',
   remarks: {
     unclearAddress: '„{{value}}“ wird als „{{result}}“ übernommen.',
+    businessAddress: 'Die Zeile hat keine Privatanschrift. „{{value}}“ wird übernommen.',
     invalidPostcode: '„{{value}}“ ist keine Postleitzahl.',
     missingName: '„{{value}}“ gehört zu einem Kontakt ohne Namen.',
     secondValue: '„{{value}}“ weicht von einer früheren Zeile ab. Übernommen wird „{{result}}“.',
@@ -125,6 +137,11 @@ export const importTexts: typeof english = {
       '„{{value}}“ passt nicht: Möglich sind 1, 2, 3, 4, 6 oder 12 Kehrungen pro Jahr.',
     approximateDate: '„{{value}}“ wird als {{result}} übernommen.',
     invalidDate: '„{{value}}“ ist kein Datum.',
+    invalidPeriods: '„{{value}}“ nennt keine Zeiträume wie 01.03.–30.04.',
+    periodsInWeeks:
+      'Die Wochen „{{value}}“ werden als feste Tage gelesen. Diese können um drei Tage abweichen.',
+    incompleteDecree:
+      '„{{value}}“ wird nicht übernommen: Ein Bescheid braucht Datum und Zeiträume.',
     futureDate: '„{{value}}“ liegt in der Zukunft.',
   },
   errors: {

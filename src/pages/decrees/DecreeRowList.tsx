@@ -31,7 +31,7 @@ export function DecreeRowList({ rows, issuedOn, onPressRow }: DecreeRowListProps
           detail={text.summarizeFireplaces(row.fireplaces)}
           onPress={onPressRow && (() => onPressRow(row))}
         >
-          <Text variant="label">{row.periods.map(text.formatAnnualPeriod).join(', ')}</Text>
+          <Text variant="label">{text.formatAnnualPeriods(row.periods)}</Text>
           <Text variant="detail" color="secondaryText">
             {joinDetails([row.legalBasis, ...(issuedOn ? text.describeStart(row, issuedOn) : [])])}
           </Text>

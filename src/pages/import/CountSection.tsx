@@ -1,3 +1,4 @@
+import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import Home from 'iconsax-react-nativejs/dist/cjs/Home';
 import Profile2User from 'iconsax-react-nativejs/dist/cjs/Profile2User';
 import type { ReactElement } from 'react';
@@ -11,7 +12,12 @@ import {
 } from '../../domain/import/importProtocol';
 import { useFormat } from '../../hooks/useFormat';
 
-const ICONS = { property: Home, contact: Profile2User, installation: FlameIcon };
+const ICONS = {
+  property: Home,
+  contact: Profile2User,
+  installation: FlameIcon,
+  decree: DocumentText,
+};
 
 export function CountSection({
   title,
@@ -24,15 +30,16 @@ export function CountSection({
   const { formatNumber } = useFormat();
 
   function describeCounts(entity: ImportedEntity): string {
-    const parts = IMPORT_OUTCOMES.filter((outcome) => counts[entity][outcome] > 0).map((outcome) =>
-      t(`outcomes.${outcome}`, { number: formatNumber(counts[entity][outcome]) }),
-    );
+    const parts = IMPORT_OUTCOMES.flatMap((outcome) => {
+      const count = counts[entity]?.[outcome];
+      return count ? t(`outcomes.${outcome}`, { number: formatNumber(count) }) : [];
+    });
     return parts.join(' · ') || t('outcomes.none');
   }
 
   return (
     <MenuSection title={title}>
-      {IMPORTED_ENTITIES.map((entity) => (
+      {IMPORTED_ENTITIES.filter((entity) => counts[entity]).map((entity) => (
         <MenuRow
           key={entity}
           icon={ICONS[entity]}

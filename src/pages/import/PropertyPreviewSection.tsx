@@ -13,20 +13,22 @@ import type {
   ListedInstallation,
   ListedProperty,
 } from '../../domain/import/customerList';
-import { LAST_WORK_FIELDS } from '../../domain/import/importFields';
+import { LAST_WORK_FIELDS, PERIOD_FIELDS } from '../../domain/import/importFields';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useDecreeText } from '../decrees/useDecreeText';
+import { useImportFieldLabels } from './useImportFieldLabels';
 import { useInstallationTitle } from './useInstallationTitle';
 
-const DATE_FIELDS = ['commissionedOn', ...LAST_WORK_FIELDS] as const;
+const DATE_FIELDS = ['commissionedOn', ...LAST_WORK_FIELDS, 'decreeIssuedOn'] as const;
 
 export function PropertyPreviewSection({
   properties,
 }: {
   properties: ListedProperty[];
 }): ReactElement {
-  const { t } = useTranslation('import');
+  const { t } = useTranslation(['import', 'decrees']);
   return (
     <Section title={t('firstProperties')}>
       <FormGrid>
@@ -38,6 +40,8 @@ export function PropertyPreviewSection({
               detail={joinDetails([
                 formatCityLine(property),
                 property.customerNo && t('customerNo', { customerNo: property.customerNo }),
+                property.outsideFirm &&
+                  t('decrees:outsideFirm.doneBy', { firm: property.outsideFirm }),
               ])}
             />
             {property.contacts.map((contact, index) => (
@@ -63,16 +67,22 @@ function ContactRow({ contact }: { contact: ListedContact }): ReactElement {
 }
 
 function InstallationRow({ installation }: { installation: ListedInstallation }): ReactElement {
-  const { getFieldLabel, getValueLabel } = useRecordLabels();
+  const { getValueLabel } = useRecordLabels();
+  const { getNameLabel } = useImportFieldLabels();
+  const { formatAnnualPeriods } = useDecreeText();
   const { formatDate } = useFormat();
   const { applianceType, maker, model, unit, location } = installation;
   const getTitle = useInstallationTitle();
   const typeLabel = applianceType && getValueLabel('applianceType', applianceType);
   const dates = DATE_FIELDS.map((name) => {
     const date = installation[name];
-    return date && `${getFieldLabel('installation', name)} ${formatDate(date)}`;
+    return date && `${getNameLabel(`appliance.${name}`)} ${formatDate(date)}`;
   });
-  const details = [typeLabel, maker, model, unit, location, ...dates];
+  const periods = PERIOD_FIELDS.map((name) => {
+    const listed = installation.decreePeriods?.[name];
+    return listed && `${getNameLabel(`appliance.${name}`)} ${formatAnnualPeriods(listed.periods)}`;
+  });
+  const details = [typeLabel, maker, model, unit, location, ...dates, ...periods];
   return (
     <MenuRow
       icon={FlameIcon}

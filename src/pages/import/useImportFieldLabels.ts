@@ -1,10 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import {
+  PERIOD_FIELDS,
   splitImportField,
   type FieldGroup,
   type ImportField,
 } from '../../domain/import/importFields';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+
+// No entity has a field of these names, or with this meaning.
+const IMPORT_ONLY_FIELDS = [
+  'houseNoSuffix',
+  'sweepsPerYear',
+  'chimneyNo',
+  'length_m',
+  'decreeIssuedOn',
+  ...PERIOD_FIELDS,
+] as const;
 
 interface ImportFieldLabels {
   getGroupLabel(group: FieldGroup): string;
@@ -25,9 +36,8 @@ export function useImportFieldLabels(): ImportFieldLabels {
 
   function getNameLabel(field: ImportField): string {
     const [group, name] = splitImportField(field);
-    if (name === 'houseNoSuffix' || name === 'sweepsPerYear' || name === 'length_m') {
-      return t(`columns.${name}`);
-    }
+    const importOnlyField = IMPORT_ONLY_FIELDS.find((candidate) => candidate === name);
+    if (importOnlyField) return t(`columns.${importOnlyField}`);
     if (name === 'unit') return getEntityLabel('unit');
     if (group === 'appliance') return getFieldLabel('installation', name);
     return getFieldLabel(group === 'property' ? 'property' : 'contact', name);

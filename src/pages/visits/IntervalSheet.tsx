@@ -42,7 +42,7 @@ export function IntervalSheet({ fireplace, task, onClose }: IntervalSheetProps):
   const confirm = useConfirm();
   const { formatDate } = useFormat();
   const getIntervalText = useIntervalText();
-  const { formatAnnualPeriod } = useDecreeText();
+  const { formatAnnualPeriods } = useDecreeText();
   const schedule = findSchedule(fireplace, task);
   const isMaster = session.user.role === 'master';
   const override = fireplace.intervalOverrides.find((candidate) => candidate.task === task);
@@ -95,7 +95,7 @@ export function IntervalSheet({ fireplace, task, onClose }: IntervalSheetProps):
       {schedule ? (
         <MenuRow
           label={t('decrees:title')}
-          detail={schedule.periods.map(formatAnnualPeriod).join(', ')}
+          detail={formatAnnualPeriods(schedule.periods)}
           onPress={openDecree}
         />
       ) : (
