@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import { addToDate, toTimestamp } from '../../domain/dates/calendarDate';
+import { isDecreedTask } from '../../domain/decrees/decreeSchedule';
 import { RECURRING_TASKS, type RecurringTask } from '../../domain/dueWork/dueWorkFields';
 import type { TaskType } from '../../domain/entities/appointment';
 import {
@@ -25,9 +26,18 @@ interface Source {
   query: Sql;
 }
 
-/** Work without a date to count from is due today. */
-function selectDueDate(task: RecurringTask, today: string): Sql {
-  return sql`ifnull(${sql.ref(`${task}DueOn`)}, iif(instr(undatedTasks, ${task}), ${today}, null))`;
+/**
+ * The task's due date if it is open work: shortly before that date, or from the first day of its
+ * period, unless another firm does it. Work without a date to count from is due today.
+ */
+function selectOpenDueDate(task: RecurringTask, today: string): Sql {
+  const dueOn = sql`ifnull(${sql.ref(`${task}DueOn`)}, iif(instr(undatedTasks, ${task}), ${today}, null))`;
+  const isDueSoon = sql`${dueOn} <= ${addToDate(today, DUE_SOON_DAYS, 'days')}`;
+  if (!isDecreedTask(task)) return sql`iif(${isDueSoon}, ${dueOn}, null)`;
+  const hasPeriodBegun = sql`${sql.ref(`${task}DueFrom`)} <= ${today}`;
+  const isOwnWork = sql`installation.propertyId not in (
+    select id from ${sql.table('property')} where outsideFirm is not null)`;
+  return sql`iif((${isDueSoon} or ${hasPeriodBegun}) and ${isOwnWork}, ${dueOn}, null)`;
 }
 
 function matchTasks(tasks: readonly TaskType[]): Sql {
@@ -54,15 +64,14 @@ function listDueTasks({ tasks }: WorkFilter): RecurringTask[] {
 }
 
 function selectDueWork(filter: WorkFilter, today: string): Sql {
-  const lastDate = addToDate(today, DUE_SOON_DAYS, 'days');
   const tasks = listDueTasks(filter);
   // '9' sorts after every date.
   const getDate = (task: RecurringTask): Sql =>
-    sql`ifnull(min(${selectDueDate(task, today)}), '9')`;
+    sql`ifnull(min(${selectOpenDueDate(task, today)}), '9')`;
   const getUnplannedDate = (task: RecurringTask): Sql => sql`iif(
     propertyId in (select propertyId from matchingAppointment where ${matchTasks([task])}),
     '9', ${getDate(task)})`;
-  const dueConditions = tasks.map((task) => sql`${selectDueDate(task, today)} <= ${lastDate}`);
+  const dueConditions = tasks.map((task) => sql`${selectOpenDueDate(task, today)} is not null`);
   // `limit -1` keeps SQLite from computing `dueAt` again for each condition on it.
   return sql`
     select null as id, propertyId, dueAt, null as userId
@@ -75,18 +84,17 @@ function selectDueWork(filter: WorkFilter, today: string): Sql {
       where ${matchFireplacesInUse(today)} and (${sql.join(dueConditions, sql` or `)})
         and ${matchStreetProperties(filter)}
       group by propertyId limit -1)
-    where dueAt <= ${lastDate}`;
+    where dueAt != '9'`;
 }
 
 /** The comma-separated tasks that are due and not planned at the property `propertyId`. */
 export function selectDueTasks(propertyId: Sql, filter: WorkFilter, today: string): Sql {
-  const lastDate = addToDate(today, DUE_SOON_DAYS, 'days');
   // The unary plus keeps SQLite on the index on `propertyId`.
   const taskNames = listDueTasks(filter).map(
     (task) => sql`iif(
       exists (
         select 1 from installation where installation.propertyId = ${propertyId}
-          and ${matchFireplacesInUse(today)} and ${selectDueDate(task, today)} <= ${lastDate})
+          and ${matchFireplacesInUse(today)} and ${selectOpenDueDate(task, today)} is not null)
       and not exists (
         select 1 from appointment where appointment.propertyId = ${propertyId}
           and +(${APPOINTMENT_CONDITIONS.planned}) and ${matchTasks([task])}),

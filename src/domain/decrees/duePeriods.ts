@@ -3,7 +3,7 @@ import { findDuePeriod } from '../dueWork/dueDates';
 import type { EntityValues } from '../entities/registry';
 import { isFireplaceInUse } from '../installations/fireplaceInUse';
 import { getProofDeadline } from './decreedWork';
-import { DECREED_TASKS } from './decreeSchedule';
+import { DECREED_TASKS, findSchedule, listUpcomingPeriods } from './decreeSchedule';
 
 interface House {
   property: Pick<EntityValues<'property'>, 'outsideFirm'>;
@@ -22,4 +22,26 @@ export function findEarliestDuePeriod({ installations }: House, today: string): 
 export function findUnprovenPeriod(house: House, today: string): Period | undefined {
   const period = house.property.outsideFirm ? findEarliestDuePeriod(house, today) : undefined;
   return period && getProofDeadline(period) < today ? period : undefined;
+}
+
+/**
+ * The days to which an appointment on `date` can move without leaving a period of one of its
+ * `tasks`; null if it lies in none.
+ */
+export function findAppointmentPeriod(
+  installations: readonly EntityValues<'installation'>[],
+  tasks: readonly string[],
+  date: string,
+): Period | null {
+  const periods = installations
+    .filter((installation) => isFireplaceInUse(installation, date))
+    .flatMap((fireplace) => tasks.flatMap((task) => findSchedule(fireplace, task) ?? []))
+    .flatMap((schedule) => listUpcomingPeriods(schedule, date))
+    .filter(({ firstDate }) => firstDate <= date);
+  const firstDate = periods
+    .map((period) => period.firstDate)
+    .sort()
+    .at(-1);
+  const [lastDate] = periods.map((period) => period.lastDate).sort();
+  return firstDate && lastDate ? { firstDate, lastDate } : null;
 }

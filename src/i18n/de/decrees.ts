@@ -18,6 +18,8 @@ export const decrees: typeof english = {
   catchUp: 'Davor einmalig: {{period}}',
   moreFireplaces: 'und {{total}} weitere',
   asDecreed: 'laut Bescheid',
+  scopeTitle: 'Bescheid für',
+  wholeHouse: 'Das Haus',
   none: 'Noch kein Bescheid',
   noneMessage: 'Bis dahin werden Arbeiten im Intervall nach dem letzten Besuch fällig.',
   uncovered: {
@@ -28,8 +30,6 @@ export const decrees: typeof english = {
     issue: 'Bescheid erstellen',
     amend: 'Bescheid ändern',
     enter: 'Früheren Bescheid erfassen',
-    forFlat: 'Bescheid für eine Wohnung',
-    enterForFlat: 'Früheren Bescheid einer Wohnung erfassen',
     openLetter: 'Schreiben öffnen',
     void: 'Zurücknehmen',
   },

@@ -40,6 +40,8 @@ export const recordArchive: typeof english = {
     visit_other: '{{count}}\u00a0Besuche',
     workEntry_one: '{{count}}\u00a0Arbeitseintrag',
     workEntry_other: '{{count}}\u00a0Arbeitseinträge',
+    decree_one: '{{count}}\u00a0Bescheid',
+    decree_other: '{{count}}\u00a0Bescheide',
     document_one: '{{count}}\u00a0Dokument',
     document_other: '{{count}}\u00a0Dokumente',
   },

@@ -16,6 +16,8 @@ export const decrees = {
   catchUp: 'Once before that: {{period}}',
   moreFireplaces: 'and {{total}} more',
   asDecreed: 'by the decree',
+  scopeTitle: 'Decree for',
+  wholeHouse: 'The house',
   none: 'No decree yet',
   noneMessage: 'Until there is one, work falls due by its interval after the last visit.',
   uncovered: {
@@ -26,8 +28,6 @@ export const decrees = {
     issue: 'Make a decree',
     amend: 'Amend the decree',
     enter: 'Enter an earlier decree',
-    forFlat: 'Decree for one flat',
-    enterForFlat: 'Enter a flat’s earlier decree',
     openLetter: 'Open the letter',
     void: 'Take back',
   },

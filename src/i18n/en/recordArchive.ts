@@ -37,6 +37,8 @@ export const recordArchive = {
     visit_other: '{{count}}\u00a0visits',
     workEntry_one: '{{count}}\u00a0work entry',
     workEntry_other: '{{count}}\u00a0work entries',
+    decree_one: '{{count}}\u00a0decree',
+    decree_other: '{{count}}\u00a0decrees',
     document_one: '{{count}}\u00a0document',
     document_other: '{{count}}\u00a0documents',
   },

@@ -18,12 +18,14 @@ import { loadDecreeRecords } from '../../database/queries/decrees';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import { listCurrentDecrees, type Decree } from '../../domain/decrees/decreeHistory';
+import { listFireplacesInScope } from '../../domain/decrees/proposeDecree';
 import { listRequiredWork } from '../../domain/decrees/requiredWork';
 import { listFlats } from '../../domain/work/workTargets';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
+import { PendingMatters } from '../enforcement/PendingMatters';
 import { PropertyFileGate } from '../property/PropertyFileGate';
 import { CurrentDecree, EarlierDecrees } from './DecreeSections';
 import { OutsideFirmSection } from './OutsideFirmSection';
@@ -39,40 +41,82 @@ export function DecreeScreen(): ReactElement {
 }
 
 function HouseDecrees({ file }: { file: PropertyFile }): ReactElement {
-  const { t } = useTranslation('decrees');
+  const { t } = useTranslation(['decrees', 'common']);
   const navigation = useNavigation();
+  const chooseAction = useActionSheet();
   const isMaster = useSession().user.role === 'master';
+  const today = useToday();
   const propertyId = file.property.id;
   const records = useLocalQuery(loadDecreeRecords, propertyId);
+  const [scopeRequest, setScopeRequest] = useState<{ origin?: 'entered' }>();
   const header = { title: t('title'), subtitle: formatStreetLine(file.property) };
   if (!records) return <Screen {...header} isLoading />;
 
   const currentDecrees = listCurrentDecrees(records.decrees);
-  const hasHouseDecree = currentDecrees.some(({ unitId }) => unitId === null);
+  const hasDecree = currentDecrees.length > 0;
+  const scopes = [{ id: null, label: t('wholeHouse') }, ...listFlats(file)].filter(
+    ({ id }) => listFireplacesInScope({ ...file, decrees: records.decrees }, id, today).length > 0,
+  );
+
+  /** Asks first whom the decree is for, if it could be for one flat. */
+  function openEditor(origin?: 'entered'): void {
+    if (scopes.some(({ id }) => id !== null)) setScopeRequest({ origin });
+    else navigation.navigate('DecreeEditor', { propertyId, origin });
+  }
+
+  const enterAction = { label: t('actions.enter'), onPress: () => openEditor('entered') };
+  const openMenu = (): unknown => chooseAction({ title: t('title'), actions: [enterAction] });
   return (
     <Screen
       {...header}
-      actions={isMaster && <NewDecreeMenu file={file} />}
+      actions={isMaster && <IconButton icon={More} label={t('common:more')} onPress={openMenu} />}
       footer={
         isMaster ? (
           <Button
-            icon={hasHouseDecree ? Edit2 : DocumentText}
-            label={t(hasHouseDecree ? 'actions.amend' : 'actions.issue')}
-            onPress={() => navigation.navigate('DecreeEditor', { propertyId })}
+            icon={hasDecree ? Edit2 : DocumentText}
+            label={t(hasDecree ? 'actions.amend' : 'actions.issue')}
+            onPress={() => openEditor()}
           />
         ) : undefined
       }
     >
+      <PendingMatters propertyId={propertyId} types={['missingProof']} />
       <Columns
-        left={<CurrentDecrees file={file} decrees={currentDecrees} />}
+        left={
+          hasDecree ? (
+            <CurrentDecrees file={file} decrees={currentDecrees} />
+          ) : (
+            <Banner
+              title={t('none')}
+              message={t('noneMessage')}
+              action={isMaster ? enterAction : undefined}
+            />
+          )
+        }
         right={
           <>
-            {currentDecrees.length > 0 && <PeriodSection file={file} records={records} />}
-            <OutsideFirmSection file={file} hasDecree={currentDecrees.length > 0} />
+            {hasDecree && <PeriodSection file={file} records={records} />}
+            <OutsideFirmSection file={file} hasDecree={hasDecree} />
             <EarlierDecrees file={file} decrees={records.decrees} />
           </>
         }
       />
+      {scopeRequest && (
+        <ChoiceSheet
+          isVisible
+          title={t('scopeTitle')}
+          options={scopes.map(({ id, label }) => ({ value: id ?? '', label }))}
+          selectedValues={[]}
+          onSelect={(unitId) =>
+            navigation.navigate('DecreeEditor', {
+              propertyId,
+              unitId: unitId || null,
+              ...scopeRequest,
+            })
+          }
+          onClose={() => setScopeRequest(undefined)}
+        />
+      )}
     </Screen>
   );
 }
@@ -84,71 +128,16 @@ function CurrentDecrees({
   file: PropertyFile;
   decrees: Decree[];
 }): ReactElement {
-  const { t } = useTranslation('decrees');
-  const navigation = useNavigation();
-  const isMaster = useSession().user.role === 'master';
-  const today = useToday();
   const { visibleItems, showAllButton } = useExpandableList(decrees, 2);
-
-  if (decrees.length === 0) {
-    const enterDecree = (): void =>
-      navigation.navigate('DecreeEditor', { propertyId: file.property.id, origin: 'entered' });
-    const action = isMaster ? { label: t('actions.enter'), onPress: enterDecree } : undefined;
-    return <Banner title={t('none')} message={t('noneMessage')} action={action} />;
-  }
   const rows = decrees.flatMap(({ decreeRows }) => decreeRows);
+  const uncoveredWork = listRequiredWork(file.installations, rows, useToday());
   return (
     <>
-      <UncoveredWorkBanner
-        file={file}
-        uncoveredWork={listRequiredWork(file.installations, rows, today)}
-      />
+      <UncoveredWorkBanner file={file} uncoveredWork={uncoveredWork} />
       {visibleItems.map((decree) => (
         <CurrentDecree key={decree.id} file={file} decree={decree} />
       ))}
       {showAllButton}
-    </>
-  );
-}
-
-function NewDecreeMenu({ file }: { file: PropertyFile }): ReactElement {
-  const { t } = useTranslation(['decrees', 'common']);
-  const navigation = useNavigation();
-  const chooseAction = useActionSheet();
-  const [flatRequest, setFlatRequest] = useState<{ origin?: 'entered' }>();
-  const propertyId = file.property.id;
-  const flats = listFlats(file).filter(({ id }) =>
-    file.installations.some(({ unitId }) => unitId === id),
-  );
-
-  function openMenu(): unknown {
-    const enterAction = {
-      label: t('actions.enter'),
-      onPress: () => navigation.navigate('DecreeEditor', { propertyId, origin: 'entered' }),
-    };
-    const flatActions = [
-      { label: t('actions.forFlat'), onPress: () => setFlatRequest({}) },
-      { label: t('actions.enterForFlat'), onPress: () => setFlatRequest({ origin: 'entered' }) },
-    ];
-    const actions = flats.length > 0 ? [enterAction, ...flatActions] : [enterAction];
-    return chooseAction({ title: t('title'), actions });
-  }
-
-  return (
-    <>
-      <IconButton icon={More} label={t('common:more')} onPress={openMenu} />
-      {flatRequest && (
-        <ChoiceSheet
-          isVisible
-          title={t('actions.forFlat')}
-          options={flats.map(({ id, label }) => ({ value: id, label }))}
-          selectedValues={[]}
-          onSelect={(unitId) =>
-            navigation.navigate('DecreeEditor', { propertyId, unitId, ...flatRequest })
-          }
-          onClose={() => setFlatRequest(undefined)}
-        />
-      )}
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -30,14 +29,12 @@ interface DecreeProps {
 
 export function CurrentDecree({ file, decree }: DecreeProps): ReactElement {
   const { t } = useTranslation('decrees');
-  const navigation = useNavigation();
   const session = useSession();
   const confirm = useConfirm();
   const { showToast } = useToast();
   const { formatDate } = useFormat();
   const getTitle = useDecreeTitle(file);
   const [openReport, isOpening] = useCreateReport();
-  const { propertyId, unitId } = decree;
   const isMaster = session.user.role === 'master';
 
   const requestVoid = useAction(async () => {
@@ -63,14 +60,6 @@ export function CurrentDecree({ file, decree }: DecreeProps): ReactElement {
             label={t('actions.openLetter')}
             isBusy={isOpening}
             onPress={() => openReport({ type: 'decree', decreeId: decree.id })}
-          />
-        )}
-        {isMaster && unitId !== null && (
-          <Button
-            isCompact
-            variant="secondary"
-            label={t('actions.amend')}
-            onPress={() => navigation.navigate('DecreeEditor', { propertyId, unitId })}
           />
         )}
         {isMaster && (

@@ -5,15 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection, useExpandableList } from '../../components';
 import { listOutsideProofs, type ListedProof } from '../../database/queries/decrees';
 import type { PropertyFile } from '../../database/queries/propertyFile';
-import { findUnprovenPeriod } from '../../domain/decrees/duePeriods';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
-import { useToday } from '../../hooks/useToday';
 import { OutsideFirmSheet } from './OutsideFirmSheet';
 import { OutsideProofSheet } from './OutsideProofSheet';
-import { useDecreeText } from './useDecreeText';
 
 interface OutsideFirmSectionProps {
   file: PropertyFile;
@@ -28,10 +25,8 @@ export function OutsideFirmSection({
   const { t } = useTranslation('decrees');
   const navigation = useNavigation();
   const { formatDate } = useFormat();
-  const { formatDatedPeriod } = useDecreeText();
   const isMaster = useSession().user.role === 'master';
   const { id: propertyId, outsideFirm } = file.property;
-  const unprovenPeriod = findUnprovenPeriod(file, useToday());
   const proofs = useLocalQuery(listOutsideProofs, propertyId) ?? [];
   const { visibleItems, showAllButton } = useExpandableList(proofs);
   const [isEditingFirm, setIsEditingFirm] = useState(false);
@@ -53,12 +48,6 @@ export function OutsideFirmSection({
           value={outsideFirm ?? t('outsideFirm.ownFirm')}
           onPress={isMaster ? () => setIsEditingFirm(true) : undefined}
         />
-        {unprovenPeriod && (
-          <MenuRow
-            tone="bad"
-            label={t('proof.missing', { period: formatDatedPeriod(unprovenPeriod) })}
-          />
-        )}
         {visibleItems.map((proof) => (
           <MenuRow
             key={proof.id}

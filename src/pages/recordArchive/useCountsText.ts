@@ -12,6 +12,7 @@ const COUNTED_ENTITIES = [
   'detectorLog',
   'visit',
   'workEntry',
+  'decree',
   'document',
 ] as const;
 
