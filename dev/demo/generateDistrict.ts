@@ -8,6 +8,7 @@ import { addDocuments } from './features/documents';
 import { addEnergyLawChecks } from './features/energyLaw';
 import { addEnforcement } from './features/enforcement';
 import { addAnalyzers, addMeasurements } from './features/measurement';
+import { addNotices } from './features/notices';
 import { addPhotos } from './features/photos';
 import { addProperties } from './features/property';
 import { addSketches } from './features/sketch';
@@ -29,6 +30,7 @@ const FEATURES = {
   district: addDefectStatistics,
   analyzers: addAnalyzers,
   enforcement: addEnforcement,
+  notices: addNotices,
 };
 
 /**

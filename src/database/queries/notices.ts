@@ -46,7 +46,20 @@ export async function addNoticeSummaries<
 }
 
 /** Oldest first. */
-export function listNoticeReplies(
+export function listCustomerNotes(
+  db: Database,
+  propertyId: string,
+): Promise<EntityRecord<'noticeReply'>[]> {
+  return db
+    .selectFrom('noticeReply')
+    .selectAll()
+    .where('propertyId', '=', propertyId)
+    .where('kind', '=', 'note')
+    .orderBy('createdAt')
+    .execute();
+}
+
+function listNoticeReplies(
   db: Database,
   appointments: readonly AppointmentKey[],
 ): Promise<EntityRecord<'noticeReply'>[]> {

@@ -3,6 +3,7 @@ import { sortNaturally } from '../../domain/text/naturalOrder';
 import type { Database } from '../schema';
 import { listContacts } from './contacts';
 import { listDefects } from './findings';
+import { listCustomerNotes } from './notices';
 import { findRecord, listPropertyRecords } from './records';
 import { listUnits } from './units';
 import { getUserNames } from './users';
@@ -20,6 +21,8 @@ export interface PropertyFile {
   visits: EntityRecord<'visit'>[];
   /** The open ones first. */
   defects: EntityRecord<'defect'>[];
+  /** Oldest first. */
+  customerNotes: EntityRecord<'noticeReply'>[];
 }
 
 /** One result, so that a property's screens appear in one piece and share one cache entry. */
@@ -28,17 +31,27 @@ export async function findPropertyFile(
   propertyId: string,
 ): Promise<PropertyFile | null> {
   // Queued together, so that they overlap and no write runs between them.
-  const [property, userNames, contacts, units, installations, appointments, visits, defects] =
-    await Promise.all([
-      findRecord(db, 'property', propertyId),
-      getUserNames(db),
-      listContacts(db, propertyId),
-      listUnits(db, propertyId),
-      listPropertyRecords(db, 'installation', propertyId),
-      listPropertyRecords(db, 'appointment', propertyId),
-      listPropertyRecords(db, 'visit', propertyId),
-      listDefects(db, propertyId),
-    ]);
+  const [
+    property,
+    userNames,
+    contacts,
+    units,
+    installations,
+    appointments,
+    visits,
+    defects,
+    customerNotes,
+  ] = await Promise.all([
+    findRecord(db, 'property', propertyId),
+    getUserNames(db),
+    listContacts(db, propertyId),
+    listUnits(db, propertyId),
+    listPropertyRecords(db, 'installation', propertyId),
+    listPropertyRecords(db, 'appointment', propertyId),
+    listPropertyRecords(db, 'visit', propertyId),
+    listDefects(db, propertyId),
+    listCustomerNotes(db, propertyId),
+  ]);
   if (!property) return null;
   return {
     property,
@@ -49,6 +62,7 @@ export async function findPropertyFile(
     appointments,
     visits,
     defects,
+    customerNotes,
   };
 }
 

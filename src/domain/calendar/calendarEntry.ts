@@ -1,5 +1,6 @@
 import type { AppointmentStatus } from '../entities/appointment';
 import type { VisitOutcome } from '../entities/visit';
+import type { NoticeSummary } from '../notices/noticeState';
 import type { TimeSpan } from './timeSpan';
 
 /** An appointment with what the calendar shows of its property. */
@@ -16,6 +17,8 @@ export interface CalendarEntry extends TimeSpan {
   street: string | null;
   houseNo: string | null;
   contactName: string | null;
+  /** Set by `addNoticeSummaries`, if the appointment has notices. */
+  noticeSummary?: NoticeSummary;
 }
 
 export type EntryState = AppointmentStatus | VisitOutcome;

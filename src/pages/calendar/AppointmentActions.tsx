@@ -1,6 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import CalendarRemove from 'iconsax-react-nativejs/dist/cjs/CalendarRemove';
 import CalendarTick from 'iconsax-react-nativejs/dist/cjs/CalendarTick';
+import Send2 from 'iconsax-react-nativejs/dist/cjs/Send2';
+import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
@@ -16,12 +18,16 @@ import {
 import { getRecord } from '../../database/queries/records';
 import type { AppointmentStatus } from '../../domain/entities/appointment';
 import type { EntityRecord } from '../../domain/entities/registry';
+import { hasStarted } from '../../domain/notices/noticeDrafts';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
 import {
   deleteAppointment,
   setAppointmentStatus,
 } from '../../services/calendar/appointmentActions';
+import { isAppointmentAnnounced } from '../../services/notices/listNotices';
+import { useSendNotices } from '../notices/useSendNotices';
 import { useHistoryActions } from '../office/useHistoryActions';
 import { useFinishAsPlanned } from '../visits/useFinishAsPlanned';
 
@@ -30,7 +36,7 @@ export function AppointmentActions({
 }: {
   appointment: EntityRecord<'appointment'>;
 }): ReactElement {
-  const { t } = useTranslation(['calendar', 'common']);
+  const { t } = useTranslation(['calendar', 'common', 'notices']);
   const navigation = useNavigation();
   const session = useSession();
   const confirmDeletion = useConfirmDeletion();
@@ -38,9 +44,13 @@ export function AppointmentActions({
   const [historyAction] = useHistoryActions('appointment', appointment.id);
   const saveEdits = useSaveEdits();
   const finishAsPlanned = useFinishAsPlanned();
+  const sendNotices = useSendNotices();
+  const isAnnounced = useLocalQuery(isAppointmentAnnounced, appointment.id) ?? false;
   // A closed appointment stays with its user after a loan or a reassignment.
   const property = useRecord('property', appointment.propertyId);
   const isPlanned = appointment.status === 'planned';
+  const isAhead = isPlanned && !hasStarted(appointment, session.platform.clock.getNow());
+  const isExpected = isAhead && isAnnounced;
 
   function closeEditor(): void {
     showToast(t('saved'));
@@ -61,10 +71,22 @@ export function AppointmentActions({
     closeEditor();
   });
 
+  const cancelAndTell = useAction(async () => {
+    if (!(await saveEdits())) return;
+    await setAppointmentStatus(session, appointment.id, 'cancelled');
+    closeEditor();
+    await sendNotices([appointment.id]);
+  });
+
+  const openNotices = useAction(async () => {
+    if (!(await saveEdits())) return;
+    navigation.dispatch(StackActions.replace('Notices', { appointmentIds: [appointment.id] }));
+  });
+
   const requestDeletion = useAction(async () => {
     const isConfirmed = await confirmDeletion({
       title: t('deleteTitle'),
-      message: t('deleteMessage'),
+      message: t(isExpected ? 'notices:deleteAnnounced' : 'deleteMessage'),
     });
     if (!isConfirmed) return;
     await deleteAppointment(session, appointment.id);
@@ -74,6 +96,9 @@ export function AppointmentActions({
 
   return (
     <MenuSection>
+      {(isAhead || isAnnounced) && (
+        <MenuRow label={t('notices:forAppointment')} icon={Sms} onPress={openNotices} />
+      )}
       {isPlanned && (
         <MenuRow label={t('markDone')} icon={TickCircle} tone="good" onPress={markDone} />
       )}
@@ -83,6 +108,9 @@ export function AppointmentActions({
           icon={CalendarRemove}
           onPress={() => changeStatus('cancelled')}
         />
+      )}
+      {isExpected && (
+        <MenuRow label={t('notices:cancelAndTell')} icon={Send2} onPress={cancelAndTell} />
       )}
       {!isPlanned && property && (
         <MenuRow

@@ -30,6 +30,7 @@ import {
   toFormValues,
   type ValidAppointmentForm,
 } from './appointmentForm';
+import { SaveAndTellButton } from './SaveAndTellButton';
 
 export function AppointmentEditorScreen(): ReactElement {
   const today = useToday();
@@ -87,7 +88,12 @@ export function AppointmentEditorScreen(): ReactElement {
       <Screen
         title={t(appointment ? 'appointment' : 'newAppointment')}
         subtitle={appointment ? getValueLabel('appointmentStatus', appointment.status) : undefined}
-        footer={<SubmitButton />}
+        footer={
+          <>
+            {appointment && <SaveAndTellButton appointment={appointment} onSaved={leaveEditor} />}
+            <SubmitButton />
+          </>
+        }
       >
         <DraftNotice />
         <AppointmentFields stored={appointment ?? null} />

@@ -9,6 +9,7 @@ import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { createStyles, sizes, spacing } from '../../theme';
+import { useNoticeStatus } from '../notices/useNoticeStatus';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
 import { ENTRY_STYLES, useEntryLabels } from './useEntryLabels';
 
@@ -35,8 +36,11 @@ export const CalendarEntryRow = memo(function CalendarEntryRow({
   const { formatTimeRange } = useFormat();
   const { getTaskLabel } = useRecordLabels();
   const { getAddressLabel, getStateLabel } = useEntryLabels();
+  const getNoticeStatus = useNoticeStatus();
   const state = getEntryState(entry);
   const isPlanned = state === 'planned';
+  const stateStatus = isPlanned ? null : { label: getStateLabel(state), ...ENTRY_STYLES[state] };
+  const status = getNoticeStatus(entry) ?? stateStatus;
   const detail = joinDetails([
     entry.contactName,
     isPlanned && entry.tasks.map(getTaskLabel).join(', '),
@@ -62,7 +66,7 @@ export const CalendarEntryRow = memo(function CalendarEntryRow({
           </FittedText>
         </View>
         <View style={styles.line}>
-          {!isPlanned && <StatusPill label={getStateLabel(state)} {...ENTRY_STYLES[state]} />}
+          {status && <StatusPill {...status} />}
           {detail ? (
             <Text variant="detail" color="secondaryText" style={styles.shrinking}>
               {detail}

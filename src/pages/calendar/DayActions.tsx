@@ -15,19 +15,18 @@ interface DayActionsProps {
 
 /** What can be done with all of a day's open appointments. */
 export function DayActions({ date, userId, entries }: DayActionsProps): ReactElement | null {
-  const { t } = useTranslation(['planning', 'visits']);
+  const { t } = useTranslation(['notices', 'visits']);
   const { navigate } = useNavigation();
   const { role } = useSession().user;
-  const appointmentIds = entries
-    .filter((entry) => getEntryState(entry) === 'planned')
-    .map(({ id }) => id);
-  if (appointmentIds.length === 0) return null;
+  if (!entries.some((entry) => getEntryState(entry) === 'planned')) return null;
+  // A cancelled appointment that was announced has a notice too.
+  const appointmentIds = entries.filter(({ visitOutcome }) => !visitOutcome).map(({ id }) => id);
 
   return (
     <MenuSection>
       <MenuRow
         icon={Printer}
-        label={t('notices.forDay')}
+        label={t('forDay')}
         onPress={() => navigate('Notices', { appointmentIds })}
       />
       {role === 'master' && (

@@ -10,6 +10,7 @@ import {
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { createStyles, mapToStyles, radii, sizes, spacing, TONE_COLORS } from '../../theme';
+import { useNoticeStatus } from '../notices/useNoticeStatus';
 import { ENTRY_STYLES, useEntryLabels } from './useEntryLabels';
 
 interface StreetTilesProps {
@@ -31,6 +32,7 @@ export const StreetTiles = memo(function StreetTiles({
   const washStyles = useWashStyles();
   const { formatTime } = useFormat();
   const { getAddressLabel, getStateLabel } = useEntryLabels();
+  const getNoticeStatus = useNoticeStatus();
   const states = group.entries.map(getEntryState);
   // A finished street has one tick, so that its exceptions stand out.
   const isFinished = states.includes('done') && !states.includes('planned');
@@ -38,7 +40,8 @@ export const StreetTiles = memo(function StreetTiles({
 
   function renderTile(entry: CalendarEntry, index: number): ReactElement {
     const state = getEntryState(entry);
-    const { icon, tone } = ENTRY_STYLES[state];
+    const noticeStatus = getNoticeStatus(entry);
+    const { icon, tone } = noticeStatus ?? ENTRY_STYLES[state];
     const { text } = TONE_COLORS[tone];
     const time = formatTime(entry.start);
     const houseNo = <Text variant="bodyStrong">{entry.houseNo}</Text>;
@@ -46,11 +49,11 @@ export const StreetTiles = memo(function StreetTiles({
       <Touchable
         // By position, so that a recycled row keeps its tiles mounted.
         key={index}
-        aria-label={`${time}, ${getAddressLabel(entry)}, ${getStateLabel(state)}`}
+        aria-label={`${time}, ${getAddressLabel(entry)}, ${noticeStatus?.label ?? getStateLabel(state)}`}
         onPress={() => onOpenEntry(entry)}
         style={[styles.tile, washStyles[tone], isInNarrowColumn && styles.growing]}
       >
-        {state === unmarkedState ? (
+        {state === unmarkedState && !noticeStatus ? (
           houseNo
         ) : (
           <Row gap="xs">

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { usePaging } from '../../components';
 import { listCalendarEntries, listCalendarEntriesFrom } from '../../database/queries/appointments';
+import { addNoticeSummaries } from '../../database/queries/notices';
 import type { Database } from '../../database/schema';
 import type { CalendarEntry } from '../../domain/calendar/calendarEntry';
 import { getDaySpan, getMonday } from '../../domain/calendar/timeSpan';
@@ -29,7 +30,7 @@ async function loadCalendarPage(
   const entries = await (limit === null
     ? listCalendarEntries(db, userId, week)
     : listCalendarEntriesFrom(db, userId, week.start, limit));
-  return { firstDate, entries };
+  return { firstDate, entries: await addNoticeSummaries(db, entries) };
 }
 
 export function useCalendarEntries(

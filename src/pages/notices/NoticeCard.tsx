@@ -82,8 +82,7 @@ export function NoticeCard({ draft }: { draft: NoticeDraft }): ReactElement {
       {
         label: t('actions.edit'),
         icon: Edit2,
-        onPress: () =>
-          navigate('AppointmentEditor', { appointmentId: appointment.id }, { pop: true }),
+        onPress: () => navigate('AppointmentEditor', { appointmentId: appointment.id }),
         isOffered: true,
       },
     ];

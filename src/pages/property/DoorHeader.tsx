@@ -10,6 +10,7 @@ import { joinDetails } from '../../domain/text/joinDetails';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { ContactActions } from '../contacts/ContactActions';
 import { OpenDefects } from '../defects/OpenDefects';
+import { CustomerNotes } from '../notices/CustomerNotes';
 import { AppointmentRow } from './AppointmentRow';
 
 interface DoorHeaderProps {
@@ -54,6 +55,7 @@ export function DoorHeader({ file, appointment }: DoorHeaderProps): ReactElement
         {property.accessNotes ? <MenuRow icon={Key} label={property.accessNotes} /> : null}
         {appointment && <AppointmentRow appointment={appointment} file={file} />}
       </MenuSection>
+      {appointment && <CustomerNotes appointment={appointment} file={file} />}
       <OpenDefects file={file} />
     </Stack>
   );

@@ -20,7 +20,7 @@ interface FollowUpFieldsProps {
 }
 
 export function FollowUpFields({ appointment, work }: FollowUpFieldsProps): ReactElement {
-  const { t } = useTranslation('visits');
+  const { t } = useTranslation(['visits', 'notices']);
   const { hasFollowUp, followUpDate: date, followUpTime: time } = useFormValues<VisitValues>();
 
   return (
@@ -35,6 +35,15 @@ export function FollowUpFields({ appointment, work }: FollowUpFieldsProps): Reac
         </FullRow>
         {hasFollowUp && <FormDateField name="followUpDate" label={t('visit.date')} />}
         {hasFollowUp && <FormTimeField name="followUpTime" label={t('visit.time')} />}
+        {hasFollowUp && (
+          <FullRow>
+            <FormSwitchField
+              name="announcesFollowUp"
+              label={t('notices:tellFollowUp')}
+              detail={t('notices:tellFollowUpDetail')}
+            />
+          </FullRow>
+        )}
       </FormSection>
       {hasFollowUp && (
         <AppointmentHints

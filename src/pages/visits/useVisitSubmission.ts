@@ -8,6 +8,7 @@ import { resolveVisitWork, type VisitPlan, type VisitWork } from '../../domain/v
 import { useSession } from '../../hooks/useSession';
 import { writeDocuments, type SignatureInput } from '../../services/documents/documentTransaction';
 import type { FormDraft } from '../../services/drafts/formDraft';
+import { announceFollowUp } from '../../services/notices/sendNotices';
 import type { VisitResult } from '../../services/visits/finishVisit';
 import { loadCurrentPlan } from '../../services/visits/visitActions';
 import { finishVisitWithDocuments } from '../../services/visits/visitDocuments';
@@ -86,6 +87,9 @@ export function useVisitSubmission(
     return { ...visit, invoice: invoiceDraft };
   }
 
+  // It reports its own failure, since the visit is saved whether or not a card can be printed.
+  const tellCustomer = useAction(() => announceFollowUp(session, appointment));
+
   const leaveVisit = useAction(async () => {
     setStep({ name: 'editing' });
     openNextStop(await loadNextStop(), work.outcome);
@@ -106,6 +110,7 @@ export function useVisitSubmission(
       setStep({ name: 'editing' });
       openNextStop(nextStop, savedWork.outcome);
     }
+    if (result.followUp && visitForm.form.values.announcesFollowUp) await tellCustomer();
   }
 
   const startSigning = useAction(async () => {

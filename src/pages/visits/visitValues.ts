@@ -17,6 +17,7 @@ const visitSchema = pickSchema(visit.fields, ['outcome', 'tasks', 'noAccessReaso
     hasFollowUp: yup.boolean().defined(),
     followUpDate: yup.string().required(),
     followUpTime: yup.string().required(),
+    announcesFollowUp: yup.boolean().defined(),
     hasInvoice: yup.boolean().defined(),
     sendsEmail: yup.boolean().defined(),
   },
@@ -69,6 +70,7 @@ export function buildBaseValues(
     hasFollowUp: true,
     followUpDate: proposeFollowUpDate(options.today),
     followUpTime: toLocalTime(appointment.start),
+    announcesFollowUp: false,
     hasInvoice: false,
     sendsEmail: options.sendsEmail,
   };

@@ -55,6 +55,17 @@ export async function listNotices(db: Database, appointmentIds: string[]): Promi
   return drafts;
 }
 
+/** Whether anyone has been told of the appointment, at whatever time. */
+export async function isAppointmentAnnounced(
+  db: Database,
+  appointmentId: string,
+): Promise<boolean> {
+  return (await listNotices(db, [appointmentId])).some(
+    ({ sentNotices, isOutdated, isConfirmed }) =>
+      sentNotices.length > 0 || isOutdated || isConfirmed,
+  );
+}
+
 /** Whether the addressee of a notice that was not sent still has to be told something. */
 export async function isNoticeStillNeeded(
   db: Database,

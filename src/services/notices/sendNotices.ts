@@ -1,4 +1,5 @@
 import { loadNoticeHistories } from '../../database/queries/notices';
+import { listPropertyRecords } from '../../database/queries/records';
 import { renderNoticeCards } from '../../documents/notices';
 import type { NoticeChannel } from '../../domain/entities/notice';
 import type { EntityRecord } from '../../domain/entities/registry';
@@ -89,6 +90,17 @@ export async function sendPendingNotices(
   await printNoticeCards(session, cards);
 }
 
+/** Announces what the visits of `appointment` have planned as its follow-up. */
+export async function announceFollowUp(
+  session: NoticeSession,
+  { id, propertyId }: EntityRecord<'appointment'>,
+): Promise<void> {
+  const followUpIds = (await listPropertyRecords(session.store.db, 'visit', propertyId))
+    .filter(({ appointmentId }) => appointmentId === id)
+    .flatMap(({ followUpId }) => followUpId ?? []);
+  await sendPendingNotices(session, followUpIds);
+}
+
 function omitStartedNotices(
   { platform }: NoticeSession,
   drafts: readonly NoticeDraft[],
@@ -97,8 +109,10 @@ function omitStartedNotices(
   return drafts.filter((draft) => !hasStarted(draft, now));
 }
 
-function findPrintedNotice({ sentNotices }: NoticeDraft): { token: string | null } | undefined {
-  return sentNotices.find(({ channel }) => channel === 'card');
+function findPrintedNotice(draft: NoticeDraft): { token: string | null } | undefined {
+  return draft.sentNotices.find(
+    ({ channel, token }) => channel === 'card' && (token || !hasLink(draft)),
+  );
 }
 
 async function storeNotices(

@@ -19,11 +19,12 @@ const appointmentEditor = defineScreen(
 
 const notices = defineScreen(
   'Notices',
-  [pressControl('planning:notices.forDay')],
+  [pressControl('notices:forDay')],
   [
+    defineSheet('Notices-actions', [pressControl(/ 09:30/)]),
     {
       name: 'Notices-cards',
-      steps: [pressControl('planning:notices.printAll_other'), waitForPdf],
+      steps: [pressControl('notices:printAll_other'), waitForPdf],
       close: pressControl(/^Close$/),
     },
   ],

@@ -3,12 +3,15 @@ import { createCertificateFeature } from './certificateFeature';
 import type { WorkdayFeature } from './feature';
 import { createLetterFeature } from './letterFeature';
 import { createMoneyFeature } from './moneyFeature';
+import { createNoticeFeature } from './noticeFeature';
 import { createWorkFeature } from './workFeature';
 
 export const FEATURE_FACTORIES: (() => WorkdayFeature)[] = [
   createAssignmentFeature,
   createCertificateFeature,
   createWorkFeature,
+  // Before the letters, whose server job delivers the reminders that this one queues.
+  createNoticeFeature,
   createLetterFeature,
   createMoneyFeature,
 ];

@@ -66,6 +66,7 @@ function checkSentFiles(state: FinalState): void {
     const receivedHashes = state.receivedMails
       .filter(({ messageId }) => messageId === `<${id}@kehrtag>`)
       .flatMap((mail) => mail.attachments)
+      .filter(({ contentType }) => contentType !== 'text/calendar')
       .map(({ content }) => createHash('sha256').update(content).digest('hex'));
     const expectedHashes = (status === 'sent' ? attachments : []).map(({ recordId }) =>
       getFileHash(state.recordsById.get(recordId)!.row.pdfUri),
