@@ -6,8 +6,14 @@ import { hashSecret } from '../../auth/secrets';
 export interface CursorScope {
   epoch: string;
   districtId: string;
-  entities: readonly string[];
+  /** Undefined for all. */
+  entities?: readonly string[];
 }
+
+// Cursors of version 1.0 have this for "all". It must not change when an entity is added.
+const UNFILTERED_KEY =
+  'user,property,unit,contact,installation,appointment,visit,measurement,defect,photo,' +
+  'detector,detectorLog,energyLawCheck,signature,invoice,formDoc,document';
 
 const FILTER_HASH_LENGTH = 12;
 
@@ -35,5 +41,8 @@ export function parseCursor(scope: CursorScope, cursor: string): string {
 }
 
 function hashFilter({ districtId, entities }: CursorScope): string {
-  return hashSecret([districtId, ...entities].join()).slice(0, FILTER_HASH_LENGTH);
+  return hashSecret([districtId, entities?.join() ?? UNFILTERED_KEY].join()).slice(
+    0,
+    FILTER_HASH_LENGTH,
+  );
 }

@@ -1,5 +1,6 @@
 import { setUpOfficeFixture } from '../../../test/support/officeFixture';
 import { TEST_FILE_BYTES } from '../../../test/support/testRecords';
+import { hashSecret } from '../../auth/secrets';
 import { markDatabaseRestored } from '../../sync/restore/markRestored';
 import { createOfficeKey } from '../officeKeys';
 
@@ -96,6 +97,15 @@ describe('a file', () => {
       expect((await callOfficeApi('GET', path, undefined, secret)).statusCode).toBe(404);
     }
   });
+});
+
+test('an unfiltered cursor of version 1.0 continues where it stopped', async () => {
+  await readNewChanges();
+  const [stamp, , epoch] = cursor!.split('.');
+  const releasedFilter = `${fixture.master.user.districtId},user,property,unit,contact,installation,appointment,visit,measurement,defect,photo,detector,detectorLog,energyLawCheck,signature,invoice,formDoc,document`;
+  cursor = [stamp, hashSecret(releasedFilter).slice(0, 12), epoch].join('.');
+
+  expect(await readNewChanges()).toEqual([]);
 });
 
 describe('a cursor is refused', () => {

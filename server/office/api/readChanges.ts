@@ -61,7 +61,7 @@ export function readChanges(
     const scope = {
       epoch,
       districtId,
-      entities: OFFICE_ENTITIES.filter((entity) => entities?.includes(entity) ?? true),
+      entities: entities && OFFICE_ENTITIES.filter((entity) => entities.includes(entity)),
     };
     const sinceStamp = cursor ? parseCursor(scope, cursor) : '0';
     const candidates = await listStampedRecords(db, scope, sinceStamp, limit + 1);
@@ -76,7 +76,7 @@ export function readChanges(
 
 async function listStampedRecords(
   db: ServerDatabase,
-  { districtId, entities }: CursorScope,
+  { districtId, entities = OFFICE_ENTITIES }: CursorScope,
   sinceStamp: string,
   limit: number,
 ): Promise<StampedRecord[]> {
