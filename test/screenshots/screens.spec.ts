@@ -1,6 +1,7 @@
 import type { JourneyDistrict } from '../journeys/support';
 import { expect, test } from '../journeys/support';
 import { ROUTE_CASES } from '../phone/routeCases';
+import { auditScenes } from './scenes/audit';
 import { certificateScenes } from './scenes/certificates';
 import { emptyScenes } from './scenes/empty';
 import { installationScenes } from './scenes/installations';
@@ -27,6 +28,7 @@ const GROUPS = [
   { title: 'property', user: 'employee', scenes: propertyScenes },
   { title: 'installations', user: 'employee', scenes: installationScenes },
   { title: 'master', user: 'master', scenes: masterScenes },
+  { title: 'audit', user: 'master', scenes: auditScenes },
   { title: 'payments', user: 'master', scenes: paymentScenes },
   { title: 'letters', user: 'employee', scenes: letterScenes },
   { title: 'record archive', user: 'master', scenes: recordArchiveScenes },

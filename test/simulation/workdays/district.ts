@@ -4,6 +4,7 @@ import { writeToDistrict } from '../../../server/sync/districtWriter';
 import { addToDate } from '../../../src/domain/dates/calendarDate';
 import type { EntityInput, EntityName, RecordBatch } from '../../../src/domain/entities/registry';
 import { FIRM } from '../../support/documentFixture';
+import { AUTHORITY } from '../../support/enforcementFixture';
 import type { SimulationEnvironment } from '../simulationRun';
 
 const FLAT_NUMBERS = [1, 2, 3, 4];
@@ -75,7 +76,7 @@ export async function insertWorkdayDistrict(
 
   const { districtId } = employee.user;
   await writeToDistrict(server.context, districtId, { kind: 'server' }, async (writer) => {
-    await writer.updateRecord('district', districtId, FIRM);
+    await writer.updateRecord('district', districtId, { ...FIRM, ...AUTHORITY });
     await writer.insertRecords(batch as RecordBatch);
   });
 }

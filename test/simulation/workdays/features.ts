@@ -1,5 +1,6 @@
 import { createAssignmentFeature } from './assignmentFeature';
 import { createCertificateFeature } from './certificateFeature';
+import { createEnforcementFeature } from './enforcementFeature';
 import type { WorkdayFeature } from './feature';
 import { createLetterFeature } from './letterFeature';
 import { createMoneyFeature } from './moneyFeature';
@@ -14,4 +15,5 @@ export const FEATURE_FACTORIES: (() => WorkdayFeature)[] = [
   createNoticeFeature,
   createLetterFeature,
   createMoneyFeature,
+  createEnforcementFeature,
 ];

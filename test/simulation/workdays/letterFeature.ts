@@ -54,7 +54,7 @@ async function deliverQueuedEmails({ context }: TestServer): Promise<void> {
   for (const { id } of await query.orderBy('stamp').execute()) await deliverEmail(context, id);
 }
 
-function listRows({ recordsById }: FinalState, entity: EntityName) {
+export function listRows({ recordsById }: FinalState, entity: EntityName) {
   return [...recordsById.values()]
     .filter((record) => record.entity === entity)
     .map(({ row }) => row);
