@@ -1,13 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import type { EmailFailureReason } from '../../src/domain/entities/email';
 import { MEDIA_TYPES } from '../../src/domain/files/fileKey';
+import { MAX_ATTACHMENT_BYTES } from '../../src/domain/mail/mailLimits';
 import type { FileContext } from '../files/fileStorage';
 import { findRecordFile, type StoredFile } from '../files/fileStorage';
 import { selectRecords, type StoredRecord } from '../sync/recordQueries';
 import type { MailMessage } from './mailer';
-
-// In base64 this stays under the 25 MB that most mail providers accept.
-const ATTACHMENT_BYTES = 17 * 1024 * 1024;
 
 interface AttachmentFile extends StoredFile {
   fileName: string;
@@ -39,7 +37,7 @@ export async function findAttachmentFiles(
     if (file) files.push({ ...file, fileName });
   }
 
-  if (files.reduce((sum, { byteCount }) => sum + byteCount, 0) > ATTACHMENT_BYTES) {
+  if (files.reduce((sum, { byteCount }) => sum + byteCount, 0) > MAX_ATTACHMENT_BYTES) {
     return { outcome: 'failed', reason: 'attachmentsTooLarge' };
   }
   return files.length < email.attachments.length

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { EntityRecord } from '../../src/domain/entities/registry';
+import { MAILS_PER_DISTRICT_AND_HOUR } from '../../src/domain/mail/mailLimits';
 import { startDocumentTasks } from '../../src/services/documents/documentTasks';
 import { createSignature, writeDocuments } from '../../src/services/documents/documentTransaction';
 import { renderPendingPdfs } from '../../src/services/documents/pdfRendering';
@@ -31,7 +32,6 @@ import { startTestServer, type TestServer } from '../../test/support/testServer'
 import { waitUntil } from '../../test/support/waitUntil';
 import { deliverEmail } from './deliverEmail';
 import { createMailListener } from './mailQueue';
-import { MAILS_PER_DISTRICT_AND_HOUR } from './sendOnce';
 
 let smtp: TestSmtpServer;
 let server: TestServer;

@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
 import { HOUR_MS } from '../../src/domain/dates/durations';
 import type { EmailFailureReason } from '../../src/domain/entities/email';
+import { MAILS_PER_DISTRICT_AND_HOUR } from '../../src/domain/mail/mailLimits';
 import type { ServerDatabase } from '../database/database';
 import type { MailContext } from './mailContext';
 import type { MailMessage } from './mailer';
 import { findPermanentFailure } from './permanentFailure';
 
-export const MAILS_PER_DISTRICT_AND_HOUR = 200;
 const NEAR_LIMIT_MAIL_COUNT = 180;
 
 export type SendResult =

@@ -1,6 +1,6 @@
 import type { Kysely } from 'kysely';
 import type { EntityTables } from '../domain/entities/registry';
-import type { RunItemRow } from './letterRunTable';
+import type { RunItemRow } from '../domain/letterRuns/runItem';
 import type { SyncTables } from './sync/syncTables';
 
 export interface DeviceSchema extends EntityTables, SyncTables {

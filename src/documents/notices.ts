@@ -5,6 +5,7 @@ import { buildNoticeText, formatNoticeAddress } from '../domain/notices/noticeTe
 import { html, type Html } from '../domain/text/html';
 import { joinDetails } from '../domain/text/joinDetails';
 import { i18n } from '../i18n/i18n';
+import { BLANK_PAGE } from './frame/blocks';
 import { renderPage, type Letterhead } from './frame/page';
 import { renderQrCode } from './frame/qrCode';
 
@@ -58,12 +59,6 @@ const CARD_STYLES = html`<style>
   .card p {
     margin: 0 0 2mm;
   }
-  .blank-page {
-    break-before: page;
-    page-break-before: always;
-    break-after: page;
-    page-break-after: always;
-  }
 </style>`;
 
 /** A blank page follows each sheet, or a duplex printer would put a neighbour on a card's back. */
@@ -75,7 +70,7 @@ export function renderNoticeCards(
   return renderPage(letterhead.language, title, [
     CARD_STYLES,
     splitIntoChunks(cards, CARDS_PER_SHEET).map((sheet, index) => [
-      index > 0 && html`<div class="blank-page">&nbsp;</div>`,
+      index > 0 && BLANK_PAGE,
       sheet.map((card) => renderCard(letterhead, card)),
     ]),
   ]);

@@ -6,11 +6,13 @@ import {
   type FilePrintResult,
 } from 'expo-print';
 import { Platform } from 'react-native';
+import { MEBIBYTE } from '../domain/limits';
 import type { PageMargins, Printer } from '../ports/documents';
 
 const A4_IN_POINTS = { width: 595, height: 842 };
 const POINTS_PER_MILLIMETRE = 72 / 25.4;
 const IOS_CANCELLATION_CODE = 'ERR_PRINT_INCOMPLETE';
+/** For each started mebibyte of HTML, since a run's print job has hundreds of pages. */
 export const RENDER_TIMEOUT_MS = 45_000;
 
 function buildIosOptions(html: string, margins: PageMargins): FilePrintOptions {
@@ -36,10 +38,11 @@ function buildAndroidOptions(html: string, margins: PageMargins): FilePrintOptio
 
 /** `printToFileAsync` never settles if the system ends the process of its web view. */
 function printToFileWithTimeout(options: FilePrintOptions): Promise<FilePrintResult> {
+  const timeoutMs = RENDER_TIMEOUT_MS * Math.ceil((options.html?.length || 1) / MEBIBYTE);
   return new Promise((resolve, reject) => {
     const timer = setTimeout(
-      () => reject(new Error(`printToFileAsync took more than ${RENDER_TIMEOUT_MS} ms`)),
-      RENDER_TIMEOUT_MS,
+      () => reject(new Error(`printToFileAsync took more than ${timeoutMs} ms`)),
+      timeoutMs,
     );
     void printToFileAsync(options)
       .then(resolve, reject)

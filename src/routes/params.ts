@@ -11,6 +11,7 @@ import type { InstallationKind } from '../domain/entities/installation';
 import type { EntityName } from '../domain/entities/registry';
 import type { VisitOutcome } from '../domain/entities/visit';
 import type { FormTemplateName } from '../domain/forms/formTemplates';
+import type { LetterRunKind } from '../domain/letterRuns/runItem';
 import type { MeasurementType } from '../domain/measurement/checkItems';
 import type { CalendarTabParams } from '../pages/calendar/CalendarScreen';
 import type { CancellationRequest } from '../pages/invoices/useCancelInvoice';
@@ -50,7 +51,13 @@ export type StackParams = {
   Audit: undefined;
   AuditFindings: { check: AuditCheck };
 
-  InvoiceEditor: { propertyId: string; invoiceId?: string; appointmentId?: string };
+  InvoiceEditor: {
+    propertyId: string;
+    invoiceId?: string;
+    appointmentId?: string;
+    /** The work of a billing run's proposal, for which the editor then saves a draft. */
+    workEntryIds?: string[];
+  };
   FormEditor: {
     propertyId: string;
     template: FormTemplateName;
@@ -72,6 +79,10 @@ export type StackParams = {
   PriceItemEditor: { priceItemId?: string };
 
   MonthEnd: undefined;
+  Billing: undefined;
+  Waivers: undefined;
+  Reminders: undefined;
+  LetterRun: { kind: LetterRunKind };
   Credits: undefined;
   DirectDebits: undefined;
   DebitBatches: undefined;

@@ -12,6 +12,8 @@ import { DebitBatchesScreen } from '../pages/banking/DebitBatchesScreen';
 import { DirectDebitsScreen } from '../pages/banking/DirectDebitsScreen';
 import { MandatesScreen } from '../pages/banking/MandatesScreen';
 import { PaperMandateScreen } from '../pages/banking/PaperMandateScreen';
+import { BillingScreen } from '../pages/billing/BillingScreen';
+import { WaiversScreen } from '../pages/billing/WaiversScreen';
 import { AppointmentEditorScreen } from '../pages/calendar/AppointmentEditorScreen';
 import { AddressDetailScreen } from '../pages/contacts/AddressDetailScreen';
 import { NewContactScreen } from '../pages/contacts/NewContactScreen';
@@ -46,6 +48,7 @@ import { InstallationEditorScreen } from '../pages/installations/InstallationEdi
 import { InstallationScreen } from '../pages/installations/InstallationScreen';
 import { InvoiceCancellationScreen } from '../pages/invoices/InvoiceCancellationScreen';
 import { InvoiceEditorScreen } from '../pages/invoices/InvoiceEditorScreen';
+import { LetterRunScreen } from '../pages/letterRuns/LetterRunScreen';
 import { MeasurementDetailScreen } from '../pages/measurement/MeasurementDetailScreen';
 import { MeasurementScreen } from '../pages/measurement/MeasurementScreen';
 import { MonthEndScreen } from '../pages/monthEnd/MonthEndScreen';
@@ -67,6 +70,7 @@ import { PropertyEditorScreen } from '../pages/property/PropertyEditorScreen';
 import { PropertyScreen } from '../pages/property/PropertyScreen';
 import { UnitEditorScreen } from '../pages/property/UnitEditorScreen';
 import { RecordArchiveScreen } from '../pages/recordArchive/RecordArchiveScreen';
+import { RemindersScreen } from '../pages/reminders/RemindersScreen';
 import { RoofSketchScreen } from '../pages/sketch/RoofSketchScreen';
 import { SyncScreen } from '../pages/sync/SyncScreen';
 import { FlatsScreen } from '../pages/visits/FlatsScreen';
@@ -111,6 +115,10 @@ export const SCREENS: Record<keyof StackParams, ComponentType> = {
   PriceItemEditor: PriceItemEditorScreen,
 
   MonthEnd: MonthEndScreen,
+  Billing: BillingScreen,
+  Waivers: WaiversScreen,
+  Reminders: RemindersScreen,
+  LetterRun: LetterRunScreen,
   Credits: CreditsScreen,
   DirectDebits: DirectDebitsScreen,
   DebitBatches: DebitBatchesScreen,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { deliverEmail } from '../../server/mail/deliverEmail';
 import { MAIL_CONCURRENCY } from '../../server/mail/mailContext';
-import { MAILS_PER_DISTRICT_AND_HOUR } from '../../server/mail/sendOnce';
+import { MAILS_PER_DISTRICT_AND_HOUR } from '../../src/domain/mail/mailLimits';
 import { startSmtpServer, type TestSmtpServer } from '../support/smtpServer';
 import {
   buildCreate,

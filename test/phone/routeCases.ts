@@ -43,16 +43,19 @@ type RouteCase = [
 export const ROUTE_CASES: Record<string, RouteCase> = {
   BankBookings: ['Nothing booked yet'],
   BankStatement: ['Import a statement'],
+  Billing: [/selected|Nothing left to bill/],
   Calendar: ['Kastanienallee 1'],
   Contacts: ['Walddörfer Wohnen eG'],
   DatevExport: ['Enter details'],
   DatevSettings: ['Adviser number'],
   DebitBatches: ['No file yet'],
   DirectDebits: ['Nothing to collect'],
+  LetterRun: ['Done', () => ({ kind: 'invoices' })],
   Mandates: ['Enter paper mandate'],
   OpenWork: ['Amselweg 1'],
   Documents: ['Invoice U2-0-00001'],
   PaperMandate: ['Paper mandate'],
+  Reminders: [/selected|Nothing to remind of/],
   Settings: ['Kehrbezirk Walddörfer'],
 
   AddressDetail: ['Jan Müller', (ids) => ids.house],
@@ -124,6 +127,7 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   TeamMember: ['Has not signed in on any device yet.', (ids) => ids.employee],
   UnitEditor: ['Number of flats', (ids) => ids.house],
   Visit: ['Still open: Measurement', (ids) => ({ ...ids.stop, outcome: 'done' })],
+  Waivers: ['Nothing was left unbilled'],
   WorkProof: ['Formblatt', (ids) => ids.visit],
 };
 

@@ -33,12 +33,13 @@ CREATE TABLE "runItem" (
   "position" INTEGER NOT NULL,
   "state" TEXT NOT NULL,
   "emailId" TEXT,
+  "errorCode" TEXT,
   "propertyId" TEXT NOT NULL,
   "documentsJson" TEXT NOT NULL,
   "requestJson" TEXT,
   PRIMARY KEY ("kind", "position")
 );
-CREATE INDEX "runItem_state" ON "runItem" ("kind", "state", "position", "emailId");
+CREATE INDEX "runItem_state" ON "runItem" ("kind", "state", "position", "emailId", "errorCode");
 
 ALTER TABLE "invoice" ADD COLUMN "isFromBillingRun" INTEGER DEFAULT 0;
 ALTER TABLE "priceItem" ADD COLUMN "grossPrice" TEXT;

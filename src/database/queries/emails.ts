@@ -1,5 +1,6 @@
 import { sql, type SqlBool } from 'kysely';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
+import { MAILS_PER_DISTRICT_AND_HOUR } from '../../domain/mail/mailLimits';
 import type { Database } from '../schema';
 import { buildValueList } from '../sync/recordRows';
 
@@ -56,4 +57,24 @@ export function listDocumentEmails(
     )
     .orderBy('createdAt')
     .execute();
+}
+
+/** What `estimateLastSending` needs. Only a master's device has all of the district's e-mails. */
+export async function summarizeMailQueue(
+  db: Database,
+): Promise<{ sentTimes: string[]; queuedCount: number }> {
+  const { queuedCount } = await db
+    .selectFrom('email')
+    .select(({ fn }) => fn.countAll<number>().as('queuedCount'))
+    .where('status', '=', 'queued')
+    .where('channel', '=', 'server')
+    .executeTakeFirstOrThrow();
+  const sentEmails = await db
+    .selectFrom('email')
+    .select('sentAt')
+    .where('status', '=', 'sent')
+    .orderBy('sentAt', 'desc')
+    .limit(MAILS_PER_DISTRICT_AND_HOUR)
+    .execute();
+  return { queuedCount, sentTimes: sentEmails.flatMap(({ sentAt }) => sentAt ?? []) };
 }

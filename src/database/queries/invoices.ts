@@ -13,7 +13,7 @@ interface AmountSummary {
   total: string;
 }
 
-const IS_IN_FORCE = sql<SqlBool>`"invoice"."status" != 'draft'
+export const IS_IN_FORCE = sql<SqlBool>`"invoice"."status" != 'draft'
   and "invoice"."cancelsInvoiceId" is null
   and "invoice"."id" not in (
     select "cancelsInvoiceId" from ${sql.table('invoice')} where "cancelsInvoiceId" is not null)`;
@@ -107,12 +107,12 @@ export async function summarizeUnpaid(db: Database): Promise<AmountSummary> {
 
 export async function loadBillingRecords(
   db: Database,
-  propertyId: string,
+  ...propertyIds: string[]
 ): Promise<BillingRecords> {
   return {
-    entries: await listWorkEntries(db, propertyId),
-    visits: await listPropertyRecords(db, 'visit', propertyId),
-    invoices: await listPropertyRecords(db, 'invoice', propertyId),
-    waivers: await listPropertyRecords(db, 'workWaiver', propertyId),
+    entries: await listWorkEntries(db, ...propertyIds),
+    visits: await listPropertyRecords(db, 'visit', ...propertyIds),
+    invoices: await listPropertyRecords(db, 'invoice', ...propertyIds),
+    waivers: await listPropertyRecords(db, 'workWaiver', ...propertyIds),
   };
 }

@@ -17,6 +17,11 @@ export function savePendingHtml(
   return saveLocalValue(db, buildKey(reference), html);
 }
 
+/** Queues the PDF of an invoice or form without its HTML, which is then built from the record. */
+export function markPdfPending(db: Database, reference: DocumentReference): Promise<void> {
+  return savePendingHtml(db, reference, '');
+}
+
 export function findPendingHtml(
   db: Database,
   reference: DocumentReference,
@@ -38,4 +43,13 @@ export async function listPendingPdfs(db: Database): Promise<DocumentReference[]
     const [, entity, recordId] = key.split(':');
     return { entity, recordId } as DocumentReference;
   });
+}
+
+export async function countPendingPdfs(db: Database): Promise<number> {
+  const { count } = await db
+    .selectFrom('localValue')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('key', 'like', `${KEY_PREFIX}:%`)
+    .executeTakeFirstOrThrow();
+  return count;
 }

@@ -9,12 +9,15 @@ import type { Database } from '../schema';
 import { listPropertyRecords } from './records';
 import { listUnits } from './units';
 
-/** The property's entries that are neither voids nor voided, oldest first. */
-export async function listWorkEntries(db: Database, propertyId: string): Promise<WorkEntry[]> {
+/** The properties' entries that are neither voids nor voided, oldest first. */
+export async function listWorkEntries(
+  db: Database,
+  ...propertyIds: string[]
+): Promise<WorkEntry[]> {
   const entries = await db
     .selectFrom('workEntry')
     .selectAll()
-    .where('propertyId', '=', propertyId)
+    .where('propertyId', 'in', propertyIds)
     .orderBy('date')
     .orderBy('createdAt')
     .execute();

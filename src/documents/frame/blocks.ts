@@ -13,6 +13,14 @@ interface Column {
   align?: 'right';
 }
 
+/** Between two sheets, so that a duplex printer cannot put one on the back of the other. */
+export const BLANK_PAGE = html`<div
+  class="blank-page"
+  style="break-before: page; page-break-before: always; break-after: page; page-break-after: always"
+>
+  &nbsp;
+</div>`;
+
 /** Keeps the line breaks of `text`. */
 export function renderParagraph(text: string | null, className = ''): Content {
   return text && html`<p class="text ${className}">${text}</p>`;

@@ -37,13 +37,19 @@ export function renderLetter(letterhead: Letterhead, letter: Letter): string {
   return renderPage(letterhead.language, title, [
     renderPageNumbers(`${title} · ${t('frame.page')} `),
     letter.isDraft && html`<div class="watermark">${t('frame.draft')}</div>`,
+    renderLetterContent(letterhead, { ...letter, title }),
+  ]);
+}
+
+export function renderLetterContent(letterhead: Letterhead, letter: Letter): Content {
+  return [
     html`<main>
       ${renderLetterhead(letterhead)} ${renderHead(letterhead.issuer, letter)}
-      <h1>${title}</h1>
+      <h1>${letter.title}</h1>
       ${letter.body}
     </main>`,
     renderFooter(letterhead),
-  ]);
+  ];
 }
 
 function renderOfficialPage({ title, body, references }: Letter): string {

@@ -12,6 +12,7 @@ import { formKind } from './form';
 import { invoiceKind } from './invoice';
 import { certificateKind } from './measurementCertificate';
 import { breachNoticeKind, deadlineReminderKind } from './ownerDemands';
+import { collectionRequestKind, paymentReminderKind } from './paymentReminder';
 import { visitReportKind } from './visitReport';
 import { workProofKind } from './workProof';
 
@@ -30,11 +31,13 @@ export const DOCUMENT_KINDS = {
   deadlineReminder: deadlineReminderKind,
 
   decree: decreeKind,
+  collectionRequest: collectionRequestKind,
   defectNotice: defectNoticeKind,
   detectorReport: detectorReportKind,
   gasInspectionReport: certificateKind,
   inspectionCertificate: certificateKind,
   measurementCertificate: certificateKind,
+  paymentReminder: paymentReminderKind,
   visitReport: visitReportKind,
   workProof: workProofKind,
 } satisfies Record<DocumentEntity, DocumentKind & DocumentListing> & Record<ReportType, ReportKind>;

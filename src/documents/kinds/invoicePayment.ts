@@ -75,24 +75,35 @@ function renderPreNotification(
 }
 
 function renderAmountDue(
-  { issuer, language }: Letterhead,
+  letterhead: Letterhead,
   { number, issuedOn, dueOn, paidCash }: EntityValues<'invoice'>,
   amount: string,
 ): Content {
-  const { t, formatDate, formatMoney } = getLocale(language);
+  const { t, formatDate, formatMoney } = getLocale(letterhead.language);
   if (!number || !issuedOn) return null;
-  const total = formatMoney(amount);
   if (paidCash) {
-    const text = t('invoice.paidCashText', { total, date: formatDate(issuedOn) });
+    const text = t('invoice.paidCashText', {
+      total: formatMoney(amount),
+      date: formatDate(issuedOn),
+    });
     return renderCallout('good', t('invoice.paidCash'), text);
   }
+  return renderTransferRequest(letterhead, { amount, reference: number, dueOn: dueOn ?? issuedOn });
+}
+
+/** The firm's account, with a QR code for banking apps. */
+export function renderTransferRequest(
+  { issuer, language }: Letterhead,
+  { amount, reference, dueOn }: { amount: string; reference: string; dueOn: string },
+): Content {
+  const { t, formatDate, formatMoney } = getLocale(language);
   const name = issuer.firmName;
-  const paymentCode = buildPaymentCode({ ...issuer, name, amount, reference: number });
+  const paymentCode = buildPaymentCode({ ...issuer, name, amount, reference });
   if (!paymentCode) return null;
   return renderCallout(
     'neutral',
-    t('invoice.transfer', { total, date: formatDate(dueOn ?? issuedOn) }),
-    t('invoice.transferText', { name, iban: formatIban(issuer.iban), number }),
+    t('invoice.transfer', { total: formatMoney(amount), date: formatDate(dueOn) }),
+    t('invoice.transferText', { name, iban: formatIban(issuer.iban), number: reference }),
     renderQrCode(paymentCode),
   );
 }

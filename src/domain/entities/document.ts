@@ -14,6 +14,8 @@ export const REPORT_TYPES = [
   'defectNotice',
   'visitReport',
   'workProof',
+  'paymentReminder',
+  'collectionRequest',
   'decree',
   'breachNotice',
   'deadlineReminder',

@@ -1,7 +1,8 @@
 import Decimal from 'decimal.js';
 import type { EntityRecord } from '../entities/registry';
 import { subtractAmount, sumAmounts } from '../invoices/invoiceTotals';
-import { listInvoicesInForce } from '../payments/invoiceAccount';
+import { groupRelatedInvoices, listInvoicesInForce } from '../payments/invoiceAccount';
+import { listEffectiveEntries } from '../work/workEntries';
 
 type Invoice = EntityRecord<'invoice'>;
 export type Reminder = EntityRecord<'reminder'>;
@@ -28,4 +29,20 @@ export function isReminderObsolete(
     (invoice) => invoice.id === invoiceId || invoice.id === feeInvoiceId,
   );
   return new Decimal(sumOpenAmounts(demandedInvoices)).lt(amount);
+}
+
+/** KÜO § 6(2): once for an invoice with its corrections, and never for a reminder fee itself. */
+export function isReminderFeeDue(
+  invoiceId: string,
+  { invoices, reminders }: ReminderRecords,
+): boolean {
+  const relatedIds =
+    groupRelatedInvoices(invoices)
+      .map((group) => group.map(({ id }) => id))
+      .find((ids) => ids.includes(invoiceId)) ?? [];
+  return !listEffectiveEntries(reminders).some(
+    (reminder) =>
+      reminder.feeInvoiceId !== null &&
+      (relatedIds.includes(reminder.invoiceId) || relatedIds.includes(reminder.feeInvoiceId)),
+  );
 }

@@ -82,6 +82,42 @@ export const letters: typeof english = {
     retention: 'Privatkunden müssen diese Rechnung zwei Jahre aufbewahren (§ 14b Abs. 1 UStG).',
     signature: 'Leistung und Rechnung anerkannt',
   },
+  reminder: {
+    title: '{{stage}} zur Rechnung {{number}}',
+    intros: {
+      courtesy:
+        'für die folgende Rechnung ist Ihre Zahlung noch nicht bei uns eingegangen. Vielleicht haben Sie sie übersehen.',
+      formal: 'die folgende Rechnung ist trotz unserer Erinnerung vom {{date}} noch offen.',
+      final: 'die folgende Rechnung ist trotz unserer Mahnung vom {{date}} noch immer offen.',
+      statutory:
+        'die folgenden Gebühren für hoheitliche Tätigkeiten sind mehr als 30 Tage nach Zugang der Rechnung noch offen.',
+      authority:
+        'die folgenden Gebühren sind trotz meiner Mahnung vom {{date}} nicht entrichtet worden. Ich beantrage, sie durch Bescheid festzusetzen und beizutreiben (§ 20 Abs. 3 SchfHwG).',
+    },
+    endings: {
+      courtesy: 'Bei Fragen zur Rechnung melden Sie sich gern.',
+      formal: 'Bitte halten Sie diese Frist ein, um weitere Kosten zu vermeiden.',
+      final:
+        'Nach dieser Frist können wir die Forderung ohne weitere Ankündigung gerichtlich geltend machen.',
+      statutory:
+        'Nach dieser Frist beantragen wir bei der zuständigen Behörde, die Gebühren festzusetzen und beizutreiben (§ 20 Abs. 3 SchfHwG). Dadurch können weitere Kosten entstehen.',
+      authority: 'Die Rechnungen und die Mahnung liegen bei.',
+    },
+    fee: 'Für diese Mahnung fällt einmalig eine Gebühr an (§ 6 Abs. 2 und Anlage 3 Nr. 4 KÜO). Die Rechnung dazu liegt bei.',
+    feeNote: 'Gebühr für die Mahnung der Rechnung {{number}} (§ 6 Abs. 2 KÜO).',
+    alreadyPaid: 'Haben Sie inzwischen bezahlt, ist dieses Schreiben gegenstandslos.',
+    debtor: 'Gebührenschuldner',
+    dueOn: 'Fällig am',
+    paid: 'Bereits gezahlt',
+    open: 'Offener Betrag',
+  },
+  summary: {
+    subject: 'Ihre Rechnungen, Versand vom {{date}}',
+    part: '{{title}} (Teil {{part}} von {{partCount}})',
+    intro: 'im Anhang erhalten Sie die folgenden Rechnungen und eine Übersicht dazu:',
+    sentTo: 'Gesendet an',
+    note: 'Diese Übersicht ist keine Rechnung. Bitte nennen Sie bei einer Überweisung jede Rechnungsnummer, die Sie bezahlen.',
+  },
   forms: {
     fields: {
       iban: 'IBAN',

@@ -78,6 +78,41 @@ export const letters = {
     retention: 'Private customers must keep this invoice for two years (§ 14b (1) UStG).',
     signature: 'Work and invoice acknowledged',
   },
+  reminder: {
+    title: '{{stage}} for invoice {{number}}',
+    intros: {
+      courtesy:
+        'We have not yet received your payment of the following invoice. Perhaps it has escaped your attention.',
+      formal: 'The following invoice is still unpaid, although we reminded you of it on {{date}}.',
+      final: 'The following invoice is still unpaid, despite our second reminder of {{date}}.',
+      statutory:
+        'The following statutory fees are still unpaid, more than 30 days after the invoice reached you.',
+      authority:
+        'The following fees are unpaid despite my reminder of {{date}}. I apply for them to be fixed by decision and collected (§ 20 (3) SchfHwG).',
+    },
+    endings: {
+      courtesy: 'Please get in touch if you have a question about the invoice.',
+      formal: 'Please keep to this deadline to avoid further costs.',
+      final: 'After this deadline we may take legal action without further notice.',
+      statutory:
+        'After this deadline we will ask the competent authority to fix and collect the fees (§ 20 (3) SchfHwG), which can cause further costs.',
+      authority: 'The invoices and the reminder are enclosed.',
+    },
+    fee: 'This reminder carries a one-time fee (§ 6 (2) and Anlage 3 no. 4 KÜO), whose invoice is enclosed.',
+    feeNote: 'Fee for the reminder of invoice {{number}} (§ 6 (2) KÜO).',
+    alreadyPaid: 'If you have paid in the meantime, please disregard this letter.',
+    debtor: 'Debtor',
+    dueOn: 'Due on',
+    paid: 'Already paid',
+    open: 'Amount due',
+  },
+  summary: {
+    subject: 'Your invoices, sent on {{date}}',
+    part: '{{title}} (part {{part}} of {{partCount}})',
+    intro: 'Please find attached the following invoices, together with a summary:',
+    sentTo: 'Sent to',
+    note: 'This summary is not an invoice. Please name the number of each invoice that a transfer pays.',
+  },
   forms: {
     fields: {
       iban: 'IBAN',

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, ListCard, Row, Text, type IconComponent } from '../../components';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
-import { getDeliveryStatus } from '../../domain/mail/delivery';
+import { getDeliveryStatus, type DeliveryStatus } from '../../domain/mail/delivery';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
@@ -47,7 +47,7 @@ export function DocumentCard({
   const versionState = useLocalQuery(findVersionState, row.record.id);
   const street =
     !isInHouseFile && (row.address ? formatStreetLine(row.address) : t('list.filters.district'));
-  const deliveryStatus = row.latestEmail && getDeliveryStatus(row.latestEmail);
+  const deliveryStatus = findDeliveryStatus(row);
   const invoiceName = row.entity === 'invoice' && [title, number].filter(Boolean).join(' ');
   const detailLines = [
     joinDetails([recipientName, street]),
@@ -83,6 +83,12 @@ export function DocumentCard({
       <RecordSyncMark entity={row.entity} recordId={row.record.id} />
     </ListCard>
   );
+}
+
+function findDeliveryStatus(row: DocumentRow): DeliveryStatus | null {
+  if (row.latestEmail) return getDeliveryStatus(row.latestEmail);
+  // An employee does not receive the collective e-mail that carried the invoice.
+  return row.entity === 'invoice' && row.record.status === 'sent' ? 'sent' : null;
 }
 
 function StateLine({

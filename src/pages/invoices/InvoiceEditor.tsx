@@ -41,8 +41,13 @@ import { InvoiceTermsSection } from './InvoiceTermsSection';
 import type { LoadedInvoiceDraft } from './useInvoiceDraft';
 import { useInvoiceSubject, usePaymentText } from './useInvoiceSubject';
 
-export function InvoiceEditor({ identity, context, formDraft }: LoadedInvoiceDraft): ReactElement {
-  const { t } = useTranslation(['invoices', 'documents']);
+export function InvoiceEditor({
+  identity,
+  context,
+  formDraft,
+  isForRun,
+}: LoadedInvoiceDraft & { isForRun: boolean }): ReactElement {
+  const { t } = useTranslation(['invoices', 'documents', 'billing']);
   const { formatMoney } = useFormat();
   const describeDraft = useInvoiceSubject();
   const getPaymentText = usePaymentText();
@@ -122,12 +127,22 @@ export function InvoiceEditor({ identity, context, formDraft }: LoadedInvoiceDra
     return true;
   }
 
+  const saveForRun = useAction(async () => {
+    const draft = await readDraft();
+    if (!draft) return;
+    assertIssuable(draft, context);
+    if (await saveDraft()) navigation.goBack();
+  });
+  const mainAction = isForRun
+    ? { label: t('billing:saveForRun'), icon: ReceiptText, onPress: saveForRun }
+    : { label: t('documents:actions.sign'), icon: Edit2, onPress: startSigning };
+
   return (
     <Form form={form}>
       <Screen
         title={t('title')}
         subtitle={[t('documents:payment.draft'), total, getPaymentText(terms)].join(' · ')}
-        footer={<Button label={t('documents:actions.sign')} icon={Edit2} onPress={startSigning} />}
+        footer={<Button {...mainAction} />}
       >
         {restoredBanner}
         <MissingFirmDetails requiredDetails={terms.requiredFirmDetails} />

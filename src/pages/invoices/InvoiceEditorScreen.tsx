@@ -13,7 +13,14 @@ export function InvoiceEditorScreen(): ReactElement {
 
 function InvoiceLoader(): ReactElement {
   const { t } = useTranslation('invoices');
-  const loadedDraft = useInvoiceDraft(useRouteParams<'InvoiceEditor'>());
+  const params = useRouteParams<'InvoiceEditor'>();
+  const loadedDraft = useInvoiceDraft(params);
   if (!loadedDraft) return <Screen title={t('title')} isLoading />;
-  return <InvoiceEditor key={loadedDraft.identity.id} {...loadedDraft} />;
+  return (
+    <InvoiceEditor
+      key={loadedDraft.identity.id}
+      {...loadedDraft}
+      isForRun={params.workEntryIds !== undefined}
+    />
+  );
 }

@@ -23,6 +23,7 @@ interface InvoiceDraftRequest {
   appointmentId?: string;
   invoiceId?: string;
   isFinishingVisit?: boolean;
+  workEntryIds?: string[];
 }
 
 function toValues(draft: InvoiceDraft, { district, today }: InvoiceContext): InvoiceValues {
@@ -42,7 +43,7 @@ export function useInvoiceDraft({
   invoiceId,
   ...origin
 }: InvoiceDraftRequest): LoadedInvoiceDraft | undefined {
-  const { propertyId } = origin;
+  const { propertyId, workEntryIds } = origin;
   const { districtId } = useSession().user;
   const today = useToday();
   const storedDraft = useRecord('invoice', invoiceId);
@@ -50,7 +51,7 @@ export function useInvoiceDraft({
   const loadedDraft = storedDraft === null ? proposal : storedDraft;
   // A retained proposal may still be the previous property's.
   const isLoaded = loadedDraft?.propertyId === propertyId;
-  const draftKey = `invoice:${invoiceId ?? `new:${propertyId}`}`;
+  const draftKey = `invoice:${invoiceId ?? `new:${workEntryIds?.[0] ?? propertyId}`}`;
   // eslint-disable-next-line react-hooks/exhaustive-deps -- A sync must not change what an open form bills.
   const source = useMemo(() => (isLoaded ? loadedDraft : undefined), [draftKey, isLoaded]);
   const replacesInvoiceId = source?.replacesInvoiceId;

@@ -1,11 +1,15 @@
 import type { ComponentType } from 'react';
 import { DatevStep, DirectDebitStep, StatementStep } from '../banking/BankingSteps';
+import { BillingStep } from '../billing/BillingScreen';
 import { CreditsStep } from '../payments/CreditsScreen';
+import { RemindersStep } from '../reminders/RemindersScreen';
 
 /** The steps in the order in which the master takes them. Each renders a `StepCard`. */
 export const MONTH_END_STEPS: Record<string, ComponentType> = {
+  billing: BillingStep,
   directDebit: DirectDebitStep,
   statement: StatementStep,
+  reminders: RemindersStep,
   credits: CreditsStep,
   datev: DatevStep,
 };

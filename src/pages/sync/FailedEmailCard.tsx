@@ -10,6 +10,7 @@ import { isDelivered } from '../../domain/mail/delivery';
 import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { storeRedelivery } from '../../services/letterRuns/letterRun';
 import { dismissFailedEmail, renewAttachments } from '../../services/mail/failedEmails';
 import { EmailSheet } from '../documents/EmailSheet';
 import { ChangeCard } from './ChangeCard';
@@ -35,6 +36,11 @@ export function FailedEmailCard({ email }: { email: EntityRecord<'email'> }): Re
 
   const dismissEmail = useAction(() => dismissFailedEmail(session.store.db, email.id));
   const [startResending, isRenewing] = useBusyAction(async () => {
+    if (!propertyId) {
+      await storeRedelivery(session, email);
+      await dismissEmail();
+      return navigation.navigate('LetterRun', { kind: 'invoices' });
+    }
     const references = await renewAttachments(session, email);
     if (references.length > 0) return setDocumentsToSend(references);
     showToast(t('documents:delivery.nothingToResend'), 'warning');

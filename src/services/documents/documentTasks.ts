@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '../../ports/subscription';
+import { startRunTasks } from '../letterRuns/runTasks';
 import { startDeliveryPolling } from '../mail/deliveryPolling';
 import { startStaleEmailWithdrawal } from '../mail/emailWithdrawal';
 import { refreshMailServerStatus } from '../mail/mailServerStatus';
@@ -25,6 +26,7 @@ export function startDocumentTasks(session: Session): Unsubscribe {
   const stopWithdrawal = startStaleEmailWithdrawal(session);
   const stopDeliveryPolling = startDeliveryPolling(session);
   const stopPdfRetries = startPdfRetries(session);
+  const stopRunTasks = startRunTasks(session);
 
   return () => {
     stopForegroundListener();
@@ -32,5 +34,6 @@ export function startDocumentTasks(session: Session): Unsubscribe {
     stopWithdrawal();
     stopDeliveryPolling();
     stopPdfRetries();
+    stopRunTasks();
   };
 }

@@ -16,6 +16,8 @@ export interface DocumentTransaction extends Pick<Session, 'user' | 'device'> {
   cryptography: Cryptography;
   timestamp: string;
   today: string;
+  /** Stores no HTML for an invoice or form, since hundreds would each hold a copy of the logo. */
+  defersHtml?: boolean;
 }
 
 export type SignatureInput = Pick<EntityValues<'signature'>, 'signerName' | 'svgPath'>;
@@ -28,10 +30,20 @@ export async function writeDocuments<Result>(
   session: DocumentSession,
   work: (transaction: DocumentTransaction) => Promise<Result>,
 ): Promise<Result> {
+  const result = await commitDocuments(session, work);
+  void renderPendingPdfs(session);
+  return result;
+}
+
+/** Like `writeDocuments`, for a series of transactions that starts the rendering once at its end. */
+export async function commitDocuments<Result>(
+  session: DocumentSession,
+  work: (transaction: DocumentTransaction) => Promise<Result>,
+): Promise<Result> {
   const { platform, store, user, device } = session;
   const letterhead = await loadLetterhead(session);
   const now = platform.clock.getNow();
-  const result = await store.write((writer) =>
+  return store.write((writer) =>
     work({
       writer,
       user,
@@ -42,8 +54,6 @@ export async function writeDocuments<Result>(
       today: toLocalDate(now),
     }),
   );
-  void renderPendingPdfs(session);
-  return result;
 }
 
 /** Several documents of the transaction may refer to the one signature. */

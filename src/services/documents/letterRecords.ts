@@ -1,9 +1,10 @@
 import { listContacts } from '../../database/queries/contacts';
-import { savePendingHtml } from '../../database/queries/pendingPdfs';
+import { markPdfPending, savePendingHtml } from '../../database/queries/pendingPdfs';
 import { findRecord, getRecord } from '../../database/queries/records';
 import type { Database } from '../../database/schema';
 import type { RecordWriter } from '../../database/store';
 import type { SelfContainedKind } from '../../documents/documentKind';
+import type { HeadedLetter } from '../../documents/frame/letterBatch';
 import { renderLetter, type Letterhead } from '../../documents/frame/page';
 import { DOCUMENT_KINDS, type SelfContainedEntity } from '../../documents/kinds';
 import { formatAddress } from '../../domain/addresses/addressFormat';
@@ -35,7 +36,19 @@ export async function captureLetterValues(
   };
 }
 
-/** Renders an invoice or form with the issuer and language that it keeps. */
+/** An invoice or form with the issuer and language that it keeps. */
+export async function buildRecordLetter(
+  db: Database,
+  currentLetterhead: Letterhead,
+  entity: SelfContainedEntity,
+  record: EntityValues<SelfContainedEntity>,
+): Promise<HeadedLetter> {
+  const { issuer, language } = record;
+  const letterhead = issuer ? { ...currentLetterhead, issuer, language } : currentLetterhead;
+  const kind: SelfContainedKind = DOCUMENT_KINDS[entity];
+  return { letterhead, letter: kind.renderContent(letterhead, await kind.loadContent(db, record)) };
+}
+
 export async function renderRecordHtml(
   db: Database,
   currentLetterhead: Letterhead,
@@ -43,21 +56,19 @@ export async function renderRecordHtml(
   record: EntityValues<SelfContainedEntity>,
   { isCopy = false } = {},
 ): Promise<string> {
-  const { issuer, language } = record;
-  const letterhead = issuer ? { ...currentLetterhead, issuer, language } : currentLetterhead;
-  const kind: SelfContainedKind = DOCUMENT_KINDS[entity];
-  const letter = kind.renderContent(letterhead, await kind.loadContent(db, record));
+  const { letterhead, letter } = await buildRecordLetter(db, currentLetterhead, entity, record);
   return renderLetter(letterhead, { ...letter, isCopy });
 }
 
 /** Keeps the HTML of a newly issued record, from which its PDF is rendered after the commit. */
 export async function queueRecordPdf(
-  { writer, letterhead }: DocumentTransaction,
+  { writer: { db }, letterhead, defersHtml }: DocumentTransaction,
   entity: SelfContainedEntity,
   record: { id: string } & EntityValues<SelfContainedEntity>,
 ): Promise<void> {
-  const html = await renderRecordHtml(writer.db, letterhead, entity, record);
-  await savePendingHtml(writer.db, { entity, recordId: record.id }, html);
+  const reference = { entity, recordId: record.id };
+  if (defersHtml) await markPdfPending(db, reference);
+  else await savePendingHtml(db, reference, await renderRecordHtml(db, letterhead, entity, record));
 }
 
 /** Creates a new record if the draft was never stored, or was deleted on another device. */

@@ -52,11 +52,11 @@ async function storeMissingPdf(
   const record = await getRecord(store.db, entity, recordId);
   const pendingHtml = await findPendingHtml(store.db, reference);
   if (record.pdfUri) {
-    if (pendingHtml) await deletePendingHtml(store.db, reference);
+    if (pendingHtml !== null) await deletePendingHtml(store.db, reference);
     return record.pdfUri;
   }
 
-  const html = pendingHtml ?? (await rebuildHtml(session, reference));
+  const html = pendingHtml || (await rebuildHtml(session, reference));
   const pdfUri = await files.saveFile(await renderPdf(platform.printer, html), 'pdf');
   return store.write(async (writer) => {
     await deletePendingHtml(writer.db, reference);
@@ -66,7 +66,7 @@ async function storeMissingPdf(
   });
 }
 
-/** For a record whose issuing device never delivered a PDF. */
+/** For a record whose HTML was deferred, or whose issuing device never delivered a PDF. */
 async function rebuildHtml(
   session: DocumentSession,
   { entity, recordId }: DocumentReference,

@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { savePendingHtml } from '../../database/queries/pendingPdfs';
 import { getRecord } from '../../database/queries/records';
 import { listDocuments } from '../../database/queries/reports';
+import type { Database } from '../../database/schema';
 import type { ReportContent, ReportContext, ReportKind } from '../../documents/documentKind';
 import { getLocale } from '../../documents/frame/locale';
 import type { Letterhead } from '../../documents/frame/page';
@@ -58,8 +59,29 @@ export async function storeReport(
   transaction: DocumentTransaction,
   request: ReportRequest,
 ): Promise<StoredDocument> {
-  const { writer, user, today } = transaction;
-  const report = await loadReport(request, {
+  return storeVersion(transaction, await loadInTransaction(transaction, request));
+}
+
+/** Lays a stored report out again, from the records as they are now. */
+export async function buildReportLetter(
+  transaction: DocumentTransaction,
+  documentId: string,
+): Promise<Letter> {
+  const request = await getReportRequest(transaction.writer.db, documentId);
+  return renderReport(transaction.letterhead, await loadInTransaction(transaction, request));
+}
+
+async function getReportRequest(db: Database, documentId: string): Promise<ReportRequest> {
+  const { reportRequest } = await getRecord(db, 'document', documentId);
+  if (!reportRequest) throw new Error(`document ${documentId} has no reportRequest`);
+  return reportRequest as ReportRequest;
+}
+
+function loadInTransaction(
+  { writer, user, today }: DocumentTransaction,
+  request: ReportRequest,
+): Promise<LoadedReport> {
+  return loadReport(request, {
     db: writer.db,
     user,
     today,
@@ -67,7 +89,6 @@ export async function storeReport(
       throw new Error(`${request.type} reads photos, so it cannot be stored inside a transaction`);
     },
   });
-  return storeVersion(transaction, report);
 }
 
 /** Makes a stored report again, with today's addressee, letterhead and signature. */
@@ -75,9 +96,10 @@ export async function renewReport(
   session: DocumentSession,
   documentId: string,
 ): Promise<StoredDocument> {
-  const { reportRequest } = await getRecord(session.store.db, 'document', documentId);
-  if (!reportRequest) throw new Error(`document ${documentId} has no reportRequest`);
-  const report = await loadWithPhotos(session, reportRequest as ReportRequest);
+  const report = await loadWithPhotos(
+    session,
+    await getReportRequest(session.store.db, documentId),
+  );
   return writeDocuments(session, (transaction) =>
     storeVersion(transaction, report, { isRenewal: true }),
   );

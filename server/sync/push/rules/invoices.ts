@@ -1,9 +1,11 @@
 import type { EntityRecord } from '../../../../src/domain/entities/registry';
 import type { UntypedValues } from '../../../../src/domain/entities/validation';
+import { listBilledIds } from '../../../../src/domain/invoices/billedWork';
 import { findDuplicateInvoice } from '../../../../src/domain/invoices/duplicateInvoices';
 import { listInvoicesInForce } from '../../../../src/domain/payments/invoiceAccount';
 import { buildAttestedPayment } from '../../../../src/domain/payments/payments';
 import { isFinalRecord } from '../../../../src/domain/sync/finality';
+import { listEffectiveEntries } from '../../../../src/domain/work/workEntries';
 import { saveValues } from '../../write/mutations';
 import { toRecord, type RecordState } from '../../write/recordState';
 import type { PushContext } from '../pushContext';
@@ -28,7 +30,8 @@ export async function applyInvoiceRules(
   if (isCancelledTwice(invoice, others))
     await flagForReview(push, state, propertyId, 'cancelledTwice');
   else await addCashPayment(push, invoice);
-  if (isBilledTwice(invoice, others)) await flagForReview(push, state, propertyId, 'billedTwice');
+  if (isBilledTwice(invoice, others) || (await overlapsBillingRun(push, invoice, others)))
+    await flagForReview(push, state, propertyId, 'billedTwice');
   if (await isNumberRepeated(push, invoice))
     await flagForReview(push, state, propertyId, 'repeatedNumber');
 }
@@ -61,6 +64,36 @@ function isBilledTwice(invoice: Invoice, others: Invoice[]): boolean {
       total === invoice.total &&
       recipient?.name === invoice.recipient?.name,
   );
+}
+
+/**
+ * A run bills only work for which it knows no invoice. So an invoice that stands for some of that
+ * work without naming it, such as one of free text, was written without sight of the other.
+ */
+async function overlapsBillingRun(
+  { unit }: PushContext,
+  invoice: Invoice,
+  others: Invoice[],
+): Promise<boolean> {
+  if (invoice.cancelsInvoiceId) return false;
+  const rivals = listInvoicesInForce(others).filter(
+    (other) =>
+      (other.isFromBillingRun || invoice.isFromBillingRun) &&
+      isIssuedSinceService(other, invoice) &&
+      isIssuedSinceService(invoice, other),
+  );
+  if (rivals.length === 0) return false;
+  const records = {
+    entries: listEffectiveEntries(await listCurrentRecords(unit, 'workEntry', invoice.propertyId)),
+    visits: await listCurrentRecords(unit, 'visit', invoice.propertyId),
+  };
+  const billedIds = new Set(listBilledIds(invoice, records));
+  return rivals.some((other) => listBilledIds(other, records).some((id) => billedIds.has(id)));
+}
+
+/** Spares the invoices of earlier months a look at the property's work. */
+function isIssuedSinceService({ issuedOn }: Invoice, { serviceDate }: Invoice): boolean {
+  return issuedOn !== null && serviceDate !== null && issuedOn >= serviceDate;
 }
 
 async function isNumberRepeated({ unit }: PushContext, { id, number }: Invoice): Promise<boolean> {

@@ -238,6 +238,8 @@ export const values: typeof english = {
     authority: 'Antrag an die Behörde',
   },
   reportType: {
+    paymentReminder: 'Mahnung',
+    collectionRequest: 'Antrag auf Beitreibung von Gebühren',
     detectorReport: 'Melder-Prüfbericht',
     measurementCertificate: 'Messbescheinigung',
     inspectionCertificate: 'Bescheinigung',

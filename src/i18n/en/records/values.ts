@@ -221,6 +221,8 @@ export const values = {
     authority: 'Application to the authority',
   },
   reportType: {
+    paymentReminder: 'Payment reminder',
+    collectionRequest: 'Application to collect fees',
     detectorReport: 'Detector inspection report',
     measurementCertificate: 'Measurement certificate',
     inspectionCertificate: 'Inspection certificate',

@@ -1,0 +1,158 @@
+import { sql, type SqlBool } from 'kysely';
+import {
+  listProposals,
+  type BillingProposal,
+  type PropertyBook,
+} from '../../domain/billing/proposals';
+import { groupItems } from '../../domain/collections/groupItems';
+import { splitIntoChunks } from '../../domain/collections/splitIntoChunks';
+import type { EntityRecord } from '../../domain/entities/registry';
+import { BILLABLE_SOURCES } from '../../domain/invoices/billedWork';
+import { STATUTORY_TASKS } from '../../domain/statutoryChecks/statutoryTasks';
+import type { WorkEntry } from '../../domain/work/workEntries';
+import type { Database } from '../schema';
+import { listContacts } from './contacts';
+import { getDistrict } from './district';
+import { IS_IN_FORCE, listPriceItems, loadBillingRecords } from './invoices';
+import { listPropertyRecords, listRecords } from './records';
+import { isRunIssuing } from './runItems';
+import { listUnits } from './units';
+
+type Property = EntityRecord<'property'>;
+
+export interface ListedWaiver {
+  waiver: EntityRecord<'workWaiver'>;
+  property: Property;
+  entries: WorkEntry[];
+}
+
+// BGB §§ 195, 199: a claim lapses at the end of the third year after the work.
+const LIMITATION_YEARS = 3;
+// Bounds the history that is in memory, and the time for which a tap must wait.
+const PROPERTIES_PER_CHUNK = 100;
+
+// The usual cases of `listBilledIds`. The work of any other case is loaded, and found billed there.
+const IS_CERTAINLY_BILLED = sql<SqlBool>`exists (
+  select 1 from ${sql.table('invoice')}
+  where "invoice"."propertyId" = "workEntry"."propertyId"
+    and "invoice"."issuedOn" >= "workEntry"."date"
+    and not "invoice"."isStatutoryFee" and ${IS_IN_FORCE}
+    and (
+      instr("items", "workEntry"."id")
+      or not instr("items", '"workEntryIds"')
+      or "serviceDate" = "workEntry"."date" and (
+        not instr("items", '"task"')
+        or exists (
+          select 1 from json_each("items") as "item"
+          where "item"."value" ->> 'task' = "workEntry"."task"
+            and json_array_length("item"."value", '$.workEntryIds') = 0))))`;
+
+const IS_EFFECTIVE_WAIVER = sql<SqlBool>`"workWaiver"."voidsId" is null and "workWaiver"."id" not in (
+  select "voidsId" from ${sql.table('workWaiver')} where "voidsId" is not null)`;
+
+const IS_VOIDED_OR_WAIVED = sql<SqlBool>`"workEntry"."id" in (
+  select "voidsId" from ${sql.table('workEntry')} where "voidsId" is not null
+  union all
+  select "entryId"."value" from ${sql.table('workWaiver')}, json_each("workEntryIds") as "entryId"
+  where ${IS_EFFECTIVE_WAIVER})`;
+
+/** The district's unbilled work with its invoices, by address. Nothing while a run is issuing. */
+export async function listBillingProposals(
+  db: Database,
+  userId: string,
+  today: string,
+): Promise<BillingProposal[]> {
+  if (await isRunIssuing(db, 'invoices')) return [];
+  const proposals: BillingProposal[] = [];
+  const properties = await listCandidateProperties(db, today);
+  for (const chunk of splitIntoChunks(properties, PROPERTIES_PER_CHUNK)) {
+    const books = await loadPropertyBooks(db, chunk);
+    proposals.push(...books.flatMap((book) => listProposals(book, userId, today)));
+  }
+  const firstDate = getFirstClaimableDate(today);
+  return proposals.filter(({ entries }) => entries.some(({ date }) => date >= firstDate));
+}
+
+/** The waivers that stand, newest first. */
+export async function listWaivers(db: Database, limit: number): Promise<ListedWaiver[]> {
+  const waivers = await db
+    .selectFrom('workWaiver')
+    .selectAll()
+    .where(IS_EFFECTIVE_WAIVER)
+    .orderBy('createdAt', 'desc')
+    .limit(limit)
+    .execute();
+  const properties = await listRecords(
+    db,
+    'property',
+    waivers.map(({ propertyId }) => propertyId),
+  );
+  const getEntries = indexByProperty(
+    await listRecords(
+      db,
+      'workEntry',
+      waivers.flatMap(({ workEntryIds }) => workEntryIds),
+    ),
+  );
+  return waivers.flatMap((waiver) => {
+    const property = properties.find(({ id }) => id === waiver.propertyId);
+    if (!property) return [];
+    const entries = getEntries(property).filter(({ id }) => waiver.workEntryIds.includes(id));
+    return { waiver, property, entries };
+  });
+}
+
+function getFirstClaimableDate(today: string): string {
+  return `${Number(today.slice(0, 4)) - LIMITATION_YEARS}-01-01`;
+}
+
+/** Every property with unbilled work, and few others. */
+function listCandidateProperties(db: Database, today: string): Promise<Property[]> {
+  const propertyIds = db
+    .selectFrom('workEntry')
+    .select('propertyId')
+    .where('date', '>=', getFirstClaimableDate(today))
+    .where('source', 'in', BILLABLE_SOURCES)
+    .where('task', 'not in', STATUTORY_TASKS)
+    .where('voidsId', 'is', null)
+    .where(sql<SqlBool>`not (${IS_VOIDED_OR_WAIVED}) and not ${IS_CERTAINLY_BILLED}`);
+  return db
+    .selectFrom('property')
+    .selectAll()
+    .where('id', 'in', propertyIds)
+    .orderBy('sortKey')
+    .execute();
+}
+
+async function loadPropertyBooks(db: Database, properties: Property[]): Promise<PropertyBook[]> {
+  const ids = properties.map(({ id }) => id);
+  const district = await getDistrict(db);
+  const priceList = await listPriceItems(db);
+  const records = await loadBillingRecords(db, ...ids);
+  const getEntries = indexByProperty(records.entries);
+  const getVisits = indexByProperty(records.visits);
+  const getInvoices = indexByProperty(records.invoices);
+  const getWaivers = indexByProperty(records.waivers);
+  const getContacts = indexByProperty(await listContacts(db, ...ids));
+  const getUnits = indexByProperty(await listUnits(db, ...ids));
+  const getInstallations = indexByProperty(await listPropertyRecords(db, 'installation', ...ids));
+  return properties.map((property) => ({
+    district,
+    priceList,
+    property,
+    entries: getEntries(property),
+    visits: getVisits(property),
+    invoices: getInvoices(property),
+    waivers: getWaivers(property),
+    contacts: getContacts(property),
+    units: getUnits(property),
+    installations: getInstallations(property),
+  }));
+}
+
+function indexByProperty<Item extends { propertyId: string }>(
+  items: readonly Item[],
+): (property: Property) => Item[] {
+  const groups = groupItems(items, ({ propertyId }) => propertyId);
+  return ({ id }) => groups.get(id) ?? [];
+}

@@ -1,0 +1,25 @@
+export const reminders = {
+  stepDetail: 'The next stage for each overdue invoice',
+  due: '{{count}} due',
+  send_one: 'Send {{count}} reminder',
+  send_other: 'Send {{count}} reminders',
+  sendMessage: 'Import the latest bank statement first, so that nobody is reminded who has paid.',
+  dueSince: 'due on {{date}}',
+  lastStage: '{{stage}} on {{date}}',
+  nextStageOn: 'Next stage from {{date}}',
+  noStageLeft: 'No further stage',
+  authorityMissing: 'The authority’s address is missing.',
+  cautions: {
+    undelivered: 'The last letter may not have arrived.',
+    longOverdue: 'Due for over six months. Was it paid without an entry?',
+  },
+  openInvoice: 'Open invoice',
+  openLetter: 'Open last reminder',
+  void: 'Take back last reminder',
+  voidQuestion: 'Take this reminder back?',
+  voidMessage: 'Its stage becomes due again, and an e-mail that still waits is withdrawn.',
+  voidFeeMessage:
+    'Its stage becomes due again, its fee is cancelled, and an e-mail that still waits is withdrawn.',
+  emptyTitle: 'Nothing to remind of',
+  emptyMessage: 'Unpaid invoices appear here on the day after they fall due.',
+};
