@@ -1,6 +1,8 @@
 import type { TimeSpan } from '../../src/domain/calendar/timeSpan';
 import { buildWorkSchedule } from '../../src/domain/calendar/workSchedule';
 import { addToDate, toLocalDate, toTimestamp } from '../../src/domain/dates/calendarDate';
+import type { Period } from '../../src/domain/dates/period';
+import { findAppointmentPeriod } from '../../src/domain/decrees/duePeriods';
 import {
   isBeforeMoveDeadline,
   listFreeSlots,
@@ -19,11 +21,6 @@ export interface MoveOptions {
   /** Empty if there is an obstacle. */
   slots: TimeSpan[];
   obstacle: MoveObstacle | null;
-}
-
-interface DateRange {
-  firstDate: string;
-  lastDate: string;
 }
 
 /** All times to which the holder of `link` may move the appointment. */
@@ -59,14 +56,23 @@ function findObstacle(
   return replies.filter(({ kind }) => kind === 'move').length >= MAX_MOVES ? 'limit' : null;
 }
 
-async function loadAllowedDates(
-  _db: ServerDatabase,
-  { appointment }: PlannedLink,
-): Promise<DateRange> {
+async function loadAllowedDates(db: ServerDatabase, { appointment }: PlannedLink): Promise<Period> {
   const date = toLocalDate(appointment.start);
-  return {
+  const installations = await selectRecords(db, 'installation')
+    .where('propertyId', '=', appointment.propertyId)
+    .execute();
+  const nearDates = {
     firstDate: addToDate(date, -MAX_DAYS_PER_MOVE, 'days'),
     lastDate: addToDate(date, MAX_DAYS_PER_MOVE, 'days'),
+  };
+  const decreedPeriod = findAppointmentPeriod(installations, appointment.tasks, date);
+  return intersectPeriods(nearDates, decreedPeriod ?? nearDates);
+}
+
+function intersectPeriods(first: Period, second: Period): Period {
+  return {
+    firstDate: first.firstDate > second.firstDate ? first.firstDate : second.firstDate,
+    lastDate: first.lastDate < second.lastDate ? first.lastDate : second.lastDate,
   };
 }
 
@@ -74,7 +80,7 @@ async function loadAllowedDates(
 async function listOtherStops(
   db: ServerDatabase,
   { appointment }: PlannedLink,
-  { firstDate, lastDate }: DateRange,
+  { firstDate, lastDate }: Period,
 ): Promise<LocatedStop[]> {
   const stops = await db
     .selectFrom('appointment')

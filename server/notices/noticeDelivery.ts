@@ -6,6 +6,7 @@ import { hasStarted } from '../../src/domain/notices/noticeDrafts';
 import { buildNoticeLink, LINK_PLACEHOLDER } from '../../src/domain/notices/noticeLink';
 import { isStatementTrue } from '../../src/domain/notices/noticeState';
 import { getNoticeLocale } from '../../src/domain/notices/noticeText';
+import { coversUnit } from '../../src/domain/visits/visitHistory';
 import type { DatabaseContext, ServerDatabase } from '../database/database';
 import type { MailMessage } from '../mail/mailer';
 import { selectRecords, type StoredRecord } from '../sync/recordQueries';
@@ -22,7 +23,13 @@ export async function isNoticeOutdated(
 ): Promise<boolean> {
   const notice = await selectRecords(db, 'notice').where('id', '=', noticeId).executeTakeFirst();
   if (!notice || hasStarted(notice, getNow())) return true;
-  return !isStatementTrue(notice, await findNoticeAppointment(db, notice));
+  const appointment = await findNoticeAppointment(db, notice);
+  // A move can supersede a cancellation, whose e-mail would delete the new calendar entry.
+  const isStillVisited =
+    appointment?.status === 'planned' && coversUnit(appointment, notice.unitId);
+  return (
+    !isStatementTrue(notice, appointment) || (notice.kind === 'cancellation' && isStillVisited)
+  );
 }
 
 /** The text of a notice's e-mail with its link, and the calendar entry to attach. */

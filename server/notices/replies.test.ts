@@ -1,11 +1,15 @@
 import { strFromU8, unzipSync } from 'fflate';
+import { randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
+import { listPropertyRecords } from '../../src/database/queries/records';
 import { toLocalDate, toLocalTime } from '../../src/domain/dates/calendarDate';
 import type { AppointmentEventBatch } from '../../src/domain/push/appointmentEvent';
 import { sendPendingNotices } from '../../src/services/notices/sendNotices';
 import { parseCalendar } from '../../test/support/calendarEvents';
 import { buildSpan, setUpNoticeFixture } from '../../test/support/noticeFixture';
 import { listLinkPaths, type ReplyPage } from '../../test/support/replyPage';
+import { insertServerRecords } from '../../test/support/syncRequests';
+import { buildTestDecree, buildTestRow } from '../../test/support/testDecrees';
 import { ATTEMPT_LIMITS } from '../auth/rateLimit';
 import { createDistrictArchive } from '../exports/districtArchive';
 import { createOfficeKey } from '../office/officeKeys';
@@ -253,6 +257,28 @@ describe('the offered times', () => {
     expect(await listOfferedTimes()).toEqual(['18. 09:30', '18. 10:30']);
   });
 
+  test("stay inside the decree's period", async () => {
+    const { propertyId } = house;
+    const { id } = await state.sweep.createRecord('installation', {
+      propertyId,
+      kind: 'fireplace',
+      fuel: 'wood',
+    });
+    await addHouse(buildSpan(19, '10:00'));
+    await syncAndDeliver();
+    const row = buildTestRow([id], { periods: [{ firstDay: '03-01', lastDay: '03-18' }] });
+    await insertServerRecords(fixture.server, fixture.districtId, {
+      decree: [buildTestDecree(propertyId, [row])],
+    });
+    expect(await listOfferedTimes()).toEqual(['18. 09:30', '18. 10:30']);
+  });
+
+  test("follow the sweep's own working time", async () => {
+    const workingTime = [{ id: randomUUID(), userId: state.sweep.user.id, startTime: '10:00' }];
+    await insertServerRecords(fixture.server, fixture.districtId, { workingTime });
+    expect(await listOfferedTimes()).toEqual(['18. 10:30']);
+  });
+
   test('end at 18:00 on the day before', async () => {
     setTime(16, '17:59');
     expect(await listOfferedTimes()).toHaveLength(2);
@@ -282,6 +308,22 @@ describe('a move', () => {
     expect(parseCalendar(attachments[0].content.toString()).events).toMatchObject([
       { uid: `${house.id}@kehrtag`, sequence: 2, ...buildSpan(18, '10:30') },
     ]);
+  });
+
+  test('supersedes an offline cancellation, whose e-mail is withdrawn', async () => {
+    await state.sweep.updateRecord('contact', house.contactId, { email: house.email });
+    await state.sweep.updateRecord('appointment', house.id, { status: 'cancelled' });
+    await sendPendingNotices(state.sweep, [house.id]);
+
+    await page.moveToSlot(FREE_SLOT);
+
+    expect((await pullDraft()).appointment).toMatchObject({
+      status: 'planned',
+      ...buildSpan(18, '10:30'),
+    });
+    expect(
+      await listPropertyRecords(state.sweep.store.db, 'email', house.propertyId),
+    ).toMatchObject([{ status: 'withdrawn' }]);
   });
 
   test('gives a slot to only one of two customers', async () => {

@@ -12,6 +12,7 @@ import {
 } from '../../src/domain/notices/noticeState';
 import { getNoticeLocale, type NoticeLocale } from '../../src/domain/notices/noticeText';
 import { html, type Content, type Html } from '../../src/domain/text/html';
+import { joinDetails } from '../../src/domain/text/joinDetails';
 import { isPlannedLink, type LinkedAppointment, type PlannedLink } from './linkedAppointment';
 import type { MoveOptions } from './moveOptions';
 import { renderDocument } from './pageFrame';
@@ -176,14 +177,14 @@ function renderForm(kind: ReplyForm['kind'], shownSpan: TimeSpan | null, fields:
   </form>`;
 }
 
-function renderFooter({ t }: NoticeLocale, { district }: LinkedAppointment): Content {
+function renderFooter({ t }: NoticeLocale, { district }: LinkedAppointment): Html {
   const { phone, email } = district;
   const links = buildContactLinks({ phone, email, mobile: null }, district, 'web');
-  if (!links.call && !links.email) return null;
   return html`<footer>
-    <p>${t('page.contact')}</p>
+    ${(links.call ?? links.email) && html`<p>${t('page.contact')}</p>`}
     ${links.call && html`<a href="${links.call}">${phone}</a>`}
     ${links.email && html`<a href="${links.email}">${email}</a>`}
+    <p class="hint">${joinDetails([district.firmName, formatAddress(district)])}</p>
   </footer>`;
 }
 

@@ -4,7 +4,6 @@ import type { NoticeDraft } from '../domain/notices/noticeDrafts';
 import { buildNoticeText, formatNoticeAddress } from '../domain/notices/noticeText';
 import { html, type Html } from '../domain/text/html';
 import { joinDetails } from '../domain/text/joinDetails';
-import { i18n } from '../i18n/i18n';
 import { BLANK_PAGE } from './frame/blocks';
 import { renderPage, type Letterhead } from './frame/page';
 import { renderQrCode } from './frame/qrCode';
@@ -27,18 +26,20 @@ const CARD_STYLES = html`<style>
     break-inside: avoid;
     page-break-inside: avoid;
   }
-  .card .text {
+  .card .message {
     flex: 1;
     min-width: 0;
   }
   .card .side {
     width: 36mm;
     margin-left: 3mm;
+    font-size: 8pt;
+    line-height: 1.2;
     text-align: center;
   }
   .card img {
     max-width: 36mm;
-    max-height: 18mm;
+    max-height: 14mm;
   }
   .card .qr {
     display: block;
@@ -52,7 +53,7 @@ const CARD_STYLES = html`<style>
     font-weight: 700;
   }
   .card .time {
-    margin: 1mm 0 3mm;
+    margin-bottom: 1.5mm;
     font-size: 17pt;
     font-weight: 700;
   }
@@ -81,19 +82,18 @@ function renderCard(
   { draft, link }: NoticeCard,
 ): Html {
   const { heading, time, paragraphs, linkCaption } = buildNoticeText(language, draft);
-  const qrCaption = i18n.t('notices:text.scan', { lng: language });
   return html`<div class="card">
-    <div class="text">
+    <div class="message">
       <p class="muted">${joinDetails([formatNoticeAddress(draft), formatAddressee(draft)])}</p>
       <div class="heading">${heading}</div>
       <div class="time">${time}</div>
-      ${paragraphs.map((paragraph) => html`<p>${paragraph}</p>`)}
-      ${link && html`<p class="small">${linkCaption}<br />${link}</p>`}
-      <p class="small">${joinDetails([issuer.firmName, issuer.phone, issuer.email])}</p>
+      <p>${paragraphs.join(' ')}</p>
+      <div class="small">${joinDetails([issuer.firmName, issuer.phone, issuer.email])}</div>
+      <div class="small muted">${link}</div>
     </div>
     <div class="side">
       ${logoDataUri && html`<img src="${logoDataUri}" alt="" />`}
-      ${link && [renderQrCode(link), html`<div class="small">${qrCaption}</div>`]}
+      ${link && [html`<div>${linkCaption}</div>`, renderQrCode(link)]}
     </div>
   </div>`;
 }

@@ -29,7 +29,7 @@ section { padding: 20px; border-radius: 22px; background: var(--card); }
 footer { margin-top: 20px; color: var(--secondaryText); }
 footer a { display: table; padding: 11px 0; color: var(--heading); font-weight: 600; }
 h1, h2 { color: var(--heading); line-height: 1.2; letter-spacing: -0.02em; }
-h1 { font-size: 1.625rem; }
+h1 { font-size: clamp(1.375rem, 6.4vw, 1.625rem); }
 h2 { font-size: 1.125rem; }
 .time { padding: 14px 16px; border-radius: 16px; background: var(--accentWash); font-weight: 700; }
 .time strong { display: block; font-size: 1.375rem; font-weight: 700; }
