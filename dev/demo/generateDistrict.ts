@@ -12,6 +12,7 @@ import { addNotices } from './features/notices';
 import { addPhotos } from './features/photos';
 import { addProperties } from './features/property';
 import { addSketches } from './features/sketch';
+import { addSurveys } from './features/surveys';
 import { addVisits } from './features/visits';
 import { createRandom } from './random';
 
@@ -24,6 +25,7 @@ const FEATURES = {
   defects: addDefects,
   energyLaw: addEnergyLawChecks,
   visits: addVisits,
+  surveys: addSurveys,
   documents: addDocuments,
   photos: addPhotos,
   sketch: addSketches,

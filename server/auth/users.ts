@@ -97,6 +97,18 @@ export function reactivateUser(
   });
 }
 
+export function setDeputyMark(
+  context: AuthContext,
+  master: Principal,
+  userId: string,
+  isDeputy: boolean,
+): Promise<void> {
+  return writeAsMaster(context, master, async (writer) => {
+    await getDistrictUser(writer.db, master.districtId, userId);
+    await writer.updateRecord('user', userId, { isDeputy });
+  });
+}
+
 export async function writeAsMaster<Result>(
   context: AuthContext,
   master: Principal,

@@ -7,11 +7,12 @@ import type { AuthContext } from '../auth/authContext';
 import { revokeDevice } from '../auth/devices';
 import { inviteUser } from '../auth/inviteUser';
 import { requireMaster } from '../auth/principal';
-import { deactivateUser, reactivateUser } from '../auth/users';
+import { deactivateUser, reactivateUser, setDeputyMark } from '../auth/users';
 import { parseInput } from '../http/validation';
 import { listMembers } from './listMembers';
 
 const memberParamsSchema = yup.object({ userId: textSchema.required() });
+const deputySchema = yup.object({ isDeputy: yup.boolean().required() });
 const deviceParamsSchema = yup.object({ deviceId: uuidSchema.required() });
 
 export function registerTeamRoutes(app: FastifyInstance, context: AuthContext): void {
@@ -34,6 +35,12 @@ export function registerTeamRoutes(app: FastifyInstance, context: AuthContext): 
 
   app.post('/team/members/:userId/reactivate', async ({ principal, params }, reply) => {
     await reactivateUser(context, principal, parseInput(memberParamsSchema, params).userId);
+    return reply.status(204).send();
+  });
+
+  app.post('/team/members/:userId/deputy', async ({ principal, params, body }, reply) => {
+    const { userId } = parseInput(memberParamsSchema, params);
+    await setDeputyMark(context, principal, userId, parseInput(deputySchema, body).isDeputy);
     return reply.status(204).send();
   });
 

@@ -9,6 +9,7 @@ import type { DocumentReference } from '../domain/entities/email';
 import type { EnergyLawItem } from '../domain/entities/energyLawCheck';
 import type { InstallationKind } from '../domain/entities/installation';
 import type { EntityName } from '../domain/entities/registry';
+import type { CheckKind } from '../domain/entities/statutoryCheck';
 import type { VisitOutcome } from '../domain/entities/visit';
 import type { FormTemplateName } from '../domain/forms/formTemplates';
 import type { LetterRunKind } from '../domain/letterRuns/runItem';
@@ -102,6 +103,13 @@ export type StackParams = {
   };
   DefectEditor: { propertyId: string; defectId?: string; installationId?: string };
   EnergyLawEditor: { propertyId: string; item: EnergyLawItem };
+
+  StatutoryCheckEditor: { propertyId: string; kind: CheckKind; appointmentId?: string };
+  StatutoryCheck: { propertyId: string; checkId: string; finishedAppointmentId?: string };
+  FeeTable: undefined;
+  FeeRateEditor: { rowNo?: string };
+  AcceptanceForms: undefined;
+  AcceptanceFormEditor: { acceptanceFormId?: string };
 
   Decree: { propertyId: string };
   DecreeEditor: {

@@ -38,6 +38,8 @@ import { DocumentViewerScreen } from '../pages/documents/DocumentViewer';
 import { EnergyLawEditorScreen } from '../pages/energyLaw/EnergyLawEditorScreen';
 import { AuthorityScreen } from '../pages/enforcement/AuthorityScreen';
 import { MatterScreen } from '../pages/enforcement/MatterScreen';
+import { FeeRateEditorScreen } from '../pages/fees/FeeRateEditorScreen';
+import { FeeTableScreen } from '../pages/fees/FeeTableScreen';
 import { FirmSettingsScreen } from '../pages/firm/FirmSettingsScreen';
 import { MeasurementLimitsScreen } from '../pages/firm/MeasurementLimitsScreen';
 import { PriceItemEditorScreen } from '../pages/firm/PriceItemEditorScreen';
@@ -72,6 +74,10 @@ import { UnitEditorScreen } from '../pages/property/UnitEditorScreen';
 import { RecordArchiveScreen } from '../pages/recordArchive/RecordArchiveScreen';
 import { RemindersScreen } from '../pages/reminders/RemindersScreen';
 import { RoofSketchScreen } from '../pages/sketch/RoofSketchScreen';
+import { AcceptanceFormEditorScreen } from '../pages/statutoryChecks/AcceptanceFormEditorScreen';
+import { AcceptanceFormsScreen } from '../pages/statutoryChecks/AcceptanceFormsScreen';
+import { StatutoryCheckEditorScreen } from '../pages/statutoryChecks/StatutoryCheckEditorScreen';
+import { StatutoryCheckScreen } from '../pages/statutoryChecks/StatutoryCheckScreen';
 import { SyncScreen } from '../pages/sync/SyncScreen';
 import { FlatsScreen } from '../pages/visits/FlatsScreen';
 import { VisitScreen } from '../pages/visits/VisitScreen';
@@ -133,6 +139,13 @@ export const SCREENS: Record<keyof StackParams, ComponentType> = {
   DetectorLogEditor: DetectorLogEditorScreen,
   DefectEditor: DefectEditorScreen,
   EnergyLawEditor: EnergyLawEditorScreen,
+
+  StatutoryCheckEditor: StatutoryCheckEditorScreen,
+  StatutoryCheck: StatutoryCheckScreen,
+  FeeTable: FeeTableScreen,
+  FeeRateEditor: FeeRateEditorScreen,
+  AcceptanceForms: AcceptanceFormsScreen,
+  AcceptanceFormEditor: AcceptanceFormEditorScreen,
 
   Decree: DecreeScreen,
   DecreeEditor: DecreeEditorScreen,

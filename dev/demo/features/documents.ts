@@ -14,7 +14,6 @@ const PRICE_ITEMS = [
   { text: 'Schornstein kehren', unitPrice: '28.50', task: 'sweep' },
   { text: 'Abgaswegeüberprüfung', unitPrice: '32.00', task: 'inspection' },
   { text: 'Immissionsschutzmessung', unitPrice: '36.50', task: 'measurement' },
-  { text: 'Feuerstättenschau mit Bescheid', unitPrice: '58.80', task: 'survey' },
   { text: 'Abnahme einer Feuerungsanlage', unitPrice: '95.00', task: 'acceptance' },
   { text: 'Gashausschau', unitPrice: '42.00', task: 'gasInspection' },
   { text: 'Wartung Rauchwarnmelder', unitPrice: '4.50', task: 'detectors' },

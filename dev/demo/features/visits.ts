@@ -6,8 +6,6 @@ import { buildValues } from '../../../src/domain/entities/validation';
 import type { DemoContext, DemoHouse } from '../demoContext';
 import { getCyclicItem } from '../random';
 
-const DAYS_PER_YEAR = 365;
-
 /** Adds each fireplace's last work, the detector tests, and a visit for each finished appointment. */
 export function addVisits(context: DemoContext): void {
   for (const house of context.houses) addFireplaceWork(context, house);
@@ -39,14 +37,13 @@ function addFireplaceWork(
     sweep: getDate(-Math.round(daysAgo / 2)),
     inspection: getDate(-daysAgo),
     measurement: getDate(-daysAgo),
-    survey: getDate(-daysAgo - DAYS_PER_YEAR),
   };
 
   for (const { id: installationId, ...input } of installations) {
     if (input.kind !== 'fireplace') continue;
     const fireplace = buildValues('installation', input);
     for (const task of RECURRING_TASKS) {
-      if (!hasRecurringTask(fireplace, task, today)) continue;
+      if (task === 'survey' || !hasRecurringTask(fireplace, task, today)) continue;
       const work = { propertyId, installationId, unitId: fireplace.unitId, task };
       if (visit?.tasks?.includes(task)) {
         const { id: visitId, userId, finishedAt: createdAt } = visit;

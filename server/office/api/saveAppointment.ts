@@ -3,6 +3,7 @@ import { buildValues } from '../../../src/domain/entities/validation';
 import { AppError } from '../../../src/domain/errors/appError';
 import { listChangedFields } from '../../../src/domain/sync/recordValues';
 import { writeToDistrict, type DistrictWriter } from '../../sync/districtWriter';
+import { flagPlannedChecks } from './flagPlannedChecks';
 import { createNotFoundError } from './officeRecords';
 import type { OfficeScope } from './operation';
 
@@ -24,19 +25,20 @@ export function saveAppointment(
 ): Promise<{ appointment: Appointment; isCreated: boolean }> {
   return writeToDistrict(context, districtId, { kind: 'office' }, async (writer) => {
     const existing = await writer.findRecord('appointment', write.id);
-    if (existing) {
-      return { appointment: await updateAppointment(writer, existing, write), isCreated: false };
-    }
-    await checkNotDeleted(writer, districtId, write.id);
-    if (!write.canCreate) throw createNotFoundError('appointment', write.id);
-    return { appointment: await createAppointment(writer, write), isCreated: true };
+    if (!existing) await checkNotDeleted(writer, districtId, write.id);
+    const appointment = existing
+      ? await updateAppointment(writer, existing, write)
+      : await createAppointment(writer, write);
+    if (appointment !== existing) await flagPlannedChecks(writer, appointment, context.getNow());
+    return { appointment, isCreated: !existing };
   });
 }
 
 async function createAppointment(
   writer: DistrictWriter,
-  { id, values, expectedVersion }: AppointmentWrite,
+  { id, values, expectedVersion, canCreate }: AppointmentWrite,
 ): Promise<Appointment> {
+  if (!canCreate) throw createNotFoundError('appointment', id);
   checkVersion(expectedVersion, 0);
   const property = await getReferencedRecord(writer, 'property', values.propertyId ?? '');
   const newValues = buildValues('appointment', {

@@ -18,7 +18,7 @@ export function isOwnLateRecord(push: PushContext, reference: RecordReference): 
   return hasOwnOpenFlag(push, reference, 'reassigned');
 }
 
-/** The flag of a visit, measurement or detector log covers its work entries, which may be dozens. */
+/** The flag of a work entry's source covers the entry, since one source may have dozens. */
 export async function hasFlaggedSource(
   push: PushContext,
   state: RecordState,
@@ -26,8 +26,8 @@ export async function hasFlaggedSource(
 ): Promise<boolean> {
   if (state.entity !== 'workEntry') return false;
   const { source, visitId, measurementId } = state.values as EntityValues<'workEntry'>;
-  if (source === 'detectorLog' && push.operations.some(({ entity }) => entity === source))
-    return true;
+  const hasUnnamedSource = source === 'detectorLog' || source === 'statutoryCheck';
+  if (hasUnnamedSource && push.operations.some(({ entity }) => entity === source)) return true;
   if (visitId) return hasOwnOpenFlag(push, { entity: 'visit', recordId: visitId }, reason);
   if (!measurementId) return false;
   return hasOwnOpenFlag(push, { entity: 'measurement', recordId: measurementId }, reason);

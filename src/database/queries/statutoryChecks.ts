@@ -1,8 +1,11 @@
 import type { EntityRecord } from '../../domain/entities/registry';
+import type { CheckedHouse } from '../../domain/statutoryChecks/checkFindings';
 import type { StatutoryCheck, SurveyHistory } from '../../domain/statutoryChecks/surveyHistory';
 import { listEffectiveEntries } from '../../domain/work/workEntries';
 import type { Database } from '../schema';
+import { sortInstallations } from './propertyFile';
 import { listPropertyRecords } from './records';
+import { listUnits } from './units';
 import { listWorkEntries } from './workEntries';
 
 /** The property's checks that are neither voids nor voided, oldest first. */
@@ -27,6 +30,17 @@ export async function loadSurveyHistory(db: Database, propertyId: string): Promi
     listPropertyRecords(db, 'installation', propertyId),
   ]);
   return { checks, entries, installations };
+}
+
+export async function loadCheckedHouse(db: Database, propertyId: string): Promise<CheckedHouse> {
+  const [history, units, defects, energyLawChecks] = await Promise.all([
+    loadSurveyHistory(db, propertyId),
+    listUnits(db, propertyId),
+    listPropertyRecords(db, 'defect', propertyId),
+    listPropertyRecords(db, 'energyLawCheck', propertyId),
+  ]);
+  const installations = sortInstallations(history.installations, units);
+  return { ...history, installations, units, defects, energyLawChecks };
 }
 
 export function listAcceptanceForms(db: Database): Promise<EntityRecord<'acceptanceForm'>[]> {

@@ -15,7 +15,6 @@ export async function loadVisitPlan(
   db: Database,
   appointment: Appointment,
   date: string,
-  isMaster: boolean,
 ): Promise<VisitPlan> {
   const [inventory, entries, marks] = await Promise.all([
     loadInventory(db, appointment.propertyId),
@@ -27,7 +26,6 @@ export async function loadVisitPlan(
   return {
     appointment,
     date,
-    isMaster,
     flats: listFlats(inventory),
     rounds: [...new Set(appointment.tasks)].map((task) =>
       findCurrentRound(inventory, task, date, earlierEntries),
@@ -58,10 +56,13 @@ function getMarksKey(appointmentId: string): string {
   return `flatMarks:${appointmentId}`;
 }
 
-/** The readings and tests that were saved for the appointment or since its day, in no visit yet. */
+/**
+ * The readings, tests and planned statutory checks that were saved for the appointment or since its
+ * day, in no visit yet.
+ */
 async function listEvidence(
   db: Database,
-  { id, propertyId, start }: Appointment,
+  { id, propertyId, start, tasks }: Appointment,
   date: string,
   entries: readonly WorkEntry[],
 ): Promise<WorkEntry[]> {
@@ -77,7 +78,11 @@ async function listEvidence(
   const plannedDate = toLocalDate(start);
   const firstDate = plannedDate < date ? plannedDate : date;
   return entries
-    .filter(({ source }) => source === 'measurement' || source === 'detectorLog')
+    .filter(({ source, task }) =>
+      source === 'statutoryCheck'
+        ? tasks.includes(task)
+        : source === 'measurement' || source === 'detectorLog',
+    )
     .filter(
       (entry) =>
         entry.date >= firstDate ||

@@ -5,6 +5,7 @@ import type { ReportType } from '../../domain/entities/document';
 import type { DocumentReference } from '../../domain/entities/email';
 import type { DocumentEntity, DocumentKind, DocumentListing, ReportKind } from '../documentKind';
 import { authorityReportKind } from './authorityReport';
+import { checkCertificateKind } from './checkCertificate';
 import { decreeKind } from './decree';
 import { defectNoticeKind } from './defectNotice';
 import { detectorReportKind } from './detectorReport';
@@ -26,10 +27,11 @@ export const DOCUMENT_KINDS = {
   invoice: invoiceKind,
   formDoc: formKind,
   document: storedDocumentKind,
+  acceptanceCertificate: checkCertificateKind,
   authorityReport: authorityReportKind,
   breachNotice: breachNoticeKind,
+  causeCheckCertificate: checkCertificateKind,
   deadlineReminder: deadlineReminderKind,
-
   decree: decreeKind,
   collectionRequest: collectionRequestKind,
   defectNotice: defectNoticeKind,
@@ -38,6 +40,7 @@ export const DOCUMENT_KINDS = {
   inspectionCertificate: certificateKind,
   measurementCertificate: certificateKind,
   paymentReminder: paymentReminderKind,
+  surveyCertificate: checkCertificateKind,
   visitReport: visitReportKind,
   workProof: workProofKind,
 } satisfies Record<DocumentEntity, DocumentKind & DocumentListing> & Record<ReportType, ReportKind>;

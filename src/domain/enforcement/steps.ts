@@ -20,6 +20,9 @@ type LetterEffect = MatterKey & Pick<Step, 'stage' | 'isDanger' | 'deadline' | '
 
 export const LETTER_STAGES: Partial<Record<ReportType, EnforcementStage>> = {
   defectNotice: 'notified',
+  surveyCertificate: 'notified',
+  acceptanceCertificate: 'notified',
+  causeCheckCertificate: 'notified',
   breachNotice: 'notified',
   deadlineReminder: 'reminded',
   authorityReport: 'reported',

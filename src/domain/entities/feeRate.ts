@@ -1,6 +1,8 @@
 import { describeEntity } from './description';
 import { field, optional } from './fields';
 
+export const FEE_TEXT_LENGTH = 300;
+
 /** The master's value for one row of the fee table, from a date on. */
 export const feeRate = describeEntity(
   {
@@ -9,8 +11,8 @@ export const feeRate = describeEntity(
     validFrom: field.date(),
     /** In the row's unit: fee units, per cent or euros. */
     rate: field.decimal(),
-    /** Null keeps the row's text. */
-    text: optional(field.text(300)),
+    /** Null for the statutory text. */
+    text: optional(field.text(FEE_TEXT_LENGTH)),
   },
   {
     scope: 'district',

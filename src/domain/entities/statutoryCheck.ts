@@ -18,15 +18,17 @@ export type InspectorPosition = (typeof INSPECTOR_POSITIONS)[number];
 
 const MAX_INSTALLATIONS = 4000;
 
-export const installationResultSchema = yup.object({
+/** In per cent, on a dry basis. */
+export const moistureSchema = yup.number().min(0).max(150).nullable().default(null);
+
+const installationResultSchema = yup.object({
   installationId: uuidSchema,
   unitId: uuidSchema.nullable().default(null),
   kind: field.choice(INSTALLATION_KINDS).schema,
   result: field.choice(CHECK_RESULTS).schema,
   /** Why the installation was shut down, or its acceptance refused. */
   reason: textSchema.nullable().default(null),
-  /** Of its solid fuel, on a dry basis. */
-  moisture_pct: yup.number().min(0).max(150).nullable().default(null),
+  moisture_pct: moistureSchema,
   /** For an old solid-fuel appliance: its ground, or else its deadline. */
   operatingGround: yup.string().oneOf(OPERATING_GROUNDS).nullable().default(null),
   retrofitDueOn: dateSchema.nullable().default(null),

@@ -74,14 +74,13 @@ export function formatFeeFactors(line: FeeLine, language: Language): string {
   return line.quantity === 1 ? rate : `${line.quantity}\u00a0×\u00a0${rate}`;
 }
 
-/** `first` with `factor` times `second` added. */
-export function addFeeQuantities(
-  first: FeeQuantities,
-  second: FeeQuantities,
-  factor: 1 | -1 = 1,
+export function subtractFeeQuantities(
+  minuend: FeeQuantities,
+  subtrahend: FeeQuantities,
 ): FeeQuantities {
-  const rowNos = Object.keys({ ...first, ...second });
-  return Object.fromEntries(
-    rowNos.map((rowNo) => [rowNo, (first[rowNo] ?? 0) + factor * (second[rowNo] ?? 0)]),
-  );
+  const entries = Object.entries(minuend).map(([rowNo, quantity = 0]) => [
+    rowNo,
+    Math.max(0, quantity - (subtrahend[rowNo] ?? 0)),
+  ]);
+  return Object.fromEntries(entries);
 }

@@ -7,6 +7,9 @@ import { sortNaturally } from '../text/naturalOrder';
 /** The date of the text of KÜO Anlage 3 from which `STATUTORY_RATES` are taken. */
 export const STATUTORY_TABLE_DATE = '2025-01-22';
 
+/** The table of this date has every row's last rate. */
+export const LAST_DATE = '2999-12-31';
+
 /** The row that holds the price of one fee unit (Arbeitswert) in euros: KÜO § 6(3). */
 export const FEE_UNIT_ROW_NO = 'AW';
 
@@ -91,14 +94,14 @@ export function buildFeeTable(
   const statutoryRates = Object.entries(STATUTORY_RATES).map(([rowNo, rate]) => ({
     rowNo,
     rate,
-    text: texts[rowNo],
+    text: null,
     validFrom: null,
   }));
   const applicableRates = rates
     .filter(({ validFrom }) => validFrom <= date)
     .sort((first, second) => Date.parse(first.validFrom) - Date.parse(second.validFrom));
   for (const { rowNo, rate, text, validFrom } of [...statutoryRates, ...applicableRates]) {
-    rowsByNo.set(rowNo, { rowNo, rate, validFrom, text: text ?? rowsByNo.get(rowNo)?.text ?? '' });
+    rowsByNo.set(rowNo, { rowNo, rate, validFrom, text: text ?? texts[rowNo] ?? rowNo });
   }
   const rows = sortNaturally([...rowsByNo.values()], ({ rowNo }) =>
     rowNo === FEE_UNIT_ROW_NO ? '' : rowNo.replaceAll('.', ' '),

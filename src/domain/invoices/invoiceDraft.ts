@@ -40,7 +40,7 @@ export function buildItemsForWork(
       .filter((priceItem) => priceItem.task === task)
       .map((priceItem) => {
         const unitCount = priceItem.billingUnit && unitCounts?.[priceItem.billingUnit];
-        return buildItem(priceItem, unitCount ?? quantity);
+        return buildPricedItem(priceItem, unitCount ?? quantity);
       }),
   );
 }
@@ -50,7 +50,7 @@ export function addPriceItem(
   items: readonly InvoiceItem[],
   priceItem: EntityValues<'priceItem'>,
 ): InvoiceItem[] {
-  const newItem = buildItem(priceItem, 1);
+  const newItem = buildPricedItem(priceItem, 1);
   const priceField = getTypedPriceField(newItem);
   const equalItem = items.find(
     (item) =>
@@ -64,7 +64,7 @@ export function addPriceItem(
   );
 }
 
-function buildItem(
+export function buildPricedItem(
   { text, unitPrice, grossPrice, task, isMaterial }: EntityValues<'priceItem'>,
   quantity: number,
 ): InvoiceItem {

@@ -25,6 +25,7 @@ type Notice = EntityValues<'notice'>;
 export interface NoticeSources extends AddressBook, NoticeHistory {
   appointment: EntityRecord<'appointment'>;
   property: EntityRecord<'property'>;
+  surveyorNames: readonly string[];
   /** The flats to be visited, if the property is a block. */
   plannedFlatIds: readonly string[];
   /** When the visit ended that found no access and planned this appointment. */
@@ -140,7 +141,7 @@ function buildDraft(
   kind: NoticeKind,
   { start, end }: TimeSpan,
 ): NoticeDraft {
-  const { appointment, property, units } = sources;
+  const { appointment, property, units, surveyorNames } = sources;
   const addressee = { addresseeRole, unitId };
   const contact = findContact(sources, addressee);
   const notices = filterByAddressee(sources.notices, addressee);
@@ -157,6 +158,7 @@ function buildDraft(
     end,
     appointment,
     property,
+    surveyorNames,
     unit: units.find(({ id }) => id === unitId) ?? null,
     contact,
     toAddress: sources.canSendMail ? findMailAddress(contact) : null,

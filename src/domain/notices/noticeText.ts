@@ -21,6 +21,8 @@ export interface NoticeContent extends TimeSpan {
   appointment: EntityRecord<'appointment'>;
   property: EntityRecord<'property'>;
   unit: EntityRecord<'unit'> | null;
+  /** Empty unless the appointment is a fireplace survey. */
+  surveyorNames: readonly string[];
   /** For a `change`: the time that was announced before. */
   previousSpan?: TimeSpan;
   /** For a `missedVisit`. */
@@ -96,7 +98,7 @@ export function buildNoticeMessage(sender: Sender, content: NoticeContent): Mess
 
 function listParagraphs(
   { t, formatDate, formatSpan, getTaskLabel }: NoticeLocale,
-  { kind, appointment: { tasks }, previousSpan, missedVisitAt }: NoticeContent,
+  { kind, appointment: { tasks }, surveyorNames, previousSpan, missedVisitAt }: NoticeContent,
 ): string[] {
   if (kind === 'cancellation') return [t('text.cancellation')];
   const paragraphs: string[] = [];
@@ -104,6 +106,9 @@ function listParagraphs(
   if (missedVisitAt) paragraphs.push(t('text.missedVisit', { date: formatDate(missedVisitAt) }));
   if (tasks.length > 0) {
     paragraphs.push(t('text.work', { tasks: tasks.map(getTaskLabel).join(', ') }));
+  }
+  if (surveyorNames.length > 0) {
+    paragraphs.push(t('text.surveyor', { names: surveyorNames.join(` ${t('text.or')} `) }));
   }
   return [...paragraphs, t('text.request')];
 }

@@ -56,24 +56,27 @@ export interface SurveyStart {
   tooRecentSurveyDate: string | null;
 }
 
-/** A survey is continued for up to three years, while an installation in use awaits it. */
 export function assessSurveyStart(history: SurveyHistory, date: string): SurveyStart {
   const { checks, installations } = history;
   const lastPart = checks.findLast(({ kind }) => kind === 'survey');
   const parts = lastPart ? listCheckParts(lastPart, checks) : [];
-  const seenIds = listSeenInstallationIds(parts);
-  const awaitedIds = new Set(parts.flatMap(({ openInstallationIds }) => openInstallationIds));
-  const isContinued =
-    parts.every((part) => date < getEarliestSurveyDate(part.date)) &&
-    installations.some(
-      (installation) =>
-        awaitedIds.has(installation.id) &&
-        !seenIds.has(installation.id) &&
-        !isDecommissioned(installation, date),
-    );
-  return isContinued
+  return listAwaitedInstallations(parts, installations, date).length > 0
     ? { earlierParts: parts, tooRecentSurveyDate: null }
     : { earlierParts: [], tooRecentSurveyDate: findTooRecentSurveyDate(history, date) };
+}
+
+/** The installations in use that a survey has left open. It can be continued for three years. */
+export function listAwaitedInstallations(
+  parts: readonly StatutoryCheck[],
+  installations: readonly EntityRecord<'installation'>[],
+  date: string,
+): EntityRecord<'installation'>[] {
+  if (parts.some((part) => date >= getEarliestSurveyDate(part.date))) return [];
+  const awaitedIds = new Set(parts.flatMap(({ openInstallationIds }) => openInstallationIds));
+  const seenIds = listSeenInstallationIds(parts);
+  return installations
+    .filter(({ id }) => awaitedIds.has(id) && !seenIds.has(id))
+    .filter((installation) => !isDecommissioned(installation, date));
 }
 
 export function listSeenInstallationIds(parts: readonly StatutoryCheck[]): Set<string> {

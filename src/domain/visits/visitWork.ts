@@ -12,13 +12,11 @@ export type WorkMarks = Partial<Record<string, boolean>>;
 export interface VisitPlan {
   appointment: EntityRecord<'appointment'>;
   date: string;
-  /** Only a master does the fireplace survey. */
-  isMaster: boolean;
   /** Empty for a house. */
   flats: readonly EntityRecord<'unit'>[];
   /** One for each of the appointment's tasks, without `evidence`. */
   rounds: Round[];
-  /** The entries of the readings and detector tests that were saved during the visit. */
+  /** The entries of the readings, detector tests and statutory checks that were saved during the visit. */
   evidence: WorkEntry[];
   marks: WorkMarks;
 }
@@ -156,7 +154,6 @@ function listOptions(plan: VisitPlan, claim: WorkClaim): WorkOption[] {
 
   return items
     .filter(({ task }) => tasks.includes(task) && !requiresEvidence(task))
-    .filter(({ task }) => task !== 'survey' || plan.isMaster)
     .filter((item) => !evidenceKeys.has(getTargetKey(item)))
     .map((item) => ({ ...item, isSelected: isSelected(item) }));
 }

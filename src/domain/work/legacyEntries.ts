@@ -3,7 +3,7 @@ import { isRecurringTask, RECURRING_TASKS } from '../dueWork/dueWorkFields';
 import { deriveRecordId } from '../entities/recordId';
 import type { EntityRecord, EntityValues } from '../entities/registry';
 import { deriveDetectorEntryId, findMeasuredTask } from './evidence';
-import { listFlats, requiresEvidence } from './workTargets';
+import { listFlats, MEASURED_TASKS } from './workTargets';
 
 // Version 1.0 had no work entries. The server and each device derive the same ones, under the same
 // ids, so that an entry which both make counts once.
@@ -142,7 +142,7 @@ function listVisitInputs(records: LegacyRecords, visit: DatedVisit): EntryInput[
     .map(({ id }) => id);
 
   function listPlacesWithoutFireplace(task: string): (string | null)[] {
-    if (requiresEvidence(task)) return [];
+    if (MEASURED_TASKS.includes(task)) return [];
     if (!isRecurringTask(task)) return [null];
     if (fireplaces.length === 0) return flatIds.length > 0 ? doneFlatIds : [null];
     return doneFlatIds.filter(

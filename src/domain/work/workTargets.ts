@@ -4,6 +4,7 @@ import { isRecurringTask } from '../dueWork/dueWorkFields';
 import type { EntityRecord } from '../entities/registry';
 import { isFireplaceInUse } from '../installations/fireplaceInUse';
 import { isGasFuel } from '../measurement/combustion';
+import { STATUTORY_TASKS } from '../statutoryChecks/statutoryTasks';
 import { isBlockOfFlats } from '../visits/visitHistory';
 import type { Work } from './workEntries';
 
@@ -21,10 +22,11 @@ export interface WorkTarget extends Work {
   isOptional: boolean;
 }
 
-const EVIDENCE_TASKS = ['measurement', 'gasInspection', 'detectors'];
+export const MEASURED_TASKS = ['measurement', 'gasInspection', 'detectors'];
+const EVIDENCE_TASKS = [...MEASURED_TASKS, ...STATUTORY_TASKS];
 const WHOLE_HOUSE_TASKS = ['acceptance', 'defectCheck', 'energyLaw'];
 
-/** Such a task is done only by a saved reading or detector test. */
+/** Such a task is done only by a saved reading, detector test or statutory check. */
 export function requiresEvidence(task: string): boolean {
   return EVIDENCE_TASKS.includes(task);
 }

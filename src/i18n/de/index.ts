@@ -1,7 +1,7 @@
 export { account } from './account';
 export { analyzer } from './analyzer';
-export { banking } from './banking';
 export { audit } from './audit';
+export { banking } from './banking';
 export { billing } from './billing';
 export { calendar } from './calendar';
 export { common } from './common';
@@ -37,5 +37,6 @@ export { reminders } from './reminders';
 export { settings } from './settings';
 export { signature } from './signature';
 export { sketch } from './sketch';
+export { statutoryChecks } from './statutoryChecks';
 export { sync } from './sync';
 export { visits } from './visits';

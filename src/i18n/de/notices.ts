@@ -63,6 +63,8 @@ export const notices: typeof english = {
     missedVisit: 'Am {{date}} hatten wir leider keinen Zutritt.',
     cancellation: 'Sie brauchen zu dieser Zeit nicht zu Hause zu sein. Wir bitten um Verständnis.',
     work: 'Geplante Arbeiten: {{tasks}}',
+    surveyor: 'Die Feuerstättenschau führt {{names}} durch.',
+    or: 'oder',
     request: 'Bitte ermöglichen Sie uns den Zutritt.',
     houseLink: 'Termin bestätigen, verschieben oder eine Nachricht hinterlassen:',
     flatLink: 'Termin bestätigen oder eine Nachricht hinterlassen:',

@@ -60,7 +60,6 @@ export const visits: typeof english = {
   openTask: {
     title: 'Noch offen: {{task}}',
     unmarked: 'Als erledigt gelten nur abgehakte Feuerstätten und Wohnungen.',
-    masterOnly: 'Die Feuerstättenschau führt nur der Meister durch.',
     flats: 'Es fehlen: {{names}}.',
     reading: { missing: 'Sie zählt nur mit vollständigen Messwerten.', record: 'Jetzt messen' },
     test: { missing: 'Jeder Melder braucht einen Prüfeintrag.', record: 'Melder prüfen' },

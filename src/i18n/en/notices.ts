@@ -61,6 +61,8 @@ export const notices = {
     missedVisit: 'Unfortunately we could not get in on {{date}}.',
     cancellation: 'You do not need to be at home at this time. We apologise for the change.',
     work: 'Planned work: {{tasks}}',
+    surveyor: 'The fireplace survey will be done by {{names}}.',
+    or: 'or',
     request: 'Please make sure that we can get in.',
     houseLink: 'Confirm, choose another time or leave a note:',
     flatLink: 'Confirm or leave a note:',

@@ -58,7 +58,6 @@ export const visits = {
   openTask: {
     title: 'Still open: {{task}}',
     unmarked: 'Only the fireplaces and flats that you mark count as done.',
-    masterOnly: 'Only the district master does the fireplace survey.',
     flats: 'Missing: {{names}}.',
     reading: { missing: 'It counts only with a complete reading.', record: 'Measure now' },
     test: { missing: 'Each detector needs a logged test.', record: 'Log tests' },

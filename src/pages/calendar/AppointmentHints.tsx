@@ -10,11 +10,13 @@ import {
 import { addToDate, toLocalDate, toTimestamp } from '../../domain/dates/calendarDate';
 import type { EntityInput } from '../../domain/entities/registry';
 import { isDuplicateAppointment } from '../../domain/planning/duplicateAppointments';
+import { isStatutoryTask } from '../../domain/statutoryChecks/statutoryTasks';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { usePropertyRecords, useRecord } from '../../hooks/useRecord';
 import { useToday } from '../../hooks/useToday';
 import { LoanHint } from '../district/LoanHint';
+import { PlannedCheckHints } from '../statutoryChecks/PlannedCheckHints';
 import { useDayOffText } from './useDayOffText';
 import { useEntryLabels } from './useEntryLabels';
 import { usePreferredWindowText } from './usePreferredWindowText';
@@ -50,6 +52,7 @@ export function AppointmentHints({ appointment, replacedId }: AppointmentHintsPr
     (other) =>
       other.id !== replacedId && isDuplicateAppointment(other, { start, status, tasks, unitIds }),
   );
+  const replaced = propertyAppointments?.find(({ id }) => id === replacedId);
   const preferred = parsePreferredWindow(preferredWindow);
   const messages = [
     isPlanned && date < today && t('pastHint'),
@@ -69,6 +72,15 @@ export function AppointmentHints({ appointment, replacedId }: AppointmentHintsPr
     <>
       {messages.map((message) =>
         message ? <Banner key={message} tone="warning" message={message} /> : null,
+      )}
+      {isPlanned && property && user && tasks.some(isStatutoryTask) && (
+        <PlannedCheckHints
+          propertyId={property.id}
+          tasks={tasks}
+          date={date}
+          user={user}
+          isNewDate={!replaced || toLocalDate(replaced.start) !== date}
+        />
       )}
       {property && user && <LoanHint properties={[property]} user={user} />}
     </>

@@ -21,7 +21,7 @@ export function useSourceAction(matter: Matter): Action {
         return navigate('InstallationEditor', { propertyId, installationId: sourceId });
       case 'shutdown':
       case 'causeCheck':
-        return navigate('Property', { propertyId });
+        return navigate('StatutoryCheck', { propertyId, checkId: sourceId });
     }
   }
 

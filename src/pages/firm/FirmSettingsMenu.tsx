@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import Calculator from 'iconsax-react-nativejs/dist/cjs/Calculator';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import Judge from 'iconsax-react-nativejs/dist/cjs/Judge';
 import Shop from 'iconsax-react-nativejs/dist/cjs/Shop';
 import Speedometer from 'iconsax-react-nativejs/dist/cjs/Speedometer';
 import Tag from 'iconsax-react-nativejs/dist/cjs/Tag';
+import Verify from 'iconsax-react-nativejs/dist/cjs/Verify';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection } from '../../components';
@@ -15,12 +17,14 @@ import { SweepSignatureModal } from './SweepSignatureModal';
 const MASTER_ROWS = [
   { keyPrefix: '', route: 'FirmSettings', icon: Shop },
   { keyPrefix: 'prices.', route: 'PriceList', icon: Tag },
+  { keyPrefix: 'fees:table.', route: 'FeeTable', icon: Calculator },
   { keyPrefix: 'limits.', route: 'MeasurementLimits', icon: Speedometer },
   { keyPrefix: 'decrees:remedy.', route: 'LegalRemedy', icon: Judge },
+  { keyPrefix: 'statutoryChecks:forms.', route: 'AcceptanceForms', icon: Verify },
 ] as const;
 
 export function FirmSettingsMenu(): ReactElement {
-  const { t } = useTranslation(['firm', 'documents', 'decrees']);
+  const { t } = useTranslation(['firm', 'documents', 'decrees', 'fees', 'statutoryChecks']);
   const navigation = useNavigation();
   const isMaster = useSession().user.role === 'master';
   return (

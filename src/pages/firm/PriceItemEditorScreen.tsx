@@ -110,7 +110,8 @@ function PriceFields(): ReactElement {
       />
       <FormChoiceField
         {...getFieldProps('task')}
-        options={getOptions('task')}
+        // A survey is billed from the fee table.
+        options={getOptions('task').filter(({ value }) => value !== 'survey' || value === task)}
         hint={t('prices.taskHint')}
         isClearable
       />

@@ -10,7 +10,7 @@ import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { usePriceText } from './usePriceText';
 
 export function PriceListScreen(): ReactElement {
-  const { t } = useTranslation('firm');
+  const { t } = useTranslation(['firm', 'fees']);
   const describePrice = usePriceText();
   const { getTaskLabel } = useRecordLabels();
   const navigation = useNavigation();
@@ -29,7 +29,11 @@ export function PriceListScreen(): ReactElement {
         <ListCard
           icon={Tag}
           title={item.text}
-          detail={joinDetails([describePrice(item), item.task && getTaskLabel(item.task)])}
+          detail={joinDetails([
+            describePrice(item),
+            item.task && getTaskLabel(item.task),
+            item.task === 'survey' && t('fees:notProposed'),
+          ])}
           onPress={() => navigation.navigate('PriceItemEditor', { priceItemId: item.id })}
         />
       )}

@@ -155,7 +155,7 @@ export function InvoiceEditor({
         {replacedInvoice && (
           <Banner tone="neutral" message={t('replaces', { number: replacedInvoice.number })} />
         )}
-        <InvoiceItemsSection context={context} />
+        <InvoiceItemsSection context={context} isStatutoryFee={identity.isStatutoryFee} />
         <InvoiceTermsSection context={context} />
         <RecipientSection title={t('documents:recipient.title')} propertyId={identity.propertyId} />
         <MenuSection>

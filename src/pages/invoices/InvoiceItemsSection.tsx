@@ -23,7 +23,15 @@ import { PriceListSheet } from './PriceListSheet';
 
 const EMPTY_ITEM: InvoiceItem = { text: '', qty: '1', unitPrice: '' };
 
-export function InvoiceItemsSection({ context }: { context: InvoiceContext }): ReactElement {
+interface InvoiceItemsSectionProps {
+  context: InvoiceContext;
+  isStatutoryFee?: boolean;
+}
+
+export function InvoiceItemsSection({
+  context,
+  isStatutoryFee = false,
+}: InvoiceItemsSectionProps): ReactElement {
   const { t } = useTranslation(['invoices', 'firm', 'common']);
   const confirm = useConfirm();
   const { values, errors, setFieldValue } = useFormikContext<InvoiceValues>();
@@ -98,6 +106,7 @@ export function InvoiceItemsSection({ context }: { context: InvoiceContext }): R
       </Card>
       <PriceListSheet
         isVisible={isPriceListOpen}
+        isStatutoryFee={isStatutoryFee}
         onChoose={(priceItem) => replaceItems(addPriceItem(filledItems, priceItem))}
         onClose={() => setIsPriceListOpen(false)}
       />

@@ -4,23 +4,29 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, ListCard, Sheet, Stack } from '../../components';
 import { listPriceItems } from '../../database/queries/invoices';
 import type { EntityRecord } from '../../domain/entities/registry';
+import { isStatutoryTask } from '../../domain/statutoryChecks/statutoryTasks';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { usePriceText } from '../firm/usePriceText';
 
 interface PriceListSheetProps {
   isVisible: boolean;
+  /** Fees and free work never share an invoice. */
+  isStatutoryFee: boolean;
   onChoose(priceItem: EntityRecord<'priceItem'>): void;
   onClose(): void;
 }
 
 export function PriceListSheet({
   isVisible,
+  isStatutoryFee,
   onChoose,
   onClose,
 }: PriceListSheetProps): ReactElement {
   const { t } = useTranslation(['invoices', 'firm']);
   const describePrice = usePriceText();
-  const priceItems = useLocalQuery(listPriceItems);
+  const priceItems = useLocalQuery(listPriceItems)?.filter(
+    ({ task }) => isStatutoryTask(task) === isStatutoryFee,
+  );
   return (
     <Sheet isVisible={isVisible} title={t('firm:prices.title')} onClose={onClose}>
       {priceItems?.length === 0 && (

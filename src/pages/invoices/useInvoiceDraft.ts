@@ -13,7 +13,10 @@ import { proposeInvoice } from '../../services/invoices/proposeInvoice';
 import type { InvoiceValues } from './invoiceSchema';
 
 export interface LoadedInvoiceDraft {
-  identity: Pick<InvoiceDraft, 'id' | 'propertyId' | 'appointmentId' | 'replacesInvoiceId'>;
+  identity: Pick<
+    InvoiceDraft,
+    'id' | 'propertyId' | 'appointmentId' | 'replacesInvoiceId' | 'isStatutoryFee' | 'billedFees'
+  >;
   context: InvoiceContext;
   formDraft: FormDraft<InvoiceValues>;
 }
@@ -68,8 +71,16 @@ export function useInvoiceDraft({
   );
 
   if (!source || !context || !formDraft) return undefined;
+  const { appointmentId, isStatutoryFee, billedFees } = source;
   return {
-    identity: { id: invoiceId, propertyId, appointmentId: source.appointmentId, replacesInvoiceId },
+    identity: {
+      id: invoiceId,
+      propertyId,
+      appointmentId,
+      replacesInvoiceId,
+      isStatutoryFee,
+      billedFees,
+    },
     context,
     formDraft,
   };

@@ -14,6 +14,7 @@ import {
   type SheetAction,
   type Status,
 } from '../../components';
+import { toLocalDate } from '../../domain/dates/calendarDate';
 import { hasStarted, type NoticeDraft } from '../../domain/notices/noticeDrafts';
 import { formatNoticeAddress } from '../../domain/notices/noticeText';
 import { joinDetails } from '../../domain/text/joinDetails';
@@ -24,6 +25,7 @@ import {
   printNoticeCards,
   recordVerbalNotice,
 } from '../../services/notices/sendNotices';
+import { ShortNoticeBanner } from '../statutoryChecks/ShortNoticeBanner';
 
 /** One addressee, with what they have been told and have replied. */
 export function NoticeCard({ draft }: { draft: NoticeDraft }): ReactElement {
@@ -36,9 +38,12 @@ export function NoticeCard({ draft }: { draft: NoticeDraft }): ReactElement {
   const { appointment, contact, toAddress, sentNotices } = draft;
   const isPast = hasStarted(draft, session.platform.clock.getNow());
   const address = formatNoticeAddress(draft);
+  const [firstNotice] = sentNotices;
+  // Whoever confirms or chooses the time waives the notice period.
+  const hasNoticePeriod =
+    appointment.tasks.includes('survey') && draft.kind !== 'cancellation' && !draft.isConfirmed;
 
   function getStatus(): Status | null {
-    const [firstNotice] = sentNotices;
     if (draft.isConfirmed) return { label: t('confirmed'), tone: 'good' };
     if (firstNotice) return { label: t(`sentBy.${firstNotice.channel}`) };
     if (isPast) return { label: t('past') };
@@ -102,6 +107,12 @@ export function NoticeCard({ draft }: { draft: NoticeDraft }): ReactElement {
       status={getStatus()}
       onPress={openMenu}
     >
+      {hasNoticePeriod && (
+        <ShortNoticeBanner
+          surveyDate={toLocalDate(draft.start)}
+          announcedOn={firstNotice && toLocalDate(firstNotice.createdAt)}
+        />
+      )}
       {draft.notes.map((note, index) => (
         <Text key={index} variant="detail">
           {`${t('note')}: ${note}`}

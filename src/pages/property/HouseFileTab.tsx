@@ -3,6 +3,7 @@ import type { PropertyFile } from '../../database/queries/propertyFile';
 import { ContactsSection } from '../contacts/ContactsSection';
 import { DecreeSummary } from '../decrees/DecreeSummary';
 import { PropertyDocuments } from '../documents/PropertyDocuments';
+import { CheckHistory } from '../statutoryChecks/CheckHistory';
 import { VisitHistory } from '../visits/VisitHistory';
 import { HouseSection } from './HouseSection';
 import { UnitsSection } from './UnitsSection';
@@ -31,6 +32,9 @@ const RecordSections = memo(function RecordSections({
     <>
       <DecreeSummary file={file} />
       <PropertyDocuments propertyId={file.property.id} appointmentId={appointmentId} />
+      {!file.property.foreignDecree && (
+        <CheckHistory propertyId={file.property.id} appointmentId={appointmentId} />
+      )}
       <VisitHistory visits={file.visits} />
       <ContactsSection file={file} />
       <UnitsSection file={file} />

@@ -45,6 +45,7 @@ export function IntervalSheet({ fireplace, task, onClose }: IntervalSheetProps):
   const { formatAnnualPeriods } = useDecreeText();
   const schedule = findSchedule(fireplace, task);
   const isMaster = session.user.role === 'master';
+  const canChangeDates = isMaster || task !== 'survey';
   const override = fireplace.intervalOverrides.find((candidate) => candidate.task === task);
   const suggestion = getIntervalText(suggestIntervalMonths(fireplace, task));
 
@@ -90,6 +91,7 @@ export function IntervalSheet({ fireplace, task, onClose }: IntervalSheetProps):
       <DateField
         label={t('dueWork.lastDone')}
         value={fireplace[`${task}DoneOn`]}
+        isDisabled={!canChangeDates}
         onChange={addDate}
       />
       {schedule ? (
@@ -114,7 +116,11 @@ export function IntervalSheet({ fireplace, task, onClose }: IntervalSheetProps):
           onChange={changeInterval}
         />
       )}
-      <WorkHistory fireplace={fireplace} task={task} onTakeBack={requestTakeBack} />
+      <WorkHistory
+        fireplace={fireplace}
+        task={task}
+        onTakeBack={canChangeDates ? requestTakeBack : undefined}
+      />
     </Sheet>
   );
 }

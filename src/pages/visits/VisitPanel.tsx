@@ -15,6 +15,7 @@ import {
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import type { EntityRecord } from '../../domain/entities/registry';
 import type { VisitOutcome } from '../../domain/entities/visit';
+import { isStatutoryTask } from '../../domain/statutoryChecks/statutoryTasks';
 import { countFailedAttempts } from '../../domain/visits/visitHistory';
 import { isPartlyMarked, resolveMarkedWork } from '../../domain/visits/visitWork';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
@@ -22,6 +23,7 @@ import { useSession } from '../../hooks/useSession';
 import { loadCurrentPlan } from '../../services/visits/visitActions';
 import { createStyles, radii, spacing, TONE_COLORS } from '../../theme';
 import { ENTRY_STYLES } from '../calendar/useEntryLabels';
+import { BeginCheckButton } from '../statutoryChecks/BeginCheckButton';
 import { FireplaceChecklist } from './FireplaceChecklist';
 import { FlatsRow } from './FlatsRow';
 import { useVisitPlan } from './useVisitPlan';
@@ -63,6 +65,9 @@ export const VisitPanel = memo(function VisitPanel({
       {failedAttemptCount > 0 && (
         <Banner tone="warning" message={t('failedAttempts', { count: failedAttemptCount })} />
       )}
+      {work?.openTasks.filter(isStatutoryTask).map((task) => (
+        <BeginCheckButton key={task} appointment={appointment} kind={task} />
+      ))}
       {work && <FlatsRow appointment={appointment} flats={work.flats} />}
       {plan?.flats.length === 0 && work && (
         <FireplaceChecklist

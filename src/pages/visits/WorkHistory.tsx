@@ -16,7 +16,8 @@ const SHOWN_ENTRY_COUNT = 5;
 interface WorkHistoryProps {
   fireplace: EntityRecord<'installation'>;
   task: string;
-  onTakeBack(entry: WorkEntry): unknown;
+  /** Undefined if the user may not take an entry back. */
+  onTakeBack?(entry: WorkEntry): unknown;
 }
 
 /** The latest entries of one task on a fireplace, newest first. */
@@ -46,9 +47,8 @@ export function WorkHistory({
             entry.userId && userNames?.[entry.userId],
           ])}
           trailing={
-            // The entry of a measurement or a Formblatt is taken back together with that record.
-            !entry.measurementId &&
-            entry.source !== 'proof' && (
+            onTakeBack &&
+            !hasOwnRecord(entry) && (
               <IconButton
                 icon={Trash}
                 variant="neutral"
@@ -61,4 +61,9 @@ export function WorkHistory({
       ))}
     </MenuSection>
   );
+}
+
+/** The entry of a measurement, a Formblatt or a statutory check is taken back with that record. */
+function hasOwnRecord({ measurementId, source }: WorkEntry): boolean {
+  return measurementId !== null || source === 'proof' || source === 'statutoryCheck';
 }

@@ -1,9 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Action } from '../../components';
+import { isStatutoryTask } from '../../domain/statutoryChecks/statutoryTasks';
 import type { VisitPlan, VisitWork } from '../../domain/visits/visitWork';
 import { requiresEvidence } from '../../domain/work/workTargets';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useCanPerformCheck } from '../statutoryChecks/useCanPerformCheck';
 
 const MAX_NAMED_FLATS = 4;
 
@@ -21,9 +23,10 @@ export function useOpenTaskHint(): (
   work: VisitWork,
   task: string,
 ) => OpenTaskHint {
-  const { t } = useTranslation(['visits', 'detectors']);
+  const { t } = useTranslation(['visits', 'detectors', 'statutoryChecks']);
   const navigation = useNavigation();
   const { getTaskLabel } = useRecordLabels();
+  const canPerformCheck = useCanPerformCheck();
 
   function describeOpenFlats({ flats }: VisitPlan, work: VisitWork, task: string): string | null {
     const labels = flats
@@ -39,11 +42,16 @@ export function useOpenTaskHint(): (
 
   return (plan, work, task) => {
     const title = t('openTask.title', { task: getTaskLabel(task) });
-    if (!requiresEvidence(task)) {
-      const reason = task === 'survey' && !plan.isMaster ? 'masterOnly' : 'unmarked';
-      return { task, title, message: t(`openTask.${reason}`) };
-    }
+    if (!requiresEvidence(task)) return { task, title, message: t('openTask.unmarked') };
     const params = { propertyId: plan.appointment.propertyId, appointmentId: plan.appointment.id };
+    if (isStatutoryTask(task)) {
+      const keyPrefix = `statutoryChecks:tasks.${task}` as const;
+      if (!canPerformCheck(task)) return { task, title, message: t(`${keyPrefix}.forbidden`) };
+      const onPress = (): void =>
+        navigation.navigate('StatutoryCheckEditor', { ...params, kind: task });
+      const action = { label: t(`${keyPrefix}.begin`), onPress };
+      return { task, title, message: t(`${keyPrefix}.missing`), action };
+    }
     const evidence = task === 'detectors' ? 'test' : 'reading';
     const destination =
       evidence === 'test'

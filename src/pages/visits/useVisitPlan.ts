@@ -8,8 +8,7 @@ import { useToday } from '../../hooks/useToday';
 import { saveWorkMarks } from '../../services/visits/visitActions';
 
 export function useVisitPlan(appointment: EntityRecord<'appointment'>): VisitPlan | undefined {
-  const isMaster = useSession().user.role === 'master';
-  return useLocalQuery(loadVisitPlan, appointment, useToday(), isMaster);
+  return useLocalQuery(loadVisitPlan, appointment, useToday());
 }
 
 export function useSaveMarks(appointmentId: string): (keys: string[], isDone: boolean) => void {

@@ -21,6 +21,14 @@ export function reactivateMember(session: TeamSession, userId: string): Promise<
   return postTeamChange(session, `/team/members/${userId}/reactivate`);
 }
 
+export function setDeputyMark(
+  session: TeamSession,
+  userId: string,
+  isDeputy: boolean,
+): Promise<void> {
+  return postTeamChange(session, `/team/members/${userId}/deputy`, { isDeputy });
+}
+
 export function revokeMemberDevice(session: TeamSession, deviceId: string): Promise<void> {
   return postTeamChange(session, `/team/devices/${deviceId}/revoke`);
 }

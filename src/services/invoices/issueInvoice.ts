@@ -1,7 +1,9 @@
+import { listContacts } from '../../database/queries/contacts';
 import { loadBillingRecords } from '../../database/queries/invoices';
 import { getRecord } from '../../database/queries/records';
 import type { Database } from '../../database/schema';
 import type { EntityRecord } from '../../domain/entities/registry';
+import { assertFeeRecipient } from '../../domain/fees/feeRecipient';
 import {
   isWorkOfOccasion,
   linkItemsToWork,
@@ -33,6 +35,9 @@ export async function issueInvoice(
   const { db } = writer;
   const context = await loadInvoiceContext(db, { districtId: user.districtId, today }, draft);
   assertIssuable(draft, context);
+  if (draft.isStatutoryFee) {
+    assertFeeRecipient(draft.recipient, await listContacts(db, draft.propertyId));
+  }
   await assertNotIssued(db, draft);
   const serviceDate = draft.serviceDate ?? today;
   const terms = resolveInvoiceTerms(draft, context);

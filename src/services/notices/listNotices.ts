@@ -2,6 +2,7 @@ import { listContacts } from '../../database/queries/contacts';
 import { listLegacyNoticeEmails, loadNoticeHistories } from '../../database/queries/notices';
 import { findRecord, listRecords } from '../../database/queries/records';
 import { listUnits } from '../../database/queries/units';
+import { listActiveUsers } from '../../database/queries/users';
 import { loadVisitPlan } from '../../database/queries/visitPlan';
 import { listMissedVisits } from '../../database/queries/visits';
 import type { Database } from '../../database/schema';
@@ -11,6 +12,7 @@ import type { EntityRecord } from '../../domain/entities/registry';
 import { deriveLegacyNotices } from '../../domain/notices/legacyNotices';
 import { buildNoticeDrafts, type NoticeDraft } from '../../domain/notices/noticeDrafts';
 import { filterByAddressee } from '../../domain/notices/noticeState';
+import { listSurveyorNames } from '../../domain/statutoryChecks/surveyNotice';
 import { isBlockOfFlats } from '../../domain/visits/visitHistory';
 import { listPlannedFlats } from '../../domain/visits/visitWork';
 import { canServerSendMail } from '../mail/mailServerStatus';
@@ -30,6 +32,7 @@ export async function listNotices(db: Database, appointmentIds: string[]): Promi
       listMissedVisits(db, propertyIds),
     ]);
 
+  const users = await listActiveUsers(db);
   const appointmentsById = indexById(appointments);
   const drafts: NoticeDraft[] = [];
   for (const id of appointmentIds) {
@@ -42,6 +45,7 @@ export async function listNotices(db: Database, appointmentIds: string[]): Promi
     const sources = {
       appointment,
       property,
+      surveyorNames: listSurveyorNames(appointment, users),
       units: flats,
       contacts: contacts.get(property.id) ?? [],
       plannedFlatIds: isBlockOfFlats(flats) ? await listPlannedFlatIds(db, appointment) : [],
@@ -84,7 +88,7 @@ async function listPlannedFlatIds(
   db: Database,
   appointment: EntityRecord<'appointment'>,
 ): Promise<string[]> {
-  const plan = await loadVisitPlan(db, appointment, toLocalDate(appointment.start), true);
+  const plan = await loadVisitPlan(db, appointment, toLocalDate(appointment.start));
   return listPlannedFlats(plan).map(({ id }) => id);
 }
 

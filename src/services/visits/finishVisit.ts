@@ -39,7 +39,7 @@ export async function finishVisit(
   );
   await checkNotRepeated(transaction, appointmentId, earlierVisits, result.outcome);
   // Loaded in this transaction, so that it holds a mark that no screen has shown yet.
-  const plan = await loadVisitPlan(writer.db, appointment, date, user.role === 'master');
+  const plan = await loadVisitPlan(writer.db, appointment, date);
   const work = resolveVisitWork(plan, result);
 
   for (const earlierVisit of earlierVisits) await withdrawFollowUp(writer, earlierVisit);

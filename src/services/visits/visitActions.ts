@@ -11,11 +11,11 @@ type VisitSession = Pick<Session, 'store' | 'user' | 'platform'>;
 
 /** Unlike a screen's cached plan, it holds every mark that has been made. */
 export function loadCurrentPlan(
-  { store, user, platform }: VisitSession,
+  { store, platform }: VisitSession,
   appointment: EntityRecord<'appointment'>,
 ): Promise<VisitPlan> {
   const today = toLocalDate(platform.clock.getNow());
-  return loadVisitPlan(store.db, appointment, today, user.role === 'master');
+  return loadVisitPlan(store.db, appointment, today);
 }
 
 export function finishVisitAsPlanned(

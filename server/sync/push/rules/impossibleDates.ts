@@ -12,6 +12,7 @@ const EVENT_DATE_FIELDS: { [Name in EntityName]?: keyof EntityValues<Name> } = {
   defect: 'foundOn',
   detectorLog: 'date',
   energyLawCheck: 'checkedOn',
+  statutoryCheck: 'date',
   invoice: 'issuedOn',
   payment: 'date',
   formDoc: 'issuedOn',

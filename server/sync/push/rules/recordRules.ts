@@ -9,6 +9,7 @@ import { applyInvoiceRules } from './invoices';
 import { alignWithMeasurement, applyCorrection } from './measurementCorrections';
 import { enforceLimits } from './measurementLimits';
 import { applyPaymentRules } from './payments';
+import { flagCheckBreaches } from './statutoryChecks';
 import { applyVisit } from './visits';
 
 /** Enforces what a device cannot, because it may not have seen the other records involved. */
@@ -36,6 +37,9 @@ export async function applyRecordRules(
   if (after.entity === 'defect' && !push.unit.recovery) await alignWithMeasurement(push, after);
   // After a restore, what followed from a visit comes back with the copies of those records.
   if (after.entity === 'visit' && !push.unit.recovery) await applyVisit(push, after);
+  if (after.entity === 'statutoryCheck' && !push.unit.recovery) {
+    await flagCheckBreaches(push, after);
+  }
   if (after.entity === 'payment') await applyPaymentRules(push, after);
   if (after.entity === 'enforcementStep') await checkStepPermitted(push, after);
 }

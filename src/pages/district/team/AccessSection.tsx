@@ -10,6 +10,7 @@ import type { TeamMember } from '../../../domain/district/team';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSession } from '../../../hooks/useSession';
 import { deactivateMember, inviteMember, reactivateMember } from '../../../services/district/team';
+import { DeputySwitch } from './DeputySwitch';
 
 interface AccessSectionProps {
   member: TeamMember;
@@ -68,6 +69,7 @@ export function AccessSection({ member, onChanged, onHandOver }: AccessSectionPr
           onPress={resendInvitation}
         />
       )}
+      {status !== 'deactivated' && member.role === 'employee' && <DeputySwitch userId={id} />}
       {status === 'deactivated' && (
         <MenuRow icon={UserTick} label={t('member.reactivate')} onPress={requestReactivation} />
       )}

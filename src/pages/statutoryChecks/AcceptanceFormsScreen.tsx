@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, EmptyState, FloatingButton, GridScreen, ListCard } from '../../components';
+import { listAcceptanceForms } from '../../database/queries/statutoryChecks';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { CHECK_ICONS } from './checkIcons';
+
+export function AcceptanceFormsScreen(): ReactElement {
+  const { t } = useTranslation('statutoryChecks', { keyPrefix: 'forms' });
+  const { navigate } = useNavigation();
+  const forms = useLocalQuery(listAcceptanceForms);
+  const addAction = { label: t('add'), onPress: () => navigate('AcceptanceFormEditor', {}) };
+
+  return (
+    <GridScreen
+      title={t('title')}
+      listHeader={<Banner message={t('pricesHint')} onPress={() => navigate('PriceList')} />}
+      items={forms}
+      getKey={({ id }) => id}
+      renderItem={({ id, title, text }) => (
+        <ListCard
+          icon={CHECK_ICONS.acceptance}
+          title={title}
+          detail={text}
+          maxDetailLines={2}
+          onPress={() => navigate('AcceptanceFormEditor', { acceptanceFormId: id })}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon={CHECK_ICONS.acceptance}
+          title={t('emptyTitle')}
+          message={t('emptyMessage')}
+          action={addAction}
+        />
+      }
+      floatingButton={Boolean(forms?.length) && <FloatingButton {...addAction} />}
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ChoiceField, Sheet, Stack, Stepper, Text } from '../../components';
+import { calculateFeeLines, formatFeeFactors, formatFeeRate } from '../../domain/fees/feeLines';
+import { getRateUnit, listBillableRows } from '../../domain/fees/feeTable';
+import type { CheckFile } from '../../domain/statutoryChecks/checkFile';
+import type { FeeProposal } from '../../domain/statutoryChecks/documentPlan';
+import { joinDetails } from '../../domain/text/joinDetails';
+import { useFormat } from '../../hooks/useFormat';
+import { useFeeText } from './useFeeText';
+
+const MAX_QUANTITY = 9999;
+
+interface FeeSheetProps {
+  checkFile: CheckFile;
+  fee: FeeProposal;
+  /** `key` is the number of a row, or the id of a price item. */
+  onChange(key: string, quantity: number): void;
+  onClose(): void;
+}
+
+/** The lines of a fee invoice before it is issued. */
+export function FeeSheet({
+  checkFile: { feeTable, priceItems },
+  fee,
+  onChange,
+  onClose,
+}: FeeSheetProps): ReactElement {
+  const { t } = useTranslation(['statutoryChecks', 'fees', 'common']);
+  const { language, formatMoney } = useFormat();
+  const describeFee = useFeeText(feeTable);
+  const { quantities } = fee;
+  const lines = [
+    ...priceItems.map(({ id, text, unitPrice }) => ({
+      key: id,
+      text,
+      detail: formatMoney(unitPrice),
+    })),
+    ...calculateFeeLines(quantities, feeTable).map((line) => ({
+      key: line.rowNo,
+      text: line.text,
+      detail: joinDetails([
+        t('fees:rowNo', { rowNo: line.rowNo }),
+        formatFeeFactors(line, language),
+      ]),
+    })),
+  ];
+  const otherRows = listBillableRows(feeTable).filter(({ rowNo }) => !quantities[rowNo]);
+
+  return (
+    <Sheet
+      isVisible
+      title={t('documents.invoice')}
+      onClose={onClose}
+      footer={
+        <>
+          <Text variant="bodyStrong">{describeFee(fee)}</Text>
+          <Button label={t('common:done')} onPress={onClose} />
+        </>
+      }
+    >
+      {lines.map(({ key, text, detail }) => (
+        <Stack key={key} gap="xs">
+          <Text variant="caption" color="accentText">
+            {detail}
+          </Text>
+          <Stepper
+            label={text}
+            value={quantities[key] ?? 0}
+            min={0}
+            max={getRateUnit(key) === 'percent' ? 1 : MAX_QUANTITY}
+            onChange={(quantity) => onChange(key, quantity)}
+          />
+        </Stack>
+      ))}
+      <ChoiceField
+        label={t('documents.addFeeRow')}
+        options={otherRows.map((row) => ({
+          value: row.rowNo,
+          label: row.text,
+          detail: joinDetails([
+            t('fees:rowNo', { rowNo: row.rowNo }),
+            formatFeeRate(row, language),
+          ]),
+        }))}
+        value={null}
+        onChange={(rowNo) => onChange(rowNo, 1)}
+      />
+    </Sheet>
+  );
+}

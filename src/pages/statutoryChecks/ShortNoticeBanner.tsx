@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components';
+import { isSurveyNoticeShort } from '../../domain/statutoryChecks/surveyNotice';
+import { useRecord } from '../../hooks/useRecord';
+import { useSession } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
+
+interface ShortNoticeBannerProps {
+  surveyDate: string;
+  /** Undefined while the survey has not been announced. */
+  announcedOn?: string;
+}
+
+export function ShortNoticeBanner({
+  surveyDate,
+  announcedOn,
+}: ShortNoticeBannerProps): ReactElement | null {
+  const { t } = useTranslation('statutoryChecks');
+  const today = useToday();
+  const state = useRecord('district', useSession().user.districtId)?.federalState ?? null;
+  if (surveyDate < today || !isSurveyNoticeShort(announcedOn ?? today, surveyDate, state))
+    return null;
+  return <Banner tone="warning" message={t('shortNotice')} />;
+}

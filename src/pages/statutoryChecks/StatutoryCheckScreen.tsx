@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import RotateLeft from 'iconsax-react-nativejs/dist/cjs/RotateLeft';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, Screen } from '../../components';
+import type { PropertyFile } from '../../database/queries/propertyFile';
+import { formatStreetLine } from '../../domain/addresses/addressFormat';
+import type { EntityRecord } from '../../domain/entities/registry';
+import type { DocumentChoices } from '../../domain/statutoryChecks/documentPlan';
+import { useFormDraft } from '../../hooks/useFormDraft';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useRouteParams } from '../../hooks/useRouteParams';
+import { useToday } from '../../hooks/useToday';
+import { loadCheckFile } from '../../services/statutoryChecks/loadCheckFile';
+import { PropertyFileGate } from '../property/PropertyFileGate';
+import { useNextStop } from '../visits/useNextStop';
+import { CheckDocuments } from './CheckDocuments';
+
+export function StatutoryCheckScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { propertyId, finishedAppointmentId } = useRouteParams<'StatutoryCheck'>();
+  return (
+    <PropertyFileGate propertyId={propertyId}>
+      {(file) => {
+        const appointment = file.appointments.find(({ id }) => id === finishedAppointmentId);
+        return appointment ? (
+          <FinishedStop file={file} appointment={appointment} />
+        ) : (
+          <CheckLoader file={file} onDelivered={navigation.goBack} />
+        );
+      }}
+    </PropertyFileGate>
+  );
+}
+
+interface FinishedStopProps {
+  file: PropertyFile;
+  appointment: EntityRecord<'appointment'>;
+}
+
+/** The check has finished its appointment, so the next stop follows its documents. */
+function FinishedStop({ file, appointment }: FinishedStopProps): ReactElement {
+  const { loadNextStop, openNextStop } = useNextStop(appointment, formatStreetLine(file.property));
+  return (
+    <CheckLoader file={file} onDelivered={async () => openNextStop(await loadNextStop(), 'done')} />
+  );
+}
+
+function CheckLoader(props: { file: PropertyFile; onDelivered(): unknown }): ReactElement {
+  const { t } = useTranslation(['statutoryChecks', 'records']);
+  const { checkId } = useRouteParams<'StatutoryCheck'>();
+  const checkFile = useLocalQuery(loadCheckFile, checkId, useToday());
+  const draft = useFormDraft<DocumentChoices>(`statutoryCheck:${checkId}`, {});
+  const title = t('records:entities.statutoryCheck');
+
+  if (checkFile === undefined || !draft) return <Screen title={title} isLoading />;
+  if (checkFile) return <CheckDocuments {...props} checkFile={checkFile} draft={draft} />;
+  return (
+    <Screen title={title}>
+      <EmptyState
+        icon={RotateLeft}
+        title={t('takeBack.done')}
+        message={t('takeBack.doneMessage')}
+      />
+    </Screen>
+  );
+}

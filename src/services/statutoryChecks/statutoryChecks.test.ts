@@ -1,0 +1,454 @@
+import { buildCheckDraft } from '../../../test/support/checkFixture';
+import { SIGNATURE } from '../../../test/support/documentFixture';
+import { issueReplacement, writeAndRender } from '../../../test/support/invoiceSteps';
+import {
+  createVisitFixture,
+  FIRST_DAY,
+  GAS_BOILER,
+  STOVE,
+  type VisitFixture,
+} from '../../../test/support/visitFixture';
+import { saveSweepSignature } from '../../database/queries/sweepSignature';
+import type { CheckDraft } from '../../domain/statutoryChecks/checkFindings';
+import type { DocumentChoices } from '../../domain/statutoryChecks/documentPlan';
+import { isSurveyNoticeShort } from '../../domain/statutoryChecks/surveyNotice';
+import { calculateTotals } from '../../domain/invoices/invoiceTotals';
+import { buildNoticeText } from '../../domain/notices/noticeText';
+import { saveFeeRate } from '../fees/feeRates';
+import { cancelInvoice } from '../invoices/cancelInvoice';
+import { proposeInvoice } from '../invoices/proposeInvoice';
+import { listNotices } from '../notices/listNotices';
+import { issueCheckDocuments } from './issueCheckDocuments';
+import { recordCheck, takeBackCheck } from './recordCheck';
+
+const OWNER = { role: 'owner', name: 'Olga Eigner' } as const;
+
+let house: VisitFixture;
+
+beforeEach(async () => {
+  house = await createVisitFixture();
+  await saveSweepSignature(house.session, SIGNATURE.svgPath);
+});
+afterEach(() => house.session.store.close());
+
+async function makeCheck(
+  changes: Partial<CheckDraft> = {},
+  appointmentId?: string,
+  session = house.session,
+) {
+  const draft = await buildCheckDraft(session, house.propertyId, changes);
+  return (await recordCheck(session, draft, appointmentId)).check;
+}
+
+function issueDocuments(
+  { id }: { id: string },
+  choices?: DocumentChoices,
+  session = house.session,
+) {
+  return writeAndRender(session, (transaction) => issueCheckDocuments(transaction, id, choices));
+}
+
+/** In the order of their numbers. */
+async function listInvoices() {
+  const invoices = await house.listRecords('invoice');
+  return invoices
+    .sort((first, second) => first.number.localeCompare(second.number))
+    .map((invoice) => ({ ...invoice, net: calculateTotals(invoice.items, '0').net }));
+}
+
+async function readCertificate() {
+  const documents = await house.listRecords('document');
+  const certificate = documents.find(({ reportType }) => reportType.endsWith('Certificate'));
+  return house.readReport(certificate.reportRequest);
+}
+
+async function addEmployee(isDeputy: boolean) {
+  const user = { ...house.session.user, id: 'U13', name: 'Lena Brodersen', role: 'employee' };
+  await house.session.store.write((writer) => writer.createRecord('user', { ...user, isDeputy }));
+  return { ...house.session, user };
+}
+
+describe('a house with 9 m of flue and one stove', () => {
+  let stoveId: string;
+
+  beforeEach(async () => {
+    await house.addRecord('contact', OWNER);
+    const { id: chimneyId } = await house.addRecord('installation', {
+      kind: 'chimney',
+      length_m: 9,
+    });
+    stoveId = await house.addFireplace({ ...STOVE, chimneyId }, ['sweep']);
+  });
+
+  describe('its survey', () => {
+    test('dates the stove’s last survey', async () => {
+      await makeCheck();
+
+      expect(await house.getInstallation(stoveId)).toMatchObject({ surveyDoneOn: FIRST_DAY });
+    });
+
+    test('finishes an appointment that has no other task', async () => {
+      await makeCheck({}, (await house.planAppointment(['survey'])).id);
+
+      expect(await house.listRecords('visit')).toMatchObject([
+        { outcome: 'done', tasks: ['survey'] },
+      ]);
+    });
+
+    test('counts for the visit that does the other tasks', async () => {
+      const appointment = await house.planAppointment(['sweep', 'survey']);
+      await makeCheck({}, appointment.id);
+
+      const visit = await house.finishAppointment(appointment, { outcome: 'done' });
+
+      expect(visit).toMatchObject({ outcome: 'done', tasks: ['sweep', 'survey'] });
+    });
+
+    test('stays open if the visit is finished without it', async () => {
+      expect(await house.makeVisit(['sweep', 'survey'])).toMatchObject({
+        outcome: 'partial',
+        tasks: ['sweep'],
+      });
+    });
+
+    test('is refused to an employee who is no deputy', async () => {
+      const result = makeCheck({}, undefined, await addEmployee(false));
+
+      await expect(result).rejects.toMatchObject({ code: 'checkNotPermitted' });
+    });
+
+    test('needs a reason within three years of an imported one', async () => {
+      await house.addFireplace(STOVE, ['survey'], '2024-01-09');
+
+      await expect(makeCheck()).rejects.toMatchObject({ code: 'earlyReasonMissing' });
+    });
+
+    test('needs no reason exactly three years later', async () => {
+      await house.addFireplace(STOVE, ['survey'], '2024-01-08');
+
+      expect(await makeCheck()).toMatchObject({ earlyReason: null });
+    });
+
+    test('records a shutdown as a defect that is a danger', async () => {
+      const check = await makeCheck({ banReasons: { [stoveId]: 'Abgas tritt aus' } });
+
+      expect(check.result).toBe('shutDown');
+      expect(await house.listRecords('defect')).toMatchObject([
+        { id: check.defectIds[0], installationId: stoveId, severity: 'danger' },
+      ]);
+    });
+  });
+
+  describe('its documents', () => {
+    test('are a certificate, a decree and a fee invoice, all to the owner', async () => {
+      const references = await issueDocuments(await makeCheck());
+
+      const letters = [...(await house.listRecords('document')), ...(await listInvoices())];
+      const recipient = { name: OWNER.name };
+      expect(
+        references.map(({ recordId }) => letters.find(({ id }) => id === recordId)),
+      ).toMatchObject([
+        { reportType: 'surveyCertificate', recipient },
+        { reportType: 'decree', recipient },
+        { isStatutoryFee: true, recipient },
+      ]);
+    });
+
+    test('are issued once', async () => {
+      const check = await makeCheck();
+      await issueDocuments(check);
+
+      expect(await issueDocuments(check)).toEqual([]);
+    });
+
+    test('name the owner as heard only if the master says so', async () => {
+      await issueDocuments(await makeCheck(), { house: { isHeard: true } });
+
+      expect(await house.listRecords('decree')).toMatchObject([
+        { heardName: OWNER.name, heardOn: FIRST_DAY },
+      ]);
+    });
+
+    test('state wood that is too moist', async () => {
+      await issueDocuments(await makeCheck({ moistures: { [stoveId]: 25 } }));
+
+      expect(await readCertificate()).toMatch(/Holzfeuchte 25 %.*§ 3 Abs\. 3/);
+    });
+
+    test('leave a deputy’s decree and its fee to the master', async () => {
+      const deputySession = await addEmployee(true);
+      const check = await makeCheck({}, undefined, deputySession);
+      await issueDocuments(check, {}, deputySession);
+      expect(await house.listRecords('decree')).toEqual([]);
+
+      await issueDocuments(check);
+
+      expect(await house.listRecords('decree')).toMatchObject([{ sourceId: check.id }]);
+      expect(await listInvoices()).toMatchObject([{ net: '14.00' }, { net: '37.38' }]);
+    });
+  });
+
+  describe('its fees', () => {
+    test('are 36.7 AW, or 51.38 € net', async () => {
+      await issueDocuments(await makeCheck());
+
+      const [{ items, net }] = await listInvoices();
+      expect(items.map(({ qty }) => qty)).toEqual(['10', '11.7', '9', '6']);
+      expect(net).toBe('51.38');
+    });
+
+    test.each([
+      [FIRST_DAY, '55.05'],
+      ['2027-01-09', '51.38'],
+    ])(
+      'with a fee unit of 1.50 € from %s are %s €, though billed later',
+      async (validFrom, net) => {
+        const check = await makeCheck();
+        await saveFeeRate(house.session, { rowNo: 'AW', rate: '1.50', validFrom });
+        house.advanceDays(5);
+
+        await issueDocuments(check);
+
+        expect(await listInvoices()).toMatchObject([{ net }]);
+      },
+    );
+
+    test('take a surcharge on the survey’s rows, and not on the decree', async () => {
+      await issueDocuments(await makeCheck(), { house: { quantities: { '2.7.2': 1 } } });
+
+      expect((await listInvoices())[0].items.at(-1)).toMatchObject({ qty: '26.7' });
+    });
+
+    test('are not proposed with the visit’s free work', async () => {
+      await house.session.store.write(async (writer) => {
+        for (const task of ['sweep', 'survey']) {
+          await writer.createRecord('priceItem', { text: task, task, unitPrice: '20.00' });
+        }
+      });
+      await makeCheck();
+      const { appointmentId, propertyId } = await house.makeVisit(['sweep', 'survey']);
+      const { store, user } = house.session;
+
+      const origin = { districtId: user.districtId, propertyId, appointmentId, today: FIRST_DAY };
+
+      expect((await proposeInvoice(store.db, origin)).items).toMatchObject([{ task: 'sweep' }]);
+    });
+
+    test('cannot be readdressed to the operator', async () => {
+      await issueDocuments(await makeCheck());
+      const [{ id, recipient }] = await listInvoices();
+
+      const result = issueReplacement(house.session, id, {
+        recipient: { ...recipient, contactId: null, name: 'Erika Müller' },
+      });
+
+      await expect(result).rejects.toMatchObject({ code: 'feeRecipientNotOwner' });
+    });
+
+    test('stay billed after a correction of the invoice', async () => {
+      const check = await makeCheck();
+      await issueDocuments(check);
+
+      await issueReplacement(house.session, (await listInvoices())[0].id);
+
+      expect(await issueDocuments(check)).toEqual([]);
+    });
+
+    test('are due again after a cancellation', async () => {
+      const check = await makeCheck();
+      await issueDocuments(check);
+      const [{ id }] = await listInvoices();
+      await writeAndRender(house.session, (transaction) => cancelInvoice(transaction, id));
+
+      await issueDocuments(check);
+
+      expect((await listInvoices()).map(({ net }) => net)).toEqual(['51.38', '-51.38', '51.38']);
+    });
+  });
+
+  describe('taking the survey back', () => {
+    test('restores the stove’s date and the appointment', async () => {
+      const check = await makeCheck({}, (await house.planAppointment(['survey'])).id);
+
+      await takeBackCheck(house.session, check);
+
+      expect(await house.getInstallation(stoveId)).toMatchObject({ surveyDoneOn: null });
+      expect(await house.listRecords('appointment')).toMatchObject([{ status: 'planned' }]);
+    });
+
+    test('lets it be entered again without a reason', async () => {
+      await takeBackCheck(house.session, await makeCheck());
+
+      expect(await makeCheck()).toMatchObject({ earlyReason: null, continuesId: null });
+    });
+
+    test('is refused while it is billed', async () => {
+      const check = await makeCheck();
+      await issueDocuments(check);
+
+      await expect(takeBackCheck(house.session, check)).rejects.toMatchObject({
+        code: 'checkIsBilled',
+      });
+    });
+  });
+
+  describe('an acceptance', () => {
+    const usedForm = {
+      title: 'Schlussabnahme',
+      text: 'Sicher benutzbar nach HBauO.',
+      isFinalStage: true,
+    };
+
+    beforeEach(() =>
+      house.session.store.write((writer) =>
+        writer.createRecord('priceItem', {
+          text: 'Abnahme',
+          task: 'acceptance',
+          unitPrice: '95.00',
+        }),
+      ),
+    );
+
+    test('is certified with the master’s wording', async () => {
+      await issueDocuments(await makeCheck({ kind: 'acceptance', usedForm }));
+
+      expect(await readCertificate()).toMatch(/Schlussabnahme.*Sicher benutzbar nach HBauO/);
+    });
+
+    test('costs the master’s price and the decree’s fee', async () => {
+      await issueDocuments(await makeCheck({ kind: 'acceptance', usedForm }));
+
+      expect(await house.listRecords('decree')).toMatchObject([{ origin: 'acceptance' }]);
+      expect(await listInvoices()).toMatchObject([{ isStatutoryFee: true, net: '109.00' }]);
+    });
+
+    test('that is refused has neither the wording nor a decree', async () => {
+      const banReasons = { [stoveId]: 'Abstand zu brennbaren Bauteilen zu gering' };
+
+      await issueDocuments(await makeCheck({ kind: 'acceptance', usedForm, banReasons }));
+
+      expect(await readCertificate()).not.toContain(usedForm.text);
+      expect(await house.listRecords('decree')).toEqual([]);
+    });
+  });
+
+  describe('a check for cause', () => {
+    const causeCheck = { kind: 'causeCheck', cause: 'Rauch im Treppenhaus', minutes: 30 } as const;
+
+    test('is free without defects', async () => {
+      await issueDocuments(await makeCheck(causeCheck));
+
+      expect(await listInvoices()).toEqual([]);
+    });
+
+    test('costs 0.8 AW a minute with defects', async () => {
+      await issueDocuments(
+        await makeCheck({ ...causeCheck, banReasons: { [stoveId]: 'Undicht' } }),
+      );
+
+      expect(await listInvoices()).toMatchObject([{ net: '33.60' }]);
+    });
+  });
+});
+
+test('a house without an owner gets no document', async () => {
+  await house.addFireplace(STOVE, []);
+
+  await expect(issueDocuments(await makeCheck())).rejects.toMatchObject({ code: 'ownerMissing' });
+});
+
+describe('a block with 18 m of flue and a boiler in each flat', () => {
+  async function addBlock(flatCount: number) {
+    await house.addRecord('contact', OWNER);
+    const { id: chimneyId } = await house.addRecord('installation', {
+      kind: 'chimney',
+      length_m: 18,
+    });
+    const flatIds = await house.addFlats(flatCount);
+    const boilerIds: string[] = [];
+    for (const unitId of flatIds) {
+      boilerIds.push(await house.addFireplace({ ...GAS_BOILER, unitId, chimneyId }, []));
+    }
+    return { chimneyId, flatIds, boilerIds };
+  }
+
+  test('costs 455.7 AW, or 637.98 € net, with 40 flats', async () => {
+    await addBlock(40);
+
+    await issueDocuments(await makeCheck());
+
+    expect(await listInvoices()).toMatchObject([{ net: '637.98' }]);
+  });
+
+  test('a follow-up continues the survey, and needs no reason', async () => {
+    const { chimneyId, boilerIds } = await addBlock(3);
+    const first = await makeCheck({ checkedIds: [chimneyId, boilerIds[0]] });
+    house.advanceDays(14);
+
+    const second = await makeCheck({ checkedIds: boilerIds.slice(1) });
+
+    expect(second).toMatchObject({ continuesId: first.id, openInstallationIds: [] });
+  });
+
+  test('the decree and the fees wait for the follow-up', async () => {
+    const { boilerIds } = await addBlock(3);
+
+    await issueDocuments(await makeCheck({ checkedIds: [boilerIds[0]] }));
+
+    expect([await house.listRecords('decree'), await listInvoices()]).toEqual([[], []]);
+  });
+
+  test('two visits that are billed apart cost the base fee once', async () => {
+    const { chimneyId, boilerIds } = await addBlock(3);
+    const first = await makeCheck({ checkedIds: [chimneyId, boilerIds[0]] });
+    await issueDocuments(first, { house: { issuesInvoice: true } });
+    house.advanceDays(14);
+
+    await issueDocuments(await makeCheck({ checkedIds: boilerIds.slice(1) }));
+
+    // 11.7 + 18 + 6 AW, and then 8 + 12 + 10 AW.
+    expect(await listInvoices()).toMatchObject([{ net: '49.98' }, { net: '42.00' }]);
+  });
+
+  test('the owner of a flat gets a decree and an invoice for that flat alone', async () => {
+    const { flatIds } = await addBlock(3);
+    await house.addRecord('contact', { role: 'owner', name: 'Sven Sonder', unitId: flatIds[2] });
+
+    await issueDocuments(await makeCheck());
+
+    const decrees = await house.listRecords('decree');
+    expect(new Set(decrees.map(({ unitId }) => unitId))).toEqual(new Set([null, flatIds[2]]));
+    // 10 + 11.7 + 4 + 18 + 12 AW, and 10 + 11.7 + 6 AW.
+    expect(await listInvoices()).toMatchObject([
+      { recipient: { name: OWNER.name }, net: '77.98' },
+      { recipient: { name: 'Sven Sonder' }, net: '38.78' },
+    ]);
+  });
+});
+
+describe('the notice of a survey', () => {
+  test.each([
+    [true, 'Lena Brodersen'],
+    [false, 'Jonas Albers'],
+  ])('of an employee with isDeputy %s names %s', async (isDeputy, name) => {
+    const { user } = await addEmployee(isDeputy);
+    const { id } = await house.planAppointment(['survey']);
+    await house.session.store.write((writer) =>
+      writer.updateRecord('appointment', id, { userId: user.id }),
+    );
+
+    const [draft] = await listNotices(house.session.store.db, [id]);
+
+    expect(buildNoticeText('de', draft).paragraphs).toContain(
+      `Die Feuerstättenschau führt ${name} durch.`,
+    );
+  });
+
+  test.each([
+    ['five Werktage, with a Saturday', '2027-03-10', '2027-03-17', false],
+    ['four Werktage', '2027-03-10', '2027-03-16', true],
+    ['Good Friday and Easter Monday', '2027-03-24', '2027-04-01', true],
+  ])('with %s between', (_title, announcedOn, surveyDate, isShort) => {
+    expect(isSurveyNoticeShort(announcedOn, surveyDate, 'HH')).toBe(isShort);
+  });
+});
