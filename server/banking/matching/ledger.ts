@@ -38,6 +38,17 @@ export function allocateAmount(receivables: Receivable[], line: StatementLine): 
   return allocations;
 }
 
+/** A debit is credited and returned once, so its typed payment is found whatever its date. */
+function selectTypedDebit(
+  receivable: Receivable,
+  collection: Collection,
+  amount: string,
+): Payment[] {
+  return receivable.unconfirmedPayments
+    .filter((payment) => payment.amount === amount && isEnteredAfter(payment, collection))
+    .slice(0, 1);
+}
+
 /** Collects the records that statement lines add, and keeps the receivables up to date with them. */
 export class Ledger {
   private readonly receivablesByInvoiceId: Map<string, Receivable>;
@@ -86,13 +97,9 @@ export class Ledger {
     const { receivable, amount, collection } = allocation;
     if (collection && amount.startsWith('-'))
       this.addImpliedCredit(bookingId, allocation, collection);
-    const unconfirmedPayments = receivable.unconfirmedPayments.filter(
-      (payment) => !collection || isEnteredAfter(payment, collection),
-    );
-    const confirmed = selectConfirmedPayments(
-      { ...receivable, unconfirmedPayments },
-      { date, amount },
-    );
+    const confirmed = collection
+      ? selectTypedDebit(receivable, collection, amount)
+      : selectConfirmedPayments(receivable, { date, amount });
     receivable.unconfirmedPayments = receivable.unconfirmedPayments.filter(
       (payment) => !confirmed.includes(payment),
     );

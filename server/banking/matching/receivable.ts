@@ -57,6 +57,7 @@ function listConfirmablePayments(receivable: Receivable, movement: Movement): Pa
   return receivable.unconfirmedPayments
     .filter(
       (payment) =>
+        payment.method === 'transfer' &&
         Decimal.sign(payment.amount) === Decimal.sign(movement.amount) &&
         getDelay(payment) >= -MAX_DAYS_TYPED_BEFORE[kind] &&
         getDelay(payment) <= MAX_DAYS_TYPED_AFTER,

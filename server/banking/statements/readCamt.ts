@@ -84,6 +84,8 @@ function readTransaction(transaction: unknown, amount: string, ownIban: string):
   const texts = ['RmtInf/Ustrd', 'RmtInf/Strd/CdtrRefInf/Ref', 'RmtInf/Strd/RfrdDocInf/Nb']
     .flatMap((path) => listElements(transaction, path))
     .map(getText);
+  const reasonCode = readText(transaction, 'RtrInf/Rsn/Cd');
+  if (reasonCode && !texts.join().includes(reasonCode)) texts.push(`(${reasonCode})`);
   return {
     amount,
     ...findOtherParty(transaction, ownIban, isDebtor),
