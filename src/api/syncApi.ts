@@ -7,7 +7,7 @@ import {
   type ComparisonResponse,
   type DayResponse,
   type PullQuery,
-  type PullResponse,
+  type ReceivedPage,
   type PushRequest,
   type PushResponse,
 } from '../domain/sync/protocol';
@@ -26,16 +26,16 @@ export function requestPush(api: ApiClient, request: PushRequest): Promise<PushR
 export function requestPull(
   api: ApiClient,
   query: Partial<Omit<PullQuery, 'format'>>,
-): Promise<PullResponse<string>> {
+): Promise<ReceivedPage> {
   return requestPage(api, '/sync/pull', { ...query, format: 'columns' });
 }
 
 /** `day` selects the user's appointments by their start. */
-export function requestDay(api: ApiClient, day: TimeSpan): Promise<DayResponse<string>> {
+export function requestDay(api: ApiClient, day: TimeSpan): Promise<DayResponse> {
   return requestPage(api, '/sync/pull/day', day);
 }
 
-function requestPage<Page extends PullResponse<string>>(
+function requestPage<Page extends ReceivedPage>(
   api: ApiClient,
   url: string,
   params: object,

@@ -1,6 +1,5 @@
-import { Kysely } from 'kysely';
+import { Kysely, sql } from 'kysely';
 import type { SqliteConnection } from '../ports/storage';
-import { buildCacheSizeSql, CACHE_KILOBYTES } from './cacheSize';
 import { columnDecoderPlugin } from './columnCodec';
 import { migrateDatabase } from './migrate';
 import type { DeviceSchema, TableName } from './schema';
@@ -17,7 +16,8 @@ const CONNECTION_SETTINGS = `
   -- A first sync is checkpointed every 64 MB, and the log then shrinks to 8 MB.
   PRAGMA wal_autocheckpoint = 4000;
   PRAGMA journal_size_limit = 8000000;
-  ${buildCacheSizeSql(CACHE_KILOBYTES)};
+  -- 32 MB, which hold the search indexes.
+  PRAGMA cache_size = -32000;
   PRAGMA temp_store = MEMORY;
 `;
 
@@ -34,12 +34,10 @@ export async function openStore(
   }
 
   const listeners = new Set<(tables: readonly TableName[]) => void>();
-  const db = new Kysely<DeviceSchema>({
-    dialect: createSqliteDialect(connection, (tables) =>
-      listeners.forEach((listener) => listener(tables)),
-    ),
-    plugins: [columnDecoderPlugin],
-  });
+  const dialect = createSqliteDialect(connection, (tables) =>
+    listeners.forEach((listener) => listener(tables)),
+  );
+  const db = new Kysely<DeviceSchema>({ dialect, plugins: [columnDecoderPlugin] });
 
   return {
     db,
@@ -50,6 +48,11 @@ export async function openStore(
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
+    },
+    async waitUntilIdle() {
+      // A caller queues its next statement while this one runs.
+      do await sql`select 1`.execute(db);
+      while (dialect.hasCallers());
     },
     close: () => db.destroy(),
   };

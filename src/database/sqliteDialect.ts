@@ -15,6 +15,11 @@ import type { TableName } from './schema';
 
 type ChangeListener = (tables: TableName[]) => void;
 
+interface ConnectionQueue {
+  /** Whether anyone holds the connection or waits for it. */
+  hasCallers(): boolean;
+}
+
 interface QueuedConnection extends DatabaseConnection {
   release(): void;
   changedTables: Set<TableName>;
@@ -24,19 +29,29 @@ interface QueuedConnection extends DatabaseConnection {
  * Runs Kysely on one connection behind one queue, so that a transaction never contains, or rolls
  * back, another caller's statement. `onChange` receives the tables that a caller wrote to.
  */
-export function createSqliteDialect(sqlite: SqliteConnection, onChange: ChangeListener): Dialect {
+export function createSqliteDialect(
+  sqlite: SqliteConnection,
+  onChange: ChangeListener,
+): Dialect & ConnectionQueue {
+  const driver = createDriver(sqlite, onChange);
   return {
+    hasCallers: driver.hasCallers,
     createAdapter: () => new SqliteAdapter(),
-    createDriver: () => createDriver(sqlite, onChange),
+    createDriver: () => driver,
     createIntrospector: (db) => new SqliteIntrospector(db),
     createQueryCompiler: () => new SqliteQueryCompiler(),
   };
 }
 
-function createDriver(sqlite: SqliteConnection, onChange: ChangeListener): Driver {
+function createDriver(
+  sqlite: SqliteConnection,
+  onChange: ChangeListener,
+): Driver & ConnectionQueue {
   let lastRelease = Promise.resolve();
+  let callerCount = 0;
 
   async function acquireConnection(): Promise<QueuedConnection> {
+    callerCount++;
     const previousRelease = lastRelease;
     let release!: () => void;
     lastRelease = new Promise((resolve) => (release = resolve));
@@ -61,9 +76,11 @@ function createDriver(sqlite: SqliteConnection, onChange: ChangeListener): Drive
   }
 
   return {
+    hasCallers: () => callerCount > 0,
     init: () => Promise.resolve(),
     acquireConnection,
     async releaseConnection({ release, changedTables }: QueuedConnection) {
+      callerCount--;
       release();
       if (changedTables.size > 0) onChange([...changedTables]);
     },

@@ -55,5 +55,7 @@ export interface Store {
   ): Promise<Result>;
   /** Reports the tables that each commit changed. */
   subscribe(listener: (tables: readonly TableName[]) => void): Unsubscribe;
+  /** Resolves once no statement runs or waits, so that a long write splits no chain of queries. */
+  waitUntilIdle(): Promise<void>;
   close(): Promise<void>;
 }

@@ -6,7 +6,7 @@ const initialState: SyncStatus = {
   isSyncing: false,
   lastSyncedAt: null,
   errorCode: null,
-  progress: null,
+  backfill: null,
 };
 
 export const syncSlice = createSlice({

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useMemo } from 'react';
 import { ErrorBoundary, useReportScreenTransition } from '../components';
 import { useTheme } from '../theme';
+import { BackfillGate } from './BackfillGate';
 import type { StackParams } from './params';
 import { SCREENS } from './screens';
 
@@ -17,7 +18,11 @@ export function AppNavigator(): ReactElement {
         // From iOS 26 a swipe to the right anywhere goes back, also one on a slider.
         screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
         screenListeners={{ focus: reportTransition }}
-        screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+        screenLayout={({ route, children }) => (
+          <ErrorBoundary>
+            <BackfillGate route={route}>{children}</BackfillGate>
+          </ErrorBoundary>
+        )}
       >
         {Object.entries(SCREENS).map(([name, component]) => (
           <Stack.Screen key={name} name={name as keyof StackParams} component={component} />

@@ -10,6 +10,7 @@ import { usePhotoRecovery } from '../pages/photos/usePhotoRecovery';
 import { SettingsScreen } from '../pages/settings/SettingsScreen';
 import { useAttentionCount } from '../pages/sync/useAttentionCount';
 import { startDocumentTasks } from '../services/documents/documentTasks';
+import { BackfillGate } from './BackfillGate';
 import type { TabParams } from './params';
 import { FloatingTabBar } from './tabBar/FloatingTabBar';
 import { TabScreenLayout } from './TabScreenLayout';
@@ -26,7 +27,11 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       tabBar={(props) => <FloatingTabBar {...props} />}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <TabScreenLayout>{children}</TabScreenLayout>}
+      screenLayout={({ route, children }) => (
+        <TabScreenLayout>
+          <BackfillGate route={route}>{children}</BackfillGate>
+        </TabScreenLayout>
+      )}
     >
       <Tab.Screen name="Calendar" component={CalendarScreen} />
       <Tab.Screen name="Contacts" component={ContactsScreen} />

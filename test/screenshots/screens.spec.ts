@@ -4,6 +4,7 @@ import { ROUTE_CASES } from '../phone/routeCases';
 import { auditScenes } from './scenes/audit';
 import { certificateScenes } from './scenes/certificates';
 import { emptyScenes } from './scenes/empty';
+import { firstSyncScenes } from './scenes/firstSync';
 import { installationScenes } from './scenes/installations';
 import { lateWorkReviewScenes, lateWorkScenes } from './scenes/lateWork';
 import { letterScenes, recordArchiveScenes } from './scenes/letters';
@@ -37,6 +38,7 @@ const GROUPS = [
   { title: 'late work', user: 'employee', scenes: lateWorkScenes },
   { title: 'late work review', user: 'master', scenes: lateWorkReviewScenes },
   { title: 'empty district', user: 'master', scenes: emptyScenes },
+  { title: 'first sync', user: null, scenes: firstSyncScenes },
   { title: 'signed out', user: null, scenes: signedOutScenes },
 ] as const;
 

@@ -10,6 +10,7 @@ import { createTestDevice, type TestDevice } from '../support/testDevice';
 import { createTestPlatform } from '../support/testPlatform';
 import { getSimulatedNow } from './clock';
 import type { FaultyNetwork } from './faultyNetwork';
+import { shrinkBackfillPage } from './firstSync';
 import { SimulatedForms } from './simulatedForms';
 
 /** A phone whose storage outlives the app, which can be killed between any two SQL statements. */
@@ -41,7 +42,15 @@ export class SimulatedDevice {
         ...cryptography,
         createUuid: () => createUuid({ random: this.random.getBytes(16) }),
       },
-      http: { ...http, adapter: (config) => this.network.sendRequest(this, http.adapter, config) },
+      http: {
+        ...http,
+        adapter: (config) =>
+          this.network.sendRequest(
+            this,
+            http.adapter,
+            this.network.hasFaults ? shrinkBackfillPage(config) : config,
+          ),
+      },
       sqlite: { openDatabase: async () => this.createKillableConnection() },
     });
   }

@@ -11,6 +11,7 @@ import { buildTestHouse, toRecordBatch } from '../support/testRecords';
 import type { TestServer } from '../support/testServer';
 import { ChangeLedger } from './changeLedger';
 import { FaultyNetwork, type NetworkObserver } from './faultyNetwork';
+import { checkLoadedRecords, repeatFirstSync } from './firstSync';
 import { checkConvergence, checkFiles, checkResponse, checkServerConsistency } from './invariants';
 import { checkForwardedEdits, endBegunVisits, SeenMarkers } from './lateWork';
 import { checkLoans } from './loans';
@@ -46,6 +47,7 @@ const STEP_WEIGHTS = {
   runSync: 230,
   killAppDuringSync: 25,
   restartApp: 10,
+  repeatFirstSync: 20,
   toggleConnection: 15,
   deliverDelayedRequests: 20,
   expireTokens: 10,
@@ -107,7 +109,7 @@ export class SimulationRun implements NetworkObserver {
     const { status, data, config } = response;
     await this.captureError(async () => {
       if (status >= 500) throw new Error(`${config.url} answered ${status}: ${data}`);
-      if (status !== 200 || !/^\/sync\/(push|pull)$/.test(config.url!)) return;
+      if (status !== 200 || !/^\/sync\/(push|pull)/.test(config.url!)) return;
       const body: PushResponse = JSON.parse(data);
       this.seenMarkers.addMarkers(device, `${config.data}${isDelivered ? data : ''}`);
       if (Object.keys(body.changes).length > 0) {
@@ -143,6 +145,7 @@ export class SimulationRun implements NetworkObserver {
       runSync: () => device.runSync(),
       killAppDuringSync: () => device.killDuringSync(random.getInteger(0, 50)),
       restartApp: () => device.restartApp(),
+      repeatFirstSync: () => repeatFirstSync(device, this.ledger),
       toggleConnection: () => device.app.setOnline(random.getBoolean(0.5)),
       deliverDelayedRequests: () => this.network.deliverDelayedRequests(),
       expireTokens: () => (environment.serverClock.offsetMs += DAY_MS),
@@ -156,6 +159,7 @@ export class SimulationRun implements NetworkObserver {
     };
     await steps[name]();
     if (this.observerError) throw this.observerError;
+    await checkLoadedRecords(this.server.context, device);
   }
 
   private async performUserAction(device: SimulatedDevice): Promise<void> {

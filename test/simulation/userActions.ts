@@ -51,7 +51,12 @@ const ACTION_WEIGHTS = {
 };
 
 // The store rejects a write with these codes, so nothing was saved.
-const LOCAL_REFUSAL_CODES = ['recordFinal', 'propertyHasSignedDocuments', 'recordNotFound'];
+const LOCAL_REFUSAL_CODES = [
+  'recordFinal',
+  'propertyHasSignedDocuments',
+  'recordNotFound',
+  'propertyNotLoaded',
+];
 
 /** What a user does on one device, through the app's own store and services. */
 export class UserActions {

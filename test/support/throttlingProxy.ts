@@ -14,6 +14,8 @@ export interface LinkProfile {
 }
 
 const SEGMENT_BYTES = 1400;
+// A timer fires late. The link makes up for that much, or it would be slower than its profile.
+const TIMER_SLACK_MS = 25;
 
 /** A TCP proxy on loopback that stands for a mobile link between one device and the server. */
 export class ThrottlingProxy {
@@ -122,8 +124,9 @@ export class ThrottlingProxy {
   private async transmitSegment(byteCount: number): Promise<void> {
     const durationMs = (8 * byteCount) / this.profile.kilobitsPerSecond;
     if (this.profile.isRealTime) {
-      this.busyUntilMs = Math.max(this.busyUntilMs, performance.now()) + durationMs;
-      await sleep(this.busyUntilMs - performance.now());
+      const nowMs = performance.now();
+      this.busyUntilMs = Math.max(this.busyUntilMs, nowMs - TIMER_SLACK_MS) + durationMs;
+      if (this.busyUntilMs > nowMs) await sleep(this.busyUntilMs - nowMs);
     }
     this.transmissionMs += durationMs;
     this.events.emit('transmitted');

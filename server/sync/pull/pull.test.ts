@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '../../../src/domain/limits';
-import { parsePage, serializeRows } from '../../../src/domain/sync/pageText';
+import { parsePage } from '../../../src/domain/sync/pageText';
 import type { PullResponse } from '../../../src/domain/sync/protocol';
 import { setUpSyncFixture, type Role } from '../../../test/support/syncFixture';
 import {
@@ -135,8 +135,7 @@ test.each([
 test('a page in columns holds the same records as one in rows', async () => {
   const { headers } = fixture.employee;
   const response = await fixture.server.app.inject({ url: '/sync/pull?format=columns', headers });
-  const page = await pullAs('employee');
-  expect(parsePage(response.body)).toEqual({ ...page, ...serializeRows(page) });
+  expect(parsePage(JSON.stringify(response.json()))).toEqual(await pullAs('employee'));
 });
 
 test.each([

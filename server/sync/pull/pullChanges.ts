@@ -18,7 +18,7 @@ import {
   REMOVALS,
   type PageSource,
 } from './pullSql';
-import { serializePage, type PagePosition } from './serializePage';
+import type { PagePosition } from './serializePage';
 
 export const PAGE_JSON_LENGTH = 4_000_000;
 
@@ -50,7 +50,7 @@ export async function pullChanges(
 }
 
 async function readPage(
-  { db, endPosition, runQuery, openPageCursor }: PullSnapshot,
+  { db, endPosition, runQuery, streamPage }: PullSnapshot,
   sinceStamp: number,
   { limit, format, removals }: PullQuery,
   encodeText: BodyEncoder,
@@ -74,8 +74,9 @@ async function readPage(
   }
   const sources = (bounds?.sources ?? []).filter((source) => removals || source !== REMOVALS);
   if (sources.length === 0) return buildEmptyPage(position);
-  const rows = await openPageCursor(buildPageSql(sources, format), sinceStamp, bounds?.lastStamp);
-  return encodeText(serializePage(rows, format, position));
+  const text = buildPageSql(sources, format);
+  const parameters = [sinceStamp, bounds?.lastStamp];
+  return encodeText(streamPage({ text, parameters }, format, position));
 }
 
 function buildEmptyPage(position: PagePosition): EncodedBody {

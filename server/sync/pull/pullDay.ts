@@ -11,7 +11,6 @@ import type { ServerDatabase } from '../../database/database';
 import type { BodyEncoder, EncodedBody } from '../../http/encodeBody';
 import { markEvictionsPulled, readPullSnapshot } from './pullSnapshot';
 import { buildColumnsSql, IS_READABLE } from './pullSql';
-import { serializePage } from './serializePage';
 
 const DOCUMENT_IDS_SQL = ATTACHABLE_ENTITIES.map(
   (entity) => `select id::text from "${entity}" where "propertyId" = any($3)`,
@@ -49,9 +48,8 @@ export async function pullDay(
     const propertyIds = allPropertyIds.slice(0, LIMITS.propertiesPerDayPull);
     const invoiceSeries = await readInvoiceSeries(snapshot.db, principal);
     const summary = { ...snapshot.endPosition, propertyIds, invoiceSeries };
-    const appointmentIds = stops.map(({ id }) => id);
-    const rows = await snapshot.openPageCursor(DAY_SQL, propertyIds, appointmentIds);
-    return encodeText(serializePage(rows, 'columns', summary));
+    const parameters = [propertyIds, stops.map(({ id }) => id)];
+    return encodeText(snapshot.streamPage({ text: DAY_SQL, parameters }, 'columns', summary));
   });
   // The device holds nothing yet, or has just pulled.
   await markEvictionsPulled(db, principal, 0);

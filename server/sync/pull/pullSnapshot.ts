@@ -1,12 +1,14 @@
 import { CompiledQuery, sql } from 'kysely';
 import type { UserRole } from '../../../src/domain/entities/user';
+import type { PageFormat } from '../../../src/domain/sync/protocol';
 import type { Principal } from '../../auth/principal';
 import type { ServerDatabase } from '../../database/database';
 import { fetchBatches, readFromSnapshot } from '../../database/snapshot';
 import type { Viewer } from '../access';
-import type { PagePosition, PageRow } from './serializePage';
+import { serializePage, type PagePosition, type PageRow } from './serializePage';
 
-const BATCH_ROW_COUNT = 250;
+// A result row holds one record, or all of an entity's columns.
+const BATCH_ROW_COUNTS: Record<PageFormat, number> = { rows: 250, columns: 1 };
 
 /** One state of a district, as one user may see it. Its statements get $1 and $2 bound. */
 export interface PullSnapshot {
@@ -14,7 +16,12 @@ export interface PullSnapshot {
   /** At the district's clock, so that the next pull skips the changes of colleagues. */
   endPosition: PagePosition;
   runQuery<Row>(text: string, ...parameters: unknown[]): Promise<Row[]>;
-  openPageCursor(text: string, ...parameters: unknown[]): Promise<AsyncIterable<PageRow[]>>;
+  /** Yields the JSON text of a page, from a statement that selects `PageRow`s. */
+  streamPage(
+    statement: { text: string; parameters: unknown[] },
+    format: PageFormat,
+    position: PagePosition,
+  ): AsyncIterable<string>;
 }
 
 export function readPullSnapshot<Result>(
@@ -35,9 +42,10 @@ export function readPullSnapshot<Result>(
       db,
       endPosition,
       runQuery,
-      async openPageCursor(text, ...parameters) {
+      async *streamPage({ text, parameters }, format, position) {
         await runQuery(`declare page no scroll cursor for ${text}`, ...parameters);
-        return fetchBatches<PageRow>(db, 'page', BATCH_ROW_COUNT);
+        const batches = fetchBatches<PageRow>(db, 'page', BATCH_ROW_COUNTS[format]);
+        yield* serializePage(batches, format, position);
       },
     });
   });

@@ -15,5 +15,8 @@ CREATE TABLE "backfill" (
   "loadedDate" TEXT NOT NULL,
   "loadedPropertyIds" TEXT NOT NULL
 );
+ALTER TABLE "syncState" DROP COLUMN "receivedCount";
+ALTER TABLE "syncState" DROP COLUMN "totalCount";
+INSERT INTO "pendingConversion" VALUES ('deferredIndexes');
 ${LIST_INDEXES_SQL.join('')}
 `;

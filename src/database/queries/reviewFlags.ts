@@ -1,8 +1,10 @@
 import type { EntityRecord } from '../../domain/entities/registry';
 import type { Database } from '../schema';
+import { findBackfill } from '../sync/backfill';
 
-/** Newest first. Only a master's device holds any. */
-export function listOpenReviewFlags(db: Database): Promise<EntityRecord<'reviewFlag'>[]> {
+/** Newest first. Only a master's device holds any. Empty until the first sync has brought all. */
+export async function listOpenReviewFlags(db: Database): Promise<EntityRecord<'reviewFlag'>[]> {
+  if (await findBackfill(db)) return [];
   return db
     .selectFrom('reviewFlag')
     .selectAll()

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { ENTITY_NAMES } from '../../domain/entities/registry';
 import type { Database } from '../schema';
+import { endBackfill } from './backfill';
 import { buildIsSyncedCondition } from './serverChanges';
 import { saveSyncState } from './syncState';
 
@@ -11,7 +12,8 @@ export async function eraseSyncedRecords(db: Database): Promise<void> {
       await transaction.deleteFrom(entity).where(buildIsSyncedCondition(entity)).execute();
     }
     await transaction.deleteFrom('syncConflict').execute();
-    await saveSyncState(transaction, { cursor: null, lastSyncedAt: null, totalCount: null });
+    await endBackfill(transaction);
+    await saveSyncState(transaction, { cursor: null, lastSyncedAt: null });
   });
   // Deleted rows stay readable in free pages and in the write-ahead log until these have run.
   await sql`VACUUM`.execute(db);

@@ -6,6 +6,7 @@ import type { SyncOperation } from '../../domain/sync/protocol';
 import { getPropertyId } from '../../domain/sync/recordValues';
 import { encodeRow } from '../columnCodec';
 import type { Database, DeviceSchema } from '../schema';
+import { checkPropertiesLoaded } from './backfill';
 import { buildValueList, splitIntoStatements } from './recordRows';
 import type { WriteContext } from './recordWriter';
 import type { QueuedOperation } from './syncTables';
@@ -28,6 +29,7 @@ export async function enqueueOperations(
   operations: NewOperation[],
 ): Promise<void> {
   if (operations.length === 0) return;
+  await checkPropertiesLoaded(db, listEditedPropertyIds(operations));
   const createdAt = clock.getNow().toISOString();
   const addressesById = await findAddresses(db, operations);
   const waitingVersionsById = await findWaitingBaseVersions(db, operations);
@@ -61,6 +63,12 @@ export async function enqueueOperations(
       await db.insertInto('fileUpload').values(uploadChunk).execute();
     }
   }
+}
+
+function listEditedPropertyIds(operations: NewOperation[]): string[] {
+  return operations
+    .filter(({ op }) => op !== 'recover')
+    .flatMap(({ entity, recordId, values }) => getPropertyId(entity, recordId, values) ?? []);
 }
 
 /** A waiting edit can hide newer values from the user, so a further edit shares its base version. */

@@ -1,5 +1,4 @@
 import { AppError } from '../../domain/errors/appError';
-import { serializeRows } from '../../domain/sync/pageText';
 import type { OperationResult, PushResponse } from '../../domain/sync/protocol';
 import { encodeRow } from '../columnCodec';
 import type { Database } from '../schema';
@@ -39,7 +38,7 @@ export async function savePushResults(
     .deleteFrom('syncOp')
     .where('sequence', 'in', buildValueList(acknowledgedSequences))
     .execute();
-  await saveServerChanges(db, serializeRows(response), listLostPropertyIds(operations, response));
+  await saveServerChanges(db, response, listLostPropertyIds(operations, response));
   await refreshRollups(db, operations);
   const { cursor } = await getSyncState(db);
   await saveSyncState(db, { epoch: response.epoch, cursor: cursor ?? INITIAL_CURSOR });

@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import { ENTITY_NAMES, getEntity, type EntityName } from '../../domain/entities/registry';
-import type { EntityChanges, RecordChanges } from '../../domain/sync/protocol';
+import { toJsonRows, type JsonRows } from '../../domain/sync/pageText';
+import type { ReceivedRecords, RecordChanges } from '../../domain/sync/protocol';
 import { listColumnNames } from '../../domain/sync/recordValues';
 import { encodeRow } from '../columnCodec';
 import type { Database } from '../schema';
@@ -19,7 +20,7 @@ export const REMOVAL_ORDER = [...ENTITY_NAMES].reverse();
  */
 export async function saveServerChanges(
   db: Database,
-  { changes, removed }: RecordChanges<string>,
+  { changes, removed }: RecordChanges<ReceivedRecords>,
   lostPropertyIds: string[] = [],
 ): Promise<number> {
   let rowCount = 0;
@@ -45,12 +46,13 @@ export async function saveServerChanges(
     .limit(1)
     .executeTakeFirst();
   for (const entity of ENTITY_NAMES) {
-    const entityChanges = changes[entity];
-    if (!entityChanges) continue;
-    rowCount += await replaceRows(db, entity, entityChanges);
-    if (anyRemoval) await cancelRemovals(db, entity, selectRowIds(entity, entityChanges));
+    const received = changes[entity];
+    if (!received) continue;
+    const records = toJsonRows(received);
+    rowCount += await replaceRows(db, entity, records);
+    if (anyRemoval) await cancelRemovals(db, entity, selectRowIds(entity, records));
     if (queuedEntities.some((queued) => queued.entity === entity)) {
-      await reapplyPendingEdits(db, entity, entityChanges);
+      await reapplyPendingEdits(db, entity, records);
     }
     if (queuedEntities.length > 0) await refreshUnsentRollups(db, entity);
   }
@@ -87,13 +89,9 @@ export async function removeRecords(
 }
 
 /** One statement for all rows, so that JavaScript touches none of them. */
-async function replaceRows(
-  db: Database,
-  entity: EntityName,
-  { fields, rows }: EntityChanges<string>,
-): Promise<number> {
+async function replaceRows(db: Database, entity: EntityName, records: JsonRows): Promise<number> {
   const columns = listColumnNames(entity);
-  const values = columns.map((name) => buildColumnValue(entity, name, fields.indexOf(name)));
+  const values = columns.map((name) => buildColumnValue(entity, name, records));
   await db
     .replaceInto(entity)
     .columns(columns as never[])
@@ -101,7 +99,7 @@ async function replaceRows(
     .expression(
       sql`
         select ${sql.join(values)}
-        from (select jsonb(value) as value from json_each(${rows}) limit -1 offset 0)`,
+        from (select jsonb(value) as value from json_each(${records.rows}) limit -1 offset 0)`,
     )
     .execute();
   const { rowCount } = await db
@@ -110,33 +108,36 @@ async function replaceRows(
   return rowCount;
 }
 
-/** `index` is -1 for a field that an older server does not send. */
-function buildColumnValue(entity: EntityName, name: string, index: number): RawBuilder<unknown> {
+function buildColumnValue(
+  entity: EntityName,
+  name: string,
+  { fields, sharedValues }: JsonRows,
+): RawBuilder<unknown> {
+  const index = fields.indexOf(name);
   if (index >= 0) return sql.raw(`value ->> '$[${index}]'`);
+  if (sharedValues.has(name)) return sql`${sharedValues.get(name)} ->> '$'`;
+  // An older server does not send the field.
   const field = getEntity(entity).fields[name];
   const defaultValue = field && 'defaultValue' in field ? field.defaultValue : null;
   return sql.val(encodeRow({ [name]: defaultValue })[name]);
 }
 
-function selectRowIds(
-  entity: EntityName,
-  { fields, rows }: EntityChanges<string>,
-): RawBuilder<string> {
-  const id = buildColumnValue(entity, 'id', fields.indexOf('id'));
-  return sql`(select ${id} from json_each(${rows}))`;
+function selectRowIds(entity: EntityName, records: JsonRows): RawBuilder<string> {
+  const id = buildColumnValue(entity, 'id', records);
+  return sql`(select ${id} from json_each(${records.rows}))`;
 }
 
 async function reapplyPendingEdits(
   db: Database,
   entity: EntityName,
-  changes: EntityChanges<string>,
+  records: JsonRows,
 ): Promise<void> {
   const pendingIds = db
     .selectFrom('syncOp')
     .select('recordId')
     .where('entity', '=', entity)
     .where('state', '=', 'waiting')
-    .where('recordId', 'in', selectRowIds(entity, changes));
+    .where('recordId', 'in', selectRowIds(entity, records));
   const serverCopies = await db
     .selectFrom(entity)
     .selectAll()

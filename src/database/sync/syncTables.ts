@@ -19,15 +19,25 @@ interface QueueColumns extends ChangeSubject {
 }
 
 export interface SyncState {
-  /** The `since` of the next pull; null before the first page of a full sync. */
+  /** The `since` of the next pull; null until the server has first answered. */
   cursor: string | null;
   epoch: string | null;
   /** The entities and fields that the app knew when it stored `cursor`. */
   schemaSignature: string | null;
   lastSyncedAt: string | null;
+}
+
+/** The part of a first sync that follows the day's stops: all other records, oldest first. */
+export interface Backfill {
+  /** The `since` of its next page. */
+  cursor: string;
   receivedCount: number;
-  /** Null unless a full sync is incomplete. */
+  /** Null before its first page. */
   totalCount: number | null;
+  /** The day on which the device has all of the user's appointments. */
+  loadedDate: string;
+  /** The properties of which the device has every record. */
+  loadedPropertyIds: string[];
 }
 
 export interface SyncTables {
@@ -68,6 +78,8 @@ export interface SyncTables {
   };
   /** One row. */
   syncState: SyncState;
+  /** One row while the device lacks records of its first sync, and otherwise none. */
+  backfill: Backfill;
 }
 
 export type QueuedOperation = Selectable<SyncTables['syncOp']>;
@@ -79,5 +91,6 @@ export const SYNC_JSON_COLUMNS: readonly string[] = [
   'earlierValues',
   'myValues',
   'theirValues',
+  'loadedPropertyIds',
 ];
 export const SYNC_BOOLEAN_COLUMNS: readonly string[] = ['isCreate'];

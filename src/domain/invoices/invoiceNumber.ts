@@ -12,3 +12,11 @@ export function buildSeriesPrefix(userId: string, deviceNumber: number): string 
 export function buildInvoiceNumber(seriesPrefix: string, sequence: number): string {
   return seriesPrefix + String(sequence).padStart(SEQUENCE_DIGITS, '0');
 }
+
+/** How the numbers begin that `text` names with their series: as typed, or with leading zeros. */
+export function listTypedNumberPrefixes(text: string): string[] {
+  const [, userId, deviceNumber, digits = ''] = /\b(u\d+)[-–](\d+)[-–](\d*)/i.exec(text) ?? [];
+  if (!userId) return [];
+  const seriesPrefix = buildSeriesPrefix(userId.toUpperCase(), Number(deviceNumber));
+  return [seriesPrefix + digits, buildInvoiceNumber(seriesPrefix, Number(digits))];
+}

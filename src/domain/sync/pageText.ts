@@ -1,4 +1,4 @@
-import type { PullResponse, RecordChanges } from './protocol';
+import type { PullResponse, ReceivedPage, ReceivedRecords } from './protocol';
 
 // A page is plain JSON in which each entity's columns stand on a line of their own, with a tab
 // between values and a carriage return between columns. A JSON string can hold none of the three,
@@ -7,23 +7,28 @@ import type { PullResponse, RecordChanges } from './protocol';
 export const VALUE_SEPARATOR = ',\t';
 export const COLUMN_SEPARATOR = '],\r[';
 
-interface PageOutline extends Omit<PullResponse, 'changes'> {
-  changes: Record<string, { fields: string[]; columns: number | unknown[][] }>;
+type PageOutline = PullResponse<{ fields: string[]; columns: number | unknown[][] }>;
+
+/** An entity's records as JSON texts. */
+export interface JsonRows {
+  /** Those that `rows` holds, with `id` among them. */
+  fields: string[];
+  rows: string;
+  /** The other fields, each with the value that it has in every record. */
+  sharedValues: Map<string, string>;
 }
 
-/** Reads a page of the format `columns`, and returns its rows as JSON. Null for any other text. */
-export function parsePage(text: string): PullResponse<string> | null {
+/** Reads a page of the format `columns`. Null for any other text. */
+export function parsePage(text: string): ReceivedPage | null {
   const lines = text.split('\n');
   // The index of each line of columns takes its place.
   const outline = lines.map((line, index) => (isColumnsLine(line) ? index : line)).join('\n');
   try {
     const page: PageOutline = JSON.parse(outline);
     const changes = Object.entries(page.changes).map(([entity, { fields, columns }]) => {
-      const jsonColumns =
-        typeof columns === 'number'
-          ? splitColumnsLine(lines[columns] ?? '')
-          : columns.map((column) => column.map((value) => JSON.stringify(value)));
-      return [entity, { fields, rows: joinIntoRows(jsonColumns) }];
+      if (typeof columns === 'number') return [entity, { fields, columns: lines[columns] }];
+      // A proxy has reformatted the page.
+      return [entity, { fields, rows: transposeColumns(columns) }];
     });
     return { ...page, changes: Object.fromEntries(changes) };
   } catch {
@@ -31,27 +36,29 @@ export function parsePage(text: string): PullResponse<string> | null {
   }
 }
 
-export function serializeRows({ changes, removed }: RecordChanges): RecordChanges<string> {
-  const entries = Object.entries(changes).map(([entity, { fields, rows }]) => [
-    entity,
-    { fields, rows: JSON.stringify(rows) },
-  ]);
-  return { changes: Object.fromEntries(entries), removed };
+export function toJsonRows(records: ReceivedRecords): JsonRows {
+  const sharedValues = new Map<string, string>();
+  if ('rows' in records) {
+    return { fields: records.fields, rows: JSON.stringify(records.rows), sharedValues };
+  }
+  const columnTexts = records.columns.slice('[['.length, -']]'.length).split(COLUMN_SEPARATOR);
+  const columnsByField = new Map<string, string[]>();
+  for (const [index, name] of records.fields.entries()) {
+    const values = columnTexts[index]?.split(VALUE_SEPARATOR) ?? [];
+    const [firstValue = 'null'] = values;
+    const isShared = name !== 'id' && values.every((value) => value === firstValue);
+    if (isShared) sharedValues.set(name, firstValue);
+    else columnsByField.set(name, values);
+  }
+  const rows = transposeColumns([...columnsByField.values()]).map((row) => row.join());
+  return { fields: [...columnsByField.keys()], rows: `[[${rows.join('],[')}]]`, sharedValues };
 }
 
 function isColumnsLine(line: string): boolean {
   return line.startsWith('[[') && line.endsWith(']]');
 }
 
-function splitColumnsLine(line: string): string[][] {
-  return line
-    .slice('[['.length, -']]'.length)
-    .split(COLUMN_SEPARATOR)
-    .map((column) => column.split(VALUE_SEPARATOR));
-}
-
-function joinIntoRows(jsonColumns: string[][]): string {
-  const [ids = []] = jsonColumns;
-  const rows = ids.map((_, index) => `[${jsonColumns.map((column) => column[index]).join()}]`);
-  return `[${rows.join()}]`;
+function transposeColumns<Value>(columns: Value[][]): (Value | undefined)[][] {
+  const [firstColumn = []] = columns;
+  return firstColumn.map((_, index) => columns.map((column) => column[index]));
 }

@@ -61,14 +61,21 @@ export interface OperationResult {
   recordId?: string;
 }
 
-/** `Rows` is `string` where the rows are kept as JSON text. */
-export interface EntityChanges<Rows = unknown[][]> {
+export interface EntityRows {
   fields: string[];
-  rows: Rows;
+  rows: unknown[][];
 }
 
-export interface RecordChanges<Rows = unknown[][]> {
-  changes: Partial<Record<EntityName, EntityChanges<Rows>>>;
+/** `columns` is JSON text, as the server laid it out. */
+export interface EntityColumns {
+  fields: string[];
+  columns: string;
+}
+
+export type ReceivedRecords = EntityRows | EntityColumns;
+
+export interface RecordChanges<Records = EntityRows> {
+  changes: Partial<Record<EntityName, Records>>;
   /** Records that were deleted or that the user no longer sees. Applied before `changes`. */
   removed: Partial<Record<EntityName, string[]>>;
 }
@@ -92,7 +99,7 @@ export interface PullQuery {
   removals: boolean;
 }
 
-export interface PullResponse<Rows = unknown[][]> extends RecordChanges<Rows> {
+export interface PullResponse<Records = EntityRows> extends RecordChanges<Records> {
   since: string;
   more: boolean;
   epoch: string;
@@ -100,8 +107,10 @@ export interface PullResponse<Rows = unknown[][]> extends RecordChanges<Rows> {
   total?: number;
 }
 
+export type ReceivedPage = PullResponse<ReceivedRecords>;
+
 /** What a user needs for one day. `since` is the district's clock. */
-export interface DayResponse<Rows = unknown[][]> extends PullResponse<Rows> {
+export interface DayResponse extends ReceivedPage {
   /** The properties of which `changes` holds every record that the user receives. */
   propertyIds: string[];
   /** The highest sequence that the server knows in the device's series, or 0. */

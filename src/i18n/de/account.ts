@@ -27,8 +27,8 @@ export const account: typeof english = {
 
   firstSync: {
     title: 'Hallo, {{name}}',
-    intro: 'Ihr Kehrbezirk wird geladen. Danach arbeitet Kehrtag auch ohne Verbindung.',
-    progressLabel: 'Kehrbezirk wird geladen',
+    intro:
+      'Ihre heutigen Termine werden geladen. Der übrige Kehrbezirk folgt, während Sie arbeiten.',
     offline: 'Sie sind offline. Sobald eine Verbindung besteht, geht es weiter.',
   },
 

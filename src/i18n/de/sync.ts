@@ -4,6 +4,7 @@ export const sync: typeof english = {
   title: 'Abgleich',
   status: {
     synced: 'Alles abgeglichen',
+    loading: 'Kehrbezirk wird geladen',
     syncing: 'Abgleich läuft …',
     offline: 'Offline',
     failed: 'Abgleich fehlgeschlagen',
@@ -26,6 +27,18 @@ export const sync: typeof english = {
     unsentFiles_other: '{{count}}\u00a0Dateien',
     unsentEmails_one: '{{count}}\u00a0E-Mail',
     unsentEmails_other: '{{count}}\u00a0E-Mails',
+  },
+  backfill: {
+    progress: '{{percent}} geladen',
+    screenTitle: 'Wird geladen',
+    unavailableTitle: 'Noch nicht geladen',
+    unavailableMessage:
+      'Diese Ansicht öffnet sich von selbst, sobald der ganze Kehrbezirk auf dem Gerät ist. Die heutigen Termine kommen zuerst.',
+    otherDays: 'Weitere Tage erscheinen, sobald der Kehrbezirk geladen ist.',
+    noStopsTitle: 'Heute keine Termine',
+    stopsLoadingTitle: 'Die heutigen Termine sind noch nicht geladen',
+    overlapsUnchecked:
+      'Der Kalender wird noch geladen. Ein Termin zur selben Zeit kann hier fehlen.',
   },
   wrongClock: {
     title: 'Die Uhr dieses Geräts geht falsch',
@@ -149,6 +162,7 @@ export const sync: typeof english = {
     recordDeleted: 'Jemand hat diesen Eintrag gelöscht.',
     valueNotEditable:
       'Das lässt sich hier nicht übernehmen. Tragen Sie es bei der Rechnung oder Feuerstätte neu ein.',
+    propertyNotLoaded: 'Diese Liegenschaft wird noch geladen. Danach lässt sie sich ändern.',
     recordExists: 'Diesen Eintrag gibt es schon.',
     recordFinal:
       'Ein unterschriebenes oder ausgestelltes Dokument lässt sich nicht ändern oder löschen.',

@@ -24,8 +24,7 @@ export const account = {
 
   firstSync: {
     title: 'Hello, {{name}}',
-    intro: 'Your district is being loaded. After that, Kehrtag also works without a connection.',
-    progressLabel: 'Loading your district',
+    intro: 'Today’s stops are being loaded. The rest of your district follows while you work.',
     offline: 'You are offline. Loading continues as soon as you are connected.',
   },
 

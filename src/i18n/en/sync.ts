@@ -2,6 +2,7 @@ export const sync = {
   title: 'Sync',
   status: {
     synced: 'All synced',
+    loading: 'Loading your district',
     syncing: 'Syncing…',
     offline: 'Offline',
     failed: 'Sync failed',
@@ -24,6 +25,17 @@ export const sync = {
     unsentFiles_other: '{{count}} files',
     unsentEmails_one: '{{count}} e-mail',
     unsentEmails_other: '{{count}} e-mails',
+  },
+  backfill: {
+    progress: '{{percent}} loaded',
+    screenTitle: 'Still loading',
+    unavailableTitle: 'Not loaded yet',
+    unavailableMessage:
+      'This opens by itself once your whole district is on this device. Today’s stops come first.',
+    otherDays: 'Other days appear once your district has loaded.',
+    noStopsTitle: 'No appointments today',
+    stopsLoadingTitle: 'Today’s stops are not loaded yet',
+    overlapsUnchecked: 'Your calendar is still loading, so an overlap may not be shown.',
   },
   wrongClock: {
     title: 'This device’s clock is wrong',
@@ -136,6 +148,7 @@ export const sync = {
     recordDeleted: 'Someone else deleted this entry.',
     valueNotEditable:
       'This cannot be applied from here. Enter it again on the invoice or fireplace.',
+    propertyNotLoaded: 'This property is still being loaded. It can be changed after that.',
     recordExists: 'This entry already exists.',
     recordFinal: 'A signed or issued document cannot be changed or deleted.',
     recordTooLarge: 'This entry is too large to save.',

@@ -11,6 +11,7 @@ import { addToDate, toLocalDate, toTimestamp } from '../../domain/dates/calendar
 import type { EntityInput } from '../../domain/entities/registry';
 import { isDuplicateAppointment } from '../../domain/planning/duplicateAppointments';
 import { isStatutoryTask } from '../../domain/statutoryChecks/statutoryTasks';
+import { useBackfill } from '../../hooks/useBackfill';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { usePropertyRecords, useRecord } from '../../hooks/useRecord';
@@ -30,11 +31,12 @@ interface AppointmentHintsProps {
 
 /** Warnings that do not block saving. */
 export function AppointmentHints({ appointment, replacedId }: AppointmentHintsProps): ReactElement {
-  const { t } = useTranslation('calendar');
+  const { t } = useTranslation(['calendar', 'sync']);
   const { formatDateTime, formatTimeRange } = useFormat();
   const { getAddressLabel } = useEntryLabels();
   const getWindowText = usePreferredWindowText();
   const today = useToday();
+  const backfill = useBackfill();
   const { propertyId, userId, start, end } = appointment;
   const { preferredWindow = null, status = 'planned', tasks = [], unitIds = [] } = appointment;
   const date = toLocalDate(start);
@@ -62,6 +64,7 @@ export function AppointmentHints({ appointment, replacedId }: AppointmentHintsPr
         address: getAddressLabel(overlap),
         time: formatTimeRange(overlap.start, overlap.end),
       }),
+    backfill && t('sync:backfill.overlapsUnchecked'),
     duplicate && t('duplicateHint', { time: formatDateTime(duplicate.start) }),
     preferred &&
       !isWithinPreferredWindow(preferred, appointment) &&

@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { SplitView } from '../../components';
+import { isDayLoaded } from '../../database/sync/backfill';
 import { findNextStop } from '../../domain/calendar/calendarEntry';
+import { useBackfill } from '../../hooks/useBackfill';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import { PropertyDetail } from '../property/PropertyDetail';
 import type { Stop } from '../visits/useNextStop';
 import { CalendarList } from './CalendarList';
 import type { CalendarView } from './calendarRows';
+import { FirstDayList } from './FirstDayList';
 import { PlanningPrompt } from './PlanningPrompt';
 import { useCalendarEntries } from './useCalendarEntries';
 
@@ -24,12 +27,15 @@ export function CalendarScreen({
 }): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
-  const [date, setDate] = useState(today);
+  const backfill = useBackfill();
+  const [selectedDate, setDate] = useState(today);
+  const date = backfill ? today : selectedDate;
   const [view, setView] = useState<CalendarView>('day');
   const [userId, setUserId] = useState<string | null>(useSession().user.id);
   const { entriesByDate, loadMore } = useCalendarEntries(view, date, userId);
   const dayEntries = entriesByDate?.get(date) ?? [];
-  const firstEntry = findNextStop(dayEntries) ?? dayEntries[0];
+  const isLoaded = !backfill || isDayLoaded(backfill, today, dayEntries);
+  const firstEntry = isLoaded ? (findNextStop(dayEntries) ?? dayEntries[0]) : undefined;
 
   useEffect(() => setDate(today), [today]);
   useEffect(() => {
@@ -44,24 +50,33 @@ export function CalendarScreen({
       defaultItem={
         firstEntry && { propertyId: firstEntry.propertyId, appointmentId: firstEntry.id }
       }
-      placeholder={<PlanningPrompt date={date} />}
+      placeholder={backfill ? undefined : <PlanningPrompt date={date} />}
       isListFullWidth={view === 'week'}
       openScreen={(stop: Stop) => navigation.navigate('Property', stop)}
-      renderList={(selection, openItem) => (
-        <CalendarList
-          view={view}
-          date={date}
-          today={today}
-          userId={userId}
-          entriesByDate={entriesByDate}
-          selectedEntryId={selection?.appointmentId}
-          onChangeView={setView}
-          onChangeDate={setDate}
-          onChangeUser={setUserId}
-          onOpenStop={openItem}
-          onEndReached={loadMore}
-        />
-      )}
+      renderList={(selection, openItem) =>
+        backfill ? (
+          <FirstDayList
+            today={today}
+            entries={isLoaded ? entriesByDate && dayEntries : null}
+            selectedEntryId={selection?.appointmentId}
+            onOpenStop={openItem}
+          />
+        ) : (
+          <CalendarList
+            view={view}
+            date={date}
+            today={today}
+            userId={userId}
+            entriesByDate={entriesByDate}
+            selectedEntryId={selection?.appointmentId}
+            onChangeView={setView}
+            onChangeDate={setDate}
+            onChangeUser={setUserId}
+            onOpenStop={openItem}
+            onEndReached={loadMore}
+          />
+        )
+      }
       renderDetail={(selection) => <PropertyDetail key={selection.appointmentId} {...selection} />}
     />
   );

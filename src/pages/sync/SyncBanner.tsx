@@ -7,11 +7,12 @@ import Timer1 from 'iconsax-react-nativejs/dist/cjs/Timer1';
 import Warning2 from 'iconsax-react-nativejs/dist/cjs/Warning2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, type IconComponent } from '../../components';
+import { Banner, ProgressBar, type IconComponent } from '../../components';
 import { listOpenReviewFlags } from '../../database/queries/reviewFlags';
 import { getSyncCounts } from '../../database/sync/statusQueries';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import type { Tone } from '../../theme';
 import { summarizeSync, UNFINISHED_KINDS, type SyncSummary } from './syncSummary';
@@ -28,6 +29,7 @@ const STATE_STYLES: Record<SyncSummary['state'], { icon: IconComponent; tone: To
   reviews: { icon: InfoCircle, tone: 'warning' },
   offline: { icon: CloudCross, tone: 'warning' },
   failed: { icon: CloudCross, tone: 'warning' },
+  loading: { icon: CloudChange, tone: 'neutral' },
   syncing: { icon: CloudChange, tone: 'neutral' },
   waiting: { icon: Timer1, tone: 'neutral' },
   unfinished: { icon: Timer1, tone: 'neutral' },
@@ -36,6 +38,7 @@ const STATE_STYLES: Record<SyncSummary['state'], { icon: IconComponent; tone: To
 
 export function SyncBanner({ onPress }: { onPress?(): void }): ReactElement | null {
   const { t } = useTranslation('sync');
+  const { formatPercent } = useFormat();
   const status = useAppSelector(({ sync }) => sync);
   const queueCounts = useLocalQuery(getSyncCounts);
   const failedEmails = useFailedEmailCount();
@@ -56,6 +59,16 @@ export function SyncBanner({ onPress }: { onPress?(): void }): ReactElement | nu
     ),
   ]);
   const stateText = t(`status.${state}`, { count });
+  if (status.backfill) {
+    const { progress } = status.backfill;
+    const progressText = t('backfill.progress', { percent: formatPercent(progress) });
+    const message = joinDetails([progressText, waitingText]);
+    return (
+      <Banner {...STATE_STYLES[state]} title={stateText} message={message} onPress={onPress}>
+        <ProgressBar progress={progress} label={t('status.loading')} />
+      </Banner>
+    );
+  }
   const texts = waitingText
     ? { title: stateText, message: joinDetails([waitingText, lastSyncText]) }
     : { message: joinDetails([stateText, lastSyncText]) };

@@ -5,7 +5,7 @@ const IDLE = {
   isSyncing: false,
   lastSyncedAt: '2027-01-08T08:00:00.000Z',
   errorCode: null,
-  progress: null,
+  backfill: null,
 };
 const EMPTY = {
   unsentRecords: 0,
@@ -50,4 +50,9 @@ it('reports an e-mail that the server could not send, even with empty queues', (
     state: 'failedEmails',
     count: 1,
   });
+});
+
+it('is loading until the first sync has brought every record', () => {
+  const backfill = { progress: 0.4, loadedDate: '2027-01-08', loadedPropertyIds: [] };
+  expect(summarizeSync({ ...IDLE, backfill }, EMPTY)).toEqual({ state: 'loading' });
 });

@@ -9,7 +9,7 @@ export type UnfinishedCounts = Record<UnfinishedKind, number>;
 export type SyncSummary =
   | { state: 'errors' | 'failedEmails' | 'conflicts' | 'reviews'; count: number }
   | {
-      state: 'offline' | 'syncing' | 'failed' | 'waiting' | 'unfinished' | 'synced';
+      state: 'offline' | 'loading' | 'syncing' | 'failed' | 'waiting' | 'unfinished' | 'synced';
       count?: undefined;
     };
 
@@ -22,8 +22,9 @@ export function summarizeSync(
   if (counts.failedEmails > 0) return { state: 'failedEmails', count: counts.failedEmails };
   if (counts.conflicts > 0) return { state: 'conflicts', count: counts.conflicts };
   if (!status.isOnline) return { state: 'offline' };
+  if (status.errorCode && !status.isSyncing) return { state: 'failed' };
+  if (status.backfill) return { state: 'loading' };
   if (status.isSyncing) return { state: 'syncing' };
-  if (status.errorCode) return { state: 'failed' };
   if (counts.unsentRecords + counts.unsentFiles + counts.unsentEmails > 0)
     return { state: 'waiting' };
   if (counts.reviews > 0) return { state: 'reviews', count: counts.reviews };

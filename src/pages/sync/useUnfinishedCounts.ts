@@ -3,6 +3,7 @@ import { listPendingPdfs } from '../../database/queries/pendingPdfs';
 import { findRecord } from '../../database/queries/records';
 import type { Database } from '../../database/schema';
 import { countMissingUpcomingFiles } from '../../database/sync/offlineFiles';
+import { useBackfill } from '../../hooks/useBackfill';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
@@ -26,11 +27,14 @@ async function countEmailsAtServer(db: Database, userId: string): Promise<number
 /** Undefined while it loads. The queries are separate, so that a write repeats only its own. */
 export function useUnfinishedCounts(): UnfinishedCounts | undefined {
   const { user } = useSession();
+  const backfill = useBackfill();
   const pendingPdfs = useLocalQuery(countPendingPdfs);
   const emailsAtServer = useLocalQuery(countEmailsAtServer, user.id);
   const missingFiles = useLocalQuery(countMissingUpcomingFiles, user.id, useToday());
   if (pendingPdfs === undefined || emailsAtServer === undefined || missingFiles === undefined) {
     return undefined;
   }
+  // The other two count records of the whole district.
+  if (backfill) return { pendingPdfs, emailsAtServer: 0, missingFiles: 0 };
   return { pendingPdfs, emailsAtServer, missingFiles };
 }

@@ -1,5 +1,6 @@
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import { listDocumentEmails } from '../../database/queries/emails';
+import { findNumberedProperties } from '../../database/queries/invoiceNumberSearch';
 import { filterCancelledIds } from '../../database/queries/invoices';
 import { matchAllTerms } from '../../database/queries/searchConditions';
 import type { Database } from '../../database/schema';
@@ -34,7 +35,7 @@ export type DocumentRow = DocumentEntry & {
   isOnDevice: boolean | null;
 };
 
-type Criteria = DocumentSearch & { recordId?: string };
+type Criteria = DocumentSearch & { recordId?: string; candidatePropertyIds?: string[] | null };
 
 export function getListedAt({ record }: DocumentEntry): string {
   return record.createdAt ?? record.updatedAt;
@@ -45,8 +46,11 @@ export async function searchDocuments(
   db: Database,
   search: DocumentSearch,
 ): Promise<DocumentRow[]> {
+  const candidatePropertyIds = await findNumberedProperties(db, search.text ?? '');
   const entriesByTable = await Promise.all(
-    ATTACHABLE_ENTITIES.map((entity) => listEntries(db, entity, search)),
+    ATTACHABLE_ENTITIES.map((entity) =>
+      listEntries(db, entity, { ...search, candidatePropertyIds }),
+    ),
   );
   const entries = entriesByTable
     .flat()
@@ -89,10 +93,13 @@ function buildListedAt(table: DocumentEntity): RawBuilder<string> {
 }
 
 function buildCondition(table: DocumentEntity, criteria: Criteria): Expression<SqlBool> {
-  const { recordId, propertyId } = criteria;
+  const { recordId, propertyId, candidatePropertyIds } = criteria;
   const conditions = [sql`1`, ...matchSearchTerms(table, criteria)];
   if (recordId) conditions.push(sql`${sql.ref(`${table}.id`)} = ${recordId}`);
   if (propertyId) conditions.push(sql`${sql.ref(`${table}.propertyId`)} = ${propertyId}`);
+  if (candidatePropertyIds) {
+    conditions.push(sql`${sql.ref(`${table}.propertyId`)} in (${sql.join(candidatePropertyIds)})`);
+  }
   return sql`${sql.join(conditions, sql` and `)}`;
 }
 

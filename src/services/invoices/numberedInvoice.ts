@@ -1,5 +1,5 @@
+import { getInvoiceCounter, raiseInvoiceCounter } from '../../database/queries/invoiceCounters';
 import { findHighestSequence } from '../../database/queries/invoices';
-import { findLocalValue, saveLocalValue } from '../../database/queries/localValues';
 import type { EntityInput, EntityRecord } from '../../domain/entities/registry';
 import { buildInvoiceNumber, buildSeriesPrefix } from '../../domain/invoices/invoiceNumber';
 import type { DocumentTransaction } from '../documents/documentTransaction';
@@ -26,9 +26,8 @@ export async function createNumberedInvoice(
  */
 async function allocateNumber({ writer, user, device }: DocumentTransaction): Promise<string> {
   const seriesPrefix = buildSeriesPrefix(user.id, device.number);
-  const counterKey = `invoiceSequence:${seriesPrefix}`;
-  const counter = (await findLocalValue<number>(writer.db, counterKey)) ?? 0;
+  const counter = await getInvoiceCounter(writer.db, seriesPrefix);
   const sequence = Math.max(counter, await findHighestSequence(writer.db, seriesPrefix)) + 1;
-  await saveLocalValue(writer.db, counterKey, sequence);
+  await raiseInvoiceCounter(writer.db, seriesPrefix, sequence);
   return buildInvoiceNumber(seriesPrefix, sequence);
 }

@@ -9,7 +9,7 @@ const IDLE = {
   isSyncing: false,
   lastSyncedAt: null,
   errorCode: null,
-  progress: null,
+  backfill: null,
 };
 
 let fixture: DocumentFixture;

@@ -4,6 +4,7 @@ import { findLocalValue, saveLocalValue } from '../../database/queries/localValu
 import { listPropertyRecords, listRecords } from '../../database/queries/records';
 import { listDocuments, listOutdatedCertificates } from '../../database/queries/reports';
 import type { Database } from '../../database/schema';
+import { findBackfill } from '../../database/sync/backfill';
 import type { ReportRequest } from '../../documents/kinds';
 import { addToDate, toLocalDate } from '../../domain/dates/calendarDate';
 import { listLaterVersions } from '../../domain/documents/versions';
@@ -24,12 +25,14 @@ const MAX_AGE_DAYS = 30;
 /**
  * The user's recent e-mails that did not bring the customer what they should, unless resent or
  * dismissed: those that failed, that were withdrawn unasked, or whose certificate proved too lenient.
+ * Empty until the first sync has brought all e-mails, because a later one can settle a failure.
  */
 export async function listFailedEmails(
   db: Database,
   userId: string,
   today: string,
 ): Promise<Email[]> {
+  if (await findBackfill(db)) return [];
   const firstDate = addToDate(today, -MAX_AGE_DAYS, 'days');
   const unsentEmails = [
     ...(await listServerEmails(db, userId, 'failed')),

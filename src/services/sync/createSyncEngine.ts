@@ -1,16 +1,21 @@
 import type { ApiClient } from '../../api/apiClient';
+import type { Database } from '../../database/schema';
+import { findBackfill } from '../../database/sync/backfill';
 import { eraseSyncedRecords } from '../../database/sync/erasure';
 import { countFailedAttempt } from '../../database/sync/operationQueue';
 import { getSyncState } from '../../database/sync/syncState';
 import { AppError, hasErrorCode } from '../../domain/errors/appError';
+import type { ReceivedPage } from '../../domain/sync/protocol';
 import type { Unsubscribe } from '../../ports/subscription';
 import { createSerialTask } from '../concurrency/serialTask';
+import { createBackfillScheduler } from './backfillScheduler';
 import { createFileCache } from './fileCache';
 import { prefetchUpcomingFiles } from './prefetchFiles';
+import { isDayOutdated, pullDay } from './pullDay';
 import { pullPages } from './pullPages';
 import { pushQueue } from './pushQueue';
 import { prepareRecovery } from './restoreRecovery';
-import { createStatusTracker } from './statusTracker';
+import { createStatusTracker, type StoredState } from './statusTracker';
 import {
   getErrorCode,
   isFailedAttempt,
@@ -24,7 +29,8 @@ import { uploadFiles } from './uploadFiles';
 /** Records, uploads and downloads each run in a queue of their own, so no file delays a record. */
 export async function createSyncEngine(dependencies: SyncDependencies): Promise<SyncEngine> {
   const { platform, store, files } = dependencies;
-  const tracker = createStatusTracker(await getSyncState(store.db));
+  const tracker = createStatusTracker(await readStoredState(store.db));
+  const backfillScheduler = createBackfillScheduler();
   const fileCache = createFileCache();
   let controller = new AbortController();
   let subscriptions: Unsubscribe[] = [];
@@ -58,12 +64,26 @@ export async function createSyncEngine(dependencies: SyncDependencies): Promise<
     });
   }
 
+  async function noteSavedPage(page: ReceivedPage): Promise<void> {
+    fileCache.notePulledPage(page);
+    tracker.updateState(await readStoredState(store.db));
+  }
+
   async function exchangeRecords(context: SyncContext): Promise<void> {
+    if ((await getSyncState(store.db)).cursor === null) await pullDay(context, noteSavedPage);
     await pushQueue(context);
-    await pullPages(context, (syncState, page) => {
-      fileCache.notePulledPage(page);
-      tracker.updateState({ syncState });
-    });
+    await pullPages(context, noteSavedPage);
+    if (await isDayOutdated(context)) await pullDay(context, noteSavedPage);
+  }
+
+  async function exchangeWithRecovery(context: SyncContext): Promise<void> {
+    try {
+      await exchangeRecords(context);
+    } catch (error) {
+      if (!hasErrorCode(error, 'epochChanged')) throw error;
+      await prepareRecovery(context, String(error.params.epoch));
+      await exchangeRecords(context);
+    }
   }
 
   const runRecordTask = createTask(async (context) => {
@@ -71,11 +91,7 @@ export async function createSyncEngine(dependencies: SyncDependencies): Promise<
       const isOnline = await platform.network.isOnline();
       tracker.updateState({ isOnline });
       if (!isOnline) return false;
-      await exchangeRecords(context).catch(async (error: unknown) => {
-        if (!hasErrorCode(error, 'epochChanged')) throw error;
-        await prepareRecovery(context, String(error.params.epoch));
-        await exchangeRecords(context);
-      });
+      await backfillScheduler.runBetweenPages(() => exchangeWithRecovery(context));
       tracker.updateState({ recordErrorCode: null });
       return true;
     } catch (error) {
@@ -95,6 +111,20 @@ export async function createSyncEngine(dependencies: SyncDependencies): Promise<
     } catch (error) {
       if (!context.signal.aborted) tracker.updateState({ uploadErrorCode: getErrorCode(error) });
       logUnexpectedError(error);
+    }
+  });
+
+  const runBackfillTask = createTask(async (context) => {
+    try {
+      await backfillScheduler.completeBackfill(context, async (page) => {
+        tracker.updateState({ backfillErrorCode: null });
+        await noteSavedPage(page);
+      });
+      return true;
+    } catch (error) {
+      if (!context.signal.aborted) tracker.updateState({ backfillErrorCode: getErrorCode(error) });
+      logUnexpectedError(error);
+      return false;
     }
   });
 
@@ -121,6 +151,11 @@ export async function createSyncEngine(dependencies: SyncDependencies): Promise<
       return true;
     });
     if (!isExchanged) return;
+    if (tracker.getStatus().backfill) {
+      // The files of today's stops come before the other records.
+      await runDownloadTask().catch(logUnexpectedError);
+      if (!(await runBackfillTask())) return;
+    }
     await runDownloadTask();
     // It can take many minutes, and nobody waits for it.
     void trackWork(runBulkDownloadTask());
@@ -165,10 +200,15 @@ export async function createSyncEngine(dependencies: SyncDependencies): Promise<
       await engine.stop();
       await eraseSyncedRecords(store.db);
       await files.deleteUploadedFiles();
-      tracker.updateState({ syncState: await getSyncState(store.db) });
+      tracker.updateState(await readStoredState(store.db));
     },
   };
   return engine;
+}
+
+async function readStoredState(db: Database): Promise<StoredState> {
+  const { lastSyncedAt } = await getSyncState(db);
+  return { lastSyncedAt, backfill: await findBackfill(db) };
 }
 
 function logUnexpectedError(error: unknown): void {

@@ -1,14 +1,14 @@
 import { toLocalDate } from '../../domain/dates/calendarDate';
 import { HOUR_MS } from '../../domain/dates/durations';
 import { ATTACHABLE_ENTITIES } from '../../domain/entities/email';
-import type { RecordChanges } from '../../domain/sync/protocol';
+import type { ReceivedPage } from '../../domain/sync/protocol';
 import { enforceStorageBudget, evictExpiredFiles } from './freeStorage';
 import { prefetchOfflinePdfs } from './prefetchFiles';
 import type { SyncContext } from './syncContext';
 
 /** Runs the jobs that read every document of the device only when they can have work. */
 interface FileCache {
-  notePulledPage(page: RecordChanges<string>): void;
+  notePulledPage(page: ReceivedPage): void;
   freeStorage(context: SyncContext): Promise<void>;
   fillStorage(context: SyncContext): Promise<void>;
 }

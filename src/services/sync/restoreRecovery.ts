@@ -1,4 +1,5 @@
 import { requestComparison } from '../../api/syncApi';
+import { restartBackfill } from '../../database/sync/backfill';
 import {
   enqueueDeletionRecoveries,
   enqueueRecoveries,
@@ -20,6 +21,7 @@ export async function prepareRecovery(context: SyncContext, epoch: string): Prom
     for (const entity of ENTITY_NAMES)
       await enqueueDeletionRecoveries(db, context.platform, entity);
     await saveSyncState(db, { epoch, cursor: INITIAL_CURSOR });
+    await restartBackfill(db);
   });
 }
 

@@ -1,13 +1,19 @@
 import isDeepEqual from 'fast-deep-equal';
-import type { SyncState } from '../../database/sync/syncTables';
-import type { SyncEngine, SyncStatus } from './syncEngine';
+import type { Backfill } from '../../database/sync/syncTables';
+import type { BackfillStatus, SyncEngine, SyncStatus } from './syncEngine';
 
-interface EngineState {
+/** What the status takes from the database. */
+export interface StoredState {
+  lastSyncedAt: string | null;
+  backfill: Backfill | null;
+}
+
+interface EngineState extends StoredState {
   isOnline: boolean;
   activityCount: number;
-  syncState: SyncState;
   recordErrorCode: string | null;
   uploadErrorCode: string | null;
+  backfillErrorCode: string | null;
 }
 
 interface StatusTracker extends Pick<SyncEngine, 'getStatus' | 'subscribe'> {
@@ -16,14 +22,15 @@ interface StatusTracker extends Pick<SyncEngine, 'getStatus' | 'subscribe'> {
   trackActivity<Result>(work: () => Promise<Result>): Promise<Result>;
 }
 
-export function createStatusTracker(syncState: SyncState): StatusTracker {
+export function createStatusTracker(storedState: StoredState): StatusTracker {
   const listeners = new Set<(status: SyncStatus) => void>();
   const state: EngineState = {
     isOnline: true,
     activityCount: 0,
-    syncState,
+    ...storedState,
     recordErrorCode: null,
     uploadErrorCode: null,
+    backfillErrorCode: null,
   };
   let status = buildStatus(state);
 
@@ -49,12 +56,18 @@ export function createStatusTracker(syncState: SyncState): StatusTracker {
 }
 
 function buildStatus(state: EngineState): SyncStatus {
-  const { lastSyncedAt, receivedCount, totalCount } = state.syncState;
   return {
     isOnline: state.isOnline,
     isSyncing: state.isOnline && state.activityCount > 0,
-    lastSyncedAt,
-    errorCode: state.recordErrorCode ?? state.uploadErrorCode,
-    progress: totalCount ? Math.min(1, receivedCount / totalCount) : null,
+    lastSyncedAt: state.lastSyncedAt,
+    errorCode: state.recordErrorCode ?? state.uploadErrorCode ?? state.backfillErrorCode,
+    backfill: state.backfill && describeBackfill(state.backfill),
   };
+}
+
+function describeBackfill(backfill: Backfill): BackfillStatus {
+  const { loadedDate, loadedPropertyIds, receivedCount, totalCount } = backfill;
+  // Records that change meanwhile arrive twice, and the last page ends the backfill.
+  const percent = totalCount ? Math.min(99, Math.floor((100 * receivedCount) / totalCount)) : 0;
+  return { loadedDate, loadedPropertyIds, progress: percent / 100 };
 }

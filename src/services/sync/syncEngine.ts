@@ -1,14 +1,20 @@
+import type { LoadedDay } from '../../database/sync/backfill';
 import type { Unsubscribe } from '../../ports/subscription';
+
+export interface BackfillStatus extends LoadedDay {
+  /** The share of the records that have arrived, from 0 to 1 in whole percent. */
+  progress: number;
+}
 
 export interface SyncStatus {
   isOnline: boolean;
   isSyncing: boolean;
-  /** Null until the first sync has completed. */
+  /** Null until the first sync has brought the day's stops. */
   lastSyncedAt: string | null;
   /** Why the last round ended early, as an error code. */
   errorCode: string | null;
-  /** The share of a full sync's records that have arrived, from 0 to 1. */
-  progress: number | null;
+  /** Null unless the first sync has yet to bring the other records. */
+  backfill: BackfillStatus | null;
 }
 
 export interface SyncEngine {
@@ -16,7 +22,7 @@ export interface SyncEngine {
   syncNow(): Promise<void>;
   /** Like `syncNow`, but first repeats the running requests, whose connection may be dead. */
   restartSync(): Promise<void>;
-  /** Like `syncNow`, but resolves once the records are exchanged, before the files. */
+  /** Like `syncNow`, but resolves once the records are exchanged, before files and backfill. */
   syncRecords(): Promise<void>;
   getStatus(): SyncStatus;
   subscribe(listener: (status: SyncStatus) => void): Unsubscribe;

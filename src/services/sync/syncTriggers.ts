@@ -34,9 +34,8 @@ export function startSyncTriggers(
 
   function scheduleRetry({ isOnline, isSyncing, errorCode }: SyncStatus): void {
     clearTimeout(retryTimer);
-    if (isSyncing) return;
     if (errorCode === null) retryDelayMs = FIRST_RETRY_DELAY_MS;
-    else if (isOnline && retryDelayMs < SYNC_INTERVAL_MS) {
+    else if (isOnline && !isSyncing && retryDelayMs < SYNC_INTERVAL_MS) {
       retryTimer = setTimeout(() => {
         retryDelayMs *= 2;
         startRound();

@@ -4,6 +4,7 @@ import { ADDRESSES_KEY, CLOCK_OFFSET_KEY, SECURE_STORAGE_PREFIX } from '../../..
 import type { Settings } from '../../../src/domain/settings/settings';
 import { getClockOffsetMs } from './clock';
 import type { Login } from './district';
+import { waitForBackfill } from './sync';
 
 export const VIEWPORTS = {
   phone: { width: 360, height: 740 },
@@ -64,8 +65,14 @@ export function collectErrors(device: BrowserContext, serverUrl: string, errors:
   });
 }
 
-/** Fills in the sign-in screen and waits for the first sync to lead to the calendar. */
-export async function submitSignIn(page: Page, { email, password }: Login): Promise<void> {
+/** Signs in and waits for the whole first sync. */
+export async function submitSignIn(page: Page, login: Login): Promise<void> {
+  await signInUntilCalendar(page, login);
+  await waitForBackfill(page, LAUNCH_TIMEOUT_MS);
+}
+
+/** Fills in the sign-in screen and waits for the day's stops to open the app. */
+export async function signInUntilCalendar(page: Page, { email, password }: Login): Promise<void> {
   await page.getByRole('textbox', { name: /e-mail/i }).fill(email, { timeout: LAUNCH_TIMEOUT_MS });
   await page.getByLabel(/^passwor[dt]$/i).fill(password);
   await page.getByRole('button', { name: /^(sign in|anmelden)$/i }).click();

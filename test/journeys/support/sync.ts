@@ -33,6 +33,25 @@ export async function queryDevice<Row = Record<string, unknown>>(
   );
 }
 
+/** Lets a first sync bring the day's stops and one small page, and drops its further requests. */
+export async function interruptBackfill(page: Page): Promise<void> {
+  await page.route(/removals=false/, (route) => {
+    const url = new URL(route.request().url());
+    if (Date.parse(url.searchParams.get('since')!) > 0) return route.abort();
+    url.searchParams.set('limit', '30');
+    return route.continue({ url: url.href });
+  });
+}
+
+/** Waits until the first sync, which has opened the app, has brought every record. */
+export async function waitForBackfill(page: Page, timeout: number): Promise<void> {
+  const listBackfills = () => queryDevice(page, 'select cursor from backfill');
+  await expect.poll(listBackfills, { timeout, intervals: [50] }).toEqual([]);
+  await page
+    .getByRole('progressbar', { name: /^(Loading your district|Kehrbezirk wird geladen)$/ })
+    .waitFor({ state: 'hidden' });
+}
+
 /** Waits until the server has accepted all changes and files that the device has saved so far. */
 export async function waitForSync(page: Page): Promise<void> {
   const sql = `

@@ -16,10 +16,10 @@ function submitSignIn(password: string): Step {
   };
 }
 
-/** Leaves the first pull unanswered, so that its progress stays on the screen. */
+/** Leaves the first pull unanswered, so that the app does not open. */
 const startFirstSync: Step = async (tour) => {
   const { page, district } = tour;
-  await page.route('**/sync/pull*', () => {});
+  await page.route('**/sync/pull/day*', () => {});
   await submitSignIn(district.employee.password)(tour);
 };
 
