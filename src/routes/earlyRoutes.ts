@@ -12,6 +12,8 @@ type PropertyRouteName = {
 /** They open if their `propertyId` is one of the day's stops. */
 const PROPERTY_ROUTES: readonly string[] = [
   'AddressDetail',
+  'Decree',
+  'DecreeEditor',
   'DefectEditor',
   'DetectorEditor',
   'DetectorLogEditor',
@@ -21,13 +23,18 @@ const PROPERTY_ROUTES: readonly string[] = [
   'InstallationEditor',
   'InvoiceEditor',
   'InvoicePayments',
+  'Matter',
   'Measurement',
   'NewContact',
+  'OutsideProofEditor',
   'PaymentEditor',
   'PhotoCamera',
+  'ProofCamera',
   'Property',
   'PropertyEditor',
   'RoofSketch',
+  'StatutoryCheck',
+  'StatutoryCheckEditor',
   'UnitEditor',
   'Visit',
 ] satisfies PropertyRouteName[];
@@ -46,6 +53,7 @@ const UNCONDITIONAL_ROUTES: readonly string[] = [
   'MeasurementDetail',
   'PhotoEditor',
   'PhotoViewer',
+  'ProofPhoto',
   'WorkProof',
 ] satisfies RouteName[];
 
