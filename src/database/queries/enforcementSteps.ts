@@ -5,6 +5,7 @@ import {
   type Step,
 } from '../../domain/enforcement/steps';
 import type { ReportType } from '../../domain/entities/document';
+import { ENFORCEMENT_STAGES } from '../../domain/entities/enforcementStep';
 import { getDeliveryStatus, isDelivered } from '../../domain/mail/delivery';
 import { listEffectiveEntries } from '../../domain/work/workEntries';
 import type { Database } from '../schema';
@@ -15,6 +16,7 @@ interface PropertySteps {
   steps: Step[];
   /** The steps that queued e-mails will take. */
   queuedSteps: Step[];
+  voidedIds: string[];
 }
 
 export async function loadEnforcementSteps(
@@ -40,7 +42,8 @@ export async function loadEnforcementSteps(
     .flatMap((email) => deriveMailedSteps(email, completedNotices))
     .filter(({ id }) => !storedSteps.some((step) => step.id === id));
 
-  const getSortKey = ({ date, createdAt, id }: Step): string => `${date} ${createdAt} ${id}`;
+  const getSortKey = ({ date, stage, createdAt, id }: Step): string =>
+    [date, ENFORCEMENT_STAGES.indexOf(stage), createdAt, id].join(' ');
   return {
     steps: listEffectiveEntries([...storedSteps, ...legacySteps]).sort((first, second) =>
       getSortKey(first) < getSortKey(second) ? -1 : 1,
@@ -48,5 +51,6 @@ export async function loadEnforcementSteps(
     queuedSteps: emails
       .filter((email) => getDeliveryStatus(email) === 'queued')
       .flatMap((email) => deriveMailedSteps(email, letters)),
+    voidedIds: storedSteps.flatMap(({ voidsId }) => voidsId ?? []),
   };
 }

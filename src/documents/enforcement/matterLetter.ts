@@ -6,7 +6,12 @@ import { listEffectiveDecrees, type Decree } from '../../domain/decrees/decreeHi
 import { findDecreeRow } from '../../domain/decrees/decreeRow';
 import { digestRows } from '../../domain/documents/versions';
 import type { Matter } from '../../domain/enforcement/matter';
-import { formatMatterKey, SETTLED_FACT, type MatterKey } from '../../domain/enforcement/steps';
+import {
+  formatMatterKey,
+  SETTLED_FACT,
+  type MatterKey,
+  type Step,
+} from '../../domain/enforcement/steps';
 import type { FactValue, ReportFacts } from '../../domain/entities/document';
 import type { EnforcementStage } from '../../domain/entities/enforcementStep';
 import { AppError } from '../../domain/errors/appError';
@@ -53,31 +58,39 @@ export async function loadMatterContent(
   return { matters, decrees, sweepSignaturePath };
 }
 
-/** A matter that is settled outdates a letter only until that has gone out. */
+/**
+ * A letter is outdated by a correction, and by taking back a step that it cites. A matter that is
+ * settled outdates it only until it has gone out.
+ */
 export async function loadMatterFacts(
   db: Database,
   stage: EnforcementStage,
   request: MatterRequest,
   date: string,
 ): Promise<ReportFacts> {
-  const facts: ReportFacts = {};
-  for (const matter of await listRequestedMatters(db, request, date)) {
-    facts[formatMatterKey(matter)] = digestRows([
-      [matter.date, matter.firstDeadline, ...listSourceValues(matter)],
-    ]);
-    if (stage === 'reported') facts.isDanger ||= matter.isDanger;
-  }
-  const settledKeys = request.matters.map(formatMatterKey).filter((key) => !(key in facts));
-  if (settledKeys.length === 0) return facts;
-
-  const { steps } = await loadEnforcementSteps(db, request.propertyId);
+  const { steps, voidedIds } = await loadEnforcementSteps(db, request.propertyId);
   const sentKeys = steps
     .filter((step) => step.stage === stage && step.date >= date)
     .map(formatMatterKey);
-  for (const key of settledKeys) {
-    if (!sentKeys.includes(key)) facts[key] = SETTLED_FACT;
+  const facts: ReportFacts = {};
+  for (const matter of await listRequestedMatters(db, request, date)) {
+    const values = [matter.date, matter.firstDeadline, ...listSourceValues(matter)];
+    facts[formatMatterKey(matter)] = digestRows([values]);
+    for (const { id } of listCitedSteps(matter, stage, date)) facts[`step/${id}`] = true;
+    if (stage === 'reported') facts.isDanger ||= matter.isDanger;
   }
+  for (const key of request.matters.map(formatMatterKey)) {
+    if (!sentKeys.includes(key)) facts[key] ??= SETTLED_FACT;
+  }
+  for (const id of voidedIds) facts[`step/${id}`] = false;
   return facts;
+}
+
+/** The earlier letters to the owner that the letter of `stage` and `date` names. */
+function listCitedSteps({ steps }: Matter, stage: EnforcementStage, date: string): Step[] {
+  return steps.filter(
+    (step) => step.stage !== 'reported' && (step.stage !== stage || step.date < date),
+  );
 }
 
 function listSourceValues(matter: Matter): FactValue[] {
@@ -100,7 +113,8 @@ async function listRequestedMatters(
 /** Each matter with its facts, and with the letters that the owner has had about it. */
 export function renderMatters(
   locale: Locale,
-  { units }: ReportSubject,
+  stage: EnforcementStage,
+  { units, date }: ReportSubject,
   { matters, decrees }: MatterContent,
 ): Content {
   const t = i18n.getFixedT(locale.language, 'enforcement', 'letters');
@@ -113,7 +127,7 @@ export function renderMatters(
         [locale.t('frame.flat'), units.find(({ id }) => id === matter.unitId)?.label],
         ...facts,
         [t('decree'), describeDecree(locale, matter, decrees)],
-        ...listOwnerSteps(locale, matter),
+        ...listCitedSteps(matter, stage, date).map((step) => describeStep(locale, step)),
       ]),
     );
     return html`<div class="together">${section}</div>`;
@@ -142,15 +156,15 @@ function describeDecree(
   });
 }
 
-function listOwnerSteps({ language, formatDate }: Locale, { steps }: Matter): Fact[] {
+function describeStep(
+  { language, formatDate, getValueLabel }: Locale,
+  { stage, date, deadline }: Step,
+): Fact {
   const t = i18n.getFixedT(language, 'enforcement', 'letters');
-  return steps.flatMap(({ stage, date, deadline }): Fact[] => {
-    if (stage === 'reported') return [];
-    const text = deadline
-      ? t('stepWithDeadline', { date: formatDate(date), deadline: formatDate(deadline) })
-      : formatDate(date);
-    return [[t(`steps.${stage}`), text]];
-  });
+  const text = deadline
+    ? t('stepWithDeadline', { date: formatDate(date), deadline: formatDate(deadline) })
+    : formatDate(date);
+  return [t('stepOn', { stage: getValueLabel('enforcementStepStage', stage) }), text];
 }
 
 export function renderClosing(

@@ -43,13 +43,17 @@ export async function loadSubject(
   const property = await getRecord(db, 'property', propertyId);
   const { contacts, units } = await loadAddressBook(db, propertyId);
   const flats = isBlockOfFlats(units) ? units : [];
+  const addressee = findAddressee(purpose, { contacts, units }, unitId);
   return {
     property,
     contacts,
     units,
     installations: await listPropertyRecords(db, 'installation', propertyId),
     unit: flats.find(({ id }) => id === unitId) ?? null,
-    recipient: buildRecipient(findAddressee(purpose, { contacts, units }, unitId), property),
+    recipient: {
+      ...buildRecipient(addressee, property),
+      ...(purpose === 'owner' && !addressee && { isOwnerMissing: true }),
+    },
     sweepName: (await findRecord(db, 'user', userId))?.name ?? null,
     date,
   };

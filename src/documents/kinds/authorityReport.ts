@@ -4,6 +4,7 @@ import type { Matter } from '../../domain/enforcement/matter';
 import type { MatterType } from '../../domain/entities/enforcementStep';
 import { i18n } from '../../i18n/i18n';
 import type { ReportKind } from '../documentKind';
+import { describeMatter } from '../enforcement/describeMatter';
 import {
   loadMatterContent,
   loadMatterFacts,
@@ -38,8 +39,11 @@ export const authorityReportKind: ReportKind<MatterRequest, MatterContent & { ow
       const occasions = [...new Set(content.matters.map(getOccasion))];
       const occupant = findAddressee('appointment', subject, subject.unit?.id ?? null);
       const needsDecision = occasions.some((occasion) => occasion !== 'causeCheck');
+      const head = buildReportHead(locale, 'authorityReport', subject);
+      const topics = new Set(content.matters.map((matter) => describeMatter(locale, matter).title));
       return {
-        ...buildReportHead(locale, 'authorityReport', subject),
+        ...head,
+        title: `${head.title}: ${[...topics].join(', ')}`,
         body: [
           renderParagraph(locale.t('frame.authorityGreeting')),
           renderParagraph(
@@ -51,7 +55,7 @@ export const authorityReportKind: ReportKind<MatterRequest, MatterContent & { ow
             [t('owner'), owner.name ? listAddressLines(owner).join(', ') : t('ownerUnknown')],
             [t('occupant'), occupant?.id !== owner.contactId && occupant?.name],
           ]),
-          renderMatters(locale, subject, content),
+          renderMatters(locale, 'reported', subject, content),
           renderClosing(locale, subject, content, needsDecision ? t('reportRequest') : null),
         ],
       };

@@ -52,10 +52,11 @@ function createDemandKind(
       const demands = DEMANDED_TYPES.filter((demandedType) =>
         content.matters.some(({ matterType }) => matterType === demandedType),
       ).map((matterType) => t(`demands.${matterType}`));
-      // The notice itself sets the first deadline that the owner learns of.
-      const matters = content.matters.map((matter) =>
-        stage === 'notified' ? { ...matter, firstDeadline: null } : matter,
-      );
+      const matters = content.matters.map((matter) => ({
+        ...matter,
+        // A notice itself sets the first deadline that the owner learns of.
+        firstDeadline: stage === 'notified' ? null : matter.firstDeadline,
+      }));
       return {
         ...buildReportHead(locale, type, subject),
         body: [
@@ -68,7 +69,7 @@ function createDemandKind(
             t('deadline', { date: locale.formatDate(deadline) }),
             demands.join('\n'),
           ),
-          renderMatters(locale, subject, { ...content, matters }),
+          renderMatters(locale, stage, subject, { ...content, matters }),
           renderClosing(
             locale,
             subject,

@@ -37,6 +37,8 @@ export const recipientSchema = yup.object({
   contactId: uuidSchema.nullable().optional(),
   /** The letter goes to the competent authority, and never to a contact. */
   isAuthority: yup.boolean().optional(),
+  /** The letter names nobody, and may go only to an owner or manager. */
+  isOwnerMissing: yup.boolean().optional(),
   name: lineSchema,
   addition: lineSchema,
   street: lineSchema,

@@ -3,6 +3,7 @@ import { DECREED_TASKS, type DecreedTask } from '../decrees/decreeSchedule';
 import { isDueAtOnce } from '../defects/deadline';
 import { getDefectUnitId } from '../defects/defectInstallation';
 import { getCommonUnitId } from '../documents/addressee';
+import { findDuePeriod } from '../dueWork/dueDates';
 import type { EntityRecord } from '../entities/registry';
 import { isFireplaceInUse } from '../installations/fireplaceInUse';
 import type { MatterKey } from './steps';
@@ -85,10 +86,10 @@ export function listMissingProofFindings(
   if (!outsideFirm || !isFireplaceInUse(fireplace, today)) return [];
   const findingsByPeriodEnd = new Map<string, Finding & { matterType: 'missingProof' }>();
   for (const task of DECREED_TASKS) {
-    const periodEnd = fireplace[`${task}DueOn`];
-    const isDecreed = fireplace[`${task}DueFrom`] !== null;
-    if (!isDecreed || !periodEnd) continue;
-    const firstDeadline = getProofDeadline({ lastDate: periodEnd });
+    const period = findDuePeriod(fireplace, task);
+    if (!period) continue;
+    const periodEnd = period.lastDate;
+    const firstDeadline = getProofDeadline(period);
     if (firstDeadline >= today) continue;
     findingsByPeriodEnd.set(periodEnd, {
       ...DEFAULTS,

@@ -13,52 +13,52 @@ export const audit: typeof english = {
     unreportedDanger: {
       title: 'Gefahr nicht gemeldet',
       topic: 'Gefahren',
-      rule: 'Eine unmittelbare Gefahr und eine vorläufige Stilllegung sind der Behörde unverzüglich zu melden (§ 5 Abs. 2, § 14 Abs. 2 SchfHwG).',
+      rule: 'Eine unmittelbare Gefahr und eine vorläufige Stilllegung sind der Behörde unverzüglich zu melden (§\u00a05 Abs.\u00a02, §\u00a014 Abs.\u00a02 SchfHwG).',
     },
     missingProof: {
       title: 'Nachweis fehlt',
       topic: 'Nachweise',
-      rule: 'Fehlt das Formblatt 14 Tage nach Ende des Zeitraums, ist das der Behörde unverzüglich zu melden (§ 25 Abs. 1 SchfHwG).',
+      rule: 'Fehlt das Formblatt 14 Tage nach Ende des Zeitraums, ist das der Behörde unverzüglich zu melden (§\u00a025 Abs.\u00a01 SchfHwG).',
     },
     overdueDefect: {
       title: 'Mangel überfällig',
       topic: 'Mängel',
-      rule: 'Wird die Behebung nicht fristgerecht nachgewiesen, ist der Mangel der Behörde anzuzeigen (§ 5 Abs. 1 SchfHwG). Solange die Frist einer Erinnerung läuft, steht er nicht hier.',
+      rule: 'Wird die Behebung nicht fristgerecht nachgewiesen, ist der Mangel der Behörde anzuzeigen (§\u00a05 Abs.\u00a01 SchfHwG). Solange die Frist einer Erinnerung läuft, steht er nicht hier.',
     },
     energyLaw: {
       title: 'Energierecht offen',
       topic: 'Energierecht',
-      rule: 'Der Eigentümer erhält einen schriftlichen Hinweis mit Frist. Danach ist die Behörde zu unterrichten, bei fehlender Regelung sofort (§ 97 Abs. 3, 4 GModG).',
+      rule: 'Der Eigentümer erhält einen schriftlichen Hinweis mit Frist. Danach ist die Behörde zu unterrichten, bei fehlender Regelung sofort (§\u00a097 Abs.\u00a03, 4 GModG).',
     },
     unreportedCheck: {
       title: 'Anlassprüfung nicht gemeldet',
       topic: 'Anlassprüfungen',
-      rule: 'Eine anlassbezogene Überprüfung ist der Behörde unverzüglich mit Gründen und Ergebnis anzuzeigen (§ 15 SchfHwG).',
+      rule: 'Eine anlassbezogene Überprüfung ist der Behörde unverzüglich mit Gründen und Ergebnis anzuzeigen (§\u00a015 SchfHwG).',
     },
     lateSurvey: {
       title: 'Schau überfällig',
       topic: 'Schauen',
-      rule: 'Die Feuerstättenschau soll spätestens fünf Jahre nach der letzten stattfinden (§ 14 Abs. 1 SchfHwG).',
+      rule: 'Die Feuerstättenschau soll spätestens fünf Jahre nach der letzten stattfinden (§\u00a014 Abs.\u00a01 SchfHwG).',
     },
     missingDecree: {
       title: 'Bescheid fehlt',
       topic: 'Bescheide',
-      rule: 'Jede betriebene Feuerstätte braucht einen Bescheid. Nach Schau und Abnahme ergeht er unverzüglich (§ 14a SchfHwG).',
+      rule: 'Jede betriebene Feuerstätte braucht einen Bescheid. Nach Schau und Abnahme ergeht er unverzüglich (§\u00a014a SchfHwG).',
     },
     missingOwner: {
       title: 'Eigentümer fehlt',
       topic: 'Eigentümer',
-      rule: 'Das Kehrbuch nennt Eigentümer oder Verwaltung jeder Liegenschaft, sonst die Eigentümer aller Wohnungen (§ 19 Abs. 1 Nr. 1 SchfHwG).',
+      rule: 'Das Kehrbuch nennt Eigentümer oder Verwaltung jeder Liegenschaft, sonst die Eigentümer aller Wohnungen (§\u00a019 Abs.\u00a01 Nr.\u00a01 SchfHwG).',
     },
     oldAppliance: {
       title: 'Altanlage ohne Nachweis',
       topic: 'Altanlagen',
-      rule: 'Eine Anlage für feste Brennstoffe von vor dem 22. März 2010 braucht eine Grundlage für den Weiterbetrieb (§§ 25, 26 der 1. BImSchV). Anlagen ohne Datum stehen am Ende.',
+      rule: 'Eine Anlage für feste Brennstoffe von vor dem 22. März 2010 braucht eine Grundlage für den Weiterbetrieb (§§\u00a025, 26 der 1.\u00a0BImSchV). Anlagen ohne Datum stehen am Ende.',
     },
     expiredAnalyzer: {
       title: 'Messgerät ungeprüft',
       topic: 'Messgeräte',
-      rule: 'Messgeräte sind halbjährlich zu überprüfen (§ 1 Abs. 2 KÜO, § 13 Abs. 3 der 1. BImSchV).',
+      rule: 'Messgeräte sind halbjährlich zu überprüfen (§\u00a01 Abs.\u00a02 KÜO, §\u00a013 Abs.\u00a03 der 1.\u00a0BImSchV).',
     },
   },
   gaps: {
@@ -84,6 +84,6 @@ export const audit: typeof english = {
     due: 'Quartalsprüfung fällig',
     dueSince: 'Quartalsprüfung fällig seit {{date}}',
     dueBy: 'Nächste Prüfung bis {{date}}',
-    hint: 'Das Kehrbuch ist mindestens vierteljährlich zu prüfen (§ 19 Abs. 2 SchfHwG). Der Eintrag hält die Zahlen des Tages fest und lässt sich nicht ändern.',
+    hint: 'Das Kehrbuch ist mindestens vierteljährlich zu prüfen (§\u00a019 Abs.\u00a02 SchfHwG). Der Eintrag hält die Zahlen des Tages fest und lässt sich nicht ändern.',
   },
 };

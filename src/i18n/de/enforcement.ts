@@ -130,7 +130,7 @@ export const enforcement: typeof english = {
     },
     decree: 'Feuerstättenbescheid',
     decreeReference: '{{date}}, Objektnummer {{objectNo}}, Nr. {{rows}}',
-    steps: { notified: 'Mitgeteilt am', reminded: 'Erinnert am' },
+    stepOn: '{{stage}} am',
     stepWithDeadline: '{{date}}, mit Frist bis {{deadline}}',
   },
   errors: { deadlineNotInFuture: 'Die Frist muss in der Zukunft liegen.' },

@@ -11,52 +11,52 @@ export const audit = {
     unreportedDanger: {
       title: 'Unreported dangers',
       topic: 'Dangers',
-      rule: 'An immediate danger and a provisional shutdown are reported to the authority at once (SchfHwG § 5(2), § 14(2)).',
+      rule: 'An immediate danger and a provisional shutdown are reported to the authority at once (SchfHwG §\u00a05(2), §\u00a014(2)).',
     },
     missingProof: {
       title: 'Missing proofs',
       topic: 'Proofs',
-      rule: 'If no Formblatt has arrived 14 days after the period, the authority is told at once (SchfHwG § 25(1)).',
+      rule: 'If no Formblatt has arrived 14 days after the period, the authority is told at once (SchfHwG §\u00a025(1)).',
     },
     overdueDefect: {
       title: 'Overdue defects',
       topic: 'Defects',
-      rule: 'A defect whose repair is not proved in time is reported to the authority (SchfHwG § 5(1)). It is not listed while a reminder’s deadline runs.',
+      rule: 'A defect whose repair is not proved in time is reported to the authority (SchfHwG §\u00a05(1)). It is not listed while a reminder’s deadline runs.',
     },
     energyLaw: {
       title: 'Energy-law deadlines',
       topic: 'Energy law',
-      rule: 'The owner is told of a breach in writing, with a deadline. When that passes, the authority is told; of missing controls, at once (GModG § 97(3), (4)).',
+      rule: 'The owner is told of a breach in writing, with a deadline. When that passes, the authority is told; of missing controls, at once (GModG §\u00a097(3), (4)).',
     },
     unreportedCheck: {
       title: 'Unreported checks for cause',
       topic: 'Checks for cause',
-      rule: 'A check for cause is reported to the authority at once, with its reasons and result (SchfHwG § 15).',
+      rule: 'A check for cause is reported to the authority at once, with its reasons and result (SchfHwG §\u00a015).',
     },
     lateSurvey: {
       title: 'Late surveys',
       topic: 'Surveys',
-      rule: 'As a rule, a fireplace survey follows the last within five years (SchfHwG § 14(1)).',
+      rule: 'As a rule, a fireplace survey follows the last within five years (SchfHwG §\u00a014(1)).',
     },
     missingDecree: {
       title: 'Houses without a decree',
       topic: 'Decrees',
-      rule: 'Every fireplace in use needs a Feuerstättenbescheid, and one follows each survey and acceptance without delay (SchfHwG § 14a).',
+      rule: 'Every fireplace in use needs a Feuerstättenbescheid, and one follows each survey and acceptance without delay (SchfHwG §\u00a014a).',
     },
     missingOwner: {
       title: 'Houses without an owner',
       topic: 'Owners',
-      rule: 'The register names the owner or manager of each house, or else the owner of each flat (SchfHwG § 19(1) no. 1).',
+      rule: 'The register names the owner or manager of each house, or else the owner of each flat (SchfHwG §\u00a019(1) no.\u00a01).',
     },
     oldAppliance: {
       title: 'Old stoves without proof',
       topic: 'Old stoves',
-      rule: 'A solid-fuel appliance from before 22 March 2010 needs a legal ground to run on (1. BImSchV §§ 25, 26). Those without any date are listed last.',
+      rule: 'A solid-fuel appliance from before 22 March 2010 needs a legal ground to run on (1.\u00a0BImSchV §§\u00a025, 26). Those without any date are listed last.',
     },
     expiredAnalyzer: {
       title: 'Expired analyzers',
       topic: 'Analyzers',
-      rule: 'Analyzers are checked every six months (KÜO § 1(2), 1. BImSchV § 13(3)).',
+      rule: 'Analyzers are checked every six months (KÜO §\u00a01(2), 1.\u00a0BImSchV §\u00a013(3)).',
     },
   },
   gaps: {
@@ -82,6 +82,6 @@ export const audit = {
     due: 'Quarterly check due',
     dueSince: 'Quarterly check due since {{date}}',
     dueBy: 'Next check by {{date}}',
-    hint: 'The register is checked at least quarterly (SchfHwG § 19(2)). A recorded check keeps the counts of its day and cannot be changed.',
+    hint: 'The register is checked at least quarterly (SchfHwG §\u00a019(2)). A recorded check keeps the counts of its day and cannot be changed.',
   },
 };

@@ -121,7 +121,7 @@ export const enforcement = {
     },
     decree: 'Feuerstättenbescheid',
     decreeReference: '{{date}}, object number {{objectNo}}, no. {{rows}}',
-    steps: { notified: 'Notified on', reminded: 'Reminded on' },
+    stepOn: '{{stage}} on',
     stepWithDeadline: '{{date}}, with the deadline {{deadline}}',
   },
   errors: { deadlineNotInFuture: 'The deadline must lie in the future.' },

@@ -107,7 +107,7 @@ function MissingDecreeCard({ finding }: GapProps): ReactElement {
   });
 
   if (checkId && date) {
-    const openCheck = (): void => navigate('Property', { propertyId });
+    const openCheck = (): void => navigate('StatutoryCheck', { propertyId, checkId });
     return (
       <GapCard
         finding={finding}

@@ -30,7 +30,12 @@ export function VersionBanner({
   if (recipient?.name === '' && !signatureId) {
     if (recipient.isAuthority) return <MissingAuthorityBanner onRenew={renewVersion} />;
     return (
-      <MissingAddresseeBanner propertyId={propertyId} unitId={unitId} onRenew={renewVersion} />
+      <MissingAddresseeBanner
+        propertyId={propertyId}
+        unitId={unitId}
+        needsOwner={recipient.isOwnerMissing ?? false}
+        onRenew={renewVersion}
+      />
     );
   }
   return null;
@@ -39,17 +44,19 @@ export function VersionBanner({
 function MissingAddresseeBanner({
   propertyId,
   unitId,
+  needsOwner,
   onRenew,
 }: {
   propertyId: string;
   unitId: string | null;
+  needsOwner: boolean;
   onRenew(): unknown;
 }): ReactElement | null {
   const { t } = useTranslation('documents', { keyPrefix: 'versions' });
   const navigation = useNavigation();
   const addressBook = useLocalQuery(loadAddressBook, propertyId);
   if (!addressBook) return null;
-  const addressee = findAddressee('statutory', addressBook, unitId);
+  const addressee = findAddressee(needsOwner ? 'owner' : 'statutory', addressBook, unitId);
 
   return addressee ? (
     <Banner
@@ -63,7 +70,8 @@ function MissingAddresseeBanner({
       message={t('noAddressee')}
       action={{
         label: t('addContact'),
-        onPress: () => navigation.navigate('NewContact', { propertyId }),
+        onPress: () =>
+          navigation.navigate('NewContact', { propertyId, role: needsOwner ? 'owner' : undefined }),
       }}
     />
   );

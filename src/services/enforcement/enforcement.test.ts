@@ -118,6 +118,13 @@ describe('a defect', () => {
     expect(await getDueStage(defect)).toBe('reported');
   });
 
+  test('opens the same reminder again on the day on which it was posted', async () => {
+    const defect = await house.addDefect();
+    await house.postLetter(defect, 'notified');
+    const reminder = await house.postLetter(defect, 'reminded');
+    expect((await house.prepareLetter(defect, 'reminded')).id).toBe(reminder.id);
+  });
+
   test('keeps its notice current after a reminder with a new deadline', async () => {
     const defect = await house.addDefect();
     const notice = await house.postLetter(defect, 'notified');
@@ -173,6 +180,12 @@ describe('an energy-law breach', () => {
     expect(await house.findMatter(breach)).toMatchObject({ deadline: '2026-07-13' });
   });
 
+  test('asks for an owner where only the operator is on file', async () => {
+    await house.updateRecord('contact', house.contactId, { role: 'operator' });
+    const { recipient } = await house.prepareLetter(await house.addBreach(), 'notified');
+    expect(recipient).toMatchObject({ name: '', isOwnerMissing: true });
+  });
+
   test('does not inherit the steps of an earlier breach of its item', async () => {
     const breach = await house.addBreach();
     await house.postLetter(breach, 'notified');
@@ -215,6 +228,21 @@ describe('the report to the authority', () => {
     await house.prepareLetter(defect, 'reminded');
     const text = await readLetter(await house.prepareLetter(defect, 'reported'));
     expect([text.includes('Mitgeteilt am'), text.includes('Erinnert am')]).toEqual([true, false]);
+  });
+
+  test('is outdated when a notice that it names is taken back', async () => {
+    const defect = await house.addDefect();
+    await house.postLetter(defect, 'notified');
+    const report = await house.prepareLetter(defect, 'reported');
+    await takeBackSteps(house.session, (await house.findMatter(defect))!.steps);
+    expect(await findVersionState(house.db, report.id)).toBe('outdated');
+  });
+
+  test('stays current when the owner is notified afterwards', async () => {
+    const danger = await house.addDefect({ severity: 'danger' });
+    const report = await house.prepareLetter(danger, 'reported');
+    await house.postLetter(danger, 'notified');
+    expect(await findVersionState(house.db, report.id)).toBe('current');
   });
 
   test('does not call the operator the owner', async () => {
