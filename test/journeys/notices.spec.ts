@@ -90,7 +90,7 @@ test('a customer moves an appointment from the e-mail, and the sweep sees it', a
   }
   const customerPage = await openCustomerPage(link);
   await customerPage.getByRole('radio', { name: 'Freitag, 12. März 14:30–15:00 Uhr' }).check();
-  await getButton(customerPage, 'Auf diese Zeit verschieben').click();
+  await getButton(customerPage, 'Termin verschieben').click();
   await expect(customerPage.getByRole('status')).toHaveText('Ihr Termin ist verschoben.');
 
   const notifications = page.getByRole('region', { name: 'Notification banners' });

@@ -3,7 +3,7 @@ import { findAddressee, type AddressBook } from '../documents/addressee';
 import type { NoticeKind } from '../entities/notice';
 import type { EntityRecord, EntityValues } from '../entities/registry';
 import { isEmailAddress } from '../mail/emailAddress';
-import { isBlockOfFlats } from '../visits/visitHistory';
+import { coversUnit, isBlockOfFlats } from '../visits/visitHistory';
 import {
   filterByAddressee,
   hasConfirmed,
@@ -22,7 +22,7 @@ type Contact = EntityRecord<'contact'>;
 type Notice = EntityValues<'notice'>;
 
 /** All that decides who must be told what about one appointment. */
-export interface NoticeSources extends AddressBook, NoticeHistory {
+interface NoticeSources extends AddressBook, NoticeHistory {
   appointment: EntityRecord<'appointment'>;
   property: EntityRecord<'property'>;
   surveyorNames: readonly string[];
@@ -47,7 +47,7 @@ export interface NoticeDraft extends NoticeAddressee, NoticeContent {
   notes: string[];
 }
 
-export interface NoticeDispatch {
+interface PendingNotices {
   emails: readonly NoticeDraft[];
   cards: readonly NoticeDraft[];
 }
@@ -74,7 +74,7 @@ export function hasStarted({ start }: TimeSpan, now: Date): boolean {
 }
 
 /** A card does not replace an e-mail, which brings the calendar entry and the reminder. */
-export function selectPendingNotices(drafts: readonly NoticeDraft[], now: Date): NoticeDispatch {
+export function selectPendingNotices(drafts: readonly NoticeDraft[], now: Date): PendingNotices {
   const openDrafts = drafts.filter((draft) => !hasStarted(draft, now) && !draft.isConfirmed);
   return {
     emails: openDrafts.filter(
@@ -93,13 +93,24 @@ export function findMailAddress(contact: Contact | null): string | null {
 
 function listAddressees(sources: NoticeSources): NoticeAddressee[] {
   const manager: NoticeAddressee = { addresseeRole: 'manager', unitId: null };
-  const unitIds = isBlockOfFlats(sources.units) ? sources.plannedFlatIds : [null];
+  const unitIds = isBlockOfFlats(sources.units) ? listNotifiedFlatIds(sources) : [null];
   const occupants = unitIds.map((unitId) => ({ addresseeRole: 'occupant' as const, unitId }));
   const managerContact = findContact(sources, manager);
   const needsOwnNotice =
     managerContact !== null &&
     occupants.every((occupant) => findContact(sources, occupant) !== managerContact);
   return needsOwnNotice ? [manager, ...occupants] : occupants;
+}
+
+/** A flat that has had a notice is kept informed for as long as the appointment covers it. */
+function listNotifiedFlatIds({
+  appointment,
+  units,
+  plannedFlatIds,
+  notices,
+}: NoticeSources): string[] {
+  const flatIds = new Set([...plannedFlatIds, ...notices.map(({ unitId }) => unitId)]);
+  return units.map(({ id }) => id).filter((id) => flatIds.has(id) && coversUnit(appointment, id));
 }
 
 function findContact(

@@ -18,8 +18,8 @@ export function createNoticeFeature(): WorkdayFeature {
   return {
     actions: {
       announceAppointments: { weight: 6, perform: announceAppointments },
-      changeAppointment: { weight: 5, perform: changeAppointment },
-      replyToNotice: { weight: 8, perform: (context) => replyToNotice(context, server) },
+      changeAppointment: { weight: 12, perform: changeAppointment },
+      replyToNotice: { weight: 16, perform: (context) => replyToNotice(context, server) },
     },
     async runServerJobs(runningServer) {
       server = runningServer;
