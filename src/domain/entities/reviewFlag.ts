@@ -17,6 +17,7 @@ const REVIEW_REASONS = [
   'verdictChanged',
   'failureCorrected',
   'replacedTwice',
+  'decreedTwice',
   'recipientMarkedTwice',
   'impossibleDate',
   'checkNotPermitted',

@@ -126,6 +126,8 @@ export const sync: typeof english = {
       '{{name}} hat eine bereits stornierte Rechnung storniert. Im Journal zählt nur ein Storno. Prüfen Sie, ob doppelt neu berechnet oder erstattet wurde.',
     failureCorrected:
       '{{name}} hat eine beanstandete Messung so korrigiert, dass sie nicht mehr beanstandet ist. Die früheren Werte bleiben lesbar.',
+    decreedTwice:
+      '{{name}} hat einen Bescheid erstellt, während auf einem anderen Gerät ebenfalls einer entstand. Es gilt der spätere. Prüfen Sie, welchen der Eigentümer hat, und nehmen Sie den anderen zurück.',
     replacedTwice:
       '{{name}} hat ein Dokument neu gefasst, das schon eine neue Fassung hatte. Es gilt die erste. Prüfen Sie, welche verschickt wurde.',
     recipientMarkedTwice:

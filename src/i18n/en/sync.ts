@@ -118,6 +118,8 @@ export const sync = {
       '{{name}} cancelled an invoice that had already been cancelled. Only one cancellation counts in the journal. Check for a second replacement or refund.',
     failureCorrected:
       '{{name}} corrected a failed measurement, and it no longer fails. The earlier values stay readable.',
+    decreedTwice:
+      '{{name}} made a decree while another device made one too. The later one applies. Check which the owner got, and take the other back.',
     replacedTwice:
       '{{name}} made a new version of a document that already had one. The first one counts. Check which the customer got.',
     recipientMarkedTwice:

@@ -13,6 +13,8 @@ const EVENT_DATE_FIELDS: { [Name in EntityName]?: keyof EntityValues<Name> } = {
   detectorLog: 'date',
   energyLawCheck: 'checkedOn',
   statutoryCheck: 'date',
+  decree: 'issuedOn',
+  outsideProof: 'date',
   invoice: 'issuedOn',
   payment: 'date',
   formDoc: 'issuedOn',

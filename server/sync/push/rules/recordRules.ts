@@ -1,5 +1,6 @@
 import { isDeleted, type RecordState } from '../../write/recordState';
 import type { PushContext } from '../pushContext';
+import { flagConcurrentDecree } from './decrees';
 import { flagSecondSuccessor } from './documentVersions';
 import { flagDuplicateProperty } from './duplicateProperties';
 import { checkStepPermitted } from './enforcementSteps';
@@ -33,6 +34,7 @@ export async function applyRecordRules(
     await unmarkOtherRecipients(push, earlierValues, after);
   }
   if (earlierValues) return;
+  if (after.entity === 'decree') await flagConcurrentDecree(push, after);
   if (after.entity === 'document') await flagSecondSuccessor(push, after);
   if (after.entity === 'defect' && !push.unit.recovery) await alignWithMeasurement(push, after);
   // After a restore, what followed from a visit comes back with the copies of those records.

@@ -270,6 +270,7 @@ export const values: typeof english = {
     repeatedNumber: 'Rechnungsnummer doppelt vergeben',
     cancelledTwice: 'Doppelt storniert',
     failureCorrected: 'Beanstandung korrigiert',
+    decreedTwice: 'Zwei Bescheide',
     replacedTwice: 'Doppelt ersetzt',
     recipientMarkedTwice: 'Zwei Rechnungsempfänger',
     checkNotPermitted: 'Prüfung ohne Befugnis',

@@ -253,6 +253,7 @@ export const values = {
     repeatedNumber: 'Invoice number used twice',
     cancelledTwice: 'Cancelled twice',
     failureCorrected: 'Failure corrected',
+    decreedTwice: 'Two decrees',
     replacedTwice: 'Replaced twice',
     recipientMarkedTwice: 'Two invoice recipients',
     checkNotPermitted: 'Check by an employee',
