@@ -15,6 +15,7 @@ import {
 } from '../../src/services/documents/documentTransaction';
 import { createReport } from '../../src/services/documents/storeReport';
 import { findVersionState } from '../../src/services/documents/versionState';
+import { issueDecreeFeeInvoice } from '../../src/services/fees/feeInvoices';
 import { updateFirm } from '../../src/services/firm/firmSettings';
 import { updateProperty } from '../../src/services/property/properties';
 import { addProperty } from '../support/propertyFixture';
@@ -116,6 +117,17 @@ describe('on one device', () => {
       const { decree, letter } = await issueHouseDecree();
       await voidDecree(house.session, decree);
       expect(await findVersionState(house.session.store.db, letter.id)).toBe('outdated');
+    });
+
+    test('costs its owner 10 fee units', async () => {
+      await house.addRecord('contact', { role: 'owner', name: 'Greta Voß' });
+      const { decree } = await issueHouseDecree();
+
+      const invoice = await writeDocuments(house.session, (transaction) =>
+        issueDecreeFeeInvoice(transaction, decree),
+      );
+
+      expect(invoice).toMatchObject({ total: '16.66', recipient: { name: 'Greta Voß' } });
     });
 
     test('is refused to an employee', async () => {

@@ -1,4 +1,5 @@
 import Decimal from 'decimal.js';
+import { listRowInstallationIds, type DecreeRow } from '../decrees/decreeRow';
 import { suggestIntervalMonths } from '../dueWork/intervals';
 import type { EntityRecord } from '../entities/registry';
 import type { FeeQuantities } from './feeLines';
@@ -6,11 +7,14 @@ import { DECREE_LIMIT_ROW_NO, getFeeRate, type FeeTable } from './feeTable';
 
 const SYSTEMS_IN_BASE_FEE = 3;
 
-/** Rows 1.1 and 1.2 for a decree about `fireplaces`, within the limit of row 1. */
+/** Rows 1.1 and 1.2 for the fireplaces that a decree names, within the limit of row 1. */
 export function countDecreeFees(
-  fireplaces: readonly EntityRecord<'installation'>[],
+  decreeRows: readonly DecreeRow[],
+  installations: readonly EntityRecord<'installation'>[],
   table: FeeTable,
 ): FeeQuantities {
+  const fireplaceIds = new Set(decreeRows.flatMap(listRowInstallationIds));
+  const fireplaces = installations.filter(({ id }) => fireplaceIds.has(id));
   const furtherCount = countFiringSystems(fireplaces) - SYSTEMS_IN_BASE_FEE;
   const furtherRate = new Decimal(getFeeRate(table, '1.2'));
   const headroom = Decimal.sub(getFeeRate(table, DECREE_LIMIT_ROW_NO), getFeeRate(table, '1.1'));

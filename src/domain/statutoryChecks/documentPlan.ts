@@ -1,4 +1,3 @@
-import { listRowInstallationIds, type DecreeRow } from '../decrees/decreeRow';
 import type { BilledFee } from '../entities/invoice';
 import type { UserRole } from '../entities/user';
 import { countCheckFees } from '../fees/checkFees';
@@ -87,7 +86,7 @@ function proposeFee(
       countCheckFees(parts, file),
       countCheckFees(parts.filter(isBilled), file),
     ),
-    ...(decreeRows && countRowFees(decreeRows, file)),
+    ...(decreeRows && countDecreeFees(decreeRows, file.installations, file.feeTable)),
     ...countOwnPrices(unbilledParts, file),
     ...chosenQuantities,
   };
@@ -118,16 +117,5 @@ function countOwnPrices(
       id,
       Math.ceil(unitCounts[billingUnit ?? 'visit'] ?? 0),
     ]),
-  );
-}
-
-function countRowFees(
-  decreeRows: readonly DecreeRow[],
-  { installations, feeTable }: CheckFile,
-): FeeQuantities {
-  const fireplaceIds = new Set(decreeRows.flatMap(listRowInstallationIds));
-  return countDecreeFees(
-    installations.filter(({ id }) => fireplaceIds.has(id)),
-    feeTable,
   );
 }

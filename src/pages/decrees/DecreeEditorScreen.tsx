@@ -11,6 +11,7 @@ import {
   FlameIcon,
   FormDateField,
   FormSection,
+  FormSwitchField,
   FormTextField,
   FullRow,
   pastDateSchema,
@@ -36,8 +37,10 @@ import { useToday } from '../../hooks/useToday';
 import { i18n } from '../../i18n/i18n';
 import { enterDecree, issueDecree } from '../../services/decrees/decrees';
 import { writeDocuments } from '../../services/documents/documentTransaction';
+import { issueDecreeFeeInvoice } from '../../services/fees/feeInvoices';
 import type { Session } from '../../services/session/session';
 import { PropertyFileGate } from '../property/PropertyFileGate';
+import { MissingOwnerBanner } from '../statutoryChecks/MissingOwnerBanner';
 import { DecreeRowsEditor } from './DecreeRowsEditor';
 
 const schema = pickSchema(decreeEntity.fields, ['objectNo', 'heardName', 'reasons']).shape({
@@ -45,6 +48,7 @@ const schema = pickSchema(decreeEntity.fields, ['objectNo', 'heardName', 'reason
   heardOn: pastDateSchema
     .nullable()
     .when('heardName', { is: Boolean, then: (date) => date.required() }),
+  isFeeBilled: yup.boolean().defined(),
   // The row's sheet has checked each of them.
   decreeRows: yup
     .mixed<DecreeRow[]>()
@@ -97,7 +101,7 @@ function DecreeEditor({ file }: { file: PropertyFile }): ReactElement {
 
   /** Returns the id of the letter, which an entered decree lacks. */
   async function saveDecree(
-    { issuedOn, ...values }: yup.InferType<typeof schema>,
+    { issuedOn, isFeeBilled, ...values }: yup.InferType<typeof schema>,
     session: Session,
   ): Promise<string | null> {
     const draft = { ...values, propertyId, unitId };
@@ -106,10 +110,12 @@ function DecreeEditor({ file }: { file: PropertyFile }): ReactElement {
       return null;
     }
     const defaultOrigin = currentDecree ? 'amendment' : 'register';
-    const { letter } = await writeDocuments(session, (transaction) =>
-      issueDecree(transaction, draft, { origin: origin ?? defaultOrigin, sourceId }),
-    );
-    return letter.id;
+    const occasion = { origin: origin ?? defaultOrigin, sourceId } as const;
+    return writeDocuments(session, async (transaction) => {
+      const { decree, letter } = await issueDecree(transaction, draft, occasion);
+      if (isFeeBilled && !sourceId) await issueDecreeFeeInvoice(transaction, decree);
+      return letter.id;
+    });
   }
 
   function leaveEditor(letterId: string | null): void {
@@ -120,6 +126,7 @@ function DecreeEditor({ file }: { file: PropertyFile }): ReactElement {
     navigation.dispatch(StackActions.replace('DocumentViewer', letter));
   }
 
+  const lacksOwner = !isEntered && !findAddressee('owner', file, unitId);
   const { objectNo, heardName, heardOn, reasons, decreeRows } = proposal;
   return (
     <DraftForm
@@ -130,6 +137,7 @@ function DecreeEditor({ file }: { file: PropertyFile }): ReactElement {
         heardName,
         heardOn,
         reasons,
+        isFeeBilled: false,
         issuedOn: isEntered ? '' : today,
         decreeRows: isEntered
           ? decreeRows.map((row) => ({ ...row, catchUpPeriod: null }))
@@ -140,10 +148,21 @@ function DecreeEditor({ file }: { file: PropertyFile }): ReactElement {
     >
       <Screen
         {...header}
-        footer={<SubmitButton label={t(isEntered ? 'common:save' : 'editor.issue')} />}
+        footer={
+          <SubmitButton
+            label={t(isEntered ? 'common:save' : 'editor.issue')}
+            isDisabled={lacksOwner}
+          />
+        }
       >
         <DraftNotice />
+        {lacksOwner && <MissingOwnerBanner file={file} />}
         <DecreeFields file={file} unitId={unitId} issuedOn={isEntered ? undefined : today} />
+        {origin === undefined && (
+          <FormSection hint={t('editor.feeHint')}>
+            <FormSwitchField name="isFeeBilled" label={t('editor.billFee')} />
+          </FormSection>
+        )}
       </Screen>
     </DraftForm>
   );
@@ -158,25 +177,12 @@ interface DecreeFieldsProps {
 
 function DecreeFields({ file, unitId, issuedOn }: DecreeFieldsProps): ReactElement {
   const { t } = useTranslation('decrees');
-  const navigation = useNavigation();
   const getProps = useFieldProps('decree');
   const { value: rows, onChange, ...rowsFrame } = useFormField<DecreeRow[]>('decreeRows');
   const isEntered = issuedOn === undefined;
-  const addOwner = (): void =>
-    navigation.navigate('NewContact', {
-      propertyId: file.property.id,
-      unitId: unitId ?? undefined,
-    });
   return (
     <>
       {isEntered && <Banner message={t('editor.enterHint')} />}
-      {!isEntered && !findAddressee('owner', file, unitId) && (
-        <Banner
-          tone="warning"
-          message={t('editor.noOwner')}
-          action={{ label: t('editor.addOwner'), onPress: addOwner }}
-        />
-      )}
       <FieldFrame {...rowsFrame}>
         <DecreeRowsEditor
           file={file}

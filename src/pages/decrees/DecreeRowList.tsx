@@ -31,7 +31,11 @@ export function DecreeRowList({ rows, issuedOn, onPressRow }: DecreeRowListProps
           detail={text.summarizeFireplaces(row.fireplaces)}
           onPress={onPressRow && (() => onPressRow(row))}
         >
-          <Text variant="label">{text.formatAnnualPeriods(row.periods)}</Text>
+          {row.periods.map((period) => (
+            <Text key={period.firstDay} variant="label">
+              {text.formatAnnualPeriods([period])}
+            </Text>
+          ))}
           <Text variant="detail" color="secondaryText">
             {joinDetails([row.legalBasis, ...(issuedOn ? text.describeStart(row, issuedOn) : [])])}
           </Text>

@@ -22,7 +22,7 @@ export function DecreeSummary({ file }: { file: PropertyFile }): ReactElement | 
   if (!hasDecree && !outsideFirm && !canIssue) return null;
 
   const period = findEarliestDuePeriod(file, today);
-  const unprovenPeriod = findUnprovenPeriod(file, today);
+  const unprovenPeriod = isMaster ? findUnprovenPeriod(file, today) : undefined;
   const periodKey = period && period.lastDate < today ? 'openPeriod' : 'nextPeriod';
   return (
     <MenuSection>
@@ -30,7 +30,7 @@ export function DecreeSummary({ file }: { file: PropertyFile }): ReactElement | 
         label={t('title')}
         detail={joinDetails([
           !hasDecree && t('none'),
-          period && t(periodKey, { period: formatDatedPeriod(period) }),
+          period && !unprovenPeriod && t(periodKey, { period: formatDatedPeriod(period) }),
           outsideFirm && t('outsideFirm.doneBy', { firm: outsideFirm }),
         ])}
         onPress={() => navigation.navigate('Decree', { propertyId })}

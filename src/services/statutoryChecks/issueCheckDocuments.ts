@@ -1,7 +1,5 @@
-import { getRecord } from '../../database/queries/records';
 import type { ReportRequest } from '../../documents/kinds';
 import { CERTIFICATE_TYPES } from '../../documents/kinds/checkCertificate';
-import { buildRecipient } from '../../domain/documents/parties';
 import type { DocumentReference } from '../../domain/entities/email';
 import { AppError } from '../../domain/errors/appError';
 import type { CheckFile, OwnerFile } from '../../domain/statutoryChecks/checkFile';
@@ -11,13 +9,12 @@ import {
   planDocuments,
   type DocumentChoice,
   type DocumentChoices,
-  type FeeProposal,
 } from '../../domain/statutoryChecks/documentPlan';
 import { getFirstPartId } from '../../domain/statutoryChecks/surveyHistory';
 import { issueDecree, type IssuedDecree } from '../decrees/decrees';
 import type { DocumentTransaction } from '../documents/documentTransaction';
 import { storeReport } from '../documents/storeReport';
-import { issueInvoice } from '../invoices/issueInvoice';
+import { issueFeeInvoice } from '../fees/feeInvoices';
 import { loadCheckFile } from './loadCheckFile';
 import { getPermittedInspector } from './recordCheck';
 
@@ -73,8 +70,14 @@ async function issueOwnerDocuments(
   const invoices = [...owner.invoices];
   if (plan.issuesInvoice && plan.fee) {
     const decreeFees = issued ? [{ sourceId: issued.decree.id, unitId: owner.unitId }] : [];
-    const fee = { ...plan.fee, billedFees: [...plan.fee.billedFees, ...decreeFees] };
-    invoices.push(await issueFeeInvoice(transaction, file, owner, fee));
+    const invoice = await issueFeeInvoice(transaction, {
+      propertyId: file.lastPart.propertyId,
+      owner: owner.addressee,
+      serviceDate: file.serviceDate,
+      items: plan.fee.items,
+      billedFees: [...plan.fee.billedFees, ...decreeFees],
+    });
+    invoices.push(invoice);
   }
   const decreeLetter = issued?.letter ?? owner.decreeLetter;
   return listOwnerDocuments({ certificate, decreeLetter, invoices });
@@ -106,28 +109,4 @@ async function issueProposedDecree(
       sourceId: getFirstPartId(lastPart),
     },
   );
-}
-
-async function issueFeeInvoice(
-  transaction: DocumentTransaction,
-  { serviceDate, lastPart: { propertyId } }: CheckFile,
-  { addressee }: OwnerFile,
-  { items, billedFees }: FeeProposal,
-): ReturnType<typeof issueInvoice> {
-  const { db } = transaction.writer;
-  const district = await getRecord(db, 'district', transaction.user.districtId);
-  const draft = {
-    propertyId,
-    // An appointment's invoice is that of its free work.
-    appointmentId: null,
-    isStatutoryFee: true,
-    billedFees,
-    recipient: buildRecipient(addressee, await getRecord(db, 'property', propertyId)),
-    serviceDate,
-    items,
-    taxRate: district.defaultTaxRate,
-    paidCash: false,
-    notes: null,
-  };
-  return issueInvoice(transaction, draft, null);
 }
