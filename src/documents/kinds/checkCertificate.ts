@@ -30,6 +30,7 @@ import {
   renderStatus,
   renderTable,
 } from '../frame/blocks';
+import { formatGreeting } from '../frame/greeting';
 import { getLocale, type Locale } from '../frame/locale';
 import {
   buildReportHead,
@@ -97,7 +98,7 @@ export const checkCertificateKind: ReportKind<CertificateRequest, CertificateCon
       ...head,
       title: usedForm?.title ?? head.title,
       body: [
-        renderParagraph(letterLocale.t('frame.greeting')),
+        renderParagraph(formatGreeting(letterLocale, content.subject.recipient)),
         renderParagraph(t(`intros.${kind}`)),
         renderCircumstances(locale, content.share),
         renderResult(locale, content),

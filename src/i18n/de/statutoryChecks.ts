@@ -2,12 +2,12 @@ import type { statutoryChecks as english } from '../en/statutoryChecks';
 
 export const statutoryChecks: typeof english = {
   tooEarly:
-    'Die letzte Schau war am {{lastDate}}. § 14 Abs. 1 SchfHwG erlaubt die nächste erst nach drei Jahren, ab dem {{earliestDate}}.',
+    'Die letzte Schau war am {{lastDate}}. §\u00a014 Abs. 1 SchfHwG erlaubt die nächste erst nach drei Jahren, ab dem {{earliestDate}}.',
   shortNotice:
-    'Die Feuerstättenschau ist fünf Werktage vorher anzukündigen, wenn der Eigentümer nicht darauf verzichtet (§ 3 Abs. 1 KÜO).',
+    'Die Feuerstättenschau ist fünf Werktage vorher anzukündigen, wenn der Eigentümer nicht darauf verzichtet (§\u00a03 Abs. 1 KÜO).',
   openCount_one: '{{count}} Anlage ist noch nicht besichtigt',
   openCount_other: '{{count}} Anlagen sind noch nicht besichtigt',
-  deputyDetail: 'Bestellt nach § 11b SchfHwG. Den Bescheid erlassen weiter Sie.',
+  deputyDetail: 'Bestellt nach §\u00a011b SchfHwG. Den Bescheid erlassen weiter Sie.',
   tasks: {
     survey: {
       begin: 'Schau beginnen',
@@ -53,7 +53,7 @@ export const statutoryChecks: typeof english = {
     shutDown: {
       impose: 'Vorläufig stilllegen',
       lift: 'Doch nicht stilllegen',
-      hint: 'Nur bei Gefahr im Verzug. Sie müssen die Behörde sofort unterrichten (§ 14 Abs. 2 SchfHwG).',
+      hint: 'Nur bei Gefahr im Verzug. Sie müssen die Behörde sofort unterrichten (§\u00a014 Abs. 2 SchfHwG).',
     },
     refused: {
       impose: 'Abnahme verweigern',
@@ -116,11 +116,11 @@ export const statutoryChecks: typeof english = {
   certificate: {
     intros: {
       survey:
-        'hiermit wird das Ergebnis der Feuerstättenschau an Ihren Anlagen bescheinigt (§ 14 SchfHwG, § 3 Abs. 3 KÜO).',
+        'hiermit wird das Ergebnis der Feuerstättenschau an Ihren Anlagen bescheinigt (§\u00a014 SchfHwG, §\u00a03 Abs. 3 KÜO).',
       acceptance:
-        'hiermit wird das Ergebnis der Abnahme der unten genannten Anlagen bescheinigt (§ 16 SchfHwG).',
+        'hiermit wird das Ergebnis der Abnahme der unten genannten Anlagen bescheinigt (§\u00a016 SchfHwG).',
       causeCheck:
-        'hiermit wird das Ergebnis der anlassbezogenen Überprüfung der unten genannten Anlagen bescheinigt (§ 15 SchfHwG).',
+        'hiermit wird das Ergebnis der anlassbezogenen Überprüfung der unten genannten Anlagen bescheinigt (§\u00a015 SchfHwG).',
     },
     doneOn: 'Durchgeführt am',
     results: {
@@ -129,7 +129,7 @@ export const statutoryChecks: typeof english = {
       refused:
         'Tauglichkeit und sichere Benutzbarkeit können nicht bescheinigt werden. Die unten gekennzeichneten Anlagen dürfen nicht in Betrieb genommen werden.',
       shutDown:
-        'Wegen Gefahr im Verzug dürfen die unten gekennzeichneten Anlagen nicht betrieben werden. Die zuständige Behörde wird unterrichtet; sie bestätigt die Maßnahme oder hebt sie auf (§ 14 Abs. 2 SchfHwG).',
+        'Wegen Gefahr im Verzug dürfen die unten gekennzeichneten Anlagen nicht betrieben werden. Die zuständige Behörde wird unterrichtet; sie bestätigt die Maßnahme oder hebt sie auf (§\u00a014 Abs. 2 SchfHwG).',
     },
     incomplete: 'Die Schau ist nicht abgeschlossen: Einige Anlagen sind noch nicht besichtigt.',
     defaultAcceptance:
@@ -139,17 +139,18 @@ export const statutoryChecks: typeof english = {
     result: 'Ergebnis',
     notSeen: 'Noch nicht besichtigt',
     moisture: 'Holzfeuchte {{moisture}}\u00a0%',
-    tooMoist: 'Holz darf nur unter {{limit}}\u00a0% verbrannt werden (§ 3 Abs. 3 der 1. BImSchV).',
+    tooMoist:
+      'Holz darf nur unter {{limit}}\u00a0% verbrannt werden (§\u00a03 Abs. 3 der 1. BImSchV).',
     ground: 'Grundlage des Betriebs: {{ground}}',
     retrofitDue:
-      'Altanlage ohne Emissionsnachweis. Sie war bis zum {{date}} nachzurüsten oder außer Betrieb zu nehmen (§§ 25, 26 der 1. BImSchV).',
+      'Altanlage ohne Emissionsnachweis. Sie war bis zum {{date}} nachzurüsten oder außer Betrieb zu nehmen (§§\u00a025, 26 der 1. BImSchV).',
     defects: 'Mängel',
     defect: 'Mangel',
     deadline: 'Zu beheben bis',
     atOnce: 'Sofort',
     defectDuty:
-      'Die Mängel werden Ihnen hiermit nach § 14 Abs. 3 SchfHwG mitgeteilt. Bitte weisen Sie fristgerecht nach, dass sie behoben sind. Andernfalls müssen sie der zuständigen Behörde angezeigt werden.',
-    energyLaw: 'Prüfungen nach § 97 GModG',
+      'Die Mängel werden Ihnen hiermit nach §\u00a014 Abs. 3 SchfHwG mitgeteilt. Bitte weisen Sie fristgerecht nach, dass sie behoben sind. Andernfalls müssen sie der zuständigen Behörde angezeigt werden.',
+    energyLaw: 'Prüfungen nach §\u00a097 GModG',
     requirement: 'Anforderung',
   },
   errors: {

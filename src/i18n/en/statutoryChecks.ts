@@ -1,10 +1,11 @@
 export const statutoryChecks = {
   tooEarly:
-    'The last survey was on {{lastDate}}. § 14(1) SchfHwG allows the next only after three years, from {{earliestDate}}.',
-  shortNotice: 'A survey needs five working days’ notice, unless the owner waives it (§ 3(1) KÜO).',
+    'The last survey was on {{lastDate}}. §\u00a014(1) SchfHwG allows the next only after three years, from {{earliestDate}}.',
+  shortNotice:
+    'A survey needs five working days’ notice, unless the owner waives it (§\u00a03(1) KÜO).',
   openCount_one: '{{count}} installation has not been seen yet',
   openCount_other: '{{count}} installations have not been seen yet',
-  deputyDetail: 'Appointed under § 11b SchfHwG. You still issue the decree.',
+  deputyDetail: 'Appointed under §\u00a011b SchfHwG. You still issue the decree.',
   tasks: {
     survey: {
       begin: 'Begin survey',
@@ -49,7 +50,7 @@ export const statutoryChecks = {
     shutDown: {
       impose: 'Shut down provisionally',
       lift: 'Do not shut down',
-      hint: 'Only in imminent danger. You must tell the authority at once (§ 14(2) SchfHwG).',
+      hint: 'Only in imminent danger. You must tell the authority at once (§\u00a014(2) SchfHwG).',
     },
     refused: {
       impose: 'Refuse acceptance',
@@ -112,11 +113,11 @@ export const statutoryChecks = {
   certificate: {
     intros: {
       survey:
-        'This certifies the result of the fireplace survey of your installations (§ 14 SchfHwG, § 3(3) KÜO).',
+        'This certifies the result of the fireplace survey of your installations (§\u00a014 SchfHwG, §\u00a03(3) KÜO).',
       acceptance:
-        'This certifies the result of the acceptance of the installations below (§ 16 SchfHwG).',
+        'This certifies the result of the acceptance of the installations below (§\u00a016 SchfHwG).',
       causeCheck:
-        'This certifies the result of the check for cause of the installations below (§ 15 SchfHwG).',
+        'This certifies the result of the check for cause of the installations below (§\u00a015 SchfHwG).',
     },
     doneOn: 'Done on',
     results: {
@@ -125,7 +126,7 @@ export const statutoryChecks = {
       refused:
         'Fitness and safe usability cannot be certified. The installations marked below must not be put into use.',
       shutDown:
-        'Because of imminent danger, the installations marked below must not be used. The competent authority is informed, and confirms or lifts this measure (§ 14(2) SchfHwG).',
+        'Because of imminent danger, the installations marked below must not be used. The competent authority is informed, and confirms or lifts this measure (§\u00a014(2) SchfHwG).',
     },
     incomplete: 'The survey is not complete: some installations have not been seen yet.',
     defaultAcceptance:
@@ -135,17 +136,17 @@ export const statutoryChecks = {
     result: 'Result',
     notSeen: 'Not seen yet',
     moisture: 'Wood moisture {{moisture}}%',
-    tooMoist: 'Wood may be burnt only below {{limit}}% (§ 3(3) 1. BImSchV).',
+    tooMoist: 'Wood may be burnt only below {{limit}}% (§\u00a03(3) 1. BImSchV).',
     ground: 'Ground for operation: {{ground}}',
     retrofitDue:
-      'Old appliance without proof of its emissions. It had to be retrofitted or shut down by {{date}} (§§ 25, 26 1. BImSchV).',
+      'Old appliance without proof of its emissions. It had to be retrofitted or shut down by {{date}} (§§\u00a025, 26 1. BImSchV).',
     defects: 'Defects',
     defect: 'Defect',
     deadline: 'Remedy by',
     atOnce: 'At once',
     defectDuty:
-      'This is notice of the defects under § 14(3) SchfHwG. Please prove in time that they have been remedied. Otherwise they must be reported to the competent authority.',
-    energyLaw: 'Checks under § 97 GModG',
+      'This is notice of the defects under §\u00a014(3) SchfHwG. Please prove in time that they have been remedied. Otherwise they must be reported to the competent authority.',
+    energyLaw: 'Checks under §\u00a097 GModG',
     requirement: 'Requirement',
   },
   errors: {
