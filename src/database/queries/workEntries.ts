@@ -44,6 +44,12 @@ export async function loadInventory(db: Database, propertyId: string): Promise<I
     db
       .selectFrom('detector')
       .select(['unitId', 'installedOn'])
+      .select(({ selectFrom, fn }) =>
+        selectFrom('detectorLog')
+          .select(({ ref }) => fn<string | null>('group_concat', [ref('date')]).as('dates'))
+          .whereRef('detectorId', '=', 'detector.id')
+          .as('logDates'),
+      )
       .where('propertyId', '=', propertyId)
       .execute(),
   ]);

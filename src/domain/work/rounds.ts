@@ -30,6 +30,7 @@ export interface Round {
   task: string;
   targets: RoundTarget[];
   work: DatedWork[];
+  detectors: Inventory['detectors'];
 }
 
 export interface RoundItem extends RoundTarget {
@@ -58,6 +59,7 @@ export function findCurrentRound(
       task,
       targets: listRoundTargets(inventory, task, lastDate, priorWork),
       work: history.filter((work) => work.date >= startDate && work.date <= lastDate),
+      detectors: task === 'detectors' ? inventory.detectors : [],
     };
   }
 
@@ -74,7 +76,7 @@ export function findCurrentRound(
   const round = buildRound(roundStart, date);
   const wasCompletedToday = round.work.length > 0 && isRoundComplete(round);
   return wasCompletedToday
-    ? { task, targets: listRoundTargets(inventory, task, date, history), work: [] }
+    ? { ...round, targets: listRoundTargets(inventory, task, date, history), work: [] }
     : round;
 }
 
@@ -83,7 +85,7 @@ export function listRoundItems(round: Round, newWork: readonly DatedWork[] = [])
   const workByKey = groupItems([...round.work, ...newWork], getTargetKey);
   const items = round.targets.map((target) => {
     const work = workByKey.get(getTargetKey(target)) ?? [];
-    const doneQuantity = work.reduce((sum, { quantity }) => sum + quantity, 0);
+    const doneQuantity = countDoneQuantity(round, target, work);
     const lastDate = work.at(-1)?.date ?? null;
     return { ...target, doneOn: doneQuantity >= target.quantity ? lastDate : null };
   });
@@ -97,6 +99,17 @@ export function listRoundItems(round: Round, newWork: readonly DatedWork[] = [])
     ...item,
     isOpen: item.doneOn === null && (item.isDue || (isExtraRound && extraItems.includes(item))),
   }));
+}
+
+function countDoneQuantity(round: Round, target: RoundTarget, work: DatedWork[]): number {
+  const quantitySum = work.reduce((sum, { quantity }) => sum + quantity, 0);
+  if (round.task !== 'detectors' || work.length < 2) return quantitySum;
+  // A detector that was tested on two days is in two entries.
+  const testedDetectors = round.detectors.filter(
+    ({ unitId, logDates }) =>
+      unitId === target.unitId && work.some(({ date }) => logDates?.includes(date)),
+  );
+  return Math.min(quantitySum, testedDetectors.length);
 }
 
 function isRoundComplete(round: Round): boolean {

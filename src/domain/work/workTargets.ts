@@ -13,7 +13,12 @@ export interface Inventory {
   /** In display order. */
   units: readonly EntityRecord<'unit'>[];
   installations: readonly EntityRecord<'installation'>[];
-  detectors: readonly Pick<EntityRecord<'detector'>, 'unitId' | 'installedOn'>[];
+  detectors: readonly InventoryDetector[];
+}
+
+interface InventoryDetector extends Pick<EntityRecord<'detector'>, 'unitId' | 'installedOn'> {
+  /** The dates of its logs, joined by commas. Null if it has none. */
+  logDates: string | null;
 }
 
 /** A place where a task can be done. Its `quantity` is what completes it. */

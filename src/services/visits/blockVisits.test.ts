@@ -211,6 +211,17 @@ describe('with two detectors in each flat', () => {
     expect(await readVisitReport(visit)).toContain('1 von 4 erledigt');
   });
 
+  test('a detector that is tested on two days counts once', async () => {
+    await logDetectors(block.session, detectors.slice(0, 3), { result: 'ok' });
+    await block.makeVisit(['detectors']);
+    block.advanceDays(7);
+    await logDetectors(block.session, detectors.slice(2, 3), { result: 'ok' });
+
+    const visit = await block.makeVisit(['detectors']);
+
+    expect(await readVisitReport(visit)).toContain('1 von 4 erledigt');
+  });
+
   test("the visit's work has the number of tested detectors", async () => {
     const { db } = block.session.store;
     await logDetectors(block.session, detectors.slice(0, 7), { result: 'ok' });
