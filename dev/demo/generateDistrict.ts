@@ -1,6 +1,7 @@
 import type { RecordBatch } from '../../src/domain/entities/registry';
 import { createDemoContext, type DistrictOptions } from './demoContext';
 import { addAppointments } from './features/appointments';
+import { addUnbilledVisits } from './features/billing';
 import { addDefects } from './features/defects';
 import { addDetectors } from './features/detectors';
 import { addDefectStatistics } from './features/district';
@@ -33,6 +34,7 @@ const FEATURES = {
   analyzers: addAnalyzers,
   enforcement: addEnforcement,
   notices: addNotices,
+  billing: addUnbilledVisits,
 };
 
 /**

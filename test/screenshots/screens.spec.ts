@@ -9,6 +9,7 @@ import { installationScenes } from './scenes/installations';
 import { lateWorkReviewScenes, lateWorkScenes } from './scenes/lateWork';
 import { letterScenes, recordArchiveScenes } from './scenes/letters';
 import { masterScenes } from './scenes/master';
+import { monthEndScenes } from './scenes/monthEnd';
 import { paymentScenes } from './scenes/payments';
 import { propertyScenes } from './scenes/property';
 import { signedOutScenes } from './scenes/signedOut';
@@ -31,6 +32,7 @@ const GROUPS = [
   { title: 'master', user: 'master', scenes: masterScenes },
   { title: 'audit', user: 'master', scenes: auditScenes },
   { title: 'payments', user: 'master', scenes: paymentScenes },
+  { title: 'month end', user: 'master', scenes: monthEndScenes },
   { title: 'letters', user: 'employee', scenes: letterScenes },
   { title: 'record archive', user: 'master', scenes: recordArchiveScenes },
   { title: 'certificates', user: 'master', scenes: certificateScenes },

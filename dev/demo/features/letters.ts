@@ -14,6 +14,7 @@ const DEVICE_NUMBER = 0;
 const TAX_RATE = '0.19';
 const PAYMENT_TERM_DAYS = 14;
 const HOUSES_PER_FORM = 15;
+const INVOICES_PER_UNPAID = 20;
 const SIGNATURE_PATH =
   'M40 150C70 40 100 30 95 150C130 50 160 50 150 150C180 100 200 150 220 120S250 60 255 140S300 70 310 140S350 100 370 130S420 110 440 125S520 120 560 90';
 
@@ -51,7 +52,7 @@ export function addLetters(
       total: calculateTotals(items, TAX_RATE).total,
       status: 'issued',
     });
-    addPayment(context, invoice, billing);
+    if (paidCash || (index + 1) % INVOICES_PER_UNPAID !== 0) addPayment(context, invoice, billing);
     if (index % HOUSES_PER_FORM === 0) addSignedForm(context, letter, billing.house);
   });
 }

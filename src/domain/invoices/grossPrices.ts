@@ -1,24 +1,37 @@
 import Decimal from 'decimal.js';
-import type { InvoiceItem } from './invoiceTotals';
+import { calculateTotals, type InvoiceItem } from './invoiceTotals';
 
 type Price = Pick<InvoiceItem, 'unitPrice' | 'grossPrice'>;
 
 // The most that `decimalSchema` allows. It keeps a total exact up to a quantity of 4,000.
 const NET_DECIMAL_PLACES = 6;
 
-/** Rounded away from zero, so that a gross amount of half a cent still rounds half-up. */
-export function calculateNetPrice(grossPrice: string, taxRate: string): string {
+export function calculateNetPrice(
+  grossPrice: string,
+  taxRate: string,
+  rounding: Decimal.Rounding = Decimal.ROUND_CEIL,
+): string {
   const netPrice = Decimal.div(grossPrice, Decimal.add(1, taxRate));
-  return netPrice.toDecimalPlaces(NET_DECIMAL_PLACES, Decimal.ROUND_UP).toFixed();
+  return netPrice.toDecimalPlaces(NET_DECIMAL_PLACES, rounding).toFixed();
 }
 
 /** Gives each item with a gross price the net price that yields it at `taxRate`. */
 export function deriveNetPrices(items: readonly InvoiceItem[], taxRate: string): InvoiceItem[] {
-  return items.map((item) =>
-    item.grossPrice === undefined
-      ? item
-      : { ...item, unitPrice: calculateNetPrice(item.grossPrice, taxRate) },
-  );
+  const roundNetPrices = (rounding: Decimal.Rounding): InvoiceItem[] =>
+    items.map((item) =>
+      item.grossPrice === undefined
+        ? item
+        : { ...item, unitPrice: calculateNetPrice(item.grossPrice, taxRate, rounding) },
+    );
+  const grossItems = items.map(({ qty, unitPrice, grossPrice }) => ({
+    qty,
+    unitPrice: grossPrice ?? Decimal.add(1, taxRate).times(unitPrice).toFixed(),
+  }));
+  // A fractional quantity can put the exact sum so near half a cent that only one direction keeps it.
+  const roundedUp = roundNetPrices(Decimal.ROUND_CEIL);
+  const isExact =
+    calculateTotals(roundedUp, taxRate).total === calculateTotals(grossItems, '0').total;
+  return isExact ? roundedUp : roundNetPrices(Decimal.ROUND_FLOOR);
 }
 
 /** The field that holds the price as it was typed. */

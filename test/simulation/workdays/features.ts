@@ -4,6 +4,7 @@ import { createEnforcementFeature } from './enforcementFeature';
 import type { WorkdayFeature } from './feature';
 import { createLetterFeature } from './letterFeature';
 import { createMoneyFeature } from './moneyFeature';
+import { createMonthEndFeature } from './monthEndFeature';
 import { createNoticeFeature } from './noticeFeature';
 import { createWorkFeature } from './workFeature';
 
@@ -15,5 +16,6 @@ export const FEATURE_FACTORIES: (() => WorkdayFeature)[] = [
   createNoticeFeature,
   createLetterFeature,
   createMoneyFeature,
+  createMonthEndFeature,
   createEnforcementFeature,
 ];

@@ -83,6 +83,7 @@ function checkSentFiles(state: FinalState): void {
 function checkAddressees(state: FinalState): void {
   const getRow = (id: string) => state.recordsById.get(id)?.row;
   for (const { id, reportRequest, recipient } of listRows(state, 'document')) {
+    if (!reportRequest) continue;
     const sourceId = reportRequest.measurementId ?? reportRequest.defectIds?.[0];
     const unitId = reportRequest.unitId ?? getRow(getRow(sourceId)?.installationId)?.unitId;
     if (!unitId) continue;
