@@ -38,18 +38,19 @@ export async function listAppointmentEntries(
 }
 
 export async function loadInventory(db: Database, propertyId: string): Promise<Inventory> {
+  const logDates = db
+    .selectFrom('detectorLog')
+    .select(({ fn }) => ['detectorId', fn<string>('group_concat', ['date']).as('logDates')])
+    .where('propertyId', '=', propertyId)
+    .groupBy('detectorId')
+    .as('logs');
   const [units, installations, detectors] = await Promise.all([
     listUnits(db, propertyId),
     listPropertyRecords(db, 'installation', propertyId),
     db
       .selectFrom('detector')
-      .select(['unitId', 'installedOn'])
-      .select(({ selectFrom, fn }) =>
-        selectFrom('detectorLog')
-          .select(({ ref }) => fn<string | null>('group_concat', [ref('date')]).as('dates'))
-          .whereRef('detectorId', '=', 'detector.id')
-          .as('logDates'),
-      )
+      .leftJoin(logDates, 'detectorId', 'id')
+      .select(['unitId', 'installedOn', 'logDates'])
       .where('propertyId', '=', propertyId)
       .execute(),
   ]);
