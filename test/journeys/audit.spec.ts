@@ -13,7 +13,14 @@ import {
   VIEWPORTS,
   waitForSync,
 } from './support';
-import { chooseOption, getField, getRow, getVisibleText, pressButton } from './support/controls';
+import {
+  chooseOption,
+  getButton,
+  getField,
+  getRow,
+  getVisibleText,
+  pressButton,
+} from './support/controls';
 import { openAudit, recordLetterAsPosted } from './support/enforcementSteps';
 import { openProperty } from './support/propertySteps';
 import { openSetting } from './support/settingsSteps';
@@ -102,7 +109,9 @@ test("an employee reports a danger from the master's catalogue offline", async (
   await pressButton(employee, 'Report to the authority');
   expect(await readShownText(employee)).toMatch(/unmittelbare\s+Gefahren.*Abgasklappe klemmt/s);
   await recordLetterAsPosted(employee);
-  await getVisibleText(employee, 'Reported to the authority on').waitFor();
+  await getVisibleText(employee, 'Reported to the authority on').click();
+  await employee.getByRole('button', { name: 'Notices and reports' }).click();
+  await expect(getButton(employee, 'Notify the owner')).toBeVisible();
   await goOnline(employee);
   await waitForSync(employee);
   await syncNow(master);
