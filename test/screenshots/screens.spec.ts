@@ -13,6 +13,7 @@ import { monthEndScenes } from './scenes/monthEnd';
 import { paymentScenes } from './scenes/payments';
 import { propertyScenes } from './scenes/property';
 import { signedOutScenes } from './scenes/signedOut';
+import { surveyScenes } from './scenes/surveys';
 import { syncScenes } from './scenes/sync';
 import { tabScenes } from './scenes/tabs';
 import { addRecords } from './support/addRecords';
@@ -36,6 +37,7 @@ const GROUPS = [
   { title: 'letters', user: 'employee', scenes: letterScenes },
   { title: 'record archive', user: 'master', scenes: recordArchiveScenes },
   { title: 'certificates', user: 'master', scenes: certificateScenes },
+  { title: 'surveys', user: 'master', scenes: surveyScenes },
   { title: 'sync', user: 'employee', scenes: syncScenes },
   { title: 'late work', user: 'employee', scenes: lateWorkScenes },
   { title: 'late work review', user: 'master', scenes: lateWorkReviewScenes },

@@ -1,5 +1,6 @@
 import { createAssignmentFeature } from './assignmentFeature';
 import { createCertificateFeature } from './certificateFeature';
+import { createCheckFeature } from './checkFeature';
 import { createEnforcementFeature } from './enforcementFeature';
 import type { WorkdayFeature } from './feature';
 import { createLetterFeature } from './letterFeature';
@@ -18,4 +19,5 @@ export const FEATURE_FACTORIES: (() => WorkdayFeature)[] = [
   createMoneyFeature,
   createMonthEndFeature,
   createEnforcementFeature,
+  createCheckFeature,
 ];
