@@ -1,18 +1,18 @@
-import { toLocalTime } from '../../src/domain/dates/calendarDate';
-import { expect, readShownPdf, test, waitForSync } from './support';
-import { getButton } from './support/controls';
+import { toLocalDate, toLocalTime } from '../../src/domain/dates/calendarDate';
+import { expect, readShownPdf, test, VIEWPORTS, waitForSync } from './support';
+import { getButton, getRow, pickDateOrTime } from './support/controls';
 import type { JourneyDistrict } from './support/district';
 import { recordGestures } from './support/gestures';
 
-/** Ahornweg 1 to 25, each with a stove that is due. Number 1 wants the afternoon and has e-mail. */
-function addStreet(district: JourneyDistrict, email: string) {
+/** Numbers 1 to 25, each with a stove that is due. Number 1 wants the afternoon and has `email`. */
+function addStreet(district: JourneyDistrict, street: string, email: string | null) {
   return district.write(async (writer) => {
     const houseNumbersById = new Map<string, number>();
     for (let houseNumber = 1; houseNumber <= 25; houseNumber++) {
       const isFirst = houseNumber === 1;
       const { id: propertyId } = await writer.createRecord('property', {
         assignedUserId: district.master.id,
-        street: 'Ahornweg',
+        street,
         houseNo: String(houseNumber),
         postcode: '22359',
         city: 'Hamburg',
@@ -42,14 +42,14 @@ test('taps: a street of 25 houses is planned and announced within 8', async ({
   smtp,
 }) => {
   const email = `customer.${district.id}@example.org`;
-  const houseNumbersById = await addStreet(district, email);
+  const houseNumbersById = await addStreet(district, 'Ahornweg', email);
   const page = await signIn('master');
   const listGestures = await recordGestures(page);
 
   await page.getByRole('tab', { name: 'Open work' }).click();
-  await getButton(page, 'Plan a street').click();
-  await page.getByRole('radio', { name: 'Ahornweg' }).click();
-  await page.getByRole('radiogroup', { name: 'Day' }).getByRole('radio').last().click();
+  await getButton(page, 'Plan streets').click();
+  await page.getByRole('checkbox', { name: 'Ahornweg' }).click();
+  await getButton(page, 'From Wed 17').click();
   await page.getByRole('radio', { name: district.colleague.name }).click();
   await page.getByRole('radio', { name: '15', exact: true }).click();
   await getButton(page, 'Plan 25 appointments').click();
@@ -75,7 +75,66 @@ test('taps: a street of 25 houses is planned and announced within 8', async ({
     3: '08:00',
     25: '10:45',
     24: '11:00',
-    2: '13:45',
+    2: '14:15',
     1: '15:00',
   });
+});
+
+test('taps: week of 100 houses is planned and announced within 10', async ({
+  signIn,
+  district,
+  smtp,
+}) => {
+  const email = `customer.${district.id}@example.org`;
+  const streets = ['Ahornweg', 'Buchenring', 'Akazienhof', 'Birkenstieg'];
+  for (const street of streets)
+    await addStreet(district, street, street === streets[0] ? email : null);
+  const page = await signIn('master');
+  const listGestures = await recordGestures(page);
+
+  await page.getByRole('tab', { name: 'Open work' }).click();
+  await getButton(page, 'Plan streets').click();
+  for (const street of streets) {
+    await page.getByRole('checkbox', { name: new RegExp(`^${street} 25\\sdue`) }).click();
+  }
+  await getButton(page, 'From Mon 15').click();
+  await getButton(page, 'Plan 100 appointments').click();
+  await getButton(page, 'E-mail 1, print 99').click();
+
+  await page.getByRole('dialog', { name: 'Print dialog' }).waitFor();
+  expect((await listGestures()).length).toBeLessThanOrEqual(10);
+  expect((await smtp.takeMessage(email)).subject).toMatch(/Ahornweg 1$/);
+  await waitForSync(page);
+  const appointments = await district.readRows<{ start: Date }>('appointment', {
+    tasks: ['sweep'],
+    userId: district.master.id,
+  });
+  const dates = appointments.map(({ start }) => toLocalDate(start));
+  expect(dates.filter((date) => date >= '2027-03-15' && date <= '2027-03-19')).toHaveLength(100);
+});
+
+test("the master enters leave in the year plan, and plans the month's streets around it", async ({
+  signIn,
+  district,
+}) => {
+  await addStreet(district, 'Ahornweg', null);
+  const page = await signIn('master', { viewport: VIEWPORTS.tablet });
+  await page.getByRole('tab', { name: 'Open work' }).click();
+  await getButton(page, 'Year plan').click();
+  const workload = getRow(page, district.master.name);
+  await expect(workload).toContainText(/of 112\sh/);
+
+  await workload.click();
+  await getButton(page, 'Add').click();
+  await pickDateOrTime(page, 'To', '2027-03-25');
+  await getButton(page, 'Save').click();
+  await expect(workload).toContainText(/of 24\sh/);
+
+  await getButton(page, /^Ahornweg, March 2027: 25\sdue$/).click();
+  await expect(page.getByRole('heading', { name: /^Tuesday, 30 March/ })).toBeVisible();
+  await getButton(page, 'Plan 25 appointments').click();
+  await page.getByRole('heading', { name: 'Notices' }).waitFor();
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, /^Ahornweg, March 2027: 25\splanned$/)).toBeVisible();
 });

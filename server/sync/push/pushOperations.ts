@@ -16,6 +16,7 @@ import { applyOperation } from './applyOperation';
 import { parseOperation, parsePushRequest, type RawOperation } from './parseRequest';
 import { createPushContext, type Operation } from './pushContext';
 import { describePushedRecords } from './pushedRecords';
+import { flagDuplicateAppointments } from './rules/duplicateAppointments';
 
 type ResultsById = Map<string, OperationResult>;
 
@@ -91,6 +92,7 @@ async function applyOperations(
       results.set(id, buildRefusal(id, error, log));
     }
   }
+  await flagDuplicateAppointments(push);
   return results;
 }
 

@@ -10,13 +10,14 @@ import { OptionRow } from './OptionRow';
 interface OptionListProps {
   /** Undefined while loading. */
   options: readonly Option<string>[] | undefined;
-  selectedValue: string | null | undefined;
+  /** A list makes the options checkboxes. */
+  selectedValue: readonly string[] | string | null | undefined;
   onSelect(value: string): void;
   onEndReached?(): void;
   empty: ReactElement;
 }
 
-/** Search results to choose one from. It returns to its top when the first option changes. */
+/** Search results to choose from. It returns to its top when the first option changes. */
 export function OptionList({
   options,
   selectedValue,
@@ -27,6 +28,8 @@ export function OptionList({
   const listRef = useRef<FlashListRef<Option<string>>>(null);
   const selectValue = useAction(onSelect);
   const firstValue = options?.[0]?.value;
+  const selectedValues = [selectedValue].flat();
+  const role = Array.isArray(selectedValue) ? 'checkbox' : 'radio';
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -39,7 +42,12 @@ export function OptionList({
       data={options}
       keyExtractor={({ value }) => value}
       renderItem={({ item }) => (
-        <ListedOption {...item} isSelected={item.value === selectedValue} onSelect={selectValue} />
+        <ListedOption
+          {...item}
+          role={role}
+          isSelected={selectedValues.includes(item.value)}
+          onSelect={selectValue}
+        />
       )}
       ListEmptyComponent={options && empty}
       onEndReached={onEndReached}
@@ -50,6 +58,7 @@ export function OptionList({
 }
 
 interface ListedOptionProps extends Option<string> {
+  role: 'radio' | 'checkbox';
   isSelected: boolean;
   onSelect(value: string): unknown;
 }
@@ -61,7 +70,7 @@ const ListedOption = memo(function ListedOption({
 }: ListedOptionProps): ReactElement {
   return (
     <View style={styles.option}>
-      <OptionRow {...row} role="radio" onPress={() => onSelect(value)} />
+      <OptionRow {...row} onPress={() => onSelect(value)} />
     </View>
   );
 });

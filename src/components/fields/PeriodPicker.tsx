@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { getPresetPeriod, type Period, type PeriodPreset } from '../../domain/dates/period';
 import { useToday } from '../../hooks/useToday';
 import { Chip, ChipRow } from '../controls/Chip';
-import { FormSection } from '../layout/Section';
+import { Card } from '../layout/Card';
+import { FormGrid } from '../layout/Grid';
 import { Stack } from '../layout/Stack';
 import { DateField } from './DateTimeField';
 
@@ -21,7 +22,6 @@ export function PeriodPicker({ presets, period, onChange }: PeriodPickerProps): 
   const today = useToday();
   const choices: PeriodChoice[] = [...presets, 'custom'];
   const [selectedChoice, setSelectedChoice] = useState(choices[0]);
-  const { firstDate, lastDate } = period;
 
   function selectChoice(choice: PeriodChoice): void {
     setSelectedChoice(choice);
@@ -41,23 +41,37 @@ export function PeriodPicker({ presets, period, onChange }: PeriodPickerProps): 
         ))}
       </ChipRow>
       {selectedChoice === 'custom' && (
-        <FormSection>
-          <DateField
-            label={t('firstDate')}
-            value={firstDate}
-            onChange={(date) =>
-              onChange({ firstDate: date, lastDate: date > lastDate ? date : lastDate })
-            }
-          />
-          <DateField
-            label={t('lastDate')}
-            value={lastDate}
-            onChange={(date) =>
-              onChange({ firstDate: date < firstDate ? date : firstDate, lastDate: date })
-            }
-          />
-        </FormSection>
+        <Card>
+          <PeriodFields period={period} onChange={onChange} />
+        </Card>
       )}
     </Stack>
+  );
+}
+
+/** Moving one date past the other takes that one along. */
+export function PeriodFields({
+  period,
+  onChange,
+}: Pick<PeriodPickerProps, 'period' | 'onChange'>): ReactElement {
+  const { t } = useTranslation('common', { keyPrefix: 'period' });
+  const { firstDate, lastDate } = period;
+  return (
+    <FormGrid>
+      <DateField
+        label={t('firstDate')}
+        value={firstDate}
+        onChange={(date) =>
+          onChange({ firstDate: date, lastDate: date > lastDate ? date : lastDate })
+        }
+      />
+      <DateField
+        label={t('lastDate')}
+        value={lastDate}
+        onChange={(date) =>
+          onChange({ firstDate: date < firstDate ? date : firstDate, lastDate: date })
+        }
+      />
+    </FormGrid>
   );
 }

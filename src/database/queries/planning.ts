@@ -1,40 +1,144 @@
+import { sql, type RawBuilder } from 'kysely';
 import type { Street } from '../../domain/addresses/street';
-import type { StreetHouse } from '../../domain/planning/streetPlan';
+import { getPeriodSpan } from '../../domain/calendar/timeSpan';
+import { addDays } from '../../domain/dates/calendarDate';
+import type { Period } from '../../domain/dates/period';
+import { EARLY_WORK_DAYS } from '../../domain/dueWork/dueInstallations';
+import {
+  countStreetWork,
+  indexByRowId,
+  listDueWork,
+  type DueWork,
+  type StreetWork,
+} from '../../domain/planning/dueWork';
+import type { HouseWork, StreetHouse } from '../../domain/planning/houseWork';
+import { AFTER_ALL_DATES } from '../../domain/planning/occurrences';
+import type { UserCalendar } from '../../domain/planning/planDays';
+import type { PlanInputs } from '../../domain/planning/streetPlan';
+import { getLastYearPeriod } from '../../domain/planning/walkingOrder';
 import type { Database } from '../schema';
-import { APPOINTMENT_CONDITIONS } from './appointmentConditions';
-import { matchStreet } from './streets';
+import { matchStreet, STREET_KEY } from './streets';
+import { listStreetHouses, loadWorkGroups } from './workGroups';
+import { listUserSchedules } from './workSchedules';
 
-export async function listStreetHouses(
+type HouseRow = Omit<
+  StreetHouse,
+  'isSurveyUndated' | 'unplannedWork' | 'plannedWork' | 'appointments'
+> & {
+  houseRowId: number;
+  datedFireplaceCount: number;
+};
+
+/** Every street, with the numbers of its houses that are due and planned around `period`. */
+export async function listStreetWork(
   db: Database,
-  street: Street | null,
-): Promise<StreetHouse[]> {
-  if (!street) return [];
-  const properties = db.selectFrom('property').where(matchStreet(street));
-  const installations = await db
-    .selectFrom('installation')
-    .selectAll()
-    .where('propertyId', 'in', properties.select('property.id'))
-    .where('kind', '=', 'fireplace')
+  period: Period,
+  today: string,
+): Promise<StreetWork[]> {
+  const lastDueDate = addDays(period.lastDate, EARLY_WORK_DAYS);
+  const [streets, groups] = await Promise.all([
+    listStreetHouses(db),
+    loadWorkGroups(db, { propertyIds: null, today, inUseOn: period.firstDate, lastDueDate }),
+  ]);
+  return countStreetWork(streets, groups, period, today);
+}
+
+/** The streets that were visited in the same weeks a year before `period`, in that order. */
+export function listLastYearStreets(db: Database, period: Period): Promise<Street[]> {
+  return db
+    .selectFrom('visit')
+    .innerJoin('property', 'property.id', 'visit.propertyId')
+    .select([STREET_KEY.as('key'), 'property.street as name', 'property.city'])
+    .where(matchLastYearVisits(period))
+    .groupBy('key')
+    .orderBy(({ fn }) => fn.min('visit.finishedAt'))
     .execute();
-  const houses = await properties
-    .selectAll()
-    .select(({ selectFrom }) => [
-      selectFrom('detector')
-        .select(({ fn }) => fn.min('dueOn').as('dueOn'))
-        .whereRef('propertyId', '=', 'property.id')
-        .as('detectorsDueOn'),
-      selectFrom('defect')
-        .select(({ fn }) => fn.min('deadline').filterWhere('closedOn', 'is', null).as('deadline'))
-        .whereRef('propertyId', '=', 'property.id')
-        .as('defectsDueOn'),
-      selectFrom('appointment')
-        .select(({ fn }) => fn.min('start').filterWhere(APPOINTMENT_CONDITIONS.planned).as('start'))
-        .whereRef('appointment.propertyId', '=', 'property.id')
-        .as('plannedStart'),
-    ])
+}
+
+export async function loadPlanInputs(
+  db: Database,
+  streetKeys: string[],
+  period: Period,
+  today: string,
+): Promise<PlanInputs> {
+  const [houses, calendars] = await Promise.all([
+    loadHouses(db, streetKeys, period, today),
+    loadCalendars(db, period),
+  ]);
+  return { houses, calendars };
+}
+
+function matchLastYearVisits(period: Period): RawBuilder<boolean> {
+  const { start, end } = getPeriodSpan(getLastYearPeriod(period));
+  return sql`visit.finishedAt >= ${start} and visit.finishedAt < ${end} and visit.outcome != 'noAccess'`;
+}
+
+async function loadCalendars(db: Database, period: Period): Promise<UserCalendar[]> {
+  const { start, end } = getPeriodSpan(period);
+  const appointments = await db
+    .selectFrom('appointment')
+    .select(['userId', 'start', 'end'])
+    .where('status', '=', 'planned')
+    .where('start', '<', end)
+    .where('end', '>', start)
     .execute();
-  return houses.map((house) => ({
-    ...house,
-    installations: installations.filter(({ propertyId }) => propertyId === house.id),
+  return (await listUserSchedules(db)).map(({ user, schedule }) => ({
+    user,
+    schedule,
+    busySpans: appointments.filter(({ userId }) => userId === user.id),
   }));
+}
+
+async function loadHouses(
+  db: Database,
+  streetKeys: string[],
+  period: Period,
+  today: string,
+): Promise<StreetHouse[]> {
+  const rows = await listHouseRows(db, streetKeys, period);
+  const groups = await loadWorkGroups(db, {
+    propertyIds: rows.map(({ id }) => id),
+    today,
+    inUseOn: period.firstDate,
+    lastDueDate: AFTER_ALL_DATES,
+  });
+  const dueWork = listDueWork(groups, today, period.lastDate);
+  const unplannedWork = indexByRowId(dueWork, ({ unplannedRowIds }) => unplannedRowIds);
+  const plannedWork = indexByRowId(dueWork, ({ plannedRowIds }) => plannedRowIds);
+  const appointments = indexByRowId(groups.appointmentGroups, ({ rowIds }) => rowIds);
+
+  return rows.map(({ houseRowId, datedFireplaceCount, ...house }) => ({
+    ...house,
+    isSurveyUndated: house.fireplaceCount > 0 && datedFireplaceCount === 0,
+    unplannedWork: unplannedWork.get(houseRowId)?.map(toHouseWork) ?? [],
+    plannedWork: plannedWork.get(houseRowId)?.map(toHouseWork) ?? [],
+    appointments: (appointments.get(houseRowId) ?? [])
+      .map(({ date, tasks }) => ({ date, tasks }))
+      .sort((first, second) => Date.parse(first.date) - Date.parse(second.date)),
+  }));
+}
+
+function toHouseWork({ plannedRowIds, unplannedRowIds, ...work }: DueWork): HouseWork {
+  return work;
+}
+
+/** Street by street, in the order of `streetKeys`. */
+async function listHouseRows(
+  db: Database,
+  streetKeys: string[],
+  period: Period,
+): Promise<HouseRow[]> {
+  const fireplaces = sql`
+    from ${sql.table('installation')} where propertyId = property.id and kind = 'fireplace'`;
+  const { rows } = await sql<HouseRow>`
+    select property.rowid as houseRowId, property.id, street, houseNo, assignedUserId,
+      preferredWindow, outsideFirm, selectedStreet.value as streetKey,
+      (select count(*) ${fireplaces}) as fireplaceCount,
+      (select count(ifnull(surveyDoneOn, commissionedOn)) ${fireplaces}) as datedFireplaceCount,
+      (select min(finishedAt) from ${sql.table('visit')}
+        where propertyId = property.id and ${matchLastYearVisits(period)}) as lastYearVisitAt
+    from json_each(${JSON.stringify(streetKeys)}) as selectedStreet
+    cross join ${sql.table('property')} on ${matchStreet({ key: sql`selectedStreet.value` })}
+    order by selectedStreet.key`.execute(db);
+  return rows;
 }

@@ -4,3 +4,8 @@ export interface Street {
   name: string;
   city: string;
 }
+
+/** Drops whatever else is known about the street. */
+export function pickStreet({ key, name, city }: Street): Street {
+  return { key, name, city };
+}

@@ -1,5 +1,6 @@
 import moment from 'moment';
 import { addToDate, toLocalDate, toTimestamp } from '../dates/calendarDate';
+import type { Period } from '../dates/period';
 import { clampNumber } from '../numbers/clampNumber';
 
 /** Two timestamps; `end` is exclusive. */
@@ -22,6 +23,10 @@ export function getDaySpan(firstDate: string, dayCount = 1): TimeSpan {
     start: toTimestamp(firstDate),
     end: toTimestamp(addToDate(firstDate, dayCount, 'days')),
   };
+}
+
+export function getPeriodSpan({ firstDate, lastDate }: Period): TimeSpan {
+  return { start: toTimestamp(firstDate), end: getDaySpan(lastDate).end };
 }
 
 /** The dates from Monday to Sunday of the week that contains `date`. */

@@ -41,12 +41,16 @@ export function findDayOffReason(schedule: WorkSchedule, date: string): DayOffRe
   return isOnLeave ? 'leave' : null;
 }
 
-/** The working time before and after the break, in order. Empty on a day off. */
+/** Empty on a day off. */
 export function listWorkingRanges(schedule: WorkSchedule, date: string): MinuteRange[] {
-  if (findDayOffReason(schedule, date)) return [];
+  return findDayOffReason(schedule, date) ? [] : listDailyRanges(schedule);
+}
+
+/** The working time before and after the break, in order. */
+export function listDailyRanges(schedule: WorkSchedule): MinuteRange[] {
   const start = toMinuteOfDay(schedule.startTime);
   const end = toMinuteOfDay(schedule.endTime);
-  if (schedule.breakMinutes === 0) return [{ start, end }];
+  if (schedule.breakMinutes === 0 && start < end) return [{ start, end }];
   return [
     { start, end: Math.min(end, BREAK_START_MINUTE) },
     { start: Math.max(start, BREAK_START_MINUTE + schedule.breakMinutes), end },

@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { DAY_MS } from './durations';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 
@@ -12,6 +13,11 @@ export function toLocalDate(instant: Date | string): string {
 /** Clamps to the month's end: 29 February plus 12 months is 28 February. */
 export function addToDate(date: string, amount: number, unit: DateUnit): string {
   return moment.utc(new Date(date)).add(amount, unit).format(DATE_FORMAT);
+}
+
+/** Several times faster than `addToDate`, for loops over a district. */
+export function addDays(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, DATE_FORMAT.length);
 }
 
 /** The timestamp of `time` (`HH:mm`) on `date` in the local time zone. */

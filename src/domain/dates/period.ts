@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { toLocalDate } from './calendarDate';
+import { addDays, toLocalDate } from './calendarDate';
 
 /** Two dates, both inclusive. */
 export interface Period {
@@ -25,6 +25,20 @@ export function getPresetPeriod(preset: PeriodPreset, today: string): Period {
   const start = moment(today).subtract(firstOffset, unit).startOf(unit);
   const end = moment.min(moment(today), moment(today).subtract(lastOffset, unit).endOf(unit));
   return { firstDate: toLocalDate(start.toDate()), lastDate: toLocalDate(end.toDate()) };
+}
+
+export function listPeriodDates({ firstDate, lastDate }: Period): string[] {
+  const dates: string[] = [];
+  for (let date = firstDate; date <= lastDate; date = addDays(date, 1)) dates.push(date);
+  return dates;
+}
+
+/** January is 0. */
+export function getMonthPeriod(year: number, monthIndex: number): Period {
+  return {
+    firstDate: toLocalDate(new Date(year, monthIndex, 1)),
+    lastDate: toLocalDate(new Date(year, monthIndex + 1, 0)),
+  };
 }
 
 export function formatPeriod(period: Period, formatDate: (date: string) => string): string {

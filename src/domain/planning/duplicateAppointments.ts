@@ -1,8 +1,8 @@
 import { DAY_MS } from '../dates/durations';
 import type { EntityValues } from '../entities/registry';
 
-/** Recurring work is at least three months apart, so two appointments this close mean one piece. */
-export const SAME_WORK_DAYS = 45;
+/** The usual length of a decree's period. Quarterly sweeps are further apart. */
+const SAME_WORK_DAYS = 61;
 
 type Appointment = Pick<EntityValues<'appointment'>, 'start' | 'tasks' | 'unitIds' | 'status'>;
 

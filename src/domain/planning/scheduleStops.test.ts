@@ -1,18 +1,21 @@
 import fc from 'fast-check';
-import { scheduleStops, type MinuteRange } from './scheduleStops';
+import type { MinuteRange } from '../calendar/timeSpan';
+import { scheduleDays } from './scheduleDays';
+import { scheduleStops, subtractRanges } from './scheduleStops';
 
-const DAY = { start: 480, end: 720, minutesPerStop: 30, busyRanges: [] };
+const MORNING = { start: 480, end: 720 };
+const AFTERNOON = { start: 750, end: 990 };
+const DATES = ['2027-03-15', '2027-03-16', '2027-03-17'];
 
-function listStartMinutes(allowedRanges: (MinuteRange | null)[], day = {}) {
-  const stops = allowedRanges.map((allowedRange) => ({ allowedRange }));
-  const slots = scheduleStops(stops, { ...DAY, ...day });
+function listStartMinutes(allowedRanges: (MinuteRange | null)[], freeRanges = [MORNING]) {
+  const stops = allowedRanges.map((allowedRange) => ({ allowedRange, minutes: 30 }));
+  const slots = scheduleStops(stops, freeRanges);
   return stops.map((stop) => slots.get(stop)?.start);
 }
 
 it('continues after an existing appointment', () => {
-  expect(listStartMinutes([null, null], { busyRanges: [{ start: 520, end: 565 }] })).toEqual([
-    480, 565,
-  ]);
+  const freeRanges = subtractRanges([MORNING], [{ start: 520, end: 565 }]);
+  expect(listStartMinutes([null, null], freeRanges)).toEqual([480, 565]);
 });
 
 it('postpones a stop until its range starts', () => {
@@ -26,27 +29,46 @@ it('advances a stop no further than its range requires', () => {
 });
 
 it('leaves out the stops after the end of the day', () => {
-  expect(listStartMinutes([null, null], { end: 530 })).toEqual([480, undefined]);
+  expect(listStartMinutes([null, null], [{ start: 480, end: 530 }])).toEqual([480, undefined]);
 });
 
-it('never yields a slot that overlaps another or leaves its allowed range', () => {
+it('never yields a slot that overlaps another, or leaves its allowed days or range', () => {
   const range = fc
-    .tuple(fc.integer({ min: 400, max: 800 }), fc.integer({ min: 1, max: 200 }))
+    .tuple(fc.integer({ min: 400, max: 1000 }), fc.integer({ min: 1, max: 200 }))
     .map(([start, length]) => ({ start, end: start + length }));
-  const stop = fc.record({ allowedRange: fc.option(range) });
+  const stop = fc
+    .record({
+      allowedRange: fc.option(range, { freq: 2 }),
+      minutes: fc.constantFrom(20, 20, 45, 300),
+      deadline: fc.constantFrom(...DATES),
+    })
+    .map((values) => ({ ...values, isAllowedOn: (date: string) => date <= values.deadline }));
+  const workingRanges = [MORNING, AFTERNOON];
 
   fc.assert(
-    fc.property(fc.array(stop), fc.array(range, { maxLength: 2 }), (stops, busyRanges) => {
-      const slots = scheduleStops(stops, { ...DAY, busyRanges });
-      for (const [{ allowedRange }, slot] of slots) {
-        const overlaps = [...slots.values(), ...busyRanges].filter(
-          (other) => other.start < slot.end && other.end > slot.start,
+    fc.property(
+      fc.array(stop, { maxLength: 40, size: 'max' }),
+      fc.array(range, { maxLength: 2 }),
+      (stops, busyRanges) => {
+        const freeRanges = subtractRanges(workingRanges, busyRanges);
+        const slots = scheduleDays(
+          stops,
+          DATES.map((date) => ({ date, workingRanges, freeRanges })),
         );
-        expect(overlaps).toEqual([slot]);
-        expect(slot.start).toBeGreaterThanOrEqual(allowedRange?.start ?? DAY.start);
-        expect(slot.end).toBeLessThanOrEqual(allowedRange?.end ?? DAY.end);
-      }
-    }),
+        return [...slots].every(([{ allowedRange, deadline }, slot]) => {
+          const daySlots = [...slots.values()].filter(({ date }) => date === slot.date);
+          const overlaps = [...daySlots, ...busyRanges].filter(
+            (other) => other.start < slot.end && other.end > slot.start,
+          );
+          return (
+            overlaps.length === 1 &&
+            slot.date <= deadline &&
+            slot.start >= Math.max(MORNING.start, allowedRange?.start ?? 0) &&
+            slot.end <= Math.min(AFTERNOON.end, allowedRange?.end ?? Infinity)
+          );
+        });
+      },
+    ),
     { seed: 8, numRuns: 200 },
   );
 });

@@ -1,102 +1,86 @@
 import Signpost from 'iconsax-react-nativejs/dist/cjs/Signpost';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Banner,
-  EmptyState,
-  FormSection,
-  FullRow,
-  ListScreen,
-  Screen,
-  useDraftAutosave,
-} from '../../components';
+import { EmptyState, ListScreen, Screen, useDraftAutosave } from '../../components';
+import { loadWorkSchedule } from '../../database/queries/workSchedules';
+import type { HouseOverride } from '../../domain/planning/streetPlan';
 import { useFormDraft } from '../../hooks/useFormDraft';
 import { useLastDefined } from '../../hooks/useLastDefined';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRouteParams } from '../../hooks/useRouteParams';
+import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import type { FormDraft } from '../../services/drafts/formDraft';
-import { LoanHint } from '../district/LoanHint';
-import { StreetField } from '../openWork/StreetField';
+import { PlanFields } from './PlanFields';
+import { PlanHints } from './PlanHints';
 import { PlanRow } from './PlanRow';
+import { buildPlanItems } from './planItems';
+import { listOfferedDates, proposePlanValues, type PlanValues } from './planValues';
 import { SavePlanButton } from './SavePlanButton';
-import { ScheduleFields } from './ScheduleFields';
-import { listNextWorkdays, useStreetPlan, type PlanValues } from './useStreetPlan';
+import { useStreetPlan } from './useStreetPlan';
 
 export function PlanStreetScreen(): ReactElement {
   const { t } = useTranslation('planning');
-  const { street = null, userId = null } = useRouteParams<'PlanStreet'>();
+  const params = useRouteParams<'PlanStreet'>();
+  const { fromDate, streets = [] } = params;
+  const { user } = useSession();
   const today = useToday();
-  // The key holds the date, so that a restored draft never plans a day that has passed.
-  const draft = useFormDraft<PlanValues>(`planStreet:${today}:${street?.key}`, {
-    street,
-    userId,
-    date: listNextWorkdays(today)[0] ?? today,
-    startTime: '08:00',
-    minutesPerStop: 20,
-    order: 'bySide',
-    inclusions: {},
-  });
-  return draft ? <StreetPlanner draft={draft} /> : <Screen title={t('title')} isLoading />;
+  const schedule = useLocalQuery(loadWorkSchedule, params.userId ?? user.id);
+  const offeredDates = useMemo(
+    () => schedule && listOfferedDates(schedule, today, fromDate),
+    [schedule, today, fromDate],
+  );
+  // The key holds today's date, so that a restored draft never plans a day that has passed.
+  const draft = useFormDraft(
+    ['streetPlan', today, fromDate, streets.length, streets[0]?.key].join(':'),
+    offeredDates && proposePlanValues(params, offeredDates[0] ?? today),
+  );
+  if (!draft || !offeredDates) return <Screen title={t('title')} isLoading />;
+  return <StreetPlanner draft={draft} offeredDates={offeredDates} />;
 }
 
-function StreetPlanner({ draft }: { draft: FormDraft<PlanValues> }): ReactElement {
+interface StreetPlannerProps {
+  draft: FormDraft<PlanValues>;
+  offeredDates: string[];
+}
+
+function StreetPlanner({ draft, offeredDates }: StreetPlannerProps): ReactElement {
   const { t } = useTranslation('planning');
   const [values, setValues] = useState(draft.initialValues);
-  useDraftAutosave(draft, values, setValues);
-  const currentPlan = useStreetPlan(values);
+  const { restoredBanner } = useDraftAutosave(draft, values, setValues);
+  const { plan: currentPlan, refreshPlan } = useStreetPlan(values);
   // An empty list between two plans would unmount the rows instead of recycling them.
   const plan = useLastDefined(currentPlan);
-  const unscheduledCount = plan?.skippedHouses.filter(({ reason }) => reason === 'noTime').length;
+  const items = useMemo(() => plan && buildPlanItems(plan), [plan]);
 
   const changeValues = useCallback(
     (changes: Partial<PlanValues>) => setValues((previous) => ({ ...previous, ...changes })),
     [],
   );
 
+  function overrideHouse(propertyId: string, override: HouseOverride): void {
+    changeValues({ overrides: { ...values.overrides, [propertyId]: override } });
+  }
+
   return (
     <ListScreen
       title={t('title')}
       listHeader={
         <>
-          <FormSection>
-            <FullRow>
-              <StreetField
-                label={t('street')}
-                isInitiallyOpen={values.street === null}
-                value={values.street}
-                onChange={(street) => changeValues({ street, inclusions: {} })}
-              />
-              {values.street && (
-                <ScheduleFields
-                  values={values}
-                  assigneeId={plan?.assignee.id ?? null}
-                  onChange={changeValues}
-                />
-              )}
-            </FullRow>
-          </FormSection>
-          {plan && (
-            <LoanHint properties={plan.stops.map(({ house }) => house)} user={plan.assignee} />
-          )}
-          {unscheduledCount ? (
-            <Banner tone="warning" message={t('unscheduled', { count: unscheduledCount })} />
-          ) : null}
+          {restoredBanner}
+          <PlanFields values={values} offeredDates={offeredDates} onChange={changeValues} />
+          {plan && values.streets.length > 0 && <PlanHints plan={plan} />}
         </>
       }
-      items={values.street ? plan && [...plan.stops, ...plan.skippedHouses] : []}
-      getKey={({ house }) => house.id}
-      renderItem={(item) => (
-        <PlanRow
-          item={item}
-          onChange={(isIncluded) =>
-            changeValues({ inclusions: { ...values.inclusions, [item.house.id]: isIncluded } })
-          }
-        />
-      )}
+      items={items}
+      getKey={({ key }) => key}
+      getItemType={({ type }) => type}
+      isJoinedToNext={(item) => item.type === 'house' && !item.isLast}
+      renderItem={(item) => <PlanRow item={item} onOverride={overrideHouse} />}
       empty={
         <EmptyState icon={Signpost} title={t('chooseStreet')} message={t('chooseStreetMessage')} />
       }
-      footer={<SavePlanButton plan={currentPlan} draft={draft} />}
+      footer={<SavePlanButton plan={currentPlan} draft={draft} onFailed={refreshPlan} />}
     />
   );
 }

@@ -3,46 +3,43 @@ import CalendarAdd from 'iconsax-react-nativejs/dist/cjs/CalendarAdd';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, useBusyAction, useToast } from '../../components';
+import type { StreetPlan } from '../../domain/planning/streetPlan';
 import { useSession } from '../../hooks/useSession';
-import { addAppointments } from '../../services/calendar/appointmentActions';
 import type { FormDraft } from '../../services/drafts/formDraft';
-import type { AssignedPlan, PlanValues } from './useStreetPlan';
+import { savePlannedStops } from '../../services/planning/streetPlan';
+import type { PlanValues } from './planValues';
 
 interface SavePlanButtonProps {
   /** Undefined while it loads. */
-  plan: AssignedPlan | undefined;
+  plan: StreetPlan | undefined;
   draft: FormDraft<PlanValues>;
+  onFailed(): void;
 }
 
 /** Creates the plan's appointments, and leads on to their notices. */
-export function SavePlanButton({ plan, draft }: SavePlanButtonProps): ReactElement {
+export function SavePlanButton({ plan, draft, onFailed }: SavePlanButtonProps): ReactElement {
   const { t } = useTranslation('planning');
   const navigation = useNavigation();
   const session = useSession();
   const { showToast } = useToast();
-  const stopCount = plan?.stops.length ?? 0;
+  const stops = plan?.stops ?? [];
 
   const [savePlan, isSaving] = useBusyAction(async () => {
-    if (!plan) return;
-    const inputs = plan.stops.map(({ house, tasks, span }) => ({
-      propertyId: house.id,
-      userId: plan.assignee.id,
-      preferredWindow: house.preferredWindow,
-      tasks,
-      ...span,
-    }));
-    const appointments = await addAppointments(session, inputs, draft);
-    showToast(t('created', { count: stopCount }));
-    navigation.dispatch(
-      StackActions.replace('Notices', { appointmentIds: appointments.map(({ id }) => id) }),
-    );
+    try {
+      const appointmentIds = await savePlannedStops(draft.bindSession(session), stops);
+      showToast(t('created', { count: stops.length }));
+      navigation.dispatch(StackActions.replace('Notices', { appointmentIds }));
+    } catch (error) {
+      onFailed();
+      throw error;
+    }
   });
 
   return (
     <Button
-      label={t('create', { count: stopCount })}
+      label={t('create', { count: stops.length })}
       icon={CalendarAdd}
-      isDisabled={stopCount === 0}
+      isDisabled={stops.length === 0}
       isBusy={isSaving}
       onPress={savePlan}
     />

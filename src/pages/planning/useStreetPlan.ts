@@ -1,52 +1,29 @@
-import moment from 'moment';
-import { useMemo } from 'react';
-import { listCalendarEntries } from '../../database/queries/appointments';
-import { listStreetHouses } from '../../database/queries/planning';
-import type { Street } from '../../domain/addresses/street';
-import { getEntryState } from '../../domain/calendar/calendarEntry';
-import { getDaySpan } from '../../domain/calendar/timeSpan';
-import { addToDate } from '../../domain/dates/calendarDate';
-import { proposeAppointmentUserId } from '../../domain/district/loan';
-import type { EntityRecord } from '../../domain/entities/registry';
-import { planStreet, type PlanOptions, type StreetPlan } from '../../domain/planning/streetPlan';
+import { useMemo, useState } from 'react';
+import { loadPlanInputs } from '../../database/queries/planning';
+import { planStreets, type StreetPlan } from '../../domain/planning/streetPlan';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
+import { getPlanPeriod, type PlanValues } from './planValues';
 
-export interface PlanValues extends Pick<
-  PlanOptions,
-  'date' | 'startTime' | 'minutesPerStop' | 'order' | 'inclusions'
-> {
-  street: Street | null;
-  /** Null for whoever has the street. */
-  userId: string | null;
+interface LivePlan {
+  /** Undefined while its inputs load. */
+  plan: StreetPlan | undefined;
+  /** Plans again from the present time. */
+  refreshPlan(): void;
 }
 
-export interface AssignedPlan extends StreetPlan {
-  assignee: EntityRecord<'user'>;
-}
-
-/** The days from Monday to Friday in the week after `today`. */
-export function listNextWorkdays(today: string): string[] {
-  return Array.from({ length: 7 }, (_, index) => addToDate(today, index + 1, 'days')).filter(
-    (date) => moment(date).isoWeekday() <= 5,
+export function useStreetPlan(values: PlanValues): LivePlan {
+  const { user, platform } = useSession();
+  const readClock = (): string => platform.clock.getNow().toISOString();
+  const [now, setNow] = useState(readClock);
+  const streetKeys = values.streets.map(({ key }) => key);
+  const inputs = useLocalQuery(loadPlanInputs, streetKeys, getPlanPeriod(values), useToday());
+  const plan = useMemo(
+    () =>
+      inputs &&
+      planStreets(inputs, { ...values, period: getPlanPeriod(values), now, planner: user }),
+    [inputs, values, now, user],
   );
-}
-
-/** Undefined without a street, and while its inputs load. */
-export function useStreetPlan(values: PlanValues): AssignedPlan | undefined {
-  const { user } = useSession();
-  const houses = useLocalQuery(listStreetHouses, values.street);
-  const userId = values.userId ?? proposeAppointmentUserId(user, houses?.[0]);
-  const assignee = useRecord('user', userId);
-  const dayEntries = useLocalQuery(listCalendarEntries, userId, getDaySpan(values.date));
-
-  return useMemo(() => {
-    if (!values.street || !houses || !assignee || !dayEntries) return undefined;
-    const busySpans = dayEntries.filter((entry) => getEntryState(entry) !== 'cancelled');
-    return {
-      assignee,
-      ...planStreet(houses, { ...values, busySpans, isForMaster: assignee.role === 'master' }),
-    };
-  }, [values, houses, assignee, dayEntries]);
+  return { plan, refreshPlan: () => setNow(readClock()) };
 }

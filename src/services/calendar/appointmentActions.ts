@@ -1,7 +1,6 @@
 import { findRecord } from '../../database/queries/records';
 import type { AppointmentStatus } from '../../domain/entities/appointment';
-import type { EntityInput, EntityRecord, EntityValues } from '../../domain/entities/registry';
-import type { FormDraft } from '../drafts/formDraft';
+import type { EntityInput, EntityValues } from '../../domain/entities/registry';
 import type { Session } from '../session/session';
 
 type Dependencies = Pick<Session, 'store'>;
@@ -31,18 +30,6 @@ export function saveAppointment(
     if (isPreferenceStated && (await findRecord(writer.db, 'property', propertyId))) {
       await writer.updateRecord('property', propertyId, { preferredWindow });
     }
-  });
-}
-
-/** Also discards the `draft` that the appointments were planned in. */
-export function addAppointments(
-  { store }: Dependencies,
-  inputs: EntityInput<'appointment'>[],
-  draft: Pick<FormDraft<object>, 'discard'>,
-): Promise<EntityRecord<'appointment'>[]> {
-  return store.write(async (writer) => {
-    await draft.discard(writer.db);
-    return writer.createRecords('appointment', inputs);
   });
 }
 

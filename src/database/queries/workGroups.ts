@@ -1,0 +1,126 @@
+import { sql, type RawBuilder } from 'kysely';
+import { addDays } from '../../domain/dates/calendarDate';
+import { isDecreedTask } from '../../domain/decrees/decreeSchedule';
+import { MAINTENANCE_INTERVAL_MONTHS } from '../../domain/detectors/dueDates';
+import { RECURRING_TASKS, type RecurringTask } from '../../domain/dueWork/dueWorkFields';
+import type {
+  AppointmentGroup,
+  SeriesGroup,
+  StreetHouses,
+  WorkGroups,
+} from '../../domain/planning/dueWork';
+import { AVERAGE_MONTH_DAYS } from '../../domain/planning/occurrences';
+import type { Database } from '../schema';
+import { buildValueList } from '../sync/recordRows';
+import { matchFireplacesInUse, selectDueDate } from './openWorkSources';
+import { listStreets, matchStreet } from './streets';
+
+type Sql = RawBuilder<unknown>;
+
+interface WorkScope {
+  /** Null for the whole district. */
+  propertyIds: string[] | null;
+  today: string;
+  /** Fireplaces that are decommissioned by this date have no work. */
+  inUseOn: string;
+  /** Work that is first due after this date is left out. */
+  lastDueDate: string;
+}
+
+/** Runs a query whose rows have one column, `json`, and parses them all in one step. */
+export async function selectJsonRows<Row>(db: Database, query: Sql): Promise<Row[]> {
+  const { rows } = await sql<{ json: string }>`
+    select '[' || ifnull(group_concat(json), '') || ']' as json from (${query})`.execute(db);
+  return rows.flatMap(({ json }) => JSON.parse(json) as Row[]);
+}
+
+/** The houses, grouped by equal due work and by equal appointments. */
+export async function loadWorkGroups(db: Database, scope: WorkScope): Promise<WorkGroups> {
+  const { propertyIds } = scope;
+  const isInScope = propertyIds ? sql`propertyId in ${buildValueList(propertyIds)}` : sql`true`;
+  const [seriesGroups, appointmentGroups] = await Promise.all([
+    selectJsonRows<SeriesGroup>(db, selectSeriesGroups(scope, isInScope)),
+    selectJsonRows<AppointmentGroup>(db, selectAppointmentGroups(isInScope)),
+  ]);
+  return { seriesGroups, appointmentGroups };
+}
+
+/** In alphabetical order. */
+export async function listStreetHouses(db: Database): Promise<StreetHouses[]> {
+  const streets = JSON.stringify(await listStreets(db));
+  return selectJsonRows<StreetHouses>(
+    db,
+    sql`
+      select (
+        select json_set(street.value,
+          '$.rowIds', json_group_array(property.rowid),
+          '$.assignedUserIds', json_group_array(assignedUserId))
+        from property where ${matchStreet({ key: sql`(street.value ->> 'key')` })}) as json
+      from json_each(${streets}) as street`,
+  );
+}
+
+/** The date is that in UTC, which is precise enough to tell which work an appointment is for. */
+function selectAppointmentGroups(isInScope: Sql): Sql {
+  return sql`
+    select json_object(
+      'date', substr(start, 1, 10), 'tasks', json(tasks), 'rowIds', json_group_array(property.rowid)
+    ) as json
+    from ${sql.table('appointment')} cross join property on property.id = propertyId
+    where status = 'planned' and ${isInScope}
+    group by substr(start, 1, 10), tasks`;
+}
+
+function selectSeriesGroups({ today, inUseOn, lastDueDate }: WorkScope, isInScope: Sql): Sql {
+  const fireplaceSeries = RECURRING_TASKS.map((task) => selectFireplaceSeries(task, today));
+  // All overdue work is planned alike, so one date for it makes fewer groups.
+  const groupDueOn = sql`max(dueOn, ${addDays(today, -1)})`;
+  return sql`
+    with fireplace as materialized (
+      select propertyId, unitId, commissionedOn, undatedTasks, decreeSchedules,
+        sweepDoneOn, sweepDueFrom, sweepDueOn, inspectionDoneOn, inspectionDueFrom, inspectionDueOn,
+        measurementDoneOn, measurementDueFrom, measurementDueOn, surveyDoneOn, surveyDueOn
+      from ${sql.table('installation')} where ${matchFireplacesInUse(inUseOn)} and ${isInScope}),
+    block as materialized (
+      select propertyId, count(distinct unitId) as flatCount from fireplace
+      where unitId is not null group by propertyId having flatCount > 1),
+    series(propertyId, task, flatCount, dueFrom, dueOn, intervalMonths, recurrence) as (
+      ${sql.join(fireplaceSeries, sql` union all `)}
+      union all
+      select propertyId, 'detectors', max(1, count(distinct unitId)), null, min(dueOn),
+        ${MAINTENANCE_INTERVAL_MONTHS}, null
+      from ${sql.table('detector')} where ${isInScope} group by propertyId
+      union all
+      select propertyId, 'defectCheck', 1, null, min(deadline), null, null
+      from ${sql.table('defect')} where closedOn is null and ${isInScope} group by propertyId)
+    select json_object(
+      'task', task, 'flatCount', flatCount, 'dueFrom', dueFrom, 'dueOn', groupDueOn,
+      'intervalMonths', intervalMonths, 'recurrence', json(recurrence),
+      'rowIds', json_group_array(houseRowId)
+    ) as json
+    from (
+      select series.*, ${groupDueOn} as groupDueOn, property.rowid as houseRowId
+      from series cross join ${sql.table('property')} on property.id = propertyId
+      where ifnull(dueFrom, dueOn) <= ${lastDueDate})
+    group by groupDueOn, task, flatCount, dueFrom, intervalMonths, recurrence`;
+}
+
+/** Selects the columns of `series`. Another firm's work is left out. */
+function selectFireplaceSeries(task: RecurringTask, today: string): Sql {
+  const doneOn = sql.ref(`${task}DoneOn`);
+  const dueFrom = isDecreedTask(task) ? sql.ref(`${task}DueFrom`) : sql`null`;
+  // The interval is read from the due date that it gave. A first measurement's says nothing of it.
+  const intervalStart = task === 'measurement' ? doneOn : sql`ifnull(${doneOn}, commissionedOn)`;
+  const intervalDays = sql`julianday(${sql.ref(`${task}DueOn`)}) - julianday(${intervalStart})`;
+  const recurrence = sql`(
+    select json_remove(value, '$.startsOn', '$.recordedOn') from json_each(decreeSchedules)
+    where value ->> 'task' = ${task})`;
+  const isOwnWork = isDecreedTask(task)
+    ? sql`propertyId not in (select id from property where outsideFirm is not null)`
+    : sql`true`;
+  return sql`
+    select propertyId, ${task}, ifnull(flatCount, 1), ${dueFrom}, ${selectDueDate(task, today)},
+      iif(${dueFrom} is null, round((${intervalDays}) / ${AVERAGE_MONTH_DAYS}), null),
+      iif(${dueFrom} is null, null, ${recurrence})
+    from fireplace left join block using (propertyId) where ${isOwnWork}`;
+}

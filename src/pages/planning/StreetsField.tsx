@@ -1,0 +1,160 @@
+import Repeat from 'iconsax-react-nativejs/dist/cjs/Repeat';
+import Signpost from 'iconsax-react-nativejs/dist/cjs/Signpost';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Chip,
+  ChipRow,
+  LoadingState,
+  OptionList,
+  OptionRow,
+  PickerField,
+  SearchField,
+  Sheet,
+  type Option,
+} from '../../components';
+import { listLastYearStreets, listStreetWork } from '../../database/queries/planning';
+import { pickStreet, type Street } from '../../domain/addresses/street';
+import { filterStreets } from '../../domain/addresses/streetSearch';
+import type { Period } from '../../domain/dates/period';
+import { joinDetails } from '../../domain/text/joinDetails';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useToday } from '../../hooks/useToday';
+import { SearchEmptyState } from '../contacts/SearchEmptyState';
+import { useWorkCountsText } from './useWorkCountsText';
+
+const MAX_NAMED_STREET_COUNT = 4;
+
+interface StreetSelection {
+  /** In the order in which they were chosen. */
+  value: readonly Street[];
+  /** The days for which the streets show their work. */
+  period: Period;
+  onChange(streets: Street[]): void;
+  onRepeatLastYear(streets: Street[]): void;
+}
+
+interface StreetsFieldProps extends StreetSelection {
+  /** Choosing one of these first days also closes the sheet, which saves a tap. */
+  dayOptions: readonly Option[];
+  onChangeFirstDate(date: string): void;
+}
+
+/** Opens by itself if no street is chosen. */
+export function StreetsField({
+  dayOptions,
+  onChangeFirstDate,
+  ...selection
+}: StreetsFieldProps): ReactElement {
+  const { t } = useTranslation(['planning', 'common']);
+  const { value, onChange, onRepeatLastYear } = selection;
+  const [isOpen, setIsOpen] = useState(value.length === 0);
+  const closeSheet = (): void => setIsOpen(false);
+
+  return (
+    <>
+      <PickerField
+        icon={Signpost}
+        label={t('streets')}
+        valueLabel={
+          value.length > MAX_NAMED_STREET_COUNT
+            ? t('streetCount', { count: value.length })
+            : value.map(({ name }) => name).join(', ')
+        }
+        onPress={() => setIsOpen(true)}
+        onClear={() => onChange([])}
+      />
+      <Sheet
+        isVisible={isOpen}
+        title={t('streets')}
+        isScrollable={false}
+        onClose={closeSheet}
+        footer={
+          <>
+            {value.length > 0 && (
+              <ChipRow isScrollable>
+                {dayOptions.map((day) => (
+                  <Chip
+                    key={day.value}
+                    label={t('fromDay', { day: day.label })}
+                    onPress={() => {
+                      closeSheet();
+                      onChangeFirstDate(day.value);
+                    }}
+                  />
+                ))}
+              </ChipRow>
+            )}
+            <Button label={t('common:done')} onPress={closeSheet} />
+          </>
+        }
+      >
+        <StreetOptions
+          {...selection}
+          onRepeatLastYear={(streets) => {
+            closeSheet();
+            onRepeatLastYear(streets);
+          }}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+function StreetOptions({
+  value,
+  period,
+  onChange,
+  onRepeatLastYear,
+}: StreetSelection): ReactElement {
+  const { t } = useTranslation(['planning', 'openWork']);
+  const getCountsText = useWorkCountsText();
+  const [searchText, setSearchText] = useState('');
+  const streets = useLocalQuery(listStreetWork, period, useToday());
+  const lastYearStreets = useLocalQuery(listLastYearStreets, period);
+  const allOptions = useMemo(
+    () =>
+      streets?.map(({ key, name, city, dueCount, plannedCount }) => {
+        const countsText = getCountsText({ due: dueCount, planned: plannedCount, done: 0 });
+        return {
+          key,
+          option: { value: key, label: name, detail: joinDetails([countsText, city]) },
+        };
+      }),
+    [streets, getCountsText],
+  );
+  if (!allOptions || !lastYearStreets) return <LoadingState />;
+
+  function toggleStreet(streetKey: string): void {
+    const otherStreets = value.filter(({ key }) => key !== streetKey);
+    const street = streets?.find(({ key }) => key === streetKey);
+    const isNew = street !== undefined && otherStreets.length === value.length;
+    onChange(isNew ? [...value, pickStreet(street)] : otherStreets);
+  }
+
+  return (
+    <>
+      <SearchField
+        label={t('openWork:filter.searchStreet')}
+        value={searchText}
+        onChange={setSearchText}
+      />
+      {lastYearStreets.length > 0 && searchText === '' && (
+        <OptionRow
+          role="button"
+          icon={Repeat}
+          label={t('repeatLastYear')}
+          detail={t('streetCount', { count: lastYearStreets.length })}
+          onPress={() => onRepeatLastYear(lastYearStreets)}
+        />
+      )}
+      <OptionList
+        options={filterStreets(allOptions, searchText).map(({ option }) => option)}
+        selectedValue={value.map(({ key }) => key)}
+        onSelect={toggleStreet}
+        empty={<SearchEmptyState searchText={searchText} />}
+      />
+    </>
+  );
+}
