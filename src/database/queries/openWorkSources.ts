@@ -15,10 +15,15 @@ import {
   matchFireplacesInUse,
   matchOldAppliances,
   OPEN_DEFECTS,
+  OUTSIDE_FIRM_PROPERTIES,
+  selectDueDate,
   UNMET_ENERGY_LAW,
 } from './workConditions';
 
 type Sql = RawBuilder<unknown>;
+
+/** Half the shortest usual interval. A later appointment is for the next time that the work is due. */
+const MAX_PLANNED_DELAY_DAYS = 45;
 
 interface Source {
   kind: WorkKind;
@@ -31,12 +36,11 @@ interface Source {
  * period, unless another firm does it. Work without a date to count from is due today.
  */
 function selectOpenDueDate(task: RecurringTask, today: string): Sql {
-  const dueOn = sql`ifnull(${sql.ref(`${task}DueOn`)}, iif(instr(undatedTasks, ${task}), ${today}, null))`;
+  const dueOn = selectDueDate(task, today);
   const isDueSoon = sql`${dueOn} <= ${addToDate(today, DUE_SOON_DAYS, 'days')}`;
   if (!isDecreedTask(task)) return sql`iif(${isDueSoon}, ${dueOn}, null)`;
   const hasPeriodBegun = sql`${sql.ref(`${task}DueFrom`)} <= ${today}`;
-  const isOwnWork = sql`installation.propertyId not in (
-    select id from ${sql.table('property')} where outsideFirm is not null)`;
+  const isOwnWork = sql`installation.propertyId not in ${OUTSIDE_FIRM_PROPERTIES}`;
   return sql`iif((${isDueSoon} or ${hasPeriodBegun}) and ${isOwnWork}, ${dueOn}, null)`;
 }
 
@@ -63,13 +67,23 @@ function listDueTasks({ tasks }: WorkFilter): RecurringTask[] {
   return RECURRING_TASKS.filter((task) => tasks.length === 0 || tasks.includes(task));
 }
 
+/** Whether the property has an appointment for the `task` that is due on `dueOn`. */
+function matchPlannedTask(propertyId: Sql, task: RecurringTask, dueOn: Sql, today: string): Sql {
+  // The unary plus keeps SQLite on the index on `propertyId`.
+  return sql`(
+    select min(+start) from ${sql.table('appointment')} where appointment.propertyId = ${propertyId}
+      and +(${APPOINTMENT_CONDITIONS.planned}) and ${matchTasks([task])}
+  ) < date(max(${dueOn}, ${today}), ${`+${MAX_PLANNED_DELAY_DAYS} days`})`;
+}
+
 function selectDueWork(filter: WorkFilter, today: string): Sql {
   const tasks = listDueTasks(filter);
   // '9' sorts after every date.
   const getDate = (task: RecurringTask): Sql =>
     sql`ifnull(min(${selectOpenDueDate(task, today)}), '9')`;
   const getUnplannedDate = (task: RecurringTask): Sql => sql`iif(
-    propertyId in (select propertyId from matchingAppointment where ${matchTasks([task])}),
+    propertyId in (select propertyId from matchingAppointment where ${matchTasks([task])})
+      and ${matchPlannedTask(sql`installation.propertyId`, task, getDate(task), today)},
     '9', ${getDate(task)})`;
   const dueConditions = tasks.map((task) => sql`${selectOpenDueDate(task, today)} is not null`);
   // `limit -1` keeps SQLite from computing `dueAt` again for each condition on it.
@@ -89,17 +103,13 @@ function selectDueWork(filter: WorkFilter, today: string): Sql {
 
 /** The comma-separated tasks that are due and not planned at the property `propertyId`. */
 export function selectDueTasks(propertyId: Sql, filter: WorkFilter, today: string): Sql {
-  // The unary plus keeps SQLite on the index on `propertyId`.
-  const taskNames = listDueTasks(filter).map(
-    (task) => sql`iif(
-      exists (
-        select 1 from installation where installation.propertyId = ${propertyId}
-          and ${matchFireplacesInUse(today)} and ${selectOpenDueDate(task, today)} is not null)
-      and not exists (
-        select 1 from appointment where appointment.propertyId = ${propertyId}
-          and +(${APPOINTMENT_CONDITIONS.planned}) and ${matchTasks([task])}),
-      ${task}, null)`,
-  );
+  const taskNames = listDueTasks(filter).map((task) => {
+    const dueOn = sql`min(${selectOpenDueDate(task, today)})`;
+    return sql`(
+      select iif(${dueOn} is null or ${matchPlannedTask(propertyId, task, dueOn, today)}, null, ${task})
+      from installation
+      where installation.propertyId = ${propertyId} and ${matchFireplacesInUse(today)})`;
+  });
   return taskNames.length > 0 ? sql`concat_ws(',', ${sql.join(taskNames)})` : sql`null`;
 }
 

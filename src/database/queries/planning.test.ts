@@ -7,11 +7,13 @@ import {
 } from '../../../test/support/planningFixture';
 import { AUTUMN, SPRING } from '../../../test/support/testDecrees';
 import { toLocalTime, toTimestamp } from '../../domain/dates/calendarDate';
+import { DEFAULT_WORK_FILTER } from '../../domain/openWork/openWork';
 import type { StreetPlan } from '../../domain/planning/streetPlan';
 import type { WorkState } from '../../domain/planning/yearOverview';
 import { buildVoid } from '../../domain/work/workEntries';
 import { savePlannedStops } from '../../services/planning/streetPlan';
 import { saveWorkingTime } from '../../services/planning/workingTime';
+import { findWorkPage } from './openWork';
 import { listLastYearStreets, listStreetWork } from './planning';
 import { loadYearOverview } from './yearOverview';
 
@@ -237,6 +239,15 @@ describe.each([
   ])('can be planned from %s while the one on %s is planned', async (firstDate, plannedDate) => {
     await fixture.addAppointment((await fixture.addHouse('1', options)).propertyId, plannedDate);
     expect(listDates(await fixture.planDistrict(firstDate))).toEqual([firstDate]);
+  });
+
+  test.each([
+    [MONDAY, []],
+    ['2027-10-04', [{ tasks: ['sweep'] }]],
+  ])('with an appointment on %s leave %j in Open work', async (plannedDate, expected) => {
+    await fixture.addAppointment((await fixture.addHouse('1', options)).propertyId, plannedDate);
+    const filter = { ...DEFAULT_WORK_FILTER, kinds: ['dueWork'] };
+    expect((await findWorkPage(fixture.store.db, filter, TODAY, 30)).items).toMatchObject(expected);
   });
 });
 

@@ -12,8 +12,8 @@ import type {
 import { AVERAGE_MONTH_DAYS } from '../../domain/planning/occurrences';
 import type { Database } from '../schema';
 import { buildValueList } from '../sync/recordRows';
-import { matchFireplacesInUse, selectDueDate } from './openWorkSources';
 import { listStreets, matchStreet } from './streets';
+import { matchFireplacesInUse, OUTSIDE_FIRM_PROPERTIES, selectDueDate } from './workConditions';
 
 type Sql = RawBuilder<unknown>;
 
@@ -116,7 +116,7 @@ function selectFireplaceSeries(task: RecurringTask, today: string): Sql {
     select json_remove(value, '$.startsOn', '$.recordedOn') from json_each(decreeSchedules)
     where value ->> 'task' = ${task})`;
   const isOwnWork = isDecreedTask(task)
-    ? sql`propertyId not in (select id from property where outsideFirm is not null)`
+    ? sql`propertyId not in ${OUTSIDE_FIRM_PROPERTIES}`
     : sql`true`;
   return sql`
     select propertyId, ${task}, ifnull(flatCount, 1), ${dueFrom}, ${selectDueDate(task, today)},
