@@ -168,6 +168,14 @@ describe('the tasks of a stop', () => {
     expect((await fixture.planDistrict(MONDAY)).stops).toMatchObject([{ tasks }]);
   });
 
+  test("lack an added fireplace's survey within three years of the house's last one", async () => {
+    const { propertyId } = await fixture.addHouse('1');
+    const stove = { kind: 'fireplace', fuel: 'wood', commissionedOn: '2015-01-01' } as const;
+    await fixture.addRecord('installation', { ...stove, propertyId });
+    const { stops } = await fixture.planDistrict(MONDAY, 7, { userId: MASTER.id });
+    expect(stops).toMatchObject([{ tasks: ['sweep'] }]);
+  });
+
   test("at another firm's house are only the survey", async () => {
     await fixture.addHouse('1', { outsideFirm: 'Feger GmbH', surveyedOn: '2023-01-15' });
     const { stops } = await fixture.planDistrict(MONDAY, 7, { userId: MASTER.id });

@@ -1,8 +1,8 @@
 import { sql, type RawBuilder } from 'kysely';
 import { addDays } from '../../domain/dates/calendarDate';
-import { isDecreedTask } from '../../domain/decrees/decreeSchedule';
+import { DECREED_TASKS, type DecreedTask } from '../../domain/decrees/decreeSchedule';
 import { MAINTENANCE_INTERVAL_MONTHS } from '../../domain/detectors/dueDates';
-import { RECURRING_TASKS, type RecurringTask } from '../../domain/dueWork/dueWorkFields';
+import { EARLY_WORK_DAYS } from '../../domain/dueWork/dueInstallations';
 import type {
   AppointmentGroup,
   SeriesGroup,
@@ -10,6 +10,7 @@ import type {
   WorkGroups,
 } from '../../domain/planning/dueWork';
 import { AVERAGE_MONTH_DAYS } from '../../domain/planning/occurrences';
+import { MIN_YEARS_BETWEEN_SURVEYS } from '../../domain/statutoryChecks/surveyHistory';
 import type { Database } from '../schema';
 import { buildValueList } from '../sync/recordRows';
 import { listStreets, matchStreet } from './streets';
@@ -72,7 +73,10 @@ function selectAppointmentGroups(isInScope: Sql): Sql {
 }
 
 function selectSeriesGroups({ today, inUseOn, lastDueDate }: WorkScope, isInScope: Sql): Sql {
-  const fireplaceSeries = RECURRING_TASKS.map((task) => selectFireplaceSeries(task, today));
+  const fireplaceSeries = [
+    ...DECREED_TASKS.map((task) => selectDecreedSeries(task, today)),
+    selectSurveySeries(),
+  ];
   // All overdue work is planned alike, so one date for it makes fewer groups.
   const groupDueOn = sql`max(dueOn, ${addDays(today, -1)})`;
   return sql`
@@ -106,21 +110,29 @@ function selectSeriesGroups({ today, inUseOn, lastDueDate }: WorkScope, isInScop
 }
 
 /** Selects the columns of `series`. Another firm's work is left out. */
-function selectFireplaceSeries(task: RecurringTask, today: string): Sql {
+function selectDecreedSeries(task: DecreedTask, today: string): Sql {
   const doneOn = sql.ref(`${task}DoneOn`);
-  const dueFrom = isDecreedTask(task) ? sql.ref(`${task}DueFrom`) : sql`null`;
+  const dueFrom = sql.ref(`${task}DueFrom`);
   // The interval is read from the due date that it gave. A first measurement's says nothing of it.
   const intervalStart = task === 'measurement' ? doneOn : sql`ifnull(${doneOn}, commissionedOn)`;
   const intervalDays = sql`julianday(${sql.ref(`${task}DueOn`)}) - julianday(${intervalStart})`;
   const recurrence = sql`(
     select json_remove(value, '$.startsOn', '$.recordedOn') from json_each(decreeSchedules)
     where value ->> 'task' = ${task})`;
-  const isOwnWork = isDecreedTask(task)
-    ? sql`propertyId not in ${OUTSIDE_FIRM_PROPERTIES}`
-    : sql`true`;
   return sql`
     select propertyId, ${task}, ifnull(flatCount, 1), ${dueFrom}, ${selectDueDate(task, today)},
       iif(${dueFrom} is null, round((${intervalDays}) / ${AVERAGE_MONTH_DAYS}), null),
       iif(${dueFrom} is null, null, ${recurrence})
-    from fireplace left join block using (propertyId) where ${isOwnWork}`;
+    from fireplace left join block using (propertyId)
+    where propertyId not in ${OUTSIDE_FIRM_PROPERTIES}`;
+}
+
+/** Even if it is planned early, a survey keeps the statutory distance from the house's last one. */
+function selectSurveySeries(): Sql {
+  const earliestDueOn = sql`date(
+    max(surveyDoneOn), ${`+${MIN_YEARS_BETWEEN_SURVEYS} years`}, ${`+${EARLY_WORK_DAYS} days`})`;
+  return sql`
+    select propertyId, 'survey', max(1, count(distinct unitId)), null,
+      max(min(surveyDueOn), ifnull(${earliestDueOn}, '')), null, null
+    from fireplace group by propertyId`;
 }

@@ -56,10 +56,12 @@ export function assessHouse(
     ({ date }) => date >= firstDate && date <= lastDate,
   );
   const nearbyTasks = nearbyAppointments.flatMap(({ tasks }) => tasks);
-  const openWork = [...house.unplannedWork, ...listFirstSurvey(house, period)].filter(
+  const canSurvey = canPerformCheck(user, 'survey');
+  const firstSurvey = canSurvey ? listFirstSurvey(house, period) : [];
+  const openWork = [...house.unplannedWork, ...firstSurvey].filter(
     (work) => isDueInPeriod(work, period) && !nearbyTasks.includes(work.task),
   );
-  const dueWork = openWork.filter(({ task }) => task !== 'survey' || canPerformCheck(user, task));
+  const dueWork = openWork.filter(({ task }) => task !== 'survey' || canSurvey);
 
   function findSkip(): HouseSkip | null {
     const date = nearbyAppointments[0]?.date;

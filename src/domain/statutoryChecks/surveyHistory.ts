@@ -6,7 +6,7 @@ import type { WorkEntry } from '../work/workEntries';
 export type StatutoryCheck = EntityRecord<'statutoryCheck'>;
 
 // SchfHwG § 14(1).
-const MIN_YEARS_BETWEEN_SURVEYS = 3;
+export const MIN_YEARS_BETWEEN_SURVEYS = 3;
 
 /** The id of a check's first record, which its follow-ups share. */
 export function getFirstPartId({ id, continuesId }: StatutoryCheck): string {

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import {
   ChipChoice,
   DateField,
-  FieldPair,
   FormSection,
   FullRow,
   SwitchField,
@@ -70,20 +69,17 @@ export const PlanFields = memo(function PlanFields({
         value={values.firstDate}
         onChange={changeFirstDate}
       />
-      <FieldPair>
-        <DateField
-          label={t('calendar:date')}
-          icon={undefined}
-          value={values.firstDate}
-          error={isPast ? t('calendar:pastHint') : null}
-          onChange={changeFirstDate}
-        />
-        <TimeField
-          label={t('startTime')}
-          value={values.startTime ?? schedule?.startTime ?? null}
-          onChange={(startTime) => onChange({ startTime })}
-        />
-      </FieldPair>
+      <DateField
+        label={t('calendar:date')}
+        value={values.firstDate}
+        error={isPast ? t('calendar:pastHint') : null}
+        onChange={changeFirstDate}
+      />
+      <TimeField
+        label={t('startTime')}
+        value={values.startTime ?? schedule?.startTime ?? null}
+        onChange={(startTime) => onChange({ startTime })}
+      />
       {isDayOff && !isPast && (
         <FullRow>
           <SwitchField

@@ -85,7 +85,7 @@ export function StreetYearRow({
 
   function renderCell(counts: WorkCounts, index: number): ReactElement {
     const state = findLeadingState(counts);
-    if (!state) return <View key={index} style={styles.cell} />;
+    if (!state) return <View key={index} style={[styles.cell, styles.emptyCell]} />;
     const { icon, tone } = WORK_STATE_STYLES[state];
     const { text, wash } = TONE_COLORS[tone];
     return (
@@ -139,5 +139,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: 1.5,
     borderColor: 'transparent',
   },
+  emptyCell: { borderWidth: 1, borderColor: colors.hairline },
   selectedHeading: { backgroundColor: colors.accent },
 }));
