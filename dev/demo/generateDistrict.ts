@@ -11,6 +11,7 @@ import { addEnforcement } from './features/enforcement';
 import { addAnalyzers, addMeasurements } from './features/measurement';
 import { addNotices } from './features/notices';
 import { addPhotos } from './features/photos';
+import { addPlanning } from './features/planning';
 import { addProperties } from './features/property';
 import { addSketches } from './features/sketch';
 import { addSurveys } from './features/surveys';
@@ -35,6 +36,7 @@ const FEATURES = {
   enforcement: addEnforcement,
   notices: addNotices,
   billing: addUnbilledVisits,
+  planning: addPlanning,
 };
 
 /**

@@ -1,5 +1,4 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { Street } from '../domain/addresses/street';
 import type { AuditCheck } from '../domain/audit/audit';
 import type { MatterKey } from '../domain/enforcement/steps';
 import type { TaskType } from '../domain/entities/appointment';
@@ -16,6 +15,7 @@ import type { LetterRunKind } from '../domain/letterRuns/runItem';
 import type { MeasurementType } from '../domain/measurement/checkItems';
 import type { CalendarTabParams } from '../pages/calendar/CalendarScreen';
 import type { CancellationRequest } from '../pages/invoices/useCancelInvoice';
+import type { PlanStreetParams } from '../pages/planning/planValues';
 import type { PropertyTab } from '../pages/property/PropertyTabs';
 import type { PhotoTarget } from '../services/photos/photos';
 
@@ -158,7 +158,9 @@ export type StackParams = {
 
   Visit: { propertyId: string; appointmentId: string; outcome: VisitOutcome };
   Flats: { propertyId: string; appointmentId: string };
-  PlanStreet: { street?: Street | null; userId?: string | null };
+  PlanStreet: PlanStreetParams;
+  YearPlan: undefined;
+  WorkingTime: { userId: string };
   Notices: { appointmentIds: string[] };
 
   Sync: undefined;

@@ -68,6 +68,8 @@ import { PhotoCameraScreen } from '../pages/photos/PhotoCameraScreen';
 import { PhotoEditorScreen } from '../pages/photos/PhotoEditorScreen';
 import { PhotoViewerScreen } from '../pages/photos/PhotoViewerScreen';
 import { PlanStreetScreen } from '../pages/planning/PlanStreetScreen';
+import { WorkingTimeScreen } from '../pages/planning/WorkingTimeScreen';
+import { YearPlanScreen } from '../pages/planning/year/YearPlanScreen';
 import { PropertyEditorScreen } from '../pages/property/PropertyEditorScreen';
 import { PropertyScreen } from '../pages/property/PropertyScreen';
 import { UnitEditorScreen } from '../pages/property/UnitEditorScreen';
@@ -181,6 +183,8 @@ export const SCREENS: Record<keyof StackParams, ComponentType> = {
   Visit: VisitScreen,
   Flats: FlatsScreen,
   PlanStreet: PlanStreetScreen,
+  YearPlan: YearPlanScreen,
+  WorkingTime: WorkingTimeScreen,
   Notices: NoticesScreen,
 
   Sync: SyncScreen,

@@ -135,7 +135,9 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   UnitEditor: ['Number of flats', (ids) => ids.house],
   Visit: ['Still open: Measurement', (ids) => ({ ...ids.stop, outcome: 'done' })],
   Waivers: ['Nothing was left unbilled'],
+  WorkingTime: ['Lunch break in minutes', (ids) => ids.employee],
   WorkProof: ['Formblatt', (ids) => ids.visit],
+  YearPlan: ['Amselweg'],
 };
 
 /** By the tab's label, for Lindenstraße 1. */

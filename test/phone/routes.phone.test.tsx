@@ -42,7 +42,8 @@ describe('the signed-in app', () => {
 
   test('offers the employees and houses once a street is selected for planning', async () => {
     await openCase('PlanStreet');
-    fireEvent.press(screen.getByRole('radio', { name: /^Amselweg/ }));
+    fireEvent.press(screen.getByRole('checkbox', { name: /^Amselweg/ }));
+    await pressButton('Done');
     await expectContent('Lena Brodersen');
     await expectContent('Amselweg 1');
   });

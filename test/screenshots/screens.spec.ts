@@ -11,6 +11,7 @@ import { letterScenes, recordArchiveScenes } from './scenes/letters';
 import { masterScenes } from './scenes/master';
 import { monthEndScenes } from './scenes/monthEnd';
 import { paymentScenes } from './scenes/payments';
+import { planningScenes } from './scenes/planning';
 import { propertyScenes } from './scenes/property';
 import { signedOutScenes } from './scenes/signedOut';
 import { surveyScenes } from './scenes/surveys';
@@ -32,6 +33,7 @@ const GROUPS = [
   { title: 'installations', user: 'employee', scenes: installationScenes },
   { title: 'master', user: 'master', scenes: masterScenes },
   { title: 'audit', user: 'master', scenes: auditScenes },
+  { title: 'planning', user: 'master', scenes: planningScenes },
   { title: 'payments', user: 'master', scenes: paymentScenes },
   { title: 'month end', user: 'master', scenes: monthEndScenes },
   { title: 'letters', user: 'employee', scenes: letterScenes },

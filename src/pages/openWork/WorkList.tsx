@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarAdd from 'iconsax-react-nativejs/dist/cjs/CalendarAdd';
+import Chart from 'iconsax-react-nativejs/dist/cjs/Chart';
 import Filter from 'iconsax-react-nativejs/dist/cjs/Filter';
 import FilterRemove from 'iconsax-react-nativejs/dist/cjs/FilterRemove';
 import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
@@ -45,12 +46,19 @@ export function WorkList({ filter, onChange, selectedKey, onOpen }: WorkListProp
         title={t('title')}
         subtitle={activeCount > 0 ? t('filter.active', { count: activeCount }) : t('filter.none')}
         actions={
-          <IconButton
-            icon={Filter}
-            label={t('filter.title')}
-            variant={activeCount > 0 ? 'filled' : 'accent'}
-            onPress={() => setIsSheetOpen(true)}
-          />
+          <>
+            <IconButton
+              icon={Chart}
+              label={t('planning:year.title')}
+              onPress={() => navigation.navigate('YearPlan')}
+            />
+            <IconButton
+              icon={Filter}
+              label={t('filter.title')}
+              variant={activeCount > 0 ? 'filled' : 'accent'}
+              onPress={() => setIsSheetOpen(true)}
+            />
+          </>
         }
         listHeader={
           <>
@@ -83,7 +91,10 @@ export function WorkList({ filter, onChange, selectedKey, onOpen }: WorkListProp
             icon={CalendarAdd}
             label={t('planning:title')}
             onPress={() =>
-              navigation.navigate('PlanStreet', { street: filter.street, userId: filter.userId })
+              navigation.navigate('PlanStreet', {
+                streets: filter.street ? [filter.street] : [],
+                userId: filter.userId,
+              })
             }
           />
         }

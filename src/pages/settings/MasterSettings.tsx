@@ -3,6 +3,7 @@ import Archive from 'iconsax-react-nativejs/dist/cjs/Archive';
 import ArrowSwapHorizontal from 'iconsax-react-nativejs/dist/cjs/ArrowSwapHorizontal';
 import Book from 'iconsax-react-nativejs/dist/cjs/Book';
 import Buildings from 'iconsax-react-nativejs/dist/cjs/Buildings';
+import Chart from 'iconsax-react-nativejs/dist/cjs/Chart';
 import Chart2 from 'iconsax-react-nativejs/dist/cjs/Chart2';
 import Courthouse from 'iconsax-react-nativejs/dist/cjs/Courthouse';
 import DocumentDownload from 'iconsax-react-nativejs/dist/cjs/DocumentDownload';
@@ -14,13 +15,18 @@ import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection } from '../../components';
 
 export function MasterSettings(): ReactElement {
-  const { t } = useTranslation(['settings', 'defects', 'enforcement', 'recordArchive']);
+  const { t } = useTranslation(['settings', 'planning', 'defects', 'enforcement', 'recordArchive']);
   const { navigate } = useNavigation();
 
   return (
     <>
       <MenuSection title={t('district')}>
         <MenuRow icon={People} label={t('team')} onPress={() => navigate('Team')} />
+        <MenuRow
+          icon={Chart}
+          label={t('planning:year.title')}
+          onPress={() => navigate('YearPlan')}
+        />
         <MenuRow icon={Buildings} label={t('assignment')} onPress={() => navigate('Assignment')} />
         <MenuRow
           icon={ArrowSwapHorizontal}

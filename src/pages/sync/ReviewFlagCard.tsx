@@ -28,6 +28,12 @@ export function ReviewFlagCard({
   const markReviewed = useAction(() => markFlagReviewed(session, flag.id));
   const applyEdit = useAction(() => applyFlaggedEdit(session, flag));
 
+  function openRecord(): void {
+    if (entity === 'appointment')
+      navigation.navigate('AppointmentEditor', { appointmentId: flag.recordId });
+    else navigation.navigate('Property', { propertyId });
+  }
+
   // Until then, a button that closes the flag would stand where Apply appears.
   if (property === undefined || author === undefined || editedRecord === undefined) return null;
   const name = author?.name ?? '';
@@ -58,12 +64,7 @@ export function ReviewFlagCard({
           label={t(editedRecord ? 'common:discard' : 'markReviewed')}
           onPress={markReviewed}
         />
-        <Button
-          isCompact
-          variant="secondary"
-          label={t('common:open')}
-          onPress={() => navigation.navigate('Property', { propertyId })}
-        />
+        <Button isCompact variant="secondary" label={t('common:open')} onPress={openRecord} />
       </ButtonRow>
     </ChangeCard>
   );

@@ -1,5 +1,4 @@
 import {
-  closeDialog,
   defineScreen,
   defineSheet,
   defineSplitView,
@@ -80,17 +79,6 @@ const openWork = defineState(
           ],
           close: pressControl('openWork:filter.reset'),
         },
-      ],
-    ),
-    defineScreen(
-      'PlanStreet-streets',
-      [pressControl('planning:title'), waitForText(/^Wiesenhöfen$/)],
-      [
-        defineState('PlanStreet-noStreet', [closeDialog]),
-        defineState('PlanStreet', [
-          pressControl('planning:street'),
-          pressControl(/Wiesenhöfen/, 'radio'),
-        ]),
       ],
     ),
     defineScreen('Property-overdueDetector', [pressControl(/Hauswirtschaftsraum/)]),

@@ -7,6 +7,7 @@ import { createLetterFeature } from './letterFeature';
 import { createMoneyFeature } from './moneyFeature';
 import { createMonthEndFeature } from './monthEndFeature';
 import { createNoticeFeature } from './noticeFeature';
+import { createPlanningFeature } from './planningFeature';
 import { createWorkFeature } from './workFeature';
 
 export const FEATURE_FACTORIES: (() => WorkdayFeature)[] = [
@@ -20,4 +21,5 @@ export const FEATURE_FACTORIES: (() => WorkdayFeature)[] = [
   createMonthEndFeature,
   createEnforcementFeature,
   createCheckFeature,
+  createPlanningFeature,
 ];

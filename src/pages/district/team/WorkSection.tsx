@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowSwapHorizontal from 'iconsax-react-nativejs/dist/cjs/ArrowSwapHorizontal';
 import Buildings from 'iconsax-react-nativejs/dist/cjs/Buildings';
+import Clock from 'iconsax-react-nativejs/dist/cjs/Clock';
 import Profile2User from 'iconsax-react-nativejs/dist/cjs/Profile2User';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,7 @@ interface WorkSectionProps {
 }
 
 export function WorkSection({ member, onHandOver }: WorkSectionProps): ReactElement | null {
-  const { t } = useTranslation(['district', 'settings']);
+  const { t } = useTranslation(['district', 'settings', 'planning']);
   const { navigate } = useNavigation();
   const { formatWorkload } = useWorkloadText();
   const workload = useWorkload(member.id);
@@ -39,6 +40,11 @@ export function WorkSection({ member, onHandOver }: WorkSectionProps): ReactElem
         icon={Buildings}
         label={t('settings:assignment')}
         onPress={() => navigate('Assignment')}
+      />
+      <MenuRow
+        icon={Clock}
+        label={t('planning:workingTime.title')}
+        onPress={() => navigate('WorkingTime', { userId: member.id })}
       />
       {workload && (
         <>
