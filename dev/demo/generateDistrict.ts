@@ -2,6 +2,7 @@ import type { RecordBatch } from '../../src/domain/entities/registry';
 import { createDemoContext, type DistrictOptions } from './demoContext';
 import { addAppointments } from './features/appointments';
 import { addUnbilledVisits } from './features/billing';
+import { addDecrees } from './features/decrees';
 import { addDefects } from './features/defects';
 import { addDetectors } from './features/detectors';
 import { addDefectStatistics } from './features/district';
@@ -37,6 +38,7 @@ const FEATURES = {
   notices: addNotices,
   billing: addUnbilledVisits,
   planning: addPlanning,
+  decrees: addDecrees,
 };
 
 /**

@@ -3,6 +3,7 @@ import { expect, test } from '../journeys/support';
 import { ROUTE_CASES } from '../phone/routeCases';
 import { auditScenes } from './scenes/audit';
 import { certificateScenes } from './scenes/certificates';
+import { decreeScenes } from './scenes/decrees';
 import { emptyScenes } from './scenes/empty';
 import { firstSyncScenes } from './scenes/firstSync';
 import { installationScenes } from './scenes/installations';
@@ -40,6 +41,7 @@ const GROUPS = [
   { title: 'record archive', user: 'master', scenes: recordArchiveScenes },
   { title: 'certificates', user: 'master', scenes: certificateScenes },
   { title: 'surveys', user: 'master', scenes: surveyScenes },
+  { title: 'decrees', user: 'master', scenes: decreeScenes },
   { title: 'sync', user: 'employee', scenes: syncScenes },
   { title: 'late work', user: 'employee', scenes: lateWorkScenes },
   { title: 'late work review', user: 'master', scenes: lateWorkReviewScenes },

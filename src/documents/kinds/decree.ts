@@ -8,10 +8,12 @@ import type { DecreeRow } from '../../domain/decrees/decreeRow';
 import { getFrequency } from '../../domain/decrees/recurrence';
 import { AppError } from '../../domain/errors/appError';
 import { html, type Content } from '../../domain/text/html';
+import { joinDetails } from '../../domain/text/joinDetails';
 import { createDecreeText } from '../../i18n/decreeText';
 import { i18n } from '../../i18n/i18n';
 import type { ReportKind } from '../documentKind';
 import { renderLines, renderParagraph, renderSection, renderTable } from '../frame/blocks';
+import { formatGreeting } from '../frame/greeting';
 import { getLocale, type Locale } from '../frame/locale';
 import { buildReportHead, loadSubject } from '../frame/reportHead';
 
@@ -40,15 +42,18 @@ export const decreeKind: ReportKind<{ decreeId: string }, DecreeContent> = {
     const locale = getLocale(language);
     const head = buildReportHead(locale, 'decree', { ...subject, sweepName: null });
     const objectNoLabel = locale.getFieldLabel('decree', 'objectNo');
-    const closingLines = [locale.t('frame.closing'), subject.sweepName, issuer.office];
+    const closingLines = [
+      locale.t('frame.closing'),
+      joinDetails([subject.sweepName, issuer.office]),
+    ];
     return {
       ...head,
       references: [...head.references, [objectNoLabel, content.decree.objectNo]],
-      body: [
-        renderRuling(locale, content),
-        renderClauses(locale, content.decree),
-        renderParagraph(closingLines.filter(Boolean).join('\n'), 'together'),
-      ],
+      body: html`<div class="dense">
+        ${renderParagraph(formatGreeting(locale, subject.recipient))}
+        ${renderRuling(locale, content)}
+        ${renderClauses(locale, content.decree, closingLines.join('\n'))}
+      </div>`,
     };
   },
   async loadFacts(db, { decreeId }) {
@@ -77,7 +82,6 @@ function renderRuling(locale: Locale, { decree, replacedDate }: DecreeContent): 
     t('letter.validity'),
   ];
   return [
-    renderParagraph(t('letter.greeting')),
     renderParagraph(t('letter.ruling')),
     renderTable(
       columns,
@@ -109,7 +113,7 @@ function renderRow(locale: Locale, row: DecreeRow, issuedOn: string): Content[] 
   ];
 }
 
-function renderClauses(locale: Locale, decree: Decree): Content {
+function renderClauses(locale: Locale, decree: Decree, closing: string): Content {
   const t = getTranslator(locale);
   const { origin, objectNo, heardName, heardOn } = decree;
   const standardReasons = [
@@ -127,14 +131,16 @@ function renderClauses(locale: Locale, decree: Decree): Content {
         paragraphs.map((paragraph) => renderParagraph(paragraph)),
       )}
     </div>`;
-  return html`<div class="dense">
-    ${renderClause(t('letter.proofTitle'), [
+  const remedy = `${decree.legalRemedyText ?? ''} ${t('letter.noSuspension')}`;
+  return [
+    renderClause(t('letter.proofTitle'), [
       t('letter.proof', { days: PROOF_DEADLINE_DAYS, objectNo }),
-    ])}
-    ${renderClause(t('letter.reasonsTitle'), [
+    ]),
+    renderClause(t('letter.reasonsTitle'), [
       standardReasons.filter(Boolean).join(' '),
       decree.reasons,
-    ])}
-    ${renderClause(t('remedy.title'), [decree.legalRemedyText, t('letter.noSuspension')])}
-  </div>`;
+    ]),
+    // The closing belongs to the last clause, so that it never stands alone on a page.
+    renderClause(t('remedy.title'), [remedy, closing]),
+  ];
 }

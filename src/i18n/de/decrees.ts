@@ -141,7 +141,6 @@ export const decrees: typeof english = {
     },
   },
   letter: {
-    greeting: 'Sehr geehrte Damen und Herren,',
     ruling:
       'nach §\u00a014a des Schornsteinfeger-Handwerksgesetzes (SchfHwG) setze ich fest: Die Eigentümer haben folgende Arbeiten in den genannten Zeiträumen von einem zugelassenen Schornsteinfegerbetrieb ausführen zu lassen.',
     number: 'Nr.',

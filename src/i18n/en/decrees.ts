@@ -137,7 +137,6 @@ export const decrees = {
     },
   },
   letter: {
-    greeting: 'Dear Sir or Madam,',
     ruling:
       'Under § 14a of the Schornsteinfeger-Handwerksgesetz (SchfHwG), the owner must have the following work done by a licensed chimney-sweeping firm within the periods stated:',
     number: 'No.',

@@ -33,7 +33,7 @@ export async function chooseOption(page: Page, label: string, option: string): P
 /** `value` is `YYYY-MM-DD` or `HH:mm`. */
 export async function pickDateOrTime(page: Page, label: string, value: string): Promise<void> {
   await page.getByRole('button', { name: new RegExp(`^${label}:`) }).click();
-  const dialog = page.getByRole('dialog');
+  const dialog = page.getByRole('dialog').last();
   await dialog.locator('input').fill(value);
   await dialog.getByRole('button', { name: 'Done' }).click();
 }

@@ -8,7 +8,7 @@ import {
   type Step,
 } from '../support/scene';
 
-const waitForViewfinder: Step = ({ page }) =>
+export const waitForViewfinder: Step = ({ page }) =>
   page.waitForFunction(() => document.querySelector('video')?.currentTime);
 
 const installation = defineScreen(

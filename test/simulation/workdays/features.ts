@@ -1,6 +1,7 @@
 import { createAssignmentFeature } from './assignmentFeature';
 import { createCertificateFeature } from './certificateFeature';
 import { createCheckFeature } from './checkFeature';
+import { createDecreeFeature } from './decreeFeature';
 import { createEnforcementFeature } from './enforcementFeature';
 import type { WorkdayFeature } from './feature';
 import { createLetterFeature } from './letterFeature';
@@ -22,4 +23,5 @@ export const FEATURE_FACTORIES: (() => WorkdayFeature)[] = [
   createEnforcementFeature,
   createCheckFeature,
   createPlanningFeature,
+  createDecreeFeature,
 ];
