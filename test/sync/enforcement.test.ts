@@ -52,7 +52,8 @@ describe('a mailed defect notice', () => {
     await deliverEmail(fixture.server.context, emailId);
     const master = await openDevice('master');
     const { status } = (await master.findRecord('email', emailId))!;
-    return { status, ...(await loadEnforcementSteps(master.store.db, propertyId)) };
+    const { steps, queuedSteps } = await loadEnforcementSteps(master.store.db, propertyId);
+    return { status, steps, queuedSteps };
   }
 
   test('is recorded by the server once it is sent', async () => {
