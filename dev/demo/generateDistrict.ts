@@ -1,6 +1,7 @@
 import type { RecordBatch } from '../../src/domain/entities/registry';
 import { createDemoContext, type DistrictOptions } from './demoContext';
 import { addAppointments } from './features/appointments';
+import { addDirectDebits } from './features/banking';
 import { addUnbilledVisits } from './features/billing';
 import { addDecrees } from './features/decrees';
 import { addDefects } from './features/defects';
@@ -39,6 +40,7 @@ const FEATURES = {
   billing: addUnbilledVisits,
   planning: addPlanning,
   decrees: addDecrees,
+  banking: addDirectDebits,
 };
 
 /**

@@ -2,6 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { CUSTOMER_IBAN, writeCamt } from '../../test/support/bankFiles';
 import { findServerRecord } from '../../test/support/syncRequests';
 import { createTestDistrict } from '../../test/support/testAccounts';
 import { startTestServer, type TestServer } from '../../test/support/testServer';
@@ -133,4 +134,22 @@ test('import --dry-run names the row, value and fix of a problem', () => {
   expect(JSON.parse(stdout).problems[0].message).toBe(
     'Row 2, column "Baujahr": day and month of "03/04/2010" are ambiguous. Write DD.MM.YYYY.',
   );
+});
+
+test('statement --dry-run prints the bookings without a database', () => {
+  const booking = {
+    date: '2027-03-15',
+    amount: '-59.50',
+    name: 'Erika Müller',
+    iban: CUSTOMER_IBAN,
+    text: 'Erstattung',
+  };
+  writeFileSync(join(callerDirectory, 'statement.xml'), writeCamt([booking]));
+
+  const { status, stdout } = runAdmin(['statement', 'statement.xml', '--dry-run'], {
+    databaseUrl: '',
+  });
+
+  expect(status).toBe(0);
+  expect(JSON.parse(stdout)).toEqual({ bookings: [booking], problems: [] });
 });

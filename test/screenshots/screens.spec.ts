@@ -2,6 +2,7 @@ import type { JourneyDistrict } from '../journeys/support';
 import { expect, test } from '../journeys/support';
 import { ROUTE_CASES } from '../phone/routeCases';
 import { auditScenes } from './scenes/audit';
+import { bankingScenes } from './scenes/banking';
 import { certificateScenes } from './scenes/certificates';
 import { decreeScenes } from './scenes/decrees';
 import { emptyScenes } from './scenes/empty';
@@ -37,6 +38,7 @@ const GROUPS = [
   { title: 'planning', user: 'master', scenes: planningScenes },
   { title: 'payments', user: 'master', scenes: paymentScenes },
   { title: 'month end', user: 'master', scenes: monthEndScenes },
+  { title: 'banking', user: 'master', scenes: bankingScenes },
   { title: 'letters', user: 'employee', scenes: letterScenes },
   { title: 'record archive', user: 'master', scenes: recordArchiveScenes },
   { title: 'certificates', user: 'master', scenes: certificateScenes },

@@ -10,8 +10,8 @@ import { calculateTotals } from '../../../src/domain/invoices/invoiceTotals';
 import type { DemoContext, DemoHouse } from '../demoContext';
 
 // The server numbers devices from 1, so this series never collides with a real one.
-const DEVICE_NUMBER = 0;
-const TAX_RATE = '0.19';
+export const DEVICE_NUMBER = 0;
+export const TAX_RATE = '0.19';
 const PAYMENT_TERM_DAYS = 14;
 const HOUSES_PER_FORM = 15;
 const INVOICES_PER_UNPAID = 20;
@@ -76,7 +76,7 @@ function listBillings({ houses, today, random }: DemoContext): Billing[] {
 
 type Letter = LetterValues & { propertyId: string; userId: string; createdAt: string };
 
-function buildLetter(
+export function buildLetter(
   { getDate }: DemoContext,
   issuer: Issuer,
   { house, dayOffset }: Billing,
