@@ -60,6 +60,8 @@ test('taps: a street of 25 houses is planned and announced within 8', async ({
   const backPageTexts = cards.pageTexts.filter((_text, index) => index % 2 === 1);
   expect(cards.pageTexts).toHaveLength(11);
   expect(backPageTexts.join('').trim()).toBe('');
+  await getButton(page.getByRole('dialog', { name: 'Print dialog' }), 'Close').click();
+  await expect(getButton(page, 'Print 24 cards again')).toBeEnabled();
   expect((await smtp.takeMessage(email)).subject).toMatch(/15:00–15:15 Uhr: Ahornweg 1$/);
   await waitForSync(page);
   const appointments = await district.readRows<{ propertyId: string; start: Date }>('appointment', {

@@ -1,20 +1,17 @@
-import createQrCode from 'qrcode-generator';
+import { toQR } from 'toqr';
 import { html, type Html } from '../../domain/text/html';
 
 const QUIET_ZONE_MODULES = 4;
+const ERROR_CORRECTION_LEVEL_M = 0;
 
 /** Encodes `text` as UTF-8 at error correction level M. */
 export function renderQrCode(text: string): Html {
-  const code = createQrCode(0, 'M');
-  // The library takes each character for one byte.
-  code.addData(String.fromCharCode(...new TextEncoder().encode(text)));
-  code.make();
-
-  const moduleCount = code.getModuleCount();
+  const modules = toQR(text, ERROR_CORRECTION_LEVEL_M);
+  const moduleCount = Math.sqrt(modules.length);
   let path = '';
   for (let row = 0; row < moduleCount; row++) {
     for (let column = 0; column < moduleCount; column++) {
-      if (!code.isDark(row, column)) continue;
+      if (!modules[row * moduleCount + column]) continue;
       path += `M${column + QUIET_ZONE_MODULES} ${row + QUIET_ZONE_MODULES}h1v1h-1z`;
     }
   }

@@ -41,6 +41,7 @@ export function listFreeSlots(
   const nearbySpans = otherStops
     .filter((other) => isNearby(stop, other))
     .map(({ start, end }) => ({ start: addMs(start, -NEARBY_MS), end: addMs(end, NEARBY_MS) }));
+  const busySpans = [stop, ...otherStops];
   const starts = new Set(otherStops.flatMap(({ start, end }) => [addMs(start, -durationMs), end]));
   return [...starts]
     .sort()
@@ -48,7 +49,7 @@ export function listFreeSlots(
     .filter(
       (slot) =>
         overlapsAny(slot, nearbySpans) &&
-        !overlapsAny(slot, [stop, ...otherStops]) &&
+        !overlapsAny(slot, busySpans) &&
         isBeforeMoveDeadline(slot, now) &&
         isInWorkingTime(slot, schedule),
     );
