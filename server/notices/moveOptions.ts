@@ -8,7 +8,12 @@ import {
   listFreeSlots,
   type LocatedStop,
 } from '../../src/domain/notices/freeSlots';
+import {
+  assessSurveyStart,
+  getEarliestSurveyDate,
+} from '../../src/domain/statutoryChecks/surveyHistory';
 import type { ServerDatabase } from '../database/database';
+import { loadSurveyHistory } from '../statutoryChecks/loadSurveyHistory';
 import { selectRecords } from '../sync/recordQueries';
 import type { PlannedLink } from './linkedAppointment';
 
@@ -66,7 +71,14 @@ async function loadAllowedDates(db: ServerDatabase, { appointment }: PlannedLink
     lastDate: addToDate(date, MAX_DAYS_PER_MOVE, 'days'),
   };
   const decreedPeriod = findAppointmentPeriod(installations, appointment.tasks, date);
-  return intersectPeriods(nearDates, decreedPeriod ?? nearDates);
+  const allowedDates = intersectPeriods(nearDates, decreedPeriod ?? nearDates);
+  if (!appointment.tasks.includes('survey')) return allowedDates;
+
+  const history = await loadSurveyHistory(db, appointment.propertyId);
+  const { tooRecentSurveyDate } = assessSurveyStart(history, allowedDates.firstDate);
+  const firstDate = tooRecentSurveyDate && getEarliestSurveyDate(tooRecentSurveyDate);
+  // A survey that the master has planned early on purpose can still be moved.
+  return firstDate && firstDate <= date ? { ...allowedDates, firstDate } : allowedDates;
 }
 
 function intersectPeriods(first: Period, second: Period): Period {

@@ -273,6 +273,21 @@ describe('the offered times', () => {
     expect(await listOfferedTimes()).toEqual(['18. 09:30', '18. 10:30']);
   });
 
+  test('keep a survey three years after the last', async () => {
+    const { id, propertyId } = house;
+    const date = '2024-03-17';
+    await state.sweep.createRecord('workEntry', {
+      propertyId,
+      task: 'survey',
+      date,
+      source: 'typed',
+    });
+    await state.sweep.updateRecord('appointment', id, { tasks: ['survey'] });
+    await addHouse(buildSpan(16, '10:00'));
+    await syncAndDeliver();
+    expect(await listOfferedTimes()).toEqual(['18. 09:30', '18. 10:30']);
+  });
+
   test("follow the sweep's own working time", async () => {
     const workingTime = [{ id: randomUUID(), userId: state.sweep.user.id, startTime: '10:00' }];
     await insertServerRecords(fixture.server, fixture.districtId, { workingTime });

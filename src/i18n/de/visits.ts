@@ -40,6 +40,8 @@ export const visits: typeof english = {
     revertTitle: 'Diesen Besuch zurücknehmen?',
     revertMessage:
       'Der Termin ist wieder geplant und die Arbeiten sind fällig wie zuvor. Der Folgetermin entfällt.',
+    revertMessageWithEvidence:
+      'Der Termin ist dann wieder geplant, sein Folgetermin entfällt. Messungen, Melderprüfungen, Schau und Abnahme bleiben erfasst. Die übrigen Arbeiten sind fällig wie zuvor.',
   },
   flats: {
     title: 'Wohnungen',

@@ -38,6 +38,8 @@ export const visits = {
     revertTitle: 'Undo this visit?',
     revertMessage:
       'Its appointment is planned again and its work is due as before. Its follow-up appointment is withdrawn.',
+    revertMessageWithEvidence:
+      'Its appointment is planned again and its follow-up appointment is withdrawn. Readings, detector tests, a survey and an acceptance stay recorded. Its other work is due as before.',
   },
   flats: {
     title: 'Flats',

@@ -6,6 +6,7 @@ import type { StreetPlan } from '../../domain/planning/streetPlan';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { LoanHint } from '../district/LoanHint';
+import { ShortNoticeBanner } from '../statutoryChecks/ShortNoticeBanner';
 import { FederalStatePrompt } from './FederalStatePrompt';
 
 export function PlanHints({ plan }: { plan: StreetPlan }): ReactElement {
@@ -16,6 +17,9 @@ export function PlanHints({ plan }: { plan: StreetPlan }): ReactElement {
   const dates = [...new Set(stops.map(({ date }) => date))].sort();
   const [firstDate] = dates;
   const lastDate = dates.at(-1);
+  const [surveyDate] = stops
+    .flatMap(({ date, tasks }) => (tasks.includes('survey') ? date : []))
+    .sort();
 
   return (
     <>
@@ -35,6 +39,7 @@ export function PlanHints({ plan }: { plan: StreetPlan }): ReactElement {
           properties={stops.filter((stop) => stop.user === user).map(({ house }) => house)}
         />
       ))}
+      {surveyDate ? <ShortNoticeBanner surveyDate={surveyDate} /> : null}
       {unscheduledHouses.length > 0 && (
         <Banner tone="warning" message={t('unscheduled', { count: unscheduledHouses.length })} />
       )}

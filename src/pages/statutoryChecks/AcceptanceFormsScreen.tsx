@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Banner, EmptyState, FloatingButton, GridScreen, ListCard } from '../../components';
 import { listAcceptanceForms } from '../../database/queries/statutoryChecks';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { CHECK_ICONS } from './checkIcons';
 
 export function AcceptanceFormsScreen(): ReactElement {
   const { t } = useTranslation('statutoryChecks', { keyPrefix: 'forms' });
   const { navigate } = useNavigation();
+  const { getFieldLabel } = useRecordLabels();
   const forms = useLocalQuery(listAcceptanceForms);
   const addAction = { label: t('add'), onPress: () => navigate('AcceptanceFormEditor', {}) };
 
@@ -18,12 +20,11 @@ export function AcceptanceFormsScreen(): ReactElement {
       listHeader={<Banner message={t('pricesHint')} onPress={() => navigate('PriceList')} />}
       items={forms}
       getKey={({ id }) => id}
-      renderItem={({ id, title, text }) => (
+      renderItem={({ id, title, isFinalStage }) => (
         <ListCard
           icon={CHECK_ICONS.acceptance}
           title={title}
-          detail={text}
-          maxDetailLines={2}
+          detail={isFinalStage ? getFieldLabel('acceptanceForm', 'isFinalStage') : undefined}
           onPress={() => navigate('AcceptanceFormEditor', { acceptanceFormId: id })}
         />
       )}

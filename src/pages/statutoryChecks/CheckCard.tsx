@@ -26,7 +26,7 @@ export function CheckCard({ check, onPress, children }: CheckCardProps): ReactEl
         tone: CHECK_RESULT_TONES[result],
       }}
       detail={joinDetails([formatDate(date), inspectorName, usedForm?.title, cause, earlyReason])}
-      maxDetailLines={4}
+      maxDetailLines={onPress ? 4 : undefined}
       onPress={onPress}
     >
       {children}

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import RotateLeft from 'iconsax-react-nativejs/dist/cjs/RotateLeft';
+import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -176,5 +176,5 @@ function TakeBackButton({ check }: { check: StatutoryCheck }): ReactElement {
     navigation.goBack();
   });
 
-  return <IconButton icon={RotateLeft} label={t('action')} onPress={requestTakeBack} />;
+  return <IconButton icon={Trash} label={t('action')} onPress={requestTakeBack} />;
 }

@@ -4,7 +4,7 @@ import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import ReceiptText from 'iconsax-react-nativejs/dist/cjs/ReceiptText';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CheckRow, IconButton, MenuRow, MenuSection } from '../../components';
+import { CheckRow, IconButton, MenuRow, MenuSection, Text } from '../../components';
 import type { DecreeRow } from '../../domain/decrees/decreeRow';
 import type { DocumentReference } from '../../domain/entities/email';
 import type { CheckFile, OwnerFile } from '../../domain/statutoryChecks/checkFile';
@@ -94,11 +94,14 @@ export function OwnerDocumentsSection({
       {decreeProposal && role === 'master' && (
         <CheckItem
           label={t('decree')}
-          detail={describeRows(decreeProposal.decreeRows)}
           value={plan.issuesDecree}
           onChange={(issuesDecree) => onChoose({ issuesDecree })}
           trailing={<IconButton icon={Edit2} label={t('editDecree')} onPress={editDecree} />}
-        />
+        >
+          <Text variant="detail" color="secondaryText">
+            {describeRows(decreeProposal.decreeRows)}
+          </Text>
+        </CheckItem>
       )}
       {plan.issuesDecree && addressee && (
         <CheckRow

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import RotateLeft from 'iconsax-react-nativejs/dist/cjs/RotateLeft';
+import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen } from '../../components';
@@ -57,11 +57,7 @@ function CheckLoader(props: { file: PropertyFile; onDelivered(): unknown }): Rea
   if (checkFile) return <CheckDocuments {...props} checkFile={checkFile} draft={draft} />;
   return (
     <Screen title={title}>
-      <EmptyState
-        icon={RotateLeft}
-        title={t('takeBack.done')}
-        message={t('takeBack.doneMessage')}
-      />
+      <EmptyState icon={Trash} title={t('takeBack.done')} message={t('takeBack.doneMessage')} />
     </Screen>
   );
 }

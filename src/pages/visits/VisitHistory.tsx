@@ -65,7 +65,11 @@ function VisitCard({ visit }: { visit: Visit }): ReactElement {
   const requestUndo = useAction(async () => {
     const isConfirmed = await confirm({
       title: t('history.revertTitle'),
-      message: t('history.revertMessage'),
+      message: t(
+        visit.evidenceIds.length > 0
+          ? 'history.revertMessageWithEvidence'
+          : 'history.revertMessage',
+      ),
       confirmLabel: t('history.revert'),
       isDestructive: true,
     });

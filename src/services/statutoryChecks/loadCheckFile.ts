@@ -64,7 +64,11 @@ export async function loadCheckFile(
     owners.push(await loadOwnerFile(db, share, papers, today));
   }
   const isLatestOfKind = checks.findLast((other) => other.kind === kind) === lastPart;
-  const serviceDate = listFeeInvoices(invoices, [lastPart.id]).length > 0 ? today : lastPart.date;
+  const isCheckBilled = owners.every(
+    (owner) => listFeeInvoices(owner.invoices, [owner.lastPart.id]).length > 0,
+  );
+  // Once the check is billed, only today's decree is left.
+  const serviceDate = isCheckBilled ? today : lastPart.date;
   const priceItems = kind === 'acceptance' ? await listPriceItems(db) : [];
   const records = await listPropertyRecords(db, 'statutoryCheck', propertyId);
   return {
