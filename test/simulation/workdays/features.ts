@@ -1,4 +1,5 @@
 import { createAssignmentFeature } from './assignmentFeature';
+import { createBankingFeature } from './bankingFeature';
 import { createCertificateFeature } from './certificateFeature';
 import { createCheckFeature } from './checkFeature';
 import { createDecreeFeature } from './decreeFeature';
@@ -24,4 +25,6 @@ export const FEATURE_FACTORIES: (() => WorkdayFeature)[] = [
   createCheckFeature,
   createPlanningFeature,
   createDecreeFeature,
+  // Last, because its final check writes to the server.
+  createBankingFeature,
 ];
