@@ -21,6 +21,8 @@ import {
 import type { PagePosition } from './serializePage';
 
 export const PAGE_JSON_LENGTH = 4_000_000;
+// A record's `jsonLength` counts its fields unpacked, so a page of columns can hold more.
+const JSON_LENGTHS_BY_FORMAT = { rows: PAGE_JSON_LENGTH, columns: 6_000_000 };
 
 interface PageBounds {
   lastStamp: string | null;
@@ -61,7 +63,7 @@ async function readPage(
     PAGE_BOUNDS_SQL,
     sinceStamp,
     limit,
-    Math.ceil((PAGE_JSON_LENGTH * limit) / LIMITS.rowsPerPull),
+    Math.ceil((JSON_LENGTHS_BY_FORMAT[format] * limit) / LIMITS.rowsPerPull),
   );
   const position = { ...endPosition };
   if (bounds?.isFull) {

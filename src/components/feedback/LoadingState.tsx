@@ -6,7 +6,7 @@ import { spacing, useTheme } from '../../theme';
 /** Most local queries finish sooner, and a spinner would only flicker. */
 const SPINNER_DELAY_MS = 200;
 
-export function LoadingState(): ReactElement {
+export function LoadingState({ label }: { label?: string }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isSpinning, setIsSpinning] = useState(false);
@@ -18,7 +18,7 @@ export function LoadingState(): ReactElement {
 
   return (
     <ActivityIndicator
-      aria-label={t('loading')}
+      aria-label={label ?? t('loading')}
       animating={isSpinning}
       size="large"
       color={colors.accent}

@@ -29,6 +29,7 @@ export const account: typeof english = {
     title: 'Hallo, {{name}}',
     intro:
       'Ihre heutigen Termine werden geladen. Der übrige Kehrbezirk folgt, während Sie arbeiten.',
+    progressLabel: 'Heutige Termine werden geladen',
     offline: 'Sie sind offline. Sobald eine Verbindung besteht, geht es weiter.',
   },
 

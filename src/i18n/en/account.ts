@@ -25,6 +25,7 @@ export const account = {
   firstSync: {
     title: 'Hello, {{name}}',
     intro: 'Today’s stops are being loaded. The rest of your district follows while you work.',
+    progressLabel: 'Loading today’s stops',
     offline: 'You are offline. Loading continues as soon as you are connected.',
   },
 

@@ -21,7 +21,7 @@ export function FirstSyncScreen(): ReactElement {
       intro={t('firstSync.intro')}
       links={[{ label: t('signOut'), onPress: signOut }]}
     >
-      {isSyncing && <LoadingState />}
+      {isSyncing && <LoadingState label={t('firstSync.progressLabel')} />}
       {!isOnline && <Banner tone="warning" message={t('firstSync.offline')} />}
       {isOnline && !isSyncing && errorCode && (
         <>
