@@ -20,7 +20,7 @@ import type { PlannedLink } from './linkedAppointment';
 export const MAX_MOVES = 3;
 const MAX_DAYS_PER_MOVE = 28;
 
-export type MoveObstacle = 'flat' | 'closed' | 'limit' | 'noSlots';
+type MoveObstacle = 'flat' | 'closed' | 'limit' | 'noSlots';
 
 export interface MoveOptions {
   /** Empty if there is an obstacle. */

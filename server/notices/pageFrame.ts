@@ -4,7 +4,7 @@ import { html, type Content } from '../../src/domain/text/html';
 
 export const STYLE_SHEET_NAME = 'style.css';
 
-export type PageError = 'unknownLink' | 'tooManyRequests' | 'failed';
+type PageError = 'unknownLink' | 'tooManyRequests' | 'failed';
 
 /** All URLs are relative, because a proxy may serve the server under a path. */
 export function renderDocument(language: DocumentLanguage, title: string, body: Content): string {
