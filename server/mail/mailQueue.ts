@@ -1,4 +1,4 @@
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import type PgBoss from 'pg-boss';
 import type { FileReference } from '../../src/domain/sync/protocol';
 import { startJobWorker } from '../scheduling/jobWorker';
@@ -58,17 +58,16 @@ async function queueWaitingEmails(
   event: WriteEvent,
   files: FileReference[],
 ): Promise<void> {
-  const recordIds = new Set(files.map(({ recordId }) => recordId));
-  const queuedEmails = await event.db
+  // A billing run queues thousands, so PostgreSQL searches them.
+  const patterns = files.map(({ recordId }) => `%"${recordId}"%`);
+  const waitingEmails = await event.db
     .selectFrom('email')
-    .select(['id', 'attachments'])
+    .select('id')
     .where('districtId', '=', event.districtId)
     .where('status', '=', 'queued')
     .where('channel', '=', 'server')
+    .where(sql<boolean>`attachments::text like any(${patterns})`)
     .execute();
-  const waitingEmails = queuedEmails.filter(({ attachments }) =>
-    attachments.some(({ recordId }) => recordIds.has(recordId)),
-  );
   await insertJobs(
     jobs,
     event,

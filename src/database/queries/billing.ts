@@ -1,6 +1,7 @@
 import { sql, type SqlBool } from 'kysely';
 import {
   listProposals,
+  sortByAttention,
   type BillingProposal,
   type PropertyBook,
 } from '../../domain/billing/proposals';
@@ -56,7 +57,7 @@ const IS_VOIDED_OR_WAIVED = sql<SqlBool>`"workEntry"."id" in (
   select "entryId"."value" from ${sql.table('workWaiver')}, json_each("workEntryIds") as "entryId"
   where ${IS_EFFECTIVE_WAIVER})`;
 
-/** The district's unbilled work with its invoices, by address. Nothing while a run is issuing. */
+/** The district's unbilled work with its invoices. Nothing while a run is issuing. */
 export async function listBillingProposals(
   db: Database,
   userId: string,
@@ -70,7 +71,9 @@ export async function listBillingProposals(
     proposals.push(...books.flatMap((book) => listProposals(book, userId, today)));
   }
   const firstDate = getFirstClaimableDate(today);
-  return proposals.filter(({ entries }) => entries.some(({ date }) => date >= firstDate));
+  return sortByAttention(
+    proposals.filter(({ entries }) => entries.some(({ date }) => date >= firstDate)),
+  );
 }
 
 /** The waivers that stand, newest first. */

@@ -117,7 +117,9 @@ function getIntro({ t, formatDate }: Locale, { invoice, original }: InvoiceData)
 function buildTaxNotes({ t, formatMoney }: Locale, invoice: Invoice): string {
   // Version 1.0 did not tell material from labour.
   if (invoice.cancelsInvoiceId || isLegacyInvoice(invoice)) return t('invoice.retention');
-  const amount = formatMoney(calculateLabourShare(invoice.items, invoice.taxRate));
+  const share = calculateLabourShare(invoice.items, invoice.taxRate);
+  if (share === '0.00') return t('invoice.retention');
+  const amount = formatMoney(share);
   const labourShare = t(invoice.paidCash ? 'invoice.cashLabourShare' : 'invoice.labourShare', {
     amount,
   });

@@ -92,6 +92,15 @@ export function listProposals(
   return proposals;
 }
 
+/** Moves those with a warning to the top, but old work to the end. */
+export function sortByAttention(proposals: readonly BillingProposal[]): BillingProposal[] {
+  function getRank({ problem, caution, unpricedTasks }: BillingProposal): number {
+    if (caution === 'oldWork') return 2;
+    return problem || caution || unpricedTasks.length > 0 ? 0 : 1;
+  }
+  return [...proposals].sort((first, second) => getRank(first) - getRank(second));
+}
+
 /** A day's work is one invoice. In a block with nobody to bill for the house, each flat's is. */
 function groupByInvoice(book: PropertyBook, entries: readonly WorkEntry[]): WorkEntry[][] {
   return [...groupItems(entries, ({ date }) => date).values()].flatMap((dayEntries) =>

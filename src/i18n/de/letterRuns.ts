@@ -41,6 +41,7 @@ export const letterRuns: typeof english = {
   continue: 'Fortsetzen',
   print_one: '{{count}} Schreiben drucken',
   print_other: '{{count}} Schreiben drucken',
+  preparingPrint: 'Druckauftrag wird vorbereitet',
   reprint: 'Alle erneut drucken',
   errors: {
     proposalOutdated: 'Die Arbeit wurde inzwischen berechnet oder geändert.',

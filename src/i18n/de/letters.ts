@@ -92,7 +92,7 @@ export const letters: typeof english = {
       statutory:
         'die folgenden Gebühren für hoheitliche Tätigkeiten sind mehr als 30 Tage nach Zugang der Rechnung noch offen.',
       authority:
-        'die folgenden Gebühren sind trotz meiner Mahnung vom {{date}} nicht entrichtet worden. Ich beantrage, sie durch Bescheid festzusetzen und beizutreiben (§ 20 Abs. 3 SchfHwG).',
+        'die folgenden Gebühren sind trotz meiner Mahnung vom {{date}} nicht entrichtet worden. Ich beantrage, sie durch Bescheid festzusetzen und beizutreiben (§\u00a020 Abs. 3 SchfHwG).',
     },
     endings: {
       courtesy: 'Bei Fragen zur Rechnung melden Sie sich gern.',
@@ -100,11 +100,12 @@ export const letters: typeof english = {
       final:
         'Nach dieser Frist können wir die Forderung ohne weitere Ankündigung gerichtlich geltend machen.',
       statutory:
-        'Nach dieser Frist beantragen wir bei der zuständigen Behörde, die Gebühren festzusetzen und beizutreiben (§ 20 Abs. 3 SchfHwG). Dadurch können weitere Kosten entstehen.',
+        'Nach dieser Frist beantragen wir bei der zuständigen Behörde, die Gebühren festzusetzen und beizutreiben (§\u00a020 Abs. 3 SchfHwG). Dadurch können weitere Kosten entstehen.',
       authority: 'Die Rechnungen und die Mahnung liegen bei.',
     },
-    fee: 'Für diese Mahnung fällt einmalig eine Gebühr an (§ 6 Abs. 2 und Anlage 3 Nr. 4 KÜO). Die Rechnung dazu liegt bei.',
-    feeNote: 'Gebühr für die Mahnung der Rechnung {{number}} (§ 6 Abs. 2 KÜO).',
+    fee: 'Für diese Mahnung fällt einmalig eine Gebühr an (§\u00a06 Abs. 2 und Anlage 3 Nr. 4 KÜO). Die Rechnung dazu liegt bei.',
+    feeNote:
+      'Gebühr für die Mahnung der Rechnung {{number}} (§\u00a06 Abs. 2 KÜO). Im Betrag der Mahnung ist sie enthalten.',
     alreadyPaid: 'Haben Sie inzwischen bezahlt, ist dieses Schreiben gegenstandslos.',
     debtor: 'Gebührenschuldner',
     dueOn: 'Fällig am',

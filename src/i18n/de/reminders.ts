@@ -7,7 +7,7 @@ export const reminders: typeof english = {
   send_other: '{{count}} Mahnungen senden',
   sendMessage:
     'Lesen Sie zuerst den neuesten Kontoauszug ein, damit niemand gemahnt wird, der bezahlt hat.',
-  dueSince: 'fällig am {{date}}',
+  dueSince: 'Fällig am {{date}}',
   lastStage: '{{stage}} am {{date}}',
   nextStageOn: 'Nächste Stufe ab {{date}}',
   noStageLeft: 'Keine weitere Stufe',

@@ -37,6 +37,7 @@ export const letterRuns = {
   continue: 'Continue',
   print_one: 'Print {{count}} letter',
   print_other: 'Print {{count}} letters',
+  preparingPrint: 'Preparing the print job',
   reprint: 'Print all again',
   errors: {
     proposalOutdated: 'The work was billed or changed in the meantime.',

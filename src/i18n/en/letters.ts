@@ -88,18 +88,19 @@ export const letters = {
       statutory:
         'The following statutory fees are still unpaid, more than 30 days after the invoice reached you.',
       authority:
-        'The following fees are unpaid despite my reminder of {{date}}. I apply for them to be fixed by decision and collected (§ 20 (3) SchfHwG).',
+        'The following fees are unpaid despite my reminder of {{date}}. I apply for them to be fixed by decision and collected (§\u00a020 (3) SchfHwG).',
     },
     endings: {
       courtesy: 'Please get in touch if you have a question about the invoice.',
       formal: 'Please keep to this deadline to avoid further costs.',
       final: 'After this deadline we may take legal action without further notice.',
       statutory:
-        'After this deadline we will ask the competent authority to fix and collect the fees (§ 20 (3) SchfHwG), which can cause further costs.',
+        'After this deadline we will ask the competent authority to fix and collect the fees (§\u00a020 (3) SchfHwG), which can cause further costs.',
       authority: 'The invoices and the reminder are enclosed.',
     },
-    fee: 'This reminder carries a one-time fee (§ 6 (2) and Anlage 3 no. 4 KÜO), whose invoice is enclosed.',
-    feeNote: 'Fee for the reminder of invoice {{number}} (§ 6 (2) KÜO).',
+    fee: 'This reminder carries a one-time fee (§\u00a06 (2) and Anlage 3 no. 4 KÜO), whose invoice is enclosed.',
+    feeNote:
+      'Fee for the reminder of invoice {{number}} (§\u00a06 (2) KÜO). The reminder’s amount includes it.',
     alreadyPaid: 'If you have paid in the meantime, please disregard this letter.',
     debtor: 'Debtor',
     dueOn: 'Due on',

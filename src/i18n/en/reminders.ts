@@ -4,7 +4,7 @@ export const reminders = {
   send_one: 'Send {{count}} reminder',
   send_other: 'Send {{count}} reminders',
   sendMessage: 'Import the latest bank statement first, so that nobody is reminded who has paid.',
-  dueSince: 'due on {{date}}',
+  dueSince: 'Due on {{date}}',
   lastStage: '{{stage}} on {{date}}',
   nextStageOn: 'Next stage from {{date}}',
   noStageLeft: 'No further stage',

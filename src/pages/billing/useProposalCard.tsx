@@ -70,7 +70,8 @@ export function useProposalCard(hasSmtp: boolean): (proposal: BillingProposal) =
       caution && t(`cautions.${caution}`),
     ];
     return {
-      caption: joinDetails([formatMoney(total), channel, draft.id && t('documents:payment.draft')]),
+      caption: joinDetails([formatMoney(total), draft.id && t('documents:payment.draft')]),
+      status: { label: channel },
       title: address,
       detail: [draft.recipient?.name, describeWork(entries)].filter(Boolean).join('\n'),
       leading: <Icon icon={Warning2} size={24} color="warning" />,

@@ -29,6 +29,7 @@ export function useFieldText(entity: EntityName, referenceNames: NamesById = {})
   const formattersByField: Partial<Record<string, (text: string) => string>> = {
     preferredWindow: getWindowText,
     amount: format.formatMoney,
+    grossPrice: format.formatMoney,
     paidAmount: format.formatMoney,
     total: format.formatMoney,
     unitPrice: format.formatMoney,

@@ -26,7 +26,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
-import { deletePriceItem, savePriceItem, type PriceValues } from '../../services/firm/firmSettings';
+import { deletePriceItem, savePriceItem } from '../../services/firm/firmSettings';
 import { priceSchema } from '../invoices/invoiceSchema';
 
 const schema = pickSchema(priceItemEntity.fields, [
@@ -35,7 +35,8 @@ const schema = pickSchema(priceItemEntity.fields, [
   'billingUnit',
   'isMaterial',
 ]).shape({
-  price: priceSchema,
+  // The figure as it is typed, net or gross.
+  unitPrice: priceSchema,
   isGross: yup.boolean().defined(),
 });
 
@@ -76,11 +77,13 @@ export function PriceItemEditorScreen(): ReactElement {
       schema={schema}
       baseValues={{
         ...buildFormValues('priceItem', schema, priceItem ?? {}),
-        price: priceItem?.grossPrice ?? priceItem?.unitPrice ?? '',
+        unitPrice: priceItem?.grossPrice ?? priceItem?.unitPrice ?? '',
         isGross: priceItem?.grossPrice != null,
       }}
       record={priceItem}
-      onSave={(values, _changes, formSession) => savePriceItem(formSession, priceItem?.id, values)}
+      onSave={({ unitPrice, ...values }, _changes, formSession) =>
+        savePriceItem(formSession, priceItem?.id, { ...values, price: unitPrice })
+      }
     >
       <PriceFields />
     </EditorScreen>
@@ -91,7 +94,7 @@ function PriceFields(): ReactElement {
   const { t } = useTranslation(['firm', 'invoices']);
   const { getOptions } = useRecordLabels();
   const getFieldProps = useFieldProps('priceItem');
-  const { isGross, task } = useFormValues<PriceValues>();
+  const { isGross, task } = useFormValues<yup.InferType<typeof schema>>();
   return (
     <FormSection>
       <FullRow>

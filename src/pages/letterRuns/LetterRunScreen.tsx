@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Play from 'iconsax-react-nativejs/dist/cjs/Play';
 import Printer from 'iconsax-react-nativejs/dist/cjs/Printer';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Banner,
@@ -150,12 +150,15 @@ function PrintButtons({ kind, progress: { counts } }: RunProps): ReactElement {
   const { t } = useTranslation(['letterRuns', 'common']);
   const session = useSession();
   const navigation = useNavigation();
-  const [printLetters, isPrinting] = useBusyAction((print: typeof printRunLetters) =>
-    print(session, kind),
-  );
+  const [layoutProgress, setLayoutProgress] = useState(0);
+  const [printLetters, isPrinting] = useBusyAction((print: typeof printRunLetters) => {
+    setLayoutProgress(0);
+    return print(session, kind, setLayoutProgress);
+  });
   const unprintedCount = counts.toPrint + counts.failed;
   return (
     <>
+      {isPrinting && <ProgressBar label={t('preparingPrint')} progress={layoutProgress} />}
       {unprintedCount > 0 ? (
         <Button
           label={t('print', { count: Math.min(unprintedCount, MAX_ITEMS_PER_PRINT_JOB) })}

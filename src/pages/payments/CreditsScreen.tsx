@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, GridScreen, ListCard } from '../../components';
 import { listCredits } from '../../database/queries/credits';
 import { sumPayments } from '../../domain/payments/payments';
-import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { StepCard } from '../monthEnd/StepCard';
@@ -42,9 +41,12 @@ export function CreditsScreen(): ReactElement {
           icon={MoneySend}
           title={formatMoney(amount)}
           detail={[
-            joinDetails([invoice.recipient?.name, invoice.propertyAddress]),
+            invoice.recipient?.name,
+            invoice.propertyAddress,
             t('payments:invoice', { number: invoice.number }),
-          ].join('\n')}
+          ]
+            .filter(Boolean)
+            .join('\n')}
           status={{
             label: t(isCancelled ? 'documents:payment.cancelled' : 'documents:payment.overpaid'),
             tone: 'warning',

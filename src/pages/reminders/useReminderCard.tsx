@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { Icon, IconButton, useActionSheet, useConfirm, type SheetAction } from '../../components';
 import type { ReminderRow } from '../../database/queries/overdueInvoices';
 import type { Reminder } from '../../domain/reminders/reminderRecords';
-import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
@@ -92,12 +91,10 @@ export function useReminderCard(): (row: ReminderRow) => SelectionCard {
       dueStage && caution && t(`cautions.${caution}`),
     ];
     return {
-      caption: joinDetails([
-        formatMoney(amount),
-        dueStage && getValueLabel('reminderStage', dueStage),
-      ]),
+      caption: formatMoney(amount),
+      status: dueStage && { label: getValueLabel('reminderStage', dueStage) },
       title: invoice.recipient?.name || String(invoice.number),
-      detail: [joinDetails([invoice.number, describeHistory(row)]), !dueStage && outlook]
+      detail: [invoice.number, describeHistory(row), !dueStage && outlook]
         .filter(Boolean)
         .join('\n'),
       leading: <Icon icon={Clock} size={24} color="secondaryText" />,

@@ -111,19 +111,21 @@ async function storeVersion(
   { isRenewal = false } = {},
 ): Promise<StoredDocument> {
   const { writer, letterhead, user, today } = transaction;
-  const contentHash = await hashLetter(transaction, renderReport(letterhead, report));
+  const letter = renderReport(letterhead, report);
+  const contentHash = await hashLetter(transaction, letter);
+  const rendered = { ...report, letter, contentHash };
   const documents = await listDocuments(writer.db, report.content.subject.property.id);
   const latest = findLatestVersion(
     documents.filter(({ reportRequest }) => isEqual(reportRequest, report.request)),
   );
-  if (!latest) return createVersion(transaction, report, contentHash, []);
+  if (!latest) return createVersion(transaction, rendered, []);
 
   const replaceLatest = (): Promise<StoredDocument> =>
-    createVersion(transaction, report, contentHash, listEarlierVersions(latest, documents));
+    createVersion(transaction, rendered, listEarlierVersions(latest, documents));
   if (await isOutdated(writer.db, latest)) return replaceLatest();
   // What has happened since is told in a new letter, and the earlier one stays true.
   if (haveFactsChanged(latest.shownFacts ?? {}, report.facts)) {
-    return createVersion(transaction, report, contentHash, []);
+    return createVersion(transaction, rendered, []);
   }
 
   // Merely opening an old or a colleague's report must not replace it.
@@ -135,15 +137,16 @@ async function storeVersion(
 /** `earlierVersions` are those that it replaces, newest first. */
 function createVersion(
   transaction: DocumentTransaction,
-  report: LoadedReport,
-  contentHash: string,
+  report: LoadedReport & { letter: Letter; contentHash: string },
   earlierVersions: StoredDocument[],
 ): Promise<StoredDocument> {
-  const { request, facts, content } = report;
+  const { request, facts, content, contentHash } = report;
   const corrected = earlierVersions.find(({ shownFacts }) =>
     haveFactsChanged(shownFacts ?? {}, facts),
   );
-  const letter = renderReport(transaction.letterhead, report, corrected);
+  const letter = corrected
+    ? renderReport(transaction.letterhead, report, corrected)
+    : report.letter;
   const { property, unit, recipient } = content.subject;
   return createDocument(transaction, letter, {
     kind: 'report',

@@ -17,7 +17,10 @@ import { printHtml } from '../documents/pdfFiles';
 import { buildReportLetter } from '../documents/storeReport';
 import { ITEMS_PER_TRANSACTION, listDocumentsToSend } from './runItems';
 
-/** About 4 MB of HTML. */
+/** Receives the share of a job's letters that are laid out, from 0 to 1. */
+type ProgressListener = (progress: number) => void;
+
+/** About 8 MB of HTML. */
 export const MAX_ITEMS_PER_PRINT_JOB = 400;
 
 /**
@@ -27,6 +30,7 @@ export const MAX_ITEMS_PER_PRINT_JOB = 400;
 export async function printRunLetters(
   session: DocumentSession,
   kind: LetterRunKind,
+  onProgress?: ProgressListener,
 ): Promise<void> {
   const { platform, store } = session;
   const items = await listRunItems(store.db, kind, 'unprinted', MAX_ITEMS_PER_PRINT_JOB);
@@ -40,6 +44,7 @@ export async function printRunLetters(
         if (documents.length > 0) printedItems.push(item);
       }
     });
+    onProgress?.(printedItems.length / items.length);
   }
   if (letters.length === 0) return;
 
@@ -56,9 +61,10 @@ export async function printRunLetters(
 export async function reprintRunLetters(
   session: DocumentSession,
   kind: LetterRunKind,
+  onProgress?: ProgressListener,
 ): Promise<void> {
   await resetPrintedItems(session.store.db, kind);
-  await printRunLetters(session, kind);
+  await printRunLetters(session, kind, onProgress);
 }
 
 async function buildLetter(

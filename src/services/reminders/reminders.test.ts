@@ -29,6 +29,9 @@ let invoiceId: string;
 beforeEach(async () => {
   fixture = await createInvoiceFixture();
   session = omitSync(fixture.session);
+  await session.store.write((writer) =>
+    writer.updateRecord('contact', fixture.contactId, { role: 'owner' }),
+  );
 });
 
 /** For 119.00, on 4 January and due on the 18th. */

@@ -143,7 +143,8 @@ async function issueFeeInvoice(
     appointmentId: null,
     recipient,
     serviceDate: today,
-    items,
+    // The fee is not for labour.
+    items: items.map((item) => ({ ...item, isMaterial: true })),
     taxRate: defaultTaxRate,
     paidCash: false,
     // The reminder asks for one transfer of both amounts.
