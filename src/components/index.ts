@@ -45,6 +45,7 @@ export * from './fields/SelectionMark';
 export * from './fields/TextField';
 export * from './fields/ToggleFields';
 export * from './forms/DraftForm';
+export * from './forms/EditorDeleteButton';
 export * from './forms/EditorScreen';
 export * from './forms/Form';
 export * from './forms/formInputs';

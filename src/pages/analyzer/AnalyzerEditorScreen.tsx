@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   buildFormValues,
+  EditorDeleteButton,
   EditorScreen,
   FormChoiceField,
   FormDateField,
@@ -11,12 +10,9 @@ import {
   FormSegmentedControl,
   FormTextField,
   FullRow,
-  IconButton,
   pastDateSchema,
   pickSchema,
   Screen,
-  useAction,
-  useConfirmDeletion,
   useFieldProps,
 } from '../../components';
 import { listActiveUsers } from '../../database/queries/users';
@@ -43,20 +39,11 @@ const schema = pickSchema(analyzerEntity.fields, [
 ]).shape({ checkedOn: pastDateSchema.required() });
 
 export function AnalyzerEditorScreen(): ReactElement {
-  const { t } = useTranslation(['analyzer', 'common']);
+  const { t } = useTranslation('analyzer');
   const { analyzerId } = useRouteParams<'AnalyzerEditor'>();
   const session = useSession();
-  const navigation = useNavigation();
-  const confirmDeletion = useConfirmDeletion();
   const analyzer = useRecord('analyzer', analyzerId);
   const title = t(analyzerId ? 'register.edit' : 'register.add');
-
-  const requestDeletion = useAction(async (id: string) => {
-    const question = { title: t('register.deleteTitle'), message: t('register.deleteMessage') };
-    if (!(await confirmDeletion(question))) return;
-    await deleteAnalyzer(session, id);
-    navigation.goBack();
-  });
 
   if (analyzer === undefined) return <Screen title={title} isLoading />;
   if (analyzerId && !analyzer) return <DeletedRecordScreen />;
@@ -65,11 +52,10 @@ export function AnalyzerEditorScreen(): ReactElement {
       title={title}
       actions={
         analyzer && (
-          <IconButton
-            variant="danger"
-            icon={Trash}
-            label={t('common:delete')}
-            onPress={() => requestDeletion(analyzer.id)}
+          <EditorDeleteButton
+            question={t('register.deleteTitle')}
+            consequence={t('register.deleteMessage')}
+            onDelete={() => deleteAnalyzer(session, analyzer.id)}
           />
         )
       }

@@ -1,18 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
-import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   buildFormValues,
+  EditorDeleteButton,
   EditorScreen,
   FormChoiceField,
   FormSection,
   FormTextField,
-  IconButton,
   pickSchema,
   Screen,
-  useAction,
-  useConfirmDeletion,
   useFieldProps,
 } from '../../components';
 import { catalogueEntry } from '../../domain/entities/catalogueEntry';
@@ -29,22 +25,13 @@ import {
 const schema = pickSchema(catalogueEntry.fields, ['text', 'area', 'severity']);
 
 export function CatalogueEntryEditorScreen(): ReactElement {
-  const { t } = useTranslation(['defects', 'common']);
+  const { t } = useTranslation('defects');
   const { getEntityLabel, getOptions } = useRecordLabels();
   const getFieldProps = useFieldProps('catalogueEntry');
   const { entryId } = useRouteParams<'CatalogueEntryEditor'>();
   const session = useSession();
-  const navigation = useNavigation();
-  const confirmDeletion = useConfirmDeletion();
   const entry = useRecord('catalogueEntry', entryId);
   const title = getEntityLabel('catalogueEntry');
-
-  const requestDeletion = useAction(async (id: string) => {
-    const texts = { title: t('ownCatalogue.deleteTitle'), message: t('ownCatalogue.hint') };
-    if (!(await confirmDeletion(texts))) return;
-    await deleteCatalogueEntry(session, id);
-    navigation.goBack();
-  });
 
   if (entry === undefined) return <Screen title={title} isLoading />;
   return (
@@ -52,11 +39,10 @@ export function CatalogueEntryEditorScreen(): ReactElement {
       title={title}
       actions={
         entry && (
-          <IconButton
-            variant="danger"
-            icon={Trash}
-            label={t('common:delete')}
-            onPress={() => requestDeletion(entry.id)}
+          <EditorDeleteButton
+            question={t('ownCatalogue.deleteTitle')}
+            consequence={t('ownCatalogue.hint')}
+            onDelete={() => deleteCatalogueEntry(session, entry.id)}
           />
         )
       }

@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import {
   buildFormValues,
+  EditorDeleteButton,
   EditorScreen,
   FormChoiceField,
   FormDecimalField,
@@ -12,11 +11,8 @@ import {
   FormSwitchField,
   FormTextField,
   FullRow,
-  IconButton,
   pickSchema,
   Screen,
-  useAction,
-  useConfirmDeletion,
   useFieldProps,
   useFormValues,
 } from '../../components';
@@ -41,23 +37,11 @@ const schema = pickSchema(priceItemEntity.fields, [
 });
 
 export function PriceItemEditorScreen(): ReactElement {
-  const { t } = useTranslation(['firm', 'common']);
+  const { t } = useTranslation('firm');
   const { priceItemId } = useRouteParams<'PriceItemEditor'>();
   const session = useSession();
-  const navigation = useNavigation();
-  const confirmDeletion = useConfirmDeletion();
   const priceItem = useRecord('priceItem', priceItemId);
   const title = t(priceItemId ? 'prices.edit' : 'prices.add');
-
-  const requestDeletion = useAction(async (id: string) => {
-    const isConfirmed = await confirmDeletion({
-      title: t('prices.deleteTitle'),
-      message: t('prices.deleteMessage'),
-    });
-    if (!isConfirmed) return;
-    await deletePriceItem(session, id);
-    navigation.goBack();
-  });
 
   if (priceItem === undefined) return <Screen title={title} isLoading />;
   return (
@@ -65,11 +49,10 @@ export function PriceItemEditorScreen(): ReactElement {
       title={title}
       actions={
         priceItem && (
-          <IconButton
-            variant="danger"
-            icon={Trash}
-            label={t('common:delete')}
-            onPress={() => requestDeletion(priceItem.id)}
+          <EditorDeleteButton
+            question={t('prices.deleteTitle')}
+            consequence={t('prices.deleteMessage')}
+            onDelete={() => deletePriceItem(session, priceItem.id)}
           />
         )
       }

@@ -1,19 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
-import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   buildFormValues,
+  EditorDeleteButton,
   EditorScreen,
   FormSection,
   FormSwitchField,
   FormTextField,
   FullRow,
-  IconButton,
   pickSchema,
   Screen,
-  useAction,
-  useConfirmDeletion,
   useFieldProps,
 } from '../../components';
 import { acceptanceForm } from '../../domain/entities/acceptanceForm';
@@ -29,21 +25,12 @@ import {
 const schema = pickSchema(acceptanceForm.fields, ['title', 'text', 'isFinalStage']);
 
 export function AcceptanceFormEditorScreen(): ReactElement {
-  const { t } = useTranslation(['statutoryChecks', 'records', 'common']);
-  const navigation = useNavigation();
+  const { t } = useTranslation(['statutoryChecks', 'records']);
   const session = useSession();
-  const confirmDeletion = useConfirmDeletion();
   const getFieldProps = useFieldProps('acceptanceForm');
   const { acceptanceFormId } = useRouteParams<'AcceptanceFormEditor'>();
   const form = useRecord('acceptanceForm', acceptanceFormId);
   const title = t('records:entities.acceptanceForm');
-
-  const requestDeletion = useAction(async (id: string) => {
-    const texts = { title: t('forms.deleteTitle'), message: t('forms.deleteMessage') };
-    if (!(await confirmDeletion(texts))) return;
-    await deleteAcceptanceForm(session, id);
-    navigation.goBack();
-  });
 
   if (form === undefined) return <Screen title={title} isLoading />;
   return (
@@ -51,11 +38,10 @@ export function AcceptanceFormEditorScreen(): ReactElement {
       title={title}
       actions={
         form && (
-          <IconButton
-            variant="danger"
-            icon={Trash}
-            label={t('common:delete')}
-            onPress={() => requestDeletion(form.id)}
+          <EditorDeleteButton
+            question={t('forms.deleteTitle')}
+            consequence={t('forms.deleteMessage')}
+            onDelete={() => deleteAcceptanceForm(session, form.id)}
           />
         )
       }
