@@ -35,7 +35,8 @@ test('the master amends a decree offline, and its letter and periods follow', as
   await pickDateOrTime(page, 'Heard on', '2027-03-09');
   await pressButton(page, 'Issue the decree');
 
-  const { text } = await readShownPdf(page);
+  const { text, pageTexts } = await readShownPdf(page);
+  expect(pageTexts).toHaveLength(1);
   expect(text).toContain('01.03. – 31.05.');
   expect(text).toContain('ersetzt den Bescheid vom 15.01.2026');
   expect(text).toContain('Greta Voß wurde am 09.03.2027 angehört. Auf Ihren Wunsch.');

@@ -5,11 +5,11 @@ import type { Database } from '../../database/schema';
 import { PROOF_DEADLINE_DAYS } from '../../domain/decrees/decreedWork';
 import { isTranscribed, type Decree } from '../../domain/decrees/decreeHistory';
 import type { DecreeRow } from '../../domain/decrees/decreeRow';
+import { createDecreeText } from '../../domain/decrees/decreeText';
 import { getFrequency } from '../../domain/decrees/recurrence';
 import { AppError } from '../../domain/errors/appError';
 import { html, type Content } from '../../domain/text/html';
 import { joinDetails } from '../../domain/text/joinDetails';
-import { createDecreeText } from '../../i18n/decreeText';
 import { i18n } from '../../i18n/i18n';
 import type { ReportKind } from '../documentKind';
 import { renderLines, renderParagraph, renderSection, renderTable } from '../frame/blocks';
@@ -92,7 +92,6 @@ function renderRuling(locale: Locale, { decree, replacedDate }: DecreeContent): 
 }
 
 function renderRow(locale: Locale, row: DecreeRow, issuedOn: string): Content[] {
-  const t = getTranslator(locale);
   const text = createDecreeText(locale.language);
   const flue = text.describeFlue(row);
   return [

@@ -29,7 +29,7 @@ export const decreeRowSchema = recurrenceSchema.shape({
 });
 export type DecreeRow = yup.InferType<typeof decreeRowSchema>;
 
-export type RowProblem = RecurrenceProblem | 'noFireplace' | 'repeatedWork';
+type RowProblem = RecurrenceProblem | 'noFireplace' | 'repeatedWork';
 
 export function listRowInstallationIds({ fireplaces }: Pick<DecreeRow, 'fireplaces'>): string[] {
   return fireplaces.map(({ installationId }) => installationId);

@@ -4,7 +4,7 @@ import type { Period } from '../dates/period';
 import { dateSchema } from '../entities/schemas';
 
 export const MAX_PERIODS_PER_YEAR = 12;
-export const MAX_YEAR_INTERVAL = 10;
+const MAX_YEAR_INTERVAL = 10;
 
 /** Every day of the calendar exists in this year. */
 export const LEAP_YEAR = 2000;

@@ -25,7 +25,7 @@ export interface RequiredWork {
 }
 
 /** What a row says apart from its number and its periods. */
-export type RowSubject = Omit<DecreeRow, keyof Recurrence | 'number'>;
+type RowSubject = Omit<DecreeRow, keyof Recurrence | 'number'>;
 
 /** The work that the fireplaces in use on `date` call for, and that none of `rows` names. */
 export function listRequiredWork(

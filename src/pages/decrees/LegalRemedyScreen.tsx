@@ -11,12 +11,12 @@ import {
   Section,
   useFormField,
 } from '../../components';
+import { getLegalRemedyText } from '../../domain/decrees/decreeText';
 import type { DocumentLanguage } from '../../domain/entities/district';
 import { requiredTextSchema } from '../../domain/entities/schemas';
 import { LIMITS } from '../../domain/limits';
 import { useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
-import { getLegalRemedyText } from '../../i18n/decreeText';
 import { i18n } from '../../i18n/i18n';
 import { updateFirm } from '../../services/firm/firmSettings';
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
+import { createDecreeText, type DecreeText } from '../../domain/decrees/decreeText';
 import { useFormat } from '../../hooks/useFormat';
-import { createDecreeText, type DecreeText } from '../../i18n/decreeText';
 
 export function useDecreeText(): DecreeText {
   const { language } = useFormat();

@@ -1,12 +1,12 @@
-import { formatPeriod, type Period } from '../domain/dates/period';
-import type { DecreedFireplace, DecreeRow } from '../domain/decrees/decreeRow';
-import { findFirstRegularPeriod } from '../domain/decrees/decreeSchedule';
-import type { AnnualPeriod, Frequency } from '../domain/decrees/recurrence';
-import type { EntityValues } from '../domain/entities/registry';
-import { createFormat } from './format';
-import { i18n } from './i18n';
-import type { Language } from './language';
-import { createRecordLabels } from './recordLabels';
+import { createFormat } from '../../i18n/format';
+import { i18n } from '../../i18n/i18n';
+import type { Language } from '../../i18n/language';
+import { createRecordLabels } from '../../i18n/recordLabels';
+import { formatPeriod, type Period } from '../dates/period';
+import type { EntityValues } from '../entities/registry';
+import type { DecreedFireplace, DecreeRow } from './decreeRow';
+import { findFirstRegularPeriod } from './decreeSchedule';
+import type { AnnualPeriod, Frequency } from './recurrence';
 
 const SUMMARIZED_FIREPLACE_COUNT = 2;
 
