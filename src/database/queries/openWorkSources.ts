@@ -81,10 +81,16 @@ function selectDueWork(filter: WorkFilter, today: string): Sql {
   // '9' sorts after every date.
   const getDate = (task: RecurringTask): Sql =>
     sql`ifnull(min(${selectOpenDueDate(task, today)}), '9')`;
-  const getUnplannedDate = (task: RecurringTask): Sql => sql`iif(
-    propertyId in (select propertyId from matchingAppointment where ${matchTasks([task])})
-      and ${matchPlannedTask(sql`installation.propertyId`, task, getDate(task), today)},
-    '9', ${getDate(task)})`;
+  const nearFuture = addToDate(today, MAX_PLANNED_DELAY_DAYS, 'days');
+  // Most appointments are near, which spares the lookup by property.
+  const getUnplannedDate = (task: RecurringTask): Sql => {
+    const appointments = sql`select propertyId from matchingAppointment where ${matchTasks([task])}`;
+    return sql`iif(
+      propertyId in (${appointments} and start < ${nearFuture})
+        or (propertyId in (${appointments} and start >= ${nearFuture})
+          and ${matchPlannedTask(sql`installation.propertyId`, task, getDate(task), today)}),
+      '9', ${getDate(task)})`;
+  };
   const dueConditions = tasks.map((task) => sql`${selectOpenDueDate(task, today)} is not null`);
   // `limit -1` keeps SQLite from computing `dueAt` again for each condition on it.
   return sql`

@@ -30,6 +30,9 @@ import { WorkloadSection } from './WorkloadSection';
 import { findLeadingState } from './workStateStyles';
 import { MonthHeadings, StreetYearRow } from './YearGrid';
 
+/** More than a team can walk in a month. */
+const MAX_STREETS_PER_PLAN = 100;
+
 export function YearPlanScreen(): ReactElement {
   return (
     <FocusedQueries>
@@ -59,7 +62,8 @@ function YearPlan(): ReactElement {
       ),
     [overview, isWide, monthIndex],
   );
-  const dueStreets = streets?.filter(({ months }) => months[monthIndex]?.due) ?? [];
+  const dueStreets =
+    streets?.filter(({ months }) => months[monthIndex]?.due).slice(0, MAX_STREETS_PER_PLAN) ?? [];
   const pageUnit = isWide ? 'years' : 'months';
 
   function selectMonth(index: number): void {
