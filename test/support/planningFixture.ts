@@ -5,6 +5,7 @@ import { listStreets } from '../../src/database/queries/streets';
 import { addDays, toTimestamp } from '../../src/domain/dates/calendarDate';
 import type { EntityInput, EntityName } from '../../src/domain/entities/registry';
 import { planStreets, type PlanOptions } from '../../src/domain/planning/streetPlan';
+import { proposePlanValues } from '../../src/pages/planning/planValues';
 import { PROPERTY_INPUT } from './propertyFixture';
 import { buildTestDecree, buildTestRow } from './testDecrees';
 import { createTestPlatform } from './testPlatform';
@@ -13,15 +14,6 @@ import { createTestPlatform } from './testPlatform';
 export const TODAY = '2027-03-10';
 export const MASTER = { id: 'U1', role: 'master' } as const;
 export const EMPLOYEE = { id: 'U2', role: 'employee' } as const;
-
-export const PLAN_DEFAULTS = {
-  userId: null,
-  startTime: null,
-  worksOnFirstDay: false,
-  minutesPerStop: 20,
-  order: 'bySide',
-  overrides: {},
-} as const;
 
 interface HouseOptions extends Partial<EntityInput<'property'>> {
   /** By default the stove is due again on 20 March, after six months. */
@@ -87,7 +79,13 @@ export async function createPlanningFixture() {
       const period = { firstDate, lastDate: addDays(firstDate, dayCount - 1) };
       const streetKeys = (await listStreets(store.db)).map(({ key }) => key);
       const inputs = await loadPlanInputs(store.db, streetKeys, period, TODAY);
-      return planStreets(inputs, { ...PLAN_DEFAULTS, period, now, planner: MASTER, ...options });
+      return planStreets(inputs, {
+        ...proposePlanValues({}, firstDate),
+        period,
+        now,
+        planner: MASTER,
+        ...options,
+      });
     },
   };
 }

@@ -10,9 +10,9 @@ import { isDuplicateAppointment } from '../../../src/domain/planning/duplicateAp
 import { planStreets, type PlannedStop } from '../../../src/domain/planning/streetPlan';
 import { WALKING_ORDERS } from '../../../src/domain/planning/walkingOrder';
 import { listEffectiveEntries } from '../../../src/domain/work/workEntries';
+import { proposePlanValues } from '../../../src/pages/planning/planValues';
 import { savePlannedStops } from '../../../src/services/planning/streetPlan';
 import { saveWorkingTime } from '../../../src/services/planning/workingTime';
-import { PLAN_DEFAULTS } from '../../support/planningFixture';
 import type { ActionContext, FinalState, WorkdayFeature } from './feature';
 
 /** The id of the device that planned each appointment. */
@@ -25,7 +25,7 @@ async function planStreet(context: ActionContext, deviceIds: DeviceIds) {
   const period = { firstDate, lastDate: addDays(firstDate, 6) };
   const streetKeys = (await listStreets(db)).map(({ key }) => key);
   const options = {
-    ...PLAN_DEFAULTS,
+    ...proposePlanValues({}, firstDate),
     period,
     order: random.pickItem(WALKING_ORDERS),
     planner: session.user,
