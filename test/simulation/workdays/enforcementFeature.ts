@@ -112,7 +112,10 @@ function checkStepsHappened(state: FinalState, postedLetterIds: Set<string>): vo
 /** A report goes to the authority alone, and no letter to an owner goes there. */
 function checkAuthorityMail(state: FinalState): void {
   for (const { id, toAddress, attachments } of listRows(state, 'email')) {
-    for (const { recordId } of attachments) {
+    // The application to collect fees encloses the owner's invoice and reminder.
+    const hasEnclosures =
+      state.recordsById.get(attachments[0]?.recordId)?.row.reportType === 'collectionRequest';
+    for (const { recordId } of hasEnclosures ? attachments.slice(0, 1) : attachments) {
       const isToAuthority = Boolean(state.recordsById.get(recordId)?.row.recipient?.isAuthority);
       assert.equal(
         toAddress === AUTHORITY.authorityEmail,
