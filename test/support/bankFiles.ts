@@ -6,7 +6,7 @@ import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { sumAmounts } from '../../src/domain/invoices/invoiceTotals';
 
-export const FIRM_IBAN = 'DE89370400440532013000';
+const FIRM_IBAN = 'DE89370400440532013000';
 export const CUSTOMER_IBAN = 'DE02120300000000202051';
 
 export interface BankEntry {
@@ -175,13 +175,12 @@ export function buildReturn(debit: BankEntry, date: string): BankEntry {
   };
 }
 
-export interface DatevFile {
-  text: string;
+interface DatevFile {
   header: string[];
   rows: Record<string, string>[];
 }
 
-export function parseGermanCsv(text: string): Record<string, string>[] {
+function parseGermanCsv(text: string): Record<string, string>[] {
   const options = { header: true, delimiter: ';', skipEmptyLines: true };
   return Papa.parse<Record<string, string>>(text, options).data;
 }
@@ -190,10 +189,7 @@ export function readDatevArchive(bytes: Uint8Array): Record<string, DatevFile> {
   const entries = Object.entries(unzipSync(bytes)).map(([name, content]) => {
     const text = iconv.decode(Buffer.from(content), 'cp1252');
     const [headerLine = '', ...lines] = text.split('\r\n');
-    return [
-      name,
-      { text, header: headerLine.split(';'), rows: parseGermanCsv(lines.join('\r\n')) },
-    ];
+    return [name, { header: headerLine.split(';'), rows: parseGermanCsv(lines.join('\r\n')) }];
   });
   return Object.fromEntries(entries);
 }

@@ -13,7 +13,7 @@ import { buildRecipient } from '../../src/domain/documents/parties';
 import type { EntityRecord } from '../../src/domain/entities/registry';
 import type { InvoiceDraft } from '../../src/domain/invoices/invoiceDraft';
 import { negateAmount } from '../../src/domain/invoices/invoiceTotals';
-import { buildVoid } from '../../src/domain/payments/payments';
+import { buildVoid, listEffectivePayments } from '../../src/domain/payments/payments';
 import {
   createDebitBatch,
   recordDebitReturn,
@@ -366,11 +366,30 @@ describe('a batch in the statement', () => {
     expect(await readPaidAmounts(...invoices)).toEqual(['59.50', '0.00']);
   });
 
-  it("is not confused with a stranger's transfer of its sum", async () => {
-    await importEntries([
-      buildTransfer('Miete', { date: DEBIT_DATE, amount: '119.00', name: 'Jan Petersen' }),
-    ]);
-    expect(await listPayments()).toEqual([]);
+  it.each([CUSTOMER_IBAN, undefined])(
+    "is not confused with a stranger's transfer of its sum from %s",
+    async (iban) => {
+      const payer = { name: 'Jan Petersen', iban };
+      await importEntries([
+        buildTransfer('Miete', { date: DEBIT_DATE, amount: '119.00', ...payer }),
+      ]);
+      expect(await listPayments()).toEqual([]);
+    },
+  );
+
+  it('is expected again, without any payment, once a lone return is undone', async () => {
+    await importEntries([returned]);
+    await undoBooking(master, (await listBookings())[0].id);
+    expect(listEffectivePayments(await listPayments())).toEqual([]);
+    expect(await listInCollection()).toHaveLength(2);
+  });
+
+  it('cannot be undone before its return', async () => {
+    await importEntries([...blocks, returned], writeSparkasseCsv);
+    const credit = (await listBookings()).find(({ date }) => date === DEBIT_DATE)!;
+    await expect(undoBooking(master, credit.id)).rejects.toMatchObject({
+      code: 'bookingHasReturn',
+    });
   });
 });
 

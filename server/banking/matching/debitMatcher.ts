@@ -39,6 +39,7 @@ interface Group {
 const CREDIT_DAYS = { before: 3, after: 30 };
 const RETURN_DAYS = { before: 20, after: 70 };
 const MAX_RETURN_CHARGES = 25;
+const BATCH_PATTERN = /samm(el|ler)|lastschrift/i;
 
 function getDirection({ amount }: Pick<StatementLine, 'amount'>): Direction {
   return amount.startsWith('-') ? 'return' : 'credit';
@@ -126,11 +127,10 @@ export class DebitMatcher {
       .replaceAll(' ', '');
     const groups = this.groupsBySum.get(line.amount) ?? [];
     const quotedGroups = groups.filter(({ reference }) => quotedText.includes(reference));
-    // A line with a payer is a transfer, whatever its amount.
     const timelyGroups = groups
       .filter(
         ({ collections }) =>
-          !line.iban && collections.some((item) => isWithin(CREDIT_DAYS, item, line)),
+          !isTransfer(line) && collections.some((item) => isWithin(CREDIT_DAYS, item, line)),
       )
       .sort(
         (left, right) => getDistance(left.collections, line) - getDistance(right.collections, line),
@@ -177,6 +177,12 @@ function listGroups(collections: Collection[]): Group[] {
       collections: items,
     })),
   );
+}
+
+/** A line with a payer or an invoice number is no batch's sum, whatever its amount. */
+function isTransfer(line: StatementLine): boolean {
+  const hasPayerName = line.name !== '' && !BATCH_PATTERN.test(`${line.name} ${line.text}`);
+  return line.iban !== '' || hasPayerName || listCompactNumbers(line).length > 0;
 }
 
 function isReferredTo(line: StatementLine, collection: Collection): boolean {

@@ -92,7 +92,7 @@ async function prepareLines(
   const getDebitRank = ({ amount }: StatementLine): number => Number(amount.startsWith('-'));
   return lines
     .filter(({ amount }) => Number(amount) !== 0)
-    .map((line) => (line.iban === ownIban ? { ...line, iban: '' } : line))
+    .map((line) => (ownIban && line.iban === ownIban ? { ...line, name: '', iban: '' } : line))
     .sort(
       (left, right) =>
         Date.parse(left.date) - Date.parse(right.date) || getDebitRank(left) - getDebitRank(right),

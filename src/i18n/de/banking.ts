@@ -155,6 +155,7 @@ export const banking: typeof english = {
   },
   bookings: {
     title: 'Gebuchte Umsätze',
+    invoices: 'Gebucht auf {{invoices}}',
     wrongTitle: 'Falsch zugeordnet?',
     wrongMessage: 'Die Zahlungen, die dieser Umsatz gebucht hat, werden zurückgenommen.',
     reassign: 'Aufheben und neu zuordnen',

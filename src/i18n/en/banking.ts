@@ -153,6 +153,7 @@ export const banking = {
   },
   bookings: {
     title: 'Booked lines',
+    invoices: 'Booked on {{invoices}}',
     wrongTitle: 'Is this match wrong?',
     wrongMessage: 'The payments that this line added are taken back.',
     reassign: 'Undo and assign again',

@@ -59,11 +59,13 @@ export function BankBookingsScreen(): ReactElement {
 
   function renderCard(booking: BookingRow): ReactElement {
     const count = booking.paymentIds.length - booking.invoiceNumbers.length;
+    const invoices = joinDetails([
+      ...booking.invoiceNumbers,
+      count > 0 && t('moreInvoices', { count }),
+    ]);
     return (
       <ListCard {...describeLine(booking)} onPress={() => openMenu(booking)}>
-        <Text variant="detail">
-          {joinDetails([...booking.invoiceNumbers, count > 0 && t('moreInvoices', { count })])}
-        </Text>
+        <Text variant="detail">{t('bookings.invoices', { invoices })}</Text>
       </ListCard>
     );
   }

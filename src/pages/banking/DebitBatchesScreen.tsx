@@ -83,10 +83,10 @@ function BatchCard({ batch }: { batch: DebitBatchRow }): ReactElement {
         t('debits.count', { count: batch.collectionCount }),
         formatMoney(batch.total),
       ])}
-      detail={joinDetails([
+      detail={[
         t('batches.firstDate', { date: formatDate(batch.firstDate) }),
         buildMessageId(id),
-      ])}
+      ].join('\n')}
       status={{ label: t(`batches.states.${state}`), tone: STATE_TONES[state] }}
       onPress={state === 'withdrawn' ? undefined : openMenu}
     />
