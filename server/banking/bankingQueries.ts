@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { listFieldValues } from '../../src/domain/banking/recordReader';
+import { listFieldValues } from '../../src/domain/sync/recordReader';
 import { matchAny, selectRecords } from '../sync/recordQueries';
 import type { BankingTransaction } from './bankingTransaction';
 

@@ -1,12 +1,11 @@
-import { sql } from 'kysely';
-import type { RecordReader } from '../../src/domain/banking/recordReader';
 import type { EntityName, EntityRecord } from '../../src/domain/entities/registry';
 import { AppError } from '../../src/domain/errors/appError';
+import type { RecordReader } from '../../src/domain/sync/recordReader';
 import type { Principal } from '../auth/principal';
 import type { ServerDatabase } from '../database/database';
 import { writeToDistrict, type DistrictWriter } from '../sync/districtWriter';
 import type { WriteContext } from '../sync/listeners';
-import { matchAny, selectRecords } from '../sync/recordQueries';
+import { createRecordReader } from '../sync/recordReader';
 
 export type Master = Pick<Principal, 'districtId' | 'userId'>;
 
@@ -33,18 +32,6 @@ export function runBankingTransaction<Result>(
       timestamp: context.getNow().toISOString(),
     }),
   );
-}
-
-export function createRecordReader(db: ServerDatabase, districtId: string): RecordReader {
-  return async <Name extends EntityName>(entity: Name, filter: object) => {
-    const conditions = Object.entries({ ...filter, districtId: [districtId] }).map(
-      ([name, values]) => sql`${sql.ref(`${entity}.${name}`)} = ${matchAny(values)}`,
-    );
-    const records = await selectRecords<EntityName>(db, entity)
-      .where(sql<boolean>`${sql.join(conditions, sql` and `)}`)
-      .execute();
-    return records as unknown as EntityRecord<Name>[];
-  };
 }
 
 export async function getRecord<Name extends EntityName>(

@@ -10,10 +10,10 @@ import {
   subtractAmount,
   type InvoiceTotals,
 } from '../../src/domain/invoices/invoiceTotals';
+import { formatDateCell, formatDecimalCell, formatTextCell } from '../../src/domain/text/germanCsv';
 import type { ServerDatabase } from '../database/database';
 import { readBatches } from '../database/snapshot';
 import { selectRecords } from '../sync/recordQueries';
-import { formatDateCell, formatDecimalCell, formatTextCell } from './germanCsv';
 import { buildJournalCsv } from './journalCsv';
 
 interface JournalInvoice extends EntityRecord<'invoice'> {

@@ -1,6 +1,6 @@
+import { BYTE_ORDER_MARK, formatCsvLines } from '../../src/domain/text/germanCsv';
 import type { ServerDatabase } from '../database/database';
 import { readFromSnapshot } from '../database/snapshot';
-import { BYTE_ORDER_MARK, formatCsvLines } from './germanCsv';
 
 /** The CSV text of the rows that `readRows` yields from one snapshot, or null if there are none. */
 export function buildJournalCsv<Row>(

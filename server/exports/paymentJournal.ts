@@ -2,10 +2,10 @@ import { sql } from 'kysely';
 import type { Period } from '../../src/domain/dates/period';
 import type { EntityRecord } from '../../src/domain/entities/registry';
 import { AppError } from '../../src/domain/errors/appError';
+import { formatDateCell, formatDecimalCell, formatTextCell } from '../../src/domain/text/germanCsv';
 import type { ServerDatabase } from '../database/database';
 import { readBatches } from '../database/snapshot';
 import { selectRecords } from '../sync/recordQueries';
-import { formatDateCell, formatDecimalCell, formatTextCell } from './germanCsv';
 import { buildJournalCsv } from './journalCsv';
 
 type JournalPayment = EntityRecord<'payment'> & { userName: string | null };

@@ -29,6 +29,7 @@ import { BANKING_SQL } from './0037-banking';
 import { DECREES_SQL } from './0038-decrees';
 import { packedSignaturesMigration } from './0039-packed-signatures';
 import { NOTICES_SQL } from './0040-notices';
+import { REGISTER_SQL } from './0041-register';
 
 /** Append only. They run in the order of their names. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -62,6 +63,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0038-decrees': createMigration(DECREES_SQL),
   '0039-packed-signatures': packedSignaturesMigration,
   '0040-notices': createMigration(NOTICES_SQL),
+  '0041-register': createMigration(REGISTER_SQL),
 };
 
 function createMigration(statements: string): Migration {

@@ -39,6 +39,7 @@ const ACCESS: Record<EntityName, { rights: string[]; edit: Record<string, unknow
   analyzer: { rights: ['RCUD', 'R', 'R', 'C'], edit: { label: 'x' } },
   catalogueEntry: { rights: ['RCUD', 'R', 'R', 'C'], edit: { text: 'x' } },
   quarterlyCheck: { rights: ['RC', '', '', ''], edit: { date: '2026-03-03' } },
+  registerClosing: { rights: ['RC', '', '', ''], edit: { houseCount: 2 } },
   property: { rights: ['RCUD', 'RCUD', '', ''], edit: { notes: 'x' } },
   unit: { rights: ['RCUD', 'RCUD', '', ''], edit: { notes: 'x' } },
   contact: { rights: ['RCUD', 'RCUD', '', ''], edit: { phone: '1' } },
@@ -194,6 +195,15 @@ async function insertRecord(entity: EntityName): Promise<{ id: string }> {
       userId: accounts.master.user.id,
       date: '2026-03-02',
       createdAt: '2026-03-02T08:00:00Z',
+    },
+    registerClosing: {
+      id: randomUUID(),
+      year: 2024,
+      date: '2025-01-20',
+      userId: accounts.master.user.id,
+      houseCount: 1,
+      snapshotUri: `${'0'.repeat(64)}.zip`,
+      createdAt: '2025-01-20T08:00:00Z',
     },
     enforcementStep: {
       id: randomUUID(),

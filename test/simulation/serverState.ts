@@ -71,7 +71,16 @@ export function isVisibleTo(
 ): boolean {
   if (districtId !== user.districtId) return false;
   if (user.role === 'master') return true;
-  if (['reviewFlag', 'debitBatch', 'bankBooking', 'debtor', 'quarterlyCheck'].includes(entity))
+  if (
+    [
+      'reviewFlag',
+      'debitBatch',
+      'bankBooking',
+      'debtor',
+      'quarterlyCheck',
+      'registerClosing',
+    ].includes(entity)
+  )
     return false;
   if (entity === 'appointment') return row.userId === user.id;
   if (entity === 'payment' && row.userId === user.id) return true;

@@ -27,6 +27,7 @@ export type HouseEntity = Exclude<
   | 'reviewFlag'
   | 'catalogueEntry'
   | 'quarterlyCheck'
+  | 'registerClosing'
   | 'enforcementStep'
 >;
 

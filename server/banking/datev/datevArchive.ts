@@ -4,15 +4,11 @@ import { splitIntoChunks } from '../../../src/domain/collections/splitIntoChunks
 import { addToDate } from '../../../src/domain/dates/calendarDate';
 import type { Period } from '../../../src/domain/dates/period';
 import { AppError } from '../../../src/domain/errors/appError';
-import { formatDateCell, formatDecimalCell } from '../../exports/germanCsv';
+import { formatDateCell, formatDecimalCell } from '../../../src/domain/text/germanCsv';
 import { createZipStream } from '../../exports/zipStream';
 import type { WriteContext } from '../../sync/listeners';
-import {
-  createRecordReader,
-  getRecord,
-  runBankingTransaction,
-  type Master,
-} from '../bankingTransaction';
+import { createRecordReader } from '../../sync/recordReader';
+import { getRecord, runBankingTransaction, type Master } from '../bankingTransaction';
 import { assignDebtorAccounts, listDebtors, type Debtor, type DebtorPosting } from './debtors';
 import { buildExtfFile, formatText, type ExtfHeader, type ExtfRow } from './extfFile';
 import { readPostings } from './postings';

@@ -6,12 +6,12 @@ import {
 } from '../../../src/domain/banking/bankIdentifiers';
 import { loadDebitItems, type DebitItem } from '../../../src/domain/banking/directDebits';
 import type { Collection, Mandate } from '../../../src/domain/banking/mandates';
-import { listFieldValues } from '../../../src/domain/banking/recordReader';
 import { toLocalDate } from '../../../src/domain/dates/calendarDate';
 import { deriveRecordId } from '../../../src/domain/entities/recordId';
 import type { EntityValues, RecordBatch } from '../../../src/domain/entities/registry';
 import { AppError } from '../../../src/domain/errors/appError';
 import { negateAmount } from '../../../src/domain/invoices/invoiceTotals';
+import { listFieldValues } from '../../../src/domain/sync/recordReader';
 import { listFieldNames, pickFields } from '../../../src/domain/sync/recordValues';
 import { listEffectiveEntries } from '../../../src/domain/work/workEntries';
 import type { WriteContext } from '../../sync/listeners';

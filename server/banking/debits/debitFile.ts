@@ -10,15 +10,16 @@ import {
   type Collection,
   type MandateTerms,
 } from '../../../src/domain/banking/mandates';
-import { listFieldValues } from '../../../src/domain/banking/recordReader';
 import { toTimestamp } from '../../../src/domain/dates/calendarDate';
 import type { EntityRecord } from '../../../src/domain/entities/registry';
 import { AppError } from '../../../src/domain/errors/appError';
+import { listFieldValues } from '../../../src/domain/sync/recordReader';
 import { transliterateText } from '../../../src/domain/text/transliterate';
 import { listEffectiveEntries } from '../../../src/domain/work/workEntries';
 import type { ServerDatabase } from '../../database/database';
 import { iterateInSlices } from '../../scheduling/timeSlices';
-import { createRecordReader, getRecord } from '../bankingTransaction';
+import { createRecordReader } from '../../sync/recordReader';
+import { getRecord } from '../bankingTransaction';
 
 type Batch = EntityRecord<'debitBatch'>;
 type Block = ReturnType<SEPA.Document['createPaymentInfo']>;

@@ -1,10 +1,10 @@
 import Decimal from 'decimal.js';
 import type { Collection } from '../../../src/domain/banking/mandates';
-import { listFieldValues } from '../../../src/domain/banking/recordReader';
 import type { LineAssignment, StatementLine } from '../../../src/domain/banking/statements';
 import { groupItems } from '../../../src/domain/collections/groupItems';
 import { AppError } from '../../../src/domain/errors/appError';
 import { sumPayments } from '../../../src/domain/payments/payments';
+import { listFieldValues } from '../../../src/domain/sync/recordReader';
 import { listEffectiveEntries } from '../../../src/domain/work/workEntries';
 import { iterateInSlices } from '../../scheduling/timeSlices';
 import type { WriteContext } from '../../sync/listeners';

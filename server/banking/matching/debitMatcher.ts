@@ -6,12 +6,12 @@ import {
   buildMessageId,
 } from '../../../src/domain/banking/debitReferences';
 import type { Collection } from '../../../src/domain/banking/mandates';
-import { listFieldValues } from '../../../src/domain/banking/recordReader';
 import type { StatementLine } from '../../../src/domain/banking/statements';
 import { groupItems } from '../../../src/domain/collections/groupItems';
 import { addToDate } from '../../../src/domain/dates/calendarDate';
 import type { Period } from '../../../src/domain/dates/period';
 import { sumPayments } from '../../../src/domain/payments/payments';
+import { listFieldValues } from '../../../src/domain/sync/recordReader';
 import { listEffectiveEntries } from '../../../src/domain/work/workEntries';
 import { mapInSlices } from '../../scheduling/timeSlices';
 import { matchAny, selectRecords } from '../../sync/recordQueries';

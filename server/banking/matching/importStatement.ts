@@ -1,6 +1,5 @@
 import { normalizeIdentifier } from '../../../src/domain/banking/bankIdentifiers';
 import type { Collection } from '../../../src/domain/banking/mandates';
-import { listFieldValues } from '../../../src/domain/banking/recordReader';
 import type {
   MatchDoubt,
   OpenLine,
@@ -10,6 +9,7 @@ import type {
 } from '../../../src/domain/banking/statements';
 import type { Period } from '../../../src/domain/dates/period';
 import { negateAmount } from '../../../src/domain/invoices/invoiceTotals';
+import { listFieldValues } from '../../../src/domain/sync/recordReader';
 import { listEffectiveEntries } from '../../../src/domain/work/workEntries';
 import { iterateInSlices } from '../../scheduling/timeSlices';
 import type { WriteContext } from '../../sync/listeners';

@@ -1,6 +1,5 @@
 import Decimal from 'decimal.js';
 import { sql } from 'kysely';
-import { listFieldValues } from '../../../src/domain/banking/recordReader';
 import type { StatementLine } from '../../../src/domain/banking/statements';
 import { splitIntoChunks } from '../../../src/domain/collections/splitIntoChunks';
 import { addToDate } from '../../../src/domain/dates/calendarDate';
@@ -8,6 +7,7 @@ import type { Period } from '../../../src/domain/dates/period';
 import type { EntityRecord } from '../../../src/domain/entities/registry';
 import { buildAccounts, listCountedPayments } from '../../../src/domain/payments/invoiceAccount';
 import { listEffectivePayments, sumPayments } from '../../../src/domain/payments/payments';
+import { listFieldValues } from '../../../src/domain/sync/recordReader';
 import { iterateInSlices, mapInSlices } from '../../scheduling/timeSlices';
 import { matchAny } from '../../sync/recordQueries';
 import { loadConfirmedIds, selectIssuedInvoices, selectUnpaidInvoices } from '../bankingQueries';

@@ -44,6 +44,7 @@ export const OFFICE_ENTITIES = [
   'enforcementStep',
   'catalogueEntry',
   'quarterlyCheck',
+  'registerClosing',
 ] as const satisfies EntityName[];
 
 export type OfficeEntity = (typeof OFFICE_ENTITIES)[number];

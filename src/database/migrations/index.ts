@@ -18,6 +18,7 @@ import { BANKING_SQL } from './0017-banking';
 import { DECREES_SQL } from './0018-decrees';
 import { NOTICES_SQL } from './0019-notices';
 import { BACKFILL_SQL } from './0020-backfill';
+import { REGISTER_SQL } from './0021-register';
 
 // Append only: `user_version` counts the migrations that a database has run. If version 1.0 did not
 // finish its first sync, its indexes are rows of `deferredIndex`: dropping one must handle both.
@@ -42,4 +43,5 @@ export const MIGRATIONS = [
   DECREES_SQL,
   NOTICES_SQL,
   BACKFILL_SQL,
+  REGISTER_SQL,
 ];

@@ -3,9 +3,9 @@ import type { EntityRecord } from '../entities/registry';
 import { subtractAmount, sumAmounts } from '../invoices/invoiceTotals';
 import { buildAccounts, type InvoiceAccount } from '../payments/invoiceAccount';
 import { listEffectivePayments, type Payment } from '../payments/payments';
+import { listFieldValues, type RecordReader } from '../sync/recordReader';
 import { getEarliestCollectionDate } from './collectionDates';
 import { getMandateState, loadMandateRecords, type Collection, type Mandate } from './mandates';
-import { listFieldValues, type RecordReader } from './recordReader';
 
 type Invoice = EntityRecord<'invoice'>;
 

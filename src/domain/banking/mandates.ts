@@ -3,10 +3,10 @@ import { addToDate, toLocalDate } from '../dates/calendarDate';
 import { verifyRecipientContact } from '../documents/addressee';
 import type { Recipient } from '../documents/parties';
 import type { EntityRecord } from '../entities/registry';
+import { listFieldValues, type RecordFilter, type RecordReader } from '../sync/recordReader';
 import { buildSearchText } from '../text/searchText';
 import { listEffectiveEntries } from '../work/workEntries';
 import { isMandateReference, isSepaIban, normalizeIdentifier } from './bankIdentifiers';
-import { listFieldValues, type RecordFilter, type RecordReader } from './recordReader';
 
 type Contact = EntityRecord<'contact'>;
 type FormDoc = EntityRecord<'formDoc'>;

@@ -31,6 +31,7 @@ import { photo } from './photo';
 import { priceItem } from './priceItem';
 import { property } from './property';
 import { quarterlyCheck } from './quarterlyCheck';
+import { registerClosing } from './registerClosing';
 import { reminder } from './reminder';
 import { reviewFlag } from './reviewFlag';
 import { roofSketch } from './roofSketch';
@@ -54,6 +55,7 @@ const ENTITIES = {
   analyzer,
   catalogueEntry,
   quarterlyCheck,
+  registerClosing,
   property,
   unit,
   contact,

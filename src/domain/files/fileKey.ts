@@ -4,6 +4,7 @@ export const MEDIA_TYPES = {
   heic: 'image/heic',
   webp: 'image/webp',
   pdf: 'application/pdf',
+  zip: 'application/zip',
 } as const;
 
 export type FileExtension = keyof typeof MEDIA_TYPES;

@@ -46,6 +46,7 @@ export const records: typeof english = {
     enforcementStep: 'Mitteilung oder Meldung',
     catalogueEntry: 'Katalogeintrag',
     quarterlyCheck: 'Quartalsprüfung',
+    registerClosing: 'Jahresabschluss',
     reviewFlag: 'Prüfhinweis',
   },
   fields,

@@ -45,6 +45,7 @@ export const records = {
     enforcementStep: 'Notice or report',
     catalogueEntry: 'Catalogue entry',
     quarterlyCheck: 'Quarterly check',
+    registerClosing: 'Closing of a year',
     reviewFlag: 'Review notice',
   },
   fields,

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
-import { createRecordReader, type Master } from '../../../server/banking/bankingTransaction';
+import type { Master } from '../../../server/banking/bankingTransaction';
 import { createDebitBatch } from '../../../server/banking/debits/debitBatches';
 import { buildDebitFile } from '../../../server/banking/debits/debitFile';
 import { assignLines } from '../../../server/banking/matching/assignLines';
 import { importStatement } from '../../../server/banking/matching/importStatement';
 import { readStatement } from '../../../server/banking/statements/readStatement';
+import { createRecordReader } from '../../../server/sync/recordReader';
 import { listMandates, loadMandateBook } from '../../../src/database/queries/mandates';
 import { getRecord, listPropertyRecords } from '../../../src/database/queries/records';
 import { findRecipientMandate } from '../../../src/domain/banking/mandates';

@@ -10,6 +10,7 @@ import { applyInvoiceRules } from './invoices';
 import { alignWithMeasurement, applyCorrection } from './measurementCorrections';
 import { enforceLimits } from './measurementLimits';
 import { applyPaymentRules } from './payments';
+import { checkYearEnded } from './registerClosings';
 import { flagCheckBreaches } from './statutoryChecks';
 import { applyVisit } from './visits';
 
@@ -44,4 +45,5 @@ export async function applyRecordRules(
   }
   if (after.entity === 'payment') await applyPaymentRules(push, after);
   if (after.entity === 'enforcementStep') await checkStepPermitted(push, after);
+  if (after.entity === 'registerClosing') checkYearEnded(push, after);
 }

@@ -123,6 +123,7 @@ export const fields: typeof english = {
   grossPrice: 'Bruttopreis',
   heardName: 'Angehörte Person',
   heardOn: 'Angehört am',
+  houseCount: 'Zahl der Liegenschaften',
   houseNo: 'Hausnummer',
   iban: 'IBAN',
   inspectionDoneOn: 'Letzte Überprüfung',
@@ -265,6 +266,7 @@ export const fields: typeof english = {
   signedAt: 'Unterschrieben',
   signerName: 'Unterzeichnende Person',
   smallBusiness: 'Kleinunternehmer (§\u00a019\u00a0UStG)',
+  snapshotUri: 'Kehrbuch beim Abschluss',
   sortKey: 'Sortierung',
   source: 'Quelle',
   sourceId: 'Grundlage',
@@ -318,4 +320,5 @@ export const fields: typeof english = {
   withdrawalReason: 'Grund des Zurückziehens',
   website: 'Website',
   workEntryIds: 'Ausgeführte Arbeiten',
+  year: 'Jahr',
 };

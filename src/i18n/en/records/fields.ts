@@ -122,6 +122,7 @@ export const fields = {
   grossPrice: 'Gross price',
   heardName: 'Person heard',
   heardOn: 'Heard on',
+  houseCount: 'Number of properties',
   houseNo: 'House number',
   iban: 'IBAN',
   inspectionDoneOn: 'Last inspection',
@@ -264,6 +265,7 @@ export const fields = {
   signedAt: 'Signed',
   signerName: 'Signer’s name',
   smallBusiness: 'Small business (§ 19 UStG)',
+  snapshotUri: 'Register at the closing',
   sortKey: 'Sort order',
   source: 'Source',
   sourceId: 'Based on',
@@ -317,4 +319,5 @@ export const fields = {
   withdrawalReason: 'Reason for the withdrawal',
   website: 'Website',
   workEntryIds: 'Completed work',
+  year: 'Year',
 };

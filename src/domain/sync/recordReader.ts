@@ -1,8 +1,11 @@
 import type { EntityName, EntityRecord } from '../entities/registry';
 
-/** A record matches if each named field has one of the listed values. */
+/** The listed values, or those from `start` until before `end`. */
+export type FieldFilter = string[] | { start: string; end: string };
+
+/** A record matches if each named field does. */
 export type RecordFilter<Name extends EntityName> = {
-  [Field in keyof EntityRecord<Name>]?: string[];
+  [Field in keyof EntityRecord<Name>]?: FieldFilter;
 };
 
 /** Lets the device and the server derive the same state, each from its own database. */
