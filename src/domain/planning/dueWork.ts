@@ -1,7 +1,6 @@
 import type { Street } from '../addresses/street';
 import { addDays } from '../dates/calendarDate';
 import type { Period } from '../dates/period';
-import type { TaskType } from '../entities/appointment';
 import { isDueInPeriod, listOccurrences, type Occurrence, type WorkSeries } from './occurrences';
 
 /** A customer is not asked to be at home twice within this many days. */
