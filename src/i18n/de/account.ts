@@ -98,6 +98,11 @@ export const account: typeof english = {
     notFound: 'Das gibt es auf dem Server nicht.',
     mailNotConfigured:
       'Der Server kann keine E-Mails senden. Bitte fragen Sie Ihren Administrator.',
+    alreadyInvited:
+      'Unter dieser Adresse ist schon {{name}} eingeladen. Ziehen Sie diese Einladung zuerst zurück.',
+    invitationRedeemed:
+      'Diese Person hat sich schon angemeldet. Sie können sie nur noch deaktivieren.',
+    memberHasWork: 'Übergeben Sie zuerst die Liegenschaften und Termine dieser Person.',
     emailTaken: 'Zu dieser E-Mail-Adresse gibt es schon ein Konto.',
     lastMaster: 'Ein Kehrbezirk braucht mindestens einen aktiven Meister.',
     invitationNotSent:

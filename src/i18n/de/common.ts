@@ -74,6 +74,8 @@ export const common: typeof english = {
     invalid: 'Bitte prüfen Sie diese Angabe.',
     email: 'Bitte eine E-Mail-Adresse wie name@example.de eingeben.',
     date: 'Bitte ein gültiges Datum eingeben.',
+    distantDate:
+      'Dieses Datum liegt mehr als {{years}} Jahre in der Zukunft. Bitte das Jahr prüfen.',
     futureDate: 'Dieses Datum liegt in der Zukunft.',
     integer: 'Bitte eine ganze Zahl eingeben.',
     notANumber: 'Bitte eine Zahl eingeben.',

@@ -33,6 +33,7 @@ export const contacts: typeof english = {
   addContact: 'Neuer Kontakt',
   addOperator: 'Betreiber anlegen',
   noContacts: 'Noch niemand erfasst.',
+  onlyInFlats: 'Alle Kontakte stehen bei ihren Wohnungen.',
   addressDetail: 'Adressdetails',
   address: 'Adresse',
   person: 'Name und Rolle',

@@ -27,6 +27,10 @@ export const detectors: typeof english = {
   replaceNow: 'Lebensdauer abgelaufen',
   report: 'Prüfbericht',
   reportShort: 'Bericht',
+  validation: {
+    beforeInstallation: 'Dieses Datum liegt vor dem Einbau des Melders.',
+    afterFirstLog: 'Das Wartungsprotokoll hat schon einen früheren Eintrag.',
+  },
   states: {
     defective: 'Defekt',
     overdue: 'Überfällig',

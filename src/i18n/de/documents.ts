@@ -166,6 +166,8 @@ export const documents: typeof english = {
       'Die Datei ist beschädigt oder passwortgeschützt. Sie können sie trotzdem teilen.',
     pickedFileTooLarge: 'Die Datei ist größer als {{megabytes}} MB.',
     notAPdf: 'Diese Datei ist kein PDF.',
+    logoUnreadable:
+      'Dieses Bild ist beschädigt und lässt sich nicht drucken. Wählen Sie eine andere Datei.',
     notALogo: 'Wählen Sie ein PNG- oder JPEG-Bild.',
     emailNotConfirmed:
       'Eines der Dokumente wurde soeben geändert oder gesendet. Bitte prüfen Sie es.',

@@ -12,6 +12,7 @@ export const energyLaw: typeof english = {
   checkedOn: 'Geprüft am {{date}}',
   dueBy: 'Frist bis {{date}}',
   overdueSince: 'Frist am {{date}} abgelaufen',
+  deadlineBeforeCheck: 'Die Frist liegt vor der Prüfung.',
   items: {
     pipeInsulation: {
       paragraph: '§ 69 GModG',

@@ -36,6 +36,7 @@ export const enforcement: typeof english = {
     record: 'Versand eintragen',
     unsent: 'Bei Post oder Übergabe.',
     date: 'Versandt oder übergeben am',
+    afterDeadline: 'Dieses Datum liegt nach der Frist des Schreibens.',
     tooEarly: 'Bitte frühestens den {{date}} eingeben.',
     channels: {
       post: 'Per Post versandt am {{date}}',

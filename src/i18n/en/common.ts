@@ -68,6 +68,7 @@ export const common = {
     invalid: 'Check this entry.',
     email: 'Enter an e-mail address such as name@example.de.',
     date: 'Enter a valid date.',
+    distantDate: 'This date is more than {{years}} years ahead. Check the year.',
     futureDate: 'This date is in the future.',
     integer: 'Enter a whole number.',
     notANumber: 'Enter a number.',

@@ -30,6 +30,7 @@ export const contacts = {
   addContact: 'Add contact',
   addOperator: 'Add operator',
   noContacts: 'Nobody is recorded yet.',
+  onlyInFlats: 'All contacts are recorded with their flats.',
   addressDetail: 'Address detail',
   address: 'Address',
   person: 'Name and role',

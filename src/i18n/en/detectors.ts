@@ -24,6 +24,10 @@ export const detectors = {
   replaceNow: 'Replace it now',
   report: 'Inspection report',
   reportShort: 'Report',
+  validation: {
+    beforeInstallation: 'This date is before the detector’s installation.',
+    afterFirstLog: 'The maintenance log has an earlier entry.',
+  },
   states: {
     defective: 'Defective',
     overdue: 'Overdue',

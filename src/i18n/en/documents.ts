@@ -157,6 +157,7 @@ export const documents = {
     pdfUnreadable: 'The file is damaged or protected by a password. You can still share it.',
     pickedFileTooLarge: 'The file is larger than {{megabytes}} MB.',
     notAPdf: 'This file is not a PDF.',
+    logoUnreadable: 'This image is damaged and cannot be printed. Choose another file.',
     notALogo: 'Choose a PNG or JPEG image.',
     emailNotConfirmed:
       'One of the documents has just been changed or sent. Check it and try again.',

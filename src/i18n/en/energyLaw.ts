@@ -10,6 +10,7 @@ export const energyLaw = {
   checkedOn: 'Checked on {{date}}',
   dueBy: 'Deadline {{date}}',
   overdueSince: 'Deadline {{date}} has passed',
+  deadlineBeforeCheck: 'The deadline is before the check.',
   items: {
     pipeInsulation: {
       paragraph: '§ 69 GModG',

@@ -34,6 +34,7 @@ export const enforcement = {
     record: 'Record as sent',
     unsent: 'If posted or handed over.',
     date: 'Went out on',
+    afterDeadline: 'This date is after the letter’s deadline.',
     tooEarly: 'Enter {{date}} or a later date.',
     channels: {
       post: 'Posted on {{date}}',
