@@ -1,6 +1,11 @@
 import { useEffect, useMemo, useState } from 'react';
 import type { Database } from '../database/schema';
-import { openFormDraft, type EditedRecord, type FormDraft } from '../services/drafts/formDraft';
+import {
+  openFormDraft,
+  type DraftOptions,
+  type EditedRecord,
+  type FormDraft,
+} from '../services/drafts/formDraft';
 import { useSession } from './useSession';
 
 /**
@@ -12,11 +17,11 @@ export function useFormDraft<Values extends object>(
   key: string,
   baseValues: Values | undefined,
   record?: EditedRecord | null,
-  linkedFields?: readonly string[],
+  options?: DraftOptions,
 ): FormDraft<Values> | undefined {
   return useOpenedDraft(
     key,
-    baseValues && ((db) => openFormDraft(db, key, baseValues, record, linkedFields)),
+    baseValues && ((db) => openFormDraft(db, key, baseValues, record, options)),
   );
 }
 

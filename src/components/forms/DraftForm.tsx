@@ -2,14 +2,14 @@ import { createContext, useContext, type ReactElement, type ReactNode } from 're
 import type { Schema } from 'yup';
 import { useFormDraft } from '../../hooks/useFormDraft';
 import { useSession } from '../../hooks/useSession';
-import type { EditedRecord, FormDraft } from '../../services/drafts/formDraft';
+import type { DraftOptions, EditedRecord, FormDraft } from '../../services/drafts/formDraft';
 import type { Session } from '../../services/session/session';
 import { Form } from './Form';
 import { castForm, validateForm } from './formSchema';
 import { useDraftAutosave } from './useDraftAutosave';
 import { useForm } from './useForm';
 
-export interface DraftFormProps<Values, Output, Result> {
+export interface DraftFormProps<Values, Output, Result> extends DraftOptions {
   draftKey: string;
   /** The values without a draft; undefined while they load. */
   baseValues: Values | undefined;
@@ -36,9 +36,10 @@ export function DraftForm<Values extends object, Output extends object, Result>(
   baseValues,
   record,
   linkedFields,
+  formerKey,
   ...props
 }: DraftFormProps<Values, Output, Result>): ReactElement | null {
-  const draft = useFormDraft(draftKey, baseValues, record, linkedFields);
+  const draft = useFormDraft(draftKey, baseValues, record, { linkedFields, formerKey });
   return draft ? <LoadedDraftForm key={draftKey} draft={draft} {...props} /> : null;
 }
 

@@ -79,6 +79,7 @@ export function AppointmentEditorScreen(): ReactElement {
     <DraftForm
       draftKey={getAppointmentDraftKey(params)}
       baseValues={appointment ? toFormValues(appointment) : proposedValues}
+      formerKey={appointmentId || params.propertyId ? undefined : 'appointment:new'}
       linkedFields={TIME_FIELDS}
       schema={buildAppointmentFormSchema(appointment)}
       record={appointment}

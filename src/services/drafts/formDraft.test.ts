@@ -25,12 +25,20 @@ it('restores linked fields together, although only one was edited', async () => 
   const linkedFields = ['startTime', 'endTime'];
   const morning = { startTime: '08:00', endTime: '08:30' };
   const afternoon = { startTime: '14:00', endTime: '14:30' };
-  const draft = await openFormDraft(store.db, 'appointment', morning, null, linkedFields);
+  const draft = await openFormDraft(store.db, 'appointment', morning, null, { linkedFields });
   await draft.save({ ...morning, endTime: '09:00' });
 
-  const restored = await openFormDraft(store.db, 'appointment', afternoon, null, linkedFields);
+  const restored = await openFormDraft(store.db, 'appointment', afternoon, null, { linkedFields });
 
   expect(restored.initialValues).toEqual({ startTime: '08:00', endTime: '09:00' });
+});
+
+it('moves a draft from its former key, once', async () => {
+  const openDraft = (key: string) =>
+    openFormDraft(store.db, key, BASE_VALUES, null, { formerKey: 'contact' });
+
+  expect((await openDraft('first')).initialValues.name).toBe('Möller');
+  expect((await openDraft('second')).isRestored).toBe(false);
 });
 
 it('deletes the draft when the edit is undone', async () => {

@@ -41,15 +41,22 @@ interface DraftOrigin {
 
 type StoredDraft = UntypedValues & { draftOrigin?: DraftOrigin };
 
-/** `linkedFields` make sense only together, so a change of one counts as a change of all. */
+export interface DraftOptions {
+  /** Fields that make sense only together, so a change of one counts as a change of all. */
+  linkedFields?: readonly string[];
+  /** The key under which an earlier release stored this form's draft. */
+  formerKey?: string;
+}
+
 export async function openFormDraft<Values extends object>(
   db: Database,
   key: string,
   baseValues: Values,
   record?: EditedRecord | null,
-  linkedFields: readonly string[] = [],
+  { linkedFields = [], formerKey }: DraftOptions = {},
 ): Promise<FormDraft<Values>> {
   const storageKey = getStorageKey(key);
+  if (formerKey) await moveDraft(db, formerKey, key);
   const storedDraft = await findLocalValue<StoredDraft>(db, storageKey);
   const { draftOrigin: storedOrigin, ...storedChanges } = storedDraft ?? {};
   const shownValues = baseValues as UntypedValues;
@@ -116,6 +123,17 @@ export async function listDraftKeys(db: Database, keys: string[]): Promise<strin
     .where('key', 'in', keys.map(getStorageKey))
     .execute();
   return keys.filter((key) => rows.some((row) => row.key === getStorageKey(key)));
+}
+
+/** A draft that is stored under `toKey` stays. */
+async function moveDraft(db: Database, fromKey: string, toKey: string): Promise<void> {
+  const storedKeys = await listDraftKeys(db, [fromKey, toKey]);
+  if (!storedKeys.includes(fromKey) || storedKeys.includes(toKey)) return;
+  await db
+    .updateTable('localValue')
+    .set({ key: getStorageKey(toKey) })
+    .where('key', '=', getStorageKey(fromKey))
+    .execute();
 }
 
 function getStorageKey(key: string): string {
