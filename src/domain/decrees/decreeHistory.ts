@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import type { EntityRecord } from '../entities/registry';
 import { listEffectiveEntries } from '../work/workEntries';
-import { findDecreeRow, type DecreeRow } from './decreeRow';
+import { findDecreeRow, listRowInstallationIds, type DecreeRow } from './decreeRow';
 import { DECREED_TASKS, type DecreedTask, type DecreeSchedule } from './decreeSchedule';
 import { pickRecurrence } from './recurrence';
 
@@ -23,8 +23,9 @@ export function getRecordingDate(decree: Decree): string {
  * the records, so two successors of one decree rank alike on every device.
  */
 export function listEffectiveDecrees(decrees: readonly Decree[]): Decree[] {
+  const decreesById = new Map(decrees.map((decree) => [decree.id, decree]));
   return listEffectiveEntries(decrees)
-    .map((decree) => ({ decree, sortKey: buildSortKey(decree, decrees) }))
+    .map((decree) => ({ decree, sortKey: buildSortKey(decree, decreesById) }))
     .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
     .map(({ decree }) => decree);
 }
@@ -61,11 +62,19 @@ export function summarizeDecrees(
   decrees: readonly Decree[],
   installationId: string,
 ): { decreeSchedules: DecreeSchedule[] | null } {
-  const history = listEffectiveDecrees(decrees);
+  const history = keepScopesOfInstallation(listEffectiveDecrees(decrees), installationId);
   const schedules = DECREED_TASKS.flatMap(
     (task) => deriveSchedule(history, installationId, task) ?? [],
   );
   return { decreeSchedules: schedules.length > 0 ? schedules : null };
+}
+
+/** In a block, each flat can have decrees of its own, which say nothing about the other flats. */
+function keepScopesOfInstallation(history: readonly Decree[], installationId: string): Decree[] {
+  const unitIds = history
+    .filter(({ decreeRows }) => decreeRows.flatMap(listRowInstallationIds).includes(installationId))
+    .map(({ unitId }) => unitId);
+  return history.filter(({ unitId }) => unitIds.includes(unitId));
 }
 
 /** A decree that repeats a recurrence continues it, so that it hides no missed period. */
@@ -90,11 +99,11 @@ function keepLatestPerScope(history: readonly Decree[]): Decree[] {
 }
 
 /** A decree sorts after the one that it replaces, even if its device's clock was behind. */
-function buildSortKey(decree: Decree, decrees: readonly Decree[]): string {
+function buildSortKey(decree: Decree, decreesById: Map<string, Decree>): string {
   const lineage = new Set([decree]);
   // Iterating a set also visits what is added to it, and ends at a cycle.
   for (const { replacesDecreeId } of lineage) {
-    const predecessor = decrees.find(({ id }) => id === replacesDecreeId);
+    const predecessor = replacesDecreeId && decreesById.get(replacesDecreeId);
     if (predecessor) lineage.add(predecessor);
   }
   const times = [...lineage].map(({ issuedOn, createdAt }) => `${issuedOn} ${createdAt}`);

@@ -31,7 +31,7 @@ export interface FeeProposal {
 }
 
 /** What is issued for one owner. */
-export interface DocumentPlan {
+interface DocumentPlan {
   issuesCertificate: boolean;
   issuesDecree: boolean;
   issuesInvoice: boolean;

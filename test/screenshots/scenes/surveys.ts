@@ -101,6 +101,20 @@ const editorScene = defineState(
   ],
 );
 
+const blockScenes = ['survey', 'acceptance', 'causeCheck'].map((kind) =>
+  defineScreen(`StatutoryCheckEditor-block-${kind}`, [
+    pressControl('statutoryChecks:history.add'),
+    waitForText('records:values.statutoryCheckKind.causeCheck'),
+    pressControl(`records:values.statutoryCheckKind.${kind}`),
+  ]),
+);
+
+const appointmentScene = defineScreen(
+  'AppointmentEditor-survey',
+  [pressControl(/07:00/)],
+  [defineScreen('Notices-survey', [pressControl('notices:forAppointment')])],
+);
+
 export const surveyScenes: Scene[] = [
   defineScreen(
     'FeeTable',
@@ -119,9 +133,14 @@ export const surveyScenes: Scene[] = [
     [pressControl('common:tabs.Settings', 'tab'), pressControl('statutoryChecks:forms.title')],
     [defineScreen('AcceptanceFormEditor', [pressControl(/^Sichere Benutzbarkeit/)])],
   ),
+  defineScreen(
+    'Property-checks',
+    [pressControl('common:tabs.Contacts', 'tab'), pressControl(/Am Stadtpark 12/)],
+    blockScenes,
+  ),
   defineState(
     'Property-survey',
     [addHouse, pressControl('common:tabs.Calendar', 'tab'), pressControl(/Köhlerweg 7/)],
-    [editorScene, defineState('Property-surveyed', [goBack])],
+    [appointmentScene, editorScene, defineState('Property-surveyed', [goBack])],
   ),
 ];
