@@ -16,7 +16,7 @@ import {
   type Step,
 } from '../support/scene';
 
-/** Adds the master's next stop: a survey, two years after the last, of a house without an owner. */
+/** Adds the master's last stop: a survey, two years after the last, of a house without an owner. */
 const addHouse: Step = async ({ page, district: { master, write } }) => {
   const today = getToday();
   await write(async (writer) => {
@@ -46,37 +46,49 @@ const addHouse: Step = async ({ page, district: { master, write } }) => {
     await writer.createRecord('appointment', {
       propertyId,
       userId: master.id,
-      start: toTimestamp(today, '07:00'),
-      end: toTimestamp(today, '07:45'),
+      start: toTimestamp(today, '17:00'),
+      end: toTimestamp(today, '17:45'),
       tasks: ['survey'],
     });
   });
   await syncNow(page);
 };
 
-const documentsScene = defineState(
-  'StatutoryCheck-noOwner',
-  [pressControl('statutoryChecks:editor.finish'), waitForText('statutoryChecks:owner.missing')],
+const issuedScene = defineState(
+  'StatutoryCheck-issued',
   [
-    defineState('StatutoryCheck', [
-      pressControl('statutoryChecks:owner.enter'),
-      waitForText('statutoryChecks:owner.question'),
-      pressControl(/^Ole Hansen/),
-      waitForText('statutoryChecks:documents.addressedTo'),
-    ]),
-    defineSheet('StatutoryCheck-fees', [pressControl('statutoryChecks:documents.editFees')]),
-    defineState('StatutoryCheck-issued', [
-      pressControl('statutoryChecks:documents.issueAndEmail'),
-      ({ page }) => drawSignature(page),
-      pressControl('signature:accept'),
-      waitForText('statutoryChecks:documents.notSent'),
-      closeDialog,
-    ]),
+    pressControl('statutoryChecks:documents.issueAndEmail'),
+    ({ page }) => drawSignature(page),
+    pressControl('signature:accept'),
+    waitForText('statutoryChecks:documents.notSent'),
+    closeDialog,
+  ],
+  [
     defineScreen('DocumentViewer-survey', [
       pressControl('statutoryChecks:documents.certificate'),
       waitForPdf,
     ]),
   ],
+);
+
+const documentsScene = defineState(
+  'StatutoryCheck',
+  [
+    pressControl('statutoryChecks:owner.enter'),
+    waitForText('statutoryChecks:owner.question'),
+    pressControl(/^Ole Hansen/),
+    waitForText('statutoryChecks:documents.addressedTo'),
+  ],
+  [
+    defineSheet('StatutoryCheck-fees', [pressControl('statutoryChecks:documents.editFees')]),
+    issuedScene,
+  ],
+);
+
+const finishedScene = defineState(
+  'StatutoryCheck-noOwner',
+  [pressControl('statutoryChecks:editor.finish'), waitForText('statutoryChecks:owner.missing')],
+  [documentsScene],
 );
 
 const editorScene = defineState(
@@ -93,11 +105,14 @@ const editorScene = defineState(
       waitForText('statutoryChecks:bans.shutDown.hint'),
       fillField('records:fields.reason', 'Abgas tritt in den Wohnraum aus.'),
     ]),
-    defineState('StatutoryCheckEditor-findings', [
-      fillField('records:fields.earlyReason', 'Eigentümerwechsel'),
-      pressControl('statutoryChecks:editor.restFine'),
-    ]),
-    documentsScene,
+    defineState(
+      'StatutoryCheckEditor-findings',
+      [
+        fillField('records:fields.earlyReason', 'Eigentümerwechsel'),
+        pressControl(/(fine|in Ordnung)$/),
+      ],
+      [finishedScene],
+    ),
   ],
 );
 
@@ -111,7 +126,7 @@ const blockScenes = ['survey', 'acceptance', 'causeCheck'].map((kind) =>
 
 const appointmentScene = defineScreen(
   'AppointmentEditor-survey',
-  [pressControl(/07:00/)],
+  [pressControl(/17:00/)],
   [defineScreen('Notices-survey', [pressControl('notices:forAppointment')])],
 );
 
