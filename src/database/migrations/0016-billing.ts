@@ -41,6 +41,7 @@ CREATE TABLE "runItem" (
 );
 CREATE INDEX "runItem_state" ON "runItem" ("kind", "state", "position", "emailId", "errorCode");
 
+CREATE INDEX "invoice_freeWork" ON "invoice" ("propertyId", "issuedOn") WHERE NOT "isStatutoryFee";
 ALTER TABLE "invoice" ADD COLUMN "isFromBillingRun" INTEGER DEFAULT 0;
 ALTER TABLE "priceItem" ADD COLUMN "grossPrice" TEXT;
 ALTER TABLE "priceItem" ADD COLUMN "billingUnit" TEXT;

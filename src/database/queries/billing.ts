@@ -33,6 +33,7 @@ const LIMITATION_YEARS = 3;
 const PROPERTIES_PER_CHUNK = 100;
 
 // The usual cases of `listBilledIds`. The work of any other case is loaded, and found billed there.
+// The first three conditions match the index `invoice_freeWork`.
 const IS_CERTAINLY_BILLED = sql<SqlBool>`exists (
   select 1 from ${sql.table('invoice')}
   where "invoice"."propertyId" = "workEntry"."propertyId"

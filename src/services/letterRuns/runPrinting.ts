@@ -20,7 +20,7 @@ import { ITEMS_PER_TRANSACTION, listDocumentsToSend } from './runItems';
 /** Receives the share of a job's letters that are laid out, from 0 to 1. */
 type ProgressListener = (progress: number) => void;
 
-/** About 8 MB of HTML. */
+/** About 6 MB, as HTML and as a PDF. */
 export const MAX_ITEMS_PER_PRINT_JOB = 400;
 
 /**
