@@ -56,7 +56,7 @@ test('a mailed defect notice is replaced after a correction, and its defect with
   expect(await readMailedText()).toMatch(/Berichtigt.*Unmittelbare Gefahr.*6,5/);
 
   await correctFromNotice('0');
-  await pressButton(page, 'Withdraw defect');
+  await pressButton(page, 'Take back defect');
   await page.getByText('Defect withdrawn').waitFor();
   await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'House file' }).click();

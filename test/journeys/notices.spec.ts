@@ -91,7 +91,7 @@ test('a customer moves an appointment from the e-mail, and the sweep sees it', a
   const customerPage = await openCustomerPage(link);
   await customerPage.getByRole('radio', { name: 'Freitag, 12. März 14:30–15:00 Uhr' }).check();
   await getButton(customerPage, 'Termin verschieben').click();
-  await expect(customerPage.getByRole('status')).toHaveText('Ihr Termin ist verschoben.');
+  await expect(customerPage.getByRole('status')).toHaveText('Ihr Termin wurde verschoben.');
 
   const notifications = page.getByRole('region', { name: 'Notification banners' });
   await expect(notifications).toContainText(/Appointment changed.*Ahornweg 1 .* 14:30/);

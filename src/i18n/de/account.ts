@@ -35,8 +35,9 @@ export const account: typeof english = {
 
   sectionTitle: 'Konto',
   biometricLock: 'App-Sperre',
-  biometricLockDetail: 'Mit Gesicht oder Finger öffnen',
-  biometricsUnavailable: 'Richten Sie zuerst Gesicht oder Fingerabdruck auf Ihrem Gerät ein.',
+  biometricLockDetail: 'Per Gesicht oder Fingerabdruck',
+  biometricsUnavailable:
+    'Richten Sie zuerst Gesichtserkennung oder Fingerabdruck auf Ihrem Gerät ein.',
   notificationsOff: 'Mitteilungen sind aus',
   notificationsOffDetail: 'Erlauben Sie sie, um von geänderten Terminen zu erfahren',
   changePassword: 'Passwort ändern',
@@ -68,11 +69,11 @@ export const account: typeof english = {
     done: 'Termin als erledigt markiert',
     cancelled: 'Termin abgesagt',
     deleted: 'Termin gelöscht',
-    handedOver: 'Termin abgegeben',
+    handedOver: 'Termin übergeben',
     confirmed: 'Termin bestätigt',
     noted: 'Nachricht vom Kunden',
     bulkTitle: '{{count}} Termine geändert',
-    more: 'und {{count}} mehr',
+    more: 'und {{count}} weitere',
   },
 
   errors: {
@@ -93,15 +94,15 @@ export const account: typeof english = {
     databaseUnavailable:
       'Der Server ist kurz nicht verfügbar. Bitte versuchen Sie es gleich erneut.',
     invalidRequest: 'Der Server konnte diese Eingabe nicht verarbeiten.',
-    requestTooLarge: 'Das ist zu groß zum Senden.',
+    requestTooLarge: 'Die Daten sind zu groß zum Senden.',
     forbidden: 'Das darf nur der Meister.',
-    notFound: 'Das gibt es auf dem Server nicht.',
+    notFound: 'Diesen Eintrag gibt es auf dem Server nicht.',
     mailNotConfigured:
       'Der Server kann keine E-Mails senden. Bitte fragen Sie Ihren Administrator.',
     alreadyInvited:
       'Unter dieser Adresse ist schon {{name}} eingeladen. Ziehen Sie diese Einladung zuerst zurück.',
     invitationRedeemed:
-      'Diese Person hat sich schon angemeldet. Sie können sie nur noch deaktivieren.',
+      'Diese Person hat sich schon angemeldet. Das Konto lässt sich nur noch deaktivieren.',
     memberHasWork: 'Übergeben Sie zuerst die Liegenschaften und Termine dieser Person.',
     emailTaken: 'Zu dieser E-Mail-Adresse gibt es schon ein Konto.',
     lastMaster: 'Ein Kehrbezirk braucht mindestens einen aktiven Meister.',

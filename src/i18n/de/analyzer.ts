@@ -13,7 +13,7 @@ export const analyzer: typeof english = {
   register: {
     title: 'Messgeräte',
     menuDetail: 'Identifikations\u00adnummern und Prüfungen',
-    subtitle: 'Jedes wird halbjährlich geprüft',
+    subtitle: 'Halbjährlich zu prüfen',
     add: 'Messgerät anlegen',
     edit: 'Messgerät',
     emptyTitle: 'Noch keine Messgeräte',
@@ -25,7 +25,7 @@ export const analyzer: typeof english = {
     valid: 'Geprüft',
     due: 'Prüfung fällig',
     deleteTitle: 'Dieses Messgerät entfernen?',
-    deleteMessage: 'Messungen behalten seine Nummer.',
+    deleteMessage: 'Bisherige Messungen behalten die Nummer des Geräts.',
     missing:
       '{{label}}: Es ist keines eingetragen, daher fehlt seine Nummer auf der Bescheinigung.',
     expired: 'Die halbjährliche Prüfung von {{label}} war bis zum {{date}} fällig.',
@@ -35,7 +35,8 @@ export const analyzer: typeof english = {
     title: 'Messgerät koppeln',
     hint: 'Schalten Sie das testo 300 ein und aktivieren Sie seine Bluetooth-Schnittstelle.',
     searching: 'Suche läuft …',
-    noneFound: 'Kein testo 300 gefunden. Gehen Sie näher heran und prüfen Sie dort Bluetooth.',
+    noneFound:
+      'Kein testo 300 gefunden. Gehen Sie näher heran und prüfen Sie, ob Bluetooth am Messgerät an ist.',
     searchAgain: 'Erneut suchen',
     forget: '{{name}} entkoppeln',
   },
@@ -51,7 +52,7 @@ export const analyzer: typeof english = {
     unnamedReading: 'Messung',
     measuredAgo: 'gemessen {{age}}',
     stale: 'Diese Messung ist nicht aktuell. Prüfen Sie, ob sie zu dieser Feuerstätte gehört.',
-    overrange: 'Über dem Messbereich: {{names}}. Der wahre Wert kann gefährlich hoch sein.',
+    overrange: 'Über dem Messbereich: {{names}}. Der tatsächliche Wert kann gefährlich hoch sein.',
   },
   qr: {
     scan: 'QR-Code scannen',
@@ -61,7 +62,7 @@ export const analyzer: typeof english = {
     shareText: 'Code als Text teilen',
   },
   errors: {
-    analyzerNotPaired: 'Mit diesem Gerät ist noch kein Messgerät gekoppelt.',
+    analyzerNotPaired: 'Es ist noch kein Messgerät gekoppelt.',
     bluetoothOff: 'Bluetooth ist aus. Schalten Sie es ein und versuchen Sie es erneut.',
     bluetoothDenied: 'Kehrtag darf Bluetooth nicht nutzen. Erlauben Sie es in den Einstellungen.',
     bluetoothUnsupported: 'Dieses Gerät unterstützt kein Bluetooth Low Energy.',

@@ -28,7 +28,7 @@ export const audit: typeof english = {
     energyLaw: {
       title: 'Energierecht offen',
       topic: 'Energierecht',
-      rule: 'Der Eigentümer erhält einen schriftlichen Hinweis mit Frist. Danach ist die Behörde zu unterrichten, bei fehlender Regelung sofort (§\u00a097 Abs.\u00a03, 4 GModG).',
+      rule: 'Der Eigentümer erhält einen schriftlichen Hinweis mit Frist. Nach ihrem Ablauf ist die Behörde zu unterrichten, bei fehlender Heizungsregelung sofort (§ 97 Abs. 3, 4 GModG).',
     },
     unreportedCheck: {
       title: 'Anlassprüfung nicht gemeldet',
@@ -37,7 +37,7 @@ export const audit: typeof english = {
     },
     lateSurvey: {
       title: 'Schau überfällig',
-      topic: 'Schauen',
+      topic: 'Feuerstättenschau',
       rule: 'Die Feuerstättenschau soll spätestens fünf Jahre nach der letzten stattfinden (§\u00a014 Abs.\u00a01 SchfHwG).',
     },
     missingDecree: {
@@ -69,7 +69,7 @@ export const audit: typeof english = {
     decreeOutstanding: 'Steht seit der Prüfung am {{date}} aus',
     noDecree: 'Eine Feuerstätte steht in keinem Bescheid',
     issueDecree: 'Bescheid erlassen',
-    enterDecree: 'Früheren eintragen',
+    enterDecree: 'Früheren erfassen',
     operator: 'Betreiber: {{name}}',
     noOwner: 'Weder Eigentümer noch Verwaltung hinterlegt',
     operatorIsOwner: 'Betreiber ist Eigentümer',

@@ -43,7 +43,7 @@ export const banking: typeof english = {
     title: 'Erstellte Dateien',
     firstDate: 'Einzug ab {{date}}',
     states: {
-      submitted: 'Auszug fehlt',
+      submitted: 'Ausstehend',
       executed: 'Gutgeschrieben',
       withdrawn: 'Verworfen',
     },
@@ -52,7 +52,7 @@ export const banking: typeof english = {
     withdraw: 'Datei verwerfen',
     withdrawTitle: 'Diese Datei verwerfen?',
     withdrawMessage:
-      'Tun Sie das nur, wenn die Bank die Datei nie erhalten oder abgelehnt hat. Die Rechnungen kommen in die nächste Datei und würden sonst doppelt abgebucht.',
+      'Nur wenn die Bank die Datei abgelehnt oder nie erhalten hat. Sonst wird doppelt abgebucht, denn die Rechnungen kommen in die nächste Datei.',
     withdrawConfirm: 'Verwerfen',
     emptyTitle: 'Noch keine Datei',
     emptyMessage: 'Jede Lastschriftdatei bleibt hier und lässt sich erneut teilen.',
@@ -65,7 +65,7 @@ export const banking: typeof english = {
     returnTitle: 'Kam diese Lastschrift zurück?',
     returnMessage:
       'Die Rechnung ist dann wieder offen und wird kein zweites Mal eingezogen. Das Einlesen des Kontoauszugs bewirkt dasselbe.',
-    returnConfirm: 'Sie kam zurück',
+    returnConfirm: 'Ja, kam zurück',
   },
   mandates: {
     title: 'Mandate',
@@ -76,7 +76,7 @@ export const banking: typeof english = {
     revoke: 'Mandat widerrufen',
     revokeTitle: 'Dieses Mandat widerrufen?',
     revokeMessage:
-      'Von {{name}} wird nichts mehr eingezogen, und neue Rechnungen bitten um Überweisung. Eine Lastschrift, die schon in einer Datei steht, wird nicht gestoppt. Der Widerruf ist endgültig.',
+      'Von {{name}} wird nichts mehr eingezogen, neue Rechnungen sind zu überweisen. Lastschriften, die schon in einer Datei stehen, laufen weiter. Der Widerruf ist endgültig.',
     revokeConfirm: 'Widerrufen',
     emptyTitle: 'Noch keine Mandate',
     emptyMessage:
@@ -86,7 +86,7 @@ export const banking: typeof english = {
     valid: 'Gültig',
     revoked: 'Widerrufen',
     replaced: 'Ersetzt',
-    used: 'Verbraucht',
+    used: 'Genutzt',
     lapsed: 'Verfallen',
     incomplete: 'Unvollständig',
   },
@@ -97,7 +97,7 @@ export const banking: typeof english = {
     signedOn: 'Unterschrieben am',
     lastCollectedHint:
       'Leer, wenn es nie genutzt wurde. Ein Mandat verfällt nach 36 Monaten ohne Einzug.',
-    beforeSigning: 'Das liegt vor der Unterschrift.',
+    beforeSigning: 'Dieses Datum liegt vor der Unterschrift.',
   },
   statement: {
     title: 'Kontoauszug',
@@ -119,8 +119,8 @@ export const banking: typeof english = {
       known_other: '{{count}} schon früher gebucht',
       pending_one: '{{count}} erst vorgemerkt',
       pending_other: '{{count}} erst vorgemerkt',
-      ignored_one: '{{count}} übergangen',
-      ignored_other: '{{count}} übergangen',
+      ignored_one: '{{count}} ausgelassen',
+      ignored_other: '{{count}} ausgelassen',
       open_one: '{{count}} zu prüfen',
       open_other: '{{count}} zu prüfen',
     },
@@ -129,7 +129,7 @@ export const banking: typeof english = {
     book_one: '{{count}} Umsatz buchen',
     book_other: '{{count}} Umsätze buchen',
     assign: 'Zuordnen',
-    skip: 'Übergehen',
+    skip: 'Auslassen',
     noName: 'Ohne Namen',
     doneTitle: 'Nichts mehr zu prüfen',
   },
@@ -139,28 +139,28 @@ export const banking: typeof english = {
     payerOnly: 'Nur der Name passt',
     unclearNumber: 'Die Nummer ist nicht eindeutig',
     otherPayer: 'Der Zahler hat selbst eine Rechnung über diesen Betrag',
-    partPayment: 'Weniger als offen',
-    overpayment: 'Mehr als offen',
+    partPayment: 'Teilzahlung',
+    overpayment: 'Überzahlung',
     nothingOpen: 'Schon bezahlt oder storniert',
     unclearReturn: 'Rücklastschrift, wohl zu dieser Rechnung',
     unclearRefund: 'Erstattung weicht vom Guthaben ab',
-    undoneBefore: 'Diese Buchung haben Sie schon einmal aufgehoben',
+    undoneBefore: 'Diese Zuordnung haben Sie schon einmal aufgehoben',
   },
   assignment: {
     title: 'Zuordnen',
     chosen_one: '{{count}} gewählt',
     chosen_other: '{{count}} gewählt',
-    hint: 'Der Betrag geht in der Reihenfolge Ihrer Auswahl an die Rechnungen. Die Suche findet auch bezahlte.',
+    hint: 'Der Betrag wird in der Reihenfolge Ihrer Auswahl verteilt. Die Suche findet auch bezahlte Rechnungen.',
     book: 'Buchen',
   },
   bookings: {
     title: 'Gebuchte Umsätze',
     invoices: 'Gebucht auf {{invoices}}',
     wrongTitle: 'Falsch zugeordnet?',
-    wrongMessage: 'Die Zahlungen, die dieser Umsatz gebucht hat, werden zurückgenommen.',
+    wrongMessage: 'Die Zahlungen aus diesem Umsatz werden zurückgenommen.',
     reassign: 'Aufheben und neu zuordnen',
-    undo: 'Buchung aufheben',
-    undone: 'Buchung aufgehoben',
+    undo: 'Zuordnung aufheben',
+    undone: 'Zuordnung aufgehoben',
     emptyTitle: 'Noch nichts gebucht',
     emptyMessage: 'Gespeichert werden nur Umsätze, die zu einer Rechnung gehören.',
   },
@@ -168,10 +168,10 @@ export const banking: typeof english = {
     title: 'DATEV-Export',
     subtitle: 'Für den Steuerberater',
     contents:
-      'Eine ZIP-Datei mit dem Buchungsstapel aller Rechnungen, Stornos und Zahlungen und mit ihren Debitoren.',
+      'Eine ZIP-Datei mit den Debitoren und dem Buchungsstapel aller Rechnungen, Stornos und Zahlungen.',
     hint: 'Lesen Sie vorher die Kontoauszüge des Zeitraums ein, damit keine Zahlung fehlt.',
     export: 'Exportieren',
-    setupTitle: 'Angaben der Kanzlei fehlen',
+    setupTitle: 'DATEV-Angaben fehlen',
     setupMessage:
       'Beraternummer, Mandanten\u00adnummer und Kontenrahmen nennt Ihnen Ihr Steuerberater.',
     setupAction: 'Angaben eintragen',
@@ -190,14 +190,14 @@ export const banking: typeof english = {
       bankAccount: 'Konto für Bankzahlungen (optional)',
     },
     fiscalYearHint: '1 für Januar.',
-    debtorHint: 'Oberhalb der Konten, die Ihre Kanzlei schon für Sie führt.',
+    debtorHint: 'Oberhalb der Konten, die Ihr Steuerberater schon für Sie führt.',
     bankAccountHint:
-      'Leer für 1200 bzw. 1800. Bucht die Kanzlei Ihre Bankumsätze selbst, fragen Sie nach einem Verrechnungs\u00adkonto.',
+      'Leer für 1200 bzw. 1800. Bucht Ihr Steuerberater die Bankumsätze selbst, fragen Sie nach einem Verrechnungs\u00adkonto.',
   },
   errors: {
     bookingHasReturn:
-      'Eine Lastschrift dieser Gutschrift kam zurück. Heben Sie zuerst die Rücklastschrift auf.',
-    bookingUndone: 'Diese Buchung wurde schon aufgehoben.',
+      'Eine Lastschrift dieser Gutschrift kam zurück. Heben Sie zuerst die Zuordnung der Rücklastschrift auf.',
+    bookingUndone: 'Diese Zuordnung wurde schon aufgehoben.',
     creditorInvalid: 'Prüfen Sie Name, IBAN und Gläubiger-ID in den Betriebsdaten.',
     datevEmpty: 'In diesem Zeitraum gibt es keine Rechnungen und Zahlungen.',
     datevSettingsMissing:
@@ -221,7 +221,7 @@ export const banking: typeof english = {
     statementEmpty: 'Die Datei ist leer.',
     statementMt940: 'Das ist eine MT940-Datei. Exportieren Sie den Auszug als camt oder CSV.',
     statementNotText:
-      'Das ist ein PDF, ein Bild oder eine andere Binärdatei. Exportieren Sie den Auszug als camt oder CSV.',
+      'PDFs, Bilder und ähnliche Dateien lassen sich nicht einlesen. Exportieren Sie den Auszug als camt oder CSV.',
     statementOtherXml:
       'Diese XML-Datei ist kein Kontoauszug. Exportieren Sie camt.052 oder camt.053.',
     statementRowAmount: 'Zeile {{row}}: „{{value}}“ ist kein eindeutiger Betrag.',

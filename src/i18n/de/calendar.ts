@@ -30,7 +30,7 @@ export const calendar: typeof english = {
   pastHint: 'Dieser Tag ist schon vorbei.',
   pastTime: 'Diese Uhrzeit ist schon vorbei.',
   leave: 'Urlaub',
-  dayOffHint: 'An diesem Tag ist frei: {{reason}}.',
+  dayOffHint: 'Kein Arbeitstag: {{reason}}.',
   duplicateHint: 'Diese Arbeiten sind auch für den {{time}} Uhr geplant.',
   tasks: 'Tätigkeiten',
   notes: 'Notizen',

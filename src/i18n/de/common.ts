@@ -24,7 +24,7 @@ export const common: typeof english = {
   loading: 'Wird geladen',
   more: 'Mehr',
   needsConnection:
-    'Diese Seite braucht eine Verbindung. Sie wird aktualisiert, sobald Sie online sind.',
+    'Diese Ansicht braucht eine Verbindung. Sobald Sie online sind, wird sie aktualisiert.',
   no: 'Nein',
   none: 'Keine',
   noOptions: 'Hier gibt es noch nichts zur Auswahl.',

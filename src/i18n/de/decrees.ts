@@ -34,9 +34,9 @@ export const decrees: typeof english = {
     void: 'Zurücknehmen',
   },
   voiding: {
-    title: 'Bescheid vom {{date}} zurücknehmen?',
+    title: 'Eintrag zum Bescheid vom {{date}} zurücknehmen?',
     message:
-      'Nur für Fehleingaben. Der Eintrag bleibt lesbar, und der vorige Bescheid gilt wieder. Hat der Eigentümer ihn schon erhalten, ändern Sie ihn stattdessen.',
+      'Nur für Fehleingaben: Der Eintrag bleibt lesbar, der vorige Bescheid gilt wieder. Hat der Eigentümer diesen Bescheid schon erhalten, ändern Sie ihn stattdessen.',
     done: 'Zurückgenommen',
   },
   history: { title: 'Frühere Bescheide', replaced: 'Ersetzt' },
@@ -66,12 +66,13 @@ export const decrees: typeof english = {
     hearing: 'Anhörung und Begründung',
     hearingHint:
       'Der Eigentümer ist vorher anzuhören (§\u00a028 VwVfG). Die übliche Begründung steht schon im Schreiben.',
-    enterHint: 'Diese Positionen sind ein Vorschlag. Gleichen Sie sie mit dem Papier ab.',
+    enterHint:
+      'Diese Positionen sind ein Vorschlag. Passen Sie sie an den vorliegenden Bescheid an.',
     billFee: 'Gebühr berechnen',
     feeHint:
       'Eine Änderung ist nur gebührenpflichtig, wenn der Eigentümer sie veranlasst hat (Anlage 3 Nr. 1 KÜO).',
     noFireplace: 'Keine Feuerstätte in Betrieb',
-    noFireplaceMessage: 'Ein Bescheid nennt Anlagen. Erfassen Sie diese zuerst.',
+    noFireplaceMessage: 'Erfassen Sie zuerst die Anlagen, für die der Bescheid gelten soll.',
   },
   rows: {
     title: 'Arbeiten und Zeiträume',
@@ -101,7 +102,7 @@ export const decrees: typeof english = {
     label: 'Ausführung durch',
     ownFirm: 'Eigenen Betrieb',
     name: 'Name des Fremdbetriebs',
-    hint: 'Die Liegenschaft zählt dann nur noch mit der Feuerstättenschau zu Ihren offenen Arbeiten. {{days}} Tage nach jedem Zeitraum muss das Formblatt vorliegen.',
+    hint: 'Bei Ihnen bleibt dann nur die Feuerstättenschau fällig. Das Formblatt muss spätestens {{days}} Tage nach jedem Zeitraum vorliegen.',
     reset: 'Wieder selbst ausführen',
     doneBy: 'Ausführung: {{firm}}',
     needsDecree: 'Ohne Bescheid gibt es keine Zeiträume. Fehlende Nachweise fallen dann nicht auf.',
@@ -113,7 +114,7 @@ export const decrees: typeof english = {
     missing: 'Formblatt fehlt für {{period}}',
     work: 'Nachgewiesen: {{done}} von {{total}}',
     noWork: 'Wählen Sie die Arbeiten, die das Formblatt nachweist.',
-    beforeWork: 'Das liegt vor dem Tag der Ausführung.',
+    beforeWork: 'Dieses Datum liegt vor der Ausführung.',
     photo: 'Foto des Formblatts',
     takePhoto: 'Fotografieren',
     retakePhoto: 'Neu fotografieren',
@@ -124,7 +125,7 @@ export const decrees: typeof english = {
     defectsHint: 'Die Behebung ist binnen sechs Wochen nach Ende des Zeitraums nachzuweisen.',
     voidTitle: 'Dieses Formblatt zurücknehmen?',
     voidMessage:
-      'Seine Arbeiten sind dann wieder fällig, seine offenen Mängel werden gelöscht. Der Eintrag bleibt lesbar.',
+      'Die Arbeiten daraus sind dann wieder fällig, offene Mängel daraus werden gelöscht. Der Eintrag bleibt lesbar.',
   },
   remedy: {
     title: 'Rechtsbehelfs\u00adbelehrung',
@@ -151,7 +152,7 @@ export const decrees: typeof english = {
     validity: 'Die Festsetzungen gelten bis zu einem neuen Bescheid, auch für Rechtsnachfolger.',
     proofTitle: 'Nachweis der Arbeiten',
     proof:
-      'Führt ein anderer Betrieb die Arbeiten aus, übermitteln Sie mir das ausgefüllte Formblatt und die Bescheinigungen binnen {{days}} Tagen nach der Ausführung. Sie müssen mir spätestens {{days}} Tage nach dem letzten Tag des Zeitraums zugehen (§\u00a04 SchfHwG). Geben Sie dabei die Objektnummer {{objectNo}} an. Fehlt der Nachweis, muss ich das der zuständigen Behörde melden (§\u00a025 SchfHwG).',
+      'Führt ein anderer Betrieb die Arbeiten aus, übermitteln Sie mir das ausgefüllte Formblatt und die Bescheinigungen binnen {{days}} Tagen nach der Ausführung. Beides muss mir spätestens {{days}} Tage nach dem letzten Tag des Zeitraums zugehen (§ 4 SchfHwG). Geben Sie bitte die Objektnummer {{objectNo}} an. Fehlt der Nachweis, muss ich das der zuständigen Behörde melden (§ 25 SchfHwG).',
     reasonsTitle: 'Begründung',
     duty: 'Eigentümer müssen ihre Anlagen fristgerecht kehren, überprüfen und messen lassen (§\u00a01 Abs.\u00a01 SchfHwG).',
     occasion: 'Der Bescheid beruht auf den Daten des Kehrbuchs (§\u00a014a Abs.\u00a03 SchfHwG).',

@@ -9,8 +9,8 @@ export const defects: typeof english = {
   notice: 'Mängelmeldung',
   withdrawal: {
     title: 'Die korrigierten Werte zeigen diesen Mangel nicht mehr',
-    action: 'Mangel zurückziehen',
-    done: 'Mangel zurückgezogen und archiviert',
+    action: 'Mangel zurücknehmen',
+    done: 'Mangel zurückgenommen und archiviert',
   },
   wholeHouse: 'Gemeinschaftliche Anlagen',
   openCount_one: '{{count}} offener Mangel',
@@ -19,7 +19,7 @@ export const defects: typeof english = {
   dueAtOnce: 'sofort beheben',
   fixedOn: 'behoben am {{date}}',
   dangerHint:
-    'Bei Gefahr im Verzug ist der Mangel sofort zu beheben und unverzüglich zu melden (§ 5 SchfHwG).',
+    'Bei unmittelbarer Gefahr ist der Mangel sofort zu beheben und der Behörde unverzüglich zu melden (§ 5 Abs. 2 SchfHwG).',
   states: {
     open: 'Offen',
     danger: 'Gefahr',
@@ -29,7 +29,7 @@ export const defects: typeof english = {
     action: 'Als behoben markieren',
     title: 'Ist der Mangel behoben?',
     confirm: 'Ja, behoben',
-    done: 'Mangel abgeschlossen',
+    done: 'Als behoben markiert',
     section: 'Nachschau',
     stillOpen: 'Noch offen',
   },

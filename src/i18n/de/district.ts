@@ -9,8 +9,8 @@ export const district: typeof english = {
   selectAll: 'Alle wählen',
   selectNone: 'Alle abwählen',
   team: {
-    subtitle: 'Mitglieder und ihre Geräte',
-    invite: 'Mitglied einladen',
+    subtitle: 'Mitarbeiter und Geräte',
+    invite: 'Ins Team einladen',
     aloneTitle: 'Noch niemand im Team',
     aloneMessage:
       'Laden Sie Ihre Mitarbeiter ein. Jeder sieht nur die Liegenschaften, die Sie ihm zuweisen.',
@@ -39,7 +39,7 @@ export const district: typeof english = {
     sent: 'Einladung an {{email}} gesendet',
     withdraw: 'Einladung zurückziehen',
     withdrawTitle: 'Einladung an {{name}} zurückziehen?',
-    withdrawMessage: 'Der Code wird ungültig und die Person aus dem Team entfernt.',
+    withdrawMessage: 'Der Code wird ungültig, und die Person wird aus dem Team entfernt.',
     withdrawn: 'Einladung zurückgezogen',
     validUntil: 'Noch nicht eingelöst. Der Code gilt bis {{time}}.',
     required: 'Die Einladung ist abgelaufen oder wurde nicht gesendet.',
@@ -53,7 +53,7 @@ export const district: typeof english = {
     deactivateMessage:
       'Der Zugang endet sofort, und die Geräte löschen die Bezirksdaten, sobald sie online sind. Noch nicht abgeglichene Arbeit kann erst ankommen, wenn Sie den Zugang wieder aktivieren.',
     officeKeysEnd:
-      'Schlüssel für Bürosoftware, die von dieser Person stammen können, erlöschen endgültig.',
+      'Zugangsschlüssel für Bürosoftware, die diese Person erstellt haben könnte, erlöschen endgültig.',
     deactivated: '{{name}} ist deaktiviert',
     reactivate: 'Wieder aktivieren',
     reactivated: '{{name}} ist wieder aktiv',
@@ -128,7 +128,8 @@ export const district: typeof english = {
     emptyTitle: 'Keine Mängel in diesem Zeitraum',
     emptyMessage: 'Hier zählen die Mängel, die Ihr Team in einer Liegenschaft erfasst.',
     createPdf: 'PDF erstellen',
-    pdfHint: 'Das PDF nennt keine Kunden. Das ganze Team findet es unter Dokumente, auch offline.',
+    pdfHint:
+      'Das PDF nennt keine Kunden. Das ganze Team findet es unter „Dokumente“, auch offline.',
   },
   setup: {
     title: 'Bezirk einrichten',

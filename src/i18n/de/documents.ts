@@ -37,15 +37,15 @@ export const documents: typeof english = {
     withdrawn: 'E-Mail zurückgezogen',
     withdraw: 'Zurückziehen',
     withdrawalPending: 'Der nächste Abgleich zeigt, ob sie schon gesendet war.',
-    withdrawnTooLate: 'Sie war beim Zurückziehen schon gesendet.',
+    withdrawnTooLate: 'Zu spät zurückgezogen: Die E-Mail war schon gesendet.',
     correctionUnsent: 'Die Bescheinigung in dieser E-Mail zeigt ein Ergebnis, das nicht mehr gilt.',
     nothingToResend: 'Keines dieser Dokumente gilt noch.',
     detail: 'An {{address}}, {{time}}',
-    offline: 'Sie wird gesendet, sobald Sie wieder online sind.',
+    offline: 'Wird gesendet, sobald Sie wieder online sind.',
   },
   versions: {
     outdated: 'Veraltet',
-    outdatedMessage: 'Was dieses Dokument beschreibt, wurde danach geändert oder gelöscht.',
+    outdatedMessage: 'Die zugrunde liegenden Daten wurden inzwischen geändert oder gelöscht.',
     replaced: 'Ersetzt',
     replacedMessage: 'Es gilt eine neuere Fassung.',
     renew: 'Neue Fassung erstellen',
@@ -86,7 +86,7 @@ export const documents: typeof english = {
     emptyHouseFile: 'Zu dieser Liegenschaft gibt es noch keine Dokumente.',
     showMore: 'Mehr anzeigen',
     attached: 'PDF angehängt',
-    districtHint: 'Alle im Bezirk können es lesen. Es darf deshalb keine Kundendaten enthalten.',
+    districtHint: 'Das ganze Team kann es lesen. Es darf deshalb keine Kundendaten enthalten.',
     choosePdf: 'PDF auswählen',
   },
   viewer: {
@@ -95,7 +95,7 @@ export const documents: typeof english = {
     missingMessage: 'Es wurde gelöscht, oder die Liegenschaft ist Ihnen nicht mehr zugewiesen.',
     failedTitle: 'Das PDF lässt sich nicht anzeigen',
     deleteTitle: 'Dieses Dokument löschen?',
-    deleteMessage: 'Es wird für alle im Bezirk gelöscht.',
+    deleteMessage: 'Es wird für das ganze Team gelöscht.',
   },
   email: {
     title: 'Per E-Mail senden',
@@ -110,7 +110,7 @@ export const documents: typeof english = {
       invoiceCancelled: '{{title}} wurde storniert.',
       documentOutdated: '{{title}} ist nicht mehr aktuell.',
       reminderObsolete:
-        '{{title}} fordert Geld, das nicht mehr offen ist, oder wurde zurückgenommen.',
+        '{{title}} nennt einen Betrag, der nicht mehr offen ist, oder wurde zurückgenommen.',
       alreadyQueued: '{{title}} wartet schon auf den Versand an diese Adresse.',
       alreadySent: '{{title}} ging schon an diese Adresse.',
     },
@@ -140,7 +140,8 @@ export const documents: typeof english = {
   workProof: {
     title: 'Formblatt',
     decree: 'Feuerstätten\u00adbescheid',
-    decreeHint: 'Für Arbeiten in einem fremden Bezirk. Die Angaben bleiben am Haus gespeichert.',
+    decreeHint:
+      'Für Arbeiten in einem fremden Bezirk. Die Angaben bleiben bei der Liegenschaft gespeichert.',
     numbers: 'Nummer der Arbeit im Bescheid',
     noChamber: 'In den Betriebsdaten fehlt die Handwerkskammer.',
     emptyTitle: 'Nichts nachzuweisen',
@@ -159,9 +160,9 @@ export const documents: typeof english = {
     certificateUnsigned: 'Die Bescheinigung muss vor dem Senden unterschrieben werden.',
     reportEmpty: 'Für einen Bericht gibt es noch keine Einträge.',
     pdfFailed:
-      'Das PDF konnte nicht erstellt werden. Nichts ist verloren: Versuchen Sie es erneut.',
+      'Das PDF konnte nicht erstellt werden. Ihre Daten bleiben erhalten. Bitte versuchen Sie es erneut.',
     pdfNotArrived:
-      'Das PDF ist vom Gerät, das diesen Bericht erstellt hat, noch nicht eingetroffen.',
+      'Der Bericht wurde auf einem anderen Gerät erstellt. Das PDF ist noch nicht eingetroffen.',
     pdfUnreadable:
       'Die Datei ist beschädigt oder passwortgeschützt. Sie können sie trotzdem teilen.',
     pickedFileTooLarge: 'Die Datei ist größer als {{megabytes}} MB.',
@@ -172,7 +173,7 @@ export const documents: typeof english = {
     emailNotConfirmed:
       'Eines der Dokumente wurde soeben geändert oder gesendet. Bitte prüfen Sie es.',
     reportSourceDeleted:
-      'Was dieses Dokument beschreibt, wurde gelöscht. Es gibt keine neue Fassung.',
+      'Die zugrunde liegenden Daten wurden gelöscht. Eine neue Fassung ist nicht möglich.',
     mailAppUnavailable:
       'Auf diesem Gerät ist kein Mail-Konto eingerichtet. Teilen Sie stattdessen das PDF.',
   },

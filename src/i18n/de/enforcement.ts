@@ -22,7 +22,7 @@ export const enforcement: typeof english = {
   letterDeadline: 'Frist im Schreiben',
   nextDeadline: 'Frist im nächsten Schreiben an den Eigentümer',
   settledTitle: 'Nichts mehr zu tun',
-  settledMessage: 'Dieser Vorgang ist erledigt. Seine Schreiben bleiben in der Hausakte.',
+  settledMessage: 'Dieser Vorgang ist erledigt. Die Schreiben bleiben in der Hausakte.',
   sources: {
     defect: 'Mangel bearbeiten',
     missingProof: 'Formblatt erfassen',
@@ -34,7 +34,7 @@ export const enforcement: typeof english = {
   outsideLetter: { action: 'Nachtragen', title: 'Anderes Schreiben nachtragen' },
   delivery: {
     record: 'Versand eintragen',
-    unsent: 'Bei Post oder Übergabe.',
+    unsent: 'Per Post oder persönlich.',
     date: 'Versandt oder übergeben am',
     afterDeadline: 'Dieses Datum liegt nach der Frist des Schreibens.',
     tooEarly: 'Bitte frühestens den {{date}} eingeben.',
@@ -72,7 +72,7 @@ export const enforcement: typeof english = {
     results: {
       noDefects: 'Keine Mängel',
       defects: 'Mängel festgestellt',
-      refused: 'Abnahme versagt',
+      refused: 'Abnahme verweigert',
       shutDown: 'Vorläufig stillgelegt',
     },
     defects: 'Mängel',

@@ -6,13 +6,12 @@ export const fees: typeof english = {
   rowNo: 'Nr. {{rowNo}}',
   net: '{{amount}} netto',
   noFee: 'Es fällt keine Gebühr an',
-  notProposed: 'Ungenutzt: Es gilt die Gebührentabelle',
+  notProposed: 'Stattdessen gilt die Gebührentabelle',
   table: {
     title: 'Gebührentabelle',
-    subtitle: 'KÜO Anlage 3',
+    subtitle: 'Anlage 3 KÜO',
     menuDetail: 'Arbeitswert und Nummern der Anlage 3 KÜO',
-    source:
-      'Stand: {{date}}. Ändert sich das Recht, tragen Sie den neuen Wert mit seinem ersten Tag ein.',
+    source: 'Stand: {{date}}. Ändert sich die KÜO, tragen Sie den neuen Wert mit Stichtag ein.',
     rateSince: '{{rate}} seit {{date}}',
     rateFrom: '{{rate}} ab {{date}}',
     addRow: 'Neue Nummer',
@@ -25,6 +24,6 @@ export const fees: typeof english = {
   },
   errors: {
     feeRecipientNotOwner:
-      'Gebühren gehen an Eigentümer oder Verwalter, nie an Mieter oder Betreiber.',
+      'Eine Gebührenrechnung geht an Eigentümer oder Verwaltung, nie an Mieter oder Betreiber.',
   },
 };

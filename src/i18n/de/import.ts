@@ -118,7 +118,7 @@ export const importTexts: typeof english = {
   },
   remarksTitle: 'Bitte prüfen ({{number}})',
   remarkAdvice:
-    'Diese Zellen werden nicht wörtlich übernommen. Ihr Text bleibt in den Notizen der Liegenschaft oder Feuerstätte erhalten.',
+    'Diese Zellen werden nicht wörtlich übernommen. Der Originaltext bleibt in den Notizen der Liegenschaft oder Feuerstätte erhalten.',
   remarks: {
     unclearAddress: '„{{value}}“ wird als „{{result}}“ übernommen.',
     businessAddress: 'Die Zeile hat keine Privatanschrift. „{{value}}“ wird übernommen.',

@@ -28,9 +28,9 @@ export const installations: typeof english = {
   placement: 'Standort und Anschluss',
   construction: 'Bauart',
   ratingPlate: 'Typenschild und Notizen',
-  extra: 'Extra',
+  extra: 'Nutzung',
   connected: 'Verbunden mit',
-  technicalDataHint: 'Einmal erfasst, stehen sie auf jeder weiteren Bescheinigung.',
+  technicalDataHint: 'Einmal erfasst, stehen die Daten auf jeder weiteren Bescheinigung.',
   noBufferHint: '0, wenn keiner vorhanden ist',
   schedule: {
     row: 'Anlage\u00a01 Nr.\u00a0{{number}} KÜO: {{work}}',
@@ -46,8 +46,8 @@ export const installations: typeof english = {
       newHeater: 'Nachweis (§\u00a04 der 1.\u00a0BImSchV)',
     },
     deadlines: {
-      boiler: 'Seit dem {{date}} muss sie die Grenzwerte der Stufe 1 einhalten.',
-      roomHeater: 'Sie war bis zum {{date}} nachzurüsten oder außer Betrieb zu nehmen.',
+      boiler: 'Seit dem {{date}} muss die Anlage die Grenzwerte der Stufe 1 einhalten.',
+      roomHeater: 'Die Anlage war bis zum {{date}} nachzurüsten oder außer Betrieb zu nehmen.',
     },
     ageUnknown:
       'Tragen Sie das Datum vom Typenschild ein. Ist es nicht feststellbar, galt die Frist {{date}}.',

@@ -21,7 +21,7 @@ export const invoices: typeof english = {
   total: 'Gesamt',
   terms: 'Zahlung und Steuer',
   paymentMethod: 'Zahlung',
-  cashHint: 'Nur bei Überweisung erhält der Kunde die Steuerermäßigung (§\u00a035a\u00a0EStG).',
+  cashHint: 'Bei Barzahlung erhält der Kunde keine Steuerermäßigung (§ 35a EStG).',
   smallBusiness: 'Kleinunternehmer: keine Umsatzsteuer (§ 19 UStG).',
   notes: 'Hinweis auf der Rechnung',
   printDetail: 'Als Entwurf, ohne Nummer',
@@ -58,7 +58,7 @@ export const invoices: typeof english = {
   },
   errors: {
     invoiceQuantityMissing:
-      'Eine Position hat die Menge 0. Tragen Sie sie ein, etwa die Meter Schornstein, oder entfernen Sie die Position.',
+      'Eine Position hat die Menge 0. Tragen Sie die Menge ein, etwa die Schornsteinlänge, oder entfernen Sie die Position.',
     invoiceAlreadyIssued: 'Das ist schon mit der Rechnung {{number}} berechnet.',
     invoiceTotalNotPositive:
       'Der Gesamtbetrag muss über null liegen. Für eine Erstattung korrigieren oder stornieren Sie die ursprüngliche Rechnung.',

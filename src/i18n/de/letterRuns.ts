@@ -31,13 +31,14 @@ export const letterRuns: typeof english = {
   share: '{{doneCount}} von {{totalCount}}',
   pendingPdfs: 'Noch zu erstellende PDFs: {{count}}',
   keepOpen:
-    'Sie können weiterarbeiten. Schließen Sie die App, geht es beim nächsten Öffnen weiter.',
+    'Sie können weiterarbeiten. Wird die App geschlossen, geht es beim nächsten Öffnen weiter.',
   mailOffline: 'Die E-Mails werden gesendet, sobald Sie wieder online sind.',
   mailLimitTitle: 'Höchstens {{limit}} E-Mails je Stunde',
-  mailLimit: 'Den Rest sendet der Server von selbst, die letzte voraussichtlich am {{time}}.',
+  mailLimit:
+    'Die übrigen sendet der Server von selbst, die letzte voraussichtlich am {{time}} Uhr.',
   unsent_one: '{{count}} Schreiben wurde nicht per E-Mail gesendet.',
   unsent_other: '{{count}} Schreiben wurden nicht per E-Mail gesendet.',
-  skipped: '{{count}} übersprungen',
+  skipped: '{{count}} ausgelassen',
   continue: 'Fortsetzen',
   print_one: '{{count}} Schreiben drucken',
   print_other: '{{count}} Schreiben drucken',

@@ -36,11 +36,11 @@ export const letters: typeof english = {
     serviceDate: 'Leistungsdatum',
     intro: 'vielen Dank für Ihren Auftrag. Wir berechnen Ihnen folgende Leistungen:',
     feeInvoice: 'Gebührenrechnung',
-    feeIntro: 'für hoheitliche Tätigkeiten berechnen wir folgende Gebühren (§ 20 SchfHwG):',
-    grossItem: '{{text}} (je {{price}} mit USt.)',
+    feeIntro: 'für hoheitliche Tätigkeiten werden folgende Gebühren erhoben (§ 20 SchfHwG):',
+    grossItem: '{{text}} (je {{price}} inkl. USt.)',
     labourShare: 'Der Gesamtbetrag enthält {{amount}} Arbeits- und Fahrtkosten (§ 35a EStG).',
     cashLabourShare:
-      'Der Gesamtbetrag enthält {{amount}} Arbeits- und Fahrtkosten. Bar bezahlt sind sie nicht begünstigt (§ 35a EStG).',
+      'Der Gesamtbetrag enthält {{amount}} Arbeits- und Fahrtkosten. Bei Barzahlung entfällt die Steuerermäßigung (§ 35a EStG).',
     draftIntro: 'dieser Entwurf ist keine Rechnung und keine Zahlungsaufforderung.',
     cancellationIntro:
       'hiermit stornieren wir unsere Rechnung {{number}} vom {{date}} in voller Höhe.',
@@ -86,8 +86,8 @@ export const letters: typeof english = {
     title: '{{stage}} zur Rechnung {{number}}',
     intros: {
       courtesy:
-        'für die folgende Rechnung ist Ihre Zahlung noch nicht bei uns eingegangen. Vielleicht haben Sie sie übersehen.',
-      formal: 'die folgende Rechnung ist trotz unserer Erinnerung vom {{date}} noch offen.',
+        'zur folgenden Rechnung konnten wir noch keinen Zahlungseingang feststellen. Sicher ist das nur ein Versehen.',
+      formal: 'die folgende Rechnung ist trotz unserer Zahlungserinnerung vom {{date}} noch offen.',
       final: 'die folgende Rechnung ist trotz unserer Mahnung vom {{date}} noch immer offen.',
       statutory:
         'die folgenden Gebühren für hoheitliche Tätigkeiten sind mehr als 30 Tage nach Zugang der Rechnung noch offen.',
@@ -106,7 +106,7 @@ export const letters: typeof english = {
     fee: 'Für diese Mahnung fällt einmalig eine Gebühr an (§\u00a06 Abs. 2 und Anlage 3 Nr. 4 KÜO). Die Rechnung dazu liegt bei.',
     feeNote:
       'Gebühr für die Mahnung der Rechnung {{number}} (§\u00a06 Abs. 2 KÜO). Im Betrag der Mahnung ist sie enthalten.',
-    alreadyPaid: 'Haben Sie inzwischen bezahlt, ist dieses Schreiben gegenstandslos.',
+    alreadyPaid: 'Falls Sie inzwischen gezahlt haben, ist dieses Schreiben gegenstandslos.',
     debtor: 'Gebührenschuldner',
     dueOn: 'Fällig am',
     paid: 'Bereits gezahlt',
@@ -117,7 +117,7 @@ export const letters: typeof english = {
     part: '{{title}} (Teil {{part}} von {{partCount}})',
     intro: 'im Anhang erhalten Sie die folgenden Rechnungen und eine Übersicht dazu:',
     sentTo: 'Gesendet an',
-    note: 'Diese Übersicht ist keine Rechnung. Bitte nennen Sie bei einer Überweisung jede Rechnungsnummer, die Sie bezahlen.',
+    note: 'Diese Übersicht ist keine Rechnung. Bitte geben Sie bei einer Überweisung alle zugehörigen Rechnungsnummern an.',
   },
   forms: {
     fields: {
@@ -244,10 +244,10 @@ export const letters: typeof english = {
     intro: 'wir haben die folgenden Mängel festgestellt und teilen sie Ihnen nach § 5 SchfHwG mit.',
     demands: {
       open: 'Bitte lassen Sie jeden Mangel fristgerecht beheben.',
-      overdue: 'Wo die Frist abgelaufen ist, lassen Sie den Mangel bitte unverzüglich beheben.',
+      overdue: 'Mängel, deren Frist abgelaufen ist, lassen Sie bitte unverzüglich beheben.',
       danger: 'Eine unmittelbare Gefahr ist sofort zu beseitigen.',
     },
-    reply: 'Geben Sie uns danach Bescheid.',
+    reply: 'Die Behebung ist uns nachzuweisen.',
     fixedTitle: 'Bestätigung der Mängelbehebung',
     fixedIntro: 'die folgenden Mängel sind behoben. Sie müssen nichts weiter veranlassen.',
     danger: 'Unmittelbare Gefahr',

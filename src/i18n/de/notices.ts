@@ -8,11 +8,11 @@ export const notices: typeof english = {
   card: 'Karte',
   email: 'E-Mail',
   cancellation: 'Absage',
-  sentBy: { email: 'Gemailt', card: 'Karte erstellt', inPerson: 'Informiert' },
+  sentBy: { email: 'Gesendet', card: 'Karte erstellt', inPerson: 'Informiert' },
   confirmed: 'Bestätigt',
   confirmedFlats_one: '{{count}} Whg. bestätigt',
   confirmedFlats_other: '{{count}} Whg. bestätigt',
-  outdated: 'Nicht informiert',
+  outdated: 'Neu ankündigen',
   cancellationUntold: 'Absage nicht mitgeteilt',
   past: 'Schon vorbei',
   note: 'Nachricht',
@@ -85,12 +85,12 @@ export const notices: typeof english = {
     tellResidents:
       'Damit verschieben Sie den Termin für das ganze Haus. Bitte informieren Sie die Bewohner.',
     moveObstacles: {
-      flat: 'Der Termin gilt für das ganze Haus. Sind Sie verhindert, schreiben Sie uns oder rufen Sie an.',
+      flat: 'Der Termin gilt für das ganze Haus. Falls Sie verhindert sind, schreiben Sie uns bitte oder rufen Sie an.',
       closed:
         'So kurzfristig lässt sich der Termin hier nicht mehr verschieben. Bitte rufen Sie uns an.',
       limit: 'Der Termin wurde schon mehrmals verschoben. Bitte rufen Sie uns an.',
       noSlots:
-        'Zurzeit haben wir keinen anderen freien Termin in Ihrer Nähe. Schreiben Sie uns oder rufen Sie an.',
+        'Zurzeit haben wir leider keinen anderen freien Termin in Ihrer Nähe. Bitte schreiben Sie uns oder rufen Sie an.',
     },
     noteTitle: 'Nachricht hinterlassen',
     noteLabel: 'Ihre Nachricht',
@@ -98,7 +98,7 @@ export const notices: typeof english = {
     sendNote: 'Nachricht senden',
     contact: 'Bei Fragen und wenn es eilt:',
     results: {
-      move: 'Ihr Termin ist verschoben.',
+      move: 'Ihr Termin wurde verschoben.',
       note: 'Ihre Nachricht ist angekommen. Vielen Dank.',
     },
     refusals: {

@@ -2,9 +2,9 @@ import type { office as english } from '../en/office';
 
 export const office: typeof english = {
   keys: {
-    title: 'Schlüssel',
+    title: 'Zugangsschlüssel',
     purpose:
-      'Mit einem Schlüssel plant Ihre Bürosoftware Termine und liest die Kunden und erledigten Arbeiten des ganzen Bezirks.',
+      'Mit einem Zugangsschlüssel plant Ihre Bürosoftware Termine und liest die Kunden und erledigten Arbeiten des ganzen Bezirks.',
     emptyTitle: 'Kein Programm verbunden',
     new: 'Neuer Schlüssel',
     name: 'Name',
@@ -28,25 +28,24 @@ export const office: typeof english = {
     publish: 'Kalender-Abo',
     purpose:
       'Sehen Sie Ihre Termine in der eigenen Kalender-App, mit Uhrzeit, Anschrift und Tätigkeiten. Namen und Notizen bleiben in Kehrtag.',
-    address: 'Ihre private Adresse',
+    address: 'Ihr persönlicher Link',
     addressHint:
-      'Wer diese Adresse kennt, kann Ihre Termine lesen. Sie erlischt, wenn eines Ihrer Geräte gesperrt wird.',
-    instructions:
-      'Fügen Sie in Ihrer Kalender-App ein Kalenderabonnement mit dieser Adresse hinzu.',
+      'Wer diesen Link kennt, kann Ihre Termine lesen. Der Link erlischt, wenn eines Ihrer Geräte gesperrt wird.',
+    instructions: 'Fügen Sie in Ihrer Kalender-App ein Kalenderabonnement mit diesem Link hinzu.',
     addressElsewhere:
-      'Die Adresse liegt auf dem Gerät, das sie erstellt hat. Teilen Sie sie von dort oder erstellen Sie eine neue.',
-    share: 'Adresse teilen',
-    renew: 'Neue Adresse',
-    renewTitle: 'Neue Adresse erstellen?',
+      'Der Link liegt auf dem Gerät, das ihn erstellt hat. Teilen Sie ihn von dort oder erstellen Sie einen neuen.',
+    share: 'Link teilen',
+    renew: 'Neuer Link',
+    renewTitle: 'Neuen Link erstellen?',
     stop: 'Ausschalten',
     stopTitle: 'Kalender-Abo ausschalten?',
     addressEnds:
-      'Die bisherige Adresse erlischt. Kalender, die sie nutzen, werden nicht mehr aktualisiert.',
+      'Der bisherige Link erlischt. Kalender, die ihn nutzen, werden nicht mehr aktualisiert.',
   },
   exportsOffline: 'Exporte brauchen eine Verbindung zum Server.',
   journal: {
     title: 'Rechnungsjournal',
-    contents: 'Alle Rechnungen und Stornos dieses Zeitraums, für Excel oder Ihr Steuerbüro.',
+    contents: 'Alle Rechnungen und Stornos dieses Zeitraums, für Excel oder Ihren Steuerberater.',
     hint: 'Rechnungen Ihrer Mitarbeiter sind enthalten, sobald deren Geräte abgeglichen sind.',
     export: 'Als CSV exportieren',
     paymentsTitle: 'Zahlungsjournal',
@@ -67,7 +66,8 @@ export const office: typeof english = {
     before: 'Vorher',
     after: 'Nachher',
     hint: 'Eine Änderung erscheint nach dem Abgleich, mit der Zeit ihres Eingangs auf dem Server.',
-    olderEntries: 'Ältere Änderungen stehen im Bezirksarchiv, unter Einstellungen und Exporte.',
+    olderEntries:
+      'Ältere Änderungen stehen im Bezirksarchiv, in den Einstellungen unter „Exporte“.',
     emptyTitle: 'Noch kein Verlauf',
     emptyMessage: 'Der Verlauf beginnt, sobald dieser Eintrag abgeglichen ist.',
   },

@@ -21,7 +21,7 @@ export const payments: typeof english = {
   voidLabel: 'Buchung über {{amount}} zurücknehmen',
   voidTitle: 'Diese Buchung zurücknehmen?',
   voidMessage:
-    'Tun Sie das nur, wenn die {{amount}} nie geflossen sind. Die Buchung bleibt lesbar und zählt nicht mehr.',
+    'Nur wenn der Betrag von {{amount}} nie geflossen ist. Die Buchung bleibt lesbar und zählt nicht mehr.',
   voidConfirm: 'Zurücknehmen',
   refundQuestion: 'Wurde Geld zurückgezahlt?',
   refundHint: 'Der Kunde hat {{amount}} gezahlt.',
@@ -38,7 +38,7 @@ export const payments: typeof english = {
     emptyMessage: 'Barzahlungen und Erstattungen werden hier zusammengezählt.',
   },
   errors: {
-    cashNotAccepted: 'Der Betrieb hat Barzahlung ausgeschaltet. Wählen Sie Überweisung.',
+    cashNotAccepted: 'Der Betrieb nimmt keine Barzahlung an. Wählen Sie „Überweisung“.',
     refundAbovePayments: 'Das ist mehr, als der Kunde gezahlt hat.',
   },
 };

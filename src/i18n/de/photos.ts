@@ -27,7 +27,7 @@ export const photos: typeof english = {
     torch: 'Licht',
     deniedTitle: 'Kein Zugriff auf die Kamera',
     deniedMessage:
-      'Kehrtag braucht die Kamera, um Anlagen und Mängel zu fotografieren. Erlauben Sie den Zugriff in den Einstellungen, oder gehen Sie zurück und wählen Sie ein Foto aus der Galerie.',
+      'Erlauben Sie den Zugriff in den Einstellungen oder gehen Sie zurück und wählen Sie ein Foto aus der Galerie.',
     failedTitle: 'Die Kamera startet nicht',
     failedMessage: 'Schließen Sie andere Apps, die die Kamera nutzen, und versuchen Sie es erneut.',
   },

@@ -41,15 +41,15 @@ export const property: typeof english = {
     title_detector: 'Melder löschen?',
     title_detectorLog: 'Eintrag löschen?',
     title_energyLawCheck: 'Prüfung löschen?',
-    property: 'Die ganze Hausakte verschwindet für alle.',
-    unit: 'Ihre Kontakte, Anlagen und Melder bleiben bei der Liegenschaft.',
+    property: 'Die ganze Hausakte wird für alle gelöscht.',
+    unit: 'Kontakte, Anlagen und Melder der Wohnung bleiben bei der Liegenschaft.',
     contact: 'Ausgestellte Rechnungen und unterschriebene Formulare behalten den Namen.',
-    defect: 'Löschen Sie nur irrtümlich erfasste Mängel. Behobene Mängel schließen Sie ab.',
+    defect: 'Löschen Sie nur irrtümlich erfasste Mängel. Beseitigte markieren Sie als behoben.',
     detector:
-      'Sein Wartungsprotokoll wird mit gelöscht. Um es zu behalten, tragen Sie einen Austausch ein.',
+      'Das Wartungsprotokoll wird mitgelöscht. Um es zu behalten, tragen Sie einen Austausch ein.',
     detectorLog: 'Die Fälligkeit ergibt sich dann aus den übrigen Einträgen.',
     energyLawCheck: 'Der Punkt gilt dann als nicht geprüft.',
     installation:
-      'Wurde sie abgebaut oder stillgelegt, tragen Sie stattdessen die Stilllegung ein.',
+      'Wurde die Anlage abgebaut oder stillgelegt, tragen Sie stattdessen die Stilllegung ein.',
   },
 };

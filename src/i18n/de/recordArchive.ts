@@ -13,7 +13,7 @@ export const recordArchive: typeof english = {
   including: 'Dazu {{items}}',
   restore: 'Wiederherstellen',
   restored: 'Wiederhergestellt',
-  dependents: 'Mit gelöscht werden: {{items}}.',
+  dependents: 'Mitgelöscht werden: {{items}}.',
   restorable: 'Der Meister kann Gelöschtes aus dem Archiv wiederherstellen.',
   errors: {
     visitFinishedAgain:

@@ -6,7 +6,7 @@ export const reminders: typeof english = {
   send_one: '{{count}} Mahnung senden',
   send_other: '{{count}} Mahnungen senden',
   sendMessage:
-    'Lesen Sie zuerst den neuesten Kontoauszug ein, damit niemand gemahnt wird, der bezahlt hat.',
+    'Lesen Sie zuerst den neuesten Kontoauszug ein, damit Sie keine bezahlte Rechnung anmahnen.',
   dueSince: 'Fällig am {{date}}',
   lastStage: '{{stage}} am {{date}}',
   nextStageOn: 'Nächste Stufe ab {{date}}',

@@ -4,20 +4,20 @@ export const statutoryChecks: typeof english = {
   tooEarly:
     'Die letzte Schau war am {{lastDate}}. §\u00a014 Abs. 1 SchfHwG erlaubt die nächste erst nach drei Jahren, ab dem {{earliestDate}}.',
   shortNotice:
-    'Die Feuerstättenschau ist fünf Werktage vorher anzukündigen, wenn der Eigentümer nicht darauf verzichtet (§\u00a03 Abs. 1 KÜO).',
+    'Die Feuerstättenschau ist mindestens fünf Werktage vorher anzukündigen, wenn der Eigentümer nicht darauf verzichtet (§ 3 Abs. 1 KÜO).',
   openCount_one: '{{count}} Anlage ist noch nicht besichtigt',
   openCount_other: '{{count}} Anlagen sind noch nicht besichtigt',
-  deputyDetail: 'Bestellt nach §\u00a011b SchfHwG. Den Bescheid erlassen weiter Sie.',
+  deputyDetail: 'Bestellt nach § 11b SchfHwG. Den Bescheid erlassen weiterhin Sie.',
   tasks: {
     survey: {
       begin: 'Schau beginnen',
-      missing: 'Sie zählt, sobald für jede Feuerstätte das Ergebnis erfasst ist.',
+      missing: 'Die Schau zählt, sobald für jede Feuerstätte das Ergebnis erfasst ist.',
       forbidden:
         'Die Feuerstättenschau darf nur der Meister oder die bestellte Vertretung durchführen.',
     },
     acceptance: {
       begin: 'Abnahme beginnen',
-      missing: 'Sie zählt, sobald das Ergebnis erfasst ist.',
+      missing: 'Die Abnahme zählt, sobald das Ergebnis erfasst ist.',
       forbidden: 'Die Bauabnahme darf nur der Meister durchführen.',
     },
   },
@@ -36,15 +36,15 @@ export const statutoryChecks: typeof english = {
     findings: 'Befund zu {{name}}',
     openInstallation: 'Anlage öffnen',
     oldAppliance: 'Altanlage ohne Nachweis',
-    moistureHint: 'Sie muss unter {{limit}}\u00a0% liegen.',
+    moistureHint: 'Zulässig sind weniger als {{limit}} %.',
     notes: 'Hinweise für die Bescheinigung',
     addFireplace: 'Feuerstätte anlegen',
     noForms:
-      'Haken Sie ab, was Sie abnehmen. Die Bescheinigung hat einen allgemeinen Wortlaut, bis Sie in den Einstellungen das Formular Ihres Landes hinterlegen.',
+      'Haken Sie ab, was Sie abnehmen. Bis Sie in den Einstellungen das Formular Ihres Bundeslands hinterlegen, gilt ein allgemeiner Wortlaut.',
     minutes: 'Min.',
     minutesHint: 'Eine Gebühr fällt nur an, wenn Sie Mängel feststellen.',
     emptyTitle: 'Keine Anlagen',
-    emptyMessage: 'Legen Sie zuerst die Feuerstätten dieses Hauses an.',
+    emptyMessage: 'Legen Sie zuerst die Feuerstätten dieser Liegenschaft an.',
     finish: 'Abschließen',
     partialMessage: 'Der nächste Besuch setzt diese Schau fort.',
     finishPartial: 'Für heute abschließen',
@@ -87,7 +87,8 @@ export const statutoryChecks: typeof english = {
   },
   owner: {
     missing: 'Kein Eigentümer erfasst',
-    missingMessage: 'Unterlagen und Gebühren gehen an Eigentümer oder Verwalter, nie an Mieter.',
+    missingMessage:
+      'Unterlagen und Gebührenrechnung gehen an Eigentümer oder Verwaltung, nie an Mieter.',
     enter: 'Eigentümer angeben',
     question: 'Wem gehört das Haus?',
     other: 'Jemand anderem',
@@ -96,17 +97,17 @@ export const statutoryChecks: typeof english = {
     action: 'Zurücknehmen',
     title: 'Prüfung vom {{date}} zurücknehmen?',
     message:
-      'Sie zählt dann nicht mehr, und ihre Bescheinigung gilt als überholt. Ein erlassener Bescheid bleibt in Kraft.',
+      'Die Prüfung zählt dann nicht mehr, die Bescheinigung gilt als veraltet. Ein erlassener Bescheid bleibt in Kraft.',
     done: 'Zurückgenommen',
     doneMessage: 'Diese Prüfung zählt nicht mehr.',
   },
   forms: {
     title: 'Abnahme\u00adformulare',
-    menuDetail: 'Wortlaut Ihres Landes für die Bescheinigung',
+    menuDetail: 'Wortlaut Ihres Bundeslands',
     add: 'Neues Formular',
-    pricesHint: 'Als Gebühren gelten die Positionen Ihrer Preisliste für die Bauabnahme.',
+    pricesHint: 'Als Gebühren gelten die Positionen Ihrer Preisliste mit der Tätigkeit „Abnahme“.',
     emptyTitle: 'Noch keine Formulare',
-    emptyMessage: 'Hinterlegen Sie je Bauabschnitt den Wortlaut, den Ihr Land vorschreibt.',
+    emptyMessage: 'Hinterlegen Sie je Bauabschnitt den Wortlaut, den Ihr Bundesland vorschreibt.',
     text: 'Wortlaut',
     textHint: 'Steht über der Liste der Anlagen, außer Sie verweigern die Abnahme.',
     finalStageDetail: 'Danach ergeht ein Bescheid. Für den Rohbau ausschalten.',
@@ -140,8 +141,8 @@ export const statutoryChecks: typeof english = {
     notSeen: 'Noch nicht besichtigt',
     moisture: 'Holzfeuchte {{moisture}}\u00a0%',
     tooMoist:
-      'Holz darf nur unter {{limit}}\u00a0% verbrannt werden (§\u00a03 Abs. 3 der 1. BImSchV).',
-    ground: 'Grundlage des Betriebs: {{ground}}',
+      'Holz darf nur mit weniger als {{limit}} % Feuchte verbrannt werden (§ 3 Abs. 3 der 1. BImSchV).',
+    ground: 'Nachweis oder Ausnahme: {{ground}}',
     retrofitDue:
       'Altanlage ohne Emissionsnachweis. Sie war bis zum {{date}} nachzurüsten oder außer Betrieb zu nehmen (§§\u00a025, 26 der 1. BImSchV).',
     defects: 'Mängel',
@@ -157,7 +158,7 @@ export const statutoryChecks: typeof english = {
     checkNotPermitted: 'Das darf nur der Meister.',
     nothingChecked: 'Haken Sie die Anlagen ab, die Sie geprüft haben.',
     earlyReasonMissing: 'Nennen Sie den Grund für eine Schau vor Ablauf von drei Jahren.',
-    ownerMissing: 'Geben Sie zuerst den Eigentümer oder Verwalter an.',
+    ownerMissing: 'Geben Sie zuerst den Eigentümer oder die Verwaltung an.',
     checkIsBilled: 'Stornieren Sie zuerst die Gebührenrechnung {{number}}.',
   },
 };

@@ -8,7 +8,7 @@ export const sync: typeof english = {
     syncing: 'Abgleich läuft …',
     offline: 'Offline',
     failed: 'Abgleich fehlgeschlagen',
-    waiting: 'Wartet auf Versand',
+    waiting: 'Abgleich steht aus',
     unfinished: 'Noch nicht fertig',
     errors_one: '{{count}} Änderung fehlgeschlagen',
     errors_other: '{{count}} Änderungen fehlgeschlagen',
@@ -83,7 +83,7 @@ export const sync: typeof english = {
   dismiss: 'Ausblenden',
   willRetry: 'Kehrtag versucht es von selbst weiter.',
   discardTitle: 'Diese Änderung verwerfen?',
-  discardMessage: 'Sie liegt nur auf diesem Gerät und lässt sich nicht zurückholen.',
+  discardMessage: 'Die Änderung liegt nur auf diesem Gerät und lässt sich nicht zurückholen.',
   mine: 'Meine Angabe',
   theirs: 'Andere Angabe',
   mergedMessage: 'Jemand hat das ebenfalls geändert. Ihre Angabe gilt.',
@@ -98,7 +98,7 @@ export const sync: typeof english = {
   applyAgain: 'Meine erneut anwenden',
   keepTheirs: 'Andere behalten',
   handedOverDuringVisit:
-    'Dieser Einsatz ist Ihnen nicht mehr zugewiesen. Sie können den Besuch abschließen: Alles, was Sie erfassen, wird gesendet.',
+    'Dieser Termin ist Ihnen nicht mehr zugewiesen. Sie können den Besuch abschließen: Alles, was Sie erfassen, wird gesendet.',
   storedValue: 'Gespeichert',
   applyEdit: 'Übernehmen',
   reviewReasons: {
@@ -133,9 +133,9 @@ export const sync: typeof english = {
     recipientMarkedTwice:
       'Zwei Kontakte wurden gleichzeitig zum Rechnungsempfänger gemacht. Es gilt die Wahl von {{name}}.',
     checkNotPermitted:
-      '{{name}} hat eine Prüfung erfasst oder zurückgenommen, die nur der Meister durchführen darf, die Feuerstättenschau auch seine Vertretung.',
+      '{{name}} hat eine Prüfung erfasst oder zurückgenommen. Das darf nur der Meister, bei der Feuerstättenschau auch die bestellte Vertretung.',
     surveyTooEarly:
-      '{{name}} hat eine Feuerstättenschau erfasst, die keine drei Jahre von einer anderen entfernt liegt (§ 14 Abs. 1 SchfHwG).',
+      '{{name}} hat eine Feuerstättenschau mit weniger als drei Jahren Abstand zu einer anderen erfasst (§ 14 Abs. 1 SchfHwG).',
     checkPlannedForEmployee:
       'Das Büro hat für {{name}} eine Feuerstättenschau oder Abnahme geplant. Dafür fehlt die Befugnis.',
     surveyPlannedTooEarly:
@@ -144,7 +144,7 @@ export const sync: typeof english = {
       'Nach den aktuellen Grenzwerten und Daten der Feuerstätte fällt diese Messung von {{name}} strenger aus als vor Ort. Prüfen Sie die Bescheinigung.',
     reassigned: '{{name}} hat das erfasst, als die Liegenschaft schon neu zugewiesen war.',
     deleted:
-      '{{name}} hat das erfasst, als die Liegenschaft schon gelöscht war. Sie ist jetzt wieder da.',
+      '{{name}} hat das erfasst, als die Liegenschaft schon gelöscht war. Die Liegenschaft wurde wiederhergestellt.',
   },
   markReviewed: 'Geprüft',
   marks: {
@@ -176,10 +176,11 @@ export const sync: typeof english = {
     fileUnavailable:
       'Diese Datei ist noch nicht auf dem Gerät. Sie lässt sich öffnen, sobald sie geladen ist.',
     fileMissing: 'Die Datei ist nicht mehr auf diesem Gerät.',
-    fileCorrupt: 'Die Datei wurde unterwegs beschädigt. Bitte versuchen Sie es erneut.',
+    fileCorrupt: 'Die Datei wurde bei der Übertragung beschädigt. Bitte versuchen Sie es erneut.',
     fileTooLarge: 'Die Datei ist größer als {{maxMegabytes}} MB.',
     epochChanged:
       'Der Server wurde aus einer Sicherung wiederhergestellt. Ihre Daten werden erneut gesendet.',
-    syncFailed: 'Der Abgleich wurde nicht fertig. Ihre Arbeit ist auf diesem Gerät sicher.',
+    syncFailed:
+      'Der Abgleich wurde nicht abgeschlossen. Ihre Arbeit bleibt auf diesem Gerät erhalten.',
   },
 };

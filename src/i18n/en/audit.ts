@@ -49,8 +49,8 @@ export const audit = {
       rule: 'The register names the owner or manager of each house, or else the owner of each flat (SchfHwG §\u00a019(1) no.\u00a01).',
     },
     oldAppliance: {
-      title: 'Old stoves without proof',
-      topic: 'Old stoves',
+      title: 'Old appliances without proof',
+      topic: 'Old appliances',
       rule: 'A solid-fuel appliance from before 22 March 2010 needs a legal ground to run on (1.\u00a0BImSchV §§\u00a025, 26). Those without any date are listed last.',
     },
     expiredAnalyzer: {

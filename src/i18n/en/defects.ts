@@ -7,8 +7,8 @@ export const defects = {
   notice: 'Defect notice',
   withdrawal: {
     title: 'The corrected values no longer show this defect',
-    action: 'Withdraw defect',
-    done: 'Defect withdrawn and archived',
+    action: 'Take back defect',
+    done: 'Defect taken back and archived',
   },
   wholeHouse: 'Common parts of the house',
   openCount_one: '{{count}} open defect',

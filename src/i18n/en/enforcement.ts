@@ -88,7 +88,7 @@ export const enforcement = {
       oldAppliance:
         'Please send us the proof by then, or tell us that the appliance has been retrofitted or shut down. This deadline is no permission to operate it.',
     },
-    consequence: 'If the deadline passes without a reply, we will inform the competent authority.',
+    consequence: 'If the deadline passes without proof, we will inform the competent authority.',
     immediateConsequence:
       'Our duty to inform the competent authority applies regardless of this deadline.',
     reportIntro: 'I report the following about the property named above.',

@@ -3,7 +3,7 @@ export const firm = {
   title: 'Firm details',
   menuDetail: 'Letterhead, tax and bank',
   address: 'Name and address',
-  federalStateHint: 'No appointments are planned on its public holidays.',
+  federalStateHint: 'Street planning keeps its public holidays free.',
   officialTitleHint: 'The letterhead shows it with the district.',
   contact: 'Contact',
   tax: 'Tax',

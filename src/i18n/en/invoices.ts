@@ -19,7 +19,7 @@ export const invoices = {
   total: 'Total',
   terms: 'Payment and tax',
   paymentMethod: 'Payment',
-  cashHint: 'Only a bank transfer lets the customer claim the tax credit (§ 35a EStG).',
+  cashHint: 'A customer who pays cash cannot claim the tax credit (§ 35a EStG).',
   smallBusiness: 'Small business: no VAT is charged (§ 19 UStG).',
   notes: 'Note on the invoice',
   printDetail: 'Marked as a draft, without a number',

@@ -238,7 +238,7 @@ export const letters = {
       overdue: 'Where the deadline has passed, please have the defect remedied without delay.',
       danger: 'An immediate danger must be remedied at once.',
     },
-    reply: 'Let us know when that is done.',
+    reply: 'Send us proof when that is done.',
     fixedTitle: 'Confirmation of remedied defects',
     fixedIntro: 'The defects below have been remedied. You need to do nothing further.',
     danger: 'Immediate danger',

@@ -73,22 +73,4 @@ export const planning = {
     plannedInLeave_other:
       '{{count}} appointments are planned on these days. Hand them over or move them.',
   },
-  notices: {
-    title: 'Notices',
-    forDay: 'Print or e-mail notices',
-    empty: 'No planned appointment to announce',
-    card: 'Card',
-    email: 'E-mail',
-    emailed: 'E-mailed',
-    sendAndPrint: 'E-mail {{emailCount}}, print {{cardCount}}',
-    printAll_one: 'Print {{count}} card',
-    printAll_other: 'Print all {{count}} cards',
-    queued_one: '{{count}} e-mail queued',
-    queued_other: '{{count}} e-mails queued',
-    heading: 'Your chimney sweep is coming',
-    subject: 'Chimney sweep on {{time}}: {{address}}',
-    time: '{{date}}, {{timeRange}}',
-    work: 'Planned work: {{tasks}}',
-    request: 'Please make sure that we can get in. If the time does not suit you, let us know.',
-  },
 };

@@ -34,8 +34,8 @@ export const visits = {
     title: 'Visits',
     signed: 'Signed',
     openReport: 'Open report',
-    revert: 'Undo visit',
-    revertTitle: 'Undo this visit?',
+    revert: 'Take back visit',
+    revertTitle: 'Take back this visit?',
     revertMessage:
       'Its appointment is planned again and its work is due as before. Its follow-up appointment is withdrawn.',
     revertMessageWithEvidence:

@@ -98,7 +98,7 @@ export const auditScenes: Scene[] = [
           defineScreen('AuditFindings-owners', [
             openFindings('Houses without an owner|Eigentümer fehlt'),
           ]),
-          defineScreen('AuditFindings-oldStoves', [openFindings('Old stoves|Altanlage')]),
+          defineScreen('AuditFindings-oldStoves', [openFindings('Old appliances|Altanlage')]),
           defineSplitView('Audit-detail', [openOverdueDefects]),
         ],
       ),

@@ -48,7 +48,7 @@ export const values: typeof english = {
     import: 'Importiert',
   },
   defectArea: { ...installationKind, gasInstallation: 'Gasinstallation', other: 'Sonstiges' },
-  defectSeverity: { minor: 'Gering', major: 'Erheblich', danger: 'Gefahr im Verzug' },
+  defectSeverity: { minor: 'Gering', major: 'Erheblich', danger: 'Unmittelbare Gefahr' },
   detectorCheck: {
     inletsFree: 'Öffnungen frei',
     undamaged: 'Sauber und unbeschädigt',
@@ -211,7 +211,7 @@ export const values: typeof english = {
   noticeKind: {
     announcement: 'Ankündigung',
     change: 'Terminänderung',
-    missedVisit: 'Nachtermin',
+    missedVisit: 'Folgetermin',
     cancellation: 'Absage',
   },
   noticeReplyKind: { confirmation: 'Bestätigung', move: 'Verschiebung', note: 'Nachricht' },
