@@ -28,7 +28,7 @@ export const audit: typeof english = {
     energyLaw: {
       title: 'Energierecht offen',
       topic: 'Energierecht',
-      rule: 'Der Eigentümer erhält einen schriftlichen Hinweis mit Frist. Nach ihrem Ablauf ist die Behörde zu unterrichten, bei fehlender Heizungsregelung sofort (§ 97 Abs. 3, 4 GModG).',
+      rule: 'Der Eigentümer erhält einen schriftlichen Hinweis mit Frist. Nach ihrem Ablauf ist die Behörde zu unterrichten, bei fehlender Heizungsregelung sofort (§\u00a097 Abs.\u00a03, 4 GModG).',
     },
     unreportedCheck: {
       title: 'Anlassprüfung nicht gemeldet',

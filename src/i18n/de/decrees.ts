@@ -152,7 +152,7 @@ export const decrees: typeof english = {
     validity: 'Die Festsetzungen gelten bis zu einem neuen Bescheid, auch für Rechtsnachfolger.',
     proofTitle: 'Nachweis der Arbeiten',
     proof:
-      'Führt ein anderer Betrieb die Arbeiten aus, übermitteln Sie mir das ausgefüllte Formblatt und die Bescheinigungen binnen {{days}} Tagen nach der Ausführung. Beides muss mir spätestens {{days}} Tage nach dem letzten Tag des Zeitraums zugehen (§ 4 SchfHwG). Geben Sie bitte die Objektnummer {{objectNo}} an. Fehlt der Nachweis, muss ich das der zuständigen Behörde melden (§ 25 SchfHwG).',
+      'Führt ein anderer Betrieb die Arbeiten aus, übermitteln Sie mir das ausgefüllte Formblatt und die Bescheinigungen binnen {{days}} Tagen nach der Ausführung. Beides muss mir spätestens {{days}} Tage nach dem letzten Tag des Zeitraums zugehen (§\u00a04 SchfHwG). Geben Sie bitte die Objektnummer {{objectNo}} an. Fehlt der Nachweis, muss ich das der zuständigen Behörde melden (§\u00a025 SchfHwG).',
     reasonsTitle: 'Begründung',
     duty: 'Eigentümer müssen ihre Anlagen fristgerecht kehren, überprüfen und messen lassen (§\u00a01 Abs.\u00a01 SchfHwG).',
     occasion: 'Der Bescheid beruht auf den Daten des Kehrbuchs (§\u00a014a Abs.\u00a03 SchfHwG).',

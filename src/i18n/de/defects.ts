@@ -19,7 +19,7 @@ export const defects: typeof english = {
   dueAtOnce: 'sofort beheben',
   fixedOn: 'behoben am {{date}}',
   dangerHint:
-    'Bei unmittelbarer Gefahr ist der Mangel sofort zu beheben und der Behörde unverzüglich zu melden (§ 5 Abs. 2 SchfHwG).',
+    'Bei unmittelbarer Gefahr ist der Mangel sofort zu beheben und der Behörde unverzüglich zu melden (§\u00a05 Abs.\u00a02 SchfHwG).',
   states: {
     open: 'Offen',
     danger: 'Gefahr',

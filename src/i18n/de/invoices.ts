@@ -21,7 +21,7 @@ export const invoices: typeof english = {
   total: 'Gesamt',
   terms: 'Zahlung und Steuer',
   paymentMethod: 'Zahlung',
-  cashHint: 'Bei Barzahlung erhält der Kunde keine Steuerermäßigung (§ 35a EStG).',
+  cashHint: 'Bei Barzahlung erhält der Kunde keine Steuerermäßigung (§\u00a035a\u00a0EStG).',
   smallBusiness: 'Kleinunternehmer: keine Umsatzsteuer (§ 19 UStG).',
   notes: 'Hinweis auf der Rechnung',
   printDetail: 'Als Entwurf, ohne Nummer',

@@ -4,10 +4,10 @@ export const statutoryChecks: typeof english = {
   tooEarly:
     'Die letzte Schau war am {{lastDate}}. §\u00a014 Abs. 1 SchfHwG erlaubt die nächste erst nach drei Jahren, ab dem {{earliestDate}}.',
   shortNotice:
-    'Die Feuerstättenschau ist mindestens fünf Werktage vorher anzukündigen, wenn der Eigentümer nicht darauf verzichtet (§ 3 Abs. 1 KÜO).',
+    'Die Feuerstättenschau ist mindestens fünf Werktage vorher anzukündigen, wenn der Eigentümer nicht darauf verzichtet (§\u00a03 Abs. 1 KÜO).',
   openCount_one: '{{count}} Anlage ist noch nicht besichtigt',
   openCount_other: '{{count}} Anlagen sind noch nicht besichtigt',
-  deputyDetail: 'Bestellt nach § 11b SchfHwG. Den Bescheid erlassen weiterhin Sie.',
+  deputyDetail: 'Bestellt nach §\u00a011b SchfHwG. Den Bescheid erlassen weiterhin Sie.',
   tasks: {
     survey: {
       begin: 'Schau beginnen',
@@ -36,7 +36,7 @@ export const statutoryChecks: typeof english = {
     findings: 'Befund zu {{name}}',
     openInstallation: 'Anlage öffnen',
     oldAppliance: 'Altanlage ohne Nachweis',
-    moistureHint: 'Zulässig sind weniger als {{limit}} %.',
+    moistureHint: 'Zulässig sind weniger als {{limit}}\u00a0%.',
     notes: 'Hinweise für die Bescheinigung',
     addFireplace: 'Feuerstätte anlegen',
     noForms:
@@ -141,7 +141,7 @@ export const statutoryChecks: typeof english = {
     notSeen: 'Noch nicht besichtigt',
     moisture: 'Holzfeuchte {{moisture}}\u00a0%',
     tooMoist:
-      'Holz darf nur mit weniger als {{limit}} % Feuchte verbrannt werden (§ 3 Abs. 3 der 1. BImSchV).',
+      'Holz darf nur mit weniger als {{limit}}\u00a0% Feuchte verbrannt werden (§\u00a03 Abs. 3 der 1. BImSchV).',
     ground: 'Nachweis oder Ausnahme: {{ground}}',
     retrofitDue:
       'Altanlage ohne Emissionsnachweis. Sie war bis zum {{date}} nachzurüsten oder außer Betrieb zu nehmen (§§\u00a025, 26 der 1. BImSchV).',
