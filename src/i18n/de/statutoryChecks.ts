@@ -4,7 +4,7 @@ export const statutoryChecks: typeof english = {
   tooEarly:
     'Die letzte Schau war am {{lastDate}}. §\u00a014 Abs. 1 SchfHwG erlaubt die nächste erst nach drei Jahren, ab dem {{earliestDate}}.',
   shortNotice:
-    'Die Feuerstättenschau ist mindestens fünf Werktage vorher anzukündigen, wenn der Eigentümer nicht darauf verzichtet (§\u00a03 Abs. 1 KÜO).',
+    'Die Feuerstättenschau ist mindestens fünf Werktage vorher anzukündigen (§\u00a03 Abs. 1 KÜO).',
   openCount_one: '{{count}} Anlage ist noch nicht besichtigt',
   openCount_other: '{{count}} Anlagen sind noch nicht besichtigt',
   deputyDetail: 'Bestellt nach §\u00a011b SchfHwG. Den Bescheid erlassen weiterhin Sie.',

@@ -1,8 +1,7 @@
 export const statutoryChecks = {
   tooEarly:
     'The last survey was on {{lastDate}}. §\u00a014(1) SchfHwG allows the next only after three years, from {{earliestDate}}.',
-  shortNotice:
-    'A survey needs five working days’ notice, unless the owner waives it (§\u00a03(1) KÜO).',
+  shortNotice: 'A survey needs five working days’ notice (§\u00a03(1) KÜO).',
   openCount_one: '{{count}} installation has not been seen yet',
   openCount_other: '{{count}} installations have not been seen yet',
   deputyDetail: 'Appointed under §\u00a011b SchfHwG. You still issue the decree.',

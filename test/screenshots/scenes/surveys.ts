@@ -127,7 +127,7 @@ const blockScenes = ['survey', 'acceptance', 'causeCheck'].map((kind) =>
 const appointmentScene = defineScreen(
   'AppointmentEditor-survey',
   [pressControl(/17:00/)],
-  [defineScreen('Notices-survey', [pressControl('notices:forAppointment')])],
+  [defineState('Notices-survey', [pressControl('notices:forAppointment')])],
 );
 
 export const surveyScenes: Scene[] = [
