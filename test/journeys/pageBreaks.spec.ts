@@ -30,3 +30,17 @@ test('a report of 120 detectors has them all, with headings on every page', asyn
   expect(text.match(/WE \d+/g)).toHaveLength(120);
   expect(pageTexts.filter((pageText) => !pageText.includes('Wohnung Raum'))).toEqual([]);
 });
+
+test('a firm name of 87 characters leaves a two-line invoice on one page', async ({ browser }) => {
+  const fixture = await createPrintingFixture(browser);
+  const firmName =
+    'Schornsteinfegermeisterbetrieb und Gebäudeenergieberatung Rußmann & Söhne GmbH & Co. KG';
+  await fixture.session.store.write((writer) =>
+    writer.updateRecord('district', fixture.origin.districtId, { firmName }),
+  );
+  const { id } = await fixture.issueSignedInvoice({ paidCash: false });
+
+  const { pageTexts } = await readPdf(await fixture.readPdfBytes('invoice', id));
+
+  expect(pageTexts).toHaveLength(1);
+});

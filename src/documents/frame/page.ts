@@ -8,6 +8,9 @@ import { BLOCK_STYLES } from './blockStyles';
 import { getLocale } from './locale';
 import { PAGE_STYLES } from './pageStyles';
 
+/** A longer firm name takes more than one line of the letterhead's large type beside a logo. */
+const MAX_LARGE_NAME_LENGTH = 38;
+
 /** What every document of a firm has in common. */
 export interface Letterhead {
   issuer: Issuer;
@@ -42,14 +45,14 @@ export function renderLetter(letterhead: Letterhead, letter: Letter): string {
 }
 
 export function renderLetterContent(letterhead: Letterhead, letter: Letter): Content {
-  return [
-    html`<main>
+  return html`<div class="letter">
+    <main>
       ${renderLetterhead(letterhead)} ${renderHead(letterhead.issuer, letter)}
       <h1>${letter.title}</h1>
       ${letter.body}
-    </main>`,
-    renderFooter(letterhead),
-  ];
+    </main>
+    ${renderFooter(letterhead)}
+  </div>`;
 }
 
 function renderOfficialPage({ title, body, references }: Letter): string {
@@ -99,9 +102,10 @@ function renderPageNumbers(prefix: string): Html {
 
 function renderLetterhead({ issuer, language, logoDataUri }: Letterhead): Html {
   const { t } = getLocale(language);
+  const isLongName = issuer.firmName.length > MAX_LARGE_NAME_LENGTH;
   return html`<header class="letterhead">
     <div>
-      <strong>${issuer.firmName}</strong>
+      <strong class="${isLongName && 'long'}">${issuer.firmName}</strong>
       <div class="muted">${issuer.ownerName || t('frame.trade')}</div>
       <div class="muted small">${issuer.office}</div>
     </div>

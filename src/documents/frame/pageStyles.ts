@@ -7,6 +7,7 @@ export const PAGE_MARGINS: PageMargins = { top: 15, right: 20, bottom: 15, left:
 // WebKit scales a printed page until its content fits, so the body's fixed width keeps a
 // millimetre a millimetre.
 // The letterhead's height puts the address field 45 mm below the paper's edge (DIN 5008, form B).
+// A sticky footer of any height moves to the foot of a short letter, and takes no space to do so.
 export const PAGE_STYLES = html`<style>
   * {
     box-sizing: border-box;
@@ -31,9 +32,11 @@ export const PAGE_STYLES = html`<style>
     font-variant-ligatures: none;
     overflow-wrap: break-word;
   }
+  .letter {
+    min-height: 262mm;
+  }
   main {
     display: flow-root;
-    min-height: 244mm;
   }
   h1,
   h2,
@@ -82,6 +85,9 @@ export const PAGE_STYLES = html`<style>
     letter-spacing: -0.01em;
     color: #4e3629;
   }
+  .letterhead .long {
+    font-size: 11pt;
+  }
   .letterhead img {
     max-width: 55mm;
     max-height: 18mm;
@@ -119,6 +125,8 @@ export const PAGE_STYLES = html`<style>
     width: 29mm;
   }
   footer {
+    position: sticky;
+    top: 262mm;
     display: flex;
     justify-content: space-between;
     margin-top: 5mm;
