@@ -188,6 +188,16 @@ test('a large, sideways library photo is kept offline, and uploaded with an upri
   expect(listCornerColors(edited)).toEqual(['grey', 'blue', 'purple', 'green']);
 });
 
+test('a transparent PNG gets a white background', async ({ signIn, readNewPhoto }) => {
+  const page = await signIn('master');
+  await openFireplace(page, ADDRESS);
+
+  await pickPhoto(page, 'Fireplace', PNG.sync.write(new PNG({ width: 40, height: 30 })));
+
+  const { edited } = await readNewPhoto(page);
+  expect(countPixels(decodeJpeg(edited), [0, 0, 1, 1], WHITE)).toBe(40 * 30);
+});
+
 test('the camera sits above the plus button', async ({ signIn }) => {
   const page = await signIn('master');
   await openFireplace(page, ADDRESS);

@@ -14,7 +14,7 @@ import {
   waitForSync,
   type JourneyDistrict,
 } from './support';
-import { pressButton } from './support/controls';
+import { getButton, getField, pressButton } from './support/controls';
 import { addText, saveDrawing, selectTools, traceOnCanvas, zoomIn } from './support/drawingSteps';
 import { openProperty } from './support/propertySteps';
 
@@ -119,6 +119,18 @@ test('two fingers zoom without drawing, and a line then lands under the finger',
   const line = page.getByRole('img', { name: 'Drawing area' }).locator('path').first();
   const { x, width } = (await line.boundingBox())!;
   expect(x + width / 2).toBeCloseTo(0.25 * VIEWPORTS.phone.width, 0);
+});
+
+test("a finger's tap with the Text tool opens its sheet", async ({ signIn }) => {
+  const page = await signIn('colleague', { hasTouch: true });
+  await startSketch(page);
+  await selectTools(page, 'Text');
+
+  await page.getByRole('img', { name: 'Drawing area' }).tap();
+  await getField(page, 'Text').fill('Leiter');
+  await getButton(page, 'Done').tap();
+
+  await expect(page.getByRole('img', { name: 'Drawing area' })).toContainText('Leiter');
 });
 
 test('a sketch is deleted after a confirmation', async ({ signIn }) => {
