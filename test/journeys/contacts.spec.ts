@@ -45,8 +45,9 @@ test('a row action calls the operator', async ({ signIn, district }) => {
 test("an operator's address is edited from the list on a tablet", async ({ signIn, district }) => {
   const page = await signIn('employee', { viewport: VIEWPORTS.tablet });
   await searchContacts(page, 'müller');
+  await expect(page.getByRole('tab', { name: 'House file' })).toBeVisible();
   await page.getByRole('radio', { name: 'Operator' }).click();
-  await getRow(page, district.batch.contact![0].name).waitFor();
+  await getRow(page, district.batch.contact![0].name).first().waitFor();
   await pressButton(page, 'Address: Lindenstraße 1, 22359 Hamburg');
 
   await fillFields(page, { Street: 'Hafenweg', Postcode: '1067', City: 'Dresden' });

@@ -1,5 +1,5 @@
 import { expect, getToday, readShownPdf, test, waitForSync } from './support';
-import { pressButton } from './support/controls';
+import { getButton, pressButton } from './support/controls';
 import { openProperty } from './support/propertySteps';
 
 test('a danger from the catalogue is due at once, notified and closed', async ({
@@ -34,7 +34,7 @@ test("a notice made in the defect's editor holds what was typed there", async ({
   await pressButton(page, 'Record defect');
   await page.getByRole('button', { name: 'Catalogue entry:' }).click();
   await page.getByRole('radio', { name: 'The flue is blocked' }).click();
-  await pressButton(page, 'Save and add photos');
+  await getButton(page, 'Save and add photos').dblclick();
   await page.getByRole('heading', { name: 'Defect', exact: true }).waitFor();
 
   await page.getByRole('textbox', { name: 'Description' }).fill('Reinigungstür undicht');

@@ -34,7 +34,7 @@ test('a master maps a column and imports the list', async ({ signIn }) => {
   await chooseListFile(page, 'Choose file', [HEADER, BOILER_ROW, STOVE_ROW]);
   await page.getByRole('radio', { name: 'Columns' }).click();
   await page.getByRole('button', { name: 'Medium: Do not import' }).click();
-  await page.getByRole('tab', { name: 'Fireplace' }).click();
+  await page.getByRole('radio', { name: 'Fireplace', exact: true }).click();
   await page.getByRole('radio', { name: 'Fuel' }).click();
   await expect(page.getByRole('button', { name: 'Medium: Fuel' })).toBeVisible();
 

@@ -35,6 +35,7 @@ test('check 12: a detector whose last ok log is 13 months old is listed as overd
   const row = getRow(page, 'Köhlerweg 7');
   await expect(row).toContainText('Smoke detector · Attic');
   await expect(row).toContainText('Overdue');
+  await expect(page.getByRole('tab', { name: 'House file' })).toBeVisible();
 
   await row.click();
   await pressButton(page, 'All fine');

@@ -8,7 +8,7 @@ import { decreeScenes } from './scenes/decrees';
 import { emptyScenes } from './scenes/empty';
 import { firstSyncScenes } from './scenes/firstSync';
 import { installationScenes } from './scenes/installations';
-import { lateWorkReviewScenes, lateWorkScenes } from './scenes/lateWork';
+import { lateWorkReviewScenes, lateWorkScenes, unsavedInputScenes } from './scenes/lateWork';
 import { letterScenes, recordArchiveScenes } from './scenes/letters';
 import { masterScenes } from './scenes/master';
 import { monthEndScenes } from './scenes/monthEnd';
@@ -47,6 +47,7 @@ const GROUPS = [
   { title: 'sync', user: 'employee', scenes: syncScenes },
   { title: 'late work', user: 'employee', scenes: lateWorkScenes },
   { title: 'late work review', user: 'master', scenes: lateWorkReviewScenes },
+  { title: 'unsaved input', user: 'employee', scenes: unsavedInputScenes },
   { title: 'empty district', user: 'master', scenes: emptyScenes },
   { title: 'first sync', user: null, scenes: firstSyncScenes },
   { title: 'signed out', user: null, scenes: signedOutScenes },

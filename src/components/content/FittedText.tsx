@@ -22,11 +22,20 @@ export function FittedText({
   ...props
 }: FittedTextProps & { isInNarrowColumn?: boolean }): ReactElement {
   const { scale } = useTheme();
-  const layoutKey = [props.children, props.variant, scale, useContentWidth()].join();
+  const layoutKey = useLayoutKey(props);
   const pattern = isInNarrowColumn ? LONG_WORD_IN_COLUMN_PATTERN : LONG_WORD_PATTERN;
   const longWords = scale > 1 ? props.children.match(pattern) : null;
   if (!longWords) return <Text {...props} />;
   return <MeasuredText key={layoutKey} {...props} longWords={longWords} />;
+}
+
+/** Shrinks a figure that is wider than its line, and keeps the line's height. */
+export function FittedFigure(props: FittedTextProps): ReactElement {
+  return <MeasuredText key={useLayoutKey(props)} {...props} longWords={[props.children]} />;
+}
+
+function useLayoutKey({ children, variant }: FittedTextProps): string {
+  return [children, variant, useTheme().scale, useContentWidth()].join();
 }
 
 function MeasuredText({

@@ -6,14 +6,14 @@ import type { IconComponent } from '../icons/Icon';
 import { Row } from '../layout/Stack';
 import { useControlColor } from '../layout/surface';
 import { useIsNarrow } from '../layout/useLayout';
+import { FittedFigure } from './FittedText';
 import { IconWell } from './IconWell';
 import { Text } from './Text';
-
-const MAX_SHORT_VALUE_LENGTH = 7;
 
 interface SummaryCardProps {
   value: string | number;
   caption: string;
+  /** Only beside a count: an amount needs the card's width. */
   icon?: IconComponent;
   tone?: Tone;
   /** From 0 to 1. Shows a ring instead of the icon. */
@@ -34,22 +34,21 @@ export function SummaryCard({
   const styles = useStyles();
   const backgroundColor = useControlColor();
   const isNarrow = useIsNarrow();
-  const narrowVariant = String(value).length > MAX_SHORT_VALUE_LENGTH ? 'small' : 'heading';
   return (
     <OptionalTouchable
       accessibilityState={{ selected: isSelected }}
       onPress={onPress}
       style={[styles.card, { backgroundColor }, isSelected && styles.selected]}
     >
-      <Row isWrapping>
+      <Row>
         {progress === undefined ? (
           icon && <IconWell icon={icon} tone={tone} />
         ) : (
           <ProgressRing progress={progress} label={caption} tone={tone} size={38} />
         )}
-        <Text variant={isNarrow ? narrowVariant : 'value'} color="heading" style={styles.value}>
-          {value}
-        </Text>
+        <FittedFigure variant={isNarrow ? 'heading' : 'value'} color="heading" style={styles.value}>
+          {String(value)}
+        </FittedFigure>
       </Row>
       <Text variant={isNarrow ? 'small' : 'detail'} color="secondaryText">
         {caption}
@@ -68,5 +67,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: 'transparent',
   },
   selected: { borderColor: colors.accent },
-  value: { flexShrink: 1 },
+  value: { flex: 1, minWidth: 0 },
 }));

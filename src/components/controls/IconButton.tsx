@@ -1,8 +1,10 @@
+import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { radii, sizes, useTheme, type ColorName } from '../../theme';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { useControlColor } from '../layout/surface';
+import type { Action } from '../types';
 import { Touchable } from './Touchable';
 
 type IconButtonVariant = 'accent' | 'neutral' | 'filled' | 'danger' | 'overlay' | 'plain';
@@ -65,6 +67,11 @@ export function IconButton({
       )}
     </Touchable>
   );
+}
+
+/** Stands in a list's header, where it covers no row. */
+export function AddButton({ icon = Add, ...action }: Action): ReactElement {
+  return <IconButton {...action} icon={icon} variant="filled" />;
 }
 
 const styles = StyleSheet.create({

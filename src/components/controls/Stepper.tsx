@@ -69,6 +69,7 @@ const useStyles = createStyles(({ scale }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: spacing.sm,
     paddingVertical: spacing.sm,
   },

@@ -1,73 +1,111 @@
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
-import { createStyles, radii, sizes, spacing, useTheme } from '../../theme';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { createStyles, radii, sizes, spacing } from '../../theme';
 import { Text } from '../content/Text';
-import { Icon } from '../icons/Icon';
-import { HorizontalScroll } from '../layout/HorizontalScroll';
-import { useControlColor } from '../layout/surface';
-import type { SegmentedControlProps } from './SegmentedControl';
+import { TextMeasurer } from '../content/TextMeasurer';
+import { Icon, type IconComponent } from '../icons/Icon';
+import { useContentWidth } from '../layout/useLayout';
 import { Touchable } from './Touchable';
 
-/** How much of the preceding tabs stays visible beside the selected one. */
-const LEADING_SPACE = 72;
+const TAB_PADDING = spacing.xs;
+/** How far the row reaches into each gutter. */
+const OVERHANG = spacing.sm;
 
+interface TabOption<Value extends string> {
+  value: Value;
+  label: string;
+  shortLabel: string;
+  icon: IconComponent;
+}
+
+interface TabsProps<Value extends string> {
+  label: string;
+  options: readonly TabOption<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+/**
+ * Shows every tab at any width: with its label, else with its short label, and else as an icon
+ * that has a label only while it is selected.
+ */
 export function Tabs<Value extends string>({
   label,
   options,
   value,
   onChange,
-}: SegmentedControlProps<Value>): ReactElement {
+}: TabsProps<Value>): ReactElement {
   const styles = useStyles();
-  const { isMotionReduced } = useTheme();
-  const backgroundColor = useControlColor();
-  const scrollRef = useRef<ScrollView>(null);
-  const offsets = useRef<Partial<Record<string, number>>>({});
-
-  const scrollToSelected = useCallback(() => {
-    const offset = offsets.current[value ?? ''];
-    if (offset === undefined) return;
-    const x = Math.max(0, offset - LEADING_SPACE);
-    scrollRef.current?.scrollTo({ x, animated: !isMotionReduced });
-  }, [value, isMotionReduced]);
-
-  useEffect(scrollToSelected, [scrollToSelected]);
+  const [labelsWidth, setLabelsWidth] = useState(0);
+  const [shortLabelsWidth, setShortLabelsWidth] = useState(0);
+  const availableWidth = useContentWidth() + 2 * OVERHANG - 2 * TAB_PADDING * options.length;
+  const labelKey = labelsWidth <= availableWidth ? 'label' : 'shortLabel';
 
   return (
-    <HorizontalScroll ref={scrollRef} role="tablist" aria-label={label}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        const color = isSelected ? 'onPrimary' : 'secondaryText';
-        return (
-          <Touchable
-            key={option.value}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
-            onLayout={({ nativeEvent: { layout } }) => {
-              offsets.current[option.value] = layout.x;
-              if (isSelected) scrollToSelected();
-            }}
-            style={[styles.tab, { backgroundColor }, isSelected && styles.selected]}
-          >
-            {option.icon && <Icon icon={option.icon} size={18} color={color} isBold={isSelected} />}
-            <Text variant="label" color={color}>
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </HorizontalScroll>
+    <View>
+      <View role="tablist" aria-label={label} style={styles.row}>
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          const hasLabel = isSelected || shortLabelsWidth <= availableWidth;
+          const color = isSelected ? 'accentText' : 'secondaryText';
+          return (
+            <Touchable
+              key={option.value}
+              role="tab"
+              aria-label={option.label}
+              aria-selected={isSelected}
+              onPress={() => onChange(option.value)}
+              style={styles.tab}
+            >
+              <Icon
+                icon={option.icon}
+                size={hasLabel ? 22 : 28}
+                color={color}
+                isBold={isSelected}
+              />
+              {hasLabel && (
+                <Text variant="small" color={color} numberOfLines={1}>
+                  {option[labelKey]}
+                </Text>
+              )}
+              {isSelected && <View style={styles.marker} />}
+            </Touchable>
+          );
+        })}
+      </View>
+      <TextMeasurer
+        variant="small"
+        text={options.map((option) => option.label).join('')}
+        onWidth={setLabelsWidth}
+      />
+      <TextMeasurer
+        variant="small"
+        text={options.map((option) => option.shortLabel).join('')}
+        onWidth={setShortLabelsWidth}
+      />
+    </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  row: { flexDirection: 'row', marginHorizontal: -OVERHANG, marginBottom: -spacing.sm },
   tab: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
-    flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.pill,
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: TAB_PADDING,
+    paddingBottom: spacing.sm,
   },
-  selected: { backgroundColor: colors.primary },
+  marker: {
+    position: 'absolute',
+    left: spacing.sm,
+    right: spacing.sm,
+    bottom: 0,
+    height: 3,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
 }));

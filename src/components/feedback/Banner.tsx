@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   createStyles,
@@ -13,7 +14,9 @@ import {
 import { Chevron } from '../content/Chevron';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
+import { IconButton } from '../controls/IconButton';
 import { OptionalTouchable } from '../controls/OptionalTouchable';
+import { CloseIcon } from '../icons/customIcons';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { useControlColor } from '../layout/surface';
 import type { Action } from '../types';
@@ -26,6 +29,8 @@ interface BannerProps {
   icon?: IconComponent;
   action?: Action;
   onPress?(): unknown;
+  /** Shows a close button. */
+  onClose?(): void;
   children?: ReactNode;
 }
 
@@ -36,8 +41,10 @@ export function Banner({
   icon = TONE_ICONS[tone],
   action,
   onPress,
+  onClose,
   children,
 }: BannerProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const controlColor = useControlColor();
@@ -67,11 +74,16 @@ export function Banner({
         </View>
         {onPress && !action && <Chevron />}
       </OptionalTouchable>
-      {action && (
-        <View style={styles.action}>
-          <Button {...action} variant="plain" isCompact />
-        </View>
-      )}
+      <View style={styles.buttons}>
+        {action && (
+          <View style={styles.action}>
+            <Button {...action} variant="plain" isCompact />
+          </View>
+        )}
+        {onClose && (
+          <IconButton icon={CloseIcon} variant="plain" label={t('close')} onPress={onClose} />
+        )}
+      </View>
     </View>
   );
 }
@@ -101,5 +113,6 @@ const useStyles = createStyles(({ scale }) => ({
     minHeight: textVariants.label.lineHeight * scale,
   },
   texts: { flex: 1, gap: 2 },
-  action: { maxWidth: '100%' },
+  buttons: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
+  action: { flexShrink: 1 },
 }));

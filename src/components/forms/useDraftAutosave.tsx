@@ -24,24 +24,40 @@ export function useDraftAutosave<Values>(
     draft.save(values).catch(showError);
   }, [draft, values, showError]);
 
-  function discardDraft(): void {
-    resetValues(draft.baseValues);
+  function hideRestoredBanner(): void {
     setDismissedDraft(draft);
   }
 
+  function discardDraft(): void {
+    resetValues(draft.baseValues);
+    hideRestoredBanner();
+  }
+
   return {
-    restoredBanner: isRestored ? <RestoredDraftBanner onDiscard={discardDraft} /> : null,
-    hideRestoredBanner: () => setDismissedDraft(draft),
+    restoredBanner: isRestored ? (
+      <RestoredDraftBanner onDiscard={discardDraft} onClose={hideRestoredBanner} />
+    ) : null,
+    hideRestoredBanner,
   };
 }
 
-export function RestoredDraftBanner({ onDiscard }: { onDiscard(): unknown }): ReactElement {
+interface RestoredDraftBannerProps {
+  onDiscard(): void;
+  /** Keeps the draft. */
+  onClose(): void;
+}
+
+export function RestoredDraftBanner({
+  onDiscard,
+  onClose,
+}: RestoredDraftBannerProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Banner
       tone="accent"
       message={t('draftRestored')}
       action={{ label: t('discard'), onPress: onDiscard }}
+      onClose={onClose}
     />
   );
 }

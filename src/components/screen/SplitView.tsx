@@ -1,12 +1,10 @@
-import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { shallowEqual } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 import { clampNumber } from '../../domain/numbers/clampNumber';
 import { createStyles, sizes } from '../../theme';
-import { EmptyState } from '../feedback/EmptyState';
 import { ErrorBoundary } from '../feedback/ErrorBoundary';
 import { PaneContext, useLayout, useSafeWidth, type Pane } from '../layout/useLayout';
 import { Backdrop } from './Backdrop';
@@ -21,9 +19,12 @@ interface SplitViewProps<Item> {
   openScreen(item: Item): void;
   /** Becomes the selection whenever it changes. */
   requestedItem?: Item;
-  /** Becomes the selection if there is none. */
-  defaultItem?: Item;
-  /** Fills the detail pane while there is no selection. */
+  /**
+   * Becomes the selection if there is none, so its detail must open without a side effect.
+   * Undefined while the list loads, and null if it has no such item.
+   */
+  defaultItem?: Item | null;
+  /** Fills the detail pane while there is nothing to select. Without it the list fills the width. */
   placeholder?: ReactNode;
   /** Uses the narrow layout at any width. */
   isListFullWidth?: boolean;
@@ -39,9 +40,11 @@ export function SplitView<Item>({
   placeholder,
   isListFullWidth = false,
 }: SplitViewProps<Item>): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const isWide = useLayout().isWide && !isListFullWidth;
+  const [selection, setSelection] = useState<Item | null>(null);
+  const canSplit = useLayout().isWide && !isListFullWidth;
+  const hasDetail = selection !== null || defaultItem !== null || placeholder !== undefined;
+  const isWide = canSplit && hasDetail;
   const insets = useSafeAreaInsets();
   const width = useSafeWidth();
   const listWidth = isWide
@@ -57,11 +60,18 @@ export function SplitView<Item>({
   const [hasBeenWide, setHasBeenWide] = useState(isWide);
   if (isWide && !hasBeenWide) setHasBeenWide(true);
 
-  const [selection, setSelection] = useState<Item | null>(null);
-  if (isWide && !selection && defaultItem) setSelection(defaultItem);
+  // A deleted item remains the default until its list has been refreshed.
+  const [closedItem, setClosedItem] = useState<Item | null>(null);
+  if (isWide && !selection && defaultItem && !shallowEqual(defaultItem, closedItem)) {
+    setSelection(defaultItem);
+  }
   const openItem = useLatestCallback((item: Item) =>
-    isWide ? setSelection(item) : openScreen(item),
+    canSplit ? setSelection(item) : openScreen(item),
   );
+  const closeDetail = useLatestCallback(() => {
+    setClosedItem(selection);
+    setSelection(null);
+  });
   useEffect(() => {
     if (requestedItem) setSelection(requestedItem);
   }, [requestedItem]);
@@ -79,17 +89,9 @@ export function SplitView<Item>({
           <PaneContext value={detailPane}>
             <ErrorBoundary>
               {selection ? (
-                renderDetail(selection, () => setSelection(null))
+                renderDetail(selection, closeDetail)
               ) : (
-                <View style={styles.empty}>
-                  {placeholder ?? (
-                    <EmptyState
-                      icon={DocumentText}
-                      title={t('nothingSelected.title')}
-                      message={t('nothingSelected.message')}
-                    />
-                  )}
-                </View>
+                <View style={styles.empty}>{defaultItem === null && placeholder}</View>
               )}
             </ErrorBoundary>
           </PaneContext>

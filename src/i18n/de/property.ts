@@ -10,6 +10,13 @@ export const property: typeof english = {
     detectors: 'Melder',
     energyLaw: 'Energierecht',
   },
+  shortTabs: {
+    houseFile: 'Haus',
+    installations: 'Anlagen',
+    measurement: 'Messung',
+    detectors: 'Melder',
+    energyLaw: 'Energie',
+  },
   measure: 'Messen',
   invoice: 'Rechnung',
   editProperty: 'Liegenschaft bearbeiten',

@@ -8,6 +8,13 @@ export const property = {
     detectors: 'Detectors',
     energyLaw: 'Energy-law',
   },
+  shortTabs: {
+    houseFile: 'House',
+    installations: 'Installations',
+    measurement: 'Measurement',
+    detectors: 'Detectors',
+    energyLaw: 'Energy',
+  },
   measure: 'Measure',
   invoice: 'Invoice',
   editProperty: 'Edit property',

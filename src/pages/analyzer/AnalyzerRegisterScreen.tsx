@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Speedometer from 'iconsax-react-nativejs/dist/cjs/Speedometer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, FloatingButton, GridScreen } from '../../components';
+import { AddButton, EmptyState, GridScreen } from '../../components';
 import { listAnalyzers } from '../../database/queries/analyzers';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
@@ -33,7 +33,7 @@ export function AnalyzerRegisterScreen(): ReactElement {
           action={isMaster ? addAction : undefined}
         />
       }
-      floatingButton={isMaster && Boolean(analyzers?.length) && <FloatingButton {...addAction} />}
+      actions={isMaster && Boolean(analyzers?.length) && <AddButton {...addAction} />}
     />
   );
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import ArrowLeft2 from 'iconsax-react-nativejs/dist/cjs/ArrowLeft2';
 import ArrowRight2 from 'iconsax-react-nativejs/dist/cjs/ArrowRight2';
 import moment from 'moment';
@@ -7,6 +6,7 @@ import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
+  AddButton,
   CardSegment,
   IconButton,
   ListScreen,
@@ -178,12 +178,7 @@ export const CalendarList = memo(function CalendarList({
             />
           </View>
           <DateButton date={date} today={today} onChangeDate={onChangeDate} />
-          <IconButton
-            icon={Add}
-            variant="filled"
-            label={t('newAppointment')}
-            onPress={createAppointment}
-          />
+          <AddButton label={t('newAppointment')} onPress={createAppointment} />
         </Row>
       }
       listHeader={

@@ -35,7 +35,8 @@ export function CalendarScreen({
   const { entriesByDate, loadMore } = useCalendarEntries(view, date, userId);
   const dayEntries = entriesByDate?.get(date) ?? [];
   const isLoaded = !backfill || isDayLoaded(backfill, today, dayEntries);
-  const firstEntry = isLoaded ? (findNextStop(dayEntries) ?? dayEntries[0]) : undefined;
+  const firstEntry =
+    isLoaded && entriesByDate ? (findNextStop(dayEntries) ?? dayEntries[0] ?? null) : undefined;
 
   useEffect(() => setDate(today), [today]);
   useEffect(() => {

@@ -1,27 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, ListScreen, SegmentedControl } from '../../components';
-import { searchContacts, searchProperties } from '../../database/queries/propertySearch';
+import { AddButton, ListScreen, SegmentedControl } from '../../components';
 import { ContactSearchField } from './ContactSearchField';
 import { SearchEmptyState } from './SearchEmptyState';
 import { SearchResultCard, type ResultSelection } from './SearchResultCard';
-import { usePropertySearch } from './usePropertySearch';
-
-const FILTERS = ['property', 'operator'] as const;
-const QUERIES = { property: searchProperties, operator: searchContacts };
+import { CONTACT_FILTERS, type ContactSearch } from './useContactSearch';
 
 interface ContactListProps {
+  search: ContactSearch;
   selection: ResultSelection | null;
   onOpen(selection: ResultSelection): void;
 }
 
-export function ContactList({ selection, onOpen }: ContactListProps): ReactElement {
+export function ContactList({ search, selection, onOpen }: ContactListProps): ReactElement {
   const { t } = useTranslation('contacts');
   const navigation = useNavigation();
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('property');
-  const { text, setText, results, loadMore } = usePropertySearch(QUERIES[filter]);
+  const { filter, setFilter, text, setText, results, loadMore } = search;
   const createAction = {
     icon: Add,
     label: t('newProperty'),
@@ -31,14 +27,14 @@ export function ContactList({ selection, onOpen }: ContactListProps): ReactEleme
   return (
     <ListScreen
       title={t('title')}
-      actions={<IconButton {...createAction} />}
+      actions={<AddButton {...createAction} />}
       toolbar={<ContactSearchField onSearch={setText} />}
       listHeader={
         <SegmentedControl
           label={t('filter.label')}
-          options={FILTERS.map((value) => ({ value, label: t(`filter.${value}`) }))}
+          options={CONTACT_FILTERS.map((value) => ({ value, label: t(`filter.${value}`) }))}
           value={filter}
-          onChange={(value) => setFilter(value)}
+          onChange={setFilter}
         />
       }
       items={results}

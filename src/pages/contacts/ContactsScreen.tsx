@@ -4,16 +4,20 @@ import { SplitView } from '../../components';
 import { PropertyDetail } from '../property/PropertyDetail';
 import { ContactList } from './ContactList';
 import type { ResultSelection } from './SearchResultCard';
+import { useContactSearch } from './useContactSearch';
 
 export function ContactsScreen(): ReactElement {
   const navigation = useNavigation();
+  const search = useContactSearch();
+  const firstResult = search.results && (search.results[0] ?? null);
 
   return (
-    <SplitView
-      openScreen={({ propertyId }: ResultSelection) =>
-        navigation.navigate('Property', { propertyId })
-      }
-      renderList={(selection, openItem) => <ContactList selection={selection} onOpen={openItem} />}
+    <SplitView<ResultSelection>
+      defaultItem={firstResult && { propertyId: firstResult.propertyId, contactId: undefined }}
+      openScreen={({ propertyId }) => navigation.navigate('Property', { propertyId })}
+      renderList={(selection, openItem) => (
+        <ContactList search={search} selection={selection} onOpen={openItem} />
+      )}
       renderDetail={(selection, closeDetail) => (
         <PropertyDetail
           key={selection.propertyId}

@@ -4,7 +4,7 @@ import Camera from 'iconsax-react-nativejs/dist/cjs/Camera';
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import type { ReactElement, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components';
+import { Button, useAction } from '../../components';
 import { RecordMenu } from '../property/RecordMenu';
 
 // Photos and the notice need the saved defect, so both actions submit the surrounding form.
@@ -43,9 +43,9 @@ export function DefectMenu({
 
 function useTrackedSubmit(isSubmittingRef: RefObject<boolean>): () => Promise<void> {
   const { submitForm } = useFormikContext();
-  return async () => {
+  return useAction(async () => {
     isSubmittingRef.current = true;
     await submitForm();
     isSubmittingRef.current = false;
-  };
+  });
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Book from 'iconsax-react-nativejs/dist/cjs/Book';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FloatingButton, GridScreen, ListCard } from '../../components';
+import { AddButton, GridScreen, ListCard } from '../../components';
 import { useDefectCatalogue } from './useDefectCatalogue';
 
 export function DefectCatalogueScreen(): ReactElement {
@@ -32,8 +32,8 @@ export function DefectCatalogueScreen(): ReactElement {
           }
         />
       )}
-      floatingButton={
-        <FloatingButton
+      actions={
+        <AddButton
           label={t('add')}
           onPress={() => navigation.navigate('CatalogueEntryEditor', {})}
         />

@@ -94,7 +94,11 @@ export function DrawingEditor({
           stamp: t(`stamps.${settings.stamp}`),
         })}
         actions={actions}
-        notice={history.isRestored && <RestoredDraftBanner onDiscard={history.discardEdits} />}
+        notice={
+          history.isRestored && (
+            <RestoredDraftBanner onDiscard={history.discardEdits} onClose={history.keepEdits} />
+          )
+        }
         controls={
           <View style={lockStyle}>
             <DrawingToolbar

@@ -4,10 +4,13 @@ import { View } from 'react-native';
 import { Icon, Row, type IconComponent } from '../../components';
 import { STAMPS, type InkColor } from '../../domain/drawing/marks';
 import { WEIGHTS, type Tool, type ToolSettings } from '../../domain/drawing/tools';
-import { createStyles, radii } from '../../theme';
+import { createStyles, radii, sizes, spacing } from '../../theme';
 import { INK_VALUES } from './ink';
 import { OptionGroup } from './OptionGroup';
 import { STAMP_ICONS, TOOL_ICONS, WEIGHT_ICONS } from './toolIcons';
+
+/** Seven buttons and a gap. On a phone 320 wide, this reaches into the screen's padding. */
+const MIN_ROW_WIDTH = 7 * sizes.touchTarget + spacing.xs;
 
 export interface Toolset {
   tools: readonly Tool[];
@@ -40,8 +43,8 @@ export function DrawingToolbar({
   const { t } = useTranslation('drawing');
   const styles = useStyles();
   return (
-    <Row isWrapping>
-      <Row style={styles.row}>
+    <Row isWrapping style={styles.toolbar}>
+      <Row gap="xs" style={styles.row}>
         {settings.tool === 'stamp' ? (
           <OptionGroup
             label={t('tools.stamp')}
@@ -81,7 +84,7 @@ export function DrawingToolbar({
           renderSymbol={(tool, isSelected) => renderIcon(TOOL_ICONS[tool], isSelected)}
           onSelect={(tool) => onChange({ ...settings, tool })}
         />
-        {commands}
+        {commands ? <View style={styles.commands}>{commands}</View> : null}
       </Row>
       <Row style={styles.row}>{children}</Row>
     </Row>
@@ -89,7 +92,9 @@ export function DrawingToolbar({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { flexGrow: 1, flexBasis: 320 },
+  toolbar: { width: '100%', minWidth: MIN_ROW_WIDTH, alignSelf: 'center' },
+  row: { flexGrow: 1, flexBasis: MIN_ROW_WIDTH },
+  commands: { flexGrow: 2, flexDirection: 'row', justifyContent: 'space-around' },
   swatch: {
     width: 24,
     height: 24,

@@ -22,6 +22,7 @@ interface MediaScreenProps extends PropsWithChildren {
   title: string;
   subtitle: string;
   actions?: ReactNode;
+  /** Lies over the image, which keeps its size. */
   notice?: ReactNode;
   controls: ReactNode;
 }
@@ -76,8 +77,8 @@ export function MediaScreen({
         header
       )}
       <View style={styles.filling}>
-        {notice ? <View style={styles.notice}>{notice}</View> : null}
         {children}
+        {notice ? <View style={styles.notice}>{notice}</View> : null}
       </View>
       {!hasSidePanel && controlBar}
     </SafeAreaView>
@@ -103,6 +104,6 @@ const useStyles = createStyles(({ colors }) => ({
   sidePanel: { width: SIDE_PANEL_WIDTH, flexGrow: 0 },
   sidePanelContent: { flexGrow: 1, justifyContent: 'space-between' },
   bar: { padding: spacing.md },
-  notice: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  notice: { position: 'absolute', top: 0, left: spacing.md, right: spacing.md },
   filling: { flex: 1 },
 }));

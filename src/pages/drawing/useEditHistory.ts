@@ -11,8 +11,9 @@ export interface HistoryControls {
   canRedo: boolean;
   undoEdit(): void;
   redoEdit(): void;
-  /** True while the editor shows unsaved work from an earlier visit. */
+  /** True for unsaved work from an earlier visit, until it is edited, kept or discarded. */
   isRestored: boolean;
+  keepEdits(): void;
   /** Returns to the saved state, as a step that can be undone. */
   discardEdits(): void;
 }
@@ -36,6 +37,7 @@ export function useEditHistory<Values>(draft: FormDraft<Values>): EditHistory<Va
   function applyEdit(editedValues: Values): void {
     const earlierSteps = steps.slice(0, index + 1).slice(-MAX_UNDO_STEPS);
     setHistory({ steps: [...earlierSteps, editedValues], index: earlierSteps.length });
+    setIsRestored(false);
   }
 
   return {
@@ -46,10 +48,8 @@ export function useEditHistory<Values>(draft: FormDraft<Values>): EditHistory<Va
     undoEdit: () => setHistory({ steps, index: index - 1 }),
     redoEdit: () => setHistory({ steps, index: index + 1 }),
     isRestored,
-    discardEdits() {
-      applyEdit(draft.baseValues);
-      setIsRestored(false);
-    },
+    keepEdits: () => setIsRestored(false),
+    discardEdits: () => applyEdit(draft.baseValues),
   };
 }
 

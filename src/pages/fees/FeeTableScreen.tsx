@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, FloatingButton, GridScreen, ListCard } from '../../components';
+import { AddButton, Banner, GridScreen, ListCard } from '../../components';
 import { loadFeeTable } from '../../database/queries/fees';
 import { formatFeeRate } from '../../domain/fees/feeLines';
 import {
@@ -56,8 +56,8 @@ export function FeeTableScreen(): ReactElement {
       items={currentTable && futureTable?.rows}
       getKey={({ rowNo }) => rowNo}
       renderItem={renderRow}
-      floatingButton={
-        <FloatingButton label={t('table.addRow')} onPress={() => navigate('FeeRateEditor', {})} />
+      actions={
+        <AddButton label={t('table.addRow')} onPress={() => navigate('FeeRateEditor', {})} />
       }
     />
   );

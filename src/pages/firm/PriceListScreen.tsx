@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Tag from 'iconsax-react-nativejs/dist/cjs/Tag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, FloatingButton, GridScreen, ListCard } from '../../components';
+import { AddButton, EmptyState, GridScreen, ListCard } from '../../components';
 import { listPriceItems } from '../../database/queries/invoices';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
@@ -45,7 +45,7 @@ export function PriceListScreen(): ReactElement {
           action={addAction}
         />
       }
-      floatingButton={Boolean(priceItems?.length) && <FloatingButton {...addAction} />}
+      actions={Boolean(priceItems?.length) && <AddButton {...addAction} />}
     />
   );
 }

@@ -1,6 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, FormSection, OptionRow, PickerField, Sheet, Stack, Tabs } from '../../components';
+import {
+  Button,
+  ChipChoice,
+  FormSection,
+  OptionRow,
+  PickerField,
+  Sheet,
+  Stack,
+} from '../../components';
 import type { ListColumn } from '../../domain/import/customerList';
 import {
   FIELD_GROUPS,
@@ -80,7 +88,7 @@ function ColumnField({ column, columns, isDisabled, onChange }: ColumnFieldProps
           <Button variant="secondary" label={t('columns.skip')} onPress={() => chooseField(null)} />
         }
       >
-        <Tabs<FieldGroup>
+        <ChipChoice<FieldGroup>
           label={t('columns.group')}
           options={FIELD_GROUPS.map((value) => ({ value, label: getGroupLabel(value) }))}
           value={group}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, useAction } from '../../components';
+import { Columns, Screen, useAction } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import type { EntityRecord } from '../../domain/entities/registry';
@@ -69,29 +69,39 @@ function InstallationDetail({ file, installation }: InstallationDetailProps): Re
         />
       }
     >
-      <InstallationData
-        installation={installation}
-        unit={file.units.find(({ id }) => id === installation.unitId)}
-      />
-      {mayBeOld && <OperatingGroundSection facts={installation} onChange={saveGround} />}
-      {installation.retrofitDueOn && (
-        <PendingMatters
-          propertyId={file.property.id}
-          types={['oldAppliance']}
-          sourceIds={[installation.id]}
-        />
-      )}
-      {isFireplace && <UsageSection installation={installation} />}
-      <InstallationPhotos installation={installation} />
-      <DefectList propertyId={file.property.id} installationId={installation.id} />
-      {isFireplace && (
-        <DueWorkSection fireplace={installation} installations={file.installations} />
-      )}
-      <MeasurementHistory installationId={installation.id} />
-      <InstallationSection
-        title={t('connected')}
-        file={file}
-        installations={listConnectedInstallations(installation, file.installations)}
+      <Columns
+        left={
+          <>
+            <InstallationData
+              installation={installation}
+              unit={file.units.find(({ id }) => id === installation.unitId)}
+            />
+            {isFireplace && (
+              <DueWorkSection fireplace={installation} installations={file.installations} />
+            )}
+            {mayBeOld && <OperatingGroundSection facts={installation} onChange={saveGround} />}
+            {installation.retrofitDueOn && (
+              <PendingMatters
+                propertyId={file.property.id}
+                types={['oldAppliance']}
+                sourceIds={[installation.id]}
+              />
+            )}
+            {isFireplace && <UsageSection installation={installation} />}
+          </>
+        }
+        right={
+          <>
+            <DefectList propertyId={file.property.id} installationId={installation.id} />
+            <InstallationPhotos installation={installation} />
+            <MeasurementHistory installationId={installation.id} />
+            <InstallationSection
+              title={t('connected')}
+              file={file}
+              installations={listConnectedInstallations(installation, file.installations)}
+            />
+          </>
+        }
       />
     </Screen>
   );

@@ -1,12 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, SplitView } from '../../components';
+import { Screen, SplitView, usePaging } from '../../components';
+import { findWorkPage } from '../../database/queries/openWork';
 import { getAppointmentId, type WorkItem, type WorkKind } from '../../domain/openWork/openWork';
+import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
+import { useToday } from '../../hooks/useToday';
 import { PropertyDetail } from '../property/PropertyDetail';
 import type { PropertyTab } from '../property/PropertyTabs';
-import { useWorkFilter } from './useWorkFilter';
+import { useWorkFilter, type WorkFilterProps } from './useWorkFilter';
 import { WorkList } from './WorkList';
+
+const PAGE_SIZE = 30;
 
 const PROPERTY_TABS: Record<WorkKind, PropertyTab> = {
   appointment: 'houseFile',
@@ -19,11 +24,18 @@ const PROPERTY_TABS: Record<WorkKind, PropertyTab> = {
 
 export function OpenWorkScreen(): ReactElement {
   const { t } = useTranslation('openWork');
-  const navigation = useNavigation();
   const filterProps = useWorkFilter();
+  return filterProps ? <FilteredWork {...filterProps} /> : <Screen title={t('title')} isLoading />;
+}
+
+function FilteredWork({ filter, onChange }: WorkFilterProps): ReactElement {
+  const navigation = useNavigation();
+  const { limit, loadMore } = usePaging(filter, PAGE_SIZE);
+  const page = useRetainedLocalQuery(findWorkPage, filter, useToday(), limit);
 
   return (
     <SplitView
+      defaultItem={page && (page.items[0] ?? null)}
       openScreen={(item: WorkItem) =>
         navigation.navigate('Property', {
           propertyId: item.propertyId,
@@ -31,13 +43,16 @@ export function OpenWorkScreen(): ReactElement {
           tab: PROPERTY_TABS[item.kind],
         })
       }
-      renderList={(selection, openItem) =>
-        filterProps ? (
-          <WorkList {...filterProps} selectedKey={selection?.key} onOpen={openItem} />
-        ) : (
-          <Screen title={t('title')} isLoading />
-        )
-      }
+      renderList={(selection, openItem) => (
+        <WorkList
+          filter={filter}
+          onChange={onChange}
+          page={page}
+          selectedKey={selection?.key}
+          onOpen={openItem}
+          onEndReached={() => loadMore(page?.items.length)}
+        />
+      )}
       renderDetail={(selection, closeDetail) => (
         <PropertyDetail
           key={selection.key}

@@ -6,10 +6,9 @@ import FilterRemove from 'iconsax-react-nativejs/dist/cjs/FilterRemove';
 import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, FloatingButton, IconButton, ListScreen, usePaging } from '../../components';
-import { findWorkPage } from '../../database/queries/openWork';
+import { AddButton, EmptyState, IconButton, ListScreen } from '../../components';
+import type { WorkPage } from '../../database/queries/openWork';
 import { countActiveFilters, DEFAULT_WORK_FILTER, sumCounts } from '../../domain/openWork/openWork';
-import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import { AnalyzerCard } from '../analyzer/AnalyzerCard';
@@ -21,24 +20,37 @@ import type { WorkFilterProps } from './useWorkFilter';
 import { WorkCard, type WorkCardProps } from './WorkCard';
 import { WorkSummary } from './WorkSummary';
 
-const PAGE_SIZE = 30;
-
 interface WorkListProps extends WorkFilterProps, Pick<WorkCardProps, 'onOpen'> {
+  /** Undefined while it loads. */
+  page: WorkPage | undefined;
   selectedKey?: string;
+  onEndReached(): void;
 }
 
-export function WorkList({ filter, onChange, selectedKey, onOpen }: WorkListProps): ReactElement {
+export function WorkList({
+  filter,
+  onChange,
+  page,
+  selectedKey,
+  onOpen,
+  onEndReached,
+}: WorkListProps): ReactElement {
   const { t } = useTranslation(['openWork', 'planning']);
   const navigation = useNavigation();
   const { role } = useSession().user;
   const today = useToday();
-  const { limit, loadMore } = usePaging(filter, PAGE_SIZE);
-  const page = useRetainedLocalQuery(findWorkPage, filter, today, limit);
   const dueAnalyzers = useDueAnalyzers(filter, today);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const activeCount = countActiveFilters(filter);
   const isPageFiltered = page !== undefined && countActiveFilters(page.filter) > 0;
   const isNothingOpen = !isPageFiltered && page?.items.length === 0 && dueAnalyzers.length === 0;
+
+  function planStreets(): void {
+    navigation.navigate('PlanStreet', {
+      streets: filter.street ? [filter.street] : [],
+      userId: filter.userId,
+    });
+  }
 
   return (
     <>
@@ -58,6 +70,7 @@ export function WorkList({ filter, onChange, selectedKey, onOpen }: WorkListProp
               variant={activeCount > 0 ? 'filled' : 'accent'}
               onPress={() => setIsSheetOpen(true)}
             />
+            <AddButton icon={CalendarAdd} label={t('planning:title')} onPress={planStreets} />
           </>
         }
         listHeader={
@@ -86,19 +99,7 @@ export function WorkList({ filter, onChange, selectedKey, onOpen }: WorkListProp
             onOpen={onOpen}
           />
         )}
-        floatingButton={
-          <FloatingButton
-            icon={CalendarAdd}
-            label={t('planning:title')}
-            onPress={() =>
-              navigation.navigate('PlanStreet', {
-                streets: filter.street ? [filter.street] : [],
-                userId: filter.userId,
-              })
-            }
-          />
-        }
-        onEndReached={() => loadMore(page?.items.length)}
+        onEndReached={onEndReached}
         scrollResetKey={JSON.stringify(filter)}
         empty={
           isPageFiltered ? (

@@ -3,7 +3,7 @@ import CalendarAdd from 'iconsax-react-nativejs/dist/cjs/CalendarAdd';
 import Danger from 'iconsax-react-nativejs/dist/cjs/Danger';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import Location from 'iconsax-react-nativejs/dist/cjs/Location';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { Columns, Screen } from '../../components';
@@ -30,13 +30,15 @@ interface PropertyDetailProps {
   onDeleted?(): void;
 }
 
-export function PropertyDetail(props: PropertyDetailProps): ReactElement {
+export const PropertyDetail = memo(function PropertyDetail(
+  props: PropertyDetailProps,
+): ReactElement {
   return (
     <PropertyFileGate propertyId={props.propertyId} isReadOnly>
       {(file) => <LoadedPropertyDetail key={file.property.id} {...props} file={file} />}
     </PropertyFileGate>
   );
-}
+});
 
 function LoadedPropertyDetail({
   file,

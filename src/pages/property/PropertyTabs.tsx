@@ -1,6 +1,9 @@
+import Home from 'iconsax-react-nativejs/dist/cjs/Home';
+import Judge from 'iconsax-react-nativejs/dist/cjs/Judge';
+import Speedometer from 'iconsax-react-nativejs/dist/cjs/Speedometer';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorBoundary, Tabs } from '../../components';
+import { DetectorIcon, ErrorBoundary, FlameIcon, Tabs } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { DetectorsTab } from '../detectors/DetectorsTab';
 import { EnergyLawTab } from '../energyLaw/EnergyLawTab';
@@ -9,13 +12,13 @@ import { MeasurementTab } from '../measurement/MeasurementTab';
 import { HouseFileTab } from './HouseFileTab';
 
 const PROPERTY_TABS = [
-  'houseFile',
-  'installations',
-  'measurement',
-  'detectors',
-  'energyLaw',
+  { value: 'houseFile', icon: Home },
+  { value: 'installations', icon: FlameIcon },
+  { value: 'measurement', icon: Speedometer },
+  { value: 'detectors', icon: DetectorIcon },
+  { value: 'energyLaw', icon: Judge },
 ] as const;
-export type PropertyTab = (typeof PROPERTY_TABS)[number];
+export type PropertyTab = (typeof PROPERTY_TABS)[number]['value'];
 
 interface PropertyTabsProps {
   value: PropertyTab;
@@ -24,7 +27,12 @@ interface PropertyTabsProps {
 
 export const PropertyTabs = memo(function PropertyTabs(props: PropertyTabsProps): ReactElement {
   const { t } = useTranslation('property');
-  const options = PROPERTY_TABS.map((value) => ({ value, label: t(`tabs.${value}`) }));
+  const options = PROPERTY_TABS.map(({ value, icon }) => ({
+    value,
+    icon,
+    label: t(`tabs.${value}`),
+    shortLabel: t(`shortTabs.${value}`),
+  }));
   return <Tabs {...props} label={t('tabs.label')} options={options} />;
 });
 

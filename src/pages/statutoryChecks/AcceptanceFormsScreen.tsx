@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, EmptyState, FloatingButton, GridScreen, ListCard } from '../../components';
+import { AddButton, Banner, EmptyState, GridScreen, ListCard } from '../../components';
 import { listAcceptanceForms } from '../../database/queries/statutoryChecks';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
@@ -36,7 +36,7 @@ export function AcceptanceFormsScreen(): ReactElement {
           action={addAction}
         />
       }
-      floatingButton={Boolean(forms?.length) && <FloatingButton {...addAction} />}
+      actions={Boolean(forms?.length) && <AddButton {...addAction} />}
     />
   );
 }

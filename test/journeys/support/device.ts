@@ -7,6 +7,7 @@ import type { Login } from './district';
 import { waitForBackfill } from './sync';
 
 export const VIEWPORTS = {
+  smallPhone: { width: 320, height: 640 },
   phone: { width: 360, height: 740 },
   phoneLandscape: { width: 740, height: 360 },
   tablet: { width: 820, height: 1180 },

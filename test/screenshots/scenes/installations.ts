@@ -1,15 +1,24 @@
+import { traceOnCanvas } from '../../journeys/support/drawingSteps';
 import {
   defineScreen,
   defineSheet,
   defineState,
   fillField,
+  goBack,
   pressControl,
+  waitForText,
   type Scene,
   type Step,
 } from '../support/scene';
 
 export const waitForViewfinder: Step = ({ page }) =>
   page.waitForFunction(() => document.querySelector('video')?.currentTime);
+
+const drawStroke: Step = ({ page }) =>
+  traceOnCanvas(page, [
+    [0.2, 0.9],
+    [0.8, 0.9],
+  ]);
 
 const installation = defineScreen(
   'Installation',
@@ -56,6 +65,13 @@ export const installationScenes: Scene[] = [
     [
       installation,
       defineScreen('RoofSketch', [pressControl('sketch:open')]),
+      defineScreen('RoofSketch-restored', [
+        pressControl('sketch:open'),
+        drawStroke,
+        goBack,
+        pressControl('sketch:open'),
+        waitForText('common:draftRestored'),
+      ]),
       defineState(
         'Property-measurement',
         [pressControl('property:tabs.measurement', 'tab')],

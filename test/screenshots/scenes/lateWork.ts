@@ -33,6 +33,13 @@ const addRefusedEdit: Step = ({ district }) => {
   );
 };
 
+const openOperator = pressControl(/Müller (Operator|Betreiber)/);
+
+const deleteOperator: Step = async ({ page, district }) => {
+  await district.write((writer) => writer.deleteRecord('contact', district.batch.contact![0].id));
+  await syncNow(page);
+};
+
 export const lateWorkScenes: Scene[] = [
   defineState(
     'Property-handedOver',
@@ -61,4 +68,27 @@ export const lateWorkReviewScenes: Scene[] = [
     pressControl('sync:status.reviews_one'),
     waitForText('sync:applyEdit'),
   ]),
+];
+
+export const unsavedInputScenes: Scene[] = [
+  defineScreen(
+    'AddressDetail-restored',
+    [
+      pressControl('visits:nextStop'),
+      openOperator,
+      fillField('records:fields.phone', '040 6031188'),
+      pressControl('common:back'),
+      openOperator,
+      waitForText('common:draftRestored'),
+    ],
+    [
+      defineState('Sync-unsavedInput', [
+        pressControl('common:back'),
+        pressControl('common:back'),
+        deleteOperator,
+        pressControl(/^1 (conflict|Konflikt)/),
+        waitForText('sync:orphanedDraftMessage'),
+      ]),
+    ],
+  ),
 ];

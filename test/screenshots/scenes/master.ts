@@ -43,6 +43,7 @@ const fillInvitedAddress: Step = (tour) =>
 
 const deviceScenes = [
   defineSheet('Settings-analyzer', [pressControl('analyzer:settings.model')]),
+  defineSheet('Settings-scale', [pressControl('settings:displayScale')]),
   defineSheet('Settings-signOut', [pressControl('account:signOut')]),
   defineScreen('Sync', [pressControl('settings:syncDetails')]),
   defineScreen('ChangePassword', [pressControl('account:changePassword')]),

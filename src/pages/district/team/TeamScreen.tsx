@@ -13,6 +13,7 @@ export function TeamScreen(): ReactElement {
   const { t } = useTranslation(['district', 'settings']);
   const navigation = useNavigation();
   const membersQuery = useServerQuery(requestMembers);
+  const isLoading = membersQuery.isOnline && !membersQuery.data && !membersQuery.error;
 
   const renderList = (
     selection: string | null,
@@ -55,6 +56,7 @@ export function TeamScreen(): ReactElement {
   );
   return (
     <SplitView
+      defaultItem={isLoading ? undefined : (membersQuery.data?.[0]?.id ?? null)}
       openScreen={(userId: string) => navigation.navigate('TeamMember', { userId })}
       renderList={renderList}
       renderDetail={(selection) => <MemberDetail key={selection} userId={selection} />}
