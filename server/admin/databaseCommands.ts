@@ -8,10 +8,12 @@ import { resetPassword } from '../auth/passwordChange';
 import { changeRole } from '../auth/users';
 import { readServiceConfig } from '../config';
 import { openContext, type ServerContext } from '../context';
+import { deleteDistrict } from '../districtDeletion/deleteDistrict';
 import { checkForProblems } from '../import/describeProblem';
 import type { ImportTarget } from '../import/planImport';
 import { writeImport } from '../import/writeImport';
 import { markDatabaseRestored } from '../sync/restore/markRestored';
+import { checkFilesDirectory, confirmDistrictDeletion } from './confirmDeletion';
 import { readListFile } from './listFile';
 import { readPassword } from './readPassword';
 
@@ -28,6 +30,16 @@ export function runCreateDistrict({ name, masterName, email }: DistrictOptions):
       master: { name: masterName, email, password: await readPassword() },
     });
     console.log(`Created the district "${name}". ${master.name} signs in as ${master.email}.`);
+  });
+}
+
+export function runDeleteDistrict({ email }: { email: string }): Promise<void> {
+  return runWithContext(async (context) => {
+    const { districtId } = await getUserByEmail(context.db, email);
+    await checkFilesDirectory(context);
+    const name = await confirmDistrictDeletion(context.db, districtId);
+    await deleteDistrict(context, districtId);
+    console.log(`Deleted the district "${name}". Its devices erase their data when they connect.`);
   });
 }
 

@@ -3,6 +3,7 @@ import { PASSWORD_LENGTH } from '../../src/domain/account/accountSchemas';
 import { USER_ROLES } from '../../src/domain/entities/user';
 import {
   runCreateDistrict,
+  runDeleteDistrict,
   runImport,
   runInvite,
   runMarkRestored,
@@ -32,6 +33,13 @@ export function buildProgram(): Command {
     .requiredOption('--email <address>', 'the address with which the master signs in')
     .addHelpText('after', PASSWORD_HELP)
     .action(runCreateDistrict);
+
+  program
+    .command('delete-district')
+    .description('erase a district with its accounts, files and history')
+    .requiredOption('--email <address>', 'the address of any user of the district')
+    .addHelpText('after', "\nThe district's name is asked for, or read from piped standard input.")
+    .action(runDeleteDistrict);
 
   program
     .command('invite')

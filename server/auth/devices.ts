@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type { AccountDevice, DeviceSummary } from '../../src/domain/account/account';
+import type { AccountDevice, DeviceStatus, DeviceSummary } from '../../src/domain/account/account';
 import type { DeviceClaim } from '../../src/domain/account/accountSchemas';
 import { AppError } from '../../src/domain/errors/appError';
 import type { DatabaseContext } from '../database/database';
+import { isOfDeletedDistrict } from '../districtDeletion/deletedDistricts';
 import { signalUser } from '../push/userSignals';
 import type { AuthContext } from './authContext';
 import { allocateDeviceNumber } from './numbering';
@@ -83,15 +84,20 @@ export async function listDevices(
   }));
 }
 
-/** True also if its user is deactivated. A restored server may not know the device: that is false. */
-export async function isDeviceRevoked({ db }: DatabaseContext, deviceId: string): Promise<boolean> {
+/** A deactivated user's device is revoked too. One that a restored server does not know is not. */
+export async function getDeviceStatus(
+  { db }: DatabaseContext,
+  deviceId: string,
+): Promise<DeviceStatus> {
   const device = await db
     .selectFrom('device')
     .innerJoin('user', 'user.id', 'device.userId')
     .select(['device.revokedAt', 'user.active'])
     .where('device.id', '=', deviceId)
     .executeTakeFirst();
-  return device !== undefined && (device.revokedAt !== null || !device.active);
+  if (device) return { isRevoked: device.revokedAt !== null || !device.active };
+  const isDistrictDeleted = await isOfDeletedDistrict(db, deviceId);
+  return isDistrictDeleted ? { isRevoked: true, isDistrictDeleted } : { isRevoked: false };
 }
 
 /** The device's next request fails, and so does its open long poll. */

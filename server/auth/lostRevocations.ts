@@ -1,4 +1,5 @@
 import { hasErrorCode } from '../../src/domain/errors/appError';
+import { deleteDistrict } from '../districtDeletion/deleteDistrict';
 import { writeToDistrict } from '../sync/districtWriter';
 import { findAccount } from './accounts';
 import type { AuthContext } from './authContext';
@@ -11,6 +12,7 @@ export async function repeatLostRevocations(context: AuthContext): Promise<strin
   await replayRevocationLog(context, async (revocation) => {
     const { kind, districtId, subjectId } = revocation;
     if (kind === 'device') return repeatDeviceRevocation(context, revocation);
+    if (kind === 'district') return repeatDistrictDeletion(context, districtId);
     const account = await findAccount(context.db, 'userId', subjectId);
     if (account?.user.districtId !== districtId) return;
     await repeatUserRevocation(context, revocation);
@@ -44,4 +46,9 @@ async function repeatDeviceRevocation(
     // The device first signed in after the backup.
     if (!hasErrorCode(error, 'notFound')) throw error;
   }
+}
+
+async function repeatDistrictDeletion(context: AuthContext, districtId: string): Promise<void> {
+  const query = context.db.selectFrom('district').select('id').where('id', '=', districtId);
+  if (await query.executeTakeFirst()) await deleteDistrict(context, districtId);
 }

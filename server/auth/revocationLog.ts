@@ -16,12 +16,12 @@ declare module '../database/database' {
 }
 
 const RETRY_DELAY_MS = 60_000;
-const REVOCATION_KINDS = ['password', 'account', 'masterRole', 'device'] as const;
+const REVOCATION_KINDS = ['password', 'account', 'masterRole', 'device', 'district'] as const;
 
 export interface Revocation {
   kind: (typeof REVOCATION_KINDS)[number];
   districtId: string;
-  /** The id of the user, or of the device. */
+  /** The id of the user, the device or the deleted district. */
   subjectId: string;
 }
 

@@ -10,7 +10,7 @@ import {
 import { uuidSchema } from '../../src/domain/entities/schemas';
 import { parseInput } from '../http/validation';
 import type { AuthContext } from './authContext';
-import { isDeviceRevoked } from './devices';
+import { getDeviceStatus } from './devices';
 import { logInWithCode, logInWithPassword } from './login';
 import { changePassword } from './passwordChange';
 import { queueResetCode } from './resetCodeDelivery';
@@ -43,9 +43,9 @@ export function registerPublicAuthRoutes(app: FastifyInstance, context: AuthCont
   });
 
   // A signed-out device has no token. Its id is random, and the answer grants nothing.
-  app.post('/auth/device-status', ROUTE_OPTIONS, async ({ body }) => ({
-    isRevoked: await isDeviceRevoked(context, parseInput(deviceBodySchema, body).deviceId),
-  }));
+  app.post('/auth/device-status', ROUTE_OPTIONS, async ({ body }) =>
+    getDeviceStatus(context, parseInput(deviceBodySchema, body).deviceId),
+  );
 
   app.post('/auth/forgot-password', ROUTE_OPTIONS, async ({ body, ip }, reply) => {
     await queueResetCode(context, parseInput(codeRequestSchema, body), ip);

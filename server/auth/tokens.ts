@@ -2,6 +2,10 @@ import type { TokenPair } from '../../src/domain/account/account';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/dates/durations';
 import { AppError } from '../../src/domain/errors/appError';
 import type { DatabaseContext, ServerDatabase } from '../database/database';
+import {
+  createDistrictDeletedError,
+  isOfDeletedDistrict,
+} from '../districtDeletion/deletedDistricts';
 import { signalUser } from '../push/userSignals';
 import type { Principal } from './principal';
 import { generateToken, hashSecret } from './secrets';
@@ -27,7 +31,10 @@ export async function verifyToken(
     .select(`${kind}ExpiresAt as expiresAt`)
     .where(`${kind}TokenHash`, '=', hashSecret(token))
     .executeTakeFirst();
-  if (!row) throw new AppError('invalidToken', `The ${kind} token is unknown`);
+  if (!row) {
+    if (await isOfDeletedDistrict(db, token)) throw createDistrictDeletedError();
+    throw new AppError('invalidToken', `The ${kind} token is unknown`);
+  }
   const { pairId, active, revokedAt, expiresAt, ...principal } = row;
   if (!active || revokedAt) {
     throw new AppError('accessRevoked', 'The user is deactivated or the device is revoked');

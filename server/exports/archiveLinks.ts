@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../../src/domain/dates/durations';
-import type { ArchiveLink } from '../../src/domain/office/archiveLink';
+import type { ArchiveLink, ArchiveRequest } from '../../src/domain/office/archiveLink';
 import { generateToken, hashSecret } from '../auth/secrets';
 import type { DatabaseContext } from '../database/database';
 
@@ -13,11 +13,13 @@ export function buildArchivePath(secret: string): string {
 export async function createArchiveLink(
   { db, getNow }: DatabaseContext,
   deviceId: string,
+  request: ArchiveRequest,
 ): Promise<ArchiveLink> {
   const secret = generateToken();
   const link = {
     secretHash: hashSecret(secret),
     expiresAt: new Date(getNow().getTime() + LINK_LIFETIME_MS),
+    request: JSON.stringify(request),
   };
   await db
     .insertInto('archiveLink')
@@ -27,11 +29,11 @@ export async function createArchiveLink(
   return { path: buildArchivePath(secret) };
 }
 
-/** Deletes the link and returns the id of its district, or null if the link is not valid. */
+/** Deletes the link and returns what it is for, or null if the link is not valid. */
 export async function redeemArchiveLink(
   { db, getNow }: DatabaseContext,
   secret: string,
-): Promise<string | null> {
+): Promise<{ districtId: string; request: ArchiveRequest } | null> {
   const link = await db
     .deleteFrom('archiveLink')
     .using('device')
@@ -41,7 +43,7 @@ export async function redeemArchiveLink(
     .where('expiresAt', '>', getNow())
     .where('device.revokedAt', 'is', null)
     .where('user.active', '=', true)
-    .returning('user.districtId')
+    .returning(['user.districtId', 'archiveLink.request'])
     .executeTakeFirst();
-  return link?.districtId ?? null;
+  return link ?? null;
 }

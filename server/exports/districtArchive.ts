@@ -1,50 +1,38 @@
 import { createReadStream } from 'node:fs';
 import { Readable } from 'node:stream';
 import { ENTITY_NAMES } from '../../src/domain/entities/registry';
-import type { UntypedValues } from '../../src/domain/entities/validation';
-import { omitFields } from '../../src/domain/sync/recordValues';
-import type { DatabaseContext, ServerDatabase } from '../database/database';
-import { readBatches, readFromSnapshot } from '../database/snapshot';
-import type { FileContext } from '../files/fileStorage';
+import { readBatches } from '../database/snapshot';
 import { findStoredFile } from '../files/fileStorage';
 import { selectRecords } from '../sync/recordQueries';
-import { createZipStream, type AppendEntry } from './zipStream';
-
-interface ArchiveJob {
-  context: DatabaseContext & FileContext;
-  snapshot: ServerDatabase;
-  districtId: string;
-  appendEntry: AppendEntry;
-}
+import {
+  createArchiveStream,
+  createJsonLinesStream,
+  type ArchiveContext,
+  type ArchiveJob,
+} from './archiveJob';
 
 const FORMAT_VERSION = 1;
 const INTERNAL_FIELDS = ['audience', 'token'];
 
 /** A ZIP of the district's records, history and files. It holds no secret. */
-export function createDistrictArchive(
-  context: DatabaseContext & FileContext,
-  districtId: string,
-): Readable {
-  return createZipStream((appendEntry) =>
-    readFromSnapshot(context.db, async (snapshot) => {
-      const exportedAt = context.getNow();
-      const job = { context, snapshot, districtId, appendEntry };
-      await appendRecords(job);
-      await appendHistory(job);
-      const lostFileKeys = await appendFiles(job);
-      const manifest = { formatVersion: FORMAT_VERSION, districtId, exportedAt, lostFileKeys };
-      await appendEntry(
-        { name: 'manifest.json' },
-        Readable.from(JSON.stringify(manifest, null, 2)),
-      );
-    }),
-  );
+export function createDistrictArchive(context: ArchiveContext, districtId: string): Readable {
+  return createArchiveStream(context, districtId, async (job) => {
+    const exportedAt = context.getNow();
+    await appendRecords(job);
+    await appendHistory(job);
+    const lostFileKeys = await appendFiles(job);
+    const manifest = { formatVersion: FORMAT_VERSION, districtId, exportedAt, lostFileKeys };
+    await job.appendEntry(
+      { name: 'manifest.json' },
+      Readable.from(JSON.stringify(manifest, null, 2)),
+    );
+  });
 }
 
 async function appendRecords({ snapshot, districtId, appendEntry }: ArchiveJob): Promise<void> {
   for (const entity of ENTITY_NAMES) {
     const query = selectRecords(snapshot, entity).where('districtId', '=', districtId);
-    const lines = createJsonLinesStream(readBatches(snapshot, query));
+    const lines = createJsonLinesStream(readBatches(snapshot, query), INTERNAL_FIELDS);
     await appendEntry({ name: `records/${entity}.jsonl` }, lines);
   }
 }
@@ -55,7 +43,7 @@ function appendHistory({ snapshot, districtId, appendEntry }: ArchiveJob): Promi
     .select(['entity', 'recordId', 'version', 'action', 'earlierValues'])
     .select(['authorKind', 'userId', 'changedAt'])
     .where('districtId', '=', districtId);
-  const lines = createJsonLinesStream(readBatches(snapshot, query));
+  const lines = createJsonLinesStream(readBatches(snapshot, query), INTERNAL_FIELDS);
   return appendEntry({ name: 'history.jsonl' }, lines);
 }
 
@@ -84,19 +72,4 @@ async function appendFiles(job: ArchiveJob): Promise<string[]> {
     }
   }
   return lostFileKeys;
-}
-
-function createJsonLinesStream(batches: AsyncIterable<UntypedValues[]>): Readable {
-  async function* serializeBatches(): AsyncGenerator<string> {
-    for await (const rows of batches) {
-      yield rows.map((row) => `${JSON.stringify(omitInternalFields(row))}\n`).join('');
-    }
-  }
-  return Readable.from(serializeBatches(), { objectMode: false });
-}
-
-/** The history of a deletion holds all values of the record. */
-function omitInternalFields(row: UntypedValues): UntypedValues {
-  if (!row.earlierValues) return omitFields(row, INTERNAL_FIELDS);
-  return { ...row, earlierValues: omitFields(row.earlierValues as UntypedValues, INTERNAL_FIELDS) };
 }

@@ -1,10 +1,12 @@
-import { sql, type Migration } from 'kysely';
+import { sql, type JSONColumnType, type Migration } from 'kysely';
+import type { ArchiveRequest } from '../../src/domain/office/archiveLink';
 
 interface ArchiveLinkRow {
   secretHash: string;
   /** The master's device that asked for the link. */
   deviceId: string;
   expiresAt: Date;
+  request: JSONColumnType<ArchiveRequest>;
 }
 
 declare module '../database/database' {

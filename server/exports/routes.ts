@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { archiveRequestSchema } from '../../src/domain/office/archiveLink';
 import { requireMaster } from '../auth/principal';
 import type { DatabaseContext } from '../database/database';
 import { parseInput } from '../http/validation';
@@ -23,7 +24,8 @@ export function registerExportRoutes(app: FastifyInstance, context: DatabaseCont
     });
   }
 
-  app.post('/exports/archive-links', async (request, reply) =>
-    reply.status(201).send(await createArchiveLink(context, request.principal.deviceId)),
-  );
+  app.post('/exports/archive-links', async ({ body, principal }, reply) => {
+    const request = parseInput(archiveRequestSchema, body);
+    return reply.status(201).send(await createArchiveLink(context, principal.deviceId, request));
+  });
 }

@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createWriteStream, type Stats } from 'node:fs';
-import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { AppError } from '../../src/domain/errors/appError';
@@ -10,7 +10,8 @@ import { checkFileSize } from '../../src/domain/sync/recordLimits';
 import type { ServerDatabase } from '../database/database';
 import { hasRecordFile } from './recordFiles';
 
-export const TEMPORARY_FILE_SUFFIX = '.part';
+const TEMPORARY_FILE_SUFFIX = '.part';
+const STORAGE_DIRECTORY_PATTERN = /^[0-9a-f]{2}$/;
 
 export interface FileContext {
   db: ServerDatabase;
@@ -98,6 +99,19 @@ export function buildTemporaryPath(
   writerId: string,
 ): string {
   return `${buildStoragePath(storage, fileKey)}.${writerId}${TEMPORARY_FILE_SUFFIX}`;
+}
+
+/** The paths of the uploads that are unfinished. */
+export async function listTemporaryFiles({ filesDirectory }: FileStorage): Promise<string[]> {
+  const paths: string[] = [];
+  for (const directoryName of await readdir(filesDirectory)) {
+    if (!STORAGE_DIRECTORY_PATTERN.test(directoryName)) continue;
+    const directory = join(filesDirectory, directoryName);
+    for (const fileName of await readdir(directory)) {
+      if (fileName.endsWith(TEMPORARY_FILE_SUFFIX)) paths.push(join(directory, fileName));
+    }
+  }
+  return paths;
 }
 
 async function* verifyChunks(

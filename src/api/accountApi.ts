@@ -1,5 +1,5 @@
 import type { AxiosRequestConfig } from 'axios';
-import type { LoginResponse, TokenPair } from '../domain/account/account';
+import type { DeviceStatus, LoginResponse, TokenPair } from '../domain/account/account';
 import type {
   CodeRedemption,
   CodeRequest,
@@ -44,7 +44,7 @@ export function requestDeviceStatus(
   http: HttpTransport,
   serverUrl: string,
   deviceId: string,
-): Promise<{ isRevoked: boolean }> {
+): Promise<DeviceStatus> {
   const data = { deviceId };
   return sendHttpRequest(http, serverUrl, { method: 'POST', url: '/auth/device-status', data });
 }

@@ -1,6 +1,6 @@
 import type { Period } from '../domain/dates/period';
 import type { DocumentLanguage } from '../domain/entities/district';
-import type { ArchiveLink } from '../domain/office/archiveLink';
+import type { ArchiveLink, ArchiveRequest } from '../domain/office/archiveLink';
 import type { CalendarFeedStatus, CreatedCalendarFeed } from '../domain/office/calendarFeed';
 import type { CreatedOfficeKey, OfficeKey } from '../domain/office/officeKey';
 import type { RecordHistory } from '../domain/office/recordHistory';
@@ -55,8 +55,11 @@ export async function fetchJournal(
   return new Uint8Array(body);
 }
 
-export function requestArchiveLink(api: ApiClient): Promise<ArchiveLink> {
-  return api.sendRequest({ method: 'POST', url: '/exports/archive-links', data: {} });
+export function requestArchiveLink(
+  api: ApiClient,
+  data: ArchiveRequest = { kind: 'district' },
+): Promise<ArchiveLink> {
+  return api.sendRequest({ method: 'POST', url: '/exports/archive-links', data });
 }
 
 export function fetchRecordHistory(

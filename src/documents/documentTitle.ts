@@ -18,7 +18,11 @@ export function getInvoiceTitle(
 }
 
 /** `Rechnung-U12-2-00017.pdf`: safe in a path and in a MIME header. */
-export function buildPdfFileName(title: string): string {
+export function buildFileName(title: string, extension: string): string {
   const words = transliterateText(title).match(/\w+/g);
-  return `${(words ?? ['PDF']).join('-').slice(0, FILE_NAME_LENGTH)}.pdf`;
+  return `${(words ?? [extension.toUpperCase()]).join('-').slice(0, FILE_NAME_LENGTH)}.${extension}`;
+}
+
+export function buildPdfFileName(title: string): string {
+  return buildFileName(title, 'pdf');
 }

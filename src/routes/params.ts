@@ -51,6 +51,11 @@ export type StackParams = {
   Matter: MatterKey & { propertyId: string };
   Audit: undefined;
   AuditFindings: { check: AuditCheck };
+  Register: undefined;
+  HouseRegister: { propertyId: string; year?: number };
+  RegisterChanges: { year: number };
+  RegisterHandOver: undefined;
+  PersonExport: { contactId: string };
 
   InvoiceEditor: {
     propertyId: string;

@@ -74,6 +74,11 @@ import { PropertyEditorScreen } from '../pages/property/PropertyEditorScreen';
 import { PropertyScreen } from '../pages/property/PropertyScreen';
 import { UnitEditorScreen } from '../pages/property/UnitEditorScreen';
 import { RecordArchiveScreen } from '../pages/recordArchive/RecordArchiveScreen';
+import { HouseRegisterScreen } from '../pages/register/HouseRegisterScreen';
+import { PersonExportScreen } from '../pages/register/PersonExportScreen';
+import { RegisterChangesScreen } from '../pages/register/RegisterChangesScreen';
+import { RegisterHandOverScreen } from '../pages/register/RegisterHandOverScreen';
+import { RegisterScreen } from '../pages/register/RegisterScreen';
 import { RemindersScreen } from '../pages/reminders/RemindersScreen';
 import { RoofSketchScreen } from '../pages/sketch/RoofSketchScreen';
 import { AcceptanceFormEditorScreen } from '../pages/statutoryChecks/AcceptanceFormEditorScreen';
@@ -105,6 +110,11 @@ export const SCREENS: Record<keyof StackParams, ComponentType> = {
   Matter: MatterScreen,
   Audit: AuditScreen,
   AuditFindings: AuditFindingsScreen,
+  Register: RegisterScreen,
+  HouseRegister: HouseRegisterScreen,
+  RegisterChanges: RegisterChangesScreen,
+  RegisterHandOver: RegisterHandOverScreen,
+  PersonExport: PersonExportScreen,
 
   InvoiceEditor: InvoiceEditorScreen,
   FormEditor: FormEditorScreen,

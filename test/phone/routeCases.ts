@@ -12,6 +12,7 @@ export function selectIds({ batch, users }: SeededDistrict) {
   const cashPayment = batch.payment!.find(({ method }) => method === 'cash')!;
   return {
     house: { propertyId },
+    contact: { contactId: batch.contact![0].id },
     stop: { propertyId, appointmentId: appointment.id },
     blockStop: { propertyId: blockId, appointmentId: blockAppointment.id },
     boiler: { propertyId, installationId: batch.photo![0].installationId },
@@ -92,6 +93,7 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   Flats: ['0 of 40 done', (ids) => ids.blockStop],
   FormEditor: ['Jan Müller', (ids) => ({ ...ids.house, template: 'sepaMandate' })],
   HandOver: ['Lindenstraße 1', (ids) => ids.employee],
+  HouseRegister: ['Jan Müller', (ids) => ids.house],
   Import: ['Choose file'],
   Installation: [/Vaillant.*Uploaded/, (ids) => ids.boiler],
   InstallationEditor: ['Hauswirtschaftsraum', (ids) => ids.boiler],
@@ -114,6 +116,7 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   OfficeKeys: ['No program connected'],
   OutsideProofEditor: ['Vaillant', (ids) => ids.house],
   PaymentEditor: ['Invoice U2-0-00001', (ids) => ids.paidInvoice],
+  PersonExport: ['Lindenstraße 1, 22359 Hamburg', (ids) => ids.contact],
   PhotoCamera: ['Take photo', (ids) => ({ ...ids.boiler, area: 'fireplace', defectId: null })],
   PhotoEditor: ['Drawing area', (ids) => ids.photo],
   PhotoViewer: ['| Photo |', (ids) => ids.photo],
@@ -126,6 +129,9 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   Property: ['Hund im Garten', (ids) => ids.stop],
   PropertyEditor: ['Hund im Garten', (ids) => ids.house],
   RecordHistory: ['Created', (ids) => ids.invoice],
+  Register: ['Measurement statistics'],
+  RegisterChanges: ['Nothing has changed', () => ({ year: 2026 })],
+  RegisterHandOver: ['Anlagenverzeichnis'],
   RoofSketch: ['Drawing area', (ids) => ids.house],
   StatutoryCheck: ['Fee invoice', (ids) => ids.survey],
   StatutoryCheckEditor: ['Vaillant', (ids) => ({ ...ids.house, kind: 'survey' })],

@@ -1,4 +1,5 @@
 import type { ServerDatabase } from '../../database/database';
+import { createDistrictDeletedError } from '../../districtDeletion/deletedDistricts';
 import type { WriteContext } from '../listeners';
 import { ChangeNotifier } from '../listeners';
 import type { Author } from '../tables';
@@ -40,6 +41,13 @@ async function lockDistrict(db: ServerDatabase, districtId: string): Promise<Dis
     .onConflict((conflict) => conflict.column('districtId').doUpdateSet({ districtId }))
     .returning('stamp')
     .executeTakeFirstOrThrow();
-  const epochRow = await db.selectFrom('syncEpoch').selectAll().executeTakeFirstOrThrow();
+  const deletion = db.selectFrom('deletedDistrict').select('id').where('id', '=', districtId);
+  const { isDeleted, ...epochRow } = await db
+    .selectFrom('syncEpoch')
+    .selectAll()
+    .select(({ exists }) => exists(deletion).as('isDeleted'))
+    .executeTakeFirstOrThrow();
+  // The write may have waited for the lock while the district was deleted.
+  if (isDeleted) throw createDistrictDeletedError();
   return { districtId, stamp: Number(stamp), ...epochRow };
 }

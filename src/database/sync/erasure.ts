@@ -5,6 +5,24 @@ import { endBackfill } from './backfill';
 import { buildIsSyncedCondition } from './serverChanges';
 import { saveSyncState } from './syncState';
 
+const UNSENT_WORK_TABLES = [
+  'syncOp',
+  'fileUpload',
+  'syncDeletion',
+  'deferredRemoval',
+  'begunVisit',
+  'orphanedDraft',
+  'localValue',
+  'runItem',
+] as const;
+
+/** Deletes the queues and drafts, after which `eraseSyncedRecords` leaves no record. */
+export function discardUnsentWork(db: Database): Promise<void> {
+  return db.transaction().execute(async (transaction) => {
+    for (const table of UNSENT_WORK_TABLES) await transaction.deleteFrom(table).execute();
+  });
+}
+
 /** Deletes every record without an unsent operation. The next sync is a full one. */
 export async function eraseSyncedRecords(db: Database): Promise<void> {
   await db.transaction().execute(async (transaction) => {

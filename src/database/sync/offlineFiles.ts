@@ -45,6 +45,8 @@ function selectUpcomingFiles(userId: string, today: string): RawBuilder<unknown>
       where propertyId in (select propertyId from stop)
       union all select 'photo', id, thumbnailUri, propertyId, 1 from ${photos}
       union all select 'photo', id, editedUri, propertyId, 2 from ${photos}
+      union all select 'registerClosing', id, snapshotUri, null, 3
+      from ${sql.table('registerClosing')}
     ) left join stop using (propertyId)
     where fileKey is not null
   )`;

@@ -31,3 +31,10 @@ export interface DeviceSummary extends AccountDevice {
   lastSyncedAt: string | null;
   revokedAt: string | null;
 }
+
+export interface DeviceStatus {
+  /** The device must erase its synced data. */
+  isRevoked: boolean;
+  /** It must erase its unsent work too. */
+  isDistrictDeleted?: boolean;
+}

@@ -105,11 +105,13 @@ export function verifyRecipientContact(
   recipient: Recipient,
 ): Recipient {
   const contact = findRecipientContact(contacts, recipient);
-  const isSamePerson =
-    contact !== null &&
-    (containsAllWords(recipient.name, contact.name) ||
-      containsAllWords(contact.name, recipient.name));
+  const isSamePerson = contact !== null && isSameName(recipient.name, contact.name);
   return { ...recipient, contactId: isSamePerson ? contact.id : null };
+}
+
+/** One may have further words, such as a title, and their order and spelling may differ. */
+export function isSameName(name: string, otherName: string): boolean {
+  return containsAllWords(name, otherName) || containsAllWords(otherName, name);
 }
 
 function containsAllWords(text: string, words: string): boolean {

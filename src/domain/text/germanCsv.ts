@@ -11,8 +11,10 @@ const NUMBER_LIKE_PATTERN = /^\s*\d[\d\s.,:/%eE+-]*$/;
 const PLAIN_INTEGER_PATTERN = /^[1-9]\d{0,10}$/;
 
 /** Prefixes an apostrophe to text that a spreadsheet would evaluate or convert. */
-export function formatTextCell(text: string | null | undefined): string {
-  if (!text) return '';
+export function formatTextCell(value: string | null | undefined): string {
+  if (!value) return '';
+  // A spreadsheet shows a soft hyphen.
+  const text = value.replaceAll('\u00ad', '');
   const isConverted = NUMBER_LIKE_PATTERN.test(text) && !PLAIN_INTEGER_PATTERN.test(text);
   return isConverted ? `'${text}` : escapeFormula(text);
 }

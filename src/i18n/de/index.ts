@@ -33,6 +33,7 @@ export { planning } from './planning';
 export { property } from './property';
 export { recordArchive } from './recordArchive';
 export { records } from './records';
+export { register } from './register';
 export { reminders } from './reminders';
 export { settings } from './settings';
 export { signature } from './signature';

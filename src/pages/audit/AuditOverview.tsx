@@ -16,6 +16,7 @@ import {
   Button,
   EmptyState,
   FlameIcon,
+  MenuSection,
   Screen,
   SummaryCard,
   SummaryGrid,
@@ -32,6 +33,7 @@ import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import { recordQuarterlyCheck } from '../../services/audit/quarterlyCheck';
 import type { Tone } from '../../theme';
+import { RegisterMenuRow } from '../register/RegisterLinks';
 import { QuarterlyCheckSection } from './QuarterlyCheckSection';
 import { useQuarterlyChecks } from './useQuarterlyChecks';
 
@@ -112,6 +114,9 @@ export function AuditOverview({ selectedCheck, onOpen }: AuditOverviewProps): Re
           message={joinDetails(passedChecks.map(({ check }) => t(`checks.${check}.topic`)))}
         />
       )}
+      <MenuSection>
+        <RegisterMenuRow />
+      </MenuSection>
       <QuarterlyCheckSection {...quarterlyChecks} />
     </Screen>
   );

@@ -9,6 +9,7 @@ import type { ContactRole } from '../../domain/entities/contact';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
 import { createContact, updateContact } from '../../services/contacts/contacts';
 import { RecordMenu } from '../property/RecordMenu';
+import { usePersonExportActions } from '../register/RegisterLinks';
 import { contactSchema } from './addressSchemas';
 import { ContactFields } from './ContactFields';
 
@@ -36,6 +37,7 @@ function suggestValues(
 export function ContactForm({ file, contact, unitId, role }: ContactFormProps): ReactElement {
   const { t } = useTranslation('contacts');
   const navigation = useNavigation();
+  const exportActions = usePersonExportActions(contact?.id);
   const propertyId = file.property.id;
   const source = contact
     ? { ...contact, ...getNameParts(contact) }
@@ -51,6 +53,7 @@ export function ContactForm({ file, contact, unitId, role }: ContactFormProps): 
             entity="contact"
             recordId={contact.id}
             name={contact.name}
+            actions={exportActions}
             onDeleted={navigation.goBack}
           />
         )

@@ -1,5 +1,6 @@
 import { fetchJournal, requestArchiveLink, type JournalEntity } from '../../api/officeApi';
 import type { Period } from '../../domain/dates/period';
+import type { ArchiveRequest } from '../../domain/office/archiveLink';
 import { shareBytes } from '../files/fileExchange';
 import type { Session } from '../session/session';
 
@@ -19,13 +20,15 @@ export async function shareJournal(
 }
 
 /** The system's browser downloads the archive, which can be larger than the app's memory. */
-export async function openDistrictArchive({
-  api,
-  platform,
-  serverUrl,
-  sync,
-}: ExportSession): Promise<void> {
-  await sync.syncNow();
-  const { path } = await requestArchiveLink(api);
+export async function openArchive(
+  { api, platform, serverUrl }: ExportSession,
+  request: ArchiveRequest,
+): Promise<void> {
+  const { path } = await requestArchiveLink(api, request);
   await platform.links.openUrl(serverUrl + path);
+}
+
+export async function openDistrictArchive(session: ExportSession): Promise<void> {
+  await session.sync.syncNow();
+  await openArchive(session, { kind: 'district' });
 }

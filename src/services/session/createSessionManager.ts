@@ -1,13 +1,15 @@
 import { requestLogin, requestLogout } from '../../api/accountApi';
 import type { SessionEndCode } from '../../api/createApiClient';
-import type { TokenPair } from '../../domain/account/account';
+import { discardUnsentWork } from '../../database/sync/erasure';
+import type { DeviceStatus, TokenPair } from '../../domain/account/account';
 import { parseServerAddress } from '../../domain/account/serverAddress';
 import type { Platform } from '../../ports/platform';
 import { createSerialQueue } from '../concurrency/serialQueue';
 import type { PushChannelFactory } from '../push/pushService';
 import { createServerPushChannel } from '../push/serverPushChannel';
 import { buildSession, type SessionHandle } from './buildSession';
-import { isIdentityRevoked } from './revocationChecks';
+import { fetchIdentityStatus } from './revocationChecks';
+import type { Session } from './session';
 import type { Credentials, SessionManager, SessionState } from './sessionManager';
 import {
   listUnerasedIdentities,
@@ -77,6 +79,8 @@ export function createSessionManager(
       if (!isRevoked) return;
       await sync.eraseSyncedData();
       await discardTokens(platform);
+      const status = await fetchIdentityStatus(platform, handle.session);
+      if (status.isDistrictDeleted) await eraseData(handle.session, status);
     } finally {
       await store.close();
     }
@@ -121,19 +125,19 @@ export function createSessionManager(
     return identities.filter(({ device }) => device.id !== signedInDeviceId);
   }
 
-  async function eraseIfSignedOut(identity: SessionIdentity): Promise<void> {
+  async function eraseIfSignedOut(identity: SessionIdentity, status: DeviceStatus): Promise<void> {
     const identities = await listSignedOutIdentities();
     if (!identities.some(({ device }) => device.id === identity.device.id)) return;
-    const { sync, store } = (await openSession(identity, NO_TOKENS)).session;
-    await sync.eraseSyncedData().finally(() => store.close());
+    const { session } = await openSession(identity, NO_TOKENS);
+    await eraseData(session, status).finally(() => session.store.close());
     await markIdentityErased(platform, identity);
   }
 
   // The requests run outside the queue of transitions, so that a slow server delays no sign-in.
   async function eraseRevokedData(): Promise<void> {
     for (const identity of await runTransition(listSignedOutIdentities)) {
-      if (!(await isIdentityRevoked(platform, identity))) continue;
-      await runTransition(() => eraseIfSignedOut(identity));
+      const status = await fetchIdentityStatus(platform, identity);
+      if (status.isRevoked) await runTransition(() => eraseIfSignedOut(identity, status));
     }
   }
 
@@ -166,6 +170,11 @@ async function authenticateUser(
     identity: { serverUrl, user, device: response.device },
     tokens: { accessToken, refreshToken },
   };
+}
+
+async function eraseData({ store, sync }: Session, status: DeviceStatus): Promise<void> {
+  if (status.isDistrictDeleted) await discardUnsentWork(store.db);
+  await sync.eraseSyncedData();
 }
 
 async function markErasePending(platform: Platform): Promise<void> {

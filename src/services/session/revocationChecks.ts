@@ -1,17 +1,21 @@
 import { requestDeviceStatus } from '../../api/accountApi';
+import type { DeviceStatus } from '../../domain/account/account';
 import type { Platform } from '../../ports/platform';
 import type { Unsubscribe } from '../../ports/subscription';
 import type { SessionManager } from './sessionManager';
 import type { SessionIdentity } from './sessionStorage';
 
-/** False also if the server does not answer. A later check asks again. */
-export function isIdentityRevoked(
+/** Not revoked if the server does not answer. A later check asks again. */
+export function fetchIdentityStatus(
   { http }: Pick<Platform, 'http'>,
   { serverUrl, device }: SessionIdentity,
-): Promise<boolean> {
+): Promise<DeviceStatus> {
   return requestDeviceStatus(http, serverUrl, device.id)
-    .then(({ isRevoked }) => isRevoked === true)
-    .catch(() => false);
+    .then(({ isRevoked, isDistrictDeleted }) => ({
+      isRevoked: isRevoked === true,
+      isDistrictDeleted: isDistrictDeleted === true,
+    }))
+    .catch(() => ({ isRevoked: false }));
 }
 
 /** Checks the signed-out users now, on reconnecting and on return to the foreground. */
