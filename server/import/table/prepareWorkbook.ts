@@ -2,6 +2,7 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 import { AppError } from '../../../src/domain/errors/appError';
 import { BYTES_PER_MEGABYTE, IMPORT_LIMITS } from '../../../src/domain/import/importLimits';
 import { parseColumnLetter } from './columnLetter';
+import { applyColumnStyles } from './columnStyles';
 import { readZipDirectory } from './fileBytes';
 import { convertPaddedNumbers } from './paddedNumbers';
 import { checkColumnCount, checkRowCount } from './table';
@@ -23,7 +24,7 @@ export function prepareWorkbook(bytes: Buffer): Buffer {
   for (const [name, entry] of Object.entries(entries)) {
     const xml = decoder.decode(entry);
     if (!xml.includes('sheetData')) continue;
-    const sheetXml = removeEmptyElements(xml);
+    const sheetXml = applyColumnStyles(removeEmptyElements(xml));
     checkCellAddresses(sheetXml);
     entries[name] = strToU8(convertPaddedNumbers(sheetXml, stylesXml));
   }
