@@ -2,9 +2,14 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import type { SeededDistrict } from '../../../dev/demo/seedDistrict';
+import type { EntityValues } from '../../../src/domain/entities/registry';
+
+export type AppointmentUpdate = Partial<EntityValues<'appointment'>> & { id: string };
 
 export interface DistrictServer extends SeededDistrict {
   url: string;
+  /** Resolves once the server has committed the change. */
+  updateAppointment(update: AppointmentUpdate): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -19,6 +24,10 @@ export async function startDistrictServer(): Promise<DistrictServer> {
   if (!message?.url) throw new Error(`The server process exited with code ${message}`);
   return {
     ...message,
+    async updateAppointment(update) {
+      child.send(update);
+      await once(child, 'message');
+    },
     async stop() {
       child.disconnect();
       await exited;

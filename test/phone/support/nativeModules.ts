@@ -2,6 +2,7 @@
 import { Dimensions, Image } from 'react-native';
 import './nativeNetworking';
 import { nativeSqlite } from './nativeSqlite';
+import { nativeTaskModules } from './nativeTasks';
 
 export const WINDOW_SIZE = { width: 390, height: 844 };
 const IMAGE_SIZE = { width: 640, height: 480 };
@@ -22,6 +23,7 @@ function createManipulatorContext(uri: string) {
 }
 
 Object.assign(globalThis.expo.modules, {
+  ...nativeTaskModules,
   ExpoSQLite: nativeSqlite,
   ExpoSecureStore: {
     getValueWithKeyAsync: async (key: string) => secureValues.get(key) ?? null,

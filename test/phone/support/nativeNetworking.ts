@@ -21,6 +21,12 @@ Object.assign(globalThis, { XMLHttpRequest });
 export const fetchBodies: Buffer[] = [];
 
 let connectedUrl = '';
+let isLongPollCut = false;
+
+/** No long poll ends from now on, as when the system has suspended the app and its sockets. */
+export function cutLongPoll(): void {
+  isLongPollCut = true;
+}
 
 function routeUrl(url: string): string {
   if (!url.startsWith(`${SERVER_ADDRESS}/`)) throw new Error(`Unexpected request to ${url}`);
@@ -67,6 +73,7 @@ export function connectNetworking(serverUrl: string): void {
     requestsById.set(id, request);
     request.on('error', reportError).on('response', (response) => {
       buffer(response).then((body) => {
+        if (isLongPollCut && url.includes('waitSeconds=')) return;
         emitEvent('didReceiveNetworkResponse', response.statusCode, response.headers, url);
         emitEvent(
           'didReceiveNetworkData',
