@@ -12,6 +12,7 @@ import {
 } from 'kysely';
 import type { SqliteConnection, SqlValue } from '../ports/storage';
 import type { TableName } from './schema';
+import { createSelectCache, type SelectCache } from './selectCache';
 
 type ChangeListener = (tables: TableName[]) => void;
 
@@ -23,6 +24,8 @@ interface ConnectionQueue {
 interface QueuedConnection extends DatabaseConnection {
   release(): void;
   changedTables: Set<TableName>;
+  /** Set while the caller has a transaction. */
+  selectCache?: SelectCache;
 }
 
 /**
@@ -58,21 +61,29 @@ function createDriver(
     await previousRelease;
 
     const changedTables = new Set<TableName>();
-    return {
+    const connection: QueuedConnection = {
       release,
       changedTables,
       async executeQuery<Row>({ sql, parameters, query }: CompiledQuery) {
-        const rows = await sqlite.executeQuery<Row>(sql, parameters.map(toSqlValue));
-        const table = getWrittenTable(query);
-        if (table && TableNode.is(table)) {
-          changedTables.add(table.table.identifier.name as TableName);
+        const { selectCache } = connection;
+        const values = parameters.map(toSqlValue);
+        // A select without a table, such as that of `changes()`, has no repeatable result.
+        if (selectCache && query.kind === 'SelectQueryNode' && query.from) {
+          return { rows: await selectCache.selectRows<Row>(sql, values) };
         }
+        const rows = await sqlite.executeQuery<Row>(sql, values);
+        const table = findWrittenTable(query);
+        if (table) changedTables.add(table);
+        // Raw SQL may write to any table, and so may the trigger of a deletion.
+        if (table && query.kind !== 'DeleteQueryNode') selectCache?.invalidateTable(table);
+        else selectCache?.invalidateAll();
         return { rows };
       },
       streamQuery() {
         throw new Error('SqliteConnection does not support streaming');
       },
     };
+    return connection;
   }
 
   return {
@@ -84,7 +95,10 @@ function createDriver(
       release();
       if (changedTables.size > 0) onChange([...changedTables]);
     },
-    beginTransaction: () => sqlite.executeScript('BEGIN IMMEDIATE'),
+    async beginTransaction(connection: QueuedConnection) {
+      await sqlite.executeScript('BEGIN IMMEDIATE');
+      connection.selectCache = createSelectCache(sqlite);
+    },
     commitTransaction: () => sqlite.executeScript('COMMIT'),
     async rollbackTransaction({ changedTables }: QueuedConnection) {
       changedTables.clear();
@@ -101,7 +115,12 @@ function toSqlValue(value: unknown): SqlValue {
   return typeof value === 'boolean' ? Number(value) : (value as SqlValue);
 }
 
-function getWrittenTable(query: RootOperationNode): OperationNode | undefined {
+function findWrittenTable(query: RootOperationNode): TableName | undefined {
+  const target = getWriteTarget(query);
+  return target && TableNode.is(target) ? (target.table.identifier.name as TableName) : undefined;
+}
+
+function getWriteTarget(query: RootOperationNode): OperationNode | undefined {
   switch (query.kind) {
     case 'InsertQueryNode':
       return query.into;

@@ -5,6 +5,7 @@ import type { SqliteConnection } from '../ports/storage';
 import { cryptography } from './cryptography';
 import { secureStorage } from './secureStorage';
 import { sqlite } from './sqlite';
+import { MAX_STATEMENT_COUNT } from './statementCache';
 
 jest.mock('expo-crypto');
 jest.mock('expo-secure-store', () => ({
@@ -26,13 +27,23 @@ test('cryptography writes each byte of a digest as two hex digits', async () => 
 });
 
 describe('sqlite', () => {
+  let finalizedSql: string[];
   const database = {
     getAllAsync: async (_sql: string, [id]: unknown[]) => [{ id }],
+    prepareAsync: jest.fn(async (sql: string) => ({
+      async executeAsync([id]: unknown[]) {
+        if (id === 'invalid') throw new Error('constraint failed');
+        return { getAllAsync: async () => [{ id }] };
+      },
+      finalizeAsync: async () => void finalizedSql.push(sql),
+    })),
     closeAsync: jest.fn(),
   };
   let connection: SqliteConnection;
 
   beforeEach(async () => {
+    finalizedSql = [];
+    database.prepareAsync.mockClear();
     jest.mocked(openDatabaseAsync).mockResolvedValue(database as never);
     connection = await sqlite.openDatabase('user.db');
   });
@@ -43,6 +54,43 @@ describe('sqlite', () => {
 
   test('executeQuery binds its parameters and returns the rows', async () => {
     expect(await connection.executeQuery('select ? as id', [1])).toEqual([{ id: 1 }]);
+  });
+
+  test('a repeated statement is prepared once and bound again', async () => {
+    await connection.executeQuery('select ? as id', [1]);
+    expect(await connection.executeQuery('select ? as id', [2])).toEqual([{ id: 2 }]);
+    expect(database.prepareAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('overlapping queries do not share a statement', async () => {
+    await connection.executeQuery('select ? as id', [1]);
+    await Promise.all([2, 3].map((id) => connection.executeQuery('select ? as id', [id])));
+    expect(database.prepareAsync).toHaveBeenCalledTimes(2);
+  });
+
+  test('a statement with a large parameter is not kept', async () => {
+    await connection.executeQuery('select ? as id', ['x'.repeat(1_000_000)]);
+    expect(database.prepareAsync).not.toHaveBeenCalled();
+  });
+
+  test('a failed statement is finalized', async () => {
+    await expect(connection.executeQuery('select ?', ['invalid'])).rejects.toThrow('constraint');
+    expect(finalizedSql).toEqual(['select ?']);
+  });
+
+  test('the least recently used statement is finalized beyond the limit', async () => {
+    for (let index = 0; index < MAX_STATEMENT_COUNT; index++) {
+      await connection.executeQuery(`select ${index}`, []);
+    }
+    await connection.executeQuery('select 0', []);
+    await connection.executeQuery('select null', []);
+    expect(finalizedSql).toEqual(['select 1']);
+  });
+
+  test('close finalizes the kept statements', async () => {
+    await connection.executeQuery('select 1', []);
+    await connection.close();
+    expect(finalizedSql).toEqual(['select 1']);
   });
 
   test('close closes the native connection', async () => {
