@@ -78,6 +78,8 @@ export * from './screen/Backdrop';
 export * from './screen/FocusedQueries';
 export * from './screen/GridScreen';
 export * from './screen/ListScreen';
+export * from './screen/offscreenContent';
+export * from './screen/QueryScope';
 export * from './screen/Screen';
 export * from './screen/SplitView';
 export * from './screen/usePaging';

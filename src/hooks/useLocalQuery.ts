@@ -3,8 +3,8 @@ import type { LocalQuery } from '../database/trackedQuery';
 import { localQueryApi, type LocalQueryCall, type TrackedResult } from '../redux/localQueryApi';
 import { buildCacheKey } from '../redux/queryCall';
 
-/** While true, queries keep their last result and are not refreshed. */
-export const QueriesPausedContext = createContext(false);
+/** The id of the `QueryScope` that refreshes the queries below it. */
+export const QueryScopeContext = createContext('');
 
 /**
  * The result of a SQLite query, refreshed whenever a table that it read changes; undefined while
@@ -27,12 +27,22 @@ export function useRetainedLocalQuery<Args extends unknown[], Result>(
   return useLatestData({ query, args })?.result as Result | undefined;
 }
 
-function useLatestData(call: LocalQueryCall): TrackedResult | undefined {
-  const { data, error } = localQueryApi.useRunQuery(call, {
-    skip: useContext(QueriesPausedContext),
-    // The other fields change as a refresh starts, which would render the caller twice.
-    selectFromResult: ({ data, error }) => ({ data, error }),
-  });
+function useLatestData(call: Omit<LocalQueryCall, 'scopeId'>): TrackedResult | undefined {
+  const scopeId = useContext(QueryScopeContext);
+  const { data, error } = localQueryApi.useRunQuery(
+    { ...call, scopeId },
+    { selectFromResult: selectOutcome },
+  );
   if (error) throw error;
   return data;
+}
+
+interface QueryOutcome {
+  data?: TrackedResult;
+  error?: unknown;
+}
+
+/** The other fields change as a refresh starts, which would render the caller twice. */
+function selectOutcome({ data, error }: QueryOutcome): QueryOutcome {
+  return { data, error };
 }

@@ -4,7 +4,7 @@ import type { SecureStorage } from '../ports/storage';
 import type { Unsubscribe } from '../ports/subscription';
 import type { SessionManager, SessionState } from '../services/session/sessionManager';
 import { loadSettings, saveSettings } from '../services/settings/settingsStorage';
-import { localQueryApi, toTableTags } from './localQueryApi';
+import { localQueryApi } from './localQueryApi';
 import { serverQueryApi } from './serverQueryApi';
 import { settingsSlice } from './settingsSlice';
 import { setSyncStatus, syncSlice } from './syncSlice';
@@ -50,22 +50,18 @@ export function createAppStore(sessionManager: SessionManager, settings: Setting
 }
 
 function mirrorSessions({ dispatch }: AppStore, sessionManager: SessionManager): void {
-  let subscriptions: Unsubscribe[] = [];
+  let stopMirroring: Unsubscribe | undefined;
 
   function mirrorSession(state: SessionState): void {
-    subscriptions.forEach((unsubscribe) => unsubscribe());
-    subscriptions = [];
+    stopMirroring?.();
     // One user's cached rows must never reach the next.
     dispatch(localQueryApi.util.resetApiState());
     dispatch(serverQueryApi.util.resetApiState());
     if (state.status !== 'signedIn') return;
 
-    const { store, sync } = state.session;
+    const { sync } = state.session;
     dispatch(setSyncStatus(sync.getStatus()));
-    subscriptions = [
-      sync.subscribe((status) => dispatch(setSyncStatus(status))),
-      store.subscribe((tables) => dispatch(localQueryApi.util.invalidateTags(toTableTags(tables)))),
-    ];
+    stopMirroring = sync.subscribe((status) => dispatch(setSyncStatus(status)));
   }
 
   mirrorSession(sessionManager.getState());

@@ -6,6 +6,8 @@ import { buildCacheKey, runInSession } from './queryCall';
 export interface LocalQueryCall {
   query: LocalQuery<never, unknown>;
   args: unknown[];
+  /** Each scope has its own results, because it decides when they are refreshed. */
+  scopeId: string;
 }
 
 export interface TrackedResult {
@@ -26,16 +28,21 @@ export const localQueryApi = createApi({
   reducerPath: 'localQueries',
   baseQuery: runLocalQuery,
   tagTypes: ['table', 'failed'],
-  keepUnusedDataFor: 30,
+  // A form takes its values from the first result that it gets, so none may be left from earlier.
+  keepUnusedDataFor: 0,
   endpoints: (builder) => ({
     run: builder.query<TrackedResult, LocalQueryCall>({
       query: (call) => call,
-      serializeQueryArgs: ({ queryArgs }) => buildCacheKey(queryArgs),
-      providesTags: (data) => (data ? toTableTags(data.tables) : ['failed']),
+      serializeQueryArgs: ({ queryArgs }) => `${queryArgs.scopeId}:${buildCacheKey(queryArgs)}`,
+      providesTags: (data, _error, { scopeId }) =>
+        data ? toTableTags(scopeId, data.tables) : ['failed'],
     }),
   }),
 });
 
-export function toTableTags(tables: readonly string[]): { type: 'table'; id: string }[] {
-  return tables.map((id) => ({ type: 'table', id }));
+export function toTableTags(
+  scopeId: string,
+  tables: readonly string[],
+): { type: 'table'; id: string }[] {
+  return tables.map((table) => ({ type: 'table', id: `${scopeId}:${table}` }));
 }

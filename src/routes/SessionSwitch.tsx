@@ -1,4 +1,5 @@
 import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
+import { QueryScope } from '../components';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { usePlatform } from '../hooks/usePlatform';
 import { SessionContext, useSessionManager } from '../hooks/useSession';
@@ -28,7 +29,9 @@ export function SessionSwitch(): ReactElement | null {
   if (state.status === 'signedOut') return <SignedOutFlow />;
   return (
     <SessionContext value={state.session}>
-      <BiometricGate>{hasSynced ? <AppNavigator /> : <FirstSyncScreen />}</BiometricGate>
+      <QueryScope>
+        <BiometricGate>{hasSynced ? <AppNavigator /> : <FirstSyncScreen />}</BiometricGate>
+      </QueryScope>
     </SessionContext>
   );
 }

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { act, render, screen } from '@testing-library/react-native';
+import { useEffect } from 'react';
 import { Text } from 'react-native';
 import { Provider } from 'react-redux';
 import { FakeApi } from '../../test/support/fakeApi';
@@ -8,6 +9,7 @@ import { createTestDevice, type TestDevice } from '../../test/support/testDevice
 import { findLocalValue, saveLocalValue } from '../database/queries/localValues';
 import { DEFAULT_SETTINGS } from '../domain/settings/settings';
 import { useLocalQuery } from '../hooks/useLocalQuery';
+import { SessionContext } from '../hooks/useSession';
 import { createAppStore } from '../redux/appStore';
 import { TabScreenLayout } from './TabScreenLayout';
 
@@ -15,8 +17,12 @@ const SETTLE_MS = 100;
 const Tab = createBottomTabNavigator();
 const navigation = createNavigationContainerRef();
 let device: TestDevice;
+let renderCount = 0;
 
 function ValueScreen() {
+  useEffect(() => {
+    renderCount++;
+  });
   return <Text testID="value">{useLocalQuery(findLocalValue<string>, 'key')}</Text>;
 }
 
@@ -40,15 +46,17 @@ beforeEach(async () => {
   };
   render(
     <Provider store={createAppStore(sessionManager, DEFAULT_SETTINGS)}>
-      <NavigationContainer ref={navigation}>
-        <Tab.Navigator
-          tabBar={() => null}
-          screenLayout={({ children }) => <TabScreenLayout>{children}</TabScreenLayout>}
-        >
-          <Tab.Screen name="Value" component={ValueScreen} />
-          <Tab.Screen name="Other">{() => null}</Tab.Screen>
-        </Tab.Navigator>
-      </NavigationContainer>
+      <SessionContext value={device}>
+        <NavigationContainer ref={navigation}>
+          <Tab.Navigator
+            tabBar={() => null}
+            screenLayout={({ children }) => <TabScreenLayout>{children}</TabScreenLayout>}
+          >
+            <Tab.Screen name="Value" component={ValueScreen} />
+            <Tab.Screen name="Other">{() => null}</Tab.Screen>
+          </Tab.Navigator>
+        </NavigationContainer>
+      </SessionContext>
     </Provider>,
   );
   await screen.findByText('old', {}, { timeout: 10_000 });
@@ -65,4 +73,18 @@ test('a hidden tab keeps its result and does not query again', () => {
 test('a tab shows the changes that it missed once it is selected again', async () => {
   await runAndSettle(() => navigation.navigate('Value'));
   expect(getValue()).toHaveTextContent('new');
+});
+
+test('a selected tab shows a change at once', async () => {
+  await runAndSettle(() => navigation.navigate('Value'));
+  await runAndSettle(() => saveLocalValue(device.store.db, 'key', 'newest'));
+  expect(getValue()).toHaveTextContent('newest');
+});
+
+test('a tab with unchanged data does not render when it is hidden and selected again', async () => {
+  await runAndSettle(() => navigation.navigate('Value'));
+  renderCount = 0;
+  await runAndSettle(() => navigation.navigate('Other'));
+  await runAndSettle(() => navigation.navigate('Value'));
+  expect(renderCount).toBe(0);
 });
