@@ -21,13 +21,14 @@ import { selectLanguage, type Language } from '../i18n/language';
 import { combineTextScales, darkPalette, lightPalette, ThemeContext, type Theme } from '../theme';
 import { fontAssets } from '../theme/fontAssets';
 import { ErrorBoundary } from './feedback/ErrorBoundary';
+import { WindowSizeContext } from './layout/useLayout';
 import { OverlayProvider } from './overlays/overlayContext';
 import { OverlayHost } from './overlays/OverlayHost';
 
-function useDeviceTheme(): Theme {
+function useDeviceTheme(fontScale: number): Theme {
   const [settings] = useSettings();
   const isDark = useColorScheme() === 'dark';
-  const scale = combineTextScales(settings.scale, useWindowDimensions().fontScale);
+  const scale = combineTextScales(settings.scale, fontScale);
   const isMotionReduced = useReducedMotion();
   return useMemo(
     () => ({ colors: isDark ? darkPalette : lightPalette, isDark, scale, isMotionReduced }),
@@ -51,7 +52,8 @@ function useAppliedLanguage(): Language | undefined {
 
 /** Mounted once, inside the Redux and platform providers. */
 export function UiProvider({ children }: PropsWithChildren): ReactElement | null {
-  const theme = useDeviceTheme();
+  const windowSize = useWindowDimensions();
+  const theme = useDeviceTheme(windowSize.fontScale);
   const language = useAppliedLanguage();
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   if (!language || (!areFontsLoaded && !fontError)) return null;
@@ -63,11 +65,13 @@ export function UiProvider({ children }: PropsWithChildren): ReactElement | null
           <I18nextProvider i18n={i18n}>
             <LanguageContext value={language}>
               <ThemeContext value={theme}>
-                <OverlayProvider>
-                  <StatusBar style="auto" />
-                  <ErrorBoundary>{children}</ErrorBoundary>
-                  <OverlayHost isRoot />
-                </OverlayProvider>
+                <WindowSizeContext value={windowSize}>
+                  <OverlayProvider>
+                    <StatusBar style="auto" />
+                    <ErrorBoundary>{children}</ErrorBoundary>
+                    <OverlayHost isRoot />
+                  </OverlayProvider>
+                </WindowSizeContext>
               </ThemeContext>
             </LanguageContext>
           </I18nextProvider>

@@ -20,20 +20,25 @@ export interface RowLabelProps {
 
 export function RowLabel({ label, detail, value, icon, tone }: RowLabelProps): ReactElement {
   const shownIcon = useIsNarrow() ? undefined : icon;
+  const labelText = (
+    <Text color={tone === 'bad' ? 'bad' : 'text'} style={styles.shrinking}>
+      {label}
+    </Text>
+  );
   return (
     <Row gap="md" style={styles.label}>
       {shownIcon && <IconWell icon={shownIcon} tone={tone} size={34} />}
       <View style={styles.texts}>
-        <View style={styles.firstLine}>
-          <Text color={tone === 'bad' ? 'bad' : 'text'} style={styles.shrinking}>
-            {label}
-          </Text>
-          {value ? (
+        {value ? (
+          <View style={styles.firstLine}>
+            {labelText}
             <Text color="secondaryText" style={styles.shrinking}>
               {value}
             </Text>
-          ) : null}
-        </View>
+          </View>
+        ) : (
+          labelText
+        )}
         {detail ? (
           <Text variant="detail" color="secondaryText">
             {detail}

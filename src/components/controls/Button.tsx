@@ -1,5 +1,6 @@
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useDelayedFlag } from '../../hooks/useDelayedFlag';
 import { radii, sizes, spacing, useTheme, type ColorName } from '../../theme';
 import { Text } from '../content/Text';
 import { Icon } from '../icons/Icon';
@@ -131,17 +132,3 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   cell: { flexGrow: 1, maxWidth: '100%' },
 });
-
-/** True once `isSet` has been true for `delayMs`. */
-function useDelayedFlag(isSet: boolean, delayMs: number): boolean {
-  const [hasElapsed, setHasElapsed] = useState(false);
-  if (!isSet && hasElapsed) setHasElapsed(false);
-
-  useEffect(() => {
-    if (!isSet) return undefined;
-    const timer = setTimeout(() => setHasElapsed(true), delayMs);
-    return () => clearTimeout(timer);
-  }, [isSet, delayMs]);
-
-  return hasElapsed;
-}

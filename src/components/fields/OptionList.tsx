@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { useAction } from '../feedback/useAction';
 import { ListCell } from '../screen/ListCell';
+import { useDrawDistance } from '../screen/offscreenContent';
 import type { Option } from '../types';
 import { OptionRow } from './OptionRow';
 
@@ -27,6 +28,7 @@ export function OptionList({
 }: OptionListProps): ReactElement {
   const listRef = useRef<FlashListRef<Option<string>>>(null);
   const selectValue = useAction(onSelect);
+  const drawDistance = useDrawDistance(options);
   const firstValue = options?.[0]?.value;
   const selectedValues = [selectedValue].flat();
   const role = Array.isArray(selectedValue) ? 'checkbox' : 'radio';
@@ -50,6 +52,7 @@ export function OptionList({
         />
       )}
       ListEmptyComponent={options && empty}
+      drawDistance={drawDistance}
       onEndReached={onEndReached}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -1,8 +1,8 @@
 import { memo, type ComponentType, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import { useTheme, type ColorName } from '../../theme';
 
-export interface GlyphProps {
+export interface GlyphProps extends Pick<ViewProps, 'aria-hidden' | 'style'> {
   size?: number;
   color?: string;
   variant?: 'Linear' | 'Bold';
@@ -26,8 +26,14 @@ export const Icon = memo(function Icon({
 }: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View aria-hidden>
-      <Glyph size={size} color={colors[color]} variant={isBold ? 'Bold' : 'Linear'} />
-    </View>
+    <Glyph
+      aria-hidden
+      size={size}
+      color={colors[color]}
+      variant={isBold ? 'Bold' : 'Linear'}
+      style={styles.glyph}
+    />
   );
 });
+
+const styles = StyleSheet.create({ glyph: { flexShrink: 0 } });

@@ -3,9 +3,9 @@ import type { GlyphProps, IconComponent } from './Icon';
 
 /** Draws `path` in Iconsax's style: a 24-point grid and round strokes of 1.5. */
 export function createIcon(path: string, strokeWidth = 1.5): IconComponent {
-  return function Glyph({ size, color, variant }: GlyphProps) {
+  return function Glyph({ size, color, variant, ...svgProps }: GlyphProps) {
     return (
-      <Svg width={size} height={size} viewBox="0 0 24 24" fill="none">
+      <Svg {...svgProps} width={size} height={size} viewBox="0 0 24 24" fill="none">
         <Path
           d={path}
           stroke={color}

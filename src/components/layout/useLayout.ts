@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Dimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing, useTheme } from '../../theme';
 
@@ -11,6 +11,9 @@ export interface Pane {
   width: number;
 }
 
+/** `useWindowDimensions` would add a listener for each row and text that asks. */
+export const WindowSizeContext = createContext(Dimensions.get('window'));
+
 /** Null outside a split view. */
 export const PaneContext = createContext<Pane | null>(null);
 
@@ -18,14 +21,14 @@ export const PaneContext = createContext<Pane | null>(null);
 export const ColumnWidthContext = createContext<number | null>(null);
 
 export function useLayout(): { isWide: boolean; width: number; height: number } {
-  const { width, height } = useWindowDimensions();
+  const { width, height } = useContext(WindowSizeContext);
   return { isWide: width >= sizes.wideLayout, width, height };
 }
 
 /** The window's width without the notch and the system's buttons of a phone in landscape. */
 export function useSafeWidth(): number {
   const { left, right } = useSafeAreaInsets();
-  return useWindowDimensions().width - left - right;
+  return useContext(WindowSizeContext).width - left - right;
 }
 
 /** The width between the gutters of the enclosing screen, or that of the enclosing column. */

@@ -5,6 +5,8 @@ import { Row } from '../layout/Stack';
 import { ColumnWidthContext, useTwoColumnWidth } from '../layout/useLayout';
 import { ListScreen } from './ListScreen';
 
+const COLUMN_COUNT = 2;
+
 type GridScreenProps<Item> = Omit<
   ComponentProps<typeof ListScreen<Item>>,
   'getItemType' | 'isJoinedToNext'
@@ -14,19 +16,19 @@ type GridScreenProps<Item> = Omit<
 export function GridScreen<Item>(props: GridScreenProps<Item>): ReactElement {
   const { items, getKey, renderItem } = props;
   const columnWidth = useTwoColumnWidth();
-  const columnCount = columnWidth === null ? 1 : 2;
+  if (columnWidth === null) return <ListScreen {...props} />;
 
   return (
     <ListScreen
       {...props}
-      items={items && splitIntoChunks(items, columnCount)}
+      items={items && splitIntoChunks(items, COLUMN_COUNT)}
       getKey={(row) => row.map(getKey).join()}
       renderItem={(row, rowIndex) => (
         <ColumnWidthContext value={columnWidth}>
           <Row gap="md" align="flex-start">
             {row.map((item, columnIndex) => (
-              <View key={columnIndex} style={{ width: columnWidth ?? '100%' }}>
-                {renderItem(item, rowIndex * columnCount + columnIndex)}
+              <View key={columnIndex} style={{ width: columnWidth }}>
+                {renderItem(item, rowIndex * COLUMN_COUNT + columnIndex)}
               </View>
             ))}
           </Row>

@@ -1,14 +1,13 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { LoadingState } from '../feedback/LoadingState';
 import { contentColumn } from './contentColumn';
 import { ListCell } from './ListCell';
+import { useDrawDistance } from './offscreenContent';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 
-/** How far beyond the viewport rows are rendered. */
-const DRAW_DISTANCE = 200;
 /** Idle rows stay mounted, and render again whenever the items change. */
 const MAX_IDLE_ROW_COUNT = 2;
 
@@ -43,19 +42,21 @@ export function ListScreen<Item>({
   ...frame
 }: ListScreenProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
+  const drawDistance = useDrawDistance(items);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
-  // Outside `renderBody`, so that a change of the frame's own state renders no row.
-  function renderRow({ item, index }: ListRenderItemInfo<Item>): ReactElement {
-    return (
+  // FlashList renders every row again when this function changes.
+  const renderRow = useCallback(
+    ({ item, index }: ListRenderItemInfo<Item>) => (
       <View style={[styles.item, !isJoinedToNext?.(item) && styles.gap]}>
         {renderItem(item, index)}
       </View>
-    );
-  }
+    ),
+    [renderItem, isJoinedToNext],
+  );
 
   return (
     <ScreenFrame
@@ -79,7 +80,7 @@ export function ListScreen<Item>({
               {listFooter}
             </View>
           }
-          drawDistance={DRAW_DISTANCE}
+          drawDistance={drawDistance}
           maxItemsInRecyclePool={MAX_IDLE_ROW_COUNT}
           onEndReached={onEndReached}
           onEndReachedThreshold={1.5}

@@ -12,7 +12,7 @@ import { ColumnWidthContext, PaneContext, useTwoColumnWidth } from '../layout/us
 import { FadeIn } from '../motion/FadeIn';
 import { Backdrop } from './Backdrop';
 import { contentColumn } from './contentColumn';
-import { ScreenHeader, type HeaderContent } from './ScreenHeader';
+import { PLAIN_HEADER_HEIGHT, ScreenHeader, type HeaderContent } from './ScreenHeader';
 
 export interface ScreenFrameProps extends HeaderContent {
   /** The main action. It stays above the keyboard. */
@@ -51,7 +51,9 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const pane = useContext(PaneContext);
   const tabBarHeight = useContext(BottomTabBarHeightContext);
-  const [headerHeight, setHeaderHeight] = useState(insets.top);
+  // Where the measured height equals this one, the body is rendered and laid out only once.
+  const expectedHeaderHeight = insets.top + (header.title === undefined ? 0 : PLAIN_HEADER_HEIGHT);
+  const [headerHeight, setHeaderHeight] = useState(expectedHeaderHeight);
   const [footerHeight, setFooterHeight] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
   useHardwareBack(onBack);
@@ -106,7 +108,7 @@ export function ScreenFrame({
           style={[styles.footer, !dock && { paddingBottom: bottomInset }]}
         >
           <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            onLayout={(event) => avoidsKeyboard && setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footerContent, { paddingLeft: spacing.gutter + footerIndent }]}
           >
             <ColumnWidthContext value={footerWidth}>{footer}</ColumnWidthContext>

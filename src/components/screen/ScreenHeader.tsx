@@ -18,6 +18,12 @@ import { useSingleLineStep } from './useSingleLineStep';
 /** A title that wraps in both takes two lines of `heading`. */
 const TITLE_VARIANTS = ['title', 'value'] as const;
 
+const CONTENT_PADDING = { paddingTop: spacing.md, paddingBottom: 10 };
+
+/** The height below the status bar of a header with only a title and buttons. */
+export const PLAIN_HEADER_HEIGHT =
+  CONTENT_PADDING.paddingTop + sizes.touchTarget + CONTENT_PADDING.paddingBottom;
+
 export interface HeaderContent {
   title?: string;
   subtitle?: string;
@@ -126,7 +132,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.track,
   },
-  content: { ...contentColumn, gap: 10, paddingTop: spacing.md, paddingBottom: 10 },
+  content: { ...contentColumn, ...CONTENT_PADDING, gap: 10 },
   titleRow: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

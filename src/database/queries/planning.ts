@@ -95,6 +95,7 @@ async function loadHouses(
   period: Period,
   today: string,
 ): Promise<StreetHouse[]> {
+  if (streetKeys.length === 0) return [];
   const rows = await listHouseRows(db, streetKeys, period);
   const groups = await loadWorkGroups(db, {
     propertyIds: rows.map(({ id }) => id),

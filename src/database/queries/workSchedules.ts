@@ -3,6 +3,11 @@ import type { EntityRecord } from '../../domain/entities/registry';
 import type { Database } from '../schema';
 import { listActiveUsers } from './users';
 
+export interface UserSchedule {
+  user: EntityRecord<'user'>;
+  schedule: WorkSchedule;
+}
+
 export async function findWorkingTime(
   db: Database,
   userId: string,
@@ -12,16 +17,23 @@ export async function findWorkingTime(
 }
 
 export async function loadWorkSchedule(db: Database, userId: string): Promise<WorkSchedule> {
-  const district = await db.selectFrom('district').select('federalState').executeTakeFirst();
-  return buildWorkSchedule(await findWorkingTime(db, userId), district?.federalState ?? null);
+  return buildWorkSchedule(await findWorkingTime(db, userId), await findFederalState(db));
 }
 
 /** Of the active users, by name. */
-export async function listUserSchedules(
-  db: Database,
-): Promise<{ user: EntityRecord<'user'>; schedule: WorkSchedule }[]> {
-  const users = await listActiveUsers(db);
-  return Promise.all(
-    users.map(async (user) => ({ user, schedule: await loadWorkSchedule(db, user.id) })),
-  );
+export async function listUserSchedules(db: Database): Promise<UserSchedule[]> {
+  const [users, workingTimes, federalState] = await Promise.all([
+    listActiveUsers(db),
+    db.selectFrom('workingTime').selectAll().execute(),
+    findFederalState(db),
+  ]);
+  return users.map((user) => {
+    const workingTime = workingTimes.find(({ userId }) => userId === user.id) ?? null;
+    return { user, schedule: buildWorkSchedule(workingTime, federalState) };
+  });
+}
+
+async function findFederalState(db: Database): Promise<EntityRecord<'district'>['federalState']> {
+  const district = await db.selectFrom('district').select('federalState').executeTakeFirst();
+  return district?.federalState ?? null;
 }

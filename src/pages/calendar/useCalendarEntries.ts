@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { usePaging } from '../../components';
 import { listCalendarEntries, listCalendarEntriesFrom } from '../../database/queries/appointments';
 import { addNoticeSummaries } from '../../database/queries/notices';
@@ -47,6 +48,6 @@ export function useCalendarEntries(
   const entries = page?.firstDate === firstDate ? page.entries : undefined;
   return {
     entriesByDate: useMemo(() => entries && groupEntriesByDate(entries), [entries]),
-    loadMore: () => isList && loadMore(entries?.length),
+    loadMore: useLatestCallback(() => isList && loadMore(entries?.length)),
   };
 }

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Workload } from '../../domain/district/transfer';
 import { useFormat } from '../../hooks/useFormat';
@@ -12,8 +13,10 @@ interface WorkloadText {
 export function useWorkloadText(): WorkloadText {
   const { t } = useTranslation('district');
   const { formatNumber } = useFormat();
-  const formatPropertyCount = (count: number): string =>
-    t('propertyCount', { count, number: formatNumber(count) });
+  const formatPropertyCount = useCallback(
+    (count: number) => t('propertyCount', { count, number: formatNumber(count) }),
+    [t, formatNumber],
+  );
   const formatAppointmentCount = (count: number): string =>
     t('appointmentCount', { count, number: formatNumber(count) });
 

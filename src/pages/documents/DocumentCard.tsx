@@ -1,7 +1,7 @@
 import Cloud from 'iconsax-react-nativejs/dist/cjs/Cloud';
 import Mobile from 'iconsax-react-nativejs/dist/cjs/Mobile';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, ListCard, Row, Text, type IconComponent } from '../../components';
@@ -21,7 +21,7 @@ interface DocumentCardProps {
   /** In a house file the address is known, and every PDF says whether it is on the device. */
   isInHouseFile?: boolean;
   isSelected?: boolean;
-  onPress(): void;
+  onOpen(row: DocumentRow): void;
 }
 
 const DELIVERY_COLORS = {
@@ -35,16 +35,18 @@ const DELIVERY_COLORS = {
 
 const VERSION_TONES = { outdated: 'warning', replaced: 'neutral' } as const;
 
-export function DocumentCard({
+export const DocumentCard = memo(function DocumentCard({
   row,
   isInHouseFile,
   isSelected,
-  onPress,
+  onOpen,
 }: DocumentCardProps): ReactElement {
   const { t } = useTranslation('documents');
   const { formatDate, formatMoney } = useFormat();
   const { title, number, recipientName, icon, status } = useDocumentSummary(row);
-  const versionState = useLocalQuery(findVersionState, row.record.id);
+  // Invoices and forms have no versions, and share the query for null.
+  const documentId = row.entity === 'document' ? row.record.id : null;
+  const versionState = useLocalQuery(findVersionState, documentId);
   const street =
     !isInHouseFile && (row.address ? formatStreetLine(row.address) : t('list.filters.district'));
   const deliveryStatus = findDeliveryStatus(row);
@@ -65,7 +67,7 @@ export function DocumentCard({
           : status
       }
       isSelected={isSelected}
-      onPress={onPress}
+      onPress={() => onOpen(row)}
     >
       {deliveryStatus && (
         <StateLine
@@ -83,7 +85,7 @@ export function DocumentCard({
       <RecordSyncMark entity={row.entity} recordId={row.record.id} />
     </ListCard>
   );
-}
+});
 
 function findDeliveryStatus(row: DocumentRow): DeliveryStatus | null {
   if (row.latestEmail) return getDeliveryStatus(row.latestEmail);

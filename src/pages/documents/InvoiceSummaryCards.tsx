@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import MoneyTime from 'iconsax-react-nativejs/dist/cjs/MoneyTime';
 import WalletMoney from 'iconsax-react-nativejs/dist/cjs/WalletMoney';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SummaryCard, SummaryGrid } from '../../components';
 import { summarizeUnpaid } from '../../database/queries/invoices';
@@ -16,7 +16,7 @@ interface InvoiceSummaryCardsProps {
   onPressUnpaid(): void;
 }
 
-export function InvoiceSummaryCards({
+export const InvoiceSummaryCards = memo(function InvoiceSummaryCards({
   isUnpaidSelected,
   onPressUnpaid,
 }: InvoiceSummaryCardsProps): ReactElement | null {
@@ -48,4 +48,4 @@ export function InvoiceSummaryCards({
       />
     </SummaryGrid>
   );
-}
+});

@@ -82,12 +82,7 @@ export function PropertyDocuments({
       </ButtonRow>
       {!rows && <LoadingState />}
       {rows?.slice(0, visibleCount).map((row) => (
-        <DocumentCard
-          key={row.record.id}
-          row={row}
-          isInHouseFile
-          onPress={() => openDocument(row)}
-        />
+        <DocumentCard key={row.record.id} row={row} isInHouseFile onOpen={openDocument} />
       ))}
       {rows && rows.length > visibleCount && (
         <Button

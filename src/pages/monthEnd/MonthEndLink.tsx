@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarTick from 'iconsax-react-nativejs/dist/cjs/CalendarTick';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection } from '../../components';
 import { useSession } from '../../hooks/useSession';
 
-export function MonthEndLink(): ReactElement | null {
+export const MonthEndLink = memo(function MonthEndLink(): ReactElement | null {
   const { t } = useTranslation('monthEnd');
   const { navigate } = useNavigation();
   const { role } = useSession().user;
@@ -15,4 +15,4 @@ export function MonthEndLink(): ReactElement | null {
       <MenuRow icon={CalendarTick} label={t('title')} onPress={() => navigate('MonthEnd')} />
     </MenuSection>
   );
-}
+});

@@ -11,12 +11,15 @@ import { useSession } from '../../hooks/useSession';
 import { AmountRow } from '../invoices/AmountRow';
 import { NoCashState } from './NoCashState';
 
+/** Each day comes with all of its payments. */
+const DAYS_PER_PAGE = 20;
+
 export function CashTakingsScreen(): ReactElement {
   const { t } = useTranslation('payments');
   const { formatDate, formatMoney, formatWeekday } = useFormat();
   const { user } = useSession();
   const navigation = useNavigation();
-  const { limit, loadMore } = usePaging(user.id);
+  const { limit, loadMore } = usePaging(user.id, DAYS_PER_PAGE);
   const days = useRetainedLocalQuery(listCashDays, user, { dayCount: limit });
 
   return (

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ChipChoice,
@@ -8,11 +8,10 @@ import {
   SwitchField,
   TimeField,
 } from '../../components';
-import { listUserSchedules } from '../../database/queries/workSchedules';
+import type { UserSchedule } from '../../database/queries/workSchedules';
 import { findDayOffReason } from '../../domain/calendar/workSchedule';
 import { WALKING_ORDERS } from '../../domain/planning/walkingOrder';
 import { useFormat } from '../../hooks/useFormat';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import { useDayOffText } from '../calendar/useDayOffText';
@@ -24,19 +23,22 @@ const OFFERED_MINUTES = [10, 15, 20, 25, 30, 45, 60];
 interface PlanFieldsProps {
   values: PlanValues;
   offeredDates: readonly string[];
+  userSchedules: readonly UserSchedule[];
   onChange(changes: Partial<PlanValues>): void;
 }
 
 export const PlanFields = memo(function PlanFields({
   values,
   offeredDates,
+  userSchedules,
   onChange,
 }: PlanFieldsProps): ReactElement {
   const { t } = useTranslation(['planning', 'calendar']);
   const { user } = useSession();
   const { formatWeekday } = useFormat();
   const today = useToday();
-  const userSchedules = useLocalQuery(listUserSchedules) ?? [];
+  // Without a street, its sheet covers the other fields. They render while SQLite lists the streets.
+  const showsAllFields = useDeferredValue(true, values.streets.length > 0);
   const userId = values.userId ?? user.id;
   const schedule = userSchedules.find((entry) => entry.user.id === userId)?.schedule;
   const dayOffText = useDayOffText(userId)(values.firstDate);
@@ -63,64 +65,68 @@ export const PlanFields = memo(function PlanFields({
           onRepeatLastYear={(streets) => onChange({ streets, order: 'lastYear' })}
         />
       </FullRow>
-      <ChipChoice
-        label={t('firstDay')}
-        options={dayOptions}
-        value={values.firstDate}
-        onChange={changeFirstDate}
-      />
-      <DateField
-        label={t('calendar:date')}
-        value={values.firstDate}
-        error={isPast ? t('calendar:pastHint') : null}
-        onChange={changeFirstDate}
-      />
-      <TimeField
-        label={t('startTime')}
-        value={values.startTime ?? schedule?.startTime ?? null}
-        onChange={(startTime) => onChange({ startTime })}
-      />
-      {isDayOff && !isPast && (
-        <FullRow>
-          <SwitchField
-            label={t('worksOnFirstDay')}
-            detail={dayOffText ?? t('noWorkingDay')}
-            value={values.worksOnFirstDay}
-            onChange={(worksOnFirstDay) => onChange({ worksOnFirstDay })}
+      {showsAllFields && (
+        <>
+          <ChipChoice
+            label={t('firstDay')}
+            options={dayOptions}
+            value={values.firstDate}
+            onChange={changeFirstDate}
           />
-        </FullRow>
-      )}
-      <ChipChoice
-        label={t('length')}
-        options={(Object.keys(PLAN_LENGTHS) as PlanLength[]).map((length) => ({
-          value: length,
-          label: t(`lengths.${length}`),
-        }))}
-        value={values.length}
-        onChange={(length) => onChange({ length })}
-      />
-      <ChipChoice
-        label={t('minutesPerStop')}
-        options={OFFERED_MINUTES.map((minutes) => ({ value: minutes, label: String(minutes) }))}
-        value={values.minutesPerStop}
-        onChange={(minutesPerStop) => onChange({ minutesPerStop })}
-      />
-      <ChipChoice
-        label={t('order')}
-        options={WALKING_ORDERS.map((order) => ({ value: order, label: t(`orders.${order}`) }))}
-        value={values.order}
-        onChange={(order) => onChange({ order })}
-      />
-      {user.role === 'master' && (
-        <ChipChoice
-          label={t('employee')}
-          options={[
-            { value: '', label: t('asAssigned') },
-            ...userSchedules.map((entry) => ({ value: entry.user.id, label: entry.user.name })),
-          ]}
-          value={values.userId ?? ''}
-          onChange={(id) => onChange({ userId: id || null, worksOnFirstDay: false })}
-        />
+          <DateField
+            label={t('calendar:date')}
+            value={values.firstDate}
+            error={isPast ? t('calendar:pastHint') : null}
+            onChange={changeFirstDate}
+          />
+          <TimeField
+            label={t('startTime')}
+            value={values.startTime ?? schedule?.startTime ?? null}
+            onChange={(startTime) => onChange({ startTime })}
+          />
+          {isDayOff && !isPast && (
+            <FullRow>
+              <SwitchField
+                label={t('worksOnFirstDay')}
+                detail={dayOffText ?? t('noWorkingDay')}
+                value={values.worksOnFirstDay}
+                onChange={(worksOnFirstDay) => onChange({ worksOnFirstDay })}
+              />
+            </FullRow>
+          )}
+          <ChipChoice
+            label={t('length')}
+            options={(Object.keys(PLAN_LENGTHS) as PlanLength[]).map((length) => ({
+              value: length,
+              label: t(`lengths.${length}`),
+            }))}
+            value={values.length}
+            onChange={(length) => onChange({ length })}
+          />
+          <ChipChoice
+            label={t('minutesPerStop')}
+            options={OFFERED_MINUTES.map((minutes) => ({ value: minutes, label: String(minutes) }))}
+            value={values.minutesPerStop}
+            onChange={(minutesPerStop) => onChange({ minutesPerStop })}
+          />
+          <ChipChoice
+            label={t('order')}
+            options={WALKING_ORDERS.map((order) => ({ value: order, label: t(`orders.${order}`) }))}
+            value={values.order}
+            onChange={(order) => onChange({ order })}
+          />
+          {user.role === 'master' && (
+            <ChipChoice
+              label={t('employee')}
+              options={[
+                { value: '', label: t('asAssigned') },
+                ...userSchedules.map((entry) => ({ value: entry.user.id, label: entry.user.name })),
+              ]}
+              value={values.userId ?? ''}
+              onChange={(id) => onChange({ userId: id || null, worksOnFirstDay: false })}
+            />
+          )}
+        </>
       )}
     </FormSection>
   );

@@ -2,7 +2,11 @@ import Signpost from 'iconsax-react-nativejs/dist/cjs/Signpost';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ListScreen, Screen, useDraftAutosave } from '../../components';
-import { loadWorkSchedule } from '../../database/queries/workSchedules';
+import {
+  listUserSchedules,
+  loadWorkSchedule,
+  type UserSchedule,
+} from '../../database/queries/workSchedules';
 import type { HouseOverride } from '../../domain/planning/streetPlan';
 import { useFormDraft } from '../../hooks/useFormDraft';
 import { useLastDefined } from '../../hooks/useLastDefined';
@@ -26,6 +30,7 @@ export function PlanStreetScreen(): ReactElement {
   const { user } = useSession();
   const today = useToday();
   const schedule = useLocalQuery(loadWorkSchedule, params.userId ?? user.id);
+  const userSchedules = useLocalQuery(listUserSchedules);
   const offeredDates = useMemo(
     () => schedule && listOfferedDates(schedule, today, fromDate),
     [schedule, today, fromDate],
@@ -35,16 +40,17 @@ export function PlanStreetScreen(): ReactElement {
     ['streetPlan', today, fromDate, streets.length, streets[0]?.key].join(':'),
     offeredDates && proposePlanValues(params, offeredDates[0] ?? today),
   );
-  if (!draft || !offeredDates) return <Screen title={t('title')} isLoading />;
-  return <StreetPlanner draft={draft} offeredDates={offeredDates} />;
+  if (!draft || !offeredDates || !userSchedules) return <Screen title={t('title')} isLoading />;
+  return <StreetPlanner draft={draft} offeredDates={offeredDates} userSchedules={userSchedules} />;
 }
 
 interface StreetPlannerProps {
   draft: FormDraft<PlanValues>;
   offeredDates: string[];
+  userSchedules: UserSchedule[];
 }
 
-function StreetPlanner({ draft, offeredDates }: StreetPlannerProps): ReactElement {
+function StreetPlanner({ draft, offeredDates, userSchedules }: StreetPlannerProps): ReactElement {
   const { t } = useTranslation('planning');
   const [values, setValues] = useState(draft.initialValues);
   const { restoredBanner } = useDraftAutosave(draft, values, setValues);
@@ -68,7 +74,12 @@ function StreetPlanner({ draft, offeredDates }: StreetPlannerProps): ReactElemen
       listHeader={
         <>
           {restoredBanner}
-          <PlanFields values={values} offeredDates={offeredDates} onChange={changeValues} />
+          <PlanFields
+            values={values}
+            offeredDates={offeredDates}
+            userSchedules={userSchedules}
+            onChange={changeValues}
+          />
           {plan && values.streets.length > 0 && <PlanHints plan={plan} />}
         </>
       }

@@ -1,4 +1,5 @@
 import { memo, useDeferredValue, type ReactElement } from 'react';
+import { useLayout, useRendersOffscreen } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { ContactsSection } from '../contacts/ContactsSection';
 import { DecreeSummary } from '../decrees/DecreeSummary';
@@ -14,8 +15,10 @@ interface HouseFileTabProps {
 }
 
 export function HouseFileTab({ file, appointmentId }: HouseFileTabProps): ReactElement {
-  // `RecordSections` starts below a phone's viewport, so the first frame does not wait for it.
-  const deferredFile = useDeferredValue<PropertyFile | null>(file, null);
+  const { isWide } = useLayout();
+  // `RecordSections` starts below a phone's viewport, and near the end of a tablet's.
+  const showsRecords = useRendersOffscreen() || isWide;
+  const deferredFile = useDeferredValue(showsRecords ? file : null, null);
   return (
     <>
       <HouseSection file={file} />

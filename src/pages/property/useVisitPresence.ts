@@ -13,18 +13,23 @@ export function useVisitPresence(propertyId: string, recordsWork: boolean): void
   }, [session, propertyId, recordsWork]);
 
   useEffect(() => {
+    function leaveIfClosed(): void {
+      if (screenCountsByPropertyId.get(propertyId)) return;
+      leaveProperty(session, propertyId).catch(ignoreClosedStore);
+    }
+
     changeScreenCount(propertyId, 1);
     return () => {
-      if (changeScreenCount(propertyId, -1) > 0) return;
-      leaveProperty(session, propertyId).catch(ignoreClosedStore);
+      changeScreenCount(propertyId, -1);
+      // Lets the next stop's queries enter the database's queue before this transaction.
+      setTimeout(leaveIfClosed);
     };
   }, [session, propertyId]);
 }
 
-function changeScreenCount(propertyId: string, difference: number): number {
+function changeScreenCount(propertyId: string, difference: number): void {
   const count = (screenCountsByPropertyId.get(propertyId) ?? 0) + difference;
   screenCountsByPropertyId.set(propertyId, count);
-  return count;
 }
 
 /** Signing out closes the store under the open screens. The visit then ends with its day. */

@@ -16,10 +16,12 @@ const MARK_STYLES = {
 
 /** Marks a record that is unsent, failed or in conflict. Shows nothing for a synced one. */
 export function RecordSyncMark({ entity, recordId }: RecordReference): ReactElement | null {
-  const { t } = useTranslation('sync');
   const state = useLocalQuery(listRecordSyncStates, entity)?.[recordId] ?? 'synced';
-  if (state === 'synced') return null;
+  return state === 'synced' ? null : <StateMark state={state} />;
+}
 
+function StateMark({ state }: { state: keyof typeof MARK_STYLES }): ReactElement {
+  const { t } = useTranslation('sync');
   const { icon, color } = MARK_STYLES[state];
   return (
     <Row gap="xs">

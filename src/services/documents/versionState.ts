@@ -16,10 +16,10 @@ import type { EntityRecord } from '../../domain/entities/registry';
 import { hasErrorCode } from '../../domain/errors/appError';
 import { hasAttachment, isDelivered, isSentOrQueued } from '../../domain/mail/delivery';
 
-/** Null if the document is not on this device. */
+/** Null without a `documentId`, or if the document is not on this device. */
 export async function findVersionState(
   db: Database,
-  documentId: string,
+  documentId: string | null,
 ): Promise<VersionState | null> {
   const version = await findRecord(db, 'document', documentId);
   if (!version) return null;

@@ -5,11 +5,11 @@ import UserTick from 'iconsax-react-nativejs/dist/cjs/UserTick';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import {
   Button,
   EmptyState,
   GridScreen,
-  OptionRow,
   SearchField,
   SegmentedControl,
   toggleValue,
@@ -19,6 +19,7 @@ import { SelectAllHeader } from '../SelectAllHeader';
 import { TransferSheet } from '../TransferSheet';
 import { useWorkloadText } from '../useWorkloadText';
 import { AssigneeFilter } from './AssigneeFilter';
+import { AssignmentOption } from './AssignmentOption';
 import { usePropertyList } from './usePropertyList';
 import { useStreetList } from './useStreetList';
 
@@ -37,6 +38,9 @@ export function AssignmentScreen(): ReactElement {
   const properties = usePropertyList(view === 'properties' ? searchText : '', assigneeId);
   const list = { streets, properties }[view];
   const selectedKeySet = new Set(list.selectedKeys);
+  const toggleRow = useLatestCallback((key: string) =>
+    list.setSelectedKeys(toggleValue(list.selectedKeys, key)),
+  );
 
   function changeAssignee(newAssigneeId: string | null): void {
     // The assignee decides which properties a selected street stands for.
@@ -87,13 +91,13 @@ export function AssignmentScreen(): ReactElement {
         items={list.rows}
         getKey={({ key }) => key}
         renderItem={({ key, label, detail }) => (
-          <OptionRow
-            role="checkbox"
+          <AssignmentOption
+            rowKey={key}
             icon={view === 'streets' ? Signpost : Home}
             label={label}
             detail={detail}
             isSelected={selectedKeySet.has(key)}
-            onPress={() => list.setSelectedKeys(toggleValue(list.selectedKeys, key))}
+            onToggle={toggleRow}
           />
         )}
         onEndReached={list.loadMore}

@@ -35,17 +35,28 @@ export function useStreetList(searchText: string, assigneeId: string | null): St
   const selectedKeySet = new Set(selectedKeys);
   const selectedStreets = streets?.filter(({ key }) => selectedKeySet.has(key)) ?? [];
 
-  function buildRow(street: AssignedStreet): AssignmentRow {
-    const isShared = street.assignees.length > 1;
-    const assigneeNames = street.assignees.map(({ name, propertyCount }) =>
-      isShared ? `${name} (${propertyCount})` : name,
-    );
-    const facts = joinDetails([street.city, formatPropertyCount(countProperties([street], null))]);
-    return { key: street.key, label: street.name, detail: `${facts}\n${assigneeNames.join(', ')}` };
-  }
+  const rows = useMemo(
+    () =>
+      matches.slice(0, limit).map((street): AssignmentRow => {
+        const isShared = street.assignees.length > 1;
+        const assigneeNames = street.assignees.map(({ name, propertyCount }) =>
+          isShared ? `${name} (${propertyCount})` : name,
+        );
+        const facts = joinDetails([
+          street.city,
+          formatPropertyCount(countProperties([street], null)),
+        ]);
+        return {
+          key: street.key,
+          label: street.name,
+          detail: `${facts}\n${assigneeNames.join(', ')}`,
+        };
+      }),
+    [matches, limit, formatPropertyCount],
+  );
 
   return {
-    rows: streets && matches.slice(0, limit).map(buildRow),
+    rows: streets && rows,
     selectedKeys,
     selectedPropertyCount: countProperties(selectedStreets, assigneeId),
     matchingKeys: matches.map(({ key }) => key),

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import type { FieldGroup } from '../../../domain/measurement/formLayout';
 import { enterText, type MeasurementEntry } from '../../../domain/measurement/measurementEntry';
 import type { QuantityName } from '../../../domain/measurement/quantities';
@@ -31,7 +32,7 @@ export function FormKeypad({
   const activeIndex = names.indexOf(activeName);
   const nextName = names[activeIndex + 1];
 
-  function handleKey(key: KeypadKey): void {
+  const handleKey = useLatestCallback((key: KeypadKey): void => {
     switch (key) {
       case 'done':
         return focus.closeKeypad();
@@ -47,7 +48,7 @@ export function FormKeypad({
         focus.deselectText();
         return focus.focusField(activeName);
     }
-  }
+  });
 
   return <Keypad showsClearKey={hasText && focus.isTextSelected} onKey={handleKey} />;
 }

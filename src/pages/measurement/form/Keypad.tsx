@@ -1,7 +1,7 @@
 import ArrowLeft from 'iconsax-react-nativejs/dist/cjs/ArrowLeft';
 import ArrowRight from 'iconsax-react-nativejs/dist/cjs/ArrowRight';
 import TagCross from 'iconsax-react-nativejs/dist/cjs/TagCross';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -38,7 +38,7 @@ interface KeypadProps {
   onKey(key: KeypadKey): void;
 }
 
-export function Keypad({ showsClearKey, onKey }: KeypadProps): ReactElement {
+export const Keypad = memo(function Keypad({ showsClearKey, onKey }: KeypadProps): ReactElement {
   const { t } = useTranslation('measurement');
   const styles = useStyles();
   const { colors } = useTheme();
@@ -85,7 +85,7 @@ export function Keypad({ showsClearKey, onKey }: KeypadProps): ReactElement {
       ))}
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   keypad: {

@@ -1,0 +1,28 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip, ChipRow } from '../../components';
+import { DOCUMENT_FILTERS, type DocumentFilter } from '../../documents/documentKind';
+
+interface DocumentFilterChipsProps {
+  value: DocumentFilter;
+  onChange(filter: DocumentFilter): void;
+}
+
+export const DocumentFilterChips = memo(function DocumentFilterChips({
+  value,
+  onChange,
+}: DocumentFilterChipsProps): ReactElement {
+  const { t } = useTranslation('documents');
+  return (
+    <ChipRow isScrollable>
+      {DOCUMENT_FILTERS.map((filter) => (
+        <Chip
+          key={filter}
+          label={t(`list.filters.${filter}`)}
+          isSelected={filter === value}
+          onPress={() => onChange(filter)}
+        />
+      ))}
+    </ChipRow>
+  );
+});
