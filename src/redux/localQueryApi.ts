@@ -30,6 +30,8 @@ export const localQueryApi = createApi({
   tagTypes: ['table', 'failed'],
   // A form takes its values from the first result that it gets, so none may be left from earlier.
   keepUnusedDataFor: 0,
+  // By default, one scope's refresh would wait until no other scope has a query running.
+  invalidationBehavior: 'immediately',
   endpoints: (builder) => ({
     run: builder.query<TrackedResult, LocalQueryCall>({
       query: (call) => call,

@@ -16,14 +16,24 @@ interface QueryScopeProps extends PropsWithChildren {
   isPaused?: boolean;
 }
 
-/**
- * Refreshes the local queries of its children after their tables have changed. It does so in an
- * effect, so that a screen that a save closes is unmounted first and does not query again.
- */
+/** Refreshes the local queries of its children after their tables have changed. */
 export function QueryScope({ isPaused = false, children }: QueryScopeProps): ReactElement {
+  const scopeId = useId();
+  return (
+    <QueryScopeContext value={scopeId}>
+      <TableInvalidator scopeId={scopeId} isPaused={isPaused} />
+      {children}
+    </QueryScopeContext>
+  );
+}
+
+/**
+ * Its effect runs after a screen that a save closes has unsubscribed and, as it is the first child,
+ * before the screen that opens has subscribed. So neither of them repeats its queries.
+ */
+function TableInvalidator({ scopeId, isPaused }: { scopeId: string; isPaused: boolean }): null {
   const { store } = useSession();
   const dispatch = useDispatch();
-  const scopeId = useId();
   const changedTables = useRef(new Set<string>());
   const [commitCount, countCommit] = useReducer((count: number) => count + 1, 0);
 
@@ -42,5 +52,5 @@ export function QueryScope({ isPaused = false, children }: QueryScopeProps): Rea
     changedTables.current.clear();
   }, [dispatch, scopeId, isPaused, commitCount]);
 
-  return <QueryScopeContext value={scopeId}>{children}</QueryScopeContext>;
+  return null;
 }
