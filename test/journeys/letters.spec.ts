@@ -22,7 +22,7 @@ async function sendShownDocument(page: Page, address: string): Promise<void> {
   await pressButton(page, 'Send');
 }
 
-test('a mailed defect notice is replaced after a correction, and its defect withdrawn', async ({
+test('a mailed defect notice is replaced after a correction, and its defect taken back', async ({
   signIn,
   smtp,
   district,
@@ -57,7 +57,7 @@ test('a mailed defect notice is replaced after a correction, and its defect with
 
   await correctFromNotice('0');
   await pressButton(page, 'Take back defect');
-  await page.getByText('Defect withdrawn').waitFor();
+  await page.getByText('Defect taken back').waitFor();
   await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'House file' }).click();
   await expect(getButton(page, /^Mängelmeldung/)).toContainText(['Outdated', 'Replaced']);
