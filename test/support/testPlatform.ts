@@ -4,7 +4,7 @@ import { clock } from '../../src/infrastructure/clock';
 import type { Platform } from '../../src/ports/platform';
 import type { SecureStorage } from '../../src/ports/storage';
 import { createMemoryFileSystem } from './memoryFileSystem';
-import { createNodeSqlite } from './nodeSqlite';
+import { createMigratedSqlite } from './nodeSqlite';
 
 const doNothing = async () => {};
 const renderNothing = () => null;
@@ -73,7 +73,7 @@ export function createTestPlatform(overrides: Partial<Platform> = {}): Platform 
     sharing: { shareFile: doNothing, shareText: doNothing },
     SignaturePad: renderNothing,
     splashScreen: { hideSplash: doNothing },
-    sqlite: createNodeSqlite(),
+    sqlite: createMigratedSqlite(),
     ViewCapture: renderNothing,
     ...overrides,
   };
