@@ -110,6 +110,19 @@ it('refuses a database that a newer app has migrated', async () => {
   await expect(openStore(connection, platform)).rejects.toMatchObject({ code: 'databaseTooNew' });
 });
 
+it('ends an aborted query at its next statement', async () => {
+  const controller = new AbortController();
+  async function selectTwice(db: Database): Promise<void> {
+    await findLocalValue(db, 'first');
+    controller.abort();
+    await findLocalValue(db, 'second');
+  }
+
+  await expect(runTrackedQuery(store.db, selectTwice, [], controller.signal)).rejects.toThrow(
+    'aborted',
+  );
+});
+
 describe('a select that a transaction repeats', () => {
   it('returns rows of its own', async () => {
     await store.write(async (writer) => {

@@ -15,15 +15,22 @@ class TableCollector extends OperationNodeTransformer {
   }
 }
 
-/** Runs `query` and reports the tables that it read. Raw SQL must name them with `sql.table`. */
+/**
+ * Runs `query` and reports the tables that it read. Raw SQL must name them with `sql.table`.
+ * Once `signal` is aborted, its next statement throws.
+ */
 export async function runTrackedQuery<Args extends unknown[], Result>(
   db: Database,
   query: LocalQuery<Args, Result>,
   args: Args,
+  signal?: AbortSignal,
 ): Promise<{ result: Result; tables: string[] }> {
   const collector = new TableCollector();
   const trackedDb = db.withPlugin({
-    transformQuery: ({ node }) => collector.transformNode(node),
+    transformQuery({ node }) {
+      if (signal?.aborted) throw new Error('The signal of the query is aborted');
+      return collector.transformNode(node);
+    },
     transformResult: ({ result }) => Promise.resolve(result),
   });
   const result = await query(trackedDb, ...args);

@@ -17,10 +17,13 @@ export interface TrackedResult {
   tables: string[];
 }
 
-const runLocalQuery: BaseQueryFn<LocalQueryCall, TrackedResult> = ({ query, args }, { extra }) =>
+const runLocalQuery: BaseQueryFn<LocalQueryCall, TrackedResult> = (
+  { query, args },
+  { extra, signal },
+) =>
   runInSession(extra as SessionManager, async ({ store }) => ({
     cacheKey: buildCacheKey({ query, args }),
-    ...(await runTrackedQuery(store.db, query, args as never)),
+    ...(await runTrackedQuery(store.db, query, args as never, signal)),
   }));
 
 /** Caches SQLite queries, tagged with the tables that they read. */

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Chip, ChipRow } from '../controls/Chip';
 import { FieldFrame } from './FieldFrame';
 
@@ -19,17 +20,18 @@ export function ChipChoice<Value extends string | number>({
   value,
   onChange,
 }: ChipChoiceProps<Value>): ReactElement {
+  const selectValue = useLatestCallback((newValue: string | number) => onChange(newValue as Value));
   return (
     <FieldFrame label={label} hint={hint}>
       <View role="radiogroup" aria-label={label}>
         <ChipRow>
           {options.map((option) => (
-            <Chip
+            <ChoiceChip
               key={option.value}
-              role="radio"
+              value={option.value}
               label={option.label}
               isSelected={option.value === value}
-              onPress={() => onChange(option.value)}
+              onSelect={selectValue}
             />
           ))}
         </ChipRow>
@@ -37,3 +39,18 @@ export function ChipChoice<Value extends string | number>({
     </FieldFrame>
   );
 }
+
+interface ChoiceChipProps {
+  value: string | number;
+  label: string;
+  isSelected: boolean;
+  onSelect(value: string | number): unknown;
+}
+
+const ChoiceChip = memo(function ChoiceChip({
+  value,
+  onSelect,
+  ...chip
+}: ChoiceChipProps): ReactElement {
+  return <Chip {...chip} role="radio" onPress={() => onSelect(value)} />;
+});

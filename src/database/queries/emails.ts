@@ -1,7 +1,7 @@
-import { sql, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
 import { MAILS_PER_DISTRICT_AND_HOUR } from '../../domain/mail/mailLimits';
-import type { Database } from '../schema';
+import type { Database, DeviceSchema } from '../schema';
 import { buildValueList } from '../sync/recordRows';
 
 /** The e-mails that the user gave to the server to send, newest first. */
@@ -46,17 +46,38 @@ export function listDocumentEmails(
   propertyIds: string[],
   recordIds: string[],
 ): Promise<EntityRecord<'email'>[]> {
-  const isCollectiveCarrier = sql<SqlBool>`("propertyId" is null and exists (
-    select 1 from json_each("attachments") as "attachment"
-    where "attachment"."value" ->> 'recordId' in ${buildValueList(recordIds)}))`;
+  return selectEmails(db, propertyIds)
+    .where((email) => email('propertyId', 'is not', null).or(matchAttachments(recordIds)))
+    .execute();
+}
+
+/** Like `listDocumentEmails`, but only those that carry one of `recordIds`. */
+export function listCarrierEmails(
+  db: Database,
+  propertyIds: string[],
+  recordIds: string[],
+): Promise<EntityRecord<'email'>[]> {
+  return selectEmails(db, propertyIds).where(matchAttachments(recordIds)).execute();
+}
+
+/** Those of the properties and the collective ones, oldest first. */
+function selectEmails(
+  db: Database,
+  propertyIds: string[],
+): SelectQueryBuilder<DeviceSchema, 'email', EntityRecord<'email'>> {
   return db
     .selectFrom('email')
     .selectAll()
     .where((email) =>
-      email('propertyId', 'in', buildValueList(propertyIds)).or(isCollectiveCarrier),
+      email('propertyId', 'in', buildValueList(propertyIds)).or('propertyId', 'is', null),
     )
-    .orderBy('createdAt')
-    .execute();
+    .orderBy('createdAt');
+}
+
+function matchAttachments(recordIds: string[]): RawBuilder<SqlBool> {
+  return sql`exists (
+    select 1 from json_each("attachments") as "attachment"
+    where "attachment"."value" ->> 'recordId' in ${buildValueList(recordIds)})`;
 }
 
 /** What `estimateLastSending` needs. Only a master's device has all of the district's e-mails. */

@@ -1,3 +1,4 @@
+import { findWorkAppointment } from '../../domain/calendar/doorAppointment';
 import { toLocalDate } from '../../domain/dates/calendarDate';
 import type { EntityRecord } from '../../domain/entities/registry';
 import type { VisitPlan, WorkMarks } from '../../domain/visits/visitWork';
@@ -33,6 +34,18 @@ export async function loadVisitPlan(
     evidence,
     marks: marks ?? {},
   };
+}
+
+/** The plan of the appointment that work at the property is booked on; null unless that is open. */
+export async function findDoorPlan(
+  db: Database,
+  propertyId: string,
+  openedAppointmentId: string | undefined,
+  today: string,
+): Promise<VisitPlan | null> {
+  const appointments = await listPropertyRecords(db, 'appointment', propertyId);
+  const appointment = findWorkAppointment(appointments, openedAppointmentId, today);
+  return appointment?.status === 'planned' ? loadVisitPlan(db, appointment, today) : null;
 }
 
 /** The marks stay on this device until the visit is finished. `db` must be a transaction. */

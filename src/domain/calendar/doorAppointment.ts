@@ -15,3 +15,15 @@ export function findDoorAppointment<Item extends Appointment>(
   const isPlanned = ({ status }: Item): boolean => status === 'planned';
   return ofToday.find(isPlanned) ?? ofToday.at(-1) ?? fromToday.find(isPlanned);
 }
+
+/** The appointment that work at the door is booked on: the opened one, or else one of today. */
+export function findWorkAppointment<Item extends Appointment & { id: string }>(
+  appointments: readonly Item[],
+  openedId: string | undefined,
+  today: string,
+): Item | undefined {
+  const openedAppointment = appointments.find(({ id }) => id === openedId);
+  if (openedAppointment) return openedAppointment;
+  const ofToday = appointments.filter(({ start }) => toLocalDate(start) === today);
+  return findDoorAppointment(ofToday, today);
+}

@@ -10,6 +10,7 @@ import {
   SubmitButton,
   useToast,
 } from '../../components';
+import type { Database } from '../../database/schema';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
@@ -28,9 +29,18 @@ import {
   toAppointmentChanges,
   toAppointmentInput,
   toFormValues,
+  type AppointmentFormValues,
   type ValidAppointmentForm,
 } from './appointmentForm';
 import { SaveAndTellButton } from './SaveAndTellButton';
+
+async function proposeIfNew(
+  db: Database,
+  appointmentId: string | undefined,
+  options: Parameters<typeof proposeFormValues>[1],
+): Promise<AppointmentFormValues | undefined> {
+  return appointmentId ? undefined : proposeFormValues(db, options);
+}
 
 export function AppointmentEditorScreen(): ReactElement {
   const today = useToday();
@@ -42,7 +52,7 @@ export function AppointmentEditorScreen(): ReactElement {
   const { showToast } = useToast();
   const { getValueLabel } = useRecordLabels();
   const appointment = useRecord('appointment', appointmentId);
-  const proposedValues = useLocalQuery(proposeFormValues, {
+  const proposedValues = useLocalQuery(proposeIfNew, appointmentId, {
     date: params.date ?? today,
     propertyId: params.propertyId,
     userId: params.userId,

@@ -1,9 +1,7 @@
 import { useFormikContext } from 'formik';
-import Profile from 'iconsax-react-nativejs/dist/cjs/Profile';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  ChoiceField,
   DateField,
   FieldPair,
   FormChipGroup,
@@ -16,16 +14,15 @@ import {
   useFormField,
 } from '../../components';
 import { getRecord } from '../../database/queries/records';
-import { listActiveUsers } from '../../database/queries/users';
 import { getSlotMinutes, moveTimeSlot, toTimeSpan } from '../../domain/calendar/timeSlot';
 import { TASK_TYPES } from '../../domain/entities/appointment';
 import type { EntityRecord } from '../../domain/entities/registry';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 import { PropertyPicker } from '../contacts/PropertyPicker';
 import { loadProposedSlot, type AppointmentFormValues } from './appointmentForm';
 import { AppointmentHints } from './AppointmentHints';
+import { EmployeeField } from './EmployeeField';
 import { PreferredWindowField } from './PreferredWindowField';
 
 interface AppointmentFieldsProps {
@@ -40,7 +37,6 @@ export function AppointmentFields({ stored }: AppointmentFieldsProps): ReactElem
   const { values, initialValues, setValues } = useFormikContext<AppointmentFormValues>();
   const propertyField = useFormField<string | null>('propertyId');
   const windowField = useFormField<string | null>('preferredWindow');
-  const users = useLocalQuery(listActiveUsers) ?? [];
   const tasks = [...new Set([...TASK_TYPES, ...initialValues.tasks])];
 
   const changeProperty = useAction(async (propertyId: string) => {
@@ -83,10 +79,7 @@ export function AppointmentFields({ stored }: AppointmentFieldsProps): ReactElem
         </FieldPair>
         <PreferredWindowField value={windowField.value} onChange={windowField.onChange} />
         {user.role === 'master' && (
-          <ChoiceField
-            label={t('employee')}
-            icon={Profile}
-            options={users.map(({ id, name }) => ({ value: id, label: name }))}
+          <EmployeeField
             value={values.userId}
             onChange={(userId) => changeSchedule(userId, values.date)}
           />

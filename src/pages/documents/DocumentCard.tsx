@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, ListCard, Row, Text, type IconComponent } from '../../components';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
+import type { VersionState } from '../../domain/documents/versions';
 import { getDeliveryStatus, type DeliveryStatus } from '../../domain/mail/delivery';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
@@ -35,18 +36,24 @@ const DELIVERY_COLORS = {
 
 const VERSION_TONES = { outdated: 'warning', replaced: 'neutral' } as const;
 
-export const DocumentCard = memo(function DocumentCard({
+export const DocumentCard = memo(function DocumentCard(props: DocumentCardProps): ReactElement {
+  const { entity, record } = props.row;
+  // Invoices and forms have no versions, and share the query for null.
+  const state = useLocalQuery(findVersionState, entity === 'document' ? record.id : null);
+  return <CardContent {...props} versionState={state ?? 'current'} />;
+});
+
+/** Most versions prove to be current, and then it does not render again. */
+const CardContent = memo(function CardContent({
   row,
+  versionState,
   isInHouseFile,
   isSelected,
   onOpen,
-}: DocumentCardProps): ReactElement {
+}: DocumentCardProps & { versionState: VersionState }): ReactElement {
   const { t } = useTranslation('documents');
   const { formatDate, formatMoney } = useFormat();
   const { title, number, recipientName, icon, status } = useDocumentSummary(row);
-  // Invoices and forms have no versions, and share the query for null.
-  const documentId = row.entity === 'document' ? row.record.id : null;
-  const versionState = useLocalQuery(findVersionState, documentId);
   const street =
     !isInHouseFile && (row.address ? formatStreetLine(row.address) : t('list.filters.district'));
   const deliveryStatus = findDeliveryStatus(row);
@@ -62,7 +69,7 @@ export const DocumentCard = memo(function DocumentCard({
       title={row.entity === 'invoice' ? formatMoney(row.record.total) : title}
       detail={detailLines.filter(Boolean).join('\n')}
       status={
-        versionState && versionState !== 'current'
+        versionState !== 'current'
           ? { label: t(`versions.${versionState}`), tone: VERSION_TONES[versionState] }
           : status
       }

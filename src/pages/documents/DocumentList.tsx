@@ -26,6 +26,8 @@ import { InvoiceSummaryCards } from './InvoiceSummaryCards';
 import { useAttachPdf } from './useAttachPdf';
 import { isDraft, useOpenDocument } from './useOpenDocument';
 
+const PAGE_SIZE = 25;
+
 interface DocumentListProps {
   selectedId: string | undefined;
   onOpen(reference: DocumentReference): void;
@@ -41,7 +43,7 @@ export function DocumentList({ selectedId, onOpen }: DocumentListProps): ReactEl
   const [filter, setFilter] = useState<DocumentFilter>('all');
 
   const searchKey = `${filter}:${text}`;
-  const { limit, loadMore } = usePaging(searchKey);
+  const { limit, loadMore } = usePaging(searchKey, PAGE_SIZE);
   const kindLabels = useMemo(
     () => ({
       ...t('kinds', { returnObjects: true }),
@@ -122,7 +124,6 @@ export function DocumentList({ selectedId, onOpen }: DocumentListProps): ReactEl
       }
       items={rows}
       getKey={(row) => row.record.id}
-      getItemType={(row) => row.entity}
       renderItem={(row) => (
         <DocumentCard row={row} isSelected={row.record.id === selectedId} onOpen={openRow} />
       )}

@@ -7,7 +7,6 @@ import { type SheetAction } from '../../components';
 import { useSession } from '../../hooks/useSession';
 import type { DocumentRow } from '../../services/documents/documentList';
 import { deleteDocument } from '../../services/documents/manageDocuments';
-import { useDocumentDebit } from '../banking/useDocumentDebit';
 import { useMandateActions } from '../banking/useMandateActions';
 import { useInvoiceActions } from '../invoices/useInvoiceActions';
 import { useConfirmRecordDeletion } from '../recordArchive/useConfirmRecordDeletion';
@@ -28,7 +27,7 @@ export function useDocumentActions(
   const confirmDeletion = useConfirmRecordDeletion();
   const invoiceActions = useInvoiceActions(row.entity === 'invoice' ? row.record : null);
   const listMandateActions = useMandateActions();
-  const { mandate } = useDocumentDebit(row);
+  const { mandate } = row;
   const { id, propertyId, signatureId } = row.record;
 
   async function requestDeletion(): Promise<void> {

@@ -36,7 +36,7 @@ export function useDocumentSummary(row: DocumentRow): DocumentSummary {
   const { t } = useTranslation('documents');
   const { getValueLabel } = useRecordLabels();
   const today = useToday();
-  const debitStatus = useDocumentDebit(row).status;
+  const debitStatus = useDocumentDebit(row);
 
   switch (row.entity) {
     case 'invoice': {

@@ -8,10 +8,12 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { Columns, Screen } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
+import { findDoorPlan } from '../../database/queries/visitPlan';
 import { formatCityLine, formatStreetLine } from '../../domain/addresses/addressFormat';
-import { findDoorAppointment } from '../../domain/calendar/doorAppointment';
-import { toLocalDate } from '../../domain/dates/calendarDate';
+import { findDoorAppointment, findWorkAppointment } from '../../domain/calendar/doorAppointment';
 import { joinDetails } from '../../domain/text/joinDetails';
+import type { VisitPlan } from '../../domain/visits/visitWork';
+import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { useToday } from '../../hooks/useToday';
 import { FinishSlider } from '../visits/FinishSlider';
 import { VisitPanel } from '../visits/VisitPanel';
@@ -33,20 +35,24 @@ interface PropertyDetailProps {
 export const PropertyDetail = memo(function PropertyDetail(
   props: PropertyDetailProps,
 ): ReactElement {
+  const { propertyId, appointmentId } = props;
+  // The screen waits for the plan, whose rows would otherwise move the buttons below them.
+  const plan = useRetainedLocalQuery(findDoorPlan, propertyId, appointmentId, useToday());
   return (
-    <PropertyFileGate propertyId={props.propertyId} isReadOnly>
-      {(file) => <LoadedPropertyDetail key={file.property.id} {...props} file={file} />}
+    <PropertyFileGate propertyId={propertyId} isReadOnly isLoading={plan === undefined}>
+      {(file) => <LoadedPropertyDetail key={file.property.id} {...props} file={file} plan={plan} />}
     </PropertyFileGate>
   );
 });
 
 function LoadedPropertyDetail({
   file,
+  plan,
   propertyId,
   appointmentId,
   initialTab = 'houseFile',
   onDeleted,
-}: PropertyDetailProps & { file: PropertyFile }): ReactElement {
+}: PropertyDetailProps & { file: PropertyFile; plan?: VisitPlan | null }): ReactElement {
   const { t } = useTranslation(['property', 'contacts', 'defects']);
   const navigation = useNavigation();
   const today = useToday();
@@ -55,11 +61,8 @@ function LoadedPropertyDetail({
   const { property, appointments } = file;
   const { customerNo } = property;
   const address = formatStreetLine(property);
-  const openedAppointment = appointments.find(({ id }) => id === appointmentId);
-  const shownAppointment = openedAppointment ?? findDoorAppointment(appointments, today);
-  // Work is not booked on a later appointment that is only shown for information.
-  const isToday = shownAppointment && toLocalDate(shownAppointment.start) === today;
-  const workAppointment = isToday ? shownAppointment : openedAppointment;
+  const workAppointment = findWorkAppointment(appointments, appointmentId, today);
+  const shownAppointment = workAppointment ?? findDoorAppointment(appointments, today);
   const workAppointmentId = workAppointment?.id;
   const canFinish = workAppointment?.status === 'planned';
 
@@ -69,7 +72,9 @@ function LoadedPropertyDetail({
   }, []);
 
   const isHouseFile = tab === 'houseFile';
-  const visitPanel = canFinish && <VisitPanel appointment={workAppointment} file={file} />;
+  // A retained plan may still be that of the previous appointment.
+  const hasPlan = canFinish && plan?.appointment.id === workAppointment.id;
+  const visitPanel = hasPlan && <VisitPanel plan={plan} file={file} />;
   const doorActions = <DoorActions propertyId={propertyId} appointmentId={workAppointmentId} />;
   const menuActions = [
     {

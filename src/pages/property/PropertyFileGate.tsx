@@ -12,6 +12,8 @@ interface PropertyFileGateProps {
   propertyId: string;
   /** The screen records no work, so opening it begins no visit. */
   isReadOnly?: boolean;
+  /** Keeps the loading screen while the caller's own data loads. */
+  isLoading?: boolean;
   children(file: PropertyFile): ReactElement;
 }
 
@@ -19,6 +21,7 @@ interface PropertyFileGateProps {
 export function PropertyFileGate({
   propertyId,
   isReadOnly,
+  isLoading,
   children,
 }: PropertyFileGateProps): ReactElement {
   const { t } = useTranslation(['property', 'common']);
@@ -26,8 +29,8 @@ export function PropertyFileGate({
   const file = useLocalQuery(findPropertyFile, propertyId);
   useVisitPresence(propertyId, !isReadOnly);
 
+  if (file === undefined || isLoading) return <Screen title="" isLoading />;
   if (file) return children(file);
-  if (file === undefined) return <Screen title="" isLoading />;
   if (role === 'master') return <DeletedRecordScreen />;
   return (
     <Screen title={t('title')}>

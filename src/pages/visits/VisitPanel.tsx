@@ -13,11 +13,10 @@ import {
   useIsNarrow,
 } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
-import type { EntityRecord } from '../../domain/entities/registry';
 import type { VisitOutcome } from '../../domain/entities/visit';
 import { isStatutoryTask } from '../../domain/statutoryChecks/statutoryTasks';
 import { countFailedAttempts } from '../../domain/visits/visitHistory';
-import { isPartlyMarked, resolveMarkedWork } from '../../domain/visits/visitWork';
+import { isPartlyMarked, resolveMarkedWork, type VisitPlan } from '../../domain/visits/visitWork';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 import { loadCurrentPlan } from '../../services/visits/visitActions';
@@ -26,18 +25,17 @@ import { ENTRY_STYLES } from '../calendar/useEntryLabels';
 import { BeginCheckButton } from '../statutoryChecks/BeginCheckButton';
 import { FireplaceChecklist } from './FireplaceChecklist';
 import { FlatsRow } from './FlatsRow';
-import { useVisitPlan } from './useVisitPlan';
 
 const OUTCOME_ORDER = ['noAccess', 'partial', 'done'] as const;
 
 interface VisitPanelProps {
-  appointment: EntityRecord<'appointment'>;
+  plan: VisitPlan;
   file: PropertyFile;
 }
 
 /** The ways to finish an open appointment other than as planned. */
 export const VisitPanel = memo(function VisitPanel({
-  appointment,
+  plan,
   file: { visits, installations },
 }: VisitPanelProps): ReactElement {
   const { t } = useTranslation('visits');
@@ -46,8 +44,8 @@ export const VisitPanel = memo(function VisitPanel({
   const navigation = useNavigation();
   const { getValueLabel } = useRecordLabels();
   const session = useSession();
-  const plan = useVisitPlan(appointment);
-  const work = plan && resolveMarkedWork(plan);
+  const { appointment } = plan;
+  const work = resolveMarkedWork(plan);
   const failedAttemptCount = countFailedAttempts(visits);
 
   const openVisit = useAction(async (chosenOutcome: VisitOutcome) => {
@@ -65,11 +63,11 @@ export const VisitPanel = memo(function VisitPanel({
       {failedAttemptCount > 0 && (
         <Banner tone="warning" message={t('failedAttempts', { count: failedAttemptCount })} />
       )}
-      {work?.openTasks.filter(isStatutoryTask).map((task) => (
+      {work.openTasks.filter(isStatutoryTask).map((task) => (
         <BeginCheckButton key={task} appointment={appointment} kind={task} />
       ))}
-      {work && <FlatsRow appointment={appointment} flats={work.flats} />}
-      {plan?.flats.length === 0 && work && (
+      <FlatsRow appointment={appointment} flats={work.flats} />
+      {plan.flats.length === 0 && (
         <FireplaceChecklist
           appointmentId={appointment.id}
           installations={installations}

@@ -1,13 +1,16 @@
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
-import { listDocumentEmails } from '../../database/queries/emails';
+import { listCarrierEmails } from '../../database/queries/emails';
 import { findNumberedProperties } from '../../database/queries/invoiceNumberSearch';
 import { filterCancelledIds } from '../../database/queries/invoices';
+import { listMandates } from '../../database/queries/mandates';
 import { matchAllTerms } from '../../database/queries/searchConditions';
 import type { Database } from '../../database/schema';
 import { filterLocalFiles } from '../../database/sync/fileQueries';
+import { buildValueList } from '../../database/sync/recordRows';
 import type { DocumentEntity, DocumentFilter } from '../../documents/documentKind';
 import { DOCUMENT_KINDS, isSelfContained } from '../../documents/kinds';
 import type { Address } from '../../domain/addresses/addressFormat';
+import type { Mandate } from '../../domain/banking/mandates';
 import type { DocumentReference } from '../../domain/entities/email';
 import { ATTACHABLE_ENTITIES } from '../../domain/entities/email';
 import type { EntityRecord } from '../../domain/entities/registry';
@@ -30,6 +33,8 @@ export type DocumentEntry = {
 export type DocumentRow = DocumentEntry & {
   address: Address | null;
   isCancelled: boolean;
+  /** Set if the document is a signed mandate. */
+  mandate: Mandate | null;
   latestEmail: EntityRecord<'email'> | null;
   /** Null for a draft, and for an invoice or form whose PDF this device can render itself. */
   isOnDevice: boolean | null;
@@ -131,11 +136,12 @@ async function addDetails(db: Database, entries: DocumentEntry[]): Promise<Docum
   const properties = await db
     .selectFrom('property')
     .select(['id', 'street', 'houseNo', 'postcode', 'city'])
-    .where('id', 'in', propertyIds)
+    .where('id', 'in', buildValueList(propertyIds))
     .execute();
   const recordIds = entries.map(({ record }) => record.id);
-  const emails = await listDocumentEmails(db, propertyIds, recordIds);
+  const emails = await listCarrierEmails(db, propertyIds, recordIds);
   const cancelledIds = await filterCancelledIds(db, recordIds);
+  const mandates = await listEntryMandates(db, entries);
 
   const addressesById = new Map<string | null, Address>(
     properties.map(({ id, ...address }) => [id, address]),
@@ -158,8 +164,16 @@ async function addDetails(db: Database, entries: DocumentEntry[]): Promise<Docum
   return entries.map((entry) => ({
     ...entry,
     isCancelled: cancelledIds.includes(entry.record.id),
+    mandate: mandates.find(({ id }) => id === entry.record.id) ?? null,
     isOnDevice: isOnDevice(entry),
     address: addressesById.get(entry.record.propertyId) ?? null,
     latestEmail: latestEmailsById.get(entry.record.id) ?? null,
   }));
+}
+
+async function listEntryMandates(db: Database, entries: DocumentEntry[]): Promise<Mandate[]> {
+  const propertyIds = entries.flatMap(({ entity, record }) =>
+    entity === 'formDoc' && record.template === 'sepaMandate' ? record.propertyId : [],
+  );
+  return propertyIds.length > 0 ? listMandates(db, propertyIds) : [];
 }

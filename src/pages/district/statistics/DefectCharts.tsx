@@ -9,6 +9,8 @@ import {
   Stack,
   SummaryCard,
   SummaryGrid,
+  useLayout,
+  useRendersOffscreen,
   type Bar,
 } from '../../../components';
 import type { Period } from '../../../domain/dates/period';
@@ -34,6 +36,9 @@ export function DefectCharts({ groups, period }: DefectChartsProps): ReactElemen
   const { t } = useTranslation('district', { keyPrefix: 'statistics' });
   const { formatNumber, formatMonth } = useFormat();
   const { getOptions } = useRecordLabels();
+  const { isWide } = useLayout();
+  // On a phone it lies below the viewport.
+  const showsTimeline = useRendersOffscreen() || isWide;
   const totalCount = countDefects(groups);
   const timeline = buildTimeline(groups, period, formatMonth);
   const severityBars = getOptions('defectSeverity').map(({ value: severity, label }) => ({
@@ -68,7 +73,9 @@ export function DefectCharts({ groups, period }: DefectChartsProps): ReactElemen
           <ChartSection title={t('bySeverity')} bars={severityBars} />
           <ChartSection title={t('byArea')} bars={areaBars} />
         </Stack>
-        <ChartSection title={t(`timeline.${timeline.unit}`)} bars={timeline.bars} />
+        {showsTimeline && (
+          <ChartSection title={t(`timeline.${timeline.unit}`)} bars={timeline.bars} />
+        )}
       </FormGrid>
     </>
   );

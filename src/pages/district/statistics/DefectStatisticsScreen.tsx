@@ -53,6 +53,7 @@ export function DefectStatisticsScreen(): ReactElement {
     <Screen
       title={t('settings:defectStatistics')}
       subtitle={formatPeriod(period, formatDate)}
+      avoidsKeyboard={false}
       footer={
         <Button
           label={t('statistics.createPdf')}
