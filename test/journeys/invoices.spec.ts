@@ -133,3 +133,16 @@ test("the master is asked for the firm's details until they are entered", async 
   await waitForSync(page);
   expect(await district.readRows('district')).toMatchObject([{ vatId: 'DE123456788' }]);
 });
+
+test('the master changes a price in the price list', async ({ signIn }) => {
+  const page = await signIn('master');
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await getButton(page, /^Price list/).click();
+  await getButton(page, /^Anfahrt/).click();
+
+  await expect(getField(page, 'Unit price, net')).toHaveValue('10.50');
+  await getField(page, 'Unit price, net').fill('12');
+  await getButton(page, 'Save').click();
+
+  await expect(getButton(page, /^Anfahrt/)).toContainText('€12.00 net');
+});

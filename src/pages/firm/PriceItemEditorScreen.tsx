@@ -84,7 +84,7 @@ function PriceFields(): ReactElement {
         <FormTextField {...getFieldProps('text')} isFitted />
       </FullRow>
       <FormDecimalField
-        name="price"
+        name="unitPrice"
         label={t(isGross ? 'invoices:grossPrice' : 'invoices:unitPrice')}
         unit="€"
         isSigned
