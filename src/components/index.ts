@@ -13,7 +13,6 @@ export * from './content/Text';
 export * from './content/useExpandableList';
 export * from './controls/Button';
 export * from './controls/Chip';
-export * from './controls/FloatingButton';
 export * from './controls/IconButton';
 export * from './controls/SegmentedControl';
 export * from './controls/SlideToConfirm';

@@ -1,5 +1,5 @@
 import type { Locator } from '@playwright/test';
-import { expect, test, VIEWPORTS } from './support';
+import { expect, getToday, test, VIEWPORTS } from './support';
 import { getButton, pressButton } from './support/controls';
 import { traceOnCanvas } from './support/drawingSteps';
 import { getThumbnail } from './support/photoSteps';
@@ -14,8 +14,28 @@ async function expectAllInViewport(controls: Locator, count: number): Promise<vo
   for (const control of await controls.all()) await expect(control).toBeInViewport({ ratio: 0.99 });
 }
 
-test('the screens hold their layout at a width of 320 and the largest text', async ({ signIn }) => {
+test('the screens hold their layout at a width of 320 and the largest text', async ({
+  signIn,
+  district,
+}) => {
+  await district.write((writer) =>
+    writer.createRecord('invoice', {
+      propertyId: district.batch.property![0].id,
+      status: 'issued',
+      number: 'U1-9-00042',
+      issuedOn: getToday(),
+      taxRate: '0.19',
+      total: '11900.00',
+      items: [{ text: 'Sanierung', qty: '1', unitPrice: '10000.00' }],
+    }),
+  );
   const page = await signIn('employee', { viewport: VIEWPORTS.smallPhone });
+
+  await test.step('a long amount and a short one keep their cards in line', async () => {
+    await page.getByRole('tab', { name: 'Documents' }).click();
+    const cashTop = await getTop(page.getByText('Cash taken today'));
+    await expect.poll(() => getTop(page.getByText('1 unpaid invoice'))).toBe(cashTop);
+  });
 
   await test.step("the scale's plus stays under the finger", async () => {
     await page.getByRole('tab', { name: 'Settings' }).click();
@@ -27,12 +47,6 @@ test('the screens hold their layout at a width of 320 and the largest text', asy
       expect(await plusButton.boundingBox()).toEqual(bounds);
     }
     await pressButton(page, 'Close');
-  });
-
-  await test.step('the summary cards are in line', async () => {
-    await page.getByRole('tab', { name: 'Documents' }).click();
-    const unpaidTop = await getTop(page.getByText(/^\d+ unpaid/));
-    await expect.poll(() => getTop(page.getByText(/^Cash.*today$/))).toBe(unpaidTop);
   });
 
   await test.step("all of a property's tabs show", async () => {

@@ -5,8 +5,8 @@ import { useContentWidth } from '../layout/useLayout';
 import { Text, type TextProps } from './Text';
 import { TextMeasurer } from './TextMeasurer';
 
-/** A shorter word fits a small phone's line at every display scale. */
-const LONG_WORD_PATTERN = /\p{L}{15,}/gu;
+/** E-mail addresses and long words. A shorter word fits a small phone's line at every display scale. */
+const LONG_WORD_PATTERN = /\S+@\S+|\p{L}{15,}/gu;
 const LONG_WORD_IN_COLUMN_PATTERN = /\p{L}{8,}/gu;
 const MIN_FONT_SIZE = 12;
 const ROUNDING_TOLERANCE = 2;
@@ -16,7 +16,7 @@ interface FittedTextProps extends TextProps {
   children: string;
 }
 
-/** Gives up display scale rather than break a long German compound across two lines. */
+/** Gives up display scale rather than break a long word across two lines. */
 export function FittedText({
   isInNarrowColumn,
   ...props

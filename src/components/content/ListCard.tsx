@@ -5,10 +5,9 @@ import { OptionalTouchable } from '../controls/OptionalTouchable';
 import { SelectionMark } from '../fields/SelectionMark';
 import type { IconComponent } from '../icons/Icon';
 import { SurfaceContext, useControlColor } from '../layout/surface';
-import { useIsNarrow } from '../layout/useLayout';
+import { IsGridCellContext, useIsNarrow } from '../layout/useLayout';
 import { Chevron } from './Chevron';
 import { FittedText } from './FittedText';
-
 import { IconWell } from './IconWell';
 import { StatusPill, type Status } from './StatusPill';
 import { Text } from './Text';
@@ -57,8 +56,10 @@ export function ListCard({
   const styles = useStyles();
   const isNarrow = useIsNarrow();
   const innerSurface = useContext(SurfaceContext) === 'page' ? 'card' : 'page';
+  const heightStyle = useContext(IsGridCellContext) && styles.growing;
   const cardStyle = [
     styles.card,
+    heightStyle,
     { backgroundColor: useControlColor() },
     isSelected && styles.selected,
   ];
@@ -108,7 +109,7 @@ export function ListCard({
   return (
     <SurfaceContext value={innerSurface}>
       <View style={cardStyle}>
-        <View style={styles.row}>
+        <View style={[styles.row, heightStyle]}>
           {summary}
           {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
         </View>
@@ -123,6 +124,7 @@ const useStyles = createStyles(({ colors }) => ({
   selected: { borderColor: colors.accent },
   row: { minHeight: 74, flexDirection: 'row' },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  growing: { flexGrow: 1 },
   filling: { flex: 1 },
   shrinking: { flexShrink: 1, maxWidth: '100%' },
   texts: { flex: 1, gap: 2 },

@@ -6,6 +6,7 @@ import type { IconComponent } from '../icons/Icon';
 import { Row } from '../layout/Stack';
 import { useIsNarrow } from '../layout/useLayout';
 import { Chevron } from './Chevron';
+import { FittedText } from './FittedText';
 import { IconWell } from './IconWell';
 import { Text } from './Text';
 
@@ -40,9 +41,9 @@ export function RowLabel({ label, detail, value, icon, tone }: RowLabelProps): R
           labelText
         )}
         {detail ? (
-          <Text variant="detail" color="secondaryText">
+          <FittedText variant="detail" color="secondaryText">
             {detail}
-          </Text>
+          </FittedText>
         ) : null}
       </View>
     </Row>

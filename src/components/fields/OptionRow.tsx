@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { createStyles, radii, spacing } from '../../theme';
 import { RowLabel, type RowLabelProps } from '../content/MenuRow';
 import { Touchable } from '../controls/Touchable';
 import { useControlColor } from '../layout/surface';
+import { IsGridCellContext } from '../layout/useLayout';
 import { SelectionMark } from './SelectionMark';
 
 interface OptionRowProps extends Omit<RowLabelProps, 'value'> {
@@ -14,12 +15,13 @@ interface OptionRowProps extends Omit<RowLabelProps, 'value'> {
 export function OptionRow({ role, isSelected, onPress, ...label }: OptionRowProps): ReactElement {
   const styles = useStyles();
   const backgroundColor = useControlColor();
+  const flexGrow = useContext(IsGridCellContext) ? 1 : 0;
   return (
     <Touchable
       role={role}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.row, { backgroundColor }, isSelected && styles.selected]}
+      style={[styles.row, { backgroundColor, flexGrow }, isSelected && styles.selected]}
     >
       <RowLabel {...label} />
       {role !== 'button' && <SelectionMark shape={role} isSelected={isSelected} />}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles, sizes, spacing } from '../../theme';
 import { Text } from '../content/Text';
@@ -10,6 +10,7 @@ import { flattenChildren } from './flattenChildren';
 import { FormGrid } from './Grid';
 import { SectionHeading } from './SectionHeading';
 import { Stack } from './Stack';
+import { SurfaceContext } from './surface';
 
 interface SectionProps {
   title?: string;
@@ -47,9 +48,10 @@ export function Section({ title, action, hint, children }: SectionProps): ReactE
 
 export function MenuSection({ children, ...props }: SectionProps): ReactElement {
   const styles = useStyles();
+  const isOnCard = useContext(SurfaceContext) === 'card';
   return (
     <Section {...props}>
-      <Card isPadded={false} style={styles.menu}>
+      <Card isPadded={false} style={isOnCard ? styles.menuOnCard : styles.menu}>
         {flattenChildren(children).map(({ key, child }) => (
           <View key={key} style={styles.menuItem}>
             {child}
@@ -92,6 +94,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   hint: { paddingHorizontal: spacing.xs },
   menu: { paddingHorizontal: spacing.lg },
+  menuOnCard: { paddingHorizontal: spacing.xs, borderRadius: 0 },
   // The margin moves the first border out of the card and collapses those of empty items.
   menuItem: { marginTop: -1, borderTopWidth: 1, borderTopColor: colors.hairline },
 }));

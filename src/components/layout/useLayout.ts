@@ -20,6 +20,9 @@ export const PaneContext = createContext<Pane | null>(null);
 /** Null outside one of two columns. */
 export const ColumnWidthContext = createContext<number | null>(null);
 
+/** True in a grid's cell, where a card grows to the height of its neighbour. */
+export const IsGridCellContext = createContext(false);
+
 export function useLayout(): { isWide: boolean; width: number; height: number } {
   const { width, height } = useContext(WindowSizeContext);
   return { isWide: width >= sizes.wideLayout, width, height };

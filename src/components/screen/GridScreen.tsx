@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { splitIntoChunks } from '../../domain/collections/splitIntoChunks';
 import { Row } from '../layout/Stack';
-import { ColumnWidthContext, useTwoColumnWidth } from '../layout/useLayout';
+import { ColumnWidthContext, IsGridCellContext, useTwoColumnWidth } from '../layout/useLayout';
 import { ListScreen } from './ListScreen';
 
 const COLUMN_COUNT = 2;
@@ -25,10 +25,12 @@ export function GridScreen<Item>(props: GridScreenProps<Item>): ReactElement {
       getKey={(row) => row.map(getKey).join()}
       renderItem={(row, rowIndex) => (
         <ColumnWidthContext value={columnWidth}>
-          <Row gap="md" align="flex-start">
+          <Row gap="md" align="stretch">
             {row.map((item, columnIndex) => (
               <View key={columnIndex} style={{ width: columnWidth }}>
-                {renderItem(item, rowIndex * COLUMN_COUNT + columnIndex)}
+                <IsGridCellContext value>
+                  {renderItem(item, rowIndex * COLUMN_COUNT + columnIndex)}
+                </IsGridCellContext>
               </View>
             ))}
           </Row>

@@ -5,7 +5,6 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { createStyles, spacing } from '../../theme';
-import { FLOATING_BUTTON_SIZE } from '../controls/FloatingButton';
 import { ErrorBoundary } from '../feedback/ErrorBoundary';
 import { LoadingState } from '../feedback/LoadingState';
 import { ColumnWidthContext, PaneContext, useTwoColumnWidth } from '../layout/useLayout';
@@ -21,7 +20,6 @@ export interface ScreenFrameProps extends HeaderContent {
   isFooterFullWidth?: boolean;
   /** Spans the bottom edge, as a keypad does. */
   dock?: ReactNode;
-  floatingButton?: ReactNode;
   isLoading?: boolean;
   /** False spares a screen without text inputs the worklets that follow the keyboard. */
   avoidsKeyboard?: boolean;
@@ -31,7 +29,7 @@ export interface BodyLayout {
   avoidsKeyboard: boolean;
   headerHeight: number;
   footerHeight: number;
-  /** Keeps the content clear of the header, the tab bar and the floating button. */
+  /** Keeps the content clear of the header and the tab bar. */
   padding: { paddingTop: number; paddingBottom: number };
   onScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
 }
@@ -40,7 +38,6 @@ export function ScreenFrame({
   footer,
   isFooterFullWidth,
   dock,
-  floatingButton,
   isLoading,
   avoidsKeyboard = true,
   onBack,
@@ -63,7 +60,6 @@ export function ScreenFrame({
   const footerIndent = footerWidth ? footerWidth + spacing.md : 0;
   const bottomInset = tabBarHeight ?? insets.bottom;
   const bodyInset = footer || dock ? 0 : bottomInset;
-  const floatingButtonHeight = floatingButton ? FLOATING_BUTTON_SIZE + spacing.md : 0;
   const FooterView = avoidsKeyboard ? KeyboardStickyView : View;
 
   const bodyLayout: BodyLayout = {
@@ -72,7 +68,7 @@ export function ScreenFrame({
     footerHeight: footer ? footerHeight : 0,
     padding: {
       paddingTop: headerHeight + spacing.sm,
-      paddingBottom: bodyInset + floatingButtonHeight + spacing.xl,
+      paddingBottom: bodyInset + spacing.xl,
     },
     onScroll: ({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
       if (layoutMeasurement.height > 0) setIsScrolled(contentOffset.y > spacing.sm);
@@ -96,11 +92,6 @@ export function ScreenFrame({
             <ErrorBoundary>{renderBody(bodyLayout)}</ErrorBoundary>
           </FadeIn>
         )}
-        {floatingButton ? (
-          <View style={[styles.floating, { bottom: bodyInset + spacing.md }]}>
-            {floatingButton}
-          </View>
-        ) : null}
       </View>
       {footer && !isLoading ? (
         <FooterView
@@ -123,12 +114,6 @@ export function ScreenFrame({
 const useStyles = createStyles(({ colors }) => ({
   frame: { flex: 1, overflow: 'hidden' },
   body: { flex: 1 },
-  floating: {
-    position: 'absolute',
-    right: spacing.gutter,
-    alignItems: 'flex-end',
-    gap: spacing.md,
-  },
   footer: { borderTopWidth: 1, borderTopColor: colors.hairline, backgroundColor: colors.page },
   footerContent: { ...contentColumn, gap: spacing.sm, paddingVertical: spacing.md },
   dock: { backgroundColor: colors.card },

@@ -15,7 +15,7 @@ import { PaneContext, useIsNarrow } from '../layout/useLayout';
 import { contentColumn } from './contentColumn';
 import { useSingleLineStep } from './useSingleLineStep';
 
-/** A title that wraps in both takes two lines of `heading`. */
+/** A title that wraps in both takes up to three lines of `heading`. */
 const TITLE_VARIANTS = ['title', 'value'] as const;
 
 const CONTENT_PADDING = { paddingTop: spacing.md, paddingBottom: 10 };
@@ -99,7 +99,7 @@ export function ScreenHeader({
                   role="heading"
                   variant={TITLE_VARIANTS[titleStep] ?? 'heading'}
                   color="heading"
-                  numberOfLines={2}
+                  numberOfLines={3}
                 >
                   {title}
                 </FittedText>

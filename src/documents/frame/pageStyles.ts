@@ -7,7 +7,7 @@ export const PAGE_MARGINS: PageMargins = { top: 15, right: 20, bottom: 15, left:
 // WebKit scales a printed page until its content fits, so the body's fixed width keeps a
 // millimetre a millimetre.
 // The letterhead's height puts the address field 45 mm below the paper's edge (DIN 5008, form B).
-// A sticky footer of any height moves to the foot of a short letter, and takes no space to do so.
+// The footer's sticky offset exceeds any print job, so it stops at its letter's foot at any height.
 export const PAGE_STYLES = html`<style>
   * {
     box-sizing: border-box;
@@ -126,7 +126,7 @@ export const PAGE_STYLES = html`<style>
   }
   footer {
     position: sticky;
-    top: 262mm;
+    top: 1000000mm;
     display: flex;
     justify-content: space-between;
     margin-top: 5mm;

@@ -44,10 +44,6 @@ export const common: typeof english = {
   today: 'Heute',
   yes: 'Ja',
   screenFailed: 'Anzeige nicht möglich',
-  nothingSelected: {
-    title: 'Nichts ausgewählt',
-    message: 'Hier erscheint der Eintrag, den Sie öffnen.',
-  },
   period: {
     label: 'Zeitraum',
     firstDate: 'Von',

@@ -41,7 +41,6 @@ export const common = {
   today: 'Today',
   yes: 'Yes',
   screenFailed: 'This could not be shown',
-  nothingSelected: { title: 'Nothing selected', message: 'An entry that you open appears here.' },
   period: {
     label: 'Period',
     firstDate: 'From',

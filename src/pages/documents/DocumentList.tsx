@@ -2,56 +2,35 @@ import { useNavigation } from '@react-navigation/native';
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import Paperclip2 from 'iconsax-react-nativejs/dist/cjs/Paperclip2';
 import SearchNormal1 from 'iconsax-react-nativejs/dist/cjs/SearchNormal1';
-import { useMemo, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
-import {
-  EmptyState,
-  IconButton,
-  ListScreen,
-  SearchField,
-  Stack,
-  usePaging,
-} from '../../components';
+import { EmptyState, IconButton, ListScreen, SearchField, Stack } from '../../components';
 import { MAX_SEARCH_LENGTH } from '../../database/queries/propertySearch';
-import type { DocumentFilter } from '../../documents/documentKind';
 import type { DocumentReference } from '../../domain/entities/email';
-import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
-import { searchDocuments, type DocumentRow } from '../../services/documents/documentList';
+import type { DocumentRow } from '../../services/documents/documentList';
 import { MonthEndLink } from '../monthEnd/MonthEndLink';
 import { DocumentCard } from './DocumentCard';
 import { DocumentFilterChips } from './DocumentFilterChips';
 import { InvoiceSummaryCards } from './InvoiceSummaryCards';
 import { useAttachPdf } from './useAttachPdf';
+import type { DocumentSearch } from './useDocumentSearch';
 import { isDraft, useOpenDocument } from './useOpenDocument';
 
-const PAGE_SIZE = 25;
-
 interface DocumentListProps {
+  search: DocumentSearch;
   selectedId: string | undefined;
   onOpen(reference: DocumentReference): void;
 }
 
-export function DocumentList({ selectedId, onOpen }: DocumentListProps): ReactElement {
-  const { t } = useTranslation(['documents', 'records']);
+export function DocumentList({ search, selectedId, onOpen }: DocumentListProps): ReactElement {
+  const { t } = useTranslation('documents');
   const { user } = useSession();
   const navigation = useNavigation();
   const openDocument = useOpenDocument();
   const [pickPdf, isAttaching] = useAttachPdf(null);
-  const [text, setText] = useState('');
-  const [filter, setFilter] = useState<DocumentFilter>('all');
-
-  const searchKey = `${filter}:${text}`;
-  const { limit, loadMore } = usePaging(searchKey, PAGE_SIZE);
-  const kindLabels = useMemo(
-    () => ({
-      ...t('kinds', { returnObjects: true }),
-      ...t('records:values.formTemplate', { returnObjects: true }),
-    }),
-    [t],
-  );
-  const rows = useRetainedLocalQuery(searchDocuments, { filter, text, kindLabels, limit });
+  const { text, setText, filter, setFilter, searchKey, rows, loadMore } = search;
 
   const openRow = useLatestCallback((row: DocumentRow) => {
     if (isDraft(row)) openDocument(row);
@@ -127,7 +106,7 @@ export function DocumentList({ selectedId, onOpen }: DocumentListProps): ReactEl
       renderItem={(row) => (
         <DocumentCard row={row} isSelected={row.record.id === selectedId} onOpen={openRow} />
       )}
-      onEndReached={() => loadMore(rows?.length)}
+      onEndReached={loadMore}
       scrollResetKey={searchKey}
       empty={emptyState}
     />

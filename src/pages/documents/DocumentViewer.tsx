@@ -4,7 +4,7 @@ import Export from 'iconsax-react-nativejs/dist/cjs/Export';
 import More from 'iconsax-react-nativejs/dist/cjs/More';
 import Printer from 'iconsax-react-nativejs/dist/cjs/Printer';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -51,7 +51,9 @@ export function DocumentViewerScreen(): ReactElement {
 }
 
 /** It can move on to another version of `reference`, so give it a `key`. */
-export function DocumentViewer(props: DocumentViewerProps): ReactElement {
+export const DocumentViewer = memo(function DocumentViewer(
+  props: DocumentViewerProps,
+): ReactElement {
   const { t } = useTranslation('documents');
   const [recordId, setRecordId] = useState(props.reference.recordId);
   const reference = { entity: props.reference.entity, recordId };
@@ -68,7 +70,7 @@ export function DocumentViewer(props: DocumentViewerProps): ReactElement {
       />
     </Screen>
   );
-}
+});
 
 function LoadedViewer({
   row,

@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import MoneyTime from 'iconsax-react-nativejs/dist/cjs/MoneyTime';
-import WalletMoney from 'iconsax-react-nativejs/dist/cjs/WalletMoney';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SummaryCard, SummaryGrid } from '../../components';
@@ -32,16 +30,12 @@ export const InvoiceSummaryCards = memo(function InvoiceSummaryCards({
   return (
     <SummaryGrid>
       <SummaryCard
-        icon={MoneyTime}
-        tone="warning"
         value={formatMoney(unpaid.total)}
         caption={t('list.unpaid', { count: unpaid.invoiceCount })}
         isSelected={isUnpaidSelected}
         onPress={onPressUnpaid}
       />
       <SummaryCard
-        icon={WalletMoney}
-        tone="good"
         value={formatMoney(cashDays[0]?.total ?? 0)}
         caption={t('list.cashToday')}
         onPress={() => navigation.navigate('CashTakings')}

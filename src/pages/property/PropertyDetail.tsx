@@ -75,7 +75,13 @@ function LoadedPropertyDetail({
   // A retained plan may still be that of the previous appointment.
   const hasPlan = canFinish && plan?.appointment.id === workAppointment.id;
   const visitPanel = hasPlan && <VisitPanel plan={plan} file={file} />;
-  const doorActions = <DoorActions propertyId={propertyId} appointmentId={workAppointmentId} />;
+  const doorActions = (
+    <DoorActions
+      propertyId={propertyId}
+      appointmentId={workAppointmentId}
+      isBesideSlider={canFinish}
+    />
+  );
   const menuActions = [
     {
       icon: Edit2,

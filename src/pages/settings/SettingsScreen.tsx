@@ -35,14 +35,14 @@ export function SettingsScreen(): ReactElement {
           <>
             <SyncSettings />
             <AnalyzerSettings />
-            <DisplaySettings />
-            <StorageSettings />
+            {user.role === 'master' && <MasterSettings />}
           </>
         }
         right={
           <>
             <FirmSettingsMenu />
-            {user.role === 'master' && <MasterSettings />}
+            <DisplaySettings />
+            <StorageSettings />
             <AccountSettings />
           </>
         }
