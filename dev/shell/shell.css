@@ -16,6 +16,11 @@ html > body {
   content-visibility: hidden;
 }
 
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 #preview-shell {
   position: fixed;
   inset: calc(-1 * var(--status-bar-height)) 0 auto;

@@ -12,6 +12,7 @@ import {
   type Tone,
 } from '../../theme';
 import { Chevron } from '../content/Chevron';
+import { FittedText } from '../content/FittedText';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
@@ -67,9 +68,9 @@ export function Banner({
               {title}
             </Text>
           ) : null}
-          <Text variant={title ? 'detail' : 'caption'} color={text}>
+          <FittedText variant={title ? 'detail' : 'caption'} color={text}>
             {message}
-          </Text>
+          </FittedText>
           {children}
         </View>
         {onPress && !action && <Chevron />}

@@ -61,7 +61,7 @@ export const documents = {
   file: { onDevice: 'On this device', notOnDevice: 'Not downloaded yet' },
   list: {
     search: 'Search documents',
-    searchHint: 'Number, name or street',
+    searchHint: 'No., name, street',
     filters: {
       all: 'All',
       invoices: 'Invoices',

@@ -56,11 +56,10 @@ export function DirectDebitsScreen(): ReactElement {
     const isCollectible = state === 'collectible';
     const date = isCollectible && t('debits.date', { date: formatDate(item.date) });
     return {
+      caption: formatMoney(item.amount),
       title: mandate.holderName,
       detail: [mandate.propertyAddress, joinDetails([item.invoiceNumber, date])].join('\n'),
-      status: isCollectible
-        ? { label: formatMoney(item.amount) }
-        : { label: t(`debitStates.${state}`), tone: 'warning' },
+      status: isCollectible ? null : { label: t(`debitStates.${state}`), tone: 'warning' },
       onPress: () => navigate('DocumentViewer', { entity: 'invoice', recordId: item.invoiceId }),
     };
   }

@@ -92,8 +92,8 @@ function InstallationDetail({ file, installation }: InstallationDetailProps): Re
         }
         right={
           <>
-            <DefectList propertyId={file.property.id} installationId={installation.id} />
             <InstallationPhotos installation={installation} />
+            <DefectList propertyId={file.property.id} installationId={installation.id} />
             <MeasurementHistory installationId={installation.id} />
             <InstallationSection
               title={t('connected')}

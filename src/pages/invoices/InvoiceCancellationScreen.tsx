@@ -68,7 +68,7 @@ function CancellationForm({ invoice, payments, acceptsCash }: LoadedBalance): Re
         <MissingFirmDetails requiredDetails={listInvoiceFirmDetails(null)} />
         <FormSection>
           <FullRow>
-            <Text>
+            <Text color="secondaryText">
               {t(`invoices:${kind}.message`)}{' '}
               {t('refundHint', { amount: formatMoney(invoice.paidAmount) })}
             </Text>

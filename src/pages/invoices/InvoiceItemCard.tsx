@@ -101,6 +101,7 @@ export function InvoiceItemCard({
         <FormTextField
           name={`${path}.text`}
           label={t('item', { position })}
+          isFitted
           autoFocus={item.text === ''}
           onFocus={onExpand}
         />

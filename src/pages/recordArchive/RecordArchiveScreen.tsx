@@ -2,7 +2,15 @@ import Archive from 'iconsax-react-nativejs/dist/cjs/Archive';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fetchArchivePage } from '../../api/recordArchiveApi';
-import { Banner, EmptyState, Screen, SearchField, Section, ServerData } from '../../components';
+import {
+  Banner,
+  EmptyState,
+  FormGrid,
+  Screen,
+  SearchField,
+  Section,
+  ServerData,
+} from '../../components';
 import { MAX_ARCHIVE_ENTRIES } from '../../domain/recordArchive/recordArchive';
 import { useLastDefined } from '../../hooks/useLastDefined';
 import { useServerQuery } from '../../hooks/useServerQuery';
@@ -33,14 +41,16 @@ export function RecordArchiveScreen(): ReactElement {
             />
           ) : (
             <Section>
-              {entries.map((entry) => (
-                <ArchiveEntryCard
-                  key={entry.recordId}
-                  entry={entry}
-                  isOnline={query.isOnline}
-                  onRestored={query.refetch}
-                />
-              ))}
+              <FormGrid>
+                {entries.map((entry) => (
+                  <ArchiveEntryCard
+                    key={entry.recordId}
+                    entry={entry}
+                    isOnline={query.isOnline}
+                    onRestored={query.refetch}
+                  />
+                ))}
+              </FormGrid>
               {hasMoreEntries && (
                 <Banner message={t('moreEntries', { limit: MAX_ARCHIVE_ENTRIES })} />
               )}

@@ -176,5 +176,5 @@ function TakeBackButton({ check }: { check: StatutoryCheck }): ReactElement {
     navigation.goBack();
   });
 
-  return <IconButton icon={Trash} label={t('action')} onPress={requestTakeBack} />;
+  return <IconButton icon={Trash} variant="danger" label={t('action')} onPress={requestTakeBack} />;
 }

@@ -83,7 +83,7 @@ export function MeasurementDetail({ measurement, file }: MeasurementDetailProps)
         <>
           <IconButton
             icon={Trash}
-            variant="neutral"
+            variant="danger"
             label={t('common:delete')}
             onPress={requestDeletion}
           />
