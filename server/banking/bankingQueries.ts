@@ -3,6 +3,7 @@ import { listFieldValues } from '../../src/domain/sync/recordReader';
 import { matchAny, selectRecords } from '../sync/recordQueries';
 import type { BankingTransaction } from './bankingTransaction';
 
+type DistrictDatabase = Pick<BankingTransaction, 'db' | 'districtId'>;
 type InvoiceQuery = ReturnType<typeof selectRecords<'invoice'>>;
 
 /** By a collection's id, the date of the statement line that credited or returned it. */
@@ -43,7 +44,7 @@ export async function loadBookingDates(
 
 /** The ids of those `payments` that a statement line stands for. */
 export async function loadConfirmedIds(
-  transaction: BankingTransaction,
+  transaction: DistrictDatabase,
   payments: { id: string }[],
 ): Promise<Set<string>> {
   return new Set(listFieldValues(await listBookedIds(transaction, 'paymentIds', payments), 'id'));
@@ -51,7 +52,7 @@ export async function loadConfirmedIds(
 
 /** Those of `records` that a booking lists in `field`, unless that booking was undone. */
 async function listBookedIds(
-  { db, districtId }: BankingTransaction,
+  { db, districtId }: DistrictDatabase,
   field: 'paymentIds' | 'collectionIds',
   records: { id: string }[],
 ): Promise<BookedId[]> {

@@ -81,7 +81,10 @@ export function registerBankingRoutes(app: FastifyInstance, context: WriteContex
   );
 
   app.get('/exports/datev', { compress: false }, async ({ principal, query }, reply) => {
-    const archive = await createDatevArchive(context, principal, parseInput(periodSchema, query));
+    const period = parseInput(periodSchema, query);
+    const archive = await runLimited(principal.districtId, () =>
+      createDatevArchive(context, principal, period),
+    );
     return reply.type('application/zip').send(archive);
   });
 }

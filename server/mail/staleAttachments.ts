@@ -1,8 +1,9 @@
 import { haveFactsChanged } from '../../src/domain/documents/versions';
 import type { StaleReason } from '../../src/domain/entities/email';
-import { isReminderObsolete } from '../../src/domain/reminders/reminderRecords';
+import { isObsoleteReminderLetter } from '../../src/domain/reminders/reminderRecords';
 import type { ServerDatabase } from '../database/database';
-import { selectRecords, type StoredRecord } from '../sync/recordQueries';
+import type { StoredRecord } from '../sync/recordQueries';
+import { createRecordReader } from '../sync/recordReader';
 
 type Email = StoredRecord<'email'>;
 
@@ -11,6 +12,7 @@ export async function findStaleReason(
   db: ServerDatabase,
   email: Email,
 ): Promise<StaleReason | null> {
+  const readRecords = createRecordReader(db, email.districtId);
   for (const { entity, recordId, isKnownStale } of email.attachments) {
     if (isKnownStale) continue;
     const record = await db
@@ -25,31 +27,10 @@ export async function findStaleReason(
       return 'invoiceCancelled';
     }
     if (entity !== 'document') continue;
-    if (await isOfObsoleteReminder(db, propertyId, recordId)) return 'reminderObsolete';
+    if (await isObsoleteReminderLetter(readRecords, recordId)) return 'reminderObsolete';
     if (await isOutdated(db, propertyId, recordId)) return 'documentOutdated';
   }
   return null;
-}
-
-async function isOfObsoleteReminder(
-  db: ServerDatabase,
-  propertyId: string,
-  documentId: string,
-): Promise<boolean> {
-  const reminders = await selectRecords(db, 'reminder')
-    .where('propertyId', '=', propertyId)
-    .execute();
-  const letter = await db
-    .selectFrom('document')
-    .select('sourceId')
-    .where('id', '=', documentId)
-    .executeTakeFirst();
-  const reminder = reminders.find(({ id }) => id === letter?.sourceId);
-  if (!reminder) return false;
-  const invoices = await selectRecords(db, 'invoice')
-    .where('propertyId', '=', propertyId)
-    .execute();
-  return isReminderObsolete(reminder, { invoices, reminders });
 }
 
 async function isCancelled(

@@ -39,7 +39,8 @@ create index on "reminder" ("districtId", stamp) include (audience, "jsonLength"
 create index on "reminder" ("propertyId");
 
 alter table "email" alter column "propertyId" drop not null;
-alter table "invoice" add column "isFromBillingRun" boolean not null default false;
+alter table "invoice" add column "isFromBillingRun" boolean not null default false,
+  add column "billedUnitId" uuid;
 alter table "priceItem" add column "grossPrice" text,
   add column "billingUnit" text,
   add column "isMaterial" boolean not null default false;

@@ -49,7 +49,8 @@ create table "debitCollection" (
   "amount" text not null,
   "date" date not null,
   "sequenceType" text not null,
-  "voidsId" uuid
+  "voidsId" uuid,
+  "createdAt" timestamptz not null
 );
 create index on "debitCollection" ("districtId", stamp) include (audience, "jsonLength");
 create index on "debitCollection" ("propertyId");
@@ -92,6 +93,14 @@ create table "debtor" (
 );
 create index on "debtor" ("districtId", stamp) include (audience, "jsonLength");
 create index on "debtor" ("propertyId");
+
+create table "datevExport" (
+  "districtId" uuid not null,
+  "firstDate" date not null,
+  "lastDate" date not null,
+  "postingKeys" text[] not null,
+  primary key ("districtId", "firstDate", "lastDate")
+);
 
 alter table invoice add column "mandateId" uuid;
 create index on invoice ("districtId") where "paidOn" is null;

@@ -113,6 +113,7 @@ function buildBankingRecords({ property, invoice, formDoc }: TestHouse, userId: 
       invoiceNumber: 'R-1',
       mandateReference: 'M-1',
       sequenceType: 'FRST',
+      createdAt: origin.createdAt,
     },
     bankBooking: {
       id: randomUUID(),

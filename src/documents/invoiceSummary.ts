@@ -1,10 +1,10 @@
 import type { EntityRecord } from '../domain/entities/registry';
 import { buildMessageBody, type MessageText } from '../domain/mail/messageBody';
-import { sumOpenAmounts } from '../domain/reminders/reminderRecords';
-import { html } from '../domain/text/html';
+import { sumOpenAmounts } from '../domain/payments/invoiceAccount';
+import { html, type Html } from '../domain/text/html';
 import { getInvoiceTitle } from './documentTitle';
 import { renderFacts, renderLines, renderParagraph, renderTable } from './frame/blocks';
-import { getLocale } from './frame/locale';
+import { getLocale, type Locale } from './frame/locale';
 import type { Letter, Letterhead } from './frame/page';
 
 /** The invoices of one collective e-mail. */
@@ -18,7 +18,8 @@ export interface InvoiceBundle {
 }
 
 export function buildSummaryLetter({ language }: Letterhead, bundle: InvoiceBundle): Letter {
-  const { t, formatDate, formatMoney, getValueLabel } = getLocale(language);
+  const locale = getLocale(language);
+  const { t, formatDate, formatMoney, getValueLabel } = locale;
   const { invoices, toAddress, date } = bundle;
   const table = renderTable(
     [
@@ -42,7 +43,7 @@ export function buildSummaryLetter({ language }: Letterhead, bundle: InvoiceBund
       formatMoney(sumOpenAmounts([invoice])),
     ]),
   );
-  const totals = renderFacts([[t('reminder.open'), formatMoney(sumOpenAmounts(invoices))]]);
+  const totals = renderTotals(locale, invoices);
   return {
     title: addPartNumber(language, getValueLabel('documentKind', 'invoiceSummary'), bundle),
     recipient: null,
@@ -52,6 +53,20 @@ export function buildSummaryLetter({ language }: Letterhead, bundle: InvoiceBund
     ],
     body: [renderParagraph(t('summary.note')), table, html`<div class="totals">${totals}</div>`],
   };
+}
+
+/** No sum includes both kinds, since a manager who transferred it would pay the direct debits twice. */
+function renderTotals(
+  { t, formatMoney, getValueLabel }: Locale,
+  invoices: InvoiceBundle['invoices'],
+): Html {
+  const debited = invoices.filter(({ mandateId }) => mandateId);
+  const transferTotal = formatMoney(sumOpenAmounts(invoices.filter(({ mandateId }) => !mandateId)));
+  if (debited.length === 0) return renderFacts([[t('reminder.open'), transferTotal]]);
+  return renderFacts([
+    [getValueLabel('paymentMethod', 'directDebit'), formatMoney(sumOpenAmounts(debited))],
+    [t('summary.transferTotal'), transferTotal],
+  ]);
 }
 
 export function buildCollectiveMessage(letterhead: Letterhead, bundle: InvoiceBundle): MessageText {

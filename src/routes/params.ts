@@ -87,6 +87,7 @@ export type StackParams = {
   MonthEnd: undefined;
   Billing: undefined;
   Waivers: undefined;
+  UnbilledFees: undefined;
   Reminders: undefined;
   LetterRun: { kind: LetterRunKind };
   Credits: undefined;

@@ -40,6 +40,7 @@ import { AuthorityScreen } from '../pages/enforcement/AuthorityScreen';
 import { MatterScreen } from '../pages/enforcement/MatterScreen';
 import { FeeRateEditorScreen } from '../pages/fees/FeeRateEditorScreen';
 import { FeeTableScreen } from '../pages/fees/FeeTableScreen';
+import { UnbilledFeesScreen } from '../pages/fees/UnbilledFeesScreen';
 import { FirmSettingsScreen } from '../pages/firm/FirmSettingsScreen';
 import { MeasurementLimitsScreen } from '../pages/firm/MeasurementLimitsScreen';
 import { PriceItemEditorScreen } from '../pages/firm/PriceItemEditorScreen';
@@ -135,6 +136,7 @@ export const SCREENS: Record<keyof StackParams, ComponentType> = {
   MonthEnd: MonthEndScreen,
   Billing: BillingScreen,
   Waivers: WaiversScreen,
+  UnbilledFees: UnbilledFeesScreen,
   Reminders: RemindersScreen,
   LetterRun: LetterRunScreen,
   Credits: CreditsScreen,

@@ -138,6 +138,7 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   Sync: ['Nothing is waiting'],
   Team: [/Lena Brodersen.*Not synced yet/],
   TeamMember: ['Has not signed in on any device yet.', (ids) => ids.employee],
+  UnbilledFees: ['Surveys and acceptances without an invoice'],
   UnitEditor: ['Number of flats', (ids) => ids.house],
   Visit: ['Still open: Measurement', (ids) => ({ ...ids.stop, outcome: 'done' })],
   Waivers: ['Nothing was left unbilled'],

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { importStatement as importReadStatement } from '../../server/banking/matching/importStatement';
 import { readStatement } from '../../server/banking/statements/readStatement';
+import { markDatabaseRestored } from '../../server/sync/restore/markRestored';
 import { fetchDatevArchive, fetchDebitFile, requestDebitBatch } from '../../src/api/bankingApi';
 import { fetchJournal } from '../../src/api/officeApi';
 import { searchBookings } from '../../src/database/queries/bankBookings';
@@ -43,6 +44,7 @@ import {
 } from '../support/bankFiles';
 import { addCustomer, FIRM, type DocumentFixture } from '../support/documentFixture';
 import { buildItems, issueDraft, issueReplacement, writeAndRender } from '../support/invoiceSteps';
+import { createBackup, restoreTables } from '../support/serverBackup';
 import { setUpSyncFixture } from '../support/syncFixture';
 import { buildCreate } from '../support/syncRequests';
 import type { TestDevice } from '../support/testDevice';
@@ -53,6 +55,8 @@ const TODAY = '2027-03-10';
 const DEBIT_DATE = '2027-03-24';
 const RETURN_DATE = '2027-03-30';
 const MARCH = { firstDate: '2027-03-01', lastDate: '2027-03-31' };
+const APRIL = { firstDate: '2027-04-01', lastDate: '2027-04-30' };
+const MAY = { firstDate: '2027-05-01', lastDate: '2027-05-31' };
 const FORMATS = Object.entries({
   camt: writeCamt,
   Sparkasse: writeSparkasseCsv,
@@ -88,6 +92,11 @@ async function addFlatOwner(name: string) {
   return buildRecipient(contact, (await master.findRecord('property', customer.propertyId))!);
 }
 
+const assignToEmployee = () =>
+  master.updateRecord('property', customer.propertyId, {
+    assignedUserId: fixture.employee.user.id,
+  });
+
 const signMandate = (fields = {}) =>
   customer.createSignedForm('sepaMandate', {
     iban: CUSTOMER_IBAN,
@@ -114,7 +123,7 @@ async function enterMandate(signedOnPaper: string, lastCollectedOn: string | nul
   );
 }
 
-async function collect(...invoices: Invoice[]) {
+async function collectInvoices(...invoices: Invoice[]) {
   await master.sync.syncRecords();
   const batchId = await createDebitBatch(
     master,
@@ -222,7 +231,7 @@ describe('direct-debit file', () => {
       iban: CUSTOMER_IBAN,
       mandateReference: 'M-1',
     };
-    expect((await collect(first, second)).blocks).toMatchObject([
+    expect((await collectInvoices(first, second)).blocks).toMatchObject([
       {
         sequenceType: 'FRST',
         date: DEBIT_DATE,
@@ -238,7 +247,7 @@ describe('direct-debit file', () => {
 
   it('continues a used paper mandate with its date of signature', async () => {
     await enterMandate('2015-01-05', '2026-03-02');
-    expect((await collect(await issueInvoice())).blocks).toMatchObject([
+    expect((await collectInvoices(await issueInvoice())).blocks).toMatchObject([
       { sequenceType: 'RCUR', parts: [{ signedOn: '2015-01-05' }] },
     ]);
   });
@@ -252,7 +261,7 @@ describe('direct-debit file', () => {
     });
 
     it('moves no money, and keeps the invoice from being reminded', async () => {
-      await collect(invoice);
+      await collectInvoices(invoice);
       expect(await listPayments()).toEqual([]);
       expect(await listInCollection()).toEqual([invoice.id]);
     });
@@ -265,7 +274,7 @@ describe('direct-debit file', () => {
     });
 
     it('has the same bytes after the firm details have changed', async () => {
-      const { batchId } = await collect(invoice);
+      const { batchId } = await collectInvoices(invoice);
       const file = await fetchDebitFile(master.api, batchId);
       await master.updateRecord('district', fixture.districtId, {
         firmName: 'Neu',
@@ -277,26 +286,52 @@ describe('direct-debit file', () => {
 
     it('is refused once the mandate is revoked, and the invoice can be reminded', async () => {
       await revokeMandate(master, invoice.mandateId!);
-      await expect(collect(invoice)).rejects.toMatchObject({ code: 'nothingToCollect' });
+      await expect(collectInvoices(invoice)).rejects.toMatchObject({ code: 'nothingToCollect' });
       expect(await listInCollection()).toEqual([]);
     });
 
     it('collects only what is still open', async () => {
       await recordPayment(master, invoice.id, { amount: '20', date: TODAY, method: 'cash' });
-      expect((await collect(invoice)).debits).toMatchObject([{ amount: '39.50' }]);
+      expect((await collectInvoices(invoice)).debits).toMatchObject([{ amount: '39.50' }]);
     });
 
     it("collects of a replacement only what the original's debit leaves open", async () => {
-      await collect(invoice);
+      await collectInvoices(invoice);
       const replacement = await issueReplacement(master, invoice.id, {
         items: buildItems('60.00'),
       });
-      expect((await collect(replacement)).debits).toMatchObject([{ amount: '11.90' }]);
+      expect((await collectInvoices(replacement)).debits).toMatchObject([{ amount: '11.90' }]);
+    });
+
+    it('is deducted from a replacement that asks for a transfer', async () => {
+      await collectInvoices(invoice);
+      await revokeMandate(master, invoice.mandateId!);
+      const { id } = await issueReplacement(master, invoice.id, { items: buildItems('60.00') });
+      expect(String(await customer.readPdfBytes('invoice', id))).toMatch(
+        /Lastschrift über 59,50\s€.*Bitte überweisen Sie 11,90\s€/s,
+      );
+    });
+
+    it("is refused while another device's cash invoice for the same work is flagged", async () => {
+      const { id } = await customer.addRecord('workEntry', {
+        task: 'sweep',
+        date: TODAY,
+        source: 'visit',
+      });
+      const items = [{ ...buildItems('50.00')[0], task: 'sweep', workEntryIds: [id] }];
+      await assignToEmployee();
+      await master.sync.syncRecords();
+      const offlineDevice = await openDevice('employee', { clock });
+      const debited = await issueInvoice({ items });
+      await master.sync.syncRecords();
+      await issueDraft(offlineDevice, await customer.buildDraft({ items }));
+      await offlineDevice.sync.syncRecords();
+      await expect(collectInvoices(debited)).rejects.toMatchObject({ code: 'nothingToCollect' });
     });
 
     it('makes the invoice collectible as a first debit again when it is withdrawn', async () => {
-      await withdrawDebitBatch(master, (await collect(invoice)).batchId);
-      expect((await collect(invoice)).blocks).toMatchObject([{ sequenceType: 'FRST' }]);
+      await withdrawDebitBatch(master, (await collectInvoices(invoice)).batchId);
+      expect((await collectInvoices(invoice)).blocks).toMatchObject([{ sequenceType: 'FRST' }]);
       expect(await listDebitBatches(master.store.db, 5)).toMatchObject([
         { state: 'submitted', total: '59.50' },
         { state: 'withdrawn', total: '59.50' },
@@ -304,7 +339,7 @@ describe('direct-debit file', () => {
     });
 
     it('cannot be withdrawn once a statement shows it', async () => {
-      const { batchId, blocks } = await collect(invoice);
+      const { batchId, blocks } = await collectInvoices(invoice);
       await importEntries(blocks);
       await expect(withdrawDebitBatch(master, batchId)).rejects.toMatchObject({
         code: 'debitBatchExecuted',
@@ -320,7 +355,7 @@ describe('a batch in the statement', () => {
   beforeEach(async () => {
     await enterMandate('2015-01-05', '2026-03-02');
     invoices = [await issueInvoice(), await issueInvoice()];
-    const batch = await collect(...invoices);
+    const batch = await collectInvoices(...invoices);
     blocks = batch.blocks;
     returned = buildReturn(batch.debits[1], RETURN_DATE);
   });
@@ -342,7 +377,7 @@ describe('a batch in the statement', () => {
   it('leaves a returned invoice to the reminders, and never collects it again', async () => {
     await importEntries([...blocks, returned]);
     expect(await listInCollection()).toEqual([]);
-    await expect(collect(invoices[1])).rejects.toMatchObject({ code: 'nothingToCollect' });
+    await expect(collectInvoices(invoices[1])).rejects.toMatchObject({ code: 'nothingToCollect' });
   });
 
   it('gives the same balances if the return is imported before the credit', async () => {
@@ -357,6 +392,21 @@ describe('a batch in the statement', () => {
     await importEntries([...blocks, returned]);
     expect(await readPaidAmounts(...invoices)).toEqual(['59.50', '0.00']);
     expect(await listPayments()).toHaveLength(3);
+  });
+
+  it('confirms a typed credit after the server has recovered the debit from a device', async () => {
+    const { context } = fixture.server;
+    const backup = await createBackup(context);
+    const invoice = await issueInvoice();
+    const batch = await collectInvoices(invoice);
+    await recordPayment(master, invoice.id, { amount: '59.50', date: TODAY, method: 'transfer' });
+    await master.sync.syncRecords();
+    await restoreTables(context, backup);
+    await markDatabaseRestored(context);
+    await master.sync.syncNow();
+
+    expect((await importEntries(batch.blocks)).counts.booked).toBe(1);
+    expect(await readPaidAmounts(invoice)).toEqual(['59.50']);
   });
 
   it('asks about a return that names only a mandate with two equal debits', async () => {
@@ -443,6 +493,7 @@ describe('a transfer in the statement', () => {
     ['overpayment', true, { amount: '60.00' }],
     ['partPayment', true, { amount: '20.00', name: 'Jan Petersen' }],
     ['amountAndPayer', false, { amount: '59.50' }],
+    ['amountAndFamilyName', false, { amount: '59.50', name: 'Hans Müller' }],
     ['payerOnly', false, { amount: '50.00' }],
   ])(
     'is proposed as %s, and booked once when accepted twice',
@@ -476,6 +527,14 @@ describe('a transfer in the statement', () => {
     ]);
   });
 
+  it("that pays an invoice twice is not proposed for a namesake's", async () => {
+    await recordPayment(master, invoice.id, { amount: '59.50', date: TODAY, method: 'cash' });
+    await issueInvoice({ recipient: await addFlatOwner('Hans Müller') });
+    expect((await importEntries([buildTransfer(number)])).openLines).toMatchObject([
+      { doubt: 'nothingOpen', invoices: [{ id: invoice.id }] },
+    ]);
+  });
+
   it('with the number of a corrected invoice pays its replacement', async () => {
     const replacement = await issueReplacement(master, invoice.id);
     await importEntries([buildTransfer(number)]);
@@ -488,6 +547,32 @@ describe('a transfer in the statement', () => {
     expect(await listPayments()).toHaveLength(1);
     const { openLines } = await importEntries([buildTransfer(number, { date: '2027-03-16' })]);
     expect(openLines).toMatchObject([{ doubt: 'nothingOpen' }]);
+  });
+
+  describe('that has confirmed a typed payment', () => {
+    let payment: EntityRecord<'payment'>;
+    beforeEach(async () => {
+      payment = await recordPayment(master, invoice.id, {
+        amount: '59.50',
+        date: TODAY,
+        method: 'transfer',
+      });
+      await importEntries([buildTransfer(number)]);
+    });
+
+    it("makes the master's device refuse its void", async () => {
+      await expect(voidPayment(master, payment.id)).rejects.toMatchObject({
+        code: 'paymentConfirmed',
+      });
+    });
+
+    it('makes the server refuse its void', async () => {
+      expect(
+        await pushAs('master', buildCreate('payment', buildVoid(payment, null))),
+      ).toMatchObject({
+        code: 'paymentConfirmed',
+      });
+    });
   });
 
   it('counts twice if it was made twice on one day, however the statements overlap', async () => {
@@ -549,9 +634,7 @@ describe('a transfer in the statement', () => {
   });
 
   it('reaches the employee as a payment without its details, after an upload', async () => {
-    await master.updateRecord('property', customer.propertyId, {
-      assignedUserId: fixture.employee.user.id,
-    });
+    await assignToEmployee();
     await importStatement(master, new Uint8Array(writeCamt([buildTransfer(number)])).buffer);
     const { db } = (await openDevice('employee', { clock })).store;
     expect(await db.selectFrom('payment').select('amount').execute()).toEqual([
@@ -638,6 +721,40 @@ describe('DATEV export', () => {
       ['EXTF_Buchungsstapel_2027-02-01_2027-02-28.csv', '20260301'],
       ['EXTF_Buchungsstapel_2027-03-01_2027-03-31.csv', '20270301'],
     ]);
+  });
+
+  describe('after a payment of an exported month was voided', () => {
+    const SUPPLEMENT_NAME = `EXTF_Nachtrag_${TODAY}_${TODAY}.csv`;
+    beforeEach(async () => {
+      await issueInvoice({ paidCash: true });
+      await exportFiles();
+      await voidPayment(master, (await listPayments())[0].id);
+    });
+
+    it("has the void in the next month's supplement, with its own date", async () => {
+      expect((await exportFiles({}, APRIL))[SUPPLEMENT_NAME].rows).toMatchObject([
+        {
+          'Umsatz (ohne Soll/Haben-Kz)': '59,50',
+          'Soll/Haben-Kennzeichen': 'S',
+          Belegdatum: '1003',
+        },
+      ]);
+    });
+
+    it('has the supplement again when that export is repeated', async () => {
+      await exportFiles({}, APRIL);
+      expect(Object.keys(await exportFiles({}, APRIL))).toContain(SUPPLEMENT_NAME);
+    });
+
+    it.each([MARCH, APRIL])('has nothing for May once $firstDate is exported', async (period) => {
+      await exportFiles({}, period);
+      await expect(exportFiles({}, MAY)).rejects.toMatchObject({ code: 'datevEmpty' });
+    });
+  });
+
+  it('has no supplement for a month that was never exported', async () => {
+    await issueInvoice();
+    await expect(exportFiles({}, APRIL)).rejects.toMatchObject({ code: 'datevEmpty' });
   });
 
   it("keeps a debtor's account in a later export", async () => {

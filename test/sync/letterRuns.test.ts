@@ -1,7 +1,8 @@
 import { deliverEmail } from '../../server/mail/deliverEmail';
+import { loadOverdueInvoices } from '../../src/database/queries/overdueInvoices';
 import { listOpenReviewFlags } from '../../src/database/queries/reviewFlags';
 import { getRunProgress } from '../../src/database/queries/runItems';
-import { toLocalDate } from '../../src/domain/dates/calendarDate';
+import { addToDate, toLocalDate } from '../../src/domain/dates/calendarDate';
 import { DAY_MS } from '../../src/domain/dates/durations';
 import { findDocumentRow } from '../../src/services/documents/documentList';
 import { savePriceItem, updateFirm } from '../../src/services/firm/firmSettings';
@@ -161,6 +162,17 @@ describe('work that a sweep bills too', () => {
     await runBilling();
     await syncDevices(master, employee, master);
     expect(await listFlagReasons()).toEqual(['billedTwice']);
+  });
+
+  test("offline for cash gives the reminder of the run's invoice a caution", async () => {
+    const [{ draft }] = await listProposals(employee);
+    await issueDraft(employee, { ...draft, paidCash: true });
+    await runBilling();
+    await syncDevices(master, employee, master);
+    const overdueDate = addToDate(today, 1, 'months');
+    expect(await loadOverdueInvoices(master.store.db, overdueDate, draft.propertyId)).toMatchObject(
+      [{ caution: 'billedTwice' }],
+    );
   });
 });
 

@@ -4,12 +4,14 @@ import { splitIntoChunks } from '../../../src/domain/collections/splitIntoChunks
 import { addToDate } from '../../../src/domain/dates/calendarDate';
 import type { Period } from '../../../src/domain/dates/period';
 import { AppError } from '../../../src/domain/errors/appError';
+import { listFieldValues } from '../../../src/domain/sync/recordReader';
 import { formatDateCell, formatDecimalCell } from '../../../src/domain/text/germanCsv';
 import { createZipStream } from '../../exports/zipStream';
 import type { WriteContext } from '../../sync/listeners';
 import { createRecordReader } from '../../sync/recordReader';
 import { getRecord, runBankingTransaction, type Master } from '../bankingTransaction';
 import { assignDebtorAccounts, listDebtors, type Debtor, type DebtorPosting } from './debtors';
+import { recordExport } from './exportLog';
 import { buildExtfFile, formatText, type ExtfHeader, type ExtfRow } from './extfFile';
 import { readPostings } from './postings';
 
@@ -21,7 +23,7 @@ interface BookingBatch extends Pick<ExtfHeader, 'fiscalYearStart'> {
 
 const MAX_BATCH_POSTINGS = 99_999;
 
-/** A ZIP with the period's debtors, and its booking batch for each fiscal year. */
+/** A ZIP with the debtors, the period's booking batches, and those of earlier periods' late postings. */
 export async function createDatevArchive(
   context: WriteContext,
   master: Master,
@@ -31,16 +33,18 @@ export async function createDatevArchive(
   const readRecords = createRecordReader(context.db, districtId);
   const { datevSettings: settings } = await getRecord(readRecords, 'district', districtId);
   if (!settings) throw new AppError('datevSettingsMissing', 'district.datevSettings is null');
-  const journalPostings = await readPostings(context.db, districtId, period, settings);
+  const scope = { ...period, districtId };
+  const journalPostings = await readPostings(context.db, scope, settings);
   if (journalPostings.length === 0) {
     throw new AppError(
       'datevEmpty',
       `No invoice or payment from ${period.firstDate} to ${period.lastDate}`,
     );
   }
-  const postings = await runBankingTransaction(context, master, (transaction) =>
-    assignDebtorAccounts(transaction, journalPostings, settings.firstDebtorAccount),
-  );
+  const postings = await runBankingTransaction(context, master, async (transaction) => {
+    await recordExport(transaction.db, scope, listFieldValues(journalPostings, 'key'));
+    return assignDebtorAccounts(transaction, journalPostings, settings.firstDebtorAccount);
+  });
   const startMonth = settings.fiscalYearStartMonth;
   const header = {
     settings,
@@ -52,7 +56,7 @@ export async function createDatevArchive(
   return createZipStream(async (appendEntry) => {
     const debtorFile = await buildExtfFile('debtors', header, listDebtors(postings), formatDebtor);
     await appendEntry({ name: 'EXTF_Debitoren.csv' }, Readable.from(debtorFile));
-    for (const batch of splitIntoBatches(postings, period, startMonth)) {
+    for (const batch of buildBatches(postings, period, startMonth)) {
       const batchHeader = { ...header, ...batch };
       const file = await buildExtfFile('bookings', batchHeader, batch.postings, formatPosting);
       await appendEntry({ name: batch.fileName }, Readable.from(file));
@@ -65,8 +69,26 @@ function getFiscalYearStart(date: string, startMonth: number): string {
   return `${month < startMonth ? year - 1 : year}-${String(startMonth).padStart(2, '0')}-01`;
 }
 
+/** Late postings get files of their own, so that the period's sums stay those of its journals. */
+function buildBatches(
+  postings: DebtorPosting[],
+  period: Period,
+  startMonth: number,
+): BookingBatch[] {
+  const latePostings = postings.filter(({ date }) => date < period.firstDate);
+  const latePeriod = {
+    firstDate: latePostings.at(0)?.date ?? '',
+    lastDate: latePostings.at(-1)?.date ?? '',
+  };
+  return [
+    ...splitIntoBatches('Nachtrag', latePostings, latePeriod, startMonth),
+    ...splitIntoBatches('Buchungsstapel', postings.slice(latePostings.length), period, startMonth),
+  ];
+}
+
 /** A posting's date has no year, so a batch holds one fiscal year. */
 function splitIntoBatches(
+  name: string,
   postings: DebtorPosting[],
   period: Period,
   startMonth: number,
@@ -77,7 +99,7 @@ function splitIntoBatches(
     const firstDate = period.firstDate > fiscalYearStart ? period.firstDate : fiscalYearStart;
     const lastDate = period.lastDate < fiscalYearEnd ? period.lastDate : fiscalYearEnd;
     return splitIntoChunks(yearPostings, MAX_BATCH_POSTINGS).map((chunk, index) => ({
-      fileName: `EXTF_Buchungsstapel_${firstDate}_${lastDate}${index > 0 ? `_${index + 1}` : ''}.csv`,
+      fileName: `EXTF_${name}_${firstDate}_${lastDate}${index > 0 ? `_${index + 1}` : ''}.csv`,
       fiscalYearStart,
       period: { firstDate, lastDate },
       postings: chunk,

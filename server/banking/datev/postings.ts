@@ -1,13 +1,13 @@
 import Decimal from 'decimal.js';
 import { sql } from 'kysely';
 import type { ChartOfAccounts, DatevSettings } from '../../../src/domain/banking/datevSettings';
-import type { Period } from '../../../src/domain/dates/period';
 import type { EntityValues } from '../../../src/domain/entities/registry';
 import { IS_COUNTED } from '../../../src/domain/invoices/countedInvoices';
 import type { ServerDatabase } from '../../database/database';
 import { readBatches, readFromSnapshot } from '../../database/snapshot';
 import { formatPaymentKind } from '../../exports/paymentJournal';
 import { selectRecords } from '../../sync/recordQueries';
+import { matchExportedPostings, type ExportScope } from './exportLog';
 
 type Invoice = EntityValues<'invoice'>;
 
@@ -15,6 +15,8 @@ export type Customer = Pick<Invoice, 'propertyId' | 'recipient' | 'customerNo'>;
 
 /** One entry on a debtor's account. */
 export interface Posting {
+  /** Identifies it across exports. */
+  key: string;
   customer: Customer;
   date: string;
   /** Positive if the debtor owes more. */
@@ -46,17 +48,20 @@ const ACCOUNTS = {
   },
 } satisfies Record<ChartOfAccounts, object>;
 
-/** What the invoice journal and the payment journal list for `period`, by date. */
+// An invoice's cancellations share a key, because one that syncs later can take the other's place.
+const INVOICE_KEY = sql<string>`coalesce(invoice."cancelsInvoiceId" || '/cancellation', invoice.id::text)`;
+const PAYMENT_KEY = sql<string>`payment.id::text`;
+
+/** What the two journals list for the period, and the late postings of earlier ones, by date. */
 export function readPostings(
   db: ServerDatabase,
-  districtId: string,
-  period: Period,
+  scope: ExportScope,
   settings: DatevSettings,
 ): Promise<Posting[]> {
   return readFromSnapshot(db, async (snapshot) => {
     const postings = [
-      ...(await readInvoicePostings(snapshot, districtId, period, settings)),
-      ...(await readPaymentPostings(snapshot, districtId, period, settings)),
+      ...(await readInvoicePostings(snapshot, scope, settings)),
+      ...(await readPaymentPostings(snapshot, scope, settings)),
     ];
     // DATEV refuses an amount of zero.
     return postings
@@ -67,19 +72,19 @@ export function readPostings(
 
 async function readInvoicePostings(
   snapshot: ServerDatabase,
-  districtId: string,
-  { firstDate, lastDate }: Period,
+  scope: ExportScope,
   { chart }: DatevSettings,
 ): Promise<Posting[]> {
   const query = selectRecords(snapshot, 'invoice')
+    .select(INVOICE_KEY.as('key'))
     .select(
       sql<string | null>`(
         select number from invoice as original where original.id = invoice."cancelsInvoiceId"
       )`.as('originalNumber'),
     )
-    .where('districtId', '=', districtId)
+    .where('districtId', '=', scope.districtId)
     .where('status', '!=', 'draft')
-    .where(sql<boolean>`"issuedOn" between ${firstDate} and ${lastDate}`)
+    .where(matchExportedPostings(scope, sql.ref('invoice.issuedOn'), INVOICE_KEY))
     .where(IS_COUNTED)
     .orderBy('issuedOn')
     .orderBy('number');
@@ -91,8 +96,9 @@ async function readInvoicePostings(
       const kind = invoice.cancelsInvoiceId ? `Storno ${number}` : 'Rechnung';
       const rate = `${Decimal.mul(invoice.taxRate, 100).toFixed()} % USt`;
       postings.push({
+        key: invoice.key,
         customer: { propertyId, recipient, customerNo },
-        date: invoice.issuedOn ?? firstDate,
+        date: invoice.issuedOn ?? scope.firstDate,
         amount: new Decimal(invoice.total),
         contraAccount: ACCOUNTS[chart][revenue],
         invoiceNumber: originalNumber ?? number ?? '',
@@ -106,11 +112,11 @@ async function readInvoicePostings(
 
 async function readPaymentPostings(
   snapshot: ServerDatabase,
-  districtId: string,
-  { firstDate, lastDate }: Period,
+  scope: ExportScope,
   { chart, bankAccount }: DatevSettings,
 ): Promise<Posting[]> {
   const query = selectRecords(snapshot, 'payment')
+    .select(PAYMENT_KEY.as('key'))
     .select(
       sql<Pick<Invoice, 'recipient' | 'customerNo' | 'number'> | null>`(
         select json_build_object('recipient', invoice.recipient, 'customerNo', invoice."customerNo",
@@ -119,8 +125,8 @@ async function readPaymentPostings(
         where invoice.id = payment."invoiceId"
       )`.as('invoice'),
     )
-    .where('districtId', '=', districtId)
-    .where(sql<boolean>`payment.date between ${firstDate} and ${lastDate}`)
+    .where('districtId', '=', scope.districtId)
+    .where(matchExportedPostings(scope, sql.ref('payment.date'), PAYMENT_KEY))
     .orderBy('date')
     .orderBy('createdAt')
     .orderBy('invoiceNumber');
@@ -130,6 +136,7 @@ async function readPaymentPostings(
     for (const payment of payments) {
       const { recipient = null, customerNo = null, number } = payment.invoice ?? {};
       postings.push({
+        key: payment.key,
         customer: { propertyId: payment.propertyId, recipient, customerNo },
         date: payment.date,
         amount: new Decimal(payment.amount).negated(),

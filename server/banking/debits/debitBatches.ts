@@ -5,7 +5,8 @@ import {
   normalizeIdentifier,
 } from '../../../src/domain/banking/bankIdentifiers';
 import { loadDebitItems, type DebitItem } from '../../../src/domain/banking/directDebits';
-import type { Collection, Mandate } from '../../../src/domain/banking/mandates';
+import type { Collection } from '../../../src/domain/banking/mandates';
+import { splitIntoChunks } from '../../../src/domain/collections/splitIntoChunks';
 import { toLocalDate } from '../../../src/domain/dates/calendarDate';
 import { deriveRecordId } from '../../../src/domain/entities/recordId';
 import type { EntityValues, RecordBatch } from '../../../src/domain/entities/registry';
@@ -22,6 +23,9 @@ import { getRecord, runBankingTransaction, type Master } from '../bankingTransac
 type Creditor = Pick<EntityValues<'debitBatch'>, 'firmName' | 'iban' | 'bic' | 'creditorId'>;
 type NewCollections = NonNullable<RecordBatch['debitCollection']>;
 
+// `loadDebitItems` does not yield to the event loop between its invoices.
+const INVOICES_PER_CHUNK = 100;
+
 /** Collects those of the invoices that are still collectible, and returns the batch's id. */
 export function createDebitBatch(
   context: WriteContext,
@@ -37,9 +41,11 @@ export function createDebitBatch(
       .orderBy('dueOn')
       .orderBy('number')
       .execute();
-    const items = await loadDebitItems(readRecords, invoices, toLocalDate(timestamp));
+    const items: DebitItem[] = [];
+    for (const chunk of splitIntoChunks(invoices, INVOICES_PER_CHUNK))
+      items.push(...(await loadDebitItems(readRecords, chunk, toLocalDate(timestamp))));
     const id = randomUUID();
-    const collections = buildCollections(id, items);
+    const collections = buildCollections(id, items, timestamp);
     if (collections.length === 0) {
       throw new AppError('nothingToCollect', 'None of invoiceIds is collectible');
     }
@@ -86,13 +92,13 @@ function buildCreditor({ firmName, ...district }: EntityValues<'district'>): Cre
 }
 
 /** `items` are in the order of their dates, so that a mandate's first debit is its earliest. */
-function buildCollections(batchId: string, items: DebitItem[]): NewCollections {
+function buildCollections(batchId: string, items: DebitItem[], createdAt: string): NewCollections {
   const collections: NewCollections = [];
-  const usedMandates = new Set<Mandate>();
+  const usedMandateIds = new Set<string>();
   for (const { state, mandate, invoiceId, invoiceNumber, amount, date } of items) {
-    const isUsed = usedMandates.has(mandate) || mandate.lastCollectedOn !== null;
+    const isUsed = usedMandateIds.has(mandate.id) || mandate.lastCollectedOn !== null;
     if (state !== 'collectible' || (mandate.isOneOff && isUsed)) continue;
-    usedMandates.add(mandate);
+    usedMandateIds.add(mandate.id);
     const recurringType = isUsed ? 'RCUR' : 'FRST';
     collections.push({
       id: deriveRecordId(batchId, invoiceId),
@@ -105,6 +111,7 @@ function buildCollections(batchId: string, items: DebitItem[]): NewCollections {
       amount,
       date,
       sequenceType: mandate.isOneOff ? 'OOFF' : recurringType,
+      createdAt,
     });
   }
   return collections;

@@ -3,7 +3,7 @@ import type { MatchDoubt, StatementLine } from '../../../src/domain/banking/stat
 import { groupItems } from '../../../src/domain/collections/groupItems';
 import { compactNumber, listNumberMentions, replaceSequence } from './invoiceNumbers';
 import type { Receivables } from './loadReceivables';
-import { getKeyWord, listNameWords } from './payerNames';
+import { containsFullName, countSharedWords, getKeyWord, listNameWords } from './payerNames';
 import {
   getExpectedAmount,
   isExactAmount,
@@ -34,9 +34,6 @@ interface NamedReceivables {
   /** Those of a shortened or ambiguous number. */
   guessed: Receivable[];
 }
-
-/** A given name and a family name. */
-const FULL_NAME_WORD_COUNT = 2;
 
 function getRecipientName({ invoice }: Receivable): string {
   return invoice.recipient?.name ?? '';
@@ -69,6 +66,10 @@ export class TransferMatcher {
   matchLine(line: StatementLine, proposed: ReadonlySet<Receivable> = new Set()): Match | null {
     const { spelledOut, guessed } = this.findNamedReceivables(line);
     const isOwn = (receivable: Receivable): boolean => isPayerOf(line, receivable);
+    // A district has several customers of one family name, and they pay the same prices.
+    const isIdentified = (receivable: Receivable): boolean =>
+      containsFullName(line.name, getRecipientName(receivable)) ||
+      spelledOut.map(getRecipientName).includes(getRecipientName(receivable));
     const findByAmount = (): Receivable[] | undefined =>
       this.findByAmountAndPayer(line, spelledOut, proposed);
 
@@ -84,16 +85,17 @@ export class TransferMatcher {
       return { receivables: completed, doubt: completed.every(isOwn) ? null : 'unclearNumber' };
     }
     const byAmount = findByAmount();
-    if (byAmount) return { receivables: byAmount, doubt: 'amountAndPayer' };
+    if (byAmount?.every(isIdentified)) return { receivables: byAmount, doubt: 'amountAndPayer' };
     if (spelledOut.length > 0) {
       return { receivables: spelledOut, doubt: findAmountDoubt(spelledOut, line) };
     }
     if (line.amount.startsWith('-')) return null;
     if (guessed.length > 0) return { receivables: guessed.slice(0, 1), doubt: 'unclearNumber' };
-    const oldestOpen = this.listCustomers(line, proposed, FULL_NAME_WORD_COUNT)
+    const oldestOpen = this.listCustomers(line, proposed)
       .flat()
-      .find(({ openAmount }) => openAmount.gt(0));
-    return oldestOpen ? { receivables: [oldestOpen], doubt: 'payerOnly' } : null;
+      .find((receivable) => receivable.openAmount.gt(0) && isIdentified(receivable));
+    if (oldestOpen) return { receivables: [oldestOpen], doubt: 'payerOnly' };
+    return byAmount ? { receivables: byAmount, doubt: 'amountAndFamilyName' } : null;
   }
 
   private findNamedReceivables(line: StatementLine): NamedReceivables {
@@ -140,11 +142,7 @@ export class TransferMatcher {
   }
 
   /** What each customer who may be the payer owed on the line's date, the most similar name first. */
-  private listCustomers(
-    line: StatementLine,
-    proposed: ReadonlySet<Receivable>,
-    minWordCount = 1,
-  ): Receivable[][] {
+  private listCustomers(line: StatementLine, proposed: ReadonlySet<Receivable>): Receivable[][] {
     const payerWords = listNameWords(line.name);
     const isPayable = (receivable: Receivable): boolean => {
       const { serviceDate, issuedOn } = receivable.invoice;
@@ -156,11 +154,10 @@ export class TransferMatcher {
     };
     return payerWords
       .flatMap((word) => this.customersByKeyWord.get(word) ?? [])
-      .map(({ words, receivables }) => {
-        const sharedCount = words.filter((word) => payerWords.includes(word)).length;
-        return { receivables, sharedCount, requiredCount: Math.min(minWordCount, words.length) };
-      })
-      .filter(({ sharedCount, requiredCount }) => sharedCount >= requiredCount)
+      .map(({ words, receivables }) => ({
+        receivables,
+        sharedCount: countSharedWords(words, payerWords),
+      }))
       .sort((left, right) => right.sharedCount - left.sharedCount)
       .map(({ receivables }) => receivables.filter(isPayable));
   }

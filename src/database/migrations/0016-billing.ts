@@ -42,7 +42,9 @@ CREATE TABLE "runItem" (
 CREATE INDEX "runItem_state" ON "runItem" ("kind", "state", "position", "emailId", "errorCode");
 
 CREATE INDEX "invoice_freeWork" ON "invoice" ("propertyId", "issuedOn") WHERE NOT "isStatutoryFee";
+CREATE INDEX "payment_cashNumber" ON "payment" ("invoiceNumber") WHERE "method" = 'cash';
 ALTER TABLE "invoice" ADD COLUMN "isFromBillingRun" INTEGER DEFAULT 0;
+ALTER TABLE "invoice" ADD COLUMN "billedUnitId" TEXT;
 ALTER TABLE "priceItem" ADD COLUMN "grossPrice" TEXT;
 ALTER TABLE "priceItem" ADD COLUMN "billingUnit" TEXT;
 ALTER TABLE "priceItem" ADD COLUMN "isMaterial" INTEGER DEFAULT 0;

@@ -35,7 +35,8 @@ CREATE TABLE "debitCollection" (
   "amount" TEXT,
   "date" TEXT,
   "sequenceType" TEXT,
-  "voidsId" TEXT
+  "voidsId" TEXT,
+  "createdAt" TEXT
 );
 CREATE INDEX "debitCollection_propertyId" ON "debitCollection" ("propertyId");
 CREATE INDEX "debitCollection_batchId" ON "debitCollection" ("batchId");

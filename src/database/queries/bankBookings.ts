@@ -41,6 +41,17 @@ export async function searchBookings(
   }));
 }
 
+/** Whether a statement line stands for the payment. An employee's device has no statement lines. */
+export async function isPaymentConfirmed(db: Database, paymentId: string): Promise<boolean> {
+  const booking = await db
+    .selectFrom('bankBooking')
+    .select('id')
+    .where(sql<boolean>`instr("paymentIds", ${paymentId})`)
+    .where(IS_EFFECTIVE)
+    .executeTakeFirst();
+  return booking !== undefined;
+}
+
 export async function findLastBookingDate(db: Database): Promise<string | null> {
   const { date } = await db
     .selectFrom('bankBooking')

@@ -1,11 +1,12 @@
 import { sql, type SqlBool } from 'kysely';
+import { getFirstClaimableDate } from '../../domain/billing/billingDeadlines';
 import {
   listProposals,
   sortByAttention,
   type BillingProposal,
-  type PropertyBook,
+  type ProposalRecords,
 } from '../../domain/billing/proposals';
-import { groupItems } from '../../domain/collections/groupItems';
+import { indexByProperty } from '../../domain/collections/indexByProperty';
 import { splitIntoChunks } from '../../domain/collections/splitIntoChunks';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { BILLABLE_SOURCES } from '../../domain/invoices/billedWork';
@@ -27,8 +28,6 @@ export interface ListedWaiver {
   entries: WorkEntry[];
 }
 
-// BGB §§ 195, 199: a claim lapses at the end of the third year after the work.
-const LIMITATION_YEARS = 3;
 // Bounds the history that is in memory, and the time for which a tap must wait.
 const PROPERTIES_PER_CHUNK = 100;
 
@@ -42,7 +41,8 @@ const IS_CERTAINLY_BILLED = sql<SqlBool>`exists (
     and (
       instr("items", "workEntry"."id")
       or not instr("items", '"workEntryIds"')
-      or "serviceDate" = "workEntry"."date" and (
+      or "serviceDate" = "workEntry"."date"
+        and ("billedUnitId" is null or "billedUnitId" = "workEntry"."unitId") and (
         not instr("items", '"task"')
         or exists (
           select 1 from json_each("items") as "item"
@@ -68,8 +68,8 @@ export async function listBillingProposals(
   const proposals: BillingProposal[] = [];
   const properties = await listCandidateProperties(db, today);
   for (const chunk of splitIntoChunks(properties, PROPERTIES_PER_CHUNK)) {
-    const books = await loadPropertyBooks(db, chunk);
-    proposals.push(...books.flatMap((book) => listProposals(book, userId, today)));
+    for (const records of await loadProposalRecords(db, chunk))
+      proposals.push(...listProposals(records, userId, today));
   }
   const firstDate = getFirstClaimableDate(today);
   return sortByAttention(
@@ -101,13 +101,9 @@ export async function listWaivers(db: Database, limit: number): Promise<ListedWa
   return waivers.flatMap((waiver) => {
     const property = properties.find(({ id }) => id === waiver.propertyId);
     if (!property) return [];
-    const entries = getEntries(property).filter(({ id }) => waiver.workEntryIds.includes(id));
+    const entries = getEntries(property.id).filter(({ id }) => waiver.workEntryIds.includes(id));
     return { waiver, property, entries };
   });
-}
-
-function getFirstClaimableDate(today: string): string {
-  return `${Number(today.slice(0, 4)) - LIMITATION_YEARS}-01-01`;
 }
 
 /** Every property with unbilled work, and few others. */
@@ -128,7 +124,10 @@ function listCandidateProperties(db: Database, today: string): Promise<Property[
     .execute();
 }
 
-async function loadPropertyBooks(db: Database, properties: Property[]): Promise<PropertyBook[]> {
+async function loadProposalRecords(
+  db: Database,
+  properties: Property[],
+): Promise<ProposalRecords[]> {
   const ids = properties.map(({ id }) => id);
   const district = await getDistrict(db);
   const priceList = await listPriceItems(db);
@@ -144,19 +143,12 @@ async function loadPropertyBooks(db: Database, properties: Property[]): Promise<
     district,
     priceList,
     property,
-    entries: getEntries(property),
-    visits: getVisits(property),
-    invoices: getInvoices(property),
-    waivers: getWaivers(property),
-    contacts: getContacts(property),
-    units: getUnits(property),
-    installations: getInstallations(property),
+    entries: getEntries(property.id),
+    visits: getVisits(property.id),
+    invoices: getInvoices(property.id),
+    waivers: getWaivers(property.id),
+    contacts: getContacts(property.id),
+    units: getUnits(property.id),
+    installations: getInstallations(property.id),
   }));
-}
-
-function indexByProperty<Item extends { propertyId: string }>(
-  items: readonly Item[],
-): (property: Property) => Item[] {
-  const groups = groupItems(items, ({ propertyId }) => propertyId);
-  return ({ id }) => groups.get(id) ?? [];
 }

@@ -32,9 +32,13 @@ export async function listDebitItems(
   return loadDebitItems(createRecordReader(db), invoices, today);
 }
 
-/** The unpaid invoices whose customers can expect a direct debit. */
-export async function listInvoiceIdsInCollection(db: Database, today: string): Promise<string[]> {
-  const items = await listDebitItems(db, today);
+/** The unpaid invoices whose customers can expect a direct debit: all, or those among `invoiceIds`. */
+export async function listInvoiceIdsInCollection(
+  db: Database,
+  today: string,
+  invoiceIds?: string[],
+): Promise<string[]> {
+  const items = await listDebitItems(db, today, invoiceIds);
   return items.filter(isInCollection).map(({ invoiceId }) => invoiceId);
 }
 

@@ -2,6 +2,7 @@ import { sql, type SqlBool } from 'kysely';
 import type { EntityRecord } from '../../domain/entities/registry';
 import type { BillingRecords } from '../../domain/invoices/billedWork';
 import { IS_COUNTED } from '../../domain/invoices/countedInvoices';
+import { buildInvoiceNumber } from '../../domain/invoices/invoiceNumber';
 import { subtractAmount, sumAmounts } from '../../domain/invoices/invoiceTotals';
 import type { Database } from '../schema';
 import { IS_CASH } from './payments';
@@ -40,8 +41,15 @@ export async function findCancellation(
   return cancellation ?? null;
 }
 
-/** The highest sequence of a series, or 0. Cash payments name invoices that have left the device. */
-export async function findHighestSequence(db: Database, seriesPrefix: string): Promise<number> {
+/**
+ * The highest sequence of a series, and at least `knownSequence`, below which it reads nothing. Cash
+ * payments name invoices that have left the device.
+ */
+export async function findHighestSequence(
+  db: Database,
+  seriesPrefix: string,
+  knownSequence: number,
+): Promise<number> {
   const numbers = db
     .selectFrom('invoice')
     .select('number')
@@ -54,10 +62,12 @@ export async function findHighestSequence(db: Database, seriesPrefix: string): P
       ),
     )
     // The colon follows the digits in ASCII. Unlike `like`, a range can use the index.
-    .where('number', '>', seriesPrefix)
+    .where('number', '>=', buildInvoiceNumber(seriesPrefix, knownSequence + 1))
     .where('number', '<', `${seriesPrefix}:`)
     .executeTakeFirstOrThrow();
-  return sequence ?? 0;
+  if (sequence === null || sequence <= knownSequence) return knownSequence;
+  // As text, 100000 precedes 99999, so only a further search finds it.
+  return findHighestSequence(db, seriesPrefix, sequence);
 }
 
 export async function filterCancelledIds(db: Database, invoiceIds: string[]): Promise<string[]> {

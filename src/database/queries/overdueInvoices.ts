@@ -1,15 +1,16 @@
-import { isInCollection } from '../../domain/banking/directDebits';
-import { groupItems } from '../../domain/collections/groupItems';
+import { indexByProperty } from '../../domain/collections/indexByProperty';
 import { buildAuthorityRecipient } from '../../domain/documents/authority';
 import { isRecipientComplete } from '../../domain/documents/parties';
+import { loadBilledTwiceIds } from '../../domain/invoices/flaggedInvoices';
 import { listOverdueInvoices, type OverdueInvoice } from '../../domain/reminders/overdueInvoices';
 import { sortNaturally } from '../../domain/text/naturalOrder';
 import type { Database } from '../schema';
 import { buildValueList } from '../sync/recordRows';
-import { listDebitItems } from './directDebits';
+import { listInvoiceIdsInCollection } from './directDebits';
 import { getDistrict } from './district';
 import { listDocumentEmails } from './emails';
 import { IS_UNPAID } from './invoices';
+import { createRecordReader } from './recordReader';
 import { listPropertyRecords } from './records';
 import { isRunIssuing, listUnprintedIds } from './runItems';
 
@@ -52,8 +53,8 @@ export async function loadOverdueInvoices(
   const lateIds = lateInvoices.map(({ id }) => id);
   const propertyIds = [...new Set(lateInvoices.map(({ propertyId }) => propertyId))];
 
-  const debitItems = await listDebitItems(db, today, lateIds);
-  const collectedIds = new Set(debitItems.filter(isInCollection).map(({ invoiceId }) => invoiceId));
+  const collectedIds = new Set(await listInvoiceIdsInCollection(db, today, lateIds));
+  const billedTwiceIds = await loadBilledTwiceIds(createRecordReader(db), lateInvoices);
   const reminders = await listPropertyRecords(db, 'reminder', ...propertyIds);
   const letters = await db
     .selectFrom('document')
@@ -63,26 +64,20 @@ export async function loadOverdueInvoices(
   const emails = await listDocumentEmails(db, propertyIds, lateIds);
   const unprintedIds = new Set(await listUnprintedIds(db, propertyIds));
 
-  const invoicesByProperty = groupByProperty(invoices.filter(({ id }) => !collectedIds.has(id)));
-  const remindersByProperty = groupByProperty(reminders);
-  const lettersByProperty = groupByProperty(letters);
-  const emailsByProperty = groupByProperty(emails);
+  const getInvoices = indexByProperty(invoices.filter(({ id }) => !collectedIds.has(id)));
+  const getReminders = indexByProperty(reminders);
+  const getLetters = indexByProperty(letters);
+  const getEmails = indexByProperty(emails);
   return propertyIds.flatMap((propertyId) => {
     const records = {
-      unpaidInvoices: invoicesByProperty.get(propertyId) ?? [],
-      reminders: remindersByProperty.get(propertyId) ?? [],
-      letters: lettersByProperty.get(propertyId) ?? [],
+      unpaidInvoices: getInvoices(propertyId),
+      reminders: getReminders(propertyId),
+      letters: getLetters(propertyId),
       // A run's collective e-mail precedes any other that carries the same invoice.
-      emails: ['', propertyId].flatMap((key) => emailsByProperty.get(key) ?? []),
+      emails: [...getEmails(null), ...getEmails(propertyId)],
       unprintedIds,
+      billedTwiceIds,
     };
     return listOverdueInvoices(records, today);
   });
-}
-
-/** Records without a property have the empty key. */
-function groupByProperty<Item extends { propertyId: string | null }>(
-  items: Item[],
-): Map<string, Item[]> {
-  return groupItems(items, ({ propertyId }) => propertyId ?? '');
 }

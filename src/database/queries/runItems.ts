@@ -126,15 +126,6 @@ export async function updateRunItem(
     .execute();
 }
 
-export async function resetPrintedItems(db: Database, kind: LetterRunKind): Promise<void> {
-  await db
-    .updateTable('runItem')
-    .set({ state: 'toPrint' })
-    .where('kind', '=', kind)
-    .where('state', '=', 'printed')
-    .execute();
-}
-
 export async function getRunProgress(db: Database, kind: LetterRunKind): Promise<RunProgress> {
   const rows = await db
     .selectFrom('runItem')

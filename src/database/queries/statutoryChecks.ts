@@ -8,15 +8,15 @@ import { listPropertyRecords } from './records';
 import { listUnits } from './units';
 import { listWorkEntries } from './workEntries';
 
-/** The property's checks that are neither voids nor voided, oldest first. */
+/** The properties' checks that are neither voids nor voided, oldest first. */
 export async function listStatutoryChecks(
   db: Database,
-  propertyId: string,
+  ...propertyIds: string[]
 ): Promise<StatutoryCheck[]> {
   const checks = await db
     .selectFrom('statutoryCheck')
     .selectAll()
-    .where('propertyId', '=', propertyId)
+    .where('propertyId', 'in', propertyIds)
     .orderBy('date')
     .orderBy('createdAt')
     .execute();

@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
+import { findInvoiceCollection } from '../../database/queries/directDebits';
 import { IS_UNPAID } from '../../database/queries/invoices';
 import { loadCarriedPayments } from '../../database/queries/payments';
 import { getRecord } from '../../database/queries/records';
 import type { Database } from '../../database/schema';
-import { readMandateTerms, type MandateTerms } from '../../domain/banking/mandates';
+import { readMandateTerms, type Collection } from '../../domain/banking/mandates';
 import type { EntityValues } from '../../domain/entities/registry';
 import { isLegacyInvoice } from '../../domain/invoices/billedWork';
 import {
@@ -11,7 +12,6 @@ import {
   calculateLineAmounts,
   calculateTotals,
 } from '../../domain/invoices/invoiceTotals';
-import type { Payment } from '../../domain/payments/payments';
 import { html, type Html } from '../../domain/text/html';
 import type { SelfContainedKind } from '../documentKind';
 import { getInvoiceTitle } from '../documentTitle';
@@ -25,17 +25,14 @@ import {
 import { formatGreeting } from '../frame/greeting';
 import { getLocale, type Locale } from '../frame/locale';
 import type { Letter, Letterhead } from '../frame/page';
-import { renderPayment } from './invoicePayment';
+import { renderPayment, type PaymentData } from './invoicePayment';
 
 type Invoice = EntityValues<'invoice'>;
 
-interface InvoiceData {
-  invoice: Invoice;
+interface InvoiceData extends PaymentData {
   signature: EntityValues<'signature'> | null;
   /** The invoice that this one cancels or replaces. */
   original: Pick<Invoice, 'number' | 'issuedOn'> | null;
-  carriedPayments: Payment[];
-  mandate: MandateTerms | null;
 }
 
 export const invoiceKind: SelfContainedKind<'invoice', InvoiceData> = {
@@ -47,6 +44,7 @@ export const invoiceKind: SelfContainedKind<'invoice', InvoiceData> = {
     mandate: invoice.mandateId
       ? readMandateTerms(await getRecord(db, 'formDoc', invoice.mandateId))
       : null,
+    submittedDebit: await findSubmittedDebit(db, invoice),
   }),
   renderContent: buildInvoiceLetter,
   getTitle: (invoice) => getInvoiceTitle(getLocale(invoice.language).t, invoice),
@@ -63,6 +61,15 @@ export const invoiceKind: SelfContainedKind<'invoice', InvoiceData> = {
 async function loadOriginal(db: Database, invoice: Invoice): Promise<InvoiceData['original']> {
   const originalId = invoice.cancelsInvoiceId ?? invoice.replacesInvoiceId;
   return originalId ? getRecord(db, 'invoice', originalId) : null;
+}
+
+async function findSubmittedDebit(
+  db: Database,
+  { propertyId, replacesInvoiceId, mandateId, paidCash }: Invoice,
+): Promise<Collection | null> {
+  if (!replacesInvoiceId || mandateId || paidCash) return null;
+  const collection = await findInvoiceCollection(db, propertyId, replacesInvoiceId);
+  return collection?.state === 'submitted' ? collection : null;
 }
 
 function buildInvoiceLetter(letterhead: Letterhead, data: InvoiceData): Letter {
@@ -91,7 +98,7 @@ function buildInvoiceLetter(letterhead: Letterhead, data: InvoiceData): Letter {
       </div>`,
       renderParagraph(invoice.notes),
       html`<div class="together">
-        ${renderPayment(letterhead, invoice, data.carriedPayments, data.mandate)}
+        ${renderPayment(letterhead, data)}
         ${renderParagraph(buildTaxNotes(locale, invoice), 'small muted')}
         ${
           signature &&

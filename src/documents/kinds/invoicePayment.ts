@@ -1,9 +1,8 @@
 import Decimal from 'decimal.js';
 import { formatIban, maskIban } from '../../domain/banking/bankIdentifiers';
-import type { MandateTerms } from '../../domain/banking/mandates';
+import type { Collection, MandateTerms } from '../../domain/banking/mandates';
 import { buildPaymentCode } from '../../domain/banking/paymentCode';
 import type { EntityValues } from '../../domain/entities/registry';
-import { subtractAmount } from '../../domain/invoices/invoiceTotals';
 import { sumPayments, type Payment } from '../../domain/payments/payments';
 import type { Content } from '../../domain/text/html';
 import { renderCallout, renderParagraph } from '../frame/blocks';
@@ -11,21 +10,34 @@ import { getLocale, type Locale } from '../frame/locale';
 import type { Letterhead } from '../frame/page';
 import { renderQrCode } from '../frame/qrCode';
 
+export interface PaymentData {
+  invoice: EntityValues<'invoice'>;
+  carriedPayments: Payment[];
+  mandate: MandateTerms | null;
+  /** For a replacement that asks for a transfer: the original's direct debit, if it is in a file. */
+  submittedDebit: Collection | null;
+}
+
 /** What an invoice says about money: what was received before it, and how the rest is paid. */
 export function renderPayment(
   letterhead: Letterhead,
-  invoice: EntityValues<'invoice'>,
-  carriedPayments: readonly Payment[],
-  mandate: MandateTerms | null,
+  { invoice, carriedPayments, mandate, submittedDebit }: PaymentData,
 ): Content {
   const locale = getLocale(letterhead.language);
-  const { t, formatMoney } = locale;
+  const { t, formatDate, formatMoney } = locale;
   if (invoice.status === 'draft') return null;
   if (invoice.cancelsInvoiceId) {
     return renderCallout('neutral', t('invoice.refund'), t('invoice.refundText'));
   }
   const receipts = carriedPayments.map((payment) => describePayment(locale, payment));
-  const amountDue = new Decimal(subtractAmount(invoice.total, sumPayments(carriedPayments)));
+  let amountDue = Decimal.sub(invoice.total, sumPayments(carriedPayments));
+  if (submittedDebit) {
+    const { amount, date } = submittedDebit;
+    receipts.push(
+      t('invoice.submittedDebit', { amount: formatMoney(amount), date: formatDate(date) }),
+    );
+    amountDue = amountDue.minus(amount);
+  }
   if (amountDue.gt(0)) {
     return [
       renderParagraph(receipts.join('\n')),

@@ -1,10 +1,10 @@
 import { findRecord, getRecord, listPropertyRecords } from '../../database/queries/records';
 import type { Database } from '../../database/schema';
-import { verifyRecipientContact } from '../../domain/documents/addressee';
 import { listAddressLines } from '../../domain/documents/parties';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { AppError } from '../../domain/errors/appError';
 import { subtractAmount, sumAmounts } from '../../domain/invoices/invoiceTotals';
+import { buildDebtorRecipient } from '../../domain/reminders/debtorRecipient';
 import type { Reminder } from '../../domain/reminders/reminderRecords';
 import { html, type Content } from '../../domain/text/html';
 import { listEffectiveEntries } from '../../domain/work/workEntries';
@@ -39,16 +39,12 @@ const loadFacts: ReminderKind['loadFacts'] = async (db, { reminderId }) => ({
   amount: (await loadClaim(db, reminderId)).reminder.amount,
 });
 
-/** Goes to whom the invoice was addressed, since they owe it even after a change of owner. */
 export const paymentReminderKind: ReminderKind = {
   loadFacts,
   async loadContent({ db }, { reminderId }) {
     const claim = await loadClaim(db, reminderId);
     const subject = await loadSubject(db, { ...claim.reminder, purpose: 'billing', unitId: null });
-    const recipient = verifyRecipientContact(
-      subject.contacts,
-      claim.invoice.recipient ?? subject.recipient,
-    );
+    const recipient = buildDebtorRecipient(claim.invoice, subject) ?? subject.recipient;
     return { ...claim, subject: { ...subject, recipient }, fields: { sourceId: reminderId } };
   },
   renderContent(letterhead, content) {
@@ -87,16 +83,14 @@ export const collectionRequestKind: ReminderKind = {
     const { subject, invoice } = content;
     const locale = getLocale(language);
     const { t, formatDate } = locale;
+    const debtor = buildDebtorRecipient(invoice, subject);
     return {
       ...buildReportHead(locale, 'collectionRequest', subject),
       body: [
         renderParagraph(t('frame.authorityGreeting')),
         renderIntro(locale, content),
         renderFacts([
-          [
-            t('reminder.debtor'),
-            invoice.recipient && listAddressLines(invoice.recipient).join(', '),
-          ],
+          [t('reminder.debtor'), debtor && listAddressLines(debtor).join(', ')],
           [t('invoice.serviceDate'), invoice.serviceDate && formatDate(invoice.serviceDate)],
         ]),
         renderClaim(locale, content),

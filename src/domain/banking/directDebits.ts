@@ -1,5 +1,6 @@
 import Decimal from 'decimal.js';
 import type { EntityRecord } from '../entities/registry';
+import { loadBilledTwiceIds } from '../invoices/flaggedInvoices';
 import { subtractAmount, sumAmounts } from '../invoices/invoiceTotals';
 import { buildAccounts, type InvoiceAccount } from '../payments/invoiceAccount';
 import { listEffectivePayments, type Payment } from '../payments/payments';
@@ -39,7 +40,7 @@ export function isInCollection({ state }: DebitItem): boolean {
 
 /** A payment that was known before the file was made is not the credit of its debit. */
 export function isEnteredAfter(payment: Payment, collection: Collection): boolean {
-  return (payment.createdAt ?? '') >= collection.updatedAt;
+  return (payment.createdAt ?? '') >= collection.createdAt;
 }
 
 /** `payments` are those of the invoice's account. A master without statements types the credit. */
@@ -73,8 +74,7 @@ export async function loadDebitItems(
   const { mandates, collections } = await loadMandateRecords(readRecords, { propertyId });
   const mandatesById = new Map<string | null, Mandate>(mandates.map((item) => [item.id, item]));
   const accounts = await loadAccounts(readRecords, invoices);
-  const flags = await readRecords('reviewFlag', { propertyId, reason: ['billedTwice'] });
-  const flaggedIds = new Set(flags.flatMap((flag) => (flag.reviewedAt ? [] : flag.recordId)));
+  const billedTwiceIds = await loadBilledTwiceIds(readRecords, invoices);
   const earliestDate = getEarliestCollectionDate(today);
 
   const collectionsByAccount = new Map<InvoiceAccount, Collection[]>();
@@ -101,7 +101,7 @@ export async function loadDebitItems(
       if (ownCollection) return submitted.includes(ownCollection) ? 'submitted' : 'returned';
       if (new Decimal(amount).lte(0)) return 'submitted';
       if (getMandateState(mandate, date) !== 'valid') return 'mandateInvalid';
-      return flaggedIds.has(invoice.id) ? 'billedTwice' : 'collectible';
+      return billedTwiceIds.has(invoice.id) ? 'billedTwice' : 'collectible';
     }
 
     const invoiceNumber = invoice.number ?? '';

@@ -37,6 +37,7 @@ export type StatementLine = yup.InferType<typeof statementLineSchema>;
 /** Why a match is proposed and not booked. */
 export type MatchDoubt =
   | 'amountAndPayer'
+  | 'amountAndFamilyName'
   | 'payerOnly'
   | 'unclearNumber'
   | 'otherPayer'

@@ -1,8 +1,8 @@
 import { groupItems } from '../collections/groupItems';
-import { addToDate } from '../dates/calendarDate';
-import { findAddressee, findRecipientContact, getCommonUnitId } from '../documents/addressee';
+import { findRecipientContact } from '../documents/addressee';
 import type { EntityRecord } from '../entities/registry';
 import { AppError } from '../errors/appError';
+import { isUnitBilledSeparately } from '../invoices/billedUnit';
 import {
   isWorkOfOccasion,
   linkItemsToWork,
@@ -18,11 +18,13 @@ import {
   type InvoicePricing,
 } from '../invoices/invoiceTerms';
 import { isEmailAddress } from '../mail/emailAddress';
+import { listFieldValues } from '../sync/recordReader';
 import { isEntryOfVisit, type WorkEntry } from '../work/workEntries';
+import { getFirstTimelyDate } from './billingDeadlines';
 import { buildWorkDraft, type PricingRecords } from './workDraft';
 
 type Invoice = EntityRecord<'invoice'>;
-export type PropertyBook = BillingRecords & PricingRecords;
+export type ProposalRecords = BillingRecords & PricingRecords;
 
 /** Why a run cannot issue a proposal. */
 export type ProposalProblem =
@@ -45,9 +47,6 @@ export interface BillingProposal {
   caution: ProposalCaution | null;
 }
 
-// UStG § 14(2) allows this long for an invoice. Older work has probably been billed elsewhere.
-const INVOICING_MONTHS = 6;
-
 const PROBLEMS_BY_ERROR_CODE: Partial<Record<string, ProposalProblem>> = {
   recipientIncomplete: 'recipientMissing',
   invoiceItemsMissing: 'priceMissing',
@@ -60,34 +59,34 @@ const PROBLEMS_BY_ERROR_CODE: Partial<Record<string, ProposalProblem>> = {
  * bills it, or else that of its day.
  */
 export function listProposals(
-  book: PropertyBook,
+  records: ProposalRecords,
   userId: string,
   today: string,
 ): BillingProposal[] {
   const proposals: BillingProposal[] = [];
-  let remainingWork = listUnbilledWork(book);
+  let remainingWork = listUnbilledWork(records);
 
-  for (const stored of book.invoices.filter(({ status }) => status === 'draft')) {
+  for (const stored of records.invoices.filter(({ status }) => status === 'draft')) {
     const occasionWork = remainingWork.filter((entry) =>
-      isWorkOfOccasion(entry, stored, book.visits),
+      isWorkOfOccasion(entry, stored, records.visits),
     );
     const billedIds = listBilledIds(
       { ...stored, items: linkItemsToWork(stored.items, occasionWork) },
-      book,
+      records,
     );
     const entries = remainingWork.filter(({ id }) => billedIds.includes(id));
     if (entries.length === 0) continue;
     remainingWork = remainingWork.filter((entry) => !entries.includes(entry));
-    const proposal = buildProposal(book, entries, stored, today);
+    const proposal = buildProposal(records, entries, stored, today);
     proposals.push({
       ...proposal,
       unpricedTasks: [],
-      problem: findStoredDraftProblem(stored, book) ?? proposal.problem,
+      problem: findStoredDraftProblem(stored, records) ?? proposal.problem,
       caution: stored.userId === userId ? proposal.caution : 'colleagueDraft',
     });
   }
-  for (const entries of groupByInvoice(book, remainingWork)) {
-    proposals.push(buildProposal(book, entries, buildWorkDraft(book, entries), today));
+  for (const entries of groupByInvoice(records, remainingWork)) {
+    proposals.push(buildProposal(records, entries, buildWorkDraft(records, entries), today));
   }
   return proposals;
 }
@@ -101,33 +100,34 @@ export function sortByAttention(proposals: readonly BillingProposal[]): BillingP
   return [...proposals].sort((first, second) => getRank(first) - getRank(second));
 }
 
-/** A day's work is one invoice. In a block with nobody to bill for the house, each flat's is. */
-function groupByInvoice(book: PropertyBook, entries: readonly WorkEntry[]): WorkEntry[][] {
-  return [...groupItems(entries, ({ date }) => date).values()].flatMap((dayEntries) =>
-    findAddressee('billing', book, getCommonUnitId(dayEntries))
-      ? [dayEntries]
-      : [...groupItems(dayEntries, ({ unitId }) => unitId ?? '').values()],
+/** One invoice for each day, and a further one for each flat that is billed separately. */
+function groupByInvoice(records: ProposalRecords, entries: readonly WorkEntry[]): WorkEntry[][] {
+  const separateUnitIds = new Set<string | null>(
+    listFieldValues(entries, 'unitId').filter((unitId) => isUnitBilledSeparately(records, unitId)),
   );
+  const getKey = ({ date, unitId }: WorkEntry): string =>
+    separateUnitIds.has(unitId) ? `${date}/${unitId}` : date;
+  return [...groupItems(entries, getKey).values()];
 }
 
 function buildProposal(
-  book: PropertyBook,
+  records: ProposalRecords,
   entries: WorkEntry[],
   draft: InvoiceDraft,
   today: string,
 ): BillingProposal {
-  const pricing = resolveInvoicePricing(draft, { district: book.district, today });
+  const pricing = resolveInvoicePricing(draft, { district: records.district, today });
   const tasks = [...new Set(entries.map(({ task }) => task))];
-  const contact = draft.recipient && findRecipientContact(book.contacts, draft.recipient);
+  const contact = draft.recipient && findRecipientContact(records.contacts, draft.recipient);
   return {
-    property: book.property,
+    property: records.property,
     entries,
     draft,
     total: pricing.total,
     unpricedTasks: tasks.filter((task) => !draft.items.some((item) => item.task === task)),
     hasEmailAddress: contact?.email ? isEmailAddress(contact.email) : false,
     problem: findProblem(draft, pricing),
-    caution: findCaution(book, entries, draft, today),
+    caution: findCaution(records, entries, draft, today),
   };
 }
 
@@ -143,7 +143,7 @@ function findProblem(draft: InvoiceDraft, pricing: InvoicePricing): ProposalProb
 
 function findStoredDraftProblem(
   draft: Invoice,
-  { invoices }: PropertyBook,
+  { invoices }: ProposalRecords,
 ): ProposalProblem | null {
   // The sweep may have taken the money.
   if (draft.paidCash) return 'cashDraft';
@@ -151,23 +151,23 @@ function findStoredDraftProblem(
 }
 
 function findCaution(
-  { invoices, visits }: PropertyBook,
+  { invoices, visits }: ProposalRecords,
   entries: readonly WorkEntry[],
   draft: InvoiceDraft,
   today: string,
 ): ProposalCaution | null {
-  // Someone left the work off that invoice, or cancelled it, perhaps on purpose.
+  // The work may have been left off that invoice on purpose, or one flat may have paid for all.
   const hasOtherInvoice = invoices.some(
     (invoice) =>
       invoice.id !== draft.id &&
       !invoice.isStatutoryFee &&
-      entries.some((entry) => isWorkOfOccasion(entry, invoice, visits)),
+      entries.some((entry) => isWorkOfOccasion(entry, { ...invoice, billedUnitId: null }, visits)),
   );
   if (hasOtherInvoice) return 'hasOtherInvoice';
   const isUnderWay = entries.some(
     (entry) => entry.date >= today && !visits.some((visit) => isEntryOfVisit(entry, visit)),
   );
   if (isUnderWay) return 'visitUnderWay';
-  const firstTimelyDate = addToDate(today, -INVOICING_MONTHS, 'months');
+  const firstTimelyDate = getFirstTimelyDate(today);
   return entries.some(({ date }) => date < firstTimelyDate) ? 'oldWork' : null;
 }

@@ -16,6 +16,7 @@ export const debitCollection = describeEntity(
     sequenceType: field.choice(['FRST', 'RCUR', 'OOFF']),
     /** Makes this a void: that collection was never handed to the bank. */
     voidsId: optional(field.reference('debitCollection', 'keep')),
+    createdAt: field.timestamp(),
   },
   // A sweep's device needs the last collection to tell whether a mandate has lapsed.
   { scope: 'property', masterOnly: true, appendOnly: true },

@@ -39,6 +39,8 @@ export const invoice = describeEntity(
     ...letterFields,
     serviceDate: optional(field.date()),
     items: field.list(invoiceItemSchema, MAX_INVOICE_ITEMS),
+    /** The recipient's flat, unless they are billed for the house. It limits the unnamed work. */
+    billedUnitId: optional(field.uuid()),
     /** It bills the district master's statutory fees (SchfHwG § 20), and no free work. */
     isStatutoryFee: field.flag(),
     billedFees: field.list(billedFeeSchema, 100),

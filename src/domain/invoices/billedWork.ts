@@ -5,7 +5,8 @@ import { isEntryOfVisit, listEffectiveEntries, type WorkEntry } from '../work/wo
 import type { InvoiceItem } from './invoiceTotals';
 
 type Invoice = EntityRecord<'invoice'>;
-type Occasion = Pick<Invoice, 'appointmentId' | 'serviceDate'>;
+type Occasion = Pick<Invoice, 'appointmentId' | 'serviceDate'> &
+  Partial<Pick<Invoice, 'billedUnitId'>>;
 
 /** The records of one property. */
 export interface BillingRecords {
@@ -40,12 +41,13 @@ export function listWorkEntryIds(items: readonly InvoiceItem[]): string[] {
   return items.flatMap(({ workEntryIds = [] }) => workEntryIds);
 }
 
-/** Whether the work was done on the service date, or in a visit of the appointment. */
+/** Whether the work is in the billed flat, if any, and on the service date or in the appointment. */
 export function isWorkOfOccasion(
   entry: WorkEntry,
-  { appointmentId, serviceDate }: Occasion,
+  { appointmentId, serviceDate, billedUnitId }: Occasion,
   visits: BillingRecords['visits'],
 ): boolean {
+  if (billedUnitId && entry.unitId !== billedUnitId) return false;
   if (entry.date === serviceDate) return true;
   if (appointmentId === null) return false;
   return visits.some(

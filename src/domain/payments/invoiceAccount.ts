@@ -83,6 +83,11 @@ export function calculateBalance({ invoicesInForce, payments }: InvoiceAccount):
   );
 }
 
+/** What is still owed on `invoices` together. */
+export function sumOpenAmounts(invoices: readonly Invoice[]): string {
+  return sumAmounts(invoices.map(({ total, paidAmount }) => subtractAmount(total, paidAmount)));
+}
+
 /** An invoice's rollup. `paidOn` is the date since which `payments`, oldest first, cover its total. */
 export function summarizePayments(
   payments: readonly Payment[],

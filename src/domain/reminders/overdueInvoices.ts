@@ -2,8 +2,9 @@ import { addToDate, toLocalDate } from '../dates/calendarDate';
 import type { EntityRecord } from '../entities/registry';
 import type { ReminderStage } from '../entities/reminder';
 import { hasAttachment, isDelivered } from '../mail/delivery';
+import { sumOpenAmounts } from '../payments/invoiceAccount';
 import { listEffectiveEntries } from '../work/workEntries';
-import { sumOpenAmounts, type Reminder } from './reminderRecords';
+import type { Reminder } from './reminderRecords';
 
 type Invoice = EntityRecord<'invoice'>;
 
@@ -18,6 +19,8 @@ export interface OverdueRecords {
   emails: readonly EntityRecord<'email'>[];
   /** The invoices and letters that wait for a run's print job. */
   unprintedIds: ReadonlySet<string>;
+  /** The invoices that an open review flag concerns. */
+  billedTwiceIds: ReadonlySet<string>;
 }
 
 export interface OverdueInvoice {
@@ -34,7 +37,7 @@ export interface OverdueInvoice {
   /** `nextStage`, once that day has come. */
   dueStage: ReminderStage | null;
   /** Why it is reminded only if the master selects it. */
-  caution: 'undelivered' | 'longOverdue' | null;
+  caution: 'billedTwice' | 'undelivered' | 'longOverdue' | null;
 }
 
 const FREE_WORK_STAGES: ReminderStage[] = ['courtesy', 'formal', 'final'];
@@ -70,9 +73,14 @@ function describeOverdueInvoice(
     records.unpaidInvoices.find(({ id }) => id === lastReminder?.feeInvoiceId) ?? null;
   const nextStage = stages[lastReminder ? stages.indexOf(lastReminder.stage) + 1 : 0] ?? null;
   const deadline = lastReminder?.dueOn ?? getFirstDeadline(invoice, records, today);
-  const isLongOverdue =
-    !lastReminder && deadline < addToDate(today, -LONG_OVERDUE_MONTHS, 'months');
-  const ageCaution = isLongOverdue ? 'longOverdue' : null;
+
+  function findCaution(): OverdueInvoice['caution'] {
+    if (records.billedTwiceIds.has(invoice.id)) return 'billedTwice';
+    if (isLastLetterUndelivered(invoice, lastReminder, records)) return 'undelivered';
+    const isLongOverdue = deadline < addToDate(today, -LONG_OVERDUE_MONTHS, 'months');
+    return isLongOverdue && !lastReminder ? 'longOverdue' : null;
+  }
+
   return {
     invoice,
     feeInvoice,
@@ -81,7 +89,7 @@ function describeOverdueInvoice(
     nextStage,
     nextStageOn: addToDate(deadline, 1, 'days'),
     dueStage: deadline < today ? nextStage : null,
-    caution: isLastLetterUndelivered(invoice, lastReminder, records) ? 'undelivered' : ageCaution,
+    caution: findCaution(),
   };
 }
 

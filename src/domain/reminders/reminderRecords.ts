@@ -1,34 +1,42 @@
 import Decimal from 'decimal.js';
 import type { EntityRecord } from '../entities/registry';
-import { subtractAmount, sumAmounts } from '../invoices/invoiceTotals';
-import { groupRelatedInvoices, listInvoicesInForce } from '../payments/invoiceAccount';
+import {
+  groupRelatedInvoices,
+  listInvoicesInForce,
+  sumOpenAmounts,
+} from '../payments/invoiceAccount';
+import type { RecordReader } from '../sync/recordReader';
 import { listEffectiveEntries } from '../work/workEntries';
 
 type Invoice = EntityRecord<'invoice'>;
 export type Reminder = EntityRecord<'reminder'>;
 
 /** The records of one property. */
-export interface ReminderRecords {
+interface ReminderRecords {
   invoices: readonly Invoice[];
   /** With voids. */
   reminders: readonly Reminder[];
 }
 
-/** What is still owed on `invoices` together. */
-export function sumOpenAmounts(invoices: readonly Invoice[]): string {
-  return sumAmounts(invoices.map(({ total, paidAmount }) => subtractAmount(total, paidAmount)));
-}
-
-/** Whether the reminder was voided, or demands more than a payment or cancellation has left. */
-export function isReminderObsolete(
-  { id, invoiceId, feeInvoiceId, amount }: Reminder,
-  { invoices, reminders }: ReminderRecords,
-): boolean {
-  if (reminders.some(({ voidsId }) => voidsId === id)) return true;
-  const demandedInvoices = listInvoicesInForce(invoices).filter(
-    (invoice) => invoice.id === invoiceId || invoice.id === feeInvoiceId,
+/**
+ * Whether the document is the letter of a reminder that was voided, or that demands more than a
+ * payment or cancellation has left.
+ */
+export async function isObsoleteReminderLetter(
+  readRecords: RecordReader,
+  documentId: string,
+): Promise<boolean> {
+  const [letter] = await readRecords('document', { id: [documentId] });
+  if (!letter?.propertyId || !letter.sourceId) return false;
+  const propertyId = [letter.propertyId];
+  const reminders = await readRecords('reminder', { propertyId });
+  const reminder = reminders.find(({ id }) => id === letter.sourceId);
+  if (!reminder) return false;
+  if (reminders.some(({ voidsId }) => voidsId === reminder.id)) return true;
+  const demandedInvoices = listInvoicesInForce(await readRecords('invoice', { propertyId })).filter(
+    ({ id }) => id === reminder.invoiceId || id === reminder.feeInvoiceId,
   );
-  return new Decimal(sumOpenAmounts(demandedInvoices)).lt(amount);
+  return new Decimal(sumOpenAmounts(demandedInvoices)).lt(reminder.amount);
 }
 
 /** KÜO § 6(2): once for an invoice with its corrections, and never for a reminder fee itself. */

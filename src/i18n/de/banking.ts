@@ -136,6 +136,7 @@ export const banking: typeof english = {
   doubts: {
     none: 'Keine Rechnung gefunden',
     amountAndPayer: 'Betrag und Name passen',
+    amountAndFamilyName: 'Betrag und Nachname passen',
     payerOnly: 'Nur der Name passt',
     unclearNumber: 'Die Nummer ist nicht eindeutig',
     otherPayer: 'Der Zahler hat selbst eine Rechnung über diesen Betrag',
@@ -169,7 +170,7 @@ export const banking: typeof english = {
     subtitle: 'Für den Steuerberater',
     contents:
       'Eine ZIP-Datei mit den Debitoren und dem Buchungsstapel aller Rechnungen, Stornos und Zahlungen.',
-    hint: 'Lesen Sie vorher die Kontoauszüge des Zeitraums ein, damit keine Zahlung fehlt.',
+    hint: 'Lesen Sie vorher die Kontoauszüge des Zeitraums ein, damit keine Zahlung fehlt. Was zu einem exportierten Zeitraum hinzukommt, liegt dem nächsten Export als Datei „Nachtrag“ bei.',
     export: 'Exportieren',
     setupTitle: 'DATEV-Angaben fehlen',
     setupMessage:

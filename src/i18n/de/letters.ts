@@ -73,6 +73,8 @@ export const letters: typeof english = {
     directDebit: 'Wir ziehen {{total}} zum {{date}} per SEPA-Lastschrift ein',
     directDebitText:
       'Bitte überweisen Sie nicht. Ihr Konto wird frühestens an diesem Tag belastet.\nIhr Konto: {{iban}}\nMandatsreferenz: {{reference}}\nGläubiger-ID: {{creditorId}}',
+    submittedDebit:
+      'Die Lastschrift über {{amount}} zum {{date}} für die stornierte Rechnung rechnen wir an.',
     earlierDebit: 'Eine Lastschrift, die zur stornierten Rechnung schon läuft, rechnen wir an.',
     refund: 'Die stornierte Rechnung ist nicht mehr zu zahlen',
     refundText:
@@ -117,6 +119,7 @@ export const letters: typeof english = {
     part: '{{title}} (Teil {{part}} von {{partCount}})',
     intro: 'im Anhang erhalten Sie die folgenden Rechnungen und eine Übersicht dazu:',
     sentTo: 'Gesendet an',
+    transferTotal: 'Zu überweisen',
     note: 'Diese Übersicht ist keine Rechnung. Bitte geben Sie bei einer Überweisung alle zugehörigen Rechnungsnummern an.',
   },
   forms: {

@@ -39,6 +39,8 @@ export const payments: typeof english = {
   },
   errors: {
     cashNotAccepted: 'Der Betrieb nimmt keine Barzahlung an. Wählen Sie „Überweisung“.',
+    paymentConfirmed:
+      'Diese Zahlung steht im Kontoauszug. Der Meister muss zuerst die Zuordnung aufheben.',
     refundAbovePayments: 'Das ist mehr, als der Kunde gezahlt hat.',
   },
 };

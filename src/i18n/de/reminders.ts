@@ -13,6 +13,7 @@ export const reminders: typeof english = {
   noStageLeft: 'Keine weitere Stufe',
   authorityMissing: 'Die Anschrift der Behörde fehlt.',
   cautions: {
+    billedTwice: 'Diese Arbeit wurde vielleicht doppelt berechnet.',
     undelivered: 'Das letzte Schreiben ist vielleicht nicht angekommen.',
     longOverdue: 'Seit über sechs Monaten fällig. Bezahlt, aber nicht erfasst?',
   },

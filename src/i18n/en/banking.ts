@@ -134,6 +134,7 @@ export const banking = {
   doubts: {
     none: 'No invoice found',
     amountAndPayer: 'Amount and name match',
+    amountAndFamilyName: 'Amount and family name match',
     payerOnly: 'Only the name matches',
     unclearNumber: 'The invoice number is unclear',
     otherPayer: 'The payer has an invoice of their own for this amount',
@@ -167,7 +168,7 @@ export const banking = {
     subtitle: 'For the tax adviser',
     contents:
       'A ZIP file with the booking batch of all invoices, cancellations and payments, and with their debtors.',
-    hint: 'Import the period’s bank statements first, so that no payment is missing.',
+    hint: 'Import the period’s bank statements first, so that no payment is missing. What is added to an exported period comes with the next export, as the file “Nachtrag”.',
     export: 'Export',
     setupTitle: 'Your adviser’s details are missing',
     setupMessage:

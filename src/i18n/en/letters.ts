@@ -71,6 +71,8 @@ export const letters = {
     directDebit: 'We will collect {{total}} by SEPA direct debit on {{date}}',
     directDebitText:
       'Please do not transfer it. Your account is debited on that day at the earliest.\nYour account: {{iban}}\nMandate reference: {{reference}}\nCreditor ID: {{creditorId}}',
+    submittedDebit:
+      'The direct debit of {{amount}} on {{date}} for the cancelled invoice counts towards this one.',
     earlierDebit: 'A direct debit that is under way for the cancelled invoice counts towards it.',
     refund: 'The cancelled invoice is no longer payable',
     refundText: 'Any amount already paid will be refunded or set off against a new invoice.',
@@ -112,6 +114,7 @@ export const letters = {
     part: '{{title}} (part {{part}} of {{partCount}})',
     intro: 'Please find attached the following invoices, together with a summary:',
     sentTo: 'Sent to',
+    transferTotal: 'To transfer',
     note: 'This summary is not an invoice. Please name the number of each invoice that a transfer pays.',
   },
   forms: {

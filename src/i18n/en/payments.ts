@@ -37,6 +37,8 @@ export const payments = {
   },
   errors: {
     cashNotAccepted: 'The firm has switched cash off. Choose bank transfer.',
+    paymentConfirmed:
+      'The bank statement shows this payment. The master has to undo that match first.',
     refundAbovePayments: 'That is more than the customer has paid.',
   },
 };

@@ -10,6 +10,7 @@ export const reminders = {
   noStageLeft: 'No further stage',
   authorityMissing: 'The authority’s address is missing.',
   cautions: {
+    billedTwice: 'This work may have been billed twice.',
     undelivered: 'The last letter may not have arrived.',
     longOverdue: 'Due for over six months. Was it paid without an entry?',
   },

@@ -16,7 +16,7 @@ import {
 import { MAX_SEARCH_LENGTH } from '../../database/queries/propertySearch';
 import type { OpenLine } from '../../domain/banking/statements';
 import type { EntityRecord } from '../../domain/entities/registry';
-import { subtractAmount, sumAmounts } from '../../domain/invoices/invoiceTotals';
+import { sumOpenAmounts } from '../../domain/payments/invoiceAccount';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useLastDefined } from '../../hooks/useLastDefined';
@@ -50,10 +50,6 @@ export function AssignmentModal<Line extends OpenLine>({
       {shownLine && <InvoiceChoice openLine={shownLine} {...handlers} />}
     </FullScreenModal>
   );
-}
-
-function getOpenAmount({ total, paidAmount }: Invoice): string {
-  return subtractAmount(total, paidAmount);
 }
 
 function InvoiceChoice<Line extends OpenLine>({
@@ -95,7 +91,7 @@ function InvoiceChoice<Line extends OpenLine>({
 
   const chosenSummary = joinDetails([
     t('assignment.chosen', { count: chosen.length }),
-    t('openAmount', { amount: formatMoney(sumAmounts(chosen.map(getOpenAmount))) }),
+    t('openAmount', { amount: formatMoney(sumOpenAmounts(chosen)) }),
   ]);
 
   return (
@@ -124,7 +120,7 @@ function InvoiceChoice<Line extends OpenLine>({
             invoice.propertyAddress,
             joinDetails([invoice.number, invoice.issuedOn && formatDate(invoice.issuedOn)]),
           ].join('\n')}
-          status={{ label: t('openAmount', { amount: formatMoney(getOpenAmount(invoice)) }) }}
+          status={{ label: t('openAmount', { amount: formatMoney(sumOpenAmounts([invoice])) }) }}
           isChecked={isChosen(invoice)}
           onPress={() => toggleInvoice(invoice)}
         />

@@ -92,7 +92,10 @@ function JournalSection({ isOnline }: { isOnline: boolean }): ReactElement {
 function ArchiveSection({ isOnline }: { isOnline: boolean }): ReactElement {
   const { t } = useTranslation('office', { keyPrefix: 'archive' });
   const session = useSession();
-  const [openArchive, isBusy] = useBusyAction(() => openDistrictArchive(session));
+  const confirmSynced = useConfirmSynced();
+  const [openArchive, isBusy] = useBusyAction(async () => {
+    if (await confirmSynced()) await openDistrictArchive(session);
+  });
 
   return (
     <FormSection title={t('title')} hint={t('hint')}>

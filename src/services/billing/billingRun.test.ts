@@ -16,6 +16,7 @@ import { listWaivers } from '../../database/queries/billing';
 import { listCredits } from '../../database/queries/credits';
 import { getRunProgress } from '../../database/queries/runItems';
 import { MEBIBYTE } from '../../domain/limits';
+import { buildAttestedPayment } from '../../domain/payments/payments';
 import { savePriceItem, updateFirm } from '../firm/firmSettings';
 import { cancelInvoice } from '../invoices/cancelInvoice';
 import { saveInvoiceDraft } from '../invoices/invoiceDrafts';
@@ -160,6 +161,46 @@ describe('the list', () => {
     expect(names.sort()).toEqual(['Albers', 'Behr']);
   });
 
+  describe('of a block with a manager and two flat owners', () => {
+    const listRecipientNames = async () =>
+      (await listProposals(session)).map(({ draft }) => draft.recipient!.name).sort();
+    const updateManager = (changes: object) =>
+      session.store.write((writer) => writer.updateRecord('contact', fixture.contactId, changes));
+
+    beforeEach(async () => {
+      await updateManager({ role: 'manager' });
+      for (const [name, role] of [
+        ['Albers', 'owner'],
+        ['Behr', 'owner'],
+        ['Claus', 'tenant'],
+      ] as const) {
+        const { id: unitId } = await fixture.addRecord('unit', { label: name });
+        await fixture.addRecord('contact', { unitId, name, role });
+        await addSweep({ unitId });
+      }
+    });
+
+    test('bills each owner for their flat, and the manager for the rest', async () => {
+      expect(await listRecipientNames()).toEqual(['Albers', 'Behr', 'Erika Müller']);
+    });
+
+    test('bills the marked recipient for all flats', async () => {
+      await updateManager({ isInvoiceRecipient: true });
+      expect(await listRecipientNames()).toEqual(['Erika Müller']);
+    });
+
+    test.each([
+      ['free text', {}],
+      ['an item that names no work', { task: 'sweep' }],
+    ])("keeps the other flats' work after one owner's invoice with %s", async (_items, item) => {
+      const { draft } = (await listProposals(session)).find(
+        (proposal) => proposal.draft.recipient!.name === 'Albers',
+      )!;
+      await issueDraft(session, { ...draft, items: [{ ...buildItems('10.00')[0], ...item }] });
+      expect(await listRecipientNames()).toEqual(['Behr', 'Erika Müller']);
+    });
+  });
+
   test('omits waived work until the waiver is voided', async () => {
     await addSweep();
     await waiveWork(session, await listProposals(session));
@@ -242,6 +283,21 @@ describe('a run', () => {
     },
   );
 
+  test("keeps direct debits out of a summary's amount to transfer", async () => {
+    const email = 'verwaltung@example.com';
+    await session.store.write((writer) =>
+      writer.updateRecord('contact', fixture.contactId, { email }),
+    );
+    await fixture.createSignedForm('sepaMandate', { iban: 'DE02120300000000202051' });
+    await addSweep();
+    await addVisits(2, () => ({ email }));
+    await runBilling();
+    const [{ attachments }] = await listRows('email');
+    expect(String(await fixture.readPdfBytes('document', attachments[0].recordId))).toMatch(
+      /Zu überweisen<\/dt>\s*<dd>80,00\s€/,
+    );
+  });
+
   test.each([
     ['number', 21, 1000, [20, 3]],
     ['size', 5, 3 * MEBIBYTE, [4, 3]],
@@ -317,6 +373,25 @@ describe('credits', () => {
     ]);
 
     await payAmount(id, '-1.44');
+    expect(await listCredits(session.store.db)).toEqual([]);
+  });
+
+  test('omit a paid invoice that version 1.0 cancelled', async () => {
+    const values = { taxRate: '0', status: 'issued', issuedOn: SWEEP_DAY } as const;
+    const original = await fixture.addRecord('invoice', {
+      ...values,
+      number: 'U1-1-00001',
+      items: buildItems('10.00'),
+      total: '10.00',
+    });
+    await fixture.addRecord('payment', buildAttestedPayment(original));
+    await fixture.addRecord('invoice', {
+      ...values,
+      number: 'U1-1-00002',
+      items: buildItems('-10.00'),
+      total: '-10.00',
+      cancelsInvoiceId: original.id,
+    });
     expect(await listCredits(session.store.db)).toEqual([]);
   });
 

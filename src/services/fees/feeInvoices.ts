@@ -4,35 +4,37 @@ import { getRecord, listPropertyRecords } from '../../database/queries/records';
 import type { Decree } from '../../domain/decrees/decreeHistory';
 import { findAddressee } from '../../domain/documents/addressee';
 import { buildRecipient } from '../../domain/documents/parties';
-import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
+import type { EntityRecord } from '../../domain/entities/registry';
 import { countDecreeFees } from '../../domain/fees/decreeFee';
 import { buildFeeItems } from '../../domain/fees/feeLines';
+import type { InvoiceDraft } from '../../domain/invoices/invoiceDraft';
 import type { DocumentTransaction } from '../documents/documentTransaction';
 import { issueInvoice } from '../invoices/issueInvoice';
 
-interface FeeCharge extends Pick<EntityValues<'invoice'>, 'propertyId' | 'items' | 'billedFees'> {
-  owner: EntityRecord<'contact'> | null;
-  serviceDate: string;
-}
+type FeeCharge = Pick<InvoiceDraft, 'propertyId' | 'serviceDate' | 'items' | 'billedFees'>;
 
 export async function issueFeeInvoice(
   transaction: DocumentTransaction,
-  { propertyId, owner, serviceDate, items, billedFees }: FeeCharge,
+  { owner, ...charge }: FeeCharge & { owner: EntityRecord<'contact'> | null },
 ): ReturnType<typeof issueInvoice> {
-  const { db } = transaction.writer;
-  const district = await getRecord(db, 'district', transaction.user.districtId);
+  const property = await getRecord(transaction.writer.db, 'property', charge.propertyId);
+  return issueFeeDraft(transaction, { ...charge, recipient: buildRecipient(owner, property) });
+}
+
+/** Completes `values` with the terms that all fee invoices have. */
+export async function issueFeeDraft(
+  transaction: DocumentTransaction,
+  values: FeeCharge & Pick<InvoiceDraft, 'recipient' | 'avoidsDirectDebit'> & { notes?: string },
+): ReturnType<typeof issueInvoice> {
+  const district = await getRecord(transaction.writer.db, 'district', transaction.user.districtId);
   const draft = {
-    propertyId,
     // An appointment's invoice is that of its free work.
     appointmentId: null,
     isStatutoryFee: true,
-    billedFees,
-    recipient: buildRecipient(owner, await getRecord(db, 'property', propertyId)),
-    serviceDate,
-    items,
     taxRate: district.defaultTaxRate,
     paidCash: false,
     notes: null,
+    ...values,
   };
   return issueInvoice(transaction, draft, null);
 }

@@ -1,3 +1,4 @@
+import { loadAddressBook } from '../../database/queries/contacts';
 import { loadMandateBook } from '../../database/queries/mandates';
 import { loadCarriedPayments } from '../../database/queries/payments';
 import { getRecord, listPropertyRecords } from '../../database/queries/records';
@@ -7,6 +8,7 @@ import { toLocalDate } from '../../domain/dates/calendarDate';
 import type { EntityInput, EntityRecord } from '../../domain/entities/registry';
 import { buildValues } from '../../domain/entities/validation';
 import { AppError } from '../../domain/errors/appError';
+import { findBilledUnitId } from '../../domain/invoices/billedUnit';
 import { findDuplicateInvoice } from '../../domain/invoices/duplicateInvoices';
 import type { InvoiceDraft } from '../../domain/invoices/invoiceDraft';
 import {
@@ -30,6 +32,13 @@ export async function loadInvoiceContext(
     carriedPayments: await loadCarriedPayments(db, draft),
     mandateBook: await loadMandateBook(db, draft.propertyId, today),
   };
+}
+
+export async function loadBilledUnitId(
+  db: Database,
+  { propertyId, recipient }: InvoiceDraft,
+): Promise<string | null> {
+  return findBilledUnitId(await loadAddressBook(db, propertyId), recipient);
 }
 
 /** The draft's fields with the tax status, rate, net prices and total of `terms`. */
@@ -108,7 +117,8 @@ export async function saveInvoiceDraft(
     draft,
   );
   const input = buildInvoiceInput(draft, resolveInvoiceTerms(draft, context));
-  return saveDraftRecord(transaction, 'invoice', draft.id, input);
+  const billedUnitId = await loadBilledUnitId(writer.db, draft);
+  return saveDraftRecord(transaction, 'invoice', draft.id, { ...input, billedUnitId });
 }
 
 /** Prints the invoice without a number and marked as a draft. */

@@ -19,7 +19,12 @@ import type { InvoiceItem } from '../../domain/invoices/invoiceTotals';
 import { buildAttestedPayment } from '../../domain/payments/payments';
 import type { DocumentTransaction } from '../documents/documentTransaction';
 import { deleteDraftIfStored } from '../documents/letterRecords';
-import { assertNotIssued, buildLetterInput, loadInvoiceContext } from './invoiceDrafts';
+import {
+  assertNotIssued,
+  buildLetterInput,
+  loadBilledUnitId,
+  loadInvoiceContext,
+} from './invoiceDrafts';
 import { createNumberedInvoice } from './numberedInvoice';
 
 /**
@@ -44,9 +49,11 @@ export async function issueInvoice(
   const methods = terms.method
     ? [terms.method]
     : context.carriedPayments.map(({ method }) => method);
+  const billedUnitId = await loadBilledUnitId(db, draft);
   const invoice = await createNumberedInvoice(transaction, {
     ...(await buildLetterInput(db, transaction, draft, terms)),
-    items: await linkBilledWork(db, { ...draft, serviceDate, items: terms.items }),
+    items: await linkBilledWork(db, { ...draft, serviceDate, billedUnitId, items: terms.items }),
+    billedUnitId,
     isFromBillingRun: draft.isFromBillingRun,
     draftId: draft.id ?? null,
     serviceDate,
@@ -67,7 +74,11 @@ export async function issueInvoice(
 }
 
 /** The draft's items, each naming the unbilled work of its task on that day or appointment. */
-async function linkBilledWork(db: Database, draft: InvoiceDraft): Promise<InvoiceItem[]> {
+async function linkBilledWork(
+  db: Database,
+  draft: InvoiceDraft & { billedUnitId: string | null },
+): Promise<InvoiceItem[]> {
+  if (draft.items.every(({ workEntryIds }) => workEntryIds?.length)) return draft.items;
   const records = await loadBillingRecords(db, draft.propertyId);
   const entries = listUnbilledWork(records).filter((entry) =>
     isWorkOfOccasion(entry, draft, records.visits),

@@ -27,7 +27,7 @@ export async function createNumberedInvoice(
 async function allocateNumber({ writer, user, device }: DocumentTransaction): Promise<string> {
   const seriesPrefix = buildSeriesPrefix(user.id, device.number);
   const counter = await getInvoiceCounter(writer.db, seriesPrefix);
-  const sequence = Math.max(counter, await findHighestSequence(writer.db, seriesPrefix)) + 1;
+  const sequence = (await findHighestSequence(writer.db, seriesPrefix, counter)) + 1;
   await raiseInvoiceCounter(writer.db, seriesPrefix, sequence);
   return buildInvoiceNumber(seriesPrefix, sequence);
 }

@@ -1,5 +1,5 @@
 import { getRecord } from '../../database/queries/records';
-import { listRunItems, resetPrintedItems, updateRunItem } from '../../database/queries/runItems';
+import { listRunItems, updateRunItem } from '../../database/queries/runItems';
 import { renderLetterBatch, type HeadedLetter } from '../../documents/frame/letterBatch';
 import { isSelfContained } from '../../documents/kinds';
 import { splitIntoChunks } from '../../domain/collections/splitIntoChunks';
@@ -15,6 +15,7 @@ import { loadLetterhead } from '../documents/letterhead';
 import { buildRecordLetter } from '../documents/letterRecords';
 import { printHtml } from '../documents/pdfFiles';
 import { buildReportLetter } from '../documents/storeReport';
+import { findStaleReason } from '../mail/attachmentChecks';
 import { ITEMS_PER_TRANSACTION, listDocumentsToSend } from './runItems';
 
 /** Receives the share of a job's letters that are laid out, from 0 to 1. */
@@ -63,7 +64,14 @@ export async function reprintRunLetters(
   kind: LetterRunKind,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  await resetPrintedItems(session.store.db, kind);
+  await session.store.write(async ({ db }) => {
+    for (const item of await listRunItems(db, kind, 'printed')) {
+      const [letter] = item.documents;
+      // A stale letter may have been posted, so it stays printed and its reminder is not voided.
+      if (letter && !(await findStaleReason(db, letter)))
+        await updateRunItem(db, item, { state: 'toPrint' });
+    }
+  });
   await printRunLetters(session, kind, onProgress);
 }
 

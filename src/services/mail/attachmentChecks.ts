@@ -1,11 +1,12 @@
 import { listDocumentEmails } from '../../database/queries/emails';
 import { findCancellation } from '../../database/queries/invoices';
-import { isOfObsoleteReminder } from '../../database/queries/reminders';
+import { createRecordReader } from '../../database/queries/recordReader';
 import type { Database } from '../../database/schema';
 import { getDocumentTitle } from '../../documents/kinds';
 import type { DocumentReference, StaleReason } from '../../domain/entities/email';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { getDeliveryStatus, hasAttachment, isSentOrQueued } from '../../domain/mail/delivery';
+import { isObsoleteReminderLetter } from '../../domain/reminders/reminderRecords';
 import { findVersionState } from '../documents/versionState';
 
 /** A document that is about to be sent. */
@@ -26,7 +27,8 @@ export async function findStaleReason(
     case 'invoice':
       return (await findCancellation(db, recordId)) ? 'invoiceCancelled' : null;
     case 'document':
-      if (await isOfObsoleteReminder(db, recordId)) return 'reminderObsolete';
+      if (await isObsoleteReminderLetter(createRecordReader(db), recordId))
+        return 'reminderObsolete';
       return (await findVersionState(db, recordId)) === 'current' ? null : 'documentOutdated';
     case 'formDoc':
       return null;

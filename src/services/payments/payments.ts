@@ -1,4 +1,5 @@
 import Decimal from 'decimal.js';
+import { isPaymentConfirmed } from '../../database/queries/bankBookings';
 import { findRecord, getRecord } from '../../database/queries/records';
 import type { RecordWriter } from '../../database/store';
 import type { AccountUser } from '../../domain/account/account';
@@ -82,8 +83,8 @@ export function voidPayment(
     const payment = await getRecord(writer.db, 'payment', paymentId);
     if (payment.voidsId)
       throw new AppError('invalidRecord', `payment ${paymentId} is itself a void`);
-    if (payment.bankBookingId) {
-      throw new AppError('forbidden', `payment ${paymentId} belongs to a bankBooking`);
+    if (payment.bankBookingId || (await isPaymentConfirmed(writer.db, paymentId))) {
+      throw new AppError('paymentConfirmed', `payment ${paymentId} belongs to a bankBooking`);
     }
     assertCanHandle(user, payment);
     const paymentVoid = buildVoid(payment, platform.clock.getNow().toISOString());

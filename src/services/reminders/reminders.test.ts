@@ -18,7 +18,7 @@ import { listEffectiveEntries } from '../../domain/work/workEntries';
 import { updateFirm } from '../firm/firmSettings';
 import { cancelInvoice } from '../invoices/cancelInvoice';
 import type { RunSession } from '../letterRuns/letterRun';
-import { printRunLetters } from '../letterRuns/runPrinting';
+import { printRunLetters, reprintRunLetters } from '../letterRuns/runPrinting';
 import { recordPayment } from '../payments/payments';
 import { voidReminder } from './reminders';
 
@@ -111,6 +111,15 @@ describe('an invoice for free work', () => {
     expect(await listReminders()).toEqual([]);
   });
 
+  test("is reminded at the recipient's corrected address", async () => {
+    const address = { street: 'Deichweg', houseNo: '7', postcode: '21029', city: 'Hamburg' };
+    await session.store.write((writer) =>
+      writer.updateRecord('contact', fixture.contactId, address),
+    );
+    await runReminders('2027-01-19');
+    expect(await readPrintJob()).toContain('Erika Müller Deichweg 7');
+  });
+
   test('can repeat a stage that was voided', async () => {
     await runReminders('2027-01-19');
     const [{ id }] = await listReminders();
@@ -173,6 +182,14 @@ describe('an invoice for statutory fees', () => {
     expect(await listReminders()).toContainEqual(
       expect.objectContaining({ amount: '8.33', feeInvoiceId: null }),
     );
+  });
+
+  test('keeps its printed reminder and the fee if the run is printed again after the payment', async () => {
+    await runReminders('2027-02-08');
+    await readPrintJob();
+    await payAmount('119.00');
+    await reprintRunLetters(session, 'reminders');
+    expect(await listReminders()).toHaveLength(1);
   });
 
   test('loses its reminder and the fee if it is paid before the letter is printed', async () => {

@@ -1,3 +1,4 @@
+import { listContacts } from '../../database/queries/contacts';
 import { loadFeeTable } from '../../database/queries/fees';
 import { loadOverdueInvoices } from '../../database/queries/overdueInvoices';
 import { findCancellation } from '../../database/queries/invoices';
@@ -13,13 +14,15 @@ import type { ReminderStage } from '../../domain/entities/reminder';
 import { AppError } from '../../domain/errors/appError';
 import { buildFeeItems } from '../../domain/fees/feeLines';
 import { calculateTotals } from '../../domain/invoices/invoiceTotals';
+import { sumOpenAmounts } from '../../domain/payments/invoiceAccount';
+import { buildDebtorRecipient } from '../../domain/reminders/debtorRecipient';
 import type { OverdueInvoice } from '../../domain/reminders/overdueInvoices';
-import { isReminderFeeDue, sumOpenAmounts } from '../../domain/reminders/reminderRecords';
+import { isReminderFeeDue } from '../../domain/reminders/reminderRecords';
 import type { DocumentTransaction } from '../documents/documentTransaction';
 import { storeReport } from '../documents/storeReport';
 import { findSourceReport } from '../documents/versionState';
+import { issueFeeDraft } from '../fees/feeInvoices';
 import { cancelInvoice } from '../invoices/cancelInvoice';
-import { issueInvoice } from '../invoices/issueInvoice';
 
 type Invoice = EntityRecord<'invoice'>;
 
@@ -67,7 +70,7 @@ export async function issueReminder(
   const id = deriveRecordId(invoiceId, `reminder/${stage}/${voids.length}`);
   const feeInvoice =
     stage === 'statutory'
-      ? await issueFeeInvoice(transaction, overdue.invoice, id)
+      ? await issueReminderFeeInvoice(transaction, overdue.invoice, id)
       : overdue.feeInvoice;
   const feeInvoices = feeInvoice ? [feeInvoice] : [];
   const { paymentTermDays } = await getRecord(writer.db, 'district', user.districtId);
@@ -119,17 +122,17 @@ export async function voidReminder(
  * KÜO Anlage 3 no. 4, as an invoice of its own: it then counts in balances, journals and exports
  * like any other. Null if no fee is due.
  */
-async function issueFeeInvoice(
+async function issueReminderFeeInvoice(
   transaction: DocumentTransaction,
-  { id, propertyId, recipient, number }: Invoice,
+  invoice: Invoice,
   reminderId: string,
 ): Promise<Invoice | null> {
   const {
     writer: { db },
     letterhead,
-    user,
     today,
   } = transaction;
+  const { id, propertyId, number } = invoice;
   const records = {
     invoices: await listPropertyRecords(db, 'invoice', propertyId),
     reminders: await listPropertyRecords(db, 'reminder', propertyId),
@@ -137,23 +140,20 @@ async function issueFeeInvoice(
   const items = buildFeeItems({ '4': 1 }, await loadFeeTable(db, today));
   // The master can set the row's rate to 0.
   if (!isReminderFeeDue(id, records) || calculateTotals(items, '0').total === '0.00') return null;
-  const { defaultTaxRate } = await getRecord(db, 'district', user.districtId);
-  const draft = {
+  return issueFeeDraft(transaction, {
     propertyId,
-    appointmentId: null,
-    recipient,
+    recipient: buildDebtorRecipient(invoice, {
+      property: await getRecord(db, 'property', propertyId),
+      contacts: await listContacts(db, propertyId),
+    }),
     serviceDate: today,
     // The fee is not for labour.
     items: items.map((item) => ({ ...item, isMaterial: true })),
-    taxRate: defaultTaxRate,
-    paidCash: false,
     // The reminder asks for one transfer of both amounts.
     avoidsDirectDebit: true,
     notes: getLocale(letterhead.language).t('reminder.feeNote', { number }),
-    isStatutoryFee: true,
     billedFees: [{ sourceId: reminderId, unitId: null }],
-  };
-  return issueInvoice(transaction, draft, null);
+  });
 }
 
 /** The unpaid invoice and its reminder, which the authority needs to see. */

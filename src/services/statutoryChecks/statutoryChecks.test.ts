@@ -9,6 +9,7 @@ import {
   type VisitFixture,
 } from '../../../test/support/visitFixture';
 import { saveSweepSignature } from '../../database/queries/sweepSignature';
+import { listUnbilledChecks } from '../../database/queries/unbilledFees';
 import type { CheckDraft } from '../../domain/statutoryChecks/checkFindings';
 import type { DocumentChoices } from '../../domain/statutoryChecks/documentPlan';
 import { isSurveyNoticeShort } from '../../domain/statutoryChecks/surveyNotice';
@@ -56,6 +57,8 @@ async function listInvoices() {
     .map((invoice) => ({ ...invoice, net: calculateTotals(invoice.items, '0').net }));
 }
 
+const listUnbilledRows = () => listUnbilledChecks(house.session.store.db, FIRST_DAY);
+
 async function readCertificate() {
   const documents = await house.listRecords('document');
   const certificate = documents.find(({ reportType }) => reportType.endsWith('Certificate'));
@@ -80,7 +83,22 @@ describe('a house with 9 m of flue and one stove', () => {
     stoveId = await house.addFireplace({ ...STOVE, chimneyId }, ['sweep']);
   });
 
+  test('owes no fee for a check for cause that finds no defects', async () => {
+    await makeCheck({ kind: 'causeCheck', cause: 'Rauch', minutes: 20 });
+
+    expect(await listUnbilledRows()).toEqual([]);
+  });
+
   describe('its survey', () => {
+    test('is listed at month’s end until it is billed', async () => {
+      const check = await makeCheck();
+      expect(await listUnbilledRows()).toMatchObject([{ check: { id: check.id } }]);
+
+      await issueDocuments(check);
+
+      expect(await listUnbilledRows()).toEqual([]);
+    });
+
     test('dates the stove’s last survey', async () => {
       await makeCheck();
 
@@ -371,6 +389,18 @@ describe('a block with 18 m of flue and a boiler in each flat', () => {
     }
     return { chimneyId, flatIds, boilerIds };
   }
+
+  test('is listed at month’s end until each owner is billed', async () => {
+    const [unitId] = (await addBlock(2)).flatIds;
+    await house.addRecord('contact', { role: 'owner', name: 'Anna Albers', unitId });
+    const check = await makeCheck();
+    await issueDocuments(check, { [unitId]: { issuesInvoice: false } });
+    expect(await listUnbilledRows()).toHaveLength(1);
+
+    await issueDocuments(check);
+
+    expect(await listUnbilledRows()).toEqual([]);
+  });
 
   test('costs 455.7 AW, or 637.98 € net, with 40 flats', async () => {
     await addBlock(40);

@@ -87,6 +87,7 @@ export const monthEndScenes: Scene[] = [
     [addMonth, pressControl('common:tabs.Documents', 'tab'), pressControl('monthEnd:title')],
     [
       billing,
+      defineScreen('UnbilledFees', [pressControl('monthEnd:fees.title')]),
       defineScreen(
         'Reminders',
         [pressControl('letterRuns:reminders.title'), waitForText(/\d+ (selected|gewählt)/)],

@@ -76,19 +76,19 @@ async function overlapsBillingRun(
   others: Invoice[],
 ): Promise<boolean> {
   if (invoice.cancelsInvoiceId) return false;
-  const rivals = listInvoicesInForce(others).filter(
+  const candidates = listInvoicesInForce(others).filter(
     (other) =>
       (other.isFromBillingRun || invoice.isFromBillingRun) &&
       isIssuedSinceService(other, invoice) &&
       isIssuedSinceService(invoice, other),
   );
-  if (rivals.length === 0) return false;
+  if (candidates.length === 0) return false;
   const records = {
     entries: listEffectiveEntries(await listCurrentRecords(unit, 'workEntry', invoice.propertyId)),
     visits: await listCurrentRecords(unit, 'visit', invoice.propertyId),
   };
   const billedIds = new Set(listBilledIds(invoice, records));
-  return rivals.some((other) => listBilledIds(other, records).some((id) => billedIds.has(id)));
+  return candidates.some((other) => listBilledIds(other, records).some((id) => billedIds.has(id)));
 }
 
 /** Spares the invoices of earlier months a look at the property's work. */

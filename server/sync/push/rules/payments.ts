@@ -4,6 +4,7 @@ import { AppError } from '../../../../src/domain/errors/appError';
 import { buildAccounts, calculateBalance } from '../../../../src/domain/payments/invoiceAccount';
 import { buildVoid, listEffectivePayments } from '../../../../src/domain/payments/payments';
 import { listChangedFields } from '../../../../src/domain/sync/recordValues';
+import { loadConfirmedIds } from '../../../banking/bankingQueries';
 import { toRecord, type RecordState } from '../../write/recordState';
 import type { PushContext } from '../pushContext';
 import { flagForReview } from '../reviewFlags';
@@ -43,6 +44,8 @@ async function checkVoid({ unit }: PushContext, payment: Payment, voidsId: strin
   const target = toRecord(await unit.cache.getState('payment', voidsId)) as Payment;
   if (target.voidsId)
     throw new AppError('invalidRecord', `payment.voidsId ${voidsId} is itself a void`);
+  if ((await loadConfirmedIds(unit, [target])).has(voidsId))
+    throw new AppError('paymentConfirmed', `A bankBooking confirms payment ${voidsId}`);
   const differingFields = listChangedFields(payment, buildVoid(target, payment.createdAt));
   if (differingFields.length > 0) {
     throw new AppError(

@@ -26,6 +26,7 @@ export const fields: typeof english = {
   batchId: 'Lastschriftdatei',
   bic: 'BIC',
   billedFees: 'Berechnete Gebühren',
+  billedUnitId: 'Berechnete Wohnung',
   billingUnit: 'Preis je',
   body: 'Nachricht',
   breakMinutes: 'Mittagspause in Minuten',

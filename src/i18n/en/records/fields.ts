@@ -25,6 +25,7 @@ export const fields = {
   batchId: 'Direct-debit file',
   bic: 'BIC',
   billedFees: 'Billed fees',
+  billedUnitId: 'Billed flat',
   billingUnit: 'Price per',
   body: 'Message',
   breakMinutes: 'Lunch break in minutes',
