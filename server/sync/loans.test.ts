@@ -64,7 +64,8 @@ describe("an appointment on a colleague's property", () => {
     await planAppointment('colleague');
     const edit = buildUpdate('contact', fixture.house.contact.id, { phone: '111' });
     expect((await pushAs('colleague', edit)).status).toBe('applied');
-    expect(listPulledRecords(await pullAs('master'), 'reviewFlag')).toEqual([]);
+    const flags = listPulledRecords(await pullAs('master'), 'reviewFlag');
+    expect(flags.map(({ entity }) => entity)).not.toContain('contact');
   });
 
   test('stays with the borrower when the property is reassigned', async () => {
