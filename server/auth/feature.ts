@@ -16,6 +16,9 @@ export const authFeature: ServerFeature<AuthContext> = {
     // A 401 would end the session of a user who only mistyped their current password.
     wrongPassword: 403,
     emailTaken: 409,
+    alreadyInvited: 409,
+    invitationRedeemed: 409,
+    memberHasWork: 409,
     lastMaster: 409,
     invitationNotSent: 502,
   },

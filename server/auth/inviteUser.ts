@@ -5,6 +5,7 @@ import {
   type NewUser,
 } from '../../src/domain/account/accountSchemas';
 import { AppError } from '../../src/domain/errors/appError';
+import type { ServerDatabase } from '../database/database';
 import { parseInput } from '../http/validation';
 import { requireMailer } from '../mail/mailer';
 import { writeToDistrict, type DistrictWriter } from '../sync/districtWriter';
@@ -14,7 +15,7 @@ import { findAccount } from './accounts';
 import type { AuthContext } from './authContext';
 import { requireMaster, type Principal } from './principal';
 import { countAttempt } from './rateLimit';
-import { insertUser, writeAsMaster } from './users';
+import { getDistrictUser, insertUser, revokeAccount, writeAsMaster } from './users';
 
 interface Invitation extends NewUser {
   language: MailLanguage;
@@ -22,7 +23,7 @@ interface Invitation extends NewUser {
   serverUrl: string;
 }
 
-/** Adds the user and e-mails them a code. Inviting them again before they redeem it sends another. */
+/** Adds the user and e-mails them a code. Inviting them again, by the same name, sends another. */
 export async function inviteUser(
   context: AuthContext,
   master: Principal,
@@ -67,6 +68,53 @@ export function createInvitationCode(
   });
 }
 
+/**
+ * Deletes the credential, which frees the address and takes the user off the team. Their record
+ * stays, deactivated, because the history and offline devices may refer to it.
+ */
+export function withdrawInvitation(
+  context: AuthContext,
+  master: Principal,
+  userId: string,
+): Promise<void> {
+  return writeAsMaster(context, master, async (writer) => {
+    const { db } = writer;
+    const user = await getDistrictUser(db, master.districtId, userId);
+    // This also waits for a redemption that is under way.
+    await db.deleteFrom('accountCode').where('userId', '=', userId).execute();
+    const credential = await db
+      .deleteFrom('credential')
+      .where('userId', '=', userId)
+      .where('passwordHash', 'is', null)
+      .where('userId', 'not in', db.selectFrom('device').select('userId'))
+      .returning('userId')
+      .executeTakeFirst();
+    if (!credential) {
+      throw new AppError('invitationRedeemed', `user ${userId} has a password or a device`);
+    }
+    if (await hasWorkload(db, userId)) {
+      throw new AppError('memberHasWork', `user ${userId} has properties or planned appointments`);
+    }
+    await revokeAccount(context, writer, user);
+  });
+}
+
+async function hasWorkload(db: ServerDatabase, userId: string): Promise<boolean> {
+  const plannedAppointments = db
+    .selectFrom('appointment')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('status', '=', 'planned');
+  const record = await db
+    .selectFrom('property')
+    .select('id')
+    .where('assignedUserId', '=', userId)
+    .unionAll(plannedAppointments)
+    .limit(1)
+    .executeTakeFirst();
+  return record !== undefined;
+}
+
 async function saveInvitedUser(
   writer: DistrictWriter,
   districtId: string,
@@ -75,6 +123,12 @@ async function saveInvitedUser(
   const account = await findAccount(writer.db, 'email', newUser.email);
   const isAlreadyInvited = account?.user.districtId === districtId && account.passwordHash === null;
   if (!isAlreadyInvited) return insertUser(writer, districtId, newUser, null);
-  await writer.updateRecord('user', account.user.id, { ...newUser, active: true });
+  const { id, name } = account.user;
+  if (name.toLowerCase() !== newUser.name.toLowerCase()) {
+    throw new AppError('alreadyInvited', `${newUser.email} is already invited as ${name}`, {
+      name,
+    });
+  }
+  await writer.updateRecord('user', id, { ...newUser, active: true });
   return { ...account.user, ...newUser };
 }

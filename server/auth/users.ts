@@ -53,14 +53,20 @@ export function deactivateUser(
   return writeAsMaster(context, master, async (writer) => {
     const user = await getDistrictUser(writer.db, master.districtId, userId);
     await requireAnotherMaster(writer.db, user);
-    await writer.updateRecord('user', userId, { active: false });
-    await writer.db.deleteFrom('accountCode').where('userId', '=', userId).execute();
-    await signOutUser(writer.db, userId);
-    await logRevocation(
-      { ...context, db: writer.db },
-      { kind: 'account', districtId: user.districtId, subjectId: userId },
-    );
+    await revokeAccount(context, writer, user);
   });
+}
+
+export async function revokeAccount(
+  context: AuthContext,
+  writer: DistrictWriter,
+  { id: userId, districtId }: AccountUser,
+): Promise<void> {
+  const { db } = writer;
+  await writer.updateRecord('user', userId, { active: false });
+  await db.deleteFrom('accountCode').where('userId', '=', userId).execute();
+  await signOutUser(db, userId);
+  await logRevocation({ ...context, db }, { kind: 'account', districtId, subjectId: userId });
 }
 
 /** Signs the user out, because the app learns its role at sign-in. */
@@ -119,7 +125,7 @@ export async function writeAsMaster<Result>(
   return writeToDistrict(context, master.districtId, author, work);
 }
 
-async function getDistrictUser(
+export async function getDistrictUser(
   db: ServerDatabase,
   districtId: string,
   userId: string,

@@ -203,6 +203,14 @@ test('queues no job for a message that went to the mail app', async () => {
   expect([status, await countJobs(email.id)]).toEqual(['applied', 0]);
 });
 
+test('delivers to a domain with umlauts, in its ASCII form', async () => {
+  toAddress = 'info@müller-bau.example';
+  await pushAndDeliverEmail();
+  // smtp-server decodes the envelope's domain, but not the header's.
+  const { headerLines } = await smtp.takeMessage(toAddress);
+  expect(headerLines).toContainEqual({ key: 'to', line: 'To: info@xn--mller-bau-q9a.example' });
+});
+
 test('retries after a temporary refusal', async () => {
   const logWarning = jest.spyOn(server.context.log, 'warn');
   smtp.refusals.set(toAddress, 451);

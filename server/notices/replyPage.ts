@@ -1,5 +1,6 @@
 import { formatAddress } from '../../src/domain/addresses/addressFormat';
-import { buildContactLinks } from '../../src/domain/addresses/contactLinks';
+import { buildEmailLink, buildPhoneLink } from '../../src/domain/addresses/contactLinks';
+import { listPhoneNumbers } from '../../src/domain/addresses/phoneNumbers';
 import type { TimeSpan } from '../../src/domain/calendar/timeSpan';
 import { TASK_TYPES } from '../../src/domain/entities/appointment';
 import { MAX_NOTE_LENGTH } from '../../src/domain/entities/noticeReply';
@@ -179,11 +180,15 @@ function renderForm(kind: ReplyForm['kind'], shownSpan: TimeSpan | null, fields:
 
 function renderFooter({ t }: NoticeLocale, { district }: LinkedAppointment): Html {
   const { phone, email } = district;
-  const links = buildContactLinks({ phone, email, mobile: null }, district, 'web');
+  const phoneNumbers = listPhoneNumbers(phone);
+  // A single number keeps its notes, such as the office hours.
+  const phoneLinks = phoneNumbers.map((number) => {
+    const label = phoneNumbers.length === 1 ? phone : number;
+    return html`<a href="${buildPhoneLink('call', number)}">${label}</a>`;
+  });
   return html`<footer>
-    ${(links.call ?? links.email) && html`<p>${t('page.contact')}</p>`}
-    ${links.call && html`<a href="${links.call}">${phone}</a>`}
-    ${links.email && html`<a href="${links.email}">${email}</a>`}
+    ${(phoneLinks.length > 0 || email) && html`<p>${t('page.contact')}</p>`} ${phoneLinks}
+    ${email && html`<a href="${buildEmailLink(email)}">${email}</a>`}
     <p class="hint">${joinDetails([district.firmName, formatAddress(district)])}</p>
   </footer>`;
 }

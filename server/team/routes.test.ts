@@ -1,5 +1,6 @@
 import type { TeamMember } from '../../src/domain/district/team';
 import { setUpAuthFixture } from '../../test/support/authFixture';
+import { insertServerRecords } from '../../test/support/syncRequests';
 import {
   createTestDistrict,
   createTestEmail,
@@ -7,6 +8,7 @@ import {
   TEST_PASSWORD,
   type TestAccount,
 } from '../../test/support/testAccounts';
+import { buildTestHouse } from '../../test/support/testRecords';
 import { INVITATION_LIFETIME_DAYS } from '../auth/accountCodes';
 
 const DAY_MS = 24 * 60 * 60_000;
@@ -44,6 +46,7 @@ async function redeemInvitation(email: string) {
 const ACTION_URLS = {
   deactivate: ({ user }: TestAccount) => `/team/members/${user.id}/deactivate`,
   reactivate: ({ user }: TestAccount) => `/team/members/${user.id}/reactivate`,
+  withdraw: ({ user }: TestAccount) => `/team/members/${user.id}/withdraw-invitation`,
   revoke: ({ device }: TestAccount) => `/team/devices/${device.id}/revoke`,
 };
 
@@ -86,6 +89,26 @@ describe('invitations', () => {
     expect(await redeemInvitation(email)).toMatchObject({ status: 200, user: { id } });
   });
 
+  it('refuses a second name for an invited address, and keeps the first', async () => {
+    const email = createTestEmail();
+    await sendInvitation(email);
+
+    expect(await sendInvitation(email, { name: 'Otto Anders' })).toMatchObject({
+      status: 409,
+      code: 'alreadyInvited',
+      params: { name: 'Nora Neu' },
+    });
+    expect(await findMember(email)).toMatchObject({ name: 'Nora Neu' });
+  });
+
+  it('lets a member whose domain has umlauts sign in', async () => {
+    const email = 'nora@müller-bau.example';
+    await sendInvitation(email);
+    await redeemInvitation(email);
+
+    expect(await fixture.logIn(email, TEST_PASSWORD)).toMatchObject({ status: 200 });
+  });
+
   it('names the server URL in the e-mail', async () => {
     const email = createTestEmail();
     await sendInvitation(email, { language: 'en' });
@@ -96,12 +119,60 @@ describe('invitations', () => {
 
   it.each([
     [{ email: 'no address' }, 'invalidRequest'],
+    [{ email: 'foo@bar' }, 'invalidRequest'],
+    [{ email: undefined }, 'invalidRequest'],
     [{ name: ' ' }, 'invalidRequest'],
     [{ role: 'operator' }, 'invalidRequest'],
     [{ language: 'fr' }, 'invalidRequest'],
     [{ serverUrl: 'not a URL' }, 'invalidServerAddress'],
   ])('rejects %j', async (overrides, code) => {
     expect(await sendInvitation(createTestEmail(), overrides)).toMatchObject({ status: 400, code });
+  });
+});
+
+describe('withdrawing an invitation', () => {
+  let email: string;
+  let userId: string;
+
+  function withdrawInvitation(id = userId) {
+    return postAs(fixture.master, `/team/members/${id}/withdraw-invitation`);
+  }
+
+  beforeEach(async () => {
+    email = createTestEmail();
+    userId = (await sendInvitation(email)).id;
+  });
+
+  it('removes the member from the team', async () => {
+    await withdrawInvitation();
+    expect(await findMember(email)).toBeUndefined();
+  });
+
+  it('invalidates the code', async () => {
+    await withdrawInvitation();
+    expect(await redeemInvitation(email)).toMatchObject({ code: 'invalidCode' });
+  });
+
+  it('frees the address for another name', async () => {
+    await withdrawInvitation();
+    expect(await sendInvitation(email, { name: 'Otto Anders' })).toMatchObject({ status: 201 });
+  });
+
+  it('is refused while the member has a property', async () => {
+    const { server, master } = fixture;
+    const { property } = buildTestHouse(userId);
+    await insertServerRecords(server, master.user.districtId, { property: [property] });
+
+    expect(await withdrawInvitation()).toMatchObject({ status: 409, code: 'memberHasWork' });
+    expect(await findMember(email)).toMatchObject({ status: 'invited' });
+  });
+
+  it('is refused for a member who has signed in', async () => {
+    const { employee } = fixture;
+    expect(await withdrawInvitation(employee.user.id)).toMatchObject({
+      code: 'invitationRedeemed',
+    });
+    expect(await fixture.checkAccess(employee)).toBe('valid');
   });
 });
 

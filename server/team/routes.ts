@@ -5,7 +5,7 @@ import { invitationSchema } from '../../src/domain/district/team';
 import { textSchema, uuidSchema } from '../../src/domain/entities/schemas';
 import type { AuthContext } from '../auth/authContext';
 import { revokeDevice } from '../auth/devices';
-import { inviteUser } from '../auth/inviteUser';
+import { inviteUser, withdrawInvitation } from '../auth/inviteUser';
 import { requireMaster } from '../auth/principal';
 import { deactivateUser, reactivateUser, setDeputyMark } from '../auth/users';
 import { parseInput } from '../http/validation';
@@ -26,6 +26,11 @@ export function registerTeamRoutes(app: FastifyInstance, context: AuthContext): 
     const serverUrl = parseServerAddress(invitation.serverUrl, ['https:', `${protocol}:`]);
     const user = await inviteUser(context, principal, { ...invitation, serverUrl }, ip);
     return reply.status(201).send(user);
+  });
+
+  app.post('/team/members/:userId/withdraw-invitation', async ({ principal, params }, reply) => {
+    await withdrawInvitation(context, principal, parseInput(memberParamsSchema, params).userId);
+    return reply.status(204).send();
   });
 
   app.post('/team/members/:userId/deactivate', async ({ principal, params }, reply) => {

@@ -1,4 +1,3 @@
-import {} from '../../src/domain/dates/calendarDate';
 import {
   expect,
   getToday,
@@ -9,7 +8,7 @@ import {
   test,
   waitForSync,
 } from './support';
-import { chooseOption, getRow, pressButton } from './support/controls';
+import { chooseOption, fillFields, getRow, pressButton } from './support/controls';
 import { openSetting } from './support/settingsSteps';
 
 test('a revoked device is signed out at once', async ({ district, signIn }) => {
@@ -23,6 +22,23 @@ test('a revoked device is signed out at once', async ({ district, signIn }) => {
 
   await expect(page.getByText(/Revoked on/)).toBeVisible();
   await expect(employeePage.getByText(/access has been withdrawn/)).toBeVisible();
+});
+
+test('a pending invitation is withdrawn', async ({ signIn }) => {
+  const page = await signIn('master');
+  await openSetting(page, 'Team');
+  await pressButton(page, 'Invite a member');
+  await fillFields(page, { Name: 'Nora Neu', 'E-mail': 'nora@müller-bau.example' });
+  await pressButton(page, 'Send invitation');
+  await getRow(page, 'Nora Neu').click();
+  await page.getByRole('button', { name: 'Deactivate' }).scrollIntoViewIfNeeded();
+  await page.screenshot({ path: '.data/s2.png' }); //TMP
+
+  await pressButton(page, 'Withdraw invitation');
+  await page.getByRole('dialog').getByRole('button', { name: 'Withdraw invitation' }).click();
+
+  await page.getByText('Invitation withdrawn').waitFor();
+  await expect(page.getByText('Nora Neu')).toHaveCount(0);
 });
 
 test('deactivating an employee leads to handing their work over', async ({ district, signIn }) => {

@@ -1,4 +1,3 @@
-import { domainToASCII } from 'node:url';
 import { isEmailAddress } from '../../../src/domain/mail/emailAddress';
 import { getParsedValue, type ParsedValue } from './parsedValue';
 
@@ -30,10 +29,6 @@ export function parseEmail(text: string): ParsedValue<string> {
     : { value };
 }
 
-/** A domain with umlauts is stored in the ASCII form that mail servers take. */
 function normalizeEmail(text: string): string {
-  return (/<(.+)>$/.exec(text)?.[1] ?? text)
-    .toLowerCase()
-    .replace(/^mailto:/, '')
-    .replace(/(?<=@).*[äöüß].*/, (domain) => domainToASCII(domain));
+  return (/<(.+)>$/.exec(text)?.[1] ?? text).toLowerCase().replace(/^mailto:/, '');
 }

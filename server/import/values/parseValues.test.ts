@@ -185,7 +185,7 @@ describe('identifiers', () => {
 
   test.each([
     ['Anna <Anna@Example.com>', 'anna@example.com'],
-    ['info@krüger.example', 'info@xn--krger-lva.example'],
+    ['Info@Krüger.example', 'info@krüger.example'],
   ])('reads the e-mail address %s', (text, value) => {
     expect(parseEmail(text)).toEqual({ value });
   });

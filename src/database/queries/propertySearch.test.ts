@@ -95,6 +95,21 @@ describe('searchProperties', () => {
     expect(await searchAddresses(input)).toEqual(['Lindenstraße 2 a']);
   });
 
+  test.each([
+    'Nr. 204170',
+    'Nr.\u00a0204170',
+    'No. 204170',
+    'Kd.-Nr.: 204170',
+    'Kundennummer 204170',
+    '#204170',
+  ])('ignores the label in %j', async (input) => {
+    expect(await searchAddresses(input)).toEqual(['Alte Lindenstr. 2']);
+  });
+
+  test('ignores the label of a house number', async () => {
+    expect(await searchAddresses('Lindenstraße Nr. 12')).toEqual(['Lindenstraße 12']);
+  });
+
   test('keeps a result at every keystroke', async () => {
     const input = 'Jan Strauß, Lindenstraße 12';
     for (let length = 1; length <= input.length; length += 1) {
@@ -116,6 +131,13 @@ describe('searchProperties', () => {
     const input = Array.from({ length: 100 }, (_, index) => index).join(' ');
     expect(await searchAddresses(input.slice(0, MAX_SEARCH_LENGTH))).toEqual([]);
   });
+
+  test.each(['ahrens', 'ahrens lindenstr 10', 'hafenweg 2'])(
+    'returns the owner whom %j finds',
+    async (input) => {
+      expect(await searchProperties(store.db, input, 50)).toMatchObject([{ name: 'Uwe Ahrens' }]);
+    },
+  );
 
   test('returns the operator rather than the owner', async () => {
     expect(await searchProperties(store.db, 'lindenstr 10', 1)).toMatchObject([

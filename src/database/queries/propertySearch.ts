@@ -20,6 +20,7 @@ export interface SearchResult extends Address, ContactChannels {
   propertyId: string;
   customerNo: string;
   assignedUserId: string;
+  country: string | null;
   lat: number | null;
   lon: number | null;
   contactId: string | null;
@@ -29,6 +30,7 @@ export interface SearchResult extends Address, ContactChannels {
   contactHouseNo: string | null;
   contactPostcode: string | null;
   contactCity: string | null;
+  contactCountry: string | null;
 }
 
 /** Keeps a statement within SQLite's limits. A search field must not accept more. */
@@ -42,6 +44,7 @@ const RESULT_COLUMNS = [
   'property.houseNo',
   'property.postcode',
   'property.city',
+  'property.country',
   'property.lat',
   'property.lon',
   'contact.id as contactId',
@@ -54,9 +57,10 @@ const RESULT_COLUMNS = [
   'contact.houseNo as contactHouseNo',
   'contact.postcode as contactPostcode',
   'contact.city as contactCity',
+  'contact.country as contactCountry',
 ] as const;
 
-/** The matching properties in address order, each with the contact to ring for. */
+/** The matches in address order, each with the contact that was found, or the one to ring for. */
 export function searchProperties(
   db: Database,
   input: string,
@@ -90,6 +94,9 @@ export function searchProperties(
         selectFrom('contact')
           .select('contact.id')
           .whereRef('contact.propertyId', '=', 'property.id')
+          .where(({ or }) =>
+            or([matchAllTerms('property', query), matchContactWithProperty(query)]),
+          )
           .orderBy(DOOR_CONTACT_ORDER)
           .limit(1),
       ),

@@ -1,6 +1,7 @@
 import * as yup from 'yup';
 import { textSchema, uuidSchema } from '../entities/schemas';
 import { USER_ROLES } from '../entities/user';
+import { isEmailAddress } from '../mail/emailAddress';
 
 export const PASSWORD_LENGTH = { min: 10, max: 200 } as const;
 export const MAIL_LANGUAGES = ['de', 'en'] as const;
@@ -8,14 +9,15 @@ export type MailLanguage = (typeof MAIL_LANGUAGES)[number];
 
 // RFC 5321, section 4.5.3.1.3.
 const MAXIMUM_EMAIL_LENGTH = 254;
+const INVALID_EMAIL_MESSAGE = '${path} must be a valid email';
 
-export const emailSchema = yup
-  .string()
+/** Names an existing account. Version 1.0 created some that `isEmailAddress` would lock out. */
+export const emailSchema = textSchema
   .trim()
   .lowercase()
   .required()
   .max(MAXIMUM_EMAIL_LENGTH)
-  .email();
+  .matches(/^[^\s@]+@[^\s@]+$/, { name: 'email', message: INVALID_EMAIL_MESSAGE });
 
 const passwordSchema = yup.string().required().max(PASSWORD_LENGTH.max);
 export const newPasswordSchema = passwordSchema.min(PASSWORD_LENGTH.min);
@@ -50,7 +52,7 @@ export const passwordChangeSchema = yup.object({
 });
 
 export const newUserSchema = yup.object({
-  email: emailSchema,
+  email: emailSchema.test('email', INVALID_EMAIL_MESSAGE, isEmailAddress),
   name: textSchema.trim().required(),
   role: yup.string().oneOf(USER_ROLES).required(),
 });

@@ -1,4 +1,5 @@
 import { formatAddress, type Address } from './addressFormat';
+import { listPhoneNumbers, toDialString } from './phoneNumbers';
 
 export interface ContactChannels {
   phone: string | null;
@@ -7,38 +8,39 @@ export interface ContactChannels {
 }
 
 export interface MapLocation extends Address {
+  country: string | null;
   lat?: number | null;
   lon?: number | null;
 }
 
-export type ContactAction = 'call' | 'email' | 'text' | 'map';
+export type PhoneAction = 'call' | 'text';
+export type ContactAction = PhoneAction | 'email' | 'map';
 
-/** The URL of each action, or null if its data is missing. */
-export function buildContactLinks(
+const PHONE_SCHEMES = { call: 'tel', text: 'sms' };
+
+/** A call can go to every number. A text message goes to a mobile one, if there is any. */
+export function listActionNumbers(
   channels: ContactChannels | undefined,
-  location: MapLocation,
-  operatingSystem: string,
-): Record<ContactAction, string | null> {
-  const phone = toDialString(channels?.phone);
-  const mobile = toDialString(channels?.mobile);
-  const email = channels?.email?.trim();
+): Record<PhoneAction, string[]> {
+  const phoneNumbers = listPhoneNumbers(channels?.phone);
+  const mobileNumbers = listPhoneNumbers(channels?.mobile);
   return {
-    call: phone || mobile ? `tel:${phone || mobile}` : null,
-    text: phone || mobile ? `sms:${mobile || phone}` : null,
-    email: email ? `mailto:${encodeURIComponent(email).replace('%40', '@')}` : null,
-    map: buildMapLink(location, operatingSystem),
+    call: [...new Set([...phoneNumbers, ...mobileNumbers])],
+    text: mobileNumbers.length > 0 ? mobileNumbers : phoneNumbers,
   };
 }
 
-/** The first number in `text`, without the `(0)` that follows a country code. */
-function toDialString(text: string | null | undefined): string {
-  const [firstNumber = ''] = text?.match(/\+?\d[\d\s()./–-]*/) ?? [];
-  return firstNumber.replace('(0)', '').replace(/[^\d+]/g, '');
+export function buildPhoneLink(action: PhoneAction, number: string): string {
+  return `${PHONE_SCHEMES[action]}:${toDialString(number)}`;
 }
 
-function buildMapLink(location: MapLocation, operatingSystem: string): string {
-  const address = encodeURIComponent(formatAddress(location));
-  const { lat, lon } = location;
+export function buildEmailLink(email: string): string {
+  return `mailto:${encodeURIComponent(email.trim()).replace('%40', '@')}`;
+}
+
+export function buildMapLink(location: MapLocation, operatingSystem: string): string {
+  const { country, lat, lon } = location;
+  const address = encodeURIComponent([formatAddress(location), country].filter(Boolean).join(', '));
   const coordinates = lat != null && lon != null ? `${lat},${lon}` : null;
   if (operatingSystem === 'ios') {
     return `https://maps.apple.com/?q=${address}${coordinates ? `&ll=${coordinates}` : ''}`;

@@ -1,5 +1,5 @@
 import * as yup from 'yup';
-import { isEmailAddress } from '../mail/emailAddress';
+import { isStorableEmailAddress } from '../mail/emailAddress';
 import { describeEntity } from './description';
 import { field, optional, withDefault } from './fields';
 import { uuidSchema } from './schemas';
@@ -87,7 +87,7 @@ export const email = describeEntity(
     ],
     serverFields: ['status', 'failureReason', 'sentAt'],
     findViolation: ({ toAddress }) =>
-      isEmailAddress(toAddress)
+      isStorableEmailAddress(toAddress)
         ? null
         : { field: 'toAddress', message: 'must be exactly one e-mail address' },
   },

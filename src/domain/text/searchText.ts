@@ -2,6 +2,9 @@
 const BASE_LETTERS: Record<string, string> = { ß: 'ss', ı: 'i', ł: 'l', ø: 'o', đ: 'd' };
 
 const SHORT_NUMBER_PATTERN = /^\d{1,3}[a-z]?$/;
+// In normalized spelling: `Nr. 10006`, `Kd.-Nr.: K-0815` or `#10006`.
+const NUMBER_LABEL_PATTERN =
+  /(\b((kunden|kd|haus|rechnungs|customer) ?)?(nr|nummer|no|number)[: ]+|# ?)(?=([a-z]{1,3} )?\d)/g;
 
 export interface SearchTerm {
   text: string;
@@ -33,7 +36,7 @@ export function buildSearchText(parts: readonly (string | null)[]): string {
 
 /** Leaves `str` as typed, because it may be the start of Strauß. */
 export function parseSearchQuery(input: string): SearchQuery {
-  const text = normalizeSpelling(input);
+  const text = normalizeSpelling(input).replace(NUMBER_LABEL_PATTERN, '');
   // A number on its own may be the start of a customer number.
   const hasName = /[a-z]{3}/.test(text);
   return {
@@ -41,7 +44,7 @@ export function parseSearchQuery(input: string): SearchQuery {
       text: word,
       isHouseNumber: hasName && SHORT_NUMBER_PATTERN.test(word),
     })),
-    numbers: splitWords(buildSearchText([input])).filter((word) => /^\d/.test(word)),
+    numbers: splitWords(buildSearchText([text])).filter((word) => /^\d/.test(word)),
   };
 }
 

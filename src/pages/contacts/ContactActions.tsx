@@ -5,12 +5,16 @@ import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
-import { IconButton, useAction } from '../../components';
+import { IconButton, useAction, useActionSheet } from '../../components';
 import {
-  buildContactLinks,
+  buildEmailLink,
+  buildMapLink,
+  buildPhoneLink,
+  listActionNumbers,
   type ContactAction,
   type ContactChannels,
   type MapLocation,
+  type PhoneAction,
 } from '../../domain/addresses/contactLinks';
 import { usePlatform } from '../../hooks/usePlatform';
 import { spacing } from '../../theme';
@@ -32,22 +36,48 @@ export function ContactActions({
   actions = ALL_ACTIONS,
   isCompact,
 }: ContactActionsProps): ReactElement {
+  const { t } = useTranslation('contacts');
   const { links } = usePlatform();
-  const urls = buildContactLinks(channels, location, Platform.OS);
+  const chooseAction = useActionSheet();
+  const numbers = listActionNumbers(channels);
+  const email = channels?.email?.trim() ?? '';
+  const isAvailable = {
+    call: numbers.call.length > 0,
+    text: numbers.text.length > 0,
+    email: email !== '',
+    map: true,
+  };
+
+  function chooseNumber(action: PhoneAction): Promise<void> | undefined {
+    const choices = numbers[action].map((number) => ({
+      icon: ACTION_ICONS[action],
+      label: number,
+      onPress: () => links.openUrl(buildPhoneLink(action, number)),
+    }));
+    if (choices.length === 1) return choices[0]?.onPress();
+    // The notes in a field say whose number it is, and when to use it.
+    const notes = [channels?.phone, channels?.mobile].filter((text) => /[a-z]/i.test(text ?? ''));
+    return chooseAction({
+      title: t(`actions.${action}`),
+      message: notes.join('\n'),
+      actions: choices,
+    });
+  }
+
   const openLink = useAction((action: ContactAction) => {
-    const url = urls[action];
-    return url && links.openUrl(url);
+    if (action === 'map') return links.openUrl(buildMapLink(location, Platform.OS));
+    return action === 'email' ? links.openUrl(buildEmailLink(email)) : chooseNumber(action);
   });
   return (
     <View style={isCompact ? styles.spread : styles.spaced}>
       {actions
-        .filter((action) => isCompact || urls[action])
+        .filter((action) => isCompact || isAvailable[action])
         .map((action) => (
           <ActionButton
             key={action}
             action={action}
             isCompact={isCompact}
-            isDisabled={!urls[action]}
+            isDisabled={!isAvailable[action]}
             onPress={openLink}
           />
         ))}

@@ -22,6 +22,7 @@ export function ContactsSection({ file, unitId }: ContactsSectionProps): ReactEl
   const { getFieldLabel, getValueLabel } = useRecordLabels();
   const propertyId = file.property.id;
   const contacts = file.contacts.filter((contact) => contact.unitId === (unitId ?? null));
+  const isOnlyInFlats = !unitId && file.contacts.length > 0;
   const { visibleItems, showAllButton } = useExpandableList(contacts);
 
   function openContact(contactId: string): void {
@@ -32,7 +33,7 @@ export function ContactsSection({ file, unitId }: ContactsSectionProps): ReactEl
   return (
     <Section
       title={t('title')}
-      hint={contacts.length === 0 ? t('noContacts') : undefined}
+      hint={contacts.length === 0 ? t(isOnlyInFlats ? 'onlyInFlats' : 'noContacts') : undefined}
       action={{
         icon: Add,
         label: t('addContact'),

@@ -31,6 +31,7 @@ function getLocation(result: SearchResult): MapLocation {
     houseNo: result.contactHouseNo,
     postcode: result.contactPostcode,
     city: result.contactCity,
+    country: result.contactCountry,
   };
 }
 
@@ -48,12 +49,13 @@ export const SearchResultCard = memo(function SearchResultCard({
   const contactId = isContact ? (result.contactId ?? undefined) : undefined;
   const location = getLocation(result);
   const customerNo = result.customerNo && t('customerNo', { customerNo: result.customerNo });
+  const roleLabel = role && getValueLabel('contactRole', role);
   const summary = isContact
     ? {
         icon: User,
         title: result.name ?? '',
         detail: joinDetails([
-          role && getValueLabel('contactRole', role),
+          roleLabel,
           result.contactStreet && formatStreetLine(result),
           customerNo,
         ]),
@@ -61,7 +63,7 @@ export const SearchResultCard = memo(function SearchResultCard({
     : {
         icon: Home,
         title: formatStreetLine(result),
-        detail: joinDetails([result.name, customerNo]),
+        detail: joinDetails([result.name, role === 'owner' && roleLabel, customerNo]),
       };
 
   function openAddress(): void {

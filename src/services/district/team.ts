@@ -13,6 +13,10 @@ export function inviteMember(
   return postTeamChange(session, '/team/invitations', { name, email, role, language, serverUrl });
 }
 
+export function withdrawInvitation(session: TeamSession, userId: string): Promise<void> {
+  return postTeamChange(session, `/team/members/${userId}/withdraw-invitation`);
+}
+
 export function deactivateMember(session: TeamSession, userId: string): Promise<void> {
   return postTeamChange(session, `/team/members/${userId}/deactivate`);
 }

@@ -1,5 +1,6 @@
 import Send2 from 'iconsax-react-nativejs/dist/cjs/Send2';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
+import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import UserRemove from 'iconsax-react-nativejs/dist/cjs/UserRemove';
 import UserTick from 'iconsax-react-nativejs/dist/cjs/UserTick';
 import type { ReactElement } from 'react';
@@ -9,7 +10,12 @@ import { hasWorkload } from '../../../database/queries/assignment';
 import type { TeamMember } from '../../../domain/district/team';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSession } from '../../../hooks/useSession';
-import { deactivateMember, inviteMember, reactivateMember } from '../../../services/district/team';
+import {
+  deactivateMember,
+  inviteMember,
+  reactivateMember,
+  withdrawInvitation,
+} from '../../../services/district/team';
 import { DeputySwitch } from './DeputySwitch';
 
 interface AccessSectionProps {
@@ -17,20 +23,41 @@ interface AccessSectionProps {
   onChanged(): Promise<unknown>;
   /** Called after the deactivation of a member who still has work. */
   onHandOver(): void;
+  onRemoved(): void;
 }
 
-export function AccessSection({ member, onChanged, onHandOver }: AccessSectionProps): ReactElement {
+export function AccessSection({
+  member,
+  onChanged,
+  onHandOver,
+  onRemoved,
+}: AccessSectionProps): ReactElement {
   const { t } = useTranslation('district');
   const session = useSession();
   const confirm = useConfirm();
   const { showToast } = useToast();
   const { formatDateTime, language } = useFormat();
   const { id, name, email, status, invitationExpiresAt } = member;
+  const isPending = status === 'invited' || status === 'invitationRequired';
 
   const resendInvitation = useAction(async () => {
     await inviteMember(session, member, language);
     await onChanged();
     showToast(t('invitation.sent', { email }));
+  });
+
+  const requestWithdrawal = useAction(async () => {
+    const isConfirmed = await confirm({
+      title: t('invitation.withdrawTitle', { name }),
+      message: t('invitation.withdrawMessage'),
+      confirmLabel: t('invitation.withdraw'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await withdrawInvitation(session, id);
+    await onChanged();
+    showToast(t('invitation.withdrawn'));
+    onRemoved();
   });
 
   const requestDeactivation = useAction(async () => {
@@ -61,7 +88,7 @@ export function AccessSection({ member, onChanged, onHandOver }: AccessSectionPr
   return (
     <MenuSection title={t('member.access')}>
       <MenuRow icon={Sms} label={t('invitation.email')} detail={email} />
-      {(status === 'invited' || status === 'invitationRequired') && (
+      {isPending && (
         <MenuRow
           icon={Send2}
           label={t('invitation.sendAgain')}
@@ -72,6 +99,14 @@ export function AccessSection({ member, onChanged, onHandOver }: AccessSectionPr
       {status !== 'deactivated' && member.role === 'employee' && <DeputySwitch userId={id} />}
       {status === 'deactivated' && (
         <MenuRow icon={UserTick} label={t('member.reactivate')} onPress={requestReactivation} />
+      )}
+      {isPending && (
+        <MenuRow
+          icon={Trash}
+          tone="bad"
+          label={t('invitation.withdraw')}
+          onPress={requestWithdrawal}
+        />
       )}
       {status !== 'deactivated' && id !== session.user.id && (
         <MenuRow

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestMembers } from '../../../api/teamApi';
@@ -11,10 +12,16 @@ import { DeviceSection } from './DeviceSection';
 import { WorkSection } from './WorkSection';
 
 export function TeamMemberScreen(): ReactElement {
-  return <MemberDetail userId={useRouteParams<'TeamMember'>().userId} />;
+  const { goBack } = useNavigation();
+  return <MemberDetail userId={useRouteParams<'TeamMember'>().userId} onRemoved={goBack} />;
 }
 
-export function MemberDetail({ userId }: { userId: string }): ReactElement {
+interface MemberDetailProps {
+  userId: string;
+  onRemoved(): void;
+}
+
+export function MemberDetail({ userId, onRemoved }: MemberDetailProps): ReactElement {
   const { t } = useTranslation('settings');
   const { getValueLabel } = useRecordLabels();
   const membersQuery = useServerQuery(requestMembers);
@@ -37,6 +44,7 @@ export function MemberDetail({ userId }: { userId: string }): ReactElement {
                 member={member}
                 onChanged={membersQuery.refetch}
                 onHandOver={startHandOver}
+                onRemoved={onRemoved}
               />
             </>
           )

@@ -59,7 +59,9 @@ export function TeamScreen(): ReactElement {
       defaultItem={isLoading ? undefined : (membersQuery.data?.[0]?.id ?? null)}
       openScreen={(userId: string) => navigation.navigate('TeamMember', { userId })}
       renderList={renderList}
-      renderDetail={(selection) => <MemberDetail key={selection} userId={selection} />}
+      renderDetail={(selection, closeDetail) => (
+        <MemberDetail key={selection} userId={selection} onRemoved={closeDetail} />
+      )}
     />
   );
 }
