@@ -49,7 +49,8 @@ export interface ReportContext {
   db: Database;
   user: AccountUser;
   today: string;
-  readPhotoDataUri(photo: EntityRecord<'photo'>): Promise<string>;
+  /** Null if the photo is damaged. */
+  readPhotoDataUri(photo: EntityRecord<'photo'>): Promise<string | null>;
 }
 
 export interface ReportContent {

@@ -48,8 +48,6 @@ test("a row that an owner's name found calls the chosen one of their numbers", a
   await expect(page.getByRole('button', { name: 'Call', exact: true })).toHaveCount(1);
 
   await pressButton(page, 'Call');
-  await page.waitForTimeout(600);
-  await page.screenshot({ path: '.data/s1.png' }); //TMP
   await pressButton(page, '0171 3920001');
 
   await expect(page.getByRole('dialog', { name: 'Opened link' })).toContainText(

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { addToDate } from '../../src/domain/dates/calendarDate';
+import type { EntityRecord } from '../../src/domain/entities/registry';
 import { expect, getToday, goOffline, goOnline, readShownPdf, test, waitForSync } from './support';
-import { getField, getRow, pressButton } from './support/controls';
+import { fillFields, getField, getRow, pressButton } from './support/controls';
 import { recordGestures } from './support/gestures';
 import { addDetector, openProperty } from './support/propertySteps';
 
@@ -44,6 +45,25 @@ test.describe('in a block of flats', () => {
     expect(await district.readRows('detectorLog', { ...filter, result: 'defect' })).toHaveLength(2);
   });
 
+  test('"One in every flat" copies no serial number', async ({ signIn, district }) => {
+    const page = await signIn('employee');
+    await openProperty(page, 'Am Stadtpark 12', 'Detectors');
+    await pressButton(page, 'Add detector');
+    await fillFields(page, { Location: 'Küche', 'Serial number': 'A1' });
+
+    await page.getByRole('switch', { name: 'One in every flat' }).click();
+    await pressButton(page, 'Save');
+
+    await expect
+      .poll(async () => {
+        const detectors = await district.readRows<EntityRecord<'detector'>>('detector', {
+          room: 'Küche',
+        });
+        return detectors.map(({ serialNo }) => serialNo);
+      })
+      .toEqual(Array(40).fill(null));
+  });
+
   test('a flat without access stays open, also in the report', async ({ signIn }) => {
     const page = await signIn('employee');
     await openProperty(page, 'Am Stadtpark 12', 'Detectors');
@@ -83,4 +103,20 @@ test('a defective detector is replaced', async ({ signIn, district }) => {
   expect(await district.readRows('detector', { replacedOn: getToday() })).toMatchObject([
     { room: 'Attic', serialNo: 'B2', defectiveSince: null },
   ]);
+});
+
+test('"Other defect" stays a defect when a check is unticked and ticked again', async ({
+  signIn,
+}) => {
+  const page = await signIn('employee');
+  await openProperty(page, 'Lindenstraße 1');
+  await addDetector(page, 'Attic');
+  await pressButton(page, 'Log result for Attic');
+  await pressButton(page, 'Other defect');
+
+  const check = page.getByRole('checkbox', { name: 'Test alarm sounds' });
+  await check.uncheck();
+  await check.check();
+
+  await expect(page.getByRole('radio', { name: 'Defect' })).toBeChecked();
 });

@@ -31,8 +31,6 @@ test('a pending invitation is withdrawn', async ({ signIn }) => {
   await fillFields(page, { Name: 'Nora Neu', 'E-mail': 'nora@müller-bau.example' });
   await pressButton(page, 'Send invitation');
   await getRow(page, 'Nora Neu').click();
-  await page.getByRole('button', { name: 'Deactivate' }).scrollIntoViewIfNeeded();
-  await page.screenshot({ path: '.data/s2.png' }); //TMP
 
   await pressButton(page, 'Withdraw invitation');
   await page.getByRole('dialog').getByRole('button', { name: 'Withdraw invitation' }).click();

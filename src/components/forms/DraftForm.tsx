@@ -5,7 +5,7 @@ import { useSession } from '../../hooks/useSession';
 import type { DraftOptions, EditedRecord, FormDraft } from '../../services/drafts/formDraft';
 import type { Session } from '../../services/session/session';
 import { Form } from './Form';
-import { castForm, validateForm } from './formSchema';
+import { castForm, validateForm, type FormContext } from './formSchema';
 import { useDraftAutosave } from './useDraftAutosave';
 import { useForm } from './useForm';
 
@@ -40,21 +40,26 @@ export function DraftForm<Values extends object, Output extends object, Result>(
   ...props
 }: DraftFormProps<Values, Output, Result>): ReactElement | null {
   const draft = useFormDraft(draftKey, baseValues, record, { linkedFields, formerKey });
-  return draft ? <LoadedDraftForm key={draftKey} draft={draft} {...props} /> : null;
+  if (!draft) return null;
+  const storedValues = record ? { ...baseValues } : undefined;
+  return <LoadedDraftForm key={draftKey} draft={draft} storedValues={storedValues} {...props} />;
 }
 
 function LoadedDraftForm<Values extends object, Output extends object, Result>({
   draft,
+  storedValues,
   schema,
   onSave,
   onSaved,
   children,
 }: Omit<DraftFormProps<Values, Output, Result>, 'draftKey' | 'baseValues' | 'record'> & {
   draft: FormDraft<Values>;
+  storedValues: FormContext['storedValues'];
 }): ReactElement {
   const session = useSession();
   const form = useForm<Values, Output>({
     initialValues: draft.initialValues,
+    storedValues,
     schema,
     async onSubmit(output) {
       const result = await saveOutput(output);
@@ -76,11 +81,11 @@ function LoadedDraftForm<Values extends object, Output extends object, Result>({
   }
 
   async function saveEdits(): Promise<boolean> {
-    const { clock } = session.platform;
+    const context = { ...session.platform.clock, storedValues };
     if (Object.keys(draft.getChanges(form.values)).length === 0) return true;
-    const isValid = Object.keys(validateForm(schema, form.values, clock)).length === 0;
+    const isValid = Object.keys(validateForm(schema, form.values, context)).length === 0;
     // Submitting an invalid form only shows its errors.
-    await (isValid ? saveOutput(castForm(schema, form.values, clock)) : form.submitForm());
+    await (isValid ? saveOutput(castForm(schema, form.values, context)) : form.submitForm());
     return isValid;
   }
 

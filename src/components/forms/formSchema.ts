@@ -1,11 +1,17 @@
 import { getIn, setIn, type FormikErrors } from 'formik';
-import type { AnyObjectSchema, InferType } from 'yup';
+import type { AnySchema, InferType } from 'yup';
 import * as yup from 'yup';
 import type { Fields, ValuesOf } from '../../domain/entities/description';
 import { getEntity, type EntityName, type EntityValues } from '../../domain/entities/registry';
 import type { UntypedValues } from '../../domain/entities/validation';
 import type { Clock } from '../../ports/device';
 import { describeValidationError } from './describeValidationError';
+
+/** What a test of a form's schema finds in `options.context`. */
+export interface FormContext extends Clock {
+  /** The form's values without any edit, if it edits a stored record. */
+  storedValues?: UntypedValues;
+}
 
 /** A form's schema from the schemas of an entity's own `fields`. */
 export function pickSchema<F extends Fields, const Name extends keyof F & string>(
@@ -44,11 +50,11 @@ function normalizeInput(schema: unknown, value: unknown, name = ''): unknown {
 export function castForm<Output>(
   schema: yup.Schema<Output>,
   values: unknown,
-  clock: Clock,
+  context: FormContext,
 ): Output {
   return schema.validateSync(normalizeInput(schema, values), {
     abortEarly: false,
-    context: clock,
+    context,
     disableStackTrace: true,
   });
 }
@@ -57,10 +63,10 @@ export function castForm<Output>(
 export function validateForm<Values>(
   schema: yup.Schema,
   values: Values,
-  clock: Clock,
+  context: FormContext,
 ): FormikErrors<Values> {
   try {
-    castForm(schema, values, clock);
+    castForm(schema, values, context);
     return {};
   } catch (error) {
     if (!yup.ValidationError.isError(error)) throw error;
@@ -74,11 +80,10 @@ export function validateForm<Values>(
 }
 
 /** A value for each field of `schema`: that of `source`, or else the default of `entity`. */
-export function buildFormValues<Name extends EntityName, Schema extends AnyObjectSchema>(
-  entity: Name,
-  schema: Schema,
-  source: Partial<EntityValues<Name>> = {},
-): InferType<Schema> {
+export function buildFormValues<
+  Name extends EntityName,
+  Schema extends AnySchema & { fields: object },
+>(entity: Name, schema: Schema, source: Partial<EntityValues<Name>> = {}): InferType<Schema> {
   const { fields } = getEntity(entity);
   const entries = Object.keys(schema.fields).map((name) => {
     const field = fields[name];

@@ -45,8 +45,11 @@ export const defectNoticeKind: ReportKind<
       throw new AppError('reportEmpty', `property ${propertyId} has no such defects`);
 
     const photos = await listPropertyRecords(db, 'photo', propertyId);
-    const readPhotos = (defectId: string): Promise<string[]> =>
-      Promise.all(photos.filter((photo) => photo.defectId === defectId).map(readPhotoDataUri));
+    async function readPhotos(defectId: string): Promise<string[]> {
+      const defectPhotos = photos.filter((photo) => photo.defectId === defectId);
+      const dataUris = await Promise.all(defectPhotos.map(readPhotoDataUri));
+      return dataUris.filter((dataUri) => dataUri !== null);
+    }
     const entries = await Promise.all(
       defects.map(async (defect) => ({ defect, photoDataUris: await readPhotos(defect.id) })),
     );

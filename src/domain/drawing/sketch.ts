@@ -1,6 +1,6 @@
 import { clipBox, expandBox, getBoundingBox, getCenter, type Box, type Size } from './geometry';
 import { getMarkBox } from './markBounds';
-import { CANVAS_LONG_SIDE, getOriginId, type Mark } from './marks';
+import { CANVAS_LONG_SIDE, getOriginId, isMovable, type Mark } from './marks';
 
 export const SKETCH_SIZE: Size = { width: CANVAS_LONG_SIDE, height: CANVAS_LONG_SIDE };
 
@@ -17,10 +17,16 @@ export interface SketchChanges {
 
 export const NO_SKETCH_CHANGES: SketchChanges = { addedMarks: [], removedIds: [] };
 
-/** Two devices can each change the same mark. The change that was merged last is shown. */
+/** Two devices can each change the same mark. An erasure wins, or else the change merged last. */
 export function listMarks(paths: readonly SketchPath[]): Mark[] {
+  const pathIds = new Set(paths.map(({ id }) => id));
   const marksByOriginId = new Map(listVariants(paths).map((mark) => [getOriginId(mark), mark]));
-  return [...marksByOriginId.values()];
+  return [...marksByOriginId.values()].filter((mark) => !pathIds.has(getErasureId(mark)));
+}
+
+/** The tombstone for all variants of a mark, including those that are still on another device. */
+function getErasureId(mark: Mark): string {
+  return `erased:${getOriginId(mark)}`;
 }
 
 function listVariants(paths: readonly SketchPath[]): Mark[] {
@@ -39,12 +45,17 @@ export function computeSketchChanges(
   const storedIds = new Set(listMarks(storedPaths).map(({ id }) => id));
   const unchangedOriginIds = new Set(marks.filter(({ id }) => storedIds.has(id)).map(getOriginId));
   const currentIds = new Set(marks.map(({ id }) => id));
+  const currentOriginIds = new Set(marks.map(getOriginId));
+  // With the hidden variants of a changed mark, which would otherwise take its place.
+  const removedMarks = listVariants(storedPaths).filter(
+    (mark) => !currentIds.has(mark.id) && !unchangedOriginIds.has(getOriginId(mark)),
+  );
+  const erasureIds = removedMarks
+    .filter((mark) => isMovable(mark) && !currentOriginIds.has(getOriginId(mark)))
+    .map(getErasureId);
   return {
     addedMarks: marks.filter(({ id }) => !storedIds.has(id)),
-    // With the hidden variants of an erased mark, which would otherwise take its place.
-    removedIds: listVariants(storedPaths)
-      .filter((mark) => !currentIds.has(mark.id) && !unchangedOriginIds.has(getOriginId(mark)))
-      .map(({ id }) => id),
+    removedIds: [...removedMarks.map(({ id }) => id), ...new Set(erasureIds)],
   };
 }
 

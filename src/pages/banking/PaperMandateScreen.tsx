@@ -1,6 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EditorScreen, FormDateField, FormSection, pastDateSchema, Screen } from '../../components';
+import {
+  buildDateOrderTest,
+  EditorScreen,
+  FormDateField,
+  FormSection,
+  pastDateSchema,
+  Screen,
+} from '../../components';
 import { FORM_TEMPLATES } from '../../domain/forms/formTemplates';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
@@ -20,11 +27,9 @@ const TEMPLATE = FORM_TEMPLATES.sepaMandate;
 
 const paperMandateSchema = buildFormSchema('sepaMandate').shape({
   signedOnPaper: pastDateSchema.required(),
-  lastCollectedOn: pastDateSchema.nullable().test(
-    'afterSigning',
-    () => i18n.t('banking:paperMandate.beforeSigning'),
-    (date, { parent }) => !date || date >= parent.signedOnPaper,
-  ),
+  lastCollectedOn: pastDateSchema
+    .nullable()
+    .test(buildDateOrderTest('signedOnPaper', () => i18n.t('banking:paperMandate.beforeSigning'))),
 });
 
 export function PaperMandateScreen(): ReactElement {

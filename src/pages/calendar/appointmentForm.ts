@@ -1,4 +1,5 @@
 import * as yup from 'yup';
+import { nearDateTest } from '../../components/forms/dateTests';
 import { pickSchema } from '../../components/forms/formSchema';
 import { listCalendarEntries } from '../../database/queries/appointments';
 import { findRecord, getRecord } from '../../database/queries/records';
@@ -27,7 +28,7 @@ const appointmentFormSchema = pickSchema(appointment.fields, [
   'preferredWindow',
   'notes',
 ]).shape({
-  date: yup.string().required(),
+  date: yup.string().required().test(nearDateTest),
   startTime: yup.string().required(),
   endTime: yup.string().required(),
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import {
+  buildDateOrderTest,
   CheckRow,
   EditorScreen,
   EmptyState,
@@ -40,11 +41,9 @@ import { useDecreeText } from './useDecreeText';
 
 const schema = pickSchema(outsideProof.fields, ['firmName', 'notes']).shape({
   date: pastDateSchema.required(),
-  receivedOn: pastDateSchema.required().test(
-    'notBeforeWork',
-    () => i18n.t('decrees:proof.beforeWork'),
-    (receivedOn, { parent }) => receivedOn >= parent.date,
-  ),
+  receivedOn: pastDateSchema
+    .required()
+    .test(buildDateOrderTest('date', () => i18n.t('decrees:proof.beforeWork'))),
   jobKeys: yup
     .array(yup.string().defined())
     .min(1, () => i18n.t('decrees:proof.noWork'))

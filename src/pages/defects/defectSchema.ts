@@ -1,14 +1,13 @@
-import type { InferType, TestConfig } from 'yup';
-import { pastDateSchema, pickSchema } from '../../components';
+import type { InferType } from 'yup';
+import { buildDateOrderTest, nearDateTest, pastDateSchema } from '../../components/forms/dateTests';
+import { pickSchema } from '../../components/forms/formSchema';
 import { defect } from '../../domain/entities/defect';
 import { dateSchema } from '../../domain/entities/schemas';
 import { i18n } from '../../i18n/i18n';
 
-const notBeforeFinding: TestConfig<string | null> = {
-  name: 'notBeforeFinding',
-  message: () => i18n.t('defects:validation.beforeFinding'),
-  test: (date, { parent }) => !date || date >= parent.foundOn,
-};
+const notBeforeFinding = buildDateOrderTest('foundOn', () =>
+  i18n.t('defects:validation.beforeFinding'),
+);
 
 export const defectSchema = pickSchema(defect.fields, [
   'catalogueCode',
@@ -19,7 +18,7 @@ export const defectSchema = pickSchema(defect.fields, [
   'closingNote',
 ]).shape({
   foundOn: pastDateSchema.required(),
-  deadline: dateSchema.required().test(notBeforeFinding),
+  deadline: dateSchema.required().test(notBeforeFinding).test(nearDateTest),
   closedOn: pastDateSchema.nullable().test(notBeforeFinding),
 });
 

@@ -7,15 +7,14 @@ import {
   EditorScreen,
   FormSection,
   FormSwitchField,
-  pastDateSchema,
-  pickSchema,
   useFormField,
 } from '../../components';
+import { listDetectorLogs } from '../../database/queries/findings';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
-import { detector as detectorEntity } from '../../domain/entities/detector';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { joinDetails } from '../../domain/text/joinDetails';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
@@ -24,17 +23,10 @@ import { RecordGate } from '../property/RecordGate';
 import { RecordMenu } from '../property/RecordMenu';
 import { UnitField } from '../property/UnitField';
 import { DeviceSection, PlacementSection } from './DetectorFields';
+import { buildDetectorSchema } from './detectorSchemas';
 import { DetectorStatusSection, LogSection } from './DetectorSections';
 
-const detectorSchema = pickSchema(detectorEntity.fields, [
-  'type',
-  'room',
-  'unitId',
-  'maker',
-  'serialNo',
-  'expiresOn',
-]).shape({ installedOn: pastDateSchema.required() });
-const newDetectorSchema = detectorSchema.shape({ isInEveryUnit: yup.boolean().defined() });
+const newDetectorSchema = buildDetectorSchema().shape({ isInEveryUnit: yup.boolean().defined() });
 
 export function DetectorEditorScreen(): ReactElement {
   const { propertyId, detectorId, unitId } = useRouteParams<'DetectorEditor'>();
@@ -67,9 +59,10 @@ function NewDetectorForm({ file, unitId }: { file: PropertyFile; unitId?: string
     ...values
   }: yup.InferType<typeof newDetectorSchema>): Promise<unknown> {
     const unitIds = isInEveryUnit && units.length > 0 ? units.map(({ id }) => id) : [values.unitId];
+    const serialNo = isInEveryUnit ? null : values.serialNo;
     return createDetectors(
       session,
-      unitIds.map((id) => ({ ...values, unitId: id, propertyId: property.id })),
+      unitIds.map((id) => ({ ...values, serialNo, unitId: id, propertyId: property.id })),
     );
   }
 
@@ -80,16 +73,22 @@ function NewDetectorForm({ file, unitId }: { file: PropertyFile; unitId?: string
       draftKey={`detector:new:${unitId ?? property.id}`}
       schema={newDetectorSchema}
       baseValues={{
-        ...buildFormValues('detector', detectorSchema, defaults),
+        ...buildFormValues('detector', newDetectorSchema, defaults),
         isInEveryUnit: false,
       }}
       onSave={saveDetectors}
     >
       <PlacementSection />
       {units.length > 0 && <UnitsChoice units={units} />}
-      <DeviceSection title={t('device')} />
+      <NewDeviceSection />
     </EditorScreen>
   );
+}
+
+function NewDeviceSection(): ReactElement {
+  const { t } = useTranslation('detectors');
+  const { value: isInEveryUnit } = useFormField<boolean>('isInEveryUnit');
+  return <DeviceSection title={t('device')} hasSerialNo={!isInEveryUnit} />;
 }
 
 function UnitsChoice({ units }: Pick<PropertyFile, 'units'>): ReactElement {
@@ -117,6 +116,8 @@ function DetectorForm({
   const { t } = useTranslation('detectors');
   const navigation = useNavigation();
   const unit = units.find(({ id }) => id === detector.unitId);
+  const firstLog = useLocalQuery(listDetectorLogs, property.id, detector.id)?.at(-1);
+  const detectorSchema = buildDetectorSchema(firstLog?.date);
   return (
     <EditorScreen
       title={detector.room}

@@ -44,12 +44,23 @@ export function PlacementSection({
   );
 }
 
-export function DeviceSection({ title, hint }: { title: string; hint?: string }): ReactElement {
+interface DeviceSectionProps {
+  title: string;
+  hint?: string;
+  /** False if the form stands for several devices. */
+  hasSerialNo?: boolean;
+}
+
+export function DeviceSection({
+  title,
+  hint,
+  hasSerialNo = true,
+}: DeviceSectionProps): ReactElement {
   const getProps = useFieldProps('detector');
   return (
     <FormSection title={title} hint={hint}>
       <FormTextField {...getProps('maker')} />
-      <FormTextField {...getProps('serialNo')} kind="code" />
+      {hasSerialNo && <FormTextField {...getProps('serialNo')} kind="code" />}
       <FormDateField {...getProps('expiresOn')} isClearable />
     </FormSection>
   );

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormikContext } from 'formik';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { InferType } from 'yup';
 import {
   buildFormValues,
   CheckRow,
@@ -11,16 +10,12 @@ import {
   FormSection,
   FormTextField,
   MenuSection,
-  pastDateSchema,
-  pickSchema,
   SegmentedControl,
   toggleValue,
   useFieldProps,
 } from '../../components';
-import { detector as detectorEntity } from '../../domain/entities/detector';
 import {
   DETECTOR_CHECKS,
-  detectorLog,
   type DetectorCheck,
   type DetectorResult,
 } from '../../domain/entities/detectorLog';
@@ -35,12 +30,7 @@ import { logDetectors, replaceDetector, updateLog } from '../../services/detecto
 import { RecordGate } from '../property/RecordGate';
 import { RecordMenu } from '../property/RecordMenu';
 import { DeviceSection } from './DetectorFields';
-
-const logSchema = pickSchema(detectorLog.fields, ['result', 'failedChecks', 'notes']).shape({
-  date: pastDateSchema.required(),
-});
-const deviceSchema = pickSchema(detectorEntity.fields, ['maker', 'serialNo', 'expiresOn']);
-const newLogSchema = logSchema.concat(deviceSchema);
+import { buildLogSchema, buildNewLogSchema, type LogFormValues } from './detectorSchemas';
 
 export function DetectorLogEditorScreen(): ReactElement {
   const { propertyId, detectorId, logId, result = 'ok' } = useRouteParams<'DetectorLogEditor'>();
@@ -65,15 +55,18 @@ function NewLogForm({
   const { t } = useTranslation('detectors');
   const session = useSession();
   const date = useToday();
+  const schema = buildNewLogSchema(detector.installedOn);
   return (
     <EditorScreen
       title={t('log.entry')}
       subtitle={detector.room}
       draftKey={`detectorLog:new:${detector.id}:${result}`}
-      schema={newLogSchema}
+      schema={schema}
       baseValues={{
-        ...buildFormValues('detectorLog', logSchema, { result, date }),
-        ...buildFormValues('detector', deviceSchema, { maker: detector.maker }),
+        ...buildFormValues('detectorLog', schema, { result, date }),
+        maker: detector.maker,
+        serialNo: null,
+        expiresOn: null,
       }}
       onSave={async ({ maker, serialNo, expiresOn, ...log }) =>
         log.result === 'replaced'
@@ -81,7 +74,7 @@ function NewLogForm({
           : logDetectors(session, [detector], log)
       }
     >
-      <LogFields isNew />
+      <LogFields isNew startsWithOtherDefect={result === 'defect'} />
     </EditorScreen>
   );
 }
@@ -91,6 +84,7 @@ function LogForm({ log }: { log: EntityRecord<'detectorLog'> }): ReactElement {
   const navigation = useNavigation();
   const { formatDate } = useFormat();
   const detector = useRecord('detector', log.detectorId);
+  const logSchema = buildLogSchema(detector?.installedOn);
   return (
     <EditorScreen
       title={t('log.entry')}
@@ -109,16 +103,27 @@ function LogForm({ log }: { log: EntityRecord<'detectorLog'> }): ReactElement {
       record={log}
       onSave={(_values, changes, session) => updateLog(session, log.id, changes)}
     >
-      <LogFields />
+      <LogFields startsWithOtherDefect={isOtherDefect(log)} />
     </EditorScreen>
   );
 }
 
-function LogFields({ isNew }: { isNew?: boolean }): ReactElement {
+function isOtherDefect({ result, failedChecks }: LogFormValues): boolean {
+  return result === 'defect' && failedChecks.length === 0;
+}
+
+interface LogFieldsProps {
+  isNew?: boolean;
+  startsWithOtherDefect: boolean;
+}
+
+function LogFields({ isNew, startsWithOtherDefect }: LogFieldsProps): ReactElement {
   const { t } = useTranslation('detectors');
   const { getOptions, getValueLabel } = useRecordLabels();
   const getProps = useFieldProps('detectorLog');
-  const { values, setValues } = useFormikContext<InferType<typeof logSchema>>();
+  const { values, setValues } = useFormikContext<LogFormValues>();
+  // While a check has failed, the values do not tell whether there is another defect too.
+  const [hadOtherDefect, setHadOtherDefect] = useState(startsWithOtherDefect);
 
   function selectResult(result: DetectorResult): void {
     void setValues({
@@ -130,7 +135,10 @@ function LogFields({ isNew }: { isNew?: boolean }): ReactElement {
 
   function toggleCheck(check: DetectorCheck): void {
     const failedChecks = toggleValue(values.failedChecks, check);
-    void setValues({ ...values, failedChecks, result: failedChecks.length > 0 ? 'defect' : 'ok' });
+    const hasOtherDefect = values.failedChecks.length > 0 ? hadOtherDefect : isOtherDefect(values);
+    const isDefective = hasOtherDefect || failedChecks.length > 0;
+    setHadOtherDefect(hasOtherDefect);
+    void setValues({ ...values, failedChecks, result: isDefective ? 'defect' : 'ok' });
   }
 
   return (

@@ -8,8 +8,6 @@ import {
   FormSection,
   FormTextField,
   OptionRow,
-  pastDateSchema,
-  pickSchema,
   Screen,
   Stack,
   Text,
@@ -17,11 +15,7 @@ import {
   useFormField,
 } from '../../components';
 import { getEnergyLawHints } from '../../domain/energyLaw/hints';
-import {
-  ENERGY_LAW_STATUSES,
-  energyLawCheck,
-  type EnergyLawStatus,
-} from '../../domain/entities/energyLawCheck';
+import { ENERGY_LAW_STATUSES, type EnergyLawStatus } from '../../domain/entities/energyLawCheck';
 import { usePropertyRecords } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
@@ -30,20 +24,8 @@ import { getEnergyLawCheckId, saveEnergyLawCheck } from '../../services/energyLa
 import { PropertyFileGate } from '../property/PropertyFileGate';
 import { RecordMenu } from '../property/RecordMenu';
 import type { CheckProps } from './CheckCard';
+import { checkSchema } from './checkSchema';
 import { useHintText } from './useHintText';
-
-const { fields } = energyLawCheck;
-const checkSchema = pickSchema(fields, ['status']).shape({
-  deadline: fields.deadline.schema.when('status', {
-    is: 'notMet',
-    then: (schema) => schema.required(),
-  }),
-  reason: fields.reason.schema.when('status', {
-    is: 'exempt',
-    then: (schema) => schema.required(),
-  }),
-  checkedOn: pastDateSchema.required(),
-});
 
 export function EnergyLawEditorScreen(): ReactElement {
   const { propertyId, item } = useRouteParams<'EnergyLawEditor'>();
@@ -70,6 +52,8 @@ function CheckForm({ propertyId, item, check, hint, today }: CheckProps): ReactE
   const navigation = useNavigation();
   const getHintText = useHintText();
   const title = useRecordLabels().getValueLabel('energyLawItem', item);
+  // Once the statutory deadline has passed, the sweep sets one.
+  const proposedDeadline = hint?.deadline && hint.deadline >= today ? hint.deadline : null;
   return (
     <EditorScreen
       title={title}
@@ -88,7 +72,7 @@ function CheckForm({ propertyId, item, check, hint, today }: CheckProps): ReactE
       schema={checkSchema}
       baseValues={{
         status: check?.status ?? hint?.suggestedStatus ?? 'met',
-        deadline: check?.deadline ?? hint?.deadline ?? null,
+        deadline: check?.deadline ?? proposedDeadline,
         reason: check?.reason ?? (hint?.suggestedStatus === 'exempt' ? getHintText(hint) : null),
         checkedOn: check?.checkedOn ?? today,
       }}

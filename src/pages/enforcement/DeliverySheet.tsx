@@ -9,6 +9,8 @@ import { useToday } from '../../hooks/useToday';
 interface DeliverySheetProps {
   title: string;
   earliestDate: string;
+  /** The deadline that the user has entered for the letter. */
+  deadline?: string | null;
   onSave(delivery: Delivery): Promise<void>;
   onClose(): void;
   /** Further fields, above those of the delivery. */
@@ -19,6 +21,7 @@ interface DeliverySheetProps {
 export function DeliverySheet({
   title,
   earliestDate,
+  deadline,
   onSave,
   onClose,
   children,
@@ -33,6 +36,7 @@ export function DeliverySheet({
 
   function findDateError(): string | undefined {
     if (date > today) return t('common:validation.futureDate');
+    if (deadline && date > deadline) return t('delivery.afterDeadline');
     return date < earliestDate
       ? t('delivery.tooEarly', { date: formatDate(earliestDate) })
       : undefined;

@@ -126,6 +126,7 @@ function OutsideLetterSheet({ matter, stages, onClose }: OutsideLetterSheetProps
     <DeliverySheet
       title={t('outsideLetter.title')}
       earliestDate={matter.date}
+      deadline={deadline}
       onSave={(delivery) => recordOutsideLetter(session, matter, { stage, deadline }, delivery)}
       onClose={onClose}
     >

@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import {
+  Banner,
   Button,
   ButtonRow,
   Card,
@@ -27,12 +28,13 @@ export function LogoSection({
 }: {
   district: EntityRecord<'district'>;
 }): ReactElement {
-  const { t } = useTranslation(['firm', 'common']);
+  const { t } = useTranslation(['firm', 'common', 'documents']);
   const label = useRecordLabels().getFieldLabel('district', 'logoUri');
   const session = useSession();
   const confirm = useConfirm();
   const { showError } = useToast();
   const [dataUri, setDataUri] = useState<string | null>(null);
+  const [damagedDataUri, setDamagedDataUri] = useState<string>();
   const [chooseLogo, isChoosing] = useBusyAction(() => pickLogo(session));
   const removeLogo = useAction(async () => {
     const isConfirmed = await confirm({
@@ -51,12 +53,16 @@ export function LogoSection({
     <Section title={label} hint={t('logoHint')}>
       <Card>
         <Stack>
-          {dataUri && (
+          {dataUri === damagedDataUri && (
+            <Banner tone="warning" message={t('documents:errors.logoUnreadable')} />
+          )}
+          {dataUri && dataUri !== damagedDataUri && (
             <Image
               accessibilityLabel={label}
               source={{ uri: dataUri }}
               resizeMode="contain"
               style={styles.logo}
+              onError={() => setDamagedDataUri(dataUri)}
             />
           )}
           <ButtonRow>

@@ -1,4 +1,5 @@
 import * as yup from 'yup';
+import { nearDateTest } from '../../components';
 import type { Recipient } from '../../domain/documents/parties';
 import { textSchema } from '../../domain/entities/schemas';
 import {
@@ -31,6 +32,8 @@ function buildFieldSchema(field: FormField): yup.StringSchema<string> {
         () => i18n.t(`documents:validation.${type}`),
         (value) => !value || isFieldValueValid(field, value),
       );
+    case 'date':
+      return textSchema.test(nearDateTest);
     case 'amount':
       return priceSchema;
     case 'longText':

@@ -1,4 +1,5 @@
-import { pickSchema } from '../../components';
+import { buildDateOrderTest, nearDateTest, pastDateSchema } from '../../components/forms/dateTests';
+import { pickSchema } from '../../components/forms/formSchema';
 import { installation } from '../../domain/entities/installation';
 import { textSchema } from '../../domain/entities/schemas';
 import { APPLIANCE_FEATURES } from '../../domain/installations/applianceFeatures';
@@ -13,8 +14,6 @@ export const installationSchema = pickSchema(fields, [
   'maker',
   'model',
   'serialNo',
-  'commissionedOn',
-  'ratingPlateOn',
   'notes',
   'fuel',
   'nominalKw',
@@ -31,11 +30,15 @@ export const installationSchema = pickSchema(fields, [
 ]).shape({
   // An id or `NEW_CHIMNEY`.
   chimneyId: textSchema.nullable(),
-  decommissionedOn: fields.decommissionedOn.schema.test(
-    'afterCommissioning',
-    () => i18n.t('validation.decommissionedOn', { ns: 'installations' }),
-    (value, { parent }) => !value || value >= (parent.commissionedOn ?? value),
-  ),
+  ratingPlateOn: pastDateSchema.nullable(),
+  commissionedOn: pastDateSchema.nullable(),
+  decommissionedOn: fields.decommissionedOn.schema
+    .test(nearDateTest)
+    .test(
+      buildDateOrderTest('commissionedOn', () =>
+        i18n.t('installations:validation.decommissionedOn'),
+      ),
+    ),
 });
 
 /** Every limit and interval depends on the fuel. */

@@ -1,4 +1,5 @@
 import * as yup from 'yup';
+import { nearDateTest } from '../../components';
 import { invoice, invoiceItemSchema, MAX_INVOICE_ITEMS } from '../../domain/entities/invoice';
 import { dateSchema, decimalSchema, textSchema } from '../../domain/entities/schemas';
 import { getTypedPriceField } from '../../domain/invoices/grossPrices';
@@ -31,7 +32,7 @@ export const invoiceSchema = yup.object({
   items: yup.array(itemSchema).transform(omitBlankLastItem).max(MAX_INVOICE_ITEMS).defined(),
   taxRate: decimalSchema,
   paidCash: yup.boolean().defined(),
-  serviceDate: dateSchema,
+  serviceDate: dateSchema.test(nearDateTest),
   notes: invoice.fields.notes.schema,
 });
 

@@ -4,7 +4,9 @@ import { FormGrid, Section } from '../../components';
 import { listPhotos } from '../../database/queries/photos';
 import { INSTALLATION_KINDS } from '../../domain/entities/installation';
 import type { EntityRecord } from '../../domain/entities/registry';
+import { listAreaPhotos } from '../../domain/photos/areaPhotos';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { usePropertyRecords } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { INSTALLATION_ICONS } from '../installations/installationIcons';
 import { PhotoGroup } from './PhotoGroup';
@@ -17,7 +19,8 @@ export function InstallationPhotos({
   const { t } = useTranslation('photos');
   const { getValueLabel } = useRecordLabels();
   const photos = useLocalQuery(listPhotos, propertyId);
-  if (!photos) return null;
+  const installations = usePropertyRecords('installation', propertyId);
+  if (!photos || !installations) return null;
   return (
     <Section title={t('title')}>
       <FormGrid>
@@ -27,9 +30,7 @@ export function InstallationPhotos({
             title={getValueLabel('installationKind', area)}
             icon={INSTALLATION_ICONS[area]}
             target={{ propertyId, installationId, area, defectId: null }}
-            photos={photos.filter(
-              (photo) => photo.installationId === installationId && photo.area === area,
-            )}
+            photos={listAreaPhotos(photos, { installationId, area }, installations)}
           />
         ))}
       </FormGrid>

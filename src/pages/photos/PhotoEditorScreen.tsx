@@ -35,6 +35,7 @@ import { useViewCapture } from '../drawing/useViewCapture';
 import { DeletedRecordScreen } from '../property/PropertyFileGate';
 import { getPhotoDraftKey } from './photoDraft';
 import { PhotoPlaceholder } from './PhotoPlaceholder';
+import { isTimestampMark } from './timestampMark';
 import { usePhotoImage } from './usePhotoImage';
 
 const TOOLSET: Toolset = {
@@ -81,8 +82,7 @@ function PhotoEditor({ photo, image, draft }: PhotoEditorProps): ReactElement {
   const history = useEditHistory(draft);
   const { edits } = history.values;
   const drawing = { marks: edits.marks, canvasSize: getCanvasSize(image, edits.quarterTurns) };
-  const timestampText = formatDateTime(photo.takenAt);
-  const timestamp = edits.marks.find((mark) => mark.kind === 'text' && mark.text === timestampText);
+  const hasTimestamp = edits.marks.some((mark) => isTimestampMark(mark, photo.takenAt));
 
   function changeEdits(changes: Partial<PhotoEdits>): void {
     history.applyEdit({ edits: { ...edits, ...changes } });
@@ -92,7 +92,7 @@ function PhotoEditor({ photo, image, draft }: PhotoEditorProps): ReactElement {
     const mark: TextMark = {
       id: session.platform.cryptography.createUuid(),
       kind: 'text',
-      text: timestampText,
+      text: formatDateTime(photo.takenAt),
       color: 'white',
       size: MARK_SIZES.thin.text,
       x: drawing.canvasSize.width,
@@ -102,7 +102,7 @@ function PhotoEditor({ photo, image, draft }: PhotoEditorProps): ReactElement {
   }
 
   function removeTimestamp(): void {
-    changeEdits({ marks: edits.marks.filter((mark) => mark !== timestamp) });
+    changeEdits({ marks: edits.marks.filter((mark) => !isTimestampMark(mark, photo.takenAt)) });
   }
 
   async function flattenEdits(): Promise<Uint8Array> {
@@ -132,8 +132,8 @@ function PhotoEditor({ photo, image, draft }: PhotoEditorProps): ReactElement {
               icon={Clock}
               variant="neutral"
               label={t('editor.timestamp')}
-              isSelected={timestamp !== undefined}
-              onPress={timestamp ? removeTimestamp : addTimestamp}
+              isSelected={hasTimestamp}
+              onPress={hasTimestamp ? removeTimestamp : addTimestamp}
             />
             <IconButton
               icon={RotateRight}

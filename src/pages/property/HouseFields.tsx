@@ -9,6 +9,7 @@ import {
   FormSwitchField,
   FormTextField,
   FullRow,
+  pastDateSchema,
   pickSchema,
   useFieldProps,
   useFormField,
@@ -28,9 +29,8 @@ export const houseSchema = pickSchema(property.fields, [
   'customerNo',
   'assignedUserId',
   'dwellingCount',
-  'ownershipTransferredOn',
   'ownerOccupiedIn2002',
-]);
+]).shape({ ownershipTransferredOn: pastDateSchema.nullable() });
 
 export function HouseFields(): ReactElement {
   const { t } = useTranslation('property');

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -18,6 +18,7 @@ import type { WorkEntry } from '../../domain/work/workEntries';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
 import { updateInstallation } from '../../services/installations/installations';
 import { addTypedEntry, takeBackEntry } from '../../services/work/workEntries';
 import { useDecreeText } from '../decrees/useDecreeText';
@@ -43,6 +44,8 @@ export function IntervalSheet({ fireplace, task, onClose }: IntervalSheetProps):
   const { formatDate } = useFormat();
   const getIntervalText = useIntervalText();
   const { formatAnnualPeriods } = useDecreeText();
+  const today = useToday();
+  const [futureDate, setFutureDate] = useState<string | null>(null);
   const schedule = findSchedule(fireplace, task);
   const isMaster = session.user.role === 'master';
   const canChangeDates = isMaster || task !== 'survey';
@@ -53,7 +56,10 @@ export function IntervalSheet({ fireplace, task, onClose }: IntervalSheetProps):
     updateInstallation(session, fireplace, changes),
   );
 
-  const addDate = useAction((date: string) => addTypedEntry(session, fireplace, task, date));
+  const addDate = useAction(async (date: string) => {
+    setFutureDate(date > today ? date : null);
+    if (date <= today) await addTypedEntry(session, fireplace, task, date);
+  });
   const requestTakeBack = useAction(async (entry: WorkEntry) => {
     onClose();
     const isConfirmed = await confirm({
@@ -90,7 +96,8 @@ export function IntervalSheet({ fireplace, task, onClose }: IntervalSheetProps):
     >
       <DateField
         label={t('dueWork.lastDone')}
-        value={fireplace[`${task}DoneOn`]}
+        value={futureDate ?? fireplace[`${task}DoneOn`]}
+        error={futureDate ? t('common:validation.futureDate') : undefined}
         isDisabled={!canChangeDates}
         onChange={addDate}
       />

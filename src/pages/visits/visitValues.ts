@@ -1,4 +1,5 @@
 import * as yup from 'yup';
+import { nearDateTest } from '../../components/forms/dateTests';
 import { pickSchema } from '../../components/forms/formSchema';
 import { isSkippedTime } from '../../domain/calendar/timeSlot';
 import { toLocalDate, toLocalTime, toTimestamp } from '../../domain/dates/calendarDate';
@@ -15,7 +16,13 @@ type Appointment = EntityRecord<'appointment'>;
 const visitSchema = pickSchema(visit.fields, ['outcome', 'tasks', 'noAccessReason', 'notes']).shape(
   {
     hasFollowUp: yup.boolean().defined(),
-    followUpDate: yup.string().required(),
+    followUpDate: yup
+      .string()
+      .required()
+      .when(['hasFollowUp', 'outcome'], {
+        is: (hasFollowUp: boolean, outcome: VisitOutcome) => hasFollowUp && outcome !== 'done',
+        then: (schema) => schema.test(nearDateTest),
+      }),
     followUpTime: yup.string().required(),
     announcesFollowUp: yup.boolean().defined(),
     hasInvoice: yup.boolean().defined(),

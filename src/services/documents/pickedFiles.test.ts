@@ -1,9 +1,12 @@
 import { createDocumentFixture, type DocumentFixture } from '../../../test/support/documentFixture';
+import { loadLetterhead } from './letterhead';
 import { attachPdf, pickLogo } from './pickedFiles';
 
+const renderJpeg = jest.fn();
 let fixture: DocumentFixture;
 beforeEach(async () => {
   fixture = await createDocumentFixture();
+  Object.assign(fixture.session.platform, { imageProcessor: { renderJpeg } });
 });
 
 async function offerFile(name: string, content: string, sizeInBytes: number | null = null) {
@@ -41,4 +44,11 @@ test('embeds a picked logo in new documents', async () => {
   expect(String(await fixture.readPdfBytes('invoice', id))).toContain(
     'src="data:image/png;base64,iVBORw0K"',
   );
+});
+
+test('refuses a logo that cannot be decoded', async () => {
+  renderJpeg.mockRejectedValueOnce(new Error('Decoding failed'));
+  await offerFile('logo', '\x89PNG\r\n');
+  await expect(pickLogo(fixture.session)).rejects.toMatchObject({ code: 'logoUnreadable' });
+  expect(await loadLetterhead(fixture.session)).toMatchObject({ logoDataUri: null });
 });

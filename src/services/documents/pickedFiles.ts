@@ -3,6 +3,7 @@ import { AppError } from '../../domain/errors/appError';
 import { MEDIA_TYPES } from '../../domain/files/fileKey';
 import { LIMITS, MEBIBYTE } from '../../domain/limits';
 import { updateFirm } from '../firm/firmSettings';
+import { assertDecodable } from '../photos/photoFiles';
 import type { DocumentSession } from './documentTransaction';
 
 // The logo is embedded in every PDF.
@@ -15,12 +16,14 @@ interface FileRequirements {
   extensions: readonly (keyof typeof HEADER_PATTERNS)[];
   maxBytes: number;
   typeErrorCode: string;
+  /** Throws if the file at `uri` is damaged after its header. */
+  checkContent?(uri: string): Promise<void>;
 }
 
 /** Lets the user pick a file and stores it. Returns null if they cancel. */
 async function pickFile(
   { platform, files }: DocumentSession,
-  { extensions, maxBytes, typeErrorCode }: FileRequirements,
+  { extensions, maxBytes, typeErrorCode, checkContent }: FileRequirements,
 ): Promise<{ name: string; fileKey: string } | null> {
   function assertSize(sizeInBytes: number): void {
     if (sizeInBytes <= maxBytes) return;
@@ -44,6 +47,7 @@ async function pickFile(
       typeErrorCode,
       `The file's header matches none of: ${extensions.join(', ')}`,
     );
+  await checkContent?.(picked.uri);
   return { name: picked.name, fileKey: await files.saveFile(bytes, extension) };
 }
 
@@ -75,6 +79,10 @@ export async function pickLogo(session: DocumentSession): Promise<void> {
     extensions: ['png', 'jpg'],
     maxBytes: LOGO_BYTES,
     typeErrorCode: 'notALogo',
+    checkContent: (uri) =>
+      assertDecodable(session, uri).catch((error: unknown) => {
+        throw new AppError('logoUnreadable', `The logo cannot be decoded: ${String(error)}`);
+      }),
   });
   if (file) await updateFirm(session, { logoUri: file.fileKey });
 }

@@ -4,11 +4,21 @@ import {
   saveLocalValue,
 } from '../../database/queries/localValues';
 import type { PhotoSource } from '../../ports/photos';
-import type { PhotoSession } from './photoFiles';
+import { assertDecodable, type PhotoSession } from './photoFiles';
 import { renderPendingPhotos } from './photoRendering';
 import { storePhoto, type PhotoTarget } from './photos';
 
 const TARGET_KEY = 'photoPickerTarget';
+
+/** Unlike a camera's photo it is decoded first: if that fails, the library still has it. */
+async function importPhoto(
+  session: PhotoSession,
+  target: PhotoTarget,
+  source: PhotoSource,
+): Promise<void> {
+  await assertDecodable(session, source.uri);
+  await storePhoto(session, target, source);
+}
 
 /** A file that is refused does not keep the others from being stored. */
 async function importPhotos(
@@ -18,7 +28,7 @@ async function importPhotos(
 ): Promise<number> {
   const errors: unknown[] = [];
   for (const source of sources) {
-    await storePhoto(session, target, source).catch((error: unknown) => errors.push(error));
+    await importPhoto(session, target, source).catch((error: unknown) => errors.push(error));
   }
   await deleteLocalValue(session.store.db, TARGET_KEY);
   await renderPendingPhotos(session);

@@ -1,4 +1,5 @@
 import type { EntityRecord } from '../../domain/entities/registry';
+import { hasErrorCode } from '../../domain/errors/appError';
 import { buildDataUri } from '../../domain/files/dataUri';
 import { MEDIA_TYPES } from '../../domain/files/fileKey';
 import { IMAGE_SIDES } from '../../domain/photos/imageFormat';
@@ -19,6 +20,14 @@ export function resolvePhotoUri(
   fileKey: string,
 ): Promise<string> {
   return files.resolveUri({ entity: 'photo', recordId: photoId, fileKey });
+}
+
+/** Throws `imageUnreadable` unless this device can decode the image at `uri`. */
+export async function assertDecodable(
+  { platform }: Pick<Session, 'platform'>,
+  uri: string,
+): Promise<void> {
+  await decodeSerially(() => platform.imageProcessor.renderJpeg(uri, IMAGE_SIDES.thumbnail));
 }
 
 /** A temporary, upright copy of the original. */
@@ -57,17 +66,22 @@ export async function saveDerivedFiles(
   return { editedUri, thumbnailUri: await files.saveFile(thumbnailJpeg, 'jpg') };
 }
 
-/** The photo for a document: an upright JPEG of limited size, whatever the original is. */
+/**
+ * The photo for a document: an upright JPEG of limited size, whatever the original is. Null if the
+ * original is damaged, which must not hold up a statutory notice.
+ */
 export async function readPhotoDataUri(
   session: PhotoSession,
   photo: EntityRecord<'photo'>,
-): Promise<string> {
-  const jpeg = photo.editedUri
-    ? await session.files.readFile({
-        entity: 'photo',
-        recordId: photo.id,
-        fileKey: photo.editedUri,
-      })
-    : await renderUneditedJpeg(session, photo);
-  return buildDataUri(MEDIA_TYPES.jpg, jpeg);
+): Promise<string | null> {
+  const { id: recordId, editedUri } = photo;
+  try {
+    const jpeg = editedUri
+      ? await session.files.readFile({ entity: 'photo', recordId, fileKey: editedUri })
+      : await renderUneditedJpeg(session, photo);
+    return buildDataUri(MEDIA_TYPES.jpg, jpeg);
+  } catch (error) {
+    if (hasErrorCode(error, 'imageUnreadable')) return null;
+    throw error;
+  }
 }

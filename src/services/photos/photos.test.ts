@@ -1,6 +1,8 @@
 import { setUpSyncFixture } from '../../../test/support/syncFixture';
 import type { TestDevice } from '../../../test/support/testDevice';
 import { findPhoto, listPhotos } from '../../database/queries/photos';
+import { defectNoticeKind } from '../../documents/kinds/defectNotice';
+import { AppError } from '../../domain/errors/appError';
 import { NO_PHOTO_EDITS } from '../../domain/photos/photoEdits';
 import type { PhotoSource } from '../../ports/photos';
 import { addLibraryPhotos, recoverPhotos } from './libraryImport';
@@ -9,6 +11,7 @@ import { renderPendingPhotos } from './photoRendering';
 import { savePhotoEdits, storePhoto, type PhotoTarget } from './photos';
 
 const HEIC_CONTENT = '\0\0\0\x18ftypheic';
+const DECODING_ERROR = new AppError('imageUnreadable', 'Decoding failed');
 
 const { fixture, openDevice } = setUpSyncFixture();
 const renderJpeg = jest.fn();
@@ -100,6 +103,26 @@ describe('a new photo', () => {
   });
 });
 
+test('a defect notice omits a damaged photo that is already stored', async () => {
+  const { propertyId, id: defectId } = fixture.house.defect;
+  target = { ...target, defectId };
+  await storeHeic();
+  await storeHeic();
+  renderJpeg.mockRejectedValueOnce(DECODING_ERROR);
+
+  const { entries } = await defectNoticeKind.loadContent(
+    {
+      db: device.store.db,
+      user: device.user,
+      today: '2027-03-10',
+      readPhotoDataUri: (photo) => readPhotoDataUri(device, photo),
+    },
+    { propertyId, defectIds: [defectId] },
+  );
+
+  expect(entries[0].photoDataUris).toHaveLength(1);
+});
+
 describe('the library', () => {
   test('a file that is no photo is refused without losing the others', async () => {
     photoLibrary.pickPhotos.mockResolvedValue([
@@ -108,6 +131,13 @@ describe('the library', () => {
     ]);
     await expect(addLibraryPhotos(device, target)).rejects.toMatchObject({ code: 'notAPhoto' });
     expect(await listNewPhotos()).toHaveLength(1);
+  });
+
+  test('a damaged photo is not stored', async () => {
+    renderJpeg.mockRejectedValue(DECODING_ERROR);
+    photoLibrary.pickPhotos.mockResolvedValue([await writeSource(HEIC_CONTENT)]);
+    await expect(addLibraryPhotos(device, target)).rejects.toBe(DECODING_ERROR);
+    expect(await listNewPhotos()).toEqual([]);
   });
 
   test('a photo picked after Android ended the app reaches the chosen area', async () => {

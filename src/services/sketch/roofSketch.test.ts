@@ -46,6 +46,32 @@ test('an erased stroke does not return with the save of a device that still has 
   expect(await listMarkIds(tablet)).toEqual(['eaves']);
 });
 
+test.each(['erasure', 'move'])(
+  'an erased text stays erased if another device moved it, and the %s syncs first',
+  async (firstChange) => {
+    const text = {
+      id: 'label',
+      kind: 'text',
+      text: 'Kamin',
+      color: 'black',
+      size: 30,
+      x: 9,
+      y: 9,
+    } as const;
+    const [phone, tablet] = [await openDevice('employee'), await openDevice('master')];
+    await editMarks(phone, () => [text]);
+    await syncDevices(phone, tablet);
+    await editMarks(phone, () => []);
+    await editMarks(tablet, (marks) =>
+      replaceMark(marks, text.id, { ...text, id: 'moved', x: 90 }),
+    );
+    await syncDevices(firstChange === 'erasure' ? phone : tablet, phone, tablet, phone);
+
+    expect(await listMarkIds(phone)).toEqual([]);
+    expect(await listMarkIds(tablet)).toEqual([]);
+  },
+);
+
 describe('a mark that two devices moved', () => {
   let phone: TestDevice;
   let tablet: TestDevice;
