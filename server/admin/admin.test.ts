@@ -42,6 +42,14 @@ function logIn(email: string) {
   return server.app.inject({ method: 'POST', url: '/auth/login', payload });
 }
 
+function findUser(email: string) {
+  return server.context.db
+    .selectFrom('user')
+    .select('id')
+    .where('email', '=', email)
+    .executeTakeFirst();
+}
+
 test('create-district makes a master who can sign in', async () => {
   runAdmin([...CREATE_ARGUMENTS, '--email', 'Mia@Example.com'], { input: `${PASSWORD}\n` });
 
@@ -54,6 +62,26 @@ test('create-district fails without a password', () => {
     status: 1,
     stderr: 'error: No password was given on standard input\n',
   });
+});
+
+test('delete-district deletes the district whose name is typed', async () => {
+  const { email } = (await createTestDistrict(server)).master.user;
+
+  runAdmin(['delete-district', '--email', email], { input: 'Kehrbezirk Nord\n' });
+
+  expect(await findUser(email)).toBeUndefined();
+});
+
+test('delete-district deletes nothing after another answer', async () => {
+  const { email } = (await createTestDistrict(server)).master.user;
+
+  const result = runAdmin(['delete-district', '--email', email], { input: 'yes\n' });
+
+  expect(result).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('Nothing was deleted'),
+  });
+  expect(await findUser(email)).toBeDefined();
 });
 
 test('reset-password sets the password', async () => {

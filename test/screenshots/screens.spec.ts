@@ -15,6 +15,7 @@ import { monthEndScenes } from './scenes/monthEnd';
 import { paymentScenes } from './scenes/payments';
 import { planningScenes } from './scenes/planning';
 import { propertyScenes } from './scenes/property';
+import { registerScenes } from './scenes/register';
 import { signedOutScenes } from './scenes/signedOut';
 import { surveyScenes } from './scenes/surveys';
 import { syncScenes } from './scenes/sync';
@@ -44,6 +45,7 @@ const GROUPS = [
   { title: 'certificates', user: 'master', scenes: certificateScenes },
   { title: 'surveys', user: 'master', scenes: surveyScenes },
   { title: 'decrees', user: 'master', scenes: decreeScenes },
+  { title: 'register', user: 'master', scenes: registerScenes },
   { title: 'sync', user: 'employee', scenes: syncScenes },
   { title: 'late work', user: 'employee', scenes: lateWorkScenes },
   { title: 'late work review', user: 'master', scenes: lateWorkReviewScenes },

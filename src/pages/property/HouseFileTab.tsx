@@ -4,6 +4,7 @@ import type { PropertyFile } from '../../database/queries/propertyFile';
 import { ContactsSection } from '../contacts/ContactsSection';
 import { DecreeSummary } from '../decrees/DecreeSummary';
 import { PropertyDocuments } from '../documents/PropertyDocuments';
+import { HouseRegisterLink } from '../register/RegisterLinks';
 import { CheckHistory } from '../statutoryChecks/CheckHistory';
 import { VisitHistory } from '../visits/VisitHistory';
 import { HouseSection } from './HouseSection';
@@ -36,7 +37,10 @@ const RecordSections = memo(function RecordSections({
       <DecreeSummary file={file} />
       <PropertyDocuments propertyId={file.property.id} appointmentId={appointmentId} />
       {!file.property.foreignDecree && (
-        <CheckHistory propertyId={file.property.id} appointmentId={appointmentId} />
+        <>
+          <CheckHistory propertyId={file.property.id} appointmentId={appointmentId} />
+          <HouseRegisterLink propertyId={file.property.id} />
+        </>
       )}
       <VisitHistory visits={file.visits} />
       <ContactsSection file={file} />

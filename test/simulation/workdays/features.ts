@@ -10,6 +10,7 @@ import { createMoneyFeature } from './moneyFeature';
 import { createMonthEndFeature } from './monthEndFeature';
 import { createNoticeFeature } from './noticeFeature';
 import { createPlanningFeature } from './planningFeature';
+import { createRegisterFeature } from './registerFeature';
 import { createWorkFeature } from './workFeature';
 
 export const FEATURE_FACTORIES: (() => WorkdayFeature)[] = [
@@ -25,6 +26,7 @@ export const FEATURE_FACTORIES: (() => WorkdayFeature)[] = [
   createCheckFeature,
   createPlanningFeature,
   createDecreeFeature,
+  createRegisterFeature,
   // Last, because its final check writes to the server.
   createBankingFeature,
 ];
