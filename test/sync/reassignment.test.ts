@@ -145,7 +145,8 @@ test('an edit from before a deactivation is applied and flagged after the reacti
   await waitUntil(async () => phone.sessionManager.getState().status === 'signedOut');
 
   await reactivateUser(server.context, principal, employee.user.id);
-  await phone.signIn(server, employee);
+  const session = await phone.signIn(server, employee);
+  await session.sync.syncRecords();
 
   expect(await findPhone()).toBe('111');
   expect(await listFlags()).toMatchObject([{ reason: 'lateEdit' }]);

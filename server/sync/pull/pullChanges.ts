@@ -47,7 +47,8 @@ export async function pullChanges(
   const body = await readPullSnapshot(db, viewer, (snapshot) =>
     readPage(snapshot, sinceStamp, { ...query, removals }, encodeText),
   );
-  if (query.removals) await markEvictionsPulled(db, viewer, sinceStamp);
+  // A full sync tells a device what it has lost by omitting it.
+  if (query.removals || !hasCursor) await markEvictionsPulled(db, viewer, sinceStamp);
   return body;
 }
 

@@ -9,7 +9,7 @@ import { PROPERTY_CHILD_ENTITIES } from '../../../src/domain/sync/references';
 import type { Principal } from '../../auth/principal';
 import type { ServerDatabase } from '../../database/database';
 import type { BodyEncoder, EncodedBody } from '../../http/encodeBody';
-import { markEvictionsPulled, readPullSnapshot } from './pullSnapshot';
+import { readPullSnapshot } from './pullSnapshot';
 import { buildColumnsSql, IS_READABLE } from './pullSql';
 
 const DOCUMENT_IDS_SQL = ATTACHABLE_ENTITIES.map(
@@ -36,13 +36,13 @@ const DAY_SQL = ENTITY_NAMES.flatMap((entity) => {
 }).join(' union all ');
 
 /** Returns the JSON of a `DayResponse`: the firm's records, and all of the user's stops on `day`. */
-export async function pullDay(
+export function pullDay(
   db: ServerDatabase,
   principal: Principal,
   day: TimeSpan,
   encodeText: BodyEncoder,
 ): Promise<EncodedBody> {
-  const body = await readPullSnapshot(db, principal, async (snapshot) => {
+  return readPullSnapshot(db, principal, async (snapshot) => {
     const stops = await listStops(snapshot.db, principal, day);
     const allPropertyIds = [...new Set(stops.map(({ propertyId }) => propertyId))];
     const propertyIds = allPropertyIds.slice(0, LIMITS.propertiesPerDayPull);
@@ -51,9 +51,6 @@ export async function pullDay(
     const parameters = [propertyIds, stops.map(({ id }) => id)];
     return encodeText(snapshot.streamPage({ text: DAY_SQL, parameters }, 'columns', summary));
   });
-  // The device holds nothing yet, or has just pulled.
-  await markEvictionsPulled(db, principal, 0);
-  return body;
 }
 
 function listStops(
