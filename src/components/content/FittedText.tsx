@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Text as NativeText, type LayoutRectangle } from 'react-native';
+import type { LayoutRectangle } from 'react-native';
 import { textVariants, useTheme, type TextVariant } from '../../theme';
 import { useContentWidth } from '../layout/useLayout';
 import { Text, type TextProps } from './Text';
@@ -59,14 +59,12 @@ function MeasuredText({
 
   return (
     <>
-      <Text {...props} onLayout={({ nativeEvent }) => measureLine(nativeEvent.layout)}>
-        {mustShrink ? (
-          <NativeText allowFontScaling={false} style={{ fontSize }}>
-            {children}
-          </NativeText>
-        ) : (
-          children
-        )}
+      <Text
+        {...props}
+        fittedFontSize={mustShrink ? fontSize : undefined}
+        onLayout={({ nativeEvent }) => measureLine(nativeEvent.layout)}
+      >
+        {children}
       </Text>
       <TextMeasurer text={longWords.join('\n')} variant={props.variant} onWidth={setWordWidth} />
     </>

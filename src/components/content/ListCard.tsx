@@ -95,9 +95,9 @@ export function ListCard({
         </View>
         {caption ? titleText : null}
         {detail ? (
-          <Text variant="detail" color="secondaryText" numberOfLines={maxDetailLines}>
+          <FittedText variant="detail" color="secondaryText" numberOfLines={maxDetailLines}>
             {detail}
-          </Text>
+          </FittedText>
         ) : null}
         {children}
       </View>

@@ -19,6 +19,8 @@ export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: TextStyle['textAlign'];
+  /** Replaces the scaled size and keeps the line's height. Only `FittedText` sets it. */
+  fittedFontSize?: number;
   /** A size given here would escape the theme's scale. */
   style?: StyleProp<TextStyle & { fontSize?: never; lineHeight?: never }>;
 }
@@ -41,6 +43,7 @@ export function Text({
   variant = 'body',
   color = 'text',
   align,
+  fittedFontSize,
   style,
   children,
   ...props
@@ -57,6 +60,7 @@ export function Text({
         colorStyles[color],
         hasHyphenatedWord(children) ? styles.proportional : styles.tabular,
         align && { textAlign: align },
+        fittedFontSize !== undefined && { fontSize: fittedFontSize },
         style,
       ]}
     >

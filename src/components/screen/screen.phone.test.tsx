@@ -3,11 +3,22 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { BackHandler, Dimensions, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { Button, Screen, Sheet, SplitView, Text, useContentWidth, useToast } from '..';
+import {
+  Button,
+  Screen,
+  Sheet,
+  SplitView,
+  Text,
+  useContentWidth,
+  useToast,
+  WindowSizeContext,
+} from '..';
 import { renderWithUi } from '../../../test/support/renderWithUi';
 import { spacing } from '../../theme';
 
 const IS_ANDROID = Platform.OS === 'android';
+
+const ContentWidth = () => <Text>{useContentWidth()}</Text>;
 
 function renderInRoute(children: ReactNode, isFocused: boolean) {
   const navigation = {
@@ -58,7 +69,6 @@ test("a toast does not go to a covered screen's sheet on Android", async () => {
 });
 
 test('a split view keeps its panes clear of a notch at the side', async () => {
-  const ContentWidth = () => <Text>{useContentWidth()}</Text>;
   await renderWithUi(
     <SafeAreaInsetsContext value={{ top: 0, bottom: 21, left: 59, right: 59 }}>
       <SplitView
@@ -70,4 +80,34 @@ test('a split view keeps its panes clear of a notch at the side', async () => {
   );
   const expectedWidth = Dimensions.get('window').width - 2 * 59 - 2 * spacing.gutter;
   expect(screen.getByText(String(expectedWidth))).toBeOnTheScreen();
+});
+
+describe('a split view on a tablet', () => {
+  const TABLET = { width: 820, height: 1180, scale: 2, fontScale: 1 };
+
+  function renderSplitView(defaultItem: string | null) {
+    return renderWithUi(
+      <WindowSizeContext value={TABLET}>
+        <SplitView
+          defaultItem={defaultItem}
+          renderList={() => <ContentWidth />}
+          renderDetail={(item, closeDetail) => (
+            <Button label={`Delete ${item}`} onPress={closeDetail} />
+          )}
+          openScreen={() => {}}
+        />
+      </WindowSizeContext>,
+    );
+  }
+
+  test('gives the list the whole width if it has nothing to open', async () => {
+    await renderSplitView(null);
+    expect(screen.getByText(String(TABLET.width - 2 * spacing.gutter))).toBeOnTheScreen();
+  });
+
+  test('does not reopen a default item that was deleted', async () => {
+    await renderSplitView('first');
+    fireEvent.press(screen.getByRole('button', { name: 'Delete first' }));
+    expect(screen.queryByRole('button')).not.toBeOnTheScreen();
+  });
 });

@@ -105,7 +105,7 @@ export const banking: typeof english = {
     lastBooking: 'Letzter gebuchter Umsatz: {{date}}',
     introTitle: 'Auszug einlesen',
     intro:
-      'Exportieren Sie Ihre Umsätze im Online-Banking als camt (XML oder ZIP) oder als CSV von Sparkasse oder Volksbank. Eindeutige Zahlungen werden sofort gebucht. Zeiträume dürfen sich überschneiden.',
+      'Exportieren Sie Ihre Umsätze im Online-Banking als camt oder als CSV von Sparkasse oder Volksbank. Eindeutige Zahlungen werden sofort gebucht.',
     chooseFile: 'Datei wählen',
     failed: 'Datei nicht eingelesen',
     imported: 'Auszug eingelesen',

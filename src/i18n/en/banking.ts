@@ -103,7 +103,7 @@ export const banking = {
     lastBooking: 'Last booked line: {{date}}',
     introTitle: 'Import a statement',
     intro:
-      'Export your transactions from online banking as camt (XML or ZIP), or as the CSV of a Sparkasse or Volksbank. Certain matches are booked at once. Periods may overlap.',
+      'Export your transactions from online banking as camt, or as the CSV of a Sparkasse or Volksbank. Certain matches are booked at once.',
     chooseFile: 'Choose file',
     failed: 'The file was not imported',
     imported: 'Statement imported',

@@ -120,7 +120,7 @@ function InvoiceChoice<Line extends OpenLine>({
             invoice.propertyAddress,
             joinDetails([invoice.number, invoice.issuedOn && formatDate(invoice.issuedOn)]),
           ].join('\n')}
-          status={{ label: t('openAmount', { amount: formatMoney(sumOpenAmounts([invoice])) }) }}
+          caption={t('openAmount', { amount: formatMoney(sumOpenAmounts([invoice])) })}
           isChecked={isChosen(invoice)}
           onPress={() => toggleInvoice(invoice)}
         />

@@ -15,6 +15,7 @@ import { ReviewFlagCard } from './ReviewFlagCard';
 import { SyncBanner } from './SyncBanner';
 import { buildUnfinishedRows, listSyncRows, type SyncRow } from './syncRows';
 import { UnfinishedCard } from './UnfinishedCard';
+import { useAttentionCount } from './useAttentionCount';
 import { useSyncNow } from './useSyncNow';
 import { useUnfinishedCounts } from './useUnfinishedCounts';
 
@@ -23,6 +24,7 @@ export function SyncScreen(): ReactElement {
   const { user } = useSession();
   const today = useToday();
   const syncNow = useSyncNow();
+  const needsDecision = useAttentionCount() > 0;
   const unfinishedCounts = useUnfinishedCounts();
   const { limit, loadMore } = usePaging('');
   const rows = useRetainedLocalQuery(listSyncRows, user.id, today, limit);
@@ -71,7 +73,14 @@ export function SyncScreen(): ReactElement {
           message={t('emptyMessage')}
         />
       }
-      footer={<Button label={t('syncNow')} icon={Refresh} onPress={syncNow} />}
+      footer={
+        <Button
+          variant={needsDecision ? 'secondary' : 'main'}
+          label={t('syncNow')}
+          icon={Refresh}
+          onPress={syncNow}
+        />
+      }
     />
   );
 }
