@@ -10,7 +10,7 @@ import type { StatementLine } from '../../../src/domain/banking/statements';
 import { groupItems } from '../../../src/domain/collections/groupItems';
 import { addToDate } from '../../../src/domain/dates/calendarDate';
 import type { Period } from '../../../src/domain/dates/period';
-import { sumPayments } from '../../../src/domain/payments/payments';
+import { sumAmounts } from '../../../src/domain/invoices/invoiceTotals';
 import { listFieldValues } from '../../../src/domain/sync/recordReader';
 import { listEffectiveEntries } from '../../../src/domain/work/workEntries';
 import { mapInSlices } from '../../scheduling/timeSlices';
@@ -54,13 +54,13 @@ export async function loadDebitMatcher(
   const returns = lines.filter((line) => getDirection(line) === 'return');
   const returnedNumbers = (await mapInSlices(returns, listCompactNumbers)).flat();
   // Whole batches, because a line may credit their sum. A debtor can object for 13 months.
-  const isInQuestion = sql<boolean>`"batchId" in (
+  const isInCandidateBatch = sql<boolean>`"batchId" in (
     select "batchId" from "debitCollection" where "districtId" = ${districtId} and (
       date between ${addToDate(firstDate, -RETURN_DAYS.after, 'days')}
         and ${addToDate(lastDate, RETURN_DAYS.before, 'days')}
       or replace("invoiceNumber", '-', '') = ${matchAny(returnedNumbers)}))`;
   const collections = listEffectiveEntries(
-    await selectRecords(db, 'debitCollection').where(isInQuestion).execute(),
+    await selectRecords(db, 'debitCollection').where(isInCandidateBatch).execute(),
   );
   return new DebitMatcher(collections, await loadBookingDates(transaction, collections));
 }
@@ -84,7 +84,9 @@ export class DebitMatcher {
     this.byMandateReference = groupItems(collections, (item) =>
       item.mandateReference.toUpperCase(),
     );
-    this.groupsBySum = groupItems(listGroups(collections), (item) => sumPayments(item.collections));
+    this.groupsBySum = groupItems(listGroups(collections), (item) =>
+      sumAmounts(item.collections.map(({ amount }) => amount)),
+    );
   }
 
   claimCollections(line: StatementLine, collectionIds: string[]): void {

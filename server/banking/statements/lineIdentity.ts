@@ -31,18 +31,18 @@ export async function pairLines<Line extends LineFacts, Known extends LineFacts>
   const dates = new Set(lines.map(({ date }) => date));
   const unpaired = new Set(knownLines.filter(({ date }) => dates.has(date)).map(buildIdentity));
   const pairs = new Map<Line, Known>();
-  // Equal keys first, so that a line with less detail takes no other line's partner.
+  // Equal keys first, so that a line with less detail takes no other line's match.
   for (const getKey of [formatKey, ({ movement }: Identity<unknown>) => movement]) {
     const candidatesByKey = groupItems([...unpaired], getKey);
     for await (const line of iterateInSlices(lines)) {
       if (unpaired.size === 0 || pairs.has(line)) continue;
       const identity = buildIdentity(line);
-      const partner = candidatesByKey
+      const match = candidatesByKey
         .get(getKey(identity))
         ?.find((candidate) => unpaired.has(candidate) && isCompatible(identity, candidate));
-      if (!partner) continue;
-      unpaired.delete(partner);
-      pairs.set(line, partner.line);
+      if (!match) continue;
+      unpaired.delete(match);
+      pairs.set(line, match.line);
     }
   }
   return pairs;

@@ -9,7 +9,7 @@ import { Button, EmptyState, MenuRow, MenuSection, useBusyAction } from '../../c
 import { listDebitItems } from '../../database/queries/directDebits';
 import { MAX_BATCH_COLLECTIONS } from '../../domain/banking/bankingLimits';
 import type { DebitItem } from '../../domain/banking/directDebits';
-import { sumPayments } from '../../domain/payments/payments';
+import { sumAmounts } from '../../domain/invoices/invoiceTotals';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';
@@ -71,7 +71,7 @@ export function DirectDebitsScreen(): ReactElement {
       selection={selection}
       summary={joinDetails([
         t('debits.count', { count: batchItems.length }),
-        formatMoney(sumPayments(batchItems)),
+        formatMoney(sumAmounts(batchItems.map(({ amount }) => amount))),
       ])}
       describeItem={describeItem}
       listHeader={

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, GridScreen, ListCard } from '../../components';
 import { listCredits } from '../../database/queries/credits';
-import { sumPayments } from '../../domain/payments/payments';
+import { sumAmounts } from '../../domain/invoices/invoiceTotals';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { StepCard } from '../monthEnd/StepCard';
@@ -19,7 +19,10 @@ export function CreditsStep(): ReactElement {
       icon={MoneySend}
       title={t('title')}
       detail={t('subtitle')}
-      pendingText={credits && (credits.length > 0 ? formatMoney(sumPayments(credits)) : null)}
+      pendingText={
+        credits &&
+        (credits.length > 0 ? formatMoney(sumAmounts(credits.map(({ amount }) => amount))) : null)
+      }
       onPress={() => navigate('Credits')}
     />
   );

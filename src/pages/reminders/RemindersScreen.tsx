@@ -7,7 +7,7 @@ import { Button, EmptyState, FocusedQueries } from '../../components';
 import { listReminderRows, type ReminderRow } from '../../database/queries/overdueInvoices';
 import { groupItems } from '../../domain/collections/groupItems';
 import { REMINDER_STAGES } from '../../domain/entities/reminder';
-import { sumPayments } from '../../domain/payments/payments';
+import { sumAmounts } from '../../domain/invoices/invoiceTotals';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
@@ -72,7 +72,7 @@ function ReminderList(): ReactElement {
     <RunListScreen
       kind="reminders"
       selection={selection}
-      total={formatMoney(sumPayments(selectedItems))}
+      total={formatMoney(sumAmounts(selectedItems.map(({ amount }) => amount)))}
       describeItem={describeRow}
       empty={<EmptyState icon={MoneyTime} title={t('emptyTitle')} message={t('emptyMessage')} />}
       footer={
