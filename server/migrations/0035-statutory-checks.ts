@@ -60,6 +60,7 @@ create table "acceptanceForm" (
 );
 create index on "acceptanceForm" ("districtId", stamp) include (audience, "jsonLength");
 
+alter table "installation" add column "isExterior" boolean not null default false;
 alter table "user" add column "isDeputy" boolean not null default false;
 alter table "invoice"
   add column "isStatutoryFee" boolean not null default false,

@@ -89,7 +89,10 @@ export async function createEnforcementFixture(overrides: Partial<Platform> = {}
     addOldStove: () => addRecord('installation', { ...STOVE, ratingPlateOn: '1988-05-01' }),
 
     /** Fireplaces, one for each of `unitIds`, whose sweep until 30 April another firm has not proved. */
-    async addUnprovenStoves(unitIds: (string | null)[] = [null]) {
+    async addUnprovenStoves(
+      unitIds: (string | null)[] = [null],
+      decreeValues: Partial<EntityInput<'decree'>> = {},
+    ) {
       const stoves = [];
       for (const unitId of unitIds) {
         stoves.push(
@@ -98,7 +101,7 @@ export async function createEnforcementFixture(overrides: Partial<Platform> = {}
       }
       await addRecord(
         'decree',
-        buildTestDecree(propertyId, [buildTestRow(stoves.map(({ id }) => id))]),
+        buildTestDecree(propertyId, [buildTestRow(stoves.map(({ id }) => id))], decreeValues),
       );
       await updateRecord('property', propertyId, { outsideFirm: 'Kaminkehrer Huber' });
       return stoves;

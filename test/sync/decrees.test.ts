@@ -1,10 +1,10 @@
 import { listDecrees, loadDecreeProposal } from '../../src/database/queries/decrees';
+import { listMissingProofs } from '../../src/database/queries/missingProofs';
 import { findWorkPage } from '../../src/database/queries/openWork';
 import { listOpenReviewFlags } from '../../src/database/queries/reviewFlags';
 import { loadVisitPlan } from '../../src/database/queries/visitPlan';
 import { toLocalDate } from '../../src/domain/dates/calendarDate';
 import type { DecreeRow } from '../../src/domain/decrees/decreeRow';
-import { findUnprovenPeriod } from '../../src/domain/decrees/duePeriods';
 import { DEFAULT_WORK_FILTER } from '../../src/domain/openWork/openWork';
 import { listRoundItems } from '../../src/domain/work/rounds';
 import { enterDecree, issueDecree, voidDecree } from '../../src/services/decrees/decrees';
@@ -130,6 +130,20 @@ describe('on one device', () => {
       expect(invoice).toMatchObject({ total: '16.66', recipient: { name: 'Greta Voß' } });
     });
 
+    test('that is entered keeps the row numbers of the original', async () => {
+      const draft = await loadDecreeProposal(
+        house.session.store.db,
+        house.propertyId,
+        null,
+        FIRST_DAY,
+      );
+      const decreeRows = [{ ...draft.decreeRows[0], number: 3 }];
+
+      const decree = await enterDecree(house.session, { ...draft, decreeRows }, '2025-02-03');
+
+      expect(decree.decreeRows).toMatchObject([{ number: 3 }]);
+    });
+
     test('is refused to an employee', async () => {
       const session = { ...house.session, user: { ...house.session.user, role: 'employee' } };
       await expect(issueProposal(session, house.propertyId)).rejects.toMatchObject({
@@ -210,9 +224,8 @@ describe('on one device', () => {
     }
 
     async function findUnprovenEnd(today: string) {
-      const installations = await house.listRecords('installation');
-      return findUnprovenPeriod({ property: { outsideFirm: 'Huber' }, installations }, today)
-        ?.lastDate;
+      const [proof] = await listMissingProofs(house.session.store.db, today, house.propertyId);
+      return proof?.periodEnd;
     }
 
     test('is no open work in its period', async () => {

@@ -36,6 +36,7 @@ describe('a mailed defect notice', () => {
   });
 
   async function queueNotice(toAddress = 'anna@example.com') {
+    await employee.updateRecord('contact', fixture.house.contact.id, { email: toAddress });
     await sendThroughServer(employee, {
       propertyId,
       toAddress,

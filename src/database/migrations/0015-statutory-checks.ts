@@ -45,6 +45,7 @@ CREATE TABLE "acceptanceForm" (
   "isFinalStage" INTEGER
 );
 
+ALTER TABLE "installation" ADD COLUMN "isExterior" INTEGER DEFAULT 0;
 ALTER TABLE "user" ADD COLUMN "isDeputy" INTEGER DEFAULT 0;
 ALTER TABLE "invoice" ADD COLUMN "isStatutoryFee" INTEGER DEFAULT 0;
 ALTER TABLE "invoice" ADD COLUMN "billedFees" TEXT DEFAULT '[]';

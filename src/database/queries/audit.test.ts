@@ -1,4 +1,5 @@
 import { createRandom } from '../../../dev/demo/random';
+import { buildCheckDraft } from '../../../test/support/checkFixture';
 import {
   createEnforcementFixture,
   STOVE,
@@ -15,6 +16,7 @@ import { assessOldAppliance } from '../../domain/installations/oldAppliances';
 import { recordQuarterlyCheck } from '../../services/audit/quarterlyCheck';
 import { renderPendingPdfs } from '../../services/documents/pdfRendering';
 import { recordOutsideLetter, takeBackSteps } from '../../services/enforcement/enforcementSteps';
+import { recordCheck } from '../../services/statutoryChecks/recordCheck';
 import { countFindings, findUndecreedUnitId, listFindings } from './audit';
 import { listMatters } from './matters';
 
@@ -74,6 +76,38 @@ test.each([
     await getCount('missingProof'),
     (await listCheckFindings('missingProof')).length,
   ]).toEqual([count, count]);
+});
+
+describe('after a spring without a proof', () => {
+  let stove: { id: string };
+  beforeEach(async () => {
+    [stove] = await house.addUnprovenStoves();
+  });
+
+  async function listPeriodEndsInWinter() {
+    house.calendar.today = '2026-12-20';
+    return (await listCheckFindings('missingProof')).map(({ periodEnd }) => periodEnd);
+  }
+
+  test("the autumn's proof leaves it missing", async () => {
+    const work = { installationId: stove.id, task: 'sweep', date: '2026-10-12' };
+    await house.addRecord('workEntry', { ...work, source: 'proof' });
+    expect(await listPeriodEndsInWinter()).toEqual(['2026-04-30']);
+  });
+
+  test('a decree with other periods leaves it missing', async () => {
+    const rows = [buildTestRow([stove.id], { firstYear: 2027 })];
+    await house.addRecord(
+      'decree',
+      buildTestDecree(house.propertyId, rows, { issuedOn: '2026-06-01' }),
+    );
+    expect(await listPeriodEndsInWinter()).toEqual(['2026-04-30']);
+  });
+
+  test("its report does not hide the autumn's missing proof", async () => {
+    await house.postLetter(stove, 'reported');
+    expect(await listPeriodEndsInWinter()).toEqual(['2026-11-30']);
+  });
 });
 
 test('the audit lists exactly the matters with a due letter, after any steps', async () => {
@@ -136,7 +170,43 @@ test.each([
   },
 );
 
+test('a replaced fireplace does not postpone the survey of its house', async () => {
+  const { id: installationId } = await addStove({ decommissionedOn: '2025-01-01' });
+  await house.addRecord('workEntry', {
+    installationId,
+    task: 'survey',
+    date: '2020-03-02',
+    source: 'typed',
+  });
+  await addStove();
+  expect(await getCount('lateSurvey')).toBe(1);
+});
+
 describe('a decree is missing', () => {
+  test("after a survey while only another owner's has followed", async () => {
+    await house.addRecord('unit', { label: 'WE 1' });
+    const { id: unitId } = await house.addRecord('unit', { label: 'WE 2' });
+    await house.addRecord('contact', { unitId, role: 'owner', name: 'Otto Sonder' });
+    const stoves = [await addStove(), await addStove({ unitId })];
+    const addDecree = (stove, issuedOn: string) =>
+      house.addRecord(
+        'decree',
+        buildTestDecree(house.propertyId, [buildTestRow([stove.id])], {
+          unitId: stove.unitId,
+          issuedOn,
+        }),
+      );
+    for (const stove of stoves) await addDecree(stove, '2026-01-15');
+    const { check } = await recordCheck(
+      house.session,
+      await buildCheckDraft(house.session, house.propertyId),
+    );
+
+    await addDecree(stoves[0], house.calendar.today);
+
+    expect(await listSourceIds('missingDecree')).toEqual([check.id]);
+  });
+
   test('once for a house with two fireplaces', async () => {
     await addStove();
     await addStove();

@@ -30,11 +30,16 @@ export interface AuditFinding extends FindingRow {
 const LISTED_QUARTERLY_CHECK_COUNT = 4;
 
 /** Defines `findings`. In another master's district only a danger is the sweep's to report. */
-function defineFindings(check: HouseCheck, today: string): RawBuilder<unknown> {
+async function defineFindings(
+  db: Database,
+  check: HouseCheck,
+  today: string,
+): Promise<RawBuilder<unknown>> {
+  const source = await AUDIT_SOURCES[check](today, db);
   const isInDistrict = sql`propertyId not in (
     select id from ${sql.table('property')} where foreignDecree is not null)`;
   return sql`with
-    allFindings (propertyId, sourceId, matterType, periodEnd, date) as (${AUDIT_SOURCES[check](today)}),
+    allFindings (propertyId, sourceId, matterType, periodEnd, date) as (${source}),
     findings as (select * from allFindings where ${check === 'unreportedDanger' ? sql`true` : isInDistrict})`;
 }
 
@@ -53,7 +58,7 @@ export async function countCheckFindings(
   today: string,
 ): Promise<number> {
   const { rows } = await sql<{ count: number }>`
-    ${defineFindings(check, today)} select count(*) as count from findings`.execute(db);
+    ${await defineFindings(db, check, today)} select count(*) as count from findings`.execute(db);
   return rows[0]?.count ?? 0;
 }
 
@@ -65,7 +70,7 @@ export async function listFindings(
   limit: number,
 ): Promise<AuditFinding[]> {
   const { rows } = await sql<FindingRow>`
-    ${defineFindings(check, today)}
+    ${await defineFindings(db, check, today)}
     select findings.*, street, houseNo
     from findings cross join ${sql.table('property')} on property.id = findings.propertyId
     order by date nulls last, sortKey, sourceId limit ${limit}`.execute(db);

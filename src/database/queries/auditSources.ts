@@ -1,21 +1,27 @@
 import { sql, type RawBuilder } from 'kysely';
 import { MAX_YEARS_BETWEEN_SURVEYS, type HouseCheck } from '../../domain/audit/audit';
+import { splitIntoChunks } from '../../domain/collections/splitIntoChunks';
 import { addToDate } from '../../domain/dates/calendarDate';
-import { PROOF_DEADLINE_DAYS } from '../../domain/decrees/decreedWork';
-import { DECREED_TASKS } from '../../domain/decrees/decreeSchedule';
 import type { MatterType } from '../../domain/entities/enforcementStep';
 import { APPLIANCE_TYPES, FUELS } from '../../domain/entities/installation';
 import type { EntityName } from '../../domain/entities/registry';
 import { assessOldAppliance } from '../../domain/installations/oldAppliances';
 import { isSolidFuel, REGULATED_FROM_KW } from '../../domain/measurement/statutoryLimits';
+import type { Database } from '../schema';
+import { listMissingProofs } from './missingProofs';
+import { listChecksLackingDecree } from './statutoryChecks';
 import {
   matchFireplacesInUse,
   matchOldAppliances,
   OPEN_DEFECTS,
+  OUTSIDE_FIRM_PROPERTIES,
   UNMET_ENERGY_LAW,
 } from './workConditions';
 
 type Sql = RawBuilder<unknown>;
+
+// Bounds the records that are in memory, and the time for which a tap must wait.
+const PROPERTIES_PER_CHUNK = 100;
 
 const UNDATED_STOVE = {
   fuel: 'wood',
@@ -106,26 +112,38 @@ function selectUnreportedChecks(matterType: MatterType, condition: Sql): Sql {
   });
 }
 
+/** For a check that SQL cannot decide: it only narrows the district down to `candidateIds`. */
+async function listCandidateFindings<Finding>(
+  db: Database,
+  candidateIds: Sql,
+  listChunkFindings: (propertyIds: string[]) => Promise<Finding[]>,
+): Promise<Finding[]> {
+  const { rows } = await sql<{ id: string }>`select id from ${candidateIds}`.execute(db);
+  const findings: Finding[] = [];
+  for (const chunk of splitIntoChunks(rows, PROPERTIES_PER_CHUNK)) {
+    findings.push(...(await listChunkFindings(chunk.map(({ id }) => id))));
+  }
+  return findings;
+}
+
+function selectValues(rows: [propertyId: string, sourceId: string, date: string][]): Sql {
+  return sql`
+    select value ->> 0 as propertyId, value ->> 1 as sourceId, value ->> 2 as date
+    from json_each(${JSON.stringify(rows)})`;
+}
+
 /** One row for each house and period, with one of its fireplaces. */
-function selectMissingProofs(today: string): Sql {
-  const endedBefore = addToDate(today, -PROOF_DEADLINE_DAYS, 'days');
-  const queries = DECREED_TASKS.map((task) => {
-    const periodEnd = sql.ref(`${task}DueOn`);
-    return selectMatters({
-      matterType: 'missingProof',
-      table: 'installation',
-      date: periodEnd,
-      periodEnd,
-      condition: sql`
-        propertyId in (select id from ${sql.table('property')} where outsideFirm is not null)
-        and ${sql.ref(`${task}DueFrom`)} is not null and ${periodEnd} < ${endedBefore}
-        and ${matchFireplacesInUse(today)}`,
-      isUnresolved: sql`not ${IS_REPORTED}`,
-    });
-  });
+async function selectMissingProofs(today: string, db: Database): Promise<Sql> {
+  const proofs = await listCandidateFindings(db, OUTSIDE_FIRM_PROPERTIES, (ids) =>
+    listMissingProofs(db, today, ...ids),
+  );
+  const values = selectValues(
+    proofs.map((proof) => [proof.propertyId, proof.sourceId, proof.date]),
+  );
   return sql`
     select propertyId, min(sourceId), matterType, periodEnd, date
-    from (${sql.join(queries, sql` union all `)}) group by propertyId, periodEnd`;
+    from (select *, 'missingProof' as matterType, date as periodEnd from (${values})) as finding
+    where not ${IS_REPORTED} group by propertyId, periodEnd`;
 }
 
 function selectOverdueDefects(today: string): Sql {
@@ -178,11 +196,16 @@ function selectOldAppliances(today: string): Sql {
 /** `date` is the last survey of the fireplace that has waited longest, if it has had one. */
 function selectLateSurveys(today: string): Sql {
   const earliestDate = addToDate(today, -MAX_YEARS_BETWEEN_SURVEYS, 'years');
+  // A new fireplace does not postpone the survey of its house.
+  const houseSurveyDate = sql`(
+    select max(surveyDoneOn) from ${sql.table('installation')} as other
+    where other.propertyId = installation.propertyId)`;
   return sql`
     select propertyId, null, null, null, nullif(min(ifnull(surveyDoneOn, '')), '')
     from ${sql.table('installation')}
     where +(${matchFireplacesInUse(today)})
-      and coalesce(surveyDoneOn, commissionedOn, '') < ${earliestDate}
+      and (coalesce(surveyDoneOn, commissionedOn, '') < ${earliestDate}
+        or surveyDoneOn is null and ${houseSurveyDate} < ${earliestDate})
     group by +propertyId`;
 }
 
@@ -192,19 +215,27 @@ export function matchUndecreedFireplaces(today: string): Sql {
     and (coalesce(sweepDueOn, inspectionDueOn, measurementDueOn) is not null or undatedTasks != '[]')`;
 }
 
-/** `sourceId` and `date` are those of a finished survey or acceptance that awaits its decree. */
-function selectMissingDecrees(today: string): Sql {
-  return sql`
-    select propertyId, sourceId, null, null, max(date) from (
-      select propertyId, ifnull(continuesId, id) as sourceId, date from ${sql.table('statutoryCheck')}
-      where (kind = 'survey' and openInstallationIds = '[]'
-          or kind = 'acceptance' and result != 'refused' and ifnull(usedForm ->> 'isFinalStage', true))
+/** The houses with a fireplace that no decree has named since a survey or acceptance. */
+function selectHousesUndecreedSinceCheck(today: string): Sql {
+  return sql`(
+    select distinct propertyId as id from ${sql.table('statutoryCheck')}
+    where kind != 'causeCheck' and exists (
+      select 1 from ${sql.table('installation')}
+      where installation.propertyId = statutoryCheck.propertyId and ${matchFireplacesInUse(today)}
         and not exists (
           select 1 from ${sql.table('decree')}
-          where decree.propertyId = statutoryCheck.propertyId and issuedOn >= statutoryCheck.date
-            and ${matchEffective('decree')})
-        and ${matchEffective('statutoryCheck')}
-        and propertyId in (${selectHousesWithFireplace(today)})
+          where decree.propertyId = installation.propertyId and issuedOn >= statutoryCheck.date
+            and instr(decreeRows, installation.id) and ${matchEffective('decree')})))`;
+}
+
+/** `sourceId` and `date` are those of a finished survey or acceptance that awaits a decree. */
+async function selectMissingDecrees(today: string, db: Database): Promise<Sql> {
+  const checks = await listCandidateFindings(db, selectHousesUndecreedSinceCheck(today), (ids) =>
+    listChecksLackingDecree(db, today, ...ids),
+  );
+  return sql`
+    select propertyId, sourceId, null, null, max(date) from (
+      ${selectValues(checks.map((check) => [check.propertyId, check.id, check.date]))}
       union all
       select propertyId, null, null from ${sql.table('installation')}
       where ${matchUndecreedFireplaces(today)})
@@ -228,7 +259,10 @@ function selectMissingOwners(today: string): Sql {
 }
 
 /** Each selects `propertyId, sourceId, matterType, periodEnd, date`, in this order. */
-export const AUDIT_SOURCES: Record<HouseCheck, (today: string) => Sql> = {
+export const AUDIT_SOURCES: Record<
+  HouseCheck,
+  (today: string, db: Database) => Sql | Promise<Sql>
+> = {
   unreportedDanger: selectUnreportedDangers,
   missingProof: selectMissingProofs,
   overdueDefect: selectOverdueDefects,

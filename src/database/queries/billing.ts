@@ -10,7 +10,6 @@ import { indexByProperty } from '../../domain/collections/indexByProperty';
 import { splitIntoChunks } from '../../domain/collections/splitIntoChunks';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { BILLABLE_SOURCES } from '../../domain/invoices/billedWork';
-import { STATUTORY_TASKS } from '../../domain/statutoryChecks/statutoryTasks';
 import type { WorkEntry } from '../../domain/work/workEntries';
 import type { Database } from '../schema';
 import { listContacts } from './contacts';
@@ -113,7 +112,6 @@ function listCandidateProperties(db: Database, today: string): Promise<Property[
     .select('propertyId')
     .where('date', '>=', getFirstClaimableDate(today))
     .where('source', 'in', BILLABLE_SOURCES)
-    .where('task', 'not in', STATUTORY_TASKS)
     .where('voidsId', 'is', null)
     .where(sql<SqlBool>`not (${IS_VOIDED_OR_WAIVED}) and not ${IS_CERTAINLY_BILLED}`);
   return db

@@ -6,6 +6,7 @@ import {
   listPeriodSets,
   proposeDecree,
   type DecreeDraft,
+  type DecreeHouse,
 } from '../../domain/decrees/proposeDecree';
 import type { AnnualPeriod } from '../../domain/decrees/recurrence';
 import type { EntityRecord } from '../../domain/entities/registry';
@@ -17,6 +18,12 @@ import { matchStreet } from './streets';
 import { listWorkEntries } from './workEntries';
 
 type Property = EntityRecord<'property'>;
+
+/** What `proposeDecree` reads. */
+export interface DecreeProposalRecords extends DecreeHouse {
+  installations: EntityRecord<'installation'>[];
+  streetPeriods: AnnualPeriod[][];
+}
 
 export interface ListedProof extends EntityRecord<'outsideProof'> {
   tasks: string[];
@@ -45,20 +52,28 @@ export async function loadDecreeProposal(
   unitId: string | null,
   today: string,
 ): Promise<DecreeDraft> {
+  const house = await loadDecreeProposalRecords(db, propertyId);
+  return proposeDecree(house, unitId, house.streetPeriods, today);
+}
+
+export async function loadDecreeProposalRecords(
+  db: Database,
+  propertyId: string,
+): Promise<DecreeProposalRecords> {
   const [property, { contacts, units }, installations, decrees] = await Promise.all([
     getRecord(db, 'property', propertyId),
     loadAddressBook(db, propertyId),
     listPropertyRecords(db, 'installation', propertyId),
     listDecrees(db, propertyId),
   ]);
-  const house = {
+  return {
     property,
     contacts,
     units,
     decrees,
     installations: sortInstallations(installations, units),
+    streetPeriods: await listStreetPeriods(db, property),
   };
-  return proposeDecree(house, unitId, await listStreetPeriods(db, property), today);
 }
 
 /** The periods of each row of the current decrees of the street's other houses. */

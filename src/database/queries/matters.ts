@@ -2,7 +2,6 @@ import { groupItems } from '../../domain/collections/groupItems';
 import {
   listCheckFindings,
   listEnergyLawFindings,
-  listMissingProofFindings,
   listOldApplianceFindings,
   toDefectFinding,
   type Finding,
@@ -11,7 +10,8 @@ import { buildMatter, type Matter } from '../../domain/enforcement/matter';
 import { listEffectiveEntries } from '../../domain/work/workEntries';
 import type { Database } from '../schema';
 import { loadEnforcementSteps } from './enforcementSteps';
-import { listPropertyRecords, listRecords } from './records';
+import { listMissingProofs } from './missingProofs';
+import { listPropertyRecords } from './records';
 
 /** The properties' matters that are open on `today`, and their fixed defects. Oldest first. */
 export async function listMatters(
@@ -35,25 +35,19 @@ async function listFindings(
   today: string,
   propertyIds: string[],
 ): Promise<Finding[]> {
-  const [properties, installations, defects, energyLawChecks, statutoryChecks] = await Promise.all([
-    listRecords(db, 'property', propertyIds),
-    listPropertyRecords(db, 'installation', ...propertyIds),
-    listPropertyRecords(db, 'defect', ...propertyIds),
-    listPropertyRecords(db, 'energyLawCheck', ...propertyIds),
-    listPropertyRecords(db, 'statutoryCheck', ...propertyIds),
-  ]);
-  const firmsByPropertyId = new Map(properties.map(({ id, outsideFirm }) => [id, outsideFirm]));
+  const [missingProofs, installations, defects, energyLawChecks, statutoryChecks] =
+    await Promise.all([
+      listMissingProofs(db, today, ...propertyIds),
+      listPropertyRecords(db, 'installation', ...propertyIds),
+      listPropertyRecords(db, 'defect', ...propertyIds),
+      listPropertyRecords(db, 'energyLawCheck', ...propertyIds),
+      listPropertyRecords(db, 'statutoryCheck', ...propertyIds),
+    ]);
   return [
     ...defects.map((defect) => toDefectFinding(defect, installations)),
     ...energyLawChecks.flatMap(listEnergyLawFindings),
-    ...installations.flatMap((installation) => [
-      ...listOldApplianceFindings(installation, today),
-      ...listMissingProofFindings(
-        installation,
-        firmsByPropertyId.get(installation.propertyId) ?? null,
-        today,
-      ),
-    ]),
+    ...installations.flatMap((installation) => listOldApplianceFindings(installation, today)),
+    ...missingProofs,
     ...listEffectiveEntries(statutoryChecks).flatMap((check) =>
       listCheckFindings(check, installations, defects),
     ),

@@ -1,8 +1,15 @@
+import { indexByProperty } from '../../domain/collections/indexByProperty';
 import type { EntityRecord } from '../../domain/entities/registry';
+import { lacksDecree } from '../../domain/statutoryChecks/checkDecrees';
 import type { CheckedHouse } from '../../domain/statutoryChecks/checkFindings';
-import type { StatutoryCheck, SurveyHistory } from '../../domain/statutoryChecks/surveyHistory';
+import {
+  listCheckParts,
+  type StatutoryCheck,
+  type SurveyHistory,
+} from '../../domain/statutoryChecks/surveyHistory';
 import { listEffectiveEntries } from '../../domain/work/workEntries';
 import type { Database } from '../schema';
+import { listContacts } from './contacts';
 import { sortInstallations } from './propertyFile';
 import { listPropertyRecords } from './records';
 import { listUnits } from './units';
@@ -21,6 +28,32 @@ export async function listStatutoryChecks(
     .orderBy('createdAt')
     .execute();
   return listEffectiveEntries(checks);
+}
+
+/** The last record of each survey or acceptance after which an owner has got no decree. */
+export async function listChecksLackingDecree(
+  db: Database,
+  today: string,
+  ...propertyIds: string[]
+): Promise<StatutoryCheck[]> {
+  const checks = await listStatutoryChecks(db, ...propertyIds);
+  const getContacts = indexByProperty(await listContacts(db, ...propertyIds));
+  const getUnits = indexByProperty(await listUnits(db, ...propertyIds));
+  const getInstallations = indexByProperty(
+    await listPropertyRecords(db, 'installation', ...propertyIds),
+  );
+  const getDecrees = indexByProperty(await listPropertyRecords(db, 'decree', ...propertyIds));
+  return checks.filter((check) => {
+    const { propertyId } = check;
+    const house = {
+      contacts: getContacts(propertyId),
+      units: getUnits(propertyId),
+      installations: getInstallations(propertyId),
+      decrees: getDecrees(propertyId),
+    };
+    const parts = listCheckParts(check, checks);
+    return check === parts.at(-1) && lacksDecree(parts, house, today);
+  });
 }
 
 export async function loadSurveyHistory(db: Database, propertyId: string): Promise<SurveyHistory> {

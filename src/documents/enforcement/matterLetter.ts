@@ -148,6 +148,8 @@ function describeDecree(
     (candidate) => candidate.issuedOn <= periodEnd && listRowNumbers(candidate).length > 0,
   );
   if (!decree) return null;
+  // A customer list states neither the object number nor the row numbers of the original.
+  if (decree.origin === 'import') return formatDate(decree.issuedOn);
   return i18n.t('enforcement:letters.decreeReference', {
     lng: language,
     date: formatDate(decree.issuedOn),

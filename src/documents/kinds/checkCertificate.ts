@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { getRecord, listRecords } from '../../database/queries/records';
 import { listStatutoryChecks } from '../../database/queries/statutoryChecks';
 import type { Database } from '../../database/schema';
-import { isDueAtOnce } from '../../domain/defects/deadline';
+import { getRemedyState } from '../../domain/defects/remedyState';
 import { digestRows } from '../../domain/documents/versions';
 import type { EntityRecord } from '../../domain/entities/registry';
 import type { CheckKind, InstallationResult } from '../../domain/entities/statutoryCheck';
@@ -206,23 +206,34 @@ function listRemarks(
 
 function renderDefects(
   locale: CertificateLocale,
-  { subject, defects }: CertificateContent,
+  { subject, share, defects }: CertificateContent,
 ): Content {
   if (defects.length === 0) return null;
-  const { t, formatDate } = locale;
-  const rows = defects.map(({ text, installationId, severity, deadline }) => [
+  const { t } = locale;
+  const rows = defects.map((defect) => [
     renderLines([
-      text,
-      html`<span class="muted">${nameInstallation(locale, subject, installationId)}</span>`,
+      defect.text,
+      html`<span class="muted">${nameInstallation(locale, subject, defect.installationId)}</span>`,
     ]),
-    isDueAtOnce(severity) || deadline < subject.date
-      ? renderStatus(t('atOnce'), 'bad')
-      : formatDate(deadline),
+    renderRemedy(locale, defect, subject.date),
   ]);
+  const hasOpenDefect = defects.some(({ closedOn }) => closedOn === null);
   return renderSection(t('defects'), [
     renderTable([{ heading: t('defect') }, { heading: t('deadline'), width: 33 }], rows),
-    renderParagraph(t('defectDuty')),
+    hasOpenDefect &&
+      renderParagraph(`${t('defectNotice', { context: share.lastPart.kind })} ${t('defectDuty')}`),
   ]);
+}
+
+function renderRemedy(
+  { t, formatDate }: CertificateLocale,
+  defect: EntityRecord<'defect'>,
+  date: string,
+): Content {
+  if (defect.closedOn) return t('fixedOn', { date: formatDate(defect.closedOn) });
+  return getRemedyState(defect, date) === 'open'
+    ? formatDate(defect.deadline)
+    : renderStatus(t('atOnce'), 'bad');
 }
 
 function renderEnergyLaw(

@@ -19,6 +19,7 @@ import {
 } from '../invoices/invoiceTerms';
 import { isEmailAddress } from '../mail/emailAddress';
 import { listFieldValues } from '../sync/recordReader';
+import { isStatutoryTask } from '../statutoryChecks/statutoryTasks';
 import { isEntryOfVisit, type WorkEntry } from '../work/workEntries';
 import { getFirstTimelyDate } from './billingDeadlines';
 import { buildWorkDraft, type PricingRecords } from './workDraft';
@@ -105,8 +106,8 @@ function groupByInvoice(records: ProposalRecords, entries: readonly WorkEntry[])
   const separateUnitIds = new Set<string | null>(
     listFieldValues(entries, 'unitId').filter((unitId) => isUnitBilledSeparately(records, unitId)),
   );
-  const getKey = ({ date, unitId }: WorkEntry): string =>
-    separateUnitIds.has(unitId) ? `${date}/${unitId}` : date;
+  const getKey = ({ date, unitId, task }: WorkEntry): string =>
+    [date, separateUnitIds.has(unitId) ? unitId : '', isStatutoryTask(task) ? 'fee' : ''].join('/');
   return [...groupItems(entries, getKey).values()];
 }
 
@@ -160,7 +161,7 @@ function findCaution(
   const hasOtherInvoice = invoices.some(
     (invoice) =>
       invoice.id !== draft.id &&
-      !invoice.isStatutoryFee &&
+      invoice.isStatutoryFee === Boolean(draft.isStatutoryFee) &&
       entries.some((entry) => isWorkOfOccasion(entry, { ...invoice, billedUnitId: null }, visits)),
   );
   if (hasOtherInvoice) return 'hasOtherInvoice';

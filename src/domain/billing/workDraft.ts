@@ -2,8 +2,9 @@ import { findAddressee, getCommonUnitId, type AddressBook } from '../documents/a
 import { buildRecipient } from '../documents/parties';
 import type { EntityRecord } from '../entities/registry';
 import { linkItemsToWork } from '../invoices/billedWork';
-import { buildItemsForWork, type InvoiceDraft } from '../invoices/invoiceDraft';
+import { buildItemsForFees, buildItemsForWork, type InvoiceDraft } from '../invoices/invoiceDraft';
 import { measureWork } from '../invoices/workQuantities';
+import { isStatutoryTask } from '../statutoryChecks/statutoryTasks';
 import type { WorkEntry } from '../work/workEntries';
 
 /** What prices and addresses the work of one property. */
@@ -20,12 +21,15 @@ export function buildWorkDraft(
   entries: readonly WorkEntry[],
 ): InvoiceDraft {
   const { district, priceList, property, installations } = records;
-  const items = buildItemsForWork(measureWork(entries, installations), priceList);
+  const isStatutoryFee = entries.length > 0 && entries.every(({ task }) => isStatutoryTask(task));
+  const buildItems = isStatutoryFee ? buildItemsForFees : buildItemsForWork;
+  const items = buildItems(measureWork(entries, installations), priceList);
   return {
     propertyId: property.id,
     appointmentId: null,
+    isStatutoryFee,
     recipient: buildRecipient(
-      findAddressee('billing', records, getCommonUnitId(entries)),
+      findAddressee(isStatutoryFee ? 'owner' : 'billing', records, getCommonUnitId(entries)),
       property,
     ),
     serviceDate: entries.at(-1)?.date ?? null,

@@ -30,9 +30,14 @@ export function listEffectiveDecrees(decrees: readonly Decree[]): Decree[] {
     .map(({ decree }) => decree);
 }
 
-/** The house's decree and those of its flats, oldest first. */
+/** The house's decree and those of its flats, oldest first, unless later ones set all their work. */
 export function listCurrentDecrees(decrees: readonly Decree[]): Decree[] {
-  return keepLatestPerScope(listEffectiveDecrees(decrees));
+  return keepLatestPerScope(listEffectiveDecrees(decrees)).filter((decree, index, latest) => {
+    const laterRows = latest.slice(index + 1).flatMap(({ decreeRows }) => decreeRows);
+    return decree.decreeRows.some((row) =>
+      listRowInstallationIds(row).some((id) => !findDecreeRow(laterRows, id, row.task)),
+    );
+  });
 }
 
 /** `unitId` is null for the decree of the whole house. */

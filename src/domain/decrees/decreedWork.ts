@@ -46,13 +46,33 @@ export function getProofDeadline({ lastDate }: Pick<Period, 'lastDate'>): string
   return addToDate(lastDate, PROOF_DEADLINE_DAYS, 'days');
 }
 
-/**
- * A property's periods that begin in `year`, in order. Each comes from the decree that was in force
- * on its last day.
- */
+/** A property's periods that begin in `year`, in order. */
 export function listDecreedWork(
-  { decrees, installations, entries }: DecreeRecords,
+  records: DecreeRecords,
   year: number,
+  today: string,
+): DecreedWork[] {
+  return listWorkInRange(records, `${year}-01-01`, year, today).filter(
+    ({ period }) => getYear(period.firstDate) === year,
+  );
+}
+
+/** Every missed period of a fireplace in use whose Formblatt is overdue (SchfHwG § 25), in order. */
+export function listUnprovenWork(records: DecreeRecords, today: string): DecreedWork[] {
+  const installations = records.installations.filter((record) => isFireplaceInUse(record, today));
+  return listWorkInRange({ ...records, installations }, '', getYear(today), today).filter(
+    ({ status, period }) => status === 'missed' && getProofDeadline(period) < today,
+  );
+}
+
+/**
+ * The periods that end on or after `fromDate` and begin by the end of `lastYear`. Each comes from
+ * the decree that was in force on its last day.
+ */
+function listWorkInRange(
+  { decrees, installations, entries }: DecreeRecords,
+  fromDate: string,
+  lastYear: number,
   today: string,
 ): DecreedWork[] {
   const history = listEffectiveDecrees(decrees);
@@ -69,10 +89,7 @@ export function listDecreedWork(
   }
 
   function listRowWork(decree: Decree, row: DecreeRow): DecreedWork[] {
-    return listPeriods(row, `${year}-01-01`, year)
-      .filter(
-        ({ firstDate, lastDate }) => getYear(firstDate) === year && lastDate >= decree.issuedOn,
-      )
+    return listPeriods(row, fromDate > decree.issuedOn ? fromDate : decree.issuedOn, lastYear)
       .map((period) => ({ decree, row, period, installationIds: listBoundIds(row, period) }))
       .filter(({ installationIds }) => installationIds.length > 0)
       .map((work) => assessPeriod(work, entriesByTask.get(row.task) ?? [], today));

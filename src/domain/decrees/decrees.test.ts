@@ -8,6 +8,7 @@ import { findCurrentDecree, summarizeDecrees, type Decree } from './decreeHistor
 import type { DecreeRow } from './decreeRow';
 import { listPeriods } from './decreeSchedule';
 import { findAppointmentPeriod } from './duePeriods';
+import { insertRow } from './editRow';
 import { proposeDecree } from './proposeDecree';
 import { findRecurrenceProblem } from './recurrence';
 
@@ -156,6 +157,15 @@ test.each([
   ['the same work twice', [buildTestRow([STOVE_ID]), buildTestRow([STOVE_ID])]],
 ])('a decree with %s is invalid', (_description, decreeRows) => {
   expect(() => buildDecree({}, { decreeRows })).toThrow('decree.decreeRows');
+});
+
+test("a row that takes another row's number swaps with it", () => {
+  const sweep = buildTestRow([STOVE_ID]);
+  const inspection = buildTestRow([STOVE_ID], { task: 'inspection' });
+  expect(insertRow([sweep], inspection, 4)).toMatchObject([
+    { number: 1, task: 'inspection' },
+    { number: 4, task: 'sweep' },
+  ]);
 });
 
 describe("a year's decreed work", () => {

@@ -2,26 +2,17 @@ import type { Period } from '../dates/period';
 import { findDuePeriod } from '../dueWork/dueDates';
 import type { EntityValues } from '../entities/registry';
 import { isFireplaceInUse } from '../installations/fireplaceInUse';
-import { getProofDeadline } from './decreedWork';
 import { DECREED_TASKS, findSchedule, listUpcomingPeriods } from './decreeSchedule';
 
-interface House {
-  property: Pick<EntityValues<'property'>, 'outsideFirm'>;
-  installations: readonly EntityValues<'installation'>[];
-}
-
 /** Of the periods whose work is still to be done, the one that ends first. */
-export function findEarliestDuePeriod({ installations }: House, today: string): Period | undefined {
+export function findEarliestDuePeriod(
+  installations: readonly EntityValues<'installation'>[],
+  today: string,
+): Period | undefined {
   return installations
     .filter((installation) => isFireplaceInUse(installation, today))
     .flatMap((fireplace) => DECREED_TASKS.flatMap((task) => findDuePeriod(fireplace, task) ?? []))
     .sort((first, second) => Date.parse(first.lastDate) - Date.parse(second.lastDate))[0];
-}
-
-/** The period for which another firm's Formblatt is overdue: SchfHwG § 25. */
-export function findUnprovenPeriod(house: House, today: string): Period | undefined {
-  const period = house.property.outsideFirm ? findEarliestDuePeriod(house, today) : undefined;
-  return period && getProofDeadline(period) < today ? period : undefined;
 }
 
 /**

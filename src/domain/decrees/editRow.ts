@@ -42,6 +42,18 @@ export function sortRowPeriods(row: DecreeRow): DecreeRow {
   return { ...row, periods, firstPeriodIndex };
 }
 
+/** All rows by number. One of `otherRows` that has the number of `row` gets `freeNumber`. */
+export function insertRow(
+  otherRows: readonly DecreeRow[],
+  row: DecreeRow,
+  freeNumber: number,
+): DecreeRow[] {
+  const movedRows = otherRows.map((other) =>
+    other.number === row.number ? { ...other, number: freeNumber } : other,
+  );
+  return [...movedRows, row].sort((first, second) => first.number - second.number);
+}
+
 /** A decree that was issued earlier has bound its yearly work ever since. */
 export function backdateRow(row: DecreeRow, issuedOn: string): DecreeRow {
   const firstYear = row.yearInterval === 1 ? getYear(issuedOn) : row.firstYear;

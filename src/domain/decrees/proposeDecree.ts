@@ -3,7 +3,7 @@ import { findOwnedUnitId, type AddressBook } from '../documents/addressee';
 import type { EntityRecord } from '../entities/registry';
 import { isFireplaceInUse } from '../installations/fireplaceInUse';
 import { findCurrentDecree, listCurrentDecrees, type Decree } from './decreeHistory';
-import { listRowInstallationIds, numberRows, type DecreeRow } from './decreeRow';
+import { findDecreeRow, listRowInstallationIds, numberRows, type DecreeRow } from './decreeRow';
 import {
   pickSharedPeriods,
   proposeHousePeriods,
@@ -28,23 +28,22 @@ export type DecreeDraft = Pick<
   'propertyId' | 'unitId' | 'objectNo' | 'decreeRows' | 'heardName' | 'heardOn' | 'reasons'
 >;
 
-interface DecreeHouse extends AddressBook, Pick<HouseEquipment, 'installations'> {
+export interface DecreeHouse extends AddressBook, Pick<HouseEquipment, 'installations'> {
   property: Pick<EntityRecord<'property'>, 'id' | 'customerNo'>;
   decrees: readonly Decree[];
 }
 
-/** The fireplaces that a decree covers. The house's omits flats with an owner or a decree of their own. */
+/** The fireplaces that a decree covers. The house's omits the flats with an owner of their own. */
 export function listFireplacesInScope(
-  house: Omit<DecreeHouse, 'property'>,
+  house: AddressBook & Pick<HouseEquipment, 'installations'>,
   unitId: string | null,
   date: string,
 ): Installation[] {
-  const decreedUnitIds = new Set(listCurrentDecrees(house.decrees).map((decree) => decree.unitId));
-  const isOfHouse = (id: string | null): boolean =>
-    id === null || !(decreedUnitIds.has(id) || findOwnedUnitId(house, id));
   return house.installations
     .filter((installation) => isFireplaceInUse(installation, date))
-    .filter((fireplace) => (unitId ? fireplace.unitId === unitId : isOfHouse(fireplace.unitId)));
+    .filter((fireplace) =>
+      unitId ? fireplace.unitId === unitId : !findOwnedUnitId(house, fireplace.unitId),
+    );
 }
 
 /**
@@ -58,11 +57,9 @@ export function proposeDecree(
   today: string,
 ): DecreeDraft {
   const fireplaces = listFireplacesInScope(house, unitId, today);
-  // A flat's first decree continues what the house's said about it.
   const predecessor =
     findCurrentDecree(house.decrees, unitId) ?? findCurrentDecree(house.decrees, null);
-  const currentRows = predecessor?.decreeRows ?? [];
-  const keptRows = currentRows.flatMap((row) => renewRow(row, fireplaces, house) ?? []);
+  const keptRows = renewCurrentRows(fireplaces, house);
   const housePeriods = listPeriodSets(house.decrees);
   const knownSets = housePeriods.length > 0 ? housePeriods : streetPeriods;
   const newWork = listRequiredWork(fireplaces, keptRows, today);
@@ -89,14 +86,26 @@ export function proposeObjectNo({ id, customerNo }: DecreeHouse['property']): st
   return customerNo || id.slice(0, FALLBACK_OBJECT_NO_LENGTH).toUpperCase();
 }
 
-/** The row with today's description of its fireplaces; null if they now call for other work. */
+/** A fireplace keeps its row when it passes between the house's decree and that of its flat. */
+function renewCurrentRows(fireplaces: readonly Installation[], house: DecreeHouse): DecreeRow[] {
+  const rows = listCurrentDecrees(house.decrees)
+    .reverse()
+    .flatMap(({ decreeRows }) => decreeRows);
+  return rows.flatMap((row) => {
+    const namedIds = listRowInstallationIds(row);
+    const boundFireplaces = fireplaces.filter(
+      ({ id }) => namedIds.includes(id) && findDecreeRow(rows, id, row.task) === row,
+    );
+    return renewRow(row, boundFireplaces, house) ?? [];
+  });
+}
+
+/** The row with today's description of `fireplaces`; null if they now call for other work. */
 function renewRow(
   row: DecreeRow,
-  fireplacesInScope: readonly Installation[],
+  fireplaces: Installation[],
   house: HouseEquipment,
 ): DecreeRow | null {
-  const ids = listRowInstallationIds(row);
-  const fireplaces = fireplacesInScope.filter(({ id }) => ids.includes(id));
   const subject = describeWork({ task: row.task, fireplaces }, house);
   const isUnchanged = fireplaces.length > 0 && subject.suggestedMonths === row.suggestedMonths;
   return isUnchanged ? { ...row, ...subject, legalBasis: row.legalBasis } : null;
@@ -132,10 +141,11 @@ export function proposeRows(
     .at(-1);
   const fallbackDay = getMonthDay(lastVisitDate ?? today);
   const housePeriods = proposeHousePeriods(visitCount, knownSets, fallbackDay);
+  const firstNumber = Math.max(0, ...keptRows.map(({ number }) => number)) + 1;
 
   return plans.map(({ work, subject, countPerYear, yearInterval }, index) => {
     const periods = pickSharedPeriods(housePeriods, countPerYear);
     const recurrence = proposeRecurrence({ periods, yearInterval }, findLastWorkDate(work), today);
-    return { number: keptRows.length + index + 1, ...subject, ...recurrence };
+    return { number: firstNumber + index, ...subject, ...recurrence };
   });
 }

@@ -1,9 +1,9 @@
-import { getProofDeadline } from '../decrees/decreedWork';
-import { DECREED_TASKS, type DecreedTask } from '../decrees/decreeSchedule';
+import { groupItems } from '../collections/groupItems';
+import { getProofDeadline, listUnprovenWork, type DecreeRecords } from '../decrees/decreedWork';
+import type { DecreedTask } from '../decrees/decreeSchedule';
 import { isDueAtOnce } from '../defects/deadline';
 import { getDefectUnitId } from '../defects/defectInstallation';
 import { getCommonUnitId } from '../documents/addressee';
-import { findDuePeriod } from '../dueWork/dueDates';
 import type { EntityRecord } from '../entities/registry';
 import { isFireplaceInUse } from '../installations/fireplaceInUse';
 import type { MatterKey } from './steps';
@@ -77,32 +77,34 @@ export function listOldApplianceFindings(appliance: Installation, today: string)
   ];
 }
 
-/** One finding for each period whose work `outsideFirm` has not proved in time (SchfHwG § 25). */
+/** One finding for each fireplace and period whose work `outsideFirm` has not proved in time. */
 export function listMissingProofFindings(
-  fireplace: Installation,
-  outsideFirm: string | null,
+  records: DecreeRecords,
+  outsideFirm: string,
   today: string,
 ): Finding[] {
-  if (!outsideFirm || !isFireplaceInUse(fireplace, today)) return [];
-  const findingsByPeriodEnd = new Map<string, Finding & { matterType: 'missingProof' }>();
-  for (const task of DECREED_TASKS) {
-    const period = findDuePeriod(fireplace, task);
-    if (!period) continue;
-    const periodEnd = period.lastDate;
-    const firstDeadline = getProofDeadline(period);
-    if (firstDeadline >= today) continue;
-    findingsByPeriodEnd.set(periodEnd, {
-      ...DEFAULTS,
-      ...locateFireplace(fireplace),
-      matterType: 'missingProof',
-      periodEnd,
-      tasks: [...(findingsByPeriodEnd.get(periodEnd)?.tasks ?? []), task],
-      outsideFirm,
-      date: periodEnd,
-      firstDeadline,
-    });
-  }
-  return [...findingsByPeriodEnd.values()];
+  const workByPeriodEnd = groupItems(
+    listUnprovenWork(records, today),
+    (work) => work.period.lastDate,
+  );
+  return [...workByPeriodEnd].flatMap(([periodEnd, periodWork]) =>
+    records.installations.flatMap((fireplace): Finding | [] => {
+      const tasks = periodWork
+        .filter(({ openInstallationIds }) => openInstallationIds.includes(fireplace.id))
+        .map(({ row }) => row.task);
+      if (tasks.length === 0) return [];
+      return {
+        ...DEFAULTS,
+        ...locateFireplace(fireplace),
+        matterType: 'missingProof',
+        periodEnd,
+        tasks,
+        outsideFirm,
+        date: periodEnd,
+        firstDeadline: getProofDeadline({ lastDate: periodEnd }),
+      };
+    }),
+  );
 }
 
 /** A provisional shutdown (SchfHwG § 14(2)) and a check for cause (§ 15) are each reported. */

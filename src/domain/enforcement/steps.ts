@@ -6,7 +6,6 @@ import { MATTER_TYPES, type EnforcementStage } from '../entities/enforcementStep
 import { deriveRecordId } from '../entities/recordId';
 import type { EntityRecord, EntityValues } from '../entities/registry';
 import { dateSchema, uuidSchema } from '../entities/schemas';
-import { hasAttachment } from '../mail/delivery';
 
 type StoredDocument = EntityRecord<'document'>;
 type StepValues = EntityValues<'enforcementStep'>;
@@ -74,7 +73,7 @@ export function listLetterEffects({
     .map((key) => ({ ...key, stage, isDanger, deadline, documentId: id }));
 }
 
-/** The steps that `email` takes by going out with those of `documents` that it carries. */
+/** The steps that `email` takes by carrying any of `documents` to their addressee. */
 export function deriveMailedSteps(
   email: EntityRecord<'email'>,
   documents: readonly StoredDocument[],
@@ -82,7 +81,8 @@ export function deriveMailedSteps(
   const createdAt = email.sentAt ?? email.createdAt;
   return documents.flatMap((letter) => {
     const { propertyId } = letter;
-    if (!propertyId || !hasAttachment(email, [letter.id])) return [];
+    const attachment = email.attachments.find(({ recordId }) => recordId === letter.id);
+    if (!propertyId || !attachment || attachment.isCopy) return [];
     return listLetterEffects(letter).map((effect): Step => ({
       ...effect,
       id: deriveRecordId(email.id, `${letter.id}/${formatMatterKey(effect)}`),

@@ -47,6 +47,8 @@ const attachmentSchema = documentReferenceSchema.shape({
     .defined(),
   /** The sender knew that the document was cancelled, outdated or replaced. */
   isKnownStale: yup.boolean().optional(),
+  /** A letter that went to another address than its addressee's. It is no notice or report. */
+  isCopy: yup.boolean().optional(),
 });
 
 /** A message for the server to send. It queues offline like any other record. */

@@ -83,6 +83,8 @@ export const installation = describeEntity(
     material: optional(field.text()),
     crossSection: optional(field.text()),
     length_m: optional(field.real(0, 500)),
+    /** For a chimney: it runs outside the building. */
+    isExterior: field.flag(),
 
     ...dueWorkFields,
   },

@@ -26,6 +26,8 @@ const billedFeeSchema = yup.object({
   sourceId: uuidSchema,
   /** The flat whose owner's share is billed; null for the share of the house. */
   unitId: uuidSchema.nullable(),
+  /** The flats whose installations the share included, so that a later owner is not billed again. */
+  coveredUnitIds: yup.array(uuidSchema).optional(),
 });
 export type BilledFee = yup.InferType<typeof billedFeeSchema>;
 

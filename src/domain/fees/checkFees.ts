@@ -10,6 +10,7 @@ import type { StatutoryRowNo } from './feeTable';
 type Installation = EntityRecord<'installation'>;
 
 const MIN_BILLED_HORIZONTAL_METRES = 10;
+const MAX_BILLED_EXTERIOR_METRES = 3;
 
 // The controls have no entry, because their row depends on the kind of check.
 const ENERGY_LAW_ROWS: Partial<
@@ -66,8 +67,12 @@ function countVerticalMetres(installations: readonly Installation[]): number {
   const chimneys = installations.filter(({ kind }) => kind === 'chimney');
   const groups = groupItems(chimneys, ({ id, location }) => buildSearchText([location]) || id);
   return sumStartedMetres(
-    [...groups.values()].map((group) => Math.max(...group.map(({ length_m }) => length_m ?? 0))),
+    [...groups.values()].map((group) => Math.max(...group.map(getBilledLength))),
   );
+}
+
+function getBilledLength({ length_m, isExterior }: Installation): number {
+  return Math.min(length_m ?? 0, isExterior ? MAX_BILLED_EXTERIOR_METRES : Infinity);
 }
 
 function countHorizontalMetres(installations: readonly Installation[]): number {
@@ -84,7 +89,12 @@ function sumStartedMetres(lengths: readonly number[]): number {
 function countEnergyLawFees(parts: readonly StatutoryCheck[], basis: FeeBasis): FeeQuantities {
   const controlsRowNo = findControlsRowNo(parts, basis);
   const rows = { ...ENERGY_LAW_ROWS, controls: { met: controlsRowNo, notMet: controlsRowNo } };
+  // A survey and an acceptance on one day both record that day's checks. The first bills them.
+  const billedItems = basis.earlierChecks
+    .filter(({ kind, date }) => kind !== 'causeCheck' && parts.some((part) => part.date === date))
+    .flatMap(({ energyLawResults }) => energyLawResults.map(({ item }) => item));
   const rowNos = listLatestEnergyLawResults(parts).flatMap(({ item, status }) => {
+    if (billedItems.includes(item)) return [];
     const rowsByStatus: Partial<Record<EnergyLawStatus, string>> = rows[item] ?? {};
     return rowsByStatus[status] ?? [];
   });

@@ -25,15 +25,17 @@ export const BILLABLE_SOURCES: readonly WorkEntry['source'][] = [
   'detectorLog',
 ];
 
-/** The firm's own free work that no invoice in force bills and no waiver names, oldest first. */
+/**
+ * The firm's own work that no invoice in force bills and no waiver names, oldest first. A survey or
+ * acceptance is among it only if version 1.0 recorded it, because it then has no `statutoryCheck`.
+ */
 export function listUnbilledWork(records: BillingRecords): WorkEntry[] {
   const settledIds = new Set([
     ...listInvoicesInForce(records.invoices).flatMap((invoice) => listBilledIds(invoice, records)),
     ...listEffectiveEntries(records.waivers).flatMap(({ workEntryIds }) => workEntryIds),
   ]);
   return records.entries.filter(
-    ({ id, source, task }) =>
-      BILLABLE_SOURCES.includes(source) && !isStatutoryTask(task) && !settledIds.has(id),
+    ({ id, source }) => BILLABLE_SOURCES.includes(source) && !settledIds.has(id),
   );
 }
 
@@ -75,10 +77,12 @@ export function isLegacyInvoice({ items, status }: Pick<Invoice, 'items' | 'stat
 /** The work that the invoice names, and that of its occasion for which it stands without naming it. */
 export function listBilledIds(
   invoice: Invoice,
-  { entries, visits }: Pick<BillingRecords, 'entries' | 'visits'>,
+  { entries: allEntries, visits }: Pick<BillingRecords, 'entries' | 'visits'>,
 ): string[] {
-  const { items, issuedOn } = invoice;
-  if (invoice.isStatutoryFee) return [];
+  const { items, issuedOn, isStatutoryFee } = invoice;
+  const entries = isStatutoryFee
+    ? allEntries.filter(({ task }) => isStatutoryTask(task))
+    : allEntries;
   // Version 1.0 named no work, and its service date was often the day of issue.
   if (isLegacyInvoice(invoice)) {
     return entries.filter(({ date }) => issuedOn !== null && date <= issuedOn).map(({ id }) => id);

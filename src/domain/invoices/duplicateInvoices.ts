@@ -27,5 +27,7 @@ export function findDuplicateInvoice(
 }
 
 export function billsFee({ billedFees }: Invoice, { sourceId, unitId }: BilledFee): boolean {
-  return billedFees.some((fee) => fee.sourceId === sourceId && fee.unitId === unitId);
+  return billedFees
+    .filter((fee) => fee.sourceId === sourceId)
+    .some((fee) => [fee.unitId, ...(fee.coveredUnitIds ?? [])].includes(unitId));
 }

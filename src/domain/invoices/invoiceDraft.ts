@@ -35,7 +35,25 @@ export function buildItemsForWork(
   priceList: readonly EntityValues<'priceItem'>[],
 ): InvoiceItem[] {
   const freeWork = work.filter(({ task }) => !isStatutoryTask(task));
-  return freeWork.flatMap(({ task, quantity, unitCounts }) =>
+  return buildPriceListItems(freeWork, priceList);
+}
+
+/** The price list's items for statutory `work`. One without a unit is due once. */
+export function buildItemsForFees(
+  work: readonly MeasuredWork[],
+  priceList: readonly EntityValues<'priceItem'>[],
+): InvoiceItem[] {
+  return buildPriceListItems(
+    work.map((item) => ({ ...item, quantity: 1 })),
+    priceList,
+  );
+}
+
+function buildPriceListItems(
+  work: readonly MeasuredWork[],
+  priceList: readonly EntityValues<'priceItem'>[],
+): InvoiceItem[] {
+  return work.flatMap(({ task, quantity, unitCounts }) =>
     priceList
       .filter((priceItem) => priceItem.task === task)
       .map((priceItem) => {

@@ -20,3 +20,7 @@ export function isEmailAddress(text: string): boolean {
 export function isStorableEmailAddress(text: string): boolean {
   return isEmailAddress(text) || legacyAddressSchema.isValidSync(text);
 }
+
+export function isSameEmailAddress(first: string, second: string): boolean {
+  return first.trim().toLowerCase() === second.trim().toLowerCase();
+}

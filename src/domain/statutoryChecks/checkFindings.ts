@@ -1,3 +1,4 @@
+import { isDueAtOnce } from '../defects/deadline';
 import type { EntityInput, EntityRecord } from '../entities/registry';
 import type { CheckKind, EnergyLawResult, InstallationResult } from '../entities/statutoryCheck';
 import { isDecommissioned } from '../installations/fireplaceInUse';
@@ -123,7 +124,10 @@ export function listEnergyLawResults(house: CheckedHouse, date: string): EnergyL
     .map(({ item, status, deadline }) => ({ item, status, deadline }));
 }
 
-/** Moist wood and an old appliance without a ground count like an open defect. */
+/**
+ * Moist wood and an old appliance without a ground count like an open defect. An acceptance cannot
+ * certify the safe use of an installation with an open danger.
+ */
 export function assessInstallation(
   installation: Installation,
   { kind, moistures, banReasons }: CheckDraft,
@@ -132,14 +136,16 @@ export function assessInstallation(
   const { id, unitId, operatingGround, retrofitDueOn } = installation;
   const reason = banReasons[id] ?? null;
   const moisture_pct = moistures[id] ?? null;
-  const hasDefects =
-    listOpenDefects(defects, id).length > 0 || isTooMoist(moisture_pct) || retrofitDueOn !== null;
+  const openDefects = listOpenDefects(defects, id);
+  const hasDanger = openDefects.some(({ severity }) => isDueAtOnce(severity));
+  const isBanned = Boolean(reason) || (kind === 'acceptance' && hasDanger);
+  const hasDefects = openDefects.length > 0 || isTooMoist(moisture_pct) || retrofitDueOn !== null;
   const resultWithoutBan = hasDefects ? 'defects' : 'noDefects';
   return {
     installationId: id,
     unitId,
     kind: installation.kind,
-    result: reason ? getBanResult(kind) : resultWithoutBan,
+    result: isBanned ? getBanResult(kind) : resultWithoutBan,
     reason,
     moisture_pct,
     operatingGround,

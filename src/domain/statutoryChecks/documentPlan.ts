@@ -3,12 +3,12 @@ import type { UserRole } from '../entities/user';
 import { countCheckFees } from '../fees/checkFees';
 import { countDecreeFees } from '../fees/decreeFee';
 import { buildFeeItems, subtractFeeQuantities, type FeeQuantities } from '../fees/feeLines';
-import { billsFee } from '../invoices/duplicateInvoices';
 import { buildPricedItem } from '../invoices/invoiceDraft';
 import type { InvoiceItem } from '../invoices/invoiceTotals';
 import { measureWork } from '../invoices/workQuantities';
+import { isDecreeOfCheck } from './checkDecrees';
 import type { CheckFile, OwnerFile } from './checkFile';
-import { getFirstPartId, type StatutoryCheck } from './surveyHistory';
+import type { StatutoryCheck } from './surveyHistory';
 
 /** Where the user departs from what is proposed for one owner. */
 export interface DocumentChoice {
@@ -69,24 +69,20 @@ export function issuesAnything(plan: DocumentPlan): boolean {
 /** The fees of the whole check less those of its billed records, so that a base fee is due once. */
 function proposeFee(
   file: CheckFile,
-  { unitId, parts, lastPart, decree, decreeProposal, invoices }: OwnerFile,
+  owner: OwnerFile,
   issuesDecree: boolean,
   chosenQuantities: FeeQuantities = {},
 ): FeeProposal | null {
-  const isBilled = ({ id: sourceId }: { id: string }): boolean =>
-    invoices.some((invoice) => billsFee(invoice, { sourceId, unitId }));
-  const unbilledParts = parts.filter((part) => !isBilled(part));
+  const { unitId, parts, billedParts, lastPart, decree, isDecreeBilled, feeTable } = owner;
+  const unbilledParts = parts.filter((part) => !billedParts.includes(part));
   const unbilledDecrees =
-    decree?.sourceId === getFirstPartId(lastPart) && !isBilled(decree) ? [decree] : [];
-  const decreeRows = issuesDecree ? decreeProposal?.decreeRows : unbilledDecrees[0]?.decreeRows;
-  if (unbilledParts.length === 0 && !decreeRows) return null;
+    decree && isDecreeOfCheck(decree, lastPart) && !isDecreeBilled ? [decree] : [];
+  const chargedDecree = issuesDecree && !isDecreeBilled ? owner.decreeProposal : unbilledDecrees[0];
+  if (unbilledParts.length === 0 && !chargedDecree) return null;
 
   const quantities = {
-    ...subtractFeeQuantities(
-      countCheckFees(parts, file),
-      countCheckFees(parts.filter(isBilled), file),
-    ),
-    ...(decreeRows && countDecreeFees(decreeRows, file.installations, file.feeTable)),
+    ...subtractFeeQuantities(countCheckFees(parts, file), countCheckFees(billedParts, file)),
+    ...(chargedDecree && countDecreeFees(chargedDecree.decreeRows, file.installations, feeTable)),
     ...countOwnPrices(unbilledParts, file),
     ...chosenQuantities,
   };
@@ -96,9 +92,20 @@ function proposeFee(
   });
   return {
     quantities,
-    items: [...ownItems, ...buildFeeItems(quantities, file.feeTable)],
-    billedFees: [...unbilledParts, ...unbilledDecrees].map(({ id }) => ({ sourceId: id, unitId })),
+    items: [...ownItems, ...buildFeeItems(quantities, feeTable)],
+    billedFees: [
+      ...unbilledParts.map((part) => buildCheckFee(part, unitId)),
+      ...unbilledDecrees.map(({ id }) => ({ sourceId: id, unitId })),
+    ],
   };
+}
+
+function buildCheckFee(
+  { id, installationResults }: StatutoryCheck,
+  unitId: string | null,
+): BilledFee {
+  const coveredUnitIds = new Set(installationResults.flatMap((result) => result.unitId ?? []));
+  return { sourceId: id, unitId, coveredUnitIds: [...coveredUnitIds] };
 }
 
 /** By the id of each of the master's price items. One without a unit is due once. */

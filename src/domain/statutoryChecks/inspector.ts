@@ -11,3 +11,11 @@ export function getInspectorPosition({ role, isDeputy }: Inspector): InspectorPo
 export function canPerformCheck(user: Inspector, kind: CheckKind): boolean {
   return user.role === 'master' || (user.isDeputy && kind === 'survey');
 }
+
+/** A deputy voids only their own survey. */
+export function canVoidCheck(
+  user: Pick<Inspector, 'role'> & { id: string },
+  { userId }: EntityValues<'statutoryCheck'>,
+): boolean {
+  return user.role === 'master' || user.id === userId;
+}

@@ -1,3 +1,4 @@
+import { toLocalDate } from '../dates/calendarDate';
 import type { EntityValues } from '../entities/registry';
 
 /** The appointment tasks that are done by a `statutoryCheck` of the same kind. */
@@ -11,9 +12,11 @@ export function isStatutoryTask(task: string | null | undefined): task is Statut
 
 /** Whether the check is complete, and is all that the open appointment is for. */
 export function isFinishedByCheck(
-  { status, tasks }: EntityValues<'appointment'>,
-  { kind, openInstallationIds }: EntityValues<'statutoryCheck'>,
+  { status, tasks, start }: EntityValues<'appointment'>,
+  { kind, date, openInstallationIds }: EntityValues<'statutoryCheck'>,
+  today: string,
 ): boolean {
+  const isBackdated = date < today && date < toLocalDate(start);
   const isOnlyTask = tasks.length > 0 && tasks.every((task) => task === kind);
-  return status === 'planned' && isOnlyTask && openInstallationIds.length === 0;
+  return status === 'planned' && !isBackdated && isOnlyTask && openInstallationIds.length === 0;
 }

@@ -33,7 +33,7 @@ export interface SurveyHistory {
   installations: readonly EntityRecord<'installation'>[];
 }
 
-/** The date of the last survey, if a new one on `date` would follow it within three years. */
+/** The date of the last survey that lies within three years of `date`, before or after it. */
 export function findTooRecentSurveyDate(
   { checks, entries }: Omit<SurveyHistory, 'installations'>,
   date: string,
@@ -44,6 +44,7 @@ export function findTooRecentSurveyDate(
   ];
   const lastDate = surveys
     .map((survey) => survey.date)
+    .filter((surveyDate) => surveyDate < getEarliestSurveyDate(date))
     .sort()
     .at(-1);
   return lastDate && date < getEarliestSurveyDate(lastDate) ? lastDate : null;

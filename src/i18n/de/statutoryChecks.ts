@@ -149,8 +149,12 @@ export const statutoryChecks: typeof english = {
     defect: 'Mangel',
     deadline: 'Zu beheben bis',
     atOnce: 'Sofort',
+    fixedOn: 'Behoben am {{date}}',
+    defectNotice: 'Die Mängel werden Ihnen hiermit mitgeteilt.',
+    defectNotice_survey:
+      'Die Mängel werden Ihnen hiermit nach §\u00a014 Abs. 3 SchfHwG mitgeteilt.',
     defectDuty:
-      'Die Mängel werden Ihnen hiermit nach §\u00a014 Abs. 3 SchfHwG mitgeteilt. Bitte weisen Sie fristgerecht nach, dass sie behoben sind. Andernfalls müssen sie der zuständigen Behörde angezeigt werden.',
+      'Bitte weisen Sie fristgerecht nach, dass sie behoben sind. Andernfalls müssen sie der zuständigen Behörde angezeigt werden.',
     energyLaw: 'Prüfungen nach §\u00a097 GModG',
     requirement: 'Anforderung',
   },

@@ -143,8 +143,11 @@ export const statutoryChecks = {
     defect: 'Defect',
     deadline: 'Remedy by',
     atOnce: 'At once',
+    fixedOn: 'Remedied on {{date}}',
+    defectNotice: 'This is notice of the defects.',
+    defectNotice_survey: 'This is notice of the defects under §\u00a014(3) SchfHwG.',
     defectDuty:
-      'This is notice of the defects under §\u00a014(3) SchfHwG. Please prove in time that they have been remedied. Otherwise they must be reported to the competent authority.',
+      'Please prove in time that they have been remedied. Otherwise they must be reported to the competent authority.',
     energyLaw: 'Checks under §\u00a097 GModG',
     requirement: 'Requirement',
   },

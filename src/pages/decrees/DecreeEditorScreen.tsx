@@ -87,7 +87,7 @@ function DecreeEditor({ file }: { file: PropertyFile }): ReactElement {
     title: isEntered ? t('editor.enterTitle') : issueTitle,
     subtitle: joinDetails([formatStreetLine(file.property), flat?.label]),
   };
-  if (listFireplacesInScope({ ...file, decrees }, unitId, today).length === 0) {
+  if (listFireplacesInScope(file, unitId, today).length === 0) {
     return (
       <Screen {...header}>
         <EmptyState

@@ -8,12 +8,14 @@ import {
   MultiChoiceField,
   Sheet,
   Stack,
+  Stepper,
   TextField,
 } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import {
   findRowProblem,
   listRowInstallationIds,
+  MAX_DECREE_ROW_COUNT,
   type DecreeRow,
 } from '../../domain/decrees/decreeRow';
 import { DECREED_TASKS } from '../../domain/decrees/decreeSchedule';
@@ -107,6 +109,15 @@ export function DecreeRowSheet({
         value={row.legalBasis}
         onChange={(legalBasis) => setRow({ ...row, legalBasis })}
       />
+      {issuedOn === undefined && (
+        <Stepper
+          label={getFieldLabel('decree', 'number')}
+          value={row.number}
+          min={1}
+          max={MAX_DECREE_ROW_COUNT}
+          onChange={(number) => setRow({ ...row, number })}
+        />
+      )}
     </Sheet>
   );
 }

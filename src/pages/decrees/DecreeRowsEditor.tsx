@@ -2,12 +2,11 @@ import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../components';
-import { listDecrees } from '../../database/queries/decrees';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { numberRows, type DecreeRow } from '../../domain/decrees/decreeRow';
+import { insertRow } from '../../domain/decrees/editRow';
 import { listFireplacesInScope, proposeRows } from '../../domain/decrees/proposeDecree';
 import { listRequiredWork } from '../../domain/decrees/requiredWork';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useToday } from '../../hooks/useToday';
 import { DecreeRowList } from './DecreeRowList';
 import { DecreeRowSheet } from './DecreeRowSheet';
@@ -16,7 +15,7 @@ import { UncoveredWorkBanner } from './UncoveredWorkBanner';
 interface DecreeRowsEditorProps {
   file: PropertyFile;
   unitId: string | null;
-  /** Omit it for a decree that was issued earlier, whose yearly work has no start to choose. */
+  /** Omit it for a decree that was issued earlier. Its rows keep their numbers. */
   issuedOn?: string;
   rows: readonly DecreeRow[];
   onChange(rows: DecreeRow[]): void;
@@ -32,9 +31,8 @@ export function DecreeRowsEditor({
 }: DecreeRowsEditorProps): ReactElement {
   const { t } = useTranslation('decrees');
   const today = useToday();
-  const decrees = useLocalQuery(listDecrees, file.property.id);
   const [editedRow, setEditedRow] = useState<DecreeRow>();
-  const fireplaces = decrees ? listFireplacesInScope({ ...file, decrees }, unitId, today) : [];
+  const fireplaces = listFireplacesInScope(file, unitId, today);
   const uncoveredWork = listRequiredWork(fireplaces, rows, today);
   const otherRows = rows.filter(({ number }) => number !== editedRow?.number);
 
@@ -45,7 +43,7 @@ export function DecreeRowsEditor({
   }
 
   function applyRows(newRows: DecreeRow[]): void {
-    onChange(numberRows(newRows.sort((first, second) => first.number - second.number)));
+    onChange(issuedOn === undefined ? newRows : numberRows(newRows));
     setEditedRow(undefined);
   }
 
@@ -60,7 +58,7 @@ export function DecreeRowsEditor({
           issuedOn={issuedOn}
           initialRow={editedRow}
           otherRows={otherRows}
-          onApply={(row) => applyRows([...otherRows, row])}
+          onApply={(row) => applyRows(insertRow(otherRows, row, editedRow.number))}
           onRemove={() => applyRows(otherRows)}
           onClose={() => setEditedRow(undefined)}
         />

@@ -55,7 +55,7 @@ function HouseDecrees({ file }: { file: PropertyFile }): ReactElement {
   const currentDecrees = listCurrentDecrees(records.decrees);
   const hasDecree = currentDecrees.length > 0;
   const scopes = [{ id: null, label: t('wholeHouse') }, ...listFlats(file)].filter(
-    ({ id }) => listFireplacesInScope({ ...file, decrees: records.decrees }, id, today).length > 0,
+    ({ id }) => listFireplacesInScope(file, id, today).length > 0,
   );
 
   /** Asks first whom the decree is for, if it could be for one flat. */

@@ -2,9 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection } from '../../components';
+import { loadDecreeRecords } from '../../database/queries/decrees';
 import type { PropertyFile } from '../../database/queries/propertyFile';
-import { findEarliestDuePeriod, findUnprovenPeriod } from '../../domain/decrees/duePeriods';
+import { listUnprovenWork } from '../../domain/decrees/decreedWork';
+import { findEarliestDuePeriod } from '../../domain/decrees/duePeriods';
 import { joinDetails } from '../../domain/text/joinDetails';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import { useDecreeText } from './useDecreeText';
@@ -21,8 +24,7 @@ export function DecreeSummary({ file }: { file: PropertyFile }): ReactElement | 
   const canIssue = isMaster && !foreignDecree;
   if (!hasDecree && !outsideFirm && !canIssue) return null;
 
-  const period = findEarliestDuePeriod(file, today);
-  const unprovenPeriod = isMaster ? findUnprovenPeriod(file, today) : undefined;
+  const period = findEarliestDuePeriod(file.installations, today);
   const periodKey = period && period.lastDate < today ? 'openPeriod' : 'nextPeriod';
   return (
     <MenuSection>
@@ -30,21 +32,29 @@ export function DecreeSummary({ file }: { file: PropertyFile }): ReactElement | 
         label={t('title')}
         detail={joinDetails([
           !hasDecree && t('none'),
-          period && !unprovenPeriod && t(periodKey, { period: formatDatedPeriod(period) }),
+          period && t(periodKey, { period: formatDatedPeriod(period) }),
           outsideFirm && t('outsideFirm.doneBy', { firm: outsideFirm }),
         ])}
         onPress={() => navigation.navigate('Decree', { propertyId })}
       />
-      {isMaster && outsideFirm !== null && (
-        <MenuRow
-          label={t('proof.record')}
-          detail={
-            unprovenPeriod && t('proof.missing', { period: formatDatedPeriod(unprovenPeriod) })
-          }
-          tone={unprovenPeriod && 'bad'}
-          onPress={() => navigation.navigate('OutsideProofEditor', { propertyId })}
-        />
-      )}
+      {isMaster && outsideFirm !== null && <ProofRow propertyId={propertyId} />}
     </MenuSection>
+  );
+}
+
+function ProofRow({ propertyId }: { propertyId: string }): ReactElement {
+  const { t } = useTranslation('decrees', { keyPrefix: 'proof' });
+  const navigation = useNavigation();
+  const { formatDatedPeriod } = useDecreeText();
+  const today = useToday();
+  const records = useLocalQuery(loadDecreeRecords, propertyId);
+  const period = records && listUnprovenWork(records, today)[0]?.period;
+  return (
+    <MenuRow
+      label={t('record')}
+      detail={period && t('missing', { period: formatDatedPeriod(period) })}
+      tone={period && 'bad'}
+      onPress={() => navigation.navigate('OutsideProofEditor', { propertyId })}
+    />
   );
 }

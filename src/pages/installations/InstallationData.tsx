@@ -80,7 +80,9 @@ export function InstallationData({ installation, unit }: InstallationDataProps):
   );
   const shortFacts = facts.filter(({ text }) => !LONG_WORD_PATTERN.test(text));
   const longFacts = facts.filter(({ text }) => LONG_WORD_PATTERN.test(text));
-  const features = APPLIANCE_FEATURES.filter((feature) => installation[feature]).map(getLabel);
+  const features = [...APPLIANCE_FEATURES, 'isExterior' as const]
+    .filter((feature) => installation[feature])
+    .map(getLabel);
 
   return (
     <Section

@@ -7,6 +7,7 @@ import {
   FormNumberField,
   FormSection,
   FormSegmentedControl,
+  FormSwitchField,
   FormTextField,
   FullRow,
   useFieldProps,
@@ -100,6 +101,7 @@ export function InstallationFields({ file, kind, isNew }: InstallationFieldsProp
           <FormTextField {...getProps('material')} />
           <FormTextField {...getProps('crossSection')} placeholder={t('examples.crossSection')} />
           <FormNumberField {...getProps('length_m')} unit="m" />
+          {kind === 'chimney' && <FormSwitchField {...getProps('isExterior')} />}
         </FormSection>
       )}
       <FormSection title={t('ratingPlate')}>

@@ -27,6 +27,7 @@ export const installationSchema = pickSchema(fields, [
   'material',
   'crossSection',
   'length_m',
+  'isExterior',
 ]).shape({
   // An id or `NEW_CHIMNEY`.
   chimneyId: textSchema.nullable(),

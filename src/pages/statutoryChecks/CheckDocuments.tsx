@@ -20,6 +20,7 @@ import {
   type DocumentChoice,
   type DocumentChoices,
 } from '../../domain/statutoryChecks/documentPlan';
+import { canVoidCheck } from '../../domain/statutoryChecks/inspector';
 import type { StatutoryCheck } from '../../domain/statutoryChecks/surveyHistory';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
@@ -50,7 +51,7 @@ export function CheckDocuments({
   onDelivered,
 }: CheckDocumentsProps): ReactElement {
   const { getValueLabel } = useRecordLabels();
-  const { role } = useSession().user;
+  const { user } = useSession();
   const [choices, setChoices] = useState(draft.initialValues);
   useDraftAutosave(draft, choices, setChoices);
   const [feeOwnerKey, setFeeOwnerKey] = useState<string | null>(null);
@@ -60,7 +61,7 @@ export function CheckDocuments({
   const mustBeReported = lastPart.kind === 'causeCheck' || lastPart.result === 'shutDown';
   const getChoice = (owner: OwnerFile): DocumentChoice => choices[getOwnerKey(owner)] ?? {};
   const feeOwner = owners.find((owner) => getOwnerKey(owner) === feeOwnerKey);
-  const fee = feeOwner && planDocuments(checkFile, feeOwner, role, getChoice(feeOwner)).fee;
+  const fee = feeOwner && planDocuments(checkFile, feeOwner, user.role, getChoice(feeOwner)).fee;
 
   function changeChoice(owner: OwnerFile, changes: DocumentChoice): void {
     setChoices({ ...choices, [getOwnerKey(owner)]: { ...getChoice(owner), ...changes } });
@@ -72,7 +73,7 @@ export function CheckDocuments({
         title={getValueLabel('statutoryCheckKind', lastPart.kind)}
         subtitle={formatStreetLine(file.property)}
         avoidsKeyboard={false}
-        actions={isPermitted && <TakeBackButton check={lastPart} />}
+        actions={isPermitted && canVoidCheck(user, lastPart) && <TakeBackButton check={lastPart} />}
         listHeader={<CheckSummary file={file} checkFile={checkFile} />}
         items={isPermitted ? owners : []}
         getKey={getOwnerKey}
@@ -99,7 +100,8 @@ export function CheckDocuments({
       />
       {feeOwner && fee && (
         <FeeSheet
-          checkFile={checkFile}
+          feeTable={feeOwner.feeTable}
+          priceItems={checkFile.priceItems}
           fee={fee}
           onChange={(key, quantity) =>
             changeChoice(feeOwner, {
@@ -116,11 +118,12 @@ export function CheckDocuments({
 /** The check's records, and what stands in the way of its documents. */
 function CheckSummary({
   file,
-  checkFile: { parts, owners, openInstallationCount, groundlessInvoices },
+  checkFile: { parts, owners, openInstallationCount, voidedCheckInvoices },
 }: Pick<CheckDocumentsProps, 'file' | 'checkFile'>): ReactElement {
   const { t } = useTranslation('statutoryChecks');
   const navigation = useNavigation();
   const propertyId = file.property.id;
+  const canSurvey = useCanPerformCheck()('survey');
   const continueSurvey = (): void =>
     navigation.dispatch(
       StackActions.replace('StatutoryCheckEditor', { propertyId, kind: 'survey' }),
@@ -140,10 +143,12 @@ function CheckSummary({
         <Banner
           tone="warning"
           message={t('openCount', { count: openInstallationCount })}
-          action={{ label: t('documents.continue'), onPress: continueSurvey }}
+          action={
+            canSurvey ? { label: t('documents.continue'), onPress: continueSurvey } : undefined
+          }
         />
       )}
-      {groundlessInvoices.map(({ id: recordId, number }) => (
+      {voidedCheckInvoices.map(({ id: recordId, number }) => (
         <Banner
           key={recordId}
           tone="warning"

@@ -3,12 +3,14 @@ import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section, Text, useActionSheet, useExpandableList } from '../../components';
-import { listDecrees } from '../../database/queries/decrees';
-import { listStatutoryChecks } from '../../database/queries/statutoryChecks';
+import {
+  listChecksLackingDecree,
+  listStatutoryChecks,
+} from '../../database/queries/statutoryChecks';
 import { CHECK_KINDS, type CheckKind } from '../../domain/entities/statutoryCheck';
-import { lacksDecree } from '../../domain/statutoryChecks/checkFile';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useToday } from '../../hooks/useToday';
 import { CheckCard } from './CheckCard';
 import { CHECK_ICONS } from './checkIcons';
 import { useCanPerformCheck } from './useCanPerformCheck';
@@ -34,7 +36,7 @@ function CheckSection({
   const { getValueLabel } = useRecordLabels();
   const { propertyId } = params;
   const checks = useLocalQuery(listStatutoryChecks, propertyId);
-  const decrees = useLocalQuery(listDecrees, propertyId);
+  const undecreedChecks = useLocalQuery(listChecksLackingDecree, useToday(), propertyId);
   const { visibleItems, showAllButton } = useExpandableList([...(checks ?? [])].reverse(), 2);
 
   const chooseKind = (): Promise<void> =>
@@ -59,7 +61,7 @@ function CheckSection({
           check={check}
           onPress={() => navigation.navigate('StatutoryCheck', { propertyId, checkId: check.id })}
         >
-          {decrees && lacksDecree(check, decrees) && (
+          {undecreedChecks?.some(({ id }) => id === check.id) && (
             <Text variant="caption" color="warning">
               {t('history.decreeOutstanding')}
             </Text>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ChoiceField, Sheet, Stack, Stepper, Text } from '../../components';
 import { calculateFeeLines, formatFeeFactors, formatFeeRate } from '../../domain/fees/feeLines';
-import { getRateUnit, listBillableRows } from '../../domain/fees/feeTable';
+import { getRateUnit, listBillableRows, type FeeTable } from '../../domain/fees/feeTable';
 import type { CheckFile } from '../../domain/statutoryChecks/checkFile';
 import type { FeeProposal } from '../../domain/statutoryChecks/documentPlan';
 import { joinDetails } from '../../domain/text/joinDetails';
@@ -12,7 +12,8 @@ import { useFeeText } from './useFeeText';
 const MAX_QUANTITY = 9999;
 
 interface FeeSheetProps {
-  checkFile: CheckFile;
+  feeTable: FeeTable;
+  priceItems: CheckFile['priceItems'];
   fee: FeeProposal;
   /** `key` is the number of a row, or the id of a price item. */
   onChange(key: string, quantity: number): void;
@@ -21,7 +22,8 @@ interface FeeSheetProps {
 
 /** The lines of a fee invoice before it is issued. */
 export function FeeSheet({
-  checkFile: { feeTable, priceItems },
+  feeTable,
+  priceItems,
   fee,
   onChange,
   onClose,

@@ -42,7 +42,7 @@ export function OwnerDocumentsSection({
   const { formatDate, formatMoney } = useFormat();
   const { formatAnnualPeriods } = useDecreeText();
   const { getTaskLabel } = useRecordLabels();
-  const describeFee = useFeeText(checkFile.feeTable);
+  const describeFee = useFeeText(owner.feeTable);
   const { unitId, lastPart, addressee, certificate, decree, decreeLetter, decreeProposal } = owner;
   const plan = planDocuments(checkFile, owner, role, choice);
   const openDocument = (entity: DocumentReference['entity'], recordId: string): void =>

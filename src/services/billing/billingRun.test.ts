@@ -77,6 +77,37 @@ async function printLetters(print = printRunLetters) {
   return renderPdf.mock.calls.map(([html]) => html);
 }
 
+describe('an unbilled survey of version 1.0', () => {
+  beforeEach(async () => {
+    await savePriceItem(session, undefined, {
+      text: 'Schau',
+      price: '60.00',
+      isGross: true,
+      task: 'survey',
+    });
+    await fixture.addRecord('contact', { role: 'owner', name: 'Olga Eigner' });
+    await addSweep({ task: 'survey' });
+  });
+
+  test("is proposed as a fee invoice to the owner, apart from the day's free work", async () => {
+    await addSweep();
+    const proposals = await listProposals(session);
+    expect(proposals.filter(({ draft }) => draft.isStatutoryFee)).toMatchObject([
+      { total: '60.00', draft: { recipient: { name: 'Olga Eigner' } } },
+    ]);
+  });
+
+  test('is billed once', async () => {
+    await runBilling();
+    expect(await listRows('invoice')).toMatchObject([{ isStatutoryFee: true }]);
+    expect(await listProposals(session)).toEqual([]);
+  });
+
+  test("does not turn the house's next invoice into a fee invoice", async () => {
+    expect(await fixture.buildDraft()).toMatchObject({ isStatutoryFee: false });
+  });
+});
+
 describe('the list', () => {
   test('has one proposal for each day', async () => {
     for (const date of [SWEEP_DAY, SWEEP_DAY, '2026-12-20']) await addSweep({ date });
@@ -90,7 +121,7 @@ describe('the list', () => {
     { source: 'import' },
     { source: 'typed' },
     { source: 'proof', firmName: 'Kehrdienst Süd' },
-    { task: 'survey' },
+    { task: 'survey', source: 'statutoryCheck' },
     { date: '2023-12-31' },
   ])('omits work with %j', async (changes) => {
     await addSweep(changes);

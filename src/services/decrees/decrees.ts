@@ -1,7 +1,6 @@
 import { listDecrees } from '../../database/queries/decrees';
 import { getRecord } from '../../database/queries/records';
 import { findCurrentDecree, type Decree } from '../../domain/decrees/decreeHistory';
-import { numberRows } from '../../domain/decrees/decreeRow';
 import { getLegalRemedyText } from '../../domain/decrees/decreeText';
 import { backdateRow } from '../../domain/decrees/editRow';
 import type { DecreeDraft } from '../../domain/decrees/proposeDecree';
@@ -100,7 +99,6 @@ function createDecree(
   return writer.createRecord('decree', {
     ...draft,
     ...issue,
-    decreeRows: numberRows(draft.decreeRows),
     userId: user.id,
     createdAt: timestamp,
   });

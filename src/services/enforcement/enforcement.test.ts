@@ -39,9 +39,9 @@ const listCoveredIds = (letter) =>
   listLetterEffects(letter)
     .map(({ sourceId }) => sourceId)
     .sort();
-const buildDispatch = (letter: Source) => ({
+const buildDispatch = (letter: Source, toAddress = 'Erika@example.com') => ({
   propertyId: house.propertyId,
-  toAddress: 'post@example.com',
+  toAddress,
   documents: [toReference(letter)],
 });
 
@@ -265,6 +265,22 @@ describe('the report to the authority', () => {
       expect(addressee!.email).toBe(authorityEmail);
     },
   );
+
+  test.each([
+    [AUTHORITY.authorityEmail, ['reported']],
+    ['erika@example.com', []],
+  ])('that is mailed to %s takes the stages %j', async (toAddress, stages) => {
+    const danger = await house.addDefect({ severity: 'danger' });
+    const report = await house.prepareLetter(danger, 'reported');
+    await sendThroughMailApp(house.session, buildDispatch(report, toAddress));
+    expect(await listStages(danger)).toEqual(stages);
+  });
+
+  test('cites no numbers of an imported decree', async () => {
+    const [stove] = await house.addUnprovenStoves([null], { origin: 'import' });
+    const text = await readLetter(await house.prepareLetter(stove, 'reported'));
+    expect([text.includes('15.01.2026'), text.includes('Objektnummer')]).toEqual([true, false]);
+  });
 
   test('has a cover message that addresses no customer', async () => {
     const report = await house.prepareLetter(await house.addDefect(), 'reported');

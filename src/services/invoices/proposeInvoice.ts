@@ -17,6 +17,7 @@ import { buildItemsForWork, type InvoiceDraft } from '../../domain/invoices/invo
 import { measureWork, type MeasuredWork } from '../../domain/invoices/workQuantities';
 import { groupPaymentsByInvoice, listInvoicesInForce } from '../../domain/payments/invoiceAccount';
 import { listEffectivePayments } from '../../domain/payments/payments';
+import { isStatutoryTask } from '../../domain/statutoryChecks/statutoryTasks';
 import type { WorkEntry } from '../../domain/work/workEntries';
 import { listWorkTargets, type Inventory } from '../../domain/work/workTargets';
 
@@ -30,7 +31,7 @@ export interface DraftOrigin {
 interface InvoiceOrigin extends DraftOrigin {
   /** The appointment takes place now, whatever its date. */
   isFinishingVisit?: boolean;
-  /** Limits the work that may be proposed. */
+  /** The work that may be proposed. By default that is all free work. */
   workEntryIds?: string[];
 }
 
@@ -50,7 +51,7 @@ export async function proposeInvoice(db: Database, origin: InvoiceOrigin): Promi
     priceList: await listPriceItems(db),
   };
   const unbilledWork = listUnbilledWork(records).filter(
-    ({ id }) => workEntryIds?.includes(id) ?? true,
+    ({ id, task }) => workEntryIds?.includes(id) ?? !isStatutoryTask(task),
   );
   const isAtDoor =
     isFinishingVisit || (appointment !== null && toLocalDate(appointment.start) === today);

@@ -7,6 +7,7 @@ import type { DocumentReference, StaleReason } from '../../domain/entities/email
 import type { EntityRecord } from '../../domain/entities/registry';
 import { getDeliveryStatus, hasAttachment, isSentOrQueued } from '../../domain/mail/delivery';
 import { isObsoleteReminderLetter } from '../../domain/reminders/reminderRecords';
+import { isSameEmailAddress } from '../../domain/mail/emailAddress';
 import { findVersionState } from '../documents/versionState';
 
 /** A document that is about to be sent. */
@@ -62,7 +63,7 @@ export function findSendWarning(
 ): SendWarning | null {
   if (staleReason) return staleReason;
   const statuses = emails
-    .filter((email) => email.toAddress.toLowerCase() === toAddress.trim().toLowerCase())
+    .filter((email) => isSameEmailAddress(email.toAddress, toAddress))
     .map(getDeliveryStatus);
   if (statuses.length === 0) return null;
   return statuses.includes('queued') ? 'alreadyQueued' : 'alreadySent';

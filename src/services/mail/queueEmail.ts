@@ -8,7 +8,7 @@ import { splitIntoChunks } from '../../domain/collections/splitIntoChunks';
 import { MAX_ATTACHMENTS, type DocumentReference } from '../../domain/entities/email';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
 import { AppError } from '../../domain/errors/appError';
-import { isEmailAddress } from '../../domain/mail/emailAddress';
+import { isEmailAddress, isSameEmailAddress } from '../../domain/mail/emailAddress';
 import type { DocumentTransaction } from '../documents/documentTransaction';
 import { assertSigned, listUnsignedDocuments } from '../documents/unsignedDocuments';
 import { checkDocuments, findSendWarning, type CheckedDocument } from './attachmentChecks';
@@ -117,15 +117,25 @@ export async function buildDocumentMessage(
   { propertyId, toAddress }: Envelope,
   documents: readonly CheckedDocument[],
 ): Promise<EmailMessage> {
+  const groups = await groupByAddressee(db, propertyId, documents);
+  const copyIds = groups
+    .filter(({ addressee }) => !isSameEmailAddress(addressee?.email ?? '', toAddress))
+    .flatMap((group) => group.documents.filter(({ entity }) => entity === 'document'))
+    .map(({ recordId }) => recordId);
   const titles: string[] = [];
   const attachments: EmailMessage['attachments'] = [];
   for (const { entity, recordId, title, staleReason } of documents) {
     const repeatCount = titles.filter((other) => other === title).length;
     const fileName = buildPdfFileName(repeatCount > 0 ? `${repeatCount + 1} ${title}` : title);
     titles.push(title);
-    attachments.push({ entity, recordId, fileName, ...(staleReason && { isKnownStale: true }) });
+    attachments.push({
+      entity,
+      recordId,
+      fileName,
+      ...(staleReason && { isKnownStale: true }),
+      ...(copyIds.includes(recordId) && { isCopy: true }),
+    });
   }
-  const groups = await groupByAddressee(db, propertyId, documents);
   const isToAuthority = groups.some(({ addressee }) => addressee?.isAuthority);
   const address = formatAddress(await getRecord(db, 'property', propertyId));
   return {

@@ -73,7 +73,7 @@ async function issueOwnerDocuments(
     const invoice = await issueFeeInvoice(transaction, {
       propertyId: file.lastPart.propertyId,
       owner: owner.addressee,
-      serviceDate: file.serviceDate,
+      serviceDate: owner.serviceDate,
       items: plan.fee.items,
       billedFees: [...plan.fee.billedFees, ...decreeFees],
     });

@@ -1,5 +1,7 @@
-import { loadAddressBook } from '../../database/queries/contacts';
-import { listDecrees, loadDecreeProposal } from '../../database/queries/decrees';
+import {
+  loadDecreeProposalRecords,
+  type DecreeProposalRecords,
+} from '../../database/queries/decrees';
 import { loadFeeTable } from '../../database/queries/fees';
 import { listPriceItems } from '../../database/queries/invoices';
 import { findRecord, listPropertyRecords } from '../../database/queries/records';
@@ -7,14 +9,18 @@ import { listDocuments } from '../../database/queries/reports';
 import { listStatutoryChecks } from '../../database/queries/statutoryChecks';
 import type { Database } from '../../database/schema';
 import type { Decree } from '../../domain/decrees/decreeHistory';
-import { findAddressee, type AddressBook } from '../../domain/documents/addressee';
+import { proposeDecree } from '../../domain/decrees/proposeDecree';
+import { findAddressee } from '../../domain/documents/addressee';
 import { findLatestVersion } from '../../domain/documents/versions';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { billsFee } from '../../domain/invoices/duplicateInvoices';
 import { listInvoicesInForce } from '../../domain/payments/invoiceAccount';
 import {
-  callsForDecree,
-  findFollowingDecree,
+  isDecreeDue,
+  isDecreeOfCheck,
+  listFollowingDecrees,
+} from '../../domain/statutoryChecks/checkDecrees';
+import {
   listFeeInvoices,
   type CheckFile,
   type OwnerFile,
@@ -26,16 +32,14 @@ import {
 } from '../../domain/statutoryChecks/surveyHistory';
 import { isOutdated } from '../documents/versionState';
 
-type Invoice = EntityRecord<'invoice'>;
-
-interface PropertyPapers extends AddressBook {
+interface PropertyRecords extends DecreeProposalRecords {
+  defects: EntityRecord<'defect'>[];
   documents: EntityRecord<'document'>[];
-  decrees: Decree[];
   /** Those in force. */
-  invoices: Invoice[];
+  invoices: EntityRecord<'invoice'>[];
 }
 
-/** Null if the check has been taken back, or is not on this device. */
+/** Null if the check is voided, or is not on this device. */
 export async function loadCheckFile(
   db: Database,
   checkId: string,
@@ -49,26 +53,17 @@ export async function loadCheckFile(
   const lastPart = parts.at(-1);
   if (!lastPart) return null;
 
-  const [addressBook, installations, defects, documents, decrees, allInvoices] = await Promise.all([
-    loadAddressBook(db, propertyId),
-    listPropertyRecords(db, 'installation', propertyId),
-    listPropertyRecords(db, 'defect', propertyId),
-    listDocuments(db, propertyId),
-    listDecrees(db, propertyId),
-    listPropertyRecords(db, 'invoice', propertyId),
-  ]);
-  const invoices = listInvoicesInForce(allInvoices);
-  const papers = { ...addressBook, documents, decrees, invoices };
+  const house = {
+    ...(await loadDecreeProposalRecords(db, propertyId)),
+    defects: await listPropertyRecords(db, 'defect', propertyId),
+    documents: await listDocuments(db, propertyId),
+    invoices: listInvoicesInForce(await listPropertyRecords(db, 'invoice', propertyId)),
+  };
   const owners: OwnerFile[] = [];
-  for (const share of listOwnerShares(parts, { ...addressBook, installations, defects }, today)) {
-    owners.push(await loadOwnerFile(db, share, papers, today));
+  for (const share of listOwnerShares(parts, house, today)) {
+    owners.push(await loadOwnerFile(db, share, house, today));
   }
   const isLatestOfKind = checks.findLast((other) => other.kind === kind) === lastPart;
-  const isCheckBilled = owners.every(
-    (owner) => listFeeInvoices(owner.invoices, [owner.lastPart.id]).length > 0,
-  );
-  // Once the check is billed, only today's decree is left.
-  const serviceDate = isCheckBilled ? today : lastPart.date;
   const priceItems = kind === 'acceptance' ? await listPriceItems(db) : [];
   const records = await listPropertyRecords(db, 'statutoryCheck', propertyId);
   return {
@@ -76,15 +71,15 @@ export async function loadCheckFile(
     lastPart,
     owners,
     openInstallationCount: isLatestOfKind
-      ? listAwaitedInstallations(parts, installations, today).length
+      ? listAwaitedInstallations(parts, house.installations, today).length
       : 0,
-    installations,
-    earlierChecks: checks.filter((other) => !parts.includes(other) && other.date <= lastPart.date),
-    serviceDate,
-    feeTable: await loadFeeTable(db, serviceDate),
+    installations: house.installations,
+    earlierChecks: checks
+      .slice(0, checks.indexOf(lastPart))
+      .filter((other) => !parts.includes(other)),
     priceItems: priceItems.filter(({ task }) => task === kind),
-    groundlessInvoices: listFeeInvoices(
-      invoices,
+    voidedCheckInvoices: listFeeInvoices(
+      house.invoices,
       records.flatMap(({ voidsId }) => voidsId ?? []),
     ),
   };
@@ -93,38 +88,72 @@ export async function loadCheckFile(
 async function loadOwnerFile(
   db: Database,
   share: OwnerShare,
-  papers: PropertyPapers,
+  house: PropertyRecords,
   today: string,
 ): Promise<OwnerFile> {
   const { unitId, parts, lastPart } = share;
   const findLetter = (sourceId: string): EntityRecord<'document'> | null =>
     findLatestVersion(
-      papers.documents.filter(
-        (version) =>
-          version.sourceId === sourceId &&
-          version.unitId === unitId &&
-          !version.recipient?.isAuthority,
+      house.documents.filter(
+        (version) => version.sourceId === sourceId && version.unitId === unitId,
       ),
     ) ?? null;
   const certificate = findLetter(lastPart.id);
-  const isDecreeDue =
-    callsForDecree(lastPart) && parts.some((part) => part.installationResults.length > 0);
-  const decree = isDecreeDue ? findFollowingDecree(lastPart, unitId, papers.decrees) : null;
-  const proposal =
-    isDecreeDue && !decree
-      ? await loadDecreeProposal(db, lastPart.propertyId, unitId, today)
-      : null;
-  const sources = decree ? [...parts, decree] : parts;
+  const { decree, decreeProposal } = resolveDecree(share, house, today);
+  const billing = summarizeBilling(share, decree, house);
+  const isCheckBilled = billing.billedParts.length === parts.length;
+  const serviceDate = isCheckBilled ? (decree?.issuedOn ?? today) : lastPart.date;
   return {
     ...share,
-    addressee: findAddressee('owner', papers, unitId),
+    ...billing,
+    addressee: findAddressee('owner', house, unitId),
     certificate,
     isCertificateCurrent: certificate !== null && !(await isOutdated(db, certificate)),
     decree,
     decreeLetter: decree && findLetter(decree.id),
-    decreeProposal: proposal?.decreeRows.length ? proposal : null,
-    invoices: papers.invoices.filter((invoice) =>
-      sources.some(({ id }) => billsFee(invoice, { sourceId: id, unitId })),
+    decreeProposal,
+    serviceDate,
+    feeTable: await loadFeeTable(db, serviceDate),
+  };
+}
+
+function resolveDecree(
+  share: OwnerShare,
+  house: PropertyRecords,
+  today: string,
+): Pick<OwnerFile, 'decree' | 'decreeProposal'> {
+  const { unitId, lastPart } = share;
+  // A decree from before the check was entered cannot rest on its findings.
+  const decrees = listFollowingDecrees(lastPart, house).filter(
+    (decree) => isDecreeOfCheck(decree, lastPart) || decree.createdAt > lastPart.createdAt,
+  );
+  if (isDecreeDue(share, decrees, house, today)) {
+    return {
+      decree: null,
+      decreeProposal: proposeDecree(house, unitId, house.streetPeriods, today),
+    };
+  }
+  const ownDecrees = decrees.filter((decree) => decree.unitId === unitId);
+  const checkDecree = ownDecrees.findLast((decree) => isDecreeOfCheck(decree, lastPart));
+  return { decree: checkDecree ?? ownDecrees[0] ?? null, decreeProposal: null };
+}
+
+function summarizeBilling(
+  { unitId, parts, lastPart }: OwnerShare,
+  decree: Decree | null,
+  { decrees, invoices }: PropertyRecords,
+): Pick<OwnerFile, 'invoices' | 'billedParts' | 'isDecreeBilled'> {
+  const isBilled = ({ id: sourceId }: { id: string }): boolean =>
+    invoices.some((invoice) => billsFee(invoice, { sourceId, unitId }));
+  const ownDecrees = decrees.filter(
+    (other) => other === decree || (other.unitId === unitId && isDecreeOfCheck(other, lastPart)),
+  );
+  const sourceIds = [...parts, ...ownDecrees].map(({ id }) => id);
+  return {
+    invoices: listFeeInvoices(invoices, sourceIds).filter(({ billedFees }) =>
+      billedFees.some((fee) => fee.unitId === unitId),
     ),
+    billedParts: parts.filter(isBilled),
+    isDecreeBilled: ownDecrees.some(isBilled),
   };
 }

@@ -1,6 +1,7 @@
 import { findRecord, getRecord, listPropertyRecords } from '../../database/queries/records';
 import { listStatutoryChecks, loadCheckedHouse } from '../../database/queries/statutoryChecks';
 import { listWorkEntries } from '../../database/queries/workEntries';
+import { toLocalDate } from '../../domain/dates/calendarDate';
 import { proposeDeadline } from '../../domain/defects/deadline';
 import { deriveRecordId } from '../../domain/entities/recordId';
 import type { EntityRecord } from '../../domain/entities/registry';
@@ -16,7 +17,11 @@ import {
   type CheckDraft,
   type CheckedHouse,
 } from '../../domain/statutoryChecks/checkFindings';
-import { canPerformCheck, getInspectorPosition } from '../../domain/statutoryChecks/inspector';
+import {
+  canPerformCheck,
+  canVoidCheck,
+  getInspectorPosition,
+} from '../../domain/statutoryChecks/inspector';
 import { isFinishedByCheck } from '../../domain/statutoryChecks/statutoryTasks';
 import type { StatutoryCheck } from '../../domain/statutoryChecks/surveyHistory';
 import type { Session } from '../session/session';
@@ -57,7 +62,9 @@ export function recordCheck(
     await writer.createRecords('workEntry', buildCheckEntries(check));
 
     const appointment = await findRecord(writer.db, 'appointment', appointmentId);
-    if (!appointment || !isFinishedByCheck(appointment, check)) return { check, visit: null };
+    if (!appointment || !isFinishedByCheck(appointment, check, toLocalDate(timestamp))) {
+      return { check, visit: null };
+    }
     return { check, visit: await finishVisit(transaction, appointment, { outcome: 'done' }) };
   });
 }
@@ -71,7 +78,9 @@ export function takeBackCheck(session: CheckSession, check: StatutoryCheck): Pro
   return writeWork(session, async (transaction) => {
     const { writer, user, timestamp } = transaction;
     const { db } = writer;
-    await getPermittedInspector(transaction, check.kind);
+    if (!canVoidCheck(await getPermittedInspector(transaction, check.kind), check)) {
+      throw new AppError('checkNotPermitted', `user ${user.id} may not void statutoryCheck ${id}`);
+    }
     if (!(await listStatutoryChecks(db, check.propertyId)).some((other) => other.id === id)) return;
     await assertNotBilled(transaction, check);
 
@@ -127,7 +136,10 @@ async function assertNotBilled(
   { id, propertyId }: StatutoryCheck,
 ): Promise<void> {
   const invoices = await listPropertyRecords(writer.db, 'invoice', propertyId);
-  const [invoice] = listFeeInvoices(listInvoicesInForce(invoices), [id]);
+  const decreeIds = (await listPropertyRecords(writer.db, 'decree', propertyId))
+    .filter(({ sourceId }) => sourceId === id)
+    .map((decree) => decree.id);
+  const [invoice] = listFeeInvoices(listInvoicesInForce(invoices), [id, ...decreeIds]);
   if (!invoice) return;
   throw new AppError('checkIsBilled', `invoice ${invoice.id} bills statutoryCheck ${id}`, {
     number: invoice.number ?? '',

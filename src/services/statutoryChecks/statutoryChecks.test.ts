@@ -1,6 +1,7 @@
 import { buildCheckDraft } from '../../../test/support/checkFixture';
 import { SIGNATURE } from '../../../test/support/documentFixture';
 import { issueReplacement, writeAndRender } from '../../../test/support/invoiceSteps';
+import { buildTestDecree, buildTestRow, SPRING } from '../../../test/support/testDecrees';
 import {
   createVisitFixture,
   FIRST_DAY,
@@ -10,11 +11,14 @@ import {
 } from '../../../test/support/visitFixture';
 import { saveSweepSignature } from '../../database/queries/sweepSignature';
 import { listUnbilledChecks } from '../../database/queries/unbilledFees';
+import { listCurrentDecrees } from '../../domain/decrees/decreeHistory';
 import type { CheckDraft } from '../../domain/statutoryChecks/checkFindings';
 import type { DocumentChoices } from '../../domain/statutoryChecks/documentPlan';
 import { isSurveyNoticeShort } from '../../domain/statutoryChecks/surveyNotice';
 import { calculateTotals } from '../../domain/invoices/invoiceTotals';
 import { buildNoticeText } from '../../domain/notices/noticeText';
+import { voidDecree } from '../decrees/decrees';
+import { closeDefect } from '../defects/defects';
 import { saveFeeRate } from '../fees/feeRates';
 import { cancelInvoice } from '../invoices/cancelInvoice';
 import { proposeInvoice } from '../invoices/proposeInvoice';
@@ -65,6 +69,17 @@ async function readCertificate() {
   return house.readReport(certificate.reportRequest);
 }
 
+function addDefect(installationId: string, severity: 'minor' | 'danger') {
+  const dates = { foundOn: FIRST_DAY, deadline: '2027-02-19' };
+  return house.addRecord('defect', {
+    installationId,
+    severity,
+    area: 'fireplace',
+    text: 'Riss',
+    ...dates,
+  });
+}
+
 async function addEmployee(isDeputy: boolean) {
   const user = { ...house.session.user, id: 'U13', name: 'Lena Brodersen', role: 'employee' };
   await house.session.store.write((writer) => writer.createRecord('user', { ...user, isDeputy }));
@@ -111,6 +126,18 @@ describe('a house with 9 m of flue and one stove', () => {
       expect(await house.listRecords('visit')).toMatchObject([
         { outcome: 'done', tasks: ['survey'] },
       ]);
+    });
+
+    test('that is backdated leaves the appointment planned', async () => {
+      await makeCheck({ date: '2023-05-02' }, (await house.planAppointment(['survey'])).id);
+
+      expect(await house.listRecords('appointment')).toMatchObject([{ status: 'planned' }]);
+    });
+
+    test('needs no reason if it is backdated to three years before the last', async () => {
+      await makeCheck();
+
+      expect(await makeCheck({ date: '2023-05-02' })).toMatchObject({ earlyReason: null });
     });
 
     test('counts for the visit that does the other tasks', async () => {
@@ -193,6 +220,16 @@ describe('a house with 9 m of flue and one stove', () => {
       expect(await readCertificate()).toMatch(/Holzfeuchte 25 %.*§ 3 Abs\. 3/);
     });
 
+    test('do not demand the repair of a defect that has been fixed since', async () => {
+      const defect = await addDefect(stoveId, 'minor');
+      const check = await makeCheck();
+      await closeDefect(house.session, defect.id);
+
+      await issueDocuments(check);
+
+      expect(await readCertificate()).toMatch(/Behoben am 08\.01\.2027 Jonas Albers/);
+    });
+
     test('leave a deputy’s decree and its fee to the master', async () => {
       const deputySession = await addEmployee(true);
       const check = await makeCheck({}, undefined, deputySession);
@@ -230,6 +267,43 @@ describe('a house with 9 m of flue and one stove', () => {
         expect(await listInvoices()).toMatchObject([{ net }]);
       },
     );
+
+    test('count 3 m of a further flue outside the building', async () => {
+      await house.addRecord('installation', { kind: 'chimney', length_m: 8, isExterior: true });
+
+      await issueDocuments(await makeCheck());
+
+      expect((await listInvoices())[0].items.map(({ qty }) => qty)).toEqual([
+        '10',
+        '11.7',
+        '12',
+        '6',
+      ]);
+    });
+
+    test('are not due for the replacement of a voided decree', async () => {
+      const check = await makeCheck();
+      await issueDocuments(check);
+      await voidDecree(house.session, (await house.listRecords('decree'))[0]);
+
+      await issueDocuments(check);
+
+      expect(listCurrentDecrees(await house.listRecords('decree'))).toHaveLength(1);
+      expect(await listInvoices()).toHaveLength(1);
+    });
+
+    test('omit an energy-law check that the same day’s acceptance has recorded', async () => {
+      await house.addRecord('energyLawCheck', {
+        item: 'noWorsening',
+        status: 'met',
+        checkedOn: FIRST_DAY,
+      });
+      await makeCheck({ kind: 'acceptance' });
+
+      await issueDocuments(await makeCheck());
+
+      expect(await listInvoices()).toMatchObject([{ net: '51.38' }]);
+    });
 
     test('take a surcharge on the survey’s rows, and not on the decree', async () => {
       await issueDocuments(await makeCheck(), { house: { quantities: { '2.7.2': 1 } } });
@@ -300,6 +374,12 @@ describe('a house with 9 m of flue and one stove', () => {
       expect(await makeCheck()).toMatchObject({ earlyReason: null, continuesId: null });
     });
 
+    test('is refused to a deputy who did not do it', async () => {
+      const result = takeBackCheck(await addEmployee(true), await makeCheck());
+
+      await expect(result).rejects.toMatchObject({ code: 'checkNotPermitted' });
+    });
+
     test('is refused while it is billed', async () => {
       const check = await makeCheck();
       await issueDocuments(check);
@@ -338,6 +418,14 @@ describe('a house with 9 m of flue and one stove', () => {
 
       expect(await house.listRecords('decree')).toMatchObject([{ origin: 'acceptance' }]);
       expect(await listInvoices()).toMatchObject([{ isStatutoryFee: true, net: '109.00' }]);
+    });
+
+    test('is refused for an installation with an open danger', async () => {
+      await addDefect(stoveId, 'danger');
+
+      expect(await makeCheck({ kind: 'acceptance', usedForm })).toMatchObject({
+        result: 'refused',
+      });
     });
 
     test('that is refused has neither the wording nor a decree', async () => {
@@ -438,6 +526,53 @@ describe('a block with 18 m of flue and a boiler in each flat', () => {
 
     // 11.7 + 18 + 6 AW, and then 8 + 12 + 10 AW.
     expect(await listInvoices()).toMatchObject([{ net: '49.98' }, { net: '42.00' }]);
+  });
+
+  test('the decree replaces imported ones of flats without an owner, and keeps their periods', async () => {
+    const { flatIds, boilerIds } = await addBlock(2);
+    for (const [index, unitId] of flatIds.entries()) {
+      const row = buildTestRow([boilerIds[index]], {
+        task: 'inspection',
+        suggestedMonths: 12,
+        periods: [SPRING],
+      });
+      await house.addRecord(
+        'decree',
+        buildTestDecree(house.propertyId, [row], { unitId, origin: 'import' }),
+      );
+    }
+
+    await issueDocuments(await makeCheck());
+
+    const keptRow = { task: 'inspection', periods: [SPRING], firstYear: 2026 };
+    expect(listCurrentDecrees(await house.listRecords('decree'))).toMatchObject([
+      { origin: 'survey', decreeRows: [keptRow, keptRow, { task: 'measurement' }] },
+    ]);
+  });
+
+  test('the buyer of a flat is not billed for its survey again', async () => {
+    const { flatIds } = await addBlock(3);
+    const check = await makeCheck();
+    await issueDocuments(check);
+    await house.addRecord('contact', { role: 'owner', name: 'Sven Sonder', unitId: flatIds[2] });
+
+    await issueDocuments(check);
+
+    expect(await listInvoices()).toHaveLength(1);
+  });
+
+  test('the invoice of a flat’s owner has the day of that flat’s visit', async () => {
+    const { chimneyId, flatIds, boilerIds } = await addBlock(2);
+    await house.addRecord('contact', { role: 'owner', name: 'Sven Sonder', unitId: flatIds[0] });
+    await makeCheck({ checkedIds: [boilerIds[0]] });
+    house.advanceDays(14);
+
+    await issueDocuments(await makeCheck({ checkedIds: [chimneyId, boilerIds[1]] }));
+
+    expect(await listInvoices()).toMatchObject([
+      { serviceDate: '2027-01-22' },
+      { serviceDate: FIRST_DAY },
+    ]);
   });
 
   test('the owner of a flat gets a decree and an invoice for that flat alone', async () => {

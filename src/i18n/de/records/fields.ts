@@ -140,6 +140,7 @@ export const fields: typeof english = {
   invoiceNumber: 'Rechnungsnr.',
   isDanger: 'Unmittelbare Gefahr',
   isDeputy: 'Vertretung für die Schau',
+  isExterior: 'Außen am Gebäude',
   isFinalStage: 'Endabnahme',
   isFromBillingRun: 'Aus einem Rechnungslauf',
   isInvoiceRecipient: 'Erhält Rechnungen',

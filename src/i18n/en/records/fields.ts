@@ -139,6 +139,7 @@ export const fields = {
   invoiceNumber: 'Invoice no.',
   isDanger: 'Immediate danger',
   isDeputy: 'Deputy for the survey',
+  isExterior: 'Outside the building',
   isFinalStage: 'Final acceptance',
   isFromBillingRun: 'From a billing run',
   isInvoiceRecipient: 'Receives invoices',
