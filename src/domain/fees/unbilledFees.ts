@@ -3,7 +3,11 @@ import type { AddressBook } from '../documents/addressee';
 import type { EntityRecord } from '../entities/registry';
 import { billsFee } from '../invoices/duplicateInvoices';
 import { listOwnerShares, type OwnerShare } from '../statutoryChecks/ownerShares';
-import { getFirstPartId, type StatutoryCheck } from '../statutoryChecks/surveyHistory';
+import {
+  getFirstPartId,
+  listEarlierChecks,
+  type StatutoryCheck,
+} from '../statutoryChecks/surveyHistory';
 import { countCheckFees } from './checkFees';
 import { subtractFeeQuantities } from './feeLines';
 
@@ -37,10 +41,7 @@ function hasUnbilledFee(
   if (billedParts.length === parts.length) return false;
   if (lastPart.kind === 'acceptance' && priceList.some(({ task }) => task === 'acceptance'))
     return true;
-  const earlierChecks = checks.filter(
-    (check) => getFirstPartId(check) !== getFirstPartId(lastPart) && check.date <= lastPart.date,
-  );
-  const basis = { installations, earlierChecks };
+  const basis = { installations, earlierChecks: listEarlierChecks(lastPart, checks) };
   const quantities = subtractFeeQuantities(
     countCheckFees(parts, basis),
     countCheckFees(billedParts, basis),

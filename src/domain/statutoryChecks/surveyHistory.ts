@@ -21,6 +21,15 @@ export function listCheckParts(
   return checks.filter((other) => getFirstPartId(other) === getFirstPartId(check));
 }
 
+/** The records of other checks that precede `part` in `checks`. */
+export function listEarlierChecks(
+  part: StatutoryCheck,
+  checks: readonly StatutoryCheck[],
+): StatutoryCheck[] {
+  const index = checks.findIndex(({ id }) => id === part.id);
+  return checks.slice(0, index).filter((other) => getFirstPartId(other) !== getFirstPartId(part));
+}
+
 export function getEarliestSurveyDate(lastSurveyDate: string): string {
   return addToDate(lastSurveyDate, MIN_YEARS_BETWEEN_SURVEYS, 'years');
 }

@@ -29,6 +29,7 @@ import { listOwnerShares, type OwnerShare } from '../../domain/statutoryChecks/o
 import {
   listAwaitedInstallations,
   listCheckParts,
+  listEarlierChecks,
 } from '../../domain/statutoryChecks/surveyHistory';
 import { isOutdated } from '../documents/versionState';
 
@@ -74,9 +75,7 @@ export async function loadCheckFile(
       ? listAwaitedInstallations(parts, house.installations, today).length
       : 0,
     installations: house.installations,
-    earlierChecks: checks
-      .slice(0, checks.indexOf(lastPart))
-      .filter((other) => !parts.includes(other)),
+    earlierChecks: listEarlierChecks(lastPart, checks),
     priceItems: priceItems.filter(({ task }) => task === kind),
     voidedCheckInvoices: listFeeInvoices(
       house.invoices,
