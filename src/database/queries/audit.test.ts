@@ -15,7 +15,7 @@ import { APPLIANCE_TYPES } from '../../domain/entities/installation';
 import { assessOldAppliance } from '../../domain/installations/oldAppliances';
 import { recordQuarterlyCheck } from '../../services/audit/quarterlyCheck';
 import { renderPendingPdfs } from '../../services/documents/pdfRendering';
-import { recordOutsideLetter, takeBackSteps } from '../../services/enforcement/enforcementSteps';
+import { recordOutsideLetter, voidSteps } from '../../services/enforcement/enforcementSteps';
 import { recordCheck } from '../../services/statutoryChecks/recordCheck';
 import { countFindings, findUndecreedUnitId, listFindings } from './audit';
 import { listMatters } from './matters';
@@ -133,7 +133,7 @@ test('the audit lists exactly the matters with a due letter, after any steps', a
     const stage = random.pickItem(ENFORCEMENT_STAGES);
     const deadline =
       stage === 'reported' ? null : addToDate(calendar.today, random.getInteger(1, 20), 'days');
-    if (random.getBoolean(0.35)) await takeBackSteps(session, matter.steps);
+    if (random.getBoolean(0.35)) await voidSteps(session, matter.steps);
     else
       await recordOutsideLetter(
         session,

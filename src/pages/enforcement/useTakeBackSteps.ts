@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction, useConfirm, type Action } from '../../components';
 import type { Step } from '../../domain/enforcement/steps';
 import { useSession } from '../../hooks/useSession';
-import { takeBackSteps } from '../../services/enforcement/enforcementSteps';
+import { voidSteps } from '../../services/enforcement/enforcementSteps';
 import { UndoIcon } from '../drawing/toolIcons';
 
 /** Returns a function that gives the action which takes back `steps`, if the user may. */
@@ -12,7 +12,7 @@ export function useTakeBackSteps(): (steps: readonly Step[]) => Action | undefin
   const confirm = useConfirm();
   const requestTakeBack = useAction(async (steps: readonly Step[]) => {
     const texts = { title: t('title'), message: t('message'), confirmLabel: t('action') };
-    if (await confirm({ ...texts, isDestructive: true })) await takeBackSteps(session, steps);
+    if (await confirm({ ...texts, isDestructive: true })) await voidSteps(session, steps);
   });
 
   return (steps) => {

@@ -26,7 +26,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 import type { FormDraft } from '../../services/drafts/formDraft';
-import { takeBackCheck } from '../../services/statutoryChecks/recordCheck';
+import { voidCheck } from '../../services/statutoryChecks/recordCheck';
 import { PendingMatters } from '../enforcement/PendingMatters';
 import { MissingFirmDetails } from '../firm/FirmDetailsPrompt';
 import { CheckCard } from './CheckCard';
@@ -177,7 +177,7 @@ function TakeBackButton({ check }: { check: StatutoryCheck }): ReactElement {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await takeBackCheck(session, check);
+    await voidCheck(session, check);
     navigation.goBack();
   });
 

@@ -12,7 +12,7 @@ import { renewReport } from '../documents/storeReport';
 import { findVersionState } from '../documents/versionState';
 import { groupByAddressee } from '../mail/emailRecipient';
 import { sendThroughMailApp, sendThroughServer } from '../mail/sendDocuments';
-import { recordOutsideLetter, takeBackSteps } from './enforcementSteps';
+import { recordOutsideLetter, voidSteps } from './enforcementSteps';
 import { prepareMatterLetter } from './matterLetters';
 
 type Source = { id: string };
@@ -96,8 +96,8 @@ describe('a defect', () => {
     const defect = await house.addDefect();
     await house.postLetter(defect, 'notified');
     const { steps } = (await house.findMatter(defect))!;
-    await takeBackSteps(house.session, steps);
-    await takeBackSteps(house.session, steps);
+    await voidSteps(house.session, steps);
+    await voidSteps(house.session, steps);
     expect(await listStages(defect)).toEqual([]);
   });
 
@@ -163,7 +163,7 @@ describe('a notice that version 1.0 mailed', () => {
 
   test('can be taken back for one defect', async () => {
     const defects = [await house.addDefect(), await house.addDefect()];
-    await takeBackSteps(house.session, (await house.findMatter(defects[0]))!.steps);
+    await voidSteps(house.session, (await house.findMatter(defects[0]))!.steps);
     expect(await Promise.all(defects.map(listStages))).toEqual([[], ['notified']]);
   });
 });
@@ -234,7 +234,7 @@ describe('the report to the authority', () => {
     const defect = await house.addDefect();
     await house.postLetter(defect, 'notified');
     const report = await house.prepareLetter(defect, 'reported');
-    await takeBackSteps(house.session, (await house.findMatter(defect))!.steps);
+    await voidSteps(house.session, (await house.findMatter(defect))!.steps);
     expect(await findVersionState(house.db, report.id)).toBe('outdated');
   });
 

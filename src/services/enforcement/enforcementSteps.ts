@@ -71,7 +71,7 @@ export async function recordMailedSteps(
 }
 
 /** Takes back `steps`, except those that have been taken back already. */
-export function takeBackSteps(session: RecordSession, steps: readonly Step[]): Promise<void> {
+export function voidSteps(session: RecordSession, steps: readonly Step[]): Promise<void> {
   return writeWork(session, async ({ writer, user, timestamp }) => {
     for (const step of steps) {
       // A notice that version 1.0 mailed has no record yet to which its void could refer.

@@ -73,7 +73,7 @@ export function recordCheck(
  * Voids the check and its work entries, and undoes an unsigned visit that did nothing else. A billed
  * check is refused, because entering it again would bill it twice.
  */
-export function takeBackCheck(session: CheckSession, check: StatutoryCheck): Promise<void> {
+export function voidCheck(session: CheckSession, check: StatutoryCheck): Promise<void> {
   const { id, version, updatedAt, ...values } = check;
   return writeWork(session, async (transaction) => {
     const { writer, user, timestamp } = transaction;

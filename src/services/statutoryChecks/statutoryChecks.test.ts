@@ -24,7 +24,7 @@ import { cancelInvoice } from '../invoices/cancelInvoice';
 import { proposeInvoice } from '../invoices/proposeInvoice';
 import { listNotices } from '../notices/listNotices';
 import { issueCheckDocuments } from './issueCheckDocuments';
-import { recordCheck, takeBackCheck } from './recordCheck';
+import { recordCheck, voidCheck } from './recordCheck';
 
 const OWNER = { role: 'owner', name: 'Olga Eigner' } as const;
 
@@ -362,20 +362,20 @@ describe('a house with 9 m of flue and one stove', () => {
     test('restores the stove’s date and the appointment', async () => {
       const check = await makeCheck({}, (await house.planAppointment(['survey'])).id);
 
-      await takeBackCheck(house.session, check);
+      await voidCheck(house.session, check);
 
       expect(await house.getInstallation(stoveId)).toMatchObject({ surveyDoneOn: null });
       expect(await house.listRecords('appointment')).toMatchObject([{ status: 'planned' }]);
     });
 
     test('lets it be entered again without a reason', async () => {
-      await takeBackCheck(house.session, await makeCheck());
+      await voidCheck(house.session, await makeCheck());
 
       expect(await makeCheck()).toMatchObject({ earlyReason: null, continuesId: null });
     });
 
     test('is refused to a deputy who did not do it', async () => {
-      const result = takeBackCheck(await addEmployee(true), await makeCheck());
+      const result = voidCheck(await addEmployee(true), await makeCheck());
 
       await expect(result).rejects.toMatchObject({ code: 'checkNotPermitted' });
     });
@@ -384,7 +384,7 @@ describe('a house with 9 m of flue and one stove', () => {
       const check = await makeCheck();
       await issueDocuments(check);
 
-      await expect(takeBackCheck(house.session, check)).rejects.toMatchObject({
+      await expect(voidCheck(house.session, check)).rejects.toMatchObject({
         code: 'checkIsBilled',
       });
     });

@@ -13,7 +13,7 @@ import { listEffectiveEntries } from '../../../src/domain/work/workEntries';
 import { writeDocuments } from '../../../src/services/documents/documentTransaction';
 import { queueForAddressees } from '../../../src/services/mail/queueEmail';
 import { issueCheckDocuments } from '../../../src/services/statutoryChecks/issueCheckDocuments';
-import { recordCheck, takeBackCheck } from '../../../src/services/statutoryChecks/recordCheck';
+import { recordCheck, voidCheck } from '../../../src/services/statutoryChecks/recordCheck';
 import { buildCheckDraft } from '../../support/checkFixture';
 import { SIGNATURE } from '../../support/documentFixture';
 import type { TestServer } from '../../support/testServer';
@@ -27,7 +27,7 @@ export function createCheckFeature(): WorkdayFeature {
     actions: {
       recordCheck: { weight: 20, perform: recordRandomCheck },
       issueCheckDocuments: { weight: 12, perform: issueMissingDocuments },
-      takeBackCheck: { weight: 8, perform: takeBackRandomCheck },
+      voidCheck: { weight: 8, perform: voidRandomCheck },
       toggleDeputyMark: { weight: 1, perform: async () => String((isDeputy = !isDeputy)) },
     },
     async runServerJobs(server) {
@@ -105,11 +105,11 @@ async function issueMissingDocuments(context: ActionContext) {
   return check && check.id;
 }
 
-async function takeBackRandomCheck(context: ActionContext) {
+async function voidRandomCheck(context: ActionContext) {
   const check = await pickPermittedCheck(context);
   if (!check) return null;
   try {
-    await takeBackCheck(context.session, check);
+    await voidCheck(context.session, check);
     return check.id;
   } catch (error) {
     if (hasErrorCode(error, 'checkIsBilled')) return 'refused';

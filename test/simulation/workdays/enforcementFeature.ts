@@ -9,7 +9,7 @@ import { closeDefect, createDefect } from '../../../src/services/defects/defects
 import { writeDocuments } from '../../../src/services/documents/documentTransaction';
 import {
   recordLetterDelivery,
-  takeBackSteps,
+  voidSteps,
 } from '../../../src/services/enforcement/enforcementSteps';
 import { prepareMatterLetter } from '../../../src/services/enforcement/matterLetters';
 import { queueForAddressees } from '../../../src/services/mail/queueEmail';
@@ -43,7 +43,7 @@ export function createEnforcementFeature(): WorkdayFeature {
     actions: {
       sendDueLetter: { weight: 14, perform: sendDueLetter },
       fixDefect: { weight: 2, perform: fixDefect },
-      takeBackStep: { weight: 2, perform: takeBackOwnSteps },
+      voidStep: { weight: 2, perform: voidOwnSteps },
     },
     async checkFinalState(state) {
       checkStepsHappened(state, postedLetterIds);
@@ -79,10 +79,10 @@ async function fixDefect(context: ActionContext) {
   return matter && (await closeDefect(context.session, matter.sourceId)).id;
 }
 
-async function takeBackOwnSteps(context: ActionContext) {
+async function voidOwnSteps(context: ActionContext) {
   const isOwn = ({ userId }) => userId === context.session.user.id;
   const matter = await pickMatter(context, ({ steps }) => steps.some(isOwn));
-  if (matter) await takeBackSteps(context.session, matter.steps.filter(isOwn));
+  if (matter) await voidSteps(context.session, matter.steps.filter(isOwn));
   return matter && matter.sourceId;
 }
 

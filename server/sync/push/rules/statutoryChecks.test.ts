@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { toLocalDate } from '../../../../src/domain/dates/calendarDate';
 import { setDeputyMark } from '../../../../src/services/district/team';
-import { recordCheck, takeBackCheck } from '../../../../src/services/statutoryChecks/recordCheck';
+import { recordCheck, voidCheck } from '../../../../src/services/statutoryChecks/recordCheck';
 import { buildCheckDraft } from '../../../../test/support/checkFixture';
 import { setUpOfficeFixture } from '../../../../test/support/officeFixture';
 import type { TestDevice } from '../../../../test/support/testDevice';
@@ -64,7 +64,7 @@ test('of the surveys of two offline devices, the later to arrive is flagged', as
 
 test('a survey that is taken back and entered again is not flagged', async () => {
   const device = await openDevice('master');
-  await takeBackCheck(device, await makeSurvey(device));
+  await voidCheck(device, await makeSurvey(device));
   const { id } = await makeSurvey(device);
 
   await device.sync.syncNow();
