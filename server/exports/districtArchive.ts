@@ -1,5 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { Readable } from 'node:stream';
+import { SECRET_FIELDS } from '../../src/domain/entities/notice';
 import { ENTITY_NAMES } from '../../src/domain/entities/registry';
 import { readBatches } from '../database/snapshot';
 import { findStoredFile } from '../files/fileStorage';
@@ -12,7 +13,7 @@ import {
 } from './archiveJob';
 
 const FORMAT_VERSION = 1;
-const INTERNAL_FIELDS = ['audience', 'token'];
+const INTERNAL_FIELDS = ['audience', ...SECRET_FIELDS];
 
 /** A ZIP of the district's records, history and files. It holds no secret. */
 export function createDistrictArchive(context: ArchiveContext, districtId: string): Readable {

@@ -1,3 +1,4 @@
+import { SECRET_FIELDS } from '../../src/domain/entities/notice';
 import type { UntypedValues } from '../../src/domain/entities/validation';
 import {
   MAX_HISTORY_ENTRIES,
@@ -5,7 +6,7 @@ import {
   type RecordHistoryEntry,
 } from '../../src/domain/office/recordHistory';
 import type { RecordReference } from '../../src/domain/sync/protocol';
-import { pickFields } from '../../src/domain/sync/recordValues';
+import { omitFields, pickFields } from '../../src/domain/sync/recordValues';
 import type { ServerDatabase } from '../database/database';
 import type { WriteAction } from '../sync/tables';
 import { RecordCache } from '../sync/write/recordCache';
@@ -46,7 +47,7 @@ function describeChange(
   earlierValues: UntypedValues,
   laterValues: UntypedValues,
 ): Pick<RecordHistoryEntry, 'before' | 'after'> {
-  if (action === 'create') return { before: {}, after: laterValues };
+  if (action === 'create') return { before: {}, after: omitFields(laterValues, SECRET_FIELDS) };
   if (action === 'delete') return { before: {}, after: {} };
   return { before: earlierValues, after: pickFields(laterValues, Object.keys(earlierValues)) };
 }

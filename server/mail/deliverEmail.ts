@@ -78,7 +78,8 @@ async function findWithdrawalReason(
   email: Email,
 ): Promise<WithdrawalReason | null> {
   if (email.withdrawalReason) return email.withdrawalReason;
-  if (email.noticeId && (await isNoticeOutdated(context, email.noticeId))) return 'noticeOutdated';
+  const { noticeId, toAddress } = email;
+  if (noticeId && (await isNoticeOutdated(context, noticeId, toAddress))) return 'noticeOutdated';
   return findStaleReason(context.db, email);
 }
 

@@ -2,7 +2,11 @@ import { randomBytes } from 'node:crypto';
 import type { TimeSpan } from '../../src/domain/calendar/timeSpan';
 import { findMailAddress } from '../../src/domain/notices/noticeDrafts';
 import { TOKEN_BYTE_COUNT } from '../../src/domain/notices/noticeLink';
-import { getNextCreatedAt, listLatestByAddressee } from '../../src/domain/notices/noticeState';
+import {
+  getNextCreatedAt,
+  isPlannedFor,
+  listLatestByAddressee,
+} from '../../src/domain/notices/noticeState';
 import type { DistrictWriter } from '../sync/districtWriter';
 import type { PlannedLink } from './linkedAppointment';
 import { queueNoticeEmail } from './serverEmails';
@@ -16,9 +20,9 @@ export async function announceMove(
 ): Promise<void> {
   const { id: appointmentId, propertyId, userId } = link.appointment;
   for (const lastNotice of listLatestByAddressee(link.notices)) {
-    const { addresseeRole, unitId, contactId, kind } = lastNotice;
+    const { addresseeRole, unitId, contactId } = lastNotice;
     const toAddress = contactId && findMailAddress(await writer.findRecord('contact', contactId));
-    if (!toAddress || kind === 'cancellation') continue;
+    if (!toAddress || !isPlannedFor(link.appointment, lastNotice)) continue;
     const notice = await writer.createRecord('notice', {
       ...slot,
       propertyId,

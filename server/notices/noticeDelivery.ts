@@ -1,12 +1,12 @@
 import { ICalCalendar, ICalCalendarMethod, ICalEventStatus } from 'ical-generator';
 import { formatAddress } from '../../src/domain/addresses/addressFormat';
+import { hasStarted } from '../../src/domain/calendar/timeSpan';
 import type { EntityValues } from '../../src/domain/entities/registry';
 import { isEmailAddress } from '../../src/domain/mail/emailAddress';
-import { hasStarted } from '../../src/domain/notices/noticeDrafts';
+import { isRecipientReplaced } from '../../src/domain/notices/noticeHistory';
 import { buildNoticeLink, LINK_PLACEHOLDER } from '../../src/domain/notices/noticeLink';
-import { isStatementTrue } from '../../src/domain/notices/noticeState';
+import { isStatementCurrent } from '../../src/domain/notices/noticeState';
 import { getNoticeLocale } from '../../src/domain/notices/noticeText';
-import { coversUnit } from '../../src/domain/visits/visitHistory';
 import type { DatabaseContext, ServerDatabase } from '../database/database';
 import type { MailMessage } from '../mail/mailer';
 import { selectRecords, type StoredRecord } from '../sync/recordQueries';
@@ -20,16 +20,15 @@ type Notice = StoredRecord<'notice'>;
 export async function isNoticeOutdated(
   { db, getNow }: DatabaseContext,
   noticeId: string,
+  toAddress: string,
 ): Promise<boolean> {
   const notice = await selectRecords(db, 'notice').where('id', '=', noticeId).executeTakeFirst();
   if (!notice || hasStarted(notice, getNow())) return true;
-  const appointment = await findNoticeAppointment(db, notice);
-  // A move can supersede a cancellation, whose e-mail would delete the new calendar entry.
-  const isStillVisited =
-    appointment?.status === 'planned' && coversUnit(appointment, notice.unitId);
-  return (
-    !isStatementTrue(notice, appointment) || (notice.kind === 'cancellation' && isStillVisited)
-  );
+  const contact = await selectRecords(db, 'contact')
+    .where('id', '=', notice.contactId)
+    .executeTakeFirst();
+  if (isRecipientReplaced(notice, contact, toAddress)) return true;
+  return !isStatementCurrent(notice, await findNoticeAppointment(db, notice));
 }
 
 /** The text of a notice's e-mail with its link, and the calendar entry to attach. */

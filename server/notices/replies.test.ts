@@ -2,6 +2,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import { listPropertyRecords } from '../../src/database/queries/records';
+import { listOpenReviewFlags } from '../../src/database/queries/reviewFlags';
 import { toLocalDate, toLocalTime } from '../../src/domain/dates/calendarDate';
 import type { AppointmentEventBatch } from '../../src/domain/push/appointmentEvent';
 import { sendPendingNotices } from '../../src/services/notices/sendNotices';
@@ -155,6 +156,20 @@ describe('a token', () => {
       statusCode: 404,
       body: (await openLink('/termin/%00')).body,
     });
+  });
+
+  test('expires when its contact is deleted', async () => {
+    await state.sweep.deleteRecord('contact', house.contactId);
+    await syncAndDeliver();
+    expect((await page.moveToSlot(FREE_SLOT)).statusCode).toBe(404);
+  });
+
+  test("stays out of its notice's history", async () => {
+    const [{ id }] = await listPropertyRecords(state.sweep.store.db, 'notice', house.propertyId);
+    const { headers } = fixture.master;
+    const { body } = await fixture.server.app.inject({ url: `/history/notice/${id}`, headers });
+    expect(body).toContain(house.id);
+    expect(body).not.toContain(link.slice(-32));
   });
 
   test('stays out of the log', async () => {
@@ -346,6 +361,17 @@ describe('a move', () => {
     const pages = [page, await openLink(otherLink)];
     const responses = await Promise.all(pages.map(({ moveToSlot }) => moveToSlot(FREE_SLOT)));
     expect(responses.map(({ statusCode }) => statusCode).sort()).toEqual([303, 422]);
+  });
+
+  test('flags an appointment that the offline sweep plans in the same slot', async () => {
+    await page.moveToSlot(FREE_SLOT);
+    const overlapping = await addHouse(buildSpan(18, '10:45'));
+    await addHouse(buildSpan(18, '11:00'));
+    await syncAndDeliver();
+
+    const master = await openDevice('master');
+    const flags = await listOpenReviewFlags(master.store.db);
+    expect(flags).toMatchObject([{ recordId: overlapping.id, reason: 'slotTaken' }]);
   });
 
   test('to a time that was not offered is refused', async () => {

@@ -108,7 +108,7 @@ test('a customer moves an appointment from the e-mail, and the sweep sees it', a
   await expect(page.getByText('Bitte <b>hinten</b> klingeln')).toBeVisible();
 });
 
-test('moving and cancelling an announced appointment offer to tell the customer', async ({
+test('moving and deleting an announced appointment offer to tell the customer', async ({
   district,
   signIn,
   smtp,
@@ -127,7 +127,11 @@ test('moving and cancelling an announced appointment offer to tell the customer'
   expect((await smtp.takeMessage(email)).subject).toMatch(/^Terminänderung: .* 10:15–10:45/);
 
   await getButton(page, 'Edit appointment').click();
-  await getButton(page, 'Cancel and tell the customer').click();
+  await getButton(page, 'Delete appointment').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Cancel and tell the customer' })
+    .click();
   expect((await smtp.takeMessage(email)).subject).toMatch(/^Absage: .* 10:15–10:45/);
 });
 

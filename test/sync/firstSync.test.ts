@@ -16,6 +16,7 @@ import {
   buildUpdate,
   insertServerRecords,
   insertTestHouse,
+  listPulledRecords,
 } from '../support/syncRequests';
 import { getFileState } from '../support/syncStates';
 import type { TestDevice } from '../support/testDevice';
@@ -23,7 +24,7 @@ import { createTestPlatform } from '../support/testPlatform';
 import type { HouseEntity, TestHouse } from '../support/testRecords';
 import { waitUntil } from '../support/waitUntil';
 
-const { fixture, pushAs, assignProperty, findOnServer, openDevice } = setUpSyncFixture();
+const { fixture, pushAs, pullAs, assignProperty, findOnServer, openDevice } = setUpSyncFixture();
 
 const PAGE_ROWS = 8;
 const TOMORROW = { start: '2026-03-03T08:00:00.000Z', end: '2026-03-03T09:00:00.000Z' };
@@ -56,6 +57,17 @@ function openLoadingDevice(role: Role = 'employee'): Promise<TestDevice> {
 function completeBackfill(device: TestDevice, onPage: typeof beforePage = () => {}): Promise<void> {
   beforePage = onPage;
   return device.sync.syncNow();
+}
+
+async function restoreServer(backup: Awaited<ReturnType<typeof createBackup>>): Promise<void> {
+  const { context } = fixture.server;
+  await restoreBackup(context, backup);
+  await markDatabaseRestored(context);
+  // Replaces signing in again.
+  await context.db
+    .updateTable('tokenPair')
+    .set({ accessExpiresAt: new Date(Date.now() + DAY_MS) })
+    .execute();
 }
 
 /** The entities of which the device lacks the house's record. */
@@ -148,6 +160,27 @@ describe('the backfill', () => {
     await device.sync.syncNow();
     expect(cursors[3]).toBe(cursors[2]);
     expect(new Set(cursors).size).toBe(cursors.length - 1);
+  });
+
+  describe('that is interrupted after two pages', () => {
+    beforeEach(async () => {
+      let pageCount = 0;
+      await completeBackfill(device, () => ++pageCount > 2 && dropConnection());
+    });
+
+    test('completes after a restore of the server', async () => {
+      await restoreServer(await createBackup(fixture.server.context));
+      await completeBackfill(device);
+      expect(await listMissingEntities(device, laterHouse)).toEqual([]);
+      expect(device.sync.getStatus()).toMatchObject({ backfill: null, errorCode: null });
+    });
+
+    test('begins again with the day after a revocation has erased the device', async () => {
+      await device.sync.eraseSyncedData();
+      await device.sync.syncNow();
+      expect(await listMissingEntities(device, fixture.house)).toEqual([]);
+      expect(device.sync.getStatus().backfill).toMatchObject({ progress: 0 });
+    });
   });
 
   test('refuses a write to a property that it has not completed', async () => {
@@ -244,18 +277,16 @@ describe('a pulled signature', () => {
     expect(renderSignature(stored!.svgPath, [])).toEqual(renderSignature(svgPath, []));
   });
 
+  test('is not packed in the format of version 1.0', async () => {
+    await insertSignature();
+    expect(listPulledRecords(await pullAs('employee'), 'signature')).toMatchObject([{ svgPath }]);
+  });
+
   test('returns to a restored server as it was signed', async () => {
-    const { context } = fixture.server;
-    const backup = await createBackup(context);
+    const backup = await createBackup(fixture.server.context);
     await insertSignature();
     const device = await openDevice('employee');
-    await restoreBackup(context, backup);
-    await markDatabaseRestored(context);
-    // Replaces signing in again.
-    await context.db
-      .updateTable('tokenPair')
-      .set({ accessExpiresAt: new Date(Date.now() + DAY_MS) })
-      .execute();
+    await restoreServer(backup);
     await device.sync.syncNow();
     expect(await findOnServer('signature', fixture.house.signature.id)).toMatchObject({ svgPath });
   });

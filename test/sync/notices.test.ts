@@ -1,10 +1,12 @@
 import { queueReminders } from '../../server/notices/queueReminders';
 import { createKeyedLimiter } from '../../server/scheduling/keyedLimiter';
-import { listPropertyRecords } from '../../src/database/queries/records';
+import { addNoticeSummaries } from '../../src/database/queries/notices';
+import { getRecord, listPropertyRecords } from '../../src/database/queries/records';
 import { listFailedEmails } from '../../src/services/mail/failedEmails';
 import { withdrawEmail } from '../../src/services/mail/emailWithdrawal';
 import {
   announceFollowUp,
+  deleteAnnouncedAppointment,
   emailNotices,
   printNoticeCards,
   recordVerbalNotice,
@@ -28,6 +30,7 @@ const {
   listDrafts,
   announceAppointment,
   openLink,
+  findOnServer,
 } = setUpNoticeFixture();
 
 type House = Awaited<ReturnType<typeof addHouse>>;
@@ -39,6 +42,12 @@ const moveAppointment = ({ id }: House, span = buildSpan(18, '14:00')) =>
   state.sweep.updateRecord('appointment', id, span);
 const cancelAppointment = ({ id }: House) =>
   state.sweep.updateRecord('appointment', id, { status: 'cancelled' });
+
+async function getCalendarSummary({ id }: House) {
+  const { db } = state.sweep.store;
+  const [entry] = await addNoticeSummaries(db, [await getRecord(db, 'appointment', id)]);
+  return entry.noticeSummary;
+}
 
 function listReceivedMails({ email }: House) {
   return state.smtp.messages
@@ -135,6 +144,14 @@ describe('an e-mail', () => {
     ]);
   });
 
+  test('whose contact is deleted before the sync is withdrawn', async () => {
+    const house = await addMailedHouse();
+    await sendPendingNotices(state.sweep, [house.id]);
+    await state.sweep.deleteRecord('contact', house.contactId);
+    await syncAndDeliver();
+    expect(await listEmails(house)).toMatchObject([{ status: 'withdrawn' }]);
+  });
+
   test('whose appointment moved before the sync is reported until the new time is sent', async () => {
     const house = await addMailedHouse();
     const listFailures = () =>
@@ -195,6 +212,75 @@ describe('an announced appointment', () => {
     expect(second.event.sequence).toBeGreaterThan(first.event.sequence);
   });
 
+  test('that is planned again for another day after its cancellation is outdated', async () => {
+    await cancelAppointment(house);
+    await announceAppointment(house);
+    await state.sweep.updateRecord('appointment', house.id, { status: 'planned' });
+    await moveAppointment(house);
+    expect(await getCalendarSummary(house)).toMatchObject({ isOutdated: true });
+  });
+
+  describe('that is given to another property', () => {
+    let otherHouse: House;
+    beforeEach(async () => {
+      otherHouse = await addHouse(buildSpan(24, '09:00'), { hasEmail: true });
+      await state.sweep.updateRecord('appointment', house.id, {
+        propertyId: otherHouse.propertyId,
+      });
+    });
+
+    test('is marked in the calendar', async () => {
+      expect(await getCalendarSummary(house)).toMatchObject({
+        untoldCancellations: [{ propertyId: house.propertyId }],
+      });
+    });
+
+    test('is cancelled at the first and announced at the second', async () => {
+      await announceAppointment(house);
+      expect(listReceivedMails(house)).toMatchObject([{ method: 'PUBLISH' }, { method: 'CANCEL' }]);
+      expect(listReceivedMails(otherHouse)).toMatchObject([{ method: 'PUBLISH' }]);
+    });
+  });
+
+  test('whose customer was told in person can be deleted', async () => {
+    await deleteAnnouncedAppointment(state.sweep, house.id);
+    await syncAndDeliver();
+    expect(await findOnServer('appointment', house.id)).toBeNull();
+  });
+
+  test.each([
+    [
+      'was replaced',
+      async () => {
+        await state.sweep.deleteRecord('contact', house.contactId);
+        await house.addContact({ role: 'tenant', name: 'Neumann', email: 'neu@example.org' });
+      },
+    ],
+    [
+      'has another address',
+      () => state.sweep.updateRecord('contact', house.contactId, { email: 'neu@example.org' }),
+    ],
+  ])('whose contact %s counts as neither told nor confirmed', async (_name, changeContact) => {
+    await (await openLink(listLinkPaths(listReceivedMails(house)[0].text)[0])).confirmTime();
+    await syncAndDeliver();
+    await changeContact();
+    expect(await listDrafts(house)).toMatchObject([
+      { toAddress: 'neu@example.org', sentNotices: [], isConfirmed: false, isOutdated: true },
+    ]);
+  });
+
+  test('whose house has become a block is moved, not cancelled', async () => {
+    for (const label of ['WE 1', 'WE 2']) {
+      await state.sweep.createRecord('unit', { propertyId: house.propertyId, label });
+    }
+    await moveAppointment(house);
+    expect((await listDrafts(house)).map(({ kind }) => kind)).toEqual([
+      'change',
+      'announcement',
+      'announcement',
+    ]);
+  });
+
   async function listReminders(day: number, time: string) {
     const { context } = fixture.server;
     // Like a second process, it shares nothing with the first but the database.
@@ -224,6 +310,47 @@ describe('an announced appointment', () => {
   });
 });
 
+test('deleting an appointment that another device has announced only cancels it', async () => {
+  const house = await addHouse();
+  await state.sweep.sync.syncNow();
+  const master = await openDevice('master');
+  await sendPendingNotices(master, [house.id]);
+  await master.sync.syncNow();
+
+  await state.sweep.deleteRecord('appointment', house.id);
+  await syncAndDeliver();
+
+  expect(await listDrafts(house)).toMatchObject([{ kind: 'cancellation', isOutdated: true }]);
+});
+
+describe('in an announced block', () => {
+  let block: House;
+  let links: string[];
+  let unitIds: string[];
+  beforeEach(async () => {
+    block = await addBlock();
+    [, ...links] = await announceAppointment(block);
+    unitIds = (await listDrafts(block)).flatMap(({ unitId }) => unitId ?? []);
+  });
+
+  test('a flat that the appointment no longer covers gets a cancellation', async () => {
+    await state.sweep.updateRecord('appointment', block.id, { unitIds: [unitIds[0]] });
+    await syncAndDeliver();
+    expect((await listDrafts(block)).at(-1)).toMatchObject({
+      unitId: unitIds[1],
+      kind: 'cancellation',
+    });
+    expect((await openLink(links[1])).body).toContain('Dieser Termin findet nicht statt.');
+  });
+
+  test("a deleted flat's confirmation does not count", async () => {
+    await (await openLink(links[0])).confirmTime();
+    await syncAndDeliver();
+    await state.sweep.deleteRecord('unit', unitIds[0]);
+    expect(await getCalendarSummary(block)).toMatchObject({ confirmedFlatCount: 0 });
+  });
+});
+
 describe('after no access', () => {
   async function finishWithoutAccess(house: House) {
     const appointment = (await state.sweep.findRecord('appointment', house.id))!;
@@ -243,6 +370,14 @@ describe('after no access', () => {
     expect(state.printedSheets[0]).toMatch(
       /Mi 17\.03\.2027, 09:00[^]*Am 10\.03\.2027 hatten wir leider keinen Zutritt/,
     );
+  });
+
+  test('the link of the missed appointment has expired, and reports no cancellation', async () => {
+    const house = await addHouse(buildSpan(10, '09:15'));
+    const [link] = await announceAppointment(house);
+    await finishWithoutAccess(house);
+    await syncAndDeliver();
+    expect((await openLink(link)).statusCode).toBe(404);
   });
 
   test('undoing the visit leaves the announced follow-up to be called off', async () => {

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import * as yup from 'yup';
 import { field } from '../../../src/domain/entities/fields';
+import { SECRET_FIELDS } from '../../../src/domain/entities/notice';
 import { getEntity, type EntityName } from '../../../src/domain/entities/registry';
 import { timestampSchema, uuidSchema } from '../../../src/domain/entities/schemas';
 import type { UntypedValues } from '../../../src/domain/entities/validation';
@@ -57,7 +58,7 @@ const INTERNAL_FIELDS = [
   'contentHash',
   'reportRequest',
   'shownFacts',
-  'token',
+  ...SECRET_FIELDS,
 ];
 
 /** Windows programs write UUIDs in upper case. */

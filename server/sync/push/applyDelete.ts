@@ -3,7 +3,7 @@ import { AppError } from '../../../src/domain/errors/appError';
 import { canReadRecord, checkActionPermitted, createNotAssignedError } from '../access';
 import { isOwnEntry, loadHistory } from '../history';
 import { describeDeletion, saveLostDeletion } from '../restore/lostDeletions';
-import { deleteWithDependents } from '../write/mutations';
+import { deleteWithDependents, updateValues } from '../write/mutations';
 import { isDeleted, type RecordState } from '../write/recordState';
 import {
   hasFlaggedSource,
@@ -13,6 +13,7 @@ import {
 } from './lateWork';
 import { listLaterEntries, type Operation, type Outcome, type PushContext } from './pushContext';
 import { flagForReview } from './reviewFlags';
+import { isAppointmentExpected } from './rules/announcedAppointments';
 
 export async function applyDelete(
   push: PushContext,
@@ -44,6 +45,11 @@ export async function applyDelete(
   checkActionPermitted(principal, state.entity, 'delete', state.values);
   if (isStale && getEntity(state.entity).serverWinsConflicts) {
     return { status: 'superseded', version: state.version };
+  }
+  // Cancelled, it stays in the calendar, which shows that its customer has yet to be told.
+  if (state.entity === 'appointment' && (await isAppointmentExpected(unit, state))) {
+    await updateValues(unit, state, { status: 'cancelled' });
+    return { status: 'merged', version: 0 };
   }
 
   const transitionCount = unit.transitions.length;

@@ -1,9 +1,11 @@
+import { SECRET_FIELDS } from '../../../src/domain/entities/notice';
 import type { EntityValues } from '../../../src/domain/entities/registry';
 import { getEntity } from '../../../src/domain/entities/registry';
 import type { UntypedValues } from '../../../src/domain/entities/validation';
 import { AppError } from '../../../src/domain/errors/appError';
 import { isFinalRecord } from '../../../src/domain/sync/finality';
 import type { RecordReference } from '../../../src/domain/sync/protocol';
+import { omitFields } from '../../../src/domain/sync/recordValues';
 import { isFormerAssignee } from '../access';
 import type { RecordState } from '../write/recordState';
 import { getStatePropertyId, isDeleted } from '../write/recordState';
@@ -111,7 +113,14 @@ export async function forwardIfRefused(
     if (isDeleted(await push.unit.cache.getState('property', propertyId))) throw error;
 
     if (op === 'delete') await flagForReview(push, state, propertyId, 'refusedDeletion');
-    else await flagForReview(push, state, propertyId, 'refusedEdit', payload);
+    else
+      await flagForReview(
+        push,
+        state,
+        propertyId,
+        'refusedEdit',
+        omitFields(payload, SECRET_FIELDS),
+      );
     const { code, message } = error;
     return { status: 'refused', version: 0, code, message, isForwarded: true };
   }

@@ -16,6 +16,7 @@ import { applyOperation } from './applyOperation';
 import { parseOperation, parsePushRequest, type RawOperation } from './parseRequest';
 import { createPushContext, type Operation } from './pushContext';
 import { describePushedRecords } from './pushedRecords';
+import { flagTakenSlots } from './rules/announcedAppointments';
 import { flagDuplicateAppointments } from './rules/duplicateAppointments';
 
 type ResultsById = Map<string, OperationResult>;
@@ -93,6 +94,7 @@ async function applyOperations(
     }
   }
   await flagDuplicateAppointments(push);
+  await flagTakenSlots(push);
   return results;
 }
 

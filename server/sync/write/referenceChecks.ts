@@ -117,7 +117,10 @@ async function isInProperty(
   const targetPropertyId = getStatePropertyId(target);
   if (targetPropertyId === null || targetPropertyId === propertyId) return true;
   if (getEntity(target.entity).scope !== 'user') return false;
-  if (unit.recovery) return true;
+  const hasUnsavedMove = unit.transitions.some(
+    ({ before }) => before?.recordId === target.recordId && before.values.propertyId === propertyId,
+  );
+  if (unit.recovery || hasUnsavedMove) return true;
   const move = await unit.db
     .selectFrom('history')
     .select('version')

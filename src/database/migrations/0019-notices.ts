@@ -19,6 +19,7 @@ CREATE TABLE "notice" (${SHARED_COLUMNS},
   "serverUrl" TEXT
 );
 CREATE INDEX "notice_propertyId" ON "notice" ("propertyId");
+CREATE INDEX "notice_appointmentId" ON "notice" ("appointmentId");
 
 CREATE TABLE "noticeReply" (${SHARED_COLUMNS},
   "noticeId" TEXT,

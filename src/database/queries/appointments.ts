@@ -19,6 +19,7 @@ function selectEntries(db: Database, userId: string | null): EntryQuery {
       'appointment.start',
       'appointment.end',
       'appointment.tasks',
+      'appointment.unitIds',
       'appointment.status',
       'property.street',
       'property.houseNo',

@@ -8,7 +8,7 @@ import { buildValueList } from './recordRows';
 import { markOperationForwarded, markOperationRefused } from './refusedOperations';
 import { refreshRollups } from './rollups';
 import { saveServerChanges } from './serverChanges';
-import { getSyncState, INITIAL_CURSOR, saveSyncState } from './syncState';
+import { saveSyncState } from './syncState';
 import type { QueuedOperation } from './syncTables';
 
 /** Removes the acknowledged operations, refuses the others, and stores the server's copies. */
@@ -40,8 +40,7 @@ export async function savePushResults(
     .execute();
   await saveServerChanges(db, response, listLostPropertyIds(operations, response));
   await refreshRollups(db, operations);
-  const { cursor } = await getSyncState(db);
-  await saveSyncState(db, { epoch: response.epoch, cursor: cursor ?? INITIAL_CURSOR });
+  await saveSyncState(db, { epoch: response.epoch });
 }
 
 /** A record that the server has, and does not give back, lies on a property that the user has lost. */

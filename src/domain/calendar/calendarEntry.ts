@@ -1,7 +1,7 @@
 import type { AppointmentStatus } from '../entities/appointment';
 import type { VisitOutcome } from '../entities/visit';
 import type { NoticeSummary } from '../notices/noticeState';
-import type { TimeSpan } from './timeSpan';
+import { isOverlapping, type TimeSpan } from './timeSpan';
 
 /** An appointment with what the calendar shows of its property. */
 export interface CalendarEntry extends TimeSpan {
@@ -10,6 +10,7 @@ export interface CalendarEntry extends TimeSpan {
   userId: string;
   userName: string | null;
   tasks: string[];
+  unitIds: string[];
   status: AppointmentStatus;
   /** The outcome of the visit that gave the appointment its status. */
   visitOutcome: VisitOutcome | null;
@@ -33,8 +34,7 @@ export function findOverlappingEntry(
   ignoredId?: string,
 ): CalendarEntry | undefined {
   return entries.find(
-    ({ id, status, start, end }) =>
-      id !== ignoredId && status !== 'cancelled' && start < span.end && end > span.start,
+    (entry) => entry.id !== ignoredId && entry.status !== 'cancelled' && isOverlapping(entry, span),
   );
 }
 

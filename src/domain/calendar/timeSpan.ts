@@ -29,6 +29,18 @@ export function getPeriodSpan({ firstDate, lastDate }: Period): TimeSpan {
   return { start: toTimestamp(firstDate), end: getDaySpan(lastDate).end };
 }
 
+export function isSameSpan(first: TimeSpan, second: TimeSpan): boolean {
+  return first.start === second.start && first.end === second.end;
+}
+
+export function isOverlapping(first: TimeSpan, second: TimeSpan): boolean {
+  return first.start < second.end && first.end > second.start;
+}
+
+export function hasStarted({ start }: TimeSpan, now: Date): boolean {
+  return start <= now.toISOString();
+}
+
 /** The dates from Monday to Sunday of the week that contains `date`. */
 export function listWeekDates(date: string): string[] {
   const monday = getMonday(date);

@@ -13,6 +13,9 @@ export type NoticeKind = (typeof NOTICE_KINDS)[number];
 const NOTICE_CHANNELS = ['email', 'card', 'inPerson'] as const;
 export type NoticeChannel = (typeof NOTICE_CHANNELS)[number];
 
+/** Only the district's devices receive these fields. Every other output omits them. */
+export const SECRET_FIELDS = ['token'];
+
 const tokenField: Field<string> = {
   kind: 'text',
   schema: yup.string().matches(TOKEN_PATTERN).defined(),

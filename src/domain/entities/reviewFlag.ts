@@ -25,6 +25,7 @@ const REVIEW_REASONS = [
   'checkPlannedForEmployee',
   'surveyPlannedTooEarly',
   'plannedTwice',
+  'slotTaken',
 ] as const;
 
 /** Tells the master of offline work that the server accepted although it contradicts other data. */

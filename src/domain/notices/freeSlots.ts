@@ -1,4 +1,4 @@
-import { toMinuteOfDay, type TimeSpan } from '../calendar/timeSpan';
+import { isOverlapping, toMinuteOfDay, type TimeSpan } from '../calendar/timeSpan';
 import { listWorkingRanges, type WorkSchedule } from '../calendar/workSchedule';
 import { groupItems } from '../collections/groupItems';
 import { addToDate, toLocalDate, toLocalTime, toTimestamp } from '../dates/calendarDate';
@@ -93,7 +93,7 @@ function isInWorkingTime({ start, end }: TimeSpan, schedule: WorkSchedule): bool
 }
 
 function overlapsAny(slot: TimeSpan, spans: readonly TimeSpan[]): boolean {
-  return spans.some(({ start, end }) => start < slot.end && end > slot.start);
+  return spans.some((span) => isOverlapping(span, slot));
 }
 
 function addMs(timestamp: string, durationMs: number): string {

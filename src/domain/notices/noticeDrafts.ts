@@ -1,29 +1,27 @@
-import type { TimeSpan } from '../calendar/timeSpan';
+import { hasStarted, isSameSpan, type TimeSpan } from '../calendar/timeSpan';
 import { findAddressee, type AddressBook } from '../documents/addressee';
 import type { NoticeKind } from '../entities/notice';
-import type { EntityRecord, EntityValues } from '../entities/registry';
+import type { EntityRecord } from '../entities/registry';
 import { isEmailAddress } from '../mail/emailAddress';
-import { coversUnit, isBlockOfFlats } from '../visits/visitHistory';
+import { isBlockOfFlats } from '../visits/visitHistory';
+import type { NoticeHistory, SentNotice } from './noticeHistory';
 import {
   filterByAddressee,
   hasConfirmed,
-  isPlannedAt,
-  isSameSpan,
-  listLatestByAddressee,
+  isPlannedFor,
+  isStatementCurrent,
   listNotes,
   listStatements,
-  summarizeNotices,
   type NoticeAddressee,
-  type NoticeHistory,
 } from './noticeState';
 import type { NoticeContent } from './noticeText';
 
 type Contact = EntityRecord<'contact'>;
-type Notice = EntityValues<'notice'>;
 
 /** All that decides who must be told what about one appointment. */
 interface NoticeSources extends AddressBook, NoticeHistory {
   appointment: EntityRecord<'appointment'>;
+  /** The appointment's property, or one that it had when a notice was sent. */
   property: EntityRecord<'property'>;
   surveyorNames: readonly string[];
   /** The flats to be visited, if the property is a block. */
@@ -39,8 +37,9 @@ export interface NoticeDraft extends NoticeAddressee, NoticeContent {
   contact: Contact | null;
   /** Null if the addressee gets a card. */
   toAddress: string | null;
+  history: NoticeHistory;
   /** The notices that have said this already, since the last one that said something else. */
-  sentNotices: Notice[];
+  sentNotices: SentNotice[];
   /** The addressee's last notice is no longer true. */
   isOutdated: boolean;
   isConfirmed: boolean;
@@ -54,23 +53,8 @@ interface PendingNotices {
 
 /** A notice for everyone whom the visit concerns, and a cancellation for the others who had one. */
 export function buildNoticeDrafts(sources: NoticeSources): NoticeDraft[] {
-  const { appointment } = sources;
-  if (appointment.status === 'done') return [];
-  const addressees = appointment.status === 'planned' ? listAddressees(sources) : [];
-  const obsoleteStatements = listLatestByAddressee(listStatements(sources)).filter(
-    (statement) =>
-      filterByAddressee(addressees, statement).length === 0 && !isPlannedAt(appointment, statement),
-  );
-  return [
-    ...addressees.map((addressee) => buildAnnouncement(sources, addressee)),
-    ...obsoleteStatements.map((statement) =>
-      buildDraft(sources, statement, 'cancellation', statement),
-    ),
-  ];
-}
-
-export function hasStarted({ start }: TimeSpan, now: Date): boolean {
-  return start <= now.toISOString();
+  if (sources.appointment.status === 'done') return [];
+  return listAddressees(sources).map((addressee) => buildDraft(sources, addressee));
 }
 
 /** A card does not replace an e-mail, which brings the calendar entry and the reminder. */
@@ -92,25 +76,25 @@ export function findMailAddress(contact: Contact | null): string | null {
 }
 
 function listAddressees(sources: NoticeSources): NoticeAddressee[] {
-  const manager: NoticeAddressee = { addresseeRole: 'manager', unitId: null };
-  const unitIds = isBlockOfFlats(sources.units) ? listNotifiedFlatIds(sources) : [null];
-  const occupants = unitIds.map((unitId) => ({ addresseeRole: 'occupant' as const, unitId }));
+  const { appointment, property, units, plannedFlatIds, notices } = sources;
+  const hasNotice = (addressee: NoticeAddressee): boolean =>
+    filterByAddressee(notices, addressee).length > 0;
+  const plannedUnitIds: readonly (string | null)[] = isBlockOfFlats(units)
+    ? plannedFlatIds
+    : [null];
+  const isVisited = (occupant: NoticeAddressee): boolean =>
+    plannedUnitIds.includes(occupant.unitId) && isPlannedFor(appointment, occupant);
+  const occupants = [null, ...units.map(({ id }) => id)]
+    .map((unitId) => ({ propertyId: property.id, addresseeRole: 'occupant' as const, unitId }))
+    .filter((occupant) => hasNotice(occupant) || isVisited(occupant));
+
+  const manager = { propertyId: property.id, addresseeRole: 'manager' as const, unitId: null };
   const managerContact = findContact(sources, manager);
   const needsOwnNotice =
     managerContact !== null &&
+    isPlannedFor(appointment, manager) &&
     occupants.every((occupant) => findContact(sources, occupant) !== managerContact);
-  return needsOwnNotice ? [manager, ...occupants] : occupants;
-}
-
-/** A flat that has had a notice is kept informed for as long as the appointment covers it. */
-function listNotifiedFlatIds({
-  appointment,
-  units,
-  plannedFlatIds,
-  notices,
-}: NoticeSources): string[] {
-  const flatIds = new Set([...plannedFlatIds, ...notices.map(({ unitId }) => unitId)]);
-  return units.map(({ id }) => id).filter((id) => flatIds.has(id) && coversUnit(appointment, id));
+  return hasNotice(manager) || needsOwnNotice ? [manager, ...occupants] : occupants;
 }
 
 function findContact(
@@ -132,52 +116,49 @@ function findManager({ contacts, units }: AddressBook): Contact | null {
   return manager ?? null;
 }
 
-function buildAnnouncement(sources: NoticeSources, addressee: NoticeAddressee): NoticeDraft {
-  const { appointment, missedVisitAt } = sources;
-  const previousSpan = filterByAddressee(listStatements(sources), addressee).findLast(
-    (statement) => !isSameSpan(statement, appointment),
-  );
-  if (previousSpan) {
-    return { ...buildDraft(sources, addressee, 'change', appointment), previousSpan };
-  }
-  if (missedVisitAt) {
-    return { ...buildDraft(sources, addressee, 'missedVisit', appointment), missedVisitAt };
-  }
-  return buildDraft(sources, addressee, 'announcement', appointment);
-}
-
-function buildDraft(
-  sources: NoticeSources,
-  { addresseeRole, unitId }: NoticeAddressee,
-  kind: NoticeKind,
-  { start, end }: TimeSpan,
-): NoticeDraft {
+function buildDraft(sources: NoticeSources, addressee: NoticeAddressee): NoticeDraft {
   const { appointment, property, units, surveyorNames } = sources;
-  const addressee = { addresseeRole, unitId };
   const contact = findContact(sources, addressee);
-  const notices = filterByAddressee(sources.notices, addressee);
-  const replies = filterByAddressee(sources.replies, addressee);
-  const lastContradiction = listStatements({ notices, replies }).findLast(
-    (statement) =>
-      !isSameSpan(statement, { start, end }) ||
-      (statement.kind === 'cancellation') !== (kind === 'cancellation'),
+  const history = {
+    notices: filterByAddressee(sources.notices, addressee),
+    replies: filterByAddressee(sources.replies, addressee),
+  };
+  const statements = listStatements(history);
+  const lastOutdated = statements.findLast(
+    (statement) => !isStatementCurrent(statement, appointment),
   );
   return {
     ...addressee,
-    kind,
-    start,
-    end,
+    ...chooseWording(sources, addressee, statements),
     appointment,
     property,
     surveyorNames,
-    unit: units.find(({ id }) => id === unitId) ?? null,
+    unit: units.find(({ id }) => id === addressee.unitId) ?? null,
     contact,
     toAddress: sources.canSendMail ? findMailAddress(contact) : null,
-    sentNotices: notices.filter(
-      ({ createdAt }) => createdAt > (lastContradiction?.createdAt ?? ''),
+    history,
+    sentNotices: history.notices.filter(
+      ({ createdAt }) => createdAt > (lastOutdated?.createdAt ?? ''),
     ),
-    isOutdated: summarizeNotices({ notices, replies }, appointment).isOutdated,
-    isConfirmed: hasConfirmed({ notices, replies }, appointment, addressee),
-    notes: listNotes(replies).flatMap(({ text }) => text ?? []),
+    isOutdated: lastOutdated !== undefined && lastOutdated === statements.at(-1),
+    isConfirmed: hasConfirmed(history, appointment, addressee),
+    notes: listNotes(history.replies).flatMap(({ text }) => text ?? []),
   };
+}
+
+/** `knownSpans` are the times that the addressee has been told or has chosen, oldest first. */
+function chooseWording(
+  { appointment, missedVisitAt }: NoticeSources,
+  addressee: NoticeAddressee,
+  knownSpans: readonly TimeSpan[],
+): Pick<NoticeDraft, 'kind' | 'start' | 'end' | 'previousSpan' | 'missedVisitAt'> {
+  if (!isPlannedFor(appointment, addressee)) {
+    const { start, end } = knownSpans.at(-1) ?? appointment;
+    return { kind: 'cancellation', start, end };
+  }
+  const { start, end } = appointment;
+  const previousSpan = knownSpans.findLast((span) => !isSameSpan(span, appointment));
+  if (previousSpan) return { kind: 'change', start, end, previousSpan };
+  if (missedVisitAt) return { kind: 'missedVisit', start, end, missedVisitAt };
+  return { kind: 'announcement', start, end };
 }

@@ -1,43 +1,52 @@
-import type { TimeSpan } from '../calendar/timeSpan';
+import { hasStarted, isSameSpan } from '../calendar/timeSpan';
 import type { EntityValues } from '../entities/registry';
+import { coversUnit } from '../visits/visitHistory';
+import type { NoticeHistory, SentNotice } from './noticeHistory';
 
-type Appointment = Pick<EntityValues<'appointment'>, 'status' | 'start' | 'end'>;
-type Notice = EntityValues<'notice'>;
 type Reply = EntityValues<'noticeReply'>;
 
+export type AnnouncedAppointment = Pick<
+  EntityValues<'appointment'>,
+  'propertyId' | 'unitIds' | 'status' | 'start' | 'end'
+>;
+
 /** A notice, confirmation or move: the addressee has seen that this time holds, or does not. */
-type Statement = Notice | Reply;
+export type Statement = (SentNotice | Reply) & Pick<SentNotice, 'isRecipientReplaced'>;
 
-export type NoticeAddressee = Pick<Notice, 'addresseeRole' | 'unitId'>;
-
-/** An appointment's notices and replies, each oldest first. */
-export interface NoticeHistory {
-  notices: Notice[];
-  replies: Reply[];
-}
+export type NoticeAddressee = Pick<SentNotice, 'propertyId' | 'addresseeRole' | 'unitId'>;
 
 /** What the calendar shows of a `NoticeHistory`. */
 export interface NoticeSummary {
-  /** What someone has last been told, or has chosen, is no longer true. */
+  /** Someone who will be visited has last been told, or has chosen, something else. */
   isOutdated: boolean;
+  /** The last statements of those who will not be visited and have not been told so. */
+  untoldCancellations: Statement[];
   /** For the whole house. */
   isConfirmed: boolean;
   confirmedFlatCount: number;
   hasNote: boolean;
 }
 
-export function isSameSpan(first: TimeSpan, second: TimeSpan): boolean {
-  return first.start === second.start && first.end === second.end;
+/** False once the appointment is closed, deleted (null), or for another property or other flats. */
+export function isPlannedFor(
+  appointment: AnnouncedAppointment | null,
+  { propertyId, unitId }: NoticeAddressee,
+): boolean {
+  return (
+    appointment?.status === 'planned' &&
+    appointment.propertyId === propertyId &&
+    coversUnit(appointment, unitId)
+  );
 }
 
-/** `appointment` is null if it was deleted. */
-export function isPlannedAt(appointment: Appointment | null, span: TimeSpan): boolean {
-  return appointment?.status === 'planned' && isSameSpan(appointment, span);
-}
-
-export function isStatementTrue(statement: Statement, appointment: Appointment | null): boolean {
-  const isPlanned = isPlannedAt(appointment, statement);
-  return statement.kind === 'cancellation' ? !isPlanned : isPlanned;
+/** Whether it is still true, and known to whoever is the addressee now. */
+export function isStatementCurrent(
+  statement: Statement,
+  appointment: AnnouncedAppointment | null,
+): boolean {
+  const isPlanned = appointment !== null && isPlannedFor(appointment, statement);
+  if (statement.kind === 'cancellation') return !isPlanned;
+  return isPlanned && isSameSpan(appointment, statement) && !statement.isRecipientReplaced;
 }
 
 /** Oldest first. An addressee's last one is what they believe. */
@@ -47,33 +56,52 @@ export function listStatements({ notices, replies }: NoticeHistory): Statement[]
   );
 }
 
+export function getAddresseeKey({ propertyId, addresseeRole, unitId }: NoticeAddressee): string {
+  return `${propertyId}:${addresseeRole}:${unitId}`;
+}
+
 export function filterByAddressee<Item extends NoticeAddressee>(
   items: readonly Item[],
-  { addresseeRole, unitId }: NoticeAddressee,
+  { propertyId, addresseeRole, unitId }: NoticeAddressee,
 ): Item[] {
-  return items.filter((item) => item.addresseeRole === addresseeRole && item.unitId === unitId);
+  return items.filter(
+    (item) =>
+      item.unitId === unitId &&
+      item.addresseeRole === addresseeRole &&
+      item.propertyId === propertyId,
+  );
 }
 
 /** The last item of each addressee. */
 export function listLatestByAddressee<Item extends NoticeAddressee>(
   items: readonly Item[],
 ): Item[] {
-  return [...new Map(items.map((item) => [`${item.addresseeRole}:${item.unitId}`, item])).values()];
+  return [...new Map(items.map((item) => [getAddresseeKey(item), item])).values()];
+}
+
+/** Whether anyone expects the sweep at a time after `now`, rightly or not. */
+export function isVisitExpected(history: NoticeHistory, now: Date): boolean {
+  return listLatestByAddressee(listStatements(history)).some(
+    (statement) => statement.kind !== 'cancellation' && !hasStarted(statement, now),
+  );
 }
 
 /** One for each addressee who has accepted or chosen the present time, and heard no other since. */
-export function listConfirmations(history: NoticeHistory, appointment: Appointment): Statement[] {
+export function listConfirmations(
+  history: NoticeHistory,
+  appointment: AnnouncedAppointment,
+): Statement[] {
   const decisiveStatements = listStatements(history).filter(
-    (statement) => isAcceptance(statement) || !isStatementTrue(statement, appointment),
+    (statement) => isAcceptance(statement) || !isStatementCurrent(statement, appointment),
   );
   return listLatestByAddressee(decisiveStatements).filter(
-    (statement) => isAcceptance(statement) && isStatementTrue(statement, appointment),
+    (statement) => isAcceptance(statement) && isStatementCurrent(statement, appointment),
   );
 }
 
 export function hasConfirmed(
   history: NoticeHistory,
-  appointment: Appointment,
+  appointment: AnnouncedAppointment,
   addressee: NoticeAddressee,
 ): boolean {
   return filterByAddressee(listConfirmations(history, appointment), addressee).length > 0;
@@ -83,15 +111,22 @@ export function listNotes<Item extends Reply>(replies: readonly Item[]): Item[] 
   return replies.filter(({ kind }) => kind === 'note');
 }
 
-export function summarizeNotices(history: NoticeHistory, appointment: Appointment): NoticeSummary {
+export function summarizeNotices(
+  history: NoticeHistory,
+  appointment: AnnouncedAppointment,
+): NoticeSummary {
   const confirmations = listConfirmations(history, appointment);
+  const outdatedStatements = listLatestByAddressee(listStatements(history)).filter(
+    (statement) => !isStatementCurrent(statement, appointment),
+  );
   return {
-    isOutdated: listLatestByAddressee(listStatements(history)).some(
-      (statement) => !isStatementTrue(statement, appointment),
+    isOutdated: outdatedStatements.some((statement) => isPlannedFor(appointment, statement)),
+    untoldCancellations: outdatedStatements.filter(
+      (statement) => !isPlannedFor(appointment, statement),
     ),
     isConfirmed: confirmations.some(({ unitId }) => unitId === null),
     confirmedFlatCount: confirmations.filter(({ unitId }) => unitId !== null).length,
-    hasNote: listNotes(history.replies).length > 0,
+    hasNote: listNotes(history.replies).some((note) => note.propertyId === appointment.propertyId),
   };
 }
 

@@ -1,4 +1,10 @@
-import { getDaySpan, MINUTES_PER_DAY, type MinuteRange, type TimeSpan } from '../calendar/timeSpan';
+import {
+  getDaySpan,
+  isOverlapping,
+  MINUTES_PER_DAY,
+  type MinuteRange,
+  type TimeSpan,
+} from '../calendar/timeSpan';
 import { listDailyRanges, listWorkingRanges, type WorkSchedule } from '../calendar/workSchedule';
 import { MINUTE_MS } from '../dates/durations';
 import { listPeriodDates, type Period } from '../dates/period';
@@ -39,7 +45,7 @@ export function listPlanDays({ schedule, busySpans }: UserCalendar, times: PlanT
       const day = getDaySpan(date);
       const workingRanges = listPlannableRanges(schedule, date, times);
       const busyRanges = [pastSpan, ...busySpans]
-        .filter(({ start, end }) => start < day.end && end > day.start)
+        .filter((span) => isOverlapping(span, day))
         .map((span) => toMinuteRange(span, day));
       return { date, workingRanges, freeRanges: subtractRanges(workingRanges, busyRanges) };
     })

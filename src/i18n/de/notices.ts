@@ -40,6 +40,7 @@ export const notices: typeof english = {
   cancelAndTell: 'Absagen und Kunden informieren',
   tellFollowUp: 'Neuen Termin mitteilen',
   tellFollowUpDetail: 'Per E-Mail, sonst als Karte zum Drucken',
+  deleteTold: 'Löschen, der Kunde weiß Bescheid',
   deleteAnnounced:
     'Der Termin ist dem Kunden angekündigt. Sagen Sie ihn stattdessen ab, um den Kunden zu informieren.',
 

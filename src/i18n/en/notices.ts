@@ -38,6 +38,7 @@ export const notices = {
   cancelAndTell: 'Cancel and tell the customer',
   tellFollowUp: 'Tell the customer the new date',
   tellFollowUpDetail: 'By e-mail, or else on a card to print',
+  deleteTold: 'Delete, the customer knows',
   deleteAnnounced:
     'The customer has been told of this appointment. To let them know, cancel it instead.',
 

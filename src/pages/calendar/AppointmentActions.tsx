@@ -11,14 +11,15 @@ import {
   MenuRow,
   MenuSection,
   useAction,
+  useActionSheet,
   useConfirmDeletion,
   useSaveEdits,
   useToast,
 } from '../../components';
 import { getRecord } from '../../database/queries/records';
+import { hasStarted } from '../../domain/calendar/timeSpan';
 import type { AppointmentStatus } from '../../domain/entities/appointment';
 import type { EntityRecord } from '../../domain/entities/registry';
-import { hasStarted } from '../../domain/notices/noticeDrafts';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
@@ -26,7 +27,8 @@ import {
   deleteAppointment,
   setAppointmentStatus,
 } from '../../services/calendar/appointmentActions';
-import { isAppointmentAnnounced } from '../../services/notices/listNotices';
+import { isAppointmentAnnounced, isAppointmentExpected } from '../../services/notices/listNotices';
+import { deleteAnnouncedAppointment } from '../../services/notices/sendNotices';
 import { useSendNotices } from '../notices/useSendNotices';
 import { useHistoryActions } from '../office/useHistoryActions';
 import { useFinishAsPlanned } from '../visits/useFinishAsPlanned';
@@ -40,6 +42,7 @@ export function AppointmentActions({
   const navigation = useNavigation();
   const session = useSession();
   const confirmDeletion = useConfirmDeletion();
+  const chooseAction = useActionSheet();
   const { showToast } = useToast();
   const [historyAction] = useHistoryActions('appointment', appointment.id);
   const saveEdits = useSaveEdits();
@@ -50,7 +53,6 @@ export function AppointmentActions({
   const property = useRecord('property', appointment.propertyId);
   const isPlanned = appointment.status === 'planned';
   const isAhead = isPlanned && !hasStarted(appointment, session.platform.clock.getNow());
-  const isExpected = isAhead && isAnnounced;
 
   function closeEditor(): void {
     showToast(t('saved'));
@@ -83,15 +85,36 @@ export function AppointmentActions({
     navigation.dispatch(StackActions.replace('Notices', { appointmentIds: [appointment.id] }));
   });
 
-  const requestDeletion = useAction(async () => {
-    const isConfirmed = await confirmDeletion({
-      title: t('deleteTitle'),
-      message: t(isExpected ? 'notices:deleteAnnounced' : 'deleteMessage'),
-    });
-    if (!isConfirmed) return;
-    await deleteAppointment(session, appointment.id);
+  function closeDeletedEditor(): void {
     showToast(t('common:deleted'));
     navigation.goBack();
+  }
+
+  function offerCancellation(): Promise<void> {
+    return chooseAction({
+      title: t('deleteTitle'),
+      message: t('notices:deleteAnnounced'),
+      actions: [
+        { label: t('notices:cancelAndTell'), icon: Send2, onPress: cancelAndTell },
+        {
+          label: t('notices:deleteTold'),
+          icon: Trash,
+          isDestructive: true,
+          onPress: () =>
+            deleteAnnouncedAppointment(session, appointment.id).then(closeDeletedEditor),
+        },
+      ],
+    });
+  }
+
+  const requestDeletion = useAction(async () => {
+    const now = session.platform.clock.getNow();
+    if (await isAppointmentExpected(session.store.db, appointment.id, now)) {
+      await offerCancellation();
+    } else if (await confirmDeletion({ title: t('deleteTitle'), message: t('deleteMessage') })) {
+      await deleteAppointment(session, appointment.id);
+      closeDeletedEditor();
+    }
   });
 
   return (
@@ -109,7 +132,7 @@ export function AppointmentActions({
           onPress={() => changeStatus('cancelled')}
         />
       )}
-      {isExpected && (
+      {isAhead && isAnnounced && (
         <MenuRow label={t('notices:cancelAndTell')} icon={Send2} onPress={cancelAndTell} />
       )}
       {!isPlanned && property && (

@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, useBusyAction, useFormValues, useSaveEdits } from '../../components';
 import { toTimeSpan } from '../../domain/calendar/timeSlot';
+import { hasStarted, isSameSpan } from '../../domain/calendar/timeSpan';
 import type { EntityRecord } from '../../domain/entities/registry';
-import { hasStarted } from '../../domain/notices/noticeDrafts';
-import { isSameSpan } from '../../domain/notices/noticeState';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { usePlatform } from '../../hooks/usePlatform';
 import { isAppointmentAnnounced } from '../../services/notices/listNotices';
@@ -17,7 +16,7 @@ interface SaveAndTellButtonProps {
   onSaved(): void;
 }
 
-/** Shown while the form moves an announced appointment to a time ahead. */
+/** Shown while the form moves an announced appointment to another time ahead or another property. */
 export function SaveAndTellButton({
   appointment,
   onSaved,
@@ -27,15 +26,17 @@ export function SaveAndTellButton({
   const saveEdits = useSaveEdits();
   const sendNotices = useSendNotices();
   const isAnnounced = useLocalQuery(isAppointmentAnnounced, appointment.id);
-  const span = toTimeSpan(useFormValues<AppointmentFormValues>());
+  const values = useFormValues<AppointmentFormValues>();
+  const span = toTimeSpan(values);
   const [saveAndTell, isSaving] = useBusyAction(async () => {
     if (!(await saveEdits())) return;
     onSaved();
     await sendNotices([appointment.id]);
   });
 
-  const isMoved = appointment.status === 'planned' && !isSameSpan(span, appointment);
-  if (!isAnnounced || !isMoved || hasStarted(span, clock.getNow())) return null;
+  const isMoved = !isSameSpan(span, appointment) || values.propertyId !== appointment.propertyId;
+  const isAhead = appointment.status === 'planned' && !hasStarted(span, clock.getNow());
+  if (!isAnnounced || !isMoved || !isAhead) return null;
   return (
     <Button
       label={t('saveAndTell')}

@@ -3,11 +3,8 @@ import Send2 from 'iconsax-react-nativejs/dist/cjs/Send2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, useBusyAction } from '../../components';
-import {
-  hasStarted,
-  selectPendingNotices,
-  type NoticeDraft,
-} from '../../domain/notices/noticeDrafts';
+import { hasStarted } from '../../domain/calendar/timeSpan';
+import { selectPendingNotices, type NoticeDraft } from '../../domain/notices/noticeDrafts';
 import { useSession } from '../../hooks/useSession';
 import { printNoticeCards } from '../../services/notices/sendNotices';
 import { useSendNotices } from './useSendNotices';

@@ -14,8 +14,9 @@ import {
   type SheetAction,
   type Status,
 } from '../../components';
+import { hasStarted } from '../../domain/calendar/timeSpan';
 import { toLocalDate } from '../../domain/dates/calendarDate';
-import { hasStarted, type NoticeDraft } from '../../domain/notices/noticeDrafts';
+import type { NoticeDraft } from '../../domain/notices/noticeDrafts';
 import { formatNoticeAddress } from '../../domain/notices/noticeText';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';

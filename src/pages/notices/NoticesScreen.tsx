@@ -2,7 +2,8 @@ import Printer from 'iconsax-react-nativejs/dist/cjs/Printer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, GridScreen } from '../../components';
-import { hasStarted } from '../../domain/notices/noticeDrafts';
+import { hasStarted } from '../../domain/calendar/timeSpan';
+import { getAddresseeKey } from '../../domain/notices/noticeState';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useRouteParams } from '../../hooks/useRouteParams';
@@ -20,9 +21,7 @@ export function NoticesScreen(): ReactElement {
     <GridScreen
       title={t('title')}
       items={drafts}
-      getKey={({ appointment, addresseeRole, unitId }) =>
-        [appointment.id, addresseeRole, unitId].join(':')
-      }
+      getKey={(draft) => `${draft.appointment.id}:${getAddresseeKey(draft)}`}
       renderItem={(draft) => <NoticeCard draft={draft} />}
       empty={<EmptyState icon={Printer} title={t('empty')} />}
       footer={

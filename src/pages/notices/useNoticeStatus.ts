@@ -4,7 +4,7 @@ import Warning2 from 'iconsax-react-nativejs/dist/cjs/Warning2';
 import { useTranslation } from 'react-i18next';
 import type { Status } from '../../components';
 import { getEntryState, type CalendarEntry } from '../../domain/calendar/calendarEntry';
-import { hasStarted } from '../../domain/notices/noticeDrafts';
+import { hasStarted } from '../../domain/calendar/timeSpan';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { usePlatform } from '../../hooks/usePlatform';
 
@@ -15,13 +15,19 @@ export function useNoticeStatus(): (entry: CalendarEntry) => Required<Status> | 
 
   return (entry) => {
     if (!entry.noticeSummary) return null;
-    const { isOutdated, isConfirmed, confirmedFlatCount, hasNote } = entry.noticeSummary;
+    const { isOutdated, untoldCancellations, isConfirmed, confirmedFlatCount, hasNote } =
+      entry.noticeSummary;
     const state = getEntryState(entry);
-    if (state === 'cancelled' && isOutdated && !hasStarted(entry, clock.getNow())) {
+    const isCancellationUntold = untoldCancellations.some(
+      (span) => !hasStarted(span, clock.getNow()),
+    );
+    if (state === 'cancelled' && isCancellationUntold) {
       return { label: t('cancellationUntold'), tone: 'warning', icon: Warning2 };
     }
     if (state !== 'planned') return null;
-    if (isOutdated) return { label: t('outdated'), tone: 'warning', icon: Warning2 };
+    if (isOutdated || isCancellationUntold) {
+      return { label: t('outdated'), tone: 'warning', icon: Warning2 };
+    }
     const label = joinDetails([
       isConfirmed && t('confirmed'),
       confirmedFlatCount > 0 && t('confirmedFlats', { count: confirmedFlatCount }),

@@ -11,8 +11,10 @@ import { toLocalDate } from '../../domain/dates/calendarDate';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { deriveLegacyNotices } from '../../domain/notices/legacyNotices';
 import { buildNoticeDrafts, type NoticeDraft } from '../../domain/notices/noticeDrafts';
-import { filterByAddressee } from '../../domain/notices/noticeState';
+import { EMPTY_HISTORY } from '../../domain/notices/noticeHistory';
+import { filterByAddressee, isVisitExpected } from '../../domain/notices/noticeState';
 import { listSurveyorNames } from '../../domain/statutoryChecks/surveyNotice';
+import { listFieldValues } from '../../domain/sync/recordReader';
 import { isBlockOfFlats } from '../../domain/visits/visitHistory';
 import { listPlannedFlats } from '../../domain/visits/visitWork';
 import { canServerSendMail } from '../mail/mailServerStatus';
@@ -20,29 +22,31 @@ import { canServerSendMail } from '../mail/mailServerStatus';
 /** What each addressee of the appointments should know, in the order of `appointmentIds`. */
 export async function listNotices(db: Database, appointmentIds: string[]): Promise<NoticeDraft[]> {
   const appointments = await listRecords(db, 'appointment', appointmentIds);
-  const propertyIds = appointments.map(({ propertyId }) => propertyId);
-  const [canSendMail, histories, properties, contacts, units, legacyEmails, missedVisits] =
+  const histories = await loadNoticeHistories(db, appointmentIds);
+  const allNotices = [...histories.values()].flatMap(({ notices }) => notices);
+  const propertyIds = listFieldValues([...appointments, ...allNotices], 'propertyId');
+  const [canSendMail, users, properties, contacts, units, legacyEmails, missedVisits] =
     await Promise.all([
       canServerSendMail(db),
-      loadNoticeHistories(db, appointments),
+      listActiveUsers(db),
       listRecords(db, 'property', propertyIds).then(indexById),
       listContacts(db, ...propertyIds).then(groupByProperty),
       listUnits(db, ...propertyIds).then(groupByProperty),
       listLegacyNoticeEmails(db, propertyIds).then(groupByProperty),
-      listMissedVisits(db, propertyIds),
+      listMissedVisits(db, propertyIds).then(groupByProperty),
     ]);
 
-  const users = await listActiveUsers(db);
-  const appointmentsById = indexById(appointments);
-  const drafts: NoticeDraft[] = [];
-  for (const id of appointmentIds) {
-    const appointment = appointmentsById.get(id);
-    const property = appointment && properties.get(appointment.propertyId);
-    if (!appointment || !property) continue;
+  async function listPropertyDrafts(
+    appointment: EntityRecord<'appointment'>,
+    property: EntityRecord<'property'>,
+  ): Promise<NoticeDraft[]> {
     const flats = units.get(property.id) ?? [];
-    const { notices = [], replies = [] } = histories.get(id) ?? {};
+    const { notices, replies } = histories.get(appointment.id) ?? EMPTY_HISTORY;
     const emails = legacyEmails.get(property.id) ?? [];
-    const sources = {
+    const missedVisit = missedVisits
+      .get(property.id)
+      ?.find(({ followUpId }) => followUpId === appointment.id);
+    return buildNoticeDrafts({
       appointment,
       property,
       surveyorNames: listSurveyorNames(appointment, users),
@@ -51,10 +55,19 @@ export async function listNotices(db: Database, appointmentIds: string[]): Promi
       plannedFlatIds: isBlockOfFlats(flats) ? await listPlannedFlatIds(db, appointment) : [],
       notices: [...deriveLegacyNotices(appointment, flats, emails), ...notices],
       replies,
-      missedVisitAt: missedVisits.find(({ followUpId }) => followUpId === id)?.finishedAt ?? null,
+      missedVisitAt: missedVisit?.finishedAt ?? null,
       canSendMail,
-    };
-    drafts.push(...buildNoticeDrafts(sources));
+    });
+  }
+
+  const appointmentsById = indexById(appointments);
+  const drafts: NoticeDraft[] = [];
+  for (const appointment of appointmentIds.flatMap((id) => appointmentsById.get(id) ?? [])) {
+    const { notices } = histories.get(appointment.id) ?? EMPTY_HISTORY;
+    for (const propertyId of listFieldValues([appointment, ...notices], 'propertyId')) {
+      const property = properties.get(propertyId);
+      if (property) drafts.push(...(await listPropertyDrafts(appointment, property)));
+    }
   }
   return drafts;
 }
@@ -64,9 +77,17 @@ export async function isAppointmentAnnounced(
   db: Database,
   appointmentId: string,
 ): Promise<boolean> {
-  return (await listNotices(db, [appointmentId])).some(
-    ({ sentNotices, isOutdated, isConfirmed }) =>
-      sentNotices.length > 0 || isOutdated || isConfirmed,
+  return (await listNotices(db, [appointmentId])).some(({ history }) => history.notices.length > 0);
+}
+
+/** Whether anyone has been told a time after `now`, and no cancellation since. */
+export async function isAppointmentExpected(
+  db: Database,
+  appointmentId: string,
+  now: Date,
+): Promise<boolean> {
+  return (await listNotices(db, [appointmentId])).some(({ history }) =>
+    isVisitExpected(history, now),
   );
 }
 

@@ -1,13 +1,11 @@
 import { loadNoticeHistories } from '../../database/queries/notices';
 import { listPropertyRecords } from '../../database/queries/records';
 import { renderNoticeCards } from '../../documents/notices';
+import { hasStarted } from '../../domain/calendar/timeSpan';
 import type { NoticeChannel } from '../../domain/entities/notice';
 import type { EntityRecord } from '../../domain/entities/registry';
-import {
-  hasStarted,
-  selectPendingNotices,
-  type NoticeDraft,
-} from '../../domain/notices/noticeDrafts';
+import { selectPendingNotices, type NoticeDraft } from '../../domain/notices/noticeDrafts';
+import { EMPTY_HISTORY } from '../../domain/notices/noticeHistory';
 import { buildNoticeLink, TOKEN_BYTE_COUNT } from '../../domain/notices/noticeLink';
 import { getNextCreatedAt } from '../../domain/notices/noticeState';
 import { buildNoticeMessage, getNoticeLocale, hasLink } from '../../domain/notices/noticeText';
@@ -33,7 +31,7 @@ export function emailNotices(
     const notices = await storeNotices(session, transaction, drafts, 'email');
     const emails = drafts.map((draft) => ({
       ...buildNoticeMessage(letterhead, draft),
-      propertyId: draft.property.id,
+      propertyId: draft.propertyId,
       toAddress: draft.toAddress as string,
       noticeId: notices.get(draft)?.id,
       userId: user.id,
@@ -73,6 +71,17 @@ export async function recordVerbalNotice(
   await writeDocuments(session, (transaction) =>
     storeNotices(session, transaction, [draft], 'inPerson'),
   );
+}
+
+/** Records that its addressees were told in person. Without that, the server would only cancel it. */
+export function deleteAnnouncedAppointment(session: NoticeSession, id: string): Promise<void> {
+  return writeDocuments(session, async (transaction) => {
+    const { writer } = transaction;
+    await writer.updateRecord('appointment', id, { status: 'cancelled' });
+    const drafts = (await listNotices(writer.db, [id])).filter(({ isOutdated }) => isOutdated);
+    await storeNotices(session, transaction, drafts, 'inPerson');
+    await writer.deleteRecord('appointment', id);
+  });
 }
 
 /** Mails or prints what the addressees do not know yet. `onQueued` runs before the print dialog. */
@@ -123,13 +132,14 @@ async function storeNotices(
 ): Promise<Map<NoticeDraft, EntityRecord<'notice'> | undefined>> {
   const histories = await loadNoticeHistories(
     writer.db,
-    drafts.map(({ appointment }) => appointment),
+    drafts.map(({ appointment }) => appointment.id),
   );
-  const inputs = drafts.map(({ appointment, addresseeRole, unitId, contact, kind, start, end }) => {
-    const history = histories.get(appointment.id) ?? { notices: [], replies: [] };
+  const inputs = drafts.map((draft) => {
+    const { appointment, propertyId, addresseeRole, unitId, contact, kind, start, end } = draft;
+    const history = histories.get(appointment.id) ?? EMPTY_HISTORY;
     const needsLink = hasLink({ kind }) && channel !== 'inPerson';
     return {
-      propertyId: appointment.propertyId,
+      propertyId,
       appointmentId: appointment.id,
       addresseeRole,
       unitId,

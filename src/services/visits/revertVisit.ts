@@ -39,7 +39,7 @@ export async function withdrawFollowUp(
   const followUp = await findRecord(writer.db, 'appointment', followUpId);
   if (followUp?.status !== 'planned') return;
   // The calendar must keep showing an appointment that the customer expects.
-  const isAnnounced = (await loadNoticeHistories(writer.db, [followUp])).has(followUp.id);
+  const isAnnounced = (await loadNoticeHistories(writer.db, [followUp.id])).has(followUp.id);
   if (isAnnounced) await writer.updateRecord('appointment', followUp.id, { status: 'cancelled' });
   else await writer.deleteRecord('appointment', followUp.id);
 }

@@ -51,7 +51,10 @@ async function listForeignIds(
 }
 
 /** With the unit's unsaved changes, and without those that it has deleted. */
-async function loadAppointments({ cache }: UnitOfWork, ids: string[]): Promise<Appointment[]> {
+export async function loadAppointments(
+  { cache }: UnitOfWork,
+  ids: string[],
+): Promise<Appointment[]> {
   await cache.loadRecords(ids.map((recordId) => ({ entity: 'appointment', recordId })));
   const states = await Promise.all(ids.map((id) => cache.getState('appointment', id)));
   return states
