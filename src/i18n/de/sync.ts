@@ -118,6 +118,8 @@ export const sync: typeof english = {
       '{{name}} hat eine Zahlung erfasst, die es zu dieser Rechnung schon gibt. Ist das Geld nur einmal geflossen, nehmen Sie einen Eintrag zurück.',
     repeatedNumber:
       '{{name}} hat eine Rechnungsnummer vergeben, die es schon gibt. Korrigieren Sie eine der Rechnungen, damit sie eine neue Nummer erhält.',
+    slotTaken:
+      '{{name}} hat diesen Termin auf eine Zeit gelegt, die ein anderer Kunde schon gewählt hatte. Verschieben Sie ihn, falls nicht beide zu schaffen sind.',
     plannedTwice:
       '{{name}} hat Arbeiten geplant, für die auf einem anderen Gerät gerade schon ein Termin angelegt wurde. Sagen Sie einen der beiden ab und teilen Sie dem Kunden mit, welcher gilt.',
     impossibleDate:

@@ -110,6 +110,8 @@ export const sync = {
       '{{name}} entered a payment that this invoice already has. If the money moved only once, take one entry back.',
     repeatedNumber:
       '{{name}} issued an invoice under a number that another invoice has. Correct one of them to give it a new number.',
+    slotTaken:
+      '{{name}} planned this appointment at a time that another customer had already chosen. Move it if both cannot be kept.',
     plannedTwice:
       '{{name}} planned work for which another device had just made an appointment. Cancel one of the two, and tell the customer which one stands.',
     impossibleDate:

@@ -33,7 +33,7 @@ export async function listNotices(db: Database, appointmentIds: string[]): Promi
       listContacts(db, ...propertyIds).then(groupByProperty),
       listUnits(db, ...propertyIds).then(groupByProperty),
       listLegacyNoticeEmails(db, propertyIds).then(groupByProperty),
-      listMissedVisits(db, propertyIds).then(groupByProperty),
+      listMissedVisits(db, propertyIds),
     ]);
 
   async function listPropertyDrafts(
@@ -43,9 +43,7 @@ export async function listNotices(db: Database, appointmentIds: string[]): Promi
     const flats = units.get(property.id) ?? [];
     const { notices, replies } = histories.get(appointment.id) ?? EMPTY_HISTORY;
     const emails = legacyEmails.get(property.id) ?? [];
-    const missedVisit = missedVisits
-      .get(property.id)
-      ?.find(({ followUpId }) => followUpId === appointment.id);
+    const missedVisit = missedVisits.find(({ followUpId }) => followUpId === appointment.id);
     return buildNoticeDrafts({
       appointment,
       property,

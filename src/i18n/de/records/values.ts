@@ -263,6 +263,7 @@ export const values: typeof english = {
     refusedDeletion: 'Löschen abgelehnt',
     duplicateAddress: 'Adresse doppelt angelegt',
     duplicateCustomerNo: 'Kundennummer doppelt vergeben',
+    slotTaken: 'Uhrzeit doppelt vergeben',
     plannedTwice: 'Doppelt geplant',
     impossibleDate: 'Unmögliches Datum',
     billedTwice: 'Doppelt berechnet',

@@ -246,6 +246,7 @@ export const values = {
     refusedDeletion: 'Deletion refused',
     duplicateAddress: 'Address used twice',
     duplicateCustomerNo: 'Customer number used twice',
+    slotTaken: 'Time booked twice',
     plannedTwice: 'Planned twice',
     impossibleDate: 'Impossible date',
     billedTwice: 'Billed twice',
