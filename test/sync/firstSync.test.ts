@@ -59,6 +59,12 @@ function completeBackfill(device: TestDevice, onPage: typeof beforePage = () => 
   return device.sync.syncNow();
 }
 
+function pullTwoPages(device: TestDevice): Promise<void> {
+  let pageCount = 0;
+  return completeBackfill(device, () => ++pageCount > 2 && dropConnection());
+}
+
+/** Raises the version of every later record above 1, so the tests that call it come last. */
 async function restoreServer(backup: Awaited<ReturnType<typeof createBackup>>): Promise<void> {
   const { context } = fixture.server;
   await restoreBackup(context, backup);
@@ -162,25 +168,12 @@ describe('the backfill', () => {
     expect(new Set(cursors).size).toBe(cursors.length - 1);
   });
 
-  describe('that is interrupted after two pages', () => {
-    beforeEach(async () => {
-      let pageCount = 0;
-      await completeBackfill(device, () => ++pageCount > 2 && dropConnection());
-    });
-
-    test('completes after a restore of the server', async () => {
-      await restoreServer(await createBackup(fixture.server.context));
-      await completeBackfill(device);
-      expect(await listMissingEntities(device, laterHouse)).toEqual([]);
-      expect(device.sync.getStatus()).toMatchObject({ backfill: null, errorCode: null });
-    });
-
-    test('begins again with the day after a revocation has erased the device', async () => {
-      await device.sync.eraseSyncedData();
-      await device.sync.syncNow();
-      expect(await listMissingEntities(device, fixture.house)).toEqual([]);
-      expect(device.sync.getStatus().backfill).toMatchObject({ progress: 0 });
-    });
+  test('begins again with the day after a revocation has erased the device', async () => {
+    await pullTwoPages(device);
+    await device.sync.eraseSyncedData();
+    await device.sync.syncNow();
+    expect(await listMissingEntities(device, fixture.house)).toEqual([]);
+    expect(device.sync.getStatus().backfill).toMatchObject({ progress: 0 });
   });
 
   test('refuses a write to a property that it has not completed', async () => {
@@ -259,6 +252,15 @@ test('a stop that the user once lost stays complete throughout the backfill', as
     missingEntities.push(...(await listMissingEntities(device, fixture.house)));
   });
   expect(missingEntities).toEqual([]);
+});
+
+test('a backfill completes after the server was restored in its middle', async () => {
+  const device = await openLoadingDevice();
+  await pullTwoPages(device);
+  await restoreServer(await createBackup(fixture.server.context));
+  await completeBackfill(device);
+  expect(await listMissingEntities(device, laterHouse)).toEqual([]);
+  expect(device.sync.getStatus()).toMatchObject({ backfill: null, errorCode: null });
 });
 
 describe('a pulled signature', () => {
