@@ -61,7 +61,7 @@ test("an operator's address is edited from the list on a tablet", async ({ signI
   await expect(page.getByRole('tab', { name: 'House file' })).toBeVisible();
   await page.getByRole('radio', { name: 'Operator' }).click();
   await getRow(page, district.batch.contact![0].name).first().waitFor();
-  await pressButton(page, 'Address: Lindenstraße 1, 22359 Hamburg');
+  await page.getByRole('button', { name: 'Address: Lindenstraße 1, 22359' }).first().click();
 
   await fillFields(page, { Street: 'Hafenweg', Postcode: '1067', City: 'Dresden' });
   await pressButton(page, 'Save');
@@ -70,7 +70,7 @@ test("an operator's address is edited from the list on a tablet", async ({ signI
   await pressButton(page, 'Save');
 
   await expect(
-    page.getByRole('button', { name: 'Address: Hafenweg, 01067 Dresden' }),
+    page.getByRole('button', { name: 'Address: Hafenweg, 01067 Dresden' }).first(),
   ).toBeVisible();
   await waitForSync(page);
   expect(await district.readRows('contact', { postcode: '01067' })).toMatchObject([

@@ -42,7 +42,7 @@ export function Tabs<Value extends string>({
   const labelKey = labelsWidth <= availableWidth ? 'label' : 'shortLabel';
 
   return (
-    <View>
+    <View style={styles.bar}>
       <View role="tablist" aria-label={label} style={styles.row}>
         {options.map((option) => {
           const isSelected = option.value === value;
@@ -88,7 +88,8 @@ export function Tabs<Value extends string>({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', marginHorizontal: -OVERHANG, marginBottom: -spacing.sm },
+  bar: { marginHorizontal: -OVERHANG, marginBottom: -spacing.sm },
+  row: { flexDirection: 'row' },
   tab: {
     flexGrow: 1,
     minWidth: sizes.touchTarget,

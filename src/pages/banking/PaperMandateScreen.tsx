@@ -5,6 +5,7 @@ import {
   EditorScreen,
   FormDateField,
   FormSection,
+  FullRow,
   pastDateSchema,
   Screen,
 } from '../../components';
@@ -38,11 +39,13 @@ export function PaperMandateScreen(): ReactElement {
   const [propertyId, setPropertyId] = useState<string | null>(null);
   const propertySection = (
     <FormSection hint={t('hint')}>
-      <PropertyPicker
-        label={getEntityLabel('property')}
-        value={propertyId}
-        onChange={setPropertyId}
-      />
+      <FullRow>
+        <PropertyPicker
+          label={getEntityLabel('property')}
+          value={propertyId}
+          onChange={setPropertyId}
+        />
+      </FullRow>
     </FormSection>
   );
   if (!propertyId) return <Screen title={t('title')}>{propertySection}</Screen>;

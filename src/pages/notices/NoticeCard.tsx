@@ -110,6 +110,7 @@ export function NoticeCard({ draft }: { draft: NoticeDraft }): ReactElement {
     >
       {hasNoticePeriod && (
         <ShortNoticeBanner
+          isInCard
           surveyDate={toLocalDate(draft.start)}
           announcedOn={firstNotice && toLocalDate(firstNotice.createdAt)}
         />

@@ -68,17 +68,24 @@ export const letterScenes: Scene[] = [
 ];
 
 export const recordArchiveScenes: Scene[] = [
-  defineSheet('Installation-delete', [
-    openHouseFile,
-    pressControl('property:tabs.installations', 'tab'),
-    pressControl(/\d\skW/),
-    pressControl('common:more'),
-    pressControl('common:delete'),
-    waitForText(/Archiv|archive/),
-  ]),
+  defineScreen(
+    'Property-master',
+    [openHouseFile],
+    [
+      defineScreen(
+        'Installation-master',
+        [pressControl('property:tabs.installations', 'tab'), pressControl(/\d\skW/)],
+        [
+          defineSheet('Installation-delete', [
+            pressControl('common:more'),
+            pressControl('common:delete'),
+            waitForText(/Archiv|archive/),
+          ]),
+        ],
+      ),
+    ],
+  ),
   defineScreen('RecordArchive', [
-    goBack,
-    goBack,
     deleteRecords,
     pressControl('settings:title', 'tab'),
     pressControl('recordArchive:title'),
