@@ -4,6 +4,7 @@ import type { AccountUser } from '../domain/account/account';
 import type { ReportFacts } from '../domain/entities/document';
 import type { DocumentReference } from '../domain/entities/email';
 import type { EntityInput, EntityRecord, EntityValues } from '../domain/entities/registry';
+import type { Language } from '../i18n/language';
 import type { Letter, Letterhead } from './frame/page';
 import type { ReportSubject } from './frame/reportHead';
 
@@ -25,12 +26,18 @@ export interface DocumentKind<Entity extends DocumentEntity = DocumentEntity> {
   getTitle(record: EntityValues<Entity>): string;
 }
 
+/** Texts outside `searchText`. Each finds the rows in which `expression` has its `value`. */
+export interface SearchLabels {
+  expression: Expression<string>;
+  labels: { value: string; text: string }[];
+}
+
 /** How the list of documents selects from a kind's table. */
 export interface DocumentListing {
   /** The condition of each filter that shows the table. */
   filters: Partial<Record<DocumentFilter, Expression<SqlBool>>>;
-  /** For a table without titles: the key of the label by which a search finds a row. */
-  labelKey?: Expression<string>;
+  /** For a table without titles. */
+  loadSearchLabels?(appLanguage: Language, db: Database): Promise<SearchLabels[]>;
   /** Recognises a search for a row's number, whose digits are otherwise taken for a house number. */
   numberPattern?: RegExp;
 }

@@ -19,4 +19,5 @@ ALTER TABLE "syncState" DROP COLUMN "receivedCount";
 ALTER TABLE "syncState" DROP COLUMN "totalCount";
 INSERT INTO "pendingConversion" VALUES ('deferredIndexes');
 ${LIST_INDEXES_SQL.join('')}
+CREATE INDEX "formDoc_subject" ON "formDoc" (json_extract("fields", '$.subject'));
 `;

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { EntityRecord } from '../../domain/entities/registry';
+import { transliterateText } from '../../domain/text/transliterate';
 import type { Database } from '../schema';
 import { listRecords } from './records';
 
@@ -19,8 +20,8 @@ export async function searchBookings(
   searchText: string,
   limit: number,
 ): Promise<BookingRow[]> {
-  // SQLite changes the case of ASCII letters only, and banks often write names in capitals.
-  const matches = [searchText, searchText.toUpperCase()].map(
+  // SQLite changes the case of ASCII letters only, and banks write MÜLLER or MUELLER.
+  const matches = [searchText, searchText.toUpperCase(), transliterateText(searchText)].map(
     (text) => sql<boolean>`instr(upper("name" || ' ' || "text"), upper(${text.trim()}))`,
   );
   const bookings = await db

@@ -1,4 +1,5 @@
 import { createTestPlatform } from '../../../test/support/testPlatform';
+import { loadFormLabels } from '../../documents/searchLabels';
 import { ENTITY_NAMES } from '../../domain/entities/registry';
 import { DEFAULT_WORK_FILTER } from '../../domain/openWork/openWork';
 import { openStore } from '../openStore';
@@ -57,4 +58,10 @@ test('listOutdatedCertificates scans only the measurements that did not pass', a
   expect(accesses.filter((detail) => detail.startsWith('SCAN'))).toEqual([
     'SCAN measurement USING INDEX measurement_notPassed',
   ]);
+});
+
+test('loadFormLabels reads the subjects from their index', async () => {
+  const accesses = await listTableAccesses(['formDoc'], (db) => loadFormLabels('de', db));
+
+  expect(accesses).toEqual([expect.stringMatching(/^SEARCH formDoc .*INDEX formDoc_subject/)]);
 });

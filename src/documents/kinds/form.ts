@@ -16,6 +16,7 @@ import {
 } from '../frame/blocks';
 import { getLocale, type Locale } from '../frame/locale';
 import type { Letter, Letterhead } from '../frame/page';
+import { loadFormLabels } from '../searchLabels';
 
 type FormDoc = EntityValues<'formDoc'>;
 
@@ -77,7 +78,7 @@ export const formKind: SelfContainedKind<
   renderContent: (letterhead, { form, signature }) => buildFormLetter(letterhead, form, signature),
   getTitle: ({ language, template }) => getLocale(language).t(`forms.titles.${template}`),
   filters: { all: sql`true`, forms: sql`true`, drafts: sql`"status" = 'draft'` },
-  labelKey: sql.ref('template'),
+  loadSearchLabels: loadFormLabels,
 };
 
 function buildFormLetter(

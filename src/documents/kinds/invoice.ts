@@ -25,6 +25,7 @@ import {
 import { formatGreeting } from '../frame/greeting';
 import { getLocale, type Locale } from '../frame/locale';
 import type { Letter, Letterhead } from '../frame/page';
+import { loadInvoiceLabels } from '../searchLabels';
 import { renderPayment, type PaymentData } from './invoicePayment';
 
 type Invoice = EntityValues<'invoice'>;
@@ -54,7 +55,7 @@ export const invoiceKind: SelfContainedKind<'invoice', InvoiceData> = {
     unpaid: IS_UNPAID,
     drafts: sql`"paidOn" is null and "status" = 'draft'`,
   },
-  labelKey: sql`iif("cancelsInvoiceId" is null, 'invoice', 'cancellation')`,
+  loadSearchLabels: loadInvoiceLabels,
   numberPattern: /\bu\d/i,
 };
 

@@ -1,7 +1,7 @@
-import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState } from 'react';
 import { usePaging } from '../../components';
 import type { DocumentFilter } from '../../documents/documentKind';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { searchDocuments, type DocumentRow } from '../../services/documents/documentList';
 
@@ -20,20 +20,13 @@ export interface DocumentSearch {
 }
 
 export function useDocumentSearch(): DocumentSearch {
-  const { t } = useTranslation(['documents', 'records']);
+  const language = useLanguage();
   const [text, setText] = useState('');
   const [filter, setFilter] = useState<DocumentFilter>('all');
 
   const searchKey = `${filter}:${text}`;
   const { limit, loadMore } = usePaging(searchKey, PAGE_SIZE);
-  const kindLabels = useMemo(
-    () => ({
-      ...t('kinds', { returnObjects: true }),
-      ...t('records:values.formTemplate', { returnObjects: true }),
-    }),
-    [t],
-  );
-  const rows = useRetainedLocalQuery(searchDocuments, { filter, text, kindLabels, limit });
+  const rows = useRetainedLocalQuery(searchDocuments, { filter, text, language, limit });
   return {
     text,
     setText,

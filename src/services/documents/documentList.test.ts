@@ -11,15 +11,6 @@ import { recordPayment } from '../payments/payments';
 import { searchDocuments, type DocumentSearch } from './documentList';
 import { writeDocuments } from './documentTransaction';
 
-const KIND_LABELS = {
-  invoice: 'Rechnung',
-  cancellation: 'Storno',
-  sepaMandate: 'Mandat',
-  workOrder: 'Auftrag',
-  standardForm: 'Formular',
-  privacyReceipt: 'Datenschutz',
-};
-
 let fixture: DocumentFixture;
 
 // Lindenstraße 2 has 1 (cash), 2 (unpaid), 3 (paid), 4 (cancelled by 5), a draft and a form.
@@ -54,7 +45,6 @@ async function listNames(search: Partial<DocumentSearch>) {
   const rows = await searchDocuments(fixture.session.store.db, {
     filter: 'all',
     limit: 50,
-    kindLabels: KIND_LABELS,
     ...search,
   });
   return rows.map((row) =>
@@ -86,9 +76,38 @@ test.each([
   ['jäger lindenstr 2', []],
   ['datenschutz müller', ['formDoc']],
   ['storno', ['5']],
+  ['Stornorechnung', ['5']],
+  ['Rechnung Nr. U12-2-00003', ['3']],
+  ['Gebührenrechnung', []],
+  ['cancellation', []],
   ["% ' _", []],
 ])('the search %j yields %j', async (text, expected) => {
   expect(await listNames({ text })).toEqual(expected);
+});
+
+test('the English app finds an invoice by its printed German title', async () => {
+  expect(await listNames({ text: 'Stornorechnung', language: 'en' })).toEqual(['5']);
+});
+
+describe('forms in the English app', () => {
+  let formFixture: DocumentFixture;
+
+  beforeAll(async () => {
+    formFixture = await createDocumentFixture();
+    await formFixture.createSignedForm('sepaMandate', { iban: 'DE89370400440532013000' });
+    for (const subject of ['Schlüssel übergeben', 'Zugang zum Dach']) {
+      await formFixture.createSignedForm('standardForm', { subject, statement: 'Wie besprochen' });
+    }
+  });
+
+  test.each([
+    ['SEPA', { template: 'sepaMandate' }],
+    ['direct debit', { template: 'sepaMandate' }],
+    ['uebergeben Schluessel', { fields: { subject: 'Schlüssel übergeben' } }],
+  ])('the search %j yields %j', async (text, record) => {
+    const search = { filter: 'all', limit: 50, language: 'en', text } as const;
+    expect(await searchDocuments(formFixture.session.store.db, search)).toMatchObject([{ record }]);
+  });
 });
 
 test('sums the unpaid invoices', async () => {

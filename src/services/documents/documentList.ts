@@ -7,23 +7,23 @@ import { matchAllTerms } from '../../database/queries/searchConditions';
 import type { Database } from '../../database/schema';
 import { filterLocalFiles } from '../../database/sync/fileQueries';
 import { buildValueList } from '../../database/sync/recordRows';
-import type { DocumentEntity, DocumentFilter } from '../../documents/documentKind';
+import type { DocumentEntity, DocumentFilter, SearchLabels } from '../../documents/documentKind';
 import { DOCUMENT_KINDS, isSelfContained } from '../../documents/kinds';
 import type { Address } from '../../domain/addresses/addressFormat';
 import type { Mandate } from '../../domain/banking/mandates';
 import type { DocumentReference } from '../../domain/entities/email';
 import { ATTACHABLE_ENTITIES } from '../../domain/entities/email';
 import type { EntityRecord } from '../../domain/entities/registry';
-import type { FormTemplateName } from '../../domain/forms/formTemplates';
 import { buildSearchText, parseSearchQuery } from '../../domain/text/searchText';
+import type { Language } from '../../i18n/language';
 
 export interface DocumentSearch {
   filter: DocumentFilter;
   limit: number;
   propertyId?: string;
   text?: string;
-  /** The names by which the user knows the kinds of record that have no title. */
-  kindLabels?: Record<'invoice' | 'cancellation' | FormTemplateName, string>;
+  /** In which the list names the kinds of record that have no title. Defaults to German. */
+  language?: Language;
 }
 
 export type DocumentEntry = {
@@ -81,11 +81,12 @@ async function listEntries(
 ): Promise<DocumentEntry[]> {
   const filterCondition = DOCUMENT_KINDS[entity].filters[criteria.filter];
   if (!filterCondition) return [];
+  const searchConditions = await matchSearchTerms(db, entity, criteria);
   const records = await db
     .selectFrom(entity)
     .selectAll()
     .where(filterCondition)
-    .where(buildCondition(entity, criteria))
+    .where(buildCondition(entity, criteria, searchConditions))
     .orderBy(buildListedAt(entity), 'desc')
     .limit(criteria.limit)
     .execute();
@@ -97,9 +98,13 @@ function buildListedAt(table: DocumentEntity): RawBuilder<string> {
   return sql`coalesce(${sql.ref(`${table}.createdAt`)}, ${sql.ref(`${table}.updatedAt`)})`;
 }
 
-function buildCondition(table: DocumentEntity, criteria: Criteria): Expression<SqlBool> {
+function buildCondition(
+  table: DocumentEntity,
+  criteria: Criteria,
+  searchConditions: RawBuilder<SqlBool>[],
+): Expression<SqlBool> {
   const { recordId, propertyId, candidatePropertyIds } = criteria;
-  const conditions = [sql`1`, ...matchSearchTerms(table, criteria)];
+  const conditions = [sql`1`, ...searchConditions];
   if (recordId) conditions.push(sql`${sql.ref(`${table}.id`)} = ${recordId}`);
   if (propertyId) conditions.push(sql`${sql.ref(`${table}.propertyId`)} = ${propertyId}`);
   if (candidatePropertyIds) {
@@ -108,27 +113,41 @@ function buildCondition(table: DocumentEntity, criteria: Criteria): Expression<S
   return sql`${sql.join(conditions, sql` and `)}`;
 }
 
-/** Each term must occur in the record, in the label of its kind or in its property. */
-function matchSearchTerms(
+/** Each term must occur in the record, in one of its labels or in its property. */
+async function matchSearchTerms(
+  db: Database,
   table: DocumentEntity,
-  { text = '', kindLabels }: Criteria,
-): RawBuilder<SqlBool>[] {
-  const { labelKey = sql`''`, numberPattern } = DOCUMENT_KINDS[table];
-  return parseSearchQuery(text).terms.map((term) => {
+  { text = '', language = 'de' }: Criteria,
+): Promise<RawBuilder<SqlBool>[]> {
+  const { terms } = parseSearchQuery(text);
+  if (terms.length === 0) return [];
+  const { loadSearchLabels, numberPattern } = DOCUMENT_KINDS[table];
+  const labelSets = (await loadSearchLabels?.(language, db)) ?? [];
+  return terms.map((term) => {
     const matchesProperty = sql<SqlBool>`${sql.ref(`${table}.propertyId`)} in (
       select "id" from ${sql.table('property')}
       where ${matchAllTerms('property', { terms: [term], numbers: [] })})`;
     // The 2 of "Lindenstraße 2" must not match the 2 of U12-2-00017.
     if (term.isHouseNumber && numberPattern && !numberPattern.test(text)) return matchesProperty;
 
-    const matchingKinds = Object.entries(kindLabels ?? {})
-      .filter(([, label]) => buildSearchText([label]).includes(term.text))
-      .map(([name]) => name);
-    return sql`(
-      instr(${sql.ref(`${table}.searchText`)}, ${term.text})
-      or ${labelKey} in (${sql.join(matchingKinds)})
-      or ${matchesProperty})`;
+    const alternatives = [
+      sql`instr(${sql.ref(`${table}.searchText`)}, ${term.text})`,
+      ...labelSets.flatMap((labelSet) => matchLabels(labelSet, term.text) ?? []),
+      matchesProperty,
+    ];
+    return sql`(${sql.join(alternatives, sql` or `)})`;
   });
+}
+
+/** Null if no label contains `termText`, so that the search reads no further column. */
+function matchLabels(
+  { expression, labels }: SearchLabels,
+  termText: string,
+): RawBuilder<SqlBool> | null {
+  const values = labels
+    .filter(({ text }) => buildSearchText([text]).includes(termText))
+    .map(({ value }) => value);
+  return values.length > 0 ? sql`${expression} in (${sql.join(values)})` : null;
 }
 
 async function addDetails(db: Database, entries: DocumentEntry[]): Promise<DocumentRow[]> {
