@@ -66,7 +66,6 @@ interface MatterSource {
   table: EntityName;
   date: Sql;
   firstDeadline?: Sql;
-  periodEnd?: Sql;
   /** On a row of `table`. */
   condition: Sql;
   /** On that row as `finding`. */
@@ -78,14 +77,13 @@ function selectMatters({
   table,
   date,
   firstDeadline,
-  periodEnd,
   condition,
   isUnresolved,
 }: MatterSource): Sql {
   return sql`
     select propertyId, sourceId, matterType, periodEnd, date from (
       select propertyId, id as sourceId, ${sql.lit(matterType)} as matterType, ${date} as date,
-        ${periodEnd ?? null} as periodEnd, ${firstDeadline ?? null} as firstDeadline
+        null as periodEnd, ${firstDeadline ?? null} as firstDeadline
       from ${sql.table(table)} where ${condition}) as finding
     where ${isUnresolved}`;
 }

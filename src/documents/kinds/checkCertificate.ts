@@ -92,11 +92,11 @@ export const checkCertificateKind: ReportKind<CertificateRequest, CertificateCon
     const letterLocale = getLocale(language);
     const t = i18n.getFixedT(language, 'statutoryChecks', 'certificate');
     const locale = { ...letterLocale, t };
-    const { kind, usedForm } = content.share.lastPart;
+    const { kind, result, usedForm } = content.share.lastPart;
     const head = buildReportHead(letterLocale, CERTIFICATE_TYPES[kind], content.subject);
     return {
       ...head,
-      title: usedForm?.title ?? head.title,
+      title: usedForm && result !== 'refused' ? usedForm.title : head.title,
       body: [
         renderParagraph(formatGreeting(letterLocale, content.subject.recipient)),
         renderParagraph(t(`intros.${kind}`)),

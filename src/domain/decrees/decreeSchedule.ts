@@ -1,4 +1,5 @@
 import * as yup from 'yup';
+import { addDays } from '../dates/calendarDate';
 import { DAY_MS } from '../dates/durations';
 import type { Period } from '../dates/period';
 import { dateSchema } from '../entities/schemas';
@@ -104,11 +105,8 @@ export function findCreditedPeriod(
 }
 
 function getCreditStart({ firstDate }: Period, previousPeriod: Period | undefined): string {
-  const firstTime = Date.parse(firstDate);
   const gapDays = previousPeriod
-    ? (firstTime - Date.parse(previousPeriod.lastDate)) / DAY_MS - 1
+    ? (Date.parse(firstDate) - Date.parse(previousPeriod.lastDate)) / DAY_MS - 1
     : Infinity;
-  const earlyDays = Math.min(EARLY_CREDIT_DAYS, Math.floor(gapDays / 2));
-  // Several times faster than `addToDate`, and this runs for each period of each fireplace.
-  return new Date(firstTime - earlyDays * DAY_MS).toISOString().slice(0, 10);
+  return addDays(firstDate, -Math.min(EARLY_CREDIT_DAYS, Math.floor(gapDays / 2)));
 }

@@ -1,5 +1,5 @@
 import { groupItems } from '../collections/groupItems';
-import { addToDate } from '../dates/calendarDate';
+import { addDays } from '../dates/calendarDate';
 import type { Period } from '../dates/period';
 import type { EntityRecord } from '../entities/registry';
 import { isFireplaceInUse } from '../installations/fireplaceInUse';
@@ -43,7 +43,7 @@ export interface DecreeRecords {
 }
 
 export function getProofDeadline({ lastDate }: Pick<Period, 'lastDate'>): string {
-  return addToDate(lastDate, PROOF_DEADLINE_DAYS, 'days');
+  return addDays(lastDate, PROOF_DEADLINE_DAYS);
 }
 
 /** A property's periods that begin in `year`, in order. */
