@@ -35,7 +35,8 @@ function createConnection(database: Database.Database): SqliteConnection {
   return {
     async executeQuery<Row>(sql: string, parameters: readonly SqlValue[]) {
       const statement = database.prepare<SqlValue[], Row>(sql);
-      if (statement.reader) return statement.all(...parameters);
+      // The addon's array is from outside jest's realm, which fails a strict comparison.
+      if (statement.reader) return [...statement.all(...parameters)];
       statement.run(...parameters);
       return [];
     },

@@ -1,4 +1,4 @@
-import assert from 'node:assert';
+import assert from 'node:assert/strict';
 import type { Master } from '../../../server/banking/bankingTransaction';
 import { createDebitBatch } from '../../../server/banking/debits/debitBatches';
 import { buildDebitFile } from '../../../server/banking/debits/debitFile';

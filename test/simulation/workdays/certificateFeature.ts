@@ -1,4 +1,4 @@
-import assert from 'node:assert';
+import assert from 'node:assert/strict';
 import { listPropertyRecords } from '../../../src/database/queries/records';
 import { saveSweepSignature } from '../../../src/database/queries/sweepSignature';
 import { markRemainingOk } from '../../../src/domain/measurement/checkItems';

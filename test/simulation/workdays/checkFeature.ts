@@ -1,4 +1,4 @@
-import assert from 'node:assert';
+import assert from 'node:assert/strict';
 import { writeToDistrict } from '../../../server/sync/districtWriter';
 import { getRecord } from '../../../src/database/queries/records';
 import { listStatutoryChecks } from '../../../src/database/queries/statutoryChecks';

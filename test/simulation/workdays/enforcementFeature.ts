@@ -1,4 +1,4 @@
-import assert from 'node:assert';
+import assert from 'node:assert/strict';
 import { listFindings } from '../../../src/database/queries/audit';
 import { listMatters } from '../../../src/database/queries/matters';
 import { getRecord, listPropertyRecords } from '../../../src/database/queries/records';

@@ -1,4 +1,4 @@
-import assert from 'node:assert';
+import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 import { deliverEmail } from '../../../server/mail/deliverEmail';
 import type { EntityName } from '../../../src/domain/entities/registry';

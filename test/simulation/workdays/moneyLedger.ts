@@ -1,4 +1,4 @@
-import assert from 'node:assert';
+import assert from 'node:assert/strict';
 import { listCashDays } from '../../../src/database/queries/payments';
 import { groupItems } from '../../../src/domain/collections/groupItems';
 import { listShownCash } from '../../support/invoiceSteps';

@@ -1,4 +1,4 @@
-import assert from 'node:assert';
+import assert from 'node:assert/strict';
 import { listWaivers } from '../../../src/database/queries/billing';
 import { findCancellation, loadBillingRecords } from '../../../src/database/queries/invoices';
 import { getRecord } from '../../../src/database/queries/records';

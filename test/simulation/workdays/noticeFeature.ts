@@ -1,4 +1,4 @@
-import assert from 'node:assert';
+import assert from 'node:assert/strict';
 import { queueReminders } from '../../../server/notices/queueReminders';
 import { selectRecords } from '../../../server/sync/recordQueries';
 import { listPropertyRecords } from '../../../src/database/queries/records';

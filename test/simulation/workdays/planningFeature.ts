@@ -1,4 +1,4 @@
-import assert from 'node:assert';
+import assert from 'node:assert/strict';
 import { loadPlanInputs } from '../../../src/database/queries/planning';
 import { listStreets } from '../../../src/database/queries/streets';
 import { loadWorkSchedule } from '../../../src/database/queries/workSchedules';

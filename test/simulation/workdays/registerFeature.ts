@@ -1,4 +1,4 @@
-import assert from 'node:assert';
+import assert from 'node:assert/strict';
 import { getYear } from '../../../src/domain/decrees/recurrence';
 import { listBookEntries } from '../../../src/domain/register/registerEntry';
 import { closeYear } from '../../../src/services/register/closeYear';
