@@ -2,11 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { groupItems } from '../../src/domain/collections/groupItems';
 import { RECURRING_TASKS } from '../../src/domain/dueWork/dueWorkFields';
 import type { RecordBatch } from '../../src/domain/entities/registry';
-import {
-  buildVoid,
-  DATE_ONLY_SOURCES,
-  listEffectiveEntries,
-} from '../../src/domain/work/workEntries';
+import { listEffectiveRecords } from '../../src/domain/entities/voids';
+import { buildVoid, DATE_ONLY_SOURCES } from '../../src/domain/work/workEntries';
 import type { DistrictWriter } from '../sync/districtWriter';
 import { matchAny, selectRecords } from '../sync/recordQueries';
 import type { PlannedRecord } from './plan/planRecord';
@@ -33,7 +30,7 @@ export async function writeImportedWork(
     .where('source', 'in', DATE_ONLY_SOURCES)
     .execute();
   const entriesByKey = groupItems(
-    listEffectiveEntries(storedEntries),
+    listEffectiveRecords(storedEntries),
     ({ installationId, task }) => `${installationId}/${task}`,
   );
 

@@ -1,8 +1,8 @@
 import { fetchArchivePage, requestRestoration } from '../../src/api/recordArchiveApi';
 import { countDependents } from '../../src/database/queries/dependents';
 import { listPropertyRecords } from '../../src/database/queries/records';
-import { deriveRecordId } from '../../src/domain/entities/recordId';
 import { ENTITY_NAMES, type EntityName } from '../../src/domain/entities/registry';
+import { deriveVoidId } from '../../src/domain/entities/voids';
 import { ARCHIVED_ENTITIES } from '../../src/domain/recordArchive/recordArchive';
 import { omitFields } from '../../src/domain/sync/recordValues';
 import { findVersionState } from '../../src/services/documents/versionState';
@@ -170,7 +170,7 @@ describe('an undone visit', () => {
     await employee.createRecord('workEntry', {
       ...work,
       voidsId: id,
-      id: deriveRecordId(id, 'void'),
+      id: deriveVoidId(id),
     });
     await archiveRecord(reference);
   });

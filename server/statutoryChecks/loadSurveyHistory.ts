@@ -1,5 +1,5 @@
+import { listEffectiveRecords } from '../../src/domain/entities/voids';
 import type { SurveyHistory } from '../../src/domain/statutoryChecks/surveyHistory';
-import { listEffectiveEntries } from '../../src/domain/work/workEntries';
 import type { ServerDatabase } from '../database/database';
 import { selectRecords } from '../sync/recordQueries';
 
@@ -17,8 +17,8 @@ export async function loadSurveyHistory(
     .where('task', '=', 'survey')
     .execute();
   return {
-    checks: listEffectiveEntries(checks),
-    entries: listEffectiveEntries(entries),
+    checks: listEffectiveRecords(checks),
+    entries: listEffectiveRecords(entries),
     installations: await selectRecords(db, 'installation')
       .where('propertyId', '=', propertyId)
       .execute(),

@@ -1,5 +1,5 @@
 import { selectRecords } from '../../server/sync/recordQueries';
-import { listEffectiveEntries } from '../../src/domain/work/workEntries';
+import { listEffectiveRecords } from '../../src/domain/entities/voids';
 import { undoVisit } from '../../src/services/visits/visitActions';
 import { logInTestAccount } from '../support/testAccounts';
 import type { TestDevice } from '../support/testDevice';
@@ -36,7 +36,7 @@ const listDeviceEntries = () =>
 const listIds = (records: { id: string }[]) => records.map(({ id }) => id);
 
 async function listWorkOf(visit: { id: string }) {
-  const entries = listEffectiveEntries(await listOnServer('workEntry'));
+  const entries = listEffectiveRecords(await listOnServer('workEntry'));
   return entries.filter(({ visitId }) => visitId === visit.id);
 }
 

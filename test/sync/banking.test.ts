@@ -12,9 +12,10 @@ import { countUnsentMoneyRecords } from '../../src/database/queries/unsentMoney'
 import type { DatevSettings } from '../../src/domain/banking/datevSettings';
 import { buildRecipient } from '../../src/domain/documents/parties';
 import type { EntityRecord } from '../../src/domain/entities/registry';
+import { listEffectiveRecords } from '../../src/domain/entities/voids';
 import type { InvoiceDraft } from '../../src/domain/invoices/invoiceDraft';
 import { negateAmount } from '../../src/domain/invoices/invoiceTotals';
-import { buildVoid, listEffectivePayments } from '../../src/domain/payments/payments';
+import { buildVoid } from '../../src/domain/payments/payments';
 import {
   createDebitBatch,
   recordDebitReturn,
@@ -430,7 +431,7 @@ describe('a batch in the statement', () => {
   it('is expected again, without any payment, once a lone return is undone', async () => {
     await importEntries([returned]);
     await undoBooking(master, (await listBookings())[0].id);
-    expect(listEffectivePayments(await listPayments())).toEqual([]);
+    expect(listEffectiveRecords(await listPayments())).toEqual([]);
     expect(await listInCollection()).toHaveLength(2);
   });
 

@@ -10,11 +10,11 @@ import { splitIntoChunks } from '../../../src/domain/collections/splitIntoChunks
 import { toLocalDate } from '../../../src/domain/dates/calendarDate';
 import { deriveRecordId } from '../../../src/domain/entities/recordId';
 import type { EntityValues, RecordBatch } from '../../../src/domain/entities/registry';
+import { deriveVoidId, listEffectiveRecords } from '../../../src/domain/entities/voids';
 import { AppError } from '../../../src/domain/errors/appError';
 import { negateAmount } from '../../../src/domain/invoices/invoiceTotals';
 import { listFieldValues } from '../../../src/domain/sync/recordReader';
 import { listFieldNames, pickFields } from '../../../src/domain/sync/recordValues';
-import { listEffectiveEntries } from '../../../src/domain/work/workEntries';
 import type { WriteContext } from '../../sync/listeners';
 import { matchAny } from '../../sync/recordQueries';
 import { loadBookingDates, selectUnpaidInvoices } from '../bankingQueries';
@@ -66,7 +66,7 @@ export function withdrawDebitBatch(
   return runBankingTransaction(context, master, async (transaction) => {
     const { writer, readRecords } = transaction;
     await getRecord(readRecords, 'debitBatch', batchId);
-    const collections = listEffectiveEntries(
+    const collections = listEffectiveRecords(
       await readRecords('debitCollection', { batchId: [batchId] }),
     );
     const { credit } = await loadBookingDates(transaction, collections);
@@ -75,7 +75,7 @@ export function withdrawDebitBatch(
       invoiceId: listFieldValues(collections, 'invoiceId'),
       method: ['directDebit'],
     });
-    if (credit.size > 0 || listEffectiveEntries(payments).length > 0) {
+    if (credit.size > 0 || listEffectiveRecords(payments).length > 0) {
       throw new AppError('debitBatchExecuted', `The bank has executed debitBatch ${batchId}`);
     }
     await writer.insertRecords({ debitCollection: collections.map(buildVoid) });
@@ -121,7 +121,7 @@ function buildVoid(collection: Collection): NewCollections[number] {
   const values = pickFields(collection, listFieldNames('debitCollection'));
   return {
     ...(values as EntityValues<'debitCollection'>),
-    id: deriveRecordId(collection.id, 'void'),
+    id: deriveVoidId(collection.id),
     amount: negateAmount(collection.amount),
     voidsId: collection.id,
   };

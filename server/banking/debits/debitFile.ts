@@ -12,10 +12,10 @@ import {
 } from '../../../src/domain/banking/mandates';
 import { toTimestamp } from '../../../src/domain/dates/calendarDate';
 import type { EntityRecord } from '../../../src/domain/entities/registry';
+import { listEffectiveRecords } from '../../../src/domain/entities/voids';
 import { AppError } from '../../../src/domain/errors/appError';
 import { listFieldValues } from '../../../src/domain/sync/recordReader';
 import { transliterateText } from '../../../src/domain/text/transliterate';
-import { listEffectiveEntries } from '../../../src/domain/work/workEntries';
 import type { ServerDatabase } from '../../database/database';
 import { iterateInSlices } from '../../scheduling/timeSlices';
 import { createRecordReader } from '../../sync/recordReader';
@@ -35,7 +35,7 @@ export async function buildDebitFile(
 ): Promise<string> {
   const readRecords = createRecordReader(db, districtId);
   const batch = await getRecord(readRecords, 'debitBatch', batchId);
-  const collections = listEffectiveEntries(
+  const collections = listEffectiveRecords(
     await readRecords('debitCollection', { batchId: [batchId] }),
   ).sort((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1));
   if (collections.length === 0) {

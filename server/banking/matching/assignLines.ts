@@ -2,10 +2,10 @@ import Decimal from 'decimal.js';
 import type { Collection } from '../../../src/domain/banking/mandates';
 import type { LineAssignment, StatementLine } from '../../../src/domain/banking/statements';
 import { groupItems } from '../../../src/domain/collections/groupItems';
+import { listEffectiveRecords } from '../../../src/domain/entities/voids';
 import { AppError } from '../../../src/domain/errors/appError';
 import { sumPayments } from '../../../src/domain/payments/payments';
 import { listFieldValues } from '../../../src/domain/sync/recordReader';
-import { listEffectiveEntries } from '../../../src/domain/work/workEntries';
 import { iterateInSlices } from '../../scheduling/timeSlices';
 import type { WriteContext } from '../../sync/listeners';
 import { loadBookingDates } from '../bankingQueries';
@@ -35,7 +35,7 @@ export function assignLines(
     const allReceivables = await loadReceivables(transaction, chosenIds);
     const ledger = new Ledger(transaction, allReceivables);
     const invoices = [...allReceivables.keys()];
-    const collections = listEffectiveEntries(
+    const collections = listEffectiveRecords(
       await readRecords('debitCollection', {
         propertyId: listFieldValues(invoices, 'propertyId'),
         invoiceId: listFieldValues(invoices, 'id'),

@@ -10,9 +10,9 @@ import type { StatementLine } from '../../../src/domain/banking/statements';
 import { groupItems } from '../../../src/domain/collections/groupItems';
 import { addToDate } from '../../../src/domain/dates/calendarDate';
 import type { Period } from '../../../src/domain/dates/period';
+import { listEffectiveRecords } from '../../../src/domain/entities/voids';
 import { sumAmounts } from '../../../src/domain/invoices/invoiceTotals';
 import { listFieldValues } from '../../../src/domain/sync/recordReader';
-import { listEffectiveEntries } from '../../../src/domain/work/workEntries';
 import { mapInSlices } from '../../scheduling/timeSlices';
 import { matchAny, selectRecords } from '../../sync/recordQueries';
 import { loadBookingDates, type BookingDates } from '../bankingQueries';
@@ -59,7 +59,7 @@ export async function loadDebitMatcher(
       date between ${addToDate(firstDate, -RETURN_DAYS.after, 'days')}
         and ${addToDate(lastDate, RETURN_DAYS.before, 'days')}
       or replace("invoiceNumber", '-', '') = ${matchAny(returnedNumbers)}))`;
-  const collections = listEffectiveEntries(
+  const collections = listEffectiveRecords(
     await selectRecords(db, 'debitCollection').where(isInCandidateBatch).execute(),
   );
   return new DebitMatcher(collections, await loadBookingDates(transaction, collections));

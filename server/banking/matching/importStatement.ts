@@ -8,9 +8,9 @@ import type {
   StatementResult,
 } from '../../../src/domain/banking/statements';
 import type { Period } from '../../../src/domain/dates/period';
+import { listEffectiveRecords } from '../../../src/domain/entities/voids';
 import { negateAmount } from '../../../src/domain/invoices/invoiceTotals';
 import { listFieldValues } from '../../../src/domain/sync/recordReader';
-import { listEffectiveEntries } from '../../../src/domain/work/workEntries';
 import { iterateInSlices } from '../../scheduling/timeSlices';
 import type { WriteContext } from '../../sync/listeners';
 import {
@@ -112,7 +112,7 @@ async function listNewLines(
   const { readRecords, districtId } = transaction;
   const debits = await loadDebitMatcher(transaction, lines, period);
   const bookings = await readRecords('bankBooking', { date: listFieldValues(lines, 'date') });
-  const bookingsByLine = await pairLines(lines, listEffectiveEntries(bookings));
+  const bookingsByLine = await pairLines(lines, listEffectiveRecords(bookings));
   for (const [line, booking] of bookingsByLine)
     debits.claimCollections(line, booking.collectionIds);
   const unbookedLines = lines.filter((line) => !bookingsByLine.has(line));

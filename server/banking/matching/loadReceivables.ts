@@ -5,8 +5,9 @@ import { splitIntoChunks } from '../../../src/domain/collections/splitIntoChunks
 import { addToDate } from '../../../src/domain/dates/calendarDate';
 import type { Period } from '../../../src/domain/dates/period';
 import type { EntityRecord } from '../../../src/domain/entities/registry';
+import { listEffectiveRecords } from '../../../src/domain/entities/voids';
 import { buildAccounts, listCountedPayments } from '../../../src/domain/payments/invoiceAccount';
-import { listEffectivePayments, sumPayments } from '../../../src/domain/payments/payments';
+import { sumPayments } from '../../../src/domain/payments/payments';
 import { listFieldValues } from '../../../src/domain/sync/recordReader';
 import { iterateInSlices, mapInSlices } from '../../scheduling/timeSlices';
 import { matchAny } from '../../sync/recordQueries';
@@ -71,7 +72,7 @@ export async function loadReceivables(
     if (!account) continue;
     const { invoicesInForce } = account;
     const inForce = invoicesInForce.includes(invoice) ? invoice : invoicesInForce[0];
-    const payments = listEffectivePayments(
+    const payments = listEffectiveRecords(
       inForce ? listCountedPayments(account, inForce.id) : account.payments,
     );
     const receivable = receivablesByOwner.get(inForce ?? account) ?? {

@@ -1,13 +1,9 @@
 import type { OpenLine } from '../../../src/domain/banking/statements';
-import { deriveRecordId } from '../../../src/domain/entities/recordId';
 import type { EntityRecord } from '../../../src/domain/entities/registry';
+import { deriveVoidId, hasVoid, listEffectiveRecords } from '../../../src/domain/entities/voids';
 import { AppError } from '../../../src/domain/errors/appError';
 import { negateAmount } from '../../../src/domain/invoices/invoiceTotals';
-import {
-  buildVoid,
-  listEffectivePayments,
-  type Payment,
-} from '../../../src/domain/payments/payments';
+import { buildVoid, type Payment } from '../../../src/domain/payments/payments';
 import type { WriteContext } from '../../sync/listeners';
 import { loadBookingDates, loadConfirmedIds } from '../bankingQueries';
 import {
@@ -33,7 +29,7 @@ export function undoBooking(
     const booking = await getRecord(readRecords, 'bankBooking', bookingId);
     const { date, amount } = booking;
     const bookingsOfDay = await readRecords('bankBooking', { date: [date] });
-    if (booking.voidsId || bookingsOfDay.some(({ voidsId }) => voidsId === bookingId)) {
+    if (booking.voidsId || hasVoid(bookingsOfDay, bookingId)) {
       throw new AppError('bookingUndone', `bankBooking ${bookingId} is a void or voided`);
     }
     const collections = await readRecords('debitCollection', { id: booking.collectionIds });
@@ -44,7 +40,7 @@ export function undoBooking(
 
     const payments = await listAddedPayments(transaction, booking);
     const bookingVoid = {
-      id: deriveRecordId(bookingId, 'void'),
+      id: deriveVoidId(bookingId),
       voidsId: bookingId,
       date,
       amount: negateAmount(amount),
@@ -80,8 +76,8 @@ async function listAddedPayments(
     bankBookingId: [booking.id],
   });
   const creditIds = booking.collectionIds.map((id) => deriveImpliedCreditId(booking.id, id));
-  const voidIds = creditIds.map((id) => deriveRecordId(id, 'void'));
-  const credits = listEffectivePayments(
+  const voidIds = creditIds.map((id) => deriveVoidId(id));
+  const credits = listEffectiveRecords(
     await readRecords('payment', { id: [...creditIds, ...voidIds] }),
   );
   const confirmedIds = await loadConfirmedIds(transaction, credits);

@@ -14,6 +14,7 @@ import {
 import { getPlannedIntervalMonths } from '../../../src/domain/dueWork/intervals';
 import { deriveRecordId } from '../../../src/domain/entities/recordId';
 import { buildValues } from '../../../src/domain/entities/validation';
+import { hasVoid } from '../../../src/domain/entities/voids';
 import type { ListedPeriods } from '../../../src/domain/import/customerList';
 import type { PlannedFireplace } from './planInstallations';
 import type { PlannedRecord } from './planRecord';
@@ -103,7 +104,7 @@ function planDecree(jobs: ListedJob[], unitId: string | null, house: PlannedHous
   );
   const id = deriveRecordId(property.id, `decree/${issuedOn}/${jobKeys.sort().join()}`);
   const untouched = { entity: 'decree', id, values: {} } as const;
-  if (decrees.some(({ voidsId }) => voidsId === id)) return { ...untouched, outcome: 'skipped' };
+  if (hasVoid(decrees, id)) return { ...untouched, outcome: 'skipped' };
 
   const current = findCurrentDecree(decrees, unitId);
   const isCorrection = current?.origin === 'import' && current.issuedOn === issuedOn;

@@ -1,6 +1,6 @@
 import { createDocumentFixture, ITEMS } from '../../../test/support/documentFixture';
 import { deriveRecordId } from '../../domain/entities/recordId';
-import { listEffectivePayments } from '../../domain/payments/payments';
+import { listEffectiveRecords } from '../../domain/entities/voids';
 import { listPropertyRecords } from '../queries/records';
 import { enqueueOperations } from '../sync/operationQueue';
 import { convertPaidInvoices } from './payments';
@@ -52,7 +52,7 @@ describe.each([
 ])('the queued payment dates %j', (dates, expectedDates) => {
   test(`leave the payments [${expectedDates}]`, async () => {
     const { payments } = await convertPaymentDates(dates);
-    expect(listEffectivePayments(payments).map(({ date }) => date)).toEqual(expectedDates);
+    expect(listEffectiveRecords(payments).map(({ date }) => date)).toEqual(expectedDates);
   });
 
   test("queue a payment with the id of the server's migration", async () => {

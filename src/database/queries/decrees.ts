@@ -10,6 +10,7 @@ import {
 } from '../../domain/decrees/proposeDecree';
 import type { AnnualPeriod } from '../../domain/decrees/recurrence';
 import type { EntityRecord } from '../../domain/entities/registry';
+import { hasVoid } from '../../domain/entities/voids';
 import type { Database } from '../schema';
 import { loadAddressBook } from './contacts';
 import { sortInstallations } from './propertyFile';
@@ -108,7 +109,7 @@ export async function listOutsideProofs(db: Database, propertyId: string): Promi
     .map((proof) => ({
       ...proof,
       tasks: [...new Set(proof.workEntryIds.flatMap((id) => tasksByEntryId.get(id) ?? []))],
-      isVoided: proofs.some(({ voidsId }) => voidsId === proof.id),
+      isVoided: hasVoid(proofs, proof.id),
     }));
 }
 

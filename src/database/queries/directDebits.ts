@@ -6,7 +6,7 @@ import {
   type DebitItem,
 } from '../../domain/banking/directDebits';
 import type { Collection } from '../../domain/banking/mandates';
-import { listEffectiveEntries } from '../../domain/work/workEntries';
+import { listEffectiveRecords } from '../../domain/entities/voids';
 import type { Database } from '../schema';
 import { buildValueList } from '../sync/recordRows';
 import { IS_UNPAID } from './invoices';
@@ -48,7 +48,7 @@ export async function findInvoiceCollection(
   propertyId: string,
   invoiceId: string,
 ): Promise<(Collection & { state: CollectionState }) | null> {
-  const collections = listEffectiveEntries(
+  const collections = listEffectiveRecords(
     await listPropertyRecords(db, 'debitCollection', propertyId),
   );
   if (collections.length === 0) return null;

@@ -6,8 +6,8 @@ import {
 } from '../../domain/enforcement/steps';
 import type { ReportType } from '../../domain/entities/document';
 import { ENFORCEMENT_STAGES } from '../../domain/entities/enforcementStep';
+import { listEffectiveRecords } from '../../domain/entities/voids';
 import { getDeliveryStatus, isDelivered } from '../../domain/mail/delivery';
-import { listEffectiveEntries } from '../../domain/work/workEntries';
 import type { Database } from '../schema';
 import { listPropertyRecords } from './records';
 
@@ -45,7 +45,7 @@ export async function loadEnforcementSteps(
   const getSortKey = ({ date, stage, createdAt, id }: Step): string =>
     [date, ENFORCEMENT_STAGES.indexOf(stage), createdAt, id].join(' ');
   return {
-    steps: listEffectiveEntries([...storedSteps, ...legacySteps]).sort((first, second) =>
+    steps: listEffectiveRecords([...storedSteps, ...legacySteps]).sort((first, second) =>
       getSortKey(first) < getSortKey(second) ? -1 : 1,
     ),
     queuedSteps: emails

@@ -7,7 +7,7 @@ import {
   type Finding,
 } from '../../domain/enforcement/findings';
 import { buildMatter, type Matter } from '../../domain/enforcement/matter';
-import { listEffectiveEntries } from '../../domain/work/workEntries';
+import { listEffectiveRecords } from '../../domain/entities/voids';
 import type { Database } from '../schema';
 import { loadEnforcementSteps } from './enforcementSteps';
 import { listMissingProofs } from './missingProofs';
@@ -48,7 +48,7 @@ async function listFindings(
     ...energyLawChecks.flatMap(listEnergyLawFindings),
     ...installations.flatMap((installation) => listOldApplianceFindings(installation, today)),
     ...missingProofs,
-    ...listEffectiveEntries(statutoryChecks).flatMap((check) =>
+    ...listEffectiveRecords(statutoryChecks).flatMap((check) =>
       listCheckFindings(check, installations, defects),
     ),
   ];

@@ -2,6 +2,7 @@ import { sql, type SqlBool } from 'kysely';
 import type { AccountUser } from '../../domain/account/account';
 import { groupItems } from '../../domain/collections/groupItems';
 import type { EntityRecord } from '../../domain/entities/registry';
+import { listEffectiveRecords } from '../../domain/entities/voids';
 import { subtractAmount } from '../../domain/invoices/invoiceTotals';
 import {
   buildAccounts,
@@ -9,7 +10,7 @@ import {
   listCountedPayments,
   type InvoiceAccount,
 } from '../../domain/payments/invoiceAccount';
-import { listEffectivePayments, sumPayments, type Payment } from '../../domain/payments/payments';
+import { sumPayments, type Payment } from '../../domain/payments/payments';
 import type { Database } from '../schema';
 import { findRecord, listPropertyRecords } from './records';
 
@@ -51,7 +52,7 @@ export async function loadCarriedPayments(
 ): Promise<Payment[]> {
   if (!replacesInvoiceId) return [];
   const account = (await loadAccounts(db, propertyId)).get(replacesInvoiceId);
-  const payments = account ? listEffectivePayments(listCarriedPayments(account)) : [];
+  const payments = account ? listEffectiveRecords(listCarriedPayments(account)) : [];
   return sumPayments(payments) === '0.00' ? [] : payments;
 }
 

@@ -1,5 +1,6 @@
 import { indexByProperty } from '../../domain/collections/indexByProperty';
 import type { EntityRecord } from '../../domain/entities/registry';
+import { listEffectiveRecords } from '../../domain/entities/voids';
 import { lacksDecree } from '../../domain/statutoryChecks/checkDecrees';
 import type { CheckedHouse } from '../../domain/statutoryChecks/checkFindings';
 import {
@@ -7,7 +8,6 @@ import {
   type StatutoryCheck,
   type SurveyHistory,
 } from '../../domain/statutoryChecks/surveyHistory';
-import { listEffectiveEntries } from '../../domain/work/workEntries';
 import type { Database } from '../schema';
 import { listContacts } from './contacts';
 import { sortInstallations } from './propertyFile';
@@ -27,7 +27,7 @@ export async function listStatutoryChecks(
     .orderBy('date')
     .orderBy('createdAt')
     .execute();
-  return listEffectiveEntries(checks);
+  return listEffectiveRecords(checks);
 }
 
 /** The last record of each survey or acceptance after which an owner has got no decree. */

@@ -1,9 +1,6 @@
 import { summarizeDecrees } from '../../domain/decrees/decreeHistory';
-import {
-  isEntryOfVisit,
-  listEffectiveEntries,
-  type WorkEntry,
-} from '../../domain/work/workEntries';
+import { listEffectiveRecords } from '../../domain/entities/voids';
+import { isEntryOfVisit, type WorkEntry } from '../../domain/work/workEntries';
 import type { Inventory } from '../../domain/work/workTargets';
 import type { Database } from '../schema';
 import { listPropertyRecords } from './records';
@@ -21,7 +18,7 @@ export async function listWorkEntries(
     .orderBy('date')
     .orderBy('createdAt')
     .execute();
-  return listEffectiveEntries(entries);
+  return listEffectiveRecords(entries);
 }
 
 /** The work of the appointment's visits, oldest first. */

@@ -7,6 +7,7 @@ import { isTranscribed, type Decree } from '../../domain/decrees/decreeHistory';
 import type { DecreeRow } from '../../domain/decrees/decreeRow';
 import { createDecreeText } from '../../domain/decrees/decreeText';
 import { getFrequency } from '../../domain/decrees/recurrence';
+import { hasVoid } from '../../domain/entities/voids';
 import { AppError } from '../../domain/errors/appError';
 import { html, type Content } from '../../domain/text/html';
 import { joinDetails } from '../../domain/text/joinDetails';
@@ -62,7 +63,7 @@ export const decreeKind: ReportKind<{ decreeId: string }, DecreeContent> = {
 };
 
 async function isVoided(db: Database, { id, propertyId }: Decree): Promise<boolean> {
-  return (await listDecrees(db, propertyId)).some(({ voidsId }) => voidsId === id);
+  return hasVoid(await listDecrees(db, propertyId), id);
 }
 
 function getTranslator({ language }: Locale): TFunction<'decrees'> {

@@ -2,12 +2,12 @@ import { findRecord, getRecord, listPropertyRecords } from '../../database/queri
 import type { Database } from '../../database/schema';
 import { listAddressLines } from '../../domain/documents/parties';
 import type { EntityRecord } from '../../domain/entities/registry';
+import { listEffectiveRecords } from '../../domain/entities/voids';
 import { AppError } from '../../domain/errors/appError';
 import { subtractAmount, sumAmounts } from '../../domain/invoices/invoiceTotals';
 import { buildDebtorRecipient } from '../../domain/reminders/debtorRecipient';
 import type { Reminder } from '../../domain/reminders/reminderRecords';
 import { html, type Content } from '../../domain/text/html';
-import { listEffectiveEntries } from '../../domain/work/workEntries';
 import type { ReportKind } from '../documentKind';
 import { getInvoiceTitle } from '../documentTitle';
 import { renderFacts, renderParagraph, renderTable } from '../frame/blocks';
@@ -102,7 +102,7 @@ export const collectionRequestKind: ReminderKind = {
 
 async function loadClaim(db: Database, reminderId: string): Promise<Claim> {
   const reminder = await getRecord(db, 'reminder', reminderId);
-  const reminders = listEffectiveEntries(
+  const reminders = listEffectiveRecords(
     await listPropertyRecords(db, 'reminder', reminder.propertyId),
   );
   if (!reminders.some(({ id }) => id === reminderId)) {

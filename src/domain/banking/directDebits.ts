@@ -1,9 +1,10 @@
 import Decimal from 'decimal.js';
 import type { EntityRecord } from '../entities/registry';
+import { listEffectiveRecords } from '../entities/voids';
 import { loadBilledTwiceIds } from '../invoices/flaggedInvoices';
 import { subtractAmount, sumAmounts } from '../invoices/invoiceTotals';
 import { buildAccounts, type InvoiceAccount } from '../payments/invoiceAccount';
-import { listEffectivePayments, type Payment } from '../payments/payments';
+import { type Payment } from '../payments/payments';
 import { listFieldValues, type RecordReader } from '../sync/recordReader';
 import { getEarliestCollectionDate } from './collectionDates';
 import { getMandateState, loadMandateRecords, type Collection, type Mandate } from './mandates';
@@ -48,7 +49,7 @@ export function getCollectionState(
   collection: Collection,
   payments: readonly Payment[],
 ): CollectionState {
-  const effectivePayments = listEffectivePayments(payments);
+  const effectivePayments = listEffectiveRecords(payments);
   const debits = effectivePayments.filter(
     ({ method, invoiceId }) => method === 'directDebit' && invoiceId === collection.invoiceId,
   );

@@ -3,9 +3,9 @@ import { addToDate, toLocalDate } from '../dates/calendarDate';
 import { verifyRecipientContact } from '../documents/addressee';
 import type { Recipient } from '../documents/parties';
 import type { EntityRecord } from '../entities/registry';
+import { listEffectiveRecords } from '../entities/voids';
 import { listFieldValues, type RecordFilter, type RecordReader } from '../sync/recordReader';
 import { buildSearchText } from '../text/searchText';
-import { listEffectiveEntries } from '../work/workEntries';
 import { isMandateReference, isSepaIban, normalizeIdentifier } from './bankIdentifiers';
 
 type Contact = EntityRecord<'contact'>;
@@ -97,7 +97,7 @@ export async function loadMandateRecords(
   const propertyId = listFieldValues(forms, 'propertyId');
   const contacts = await readRecords('contact', { propertyId });
   const revocations = await readRecords('mandateRevocation', { propertyId });
-  const collections = listEffectiveEntries(await readRecords('debitCollection', { propertyId }));
+  const collections = listEffectiveRecords(await readRecords('debitCollection', { propertyId }));
 
   const contactsByPropertyId = groupItems(contacts, (contact) => contact.propertyId);
   const revocationDates = new Map(revocations.map(({ mandateId, date }) => [mandateId, date]));

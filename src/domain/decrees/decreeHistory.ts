@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import type { EntityRecord } from '../entities/registry';
-import { listEffectiveEntries } from '../work/workEntries';
+import { listEffectiveRecords } from '../entities/voids';
 import { findDecreeRow, listRowInstallationIds, type DecreeRow } from './decreeRow';
 import { DECREED_TASKS, type DecreedTask, type DecreeSchedule } from './decreeSchedule';
 import { pickRecurrence } from './recurrence';
@@ -24,7 +24,7 @@ export function getRecordingDate(decree: Decree): string {
  */
 export function listEffectiveDecrees(decrees: readonly Decree[]): Decree[] {
   const decreesById = new Map(decrees.map((decree) => [decree.id, decree]));
-  return listEffectiveEntries(decrees)
+  return listEffectiveRecords(decrees)
     .map((decree) => ({ decree, sortKey: buildSortKey(decree, decreesById) }))
     .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
     .map(({ decree }) => decree);

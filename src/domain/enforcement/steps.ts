@@ -6,6 +6,7 @@ import { MATTER_TYPES, type EnforcementStage } from '../entities/enforcementStep
 import { deriveRecordId } from '../entities/recordId';
 import type { EntityRecord, EntityValues } from '../entities/registry';
 import { dateSchema, uuidSchema } from '../entities/schemas';
+import { deriveVoidId } from '../entities/voids';
 
 type StoredDocument = EntityRecord<'document'>;
 type StepValues = EntityValues<'enforcementStep'>;
@@ -117,7 +118,7 @@ export function buildStepVoid(step: Step, userId: string, createdAt: string): St
   return {
     ...toMatterKey(step),
     ...values,
-    id: deriveRecordId(id, 'void'),
+    id: deriveVoidId(id),
     voidsId: id,
     userId,
     createdAt,

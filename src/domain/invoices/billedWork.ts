@@ -1,7 +1,8 @@
 import type { EntityRecord } from '../entities/registry';
+import { listEffectiveRecords } from '../entities/voids';
 import { listInvoicesInForce } from '../payments/invoiceAccount';
 import { isStatutoryTask } from '../statutoryChecks/statutoryTasks';
-import { isEntryOfVisit, listEffectiveEntries, type WorkEntry } from '../work/workEntries';
+import { isEntryOfVisit, type WorkEntry } from '../work/workEntries';
 import type { InvoiceItem } from './invoiceTotals';
 
 type Invoice = EntityRecord<'invoice'>;
@@ -32,7 +33,7 @@ export const BILLABLE_SOURCES: readonly WorkEntry['source'][] = [
 export function listUnbilledWork(records: BillingRecords): WorkEntry[] {
   const settledIds = new Set([
     ...listInvoicesInForce(records.invoices).flatMap((invoice) => listBilledIds(invoice, records)),
-    ...listEffectiveEntries(records.waivers).flatMap(({ workEntryIds }) => workEntryIds),
+    ...listEffectiveRecords(records.waivers).flatMap(({ workEntryIds }) => workEntryIds),
   ]);
   return records.entries.filter(
     ({ id, source }) => BILLABLE_SOURCES.includes(source) && !settledIds.has(id),

@@ -1,8 +1,9 @@
 import Decimal from 'decimal.js';
 import { groupItems } from '../collections/groupItems';
 import type { EntityRecord } from '../entities/registry';
+import { listEffectiveRecords } from '../entities/voids';
 import { subtractAmount, sumAmounts } from '../invoices/invoiceTotals';
-import { listEffectivePayments, sumPayments, type Payment } from './payments';
+import { sumPayments, type Payment } from './payments';
 
 type Invoice = EntityRecord<'invoice'>;
 
@@ -95,7 +96,7 @@ export function summarizePayments(
 ): Pick<Invoice, 'paidOn' | 'paidAmount'> {
   let paidAmount = '0.00';
   let paidOn: string | null = null;
-  for (const { amount, date } of listEffectivePayments(payments)) {
+  for (const { amount, date } of listEffectiveRecords(payments)) {
     paidAmount = sumAmounts([paidAmount, amount]);
     paidOn = coversTotal(paidAmount, total) ? (paidOn ?? date) : null;
   }

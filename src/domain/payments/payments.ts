@@ -1,8 +1,8 @@
 import { toLocalDate } from '../dates/calendarDate';
 import { deriveRecordId } from '../entities/recordId';
 import type { EntityRecord, EntityValues } from '../entities/registry';
+import { deriveVoidId, listEffectiveRecords } from '../entities/voids';
 import { negateAmount, sumAmounts } from '../invoices/invoiceTotals';
-import { listEffectiveEntries } from '../work/workEntries';
 
 export type Payment = EntityValues<'payment'> & { id: string };
 
@@ -24,16 +24,11 @@ export function sumPayments(payments: readonly Pick<Payment, 'amount'>[]): strin
   return sumAmounts(payments.map(({ amount }) => amount));
 }
 
-/** The payments that count: neither voids nor voided. */
-export function listEffectivePayments<Item extends Payment>(payments: readonly Item[]): Item[] {
-  return listEffectiveEntries(payments);
-}
-
 /** Its id derives from `payment`, so it counts once however many devices write it. */
 export function buildVoid(payment: Payment, createdAt: string | null): Payment {
   const { id, propertyId, invoiceId, invoiceNumber, amount, date, method, userId } = payment;
   return {
-    id: deriveRecordId(id, 'void'),
+    id: deriveVoidId(id),
     propertyId,
     invoiceId,
     invoiceNumber,
@@ -71,7 +66,7 @@ export type PaymentEntry = Payment & { isVoided: boolean };
 
 /** For display: a void is no entry of its own, and marks the payment that it takes back. */
 export function listPaymentEntries(payments: readonly Payment[]): PaymentEntry[] {
-  const effectivePayments = new Set(listEffectivePayments(payments));
+  const effectivePayments = new Set(listEffectiveRecords(payments));
   return payments
     .filter(({ voidsId }) => voidsId === null)
     .map((payment) => ({ ...payment, isVoided: !effectivePayments.has(payment) }));

@@ -1,9 +1,9 @@
 import { addToDate, toLocalDate } from '../dates/calendarDate';
 import type { EntityRecord } from '../entities/registry';
 import type { ReminderStage } from '../entities/reminder';
+import { listEffectiveRecords } from '../entities/voids';
 import { hasAttachment, isDelivered } from '../mail/delivery';
 import { sumOpenAmounts } from '../payments/invoiceAccount';
-import { listEffectiveEntries } from '../work/workEntries';
 import type { Reminder } from './reminderRecords';
 
 type Invoice = EntityRecord<'invoice'>;
@@ -65,7 +65,7 @@ function describeOverdueInvoice(
 ): OverdueInvoice {
   const stages = invoice.isStatutoryFee ? FEE_STAGES : FREE_WORK_STAGES;
   const lastReminder =
-    listEffectiveEntries(records.reminders)
+    listEffectiveRecords(records.reminders)
       .filter(({ invoiceId }) => invoiceId === invoice.id)
       .sort((first, second) => stages.indexOf(first.stage) - stages.indexOf(second.stage))
       .at(-1) ?? null;

@@ -1,12 +1,12 @@
 import Decimal from 'decimal.js';
 import type { EntityRecord } from '../entities/registry';
+import { hasVoid, listEffectiveRecords } from '../entities/voids';
 import {
   groupRelatedInvoices,
   listInvoicesInForce,
   sumOpenAmounts,
 } from '../payments/invoiceAccount';
 import type { RecordReader } from '../sync/recordReader';
-import { listEffectiveEntries } from '../work/workEntries';
 
 type Invoice = EntityRecord<'invoice'>;
 export type Reminder = EntityRecord<'reminder'>;
@@ -32,7 +32,7 @@ export async function isObsoleteReminderLetter(
   const reminders = await readRecords('reminder', { propertyId });
   const reminder = reminders.find(({ id }) => id === letter.sourceId);
   if (!reminder) return false;
-  if (reminders.some(({ voidsId }) => voidsId === reminder.id)) return true;
+  if (hasVoid(reminders, reminder.id)) return true;
   const demandedInvoices = listInvoicesInForce(await readRecords('invoice', { propertyId })).filter(
     ({ id }) => id === reminder.invoiceId || id === reminder.feeInvoiceId,
   );
@@ -48,7 +48,7 @@ export function isReminderFeeDue(
     groupRelatedInvoices(invoices)
       .map((group) => group.map(({ id }) => id))
       .find((ids) => ids.includes(invoiceId)) ?? [];
-  return !listEffectiveEntries(reminders).some(
+  return !listEffectiveRecords(reminders).some(
     (reminder) =>
       reminder.feeInvoiceId !== null &&
       (relatedIds.includes(reminder.invoiceId) || relatedIds.includes(reminder.feeInvoiceId)),

@@ -1,10 +1,11 @@
 import type { DoneDates } from '../dueWork/dueDates';
 import type { RecurringTask } from '../dueWork/dueWorkFields';
-import { listEffectiveEntries, type WorkEntry } from './workEntries';
+import { listEffectiveRecords } from '../entities/voids';
+import { type WorkEntry } from './workEntries';
 
 /** The rollup of one installation's entries. */
 export function summarizeWorkEntries(entries: readonly WorkEntry[]): DoneDates {
-  const effectiveEntries = listEffectiveEntries(entries);
+  const effectiveEntries = listEffectiveRecords(entries);
   const findLastDate = (task: RecurringTask): string | null =>
     effectiveEntries
       .filter((entry) => entry.task === task)

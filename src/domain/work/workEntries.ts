@@ -1,6 +1,6 @@
 import { groupItems } from '../collections/groupItems';
-import { deriveRecordId } from '../entities/recordId';
 import type { EntityInput, EntityRecord, EntityValues } from '../entities/registry';
+import { deriveVoidId } from '../entities/voids';
 
 export type WorkEntry = EntityRecord<'workEntry'>;
 
@@ -16,15 +16,6 @@ export interface TaskQuantity {
   quantity: number;
 }
 
-/** The entries that count: neither voids nor voided. */
-export function listEffectiveEntries<Entry extends Pick<WorkEntry, 'id' | 'voidsId'>>(
-  entries: readonly Entry[],
-): Entry[] {
-  const voidedIds = new Set(entries.map(({ voidsId }) => voidsId));
-  return entries.filter(({ id, voidsId }) => voidsId === null && !voidedIds.has(id));
-}
-
-/** Its id derives from the entry, so that two devices void that once. */
 export function buildVoid(
   entry: EntityValues<'workEntry'> & { id: string },
   userId: string,
@@ -37,7 +28,7 @@ export function buildVoid(
     visitId: entry.visitId,
     measurementId: entry.measurementId,
   };
-  return { ...work, ...origin, id: deriveRecordId(id, 'void'), voidsId: id, userId, createdAt };
+  return { ...work, ...origin, id: deriveVoidId(id), voidsId: id, userId, createdAt };
 }
 
 /** A visit's work is what it recorded itself, and the readings and tests saved during it. */

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GridScreen, ListCard, usePaging } from '../../components';
 import { listCashDays } from '../../database/queries/payments';
-import { listEffectivePayments } from '../../domain/payments/payments';
+import { listEffectiveRecords } from '../../domain/entities/voids';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
@@ -40,7 +40,7 @@ export function CashTakingsScreen(): ReactElement {
               variant="detail"
               label={joinDetails([
                 taking.userName ?? t('cash.unknownUser'),
-                t('cash.entries', { count: listEffectivePayments(taking.payments).length }),
+                t('cash.entries', { count: listEffectiveRecords(taking.payments).length }),
               ])}
               amount={taking.total}
             />

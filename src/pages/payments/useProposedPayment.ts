@@ -1,4 +1,5 @@
-import { listEffectivePayments, type Payment } from '../../domain/payments/payments';
+import { listEffectiveRecords } from '../../domain/entities/voids';
+import { type Payment } from '../../domain/payments/payments';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import { canHandlePayment } from '../../services/payments/payments';
@@ -12,7 +13,7 @@ export function useProposedPayment(
 ): PaymentValues {
   const { user } = useSession();
   const date = useToday();
-  const last = listEffectivePayments(refundedPayments).at(-1);
+  const last = listEffectiveRecords(refundedPayments).at(-1);
   const takerId = last && canHandlePayment(user, last) ? last.userId : null;
   const method = acceptsCash && last?.method === 'cash' ? 'cash' : 'transfer';
   return { amount, date, method, userId: takerId ?? user.id };

@@ -1,7 +1,7 @@
 import { findRecord, getRecord } from '../../database/queries/records';
 import type { BillingProposal } from '../../domain/billing/proposals';
 import { splitIntoChunks } from '../../domain/collections/splitIntoChunks';
-import { deriveRecordId } from '../../domain/entities/recordId';
+import { deriveVoidId } from '../../domain/entities/voids';
 import type { RecordSession } from '../session/session';
 
 const WAIVERS_PER_TRANSACTION = 100;
@@ -28,7 +28,7 @@ export function voidWaiver(
   waiverId: string,
 ): Promise<void> {
   return store.write(async (writer) => {
-    const id = deriveRecordId(waiverId, 'void');
+    const id = deriveVoidId(waiverId);
     if (await findRecord(writer.db, 'workWaiver', id)) return;
     const { propertyId, workEntryIds } = await getRecord(writer.db, 'workWaiver', waiverId);
     await writer.createRecord('workWaiver', {

@@ -5,8 +5,8 @@ import { getLegalRemedyText } from '../../domain/decrees/decreeText';
 import { backdateRow } from '../../domain/decrees/editRow';
 import type { DecreeDraft } from '../../domain/decrees/proposeDecree';
 import type { DecreeOrigin } from '../../domain/entities/decree';
-import { deriveRecordId } from '../../domain/entities/recordId';
 import type { EntityInput, EntityRecord } from '../../domain/entities/registry';
+import { deriveVoidId, hasVoid } from '../../domain/entities/voids';
 import { AppError } from '../../domain/errors/appError';
 import type { DocumentTransaction } from '../documents/documentTransaction';
 import { storeReport } from '../documents/storeReport';
@@ -70,9 +70,9 @@ export function voidDecree(session: MasterSession, decree: Decree): Promise<void
   const { id, propertyId, unitId, objectNo, issuedOn, origin } = decree;
   return writeWork(session, async ({ writer, user, timestamp }) => {
     assertMaster(user);
-    if ((await listDecrees(writer.db, propertyId)).some(({ voidsId }) => voidsId === id)) return;
+    if (hasVoid(await listDecrees(writer.db, propertyId), id)) return;
     await writer.createRecord('decree', {
-      id: deriveRecordId(id, 'void'),
+      id: deriveVoidId(id),
       voidsId: id,
       propertyId,
       unitId,

@@ -6,8 +6,8 @@ import {
   type DecreedTask,
 } from '../../domain/decrees/decreeSchedule';
 import { proposeDeadline } from '../../domain/defects/deadline';
-import { deriveRecordId } from '../../domain/entities/recordId';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
+import { deriveVoidId, hasVoid } from '../../domain/entities/voids';
 import { AppError } from '../../domain/errors/appError';
 import { IMAGE_SIDES } from '../../domain/photos/imageFormat';
 import type { Session } from '../session/session';
@@ -99,7 +99,7 @@ export function voidOutsideProof(session: MasterSession, proof: OutsideProof): P
     const { writer, user, timestamp } = transaction;
     assertMaster(user);
     const proofs = await listPropertyRecords(writer.db, 'outsideProof', propertyId);
-    if (proofs.some(({ voidsId }) => voidsId === id)) return;
+    if (hasVoid(proofs, id)) return;
     const entries = await listWorkEntries(writer.db, propertyId);
     await voidEntries(
       transaction,
@@ -109,7 +109,7 @@ export function voidOutsideProof(session: MasterSession, proof: OutsideProof): P
       if (defect.closedOn === null) await writer.deleteRecord('defect', defect.id);
     }
     await writer.createRecord('outsideProof', {
-      id: deriveRecordId(id, 'void'),
+      id: deriveVoidId(id),
       voidsId: id,
       propertyId,
       firmName,

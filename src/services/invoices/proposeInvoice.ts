@@ -8,6 +8,7 @@ import { toLocalDate } from '../../domain/dates/calendarDate';
 import { findAddressee, getCommonUnitId } from '../../domain/documents/addressee';
 import { buildRecipient, type Recipient } from '../../domain/documents/parties';
 import type { EntityRecord } from '../../domain/entities/registry';
+import { listEffectiveRecords } from '../../domain/entities/voids';
 import {
   isWorkOfOccasion,
   listUnbilledWork,
@@ -16,7 +17,6 @@ import {
 import { buildItemsForWork, type InvoiceDraft } from '../../domain/invoices/invoiceDraft';
 import { measureWork, type MeasuredWork } from '../../domain/invoices/workQuantities';
 import { groupPaymentsByInvoice, listInvoicesInForce } from '../../domain/payments/invoiceAccount';
-import { listEffectivePayments } from '../../domain/payments/payments';
 import { isStatutoryTask } from '../../domain/statutoryChecks/statutoryTasks';
 import type { WorkEntry } from '../../domain/work/workEntries';
 import { listWorkTargets, type Inventory } from '../../domain/work/workTargets';
@@ -134,5 +134,5 @@ async function hasLastPaidCash(
   if (!lastInvoice) return false;
   const payments = await listPropertyRecords(db, 'payment', lastInvoice.propertyId);
   const countedPayments = groupPaymentsByInvoice(payments, invoices).get(lastInvoice.id) ?? [];
-  return listEffectivePayments(countedPayments).at(-1)?.method === 'cash';
+  return listEffectiveRecords(countedPayments).at(-1)?.method === 'cash';
 }

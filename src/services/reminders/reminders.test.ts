@@ -14,7 +14,7 @@ import {
 } from '../../../test/support/runSteps';
 import { findCancellation } from '../../database/queries/invoices';
 import { listPropertyRecords } from '../../database/queries/records';
-import { listEffectiveEntries } from '../../domain/work/workEntries';
+import { listEffectiveRecords } from '../../domain/entities/voids';
 import { updateFirm } from '../firm/firmSettings';
 import { cancelInvoice } from '../invoices/cancelInvoice';
 import type { RunSession } from '../letterRuns/letterRun';
@@ -45,7 +45,7 @@ async function issueUnpaidInvoice(changes = {}) {
 }
 
 const listReminders = async () =>
-  listEffectiveEntries(await listPropertyRecords(session.store.db, 'reminder', fixture.propertyId));
+  listEffectiveRecords(await listPropertyRecords(session.store.db, 'reminder', fixture.propertyId));
 const payAmount = (amount: string) =>
   recordPayment(session, invoiceId, { amount, date: '2027-01-04', method: 'transfer' });
 const signMandate = () =>

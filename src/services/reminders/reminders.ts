@@ -11,6 +11,7 @@ import type { DocumentReference } from '../../domain/entities/email';
 import { deriveRecordId } from '../../domain/entities/recordId';
 import type { EntityRecord } from '../../domain/entities/registry';
 import type { ReminderStage } from '../../domain/entities/reminder';
+import { deriveVoidId } from '../../domain/entities/voids';
 import { AppError } from '../../domain/errors/appError';
 import { buildFeeItems } from '../../domain/fees/feeLines';
 import { calculateTotals } from '../../domain/invoices/invoiceTotals';
@@ -102,7 +103,7 @@ export async function voidReminder(
   reminderId: string,
 ): Promise<void> {
   const { writer, user, timestamp } = transaction;
-  const voidId = deriveRecordId(reminderId, 'void');
+  const voidId = deriveVoidId(reminderId);
   if (await findRecord(writer.db, 'reminder', voidId)) return;
   const { version, updatedAt, ...reminder } = await getRecord(writer.db, 'reminder', reminderId);
   await writer.createRecord('reminder', {

@@ -3,9 +3,9 @@ import { listStatutoryChecks, loadCheckedHouse } from '../../database/queries/st
 import { listWorkEntries } from '../../database/queries/workEntries';
 import { toLocalDate } from '../../domain/dates/calendarDate';
 import { proposeDeadline } from '../../domain/defects/deadline';
-import { deriveRecordId } from '../../domain/entities/recordId';
 import type { EntityRecord } from '../../domain/entities/registry';
 import type { CheckKind } from '../../domain/entities/statutoryCheck';
+import { deriveVoidId } from '../../domain/entities/voids';
 import { AppError } from '../../domain/errors/appError';
 import { listInvoicesInForce } from '../../domain/payments/invoiceAccount';
 import { buildCheckEntries } from '../../domain/statutoryChecks/checkEntries';
@@ -86,7 +86,7 @@ export function voidCheck(session: CheckSession, check: StatutoryCheck): Promise
 
     await writer.createRecord('statutoryCheck', {
       ...values,
-      id: deriveRecordId(id, 'void'),
+      id: deriveVoidId(id),
       voidsId: id,
       userId: user.id,
       createdAt: timestamp,

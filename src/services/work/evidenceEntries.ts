@@ -2,8 +2,9 @@ import { getRecord, listPropertyRecords } from '../../database/queries/records';
 import { toLocalDate } from '../../domain/dates/calendarDate';
 import { deriveRecordId } from '../../domain/entities/recordId';
 import type { EntityInput, EntityRecord } from '../../domain/entities/registry';
+import { listEffectiveRecords } from '../../domain/entities/voids';
 import { deriveDetectorEntryId, findMeasuredTask } from '../../domain/work/evidence';
-import { isEntryOfVisit, listEffectiveEntries } from '../../domain/work/workEntries';
+import { isEntryOfVisit } from '../../domain/work/workEntries';
 import { voidEntries, type WorkTransaction } from './workEntries';
 
 /** Gives a new or corrected measurement its entry, or voids that if it is no longer complete. */
@@ -19,7 +20,7 @@ export async function saveMeasurementEntry(
     .where('propertyId', '=', propertyId)
     .where('measurementId', '=', measurementId)
     .execute();
-  const effectiveEntries = listEffectiveEntries(entries);
+  const effectiveEntries = listEffectiveRecords(entries);
   const task = findMeasuredTask(measurement);
   if (!task) return voidEntries(transaction, effectiveEntries);
   if (effectiveEntries.length > 0) return;
@@ -68,7 +69,7 @@ export async function saveDetectorEntries(
     const flatLogs = logs.filter((log) => log.unitId === unitId);
     const detectorIds = [...new Set(flatLogs.map(({ detectorId }) => detectorId))];
     const flatEntries = entries.filter((entry) => entry.unitId === unitId);
-    const effectiveEntries = listEffectiveEntries(flatEntries);
+    const effectiveEntries = listEffectiveRecords(flatEntries);
     const recordedCount = effectiveEntries.reduce((sum, entry) => sum + entry.quantity, 0);
     // An entry cannot shrink, so after a deletion the rest is entered again, for the same visit.
     const isOvercounted = recordedCount > detectorIds.length;

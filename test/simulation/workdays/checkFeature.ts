@@ -6,10 +6,10 @@ import { saveSweepSignature } from '../../../src/database/queries/sweepSignature
 import { groupItems } from '../../../src/domain/collections/groupItems';
 import { addToDate } from '../../../src/domain/dates/calendarDate';
 import type { CheckKind } from '../../../src/domain/entities/statutoryCheck';
+import { listEffectiveRecords } from '../../../src/domain/entities/voids';
 import { hasErrorCode } from '../../../src/domain/errors/appError';
 import { listInvoicesInForce } from '../../../src/domain/payments/invoiceAccount';
 import { canPerformCheck } from '../../../src/domain/statutoryChecks/inspector';
-import { listEffectiveEntries } from '../../../src/domain/work/workEntries';
 import { writeDocuments } from '../../../src/services/documents/documentTransaction';
 import { queueForAddressees } from '../../../src/services/mail/queueEmail';
 import { issueCheckDocuments } from '../../../src/services/statutoryChecks/issueCheckDocuments';
@@ -118,14 +118,14 @@ async function voidRandomCheck(context: ActionContext) {
 }
 
 function listStandingSurveys(state: FinalState) {
-  return listEffectiveEntries(listRows(state, 'statutoryCheck')).filter(
+  return listEffectiveRecords(listRows(state, 'statutoryCheck')).filter(
     ({ kind }) => kind === 'survey',
   );
 }
 
 /** A fireplace counts as surveyed on exactly the days on which a survey that stands has seen it. */
 function checkEntriesFollowSurveys(state: FinalState): void {
-  const recorded = listEffectiveEntries(listRows(state, 'workEntry'))
+  const recorded = listEffectiveRecords(listRows(state, 'workEntry'))
     .filter(({ task }) => task === 'survey')
     .map(({ installationId, date }) => `${installationId} ${date}`);
   const seen = listStandingSurveys(state).flatMap(({ installationResults, date }) =>

@@ -1,9 +1,9 @@
 import { listPropertyRecords } from '../../../src/database/queries/records';
 import type { EntityRecord } from '../../../src/domain/entities/registry';
+import { listEffectiveRecords } from '../../../src/domain/entities/voids';
 import { hasErrorCode } from '../../../src/domain/errors/appError';
 import type { InvoiceDraft } from '../../../src/domain/invoices/invoiceDraft';
 import { listInvoicesInForce } from '../../../src/domain/payments/invoiceAccount';
-import { listEffectivePayments } from '../../../src/domain/payments/payments';
 import { cancelInvoice, correctInvoice } from '../../../src/services/invoices/cancelInvoice';
 import { proposeInvoice } from '../../../src/services/invoices/proposeInvoice';
 import {
@@ -138,7 +138,7 @@ async function payInvoice(context: MoneyContext) {
 
 async function voidEarlierPayment(context: MoneyContext) {
   const { session, ledger } = context;
-  const payments = listEffectivePayments(await listPayments(context));
+  const payments = listEffectiveRecords(await listPayments(context));
   const payment = pickRecord(
     context,
     payments.filter((entry) => canVoidPayment(session.user, entry)),

@@ -3,10 +3,10 @@ import { listWaivers } from '../../../src/database/queries/billing';
 import { findCancellation, loadBillingRecords } from '../../../src/database/queries/invoices';
 import { getRecord } from '../../../src/database/queries/records';
 import { groupItems } from '../../../src/domain/collections/groupItems';
+import { listEffectiveRecords } from '../../../src/domain/entities/voids';
 import { listUnbilledWork, listWorkEntryIds } from '../../../src/domain/invoices/billedWork';
 import type { LetterRunKind } from '../../../src/domain/letterRuns/runItem';
 import { listInvoicesInForce } from '../../../src/domain/payments/invoiceAccount';
-import { listEffectiveEntries } from '../../../src/domain/work/workEntries';
 import { voidWaiver, waiveWork } from '../../../src/services/billing/waivers';
 import {
   finishRun,
@@ -33,7 +33,7 @@ async function advanceAndCheckRun(session: TestDevice, kind: LetterRunKind): Pro
   const isNew = ({ id }: { id: string }) => !earlierRows.some((row) => row.id === id);
   await finishRun(omitSync(session), kind);
 
-  const waivedIds = listEffectiveEntries(await listRows(session, 'workWaiver')).flatMap(
+  const waivedIds = listEffectiveRecords(await listRows(session, 'workWaiver')).flatMap(
     ({ workEntryIds }) => workEntryIds,
   );
   for (const { number, items, paidCash } of (await listRows(session, 'invoice')).filter(isNew)) {
@@ -43,7 +43,7 @@ async function advanceAndCheckRun(session: TestDevice, kind: LetterRunKind): Pro
       `Invoice ${number} bills waived work`,
     );
   }
-  for (const { invoiceId } of listEffectiveEntries(await listRows(session, 'reminder')).filter(
+  for (const { invoiceId } of listEffectiveRecords(await listRows(session, 'reminder')).filter(
     isNew,
   )) {
     const { number, paidOn } = await getRecord(db, 'invoice', invoiceId);

@@ -6,10 +6,10 @@ import { loadYearOverview } from '../../../src/database/queries/yearOverview';
 import { findDayOffReason } from '../../../src/domain/calendar/workSchedule';
 import { addDays, toLocalDate } from '../../../src/domain/dates/calendarDate';
 import { getYear } from '../../../src/domain/decrees/recurrence';
+import { listEffectiveRecords } from '../../../src/domain/entities/voids';
 import { isDuplicateAppointment } from '../../../src/domain/planning/duplicateAppointments';
 import { planStreets, type PlannedStop } from '../../../src/domain/planning/streetPlan';
 import { WALKING_ORDERS } from '../../../src/domain/planning/walkingOrder';
-import { listEffectiveEntries } from '../../../src/domain/work/workEntries';
 import { proposePlanValues } from '../../../src/pages/planning/planValues';
 import { savePlannedStops } from '../../../src/services/planning/streetPlan';
 import { saveWorkingTime } from '../../../src/services/planning/workingTime';
@@ -107,7 +107,7 @@ async function checkYearTotals({ master }: FinalState) {
     .selectAll()
     .where('status', '=', 'planned')
     .execute();
-  const entries = listEffectiveEntries(await db.selectFrom('workEntry').selectAll().execute());
+  const entries = listEffectiveRecords(await db.selectFrom('workEntry').selectAll().execute());
 
   const { planned, done } = (await loadYearOverview(db, getYear(today), today)).totals;
 

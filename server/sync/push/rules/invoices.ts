@@ -1,11 +1,11 @@
 import type { EntityRecord } from '../../../../src/domain/entities/registry';
 import type { UntypedValues } from '../../../../src/domain/entities/validation';
+import { listEffectiveRecords } from '../../../../src/domain/entities/voids';
 import { listBilledIds } from '../../../../src/domain/invoices/billedWork';
 import { findDuplicateInvoice } from '../../../../src/domain/invoices/duplicateInvoices';
 import { listInvoicesInForce } from '../../../../src/domain/payments/invoiceAccount';
 import { buildAttestedPayment } from '../../../../src/domain/payments/payments';
 import { isFinalRecord } from '../../../../src/domain/sync/finality';
-import { listEffectiveEntries } from '../../../../src/domain/work/workEntries';
 import { saveValues } from '../../write/mutations';
 import { toRecord, type RecordState } from '../../write/recordState';
 import type { PushContext } from '../pushContext';
@@ -84,7 +84,7 @@ async function overlapsBillingRun(
   );
   if (candidates.length === 0) return false;
   const records = {
-    entries: listEffectiveEntries(await listCurrentRecords(unit, 'workEntry', invoice.propertyId)),
+    entries: listEffectiveRecords(await listCurrentRecords(unit, 'workEntry', invoice.propertyId)),
     visits: await listCurrentRecords(unit, 'visit', invoice.propertyId),
   };
   const billedIds = new Set(listBilledIds(invoice, records));

@@ -1,8 +1,9 @@
 import Decimal from 'decimal.js';
 import type { EntityRecord } from '../../../../src/domain/entities/registry';
+import { listEffectiveRecords } from '../../../../src/domain/entities/voids';
 import { AppError } from '../../../../src/domain/errors/appError';
 import { buildAccounts, calculateBalance } from '../../../../src/domain/payments/invoiceAccount';
-import { buildVoid, listEffectivePayments } from '../../../../src/domain/payments/payments';
+import { buildVoid } from '../../../../src/domain/payments/payments';
 import { listChangedFields } from '../../../../src/domain/sync/recordValues';
 import { loadConfirmedIds } from '../../../banking/bankingQueries';
 import { toRecord, type RecordState } from '../../write/recordState';
@@ -67,7 +68,7 @@ async function isLikelyDuplicate({ unit }: PushContext, payment: Payment): Promi
   const isExcessive = amount.gt(0) ? balance.lt(0) : balance.gt(0);
   return (
     isExcessive &&
-    listEffectivePayments(account.payments).some(
+    listEffectiveRecords(account.payments).some(
       (other) => other.id !== payment.id && amount.eq(other.amount),
     )
   );

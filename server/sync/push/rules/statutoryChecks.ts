@@ -1,11 +1,11 @@
 import type { EntityValues } from '../../../../src/domain/entities/registry';
+import { listEffectiveRecords } from '../../../../src/domain/entities/voids';
 import { canPerformCheck } from '../../../../src/domain/statutoryChecks/inspector';
 import {
   findTooRecentSurveyDate,
   getFirstPartId,
   type StatutoryCheck,
 } from '../../../../src/domain/statutoryChecks/surveyHistory';
-import { listEffectiveEntries } from '../../../../src/domain/work/workEntries';
 import { toRecord, type RecordState } from '../../write/recordState';
 import type { PushContext } from '../pushContext';
 import { flagForReview } from '../reviewFlags';
@@ -29,8 +29,8 @@ async function isSurveyTooEarly(
 ): Promise<boolean> {
   const isTakenBack = operations.some(({ payload }) => payload.voidsId === id);
   if (kind !== 'survey' || continuesId || voidsId || isTakenBack) return false;
-  const checks = listEffectiveEntries(await listCurrentRecords(unit, 'statutoryCheck', propertyId));
-  const entries = listEffectiveEntries(await listCurrentRecords(unit, 'workEntry', propertyId));
+  const checks = listEffectiveRecords(await listCurrentRecords(unit, 'statutoryCheck', propertyId));
+  const entries = listEffectiveRecords(await listCurrentRecords(unit, 'workEntry', propertyId));
   const otherChecks = checks.filter((other) => getFirstPartId(other) !== id);
   return findTooRecentSurveyDate({ checks: otherChecks, entries }, date) !== null;
 }

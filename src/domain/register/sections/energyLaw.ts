@@ -1,6 +1,6 @@
 import { groupItems } from '../../collections/groupItems';
 import type { EnergyLawResult } from '../../entities/statutoryCheck';
-import { listEffectiveEntries } from '../../work/workEntries';
+import { listEffectiveRecords } from '../../entities/voids';
 import type { HouseRecords } from '../houseRecords';
 import { findLastUpdate, sortByDate, type RegisterEntry } from '../registerEntry';
 import { omitLaterDate, type RegisterYear } from '../registerYear';
@@ -50,11 +50,11 @@ export function listBreachEntries(house: HouseRecords, year: RegisterYear): Regi
  * the earlier ones come from the checks, and from the letters about an earlier breach.
  */
 function listItemHistories(house: HouseRecords, { lastDate }: RegisterYear): DatedResult[][] {
-  const checkResults = listEffectiveEntries(house.statutoryCheck).flatMap(
+  const checkResults = listEffectiveRecords(house.statutoryCheck).flatMap(
     ({ energyLawResults, date, updatedAt }) =>
       energyLawResults.map((result) => ({ ...result, date, updatedAt })),
   );
-  const steps = listEffectiveEntries(house.enforcementStep);
+  const steps = listEffectiveRecords(house.enforcementStep);
   const recordResults = house.energyLawCheck.flatMap((check): DatedResult[] => [
     ...steps
       .filter(({ sourceId, date }) => sourceId === check.id && date < check.checkedOn)

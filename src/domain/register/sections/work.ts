@@ -2,7 +2,8 @@ import { listDecreedWork, type DecreedWork } from '../../decrees/decreedWork';
 import { listCurrentDecrees, listEffectiveDecrees, type Decree } from '../../decrees/decreeHistory';
 import { listRowInstallationIds } from '../../decrees/decreeRow';
 import { isDecreedTask } from '../../decrees/decreeSchedule';
-import { listEffectiveEntries, type WorkEntry } from '../../work/workEntries';
+import { listEffectiveRecords } from '../../entities/voids';
+import { type WorkEntry } from '../../work/workEntries';
 import { findFlatLabel, type HouseRecords } from '../houseRecords';
 import {
   attachVoidDates,
@@ -79,7 +80,7 @@ function listPeriodEntries(
   workEntries: WorkEntry[],
   year: RegisterYear,
 ): RegisterEntry[] {
-  const entries = sortByDate(listEffectiveEntries(workEntries), ({ date }) => date);
+  const entries = sortByDate(listEffectiveRecords(workEntries), ({ date }) => date);
   const records = { decrees, entries, installations: house.installation };
   const reachesIntoYear = (work: DecreedWork): boolean =>
     work.period.lastDate >= year.firstDate || work.entries.some(({ date }) => isInYear(date, year));
