@@ -1,8 +1,8 @@
 import type { EntityRecord } from '../../domain/entities/registry';
-import { hasErrorCode } from '../../domain/errors/appError';
+import { AppError, hasErrorCode } from '../../domain/errors/appError';
 import { buildDataUri } from '../../domain/files/dataUri';
 import { MEDIA_TYPES } from '../../domain/files/fileKey';
-import { IMAGE_SIDES } from '../../domain/photos/imageFormat';
+import { IMAGE_SIDES, isTruncatedImage } from '../../domain/photos/imageFormat';
 import type { Orientation } from '../../domain/photos/photoEdits';
 import type { SizedImage } from '../../ports/photos';
 import { createSerialQueue } from '../concurrency/serialQueue';
@@ -22,11 +22,14 @@ export function resolvePhotoUri(
   return files.resolveUri({ entity: 'photo', recordId: photoId, fileKey });
 }
 
-/** Throws `imageUnreadable` unless this device can decode the image at `uri`. */
+/** Throws `imageUnreadable` unless this device can decode the whole image at `uri`. */
 export async function assertDecodable(
   { platform }: Pick<Session, 'platform'>,
   uri: string,
 ): Promise<void> {
+  if (isTruncatedImage(await platform.fileSystem.readUri(uri))) {
+    throw new AppError('imageUnreadable', 'The image has no end marker');
+  }
   await decodeSerially(() => platform.imageProcessor.renderJpeg(uri, IMAGE_SIDES.thumbnail));
 }
 
