@@ -1,6 +1,6 @@
 import { addToDate, toTimestamp } from '../dates/calendarDate';
 import type { AppointmentStatus } from '../entities/appointment';
-import { findDoorAppointment } from './doorAppointment';
+import { findDoorAppointment, findWorkAppointment } from './doorAppointment';
 
 const TODAY = '2027-01-08';
 
@@ -26,4 +26,21 @@ test('falls back to the next planned appointment', () => {
 test('ignores past and cancelled appointments', () => {
   const appointments = [buildAppointment(-1, '23:30'), buildAppointment(0, '08:00', 'cancelled')];
   expect(findDoorAppointment(appointments, TODAY)).toBeUndefined();
+});
+
+describe('findWorkAppointment', () => {
+  const ofToday = { id: 'today', start: '2027-03-10T09:00:00.000Z', status: 'planned' as const };
+  const ofApril = { id: 'april', start: '2027-04-12T09:00:00.000Z', status: 'planned' as const };
+
+  it('prefers the opened appointment', () => {
+    expect(findWorkAppointment([ofToday, ofApril], 'april', '2027-03-10')).toBe(ofApril);
+  });
+
+  it("falls back to today's appointment", () => {
+    expect(findWorkAppointment([ofApril, ofToday], undefined, '2027-03-10')).toBe(ofToday);
+  });
+
+  it('ignores a later appointment that was not opened', () => {
+    expect(findWorkAppointment([ofApril], undefined, '2027-03-10')).toBeUndefined();
+  });
 });
