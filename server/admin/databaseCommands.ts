@@ -3,6 +3,7 @@ import { AppError } from '../../src/domain/errors/appError';
 import { INVITATION_LIFETIME_DAYS } from '../auth/accountCodes';
 import { getUserByEmail } from '../auth/accounts';
 import { createDistrict } from '../auth/createDistrict';
+import { toCredentialEmail } from '../auth/credentialEmail';
 import { createInvitationCode } from '../auth/inviteUser';
 import { resetPassword } from '../auth/passwordChange';
 import { changeRole } from '../auth/users';
@@ -100,7 +101,11 @@ async function findImportTarget(
     .select(['districtId', 'id as masterId'])
     .where('role', '=', 'master')
     .where('active', '=', true);
-  if (masterEmail) query = query.where('email', '=', masterEmail.trim().toLowerCase());
+  if (masterEmail) {
+    const email = toCredentialEmail(masterEmail.trim().toLowerCase());
+    const userIds = db.selectFrom('credential').select('userId').where('email', '=', email);
+    query = query.where('id', 'in', userIds);
+  }
   const [target, otherTarget] = await query.limit(2).execute();
   if (otherTarget) {
     throw new AppError('masterAmbiguous', 'The server has several masters. Name one with --email.');

@@ -3,6 +3,7 @@ import { emailSchema } from '../../src/domain/account/accountSchemas';
 import { AppError } from '../../src/domain/errors/appError';
 import type { ServerDatabase } from '../database/database';
 import { parseInput } from '../http/validation';
+import { toCredentialEmail } from './credentialEmail';
 
 interface Account {
   user: AccountUser;
@@ -10,7 +11,7 @@ interface Account {
   passwordHash: string | null;
 }
 
-/** An `email` must be in lower case. */
+/** An `email` must come from `toCredentialEmail`. */
 export async function findAccount(
   db: ServerDatabase,
   column: 'email' | 'userId',
@@ -31,7 +32,7 @@ export async function findAccount(
 /** For the operator: the error reveals that the address has no account. */
 export async function getUserByEmail(db: ServerDatabase, email: string): Promise<AccountUser> {
   const validEmail = parseInput(emailSchema.label('email'), email);
-  const account = await findAccount(db, 'email', validEmail);
+  const account = await findAccount(db, 'email', toCredentialEmail(validEmail));
   if (!account) throw new AppError('notFound', `No account has the e-mail address ${validEmail}`);
   return account.user;
 }

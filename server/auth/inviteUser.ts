@@ -13,6 +13,7 @@ import { consumeAccountCode, issueAccountCode } from './accountCodes';
 import { INVITATION_TEMPLATES } from './accountMail';
 import { findAccount } from './accounts';
 import type { AuthContext } from './authContext';
+import { toCredentialEmail } from './credentialEmail';
 import { requireMaster, type Principal } from './principal';
 import { countAttempt } from './rateLimit';
 import { getDistrictUser, insertUser, revokeAccount, writeAsMaster } from './users';
@@ -49,7 +50,7 @@ export async function inviteUser(
   } catch (error) {
     context.log.warn({ err: error }, 'Sending an invitation failed');
     // A valid code would list the user as invited.
-    await consumeAccountCode(context, user.email, code);
+    await consumeAccountCode(context, toCredentialEmail(user.email), code);
     throw new AppError('invitationNotSent', 'The SMTP server did not accept the invitation');
   }
   return user;
@@ -120,7 +121,7 @@ async function saveInvitedUser(
   districtId: string,
   newUser: NewUser,
 ): Promise<AccountUser> {
-  const account = await findAccount(writer.db, 'email', newUser.email);
+  const account = await findAccount(writer.db, 'email', toCredentialEmail(newUser.email));
   const isAlreadyInvited = account?.user.districtId === districtId && account.passwordHash === null;
   if (!isAlreadyInvited) return insertUser(writer, districtId, newUser, null);
   const { id, name } = account.user;

@@ -7,6 +7,7 @@ import { findAccount } from './accounts';
 import { revokeDevice } from './devices';
 import { resetPassword } from './passwordChange';
 import { ATTEMPT_LIMITS, RATE_LIMIT_WINDOW_MS } from './rateLimit';
+import { createUser } from './users';
 
 const fixture = setUpAuthFixture();
 const { logIn, postJson } = fixture;
@@ -42,6 +43,28 @@ test('returns the user with their assigned properties', async () => {
 test('matches the e-mail address in any letter case and with spaces around it', async () => {
   const response = await logIn(` ${fixture.employee.user.email.toUpperCase()} `, TEST_PASSWORD);
   expect(response.status).toBe(200);
+});
+
+describe('an internationalised domain', () => {
+  function createEmployee(email: string) {
+    const user = { email, name: 'Nora Neu', role: 'employee', password: TEST_PASSWORD } as const;
+    return createUser(fixture.server.context, fixture.districtId, user);
+  }
+
+  test.each([
+    ['nora@müller-bau.example', 'nora@xn--mller-bau-q9a.example'],
+    ['nils@xn--mller-bau-q9a.example', 'nils@müller-bau.example'],
+  ])('of the account %s matches %s', async (email, typedEmail) => {
+    await createEmployee(email);
+    expect((await logIn(typedEmail, TEST_PASSWORD)).user).toMatchObject({ email });
+  });
+
+  test('gets no second account in its other encoding', async () => {
+    await createEmployee('nele@müller-bau.example');
+    await expect(createEmployee('nele@xn--mller-bau-q9a.example')).rejects.toMatchObject({
+      code: 'emailTaken',
+    });
+  });
 });
 
 test('matches an umlaut in a password in either Unicode form', async () => {

@@ -5,6 +5,7 @@ import type { DatabaseContext } from '../database/database';
 import { consumeAccountCode } from './accountCodes';
 import { findAccount } from './accounts';
 import type { AuthContext } from './authContext';
+import { toCredentialEmail } from './credentialEmail';
 import { registerDevice } from './devices';
 import { storePassword } from './passwordChange';
 import { hashNewPassword, verifyPassword } from './passwords';
@@ -16,9 +17,10 @@ export function logInWithPassword(
   { email, password, ...claim }: Login & DeviceClaim,
   ipAddress: string,
 ): Promise<LoginResponse> {
-  const attempt = { action: 'password', account: email, ipAddress } as const;
+  const credentialEmail = toCredentialEmail(email);
+  const attempt = { action: 'password', account: credentialEmail, ipAddress } as const;
   return limitFailedAttempts(context, attempt, async () => {
-    const account = await findAccount(context.db, 'email', email);
+    const account = await findAccount(context.db, 'email', credentialEmail);
     const isCorrect = await verifyPassword(password, account?.passwordHash, context.passwordCost);
     if (!account || !isCorrect) throw createCredentialsError();
     return context.db.transaction().execute(async (db) => {
@@ -41,10 +43,12 @@ export function logInWithCode(
   { email, code, password, ...claim }: CodeRedemption & DeviceClaim,
   ipAddress: string,
 ): Promise<LoginResponse> {
-  return limitFailedAttempts(context, { action: 'code', account: email, ipAddress }, async () => {
+  const credentialEmail = toCredentialEmail(email);
+  const attempt = { action: 'code', account: credentialEmail, ipAddress } as const;
+  return limitFailedAttempts(context, attempt, async () => {
     const passwordHash = await hashNewPassword(password, context.passwordCost);
     return context.db.transaction().execute(async (db) => {
-      const userId = await consumeAccountCode({ ...context, db }, email, code);
+      const userId = await consumeAccountCode({ ...context, db }, credentialEmail, code);
       await storePassword({ ...context, db }, userId, passwordHash);
       return startSession({ ...context, db }, userId, claim);
     });

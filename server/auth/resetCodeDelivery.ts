@@ -5,6 +5,7 @@ import { issueAccountCode } from './accountCodes';
 import { RESET_TEMPLATES } from './accountMail';
 import { findAccount } from './accounts';
 import type { AuthContext } from './authContext';
+import { toCredentialEmail } from './credentialEmail';
 import { countAttempt } from './rateLimit';
 
 const QUEUE_NAME = 'reset-code';
@@ -19,8 +20,9 @@ export async function queueResetCode(
   ipAddress: string,
 ): Promise<void> {
   requireMailer(context.mailer);
-  await countAttempt(context, { action: 'codeRequest', account: request.email, ipAddress });
-  await context.jobs.send(QUEUE_NAME, request, RETRY_OPTIONS);
+  const email = toCredentialEmail(request.email);
+  await countAttempt(context, { action: 'codeRequest', account: email, ipAddress });
+  await context.jobs.send(QUEUE_NAME, { ...request, email }, RETRY_OPTIONS);
 }
 
 export async function startResetCodeDelivery(context: AuthContext): Promise<void> {

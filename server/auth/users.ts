@@ -7,6 +7,7 @@ import { parseInput } from '../http/validation';
 import { writeToDistrict, type DistrictWriter } from '../sync/districtWriter';
 import { findAccount } from './accounts';
 import type { AuthContext } from './authContext';
+import { toCredentialEmail } from './credentialEmail';
 import { allocateUserId } from './numbering';
 import { hashNewPassword } from './passwords';
 import { requireMaster, type Principal } from './principal';
@@ -35,7 +36,7 @@ export async function insertUser(
   const user = { ...values, id: await allocateUserId(writer.db), districtId };
   const credential = await writer.db
     .insertInto('credential')
-    .values({ userId: user.id, email: user.email, passwordHash })
+    .values({ userId: user.id, email: toCredentialEmail(user.email), passwordHash })
     .onConflict((conflict) => conflict.column('email').doNothing())
     .returning('userId')
     .executeTakeFirst();
