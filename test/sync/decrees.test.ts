@@ -1,4 +1,5 @@
 import { listDecrees, loadDecreeProposal } from '../../src/database/queries/decrees';
+import { listMatters } from '../../src/database/queries/matters';
 import { listMissingProofs } from '../../src/database/queries/missingProofs';
 import { findWorkPage } from '../../src/database/queries/openWork';
 import { listOpenReviewFlags } from '../../src/database/queries/reviewFlags';
@@ -15,6 +16,7 @@ import {
 } from '../../src/services/documents/documentTransaction';
 import { createReport } from '../../src/services/documents/storeReport';
 import { findVersionState } from '../../src/services/documents/versionState';
+import { recordOutsideLetter } from '../../src/services/enforcement/enforcementSteps';
 import { issueDecreeFeeInvoice } from '../../src/services/fees/feeInvoices';
 import { updateFirm } from '../../src/services/firm/firmSettings';
 import { updateProperty } from '../../src/services/property/properties';
@@ -256,6 +258,21 @@ describe('on one device', () => {
       await voidOutsideProof(house.session, await recordProof());
       expect(await findUnprovenEnd('2027-05-15')).toBe('2027-04-30');
       expect(await house.listRecords('defect')).toEqual([]);
+    });
+
+    test("keeps a voided proof's defect of which the owner was notified", async () => {
+      const proof = await recordProof();
+      const matters = await listMatters(house.session.store.db, '2027-03-19', house.propertyId);
+      const matter = matters.find(({ matterType }) => matterType === 'defect')!;
+      const letter = { stage: 'notified', deadline: '2027-06-11' } as const;
+      await recordOutsideLetter(house.session, matter, letter, {
+        channel: 'post',
+        date: '2027-03-19',
+      });
+
+      await voidOutsideProof(house.session, proof);
+
+      expect(await house.listRecords('defect')).toMatchObject([{ text: 'Riss', closedOn: null }]);
     });
 
     test('stores no proof whose photo has left the cache', async () => {

@@ -125,7 +125,7 @@ export const decrees: typeof english = {
     defectsHint: 'Die Behebung ist binnen sechs Wochen nach Ende des Zeitraums nachzuweisen.',
     voidTitle: 'Dieses Formblatt zurücknehmen?',
     voidMessage:
-      'Die Arbeiten daraus sind dann wieder fällig, offene Mängel daraus werden gelöscht. Der Eintrag bleibt lesbar.',
+      'Die Arbeiten daraus sind dann wieder fällig. Offene Mängel daraus werden gelöscht, sofern dazu noch kein Schreiben versandt wurde. Der Eintrag bleibt lesbar.',
   },
   remedy: {
     title: 'Rechtsbehelfs\u00adbelehrung',

@@ -120,7 +120,8 @@ export const decrees = {
     addDefect: 'Add a defect',
     defectsHint: 'The repair must be proved within six weeks of the period’s last day.',
     voidTitle: 'Take back this Formblatt?',
-    voidMessage: 'Its work is due again, and its open defects are deleted. It stays readable.',
+    voidMessage:
+      'Its work is due again. Its open defects are deleted, unless a letter about them has gone out. It stays readable.',
   },
   remedy: {
     title: 'Legal remedy',

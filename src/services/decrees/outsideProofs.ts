@@ -1,5 +1,7 @@
+import { loadEnforcementSteps } from '../../database/queries/enforcementSteps';
 import { listPropertyRecords, listRecords } from '../../database/queries/records';
 import { listWorkEntries } from '../../database/queries/workEntries';
+import type { RecordWriter } from '../../database/store';
 import {
   findCreditedPeriod,
   findSchedule,
@@ -92,7 +94,7 @@ export async function recordOutsideProof(
   });
 }
 
-/** Takes back a mistaken Formblatt with its work and its open defects, unless that has been done. */
+/** Takes back a mistaken Formblatt with its work and its unnotified defects. Idempotent. */
 export function voidOutsideProof(session: MasterSession, proof: OutsideProof): Promise<void> {
   const { id, propertyId, firmName, date, receivedOn } = proof;
   return writeWork(session, async (transaction) => {
@@ -105,9 +107,7 @@ export function voidOutsideProof(session: MasterSession, proof: OutsideProof): P
       transaction,
       entries.filter((entry) => proof.workEntryIds.includes(entry.id)),
     );
-    for (const defect of await listRecords(writer.db, 'defect', proof.defectIds)) {
-      if (defect.closedOn === null) await writer.deleteRecord('defect', defect.id);
-    }
+    await deleteUnnotifiedDefects(writer, proof);
     await writer.createRecord('outsideProof', {
       id: deriveVoidId(id),
       voidsId: id,
@@ -119,6 +119,15 @@ export function voidOutsideProof(session: MasterSession, proof: OutsideProof): P
       createdAt: timestamp,
     });
   });
+}
+
+/** A defect that is closed, or that a delivered letter names, must stay in the register. */
+async function deleteUnnotifiedDefects(writer: RecordWriter, proof: OutsideProof): Promise<void> {
+  const { steps } = await loadEnforcementSteps(writer.db, proof.propertyId);
+  for (const { id, closedOn } of await listRecords(writer.db, 'defect', proof.defectIds)) {
+    const hasStep = steps.some(({ sourceId }) => sourceId === id);
+    if (closedOn === null && !hasStep) await writer.deleteRecord('defect', id);
+  }
 }
 
 /** SchfHwG § 5(1) counts from the last day of the period. For late work that is the day itself. */
