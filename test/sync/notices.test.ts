@@ -4,6 +4,7 @@ import { addNoticeSummaries } from '../../src/database/queries/notices';
 import { getRecord, listPropertyRecords } from '../../src/database/queries/records';
 import { listFailedEmails } from '../../src/services/mail/failedEmails';
 import { withdrawEmail } from '../../src/services/mail/emailWithdrawal';
+import { hasExpectedAppointment } from '../../src/services/notices/listNotices';
 import {
   announceFollowUp,
   deleteAnnouncedAppointment,
@@ -240,6 +241,17 @@ describe('an announced appointment', () => {
       expect(listReceivedMails(house)).toMatchObject([{ method: 'PUBLISH' }, { method: 'CANCEL' }]);
       expect(listReceivedMails(otherHouse)).toMatchObject([{ method: 'PUBLISH' }]);
     });
+  });
+
+  test('is expected at its property until the cancellation is sent', async () => {
+    const { store, platform } = state.sweep;
+    const now = platform.clock.getNow();
+    await cancelAppointment(house);
+    expect(await hasExpectedAppointment(store.db, house.propertyId, now)).toBe(true);
+
+    await announceAppointment(house);
+
+    expect(await hasExpectedAppointment(store.db, house.propertyId, now)).toBe(false);
   });
 
   test('whose customer was told in person can be deleted', async () => {

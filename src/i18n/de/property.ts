@@ -49,6 +49,8 @@ export const property: typeof english = {
     title_detectorLog: 'Eintrag löschen?',
     title_energyLawCheck: 'Prüfung löschen?',
     property: 'Die ganze Hausakte wird für alle gelöscht.',
+    announcedProperty:
+      'Die ganze Hausakte wird für alle gelöscht. Dem Kunden ist ein Termin angekündigt, und er erhält keine Absage. Sagen Sie den Termin zuerst ab, um ihn zu informieren.',
     unit: 'Kontakte, Anlagen und Melder der Wohnung bleiben bei der Liegenschaft.',
     contact: 'Ausgestellte Rechnungen und unterschriebene Formulare behalten den Namen.',
     defect: 'Löschen Sie nur irrtümlich erfasste Mängel. Beseitigte markieren Sie als behoben.',

@@ -47,6 +47,8 @@ export const property = {
     title_detectorLog: 'Delete this entry?',
     title_energyLawCheck: 'Delete this check?',
     property: 'Its whole house file disappears for everyone.',
+    announcedProperty:
+      'Its whole house file disappears for everyone. The customer expects a visit and will not be told. To let them know, cancel the appointment first.',
     unit: 'Its contacts, installations and detectors stay with the property.',
     contact: 'Issued invoices and signed forms keep the name.',
     defect: 'Delete only a defect that was recorded by mistake. Close one that was fixed.',

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, useAction, useActionSheet, useToast, type Action } from '../../components';
 import { useSession } from '../../hooks/useSession';
+import { hasExpectedAppointment } from '../../services/notices/listNotices';
 import {
   checkPropertyDeletable,
   deleteFromPropertyFile,
@@ -35,13 +36,21 @@ export function RecordMenu({
   const confirmDeletion = useConfirmRecordDeletion();
   const { showToast } = useToast();
 
+  async function loadDeletionMessage(): Promise<string> {
+    const now = session.platform.clock.getNow();
+    if (entity === 'property' && (await hasExpectedAppointment(session.store.db, recordId, now))) {
+      return t('deletion.announcedProperty');
+    }
+    return t(`deletion.${entity}`);
+  }
+
   const deleteRecord = useAction(async () => {
     if (entity === 'property') await checkPropertyDeletable(session, recordId);
     const isConfirmed = await confirmDeletion(
       { entity, recordId },
       {
         title: t('deletion.title', { name, context: entity }),
-        message: t(`deletion.${entity}`),
+        message: await loadDeletionMessage(),
       },
     );
     if (!isConfirmed) return;

@@ -1,6 +1,6 @@
 import { listContacts } from '../../database/queries/contacts';
 import { listLegacyNoticeEmails, loadNoticeHistories } from '../../database/queries/notices';
-import { findRecord, listRecords } from '../../database/queries/records';
+import { findRecord, listPropertyRecords, listRecords } from '../../database/queries/records';
 import { listUnits } from '../../database/queries/units';
 import { listActiveUsers } from '../../database/queries/users';
 import { loadVisitPlan } from '../../database/queries/visitPlan';
@@ -87,6 +87,17 @@ export async function isAppointmentExpected(
   return (await listNotices(db, [appointmentId])).some(({ history }) =>
     isVisitExpected(history, now),
   );
+}
+
+/** Whether `isAppointmentExpected` holds for one of the property's appointments. */
+export async function hasExpectedAppointment(
+  db: Database,
+  propertyId: string,
+  now: Date,
+): Promise<boolean> {
+  const appointments = await listPropertyRecords(db, 'appointment', propertyId);
+  const drafts = await listNotices(db, listFieldValues(appointments, 'id'));
+  return drafts.some(({ history }) => isVisitExpected(history, now));
 }
 
 /** Whether the addressee of a notice that was not sent still has to be told something. */
