@@ -1,7 +1,7 @@
 import type { TimeSpan } from '../../src/domain/calendar/timeSpan';
 import { buildWorkSchedule } from '../../src/domain/calendar/workSchedule';
 import { addToDate, toLocalDate, toTimestamp } from '../../src/domain/dates/calendarDate';
-import type { Period } from '../../src/domain/dates/period';
+import { intersectPeriods, type Period } from '../../src/domain/dates/period';
 import { findAppointmentPeriod } from '../../src/domain/decrees/duePeriods';
 import {
   isBeforeMoveDeadline,
@@ -79,13 +79,6 @@ async function loadAllowedDates(db: ServerDatabase, { appointment }: PlannedLink
   const firstDate = tooRecentSurveyDate && getEarliestSurveyDate(tooRecentSurveyDate);
   // A survey that the master has planned early on purpose can still be moved.
   return firstDate && firstDate <= date ? { ...allowedDates, firstDate } : allowedDates;
-}
-
-function intersectPeriods(first: Period, second: Period): Period {
-  return {
-    firstDate: first.firstDate > second.firstDate ? first.firstDate : second.firstDate,
-    lastDate: first.lastDate < second.lastDate ? first.lastDate : second.lastDate,
-  };
 }
 
 /** None for a deactivated user, whose stops are about to be planned anew. */

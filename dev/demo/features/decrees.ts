@@ -1,11 +1,16 @@
 import { groupItems } from '../../../src/domain/collections/groupItems';
-import { addToDate, toLocalDate, toTimestamp } from '../../../src/domain/dates/calendarDate';
+import {
+  addToDate,
+  getYear,
+  toLocalDate,
+  toTimestamp,
+} from '../../../src/domain/dates/calendarDate';
 import type { DecreeRow } from '../../../src/domain/decrees/decreeRow';
 import { listPeriods } from '../../../src/domain/decrees/decreeSchedule';
 import { getLegalRemedyText } from '../../../src/domain/decrees/decreeText';
 import { proposeRows } from '../../../src/domain/decrees/proposeDecree';
 import { buildMonthPeriod } from '../../../src/domain/decrees/proposePeriods';
-import { getYear, type AnnualPeriod } from '../../../src/domain/decrees/recurrence';
+import type { AnnualPeriod } from '../../../src/domain/decrees/recurrence';
 import { listRequiredWork } from '../../../src/domain/decrees/requiredWork';
 import { buildValues } from '../../../src/domain/entities/validation';
 import type { DemoContext, DemoHouse, DemoRecord } from '../demoContext';

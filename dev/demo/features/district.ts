@@ -1,4 +1,4 @@
-import { getPresetPeriod } from '../../../src/domain/dates/period';
+import { getPresetPeriod, isInPeriod } from '../../../src/domain/dates/period';
 import { DEFECT_AREAS, DEFECT_SEVERITIES } from '../../../src/domain/entities/defect';
 import { getLocale } from '../../../src/documents/frame/locale';
 import type { DemoContext } from '../demoContext';
@@ -10,9 +10,7 @@ export function addDefectStatistics(context: DemoContext): void {
   const { batch, today, addRecord, addFile, getDate } = context;
   const { getValueLabel } = getLocale('de');
   const period = getPresetPeriod('lastYear', today);
-  const defects = (batch.defect ?? []).filter(
-    ({ foundOn }) => foundOn >= period.firstDate && foundOn <= period.lastDate,
-  );
+  const defects = (batch.defect ?? []).filter(({ foundOn }) => isInPeriod(foundOn, period));
   const areaLines = DEFECT_AREAS.map((area) => {
     const count = defects.filter((defect) => defect.area === area).length;
     return `${getValueLabel('defectArea', area)}: ${count}`;

@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { groupItems } from '../../../src/domain/collections/groupItems';
 import { splitIntoChunks } from '../../../src/domain/collections/splitIntoChunks';
 import { addToDate } from '../../../src/domain/dates/calendarDate';
-import type { Period } from '../../../src/domain/dates/period';
+import { intersectPeriods, type Period } from '../../../src/domain/dates/period';
 import { AppError } from '../../../src/domain/errors/appError';
 import { listFieldValues } from '../../../src/domain/sync/recordReader';
 import { formatDateCell, formatDecimalCell } from '../../../src/domain/text/germanCsv';
@@ -96,8 +96,8 @@ function splitIntoBatches(
   const years = groupItems(postings, ({ date }) => getFiscalYearStart(date, startMonth));
   return [...years].flatMap(([fiscalYearStart, yearPostings]) => {
     const fiscalYearEnd = addToDate(addToDate(fiscalYearStart, 1, 'years'), -1, 'days');
-    const firstDate = period.firstDate > fiscalYearStart ? period.firstDate : fiscalYearStart;
-    const lastDate = period.lastDate < fiscalYearEnd ? period.lastDate : fiscalYearEnd;
+    const fiscalYear = { firstDate: fiscalYearStart, lastDate: fiscalYearEnd };
+    const { firstDate, lastDate } = intersectPeriods(period, fiscalYear);
     return splitIntoChunks(yearPostings, MAX_BATCH_POSTINGS).map((chunk, index) => ({
       fileName: `EXTF_${name}_${firstDate}_${lastDate}${index > 0 ? `_${index + 1}` : ''}.csv`,
       fiscalYearStart,

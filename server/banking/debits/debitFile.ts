@@ -10,6 +10,7 @@ import {
   type Collection,
   type MandateTerms,
 } from '../../../src/domain/banking/mandates';
+import { indexById } from '../../../src/domain/collections/indexById';
 import { toTimestamp } from '../../../src/domain/dates/calendarDate';
 import type { EntityRecord } from '../../../src/domain/entities/registry';
 import { listEffectiveRecords } from '../../../src/domain/entities/voids';
@@ -42,7 +43,7 @@ export async function buildDebitFile(
     throw new AppError('debitBatchWithdrawn', `debitBatch ${batchId} was withdrawn`);
   }
   const forms = await readRecords('formDoc', { id: listFieldValues(collections, 'mandateId') });
-  const formsById = new Map(forms.map((form) => [form.id, form]));
+  const formsById = indexById(forms);
 
   const document = new SEPA.Document(PAIN_FORMAT);
   document.grpHdr.id = buildMessageId(batch.id);

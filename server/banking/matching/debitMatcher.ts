@@ -8,7 +8,7 @@ import {
 import type { Collection } from '../../../src/domain/banking/mandates';
 import type { StatementLine } from '../../../src/domain/banking/statements';
 import { groupItems } from '../../../src/domain/collections/groupItems';
-import { addToDate } from '../../../src/domain/dates/calendarDate';
+import { addToDate, countDays } from '../../../src/domain/dates/calendarDate';
 import type { Period } from '../../../src/domain/dates/period';
 import { listEffectiveRecords } from '../../../src/domain/entities/voids';
 import { sumAmounts } from '../../../src/domain/invoices/invoiceTotals';
@@ -17,7 +17,6 @@ import { mapInSlices } from '../../scheduling/timeSlices';
 import { matchAny, selectRecords } from '../../sync/recordQueries';
 import { loadBookingDates, type BookingDates } from '../bankingQueries';
 import type { BankingTransaction } from '../bankingTransaction';
-import { countDays } from './countDays';
 import { compactNumber, listCompactNumbers } from './invoiceNumbers';
 
 type Direction = keyof BookingDates;

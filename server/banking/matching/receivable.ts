@@ -1,8 +1,8 @@
 import Decimal from 'decimal.js';
 import type { StatementLine } from '../../../src/domain/banking/statements';
+import { countDays } from '../../../src/domain/dates/calendarDate';
 import type { EntityRecord } from '../../../src/domain/entities/registry';
 import { sumPayments, type Payment } from '../../../src/domain/payments/payments';
-import { countDays } from './countDays';
 
 /** An invoice in force with the payments that count for it, or a cancelled one without replacement. */
 export interface Receivable {

@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { sql } from 'kysely';
-import { toLocalDate } from '../../../src/domain/dates/calendarDate';
-import { getYear } from '../../../src/domain/decrees/recurrence';
+import { getYear, toLocalDate } from '../../../src/domain/dates/calendarDate';
 import type { EntityRecord } from '../../../src/domain/entities/registry';
 import { createCsvFormat, encodeCsvVolume } from '../../../src/domain/register/registerCsv';
 import { createHtmlFormat, renderVolumePage } from '../../../src/domain/register/registerHtml';

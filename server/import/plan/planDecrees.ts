@@ -1,11 +1,11 @@
 import { groupItems } from '../../../src/domain/collections/groupItems';
+import { getLaterDate, getYear } from '../../../src/domain/dates/calendarDate';
 import { MONTHS_PER_YEAR } from '../../../src/domain/dates/durations';
 import { findCurrentDecree, type Decree } from '../../../src/domain/decrees/decreeHistory';
 import { findDecreeRow, numberRows, type DecreeRow } from '../../../src/domain/decrees/decreeRow';
 import { DECREED_TASKS, type DecreedTask } from '../../../src/domain/decrees/decreeSchedule';
 import { proposeObjectNo } from '../../../src/domain/decrees/proposeDecree';
 import { toFrequency } from '../../../src/domain/decrees/proposePeriods';
-import { getYear } from '../../../src/domain/decrees/recurrence';
 import {
   describeWork,
   type HouseEquipment,
@@ -98,7 +98,7 @@ function getFlueTask(fireplace: Installation, listed: ListedPeriods | undefined)
 /** Its id derives from what the list says, so that the same list never makes it again. */
 function planDecree(jobs: ListedJob[], unitId: string | null, house: PlannedHouse): PlannedRecord {
   const { property, decrees } = house;
-  const issuedOn = jobs.reduce((date, job) => (job.issuedOn > date ? job.issuedOn : date), '');
+  const issuedOn = jobs.map((job) => job.issuedOn).reduce(getLaterDate, '');
   const jobKeys = jobs.map(({ fireplace, task, periods, yearInterval }) =>
     JSON.stringify([fireplace.id, task, periods, yearInterval]),
   );

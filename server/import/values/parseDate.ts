@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { addToDate } from '../../../src/domain/dates/calendarDate';
+import { addToDate, getYear } from '../../../src/domain/dates/calendarDate';
 import { createKeywordLookup } from './keywords';
 import { getParsedValue, type ParsedValue } from './parsedValue';
 
@@ -112,6 +112,6 @@ function buildDate(parts: DateParts, today: string): ParsedValue<string> {
 }
 
 function expandYear(twoDigitYear: number, today: string): number {
-  const currentYear = Number(today.slice(0, 4));
+  const currentYear = getYear(today);
   return currentYear - ((currentYear - twoDigitYear) % 100);
 }

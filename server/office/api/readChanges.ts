@@ -1,4 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
+import { indexById } from '../../../src/domain/collections/indexById';
 import type { UntypedValues } from '../../../src/domain/entities/validation';
 import { OFFICE_API_PATH } from '../../../src/domain/office/officeKey';
 import { buildFilePath } from '../../../src/domain/sync/protocol';
@@ -118,7 +119,7 @@ async function loadChanges(
   for (const entity of new Set(page.map((record) => record.entity))) {
     const ids = page.filter((record) => record.entity === entity).map(({ id }) => id);
     const changes = await loadLiveChanges(db, districtId, entity, ids);
-    changesByEntity.set(entity, new Map(changes.map((change) => [change.id, change])));
+    changesByEntity.set(entity, indexById(changes));
   }
   return page.map(
     ({ entity, id }) =>

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getEarlierDate, getLaterDate } from '../../domain/dates/calendarDate';
 import { getPresetPeriod, type Period, type PeriodPreset } from '../../domain/dates/period';
 import { useToday } from '../../hooks/useToday';
 import { Chip, ChipRow } from '../controls/Chip';
@@ -61,15 +62,13 @@ export function PeriodFields({
       <DateField
         label={t('firstDate')}
         value={firstDate}
-        onChange={(date) =>
-          onChange({ firstDate: date, lastDate: date > lastDate ? date : lastDate })
-        }
+        onChange={(date) => onChange({ firstDate: date, lastDate: getLaterDate(date, lastDate) })}
       />
       <DateField
         label={t('lastDate')}
         value={lastDate}
         onChange={(date) =>
-          onChange({ firstDate: date < firstDate ? date : firstDate, lastDate: date })
+          onChange({ firstDate: getEarlierDate(date, firstDate), lastDate: date })
         }
       />
     </FormGrid>

@@ -10,6 +10,7 @@ import { isSolidFuel, REGULATED_FROM_KW } from '../../domain/measurement/statuto
 import type { Database } from '../schema';
 import { listMissingProofs } from './missingProofs';
 import { listChecksLackingDecree } from './statutoryChecks';
+import { matchEffectiveInProperty } from './voidConditions';
 import {
   matchFireplacesInUse,
   matchOldAppliances,
@@ -34,14 +35,6 @@ const TYPES_NEEDING_A_GROUND = APPLIANCE_TYPES.filter(
   (applianceType) => assessOldAppliance({ ...UNDATED_STOVE, applianceType })?.ground === null,
 );
 
-/** Whether the row `alias` of an append-only `table` is neither a void nor voided. */
-function matchEffective(table: EntityName, alias: string = table): Sql {
-  const row = sql.id(alias);
-  return sql`${row}.voidsId is null and not exists (
-    select 1 from ${sql.table(table)} as void
-    where void.propertyId = ${row}.propertyId and void.voidsId = ${row}.id)`;
-}
-
 /** Whether the enclosing `finding` has a step that meets `condition`. */
 function matchSteps(condition: Sql): Sql {
   return sql`exists (
@@ -49,7 +42,7 @@ function matchSteps(condition: Sql): Sql {
     where step.propertyId = finding.propertyId and step.sourceId = finding.sourceId
       and step.matterType = finding.matterType and step.periodEnd is finding.periodEnd
       and (finding.matterType != 'energyLaw' or step.date >= finding.date)
-      and (${condition}) and ${matchEffective('enforcementStep', 'step')})`;
+      and (${condition}) and ${matchEffectiveInProperty('enforcementStep', 'step')})`;
 }
 
 const IS_REPORTED = matchSteps(sql`stage = 'reported'`);
@@ -105,7 +98,7 @@ function selectUnreportedChecks(matterType: MatterType, condition: Sql): Sql {
     matterType,
     table: 'statutoryCheck',
     date: sql`date`,
-    condition: sql`${condition} and ${matchEffective('statutoryCheck')}`,
+    condition: sql`${condition} and ${matchEffectiveInProperty('statutoryCheck')}`,
     isUnresolved: sql`not ${IS_REPORTED}`,
   });
 }
@@ -223,7 +216,7 @@ function selectHousesUndecreedSinceCheck(today: string): Sql {
         and not exists (
           select 1 from ${sql.table('decree')}
           where decree.propertyId = installation.propertyId and issuedOn >= statutoryCheck.date
-            and instr(decreeRows, installation.id) and ${matchEffective('decree')})))`;
+            and instr(decreeRows, installation.id) and ${matchEffectiveInProperty('decree')})))`;
 }
 
 /** `sourceId` and `date` are those of a finished survey or acceptance that awaits a decree. */

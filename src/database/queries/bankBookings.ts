@@ -3,6 +3,7 @@ import type { EntityRecord } from '../../domain/entities/registry';
 import { transliterateText } from '../../domain/text/transliterate';
 import type { Database } from '../schema';
 import { listRecords } from './records';
+import { matchEffective } from './voidConditions';
 
 export interface BookingRow extends EntityRecord<'bankBooking'> {
   /** Those of its first payments. */
@@ -10,9 +11,6 @@ export interface BookingRow extends EntityRecord<'bankBooking'> {
 }
 
 const LISTED_PAYMENT_COUNT = 3;
-
-const IS_EFFECTIVE = sql<boolean>`"voidsId" is null and "id" not in (
-  select "voidsId" from ${sql.table('bankBooking')} where "voidsId" is not null)`;
 
 /** The newest bookings whose payer or text contains `searchText`. */
 export async function searchBookings(
@@ -27,7 +25,7 @@ export async function searchBookings(
   const bookings = await db
     .selectFrom('bankBooking')
     .selectAll()
-    .where(IS_EFFECTIVE)
+    .where(matchEffective('bankBooking'))
     .where(({ or }) => or(matches))
     .orderBy('date', 'desc')
     .limit(limit)
@@ -48,7 +46,7 @@ export async function isPaymentConfirmed(db: Database, paymentId: string): Promi
     .selectFrom('bankBooking')
     .select('id')
     .where(sql<boolean>`instr("paymentIds", ${paymentId})`)
-    .where(IS_EFFECTIVE)
+    .where(matchEffective('bankBooking'))
     .executeTakeFirst();
   return booking !== undefined;
 }

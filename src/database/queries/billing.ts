@@ -18,6 +18,7 @@ import { IS_IN_FORCE, listPriceItems, loadBillingRecords } from './invoices';
 import { listPropertyRecords, listRecords } from './records';
 import { isRunIssuing } from './runItems';
 import { listUnits } from './units';
+import { matchEffective, selectVoidedIds } from './voidConditions';
 
 type Property = EntityRecord<'property'>;
 
@@ -48,14 +49,11 @@ const IS_CERTAINLY_BILLED = sql<SqlBool>`exists (
           where "item"."value" ->> 'task' = "workEntry"."task"
             and json_array_length("item"."value", '$.workEntryIds') = 0))))`;
 
-const IS_EFFECTIVE_WAIVER = sql<SqlBool>`"workWaiver"."voidsId" is null and "workWaiver"."id" not in (
-  select "voidsId" from ${sql.table('workWaiver')} where "voidsId" is not null)`;
-
 const IS_VOIDED_OR_WAIVED = sql<SqlBool>`"workEntry"."id" in (
-  select "voidsId" from ${sql.table('workEntry')} where "voidsId" is not null
+  ${selectVoidedIds('workEntry')}
   union all
   select "entryId"."value" from ${sql.table('workWaiver')}, json_each("workEntryIds") as "entryId"
-  where ${IS_EFFECTIVE_WAIVER})`;
+  where ${matchEffective('workWaiver')})`;
 
 /** The district's unbilled work with its invoices. Nothing while a run is issuing. */
 export async function listBillingProposals(
@@ -81,7 +79,7 @@ export async function listWaivers(db: Database, limit: number): Promise<ListedWa
   const waivers = await db
     .selectFrom('workWaiver')
     .selectAll()
-    .where(IS_EFFECTIVE_WAIVER)
+    .where(matchEffective('workWaiver'))
     .orderBy('createdAt', 'desc')
     .limit(limit)
     .execute();

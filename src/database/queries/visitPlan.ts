@@ -1,5 +1,5 @@
 import { findWorkAppointment } from '../../domain/calendar/doorAppointment';
-import { toLocalDate } from '../../domain/dates/calendarDate';
+import { getEarlierDate, toLocalDate } from '../../domain/dates/calendarDate';
 import type { EntityRecord } from '../../domain/entities/registry';
 import type { VisitPlan, WorkMarks } from '../../domain/visits/visitWork';
 import { findCurrentRound } from '../../domain/work/rounds';
@@ -89,7 +89,7 @@ async function listEvidence(
       .execute(),
   ]);
   const plannedDate = toLocalDate(start);
-  const firstDate = plannedDate < date ? plannedDate : date;
+  const firstDate = getEarlierDate(plannedDate, date);
   return entries
     .filter(({ source, task }) =>
       source === 'statutoryCheck'

@@ -1,3 +1,4 @@
+import { indexById } from '../../domain/collections/indexById';
 import { AppError } from '../../domain/errors/appError';
 import type { OperationResult, PushResponse } from '../../domain/sync/protocol';
 import { encodeRow } from '../columnCodec';
@@ -17,7 +18,7 @@ export async function savePushResults(
   operations: QueuedOperation[],
   response: PushResponse,
 ): Promise<void> {
-  const resultsById = new Map(response.results.map((result) => [result.id, result]));
+  const resultsById = indexById(response.results);
   const acknowledgedSequences: number[] = [];
   const conflictedIds = new Set(await listConflictedIds(db));
   for (const operation of operations) {

@@ -35,7 +35,7 @@ export function formatOutputs(
   return `${rangeText} / ${formatAmount(outputKw, 'kW') || '–'}`;
 }
 
-export function getYear(date: string | null): string | undefined {
+export function formatYear(date: string | null): string | undefined {
   return date?.slice(0, 'YYYY'.length);
 }
 

@@ -22,7 +22,7 @@ import {
   findLimitResult,
   formatAmount,
   formatOutputs,
-  getYear,
+  formatYear,
   joinParts,
   renderAmount,
   renderLimit,
@@ -146,7 +146,7 @@ function renderApplianceBox(
     renderRow(
       renderField(
         'Wärmeaustauscher: Hersteller, Typ, Herstell-Nr., Errichtung',
-        joinParts([maker, model, serialNo, getYear(commissionedOn)]),
+        joinParts([maker, model, serialNo, formatYear(commissionedOn)]),
         5.8,
       ),
       renderField(outputLabel, formatOutputs(data.minKw, data.maxKw, data.testKw), 3.5),

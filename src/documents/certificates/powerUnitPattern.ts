@@ -15,7 +15,7 @@ import {
   STATE_RULES,
   type LegalBasisLabels,
 } from './certificateFrame';
-import { formatAmount, getYear, joinParts, renderReading } from './certificateTexts';
+import { formatAmount, formatYear, joinParts, renderReading } from './certificateTexts';
 import {
   renderBox,
   renderCell,
@@ -101,7 +101,7 @@ function renderApplianceBox(data: CertificateData): Html {
     renderRow(
       renderField(
         'Anlagenbeschreibung: Hersteller, Typ, Herstell-Nr., Errichtung',
-        joinParts([maker, model, serialNo, getYear(commissionedOn)]),
+        joinParts([maker, model, serialNo, formatYear(commissionedOn)]),
       ),
     ),
     renderRow(

@@ -14,7 +14,7 @@ import {
 import {
   describeFuel,
   findLimitResult,
-  getYear,
+  formatYear,
   renderAmount,
   renderLimit,
   renderReading,
@@ -79,7 +79,7 @@ export function renderSolidFuelBoilerPattern(
     renderCertificateHead(letterhead, data, BOILER_BASES),
     renderTitle('Überprüfung, Messung und Beratung'),
     renderBox(
-      renderProductRow(appliance, renderField('Baujahr', getYear(appliance.ratingPlateOn), 0.9)),
+      renderProductRow(appliance, renderField('Baujahr', formatYear(appliance.ratingPlateOn), 0.9)),
       renderRow(
         renderDesignFields(appliance, 'Feuerstättenbauart'),
         renderCell(

@@ -14,7 +14,7 @@ import {
 import {
   describeSystem,
   formatOutputs,
-  getYear,
+  formatYear,
   joinParts,
   renderAmount,
   renderReasons,
@@ -71,7 +71,7 @@ export function renderProductRow(appliance: ApplianceSnapshot, ageField: Html): 
       3.6,
     ),
     ageField,
-    renderField('Datum/Jahr der Errichtung', getYear(commissionedOn), 2.3),
+    renderField('Datum/Jahr der Errichtung', formatYear(commissionedOn), 2.3),
     renderField('Leistungsbereich/Nennwärmeleistung kW', outputs, 3.5),
   );
 }

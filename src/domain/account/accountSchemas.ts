@@ -4,7 +4,7 @@ import { USER_ROLES } from '../entities/user';
 import { isEmailAddress } from '../mail/emailAddress';
 
 export const PASSWORD_LENGTH = { min: 10, max: 200 } as const;
-export const MAIL_LANGUAGES = ['de', 'en'] as const;
+const MAIL_LANGUAGES = ['de', 'en'] as const;
 export type MailLanguage = (typeof MAIL_LANGUAGES)[number];
 
 // RFC 5321, section 4.5.3.1.3.

@@ -1,4 +1,6 @@
 import Decimal from 'decimal.js';
+import { indexById } from '../collections/indexById';
+import { getLaterDate } from '../dates/calendarDate';
 import type { EntityRecord } from '../entities/registry';
 import { listEffectiveRecords } from '../entities/voids';
 import { loadBilledTwiceIds } from '../invoices/flaggedInvoices';
@@ -95,7 +97,7 @@ export async function loadDebitItems(
       invoice.total,
       sumAmounts([invoice.paidAmount, ...submitted.map((collection) => collection.amount)]),
     );
-    const date = invoice.dueOn && invoice.dueOn > earliestDate ? invoice.dueOn : earliestDate;
+    const date = getLaterDate(earliestDate, invoice.dueOn);
 
     function getState(): DebitState {
       // An invoice that is unpaid although its debit was credited has had that money paid back.
@@ -125,7 +127,7 @@ async function loadAccounts(
   const relatedInvoices = await readRecords('invoice', {
     propertyId: listFieldValues(replacements, 'propertyId'),
   });
-  const invoicesById = new Map([...invoices, ...relatedInvoices].map((item) => [item.id, item]));
+  const invoicesById = indexById([...invoices, ...relatedInvoices]);
   const payments = await readRecords('payment', {
     propertyId: listFieldValues(invoices, 'propertyId'),
     invoiceId: [...invoicesById.keys()],

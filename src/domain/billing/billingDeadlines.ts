@@ -1,4 +1,4 @@
-import { addToDate } from '../dates/calendarDate';
+import { addToDate, getYear } from '../dates/calendarDate';
 
 const INVOICING_MONTHS = 6;
 const LIMITATION_YEARS = 3;
@@ -10,5 +10,5 @@ export function getFirstTimelyDate(today: string): string {
 
 /** BGB §§ 195, 199: a claim lapses at the end of the third year after the work. */
 export function getFirstClaimableDate(today: string): string {
-  return `${Number(today.slice(0, 4)) - LIMITATION_YEARS}-01-01`;
+  return `${getYear(today) - LIMITATION_YEARS}-01-01`;
 }

@@ -1,3 +1,4 @@
+import { isInPeriod } from '../dates/period';
 import type { EntityValues } from '../entities/registry';
 import { workingTime as workingTimeEntity } from '../entities/workingTime';
 import { findHoliday, type FederalState } from './holidays';
@@ -35,9 +36,7 @@ export function buildWorkSchedule(
 export function findDayOffReason(schedule: WorkSchedule, date: string): DayOffReason | null {
   if (findHoliday(date, schedule.federalState)) return 'holiday';
   if (!schedule.weekdays.includes(getWeekday(date))) return 'weekday';
-  const isOnLeave = schedule.leavePeriods.some(
-    ({ firstDate, lastDate }) => firstDate <= date && date <= lastDate,
-  );
+  const isOnLeave = schedule.leavePeriods.some((period) => isInPeriod(date, period));
   return isOnLeave ? 'leave' : null;
 }
 

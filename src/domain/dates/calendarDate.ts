@@ -29,3 +29,20 @@ export function toTimestamp(date: string, time = '00:00'): string {
 export function toLocalTime(instant: Date | string): string {
   return moment(instant).format('HH:mm');
 }
+
+export function getYear(date: string): number {
+  return Number(date.slice(0, 4));
+}
+
+/** Negative if `lastDate` is the earlier one. */
+export function countDays(firstDate: string, lastDate: string): number {
+  return (Date.parse(lastDate) - Date.parse(firstDate)) / DAY_MS;
+}
+
+export function getEarlierDate(date: string, otherDate: string | null): string {
+  return otherDate !== null && otherDate < date ? otherDate : date;
+}
+
+export function getLaterDate(date: string, otherDate: string | null): string {
+  return otherDate !== null && otherDate > date ? otherDate : date;
+}

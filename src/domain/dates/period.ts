@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { addDays, toLocalDate } from './calendarDate';
+import { addDays, getEarlierDate, getLaterDate, toLocalDate } from './calendarDate';
 
 /** Two dates, both inclusive. */
 export interface Period {
@@ -43,4 +43,15 @@ export function getMonthPeriod(year: number, monthIndex: number): Period {
 
 export function formatPeriod(period: Period, formatDate: (date: string) => string): string {
   return `${formatDate(period.firstDate)} – ${formatDate(period.lastDate)}`;
+}
+
+export function intersectPeriods(first: Period, second: Period): Period {
+  return {
+    firstDate: getLaterDate(first.firstDate, second.firstDate),
+    lastDate: getEarlierDate(first.lastDate, second.lastDate),
+  };
+}
+
+export function isInPeriod(date: string, { firstDate, lastDate }: Period): boolean {
+  return date >= firstDate && date <= lastDate;
 }

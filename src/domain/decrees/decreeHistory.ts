@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import { indexById } from '../collections/indexById';
 import type { EntityRecord } from '../entities/registry';
 import { listEffectiveRecords } from '../entities/voids';
 import { findDecreeRow, listRowInstallationIds, type DecreeRow } from './decreeRow';
@@ -23,7 +24,7 @@ export function getRecordingDate(decree: Decree): string {
  * the records, so two successors of one decree rank alike on every device.
  */
 export function listEffectiveDecrees(decrees: readonly Decree[]): Decree[] {
-  const decreesById = new Map(decrees.map((decree) => [decree.id, decree]));
+  const decreesById = indexById(decrees);
   return listEffectiveRecords(decrees)
     .map((decree) => ({ decree, sortKey: buildSortKey(decree, decreesById) }))
     .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))

@@ -1,9 +1,8 @@
 import * as yup from 'yup';
-import { addDays } from '../dates/calendarDate';
-import { DAY_MS } from '../dates/durations';
+import { addDays, countDays, getLaterDate, getYear } from '../dates/calendarDate';
 import type { Period } from '../dates/period';
 import { dateSchema } from '../entities/schemas';
-import { getYear, recurrenceSchema, toPeriodInYear, type Recurrence } from './recurrence';
+import { recurrenceSchema, toPeriodInYear, type Recurrence } from './recurrence';
 
 /** The work that a Feuerstättenbescheid prescribes. */
 export const DECREED_TASKS = ['sweep', 'inspection', 'measurement'] as const;
@@ -90,7 +89,7 @@ export function findNextPeriod(
   doneOn: string | null,
 ): CreditedPeriod | undefined {
   if (!doneOn) return listUpcomingPeriods(schedule, schedule.recordedOn)[0];
-  const fromDate = doneOn > schedule.startsOn ? doneOn : schedule.startsOn;
+  const fromDate = getLaterDate(doneOn, schedule.startsOn);
   return listUpcomingPeriods(schedule, fromDate).find(({ creditStart }) => creditStart > doneOn);
 }
 
@@ -105,8 +104,6 @@ export function findCreditedPeriod(
 }
 
 function getCreditStart({ firstDate }: Period, previousPeriod: Period | undefined): string {
-  const gapDays = previousPeriod
-    ? (Date.parse(firstDate) - Date.parse(previousPeriod.lastDate)) / DAY_MS - 1
-    : Infinity;
+  const gapDays = previousPeriod ? countDays(previousPeriod.lastDate, firstDate) - 1 : Infinity;
   return addDays(firstDate, -Math.min(EARLY_CREDIT_DAYS, Math.floor(gapDays / 2)));
 }

@@ -1,5 +1,6 @@
 import { groupItems } from '../collections/groupItems';
-import { addDays } from '../dates/calendarDate';
+import { indexById } from '../collections/indexById';
+import { addDays, getLaterDate, getYear } from '../dates/calendarDate';
 import type { Period } from '../dates/period';
 import type { EntityRecord } from '../entities/registry';
 import { isFireplaceInUse } from '../installations/fireplaceInUse';
@@ -12,7 +13,6 @@ import {
 } from './decreeHistory';
 import { listRowInstallationIds, type DecreeRow } from './decreeRow';
 import { listPeriods, type CreditedPeriod } from './decreeSchedule';
-import { getYear } from './recurrence';
 
 /** SchfHwG § 4(2): a Formblatt must arrive within this many days of the period's end. */
 export const PROOF_DEADLINE_DAYS = 14;
@@ -76,7 +76,7 @@ function listWorkInRange(
   today: string,
 ): DecreedWork[] {
   const history = listEffectiveDecrees(decrees);
-  const installationsById = new Map(installations.map((record) => [record.id, record]));
+  const installationsById = indexById(installations);
   const entriesByTask = groupItems(entries, ({ task }) => task);
 
   function listBoundIds(row: DecreeRow, { lastDate }: Period): string[] {
@@ -89,7 +89,7 @@ function listWorkInRange(
   }
 
   function listRowWork(decree: Decree, row: DecreeRow): DecreedWork[] {
-    return listPeriods(row, fromDate > decree.issuedOn ? fromDate : decree.issuedOn, lastYear)
+    return listPeriods(row, getLaterDate(fromDate, decree.issuedOn), lastYear)
       .map((period) => ({ decree, row, period, installationIds: listBoundIds(row, period) }))
       .filter(({ installationIds }) => installationIds.length > 0)
       .map((work) => assessPeriod(work, entriesByTask.get(row.task) ?? [], today));

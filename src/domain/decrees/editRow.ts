@@ -1,6 +1,7 @@
+import { getYear } from '../dates/calendarDate';
 import type { DecreeRow } from './decreeRow';
 import { proposeHousePeriods } from './proposePeriods';
-import { getYear, sortAnnualPeriods, toDateInYear, type Frequency } from './recurrence';
+import { sortAnnualPeriods, toDateInYear, type Frequency } from './recurrence';
 import { describeWork, type HouseEquipment, type RequiredWork } from './requiredWork';
 
 /** The row for other work. A legal basis that the master has typed stays. */

@@ -1,9 +1,8 @@
 import isEqual from 'fast-deep-equal';
 import { groupItems } from '../collections/groupItems';
-import { addToDate } from '../dates/calendarDate';
+import { addToDate, getYear } from '../dates/calendarDate';
 import { MONTHS_PER_YEAR } from '../dates/durations';
 import {
-  getYear,
   LEAP_YEAR,
   sortAnnualPeriods,
   toPeriodInYear,

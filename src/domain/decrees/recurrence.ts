@@ -51,10 +51,6 @@ export function pickRecurrence(source: Recurrence): Recurrence {
   return { periods, yearInterval, firstYear, firstPeriodIndex, catchUpPeriod };
 }
 
-export function getYear(date: string): number {
-  return Number(date.slice(0, 4));
-}
-
 /** The `MM-DD` of a date. */
 export function getMonthDay(date: string): string {
   return date.slice(5);

@@ -1,4 +1,4 @@
-import { addToDate } from '../dates/calendarDate';
+import { addToDate, getEarlierDate, getLaterDate } from '../dates/calendarDate';
 import type { DetectorType } from '../entities/detector';
 import type { LogSummary } from './logSummary';
 
@@ -21,13 +21,9 @@ interface DueDates {
 const DETECTOR_STATES = ['defective', 'overdue', 'endOfLife', 'dueToday', 'fine'] as const;
 export type DetectorState = (typeof DETECTOR_STATES)[number];
 
-function getEarlierDate(date: string, otherDate: string | null): string {
-  return otherDate !== null && otherDate < date ? otherDate : date;
-}
-
 /** When the device that is mounted now was installed. */
 export function getServiceStart({ installedOn, replacedOn }: DetectorDates): string {
-  return replacedOn !== null && replacedOn > installedOn ? replacedOn : installedOn;
+  return getLaterDate(installedOn, replacedOn);
 }
 
 /** Null for a CO detector without a maker's date, as no general limit applies to it. */

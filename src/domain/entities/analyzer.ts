@@ -1,7 +1,7 @@
 import { describeEntity } from './description';
 import { field, optional, withDefault } from './fields';
 
-export const ANALYZER_KINDS = ['flueGas', 'dust', 'moisture'] as const;
+const ANALYZER_KINDS = ['flueGas', 'dust', 'moisture'] as const;
 export type AnalyzerKind = (typeof ANALYZER_KINDS)[number];
 
 /** A measuring device of the firm, with the parts of its identification number (KÜO § 5). */

@@ -16,7 +16,7 @@ export const TASK_TYPES = [
 ] as const;
 export type TaskType = (typeof TASK_TYPES)[number];
 
-export const APPOINTMENT_STATUSES = ['planned', 'done', 'cancelled'] as const;
+const APPOINTMENT_STATUSES = ['planned', 'done', 'cancelled'] as const;
 export type AppointmentStatus = (typeof APPOINTMENT_STATUSES)[number];
 
 export const tasksField = field.list(requiredTextSchema, 50);

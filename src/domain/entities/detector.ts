@@ -2,7 +2,7 @@ import { deriveDueDates } from '../detectors/dueDates';
 import { describeEntity } from './description';
 import { field, optional, withDefault } from './fields';
 
-export const DETECTOR_TYPES = ['smoke', 'co'] as const;
+const DETECTOR_TYPES = ['smoke', 'co'] as const;
 export type DetectorType = (typeof DETECTOR_TYPES)[number];
 
 export const detector = describeEntity(

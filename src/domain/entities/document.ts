@@ -6,7 +6,7 @@ import { describeEntity } from './description';
 import { field, optional, withDefault } from './fields';
 
 const DOCUMENT_KINDS = ['defectStats', 'invoiceSummary', 'report', 'other'] as const;
-export const REPORT_TYPES = [
+const REPORT_TYPES = [
   'detectorReport',
   'measurementCertificate',
   'inspectionCertificate',

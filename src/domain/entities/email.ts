@@ -9,7 +9,7 @@ const EMAIL_CHANNELS = ['server', 'mailApp'] as const;
 export const ATTACHABLE_ENTITIES = ['invoice', 'formDoc', 'document'] as const;
 export const MAX_ATTACHMENTS = 20;
 
-export const EMAIL_FAILURE_REASONS = [
+const EMAIL_FAILURE_REASONS = [
   'smtpNotConfigured',
   'smtpUnavailable',
   'recipientRejected',

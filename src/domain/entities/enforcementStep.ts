@@ -15,7 +15,7 @@ export type MatterType = (typeof MATTER_TYPES)[number];
 export const ENFORCEMENT_STAGES = ['notified', 'reminded', 'reported'] as const;
 export type EnforcementStage = (typeof ENFORCEMENT_STAGES)[number];
 
-export const DELIVERY_CHANNELS = ['post', 'inPerson', 'email'] as const;
+const DELIVERY_CHANNELS = ['post', 'inPerson', 'email'] as const;
 
 /** One written notice, reminder or report that has gone out in a matter. */
 export const enforcementStep = describeEntity(

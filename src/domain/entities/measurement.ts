@@ -14,7 +14,7 @@ import { describeEntity } from './description';
 import { field, optional, withDefault } from './fields';
 import { textSchema, timestampSchema } from './schemas';
 
-export const MEASUREMENT_SOURCES = ['manual', 'device', 'qr'] as const;
+const MEASUREMENT_SOURCES = ['manual', 'device', 'qr'] as const;
 export type MeasurementSource = (typeof MEASUREMENT_SOURCES)[number];
 
 export interface Revision {

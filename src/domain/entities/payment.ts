@@ -2,7 +2,7 @@ import Decimal from 'decimal.js';
 import { describeEntity } from './description';
 import { field, optional } from './fields';
 
-export const PAYMENT_METHODS = ['cash', 'transfer', 'directDebit'] as const;
+const PAYMENT_METHODS = ['cash', 'transfer', 'directDebit'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
 /** One movement of money. */

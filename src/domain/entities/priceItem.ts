@@ -2,7 +2,7 @@ import { TASK_TYPES } from './appointment';
 import { describeEntity } from './description';
 import { field, optional } from './fields';
 
-export const BILLING_UNITS = ['fireplace', 'flat', 'metre', 'detector', 'visit'] as const;
+const BILLING_UNITS = ['fireplace', 'flat', 'metre', 'detector', 'visit'] as const;
 export type BillingUnit = (typeof BILLING_UNITS)[number];
 
 export const priceItem = describeEntity(

@@ -4,15 +4,7 @@ import { buildSearchText } from '../text/searchText';
 import { describeEntity } from './description';
 import { field, optional, withDefault } from './fields';
 
-export const HEAT_SOURCES = [
-  'gas',
-  'oil',
-  'wood',
-  'heatPump',
-  'district',
-  'electric',
-  'other',
-] as const;
+const HEAT_SOURCES = ['gas', 'oil', 'wood', 'heatPump', 'district', 'electric', 'other'] as const;
 export type HeatSource = (typeof HEAT_SOURCES)[number];
 
 export const property = describeEntity(

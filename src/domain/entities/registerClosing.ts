@@ -1,4 +1,4 @@
-import { getYear } from '../decrees/recurrence';
+import { getYear } from '../dates/calendarDate';
 import { describeEntity } from './description';
 import { field } from './fields';
 

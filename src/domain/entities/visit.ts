@@ -5,7 +5,7 @@ import { describeEntity } from './description';
 import { field, optional } from './fields';
 import { dateSchema, uuidSchema } from './schemas';
 
-export const VISIT_OUTCOMES = ['done', 'partial', 'noAccess'] as const;
+const VISIT_OUTCOMES = ['done', 'partial', 'noAccess'] as const;
 export type VisitOutcome = (typeof VISIT_OUTCOMES)[number];
 
 /** The status in which a visit leaves its appointment. */

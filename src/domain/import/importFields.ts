@@ -14,7 +14,7 @@ const PROPERTY_FIELDS = [
   'notes',
 ] as const;
 
-export const CONTACT_FIELDS = [
+const CONTACT_FIELDS = [
   ...NAME_FIELDS,
   'salutation',
   'title',
@@ -40,7 +40,7 @@ export const PERIOD_FIELDS = [
 ] as const;
 export type PeriodField = (typeof PERIOD_FIELDS)[number];
 
-export const APPLIANCE_FIELDS = [
+const APPLIANCE_FIELDS = [
   'fuel',
   'nominalKw',
   'commissionedOn',

@@ -1,4 +1,5 @@
 import { groupItems } from '../collections/groupItems';
+import { indexById } from '../collections/indexById';
 import type { EntityRecord, EntityValues } from '../entities/registry';
 import { isSentOrQueued } from '../mail/delivery';
 
@@ -42,7 +43,7 @@ interface NoticeRecords {
  */
 export function buildNoticeHistories(records: NoticeRecords): Map<string, NoticeHistory> {
   const notices = listSentNotices(records);
-  const noticesById = new Map(notices.map((notice) => [notice.id, notice]));
+  const noticesById = indexById(notices);
   const replies = records.replies.filter(({ kind, noticeId }) => {
     const notice = noticesById.get(noticeId);
     return notice && (kind === 'note' || !notice.isRecipientReplaced);

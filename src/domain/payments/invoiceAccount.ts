@@ -1,5 +1,6 @@
 import Decimal from 'decimal.js';
 import { groupItems } from '../collections/groupItems';
+import { indexById } from '../collections/indexById';
 import type { EntityRecord } from '../entities/registry';
 import { listEffectiveRecords } from '../entities/voids';
 import { subtractAmount, sumAmounts } from '../invoices/invoiceTotals';
@@ -30,7 +31,7 @@ export function listInvoicesInForce(invoices: readonly Invoice[]): Invoice[] {
 
 /** Each original invoice with the cancellations and replacements that descend from it. */
 export function groupRelatedInvoices(invoices: readonly Invoice[]): Invoice[][] {
-  const invoicesById = new Map(invoices.map((invoice) => [invoice.id, invoice]));
+  const invoicesById = indexById(invoices);
   return [...groupItems(invoices, ({ id }) => findOriginalId(id, invoicesById)).values()];
 }
 

@@ -1,7 +1,7 @@
-import { addDays } from '../dates/calendarDate';
+import { addDays, getLaterDate, getYear } from '../dates/calendarDate';
 import type { Period } from '../dates/period';
 import { listPeriods, type CreditedPeriod } from '../decrees/decreeSchedule';
-import { getYear, type Recurrence } from '../decrees/recurrence';
+import type { Recurrence } from '../decrees/recurrence';
 import { EARLY_WORK_DAYS } from '../dueWork/dueInstallations';
 import type { TaskType } from '../entities/appointment';
 
@@ -81,7 +81,7 @@ function listLaterIntervals(
   const intervalDays = Math.round(intervalMonths * AVERAGE_MONTH_DAYS);
   const creditDays = Math.floor(intervalDays / 2);
   const occurrences: Occurrence[] = [];
-  let creditStart = addDays(dueOn > today ? dueOn : today, intervalDays - creditDays);
+  let creditStart = addDays(getLaterDate(dueOn, today), intervalDays - creditDays);
   do {
     const projectedDate = addDays(creditStart, creditDays);
     const creditEnd = addDays(creditStart, intervalDays);

@@ -1,6 +1,6 @@
 import { includesWeekday, parsePreferredWindow } from '../calendar/preferredWindow';
 import { formatMinuteOfDay, toMinuteOfDay, type TimeSpan } from '../calendar/timeSpan';
-import { toTimestamp } from '../dates/calendarDate';
+import { getLaterDate, toTimestamp } from '../dates/calendarDate';
 import { proposeAppointmentUserId } from '../district/loan';
 import type { TaskType } from '../entities/appointment';
 import type { EntityRecord } from '../entities/registry';
@@ -137,7 +137,7 @@ function buildCandidate(
   const override = options.overrides[house.id];
   const { firstDate, lastDate } = options.period;
   const period = {
-    firstDate: weekStart && weekStart > firstDate ? weekStart : firstDate,
+    firstDate: getLaterDate(firstDate, weekStart),
     lastDate,
   };
   const { dueWork, skip } = assessHouse(house, user, period);
@@ -153,7 +153,7 @@ function buildCandidate(
   const earliestDate = work
     .map((item) => item.firstDate)
     .filter((date) => date <= deadline)
-    .reduce((latest, date) => (date > latest ? date : latest), period.firstDate);
+    .reduce(getLaterDate, period.firstDate);
   const flatCount = Math.max(0, ...work.map((item) => item.flatCount));
   const exclusion = override === 'excluded' ? ({ reason: 'excluded' } as const) : null;
 

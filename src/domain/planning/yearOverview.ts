@@ -1,8 +1,8 @@
 import type { Street } from '../addresses/street';
 import { findDayOffReason, listDailyRanges } from '../calendar/workSchedule';
+import { getLaterDate, getYear } from '../dates/calendarDate';
 import { MONTHS_PER_YEAR } from '../dates/durations';
 import { getMonthPeriod, listPeriodDates, type Period } from '../dates/period';
-import { getYear } from '../decrees/recurrence';
 import { canPerformCheck } from '../statutoryChecks/inspector';
 import { listDueWork, type DueWork, type StreetHouses, type WorkGroups } from './dueWork';
 import type { UserCalendar } from './planDays';
@@ -172,6 +172,6 @@ function getDueMonths(
   year: number,
   today: string,
 ): { firstIndex: number; lastIndex: number } {
-  const getIndex = (date: string): number => getMonthIndex(date > today ? date : today, year);
+  const getIndex = (date: string): number => getMonthIndex(getLaterDate(date, today), year);
   return { firstIndex: getIndex(hasPeriod ? firstDate : dueOn), lastIndex: getIndex(dueOn) };
 }

@@ -1,4 +1,5 @@
 import { toLocalDate } from '../dates/calendarDate';
+import { isInPeriod } from '../dates/period';
 import { listChangedFields, pickFields } from '../sync/recordValues';
 import {
   listBookEntries,
@@ -8,7 +9,7 @@ import {
   type RegisterEntry,
 } from './registerEntry';
 import type { RegisterValues } from './registerFields';
-import { isInYear, type RegisterYear } from './registerYear';
+import type { RegisterYear } from './registerYear';
 
 interface BookStates {
   /** Undefined if the house was not on file at the closing. */
@@ -44,7 +45,7 @@ export function countLaterChanges(book: HouseBook): number {
 }
 
 function hasEntryInYear(book: HouseBook, year: RegisterYear): boolean {
-  return listBookEntries(book).some(({ values: { date } }) => date && isInYear(date, year));
+  return listBookEntries(book).some(({ values: { date } }) => date && isInPeriod(date, year));
 }
 
 function compareEntries(

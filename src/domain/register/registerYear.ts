@@ -1,3 +1,4 @@
+import { getEarlierDate } from '../dates/calendarDate';
 import type { Period } from '../dates/period';
 
 /** SchfHwG § 19(3) and (4). */
@@ -15,12 +16,8 @@ export function buildRegisterYear(year: number, today: string): RegisterYear {
     year,
     firstDate: `${year}-01-01`,
     lastDate: `${year}-12-31`,
-    assessedOn: today < nextYearStart ? today : nextYearStart,
+    assessedOn: getEarlierDate(today, nextYearStart),
   };
-}
-
-export function isInYear(date: string, { firstDate, lastDate }: RegisterYear): boolean {
-  return date >= firstDate && date <= lastDate;
 }
 
 /** What happens after the year's end is no part of its register. */

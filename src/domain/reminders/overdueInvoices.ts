@@ -1,4 +1,4 @@
-import { addToDate, toLocalDate } from '../dates/calendarDate';
+import { addToDate, getLaterDate, toLocalDate } from '../dates/calendarDate';
 import type { EntityRecord } from '../entities/registry';
 import type { ReminderStage } from '../entities/reminder';
 import { listEffectiveRecords } from '../entities/voids';
@@ -98,7 +98,7 @@ function getFirstDeadline(invoice: Invoice, { emails }: OverdueRecords, today: s
   const dueOn = invoice.dueOn ?? today;
   if (!invoice.isStatutoryFee) return dueOn;
   const waitingEnd = addToDate(getArrivalDate(invoice, emails, today), FEE_WAITING_DAYS, 'days');
-  return waitingEnd > dueOn ? waitingEnd : dueOn;
+  return getLaterDate(waitingEnd, dueOn);
 }
 
 /** On the day on which it was signed or first e-mailed, and otherwise by post. */

@@ -11,7 +11,7 @@ export interface FlatProgress {
 }
 
 /** Done, on the last of their dates, once none of `items` is open and any has been worked on. */
-export function getWorkState(items: readonly RoundItem[]): WorkState {
+function getWorkState(items: readonly RoundItem[]): WorkState {
   if (items.some(({ isOpen }) => isOpen)) return { status: 'open' };
   const doneOn = items
     .flatMap((item) => item.doneOn ?? [])

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ListCard, Section, Stepper, useExpandableList } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
+import { getYear } from '../../domain/dates/calendarDate';
 import {
   getProofDeadline,
   listDecreedWork,
@@ -9,7 +10,6 @@ import {
   type DecreeRecords,
   type PeriodStatus,
 } from '../../domain/decrees/decreedWork';
-import { getYear } from '../../domain/decrees/recurrence';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField, DateField, DateTimePrompt, FieldPair, PickerField } from '../../components';
-import { toLocalDate, toTimestamp } from '../../domain/dates/calendarDate';
+import { getYear, toLocalDate, toTimestamp } from '../../domain/dates/calendarDate';
 import type { DecreeRow } from '../../domain/decrees/decreeRow';
 import { findFirstRegularPeriod, listPeriods } from '../../domain/decrees/decreeSchedule';
 import {
@@ -12,7 +12,6 @@ import {
 import {
   getFrequency,
   getMonthDay,
-  getYear,
   toDateInYear,
   type AnnualPeriod,
   type Frequency,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { listClosings, type Closing } from '../../database/queries/register';
-import { getYear } from '../../domain/decrees/recurrence';
+import { getYear } from '../../domain/dates/calendarDate';
 import { RETAINED_YEAR_COUNT } from '../../domain/register/registerYear';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useToday } from '../../hooks/useToday';

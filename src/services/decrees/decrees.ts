@@ -7,9 +7,9 @@ import type { DecreeDraft } from '../../domain/decrees/proposeDecree';
 import type { DecreeOrigin } from '../../domain/entities/decree';
 import type { EntityInput, EntityRecord } from '../../domain/entities/registry';
 import { deriveVoidId, hasVoid } from '../../domain/entities/voids';
-import { AppError } from '../../domain/errors/appError';
 import type { DocumentTransaction } from '../documents/documentTransaction';
 import { storeReport } from '../documents/storeReport';
+import { assertMaster } from '../session/assertMaster';
 import type { RecordSession, Session } from '../session/session';
 import { writeWork, type WorkTransaction } from '../work/workEntries';
 
@@ -83,11 +83,6 @@ export function voidDecree(session: MasterSession, decree: Decree): Promise<void
       createdAt: timestamp,
     });
   });
-}
-
-/** The server would refuse the record only after its letter had been handed over. */
-export function assertMaster({ id, role }: Session['user']): void {
-  if (role !== 'master') throw new AppError('forbidden', `user ${id} is not a master`);
 }
 
 function createDecree(

@@ -2,6 +2,7 @@ import { loadEnforcementSteps } from '../../database/queries/enforcementSteps';
 import { listPropertyRecords, listRecords } from '../../database/queries/records';
 import { listWorkEntries } from '../../database/queries/workEntries';
 import type { RecordWriter } from '../../database/store';
+import { getLaterDate } from '../../domain/dates/calendarDate';
 import {
   findCreditedPeriod,
   findSchedule,
@@ -12,9 +13,10 @@ import type { EntityRecord, EntityValues } from '../../domain/entities/registry'
 import { deriveVoidId, hasVoid } from '../../domain/entities/voids';
 import { AppError } from '../../domain/errors/appError';
 import { IMAGE_SIDES } from '../../domain/photos/imageFormat';
+import { assertMaster } from '../session/assertMaster';
 import type { Session } from '../session/session';
 import { voidEntries, writeWork } from '../work/workEntries';
-import { assertMaster, type MasterSession } from './decrees';
+import type { MasterSession } from './decrees';
 
 type OutsideProof = EntityRecord<'outsideProof'>;
 type ProofSession = Pick<Session, 'platform' | 'user' | 'store' | 'files'>;
@@ -136,7 +138,7 @@ function getRepairDeadlineStart(jobs: readonly ProofJob[], date: string): string
     .flatMap(({ fireplace, task }) => findSchedule(fireplace, task) ?? [])
     .flatMap((schedule) => findCreditedPeriod(schedule, date)?.lastDate ?? [])
     .sort();
-  return periodEnd > date ? periodEnd : date;
+  return getLaterDate(periodEnd, date);
 }
 
 /** The system may have cleared the cache since a draft was left. */

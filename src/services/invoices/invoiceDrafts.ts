@@ -42,7 +42,7 @@ export async function loadBilledUnitId(
 }
 
 /** The draft's fields with the tax status, rate, net prices and total of `terms`. */
-export function buildInvoiceInput(
+function buildInvoiceInput(
   draft: InvoiceDraft,
   { issuer, taxRate, items, total }: InvoiceTerms,
 ): EntityInput<'invoice'> {

@@ -6,7 +6,8 @@ import { listActiveUsers } from '../../database/queries/users';
 import { loadVisitPlan } from '../../database/queries/visitPlan';
 import { listMissedVisits } from '../../database/queries/visits';
 import type { Database } from '../../database/schema';
-import { groupItems } from '../../domain/collections/groupItems';
+import { indexById } from '../../domain/collections/indexById';
+import { indexByProperty } from '../../domain/collections/indexByProperty';
 import { toLocalDate } from '../../domain/dates/calendarDate';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { deriveLegacyNotices } from '../../domain/notices/legacyNotices';
@@ -25,14 +26,14 @@ export async function listNotices(db: Database, appointmentIds: string[]): Promi
   const histories = await loadNoticeHistories(db, appointmentIds);
   const allNotices = [...histories.values()].flatMap(({ notices }) => notices);
   const propertyIds = listFieldValues([...appointments, ...allNotices], 'propertyId');
-  const [canSendMail, users, properties, contacts, units, legacyEmails, missedVisits] =
+  const [canSendMail, users, properties, getContacts, getUnits, getLegacyEmails, missedVisits] =
     await Promise.all([
       canServerSendMail(db),
       listActiveUsers(db),
       listRecords(db, 'property', propertyIds).then(indexById),
-      listContacts(db, ...propertyIds).then(groupByProperty),
-      listUnits(db, ...propertyIds).then(groupByProperty),
-      listLegacyNoticeEmails(db, propertyIds).then(groupByProperty),
+      listContacts(db, ...propertyIds).then(indexByProperty),
+      listUnits(db, ...propertyIds).then(indexByProperty),
+      listLegacyNoticeEmails(db, propertyIds).then(indexByProperty),
       listMissedVisits(db, propertyIds),
     ]);
 
@@ -40,16 +41,16 @@ export async function listNotices(db: Database, appointmentIds: string[]): Promi
     appointment: EntityRecord<'appointment'>,
     property: EntityRecord<'property'>,
   ): Promise<NoticeDraft[]> {
-    const flats = units.get(property.id) ?? [];
+    const flats = getUnits(property.id);
     const { notices, replies } = histories.get(appointment.id) ?? EMPTY_HISTORY;
-    const emails = legacyEmails.get(property.id) ?? [];
+    const emails = getLegacyEmails(property.id);
     const missedVisit = missedVisits.find(({ followUpId }) => followUpId === appointment.id);
     return buildNoticeDrafts({
       appointment,
       property,
       surveyorNames: listSurveyorNames(appointment, users),
       units: flats,
-      contacts: contacts.get(property.id) ?? [],
+      contacts: getContacts(property.id),
       plannedFlatIds: isBlockOfFlats(flats) ? await listPlannedFlatIds(db, appointment) : [],
       notices: [...deriveLegacyNotices(appointment, flats, emails), ...notices],
       replies,
@@ -120,14 +121,4 @@ async function listPlannedFlatIds(
 ): Promise<string[]> {
   const plan = await loadVisitPlan(db, appointment, toLocalDate(appointment.start));
   return listPlannedFlats(plan).map(({ id }) => id);
-}
-
-function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item> {
-  return new Map(items.map((item) => [item.id, item]));
-}
-
-function groupByProperty<Item extends { propertyId: string | null }>(
-  items: Item[],
-): Map<string, Item[]> {
-  return groupItems(items, ({ propertyId }) => propertyId ?? '');
 }

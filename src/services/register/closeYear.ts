@@ -1,14 +1,13 @@
 import { requestMembers } from '../../api/teamApi';
 import { findRecord } from '../../database/queries/records';
 import { getSyncCounts } from '../../database/sync/statusQueries';
-import { toLocalDate } from '../../domain/dates/calendarDate';
-import { getYear } from '../../domain/decrees/recurrence';
+import { getYear, toLocalDate } from '../../domain/dates/calendarDate';
 import type { TeamMember } from '../../domain/district/team';
 import { deriveRecordId } from '../../domain/entities/recordId';
 import { AppError } from '../../domain/errors/appError';
 import { createSnapshotWriter } from '../../domain/register/snapshot';
 import { readYearBook, type ProgressListener } from '../../domain/register/yearBook';
-import { assertMaster } from '../decrees/decrees';
+import { assertMaster } from '../session/assertMaster';
 import type { Session } from '../session/session';
 import { openPresentSource, type RegisterSession } from './registerSource';
 

@@ -13,7 +13,7 @@ type PartTransfer = (maxBytes: number) => Promise<number | null>;
 const TARGET_DURATION_MS = 4000;
 const MAX_GROWTH_FACTOR = 4;
 // The maximum is below nginx's default limit for a request body.
-export const PART_BYTES: SizeRange = { minimum: 32 * 1024, maximum: 512 * 1024 };
+const PART_BYTES: SizeRange = { minimum: 32 * 1024, maximum: 512 * 1024 };
 
 /** The size at which the next request takes about `TARGET_DURATION_MS`. */
 export function computeNextSize(

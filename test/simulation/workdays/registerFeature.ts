@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { getYear } from '../../../src/domain/decrees/recurrence';
+import { getYear } from '../../../src/domain/dates/calendarDate';
 import { listBookEntries } from '../../../src/domain/register/registerEntry';
 import { closeYear } from '../../../src/services/register/closeYear';
 import { createYearReader, findClosing } from '../../../src/services/register/registerSource';

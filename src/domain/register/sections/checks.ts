@@ -1,8 +1,9 @@
+import { isInPeriod } from '../../dates/period';
 import type { CheckKind } from '../../entities/statutoryCheck';
 import { getFirstPartId } from '../../statutoryChecks/surveyHistory';
 import type { HouseRecords } from '../houseRecords';
 import { attachVoidDates, sortEntries, type RegisterEntry } from '../registerEntry';
-import { isInYear, isVoidListed, type RegisterYear } from '../registerYear';
+import { isVoidListed, type RegisterYear } from '../registerYear';
 import { summarizeDoneWork } from './doneWork';
 import { listLetterEntries } from './letters';
 
@@ -27,7 +28,7 @@ export function listCauseCheckEntries(house: HouseRecords, year: RegisterYear): 
     ...listCheckEntries(house, 'causeCheck', year),
     ...listLetterEntries(
       house,
-      ({ matterType, date }) => matterType === 'causeCheck' && isInYear(date, year),
+      ({ matterType, date }) => matterType === 'causeCheck' && isInPeriod(date, year),
     ),
   ]);
 }

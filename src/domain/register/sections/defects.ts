@@ -1,8 +1,9 @@
+import { isInPeriod } from '../../dates/period';
 import type { MatterType } from '../../entities/enforcementStep';
 import type { EntityRecord } from '../../entities/registry';
 import type { HouseRecords } from '../houseRecords';
 import { sortEntries, type RegisterEntry } from '../registerEntry';
-import { isInYear, omitLaterDate, type RegisterYear } from '../registerYear';
+import { omitLaterDate, type RegisterYear } from '../registerYear';
 import { listBreachEntries } from './energyLaw';
 import { listLetterEntries } from './letters';
 
@@ -18,7 +19,9 @@ export function listDefectEntries(house: HouseRecords, year: RegisterYear): Regi
   const otherLetters = listLetterEntries(
     house,
     ({ matterType, sourceId, date }) =>
-      SECTION_MATTER_TYPES.includes(matterType) && !defectIds.has(sourceId) && isInYear(date, year),
+      SECTION_MATTER_TYPES.includes(matterType) &&
+      !defectIds.has(sourceId) &&
+      isInPeriod(date, year),
   );
   return sortEntries([
     ...defects.map((defect) => describeDefect(house, defect, year)),

@@ -1,3 +1,4 @@
+import { isInPeriod } from '../../dates/period';
 import { listDecreedWork, type DecreedWork } from '../../decrees/decreedWork';
 import { listCurrentDecrees, listEffectiveDecrees, type Decree } from '../../decrees/decreeHistory';
 import { listRowInstallationIds } from '../../decrees/decreeRow';
@@ -13,7 +14,7 @@ import {
   type RegisterEntry,
   type WithVoidDate,
 } from '../registerEntry';
-import { isInYear, isVoidListed, type RegisterYear } from '../registerYear';
+import { isVoidListed, type RegisterYear } from '../registerYear';
 import { summarizeDoneWork } from './doneWork';
 import { listLetterEntries } from './letters';
 
@@ -28,12 +29,12 @@ export function listWorkSectionEntries(house: HouseRecords, year: RegisterYear):
     ...listPeriodEntries(house, decrees, workEntries, year),
     ...summarizeDoneWork(
       house,
-      workEntries.filter(({ date }) => isInYear(date, year)),
+      workEntries.filter(({ date }) => isInPeriod(date, year)),
       'work',
     ),
     ...listLetterEntries(
       house,
-      ({ matterType, date }) => matterType === 'missingProof' && isInYear(date, year),
+      ({ matterType, date }) => matterType === 'missingProof' && isInPeriod(date, year),
     ),
   ]);
 }
@@ -83,7 +84,8 @@ function listPeriodEntries(
   const entries = sortByDate(listEffectiveRecords(workEntries), ({ date }) => date);
   const records = { decrees, entries, installations: house.installation };
   const reachesIntoYear = (work: DecreedWork): boolean =>
-    work.period.lastDate >= year.firstDate || work.entries.some(({ date }) => isInYear(date, year));
+    work.period.lastDate >= year.firstDate ||
+    work.entries.some(({ date }) => isInPeriod(date, year));
 
   return [
     ...listDecreedWork(records, year.year - 1, year.assessedOn).filter(reachesIntoYear),

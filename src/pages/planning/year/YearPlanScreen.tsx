@@ -16,9 +16,8 @@ import {
 } from '../../../components';
 import { loadYearOverview } from '../../../database/queries/yearOverview';
 import { pickStreet, type Street } from '../../../domain/addresses/street';
-import { addToDate } from '../../../domain/dates/calendarDate';
+import { addToDate, getYear } from '../../../domain/dates/calendarDate';
 import { getMonthPeriod } from '../../../domain/dates/period';
-import { getYear } from '../../../domain/decrees/recurrence';
 import { getMonthIndex, type StreetYear } from '../../../domain/planning/yearOverview';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
