@@ -3,8 +3,7 @@ import { renderPendingPdfs } from '../../src/services/documents/pdfRendering';
 import { findVersionState } from '../../src/services/documents/versionState';
 import { groupByAddressee } from '../../src/services/mail/emailRecipient';
 import { correctMeasurement } from '../../src/services/measurement/corrections';
-import type { TestDevice } from '../support/testDevice';
-import { openReleasedDevice, RELEASED_DEVICE, startReleasedServer } from './releasedFixtures';
+import { RELEASED_DEVICE, setUpReleasedPair } from './releasedFixtures';
 
 const { document: documents, invoice: invoices } = RELEASED_DEVICE.records;
 const certificate = documents.find(({ reportType }) => reportType === 'measurementCertificate');
@@ -17,29 +16,22 @@ describe.each([
   ["the device's migration", false],
   ["the server's migration and a sync", true],
 ])('the documents of version 1.0, after %s', (_name, isSynced) => {
-  let server: Awaited<ReturnType<typeof startReleasedServer>>;
-  let device: TestDevice;
+  const pair = setUpReleasedPair();
 
   beforeAll(async () => {
-    server = await startReleasedServer();
-    device = await openReleasedDevice(server);
-    await renderPendingPdfs(device);
-    if (isSynced) await device.sync.syncNow();
-  });
-  afterAll(async () => {
-    await device.close();
-    await server.stop();
+    await renderPendingPdfs(pair.device);
+    if (isSynced) await pair.device.sync.syncNow();
   });
 
   const listStates = (records: { id: string }[]) =>
-    Promise.all(records.map(({ id }) => findVersionState(device.store.db, id)));
+    Promise.all(records.map(({ id }) => findVersionState(pair.device.store.db, id)));
 
   test('are all current', async () => {
     expect(new Set(await listStates(documents))).toEqual(new Set(['current']));
   });
 
   test('can be renewed from their source, also those that were still queued', async () => {
-    const reports = await device.store.db
+    const reports = await pair.device.store.db
       .selectFrom('document')
       .selectAll()
       .where('sourceId', 'is not', null)
@@ -51,14 +43,14 @@ describe.each([
 
   test("find an invoice's contact by the printed name", async () => {
     const { id, propertyId, recipient } = invoices.find(({ status }) => status !== 'draft');
-    const [{ addressee }] = await groupByAddressee(device.store.db, propertyId, [
+    const [{ addressee }] = await groupByAddressee(pair.device.store.db, propertyId, [
       { entity: 'invoice', recordId: id },
     ]);
     expect(addressee?.name).toBe(recipient.name);
   });
 
   test('are outdated by a later correction', async () => {
-    await device.store.write(async (writer) => {
+    await pair.device.store.write(async (writer) => {
       const measurements = await listPropertyRecords(
         writer.db,
         'measurement',

@@ -97,3 +97,22 @@ export async function openReleasedDevice(server: { url: string }) {
     },
   };
 }
+
+export interface ReleasedPair {
+  server: Awaited<ReturnType<typeof startReleasedServer>>;
+  device: Awaited<ReturnType<typeof openReleasedDevice>>;
+}
+
+/** Opens the server and the device once for the tests of the enclosing block. */
+export function setUpReleasedPair(): ReleasedPair {
+  const pair = {} as ReleasedPair;
+  beforeAll(async () => {
+    pair.server = await startReleasedServer();
+    pair.device = await openReleasedDevice(pair.server);
+  });
+  afterAll(async () => {
+    await pair.device.close();
+    await pair.server.stop();
+  });
+  return pair;
+}

@@ -12,34 +12,19 @@ import { openFormDraft } from '../../src/services/drafts/formDraft';
 import { loadSettings } from '../../src/services/settings/settingsStorage';
 import { readRecordFile } from '../support/serverFiles';
 import { logInTestAccount } from '../support/testAccounts';
-import type { TestDevice } from '../support/testDevice';
 import {
-  openReleasedDevice,
   RELEASED_DEVICE,
   RELEASED_SERVER,
-  startReleasedServer,
+  setUpReleasedPair,
+  type ReleasedPair,
 } from './releasedFixtures';
 
 const RELEASED_ENTITIES = Object.keys(RELEASED_SERVER.records) as EntityName[];
 
-let server: Awaited<ReturnType<typeof startReleasedServer>>;
-let device: TestDevice;
-
-function setUpReleasedPair() {
-  beforeAll(async () => {
-    server = await startReleasedServer();
-    device = await openReleasedDevice(server);
-  });
-  afterAll(async () => {
-    await device.close();
-    await server.stop();
-  });
-}
-
-const listServerRecords = (entity: EntityName) =>
-  selectRecords(server.context.db, entity).orderBy('id').execute();
-const listDeviceRows = (table: string, order = 'id') =>
-  device.store.db.selectFrom(table).selectAll().orderBy(order).execute();
+const listServerRecords = (pair: ReleasedPair, entity: EntityName) =>
+  selectRecords(pair.server.context.db, entity).orderBy('id').execute();
+const listDeviceRows = (pair: ReleasedPair, table: string, order = 'id') =>
+  pair.device.store.db.selectFrom(table).selectAll().orderBy(order).execute();
 const computeHash = (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex');
 
 function listFileReferences(entity: EntityName, records: { id: string }[]): FileReference[] {
@@ -48,28 +33,29 @@ function listFileReferences(entity: EntityName, records: { id: string }[]): File
   );
 }
 
-async function expectServerFiles(references: FileReference[]) {
+async function expectServerFiles(pair: ReleasedPair, references: FileReference[]) {
   expect(references.length).toBeGreaterThan(0);
   for (const reference of references) {
-    const bytes = await readRecordFile(server.context, reference);
+    const bytes = await readRecordFile(pair.server.context, reference);
     expect(computeHash(bytes!)).toBe(getFileHash(reference.fileKey));
   }
 }
 
 describe('a server database of version 1.0', () => {
-  setUpReleasedPair();
+  const pair = setUpReleasedPair();
 
   test.each(RELEASED_ENTITIES)('keeps every value of each %s', async (entity) => {
     const expected = RELEASED_SERVER.records[entity].map((record) => ({
       ...record,
       audience: [record.audience],
     }));
-    expect(await listServerRecords(entity)).toMatchObject(expected);
+    expect(await listServerRecords(pair, entity)).toMatchObject(expected);
   });
 
   test('keeps the files that were uploaded', async () => {
     const unsentKeys = RELEASED_DEVICE.uploads.map(({ fileKey }) => fileKey);
     await expectServerFiles(
+      pair,
       RELEASED_ENTITIES.flatMap((entity) =>
         listFileReferences(entity, RELEASED_SERVER.records[entity]),
       ).filter(({ fileKey }) => !unsentKeys.includes(fileKey)),
@@ -77,12 +63,12 @@ describe('a server database of version 1.0', () => {
   });
 
   test('accepts a stored password', async () => {
-    const { user } = await logInTestAccount(server, 'martha@example.com');
+    const { user } = await logInTestAccount(pair.server, 'martha@example.com');
     expect(user).toMatchObject({ name: 'Martha Meister', role: 'master' });
   });
 
   test('accepts a stored office key', async () => {
-    const response = await server.app.inject({
+    const response = await pair.server.app.inject({
       url: '/office/v1/properties',
       headers: { authorization: `Bearer ${RELEASED_SERVER.officeKey}` },
     });
@@ -91,27 +77,29 @@ describe('a server database of version 1.0', () => {
 });
 
 describe('a device database of version 1.0, opened offline,', () => {
-  setUpReleasedPair();
+  const pair = setUpReleasedPair();
 
   test.each(RELEASED_ENTITIES)('keeps every value of each %s', async (entity) => {
-    expect(await listDeviceRows(entity)).toMatchObject(RELEASED_DEVICE.records[entity]);
+    expect(await listDeviceRows(pair, entity)).toMatchObject(RELEASED_DEVICE.records[entity]);
   });
 
   test('keeps the waiting, refused and superseded operations', async () => {
-    const operations = await listDeviceRows('syncOp', 'sequence');
+    const operations = await listDeviceRows(pair, 'syncOp', 'sequence');
     // The conversions append operations on new entities, which their own tests check.
     const keptOperations = operations.filter(({ entity }) => RELEASED_ENTITIES.includes(entity));
     expect(keptOperations).toMatchObject(RELEASED_DEVICE.operations);
   });
 
   test('keeps the conflict', async () => {
-    expect(await listDeviceRows('syncConflict')).toMatchObject(RELEASED_DEVICE.conflicts);
+    expect(await listDeviceRows(pair, 'syncConflict')).toMatchObject(RELEASED_DEVICE.conflicts);
   });
 
   test('keeps the unsent files', async () => {
-    expect(await listDeviceRows('fileUpload')).toMatchObject(RELEASED_DEVICE.uploads);
+    expect(await listDeviceRows(pair, 'fileUpload')).toMatchObject(RELEASED_DEVICE.uploads);
     for (const upload of RELEASED_DEVICE.uploads) {
-      expect(computeHash(await device.files.readFile(upload))).toBe(getFileHash(upload.fileKey));
+      expect(computeHash(await pair.device.files.readFile(upload))).toBe(
+        getFileHash(upload.fileKey),
+      );
     }
   });
 
@@ -119,16 +107,16 @@ describe('a device database of version 1.0, opened offline,', () => {
   const isDraft = ([key]: [string, object]) => key.startsWith('draft:');
 
   test.each(localValues.filter(isDraft))('restores %s', async (key, changes) => {
-    const draft = await openFormDraft(device.store.db, key.replace('draft:', ''), {});
+    const draft = await openFormDraft(pair.device.store.db, key.replace('draft:', ''), {});
     expect(draft.initialValues).toEqual(changes);
   });
 
   test.each(localValues.filter((entry) => !isDraft(entry)))('keeps %s', async (key, value) => {
-    expect(await findLocalValue(device.store.db, key)).toEqual(value);
+    expect(await findLocalValue(pair.device.store.db, key)).toEqual(value);
   });
 
   test('keeps the settings', async () => {
-    expect(await loadSettings(device.platform.secureStorage)).toMatchObject({
+    expect(await loadSettings(pair.device.platform.secureStorage)).toMatchObject({
       analyzerModel: 'a',
       qrInterface: true,
       scale: 1.2,
@@ -138,20 +126,20 @@ describe('a device database of version 1.0, opened offline,', () => {
 });
 
 describe('syncing the two databases of version 1.0', () => {
-  setUpReleasedPair();
+  const pair = setUpReleasedPair();
   beforeAll(async () => {
-    await renderPendingPdfs(device);
-    await device.sync.syncNow();
-    await device.sync.syncNow();
+    await renderPendingPdfs(pair.device);
+    await pair.device.sync.syncNow();
+    await pair.device.sync.syncNow();
   });
 
   test('renders the pending PDFs', async () => {
-    expect(await listPendingPdfs(device.store.db)).toEqual([]);
+    expect(await listPendingPdfs(pair.device.store.db)).toEqual([]);
   });
 
   test('leaves only the operations that the user must decide on', async () => {
     const statuses = ['waiting', 'failed', 'refused', 'superseded'] as const;
-    const operations = await listOperations(device.store.db, [...statuses], 100);
+    const operations = await listOperations(pair.device.store.db, [...statuses], 100);
     const expected = RELEASED_DEVICE.operations.filter(({ state }) => state !== 'waiting');
     expect(operations.map(({ id }) => id).sort()).toEqual(expected.map(({ id }) => id).sort());
   });
@@ -161,25 +149,30 @@ describe('syncing the two databases of version 1.0', () => {
     for (const { entity, recordId, payload } of operations) {
       // A PDF and the delivery state are set after the operation that creates the record.
       const { pdfUri, uploaded, status, failureReason, ...values } = payload;
-      const record = (await listServerRecords(entity)).find(({ id }) => id === recordId);
+      const record = (await listServerRecords(pair, entity)).find(({ id }) => id === recordId);
       expect(record).toMatchObject(values);
     }
   });
 
   test('counts a visit whose response was lost once', async () => {
     const visits = [...RELEASED_SERVER.records.visit, ...RELEASED_DEVICE.records.visit];
-    expect(await listServerRecords('visit')).toHaveLength(new Set(visits.map(({ id }) => id)).size);
+    expect(await listServerRecords(pair, 'visit')).toHaveLength(
+      new Set(visits.map(({ id }) => id)).size,
+    );
   });
 
   test.each(['photo', 'invoice', 'document'] as const)('uploads each %s file', async (entity) => {
-    await expectServerFiles(listFileReferences(entity, await listServerRecords(entity)));
+    await expectServerFiles(
+      pair,
+      listFileReferences(entity, await listServerRecords(pair, entity)),
+    );
   });
 
   // The server's delivery attempt can change an e-mail after the last pull.
   const convergedEntities = RELEASED_ENTITIES.filter((entity) => entity !== 'email');
   test.each(convergedEntities)("gives the device the server's copy of each %s", async (entity) => {
-    const deviceRecords = await listDeviceRows(entity);
-    const serverRecords = await listServerRecords(entity);
+    const deviceRecords = await listDeviceRows(pair, entity);
+    const serverRecords = await listServerRecords(pair, entity);
     expect(deviceRecords).toHaveLength(RELEASED_DEVICE.records[entity].length);
     expect(serverRecords).toEqual(
       expect.arrayContaining(deviceRecords.map((record) => expect.objectContaining(record))),

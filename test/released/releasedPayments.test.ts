@@ -4,11 +4,10 @@ import { summarizeUnpaid } from '../../src/database/queries/invoices';
 import { listRecordVersions } from '../../src/database/sync/recoveryQueries';
 import { issueReplacement, listShownCash } from '../support/invoiceSteps';
 import { findServerRecord } from '../support/syncRequests';
-import type { TestDevice } from '../support/testDevice';
 import {
-  openReleasedDevice,
   RELEASED_DEVICE,
   RELEASED_SERVER,
+  setUpReleasedPair,
   startReleasedServer,
 } from './releasedFixtures';
 
@@ -21,26 +20,16 @@ const RELEASED_CASH = [
 ];
 const RELEASED_UNPAID = { invoiceCount: 1, total: '52.21' };
 
-let server: Awaited<ReturnType<typeof startReleasedServer>>;
-let device: TestDevice;
-
-beforeAll(async () => {
-  server = await startReleasedServer();
-  device = await openReleasedDevice(server);
-});
-afterAll(async () => {
-  await device.close();
-  await server.stop();
-});
+const pair = setUpReleasedPair();
 
 describe('a device of version 1.0, opened offline,', () => {
   test('shows the same cash and unpaid invoices', async () => {
-    expect(await listShownCash(device)).toEqual(RELEASED_CASH);
-    expect(await summarizeUnpaid(device.store.db)).toEqual(RELEASED_UNPAID);
+    expect(await listShownCash(pair.device)).toEqual(RELEASED_CASH);
+    expect(await summarizeUnpaid(pair.device.store.db)).toEqual(RELEASED_UNPAID);
   });
 
   test('queues a payment only for the unsent payment date', async () => {
-    const operations = await device.store.db
+    const operations = await pair.device.store.db
       .selectFrom('syncOp')
       .selectAll()
       .where('entity', '=', 'payment')
@@ -57,12 +46,12 @@ describe('after that device has corrected a paid invoice offline and synced', ()
     const paidInvoice = RELEASED_DEVICE.records.invoice.find(
       ({ number }) => number === 'U2-1-00002',
     );
-    replacementId = (await issueReplacement(device, paidInvoice.id)).id;
-    await device.sync.syncNow();
+    replacementId = (await issueReplacement(pair.device, paidInvoice.id)).id;
+    await pair.device.sync.syncNow();
   });
 
   test('the server has one payment for each invoice that version 1.0 showed as paid', async () => {
-    const payments = await selectRecords(server.context.db, 'payment')
+    const payments = await selectRecords(pair.server.context.db, 'payment')
       .orderBy('invoiceId')
       .execute();
     const paidInvoices = RELEASED_DEVICE.records.invoice.filter(({ paidOn }) => paidOn !== null);
@@ -77,24 +66,24 @@ describe('after that device has corrected a paid invoice offline and synced', ()
   });
 
   test('the replacement is paid', async () => {
-    expect(await findServerRecord(server, 'invoice', replacementId)).toMatchObject({
+    expect(await findServerRecord(pair.server, 'invoice', replacementId)).toMatchObject({
       paidOn: '2026-12-01',
     });
   });
 
   test("the device shows the same from the server's payments", async () => {
-    const versions = await device.store.db
+    const versions = await pair.device.store.db
       .selectFrom('payment')
       .select('version')
       .distinct()
       .execute();
     expect(versions).toEqual([{ version: 1 }]);
-    expect(await listShownCash(device)).toEqual(RELEASED_CASH);
-    expect(await summarizeUnpaid(device.store.db)).toEqual(RELEASED_UNPAID);
+    expect(await listShownCash(pair.device)).toEqual(RELEASED_CASH);
+    expect(await summarizeUnpaid(pair.device.store.db)).toEqual(RELEASED_UNPAID);
   });
 
   test('the office API delivers the payments', async () => {
-    const response = await server.app.inject({
+    const response = await pair.server.app.inject({
       url: '/office/v1/changes?entities=payment',
       headers: { authorization: `Bearer ${RELEASED_SERVER.officeKey}` },
     });
@@ -104,8 +93,8 @@ describe('after that device has corrected a paid invoice offline and synced', ()
   });
 
   test('a comparison asks for no migrated payment again', async () => {
-    const records = await listRecordVersions(device.store.db, 'payment', '', 100);
-    expect(await requestComparison(device.api, { entity: 'payment', records })).toEqual({
+    const records = await listRecordVersions(pair.device.store.db, 'payment', '', 100);
+    expect(await requestComparison(pair.device.api, { entity: 'payment', records })).toEqual({
       resend: [],
       remove: [],
     });

@@ -2,13 +2,7 @@ import { selectRecords } from '../../server/sync/recordQueries';
 import { listEffectiveRecords } from '../../src/domain/entities/voids';
 import { undoVisit } from '../../src/services/visits/visitActions';
 import { logInTestAccount } from '../support/testAccounts';
-import type { TestDevice } from '../support/testDevice';
-import {
-  openReleasedDevice,
-  RELEASED_DEVICE,
-  RELEASED_SERVER,
-  startReleasedServer,
-} from './releasedFixtures';
+import { RELEASED_DEVICE, RELEASED_SERVER, setUpReleasedPair } from './releasedFixtures';
 
 const findVisit = (predicate: (visit) => boolean) => RELEASED_DEVICE.records.visit.find(predicate);
 const PARTIAL_VISIT = findVisit(
@@ -17,22 +11,12 @@ const PARTIAL_VISIT = findVisit(
 const UNSENT_VISIT = findVisit(({ version, signatureId }) => version === 0 && signatureId);
 const UNACKNOWLEDGED_VISIT = findVisit(({ version, signatureId }) => version === 0 && !signatureId);
 
-let server: Awaited<ReturnType<typeof startReleasedServer>>;
-let device: TestDevice;
-
-beforeAll(async () => {
-  server = await startReleasedServer();
-  device = await openReleasedDevice(server);
-});
-afterAll(async () => {
-  await device.close();
-  await server.stop();
-});
+const pair = setUpReleasedPair();
 
 const listOnServer = (entity: string) =>
-  selectRecords(server.context.db, entity).orderBy('id').execute();
+  selectRecords(pair.server.context.db, entity).orderBy('id').execute();
 const listDeviceEntries = () =>
-  device.store.db.selectFrom('workEntry').selectAll().orderBy('id').execute();
+  pair.device.store.db.selectFrom('workEntry').selectAll().orderBy('id').execute();
 const listIds = (records: { id: string }[]) => records.map(({ id }) => id);
 
 async function listWorkOf(visit: { id: string }) {
@@ -89,10 +73,10 @@ describe('before the device syncs', () => {
   });
 
   test.each(['visit', 'installation'])("a 1.0 app's push of a queued %s fails", async (entity) => {
-    const { headers } = await logInTestAccount(server, 'martha@example.com');
+    const { headers } = await logInTestAccount(pair.server, 'martha@example.com');
     const ops = RELEASED_DEVICE.operations.filter((operation) => operation.entity === entity);
 
-    const response = await server.app.inject({
+    const response = await pair.server.app.inject({
       method: 'POST',
       url: '/sync/push',
       headers,
@@ -105,8 +89,8 @@ describe('before the device syncs', () => {
 
 describe('after the device has undone a 1.0 visit offline and synced', () => {
   beforeAll(async () => {
-    await undoVisit(device, PARTIAL_VISIT.id);
-    await device.sync.syncNow();
+    await undoVisit(pair.device, PARTIAL_VISIT.id);
+    await pair.device.sync.syncNow();
   });
 
   test("the undone visit's flats have their earlier date", async () => {

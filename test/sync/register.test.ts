@@ -21,7 +21,7 @@ import { writeRegisterCsvs, writeRegisterPdfs } from '../../src/services/registe
 import {
   createYearReader,
   listChangedHouses,
-  openPresentSource,
+  openCurrentSource,
 } from '../../src/services/register/registerSource';
 import { takeBackEntry } from '../../src/services/work/workEntries';
 import { setUpSyncFixture } from '../support/syncFixture';
@@ -296,7 +296,7 @@ test('the statistics count a failure and its repeat apart', async () => {
   await addMeasurement(id, '2027-04-12');
   await addMeasurement(id, '2028-01-12');
 
-  const rows = await readMeasurementStatistics(await openPresentSource(master, 2027));
+  const rows = await readMeasurementStatistics(await openCurrentSource(master, 2027));
 
   const group = { fuel: 'naturalGas', outputClass: 'upTo25' };
   expect(rows).toEqual([

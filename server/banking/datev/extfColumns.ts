@@ -5,7 +5,7 @@ function splitNames(names: string): string[] {
 }
 
 /** The columns of `names` once for each number, which replaces `#`. */
-function repeatNames(first: number, last: number, names: string): string[] {
+function buildNumberedNames(first: number, last: number, names: string): string[] {
   const numbers = Array.from({ length: last - first + 1 }, (_, index) => String(first + index));
   return numbers.flatMap((number) => splitNames(names.replaceAll('#', number)));
 }
@@ -20,11 +20,11 @@ export const BOOKING_COLUMNS = [
     WKZ Basisumsatz; Konto; Gegenkonto (ohne BU-Schlüssel); BU-Schlüssel; Belegdatum; Belegfeld 1;
     Belegfeld 2; Skonto; Buchungstext; Postensperre; Diverse Adressnummer; Geschäftspartnerbank;
     Sachverhalt; Zinssperre; Beleglink`),
-  ...repeatNames(1, 8, 'Beleginfo – Art #; Beleginfo – Inhalt #'),
+  ...buildNumberedNames(1, 8, 'Beleginfo – Art #; Beleginfo – Inhalt #'),
   ...splitNames(`KOST1 – Kostenstelle; KOST2 – Kostenstelle; Kost Menge; EU-Land u. USt-IdNr.;
     EU-Steuersatz; Abw. Versteuerungsart; Sachverhalt L+L; Funktionsergänzung L+L;
     BU 49 Hauptfunktionstyp; BU 49 Hauptfunktionsnummer; BU 49 Funktionsergänzung`),
-  ...repeatNames(1, 20, 'Zusatzinformation – Art #; Zusatzinformation – Inhalt #'),
+  ...buildNumberedNames(1, 20, 'Zusatzinformation – Art #; Zusatzinformation – Inhalt #'),
   ...splitNames(`Stück; Gewicht; Zahlweise; Forderungsart; Veranlagungsjahr; Zugeordnete Fälligkeit;
     Skontotyp; Auftragsnummer; Buchungstyp`),
   ...qualifyNames(
@@ -53,27 +53,27 @@ export const DEBTOR_COLUMNS = [
     Telefon; Bemerkung (Telefon); Telefon Geschäftsleitung; Bemerkung (Telefon GL); E-Mail;
     Bemerkung (E-Mail); Internet; Bemerkung (Internet); Fax; Bemerkung (Fax); Sonstige;
     Bemerkung (Sonstige)`),
-  ...repeatNames(1, 5, BANK_ACCOUNT_NAMES),
+  ...buildNumberedNames(1, 5, BANK_ACCOUNT_NAMES),
   ...splitNames(`Leerfeld 11; Briefanrede; Grußformel; Kundennummer; Steuernummer; Sprache;
     Ansprechpartner; Vertreter; Sachbearbeiter; Diverse-Konto; Ausgabeziel; Währungssteuerung;
     Kreditlimit (Debitor); Zahlungsbedingung; Fälligkeit in Tagen (Debitor);
     Skonto in Prozent (Debitor)`),
-  ...repeatNames(1, 2, 'Kreditoren-Ziel # (Tage); Kreditoren-Skonto # (%)'),
+  ...buildNumberedNames(1, 2, 'Kreditoren-Ziel # (Tage); Kreditoren-Skonto # (%)'),
   'Kreditoren-Ziel 3 Brutto (Tage)',
-  ...repeatNames(4, 5, 'Kreditoren-Ziel # (Tage); Kreditoren-Skonto # (%)'),
+  ...buildNumberedNames(4, 5, 'Kreditoren-Ziel # (Tage); Kreditoren-Skonto # (%)'),
   ...splitNames(`Mahnung; Kontoauszug; Mahntext 1; Mahntext 2; Mahntext 3; Kontoauszugstext;
     Mahnlimit Betrag; Mahnlimit %; Zinsberechnung; Mahnzinssatz 1; Mahnzinssatz 2; Mahnzinssatz 3;
     Lastschrift; Verfahren; Mandantenbank; Zahlungsträger`),
-  ...repeatNames(1, 15, 'Indiv. Feld #'),
+  ...buildNumberedNames(1, 15, 'Indiv. Feld #'),
   ...qualifyNames(
     'Rechnungsadresse',
     `Abweichende Anrede; Adressart; Straße; Postfach; Postleitzahl; Ort; Land; Versandzusatz;
     Adresszusatz; Abw. Zustellbezeichnung 1; Abw. Zustellbezeichnung 2; Adresse Gültig von;
     Adresse Gültig bis`,
   ),
-  ...repeatNames(6, 10, BANK_ACCOUNT_NAMES),
+  ...buildNumberedNames(6, 10, BANK_ACCOUNT_NAMES),
   ...splitNames('Nummer Fremdsystem; Insolvent'),
-  ...repeatNames(1, 10, 'SEPA-Mandatsreferenz #'),
+  ...buildNumberedNames(1, 10, 'SEPA-Mandatsreferenz #'),
   ...splitNames(`Verknüpftes OPOS-Konto; Mahnsperre bis; Lastschriftsperre bis; Zahlungssperre bis;
     Gebührenberechnung; Mahngebühr 1; Mahngebühr 2; Mahngebühr 3; Pauschalberechnung;
     Verzugspauschale 1; Verzugspauschale 2; Verzugspauschale 3; Alternativer Suchname; Status`),

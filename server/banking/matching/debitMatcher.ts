@@ -131,7 +131,8 @@ export class DebitMatcher {
     const timelyGroups = groups
       .filter(
         ({ collections }) =>
-          !isTransfer(line) && collections.some((item) => isWithin(CREDIT_DAYS, item, line)),
+          !isTransfer(line) &&
+          collections.some((item) => isWithinBookingWindow(CREDIT_DAYS, item, line)),
       )
       .sort(
         (left, right) => getDistance(left.collections, line) - getDistance(right.collections, line),
@@ -159,7 +160,7 @@ export class DebitMatcher {
 
   private listOfMandate(line: StatementLine, days: typeof CREDIT_DAYS): Collection[] {
     const collections = this.byMandateReference.get(line.mandateReference) ?? [];
-    return collections.filter((collection) => isWithin(days, collection, line));
+    return collections.filter((collection) => isWithinBookingWindow(days, collection, line));
   }
 }
 
@@ -204,7 +205,11 @@ function isReturnedAmount(
   return isOriginalUnknown && charges.gte(0) && charges.lte(MAX_RETURN_CHARGES);
 }
 
-function isWithin(days: typeof CREDIT_DAYS, collection: Collection, line: StatementLine): boolean {
+function isWithinBookingWindow(
+  days: typeof CREDIT_DAYS,
+  collection: Collection,
+  line: StatementLine,
+): boolean {
   const delay = countDays(collection.date, line.date);
   return delay >= -days.before && delay <= days.after;
 }

@@ -17,7 +17,7 @@ export function listNameWords(name: string): string[] {
 }
 
 /** The family name in `Anna Albers` and `Albers, Anna`, or the last word of a firm's name. */
-export function getKeyWord(name: string): string {
+export function getFamilyName(name: string): string {
   return listNameWords(name.split(',', 1)[0] ?? '').at(-1) ?? '';
 }
 

@@ -3,7 +3,7 @@ import type { MatchDoubt, StatementLine } from '../../../src/domain/banking/stat
 import { groupItems } from '../../../src/domain/collections/groupItems';
 import { compactNumber, listNumberMentions, replaceSequence } from './invoiceNumbers';
 import type { Receivables } from './loadReceivables';
-import { containsFullName, countSharedWords, getKeyWord, listNameWords } from './payerNames';
+import { containsFullName, countSharedWords, getFamilyName, listNameWords } from './payerNames';
 import {
   getExpectedAmount,
   isExactAmount,
@@ -24,7 +24,7 @@ interface NumberedReceivable {
 
 /** The receivables of one recipient's name, oldest first. */
 interface Customer {
-  keyWord: string;
+  familyName: string;
   words: string[];
   receivables: Receivable[];
 }
@@ -40,13 +40,13 @@ function getRecipientName({ invoice }: Receivable): string {
 }
 
 function isPayerOf(line: StatementLine, receivable: Receivable): boolean {
-  return listNameWords(line.name).includes(getKeyWord(getRecipientName(receivable)));
+  return listNameWords(line.name).includes(getFamilyName(getRecipientName(receivable)));
 }
 
 /** Finds the invoices that a customer's transfer pays, or that the firm's transfer refunds. */
 export class TransferMatcher {
   private readonly itemsByCompactNumber: Map<string, NumberedReceivable[]>;
-  private readonly customersByKeyWord: Map<string, Customer[]>;
+  private readonly customersByFamilyName: Map<string, Customer[]>;
 
   constructor(receivables: Receivables) {
     this.itemsByCompactNumber = groupItems(
@@ -55,11 +55,11 @@ export class TransferMatcher {
     );
     const receivablesByName = groupItems([...new Set(receivables.values())], getRecipientName);
     const customers = [...receivablesByName].map(([name, items]) => ({
-      keyWord: getKeyWord(name),
+      familyName: getFamilyName(name),
       words: listNameWords(name),
       receivables: items,
     }));
-    this.customersByKeyWord = groupItems(customers, ({ keyWord }) => keyWord);
+    this.customersByFamilyName = groupItems(customers, ({ familyName }) => familyName);
   }
 
   /** `proposed` holds the receivables that other lines of the statement may pay. */
@@ -153,7 +153,7 @@ export class TransferMatcher {
       );
     };
     return payerWords
-      .flatMap((word) => this.customersByKeyWord.get(word) ?? [])
+      .flatMap((word) => this.customersByFamilyName.get(word) ?? [])
       .map(({ words, receivables }) => ({
         receivables,
         sharedCount: countSharedWords(words, payerWords),

@@ -49,7 +49,7 @@ function readEntry(entry: unknown, ownIban: string, today: string): StatementLin
   }
   const indicator = readText(entry, 'CdtDbtInd');
   const amountText = readText(entry, 'Amt');
-  const amount = signAmount(amountText, indicator);
+  const amount = parseSignedAmount(amountText, indicator);
   if (!amount) throw createDamageError(`Amt "${amountText}" with CdtDbtInd "${indicator}"`);
 
   const kind = readText(entry, 'AddtlNtryInf');
@@ -67,7 +67,7 @@ function readEntry(entry: unknown, ownIban: string, today: string): StatementLin
   if (transactions.length <= 1)
     return [buildLine(readTransaction(transactions[0], amount, ownIban))];
   const parts = transactions.flatMap((transaction) => {
-    const partAmount = signAmount(
+    const partAmount = parseSignedAmount(
       readText(transaction, 'Amt', 'AmtDtls/TxAmt/Amt', 'AmtDtls/InstdAmt/Amt'),
       readText(transaction, 'CdtDbtInd') || indicator,
     );
@@ -88,16 +88,16 @@ function readTransaction(transaction: unknown, amount: string, ownIban: string):
   if (reasonCode && !texts.join().includes(reasonCode)) texts.push(`(${reasonCode})`);
   return {
     amount,
-    ...findOtherParty(transaction, ownIban, isDebtor),
+    ...findCounterparty(transaction, ownIban, isDebtor),
     text: texts.join(' '),
     endToEndId: readText(transaction, 'Refs/EndToEndId'),
     mandateReference: readText(transaction, 'Refs/MndtId'),
     isReturn,
-    originalAmount: signAmount(readText(transaction, 'AmtDtls/InstdAmt/Amt'), 'CRDT'),
+    originalAmount: parseSignedAmount(readText(transaction, 'AmtDtls/InstdAmt/Amt'), 'CRDT'),
   };
 }
 
-function findOtherParty(transaction: unknown, ownIban: string, isDebtor: boolean): Party | null {
+function findCounterparty(transaction: unknown, ownIban: string, isDebtor: boolean): Party | null {
   const debtor = readParty(transaction, 'Dbtr');
   const creditor = readParty(transaction, 'Cdtr');
   const [expected, opposite] = isDebtor ? [debtor, creditor] : [creditor, debtor];
@@ -113,7 +113,7 @@ function readParty(transaction: unknown, role: 'Dbtr' | 'Cdtr'): Party {
   };
 }
 
-function signAmount(text: string, indicator: string): string | null {
+function parseSignedAmount(text: string, indicator: string): string | null {
   if (!AMOUNT_PATTERN.test(text) || !['CRDT', 'DBIT'].includes(indicator)) return null;
   return Decimal.mul(text, indicator === 'DBIT' ? -1 : 1).toFixed(2);
 }

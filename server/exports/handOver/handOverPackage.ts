@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import { createArchiveStream, type ArchiveContext, type ArchiveJob } from '../archiveJob';
 import { NamedEntries } from '../namedEntries';
 import { appendBooks } from './books';
+import { appendHouseFiles } from './houseFiles';
 import { appendOfficialData } from './officialData';
-import { appendPapers } from './papers';
 
 const README_TEXT = `Übergabe des Kehrbezirks nach § 19 Abs. 3 SchfHwG
 
@@ -35,7 +35,7 @@ export function createHandOverPackage(
     const propertyIds = await listOwnPropertyIds(job);
     await entries.appendContent('Liesmich.txt', README_TEXT);
     await appendBooks(job, entries, propertyIds);
-    await appendPapers(job, entries, propertyIds, new Set(documentIds));
+    await appendHouseFiles(job, entries, propertyIds, new Set(documentIds));
     await appendOfficialData(job, propertyIds);
     await entries.appendMissingList();
   });

@@ -2,7 +2,7 @@ import { sql, type SqlBool } from 'kysely';
 import { getFirstClaimableDate } from '../../domain/billing/billingDeadlines';
 import {
   listProposals,
-  sortByAttention,
+  sortByReviewPriority,
   type BillingProposal,
   type ProposalRecords,
 } from '../../domain/billing/proposals';
@@ -69,7 +69,7 @@ export async function listBillingProposals(
       proposals.push(...listProposals(records, userId, today));
   }
   const firstDate = getFirstClaimableDate(today);
-  return sortByAttention(
+  return sortByReviewPriority(
     proposals.filter(({ entries }) => entries.some(({ date }) => date >= firstDate)),
   );
 }

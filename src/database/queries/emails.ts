@@ -52,7 +52,7 @@ export function listDocumentEmails(
 }
 
 /** Like `listDocumentEmails`, but only those that carry one of `recordIds`. */
-export function listCarrierEmails(
+export function listEmailsWithAttachments(
   db: Database,
   propertyIds: string[],
   recordIds: string[],

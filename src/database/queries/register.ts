@@ -19,7 +19,7 @@ export interface Attachment {
   streetLine: string;
 }
 
-export interface Namesake extends Pick<EntityRecord<'contact'>, 'id' | 'role'> {
+export interface SameNameContact extends Pick<EntityRecord<'contact'>, 'id' | 'role'> {
   propertyAddress: string;
   /** The name with the postal address. */
   postalLine: string;
@@ -58,7 +58,7 @@ export async function hasWorkInYear(db: Database, year: number): Promise<boolean
 }
 
 /** The book as the records state it today; null if the district has no such house. */
-export async function findPresentBook(
+export async function findCurrentBook(
   db: Database,
   propertyId: string,
   year: RegisterYear,
@@ -82,7 +82,10 @@ export async function listAttachments(db: Database): Promise<Attachment[]> {
 }
 
 /** The contact, and all others with its name. One person has a contact for each house and role. */
-export async function listNamesakes(db: Database, contactId: string): Promise<Namesake[]> {
+export async function listSameNameContacts(
+  db: Database,
+  contactId: string,
+): Promise<SameNameContact[]> {
   const person = await findRecord(db, 'contact', contactId);
   if (!person) return [];
   const contacts = await db
@@ -91,7 +94,7 @@ export async function listNamesakes(db: Database, contactId: string): Promise<Na
     .where((eb) => eb.or({ sortKey: person.sortKey, name: person.name }))
     .execute();
   const properties = await listRecords(db, 'property', listFieldValues(contacts, 'propertyId'));
-  const namesakes = sortNaturally(properties, formatAddress).flatMap((property) =>
+  const sameNameContacts = sortNaturally(properties, formatAddress).flatMap((property) =>
     contacts
       .filter(({ propertyId }) => propertyId === property.id)
       .map((contact) => ({
@@ -101,6 +104,6 @@ export async function listNamesakes(db: Database, contactId: string): Promise<Na
         postalLine: listAddressLines(buildRecipient(contact, property)).join(', '),
       })),
   );
-  const ownLine = namesakes.find(({ id }) => id === contactId)?.postalLine;
-  return namesakes.map((item) => ({ ...item, isSamePerson: item.postalLine === ownLine }));
+  const ownLine = sameNameContacts.find(({ id }) => id === contactId)?.postalLine;
+  return sameNameContacts.map((item) => ({ ...item, isSamePerson: item.postalLine === ownLine }));
 }

@@ -37,7 +37,7 @@ export async function loadVisitPlan(
 }
 
 /** The plan of the appointment that work at the property is booked on; null unless that is open. */
-export async function findDoorPlan(
+export async function findOpenVisitPlan(
   db: Database,
   propertyId: string,
   openedAppointmentId: string | undefined,

@@ -7,7 +7,10 @@ import { digestRows } from '../../domain/documents/versions';
 import type { EntityRecord } from '../../domain/entities/registry';
 import type { CheckKind, InstallationResult } from '../../domain/entities/statutoryCheck';
 import { AppError } from '../../domain/errors/appError';
-import { isTooMoist, MOISTURE_LIMIT_PCT } from '../../domain/statutoryChecks/checkFindings';
+import {
+  reachesMoistureLimit,
+  MOISTURE_LIMIT_PCT,
+} from '../../domain/statutoryChecks/checkFindings';
 import { CHECK_RESULT_TONES, getCheckResult } from '../../domain/statutoryChecks/checkResult';
 import {
   listLatestEnergyLawResults,
@@ -172,7 +175,7 @@ function renderInstallations(
 ): Content {
   const { t, getValueLabel, formatDate } = locale;
   const checkedRows = listLatestResults(share.parts).map((item) => [
-    nameInstallation(locale, subject, item.installationId) ??
+    formatInstallationName(locale, subject, item.installationId) ??
       getValueLabel('installationKind', item.kind),
     renderLines([
       renderStatus(
@@ -184,7 +187,7 @@ function renderInstallations(
     ]),
   ]);
   const openRows = share.openInstallations.map(({ id }) => [
-    nameInstallation(locale, subject, id),
+    formatInstallationName(locale, subject, id),
     t('notSeen'),
   ]);
   const columns = [{ heading: t('installation') }, { heading: t('result'), width: 70 }];
@@ -198,7 +201,7 @@ function listRemarks(
   return [
     reason,
     moisture_pct !== null && t('moisture', { moisture: formatNumber(moisture_pct) }),
-    isTooMoist(moisture_pct) && t('tooMoist', { limit: MOISTURE_LIMIT_PCT }),
+    reachesMoistureLimit(moisture_pct) && t('tooMoist', { limit: MOISTURE_LIMIT_PCT }),
     operatingGround && t('ground', { ground: getValueLabel('operatingGround', operatingGround) }),
     retrofitDueOn && t('retrofitDue', { date: formatDate(retrofitDueOn) }),
   ];
@@ -213,7 +216,9 @@ function renderDefects(
   const rows = defects.map((defect) => [
     renderLines([
       defect.text,
-      html`<span class="muted">${nameInstallation(locale, subject, defect.installationId)}</span>`,
+      html`<span class="muted"
+        >${formatInstallationName(locale, subject, defect.installationId)}</span
+      >`,
     ]),
     renderRemedy(locale, defect, subject.date),
   ]);
@@ -254,7 +259,7 @@ function renderEnergyLaw(
 }
 
 /** Null for a deleted installation. */
-function nameInstallation(
+function formatInstallationName(
   { language }: CertificateLocale,
   { installations, units }: ReportSubject,
   installationId: string | null,

@@ -93,7 +93,7 @@ export function listProposals(
 }
 
 /** Moves those with a warning to the top, but old work to the end. */
-export function sortByAttention(proposals: readonly BillingProposal[]): BillingProposal[] {
+export function sortByReviewPriority(proposals: readonly BillingProposal[]): BillingProposal[] {
   function getRank({ problem, caution, unpricedTasks }: BillingProposal): number {
     if (caution === 'oldWork') return 2;
     return problem || caution || unpricedTasks.length > 0 ? 0 : 1;

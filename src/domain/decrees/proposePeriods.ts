@@ -37,7 +37,7 @@ export function buildMonthPeriod(firstMonth: number, lastMonth: number): AnnualP
  * `count` evenly spaced periods (KÜO § 3(2)), of which the first contains the month of `monthDay`.
  * None crosses New Year, because the work is counted per calendar year.
  */
-function spacePeriods(count: number, monthDay: string): AnnualPeriod[] {
+function buildEvenlySpacedPeriods(count: number, monthDay: string): AnnualPeriod[] {
   const step = MONTHS_PER_YEAR / count;
   const length = step > PERIOD_MONTHS ? PERIOD_MONTHS : 1;
   const monthIndex = Number(monthDay.slice(0, 2)) - 1;
@@ -59,13 +59,13 @@ export function proposeHousePeriods(
   fallbackDay: string,
 ): AnnualPeriod[] {
   const mainPeriod = findMostCommonSet(knownSets.flat().map((period) => [period]))?.[0];
-  if (!mainPeriod) return spacePeriods(count, fallbackDay);
+  if (!mainPeriod) return buildEvenlySpacedPeriods(count, fallbackDay);
   if (count === 1) return [mainPeriod];
   const isMain = (period: AnnualPeriod): boolean => isEqual(period, mainPeriod);
   const model = findMostCommonSet(
     knownSets.filter((periods) => periods.length === count && periods.some(isMain)),
   );
-  if (!model) return spacePeriods(count, mainPeriod.firstDay);
+  if (!model) return buildEvenlySpacedPeriods(count, mainPeriod.firstDay);
   const mainIndex = model.findIndex(isMain);
   return [...model.slice(mainIndex), ...model.slice(0, mainIndex)];
 }

@@ -67,7 +67,7 @@ export function assessHouse(
     const date = nearbyAppointments[0]?.date;
     if (dueWork.length > 0) return date ? { reason: 'otherAppointment', date } : null;
     if (date) return { reason: 'alreadyPlanned', date };
-    return openWork.length > 0 ? { reason: 'surveyOnly' } : explainLackOfWork(house, period);
+    return openWork.length > 0 ? { reason: 'surveyOnly' } : findSkipReason(house, period);
   }
 
   return { dueWork, skip: findSkip() };
@@ -93,7 +93,7 @@ function listFirstSurvey(house: StreetHouse, period: Period): HouseWork[] {
 }
 
 /** Null for a house without any fireplace on record, which has yet to be seen. */
-function explainLackOfWork(house: StreetHouse, period: Period): HouseSkip | null {
+function findSkipReason(house: StreetHouse, period: Period): HouseSkip | null {
   const { unplannedWork, plannedWork, appointments, fireplaceCount } = house;
   const [appointment] = appointments;
   const isPlanned = fireplaceCount === 0 || plannedWork.some((work) => isDueInPeriod(work, period));

@@ -122,6 +122,8 @@ function isLastLetterUndelivered(
     ? letters.filter(({ sourceId }) => sourceId === lastReminder.id)
     : [invoice];
   const ids = documents.map(({ id }) => id);
-  const carriers = emails.filter((email) => hasAttachment(email, ids));
-  return carriers.length > 0 ? !carriers.some(isDelivered) : ids.some((id) => unprintedIds.has(id));
+  const emailsWithLetter = emails.filter((email) => hasAttachment(email, ids));
+  return emailsWithLetter.length > 0
+    ? !emailsWithLetter.some(isDelivered)
+    : ids.some((id) => unprintedIds.has(id));
 }

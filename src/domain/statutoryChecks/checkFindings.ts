@@ -58,7 +58,7 @@ export function burnsStoredWood({ fuel }: Installation): boolean {
   return fuel === 'wood' || fuel === 'woodChips';
 }
 
-export function isTooMoist(moisture_pct: number | null | undefined): boolean {
+export function reachesMoistureLimit(moisture_pct: number | null | undefined): boolean {
   return (moisture_pct ?? 0) >= MOISTURE_LIMIT_PCT;
 }
 
@@ -139,7 +139,8 @@ export function assessInstallation(
   const openDefects = listOpenDefects(defects, id);
   const hasDanger = openDefects.some(({ severity }) => isDueAtOnce(severity));
   const isBanned = Boolean(reason) || (kind === 'acceptance' && hasDanger);
-  const hasDefects = openDefects.length > 0 || isTooMoist(moisture_pct) || retrofitDueOn !== null;
+  const hasDefects =
+    openDefects.length > 0 || reachesMoistureLimit(moisture_pct) || retrofitDueOn !== null;
   const resultWithoutBan = hasDefects ? 'defects' : 'noDefects';
   return {
     installationId: id,

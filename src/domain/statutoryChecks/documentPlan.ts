@@ -62,7 +62,7 @@ export function planDocuments(
   };
 }
 
-export function issuesAnything(plan: DocumentPlan): boolean {
+export function hasDocumentsToIssue(plan: DocumentPlan): boolean {
   return plan.issuesCertificate || plan.issuesDecree || plan.issuesInvoice;
 }
 

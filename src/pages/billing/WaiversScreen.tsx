@@ -17,14 +17,14 @@ import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
 import { voidWaiver } from '../../services/billing/waivers';
 import { UndoIcon } from '../drawing/toolIcons';
-import { useWorkText } from './useWorkText';
+import { useWorkEntriesText } from './useWorkEntriesText';
 
 export function WaiversScreen(): ReactElement {
   const { t } = useTranslation('billing', { keyPrefix: 'waivers' });
   const { formatDate } = useFormat();
   const { showToast } = useToast();
   const session = useSession();
-  const describeWork = useWorkText();
+  const describeWork = useWorkEntriesText();
   const { limit, loadMore } = usePaging();
   const waivers = useRetainedLocalQuery(listWaivers, limit);
   const undoWaiver = useAction(async (waiverId: string) => {

@@ -15,7 +15,7 @@ import { useSession } from '../../hooks/useSession';
 import { waiveWork } from '../../services/billing/waivers';
 import { CardWarning } from '../monthEnd/CardWarning';
 import type { SelectionCard } from '../monthEnd/SelectionScreen';
-import { useWorkText } from './useWorkText';
+import { useWorkEntriesText } from './useWorkEntriesText';
 
 /** Returns a function that describes a proposal's card, with the menu that shows its items. */
 export function useProposalCard(hasSmtp: boolean): (proposal: BillingProposal) => SelectionCard {
@@ -26,7 +26,7 @@ export function useProposalCard(hasSmtp: boolean): (proposal: BillingProposal) =
   const { showToast } = useToast();
   const session = useSession();
   const chooseAction = useActionSheet();
-  const describeWork = useWorkText();
+  const describeWork = useWorkEntriesText();
 
   function editInvoice({ draft, entries }: BillingProposal): void {
     const workEntryIds = entries.map(({ id }) => id);

@@ -34,7 +34,7 @@ import {
 } from './appointmentForm';
 import { SaveAndTellButton } from './SaveAndTellButton';
 
-async function proposeIfNew(
+async function proposeValuesForNewAppointment(
   db: Database,
   appointmentId: string | undefined,
   options: Parameters<typeof proposeFormValues>[1],
@@ -52,7 +52,7 @@ export function AppointmentEditorScreen(): ReactElement {
   const { showToast } = useToast();
   const { getValueLabel } = useRecordLabels();
   const appointment = useRecord('appointment', appointmentId);
-  const proposedValues = useLocalQuery(proposeIfNew, appointmentId, {
+  const proposedValues = useLocalQuery(proposeValuesForNewAppointment, appointmentId, {
     date: params.date ?? today,
     propertyId: params.propertyId,
     userId: params.userId,

@@ -23,7 +23,7 @@ import { useToday } from '../../hooks/useToday';
 import { getEnergyLawCheckId, saveEnergyLawCheck } from '../../services/energyLaw/energyLawChecks';
 import { PropertyFileGate } from '../property/PropertyFileGate';
 import { RecordMenu } from '../property/RecordMenu';
-import type { CheckProps } from './CheckCard';
+import type { CheckProps } from './EnergyLawCard';
 import { checkSchema } from './checkSchema';
 import { useHintText } from './useHintText';
 

@@ -13,7 +13,7 @@ import { usePropertyRecords } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useToday } from '../../hooks/useToday';
 import { PendingMatters } from '../enforcement/PendingMatters';
-import { CheckCard } from './CheckCard';
+import { EnergyLawCard } from './EnergyLawCard';
 
 const SUMMARY_TONES = { met: 'good', notMet: 'bad', incomplete: 'accent' } as const;
 
@@ -63,7 +63,7 @@ export function EnergyLawTab({ propertyId }: { propertyId: string }): ReactEleme
         }}
       >
         {ENERGY_LAW_ITEMS.map((item) => (
-          <CheckCard
+          <EnergyLawCard
             key={item}
             propertyId={propertyId}
             item={item}

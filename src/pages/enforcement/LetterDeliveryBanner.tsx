@@ -12,7 +12,7 @@ import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
 import { recordLetterDelivery } from '../../services/enforcement/enforcementSteps';
 import { DeliverySheet } from './DeliverySheet';
-import { useTakeBackSteps } from './useTakeBackSteps';
+import { useVoidSteps } from './useVoidSteps';
 
 interface LetterDeliveryBannerProps {
   letter: EntityRecord<'document'>;
@@ -35,7 +35,7 @@ function StepBanner({
   const { t } = useTranslation('enforcement', { keyPrefix: 'delivery' });
   const { formatDate } = useFormat();
   const session = useSession();
-  const getTakeBackAction = useTakeBackSteps();
+  const getVoidAction = useVoidSteps();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const propertySteps = useLocalQuery(loadEnforcementSteps, propertyId);
   const isOfLetter = ({ documentId }: Step): boolean => documentId === letter.id;
@@ -45,9 +45,7 @@ function StepBanner({
   const lastStep = steps.at(-1);
   if (lastStep) {
     const message = t(`channels.${lastStep.channel}`, { date: formatDate(lastStep.date) });
-    return isMailed ? null : (
-      <Banner tone="good" message={message} action={getTakeBackAction(steps)} />
-    );
+    return isMailed ? null : <Banner tone="good" message={message} action={getVoidAction(steps)} />;
   }
   return (
     <>

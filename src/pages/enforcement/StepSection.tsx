@@ -22,7 +22,7 @@ import { useSession } from '../../hooks/useSession';
 import { recordOutsideLetter } from '../../services/enforcement/enforcementSteps';
 import { DeliverySheet } from './DeliverySheet';
 import { STAGE_ICONS } from './useMatterLetter';
-import { useTakeBackSteps } from './useTakeBackSteps';
+import { useVoidSteps } from './useVoidSteps';
 
 interface StepSectionProps {
   matter: Matter;
@@ -36,7 +36,7 @@ export function StepSection({ matter, userNames }: StepSectionProps): ReactEleme
   const { getValueLabel } = useRecordLabels();
   const navigation = useNavigation();
   const chooseAction = useActionSheet();
-  const getTakeBackAction = useTakeBackSteps();
+  const getVoidAction = useVoidSteps();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const stages = listPermittedStages(matter, useSession().user.role);
   const { steps, queuedSteps, closedOn } = matter;
@@ -50,9 +50,7 @@ export function StepSection({ matter, userNames }: StepSectionProps): ReactEleme
   }
 
   function renderStep(step: Step): ReactElement {
-    const actions = [getOpenAction(step), getTakeBackAction([step])].flatMap(
-      (action) => action ?? [],
-    );
+    const actions = [getOpenAction(step), getVoidAction([step])].flatMap((action) => action ?? []);
     return (
       <MenuRow
         key={step.id}

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { Columns, Screen } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
-import { findDoorPlan } from '../../database/queries/visitPlan';
+import { findOpenVisitPlan } from '../../database/queries/visitPlan';
 import { formatCityLine, formatStreetLine } from '../../domain/addresses/addressFormat';
 import { findDoorAppointment, findWorkAppointment } from '../../domain/calendar/doorAppointment';
 import { joinDetails } from '../../domain/text/joinDetails';
@@ -37,7 +37,7 @@ export const PropertyDetail = memo(function PropertyDetail(
 ): ReactElement {
   const { propertyId, appointmentId } = props;
   // The screen waits for the plan, whose rows would otherwise move the buttons below them.
-  const plan = useRetainedLocalQuery(findDoorPlan, propertyId, appointmentId, useToday());
+  const plan = useRetainedLocalQuery(findOpenVisitPlan, propertyId, appointmentId, useToday());
   return (
     <PropertyFileGate propertyId={propertyId} isReadOnly isLoading={plan === undefined}>
       {(file) => <LoadedPropertyDetail key={file.property.id} {...props} file={file} plan={plan} />}

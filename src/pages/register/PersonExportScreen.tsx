@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Card, Text } from '../../components';
-import { listNamesakes, type Namesake } from '../../database/queries/register';
+import { listSameNameContacts, type SameNameContact } from '../../database/queries/register';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
@@ -11,7 +11,7 @@ import { SelectionScreen } from '../monthEnd/SelectionScreen';
 import { useSelection, type SelectionRules } from '../monthEnd/useSelection';
 import { DownloadButton } from './DownloadButton';
 
-const RULES: SelectionRules<Namesake> = {
+const RULES: SelectionRules<SameNameContact> = {
   getKey: ({ id }) => id,
   isPreselected: ({ isSamePerson }) => isSamePerson,
 };
@@ -21,7 +21,7 @@ export function PersonExportScreen(): ReactElement {
   const { contactId } = useRouteParams<'PersonExport'>();
   const { getValueLabel } = useRecordLabels();
   const contact = useRecord('contact', contactId);
-  const selection = useSelection(useLocalQuery(listNamesakes, contactId), RULES);
+  const selection = useSelection(useLocalQuery(listSameNameContacts, contactId), RULES);
   const contactIds = selection.selectedItems.map(({ id }) => id);
   return (
     <SelectionScreen

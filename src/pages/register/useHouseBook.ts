@@ -1,5 +1,5 @@
 import { useCallback, useMemo } from 'react';
-import { findPresentBook } from '../../database/queries/register';
+import { findCurrentBook } from '../../database/queries/register';
 import { attachLaterChanges } from '../../domain/register/laterChanges';
 import type { HouseBook } from '../../domain/register/registerEntry';
 import { buildRegisterYear } from '../../domain/register/registerYear';
@@ -19,7 +19,7 @@ export function useHouseBook(
   const session = useSession();
   const today = useToday();
   const registerYear = useMemo(() => buildRegisterYear(year, today), [year, today]);
-  const presentBook = useLocalQuery(findPresentBook, propertyId, registerYear);
+  const presentBook = useLocalQuery(findCurrentBook, propertyId, registerYear);
   const closedState = useJob(
     useCallback(
       async () => closing && findClosedBook(await loadSnapshot(session, closing), propertyId),

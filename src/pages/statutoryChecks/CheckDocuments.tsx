@@ -73,7 +73,9 @@ export function CheckDocuments({
         title={getValueLabel('statutoryCheckKind', lastPart.kind)}
         subtitle={formatStreetLine(file.property)}
         avoidsKeyboard={false}
-        actions={isPermitted && canVoidCheck(user, lastPart) && <TakeBackButton check={lastPart} />}
+        actions={
+          isPermitted && canVoidCheck(user, lastPart) && <VoidCheckButton check={lastPart} />
+        }
         listHeader={<CheckSummary file={file} checkFile={checkFile} />}
         items={isPermitted ? owners : []}
         getKey={getOwnerKey}
@@ -162,14 +164,14 @@ function CheckSummary({
   );
 }
 
-function TakeBackButton({ check }: { check: StatutoryCheck }): ReactElement {
+function VoidCheckButton({ check }: { check: StatutoryCheck }): ReactElement {
   const { t } = useTranslation('statutoryChecks', { keyPrefix: 'takeBack' });
   const navigation = useNavigation();
   const session = useSession();
   const confirm = useConfirm();
   const { formatDate } = useFormat();
 
-  const requestTakeBack = useAction(async () => {
+  const requestVoid = useAction(async () => {
     const isConfirmed = await confirm({
       title: t('title', { date: formatDate(check.date) }),
       message: t('message'),
@@ -181,5 +183,5 @@ function TakeBackButton({ check }: { check: StatutoryCheck }): ReactElement {
     navigation.goBack();
   });
 
-  return <IconButton icon={Trash} variant="danger" label={t('action')} onPress={requestTakeBack} />;
+  return <IconButton icon={Trash} variant="danger" label={t('action')} onPress={requestVoid} />;
 }

@@ -9,7 +9,7 @@ import type { DocumentReference } from '../../domain/entities/email';
 import type { CheckFile } from '../../domain/statutoryChecks/checkFile';
 import {
   getOwnerKey,
-  issuesAnything,
+  hasDocumentsToIssue,
   planDocuments,
   type DocumentChoices,
 } from '../../domain/statutoryChecks/documentPlan';
@@ -54,7 +54,7 @@ export function DeliveryActions({
   const plans = owners.map((owner) =>
     planDocuments(checkFile, owner, session.user.role, choices[getOwnerKey(owner)]),
   );
-  const isIssuing = plans.some(issuesAnything);
+  const isIssuing = plans.some(hasDocumentsToIssue);
 
   async function printAndLeave(documents: DocumentReference[]): Promise<void> {
     await printDocuments(session, jobTitle, documents);

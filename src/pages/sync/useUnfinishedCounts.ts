@@ -10,7 +10,7 @@ import { useToday } from '../../hooks/useToday';
 import type { UnfinishedCounts } from './syncSummary';
 
 /** A document that has left the device gets no PDF here, so it does not count. */
-async function countPendingPdfs(db: Database): Promise<number> {
+async function countRenderablePdfs(db: Database): Promise<number> {
   const references = await listPendingPdfs(db);
   const records = await Promise.all(
     references.map(({ entity, recordId }) => findRecord(db, entity, recordId)),
@@ -28,7 +28,7 @@ async function countEmailsAtServer(db: Database, userId: string): Promise<number
 export function useUnfinishedCounts(): UnfinishedCounts | undefined {
   const { user } = useSession();
   const backfill = useBackfill();
-  const pendingPdfs = useLocalQuery(countPendingPdfs);
+  const pendingPdfs = useLocalQuery(countRenderablePdfs);
   const emailsAtServer = useLocalQuery(countEmailsAtServer, user.id);
   const missingFiles = useLocalQuery(countMissingUpcomingFiles, user.id, useToday());
   if (pendingPdfs === undefined || emailsAtServer === undefined || missingFiles === undefined) {

@@ -60,7 +60,7 @@ export function IntervalSheet({ fireplace, task, onClose }: IntervalSheetProps):
     setFutureDate(date > today ? date : null);
     if (date <= today) await addTypedEntry(session, fireplace, task, date);
   });
-  const requestTakeBack = useAction(async (entry: WorkEntry) => {
+  const requestVoid = useAction(async (entry: WorkEntry) => {
     onClose();
     const isConfirmed = await confirm({
       title: t('dueWork.takeBackTitle', { date: formatDate(entry.date) }),
@@ -126,7 +126,7 @@ export function IntervalSheet({ fireplace, task, onClose }: IntervalSheetProps):
       <WorkHistory
         fireplace={fireplace}
         task={task}
-        onTakeBack={canChangeDates ? requestTakeBack : undefined}
+        onVoid={canChangeDates ? requestVoid : undefined}
       />
     </Sheet>
   );

@@ -17,15 +17,11 @@ interface WorkHistoryProps {
   fireplace: EntityRecord<'installation'>;
   task: string;
   /** Undefined if the user may not take an entry back. */
-  onTakeBack?(entry: WorkEntry): unknown;
+  onVoid?(entry: WorkEntry): unknown;
 }
 
 /** The latest entries of one task on a fireplace, newest first. */
-export function WorkHistory({
-  fireplace,
-  task,
-  onTakeBack,
-}: WorkHistoryProps): ReactElement | null {
+export function WorkHistory({ fireplace, task, onVoid }: WorkHistoryProps): ReactElement | null {
   const { t } = useTranslation('visits');
   const { formatDate } = useFormat();
   const { getValueLabel } = useRecordLabels();
@@ -47,13 +43,13 @@ export function WorkHistory({
             entry.userId && userNames?.[entry.userId],
           ])}
           trailing={
-            onTakeBack &&
+            onVoid &&
             !hasOwnRecord(entry) && (
               <IconButton
                 icon={Trash}
                 variant="neutral"
                 label={t('dueWork.takeBack', { date: formatDate(entry.date) })}
-                onPress={() => onTakeBack(entry)}
+                onPress={() => onVoid(entry)}
               />
             )
           }

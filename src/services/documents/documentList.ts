@@ -1,5 +1,5 @@
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
-import { listCarrierEmails } from '../../database/queries/emails';
+import { listEmailsWithAttachments } from '../../database/queries/emails';
 import { findNumberedProperties } from '../../database/queries/invoiceNumberSearch';
 import { filterCancelledIds } from '../../database/queries/invoices';
 import { listMandates } from '../../database/queries/mandates';
@@ -158,7 +158,7 @@ async function addDetails(db: Database, entries: DocumentEntry[]): Promise<Docum
     .where('id', 'in', buildValueList(propertyIds))
     .execute();
   const recordIds = entries.map(({ record }) => record.id);
-  const emails = await listCarrierEmails(db, propertyIds, recordIds);
+  const emails = await listEmailsWithAttachments(db, propertyIds, recordIds);
   const cancelledIds = await filterCancelledIds(db, recordIds);
   const mandates = await listEntryMandates(db, entries);
 

@@ -9,7 +9,7 @@ import { createSnapshotWriter } from '../../domain/register/snapshot';
 import { readYearBook, type ProgressListener } from '../../domain/register/yearBook';
 import { assertMaster } from '../session/assertMaster';
 import type { Session } from '../session/session';
-import { openPresentSource, type RegisterSession } from './registerSource';
+import { openCurrentSource, type RegisterSession } from './registerSource';
 
 /** Why a closing on this device may lack something. */
 export interface ClosingRisks {
@@ -56,7 +56,7 @@ export async function closeYear(
     throw new AppError('yearNotEnded', `year ${year} has not ended by ${date}`);
   }
 
-  const source = await openPresentSource(session, year);
+  const source = await openCurrentSource(session, year);
   const snapshot = createSnapshotWriter();
   await readYearBook(source, snapshot.addPart, onProgress);
   const snapshotUri = await files.saveFile(snapshot.finishFile(), 'zip');

@@ -27,7 +27,7 @@ import { loadLetterhead } from '../documents/letterhead';
 import { renderPdf } from '../documents/pdfRendering';
 import {
   findClosing,
-  openPresentSource,
+  openCurrentSource,
   type BookReader,
   type RegisterSession,
 } from './registerSource';
@@ -65,7 +65,7 @@ export async function writeStatisticsFiles(
   year: number,
   onProgress?: ProgressListener,
 ): Promise<RegisterFile[]> {
-  const rows = await readMeasurementStatistics(await openPresentSource(session, year), onProgress);
+  const rows = await readMeasurementStatistics(await openCurrentSource(session, year), onProgress);
   const letter = buildMeasurementStatistics(await loadHeading(session, year), rows);
   return [
     await writePdf(session, letter),

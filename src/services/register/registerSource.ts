@@ -34,7 +34,7 @@ export async function findClosing(
 }
 
 /** The year as the records state it today, whether or not it is closed. */
-export async function openPresentSource(
+export async function openCurrentSource(
   { store: { db }, platform }: RegisterSession,
   year: number,
 ): Promise<RegisterSource> {
@@ -68,7 +68,7 @@ export function createYearReader(
   return async (visitBooks) => {
     const closing = await findClosing(session, year);
     const snapshot = closing ? await loadSnapshot(session, closing) : null;
-    const source = await openPresentSource(session, year);
+    const source = await openCurrentSource(session, year);
     await readYearBook({ ...source, snapshot }, visitBooks, onProgress);
   };
 }

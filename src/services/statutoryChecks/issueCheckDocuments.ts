@@ -5,7 +5,7 @@ import { AppError } from '../../domain/errors/appError';
 import type { CheckFile, OwnerFile } from '../../domain/statutoryChecks/checkFile';
 import {
   getOwnerKey,
-  issuesAnything,
+  hasDocumentsToIssue,
   planDocuments,
   type DocumentChoice,
   type DocumentChoices,
@@ -59,7 +59,7 @@ async function issueOwnerDocuments(
   choice: DocumentChoice,
 ): Promise<DocumentReference[]> {
   const plan = planDocuments(file, owner, transaction.user.role, choice);
-  if (!issuesAnything(plan)) return [];
+  if (!hasDocumentsToIssue(plan)) return [];
   if (!owner.addressee) {
     throw new AppError('ownerMissing', `property ${owner.lastPart.propertyId} has no owner`);
   }

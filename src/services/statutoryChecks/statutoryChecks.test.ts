@@ -36,7 +36,7 @@ beforeEach(async () => {
 });
 afterEach(() => house.session.store.close());
 
-async function makeCheck(
+async function recordTestCheck(
   changes: Partial<CheckDraft> = {},
   appointmentId?: string,
   session = house.session,
@@ -99,14 +99,14 @@ describe('a house with 9 m of flue and one stove', () => {
   });
 
   test('owes no fee for a check for cause that finds no defects', async () => {
-    await makeCheck({ kind: 'causeCheck', cause: 'Rauch', minutes: 20 });
+    await recordTestCheck({ kind: 'causeCheck', cause: 'Rauch', minutes: 20 });
 
     expect(await listUnbilledRows()).toEqual([]);
   });
 
   describe('its survey', () => {
     test('is listed at month’s end until it is billed', async () => {
-      const check = await makeCheck();
+      const check = await recordTestCheck();
       expect(await listUnbilledRows()).toMatchObject([{ check: { id: check.id } }]);
 
       await issueDocuments(check);
@@ -115,13 +115,13 @@ describe('a house with 9 m of flue and one stove', () => {
     });
 
     test('dates the stove’s last survey', async () => {
-      await makeCheck();
+      await recordTestCheck();
 
       expect(await house.getInstallation(stoveId)).toMatchObject({ surveyDoneOn: FIRST_DAY });
     });
 
     test('finishes an appointment that has no other task', async () => {
-      await makeCheck({}, (await house.planAppointment(['survey'])).id);
+      await recordTestCheck({}, (await house.planAppointment(['survey'])).id);
 
       expect(await house.listRecords('visit')).toMatchObject([
         { outcome: 'done', tasks: ['survey'] },
@@ -129,20 +129,20 @@ describe('a house with 9 m of flue and one stove', () => {
     });
 
     test('that is backdated leaves the appointment planned', async () => {
-      await makeCheck({ date: '2023-05-02' }, (await house.planAppointment(['survey'])).id);
+      await recordTestCheck({ date: '2023-05-02' }, (await house.planAppointment(['survey'])).id);
 
       expect(await house.listRecords('appointment')).toMatchObject([{ status: 'planned' }]);
     });
 
     test('needs no reason if it is backdated to three years before the last', async () => {
-      await makeCheck();
+      await recordTestCheck();
 
-      expect(await makeCheck({ date: '2023-05-02' })).toMatchObject({ earlyReason: null });
+      expect(await recordTestCheck({ date: '2023-05-02' })).toMatchObject({ earlyReason: null });
     });
 
     test('counts for the visit that does the other tasks', async () => {
       const appointment = await house.planAppointment(['sweep', 'survey']);
-      await makeCheck({}, appointment.id);
+      await recordTestCheck({}, appointment.id);
 
       const visit = await house.finishAppointment(appointment, { outcome: 'done' });
 
@@ -157,7 +157,7 @@ describe('a house with 9 m of flue and one stove', () => {
     });
 
     test('is refused to an employee who is no deputy', async () => {
-      const result = makeCheck({}, undefined, await addEmployee(false));
+      const result = recordTestCheck({}, undefined, await addEmployee(false));
 
       await expect(result).rejects.toMatchObject({ code: 'checkNotPermitted' });
     });
@@ -165,17 +165,17 @@ describe('a house with 9 m of flue and one stove', () => {
     test('needs a reason within three years of an imported one', async () => {
       await house.addFireplace(STOVE, ['survey'], '2024-01-09');
 
-      await expect(makeCheck()).rejects.toMatchObject({ code: 'earlyReasonMissing' });
+      await expect(recordTestCheck()).rejects.toMatchObject({ code: 'earlyReasonMissing' });
     });
 
     test('needs no reason exactly three years later', async () => {
       await house.addFireplace(STOVE, ['survey'], '2024-01-08');
 
-      expect(await makeCheck()).toMatchObject({ earlyReason: null });
+      expect(await recordTestCheck()).toMatchObject({ earlyReason: null });
     });
 
     test('records a shutdown as a defect that is a danger', async () => {
-      const check = await makeCheck({ banReasons: { [stoveId]: 'Abgas tritt aus' } });
+      const check = await recordTestCheck({ banReasons: { [stoveId]: 'Abgas tritt aus' } });
 
       expect(check.result).toBe('shutDown');
       expect(await house.listRecords('defect')).toMatchObject([
@@ -186,7 +186,7 @@ describe('a house with 9 m of flue and one stove', () => {
 
   describe('its documents', () => {
     test('are a certificate, a decree and a fee invoice, all to the owner', async () => {
-      const references = await issueDocuments(await makeCheck());
+      const references = await issueDocuments(await recordTestCheck());
 
       const letters = [...(await house.listRecords('document')), ...(await listInvoices())];
       const recipient = { name: OWNER.name };
@@ -200,14 +200,14 @@ describe('a house with 9 m of flue and one stove', () => {
     });
 
     test('are issued once', async () => {
-      const check = await makeCheck();
+      const check = await recordTestCheck();
       await issueDocuments(check);
 
       expect(await issueDocuments(check)).toEqual([]);
     });
 
     test('name the owner as heard only if the master says so', async () => {
-      await issueDocuments(await makeCheck(), { house: { isHeard: true } });
+      await issueDocuments(await recordTestCheck(), { house: { isHeard: true } });
 
       expect(await house.listRecords('decree')).toMatchObject([
         { heardName: OWNER.name, heardOn: FIRST_DAY },
@@ -215,14 +215,14 @@ describe('a house with 9 m of flue and one stove', () => {
     });
 
     test('state wood that is too moist', async () => {
-      await issueDocuments(await makeCheck({ moistures: { [stoveId]: 25 } }));
+      await issueDocuments(await recordTestCheck({ moistures: { [stoveId]: 25 } }));
 
       expect(await readCertificate()).toMatch(/Holzfeuchte 25 %.*§ 3 Abs\. 3/);
     });
 
     test('do not demand the repair of a defect that has been fixed since', async () => {
       const defect = await addDefect(stoveId, 'minor');
-      const check = await makeCheck();
+      const check = await recordTestCheck();
       await closeDefect(house.session, defect.id);
 
       await issueDocuments(check);
@@ -232,7 +232,7 @@ describe('a house with 9 m of flue and one stove', () => {
 
     test('leave a deputy’s decree and its fee to the master', async () => {
       const deputySession = await addEmployee(true);
-      const check = await makeCheck({}, undefined, deputySession);
+      const check = await recordTestCheck({}, undefined, deputySession);
       await issueDocuments(check, {}, deputySession);
       expect(await house.listRecords('decree')).toEqual([]);
 
@@ -245,7 +245,7 @@ describe('a house with 9 m of flue and one stove', () => {
 
   describe('its fees', () => {
     test('are 36.7 AW, or 51.38 € net', async () => {
-      await issueDocuments(await makeCheck());
+      await issueDocuments(await recordTestCheck());
 
       const [{ items, net }] = await listInvoices();
       expect(items.map(({ qty }) => qty)).toEqual(['10', '11.7', '9', '6']);
@@ -258,7 +258,7 @@ describe('a house with 9 m of flue and one stove', () => {
     ])(
       'with a fee unit of 1.50 € from %s are %s €, though billed later',
       async (validFrom, net) => {
-        const check = await makeCheck();
+        const check = await recordTestCheck();
         await saveFeeRate(house.session, { rowNo: 'AW', rate: '1.50', validFrom });
         house.advanceDays(5);
 
@@ -271,7 +271,7 @@ describe('a house with 9 m of flue and one stove', () => {
     test('count 3 m of a further flue outside the building', async () => {
       await house.addRecord('installation', { kind: 'chimney', length_m: 8, isExterior: true });
 
-      await issueDocuments(await makeCheck());
+      await issueDocuments(await recordTestCheck());
 
       expect((await listInvoices())[0].items.map(({ qty }) => qty)).toEqual([
         '10',
@@ -282,7 +282,7 @@ describe('a house with 9 m of flue and one stove', () => {
     });
 
     test('are not due for the replacement of a voided decree', async () => {
-      const check = await makeCheck();
+      const check = await recordTestCheck();
       await issueDocuments(check);
       await voidDecree(house.session, (await house.listRecords('decree'))[0]);
 
@@ -298,15 +298,15 @@ describe('a house with 9 m of flue and one stove', () => {
         status: 'met',
         checkedOn: FIRST_DAY,
       });
-      await makeCheck({ kind: 'acceptance' });
+      await recordTestCheck({ kind: 'acceptance' });
 
-      await issueDocuments(await makeCheck());
+      await issueDocuments(await recordTestCheck());
 
       expect(await listInvoices()).toMatchObject([{ net: '51.38' }]);
     });
 
     test('take a surcharge on the survey’s rows, and not on the decree', async () => {
-      await issueDocuments(await makeCheck(), { house: { quantities: { '2.7.2': 1 } } });
+      await issueDocuments(await recordTestCheck(), { house: { quantities: { '2.7.2': 1 } } });
 
       expect((await listInvoices())[0].items.at(-1)).toMatchObject({ qty: '26.7' });
     });
@@ -317,7 +317,7 @@ describe('a house with 9 m of flue and one stove', () => {
           await writer.createRecord('priceItem', { text: task, task, unitPrice: '20.00' });
         }
       });
-      await makeCheck();
+      await recordTestCheck();
       const { appointmentId, propertyId } = await house.makeVisit(['sweep', 'survey']);
       const { store, user } = house.session;
 
@@ -327,7 +327,7 @@ describe('a house with 9 m of flue and one stove', () => {
     });
 
     test('cannot be readdressed to the operator', async () => {
-      await issueDocuments(await makeCheck());
+      await issueDocuments(await recordTestCheck());
       const [{ id, recipient }] = await listInvoices();
 
       const result = issueReplacement(house.session, id, {
@@ -338,7 +338,7 @@ describe('a house with 9 m of flue and one stove', () => {
     });
 
     test('stay billed after a correction of the invoice', async () => {
-      const check = await makeCheck();
+      const check = await recordTestCheck();
       await issueDocuments(check);
 
       await issueReplacement(house.session, (await listInvoices())[0].id);
@@ -347,7 +347,7 @@ describe('a house with 9 m of flue and one stove', () => {
     });
 
     test('are due again after a cancellation', async () => {
-      const check = await makeCheck();
+      const check = await recordTestCheck();
       await issueDocuments(check);
       const [{ id }] = await listInvoices();
       await writeAndRender(house.session, (transaction) => cancelInvoice(transaction, id));
@@ -360,7 +360,7 @@ describe('a house with 9 m of flue and one stove', () => {
 
   describe('taking the survey back', () => {
     test('restores the stove’s date and the appointment', async () => {
-      const check = await makeCheck({}, (await house.planAppointment(['survey'])).id);
+      const check = await recordTestCheck({}, (await house.planAppointment(['survey'])).id);
 
       await voidCheck(house.session, check);
 
@@ -369,19 +369,19 @@ describe('a house with 9 m of flue and one stove', () => {
     });
 
     test('lets it be entered again without a reason', async () => {
-      await voidCheck(house.session, await makeCheck());
+      await voidCheck(house.session, await recordTestCheck());
 
-      expect(await makeCheck()).toMatchObject({ earlyReason: null, continuesId: null });
+      expect(await recordTestCheck()).toMatchObject({ earlyReason: null, continuesId: null });
     });
 
     test('is refused to a deputy who did not do it', async () => {
-      const result = voidCheck(await addEmployee(true), await makeCheck());
+      const result = voidCheck(await addEmployee(true), await recordTestCheck());
 
       await expect(result).rejects.toMatchObject({ code: 'checkNotPermitted' });
     });
 
     test('is refused while it is billed', async () => {
-      const check = await makeCheck();
+      const check = await recordTestCheck();
       await issueDocuments(check);
 
       await expect(voidCheck(house.session, check)).rejects.toMatchObject({
@@ -408,13 +408,13 @@ describe('a house with 9 m of flue and one stove', () => {
     );
 
     test('is certified with the master’s wording', async () => {
-      await issueDocuments(await makeCheck({ kind: 'acceptance', usedForm }));
+      await issueDocuments(await recordTestCheck({ kind: 'acceptance', usedForm }));
 
       expect(await readCertificate()).toMatch(/Schlussabnahme.*Sicher benutzbar nach HBauO/);
     });
 
     test('costs the master’s price and the decree’s fee', async () => {
-      await issueDocuments(await makeCheck({ kind: 'acceptance', usedForm }));
+      await issueDocuments(await recordTestCheck({ kind: 'acceptance', usedForm }));
 
       expect(await house.listRecords('decree')).toMatchObject([{ origin: 'acceptance' }]);
       expect(await listInvoices()).toMatchObject([{ isStatutoryFee: true, net: '109.00' }]);
@@ -423,7 +423,7 @@ describe('a house with 9 m of flue and one stove', () => {
     test('is refused for an installation with an open danger', async () => {
       await addDefect(stoveId, 'danger');
 
-      expect(await makeCheck({ kind: 'acceptance', usedForm })).toMatchObject({
+      expect(await recordTestCheck({ kind: 'acceptance', usedForm })).toMatchObject({
         result: 'refused',
       });
     });
@@ -431,7 +431,7 @@ describe('a house with 9 m of flue and one stove', () => {
     test('that is refused has neither the form nor a decree', async () => {
       const banReasons = { [stoveId]: 'Abstand zu brennbaren Bauteilen zu gering' };
 
-      await issueDocuments(await makeCheck({ kind: 'acceptance', usedForm, banReasons }));
+      await issueDocuments(await recordTestCheck({ kind: 'acceptance', usedForm, banReasons }));
 
       expect(await readCertificate()).not.toMatch(/Schlussabnahme|Sicher benutzbar/);
       expect(await house.listRecords('decree')).toEqual([]);
@@ -442,14 +442,14 @@ describe('a house with 9 m of flue and one stove', () => {
     const causeCheck = { kind: 'causeCheck', cause: 'Rauch im Treppenhaus', minutes: 30 } as const;
 
     test('is free without defects', async () => {
-      await issueDocuments(await makeCheck(causeCheck));
+      await issueDocuments(await recordTestCheck(causeCheck));
 
       expect(await listInvoices()).toEqual([]);
     });
 
     test('costs 0.8 AW a minute with defects', async () => {
       await issueDocuments(
-        await makeCheck({ ...causeCheck, banReasons: { [stoveId]: 'Undicht' } }),
+        await recordTestCheck({ ...causeCheck, banReasons: { [stoveId]: 'Undicht' } }),
       );
 
       expect(await listInvoices()).toMatchObject([{ net: '33.60' }]);
@@ -460,7 +460,9 @@ describe('a house with 9 m of flue and one stove', () => {
 test('a house without an owner gets no document', async () => {
   await house.addFireplace(STOVE, []);
 
-  await expect(issueDocuments(await makeCheck())).rejects.toMatchObject({ code: 'ownerMissing' });
+  await expect(issueDocuments(await recordTestCheck())).rejects.toMatchObject({
+    code: 'ownerMissing',
+  });
 });
 
 describe('a block with 18 m of flue and a boiler in each flat', () => {
@@ -481,7 +483,7 @@ describe('a block with 18 m of flue and a boiler in each flat', () => {
   test('is listed at month’s end until each owner is billed', async () => {
     const [unitId] = (await addBlock(2)).flatIds;
     await house.addRecord('contact', { role: 'owner', name: 'Anna Albers', unitId });
-    const check = await makeCheck();
+    const check = await recordTestCheck();
     await issueDocuments(check, { [unitId]: { issuesInvoice: false } });
     expect(await listUnbilledRows()).toHaveLength(1);
 
@@ -493,17 +495,17 @@ describe('a block with 18 m of flue and a boiler in each flat', () => {
   test('costs 455.7 AW, or 637.98 € net, with 40 flats', async () => {
     await addBlock(40);
 
-    await issueDocuments(await makeCheck());
+    await issueDocuments(await recordTestCheck());
 
     expect(await listInvoices()).toMatchObject([{ net: '637.98' }]);
   });
 
   test('a follow-up continues the survey, and needs no reason', async () => {
     const { chimneyId, boilerIds } = await addBlock(3);
-    const first = await makeCheck({ checkedIds: [chimneyId, boilerIds[0]] });
+    const first = await recordTestCheck({ checkedIds: [chimneyId, boilerIds[0]] });
     house.advanceDays(14);
 
-    const second = await makeCheck({ checkedIds: boilerIds.slice(1) });
+    const second = await recordTestCheck({ checkedIds: boilerIds.slice(1) });
 
     expect(second).toMatchObject({ continuesId: first.id, openInstallationIds: [] });
   });
@@ -511,18 +513,18 @@ describe('a block with 18 m of flue and a boiler in each flat', () => {
   test('the decree and the fees wait for the follow-up', async () => {
     const { boilerIds } = await addBlock(3);
 
-    await issueDocuments(await makeCheck({ checkedIds: [boilerIds[0]] }));
+    await issueDocuments(await recordTestCheck({ checkedIds: [boilerIds[0]] }));
 
     expect([await house.listRecords('decree'), await listInvoices()]).toEqual([[], []]);
   });
 
   test('two visits that are billed apart cost the base fee once', async () => {
     const { chimneyId, boilerIds } = await addBlock(3);
-    const first = await makeCheck({ checkedIds: [chimneyId, boilerIds[0]] });
+    const first = await recordTestCheck({ checkedIds: [chimneyId, boilerIds[0]] });
     await issueDocuments(first, { house: { issuesInvoice: true } });
     house.advanceDays(14);
 
-    await issueDocuments(await makeCheck({ checkedIds: boilerIds.slice(1) }));
+    await issueDocuments(await recordTestCheck({ checkedIds: boilerIds.slice(1) }));
 
     // 11.7 + 18 + 6 AW, and then 8 + 12 + 10 AW.
     expect(await listInvoices()).toMatchObject([{ net: '49.98' }, { net: '42.00' }]);
@@ -542,7 +544,7 @@ describe('a block with 18 m of flue and a boiler in each flat', () => {
       );
     }
 
-    await issueDocuments(await makeCheck());
+    await issueDocuments(await recordTestCheck());
 
     const keptRow = { task: 'inspection', periods: [SPRING], firstYear: 2026 };
     expect(listCurrentDecrees(await house.listRecords('decree'))).toMatchObject([
@@ -552,7 +554,7 @@ describe('a block with 18 m of flue and a boiler in each flat', () => {
 
   test('the buyer of a flat is not billed for its survey again', async () => {
     const { flatIds } = await addBlock(3);
-    const check = await makeCheck();
+    const check = await recordTestCheck();
     await issueDocuments(check);
     await house.addRecord('contact', { role: 'owner', name: 'Sven Sonder', unitId: flatIds[2] });
 
@@ -564,10 +566,10 @@ describe('a block with 18 m of flue and a boiler in each flat', () => {
   test('the invoice of a flat’s owner has the day of that flat’s visit', async () => {
     const { chimneyId, flatIds, boilerIds } = await addBlock(2);
     await house.addRecord('contact', { role: 'owner', name: 'Sven Sonder', unitId: flatIds[0] });
-    await makeCheck({ checkedIds: [boilerIds[0]] });
+    await recordTestCheck({ checkedIds: [boilerIds[0]] });
     house.advanceDays(14);
 
-    await issueDocuments(await makeCheck({ checkedIds: [chimneyId, boilerIds[1]] }));
+    await issueDocuments(await recordTestCheck({ checkedIds: [chimneyId, boilerIds[1]] }));
 
     expect(await listInvoices()).toMatchObject([
       { serviceDate: '2027-01-22' },
@@ -579,7 +581,7 @@ describe('a block with 18 m of flue and a boiler in each flat', () => {
     const { flatIds } = await addBlock(3);
     await house.addRecord('contact', { role: 'owner', name: 'Sven Sonder', unitId: flatIds[2] });
 
-    await issueDocuments(await makeCheck());
+    await issueDocuments(await recordTestCheck());
 
     const decrees = await house.listRecords('decree');
     expect(new Set(decrees.map(({ unitId }) => unitId))).toEqual(new Set([null, flatIds[2]]));

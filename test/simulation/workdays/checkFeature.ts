@@ -84,11 +84,11 @@ async function recordRandomCheck(context: ActionContext) {
     checkedIds: draft.checkedIds.filter((id) => id === firstId || random.getBoolean(0.5)),
     banReasons: random.getBoolean(0.2) ? { [firstId]: 'Abgas tritt aus' } : {},
   });
-  if (random.getBoolean(0.5)) await issueAndMail(context, check.id);
+  if (random.getBoolean(0.5)) await issueAndMailDocuments(context, check.id);
   return `${kind} ${check.id}, continuing ${check.continuesId}`;
 }
 
-async function issueAndMail({ session, propertyId }: ActionContext, checkId: string) {
+async function issueAndMailDocuments({ session, propertyId }: ActionContext, checkId: string) {
   await saveSweepSignature(session, SIGNATURE.svgPath);
   await writeDocuments(session, async (transaction) => {
     await queueForAddressees(
@@ -101,7 +101,7 @@ async function issueAndMail({ session, propertyId }: ActionContext, checkId: str
 
 async function issueMissingDocuments(context: ActionContext) {
   const check = await pickPermittedCheck(context);
-  if (check) await issueAndMail(context, check.id);
+  if (check) await issueAndMailDocuments(context, check.id);
   return check && check.id;
 }
 
@@ -117,7 +117,7 @@ async function voidRandomCheck(context: ActionContext) {
   }
 }
 
-function listStandingSurveys(state: FinalState) {
+function listEffectiveSurveys(state: FinalState) {
   return listEffectiveRecords(listRows(state, 'statutoryCheck')).filter(
     ({ kind }) => kind === 'survey',
   );
@@ -128,14 +128,14 @@ function checkEntriesFollowSurveys(state: FinalState): void {
   const recorded = listEffectiveRecords(listRows(state, 'workEntry'))
     .filter(({ task }) => task === 'survey')
     .map(({ installationId, date }) => `${installationId} ${date}`);
-  const seen = listStandingSurveys(state).flatMap(({ installationResults, date }) =>
+  const seen = listEffectiveSurveys(state).flatMap(({ installationResults, date }) =>
     installationResults.map(({ installationId }) => `${installationId} ${date}`),
   );
   assert.deepEqual(recorded.sort(), seen.sort(), 'The survey entries differ from the surveys');
 }
 
 function checkEarlySurveysFlagged(state: FinalState, flaggedIds: Set<string>): void {
-  const unflagged = listStandingSurveys(state).filter(
+  const unflagged = listEffectiveSurveys(state).filter(
     ({ id, continuesId }) => !continuesId && !flaggedIds.has(`${id}/surveyTooEarly`),
   );
   for (const surveys of groupItems(unflagged, ({ propertyId }) => propertyId).values()) {

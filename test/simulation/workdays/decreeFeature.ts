@@ -26,7 +26,7 @@ function sortById<Item extends { id: string }>(items: Item[]): Item[] {
 }
 
 /** Issues or enters the proposal, now and then with other periods. */
-async function makeDecree({ session, propertyId, today, random }: ActionContext) {
+async function saveProposedDecree({ session, propertyId, today, random }: ActionContext) {
   const { db } = session.store;
   const units = await listUnits(db, propertyId);
   const unitId = units.length > 0 ? random.pickItem(units).id : null;
@@ -158,7 +158,7 @@ function defineMasterAction(weight: number, perform: WorkdayAction['perform']): 
 export function createDecreeFeature(): WorkdayFeature {
   return {
     actions: {
-      makeDecree: defineMasterAction(30, makeDecree),
+      saveProposedDecree: defineMasterAction(30, saveProposedDecree),
       voidDecree: defineMasterAction(10, voidCurrentDecree),
       toggleOutsideFirm: defineMasterAction(4, toggleOutsideFirm),
       recordProof: defineMasterAction(12, recordProof),

@@ -8,7 +8,7 @@ import type { TestDevice } from '../../../../test/support/testDevice';
 
 const { fixture, openDevice, findOnServer, callOfficeApi, writeAsMaster } = setUpOfficeFixture();
 
-async function makeSurvey(device: TestDevice) {
+async function recordSurvey(device: TestDevice) {
   const draft = await buildCheckDraft(device, fixture.house.property.id);
   return (await recordCheck(device, draft)).check;
 }
@@ -26,7 +26,7 @@ async function markEmployee(isDeputy: boolean) {
 test('a deputy’s survey is not flagged', async () => {
   await markEmployee(true);
   const device = await openDevice('employee');
-  const { id } = await makeSurvey(device);
+  const { id } = await recordSurvey(device);
 
   await device.sync.syncNow();
 
@@ -38,7 +38,7 @@ test('an offline survey by a former deputy is stored and flagged', async () => {
   await markEmployee(true);
   const device = await openDevice('employee');
   await markEmployee(false);
-  const { id } = await makeSurvey(device);
+  const { id } = await recordSurvey(device);
 
   await device.sync.syncNow();
 
@@ -54,7 +54,7 @@ test('an employee cannot set the deputy mark', async () => {
 
 test('of the surveys of two offline devices, the later to arrive is flagged', async () => {
   const devices = [await openDevice('master'), await openDevice('master')];
-  const surveys = [await makeSurvey(devices[0]), await makeSurvey(devices[1])];
+  const surveys = [await recordSurvey(devices[0]), await recordSurvey(devices[1])];
 
   for (const device of devices) await device.sync.syncNow();
 
@@ -64,8 +64,8 @@ test('of the surveys of two offline devices, the later to arrive is flagged', as
 
 test('a survey that is taken back and entered again is not flagged', async () => {
   const device = await openDevice('master');
-  await voidCheck(device, await makeSurvey(device));
-  const { id } = await makeSurvey(device);
+  await voidCheck(device, await recordSurvey(device));
+  const { id } = await recordSurvey(device);
 
   await device.sync.syncNow();
 
@@ -76,7 +76,7 @@ test('a survey that is taken back and entered again is not flagged', async () =>
 describe('the office API', () => {
   test('lists a survey among the changes', async () => {
     const device = await openDevice('master');
-    const { id } = await makeSurvey(device);
+    const { id } = await recordSurvey(device);
     await device.sync.syncNow();
 
     const { changes } = (await callOfficeApi('GET', '/changes?entities=statutoryCheck')).json();

@@ -27,8 +27,8 @@ async function isSurveyTooEarly(
   { unit, operations }: PushContext,
   { id, propertyId, kind, date, continuesId, voidsId }: StatutoryCheck,
 ): Promise<boolean> {
-  const isTakenBack = operations.some(({ payload }) => payload.voidsId === id);
-  if (kind !== 'survey' || continuesId || voidsId || isTakenBack) return false;
+  const isVoided = operations.some(({ payload }) => payload.voidsId === id);
+  if (kind !== 'survey' || continuesId || voidsId || isVoided) return false;
   const checks = listEffectiveRecords(await listCurrentRecords(unit, 'statutoryCheck', propertyId));
   const entries = listEffectiveRecords(await listCurrentRecords(unit, 'workEntry', propertyId));
   const otherChecks = checks.filter((other) => getFirstPartId(other) !== id);

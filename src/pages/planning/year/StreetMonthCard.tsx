@@ -3,7 +3,7 @@ import { ListCard } from '../../../components';
 import type { StreetYear } from '../../../domain/planning/yearOverview';
 import { joinDetails } from '../../../domain/text/joinDetails';
 import { useWorkCountsText } from '../useWorkCountsText';
-import { findLeadingState, WORK_STATE_STYLES } from './workStateStyles';
+import { findMostUrgentState, WORK_STATE_STYLES } from './workStateStyles';
 
 interface StreetMonthCardProps {
   street: StreetYear;
@@ -18,7 +18,7 @@ export function StreetMonthCard({
 }: StreetMonthCardProps): ReactElement | null {
   const getCountsText = useWorkCountsText();
   const counts = street.months[monthIndex];
-  const state = counts && findLeadingState(counts);
+  const state = counts && findMostUrgentState(counts);
   if (!counts || !state) return null;
 
   return (

@@ -8,7 +8,7 @@ import { joinDetails } from '../../../domain/text/joinDetails';
 import { useFormat } from '../../../hooks/useFormat';
 import { createStyles, radii, sizes, spacing, TONE_COLORS, useTheme } from '../../../theme';
 import { useWorkCountsText } from '../useWorkCountsText';
-import { findLeadingState, WORK_STATE_STYLES } from './workStateStyles';
+import { findMostUrgentState, WORK_STATE_STYLES } from './workStateStyles';
 
 const MONTH_ABBREVIATION_LENGTH = 3;
 
@@ -81,10 +81,10 @@ export function StreetYearRow({
   const monthNames = useMonthNames(year);
   const selectedCounts = street.months[monthIndex];
   const selectedText =
-    selectedCounts && findLeadingState(selectedCounts) && getCountsText(selectedCounts);
+    selectedCounts && findMostUrgentState(selectedCounts) && getCountsText(selectedCounts);
 
   function renderCell(counts: WorkCounts, index: number): ReactElement {
-    const state = findLeadingState(counts);
+    const state = findMostUrgentState(counts);
     if (!state) return <View key={index} style={[styles.cell, styles.emptyCell]} />;
     const { icon, tone } = WORK_STATE_STYLES[state];
     const { text, wash } = TONE_COLORS[tone];

@@ -26,7 +26,7 @@ import { FederalStatePrompt } from '../FederalStatePrompt';
 import { MonthSummary } from './MonthSummary';
 import { StreetMonthCard } from './StreetMonthCard';
 import { WorkloadSection } from './WorkloadSection';
-import { findLeadingState } from './workStateStyles';
+import { findMostUrgentState } from './workStateStyles';
 import { MonthHeadings, StreetYearRow } from './YearGrid';
 
 /** More than a team can walk in a month. */
@@ -56,7 +56,7 @@ function YearPlan(): ReactElement {
     () =>
       overview?.streets.filter(({ months }) =>
         months.some(
-          (counts, index) => (isWide || index === monthIndex) && findLeadingState(counts),
+          (counts, index) => (isWide || index === monthIndex) && findMostUrgentState(counts),
         ),
       ),
     [overview, isWide, monthIndex],

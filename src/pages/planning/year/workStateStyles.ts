@@ -16,6 +16,6 @@ export const WORK_STATE_STYLES: Record<WorkState, { icon: IconComponent; tone: T
 };
 
 /** The state that needs the most attention; undefined without any work. */
-export function findLeadingState(counts: WorkCounts): WorkState | undefined {
+export function findMostUrgentState(counts: WorkCounts): WorkState | undefined {
   return WORK_STATES.find((state) => counts[state] > 0);
 }

@@ -18,7 +18,7 @@ import type { NamedEntries, NamedFile } from '../namedEntries';
 
 type StoredDocument = EntityRecord<'document'>;
 
-interface HousePapers {
+interface HouseFileSources {
   property: EntityRecord<'property'>;
   decrees: Decree[];
   documents: StoredDocument[];
@@ -48,8 +48,8 @@ const IS_OFFICIAL_PAPER: Record<ReportType, boolean> = {
   collectionRequest: false,
 };
 
-/** One folder for each house, with its last decrees and its papers. */
-export async function appendPapers(
+/** One folder for each house, with its last decrees and its other official files. */
+export async function appendHouseFiles(
   { snapshot, districtId }: ArchiveJob,
   entries: NamedEntries,
   propertyIds: string[],
@@ -73,7 +73,8 @@ export async function appendPapers(
       };
       const folder = entries.reservePath('Liegenschaften', formatAddress(property));
       await appendDecrees(entries, folder, house);
-      for (const file of listPapers(house, attachmentIds)) await entries.appendFile(folder, file);
+      for (const file of listOfficialFiles(house, attachmentIds))
+        await entries.appendFile(folder, file);
     }
   }
 }
@@ -82,7 +83,7 @@ export async function appendPapers(
 async function appendDecrees(
   entries: NamedEntries,
   folder: string,
-  { property, decrees, documents }: HousePapers,
+  { property, decrees, documents }: HouseFileSources,
 ): Promise<void> {
   const histories = groupItems(listEffectiveDecrees(decrees), ({ unitId }) => unitId ?? '');
   for (const decree of [...histories.values()].flatMap((history) => history.slice(-DECREE_COUNT))) {
@@ -96,8 +97,8 @@ async function appendDecrees(
   }
 }
 
-function listPapers(
-  { documents, proofs, checks }: HousePapers,
+function listOfficialFiles(
+  { documents, proofs, checks }: HouseFileSources,
   attachmentIds: ReadonlySet<string>,
 ): NamedFile[] {
   const voidedIds = new Set([...proofs, ...checks].flatMap(({ voidsId }) => voidsId ?? []));

@@ -4,7 +4,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 
 /** Returns a function that describes work by its last date and tasks: `03.03.2027 · 2 × Sweep`. */
-export function useWorkText(): (entries: readonly WorkEntry[]) => string {
+export function useWorkEntriesText(): (entries: readonly WorkEntry[]) => string {
   const { formatDate } = useFormat();
   const { getTaskLabel } = useRecordLabels();
   return (entries) => {

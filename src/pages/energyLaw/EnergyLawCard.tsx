@@ -29,7 +29,7 @@ export interface CheckProps {
   today: string;
 }
 
-export function CheckCard({ propertyId, item, check, hint, today }: CheckProps): ReactElement {
+export function EnergyLawCard({ propertyId, item, check, hint, today }: CheckProps): ReactElement {
   const { t } = useTranslation('energyLaw');
   const session = useSession();
   const navigation = useNavigation();

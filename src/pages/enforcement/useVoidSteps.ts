@@ -6,11 +6,11 @@ import { voidSteps } from '../../services/enforcement/enforcementSteps';
 import { UndoIcon } from '../drawing/toolIcons';
 
 /** Returns a function that gives the action which takes back `steps`, if the user may. */
-export function useTakeBackSteps(): (steps: readonly Step[]) => Action | undefined {
+export function useVoidSteps(): (steps: readonly Step[]) => Action | undefined {
   const { t } = useTranslation('enforcement', { keyPrefix: 'takeBack' });
   const session = useSession();
   const confirm = useConfirm();
-  const requestTakeBack = useAction(async (steps: readonly Step[]) => {
+  const requestVoid = useAction(async (steps: readonly Step[]) => {
     const texts = { title: t('title'), message: t('message'), confirmLabel: t('action') };
     if (await confirm({ ...texts, isDestructive: true })) await voidSteps(session, steps);
   });
@@ -18,6 +18,6 @@ export function useTakeBackSteps(): (steps: readonly Step[]) => Action | undefin
   return (steps) => {
     const { id, role } = session.user;
     if (role !== 'master' && steps.some(({ userId }) => userId !== id)) return undefined;
-    return { icon: UndoIcon, label: t('action'), onPress: () => requestTakeBack(steps) };
+    return { icon: UndoIcon, label: t('action'), onPress: () => requestVoid(steps) };
   };
 }
