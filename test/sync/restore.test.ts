@@ -54,6 +54,21 @@ test('a device sends again the record and the file that the server lost', async 
   expect(await master.files.readFile({ entity: 'photo', recordId, fileKey })).toEqual(bytes);
 });
 
+test('a file is sent again once the deletion of its record has been refused', async () => {
+  const bytes = Uint8Array.of(7, 8, 9);
+  const fileKey = await employee.files.saveFile(bytes, 'jpg');
+  const input = { ...fixture.house.photo, id: undefined, originalUri: fileKey };
+  const { id: recordId } = await employee.createRecord('photo', input);
+  await syncDevices(employee, master);
+  await restoreServer();
+  await employee.deleteRecord('photo', recordId);
+  await master.updateRecord('photo', recordId, { area: 'combustionAir' });
+
+  await syncDevices(master, employee);
+
+  expect(await master.files.readFile({ entity: 'photo', recordId, fileKey })).toEqual(bytes);
+});
+
 test.each(['first', 'last'])('the newest copy wins when it arrives %s', async (order) => {
   await syncContactEdit(master, { phone: '111' });
   await employee.sync.syncNow();

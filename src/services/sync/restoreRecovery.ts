@@ -1,4 +1,10 @@
 import { requestComparison } from '../../api/syncApi';
+import {
+  deleteLocalValue,
+  findLocalValue,
+  saveLocalValue,
+} from '../../database/queries/localValues';
+import type { Database } from '../../database/schema';
 import { restartBackfill } from '../../database/sync/backfill';
 import {
   enqueueDeletionRecoveries,
@@ -11,6 +17,8 @@ import { ENTITY_NAMES, type EntityName } from '../../domain/entities/registry';
 import { LIMITS } from '../../domain/limits';
 import type { SyncContext } from './syncContext';
 
+const SECOND_COMPARISON_KEY = 'needsSecondComparison';
+
 /**
  * Queues what a server that was restored from a backup has lost, then adopts its epoch. The next
  * push sends it, and only the pull after that replaces the device's data.
@@ -22,7 +30,31 @@ export async function prepareRecovery(context: SyncContext, epoch: string): Prom
       await enqueueDeletionRecoveries(db, context.platform, entity);
     await saveSyncState(db, { epoch, cursor: INITIAL_CURSOR });
     await restartBackfill(db);
+    if (await hasWaitingDeletion(db)) await saveLocalValue(db, SECOND_COMPARISON_KEY, true);
   });
+}
+
+/**
+ * A deletion that was waiting hid its records from the comparison. If the server has refused it,
+ * they are back, and this device may hold the only copy of their files. Returns whether it compared.
+ */
+export async function compareReturnedRecords(context: SyncContext): Promise<boolean> {
+  const { db } = context.store;
+  if (!(await findLocalValue(db, SECOND_COMPARISON_KEY))) return false;
+  for (const entity of ENTITY_NAMES) await compareEntity(context, entity);
+  await deleteLocalValue(db, SECOND_COMPARISON_KEY);
+  return true;
+}
+
+async function hasWaitingDeletion(db: Database): Promise<boolean> {
+  const deletion = await db
+    .selectFrom('syncOp')
+    .select('id')
+    .where('op', '=', 'delete')
+    .where('state', '=', 'waiting')
+    .limit(1)
+    .executeTakeFirst();
+  return deletion !== undefined;
 }
 
 async function compareEntity(
