@@ -1,6 +1,7 @@
 import { indexByProperty } from '../../domain/collections/indexByProperty';
 import { listMissingProofFindings, type Finding } from '../../domain/enforcement/findings';
 import type { Database } from '../schema';
+import { createRecordReader } from './recordReader';
 import { listPropertyRecords } from './records';
 import { listWorkEntries } from './workEntries';
 
@@ -21,7 +22,9 @@ export async function listMissingProofs(
 
   const ids = properties.map(({ id }) => id);
   const getDecrees = indexByProperty(await listPropertyRecords(db, 'decree', ...ids));
-  const getInstallations = indexByProperty(await listPropertyRecords(db, 'installation', ...ids));
+  const getInstallations = indexByProperty(
+    await createRecordReader(db)('installation', { propertyId: ids, kind: ['fireplace'] }),
+  );
   const getEntries = indexByProperty(await listWorkEntries(db, ...ids));
   return properties.flatMap(({ id, outsideFirm }) => {
     const records = {

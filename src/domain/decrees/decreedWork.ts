@@ -107,12 +107,13 @@ function assessPeriod(
   taskEntries: readonly WorkEntry[],
   today: string,
 ): DecreedWork {
+  const { decree, row, installationIds } = work;
   const { firstDate, lastDate, creditStart, creditEnd } = work.period;
-  const boundIds = new Set<string | null>(work.installationIds);
+  const boundIds = new Set<string | null>(installationIds);
   const rowEntries = taskEntries.filter(({ installationId }) => boundIds.has(installationId));
   const entries = rowEntries.filter(({ date }) => date >= creditStart && date < creditEnd);
   const entriesById = groupItems(entries, ({ installationId }) => installationId ?? '');
-  const openInstallationIds = work.installationIds.filter((id) => !entriesById.has(id));
+  const openInstallationIds = installationIds.filter((id) => !entriesById.has(id));
   const firstDates = [...entriesById.values()].flatMap(([entry]) => entry?.date ?? []).sort();
   const doneOn = openInstallationIds.length === 0 ? (firstDates.at(-1) ?? null) : null;
 
@@ -121,10 +122,11 @@ function assessPeriod(
     if (today < firstDate) return 'upcoming';
     if (today <= lastDate) return 'due';
     const isRecorded =
-      lastDate >= getRecordingDate(work.decree) || rowEntries.some(({ date }) => date < creditEnd);
+      lastDate >= getRecordingDate(decree) || rowEntries.some(({ date }) => date < creditEnd);
     return isRecorded ? 'missed' : 'unrecorded';
   }
 
   const period = { firstDate, lastDate };
-  return { ...work, period, openInstallationIds, entries, doneOn, status: getStatus() };
+  const status = getStatus();
+  return { decree, row, period, installationIds, openInstallationIds, entries, doneOn, status };
 }

@@ -39,8 +39,9 @@ export function createValueFormatter(language: Language): ValueFormatter {
   const { formatDate, decimalSeparator } = createFormat(language);
   const { getValueLabel } = createRecordLabels(language);
   const { formatAnnualPeriods } = createDecreeText(language);
-  // A register repeats a few thousand dates a hundred thousand times.
+  // A register repeats a few thousand dates and periods a hundred thousand times.
   const dateTexts: Record<string, string> = {};
+  const periodTexts: Record<string, string> = {};
 
   return (field, value, numbers) => {
     if (value == null) return '';
@@ -59,7 +60,9 @@ export function createValueFormatter(language: Language): ValueFormatter {
       case 'periodStatus':
         return texts.periodStatuses[value as PeriodStatus];
       case 'annualPeriods':
-        return formatAnnualPeriods(value as AnnualPeriod[]);
+        return (periodTexts[JSON.stringify(value)] ??= formatAnnualPeriods(
+          value as AnnualPeriod[],
+        ));
       case 'installations':
         return formatInstallationNumbers(value as string[], numbers);
     }

@@ -44,6 +44,18 @@ test('takes a value that all records share out of the rows, except the id', () =
   });
 });
 
+test.each([
+  [12, 1],
+  [1, 12],
+])('the values %i and %i are not shared, though one begins the other', (first, second) => {
+  const columns = [
+    ['a', 'b'],
+    [first, second],
+    [null, null],
+  ];
+  expect(readRows(buildPageText(columns)).rows).toBe(`[["a",${first}],["b",${second}]]`);
+});
+
 test.each([0, 2])('reads a page that is indented by %i spaces', (indentation) => {
   expect(readRows(JSON.stringify(JSON.parse(TEXT), null, indentation)).rows).toBe(ROWS);
 });

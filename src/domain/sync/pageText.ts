@@ -44,14 +44,21 @@ export function toJsonRows(records: ReceivedRecords): JsonRows {
   const columnTexts = records.columns.slice('[['.length, -']]'.length).split(COLUMN_SEPARATOR);
   const columnsByField = new Map<string, string[]>();
   for (const [index, name] of records.fields.entries()) {
-    const values = columnTexts[index]?.split(VALUE_SEPARATOR) ?? [];
-    const [firstValue = 'null'] = values;
-    const isShared = name !== 'id' && values.every((value) => value === firstValue);
-    if (isShared) sharedValues.set(name, firstValue);
-    else columnsByField.set(name, values);
+    const columnText = columnTexts[index] ?? 'null';
+    const sharedValue = name === 'id' ? null : findSharedValue(columnText);
+    if (sharedValue === null) columnsByField.set(name, columnText.split(VALUE_SEPARATOR));
+    else sharedValues.set(name, sharedValue);
   }
   const rows = transposeColumns([...columnsByField.values()]).map((row) => row.join());
   return { fields: [...columnsByField.keys()], rows: `[[${rows.join('],[')}]]`, sharedValues };
+}
+
+/** Null if the column's values differ. Many columns have one value, and need not be split. */
+function findSharedValue(columnText: string): string | null {
+  const [firstValue = ''] = columnText.split(VALUE_SEPARATOR, 1);
+  const repetition = VALUE_SEPARATOR + firstValue;
+  const repetitionCount = Math.floor(columnText.length / repetition.length);
+  return columnText === firstValue + repetition.repeat(repetitionCount) ? firstValue : null;
 }
 
 function isColumnsLine(line: string): boolean {
