@@ -1,9 +1,10 @@
 import { indexByProperty } from '../../domain/collections/indexByProperty';
+import { DECREED_TASKS } from '../../domain/decrees/decreeSchedule';
 import { listMissingProofFindings, type Finding } from '../../domain/enforcement/findings';
+import { listEffectiveRecords } from '../../domain/entities/voids';
+import { sortByDate } from '../../domain/register/registerEntry';
 import type { Database } from '../schema';
 import { createRecordReader } from './recordReader';
-import { listPropertyRecords } from './records';
-import { listWorkEntries } from './workEntries';
 
 /** The overdue Formblätter of those of `propertyIds` whose work another firm does. */
 export async function listMissingProofs(
@@ -20,12 +21,13 @@ export async function listMissingProofs(
     .execute();
   if (properties.length === 0) return [];
 
-  const ids = properties.map(({ id }) => id);
-  const getDecrees = indexByProperty(await listPropertyRecords(db, 'decree', ...ids));
-  const getInstallations = indexByProperty(
-    await createRecordReader(db)('installation', { propertyId: ids, kind: ['fireplace'] }),
-  );
-  const getEntries = indexByProperty(await listWorkEntries(db, ...ids));
+  const readRecords = createRecordReader(db);
+  const ofHouses = { propertyId: properties.map(({ id }) => id) };
+  const fireplaces = await readRecords('installation', { ...ofHouses, kind: ['fireplace'] });
+  const entries = await readRecords('workEntry', { ...ofHouses, task: [...DECREED_TASKS] });
+  const getDecrees = indexByProperty(await readRecords('decree', ofHouses));
+  const getInstallations = indexByProperty(fireplaces);
+  const getEntries = indexByProperty(sortByDate(listEffectiveRecords(entries), ({ date }) => date));
   return properties.flatMap(({ id, outsideFirm }) => {
     const records = {
       decrees: getDecrees(id),
