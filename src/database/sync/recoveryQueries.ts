@@ -2,8 +2,9 @@ import { sql, type Expression } from 'kysely';
 import type { EntityName } from '../../domain/entities/registry';
 import type { UntypedValues } from '../../domain/entities/validation';
 import type { ComparisonRequest, RecordReference } from '../../domain/sync/protocol';
-import { listFileKeys, unpackValues } from '../../domain/sync/recordValues';
+import { getPropertyId, listFileKeys, unpackValues } from '../../domain/sync/recordValues';
 import { listReferencesTo } from '../../domain/sync/references';
+import { listRecords } from '../queries/records';
 import type { Database } from '../schema';
 import { filterLocalFiles } from './fileQueries';
 import { enqueueOperations, type NewOperation } from './operationQueue';
@@ -51,6 +52,30 @@ export async function enqueueRecoveries(
     );
   }
   await enqueueOperations({ ...dependencies, db }, operations);
+}
+
+/** Queues those files of the records that are on this device and not queued yet. */
+export async function enqueueLocalFiles(
+  db: Database,
+  { clock }: WriterDependencies,
+  entity: EntityName,
+  ids: string[],
+): Promise<void> {
+  const uploads = await db.selectFrom('fileUpload').select('fileKey').execute();
+  const queuedKeys = new Set(uploads.map(({ fileKey }) => fileKey));
+  const createdAt = clock.getNow().toISOString();
+  for (const record of await listRecords(db, entity, ids)) {
+    const fileKeys = listFileKeys(entity, record).filter((fileKey) => !queuedKeys.has(fileKey));
+    const subject = {
+      entity,
+      recordId: record.id,
+      propertyId: getPropertyId(entity, record.id, record),
+    };
+    for (const fileKey of await filterLocalFiles(db, fileKeys)) {
+      const upload = { ...subject, fileKey, createdAt, operationSequence: 0 };
+      await db.insertInto('fileUpload').values(upload).execute();
+    }
+  }
 }
 
 /** Queues this device's deletions again, unless the record has come back since. */

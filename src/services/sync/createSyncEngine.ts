@@ -14,7 +14,7 @@ import { prefetchUpcomingFiles } from './prefetchFiles';
 import { isDayOutdated, pullDay } from './pullDay';
 import { pullPages } from './pullPages';
 import { pushQueue } from './pushQueue';
-import { compareReturnedRecords, prepareRecovery } from './restoreRecovery';
+import { prepareRecovery, recoverReturnedFiles } from './restoreRecovery';
 import { createStatusTracker, type StoredState } from './statusTracker';
 import {
   getErrorCode,
@@ -73,7 +73,7 @@ export async function createSyncEngine(dependencies: SyncDependencies): Promise<
     if ((await getSyncState(store.db)).cursor === null) await pullDay(context, noteSavedPage);
     await pushQueue(context);
     await pullPages(context, noteSavedPage);
-    if (await compareReturnedRecords(context)) await pushQueue(context);
+    await recoverReturnedFiles(context);
     if (await isDayOutdated(context)) await pullDay(context, noteSavedPage);
   }
 

@@ -8,6 +8,7 @@ import type { Database } from '../../database/schema';
 import { restartBackfill } from '../../database/sync/backfill';
 import {
   enqueueDeletionRecoveries,
+  enqueueLocalFiles,
   enqueueRecoveries,
   listRecordVersions,
 } from '../../database/sync/recoveryQueries';
@@ -24,7 +25,7 @@ const SECOND_COMPARISON_KEY = 'needsSecondComparison';
  * push sends it, and only the pull after that replaces the device's data.
  */
 export async function prepareRecovery(context: SyncContext, epoch: string): Promise<void> {
-  for (const entity of ENTITY_NAMES) await compareEntity(context, entity);
+  for (const entity of ENTITY_NAMES) await compareEntity(context, entity, enqueueRecoveries);
   await context.store.write(async ({ db }) => {
     for (const entity of ENTITY_NAMES)
       await enqueueDeletionRecoveries(db, context.platform, entity);
@@ -36,14 +37,13 @@ export async function prepareRecovery(context: SyncContext, epoch: string): Prom
 
 /**
  * A deletion that was waiting hid its records from the comparison. If the server has refused it,
- * they are back, and this device may hold the only copy of their files. Returns whether it compared.
+ * they are back, and this device may hold the only copy of their files.
  */
-export async function compareReturnedRecords(context: SyncContext): Promise<boolean> {
+export async function recoverReturnedFiles(context: SyncContext): Promise<void> {
   const { db } = context.store;
-  if (!(await findLocalValue(db, SECOND_COMPARISON_KEY))) return false;
-  for (const entity of ENTITY_NAMES) await compareEntity(context, entity);
+  if (!(await findLocalValue(db, SECOND_COMPARISON_KEY))) return;
+  for (const entity of ENTITY_NAMES) await compareEntity(context, entity, enqueueLocalFiles);
   await deleteLocalValue(db, SECOND_COMPARISON_KEY);
-  return true;
 }
 
 async function hasWaitingDeletion(db: Database): Promise<boolean> {
@@ -60,6 +60,7 @@ async function hasWaitingDeletion(db: Database): Promise<boolean> {
 async function compareEntity(
   { store, api, platform }: SyncContext,
   entity: EntityName,
+  enqueueMissing: typeof enqueueRecoveries,
 ): Promise<void> {
   let lastId: string | undefined = '';
   while (lastId !== undefined) {
@@ -67,7 +68,7 @@ async function compareEntity(
     if (records.length === 0) return;
     const { resend, remove } = await requestComparison(api, { entity, records });
     await store.write(async ({ db }) => {
-      await enqueueRecoveries(db, platform, entity, resend);
+      await enqueueMissing(db, platform, entity, resend);
       await removeRecords(db, entity, remove);
     });
     lastId = records.at(-1)?.[0];
