@@ -148,6 +148,9 @@ function findStoredDraftProblem(
 ): ProposalProblem | null {
   // The sweep may have taken the money.
   if (draft.paidCash) return 'cashDraft';
+  // The correction of a paid invoice acknowledges its payments, which may be cash.
+  const replacedInvoice = invoices.find(({ id }) => id === draft.replacesInvoiceId);
+  if (replacedInvoice && Number(replacedInvoice.paidAmount) !== 0) return 'draftUnusable';
   return findDuplicateInvoice({ ...draft, draftId: draft.id }, invoices) ? 'draftUnusable' : null;
 }
 

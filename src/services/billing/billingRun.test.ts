@@ -166,6 +166,16 @@ describe('the list', () => {
     expect(await listProposals(session)).toMatchObject([{ problem: 'cashDraft' }]);
   });
 
+  test('blocks the correction of a paid invoice', async () => {
+    await addSweep();
+    await runBilling();
+    const [{ id }] = await listRows('invoice');
+    await payAmount(id, '40.00');
+    await cancelIssuedInvoice(id);
+    await saveDraft({ replacesInvoiceId: id });
+    expect(await listProposals(session)).toMatchObject([{ problem: 'draftUnusable' }]);
+  });
+
   test.each([
     ['oldWork', '2026-07-03'],
     ['visitUnderWay', TODAY],
