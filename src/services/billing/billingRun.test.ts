@@ -50,6 +50,9 @@ const getCounts = async () => (await getRunProgress(session.store.db, 'invoices'
 const cancelIssuedInvoice = (id: string) =>
   writeAndRender(session, (transaction) => cancelInvoice(transaction, id));
 
+const payAmount = (invoiceId: string, amount: string) =>
+  recordPayment(session, invoiceId, { amount, date: TODAY, method: 'transfer' });
+
 async function runBilling() {
   await storeBillingRun(session);
   await finishRun(session, 'invoices');
@@ -403,9 +406,6 @@ describe('the print job', () => {
 });
 
 describe('credits', () => {
-  const payAmount = (invoiceId: string, amount: string) =>
-    recordPayment(session, invoiceId, { amount, date: TODAY, method: 'transfer' });
-
   test('list an overpayment until it is refunded', async () => {
     const { id } = await fixture.issueSignedInvoice({ paidCash: false });
     await payAmount(id, '30.00');
