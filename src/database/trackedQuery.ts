@@ -17,7 +17,7 @@ class TableCollector extends OperationNodeTransformer {
 
 /**
  * Runs `query` and reports the tables that it read. Raw SQL must name them with `sql.table`.
- * Once `signal` is aborted, its next statement throws.
+ * Once `signal` is aborted, its running statement rejects.
  */
 export async function runTrackedQuery<Args extends unknown[], Result>(
   db: Database,
@@ -27,11 +27,13 @@ export async function runTrackedQuery<Args extends unknown[], Result>(
 ): Promise<{ result: Result; tables: string[] }> {
   const collector = new TableCollector();
   const trackedDb = db.withPlugin({
-    transformQuery({ node }) {
-      if (signal?.aborted) throw new Error('The signal of the query is aborted');
-      return collector.transformNode(node);
-    },
-    transformResult: ({ result }) => Promise.resolve(result),
+    transformQuery: ({ node }) => collector.transformNode(node),
+    // `transformQuery` also runs while a subquery is built, where a throw would leave the
+    // statements that have already started without a handler.
+    transformResult: ({ result }) =>
+      signal?.aborted
+        ? Promise.reject(new Error('The signal of the query is aborted'))
+        : Promise.resolve(result),
   });
   const result = await query(trackedDb, ...args);
   return { result, tables: [...collector.tables] };
