@@ -1,7 +1,11 @@
+import type { JSONColumnType } from 'kysely';
 import { MINUTE_MS } from '../../src/domain/dates/durations';
 import type { ArchiveLink, ArchiveRequest } from '../../src/domain/office/archiveLink';
 import { generateToken, hashSecret } from '../auth/secrets';
 import type { DatabaseContext } from '../database/database';
+
+/** A later migration than the table's own adds this column. */
+type RequestColumn = { archiveLink: { request: JSONColumnType<ArchiveRequest> } };
 
 const LINK_LIFETIME_MS = 5 * MINUTE_MS;
 
@@ -22,6 +26,7 @@ export async function createArchiveLink(
     request: JSON.stringify(request),
   };
   await db
+    .withTables<RequestColumn>()
     .insertInto('archiveLink')
     .values({ deviceId, ...link })
     .onConflict((conflict) => conflict.column('deviceId').doUpdateSet(link))
@@ -35,6 +40,7 @@ export async function redeemArchiveLink(
   secret: string,
 ): Promise<{ districtId: string; request: ArchiveRequest } | null> {
   const link = await db
+    .withTables<RequestColumn>()
     .deleteFrom('archiveLink')
     .using('device')
     .innerJoin('user', 'user.id', 'device.userId')

@@ -1,12 +1,10 @@
-import { sql, type JSONColumnType, type Migration } from 'kysely';
-import type { ArchiveRequest } from '../../src/domain/office/archiveLink';
+import { sql, type Migration } from 'kysely';
 
 interface ArchiveLinkRow {
   secretHash: string;
   /** The master's device that asked for the link. */
   deviceId: string;
   expiresAt: Date;
-  request: JSONColumnType<ArchiveRequest>;
 }
 
 declare module '../database/database' {
