@@ -13,7 +13,7 @@ interface CheckItemProps extends ToggleProps {
 export function CheckItem({ trailing, children, ...row }: CheckItemProps): ReactElement {
   return (
     <View>
-      <Row>
+      <Row gap="xs">
         <View style={styles.row}>
           <CheckRow {...row} />
         </View>
