@@ -1,18 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import {
-  Animated,
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { createCSSAnimatedComponent, css, cubicBezier } from 'react-native-reanimated';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useTheme } from '../../theme';
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
-
-const PRESSED_SCALE = 0.97;
+const AnimatedPressable = createCSSAnimatedComponent(Pressable);
 
 export interface TouchableProps extends Omit<
   PressableProps,
@@ -32,31 +24,34 @@ export function Touchable({
 }: TouchableProps): ReactElement {
   const { haptics } = usePlatform();
   const { isMotionReduced } = useTheme();
-  const [isDimmed, setIsDimmed] = useState(false);
-  // Created at the first press, because most rows of a list never get one.
-  const [scale, setScale] = useState<Animated.Value>();
-
-  function showPressState(isPressed: boolean): void {
-    if (isMotionReduced) return setIsDimmed(isPressed);
-    const value = scale ?? new Animated.Value(1);
-    const toValue = isPressed ? PRESSED_SCALE : 1;
-    setScale(value);
-    Animated.spring(value, { toValue, speed: 40, bounciness: 4, useNativeDriver: true }).start();
-  }
+  // Undefined until the first press, so that the rows of a list carry no transition.
+  const [pressState, setPressState] = useState<'pressed' | 'released'>();
+  const pressStyles = isMotionReduced ? dimmingStyles : springStyles;
 
   return (
     <AnimatedPressable
       {...props}
       role={role}
-      onPressIn={() => showPressState(true)}
-      onPressOut={() => showPressState(false)}
+      onPressIn={() => setPressState('pressed')}
+      onPressOut={() => setPressState('released')}
       onPress={() => {
         haptics.playTap();
         onPress();
       }}
-      style={[style, scale && { transform: [{ scale }] }, isDimmed && styles.dimmed]}
+      style={[style, pressState && pressStyles[pressState]]}
     />
   );
 }
 
-const styles = StyleSheet.create({ dimmed: { opacity: 0.7 } });
+const SPRING = {
+  transitionProperty: 'transform',
+  transitionDuration: 150,
+  transitionTimingFunction: cubicBezier(0.3, 1.4, 0.6, 1),
+} as const;
+
+const springStyles = css.create({
+  pressed: { ...SPRING, transform: [{ scale: 0.97 }] },
+  released: { ...SPRING, transform: [{ scale: 1 }] },
+});
+
+const dimmingStyles = css.create({ pressed: { opacity: 0.7 }, released: {} });

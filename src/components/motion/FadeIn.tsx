@@ -1,31 +1,27 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { Animated, Easing, type ViewProps } from 'react-native';
+import type { ReactElement } from 'react';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { createCSSAnimatedComponent, css, type CSSAnimationProperties } from 'react-native-reanimated';
 import { useTheme } from '../../theme';
 
+const AnimatedView = createCSSAnimatedComponent(View);
+
+/** `offset` is how far below its position the content starts. */
+function buildFade(offset: number): CSSAnimationProperties<ViewStyle> {
+  return {
+    animationName: css.keyframes({ from: { opacity: 0, transform: [{ translateY: offset }] } }),
+    animationDuration: 180,
+    animationTimingFunction: 'ease-out',
+  };
+}
+
+const FADES = { scrim: buildFade(0), screen: buildFade(10), sheet: buildFade(48) };
+
 interface FadeInProps extends ViewProps {
-  /** How far below its position the content starts. */
-  offset?: number;
+  kind: keyof typeof FADES;
 }
 
 /** Fades its content up once. The content takes taps from the first frame. */
-export function FadeIn({ offset = 10, style, ...props }: FadeInProps): ReactElement {
+export function FadeIn({ kind, style, ...props }: FadeInProps): ReactElement {
   const { isMotionReduced } = useTheme();
-  const [progress] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
-  const [translateY] = useState(() =>
-    progress.interpolate({ inputRange: [0, 1], outputRange: [offset, 0] }),
-  );
-
-  useEffect(() => {
-    if (isMotionReduced) return;
-    Animated.timing(progress, {
-      toValue: 1,
-      duration: 180,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: true,
-    }).start();
-  }, [isMotionReduced, progress]);
-
-  return (
-    <Animated.View {...props} style={[style, { opacity: progress, transform: [{ translateY }] }]} />
-  );
+  return <AnimatedView {...props} style={[style, !isMotionReduced && FADES[kind]]} />;
 }

@@ -58,10 +58,10 @@ export function SheetPanel({
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + spacing.xxl }]}
       >
-        <FadeIn offset={0} style={StyleSheet.absoluteFill}>
+        <FadeIn kind="scrim" style={StyleSheet.absoluteFill}>
           <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
         </FadeIn>
-        <FadeIn offset={48} style={[styles.column, heightStyle]}>
+        <FadeIn kind="sheet" style={[styles.column, heightStyle]}>
           <Animated.View
             onAccessibilityEscape={onClose}
             style={[styles.panel, heightStyle, { paddingBottom: insets.bottom }, dragStyle]}

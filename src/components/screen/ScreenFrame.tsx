@@ -88,7 +88,7 @@ export function ScreenFrame({
         {isLoading ? (
           <LoadingState />
         ) : (
-          <FadeIn style={styles.body}>
+          <FadeIn kind="screen" style={styles.body}>
             <ErrorBoundary>{renderBody(bodyLayout)}</ErrorBoundary>
           </FadeIn>
         )}

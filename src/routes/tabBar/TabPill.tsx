@@ -1,12 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { View, type LayoutRectangle } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { createStyles, floatingShadow, radii } from '../../theme';
+import Animated, { type CSSTransitionProperties } from 'react-native-reanimated';
+import { createStyles, floatingShadow, radii, useTheme } from '../../theme';
 import { TabButton, type Tab } from './TabButton';
 
 const PILL_PADDING = 4;
 const ROUNDING_TOLERANCE = 2;
-const SLIDE = { duration: 200 };
+const SLIDE: CSSTransitionProperties = {
+  transitionProperty: ['width', 'transform'],
+  transitionDuration: 200,
+};
 
 interface TabPillProps {
   tabs: Tab[];
@@ -21,11 +24,9 @@ function sumWidths(widths: number[]): number {
 
 function Marker({ x, width }: Pick<LayoutRectangle, 'x' | 'width'>): ReactElement {
   const styles = useStyles();
-  const slideStyle = useAnimatedStyle(() => ({
-    width: withTiming(width, SLIDE),
-    transform: [{ translateX: withTiming(x, SLIDE) }],
-  }));
-  return <Animated.View style={[styles.marker, slideStyle]} />;
+  const { isMotionReduced } = useTheme();
+  const position = { width, transform: [{ translateX: x }] };
+  return <Animated.View style={[styles.marker, position, !isMotionReduced && SLIDE]} />;
 }
 
 export function TabPill({ tabs, hasLabels = false, size }: TabPillProps): ReactElement {
