@@ -32,11 +32,11 @@ export function createApp(devicePlatform: Platform): ComponentType {
       <PlatformContext value={platform}>
         <SessionManagerContext value={sessionManager}>
           <Provider store={store}>
-            <UiProvider>
-              <ClockOffsetContext value={offset}>
+            <ClockOffsetContext value={offset}>
+              <UiProvider>
                 <SessionSwitch />
-              </ClockOffsetContext>
-            </UiProvider>
+              </UiProvider>
+            </ClockOffsetContext>
           </Provider>
         </SessionManagerContext>
       </PlatformContext>

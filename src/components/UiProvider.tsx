@@ -7,7 +7,6 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -16,6 +15,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { LanguageContext } from '../hooks/useLanguage';
 import { usePlatform } from '../hooks/usePlatform';
 import { useSettings } from '../hooks/useSettings';
+import { TodayContext, useClockDate } from '../hooks/useToday';
 import { i18n } from '../i18n/i18n';
 import { selectLanguage, type Language } from '../i18n/language';
 import { combineTextScales, darkPalette, lightPalette, ThemeContext, type Theme } from '../theme';
@@ -55,6 +55,7 @@ export function UiProvider({ children }: PropsWithChildren): ReactElement | null
   const windowSize = useWindowDimensions();
   const theme = useDeviceTheme(windowSize.fontScale);
   const language = useAppliedLanguage();
+  const today = useClockDate();
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   if (!language || (!areFontsLoaded && !fontError)) return null;
 
@@ -62,7 +63,7 @@ export function UiProvider({ children }: PropsWithChildren): ReactElement | null
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.page }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          <I18nextProvider i18n={i18n}>
+          <TodayContext value={today}>
             <LanguageContext value={language}>
               <ThemeContext value={theme}>
                 <WindowSizeContext value={windowSize}>
@@ -74,7 +75,7 @@ export function UiProvider({ children }: PropsWithChildren): ReactElement | null
                 </WindowSizeContext>
               </ThemeContext>
             </LanguageContext>
-          </I18nextProvider>
+          </TodayContext>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

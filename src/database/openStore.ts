@@ -39,6 +39,15 @@ export async function openStore(
   );
   const db = new Kysely<DeviceSchema>({ dialect, plugins: [columnDecoderPlugin] });
 
+  // Shared, because two loops would each take the other for a caller, and never end.
+  let idleWait: Promise<void> | undefined;
+
+  async function pollUntilIdle(): Promise<void> {
+    // A caller queues its next statement while this one runs.
+    do await sql`select 1`.execute(db);
+    while (dialect.hasCallers());
+  }
+
   return {
     db,
     write: (work, editOrigin) =>
@@ -49,11 +58,7 @@ export async function openStore(
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    async waitUntilIdle() {
-      // A caller queues its next statement while this one runs.
-      do await sql`select 1`.execute(db);
-      while (dialect.hasCallers());
-    },
+    waitUntilIdle: () => (idleWait ??= pollUntilIdle().finally(() => (idleWait = undefined))),
     close: () => db.destroy(),
   };
 }

@@ -15,8 +15,15 @@ export function useLocalQuery<Args extends unknown[], Result>(
   query: LocalQuery<Args, Result>,
   ...args: Args
 ): Result | undefined {
-  const data = useLatestData({ query, args });
-  return data?.cacheKey === buildCacheKey({ query, args }) ? (data.result as Result) : undefined;
+  return useCurrentResult({ query, args }) as Result | undefined;
+}
+
+/** Like `useLocalQuery`, for a detail that may follow a moment later and must not delay the rest. */
+export function useBackgroundQuery<Args extends unknown[], Result>(
+  query: LocalQuery<Args, Result>,
+  ...args: Args
+): Result | undefined {
+  return useCurrentResult({ query, args, isBackground: true }) as Result | undefined;
 }
 
 /** Like `useLocalQuery`, but keeps the previous result while new `args` load, as a search does. */
@@ -25,6 +32,11 @@ export function useRetainedLocalQuery<Args extends unknown[], Result>(
   ...args: Args
 ): Result | undefined {
   return useLatestData({ query, args })?.result as Result | undefined;
+}
+
+function useCurrentResult(call: Omit<LocalQueryCall, 'scopeId'>): unknown {
+  const data = useLatestData(call);
+  return data?.cacheKey === buildCacheKey(call) ? data.result : undefined;
 }
 
 function useLatestData(call: Omit<LocalQueryCall, 'scopeId'>): TrackedResult | undefined {

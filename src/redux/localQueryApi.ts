@@ -1,5 +1,6 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { runTrackedQuery, type LocalQuery } from '../database/trackedQuery';
+import { createResultBatcher } from '../services/concurrency/resultBatcher';
 import type { SessionManager } from '../services/session/sessionManager';
 import { buildCacheKey, runInSession } from './queryCall';
 
@@ -8,6 +9,8 @@ export interface LocalQueryCall {
   args: unknown[];
   /** Each scope has its own results, because it decides when they are refreshed. */
   scopeId: string;
+  /** Each run starts once the screen has had time for its other queries. */
+  isBackground?: boolean;
 }
 
 export interface TrackedResult {
@@ -17,14 +20,27 @@ export interface TrackedResult {
   tables: string[];
 }
 
+// A result that is rendered by itself holds up the statements of the other queries, and makes the
+// screen build up in steps.
+const MAX_BATCH_DELAY_MS = 100;
+const runInBatch = createResultBatcher(MAX_BATCH_DELAY_MS);
+
+const BACKGROUND_DELAY_MS = 400;
+
+async function runInBackground<Result>(work: () => Promise<Result>): Promise<Result> {
+  await new Promise((resolve) => setTimeout(resolve, BACKGROUND_DELAY_MS));
+  return work();
+}
+
 const runLocalQuery: BaseQueryFn<LocalQueryCall, TrackedResult> = (
-  { query, args },
+  { query, args, isBackground },
   { extra, signal },
 ) =>
-  runInSession(extra as SessionManager, async ({ store }) => ({
-    cacheKey: buildCacheKey({ query, args }),
-    ...(await runTrackedQuery(store.db, query, args as never, signal)),
-  }));
+  runInSession(extra as SessionManager, async ({ store }) => {
+    const schedule = isBackground ? runInBackground : runInBatch;
+    const outcome = await schedule(() => runTrackedQuery(store.db, query, args as never, signal));
+    return { cacheKey: buildCacheKey({ query, args }), ...outcome };
+  });
 
 /** Caches SQLite queries, tagged with the tables that they read. */
 export const localQueryApi = createApi({
@@ -38,7 +54,8 @@ export const localQueryApi = createApi({
   endpoints: (builder) => ({
     run: builder.query<TrackedResult, LocalQueryCall>({
       query: (call) => call,
-      serializeQueryArgs: ({ queryArgs }) => `${queryArgs.scopeId}:${buildCacheKey(queryArgs)}`,
+      serializeQueryArgs: ({ queryArgs }) =>
+        [queryArgs.scopeId, queryArgs.isBackground, buildCacheKey(queryArgs)].join(':'),
       providesTags: (data, _error, { scopeId }) =>
         data ? toTableTags(scopeId, data.tables) : ['failed'],
     }),

@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useMemo } from 'react';
-import { ErrorBoundary, useReportScreenTransition } from '../components';
+import { Backdrop, ErrorBoundary, useReportScreenTransition } from '../components';
 import { useTheme } from '../theme';
 import { BackfillGate } from './BackfillGate';
 import type { StackParams } from './params';
@@ -19,9 +19,12 @@ export function AppNavigator(): ReactElement {
         screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
         screenListeners={{ focus: reportTransition }}
         screenLayout={({ route, children }) => (
-          <ErrorBoundary>
-            <BackfillGate route={route}>{children}</BackfillGate>
-          </ErrorBoundary>
+          <>
+            <Backdrop />
+            <ErrorBoundary>
+              <BackfillGate route={route}>{children}</BackfillGate>
+            </ErrorBoundary>
+          </>
         )}
       >
         {Object.entries(SCREENS).map(([name, component]) => (

@@ -6,6 +6,7 @@ import { SessionContext, useSessionManager } from '../hooks/useSession';
 import { BiometricGate } from '../pages/account/BiometricGate';
 import { FirstSyncScreen } from '../pages/account/FirstSyncScreen';
 import { SignedOutFlow } from '../pages/account/SignedOutFlow';
+import { SyncStatesProvider } from '../pages/sync/RecordSyncMark';
 import { AppNavigator } from './AppNavigator';
 
 /** Restores the stored session, then shows Sign-in, the first sync or the app. */
@@ -30,7 +31,9 @@ export function SessionSwitch(): ReactElement | null {
   return (
     <SessionContext value={state.session}>
       <QueryScope>
-        <BiometricGate>{hasSynced ? <AppNavigator /> : <FirstSyncScreen />}</BiometricGate>
+        <SyncStatesProvider>
+          <BiometricGate>{hasSynced ? <AppNavigator /> : <FirstSyncScreen />}</BiometricGate>
+        </SyncStatesProvider>
       </QueryScope>
     </SessionContext>
   );

@@ -26,7 +26,8 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator
       tabBar={(props) => <FloatingTabBar {...props} />}
-      screenOptions={{ headerShown: false }}
+      // The tabs share the backdrop of their stack screen.
+      screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: 'transparent' } }}
       screenLayout={({ route, children }) => (
         <TabScreenLayout>
           <BackfillGate route={route}>{children}</BackfillGate>

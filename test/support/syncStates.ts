@@ -1,6 +1,6 @@
 import type { Database } from '../../src/database/schema';
 import { filterLocalFiles } from '../../src/database/sync/fileQueries';
-import { listRecordSyncStates } from '../../src/database/sync/statusQueries';
+import { listRecordSyncStates, pickSyncState } from '../../src/database/sync/statusQueries';
 import type { EntityName } from '../../src/domain/entities/registry';
 
 interface FileState {
@@ -10,7 +10,7 @@ interface FileState {
 }
 
 export async function getRecordSyncState(db: Database, entity: EntityName, recordId: string) {
-  return (await listRecordSyncStates(db, entity))[recordId] ?? 'synced';
+  return pickSyncState(await listRecordSyncStates(db), { entity, recordId });
 }
 
 export async function getFileState(db: Database, fileKey: string): Promise<FileState> {

@@ -90,7 +90,7 @@ describe('a collective e-mail', () => {
   test('shows on each of its invoices', async () => {
     await deliverEmails();
     const [{ id: recordId }] = await listInvoices(master);
-    const row = await findDocumentRow(master.store.db, { entity: 'invoice', recordId });
+    const row = await findDocumentRow(master.store.db, { entity: 'invoice', recordId }, today);
     expect(row!.latestEmail).toMatchObject({ status: 'sent', toAddress });
   });
 

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { TextVariant } from '../../theme';
+import { useTheme, type TextVariant } from '../../theme';
 import { Text } from './Text';
 
 interface TextMeasurerProps {
@@ -11,12 +11,25 @@ interface TextMeasurerProps {
 
 /** Reports the width of `text` on one line at the display scale, without showing it. */
 export function TextMeasurer({ text, variant, onWidth }: TextMeasurerProps): ReactElement {
+  const { scale } = useTheme();
+  const lineRef = useRef<View>(null);
+  const reportWidth = useEffectEvent(onWidth);
+  // `onLayout` comes a frame late, and the caller would first be drawn with the wrong size.
+  useLayoutEffect(() => {
+    const width = lineRef.current?.offsetWidth;
+    if (width) reportWidth(width);
+  }, [text, variant, scale]);
+
   return (
     <View aria-hidden style={styles.clip}>
       <View style={styles.unboundedLine}>
-        <Text variant={variant} onLayout={({ nativeEvent }) => onWidth(nativeEvent.layout.width)}>
-          {text}
-        </Text>
+        <View
+          ref={lineRef}
+          collapsable={false}
+          onLayout={({ nativeEvent }) => onWidth(Math.round(nativeEvent.layout.width))}
+        >
+          <Text variant={variant}>{text}</Text>
+        </View>
       </View>
     </View>
   );

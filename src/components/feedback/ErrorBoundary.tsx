@@ -1,10 +1,10 @@
 import Danger from 'iconsax-react-nativejs/dist/cjs/Danger';
 import Refresh from 'iconsax-react-nativejs/dist/cjs/Refresh';
 import { Component, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { describeError } from '../../hooks/describeError';
+import { useTranslation } from '../../hooks/useTranslation';
 import { localQueryApi } from '../../redux/localQueryApi';
 import { spacing } from '../../theme';
 import { EmptyState } from './EmptyState';

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useTranslation } from '../../hooks/useTranslation';
 import { spacing, useTheme } from '../../theme';
 
 /** Most local queries finish sooner, and a spinner would only flicker. */

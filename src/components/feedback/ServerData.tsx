@@ -1,8 +1,8 @@
 import CloudCross from 'iconsax-react-nativejs/dist/cjs/CloudCross';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { describeError } from '../../hooks/describeError';
 import type { ServerQueryState } from '../../hooks/useServerQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Banner } from './Banner';
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorBoundary';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import { Stack } from '../layout/Stack';

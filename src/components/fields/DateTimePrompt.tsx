@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { usePlatform } from '../../hooks/usePlatform';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../controls/Button';
 import { Sheet } from '../overlays/Sheet';
 

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, type KeyboardTypeOptions } from 'react-native';
 import { parseDecimal } from '../../domain/text/parseDecimal';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../hooks/useTranslation';
 import { TextField, type TextFieldProps } from './TextField';
 
 export interface DecimalFieldProps extends Omit<TextFieldProps, 'onChange' | 'kind'> {

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getEarlierDate, getLaterDate } from '../../domain/dates/calendarDate';
 import { getPresetPeriod, type Period, type PeriodPreset } from '../../domain/dates/period';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Chip, ChipRow } from '../controls/Chip';
 import { Card } from '../layout/Card';
 import { FormGrid } from '../layout/Grid';

@@ -1,7 +1,7 @@
 import ArrowDown2 from 'iconsax-react-nativejs/dist/cjs/ArrowDown2';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
+import { useTranslation } from '../../hooks/useTranslation';
 import { spacing } from '../../theme';
 import { FittedText } from '../content/FittedText';
 import { IconButton } from '../controls/IconButton';

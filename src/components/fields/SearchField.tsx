@@ -1,6 +1,6 @@
 import SearchNormal1 from 'iconsax-react-nativejs/dist/cjs/SearchNormal1';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { IconButton } from '../controls/IconButton';
 import { CloseIcon } from '../icons/customIcons';
 import { InputBox } from './InputBox';

@@ -1,8 +1,8 @@
 import Eye from 'iconsax-react-nativejs/dist/cjs/Eye';
 import EyeSlash from 'iconsax-react-nativejs/dist/cjs/EyeSlash';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../hooks/useTranslation';
 import { spacing } from '../../theme';
 import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { IconButton } from '../controls/IconButton';
 import { useAction } from '../feedback/useAction';
 import { useConfirmDeletion } from '../overlays/useDialogs';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useToast } from '../overlays/useToast';
 import { Screen, type ScreenProps } from '../screen/Screen';
 import { DraftForm, DraftNotice, type DraftFormProps } from './DraftForm';

@@ -1,8 +1,8 @@
 import { FormikProvider, useFormikContext, type FormikProps } from 'formik';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { shallowEqual } from 'react-redux';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button, type ButtonProps } from '../controls/Button';
 import { CheckIcon } from '../icons/customIcons';
 import { FieldFormContext } from './useFormField';

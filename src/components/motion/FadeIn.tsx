@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
-import { createCSSAnimatedComponent, css, type CSSAnimationProperties } from 'react-native-reanimated';
+import {
+  createCSSAnimatedComponent,
+  css,
+  type CSSAnimationProperties,
+} from 'react-native-reanimated';
 import { useTheme } from '../../theme';
 
 const AnimatedView = createCSSAnimatedComponent(View);
@@ -14,7 +18,12 @@ function buildFade(offset: number): CSSAnimationProperties<ViewStyle> {
   };
 }
 
-const FADES = { scrim: buildFade(0), screen: buildFade(10), sheet: buildFade(48) };
+const FADES = {
+  scrim: buildFade(0),
+  screen: buildFade(10),
+  sheet: buildFade(48),
+  toast: buildFade(-24),
+};
 
 interface FadeInProps extends ViewProps {
   kind: keyof typeof FADES;

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import { OptionRow } from '../fields/OptionRow';

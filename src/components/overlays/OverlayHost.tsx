@@ -1,13 +1,6 @@
-import { NavigationContext } from '@react-navigation/native';
-import {
-  useCallback,
-  useContext,
-  useEffect,
-  useId,
-  useSyncExternalStore,
-  type ReactElement,
-} from 'react';
+import { useContext, useEffect, useId, type ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { Dialog } from './Dialog';
 import { OverlayStateContext, useOverlayActions } from './overlayContext';
 import { ToastView } from './ToastView';
@@ -35,20 +28,4 @@ export function OverlayHost({ isRoot }: { isRoot?: boolean }): ReactElement | nu
       {toast && <ToastView toast={toast} />}
     </>
   );
-}
-
-/** Like `useIsFocused`, but true outside a navigator, where that hook throws. */
-function useIsScreenFocused(): boolean {
-  const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const subscriptions = [
-        navigation?.addListener('focus', onChange),
-        navigation?.addListener('blur', onChange),
-      ];
-      return () => subscriptions.forEach((unsubscribe) => unsubscribe?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
 }

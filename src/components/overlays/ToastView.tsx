@@ -7,23 +7,24 @@ import { IconWell } from '../content/IconWell';
 import { Text } from '../content/Text';
 import { TONE_ICONS } from '../feedback/toneIcons';
 import { useLayout } from '../layout/useLayout';
+import { FadeIn } from '../motion/FadeIn';
 import { useOverlayActions, type ToastMessage } from './overlayContext';
 
 const BASE_DURATION_MS = 2000;
 const FAILURE_DURATION_MS = 4000;
 const READING_MS_PER_CHARACTER = 45;
-// The default spring keeps the JavaScript thread busy for a second, except on iOS.
-const SLIDE = { type: 'timing', duration: 150 } as const;
+// Except on iOS the library animates on the JavaScript thread, where the next screen is loading.
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 function ToastCard({ text, tone }: ToastMessage): ReactElement {
   const styles = useStyles();
   return (
-    <View role={tone === 'bad' ? 'alert' : 'status'} style={styles.card}>
+    <FadeIn kind="toast" role={tone === 'bad' ? 'alert' : 'status'} style={styles.card}>
       <IconWell icon={TONE_ICONS[tone]} tone={tone} size={34} />
       <Text variant="label" color="onPrimary" style={styles.text}>
         {text}
       </Text>
-    </View>
+    </FadeIn>
   );
 }
 
@@ -47,7 +48,7 @@ export function ToastView({ toast }: { toast: ToastMessage }): ReactElement {
       <Toast
         config={{ message: () => <ToastCard {...toast} /> }}
         type="message"
-        animationConfig={SLIDE}
+        animationConfig={NO_ANIMATION}
         topOffset={insets.top + spacing.sm}
         swipeable={false}
       />

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Action } from '../types';
 import { useOverlayActions, type DialogChoice } from './overlayContext';
 import { useToast } from './useToast';

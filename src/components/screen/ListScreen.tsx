@@ -11,6 +11,9 @@ import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 /** Idle rows stay mounted, and render again whenever the items change. */
 const MAX_IDLE_ROW_COUNT = 2;
 
+/** By default, the first rows are rendered and laid out two at a time. */
+const FIRST_DRAW = { initialDrawBatchSize: 8 };
+
 interface ListScreenProps<Item> extends ScreenFrameProps {
   /** Undefined while loading. */
   items: readonly Item[] | undefined;
@@ -80,6 +83,7 @@ export function ListScreen<Item>({
               {listFooter}
             </View>
           }
+          overrideProps={FIRST_DRAW}
           drawDistance={drawDistance}
           maxItemsInRecyclePool={MAX_IDLE_ROW_COUNT}
           onEndReached={onEndReached}

@@ -3,13 +3,13 @@ import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDelayedFlag } from '../../hooks/useDelayedFlag';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { createStyles, spacing } from '../../theme';
 import { ErrorBoundary } from '../feedback/ErrorBoundary';
 import { LoadingState } from '../feedback/LoadingState';
 import { ColumnWidthContext, PaneContext, useTwoColumnWidth } from '../layout/useLayout';
 import { FadeIn } from '../motion/FadeIn';
-import { Backdrop } from './Backdrop';
 import { contentColumn } from './contentColumn';
 import { PLAIN_HEADER_HEIGHT, ScreenHeader, type HeaderContent } from './ScreenHeader';
 
@@ -34,16 +34,28 @@ export interface BodyLayout {
   onScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
 }
 
-export function ScreenFrame({
+type FrameProps = ScreenFrameProps & { renderBody(layout: BodyLayout): ReactNode };
+
+/** Most screens load sooner, and drawing an empty frame first would only delay their queries. */
+const EMPTY_FRAME_DELAY_MS = 200;
+
+export function ScreenFrame({ isLoading = false, ...props }: FrameProps): ReactElement | null {
+  const isOverdue = useDelayedFlag(isLoading, EMPTY_FRAME_DELAY_MS);
+  const [isShown, setIsShown] = useState(!isLoading);
+  if (!isShown && (!isLoading || isOverdue)) setIsShown(true);
+  useHardwareBack(props.onBack);
+  return isShown ? <ShownFrame {...props} isLoading={isLoading} /> : null;
+}
+
+function ShownFrame({
   footer,
   isFooterFullWidth,
   dock,
   isLoading,
   avoidsKeyboard = true,
-  onBack,
   renderBody,
   ...header
-}: ScreenFrameProps & { renderBody(layout: BodyLayout): ReactNode }): ReactElement {
+}: FrameProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const pane = useContext(PaneContext);
@@ -53,7 +65,6 @@ export function ScreenFrame({
   const [headerHeight, setHeaderHeight] = useState(expectedHeaderHeight);
   const [footerHeight, setFooterHeight] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
-  useHardwareBack(onBack);
 
   const columnWidth = useTwoColumnWidth();
   const footerWidth = isFooterFullWidth ? null : columnWidth;
@@ -77,14 +88,8 @@ export function ScreenFrame({
 
   return (
     <View style={[styles.frame, !pane && { paddingLeft: insets.left, paddingRight: insets.right }]}>
-      {!pane && <Backdrop />}
       <View style={styles.body}>
-        <ScreenHeader
-          {...header}
-          onBack={onBack}
-          isFrosted={isScrolled}
-          onHeightChange={setHeaderHeight}
-        />
+        <ScreenHeader {...header} isFrosted={isScrolled} onHeightChange={setHeaderHeight} />
         {isLoading ? (
           <LoadingState />
         ) : (

@@ -3,9 +3,9 @@ import { NavigationContext, NavigationRouteContext } from '@react-navigation/nat
 import { BlurView } from 'expo-blur';
 import ArrowLeft2 from 'iconsax-react-nativejs/dist/cjs/ArrowLeft2';
 import { useContext, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles, sizes, spacing, useTheme } from '../../theme';
 import { FittedText } from '../content/FittedText';
 import { Text } from '../content/Text';

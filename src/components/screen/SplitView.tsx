@@ -7,7 +7,6 @@ import { clampNumber } from '../../domain/numbers/clampNumber';
 import { createStyles, sizes } from '../../theme';
 import { ErrorBoundary } from '../feedback/ErrorBoundary';
 import { PaneContext, useLayout, useSafeWidth, type Pane } from '../layout/useLayout';
-import { Backdrop } from './Backdrop';
 
 const LIST_WIDTH = { min: sizes.minListWidth, max: 440, ratio: 0.38 };
 
@@ -78,7 +77,6 @@ export function SplitView<Item>({
 
   return (
     <View style={[styles.container, { paddingLeft: insets.left, paddingRight: insets.right }]}>
-      <Backdrop />
       <View style={{ width: listWidth }}>
         <PaneContext value={listPane}>
           {renderList(isWide ? selection : null, openItem)}

@@ -8,8 +8,8 @@ const DRAW_DISTANCE = 200;
  * Whether to render what lies below the viewport. It waits for the visible content, whose queries
  * would otherwise be held up by that rendering.
  */
-export function useRendersOffscreen(isLoaded = true): boolean {
-  return useDelayedFlag(isLoaded, OFFSCREEN_DELAY_MS);
+export function useRendersOffscreen(isShown: boolean): boolean {
+  return useDelayedFlag(isShown, OFFSCREEN_DELAY_MS);
 }
 
 /** How far beyond its viewport a FlashList of `items` renders rows. */

@@ -1,7 +1,7 @@
 import type { EntityRecord } from '../../domain/entities/registry';
 import type { Database } from '../schema';
 import { filterLocalFiles } from '../sync/fileQueries';
-import { listRecordSyncStates } from '../sync/statusQueries';
+import { pickSyncState, listRecordSyncStates } from '../sync/statusQueries';
 import { findRecord, listPropertyRecords } from './records';
 
 export type UploadState = 'uploaded' | 'waiting' | 'failed';
@@ -11,17 +11,18 @@ export type ListedPhoto = EntityRecord<'photo'> & { uploadState: UploadState };
 /** Newest first. */
 export async function listPhotos(db: Database, propertyId: string): Promise<ListedPhoto[]> {
   const photos = await listPropertyRecords(db, 'photo', propertyId);
-  const syncStates = await listRecordSyncStates(db, 'photo');
+  const syncStates = await listRecordSyncStates(db);
   const localKeys = await filterLocalFiles(
     db,
     photos.map(({ originalUri }) => originalUri),
   );
 
   function getUploadState({ id, originalUri, uploaded }: EntityRecord<'photo'>): UploadState {
-    if (syncStates[id] === 'failed') return 'failed';
-    if (syncStates[id] === 'pending') return 'waiting';
+    const syncState = pickSyncState(syncStates, { entity: 'photo', recordId: id });
+    if (syncState === 'failed') return 'failed';
+    if (syncState === 'pending') return 'waiting';
     // After this device's own upload, `uploaded` only follows with the next pull.
-    const isSentFromHere = !syncStates[id] && localKeys.includes(originalUri);
+    const isSentFromHere = syncState === 'synced' && localKeys.includes(originalUri);
     return uploaded || isSentFromHere ? 'uploaded' : 'waiting';
   }
 

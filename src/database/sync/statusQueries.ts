@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { EntityName } from '../../domain/entities/registry';
+import type { RecordReference } from '../../domain/sync/protocol';
 import type { Database } from '../schema';
 import { getCurrentConflict, type CurrentConflict } from './conflicts';
 import type { QueuedOperation, QueuedUpload } from './syncTables';
@@ -11,6 +11,9 @@ export const MAX_ATTEMPTS = 5;
 export type QueueStatus = 'waiting' | 'failed' | 'refused' | 'superseded';
 
 type RecordSyncState = 'synced' | 'pending' | 'failed' | 'flagged';
+
+/** Read it with `pickSyncState`. */
+export type RecordSyncStates = Partial<Record<string, RecordSyncState>>;
 
 export interface SyncCounts {
   /** Records, other than e-mails, with a change that the server has not accepted. */
@@ -86,25 +89,30 @@ export async function listConflicts(db: Database, limit: number): Promise<Curren
   return Promise.all((await query.execute()).map((conflict) => getCurrentConflict(db, conflict)));
 }
 
-/** The state of each of the entity's records that is not `synced`. One query serves a whole list. */
-export async function listRecordSyncStates(
-  db: Database,
-  entity: EntityName,
-): Promise<Record<string, RecordSyncState>> {
-  const { rows } = await sql<{ recordId: string; syncState: RecordSyncState }>`
-    select recordId, case
-      when max(status in ('failed', 'refused')) then 'failed'
-      when max(status in ('superseded', 'conflict')) then 'flagged'
-      else 'pending'
-    end as syncState
-    from (
-      select entity, recordId, ${QUEUE_STATUS} as status from ${sql.table('syncOp')}
-      union all select entity, recordId, ${QUEUE_STATUS} from ${sql.table('fileUpload')}
-      union all select entity, recordId, 'conflict' from ${sql.table('syncConflict')}
-    )
-    where entity = ${entity}
-    group by recordId`.execute(db);
-  return Object.fromEntries(rows.map(({ recordId, syncState }) => [recordId, syncState]));
+/** The state of each record that is not `synced`. One query serves all lists. */
+export async function listRecordSyncStates(db: Database): Promise<RecordSyncStates> {
+  const { rows } = await sql<{ json: string }>`
+    select json_group_object(entity || '/' || recordId, syncState) as json from (
+      select entity, recordId, case
+        when max(status in ('failed', 'refused')) then 'failed'
+        when max(status in ('superseded', 'conflict')) then 'flagged'
+        else 'pending'
+      end as syncState
+      from (
+        select entity, recordId, ${QUEUE_STATUS} as status from ${sql.table('syncOp')}
+        union all select entity, recordId, ${QUEUE_STATUS} from ${sql.table('fileUpload')}
+        union all select entity, recordId, 'conflict' from ${sql.table('syncConflict')}
+      )
+      group by entity, recordId
+    )`.execute(db);
+  return JSON.parse(rows[0]?.json ?? '{}') as RecordSyncStates;
+}
+
+export function pickSyncState(
+  states: RecordSyncStates,
+  { entity, recordId }: RecordReference,
+): RecordSyncState {
+  return states[`${entity}/${recordId}`] ?? 'synced';
 }
 
 /** Returns the deleted conflict, or null if it was already resolved. */

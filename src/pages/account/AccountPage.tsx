@@ -1,9 +1,19 @@
 import ArrowLeft2 from 'iconsax-react-nativejs/dist/cjs/ArrowLeft2';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, IconButton, Logo, Row, Screen, Stack, Text } from '../../components';
+import {
+  Backdrop,
+  Button,
+  Card,
+  IconButton,
+  Logo,
+  Row,
+  Screen,
+  Stack,
+  Text,
+} from '../../components';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useTranslation } from '../../hooks/useTranslation';
 import { spacing } from '../../theme';
 
 interface AccountPageProps {
@@ -26,32 +36,35 @@ export function AccountPage({
   const { t } = useTranslation();
   useHardwareBack(onBack);
   return (
-    <Screen>
-      <View style={styles.column}>
-        <Row gap="md">
-          {onBack ? (
-            <IconButton icon={ArrowLeft2} variant="neutral" label={t('back')} onPress={onBack} />
-          ) : (
-            <Logo size={52} />
-          )}
-          <Text variant="display">{t('appName')}</Text>
-        </Row>
-        <Stack gap="xs">
-          <Text variant="greeting" role="heading">
-            {title}
-          </Text>
-          <Text color="secondaryText">{intro}</Text>
-        </Stack>
-        <Card>
-          <Stack gap="lg">{children}</Stack>
-        </Card>
-        <Row gap="xs" isWrapping justify="center">
-          {links.map((link) => (
-            <Button key={link.label} {...link} variant="plain" isCompact />
-          ))}
-        </Row>
-      </View>
-    </Screen>
+    <>
+      <Backdrop />
+      <Screen>
+        <View style={styles.column}>
+          <Row gap="md">
+            {onBack ? (
+              <IconButton icon={ArrowLeft2} variant="neutral" label={t('back')} onPress={onBack} />
+            ) : (
+              <Logo size={52} />
+            )}
+            <Text variant="display">{t('appName')}</Text>
+          </Row>
+          <Stack gap="xs">
+            <Text variant="greeting" role="heading">
+              {title}
+            </Text>
+            <Text color="secondaryText">{intro}</Text>
+          </Stack>
+          <Card>
+            <Stack gap="lg">{children}</Stack>
+          </Card>
+          <Row gap="xs" isWrapping justify="center">
+            {links.map((link) => (
+              <Button key={link.label} {...link} variant="plain" isCompact />
+            ))}
+          </Row>
+        </View>
+      </Screen>
+    </>
   );
 }
 

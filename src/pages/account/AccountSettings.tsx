@@ -4,10 +4,10 @@ import Key from 'iconsax-react-nativejs/dist/cjs/Key';
 import Logout from 'iconsax-react-nativejs/dist/cjs/Logout';
 import Notification from 'iconsax-react-nativejs/dist/cjs/Notification';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection, SwitchField, useAction, useToast } from '../../components';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useSettings } from '../../hooks/useSettings';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useBiometricPrompt } from './useBiometricPrompt';
 import { useSignOut } from './useSignOut';
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { requestPasswordChange } from '../../api/accountApi';
 import {
   Banner,
@@ -15,6 +14,7 @@ import { passwordChangeSchema } from '../../domain/account/accountSchemas';
 import { hasErrorCode } from '../../domain/errors/appError';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   buildNextKeyProps,
   NewPasswordField,

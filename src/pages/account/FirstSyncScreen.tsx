@@ -1,11 +1,11 @@
 import Refresh from 'iconsax-react-nativejs/dist/cjs/Refresh';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, Button, LoadingState } from '../../components';
 import { AppError } from '../../domain/errors/appError';
 import { describeError } from '../../hooks/describeError';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { AccountPage } from './AccountPage';
 import { useSignOut } from './useSignOut';
 

@@ -1,11 +1,11 @@
 import Send2 from 'iconsax-react-nativejs/dist/cjs/Send2';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { requestResetCode } from '../../api/accountApi';
 import { Form, SubmitButton } from '../../components';
 import { codeRequestSchema } from '../../domain/account/accountSchemas';
 import { useFormat } from '../../hooks/useFormat';
 import { usePlatform } from '../../hooks/usePlatform';
+import { useTranslation } from '../../hooks/useTranslation';
 import { EmailField, ServerAddressField } from './accountFields';
 import { AccountPage } from './AccountPage';
 import { SubmitError } from './SubmitError';

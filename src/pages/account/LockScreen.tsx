@@ -1,12 +1,12 @@
 import FingerScan from 'iconsax-react-nativejs/dist/cjs/FingerScan';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { Button, FullScreenModal, useAction } from '../../components';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useSessionManager } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useTheme } from '../../theme';
 import { AccountPage } from './AccountPage';
 import { useBiometricPrompt } from './useBiometricPrompt';

@@ -1,10 +1,10 @@
 import ArrowRight from 'iconsax-react-nativejs/dist/cjs/ArrowRight';
 import Key from 'iconsax-react-nativejs/dist/cjs/Key';
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Form, FormTextField, SubmitButton } from '../../components';
 import { codeRedemptionSchema } from '../../domain/account/accountSchemas';
 import { useSessionManager } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   buildNextKeyProps,
   EmailField,

@@ -1,10 +1,10 @@
 import ArrowRight from 'iconsax-react-nativejs/dist/cjs/ArrowRight';
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, Form, SubmitButton } from '../../components';
 import { loginSchema } from '../../domain/account/accountSchemas';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useSessionManager } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   buildNextKeyProps,
   EmailField,

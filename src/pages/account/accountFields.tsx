@@ -2,9 +2,9 @@ import Global from 'iconsax-react-nativejs/dist/cjs/Global';
 import Lock from 'iconsax-react-nativejs/dist/cjs/Lock';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import type { ComponentProps, ComponentRef, ReactElement, RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../components';
 import { PASSWORD_LENGTH } from '../../domain/account/accountSchemas';
+import { useTranslation } from '../../hooks/useTranslation';
 
 type FieldProps = Partial<ComponentProps<typeof FormTextField>>;
 export type FieldHandle = ComponentRef<typeof FormTextField>;

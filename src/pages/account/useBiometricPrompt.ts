@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../hooks/usePlatform';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** Returns a function that shows the system's prompt and tells whether the user passed it. */
 export function useBiometricPrompt(): () => Promise<boolean> {

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useAction } from '../../components';
 import { usePlatform } from '../../hooks/usePlatform';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** Null if the build names no privacy policy. */
 export function usePrivacyPolicyLink(): { label: string; onPress(): unknown } | null {

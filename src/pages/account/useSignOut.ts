@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { useAction, useConfirm } from '../../components';
 import { getSyncCounts } from '../../database/sync/statusQueries';
 import { useSession, useSessionManager } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** Returns a function that asks, with a warning about unsent work, and then signs out. */
 export function useSignOut(): () => Promise<void> {

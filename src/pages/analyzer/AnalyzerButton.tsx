@@ -1,8 +1,8 @@
 import Speedometer from 'iconsax-react-nativejs/dist/cjs/Speedometer';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components';
 import { useSettings } from '../../hooks/useSettings';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** The device icon, which is orange when an analyzer is configured. */
 export function AnalyzerButton({ onPress }: { onPress(): unknown }): ReactElement {

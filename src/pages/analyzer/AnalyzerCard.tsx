@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Speedometer from 'iconsax-react-nativejs/dist/cjs/Speedometer';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListCard, type Status } from '../../components';
 import {
   formatIdentificationNo,
@@ -15,6 +14,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
 
 /** A master can open it for editing. */

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   buildFormValues,
   EditorDeleteButton,
@@ -22,6 +21,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   createAnalyzer,
   deleteAnalyzer,

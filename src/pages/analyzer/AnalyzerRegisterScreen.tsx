@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Speedometer from 'iconsax-react-nativejs/dist/cjs/Speedometer';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AddButton, EmptyState, GridScreen } from '../../components';
 import { listAnalyzers } from '../../database/queries/analyzers';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { AnalyzerCard } from './AnalyzerCard';
 
 export function AnalyzerRegisterScreen(): ReactElement {

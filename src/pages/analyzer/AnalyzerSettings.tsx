@@ -4,11 +4,11 @@ import ScanBarcode from 'iconsax-react-nativejs/dist/cjs/ScanBarcode';
 import Speedometer from 'iconsax-react-nativejs/dist/cjs/Speedometer';
 import Verify from 'iconsax-react-nativejs/dist/cjs/Verify';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ChoiceSheet, MenuRow, MenuSection, Sheet, SwitchField } from '../../components';
 import { ANALYZERS } from '../../domain/analyzer/analyzerModels';
 import type { Settings } from '../../domain/settings/settings';
 import { useSettings } from '../../hooks/useSettings';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ANALYZER_OPTIONS } from './analyzerOptions';
 import { PairingPanel } from './PairingPanel';
 

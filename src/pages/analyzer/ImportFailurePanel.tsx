@@ -1,10 +1,10 @@
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, Button, Stack, useAction } from '../../components';
 import { hasErrorCode } from '../../domain/errors/appError';
 import { describeError } from '../../hooks/describeError';
 import { usePlatform } from '../../hooks/usePlatform';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ImportFailure } from './useAnalyzerImport';
 
 const PERMISSION_ERROR_CODES = ['bluetoothDenied', 'qrCameraDenied'];

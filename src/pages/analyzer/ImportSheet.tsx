@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, OptionRow, ProgressBar, Sheet, Stack } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ANALYZER_OPTIONS } from './analyzerOptions';
 import { BusyRow } from './BusyRow';
 import { ImportFailurePanel } from './ImportFailurePanel';

@@ -1,10 +1,10 @@
 import Bluetooth from 'iconsax-react-nativejs/dist/cjs/Bluetooth';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, Button, OptionRow, Stack, Text, useAction } from '../../components';
 import { hasErrorCode } from '../../domain/errors/appError';
 import { describeError } from '../../hooks/describeError';
 import { usePlatform } from '../../hooks/usePlatform';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { BluetoothDevice } from '../../ports/analyzer';
 import { scanForAnalyzers } from '../../services/analyzer/bluetoothImport';
 import { BusyRow } from './BusyRow';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListCard, Stack } from '../../components';
 import type { AnalyzerReading } from '../../domain/analyzer/analyzerReading';
 import { summarizeValues } from '../../domain/measurement/formatQuantity';
 import { useFormat } from '../../hooks/useFormat';
 import { usePlatform } from '../../hooks/usePlatform';
+import { useTranslation } from '../../hooks/useTranslation';
 
 const SUMMARY_QUANTITIES = ['o2_pct', 'co_ppm', 'flueTemp_C', 'draught_Pa'] as const;
 

@@ -1,10 +1,10 @@
 import Camera from 'iconsax-react-nativejs/dist/cjs/Camera';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, Button, ProgressBar, Stack, Text, useLayout } from '../../components';
 import { describeError } from '../../hooks/describeError';
 import { usePlatform } from '../../hooks/usePlatform';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { QrDecoderHandle, ViewfinderHandle } from '../../ports/analyzer';
 import { isBinaryCode, readCodeFromStill } from '../../services/analyzer/qrImport';
 import { createStyles, radii } from '../../theme';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import ShieldSearch from 'iconsax-react-nativejs/dist/cjs/ShieldSearch';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MenuRow } from '../../components';
 import { countCheckFindings } from '../../database/queries/audit';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useQuarterlyChecks } from './useQuarterlyChecks';
 
 /** It also tells the master of the dangers that the team has found (SchfHwG § 5(2)). */

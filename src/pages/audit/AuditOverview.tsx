@@ -10,7 +10,6 @@ import ShieldTick from 'iconsax-react-nativejs/dist/cjs/ShieldTick';
 import Speedometer from 'iconsax-react-nativejs/dist/cjs/Speedometer';
 import Timer1 from 'iconsax-react-nativejs/dist/cjs/Timer1';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
@@ -31,6 +30,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { recordQuarterlyCheck } from '../../services/audit/quarterlyCheck';
 import type { Tone } from '../../theme';
 import { RegisterMenuRow } from '../register/RegisterLinks';

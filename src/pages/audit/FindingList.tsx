@@ -1,6 +1,5 @@
 import ShieldTick from 'iconsax-react-nativejs/dist/cjs/ShieldTick';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState, GridScreen, Section, usePaging } from '../../components';
 import { listExpiredAnalyzers, listFindings } from '../../database/queries/audit';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
@@ -8,6 +7,7 @@ import type { AuditCheck, HouseCheck } from '../../domain/audit/audit';
 import { useLocalQuery, useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { AnalyzerCard } from '../analyzer/AnalyzerCard';
 import { MatterCard } from '../enforcement/MatterCard';
 import { RecordGapCard } from './RecordGapCard';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection } from '../../components';
 import { getUserNames } from '../../database/queries/users';
 import { sumFindingCounts } from '../../domain/audit/audit';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { QuarterlyChecks } from './useQuarterlyChecks';
 
 export function QuarterlyCheckSection({ records, isDue, dueText }: QuarterlyChecks): ReactElement {

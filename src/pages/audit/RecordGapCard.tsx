@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   ButtonRow,
@@ -18,6 +17,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { usePropertyRecords, useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { updateContact } from '../../services/contacts/contacts';
 import { useInstallationText } from '../installations/useInstallationText';
 

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { listRecentQuarterlyChecks } from '../../database/queries/audit';
 import { getQuarterlyCheckDueDate } from '../../domain/audit/audit';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export interface QuarterlyChecks {
   /** Newest first. */

@@ -1,7 +1,6 @@
 import MoneyTick from 'iconsax-react-nativejs/dist/cjs/MoneyTick';
 import SearchNormal1 from 'iconsax-react-nativejs/dist/cjs/SearchNormal1';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   EmptyState,
@@ -22,6 +21,8 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLastDefined } from '../../hooks/useLastDefined';
 import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { bookLines } from '../../services/banking/statements';
 import { searchDocuments } from '../../services/documents/documentList';
 import { useLineCard } from './useLineCard';
@@ -68,6 +69,7 @@ function InvoiceChoice<Line extends OpenLine>({
     filter: text || openLine.line.amount.startsWith('-') ? 'invoices' : 'unpaid',
     text,
     limit,
+    today: useToday(),
   });
   const invoices = rows?.flatMap((row) =>
     row.entity === 'invoice' && row.record.status !== 'draft' && !row.record.cancelsInvoiceId

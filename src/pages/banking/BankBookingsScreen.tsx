@@ -1,7 +1,6 @@
 import MoneyTick from 'iconsax-react-nativejs/dist/cjs/MoneyTick';
 import SearchNormal1 from 'iconsax-react-nativejs/dist/cjs/SearchNormal1';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   EmptyState,
   GridScreen,
@@ -17,6 +16,7 @@ import type { OpenLine } from '../../domain/banking/statements';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { undoBooking } from '../../services/banking/statements';
 import { UndoIcon } from '../drawing/toolIcons';
 import { AssignmentModal } from './AssignmentModal';

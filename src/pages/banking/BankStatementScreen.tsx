@@ -4,7 +4,6 @@ import DocumentUpload from 'iconsax-react-nativejs/dist/cjs/DocumentUpload';
 import MoneyTick from 'iconsax-react-nativejs/dist/cjs/MoneyTick';
 import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
@@ -19,6 +18,7 @@ import type { StatementCounts } from '../../domain/banking/statements';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { acceptProposal, bookLines } from '../../services/banking/statements';
 import { SelectionScreen, type SelectionCard } from '../monthEnd/SelectionScreen';
 import { useSelection, type SelectionRules } from '../monthEnd/useSelection';

@@ -3,12 +3,12 @@ import Bank from 'iconsax-react-nativejs/dist/cjs/Bank';
 import Calculator from 'iconsax-react-nativejs/dist/cjs/Calculator';
 import CardReceive from 'iconsax-react-nativejs/dist/cjs/CardReceive';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { findLastBookingDate } from '../../database/queries/bankBookings';
 import { listDebitItems } from '../../database/queries/directDebits';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { StepCard } from '../monthEnd/StepCard';
 
 export function DirectDebitStep(): ReactElement {

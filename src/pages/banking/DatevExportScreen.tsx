@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Calculator from 'iconsax-react-nativejs/dist/cjs/Calculator';
 import Export from 'iconsax-react-nativejs/dist/cjs/Export';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
@@ -22,6 +21,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { shareDatevArchive } from '../../services/banking/datevExport';
 import { JOURNAL_PRESETS } from '../office/ExportsScreen';
 import { OfflineBanner } from './OfflineBanner';

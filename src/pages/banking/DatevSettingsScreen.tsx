@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import {
   EditorScreen,
@@ -16,6 +15,7 @@ import {
 } from '../../domain/banking/datevSettings';
 import { useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { updateFirm } from '../../services/firm/firmSettings';
 
 const formSchema = yup.object({ datevSettings: datevSettingsSchema });

@@ -1,7 +1,6 @@
 import DocumentCode from 'iconsax-react-nativejs/dist/cjs/DocumentCode';
 import Export from 'iconsax-react-nativejs/dist/cjs/Export';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   EmptyState,
   GridScreen,
@@ -17,6 +16,7 @@ import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { shareDebitFile, withdrawDebitBatch } from '../../services/banking/directDebits';
 import { UndoIcon } from '../drawing/toolIcons';
 import { OfflineBanner } from './OfflineBanner';

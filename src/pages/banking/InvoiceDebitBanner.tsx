@@ -1,11 +1,11 @@
 import CardReceive from 'iconsax-react-nativejs/dist/cjs/CardReceive';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, useAction, useConfirm } from '../../components';
 import { findInvoiceCollection } from '../../database/queries/directDebits';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { recordDebitReturn } from '../../services/banking/directDebits';
 
 interface InvoiceDebitBannerProps {

@@ -4,7 +4,6 @@ import Bank from 'iconsax-react-nativejs/dist/cjs/Bank';
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import SearchNormal1 from 'iconsax-react-nativejs/dist/cjs/SearchNormal1';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   EmptyState,
@@ -19,6 +18,7 @@ import type { Mandate } from '../../domain/banking/mandates';
 import { buildSearchText, parseSearchQuery } from '../../domain/text/searchText';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useMandateActions } from './useMandateActions';
 import { useMandateStatus } from './useMandateStatus';
 

@@ -1,8 +1,8 @@
 import CloudCross from 'iconsax-react-nativejs/dist/cjs/CloudCross';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation();

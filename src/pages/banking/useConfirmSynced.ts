@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../components';
 import { countUnsentMoneyRecords } from '../../database/queries/unsentMoney';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** Returns a function that syncs, and asks whether to go on if the server still lacks invoices. */
 export function useConfirmSynced(): () => Promise<boolean> {

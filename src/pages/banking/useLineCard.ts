@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { StatementLine } from '../../domain/banking/statements';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { SelectionCard } from '../monthEnd/SelectionScreen';
 
 type ShownLine = Pick<StatementLine, 'date' | 'amount' | 'name' | 'text'>;

@@ -1,9 +1,9 @@
 import CardSlash from 'iconsax-react-nativejs/dist/cjs/CardSlash';
-import { useTranslation } from 'react-i18next';
 import { useConfirm, type SheetAction } from '../../components';
 import { getMandateState, type Mandate } from '../../domain/banking/mandates';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { revokeMandate } from '../../services/banking/mandates';
 
 /** Returns a function that lists the menu entries of a mandate. */

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { Status } from '../../components';
 import { getMandateState, type Mandate } from '../../domain/banking/mandates';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function useMandateStatus(): (mandate: Mandate) => Status {
   const { t } = useTranslation('banking', { keyPrefix: 'mandateStates' });

@@ -4,7 +4,6 @@ import ReceiptMinus from 'iconsax-react-nativejs/dist/cjs/ReceiptMinus';
 import ReceiptSearch from 'iconsax-react-nativejs/dist/cjs/ReceiptSearch';
 import ReceiptText from 'iconsax-react-nativejs/dist/cjs/ReceiptText';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   EmptyState,
@@ -21,6 +20,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { buildBillingRequests } from '../../services/billing/billingRequests';
 import { waiveWork } from '../../services/billing/waivers';
 import { canServerSendMail } from '../../services/mail/mailServerStatus';

@@ -1,6 +1,5 @@
 import ReceiptMinus from 'iconsax-react-nativejs/dist/cjs/ReceiptMinus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   EmptyState,
   GridScreen,
@@ -15,6 +14,7 @@ import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import { useFormat } from '../../hooks/useFormat';
 import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { voidWaiver } from '../../services/billing/waivers';
 import { UndoIcon } from '../drawing/toolIcons';
 import { useWorkEntriesText } from './useWorkEntriesText';

@@ -6,7 +6,6 @@ import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   MenuRow,
   MenuSection,
@@ -23,6 +22,7 @@ import type { EntityRecord } from '../../domain/entities/registry';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   deleteAppointment,
   setAppointmentStatus,

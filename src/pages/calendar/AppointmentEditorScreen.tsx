@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarRemove from 'iconsax-react-nativejs/dist/cjs/CalendarRemove';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
+  BelowViewport,
   DraftForm,
   DraftNotice,
   EmptyState,
@@ -10,6 +10,7 @@ import {
   SubmitButton,
   useToast,
 } from '../../components';
+import { listActiveUsers } from '../../database/queries/users';
 import type { Database } from '../../database/schema';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecord } from '../../hooks/useRecord';
@@ -17,6 +18,7 @@ import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { saveAppointment } from '../../services/calendar/appointmentActions';
 import type { Session } from '../../services/session/session';
 import { AppointmentActions } from './AppointmentActions';
@@ -52,6 +54,9 @@ export function AppointmentEditorScreen(): ReactElement {
   const { showToast } = useToast();
   const { getValueLabel } = useRecordLabels();
   const appointment = useRecord('appointment', appointmentId);
+  // The fields read these too, and then have them at their first render.
+  useRecord('property', appointment?.propertyId ?? params.propertyId);
+  useLocalQuery(listActiveUsers);
   const proposedValues = useLocalQuery(proposeValuesForNewAppointment, appointmentId, {
     date: params.date ?? today,
     propertyId: params.propertyId,
@@ -108,7 +113,11 @@ export function AppointmentEditorScreen(): ReactElement {
       >
         <DraftNotice />
         <AppointmentFields stored={appointment ?? null} />
-        {appointment && <AppointmentActions appointment={appointment} />}
+        {appointment && (
+          <BelowViewport>
+            <AppointmentActions appointment={appointment} />
+          </BelowViewport>
+        )}
       </Screen>
     </DraftForm>
   );

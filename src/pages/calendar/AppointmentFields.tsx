@@ -1,6 +1,5 @@
 import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   DateField,
   FieldPair,
@@ -19,6 +18,7 @@ import { TASK_TYPES } from '../../domain/entities/appointment';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { PropertyPicker } from '../contacts/PropertyPicker';
 import { loadProposedSlot, type AppointmentFormValues } from './appointmentForm';
 import { AppointmentHints } from './AppointmentHints';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
 import { listCalendarEntries } from '../../database/queries/appointments';
 import { findOverlappingEntry } from '../../domain/calendar/calendarEntry';
@@ -16,6 +15,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { usePropertyRecords, useRecord } from '../../hooks/useRecord';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { LoanHint } from '../district/LoanHint';
 import { PlannedCheckHints } from '../statutoryChecks/PlannedCheckHints';
 import { useDayOffText } from './useDayOffText';

@@ -1,10 +1,10 @@
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import Calendar from 'iconsax-react-nativejs/dist/cjs/Calendar';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components';
 import { hasAppointments } from '../../database/queries/appointments';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useDayOffText } from './useDayOffText';
 
 interface CalendarEmptyStateProps {

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FittedText, IconButton, StatusPill, Text, Touchable } from '../../components';
 import { getEntryState, type CalendarEntry } from '../../domain/calendar/calendarEntry';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles, sizes, spacing } from '../../theme';
 import { useNoticeStatus } from '../notices/useNoticeStatus';
 import { RecordSyncMark } from '../sync/RecordSyncMark';

@@ -3,7 +3,6 @@ import ArrowLeft2 from 'iconsax-react-nativejs/dist/cjs/ArrowLeft2';
 import ArrowRight2 from 'iconsax-react-nativejs/dist/cjs/ArrowRight2';
 import moment from 'moment';
 import { memo, useCallback, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   AddButton,
@@ -21,6 +20,7 @@ import { addToDate } from '../../domain/dates/calendarDate';
 import { useFormat } from '../../hooks/useFormat';
 import { useLastDefined } from '../../hooks/useLastDefined';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SetupCard } from '../district/SetupCard';
 import { SyncBanner } from '../sync/SyncBanner';
 import { WrongClockBanner } from '../sync/WrongClockBanner';

@@ -1,8 +1,8 @@
 import Calendar1 from 'iconsax-react-nativejs/dist/cjs/Calendar1';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DateTimePrompt, IconButton } from '../../components';
 import { toLocalDate, toTimestamp } from '../../domain/dates/calendarDate';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface DateButtonProps {
   date: string;

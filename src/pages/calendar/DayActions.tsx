@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowSwapHorizontal from 'iconsax-react-nativejs/dist/cjs/ArrowSwapHorizontal';
 import Printer from 'iconsax-react-nativejs/dist/cjs/Printer';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection } from '../../components';
 import { getEntryState, type CalendarEntry } from '../../domain/calendar/calendarEntry';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface DayActionsProps {
   date: string;

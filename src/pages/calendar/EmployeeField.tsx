@@ -1,9 +1,9 @@
 import Profile from 'iconsax-react-nativejs/dist/cjs/Profile';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../components';
 import { listActiveUsers } from '../../database/queries/users';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface EmployeeFieldProps {
   value: string;

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '../../components';
 import { listActiveUsers } from '../../database/queries/users';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface EmployeeSelectorProps {
   /** Null for everyone. */
@@ -12,7 +12,10 @@ interface EmployeeSelectorProps {
   onChange(userId: string | null): void;
 }
 
-export function EmployeeSelector({ userId, onChange }: EmployeeSelectorProps): ReactElement | null {
+export const EmployeeSelector = memo(function EmployeeSelector({
+  userId,
+  onChange,
+}: EmployeeSelectorProps): ReactElement | null {
   const { t } = useTranslation('calendar');
   const { user } = useSession();
   const colleagues = useLocalQuery(listActiveUsers)?.filter(({ id }) => id !== user.id) ?? [];
@@ -31,4 +34,4 @@ export function EmployeeSelector({ userId, onChange }: EmployeeSelectorProps): R
       </ChipRow>
     </View>
   );
-}
+});

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Calendar from 'iconsax-react-nativejs/dist/cjs/Calendar';
 import { useCallback, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CardSegment, EmptyState, ListScreen, Stack, Text } from '../../components';
 import type { CalendarEntry } from '../../domain/calendar/calendarEntry';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SyncBanner } from '../sync/SyncBanner';
 import { WrongClockBanner } from '../sync/WrongClockBanner';
 import { DayProgress } from '../visits/DayProgress';

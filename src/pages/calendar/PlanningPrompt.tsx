@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarAdd from 'iconsax-react-nativejs/dist/cjs/CalendarAdd';
 import Signpost from 'iconsax-react-nativejs/dist/cjs/Signpost';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** Stands beside a day without appointments on a tablet. */
 export function PlanningPrompt({ date }: { date: string }): ReactElement {

@@ -1,7 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import Heart from 'iconsax-react-nativejs/dist/cjs/Heart';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   Button,
@@ -22,6 +21,7 @@ import {
 } from '../../domain/calendar/preferredWindow';
 import { addMinutesToTime } from '../../domain/calendar/timeSpan';
 import { WEEKDAYS } from '../../domain/calendar/weekdays';
+import { useTranslation } from '../../hooks/useTranslation';
 import { usePreferredWindowText, useWeekdayLabel } from './usePreferredWindowText';
 
 const WORKING_DAY = { from: '07:00', to: '19:00' };

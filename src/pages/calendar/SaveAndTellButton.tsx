@@ -1,12 +1,12 @@
 import Send2 from 'iconsax-react-nativejs/dist/cjs/Send2';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, useBusyAction, useFormValues, useSaveEdits } from '../../components';
 import { toTimeSpan } from '../../domain/calendar/timeSlot';
 import { hasStarted, isSameSpan } from '../../domain/calendar/timeSpan';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { usePlatform } from '../../hooks/usePlatform';
+import { useTranslation } from '../../hooks/useTranslation';
 import { isAppointmentAnnounced } from '../../services/notices/listNotices';
 import { useSendNotices } from '../notices/useSendNotices';
 import type { AppointmentFormValues } from './appointmentForm';

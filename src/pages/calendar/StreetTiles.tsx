@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FittedText, Icon, Row, Text, Touchable } from '../../components';
 import {
@@ -9,6 +8,7 @@ import {
 } from '../../domain/calendar/calendarEntry';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles, mapToStyles, radii, sizes, spacing, TONE_COLORS } from '../../theme';
 import { useNoticeStatus } from '../notices/useNoticeStatus';
 import { ENTRY_STYLES, useEntryLabels } from './useEntryLabels';

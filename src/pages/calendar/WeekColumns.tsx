@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FittedText, Text, Touchable } from '../../components';
 import { groupConsecutiveByStreet, type CalendarEntry } from '../../domain/calendar/calendarEntry';
 import { isWeekend } from '../../domain/calendar/weekdays';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles, radii, sizes, spacing } from '../../theme';
 import type { EntriesByDate } from './calendarRows';
 import { StreetTiles } from './StreetTiles';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text, Touchable } from '../../components';
 import { listWeekDates } from '../../domain/calendar/timeSpan';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles, radii, spacing } from '../../theme';
 import type { EntriesByDate } from './calendarRows';
 

@@ -3,11 +3,11 @@ import Home from 'iconsax-react-nativejs/dist/cjs/Home';
 import Lock1 from 'iconsax-react-nativejs/dist/cjs/Lock1';
 import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
 import Timer1 from 'iconsax-react-nativejs/dist/cjs/Timer1';
-import { useTranslation } from 'react-i18next';
 import type { IconComponent } from '../../components';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import type { CalendarEntry, EntryState } from '../../domain/calendar/calendarEntry';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Tone } from '../../theme';
 
 export const ENTRY_STYLES: Record<EntryState, { icon: IconComponent; tone: Tone }> = {

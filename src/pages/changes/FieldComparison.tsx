@@ -1,6 +1,5 @@
 import isEqual from 'fast-deep-equal';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FormGrid, Row, Stack, Text } from '../../components';
 import type { EntityName } from '../../domain/entities/registry';
@@ -9,6 +8,7 @@ import { pickFields } from '../../domain/sync/recordValues';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles, radii, spacing } from '../../theme';
 import { getReferenceNames } from './referenceNames';
 import { useFieldText } from './useFieldText';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { getEntity, type EntityName } from '../../domain/entities/registry';
 import { ALL_CHECK_ITEMS, type CheckResults } from '../../domain/measurement/checkItems';
 import { formatQuantity } from '../../domain/measurement/formatQuantity';
 import { isQuantityName } from '../../domain/measurement/quantities';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import { usePreferredWindowText } from '../calendar/usePreferredWindowText';
 import { findReferencedEntity, type NamesById } from './referenceNames';
 

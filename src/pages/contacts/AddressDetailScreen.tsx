@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { buildFormValues, EditorScreen } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import { useRouteParams } from '../../hooks/useRouteParams';
+import { useTranslation } from '../../hooks/useTranslation';
 import { updateProperty } from '../../services/property/properties';
 import { DeletedRecordScreen, PropertyFileGate } from '../property/PropertyFileGate';
 import { propertyAddressSchema } from './addressSchemas';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text, Touchable } from '../../components';
 import {
@@ -8,6 +7,7 @@ import {
   formatStreetLine,
 } from '../../domain/addresses/addressFormat';
 import type { ContactChannels, MapLocation } from '../../domain/addresses/contactLinks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles, sizes, spacing } from '../../theme';
 import { ContactActions } from './ContactActions';
 

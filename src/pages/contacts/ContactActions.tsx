@@ -3,7 +3,6 @@ import Location from 'iconsax-react-nativejs/dist/cjs/Location';
 import Message from 'iconsax-react-nativejs/dist/cjs/Message';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { IconButton, useAction, useActionSheet } from '../../components';
 import {
@@ -17,6 +16,7 @@ import {
   type PhoneAction,
 } from '../../domain/addresses/contactLinks';
 import { usePlatform } from '../../hooks/usePlatform';
+import { useTranslation } from '../../hooks/useTranslation';
 import { spacing } from '../../theme';
 
 const ACTION_ICONS = { call: Call, email: Sms, text: Message, map: Location };

@@ -2,7 +2,6 @@ import Call from 'iconsax-react-nativejs/dist/cjs/Call';
 import Mobile from 'iconsax-react-nativejs/dist/cjs/Mobile';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   FieldPair,
   FormChoiceField,
@@ -17,6 +16,7 @@ import {
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { formatAddress } from '../../domain/addresses/addressFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import { UnitField } from '../property/UnitField';
 import { HOUSE_NUMBER_INPUT } from './PropertyAddressFields';
 

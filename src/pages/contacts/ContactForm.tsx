@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { buildFormValues, EditorScreen } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import { getNameParts } from '../../domain/addresses/contactName';
 import type { ContactRole } from '../../domain/entities/contact';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createContact, updateContact } from '../../services/contacts/contacts';
 import { RecordMenu } from '../property/RecordMenu';
 import { usePersonExportActions } from '../register/RegisterLinks';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AddButton, ListScreen, SegmentedControl } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ContactSearchField } from './ContactSearchField';
 import { SearchEmptyState } from './SearchEmptyState';
 import { SearchResultCard, type ResultSelection } from './SearchResultCard';

@@ -1,7 +1,7 @@
 import { startTransition, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SearchField } from '../../components';
 import { MAX_SEARCH_LENGTH } from '../../database/queries/propertySearch';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useTheme } from '../../theme';
 
 interface ContactSearchFieldProps {

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useFormikContext } from 'formik';
 import Location from 'iconsax-react-nativejs/dist/cjs/Location';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Chip,
@@ -17,6 +16,7 @@ import {
 import { listPropertiesAt, suggestStreets } from '../../database/queries/addressLookup';
 import { formatAddress } from '../../domain/addresses/addressFormat';
 import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { PropertyAddressValues } from './addressSchemas';
 
 /** Offers the known streets, so that a street keeps one spelling, and points out a duplicate. */

@@ -1,7 +1,6 @@
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import Home from 'iconsax-react-nativejs/dist/cjs/Home';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   FullScreenModal,
   OptionList,
@@ -14,6 +13,7 @@ import { searchProperties } from '../../database/queries/propertySearch';
 import { formatAddress, formatStreetLine } from '../../domain/addresses/addressFormat';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useRecord } from '../../hooks/useRecord';
+import { useTranslation } from '../../hooks/useTranslation';
 import { NewPropertyForm } from '../property/NewPropertyForm';
 import { ContactSearchField } from './ContactSearchField';
 import { SearchEmptyState } from './SearchEmptyState';

@@ -1,9 +1,9 @@
 import Home from 'iconsax-react-nativejs/dist/cjs/Home';
 import SearchNormal1 from 'iconsax-react-nativejs/dist/cjs/SearchNormal1';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState, type Action } from '../../components';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface SearchEmptyStateProps {
   searchText: string;

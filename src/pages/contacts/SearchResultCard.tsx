@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Home from 'iconsax-react-nativejs/dist/cjs/Home';
 import User from 'iconsax-react-nativejs/dist/cjs/User';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { IconButton, InfoIcon, ListCard } from '../../components';
 import type { SearchResult } from '../../database/queries/propertySearch';
@@ -10,6 +9,7 @@ import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import type { MapLocation } from '../../domain/addresses/contactLinks';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
 import { AddressFooter } from './AddressFooter';
 

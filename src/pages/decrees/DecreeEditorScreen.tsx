@@ -1,6 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import {
   Banner,
@@ -34,6 +33,7 @@ import { joinDetails } from '../../domain/text/joinDetails';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { i18n } from '../../i18n/i18n';
 import { enterDecree, issueDecree } from '../../services/decrees/decrees';
 import { writeDocuments } from '../../services/documents/documentTransaction';

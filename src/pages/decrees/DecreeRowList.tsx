@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListCard, Text, useExpandableList } from '../../components';
 import type { DecreeRow } from '../../domain/decrees/decreeRow';
 import { getFrequency } from '../../domain/decrees/recurrence';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useDecreeText } from './useDecreeText';
 
 interface DecreeRowListProps {

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
@@ -27,6 +26,7 @@ import {
 } from '../../domain/decrees/requiredWork';
 import { LIMITS } from '../../domain/limits';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import { RecurrenceFields } from './RecurrenceFields';
 import { useDecreeText } from './useDecreeText';
 

@@ -1,6 +1,5 @@
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Section } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { numberRows, type DecreeRow } from '../../domain/decrees/decreeRow';
@@ -8,6 +7,7 @@ import { insertRow } from '../../domain/decrees/editRow';
 import { listFireplacesInScope, proposeRows } from '../../domain/decrees/proposeDecree';
 import { listRequiredWork } from '../../domain/decrees/requiredWork';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { DecreeRowList } from './DecreeRowList';
 import { DecreeRowSheet } from './DecreeRowSheet';
 import { UncoveredWorkBanner } from './UncoveredWorkBanner';

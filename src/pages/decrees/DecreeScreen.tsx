@@ -3,7 +3,6 @@ import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import More from 'iconsax-react-nativejs/dist/cjs/More';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
@@ -25,6 +24,7 @@ import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { PendingMatters } from '../enforcement/PendingMatters';
 import { PropertyFileGate } from '../property/PropertyFileGate';
 import { CurrentDecree, EarlierDecrees } from './DecreeSections';

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   ButtonRow,
@@ -18,6 +17,7 @@ import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { voidDecree } from '../../services/decrees/decrees';
 import { useCreateReport } from '../documents/useCreateReport';
 import { DecreeRowList } from './DecreeRowList';

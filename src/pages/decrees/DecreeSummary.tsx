@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection } from '../../components';
 import { loadDecreeRecords } from '../../database/queries/decrees';
 import type { PropertyFile } from '../../database/queries/propertyFile';
@@ -10,6 +9,7 @@ import { joinDetails } from '../../domain/text/joinDetails';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useDecreeText } from './useDecreeText';
 
 /** The house file's way to the decree. An employee sees it only where there is something to read. */

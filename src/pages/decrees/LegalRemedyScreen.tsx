@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import {
   Button,
@@ -17,6 +16,7 @@ import { requiredTextSchema } from '../../domain/entities/schemas';
 import { LIMITS } from '../../domain/limits';
 import { useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { i18n } from '../../i18n/i18n';
 import { updateFirm } from '../../services/firm/firmSettings';
 

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection, useExpandableList } from '../../components';
 import { listOutsideProofs, type ListedProof } from '../../database/queries/decrees';
 import type { PropertyFile } from '../../database/queries/propertyFile';
@@ -9,6 +8,7 @@ import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { OutsideFirmSheet } from './OutsideFirmSheet';
 import { OutsideProofSheet } from './OutsideProofSheet';
 

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, OptionRow, Sheet, TextField, useAction } from '../../components';
 import { listOutsideFirms } from '../../database/queries/decrees';
 import { PROOF_DEADLINE_DAYS } from '../../domain/decrees/decreedWork';
@@ -7,6 +6,7 @@ import type { EntityRecord } from '../../domain/entities/registry';
 import { LIMITS } from '../../domain/limits';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { updateProperty } from '../../services/property/properties';
 
 const OFFERED_FIRM_COUNT = 4;

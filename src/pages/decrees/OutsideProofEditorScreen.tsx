@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import {
   buildDateOrderTest,
@@ -32,6 +31,7 @@ import { outsideProof } from '../../domain/entities/outsideProof';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { i18n } from '../../i18n/i18n';
 import { recordOutsideProof, type ProofJob } from '../../services/decrees/outsideProofs';
 import { PropertyFileGate } from '../property/PropertyFileGate';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, MenuRow, Sheet, useAction, useConfirm } from '../../components';
 import type { ListedProof } from '../../database/queries/decrees';
@@ -8,6 +7,7 @@ import type { PropertyFile } from '../../database/queries/propertyFile';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { voidOutsideProof } from '../../services/decrees/outsideProofs';
 
 interface OutsideProofSheetProps {

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, ListCard, Section, Stepper, useExpandableList } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { getYear } from '../../domain/dates/calendarDate';
@@ -14,6 +13,7 @@ import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Tone } from '../../theme';
 import { useDecreeText } from './useDecreeText';
 

@@ -1,6 +1,5 @@
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   FormChoiceField,
@@ -11,6 +10,7 @@ import {
 } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ProofDefect } from '../../services/decrees/outsideProofs';
 import { useInstallationText } from '../installations/useInstallationText';
 

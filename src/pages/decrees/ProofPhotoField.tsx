@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useFormikContext } from 'formik';
 import Camera from 'iconsax-react-nativejs/dist/cjs/Camera';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import { Button, ButtonRow, Section, useAction } from '../../components';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { renderProofPhoto } from '../../services/decrees/outsideProofs';
 
 export function ProofPhotoField(): ReactElement {

@@ -1,11 +1,11 @@
 import { useCallback, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecord } from '../../hooks/useRecord';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { DarkTheme, MediaScreen } from '../drawing/MediaScreen';
 import { measureImage, useLoadedImage } from '../photos/useLoadedImage';
 import { ZoomablePhoto } from '../photos/ZoomablePhoto';

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceField, DateField, DateTimePrompt, FieldPair, PickerField } from '../../components';
 import { getYear, toLocalDate, toTimestamp } from '../../domain/dates/calendarDate';
 import type { DecreeRow } from '../../domain/decrees/decreeRow';
@@ -17,6 +16,7 @@ import {
   type Frequency,
 } from '../../domain/decrees/recurrence';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useDecreeText } from './useDecreeText';
 
 const OFFERED_FREQUENCIES: Frequency[] = [

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { groupItems } from '../../domain/collections/groupItems';
 import { describeFireplace, type RequiredWork } from '../../domain/decrees/requiredWork';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useDecreeText } from './useDecreeText';
 
 interface UncoveredWorkBannerProps {

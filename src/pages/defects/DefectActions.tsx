@@ -3,8 +3,8 @@ import { useFormikContext } from 'formik';
 import Camera from 'iconsax-react-nativejs/dist/cjs/Camera';
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import type { ReactElement, RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, useAction } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 import { RecordMenu } from '../property/RecordMenu';
 
 // Photos and the notice need the saved defect, so both actions submit the surrounding form.

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Danger from 'iconsax-react-nativejs/dist/cjs/Danger';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CheckIcon, IconButton, ListCard, Text } from '../../components';
 import { isDueAtOnce } from '../../domain/defects/deadline';
 import { findDueStage } from '../../domain/enforcement/matter';
@@ -11,6 +10,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { LetterButton } from '../enforcement/LetterButton';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
 import { DefectStageText } from './DefectStage';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Book from 'iconsax-react-nativejs/dist/cjs/Book';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AddButton, GridScreen, ListCard } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useDefectCatalogue } from './useDefectCatalogue';
 
 export function DefectCatalogueScreen(): ReactElement {

@@ -1,7 +1,6 @@
 import { useFormikContext } from 'formik';
 import Book from 'iconsax-react-nativejs/dist/cjs/Book';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   ChoiceField,
   DateField,
@@ -17,6 +16,7 @@ import type { PropertyFile } from '../../database/queries/propertyFile';
 import { adjustDeadline, isDueAtOnce } from '../../domain/defects/deadline';
 import { proposeInstallationId } from '../../domain/defects/defectInstallation';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useInstallationText } from '../installations/useInstallationText';
 import type { DefectFormValues } from './defectSchema';
 import { useDefectCatalogue } from './useDefectCatalogue';

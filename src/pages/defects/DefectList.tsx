@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Section, useExpandableList } from '../../components';
 import { listDefects } from '../../database/queries/findings';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { DefectCard } from './DefectCard';
 import { useDefectNoticeAction } from './useDefectNoticeAction';
 

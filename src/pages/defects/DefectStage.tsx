@@ -1,10 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection, Text, useAction, useSaveEdits } from '../../components';
 import type { Matter } from '../../domain/enforcement/matter';
 import { toMatterKey } from '../../domain/enforcement/steps';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useProgressText } from '../enforcement/useMatterText';
 
 export function DefectStageText({ matter }: { matter: Matter }): ReactElement | null {

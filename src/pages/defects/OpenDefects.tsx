@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Section, useExpandableList } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
+import { useTranslation } from '../../hooks/useTranslation';
 import { DefectCard } from './DefectCard';
 import { useDefectNoticeAction } from './useDefectNoticeAction';
 

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { useAction, useConfirm, useToast } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { closeDefect } from '../../services/defects/defects';
 
 /** Asks whether a defect is fixed, and closes it. */

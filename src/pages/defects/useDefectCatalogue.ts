@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { listCatalogueEntries } from '../../database/queries/defectCatalogue';
 import { CATALOGUE_CODES, DEFECT_CATALOGUE } from '../../domain/defects/catalogue';
 import { DEFECT_AREAS } from '../../domain/entities/defect';
@@ -7,6 +6,7 @@ import { joinDetails } from '../../domain/text/joinDetails';
 import { useFirm } from '../../hooks/useFirm';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** `text` goes into the defect notice, so it is in the documents' language. */
 export interface CatalogueOption extends EntityValues<'catalogueEntry'> {

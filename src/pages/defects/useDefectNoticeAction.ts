@@ -1,7 +1,7 @@
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
-import { useTranslation } from 'react-i18next';
 import { useAction, useActionSheet, type Action } from '../../components';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { groupOpenDefectsByFlat } from '../../services/defects/defectNotices';
 import { useCreateReport } from '../documents/useCreateReport';
 

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { Status } from '../../components';
 import { getRemedyState, type RemedyState } from '../../domain/defects/remedyState';
 import type { EntityValues } from '../../domain/entities/registry';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function useDefectStatus(today: string): (defect: EntityValues<'defect'>) => Status {
   const { t } = useTranslation(['defects', 'common']);

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   Button,
@@ -13,6 +12,7 @@ import {
 } from '../../components';
 import { groupByUnit, type ListedDetector } from '../../domain/detectors/inspection';
 import type { EntityRecord } from '../../domain/entities/registry';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useLogAllFine } from './useLogAllFine';
 
 interface AllFineSheetProps {

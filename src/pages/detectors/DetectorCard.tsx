@@ -4,7 +4,6 @@ import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import Repeat from 'iconsax-react-nativejs/dist/cjs/Repeat';
 import TaskSquare from 'iconsax-react-nativejs/dist/cjs/TaskSquare';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   CheckIcon,
   DetectorIcon,
@@ -25,6 +24,7 @@ import {
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { logDetectors } from '../../services/detectors/detectors';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
 import { useInspectionStatus } from './useInspectionStatus';

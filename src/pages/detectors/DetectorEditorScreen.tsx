@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import {
   buildFormValues,
@@ -18,6 +17,7 @@ import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createDetectors, updateDetector } from '../../services/detectors/detectors';
 import { RecordGate } from '../property/RecordGate';
 import { RecordMenu } from '../property/RecordMenu';

@@ -1,5 +1,4 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Chip,
   ChipRow,
@@ -13,6 +12,7 @@ import {
 } from '../../components';
 import { useFirm } from '../../hooks/useFirm';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 
 const USUAL_ROOMS = ['hall', 'bedroom', 'childRoom', 'livingRoom'] as const;
 

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormikContext } from 'formik';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   buildFormValues,
   CheckRow,
@@ -26,6 +25,7 @@ import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { logDetectors, replaceDetector, updateLog } from '../../services/detectors/detectors';
 import { RecordGate } from '../property/RecordGate';
 import { RecordMenu } from '../property/RecordMenu';

@@ -3,7 +3,6 @@ import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import Repeat from 'iconsax-react-nativejs/dist/cjs/Repeat';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   ListCard,
   MenuRow,
@@ -22,6 +21,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Tone } from '../../theme';
 import { useCreateReport } from '../documents/useCreateReport';
 import { RecordSyncMark } from '../sync/RecordSyncMark';

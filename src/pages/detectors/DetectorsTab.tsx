@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   DetectorIcon,
   EmptyState,
@@ -14,6 +13,7 @@ import { listUnits } from '../../database/queries/units';
 import { groupByUnit, type DetectorGroup } from '../../domain/detectors/inspection';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { DetectorCard } from './DetectorCard';
 import { FlatCard } from './FlatCard';
 import { InspectionCard } from './InspectionCard';

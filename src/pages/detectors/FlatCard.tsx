@@ -4,7 +4,6 @@ import ArrowDown2 from 'iconsax-react-nativejs/dist/cjs/ArrowDown2';
 import ArrowUp2 from 'iconsax-react-nativejs/dist/cjs/ArrowUp2';
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   ButtonRow,
@@ -16,6 +15,7 @@ import {
 } from '../../components';
 import { listAllFineTargets, type DetectorGroup } from '../../domain/detectors/inspection';
 import { joinDetails } from '../../domain/text/joinDetails';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useCreateReport } from '../documents/useCreateReport';
 import { DetectorCard } from './DetectorCard';
 import { useInspectionStatus } from './useInspectionStatus';

@@ -1,6 +1,5 @@
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, CheckIcon, ListCard, ProgressRing } from '../../components';
 import {
   getInspectionProgress,
@@ -8,6 +7,7 @@ import {
   type DetectorGroup,
 } from '../../domain/detectors/inspection';
 import { joinDetails } from '../../domain/text/joinDetails';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useCreateReport } from '../documents/useCreateReport';
 import { AllFineSheet } from './AllFineSheet';
 import { useLogAllFine } from './useLogAllFine';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { Status } from '../../components';
 import type { DetectorState } from '../../domain/detectors/dueDates';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Tone } from '../../theme';
 
 const STATE_TONES: Record<DetectorState, Tone> = {

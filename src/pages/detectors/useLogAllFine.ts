@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { useBusyAction, useToast } from '../../components';
 import type { ListedDetector } from '../../domain/detectors/inspection';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { logDetectors } from '../../services/detectors/detectors';
 
 export function useLogAllFine(

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
 import { requiresLoan } from '../../domain/district/loan';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface LoanHintProps {
   properties: Pick<EntityRecord<'property'>, 'assignedUserId'>[];

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Section } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface SelectAllHeaderProps {
   title: string;

@@ -4,8 +4,7 @@ import Shop from 'iconsax-react-nativejs/dist/cjs/Shop';
 import Signpost from 'iconsax-react-nativejs/dist/cjs/Signpost';
 import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
 import UserAdd from 'iconsax-react-nativejs/dist/cjs/UserAdd';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   Card,
@@ -21,6 +20,7 @@ import {
 } from '../../components';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   dismissSetup,
   listPendingSetupSteps,
@@ -36,9 +36,9 @@ const STEP_LINKS = {
 } as const;
 
 /** Leads a master through a new district's first steps. Renders nothing for an employee. */
-export function SetupCard(): ReactElement | null {
+export const SetupCard = memo(function SetupCard(): ReactElement | null {
   return useSession().user.role === 'master' ? <SetupSteps /> : null;
-}
+});
 
 function SetupSteps(): ReactElement | null {
   const { t } = useTranslation(['district', 'common']);

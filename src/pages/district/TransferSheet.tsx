@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import User from 'iconsax-react-nativejs/dist/cjs/User';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
@@ -17,6 +16,7 @@ import { previewTransfer } from '../../database/queries/transfers';
 import { isEmptyWorkload, type TransferScope } from '../../domain/district/transfer';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { transferWork } from '../../services/district/transfer';
 import { TransferSummary } from './TransferSummary';
 import { useWorkloadText } from './useWorkloadText';

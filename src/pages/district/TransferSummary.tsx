@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
 import { isEmptyWorkload, type TransferEffects } from '../../domain/district/transfer';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useWorkloadText } from './useWorkloadText';
 
 interface TransferSummaryProps {

@@ -1,6 +1,5 @@
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, useAction } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { getDeliveryStatus } from '../../domain/mail/delivery';
@@ -8,6 +7,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { withdrawEmail } from '../../services/mail/emailWithdrawal';
 
 const DELIVERY_TONES = {

@@ -2,7 +2,6 @@ import Cloud from 'iconsax-react-nativejs/dist/cjs/Cloud';
 import Mobile from 'iconsax-react-nativejs/dist/cjs/Mobile';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, ListCard, Row, Text, type IconComponent } from '../../components';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
@@ -10,7 +9,8 @@ import type { VersionState } from '../../domain/documents/versions';
 import { getDeliveryStatus, type DeliveryStatus } from '../../domain/mail/delivery';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useBackgroundQuery } from '../../hooks/useLocalQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getListedAt, type DocumentRow } from '../../services/documents/documentList';
 import { findVersionState } from '../../services/documents/versionState';
 import type { ColorName } from '../../theme';
@@ -39,7 +39,7 @@ const VERSION_TONES = { outdated: 'warning', replaced: 'neutral' } as const;
 export const DocumentCard = memo(function DocumentCard(props: DocumentCardProps): ReactElement {
   const { entity, record } = props.row;
   // Invoices and forms have no versions, and share the query for null.
-  const state = useLocalQuery(findVersionState, entity === 'document' ? record.id : null);
+  const state = useBackgroundQuery(findVersionState, entity === 'document' ? record.id : null);
   return <CardContent {...props} versionState={state ?? 'current'} />;
 });
 

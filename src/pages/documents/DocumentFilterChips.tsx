@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../components';
 import { DOCUMENT_FILTERS, type DocumentFilter } from '../../documents/documentKind';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface DocumentFilterChipsProps {
   value: DocumentFilter;

@@ -5,7 +5,6 @@ import More from 'iconsax-react-nativejs/dist/cjs/More';
 import Printer from 'iconsax-react-nativejs/dist/cjs/Printer';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import { memo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   ButtonRow,
@@ -20,6 +19,8 @@ import type { DocumentReference } from '../../domain/entities/email';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
+import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { findDocumentRow, type DocumentRow } from '../../services/documents/documentList';
 import { printDocument, shareDocument } from '../../services/documents/pdfFiles';
 import { useHistoryActions } from '../office/useHistoryActions';
@@ -57,7 +58,7 @@ export const DocumentViewer = memo(function DocumentViewer(
   const { t } = useTranslation('documents');
   const [recordId, setRecordId] = useState(props.reference.recordId);
   const reference = { entity: props.reference.entity, recordId };
-  const row = useLocalQuery(findDocumentRow, reference);
+  const row = useLocalQuery(findDocumentRow, reference, useToday());
   if (row) {
     return <LoadedViewer {...props} reference={reference} row={row} onOpenVersion={setRecordId} />;
   }

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import DocumentDownload from 'iconsax-react-nativejs/dist/cjs/DocumentDownload';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection, useAction, useConfirmDeletion, useToast } from '../../components';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { deleteDraft } from '../../services/documents/manageDocuments';
 
 interface DraftMenuProps {

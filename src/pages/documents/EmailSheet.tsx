@@ -1,7 +1,6 @@
 import Send2 from 'iconsax-react-nativejs/dist/cjs/Send2';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
@@ -18,6 +17,7 @@ import type { EntityValues } from '../../domain/entities/registry';
 import { isEmailAddress } from '../../domain/mail/emailAddress';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { loadSigningState } from '../../services/documents/unsignedDocuments';
 import {
   checkDocuments,

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SummaryCard, SummaryGrid } from '../../components';
 import { summarizeUnpaid } from '../../database/queries/invoices';
 import { listCashDays } from '../../database/queries/payments';
@@ -8,6 +7,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface InvoiceSummaryCardsProps {
   isUnpaidSelected: boolean;

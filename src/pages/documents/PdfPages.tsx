@@ -1,6 +1,5 @@
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState, LoadingState } from '../../components';
 import type { DocumentReference } from '../../domain/entities/email';
@@ -8,6 +7,7 @@ import { AppError } from '../../domain/errors/appError';
 import { describeError } from '../../hooks/describeError';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { resolvePdfUri } from '../../services/documents/pdfFiles';
 
 interface PdfPagesProps {

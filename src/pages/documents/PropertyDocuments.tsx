@@ -6,11 +6,12 @@ import Paperclip2 from 'iconsax-react-nativejs/dist/cjs/Paperclip2';
 import ReceiptText from 'iconsax-react-nativejs/dist/cjs/ReceiptText';
 import ShieldTick from 'iconsax-react-nativejs/dist/cjs/ShieldTick';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, LoadingState, Section, useActionSheet } from '../../components';
 import { FORM_TEMPLATE_NAMES } from '../../domain/forms/formTemplates';
 import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { searchDocuments } from '../../services/documents/documentList';
 import { DocumentCard } from './DocumentCard';
 import { useAttachPdf } from './useAttachPdf';
@@ -45,6 +46,7 @@ export function PropertyDocuments({
     filter: 'all',
     propertyId,
     limit: visibleCount + 1,
+    today: useToday(),
   });
 
   function chooseTemplate(): Promise<void> {

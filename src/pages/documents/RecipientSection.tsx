@@ -1,7 +1,6 @@
 import { useFormikContext } from 'formik';
 import User from 'iconsax-react-nativejs/dist/cjs/User';
-import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useState, type ReactElement } from 'react';
 import {
   ChoiceField,
   FormSection,
@@ -21,6 +20,7 @@ import {
 import { textSchema } from '../../domain/entities/schemas';
 import { usePropertyRecords, useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export const completeRecipientSchema = recipientSchema.shape({
   name: textSchema.required(),
@@ -35,7 +35,10 @@ interface RecipientSectionProps {
 }
 
 /** Binds the form's `recipient`. A complete address stays collapsed until it is tapped. */
-export function RecipientSection({ title, propertyId }: RecipientSectionProps): ReactElement {
+export const RecipientSection = memo(function RecipientSection({
+  title,
+  propertyId,
+}: RecipientSectionProps): ReactElement {
   const { t } = useTranslation('documents');
   const { getFieldLabel, getValueLabel } = useRecordLabels();
   const { values, setFieldValue } = useFormikContext<{ recipient: Recipient }>();
@@ -95,4 +98,4 @@ export function RecipientSection({ title, propertyId }: RecipientSectionProps): 
       />
     </FormSection>
   );
-}
+});

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   DraftForm,
   DraftNotice,
@@ -10,6 +9,7 @@ import {
 } from '../../components';
 import { storedDocument } from '../../domain/entities/document';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import { renameDocument } from '../../services/documents/manageDocuments';
 import type { EditedRecord } from '../../services/drafts/formDraft';
 

@@ -1,11 +1,11 @@
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, Button, Sheet, Stack, Text, useAction, type Action } from '../../components';
 import { findSweepSignature } from '../../database/queries/sweepSignature';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { renewReport } from '../../services/documents/storeReport';
 import { SweepSignatureModal } from '../firm/SweepSignatureModal';
 

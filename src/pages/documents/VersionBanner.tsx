@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
 import { loadAddressBook } from '../../database/queries/contacts';
 import { findAddressee } from '../../domain/documents/addressee';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { MissingAuthorityBanner } from '../enforcement/MissingAuthorityBanner';
 import type { Versions } from './useVersions';
 

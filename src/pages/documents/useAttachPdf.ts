@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useBusyAction, useConfirm, useToast } from '../../components';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { attachPdf } from '../../services/documents/pickedFiles';
 
 /** Adds a picked PDF to a house file, or to the district's documents if `propertyId` is null. */

@@ -3,6 +3,7 @@ import { usePaging } from '../../components';
 import type { DocumentFilter } from '../../documents/documentKind';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
+import { useToday } from '../../hooks/useToday';
 import { searchDocuments, type DocumentRow } from '../../services/documents/documentList';
 
 const PAGE_SIZE = 25;
@@ -21,12 +22,13 @@ export interface DocumentSearch {
 
 export function useDocumentSearch(): DocumentSearch {
   const language = useLanguage();
+  const today = useToday();
   const [text, setText] = useState('');
   const [filter, setFilter] = useState<DocumentFilter>('all');
 
   const searchKey = `${filter}:${text}`;
   const { limit, loadMore } = usePaging(searchKey, PAGE_SIZE);
-  const rows = useRetainedLocalQuery(searchDocuments, { filter, text, language, limit });
+  const rows = useRetainedLocalQuery(searchDocuments, { filter, text, language, limit, today });
   return {
     text,
     setText,

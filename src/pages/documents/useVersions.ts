@@ -1,10 +1,10 @@
 import DocumentForward from 'iconsax-react-nativejs/dist/cjs/DocumentForward';
 import DocumentPrevious from 'iconsax-react-nativejs/dist/cjs/DocumentPrevious';
 import Refresh from 'iconsax-react-nativejs/dist/cjs/Refresh';
-import { useTranslation } from 'react-i18next';
 import { useBusyAction, useToast, type Action } from '../../components';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { DocumentEntry } from '../../services/documents/documentList';
 import { renewReport } from '../../services/documents/storeReport';
 import {

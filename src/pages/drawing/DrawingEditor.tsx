@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
@@ -19,6 +18,7 @@ import {
   type Trace,
 } from '../../domain/drawing/tools';
 import { usePlatform } from '../../hooks/usePlatform';
+import { useTranslation } from '../../hooks/useTranslation';
 import { DrawingSurface } from './DrawingSurface';
 import { DrawingToolbar, type Toolset } from './DrawingToolbar';
 import { MediaScreen } from './MediaScreen';

@@ -1,6 +1,5 @@
 import Maximize3 from 'iconsax-react-nativejs/dist/cjs/Maximize3';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnUI } from 'react-native-worklets';
@@ -17,6 +16,7 @@ import {
   type Trace,
 } from '../../domain/drawing/tools';
 import { getFittedViewport, getVisibleBox } from '../../domain/drawing/viewport';
+import { useTranslation } from '../../hooks/useTranslation';
 import { spacing } from '../../theme';
 import { ERASER_COLOR, INK_VALUES } from './ink';
 import { MarksSvg } from './MarksSvg';

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Row, type IconComponent } from '../../components';
 import { STAMPS, type InkColor } from '../../domain/drawing/marks';
 import { WEIGHTS, type Tool, type ToolSettings } from '../../domain/drawing/tools';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles, radii, sizes, spacing } from '../../theme';
 import { INK_VALUES } from './ink';
 import { OptionGroup } from './OptionGroup';

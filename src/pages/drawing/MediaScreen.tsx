@@ -8,10 +8,10 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton, Row, Text, useLayout } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles, darkPalette, spacing, ThemeContext, useTheme } from '../../theme';
 
 /** In a lower window, as on a turned phone, the controls stand beside the image. */

@@ -1,8 +1,8 @@
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, Sheet, TextField } from '../../components';
 import { MAX_TEXT_LENGTH } from '../../domain/drawing/marks';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface TextSheetProps {
   initialText: string;

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CheckIcon, Chip, ChipRow, ListCard, Text, useAction } from '../../components';
 import type { EnergyLawHint } from '../../domain/energyLaw/hints';
 import type { EnergyLawItem, EnergyLawStatus } from '../../domain/entities/energyLawCheck';
@@ -9,6 +8,7 @@ import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { saveEnergyLawCheck } from '../../services/energyLaw/energyLawChecks';
 import type { Tone } from '../../theme';
 import { RecordSyncMark } from '../sync/RecordSyncMark';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Banner,
   EditorScreen,
@@ -20,6 +19,7 @@ import { usePropertyRecords } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getEnergyLawCheckId, saveEnergyLawCheck } from '../../services/energyLaw/energyLawChecks';
 import { PropertyFileGate } from '../property/PropertyFileGate';
 import { RecordMenu } from '../property/RecordMenu';

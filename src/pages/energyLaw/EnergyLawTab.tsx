@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, ListCard, LoadingState, ProgressRing, Section } from '../../components';
 import { findPropertyFile } from '../../database/queries/propertyFile';
 import { findHeatingCheck, getEnergyLawHints } from '../../domain/energyLaw/hints';
@@ -12,6 +11,7 @@ import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { usePropertyRecords } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { PendingMatters } from '../enforcement/PendingMatters';
 import { EnergyLawCard } from './EnergyLawCard';
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { EnergyLawHint } from '../../domain/energyLaw/hints';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function useHintText(): (hint: EnergyLawHint) => string {
   const { t } = useTranslation('energyLaw');

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   buildFormValues,
   EditorScreen,
@@ -12,6 +11,7 @@ import {
 import { authorityFields } from '../../domain/documents/authority';
 import { useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { updateFirm } from '../../services/firm/firmSettings';
 import { optionalEmailSchema } from '../firm/firmSchema';
 

@@ -1,10 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ChipChoice, DateField, Sheet, useBusyAction, useToast } from '../../components';
 import type { Delivery } from '../../domain/enforcement/steps';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface DeliverySheetProps {
   title: string;

@@ -1,6 +1,5 @@
 import DirectboxSend from 'iconsax-react-nativejs/dist/cjs/DirectboxSend';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
 import { loadEnforcementSteps } from '../../database/queries/enforcementSteps';
 import { toLocalDate } from '../../domain/dates/calendarDate';
@@ -10,6 +9,7 @@ import type { EntityRecord } from '../../domain/entities/registry';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { recordLetterDelivery } from '../../services/enforcement/enforcementSteps';
 import { DeliverySheet } from './DeliverySheet';
 import { useVoidSteps } from './useVoidSteps';

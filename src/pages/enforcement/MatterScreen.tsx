@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Home from 'iconsax-react-nativejs/dist/cjs/Home';
 import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
@@ -32,6 +31,7 @@ import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useCloseDefect } from '../defects/useCloseDefect';
 import { PropertyFileGate } from '../property/PropertyFileGate';
 import { StepSection } from './StepSection';

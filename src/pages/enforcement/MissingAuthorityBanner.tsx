@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
 import { useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** Above a letter that was made while no authority was on file. */
 export function MissingAuthorityBanner({ onRenew }: { onRenew(): unknown }): ReactElement | null {

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   CheckIcon,
   ChipChoice,
@@ -19,6 +18,7 @@ import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { recordOutsideLetter } from '../../services/enforcement/enforcementSteps';
 import { DeliverySheet } from './DeliverySheet';
 import { STAGE_ICONS } from './useMatterLetter';

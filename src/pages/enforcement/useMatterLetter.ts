@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import Courthouse from 'iconsax-react-nativejs/dist/cjs/Courthouse';
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import Notification from 'iconsax-react-nativejs/dist/cjs/Notification';
-import { useTranslation } from 'react-i18next';
 import { useAction, type Action, type IconComponent } from '../../components';
 import { findStageStep, type Matter } from '../../domain/enforcement/matter';
 import type { EnforcementStage } from '../../domain/entities/enforcementStep';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { prepareMatterLetter } from '../../services/enforcement/matterLetters';
 
 export const STAGE_ICONS: Record<EnforcementStage, IconComponent> = {

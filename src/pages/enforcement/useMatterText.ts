@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { Status } from '../../components';
 import { describeMatter } from '../../documents/enforcement/describeMatter';
 import { getLocale } from '../../documents/frame/locale';
@@ -11,6 +10,7 @@ import {
 import { useFormat } from '../../hooks/useFormat';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function useMatterText(
   matter: Matter,

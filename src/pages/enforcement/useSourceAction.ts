@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import type { Action } from '../../components';
 import type { Matter } from '../../domain/enforcement/matter';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** Opens the record in which `matter` is corrected or settled. */
 export function useSourceAction(matter: Matter): Action {

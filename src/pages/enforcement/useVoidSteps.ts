@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { useAction, useConfirm, type Action } from '../../components';
 import type { Step } from '../../domain/enforcement/steps';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { voidSteps } from '../../services/enforcement/enforcementSteps';
 import { UndoIcon } from '../drawing/toolIcons';
 

@@ -1,6 +1,5 @@
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import {
   EditorScreen,
@@ -26,6 +25,7 @@ import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { i18n } from '../../i18n/i18n';
 import { deleteFeeRate, saveFeeRate } from '../../services/fees/feeRates';
 import { priceSchema } from '../invoices/invoiceSchema';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AddButton, Banner, GridScreen, ListCard } from '../../components';
 import { loadFeeTable } from '../../database/queries/fees';
 import { formatFeeRate } from '../../domain/fees/feeLines';
@@ -14,6 +13,7 @@ import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function FeeTableScreen(): ReactElement {
   const { t } = useTranslation('fees');

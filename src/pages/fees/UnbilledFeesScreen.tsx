@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState, FocusedQueries, GridScreen, ListCard } from '../../components';
 import { listUnbilledChecks } from '../../database/queries/unbilledFees';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
@@ -9,6 +8,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { StepCard } from '../monthEnd/StepCard';
 import { CHECK_ICONS } from '../statutoryChecks/checkIcons';
 

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Shop from 'iconsax-react-nativejs/dist/cjs/Shop';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
 import {
   listInvoiceFirmDetails,
@@ -10,6 +9,7 @@ import {
 } from '../../domain/documents/firmDetails';
 import { useFirm } from '../../hooks/useFirm';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** Asks a master for the details without which no invoice can be issued. */
 export function FirmDetailsPrompt(): ReactElement | null {

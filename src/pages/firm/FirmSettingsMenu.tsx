@@ -7,11 +7,11 @@ import Speedometer from 'iconsax-react-nativejs/dist/cjs/Speedometer';
 import Tag from 'iconsax-react-nativejs/dist/cjs/Tag';
 import Verify from 'iconsax-react-nativejs/dist/cjs/Verify';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection } from '../../components';
 import { findSweepSignature } from '../../database/queries/sweepSignature';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SweepSignatureModal } from './SweepSignatureModal';
 
 const MASTER_ROWS = [

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   buildFormValues,
   EditorScreen,
@@ -18,6 +17,7 @@ import { getTaxStatusStart } from '../../domain/invoices/taxStatus';
 import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { updateFirm } from '../../services/firm/firmSettings';
 import { firmSchema } from './firmSchema';
 import { LogoSection } from './LogoSection';

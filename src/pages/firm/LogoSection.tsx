@@ -1,7 +1,6 @@
 import GalleryAdd from 'iconsax-react-nativejs/dist/cjs/GalleryAdd';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import {
   Banner,
@@ -18,6 +17,7 @@ import {
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { loadLetterhead } from '../../services/documents/letterhead';
 import { pickLogo } from '../../services/documents/pickedFiles';
 import { updateFirm } from '../../services/firm/firmSettings';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import {
   Card,
@@ -17,6 +16,7 @@ import { FUELS } from '../../domain/entities/installation';
 import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { updateFirm } from '../../services/firm/firmSettings';
 import type { Session } from '../../services/session/session';
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Tag from 'iconsax-react-nativejs/dist/cjs/Tag';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AddButton, EmptyState, GridScreen, ListCard } from '../../components';
 import { listPriceItems } from '../../database/queries/invoices';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import { usePriceText } from './usePriceText';
 
 export function PriceListScreen(): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components';
 import { saveSweepSignature } from '../../database/queries/sweepSignature';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { SignatureInput } from '../../services/documents/documentTransaction';
 import { SignatureModal } from '../signature/SignatureModal';
 

@@ -1,6 +1,5 @@
 import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   FormDateField,
   FormSection,
@@ -11,6 +10,7 @@ import {
 import type { EntityRecord } from '../../domain/entities/registry';
 import { getTaxStatusStart } from '../../domain/invoices/taxStatus';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { TaxRateField } from '../invoices/TaxRateField';
 
 export function TaxSection({ district }: { district: EntityRecord<'district'> }): ReactElement {

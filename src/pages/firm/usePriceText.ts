@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { EntityValues } from '../../domain/entities/registry';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** Returns a function that describes a price as it was typed: `€4.50 net per detector`. */
 export function usePriceText(): (priceItem: EntityValues<'priceItem'>) => string {

@@ -1,7 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Eye from 'iconsax-react-nativejs/dist/cjs/Eye';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Form, FormSection, FullRow, Screen, useAction, useToast } from '../../components';
 import { buildFormText } from '../../documents/kinds/form';
 import { assertFirmDetails } from '../../domain/documents/firmDetails';
@@ -10,6 +9,7 @@ import { finalizeFormValues } from '../../domain/forms/formValues';
 import type { Firm } from '../../hooks/useFirm';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   createSignature,
   writeDocuments,

@@ -1,9 +1,9 @@
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, Screen, Stack, Text } from '../../components';
 import type { FormText } from '../../documents/kinds/form';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { SignatureInput } from '../../services/documents/documentTransaction';
 import { SignatureModal } from '../signature/SignatureModal';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   FormDateField,
   FormDecimalField,
@@ -7,6 +6,7 @@ import {
   FormTextField,
 } from '../../components';
 import type { FormField } from '../../domain/forms/formTemplates';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function TemplateField({ field }: { field: FormField }): ReactElement {
   const { t } = useTranslation(['letters', 'forms']);

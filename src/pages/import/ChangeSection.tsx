@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { DecreeRow } from '../../domain/decrees/decreeRow';
 import type { ImportChange, ImportPreview } from '../../domain/import/importProtocol';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useFieldText } from '../changes/useFieldText';
 import { useDecreeText } from '../decrees/useDecreeText';
 import { PagedSection } from './PagedSection';

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   ChipChoice,
@@ -17,6 +16,7 @@ import {
   type FieldGroup,
   type ImportField,
 } from '../../domain/import/importFields';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useImportFieldLabels } from './useImportFieldLabels';
 
 interface ColumnSectionProps {

@@ -2,7 +2,6 @@ import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import Home from 'iconsax-react-nativejs/dist/cjs/Home';
 import Profile2User from 'iconsax-react-nativejs/dist/cjs/Profile2User';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlameIcon, MenuRow, MenuSection } from '../../components';
 import {
   IMPORT_OUTCOMES,
@@ -11,6 +10,7 @@ import {
   type ImportedEntity,
 } from '../../domain/import/importProtocol';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../hooks/useTranslation';
 
 const ICONS = {
   property: Home,

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
 import type { ImportRemark } from '../../domain/import/customerList';
 import type { ImportPreview } from '../../domain/import/importProtocol';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../hooks/useTranslation';
 import { PagedSection } from './PagedSection';
 
 export function ProblemSection({

@@ -2,10 +2,10 @@ import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import Eye from 'iconsax-react-nativejs/dist/cjs/Eye';
 import Refresh2 from 'iconsax-react-nativejs/dist/cjs/Refresh2';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection } from '../../components';
 import { IMPORT_LIMITS } from '../../domain/import/importLimits';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../hooks/useTranslation';
 
 const STEPS = [
   { name: 'export', icon: DocumentText },

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
@@ -13,6 +12,7 @@ import {
 } from '../../components';
 import type { ImportCounts } from '../../domain/import/importProtocol';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../hooks/useTranslation';
 import { CountSection } from './CountSection';
 
 interface ImportProgressProps {

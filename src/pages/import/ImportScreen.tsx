@@ -1,10 +1,10 @@
 import DocumentUpload from 'iconsax-react-nativejs/dist/cjs/DocumentUpload';
 import Import from 'iconsax-react-nativejs/dist/cjs/ImportCurve';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { Banner, Button, Screen } from '../../components';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ImportIntroduction } from './ImportIntroduction';
 import { ImportProgressScreen, ImportResultScreen } from './ImportRunScreens';
 import { ListReview } from './ListReview';

@@ -1,10 +1,10 @@
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import FolderOpen from 'iconsax-react-nativejs/dist/cjs/FolderOpen';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, IconButton, ListCard, SegmentedControl } from '../../components';
 import { listIgnoredHeadings } from '../../domain/import/customerList';
 import type { ImportField } from '../../domain/import/importFields';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ChangeSection } from './ChangeSection';
 import { ColumnSection } from './ColumnSection';
 import { CountSection } from './CountSection';

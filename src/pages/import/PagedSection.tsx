@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, MenuRow, MenuSection, Stack, Text } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 
 const FIRST_PAGE_SIZE = 5;
 const PAGE_SIZE = 50;

@@ -1,7 +1,6 @@
 import Home from 'iconsax-react-nativejs/dist/cjs/Home';
 import User from 'iconsax-react-nativejs/dist/cjs/User';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlameIcon, FormGrid, MenuRow, MenuSection, Section } from '../../components';
 import {
   formatAddress,
@@ -17,6 +16,7 @@ import { LAST_WORK_FIELDS, PERIOD_FIELDS } from '../../domain/import/importField
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useDecreeText } from '../decrees/useDecreeText';
 import { useImportFieldLabels } from './useImportFieldLabels';
 import { useInstallationTitle } from './useInstallationTitle';

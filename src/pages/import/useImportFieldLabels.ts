@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   PERIOD_FIELDS,
   splitImportField,
@@ -6,6 +5,7 @@ import {
   type ImportField,
 } from '../../domain/import/importFields';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 
 // No entity has a field of these names, or with this meaning.
 const IMPORT_ONLY_FIELDS = [

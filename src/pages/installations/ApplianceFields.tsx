@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   FlameIcon,
   FormChoiceField,
@@ -13,6 +12,7 @@ import {
 import type { Fuel } from '../../domain/entities/installation';
 import { listPossibleFeatures } from '../../domain/installations/applianceFeatures';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** The data of a fireplace that its limits and intervals depend on. */
 export function ApplianceFields(): ReactElement {

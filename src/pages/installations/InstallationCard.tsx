@@ -1,12 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListCard, Text } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { listConnectedInstallations } from '../../domain/installations/connections';
 import { isDecommissioned } from '../../domain/installations/fireplaceInUse';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
 import { INSTALLATION_ICONS } from './installationIcons';
 import { useInstallationText } from './useInstallationText';

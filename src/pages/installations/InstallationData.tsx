@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Section, SummaryGrid, Text, useIsNarrow } from '../../components';
 import { TECHNICAL_FIELDS } from '../../domain/certificates/applianceData';
@@ -12,6 +11,7 @@ import { getTechnicalUnit, type TechnicalField } from '../../domain/installation
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import { spacing } from '../../theme';
 import { useInstallationText } from './useInstallationText';
 

@@ -1,6 +1,5 @@
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   FormChoiceField,
   FormDateField,
@@ -21,6 +20,7 @@ import type { InstallationKind } from '../../domain/entities/installation';
 import type { AgeFacts, OperatingGround } from '../../domain/installations/oldAppliances';
 import { isSolidFuel } from '../../domain/measurement/statutoryLimits';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import { NEW_CHIMNEY } from '../../services/installations/installations';
 import { UnitField } from '../property/UnitField';
 import { ApplianceFields } from './ApplianceFields';

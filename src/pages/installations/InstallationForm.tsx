@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { buildFormValues, EditorScreen } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import type { InstallationKind } from '../../domain/entities/installation';
 import type { EntityRecord } from '../../domain/entities/registry';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createInstallation, updateInstallation } from '../../services/installations/installations';
 import { DeletedRecordScreen, PropertyFileGate } from '../property/PropertyFileGate';
 import { InstallationFields } from './InstallationFields';

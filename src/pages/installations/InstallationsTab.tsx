@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, FlameIcon, useActionSheet } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { INSTALLATION_KINDS } from '../../domain/entities/installation';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import { DefectList } from '../defects/DefectList';
 import { RoofSketchCard } from '../sketch/RoofSketchCard';
 import { INSTALLATION_ICONS } from './installationIcons';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, Card, ChoiceField, Section } from '../../components';
 import {
   assessOldAppliance,
@@ -11,6 +10,7 @@ import {
 } from '../../domain/installations/oldAppliances';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface OperatingGroundSectionProps {
   facts: AgeFacts;

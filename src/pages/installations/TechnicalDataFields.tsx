@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   FormChoiceField,
   FormNumberField,
@@ -21,6 +20,7 @@ import {
 } from '../../domain/installations/technicalData';
 import type { ApplianceSnapshot } from '../../domain/measurement/applianceSnapshot';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** The fields of the appliance's certificate. A new appliance has them collapsed. */
 export function TechnicalDataFields({ isNew }: { isNew: boolean }): ReactElement | null {

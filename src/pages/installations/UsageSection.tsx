@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FieldFrame, FormSection, FullRow, SegmentedControl, useToast } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { updateInstallation } from '../../services/installations/installations';
 import { useScheduleText } from './useScheduleText';
 

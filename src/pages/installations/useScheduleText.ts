@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { MONTHS_PER_YEAR } from '../../domain/dates/durations';
 import {
   findScheduleRowNumber,
   SCHEDULE_ROWS,
   type ScheduleFacts,
 } from '../../domain/dueWork/scheduleRows';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** The row of KÜO Anlage 1 with the work that follows from it; undefined if no row fits. */
 export function useScheduleText(facts: ScheduleFacts): string | undefined {

@@ -1,7 +1,6 @@
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import ReceiptMinus from 'iconsax-react-nativejs/dist/cjs/ReceiptMinus';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   FieldFrame,
@@ -17,6 +16,7 @@ import {
 import { listInvoiceFirmDetails } from '../../domain/documents/firmDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRouteParams } from '../../hooks/useRouteParams';
+import { useTranslation } from '../../hooks/useTranslation';
 import { MissingFirmDetails } from '../firm/FirmDetailsPrompt';
 import { BalanceGate, type LoadedBalance } from '../payments/BalanceGate';
 import { PaymentFields } from '../payments/PaymentFields';

@@ -4,7 +4,6 @@ import Printer from 'iconsax-react-nativejs/dist/cjs/Printer';
 import ReceiptText from 'iconsax-react-nativejs/dist/cjs/ReceiptText';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
@@ -23,6 +22,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   createSignature,
   writeDocuments,

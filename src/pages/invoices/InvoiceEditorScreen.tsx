@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components';
 import { useRouteParams } from '../../hooks/useRouteParams';
+import { useTranslation } from '../../hooks/useTranslation';
 import { PropertyFileGate } from '../property/PropertyFileGate';
 import { InvoiceEditor } from './InvoiceEditor';
 import { useInvoiceDraft } from './useInvoiceDraft';

@@ -3,7 +3,6 @@ import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import Minus from 'iconsax-react-nativejs/dist/cjs/Minus';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Card,
   Chip,
@@ -22,6 +21,7 @@ import {
 import { getTypedPriceField, toggleGrossPrice } from '../../domain/invoices/grossPrices';
 import { calculateTotals, type InvoiceItem } from '../../domain/invoices/invoiceTotals';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles, radii, sizes, spacing } from '../../theme';
 
 interface InvoiceItemCardProps {

@@ -1,8 +1,7 @@
 import { getIn, useFormikContext } from 'formik';
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import Tag from 'iconsax-react-nativejs/dist/cjs/Tag';
-import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useState, type ReactElement } from 'react';
 import { Button, ButtonRow, Card, Section, Stack, useConfirm } from '../../components';
 import { MAX_INVOICE_ITEMS } from '../../domain/entities/invoice';
 import { addPriceItem } from '../../domain/invoices/invoiceDraft';
@@ -10,6 +9,7 @@ import type { InvoiceContext } from '../../domain/invoices/invoiceTerms';
 import type { InvoiceItem } from '../../domain/invoices/invoiceTotals';
 import { calculateLineAmounts } from '../../domain/invoices/invoiceTotals';
 import { sumPayments } from '../../domain/payments/payments';
+import { useTranslation } from '../../hooks/useTranslation';
 import { BalanceRows } from '../payments/BalanceRows';
 import { InvoiceItemCard } from './InvoiceItemCard';
 import {
@@ -28,7 +28,7 @@ interface InvoiceItemsSectionProps {
   isStatutoryFee?: boolean;
 }
 
-export function InvoiceItemsSection({
+export const InvoiceItemsSection = memo(function InvoiceItemsSection({
   context,
   isStatutoryFee = false,
 }: InvoiceItemsSectionProps): ReactElement {
@@ -112,4 +112,4 @@ export function InvoiceItemsSection({
       />
     </Section>
   );
-}
+});

@@ -1,6 +1,5 @@
 import { useFormikContext } from 'formik';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement } from 'react';
 import {
   FieldFrame,
   FormDateField,
@@ -11,10 +10,15 @@ import {
 } from '../../components';
 import { getCashlessMethod, type InvoiceContext } from '../../domain/invoices/invoiceTerms';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import { resolveFormTerms, type InvoiceValues } from './invoiceSchema';
 import { TaxRateField } from './TaxRateField';
 
-export function InvoiceTermsSection({ context }: { context: InvoiceContext }): ReactElement {
+export const InvoiceTermsSection = memo(function InvoiceTermsSection({
+  context,
+}: {
+  context: InvoiceContext;
+}): ReactElement {
   const { t } = useTranslation('invoices');
   const { getOptions } = useRecordLabels();
   const getFieldProps = useFieldProps('invoice');
@@ -44,4 +48,4 @@ export function InvoiceTermsSection({ context }: { context: InvoiceContext }): R
       <FormTextField name="notes" label={t('notes')} />
     </FormSection>
   );
-}
+});

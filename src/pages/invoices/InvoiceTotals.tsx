@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Stack } from '../../components';
 import { calculateTotals, type InvoiceItem } from '../../domain/invoices/invoiceTotals';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../hooks/useTranslation';
 import { AmountRow } from './AmountRow';
 
 interface InvoiceTotalsProps {

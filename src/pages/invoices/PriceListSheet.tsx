@@ -1,11 +1,11 @@
 import Tag from 'iconsax-react-nativejs/dist/cjs/Tag';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState, ListCard, Sheet, Stack } from '../../components';
 import { listPriceItems } from '../../database/queries/invoices';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { isStatutoryTask } from '../../domain/statutoryChecks/statutoryTasks';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { usePriceText } from '../firm/usePriceText';
 
 interface PriceListSheetProps {

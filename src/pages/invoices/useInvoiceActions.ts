@@ -5,11 +5,11 @@ import Moneys from 'iconsax-react-nativejs/dist/cjs/Moneys';
 import MoneyTick from 'iconsax-react-nativejs/dist/cjs/MoneyTick';
 import ReceiptMinus from 'iconsax-react-nativejs/dist/cjs/ReceiptMinus';
 import ReceiptText from 'iconsax-react-nativejs/dist/cjs/ReceiptText';
-import { useTranslation } from 'react-i18next';
 import { useConfirm, type SheetAction } from '../../components';
 import { findCancellation } from '../../database/queries/invoices';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useCancelInvoice, type CancellationRequest } from './useCancelInvoice';
 
 /** The menu entries for an issued invoice's payments, its related invoices and its cancellation. */

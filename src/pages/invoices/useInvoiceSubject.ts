@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { InvoiceDraft } from '../../domain/invoices/invoiceDraft';
 import {
   resolveInvoiceTerms,
@@ -7,6 +6,7 @@ import {
 } from '../../domain/invoices/invoiceTerms';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** Returns a function that says how an invoice is paid, and how much if that is not its total. */
 export function usePaymentText(): (terms: InvoiceTerms) => string {

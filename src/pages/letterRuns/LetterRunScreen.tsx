@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Play from 'iconsax-react-nativejs/dist/cjs/Play';
 import Printer from 'iconsax-react-nativejs/dist/cjs/Printer';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
@@ -22,6 +21,7 @@ import { describeError } from '../../hooks/describeError';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { advanceRun } from '../../services/letterRuns/letterRun';
 import {
   MAX_ITEMS_PER_PRINT_JOB,

@@ -1,6 +1,5 @@
 import Clock from 'iconsax-react-nativejs/dist/cjs/Clock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
 import { summarizeMailQueue } from '../../database/queries/emails';
 import { estimateLastSending, MAILS_PER_DISTRICT_AND_HOUR } from '../../domain/mail/mailLimits';
@@ -8,6 +7,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { usePlatform } from '../../hooks/usePlatform';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** Says why queued e-mails wait, if they do: for a connection, or for the hourly limit. */
 export function MailWaitBanner(): ReactElement | null {

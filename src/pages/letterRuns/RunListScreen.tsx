@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
 import { getRunProgress } from '../../database/queries/runItems';
 import type { LetterRunKind } from '../../domain/letterRuns/runItem';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { MissingFirmDetails } from '../firm/FirmDetailsPrompt';
 import { SelectionScreen } from '../monthEnd/SelectionScreen';
 import { RUN_FIRM_DETAILS, useUnfinishedRunText } from './useLetterRun';

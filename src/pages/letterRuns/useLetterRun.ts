@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useBusyAction, useConfirm } from '../../components';
 import { getRunProgress } from '../../database/queries/runItems';
 import { assertFirmDetails, listInvoiceFirmDetails } from '../../domain/documents/firmDetails';
@@ -7,6 +6,7 @@ import type { LetterRunKind } from '../../domain/letterRuns/runItem';
 import { useFirm } from '../../hooks/useFirm';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { storeRun, type RunRequests } from '../../services/letterRuns/letterRun';
 
 type RunStarter<Kind extends LetterRunKind> = (

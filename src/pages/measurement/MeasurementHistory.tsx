@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, FormGrid, Section } from '../../components';
 import { listMeasurements } from '../../database/queries/measurements';
 import type { EntityRecord } from '../../domain/entities/registry';
@@ -9,6 +8,7 @@ import { isOilOrGas } from '../../domain/measurement/combustion';
 import { getTrend } from '../../domain/measurement/history';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecord } from '../../hooks/useRecord';
+import { useTranslation } from '../../hooks/useTranslation';
 import { MeasurementList } from './MeasurementList';
 import { TrendChart } from './TrendChart';
 

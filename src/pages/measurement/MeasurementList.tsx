@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListCard, useExpandableList } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { assessRecord } from '../../domain/measurement/assess';
@@ -9,6 +8,7 @@ import { VERDICT_TONES } from '../../domain/measurement/verdictTones';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
 
 type Measurement = EntityRecord<'measurement'>;

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import AddSquare from 'iconsax-react-nativejs/dist/cjs/AddSquare';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   EmptyState,
   FlameIcon,
@@ -19,6 +18,7 @@ import { listAppliances } from '../../domain/measurement/appliances';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { AnalyzerButton } from '../analyzer/AnalyzerButton';
 import { MeasurementList } from './MeasurementList';
 import { useApplianceText } from './useApplianceText';

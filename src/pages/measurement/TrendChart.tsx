@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Row, Stack, Text, useIsNarrow } from '../../components';
 import { toLocalDate } from '../../domain/dates/calendarDate';
@@ -8,6 +7,7 @@ import { formatDigits, formatLimit } from '../../domain/measurement/formatQuanti
 import type { TrendPoint } from '../../domain/measurement/history';
 import { ASSESSED_QUANTITIES } from '../../domain/measurement/quantities';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles, spacing } from '../../theme';
 
 const MAX_BAR_HEIGHT = 64;

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarTick from 'iconsax-react-nativejs/dist/cjs/CalendarTick';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection } from '../../components';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export const MonthEndLink = memo(function MonthEndLink(): ReactElement | null {
   const { t } = useTranslation('monthEnd');

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FocusedQueries, GridScreen } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FirmDetailsPrompt } from '../firm/FirmDetailsPrompt';
 import { MONTH_END_STEPS } from './steps';
 

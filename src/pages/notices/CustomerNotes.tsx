@@ -1,9 +1,9 @@
 import MessageText from 'iconsax-react-nativejs/dist/cjs/MessageText';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import type { EntityRecord } from '../../domain/entities/registry';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface CustomerNotesProps {
   appointment: EntityRecord<'appointment'>;

@@ -1,11 +1,11 @@
 import Printer from 'iconsax-react-nativejs/dist/cjs/Printer';
 import Send2 from 'iconsax-react-nativejs/dist/cjs/Send2';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, useBusyAction } from '../../components';
 import { hasStarted } from '../../domain/calendar/timeSpan';
 import { selectPendingNotices, type NoticeDraft } from '../../domain/notices/noticeDrafts';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { printNoticeCards } from '../../services/notices/sendNotices';
 import { useSendNotices } from './useSendNotices';
 

@@ -5,7 +5,6 @@ import Home from 'iconsax-react-nativejs/dist/cjs/Home';
 import Printer from 'iconsax-react-nativejs/dist/cjs/Printer';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   ListCard,
   Text,
@@ -21,6 +20,7 @@ import { formatNoticeAddress } from '../../domain/notices/noticeText';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   emailNotices,
   printNoticeCards,

@@ -1,12 +1,12 @@
 import Printer from 'iconsax-react-nativejs/dist/cjs/Printer';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState, GridScreen } from '../../components';
 import { hasStarted } from '../../domain/calendar/timeSpan';
 import { getAddresseeKey } from '../../domain/notices/noticeState';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useRouteParams } from '../../hooks/useRouteParams';
+import { useTranslation } from '../../hooks/useTranslation';
 import { listNotices } from '../../services/notices/listNotices';
 import { NoticeButtons } from './NoticeButtons';
 import { NoticeCard } from './NoticeCard';

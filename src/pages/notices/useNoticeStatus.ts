@@ -1,12 +1,12 @@
 import Like1 from 'iconsax-react-nativejs/dist/cjs/Like1';
 import MessageText from 'iconsax-react-nativejs/dist/cjs/MessageText';
 import Warning2 from 'iconsax-react-nativejs/dist/cjs/Warning2';
-import { useTranslation } from 'react-i18next';
 import type { Status } from '../../components';
 import { getEntryState, type CalendarEntry } from '../../domain/calendar/calendarEntry';
 import { hasStarted } from '../../domain/calendar/timeSpan';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { usePlatform } from '../../hooks/usePlatform';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** Returns what the calendar says of an entry's notices and replies, in place of its state. */
 export function useNoticeStatus(): (entry: CalendarEntry) => Required<Status> | null {

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { sendPendingNotices } from '../../services/notices/sendNotices';
 
 /** Returns a function that mails or prints what the appointments' customers do not know yet. */

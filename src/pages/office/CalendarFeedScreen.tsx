@@ -2,7 +2,6 @@ import Calendar from 'iconsax-react-nativejs/dist/cjs/Calendar';
 import Export from 'iconsax-react-nativejs/dist/cjs/Export';
 import Refresh from 'iconsax-react-nativejs/dist/cjs/Refresh';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   ButtonRow,
@@ -17,6 +16,7 @@ import {
   useAction,
 } from '../../components';
 import { usePlatform } from '../../hooks/usePlatform';
+import { useTranslation } from '../../hooks/useTranslation';
 import { CodeBox } from './CodeBox';
 import { useCalendarFeed } from './useCalendarFeed';
 

@@ -2,7 +2,6 @@ import CloudCross from 'iconsax-react-nativejs/dist/cjs/CloudCross';
 import DocumentDownload from 'iconsax-react-nativejs/dist/cjs/DocumentDownload';
 import Export from 'iconsax-react-nativejs/dist/cjs/Export';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
@@ -19,6 +18,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { openDistrictArchive, shareJournal } from '../../services/office/exports';
 import { useConfirmSynced } from '../banking/useConfirmSynced';
 

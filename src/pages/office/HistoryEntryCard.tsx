@@ -3,13 +3,13 @@ import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components';
 import { getEntity, type EntityName } from '../../domain/entities/registry';
 import type { UntypedValues } from '../../domain/entities/validation';
 import type { RecordHistoryEntry } from '../../domain/office/recordHistory';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FieldComparison } from '../changes/FieldComparison';
 
 interface HistoryEntryCardProps {

@@ -1,7 +1,6 @@
 import Export from 'iconsax-react-nativejs/dist/cjs/Export';
 import Key from 'iconsax-react-nativejs/dist/cjs/Key';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { requestOfficeKey } from '../../api/officeApi';
 import {
   Banner,
@@ -16,6 +15,7 @@ import {
 } from '../../components';
 import { newOfficeKeySchema } from '../../domain/office/officeKey';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { CodeBox } from './CodeBox';
 
 interface NewKeySheetProps {

@@ -1,12 +1,12 @@
 import Key from 'iconsax-react-nativejs/dist/cjs/Key';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { requestKeyRevocation } from '../../api/officeApi';
 import { IconButton, ListCard, Text, useBusyAction, useConfirm, useToast } from '../../components';
 import type { OfficeKey } from '../../domain/office/officeKey';
 import { useFormat } from '../../hooks/useFormat';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface OfficeKeyCardProps {
   officeKey: OfficeKey;

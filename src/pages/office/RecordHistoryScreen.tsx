@@ -1,6 +1,5 @@
 import Clock from 'iconsax-react-nativejs/dist/cjs/Clock';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { fetchRecordHistory } from '../../api/officeApi';
 import {
   Banner,
@@ -19,6 +18,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useServerQuery } from '../../hooks/useServerQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { HistoryEntryCard } from './HistoryEntryCard';
 
 const INITIAL_ENTRY_COUNT = 15;

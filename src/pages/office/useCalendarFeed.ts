@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { fetchFeedStatus } from '../../api/officeApi';
 import { useBusyAction, useConfirm, useToast } from '../../components';
 import type { CalendarFeedStatus, CreatedCalendarFeed } from '../../domain/office/calendarFeed';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useServerQuery, type ServerQueryState } from '../../hooks/useServerQuery';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   loadStoredFeed,
   startCalendarFeed,

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'iconsax-react-nativejs/dist/cjs/Clock';
-import { useTranslation } from 'react-i18next';
 import type { Action } from '../../components';
 import type { EntityName } from '../../domain/entities/registry';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** The action that opens a record's history, or none for an employee. */
 export function useHistoryActions(entity: EntityName, recordId: string): Action[] {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow, CloseIcon, toggleValue } from '../../components';
 import { getUserNames } from '../../database/queries/users';
 import { DEFAULT_WORK_FILTER, type WorkFilter } from '../../domain/openWork/openWork';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { WorkFilterProps } from './useWorkFilter';
 
 /** The choices made in the filter sheet. Tapping one removes it. */

@@ -2,7 +2,6 @@ import Flag from 'iconsax-react-nativejs/dist/cjs/Flag';
 import TaskSquare from 'iconsax-react-nativejs/dist/cjs/TaskSquare';
 import User from 'iconsax-react-nativejs/dist/cjs/User';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   ChoiceField,
@@ -23,6 +22,7 @@ import {
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { StreetField } from './StreetField';
 import type { WorkFilterProps } from './useWorkFilter';
 

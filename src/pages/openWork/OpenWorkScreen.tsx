@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen, SplitView, usePaging } from '../../components';
 import { findWorkPage } from '../../database/queries/openWork';
 import { getAppointmentId, type WorkItem, type WorkKind } from '../../domain/openWork/openWork';
 import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { PropertyDetail } from '../property/PropertyDetail';
 import type { PropertyTab } from '../property/PropertyTabs';
 import { useWorkFilter, type WorkFilterProps } from './useWorkFilter';

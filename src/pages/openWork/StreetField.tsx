@@ -1,6 +1,5 @@
 import Signpost from 'iconsax-react-nativejs/dist/cjs/Signpost';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   OptionList,
   PickerField,
@@ -12,6 +11,7 @@ import { listStreets } from '../../database/queries/streets';
 import type { Street } from '../../domain/addresses/street';
 import { filterStreets } from '../../domain/addresses/streetSearch';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SearchEmptyState } from '../contacts/SearchEmptyState';
 
 interface StreetSelection {

@@ -3,10 +3,10 @@ import Calendar from 'iconsax-react-nativejs/dist/cjs/Calendar';
 import Danger from 'iconsax-react-nativejs/dist/cjs/Danger';
 import Judge from 'iconsax-react-nativejs/dist/cjs/Judge';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DetectorIcon, FlameIcon, ListCard, Text, type IconComponent } from '../../components';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import { type WorkItem, type WorkKind, type WorkStatus } from '../../domain/openWork/openWork';
+import { useTranslation } from '../../hooks/useTranslation';
 import { RecordSyncMark } from '../sync/RecordSyncMark';
 import { useWorkText } from './useWorkText';
 

@@ -1,10 +1,10 @@
 import TaskSquare from 'iconsax-react-nativejs/dist/cjs/TaskSquare';
 import Timer1 from 'iconsax-react-nativejs/dist/cjs/Timer1';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow, SummaryCard, SummaryGrid, toggleValue } from '../../components';
 import { sumCounts, WORK_KINDS, type WorkCount } from '../../domain/openWork/openWork';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { WorkFilterProps } from './useWorkFilter';
 
 /** Each count is the number of entries that tapping it lists. */

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { Status } from '../../components';
 import { toLocalDate } from '../../domain/dates/calendarDate';
 import { findMostUrgentState, isAtEndOfLife } from '../../domain/detectors/dueDates';
@@ -7,6 +6,7 @@ import { isClosedStatus, type WorkItem, type WorkStatus } from '../../domain/ope
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useDefectStatus } from '../defects/useDefectStatus';
 import { useDetectorStatus } from '../detectors/useDetectorStatus';
 import { useInstallationText } from '../installations/useInstallationText';

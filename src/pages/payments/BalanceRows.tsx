@@ -1,6 +1,6 @@
 import Decimal from 'decimal.js';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/useTranslation';
 import { AmountRow } from '../invoices/AmountRow';
 
 export function BalanceRows({ paid, balance }: { paid: string; balance: string }): ReactElement {

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, MenuRow, MenuSection, Screen } from '../../components';
 import { listCashDays } from '../../database/queries/payments';
 import { listPaymentEntries, type PaymentEntry } from '../../domain/payments/payments';
@@ -10,6 +9,7 @@ import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecord } from '../../hooks/useRecord';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { AmountRow } from '../invoices/AmountRow';
 import { NoCashState } from './NoCashState';
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GridScreen, ListCard, usePaging } from '../../components';
 import { listCashDays } from '../../database/queries/payments';
 import { listEffectiveRecords } from '../../domain/entities/voids';
@@ -8,6 +7,7 @@ import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { AmountRow } from '../invoices/AmountRow';
 import { NoCashState } from './NoCashState';
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import MoneySend from 'iconsax-react-nativejs/dist/cjs/MoneySend';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState, GridScreen, ListCard } from '../../components';
 import { listCredits } from '../../database/queries/credits';
 import { sumAmounts } from '../../domain/invoices/invoiceTotals';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { StepCard } from '../monthEnd/StepCard';
 
 export function CreditsStep(): ReactElement {

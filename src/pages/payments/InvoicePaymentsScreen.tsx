@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Decimal from 'decimal.js';
 import MoneyTick from 'iconsax-react-nativejs/dist/cjs/MoneyTick';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
@@ -21,6 +20,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { canVoidPayment, voidPayment } from '../../services/payments/payments';
 import { InvoiceDebitBanner } from '../banking/InvoiceDebitBanner';
 import { UndoIcon } from '../drawing/toolIcons';

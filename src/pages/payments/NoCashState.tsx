@@ -1,7 +1,7 @@
 import WalletMoney from 'iconsax-react-nativejs/dist/cjs/WalletMoney';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function NoCashState(): ReactElement {
   const { t } = useTranslation('payments');

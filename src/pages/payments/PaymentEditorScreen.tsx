@@ -1,9 +1,9 @@
 import Decimal from 'decimal.js';
 import { type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EditorScreen } from '../../components';
 import { negateAmount } from '../../domain/invoices/invoiceTotals';
 import { useRouteParams } from '../../hooks/useRouteParams';
+import { useTranslation } from '../../hooks/useTranslation';
 import { recordPayment } from '../../services/payments/payments';
 import { BalanceGate, type LoadedBalance } from './BalanceGate';
 import { PaymentFields } from './PaymentFields';

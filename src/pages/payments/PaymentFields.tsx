@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   FormChoiceField,
   FormDateField,
@@ -14,6 +13,7 @@ import type { PaymentMethod } from '../../domain/entities/payment';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface PaymentFieldsProps {
   isRefund: boolean;

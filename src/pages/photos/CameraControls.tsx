@@ -1,9 +1,9 @@
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconWell, Row, Touchable } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles, radii } from '../../theme';
 import { ThumbnailImage } from './PhotoThumbnail';
 

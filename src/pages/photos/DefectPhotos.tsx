@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Camera from 'iconsax-react-nativejs/dist/cjs/Camera';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, Card, ChoiceField, Section } from '../../components';
 import { listPhotos } from '../../database/queries/photos';
 import { findPropertyFile } from '../../database/queries/propertyFile';
@@ -9,6 +8,7 @@ import { INSTALLATION_KINDS } from '../../domain/entities/installation';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecord } from '../../hooks/useRecord';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useInstallationText } from '../installations/useInstallationText';
 import { PhotoGroup } from './PhotoGroup';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormGrid, Section } from '../../components';
 import { listPhotos } from '../../database/queries/photos';
 import { INSTALLATION_KINDS } from '../../domain/entities/installation';
@@ -8,6 +7,7 @@ import { listAreaPhotos } from '../../domain/photos/areaPhotos';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { usePropertyRecords } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import { INSTALLATION_ICONS } from '../installations/installationIcons';
 import { PhotoGroup } from './PhotoGroup';
 

@@ -1,7 +1,6 @@
 import Clock from 'iconsax-react-nativejs/dist/cjs/Clock';
 import RotateRight from 'iconsax-react-nativejs/dist/cjs/RotateRight';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
 import { IconButton, Screen } from '../../components';
 import type { TextMark } from '../../domain/drawing/marks';
@@ -21,6 +20,7 @@ import { useFormDraft } from '../../hooks/useFormDraft';
 import { useRecord } from '../../hooks/useRecord';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { SizedImage } from '../../ports/photos';
 import type { FormDraft } from '../../services/drafts/formDraft';
 import { renderOriginal } from '../../services/photos/photoFiles';

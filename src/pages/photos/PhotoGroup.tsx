@@ -3,7 +3,6 @@ import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import Camera from 'iconsax-react-nativejs/dist/cjs/Camera';
 import Gallery from 'iconsax-react-nativejs/dist/cjs/Gallery';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   Card,
@@ -20,6 +19,7 @@ import {
 } from '../../components';
 import type { ListedPhoto } from '../../database/queries/photos';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { addLibraryPhotos } from '../../services/photos/libraryImport';
 import type { PhotoTarget } from '../../services/photos/photos';
 import { sizes, spacing } from '../../theme';

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import More from 'iconsax-react-nativejs/dist/cjs/More';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton, useActionSheet, useConfirm, useToast } from '../../components';
 import { INSTALLATION_KINDS } from '../../domain/entities/installation';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { deletePhoto, updatePhoto } from '../../services/photos/photos';
 import { INSTALLATION_ICONS } from '../installations/installationIcons';
 

@@ -1,9 +1,9 @@
 import GallerySlash from 'iconsax-react-nativejs/dist/cjs/GallerySlash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { EmptyState, LoadingState } from '../../components';
 import { describeError } from '../../hooks/describeError';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { PhotoImage } from './useLoadedImage';
 
 /** Stands in the place of a photo that is loading or cannot be shown. */

@@ -1,12 +1,12 @@
 import Gallery from 'iconsax-react-nativejs/dist/cjs/Gallery';
 import GallerySlash from 'iconsax-react-nativejs/dist/cjs/GallerySlash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { Icon, IconWell, Touchable } from '../../components';
 import type { ListedPhoto } from '../../database/queries/photos';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles, radii, spacing } from '../../theme';
 import { UPLOAD_STATE_STYLES } from './uploadStateStyles';
 import { usePhotoImage } from './usePhotoImage';

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Row, Screen, SegmentedControl, StatusPill } from '../../components';
 import { findPhoto, type ListedPhoto } from '../../database/queries/photos';
@@ -9,6 +8,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
+import { useTranslation } from '../../hooks/useTranslation';
 import { sizes, spacing } from '../../theme';
 import { DarkTheme, MediaScreen } from '../drawing/MediaScreen';
 import { useHasUnsavedEdits } from '../drawing/useEditHistory';

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAction, useToast } from '../../components';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { recoverPhotos } from '../../services/photos/libraryImport';
 
 /** At launch, finishes adding the photos that the app's termination interrupted. */

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, Button, Card, PeriodFields, Section, useFormField } from '../../components';
 import { listCalendarEntries } from '../../database/queries/appointments';
 import { getPeriodSpan } from '../../domain/calendar/timeSpan';
@@ -11,6 +10,7 @@ import type { Period } from '../../domain/dates/period';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** Edits the form's `leavePeriods`. The newest entry stands first. */
 export function LeaveSection({ userId }: { userId: string }): ReactElement {

@@ -1,5 +1,4 @@
 import { memo, useDeferredValue, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   ChipChoice,
   DateField,
@@ -14,6 +13,7 @@ import { WALKING_ORDERS } from '../../domain/planning/walkingOrder';
 import { useFormat } from '../../hooks/useFormat';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useDayOffText } from '../calendar/useDayOffText';
 import { getPlanPeriod, PLAN_LENGTHS, type PlanLength, type PlanValues } from './planValues';
 import { StreetsField } from './StreetsField';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
 import { formatPeriod } from '../../domain/dates/period';
 import type { StreetPlan } from '../../domain/planning/streetPlan';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../hooks/useTranslation';
 import { LoanHint } from '../district/LoanHint';
 import { ShortNoticeBanner } from '../statutoryChecks/ShortNoticeBanner';
 import { FederalStatePrompt } from './FederalStatePrompt';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CardSegment, CheckRow, SectionHeading } from '../../components';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import type { HouseOverride } from '../../domain/planning/streetPlan';
@@ -7,6 +6,7 @@ import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { usePreferredWindowText } from '../calendar/usePreferredWindowText';
 import type { PlanHeadingItem, PlanHouseItem, PlanItem } from './planItems';
 

@@ -1,6 +1,5 @@
 import Signpost from 'iconsax-react-nativejs/dist/cjs/Signpost';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState, ListScreen, Screen, useDraftAutosave } from '../../components';
 import {
   listUserSchedules,
@@ -14,6 +13,7 @@ import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { FormDraft } from '../../services/drafts/formDraft';
 import { PlanFields } from './PlanFields';
 import { PlanHints } from './PlanHints';

@@ -1,10 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import CalendarAdd from 'iconsax-react-nativejs/dist/cjs/CalendarAdd';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, useBusyAction, useToast } from '../../components';
 import type { StreetPlan } from '../../domain/planning/streetPlan';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { FormDraft } from '../../services/drafts/formDraft';
 import { savePlannedStops } from '../../services/planning/streetPlan';
 import type { PlanValues } from './planValues';

@@ -1,7 +1,6 @@
 import Repeat from 'iconsax-react-nativejs/dist/cjs/Repeat';
 import Signpost from 'iconsax-react-nativejs/dist/cjs/Signpost';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   Chip,
@@ -21,6 +20,7 @@ import type { Period } from '../../domain/dates/period';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SearchEmptyState } from '../contacts/SearchEmptyState';
 import { useWorkCountsText } from './useWorkCountsText';
 

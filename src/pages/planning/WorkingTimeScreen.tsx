@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   buildFormValues,
   EditorScreen,
@@ -19,6 +18,7 @@ import { workingTime } from '../../domain/entities/workingTime';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecord } from '../../hooks/useRecord';
 import { useRouteParams } from '../../hooks/useRouteParams';
+import { useTranslation } from '../../hooks/useTranslation';
 import { i18n } from '../../i18n/i18n';
 import { saveWorkingTime } from '../../services/planning/workingTime';
 import { useWeekdayLabel } from '../calendar/usePreferredWindowText';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { WORK_STATES, type WorkCounts } from '../../domain/planning/yearOverview';
 import { joinDetails } from '../../domain/text/joinDetails';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** `12 due · 3 planned`. The words are translated once, because a district has many streets. */
 export function useWorkCountsText(): (counts: WorkCounts) => string {

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Calendar from 'iconsax-react-nativejs/dist/cjs/Calendar';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MenuRow } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { getEntryState } from '../../domain/calendar/calendarEntry';
@@ -13,6 +12,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ENTRY_STYLES, useEntryLabels } from '../calendar/useEntryLabels';
 
 interface AppointmentRowProps {

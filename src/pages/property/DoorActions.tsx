@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import ReceiptText from 'iconsax-react-nativejs/dist/cjs/ReceiptText';
 import Speedometer from 'iconsax-react-nativejs/dist/cjs/Speedometer';
 import { memo, useContext, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, ColumnWidthContext } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface DoorActionsProps {
   propertyId: string;

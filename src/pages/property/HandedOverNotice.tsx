@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
 import { hasDeferredRemovals } from '../../database/sync/deferredRemovals';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** Says that the user has lost the property or its appointment during their visit. */
 export function HandedOverNotice({ propertyId }: { propertyId: string }): ReactElement | null {

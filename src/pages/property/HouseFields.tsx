@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   FlameIcon,
   FormChoiceField,
@@ -19,6 +18,7 @@ import { property } from '../../domain/entities/property';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { PreferredWindowField } from '../calendar/PreferredWindowField';
 
 export const houseSchema = pickSchema(property.fields, [

@@ -1,5 +1,5 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
-import { useLayout, useRendersOffscreen } from '../../components';
+import { memo, type ReactElement } from 'react';
+import { BelowViewport } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { ContactsSection } from '../contacts/ContactsSection';
 import { DecreeSummary } from '../decrees/DecreeSummary';
@@ -16,14 +16,12 @@ interface HouseFileTabProps {
 }
 
 export function HouseFileTab({ file, appointmentId }: HouseFileTabProps): ReactElement {
-  const { isWide } = useLayout();
-  // `RecordSections` starts below a phone's viewport, and near the end of a tablet's.
-  const showsRecords = useRendersOffscreen() || isWide;
-  const deferredFile = useDeferredValue(showsRecords ? file : null, null);
   return (
     <>
       <HouseSection file={file} />
-      {deferredFile && <RecordSections file={deferredFile} appointmentId={appointmentId} />}
+      <BelowViewport>
+        <RecordSections file={file} appointmentId={appointmentId} />
+      </BelowViewport>
     </>
   );
 }

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import { memo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceSheet, MenuRow, MenuSection, useAction } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { formatAddress } from '../../domain/addresses/addressFormat';
 import type { HeatSource } from '../../domain/entities/property';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { updateProperty } from '../../services/property/properties';
 import { usePreferredWindowText } from '../calendar/usePreferredWindowText';
 import { TransferSheet } from '../district/TransferSheet';

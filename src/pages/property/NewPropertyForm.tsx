@@ -1,7 +1,6 @@
 import Call from 'iconsax-react-nativejs/dist/cjs/Call';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   buildFormValues,
   EditorScreen,
@@ -10,6 +9,7 @@ import {
   useFieldProps,
 } from '../../components';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createProperty } from '../../services/property/properties';
 import { personSchema, propertyAddressSchema } from '../contacts/addressSchemas';
 import { PropertyAddressFields } from '../contacts/PropertyAddressFields';

@@ -1,10 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { buildFormValues, EditorScreen } from '../../components';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useRouteParams } from '../../hooks/useRouteParams';
+import { useTranslation } from '../../hooks/useTranslation';
 import { updateProperty } from '../../services/property/properties';
 import { HouseFields, houseSchema } from './HouseFields';
 import { NewPropertyForm } from './NewPropertyForm';

@@ -1,11 +1,11 @@
 import Lock from 'iconsax-react-nativejs/dist/cjs/Lock';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen } from '../../components';
 import { findPropertyFile, type PropertyFile } from '../../database/queries/propertyFile';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useVisitPresence } from './useVisitPresence';
 
 interface PropertyFileGateProps {

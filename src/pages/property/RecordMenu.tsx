@@ -1,9 +1,9 @@
 import More from 'iconsax-react-nativejs/dist/cjs/More';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton, useAction, useActionSheet, useToast, type Action } from '../../components';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { hasExpectedAppointment } from '../../services/notices/listNotices';
 import {
   checkPropertyDeletable,

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import {
   buildFormValues,
@@ -18,6 +17,7 @@ import { unit as unitEntity } from '../../domain/entities/unit';
 import { incrementLabel } from '../../domain/text/numberedLabel';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createUnits, updateUnit } from '../../services/property/units';
 import { ContactsSection } from '../contacts/ContactsSection';
 import { DeletedRecordScreen, PropertyFileGate } from './PropertyFileGate';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormChoiceField, useFieldProps } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function UnitField({ units }: { units: readonly EntityRecord<'unit'>[] }): ReactElement {
   const { t } = useTranslation('property');

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection, Section, useExpandableList } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function UnitsSection({ file }: { file: PropertyFile }): ReactElement {
   const { t } = useTranslation('property');

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { requestRestoration } from '../../api/recordArchiveApi';
 import { Button, ListCard, Text, useBusyAction, useToast } from '../../components';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
@@ -9,6 +8,7 @@ import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useCountsText } from './useCountsText';
 
 interface ArchiveEntryCardProps {

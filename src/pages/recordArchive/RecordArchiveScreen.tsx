@@ -1,6 +1,5 @@
 import Archive from 'iconsax-react-nativejs/dist/cjs/Archive';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { fetchArchivePage } from '../../api/recordArchiveApi';
 import {
   Banner,
@@ -14,6 +13,7 @@ import {
 import { MAX_ARCHIVE_ENTRIES } from '../../domain/recordArchive/recordArchive';
 import { useLastDefined } from '../../hooks/useLastDefined';
 import { useServerQuery } from '../../hooks/useServerQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ArchiveEntryCard } from './ArchiveEntryCard';
 
 export function RecordArchiveScreen(): ReactElement {

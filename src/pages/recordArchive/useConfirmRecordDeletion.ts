@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { useConfirmDeletion } from '../../components';
 import { countDependents } from '../../database/queries/dependents';
 import { getRecord } from '../../database/queries/records';
@@ -6,6 +5,7 @@ import { isArchivedEntity } from '../../domain/recordArchive/recordArchive';
 import type { RecordReference } from '../../domain/sync/protocol';
 import { getPropertyId } from '../../domain/sync/recordValues';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useCountsText } from './useCountsText';
 
 /** Asks before a deletion. For a record of the register it names all that goes to the archive. */

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { RecordCounts } from '../../domain/recordArchive/recordArchive';
+import { useTranslation } from '../../hooks/useTranslation';
 
 const COUNTED_ENTITIES = [
   'contact',

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CardSegment, Row, Section, Text } from '../../components';
 import type { EntryText, SectionText } from '../../domain/register/bookText';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles, spacing } from '../../theme';
 
 export type BookRowItem = { key: string } & (

@@ -1,11 +1,11 @@
 import DocumentDownload from 'iconsax-react-nativejs/dist/cjs/DocumentDownload';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, useBusyAction, useConfirm } from '../../components';
 import { getSyncCounts } from '../../database/sync/statusQueries';
 import type { ArchiveRequest } from '../../domain/office/archiveLink';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { openArchive } from '../../services/office/exports';
 
 interface DownloadButtonProps {

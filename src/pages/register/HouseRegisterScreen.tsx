@@ -1,6 +1,5 @@
 import Book from 'iconsax-react-nativejs/dist/cjs/Book';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, EmptyState, ListScreen } from '../../components';
 import { formatAddress } from '../../domain/addresses/addressFormat';
 import { createBookDescriber } from '../../domain/register/bookText';
@@ -8,6 +7,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useRecord } from '../../hooks/useRecord';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { writeRegisterCsvs, writeRegisterPdfs } from '../../services/register/registerFiles';
 import { BookRow, listBookRows } from './BookRow';
 import { JobProgress } from './JobProgress';

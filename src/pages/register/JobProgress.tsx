@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, ProgressBar, Row, Stack, Text } from '../../components';
 import { describeError } from '../../hooks/describeError';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { JobState } from './useJob';
 
 /** The progress of a running job, or why it failed. */

@@ -1,9 +1,9 @@
 import Export from 'iconsax-react-nativejs/dist/cjs/Export';
 import Printer from 'iconsax-react-nativejs/dist/cjs/Printer';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, Button, ButtonRow, ListCard, Sheet, useAction } from '../../components';
 import { usePlatform } from '../../hooks/usePlatform';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { RegisterFile } from '../../services/register/registerFiles';
 import { JobProgress } from './JobProgress';
 import { useJob, type Job } from './useJob';

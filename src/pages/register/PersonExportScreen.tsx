@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, Card, Text } from '../../components';
 import { listSameNameContacts, type SameNameContact } from '../../database/queries/register';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
+import { useTranslation } from '../../hooks/useTranslation';
 import { OfflineBanner } from '../banking/OfflineBanner';
 import { SelectionScreen } from '../monthEnd/SelectionScreen';
 import { useSelection, type SelectionRules } from '../monthEnd/useSelection';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import ShieldTick from 'iconsax-react-nativejs/dist/cjs/ShieldTick';
 import { useCallback, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState, GridScreen, ListCard } from '../../components';
 import type { ProgressListener } from '../../domain/register/yearBook';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createYearReader, listChangedHouses } from '../../services/register/registerSource';
 import { JobProgress } from './JobProgress';
 import { useJob } from './useJob';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, Card, Text } from '../../components';
 import { listAttachments, type Attachment } from '../../database/queries/register';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { OfflineBanner } from '../banking/OfflineBanner';
 import { SelectionScreen } from '../monthEnd/SelectionScreen';
 import { useSelection, type SelectionRules } from '../monthEnd/useSelection';

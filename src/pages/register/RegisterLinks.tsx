@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import Book from 'iconsax-react-nativejs/dist/cjs/Book';
 import SecurityUser from 'iconsax-react-nativejs/dist/cjs/SecurityUser';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection, type Action } from '../../components';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function RegisterMenuRow(): ReactElement {
   const { t } = useTranslation('register');

@@ -6,7 +6,6 @@ import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import Grid1 from 'iconsax-react-nativejs/dist/cjs/Grid1';
 import Lock from 'iconsax-react-nativejs/dist/cjs/Lock';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
@@ -19,6 +18,7 @@ import {
 import { hasWorkInYear } from '../../database/queries/register';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { closeYear } from '../../services/register/closeYear';
 import {
   writeRegisterCsvs,

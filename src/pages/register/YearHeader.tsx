@@ -1,8 +1,8 @@
 import Lock from 'iconsax-react-nativejs/dist/cjs/Lock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, MenuSection, Stack, Stepper } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { YearChoice } from './useYearChoice';
 
 /** Selects the year, and says whether it is closed. */

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../components';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { assessClosingRisks } from '../../services/register/closeYear';
 
 /** Returns a function that syncs, and asks whether to close with what the device may still lack. */

@@ -1,10 +1,10 @@
 import Smallcaps from 'iconsax-react-nativejs/dist/cjs/Smallcaps';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PickerField, Sheet, Stepper } from '../../components';
 import { DISPLAY_SCALE } from '../../domain/settings/settings';
 import { useFormat } from '../../hooks/useFormat';
 import { useSettings } from '../../hooks/useSettings';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** A new scale moves everything on the screen, so the stepper stands at a sheet's bottom edge. */
 export function DisplayScaleField(): ReactElement {

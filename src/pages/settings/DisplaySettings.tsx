@@ -1,8 +1,8 @@
 import LanguageSquare from 'iconsax-react-nativejs/dist/cjs/LanguageSquare';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceField, FormSection } from '../../components';
 import { useSettings } from '../../hooks/useSettings';
+import { useTranslation } from '../../hooks/useTranslation';
 import { DisplayScaleField } from './DisplayScaleField';
 
 export function DisplaySettings(): ReactElement {

@@ -11,8 +11,8 @@ import DocumentUpload from 'iconsax-react-nativejs/dist/cjs/DocumentUpload';
 import Key from 'iconsax-react-nativejs/dist/cjs/Key';
 import People from 'iconsax-react-nativejs/dist/cjs/People';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function MasterSettings(): ReactElement {
   const { t } = useTranslation(['settings', 'planning', 'defects', 'enforcement', 'recordArchive']);

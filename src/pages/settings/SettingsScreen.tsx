@@ -1,10 +1,19 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Button, Columns, ListCard, Logo, Screen, Text, useIsNarrow } from '../../components';
+import {
+  BelowViewport,
+  Button,
+  Columns,
+  ListCard,
+  Logo,
+  Screen,
+  Text,
+  useIsNarrow,
+} from '../../components';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { AccountSettings } from '../account/AccountSettings';
 import { usePrivacyPolicyLink } from '../account/usePrivacyPolicyLink';
 import { AnalyzerSettings } from '../analyzer/AnalyzerSettings';
@@ -23,7 +32,7 @@ export function SettingsScreen(): ReactElement {
   const district = useRecord('district', user.districtId);
 
   return (
-    <Screen title={t('title')}>
+    <Screen title={t('title')} isLoading={district === undefined}>
       <ListCard
         leading={!isNarrow && <Logo size={48} />}
         caption={joinDetails([getValueLabel('userRole', user.role), district?.name])}
@@ -35,22 +44,28 @@ export function SettingsScreen(): ReactElement {
           <>
             <SyncSettings />
             <AnalyzerSettings />
-            {user.role === 'master' && <MasterSettings />}
+            {user.role === 'master' && (
+              <BelowViewport>
+                <MasterSettings />
+              </BelowViewport>
+            )}
           </>
         }
         right={
-          <>
+          <BelowViewport>
             <FirmSettingsMenu />
             <DisplaySettings />
             <StorageSettings />
             <AccountSettings />
-          </>
+          </BelowViewport>
         }
       />
-      {privacyPolicyLink && <Button {...privacyPolicyLink} variant="plain" isCompact />}
-      <Text variant="small" color="secondaryText" align="center">
-        {t('version', { version: platform.deviceInfo.appVersion, deviceNumber: device.number })}
-      </Text>
+      <BelowViewport>
+        {privacyPolicyLink && <Button {...privacyPolicyLink} variant="plain" isCompact />}
+        <Text variant="small" color="secondaryText" align="center">
+          {t('version', { version: platform.deviceInfo.appVersion, deviceNumber: device.number })}
+        </Text>
+      </BelowViewport>
     </Screen>
   );
 }

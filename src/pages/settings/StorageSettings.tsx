@@ -1,12 +1,12 @@
 import Driver from 'iconsax-react-nativejs/dist/cjs/Driver';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceField, FormSection, ProgressBar, Stack, Text, useAction } from '../../components';
 import { getStorageUsage } from '../../database/queries/storageUsage';
 import { GIGABYTE, MEGABYTE, STORAGE_BUDGETS } from '../../domain/files/storagePolicy';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { changeStorageBudget } from '../../services/sync/freeStorage';
 
 export function StorageSettings(): ReactElement | null {

@@ -1,11 +1,11 @@
 import Eraser from 'iconsax-react-nativejs/dist/cjs/Eraser';
 import Refresh2 from 'iconsax-react-nativejs/dist/cjs/Refresh2';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import {
+  BusyButton,
   Button,
   CheckIcon,
   CloseIcon,
@@ -15,10 +15,10 @@ import {
   Stack,
   Text,
   TextField,
-  useBusyAction,
 } from '../../components';
 import type { Point } from '../../domain/drawing/geometry';
 import { buildSignaturePath, isSignature } from '../../domain/drawing/signaturePath';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles, spacing } from '../../theme';
 import { SigningArea } from './SigningArea';
 
@@ -59,10 +59,6 @@ function SignatureForm({
   const [isTurned, setIsTurned] = useState(false);
   const trimmedName = name.trim();
 
-  const [acceptSignature, isAccepting] = useBusyAction(() =>
-    onAccept({ signerName: trimmedName, svgPath: buildSignaturePath(strokes) }),
-  );
-
   function clearStrokes(): void {
     setStrokes([]);
     setClearCount(clearCount + 1);
@@ -82,13 +78,12 @@ function SignatureForm({
         label={t(isTurned ? 'turnBack' : 'turn')}
         onPress={turnPad}
       />
-      <Button
+      <BusyButton
         label={t('accept')}
         icon={CheckIcon}
         isCompact={isLandscape}
         isDisabled={!trimmedName || !isSignature(strokes)}
-        isBusy={isAccepting}
-        onPress={acceptSignature}
+        onPress={() => onAccept({ signerName: trimmedName, svgPath: buildSignaturePath(strokes) })}
       />
     </Stack>
   );

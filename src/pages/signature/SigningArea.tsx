@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Text } from '../../components';
@@ -7,6 +6,7 @@ import type { Point } from '../../domain/drawing/geometry';
 import { fitStrokes } from '../../domain/drawing/signaturePath';
 import { buildStrokePath } from '../../domain/drawing/strokePath';
 import { usePlatform } from '../../hooks/usePlatform';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles, radii, spacing, useTheme } from '../../theme';
 
 const STROKE_WIDTH = 3;

@@ -3,7 +3,6 @@ import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import Export from 'iconsax-react-nativejs/dist/cjs/Export';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   IconButton,
@@ -24,6 +23,7 @@ import {
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { listSketchPaths, saveSketchChanges } from '../../services/sketch/roofSketch';
 import { radii, sizes, spacing } from '../../theme';
 import { PAPER_COLOR } from '../drawing/ink';

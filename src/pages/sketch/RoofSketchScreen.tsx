@@ -1,6 +1,5 @@
 import Export from 'iconsax-react-nativejs/dist/cjs/Export';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton, Screen } from '../../components';
 import {
   computeSketchChanges,
@@ -17,6 +16,7 @@ import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { FormDraft } from '../../services/drafts/formDraft';
 import { listSketchPaths, saveSketchChanges } from '../../services/sketch/roofSketch';
 import { DrawingEditor } from '../drawing/DrawingEditor';

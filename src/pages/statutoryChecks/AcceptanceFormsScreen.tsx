@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AddButton, Banner, EmptyState, GridScreen, ListCard } from '../../components';
 import { listAcceptanceForms } from '../../database/queries/statutoryChecks';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import { CHECK_ICONS } from './checkIcons';
 
 export function AcceptanceFormsScreen(): ReactElement {

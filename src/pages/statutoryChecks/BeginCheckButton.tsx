@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
 import type { StatutoryTask } from '../../domain/statutoryChecks/statutoryTasks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { CHECK_ICONS } from './checkIcons';
 import { useCanPerformCheck } from './useCanPerformCheck';
 

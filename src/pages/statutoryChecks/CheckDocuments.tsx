@@ -1,7 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Banner,
   IconButton,
@@ -25,6 +24,7 @@ import type { StatutoryCheck } from '../../domain/statutoryChecks/surveyHistory'
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { FormDraft } from '../../services/drafts/formDraft';
 import { voidCheck } from '../../services/statutoryChecks/recordCheck';
 import { PendingMatters } from '../enforcement/PendingMatters';

@@ -3,7 +3,6 @@ import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import Flash from 'iconsax-react-nativejs/dist/cjs/Flash';
 import Stickynote from 'iconsax-react-nativejs/dist/cjs/Stickynote';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   FormDateField,
   FormSection,
@@ -20,6 +19,7 @@ import {
   listEnergyLawResults,
   type CheckedHouse,
 } from '../../domain/statutoryChecks/checkFindings';
+import { useTranslation } from '../../hooks/useTranslation';
 import { DefectList } from '../defects/DefectList';
 import type { CheckValues } from './checkForm';
 import { ValueSheet } from './ValueSheet';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Banner,
   FormChoiceField,
@@ -16,6 +15,7 @@ import {
   type SurveyStart,
 } from '../../domain/statutoryChecks/surveyHistory';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { CheckValues } from './checkForm';
 
 interface CheckHeadProps {

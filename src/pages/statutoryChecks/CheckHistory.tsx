@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Section, Text, useActionSheet, useExpandableList } from '../../components';
 import {
   listChecksLackingDecree,
@@ -11,6 +10,7 @@ import { CHECK_KINDS, type CheckKind } from '../../domain/entities/statutoryChec
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { CheckCard } from './CheckCard';
 import { CHECK_ICONS } from './checkIcons';
 import { useCanPerformCheck } from './useCanPerformCheck';

@@ -1,7 +1,6 @@
 import { useFormikContext } from 'formik';
 import TaskSquare from 'iconsax-react-nativejs/dist/cjs/TaskSquare';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   CheckIcon,
@@ -21,6 +20,7 @@ import {
   type CheckedHouse,
 } from '../../domain/statutoryChecks/checkFindings';
 import { listCheckStops } from '../../domain/statutoryChecks/checkStops';
+import { useTranslation } from '../../hooks/useTranslation';
 import { CheckFoot } from './CheckFoot';
 import type { CheckValues } from './checkForm';
 import { CheckHead } from './CheckHead';

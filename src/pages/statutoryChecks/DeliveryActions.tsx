@@ -2,7 +2,6 @@ import Printer from 'iconsax-react-nativejs/dist/cjs/Printer';
 import Send2 from 'iconsax-react-nativejs/dist/cjs/Send2';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, useActionSheet, useBusyAction, useToast } from '../../components';
 import { findSweepSignature } from '../../database/queries/sweepSignature';
 import type { DocumentReference } from '../../domain/entities/email';
@@ -15,6 +14,7 @@ import {
 } from '../../domain/statutoryChecks/documentPlan';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { writeDocuments } from '../../services/documents/documentTransaction';
 import { printDocuments } from '../../services/documents/printJob';
 import { queueForAddressees } from '../../services/mail/queueEmail';

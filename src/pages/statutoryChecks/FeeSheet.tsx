@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ChoiceField, Sheet, Stack, Stepper, Text } from '../../components';
 import { calculateFeeLines, formatFeeFactors, formatFeeRate } from '../../domain/fees/feeLines';
 import { getRateUnit, listBillableRows, type FeeTable } from '../../domain/fees/feeTable';
@@ -7,6 +6,7 @@ import type { CheckFile } from '../../domain/statutoryChecks/checkFile';
 import type { FeeProposal } from '../../domain/statutoryChecks/documentPlan';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useFeeText } from './useFeeText';
 
 const MAX_QUANTITY = 9999;

@@ -4,7 +4,6 @@ import Drop from 'iconsax-react-nativejs/dist/cjs/Drop';
 import More from 'iconsax-react-nativejs/dist/cjs/More';
 import Slash from 'iconsax-react-nativejs/dist/cjs/Slash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Chip,
   ChipRow,
@@ -27,6 +26,7 @@ import { CHECK_RESULT_TONES } from '../../domain/statutoryChecks/checkResult';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import { INSTALLATION_ICONS } from '../installations/installationIcons';
 import { useInstallationText } from '../installations/useInstallationText';
 import type { CheckValues } from './checkForm';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormNumberField, FormTextField, useFormValues } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { requiredTextSchema } from '../../domain/entities/schemas';
@@ -9,6 +8,7 @@ import {
   listOpenDefects,
   MOISTURE_LIMIT_PCT,
 } from '../../domain/statutoryChecks/checkFindings';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useInstallationText } from '../installations/useInstallationText';
 import type { CheckValues } from './checkForm';
 import { useCheckMarks } from './useCheckMarks';

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import UserAdd from 'iconsax-react-nativejs/dist/cjs/UserAdd';
 import UserTick from 'iconsax-react-nativejs/dist/cjs/UserTick';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, useActionSheet } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { isBlockOfFlats } from '../../domain/visits/visitHistory';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { updateContact } from '../../services/contacts/contacts';
 
 /** Asks who owns the house. Its operator often does. */

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
 import { loadSurveyHistory } from '../../database/queries/statutoryChecks';
 import {
@@ -7,6 +6,7 @@ import {
   type PlannedCheck,
 } from '../../domain/statutoryChecks/plannedBreaches';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { EarlySurveyBanner } from './CheckHead';
 import { ShortNoticeBanner } from './ShortNoticeBanner';
 

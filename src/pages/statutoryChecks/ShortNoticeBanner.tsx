@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
 import { isSurveyNoticeShort } from '../../domain/statutoryChecks/surveyNotice';
 import { useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { CardWarning } from '../monthEnd/CardWarning';
 
 interface ShortNoticeBannerProps {

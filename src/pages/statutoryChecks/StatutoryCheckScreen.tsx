@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
@@ -11,6 +10,7 @@ import { useFormDraft } from '../../hooks/useFormDraft';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { loadCheckFile } from '../../services/statutoryChecks/loadCheckFile';
 import { PropertyFileGate } from '../property/PropertyFileGate';
 import { useNextStop } from '../visits/useNextStop';

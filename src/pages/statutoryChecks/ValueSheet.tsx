@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import { Form, Sheet, SubmitButton, useForm } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface ValueSheetProps<Value> {
   title: string;

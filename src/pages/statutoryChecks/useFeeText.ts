@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { calculateFeeLines, sumFeeUnits } from '../../domain/fees/feeLines';
 import type { FeeTable } from '../../domain/fees/feeTable';
 import { calculateTotals } from '../../domain/invoices/invoiceTotals';
 import type { FeeProposal } from '../../domain/statutoryChecks/documentPlan';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** `€51.38 net · 36.7 AW`. */
 export function useFeeText(feeTable: FeeTable): (fee: FeeProposal) => string {

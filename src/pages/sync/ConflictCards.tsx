@@ -1,11 +1,11 @@
 import Warning2 from 'iconsax-react-nativejs/dist/cjs/Warning2';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, useAction } from '../../components';
 import type { CurrentConflict } from '../../database/sync/conflicts';
 import type { QueuedOperation } from '../../database/sync/syncTables';
 import { useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   applyOperationAgain,
   discardOperation,

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, Button, ButtonRow, useAction, useBusyAction, useToast } from '../../components';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import type { DocumentReference } from '../../domain/entities/email';
@@ -10,6 +9,7 @@ import { isDelivered } from '../../domain/mail/delivery';
 import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { storeRedelivery } from '../../services/letterRuns/letterRun';
 import { dismissFailedEmail, renewAttachments } from '../../services/mail/failedEmails';
 import { EmailSheet } from '../documents/EmailSheet';

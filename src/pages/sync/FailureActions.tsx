@@ -1,7 +1,6 @@
 import Refresh from 'iconsax-react-nativejs/dist/cjs/Refresh';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
@@ -16,6 +15,7 @@ import type { QueueStatus } from '../../database/sync/statusQueries';
 import { AppError } from '../../domain/errors/appError';
 import { MAX_FILE_MEGABYTES } from '../../domain/limits';
 import { describeError } from '../../hooks/describeError';
+import { useTranslation } from '../../hooks/useTranslation';
 
 // The queue stores an error's code without its params.
 const ERROR_PARAMS = { maxMegabytes: MAX_FILE_MEGABYTES };

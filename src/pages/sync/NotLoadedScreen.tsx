@@ -1,7 +1,7 @@
 import Timer1 from 'iconsax-react-nativejs/dist/cjs/Timer1';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SyncBanner } from './SyncBanner';
 
 /** Takes the place of a screen whose records the first sync has not brought yet. */

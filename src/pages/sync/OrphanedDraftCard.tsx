@@ -1,10 +1,10 @@
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import Warning2 from 'iconsax-react-nativejs/dist/cjs/Warning2';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, Text } from '../../components';
 import type { OrphanedDraft } from '../../database/sync/orphanedDrafts';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { discardOrphanedDraft } from '../../services/sync/syncActions';
 import { useFieldText } from '../changes/useFieldText';
 import { ChangeCard } from './ChangeCard';

@@ -2,10 +2,10 @@ import Danger from 'iconsax-react-nativejs/dist/cjs/Danger';
 import DocumentUpload from 'iconsax-react-nativejs/dist/cjs/DocumentUpload';
 import Timer1 from 'iconsax-react-nativejs/dist/cjs/Timer1';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { QueueStatus } from '../../database/sync/statusQueries';
 import type { QueuedOperation, QueuedUpload } from '../../database/sync/syncTables';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   discardOperation,
   discardUpload,

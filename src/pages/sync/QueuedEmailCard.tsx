@@ -1,10 +1,10 @@
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ListCard, useAction, useToast } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { useFormat } from '../../hooks/useFormat';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { withdrawEmail } from '../../services/mail/emailWithdrawal';
 
 export function QueuedEmailCard({ email }: { email: EntityRecord<'email'> }): ReactElement {

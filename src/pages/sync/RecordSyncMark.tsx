@@ -1,12 +1,16 @@
 import Danger from 'iconsax-react-nativejs/dist/cjs/Danger';
 import Timer1 from 'iconsax-react-nativejs/dist/cjs/Timer1';
 import Warning2 from 'iconsax-react-nativejs/dist/cjs/Warning2';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { createContext, memo, useContext, type PropsWithChildren, type ReactElement } from 'react';
 import { Icon, Row, Text } from '../../components';
-import { listRecordSyncStates } from '../../database/sync/statusQueries';
+import {
+  listRecordSyncStates,
+  pickSyncState,
+  type RecordSyncStates,
+} from '../../database/sync/statusQueries';
 import type { RecordReference } from '../../domain/sync/protocol';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 
 const MARK_STYLES = {
   pending: { icon: Timer1, color: 'secondaryText' },
@@ -14,13 +18,26 @@ const MARK_STYLES = {
   flagged: { icon: Warning2, color: 'warning' },
 } as const;
 
+const NO_STATES: RecordSyncStates = {};
+const SyncStatesContext = createContext(NO_STATES);
+
+/** Loads the states once for all marks, so that a row has its mark at its first render. */
+export function SyncStatesProvider({ children }: PropsWithChildren): ReactElement {
+  const states = useLocalQuery(listRecordSyncStates) ?? NO_STATES;
+  return <SyncStatesContext value={states}>{children}</SyncStatesContext>;
+}
+
 /** Marks a record that is unsent, failed or in conflict. Shows nothing for a synced one. */
-export function RecordSyncMark({ entity, recordId }: RecordReference): ReactElement | null {
-  const state = useLocalQuery(listRecordSyncStates, entity)?.[recordId] ?? 'synced';
+export function RecordSyncMark(record: RecordReference): ReactElement | null {
+  const state = pickSyncState(useContext(SyncStatesContext), record);
   return state === 'synced' ? null : <StateMark state={state} />;
 }
 
-function StateMark({ state }: { state: keyof typeof MARK_STYLES }): ReactElement {
+const StateMark = memo(function StateMark({
+  state,
+}: {
+  state: keyof typeof MARK_STYLES;
+}): ReactElement {
   const { t } = useTranslation('sync');
   const { icon, color } = MARK_STYLES[state];
   return (
@@ -31,4 +48,4 @@ function StateMark({ state }: { state: keyof typeof MARK_STYLES }): ReactElement
       </Text>
     </Row>
   );
-}
+});

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Flag from 'iconsax-react-nativejs/dist/cjs/Flag';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, useAction } from '../../components';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import { isEntityName, type EntityRecord } from '../../domain/entities/registry';
 import { useRecord } from '../../hooks/useRecord';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { applyFlaggedEdit, markFlagReviewed } from '../../services/sync/syncActions';
 import { FieldComparison } from '../changes/FieldComparison';
 import { ChangeCard } from './ChangeCard';

@@ -1,11 +1,11 @@
 import Refresh from 'iconsax-react-nativejs/dist/cjs/Refresh';
 import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, ListScreen, Section, usePaging } from '../../components';
 import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { MergeConflictCard, SupersededCard } from './ConflictCards';
 import { FailedEmailCard } from './FailedEmailCard';
 import { OrphanedDraftCard } from './OrphanedDraftCard';

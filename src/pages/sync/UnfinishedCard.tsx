@@ -2,8 +2,8 @@ import DocumentDownload from 'iconsax-react-nativejs/dist/cjs/DocumentDownload';
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { UnfinishedKind } from './syncSummary';
 
 const ICONS = { pendingPdfs: DocumentText, emailsAtServer: Sms, missingFiles: DocumentDownload };

@@ -1,12 +1,12 @@
 import Clock from 'iconsax-react-nativejs/dist/cjs/Clock';
 import moment from 'moment';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement } from 'react';
 import { Banner } from '../../components';
 import { useClockOffset } from '../../hooks/useClockOffset';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useTranslation } from '../../hooks/useTranslation';
 
-export function WrongClockBanner(): ReactElement | null {
+export const WrongClockBanner = memo(function WrongClockBanner(): ReactElement | null {
   const { t } = useTranslation('sync');
   const language = useLanguage();
   const offsetMs = useClockOffset();
@@ -21,4 +21,4 @@ export function WrongClockBanner(): ReactElement | null {
       message={t('wrongClock.message', { duration })}
     />
   );
-}
+});

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { toLocalDate } from '../../domain/dates/calendarDate';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function useLastSyncText(): string | null {
   const { t } = useTranslation('sync');

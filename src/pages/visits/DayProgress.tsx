@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProgressRail, Row, Text, Touchable } from '../../components';
 import {
@@ -7,6 +6,7 @@ import {
   getEntryState,
   type CalendarEntry,
 } from '../../domain/calendar/calendarEntry';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createStyles, radii, spacing } from '../../theme';
 import { useEntryLabels } from '../calendar/useEntryLabels';
 

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection } from '../../components';
 import { formatPeriod } from '../../domain/dates/period';
 import { findDuePeriod } from '../../domain/dueWork/dueDates';
@@ -11,6 +10,7 @@ import { joinDetails } from '../../domain/text/joinDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { IntervalSheet } from './IntervalSheet';
 import { useIntervalText } from './useIntervalText';
 

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SlideToConfirm, useBusyAction } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useFinishAsPlanned } from './useFinishAsPlanned';
 import { useNextStop } from './useNextStop';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CheckRow, MenuSection } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { joinDetails } from '../../domain/text/joinDetails';
@@ -7,6 +6,7 @@ import { listFireplaceChoices, type WorkOption } from '../../domain/visits/visit
 import { getTargetKey } from '../../domain/work/workTargets';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useInstallationText } from '../installations/useInstallationText';
 import { useSaveMarks } from './useVisitPlan';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CheckRow, MenuSection, useConfirm } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { joinDetails } from '../../domain/text/joinDetails';
@@ -14,6 +13,7 @@ import type { FlatProgress } from '../../domain/work/flatProgress';
 import { getTargetKey } from '../../domain/work/workTargets';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useInstallationText } from '../installations/useInstallationText';
 import { FireplaceRow } from './FireplaceChecklist';
 import { useSaveMarks } from './useVisitPlan';

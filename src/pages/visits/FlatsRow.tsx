@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Buildings from 'iconsax-react-nativejs/dist/cjs/Buildings';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection } from '../../components';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { countDoneFlats, type FlatProgress } from '../../domain/work/flatProgress';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface FlatsRowProps {
   appointment: EntityRecord<'appointment'>;

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'iconsax-react-nativejs/dist/cjs/ArrowRight';
 import TaskSquare from 'iconsax-react-nativejs/dist/cjs/TaskSquare';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, Button, GridScreen, IconButton, Screen, useAction } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import type { EntityRecord } from '../../domain/entities/registry';
@@ -15,6 +14,7 @@ import {
 import { requiresEvidence } from '../../domain/work/workTargets';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { loadCurrentPlan } from '../../services/visits/visitActions';
 import { DeletedRecordScreen, PropertyFileGate } from '../property/PropertyFileGate';
 import { FlatCheckCard } from './FlatCheckCard';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   FormDateField,
   FormSection,
@@ -11,6 +10,7 @@ import {
 import type { EntityRecord } from '../../domain/entities/registry';
 import { buildFollowUp } from '../../domain/visits/followUp';
 import type { VisitWork } from '../../domain/visits/visitWork';
+import { useTranslation } from '../../hooks/useTranslation';
 import { AppointmentHints } from '../calendar/AppointmentHints';
 import type { VisitValues } from './visitValues';
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   ChoiceField,
@@ -19,6 +18,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { updateInstallation } from '../../services/installations/installations';
 import { addTypedEntry, takeBackEntry } from '../../services/work/workEntries';
 import { useDecreeText } from '../decrees/useDecreeText';

@@ -1,6 +1,5 @@
 import { useFormikContext } from 'formik';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement } from 'react';
 import {
   Banner,
   ChipChoice,
@@ -23,6 +22,7 @@ import {
 } from '../../domain/visits/visitWork';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FireplaceChecklist } from './FireplaceChecklist';
 import { FlatsRow } from './FlatsRow';
 import { FollowUpFields } from './FollowUpFields';
@@ -35,7 +35,11 @@ interface VisitFieldsProps {
   work: VisitWork;
 }
 
-export function VisitFields({ file, plan, work }: VisitFieldsProps): ReactElement {
+export const VisitFields = memo(function VisitFields({
+  file,
+  plan,
+  work,
+}: VisitFieldsProps): ReactElement {
   const { t } = useTranslation('visits');
   const { getOptions, getTaskLabel } = useRecordLabels();
   const { values, setFieldValue } = useFormikContext<VisitValues>();
@@ -101,4 +105,4 @@ export function VisitFields({ file, plan, work }: VisitFieldsProps): ReactElemen
       {outcome !== 'done' && <FollowUpFields appointment={appointment} work={work} />}
     </>
   );
-}
+});

@@ -2,8 +2,8 @@ import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import ReceiptText from 'iconsax-react-nativejs/dist/cjs/ReceiptText';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
+  BelowViewport,
   Button,
   CheckIcon,
   Form,
@@ -21,6 +21,7 @@ import { countDoneFlats } from '../../domain/work/flatProgress';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import { EmailSheet } from '../documents/EmailSheet';
 import { RecipientSection } from '../documents/RecipientSection';
 import { InvoiceItemsSection } from '../invoices/InvoiceItemsSection';
@@ -106,8 +107,10 @@ export function VisitForm({ file, toAddress, ...inputs }: VisitFormProps): React
         {hadAccess && hasInvoice && (
           <Form form={invoiceForm.form}>
             <InvoiceItemsSection context={context} />
-            <InvoiceTermsSection context={context} />
-            <RecipientSection title={t('documents:recipient.title')} propertyId={propertyId} />
+            <BelowViewport>
+              <InvoiceTermsSection context={context} />
+              <RecipientSection title={t('documents:recipient.title')} propertyId={propertyId} />
+            </BelowViewport>
           </Form>
         )}
         {hadAccess && (

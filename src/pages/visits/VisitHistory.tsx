@@ -3,7 +3,6 @@ import ClipboardTick from 'iconsax-react-nativejs/dist/cjs/ClipboardTick';
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   ListCard,
   Section,
@@ -20,6 +19,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { writeDocuments } from '../../services/documents/documentTransaction';
 import { storeReport } from '../../services/documents/storeReport';
 import { undoVisit } from '../../services/visits/visitActions';

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Icon,
@@ -19,6 +18,7 @@ import { countFailedAttempts } from '../../domain/visits/visitHistory';
 import { isPartlyMarked, resolveMarkedWork, type VisitPlan } from '../../domain/visits/visitWork';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { loadCurrentPlan } from '../../services/visits/visitActions';
 import { createStyles, radii, spacing, TONE_COLORS } from '../../theme';
 import { ENTRY_STYLES } from '../calendar/useEntryLabels';

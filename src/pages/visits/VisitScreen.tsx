@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import type { EntityRecord } from '../../domain/entities/registry';
@@ -9,6 +8,7 @@ import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { usePropertyRecords } from '../../hooks/useRecord';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../hooks/useTranslation';
 import { findVisitAddress } from '../../services/visits/visitDocuments';
 import { useInvoiceDraft } from '../invoices/useInvoiceDraft';
 import { DeletedRecordScreen, PropertyFileGate } from '../property/PropertyFileGate';

@@ -1,6 +1,5 @@
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton, MenuRow, MenuSection } from '../../components';
 import { getUserNames } from '../../database/queries/users';
 import { listWorkEntries } from '../../database/queries/workEntries';
@@ -10,6 +9,7 @@ import type { WorkEntry } from '../../domain/work/workEntries';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 
 const SHOWN_ENTRY_COUNT = 5;
 

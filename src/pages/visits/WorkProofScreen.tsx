@@ -1,7 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import { type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import {
   Banner,
@@ -29,6 +28,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createWorkProof, removeForeignDecree } from '../../services/visits/workProof';
 import { useApplianceText } from '../measurement/useApplianceText';
 import { DeletedRecordScreen, PropertyFileGate } from '../property/PropertyFileGate';

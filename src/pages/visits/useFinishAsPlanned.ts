@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useActionSheet, useConfirm } from '../../components';
 import { toLocalDate } from '../../domain/dates/calendarDate';
 import type { EntityRecord } from '../../domain/entities/registry';
@@ -8,6 +7,7 @@ import { requiresEvidence } from '../../domain/work/workTargets';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { finishVisitAsPlanned, loadCurrentPlan } from '../../services/visits/visitActions';
 import { useOpenTaskHint } from './useOpenTaskHint';
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { MONTHS_PER_YEAR } from '../../domain/dates/durations';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function useIntervalText(): (months: number | null) => string {
   const { t } = useTranslation('visits');

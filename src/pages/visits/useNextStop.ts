@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useLayout, useToast } from '../../components';
 import { listCalendarEntries } from '../../database/queries/appointments';
 import { findNextStop } from '../../domain/calendar/calendarEntry';
@@ -10,6 +9,7 @@ import type { VisitOutcome } from '../../domain/entities/visit';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export interface Stop {
   propertyId: string;

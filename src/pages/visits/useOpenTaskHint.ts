@@ -1,10 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import type { Action } from '../../components';
 import { isStatutoryTask } from '../../domain/statutoryChecks/statutoryTasks';
 import type { VisitPlan, VisitWork } from '../../domain/visits/visitWork';
 import { requiresEvidence } from '../../domain/work/workTargets';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useCanPerformCheck } from '../statutoryChecks/useCanPerformCheck';
 
 const MAX_NAMED_FLATS = 4;

@@ -67,7 +67,7 @@ export function useVisitSubmission(
   const invoiceForm = useVisitInvoiceForm(invoice, currentWork.doneWork);
   const [step, setStep] = useState<SubmissionStep>({ name: 'editing' });
   // Once the visit is saved, `plan` describes the next one.
-  const work = step.name === 'editing' ? currentWork : step.visit.work;
+  const work = step.name === 'addressing' ? step.visit.work : currentWork;
 
   async function validateVisit(): Promise<ValidatedVisit | null> {
     const values = await visitForm.readValues();

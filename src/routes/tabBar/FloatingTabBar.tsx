@@ -8,10 +8,11 @@ import Profile2User from 'iconsax-react-nativejs/dist/cjs/Profile2User';
 import Setting2 from 'iconsax-react-nativejs/dist/cjs/Setting2';
 import TaskSquare from 'iconsax-react-nativejs/dist/cjs/TaskSquare';
 import { useContext, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useLayout, type IconComponent } from '../../components';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useTranslation } from '../../hooks/useTranslation';
 import { spacing, textVariants, useTheme } from '../../theme';
 import type { TabParams } from '../params';
 import type { Tab } from './TabButton';
@@ -56,7 +57,8 @@ export function FloatingTabBar({
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const language = useLanguage();
   const { scale } = useTheme();
   const { width } = useLayout();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
@@ -97,7 +99,7 @@ export function FloatingTabBar({
       <TabPill
         tabs={pillTabs}
         // Measures the labels anew when their size or space changes.
-        key={[i18n.language, scale, pillWidth].join()}
+        key={[language, scale, pillWidth].join()}
         hasLabels
         size={{
           width: pillWidth,

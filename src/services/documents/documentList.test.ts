@@ -45,6 +45,7 @@ async function listNames(search: Partial<DocumentSearch>) {
   const rows = await searchDocuments(fixture.session.store.db, {
     filter: 'all',
     limit: 50,
+    today: '2027-03-10',
     ...search,
   });
   return rows.map((row) =>
@@ -105,7 +106,7 @@ describe('forms in the English app', () => {
     ['direct debit', { template: 'sepaMandate' }],
     ['uebergeben Schluessel', { fields: { subject: 'Schlüssel übergeben' } }],
   ])('the search %j yields %j', async (text, record) => {
-    const search = { filter: 'all', limit: 50, language: 'en', text } as const;
+    const search = { filter: 'all', limit: 50, today: '2027-03-10', language: 'en', text } as const;
     expect(await searchDocuments(formFixture.session.store.db, search)).toMatchObject([{ record }]);
   });
 });

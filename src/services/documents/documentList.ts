@@ -1,4 +1,5 @@
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import { listDebitItems } from '../../database/queries/directDebits';
 import { listEmailsWithAttachments } from '../../database/queries/emails';
 import { findNumberedProperties } from '../../database/queries/invoiceNumberSearch';
 import { filterCancelledIds } from '../../database/queries/invoices';
@@ -10,6 +11,7 @@ import { buildValueList } from '../../database/sync/recordRows';
 import type { DocumentEntity, DocumentFilter, SearchLabels } from '../../documents/documentKind';
 import { DOCUMENT_KINDS, isSelfContained } from '../../documents/kinds';
 import type { Address } from '../../domain/addresses/addressFormat';
+import { type DebitItem, type DebitState } from '../../domain/banking/directDebits';
 import type { Mandate } from '../../domain/banking/mandates';
 import type { DocumentReference } from '../../domain/entities/email';
 import { ATTACHABLE_ENTITIES } from '../../domain/entities/email';
@@ -20,6 +22,7 @@ import type { Language } from '../../i18n/language';
 export interface DocumentSearch {
   filter: DocumentFilter;
   limit: number;
+  today: string;
   propertyId?: string;
   text?: string;
   /** In which the list names the kinds of record that have no title. Defaults to German. */
@@ -35,12 +38,17 @@ export type DocumentRow = DocumentEntry & {
   isCancelled: boolean;
   /** Set if the document is a signed mandate. */
   mandate: Mandate | null;
+  /** Set if the document is an unpaid invoice that has announced a direct debit. */
+  debitState: DebitState | null;
   latestEmail: EntityRecord<'email'> | null;
   /** Null for a draft, and for an invoice or form whose PDF this device can render itself. */
   isOnDevice: boolean | null;
 };
 
-type Criteria = DocumentSearch & { recordId?: string; candidatePropertyIds?: string[] | null };
+type Criteria = Omit<DocumentSearch, 'today'> & {
+  recordId?: string;
+  candidatePropertyIds?: string[] | null;
+};
 
 export function getListedAt({ record }: DocumentEntry): string {
   return record.createdAt ?? record.updatedAt;
@@ -60,16 +68,18 @@ export async function searchDocuments(
   const entries = entriesByTable
     .flat()
     .sort((first, second) => Date.parse(getListedAt(second)) - Date.parse(getListedAt(first)));
-  return addDetails(db, entries.slice(0, search.limit));
+  return addDetails(db, entries.slice(0, search.limit), search.today);
 }
 
 export async function findDocumentRow(
   db: Database,
   { entity, recordId }: DocumentReference,
+  today: string,
 ): Promise<DocumentRow | null> {
   const [row] = await addDetails(
     db,
     await listEntries(db, entity, { filter: 'all', limit: 1, recordId }),
+    today,
   );
   return row ?? null;
 }
@@ -150,7 +160,11 @@ function matchLabels(
   return values.length > 0 ? sql`${expression} in (${sql.join(values)})` : null;
 }
 
-async function addDetails(db: Database, entries: DocumentEntry[]): Promise<DocumentRow[]> {
+async function addDetails(
+  db: Database,
+  entries: DocumentEntry[],
+  today: string,
+): Promise<DocumentRow[]> {
   const propertyIds = [...new Set(entries.flatMap(({ record }) => record.propertyId ?? []))];
   const properties = await db
     .selectFrom('property')
@@ -161,6 +175,7 @@ async function addDetails(db: Database, entries: DocumentEntry[]): Promise<Docum
   const emails = await listEmailsWithAttachments(db, propertyIds, recordIds);
   const cancelledIds = await filterCancelledIds(db, recordIds);
   const mandates = await listEntryMandates(db, entries);
+  const debitItems = await listEntryDebitItems(db, entries, today);
 
   const addressesById = new Map<string | null, Address>(
     properties.map(({ id, ...address }) => [id, address]),
@@ -184,10 +199,22 @@ async function addDetails(db: Database, entries: DocumentEntry[]): Promise<Docum
     ...entry,
     isCancelled: cancelledIds.includes(entry.record.id),
     mandate: mandates.find(({ id }) => id === entry.record.id) ?? null,
+    debitState: debitItems.find(({ invoiceId }) => invoiceId === entry.record.id)?.state ?? null,
     isOnDevice: isOnDevice(entry),
     address: addressesById.get(entry.record.propertyId) ?? null,
     latestEmail: latestEmailsById.get(entry.record.id) ?? null,
   }));
+}
+
+async function listEntryDebitItems(
+  db: Database,
+  entries: DocumentEntry[],
+  today: string,
+): Promise<DebitItem[]> {
+  const invoiceIds = entries.flatMap(({ entity, record }) =>
+    entity === 'invoice' && record.mandateId && !record.paidOn ? record.id : [],
+  );
+  return invoiceIds.length > 0 ? listDebitItems(db, today, invoiceIds) : [];
 }
 
 async function listEntryMandates(db: Database, entries: DocumentEntry[]): Promise<Mandate[]> {

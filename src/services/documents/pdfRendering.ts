@@ -39,7 +39,11 @@ export async function renderPendingPdfs(session: DocumentSession): Promise<void>
   const references = await listPendingPdfs(session.store.db).catch(() => []);
   // Queued one by one, so that a PDF which the user opens waits for at most one of them.
   for (const reference of references) {
-    await renderSerially(() => storeMissingPdf(session, reference)).catch(() => undefined);
+    await renderSerially(async () => {
+      // The screen that follows a signature loads first.
+      await session.store.waitUntilIdle();
+      await storeMissingPdf(session, reference);
+    }).catch(() => undefined);
   }
 }
 

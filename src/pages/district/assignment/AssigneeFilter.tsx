@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '../../../components';
 import { listAssignees } from '../../../database/queries/assignment';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
+import { useTranslation } from '../../../hooks/useTranslation';
 
 interface AssigneeFilterProps {
   /** Null for everyone. */

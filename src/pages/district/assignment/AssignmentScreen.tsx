@@ -3,7 +3,6 @@ import Home from 'iconsax-react-nativejs/dist/cjs/Home';
 import Signpost from 'iconsax-react-nativejs/dist/cjs/Signpost';
 import UserTick from 'iconsax-react-nativejs/dist/cjs/UserTick';
 import { useDeferredValue, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import {
@@ -15,6 +14,7 @@ import {
   toggleValue,
 } from '../../../components';
 import { MAX_SEARCH_LENGTH } from '../../../database/queries/propertySearch';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { SelectAllHeader } from '../SelectAllHeader';
 import { TransferSheet } from '../TransferSheet';
 import { useWorkloadText } from '../useWorkloadText';

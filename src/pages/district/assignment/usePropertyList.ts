@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { usePaging } from '../../../components';
 import {
   listAssignedProperties,
@@ -9,6 +8,7 @@ import { getUserNames } from '../../../database/queries/users';
 import { formatStreetLine } from '../../../domain/addresses/addressFormat';
 import { joinDetails } from '../../../domain/text/joinDetails';
 import { useLocalQuery, useRetainedLocalQuery } from '../../../hooks/useLocalQuery';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { AssignmentList, AssignmentRow } from './assignmentList';
 
 export function usePropertyList(searchText: string, assigneeId: string | null): AssignmentList {

@@ -3,7 +3,6 @@ import ArrowSwapHorizontal from 'iconsax-react-nativejs/dist/cjs/ArrowSwapHorizo
 import Calendar from 'iconsax-react-nativejs/dist/cjs/Calendar';
 import User from 'iconsax-react-nativejs/dist/cjs/User';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   ChoiceField,
@@ -24,6 +23,7 @@ import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import { useRouteParams } from '../../../hooks/useRouteParams';
 import { useSession } from '../../../hooks/useSession';
 import { useToday } from '../../../hooks/useToday';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { ENTRY_STYLES, useEntryLabels } from '../../calendar/useEntryLabels';
 import { SelectAllHeader } from '../SelectAllHeader';
 import { TransferSheet } from '../TransferSheet';

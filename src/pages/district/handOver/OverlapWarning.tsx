@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components';
 import { listCalendarEntries } from '../../../database/queries/appointments';
 import { findOverlappingEntry, type CalendarEntry } from '../../../domain/calendar/calendarEntry';
 import { getDaySpan } from '../../../domain/calendar/timeSpan';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
+import { useTranslation } from '../../../hooks/useTranslation';
 
 interface OverlapWarningProps {
   date: string;

@@ -1,16 +1,14 @@
 import Warning2 from 'iconsax-react-nativejs/dist/cjs/Warning2';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   BarChart,
+  BelowViewport,
   Card,
   FormGrid,
   Section,
   Stack,
   SummaryCard,
   SummaryGrid,
-  useLayout,
-  useRendersOffscreen,
   type Bar,
 } from '../../../components';
 import type { Period } from '../../../domain/dates/period';
@@ -23,6 +21,7 @@ import {
 } from '../../../domain/district/defectStatistics';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRecordLabels } from '../../../hooks/useRecordLabels';
+import { useTranslation } from '../../../hooks/useTranslation';
 
 const STATE_TONES = { fixed: 'good', open: 'warning', overdue: 'bad' } as const;
 
@@ -36,9 +35,6 @@ export function DefectCharts({ groups, period }: DefectChartsProps): ReactElemen
   const { t } = useTranslation('district', { keyPrefix: 'statistics' });
   const { formatNumber, formatMonth } = useFormat();
   const { getOptions } = useRecordLabels();
-  const { isWide } = useLayout();
-  // On a phone it lies below the viewport.
-  const showsTimeline = useRendersOffscreen() || isWide;
   const totalCount = countDefects(groups);
   const timeline = buildTimeline(groups, period, formatMonth);
   const severityBars = getOptions('defectSeverity').map(({ value: severity, label }) => ({
@@ -73,9 +69,9 @@ export function DefectCharts({ groups, period }: DefectChartsProps): ReactElemen
           <ChartSection title={t('bySeverity')} bars={severityBars} />
           <ChartSection title={t('byArea')} bars={areaBars} />
         </Stack>
-        {showsTimeline && (
+        <BelowViewport>
           <ChartSection title={t(`timeline.${timeline.unit}`)} bars={timeline.bars} />
-        )}
+        </BelowViewport>
       </FormGrid>
     </>
   );

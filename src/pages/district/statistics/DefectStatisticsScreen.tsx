@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Chart2 from 'iconsax-react-nativejs/dist/cjs/Chart2';
 import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   EmptyState,
@@ -18,6 +17,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import { useSession } from '../../../hooks/useSession';
 import { useToday } from '../../../hooks/useToday';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { storeDefectStatistics } from '../../../services/district/defectStatistics';
 import { DefectCharts } from './DefectCharts';
 

@@ -4,12 +4,12 @@ import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import UserRemove from 'iconsax-react-nativejs/dist/cjs/UserRemove';
 import UserTick from 'iconsax-react-nativejs/dist/cjs/UserTick';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MenuRow, MenuSection, useAction, useConfirm, useToast } from '../../../components';
 import { hasWorkload } from '../../../database/queries/assignment';
 import type { TeamMember } from '../../../domain/district/team';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSession } from '../../../hooks/useSession';
+import { useTranslation } from '../../../hooks/useTranslation';
 import {
   deactivateMember,
   inviteMember,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SwitchField, useBusyAction } from '../../../components';
 import { useRecord } from '../../../hooks/useRecord';
 import { useSession } from '../../../hooks/useSession';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { setDeputyMark } from '../../../services/district/team';
 import { CHECK_ICONS } from '../../statutoryChecks/checkIcons';
 

@@ -1,6 +1,5 @@
 import Mobile from 'iconsax-react-nativejs/dist/cjs/Mobile';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   MenuRow,
   MenuSection,
@@ -14,6 +13,7 @@ import type { TeamMember } from '../../../domain/district/team';
 import { joinDetails } from '../../../domain/text/joinDetails';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSession } from '../../../hooks/useSession';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { revokeMemberDevice } from '../../../services/district/team';
 
 interface DeviceSectionProps {

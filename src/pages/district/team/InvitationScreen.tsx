@@ -4,7 +4,6 @@ import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
 import User from 'iconsax-react-nativejs/dist/cjs/User';
 import UserTag from 'iconsax-react-nativejs/dist/cjs/UserTag';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { requestMembers } from '../../../api/teamApi';
 import {
   Banner,
@@ -23,6 +22,7 @@ import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../../hooks/useRecordLabels';
 import { useServerQuery } from '../../../hooks/useServerQuery';
 import { useSession } from '../../../hooks/useSession';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { inviteMember } from '../../../services/district/team';
 import { canServerSendMail } from '../../../services/mail/mailServerStatus';
 

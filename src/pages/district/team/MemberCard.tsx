@@ -1,13 +1,13 @@
 import Crown1 from 'iconsax-react-nativejs/dist/cjs/Crown1';
 import User from 'iconsax-react-nativejs/dist/cjs/User';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListCard, Text } from '../../../components';
 import { findLastSyncTime, type TeamMember } from '../../../domain/district/team';
 import { joinDetails } from '../../../domain/text/joinDetails';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlatform } from '../../../hooks/usePlatform';
 import { useRecordLabels } from '../../../hooks/useRecordLabels';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { useWorkloadText } from '../useWorkloadText';
 import { useWorkload } from './useWorkload';
 

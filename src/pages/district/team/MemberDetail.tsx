@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { requestMembers } from '../../../api/teamApi';
 import { Screen, ServerData } from '../../../components';
 import { useRecordLabels } from '../../../hooks/useRecordLabels';
 import { useRouteParams } from '../../../hooks/useRouteParams';
 import { useServerQuery } from '../../../hooks/useServerQuery';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { TransferSheet } from '../TransferSheet';
 import { AccessSection } from './AccessSection';
 import { DeviceSection } from './DeviceSection';

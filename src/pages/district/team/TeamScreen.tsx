@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import People from 'iconsax-react-nativejs/dist/cjs/People';
 import UserAdd from 'iconsax-react-nativejs/dist/cjs/UserAdd';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { requestMembers } from '../../../api/teamApi';
 import { Button, EmptyState, Screen, ServerData, SplitView, Stack } from '../../../components';
 import { useServerQuery } from '../../../hooks/useServerQuery';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { MemberCard } from './MemberCard';
 import { MemberDetail } from './MemberDetail';
 

@@ -4,9 +4,9 @@ import Buildings from 'iconsax-react-nativejs/dist/cjs/Buildings';
 import Clock from 'iconsax-react-nativejs/dist/cjs/Clock';
 import Profile2User from 'iconsax-react-nativejs/dist/cjs/Profile2User';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, MenuRow, MenuSection } from '../../../components';
 import type { TeamMember } from '../../../domain/district/team';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { useWorkloadText } from '../useWorkloadText';
 import { useWorkload } from './useWorkload';
 

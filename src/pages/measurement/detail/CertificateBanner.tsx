@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components';
 import type { Database } from '../../../database/schema';
 import type { EntityRecord } from '../../../domain/entities/registry';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
+import { useTranslation } from '../../../hooks/useTranslation';
 import {
   findSourceReport,
   findVersionDetails,

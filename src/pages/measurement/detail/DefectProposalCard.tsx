@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Danger from 'iconsax-react-nativejs/dist/cjs/Danger';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, ListCard, useAction, useBusyAction, useToast } from '../../../components';
 import { toLocalDate } from '../../../domain/dates/calendarDate';
 import type { EntityRecord } from '../../../domain/entities/registry';
@@ -12,6 +11,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { usePropertyRecords } from '../../../hooks/useRecord';
 import { useRecordLabels } from '../../../hooks/useRecordLabels';
 import { useSession } from '../../../hooks/useSession';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { recordProposedDefect } from '../../../services/measurement/measurements';
 import { deleteFromPropertyFile } from '../../../services/property/properties';
 

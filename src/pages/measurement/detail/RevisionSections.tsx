@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Revision } from '../../../domain/entities/measurement';
 import type { EntityRecord } from '../../../domain/entities/registry';
 import { describeMeasurement } from '../../../domain/measurement/describeMeasurement';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRecordLabels } from '../../../hooks/useRecordLabels';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { useFieldText } from '../../changes/useFieldText';
 import { ValueRows } from './ValueRows';
 

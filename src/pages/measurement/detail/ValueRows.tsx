@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MenuSection, Row, Stack, Text } from '../../../components';
 import type { ValueRow } from '../../../domain/measurement/describeMeasurement';
 import { joinDetails } from '../../../domain/text/joinDetails';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { spacing } from '../../../theme';
 
 type ValueLineProps = Pick<ValueRow, 'label' | 'value'> &

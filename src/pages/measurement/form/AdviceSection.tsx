@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CheckRow, MenuSection } from '../../../components';
 import {
   ADVICE_ITEMS,
   toggleCheckResult,
   type CheckResults,
 } from '../../../domain/measurement/checkItems';
+import { useTranslation } from '../../../hooks/useTranslation';
 
 interface AdviceSectionProps {
   results: CheckResults;

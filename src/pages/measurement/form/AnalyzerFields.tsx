@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner, ChoiceField } from '../../../components';
 import {
   formatIdentificationNo,
@@ -11,6 +10,7 @@ import {
 import type { AnalyzerKind } from '../../../domain/entities/analyzer';
 import { useFormat } from '../../../hooks/useFormat';
 import { useToday } from '../../../hooks/useToday';
+import { useTranslation } from '../../../hooks/useTranslation';
 
 interface AnalyzerFieldsProps {
   register: Analyzer[];

@@ -1,9 +1,9 @@
 import Add from 'iconsax-react-nativejs/dist/cjs/Add';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Card, ChoiceField, FlameIcon, FullScreenModal, Stack } from '../../../components';
 import type { PropertyFile } from '../../../database/queries/propertyFile';
 import type { EntityRecord } from '../../../domain/entities/registry';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { InstallationForm } from '../../installations/InstallationForm';
 import { useApplianceText } from '../useApplianceText';
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components';
 import { listMissingApplianceFields } from '../../../domain/certificates/applianceData';
 import type { EntityRecord } from '../../../domain/entities/registry';
 import { useRecordLabels } from '../../../hooks/useRecordLabels';
+import { useTranslation } from '../../../hooks/useTranslation';
 
 /** Names the appliance data that the certificate would lack, because saving freezes them. */
 export function CertificateHint({

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   CheckIcon,
   FieldFrame,
@@ -18,6 +17,7 @@ import {
   type MeasurementType,
 } from '../../../domain/measurement/checkItems';
 import { isOilOrGas } from '../../../domain/measurement/combustion';
+import { useTranslation } from '../../../hooks/useTranslation';
 
 interface ChecklistSectionProps {
   type: MeasurementType;

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components';
 import { SAME_VISIT_MS } from '../../../domain/analyzer/analyzerReading';
 import type { MeasurementEntry } from '../../../domain/measurement/measurementEntry';
@@ -7,6 +6,7 @@ import { listOverrange } from '../../../domain/measurement/measurementEntry';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlatform } from '../../../hooks/usePlatform';
 import { useRecordLabels } from '../../../hooks/useRecordLabels';
+import { useTranslation } from '../../../hooks/useTranslation';
 
 /** Where the values came from, how old they are, and what the analyzer could not measure. */
 export function ImportNotice({ entry }: { entry: MeasurementEntry }): ReactElement | null {

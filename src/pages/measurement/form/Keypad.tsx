@@ -2,7 +2,6 @@ import ArrowLeft from 'iconsax-react-nativejs/dist/cjs/ArrowLeft';
 import ArrowRight from 'iconsax-react-nativejs/dist/cjs/ArrowRight';
 import TagCross from 'iconsax-react-nativejs/dist/cjs/TagCross';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -14,6 +13,7 @@ import {
   type IconComponent,
 } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { createStyles, radii, useTheme, type ColorName } from '../../../theme';
 import { getKeypadLayout, KEYPAD_PADDING, type KeypadKey } from './keypadLayout';
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components';
 import { APPLIANCE_FACTS } from '../../../domain/measurement/appliedLimits';
 import { getRepeatDate } from '../../../domain/measurement/assess';
@@ -9,6 +8,7 @@ import { describeOutcome, listStatements } from '../../../domain/measurement/des
 import type { EntryEvaluation } from '../../../domain/measurement/evaluateEntry';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePlatform } from '../../../hooks/usePlatform';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { VerdictBanner } from '../VerdictBanner';
 
 const INSTALLATION_FIELDS: readonly string[] = [...APPLIANCE_FACTS, 'fuel'];

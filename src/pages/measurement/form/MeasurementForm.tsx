@@ -1,7 +1,6 @@
 import DocumentDownload from 'iconsax-react-nativejs/dist/cjs/DocumentDownload';
 import ScanBarcode from 'iconsax-react-nativejs/dist/cjs/ScanBarcode';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import {
   Card,
@@ -39,6 +38,7 @@ import { useRouteParams } from '../../../hooks/useRouteParams';
 import { useSession } from '../../../hooks/useSession';
 import { useSettings } from '../../../hooks/useSettings';
 import { useToday } from '../../../hooks/useToday';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { FormDraft } from '../../../services/drafts/formDraft';
 import { AnalyzerButton } from '../../analyzer/AnalyzerButton';
 import { ImportSheet } from '../../analyzer/ImportSheet';
@@ -113,7 +113,7 @@ export function MeasurementForm({
     userId: user.id,
     original,
   });
-  const [saveEntry, isSaving] = useSaveMeasurement({
+  const saveEntry = useSaveMeasurement({
     type,
     entry,
     evaluation,
@@ -176,12 +176,7 @@ export function MeasurementForm({
       isFooterFullWidth
       footer={
         showsFieldsOnly ? null : (
-          <SaveBar
-            evaluation={evaluation}
-            isSaving={isSaving}
-            onShowVerdict={showVerdict}
-            onSave={saveEntry}
-          />
+          <SaveBar evaluation={evaluation} onShowVerdict={showVerdict} onSave={saveEntry} />
         )
       }
       dock={

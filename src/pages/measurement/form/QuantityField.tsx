@@ -1,5 +1,4 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { TextField, useHeaderHeight, useLayout, useScrollIntoView } from '../../../components';
 import type { EntryEvaluation } from '../../../domain/measurement/evaluateEntry';
@@ -10,6 +9,7 @@ import {
 } from '../../../domain/measurement/formatQuantity';
 import { QUANTITIES, type QuantityName } from '../../../domain/measurement/quantities';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { MAX_NUMBER_LENGTH } from './applyKey';
 import type { FieldFocus } from './useFieldFocus';
 

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   Card,
@@ -16,6 +15,7 @@ import type { QuantityTexts } from '../../../domain/measurement/measurementEntry
 import type { MeasurementValues, QuantityName } from '../../../domain/measurement/quantities';
 import { isBinaryQuantity } from '../../../domain/measurement/quantities';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { spacing, useTheme } from '../../../theme';
 import { QuantityField } from './QuantityField';
 import type { FieldFocus } from './useFieldFocus';

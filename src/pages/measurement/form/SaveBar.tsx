@@ -1,29 +1,23 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Row, Text, Touchable, useIsNarrow, useLayout } from '../../../components';
+import { BusyButton, Row, Text, Touchable, useIsNarrow, useLayout } from '../../../components';
 import { describeMissingInputs } from '../../../domain/measurement/describeMeasurement';
 import type { EntryEvaluation } from '../../../domain/measurement/evaluateEntry';
 import { summarizeValues } from '../../../domain/measurement/formatQuantity';
 import { VERDICT_TONES } from '../../../domain/measurement/verdictTones';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRecordLabels } from '../../../hooks/useRecordLabels';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { radii, spacing, TONE_COLORS, useTheme } from '../../../theme';
 
 interface SaveBarProps {
   evaluation: EntryEvaluation;
-  isSaving: boolean;
   onShowVerdict(): void;
   onSave(): unknown;
 }
 
 /** Keeps the verdict, and the value that decides it, in view while the keypad is open. */
-export function SaveBar({
-  evaluation,
-  isSaving,
-  onShowVerdict,
-  onSave,
-}: SaveBarProps): ReactElement {
+export function SaveBar({ evaluation, onShowVerdict, onSave }: SaveBarProps): ReactElement {
   const { t } = useTranslation(['measurement', 'common']);
   const { colors } = useTheme();
   const { language } = useFormat();
@@ -64,7 +58,7 @@ export function SaveBar({
         {summary !== '' && <Text variant="detail">{summary}</Text>}
       </Touchable>
       <View style={styles.save}>
-        <Button label={t('common:save')} isCompact={isNarrow} isBusy={isSaving} onPress={onSave} />
+        <BusyButton label={t('common:save')} isCompact={isNarrow} onPress={onSave} />
       </View>
     </Row>
   );

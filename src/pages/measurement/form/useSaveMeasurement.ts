@@ -1,12 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useBusyAction, useToast } from '../../../components';
+import { useToast } from '../../../components';
 import type { EntryEvaluation } from '../../../domain/measurement/evaluateEntry';
 import type { MeasurementEntry } from '../../../domain/measurement/measurementEntry';
 import { VERDICT_TONES } from '../../../domain/measurement/verdictTones';
 import { useRecordLabels } from '../../../hooks/useRecordLabels';
 import { useSession } from '../../../hooks/useSession';
+import { useTranslation } from '../../../hooks/useTranslation';
 import type { FormDraft } from '../../../services/drafts/formDraft';
 import {
   saveMeasurement,
@@ -28,7 +28,7 @@ export function useSaveMeasurement({
   draft,
   focus,
   ...request
-}: SaveOptions): [saveEntry: () => unknown, isSaving: boolean] {
+}: SaveOptions): () => Promise<void> {
   const { t } = useTranslation('measurement');
   const { getValueLabel } = useRecordLabels();
   const { showToast } = useToast();
@@ -37,7 +37,7 @@ export function useSaveMeasurement({
   // The button can still be tapped while the screen slides away.
   const hasSaved = useRef(false);
 
-  return useBusyAction(async () => {
+  return async () => {
     const { installationId } = entry;
     const invalidName = evaluation.groups
       .flatMap(({ quantities }) => quantities)
@@ -65,5 +65,5 @@ export function useSaveMeasurement({
     } else {
       navigation.goBack();
     }
-  });
+  };
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SummaryCard, SummaryGrid } from '../../../components';
 import { WORK_STATES, type WorkCounts } from '../../../domain/planning/yearOverview';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { WORK_STATE_STYLES } from './workStateStyles';
 
 interface MonthSummaryProps {

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListCard, ProgressBar, Section, useTwoColumnWidth } from '../../../components';
 import type { UserWorkload } from '../../../domain/planning/yearOverview';
 import { joinDetails } from '../../../domain/text/joinDetails';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSession } from '../../../hooks/useSession';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { spacing, useTheme } from '../../../theme';
 
 const MIN_CARD_WIDTH = 240;

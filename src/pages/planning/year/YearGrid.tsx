@@ -1,11 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CardSegment, FittedText, Icon, Text, Touchable } from '../../../components';
 import { MONTHS_PER_YEAR } from '../../../domain/dates/durations';
 import type { StreetYear, WorkCounts } from '../../../domain/planning/yearOverview';
 import { joinDetails } from '../../../domain/text/joinDetails';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { createStyles, radii, sizes, spacing, TONE_COLORS, useTheme } from '../../../theme';
 import { useWorkCountsText } from '../useWorkCountsText';
 import { findMostUrgentState, WORK_STATE_STYLES } from './workStateStyles';

@@ -4,7 +4,6 @@ import ArrowRight2 from 'iconsax-react-nativejs/dist/cjs/ArrowRight2';
 import CalendarAdd from 'iconsax-react-nativejs/dist/cjs/CalendarAdd';
 import Signpost from 'iconsax-react-nativejs/dist/cjs/Signpost';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Button,
   EmptyState,
@@ -22,6 +21,7 @@ import { getMonthIndex, type StreetYear } from '../../../domain/planning/yearOve
 import { useFormat } from '../../../hooks/useFormat';
 import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import { useToday } from '../../../hooks/useToday';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { FederalStatePrompt } from '../FederalStatePrompt';
 import { MonthSummary } from './MonthSummary';
 import { StreetMonthCard } from './StreetMonthCard';
