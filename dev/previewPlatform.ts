@@ -4,6 +4,7 @@ import { camera } from '../src/infrastructure/camera';
 import { cryptography } from '../src/infrastructure/cryptography';
 import { deviceInfo } from '../src/infrastructure/deviceInfo';
 import { documentPicker } from '../src/infrastructure/documentPicker';
+import { pdfMerger } from '../src/infrastructure/pdfMerger';
 import { photoLibrary } from '../src/infrastructure/photoLibrary';
 import { ViewCapture } from '../src/infrastructure/ViewCapture';
 import type { Platform } from '../src/ports/platform';
@@ -44,6 +45,7 @@ export function createPreviewPlatform(): Platform {
     mailComposer,
     network,
     notifications,
+    pdfMerger,
     PdfViewer,
     photoLibrary,
     printer,

@@ -30,6 +30,7 @@ export function createApp(devicePlatform: Platform): ComponentType {
 
     return (
       <PlatformContext value={platform}>
+        <platform.pdfMerger.Host />
         <SessionManagerContext value={sessionManager}>
           <Provider store={store}>
             <ClockOffsetContext value={offset}>

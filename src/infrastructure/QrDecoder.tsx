@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { QrDecoderProps } from '../ports/analyzer';
 import { cropImage } from './cropImage';
+import { HiddenView } from './HiddenView';
 import QrDecoderPage, { type DecodingJob } from './QrDecoderPage';
 
 /** Decodes in a web view's process. In Hermes, a miss would hold the app's thread for seconds. */
@@ -24,12 +24,8 @@ export function QrDecoder({ ref }: QrDecoderProps): ReactElement {
   }
 
   return (
-    <View aria-hidden style={styles.hidden}>
+    <HiddenView>
       <QrDecoderPage job={job} onResult={resolveJob} />
-    </View>
+    </HiddenView>
   );
 }
-
-const styles = StyleSheet.create({
-  hidden: { position: 'absolute', width: 1, height: 1, opacity: 0, pointerEvents: 'none' },
-});

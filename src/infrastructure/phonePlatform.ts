@@ -18,6 +18,7 @@ import { links } from './links';
 import { mailComposer } from './mailComposer';
 import { network } from './network';
 import { createNotifications } from './notifications';
+import { pdfMerger } from './pdfMerger';
 import { PdfViewer } from './PdfViewer';
 import { photoLibrary } from './photoLibrary';
 import { printer } from './printer';
@@ -62,6 +63,7 @@ export function createPhonePlatform({
     mailComposer,
     network,
     notifications: createNotifications(),
+    pdfMerger,
     PdfViewer,
     photoLibrary,
     printer,

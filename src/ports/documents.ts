@@ -18,6 +18,13 @@ export interface Printer {
   printPdf(uri: string): Promise<void>;
 }
 
+export interface PdfMerger {
+  /** Shows nothing. `mergePdfs` works while it is mounted. */
+  Host: ComponentType;
+  /** One PDF in which each of `pdfs` starts on a new sheet. */
+  mergePdfs(pdfs: readonly Uint8Array[]): Promise<Uint8Array>;
+}
+
 export interface PdfViewerProps {
   /** A local URI from `FileSystem`. */
   uri: string;

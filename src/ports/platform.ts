@@ -9,7 +9,7 @@ import type {
   Haptics,
   SplashScreen,
 } from './device';
-import type { DocumentPicker, PdfViewer, Printer } from './documents';
+import type { DocumentPicker, PdfMerger, PdfViewer, Printer } from './documents';
 import type { SignaturePad, ViewCapture } from './drawing';
 import type { HttpTransport, Network } from './network';
 import type { Notifications } from './notifications';
@@ -37,6 +37,7 @@ export interface Platform {
   mailComposer: MailComposer;
   network: Network;
   notifications: Notifications;
+  pdfMerger: PdfMerger;
   PdfViewer: PdfViewer;
   photoLibrary: PhotoLibrary;
   printer: Printer;

@@ -21,10 +21,10 @@ export function checkBundle(platform: 'ios' | 'android', presetUrls: string[]): 
     assert.deepEqual(listDevelopmentSources(sources), []);
   });
 
-  it('leaves the QR decoder to its web view', () => {
-    const pageName = readdirSync('dist/app/www.bundle').find((name) => name.endsWith('.html'));
-    assert.ok(pageName && bundle.includes(pageName));
-    assert.ok(!sources.some((path) => path.includes('/jsqr/')));
+  it('leaves decoding QR codes and merging PDFs to their web views', () => {
+    const pageNames = readdirSync('dist/app/www.bundle').filter((name) => name.endsWith('.html'));
+    assert.equal(pageNames.filter((name) => bundle.includes(name)).length, 2);
+    assert.ok(!sources.some((path) => path.includes('/jsqr/') || path.includes('/pdf-lib/')));
   });
 
   it('holds no test login', () => {

@@ -1,5 +1,6 @@
 import { getAdapter } from 'axios';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { mergePdfs } from '../../src/domain/documents/mergePdfs';
 import { clock } from '../../src/infrastructure/clock';
 import type { Platform } from '../../src/ports/platform';
 import type { SecureStorage } from '../../src/ports/storage';
@@ -63,6 +64,10 @@ export function createTestPlatform(overrides: Partial<Platform> = {}): Platform 
       requestPermission: async () => 'granted',
       showNotification: doNothing,
       subscribe: ignoreSubscription,
+    },
+    pdfMerger: {
+      Host: renderNothing,
+      mergePdfs: (pdfs) => mergePdfs(pdfs.length, async (index) => pdfs[index]!),
     },
     PdfViewer: renderNothing,
     photoLibrary: { pickPhotos: async () => [], takePendingPhotos: async () => [] },

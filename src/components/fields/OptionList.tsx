@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { useAction } from '../feedback/useAction';
 import { ListCell } from '../screen/ListCell';
-import { useDrawDistance } from '../screen/offscreenContent';
+import { FIRST_DRAW, useDrawDistance } from '../screen/offscreenContent';
 import type { Option } from '../types';
 import { OptionRow } from './OptionRow';
 
@@ -52,6 +52,7 @@ export function OptionList({
         />
       )}
       ListEmptyComponent={options && empty}
+      overrideProps={FIRST_DRAW}
       drawDistance={drawDistance}
       onEndReached={onEndReached}
       maintainVisibleContentPosition={{ disabled: true }}

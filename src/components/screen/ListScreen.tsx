@@ -5,14 +5,11 @@ import { spacing } from '../../theme';
 import { LoadingState } from '../feedback/LoadingState';
 import { contentColumn } from './contentColumn';
 import { ListCell } from './ListCell';
-import { useDrawDistance } from './offscreenContent';
+import { FIRST_DRAW, useDrawDistance } from './offscreenContent';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 
 /** Idle rows stay mounted, and render again whenever the items change. */
 const MAX_IDLE_ROW_COUNT = 2;
-
-/** By default, the first rows are rendered and laid out two at a time. */
-const FIRST_DRAW = { initialDrawBatchSize: 8 };
 
 interface ListScreenProps<Item> extends ScreenFrameProps {
   /** Undefined while loading. */

@@ -61,6 +61,7 @@ export async function loadPlanInputs(
   period: Period,
   today: string,
 ): Promise<PlanInputs> {
+  if (streetKeys.length === 0) return { houses: [], calendars: [] };
   const [houses, calendars] = await Promise.all([
     loadHouses(db, streetKeys, period, today),
     loadCalendars(db, period),
@@ -95,7 +96,6 @@ async function loadHouses(
   period: Period,
   today: string,
 ): Promise<StreetHouse[]> {
-  if (streetKeys.length === 0) return [];
   const rows = await listHouseRows(db, streetKeys, period);
   const groups = await loadWorkGroups(db, {
     propertyIds: rows.map(({ id }) => id),

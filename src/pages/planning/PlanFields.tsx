@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import {
   ChipChoice,
   DateField,
@@ -6,6 +6,7 @@ import {
   FullRow,
   SwitchField,
   TimeField,
+  useShowsHiddenContent,
 } from '../../components';
 import type { UserSchedule } from '../../database/queries/workSchedules';
 import { findDayOffReason } from '../../domain/calendar/workSchedule';
@@ -37,8 +38,8 @@ export const PlanFields = memo(function PlanFields({
   const { user } = useSession();
   const { formatWeekday } = useFormat();
   const today = useToday();
-  // Without a street, its sheet covers the other fields. They render while SQLite lists the streets.
-  const showsAllFields = useDeferredValue(true, values.streets.length > 0);
+  // Without a street, its sheet covers the other fields.
+  const showsAllFields = useShowsHiddenContent() || values.streets.length > 0;
   const userId = values.userId ?? user.id;
   const schedule = userSchedules.find((entry) => entry.user.id === userId)?.schedule;
   const dayOffText = useDayOffText(userId)(values.firstDate);

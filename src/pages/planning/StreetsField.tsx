@@ -14,6 +14,7 @@ import {
   type Option,
 } from '../../components';
 import { listLastYearStreets, listStreetWork } from '../../database/queries/planning';
+import { listStreets } from '../../database/queries/streets';
 import { pickStreet, type Street } from '../../domain/addresses/street';
 import { filterStreets } from '../../domain/addresses/streetSearch';
 import type { Period } from '../../domain/dates/period';
@@ -111,19 +112,19 @@ function StreetOptions({
   const { t } = useTranslation(['planning', 'openWork']);
   const getCountsText = useWorkCountsText();
   const [searchText, setSearchText] = useState('');
-  const streets = useLocalQuery(listStreetWork, period, useToday());
+  const streets = useLocalQuery(listStreets);
   const lastYearStreets = useLocalQuery(listLastYearStreets, period);
-  const allOptions = useMemo(
-    () =>
-      streets?.map(({ key, name, city, dueCount, plannedCount }) => {
-        const countsText = getCountsText({ due: dueCount, planned: plannedCount, done: 0 });
-        return {
-          key,
-          option: { value: key, label: name, detail: joinDetails([countsText, city]) },
-        };
-      }),
-    [streets, getCountsText],
-  );
+  // Counting takes half a second in a large district, so the names do not wait for it.
+  const streetWork = useLocalQuery(listStreetWork, period, useToday());
+  const allOptions = useMemo(() => {
+    const workByKey = new Map(streetWork?.map((work) => [work.key, work]));
+    return streets?.map(({ key, name, city }) => {
+      const work = workByKey.get(key);
+      const countsText =
+        work && getCountsText({ due: work.dueCount, planned: work.plannedCount, done: 0 });
+      return { key, option: { value: key, label: name, detail: joinDetails([countsText, city]) } };
+    });
+  }, [streets, streetWork, getCountsText]);
   if (!allOptions || !lastYearStreets) return <LoadingState />;
 
   function toggleStreet(streetKey: string): void {

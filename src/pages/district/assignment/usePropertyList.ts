@@ -1,9 +1,6 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { usePaging } from '../../../components';
-import {
-  listAssignedProperties,
-  type AssignedProperty,
-} from '../../../database/queries/assignment';
+import { listAssignedProperties } from '../../../database/queries/assignment';
 import { getUserNames } from '../../../database/queries/users';
 import { formatStreetLine } from '../../../domain/addresses/addressFormat';
 import { joinDetails } from '../../../domain/text/joinDetails';
@@ -18,19 +15,23 @@ export function usePropertyList(searchText: string, assigneeId: string | null): 
   const properties = useRetainedLocalQuery(listAssignedProperties, searchText, assigneeId, limit);
   const userNames = useLocalQuery(getUserNames);
 
-  function buildRow(property: AssignedProperty): AssignmentRow {
-    const { city, customerNo } = property;
-    const facts = joinDetails([city, customerNo && t('customerNo', { customerNo })]);
-    const assigneeName = userNames?.[property.assignedUserId] ?? '';
-    return {
-      key: property.id,
-      label: formatStreetLine(property),
-      detail: `${facts}\n${assigneeName}`,
-    };
-  }
+  const rows = useMemo(
+    () =>
+      properties?.map((property): AssignmentRow => {
+        const { city, customerNo } = property;
+        const facts = joinDetails([city, customerNo && t('customerNo', { customerNo })]);
+        const assigneeName = userNames?.[property.assignedUserId] ?? '';
+        return {
+          key: property.id,
+          label: formatStreetLine(property),
+          detail: `${facts}\n${assigneeName}`,
+        };
+      }),
+    [properties, userNames, t],
+  );
 
   return {
-    rows: properties?.map(buildRow),
+    rows,
     selectedKeys,
     selectedPropertyCount: selectedKeys.length,
     scope: { kind: 'properties', propertyIds: selectedKeys },
