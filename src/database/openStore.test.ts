@@ -38,6 +38,12 @@ it('keeps a concurrent write out of a transaction that rolls back', async () => 
   expect(await findLocalValue(store.db, 'key')).toBe('kept');
 });
 
+it('lets two callers wait for idleness at the same time', async () => {
+  const waits = Promise.all([store.waitUntilIdle(), store.waitUntilIdle()]);
+
+  await expect(waits).resolves.toHaveLength(2);
+});
+
 it('hides an uncommitted row from a concurrent select', async () => {
   let concurrentRows: Promise<unknown[]> | undefined;
   const write = store.write(async (writer) => {

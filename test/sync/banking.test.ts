@@ -28,6 +28,7 @@ import {
   importStatement,
   undoBooking,
 } from '../../src/services/banking/statements';
+import { findDocumentRow } from '../../src/services/documents/documentList';
 import { cancelInvoice } from '../../src/services/invoices/cancelInvoice';
 import { recordPayment, voidPayment } from '../../src/services/payments/payments';
 import {
@@ -223,6 +224,16 @@ describe('pre-notification', () => {
 });
 
 describe('direct-debit file', () => {
+  test('changes the state that the list of documents shows', async () => {
+    await signMandate();
+    const invoice = await issueInvoice();
+    const findRow = () =>
+      findDocumentRow(master.store.db, { entity: 'invoice', recordId: invoice.id }, TODAY);
+    expect(await findRow()).toMatchObject({ debitState: 'collectible' });
+    await collectInvoices(invoice);
+    expect(await findRow()).toMatchObject({ debitState: 'submitted' });
+  });
+
   it("has a mandate's first debit as FRST and its next as RCUR, on the announced date", async () => {
     await signMandate();
     const [first, second] = [await issueInvoice(), await issueInvoice()];

@@ -166,6 +166,26 @@ describe('a draft for a contact', () => {
     ]);
   });
 
+  async function assignProperty(device: TestDevice): Promise<void> {
+    const { id } = fixture.house.property;
+    await master.updateRecord('property', id, { assignedUserId: device.user.id });
+    await syncDevices(master, employee);
+  }
+
+  test('leaves the list, and stays in its form, when the property comes back', async () => {
+    await assignProperty(master);
+    await assignProperty(employee);
+    expect(await listOrphanedDrafts(employee.store.db)).toEqual([]);
+    expect(await listDraftKeys(employee.store.db, [getDraftKey()])).toEqual([getDraftKey()]);
+  });
+
+  test('stays listed when the property comes back without the contact', async () => {
+    await assignProperty(master);
+    await deleteContact(master);
+    await assignProperty(employee);
+    expect(await listOrphanedDrafts(employee.store.db)).toMatchObject([{ entity: 'contact' }]);
+  });
+
   test("is not listed after the user's own deletion", async () => {
     await deleteContact(employee);
     expect(await listOrphanedDrafts(employee.store.db)).toEqual([]);

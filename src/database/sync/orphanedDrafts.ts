@@ -1,9 +1,12 @@
+import { sql } from 'kysely';
+import { validate as isUuid } from 'uuid';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
-import { isEntityName, type EntityName } from '../../domain/entities/registry';
+import { ENTITY_NAMES, isEntityName, type EntityName } from '../../domain/entities/registry';
 import type { UntypedValues } from '../../domain/entities/validation';
 import { getPropertyId, omitFields } from '../../domain/sync/recordValues';
 import { findRecord } from '../queries/records';
 import type { Database } from '../schema';
+import { buildValueList } from './recordRows';
 import type { SyncTables } from './syncTables';
 
 export const DRAFT_KEY_PREFIX = 'draft:';
@@ -43,6 +46,22 @@ export async function saveOrphanedDrafts(
         json,
       })
       .execute();
+  }
+}
+
+/** Takes the drafts off the list whose records have all come back, so that their forms open them. */
+export async function releaseOrphanedDrafts(db: Database): Promise<void> {
+  for (const { id } of await db.selectFrom('orphanedDraft').select('id').execute()) {
+    const recordIds = id.split(':').filter((part) => isUuid(part));
+    const queries = ENTITY_NAMES.map(
+      (entity) =>
+        sql`except select id from ${sql.table(entity)} where id in ${buildValueList(recordIds)}`,
+    );
+    const { rows: missingIds } = await sql`
+      select * from ${buildValueList(recordIds)} ${sql.join(queries, sql` `)}`.execute(db);
+    if (recordIds.length > 0 && missingIds.length === 0) {
+      await db.deleteFrom('orphanedDraft').where('id', '=', id).execute();
+    }
   }
 }
 

@@ -6,7 +6,7 @@ import { listColumnNames } from '../../domain/sync/recordValues';
 import { encodeRow } from '../columnCodec';
 import type { Database } from '../schema';
 import { cancelRemovals, deferRemovals, listBegunVisits } from './deferredRemovals';
-import { saveOrphanedDrafts } from './orphanedDrafts';
+import { releaseOrphanedDrafts, saveOrphanedDrafts } from './orphanedDrafts';
 import { saveWithPendingEdits } from './pendingEdits';
 import { buildValueList } from './recordRows';
 import { refreshUnsentRollups } from './rollups';
@@ -56,6 +56,7 @@ export async function saveServerChanges(
     }
     if (queuedEntities.length > 0) await refreshUnsentRollups(db, entity);
   }
+  if (rowCount > 0) await releaseOrphanedDrafts(db);
   return rowCount;
 }
 

@@ -56,7 +56,7 @@ export async function listSyncRows(
     ...buildSection('reviews', addRowType('reviewFlag', await listOpenReviewFlags(db))),
     ...buildSection('waiting', [
       ...addRowType('queuedEmail', queuedEmails),
-      ...(await listQueueRows(['waiting'])),
+      ...(await listQueueRows(['waiting'])).filter((row) => !isEmailOperation(row, queuedEmails)),
     ]),
   ];
 }
@@ -70,6 +70,11 @@ export function buildUnfinishedRows(counts: UnfinishedCounts): SyncRow[] {
       items.filter(({ count }) => count > 0),
     ),
   );
+}
+
+/** The e-mail's own row stands for it. */
+function isEmailOperation(row: SyncRow, emails: EntityRecord<'email'>[]): boolean {
+  return row.type === 'operation' && emails.some(({ id }) => id === row.recordId);
 }
 
 function addRowType<Type extends SyncRow['type'], Item>(
