@@ -79,7 +79,6 @@ export * from './screen/BelowViewport';
 export * from './screen/FocusedQueries';
 export * from './screen/GridScreen';
 export * from './screen/ListScreen';
-export * from './screen/offscreenContent';
 export * from './screen/QueryScope';
 export * from './screen/Screen';
 export * from './screen/SplitView';

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import {
   ChipChoice,
   DateField,
@@ -6,7 +6,6 @@ import {
   FullRow,
   SwitchField,
   TimeField,
-  useShowsHiddenContent,
 } from '../../components';
 import type { UserSchedule } from '../../database/queries/workSchedules';
 import { findDayOffReason } from '../../domain/calendar/workSchedule';
@@ -38,8 +37,10 @@ export const PlanFields = memo(function PlanFields({
   const { user } = useSession();
   const { formatWeekday } = useFormat();
   const today = useToday();
-  // Without a street, its sheet covers the other fields.
-  const showsAllFields = useShowsHiddenContent() || values.streets.length > 0;
+  const [isPickerOpen, setIsPickerOpen] = useState(values.streets.length === 0);
+  // A picker that opens with the screen covers the other fields, which wait until it closes.
+  const [showsAllFields, setShowsAllFields] = useState(!isPickerOpen);
+  if (!isPickerOpen && !showsAllFields) setShowsAllFields(true);
   const userId = values.userId ?? user.id;
   const schedule = userSchedules.find((entry) => entry.user.id === userId)?.schedule;
   const dayOffText = useDayOffText(userId)(values.firstDate);
@@ -61,6 +62,8 @@ export const PlanFields = memo(function PlanFields({
           value={values.streets}
           period={getPlanPeriod(values)}
           onChange={(streets) => onChange({ streets })}
+          isOpen={isPickerOpen}
+          onChangeOpen={setIsPickerOpen}
           dayOptions={dayOptions}
           onChangeFirstDate={changeFirstDate}
           onRepeatLastYear={(streets) => onChange({ streets, order: 'lastYear' })}

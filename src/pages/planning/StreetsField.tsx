@@ -40,18 +40,20 @@ interface StreetsFieldProps extends StreetSelection {
   /** Choosing one of these first days also closes the sheet, which saves a tap. */
   dayOptions: readonly Option[];
   onChangeFirstDate(date: string): void;
+  isOpen: boolean;
+  onChangeOpen(isOpen: boolean): void;
 }
 
-/** Opens by itself if no street is chosen. */
 export function StreetsField({
   dayOptions,
   onChangeFirstDate,
+  isOpen,
+  onChangeOpen,
   ...selection
 }: StreetsFieldProps): ReactElement {
   const { t } = useTranslation(['planning', 'common']);
   const { value, onChange, onRepeatLastYear } = selection;
-  const [isOpen, setIsOpen] = useState(value.length === 0);
-  const closeSheet = (): void => setIsOpen(false);
+  const closeSheet = (): void => onChangeOpen(false);
 
   return (
     <>
@@ -63,7 +65,7 @@ export function StreetsField({
             ? t('streetCount', { count: value.length })
             : value.map(({ name }) => name).join(', ')
         }
-        onPress={() => setIsOpen(true)}
+        onPress={() => onChangeOpen(true)}
         onClear={() => onChange([])}
       />
       <Sheet
