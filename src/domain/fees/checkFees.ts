@@ -44,6 +44,17 @@ export function countCheckFees(parts: readonly StatutoryCheck[], basis: FeeBasis
   }
 }
 
+/** The surveyed chimneys for which row 2.3.1 counts no metres, because their length is unknown. */
+export function countUnmeasuredChimneys(
+  parts: readonly StatutoryCheck[],
+  { installations }: FeeBasis,
+): number {
+  const seenIds = listSeenInstallationIds(parts.filter(({ kind }) => kind === 'survey'));
+  return installations.filter(
+    ({ id, kind, length_m }) => seenIds.has(id) && kind === 'chimney' && length_m === null,
+  ).length;
+}
+
 function countSurveyFees(parts: readonly StatutoryCheck[], basis: FeeBasis): FeeQuantities {
   const results = listLatestResults(parts);
   const seenIds = listSeenInstallationIds(parts);

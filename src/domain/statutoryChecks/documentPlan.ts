@@ -1,6 +1,6 @@
 import type { BilledFee } from '../entities/invoice';
 import type { UserRole } from '../entities/user';
-import { countCheckFees } from '../fees/checkFees';
+import { countCheckFees, countUnmeasuredChimneys } from '../fees/checkFees';
 import { countDecreeFees } from '../fees/decreeFee';
 import { buildFeeItems, subtractFeeQuantities, type FeeQuantities } from '../fees/feeLines';
 import { buildPricedItem } from '../invoices/invoiceDraft';
@@ -28,6 +28,8 @@ export interface FeeProposal {
   items: InvoiceItem[];
   /** Without the decree that is yet to be issued. */
   billedFees: BilledFee[];
+  /** Chimneys whose metres are missing from `quantities`. */
+  unmeasuredChimneyCount: number;
 }
 
 /** What is issued for one owner. */
@@ -97,6 +99,8 @@ function proposeFee(
       ...unbilledParts.map((part) => buildCheckFee(part, unitId)),
       ...unbilledDecrees.map(({ id }) => ({ sourceId: id, unitId })),
     ],
+    unmeasuredChimneyCount:
+      '2.3.1' in chosenQuantities ? 0 : countUnmeasuredChimneys(unbilledParts, file),
   };
 }
 

@@ -74,6 +74,10 @@ export const statutoryChecks: typeof english = {
     heardDetail: 'Vor Ort, zu den Zeiträumen',
     invoice: 'Gebühren\u00adrechnung',
     editFees: 'Gebühren ändern',
+    unmeasuredChimneys_one:
+      'Bei einem Schornstein fehlt die Länge. Seine Meter werden nicht berechnet.',
+    unmeasuredChimneys_other:
+      'Bei {{count}} Schornsteinen fehlt die Länge. Ihre Meter werden nicht berechnet.',
     addFeeRow: 'Weitere Gebühr',
     continue: 'Fortsetzen',
     groundlessInvoice:

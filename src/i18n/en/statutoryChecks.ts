@@ -70,6 +70,8 @@ export const statutoryChecks = {
     heardDetail: 'On the periods, at the visit',
     invoice: 'Fee invoice',
     editFees: 'Change the fees',
+    unmeasuredChimneys_one: 'One chimney has no length, so its metres are not billed.',
+    unmeasuredChimneys_other: '{{count}} chimneys have no length, so their metres are not billed.',
     addFeeRow: 'Add a fee',
     continue: 'Continue',
     groundlessInvoice: 'Invoice {{number}} bills a check that was taken back. Cancel it.',

@@ -14,8 +14,10 @@ import {
   useActionSheet,
   useBusyAction,
 } from '../../components';
+import { findCancellation } from '../../database/queries/invoices';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import type { DocumentReference } from '../../domain/entities/email';
+import type { EntityRecord } from '../../domain/entities/registry';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
@@ -23,6 +25,7 @@ import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../hooks/useTranslation';
 import { findDocumentRow, type DocumentRow } from '../../services/documents/documentList';
 import { printDocument, shareDocument } from '../../services/documents/pdfFiles';
+import { findVersionDetails, type VersionDetails } from '../../services/documents/versionState';
 import { useHistoryActions } from '../office/useHistoryActions';
 import { DocumentStatus } from './DocumentStatus';
 import { EmailSheet } from './EmailSheet';
@@ -59,11 +62,15 @@ export const DocumentViewer = memo(function DocumentViewer(
   const [recordId, setRecordId] = useState(props.reference.recordId);
   const reference = { entity: props.reference.entity, recordId };
   const row = useLocalQuery(findDocumentRow, reference, useToday());
-  if (row) {
-    return <LoadedViewer {...props} reference={reference} row={row} onOpenVersion={setRecordId} />;
+  // The buttons and the menu depend on these, and an open menu does not change.
+  const cancellation = useLocalQuery(findCancellation, recordId);
+  const versionDetails = useLocalQuery(findVersionDetails, recordId);
+  if (row && cancellation !== undefined && versionDetails !== undefined) {
+    const loaded = { reference, row, cancellation, versionDetails };
+    return <LoadedViewer {...props} {...loaded} onOpenVersion={setRecordId} />;
   }
   return (
-    <Screen title={t('title')} isLoading={row === undefined}>
+    <Screen title={t('title')} isLoading={row !== null}>
       <EmptyState
         icon={DocumentText}
         title={t('viewer.missingTitle')}
@@ -75,12 +82,16 @@ export const DocumentViewer = memo(function DocumentViewer(
 
 function LoadedViewer({
   row,
+  cancellation,
+  versionDetails,
   reference,
   opensEmail,
   onOpenVersion,
   onDeleted,
 }: DocumentViewerProps & {
   row: DocumentRow;
+  cancellation: EntityRecord<'invoice'> | null;
+  versionDetails: VersionDetails | null;
   onOpenVersion(documentId: string): void;
 }): ReactElement {
   const { t } = useTranslation(['documents', 'common']);
@@ -92,7 +103,7 @@ function LoadedViewer({
   );
   const [printPdf, isPrinting] = useBusyAction(() => printDocument(session, reference));
   const [sharePdf, isSharing] = useBusyAction(() => shareDocument(session, reference));
-  const recordActions = useDocumentActions(row, {
+  const recordActions = useDocumentActions(row, cancellation, {
     onRename: () => setOpenSheet('rename'),
     onDeleted,
   });
@@ -104,7 +115,7 @@ function LoadedViewer({
     icon: Sms,
     onPress: () => setOpenSheet('email'),
   };
-  const versions = useVersions(row, onOpenVersion);
+  const versions = useVersions(row, versionDetails, onOpenVersion);
   const menuActions = [
     ...(versions.mainAction ? [printAction, emailAction] : []),
     shareAction,

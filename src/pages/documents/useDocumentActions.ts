@@ -3,6 +3,7 @@ import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import Home from 'iconsax-react-nativejs/dist/cjs/Home';
 import Trash from 'iconsax-react-nativejs/dist/cjs/Trash';
 import { type SheetAction } from '../../components';
+import type { EntityRecord } from '../../domain/entities/registry';
 import { useSession } from '../../hooks/useSession';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { DocumentRow } from '../../services/documents/documentList';
@@ -19,13 +20,17 @@ interface ActionHandlers {
 /** What the user may do with a document besides printing and sending it. */
 export function useDocumentActions(
   row: DocumentRow,
+  cancellation: EntityRecord<'invoice'> | null,
   { onRename, onDeleted }: ActionHandlers,
 ): SheetAction[] {
   const { t } = useTranslation(['documents', 'common']);
   const session = useSession();
   const navigation = useNavigation();
   const confirmDeletion = useConfirmRecordDeletion();
-  const invoiceActions = useInvoiceActions(row.entity === 'invoice' ? row.record : null);
+  const invoiceActions = useInvoiceActions(
+    row.entity === 'invoice' ? row.record : null,
+    cancellation,
+  );
   const listMandateActions = useMandateActions();
   const { mandate } = row;
   const { id, propertyId, signatureId } = row.record;

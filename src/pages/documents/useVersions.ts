@@ -2,20 +2,15 @@ import DocumentForward from 'iconsax-react-nativejs/dist/cjs/DocumentForward';
 import DocumentPrevious from 'iconsax-react-nativejs/dist/cjs/DocumentPrevious';
 import Refresh from 'iconsax-react-nativejs/dist/cjs/Refresh';
 import { useBusyAction, useToast, type Action } from '../../components';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { DocumentEntry } from '../../services/documents/documentList';
 import { renewReport } from '../../services/documents/storeReport';
-import {
-  findVersionDetails,
-  isMissingSourceError,
-  type VersionDetails,
-} from '../../services/documents/versionState';
+import { isMissingSourceError, type VersionDetails } from '../../services/documents/versionState';
 
 export interface Versions {
-  /** Null for a document that has no versions, and undefined while it loads. */
-  details: VersionDetails | null | undefined;
+  /** Null for a document that has no versions. */
+  details: VersionDetails | null;
   /** Takes the place of printing and sending if the document is not current. */
   mainAction: Action | null;
   menuActions: Action[];
@@ -26,12 +21,12 @@ export interface Versions {
 /** What the viewer offers about the versions of `entry`. */
 export function useVersions(
   { entity, record }: DocumentEntry,
+  details: VersionDetails | null,
   openVersion: (documentId: string) => void,
 ): Versions {
   const { t } = useTranslation('documents');
   const session = useSession();
   const { showToast } = useToast();
-  const details = useLocalQuery(findVersionDetails, record.id);
 
   const [renewVersion, isRenewing] = useBusyAction(async () => {
     try {

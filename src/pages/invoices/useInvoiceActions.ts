@@ -6,20 +6,20 @@ import MoneyTick from 'iconsax-react-nativejs/dist/cjs/MoneyTick';
 import ReceiptMinus from 'iconsax-react-nativejs/dist/cjs/ReceiptMinus';
 import ReceiptText from 'iconsax-react-nativejs/dist/cjs/ReceiptText';
 import { useConfirm, type SheetAction } from '../../components';
-import { findCancellation } from '../../database/queries/invoices';
 import type { EntityRecord } from '../../domain/entities/registry';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useCancelInvoice, type CancellationRequest } from './useCancelInvoice';
 
 /** The menu entries for an issued invoice's payments, its related invoices and its cancellation. */
-export function useInvoiceActions(invoice: EntityRecord<'invoice'> | null): SheetAction[] {
+export function useInvoiceActions(
+  invoice: EntityRecord<'invoice'> | null,
+  cancellation: EntityRecord<'invoice'> | null,
+): SheetAction[] {
   const { t } = useTranslation(['invoices', 'payments']);
   const navigation = useNavigation();
   const confirm = useConfirm();
   const cancelInvoice = useCancelInvoice('push');
-  const cancellation = useLocalQuery(findCancellation, invoice?.id ?? '');
-  if (!invoice || cancellation === undefined) return [];
+  if (!invoice) return [];
   const reference = { propertyId: invoice.propertyId, invoiceId: invoice.id };
   const paidAmount = new Decimal(invoice.paidAmount);
 

@@ -130,7 +130,13 @@ export function OwnerDocumentsSection({
           isDisabled={plan.fee.items.length === 0}
           onChange={(issuesInvoice) => onChoose({ issuesInvoice })}
           trailing={<IconButton icon={Edit2} label={t('editFees')} onPress={onEditFee} />}
-        />
+        >
+          {plan.fee.unmeasuredChimneyCount > 0 && (
+            <Text variant="detail" color="warning">
+              {t('unmeasuredChimneys', { count: plan.fee.unmeasuredChimneyCount })}
+            </Text>
+          )}
+        </CheckItem>
       )}
     </MenuSection>
   );

@@ -13,7 +13,7 @@ import { saveSweepSignature } from '../../database/queries/sweepSignature';
 import { listUnbilledChecks } from '../../database/queries/unbilledFees';
 import { listCurrentDecrees } from '../../domain/decrees/decreeHistory';
 import type { CheckDraft } from '../../domain/statutoryChecks/checkFindings';
-import type { DocumentChoices } from '../../domain/statutoryChecks/documentPlan';
+import { planDocuments, type DocumentChoices } from '../../domain/statutoryChecks/documentPlan';
 import { isSurveyNoticeShort } from '../../domain/statutoryChecks/surveyNotice';
 import { calculateTotals } from '../../domain/invoices/invoiceTotals';
 import { buildNoticeText } from '../../domain/notices/noticeText';
@@ -24,6 +24,7 @@ import { cancelInvoice } from '../invoices/cancelInvoice';
 import { proposeInvoice } from '../invoices/proposeInvoice';
 import { listNotices } from '../notices/listNotices';
 import { issueCheckDocuments } from './issueCheckDocuments';
+import { loadCheckFile } from './loadCheckFile';
 import { recordCheck, voidCheck } from './recordCheck';
 
 const OWNER = { role: 'owner', name: 'Olga Eigner' } as const;
@@ -280,6 +281,22 @@ describe('a house with 9 m of flue and one stove', () => {
         '6',
       ]);
     });
+
+    test.each([
+      [{}, 1],
+      [{ '2.3.1': 15 }, 0],
+    ])(
+      'with the chosen quantities %j name %i chimney without a length',
+      async (quantities, count) => {
+        await house.addRecord('installation', { kind: 'chimney' });
+        const { id } = await recordTestCheck();
+        const file = (await loadCheckFile(house.session.store.db, id, FIRST_DAY))!;
+
+        const { fee } = planDocuments(file, file.owners[0], 'master', { quantities });
+
+        expect(fee).toMatchObject({ unmeasuredChimneyCount: count });
+      },
+    );
 
     test('are not due for the replacement of a voided decree', async () => {
       const check = await recordTestCheck();
