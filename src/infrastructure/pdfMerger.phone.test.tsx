@@ -1,6 +1,5 @@
 import { act, render } from '@testing-library/react-native';
 import { PDFDocument } from 'pdf-lib';
-import { mergePdfs } from '../domain/documents/mergePdfs';
 import { MERGE_TIMEOUT_MS, pdfMerger } from './pdfMerger';
 
 const LETTER_WIDTH = 100;

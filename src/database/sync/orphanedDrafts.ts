@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { validate as isUuid } from 'uuid';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
 import { ENTITY_NAMES, isEntityName, type EntityName } from '../../domain/entities/registry';
+import { uuidSchema } from '../../domain/entities/schemas';
 import type { UntypedValues } from '../../domain/entities/validation';
 import { getPropertyId, omitFields } from '../../domain/sync/recordValues';
 import { findRecord } from '../queries/records';
@@ -52,7 +52,7 @@ export async function saveOrphanedDrafts(
 /** Takes the drafts off the list whose records have all come back, so that their forms open them. */
 export async function releaseOrphanedDrafts(db: Database): Promise<void> {
   for (const { id } of await db.selectFrom('orphanedDraft').select('id').execute()) {
-    const recordIds = id.split(':').filter((part) => isUuid(part));
+    const recordIds = id.split(':').filter((part) => uuidSchema.isValidSync(part));
     const queries = ENTITY_NAMES.map(
       (entity) =>
         sql`except select id from ${sql.table(entity)} where id in ${buildValueList(recordIds)}`,

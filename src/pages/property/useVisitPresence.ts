@@ -21,8 +21,8 @@ export function useVisitPresence(propertyId: string, recordsWork: boolean): void
     changeScreenCount(propertyId, 1);
     return () => {
       changeScreenCount(propertyId, -1);
-      // Lets the next stop's queries enter the database's queue before this transaction.
-      setTimeout(leaveIfClosed);
+      // The next stop's queries come before this transaction.
+      session.store.waitUntilIdle().then(leaveIfClosed, ignoreClosedStore);
     };
   }, [session, propertyId]);
 }
