@@ -65,13 +65,12 @@ test.describe('a day of five stops', () => {
     await page.getByRole('checkbox', { name: district.employee.name }).click();
     await page.getByRole('button', { name: FIRST_APPOINTMENT }).waitFor();
 
-    const row = (await page
-      .getByRole('button', { name: /^\d\d:\d\d–/ })
-      .nth(3)
-      .boundingBox())!;
+    const row = page.getByRole('button', { name: /^\d\d:\d\d–/ }).nth(3);
     const tab = (await page.getByRole('tab', { name: 'Calendar' }).boundingBox())!;
+    const readRowBottom = () => row.evaluate((element) => element.getBoundingClientRect().bottom);
 
-    expect(row.y + row.height).toBeLessThanOrEqual(tab.y);
+    // The master's own rows stay until the employee's have loaded.
+    await expect.poll(readRowBottom).toBeLessThanOrEqual(tab.y);
   });
 
   test('a follow-up warns of an overlap', async ({ signIn }) => {
@@ -94,10 +93,13 @@ test("a tablet shows the next stop beside the day, and the week's days side by s
   await expect(addressHeading).toBeVisible();
 
   await page.getByRole('radio', { name: 'Week', exact: true }).click();
-  const monday = (await page.getByRole('button', { name: /^Monday/ }).boundingBox())!;
-  const sunday = (await page.getByRole('button', { name: /^Sunday/ }).boundingBox())!;
-  expect(sunday.y).toBe(monday.y);
-  expect(sunday.x + sunday.width).toBeLessThan(VIEWPORTS.tablet.width);
+  // The banner above the days can change its height between the two measurements.
+  await expect(async () => {
+    const monday = (await page.getByRole('button', { name: /^Monday/ }).boundingBox())!;
+    const sunday = (await page.getByRole('button', { name: /^Sunday/ }).boundingBox())!;
+    expect(sunday.y).toBe(monday.y);
+    expect(sunday.x + sunday.width).toBeLessThan(VIEWPORTS.tablet.width);
+  }).toPass();
 
   await expect(addressHeading).toBeHidden();
   await page.getByRole('button', { name: '08:00, Lindenstraße 1, Planned' }).click();

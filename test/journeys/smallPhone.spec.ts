@@ -33,8 +33,10 @@ test('the screens hold their layout at a width of 320 and the largest text', asy
 
   await test.step('a long amount and a short one keep their cards in line', async () => {
     await page.getByRole('tab', { name: 'Documents' }).click();
-    const cashTop = await getTop(page.getByText('Cash taken today'));
-    await expect.poll(() => getTop(page.getByText('1 unpaid invoice'))).toBe(cashTop);
+    const getOffset = async () =>
+      (await getTop(page.getByText('1 unpaid invoice'))) -
+      (await getTop(page.getByText('Cash taken today')));
+    await expect.poll(getOffset).toBe(0);
   });
 
   await test.step("the scale's plus stays under the finger", async () => {
