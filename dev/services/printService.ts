@@ -1,7 +1,5 @@
 import cors from '@fastify/cors';
 import Fastify from 'fastify';
-import { createReadStream } from 'node:fs';
-import path from 'node:path';
 import type { Browser } from 'playwright-core';
 import type { PageMargins } from '../../src/ports/documents';
 import { LOOPBACK_HOST } from './ports';
@@ -41,9 +39,8 @@ export async function renderPdf(browser: Browser, request: PrintRequest): Promis
   }
 }
 
-/** Serves the preview's printer and PDF viewer on the loopback interface. */
+/** Serves the preview's printer on the loopback interface. */
 export async function startPrintService(options: PrintServiceOptions): Promise<PrintService> {
-  const pdfJsPath = path.join(path.dirname(require.resolve('unpdf')), 'pdfjs.mjs');
   const app = Fastify({ bodyLimit: BODY_LIMIT_BYTES, forceCloseConnections: true });
   await app.register(cors, { origin: options.appOrigins });
 
@@ -54,9 +51,6 @@ export async function startPrintService(options: PrintServiceOptions): Promise<P
       const pdf = await renderPdf(await options.getBrowser(), request.body);
       return reply.type('application/pdf').send(pdf);
     },
-  );
-  app.get('/pdfjs.mjs', (_, reply) =>
-    reply.type('text/javascript').send(createReadStream(pdfJsPath)),
   );
 
   const url = await app.listen({ host: LOOPBACK_HOST, port: options.port });

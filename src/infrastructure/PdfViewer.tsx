@@ -5,6 +5,7 @@ import type { PdfViewerProps } from '../ports/documents';
 
 const FIT_WIDTH = 0;
 
+/** For iOS, where react-native-pdf draws with PDFKit. */
 export function PdfViewer({ uri, accessibilityLabel, onError }: PdfViewerProps): ReactElement {
   return (
     <View style={styles.viewer} accessibilityLabel={accessibilityLabel}>

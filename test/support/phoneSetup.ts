@@ -14,6 +14,8 @@ jest.mock('react-native-blob-util', () => ({
   ios: { excludeFromBackupKey: jest.fn() },
 }));
 jest.mock('react-native-pdf', () => 'Pdf');
+// PDF.js needs a browser, where the journeys run it.
+jest.mock('../../src/infrastructure/PdfJsPage', () => 'PdfJsPage');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 // jest-expo has no mock of the native module for Android's notification channels.
