@@ -15,6 +15,7 @@ export * from './controls/BusyButton';
 export * from './controls/Button';
 export * from './controls/Chip';
 export * from './controls/IconButton';
+export * from './controls/memoizeControl';
 export * from './controls/SegmentedControl';
 export * from './controls/SlideToConfirm';
 export * from './controls/Stepper';

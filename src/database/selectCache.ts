@@ -2,8 +2,10 @@ import type { SqliteConnection, SqlValue } from '../ports/storage';
 import { hasSmallParameters } from './parameterSize';
 import type { TableName } from './schema';
 
+/** Enough for the selects of a visit. */
+export const MAX_RESULT_COUNT = 100;
 /** A larger result is not that of one property, and is rarely selected again. */
-const MAX_ROW_COUNT = 500;
+const MAX_ROW_COUNT = 200;
 
 export interface SelectCache {
   selectRows<Row>(sql: string, parameters: readonly SqlValue[]): Promise<Row[]>;
@@ -13,29 +15,31 @@ export interface SelectCache {
 }
 
 /**
- * Answers the repeated selects of one transaction. Each service that takes part in it reads what it
- * needs, so a signed visit asks for the same property and installations many times.
+ * Answers a repeated select from memory. Each screen and service reads what it needs, so a visit
+ * asks for the same property and installations many times. The calls must not overlap.
  */
 export function createSelectCache(sqlite: SqliteConnection): SelectCache {
-  const resultsBySql = new Map<string, Map<string, object[]>>();
+  // By SQL and parameters. The least recently used one comes first.
+  const results = new Map<string, object[]>();
 
   return {
     async selectRows<Row>(sql: string, parameters: readonly SqlValue[]) {
       if (!hasSmallParameters(parameters)) return sqlite.executeQuery<Row>(sql, parameters);
-      const parameterKey = JSON.stringify(parameters);
-      const results = resultsBySql.get(sql) ?? new Map<string, object[]>();
-      const rows =
-        results.get(parameterKey) ?? (await sqlite.executeQuery<object>(sql, parameters));
+      const key = sql + JSON.stringify(parameters);
+      const rows = results.get(key) ?? (await sqlite.executeQuery<object>(sql, parameters));
       if (rows.length > MAX_ROW_COUNT) return rows as Row[];
-      resultsBySql.set(sql, results.set(parameterKey, rows));
+      results.delete(key);
+      results.set(key, rows);
+      const [oldestKey = key] = results.keys();
+      if (results.size > MAX_RESULT_COUNT) results.delete(oldestKey);
       // Copied, because their columns are decoded in place.
       return rows.map((row) => ({ ...row }) as Row);
     },
     invalidateTable(table) {
-      for (const sql of resultsBySql.keys()) {
-        if (sql.includes(table)) resultsBySql.delete(sql);
+      for (const key of results.keys()) {
+        if (key.includes(table)) results.delete(key);
       }
     },
-    invalidateAll: () => resultsBySql.clear(),
+    invalidateAll: () => results.clear(),
   };
 }

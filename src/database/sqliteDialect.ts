@@ -12,7 +12,7 @@ import {
 } from 'kysely';
 import type { SqliteConnection, SqlValue } from '../ports/storage';
 import type { TableName } from './schema';
-import { createSelectCache, type SelectCache } from './selectCache';
+import { createSelectCache } from './selectCache';
 
 type ChangeListener = (tables: TableName[]) => void;
 
@@ -24,8 +24,6 @@ interface ConnectionQueue {
 interface QueuedConnection extends DatabaseConnection {
   release(): void;
   changedTables: Set<TableName>;
-  /** Set while the caller has a transaction. */
-  selectCache?: SelectCache;
 }
 
 /**
@@ -52,6 +50,17 @@ function createDriver(
 ): Driver & ConnectionQueue {
   let lastRelease = Promise.resolve();
   let callerCount = 0;
+  const selectCache = createSelectCache(sqlite);
+  let tablesWithTriggers: string[] = [];
+
+  /** Raw SQL other than a select may write to any table, and so may a trigger. */
+  function invalidateSelects(sql: string, writtenTable: TableName | undefined): void {
+    if (writtenTable && !tablesWithTriggers.includes(writtenTable)) {
+      selectCache.invalidateTable(writtenTable);
+    } else if (!/^\s*select\b/.test(sql)) {
+      selectCache.invalidateAll();
+    }
+  }
 
   async function acquireConnection(): Promise<QueuedConnection> {
     callerCount++;
@@ -61,47 +70,47 @@ function createDriver(
     await previousRelease;
 
     const changedTables = new Set<TableName>();
-    const connection: QueuedConnection = {
+    return {
       release,
       changedTables,
       async executeQuery<Row>({ sql, parameters, query }: CompiledQuery) {
-        const { selectCache } = connection;
         const values = parameters.map(toSqlValue);
         // A select without a table, such as that of `changes()`, has no repeatable result.
-        if (selectCache && query.kind === 'SelectQueryNode' && query.from) {
+        if (query.kind === 'SelectQueryNode' && query.from) {
           return { rows: await selectCache.selectRows<Row>(sql, values) };
         }
-        const rows = await sqlite.executeQuery<Row>(sql, values);
         const table = findWrittenTable(query);
+        invalidateSelects(sql, table);
+        const rows = await sqlite.executeQuery<Row>(sql, values);
         if (table) changedTables.add(table);
-        // Raw SQL may write to any table, and so may the trigger of a deletion.
-        if (table && query.kind !== 'DeleteQueryNode') selectCache?.invalidateTable(table);
-        else selectCache?.invalidateAll();
         return { rows };
       },
       streamQuery() {
         throw new Error('SqliteConnection does not support streaming');
       },
     };
-    return connection;
   }
 
   return {
     hasCallers: () => callerCount > 0,
-    init: () => Promise.resolve(),
+    async init() {
+      const triggers = await sqlite.executeQuery<{ tableName: string }>(
+        "select tbl_name as tableName from sqlite_master where type = 'trigger'",
+        [],
+      );
+      tablesWithTriggers = triggers.map(({ tableName }) => tableName);
+    },
     acquireConnection,
     async releaseConnection({ release, changedTables }: QueuedConnection) {
       callerCount--;
       release();
       if (changedTables.size > 0) onChange([...changedTables]);
     },
-    async beginTransaction(connection: QueuedConnection) {
-      await sqlite.executeScript('BEGIN IMMEDIATE');
-      connection.selectCache = createSelectCache(sqlite);
-    },
+    beginTransaction: () => sqlite.executeScript('BEGIN IMMEDIATE'),
     commitTransaction: () => sqlite.executeScript('COMMIT'),
     async rollbackTransaction({ changedTables }: QueuedConnection) {
       changedTables.clear();
+      selectCache.invalidateAll();
       await sqlite.executeScript('ROLLBACK');
     },
     async destroy() {

@@ -84,7 +84,9 @@ function LazyPage({ pdf, pageNumber, onFailed }: LazyPageProps): ReactElement {
         setAspectRatio(canvas.width / canvas.height);
         frame.replaceChildren(canvas);
       },
-      (error: unknown) => isCurrent && reportError(error),
+      (error: unknown) => {
+        if (isCurrent) void reportError(error);
+      },
     );
     return () => {
       isCurrent = false;

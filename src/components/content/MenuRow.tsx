@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing, type Tone } from '../../theme';
+import { memoizeControl } from '../controls/memoizeControl';
 import { OptionalTouchable } from '../controls/OptionalTouchable';
 import type { IconComponent } from '../icons/Icon';
 import { Row } from '../layout/Stack';
@@ -19,7 +20,13 @@ export interface RowLabelProps {
   tone?: Tone;
 }
 
-export function RowLabel({ label, detail, value, icon, tone }: RowLabelProps): ReactElement {
+export const RowLabel = memo(function RowLabel({
+  label,
+  detail,
+  value,
+  icon,
+  tone,
+}: RowLabelProps): ReactElement {
   const shownIcon = useIsNarrow() ? undefined : icon;
   const labelText = (
     <Text color={tone === 'bad' ? 'bad' : 'text'} style={styles.shrinking}>
@@ -48,14 +55,18 @@ export function RowLabel({ label, detail, value, icon, tone }: RowLabelProps): R
       </View>
     </Row>
   );
-}
+});
 
 interface MenuRowProps extends RowLabelProps {
   onPress?(): unknown;
   trailing?: ReactNode;
 }
 
-export function MenuRow({ onPress, trailing, ...label }: MenuRowProps): ReactElement {
+export const MenuRow = memoizeControl(function MenuRow({
+  onPress,
+  trailing,
+  ...label
+}: MenuRowProps): ReactElement {
   return (
     <Row>
       <OptionalTouchable onPress={onPress} style={styles.pressable}>
@@ -65,7 +76,7 @@ export function MenuRow({ onPress, trailing, ...label }: MenuRowProps): ReactEle
       {trailing}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pressable: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

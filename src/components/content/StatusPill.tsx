@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, TONE_COLORS, useTheme, type Tone } from '../../theme';
 import { Icon, type IconComponent } from '../icons/Icon';
@@ -10,7 +10,11 @@ export interface Status {
   icon?: IconComponent;
 }
 
-export function StatusPill({ label, tone = 'neutral', icon }: Status): ReactElement {
+export const StatusPill = memo(function StatusPill({
+  label,
+  tone = 'neutral',
+  icon,
+}: Status): ReactElement {
   const { colors, scale } = useTheme();
   const { text, wash } = TONE_COLORS[tone];
   return (
@@ -23,7 +27,7 @@ export function StatusPill({ label, tone = 'neutral', icon }: Status): ReactElem
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Keeps the pill at its content's width in a column without overriding a row's alignment.

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { createStyles, radii, spacing, type Tone } from '../../theme';
 import { ProgressRing } from '../charts/ProgressRing';
+import { memoizeControl } from '../controls/memoizeControl';
 import { OptionalTouchable } from '../controls/OptionalTouchable';
 import type { IconComponent } from '../icons/Icon';
 import { Row } from '../layout/Stack';
@@ -22,7 +23,7 @@ interface SummaryCardProps {
   isSelected?: boolean;
 }
 
-export function SummaryCard({
+export const SummaryCard = memoizeControl(function SummaryCard({
   value,
   caption,
   icon,
@@ -55,7 +56,7 @@ export function SummaryCard({
       </Text>
     </OptionalTouchable>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   card: {

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import {
   Text as NativeText,
   StyleSheet,
@@ -39,7 +39,7 @@ function attachSeparators(children: ReactNode): ReactNode {
 }
 
 /** Applies the theme's scale, which includes the system's. */
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   align,
@@ -67,7 +67,7 @@ export function Text({
       {attachSeparators(children)}
     </NativeText>
   );
-}
+});
 
 const useVariantStyles = createStyles(({ scale }) =>
   mapToStyles(textVariants, (variant) => ({

@@ -8,6 +8,7 @@ import { flattenChildren } from '../layout/flattenChildren';
 import { useControlColor } from '../layout/surface';
 import { useIsNarrow } from '../layout/useLayout';
 import type { Action } from '../types';
+import { memoizeControl } from './memoizeControl';
 import { Touchable } from './Touchable';
 
 type ButtonVariant = 'main' | 'secondary' | 'danger' | 'plain';
@@ -31,7 +32,7 @@ const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
   plain: 'accentText',
 };
 
-export function Button({
+export const Button = memoizeControl(function Button({
   label,
   onPress,
   icon,
@@ -87,7 +88,7 @@ export function Button({
       )}
     </Touchable>
   );
-}
+});
 
 /** Buttons share a line while their labels fit, and wrap otherwise. */
 export function ButtonRow({ children }: PropsWithChildren): ReactElement {

@@ -8,6 +8,7 @@ import { HorizontalScroll } from '../layout/HorizontalScroll';
 import { useControlColor } from '../layout/surface';
 import { useTwoColumnWidth } from '../layout/useLayout';
 import type { Action, Option } from '../types';
+import { memoizeControl } from './memoizeControl';
 import { toggleValue } from './toggleValue';
 import { Touchable } from './Touchable';
 
@@ -18,7 +19,7 @@ interface ChipProps extends Action {
   count?: number;
 }
 
-export function Chip({
+export const Chip = memoizeControl(function Chip({
   label,
   onPress,
   icon,
@@ -48,7 +49,7 @@ export function Chip({
       )}
     </Touchable>
   );
-}
+});
 
 export function ChipRow({
   isScrollable,

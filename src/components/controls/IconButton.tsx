@@ -5,6 +5,7 @@ import { radii, sizes, useTheme, type ColorName } from '../../theme';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { useControlColor } from '../layout/surface';
 import type { Action } from '../types';
+import { memoizeControl } from './memoizeControl';
 import { Touchable } from './Touchable';
 
 type IconButtonVariant = 'accent' | 'neutral' | 'filled' | 'danger' | 'overlay' | 'plain';
@@ -29,7 +30,7 @@ const ICON_COLORS: Record<IconButtonVariant, ColorName> = {
   plain: 'secondaryText',
 };
 
-export function IconButton({
+export const IconButton = memoizeControl(function IconButton({
   icon,
   label,
   onPress,
@@ -67,7 +68,7 @@ export function IconButton({
       )}
     </Touchable>
   );
-}
+});
 
 /** Stands in a list's header, where it covers no row. */
 export function AddButton({ icon = Add, ...action }: Action): ReactElement {

@@ -1,10 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import { useReducer, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStyles, radii, sizes, spacing } from '../../theme';
+import { createStyles, radii, sizes, spacing, useTheme } from '../../theme';
 import { Text } from '../content/Text';
 import { TextMeasurer } from '../content/TextMeasurer';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { useContentWidth } from '../layout/useLayout';
+import type { Action } from '../types';
+import { memoizeControl } from './memoizeControl';
 import { Touchable } from './Touchable';
 
 const TAB_PADDING = spacing.xs;
@@ -36,56 +38,84 @@ export function Tabs<Value extends string>({
   onChange,
 }: TabsProps<Value>): ReactElement {
   const styles = useStyles();
-  const [labelsWidth, setLabelsWidth] = useState(0);
-  const [shortLabelsWidth, setShortLabelsWidth] = useState(0);
+  const [labelsWidth, labelsMeasurer] = useLabelWidth(options.map(({ label }) => label).join(''));
+  const [shortLabelsWidth, shortLabelsMeasurer] = useLabelWidth(
+    options.map(({ shortLabel }) => shortLabel).join(''),
+  );
   const availableWidth = useContentWidth() + 2 * OVERHANG - 2 * TAB_PADDING * options.length;
   const labelKey = labelsWidth <= availableWidth ? 'label' : 'shortLabel';
 
   return (
     <View style={styles.bar}>
       <View role="tablist" aria-label={label} style={styles.row}>
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          const hasLabel = isSelected || shortLabelsWidth <= availableWidth;
-          const color = isSelected ? 'accentText' : 'secondaryText';
-          return (
-            <Touchable
-              key={option.value}
-              role="tab"
-              aria-label={option.label}
-              aria-selected={isSelected}
-              onPress={() => onChange(option.value)}
-              style={styles.tab}
-            >
-              <Icon
-                icon={option.icon}
-                size={hasLabel ? 22 : 28}
-                color={color}
-                isBold={isSelected}
-              />
-              {hasLabel && (
-                <Text variant="small" color={color} numberOfLines={1}>
-                  {option[labelKey]}
-                </Text>
-              )}
-              {isSelected && <View style={styles.marker} />}
-            </Touchable>
-          );
-        })}
+        {options.map((option) => (
+          <TabButton
+            key={option.value}
+            icon={option.icon}
+            label={option.label}
+            shownLabel={
+              option.value === value || shortLabelsWidth <= availableWidth ? option[labelKey] : null
+            }
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
       </View>
-      <TextMeasurer
-        variant="small"
-        text={options.map((option) => option.label).join('')}
-        onWidth={setLabelsWidth}
-      />
-      <TextMeasurer
-        variant="small"
-        text={options.map((option) => option.shortLabel).join('')}
-        onWidth={setShortLabelsWidth}
-      />
+      {labelsMeasurer}
+      {shortLabelsMeasurer}
     </View>
   );
 }
+
+// Every property has the same tabs, so only the first one measures them and renders them twice.
+const widthsByScaledText = new Map<string, number>();
+
+/** The width of `text` as a tab's label, or else 0 and the element that measures it. */
+function useLabelWidth(text: string): [width: number, measurer: ReactElement | null] {
+  const key = `${useTheme().scale} ${text}`;
+  const [, renderAgain] = useReducer((count: number) => count + 1, 0);
+  const knownWidth = widthsByScaledText.get(key);
+  if (knownWidth) return [knownWidth, null];
+
+  function storeWidth(width: number): void {
+    widthsByScaledText.set(key, width);
+    renderAgain();
+  }
+  return [0, <TextMeasurer variant="small" text={text} onWidth={storeWidth} />];
+}
+
+interface TabButtonProps extends Required<Action> {
+  shownLabel: string | null;
+  isSelected: boolean;
+}
+
+const TabButton = memoizeControl(function TabButton({
+  icon,
+  label,
+  shownLabel,
+  isSelected,
+  onPress,
+}: TabButtonProps): ReactElement {
+  const styles = useStyles();
+  const color = isSelected ? 'accentText' : 'secondaryText';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <Icon icon={icon} size={shownLabel ? 22 : 28} color={color} isBold={isSelected} />
+      {shownLabel && (
+        <Text variant="small" color={color} numberOfLines={1}>
+          {shownLabel}
+        </Text>
+      )}
+      {isSelected && <View style={styles.marker} />}
+    </Touchable>
+  );
+});
 
 const useStyles = createStyles(({ colors }) => ({
   bar: { marginHorizontal: -OVERHANG, marginBottom: -spacing.sm },

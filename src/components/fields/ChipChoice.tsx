@@ -1,6 +1,5 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 import { Chip, ChipRow } from '../controls/Chip';
 import { FieldFrame } from './FieldFrame';
 
@@ -20,18 +19,17 @@ export function ChipChoice<Value extends string | number>({
   value,
   onChange,
 }: ChipChoiceProps<Value>): ReactElement {
-  const selectValue = useLatestCallback((newValue: string | number) => onChange(newValue as Value));
   return (
     <FieldFrame label={label} hint={hint}>
       <View role="radiogroup" aria-label={label}>
         <ChipRow>
           {options.map((option) => (
-            <ChoiceChip
+            <Chip
               key={option.value}
-              value={option.value}
+              role="radio"
               label={option.label}
               isSelected={option.value === value}
-              onSelect={selectValue}
+              onPress={() => onChange(option.value)}
             />
           ))}
         </ChipRow>
@@ -39,18 +37,3 @@ export function ChipChoice<Value extends string | number>({
     </FieldFrame>
   );
 }
-
-interface ChoiceChipProps {
-  value: string | number;
-  label: string;
-  isSelected: boolean;
-  onSelect(value: string | number): unknown;
-}
-
-const ChoiceChip = memo(function ChoiceChip({
-  value,
-  onSelect,
-  ...chip
-}: ChoiceChipProps): ReactElement {
-  return <Chip {...chip} role="radio" onPress={() => onSelect(value)} />;
-});

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { useAction } from '../feedback/useAction';
@@ -43,13 +43,15 @@ export function OptionList({
       ref={listRef}
       data={options}
       keyExtractor={({ value }) => value}
-      renderItem={({ item }) => (
-        <ListedOption
-          {...item}
-          role={role}
-          isSelected={selectedValues.includes(item.value)}
-          onSelect={selectValue}
-        />
+      renderItem={({ item: { value, ...row } }) => (
+        <View style={styles.option}>
+          <OptionRow
+            {...row}
+            role={role}
+            isSelected={selectedValues.includes(value)}
+            onPress={() => selectValue(value)}
+          />
+        </View>
       )}
       ListEmptyComponent={options && empty}
       overrideProps={FIRST_DRAW}
@@ -60,23 +62,5 @@ export function OptionList({
     />
   );
 }
-
-interface ListedOptionProps extends Option<string> {
-  role: 'radio' | 'checkbox';
-  isSelected: boolean;
-  onSelect(value: string): unknown;
-}
-
-const ListedOption = memo(function ListedOption({
-  value,
-  onSelect,
-  ...row
-}: ListedOptionProps): ReactElement {
-  return (
-    <View style={styles.option}>
-      <OptionRow {...row} onPress={() => onSelect(value)} />
-    </View>
-  );
-});
 
 const styles = StyleSheet.create({ option: { paddingBottom: spacing.sm } });

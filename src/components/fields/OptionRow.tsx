@@ -1,6 +1,7 @@
 import { useContext, type ReactElement } from 'react';
 import { createStyles, radii, spacing } from '../../theme';
 import { RowLabel, type RowLabelProps } from '../content/MenuRow';
+import { memoizeControl } from '../controls/memoizeControl';
 import { Touchable } from '../controls/Touchable';
 import { useControlColor } from '../layout/surface';
 import { IsGridCellContext } from '../layout/useLayout';
@@ -12,7 +13,12 @@ interface OptionRowProps extends Omit<RowLabelProps, 'value'> {
   onPress(): unknown;
 }
 
-export function OptionRow({ role, isSelected, onPress, ...label }: OptionRowProps): ReactElement {
+export const OptionRow = memoizeControl(function OptionRow({
+  role,
+  isSelected,
+  onPress,
+  ...label
+}: OptionRowProps): ReactElement {
   const styles = useStyles();
   const backgroundColor = useControlColor();
   const flexGrow = useContext(IsGridCellContext) ? 1 : 0;
@@ -27,7 +33,7 @@ export function OptionRow({ role, isSelected, onPress, ...label }: OptionRowProp
       {role !== 'button' && <SelectionMark shape={role} isSelected={isSelected} />}
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   row: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStyles, radii } from '../../theme';
 import { CheckIcon } from '../icons/customIcons';
@@ -9,14 +9,17 @@ interface SelectionMarkProps {
   isSelected?: boolean;
 }
 
-export function SelectionMark({ shape, isSelected }: SelectionMarkProps): ReactElement {
+export const SelectionMark = memo(function SelectionMark({
+  shape,
+  isSelected,
+}: SelectionMarkProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.mark, styles[shape], isSelected && styles.selected]}>
       {isSelected && <Icon icon={CheckIcon} size={16} color="onAccent" isBold />}
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   mark: {

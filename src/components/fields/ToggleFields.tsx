@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Switch } from 'react-native';
 import { spacing, useTheme } from '../../theme';
 import { RowLabel, type RowLabelProps } from '../content/MenuRow';
+import { memoizeControl } from '../controls/memoizeControl';
 import { Touchable } from '../controls/Touchable';
 import { Row } from '../layout/Stack';
 import { SelectionMark } from './SelectionMark';
@@ -38,20 +39,29 @@ export function SwitchField({ value, onChange, isDisabled, ...label }: TogglePro
   );
 }
 
-export function CheckRow({ value, onChange, isDisabled, ...label }: ToggleProps): ReactElement {
+export function CheckRow({ onChange, ...props }: ToggleProps): ReactElement {
+  return <CheckRowContent {...props} onPress={() => onChange(!props.value)} />;
+}
+
+const CheckRowContent = memoizeControl(function CheckRowContent({
+  value,
+  onPress,
+  isDisabled,
+  ...label
+}: Omit<ToggleProps, 'onChange'> & { onPress(): unknown }): ReactElement {
   return (
     <Touchable
       role="checkbox"
       aria-checked={value}
       disabled={isDisabled}
-      onPress={() => onChange(!value)}
+      onPress={onPress}
       style={styles.checkRow}
     >
       <SelectionMark shape="checkbox" isSelected={value} />
       <RowLabel {...label} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   switchLabel: { flex: 1, flexDirection: 'row' },

@@ -2,7 +2,14 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { BlurView } from 'expo-blur';
 import ArrowLeft2 from 'iconsax-react-nativejs/dist/cjs/ArrowLeft2';
-import { useContext, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  memo,
+  useContext,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -39,7 +46,7 @@ interface ScreenHeaderProps extends HeaderContent {
   onHeightChange(height: number): void;
 }
 
-export function ScreenHeader({
+export const ScreenHeader = memo(function ScreenHeader({
   title,
   subtitle,
   actions,
@@ -120,7 +127,7 @@ export function ScreenHeader({
       )}
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },

@@ -2,6 +2,13 @@ import type { Database } from '../schema';
 import { REMOVAL_ORDER, removeRecords } from './serverChanges';
 
 export async function beginVisit(db: Database, propertyId: string, date: string): Promise<void> {
+  // Each screen of a visit calls this, and only the first has to wait for a commit.
+  const visit = await db
+    .selectFrom('begunVisit')
+    .select('date')
+    .where('propertyId', '=', propertyId)
+    .executeTakeFirst();
+  if (visit?.date === date) return;
   await db.replaceInto('begunVisit').values({ propertyId, date }).execute();
 }
 

@@ -36,7 +36,7 @@ export async function enqueueOperations(
   const fileKeysById = new Map<string, string[]>();
   const rows = operations.map(({ values, fileKeys, ...operation }) => {
     const id = cryptography.createUuid();
-    fileKeysById.set(id, fileKeys);
+    if (fileKeys.length > 0) fileKeysById.set(id, fileKeys);
     const propertyId = getPropertyId(operation.entity, operation.recordId, values);
     const address = addressesById.get(propertyId) ?? null;
     const waitingVersion = waitingVersionsById.get(operation.recordId) ?? Infinity;
@@ -44,24 +44,34 @@ export async function enqueueOperations(
     return encodeRow({ ...operation, id, baseVersion, propertyId, address, createdAt });
   });
   for (const chunk of splitIntoStatements(rows)) {
-    const queued = await db
-      .insertInto('syncOp')
-      .values(chunk)
-      .returning([
-        'id',
-        'sequence as operationSequence',
-        'entity',
-        'recordId',
-        'propertyId',
-        'address',
-      ])
-      .execute();
-    const uploads = queued.flatMap(({ id, ...subject }) =>
-      (fileKeysById.get(id) ?? []).map((fileKey) => ({ ...subject, fileKey, createdAt })),
-    );
-    for (const uploadChunk of splitIntoStatements(uploads)) {
-      await db.insertInto('fileUpload').values(uploadChunk).execute();
-    }
+    await db.insertInto('syncOp').values(chunk).execute();
+  }
+  if (fileKeysById.size > 0) await enqueueUploads(db, fileKeysById);
+}
+
+async function enqueueUploads(
+  db: Database,
+  fileKeysByOperationId: Map<string, string[]>,
+): Promise<void> {
+  const operations = await db
+    .selectFrom('syncOp')
+    .select([
+      'id',
+      'sequence as operationSequence',
+      'entity',
+      'recordId',
+      'propertyId',
+      'address',
+      'createdAt',
+    ])
+    .where('id', 'in', buildValueList([...fileKeysByOperationId.keys()]))
+    .orderBy('sequence')
+    .execute();
+  const uploads = operations.flatMap(({ id, ...subject }) =>
+    (fileKeysByOperationId.get(id) ?? []).map((fileKey) => ({ ...subject, fileKey })),
+  );
+  for (const chunk of splitIntoStatements(uploads)) {
+    await db.insertInto('fileUpload').values(chunk).execute();
   }
 }
 

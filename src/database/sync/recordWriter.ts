@@ -55,15 +55,23 @@ async function createRecords(
     updatedAt,
     ...buildValues(entity, input),
   }));
-  const ids = records.map(({ id }) => id);
+  await checkIdsUnused(
+    db,
+    entity,
+    inputs.flatMap(({ id }) => id ?? []),
+  );
+  await saveUpserts(context, entity, records.map(describeCreation));
+  return records;
+}
+
+async function checkIdsUnused(db: Database, entity: EntityName, ids: string[]): Promise<void> {
+  if (ids.length === 0) return;
   const existing = await db
     .selectFrom(entity)
     .select('id')
     .where('id', 'in', buildValueList(ids))
     .executeTakeFirst();
   if (existing) throw new AppError('recordExists', `${entity} ${existing.id} already exists`);
-  await saveUpserts(context, entity, records.map(describeCreation));
-  return records;
 }
 
 /** One operation is enough, because the server cascades in the same way. */

@@ -2,7 +2,7 @@ import Call from 'iconsax-react-nativejs/dist/cjs/Call';
 import Location from 'iconsax-react-nativejs/dist/cjs/Location';
 import Message from 'iconsax-react-nativejs/dist/cjs/Message';
 import Sms from 'iconsax-react-nativejs/dist/cjs/Sms';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { IconButton, useAction, useActionSheet } from '../../components';
 import {
@@ -73,43 +73,18 @@ export function ContactActions({
       {actions
         .filter((action) => isCompact || isAvailable[action])
         .map((action) => (
-          <ActionButton
+          <IconButton
             key={action}
-            action={action}
-            isCompact={isCompact}
+            icon={ACTION_ICONS[action]}
+            label={t(`actions.${action}`)}
+            variant={isCompact ? 'plain' : 'accent'}
             isDisabled={!isAvailable[action]}
-            onPress={openLink}
+            onPress={() => openLink(action)}
           />
         ))}
     </View>
   );
 }
-
-interface ActionButtonProps {
-  action: ContactAction;
-  isCompact?: boolean;
-  isDisabled: boolean;
-  onPress(action: ContactAction): unknown;
-}
-
-/** Its props hold no contact data, so a recycled list row does not render it again. */
-const ActionButton = memo(function ActionButton({
-  action,
-  isCompact,
-  isDisabled,
-  onPress,
-}: ActionButtonProps): ReactElement {
-  const { t } = useTranslation('contacts');
-  return (
-    <IconButton
-      icon={ACTION_ICONS[action]}
-      label={t(`actions.${action}`)}
-      variant={isCompact ? 'plain' : 'accent'}
-      isDisabled={isDisabled}
-      onPress={() => onPress(action)}
-    />
-  );
-});
 
 const styles = StyleSheet.create({
   spread: { flexDirection: 'row', flexGrow: 1, justifyContent: 'space-around' },

@@ -37,6 +37,7 @@ export function ContactList({ search, selection, onOpen }: ContactListProps): Re
           onChange={setFilter}
         />
       }
+      isLoading={!results}
       items={results}
       getKey={(result) => `${result.propertyId}/${result.contactId}`}
       renderItem={(result) => (

@@ -26,6 +26,7 @@ export function CashTakingsScreen(): ReactElement {
     <GridScreen
       title={t('cash.title')}
       subtitle={t('cash.subtitle')}
+      isLoading={!days}
       items={days}
       getKey={({ date }) => date}
       renderItem={({ date, total, takings }) => (

@@ -12,14 +12,12 @@ import {
   MenuSection,
   Screen,
 } from '../../components';
-import { findAppointmentInvoice } from '../../database/queries/invoices';
-import type { PropertyFile } from '../../database/queries/propertyFile';
 import { formatStreetLine } from '../../domain/addresses/addressFormat';
+import type { EntityRecord } from '../../domain/entities/registry';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { listDoneTasks } from '../../domain/visits/visitWork';
 import { countDoneFlats } from '../../domain/work/flatProgress';
 import { useFormat } from '../../hooks/useFormat';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecordLabels } from '../../hooks/useRecordLabels';
 import { useTranslation } from '../../hooks/useTranslation';
 import { EmailSheet } from '../documents/EmailSheet';
@@ -33,25 +31,25 @@ import { useVisitSubmission, type ValidatedVisit, type VisitInputs } from './use
 import { VisitFields } from './VisitFields';
 
 interface VisitFormProps extends VisitInputs {
-  file: PropertyFile;
+  issuedInvoice: EntityRecord<'invoice'> | null;
   toAddress: string | null;
 }
 
-export function VisitForm({ file, toAddress, ...inputs }: VisitFormProps): ReactElement {
+export function VisitForm({ issuedInvoice, toAddress, ...inputs }: VisitFormProps): ReactElement {
   const { t } = useTranslation(['visits', 'documents', 'common']);
   const { formatMoney } = useFormat();
   const { getTaskLabel, getValueLabel } = useRecordLabels();
   const getProgressText = useFlatProgressText();
   const getInvoiceSubject = useInvoiceSubject();
-  const address = formatStreetLine(file.property);
-  const { visitForm, invoiceForm, work, step, ...actions } = useVisitSubmission(inputs, address);
   const {
+    file,
     appointment,
     plan,
     invoice: { context },
   } = inputs;
+  const address = formatStreetLine(file.property);
+  const { visitForm, invoiceForm, work, step, ...actions } = useVisitSubmission(inputs, address);
   const { propertyId } = appointment;
-  const issuedInvoice = useLocalQuery(findAppointmentInvoice, propertyId, appointment.id);
   const { outcome, hasInvoice } = visitForm.form.values;
   const hadAccess = outcome !== 'noAccess';
 

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Screen } from '../../components';
+import { findAppointmentInvoice, listPriceItems } from '../../database/queries/invoices';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { isBlockOfFlats } from '../../domain/visits/visitHistory';
@@ -55,6 +56,8 @@ function VisitLoader({ file, appointment, invoices }: VisitLoaderProps): ReactEl
     invoiceId: storedDraft?.id,
     isFinishingVisit: true,
   });
+  const priceList = useLocalQuery(listPriceItems);
+  const issuedInvoice = useLocalQuery(findAppointmentInvoice, propertyId, appointmentId);
   const toAddress = useLocalQuery(findVisitAddress, propertyId);
   const options = {
     outcome,
@@ -68,13 +71,16 @@ function VisitLoader({ file, appointment, invoices }: VisitLoaderProps): ReactEl
     toAddress === undefined ? undefined : buildBaseValues(appointment, options),
   );
 
-  if (!plan || !invoice || !draft) return <Screen title={t('visit.title')} isLoading />;
+  if (!plan || !invoice || !priceList || !draft)
+    return <Screen title={t('visit.title')} isLoading />;
   return (
     <VisitForm
       file={file}
       appointment={appointment}
       plan={plan}
       invoice={invoice}
+      priceList={priceList}
+      issuedInvoice={issuedInvoice ?? null}
       toAddress={toAddress ?? null}
       draft={draft}
     />

@@ -52,13 +52,13 @@ export function useNextStop(
     },
     openNextStop(stop, outcome) {
       showToast(t('finished', { address, outcome: getValueLabel('visitOutcome', outcome) }));
-      navigation.dispatch(
-        StackActions.popTo('Tabs', {
-          screen: 'Calendar',
-          params: { date: toLocalDate(clock.getNow()), stop: isWide ? stop : undefined },
-        }),
-      );
-      if (stop && !isWide) navigation.navigate('Property', stop);
+      if (stop && !isWide) {
+        navigation.dispatch(StackActions.popToTop());
+        navigation.navigate('Property', stop);
+      } else {
+        const params = { date: toLocalDate(clock.getNow()), stop };
+        navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Calendar', params }));
+      }
     },
   };
 }

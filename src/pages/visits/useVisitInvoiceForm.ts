@@ -1,11 +1,8 @@
 import isEqual from 'fast-deep-equal';
 import { useEffect, useMemo, useRef } from 'react';
-import { listPriceItems } from '../../database/queries/invoices';
+import type { EntityRecord } from '../../domain/entities/registry';
 import { buildItemsForWork } from '../../domain/invoices/invoiceDraft';
-import { measureWork } from '../../domain/invoices/workQuantities';
-import type { Work } from '../../domain/work/workEntries';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { usePropertyRecords } from '../../hooks/useRecord';
+import type { MeasuredWork } from '../../domain/invoices/workQuantities';
 import type { FormDraft } from '../../services/drafts/formDraft';
 import { useDocumentForm, type DocumentForm } from '../documents/useDocumentForm';
 import { invoiceSchema, type InvoiceValues } from '../invoices/invoiceSchema';
@@ -14,10 +11,9 @@ import type { LoadedInvoiceDraft } from '../invoices/useInvoiceDraft';
 /** The invoice form of a visit. Its items follow `billedWork`, unless the user has edited or stored them. */
 export function useVisitInvoiceForm(
   { identity, formDraft: draft }: LoadedInvoiceDraft,
-  billedWork: readonly Work[],
+  priceList: EntityRecord<'priceItem'>[],
+  billedWork: MeasuredWork[],
 ): DocumentForm<InvoiceValues> {
-  const priceList = useLocalQuery(listPriceItems);
-  const installations = usePropertyRecords('installation', identity.propertyId);
   const proposedItems = useRef<InvoiceValues['items']>(null);
   // Proposed items are not input. In the draft, they would outlive a visit that is abandoned.
   const inputDraft = useMemo<FormDraft<InvoiceValues>>(
@@ -34,13 +30,13 @@ export function useVisitInvoiceForm(
   const { values, setFieldValue } = invoiceForm.form;
 
   useEffect(() => {
-    if (!priceList || !installations || identity.id) return;
+    if (identity.id) return;
     const previousItems = proposedItems.current ?? draft.baseValues.items;
-    const billedItems = buildItemsForWork(measureWork(billedWork, installations), priceList);
+    const billedItems = buildItemsForWork(billedWork, priceList);
     if (!isEqual(values.items, previousItems) || isEqual(billedItems, previousItems)) return;
     proposedItems.current = billedItems;
     void setFieldValue('items', billedItems);
-  }, [identity.id, draft, billedWork, values.items, priceList, installations, setFieldValue]);
+  }, [identity.id, draft, billedWork, values.items, priceList, setFieldValue]);
 
   return invoiceForm;
 }

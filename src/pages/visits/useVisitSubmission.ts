@@ -1,9 +1,11 @@
 import { useMemo, useState } from 'react';
 import { useAction } from '../../components';
+import type { PropertyFile } from '../../database/queries/propertyFile';
 import type { DocumentReference } from '../../domain/entities/email';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { type InvoiceDraft } from '../../domain/invoices/invoiceDraft';
 import { assertIssuable } from '../../domain/invoices/invoiceTerms';
+import { measureWork } from '../../domain/invoices/workQuantities';
 import { resolveVisitWork, type VisitPlan, type VisitWork } from '../../domain/visits/visitWork';
 import { useSession } from '../../hooks/useSession';
 import { writeDocuments, type SignatureInput } from '../../services/documents/documentTransaction';
@@ -20,9 +22,11 @@ import { useVisitInvoiceForm } from './useVisitInvoiceForm';
 import { buildVisitSchema, toVisitResult, type VisitValues } from './visitValues';
 
 export interface VisitInputs {
+  file: PropertyFile;
   appointment: EntityRecord<'appointment'>;
   plan: VisitPlan;
   invoice: LoadedInvoiceDraft;
+  priceList: EntityRecord<'priceItem'>[];
   draft: FormDraft<VisitValues>;
 }
 
@@ -53,7 +57,7 @@ interface VisitSubmission {
 
 /** Leads from the forms through the signature and a missing e-mail address to the next stop. */
 export function useVisitSubmission(
-  { appointment, plan, invoice, draft }: VisitInputs,
+  { file, appointment, plan, invoice, priceList, draft }: VisitInputs,
   address: string,
 ): VisitSubmission {
   const session = useSession();
@@ -64,7 +68,11 @@ export function useVisitSubmission(
     () => resolveVisitWork(plan, { outcome, tasks }),
     [plan, outcome, tasks],
   );
-  const invoiceForm = useVisitInvoiceForm(invoice, currentWork.doneWork);
+  const billedWork = useMemo(
+    () => measureWork(currentWork.doneWork, file.installations),
+    [currentWork, file.installations],
+  );
+  const invoiceForm = useVisitInvoiceForm(invoice, priceList, billedWork);
   const [step, setStep] = useState<SubmissionStep>({ name: 'editing' });
   // Once the visit is saved, `plan` describes the next one.
   const work = step.name === 'addressing' ? step.visit.work : currentWork;

@@ -7,7 +7,7 @@ import DocumentText from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 import Profile2User from 'iconsax-react-nativejs/dist/cjs/Profile2User';
 import Setting2 from 'iconsax-react-nativejs/dist/cjs/Setting2';
 import TaskSquare from 'iconsax-react-nativejs/dist/cjs/TaskSquare';
-import { useContext, type ReactElement } from 'react';
+import { memo, useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useLayout, type IconComponent } from '../../components';
@@ -19,7 +19,7 @@ import type { Tab } from './TabButton';
 import { TabPill } from './TabPill';
 
 /** Fades out the content that scrolls behind the tab bar. */
-function BottomFade(): ReactElement {
+const BottomFade = memo(function BottomFade(): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.fade]}>
@@ -34,7 +34,7 @@ function BottomFade(): ReactElement {
       </Svg>
     </View>
   );
-}
+});
 
 const TAB_ICONS: Record<keyof TabParams, IconComponent> = {
   Calendar,

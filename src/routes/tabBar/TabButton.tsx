@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
-import { Icon, Text, Touchable, type IconComponent } from '../../components';
+import { View } from 'react-native';
+import { Icon, memoizeControl, Text, Touchable, type IconComponent } from '../../components';
 import { createStyles, radii, sizes, spacing } from '../../theme';
 
 const MAX_BADGE_COUNT = 99;
@@ -14,13 +14,21 @@ export interface Tab {
   onPress(): void;
 }
 
-interface TabButtonProps extends Pick<ViewProps, 'onLayout'> {
-  tab: Tab;
+interface TabButtonProps extends Tab {
   isLabelShown: boolean;
+  onMeasure(name: string, width: number): void;
 }
 
-export function TabButton({ tab, isLabelShown, onLayout }: TabButtonProps): ReactElement {
-  const { label, icon, badge, isSelected, onPress } = tab;
+export const TabButton = memoizeControl(function TabButton({
+  name,
+  label,
+  icon,
+  badge,
+  isSelected,
+  isLabelShown,
+  onPress,
+  onMeasure,
+}: TabButtonProps): ReactElement {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'onPrimaryMuted';
   return (
@@ -29,7 +37,7 @@ export function TabButton({ tab, isLabelShown, onLayout }: TabButtonProps): Reac
       aria-label={badge ? `${label}, ${badge}` : label}
       aria-selected={isSelected}
       onPress={onPress}
-      onLayout={onLayout}
+      onLayout={({ nativeEvent }) => onMeasure(name, nativeEvent.layout.width)}
       style={styles.tab}
     >
       <View>
@@ -51,7 +59,7 @@ export function TabButton({ tab, isLabelShown, onLayout }: TabButtonProps): Reac
       )}
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, scale }) => ({
   tab: {

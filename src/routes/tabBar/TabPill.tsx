@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { View, type LayoutRectangle } from 'react-native';
 import Animated, { type CSSTransitionProperties } from 'react-native-reanimated';
 import { createStyles, floatingShadow, radii, useTheme } from '../../theme';
@@ -22,16 +22,24 @@ function sumWidths(widths: number[]): number {
   return widths.reduce((sum, width) => sum + width, 0);
 }
 
-function Marker({ x, width }: Pick<LayoutRectangle, 'x' | 'width'>): ReactElement {
+const Marker = memo(function Marker({
+  x,
+  width,
+}: Pick<LayoutRectangle, 'x' | 'width'>): ReactElement {
   const styles = useStyles();
   const { isMotionReduced } = useTheme();
   const position = { width, transform: [{ translateX: x }] };
   return <Animated.View style={[styles.marker, position, !isMotionReduced && SLIDE]} />;
-}
+});
 
 export function TabPill({ tabs, hasLabels = false, size }: TabPillProps): ReactElement {
   const styles = useStyles();
   const [widthsByName, setWidthsByName] = useState<Record<string, number>>({});
+  const storeWidth = useCallback(
+    (name: string, width: number) =>
+      setWidthsByName((previous) => ({ ...previous, [name]: width })),
+    [],
+  );
   const widths = tabs.map((tab) => widthsByName[tab.name] ?? 0);
   const selectedIndex = tabs.findIndex((tab) => tab.isSelected);
   const markerWidth = widths[selectedIndex];
@@ -47,11 +55,9 @@ export function TabPill({ tabs, hasLabels = false, size }: TabPillProps): ReactE
       {tabs.map((tab) => (
         <TabButton
           key={tab.name}
-          tab={tab}
+          {...tab}
           isLabelShown={hasLabels && (!hasOverflowed || tab.isSelected)}
-          onLayout={({ nativeEvent: { layout } }) =>
-            setWidthsByName((previous) => ({ ...previous, [tab.name]: layout.width }))
-          }
+          onMeasure={storeWidth}
         />
       ))}
     </View>

@@ -4,11 +4,11 @@ import Signpost from 'iconsax-react-nativejs/dist/cjs/Signpost';
 import UserTick from 'iconsax-react-nativejs/dist/cjs/UserTick';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 import {
   Button,
   EmptyState,
   GridScreen,
+  OptionRow,
   SearchField,
   SegmentedControl,
   toggleValue,
@@ -19,7 +19,6 @@ import { SelectAllHeader } from '../SelectAllHeader';
 import { TransferSheet } from '../TransferSheet';
 import { useWorkloadText } from '../useWorkloadText';
 import { AssigneeFilter } from './AssigneeFilter';
-import { AssignmentOption } from './AssignmentOption';
 import { usePropertyList } from './usePropertyList';
 import { useStreetList } from './useStreetList';
 
@@ -38,9 +37,6 @@ export function AssignmentScreen(): ReactElement {
   const properties = usePropertyList(view === 'properties' ? searchText : '', assigneeId);
   const list = { streets, properties }[view];
   const selectedKeySet = new Set(list.selectedKeys);
-  const toggleRow = useLatestCallback((key: string) =>
-    list.setSelectedKeys(toggleValue(list.selectedKeys, key)),
-  );
 
   function changeAssignee(newAssigneeId: string | null): void {
     // The assignee decides which properties a selected street stands for.
@@ -91,13 +87,13 @@ export function AssignmentScreen(): ReactElement {
         items={list.rows}
         getKey={({ key }) => key}
         renderItem={({ key, label, detail }) => (
-          <AssignmentOption
-            rowKey={key}
+          <OptionRow
+            role="checkbox"
             icon={view === 'streets' ? Signpost : Home}
             label={label}
             detail={detail}
             isSelected={selectedKeySet.has(key)}
-            onToggle={toggleRow}
+            onPress={() => list.setSelectedKeys(toggleValue(list.selectedKeys, key))}
           />
         )}
         onEndReached={list.loadMore}

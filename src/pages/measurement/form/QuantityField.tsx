@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { TextField, useHeaderHeight, useLayout, useScrollIntoView } from '../../../components';
 import type { EntryEvaluation } from '../../../domain/measurement/evaluateEntry';
@@ -74,34 +74,48 @@ export function QuantityField({
       : t('form.lastReading', { value: formatQuantity(name, lastValue, language) });
 
   const frame = useRef<View>(null);
+
+  return (
+    <>
+      <TextField
+        ref={(input) => focus.registerInput(name, input)}
+        frameRef={frame}
+        label={t(`quantities.${name}`)}
+        unit={unit}
+        value={text || isActive ? localizedText : calculatedText}
+        placeholder={calculatedText}
+        selection={isActive && focus.isTextSelected ? { start: 0, end: text.length } : undefined}
+        error={error}
+        hint={getOverriddenText() ?? lastReading}
+        maxLength={MAX_NUMBER_LENGTH}
+        inputMode="none"
+        autoComplete="off"
+        autoCorrect={false}
+        onFocus={() => focus.focusField(name)}
+        onChange={(newText) => {
+          focus.deselectText();
+          onChange(newText);
+        }}
+      />
+      {isActive && <FieldScroller frameRef={frame} text={text} />}
+    </>
+  );
+}
+
+/** Keeps the active field in view: typing can add an error line, and a rotation moves the field. */
+function FieldScroller({
+  frameRef,
+  text,
+}: {
+  frameRef: RefObject<View | null>;
+  text: string;
+}): null {
   const scrollIntoView = useScrollIntoView();
   const headerHeight = useHeaderHeight();
   const { height } = useLayout();
-  // Typing can add an error line, and a rotation moves the field.
-  useEffect(() => {
-    if (isActive) scrollIntoView(frame.current);
-  }, [isActive, scrollIntoView, text, height, headerHeight]);
-
-  return (
-    <TextField
-      ref={(input) => focus.registerInput(name, input)}
-      frameRef={frame}
-      label={t(`quantities.${name}`)}
-      unit={unit}
-      value={text || isActive ? localizedText : calculatedText}
-      placeholder={calculatedText}
-      selection={isActive && focus.isTextSelected ? { start: 0, end: text.length } : undefined}
-      error={error}
-      hint={getOverriddenText() ?? lastReading}
-      maxLength={MAX_NUMBER_LENGTH}
-      inputMode="none"
-      autoComplete="off"
-      autoCorrect={false}
-      onFocus={() => focus.focusField(name)}
-      onChange={(newText) => {
-        focus.deselectText();
-        onChange(newText);
-      }}
-    />
+  useEffect(
+    () => scrollIntoView(frameRef.current),
+    [frameRef, scrollIntoView, text, height, headerHeight],
   );
+  return null;
 }
