@@ -7,9 +7,21 @@ export const MAX_RESULT_COUNT = 100;
 /** A larger result is not that of one property, and is rarely selected again. */
 const MAX_ROW_COUNT = 200;
 
+const SELECT_TRIGGERED_TABLES = `
+  select "trigger".tbl_name as source, "table".name as target
+  from sqlite_master as "trigger" join sqlite_master as "table" on instr("trigger".sql, "table".name)
+  where "trigger".type = 'trigger' and "table".type = 'table'`;
+
+interface TriggeredTable {
+  source: string;
+  target: string;
+}
+
 export interface SelectCache {
   selectRows<Row>(sql: string, parameters: readonly SqlValue[]): Promise<Row[]>;
-  /** Discards the results of every statement that names `table`. */
+  /** Reads from the schema which other tables a write can change. */
+  loadTriggers(): Promise<void>;
+  /** Discards the results of every statement that names `table`, or a table of its triggers. */
   invalidateTable(table: TableName): void;
   invalidateAll(): void;
 }
@@ -21,6 +33,7 @@ export interface SelectCache {
 export function createSelectCache(sqlite: SqliteConnection): SelectCache {
   // By SQL and parameters. The least recently used one comes first.
   const results = new Map<string, object[]>();
+  let triggeredTables: TriggeredTable[] = [];
 
   return {
     async selectRows<Row>(sql: string, parameters: readonly SqlValue[]) {
@@ -35,9 +48,15 @@ export function createSelectCache(sqlite: SqliteConnection): SelectCache {
       // Copied, because their columns are decoded in place.
       return rows.map((row) => ({ ...row }) as Row);
     },
+    async loadTriggers() {
+      triggeredTables = await sqlite.executeQuery<TriggeredTable>(SELECT_TRIGGERED_TABLES, []);
+    },
     invalidateTable(table) {
-      for (const key of results.keys()) {
-        if (key.includes(table)) results.delete(key);
+      const targets = triggeredTables.filter(({ source }) => source === table);
+      for (const name of new Set([table, ...targets.map(({ target }) => target)])) {
+        for (const key of results.keys()) {
+          if (key.includes(name)) results.delete(key);
+        }
       }
     },
     invalidateAll: () => results.clear(),

@@ -51,16 +51,6 @@ function createDriver(
   let lastRelease = Promise.resolve();
   let callerCount = 0;
   const selectCache = createSelectCache(sqlite);
-  let tablesWithTriggers: string[] = [];
-
-  /** Raw SQL other than a select may write to any table, and so may a trigger. */
-  function invalidateSelects(sql: string, writtenTable: TableName | undefined): void {
-    if (writtenTable && !tablesWithTriggers.includes(writtenTable)) {
-      selectCache.invalidateTable(writtenTable);
-    } else if (!/^\s*select\b/.test(sql)) {
-      selectCache.invalidateAll();
-    }
-  }
 
   async function acquireConnection(): Promise<QueuedConnection> {
     callerCount++;
@@ -80,7 +70,9 @@ function createDriver(
           return { rows: await selectCache.selectRows<Row>(sql, values) };
         }
         const table = findWrittenTable(query);
-        invalidateSelects(sql, table);
+        if (table) selectCache.invalidateTable(table);
+        // Raw SQL may write to any table.
+        else if (!sql.trimStart().startsWith('select')) selectCache.invalidateAll();
         const rows = await sqlite.executeQuery<Row>(sql, values);
         if (table) changedTables.add(table);
         return { rows };
@@ -93,13 +85,7 @@ function createDriver(
 
   return {
     hasCallers: () => callerCount > 0,
-    async init() {
-      const triggers = await sqlite.executeQuery<{ tableName: string }>(
-        "select tbl_name as tableName from sqlite_master where type = 'trigger'",
-        [],
-      );
-      tablesWithTriggers = triggers.map(({ tableName }) => tableName);
-    },
+    init: selectCache.loadTriggers,
     acquireConnection,
     async releaseConnection({ release, changedTables }: QueuedConnection) {
       callerCount--;

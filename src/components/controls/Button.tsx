@@ -1,6 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useDelayedFlag } from '../../hooks/useDelayedFlag';
 import { radii, sizes, spacing, useTheme, type ColorName } from '../../theme';
 import { Text } from '../content/Text';
 import { Icon } from '../icons/Icon';
@@ -10,6 +9,7 @@ import { useIsNarrow } from '../layout/useLayout';
 import type { Action } from '../types';
 import { memoizeControl } from './memoizeControl';
 import { Touchable } from './Touchable';
+import { useIsSpinnerShown } from './useIsSpinnerShown';
 
 type ButtonVariant = 'main' | 'secondary' | 'danger' | 'plain';
 
@@ -21,9 +21,6 @@ export interface ButtonProps extends Action {
   /** Replaces `label` for screen readers, where several buttons have the same one. */
   accessibilityLabel?: string;
 }
-
-/** A local save ends before this, so its spinner would only flash. */
-const SPINNER_DELAY_MS = 200;
 
 const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
   main: 'onPrimary',
@@ -53,7 +50,7 @@ export const Button = memoizeControl(function Button({
   const textVariant = isCompact ? 'label' : 'button';
   const shownIcon = useIsNarrow() ? undefined : icon;
   const hasWell = variant === 'main' && !isCompact && shownIcon !== undefined;
-  const isSpinnerShown = useDelayedFlag(isBusy, SPINNER_DELAY_MS);
+  const isSpinnerShown = useIsSpinnerShown(isBusy);
   const glyph = isSpinnerShown ? (
     <ActivityIndicator aria-hidden color={colors[color]} />
   ) : (

@@ -9,6 +9,7 @@ import { usePlatform } from '../../hooks/usePlatform';
 import { createStyles, radii, spacing, useTheme } from '../../theme';
 import { Text } from '../content/Text';
 import { Icon } from '../icons/Icon';
+import { useIsSpinnerShown } from './useIsSpinnerShown';
 
 const THUMB_SIZE = 48;
 const TRACK_PADDING = 5;
@@ -17,6 +18,7 @@ const MAX_CONFIRM_DISTANCE = 240;
 
 interface SlideToConfirmProps {
   label: string;
+  /** Must not reject. */
   onConfirm(): unknown;
   isBusy?: boolean;
   /** What screen readers announce. They activate the control like a plain button. */
@@ -36,11 +38,14 @@ export function SlideToConfirm({
   const maxOffset = Math.max(THUMB_SIZE, trackWidth - THUMB_SIZE - 2 * TRACK_PADDING);
   const confirmDistance = Math.min(MAX_CONFIRM_DISTANCE, maxOffset * CONFIRM_RATIO);
   const offset = useSharedValue(0);
+  const isSpinnerShown = useIsSpinnerShown(isBusy);
 
-  function confirmAction(): void {
+  // The thumb stays at the end of its track until the action has ended.
+  async function confirmAction(): Promise<void> {
     if (isBusy) return;
     haptics.playSuccess();
-    onConfirm();
+    await onConfirm();
+    offset.set(withTiming(0));
   }
 
   const panGesture = Gesture.Pan()
@@ -50,10 +55,9 @@ export function SlideToConfirm({
       offset.set(clampNumber(translationX, 0, maxOffset));
     })
     .onEnd(({ translationX }, isCompleted) => {
-      if (isCompleted && translationX >= confirmDistance) scheduleOnRN(confirmAction);
-    })
-    .onFinalize(() => {
-      offset.set(withTiming(0));
+      const isConfirmed = isCompleted && translationX >= confirmDistance;
+      offset.set(isConfirmed ? maxOffset : withTiming(0));
+      if (isConfirmed) scheduleOnRN(confirmAction);
     });
 
   const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
@@ -78,7 +82,7 @@ export function SlideToConfirm({
           </Text>
         </Animated.View>
         <Animated.View style={[styles.thumb, thumbStyle]}>
-          {isBusy ? (
+          {isSpinnerShown ? (
             <ActivityIndicator aria-hidden color={colors.onAccent} />
           ) : (
             <Icon icon={ArrowRight} size={24} color="onAccent" />

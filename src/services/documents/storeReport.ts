@@ -39,10 +39,13 @@ export async function storeLetter(
   letter: Letter,
   input: Pick<EntityInput<'document'>, 'kind' | 'propertyId'>,
 ): Promise<StoredDocument> {
-  const contentHash = await hashLetter(transaction, letter);
+  const html = renderLetter(transaction.letterhead, letter);
+  const contentHash = await hashHtml(transaction, html);
   const siblings = await listDocuments(transaction.writer.db, input.propertyId ?? null);
   const duplicate = siblings.find((sibling) => sibling.contentHash === contentHash);
-  return duplicate ?? createDocument(transaction, letter, { ...input, contentHash });
+  return (
+    duplicate ?? createDocument(transaction, html, { ...input, title: letter.title, contentHash })
+  );
 }
 
 /** Returns the current version of a report. It stores one first if none states today's facts. */
@@ -112,8 +115,9 @@ async function storeVersion(
 ): Promise<StoredDocument> {
   const { writer, letterhead, user, today } = transaction;
   const letter = renderReport(letterhead, report);
-  const contentHash = await hashLetter(transaction, letter);
-  const rendered = { ...report, letter, contentHash };
+  const html = renderLetter(letterhead, letter);
+  const contentHash = await hashHtml(transaction, html);
+  const rendered = { ...report, letter, html, contentHash };
   const documents = await listDocuments(writer.db, report.content.subject.property.id);
   const latest = findLatestVersion(
     documents.filter(({ reportRequest }) => isEqual(reportRequest, report.request)),
@@ -137,18 +141,18 @@ async function storeVersion(
 /** `earlierVersions` are those that it replaces, newest first. */
 function createVersion(
   transaction: DocumentTransaction,
-  report: LoadedReport & { letter: Letter; contentHash: string },
+  report: LoadedReport & { letter: Letter; html: string; contentHash: string },
   earlierVersions: StoredDocument[],
 ): Promise<StoredDocument> {
   const { request, facts, content, contentHash } = report;
   const corrected = earlierVersions.find(({ shownFacts }) =>
     haveFactsChanged(shownFacts ?? {}, facts),
   );
-  const letter = corrected
-    ? renderReport(transaction.letterhead, report, corrected)
-    : report.letter;
+  const { letterhead } = transaction;
+  const letter = corrected ? renderReport(letterhead, report, corrected) : report.letter;
+  const html = corrected ? renderLetter(letterhead, letter) : report.html;
   const { property, unit, recipient } = content.subject;
-  return createDocument(transaction, letter, {
+  return createDocument(transaction, html, {
     kind: 'report',
     reportType: request.type,
     ...content.fields,
@@ -178,26 +182,22 @@ function renderReport(
 }
 
 async function createDocument(
-  { writer, letterhead, user, timestamp }: DocumentTransaction,
-  letter: Letter,
-  input: Omit<EntityInput<'document'>, 'title'> & { title?: string },
+  { writer, user, timestamp }: DocumentTransaction,
+  html: string,
+  input: EntityInput<'document'>,
 ): Promise<StoredDocument> {
   const record = await writer.createRecord('document', {
-    title: letter.title,
     ...input,
     userId: user.id,
     createdAt: timestamp,
   });
   const reference = { entity: 'document', recordId: record.id } as const;
-  await savePendingHtml(writer.db, reference, renderLetter(letterhead, letter));
+  await savePendingHtml(writer.db, reference, html);
   return record;
 }
 
-function hashLetter(
-  { letterhead, cryptography }: DocumentTransaction,
-  letter: Letter,
-): Promise<string> {
-  return cryptography.computeSha256(new TextEncoder().encode(renderLetter(letterhead, letter)));
+function hashHtml({ cryptography }: DocumentTransaction, html: string): Promise<string> {
+  return cryptography.computeSha256(new TextEncoder().encode(html));
 }
 
 function loadWithPhotos(session: DocumentSession, request: ReportRequest): Promise<LoadedReport> {
