@@ -1,8 +1,8 @@
-import { useContext, useEffect, useId, type ReactElement } from 'react';
+import { useEffect, useId, useSyncExternalStore, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { Dialog } from './Dialog';
-import { OverlayStateContext, useOverlayActions } from './overlayContext';
+import { useOverlays } from './overlayContext';
 import { ToastView } from './ToastView';
 
 /**
@@ -11,8 +11,8 @@ import { ToastView } from './ToastView';
  */
 export function OverlayHost({ isRoot }: { isRoot?: boolean }): ReactElement | null {
   const hostId = useId();
-  const { registerHost } = useOverlayActions();
-  const { dialog, toast, topHostId } = useContext(OverlayStateContext);
+  const { state, registerHost } = useOverlays();
+  const { dialog, toast, hostIds } = useSyncExternalStore(state.subscribe, state.getValue);
   // Android hides a mounted modal while another screen, opened by a notification, covers its own.
   const isHidden = !useIsScreenFocused() && Platform.OS === 'android';
   useEffect(
@@ -20,7 +20,7 @@ export function OverlayHost({ isRoot }: { isRoot?: boolean }): ReactElement | nu
     [isRoot, isHidden, registerHost, hostId],
   );
 
-  const isTopmost = topHostId === undefined ? isRoot : topHostId === hostId;
+  const isTopmost = hostIds.length === 0 ? isRoot : hostIds.at(-1) === hostId;
   if (!isTopmost) return null;
   return (
     <>

@@ -8,7 +8,7 @@ import { Text } from '../content/Text';
 import { TONE_ICONS } from '../feedback/toneIcons';
 import { useLayout } from '../layout/useLayout';
 import { FadeIn } from '../motion/FadeIn';
-import { useOverlayActions, type ToastMessage } from './overlayContext';
+import { useOverlays, type ToastMessage } from './overlayContext';
 
 const BASE_DURATION_MS = 2000;
 const FAILURE_DURATION_MS = 4000;
@@ -31,7 +31,7 @@ function ToastCard({ text, tone }: ToastMessage): ReactElement {
 export function ToastView({ toast }: { toast: ToastMessage }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { setToast } = useOverlayActions();
+  const { setToast } = useOverlays();
   const { isWide } = useLayout();
 
   useEffect(() => {

@@ -1,11 +1,11 @@
 import {
   createContext,
   useContext,
-  useMemo,
   useState,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
+import { createObservableValue, type ObservableValue } from '../../hooks/observableValue';
 import type { Tone } from '../../theme';
 import type { IconComponent } from '../icons/Icon';
 import { ModalTimingProvider } from './modalTiming';
@@ -39,65 +39,60 @@ export interface ToastMessage {
 interface OverlayState {
   dialog?: OpenDialog;
   toast?: ToastMessage;
-  topHostId?: string;
+  /** The topmost comes last. */
+  hostIds: string[];
 }
 
-interface OverlayActions {
+interface Overlays {
+  state: ObservableValue<OverlayState>;
   openDialog(request: DialogRequest): Promise<number | null>;
   setToast(toast: ToastMessage | undefined): void;
   /** Returns the function that unregisters the host. */
   registerHost(hostId: string): () => void;
 }
 
-export const OverlayStateContext = createContext<OverlayState>({});
-const OverlayActionsContext = createContext<OverlayActions | null>(null);
+function createOverlays(): Overlays {
+  const state = createObservableValue<OverlayState>({ hostIds: [] });
+  let lastDialogId = 0;
 
-export function useOverlayActions(): OverlayActions {
-  const actions = useContext(OverlayActionsContext);
-  if (!actions) throw new Error('useOverlayActions was called outside UiProvider');
-  return actions;
+  function changeState(changes: Partial<OverlayState>): void {
+    state.setValue({ ...state.getValue(), ...changes });
+  }
+
+  return {
+    state,
+    setToast: (toast) => changeState({ toast }),
+    openDialog: (request) =>
+      new Promise((resolve) => {
+        // A double tap opens two dialogs. Cancelling the first runs the action once.
+        state.getValue().dialog?.resolveChoice(null);
+        const id = ++lastDialogId;
+        function resolveChoice(choiceIndex: number | null): void {
+          if (state.getValue().dialog?.id === id) changeState({ dialog: undefined });
+          resolve(choiceIndex);
+        }
+        changeState({ dialog: { ...request, id, resolveChoice } });
+      }),
+    registerHost(hostId) {
+      changeState({ hostIds: [...state.getValue().hostIds, hostId] });
+      return () => changeState({ hostIds: state.getValue().hostIds.filter((id) => id !== hostId) });
+    },
+  };
+}
+
+const OverlaysContext = createContext<Overlays | null>(null);
+
+export function useOverlays(): Overlays {
+  const overlays = useContext(OverlaysContext);
+  if (!overlays) throw new Error('useOverlays was called outside UiProvider');
+  return overlays;
 }
 
 export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
-  const [dialog, setDialog] = useState<OpenDialog>();
-  const [toast, setToast] = useState<ToastMessage>();
-  const [hostIds, setHostIds] = useState<string[]>([]);
-
-  const [actions] = useState((): OverlayActions => {
-    let latestDialog: OpenDialog | undefined;
-    return {
-      setToast,
-      openDialog: (request) =>
-        new Promise((resolve) => {
-          // A double tap opens two dialogs. Cancelling the first runs the action once.
-          latestDialog?.resolveChoice(null);
-          const id = (latestDialog?.id ?? 0) + 1;
-          latestDialog = {
-            ...request,
-            id,
-            resolveChoice: (choiceIndex) => {
-              setDialog((shown) => (shown?.id === id ? undefined : shown));
-              resolve(choiceIndex);
-            },
-          };
-          setDialog(latestDialog);
-        }),
-      registerHost: (hostId) => {
-        setHostIds((ids) => [...ids, hostId]);
-        return () => setHostIds((ids) => ids.filter((id) => id !== hostId));
-      },
-    };
-  });
-  const state = useMemo(
-    () => ({ dialog, toast, topHostId: hostIds.at(-1) }),
-    [dialog, toast, hostIds],
-  );
-
+  const [overlays] = useState(createOverlays);
   return (
-    <OverlayActionsContext value={actions}>
-      <OverlayStateContext value={state}>
-        <ModalTimingProvider>{children}</ModalTimingProvider>
-      </OverlayStateContext>
-    </OverlayActionsContext>
+    <OverlaysContext value={overlays}>
+      <ModalTimingProvider>{children}</ModalTimingProvider>
+    </OverlaysContext>
   );
 }

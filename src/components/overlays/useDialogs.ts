@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { Action } from '../types';
-import { useOverlayActions, type DialogChoice } from './overlayContext';
+import { useOverlays, type DialogChoice } from './overlayContext';
 import { useToast } from './useToast';
 
 interface Confirmation {
@@ -13,7 +13,7 @@ interface Confirmation {
 }
 
 export function useConfirm(): (confirmation: Confirmation) => Promise<boolean> {
-  const { openDialog } = useOverlayActions();
+  const { openDialog } = useOverlays();
   return useCallback(
     async ({ confirmLabel, isDestructive, ...texts }) => {
       const choices = [{ label: confirmLabel, isDestructive }];
@@ -41,7 +41,7 @@ interface ActionMenu {
 
 /** The chosen action runs after the sheet has closed. Its failure is shown as a toast. */
 export function useActionSheet(): (menu: ActionMenu) => Promise<void> {
-  const { openDialog } = useOverlayActions();
+  const { openDialog } = useOverlays();
   const { showError } = useToast();
   return useCallback(
     async ({ actions, ...texts }) => {

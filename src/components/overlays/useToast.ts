@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { AppError } from '../../domain/errors/appError';
 import { describeError } from '../../hooks/describeError';
 import type { Tone } from '../../theme';
-import { useOverlayActions } from './overlayContext';
+import { useOverlays } from './overlayContext';
 
 interface Toaster {
   showToast(text: string, tone?: Tone): void;
@@ -10,7 +10,7 @@ interface Toaster {
 }
 
 export function useToast(): Toaster {
-  const { setToast } = useOverlayActions();
+  const { setToast } = useOverlays();
   return useMemo(
     () => ({
       showToast: (text, tone = 'good') => setToast({ text, tone }),

@@ -20,6 +20,7 @@ export function NoticesScreen(): ReactElement {
   return (
     <GridScreen
       title={t('title')}
+      isLoading={!drafts}
       items={drafts}
       getKey={(draft) => `${draft.appointment.id}:${getAddresseeKey(draft)}`}
       renderItem={(draft) => <NoticeCard draft={draft} />}

@@ -1,7 +1,16 @@
 import Danger from 'iconsax-react-nativejs/dist/cjs/Danger';
 import Timer1 from 'iconsax-react-nativejs/dist/cjs/Timer1';
 import Warning2 from 'iconsax-react-nativejs/dist/cjs/Warning2';
-import { createContext, memo, useContext, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  createContext,
+  memo,
+  useContext,
+  useLayoutEffect,
+  useState,
+  useSyncExternalStore,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { Icon, Row, Text } from '../../components';
 import {
   listRecordSyncStates,
@@ -9,6 +18,7 @@ import {
   type RecordSyncStates,
 } from '../../database/sync/statusQueries';
 import type { RecordReference } from '../../domain/sync/protocol';
+import { createObservableValue } from '../../hooks/observableValue';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useTranslation } from '../../hooks/useTranslation';
 
@@ -18,18 +28,22 @@ const MARK_STYLES = {
   flagged: { icon: Warning2, color: 'warning' },
 } as const;
 
-const NO_STATES: RecordSyncStates = {};
-const SyncStatesContext = createContext(NO_STATES);
+const SyncStatesContext = createContext(createObservableValue<RecordSyncStates>({}));
 
 /** Loads the states once for all marks, so that a row has its mark at its first render. */
 export function SyncStatesProvider({ children }: PropsWithChildren): ReactElement {
-  const states = useLocalQuery(listRecordSyncStates) ?? NO_STATES;
+  const [states] = useState(() => createObservableValue<RecordSyncStates>({}));
+  const loadedStates = useLocalQuery(listRecordSyncStates);
+  useLayoutEffect(() => states.setValue(loadedStates ?? {}), [states, loadedStates]);
   return <SyncStatesContext value={states}>{children}</SyncStatesContext>;
 }
 
 /** Marks a record that is unsent, failed or in conflict. Shows nothing for a synced one. */
 export function RecordSyncMark(record: RecordReference): ReactElement | null {
-  const state = pickSyncState(useContext(SyncStatesContext), record);
+  const states = useContext(SyncStatesContext);
+  const state = useSyncExternalStore(states.subscribe, () =>
+    pickSyncState(states.getValue(), record),
+  );
   return state === 'synced' ? null : <StateMark state={state} />;
 }
 
