@@ -12,8 +12,8 @@ export interface EncodedBody {
 
 export type BodyEncoder = (pieces: AsyncIterable<string>) => Promise<EncodedBody>;
 
-// The next piece is produced while this one is compressed.
-const STREAM_OPTIONS = { writableHighWaterMark: MEBIBYTE, chunkSize: 64 * 1024 };
+// The next piece is produced while this one, which can be most of a page, is compressed.
+const STREAM_OPTIONS = { writableHighWaterMark: 8 * MEBIBYTE, chunkSize: 64 * 1024 };
 
 export const BROTLI_PARAMS = {
   // A higher quality saves 2 % of a page in twice the time.

@@ -9,7 +9,7 @@ export const LIMITS = {
   fieldNestingDepth: 8,
   operationIdLength: 100,
   operationsPerPush: 500,
-  rowsPerPull: 5000,
+  rowsPerPull: 10_000,
   propertiesPerDayPull: 100,
   recordsPerComparison: 2000,
   recordBytes: 2 * MEBIBYTE,
