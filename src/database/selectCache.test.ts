@@ -53,7 +53,7 @@ describe('a repeated select', () => {
   });
 
   it('returns rows of its own', async () => {
-    const { id } = await addProperty(store);
+    const { propertyId: id } = await addProperty(store);
     (await getRecord(store.db, 'property', id)).street = 'Changed by the caller';
 
     expect((await getRecord(store.db, 'property', id)).street).toBe(PROPERTY_INPUT.street);

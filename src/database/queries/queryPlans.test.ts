@@ -18,6 +18,8 @@ async function listTableAccesses(
   const platform = createTestPlatform();
   const connection = await platform.sqlite.openDatabase('test');
   const store = await openStore(connection, platform);
+  // The store reads the schema before its first statement.
+  await store.waitUntilIdle();
   const executeQuery = jest.spyOn(connection, 'executeQuery');
   await runQuery(store.db);
   const [sql, parameters] = executeQuery.mock.calls[0];
