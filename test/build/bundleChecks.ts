@@ -6,6 +6,8 @@ import { HAS_HERMES_COMPILER } from '../../scripts/expoCli';
 import { listDevelopmentSources } from './developmentSources';
 
 const HERMES_MAGIC_NUMBER = 'c61fbc03c103191f';
+// The QR decoder, the PDF merger and, on Android, the PDF viewer.
+const PAGE_COUNTS = { ios: 2, android: 3 };
 
 export function checkBundle(platform: 'ios' | 'android', presetUrls: string[]): void {
   const { fileMetadata } = JSON.parse(readFileSync('dist/app/metadata.json', 'utf8'));
@@ -21,10 +23,15 @@ export function checkBundle(platform: 'ios' | 'android', presetUrls: string[]): 
     assert.deepEqual(listDevelopmentSources(sources), []);
   });
 
-  it('leaves decoding QR codes and merging PDFs to their web views', () => {
+  it('leaves QR codes and PDFs to their web views', () => {
     const pageNames = readdirSync('dist/app/www.bundle').filter((name) => name.endsWith('.html'));
-    assert.equal(pageNames.filter((name) => bundle.includes(name)).length, 2);
-    assert.ok(!sources.some((path) => path.includes('/jsqr/') || path.includes('/pdf-lib/')));
+    assert.equal(pageNames.filter((name) => bundle.includes(name)).length, PAGE_COUNTS[platform]);
+    assert.ok(!sources.some((path) => /\/(jsqr|pdf-lib|pdfjs-dist)\//.test(path)));
+  });
+
+  it('holds react-native-pdf only on iOS', () => {
+    const hasNativeViewer = sources.some((path) => path.includes('/react-native-pdf/'));
+    assert.equal(hasNativeViewer, platform === 'ios');
   });
 
   it('holds no test login', () => {

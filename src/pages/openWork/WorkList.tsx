@@ -87,6 +87,7 @@ export function WorkList({
             )}
           </>
         }
+        isLoading={!page}
         items={page?.items}
         getKey={(item) => item.key}
         renderItem={(item) => (
