@@ -1,10 +1,27 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 import { createCSSAnimatedComponent, css, cubicBezier } from 'react-native-reanimated';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useTheme } from '../../theme';
 
-const AnimatedPressable = createCSSAnimatedComponent(Pressable);
+interface StyledPressableProps extends Omit<PressableProps, 'style'> {
+  ref?: Ref<View>;
+  /** Passed around Reanimated, which copies and inspects `style` at every render. */
+  staticStyle: StyleProp<ViewStyle>;
+  style?: StyleProp<ViewStyle>;
+}
+
+function StyledPressable({ staticStyle, style, ...props }: StyledPressableProps): ReactElement {
+  return <Pressable {...props} style={[staticStyle, style]} />;
+}
+
+const AnimatedPressable = createCSSAnimatedComponent(StyledPressable);
 
 export interface TouchableProps extends Omit<
   PressableProps,
@@ -38,7 +55,8 @@ export function Touchable({
         haptics.playTap();
         onPress();
       }}
-      style={[style, pressState && pressStyles[pressState]]}
+      staticStyle={style}
+      style={pressState && pressStyles[pressState]}
     />
   );
 }
