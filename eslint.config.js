@@ -119,6 +119,11 @@ module.exports = typescriptEslint.config(
     },
   },
   {
+    // A DOM component runs in a web view, not in Hermes.
+    files: ['src/infrastructure/*Page.tsx'],
+    rules: { 'no-restricted-globals': 'off' },
+  },
+  {
     files: ['src/{pages,routes}/**/*.tsx'],
     ignores: TEST_FILES,
     rules: {
