@@ -109,6 +109,23 @@ test('taps: a visit with analyzer import, cash invoice, signature and e-mail wit
   expect(await district.readRows('invoice', { signatureId })).toMatchObject([{ paidCash: true }]);
 });
 
+test('the slider’s thumb returns after its question is dismissed', async ({ signIn, district }) => {
+  const { id } = district.batch.appointment!.find(({ userId }) => userId === district.employee.id)!;
+  await district.write((writer) =>
+    writer.updateRecord('appointment', id, { tasks: ['measurement'] }),
+  );
+  const page = await signIn('employee');
+  await openNextStop(page);
+  // The label fades out as the thumb moves over it.
+  const label = getVisibleText(page, 'Slide to finish').locator('..');
+  await slideToFinish(page);
+  await expect(label).toHaveCSS('opacity', '0');
+
+  await getButton(page.getByRole('dialog'), 'Close').click();
+
+  await expect(label).toHaveCSS('opacity', '1');
+});
+
 test('a partly done visit bills only the work done', async ({ signIn }) => {
   const page = await signIn('employee');
   await openNextStop(page);
