@@ -8,7 +8,9 @@ import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 
 /** About 200 dpi for A4, so that small print stays legible when it is zoomed. */
-const CANVAS_WIDTH = 1650;
+const MAX_CANVAS_WIDTH = 1650;
+/** Canvas pixels per screen pixel. With more, scaling the canvas down drops thin strokes. */
+const MAX_OVERSAMPLING = 2;
 const A4_ASPECT_RATIO = 210 / 297;
 
 interface PdfJsPageProps {
@@ -58,7 +60,7 @@ interface LazyPageProps extends Pick<PdfJsPageProps, 'onFailed'> {
   pageNumber: number;
 }
 
-/** Has a canvas, of 15 MB, only near the viewport: a print job has hundreds of pages. */
+/** Has a canvas, of up to 15 MB, only near the viewport: a print job has hundreds of pages. */
 function LazyPage({ pdf, pageNumber, onFailed }: LazyPageProps): ReactElement {
   const frameRef = useRef<HTMLDivElement>(null);
   const [isNearViewport, setIsNearViewport] = useState(false);
@@ -99,7 +101,8 @@ function LazyPage({ pdf, pageNumber, onFailed }: LazyPageProps): ReactElement {
 
 async function renderPage(pdf: PDFDocumentProxy, pageNumber: number): Promise<HTMLCanvasElement> {
   const page = await pdf.getPage(pageNumber);
-  const viewport = page.getViewport({ scale: CANVAS_WIDTH / page.getViewport({ scale: 1 }).width });
+  const width = Math.min(MAX_CANVAS_WIDTH, MAX_OVERSAMPLING * screen.width * devicePixelRatio);
+  const viewport = page.getViewport({ scale: width / page.getViewport({ scale: 1 }).width });
   const canvas = document.createElement('canvas');
   canvas.width = viewport.width;
   canvas.height = viewport.height;
