@@ -1,6 +1,7 @@
 import { Kysely, sql } from 'kysely';
 import type { SqliteConnection } from '../ports/storage';
 import { columnDecoderPlugin } from './columnCodec';
+import { createConnectionQueue } from './connectionQueue';
 import { migrateDatabase } from './migrate';
 import type { DeviceSchema, TableName } from './schema';
 import { createSqliteDialect } from './sqliteDialect';
@@ -34,7 +35,8 @@ export async function openStore(
   }
 
   const listeners = new Set<(tables: readonly TableName[]) => void>();
-  const dialect = createSqliteDialect(connection, (tables) =>
+  const queue = createConnectionQueue();
+  const dialect = createSqliteDialect(connection, queue, (tables) =>
     listeners.forEach((listener) => listener(tables)),
   );
   const db = new Kysely<DeviceSchema>({ dialect, plugins: [columnDecoderPlugin] });
@@ -43,9 +45,11 @@ export async function openStore(
   let idleWait: Promise<void> | undefined;
 
   async function pollUntilIdle(): Promise<void> {
-    // A caller queues its next statement while this one runs.
-    do await sql`select 1`.execute(db);
-    while (dialect.hasCallers());
+    do {
+      await queue.waitForCallers();
+      // A caller queues its next statement while this one runs.
+      await sql`select 1`.execute(db);
+    } while (queue.hasCallers());
   }
 
   return {

@@ -28,25 +28,36 @@ export interface SelectCache {
 
 /**
  * Answers a repeated select from memory. Each screen and service reads what it needs, so a visit
- * asks for the same property and installations many times. The calls must not overlap.
+ * asks for the same property and installations many times. No write may overlap a call.
  */
 export function createSelectCache(sqlite: SqliteConnection): SelectCache {
   // By SQL and parameters. The least recently used one comes first.
-  const results = new Map<string, object[]>();
+  const results = new Map<string, Promise<object[]>>();
   let triggeredTables: TriggeredTable[] = [];
+
+  /** Stores the promise, so that concurrent callers share one statement. */
+  function getResult(key: string, sql: string, parameters: readonly SqlValue[]): Promise<object[]> {
+    const result = results.get(key) ?? sqlite.executeQuery<object>(sql, parameters);
+    results.delete(key);
+    results.set(key, result);
+    const [oldestKey = key] = results.keys();
+    if (results.size > MAX_RESULT_COUNT) results.delete(oldestKey);
+    return result;
+  }
 
   return {
     async selectRows<Row>(sql: string, parameters: readonly SqlValue[]) {
       if (!hasSmallParameters(parameters)) return sqlite.executeQuery<Row>(sql, parameters);
       const key = sql + JSON.stringify(parameters);
-      const rows = results.get(key) ?? (await sqlite.executeQuery<object>(sql, parameters));
-      if (rows.length > MAX_ROW_COUNT) return rows as Row[];
-      results.delete(key);
-      results.set(key, rows);
-      const [oldestKey = key] = results.keys();
-      if (results.size > MAX_RESULT_COUNT) results.delete(oldestKey);
-      // Copied, because their columns are decoded in place.
-      return rows.map((row) => ({ ...row }) as Row);
+      try {
+        const rows = await getResult(key, sql, parameters);
+        if (rows.length > MAX_ROW_COUNT) results.delete(key);
+        // Copied, because their columns are decoded in place.
+        return rows.map((row) => ({ ...row }) as Row);
+      } catch (error) {
+        results.delete(key);
+        throw error;
+      }
     },
     async loadTriggers() {
       triggeredTables = await sqlite.executeQuery<TriggeredTable>(SELECT_TRIGGERED_TABLES, []);

@@ -11,34 +11,32 @@ import {
   type RootOperationNode,
 } from 'kysely';
 import type { SqliteConnection, SqlValue } from '../ports/storage';
+import type { ConnectionQueue, Ticket } from './connectionQueue';
 import type { TableName } from './schema';
 import { createSelectCache } from './selectCache';
 
 type ChangeListener = (tables: TableName[]) => void;
 
-interface ConnectionQueue {
-  /** Whether anyone holds the connection or waits for it. */
-  hasCallers(): boolean;
-}
-
 interface QueuedConnection extends DatabaseConnection {
-  release(): void;
+  ticket: Ticket;
+  isInTransaction: boolean;
   changedTables: Set<TableName>;
 }
 
+const RAW_SELECT_PATTERN = /^\s*(select|with)\b/;
+
 /**
- * Runs Kysely on one connection behind one queue, so that a transaction never contains, or rolls
+ * Runs Kysely on one connection behind `queue`, so that a transaction never contains, or rolls
  * back, another caller's statement. `onChange` receives the tables that a caller wrote to.
  */
 export function createSqliteDialect(
   sqlite: SqliteConnection,
+  queue: ConnectionQueue,
   onChange: ChangeListener,
-): Dialect & ConnectionQueue {
-  const driver = createDriver(sqlite, onChange);
+): Dialect {
   return {
-    hasCallers: driver.hasCallers,
     createAdapter: () => new SqliteAdapter(),
-    createDriver: () => driver,
+    createDriver: () => createDriver(sqlite, queue, onChange),
     createIntrospector: (db) => new SqliteIntrospector(db),
     createQueryCompiler: () => new SqliteQueryCompiler(),
   };
@@ -46,53 +44,62 @@ export function createSqliteDialect(
 
 function createDriver(
   sqlite: SqliteConnection,
+  queue: ConnectionQueue,
   onChange: ChangeListener,
-): Driver & ConnectionQueue {
-  let lastRelease = Promise.resolve();
-  let callerCount = 0;
+): Driver {
   const selectCache = createSelectCache(sqlite);
 
-  async function acquireConnection(): Promise<QueuedConnection> {
-    callerCount++;
-    const previousRelease = lastRelease;
-    let release!: () => void;
-    lastRelease = new Promise((resolve) => (release = resolve));
-    await previousRelease;
+  async function executeSelect<Row>(
+    { ticket, isInTransaction }: QueuedConnection,
+    { sql, parameters, query }: CompiledQuery,
+  ): Promise<Row[]> {
+    if (!isInTransaction) await ticket.waitToRead();
+    const values = parameters.map(toSqlValue);
+    // A select without a table, such as that of `changes()`, has no repeatable result.
+    const isRepeatable = query.kind === 'SelectQueryNode' && query.from;
+    return isRepeatable ? selectCache.selectRows(sql, values) : sqlite.executeQuery(sql, values);
+  }
 
-    const changedTables = new Set<TableName>();
-    return {
-      release,
-      changedTables,
-      async executeQuery<Row>({ sql, parameters, query }: CompiledQuery) {
-        const values = parameters.map(toSqlValue);
-        // A select without a table, such as that of `changes()`, has no repeatable result.
-        if (query.kind === 'SelectQueryNode' && query.from) {
-          return { rows: await selectCache.selectRows<Row>(sql, values) };
-        }
-        const table = findWrittenTable(query);
-        if (table) selectCache.invalidateTable(table);
-        // Raw SQL may write to any table.
-        else if (!sql.trimStart().startsWith('select')) selectCache.invalidateAll();
-        const rows = await sqlite.executeQuery<Row>(sql, values);
-        if (table) changedTables.add(table);
-        return { rows };
-      },
-      streamQuery() {
-        throw new Error('SqliteConnection does not support streaming');
-      },
-    };
+  async function executeWrite<Row>(
+    { ticket, changedTables }: QueuedConnection,
+    { sql, parameters, query }: CompiledQuery,
+  ): Promise<Row[]> {
+    await ticket.waitToWrite();
+    const table = findWrittenTable(query);
+    if (table) selectCache.invalidateTable(table);
+    // Raw SQL may write to any table.
+    else selectCache.invalidateAll();
+    const rows = await sqlite.executeQuery<Row>(sql, parameters.map(toSqlValue));
+    if (table) changedTables.add(table);
+    return rows;
   }
 
   return {
-    hasCallers: () => callerCount > 0,
     init: selectCache.loadTriggers,
-    acquireConnection,
-    async releaseConnection({ release, changedTables }: QueuedConnection) {
-      callerCount--;
-      release();
+    async acquireConnection() {
+      const connection: QueuedConnection = {
+        ticket: queue.takeTicket(),
+        isInTransaction: false,
+        changedTables: new Set(),
+        async executeQuery<Row>(compiledQuery: CompiledQuery) {
+          const executeStatement = isSelect(compiledQuery) ? executeSelect : executeWrite;
+          return { rows: await executeStatement<Row>(connection, compiledQuery) };
+        },
+        streamQuery() {
+          throw new Error('SqliteConnection does not support streaming');
+        },
+      };
+      return connection;
+    },
+    async releaseConnection({ ticket, changedTables }: QueuedConnection) {
+      ticket.leave();
       if (changedTables.size > 0) onChange([...changedTables]);
     },
-    beginTransaction: () => sqlite.executeScript('BEGIN IMMEDIATE'),
+    async beginTransaction(connection: QueuedConnection) {
+      connection.isInTransaction = true;
+      await connection.ticket.waitToWrite();
+      await sqlite.executeScript('BEGIN IMMEDIATE');
+    },
     commitTransaction: () => sqlite.executeScript('COMMIT'),
     async rollbackTransaction({ changedTables }: QueuedConnection) {
       changedTables.clear();
@@ -100,10 +107,15 @@ function createDriver(
       await sqlite.executeScript('ROLLBACK');
     },
     async destroy() {
-      const { release } = await acquireConnection();
-      await sqlite.close().finally(release);
+      const ticket = queue.takeTicket();
+      await ticket.waitToWrite();
+      await sqlite.close().finally(ticket.leave);
     },
   };
+}
+
+function isSelect({ sql, query }: CompiledQuery): boolean {
+  return query.kind === 'RawNode' ? RAW_SELECT_PATTERN.test(sql) : query.kind === 'SelectQueryNode';
 }
 
 function toSqlValue(value: unknown): SqlValue {

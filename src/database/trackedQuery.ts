@@ -15,9 +15,13 @@ class TableCollector extends OperationNodeTransformer {
   }
 }
 
+function assertNotAborted(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new Error('The signal of the query is aborted');
+}
+
 /**
  * Runs `query` and reports the tables that it read. Raw SQL must name them with `sql.table`.
- * Once `signal` is aborted, its running statement rejects.
+ * Once `signal` is aborted, it does not start, or its running statement rejects.
  */
 export async function runTrackedQuery<Args extends unknown[], Result>(
   db: Database,
@@ -25,15 +29,16 @@ export async function runTrackedQuery<Args extends unknown[], Result>(
   args: Args,
   signal?: AbortSignal,
 ): Promise<{ result: Result; tables: string[] }> {
+  assertNotAborted(signal);
   const collector = new TableCollector();
   const trackedDb = db.withPlugin({
     transformQuery: ({ node }) => collector.transformNode(node),
     // `transformQuery` also runs while a subquery is built, where a throw would leave the
     // statements that have already started without a handler.
-    transformResult: ({ result }) =>
-      signal?.aborted
-        ? Promise.reject(new Error('The signal of the query is aborted'))
-        : Promise.resolve(result),
+    async transformResult({ result }) {
+      assertNotAborted(signal);
+      return result;
+    },
   });
   const result = await query(trackedDb, ...args);
   return { result, tables: [...collector.tables] };

@@ -1,10 +1,14 @@
-import { createContext, useContext } from 'react';
+import { createContext, useCallback, useContext, useSyncExternalStore } from 'react';
 import type { LocalQuery } from '../database/trackedQuery';
-import { localQueryApi, type LocalQueryCall, type TrackedResult } from '../redux/localQueryApi';
-import { buildCacheKey } from '../redux/queryCall';
+import {
+  buildLiveQueryKey,
+  type LiveQueries,
+  type LiveQueryCall,
+} from '../services/queries/liveQueries';
+import { useLastDefined } from './useLastDefined';
 
-/** The id of the `QueryScope` that refreshes the queries below it. */
-export const QueryScopeContext = createContext('');
+/** Those of the nearest `QueryScope`. */
+export const LiveQueriesContext = createContext<LiveQueries | null>(null);
 
 /**
  * The result of a SQLite query, refreshed whenever a table that it read changes; undefined while
@@ -15,7 +19,7 @@ export function useLocalQuery<Args extends unknown[], Result>(
   query: LocalQuery<Args, Result>,
   ...args: Args
 ): Result | undefined {
-  return useCurrentResult({ query, args }) as Result | undefined;
+  return useLiveResult({ query, args, isBackground: false }) as Result | undefined;
 }
 
 /** Like `useLocalQuery`, for a detail that may follow a moment later and must not delay the rest. */
@@ -23,7 +27,7 @@ export function useBackgroundQuery<Args extends unknown[], Result>(
   query: LocalQuery<Args, Result>,
   ...args: Args
 ): Result | undefined {
-  return useCurrentResult({ query, args, isBackground: true }) as Result | undefined;
+  return useLiveResult({ query, args, isBackground: true }) as Result | undefined;
 }
 
 /** Like `useLocalQuery`, but keeps the previous result while new `args` load, as a search does. */
@@ -31,30 +35,19 @@ export function useRetainedLocalQuery<Args extends unknown[], Result>(
   query: LocalQuery<Args, Result>,
   ...args: Args
 ): Result | undefined {
-  return useLatestData({ query, args })?.result as Result | undefined;
+  return useLastDefined(useLocalQuery(query, ...args));
 }
 
-function useCurrentResult(call: Omit<LocalQueryCall, 'scopeId'>): unknown {
-  const data = useLatestData(call);
-  return data?.cacheKey === buildCacheKey(call) ? data.result : undefined;
-}
-
-function useLatestData(call: Omit<LocalQueryCall, 'scopeId'>): TrackedResult | undefined {
-  const scopeId = useContext(QueryScopeContext);
-  const { data, error } = localQueryApi.useRunQuery(
-    { ...call, scopeId },
-    { selectFromResult: selectOutcome },
+function useLiveResult(call: LiveQueryCall): unknown {
+  const liveQueries = useContext(LiveQueriesContext);
+  if (!liveQueries) throw new Error('useLocalQuery was called outside QueryScope');
+  const key = buildLiveQueryKey(call);
+  const subscribe = useCallback(
+    (listener: () => void) => liveQueries.subscribe(call, listener),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- `key` identifies `call`.
+    [liveQueries, key],
   );
-  if (error) throw error;
-  return data;
-}
-
-interface QueryOutcome {
-  data?: TrackedResult;
-  error?: unknown;
-}
-
-/** The other fields change as a refresh starts, which would render the caller twice. */
-function selectOutcome({ data, error }: QueryOutcome): QueryOutcome {
-  return { data, error };
+  const outcome = useSyncExternalStore(subscribe, () => liveQueries.getOutcome(key));
+  if (outcome && 'error' in outcome) throw outcome.error;
+  return outcome?.result;
 }

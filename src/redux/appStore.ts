@@ -4,12 +4,11 @@ import type { SecureStorage } from '../ports/storage';
 import type { Unsubscribe } from '../ports/subscription';
 import type { SessionManager, SessionState } from '../services/session/sessionManager';
 import { loadSettings, saveSettings } from '../services/settings/settingsStorage';
-import { localQueryApi } from './localQueryApi';
 import { serverQueryApi } from './serverQueryApi';
 import { settingsSlice } from './settingsSlice';
 import { setSyncStatus, syncSlice } from './syncSlice';
 
-const rootReducer = combineSlices(settingsSlice, syncSlice, localQueryApi, serverQueryApi);
+const rootReducer = combineSlices(settingsSlice, syncSlice, serverQueryApi);
 
 export type AppState = ReturnType<typeof rootReducer>;
 export type AppStore = Store<AppState>;
@@ -41,9 +40,7 @@ export function createAppStore(sessionManager: SessionManager, settings: Setting
         // The cache holds each query's function.
         serializableCheck: false,
         immutableCheck: false,
-      }).concat(localQueryApi.middleware, serverQueryApi.middleware),
-    // The default waits for an animation frame, which delays every query result by one.
-    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
+      }).concat(serverQueryApi.middleware),
   });
   mirrorSessions(store, sessionManager);
   return store;
@@ -55,7 +52,6 @@ function mirrorSessions({ dispatch }: AppStore, sessionManager: SessionManager):
   function mirrorSession(state: SessionState): void {
     stopMirroring?.();
     // One user's cached rows must never reach the next.
-    dispatch(localQueryApi.util.resetApiState());
     dispatch(serverQueryApi.util.resetApiState());
     if (state.status !== 'signedIn') return;
 

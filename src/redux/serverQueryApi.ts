@@ -1,7 +1,8 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { ApiClient } from '../api/apiClient';
+import { AppError } from '../domain/errors/appError';
+import { buildQueryKey } from '../services/queries/queryKey';
 import type { SessionManager } from '../services/session/sessionManager';
-import { buildCacheKey, runInSession } from './queryCall';
 
 export type ServerQuery<Args extends unknown[], Result> = (
   api: ApiClient,
@@ -13,8 +14,17 @@ interface ServerQueryCall {
   args: unknown[];
 }
 
-const runServerQuery: BaseQueryFn<ServerQueryCall> = ({ query, args }, { extra }) =>
-  runInSession(extra as SessionManager, ({ api }) => query(api, ...(args as never)));
+const runServerQuery: BaseQueryFn<ServerQueryCall> = async ({ query, args }, { extra }) => {
+  const state = (extra as SessionManager).getState();
+  if (state.status !== 'signedIn') {
+    return { error: new AppError('sessionExpired', 'A query needs a session') };
+  }
+  try {
+    return { data: await query(state.session.api, ...(args as never)) };
+  } catch (error) {
+    return { error };
+  }
+};
 
 /** Caches what is read from the server and not synced to the device. */
 export const serverQueryApi = createApi({
@@ -24,7 +34,7 @@ export const serverQueryApi = createApi({
   endpoints: (builder) => ({
     run: builder.query<unknown, ServerQueryCall>({
       query: (call) => call,
-      serializeQueryArgs: ({ queryArgs }) => buildCacheKey(queryArgs),
+      serializeQueryArgs: ({ queryArgs }) => buildQueryKey(queryArgs),
     }),
   }),
 });

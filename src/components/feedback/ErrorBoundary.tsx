@@ -2,10 +2,8 @@ import Danger from 'iconsax-react-nativejs/dist/cjs/Danger';
 import Refresh from 'iconsax-react-nativejs/dist/cjs/Refresh';
 import { Component, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
 import { describeError } from '../../hooks/describeError';
 import { useTranslation } from '../../hooks/useTranslation';
-import { localQueryApi } from '../../redux/localQueryApi';
 import { spacing } from '../../theme';
 import { EmptyState } from './EmptyState';
 
@@ -17,14 +15,6 @@ export function ErrorState({
   onRetry(): unknown;
 }): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
-
-  function retryRender(): void {
-    // A failed query's error is cached, and would be thrown again.
-    dispatch(localQueryApi.util.invalidateTags(['failed']));
-    onRetry();
-  }
-
   return (
     <View role="alert" style={styles.container}>
       <EmptyState
@@ -32,7 +22,7 @@ export function ErrorState({
         tone="bad"
         title={t('screenFailed')}
         message={describeError(error)}
-        action={{ label: t('retry'), icon: Refresh, onPress: retryRender }}
+        action={{ label: t('retry'), icon: Refresh, onPress: onRetry }}
       />
     </View>
   );

@@ -17,7 +17,7 @@ export function savePendingHtml(
   return saveLocalValue(db, buildKey(reference), html);
 }
 
-/** Queues the PDF of an invoice or form without its HTML, which is then built from the record. */
+/** Queues the PDF of an invoice without its HTML, which is then built from the record. */
 export function markPdfPending(db: Database, reference: DocumentReference): Promise<void> {
   return savePendingHtml(db, reference, '');
 }

@@ -16,15 +16,13 @@ export interface DocumentTransaction extends Pick<Session, 'user' | 'device'> {
   cryptography: Cryptography;
   timestamp: string;
   today: string;
-  /** Stores no HTML for an invoice or form, since hundreds would each hold a copy of the logo. */
-  defersHtml?: boolean;
 }
 
 export type SignatureInput = Pick<EntityValues<'signature'>, 'signerName' | 'svgPath'>;
 
 /**
- * Commits all that `work` writes, with the HTML of each document, and then starts rendering the
- * PDFs. It neither waits for the printer nor fails with it.
+ * Commits all that `work` writes, and then starts rendering the PDFs.
+ * It neither waits for the printer nor fails with it.
  */
 export async function writeDocuments<Result>(
   session: DocumentSession,

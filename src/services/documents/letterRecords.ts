@@ -1,5 +1,5 @@
 import { listContacts } from '../../database/queries/contacts';
-import { markPdfPending, savePendingHtml } from '../../database/queries/pendingPdfs';
+import { savePendingHtml } from '../../database/queries/pendingPdfs';
 import { findRecord, getRecord } from '../../database/queries/records';
 import type { Database } from '../../database/schema';
 import type { RecordWriter } from '../../database/store';
@@ -61,14 +61,13 @@ export async function renderRecordHtml(
 }
 
 /** Keeps the HTML of a newly issued record, from which its PDF is rendered after the commit. */
-export async function queueRecordPdf(
-  { writer: { db }, letterhead, defersHtml }: DocumentTransaction,
+export async function saveRecordHtml(
+  { writer: { db }, letterhead }: DocumentTransaction,
   entity: SelfContainedEntity,
   record: { id: string } & EntityValues<SelfContainedEntity>,
 ): Promise<void> {
-  const reference = { entity, recordId: record.id };
-  if (defersHtml) await markPdfPending(db, reference);
-  else await savePendingHtml(db, reference, await renderRecordHtml(db, letterhead, entity, record));
+  const html = await renderRecordHtml(db, letterhead, entity, record);
+  await savePendingHtml(db, { entity, recordId: record.id }, html);
 }
 
 /** Creates a new record if the draft was never stored, or was deleted on another device. */

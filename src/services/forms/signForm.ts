@@ -7,7 +7,7 @@ import type { DocumentTransaction } from '../documents/documentTransaction';
 import {
   captureLetterValues,
   deleteDraftIfStored,
-  queueRecordPdf,
+  saveRecordHtml,
 } from '../documents/letterRecords';
 import type { FormDocDraft } from './formDrafts';
 
@@ -40,7 +40,7 @@ export async function storeFinalForm(
     signatureId,
     status: 'signed',
   });
-  await queueRecordPdf(transaction, 'formDoc', form);
+  await saveRecordHtml(transaction, 'formDoc', form);
   await deleteDraftIfStored(writer, 'formDoc', id);
   return form;
 }

@@ -1,9 +1,10 @@
 import { getInvoiceCounter, raiseInvoiceCounter } from '../../database/queries/invoiceCounters';
 import { findHighestSequence } from '../../database/queries/invoices';
+import { markPdfPending } from '../../database/queries/pendingPdfs';
 import type { EntityInput, EntityRecord } from '../../domain/entities/registry';
 import { buildInvoiceNumber, buildSeriesPrefix } from '../../domain/invoices/invoiceNumber';
 import type { DocumentTransaction } from '../documents/documentTransaction';
-import { queueRecordPdf } from '../documents/letterRecords';
+import { saveRecordHtml } from '../documents/letterRecords';
 
 /** Stores an invoice or cancellation under the device's next number, and queues its PDF. */
 export async function createNumberedInvoice(
@@ -16,7 +17,9 @@ export async function createNumberedInvoice(
     number: await allocateNumber(transaction),
     createdAt: transaction.timestamp,
   });
-  await queueRecordPdf(transaction, 'invoice', invoice);
+  // Only a replacement shows what can change before its PDF is rendered: its predecessor's payments.
+  if (invoice.replacesInvoiceId) await saveRecordHtml(transaction, 'invoice', invoice);
+  else await markPdfPending(transaction.writer.db, { entity: 'invoice', recordId: invoice.id });
   return invoice;
 }
 

@@ -106,7 +106,7 @@ async function issueItems(session: RunSession, items: RunItem[]): Promise<void> 
   try {
     await commitDocuments(session, async (transaction) => {
       for (const item of items) {
-        const documents = await issueRequest({ ...transaction, defersHtml: true }, item);
+        const documents = await issueRequest(transaction, item);
         await updateRunItem(transaction.writer.db, item, {
           state: 'issued',
           requestJson: null,
