@@ -1,5 +1,5 @@
 import ArrowRight from 'iconsax-react-nativejs/dist/cjs/ArrowRight';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -34,9 +34,7 @@ export function SlideToConfirm({
   const styles = useStyles();
   const { colors } = useTheme();
   const { haptics } = usePlatform();
-  const [trackWidth, setTrackWidth] = useState(0);
-  const maxOffset = Math.max(THUMB_SIZE, trackWidth - THUMB_SIZE - 2 * TRACK_PADDING);
-  const confirmDistance = Math.min(MAX_CONFIRM_DISTANCE, maxOffset * CONFIRM_RATIO);
+  const maxOffset = useSharedValue(THUMB_SIZE);
   const offset = useSharedValue(0);
   const isSpinnerShown = useIsSpinnerShown(isBusy);
 
@@ -52,16 +50,17 @@ export function SlideToConfirm({
     .enabled(!isBusy)
     .activeOffsetX(6)
     .onUpdate(({ translationX }) => {
-      offset.set(clampNumber(translationX, 0, maxOffset));
+      offset.set(clampNumber(translationX, 0, maxOffset.get()));
     })
     .onEnd(({ translationX }, isCompleted) => {
+      const confirmDistance = Math.min(MAX_CONFIRM_DISTANCE, maxOffset.get() * CONFIRM_RATIO);
       const isConfirmed = isCompleted && translationX >= confirmDistance;
-      offset.set(isConfirmed ? maxOffset : withTiming(0));
+      offset.set(isConfirmed ? maxOffset.get() : withTiming(0));
       if (isConfirmed) scheduleOnRN(confirmAction);
     });
 
   const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const labelStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / maxOffset }));
+  const labelStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / maxOffset.get() }));
 
   return (
     <GestureDetector gesture={panGesture}>
@@ -73,7 +72,9 @@ export function SlideToConfirm({
         accessibilityActions={[{ name: 'activate' }]}
         onAccessibilityAction={confirmAction}
         onAccessibilityTap={confirmAction}
-        onLayout={(event) => setTrackWidth(event.nativeEvent.layout.width)}
+        onLayout={({ nativeEvent: { layout } }) =>
+          maxOffset.set(Math.max(THUMB_SIZE, layout.width - THUMB_SIZE - 2 * TRACK_PADDING))
+        }
         style={styles.track}
       >
         <Animated.View style={labelStyle}>

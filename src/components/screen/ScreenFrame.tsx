@@ -11,7 +11,8 @@ import { LoadingState } from '../feedback/LoadingState';
 import { ColumnWidthContext, PaneContext, useTwoColumnWidth } from '../layout/useLayout';
 import { FadeIn } from '../motion/FadeIn';
 import { contentColumn } from './contentColumn';
-import { PLAIN_HEADER_HEIGHT, ScreenHeader, type HeaderContent } from './ScreenHeader';
+import { ScreenHeader, type HeaderContent } from './ScreenHeader';
+import { useHeaderHeightState } from './useHeaderHeightState';
 
 export interface ScreenFrameProps extends HeaderContent {
   /** The main action. It stays above the keyboard. */
@@ -60,9 +61,7 @@ function ShownFrame({
   const insets = useSafeAreaInsets();
   const pane = useContext(PaneContext);
   const tabBarHeight = useContext(BottomTabBarHeightContext);
-  // Where the measured height equals this one, the body is rendered and laid out only once.
-  const expectedHeaderHeight = insets.top + (header.title === undefined ? 0 : PLAIN_HEADER_HEIGHT);
-  const [headerHeight, setHeaderHeight] = useState(expectedHeaderHeight);
+  const [headerHeight, setHeaderHeight] = useHeaderHeightState(header.title !== undefined);
   const [footerHeight, setFooterHeight] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
 

@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Street } from '../../domain/addresses/street';
+import { filterStreets } from '../../domain/addresses/streetSearch';
 import { getPeriodSpan } from '../../domain/calendar/timeSpan';
 import { addDays } from '../../domain/dates/calendarDate';
 import type { Period } from '../../domain/dates/period';
@@ -17,7 +18,7 @@ import type { UserCalendar } from '../../domain/planning/planDays';
 import type { PlanInputs } from '../../domain/planning/streetPlan';
 import { getLastYearPeriod } from '../../domain/planning/walkingOrder';
 import type { Database } from '../schema';
-import { matchStreet, STREET_KEY } from './streets';
+import { listStreets, matchStreet, STREET_KEY } from './streets';
 import { listStreetHouses, loadWorkGroups } from './workGroups';
 import { listUserSchedules } from './workSchedules';
 
@@ -29,18 +30,27 @@ type HouseRow = Omit<
   datedFireplaceCount: number;
 };
 
-/** Every street, with the numbers of its houses that are due and planned around `period`. */
+/**
+ * The first `limit` streets that match `searchText`, with the numbers of their houses that are due
+ * and planned around `period`.
+ */
 export async function listStreetWork(
   db: Database,
+  { searchText, limit }: { searchText: string; limit: number },
   period: Period,
   today: string,
 ): Promise<StreetWork[]> {
-  const lastDueDate = addDays(period.lastDate, EARLY_WORK_DAYS);
-  const [streets, groups] = await Promise.all([
-    listStreetHouses(db),
-    loadWorkGroups(db, { propertyIds: null, today, inUseOn: period.firstDate, lastDueDate }),
+  const streets = filterStreets(await listStreets(db), searchText).slice(0, limit);
+  const [streetHouses, groups] = await Promise.all([
+    listStreetHouses(db, streets),
+    loadWorkGroups(db, {
+      streetKeys: streets.map(({ key }) => key),
+      today,
+      inUseOn: period.firstDate,
+      lastDueDate: addDays(period.lastDate, EARLY_WORK_DAYS),
+    }),
   ]);
-  return countStreetWork(streets, groups, period, today);
+  return countStreetWork(streetHouses, groups, period, today);
 }
 
 /** The streets that were visited in the same weeks a year before `period`, in that order. */
@@ -76,14 +86,17 @@ function matchLastYearVisits(period: Period): RawBuilder<boolean> {
 
 async function loadCalendars(db: Database, period: Period): Promise<UserCalendar[]> {
   const { start, end } = getPeriodSpan(period);
-  const appointments = await db
+  const appointmentQuery = db
     .selectFrom('appointment')
     .select(['userId', 'start', 'end'])
     .where('status', '=', 'planned')
     .where('start', '<', end)
-    .where('end', '>', start)
-    .execute();
-  return (await listUserSchedules(db)).map(({ user, schedule }) => ({
+    .where('end', '>', start);
+  const [appointments, userSchedules] = await Promise.all([
+    appointmentQuery.execute(),
+    listUserSchedules(db),
+  ]);
+  return userSchedules.map(({ user, schedule }) => ({
     user,
     schedule,
     busySpans: appointments.filter(({ userId }) => userId === user.id),
@@ -96,13 +109,15 @@ async function loadHouses(
   period: Period,
   today: string,
 ): Promise<StreetHouse[]> {
-  const rows = await listHouseRows(db, streetKeys, period);
-  const groups = await loadWorkGroups(db, {
-    propertyIds: rows.map(({ id }) => id),
-    today,
-    inUseOn: period.firstDate,
-    lastDueDate: AFTER_ALL_DATES,
-  });
+  const [rows, groups] = await Promise.all([
+    listHouseRows(db, streetKeys, period),
+    loadWorkGroups(db, {
+      streetKeys,
+      today,
+      inUseOn: period.firstDate,
+      lastDueDate: AFTER_ALL_DATES,
+    }),
+  ]);
   const dueWork = listDueWork(groups, today, period.lastDate);
   const unplannedWork = indexByRowId(dueWork, ({ unplannedRowIds }) => unplannedRowIds);
   const plannedWork = indexByRowId(dueWork, ({ plannedRowIds }) => plannedRowIds);

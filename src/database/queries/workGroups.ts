@@ -1,4 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
+import type { Street } from '../../domain/addresses/street';
 import { addDays } from '../../domain/dates/calendarDate';
 import { DECREED_TASKS, type DecreedTask } from '../../domain/decrees/decreeSchedule';
 import { MAINTENANCE_INTERVAL_MONTHS } from '../../domain/detectors/dueDates';
@@ -12,15 +13,14 @@ import type {
 import { AVERAGE_MONTH_DAYS } from '../../domain/planning/occurrences';
 import { MIN_YEARS_BETWEEN_SURVEYS } from '../../domain/statutoryChecks/surveyHistory';
 import type { Database } from '../schema';
-import { buildValueList } from '../sync/recordRows';
-import { listStreets, matchStreet } from './streets';
+import { matchStreet } from './streets';
 import { matchFireplacesInUse, OUTSIDE_FIRM_PROPERTIES, selectDueDate } from './workConditions';
 
 type Sql = RawBuilder<unknown>;
 
 interface WorkScope {
   /** Null for the whole district. */
-  propertyIds: string[] | null;
+  streetKeys: string[] | null;
   today: string;
   /** Fireplaces that are decommissioned by this date have no work. */
   inUseOn: string;
@@ -37,8 +37,7 @@ export async function selectJsonRows<Row>(db: Database, query: Sql): Promise<Row
 
 /** The houses, grouped by equal due work and by equal appointments. */
 export async function loadWorkGroups(db: Database, scope: WorkScope): Promise<WorkGroups> {
-  const { propertyIds } = scope;
-  const isInScope = propertyIds ? sql`propertyId in ${buildValueList(propertyIds)}` : sql`true`;
+  const isInScope = scope.streetKeys ? matchStreetProperties(scope.streetKeys) : sql`true`;
   const [seriesGroups, appointmentGroups] = await Promise.all([
     selectJsonRows<SeriesGroup>(db, selectSeriesGroups(scope, isInScope)),
     selectJsonRows<AppointmentGroup>(db, selectAppointmentGroups(isInScope)),
@@ -46,9 +45,15 @@ export async function loadWorkGroups(db: Database, scope: WorkScope): Promise<Wo
   return { seriesGroups, appointmentGroups };
 }
 
-/** In alphabetical order. */
-export async function listStreetHouses(db: Database): Promise<StreetHouses[]> {
-  const streets = JSON.stringify(await listStreets(db));
+/** A condition on the column `propertyId`. */
+function matchStreetProperties(streetKeys: string[]): Sql {
+  return sql`propertyId in (
+    select property.id from json_each(${JSON.stringify(streetKeys)}) as streetKey
+    cross join property on ${matchStreet({ key: sql`streetKey.value` })})`;
+}
+
+/** In the order of `streets`. */
+export function listStreetHouses(db: Database, streets: Street[]): Promise<StreetHouses[]> {
   return selectJsonRows<StreetHouses>(
     db,
     sql`
@@ -57,7 +62,7 @@ export async function listStreetHouses(db: Database): Promise<StreetHouses[]> {
           '$.rowIds', json_group_array(property.rowid),
           '$.assignedUserIds', json_group_array(assignedUserId))
         from property where ${matchStreet({ key: sql`(street.value ->> 'key')` })}) as json
-      from json_each(${streets}) as street`,
+      from json_each(${JSON.stringify(streets)}) as street`,
   );
 }
 

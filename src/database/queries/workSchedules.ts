@@ -17,7 +17,11 @@ export async function findWorkingTime(
 }
 
 export async function loadWorkSchedule(db: Database, userId: string): Promise<WorkSchedule> {
-  return buildWorkSchedule(await findWorkingTime(db, userId), await findFederalState(db));
+  const [workingTime, federalState] = await Promise.all([
+    findWorkingTime(db, userId),
+    findFederalState(db),
+  ]);
+  return buildWorkSchedule(workingTime, federalState);
 }
 
 /** Of the active users, by name. */

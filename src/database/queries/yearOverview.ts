@@ -9,6 +9,7 @@ import {
   type YearOverview,
 } from '../../domain/planning/yearOverview';
 import type { Database } from '../schema';
+import { listStreets } from './streets';
 import { listStreetHouses, loadWorkGroups, selectJsonRows } from './workGroups';
 import { listUserSchedules } from './workSchedules';
 
@@ -17,9 +18,10 @@ export async function loadYearOverview(
   year: number,
   today: string,
 ): Promise<YearOverview> {
+  const allStreets = await listStreets(db);
   const [streets, groups, calendars, bookedMonths, doneMonths] = await Promise.all([
-    listStreetHouses(db),
-    loadWorkGroups(db, { propertyIds: null, today, inUseOn: today, lastDueDate: `${year}-12-31` }),
+    listStreetHouses(db, allStreets),
+    loadWorkGroups(db, { streetKeys: null, today, inUseOn: today, lastDueDate: `${year}-12-31` }),
     listUserSchedules(db),
     listBookedMonths(db, year, today),
     listDoneMonths(db, year),

@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { addToDate, toLocalDate, toTimestamp } from '../dates/calendarDate';
+import { addDays, toLocalDate, toTimestamp } from '../dates/calendarDate';
 import type { Period } from '../dates/period';
 import { clampNumber } from '../numbers/clampNumber';
 
@@ -21,7 +21,7 @@ export const MINUTES_PER_DAY = 24 * 60;
 export function getDaySpan(firstDate: string, dayCount = 1): TimeSpan {
   return {
     start: toTimestamp(firstDate),
-    end: toTimestamp(addToDate(firstDate, dayCount, 'days')),
+    end: toTimestamp(addDays(firstDate, dayCount)),
   };
 }
 
@@ -44,7 +44,7 @@ export function hasStarted({ start }: TimeSpan, now: Date): boolean {
 /** The dates from Monday to Sunday of the week that contains `date`. */
 export function listWeekDates(date: string): string[] {
   const monday = getMonday(date);
-  return Array.from({ length: 7 }, (_, index) => addToDate(monday, index, 'days'));
+  return Array.from({ length: 7 }, (_, index) => addDays(monday, index));
 }
 
 export function getMonday(date: string): string {

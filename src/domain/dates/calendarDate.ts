@@ -1,13 +1,18 @@
-import moment from 'moment';
+import moment, { type Moment } from 'moment';
 import { DAY_MS } from './durations';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 
 type DateUnit = 'days' | 'weeks' | 'months' | 'years';
 
+/** In the local time zone. `Date` parses a timestamp several times faster than moment. */
+function toMoment(input: Date | string): Moment {
+  return moment(typeof input === 'string' && input.endsWith('Z') ? new Date(input) : input);
+}
+
 /** The date of `instant` in the local time zone, as `YYYY-MM-DD`. */
 export function toLocalDate(instant: Date | string): string {
-  return moment(instant).format(DATE_FORMAT);
+  return toMoment(instant).format(DATE_FORMAT);
 }
 
 /** Clamps to the month's end: 29 February plus 12 months is 28 February. */
@@ -27,7 +32,7 @@ export function toTimestamp(date: string, time = '00:00'): string {
 
 /** The time of `instant` in the local time zone, as `HH:mm`. */
 export function toLocalTime(instant: Date | string): string {
-  return moment(instant).format('HH:mm');
+  return toMoment(instant).format('HH:mm');
 }
 
 export function getYear(date: string): number {

@@ -108,13 +108,11 @@ export function countStreetWork(
       .filter((work) => isDueInPeriod(work, period))
       .flatMap(({ unplannedRowIds }) => unplannedRowIds),
   );
-  return streets
-    .map(({ key, name, city, rowIds }) => ({
-      key,
-      name,
-      city,
-      dueCount: rowIds.filter((rowId) => dueRowIds.has(rowId) && !plannedRowIds.has(rowId)).length,
-      plannedCount: rowIds.filter((rowId) => plannedRowIds.has(rowId)).length,
-    }))
-    .sort((first, second) => Math.sign(second.dueCount) - Math.sign(first.dueCount));
+  return streets.map(({ key, name, city, rowIds }) => ({
+    key,
+    name,
+    city,
+    dueCount: rowIds.filter((rowId) => dueRowIds.has(rowId) && !plannedRowIds.has(rowId)).length,
+    plannedCount: rowIds.filter((rowId) => plannedRowIds.has(rowId)).length,
+  }));
 }

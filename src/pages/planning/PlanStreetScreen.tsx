@@ -1,12 +1,11 @@
-import Signpost from 'iconsax-react-nativejs/dist/cjs/Signpost';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { EmptyState, ListScreen, Screen, useDraftAutosave } from '../../components';
+import { Screen, useDraftAutosave } from '../../components';
 import {
   listUserSchedules,
   loadWorkSchedule,
   type UserSchedule,
 } from '../../database/queries/workSchedules';
-import type { HouseOverride } from '../../domain/planning/streetPlan';
+import { useFormat } from '../../hooks/useFormat';
 import { useFormDraft } from '../../hooks/useFormDraft';
 import { useLastDefined } from '../../hooks/useLastDefined';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
@@ -16,11 +15,9 @@ import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { FormDraft } from '../../services/drafts/formDraft';
 import { PlanFields } from './PlanFields';
-import { PlanHints } from './PlanHints';
-import { PlanRow } from './PlanRow';
-import { buildPlanItems } from './planItems';
+import { PlanList } from './PlanList';
 import { listOfferedDates, proposePlanValues, type PlanValues } from './planValues';
-import { SavePlanButton } from './SavePlanButton';
+import { StreetPicker } from './StreetPicker';
 import { useStreetPlan } from './useStreetPlan';
 
 export function PlanStreetScreen(): ReactElement {
@@ -52,46 +49,51 @@ interface StreetPlannerProps {
 
 function StreetPlanner({ draft, offeredDates, userSchedules }: StreetPlannerProps): ReactElement {
   const { t } = useTranslation('planning');
+  const { formatWeekday } = useFormat();
   const [values, setValues] = useState(draft.initialValues);
   const { restoredBanner } = useDraftAutosave(draft, values, setValues);
-  const { plan: currentPlan, refreshPlan } = useStreetPlan(values);
-  // An empty list between two plans would unmount the rows instead of recycling them.
-  const plan = useLastDefined(currentPlan);
-  const items = useMemo(() => plan && buildPlanItems(plan), [plan]);
-
+  const [isPickerOpen, setIsPickerOpen] = useState(values.streets.length === 0);
+  const livePlan = useStreetPlan(values);
+  // The picker covers the list, which follows its changes once it has closed.
+  const listed = useLastDefined(isPickerOpen ? undefined : { values, livePlan });
+  const dayOptions = useMemo(
+    () =>
+      offeredDates.map((date) => ({
+        value: date,
+        label: `${formatWeekday(date)} ${Number(date.slice(-2))}`,
+      })),
+    [offeredDates, formatWeekday],
+  );
+  const openPicker = useCallback(() => setIsPickerOpen(true), []);
+  const closePicker = useCallback(() => setIsPickerOpen(false), []);
   const changeValues = useCallback(
     (changes: Partial<PlanValues>) => setValues((previous) => ({ ...previous, ...changes })),
     [],
   );
 
-  function overrideHouse(propertyId: string, override: HouseOverride): void {
-    changeValues({ overrides: { ...values.overrides, [propertyId]: override } });
-  }
-
   return (
-    <ListScreen
-      title={t('title')}
-      listHeader={
-        <>
+    <>
+      {listed ? (
+        <PlanList {...listed} draft={draft} onChange={changeValues}>
           {restoredBanner}
           <PlanFields
-            values={values}
-            offeredDates={offeredDates}
+            values={listed.values}
+            dayOptions={dayOptions}
             userSchedules={userSchedules}
             onChange={changeValues}
+            onPickStreets={openPicker}
           />
-          {plan && values.streets.length > 0 && <PlanHints plan={plan} />}
-        </>
-      }
-      items={items}
-      getKey={({ key }) => key}
-      getItemType={({ type }) => type}
-      isJoinedToNext={(item) => item.type === 'house' && !item.isLast}
-      renderItem={(item) => <PlanRow item={item} onOverride={overrideHouse} />}
-      empty={
-        <EmptyState icon={Signpost} title={t('chooseStreet')} message={t('chooseStreetMessage')} />
-      }
-      footer={<SavePlanButton plan={currentPlan} draft={draft} onFailed={refreshPlan} />}
-    />
+        </PlanList>
+      ) : (
+        <Screen title={t('title')} isScrollable={false} />
+      )}
+      <StreetPicker
+        isVisible={isPickerOpen}
+        values={values}
+        dayOptions={dayOptions}
+        onChange={changeValues}
+        onClose={closePicker}
+      />
+    </>
   );
 }

@@ -9,6 +9,9 @@ import type { PlanOptions } from '../../domain/planning/streetPlan';
 export const PLAN_LENGTHS = { day: 1, week: 7, twoWeeks: 14, month: 31 };
 export type PlanLength = keyof typeof PLAN_LENGTHS;
 
+/** The street picker counts the houses of its loaded streets alone. */
+export const STREETS_PER_PAGE = 20;
+
 const OFFERED_DAY_COUNT = 5;
 /** Longer than a usual leave. */
 const SEARCHED_DAY_COUNT = 42;
@@ -32,6 +35,11 @@ export function getPlanPeriod({
   length,
 }: Pick<PlanValues, 'firstDate' | 'length'>): Period {
   return { firstDate, lastDate: addDays(firstDate, PLAN_LENGTHS[length] - 1) };
+}
+
+/** Working on a day off is decided anew for each first day. */
+export function buildFirstDateChanges(firstDate: string): Partial<PlanValues> {
+  return { firstDate, worksOnFirstDay: false };
 }
 
 /** The first few working days from `fromDate` on, but not before tomorrow. */

@@ -6,7 +6,7 @@ import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import { getPlanPeriod, type PlanValues } from './planValues';
 
-interface LivePlan {
+export interface LivePlan {
   /** Undefined while its inputs load. */
   plan: StreetPlan | undefined;
   /** Plans again from the present time. */

@@ -166,16 +166,21 @@ async function addDetails(
   today: string,
 ): Promise<DocumentRow[]> {
   const propertyIds = [...new Set(entries.flatMap(({ record }) => record.propertyId ?? []))];
-  const properties = await db
-    .selectFrom('property')
-    .select(['id', 'street', 'houseNo', 'postcode', 'city'])
-    .where('id', 'in', buildValueList(propertyIds))
-    .execute();
   const recordIds = entries.map(({ record }) => record.id);
-  const emails = await listEmailsWithAttachments(db, propertyIds, recordIds);
-  const cancelledIds = await filterCancelledIds(db, recordIds);
-  const mandates = await listEntryMandates(db, entries);
-  const debitItems = await listEntryDebitItems(db, entries, today);
+  const fileKeys = entries.flatMap(({ record }) => record.pdfUri ?? []);
+  const [properties, emails, cancelledIds, mandates, debitItems, storedFileKeys] =
+    await Promise.all([
+      db
+        .selectFrom('property')
+        .select(['id', 'street', 'houseNo', 'postcode', 'city'])
+        .where('id', 'in', buildValueList(propertyIds))
+        .execute(),
+      listEmailsWithAttachments(db, propertyIds, recordIds),
+      filterCancelledIds(db, recordIds),
+      listEntryMandates(db, entries),
+      listEntryDebitItems(db, entries, today),
+      filterLocalFiles(db, fileKeys),
+    ]);
 
   const addressesById = new Map<string | null, Address>(
     properties.map(({ id, ...address }) => [id, address]),
@@ -183,12 +188,7 @@ async function addDetails(
   const latestEmailsById = new Map(
     emails.flatMap((email) => email.attachments.map(({ recordId }) => [recordId, email] as const)),
   );
-  const localFileKeys = new Set(
-    await filterLocalFiles(
-      db,
-      entries.flatMap(({ record }) => record.pdfUri ?? []),
-    ),
-  );
+  const localFileKeys = new Set(storedFileKeys);
 
   function isOnDevice({ entity, record: { pdfUri } }: DocumentEntry): boolean | null {
     if (pdfUri) return localFileKeys.has(pdfUri);

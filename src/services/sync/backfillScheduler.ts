@@ -1,3 +1,4 @@
+import { checkpointLog } from '../../database/checkpoint';
 import type { Database } from '../../database/schema';
 import { endBackfill, findBackfill, updateBackfill } from '../../database/sync/backfill';
 import { saveServerChanges } from '../../database/sync/serverChanges';
@@ -62,5 +63,6 @@ async function pullUntilPaused(
     await store.waitUntilIdle();
     await store.write(({ db }) => savePage(db, page));
     await onPageSaved(page);
+    if (!page.more) await checkpointLog(store.db);
   });
 }

@@ -1,19 +1,23 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '../../../components';
-import { listAssignees } from '../../../database/queries/assignment';
-import { useLocalQuery } from '../../../hooks/useLocalQuery';
+import type { Assignee } from '../../../database/queries/assignment';
 import { useTranslation } from '../../../hooks/useTranslation';
 
 interface AssigneeFilterProps {
+  assignees: readonly Assignee[] | undefined;
   /** Null for everyone. */
   assigneeId: string | null;
   onChange(assigneeId: string | null): void;
 }
 
-export function AssigneeFilter({ assigneeId, onChange }: AssigneeFilterProps): ReactElement {
+export function AssigneeFilter({
+  assignees,
+  assigneeId,
+  onChange,
+}: AssigneeFilterProps): ReactElement {
   const { t } = useTranslation(['district', 'common']);
-  const assignees = useLocalQuery(listAssignees)?.filter(
+  const shownAssignees = assignees?.filter(
     ({ id, active, propertyCount }) => active || propertyCount > 0 || id === assigneeId,
   );
   return (
@@ -24,7 +28,7 @@ export function AssigneeFilter({ assigneeId, onChange }: AssigneeFilterProps): R
           isSelected={assigneeId === null}
           onPress={() => onChange(null)}
         />
-        {assignees?.map(({ id, name, propertyCount }) => (
+        {shownAssignees?.map(({ id, name, propertyCount }) => (
           <Chip
             key={id}
             label={name}

@@ -13,7 +13,9 @@ import {
   SegmentedControl,
   toggleValue,
 } from '../../../components';
+import { listAssignees } from '../../../database/queries/assignment';
 import { MAX_SEARCH_LENGTH } from '../../../database/queries/propertySearch';
+import { useLocalQuery } from '../../../hooks/useLocalQuery';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { SelectAllHeader } from '../SelectAllHeader';
 import { TransferSheet } from '../TransferSheet';
@@ -35,6 +37,7 @@ export function AssignmentScreen(): ReactElement {
   const searchText = useDeferredValue(input);
   const streets = useStreetList(searchText, assigneeId);
   const properties = usePropertyList(view === 'properties' ? searchText : '', assigneeId);
+  const assignees = useLocalQuery(listAssignees);
   const list = { streets, properties }[view];
   const selectedKeySet = new Set(list.selectedKeys);
 
@@ -74,7 +77,11 @@ export function AssignmentScreen(): ReactElement {
               value={view}
               onChange={setView}
             />
-            <AssigneeFilter assigneeId={assigneeId} onChange={changeAssignee} />
+            <AssigneeFilter
+              assignees={assignees}
+              assigneeId={assigneeId}
+              onChange={changeAssignee}
+            />
             {view === 'streets' && streets.matchingKeys.length > 0 && (
               <SelectAllHeader
                 title={formatPropertyCount(streets.matchingPropertyCount)}
@@ -84,14 +91,15 @@ export function AssignmentScreen(): ReactElement {
             )}
           </>
         }
+        isLoading={!list.rows}
         items={list.rows}
         getKey={({ key }) => key}
-        renderItem={({ key, label, detail }) => (
+        renderItem={({ key, label, getDetail }) => (
           <OptionRow
             role="checkbox"
             icon={view === 'streets' ? Signpost : Home}
             label={label}
-            detail={detail}
+            detail={getDetail()}
             isSelected={selectedKeySet.has(key)}
             onPress={() => list.setSelectedKeys(toggleValue(list.selectedKeys, key))}
           />

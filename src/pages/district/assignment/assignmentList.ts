@@ -3,7 +3,8 @@ import type { TransferScope } from '../../../domain/district/transfer';
 export interface AssignmentRow {
   key: string;
   label: string;
-  detail: string;
+  /** A function, because only the rows on the screen need their text. */
+  getDetail(): string;
 }
 
 /** One view of the assignment screen. Its selection outlasts a change of the search text. */

@@ -1,6 +1,9 @@
 import { useMemo, useState } from 'react';
 import { usePaging } from '../../../components';
-import { listAssignedProperties } from '../../../database/queries/assignment';
+import {
+  listAssignedProperties,
+  type AssignedProperty,
+} from '../../../database/queries/assignment';
 import { getUserNames } from '../../../database/queries/users';
 import { formatStreetLine } from '../../../domain/addresses/addressFormat';
 import { joinDetails } from '../../../domain/text/joinDetails';
@@ -15,20 +18,17 @@ export function usePropertyList(searchText: string, assigneeId: string | null): 
   const properties = useRetainedLocalQuery(listAssignedProperties, searchText, assigneeId, limit);
   const userNames = useLocalQuery(getUserNames);
 
-  const rows = useMemo(
-    () =>
-      properties?.map((property): AssignmentRow => {
-        const { city, customerNo } = property;
-        const facts = joinDetails([city, customerNo && t('customerNo', { customerNo })]);
-        const assigneeName = userNames?.[property.assignedUserId] ?? '';
-        return {
-          key: property.id,
-          label: formatStreetLine(property),
-          detail: `${facts}\n${assigneeName}`,
-        };
-      }),
-    [properties, userNames, t],
-  );
+  const rows = useMemo(() => {
+    function describeProperty({ city, customerNo, assignedUserId }: AssignedProperty): string {
+      const facts = joinDetails([city, customerNo && t('customerNo', { customerNo })]);
+      return `${facts}\n${userNames?.[assignedUserId] ?? ''}`;
+    }
+    return properties?.map((property): AssignmentRow => ({
+      key: property.id,
+      label: formatStreetLine(property),
+      getDetail: () => describeProperty(property),
+    }));
+  }, [properties, userNames, t]);
 
   return {
     rows,

@@ -35,25 +35,24 @@ export function useStreetList(searchText: string, assigneeId: string | null): St
   const selectedKeySet = new Set(selectedKeys);
   const selectedStreets = streets?.filter(({ key }) => selectedKeySet.has(key)) ?? [];
 
-  const rows = useMemo(
-    () =>
-      matches.slice(0, limit).map((street): AssignmentRow => {
-        const isShared = street.assignees.length > 1;
-        const assigneeNames = street.assignees.map(({ name, propertyCount }) =>
-          isShared ? `${name} (${propertyCount})` : name,
-        );
-        const facts = joinDetails([
-          street.city,
-          formatPropertyCount(countProperties([street], null)),
-        ]);
-        return {
-          key: street.key,
-          label: street.name,
-          detail: `${facts}\n${assigneeNames.join(', ')}`,
-        };
-      }),
-    [matches, limit, formatPropertyCount],
-  );
+  const rows = useMemo(() => {
+    function describeStreet(street: AssignedStreet): string {
+      const isShared = street.assignees.length > 1;
+      const assigneeNames = street.assignees.map(({ name, propertyCount }) =>
+        isShared ? `${name} (${propertyCount})` : name,
+      );
+      const facts = joinDetails([
+        street.city,
+        formatPropertyCount(countProperties([street], null)),
+      ]);
+      return `${facts}\n${assigneeNames.join(', ')}`;
+    }
+    return matches.slice(0, limit).map((street): AssignmentRow => ({
+      key: street.key,
+      label: street.name,
+      getDetail: () => describeStreet(street),
+    }));
+  }, [matches, limit, formatPropertyCount]);
 
   return {
     rows: streets && rows,
