@@ -83,4 +83,6 @@ export interface ReportKind<Request = unknown, Content = unknown> {
    * version is outdated once one of these differs, so what happened after `date` must not count.
    */
   loadFacts(db: Database, request: Request, date: string): Promise<ReportFacts>;
+  /** The same as `loadFacts`, for a new version whose content holds them all. */
+  extractFacts?(content: Content): ReportFacts;
 }

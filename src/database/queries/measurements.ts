@@ -1,15 +1,14 @@
 import type { EntityRecord } from '../../domain/entities/registry';
 import type { Database } from '../schema';
+import { listPropertyRecords } from './records';
 
 /** Newest first. */
-export function listMeasurements(
+export async function listMeasurements(
   db: Database,
   propertyId: string,
 ): Promise<EntityRecord<'measurement'>[]> {
-  return db
-    .selectFrom('measurement')
-    .selectAll()
-    .where('propertyId', '=', propertyId)
-    .orderBy('takenAt', 'desc')
-    .execute();
+  const measurements = await listPropertyRecords(db, 'measurement', propertyId);
+  return measurements.sort(
+    (first, second) => Date.parse(second.takenAt) - Date.parse(first.takenAt),
+  );
 }

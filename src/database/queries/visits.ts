@@ -1,6 +1,8 @@
 import { getDaySpan } from '../../domain/calendar/timeSpan';
+import { sortByText } from '../../domain/collections/sortByText';
 import type { EntityRecord } from '../../domain/entities/registry';
 import type { Database } from '../schema';
+import { listPropertyRecords } from './records';
 
 /** The latest measurement of each appliance and type on `date`. */
 export async function listDayMeasurements(
@@ -9,14 +11,11 @@ export async function listDayMeasurements(
   date: string,
 ): Promise<EntityRecord<'measurement'>[]> {
   const { start, end } = getDaySpan(date);
-  const measurements = await db
-    .selectFrom('measurement')
-    .selectAll()
-    .where('propertyId', '=', propertyId)
-    .where('takenAt', '>=', start)
-    .where('takenAt', '<', end)
-    .orderBy('takenAt')
-    .execute();
+  const allMeasurements = await listPropertyRecords(db, 'measurement', propertyId);
+  const measurements = sortByText(
+    allMeasurements.filter(({ takenAt }) => takenAt >= start && takenAt < end),
+    ({ takenAt }) => takenAt,
+  );
   const latestByKey = new Map(
     measurements.map((record) => [record.installationId + record.type, record]),
   );

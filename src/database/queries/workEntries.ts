@@ -1,3 +1,4 @@
+import { sortByText } from '../../domain/collections/sortByText';
 import { summarizeDecrees } from '../../domain/decrees/decreeHistory';
 import { listEffectiveRecords } from '../../domain/entities/voids';
 import { isEntryOfVisit, type WorkEntry } from '../../domain/work/workEntries';
@@ -11,14 +12,11 @@ export async function listWorkEntries(
   db: Database,
   ...propertyIds: string[]
 ): Promise<WorkEntry[]> {
-  const entries = await db
-    .selectFrom('workEntry')
-    .selectAll()
-    .where('propertyId', 'in', propertyIds)
-    .orderBy('date')
-    .orderBy('createdAt')
-    .execute();
-  return listEffectiveRecords(entries);
+  const entries = await listPropertyRecords(db, 'workEntry', ...propertyIds);
+  return sortByText(
+    listEffectiveRecords(entries),
+    ({ date, createdAt }) => date + (createdAt ?? ''),
+  );
 }
 
 /** The work of the appointment's visits, oldest first. */

@@ -6,6 +6,7 @@ import {
   ROLLUPS,
   type Rollup,
 } from '../../domain/sync/rollups';
+import { findRecord, listPropertyRecords, type PropertyChildName } from '../queries/records';
 import type { Database } from '../schema';
 import { saveRows, type UntypedRecord } from './recordRows';
 import type { ChangeSubject } from './syncTables';
@@ -63,14 +64,13 @@ async function refreshParents(db: Database, rollup: Rollup, propertyId: string):
   await saveRows(db, rollup.parent, changedRows);
 }
 
-function listRowsOfProperty(
+async function listRowsOfProperty(
   db: Database,
   entity: EntityName,
   propertyId: string,
 ): Promise<UntypedRecord[]> {
-  return db
-    .selectFrom(entity)
-    .selectAll()
-    .where(db.dynamic.ref(entity === 'property' ? 'id' : 'propertyId'), '=', propertyId)
-    .execute();
+  if (entity !== 'property')
+    return listPropertyRecords(db, entity as PropertyChildName, propertyId);
+  const property = await findRecord(db, entity, propertyId);
+  return property ? [property] : [];
 }

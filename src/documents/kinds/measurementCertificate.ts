@@ -8,6 +8,7 @@ import { toLocalDate } from '../../domain/dates/calendarDate';
 import { listInstallationDefects } from '../../domain/defects/installationDefects';
 import { digestRows } from '../../domain/documents/versions';
 import type { ReportType } from '../../domain/entities/document';
+import type { ReportFacts } from '../../domain/entities/document';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { takeApplianceSnapshot } from '../../domain/measurement/applianceSnapshot';
 import type { Content } from '../../domain/text/html';
@@ -39,11 +40,11 @@ const PATTERN_RENDERERS: Record<
   powerUnit: renderPowerUnitPattern,
 };
 
-export const certificateKind: ReportKind<{ measurementId: string }, CertificateData> = {
+export const certificateKind: ReportKind<{ measurementId: string }, CertificateData & Statement> = {
   async loadContent(context, { measurementId }) {
     const { db } = context;
-    const { unitId, ...statement } = await loadStatement(db, measurementId);
-    const { measurement } = statement;
+    const statement = await loadStatement(db, measurementId);
+    const { measurement, unitId } = statement;
     const { propertyId, userId, takenAt, verdict } = measurement;
     const date = toLocalDate(takenAt);
     const { sweepSignaturePath, awaitedSignerId } = await loadSweepSignature(context, userId);
@@ -68,21 +69,23 @@ export const certificateKind: ReportKind<{ measurementId: string }, CertificateD
     const title = locale.getValueLabel('reportType', reportType);
     return buildOfficialForm(title, PATTERN_RENDERERS[pattern](letterhead, data));
   },
-  async loadFacts(db, { measurementId }) {
-    const { measurement, unitId, legalBases, findings } = await loadStatement(db, measurementId);
-    const { maker, model, serialNo, nominalKw } = measurement.appliance;
-    return {
-      verdict: measurement.verdict,
-      correctionCount: measurement.revisions.length,
-      readings: digestRows(Object.entries(measurement.values)),
-      appliance: digestRows([[unitId, maker, model, serialNo, nominalKw]]),
-      ...(measurement.type !== 'gasInspection' && {
-        legalBases: legalBases.join(),
-        defectCount: findings.defects.length,
-      }),
-    };
-  },
+  loadFacts: async (db, { measurementId }) => extractFacts(await loadStatement(db, measurementId)),
+  extractFacts,
 };
+
+function extractFacts({ measurement, unitId, legalBases, findings }: Statement): ReportFacts {
+  const { maker, model, serialNo, nominalKw } = measurement.appliance;
+  return {
+    verdict: measurement.verdict,
+    correctionCount: measurement.revisions.length,
+    readings: digestRows(Object.entries(measurement.values)),
+    appliance: digestRows([[unitId, maker, model, serialNo, nominalKw]]),
+    ...(measurement.type !== 'gasInspection' && {
+      legalBases: legalBases.join(),
+      defectCount: findings.defects.length,
+    }),
+  };
+}
 
 export function getCertificateType({ type }: EntityRecord<'measurement'>): ReportType {
   if (type === 'gasInspection') return 'gasInspectionReport';

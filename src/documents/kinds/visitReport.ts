@@ -3,6 +3,7 @@ import { listWorkEntries, loadPastInventory } from '../../database/queries/workE
 import type { Database } from '../../database/schema';
 import { toLocalDate } from '../../domain/dates/calendarDate';
 import { digestRows } from '../../domain/documents/versions';
+import type { ReportFacts } from '../../domain/entities/document';
 import type { EntityRecord, EntityValues } from '../../domain/entities/registry';
 import { VERDICT_TONES } from '../../domain/measurement/verdictTones';
 import { type Content } from '../../domain/text/html';
@@ -64,17 +65,27 @@ export const visitReportKind: ReportKind<{ visitId: string }, VisitReportData> =
     }),
   async loadFacts(db, { visitId }) {
     const visit = await getRecord(db, 'visit', visitId);
-    const { measurements, openDefects } = await loadFindings(db, visit);
-    return {
-      // The migration of version 1.0's reports writes facts of these names.
-      ...Object.fromEntries(measurements.map(({ id, verdict }) => [`verdict:${id}`, verdict])),
-      work: digestWork(await loadSummaries(db, visit)),
-      measurementCount: measurements.length,
-      openDefects: digestRows(openDefects.map(({ text, deadline }) => [text, deadline])),
-      visit: digestRows([[visit.outcome, visit.notes, ...visit.tasks, ...visit.unitIds]]),
-    };
+    const findings = await loadFindings(db, visit);
+    return extractFacts({ visit, summaries: await loadSummaries(db, visit), ...findings });
   },
+  extractFacts,
 };
+
+function extractFacts({
+  visit,
+  summaries,
+  measurements,
+  openDefects,
+}: Omit<VisitReportData, 'signature'>): ReportFacts {
+  return {
+    // The migration of version 1.0's reports writes facts of these names.
+    ...Object.fromEntries(measurements.map(({ id, verdict }) => [`verdict:${id}`, verdict])),
+    work: digestWork(summaries),
+    measurementCount: measurements.length,
+    openDefects: digestRows(openDefects.map(({ text, deadline }) => [text, deadline])),
+    visit: digestRows([[visit.outcome, visit.notes, ...visit.tasks, ...visit.unitIds]]),
+  };
+}
 
 async function loadSummaries(db: Database, visit: EntityRecord<'visit'>): Promise<TaskSummary[]> {
   const inventory = await loadPastInventory(db, visit.propertyId, visit.finishedAt);

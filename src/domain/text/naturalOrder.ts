@@ -1,3 +1,4 @@
+import { sortByText } from '../collections/sortByText';
 import { buildSearchText } from './searchText';
 
 /** Sorts as text with 2 before 2a before 10. */
@@ -9,8 +10,5 @@ export function sortNaturally<Item>(
   items: readonly Item[],
   getText: (item: Item) => string,
 ): Item[] {
-  return items
-    .map((item) => ({ item, key: buildNaturalSortKey(getText(item)) }))
-    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
-    .map(({ item }) => item);
+  return sortByText(items, (item) => buildNaturalSortKey(getText(item)));
 }

@@ -1,4 +1,4 @@
-import { addToDate } from '../dates/calendarDate';
+import { addDays, addToDate } from '../dates/calendarDate';
 import { EARLY_WORK_DAYS } from '../dueWork/dueInstallations';
 
 const EARLY_DAYS_PER_MONTH = 5;
@@ -9,7 +9,7 @@ const EARLY_DAYS_PER_MONTH = 5;
  */
 export function getRoundEnd(startDate: string, intervalMonths: number): string {
   const earlyDays = Math.min(EARLY_WORK_DAYS, intervalMonths * EARLY_DAYS_PER_MONTH);
-  return addToDate(addToDate(startDate, intervalMonths, 'months'), -earlyDays, 'days');
+  return addDays(addToDate(startDate, intervalMonths, 'months'), -earlyDays);
 }
 
 /**

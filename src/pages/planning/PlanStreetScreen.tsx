@@ -7,7 +7,6 @@ import {
 } from '../../database/queries/workSchedules';
 import { useFormat } from '../../hooks/useFormat';
 import { useFormDraft } from '../../hooks/useFormDraft';
-import { useLastDefined } from '../../hooks/useLastDefined';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { useSession } from '../../hooks/useSession';
@@ -54,8 +53,6 @@ function StreetPlanner({ draft, offeredDates, userSchedules }: StreetPlannerProp
   const { restoredBanner } = useDraftAutosave(draft, values, setValues);
   const [isPickerOpen, setIsPickerOpen] = useState(values.streets.length === 0);
   const livePlan = useStreetPlan(values);
-  // The picker covers the list, which follows its changes once it has closed.
-  const listed = useLastDefined(isPickerOpen ? undefined : { values, livePlan });
   const dayOptions = useMemo(
     () =>
       offeredDates.map((date) => ({
@@ -71,29 +68,26 @@ function StreetPlanner({ draft, offeredDates, userSchedules }: StreetPlannerProp
     [],
   );
 
-  return (
-    <>
-      {listed ? (
-        <PlanList {...listed} draft={draft} onChange={changeValues}>
-          {restoredBanner}
-          <PlanFields
-            values={listed.values}
-            dayOptions={dayOptions}
-            userSchedules={userSchedules}
-            onChange={changeValues}
-            onPickStreets={openPicker}
-          />
-        </PlanList>
-      ) : (
-        <Screen title={t('title')} isScrollable={false} />
-      )}
+  if (isPickerOpen) {
+    return (
       <StreetPicker
-        isVisible={isPickerOpen}
         values={values}
         dayOptions={dayOptions}
         onChange={changeValues}
         onClose={closePicker}
       />
-    </>
+    );
+  }
+  return (
+    <PlanList values={values} livePlan={livePlan} draft={draft} onChange={changeValues}>
+      {restoredBanner}
+      <PlanFields
+        values={values}
+        dayOptions={dayOptions}
+        userSchedules={userSchedules}
+        onChange={changeValues}
+        onPickStreets={openPicker}
+      />
+    </PlanList>
   );
 }

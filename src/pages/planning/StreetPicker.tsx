@@ -1,20 +1,18 @@
 import Repeat from 'iconsax-react-nativejs/dist/cjs/Repeat';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import {
   Button,
   Chip,
   ChipRow,
-  LoadingState,
-  OptionList,
+  GridScreen,
   OptionRow,
   SearchField,
-  Sheet,
   usePaging,
   type Option,
 } from '../../components';
 import { listLastYearStreets, listStreetWork } from '../../database/queries/planning';
+import { MAX_SEARCH_LENGTH } from '../../database/queries/propertySearch';
 import { pickStreet, type Street } from '../../domain/addresses/street';
-import type { Period } from '../../domain/dates/period';
 import { joinDetails } from '../../domain/text/joinDetails';
 import { useLocalQuery, useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { useToday } from '../../hooks/useToday';
@@ -29,22 +27,34 @@ import {
 import { useWorkCountsText } from './useWorkCountsText';
 
 interface StreetPickerProps {
-  isVisible: boolean;
   values: PlanValues;
-  /** Choosing one of these first days also closes the sheet, which saves a tap. */
+  /** Choosing one of these first days also closes the picker, which saves a tap. */
   dayOptions: readonly Option[];
   onChange(changes: Partial<PlanValues>): void;
   onClose(): void;
 }
 
+/** The planner's first step. The streets are kept in the order in which they are ticked. */
 export const StreetPicker = memo(function StreetPicker({
-  isVisible,
   values,
   dayOptions,
   onChange,
   onClose,
 }: StreetPickerProps): ReactElement {
-  const { t } = useTranslation(['planning', 'common']);
+  const { t } = useTranslation(['planning', 'openWork', 'common']);
+  const getCountsText = useWorkCountsText();
+  const [searchText, setSearchText] = useState('');
+  const { limit, loadMore } = usePaging(searchText, STREETS_PER_PAGE);
+  const period = getPlanPeriod(values);
+  const streets = useRetainedLocalQuery(listStreetWork, { searchText, limit }, period, useToday());
+  const lastYearStreets = useLocalQuery(listLastYearStreets, period);
+  const selectedKeys = values.streets.map(({ key }) => key);
+
+  function toggleStreet(street: Street): void {
+    const otherStreets = values.streets.filter(({ key }) => key !== street.key);
+    const isSelected = selectedKeys.includes(street.key);
+    onChange({ streets: isSelected ? otherStreets : [...otherStreets, pickStreet(street)] });
+  }
 
   function closeWithChanges(changes: Partial<PlanValues>): void {
     onClose();
@@ -52,14 +62,50 @@ export const StreetPicker = memo(function StreetPicker({
   }
 
   return (
-    <Sheet
-      isVisible={isVisible}
-      title={t('streets')}
-      isScrollable={false}
-      onClose={onClose}
+    <GridScreen
+      title={t('title')}
+      isLoading={!streets || !lastYearStreets}
+      onBack={selectedKeys.length > 0 ? onClose : undefined}
+      toolbar={
+        <SearchField
+          label={t('openWork:filter.searchStreet')}
+          value={searchText}
+          onChange={(text) => setSearchText(text.slice(0, MAX_SEARCH_LENGTH))}
+        />
+      }
+      listHeader={
+        lastYearStreets &&
+        lastYearStreets.length > 0 &&
+        searchText === '' && (
+          <OptionRow
+            role="button"
+            icon={Repeat}
+            label={t('repeatLastYear')}
+            detail={t('streetCount', { count: lastYearStreets.length })}
+            onPress={() => closeWithChanges({ streets: lastYearStreets, order: 'lastYear' })}
+          />
+        )
+      }
+      items={streets}
+      getKey={({ key }) => key}
+      renderItem={(street) => (
+        <OptionRow
+          role="checkbox"
+          label={street.name}
+          detail={joinDetails([
+            getCountsText({ due: street.dueCount, planned: street.plannedCount, done: 0 }),
+            street.city,
+          ])}
+          isSelected={selectedKeys.includes(street.key)}
+          onPress={() => toggleStreet(street)}
+        />
+      )}
+      onEndReached={() => loadMore(streets?.length)}
+      scrollResetKey={searchText}
+      empty={<SearchEmptyState searchText={searchText} />}
       footer={
         <>
-          {values.streets.length > 0 && (
+          {selectedKeys.length > 0 && (
             <ChipRow isScrollable>
               {dayOptions.map((day) => (
                 <Chip
@@ -73,78 +119,6 @@ export const StreetPicker = memo(function StreetPicker({
           <Button label={t('common:done')} onPress={onClose} />
         </>
       }
-    >
-      <StreetOptions
-        value={values.streets}
-        period={getPlanPeriod(values)}
-        onChange={(streets) => onChange({ streets })}
-        onRepeatLastYear={(streets) => closeWithChanges({ streets, order: 'lastYear' })}
-      />
-    </Sheet>
+    />
   );
 });
-
-interface StreetOptionsProps {
-  /** In the order in which they were chosen. */
-  value: readonly Street[];
-  /** The days for which the streets show their work. */
-  period: Period;
-  onChange(streets: Street[]): void;
-  onRepeatLastYear(streets: Street[]): void;
-}
-
-function StreetOptions({
-  value,
-  period,
-  onChange,
-  onRepeatLastYear,
-}: StreetOptionsProps): ReactElement {
-  const { t } = useTranslation(['planning', 'openWork']);
-  const getCountsText = useWorkCountsText();
-  const [searchText, setSearchText] = useState('');
-  const { limit, loadMore } = usePaging(searchText, STREETS_PER_PAGE);
-  const streets = useRetainedLocalQuery(listStreetWork, { searchText, limit }, period, useToday());
-  const lastYearStreets = useLocalQuery(listLastYearStreets, period);
-  const options = useMemo(
-    () =>
-      streets?.map(({ key, name, city, dueCount, plannedCount }) => {
-        const countsText = getCountsText({ due: dueCount, planned: plannedCount, done: 0 });
-        return { value: key, label: name, detail: joinDetails([countsText, city]) };
-      }),
-    [streets, getCountsText],
-  );
-  if (!streets || !lastYearStreets) return <LoadingState />;
-
-  function toggleStreet(streetKey: string): void {
-    const otherStreets = value.filter(({ key }) => key !== streetKey);
-    const street = streets?.find(({ key }) => key === streetKey);
-    const isNew = street !== undefined && otherStreets.length === value.length;
-    onChange(isNew ? [...value, pickStreet(street)] : otherStreets);
-  }
-
-  return (
-    <>
-      <SearchField
-        label={t('openWork:filter.searchStreet')}
-        value={searchText}
-        onChange={setSearchText}
-      />
-      {lastYearStreets.length > 0 && searchText === '' && (
-        <OptionRow
-          role="button"
-          icon={Repeat}
-          label={t('repeatLastYear')}
-          detail={t('streetCount', { count: lastYearStreets.length })}
-          onPress={() => onRepeatLastYear(lastYearStreets)}
-        />
-      )}
-      <OptionList
-        options={options}
-        selectedValue={value.map(({ key }) => key)}
-        onSelect={toggleStreet}
-        onEndReached={() => loadMore(streets.length)}
-        empty={<SearchEmptyState searchText={searchText} />}
-      />
-    </>
-  );
-}

@@ -10,7 +10,7 @@ export const PLAN_LENGTHS = { day: 1, week: 7, twoWeeks: 14, month: 31 };
 export type PlanLength = keyof typeof PLAN_LENGTHS;
 
 /** The street picker counts the houses of its loaded streets alone. */
-export const STREETS_PER_PAGE = 20;
+export const STREETS_PER_PAGE = 24;
 
 const OFFERED_DAY_COUNT = 5;
 /** Longer than a usual leave. */

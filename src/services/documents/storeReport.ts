@@ -211,11 +211,13 @@ function loadWithPhotos(session: DocumentSession, request: ReportRequest): Promi
 
 async function loadReport(request: ReportRequest, context: ReportContext): Promise<LoadedReport> {
   const kind: ReportKind = DOCUMENT_KINDS[request.type];
-  return {
-    // As it is stored and compared: without undefined parameters.
-    request: JSON.parse(JSON.stringify(request)) as ReportRequest,
-    // Read first, so that a change that arrives in between leaves the version outdated.
-    facts: await kind.loadFacts(context.db, request, context.today),
-    content: await kind.loadContent(context, request),
-  };
+  // As it is stored and compared: without undefined parameters.
+  const storedRequest = JSON.parse(JSON.stringify(request)) as ReportRequest;
+  if (kind.extractFacts) {
+    const content = await kind.loadContent(context, request);
+    return { request: storedRequest, facts: kind.extractFacts(content), content };
+  }
+  // Read first, so that a change that arrives in between leaves the version outdated.
+  const facts = await kind.loadFacts(context.db, request, context.today);
+  return { request: storedRequest, facts, content: await kind.loadContent(context, request) };
 }

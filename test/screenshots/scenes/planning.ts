@@ -2,7 +2,6 @@ import { addDays, toTimestamp } from '../../../src/domain/dates/calendarDate';
 import { getToday, syncNow } from '../../journeys/support';
 import { buildTestDecree, buildTestRow } from '../../support/testDecrees';
 import {
-  closeDialog,
   defineScreen,
   defineState,
   pressControl,
@@ -71,7 +70,7 @@ export const planningScenes: Scene[] = [
           pressControl(/^Ahornweg/, 'checkbox'),
         ],
         [
-          defineState('PlanStreet', [closeDialog]),
+          defineState('PlanStreet', [pressControl('common:done')]),
           defineState('PlanStreet-noStreet', [pressControl('common:clearField')]),
         ],
       ),
