@@ -52,6 +52,19 @@ describe('a repeated select', () => {
     expect(executeQuery).toHaveBeenCalledTimes(1);
   });
 
+  it('reaches SQLite once for two concurrent callers', async () => {
+    await Promise.all([findLocalValue(store.db, 'other'), findLocalValue(store.db, 'other')]);
+
+    expect(executeQuery).toHaveBeenCalledTimes(1);
+  });
+
+  it('reaches SQLite again after a failure', async () => {
+    executeQuery.mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+    await expect(findLocalValue(store.db, 'other')).rejects.toThrow('SQLITE_IOERR');
+
+    expect(await findLocalValue(store.db, 'other')).toBeNull();
+  });
+
   it('returns rows of its own', async () => {
     const { propertyId: id } = await addProperty(store);
     (await getRecord(store.db, 'property', id)).street = 'Changed by the caller';

@@ -6,6 +6,7 @@ import { SessionContext, useSessionManager } from '../hooks/useSession';
 import { BiometricGate } from '../pages/account/BiometricGate';
 import { FirstSyncScreen } from '../pages/account/FirstSyncScreen';
 import { SignedOutFlow } from '../pages/account/SignedOutFlow';
+import { DeputyMarkProvider } from '../pages/statutoryChecks/useCanPerformCheck';
 import { SyncStatesProvider } from '../pages/sync/RecordSyncMark';
 import { AppNavigator } from './AppNavigator';
 
@@ -32,7 +33,9 @@ export function SessionSwitch(): ReactElement | null {
     <SessionContext value={state.session}>
       <QueryScope>
         <SyncStatesProvider>
-          <BiometricGate>{hasSynced ? <AppNavigator /> : <FirstSyncScreen />}</BiometricGate>
+          <DeputyMarkProvider>
+            <BiometricGate>{hasSynced ? <AppNavigator /> : <FirstSyncScreen />}</BiometricGate>
+          </DeputyMarkProvider>
         </SyncStatesProvider>
       </QueryScope>
     </SessionContext>

@@ -3,14 +3,11 @@ import { createNavigationContainerRef, NavigationContainer } from '@react-naviga
 import { act, render, screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { Text } from 'react-native';
-import { Provider } from 'react-redux';
 import { FakeApi } from '../../test/support/fakeApi';
 import { createTestDevice, type TestDevice } from '../../test/support/testDevice';
 import { findLocalValue, saveLocalValue } from '../database/queries/localValues';
-import { DEFAULT_SETTINGS } from '../domain/settings/settings';
 import { useLocalQuery } from '../hooks/useLocalQuery';
 import { SessionContext } from '../hooks/useSession';
-import { createAppStore } from '../redux/appStore';
 import { TabScreenLayout } from './TabScreenLayout';
 
 const SETTLE_MS = 100;
@@ -40,24 +37,18 @@ beforeEach(async () => {
   const api = new FakeApi();
   device = await createTestDevice(api, api.account, { http: api.http });
   await saveLocalValue(device.store.db, 'key', 'old');
-  const sessionManager = {
-    getState: () => ({ status: 'signedIn', session: device }),
-    subscribe() {},
-  };
   render(
-    <Provider store={createAppStore(sessionManager, DEFAULT_SETTINGS)}>
-      <SessionContext value={device}>
-        <NavigationContainer ref={navigation}>
-          <Tab.Navigator
-            tabBar={() => null}
-            screenLayout={({ children }) => <TabScreenLayout>{children}</TabScreenLayout>}
-          >
-            <Tab.Screen name="Value" component={ValueScreen} />
-            <Tab.Screen name="Other">{() => null}</Tab.Screen>
-          </Tab.Navigator>
-        </NavigationContainer>
-      </SessionContext>
-    </Provider>,
+    <SessionContext value={device}>
+      <NavigationContainer ref={navigation}>
+        <Tab.Navigator
+          tabBar={() => null}
+          screenLayout={({ children }) => <TabScreenLayout>{children}</TabScreenLayout>}
+        >
+          <Tab.Screen name="Value" component={ValueScreen} />
+          <Tab.Screen name="Other">{() => null}</Tab.Screen>
+        </Tab.Navigator>
+      </NavigationContainer>
+    </SessionContext>,
   );
   await screen.findByText('old', {}, { timeout: 10_000 });
   await runAndSettle(() => navigation.navigate('Other'));

@@ -36,7 +36,7 @@ export const RowLabel = memo(function RowLabel({
   return (
     <Row gap="md" style={styles.label}>
       {shownIcon && <IconWell icon={shownIcon} tone={tone} size={34} />}
-      <View style={styles.texts}>
+      <View style={styles.filling}>
         {value ? (
           <View style={styles.firstLine}>
             {labelText}
@@ -67,21 +67,28 @@ export const MenuRow = memoizeControl(function MenuRow({
   trailing,
   ...label
 }: MenuRowProps): ReactElement {
+  const summary = (
+    <OptionalTouchable
+      onPress={onPress}
+      style={[styles.summary, Boolean(trailing) && styles.filling]}
+    >
+      <RowLabel {...label} />
+      {onPress && !trailing && <Chevron />}
+    </OptionalTouchable>
+  );
+  if (!trailing) return summary;
   return (
     <Row>
-      <OptionalTouchable onPress={onPress} style={styles.pressable}>
-        <RowLabel {...label} />
-        {onPress && !trailing && <Chevron />}
-      </OptionalTouchable>
+      {summary}
       {trailing}
     </Row>
   );
 });
 
 const styles = StyleSheet.create({
-  pressable: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flex: 1, minHeight: sizes.field, paddingVertical: 9 },
-  texts: { flex: 1 },
+  filling: { flex: 1 },
   firstLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,11 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Provider } from 'react-redux';
-import { ErrorBoundary, Text } from '..';
+import { SessionContext } from '../../hooks/useSession';
+import type { Session } from '../../services/session/session';
+import { ErrorBoundary, QueryScope, Text } from '..';
 import { renderWithUi } from '../../../test/support/renderWithUi';
-import { DEFAULT_SETTINGS } from '../../domain/settings/settings';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { createAppStore } from '../../redux/appStore';
-import type { SessionManager } from '../../services/session/sessionManager';
 
 jest.useFakeTimers();
 jest.mock('../../database/trackedQuery', () => ({
@@ -15,9 +13,7 @@ jest.mock('../../database/trackedQuery', () => ({
   }),
 }));
 
-const subscribe = () => () => undefined;
-const session = { store: { subscribe }, sync: { subscribe, getStatus: () => ({}) } };
-const sessionManager = { subscribe, getState: () => ({ status: 'signedIn', session }) };
+const session = { store: { subscribe: () => () => undefined } } as unknown as Session;
 
 test('"Try again" runs a failed query again', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
@@ -26,11 +22,13 @@ test('"Try again" runs a failed query again', async () => {
     return <Text>{useLocalQuery(findStreet)}</Text>;
   }
   await renderWithUi(
-    <Provider store={createAppStore(sessionManager as unknown as SessionManager, DEFAULT_SETTINGS)}>
-      <ErrorBoundary>
-        <Street />
-      </ErrorBoundary>
-    </Provider>,
+    <SessionContext value={session}>
+      <QueryScope>
+        <ErrorBoundary>
+          <Street />
+        </ErrorBoundary>
+      </QueryScope>
+    </SessionContext>,
   );
   const retryButton = await screen.findByRole('button', { name: 'Try again' });
 

@@ -19,7 +19,12 @@ interface SectionProps {
   children?: ReactNode;
 }
 
-export function Section({ title, action, hint, children }: SectionProps): ReactElement {
+export function Section({ children, ...props }: SectionProps): ReactElement {
+  return <SectionFrame {...props}>{children ? <Stack>{children}</Stack> : null}</SectionFrame>;
+}
+
+/** Puts the heading above one child, and the hint below it. */
+function SectionFrame({ title, action, hint, children }: SectionProps): ReactElement {
   const styles = useStyles();
   return (
     <Stack gap="sm">
@@ -36,7 +41,7 @@ export function Section({ title, action, hint, children }: SectionProps): ReactE
           )}
         </View>
       ) : null}
-      {children ? <Stack>{children}</Stack> : null}
+      {children}
       {hint ? (
         <Text variant="detail" color="secondaryText" style={styles.hint}>
           {hint}
@@ -50,7 +55,7 @@ export function MenuSection({ children, ...props }: SectionProps): ReactElement 
   const styles = useStyles();
   const isOnCard = useContext(SurfaceContext) === 'card';
   return (
-    <Section {...props}>
+    <SectionFrame {...props}>
       <Card isPadded={false} style={isOnCard ? styles.menuOnCard : styles.menu}>
         {flattenChildren(children).map(({ key, child }) => (
           <View key={key} style={styles.menuItem}>
@@ -58,17 +63,17 @@ export function MenuSection({ children, ...props }: SectionProps): ReactElement 
           </View>
         ))}
       </Card>
-    </Section>
+    </SectionFrame>
   );
 }
 
 export function FormSection({ children, ...props }: SectionProps): ReactElement {
   return (
-    <Section {...props}>
+    <SectionFrame {...props}>
       <Card>
         <FormGrid>{children}</FormGrid>
       </Card>
-    </Section>
+    </SectionFrame>
   );
 }
 

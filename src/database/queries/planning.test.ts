@@ -312,16 +312,31 @@ describe('savePlannedStops', () => {
   });
 });
 
-test('listStreetWork counts due and planned houses, and lists streets with due work first', async () => {
-  await fixture.addHouse('1', { street: 'Ahornweg', sweptOn: TODAY });
-  await fixture.addHouses(2);
-  await fixture.addHouse('3', { outsideFirm: 'Feger GmbH' });
-  await fixture.addAppointment((await fixture.addHouse('4')).propertyId, MONDAY);
+describe('listStreetWork', () => {
+  const listPage = (searchText: string, limit: number) =>
+    listStreetWork(fixture.store.db, { searchText, limit }, NEXT_WEEK, TODAY);
 
-  expect(await listStreetWork(fixture.store.db, NEXT_WEEK, TODAY)).toMatchObject([
-    { name: 'Lindenstraße', dueCount: 2, plannedCount: 1 },
-    { name: 'Ahornweg', dueCount: 0, plannedCount: 0 },
-  ]);
+  beforeEach(async () => {
+    await fixture.addHouse('1', { street: 'Ahornweg', sweptOn: TODAY });
+    await fixture.addHouses(2);
+    await fixture.addHouse('3', { outsideFirm: 'Feger GmbH' });
+    await fixture.addAppointment((await fixture.addHouse('4')).propertyId, MONDAY);
+  });
+
+  it('counts the due and the planned houses of each street', async () => {
+    expect(await listPage('', 10)).toMatchObject([
+      { name: 'Ahornweg', dueCount: 0, plannedCount: 0 },
+      { name: 'Lindenstraße', dueCount: 2, plannedCount: 1 },
+    ]);
+  });
+
+  it('ends at the limit', async () => {
+    expect(await listPage('', 1)).toMatchObject([{ name: 'Ahornweg' }]);
+  });
+
+  it('finds and counts a street beyond the limit by its name', async () => {
+    expect(await listPage('LINDEN', 1)).toMatchObject([{ name: 'Lindenstraße', dueCount: 2 }]);
+  });
 });
 
 describe('loadYearOverview', () => {

@@ -17,12 +17,23 @@ export async function loadVisitPlan(
   appointment: Appointment,
   date: string,
 ): Promise<VisitPlan> {
-  const [inventory, entries, marks] = await Promise.all([
-    loadInventory(db, appointment.propertyId),
-    listWorkEntries(db, appointment.propertyId),
-    findLocalValue<WorkMarks>(db, getMarksKey(appointment.id)),
+  const { id, propertyId } = appointment;
+  const [inventory, entries, marks, visits, measurements] = await Promise.all([
+    loadInventory(db, propertyId),
+    listWorkEntries(db, propertyId),
+    findLocalValue<WorkMarks>(db, getMarksKey(id)),
+    listPropertyRecords(db, 'visit', propertyId),
+    db
+      .selectFrom('measurement')
+      .select('id')
+      .where('propertyId', '=', propertyId)
+      .where('appointmentId', '=', id)
+      .execute(),
   ]);
-  const evidence = await listEvidence(db, appointment, date, entries);
+  const measurementIds = measurements.map((measurement) => measurement.id);
+  const evidence = listEvidence(appointment, date, entries, measurementIds).filter(
+    (entry) => !visits.some((visit) => isEntryOfVisit(entry, visit)),
+  );
   const earlierEntries = entries.filter((entry) => !evidence.includes(entry));
   return {
     appointment,
@@ -70,24 +81,15 @@ function getMarksKey(appointmentId: string): string {
 }
 
 /**
- * The readings, tests and planned statutory checks that were saved for the appointment or since its
- * day, in no visit yet.
+ * The readings, tests and planned statutory checks that were saved since the appointment's day, or
+ * as one of its `measurementIds`.
  */
-async function listEvidence(
-  db: Database,
-  { id, propertyId, start, tasks }: Appointment,
+function listEvidence(
+  { start, tasks }: Appointment,
   date: string,
   entries: readonly WorkEntry[],
-): Promise<WorkEntry[]> {
-  const [visits, measurements] = await Promise.all([
-    listPropertyRecords(db, 'visit', propertyId),
-    db
-      .selectFrom('measurement')
-      .select('id')
-      .where('propertyId', '=', propertyId)
-      .where('appointmentId', '=', id)
-      .execute(),
-  ]);
+  measurementIds: readonly (string | null)[],
+): WorkEntry[] {
   const plannedDate = toLocalDate(start);
   const firstDate = getEarlierDate(plannedDate, date);
   return entries
@@ -96,10 +98,5 @@ async function listEvidence(
         ? tasks.includes(task)
         : source === 'measurement' || source === 'detectorLog',
     )
-    .filter(
-      (entry) =>
-        entry.date >= firstDate ||
-        measurements.some((measurement) => measurement.id === entry.measurementId),
-    )
-    .filter((entry) => !visits.some((visit) => isEntryOfVisit(entry, visit)));
+    .filter((entry) => entry.date >= firstDate || measurementIds.includes(entry.measurementId));
 }

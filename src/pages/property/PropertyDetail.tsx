@@ -5,21 +5,21 @@ import Edit2 from 'iconsax-react-nativejs/dist/cjs/Edit2';
 import Location from 'iconsax-react-nativejs/dist/cjs/Location';
 import { memo, useCallback, useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
-import { Columns, Screen } from '../../components';
+import { Banner, Columns, Screen } from '../../components';
 import type { PropertyFile } from '../../database/queries/propertyFile';
 import { findOpenVisitPlan } from '../../database/queries/visitPlan';
+import { hasDeferredRemovals } from '../../database/sync/deferredRemovals';
 import { formatCityLine, formatStreetLine } from '../../domain/addresses/addressFormat';
 import { findDoorAppointment, findWorkAppointment } from '../../domain/calendar/doorAppointment';
 import { joinDetails } from '../../domain/text/joinDetails';
 import type { VisitPlan } from '../../domain/visits/visitWork';
-import { useRetainedLocalQuery } from '../../hooks/useLocalQuery';
+import { useLocalQuery, useRetainedLocalQuery } from '../../hooks/useLocalQuery';
 import { useToday } from '../../hooks/useToday';
 import { useTranslation } from '../../hooks/useTranslation';
 import { FinishSlider } from '../visits/FinishSlider';
 import { VisitPanel } from '../visits/VisitPanel';
 import { DoorActions } from './DoorActions';
 import { DoorHeader } from './DoorHeader';
-import { HandedOverNotice } from './HandedOverNotice';
 import { PropertyFileGate } from './PropertyFileGate';
 import { PropertyTabPanel, PropertyTabs, type PropertyTab } from './PropertyTabs';
 import { RecordMenu } from './RecordMenu';
@@ -38,22 +38,39 @@ export const PropertyDetail = memo(function PropertyDetail(
   const { propertyId, appointmentId } = props;
   // The screen waits for the plan, whose rows would otherwise move the buttons below them.
   const plan = useRetainedLocalQuery(findOpenVisitPlan, propertyId, appointmentId, useToday());
+  const isHandedOver = useLocalQuery(hasDeferredRemovals, propertyId);
   return (
     <PropertyFileGate propertyId={propertyId} isReadOnly isLoading={plan === undefined}>
-      {(file) => <LoadedPropertyDetail key={file.property.id} {...props} file={file} plan={plan} />}
+      {(file) => (
+        <LoadedPropertyDetail
+          key={file.property.id}
+          {...props}
+          file={file}
+          plan={plan}
+          isHandedOver={isHandedOver}
+        />
+      )}
     </PropertyFileGate>
   );
 });
 
+interface LoadedPropertyDetailProps extends PropertyDetailProps {
+  file: PropertyFile;
+  plan?: VisitPlan | null;
+  /** The user has lost the property or its appointment during their visit. */
+  isHandedOver?: boolean;
+}
+
 function LoadedPropertyDetail({
   file,
   plan,
+  isHandedOver,
   propertyId,
   appointmentId,
   initialTab = 'houseFile',
   onDeleted,
-}: PropertyDetailProps & { file: PropertyFile; plan?: VisitPlan | null }): ReactElement {
-  const { t } = useTranslation(['property', 'contacts', 'defects']);
+}: LoadedPropertyDetailProps): ReactElement {
+  const { t } = useTranslation(['property', 'contacts', 'defects', 'sync']);
   const navigation = useNavigation();
   const today = useToday();
   const scrollRef = useRef<ScrollView>(null);
@@ -137,7 +154,7 @@ function LoadedPropertyDetail({
         )
       }
     >
-      <HandedOverNotice propertyId={propertyId} />
+      {isHandedOver && <Banner tone="warning" message={t('sync:handedOverDuringVisit')} />}
       {isHouseFile && <DoorHeader file={file} appointment={shownAppointment} />}
       {isHouseFile && visitPanel}
       <PropertyTabPanel tab={tab} file={file} appointmentId={workAppointmentId} />
