@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { usePreviewState, type PreviewState } from './previewState';
+import type { ObservableValue } from '../../src/services/concurrency/observableValue';
+import { usePreviewState } from './previewState';
 
 interface StateCheckboxProps {
   label: string;
-  state: PreviewState<boolean>;
+  state: ObservableValue<boolean>;
 }
 
 export function StateCheckbox({ label, state }: StateCheckboxProps): ReactElement {

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { createPreviewState, usePreviewState } from './previewState';
+import { createObservableValue } from '../../src/services/concurrency/observableValue';
+import { usePreviewState } from './previewState';
 
 interface DialogRequest {
   title: string;
@@ -13,7 +14,7 @@ interface QueuedDialog extends DialogRequest {
   resolve(isConfirmed: boolean): void;
 }
 
-const dialogQueue = createPreviewState<QueuedDialog[]>([]);
+const dialogQueue = createObservableValue<QueuedDialog[]>([]);
 
 /** Shows what the phone's system or another app would show. Resolves to true if confirmed. */
 export function showSystemDialog(request: DialogRequest): Promise<boolean> {

@@ -1,13 +1,13 @@
 import { AppError } from '../../src/domain/errors/appError';
 import type { Links } from '../../src/ports/sharing';
-import { createPreviewState } from '../shell/previewState';
+import { createObservableValue } from '../../src/services/concurrency/observableValue';
 import { showSystemDialog } from '../shell/SystemDialog';
 
 type UrlHandler = (url: string) => void;
 
 const SYSTEM_SCHEMES = ['tel', 'sms', 'mailto', 'geo', 'maps', 'http', 'https', 'webcal'];
 
-const incomingUrl = createPreviewState('');
+const incomingUrl = createObservableValue('');
 const appsByScheme = new Map<string, UrlHandler>(
   SYSTEM_SCHEMES.map((scheme) => [scheme, showOpenedLink]),
 );

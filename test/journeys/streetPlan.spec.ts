@@ -1,4 +1,5 @@
 import { toLocalDate, toLocalTime } from '../../src/domain/dates/calendarDate';
+import { STREETS_PER_PAGE } from '../../src/pages/planning/planValues';
 import { expect, readShownPdf, test, VIEWPORTS, waitForSync } from './support';
 import { getButton, getRow, pickDateOrTime } from './support/controls';
 import type { JourneyDistrict } from './support/district';
@@ -113,6 +114,44 @@ test('taps: week of 100 houses is planned and announced within 10', async ({
   });
   const dates = appointments.map(({ start }) => toLocalDate(start));
   expect(dates.filter((date) => date >= '2027-03-15' && date <= '2027-03-19')).toHaveLength(100);
+});
+
+test('a street beyond the first page is found by scrolling, and added to a plan by searching', async ({
+  signIn,
+  district,
+}) => {
+  await addStreet(district, 'Zedernweg', null);
+  await addStreet(district, 'Zypressenweg', null);
+  await district.write(async (writer) => {
+    for (let index = 0; index < STREETS_PER_PAGE; index++) {
+      const address = {
+        street: `Am Deich ${index}`,
+        houseNo: '1',
+        postcode: '22359',
+        city: 'Hamburg',
+      };
+      await writer.createRecord('property', { ...address, assignedUserId: district.master.id });
+    }
+  });
+  const page = await signIn('master');
+  await page.getByRole('tab', { name: 'Open work' }).click();
+  await getButton(page, 'Plan streets').click();
+
+  await page.getByRole('checkbox', { name: /^Am Deich 0/ }).hover();
+  const lastStreet = page.getByRole('checkbox', { name: /^Zypressenweg 25\sdue/ });
+  await expect(async () => {
+    await page.mouse.wheel(0, 1000);
+    await expect(lastStreet).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await lastStreet.click();
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Streets: Zypressenweg').click();
+  await page.getByRole('searchbox').fill('zedern');
+  await page.getByRole('checkbox', { name: /^Zedernweg 25\sdue/ }).click();
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, 'Streets: Zypressenweg, Zedernweg')).toBeVisible();
+  await expect(getButton(page, 'Plan 50 appointments')).toBeEnabled();
 });
 
 test("the master enters leave in the year plan, and plans the month's streets around it", async ({

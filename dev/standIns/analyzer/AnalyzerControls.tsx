@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { createStoredState, usePreviewState, type PreviewState } from '../../shell/previewState';
+import type { ObservableValue } from '../../../src/services/concurrency/observableValue';
+import { createStoredState, usePreviewState } from '../../shell/previewState';
 import { StateCheckbox } from '../../shell/StateCheckbox';
 import { SAMPLE_CHANNELS } from './sampleReadings';
 import { ANALYZER_FAULTS, type AnalyzerFault } from './simulatedRadio';
@@ -26,7 +27,7 @@ export function AnalyzerControls(): ReactElement {
 
 interface StateSelectProps<Value> {
   label: string;
-  state: PreviewState<Value>;
+  state: ObservableValue<Value>;
   options: readonly Value[];
 }
 

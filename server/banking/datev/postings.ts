@@ -1,6 +1,7 @@
 import Decimal from 'decimal.js';
 import { sql } from 'kysely';
 import type { ChartOfAccounts, DatevSettings } from '../../../src/domain/banking/datevSettings';
+import { sortByText } from '../../../src/domain/collections/sortByText';
 import type { EntityValues } from '../../../src/domain/entities/registry';
 import { IS_COUNTED } from '../../../src/domain/invoices/countedInvoices';
 import type { ServerDatabase } from '../../database/database';
@@ -64,9 +65,8 @@ export function readPostings(
       ...(await readPaymentPostings(snapshot, scope, settings)),
     ];
     // DATEV refuses an amount of zero.
-    return postings
-      .filter(({ amount }) => !amount.isZero())
-      .sort((left, right) => Number(left.date > right.date) - Number(left.date < right.date));
+    const nonZeroPostings = postings.filter(({ amount }) => !amount.isZero());
+    return sortByText(nonZeroPostings, ({ date }) => date);
   });
 }
 

@@ -5,7 +5,10 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { createObservableValue, type ObservableValue } from '../../hooks/observableValue';
+import {
+  createObservableValue,
+  type ObservableValue,
+} from '../../services/concurrency/observableValue';
 import type { Tone } from '../../theme';
 import type { IconComponent } from '../icons/Icon';
 import { ModalTimingProvider } from './modalTiming';

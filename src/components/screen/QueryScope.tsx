@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useReducer, type PropsWithChildren, type ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { LiveQueriesContext } from '../../hooks/useLocalQuery';
 import { useSession } from '../../hooks/useSession';
 import { createLiveQueries } from '../../services/queries/liveQueries';
@@ -11,8 +12,14 @@ interface QueryScopeProps extends PropsWithChildren {
 /** Holds the local queries of its children, and refreshes them after their tables have changed. */
 export function QueryScope({ isPaused = false, children }: QueryScopeProps): ReactElement {
   const { store } = useSession();
-  const [requestCount, requestRefresh] = useReducer((count: number) => count + 1, 0);
-  const liveQueries = useMemo(() => createLiveQueries(store.db, requestRefresh), [store]);
+  const [requestCount, countRequest] = useReducer((count: number) => count + 1, 0);
+  const requestRefresh = useLatestCallback(() => {
+    if (!isPaused) countRequest();
+  });
+  const liveQueries = useMemo(
+    () => createLiveQueries(store.db, requestRefresh),
+    [store, requestRefresh],
+  );
 
   useEffect(() => store.subscribe(liveQueries.recordChanges), [store, liveQueries]);
 

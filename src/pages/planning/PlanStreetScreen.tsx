@@ -47,7 +47,6 @@ interface StreetPlannerProps {
 }
 
 function StreetPlanner({ draft, offeredDates, userSchedules }: StreetPlannerProps): ReactElement {
-  const { t } = useTranslation('planning');
   const { formatWeekday } = useFormat();
   const [values, setValues] = useState(draft.initialValues);
   const { restoredBanner } = useDraftAutosave(draft, values, setValues);

@@ -18,9 +18,9 @@ import {
   type RecordSyncStates,
 } from '../../database/sync/statusQueries';
 import type { RecordReference } from '../../domain/sync/protocol';
-import { createObservableValue } from '../../hooks/observableValue';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useTranslation } from '../../hooks/useTranslation';
+import { createObservableValue } from '../../services/concurrency/observableValue';
 
 const MARK_STYLES = {
   pending: { icon: Timer1, color: 'secondaryText' },

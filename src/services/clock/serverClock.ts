@@ -3,6 +3,7 @@ import { MINUTE_MS } from '../../domain/dates/durations';
 import { SERVER_TIME_HEADER } from '../../domain/dates/serverTime';
 import type { Platform } from '../../ports/platform';
 import type { Unsubscribe } from '../../ports/subscription';
+import { createObservableValue } from '../concurrency/observableValue';
 
 /** The server's time minus the device's. It is 0 while the device's clock is about right. */
 export interface ClockOffset {
@@ -31,24 +32,19 @@ export function createServerClock({
   http,
   secureStorage,
 }: Pick<Platform, 'clock' | 'http' | 'secureStorage'>): ServerClock {
-  const listeners = new Set<() => void>();
-  let sample: ClockSample | null = null;
+  const storedSample = createObservableValue<ClockSample | null>(null);
 
   const getDeviceMs = (): number => deviceClock.getNow().getTime();
-  const getOffsetMs = (): number => computeOffsetMs(sample, getDeviceMs());
-
-  function setSample(newSample: ClockSample | null): void {
-    sample = newSample;
-    listeners.forEach((listener) => listener());
-  }
+  const getOffsetMs = (): number => computeOffsetMs(storedSample.getValue(), getDeviceMs());
 
   async function saveSample(newSample: ClockSample): Promise<void> {
+    const sample = storedSample.getValue();
     if (Math.abs(newSample.serverMs - newSample.deviceMs) <= TOLERANCE_MS) {
       if (!sample) return;
-      setSample(null);
+      storedSample.setValue(null);
       await secureStorage.deleteItem(STORAGE_KEY);
     } else if (!sample || !isSimilarSample(sample, newSample)) {
-      setSample(newSample);
+      storedSample.setValue(newSample);
       await secureStorage.setItem(STORAGE_KEY, JSON.stringify(newSample));
     }
   }
@@ -69,16 +65,10 @@ export function createServerClock({
   return {
     clock: { getNow: () => new Date(getDeviceMs() + getOffsetMs()) },
     http: { ...http, adapter },
-    offset: {
-      getOffsetMs,
-      subscribe(listener) {
-        listeners.add(listener);
-        return () => listeners.delete(listener);
-      },
-    },
+    offset: { getOffsetMs, subscribe: storedSample.subscribe },
     async loadStoredOffset() {
       const json = await secureStorage.getItem(STORAGE_KEY);
-      if (json && !sample) setSample(JSON.parse(json) as ClockSample);
+      if (json && !storedSample.getValue()) storedSample.setValue(JSON.parse(json) as ClockSample);
     },
   };
 }

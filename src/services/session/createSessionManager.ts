@@ -4,6 +4,7 @@ import { discardUnsentWork } from '../../database/sync/erasure';
 import type { DeviceStatus, TokenPair } from '../../domain/account/account';
 import { parseServerAddress } from '../../domain/account/serverAddress';
 import type { Platform } from '../../ports/platform';
+import { createObservableValue } from '../concurrency/observableValue';
 import { createSerialQueue } from '../concurrency/serialQueue';
 import type { PushChannelFactory } from '../push/pushService';
 import { createServerPushChannel } from '../push/serverPushChannel';
@@ -32,15 +33,9 @@ export function createSessionManager(
   platform: Platform,
   createPushChannel: PushChannelFactory = createServerPushChannel,
 ): SessionManager {
-  const listeners = new Set<(state: SessionState) => void>();
   const runTransition = createSerialQueue();
-  let state: SessionState = { status: 'restoring' };
+  const state = createObservableValue<SessionState>({ status: 'restoring' });
   let activeHandle: SessionHandle | null = null;
-
-  function setState(newState: SessionState): void {
-    state = newState;
-    listeners.forEach((listener) => listener(newState));
-  }
 
   async function openSession(identity: SessionIdentity, tokens: TokenPair): Promise<SessionHandle> {
     const handle = await buildSession({
@@ -60,7 +55,7 @@ export function createSessionManager(
   function activateSession(handle: SessionHandle, isRestored: boolean): void {
     activeHandle = handle;
     handle.startServices();
-    setState({ status: 'signedIn', session: handle.session, isRestored });
+    state.setValue({ status: 'signedIn', session: handle.session, isRestored });
   }
 
   async function endSession(
@@ -74,7 +69,7 @@ export function createSessionManager(
     try {
       // Stored before it is shown, so that killing the app cannot bring the session back.
       const storing = isRevoked ? markErasePending(platform) : discardTokens(platform);
-      await storing.finally(() => setState({ status: 'signedOut', errorCode }));
+      await storing.finally(() => state.setValue({ status: 'signedOut', errorCode }));
       await servicesStopped;
       if (!isRevoked) return;
       await sync.eraseSyncedData();
@@ -87,9 +82,9 @@ export function createSessionManager(
   }
 
   async function restoreSession(): Promise<void> {
-    if (state.status !== 'restoring') return;
+    if (state.getValue().status !== 'restoring') return;
     const stored = await loadStoredSession(platform);
-    if (!stored?.tokens) return setState({ status: 'signedOut', errorCode: null });
+    if (!stored?.tokens) return state.setValue({ status: 'signedOut', errorCode: null });
 
     const handle = await openSession(stored.identity, stored.tokens);
     if (stored.isErasePending) return endSession(handle, 'accessRevoked');
@@ -142,11 +137,8 @@ export function createSessionManager(
   }
 
   return {
-    getState: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getState: state.getValue,
+    subscribe: state.subscribe,
     restoreSession: () => runTransition(restoreSession),
     signIn: (credentials) => runTransition(() => signIn(credentials)),
     signOut: () => runTransition(signOut),

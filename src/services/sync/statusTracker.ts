@@ -1,5 +1,6 @@
 import isDeepEqual from 'fast-deep-equal';
 import type { Backfill } from '../../database/sync/syncTables';
+import { createObservableValue } from '../concurrency/observableValue';
 import type { BackfillStatus, SyncEngine, SyncStatus } from './syncEngine';
 
 /** What the status takes from the database. */
@@ -23,7 +24,6 @@ interface StatusTracker extends Pick<SyncEngine, 'getStatus' | 'subscribe'> {
 }
 
 export function createStatusTracker(storedState: StoredState): StatusTracker {
-  const listeners = new Set<(status: SyncStatus) => void>();
   const state: EngineState = {
     isOnline: true,
     activityCount: 0,
@@ -32,21 +32,16 @@ export function createStatusTracker(storedState: StoredState): StatusTracker {
     uploadErrorCode: null,
     backfillErrorCode: null,
   };
-  let status = buildStatus(state);
+  const status = createObservableValue(buildStatus(state));
 
   function updateState(changes: Partial<EngineState>): void {
     const newStatus = buildStatus(Object.assign(state, changes));
-    if (isDeepEqual(newStatus, status)) return;
-    status = newStatus;
-    listeners.forEach((listener) => listener(status));
+    if (!isDeepEqual(newStatus, status.getValue())) status.setValue(newStatus);
   }
 
   return {
-    getStatus: () => status,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getStatus: status.getValue,
+    subscribe: status.subscribe,
     updateState,
     trackActivity(work) {
       updateState({ activityCount: state.activityCount + 1 });
