@@ -29,11 +29,21 @@ function acquireTabLock(): Promise<void> {
   });
 }
 
+/**
+ * A worker that was busy outlives its page, and holds the files for up to two seconds. The new
+ * worker cannot try again after it has failed to get them, so only another reload helps.
+ */
+function reloadIfFilesAreHeld(error: unknown): Promise<never> {
+  if (!String(error).includes('NoModificationAllowedError')) throw error;
+  location.reload();
+  return new Promise(() => {});
+}
+
 export const sqlite: Sqlite = {
   async openDatabase(name) {
     tabLock ??= acquireTabLock();
     await tabLock;
-    window.deviceDatabase = await expoSqlite.openDatabase(name);
+    window.deviceDatabase = await expoSqlite.openDatabase(name).catch(reloadIfFilesAreHeld);
     // The browser's VFS has no shared memory, and without it WAL needs this mode.
     await window.deviceDatabase.executeScript('PRAGMA locking_mode = EXCLUSIVE');
     return window.deviceDatabase;

@@ -25,6 +25,17 @@ test('airplane mode survives a reload and holds back changes until it ends', asy
   expect(await readCity()).toEqual([{ city: 'Neudorf' }]);
 });
 
+test('a reload while SQLite runs a statement opens the app', async ({ signIn }) => {
+  const page = await signIn('employee');
+  const endlessSelect =
+    'with recursive loop as (select 1 union all select 1 from loop) select count(*) from loop';
+  await page.evaluate((sql) => void window.deviceDatabase!.executeScript(sql), endlessSelect);
+
+  await page.reload();
+
+  await expect(page.getByRole('tab', { name: 'Calendar' })).toBeVisible();
+});
+
 test('a second tab says that the app is open in another tab', async ({ signIn, browserErrors }) => {
   const firstTab = await signIn('employee');
   const secondTab = await firstTab.context().newPage();

@@ -40,6 +40,9 @@ test('check 2: a change made on another server process arrives as a push message
   await submitSignIn(masterPage, district.master);
 
   await masterPage.getByText(district.employee.name).click();
+  await masterPage
+    .getByRole('button', { name: new RegExp(`^Next stop: ${streetLine},`) })
+    .waitFor();
   await masterPage.getByRole('button', { name: 'Edit appointment' }).first().click();
   await masterPage.getByRole('button', { name: 'Start: 08:00' }).click();
   await masterPage.getByRole('textbox', { name: 'Start' }).fill('16:15');
