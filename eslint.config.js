@@ -13,7 +13,7 @@ const LAYERS = [
   ['infrastructure'],
   ['documents'],
   ['database', 'api'],
-  ['ports'],
+  ['ports', 'concurrency'],
   ['domain'],
   ['theme', 'i18n'],
 ].map((row) => row.map((name) => `./src/${name}`));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { ObservableValue } from '../../src/services/concurrency/observableValue';
+import type { ObservableValue } from '../../src/concurrency/observableValue';
 import { usePreviewState } from './previewState';
 
 interface StateCheckboxProps {

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { createObservableValue } from '../../src/services/concurrency/observableValue';
+import { createObservableValue } from '../../src/concurrency/observableValue';
 import { usePreviewState } from './previewState';
 
 interface DialogRequest {

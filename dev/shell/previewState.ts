@@ -1,8 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import {
-  createObservableValue,
-  type ObservableValue,
-} from '../../src/services/concurrency/observableValue';
+import { createObservableValue, type ObservableValue } from '../../src/concurrency/observableValue';
 
 /** A value that a stand-in shares with the preview's controls. It survives a reload. */
 export function createStoredState<Value>(

@@ -1,6 +1,6 @@
+import { createObservableValue } from '../../src/concurrency/observableValue';
 import { AppError } from '../../src/domain/errors/appError';
 import type { Links } from '../../src/ports/sharing';
-import { createObservableValue } from '../../src/services/concurrency/observableValue';
 import { showSystemDialog } from '../shell/SystemDialog';
 
 type UrlHandler = (url: string) => void;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { ObservableValue } from '../../../src/services/concurrency/observableValue';
+import type { ObservableValue } from '../../../src/concurrency/observableValue';
 import { createStoredState, usePreviewState } from '../../shell/previewState';
 import { StateCheckbox } from '../../shell/StateCheckbox';
 import { SAMPLE_CHANNELS } from './sampleReadings';

@@ -5,10 +5,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import {
-  createObservableValue,
-  type ObservableValue,
-} from '../../services/concurrency/observableValue';
+import { createObservableValue, type ObservableValue } from '../../concurrency/observableValue';
 import type { Tone } from '../../theme';
 import type { IconComponent } from '../icons/Icon';
 import { ModalTimingProvider } from './modalTiming';

@@ -12,6 +12,7 @@ import {
   type ReactElement,
 } from 'react';
 import { Icon, Row, Text } from '../../components';
+import { createObservableValue } from '../../concurrency/observableValue';
 import {
   listRecordSyncStates,
   pickSyncState,
@@ -20,7 +21,6 @@ import {
 import type { RecordReference } from '../../domain/sync/protocol';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useTranslation } from '../../hooks/useTranslation';
-import { createObservableValue } from '../../services/concurrency/observableValue';
 
 const MARK_STYLES = {
   pending: { icon: Timer1, color: 'secondaryText' },

@@ -1,9 +1,9 @@
 import type { AxiosAdapter } from 'axios';
+import { createObservableValue } from '../../concurrency/observableValue';
 import { MINUTE_MS } from '../../domain/dates/durations';
 import { SERVER_TIME_HEADER } from '../../domain/dates/serverTime';
 import type { Platform } from '../../ports/platform';
 import type { Unsubscribe } from '../../ports/subscription';
-import { createObservableValue } from '../concurrency/observableValue';
 
 /** The server's time minus the device's. It is 0 while the device's clock is about right. */
 export interface ClockOffset {

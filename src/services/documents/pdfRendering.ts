@@ -1,3 +1,4 @@
+import { createSerialQueue } from '../../concurrency/serialQueue';
 import {
   deletePendingHtml,
   findPendingHtml,
@@ -9,7 +10,6 @@ import { isSelfContained } from '../../documents/kinds';
 import type { DocumentReference } from '../../domain/entities/email';
 import { AppError } from '../../domain/errors/appError';
 import type { Printer } from '../../ports/documents';
-import { createSerialQueue } from '../concurrency/serialQueue';
 import type { DocumentSession } from './documentTransaction';
 import { loadLetterhead } from './letterhead';
 import { renderRecordHtml } from './letterRecords';

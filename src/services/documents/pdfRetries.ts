@@ -1,6 +1,6 @@
+import { createSerialTask } from '../../concurrency/serialTask';
 import { MINUTE_MS } from '../../domain/dates/durations';
 import type { Unsubscribe } from '../../ports/subscription';
-import { createSerialTask } from '../concurrency/serialTask';
 import type { DocumentSession } from './documentTransaction';
 import { renderPendingPdfs } from './pdfRendering';
 

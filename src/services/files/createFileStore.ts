@@ -1,4 +1,5 @@
 import type { ApiClient } from '../../api/apiClient';
+import { createKeyedQueue } from '../../concurrency/keyedQueue';
 import type { Store } from '../../database/store';
 import {
   addLocalFiles,
@@ -15,7 +16,6 @@ import { buildFileKey } from '../../domain/files/fileKey';
 import { CACHE_FILE_DAYS } from '../../domain/files/storagePolicy';
 import { checkFileSize } from '../../domain/sync/recordLimits';
 import type { Platform } from '../../ports/platform';
-import { createKeyedQueue } from '../concurrency/keyedQueue';
 import { transferInParts } from '../transfer/requestSizing';
 import { downloadNextChunk } from './chunkDownloads';
 import type { ChunkResult, FileReference, SyncedFileStore } from './fileStore';

@@ -1,3 +1,4 @@
+import { createKeyedQueue } from '../../concurrency/keyedQueue';
 import { listRecords } from '../../database/queries/records';
 import {
   addRunItems,
@@ -12,7 +13,6 @@ import { AppError } from '../../domain/errors/appError';
 import type { LetterRunKind, RunItem } from '../../domain/letterRuns/runItem';
 import { sortNaturally } from '../../domain/text/naturalOrder';
 import { issueBillingRequest, type BillingRequest } from '../billing/billingRequests';
-import { createKeyedQueue } from '../concurrency/keyedQueue';
 import {
   commitDocuments,
   type DocumentSession,

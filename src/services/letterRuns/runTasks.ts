@@ -1,7 +1,7 @@
+import { createSerialTask } from '../../concurrency/serialTask';
 import { listWithdrawnReminderItems } from '../../database/queries/runItems';
 import { LETTER_RUN_KINDS } from '../../domain/letterRuns/runItem';
 import type { Unsubscribe } from '../../ports/subscription';
-import { createSerialTask } from '../concurrency/serialTask';
 import { writeDocuments, type DocumentSession } from '../documents/documentTransaction';
 import { advanceRun, type RunSession } from './letterRun';
 import { dropReminderItem } from './runItems';

@@ -1,9 +1,9 @@
+import { createSerialTask } from '../../concurrency/serialTask';
 import { listQueuedEmailsOfEditedProperties } from '../../database/queries/emails';
 import type { Database } from '../../database/schema';
 import type { StaleReason, WithdrawalReason } from '../../domain/entities/email';
 import type { EntityRecord } from '../../domain/entities/registry';
 import type { Unsubscribe } from '../../ports/subscription';
-import { createSerialTask } from '../concurrency/serialTask';
 import type { Session } from '../session/session';
 import { findStaleReason } from './attachmentChecks';
 

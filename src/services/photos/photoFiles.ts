@@ -1,3 +1,4 @@
+import { createSerialQueue } from '../../concurrency/serialQueue';
 import type { EntityRecord } from '../../domain/entities/registry';
 import { AppError, hasErrorCode } from '../../domain/errors/appError';
 import { buildDataUri } from '../../domain/files/dataUri';
@@ -5,7 +6,6 @@ import { MEDIA_TYPES } from '../../domain/files/fileKey';
 import { IMAGE_SIDES, isTruncatedImage } from '../../domain/photos/imageFormat';
 import type { Orientation } from '../../domain/photos/photoEdits';
 import type { SizedImage } from '../../ports/photos';
-import { createSerialQueue } from '../concurrency/serialQueue';
 import type { Session } from '../session/session';
 
 export type PhotoSession = Pick<Session, 'platform' | 'store' | 'files'>;

@@ -1,7 +1,7 @@
+import { createSerialQueue } from '../../concurrency/serialQueue';
 import { findLocalValue, saveLocalValue } from '../../database/queries/localValues';
 import { findRecord } from '../../database/queries/records';
 import type { Database } from '../../database/schema';
-import { createSerialQueue } from '../concurrency/serialQueue';
 import { renderUneditedJpeg, saveDerivedFiles, type PhotoSession } from './photoFiles';
 
 // Only the device that took a photo renders it. Another one could overwrite its first edits.

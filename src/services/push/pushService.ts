@@ -1,7 +1,7 @@
 import { fetchEvents } from '../../api/pushApi';
+import { createSerialTask } from '../../concurrency/serialTask';
 import type { PushChannel } from '../../ports/notifications';
 import type { Unsubscribe } from '../../ports/subscription';
-import { createSerialTask } from '../concurrency/serialTask';
 import type { Session } from '../session/session';
 import { buildNotification, loadLanguage } from './appointmentNotification';
 import { loadNotifiedCursor, saveNotifiedCursor } from './notifiedCursor';

@@ -1,8 +1,8 @@
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import { createResultBatcher } from '../../concurrency/resultBatcher';
 import type { Database } from '../../database/schema';
 import { runTrackedQuery, type LocalQuery } from '../../database/trackedQuery';
 import type { Unsubscribe } from '../../ports/subscription';
-import { createResultBatcher } from '../concurrency/resultBatcher';
 import { buildQueryKey } from './queryKey';
 
 export interface LiveQueryCall {

@@ -1,11 +1,11 @@
 import { requestLogin, requestLogout } from '../../api/accountApi';
 import type { SessionEndCode } from '../../api/createApiClient';
+import { createObservableValue } from '../../concurrency/observableValue';
+import { createSerialQueue } from '../../concurrency/serialQueue';
 import { discardUnsentWork } from '../../database/sync/erasure';
 import type { DeviceStatus, TokenPair } from '../../domain/account/account';
 import { parseServerAddress } from '../../domain/account/serverAddress';
 import type { Platform } from '../../ports/platform';
-import { createObservableValue } from '../concurrency/observableValue';
-import { createSerialQueue } from '../concurrency/serialQueue';
 import type { PushChannelFactory } from '../push/pushService';
 import { createServerPushChannel } from '../push/serverPushChannel';
 import { buildSession, type SessionHandle } from './buildSession';

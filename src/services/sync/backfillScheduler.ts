@@ -1,10 +1,10 @@
+import { createSerialQueue } from '../../concurrency/serialQueue';
 import { checkpointLog } from '../../database/checkpoint';
 import type { Database } from '../../database/schema';
 import { endBackfill, findBackfill, updateBackfill } from '../../database/sync/backfill';
 import { saveServerChanges } from '../../database/sync/serverChanges';
 import { getSyncState } from '../../database/sync/syncState';
 import type { ReceivedPage } from '../../domain/sync/protocol';
-import { createSerialQueue } from '../concurrency/serialQueue';
 import { readPages, type PageListener } from './readPages';
 import type { SyncContext } from './syncContext';
 

@@ -1,4 +1,5 @@
 import type { ApiClient } from '../../api/apiClient';
+import { createSerialTask } from '../../concurrency/serialTask';
 import type { Database } from '../../database/schema';
 import { findBackfill } from '../../database/sync/backfill';
 import { eraseSyncedRecords } from '../../database/sync/erasure';
@@ -7,7 +8,6 @@ import { getSyncState } from '../../database/sync/syncState';
 import { AppError, hasErrorCode } from '../../domain/errors/appError';
 import type { ReceivedPage } from '../../domain/sync/protocol';
 import type { Unsubscribe } from '../../ports/subscription';
-import { createSerialTask } from '../concurrency/serialTask';
 import { createBackfillScheduler } from './backfillScheduler';
 import { createFileCache } from './fileCache';
 import { prefetchUpcomingFiles } from './prefetchFiles';

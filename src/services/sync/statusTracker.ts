@@ -1,6 +1,6 @@
 import isDeepEqual from 'fast-deep-equal';
+import { createObservableValue } from '../../concurrency/observableValue';
 import type { Backfill } from '../../database/sync/syncTables';
-import { createObservableValue } from '../concurrency/observableValue';
 import type { BackfillStatus, SyncEngine, SyncStatus } from './syncEngine';
 
 /** What the status takes from the database. */

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../../ports/subscription';
+import type { Unsubscribe } from '../ports/subscription';
 
 /**
  * A value with listeners, as `useSyncExternalStore` takes it. State near the root uses it instead of
