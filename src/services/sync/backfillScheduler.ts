@@ -1,5 +1,4 @@
 import { createSerialQueue } from '../../concurrency/serialQueue';
-import { checkpointLog } from '../../database/checkpoint';
 import type { Database } from '../../database/schema';
 import { endBackfill, findBackfill, updateBackfill } from '../../database/sync/backfill';
 import { saveServerChanges } from '../../database/sync/serverChanges';
@@ -63,6 +62,5 @@ async function pullUntilPaused(
     await store.waitUntilIdle();
     await store.write(({ db }) => savePage(db, page));
     await onPageSaved(page);
-    if (!page.more) await checkpointLog(store.db);
   });
 }
