@@ -103,6 +103,7 @@ export const StreetPicker = memo(function StreetPicker({
       onEndReached={() => loadMore(streets?.length)}
       scrollResetKey={searchText}
       empty={<SearchEmptyState searchText={searchText} />}
+      isFooterFullWidth
       footer={
         <>
           {selectedKeys.length > 0 && (
