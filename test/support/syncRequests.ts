@@ -5,6 +5,8 @@ import { selectRecords, type StoredRecord } from '../../server/sync/recordQuerie
 import type { EntityName, RecordBatch } from '../../src/domain/entities/registry';
 import type { UntypedValues } from '../../src/domain/entities/validation';
 import type {
+  EntityColumns,
+  EntityRows,
   OperationResult,
   PullResponse,
   RecordChanges,
@@ -101,4 +103,11 @@ export async function insertTestHouse(
   const { signature, ...unsignedRecords } = house;
   await insertServerRecords(server, user.districtId, toRecordBatch(unsignedRecords));
   return house;
+}
+
+export function transposeColumns({ fields, columns }: EntityColumns): EntityRows {
+  const values = columns.map((column): unknown[] => JSON.parse(column));
+  const ids = values[fields.indexOf('id')] ?? [];
+  const rows = ids.map((_, row) => values.map((column) => column[column.length > 1 ? row : 0]));
+  return { fields, rows };
 }

@@ -7,8 +7,8 @@ import { fetchBatches, readFromSnapshot } from '../../database/snapshot';
 import type { Viewer } from '../access';
 import { serializePage, type PagePosition, type PageRow } from './serializePage';
 
-// A result row holds one record, or all of an entity's columns.
-const BATCH_ROW_COUNTS: Record<PageFormat, number> = { rows: 250, columns: 1 };
+// A result row holds one record or one column. A batch is compressed while the next is serialised.
+const BATCH_ROW_COUNTS: Record<PageFormat, number> = { rows: 250, columns: 10 };
 
 /** One state of a district, as one user may see it. Its statements get $1 and $2 bound. */
 export interface PullSnapshot {

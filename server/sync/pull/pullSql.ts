@@ -1,5 +1,4 @@
 import { ENTITY_NAMES, type EntityName } from '../../../src/domain/entities/registry';
-import { COLUMN_SEPARATOR, VALUE_SEPARATOR } from '../../../src/domain/sync/pageText';
 import type { PageFormat } from '../../../src/domain/sync/protocol';
 import { listColumnNames } from '../../../src/domain/sync/recordValues';
 import { EVERYONE } from '../access';
@@ -58,41 +57,32 @@ const REMOVALS_SQL = `
       union select entity, "recordId" from eviction where ${IS_EVICTED} and stamp <= $4
     ) as removal
     group by entity
-  ) as "removalsByEntity"`;
+  ) as "removalsByEntity"
+  having count(*) > 0`;
 
-/** Concatenates, because `json_build_array` looks up each value's type and pads it with a space. */
 function buildRowsSql(entity: EntityName, condition: string): string {
-  const values = listColumnNames(entity).map((name) => buildJsonSql(entity, name));
+  const values = listColumnNames(entity).map((name) => buildValueSql(entity, name));
   return `
-    select '${entity}' as source, '[' || concat_ws(',', ${values.join(', ')}) || ']' as json
+    select '${entity}' as source, json_build_array(${values.join(', ')})::text as json
     from "${entity}" where ${condition}`;
 }
 
-/** One text for all records. The values of a column are alike, so they compress better than rows. */
+/**
+ * One result row for each field, with its values in all records. These are alike, so they compress
+ * better than rows. PostgreSQL serialises a column only when it is fetched.
+ */
 export function buildColumnsSql(entity: EntityName, condition: string): string {
-  const columns = listColumnNames(entity)
-    .map((name) => buildJsonSql(entity, getPackedColumnName(entity, name)))
-    .map((value) => `string_agg(${value}, '${VALUE_SEPARATOR}')`);
+  const names = listColumnNames(entity).map((name) => getPackedColumnName(entity, name));
+  const arrays = names.map((name) => `array_agg(${buildValueSql(entity, name)}) as "${name}"`);
+  const columns = names.map((name) => `(array_to_json("${name}", true)::text)`);
   return `
-    select '${entity}' as source,
-      '[' || concat_ws('${COLUMN_SEPARATOR}', ${columns.join(', ')}) || ']' as json
-    from "${entity}" where ${condition} having count(*) > 0`;
+    select '${entity}' as source, json
+    from (
+      select ${arrays.join(', ')} from "${entity}" where ${condition} having count(*) > 0
+    ) as arrays, lateral (values ${columns.join(', ')}) as "column" (json)`;
 }
 
-function buildJsonSql(entity: EntityName, name: string): string {
-  return `coalesce(${buildNonNullJsonSql(entity, name)}, 'null')`;
-}
-
-function buildNonNullJsonSql(entity: EntityName, name: string): string {
-  switch (getColumnKind(entity, name)) {
-    case 'integer':
-    case 'boolean':
-    case 'json':
-      return `"${name}"::text`;
-    case 'uuid':
-    case 'timestamp':
-      return `'"' || ${buildColumnSql(entity, name)} || '"'`;
-    default:
-      return `to_json("${name}")::text`;
-  }
+/** In JSON, PostgreSQL spells every other kind of field as the app does. */
+function buildValueSql(entity: EntityName, name: string): string {
+  return getColumnKind(entity, name) === 'timestamp' ? buildColumnSql(entity, name) : `"${name}"`;
 }

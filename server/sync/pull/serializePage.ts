@@ -1,19 +1,17 @@
 import type { EntityName } from '../../../src/domain/entities/registry';
+import { formatPageColumn } from '../../../src/domain/sync/pageText';
 import type { PageFormat, PullResponse } from '../../../src/domain/sync/protocol';
 import { listColumnNames } from '../../../src/domain/sync/recordValues';
 import { REMOVALS, type PageSource } from './pullSql';
 
 export interface PageRow {
   source: PageSource;
-  json: string | null;
+  json: string;
 }
 
 export type PagePosition = Omit<PullResponse, 'changes' | 'removed'>;
 
-/**
- * Yields the JSON text of a `PullResponse`, with each entity's records on a line of their own for
- * `parsePage`. In `batches`, the rows of one source must follow one another.
- */
+/** Yields the JSON text of a `PullResponse`. The rows of one source must follow one another. */
 export async function* serializePage(
   batches: AsyncIterable<PageRow[]>,
   format: PageFormat,
@@ -26,17 +24,20 @@ export async function* serializePage(
     let text = '';
     for (const { source, json } of rows) {
       if (source === REMOVALS) {
-        removedJson = json ?? removedJson;
-      } else if (source === openEntity) {
-        text += `,${json}`;
+        removedJson = json;
+        continue;
+      }
+      if (source === openEntity) {
+        text += ',';
       } else {
-        if (openEntity) text += ']\n},';
-        text += `"${source}":{"fields":${JSON.stringify(listColumnNames(source))},"${format}":\n[${json}`;
+        if (openEntity) text += ']},';
+        text += `"${source}":{"fields":${JSON.stringify(listColumnNames(source))},"${format}":[`;
         openEntity = source;
       }
+      text += format === 'columns' ? formatPageColumn(json) : json;
     }
     yield text;
   }
-  if (openEntity) yield ']\n}';
+  if (openEntity) yield ']}';
   yield `},"removed":${removedJson},${JSON.stringify(position).slice(1)}`;
 }

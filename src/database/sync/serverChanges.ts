@@ -1,13 +1,12 @@
 import { sql, type RawBuilder } from 'kysely';
-import { ENTITY_NAMES, getEntity, type EntityName } from '../../domain/entities/registry';
-import { toJsonRows, type JsonRows } from '../../domain/sync/pageText';
-import type { ReceivedRecords, RecordChanges } from '../../domain/sync/protocol';
+import { ENTITY_NAMES, type EntityName } from '../../domain/entities/registry';
+import type { EntityColumns, ReceivedRecords, RecordChanges } from '../../domain/sync/protocol';
 import { listColumnNames } from '../../domain/sync/recordValues';
-import { encodeRow } from '../columnCodec';
 import type { Database } from '../schema';
 import { cancelRemovals, deferRemovals, listBegunVisits } from './deferredRemovals';
 import { releaseOrphanedDrafts, saveOrphanedDrafts } from './orphanedDrafts';
 import { saveWithPendingEdits } from './pendingEdits';
+import { selectReceivedRows, toColumns } from './receivedRows';
 import { buildValueList } from './recordRows';
 import { refreshUnsentRollups } from './rollups';
 
@@ -48,7 +47,7 @@ export async function saveServerChanges(
   for (const entity of ENTITY_NAMES) {
     const received = changes[entity];
     if (!received) continue;
-    const records = toJsonRows(received);
+    const records = toColumns(received);
     rowCount += await replaceRows(db, entity, records);
     if (anyRemoval) await cancelRemovals(db, entity, selectRowIds(entity, records));
     if (queuedEntities.some((queued) => queued.entity === entity)) {
@@ -89,19 +88,16 @@ export async function removeRecords(
     .execute();
 }
 
-/** One statement for all rows, so that JavaScript touches none of them. */
-async function replaceRows(db: Database, entity: EntityName, records: JsonRows): Promise<number> {
-  const columns = listColumnNames(entity);
-  const values = columns.map((name) => buildColumnValue(entity, name, records));
+async function replaceRows(
+  db: Database,
+  entity: EntityName,
+  records: EntityColumns,
+): Promise<number> {
+  const names = listColumnNames(entity);
   await db
     .replaceInto(entity)
-    .columns(columns as never[])
-    // Without the offset, SQLite would flatten the subquery and convert a row for each column.
-    .expression(
-      sql`
-        select ${sql.join(values)}
-        from (select jsonb(value) as value from json_each(${records.rows}) limit -1 offset 0)`,
-    )
+    .columns(names as never[])
+    .expression(selectReceivedRows(entity, records, names))
     .execute();
   const { rowCount } = await db
     .selectNoFrom(sql<number>`changes()`.as('rowCount'))
@@ -109,29 +105,14 @@ async function replaceRows(db: Database, entity: EntityName, records: JsonRows):
   return rowCount;
 }
 
-function buildColumnValue(
-  entity: EntityName,
-  name: string,
-  { fields, sharedValues }: JsonRows,
-): RawBuilder<unknown> {
-  const index = fields.indexOf(name);
-  if (index >= 0) return sql.raw(`value ->> '$[${index}]'`);
-  if (sharedValues.has(name)) return sql`${sharedValues.get(name)} ->> '$'`;
-  // An older server does not send the field.
-  const field = getEntity(entity).fields[name];
-  const defaultValue = field && 'defaultValue' in field ? field.defaultValue : null;
-  return sql.val(encodeRow({ [name]: defaultValue })[name]);
-}
-
-function selectRowIds(entity: EntityName, records: JsonRows): RawBuilder<string> {
-  const id = buildColumnValue(entity, 'id', records);
-  return sql`(select ${id} from json_each(${records.rows}))`;
+function selectRowIds(entity: EntityName, records: EntityColumns): RawBuilder<string> {
+  return sql`(${selectReceivedRows(entity, records, ['id'])})`;
 }
 
 async function reapplyPendingEdits(
   db: Database,
   entity: EntityName,
-  records: JsonRows,
+  records: EntityColumns,
 ): Promise<void> {
   const pendingIds = db
     .selectFrom('syncOp')

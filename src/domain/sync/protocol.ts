@@ -66,10 +66,10 @@ export interface EntityRows {
   rows: unknown[][];
 }
 
-/** `columns` is JSON text, as the server laid it out. */
 export interface EntityColumns {
   fields: string[];
-  columns: string;
+  /** For each field, a JSON array of its value in each record, or of the one that all share. */
+  columns: string[];
 }
 
 export type ReceivedRecords = EntityRows | EntityColumns;
