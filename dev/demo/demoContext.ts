@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { v4 as createUuid } from 'uuid';
-import { addToDate } from '../../src/domain/dates/calendarDate';
+import { addDays } from '../../src/domain/dates/calendarDate';
 import type { EntityInput, EntityName, RecordBatch } from '../../src/domain/entities/registry';
 import type { UserRole } from '../../src/domain/entities/user';
 import { buildFileKey, type FileExtension } from '../../src/domain/files/fileKey';
@@ -74,7 +74,6 @@ export function createDemoContext(options: DistrictOptions): DemoContext {
       options.onFile?.(fileKey, bytes);
       return fileKey;
     },
-    getDate: (dayOffset) =>
-      (datesByOffset[dayOffset] ??= addToDate(options.today, dayOffset, 'days')),
+    getDate: (dayOffset) => (datesByOffset[dayOffset] ??= addDays(options.today, dayOffset)),
   };
 }

@@ -1,4 +1,4 @@
-import { addToDate, toLocalDate } from '../../src/domain/dates/calendarDate';
+import { addDays, toLocalDate } from '../../src/domain/dates/calendarDate';
 import type { EntityRecord } from '../../src/domain/entities/registry';
 import { AppError } from '../../src/domain/errors/appError';
 import type { NoticeHistory } from '../../src/domain/notices/noticeHistory';
@@ -110,6 +110,6 @@ function isExpired({ notice, appointment }: LinkedAppointment, today: string): b
   if (today <= announcedDate) return false;
   return (
     today > toLocalDate((appointment ?? notice).end) ||
-    today > addToDate(announcedDate, MAX_DAYS_AFTER_ANNOUNCED_TIME, 'days')
+    today > addDays(announcedDate, MAX_DAYS_AFTER_ANNOUNCED_TIME)
   );
 }

@@ -1,6 +1,6 @@
 import type { TimeSpan } from '../../src/domain/calendar/timeSpan';
 import { buildWorkSchedule } from '../../src/domain/calendar/workSchedule';
-import { addToDate, toLocalDate, toTimestamp } from '../../src/domain/dates/calendarDate';
+import { addDays, toLocalDate, toTimestamp } from '../../src/domain/dates/calendarDate';
 import { intersectPeriods, type Period } from '../../src/domain/dates/period';
 import { findAppointmentPeriod } from '../../src/domain/decrees/duePeriods';
 import {
@@ -67,8 +67,8 @@ async function loadAllowedDates(db: ServerDatabase, { appointment }: PlannedLink
     .where('propertyId', '=', appointment.propertyId)
     .execute();
   const nearDates = {
-    firstDate: addToDate(date, -MAX_DAYS_PER_MOVE, 'days'),
-    lastDate: addToDate(date, MAX_DAYS_PER_MOVE, 'days'),
+    firstDate: addDays(date, -MAX_DAYS_PER_MOVE),
+    lastDate: addDays(date, MAX_DAYS_PER_MOVE),
   };
   const decreedPeriod = findAppointmentPeriod(installations, appointment.tasks, date);
   const allowedDates = intersectPeriods(nearDates, decreedPeriod ?? nearDates);
@@ -97,8 +97,8 @@ async function listOtherStops(
     .where('appointment.status', '=', 'planned')
     .where('user.active', '=', true)
     // A stop may run past midnight.
-    .where('start', '>=', toTimestamp(addToDate(firstDate, -1, 'days')))
-    .where('start', '<', toTimestamp(addToDate(lastDate, 1, 'days')))
+    .where('start', '>=', toTimestamp(addDays(firstDate, -1)))
+    .where('start', '<', toTimestamp(addDays(lastDate, 1)))
     .execute();
   return stops.map((stop) => ({
     ...stop,

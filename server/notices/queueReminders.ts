@@ -1,6 +1,6 @@
 import { getDaySpan } from '../../src/domain/calendar/timeSpan';
 import {
-  addToDate,
+  addDays,
   toLocalDate,
   toLocalTime,
   toTimestamp,
@@ -59,7 +59,7 @@ async function listDueReminders(
   districtId?: string,
 ): Promise<DueReminder[]> {
   const today = toLocalDate(now);
-  const tomorrow = getDaySpan(addToDate(today, 1, 'days'));
+  const tomorrow = getDaySpan(addDays(today, 1));
   const query = db
     .selectFrom('notice')
     .innerJoin('appointment', 'appointment.id', 'notice.appointmentId')

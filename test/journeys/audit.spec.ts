@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { addToDate } from '../../src/domain/dates/calendarDate';
+import { addDays } from '../../src/domain/dates/calendarDate';
 import { DAY_MS } from '../../src/domain/dates/durations';
 import {
   advanceClock,
@@ -43,8 +43,8 @@ test('the audit takes an overdue defect from its notice to the authority', async
       area: 'chimney',
       severity: 'major',
       text: 'Riss im Schornstein.',
-      foundOn: addToDate(getToday(), -60, 'days'),
-      deadline: addToDate(getToday(), -18, 'days'),
+      foundOn: addDays(getToday(), -60),
+      deadline: addDays(getToday(), -18),
     });
   });
   const page = await signIn('master', { viewport: VIEWPORTS.tabletLandscape });

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { addToDate, toTimestamp } from '../../src/domain/dates/calendarDate';
+import { addDays, toTimestamp } from '../../src/domain/dates/calendarDate';
 import { DAY_MS } from '../../src/domain/dates/durations';
 import {
   advanceClock,
@@ -181,7 +181,7 @@ test('an appointment is deleted after a confirmation', async ({ signIn }) => {
 });
 
 test('an app that is opened a week later shows that day', async ({ signIn, district }) => {
-  const date = addToDate(getToday(), 7, 'days');
+  const date = addDays(getToday(), 7);
   await district.write((writer) =>
     writer.createRecord('appointment', {
       propertyId: district.batch.property![0].id,

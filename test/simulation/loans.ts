@@ -1,6 +1,6 @@
 import assert from 'node:assert';
 import type { ServerContext } from '../../server/context';
-import { addToDate } from '../../src/domain/dates/calendarDate';
+import { addDays } from '../../src/domain/dates/calendarDate';
 import { isVisibleTo, type ServerState } from './serverState';
 
 /** As `YYYY-MM-DD HH:mm:ss`, which is the Swedish format, whatever the host's time zone. */
@@ -30,7 +30,7 @@ export async function checkLoans(
     .where('entity', 'in', ['appointment', 'property'])
     .execute();
   const possibleEnds = changes.map(
-    ({ changedAt }) => `${addToDate(formatGermanTime(changedAt).slice(0, 10), 2, 'days')} 00:00:00`,
+    ({ changedAt }) => `${addDays(formatGermanTime(changedAt).slice(0, 10), 2)} 00:00:00`,
   );
   for (const { propertyId, userId, endsAt } of await db.selectFrom('loan').selectAll().execute()) {
     const isJustified = endsAt

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addToDate, toTimestamp } from '../../src/domain/dates/calendarDate';
+import { addDays, toTimestamp } from '../../src/domain/dates/calendarDate';
 import type { EntityInput, RecordBatch } from '../../src/domain/entities/registry';
 
 interface MonthOptions {
@@ -41,7 +41,7 @@ export function buildMonthOfVisits({
   }));
   const sweeps = property.map(({ id }, index) => ({
     propertyId: id,
-    date: addToDate(today, -1 - (index % WORKDAY_COUNT), 'days'),
+    date: addDays(today, -1 - (index % WORKDAY_COUNT)),
   }));
   return { property, contact, ...buildSweepVisits(userId, sweeps) };
 }

@@ -1,6 +1,6 @@
 import { getRecord, listPropertyRecords } from '../../src/database/queries/records';
 import { listWorkEntries } from '../../src/database/queries/workEntries';
-import { addToDate, toTimestamp } from '../../src/domain/dates/calendarDate';
+import { addDays, toTimestamp } from '../../src/domain/dates/calendarDate';
 import type { EntityInput, EntityRecord } from '../../src/domain/entities/registry';
 import { createEmptyEntry } from '../../src/domain/measurement/measurementEntry';
 import { createReport } from '../../src/services/documents/storeReport';
@@ -61,7 +61,7 @@ export async function createVisitFixture() {
     addFireplace,
     planAppointment,
     finishAppointment,
-    advanceDays: (count: number) => void (today = addToDate(today, count, 'days')),
+    advanceDays: (count: number) => void (today = addDays(today, count)),
     listRecords: (entity: string) => listPropertyRecords(db, entity, propertyId),
     listEntries: () => listWorkEntries(db, propertyId),
     getInstallation: (id: string) => getRecord(db, 'installation', id),

@@ -1,6 +1,6 @@
 import { listPropertyRecords } from '../../src/database/queries/records';
 import { listOperations } from '../../src/database/sync/statusQueries';
-import { addToDate, toLocalDate, toTimestamp } from '../../src/domain/dates/calendarDate';
+import { addDays, toLocalDate, toTimestamp } from '../../src/domain/dates/calendarDate';
 import { finishVisit, type VisitResult } from '../../src/services/visits/finishVisit';
 import { undoVisit } from '../../src/services/visits/visitActions';
 import { writeWork } from '../../src/services/work/workEntries';
@@ -9,7 +9,7 @@ import { syncDevices, type TestDevice } from '../support/testDevice';
 
 const { fixture, openDevice, findOnServer } = setUpSyncFixture();
 
-const getDate = (dayOffset: number) => addToDate(toLocalDate(new Date()), dayOffset, 'days');
+const getDate = (dayOffset: number) => addDays(toLocalDate(new Date()), dayOffset);
 const getSpan = (dayOffset: number) => ({
   start: toTimestamp(getDate(dayOffset), '10:00'),
   end: toTimestamp(getDate(dayOffset), '11:00'),

@@ -1,10 +1,5 @@
 import { groupItems } from '../../../src/domain/collections/groupItems';
-import {
-  addToDate,
-  getYear,
-  toLocalDate,
-  toTimestamp,
-} from '../../../src/domain/dates/calendarDate';
+import { addDays, getYear, toLocalDate, toTimestamp } from '../../../src/domain/dates/calendarDate';
 import type { DecreeRow } from '../../../src/domain/decrees/decreeRow';
 import { listPeriods } from '../../../src/domain/decrees/decreeSchedule';
 import { getLegalRemedyText } from '../../../src/domain/decrees/decreeText';
@@ -141,7 +136,7 @@ function addPastWork(
   if (random.getBoolean(firmName ? 0.4 : 0.02)) visits.pop();
 
   for (const [lastDate, jobs] of visits) {
-    const date = addToDate(lastDate, -random.getInteger(10, 50), 'days');
+    const date = addDays(lastDate, -random.getInteger(10, 50));
     const source = firmName ? 'proof' : 'import';
     const workEntryIds = jobs.flatMap(({ row: { task, fireplaces } }) =>
       fireplaces.map(
@@ -150,7 +145,7 @@ function addPastWork(
       ),
     );
     if (!firmName) continue;
-    const receivedOn = addToDate(date, random.getInteger(2, 9), 'days');
+    const receivedOn = addDays(date, random.getInteger(2, 9));
     const createdAt = toTimestamp(receivedOn, '17:00');
     addRecord('outsideProof', {
       propertyId,

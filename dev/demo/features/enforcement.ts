@@ -1,5 +1,5 @@
 import { AUDIT_CHECKS } from '../../../src/domain/audit/audit';
-import { addToDate } from '../../../src/domain/dates/calendarDate';
+import { addDays, addToDate } from '../../../src/domain/dates/calendarDate';
 import { isDueAtOnce } from '../../../src/domain/defects/deadline';
 import type { EntityInput, EntityValues } from '../../../src/domain/entities/registry';
 import type { DemoContext } from '../demoContext';
@@ -53,7 +53,7 @@ function listDefectSteps({ batch, random }: DemoContext): DemoStep[] {
     ({ id, propertyId, severity, foundOn, deadline, closedOn }) => {
       const matter = { propertyId, matterType: 'defect', sourceId: id } as const;
       const steps: DemoStep[] = [{ ...matter, stage: 'notified', date: foundOn }];
-      const remindedOn = addToDate(deadline, 3, 'days');
+      const remindedOn = addDays(deadline, 3);
       if (isDueAtOnce(severity)) {
         steps.push({ ...matter, stage: 'reported', isDanger: true, date: foundOn });
       } else if ((!closedOn || closedOn > remindedOn) && random.getBoolean(0.6)) {

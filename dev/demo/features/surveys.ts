@@ -1,4 +1,4 @@
-import { addToDate, toLocalDate, toTimestamp } from '../../../src/domain/dates/calendarDate';
+import { addDays, toLocalDate, toTimestamp } from '../../../src/domain/dates/calendarDate';
 import { buildCheckEntries } from '../../../src/domain/statutoryChecks/checkEntries';
 import type { DemoContext, DemoHouse, DemoUser } from '../demoContext';
 
@@ -36,7 +36,7 @@ export function addSurveys(context: DemoContext): void {
       -random.getInteger(DAYS_SINCE_SURVEY.min, DAYS_SINCE_SURVEY.max),
     );
     const date = appointment
-      ? addToDate(toLocalDate(appointment.start), -DAYS_BEFORE_NEXT_SURVEY, 'days')
+      ? addDays(toLocalDate(appointment.start), -DAYS_BEFORE_NEXT_SURVEY)
       : datesByStreet[street];
     addSurvey(context, house, master, toTimestamp(moveToWeekday(date), '10:00'));
 
@@ -49,7 +49,7 @@ export function addSurveys(context: DemoContext): void {
 
 function moveToWeekday(date: string): string {
   const isWeekend = [0, 6].includes(new Date(date).getUTCDay());
-  return isWeekend ? addToDate(date, -2, 'days') : date;
+  return isWeekend ? addDays(date, -2) : date;
 }
 
 /** Returns the ids of the survey's work entries. */

@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { groupItems } from '../../../src/domain/collections/groupItems';
 import { splitIntoChunks } from '../../../src/domain/collections/splitIntoChunks';
-import { addToDate } from '../../../src/domain/dates/calendarDate';
+import { addDays, addToDate } from '../../../src/domain/dates/calendarDate';
 import { intersectPeriods, type Period } from '../../../src/domain/dates/period';
 import { AppError } from '../../../src/domain/errors/appError';
 import { listFieldValues } from '../../../src/domain/sync/recordReader';
@@ -95,7 +95,7 @@ function splitIntoBatches(
 ): BookingBatch[] {
   const years = groupItems(postings, ({ date }) => getFiscalYearStart(date, startMonth));
   return [...years].flatMap(([fiscalYearStart, yearPostings]) => {
-    const fiscalYearEnd = addToDate(addToDate(fiscalYearStart, 1, 'years'), -1, 'days');
+    const fiscalYearEnd = addDays(addToDate(fiscalYearStart, 1, 'years'), -1);
     const fiscalYear = { firstDate: fiscalYearStart, lastDate: fiscalYearEnd };
     const { firstDate, lastDate } = intersectPeriods(period, fiscalYear);
     return splitIntoChunks(yearPostings, MAX_BATCH_POSTINGS).map((chunk, index) => ({

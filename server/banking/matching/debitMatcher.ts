@@ -8,7 +8,7 @@ import {
 import type { Collection } from '../../../src/domain/banking/mandates';
 import type { StatementLine } from '../../../src/domain/banking/statements';
 import { groupItems } from '../../../src/domain/collections/groupItems';
-import { addToDate, countDays } from '../../../src/domain/dates/calendarDate';
+import { addDays, countDays } from '../../../src/domain/dates/calendarDate';
 import type { Period } from '../../../src/domain/dates/period';
 import { listEffectiveRecords } from '../../../src/domain/entities/voids';
 import { sumAmounts } from '../../../src/domain/invoices/invoiceTotals';
@@ -55,8 +55,8 @@ export async function loadDebitMatcher(
   // Whole batches, because a line may credit their sum. A debtor can object for 13 months.
   const isInCandidateBatch = sql<boolean>`"batchId" in (
     select "batchId" from "debitCollection" where "districtId" = ${districtId} and (
-      date between ${addToDate(firstDate, -RETURN_DAYS.after, 'days')}
-        and ${addToDate(lastDate, RETURN_DAYS.before, 'days')}
+      date between ${addDays(firstDate, -RETURN_DAYS.after)}
+        and ${addDays(lastDate, RETURN_DAYS.before)}
       or replace("invoiceNumber", '-', '') = ${matchAny(returnedNumbers)}))`;
   const collections = listEffectiveRecords(
     await selectRecords(db, 'debitCollection').where(isInCandidateBatch).execute(),

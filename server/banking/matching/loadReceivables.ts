@@ -2,7 +2,7 @@ import Decimal from 'decimal.js';
 import { sql } from 'kysely';
 import type { StatementLine } from '../../../src/domain/banking/statements';
 import { splitIntoChunks } from '../../../src/domain/collections/splitIntoChunks';
-import { addToDate } from '../../../src/domain/dates/calendarDate';
+import { addDays } from '../../../src/domain/dates/calendarDate';
 import type { Period } from '../../../src/domain/dates/period';
 import type { EntityRecord } from '../../../src/domain/entities/registry';
 import { listEffectiveRecords } from '../../../src/domain/entities/voids';
@@ -43,8 +43,8 @@ export async function listCandidateIds(
       .selectFrom('payment')
       .select('invoiceId as id')
       .where('districtId', '=', transaction.districtId)
-      .where('date', '>=', addToDate(firstDate, -MAX_DAYS_TYPED_BEFORE.onlyPayment, 'days'))
-      .where('date', '<=', addToDate(lastDate, MAX_DAYS_TYPED_AFTER, 'days'))
+      .where('date', '>=', addDays(firstDate, -MAX_DAYS_TYPED_BEFORE.onlyPayment))
+      .where('date', '<=', addDays(lastDate, MAX_DAYS_TYPED_AFTER))
       .where('method', '=', 'transfer')
       .where('bankBookingId', 'is', null)
       .execute(),

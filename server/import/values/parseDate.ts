@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { addToDate, getYear } from '../../../src/domain/dates/calendarDate';
+import { addDays, getYear } from '../../../src/domain/dates/calendarDate';
 import { createKeywordLookup } from './keywords';
 import { getParsedValue, type ParsedValue } from './parsedValue';
 
@@ -56,7 +56,7 @@ export const findMonthNumber = createKeywordLookup({
 /** Returns `YYYY-MM-DD`. A year or a month alone stands for its first day. */
 export function parseDate(input: string, { order, today }: DateContext): ParsedValue<string> {
   if (SERIAL_DATE_PATTERN.test(input)) {
-    return { value: addToDate(SPREADSHEET_EPOCH, Number.parseInt(input, 10), 'days') };
+    return { value: addDays(SPREADSHEET_EPOCH, Number.parseInt(input, 10)) };
   }
   const text = extractDateText(input);
   const [, first, second, year] = EITHER_ORDER_PATTERN.exec(text) ?? [];
@@ -83,7 +83,7 @@ export function parseCommissioningDate(input: string, context: DateContext): Par
   const exactText = input.replace(BEFORE_PATTERN, '').replace(ESTIMATE_PATTERN, '');
   const date = getParsedValue(parsePastDate(exactText, context));
   if (!date) return parsed;
-  const value = BEFORE_PATTERN.test(input) ? addToDate(date, -1, 'days') : date;
+  const value = BEFORE_PATTERN.test(input) ? addDays(date, -1) : date;
   return { value, remark: 'approximateDate' };
 }
 

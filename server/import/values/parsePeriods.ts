@@ -1,4 +1,4 @@
-import { addToDate } from '../../../src/domain/dates/calendarDate';
+import { addDays, addToDate } from '../../../src/domain/dates/calendarDate';
 import { buildMonthPeriod } from '../../../src/domain/decrees/proposePeriods';
 import {
   getMonthDay,
@@ -89,7 +89,7 @@ function parseWeek(text: string): Bound | undefined {
   const week = Number(WEEK_PATTERN.exec(text)?.[1]);
   if (!week || week > WEEKS_PER_YEAR) return undefined;
   const monday = addToDate(WEEK_ONE_START, week - 1, 'weeks');
-  const lastDate = week === WEEKS_PER_YEAR ? monday : addToDate(monday, 6, 'days');
+  const lastDate = week === WEEKS_PER_YEAR ? monday : addDays(monday, 6);
   return { firstDay: getMonthDay(monday), lastDay: getMonthDay(lastDate) };
 }
 

@@ -8,7 +8,7 @@ import {
 import { buildTestDecree, buildTestRow } from '../../../test/support/testDecrees';
 import { TEST_ANALYZER } from '../../../test/support/testRecords';
 import type { AuditCheck, HouseCheck } from '../../domain/audit/audit';
-import { addToDate } from '../../domain/dates/calendarDate';
+import { addDays } from '../../domain/dates/calendarDate';
 import { findDueStage } from '../../domain/enforcement/matter';
 import { ENFORCEMENT_STAGES } from '../../domain/entities/enforcementStep';
 import { APPLIANCE_TYPES } from '../../domain/entities/installation';
@@ -119,7 +119,7 @@ test('the audit lists exactly the matters with a due letter, after any steps', a
   await house.addOldStove();
 
   for (let round = 0; round < 80; round++) {
-    calendar.today = addToDate(calendar.today, random.getInteger(0, 6), 'days');
+    calendar.today = addDays(calendar.today, random.getInteger(0, 6));
     const matters = await listMatters(house.db, calendar.today, house.propertyId);
     const dueIds = matters
       .filter((matter) => findDueStage(matter, calendar.today))
@@ -132,7 +132,7 @@ test('the audit lists exactly the matters with a due letter, after any steps', a
     const matter = random.pickItem(matters);
     const stage = random.pickItem(ENFORCEMENT_STAGES);
     const deadline =
-      stage === 'reported' ? null : addToDate(calendar.today, random.getInteger(1, 20), 'days');
+      stage === 'reported' ? null : addDays(calendar.today, random.getInteger(1, 20));
     if (random.getBoolean(0.35)) await voidSteps(session, matter.steps);
     else
       await recordOutsideLetter(

@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import { addToDate } from '../../domain/dates/calendarDate';
+import { addDays } from '../../domain/dates/calendarDate';
 import { RECURRING_TASKS } from '../../domain/dueWork/dueWorkFields';
 import type { EntityName, EntityRecord } from '../../domain/entities/registry';
 import {
@@ -69,7 +69,7 @@ function selectCountsAsJson(): RawBuilder<unknown> {
 function selectSortValue({ status }: WorkFilter, today: string): RawBuilder<unknown> {
   if (isClosedStatus(status)) return sql`dueAt`;
   return sql`(case
-    when kind = 'detector' or dueAt > ${addToDate(today, URGENT_DAYS, 'days')} then 3
+    when kind = 'detector' or dueAt > ${addDays(today, URGENT_DAYS)} then 3
     when kind = 'appointment' then iif(isOverdue, 2, 3)
     when kind in ('defect', 'energyLawCheck') then 1
     else 2 end) || dueAt`;

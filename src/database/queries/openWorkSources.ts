@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import { addToDate, toTimestamp } from '../../domain/dates/calendarDate';
+import { addDays, toTimestamp } from '../../domain/dates/calendarDate';
 import { isDecreedTask } from '../../domain/decrees/decreeSchedule';
 import { RECURRING_TASKS, type RecurringTask } from '../../domain/dueWork/dueWorkFields';
 import type { TaskType } from '../../domain/entities/appointment';
@@ -37,7 +37,7 @@ interface Source {
  */
 function selectOpenDueDate(task: RecurringTask, today: string): Sql {
   const dueOn = selectDueDate(task, today);
-  const isDueSoon = sql`${dueOn} <= ${addToDate(today, DUE_SOON_DAYS, 'days')}`;
+  const isDueSoon = sql`${dueOn} <= ${addDays(today, DUE_SOON_DAYS)}`;
   if (!isDecreedTask(task)) return sql`iif(${isDueSoon}, ${dueOn}, null)`;
   const hasPeriodBegun = sql`${sql.ref(`${task}DueFrom`)} <= ${today}`;
   const isOwnWork = sql`installation.propertyId not in ${OUTSIDE_FIRM_PROPERTIES}`;
@@ -81,7 +81,7 @@ function selectDueWork(filter: WorkFilter, today: string): Sql {
   // '9' sorts after every date.
   const getDate = (task: RecurringTask): Sql =>
     sql`ifnull(min(${selectOpenDueDate(task, today)}), '9')`;
-  const nearFuture = addToDate(today, MAX_PLANNED_DELAY_DAYS, 'days');
+  const nearFuture = addDays(today, MAX_PLANNED_DELAY_DAYS);
   // Most appointments are near, which spares the lookup by property.
   const getUnplannedDate = (task: RecurringTask): Sql => {
     const appointments = sql`select propertyId from matchingAppointment where ${matchTasks([task])}`;
@@ -178,7 +178,7 @@ function filterSource({ kind, query }: Source, filter: WorkFilter, today: string
   const getDayStart = (date: string): string => (kind === 'appointment' ? toTimestamp(date) : date);
   const conditions = [sql`true`];
   if (fromDate) conditions.push(sql`dueAt >= ${getDayStart(fromDate)}`);
-  if (toDate) conditions.push(sql`dueAt < ${getDayStart(addToDate(toDate, 1, 'days'))}`);
+  if (toDate) conditions.push(sql`dueAt < ${getDayStart(addDays(toDate, 1))}`);
   const isOverdue = isClosedStatus(status) ? sql`false` : sql`dueAt < ${getDayStart(today)}`;
   return sql`
     select ${sql.lit(kind)} as kind, ${isOverdue} as isOverdue, * from (${query})

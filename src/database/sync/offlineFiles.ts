@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import { addToDate, toTimestamp } from '../../domain/dates/calendarDate';
+import { addDays, addToDate, toTimestamp } from '../../domain/dates/calendarDate';
 import { ATTACHABLE_ENTITIES } from '../../domain/entities/email';
 import { OFFLINE_PDF_YEARS, UPCOMING_STOP_DAYS } from '../../domain/files/storagePolicy';
 import type { FileReference } from '../../domain/sync/protocol';
@@ -25,7 +25,7 @@ function selectOfflinePdfs(today: string): RawBuilder<unknown> {
 
 /** The district's files, and the PDFs and reduced photos of the user's upcoming stops. */
 function selectUpcomingFiles(userId: string, today: string): RawBuilder<unknown> {
-  const end = toTimestamp(addToDate(today, UPCOMING_STOP_DAYS, 'days'));
+  const end = toTimestamp(addDays(today, UPCOMING_STOP_DAYS));
   const pdfs = selectOfflinePdfs(today);
   const photos = sql`${sql.table('photo')} where propertyId in (select propertyId from stop)`;
   return sql`(

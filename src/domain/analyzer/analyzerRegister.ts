@@ -1,4 +1,4 @@
-import { addToDate } from '../dates/calendarDate';
+import { addDays, addToDate } from '../dates/calendarDate';
 import type { AnalyzerKind } from '../entities/analyzer';
 import type { EntityRecord } from '../entities/registry';
 import type { MeasurementEntry } from '../measurement/measurementEntry';
@@ -53,7 +53,7 @@ export function isCheckExpired(analyzer: Pick<Analyzer, 'checkedOn'>, date: stri
 
 /** Also true once the check is overdue. */
 export function isCheckDueSoon(analyzer: Pick<Analyzer, 'checkedOn'>, today: string): boolean {
-  return getCheckDueDate(analyzer) <= addToDate(today, DUE_SOON_DAYS, 'days');
+  return getCheckDueDate(analyzer) <= addDays(today, DUE_SOON_DAYS);
 }
 
 /** One entry for each kind of analyzer that `values` need. */

@@ -1,11 +1,11 @@
-import { addToDate, toTimestamp } from '../dates/calendarDate';
+import { addDays, toTimestamp } from '../dates/calendarDate';
 import type { AppointmentStatus } from '../entities/appointment';
 import { findDoorAppointment, findWorkAppointment } from './doorAppointment';
 
 const TODAY = '2027-01-08';
 
 function buildAppointment(dayOffset: number, time: string, status: AppointmentStatus = 'planned') {
-  return { start: toTimestamp(addToDate(TODAY, dayOffset, 'days'), time), status };
+  return { start: toTimestamp(addDays(TODAY, dayOffset), time), status };
 }
 
 test("prefers today's planned appointment to today's finished one", () => {

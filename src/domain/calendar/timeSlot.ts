@@ -1,4 +1,4 @@
-import { addToDate, toLocalDate, toLocalTime, toTimestamp } from '../dates/calendarDate';
+import { addDays, toLocalDate, toLocalTime, toTimestamp } from '../dates/calendarDate';
 import type { CalendarEntry } from './calendarEntry';
 import { formatMinuteOfDay, MINUTES_PER_DAY, toMinuteOfDay, type TimeSpan } from './timeSpan';
 
@@ -31,7 +31,7 @@ export function getSlotMinutes({ startTime, endTime }: TimeSlot): number | null 
 }
 
 export function toTimeSpan({ date, startTime, endTime }: DatedTimeSlot): TimeSpan {
-  const endDate = endTime < startTime ? addToDate(date, 1, 'days') : date;
+  const endDate = endTime < startTime ? addDays(date, 1) : date;
   return { start: toTimestamp(date, startTime), end: toTimestamp(endDate, endTime) };
 }
 

@@ -3,7 +3,7 @@ import { DAY_MS } from './durations';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 
-type DateUnit = 'days' | 'weeks' | 'months' | 'years';
+type DateUnit = 'weeks' | 'months' | 'years';
 
 /** In the local time zone. `Date` parses a timestamp several times faster than moment. */
 function toMoment(input: Date | string): Moment {
@@ -20,7 +20,6 @@ export function addToDate(date: string, amount: number, unit: DateUnit): string 
   return moment.utc(new Date(date)).add(amount, unit).format(DATE_FORMAT);
 }
 
-/** Several times faster than `addToDate`, for loops over a district. */
 export function addDays(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, DATE_FORMAT.length);
 }

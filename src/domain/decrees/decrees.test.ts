@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createRandom } from '../../../dev/demo/random';
 import { AUTUMN, buildTestDecree, buildTestRow, SPRING } from '../../../test/support/testDecrees';
-import { addToDate } from '../dates/calendarDate';
+import { addDays } from '../dates/calendarDate';
 import { buildValues } from '../entities/validation';
 import { listDecreedWork } from './decreedWork';
 import { findCurrentDecree, summarizeDecrees, type Decree } from './decreeHistory';
@@ -277,11 +277,11 @@ describe('a proposal', () => {
   test('is valid and has the required count for any intervals and dates', () => {
     const random = createRandom('proposals');
     for (let run = 0; run < 150; run++) {
-      const today = addToDate('2027-01-01', random.getInteger(0, 730), 'days');
+      const today = addDays('2027-01-01', random.getInteger(0, 730));
       const intervals = [0, 1].map(() => random.pickItem([1, 2, 3, 4, 6, 12]));
       const fireplaces = intervals.map((months) => ({
         intervalOverrides: [{ task: 'sweep', months }],
-        sweepDoneOn: addToDate(today, -random.getInteger(0, 500), 'days'),
+        sweepDoneOn: addDays(today, -random.getInteger(0, 500)),
       }));
 
       const rows = proposeRows(fireplaces, { today });

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { groupItems } from '../collections/groupItems';
-import { addToDate, getYear } from '../dates/calendarDate';
+import { addDays, getYear } from '../dates/calendarDate';
 import { MONTHS_PER_YEAR } from '../dates/durations';
 import {
   LEAP_YEAR,
@@ -92,7 +92,7 @@ export function proposeRecurrence(
   const dueYear = doneOn ? getYear(doneOn) + yearInterval : thisYear;
   if (yearInterval > 1 && dueYear > thisYear) return { ...regular, firstYear: dueYear };
 
-  const earliestEnd = addToDate(today, MIN_NOTICE_DAYS, 'days');
+  const earliestEnd = addDays(today, MIN_NOTICE_DAYS);
   const doneCount = doneOn && getYear(doneOn) === thisYear ? countDonePeriods(periods, doneOn) : 0;
   const firstPeriodIndex = periods.findIndex(
     (period, index) =>

@@ -1,4 +1,4 @@
-import { addToDate } from '../dates/calendarDate';
+import { addDays } from '../dates/calendarDate';
 import { findSchedule } from '../decrees/decreeSchedule';
 import type { EntityRecord } from '../entities/registry';
 import { findDuePeriod, hasRecurringTask, isUndated } from './dueDates';
@@ -19,7 +19,7 @@ export function listDueInstallations(
   task: RecurringTask,
   date: string,
 ): Installation[] {
-  const lastDueDate = addToDate(date, EARLY_WORK_DAYS, 'days');
+  const lastDueDate = addDays(date, EARLY_WORK_DAYS);
   return installations.filter((installation) => {
     if (!hasRecurringTask(installation, task, date)) return false;
     const period = findDuePeriod(installation, task);

@@ -1,7 +1,7 @@
 import Decimal from 'decimal.js';
 import { getAnnouncedDate } from '../banking/collectionDates';
 import { findRecipientMandate, type Mandate, type MandateBook } from '../banking/mandates';
-import { addToDate } from '../dates/calendarDate';
+import { addDays } from '../dates/calendarDate';
 import {
   assertFirmDetails,
   listInvoiceFirmDetails,
@@ -101,7 +101,7 @@ export function buildDueValues(
   if (method === 'directDebit' && mandate) {
     return { dueOn: getAnnouncedDate(today), mandateId: mandate.id };
   }
-  const dueOn = method === 'transfer' ? addToDate(today, district.paymentTermDays, 'days') : null;
+  const dueOn = method === 'transfer' ? addDays(today, district.paymentTermDays) : null;
   return { dueOn, mandateId: null };
 }
 

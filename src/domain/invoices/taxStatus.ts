@@ -1,4 +1,4 @@
-import { addToDate } from '../dates/calendarDate';
+import { addDays } from '../dates/calendarDate';
 import type { EntityValues } from '../entities/registry';
 
 type TaxStatuses = Pick<EntityValues<'district'>, 'smallBusiness' | 'earlierTaxStatuses'>;
@@ -34,7 +34,7 @@ export function changeTaxStatus(
   const earlierTaxStatuses = previous.earlierTaxStatuses.filter(
     ({ changedOn }) => changedOn < startDate,
   );
-  if (isSmallBusinessOn(previous, addToDate(startDate, -1, 'days')) !== smallBusiness) {
+  if (isSmallBusinessOn(previous, addDays(startDate, -1)) !== smallBusiness) {
     earlierTaxStatuses.push({ changedOn: startDate, smallBusiness: !smallBusiness });
   }
   return { smallBusiness, earlierTaxStatuses };

@@ -1,7 +1,7 @@
 import { isOverlapping, toMinuteOfDay, type TimeSpan } from '../calendar/timeSpan';
 import { listWorkingRanges, type WorkSchedule } from '../calendar/workSchedule';
 import { groupItems } from '../collections/groupItems';
-import { addToDate, toLocalDate, toLocalTime, toTimestamp } from '../dates/calendarDate';
+import { addDays, toLocalDate, toLocalTime, toTimestamp } from '../dates/calendarDate';
 import { HOUR_MS, MINUTE_MS } from '../dates/durations';
 import type { EntityValues } from '../entities/registry';
 import { buildSearchText } from '../text/searchText';
@@ -20,7 +20,7 @@ export type LocatedStop = TimeSpan & Location;
 
 /** The evening before, since the sweep may be offline from the morning on. */
 export function getMoveDeadline({ start }: TimeSpan): string {
-  return toTimestamp(addToDate(toLocalDate(start), -1, 'days'), MOVE_DEADLINE_TIME);
+  return toTimestamp(addDays(toLocalDate(start), -1), MOVE_DEADLINE_TIME);
 }
 
 export function isBeforeMoveDeadline(span: TimeSpan, now: Date): boolean {

@@ -1,4 +1,4 @@
-import { addToDate, getLaterDate, toLocalDate } from '../dates/calendarDate';
+import { addDays, addToDate, getLaterDate, toLocalDate } from '../dates/calendarDate';
 import type { EntityRecord } from '../entities/registry';
 import type { ReminderStage } from '../entities/reminder';
 import { listEffectiveRecords } from '../entities/voids';
@@ -87,7 +87,7 @@ function describeOverdueInvoice(
     amount: sumOpenAmounts(feeInvoice ? [invoice, feeInvoice] : [invoice]),
     lastReminder,
     nextStage,
-    nextStageOn: addToDate(deadline, 1, 'days'),
+    nextStageOn: addDays(deadline, 1),
     dueStage: deadline < today ? nextStage : null,
     caution: findCaution(),
   };
@@ -97,7 +97,7 @@ function describeOverdueInvoice(
 function getFirstDeadline(invoice: Invoice, { emails }: OverdueRecords, today: string): string {
   const dueOn = invoice.dueOn ?? today;
   if (!invoice.isStatutoryFee) return dueOn;
-  const waitingEnd = addToDate(getArrivalDate(invoice, emails, today), FEE_WAITING_DAYS, 'days');
+  const waitingEnd = addDays(getArrivalDate(invoice, emails, today), FEE_WAITING_DAYS);
   return getLaterDate(waitingEnd, dueOn);
 }
 
@@ -106,9 +106,7 @@ function getArrivalDate(invoice: Invoice, emails: OverdueRecords['emails'], toda
   const issuedOn = invoice.issuedOn ?? today;
   if (invoice.signatureId) return issuedOn;
   const email = emails.find((item) => isDelivered(item) && hasAttachment(item, [invoice.id]));
-  return email
-    ? toLocalDate(email.sentAt ?? email.createdAt)
-    : addToDate(issuedOn, POSTAL_DAYS, 'days');
+  return email ? toLocalDate(email.sentAt ?? email.createdAt) : addDays(issuedOn, POSTAL_DAYS);
 }
 
 /** Whether the invoice, or its last reminder, is still unprinted or has only unsent e-mails. */

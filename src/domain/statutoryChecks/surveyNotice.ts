@@ -1,5 +1,5 @@
 import { isStatutoryWorkday, type FederalState } from '../calendar/holidays';
-import { addToDate } from '../dates/calendarDate';
+import { addDays } from '../dates/calendarDate';
 import type { EntityRecord } from '../entities/registry';
 import { canPerformCheck } from './inspector';
 
@@ -15,7 +15,7 @@ export function isSurveyNoticeShort(
   let date = announcedOn;
   let workdayCount = 0;
   while (workdayCount < MIN_NOTICE_WORKDAYS) {
-    date = addToDate(date, 1, 'days');
+    date = addDays(date, 1);
     if (isStatutoryWorkday(date, state)) workdayCount += 1;
   }
   return surveyDate <= date;

@@ -6,7 +6,7 @@ import {
   isWithinPreferredWindow,
   parsePreferredWindow,
 } from '../../domain/calendar/preferredWindow';
-import { addToDate, toLocalDate, toTimestamp } from '../../domain/dates/calendarDate';
+import { addDays, toLocalDate, toTimestamp } from '../../domain/dates/calendarDate';
 import type { EntityInput } from '../../domain/entities/registry';
 import { isDuplicateAppointment } from '../../domain/planning/duplicateAppointments';
 import { isStatutoryTask } from '../../domain/statutoryChecks/statutoryTasks';
@@ -41,7 +41,7 @@ export function AppointmentHints({ appointment, replacedId }: AppointmentHintsPr
   const { preferredWindow = null, status = 'planned', tasks = [], unitIds = [] } = appointment;
   const date = toLocalDate(start);
   // An appointment of the day before can last past midnight.
-  const nearbySpan = { start: toTimestamp(addToDate(date, -1, 'days')), end };
+  const nearbySpan = { start: toTimestamp(addDays(date, -1)), end };
   const nearbyEntries = useLocalQuery(listCalendarEntries, userId, nearbySpan);
   const propertyAppointments = usePropertyRecords('appointment', propertyId ?? '');
   const property = useRecord('property', propertyId);

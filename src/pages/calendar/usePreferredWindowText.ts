@@ -1,13 +1,13 @@
 import { parsePreferredWindow } from '../../domain/calendar/preferredWindow';
 import { WEEKDAYS, type Weekday } from '../../domain/calendar/weekdays';
-import { addToDate } from '../../domain/dates/calendarDate';
+import { addDays } from '../../domain/dates/calendarDate';
 import { useFormat } from '../../hooks/useFormat';
 
 const REFERENCE_MONDAY = '2024-01-01';
 
 export function useWeekdayLabel(): (weekday: Weekday) => string {
   const { formatWeekday } = useFormat();
-  return (weekday) => formatWeekday(addToDate(REFERENCE_MONDAY, WEEKDAYS.indexOf(weekday), 'days'));
+  return (weekday) => formatWeekday(addDays(REFERENCE_MONDAY, WEEKDAYS.indexOf(weekday)));
 }
 
 /** Formats a stored preferred window in the user's language. Free text is returned as it is. */

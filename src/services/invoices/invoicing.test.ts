@@ -5,7 +5,7 @@ import {
   type DocumentFixture,
 } from '../../../test/support/documentFixture';
 import { listPropertyRecords } from '../../database/queries/records';
-import { addToDate, toTimestamp } from '../../domain/dates/calendarDate';
+import { addDays, toTimestamp } from '../../domain/dates/calendarDate';
 import { writeDocuments, type DocumentTransaction } from '../documents/documentTransaction';
 import { savePriceItem, updateFirm } from '../firm/firmSettings';
 import { cancelInvoice, correctInvoice } from './cancelInvoice';
@@ -132,7 +132,7 @@ describe('an issued invoice', () => {
     const invoice = await fixture.issueSignedInvoice({ paidCash: false });
     expect(invoice).toMatchObject({
       paidOn: null,
-      dueOn: addToDate(invoice.issuedOn!, 14, 'days'),
+      dueOn: addDays(invoice.issuedOn!, 14),
     });
   });
 

@@ -6,7 +6,7 @@ import { listDocuments, listOutdatedCertificates } from '../../database/queries/
 import type { Database } from '../../database/schema';
 import { findBackfill } from '../../database/sync/backfill';
 import type { ReportRequest } from '../../documents/kinds';
-import { addToDate, toLocalDate } from '../../domain/dates/calendarDate';
+import { addDays, toLocalDate } from '../../domain/dates/calendarDate';
 import { listLaterVersions } from '../../domain/documents/versions';
 import type { DocumentReference } from '../../domain/entities/email';
 import type { EntityRecord } from '../../domain/entities/registry';
@@ -33,7 +33,7 @@ export async function listFailedEmails(
   today: string,
 ): Promise<Email[]> {
   if (await findBackfill(db)) return [];
-  const firstDate = addToDate(today, -MAX_AGE_DAYS, 'days');
+  const firstDate = addDays(today, -MAX_AGE_DAYS);
   const unsentEmails = [
     ...(await listServerEmails(db, userId, 'failed')),
     ...(await listServerEmails(db, userId, 'queued')).filter(needsReplacement),

@@ -6,7 +6,7 @@ import { markPdfPending } from '../../database/queries/pendingPdfs';
 import { findRecord, getRecord, listPropertyRecords } from '../../database/queries/records';
 import { getLocale } from '../../documents/frame/locale';
 import type { ReportRequest } from '../../documents/kinds';
-import { addToDate } from '../../domain/dates/calendarDate';
+import { addDays } from '../../domain/dates/calendarDate';
 import type { DocumentReference } from '../../domain/entities/email';
 import { deriveRecordId } from '../../domain/entities/recordId';
 import type { EntityRecord } from '../../domain/entities/registry';
@@ -75,7 +75,7 @@ export async function issueReminder(
       : overdue.feeInvoice;
   const feeInvoices = feeInvoice ? [feeInvoice] : [];
   const { paymentTermDays } = await getRecord(writer.db, 'district', user.districtId);
-  const dueOn = addToDate(today, Math.max(MIN_DEADLINE_DAYS, paymentTermDays), 'days');
+  const dueOn = addDays(today, Math.max(MIN_DEADLINE_DAYS, paymentTermDays));
   const isApplication = stage === 'authority';
   await writer.createRecord('reminder', {
     id,

@@ -1,6 +1,6 @@
 import { getStorageUsage, saveStorageBudget } from '../../database/queries/storageUsage';
 import { listEvictableFiles, listMissingUpcomingFiles } from '../../database/sync/offlineFiles';
-import { addToDate, toLocalDate } from '../../domain/dates/calendarDate';
+import { addDays, toLocalDate } from '../../domain/dates/calendarDate';
 import { UNUSED_FILE_DAYS } from '../../domain/files/storagePolicy';
 import type { Session } from '../session/session';
 import type { SyncContext } from './syncContext';
@@ -12,7 +12,7 @@ export async function evictExpiredFiles(context: SyncContext): Promise<void> {
   const expiredFiles = await listEvictableFiles(store.db, {
     userId,
     today,
-    unusedSince: addToDate(today, -UNUSED_FILE_DAYS, 'days'),
+    unusedSince: addDays(today, -UNUSED_FILE_DAYS),
     includesOfflinePdfs: false,
   });
   await files.evictFiles(expiredFiles.map(({ fileKey }) => fileKey));

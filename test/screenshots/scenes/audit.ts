@@ -1,4 +1,4 @@
-import { addToDate } from '../../../src/domain/dates/calendarDate';
+import { addDays } from '../../../src/domain/dates/calendarDate';
 import { getToday } from '../../journeys/support';
 import {
   defineScreen,
@@ -17,7 +17,7 @@ import {
 const addFindings: Step = ({ district: { batch, master, write } }) =>
   write(async (writer) => {
     const propertyId = batch.property![0].id;
-    const getDate = (dayOffset: number) => addToDate(getToday(), dayOffset, 'days');
+    const getDate = (dayOffset: number) => addDays(getToday(), dayOffset);
     const defect = {
       propertyId,
       area: 'chimney',

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addToDate } from '../../../src/domain/dates/calendarDate';
+import { addDays } from '../../../src/domain/dates/calendarDate';
 import { getToday, syncNow } from '../../journeys/support';
 import { buildMonthOfVisits } from '../../support/monthOfVisits';
 import {
@@ -33,7 +33,7 @@ const addMonth: Step = async ({ page, district }) => {
     id: randomUUID(),
     number: `${district.master.id}-9-0000${index + 1}`,
     paidCash: false,
-    dueOn: addToDate(today, [-5, -12, -200][index], 'days'),
+    dueOn: addDays(today, [-5, -12, -200][index]),
   }));
   const [{ id: invoiceId, propertyId, number: invoiceNumber }] = invoices;
   const payment = {

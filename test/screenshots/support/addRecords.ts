@@ -1,11 +1,11 @@
-import { addToDate } from '../../../src/domain/dates/calendarDate';
+import { addDays } from '../../../src/domain/dates/calendarDate';
 import type { JourneyDistrict } from '../../journeys/support';
 import { getToday } from '../../journeys/support';
 
 /** Gives Lindenstraße 1 an overdue detector and a defect, and adds a street with work due. */
 export function addRecords({ batch, employee, write }: JourneyDistrict): Promise<void> {
   const propertyId = batch.property![0].id;
-  const getDate = (dayOffset: number) => addToDate(getToday(), dayOffset, 'days');
+  const getDate = (dayOffset: number) => addDays(getToday(), dayOffset);
 
   return write(async (writer) => {
     const { id: detectorId } = await writer.createRecord('detector', {

@@ -9,7 +9,7 @@ import { createRecordReader } from '../../../server/sync/recordReader';
 import { listMandates, loadMandateBook } from '../../../src/database/queries/mandates';
 import { getRecord, listPropertyRecords } from '../../../src/database/queries/records';
 import { findRecipientMandate } from '../../../src/domain/banking/mandates';
-import { addToDate, toLocalDate } from '../../../src/domain/dates/calendarDate';
+import { addDays, addToDate, toLocalDate } from '../../../src/domain/dates/calendarDate';
 import { buildRecipient } from '../../../src/domain/documents/parties';
 import { hasErrorCode } from '../../../src/domain/errors/appError';
 import { enterPaperMandate, revokeMandate } from '../../../src/services/banking/mandates';
@@ -65,7 +65,7 @@ class SimulatedBank {
       for (const debit of block.parts) {
         assert.ok(!this.debitedNumbers.includes(debit.text!), `${debit.text} is collected twice`);
         const isReturned = this.debitedNumbers.push(debit.text!) % DEBITS_PER_RETURN === 1;
-        if (isReturned) this.entries.push(buildReturn(debit, addToDate(debit.date, 2, 'days')));
+        if (isReturned) this.entries.push(buildReturn(debit, addDays(debit.date, 2)));
       }
     }
   }

@@ -6,7 +6,7 @@ import {
 } from '../../../src/database/queries/decrees';
 import { getRecord, listPropertyRecords } from '../../../src/database/queries/records';
 import { listUnits } from '../../../src/database/queries/units';
-import { addToDate } from '../../../src/domain/dates/calendarDate';
+import { addDays } from '../../../src/domain/dates/calendarDate';
 import {
   listCurrentDecrees,
   listEffectiveDecrees,
@@ -38,7 +38,7 @@ async function saveProposedDecree({ session, propertyId, today, random }: Action
     Object.assign(draft.decreeRows[0], { periods, firstPeriodIndex: 0, catchUpPeriod: null });
   }
   if (random.getBoolean(0.3)) {
-    const issuedOn = addToDate(today, -random.getInteger(0, 900), 'days');
+    const issuedOn = addDays(today, -random.getInteger(0, 900));
     return `entered ${(await enterDecree(session, draft, issuedOn)).id}`;
   }
   const { decree } = await writeDocuments(session, (transaction) =>
@@ -72,7 +72,7 @@ async function recordProof({ session, propertyId, today, random }: ActionContext
   const { id } = await recordOutsideProof(session, {
     propertyId,
     firmName: FIRM_NAME,
-    date: addToDate(today, -random.getInteger(1, 40), 'days'),
+    date: addDays(today, -random.getInteger(1, 40)),
     receivedOn: today,
     jobs,
     defects: [],

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { listFindings } from '../../../src/database/queries/audit';
 import { listMatters } from '../../../src/database/queries/matters';
 import { getRecord, listPropertyRecords } from '../../../src/database/queries/records';
-import { addToDate, toLocalDate } from '../../../src/domain/dates/calendarDate';
+import { addDays, toLocalDate } from '../../../src/domain/dates/calendarDate';
 import { findDueStage, findOwnDueStage } from '../../../src/domain/enforcement/matter';
 import { listLetterEffects } from '../../../src/domain/enforcement/steps';
 import { closeDefect, createDefect } from '../../../src/services/defects/defects';
@@ -67,7 +67,7 @@ async function recordDefect({ session, propertyId, today, random }: ActionContex
     severity: random.pickItem(['major', 'danger'] as const),
     text: 'Tür undicht',
     foundOn: today,
-    deadline: addToDate(today, 2, 'days'),
+    deadline: addDays(today, 2),
   });
 }
 

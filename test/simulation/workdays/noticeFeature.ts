@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { queueReminders } from '../../../server/notices/queueReminders';
 import { selectRecords } from '../../../server/sync/recordQueries';
 import { listPropertyRecords } from '../../../src/database/queries/records';
-import { addToDate, toLocalDate, toTimestamp } from '../../../src/domain/dates/calendarDate';
+import { addDays, toLocalDate, toTimestamp } from '../../../src/domain/dates/calendarDate';
 import type { EntityRecord } from '../../../src/domain/entities/registry';
 import { sendPendingNotices } from '../../../src/services/notices/sendNotices';
 import { parseCalendar } from '../../support/calendarEvents';
@@ -30,7 +30,7 @@ export function createNoticeFeature(): WorkdayFeature {
 }
 
 function pickSpan({ today, random }: ActionContext) {
-  const date = addToDate(today, random.pickItem(DAYS_AHEAD), 'days');
+  const date = addDays(today, random.pickItem(DAYS_AHEAD));
   const hour = random.pickItem([10, 13, 14]);
   return { start: toTimestamp(date, `${hour}:00`), end: toTimestamp(date, `${hour}:30`) };
 }

@@ -1,5 +1,5 @@
 import { listPropertyRecords } from '../../../src/database/queries/records';
-import { addToDate, toTimestamp } from '../../../src/domain/dates/calendarDate';
+import { addDays, toTimestamp } from '../../../src/domain/dates/calendarDate';
 import { createEmptyEntry } from '../../../src/domain/measurement/measurementEntry';
 import { deleteLog, logDetectors } from '../../../src/services/detectors/detectors';
 import { writeDocuments } from '../../../src/services/documents/documentTransaction';
@@ -51,7 +51,7 @@ async function finishAppointment(context: ActionContext, ledger: WorkLedger) {
   const result = {
     outcome,
     tasks: appointment.tasks.filter(() => random.getBoolean(0.8)),
-    followUp: hasFollowUp ? { date: addToDate(today, 7, 'days'), time: '10:00' } : undefined,
+    followUp: hasFollowUp ? { date: addDays(today, 7), time: '10:00' } : undefined,
   };
   const options = {
     signature: random.getBoolean(0.3) ? SIGNATURE : null,

@@ -1,6 +1,6 @@
 import type { AxiosResponse } from 'axios';
 import { createRandom, type Random } from '../../../dev/demo/random';
-import { addToDate, toLocalDate, toTimestamp } from '../../../src/domain/dates/calendarDate';
+import { addDays, toLocalDate, toTimestamp } from '../../../src/domain/dates/calendarDate';
 import { renderPendingPdfs } from '../../../src/services/documents/pdfRendering';
 import { getSimulatedNow } from '../clock';
 import { FaultyNetwork, type NetworkObserver } from '../faultyNetwork';
@@ -46,7 +46,7 @@ export class WorkdayRun implements NetworkObserver {
 
   /** Throws at the first violated invariant. */
   async execute(): Promise<void> {
-    let today = addToDate(toLocalDate(getSimulatedNow()), this.random.getInteger(1, 365), 'days');
+    let today = addDays(toLocalDate(getSimulatedNow()), this.random.getInteger(1, 365));
     for (const device of this.devices) await device.startApp();
     try {
       await insertWorkdayDistrict(this.environment, this.random, today);
@@ -56,7 +56,7 @@ export class WorkdayRun implements NetworkObserver {
         this.startDay(today);
         for (let step = 0; step < STEPS_PER_DAY; step++) await this.performStep(today);
         await this.network.deliverDelayedRequests();
-        today = addToDate(today, this.random.pickItem(DAYS_BETWEEN_WORKDAYS), 'days');
+        today = addDays(today, this.random.pickItem(DAYS_BETWEEN_WORKDAYS));
       }
       this.network.hasFaults = false;
       for (let round = 0; round < SETTLING_ROUND_COUNT; round++) {
