@@ -4,6 +4,7 @@ import { i18n } from '../../i18n/i18n';
 import type { Language } from '../../i18n/language';
 import type { InvoiceItem } from '../invoices/invoiceTotals';
 import {
+  DWELLING_LIMIT_ROWS,
   FEE_UNIT_ROW_NO,
   getFeeRate,
   getRateUnit,
@@ -19,6 +20,8 @@ export type FeeQuantities = Partial<Record<string, number>>;
 export interface FeeLine extends FeeRow {
   quantity: number;
   feeUnits: string;
+  /** The lines whose sum is the most that this one may cost. */
+  limits: FeeLine[];
 }
 
 /** The rows that are due, in the table's order. A surcharge counts once. */
@@ -31,12 +34,28 @@ export function calculateFeeLines(quantities: FeeQuantities, table: FeeTable): F
     if (raisedRows) {
       const base = sumFeeUnits(lines.filter(({ rowNo }) => raisedRows.test(rowNo)));
       const feeUnits = Decimal.mul(base, row.rate).div(100).toDecimalPlaces(3).toFixed();
-      lines.push({ ...row, quantity: 1, feeUnits });
+      lines.push({ ...row, quantity: 1, feeUnits, limits: [] });
     } else {
-      lines.push({ ...row, quantity, feeUnits: Decimal.mul(row.rate, quantity).toFixed() });
+      lines.push(calculateLine(row, quantity, listLimits(row, quantities, table)));
     }
   }
   return lines;
+}
+
+function calculateLine(row: FeeRow, quantity: number, limits: FeeLine[] = []): FeeLine {
+  const maximum = limits.length > 0 ? sumFeeUnits(limits) : Infinity;
+  const feeUnits = Decimal.min(Decimal.mul(row.rate, quantity), maximum).toFixed();
+  return { ...row, quantity, feeUnits, limits };
+}
+
+function listLimits(row: FeeRow, quantities: FeeQuantities, table: FeeTable): FeeLine[] {
+  const limitRowNos: string[] = DWELLING_LIMIT_ROWS[row.rowNo] ?? [];
+  const hasDwellings = limitRowNos.some((rowNo) => quantities[rowNo]);
+  const getDwellingCount = (rowNo: string): number =>
+    hasDwellings ? (quantities[rowNo] ?? 0) : Number(rowNo === limitRowNos.at(-1));
+  return table.rows
+    .filter(({ rowNo }) => limitRowNos.includes(rowNo))
+    .map((limitRow) => calculateLine(limitRow, getDwellingCount(limitRow.rowNo)));
 }
 
 export function sumFeeUnits(lines: readonly FeeLine[]): string {
@@ -68,10 +87,13 @@ export function formatFeeRate(
   return i18n.getFixedT(language, 'fees')(`rates.${unit}`, { rate: formatNumber(rate) });
 }
 
-/** `9 × 1 AW`. */
+/** `9 × 1 AW`, or `70 × 0,8 AW, höchstens 45 AW`. */
 export function formatFeeFactors(line: FeeLine, language: Language): string {
   const rate = formatFeeRate(line, language);
-  return line.quantity === 1 ? rate : `${line.quantity}\u00a0×\u00a0${rate}`;
+  const factors = line.quantity > 1 ? `${line.quantity}\u00a0×\u00a0${rate}` : rate;
+  if (line.limits.length === 0) return factors;
+  const maximum = formatFeeRate({ ...line, rate: sumFeeUnits(line.limits) }, language);
+  return i18n.getFixedT(language, 'fees')('limitedFactors', { factors, maximum });
 }
 
 export function subtractFeeQuantities(

@@ -68,6 +68,20 @@ export const SURCHARGED_ROWS: Partial<Record<string, RegExp>> = {
 /** The most that rows 1.1 and 1.2 may add up to. */
 export const DECREE_LIMIT_ROW_NO = '1';
 
+/**
+ * For each row that has a maximum per dwelling: the rows that hold it. Their quantities count the
+ * dwellings. Without any, the last row applies once.
+ */
+export const DWELLING_LIMIT_ROWS: Partial<Record<string, StatutoryRowNo[]>> = {
+  '3.13': ['3.13.1', '3.13.2'],
+};
+
+const UNBILLABLE_ROW_NOS = [
+  FEE_UNIT_ROW_NO,
+  DECREE_LIMIT_ROW_NO,
+  ...Object.values(DWELLING_LIMIT_ROWS).flat(),
+];
+
 export interface FeeRow {
   rowNo: string;
   text: string;
@@ -120,5 +134,5 @@ export function getRateUnit(rowNo: string): 'euros' | 'percent' | 'feeUnits' {
 
 /** The rows that can stand on an invoice. */
 export function listBillableRows({ rows }: FeeTable): FeeRow[] {
-  return rows.filter(({ rowNo }) => rowNo !== FEE_UNIT_ROW_NO && rowNo !== DECREE_LIMIT_ROW_NO);
+  return rows.filter(({ rowNo }) => !UNBILLABLE_ROW_NOS.includes(rowNo));
 }

@@ -3,6 +3,7 @@ import type { fees as english } from '../en/fees';
 export const fees: typeof english = {
   item: '{{text}} (Nr. {{rowNo}}: {{factors}})',
   rates: { feeUnits: '{{rate}}\u00a0AW', percent: '+{{rate}}\u00a0%' },
+  limitedFactors: '{{factors}}, höchstens {{maximum}}',
   rowNo: 'Nr. {{rowNo}}',
   net: '{{amount}} netto',
   noFee: 'Es fällt keine Gebühr an',

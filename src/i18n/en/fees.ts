@@ -1,6 +1,7 @@
 export const fees = {
   item: '{{text}} (no. {{rowNo}}: {{factors}})',
   rates: { feeUnits: '{{rate}}\u00a0AW', percent: '+{{rate}}%' },
+  limitedFactors: '{{factors}}, at most {{maximum}}',
   rowNo: 'No. {{rowNo}}',
   net: '{{amount}} net',
   noFee: 'No fee is due',

@@ -32,14 +32,20 @@ export function FeeSheet({
   const { language, formatMoney } = useFormat();
   const describeFee = useFeeText(feeTable);
   const { quantities } = fee;
+  const feeLines = calculateFeeLines(quantities, feeTable).flatMap((line) => [
+    line,
+    ...line.limits,
+  ]);
   const lines = [
     ...priceItems.map(({ id, text, unitPrice }) => ({
       key: id,
       text,
       detail: formatMoney(unitPrice),
+      quantity: quantities[id] ?? 0,
     })),
-    ...calculateFeeLines(quantities, feeTable).map((line) => ({
+    ...feeLines.map((line) => ({
       key: line.rowNo,
+      quantity: line.quantity,
       text: line.text,
       detail: joinDetails([
         t('fees:rowNo', { rowNo: line.rowNo }),
@@ -61,17 +67,17 @@ export function FeeSheet({
         </>
       }
     >
-      {lines.map(({ key, text, detail }) => (
+      {lines.map(({ key, text, detail, quantity }) => (
         <Stack key={key} gap="xs">
           <Text variant="caption" color="accentText">
             {detail}
           </Text>
           <Stepper
             label={text}
-            value={quantities[key] ?? 0}
+            value={quantity}
             min={0}
             max={getRateUnit(key) === 'percent' ? 1 : MAX_QUANTITY}
-            onChange={(quantity) => onChange(key, quantity)}
+            onChange={(value) => onChange(key, value)}
           />
         </Stack>
       ))}

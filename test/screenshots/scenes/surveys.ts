@@ -80,7 +80,17 @@ const documentsScene = defineState(
     waitForText('statutoryChecks:documents.addressedTo'),
   ],
   [
-    defineSheet('StatutoryCheck-fees', [pressControl('statutoryChecks:documents.editFees')]),
+    defineSheet(
+      'StatutoryCheck-fees',
+      [pressControl('statutoryChecks:documents.editFees')],
+      [
+        defineState('StatutoryCheck-feeLimits', [
+          pressControl('statutoryChecks:documents.addFeeRow'),
+          pressControl(/3\.13\b/, 'radio'),
+          waitForText('fees:limitedFactors'),
+        ]),
+      ],
+    ),
     issuedScene,
   ],
 );
