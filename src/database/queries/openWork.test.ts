@@ -165,6 +165,35 @@ test('work is due again after a visit without access', async () => {
   expect(await listKinds()).toEqual(['dueWork', 'appointment']);
 });
 
+describe('with closed work on several days', () => {
+  beforeEach(async () => {
+    for (const houseNo of ['9', '7', '8']) {
+      const house = await addProperty(store, { houseNo });
+      await addDefect(TODAY, { propertyId: house.propertyId, closedOn: '2026-03-05' });
+    }
+    await addAppointment('2026-03-01', { status: 'done', userId: 'U2' });
+    await addAppointment('2026-03-08', { status: 'done' });
+  });
+
+  test.each([1, 2, 3, 5])('a page of %i is the start of the full list', async (limit) => {
+    const { items } = await findPage({ status: 'done' });
+    expect((await findPage({ status: 'done' }, limit)).items).toEqual(items.slice(0, limit));
+  });
+
+  test('the counts cover more than the page', async () => {
+    const { counts } = await findPage({ status: 'done' }, 1);
+    expect(counts.map(Object.values)).toEqual([
+      ['appointment', 2, 0],
+      ['defect', 3, 0],
+    ]);
+  });
+
+  test("an employee's page skips the newer work of colleagues", async () => {
+    const { items } = await findPage({ status: 'done', userId: 'U2', kinds: ['appointment'] }, 1);
+    expect(items).toMatchObject([{ dueAt: toTimestamp('2026-03-01', '23:00') }]);
+  });
+});
+
 describe('with defects in several streets', () => {
   beforeEach(async () => {
     for (const address of [

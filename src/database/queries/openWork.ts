@@ -5,7 +5,6 @@ import type { EntityName, EntityRecord } from '../../domain/entities/registry';
 import {
   isClosedStatus,
   URGENT_DAYS,
-  WORK_KINDS,
   type WorkCount,
   type WorkFilter,
   type WorkItem,
@@ -14,7 +13,8 @@ import {
 } from '../../domain/openWork/openWork';
 import type { Database } from '../schema';
 import { buildValueList } from '../sync/recordRows';
-import { selectDueTasks, selectWork } from './openWorkSources';
+import { selectDueTasks } from './openWorkSources';
+import { selectWork } from './workSelection';
 
 export interface WorkPage {
   /** The filter that the page answers. */
@@ -42,24 +42,12 @@ export async function findWorkPage(
   today: string,
   limit: number,
 ): Promise<WorkPage> {
-  const work = selectWork(filter, today);
-  if (!work) return { filter, items: [], counts: [] };
-  // One statement, so that the counts and the page share one pass over the indexes.
+  const work = selectWork(filter, today, limit);
   const { rows } = await sql<{ json: string }>`
-    with work as materialized (${work})
-    ${selectCountsAsJson()} union all ${selectRowsAsJson(filter, today, limit)}`.execute(db);
+    with work as materialized (${work.rows})
+    ${work.counts} union all ${selectRowsAsJson(filter, today, limit)}`.execute(db);
   const [counts, workRows] = rows.map(({ json }) => JSON.parse(json)) as [WorkCount[], WorkRow[]];
   return { filter, counts, items: await loadItems(db, workRows, today) };
-}
-
-function selectCountsAsJson(): RawBuilder<unknown> {
-  const counts = WORK_KINDS.map(
-    (kind) => sql`json_object(
-      'kind', ${kind},
-      'totalCount', count(*) filter (where kind = ${kind}),
-      'overdueCount', count(*) filter (where isOverdue and kind = ${kind}))`,
-  );
-  return sql`select json_array(${sql.join(counts)}) as json from work`;
 }
 
 /**

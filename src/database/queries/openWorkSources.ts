@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import { addDays, toTimestamp } from '../../domain/dates/calendarDate';
+import { addDays } from '../../domain/dates/calendarDate';
 import { isDecreedTask } from '../../domain/decrees/decreeSchedule';
 import { RECURRING_TASKS, type RecurringTask } from '../../domain/dueWork/dueWorkFields';
 import type { TaskType } from '../../domain/entities/appointment';
@@ -25,7 +25,7 @@ type Sql = RawBuilder<unknown>;
 /** Half the shortest usual interval. A later appointment is for the next time that the work is due. */
 const MAX_PLANNED_DELAY_DAYS = 45;
 
-interface Source {
+export interface WorkSource {
   kind: WorkKind;
   /** Selects `id, propertyId, dueAt, userId` from one covering index. */
   query: Sql;
@@ -56,7 +56,10 @@ function matchStreetProperties({ street }: WorkFilter): Sql {
   return sql`propertyId in (select id from ${sql.table('property')} where ${matchStreet(street)})`;
 }
 
-function selectAppointments(filter: WorkFilter, state: keyof typeof APPOINTMENT_CONDITIONS): Sql {
+export function selectAppointments(
+  filter: WorkFilter,
+  state: keyof typeof APPOINTMENT_CONDITIONS,
+): Sql {
   const hasStatus = APPOINTMENT_CONDITIONS[state];
   return sql`
     select id, propertyId, start, userId, tasks from ${sql.table('appointment')}
@@ -127,10 +130,16 @@ function selectDetectors(filter: WorkFilter, today: string): Sql {
     where dueOn <= ${today} and ${matchStreetProperties(filter)} group by +propertyId`;
 }
 
-function listSources(filter: WorkFilter, today: string): Source[] {
+function buildAppointmentSource(appointments: Sql): WorkSource {
+  const query = sql`select id, propertyId, start as dueAt, userId from ${appointments}`;
+  return { kind: 'appointment', query };
+}
+
+/** Those of open work read the planned appointments from `matchingAppointment`. */
+export function listWorkSources(filter: WorkFilter, today: string): WorkSource[] {
   const { status, tasks } = filter;
   const hasTask = (task: TaskType): boolean => tasks.length === 0 || tasks.includes(task);
-  const sources: Source[] = [];
+  const sources: WorkSource[] = [];
 
   function addRecords(
     kind: 'defect' | 'energyLawCheck' | 'installation',
@@ -143,19 +152,17 @@ function listSources(filter: WorkFilter, today: string): Source[] {
     sources.push({ kind, query });
   }
 
-  if (status !== 'due') {
-    const query = sql`
-      select id, propertyId, start as dueAt, userId from matchingAppointment`;
-    sources.push({ kind: 'appointment', query });
+  if (isClosedStatus(status)) {
+    sources.push(buildAppointmentSource(sql`(${selectAppointments(filter, status)})`));
+  } else if (status !== 'due') {
+    sources.push(buildAppointmentSource(sql`matchingAppointment`));
   }
   if (status === 'done' && hasTask('defectCheck')) {
     addRecords('defect', sql`closedOn`, sql`closedOn is not null`);
   }
   if (status !== 'open' && status !== 'due') return sources;
 
-  const missedAppointments = sql`
-    select id, propertyId, start as dueAt, userId from (${selectAppointments(filter, 'missed')})`;
-  sources.push({ kind: 'appointment', query: missedAppointments });
+  sources.push(buildAppointmentSource(sql`(${selectAppointments(filter, 'missed')})`));
   if (listDueTasks(filter).length > 0) {
     sources.push({ kind: 'dueWork', query: selectDueWork(filter, today) });
   }
@@ -171,36 +178,4 @@ function listSources(filter: WorkFilter, today: string): Source[] {
     addRecords('installation', sql`${today}`, matchOldAppliances(today));
   }
   return sources;
-}
-
-function filterSource({ kind, query }: Source, filter: WorkFilter, today: string): Sql {
-  const { status, fromDate, toDate } = filter;
-  const getDayStart = (date: string): string => (kind === 'appointment' ? toTimestamp(date) : date);
-  const conditions = [sql`true`];
-  if (fromDate) conditions.push(sql`dueAt >= ${getDayStart(fromDate)}`);
-  if (toDate) conditions.push(sql`dueAt < ${getDayStart(addDays(toDate, 1))}`);
-  const isOverdue = isClosedStatus(status) ? sql`false` : sql`dueAt < ${getDayStart(today)}`;
-  return sql`
-    select ${sql.lit(kind)} as kind, ${isOverdue} as isOverdue, * from (${query})
-    where ${sql.join(conditions, sql` and `)}`;
-}
-
-/**
- * Selects `kind, isOverdue` and the columns of a source, for the work that matches `filter` apart
- * from its `kinds` and `isOverdueOnly`. Null if no kind of work can match.
- */
-export function selectWork(filter: WorkFilter, today: string): Sql | null {
-  const queries = listSources(filter, today).map((source) => filterSource(source, filter, today));
-  if (queries.length === 0) return null;
-  const state = isClosedStatus(filter.status) ? filter.status : 'planned';
-  const union = sql`
-    with matchingAppointment as (${selectAppointments(filter, state)})
-    ${sql.join(queries, sql` union all `)}`;
-  const { userId } = filter;
-  if (userId === null) return union;
-  const isAssigned = sql`propertyId in (select id from property where assignedUserId = ${userId})`;
-  // Materialised, so that the employee's properties are collected once and not once per source.
-  return sql`
-    with districtWork as materialized (${union})
-    select * from districtWork where iif(userId is null, ${isAssigned}, userId = ${userId})`;
 }
