@@ -1,7 +1,8 @@
 import { setTimeout as delay, setImmediate } from 'node:timers/promises';
 
 const SLICE_MS = 2;
-const LONG_SLICE_MS = 5;
+/** A longer turn of the event loop has served someone else. */
+const IDLE_TURN_MS = 0.1;
 const MAX_PAUSE_MS = 100;
 
 /** Iterates over `items`, and lets the event loop serve other requests between slices of work. */
@@ -28,9 +29,12 @@ export async function mapInSlices<Item, Result>(
 }
 
 /**
- * A request needs a turn of the event loop for each of its queries. After a long slice it gets a
- * pause instead of one turn, so that it does not wait for such a slice with every query.
+ * A request needs a turn of the event loop for each of its queries. So that it does not wait for a
+ * slice with every one, it gets as much time as the slice took.
  */
-function yieldEventLoop(elapsedMs: number): Promise<void> {
-  return elapsedMs < LONG_SLICE_MS ? setImmediate() : delay(Math.min(elapsedMs, MAX_PAUSE_MS));
+async function yieldEventLoop(sliceMs: number): Promise<void> {
+  const turnStart = performance.now();
+  await setImmediate();
+  const isContended = performance.now() - turnStart > IDLE_TURN_MS;
+  if (isContended) await delay(Math.min(sliceMs, MAX_PAUSE_MS));
 }
