@@ -117,6 +117,12 @@ test('a page of large records ends at its size limit', async () => {
   expect(pages.flatMap((page) => listPulledRecords(page, 'signature'))).toHaveLength(30);
 });
 
+test("each entity's rows stand on a line of their own", async () => {
+  const { server, master } = fixture;
+  const response = await server.app.inject({ url: '/sync/pull', headers: master.headers });
+  expect(response.body.split('\n')).toContain(JSON.stringify(response.json().changes.user.rows));
+});
+
 test('a page marks each column and its values', async () => {
   const { server, master } = fixture;
   const url = '/sync/pull?format=columns';

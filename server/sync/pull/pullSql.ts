@@ -60,10 +60,11 @@ const REMOVALS_SQL = `
   ) as "removalsByEntity"
   having count(*) > 0`;
 
+/** Avoids `json_build_array`, which pads each value with a space. */
 function buildRowsSql(entity: EntityName, condition: string): string {
-  const values = listColumnNames(entity).map((name) => buildValueSql(entity, name));
+  const values = listColumnNames(entity).map((name) => `to_json(${buildValueSql(entity, name)})`);
   return `
-    select '${entity}' as source, json_build_array(${values.join(', ')})::text as json
+    select '${entity}' as source, array_to_json(array[${values.join(', ')}])::text as json
     from "${entity}" where ${condition}`;
 }
 

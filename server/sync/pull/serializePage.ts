@@ -11,7 +11,10 @@ export interface PageRow {
 
 export type PagePosition = Omit<PullResponse, 'changes' | 'removed'>;
 
-/** Yields the JSON text of a `PullResponse`. The rows of one source must follow one another. */
+/**
+ * Yields the JSON text of a `PullResponse`. In the format `rows`, each entity's records stand on a
+ * line of their own. In `batches`, the rows of one source must follow one another.
+ */
 export async function* serializePage(
   batches: AsyncIterable<PageRow[]>,
   format: PageFormat,
@@ -30,14 +33,14 @@ export async function* serializePage(
       if (source === openEntity) {
         text += ',';
       } else {
-        if (openEntity) text += ']},';
-        text += `"${source}":{"fields":${JSON.stringify(listColumnNames(source))},"${format}":[`;
+        if (openEntity) text += ']\n},';
+        text += `"${source}":{"fields":${JSON.stringify(listColumnNames(source))},"${format}":\n[`;
         openEntity = source;
       }
       text += format === 'columns' ? formatPageColumn(json) : json;
     }
     yield text;
   }
-  if (openEntity) yield ']}';
+  if (openEntity) yield ']\n}';
   yield `},"removed":${removedJson},${JSON.stringify(position).slice(1)}`;
 }
