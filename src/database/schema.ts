@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import type { Kysely, RawBuilder } from 'kysely';
 import type { EntityTables } from '../domain/entities/registry';
 import type { RunItemRow } from '../domain/letterRuns/runItem';
 import type { SyncTables } from './sync/syncTables';
@@ -13,3 +13,6 @@ export type TableName = keyof DeviceSchema;
 
 /** Decodes boolean and JSON columns by name, so a query must not give them another alias. */
 export type Database = Kysely<DeviceSchema>;
+
+/** A fragment of raw SQL. */
+export type Sql = RawBuilder<unknown>;

@@ -1,8 +1,6 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { splitIntoChunks } from '../../domain/collections/splitIntoChunks';
-import type { Database } from '../schema';
-
-type Sql = RawBuilder<unknown>;
+import type { Database, Sql } from '../schema';
 
 // Bounds the records that are in memory, and the time for which a tap must wait.
 const PROPERTIES_PER_CHUNK = 100;

@@ -1,10 +1,10 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { MatterType } from '../../domain/entities/enforcementStep';
 import { APPLIANCE_TYPES, FUELS } from '../../domain/entities/installation';
 import type { EntityName } from '../../domain/entities/registry';
 import { assessOldAppliance } from '../../domain/installations/oldAppliances';
 import { isSolidFuel, REGULATED_FROM_KW } from '../../domain/measurement/statutoryLimits';
-import type { Database } from '../schema';
+import type { Database, Sql } from '../schema';
 import { listCandidateFindings, selectValues } from './auditCandidates';
 import { listMissingProofs } from './missingProofs';
 import { matchEffectiveInProperty } from './voidConditions';
@@ -15,8 +15,6 @@ import {
   OUTSIDE_FIRM_PROPERTIES,
   UNMET_ENERGY_LAW,
 } from './workConditions';
-
-type Sql = RawBuilder<unknown>;
 
 const UNDATED_STOVE = {
   fuel: 'wood',

@@ -1,7 +1,7 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { MAX_YEARS_BETWEEN_SURVEYS, type HouseCheck } from '../../domain/audit/audit';
 import { addToDate } from '../../domain/dates/calendarDate';
-import type { Database } from '../schema';
+import type { Database, Sql } from '../schema';
 import { listCandidateFindings, selectValues } from './auditCandidates';
 import {
   selectEnergyLawBreaches,
@@ -14,8 +14,6 @@ import {
 import { listChecksLackingDecree } from './statutoryChecks';
 import { matchEffectiveInProperty } from './voidConditions';
 import { matchFireplacesInUse } from './workConditions';
-
-type Sql = RawBuilder<unknown>;
 
 /** `date` is the last survey of the fireplace that has waited longest, if it has had one. */
 function selectLateSurveys(today: string): Sql {

@@ -1,4 +1,4 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { addDays } from '../../domain/dates/calendarDate';
 import { isDecreedTask } from '../../domain/decrees/decreeSchedule';
 import { RECURRING_TASKS, type RecurringTask } from '../../domain/dueWork/dueWorkFields';
@@ -9,6 +9,7 @@ import {
   type WorkFilter,
   type WorkKind,
 } from '../../domain/openWork/openWork';
+import type { Sql } from '../schema';
 import { APPOINTMENT_CONDITIONS } from './appointmentConditions';
 import { matchStreet } from './streets';
 import {
@@ -19,8 +20,6 @@ import {
   selectDueDate,
   UNMET_ENERGY_LAW,
 } from './workConditions';
-
-type Sql = RawBuilder<unknown>;
 
 /** Half the shortest usual interval. A later appointment is for the next time that the work is due. */
 const MAX_PLANNED_DELAY_DAYS = 45;

@@ -1,4 +1,4 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Street } from '../../domain/addresses/street';
 import { addDays } from '../../domain/dates/calendarDate';
 import { DECREED_TASKS, type DecreedTask } from '../../domain/decrees/decreeSchedule';
@@ -12,11 +12,9 @@ import type {
 } from '../../domain/planning/dueWork';
 import { AVERAGE_MONTH_DAYS } from '../../domain/planning/occurrences';
 import { MIN_YEARS_BETWEEN_SURVEYS } from '../../domain/statutoryChecks/surveyHistory';
-import type { Database } from '../schema';
+import type { Database, Sql } from '../schema';
 import { matchStreet } from './streets';
 import { matchFireplacesInUse, OUTSIDE_FIRM_PROPERTIES, selectDueDate } from './workConditions';
-
-type Sql = RawBuilder<unknown>;
 
 interface WorkScope {
   /** Null for the whole district. */

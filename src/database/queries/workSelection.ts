@@ -1,4 +1,4 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { addDays, toTimestamp } from '../../domain/dates/calendarDate';
 import {
   isClosedStatus,
@@ -6,9 +6,8 @@ import {
   type WorkFilter,
   type WorkKind,
 } from '../../domain/openWork/openWork';
+import type { Sql } from '../schema';
 import { listWorkSources, selectAppointments, type WorkSource } from './openWorkSources';
-
-type Sql = RawBuilder<unknown>;
 
 /** The work that matches a filter, apart from its `kinds` and `isOverdueOnly`. */
 interface WorkSelection {
